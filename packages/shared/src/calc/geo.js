@@ -1,0 +1,28 @@
+const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+// Below this separation the planar formula is within a millimetre of the haversine, and it needs
+// one trigonometric call instead of five.
+const PLANAR_LIMIT_DEGREES = 0.01;
+
+/** Great-circle distance in metres between two positions given in degrees. */
+export function computeDistanceM(lat1, lon1, lat2, lon2) {
+  const latDelta = lat2 - lat1;
+  const lonDelta = lon2 - lon1;
+  if (latDelta * latDelta + lonDelta * lonDelta < PLANAR_LIMIT_DEGREES * PLANAR_LIMIT_DEGREES) {
+    const eastDelta = lonDelta * Math.cos(((lat1 + lat2) / 2) * RADIANS_PER_DEGREE);
+    return Math.sqrt(latDelta * latDelta + eastDelta * eastDelta) * METRES_PER_DEGREE;
+  }
+  const haversine =
+    Math.sin((latDelta * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(lat1 * RADIANS_PER_DEGREE) *
+      Math.cos(lat2 * RADIANS_PER_DEGREE) *
+      Math.sin((lonDelta * RADIANS_PER_DEGREE) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+/** Maps any longitude, or difference of longitudes, to -180..180. */
+export function wrapLongitude(lon) {
+  return lon - 360 * Math.round(lon / 360);
+}

@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { LapwingError } from '../LapwingError.js';
+import {
+  MAX_EXTRA_COUNT,
+  MAX_LAP_COUNT,
+  MAX_NOTES_LENGTH,
+  MAX_PAUSE_COUNT,
+  MAX_POINT_COUNT,
+  MAX_SERIES_COUNT,
+  MAX_START_TIME_MS,
+  MAX_TAG_COUNT,
+  MAX_TAG_LENGTH,
+  MAX_TITLE_LENGTH,
+  MIN_START_TIME_MS,
+} from '../constants/limits.js';
+import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { parseInput } from './parseInput.js';
+
+// One unusable value from a device must not cost the user the activity, so it becomes null.
+const defineOptional = schema => schema.nullable().catch(null).default(null);
+const defineText = maxLength => z.string().transform(text => text.trim().slice(0, maxLength));
+const quantitySchema = defineOptional(z.number().nonnegative());
+const labelSchema = defineText(MAX_TITLE_LENGTH);
+
+const totalsSchema = z.object({
+  elapsedS: quantitySchema,
+  // Timer time, without pauses.
+  durationS: quantitySchema,
+  // Used only when there are no points to compute it from.
+  movingTimeS: quantitySchema,
+  distanceM: quantitySchema,
+  ascentM: quantitySchema,
+  descentM: quantitySchema,
+  avgHr: quantitySchema,
+  maxHr: quantitySchema,
+  avgPowerW: quantitySchema,
+  maxPowerW: quantitySchema,
+  avgCadence: quantitySchema,
+  calories: quantitySchema,
+});
+
+/** What every source of activities produces. Only the first three fields are required. */
+const activityDraftSchema = z.object({
+  source: z.enum(ACTIVITY_SOURCES),
+  sport: z.enum(SPORTS),
+  startTimeMs: z.number().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS).transform(Math.round),
+
+  // Unique across sources and across the legs of one multisport file.
+  sourceId: z.string().min(1).max(300).nullable().default(null),
+  subSport: defineOptional(z.enum(SUB_SPORTS)),
+  isIndoor: z.boolean().default(false),
+  utcOffsetS: defineOptional(z.int().min(-50_400).max(50_400)),
+  title: defineOptional(labelSchema),
+  notes: defineOptional(defineText(MAX_NOTES_LENGTH)),
+  tags: z.array(defineText(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT).default([]),
+  place: defineOptional(labelSchema),
+  rpe: defineOptional(z.int().min(1).max(10)),
+  // null links the default equipment; an empty array links none.
+  equipmentIds: z.array(z.string()).nullable().default(null),
+  deviceName: defineOptional(labelSchema),
+  weatherTempC: defineOptional(z.number().min(-90).max(90)),
+
+  deviceTotals: totalsSchema.prefault({}),
+  // Columns of equal length in source order, named as in constants/series.js. A missing value is
+  // NaN in a Float64Array and null in an array. Any series requires `t`.
+  series: z
+    .record(z.string(), z.union([z.instanceof(Float64Array), z.instanceof(Array)]))
+    .default({}),
+  // Describes each series that constants/series.js does not define.
+  seriesInfo: z
+    .record(z.string(), z.object({ label: labelSchema, unit: defineOptional(labelSchema) }))
+    .default({}),
+  laps: z
+    .array(totalsSchema.extend({ startS: z.number() }))
+    .max(MAX_LAP_COUNT)
+    .default([]),
+  pauses: z
+    .array(z.object({ startS: z.number(), endS: z.number() }))
+    .max(MAX_PAUSE_COUNT)
+    .default([]),
+  // Indexes of points that start a new track segment. The end of a pause starts one by itself.
+  breakIndexes: z.array(z.int().nonnegative()).max(MAX_PAUSE_COUNT).default([]),
+  // Further values of the whole activity, shown under "All data".
+  extras: z
+    .array(
+      z.object({
+        key: labelSchema,
+        value: z.union([z.number(), labelSchema]),
+        unit: defineOptional(labelSchema),
+      }),
+    )
+    .max(MAX_EXTRA_COUNT)
+    .default([]),
+  // The phone recorder's statistics on GPS quality and interruptions.
+  recordingReport: z.record(z.string(), z.unknown()).nullable().default(null),
+});
+
+function assertSeriesShape(series) {
+  const names = Object.keys(series);
+  const pointCount = series.t?.length ?? 0;
+  if (pointCount > MAX_POINT_COUNT) {
+    throw new LapwingError(
+      'too_many_points',
+      `pointCount ${pointCount} exceeds the limit of ${MAX_POINT_COUNT}`,
+      { details: { limit: MAX_POINT_COUNT } },
+    );
+  }
+  if (names.length > MAX_SERIES_COUNT) {
+    throw new LapwingError(
+      'invalid_activity',
+      `seriesCount ${names.length} exceeds the limit of ${MAX_SERIES_COUNT}`,
+    );
+  }
+  const unevenName = names.find(name => series[name].length !== pointCount);
+  if (unevenName) {
+    throw new LapwingError(
+      'invalid_activity',
+      `series.${unevenName} has ${series[unevenName].length} values, series.t has ${pointCount}`,
+    );
+  }
+}
+
+/** Returns the draft with every optional field present, or throws a LapwingError. */
+export function validateDraft(draft) {
+  const validDraft = parseInput(activityDraftSchema, draft, 'invalid_activity');
+  assertSeriesShape(validDraft.series);
+  return validDraft;
+}
