@@ -1,0 +1,44 @@
+import { createFakeAppStateMonitor } from '@lapwing/test/fakes/createFakeAppStateMonitor.js';
+import { createFakeFileSystem } from '@lapwing/test/fakes/createFakeFileSystem.js';
+import { createFakeIncomingFiles } from '@lapwing/test/fakes/createFakeIncomingFiles.js';
+import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
+import { createFakeNetworkMonitor } from '@lapwing/test/fakes/createFakeNetworkMonitor.js';
+import { createFakeSecureStore } from '@lapwing/test/fakes/createFakeSecureStore.js';
+import { createDatabase } from './createDatabase.js';
+import { createFilePicker } from './createFilePicker.js';
+import { createOpfsBlobStore } from './createOpfsBlobStore.js';
+import { createShareSheet } from './createShareSheet.js';
+
+const keyValueStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+/**
+ * The browser's adapters that belong to no single feature. `onWaitingForLock` is called if another
+ * tab has the database open; the result then resolves after that tab closes.
+ */
+export async function createBaseAdapters({ onWaitingForLock } = {}) {
+  const [database, persistedBlobs] = await Promise.all([
+    createDatabase({ onWaitingForLock }),
+    createOpfsBlobStore(),
+  ]);
+  const fileSystem = createFakeFileSystem(persistedBlobs);
+  return {
+    coreAdapters: {
+      database,
+      fileSystem,
+      secureStore: createFakeSecureStore(keyValueStorage),
+      networkMonitor: createFakeNetworkMonitor(),
+      appStateMonitor: createFakeAppStateMonitor(),
+    },
+    platformAdapters: {
+      filePicker: createFilePicker(fileSystem),
+      incomingFiles: createFakeIncomingFiles(),
+      shareSheet: createShareSheet(fileSystem),
+      keyValueStorage,
+      locale: createFakeLocale(new Intl.DateTimeFormat().resolvedOptions().locale),
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import Database from 'better-sqlite3';
+import { assertAndroidSql } from './assertAndroidSql.js';
+
+const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
+const TYPED_BINDING_PATTERN = /^\s*(INSERT|UPDATE|DELETE)\s/i;
+
+function toBridgeValue(value) {
+  if (value == null) return null;
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'number' ? value : String(value);
+}
+
+const bindTyped = value => (Number.isSafeInteger(value) ? BigInt(value) : value);
+const bindAsText = value => String(value ?? '');
+
+function assertFitsCursorWindow(row) {
+  let sizeBytes = 0;
+  for (const column in row) {
+    if (typeof row[column] === 'string') sizeBytes += Buffer.byteLength(row[column]);
+  }
+  if (sizeBytes > CURSOR_WINDOW_BYTES) throw new Error('Row too big to fit into CursorWindow');
+}
+
+/** Reports asynchronously, and errors as plain objects whose `code` is always 0. */
+function invokeCallbacks(operation, onSuccess, onError) {
+  Promise.resolve()
+    .then(operation)
+    .then(onSuccess, error => onError({ message: error.message, code: 0 }));
+}
+
+function createConnection(sqlite) {
+  const statementsBySql = new Map();
+
+  function prepareStatement(sql) {
+    if (!statementsBySql.has(sql)) {
+      assertAndroidSql(sql);
+      // Many pragmas take effect when they are compiled, so none is cached.
+      if (/^\s*PRAGMA/i.test(sql)) return sqlite.prepare(sql);
+      statementsBySql.set(sql, sqlite.prepare(sql));
+    }
+    return statementsBySql.get(sql);
+  }
+
+  function executeStatement(sql, params) {
+    const statement = prepareStatement(sql);
+    const bindValue = TYPED_BINDING_PATTERN.test(sql) ? bindTyped : bindAsText;
+    const values = params.map(value => bindValue(toBridgeValue(value)));
+    if (!statement.reader) {
+      statement.run(values);
+      return { rows: { raw: () => [] } };
+    }
+    const rows = statement.all(values);
+    rows.forEach(assertFitsCursorWindow);
+    return { rows: { raw: () => rows } };
+  }
+
+  const executeBatch = sqlite.transaction(batch => {
+    for (const [sql, params] of batch) executeStatement(sql, params);
+  });
+
+  sqlite.pragma('foreign_keys = OFF');
+  return {
+    executeSql: (sql, params, onSuccess, onError) =>
+      invokeCallbacks(() => executeStatement(sql, params), onSuccess, onError),
+    sqlBatch: (batch, onSuccess, onError) =>
+      invokeCallbacks(() => executeBatch(batch), onSuccess, onError),
+  };
+}
+
+/**
+ * react-native-sqlite-storage as it behaves on Android 8, over an in-memory database that every
+ * `openDatabase` call shares. Only INSERT, UPDATE and DELETE bind typed values; other statements
+ * bind numbers as text and null as ''.
+ */
+export function createSqliteStorageDouble() {
+  const sqlite = new Database(':memory:');
+  return {
+    openDatabase: (_options, onSuccess, onError) =>
+      invokeCallbacks(() => createConnection(sqlite), onSuccess, onError),
+  };
+}

@@ -1,0 +1,7 @@
+import { createObservableValue } from './createObservableValue.js';
+
+/** A `networkMonitor` that `setStatus({isConnected, isWifi})` drives. */
+export function createFakeNetworkMonitor(initialStatus = { isConnected: true, isWifi: true }) {
+  const { getValue, setValue, subscribe } = createObservableValue(initialStatus);
+  return { getStatus: getValue, subscribe, setStatus: setValue };
+}
