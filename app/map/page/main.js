@@ -1,0 +1,68 @@
+// The map page. components/map/TrackMap.jsx hosts it and describes each key of the state.
+import L from 'leaflet';
+import { bindEarlierTracks } from './bindEarlierTracks.js';
+import { bindViewport } from './bindViewport.js';
+import { createLiveTrack } from './createLiveTrack.js';
+import { createStore } from './createStore.js';
+import { createTileLayers } from './createTileLayers.js';
+import { connectToHost, sendToHost } from './hostBridge.js';
+import { bindPositionMarker } from './markers.js';
+import { listVertices } from './trackGeometry.js';
+import { createHighlightLayers, createTrackLayers, findPressedIndex } from './trackLayers.js';
+
+const map = L.map('map', {
+  attributionControl: false,
+  zoomControl: false,
+  preferCanvas: true,
+  fadeAnimation: false,
+  zoomSnap: 0.1,
+  maxZoom: 19,
+});
+const store = createStore(map);
+let liveTrack;
+
+function applyTheme({ theme }) {
+  for (const [name, color] of Object.entries(theme)) {
+    document.documentElement.style.setProperty(`--${name}`, color);
+  }
+}
+
+function createControls({ distanceUnitM, attribution }) {
+  const isMetric = distanceUnitM === 1000;
+  const attributionControl = L.control({ position: 'bottomright' });
+  attributionControl.onAdd = () =>
+    Object.assign(L.DomUtil.create('div', 'attribution'), { textContent: attribution });
+  return [
+    L.control.scale({ metric: isMetric, imperial: !isMetric, maxWidth: 80 }),
+    attributionControl,
+  ];
+}
+
+store.subscribe(['theme'], applyTheme);
+// The view is set before any layer is added, so that no tile is loaded for the wrong area.
+bindViewport(map, store);
+store.bindLayers(['theme', 'streetMaps'], createTileLayers);
+store.bindLayers(['distanceUnitM', 'attribution'], createControls);
+bindEarlierTracks(map, store);
+const trackKeys = ['vertices', 'colorIndexes', 'isDimmed', 'theme', 'distanceUnitM'];
+store.bindLayers(trackKeys, createTrackLayers);
+store.bindLayers([...trackKeys, 'highlight'], createHighlightLayers);
+bindPositionMarker(map, store);
+
+map.on('click', ({ layerPoint }) => {
+  const index = findPressedIndex(map, store.state.vertices, layerPoint);
+  if (index !== null) sendToHost({ type: 'trackPress', index });
+});
+
+connectToHost({
+  update({ changes: { track, ...changes } }) {
+    if (track !== undefined) changes.vertices = track ? listVertices(track) : [];
+    store.applyChanges(changes);
+  },
+  resetLiveTrack() {
+    liveTrack?.layer.remove();
+    liveTrack = createLiveTrack(map, store.state);
+    liveTrack.layer.addTo(map);
+  },
+  appendLivePoints: ({ points }) => liveTrack.appendPoints(points),
+});

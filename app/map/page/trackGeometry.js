@@ -1,0 +1,64 @@
+import { wrapLongitude } from '@lapwing/shared/calc/geo.js';
+
+/** The longitude equivalent to `lon` that is nearest to `referenceLon`. It may exceed ±180. */
+export function unwrapLongitude(lon, referenceLon) {
+  return referenceLon + wrapLongitude(lon - referenceLon);
+}
+
+/**
+ * Lists the points of `track` that have a position as `{lat, lng, distM, index, isBreak}`. The
+ * longitudes are continuous across the date line.
+ */
+export function listVertices({ lat, lon, distM, breakIndexes }) {
+  const breaks = new Set(breakIndexes);
+  const vertices = [];
+  let lng = null;
+  let isBreak = true;
+  for (let index = 0; index < lat.length; index++) {
+    isBreak ||= breaks.has(index);
+    if (lat[index] === null || lon[index] === null) continue;
+    lng = unwrapLongitude(lon[index], lng ?? lon[index]);
+    vertices.push({ lat: lat[index], lng, distM: distM?.[index] ?? null, index, isBreak });
+    isBreak = false;
+  }
+  return vertices;
+}
+
+/**
+ * Splits `vertices` into lines at breaks and where `getKey` changes, and returns a Map from key to
+ * lines. A line includes the vertex before its own, so that adjacent lines meet.
+ */
+export function groupLines(vertices, getKey) {
+  const linesByKey = new Map();
+  let line;
+  let lineKey;
+  vertices.forEach((vertex, index) => {
+    const key = getKey(vertex);
+    const startsSegment = index === 0 || vertex.isBreak;
+    if (startsSegment || key !== lineKey) {
+      line = startsSegment ? [] : [vertices[index - 1]];
+      lineKey = key;
+      if (!linesByKey.has(key)) linesByKey.set(key, []);
+      linesByKey.get(key).push(line);
+    }
+    line.push(vertex);
+  });
+  return linesByKey;
+}
+
+/** Lists `{lat, lng, unitCount}` wherever the distance passes a multiple of `unitM`. */
+export function listDistanceMarks(vertices, unitM) {
+  const measuredVertices = vertices.filter(vertex => Number.isFinite(vertex.distM));
+  const marks = [];
+  let unitCount = Math.floor(measuredVertices[0]?.distM / unitM) + 1;
+  for (let index = 1; index < measuredVertices.length; index++) {
+    const start = measuredVertices[index - 1];
+    const end = measuredVertices[index];
+    for (; unitCount * unitM <= end.distM; unitCount++) {
+      const ratio = end.isBreak ? 1 : (unitCount * unitM - start.distM) / (end.distM - start.distM);
+      const lat = start.lat + (end.lat - start.lat) * ratio;
+      marks.push({ lat, lng: start.lng + (end.lng - start.lng) * ratio, unitCount });
+    }
+  }
+  return marks;
+}
