@@ -1,0 +1,68 @@
+import { LapwingError } from '../LapwingError.js';
+import { concatBytes } from './concatBytes.js';
+import { assertFileSize } from './fileLimits.js';
+import { isFitHeader } from './fit/fitDecoder.js';
+import { createFitReader } from './fit/fitReader.js';
+import { createGzipReader, isGzip } from './gzipReader.js';
+import { createXmlReader } from './xml/xmlReader.js';
+import { isXml } from './xml/xmlText.js';
+
+// Enough for any signature, and for an XML declaration after leading whitespace.
+const HEAD_BYTE_COUNT = 512;
+
+// A download of a .gz file is sometimes compressed once more in transit.
+const MAX_GZIP_DEPTH = 2;
+
+const isZip = bytes => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 9;
+
+function selectReader(head, gzipDepth) {
+  if (head.length === 0) throw new LapwingError('empty_file', 'The file has 0 bytes');
+  if (isFitHeader(head, 0)) return createFitReader();
+  if (isGzip(head) && gzipDepth < MAX_GZIP_DEPTH) {
+    return createGzipReader(createDetectingReader(gzipDepth + 1));
+  }
+  if (isZip(head)) throw new LapwingError('zip_archive', 'The file is a ZIP archive');
+  if (isXml(head)) return createXmlReader(head);
+  throw new LapwingError('unsupported_format', 'The file has no FIT, XML or gzip signature');
+}
+
+function assertHasDrafts(result) {
+  if (result.drafts.length > 0) return result;
+  throw result.isTruncated
+    ? new LapwingError('damaged_file', 'The file is unreadable before its first activity')
+    : new LapwingError('no_activity', 'The file has no recorded points or totals');
+}
+
+function createDetectingReader(gzipDepth) {
+  let head = new Uint8Array(0);
+  let byteCount = 0;
+  let reader = null;
+
+  function startReader() {
+    reader = selectReader(head.subarray(0, HEAD_BYTE_COUNT), gzipDepth);
+    reader.write(head);
+  }
+
+  return {
+    write(bytes) {
+      assertFileSize((byteCount += bytes.length));
+      if (reader) return reader.write(bytes);
+      head = concatBytes(head, bytes);
+      if (head.length >= HEAD_BYTE_COUNT) startReader();
+    },
+
+    end() {
+      if (!reader) startReader();
+      return assertHasDrafts(reader.end());
+    },
+  };
+}
+
+/**
+ * Reads one FIT, GPX or TCX file, gzipped or not, whose format it takes from the content.
+ *
+ * Call `write(bytes)` for each chunk, then `end()`, which returns `{drafts, isTruncated}`: at least
+ * one ActivityDraft without `source`, in start order, and whether a damaged or missing part of the
+ * file was left out. Both throw a LapwingError as soon as the file is known to be unusable.
+ */
+export const createActivityFileReader = () => createDetectingReader(0);

@@ -1,0 +1,133 @@
+import { MAX_EXTRA_COUNT, MAX_LAP_COUNT, MAX_PAUSE_COUNT } from '../../constants/limits.js';
+import { SECONDS_PER_DAY } from '../../constants/time.js';
+import { appendWithinLimit } from '../fileLimits.js';
+import { addDerivedSeries } from './fitDerivedSeries.js';
+import { classifyFitSport, getDeviceName } from './fitNames.js';
+
+const FIT_EPOCH_S = Date.UTC(1989, 11, 31) / 1000;
+// Lower timestamps count seconds since the device was switched on.
+const MIN_ABSOLUTE_TIMESTAMP = 0x10000000;
+const UTC_OFFSET_STEP_S = 900;
+
+const TRANSITION_SPORT = 3;
+const TIMER_EVENT = 0;
+const TIMER_START_TYPE = 0;
+const TIMER_STOP_TYPES = [1, 4, 8, 9];
+
+const TOTAL_NAMES = [
+  ...['elapsedS', 'durationS', 'movingTimeS', 'distanceM', 'ascentM', 'descentM'],
+  ...['avgHr', 'maxHr', 'avgPowerW', 'maxPowerW', 'calories'],
+];
+
+function pickTotals(message) {
+  const { avgCadence, avgFractionalCadence = 0 } = message;
+  return {
+    ...Object.fromEntries(TOTAL_NAMES.map(name => [name, message[name] ?? null])),
+    avgCadence: avgCadence === undefined ? null : avgCadence + avgFractionalCadence,
+  };
+}
+
+// A session or lap is written at its end, which is what its timestamp holds.
+const getStartTime = ({ startTime, timestamp, elapsedS, durationS }) =>
+  startTime || timestamp - (elapsedS ?? durationS);
+
+/** Returns the sessions in start order. A recording that was cut off has none, and gets one. */
+function listSessions({ sessions, sports, laps }, times) {
+  const defaults = { sport: laps[0]?.sport, ...sports[0], timestamp: NaN };
+  if (sessions.length > 1) {
+    const sessionsByStartTime = new Map(sessions.map(session => [getStartTime(session), session]));
+    const timedSessions = [...sessionsByStartTime]
+      .map(([startTime, session]) => ({ ...session, startTime }))
+      .filter(({ startTime }) => startTime >= 0)
+      .sort((first, second) => first.startTime - second.startTime);
+    if (timedSessions.length > 0) return timedSessions;
+  }
+  const session = { ...defaults, ...sessions[0] };
+  const statedTime = session.startTime || (times[0] ?? getStartTime(session));
+  const isNearPoints = times.some(time => Math.abs(time - statedTime) < SECONDS_PER_DAY);
+  const startTime = isNearPoints ? statedTime : (times[0] ?? statedTime);
+  return startTime >= 0 ? [{ ...session, startTime }] : [];
+}
+
+function listPauses(events) {
+  const pauses = [];
+  let stopTime = null;
+  for (const { event, eventType, timestamp } of events) {
+    if (event !== TIMER_EVENT) continue;
+    if (TIMER_STOP_TYPES.includes(eventType)) stopTime ??= timestamp;
+    if (eventType !== TIMER_START_TYPE) continue;
+    if (stopTime !== null && timestamp > stopTime) {
+      appendWithinLimit(pauses, { stopTime, resumeTime: timestamp }, MAX_PAUSE_COUNT);
+    }
+    stopTime = null;
+  }
+  return pauses;
+}
+
+/** The `activity` message gives one instant on both the device's clock and the local clock. */
+function readClock({ timestamp, localTimestamp } = {}) {
+  const differenceS = localTimestamp >= MIN_ABSOLUTE_TIMESTAMP ? localTimestamp - timestamp : NaN;
+  if (Number.isNaN(differenceS)) return { epochS: FIT_EPOCH_S, utcOffsetS: null };
+  if (timestamp < MIN_ABSOLUTE_TIMESTAMP) {
+    return { epochS: FIT_EPOCH_S + differenceS, utcOffsetS: 0 };
+  }
+  // Apps that do not know the offset write the same time twice, so 0 says nothing.
+  const utcOffsetS = Math.round(differenceS / UTC_OFFSET_STEP_S) * UTC_OFFSET_STEP_S || null;
+  return { epochS: FIT_EPOCH_S, utcOffsetS };
+}
+
+/** Divides the points and laps among the sessions: each takes those before the next one starts. */
+function splitIntoLegs(sessions, times, laps) {
+  let endIndex = 0;
+  return sessions.map((session, index) => {
+    const fromTime = index === 0 ? -Infinity : session.startTime;
+    const toTime = sessions[index + 1]?.startTime ?? Infinity;
+    const startIndex = endIndex;
+    while (endIndex < times.length && times[endIndex] < toTime) endIndex++;
+    const legLaps = [];
+    for (const lap of laps) {
+      const lapStartTime = getStartTime(lap);
+      if (!(lapStartTime >= fromTime && lapStartTime < toTime)) continue;
+      const startS = Math.max(0, lapStartTime - session.startTime);
+      appendWithinLimit(legLaps, { ...pickTotals(lap), startS }, MAX_LAP_COUNT);
+    }
+    return { session, toTime, startIndex, endIndex, laps: legLaps };
+  });
+}
+
+function isActivityLeg({ session, startIndex, endIndex }, _, legs) {
+  if (session.sport === TRANSITION_SPORT && legs.length > 1) return false;
+  return endIndex > startIndex || session.durationS > 0 || session.elapsedS > 0;
+}
+
+/** Returns one draft for each session of a decoded file, transitions left out. */
+export function buildFitDrafts(messages, builder) {
+  addDerivedSeries(builder, messages);
+  const times = builder.getValues('t');
+  const pauses = listPauses(messages.events);
+  const { epochS, utcOffsetS } = readClock(messages.activities[0]);
+  const [workout] = messages.workouts;
+  const legs = splitIntoLegs(listSessions(messages, times), times, messages.laps);
+
+  return legs.filter(isActivityLeg).map(({ session, toTime, startIndex, endIndex, laps }) => {
+    const { startTime } = session;
+    const { title, ...sportFields } = classifyFitSport(session);
+    return {
+      ...sportFields,
+      ...builder.takeSeries(startTime, startIndex, endIndex),
+      startTimeMs: (epochS + startTime) * 1000,
+      utcOffsetS,
+      title: workout?.name ?? title,
+      notes: workout?.notes,
+      rpe: session.rpe ? Math.round(session.rpe) : null,
+      deviceName: getDeviceName(messages.fileIds[0]),
+      weatherTempC: messages.weatherReports[0]?.tempC,
+      deviceTotals: pickTotals(session),
+      laps,
+      pauses: pauses
+        .filter(({ stopTime, resumeTime }) => stopTime >= startTime && resumeTime < toTime)
+        .map(pause => ({ startS: pause.stopTime - startTime, endS: pause.resumeTime - startTime })),
+      extras: session.extras?.slice(0, MAX_EXTRA_COUNT),
+    };
+  });
+}

@@ -1,0 +1,90 @@
+import { LapwingError } from '../../LapwingError.js';
+import { SeriesBuilder } from '../SeriesBuilder.js';
+import { MAX_FILE_POINT_COUNT, appendWithinLimit } from '../fileLimits.js';
+import { formatLabel } from '../labels.js';
+import { createFitDecoder } from './fitDecoder.js';
+import { buildFitDrafts } from './fitDrafts.js';
+import { FIELD_READERS, getTypeNumber } from './fitFields.js';
+import { MESSAGES, RECORD_FIELDS, RECORD_MESSAGE_NUMBER } from './fitProfile.js';
+import { createRecordCollector } from './fitRecords.js';
+
+// For each kind of message other than `record`.
+const MAX_MESSAGE_COUNT = 200_000;
+const MAX_SESSION_COUNT = 200;
+
+const ACTIVITY_FILE_TYPE = 4;
+const ERROR_CODES_BY_FILE_TYPE = { 5: 'workout_file', 6: 'course_file', 34: 'course_file' };
+
+function assertActivityFile({ type = ACTIVITY_FILE_TYPE }) {
+  if (type === ACTIVITY_FILE_TYPE) return;
+  const code = ERROR_CODES_BY_FILE_TYPE[type] ?? 'no_activity';
+  throw new LapwingError(code, `FIT file type ${type} is not activity (${ACTIVITY_FILE_TYPE})`);
+}
+
+const getDeveloperFieldKey = ({ developerIndex, number }) => `${developerIndex}:${number}`;
+
+function describeDeveloperField({ typeByte, name, unit = null, scale, valueOffset = 0 }) {
+  if (typeByte === undefined || !name) return undefined;
+  return {
+    type: getTypeNumber(typeByte),
+    profile: { kind: 'scalar', label: formatLabel(name), unit, scale: scale || 1, valueOffset },
+  };
+}
+
+function readMessage(view, messageOffset, fields, isLittleEndian) {
+  const message = {};
+  for (const field of fields) {
+    const { kind, name, label, unit, scale, valueOffset } = field.profile;
+    const raw = FIELD_READERS[kind](view, messageOffset + field.offset, field, isLittleEndian);
+    if (raw === undefined) continue;
+    const value = kind === 'scalar' ? raw / scale - valueOffset : raw;
+    if (name) message[name] = value;
+    if (label && value !== 0) (message.extras ??= []).push({ key: label, value, unit });
+  }
+  return message;
+}
+
+/** See `createActivityFileReader` for the interface. */
+export function createFitReader() {
+  const builder = new SeriesBuilder(MAX_FILE_POINT_COUNT);
+  const { createRecordReader } = createRecordCollector(builder);
+  const messages = Object.fromEntries(Object.values(MESSAGES).map(({ listName }) => [listName, []]));
+  const developerFieldsByKey = new Map();
+
+  function addMessage(listName, message) {
+    const limit = listName === 'sessions' ? MAX_SESSION_COUNT : MAX_MESSAGE_COUNT;
+    appendWithinLimit(messages[listName], message, limit);
+    if (listName === 'fileIds') assertActivityFile(messages.fileIds[0]);
+    if (listName === 'fieldDescriptions') {
+      developerFieldsByKey.set(getDeveloperFieldKey(message), describeDeveloperField(message));
+    }
+  }
+
+  const listKnownFields = ({ fields, developerFields }, profileFields) =>
+    [
+      ...fields.map(field => ({ ...field, profile: profileFields[field.number] })),
+      ...developerFields.map(field => ({
+        ...field,
+        ...developerFieldsByKey.get(getDeveloperFieldKey(field)),
+      })),
+    ].filter(field => field.profile);
+
+  const decoder = createFitDecoder(definition => {
+    if (definition.messageNumber === RECORD_MESSAGE_NUMBER) {
+      return createRecordReader(definition, listKnownFields(definition, RECORD_FIELDS));
+    }
+    const messageProfile = MESSAGES[definition.messageNumber];
+    if (!messageProfile) return null;
+    const fields = listKnownFields(definition, messageProfile.fields);
+    return (view, messageOffset, timestamp) => {
+      const message = readMessage(view, messageOffset, fields, definition.isLittleEndian);
+      message.timestamp = timestamp;
+      addMessage(messageProfile.listName, message);
+    };
+  });
+
+  return {
+    write: decoder.write,
+    end: () => ({ drafts: buildFitDrafts(messages, builder), isTruncated: decoder.isTruncated() }),
+  };
+}

@@ -1,0 +1,54 @@
+import { Gunzip } from 'fflate';
+import { LapwingError } from '../LapwingError.js';
+import { createFileSizeError } from './fileLimits.js';
+
+// Deflate expands at most 1,032-fold, so this bounds the output of one push to about 16 MB.
+const INPUT_SLICE_BYTE_COUNT = 16_384;
+
+// Activity files expand 3- to 40-fold. A far higher ratio shows a decompression bomb long before
+// its output reaches the size limit.
+const MAX_EXPANSION_RATIO = 200;
+const EXPANSION_ALLOWANCE_BYTE_COUNT = 8 * 2 ** 20;
+
+export const isGzip = bytes => bytes[0] === 0x1f && bytes[1] === 0x8b;
+
+/** Decompresses a gzip stream into `contentReader`. */
+export function createGzipReader(contentReader) {
+  let inputByteCount = 0;
+  let outputByteCount = 0;
+  let streamError = null;
+  const outputChunks = [];
+  const gunzip = new Gunzip(bytes => outputChunks.push(bytes));
+
+  function inflateSlice(slice, isLast) {
+    try {
+      gunzip.push(slice, isLast);
+    } catch (error) {
+      streamError = error;
+    }
+    inputByteCount += slice.length;
+    for (const bytes of outputChunks.splice(0)) {
+      outputByteCount += bytes.length;
+      if (outputByteCount > EXPANSION_ALLOWANCE_BYTE_COUNT + MAX_EXPANSION_RATIO * inputByteCount) {
+        throw createFileSizeError(`${inputByteCount} gzip bytes expand to ${outputByteCount}`);
+      }
+      contentReader.write(bytes);
+    }
+  }
+
+  return {
+    write(bytes) {
+      for (let offset = 0; offset < bytes.length && !streamError; ) {
+        inflateSlice(bytes.subarray(offset, (offset += INPUT_SLICE_BYTE_COUNT)), false);
+      }
+    },
+
+    end() {
+      if (!streamError) inflateSlice(new Uint8Array(0), true);
+      if (streamError && outputByteCount === 0) {
+        throw new LapwingError('damaged_file', `Invalid gzip stream: ${streamError.message}`);
+      }
+      return contentReader.end();
+    },
+  };
+}

@@ -1,0 +1,137 @@
+import { MAX_PAUSE_COUNT, MAX_POINT_COUNT } from '../../constants/limits.js';
+import { SeriesBuilder } from '../SeriesBuilder.js';
+import { appendWithinLimit } from '../fileLimits.js';
+import { formatLabel } from '../labels.js';
+import { defineElement, defineLeaf } from './xmlElements.js';
+import { parseNumber } from './xmlText.js';
+import { createTimeSequenceParser, parseTime } from './xmlTime.js';
+
+/** Gives untimed points between timed ones evenly spaced times, and returns the timed range. */
+function interpolateTimes(times, startIndex, endIndex) {
+  let firstIndex = -1;
+  let lastIndex = -1;
+  for (let index = startIndex; index < endIndex; index++) {
+    if (times[index] !== times[index]) continue;
+    if (firstIndex < 0) firstIndex = lastIndex = index;
+    for (let gapIndex = lastIndex + 1; gapIndex < index; gapIndex++) {
+      const fraction = (gapIndex - lastIndex) / (index - lastIndex);
+      times[gapIndex] = times[lastIndex] + fraction * (times[index] - times[lastIndex]);
+    }
+    lastIndex = index;
+  }
+  return firstIndex < 0 ? null : [firstIndex, lastIndex + 1];
+}
+
+/** Removes the points that cannot be given a time, and returns the new segment start indexes. */
+function removeUntimedPoints(builder, segmentStartIndexes) {
+  const times = builder.getValues('t');
+  const startIndexes = [];
+  let pointCount = 0;
+  segmentStartIndexes.forEach((startIndex, index) => {
+    const endIndex = segmentStartIndexes[index + 1] ?? times.length;
+    const range = interpolateTimes(times, startIndex, endIndex);
+    if (!range) return;
+    if (range[0] > pointCount) {
+      for (const { values } of builder.columns.values()) values.copyWithin(pointCount, ...range);
+    }
+    startIndexes.push(pointCount);
+    pointCount += range[1] - range[0];
+  });
+  builder.pointCount = pointCount;
+  return startIndexes;
+}
+
+/** Collects the track points of a GPX or TCX activity. */
+export class TrackCollector {
+  constructor() {
+    this.parseTime = createTimeSequenceParser();
+    this.startTrack();
+  }
+
+  startTrack() {
+    this.builder = new SeriesBuilder(MAX_POINT_COUNT);
+    this.timeColumn = this.builder.getColumn('t');
+    this.segmentStartIndexes = [0];
+    this.pointIndex = -1;
+    this.completePointCount = 0;
+    this.firstTime = null;
+  }
+
+  startSegment() {
+    const { pointCount } = this.builder;
+    if (pointCount === this.segmentStartIndexes.at(-1)) return;
+    appendWithinLimit(this.segmentStartIndexes, pointCount, MAX_PAUSE_COUNT);
+  }
+
+  /** Returns a function that parses text into the current point's value in one column. */
+  createColumnWriter(getColumn) {
+    let builder = null;
+    let column = null;
+    return text => {
+      const value = parseNumber(text);
+      if (value !== value) return;
+      if (builder !== this.builder) column = getColumn((builder = this.builder));
+      if (column !== null) column.values[this.pointIndex] = value;
+    };
+  }
+
+  createSeriesWriter(seriesName) {
+    return this.createColumnWriter(builder => builder.getColumn(seriesName));
+  }
+
+  /**
+   * Describes the point element. `seriesNames` maps local names, at any depth, to series. Any other
+   * element that holds a number and is not in `children` becomes a custom series.
+   */
+  definePointElement({ seriesNames, children: otherChildren, onOpen }) {
+    const children = { ...otherChildren };
+    for (const [localName, seriesName] of Object.entries(seriesNames)) {
+      const onClose = this.createSeriesWriter(seriesName);
+      children[localName] = defineElement({ onClose, children: { value: defineLeaf(onClose) } });
+    }
+    const getOtherChild = localName => {
+      const getColumn = builder => builder.getCustomColumn(formatLabel(localName));
+      return defineElement({ children, getOtherChild, onClose: this.createColumnWriter(getColumn) });
+    };
+    const time = defineLeaf(text => {
+      this.firstTime ??= parseTime(text);
+      this.timeColumn.values[this.pointIndex] = this.parseTime(text);
+    });
+    return defineElement({
+      children: { ...children, time },
+      getOtherChild,
+      onOpen: getAttributes => {
+        this.pointIndex = this.builder.addPoint();
+        onOpen?.(getAttributes);
+      },
+      onClose: () => this.completePointCount++,
+    });
+  }
+
+  /**
+   * Ends the track. Returns its earliest and latest time in seconds since 1970 (infinite without
+   * timed points), and `getDraftFields(startTimeS)`, to be called once.
+   */
+  finishTrack() {
+    const { builder, firstTime } = this;
+    builder.pointCount = this.completePointCount;
+    const breakIndexes = removeUntimedPoints(builder, this.segmentStartIndexes).slice(1);
+    const times = builder.getValues('t');
+    let minTimeS = Infinity;
+    let maxTimeS = -Infinity;
+    for (let index = 0; index < times.length; index++) {
+      if (times[index] < minTimeS) minTimeS = times[index];
+      if (times[index] > maxTimeS) maxTimeS = times[index];
+    }
+    const getDraftFields = startTimeS => ({
+      ...builder.takeSeries(startTimeS),
+      startTimeMs: Math.round(startTimeS * 1000),
+      utcOffsetS: firstTime?.utcOffsetS ?? null,
+      breakIndexes,
+      pauses: breakIndexes
+        .map(index => ({ startS: times[index - 1], endS: times[index] }))
+        .filter(({ startS, endS }) => endS > startS),
+    });
+    return { firstTimeS: times[0], minTimeS, maxTimeS, getDraftFields };
+  }
+}

@@ -1,0 +1,116 @@
+import { LapwingError } from '../../LapwingError.js';
+import { MAX_LAP_COUNT } from '../../constants/limits.js';
+import { MAX_FILE_POINT_COUNT, appendWithinLimit, assertPointCount } from '../fileLimits.js';
+import { TrackCollector } from './TrackCollector.js';
+import { buildTcxDraft } from './tcxDrafts.js';
+import { defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
+import { parseNumber, parseText } from './xmlText.js';
+import { parseTime } from './xmlTime.js';
+
+const MAX_ACTIVITY_COUNT = 10_000;
+// Keeps the sums of lap totals finite.
+const MAX_LAP_TOTAL = 1e9;
+
+const SERIES_NAMES = {
+  latitudedegrees: 'lat',
+  longitudedegrees: 'lon',
+  altitudemeters: 'eleM',
+  distancemeters: 'distM',
+  heartratebpm: 'hr',
+  cadence: 'cadence',
+  runcadence: 'cadence',
+  speed: 'speedMps',
+  watts: 'powerW',
+  power: 'powerW',
+  temperature: 'tempC',
+};
+
+const LAP_TOTAL_NAMES = {
+  totaltimeseconds: 'durationS',
+  distancemeters: 'distanceM',
+  calories: 'calories',
+  averageheartratebpm: 'avgHr',
+  maximumheartratebpm: 'maxHr',
+  cadence: 'avgCadence',
+  avgruncadence: 'avgCadence',
+  avgwatts: 'avgPowerW',
+  maxwatts: 'maxPowerW',
+  steps: 'stepCount',
+};
+
+/** The elements inside an `Activity` that hold laps and points. */
+function defineLapElements(track, getLaps) {
+  let lapTrackCount = 0;
+  const trackpoint = track.definePointElement({ seriesNames: SERIES_NAMES });
+  // Devices start another `Track` inside a lap after each pause.
+  const trackElement = defineElement({
+    onOpen: () => lapTrackCount++ > 0 && track.startSegment(),
+    children: { trackpoint },
+  });
+  const children = { track: trackElement, trackpoint };
+  for (const [localName, totalName] of Object.entries(LAP_TOTAL_NAMES)) {
+    const onClose = text => {
+      const value = parseNumber(text);
+      if (value >= 0 && value < MAX_LAP_TOTAL) getLaps().at(-1)[totalName] = value;
+    };
+    children[localName] = defineElement({ onClose, children: { value: defineLeaf(onClose) } });
+  }
+  const onOpen = getAttributes => {
+    lapTrackCount = 0;
+    appendWithinLimit(getLaps(), { startTime: parseTime(getAttributes().StartTime) }, MAX_LAP_COUNT);
+  };
+  return { lap: defineAncestor({ onOpen, children }), track: trackElement };
+}
+
+/** Reads the elements of a TCX file, each of whose `Activity` elements is one activity. */
+export function createTcxDocument() {
+  const track = new TrackCollector();
+  const drafts = [];
+  let activity = null;
+  let filePointCount = 0;
+  let errorCode = null;
+
+  function startActivity(getAttributes) {
+    activity = { sportName: parseText(getAttributes().Sport), laps: [] };
+    track.startTrack();
+  }
+
+  function finishActivity() {
+    assertPointCount((filePointCount += track.completePointCount), MAX_FILE_POINT_COUNT);
+    const draft = buildTcxDraft(activity, track.finishTrack());
+    if (draft) appendWithinLimit(drafts, draft, MAX_ACTIVITY_COUNT);
+    else if (track.completePointCount > 0) errorCode = 'no_times';
+    activity = null;
+  }
+
+  const defineText = key => defineLeaf(text => (activity[key] ??= parseText(text)));
+  const defineRefusal = code => defineElement({ onOpen: () => (errorCode ??= code) });
+
+  const rootElement = defineAncestor({
+    children: {
+      course: defineRefusal('course_file'),
+      workout: defineRefusal('workout_file'),
+      activity: defineElement({
+        onOpen: startActivity,
+        onClose: finishActivity,
+        children: {
+          ...defineLapElements(track, () => activity.laps),
+          id: defineLeaf(text => (activity.id = parseTime(text))),
+          notes: defineText('notes'),
+          creator: defineElement({ children: { name: defineText('deviceName') } }),
+          training: defineAncestor({ children: { name: defineText('planName') } }),
+        },
+      }),
+    },
+  });
+
+  function buildDrafts() {
+    if (activity) finishActivity();
+    if (drafts.length === 0 && errorCode) {
+      throw new LapwingError(errorCode, 'The TCX has no Activity element with times');
+    }
+    return drafts.sort((first, second) => first.startTimeMs - second.startTimeMs);
+  }
+
+  return { rootElement, buildDrafts };
+}

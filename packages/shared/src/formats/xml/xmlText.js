@@ -1,0 +1,46 @@
+import { decode } from 'saxen';
+import { LapwingError } from '../../LapwingError.js';
+
+/** Follows appendix F of the XML specification: the byte pattern, then the declaration. */
+function getEncoding(head) {
+  if ((head[0] === 0xff && head[1] === 0xfe) || (head[0] > 0 && head[1] === 0)) return 'utf-16le';
+  if ((head[0] === 0xfe && head[1] === 0xff) || (head[0] === 0 && head[1] > 0)) return 'utf-16be';
+  const declaration = /^\s*<\?xml[^>]*encoding\s*=\s*["'](?!utf)([\w.:-]+)/i;
+  return declaration.exec(String.fromCharCode(...head))?.[1] ?? 'utf-8';
+}
+
+/** Returns a TextDecoder for the document that starts with the bytes `head`. */
+export function createXmlTextDecoder(head) {
+  const encoding = getEncoding(head);
+  try {
+    return new TextDecoder(encoding);
+  } catch (cause) {
+    const options = { details: { encoding }, cause };
+    throw new LapwingError('unsupported_encoding', `Unknown encoding ${encoding}`, options);
+  }
+}
+
+export const isXml = head => /^\s*(<|$)/.test(createXmlTextDecoder(head).decode(head));
+
+// saxen's `decode` truncates code points above U+FFFF, which is where emoji are.
+const decodeSupplementaryCharacters = text =>
+  text.replace(/&#(x[\da-f]{5,6}|\d{5,7});/gi, (reference, digits) => {
+    const codePoint = Number(`0${digits}`);
+    return codePoint > 0xffff && codePoint <= 0x10ffff
+      ? String.fromCodePoint(codePoint)
+      : reference;
+  });
+
+/** Returns raw XML content as plain text, or null when it is blank. */
+export function parseText(rawText = '') {
+  const text = decode(decodeSupplementaryCharacters(rawText));
+  return text.replace(/\r\n?/g, '\n').replaceAll('\0', '').trim() || null;
+}
+
+/** Returns NaN unless `text` is a finite number, with a decimal point or a decimal comma. */
+export function parseNumber(text = '') {
+  let value = +text;
+  if (value !== value) value = +text.replace(',', '.');
+  if (value === 0) return text.trim() === '' ? NaN : 0;
+  return value - value === 0 ? value : NaN;
+}

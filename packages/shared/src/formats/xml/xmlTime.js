@@ -1,0 +1,45 @@
+import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '../../constants/limits.js';
+import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../../constants/time.js';
+import { parseNumber } from './xmlText.js';
+
+const TIME_PATTERN =
+  /^(\s*(\d{4})[-/](\d\d?)[-/](\d\d?)[T ](\d\d?):(\d\d?):?)(\d\d?(?:[.,]\d*)?)?( ?(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?Z?\s*)$/i;
+
+/**
+ * Parses an xsd:dateTime as `{timeS, utcOffsetS}`, with `timeS` in seconds since 1970. A time
+ * without a zone is UTC, as GPX defines it. Returns null for an invalid or implausible time.
+ */
+export function parseTime(text = '') {
+  const match = TIME_PATTERN.exec(text);
+  if (!match) return null;
+  const [, prefix, year, month, day, hour, minute, second = '0', suffix, sign] = match;
+  const [offsetHours = 0, offsetMinutes = 0] = match.slice(10);
+  if (month < 1 || month > 12 || day < 1 || day > 31 || hour > 24 || minute > 59) return null;
+  const offsetS =
+    (sign === '-' ? -1 : 1) * (offsetHours * SECONDS_PER_HOUR + offsetMinutes * SECONDS_PER_MINUTE);
+  const minuteTimeMs = Date.UTC(year, month - 1, day, hour, minute) - offsetS * 1000;
+  if (year < 1970 || minuteTimeMs < MIN_START_TIME_MS || minuteTimeMs >= MAX_START_TIME_MS) {
+    return null;
+  }
+  const minuteTimeS = minuteTimeMs / 1000;
+  // An offset of 0 says that the time is in UTC, not that the athlete was.
+  const utcOffsetS = offsetS || null;
+  return { timeS: minuteTimeS + parseNumber(second), utcOffsetS, minuteTimeS, prefix, suffix };
+}
+
+/**
+ * Returns a function that gives `parseTime(text).timeS`, or NaN. It parses only the seconds while
+ * consecutive times share their minute.
+ */
+export function createTimeSequenceParser() {
+  let previous = null;
+  return text => {
+    if (previous !== null && text.startsWith(previous.prefix) && text.endsWith(previous.suffix)) {
+      const second = +text.slice(previous.prefix.length, text.length - previous.suffix.length);
+      if (second > 0 && second < SECONDS_PER_MINUTE) return previous.minuteTimeS + second;
+    }
+    const time = parseTime(text);
+    previous = time?.prefix.endsWith(':') ? time : null;
+    return time?.timeS ?? NaN;
+  };
+}
