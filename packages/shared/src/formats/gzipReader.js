@@ -38,7 +38,7 @@ export function createGzipReader(contentReader) {
 
   return {
     write(bytes) {
-      for (let offset = 0; offset < bytes.length && !streamError; ) {
+      for (let offset = 0; offset < bytes.length && !streamError;) {
         inflateSlice(bytes.subarray(offset, (offset += INPUT_SLICE_BYTE_COUNT)), false);
       }
     },

@@ -38,13 +38,16 @@ export function readNumber(view, offset, type, isLittleEndian) {
   }
 }
 
-const getBytes = (view, offset, size) => new Uint8Array(view.buffer, view.byteOffset + offset, size);
+const getBytes = (view, offset, size) =>
+  new Uint8Array(view.buffer, view.byteOffset + offset, size);
 
 function readString(view, offset, { type, size }) {
   if (type !== STRING_TYPE) return undefined;
   const bytes = getBytes(view, offset, size);
   const length = bytes.findIndex(byte => byte === 0 || byte === 0xff);
-  return new TextDecoder().decode(bytes.subarray(0, length < 0 ? size : length)).trim() || undefined;
+  return (
+    new TextDecoder().decode(bytes.subarray(0, length < 0 ? size : length)).trim() || undefined
+  );
 }
 
 function readArray(view, offset, { type, size }, isLittleEndian) {

@@ -48,7 +48,9 @@ function readMessage(view, messageOffset, fields, isLittleEndian) {
 export function createFitReader() {
   const builder = new SeriesBuilder(MAX_FILE_POINT_COUNT);
   const { createRecordReader } = createRecordCollector(builder);
-  const messages = Object.fromEntries(Object.values(MESSAGES).map(({ listName }) => [listName, []]));
+  const messages = Object.fromEntries(
+    Object.values(MESSAGES).map(({ listName }) => [listName, []]),
+  );
   const developerFieldsByKey = new Map();
 
   function addMessage(listName, message) {

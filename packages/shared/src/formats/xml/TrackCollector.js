@@ -91,7 +91,11 @@ export class TrackCollector {
     }
     const getOtherChild = localName => {
       const getColumn = builder => builder.getCustomColumn(formatLabel(localName));
-      return defineElement({ children, getOtherChild, onClose: this.createColumnWriter(getColumn) });
+      return defineElement({
+        children,
+        getOtherChild,
+        onClose: this.createColumnWriter(getColumn),
+      });
     };
     const time = defineLeaf(text => {
       this.firstTime ??= parseTime(text);

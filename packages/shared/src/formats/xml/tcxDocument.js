@@ -57,7 +57,11 @@ function defineLapElements(track, getLaps) {
   }
   const onOpen = getAttributes => {
     lapTrackCount = 0;
-    appendWithinLimit(getLaps(), { startTime: parseTime(getAttributes().StartTime) }, MAX_LAP_COUNT);
+    appendWithinLimit(
+      getLaps(),
+      { startTime: parseTime(getAttributes().StartTime) },
+      MAX_LAP_COUNT,
+    );
   };
   return { lap: defineAncestor({ onOpen, children }), track: trackElement };
 }

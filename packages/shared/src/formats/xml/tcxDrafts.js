@@ -29,8 +29,7 @@ export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }
   const { laps, sportName, planName, id, notes, deviceName } = activity;
   const hasPoints = firstTimeS !== undefined;
   const isPlausible = time =>
-    time &&
-    (!hasPoints || (time.timeS > firstTimeS - SECONDS_PER_DAY && time.timeS <= maxTimeS));
+    time && (!hasPoints || (time.timeS > firstTimeS - SECONDS_PER_DAY && time.timeS <= maxTimeS));
   const statedStart = hasPoints ? laps[0]?.startTime : (laps[0]?.startTime ?? id);
   const startTimeS = isPlausible(statedStart) ? statedStart.timeS : firstTimeS;
   const totals = combineLapTotals(laps);

@@ -68,16 +68,16 @@ function createParser(rootElement, state) {
 export function createXmlReader(head) {
   const decoder = createXmlTextDecoder(head);
   const state = { lengthSinceTag: 0, isMalformed: false };
-  const documents = [];
+  let document = null;
 
   function openDocument(rootName) {
+    if (document) return undefined;
     const createDocument = DOCUMENT_FACTORIES.get(rootName.toLowerCase());
-    if (!createDocument && documents.length > 0) return undefined;
     if (!createDocument) {
       throw new LapwingError('unsupported_format', `Unknown root element ${rootName.slice(0, 40)}`);
     }
-    documents.push(createDocument());
-    return documents.at(-1).rootElement;
+    document = createDocument();
+    return document.rootElement;
   }
 
   const parser = createParser(defineElement({ getOtherChild: openDocument }), state);
@@ -95,7 +95,7 @@ export function createXmlReader(head) {
 
     end() {
       parser.end();
-      const drafts = documents.flatMap(document => document.buildDrafts(state.isMalformed));
+      const drafts = document?.buildDrafts(state.isMalformed) ?? [];
       return { drafts, isTruncated: state.isMalformed };
     },
   };
