@@ -2,3 +2,5 @@ export const SECONDS_PER_MINUTE = 60;
 export const SECONDS_PER_HOUR = 3600;
 export const SECONDS_PER_DAY = 86_400;
 export const MILLISECONDS_PER_DAY = 86_400_000;
+
+export const UNDO_WINDOW_MS = 10_000;

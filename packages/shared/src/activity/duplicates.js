@@ -1,0 +1,62 @@
+import { computeDistanceM } from '../calc/geo.js';
+
+export const START_TOLERANCE_MS = 60_000;
+export const FIX_TOLERANCE_MS = 10_000;
+const DISTANCE_TOLERANCE = 0.02;
+const FIX_TOLERANCE_M = 5;
+
+/** The time of a route's `firstFix` or `lastFix`; null without a route. */
+export function getFixTimeMs({ startTimeMs, route }, fixName) {
+  return route && Math.round(startTimeMs + route[fixName].t * 1000);
+}
+
+function hasSameSource(record, stored) {
+  return record.sourceIds.some(sourceId => stored.sourceIds.includes(sourceId));
+}
+
+// Both the measured and the corrected values count, so a correction never admits a second copy.
+function hasSameStartAndDistance({ measurement, sport }, stored) {
+  const { distanceM } = measurement.totals;
+  const isSameStart = startTimeMs =>
+    startTimeMs !== null && Math.abs(startTimeMs - measurement.startTimeMs) <= START_TOLERANCE_MS;
+  const isSameDistance = storedDistanceM => {
+    if (storedDistanceM === null) return false;
+    const largerDistanceM = Math.max(storedDistanceM, distanceM);
+    if (largerDistanceM === 0) return [stored.sport, stored.measurement.sport].includes(sport);
+    return Math.abs(storedDistanceM - distanceM) <= DISTANCE_TOLERANCE * largerDistanceM;
+  };
+  return (
+    [stored.measurement.startTimeMs, stored.editedStartTimeMs].some(isSameStart) &&
+    [stored.measurement.totals.distanceM, stored.editedDistanceM].some(isSameDistance)
+  );
+}
+
+function hasSameEndpoints({ measurement: first }, { measurement: second }) {
+  if (!first.route || !second.route) return false;
+  return ['firstFix', 'lastFix'].every(fixName => {
+    const [a, b] = [first.route[fixName], second.route[fixName]];
+    return (
+      Math.abs(getFixTimeMs(first, fixName) - getFixTimeMs(second, fixName)) <= FIX_TOLERANCE_MS &&
+      computeDistanceM(a.lat, a.lon, b.lat, b.lon) <= FIX_TOLERANCE_M
+    );
+  });
+}
+
+const RULES = [
+  ['same_source', hasSameSource],
+  ['same_start_and_distance', hasSameStartAndDistance],
+  ['same_endpoints', hasSameEndpoints],
+];
+
+/** The candidate that holds the same workout as `record`, preferring one that is not deleted. */
+export function findDuplicate(record, candidates) {
+  for (const deleted of [false, true]) {
+    for (const [reason, isMatch] of RULES) {
+      const match = candidates.find(
+        stored => stored.deleted === deleted && isMatch(record, stored),
+      );
+      if (match) return { record: match, reason };
+    }
+  }
+  return null;
+}

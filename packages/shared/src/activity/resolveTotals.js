@@ -1,0 +1,52 @@
+import { roundOrNull } from '../calc/rounding.js';
+import { MAX_DISTANCE_M, MAX_DURATION_S } from '../constants/limits.js';
+import { SERIES_DEFINITIONS } from '../constants/series.js';
+import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
+import { SECONDS_PER_DAY } from '../constants/time.js';
+
+const MAX_UNCONFIRMED_DURATION_S = 7 * SECONDS_PER_DAY;
+const MAX_CLIMB_RATE_MPS = 10;
+const MAX_CALORIES_PER_S = 2;
+
+// A device total of 0 is believed only when the points give nothing better.
+function chooseTotal(deviceValue, maxValue, computedValue = null) {
+  if (deviceValue > 0 && deviceValue <= maxValue) return deviceValue;
+  return computedValue ?? (deviceValue === 0 ? 0 : null);
+}
+
+function resolveTimes(device, computed, getPausedTimeS) {
+  const pointSpanS = computed.elapsedS <= MAX_DURATION_S ? computed.elapsedS : 0;
+  const maxTimeS = Math.max(MAX_UNCONFIRMED_DURATION_S, 1.1 * pointSpanS);
+  const elapsedS = chooseTotal(device.elapsedS, maxTimeS, pointSpanS || computed.movingTimeS) ?? 0;
+  const durationS = chooseTotal(device.durationS, maxTimeS, elapsedS - getPausedTimeS(elapsedS));
+  const movingTimeS = computed.movingTimeS ?? chooseTotal(device.movingTimeS, durationS, durationS);
+  return {
+    elapsedS: Math.round(Math.max(elapsedS, durationS)),
+    durationS: Math.round(durationS),
+    movingTimeS: Math.round(Math.min(movingTimeS, durationS)),
+  };
+}
+
+/** The totals of an activity or lap: the device's where plausible, else those computed from points. */
+export function resolveTotals({ device, computed, sport, getPausedTimeS }) {
+  const times = resolveTimes(device, computed, getPausedTimeS);
+  const resolveTotal = (name, maxValue, decimalCount) =>
+    roundOrNull(chooseTotal(device[name], maxValue, computed[name]), decimalCount);
+  const getRateLimit = maxRate => (times.elapsedS > 0 ? maxRate * times.elapsedS : Infinity);
+  const maxDistanceM = Math.min(MAX_DISTANCE_M, getRateLimit(IMPOSSIBLE_SPEED_MPS[sport]));
+  const { hr, powerW, cadence } = SERIES_DEFINITIONS;
+  // Without samples, a device's power of 0 means that there was no power meter.
+  const resolvePower = name => resolveTotal(name, powerW.max) || roundOrNull(computed[name]);
+  return {
+    ...times,
+    distanceM: resolveTotal('distanceM', maxDistanceM, 2) ?? 0,
+    ascentM: resolveTotal('ascentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),
+    descentM: resolveTotal('descentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),
+    avgHr: resolveTotal('avgHr', hr.max) || null,
+    maxHr: resolveTotal('maxHr', hr.max) || null,
+    avgPowerW: resolvePower('avgPowerW'),
+    maxPowerW: resolvePower('maxPowerW'),
+    avgCadence: resolveTotal('avgCadence', cadence.max, 1) || null,
+    calories: resolveTotal('calories', getRateLimit(MAX_CALORIES_PER_S)) || null,
+  };
+}

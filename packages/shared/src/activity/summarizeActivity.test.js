@@ -1,0 +1,87 @@
+import { buildDraft, buildSeries, buildTrackDraft } from '@lapwing/test/support/buildDraft.js';
+import { expect, test } from 'vitest';
+import { validateDraft } from '../schemas/activityDraft.js';
+import { summarizeActivity } from './summarizeActivity.js';
+
+const DEVICE_OFFSET_S = -18_000;
+const measureDraft = draft =>
+  summarizeActivity(validateDraft(draft), () => DEVICE_OFFSET_S).measurement;
+const measureTrack = fields => measureDraft(buildTrackDraft(fields));
+const measureSeries = series =>
+  measureDraft(buildDraft({ durationS: null, distanceM: null, series }));
+
+test('a pause adds no time, distance or ascent', () => {
+  const { totals } = measureTrack({
+    pauses: [{ startS: 100, endS: 300 }],
+    getPoint: t => ({ eleM: t < 200 ? 10 : 90 }),
+  });
+  expect(totals).toMatchObject({ elapsedS: 600, durationS: 400, movingTimeS: 400, ascentM: 0 });
+  expect(totals.distanceM).toBeCloseTo(1200, 0);
+});
+
+test('an impossible jump and the position 0,0 add no distance', () => {
+  const outliersByTime = { 100: { lat: 52 }, 200: { lat: 0, lon: 0 } };
+  expect(measureTrack({ getPoint: t => outliersByTime[t] }).totals.distanceM).toBeCloseTo(1794, 0);
+});
+
+test('time below 0.5 m/s is not moving time', () => {
+  const series = buildSeries(200, t => ({ distM: t <= 120 ? t * 2 : 240 + (t - 120) * 0.4 }));
+  expect(measureSeries(series).totals).toMatchObject({ durationS: 200, movingTimeS: 120 });
+});
+
+test('without speed data the moving time is the duration', () => {
+  const series = buildSeries(200, () => ({ hr: 110, distM: 0, speedMps: 0 }));
+  expect(measureSeries(series).totals).toMatchObject({
+    movingTimeS: 200,
+    distanceM: 0,
+    ascentM: null,
+  });
+});
+
+test('averages are weighted by time, with heart rate 0 missing and power 0 counted', () => {
+  const series = { t: [0, 10, 20, 40], hr: [100, 100, 0, 140], powerW: [0, 0, 100, 250] };
+  expect(measureSeries(series).totals).toMatchObject({ avgHr: 130, maxHr: 140, avgPowerW: 150 });
+});
+
+test('ascent ignores noise below the threshold', () => {
+  const getPoint = t => ({ eleM: Math.min(t, 300) / 6 + (t % 2) });
+  expect(measureTrack({ getPoint }).totals).toMatchObject({
+    ascentM: expect.closeTo(50.6, 0),
+    descentM: 0,
+  });
+});
+
+test('plausible device totals win, and zero or absurd ones are recomputed', () => {
+  const deviceTotals = { distanceM: 1750, elapsedS: 4e8, durationS: 0, avgHr: 255 };
+  const { totals } = measureTrack({ deviceTotals, getPoint: () => ({ hr: 150 }) });
+  expect(totals).toMatchObject({ distanceM: 1750, elapsedS: 600, durationS: 600, avgHr: 150 });
+});
+
+test('normalized power follows the 30 s rolling average', () => {
+  const getPowerW = t => (Math.floor(t / 60) % 2 ? 300 : 100);
+  const fourthPowers = Array.from({ length: 571 }, (_, offset) => {
+    const samples = Array.from({ length: 30 }, (__, index) => getPowerW(offset + index + 1));
+    return (samples.reduce((sum, value) => sum + value) / 30) ** 4;
+  });
+  const expectedW = (fourthPowers.reduce((sum, value) => sum + value) / 571) ** 0.25;
+  expect(measureTrack({ getPoint: t => ({ powerW: getPowerW(t) }) }).normalizedPowerW).toBeCloseTo(
+    expectedW,
+    1,
+  );
+});
+
+test.each([
+  ['the source', buildTrackDraft({ utcOffsetS: 7200 }), 7200],
+  ['the first position', buildTrackDraft({ lat: 27.7, lon: 85.3 }), 20_700],
+  ['the first position in winter', buildTrackDraft({ startTime: '2026-01-01T00:00:30Z' }), 0],
+  ['the device', buildDraft(), DEVICE_OFFSET_S],
+])('the UTC offset comes from %s', (_, draft, expectedOffsetS) => {
+  expect(measureDraft(draft).utcOffsetS).toBe(expectedOffsetS);
+});
+
+test('a route across the date line has its real length and narrow bounds', () => {
+  const series = { t: [0, 100], lat: [0.001, 0.001], lon: [179.999, -179.999] };
+  const { totals, route } = measureSeries(series);
+  expect(totals.distanceM).toBeCloseTo(222.39, 1);
+  expect(route.bounds.maxLon - route.bounds.minLon).toBeCloseTo(0.002, 6);
+});

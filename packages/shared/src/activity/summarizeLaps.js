@@ -1,0 +1,46 @@
+import { roundOrNull } from '../calc/rounding.js';
+import { accumulateSeries } from '../track/accumulateSeries.js';
+import { mapSeries } from '../track/mapSeries.js';
+import { sumPausedTimeS } from '../track/pauses.js';
+import { resolveTotals } from './resolveTotals.js';
+
+const TOTAL_NAMES_BY_SERIES = { distM: 'distanceM', hr: 'avgHr', powerW: 'avgPowerW' };
+
+function isMissingTotals(lap, series) {
+  return Object.entries(TOTAL_NAMES_BY_SERIES).some(
+    ([seriesName, totalName]) => series[seriesName] && !lap[totalName],
+  );
+}
+
+function accumulateRange({ series, breakFlags, sport }, firstIndex, lastIndex) {
+  const lapSeries = mapSeries(series, column => column.subarray(firstIndex, lastIndex + 1));
+  if (series.distM) {
+    lapSeries.distM = lapSeries.distM.map(distanceM => distanceM - series.distM[firstIndex]);
+  }
+  return accumulateSeries(lapSeries, breakFlags.subarray(firstIndex), sport).totals;
+}
+
+/** Orders a draft's laps and computes from the points whatever totals they lack. */
+export function summarizeLaps(draftLaps, activity) {
+  const { series, pauses, sport } = activity;
+  const laps = [...draftLaps].sort((a, b) => a.startS - b.startS);
+  let pointIndex = 0;
+  const advanceTo = timeS => {
+    while (pointIndex + 1 < series.t.length && series.t[pointIndex + 1] <= timeS) pointIndex++;
+    return pointIndex;
+  };
+  return laps.map((lap, index) => {
+    const startS = Math.min(Math.max(0, lap.startS), activity.elapsedS);
+    const endS = Math.max(startS, Math.min(laps[index + 1]?.startS ?? Infinity, activity.elapsedS));
+    const computed = isMissingTotals(lap, series)
+      ? accumulateRange(activity, advanceTo(startS), advanceTo(laps[index + 1] ? endS : Infinity))
+      : {};
+    const totals = resolveTotals({
+      device: lap,
+      computed: { ...computed, elapsedS: endS - startS },
+      sport,
+      getPausedTimeS: elapsedS => sumPausedTimeS(pauses, startS, startS + elapsedS),
+    });
+    return { index, startS: roundOrNull(startS), ...totals };
+  });
+}

@@ -1,0 +1,18 @@
+const SMOOTHING_WINDOW_S = 5;
+
+/** The source's speed series, or else one derived from distance; null without either. */
+export function getSpeedSeries({ t, distM, speedMps }, breakFlags) {
+  if (speedMps) return speedMps;
+  if (!distM) return null;
+  const speeds = new Float64Array(t.length);
+  let startIndex = 0;
+  for (let index = 0; index < t.length; index++) {
+    if (breakFlags[index] || t[index] < t[startIndex]) startIndex = index;
+    while (startIndex + 1 < index && t[index] - t[startIndex + 1] >= SMOOTHING_WINDOW_S) {
+      startIndex++;
+    }
+    const intervalS = t[index] - t[startIndex];
+    speeds[index] = intervalS > 0 ? (distM[index] - distM[startIndex]) / intervalS : NaN;
+  }
+  return speeds;
+}

@@ -1,0 +1,93 @@
+// A chunk is ASCII text, because the phone's SQLite library binds no BLOBs. Its first line is the
+// JSON array [pointCount, ...seriesNames]; each further line is one series. A value is the token 0
+// when missing, else 1 + the zigzag-coded difference from the previous value at storage precision.
+// A token is written five bits a character, low bits first, with 32 added while more follow.
+import { getSeriesDefinition } from '../constants/series.js';
+
+export const CHUNK_POINT_COUNT = 4096;
+
+const FIRST_CHARACTER_CODE = 63;
+const DIGIT_BASE = 32;
+const MAX_TOKEN_LENGTH = 10;
+
+const characterCodes = new Uint8Array(CHUNK_POINT_COUNT * MAX_TOKEN_LENGTH);
+
+function encodeColumn(column, scale) {
+  let length = 0;
+  let previousValue = 0;
+  for (let index = 0; index < column.length; index++) {
+    const value = Math.floor(column[index] * scale + 0.5);
+    let token = 0;
+    if (!Number.isNaN(value)) {
+      const delta = value - previousValue;
+      token = delta >= 0 ? 2 * delta + 1 : -2 * delta;
+      previousValue = value;
+    }
+    while (token >= DIGIT_BASE) {
+      const digit = token & (DIGIT_BASE - 1);
+      characterCodes[length++] = FIRST_CHARACTER_CODE + DIGIT_BASE + digit;
+      token = (token - digit) / DIGIT_BASE;
+    }
+    characterCodes[length++] = FIRST_CHARACTER_CODE + token;
+  }
+  return String.fromCharCode.apply(null, characterCodes.subarray(0, length));
+}
+
+function decodeColumn(text, scale, column) {
+  let textIndex = 0;
+  let value = 0;
+  for (let index = 0; index < column.length; index++) {
+    let token = 0;
+    let multiplier = 1;
+    let digit = text.charCodeAt(textIndex++) - FIRST_CHARACTER_CODE;
+    while (digit >= DIGIT_BASE) {
+      token += (digit - DIGIT_BASE) * multiplier;
+      multiplier *= DIGIT_BASE;
+      digit = text.charCodeAt(textIndex++) - FIRST_CHARACTER_CODE;
+    }
+    token += digit * multiplier;
+    if (token > 0) {
+      value += token & 1 ? (token - 1) / 2 : -token / 2;
+      column[index] = value / scale;
+    }
+  }
+}
+
+/** Encodes normalized series as chunks of up to CHUNK_POINT_COUNT points. */
+export function encodeChunks(series) {
+  const seriesNames = Object.keys(series);
+  const chunks = [];
+  for (let startIndex = 0; startIndex < series.t.length; startIndex += CHUNK_POINT_COUNT) {
+    const endIndex = Math.min(series.t.length, startIndex + CHUNK_POINT_COUNT);
+    const lines = seriesNames.map(seriesName =>
+      encodeColumn(
+        series[seriesName].subarray(startIndex, endIndex),
+        getSeriesDefinition(seriesName).scale,
+      ),
+    );
+    chunks.push([JSON.stringify([endIndex - startIndex, ...seriesNames]), ...lines].join('\n'));
+  }
+  return chunks;
+}
+
+/** Decodes consecutive chunks. With `seriesNames`, only those series and `t` are decoded. */
+export function decodeChunks(chunks, seriesNames) {
+  const parsedChunks = chunks.map(chunk => {
+    const [header, ...lines] = chunk.split('\n');
+    const [pointCount, ...names] = JSON.parse(header);
+    return { pointCount, names, lines };
+  });
+  const totalCount = parsedChunks.reduce((sum, { pointCount }) => sum + pointCount, 0);
+  const columns = new Map([['t', new Float64Array(totalCount)]]);
+  let startIndex = 0;
+  for (const { pointCount, names, lines } of parsedChunks) {
+    names.forEach((name, lineIndex) => {
+      if (seriesNames && name !== 't' && !seriesNames.includes(name)) return;
+      if (!columns.has(name)) columns.set(name, new Float64Array(totalCount).fill(NaN));
+      const column = columns.get(name).subarray(startIndex, startIndex + pointCount);
+      decodeColumn(lines[lineIndex], getSeriesDefinition(name).scale, column);
+    });
+    startIndex += pointCount;
+  }
+  return Object.fromEntries(columns);
+}
