@@ -1,0 +1,32 @@
+import { mapDatabaseErrors } from '@lapwing/shared/storage/storageErrors.js';
+import Database from 'better-sqlite3';
+
+const MAX_CACHED_STATEMENT_COUNT = 500;
+
+/** The `database` adapter on a SQLite file, or in memory for the path ":memory:". */
+export function createDatabase(filePath) {
+  const connection = new Database(filePath);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('foreign_keys = ON');
+  const statementsBySql = new Map();
+
+  function prepareStatement(sql) {
+    if (!statementsBySql.has(sql)) {
+      if (statementsBySql.size >= MAX_CACHED_STATEMENT_COUNT) statementsBySql.clear();
+      statementsBySql.set(sql, connection.prepare(sql));
+    }
+    return statementsBySql.get(sql);
+  }
+
+  const runBatch = connection.transaction(statements => {
+    for (const { sql, params = [] } of statements) prepareStatement(sql).run(params);
+  });
+
+  return {
+    ...mapDatabaseErrors({
+      queryRows: async (sql, params = []) => prepareStatement(sql).all(params),
+      executeBatch: async statements => runBatch.immediate(statements),
+    }),
+    close: () => void connection.close(),
+  };
+}

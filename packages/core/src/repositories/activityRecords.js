@@ -1,0 +1,96 @@
+import {
+  FIX_TOLERANCE_MS,
+  getFixTimeMs,
+  START_TOLERANCE_MS,
+} from '@lapwing/shared/activity/duplicates.js';
+import {
+  buildDeleteStatements,
+  buildInsertStatements,
+  buildStatementsForIds,
+  queryRowsForIds,
+} from '../db/statements.js';
+import { CHANGE_SEQ_SQL } from '../db/versioning.js';
+import {
+  LINK_SEPARATOR_CODE,
+  LINK_TABLES,
+  STORED_COLUMNS,
+  toActivityRecord,
+  toActivityRow,
+  toDetailRow,
+} from './activityRows.js';
+
+const LINK_COLUMNS_SQL = LINK_TABLES.map(
+  ({ tableName, columnName, field }) =>
+    `(SELECT group_concat(${columnName}, char(${LINK_SEPARATOR_CODE})) FROM ${tableName} link
+      WHERE link.activityId = activities.id) AS ${field}`,
+);
+
+const SELECT_RECORDS_SQL = `SELECT ${[...STORED_COLUMNS, ...LINK_COLUMNS_SQL].join(', ')}
+  FROM activities JOIN activity_details ON activity_details.activityId = activities.id`;
+
+/** The records with `activityIds`, deleted ones included, in no particular order. */
+export async function readActivityRecords(database, activityIds) {
+  const buildSql = placeholders => `${SELECT_RECORDS_SQL} WHERE id IN (${placeholders})`;
+  return (await queryRowsForIds(database, activityIds, buildSql)).map(toActivityRecord);
+}
+
+/** The stored records that share a source id with one of `records` or start at about its time. */
+export async function readDuplicateCandidates(database, records) {
+  const probes = records.flatMap(({ measurement, sourceIds }) =>
+    (sourceIds.length > 0 ? sourceIds : ['']).map(sourceId => [
+      sourceId,
+      measurement.startTimeMs,
+      getFixTimeMs(measurement, 'firstFix') ?? measurement.startTimeMs,
+    ]),
+  );
+  const probeTuples = probes.map(() => '(?, CAST(? AS REAL), CAST(? AS REAL))');
+  const buildRangeSql = (column, toleranceMs) =>
+    `BETWEEN probe.${column} - ${toleranceMs} AND probe.${column} + ${toleranceMs}`;
+  const sql = `${SELECT_RECORDS_SQL} WHERE id IN (
+    WITH probe (sourceId, startMs, fixMs) AS (VALUES ${probeTuples.join(',')})
+    SELECT activityId FROM probe CROSS JOIN activity_sources USING (sourceId)
+    UNION ALL SELECT id FROM probe CROSS JOIN activities
+      ON startTimeMs ${buildRangeSql('startMs', START_TOLERANCE_MS)}
+    UNION ALL SELECT activityId FROM probe CROSS JOIN activity_details
+      ON measuredStartTimeMs ${buildRangeSql('startMs', START_TOLERANCE_MS)}
+    UNION ALL SELECT activityId FROM probe CROSS JOIN activity_details
+      ON firstFixTimeMs ${buildRangeSql('fixMs', FIX_TOLERANCE_MS)}
+  ) ORDER BY id`;
+  return (await database.queryRows(sql, probes.flat())).map(toActivityRecord);
+}
+
+export async function readUnpurgedDeletedIds(database) {
+  const sql = 'SELECT id FROM activities WHERE deleted = 1 AND isPurged = 0';
+  return (await database.queryRows(sql, [])).map(row => row.id);
+}
+
+/** Writes `records`, first removing the rows of `replacedIds`. */
+export function buildRecordWriteStatements(records, replacedIds) {
+  const expressions = { changeSeq: CHANGE_SEQ_SQL };
+  return [
+    ...LINK_TABLES.flatMap(({ tableName }) =>
+      buildDeleteStatements(tableName, 'activityId', replacedIds),
+    ),
+    ...buildDeleteStatements('activity_details', 'activityId', replacedIds),
+    ...buildDeleteStatements('activities', 'id', replacedIds),
+    ...buildInsertStatements('activities', records.map(toActivityRow), { expressions }),
+    ...buildInsertStatements('activity_details', records.map(toDetailRow)),
+    ...LINK_TABLES.flatMap(({ tableName, columnName, field }) => {
+      const toLinkRows = record =>
+        record[field].map(value => ({ activityId: record.id, [columnName]: value }));
+      return buildInsertStatements(tableName, records.flatMap(toLinkRows));
+    }),
+  ];
+}
+
+/** Deletes activities, or restores ones that are not yet purged, under a version from `version`. */
+export function buildSetDeletedStatements(activityIds, deleted, version) {
+  return buildStatementsForIds(
+    activityIds,
+    placeholders => `UPDATE activities
+      SET deleted = ${Number(deleted)}, updatedAtMs = MAX(?, updatedAtMs + 1), updatedBy = ?,
+        changeSeq = ${CHANGE_SEQ_SQL}
+      WHERE +deleted = ${Number(!deleted)} AND isPurged = 0 AND id IN (${placeholders})`,
+    [version.updatedAtMs, version.updatedBy],
+  );
+}

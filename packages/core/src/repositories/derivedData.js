@@ -1,0 +1,59 @@
+import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
+
+const ZONE_COLUMNS = ['zone1S', 'zone2S', 'zone3S', 'zone4S', 'zone5S'];
+
+export async function readBests(database, activityId) {
+  // Longer distances take longer and longer durations have less power, so this is size order.
+  const sql = `SELECT kind, key, value FROM bests WHERE activityId = ?
+    ORDER BY kind, CASE kind WHEN 'distance' THEN value ELSE -value END, length(key), key`;
+  return (await database.queryRows(sql, [activityId])).map(({ kind, key, value }) => ({
+    activityId,
+    kind,
+    key,
+    [kind === 'distance' ? 'valueS' : 'valueW']: value,
+  }));
+}
+
+export async function readZoneTimes(database, activityId) {
+  const sql = 'SELECT * FROM zone_times WHERE activityId = ? ORDER BY metric';
+  return (await database.queryRows(sql, [activityId])).map(row => ({
+    metric: row.metric,
+    timesS: ZONE_COLUMNS.map(column => row[column]),
+  }));
+}
+
+export function buildDerivedDataDeleteStatements(activityIds) {
+  return ['bests', 'zone_times'].flatMap(tableName =>
+    buildDeleteStatements(tableName, 'activityId', activityIds),
+  );
+}
+
+/** `results` are `[{activityId, bests, zoneTimes}]`. */
+export function buildDerivedDataInsertStatements(results) {
+  const bestRows = results.flatMap(({ activityId, bests }) =>
+    bests.map(({ kind, key, valueS, valueW }) => ({
+      activityId,
+      kind,
+      key,
+      value: valueS ?? valueW,
+    })),
+  );
+  const zoneRows = results.flatMap(({ activityId, zoneTimes }) =>
+    zoneTimes.map(({ metric, timesS }) => ({
+      activityId,
+      metric,
+      ...Object.fromEntries(ZONE_COLUMNS.map((column, index) => [column, timesS[index]])),
+    })),
+  );
+  return [
+    ...buildInsertStatements('bests', bestRows),
+    ...buildInsertStatements('zone_times', zoneRows),
+  ];
+}
+
+export function buildTrainingLoadStatement(activityId, trainingLoad) {
+  return {
+    sql: 'UPDATE activities SET trainingLoad = ? WHERE id = ?',
+    params: [trainingLoad, activityId],
+  };
+}

@@ -1,0 +1,32 @@
+import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
+
+export const RECALCULATION_JOB = 'recalculation';
+
+// REPLACE gives a repeated job a new id, so a worker that is handling the old one leaves it queued.
+export function buildEnqueueStatements(type, subjectIds) {
+  const rows = subjectIds.map(subjectId => ({ type, subjectId }));
+  return buildInsertStatements('jobs', rows, { onConflict: 'REPLACE' });
+}
+
+/** Queues a job of `type` for every activity, newest first. */
+export function buildEnqueueAllActivitiesStatement(type) {
+  return {
+    sql: `INSERT OR REPLACE INTO jobs (type, subjectId)
+      SELECT ?, id FROM activities WHERE isPurged = 0 ORDER BY startTimeMs DESC`,
+    params: [type],
+  };
+}
+
+export function countJobsByType(database) {
+  return database.queryRows('SELECT type, COUNT(*) AS jobCount FROM jobs GROUP BY type', []);
+}
+
+export function readNextJobs(database, type, limit) {
+  const sql = 'SELECT id, subjectId FROM jobs WHERE type = ? ORDER BY id LIMIT ?';
+  return database.queryRows(sql, [type, limit]);
+}
+
+export function deleteJobs(database, jobs) {
+  const jobIds = jobs.map(job => job.id);
+  return database.executeBatch(buildDeleteStatements('jobs', 'id', jobIds));
+}

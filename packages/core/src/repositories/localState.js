@@ -1,0 +1,18 @@
+// State of this device alone, such as cursors. It is neither synced nor exported.
+
+export async function readDeviceId(database) {
+  const [device] = await database.queryRows('SELECT id FROM device', []);
+  return device.id;
+}
+
+export async function readLocalValue(database, key) {
+  const [row] = await database.queryRows('SELECT value FROM local_values WHERE key = ?', [key]);
+  return row ? JSON.parse(row.value) : null;
+}
+
+export function buildLocalValueStatement(key, value) {
+  return {
+    sql: 'INSERT OR REPLACE INTO local_values (key, value) VALUES (?, ?)',
+    params: [key, JSON.stringify(value)],
+  };
+}

@@ -1,0 +1,96 @@
+import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
+import { buildInsertStatements, buildStatementsForIds } from '../db/statements.js';
+
+const LAP_COLUMNS = [
+  'startS',
+  'elapsedS',
+  'durationS',
+  'movingTimeS',
+  'distanceM',
+  'ascentM',
+  'descentM',
+  'avgHr',
+  'maxHr',
+  'avgPowerW',
+  'maxPowerW',
+  'avgCadence',
+  'calories',
+];
+
+async function readChunks(database, trackId, isOverview) {
+  if (!trackId) return [];
+  const rows = await database.queryRows(
+    'SELECT data FROM track_chunks WHERE trackId = ? AND isOverview = ? ORDER BY chunkIndex',
+    [trackId, Number(isOverview)],
+  );
+  return rows.map(row => row.data);
+}
+
+/** Every point of a track. With `seriesNames`, only those series and `t` are decoded. */
+export async function readSeries(database, trackId, seriesNames) {
+  return decodeChunks(await readChunks(database, trackId, false), seriesNames);
+}
+
+export async function readStoredOverview(database, trackId) {
+  return decodeChunks(await readChunks(database, trackId, true));
+}
+
+export async function readLaps(database, trackId) {
+  if (!trackId) return [];
+  const sql = `SELECT lapIndex AS "index", ${LAP_COLUMNS.join(', ')}
+    FROM laps WHERE trackId = ? ORDER BY lapIndex`;
+  return database.queryRows(sql, [trackId]);
+}
+
+/** A track's content never changes, so rows that exist under its id are left as they are. */
+export function buildTrackInsertStatements({ trackId, activityId, series, overview, laps }) {
+  const toChunkRows = (columns, isOverview) =>
+    encodeChunks(columns).map((data, chunkIndex) => ({ trackId, isOverview, chunkIndex, data }));
+  const chunkRows = [...toChunkRows(series, 0), ...(overview ? toChunkRows(overview, 1) : [])];
+  const lapRows = laps.map(lap => ({
+    trackId,
+    lapIndex: lap.index,
+    ...Object.fromEntries(LAP_COLUMNS.map(name => [name, lap[name]])),
+  }));
+  const options = { onConflict: 'IGNORE' };
+  return [
+    ...buildInsertStatements('tracks', [{ id: trackId, activityId, isCurrent: 1 }], options),
+    ...chunkRows.flatMap(row => buildInsertStatements('track_chunks', [row], options)),
+    ...buildInsertStatements('laps', lapRows, options),
+  ];
+}
+
+/** Marks which track each activity now uses. Runs after their records are written. */
+export function buildMarkCurrentTrackStatements(activityIds) {
+  return buildStatementsForIds(
+    activityIds,
+    placeholders => `UPDATE tracks SET isCurrent = EXISTS (
+        SELECT 1 FROM activity_details details
+        WHERE details.activityId = tracks.activityId AND details.trackId = tracks.id
+      ) WHERE activityId IN (${placeholders})`,
+  );
+}
+
+const buildTrackDeletionSql = conditionSql => [
+  `DELETE FROM track_chunks WHERE trackId IN (SELECT id FROM tracks WHERE ${conditionSql})`,
+  `DELETE FROM laps WHERE trackId IN (SELECT id FROM tracks WHERE ${conditionSql})`,
+  `DELETE FROM tracks WHERE ${conditionSql}`,
+];
+
+export function buildTrackDeleteStatements(activityIds) {
+  return buildStatementsForIds(
+    activityIds,
+    placeholders => `activityId IN (${placeholders})`,
+  ).flatMap(({ sql: conditionSql, params }) =>
+    buildTrackDeletionSql(conditionSql).map(sql => ({ sql, params })),
+  );
+}
+
+export async function deleteSupersededTracks(database) {
+  const conditionSql = 'isCurrent = 0';
+  const rows = await database.queryRows(`SELECT id FROM tracks WHERE ${conditionSql} LIMIT 1`, []);
+  if (rows.length === 0) return;
+  await database.executeBatch(
+    buildTrackDeletionSql(conditionSql).map(sql => ({ sql, params: [] })),
+  );
+}

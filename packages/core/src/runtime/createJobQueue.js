@@ -1,0 +1,100 @@
+import { countJobsByType, deleteJobs, readNextJobs } from '../repositories/jobs.js';
+import { createTimeSlicer } from './createTimeSlicer.js';
+
+// Lets the screens refetch first, and gathers the jobs of many commits into one pass.
+const POLL_DELAY_MS = 150;
+
+/**
+ * Background work that survives a restart. Jobs are inserted in the transaction that causes them
+ * and deleted once handled, so a handler must be idempotent. Each job type has its own worker.
+ */
+export function createJobQueue({ database, events, lifecycle, reportError }) {
+  const workersByType = new Map();
+  let pollTimer = null;
+
+  async function drainJobs(worker, initialCount) {
+    const { type, batchSize, handleJobs } = worker;
+    const yieldIfDue = createTimeSlicer();
+    let completedCount = 0;
+    const emitProgress = isFinished => {
+      const counts = { completedCount, totalCount: Math.max(initialCount, completedCount) };
+      events.emit({ type: 'taskProgress', taskId: type, kind: type, ...counts, isFinished });
+    };
+    try {
+      while (!lifecycle.isStopped() && !worker.isSuspended) {
+        const jobs = await readNextJobs(database, type, batchSize);
+        if (jobs.length === 0) break;
+        emitProgress(false);
+        let isDeferred = false;
+        const suspendWorker = () => {
+          isDeferred = true;
+          worker.isSuspended = true;
+        };
+        await handleJobs(
+          jobs.map(job => job.subjectId),
+          { suspendWorker, yieldIfDue },
+        );
+        if (isDeferred) continue;
+        await deleteJobs(database, jobs);
+        completedCount += jobs.length;
+        await yieldIfDue();
+      }
+    } catch (error) {
+      worker.isSuspended = true;
+      reportError(error);
+    }
+    worker.activeRun = null;
+    emitProgress(true);
+  }
+
+  async function startWorkers() {
+    if (lifecycle.isStopped()) return;
+    for (const { type, jobCount } of await countJobsByType(database)) {
+      const worker = workersByType.get(type);
+      if (!worker || worker.isSuspended || lifecycle.isStopped()) continue;
+      worker.activeRun ??= drainJobs(worker, jobCount);
+    }
+  }
+
+  function schedulePoll() {
+    if (lifecycle.isStopped()) return;
+    pollTimer ??= setTimeout(() => {
+      pollTimer = null;
+      startWorkers().catch(reportError);
+    }, POLL_DELAY_MS);
+  }
+
+  const listActiveRuns = () =>
+    [...workersByType.values()].flatMap(({ activeRun }) => activeRun ?? []);
+
+  events.subscribe(event => event.type === 'change' && schedulePoll());
+  lifecycle.onStart(schedulePoll);
+  lifecycle.onStop(() => {
+    clearTimeout(pollTimer);
+    return Promise.all(listActiveRuns());
+  });
+
+  return {
+    /**
+     * `handleJobs(subjectIds, {suspendWorker, yieldIfDue})` handles up to `batchSize` jobs. If it
+     * throws or calls `suspendWorker`, they stay queued until resumeWorker or the next start.
+     */
+    registerWorker({ type, batchSize, handleJobs }) {
+      workersByType.set(type, { type, batchSize, handleJobs, isSuspended: false, activeRun: null });
+    },
+
+    resumeWorker(type) {
+      workersByType.get(type).isSuspended = false;
+      schedulePoll();
+    },
+
+    /** Resolves when every job is handled or its worker is suspended. */
+    async waitUntilIdle() {
+      await startWorkers();
+      while (listActiveRuns().length > 0) {
+        await Promise.all(listActiveRuns());
+        await startWorkers();
+      }
+    },
+  };
+}

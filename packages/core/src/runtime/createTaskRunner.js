@@ -1,0 +1,40 @@
+import { createTimeSlicer } from './createTimeSlicer.js';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+/** Runs long work that the user started, with `taskProgress` events and cancellation. */
+export function createTaskRunner({ events, lifecycle }) {
+  const runningTasks = new Set();
+
+  /** `taskId` is chosen by the caller, so that it can follow and cancel the task while it waits. */
+  async function runTask({ taskId = null, kind }, operation) {
+    const task = { taskId, isCancelled: false };
+    let progress = { completedCount: 0, totalCount: null };
+    let lastEmitMs = -Infinity;
+    const emitProgress = isFinished =>
+      events.emit({ type: 'taskProgress', taskId, kind, ...progress, isFinished });
+
+    runningTasks.add(task);
+    try {
+      return await operation({
+        isCancelled: () => task.isCancelled || lifecycle.isStopped(),
+        yieldIfDue: createTimeSlicer(),
+        reportProgress(nextProgress) {
+          progress = { ...progress, ...nextProgress };
+          if (performance.now() - lastEmitMs < PROGRESS_INTERVAL_MS) return;
+          lastEmitMs = performance.now();
+          emitProgress(false);
+        },
+      });
+    } finally {
+      runningTasks.delete(task);
+      emitProgress(true);
+    }
+  }
+
+  function cancelTask(taskId) {
+    for (const task of runningTasks) if (task.taskId === taskId) task.isCancelled = true;
+  }
+
+  return { runTask, cancelTask };
+}

@@ -1,0 +1,85 @@
+// A write entry is `{record, previousRecord?, track?}`. `previousRecord` is the stored version that
+// `record` replaces, and `track` is the `{series, laps}` of a `trackId` that is not yet stored.
+import { computeRecordLoad, hasSameDerivedData } from '@lapwing/shared/activity/derivedData.js';
+import {
+  buildTrackOverview,
+  MAX_UNREDUCED_POINT_COUNT,
+} from '@lapwing/shared/chart/trackOverview.js';
+import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
+import { buildRecordWriteStatements } from '../../repositories/activityRecords.js';
+import { buildEnqueueStatements, RECALCULATION_JOB } from '../../repositories/jobs.js';
+import {
+  buildMarkCurrentTrackStatements,
+  buildTrackDeleteStatements,
+  buildTrackInsertStatements,
+} from '../../repositories/tracks.js';
+
+// A write that would have to read more tracks than this leaves them to the job queue.
+const MAX_IMMEDIATE_TRACK_READ_COUNT = 5;
+
+const listIds = entries => entries.map(({ record }) => record.id);
+
+function buildTrackStatements({ record, track }) {
+  const { measurement } = record;
+  const { trackId, pointCount } = measurement;
+  if (!track || !trackId) return [];
+  const overview =
+    pointCount > MAX_UNREDUCED_POINT_COUNT
+      ? buildTrackOverview(track.series, buildBreakFlags(track.series.t, measurement))
+      : null;
+  return buildTrackInsertStatements({ ...track, trackId, activityId: record.id, overview });
+}
+
+const isDerivedDataStale = ({ record, previousRecord }) =>
+  !previousRecord || !hasSameDerivedData(record, previousRecord);
+const isTrackReplaced = ({ record, previousRecord }) =>
+  previousRecord && previousRecord.measurement.trackId !== record.measurement.trackId;
+const needsTrackRead = ({ record, track }) => !track && record.measurement.pointCount > 0;
+
+/** Turns write entries into statements. Callers hold `runExclusive` from their read to the commit. */
+export function createActivityWriter({ athleteStore, commit }, { buildDerivedDataStatements }) {
+  const writeHooks = [];
+
+  async function buildRefreshStatements(entries) {
+    const staleEntries = entries.filter(isDerivedDataStale);
+    const unreadEntries = staleEntries.filter(needsTrackRead);
+    if (unreadEntries.length <= MAX_IMMEDIATE_TRACK_READ_COUNT) {
+      return buildDerivedDataStatements(staleEntries);
+    }
+    return [
+      ...(await buildDerivedDataStatements(staleEntries.filter(entry => !needsTrackRead(entry)))),
+      ...buildEnqueueStatements(RECALCULATION_JOB, listIds(unreadEntries)),
+    ];
+  }
+
+  /** Also sets `trainingLoad` on each entry's record. */
+  async function buildWriteStatements(entries) {
+    const { profile } = await athleteStore.readSettings();
+    const records = entries.map(({ record }) => record);
+    for (const record of records) record.trainingLoad = computeRecordLoad(record, profile);
+    const replacedIds = listIds(entries.filter(entry => entry.previousRecord));
+    return [
+      ...buildRecordWriteStatements(records, replacedIds),
+      ...entries.flatMap(buildTrackStatements),
+      ...buildTrackDeleteStatements(listIds(entries.filter(({ record }) => record.isPurged))),
+      ...buildMarkCurrentTrackStatements(listIds(entries.filter(isTrackReplaced))),
+      ...(await buildRefreshStatements(entries)),
+      ...writeHooks.flatMap(buildHookStatements => buildHookStatements(entries)),
+    ];
+  }
+
+  return {
+    buildWriteStatements,
+
+    async writeEntries(entries, extraStatements = []) {
+      const statements = [...(await buildWriteStatements(entries)), ...extraStatements];
+      await commit(statements, { topics: ['activities'], activityIds: listIds(entries) });
+    },
+
+    /**
+     * `buildHookStatements(entries)` adds statements to every write of whole records, the purge
+     * (`record.isPurged`) included. Delete and its undo only change `deleted` and skip the hooks.
+     */
+    addWriteHook: buildHookStatements => void writeHooks.push(buildHookStatements),
+  };
+}

@@ -1,0 +1,155 @@
+import {
+  createActivityRecord,
+  describeActivity,
+  EMPTY_USER_FIELDS,
+} from '@lapwing/shared/activity/activityRecord.js';
+import { findDuplicate } from '@lapwing/shared/activity/duplicates.js';
+import { summarizeActivity } from '@lapwing/shared/activity/summarizeActivity.js';
+import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
+import { v4 as createUuid } from 'uuid';
+import { splitIntoBatches } from '../../db/statements.js';
+import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
+import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
+
+const DRAFT_BATCH_SIZE = 100;
+
+const hasSameFields = (record, otherRecord, fields) =>
+  fields.every(field => JSON.stringify(record[field]) === JSON.stringify(otherRecord[field]));
+
+function selectCandidates({ source, sourceIds }, candidates) {
+  if (source === 'manual') return sourceIds.length > 0 ? candidates : [];
+  return source === 'recorded' ? candidates.filter(candidate => !candidate.deleted) : candidates;
+}
+
+/** The single path from an ActivityDraft to a stored activity. */
+export function createDraftSaver(context, { writer, merger }) {
+  const { database, clock, deviceId, createVersion, runExclusive } = context;
+  let resolveDefaultEquipment = async activities => activities.map(() => []);
+
+  function prepareEntry(unvalidatedDraft) {
+    const draft = validateDraft(unvalidatedDraft);
+    const { measurement, track } = summarizeActivity(draft, timeMs => clock.getUtcOffsetS(timeMs));
+    const record = createActivityRecord(createUuid(), draft, merger.stampMeasurement(measurement));
+    const usesDefaultEquipment = draft.equipmentIds === null;
+    return { record: { ...record, ...createVersion() }, track, usesDefaultEquipment };
+  }
+
+  async function planCompletion(entry, stored, reason) {
+    // A source that is read again brings late data, but must not undo the user's edits.
+    const { sport } = stored.measurement;
+    const incoming =
+      reason === 'same_source' ? { ...entry.record, ...EMPTY_USER_FIELDS, sport } : entry.record;
+    const merged = await merger.buildMergedEntry(stored, incoming, entry.track);
+    if (incoming.source === 'recorded' && reason !== 'same_source' && !entry.usesDefaultEquipment) {
+      merged.record.equipmentIds = incoming.equipmentIds;
+    }
+    if (!hasSameFields(merged.record, stored, Object.keys(EMPTY_USER_FIELDS))) {
+      // The smallest step, so that an edit made meanwhile on another device is still the latest.
+      Object.assign(merged.record, { updatedAtMs: stored.updatedAtMs + 1, updatedBy: deviceId });
+    }
+    const isUnchanged =
+      !merged.track && hasSameFields(merged.record, stored, ['updatedAtMs', 'sourceIds']);
+    return { status: 'skipped', reason, record: merged.record, entry: isUnchanged ? null : merged };
+  }
+
+  async function planRestoration(entry, stored) {
+    const restored = stored.isPurged
+      ? { ...entry, previousRecord: stored }
+      : await merger.buildMergedEntry(stored, entry.record, entry.track);
+    const record = {
+      ...restored.record,
+      ...createVersion(stored),
+      id: stored.id,
+      sourceIds: [...new Set([...stored.sourceIds, ...entry.record.sourceIds])].sort(),
+      deleted: false,
+    };
+    return { status: 'imported', reason: null, record, entry: { ...restored, record } };
+  }
+
+  function planSave(entry, duplicate, isAutomatic) {
+    if (!duplicate) return { status: 'imported', reason: null, record: entry.record, entry };
+    const { record: stored, reason } = duplicate;
+    if (!stored.deleted) return planCompletion(entry, stored, reason);
+    if (isAutomatic) return { status: 'skipped', reason: 'deleted', record: stored, entry: null };
+    return planRestoration(entry, stored);
+  }
+
+  // Stops before an entry that matches an earlier one, which must be stored before they can merge.
+  async function planTransaction(entries, isAutomatic) {
+    const records = entries.map(({ record }) => record);
+    const candidates = await readDuplicateCandidates(database, records);
+    const plans = [];
+    for (const entry of entries) {
+      const duplicate = findDuplicate(entry.record, selectCandidates(entry.record, candidates));
+      if (plans.some(plan => plan.entry && plan.record.id === duplicate?.record.id)) break;
+      const plan = await planSave(entry, duplicate, isAutomatic);
+      plans.push(plan);
+      if (plan.entry) candidates.push(plan.record);
+    }
+    return plans;
+  }
+
+  async function linkDefaultEquipment(entries) {
+    const records = entries.filter(entry => entry.usesDefaultEquipment).map(({ record }) => record);
+    if (records.length === 0) return;
+    const equipmentIdLists = await resolveDefaultEquipment(records.map(describeActivity));
+    records.forEach((record, index) => {
+      record.equipmentIds = [...equipmentIdLists[index]].sort();
+    });
+  }
+
+  async function saveTransaction(entries, { isAutomatic = false, buildExtraStatements }) {
+    const plans = await planTransaction(entries, isAutomatic);
+    const writtenEntries = plans.flatMap(plan => plan.entry ?? []);
+    await linkDefaultEquipment(writtenEntries);
+    const extraStatements = plans.flatMap(({ status, reason, record }, index) => {
+      const { draftIndex } = entries[index];
+      return buildExtraStatements?.({ status, reason, activityId: record.id, draftIndex }) ?? [];
+    });
+    if (writtenEntries.length > 0) await writer.writeEntries(writtenEntries, extraStatements);
+    else if (extraStatements.length > 0) await database.executeBatch(extraStatements);
+    return plans.map(({ status, reason, record, entry }) => ({
+      status,
+      reason,
+      isCompleted: status === 'skipped' && Boolean(entry?.track),
+      activity: describeActivity(record),
+      change:
+        status === 'skipped' && entry ? { record, previousRecord: entry.previousRecord } : null,
+    }));
+  }
+
+  /**
+   * Returns for each draft `{status, reason, isCompleted, activity, change}`. `status` is imported
+   * or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was altered,
+   * is for revertChanges. With `isAutomatic`, a deleted activity stays deleted.
+   * `buildExtraStatements({status, reason, activityId, draftIndex})` joins the draft's transaction.
+   */
+  async function saveDrafts(drafts, options = {}) {
+    const yieldIfDue = createTimeSlicer();
+    const outcomes = [];
+    for (const batch of splitIntoBatches(drafts, DRAFT_BATCH_SIZE)) {
+      const entries = [];
+      for (const draft of batch) {
+        // A single draft never waits for a timer, which Android stops in the background.
+        if (drafts.length > 1) await yieldIfDue();
+        entries.push({ ...prepareEntry(draft), draftIndex: outcomes.length + entries.length });
+      }
+      while (entries.length > 0) {
+        const savedOutcomes = await runExclusive(() => saveTransaction(entries, options));
+        outcomes.push(...savedOutcomes);
+        entries.splice(0, savedOutcomes.length);
+      }
+    }
+    return outcomes;
+  }
+
+  return {
+    saveDrafts,
+    saveDraft: async (draft, options) => (await saveDrafts([draft], options))[0],
+
+    /** `resolver(activities)` resolves the equipment ids to link to each new activity. */
+    setDefaultEquipmentResolver(resolver) {
+      resolveDefaultEquipment = resolver;
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { mergeUserFields } from '@lapwing/shared/activity/activityEdits.js';
+import { mergeSummaries } from '@lapwing/shared/activity/mergeSummaries.js';
+import { computeDistanceM } from '@lapwing/shared/calc/geo.js';
+import { v4 as createUuid } from 'uuid';
+
+const SAME_PLACE_RADIUS_M = 500;
+
+function hasSameStartPosition(measurement, otherMeasurement) {
+  const [a, b] = [measurement.route?.firstFix, otherMeasurement.route?.firstFix];
+  return a && b && computeDistanceM(a.lat, a.lon, b.lat, b.lon) <= SAME_PLACE_RADIUS_M;
+}
+
+/** Builds write entries that give a record another measurement. Nothing here writes. */
+export function createRecordMerger({ createVersion }, reader) {
+  /** Gives a measurement from summarizeActivity its track id and a version after `previous`. */
+  function stampMeasurement(measurement, previous) {
+    const hasTrack = measurement.pointCount > 0 || measurement.lapCount > 0;
+    return { ...measurement, trackId: hasTrack ? createUuid() : null, ...createVersion(previous) };
+  }
+
+  function buildRemeasuredEntry(record, { measurement, track }) {
+    const keepsPlace = hasSameStartPosition(measurement, record.measurement);
+    return {
+      previousRecord: record,
+      track,
+      record: {
+        ...record,
+        measurement: stampMeasurement(measurement, record.measurement),
+        lookedUpPlace: keepsPlace ? record.lookedUpPlace : null,
+      },
+    };
+  }
+
+  /**
+   * The entry that completes the stored `record` with the data, links and edits of `other`. It has
+   * a `track` only if the measurement gained something, and keeps the user fields' version.
+   */
+  async function buildMergedEntry(record, other, otherTrack) {
+    const summary = mergeSummaries(
+      { measurement: record.measurement, track: await reader.readTrack(record) },
+      { measurement: other.measurement, track: otherTrack ?? (await reader.readTrack(other)) },
+    );
+    const mergedRecord = mergeUserFields(record, other);
+    const entry = summary ? buildRemeasuredEntry(mergedRecord, summary) : { record: mergedRecord };
+    return { ...entry, previousRecord: record };
+  }
+
+  return { stampMeasurement, buildRemeasuredEntry, buildMergedEntry };
+}

@@ -1,0 +1,55 @@
+import { SPORTS } from '@lapwing/shared/constants/sports.js';
+import { DEFAULT_ATHLETE_PROFILE, ZONE_METRICS } from '@lapwing/shared/constants/training.js';
+import {
+  athleteProfileSchema,
+  zoneSetKeySchema,
+  zoneSetSchema,
+} from '@lapwing/shared/schemas/athlete.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { athleteProfileTable, zoneSetTable } from '../../repositories/athlete.js';
+
+// Fixed ids make the records of two devices versions of each other.
+const PROFILE_ID = 'athlete';
+const getZoneSetId = ({ sport, metric }) => `${sport}:${metric}`;
+
+/** Every change recalculates zone times and loads in the background, as the task `recalculation`. */
+export function createAthleteService(context) {
+  const { database, athleteStore, createVersion, runExclusive, commit } = context;
+
+  const writeRecord = (table, id, buildFields) =>
+    runExclusive(async () => {
+      const [previous] = await table.readByIds(database, [id]);
+      const record = { deleted: false, ...buildFields(previous), id, ...createVersion(previous) };
+      await commit(table.buildWriteStatements([record]), { topics: [table.topic] });
+    });
+
+  const getProfile = async () => (await athleteStore.readSettings()).profile;
+
+  return {
+    getProfile,
+
+    async updateProfile(changes) {
+      await writeRecord(athleteProfileTable, PROFILE_ID, (previous = DEFAULT_ATHLETE_PROFILE) =>
+        parseInput(athleteProfileSchema, { ...previous, ...changes }),
+      );
+      return getProfile();
+    },
+
+    /** `{sport, metric, bounds, isCustom}` for every sport and metric; `bounds` can be null. */
+    async listZoneSets() {
+      const { getZoneSet } = await athleteStore.readSettings();
+      return SPORTS.flatMap(sport => ZONE_METRICS.map(metric => getZoneSet(sport, metric)));
+    },
+
+    async saveZoneSet(input) {
+      const zoneSet = parseInput(zoneSetSchema, input);
+      await writeRecord(zoneSetTable, getZoneSetId(zoneSet), () => zoneSet);
+    },
+
+    async resetZoneSet(input) {
+      const key = parseInput(zoneSetKeySchema, input);
+      const tombstone = { ...key, bounds: [], deleted: true };
+      await writeRecord(zoneSetTable, getZoneSetId(key), () => tombstone);
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { createFakeAppStateMonitor } from './createFakeAppStateMonitor.js';
+import { createFakeClock } from './createFakeClock.js';
+import { createFakeFileSystem } from './createFakeFileSystem.js';
+import { createFakeNetworkMonitor } from './createFakeNetworkMonitor.js';
+import { createFakeNotificationService } from './createFakeNotificationService.js';
+import { createFakeSecureStore } from './createFakeSecureStore.js';
+
+/** Fakes of the core adapters that every host has, apart from `database`. */
+export function createFakeBaseAdapters() {
+  return {
+    appStateMonitor: createFakeAppStateMonitor(),
+    clock: createFakeClock(),
+    fileSystem: createFakeFileSystem(),
+    networkMonitor: createFakeNetworkMonitor(),
+    notificationService: createFakeNotificationService(),
+    secureStore: createFakeSecureStore(),
+  };
+}

@@ -1,0 +1,23 @@
+import { getTimeZoneOffsetS } from '@lapwing/shared/calc/timeZone.js';
+
+/** A `clock` that moves only when told to. */
+export function createFakeClock({ time = '2026-10-06T12:00:00Z', timeZone = 'UTC' } = {}) {
+  const state = { timeMs: Date.parse(time), monotonicTimeMs: 0, timeZone };
+  return {
+    getTimeMs: () => state.timeMs,
+    getMonotonicTimeMs: () => state.monotonicTimeMs,
+    getUtcOffsetS: timeMs => getTimeZoneOffsetS(state.timeZone, timeMs),
+
+    advanceTime(durationMs) {
+      state.timeMs += durationMs;
+      state.monotonicTimeMs += durationMs;
+    },
+    /** Changes the wall clock alone, as the user or the network can. */
+    setTimeMs(timeMs) {
+      state.timeMs = timeMs;
+    },
+    setTimeZone(nextTimeZone) {
+      state.timeZone = nextTimeZone;
+    },
+  };
+}
