@@ -64,16 +64,20 @@ function listPauses(events) {
   return pauses;
 }
 
-/** The `activity` message gives one instant on both the device's clock and the local clock. */
-function readClock({ timestamp, localTimestamp } = {}) {
+/** Returns the Unix time of timestamp 0, and the UTC offset if the file has one. */
+function readClock({ activities, fileIds }, startTime) {
+  // The `activity` message gives one instant on both the device's clock and the local clock.
+  const { timestamp, localTimestamp } = activities[0] ?? {};
   const differenceS = localTimestamp >= MIN_ABSOLUTE_TIMESTAMP ? localTimestamp - timestamp : NaN;
-  if (Number.isNaN(differenceS)) return { epochS: FIT_EPOCH_S, utcOffsetS: null };
-  if (timestamp < MIN_ABSOLUTE_TIMESTAMP) {
-    return { epochS: FIT_EPOCH_S + differenceS, utcOffsetS: 0 };
+  if (startTime >= MIN_ABSOLUTE_TIMESTAMP) {
+    // Apps that do not know the offset write the same time twice, so 0 says nothing.
+    const utcOffsetS = Math.round(differenceS / UTC_OFFSET_STEP_S) * UTC_OFFSET_STEP_S || null;
+    return { epochS: FIT_EPOCH_S, utcOffsetS };
   }
-  // Apps that do not know the offset write the same time twice, so 0 says nothing.
-  const utcOffsetS = Math.round(differenceS / UTC_OFFSET_STEP_S) * UTC_OFFSET_STEP_S || null;
-  return { epochS: FIT_EPOCH_S, utcOffsetS };
+  if (differenceS > 0) return { epochS: FIT_EPOCH_S + differenceS, utcOffsetS: 0 };
+  const creationTime = fileIds[0]?.creationTime;
+  const shiftS = creationTime >= MIN_ABSOLUTE_TIMESTAMP ? creationTime - startTime : 0;
+  return { epochS: FIT_EPOCH_S + shiftS, utcOffsetS: null };
 }
 
 /** Divides the points and laps among the sessions: each takes those before the next one starts. */
@@ -105,9 +109,10 @@ export function buildFitDrafts(messages, builder) {
   addDerivedSeries(builder, messages);
   const times = builder.getValues('t');
   const pauses = listPauses(messages.events);
-  const { epochS, utcOffsetS } = readClock(messages.activities[0]);
+  const sessions = listSessions(messages, times);
+  const { epochS, utcOffsetS } = readClock(messages, sessions[0]?.startTime);
   const [workout] = messages.workouts;
-  const legs = splitIntoLegs(listSessions(messages, times), times, messages.laps);
+  const legs = splitIntoLegs(sessions, times, messages.laps);
 
   return legs.filter(isActivityLeg).map(({ session, toTime, startIndex, endIndex, laps }) => {
     const { startTime } = session;

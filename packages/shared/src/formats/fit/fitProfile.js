@@ -121,6 +121,7 @@ export const MESSAGES = {
       0: defineNumber('type'),
       1: defineNumber('manufacturer'),
       2: defineNumber('product'),
+      4: defineNumber('creationTime'),
       8: defineString('productName'),
     },
   },

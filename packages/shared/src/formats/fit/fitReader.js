@@ -39,7 +39,8 @@ function readMessage(view, messageOffset, fields, isLittleEndian) {
     if (raw === undefined) continue;
     const value = kind === 'scalar' ? raw / scale - valueOffset : raw;
     if (name) message[name] = value;
-    if (label && value !== 0) (message.extras ??= []).push({ key: label, value, unit });
+    if (!label || value === 0) continue;
+    (message.extras ??= []).push({ key: label, value: Number(value.toFixed(3)), unit });
   }
   return message;
 }
