@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { LapwingError } from '../LapwingError.js';
 import { concatBytes } from './concatBytes.js';
 import { assertFileSize } from './fileLimits.js';
@@ -26,9 +27,9 @@ function selectReader(head, gzipDepth) {
   throw new LapwingError('unsupported_format', 'The file has no FIT, XML or gzip signature');
 }
 
-function assertHasDrafts(result) {
-  if (result.drafts.length > 0) return result;
-  throw result.isTruncated
+function assertHasDrafts({ drafts, isTruncated }) {
+  if (drafts.length > 0) return;
+  throw isTruncated
     ? new LapwingError('damaged_file', 'The file is unreadable before its first activity')
     : new LapwingError('no_activity', 'The file has no recorded points or totals');
 }
@@ -36,6 +37,7 @@ function assertHasDrafts(result) {
 function createDetectingReader(gzipDepth) {
   let head = new Uint8Array(0);
   let byteCount = 0;
+  let checksum = 0;
   let reader = null;
 
   function startReader() {
@@ -46,6 +48,7 @@ function createDetectingReader(gzipDepth) {
   return {
     write(bytes) {
       assertFileSize((byteCount += bytes.length));
+      checksum = CRC32.buf(bytes, checksum);
       if (reader) return reader.write(bytes);
       head = concatBytes(head, bytes);
       if (head.length >= HEAD_BYTE_COUNT) startReader();
@@ -53,8 +56,17 @@ function createDetectingReader(gzipDepth) {
 
     end() {
       if (!reader) startReader();
-      return assertHasDrafts(reader.end());
+      const result = reader.end();
+      assertHasDrafts(result);
+      // CRC-32 is three times as fast as any wider hash without a JIT. With the size and the start
+      // time beside it, only two files of one length that start in one millisecond could collide.
+      result.drafts.forEach((draft, index) => {
+        draft.sourceId ??= ['file', checksum >>> 0, byteCount, draft.startTimeMs, index].join(':');
+      });
+      return result;
     },
+
+    getChecksum: () => checksum,
   };
 }
 
@@ -63,6 +75,7 @@ function createDetectingReader(gzipDepth) {
  *
  * Call `write(bytes)` for each chunk, then `end()`, which returns `{drafts, isTruncated}`: at least
  * one ActivityDraft without `source`, in start order, and whether a damaged or missing part of the
- * file was left out. Both throw a LapwingError as soon as the file is known to be unusable.
+ * file was left out. A draft's `sourceId` identifies the uncompressed content.
+ * Both throw a LapwingError as soon as the file is known to be unusable.
  */
 export const createActivityFileReader = () => createDetectingReader(0);

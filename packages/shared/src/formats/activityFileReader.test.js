@@ -81,6 +81,26 @@ describe.each(FORMATS)('a %s file', (_, buildFile) => {
   });
 });
 
+it('derives the source id from the uncompressed content', () => {
+  const [text, otherText] = [140, 141].map(hr => buildGpx(buildFileActivity({ hr })));
+  expect(readDraft(gzipSync(text), 7).sourceId).toBe(readDraft(text).sourceId);
+  expect(readDraft(otherText).sourceId).not.toBe(readDraft(text).sourceId);
+});
+
+it('refuses a gzip whose content fails its checksum', () => {
+  const bytes = gzipSync(buildGpx(buildFileActivity()), { level: 0 });
+  bytes.write('lat="61', bytes.indexOf('lat="51'));
+  expect(readErrorCode(bytes)).toBe('damaged_file');
+});
+
+it.each([
+  ['two members', text => [gzipSync(text.slice(0, 900)), gzipSync(text.slice(900))]],
+  ['padding', text => [gzipSync(text), Buffer.alloc(64)]],
+])('reads a gzip with %s', (_, listParts) => {
+  const text = buildGpx(buildFileActivity());
+  expect(readDraft(Buffer.concat(listParts(text)))).toEqual(readDraft(text));
+});
+
 describe('an unusable file', () => {
   const point = '<trkpt lat="1" lon="1"/>';
   const entities = '<!DOCTYPE gpx [<!ENTITY a "aaaa"><!ENTITY b "&a;&a;&a;">]><gpx>&b;</gpx>';

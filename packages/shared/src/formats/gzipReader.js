@@ -1,5 +1,6 @@
 import { Gunzip } from 'fflate';
 import { LapwingError } from '../LapwingError.js';
+import { concatBytes } from './concatBytes.js';
 import { createFileSizeError } from './fileLimits.js';
 
 // Deflate expands at most 1,032-fold, so this bounds the output of one push to about 16 MB.
@@ -10,15 +11,21 @@ const INPUT_SLICE_BYTE_COUNT = 16_384;
 const MAX_EXPANSION_RATIO = 200;
 const EXPANSION_ALLOWANCE_BYTE_COUNT = 8 * 2 ** 20;
 
+// The CRC-32 of the content, then its size.
+const TRAILER_SIZE = 8;
+
 export const isGzip = bytes => bytes[0] === 0x1f && bytes[1] === 0x8b;
 
-/** Decompresses a gzip stream into `contentReader`. */
+/** Decompresses a gzip stream into `contentReader`, which also provides `getChecksum()`. */
 export function createGzipReader(contentReader) {
   let inputByteCount = 0;
   let outputByteCount = 0;
   let streamError = null;
+  let lastBytes = new Uint8Array(0);
+  let memberCount = 1;
   const outputChunks = [];
   const gunzip = new Gunzip(bytes => outputChunks.push(bytes));
+  gunzip.onmember = () => memberCount++;
 
   function inflateSlice(slice, isLast) {
     try {
@@ -27,6 +34,7 @@ export function createGzipReader(contentReader) {
       streamError = error;
     }
     inputByteCount += slice.length;
+    lastBytes = concatBytes(lastBytes, slice.subarray(-TRAILER_SIZE)).subarray(-TRAILER_SIZE);
     for (const bytes of outputChunks.splice(0)) {
       outputByteCount += bytes.length;
       if (outputByteCount > EXPANSION_ALLOWANCE_BYTE_COUNT + MAX_EXPANSION_RATIO * inputByteCount) {
@@ -34,6 +42,15 @@ export function createGzipReader(contentReader) {
       }
       contentReader.write(bytes);
     }
+  }
+
+  // fflate ignores the trailer. A cut stream is right up to the cut, but a complete one that fails
+  // its checksum is wrong at an unknown position.
+  function isCorrupt() {
+    if (streamError) return outputByteCount === 0;
+    const checksum =
+      lastBytes[0] | (lastBytes[1] << 8) | (lastBytes[2] << 16) | (lastBytes[3] << 24);
+    return memberCount === 1 && checksum !== contentReader.getChecksum();
   }
 
   return {
@@ -45,8 +62,9 @@ export function createGzipReader(contentReader) {
 
     end() {
       if (!streamError) inflateSlice(new Uint8Array(0), true);
-      if (streamError && outputByteCount === 0) {
-        throw new LapwingError('damaged_file', `Invalid gzip stream: ${streamError.message}`);
+      if (isCorrupt()) {
+        const cause = streamError?.message ?? 'CRC-32 mismatch';
+        throw new LapwingError('damaged_file', `Invalid gzip stream: ${cause}`);
       }
       return contentReader.end();
     },
