@@ -1,0 +1,90 @@
+import { createFakeClock } from '@lapwing/test/fakes/createFakeClock.js';
+import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { migrateDatabase } from '../db/migrate.js';
+import { buildEnqueueStatements } from '../repositories/jobs.js';
+import { createRuntime } from './createRuntime.js';
+
+async function createTestRuntime() {
+  const database = await createTestDatabase();
+  await migrateDatabase(database);
+  const runtime = await createRuntime({ database, clock: createFakeClock(), reportError: vi.fn() });
+  onTestFinished(runtime.lifecycle.stop);
+  const enqueueJobs = (type, subjectIds) =>
+    runtime.commit(buildEnqueueStatements(type, subjectIds), { topics: [] });
+  return { ...runtime, enqueueJobs };
+}
+
+describe('job queue', () => {
+  async function runJobs(subjectIds, createFirstHandler) {
+    const runtime = await createTestRuntime();
+    const handleJobs = vi.fn().mockImplementationOnce(createFirstHandler(runtime));
+    runtime.jobQueue.registerWorker({ type: 'scan', batchSize: 2, handleJobs });
+    await runtime.enqueueJobs('scan', subjectIds);
+    await runtime.jobQueue.waitUntilIdle();
+    return { ...runtime, listBatches: () => handleJobs.mock.calls.map(([batch]) => batch) };
+  }
+
+  test('a job queued again while it is being handled runs again', async () => {
+    const { listBatches } = await runJobs(
+      ['a', 'b', 'c'],
+      runtime => () => runtime.enqueueJobs('scan', ['a']),
+    );
+    expect(listBatches()).toEqual([
+      ['a', 'b'],
+      ['c', 'a'],
+    ]);
+  });
+
+  test.each([
+    ['throws', () => Promise.reject(new Error('failure')), 1],
+    ['suspends its worker', (_, { suspendWorker }) => suspendWorker(), 0],
+  ])('jobs wait for resumeWorker when the handler %s', async (_, handleJobs, errorCount) => {
+    const { listBatches, jobQueue, reportError } = await runJobs(['a'], () => handleJobs);
+    expect(listBatches()).toEqual([['a']]);
+
+    jobQueue.resumeWorker('scan');
+    await jobQueue.waitUntilIdle();
+
+    expect(listBatches()).toEqual([['a'], ['a']]);
+    expect(reportError).toHaveBeenCalledTimes(errorCount);
+  });
+});
+
+test('a task sees its cancellation and ends with its last progress', async () => {
+  const { taskRunner, events } = await createTestRuntime();
+  const listener = vi.fn();
+  events.subscribe(listener);
+
+  await taskRunner.runTask({ taskId: 'task', kind: 'import' }, async task => {
+    for (let completedCount = 1; !task.isCancelled(); completedCount++) {
+      task.reportProgress({ completedCount, totalCount: 10 });
+      taskRunner.cancelTask(completedCount === 3 ? 'task' : 'other task');
+    }
+  });
+
+  expect(listener.mock.lastCall[0]).toMatchObject({ completedCount: 3, isFinished: true });
+});
+
+test('a listener that throws does not fail the commit', async () => {
+  const { commit, events, reportError } = await createTestRuntime();
+  const error = new Error('listener failure');
+  events.subscribe(() => {
+    throw error;
+  });
+
+  await commit([], { topics: ['activities'] });
+
+  expect(reportError).toHaveBeenCalledWith(error);
+});
+
+test('an undo that fails can be retried, and one that succeeded cannot be repeated', async () => {
+  const { undoRegistry } = await createTestRuntime();
+  const undoId = undoRegistry.registerUndo({
+    undo: vi.fn().mockRejectedValueOnce(new Error('disk full')),
+  });
+
+  await expect(undoRegistry.undoChange(undoId)).rejects.toThrow('disk full');
+  await undoRegistry.undoChange(undoId);
+  await expect(undoRegistry.undoChange(undoId)).rejects.toMatchObject({ code: 'undo_expired' });
+});
