@@ -1,4 +1,4 @@
-import { createObservableValue } from './createObservableValue.js';
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 
 /** An `appStateMonitor` that `setForeground(isForeground)` drives. */
 export function createFakeAppStateMonitor() {

@@ -1,7 +1,7 @@
-import { createObservableValue } from './createObservableValue.js';
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 
 /** A `networkMonitor` that `setStatus({isConnected, isWifi})` drives. */
 export function createFakeNetworkMonitor(initialStatus = { isConnected: true, isWifi: true }) {
-  const { getValue, setValue, subscribe } = createObservableValue(initialStatus);
+  const { getValue, setValue, subscribe } = createObservableValue(initialStatus, JSON.stringify);
   return { getStatus: getValue, subscribe, setStatus: setValue };
 }

@@ -1,0 +1,49 @@
+import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import * as DocumentPicker from '@react-native-documents/picker';
+import { AppState } from 'react-native';
+import RNFS from 'react-native-fs';
+import * as Keychain from 'react-native-keychain';
+import * as Localize from 'react-native-localize';
+import Share from 'react-native-share';
+import SQLite from 'react-native-sqlite-storage';
+import { createAppStateMonitor } from './createAppStateMonitor.js';
+import { createDatabase } from './createDatabase.js';
+import { createFileCache } from './createFileCache.js';
+import { createFilePicker } from './createFilePicker.js';
+import { createFileSystem } from './createFileSystem.js';
+import { createIncomingFiles } from './createIncomingFiles.js';
+import { createLocale } from './createLocale.js';
+import { createNetworkMonitor } from './createNetworkMonitor.js';
+import { createSecureStore } from './createSecureStore.js';
+import { createShareSheet } from './createShareSheet.js';
+import LapwingClock from './specs/NativeLapwingClock.js';
+import LapwingInbox from './specs/NativeLapwingInbox.js';
+
+/** The phone's adapters that belong to no single feature. */
+export async function createBaseAdapters() {
+  const [database, networkMonitor] = await Promise.all([
+    createDatabase(SQLite),
+    createNetworkMonitor(NetInfo),
+  ]);
+  const fileCache = createFileCache(DocumentPicker, RNFS);
+  return {
+    coreAdapters: {
+      database,
+      fileSystem: createFileSystem(RNFS),
+      // React Native's performance.now() stops while the device sleeps, on both systems.
+      clock: createSystemClock(() => LapwingClock.getUptimeMs()),
+      secureStore: createSecureStore(Keychain),
+      networkMonitor,
+      appStateMonitor: createAppStateMonitor(AppState),
+    },
+    platformAdapters: {
+      filePicker: createFilePicker(DocumentPicker, fileCache),
+      incomingFiles: createIncomingFiles(LapwingInbox, fileCache),
+      shareSheet: createShareSheet(Share),
+      keyValueStorage: createAsyncStorage('settings'),
+      locale: createLocale(Localize),
+    },
+  };
+}

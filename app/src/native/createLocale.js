@@ -1,0 +1,8 @@
+export function createLocale(Localize) {
+  return {
+    getLanguageTag: () => Localize.getLocales()[0].languageTag,
+    getRegionCode: Localize.getCountry,
+    usesMetricSystem: Localize.usesMetricSystem,
+    uses24HourClock: Localize.uses24HourClock,
+  };
+}

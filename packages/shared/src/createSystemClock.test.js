@@ -1,0 +1,15 @@
+import { clockContract } from '@lapwing/test/contracts/clockContract.js';
+import { describeContract } from '@lapwing/test/contracts/describeContract.js';
+import { afterEach, vi } from 'vitest';
+import { createSystemClock } from './createSystemClock.js';
+
+afterEach(() => vi.useRealTimers().unstubAllEnvs());
+
+describeContract('system clock', clockContract, () => {
+  vi.useFakeTimers().stubEnv('TZ', 'Europe/London');
+  return {
+    clock: createSystemClock(() => performance.now()),
+    advanceTime: vi.advanceTimersByTime,
+    setTimeMs: vi.setSystemTime,
+  };
+});
