@@ -1,7 +1,5 @@
+import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
+
 export function createClock() {
-  return {
-    getTimeMs: () => Date.now(),
-    getMonotonicTimeMs: () => performance.now(),
-    getUtcOffsetS: timeMs => 0 - new Date(timeMs).getTimezoneOffset() * 60,
-  };
+  return createSystemClock(() => performance.now());
 }
