@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens.js';
+import { BackButton } from './BackButton.jsx';
+import { Text } from './Text.jsx';
+
+/** A large title with the actions in `children` at its right. */
+export function Header({ title, hasBackButton = false, children }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.group}>
+        {hasBackButton && <BackButton />}
+        <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+  },
+  group: { minHeight: 52, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  title: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+});

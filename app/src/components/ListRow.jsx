@@ -1,0 +1,90 @@
+import { createContext, useContext } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../theme/createStyles.js';
+import { Card } from './Card.jsx';
+import { Icon } from './Icon.jsx';
+import { Text } from './Text.jsx';
+import { Touchable } from './Touchable.jsx';
+
+const HasDividerContext = createContext(false);
+
+/** `leading` replaces the plain `icon`; `value` is secondary text before `trailing`. */
+export function ListRow({
+  title,
+  caption,
+  icon,
+  iconColor = 'textSecondary',
+  leading,
+  value,
+  trailing,
+  onPress,
+  isDestructive = false,
+  hasChevron = Boolean(onPress) && !isDestructive,
+  style,
+  ...containerProps
+}) {
+  const styles = useStyles();
+  const hasDivider = useContext(HasDividerContext);
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container {...containerProps} onPress={onPress} style={[styles.row, hasDivider && styles.divider, style]}>
+      {leading}
+      {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : iconColor} />}
+      <View style={styles.content}>
+        <View style={[styles.texts, Boolean(caption) && styles.wrappingTexts]}>
+          <Text weight="semiBold" color={isDestructive ? 'dangerText' : 'text'}>
+            {title}
+          </Text>
+          {Boolean(caption) && (
+            <Text variant="caption" color="textSecondary">
+              {caption}
+            </Text>
+          )}
+        </View>
+        {value != null && (
+          <Text variant="small" color="textSecondary" align="right" style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      {hasChevron && <Icon name="chevron-right" color="outline" style={styles.chevron} />}
+    </Container>
+  );
+}
+
+/** Draws a divider between the ListRows inside it, however deeply they are nested. */
+export function ListGroup({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      <View style={styles.groupContent}>
+        <HasDividerContext value>{children}</HasDividerContext>
+      </View>
+    </View>
+  );
+}
+
+/** A card of ListRows. */
+export function ListCard({ style, children, ...cardProps }) {
+  const styles = useStyles();
+  return (
+    <Card {...cardProps} style={[styles.card, style]}>
+      <ListGroup>{children}</ListGroup>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  texts: { flexGrow: 1, flexBasis: 56, paddingVertical: 10 },
+  wrappingTexts: { flexBasis: 96 },
+  value: { maxWidth: '68%' },
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
+  // Every row has a top divider; the group clips the first one.
+  group: { overflow: 'hidden' },
+  groupContent: { marginTop: -1 },
+  card: { paddingVertical: 0 },
+}));

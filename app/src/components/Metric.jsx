@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens.js';
+import { Dot } from './Dot.jsx';
+import { Text } from './Text.jsx';
+
+/** A caption above a value and its unit. `variant` is the value's text variant. */
+export function Metric({ caption, value, unit, variant = 'title', color, dotColor, align, isTabular, style, ...viewProps }) {
+  return (
+    <View accessible {...viewProps} style={[ALIGNMENT_STYLES[align], style]}>
+      <View style={styles.caption}>
+        {dotColor && <Dot color={dotColor} size={7} />}
+        <Text variant="caption" color="textSecondary" style={styles.captionText}>
+          {caption}
+        </Text>
+      </View>
+      <Text variant={variant} color={color} isTabular={isTabular}>
+        {value}
+        {Boolean(unit) && (
+          <Text variant="caption" weight="semiBold" color="textSecondary">
+            {` ${unit}`}
+          </Text>
+        )}
+      </Text>
+    </View>
+  );
+}
+
+/** Metrics spread across the width, which wrap when they do not fit. */
+export function MetricRow({ style, children }) {
+  return <View style={[styles.row, style]}>{children}</View>;
+}
+
+const ALIGNMENT_STYLES = { center: { alignItems: 'center' }, right: { alignItems: 'flex-end' } };
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  captionText: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing, TOUCH_TARGET_SIZE } from '../theme/tokens.js';
+import { BackButton } from './BackButton.jsx';
+import { Text } from './Text.jsx';
+
+/** Back (Close with `isModal`), a centred title, and the actions in `children`. */
+export function NavigationBar({ title, isModal = false, onBack, children }) {
+  return (
+    <View style={styles.bar}>
+      <BackButton isClose={isModal} onPress={onBack} />
+      <View style={styles.title}>
+        {Boolean(title) && (
+          <Text role="heading" variant="subtitle" align="center" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 14 },
+  title: { flex: 1 },
+  actions: { minWidth: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+});

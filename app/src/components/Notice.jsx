@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { getToneColors } from '../theme/colors.js';
+import { useTheme } from '../theme/ThemeProvider.jsx';
+import { radii, spacing } from '../theme/tokens.js';
+import { Icon } from './Icon.jsx';
+import { Text } from './Text.jsx';
+import { TextButton } from './TextButton.jsx';
+
+export const TONE_ICONS = {
+  neutral: 'information-outline',
+  accent: 'information-outline',
+  success: 'check-circle',
+  warning: 'alert',
+  danger: 'alert-circle',
+};
+
+/** A tinted sentence inside a page, with an optional action. */
+export function Notice({ message, tone = 'accent', icon = TONE_ICONS[tone], actionLabel, onActionPress, style }) {
+  const { text, container } = getToneColors(useTheme().colors, tone);
+  return (
+    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: container }, style]}>
+      <Icon name={icon} size={18} color={text} />
+      <Text variant="small" weight="semiBold" color={text} style={styles.message}>
+        {message}
+      </Text>
+      {Boolean(actionLabel) && <TextButton label={actionLabel} color="text" onPress={onActionPress} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { maxWidth: '40%' },
+});

@@ -1,0 +1,60 @@
+import { createContext, useContext } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../theme/createStyles.js';
+import { spacing } from '../theme/tokens.js';
+import { HeaderGradient } from './HeaderGradient.jsx';
+
+/** True where a tab bar below the screen already covers the bottom inset. */
+export const HasTabBarContext = createContext(false);
+
+/**
+ * A page inside the safe area with a fixed `header` and `footer`. Its children scroll, with the
+ * screen margin and a 12-point gap; with `isScrollable={false}` they fill it without margins.
+ */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  hasGradient = true,
+  contentStyle,
+  scrollViewProps,
+  testID,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(HasTabBarContext);
+  const insetStyle = {
+    paddingTop: Math.max(insets.top, spacing.sm),
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View testID={testID} style={[styles.screen, insetStyle]}>
+      {hasGradient && <HeaderGradient />}
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrollContent, contentStyle]}
+          {...scrollViewProps}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  fixedContent: { flex: 1 },
+  footer: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { getErrorText } from '../../i18n/getErrorText.js';
+import { Button } from '../Button.jsx';
+import { NavigationBar } from '../NavigationBar.jsx';
+import { Notice } from '../Notice.jsx';
+import { Screen } from '../Screen.jsx';
+import { useDiscardGuard } from './useDiscardGuard.jsx';
+
+/**
+ * A form whose submit button stays above the keyboard and that asks before edits are lost.
+ * `onSubmit(values)` saves and navigates away; if it rejects, the error is shown and the input kept.
+ */
+export function FormScreen({ form, title, submitLabel, onSubmit, headerAction, footer, children }) {
+  const { t } = useTranslation();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const { discardDialog, runUnguarded } = useDiscardGuard(isDirty);
+  const [submitError, setSubmitError] = useState(null);
+
+  const submitForm = form.handleSubmit(async values => {
+    setSubmitError(null);
+    await runUnguarded(() => onSubmit(values)).catch(setSubmitError);
+  });
+
+  const hasFieldErrors = Object.keys(errors).length > 0;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen
+        hasGradient={false}
+        header={
+          <NavigationBar isModal title={title}>
+            {headerAction}
+          </NavigationBar>
+        }
+        footer={
+          <>
+            {hasFieldErrors && <Notice tone="warning" message={t('validation.summary')} />}
+            {submitError && <Notice tone="danger" message={getErrorText(submitError)} />}
+            <Button label={submitLabel ?? t('actions.save')} isLoading={isSubmitting} onPress={() => submitForm()} />
+            {footer}
+          </>
+        }
+      >
+        {children}
+      </Screen>
+      {discardDialog}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { formatDuration, parsePace } from '../../i18n/durationFormat.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { NumberField } from './NumberField.jsx';
+import { ParsedField } from './ParsedField.jsx';
+
+/** Edits a value in its stored unit (metres, kilograms, m/s) as text in the user's unit. */
+export function QuantityField({ quantity, sport, ...fieldProps }) {
+  const { t } = useTranslation();
+  const { getUnit, formatNumberInput, parseNumber } = useFormatter();
+  const unit = getUnit(quantity, sport);
+  if (unit.isPace) {
+    return (
+      <ParsedField
+        unit={unit.label}
+        keyboardType="numbers-and-punctuation"
+        formatValue={value => formatDuration(unit.fromStored(value))}
+        parseText={text => unit.toStored(parsePace(text))}
+        syntaxErrorText={t('validation.pace')}
+        {...fieldProps}
+      />
+    );
+  }
+  return (
+    <NumberField
+      unit={unit.label}
+      formatValue={value => formatNumberInput(unit.fromStored(value), unit.fractionDigits)}
+      parseText={text => unit.toStored(parseNumber(text))}
+      // The decimal keypad of iOS has no minus sign.
+      {...(quantity === 'temperature' && { inputMode: undefined, keyboardType: 'numbers-and-punctuation' })}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../ConfirmDialog.jsx';
+
+/**
+ * Asks before the screen is left while `hasUnsavedChanges`. Render `discardDialog`, and wrap a save
+ * that navigates away in `runUnguarded`.
+ */
+export function useDiscardGuard(hasUnsavedChanges) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  const isSuspendedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
+    if (isSuspendedRef.current) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  const runUnguarded = async operation => {
+    isSuspendedRef.current = true;
+    try {
+      return await operation();
+    } finally {
+      isSuspendedRef.current = false;
+    }
+  };
+
+  const discardDialog = (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      isDestructive
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onCancel={() => setBlockedAction(null)}
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+    />
+  );
+  return { discardDialog, runUnguarded };
+}

@@ -1,0 +1,17 @@
+/** Clamps to 0..100. NaN, which 0 of 0 items gives, is 0. */
+export function toPercent(fraction) {
+  return Math.min(100, Math.max(0, fraction * 100 || 0));
+}
+
+/** Returns the accessibility props of a progress indicator. */
+export function getProgressProps(fraction, label) {
+  if (!label) return {};
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.round(toPercent(fraction)),
+  };
+}
