@@ -13,7 +13,16 @@ import { Text } from './Text.jsx';
 const ENTRY_OFFSET = 120;
 const DISMISS_DRAG_DISTANCE = 80;
 
-function SheetPanel({ title, label, headerLeading, headerAction, footer, onClose, isScrollable = true, children }) {
+function SheetPanel({
+  title,
+  label,
+  headerLeading,
+  headerAction,
+  footer,
+  onClose,
+  isScrollable = true,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
@@ -30,7 +39,13 @@ function SheetPanel({ title, label, headerLeading, headerAction, footer, onClose
     });
 
   return (
-    <Animated.View style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom, transform: [{ translateY }] }]}>
+    <Animated.View
+      style={[
+        styles.sheet,
+        !isScrollable && styles.fill,
+        { paddingBottom, transform: [{ translateY }] },
+      ]}
+    >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.handle} />
@@ -54,7 +69,11 @@ function SheetPanel({ title, label, headerLeading, headerAction, footer, onClose
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       ) : (
@@ -72,7 +91,12 @@ function SheetPanel({ title, label, headerLeading, headerAction, footer, onClose
 export function BottomSheet({ isVisible, accessibilityLabel, ...panelProps }) {
   const styles = useStyles();
   return (
-    <Overlay isVisible={isVisible} label={accessibilityLabel ?? panelProps.title} onClose={panelProps.onClose} style={styles.overlay}>
+    <Overlay
+      isVisible={isVisible}
+      label={accessibilityLabel ?? panelProps.title}
+      onClose={panelProps.onClose}
+      style={styles.overlay}
+    >
       <SheetPanel {...panelProps} />
     </Overlay>
   );
@@ -98,7 +122,13 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.outline,
     opacity: 0.5,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

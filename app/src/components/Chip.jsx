@@ -29,10 +29,18 @@ export function Chip({
       <View style={[styles.chip, isSelected && styles.selected]}>
         {dotColor && <Dot color={dotColor} />}
         {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
-        <Text variant="small" weight="semiBold" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="small"
+          weight="semiBold"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} style={styles.trailingIcon} />}
+        {trailingIcon && (
+          <Icon name={trailingIcon} size={16} color={color} style={styles.trailingIcon} />
+        )}
       </View>
     </Touchable>
   );

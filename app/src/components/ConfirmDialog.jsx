@@ -21,7 +21,11 @@ export function ConfirmDialog({
   const styles = useStyles();
   return (
     <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="title">
           {title}
         </Text>
@@ -29,7 +33,12 @@ export function ConfirmDialog({
         {children}
         <ButtonRow>
           <Button variant="tonal" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />
-          <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
         </ButtonRow>
       </ScrollView>
     </Overlay>
@@ -38,6 +47,12 @@ export function ConfirmDialog({
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
-  dialog: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: radii.sheet, backgroundColor: colors.surface },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
   content: { gap: spacing.lg, padding: spacing.xl },
 }));

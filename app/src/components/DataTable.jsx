@@ -10,7 +10,15 @@ function Row({ columns, cellRole, renderCell, style }) {
   return (
     <View role="row" style={[styles.row, style]}>
       {columns.map((column, index) => (
-        <View key={column.key} role={cellRole} style={[styles.cell, index > 0 && styles.trailingCell, { flex: column.flex ?? DEFAULT_FLEX }]}>
+        <View
+          key={column.key}
+          role={cellRole}
+          style={[
+            styles.cell,
+            index > 0 && styles.trailingCell,
+            { flex: column.flex ?? DEFAULT_FLEX },
+          ]}
+        >
           {renderCell(column, index)}
         </View>
       ))}
@@ -28,7 +36,12 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
   const renderHeaderCell = ({ title, dotColor }, index) => (
     <>
       {dotColor && <Dot color={dotColor} />}
-      <Text variant={index === 0 ? 'label' : 'caption'} color="textSecondary" align={index === 0 ? 'left' : 'right'} style={styles.text}>
+      <Text
+        variant={index === 0 ? 'label' : 'caption'}
+        color="textSecondary"
+        align={index === 0 ? 'left' : 'right'}
+        style={styles.text}
+      >
         {title}
       </Text>
     </>
@@ -55,7 +68,13 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
     <Card role="table" aria-label={label} style={[styles.table, style]}>
       <Row columns={columns} cellRole="columnheader" renderCell={renderHeaderCell} />
       {rows.map(row => (
-        <Row key={row.key} columns={columns} cellRole="cell" renderCell={column => renderBodyCell(row, column)} style={styles.bodyRow} />
+        <Row
+          key={row.key}
+          columns={columns}
+          cellRole="cell"
+          renderCell={column => renderBodyCell(row, column)}
+          style={styles.bodyRow}
+        />
       ))}
     </Card>
   );

@@ -23,7 +23,13 @@ export function EmptyState({ icon, iconColor, illustration, title, message, styl
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xxl,
+  },
   illustration: { marginBottom: spacing.sm },
   message: { maxWidth: 350, paddingHorizontal: spacing.lg },
   actions: { width: '100%', maxWidth: 400, gap: spacing.md, marginTop: spacing.xl },

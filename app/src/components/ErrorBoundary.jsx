@@ -25,6 +25,8 @@ export class ErrorBoundary extends Component {
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />;
+    return (
+      <CrashScreen onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />
+    );
   }
 }

@@ -7,8 +7,20 @@ import { EmptyState } from './EmptyState.jsx';
 export function ErrorState({ error, title, message, onRetry, children }) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="alert-circle-outline" iconColor="dangerText" title={title ?? t('states.loadFailed')} message={message ?? getErrorText(error)}>
-      {onRetry && <Button icon="refresh" label={t('actions.retry')} onPress={() => onRetry()} style={styles.button} />}
+    <EmptyState
+      icon="alert-circle-outline"
+      iconColor="dangerText"
+      title={title ?? t('states.loadFailed')}
+      message={message ?? getErrorText(error)}
+    >
+      {onRetry && (
+        <Button
+          icon="refresh"
+          label={t('actions.retry')}
+          onPress={() => onRetry()}
+          style={styles.button}
+        />
+      )}
       {children}
     </EmptyState>
   );

@@ -7,7 +7,12 @@ export function Footnote({ message, icon, isCentered = false, style }) {
   return (
     <View style={[styles.row, isCentered && styles.centered, style]}>
       {icon && <Icon name={icon} size={15} color="textSecondary" />}
-      <Text variant="caption" color="textSecondary" align={isCentered && !icon ? 'center' : 'left'} style={styles.message}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align={isCentered && !icon ? 'center' : 'left'}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>

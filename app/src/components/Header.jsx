@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme/tokens.js';
+import { HEADER_HEIGHT, spacing } from '../theme/tokens.js';
 import { BackButton } from './BackButton.jsx';
 import { Text } from './Text.jsx';
 
@@ -26,7 +26,13 @@ const styles = StyleSheet.create({
     columnGap: spacing.xxs,
     paddingHorizontal: spacing.lg,
   },
-  group: { minHeight: 52, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  group: {
+    minHeight: HEADER_HEIGHT,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
   title: { flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

@@ -25,13 +25,34 @@ export const HeaderGradient = memo(function HeaderGradient() {
   return (
     <View aria-hidden style={styles.container}>
       <Svg width="100%" height="100%" viewBox="0 0 390 240" preserveAspectRatio="none">
-        <Glow color={colors.glowBlue} opacity={0.46 * intensity} cx={205} cy={0} rx={230} ry={190} />
-        <Glow color={colors.glowViolet} opacity={0.3 * intensity} cx={365} cy={40} rx={170} ry={170} />
+        <Glow
+          color={colors.glowBlue}
+          opacity={0.46 * intensity}
+          cx={205}
+          cy={0}
+          rx={230}
+          ry={190}
+        />
+        <Glow
+          color={colors.glowViolet}
+          opacity={0.3 * intensity}
+          cx={365}
+          cy={40}
+          rx={170}
+          ry={170}
+        />
       </Svg>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', top: 0, left: 0, right: 0, height: 240, pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 240,
+    pointerEvents: 'none',
+  },
 });

@@ -4,12 +4,23 @@ import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** `label` is the accessible name. `variant` is "surface", "tonal", "primary" or "plain". */
-export function IconButton({ icon, label, variant = 'surface', color, size = 40, ...touchableProps }) {
+export function IconButton({
+  icon,
+  label,
+  variant = 'surface',
+  color,
+  size = 40,
+  ...touchableProps
+}) {
   const styles = useStyles();
   return (
     <Touchable aria-label={label} {...touchableProps}>
       <View style={[styles.circle, styles[variant], { width: size, height: size }]}>
-        <Icon name={icon} size={22} color={color ?? (variant === 'primary' ? 'onAccent' : 'text')} />
+        <Icon
+          name={icon}
+          size={22}
+          color={color ?? (variant === 'primary' ? 'onAccent' : 'text')}
+        />
       </View>
     </Touchable>
   );

@@ -27,7 +27,11 @@ export function ListRow({
   const hasDivider = useContext(HasDividerContext);
   const Container = onPress ? Touchable : View;
   return (
-    <Container {...containerProps} onPress={onPress} style={[styles.row, hasDivider && styles.divider, style]}>
+    <Container
+      {...containerProps}
+      onPress={onPress}
+      style={[styles.row, hasDivider && styles.divider, style]}
+    >
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : iconColor} />}
       <View style={styles.content}>
@@ -78,7 +82,13 @@ export function ListCard({ style, children, ...cardProps }) {
 const useStyles = createStyles(({ colors, spacing }) => ({
   row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   texts: { flexGrow: 1, flexBasis: 56, paddingVertical: 10 },
   wrappingTexts: { flexBasis: 96 },
   value: { maxWidth: '68%' },

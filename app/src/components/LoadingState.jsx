@@ -6,7 +6,14 @@ import { spacing } from '../theme/tokens.js';
 export function LoadingState() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('states.loading')} size="large" color={colors.accentText} style={styles.indicator} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('states.loading')}
+      size="large"
+      color={colors.accentText}
+      style={styles.indicator}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ indicator: { flexGrow: 1, padding: spacing.xxxl } });

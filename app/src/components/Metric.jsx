@@ -4,7 +4,18 @@ import { Dot } from './Dot.jsx';
 import { Text } from './Text.jsx';
 
 /** A caption above a value and its unit. `variant` is the value's text variant. */
-export function Metric({ caption, value, unit, variant = 'title', color, dotColor, align, isTabular, style, ...viewProps }) {
+export function Metric({
+  caption,
+  value,
+  unit,
+  variant = 'title',
+  color,
+  dotColor,
+  align,
+  isTabular,
+  style,
+  ...viewProps
+}) {
   return (
     <View accessible {...viewProps} style={[ALIGNMENT_STYLES[align], style]}>
       <View style={styles.caption}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, TOUCH_TARGET_SIZE } from '../theme/tokens.js';
+import { HEADER_HEIGHT, spacing, TOUCH_TARGET_SIZE } from '../theme/tokens.js';
 import { BackButton } from './BackButton.jsx';
 import { Text } from './Text.jsx';
 
@@ -21,7 +21,13 @@ export function NavigationBar({ title, isModal = false, onBack, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 14 },
+  bar: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+  },
   title: { flex: 1 },
   actions: { minWidth: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
 });

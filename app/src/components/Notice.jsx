@@ -15,15 +15,32 @@ export const TONE_ICONS = {
 };
 
 /** A tinted sentence inside a page, with an optional action. */
-export function Notice({ message, tone = 'accent', icon = TONE_ICONS[tone], actionLabel, onActionPress, style }) {
+export function Notice({
+  message,
+  tone = 'accent',
+  icon = TONE_ICONS[tone],
+  actionLabel,
+  onActionPress,
+  style,
+}) {
   const { text, container } = getToneColors(useTheme().colors, tone);
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: container }, style]}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: container }, style]}
+    >
       <Icon name={icon} size={18} color={text} />
       <Text variant="small" weight="semiBold" color={text} style={styles.message}>
         {message}
       </Text>
-      {Boolean(actionLabel) && <TextButton label={actionLabel} color="text" onPress={onActionPress} style={styles.action} />}
+      {Boolean(actionLabel) && (
+        <TextButton
+          label={actionLabel}
+          color="text"
+          onPress={onActionPress}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

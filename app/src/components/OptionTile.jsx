@@ -4,7 +4,15 @@ import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
-export function OptionTile({ label, icon, iconColor = 'text', isSelected = false, role = 'radio', style, ...touchableProps }) {
+export function OptionTile({
+  label,
+  icon,
+  iconColor = 'text',
+  isSelected = false,
+  role = 'radio',
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
   return (
     <Touchable

@@ -13,11 +13,25 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
   const isPresentable = useDeferredValue(isVisible, false);
   if (!isVisible || !isPresentable) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View onAccessibilityEscape={onClose} style={[styles.fill, { paddingTop: insets.top + spacing.sm }, style]}>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.fill, { paddingTop: insets.top + spacing.sm }, style]}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={onClose}
+              style={StyleSheet.absoluteFill}
+            />
             {children}
           </View>
         </KeyboardAvoidingView>

@@ -8,7 +8,13 @@ export function SectionLabel({ title, caption, actionLabel, onActionPress, style
   const styles = useStyles();
   return (
     <View style={[styles.row, style]}>
-      <Text role="heading" aria-level={2} variant="label" color="textSecondary" style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="label"
+        color="textSecondary"
+        style={styles.title}
+      >
         {title}
       </Text>
       {Boolean(caption) && (
@@ -16,7 +22,9 @@ export function SectionLabel({ title, caption, actionLabel, onActionPress, style
           {caption}
         </Text>
       )}
-      {Boolean(actionLabel) && <TextButton label={actionLabel} align="right" onPress={onActionPress} />}
+      {Boolean(actionLabel) && (
+        <TextButton label={actionLabel} align="right" onPress={onActionPress} />
+      )}
     </View>
   );
 }

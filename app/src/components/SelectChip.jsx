@@ -8,8 +8,20 @@ export function SelectChip({ label, options, value, onChange }) {
   const valueLabel = options.find(option => option.value === value)?.label;
   return (
     <>
-      <Chip label={valueLabel} aria-label={`${label}: ${valueLabel}`} trailingIcon="chevron-down" onPress={() => setIsOpen(true)} />
-      <OptionSheet isVisible={isOpen} title={label} options={options} value={value} onSelect={onChange} onClose={() => setIsOpen(false)} />
+      <Chip
+        label={valueLabel}
+        aria-label={`${label}: ${valueLabel}`}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isVisible={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

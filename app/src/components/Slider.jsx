@@ -3,7 +3,16 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider.jsx';
 import { TOUCH_TARGET_SIZE } from '../theme/tokens.js';
 
-export function Slider({ label, value, min = 0, max, step = 1, onChange, isDisabled, ...sliderProps }) {
+export function Slider({
+  label,
+  value,
+  min = 0,
+  max,
+  step = 1,
+  onChange,
+  isDisabled,
+  ...sliderProps
+}) {
   const { colors } = useTheme();
   return (
     <NativeSlider

@@ -1,5 +1,4 @@
-import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,54 +6,59 @@ import { getErrorText } from '../i18n/getErrorText.js';
 import { getToneColors } from '../theme/colors.js';
 import { createStyles } from '../theme/createStyles.js';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider.jsx';
+import { HEADER_HEIGHT } from '../theme/tokens.js';
 import { Icon } from './Icon.jsx';
-import { IconButton } from './IconButton.jsx';
 import { TONE_ICONS } from './Notice.jsx';
 import { Text } from './Text.jsx';
-import { TextButton } from './TextButton.jsx';
 
 const DEFAULT_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
 
-function useIsAborted(signal) {
-  const subscribe = listener => {
-    signal.addEventListener('abort', listener);
-    return () => signal.removeEventListener('abort', listener);
-  };
-  return useSyncExternalStore(subscribe, () => signal.aborted);
-}
-
-function Toast({ title, description, hiddenSignal, tone, icon = TONE_ICONS[tone], actionLabel, onActionPress }) {
-  const { t } = useTranslation();
+function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel }) {
   const styles = useStyles();
-  const { colors, spacing } = useTheme();
-  const marginTop = useSafeAreaInsets().top + spacing.xxs;
-  // The notifier only moves a dismissed toast off screen, where screen readers would still find it.
-  if (useIsAborted(hiddenSignal)) return null;
+  const { colors } = useTheme();
   return (
-    <View role="alert" style={[styles.toast, { marginTop }]}>
+    <View testID="toast" style={styles.toast}>
       <Icon name={icon} color={getToneColors(colors, tone).text} />
       <View style={styles.texts}>
         {Boolean(title) && <Text weight="bold">{title}</Text>}
-        <Text variant={title ? 'small' : 'body'}>{description}</Text>
+        <Text variant={title ? 'small' : 'body'} numberOfLines={4}>
+          {description}
+        </Text>
       </View>
-      {Boolean(actionLabel) && <TextButton label={actionLabel} onPress={onActionPress} />}
-      <IconButton icon="close" variant="plain" color="textSecondary" label={t('actions.dismiss')} onPress={() => Notifier.hideNotification()} />
+      {Boolean(actionLabel) && (
+        <Text weight="bold" color="accentText">
+          {actionLabel}
+        </Text>
+      )}
     </View>
   );
 }
 
 export function ToastHost() {
+  const styles = useStyles();
+  // Below the header, so that a toast never covers Back.
+  const containerStyle = { top: useSafeAreaInsets().top + HEADER_HEIGHT, pointerEvents: 'auto' };
+  // The notifier only moves a dismissed toast off screen, where screen readers would still find it.
+  const [isShown, setIsShown] = useState(false);
   return (
     <ThemeProvider mode="dark">
-      <NotifierRoot />
+      <View aria-hidden={!isShown} inert={!isShown} style={styles.host}>
+        <NotifierRoot
+          Component={Toast}
+          containerStyle={containerStyle}
+          animationDuration={200}
+          onShown={({ finished }) => setIsShown(finished)}
+          onHidden={() => setIsShown(false)}
+        />
+      </View>
     </ThemeProvider>
   );
 }
 
 /**
- * Shows a message over the top of the screen. It replaces the visible toast, unless `isQueued`,
- * which suits notices that the user did not cause and that must not displace an Undo.
+ * Shows a message that a swipe dismisses. The whole toast is the button of its action. It replaces
+ * the visible toast unless `isQueued`, which suits notices that must not displace an Undo.
  */
 export function showToast({
   title,
@@ -66,23 +70,20 @@ export function showToast({
   durationMs = actionLabel ? ACTION_DURATION_MS : DEFAULT_DURATION_MS,
   isQueued = false,
 }) {
-  const visibility = new AbortController();
-  const runAction = () => {
-    visibility.abort();
-    Notifier.hideNotification();
-    onActionPress();
-  };
+  let wasPressed = false;
   Notifier.showNotification({
     title,
     description: message,
     duration: durationMs,
     queueMode: isQueued ? 'standby' : 'immediate',
-    hideOnPress: false,
-    Component: Toast,
-    componentProps: { tone, icon, actionLabel, onActionPress: runAction, hiddenSignal: visibility.signal },
-    onShown: () => AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. ')),
-    onHidden: () => visibility.abort(),
+    componentProps: { tone, icon, actionLabel },
+    onPress() {
+      // The toast can be pressed again while it slides out.
+      if (!wasPressed) onActionPress?.();
+      wasPressed = true;
+    },
   });
+  AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
 }
 
 export function showErrorToast(error) {
@@ -90,15 +91,17 @@ export function showErrorToast(error) {
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  host: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.md,
     marginHorizontal: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceVariant,
-    ...shadows.control,
+    ...shadows.floating,
   },
-  texts: { flex: 1, padding: spacing.md },
+  texts: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ export const spacing = { xxs: 4, xs: 6, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, 
 export const radii = { input: 12, card: 16, sheet: 28, pill: 999 };
 
 export const TOUCH_TARGET_SIZE = 44;
+export const HEADER_HEIGHT = 52;
 
 // Each weight is a font family of its own, so styles never set fontWeight.
 export const fonts = {
@@ -12,7 +13,11 @@ export const fonts = {
   extraBold: 'Inter-ExtraBold',
 };
 
-const createTextStyle = (fontSize, lineHeight, fontFamily) => ({ fontSize, lineHeight, fontFamily });
+const createTextStyle = (fontSize, lineHeight, fontFamily) => ({
+  fontSize,
+  lineHeight,
+  fontFamily,
+});
 
 const createHeadingStyle = (fontSize, lineHeight) => ({
   ...createTextStyle(fontSize, lineHeight, fonts.extraBold),
@@ -35,5 +40,6 @@ export const typography = {
 export const shadows = {
   card: { boxShadow: '0 4px 12px rgba(16, 16, 30, 0.05)' },
   control: { boxShadow: '0 1px 4px rgba(16, 16, 30, 0.14)' },
+  floating: { boxShadow: '0 8px 24px rgba(10, 10, 10, 0.3)' },
   primaryButton: { boxShadow: '0 8px 20px rgba(39, 77, 211, 0.28)' },
 };

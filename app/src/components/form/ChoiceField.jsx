@@ -14,8 +14,21 @@ function SheetSelect({ label, options, value = null, onChange }) {
   const selected = options.find(option => option.value === value);
   return (
     <>
-      <PickerButton label={label} text={selected?.label ?? t('actions.choose')} icon={selected?.icon} iconColor={selected?.iconColor} onPress={() => setIsOpen(true)} />
-      <OptionSheet title={label} isVisible={isOpen} onClose={() => setIsOpen(false)} options={options} value={value} onSelect={onChange} />
+      <PickerButton
+        label={label}
+        text={selected?.label ?? t('actions.choose')}
+        icon={selected?.icon}
+        iconColor={selected?.iconColor}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        title={label}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+        options={options}
+        value={value}
+        onSelect={onChange}
+      />
     </>
   );
 }
@@ -23,7 +36,16 @@ function SheetSelect({ label, options, value = null, onChange }) {
 const CONTROLS = { sheet: SheetSelect, segments: SegmentedControl, tiles: OptionTileGroup };
 
 /** One of `options`, `[{value, label, icon?, iconColor?}]`, as a "sheet", "segments" or "tiles". */
-export function ChoiceField({ control, name, label, options, variant = 'sheet', columnCount, onChange, ...fieldProps }) {
+export function ChoiceField({
+  control,
+  name,
+  label,
+  options,
+  variant = 'sheet',
+  columnCount,
+  onChange,
+  ...fieldProps
+}) {
   const { field, fieldState } = useController({ control, name });
   const Control = CONTROLS[variant];
   const handleChange = value => {
@@ -32,7 +54,13 @@ export function ChoiceField({ control, name, label, options, variant = 'sheet', 
   };
   return (
     <Field label={label} errorText={getFieldErrorText(fieldState.error)} {...fieldProps}>
-      <Control label={label} options={options} columnCount={columnCount} value={field.value} onChange={handleChange} />
+      <Control
+        label={label}
+        options={options}
+        columnCount={columnCount}
+        value={field.value}
+        onChange={handleChange}
+      />
     </Field>
   );
 }

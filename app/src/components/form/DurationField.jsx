@@ -32,9 +32,13 @@ function parseParts(texts) {
 export function DurationField({ control, name, label, ...fieldProps }) {
   const { t } = useTranslation();
   const { formatShortDuration } = useFormatter();
-  const { field: { ref, value, onChange }, fieldState: { error } } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
   const [typedTexts, setTypedTexts] = useState(null);
-  const texts = typedTexts && Object.is(parseParts(typedTexts), value) ? typedTexts : formatParts(value);
+  const texts =
+    typedTexts && Object.is(parseParts(typedTexts), value) ? typedTexts : formatParts(value);
 
   const changePart = (partIndex, partText) => {
     const nextTexts = texts.map((text, index) => (index === partIndex ? partText : text));
@@ -42,7 +46,10 @@ export function DurationField({ control, name, label, ...fieldProps }) {
     onChange(parseParts(nextTexts));
   };
 
-  const errorText = error && Number.isNaN(value) ? t('validation.wholeNumber') : getFieldErrorText(error, formatShortDuration);
+  const errorText =
+    error && Number.isNaN(value)
+      ? t('validation.wholeNumber')
+      : getFieldErrorText(error, formatShortDuration);
   return (
     <Field label={label} errorText={errorText} {...fieldProps}>
       <View style={styles.row}>

@@ -38,7 +38,11 @@ export function FormScreen({ form, title, submitLabel, onSubmit, headerAction, f
           <>
             {hasFieldErrors && <Notice tone="warning" message={t('validation.summary')} />}
             {submitError && <Notice tone="danger" message={getErrorText(submitError)} />}
-            <Button label={submitLabel ?? t('actions.save')} isLoading={isSubmitting} onPress={() => submitForm()} />
+            <Button
+              label={submitLabel ?? t('actions.save')}
+              isLoading={isSubmitting}
+              onPress={() => submitForm()}
+            />
             {footer}
           </>
         }

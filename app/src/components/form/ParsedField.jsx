@@ -7,8 +7,18 @@ import { TextInput } from './TextInput.jsx';
  * A text input for a numeric form value: null when empty, NaN when `parseText` cannot read it. The
  * value changes only when the user types, so rounding for display never alters a stored value.
  */
-export function ParsedField({ control, name, formatValue, parseText, syntaxErrorText, ...inputProps }) {
-  const { field: { ref, value, onChange, onBlur }, fieldState: { error } } = useController({ control, name });
+export function ParsedField({
+  control,
+  name,
+  formatValue,
+  parseText,
+  syntaxErrorText,
+  ...inputProps
+}) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
   const [typed, setTyped] = useState(null);
 
   const handleChangeText = text => {
@@ -17,7 +27,8 @@ export function ParsedField({ control, name, formatValue, parseText, syntaxError
     onChange(parsedValue);
   };
 
-  const isTypedTextCurrent = typed !== null && Object.is(typed.value, value) && typed.unit === inputProps.unit;
+  const isTypedTextCurrent =
+    typed !== null && Object.is(typed.value, value) && typed.unit === inputProps.unit;
   const formattedText = Number.isFinite(value) ? formatValue(value) : '';
   const formatLimit = limit => [formatValue(limit), inputProps.unit].filter(Boolean).join(' ');
   return (
@@ -27,7 +38,9 @@ export function ParsedField({ control, name, formatValue, parseText, syntaxError
       onChangeText={handleChangeText}
       onBlur={onBlur}
       autoCorrect={false}
-      errorText={error && Number.isNaN(value) ? syntaxErrorText : getFieldErrorText(error, formatLimit)}
+      errorText={
+        error && Number.isNaN(value) ? syntaxErrorText : getFieldErrorText(error, formatLimit)
+      }
       {...inputProps}
     />
   );

@@ -4,7 +4,14 @@ import { Text } from '../Text.jsx';
 import { Touchable } from '../Touchable.jsx';
 
 /** Looks like an input, shows `text`, and opens a picker. `label` is the field's name. */
-export function PickerButton({ label, text, icon, iconColor, trailingIcon = 'chevron-down', ...touchableProps }) {
+export function PickerButton({
+  label,
+  text,
+  icon,
+  iconColor,
+  trailingIcon = 'chevron-down',
+  ...touchableProps
+}) {
   const styles = useStyles();
   return (
     <Touchable aria-label={`${label}: ${text}`} {...touchableProps} style={styles.button}>

@@ -4,6 +4,9 @@ import { useFormatter } from '../../i18n/useFormatter.js';
 import { NumberField } from './NumberField.jsx';
 import { ParsedField } from './ParsedField.jsx';
 
+// The decimal keypad of iOS has no minus sign.
+const SIGNED_KEYBOARD_PROPS = { inputMode: undefined, keyboardType: 'numbers-and-punctuation' };
+
 /** Edits a value in its stored unit (metres, kilograms, m/s) as text in the user's unit. */
 export function QuantityField({ quantity, sport, ...fieldProps }) {
   const { t } = useTranslation();
@@ -26,8 +29,7 @@ export function QuantityField({ quantity, sport, ...fieldProps }) {
       unit={unit.label}
       formatValue={value => formatNumberInput(unit.fromStored(value), unit.fractionDigits)}
       parseText={text => unit.toStored(parseNumber(text))}
-      // The decimal keypad of iOS has no minus sign.
-      {...(quantity === 'temperature' && { inputMode: undefined, keyboardType: 'numbers-and-punctuation' })}
+      {...(quantity === 'temperature' && SIGNED_KEYBOARD_PROPS)}
       {...fieldProps}
     />
   );

@@ -12,7 +12,13 @@ export function TextInput({ label, isLabelHidden, hint, errorText, unit, style, 
   const { colors } = useTheme();
   const [unitWidth, setUnitWidth] = useState(0);
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} errorText={errorText} style={style}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      errorText={errorText}
+      style={style}
+    >
       <View>
         <PaperTextInput
           mode="outlined"
@@ -23,11 +29,18 @@ export function TextInput({ label, isLabelHidden, hint, errorText, unit, style, 
           outlineColor={colors.surfaceVariant}
           placeholderTextColor={colors.textSecondary}
           style={[styles.input, inputProps.multiline ? styles.multiline : styles.singleLine]}
-          contentStyle={[styles.text, inputProps.multiline && styles.multilineText, Boolean(unit) && { paddingRight: unitWidth }]}
+          contentStyle={[
+            styles.text,
+            inputProps.multiline && styles.multilineText,
+            Boolean(unit) && { paddingRight: unitWidth },
+          ]}
           {...inputProps}
         />
         {Boolean(unit) && (
-          <View style={styles.unit} onLayout={event => setUnitWidth(event.nativeEvent.layout.width)}>
+          <View
+            style={styles.unit}
+            onLayout={event => setUnitWidth(event.nativeEvent.layout.width)}
+          >
             <Text weight="semiBold" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {unit}
             </Text>

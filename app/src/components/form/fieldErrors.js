@@ -9,8 +9,10 @@ export function encodeIssue({ code, input, origin, minimum, maximum, inclusive, 
   if (input == null || input === '') return 'required';
   if (expected === 'int') return 'wholeNumber';
   if (code === 'too_big' && origin === 'string') return `tooLong:${maximum}`;
-  if (code === 'too_big' && origin === 'number') return `${inclusive ? 'atMost' : 'below'}:${maximum}`;
-  if (code === 'too_small' && origin === 'number') return `${inclusive ? 'atLeast' : 'above'}:${minimum}`;
+  if (code === 'too_big' && origin === 'number')
+    return `${inclusive ? 'atMost' : 'below'}:${maximum}`;
+  if (code === 'too_small' && origin === 'number')
+    return `${inclusive ? 'atLeast' : 'above'}:${minimum}`;
   return 'invalid';
 }
 
@@ -20,6 +22,8 @@ export function getFieldErrorText(error, formatLimit = String) {
   const [key, limit] = String(error.message).split(':');
   return (
     findErrorText(key) ??
-    i18n.t([`validation.${key}`, 'validation.invalid'], { limit: limit && formatLimit(Number(limit)) })
+    i18n.t([`validation.${key}`, 'validation.invalid'], {
+      limit: limit && formatLimit(Number(limit)),
+    })
   );
 }

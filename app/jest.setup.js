@@ -1,0 +1,9 @@
+const { configure } = require('@testing-library/react-native');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Screens wait for real services, which take longer than the default second on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });

@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './App.jsx';
+import { ErrorState } from './components/ErrorState.jsx';
+import { LoadingState } from './components/LoadingState.jsx';
+import { Logo } from './components/Logo.jsx';
+import { Screen } from './components/Screen.jsx';
+import { ThemeProvider } from './theme/ThemeProvider.jsx';
+
+function StartupScreen({ error, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <ThemeProvider mode="system">
+      <Screen>
+        {error ? (
+          <ErrorState
+            title={t('startup.failed')}
+            error={error}
+            onRetry={error.code === 'database_too_new' ? undefined : onRetry}
+          />
+        ) : (
+          <View style={styles.loading}>
+            <Logo size={96} />
+            <LoadingState />
+          </View>
+        )}
+      </Screen>
+    </ThemeProvider>
+  );
+}
+
+/**
+ * Shows the app once `loadDependencies()` resolves to `{services, platformAdapters}`; Retry calls
+ * it again. An entry point that draws its own device frame passes an `InsetsProvider`.
+ */
+export function AppRoot({ loadDependencies, InsetsProvider = SafeAreaProvider }) {
+  const [{ dependencies, error }, setResult] = useState({});
+  const isLoading = !dependencies && !error;
+
+  useEffect(() => {
+    if (!isLoading) return;
+    loadDependencies().then(
+      loaded => setResult({ dependencies: loaded }),
+      cause => {
+        if (!cause.code) console.error('loadDependencies failed', cause);
+        setResult({ error: cause });
+      },
+    );
+  }, [isLoading, loadDependencies]);
+
+  return (
+    <InsetsProvider initialMetrics={initialWindowMetrics}>
+      {dependencies ? (
+        <App {...dependencies} />
+      ) : (
+        <StartupScreen error={error} onRetry={() => setResult({})} />
+      )}
+    </InsetsProvider>
+  );
+}
+
+const styles = StyleSheet.create({ loading: { alignItems: 'center', marginVertical: 'auto' } });

@@ -1,0 +1,54 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { api } from './api.js';
+import { PERSISTED_REDUCERS, TRANSIENT_REDUCERS } from './featureReducers.js';
+import { resetDeviceState } from './resetDeviceState.js';
+import { createInitialSettings } from './settings/settingsSlice.js';
+import { tasksSlice } from './tasks.js';
+
+/** Restores each slice over its initial state, so a setting added by an update gets its default. */
+function mergeStoredSlices(storedState, _, initialState) {
+  const restoredSlices = Object.keys(PERSISTED_REDUCERS).map(name => [
+    name,
+    { ...initialState[name], ...storedState?.[name] },
+  ]);
+  return { ...initialState, ...Object.fromEntries(restoredSlices) };
+}
+
+export function createStore({ services, platformAdapters }) {
+  const preloadedState = { settings: createInitialSettings(platformAdapters.locale) };
+  const combinedReducer = combineReducers({
+    ...PERSISTED_REDUCERS,
+    ...TRANSIENT_REDUCERS,
+    api: api.reducer,
+    tasks: tasksSlice.reducer,
+  });
+  const rootReducer = (state, action) =>
+    combinedReducer(
+      resetDeviceState.match(action)
+        ? { ...preloadedState, api: state.api, tasks: state.tasks }
+        : state,
+      action,
+    );
+  const persistConfig = {
+    key: 'lapwing',
+    storage: platformAdapters.keyValueStorage,
+    whitelist: Object.keys(PERSISTED_REDUCERS),
+    stateReconciler: mergeStoredSlices,
+    // After a timeout, redux-persist would overwrite the stored settings with the defaults.
+    timeout: 0,
+  };
+
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    preloadedState,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { services, platformAdapters } },
+        // Both checks walk the whole state on each action, and cached tracks are large.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  return { store, persistor: persistStore(store) };
+}

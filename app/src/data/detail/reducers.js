@@ -1,0 +1,1 @@
+export const detailReducers = { persisted: {}, transient: {} };

@@ -1,0 +1,35 @@
+import { analysisReducers } from './analysis/reducers.js';
+import { backupReducers } from './backup/reducers.js';
+import { detailReducers } from './detail/reducers.js';
+import { equipmentReducers } from './equipment/reducers.js';
+import { importReducers } from './import/reducers.js';
+import { listReducers } from './list/reducers.js';
+import { recordReducers } from './record/reducers.js';
+import { segmentsReducers } from './segments/reducers.js';
+import { settingsReducers } from './settings/reducers.js';
+import { subscriptionReducers } from './subscription/reducers.js';
+import { syncReducers } from './sync/reducers.js';
+import { watchReducers } from './watch/reducers.js';
+
+const FEATURE_REDUCERS = [
+  analysisReducers,
+  backupReducers,
+  detailReducers,
+  equipmentReducers,
+  importReducers,
+  listReducers,
+  recordReducers,
+  segmentsReducers,
+  settingsReducers,
+  subscriptionReducers,
+  syncReducers,
+  watchReducers,
+];
+
+const mergeReducers = kind => Object.assign({}, ...FEATURE_REDUCERS.map(feature => feature[kind]));
+
+/** Device settings, which redux-persist stores. The state of each is an object. */
+export const PERSISTED_REDUCERS = mergeReducers('persisted');
+
+/** View state, which lasts until the app closes. */
+export const TRANSIENT_REDUCERS = mergeReducers('transient');

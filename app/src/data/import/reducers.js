@@ -1,0 +1,1 @@
+export const importReducers = { persisted: {}, transient: {} };

@@ -1,0 +1,3 @@
+import { settingsSlice } from './settingsSlice.js';
+
+export const settingsReducers = { persisted: { settings: settingsSlice.reducer } };

@@ -1,0 +1,1 @@
+export const watchReducers = { persisted: {}, transient: {} };

@@ -1,0 +1,44 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import analysis from './en/analysis.json';
+import backup from './en/backup.json';
+import common from './en/common.json';
+import detail from './en/detail.json';
+import equipment from './en/equipment.json';
+import importStrings from './en/import.json';
+import list from './en/list.json';
+import record from './en/record.json';
+import segments from './en/segments.json';
+import settings from './en/settings.json';
+import subscription from './en/subscription.json';
+import sync from './en/sync.json';
+import watch from './en/watch.json';
+
+const en = {
+  common,
+  analysis,
+  backup,
+  detail,
+  equipment,
+  import: importStrings,
+  list,
+  record,
+  segments,
+  settings,
+  subscription,
+  sync,
+  watch,
+};
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en },
+  ns: Object.keys(en),
+  defaultNS: 'common',
+  fallbackNS: 'common',
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,46 @@
+import { NavigationContainer, useNavigationState } from '@react-navigation/native';
+import { useState } from 'react';
+import { StatusBar } from 'react-native';
+import { HasTabBarContext } from '../components/Screen.jsx';
+import { useTheme } from '../theme/ThemeProvider.jsx';
+import { BACKGROUND_COMPONENTS, FULL_SCREENS, STACK_SCREENS } from './featureRoutes.js';
+import { renderInErrorBoundary, renderScreens, SCREEN_OPTIONS, Stack } from './stack.jsx';
+import { TabBar } from './TabBar.jsx';
+import { TabNavigator } from './TabNavigator.jsx';
+import { handleUnhandledAction, navigationRef, showTab, TABS, TABS_ROUTE_NAME } from './tabs.js';
+
+const DOCUMENT_TITLE = { enabled: false };
+
+/** Gives a tab bar to a stack screen that was opened from a full-screen route, above the tabs. */
+function TabBarLayout({ children }) {
+  const activeIndex = useNavigationState(state => state.routes[0].state?.index ?? 0);
+  return (
+    <HasTabBarContext value>
+      {children}
+      <TabBar activeIndex={activeIndex} onTabPress={index => showTab(TABS[index])} />
+    </HasTabBarContext>
+  );
+}
+
+const renderWithTabBar = props => <TabBarLayout>{renderInErrorBoundary(props)}</TabBarLayout>;
+
+export function RootNavigator() {
+  const { isDark, navigationTheme } = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setIsReady(true)}
+      onUnhandledAction={handleUnhandledAction}
+    >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderInErrorBoundary}>
+        {renderScreens({ [TABS_ROUTE_NAME]: TabNavigator, ...FULL_SCREENS })}
+        <Stack.Group screenLayout={renderWithTabBar}>{renderScreens(STACK_SCREENS)}</Stack.Group>
+      </Stack.Navigator>
+      {isReady && BACKGROUND_COMPONENTS.map((Component, index) => <Component key={index} />)}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { HasTabBarContext } from '../components/Screen.jsx';
+import { SettingsRowsContext } from '../screens/Settings/SettingsRowsContext.js';
+import { SETTINGS_ROWS, STACK_SCREENS, TAB_SCREENS } from './featureRoutes.js';
+import { renderInErrorBoundary, renderScreens, SCREEN_OPTIONS, Stack } from './stack.jsx';
+import { TabBar } from './TabBar.jsx';
+import { TABS } from './tabs.js';
+
+const Tab = createBottomTabNavigator();
+
+/** Every tab has all stack screens, so a screen opens in the current tab and Back returns there. */
+function TabStack({ route }) {
+  const tab = TABS.find(({ routeName }) => routeName === route.name);
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderInErrorBoundary}>
+      {renderScreens({ [tab.homeRouteName]: TAB_SCREENS[tab.name], ...STACK_SCREENS })}
+    </Stack.Navigator>
+  );
+}
+
+function renderTabBar({ state, descriptors, navigation }) {
+  if (descriptors[state.routes[state.index].key].options.isTabBarHidden) return null;
+  const handleTabPress = index => {
+    const { key, name } = state.routes[index];
+    // The active tab's stack and list respond to this event by returning to their top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (index !== state.index) navigation.navigate(name);
+  };
+  return <TabBar activeIndex={state.index} onTabPress={handleTabPress} />;
+}
+
+export function TabNavigator() {
+  return (
+    <HasTabBarContext value>
+      <SettingsRowsContext value={SETTINGS_ROWS}>
+        <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar} backBehavior="history">
+          {TABS.map(({ routeName }) => (
+            <Tab.Screen key={routeName} name={routeName} component={TabStack} />
+          ))}
+        </Tab.Navigator>
+      </SettingsRowsContext>
+    </HasTabBarContext>
+  );
+}

@@ -1,0 +1,5 @@
+import { createTitledScreen } from '../createTitledScreen.jsx';
+
+export const analysisRoutes = {
+  tabScreens: { Analyze: createTitledScreen('Analyze') },
+};

@@ -1,0 +1,5 @@
+import { createTitledScreen } from '../createTitledScreen.jsx';
+
+export const listRoutes = {
+  tabScreens: { Activities: createTitledScreen('Activities') },
+};

@@ -1,0 +1,5 @@
+import { createTitledScreen } from '../createTitledScreen.jsx';
+
+export const recordRoutes = {
+  tabScreens: { Record: createTitledScreen('Record') },
+};

@@ -1,0 +1,5 @@
+import { createTitledScreen } from '../createTitledScreen.jsx';
+
+export const subscriptionRoutes = {
+  tabScreens: { Pro: createTitledScreen('Pro') },
+};

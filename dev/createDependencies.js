@@ -1,0 +1,44 @@
+import { createServices } from '@lapwing/core';
+import { createBaseAdapters } from './adapters/createBaseAdapters.js';
+import { createAnalysisFeature } from './features/analysis/index.js';
+import { createBackupFeature } from './features/backup/index.js';
+import { createDetailFeature } from './features/detail/index.js';
+import { createEquipmentFeature } from './features/equipment/index.js';
+import { createImportFeature } from './features/import/index.js';
+import { createListFeature } from './features/list/index.js';
+import { createRecordFeature } from './features/record/index.js';
+import { createSegmentsFeature } from './features/segments/index.js';
+import { createSubscriptionFeature } from './features/subscription/index.js';
+import { createSyncFeature } from './features/sync/index.js';
+import { createWatchFeature } from './features/watch/index.js';
+import { DeviceSection } from './panel/DeviceSection.jsx';
+
+// Each factory receives the adapters of those before it. The first provides the clock.
+const FEATURE_FACTORIES = [
+  createRecordFeature,
+  createListFeature,
+  createImportFeature,
+  createWatchFeature,
+  createSubscriptionFeature,
+  createEquipmentFeature,
+  createDetailFeature,
+  createAnalysisFeature,
+  createSegmentsFeature,
+  createBackupFeature,
+  createSyncFeature,
+];
+
+/** Builds the browser's stand-in adapters, the real services on them, and the panel's sections. */
+export async function createDependencies({ onWaitingForLock }) {
+  const { coreAdapters, platformAdapters } = await createBaseAdapters({ onWaitingForLock });
+  const panelSections = [];
+  for (const createFeature of FEATURE_FACTORIES) {
+    const feature = await createFeature({ coreAdapters, platformAdapters });
+    Object.assign(coreAdapters, feature.coreAdapters);
+    Object.assign(platformAdapters, feature.platformAdapters);
+    panelSections.push(...(feature.panelSections ?? []));
+  }
+  panelSections.push({ title: 'Device', Component: DeviceSection });
+  const services = await createServices(coreAdapters);
+  return { services, coreAdapters, platformAdapters, panelSections };
+}

@@ -1,0 +1,3 @@
+export function createSyncFeature() {
+  return {};
+}

@@ -1,0 +1,34 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+// react-native-notifier and react-native-paper request the native animation driver on every
+// platform, and react-native-web reports its fallback once for each page.
+const LIBRARY_WARNING = /^Animated: `useNativeDriver` is not supported/;
+
+export { expect };
+
+/** Fails a test on a console error or warning, an uncaught error or a request to another origin. */
+export const test = baseTest.extend({
+  // A RegExp for the console messages that a test provokes on purpose; set it with `test.use`.
+  expectedConsolePattern: [null, { option: true }],
+
+  pageProblems: [
+    async ({ context, baseURL, expectedConsolePattern }, runTest) => {
+      const problems = [];
+      context.on('console', message => {
+        const text = message.text();
+        const isExpected = LIBRARY_WARNING.test(text) || expectedConsolePattern?.test(text);
+        if (['error', 'warning'].includes(message.type()) && !isExpected)
+          problems.push(`console.${message.type()}: ${text}`);
+      });
+      context.on('weberror', webError => problems.push(`uncaught: ${webError.error().stack}`));
+      context.on('request', request => {
+        const { protocol, origin, href } = new URL(request.url());
+        if (protocol.startsWith('http') && origin !== new URL(baseURL).origin)
+          problems.push(`foreign request: ${href}`);
+      });
+      await runTest(problems);
+      expect(problems).toEqual([]);
+    },
+    { auto: true },
+  ],
+});

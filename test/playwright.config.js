@@ -1,0 +1,31 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions } from './support/chromium.js';
+
+const port = process.env.E2E_PORT ?? '5183';
+const baseURL = `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL,
+    // Fits the 390 × 844 phone frame and the control panel.
+    viewport: { width: 800, height: 884 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  webServer: {
+    command: `node ../dev/start.js --production --port ${port}`,
+    url: baseURL,
+    timeout: 180_000,
+  },
+});

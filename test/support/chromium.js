@@ -1,0 +1,29 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
+    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+  );
+  const executablePath = candidates.find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable.');
+  return executablePath;
+}
+
+/** Returns Playwright's launch options for the installed Chromium. */
+export function getChromiumLaunchOptions() {
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-gpu',
+      '--disable-quic',
+      '--disable-sync',
+      '--no-first-run',
+    ],
+  };
+}
