@@ -2,14 +2,15 @@ import { createSlice } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { useServices } from './dependencies.js';
 
-/** The latest progress event of each running task, by task id. */
+/** The latest progress event of each running task. */
 export const tasksSlice = createSlice({
   name: 'tasks',
   initialState: {},
   reducers: {
     setTaskProgress(state, { payload: progress }) {
-      if (progress.isFinished) delete state[progress.taskId];
-      else state[progress.taskId] = progress;
+      const key = `${progress.kind}:${progress.taskId}`;
+      if (progress.isFinished) delete state[key];
+      else state[key] = progress;
     },
   },
 });

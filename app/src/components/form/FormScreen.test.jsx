@@ -1,0 +1,76 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
+import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { z } from 'zod';
+import { DurationField } from './DurationField.jsx';
+import { FormScreen } from './FormScreen.jsx';
+import { QuantityField } from './QuantityField.jsx';
+import { TextField } from './TextField.jsx';
+import { useZodForm } from './useZodForm.js';
+
+const schema = z.object({
+  name: z.string().min(1),
+  distanceM: z.number().max(160_934.4),
+  durationS: z.int().min(60),
+});
+const DEFAULT_VALUES = { name: 'Loop', distanceM: 10_000.123, durationS: 3725 };
+
+async function renderImperialForm(onSubmit = jest.fn()) {
+  function ExampleForm() {
+    const form = useZodForm(schema, { defaultValues: DEFAULT_VALUES });
+    return (
+      <FormScreen form={form} title="Example" onSubmit={onSubmit}>
+        <TextField control={form.control} name="name" label="Name" />
+        <QuantityField
+          control={form.control}
+          name="distanceM"
+          quantity="distance"
+          label="Distance"
+        />
+        <DurationField control={form.control} name="durationS" label="Time" />
+      </FormScreen>
+    );
+  }
+  const platformAdapters = { locale: createFakeLocale('en-US') };
+  await renderScreen(ExampleForm, {
+    dependencies: await createTestDependencies({ platformAdapters }),
+  });
+  return onSubmit;
+}
+
+async function submitTexts(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await fireEventAsync.changeText(screen.getByLabelText(label), text);
+  }
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+test('submits an untouched quantity exactly, although it is shown rounded in miles', async () => {
+  const onSubmit = await renderImperialForm();
+  expect(screen.getByLabelText('Distance')).toHaveDisplayValue('6.21');
+  await submitTexts({});
+  expect(onSubmit).toHaveBeenCalledWith(DEFAULT_VALUES);
+});
+
+test('converts a decimal comma and overflowing minutes to stored units', async () => {
+  const onSubmit = await renderImperialForm();
+  await submitTexts({ Distance: '2,5', 'Time, hours': '', 'Time, minutes': '90' });
+  expect(onSubmit).toHaveBeenCalledWith({ name: 'Loop', distanceM: 4023.36, durationS: 5405 });
+});
+
+test("shows each field's error, with limits in the user's unit", async () => {
+  const onSubmit = await renderImperialForm();
+  await submitTexts({ Name: '', Distance: '101', 'Time, minutes': '1.5' });
+  expect(screen.getByText('Fill this in')).toBeOnTheScreen();
+  expect(screen.getByText('Enter at most 100 mi')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a whole number')).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
+test('shows a failed save and keeps what was typed', async () => {
+  await renderImperialForm(() => Promise.reject(new LapwingError('storage_full', 'SQLITE_FULL')));
+  await submitTexts({ Name: 'Hill loop' });
+  expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hill loop');
+});
