@@ -4,6 +4,7 @@ import { createActivityService } from './services/activities/createActivityServi
 import { createActivityStore } from './services/activities/createActivityStore.js';
 import { createAthleteService } from './services/athlete/createAthleteService.js';
 import { createAthleteStore } from './services/athlete/createAthleteStore.js';
+import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
 import { createAnalysisServices } from './services/analysis/index.js';
 import { createBackupServices } from './services/backup/index.js';
 import { createDetailServices } from './services/detail/index.js';
@@ -40,9 +41,10 @@ export async function createServices(adapters) {
   const runtime = await createRuntime(adapters);
   const athleteStore = createAthleteStore(runtime);
   const activityStore = createActivityStore({ ...runtime, athleteStore });
+  const healthSampleStore = createHealthSampleStore(runtime);
 
   const services = {};
-  const context = { ...runtime, athleteStore, activityStore, services };
+  const context = { ...runtime, athleteStore, activityStore, healthSampleStore, services };
   Object.assign(services, {
     subscribe: runtime.events.subscribe,
     close: runtime.lifecycle.stop,
@@ -53,6 +55,7 @@ export async function createServices(adapters) {
     undo: { undoChange: runtime.undoRegistry.undoChange },
     activities: createActivityService(context),
     athlete: createAthleteService(context),
+    healthSamples: { listSamples: healthSampleStore.listSamples },
   });
   for (const createFeature of FEATURE_FACTORIES) Object.assign(services, createFeature(context));
 

@@ -1,0 +1,15 @@
+import { buildPlaceholders } from '../db/statements.js';
+import { defineRecordTable } from './recordTable.js';
+
+export const healthSampleTable = defineRecordTable({
+  tableName: 'health_samples',
+  topic: 'healthSamples',
+  columns: { date: 'text', type: 'text', value: 'number' },
+});
+
+export function readHealthSamples(database, { types, fromDate, toDate }) {
+  const sql = `SELECT date, type, value FROM health_samples
+    WHERE date BETWEEN ? AND ? AND type IN (${buildPlaceholders(types)}) AND deleted = 0
+    ORDER BY date, type`;
+  return database.queryRows(sql, [fromDate, toDate, ...types]);
+}

@@ -1,0 +1,43 @@
+import { createFakeClock } from '@lapwing/test/fakes/createFakeClock.js';
+import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { migrateDatabase } from '../../db/migrate.js';
+import { createRuntime } from '../../runtime/createRuntime.js';
+import { createHealthSampleStore } from './createHealthSampleStore.js';
+
+async function createStore() {
+  const database = await createTestDatabase();
+  await migrateDatabase(database);
+  const runtime = await createRuntime({ database, clock: createFakeClock() });
+  onTestFinished(runtime.lifecycle.stop);
+  return createHealthSampleStore(runtime);
+}
+
+const weight = { date: '2026-06-02', type: 'weight', value: 70.5 };
+const sleep = { date: '2026-06-01', type: 'sleepH', value: 7.25 };
+
+describe('healthSampleStore', () => {
+  it('keeps one value for each date and type, and writes only changes', async () => {
+    const store = await createStore();
+    expect(await store.saveSamples([weight, sleep])).toBe(2);
+    expect(await store.saveSamples([{ ...weight, value: 71 }, sleep])).toBe(1);
+    expect(await store.listSamples()).toEqual([sleep, { ...weight, value: 71 }]);
+  });
+
+  it('filters by type and by inclusive dates', async () => {
+    const store = await createStore();
+    await store.saveSamples([weight, sleep]);
+    expect(await store.listSamples({ types: ['sleepH'] })).toEqual([sleep]);
+    expect(await store.listSamples({ fromDate: weight.date, toDate: weight.date })).toEqual([
+      weight,
+    ]);
+  });
+
+  it('leaves out an implausible value and rejects a malformed date', async () => {
+    const store = await createStore();
+    expect(await store.saveSamples([{ ...weight, value: 0 }, sleep])).toBe(1);
+    await expect(store.saveSamples([{ ...weight, date: '2/6/2026' }])).rejects.toMatchObject({
+      code: 'invalid_input',
+    });
+  });
+});
