@@ -14,30 +14,42 @@ export function createHealthSampleStore(runtime) {
   const { database, recordTables, runExclusive, createVersion, commit } = runtime;
   recordTables.push(healthSampleTable);
 
-  async function writeChangedSamples(samplesById) {
-    const storedRecords = await healthSampleTable.readByIds(database, [...samplesById.keys()]);
-    const storedById = new Map(storedRecords.map(record => [record.id, record]));
-    const records = [...samplesById].flatMap(([id, sample]) => {
-      const stored = storedById.get(id);
-      if (stored && !stored.deleted && stored.value === sample.value) return [];
-      return { id, ...sample, ...createVersion(stored), deleted: false };
-    });
+  async function writeRecords(records) {
     if (records.length > 0) {
       const statements = healthSampleTable.buildWriteStatements(records);
       await commit(statements, { topics: [healthSampleTable.topic] });
     }
-    return records.length;
+    return records.map(record => record.id);
   }
 
+  async function writeSamples(samples, isKept) {
+    const validSamples = parseInput(healthSamplesSchema, samples).filter(hasPlausibleValue);
+    const samplesById = new Map(validSamples.map(toEntry));
+    const storedRecords = await healthSampleTable.readByIds(database, [...samplesById.keys()]);
+    const storedById = new Map(storedRecords.map(record => [record.id, record]));
+    return writeRecords(
+      [...samplesById].flatMap(([id, sample]) => {
+        const stored = storedById.get(id);
+        if (stored && !stored.deleted && isKept(stored, sample)) return [];
+        return { id, ...sample, ...createVersion(stored), deleted: false };
+      }),
+    );
+  }
+
+  async function deleteSamples(sampleIds) {
+    const records = await healthSampleTable.readByIds(database, sampleIds);
+    return writeRecords(
+      records.map(record => ({ ...record, ...createVersion(record), deleted: true })),
+    );
+  }
+
+  // Each write leaves out implausible values and resolves the ids of the samples that it changed.
   return {
-    /**
-     * Replaces the value of each date and type, leaving out implausible values. Resolves the number
-     * of values that changed. It takes `runExclusive`, which the caller must not hold.
-     */
-    async saveSamples(samples) {
-      const validSamples = parseInput(healthSamplesSchema, samples).filter(hasPlausibleValue);
-      return runExclusive(() => writeChangedSamples(new Map(validSamples.map(toEntry))));
-    },
+    saveSamples: samples =>
+      runExclusive(() => writeSamples(samples, (stored, { value }) => stored.value === value)),
+    /** A date that already has a value of the sample's type keeps it. */
+    addMissingSamples: samples => runExclusive(() => writeSamples(samples, () => true)),
+    deleteSamples: sampleIds => runExclusive(() => deleteSamples(sampleIds)),
 
     /** The samples that match `{types?, fromDate?, toDate?}`, in date order. Dates are inclusive. */
     listSamples: async query =>

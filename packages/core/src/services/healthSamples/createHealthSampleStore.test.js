@@ -19,9 +19,19 @@ const sleep = { date: '2026-06-01', type: 'sleepH', value: 7.25 };
 describe('healthSampleStore', () => {
   it('keeps one value for each date and type, and writes only changes', async () => {
     const store = await createStore();
-    expect(await store.saveSamples([weight, sleep])).toBe(2);
-    expect(await store.saveSamples([{ ...weight, value: 71 }, sleep])).toBe(1);
+    expect(await store.saveSamples([weight, sleep])).toHaveLength(2);
+    expect(await store.saveSamples([{ ...weight, value: 71 }, sleep])).toHaveLength(1);
     expect(await store.listSamples()).toEqual([sleep, { ...weight, value: 71 }]);
+  });
+
+  it('adds only missing values, and deletes them by id', async () => {
+    const store = await createStore();
+    await store.saveSamples([weight]);
+    const sampleIds = await store.addMissingSamples([{ ...weight, value: 80 }, sleep]);
+    expect(await store.listSamples()).toEqual([sleep, weight]);
+    await store.deleteSamples(sampleIds);
+    expect(await store.listSamples()).toEqual([weight]);
+    expect(await store.addMissingSamples([sleep])).toEqual(sampleIds);
   });
 
   it('filters by type and by inclusive dates', async () => {
@@ -35,7 +45,7 @@ describe('healthSampleStore', () => {
 
   it('leaves out an implausible value and rejects a malformed date', async () => {
     const store = await createStore();
-    expect(await store.saveSamples([{ ...weight, value: 0 }, sleep])).toBe(1);
+    expect(await store.saveSamples([{ ...weight, value: 0 }, sleep])).toHaveLength(1);
     await expect(store.saveSamples([{ ...weight, date: '2/6/2026' }])).rejects.toMatchObject({
       code: 'invalid_input',
     });
