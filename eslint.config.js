@@ -30,6 +30,17 @@ const HERMES_GLOBALS = Object.fromEntries(
   ].map(name => [name, 'readonly']),
 );
 
+// Node or Chromium has these, so only a phone would show the TypeError.
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { property: 'formatToParts' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map(restriction => ({ ...restriction, message: 'It is undefined on iOS, Android or both.' }));
+
 const DEVELOPMENT_IMPORTS = {
   regex: '^@lapwing/(dev|test|bench)',
   message: 'Shipped code must not import dev/, test/ or bench/.',
@@ -113,7 +124,10 @@ export default [
   {
     files: HERMES_FILES,
     languageOptions: { globals: HERMES_GLOBALS },
-    rules: { 'no-console': ['error', { allow: ['error'] }] },
+    rules: {
+      'no-console': ['error', { allow: ['error'] }],
+      'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES],
+    },
   },
   // React Native's codegen reads native module interfaces only from Flow or TypeScript.
   { files: ['app/src/native/specs/*.js'], languageOptions: { parser: hermesParser } },
