@@ -48,7 +48,7 @@ export function createStore({ services, platformAdapters }) {
         // Both checks walk the whole state on each action, and cached tracks are large.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(api.middleware),
   });
   return { store, persistor: persistStore(store) };
 }
