@@ -1,5 +1,5 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider, useSelector } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -18,6 +18,10 @@ function SettingsProviders({ children }) {
   const themeMode = useSelector(selectThemeMode);
   const unitSystem = useSelector(selectUnitSystem);
   const formatter = useMemo(() => createFormatter(unitSystem, locale), [unitSystem, locale]);
+  // The keyboard, pickers and share sheet are drawn by the system, which needs the choice too.
+  useLayoutEffect(() => {
+    Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [themeMode]);
   return (
     <FormatterContext value={formatter}>
       <ThemeProvider mode={themeMode}>{children}</ThemeProvider>

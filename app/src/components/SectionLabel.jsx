@@ -4,7 +4,14 @@ import { TOUCH_TARGET_SIZE } from '../theme/tokens.js';
 import { Text } from './Text.jsx';
 import { TextButton } from './TextButton.jsx';
 
-export function SectionLabel({ title, caption, actionLabel, onActionPress, style }) {
+export function SectionLabel({
+  title,
+  caption,
+  actionLabel,
+  actionAccessibilityLabel,
+  onActionPress,
+  style,
+}) {
   const styles = useStyles();
   return (
     <View style={[styles.row, style]}>
@@ -23,7 +30,12 @@ export function SectionLabel({ title, caption, actionLabel, onActionPress, style
         </Text>
       )}
       {Boolean(actionLabel) && (
-        <TextButton label={actionLabel} align="right" onPress={onActionPress} />
+        <TextButton
+          label={actionLabel}
+          aria-label={actionAccessibilityLabel}
+          align="right"
+          onPress={onActionPress}
+        />
       )}
     </View>
   );

@@ -8,7 +8,7 @@ import { ParsedField } from './ParsedField.jsx';
 const SIGNED_KEYBOARD_PROPS = { inputMode: undefined, keyboardType: 'numbers-and-punctuation' };
 
 /** Edits a value in its stored unit (metres, kilograms, m/s) as text in the user's unit. */
-export function QuantityField({ quantity, sport, ...fieldProps }) {
+export function QuantityField({ quantity, sport, isInteger, ...fieldProps }) {
   const { t } = useTranslation();
   const { getUnit, formatNumberInput, parseNumber } = useFormatter();
   const unit = getUnit(quantity, sport);
@@ -26,6 +26,7 @@ export function QuantityField({ quantity, sport, ...fieldProps }) {
   }
   return (
     <NumberField
+      isInteger={isInteger}
       unit={unit.label}
       formatValue={value => formatNumberInput(unit.fromStored(value), unit.fractionDigits)}
       parseText={text => unit.toStored(parseNumber(text))}

@@ -2,9 +2,13 @@ import { z } from 'zod';
 import { SPORTS } from '../constants/sports.js';
 import { ZONE_COUNT, ZONE_METRICS } from '../constants/training.js';
 
+const MAX_HR_BPM = 240;
+const MAX_ZONE_POWER_W = 2500;
+const MAX_ZONE_SPEED_MPS = 30;
+
 export const athleteProfileSchema = z
   .object({
-    maxHr: z.int().min(100).max(240),
+    maxHr: z.int().min(100).max(MAX_HR_BPM),
     restHr: z.int().min(25).max(150),
     ftpW: z.int().min(30).max(700).nullable(),
     weightKg: z.number().min(20).max(400).nullable(),
@@ -16,15 +20,25 @@ export const athleteProfileSchema = z
 
 export const zoneSetKeySchema = z.object({ sport: z.enum(SPORTS), metric: z.enum(ZONE_METRICS) });
 
+const defineZoneSetSchema = (metric, boundSchema, orderErrorCode = 'zone_bounds_not_ascending') =>
+  zoneSetKeySchema.extend({
+    metric: z.literal(metric),
+    bounds: z
+      .array(boundSchema)
+      .length(ZONE_COUNT)
+      .superRefine((bounds, context) => {
+        const index = bounds.findIndex((bound, boundIndex) => bound <= bounds[boundIndex - 1]);
+        if (index > 0) context.addIssue({ code: 'custom', path: [index], message: orderErrorCode });
+      }),
+  });
+
 /** `bounds` are the lower bounds of zones 1 to 5, in bpm, watts or (for pace) m/s. */
-export const zoneSetSchema = zoneSetKeySchema.extend({
-  bounds: z
-    .array(z.number().min(0).max(4000))
-    .length(ZONE_COUNT)
-    .superRefine((bounds, context) => {
-      const index = bounds.findIndex((bound, boundIndex) => bound <= bounds[boundIndex - 1]);
-      if (index > 0) {
-        context.addIssue({ code: 'custom', path: [index], message: 'zone_bounds_not_ascending' });
-      }
-    }),
-});
+export const zoneSetSchema = z.discriminatedUnion('metric', [
+  defineZoneSetSchema('hr', z.int().min(0).max(MAX_HR_BPM)),
+  defineZoneSetSchema('power', z.int().min(0).max(MAX_ZONE_POWER_W)),
+  defineZoneSetSchema(
+    'pace',
+    z.number().min(0).max(MAX_ZONE_SPEED_MPS, 'zone_speed_too_high'),
+    'zone_speeds_not_ascending',
+  ),
+]);

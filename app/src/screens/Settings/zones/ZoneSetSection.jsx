@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Dot } from '../../../components/Dot.jsx';
+import { ListCard, ListRow } from '../../../components/ListRow.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { showErrorToast, showToast } from '../../../components/Toast.jsx';
+import {
+  useResetZoneSetMutation,
+  useSaveZoneSetMutation,
+} from '../../../data/settings/athleteApi.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { useTheme } from '../../../theme/ThemeProvider.jsx';
+import { describeZoneSet } from './zoneFormat.js';
+
+function ResetRow({ zoneSet }) {
+  const { t } = useTranslation('settings');
+  const [resetZoneSet] = useResetZoneSetMutation();
+  const [saveZoneSet] = useSaveZoneSetMutation();
+  const offerUndo = () =>
+    showToast({
+      message: t('zones.wasReset'),
+      actionLabel: t('actions.undo'),
+      onActionPress: () => saveZoneSet(zoneSet).unwrap().catch(showErrorToast),
+    });
+  return (
+    <ListRow
+      isDestructive
+      title={t('zones.reset')}
+      onPress={() => resetZoneSet(zoneSet).unwrap().then(offerUndo, showErrorToast)}
+    />
+  );
+}
+
+export function ZoneSetSection({ zoneSet }) {
+  const { t } = useTranslation('settings');
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { sport, metric, isCustom } = zoneSet;
+  const { metricName, ranges } = describeZoneSet(zoneSet, useFormatter());
+  const title = t(`zones.metrics.${metricName}.title`);
+  return (
+    <>
+      <SectionLabel
+        title={title}
+        caption={ranges && t(isCustom ? 'zones.custom' : 'zones.fromProfile')}
+        actionLabel={t('actions.edit')}
+        actionAccessibilityLabel={t('zones.edit', { title })}
+        onActionPress={() => navigation.navigate('ZoneEditor', { sport, metric })}
+      />
+      {ranges ? (
+        <ListCard role="group" aria-label={title}>
+          {ranges.map((range, index) => (
+            <ListRow
+              key={index}
+              accessible
+              leading={<Dot color={colors.zones[index]} size={12} />}
+              title={t('zones.name', { number: index + 1, name: t(`zoneNames.${index}`) })}
+              value={t(range.to ? 'zones.range' : `zones.metrics.${metricName}.openRange`, range)}
+            />
+          ))}
+          {isCustom && <ResetRow zoneSet={zoneSet} />}
+        </ListCard>
+      ) : (
+        <Notice tone="neutral" message={t(`zones.metrics.${metricName}.empty`)} />
+      )}
+    </>
+  );
+}
