@@ -10,6 +10,7 @@ import { createFakeIncomingFiles } from '../fakes/createFakeIncomingFiles.js';
 import { createFakeKeyValueStorage } from '../fakes/createFakeKeyValueStorage.js';
 import { createFakeLocale } from '../fakes/createFakeLocale.js';
 import { createFakeShareSheet } from '../fakes/createFakeShareSheet.js';
+import { FakeMapView } from '../fakes/FakeMapView.jsx';
 
 const openServices = [];
 
@@ -30,6 +31,7 @@ export async function createTestDependencies(overrides = {}) {
     incomingFiles: createFakeIncomingFiles(),
     keyValueStorage: createFakeKeyValueStorage(),
     locale: createFakeLocale(),
+    mapView: FakeMapView,
     shareSheet: createFakeShareSheet(coreAdapters.fileSystem),
     ...overrides.platformAdapters,
   };

@@ -58,6 +58,7 @@ connectToHost({
   update({ changes: { track, ...changes } }) {
     if (track !== undefined) changes.vertices = track ? listVertices(track) : [];
     store.applyChanges(changes);
+    if (track) sendToHost({ type: 'trackDrawn' });
   },
   resetLiveTrack() {
     liveTrack?.layer.remove();

@@ -9,13 +9,12 @@ export function unwrapLongitude(lon, referenceLon) {
  * Lists the points of `track` that have a position as `{lat, lng, distM, index, isBreak}`. The
  * longitudes are continuous across the date line.
  */
-export function listVertices({ lat, lon, distM, breakIndexes }) {
-  const breaks = new Set(breakIndexes);
+export function listVertices({ lat, lon, distM, isBreak: breakFlags }) {
   const vertices = [];
   let lng = null;
   let isBreak = true;
   for (let index = 0; index < lat.length; index++) {
-    isBreak ||= breaks.has(index);
+    isBreak ||= Boolean(breakFlags?.[index]);
     if (lat[index] === null || lon[index] === null) continue;
     lng = unwrapLongitude(lon[index], lng ?? lon[index]);
     vertices.push({ lat: lat[index], lng, distM: distM?.[index] ?? null, index, isBreak });

@@ -11,7 +11,7 @@ describe('track geometry', () => {
 
   it('keeps a break whose own point has no position', () => {
     const column = [1, 2, null, 4, 5];
-    const vertices = listVertices({ lat: column, lon: column, breakIndexes: [2] });
+    const vertices = listVertices({ lat: column, lon: column, isBreak: [0, 0, 1, 0, 0] });
     expect(listIndexes(groupLines(vertices, () => 'blue').get('blue'))).toEqual([
       [0, 1],
       [3, 4],

@@ -1,12 +1,17 @@
 import { mapSeries } from '../track/mapSeries.js';
 import { getSpeedSeries } from '../track/speedSeries.js';
 import { CHUNK_POINT_COUNT } from '../track/trackCodec.js';
+import { buildGapFlags, fillShortDropouts, forEachDropout } from './gaps.js';
 
 /** A track with more points than this gets a stored overview. */
 export const MAX_UNREDUCED_POINT_COUNT = 2 * CHUNK_POINT_COUNT;
 
 const BUCKET_COUNT = 300;
 const MONOTONIC_SERIES_NAMES = ['t', 'distM'];
+const NON_METRIC_SERIES_NAMES = [...MONOTONIC_SERIES_NAMES, 'lat', 'lon', 'isBreak', 'isGap'];
+
+/** Whether a series holds readings to plot, as opposed to the time or position of each point. */
+export const isMetricSeries = seriesName => !NON_METRIC_SERIES_NAMES.includes(seriesName);
 
 function selectBucketExtremes(column, selectionFlags) {
   const bucketSize = Math.ceil(column.length / BUCKET_COUNT);
@@ -32,30 +37,48 @@ function selectBucketExtremes(column, selectionFlags) {
   }
 }
 
-function selectIndexes(series, breakFlags) {
+/** Selects both ends of the first dropout in each bucket, and the values that border it. */
+function selectDropoutEdges(column, selectionFlags) {
+  if (!column.includes(NaN)) return;
+  const bucketSize = Math.ceil(column.length / BUCKET_COUNT);
+  let nextBucketIndex = 0;
+  forEachDropout(column, (startIndex, endIndex) => {
+    if (endIndex < nextBucketIndex) return;
+    selectionFlags.fill(1, Math.max(0, startIndex - 1), startIndex + 1);
+    selectionFlags.fill(1, endIndex - 1, endIndex + 1);
+    nextBucketIndex = endIndex + bucketSize;
+  });
+}
+
+function selectIndexes(series, gapFlags) {
   const pointCount = series.t.length;
   const selectionFlags = new Uint8Array(pointCount);
   if (pointCount <= MAX_UNREDUCED_POINT_COUNT) return [...selectionFlags.keys()];
   for (const [seriesName, column] of Object.entries(series)) {
     if (!MONOTONIC_SERIES_NAMES.includes(seriesName)) selectBucketExtremes(column, selectionFlags);
+    if (isMetricSeries(seriesName)) selectDropoutEdges(column, selectionFlags);
   }
   const indexes = [0];
   for (let index = 1; index < pointCount - 1; index++) {
-    if (selectionFlags[index] || breakFlags[index] || breakFlags[index + 1]) indexes.push(index);
+    if (selectionFlags[index] || gapFlags[index] || gapFlags[index + 1]) indexes.push(index);
   }
   return [...indexes, pointCount - 1];
 }
 
 /**
  * The points that a chart or map draws: every point of a short track, and of a long one those that
- * hold each series' peaks or border a break. Adds `speedMps` if it can be derived, and `isBreak`.
+ * hold each series' peaks or border a gap. Adds `speedMps` if it can be derived, `isBreak` after a
+ * pause or segment break, and `isGap` there and wherever else nothing was recorded for a while.
  */
 export function buildTrackOverview(series, breakFlags) {
   const speedMps = getSpeedSeries(series, breakFlags);
-  const columns = speedMps ? { ...series, speedMps } : series;
-  const indexes = selectIndexes(columns, breakFlags);
+  const columns = mapSeries(speedMps ? { ...series, speedMps } : series, column =>
+    fillShortDropouts(series.t, column),
+  );
+  const gapFlags = buildGapFlags(series.t, breakFlags);
+  const indexes = selectIndexes(columns, gapFlags);
   return mapSeries(
-    { ...columns, isBreak: breakFlags },
+    { ...columns, isBreak: breakFlags, isGap: gapFlags },
     column => new Float64Array(indexes.map(index => column[index])),
   );
 }

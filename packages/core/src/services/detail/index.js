@@ -1,3 +1,8 @@
-export function createDetailServices() {
-  return {};
+import { createDetailService } from './createDetailService.js';
+import { createMapService } from './createMapService.js';
+import { registerPlaceWorker } from './registerPlaceWorker.js';
+
+export function createDetailServices(context) {
+  registerPlaceWorker(context);
+  return { detail: createDetailService(context), maps: createMapService(context) };
 }

@@ -1,0 +1,117 @@
+import { memo, useId } from 'react';
+import Svg, { Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { estimateLabelWidthPx, LABEL_GAP_PX } from './computeChartLayout.js';
+import { buildSeriesPaths } from './seriesGeometry.js';
+
+const LABEL_SIZE_PX = 11;
+const LABEL_CENTER_OFFSET_PX = 4;
+const DEFAULT_LINE_WIDTH_PX = 1.75;
+
+function Label({ color, ...textProps }) {
+  const { colors, fonts } = useTheme();
+  const fill = color ?? colors.textSecondary;
+  return <Text fontFamily={fonts.medium} fontSize={LABEL_SIZE_PX} fill={fill} {...textProps} />;
+}
+
+function YAxis({ axis: { side, ticks, scale }, plot, hasGridLines }) {
+  const { colors } = useTheme();
+  const isLeft = side === 'left';
+  return ticks.map(({ value, label }) => {
+    const y = scale.toPx(value);
+    return (
+      <G key={value}>
+        {hasGridLines && (
+          <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
+        )}
+        <Label
+          x={isLeft ? plot.left - LABEL_GAP_PX : plot.right + LABEL_GAP_PX}
+          y={y + LABEL_CENTER_OFFSET_PX}
+          textAnchor={isLeft ? 'end' : 'start'}
+        >
+          {label}
+        </Label>
+      </G>
+    );
+  });
+}
+
+function XAxis({ layout: { xTicks, xScale, plot, width } }) {
+  return xTicks.map(({ value, label }) => {
+    const halfWidthPx = estimateLabelWidthPx(label) / 2;
+    const x = Math.max(halfWidthPx, Math.min(xScale.toPx(value), width - halfWidthPx));
+    return (
+      <Label key={value} x={x} y={plot.bottom + LABEL_GAP_PX + LABEL_SIZE_PX} textAnchor="middle">
+        {label}
+      </Label>
+    );
+  });
+}
+
+function SeriesPath({ series, layout: { xScale, yAxes, plot } }) {
+  const gradientId = useId();
+  const { key, color, axisIndex = 0, lineWidth = DEFAULT_LINE_WIDTH_PX } = series;
+  const scales = { xScale, yScale: yAxes[axisIndex].scale, baselinePx: plot.bottom };
+  const { linePath, areaPath } = buildSeriesPaths(series, scales);
+  return (
+    <G>
+      {series.isFilled && (
+        <>
+          <Defs>
+            <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+              <Stop offset={0} stopColor={color} stopOpacity={0.32} />
+              <Stop offset={1} stopColor={color} stopOpacity={0.06} />
+            </LinearGradient>
+          </Defs>
+          <Path d={areaPath} fill={`url(#${gradientId})`} />
+        </>
+      )}
+      <Path
+        testID={`series-${key}`}
+        d={linePath}
+        fill="none"
+        stroke={color}
+        strokeWidth={lineWidth}
+        strokeDasharray={series.isDashed ? [0.1, 2.5 * lineWidth] : undefined}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </G>
+  );
+}
+
+function LimitLine({ limit: { y: value, color, label, axisIndex = 0 }, layout: { yAxes, plot } }) {
+  const y = yAxes[axisIndex].scale.toPx(value);
+  return (
+    <G>
+      <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={color} strokeDasharray={[4, 4]} />
+      <Label
+        x={plot.left + LABEL_GAP_PX}
+        y={y + LABEL_SIZE_PX + LABEL_CENTER_OFFSET_PX}
+        color={color}
+      >
+        {label}
+      </Label>
+    </G>
+  );
+}
+
+/** The part of a chart that does not change while it is scrubbed. */
+export const ChartPlot = memo(function ChartPlot({ layout, series, limitLines }) {
+  const gridAxis = layout.yAxes.find(axis => axis.side);
+  const filledFirst = [...series].sort((a, b) => Boolean(b.isFilled) - Boolean(a.isFilled));
+  return (
+    <Svg aria-hidden width={layout.width} height={layout.height}>
+      {layout.yAxes.map((axis, index) => (
+        <YAxis key={index} axis={axis} plot={layout.plot} hasGridLines={axis === gridAxis} />
+      ))}
+      <XAxis layout={layout} />
+      {filledFirst.map(entry => (
+        <SeriesPath key={entry.key} series={entry} layout={layout} />
+      ))}
+      {limitLines.map((limit, index) => (
+        <LimitLine key={index} limit={limit} layout={layout} />
+      ))}
+    </Svg>
+  );
+});

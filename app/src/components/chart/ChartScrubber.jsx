@@ -1,0 +1,68 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+const ACTIVATION_OFFSET_PX = 4;
+// A drag that goes this far up or down first scrolls the screen instead.
+const SCROLL_OFFSET_PX = 12;
+const STEP_COUNT = 40;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
+
+function createScrubGesture(xScale, onCursorChange) {
+  const moveCursor = event => onCursorChange(xScale.toValue(event.x));
+  return Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-ACTIVATION_OFFSET_PX, ACTIVATION_OFFSET_PX])
+      .failOffsetY([-SCROLL_OFFSET_PX, SCROLL_OFFSET_PX])
+      .onStart(moveCursor)
+      .onUpdate(moveCursor),
+    Gesture.Tap().runOnJS(true).maxDistance(SCROLL_OFFSET_PX).onStart(moveCursor),
+  );
+}
+
+/** The nearest x of any series that is at least one step from `startX`, so a step crosses a gap. */
+function findSteppedX({ series, xScale: { min, max } }, startX, direction) {
+  const minOffset = (max - min) / STEP_COUNT;
+  let offset = direction > 0 ? max - startX : startX - min;
+  for (const { x } of series) {
+    for (const value of x) {
+      const valueOffset = (value - startX) * direction;
+      if (valueOffset >= minOffset && valueOffset < offset) offset = valueOffset;
+    }
+  }
+  return startX + offset * direction;
+}
+
+/** Covers a chart and moves its cursor by touch, arrow keys or a screen reader's swipes. */
+export function ChartScrubber({ label, series, xScale, cursorX, valueText, onCursorChange }) {
+  const gesture = useMemo(
+    () => createScrubGesture(xScale, onCursorChange),
+    [xScale, onCursorChange],
+  );
+  const currentX = cursorX ?? xScale.min;
+  const stepCursor = actionName => {
+    const direction = STEP_DIRECTIONS[actionName];
+    if (direction) onCursorChange(findSteppedX({ series, xScale }, currentX, direction));
+  };
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        collapsable={false}
+        role="slider"
+        tabIndex={0}
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round((100 * (currentX - xScale.min)) / (xScale.max - xScale.min))}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={event => stepCursor(event.nativeEvent.actionName)}
+        onKeyDown={event => stepCursor(event.nativeEvent.key)}
+        style={StyleSheet.absoluteFill}
+      />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles.js';
+import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
+import { Dot } from '../Dot.jsx';
+import { Text } from '../Text.jsx';
+
+function TooltipContent({ items }) {
+  const styles = useStyles();
+  return (
+    <View testID="chart-tooltip" style={styles.tooltip}>
+      {items.map(({ text, color }, index) => (
+        <View key={index} style={styles.item}>
+          {color && <Dot color={color} size={6} />}
+          <Text variant="caption" weight="bold" isTabular maxFontSizeMultiplier={1.3}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The values at a cursor. `items` is `[{text, color?}]`. */
+export function ChartTooltip({ items }) {
+  return (
+    <ThemeProvider mode="dark">
+      <TooltipContent items={items} />
+    </ThemeProvider>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  tooltip: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+}));

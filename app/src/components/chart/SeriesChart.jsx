@@ -1,0 +1,103 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChartCursor } from './ChartCursor.jsx';
+import { ChartPlot } from './ChartPlot.jsx';
+import { ChartScrubber } from './ChartScrubber.jsx';
+import { ChartTooltip } from './ChartTooltip.jsx';
+import { computeChartLayout } from './computeChartLayout.js';
+
+const PLOT_TOP_PX = 8;
+const TOOLTIP_HEIGHT_PX = 24;
+const DEFAULT_X_AXIS = {};
+const DEFAULT_Y_AXES = [{ side: 'left' }];
+const NO_LIMIT_LINES = [];
+
+/** Slides the tooltip across the chart's width as the cursor crosses it. It wraps upwards. */
+function TooltipRow({ items, ratio }) {
+  return (
+    <View aria-hidden style={styles.tooltipRow}>
+      <View style={{ flexGrow: ratio }} />
+      <ChartTooltip items={items} />
+      <View style={{ flexGrow: 1 - ratio }} />
+    </View>
+  );
+}
+
+/**
+ * A line chart. The lines are redrawn whenever `series`, an axis or `limitLines` changes identity,
+ * so these should be memoized.
+ *
+ * - `series`: `[{key, color, x, y, axisIndex?, breakIndexes?, isFilled?, isDashed?, lineWidth?}]`.
+ *   `x` ascends. A line ends at a null `y` and before each of `breakIndexes`.
+ * - `xAxis`: `{domain?, ticks?, kind?, formatTick?(value, {isLast})}`; see listTicks for `kind`.
+ * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
+ *   without a `side` has no labels.
+ * - `limitLines`: `[{y, color, label, axisIndex?}]`.
+ * - `onCursorChange(x)` makes the chart scrubbable. The cursor is drawn at `cursorX`; `cursorIndex`
+ *   selects its point where several share one x.
+ * - `tooltip`: the items of a ChartTooltip above the cursor. An empty array keeps its space.
+ */
+export function SeriesChart({
+  label,
+  series,
+  xAxis = DEFAULT_X_AXIS,
+  yAxes = DEFAULT_Y_AXES,
+  limitLines = NO_LIMIT_LINES,
+  height = 160,
+  cursorX = null,
+  cursorIndex,
+  onCursorChange,
+  tooltip,
+  style,
+}) {
+  const [width, setWidth] = useState(0);
+  const layout = useMemo(
+    () =>
+      width > 0
+        ? computeChartLayout({ series, xAxis, yAxes, limitLines, width, height, top: PLOT_TOP_PX })
+        : null,
+    [series, xAxis, yAxes, limitLines, width, height],
+  );
+  const hasCursor = layout !== null && cursorX !== null;
+  const imageProps = !onCursorChange && { accessible: true, role: 'img', 'aria-label': label };
+
+  return (
+    <View
+      {...imageProps}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={[{ height }, tooltip && styles.belowTooltip, style]}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        {layout && <ChartPlot layout={layout} series={series} limitLines={limitLines} />}
+      </View>
+      {hasCursor && (
+        <ChartCursor layout={layout} series={series} cursorX={cursorX} cursorIndex={cursorIndex} />
+      )}
+      {hasCursor && tooltip?.length > 0 && (
+        <TooltipRow items={tooltip} ratio={layout.xScale.toPx(cursorX) / width} />
+      )}
+      {layout && onCursorChange && (
+        <ChartScrubber
+          label={label}
+          series={series}
+          xScale={layout.xScale}
+          cursorX={cursorX}
+          valueText={tooltip?.map(item => item.text).join(', ')}
+          onCursorChange={onCursorChange}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  belowTooltip: { marginTop: TOOLTIP_HEIGHT_PX },
+  tooltipRow: {
+    position: 'absolute',
+    bottom: '100%',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+});

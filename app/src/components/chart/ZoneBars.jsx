@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { spacing } from '../../theme/tokens.js';
+import { ProgressBar } from '../ProgressBar.jsx';
+import { Text } from '../Text.jsx';
+
+const Cell = props => <Text variant="small" isTabular maxFontSizeMultiplier={1.2} {...props} />;
+
+/** The time in each of the five zones and its share of their sum. The longest fills its bar. */
+export function ZoneBars({ timesS }) {
+  const { t } = useTranslation('detail');
+  const { colors } = useTheme();
+  const { formatDuration, formatPercent } = useFormatter();
+  const totalTimeS = timesS.reduce((sum, timeS) => sum + timeS, 0);
+  const maxTimeS = Math.max(1, ...timesS);
+  return (
+    <View role="list" style={styles.list}>
+      {timesS.map((timeS, index) => (
+        <View key={index} accessible role="listitem" style={styles.row}>
+          <Cell weight="bold">{t('zones.number', { number: index + 1 })}</Cell>
+          <Cell variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
+            {t(`zoneNames.${index}`)}
+          </Cell>
+          <ProgressBar
+            fraction={timeS / maxTimeS}
+            color={colors.zones[index]}
+            height={10}
+            style={styles.bar}
+          />
+          <Cell weight="semiBold" align="right" style={styles.time}>
+            {formatDuration(timeS)}
+          </Cell>
+          <Cell variant="caption" color="textSecondary" align="right" style={styles.share}>
+            {formatPercent(timeS / totalTimeS)}
+          </Cell>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { width: 72 },
+  bar: { flex: 1 },
+  time: { minWidth: 54 },
+  share: { minWidth: 36 },
+});

@@ -1,0 +1,82 @@
+import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
+import { listTicks } from './axisTicks.js';
+
+const X_AXIS_HEIGHT_PX = 22;
+const LABEL_CHARACTER_WIDTH_PX = 7;
+export const LABEL_GAP_PX = 8;
+const MIN_X_TICK_SPACING_PX = 46;
+const MIN_Y_TICK_SPACING_PX = 24;
+const MAX_Y_TICK_COUNT = 7;
+// Keeps lines clear of the top and bottom of the plot.
+const Y_MARGIN_RATIO = 0.06;
+
+function createScale([min, max], startPx, endPx) {
+  const unitsPerPx = (max - min) / (endPx - startPx);
+  const clampValue = value => (value < min ? min : value > max ? max : value);
+  return {
+    min,
+    max,
+    unitsPerPx,
+    toPx: value => startPx + (clampValue(value) - min) / unitsPerPx,
+    toValue: px => clampValue(min + (px - startPx) * unitsPerPx),
+  };
+}
+
+const widenIfEmpty = ([min, max]) => (min < max ? [min, max] : [min, min + 1]);
+
+function computeYDomain({ domain, includesZero, minSpan = 0 }, columns) {
+  const [min, max] = domain ?? computeExtent(includesZero ? [...columns, [0]] : columns) ?? [0, 0];
+  const margin = Math.max((max - min) * Y_MARGIN_RATIO, (minSpan - (max - min)) / 2) || 1;
+  return [min >= 0 ? Math.max(0, min - margin) : min - margin, max + margin];
+}
+
+function listLabelledTicks({ ticks, kind, formatTick = String }, domain, maxCount) {
+  const values = ticks ?? listTicks(domain, Math.floor(maxCount), kind);
+  return values.map((value, index) => ({
+    value,
+    label: formatTick(value, { isLast: index === values.length - 1 }),
+  }));
+}
+
+function layOutYAxis(axis, columns, { top, bottom }) {
+  const domain = computeYDomain(axis, columns);
+  const axisTop = bottom - (bottom - top) * (axis.heightRatio ?? 1);
+  const maxTickCount = Math.min(MAX_Y_TICK_COUNT, (bottom - axisTop) / MIN_Y_TICK_SPACING_PX + 1);
+  return {
+    side: axis.side,
+    ticks: axis.side ? listLabelledTicks(axis, domain, maxTickCount) : [],
+    scale: axis.isInverted
+      ? createScale(domain, axisTop, bottom)
+      : createScale(domain, bottom, axisTop),
+  };
+}
+
+export const estimateLabelWidthPx = label => label.length * LABEL_CHARACTER_WIDTH_PX;
+
+function computeGutterPx(axes, side) {
+  const ticks = axes.filter(axis => axis.side === side).flatMap(axis => axis.ticks);
+  return Math.max(0, ...ticks.map(tick => estimateLabelWidthPx(tick.label))) + LABEL_GAP_PX;
+}
+
+/** Computes the plot rectangle, and the scale and ticks of each axis. */
+export function computeChartLayout({ series, xAxis, yAxes, limitLines, width, height, top }) {
+  const bottom = height - X_AXIS_HEIGHT_PX;
+  const yAxisLayouts = yAxes.map((axis, index) => {
+    const isOnAxis = ({ axisIndex = 0 }) => axisIndex === index;
+    const columns = series.filter(isOnAxis).map(({ y }) => y);
+    columns.push(limitLines.filter(isOnAxis).map(({ y }) => y));
+    return layOutYAxis(axis, columns, { top, bottom });
+  });
+  const left = computeGutterPx(yAxisLayouts, 'left');
+  const right = width - computeGutterPx(yAxisLayouts, 'right');
+  const xExtent = computeExtent(series.map(({ x }) => [x[0], x[x.length - 1]]));
+  const xDomain = widenIfEmpty(xAxis.domain ?? xExtent ?? [0, 1]);
+  return {
+    width,
+    height,
+    plot: { left, right, top, bottom },
+    yAxes: yAxisLayouts,
+    xScale: createScale(xDomain, left, right),
+    xTicks: listLabelledTicks(xAxis, xDomain, (right - left) / MIN_X_TICK_SPACING_PX + 1),
+  };
+}

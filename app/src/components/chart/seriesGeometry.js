@@ -1,0 +1,67 @@
+/** The index of the value nearest to `target` in the ascending `values`. */
+export function findNearestIndex(values, target) {
+  let low = 0;
+  let high = values.length - 1;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (values[middle] < target) low = middle + 1;
+    else high = middle;
+  }
+  return low > 0 && target - values[low - 1] < values[low] - target ? low - 1 : low;
+}
+
+function listUnbrokenRanges({ y, breakIndexes }) {
+  const breaks = new Set(breakIndexes);
+  const ranges = [];
+  let range = null;
+  for (let index = 0; index < y.length; index++) {
+    if (!Number.isFinite(y[index])) range = null;
+    else if (range && !breaks.has(index)) range.endIndex = index;
+    else ranges.push((range = { startIndex: index, endIndex: index }));
+  }
+  return ranges;
+}
+
+function downsampleRange({ x, y }, { startIndex, endIndex }, bucketWidth) {
+  const indexes = [startIndex];
+  let index = startIndex + 1;
+  while (index < endIndex) {
+    const bucketEnd = x[index] + bucketWidth;
+    let minIndex = index;
+    let maxIndex = index;
+    for (index++; index < endIndex && x[index] < bucketEnd; index++) {
+      if (y[index] < y[minIndex]) minIndex = index;
+      else if (y[index] > y[maxIndex]) maxIndex = index;
+    }
+    indexes.push(Math.min(minIndex, maxIndex));
+    if (minIndex !== maxIndex) indexes.push(Math.max(minIndex, maxIndex));
+  }
+  if (endIndex > startIndex) indexes.push(endIndex);
+  return indexes;
+}
+
+/**
+ * Returns the indexes to draw, as one array for each unbroken line. Every `bucketWidth` along x keeps
+ * its lowest and highest value, so no peak is lost; a missing value or a break ends a line.
+ */
+export function downsampleSeries(series, bucketWidth) {
+  return listUnbrokenRanges(series).map(range => downsampleRange(series, range, bucketWidth));
+}
+
+/** The SVG paths of a series' line, and of the area between the line and `baselinePx`. */
+export function buildSeriesPaths(series, { xScale, yScale, baselinePx }) {
+  const roundPx = value => Math.round(value * 10) / 10;
+  const getXPx = index => roundPx(xScale.toPx(series.x[index]));
+  let linePath = '';
+  let areaPath = '';
+  for (const indexes of downsampleSeries(series, xScale.unitsPerPx)) {
+    const points = indexes.map(
+      index => `${getXPx(index)} ${roundPx(yScale.toPx(series.y[index]))}`,
+    );
+    // With round caps, a line of almost no length draws an isolated value as a dot.
+    const path = `M${points.join('L')}${points.length === 1 ? 'h0.1' : ''}`;
+    linePath += path;
+    areaPath += `${path}V${baselinePx}H${getXPx(indexes[0])}Z`;
+  }
+  return { linePath, areaPath };
+}

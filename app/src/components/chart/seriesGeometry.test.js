@@ -1,0 +1,31 @@
+import { describe, expect, it } from 'vitest';
+import { downsampleSeries, findNearestIndex } from './seriesGeometry.js';
+
+const createSeries = (y, breakIndexes) => ({ x: y.map((_, index) => index), y, breakIndexes });
+
+describe('downsampleSeries', () => {
+  it('keeps a one-sample peak and dip among 200,000 points', () => {
+    const y = new Array(200_000).fill(200);
+    y[123_457] = 1400;
+    y[123_458] = 0;
+    const [indexes] = downsampleSeries(createSeries(y), 200_000 / 300);
+    expect(indexes).toEqual(expect.arrayContaining([0, 123_457, 123_458, 199_999]));
+    expect(indexes.length).toBeLessThanOrEqual(602);
+  });
+
+  it('ends a line at a missing value or a break, however narrow', () => {
+    const series = createSeries([1, 2, null, 4, 5, NaN, 7, 8, 0], [8]);
+    expect(downsampleSeries(series, 100)).toEqual([[0, 1], [3, 4], [6, 7], [8]]);
+  });
+});
+
+describe('findNearestIndex', () => {
+  it.each([
+    [-5, 0],
+    [14, 1],
+    [16, 2],
+    [99, 3],
+  ])('maps %d to index %d', (target, expectedIndex) => {
+    expect(findNearestIndex([0, 10, 20, 40], target)).toBe(expectedIndex);
+  });
+});

@@ -1,0 +1,101 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { usePlatformAdapters, useServices } from '../../data/dependencies.js';
+import { useListStreetMapsQuery } from '../../data/detail/detailApi.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { createStyles } from '../../theme/createStyles.js';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { useTranslation } from 'react-i18next';
+import { createMapTheme } from './mapTheme.js';
+import { useMapPage } from './useMapPage.js';
+
+const DEFAULT_PADDING = { top: 20, right: 20, bottom: 24, left: 20 };
+
+function useAvailableStreetMaps() {
+  const { data } = useListStreetMapsQuery();
+  // Compared by content, because each change makes the page reload its tiles.
+  const json = JSON.stringify(data?.filter(streetMap => streetMap.isAvailable) ?? []);
+  return useMemo(() => JSON.parse(json), [json]);
+}
+
+/**
+ * The offline map. `style` gives it a size, and `children` are laid over it. A prop is sent to the
+ * page whenever its identity changes, so objects and arrays should be memoized.
+ *
+ * - `track`: columns `{lat, lon, distM?, isBreak?}`. The view fits it, inside `padding`.
+ * - `colorIndexes`: a bucket below TRACK_COLOR_COUNT, or null, for each point of `track`.
+ * - `highlight`: `{startIndex, endIndex}`. The rest of `track` is dimmed.
+ * - `position`: `{lat, lon}` of the marker. With `isFollowing`, the view stays centred on it.
+ * - `livePoints`: an append-only array of `{lat, lon, distM, isBreak?, colorIndex?}`, of which the
+ *   first `livePointCount` are drawn. Only new points are sent; another array starts over.
+ * - `activityId`: the activity to leave out of the grey routes.
+ * - `isInteractive`: allows panning and zooming. `onTrackPress(index)` works without it.
+ */
+export function TrackMap({
+  label,
+  track,
+  colorIndexes = null,
+  highlight = null,
+  position = null,
+  isFollowing = false,
+  livePoints,
+  livePointCount = livePoints?.length,
+  activityId,
+  isInteractive = false,
+  padding = DEFAULT_PADDING,
+  onTrackPress,
+  onTrackDrawn,
+  style,
+  children,
+}) {
+  const { t } = useTranslation('detail');
+  const { mapView: MapView } = usePlatformAdapters();
+  const { maps } = useServices();
+  const styles = useStyles();
+  const appTheme = useTheme();
+  const theme = useMemo(() => createMapTheme(appTheme), [appTheme]);
+  const pageStyle = useMemo(() => ({ backgroundColor: theme.land }), [theme]);
+  const { lat, lon, distM, isBreak } = track ?? {};
+  const pageTrack = useMemo(
+    () => (lat ? { lat, lon, distM, isBreak } : null),
+    [lat, lon, distM, isBreak],
+  );
+
+  const viewProps = useMapPage({
+    state: {
+      theme,
+      streetMaps: useAvailableStreetMaps(),
+      distanceUnitM: useFormatter().getUnit('distance').toStored(1),
+      attribution: useMemo(() => t('map.attribution'), [t]),
+      track: pageTrack,
+      colorIndexes,
+      highlight,
+      isDimmed: highlight !== null,
+      position,
+      isFollowing,
+      isInteractive,
+      padding,
+    },
+    livePoints,
+    livePointCount,
+    methods: {
+      readTiles: range => maps.readTiles(range),
+      listRoutes: bounds => maps.listRoutes({ bounds, excludedActivityId: activityId }),
+    },
+    listeners: {
+      trackPress: ({ index }) => onTrackPress?.(index),
+      trackDrawn: () => onTrackDrawn?.(),
+    },
+  });
+
+  return (
+    <View style={[styles.container, style]}>
+      <MapView {...viewProps} label={label} isInteractive={isInteractive} style={pageStyle} />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { overflow: 'hidden', backgroundColor: colors.mapLand },
+}));

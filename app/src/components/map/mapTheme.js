@@ -1,0 +1,44 @@
+import { applyOpacity, LIGHT_COLORS } from '../../theme/colors.js';
+
+export const TRACK_COLOR_COUNT = 16;
+
+const CHANNEL_OFFSETS = [1, 3, 5];
+
+function sampleGradient(hexColors, ratio) {
+  const position = ratio * (hexColors.length - 1);
+  const [start, end] = [hexColors[Math.floor(position)], hexColors[Math.ceil(position)]];
+  const channels = CHANNEL_OFFSETS.map(offset => {
+    const readChannel = color => parseInt(color.slice(offset, offset + 2), 16);
+    const value = readChannel(start) + (readChannel(end) - readChannel(start)) * (position % 1);
+    return Math.round(value).toString(16).padStart(2, '0');
+  });
+  return `#${channels.join('')}`;
+}
+
+/** The colour of each of a track's buckets, from the lowest value to the highest. */
+export const listTrackColors = colors =>
+  Array.from({ length: TRACK_COLOR_COUNT }, (_, index) =>
+    sampleGradient(colors.track, index / (TRACK_COLOR_COUNT - 1)),
+  );
+
+/** The app's theme under the names that the map page uses. */
+export function createMapTheme({ colors, isDark }) {
+  return {
+    land: colors.mapLand,
+    water: colors.mapWater,
+    park: colors.success,
+    road: isDark ? colors.surfaceVariant : colors.surface,
+    label: colors.textSecondary,
+    text: colors.text,
+    earlierTrack: colors.mapTrack,
+    casing: isDark ? colors.mapLand : colors.surface,
+    track: colors.accentText,
+    trackColors: listTrackColors(colors),
+    missing: colors.outline,
+    start: colors.success,
+    accent: colors.accent,
+    halo: applyOpacity(colors.accent, 0.25),
+    markerLight: LIGHT_COLORS.surface,
+    markerDark: LIGHT_COLORS.text,
+  };
+}

@@ -1,0 +1,42 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { MAX_TITLE_LENGTH } from '@lapwing/shared/constants/limits.js';
+import { z } from 'zod';
+
+const TIMEOUT_MS = 8000;
+
+const responseSchema = z.object({ place: z.string().min(1).max(MAX_TITLE_LENGTH).nullable() });
+
+/** `Retry-After` holds either seconds or a date. Returns null if it is absent or neither. */
+function parseRetryAfterS(header) {
+  const delayS = /^\d+$/.test(header) ? Number(header) : (Date.parse(header) - Date.now()) / 1000;
+  return Number.isFinite(delayS) ? Math.max(0, Math.ceil(delayS)) : null;
+}
+
+/** The `placeLookup` adapter over the place server at `serverUrl`. */
+export function createPlaceLookup(serverUrl) {
+  const endpointUrl = `${serverUrl.replace(/\/$/, '')}/v1/place`;
+  return {
+    /** Resolves the place or null. Rejects with `place_unavailable` and `details.retryAfterS`. */
+    async findPlace({ lat, lon }) {
+      const controller = new AbortController();
+      const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+      let retryAfterS = null;
+      try {
+        const response = await fetch(`${endpointUrl}?lat=${lat}&lon=${lon}`, {
+          signal: controller.signal,
+          credentials: 'omit',
+        });
+        retryAfterS = parseRetryAfterS(response.headers.get('Retry-After'));
+        if (!response.ok) throw new Error(`status ${response.status}`);
+        return responseSchema.parse(await response.json()).place;
+      } catch (cause) {
+        throw new LapwingError('place_unavailable', `GET ${endpointUrl} failed: ${cause.message}`, {
+          details: { retryAfterS },
+          cause,
+        });
+      } finally {
+        clearTimeout(timer);
+      }
+    },
+  };
+}

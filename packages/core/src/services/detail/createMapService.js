@@ -1,0 +1,88 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { fromByteArray } from 'base64-js';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+import {
+  buildStreetMapDeleteStatements,
+  buildStreetMapInsertStatements,
+  readRoutePolylines,
+  readStreetMaps,
+} from '../../repositories/maps.js';
+import { inspectStreetMap } from './inspectStreetMap.js';
+
+const MAX_ROUTE_COUNT = 60;
+const MAX_RANGE_BYTES = 8 * 1024 * 1024;
+
+const fileSchema = z.object({ path: z.string().min(1), name: z.string().min(1) });
+const rangeSchema = z.object({
+  streetMapId: z.string().nullable(),
+  offset: z.int().nonnegative(),
+  length: z.int().positive().max(MAX_RANGE_BYTES),
+});
+const routeFilterSchema = z.object({
+  bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
+  excludedActivityId: z.string().nullish(),
+});
+
+/** What the map page draws beneath a track. Street maps belong to this device and are not synced. */
+export function createMapService({ adapters, database, commit, runExclusive }) {
+  const { basemap, fileSystem } = adapters;
+
+  async function getStreetMap(streetMapId) {
+    const streetMap = (await readStreetMaps(database)).find(({ id }) => id === streetMapId);
+    if (streetMap) return streetMap;
+    throw new LapwingError('file_not_found', `streetMapId ${streetMapId} does not exist`);
+  }
+
+  async function deleteStreetMaps(streetMaps, extraStatements = []) {
+    const statements = buildStreetMapDeleteStatements(streetMaps.map(({ id }) => id));
+    await commit([...statements, ...extraStatements], { topics: ['streetMaps'] });
+    await Promise.all(streetMaps.map(({ path }) => fileSystem.deleteFile(path)));
+  }
+
+  async function storeStreetMap(streetMap) {
+    const isOlderCopy = other =>
+      ['name', 'south', 'west', 'north', 'east'].every(key => other[key] === streetMap[key]);
+    const olderCopies = (await readStreetMaps(database)).filter(isOlderCopy);
+    await deleteStreetMaps(olderCopies, buildStreetMapInsertStatements(streetMap));
+  }
+
+  async function describeStreetMap({ path, ...streetMap }) {
+    const sizeBytes = await fileSystem.getFileSize(path).catch(() => null);
+    return { ...streetMap, isAvailable: sizeBytes === streetMap.sizeBytes };
+  }
+
+  return {
+    /** A phone's backup restores the rows but not the files, which leaves `isAvailable` false. */
+    listStreetMaps: async () =>
+      Promise.all((await readStreetMaps(database)).map(describeStreetMap)),
+
+    /** Keeps a picked file. It replaces a street map with the same name and bounds. */
+    async addStreetMap(file) {
+      const { path, name } = parseInput(fileSchema, file);
+      const description = await inspectStreetMap(fileSystem, path);
+      const persistedPath = await fileSystem.persistFile(path, name);
+      await runExclusive(() =>
+        storeStreetMap({ id: createUuid(), name, path: persistedPath, ...description }),
+      );
+    },
+
+    removeStreetMap: async streetMapId => deleteStreetMaps([await getStreetMap(streetMapId)]),
+
+    /** A byte range, as base64, of a street map or, if `streetMapId` is null, of the basemap. */
+    async readTiles(range) {
+      const { streetMapId, offset, length } = parseInput(rangeSchema, range);
+      if (streetMapId === null) return fromByteArray(await basemap.readChunk(offset, length));
+      const { path } = await getStreetMap(streetMapId);
+      return fromByteArray(await fileSystem.readChunk(path, offset, length));
+    },
+
+    /** The simplified routes of the newest activities in `bounds`, as encoded polylines. */
+    listRoutes: async filter =>
+      readRoutePolylines(database, {
+        ...parseInput(routeFilterSchema, filter),
+        limit: MAX_ROUTE_COUNT,
+      }),
+  };
+}

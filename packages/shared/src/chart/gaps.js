@@ -1,0 +1,48 @@
+import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
+
+// Sensors report at their own rates, so most series lack a value at some points.
+const MAX_HOLD_DURATION_S = 15;
+// An interval is a gap only if it is also this many times the track's usual one.
+const GAP_INTERVAL_RATIO = 5;
+const INTERVAL_SAMPLE_COUNT = 101;
+
+/** Calls `visitDropout(startIndex, endIndex)` for each run of missing values; the end is exclusive. */
+export function forEachDropout(column, visitDropout) {
+  for (let index = 0; index < column.length; index++) {
+    if (column[index] > -Infinity) continue;
+    const startIndex = index;
+    while (Number.isNaN(column[index])) index++;
+    visitDropout(startIndex, index);
+  }
+}
+
+/** Holds each value until the next one where the two are only seconds apart. */
+export function fillShortDropouts(times, column) {
+  if (!column.includes(NaN)) return column;
+  const filledColumn = column.slice();
+  forEachDropout(column, (startIndex, endIndex) => {
+    if (times[endIndex] - times[startIndex - 1] <= MAX_HOLD_DURATION_S) {
+      filledColumn.fill(column[startIndex - 1], startIndex, endIndex);
+    }
+  });
+  return filledColumn;
+}
+
+function estimateMedianIntervalS(times) {
+  const intervalsS = Float64Array.from({ length: INTERVAL_SAMPLE_COUNT }, (_, sampleIndex) => {
+    const index = Math.floor((sampleIndex * (times.length - 1)) / INTERVAL_SAMPLE_COUNT);
+    return times[index + 1] - times[index];
+  });
+  return intervalsS.sort()[INTERVAL_SAMPLE_COUNT >> 1];
+}
+
+/** `breakFlags`, plus a 1 for each point that follows an unusually long interval. */
+export function buildGapFlags(times, breakFlags) {
+  const usualIntervalS = estimateMedianIntervalS(times);
+  const maxIntervalS = Math.max(MAX_SAMPLE_INTERVAL_S, GAP_INTERVAL_RATIO * usualIntervalS);
+  const gapFlags = breakFlags.slice();
+  for (let index = 1; index < times.length; index++) {
+    if (times[index] - times[index - 1] > maxIntervalS) gapFlags[index] = 1;
+  }
+  return gapFlags;
+}
