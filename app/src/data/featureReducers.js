@@ -2,7 +2,6 @@ import { analysisReducers } from './analysis/reducers.js';
 import { backupReducers } from './backup/reducers.js';
 import { detailReducers } from './detail/reducers.js';
 import { equipmentReducers } from './equipment/reducers.js';
-import { importReducers } from './import/reducers.js';
 import { listReducers } from './list/reducers.js';
 import { recordReducers } from './record/reducers.js';
 import { segmentsReducers } from './segments/reducers.js';
@@ -16,7 +15,6 @@ const FEATURE_REDUCERS = [
   backupReducers,
   detailReducers,
   equipmentReducers,
-  importReducers,
   listReducers,
   recordReducers,
   segmentsReducers,

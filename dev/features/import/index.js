@@ -1,3 +1,5 @@
+import { ImportSection } from './ImportSection.jsx';
+
 export function createImportFeature() {
-  return {};
+  return { panelSections: [{ title: 'Other apps', Component: ImportSection }] };
 }

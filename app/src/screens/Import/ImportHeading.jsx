@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../components/IconTile.jsx';
+import { Text } from '../../components/Text.jsx';
+import { spacing } from '../../theme/tokens.js';
+
+export function ImportHeading({ icon, iconColor, title, caption }) {
+  return (
+    <View style={styles.heading}>
+      <IconTile icon={icon} color={iconColor} size={48} />
+      <View style={styles.texts}>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary" isTabular>
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

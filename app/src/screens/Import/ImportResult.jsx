@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet } from 'react-native';
+import { Button, ButtonRow } from '../../components/Button.jsx';
+import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { spacing } from '../../theme/tokens.js';
+import { ImportFileRow } from './ImportFileRow.jsx';
+import { IMPORT_STATUSES } from './importStatuses.js';
+import { ImportSummaryCard } from './ImportSummaryCard.jsx';
+
+/** Failures come first, since they are what the user may have to act on. */
+const groupByStatus = files =>
+  IMPORT_STATUSES.map(key => ({ key, data: files.filter(({ status }) => status === key) }))
+    .filter(({ data }) => data.length > 0)
+    .reverse();
+
+const renderFile = ({ item, index, section }) => (
+  <ImportFileRow file={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
+);
+
+/** The screen of a finished import. `countText` names what was read, such as "12 files". */
+export function ImportResult({ title, result, countText, isUndoing, onUndo }) {
+  const { t } = useTranslation('import');
+  const { navigate } = useNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const sections = useMemo(() => groupByStatus(result.files), [result]);
+
+  function confirmUndo() {
+    setIsConfirming(false);
+    onUndo();
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<NavigationBar isModal title={title} />}
+      footer={
+        <ButtonRow>
+          {Boolean(result.undoId) && (
+            <Button
+              variant="tonal"
+              icon="undo"
+              label={t('result.undo')}
+              isLoading={isUndoing}
+              onPress={() => setIsConfirming(true)}
+            />
+          )}
+          <Button label={t('result.viewActivities')} onPress={() => navigate('Activities')} />
+        </ButtonRow>
+      }
+    >
+      <SectionList
+        tabIndex={0}
+        sections={sections}
+        renderItem={renderFile}
+        renderSectionHeader={({ section: { key, data } }) => (
+          <SectionLabel title={t(`sections.${key}`, { count: data.length })} style={styles.label} />
+        )}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={<ImportSummaryCard result={result} countText={countText} />}
+        contentContainerStyle={styles.content}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirming}
+        title={t('undoDialog.title')}
+        message={t('undoDialog.message')}
+        confirmLabel={t('actions.undo')}
+        cancelLabel={t('undoDialog.keep')}
+        onConfirm={confirmUndo}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingTop: spacing.sm },
+  label: { marginTop: 0, marginBottom: 0 },
+});

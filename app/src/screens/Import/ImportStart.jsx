@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { IconTile } from '../../components/IconTile.jsx';
+import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { showErrorToast } from '../../components/Toast.jsx';
+import { usePlatformAdapters } from '../../data/dependencies.js';
+import { getErrorText } from '../../i18n/getErrorText.js';
+import { formatCounts } from './importStatuses.js';
+
+const SOURCE_ICONS = { files: 'file-outline', archives: 'folder-zip-outline' };
+
+export function ImportStart({ error, lastResult, onFilesPicked, onLastResultPress }) {
+  const { t } = useTranslation('import');
+  const { filePicker } = usePlatformAdapters();
+  // The phone copies the chosen files before it returns them, which takes a while for an archive.
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function pickFiles() {
+    setIsPicking(true);
+    const files = await filePicker.pickFiles({ allowMultiple: true }).catch(showErrorToast);
+    setIsPicking(false);
+    if (files?.length > 0) onFilesPicked(files);
+  }
+
+  return (
+    <Screen
+      header={<NavigationBar isModal title={t('title')} />}
+      footer={
+        <>
+          <Button label={t('start.choose')} isLoading={isPicking} onPress={pickFiles} />
+          <Footnote isCentered icon="lock-outline" message={t('start.privacy')} />
+        </>
+      }
+    >
+      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <EmptyState
+        icon="file-import-outline"
+        title={t('start.title')}
+        message={t('start.message')}
+      />
+      {lastResult && (
+        <ListCard>
+          <ListRow
+            leading={<IconTile icon="history" />}
+            title={t('start.lastImport')}
+            caption={formatCounts(lastResult, t)}
+            onPress={onLastResultPress}
+          />
+        </ListCard>
+      )}
+      <ListCard>
+        {Object.entries(SOURCE_ICONS).map(([source, icon]) => (
+          <ListRow
+            key={source}
+            leading={<IconTile icon={icon} color="textSecondary" />}
+            title={t(`start.${source}.title`)}
+            caption={t(`start.${source}.caption`)}
+          />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+const MAX_SPORT_COUNT = 3;
+
+function getOutcome({ isCancelled, importedCount, failedCount, undoId }) {
+  if (isCancelled) return 'cancelled';
+  if (importedCount > 0 || undoId) return 'finished';
+  return failedCount > 0 ? 'failed' : 'unchanged';
+}
+
+/** `[sport, count]`, most frequent first. The sports that do not fit count as "other". */
+function countSports(activities) {
+  const counts = {};
+  for (const { sport } of activities) counts[sport] = (counts[sport] ?? 0) + 1;
+  const entries = Object.entries(counts).sort((first, second) => second[1] - first[1]);
+  if (entries.length <= MAX_SPORT_COUNT) return entries;
+  const namedEntries = entries.filter(([sport]) => sport !== 'other').slice(0, MAX_SPORT_COUNT - 1);
+  const namedCount = namedEntries.reduce((sum, [, count]) => sum + count, 0);
+  return [...namedEntries, ['other', activities.length - namedCount]];
+}
+
+/** What an import added. `months` holds the first and, if it differs, the last, as YYYY-MM. */
+export function summarizeImport(result) {
+  const activities = result.files.flatMap(file =>
+    file.status === 'imported' ? file.activities : [],
+  );
+  const months = [...new Set(activities.map(({ localDate }) => localDate.slice(0, 7)))].sort();
+  return {
+    outcome: getOutcome(result),
+    months: months.length > 2 ? [months[0], months.at(-1)] : months,
+    sportCounts: countSports(activities),
+    distanceM: activities.reduce((sum, activity) => sum + activity.distanceM, 0),
+  };
+}
