@@ -21,6 +21,12 @@ export function createUndoRegistry({ lifecycle, reportError }) {
       return undoId;
     },
 
+    /** Removes an entry without running it. Returns whether it was still registered. */
+    unregisterUndo(undoId) {
+      clearTimeout(entriesById.get(undoId)?.timer);
+      return entriesById.delete(undoId);
+    },
+
     async undoChange(undoId) {
       const entry = entriesById.get(undoId);
       if (!entry) throw new LapwingError('undo_expired', `undoId ${undoId} is unknown or expired`);

@@ -12,6 +12,7 @@ const PURGE_BATCH_SIZE = 100;
 /** Deleting hides an activity at once. Purging, once undo has expired, leaves only a tombstone. */
 export function createActivityDeleter(context, { reader, writer }) {
   const { database, lifecycle, undoRegistry, createVersion, runExclusive, commit } = context;
+  let previousDeletion = null;
 
   const setDeleted = (activityIds, deleted) =>
     runExclusive(() =>
@@ -38,13 +39,22 @@ export function createActivityDeleter(context, { reader, writer }) {
     }
   }
 
-  async function deleteActivities(activityIds) {
+  /**
+   * With `extendsPreviousUndo`, the returned `undoId` also restores the previous such deletion if
+   * that can still be undone. `deletedCount` is the number of activities that it restores.
+   */
+  async function deleteActivities(activityIds, { extendsPreviousUndo = false } = {}) {
     await setDeleted(activityIds, true);
+    const isExtended = extendsPreviousUndo && undoRegistry.unregisterUndo(previousDeletion?.undoId);
+    const deletedIds = [
+      ...new Set([...(isExtended ? previousDeletion.deletedIds : []), ...activityIds]),
+    ];
     const undoId = undoRegistry.registerUndo({
-      undo: () => setDeleted(activityIds, false),
-      onExpire: () => purgeActivities(activityIds),
+      undo: () => setDeleted(deletedIds, false),
+      onExpire: () => purgeActivities(deletedIds),
     });
-    return { undoId };
+    if (extendsPreviousUndo) previousDeletion = { undoId, deletedIds };
+    return { undoId, deletedCount: deletedIds.length };
   }
 
   lifecycle.onStart(async () => {

@@ -2,6 +2,10 @@ import { applyActivityChanges } from '@lapwing/shared/activity/activityEdits.js'
 import { describeActivity, EMPTY_USER_FIELDS } from '@lapwing/shared/activity/activityRecord.js';
 import { summarizeActivity, toMeasuredDraft } from '@lapwing/shared/activity/summarizeActivity.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
+import { splitIntoBatches } from '../../db/statements.js';
+import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
+
+const REWRITE_BATCH_SIZE = 300;
 
 const REVERTIBLE_FIELDS = [
   ...Object.keys(EMPTY_USER_FIELDS),
@@ -10,8 +14,50 @@ const REVERTIBLE_FIELDS = [
   'lookedUpPlace',
 ];
 
+const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+// An undo entry for thousands of edits must not keep their measurements in memory.
+const omitMeasurement = record => ({ ...record, measurement: null });
+
 /** Changes to stored activities. A `change` is the `{record, previousRecord}` that was written. */
-export function createActivityEditor({ createVersion, runExclusive }, { reader, writer, merger }) {
+export function createActivityEditor(context, { reader, writer, merger }) {
+  const { createVersion, runExclusive, commit, undoRegistry } = context;
+
+  /** Replaces each record by `rewriteRecord(record)`, unless that is null, in one transaction. */
+  async function rewriteRecords(candidateIds, rewriteRecord, extraStatements = []) {
+    const yieldIfDue = createTimeSlicer();
+    const statements = [];
+    const activityIds = [];
+    for (const batch of splitIntoBatches([...new Set(candidateIds)], REWRITE_BATCH_SIZE)) {
+      const entries = (await reader.readRecords(batch))
+        .map(previousRecord => ({ record: rewriteRecord(previousRecord), previousRecord }))
+        .filter(({ record }) => record);
+      statements.push(...(await writer.buildWriteStatements(entries)));
+      activityIds.push(...entries.map(({ record }) => record.id));
+      await yieldIfDue();
+    }
+    await commit([...statements, ...extraStatements], { topics: ['activities'], activityIds });
+  }
+
+  async function updateActivities(activityIds, getChanges) {
+    const changes = [];
+    await rewriteRecords(activityIds, previousRecord => {
+      if (previousRecord.deleted) return null;
+      const record = applyActivityChanges(previousRecord, getChanges(previousRecord));
+      if (REVERTIBLE_FIELDS.every(field => isSameValue(record[field], previousRecord[field])))
+        return null;
+      changes.push({
+        record: omitMeasurement(record),
+        previousRecord: omitMeasurement(previousRecord),
+      });
+      return { ...record, ...createVersion(previousRecord) };
+    });
+    const undoId = undoRegistry.registerUndo({
+      undo: () => runExclusive(() => revertChanges(changes)),
+    });
+    return { undoId, changedCount: changes.length };
+  }
+
   async function updateActivity(activityId, changes) {
     const previousRecord = await reader.readLiveRecord(activityId);
     const record = {
@@ -51,7 +97,7 @@ export function createActivityEditor({ createVersion, runExclusive }, { reader, 
   function revertChange(currentRecord, { record, previousRecord }) {
     const reverted = { ...currentRecord, ...createVersion(currentRecord) };
     for (const field of REVERTIBLE_FIELDS) {
-      if (JSON.stringify(currentRecord[field]) === JSON.stringify(record[field])) {
+      if (isSameValue(currentRecord[field], record[field])) {
         reverted[field] = previousRecord[field];
       }
     }
@@ -63,18 +109,15 @@ export function createActivityEditor({ createVersion, runExclusive }, { reader, 
     return reverted;
   }
 
-  async function revertChanges(changes, extraStatements) {
-    const currentRecords = await reader.readRecords(changes.map(({ record }) => record.id));
-    const entriesById = new Map(
-      currentRecords
-        .filter(record => !record.isPurged)
-        .map(record => [record.id, { record, previousRecord: record }]),
-    );
-    for (const change of [...changes].reverse()) {
-      const entry = entriesById.get(change.record.id);
-      if (entry) entry.record = revertChange(entry.record, change);
+  function revertChanges(changes, extraStatements) {
+    const changesById = new Map();
+    for (const change of changes) {
+      const { id } = change.record;
+      changesById.set(id, [...(changesById.get(id) ?? []), change]);
     }
-    await writer.writeEntries([...entriesById.values()], extraStatements);
+    const revertRecord = record =>
+      record.isPurged ? null : changesById.get(record.id).reduceRight(revertChange, record);
+    return rewriteRecords([...changesById.keys()], revertRecord, extraStatements);
   }
 
   const makeExclusive =
@@ -85,6 +128,8 @@ export function createActivityEditor({ createVersion, runExclusive }, { reader, 
   return {
     /** Applies validated `changes` and returns the activity. */
     updateActivity: makeExclusive(updateActivity),
+    /** Applies `getChanges(record)` to each, in one transaction. Returns `{undoId, changedCount}`. */
+    updateActivities: makeExclusive(updateActivities),
     /**
      * Summarizes `transformDraft(draft)` in place of the stored measurement and returns the change.
      * With `isTrim`, no later duplicate restores what was cut.

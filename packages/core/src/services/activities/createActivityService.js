@@ -13,6 +13,7 @@ import { readBests, readZoneTimes } from '../../repositories/derivedData.js';
 import { readLaps, readSeries, readStoredOverview } from '../../repositories/tracks.js';
 
 const activityIdsSchema = z.array(z.string());
+const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
 const draftsSchema = z.array(z.unknown());
 
 export function createActivityService({ database, activityStore }) {
@@ -78,8 +79,11 @@ export function createActivityService({ database, activityStore }) {
     updateActivity: async (activityId, changes) =>
       activityStore.updateActivity(activityId, parseInput(activityChangesSchema, changes)),
 
-    /** Returns `{undoId}` for `undo.undoChange`. */
-    deleteActivities: async activityIds =>
-      activityStore.deleteActivities(parseInput(activityIdsSchema, activityIds)),
+    /** Returns `{undoId, deletedCount}`; `undoId` is for `undo.undoChange`. */
+    deleteActivities: async (activityIds, options) =>
+      activityStore.deleteActivities(
+        parseInput(activityIdsSchema, activityIds),
+        parseInput(deleteOptionsSchema, options),
+      ),
   };
 }
