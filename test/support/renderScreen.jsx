@@ -5,6 +5,7 @@ import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { createFakeBaseAdapters } from '../fakes/createFakeBaseAdapters.js';
+import { createFakeDatePicker } from '../fakes/createFakeDatePicker.jsx';
 import { createFakeFilePicker } from '../fakes/createFakeFilePicker.js';
 import { createFakeIncomingFiles } from '../fakes/createFakeIncomingFiles.js';
 import { createFakeKeyValueStorage } from '../fakes/createFakeKeyValueStorage.js';
@@ -27,6 +28,7 @@ export async function createTestDependencies(overrides = {}) {
     ...overrides.coreAdapters,
   };
   const platformAdapters = {
+    datePicker: createFakeDatePicker(),
     filePicker: createFakeFilePicker(coreAdapters.fileSystem),
     incomingFiles: createFakeIncomingFiles(),
     keyValueStorage: createFakeKeyValueStorage(),
