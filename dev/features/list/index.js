@@ -1,3 +1,9 @@
+import { datePicker } from '@lapwing/desktop/window/datePicker.jsx';
+import { DemoDataSection } from './DemoDataSection.jsx';
+
 export function createListFeature() {
-  return {};
+  return {
+    platformAdapters: { datePicker },
+    panelSections: [{ title: 'Demo data', Component: DemoDataSection }],
+  };
 }

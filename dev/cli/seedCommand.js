@@ -1,0 +1,15 @@
+import { seedDemoData } from '../demo/seedDemoData.js';
+
+const MAX_COUNT = 1_000_000;
+
+function parseInteger(optionName, text, maxValue) {
+  if (/^\d+$/.test(text) && Number(text) <= maxValue) return Number(text);
+  throw new Error(`--${optionName} must be an integer from 0 to ${maxValue}, received ${text}`);
+}
+
+export function runSeedCommand({ services, options: { count, seed = '1' } }) {
+  return seedDemoData(services, {
+    count: parseInteger('count', count, MAX_COUNT),
+    seed: parseInteger('seed', seed, 2 ** 32 - 1),
+  });
+}

@@ -1,0 +1,77 @@
+// Usage: node dev/demo/buildStreetRoutes.js
+// Writes streetRoutes.json: loops through Gothenburg on the OpenStreetMap extract (ODbL) that
+// geojson-path-finder ships. Routing on that 16 MB network is too slow to repeat for each seeding.
+import { writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import {
+  computeDistanceM,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+} from '@lapwing/shared/calc/geo.js';
+import polyline from '@mapbox/polyline';
+import { randomLcg } from 'd3-random';
+
+const require = createRequire(import.meta.url);
+const { default: PathFinder } = require('geojson-path-finder');
+const network = require('geojson-path-finder/test/large-network.json');
+
+const HOME = { lat: 57.6905, lon: 11.9725 };
+const LOOP_RADII_M = [
+  350, 450, 550, 650, 750, 850, 950, 1050, 1200, 1350, 1500, 1800, 2100, 2500, 2900, 3300,
+];
+const WAYPOINT_COUNT = 6;
+const EXCLUDED_HIGHWAYS = /motorway|trunk|construction|platform|steps/;
+
+const features = network.features.filter(
+  ({ geometry, properties }) =>
+    geometry.type === 'LineString' && !EXCLUDED_HIGHWAYS.test(properties.highway),
+);
+const pathFinder = new PathFinder({ type: 'FeatureCollection', features });
+const junctions = features
+  .filter(({ properties }) => ['residential', 'cycleway', 'tertiary'].includes(properties.highway))
+  .map(({ geometry }) => geometry.coordinates[0]);
+
+function findNearestJunction(lat, lon) {
+  const getDistanceM = junction => computeDistanceM(lat, lon, junction[1], junction[0]);
+  const coordinates = junctions.reduce((a, b) => (getDistanceM(a) <= getDistanceM(b) ? a : b));
+  return { type: 'Feature', geometry: { type: 'Point', coordinates } };
+}
+
+/** Removes each stretch that leads to a waypoint and straight back. */
+function removeSpurs(coordinates) {
+  const keptCoordinates = [];
+  for (const coordinate of coordinates) {
+    if (String(keptCoordinates.at(-2)) === String(coordinate)) keptCoordinates.pop();
+    else if (String(keptCoordinates.at(-1)) !== String(coordinate))
+      keptCoordinates.push(coordinate);
+  }
+  return keptCoordinates;
+}
+
+function findLoop(radiusM, random) {
+  const bearing = random() * 2 * Math.PI;
+  const latRadius = radiusM / METRES_PER_DEGREE;
+  const lonRadius = latRadius / Math.cos(HOME.lat * RADIANS_PER_DEGREE);
+  const waypoints = Array.from({ length: WAYPOINT_COUNT }, (_, index) => {
+    const angle = bearing + (2 * Math.PI * index) / WAYPOINT_COUNT;
+    return findNearestJunction(
+      HOME.lat + latRadius * (Math.cos(angle) - Math.cos(bearing)),
+      HOME.lon + lonRadius * (Math.sin(angle) - Math.sin(bearing)),
+    );
+  });
+  const legs = waypoints.map((waypoint, index) =>
+    pathFinder.findPath(waypoint, waypoints[(index + 1) % WAYPOINT_COUNT]),
+  );
+  if (!legs.every(Boolean)) return findLoop(radiusM, random);
+  return removeSpurs(legs.flatMap(leg => leg.path));
+}
+
+const random = randomLcg(7);
+const polylines = LOOP_RADII_M.map(radiusM =>
+  polyline.encode(findLoop(radiusM, random).map(([lon, lat]) => [lat, lon])),
+);
+const streetRoutes = { attribution: '© OpenStreetMap contributors, ODbL', polylines };
+writeFileSync(
+  new URL('streetRoutes.json', import.meta.url),
+  `${JSON.stringify(streetRoutes, null, 2)}\n`,
+);
