@@ -113,8 +113,9 @@ it('declares the types of the foreground service', () => {
 });
 
 it('meets the requirements of Health Connect', () => {
-  const dataTypes = `EXERCISE EXERCISE_ROUTES HEART_RATE DISTANCE POWER STEPS RESTING_HEART_RATE
-    WEIGHT HEART_RATE_VARIABILITY SLEEP HEALTH_DATA_HISTORY`.split(/\s+/);
+  const dataTypes = `EXERCISE EXERCISE_ROUTES HEART_RATE DISTANCE POWER STEPS ELEVATION_GAINED
+    TOTAL_CALORIES_BURNED RESTING_HEART_RATE WEIGHT HEART_RATE_VARIABILITY SLEEP
+    HEALTH_DATA_HISTORY`.split(/\s+/);
   expect(listNames(manifest['uses-permission'])).toEqual(
     expect.arrayContaining(dataTypes.map(dataType => `health.READ_${dataType}`)),
   );
