@@ -3,6 +3,7 @@
     13px/18px Inter-Medium,
     sans-serif;
   color: #1a1a1a;
+  color-scheme: light;
   accent-color: #274dd3;
 }
 

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles.js';
 import { spacing } from '../theme/tokens.js';
+import { ToastHost } from './Toast.jsx';
 
 /** A modal layer over a scrim. Android's back button, Escape and the scrim call `onClose`. */
 export function Overlay({ isVisible, label, onClose, style, children }) {
@@ -35,6 +36,7 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
             {children}
           </View>
         </KeyboardAvoidingView>
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

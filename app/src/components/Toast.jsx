@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { Notifier, NotifierRoot } from 'react-native-notifier';
+import { NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorText } from '../i18n/getErrorText.js';
 import { getToneColors } from '../theme/colors.js';
@@ -35,16 +35,43 @@ function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel 
   );
 }
 
+// A modal covers the app's own host, so each Overlay mounts another. The last one is on top.
+const presenters = [];
+
+function presentNotification(notification) {
+  presenters.at(-1)?.(notification);
+}
+
 export function ToastHost() {
   const styles = useStyles();
+  const notifierRef = useRef(null);
   // Below the header, so that a toast never covers Back.
   const containerStyle = { top: useSafeAreaInsets().top + HEADER_HEIGHT, pointerEvents: 'auto' };
   // The notifier only moves a dismissed toast off screen, where screen readers would still find it.
   const [isShown, setIsShown] = useState(false);
+
+  useLayoutEffect(() => {
+    const unfinishedNotifications = new Set();
+    const presenter = notification => {
+      unfinishedNotifications.add(notification);
+      notifierRef.current.showNotification({
+        ...notification,
+        onStartHiding: () => unfinishedNotifications.delete(notification),
+      });
+    };
+    presenters.push(presenter);
+    return () => {
+      presenters.splice(presenters.indexOf(presenter), 1);
+      unfinishedNotifications.forEach(presentNotification);
+    };
+  }, []);
+
   return (
     <ThemeProvider mode="dark">
       <View aria-hidden={!isShown} inert={!isShown} style={styles.host}>
         <NotifierRoot
+          ref={notifierRef}
+          omitGlobalMethodsHookup
           Component={Toast}
           containerStyle={containerStyle}
           animationDuration={200}
@@ -71,7 +98,7 @@ export function showToast({
   isQueued = false,
 }) {
   let wasPressed = false;
-  Notifier.showNotification({
+  presentNotification({
     title,
     description: message,
     duration: durationMs,

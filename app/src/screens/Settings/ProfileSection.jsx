@@ -9,10 +9,24 @@ import { SectionLabel } from '../../components/SectionLabel.jsx';
 import { useGetAthleteProfileQuery } from '../../data/settings/athleteApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
+function ProfileMetrics({ profile }) {
+  const { t } = useTranslation('settings');
+  const { formatNumber, formatQuantityParts } = useFormatter();
+  const thresholdPower = formatQuantityParts('power', profile.ftpW);
+  const weight = formatQuantityParts('weight', profile.weightKg);
+  return (
+    <MetricRow>
+      <Metric caption={t('profile.maxHr.caption')} value={formatNumber(profile.maxHr)} />
+      <Metric caption={t('profile.restHr.caption')} value={formatNumber(profile.restHr)} />
+      <Metric caption={t('profile.ftpW.caption')} {...thresholdPower} />
+      <Metric caption={t('profile.weightKg.label')} {...weight} />
+    </MetricRow>
+  );
+}
+
 export function ProfileSection() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const { formatNumber, formatQuantityParts } = useFormatter();
   const profileQuery = useGetAthleteProfileQuery();
   const openProfileForm = () => navigation.navigate('AthleteProfile');
   return (
@@ -23,17 +37,9 @@ export function ProfileSection() {
         onActionPress={openProfileForm}
       />
       <QueryView query={profileQuery}>
-        {({ maxHr, restHr, ftpW, weightKg }) => (
+        {profile => (
           <Card onPress={openProfileForm}>
-            <MetricRow>
-              <Metric caption={t('profile.maxHr.caption')} value={formatNumber(maxHr)} />
-              <Metric caption={t('profile.restHr.caption')} value={formatNumber(restHr)} />
-              <Metric caption={t('profile.ftpW.caption')} {...formatQuantityParts('power', ftpW)} />
-              <Metric
-                caption={t('profile.weightKg.label')}
-                {...formatQuantityParts('weight', weightKg)}
-              />
-            </MetricRow>
+            <ProfileMetrics profile={profile} />
           </Card>
         )}
       </QueryView>
