@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlatformAdapters, useServices } from '../../data/dependencies.js';
 import { useListStreetMapsQuery } from '../../data/detail/detailApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
-import { useTranslation } from 'react-i18next';
 import { createMapTheme } from './mapTheme.js';
 import { useMapPage } from './useMapPage.js';
 

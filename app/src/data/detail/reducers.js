@@ -1,1 +1,3 @@
-export const detailReducers = { persisted: {}, transient: {} };
+import { chartChoicesSlice } from './chartChoicesSlice.js';
+
+export const detailReducers = { persisted: { chartChoices: chartChoicesSlice.reducer } };

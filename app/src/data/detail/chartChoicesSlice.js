@@ -1,0 +1,18 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const NO_CHOICES = {};
+
+/** For each sport, the user's `{seriesNames?, xAxisName?, colorSeriesName?}` on the detail screen. */
+export const chartChoicesSlice = createSlice({
+  name: 'chartChoices',
+  initialState: {},
+  reducers: {
+    setChartChoices(state, { payload: { sport, ...choices } }) {
+      state[sport] = { ...state[sport], ...choices };
+    },
+  },
+  selectors: { selectChartChoices: (state, sport) => state[sport] ?? NO_CHOICES },
+});
+
+export const { setChartChoices } = chartChoicesSlice.actions;
+export const { selectChartChoices } = chartChoicesSlice.selectors;

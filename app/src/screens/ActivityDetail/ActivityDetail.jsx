@@ -1,0 +1,39 @@
+import { ErrorState } from '../../components/ErrorState.jsx';
+import { LoadingState } from '../../components/LoadingState.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { useGetActivityQuery, useGetOverviewSeriesQuery } from '../../data/detail/detailApi.js';
+import { DetailContent } from './DetailContent.jsx';
+
+/**
+ * An activity in full. It fills its parent, which is a screen or, with `isPane`, a pane beside a
+ * table. `onClose` is called by Back or Close, and after the activity is deleted.
+ */
+export function ActivityDetail({ activityId, isPane = false, onClose }) {
+  const queries = [useGetActivityQuery(activityId), useGetOverviewSeriesQuery(activityId)];
+  const [activity, overview] = queries.map(query => query.currentData);
+  const error = queries.find(query => query.isError)?.error;
+
+  if (activity && overview && !error) {
+    return (
+      <DetailContent
+        key={activityId}
+        activity={activity}
+        overview={overview}
+        isPane={isPane}
+        onClose={onClose}
+      />
+    );
+  }
+  const canRetry = error?.code !== 'activity_not_found';
+  const refetchAll = () => queries.forEach(query => query.refetch());
+  return (
+    <>
+      <NavigationBar isModal={isPane} onBack={onClose} />
+      {error ? (
+        <ErrorState error={error} onRetry={canRetry ? refetchAll : null} />
+      ) : (
+        <LoadingState />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { createStyles } from '../../theme/createStyles.js';
+
+/** Keeps Back and the actions in reach once the summary has scrolled away. */
+export function TitleBar({ title, actions, isPane, onClose }) {
+  const { t } = useTranslation('detail');
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <View style={styles.bar}>
+      <NavigationBar title={title} isModal={isPane} onBack={onClose}>
+        <IconButton
+          icon="dots-horizontal"
+          label={t('moreActions')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </NavigationBar>
+      <OptionSheet
+        isVisible={isMenuOpen}
+        title={t('moreActions')}
+        options={actions.map(({ icon, label }, index) => ({ value: index, icon, label }))}
+        onSelect={index => actions[index].onPress()}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.background },
+}));

@@ -1,0 +1,56 @@
+// How each value of an activity or lap is shown. A `quantity` is one of those in calc/units.js.
+const FIELD_FORMATS = {
+  distanceM: { quantity: 'distance' },
+  movingTimeS: { isDuration: true },
+  durationS: { isDuration: true },
+  elapsedS: { isDuration: true },
+  avgSpeedMps: { quantity: 'speed', colorName: 'speed' },
+  avgHr: { quantity: 'heartRate', colorName: 'heartRate' },
+  maxHr: { quantity: 'heartRate', colorName: 'heartRate' },
+  ascentM: { quantity: 'elevation', colorName: 'elevation' },
+  descentM: { quantity: 'elevation' },
+  avgPowerW: { quantity: 'power', colorName: 'power' },
+  maxPowerW: { quantity: 'power' },
+  normalizedPowerW: { quantity: 'power' },
+  avgCadence: { quantity: 'cadence', colorName: 'cadence' },
+  calories: { quantity: 'energy' },
+  trainingLoad: {},
+  rpe: {},
+  weatherTempC: { quantity: 'temperature' },
+};
+
+const SUMMARY_FIELD_COUNT = 3;
+const METRIC_FIELDS = ['avgHr', 'maxHr', 'ascentM', 'avgPowerW', 'avgCadence', 'trainingLoad'];
+
+/** Swimmers count metres or yards. */
+export const getDistanceQuantity = sport => (sport === 'swim' ? 'shortDistance' : 'distance');
+
+/** The fields for which `totals`, an activity or a lap, has a value. */
+export const listPresentFields = totals =>
+  Object.keys(FIELD_FORMATS).filter(field => Number.isFinite(totals[field]));
+
+export function listSummaryFields(activity) {
+  if (activity.distanceM > 0) return ['distanceM', 'movingTimeS', 'avgSpeedMps'];
+  const optionalFields = ['avgHr', 'avgPowerW', 'calories'].filter(field => activity[field] > 0);
+  return ['durationS', ...optionalFields].slice(0, SUMMARY_FIELD_COUNT);
+}
+
+export function listMetricFields(activity) {
+  const summaryFields = listSummaryFields(activity);
+  // A load of 0 means that there was nothing to compute it from.
+  const values = { ...activity, trainingLoad: activity.trainingLoad || null };
+  return METRIC_FIELDS.filter(field => values[field] !== null && !summaryFields.includes(field));
+}
+
+/** Returns `{field, label, value, unit, text, colorName}`. */
+export function describeValue(field, storedValue, { sport, formatter, t }) {
+  const { isDuration, colorName, ...format } = FIELD_FORMATS[field];
+  const quantity = format.quantity === 'distance' ? getDistanceQuantity(sport) : format.quantity;
+  const formatUnitless = isDuration ? formatter.formatDuration : formatter.formatNumber;
+  const { value, unit } = quantity
+    ? formatter.formatQuantityParts(quantity, storedValue, { sport })
+    : { value: formatUnitless(storedValue), unit: '' };
+  const isPace = quantity && formatter.getUnit(quantity, sport).isPace;
+  const label = t(`fields.${isPace ? 'avgPace' : field}`);
+  return { field, label, value, unit, text: `${value} ${unit}`.trim(), colorName };
+}

@@ -1,0 +1,42 @@
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
+import { QueryView } from '../../../components/QueryView.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { getTrackKey, useListSeriesStatisticsQuery } from '../../../data/detail/detailApi.js';
+import { useValueFormat } from '../useValueFormat.js';
+import { listExtraRows, listOriginRows, listSeriesRows, listTotalRows } from './allDataRows.js';
+
+function RowGroup({ title, rows }) {
+  if (rows.length === 0) return null;
+  return (
+    <>
+      <SectionLabel title={title} />
+      <ListGroup>
+        {rows.map((row, index) => (
+          <ListRow key={index} accessible {...row} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+export function AllDataSheet({ activity, onClose }) {
+  const format = useValueFormat(activity.sport);
+  const { t } = format;
+  const statisticsQuery = useListSeriesStatisticsQuery(getTrackKey(activity));
+  return (
+    <BottomSheet isVisible title={t('allData.title')} onClose={onClose}>
+      <RowGroup title={t('allData.totals')} rows={listTotalRows(activity, format)} />
+      <QueryView query={statisticsQuery}>
+        {statistics => (
+          <RowGroup
+            title={t('allData.series')}
+            rows={listSeriesRows(statistics, activity, format)}
+          />
+        )}
+      </QueryView>
+      <RowGroup title={t('allData.extras')} rows={listExtraRows(activity, format)} />
+      <RowGroup title={t('allData.origin')} rows={listOriginRows(activity, format)} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge.jsx';
+import { Card } from '../../../components/Card.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { spacing } from '../../../theme/tokens.js';
+
+export function NotesCard({ activity: { notes, tags } }) {
+  if (!notes && tags.length === 0) return null;
+  return (
+    <Card>
+      {Boolean(notes) && <Text selectable>{notes}</Text>}
+      {tags.length > 0 && (
+        <View style={styles.tags}>
+          {tags.map(tag => (
+            <Badge key={tag} label={tag} icon="tag-outline" />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

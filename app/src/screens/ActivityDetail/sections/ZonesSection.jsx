@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { ZoneBars } from '../../../components/chart/ZoneBars.jsx';
+import { DefaultProfileNotice } from '../../../components/DefaultProfileNotice.jsx';
+import { TitledCard } from './TitledCard.jsx';
+
+export function ZonesSection({ activity }) {
+  const { t } = useTranslation('detail');
+  return activity.zoneTimes
+    .filter(({ timesS }) => timesS.some(timeS => timeS > 0))
+    .map(({ metric, timesS }) => (
+      <TitledCard key={metric} title={t(`zones.${metric}`)}>
+        <ZoneBars timesS={timesS} />
+        {metric === 'hr' && <DefaultProfileNotice />}
+      </TitledCard>
+    ));
+}

@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { TrackMap } from '../../../components/map/TrackMap.jsx';
+import { computeColorScale } from './computeColorScale.js';
+import { TrackLegend } from './TrackLegend.jsx';
+import { useCursor, useTrack } from './trackModel.js';
+
+function CursorMap({ hasCursor = true, ...mapProps }) {
+  const { activityId, overview, cursor } = useTrack();
+  const index = useCursor(cursorIndex => (hasCursor ? cursorIndex : null));
+  const position = useMemo(() => {
+    const lat = overview.lat[index] ?? null;
+    return lat === null ? null : { lat, lon: overview.lon[index] };
+  }, [overview, index]);
+  return (
+    <TrackMap
+      activityId={activityId}
+      track={overview}
+      position={position}
+      onTrackPress={cursor.setValue}
+      {...mapProps}
+    />
+  );
+}
+
+/** The activity's track, coloured by the chosen metric, with the cursor as a marker. */
+export function ActivityMap({ hasLegend = false, children, ...mapProps }) {
+  const { colorMetric, metrics } = useTrack();
+  const values = colorMetric?.values;
+  const colorScale = useMemo(() => values && computeColorScale(values), [values]);
+  return (
+    <CursorMap {...mapProps} colorIndexes={colorScale?.colorIndexes}>
+      {children}
+      {hasLegend && metrics.length > 0 && <TrackLegend colorScale={colorScale} />}
+    </CursorMap>
+  );
+}

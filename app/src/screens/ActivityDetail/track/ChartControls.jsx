@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { Dot } from '../../../components/Dot.jsx';
+import { ListGroup } from '../../../components/ListRow.jsx';
+import { SelectChip } from '../../../components/SelectChip.jsx';
+import { SwitchRow } from '../../../components/SwitchRow.jsx';
+import { spacing } from '../../../theme/tokens.js';
+import { getDistanceQuantity } from '../activityValues.js';
+import { useTrack } from './trackModel.js';
+
+const FIXED_CHIP_COUNT = 3;
+
+function XAxisChip() {
+  const { xAxisName, saveChoices, format } = useTrack();
+  const { t, formatter, sport } = format;
+  return (
+    <View style={styles.xAxisChip}>
+      <SelectChip
+        label={t('chart.xAxis')}
+        options={[
+          { value: 'distance', label: formatter.getUnit(getDistanceQuantity(sport)).label },
+          { value: 'time', label: t('chart.time') },
+        ]}
+        value={xAxisName}
+        onChange={name => saveChoices({ xAxisName: name })}
+      />
+    </View>
+  );
+}
+
+/** Chooses the chart's series and its x axis. */
+export function ChartControls() {
+  const { overview, metrics, plottedMetrics, seriesNames, saveChoices, format } = useTrack();
+  const { t } = format;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isPlotted = metric => plottedMetrics.includes(metric);
+  const chipMetrics = metrics.filter(
+    (metric, index) => index < FIXED_CHIP_COUNT || isPlotted(metric),
+  );
+  const hiddenCount = metrics.length - chipMetrics.length;
+
+  function toggleMetric(metric) {
+    if (!isPlotted(metric)) saveChoices({ seriesNames: [...seriesNames, metric.name] });
+    else if (plottedMetrics.length > 1) {
+      saveChoices({ seriesNames: seriesNames.filter(name => name !== metric.name) });
+    }
+  }
+
+  return (
+    <ChipRow style={styles.row}>
+      {chipMetrics.map(metric => (
+        <Chip
+          key={metric.name}
+          role="checkbox"
+          label={metric.name === 'hr' ? t('chart.shortHeartRate') : metric.label}
+          dotColor={metric.color}
+          isSelected={isPlotted(metric)}
+          onPress={() => toggleMetric(metric)}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Chip
+          label={t('chart.hiddenCount', { count: hiddenCount })}
+          aria-label={t('chart.moreSeries')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {overview.distM && <XAxisChip />}
+      <BottomSheet
+        isVisible={isSheetOpen}
+        title={t('chart.seriesTitle')}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <ListGroup>
+          {metrics.map(metric => (
+            <SwitchRow
+              key={metric.name}
+              title={metric.label}
+              leading={<Dot color={metric.color} />}
+              value={isPlotted(metric)}
+              onChange={() => toggleMetric(metric)}
+            />
+          ))}
+        </ListGroup>
+      </BottomSheet>
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: spacing.xxs },
+  xAxisChip: { marginLeft: 'auto' },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from '../../../components/BackButton.jsx';
+import { ChartTooltip } from '../../../components/chart/ChartTooltip.jsx';
+import { Overlay } from '../../../components/Overlay.jsx';
+import { createStyles } from '../../../theme/createStyles.js';
+import { ActivityMap } from './ActivityMap.jsx';
+import { listTooltipItems } from './buildChartModel.js';
+import { useCursor, useTrack } from './trackModel.js';
+
+const PADDING = { top: 64, right: 28, bottom: 64, left: 28 };
+
+function CursorValues() {
+  const items = listTooltipItems(useTrack(), useCursor());
+  return items.length > 0 && <ChartTooltip items={items} />;
+}
+
+export function FullScreenMap({ onClose }) {
+  const { t } = useTranslation('detail');
+  const styles = useStyles();
+  const { bottom: paddingBottom } = useSafeAreaInsets();
+  const label = t('map.fullScreenLabel');
+  return (
+    <Overlay isVisible label={label} onClose={onClose} style={[styles.overlay, { paddingBottom }]}>
+      <ActivityMap isInteractive hasLegend label={label} padding={PADDING} style={styles.map}>
+        <View style={styles.header}>
+          <BackButton isClose onPress={onClose} />
+          <CursorValues />
+        </View>
+      </ActivityMap>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  overlay: { backgroundColor: colors.mapLand },
+  map: { flex: 1 },
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+}));

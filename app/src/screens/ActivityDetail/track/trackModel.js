@@ -1,0 +1,53 @@
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectChartChoices, setChartChoices } from '../../../data/detail/chartChoicesSlice.js';
+import { useTheme } from '../../../theme/ThemeProvider.jsx';
+import { useValueFormat } from '../useValueFormat.js';
+import { resolveChoices } from './chartChoices.js';
+import { describeMetric, listMetricNames } from './metrics.js';
+
+export const TrackContext = createContext(null);
+
+function listMetrics({ overview, seriesInfo, format, colors }) {
+  const spareColors = [colors.series[0], colors.sports.strength, colors.sports.swim];
+  return listMetricNames(Object.keys(overview)).map((name, index) => {
+    const metric = describeMetric(name, seriesInfo, format);
+    const color = colors.metrics[metric.quantity] ?? spareColors[index % spareColors.length];
+    return { ...metric, color, values: overview[name] };
+  });
+}
+
+/** What the maps, the chart and the laps of one activity share, as the value of TrackContext. */
+export function useTrackModel({ id: activityId, sport, seriesInfo }, overview) {
+  const dispatch = useDispatch();
+  const { colors } = useTheme();
+  const format = useValueFormat(sport);
+  const choices = useSelector(state => selectChartChoices(state, sport));
+  // The cursor is outside React's state, so that a scrub renders only the parts that show it.
+  const points = useMemo(() => ({ overview, cursor: createObservableValue(null) }), [overview]);
+  const metrics = useMemo(
+    () => listMetrics({ overview, seriesInfo, format, colors }),
+    [overview, seriesInfo, format, colors],
+  );
+  return useMemo(
+    () => ({
+      ...points,
+      ...resolveChoices(choices, metrics, Boolean(points.overview.distM)),
+      activityId,
+      format,
+      metrics,
+      hasMap: Boolean(points.overview.lat),
+      saveChoices: changes => dispatch(setChartChoices({ sport: format.sport, ...changes })),
+    }),
+    [points, choices, metrics, activityId, format, dispatch],
+  );
+}
+
+export const useTrack = () => useContext(TrackContext);
+
+/** The index of the overview point under the cursor, or null; or what `select` derives from it. */
+export function useCursor(select = index => index) {
+  const { cursor } = useTrack();
+  return useSyncExternalStore(cursor.subscribe, () => select(cursor.getValue()));
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDeleteActivities } from '../../components/undo/useDeleteActivities.js';
+
+/** `[{icon, label, onPress}]`, for the summary's buttons and the title bar's menu. */
+export function useActivityActions({ id: activityId }, onDeleted) {
+  const { t } = useTranslation('detail');
+  const navigation = useNavigation();
+  const deleteActivities = useDeleteActivities();
+  return [
+    {
+      icon: 'pencil-outline',
+      label: t('actions.edit'),
+      onPress: () => navigation.navigate('ActivityEdit', { activityId }),
+    },
+    {
+      icon: 'trash-can-outline',
+      label: t('actions.delete'),
+      async onPress() {
+        if (await deleteActivities([activityId])) onDeleted();
+      },
+    },
+  ];
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { IconButton } from '../../components/IconButton.jsx';
+import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { showErrorToast } from '../../components/Toast.jsx';
+import { useListStreetMapsQuery, useRemoveStreetMapMutation } from '../../data/detail/detailApi.js';
+import { getErrorText } from '../../i18n/getErrorText.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { useStreetMapPicker } from './useStreetMapPicker.js';
+
+const BYTES_PER_MEGABYTE = 1e6;
+
+function StreetMapRow({ streetMap: { id, name, sizeBytes, isAvailable } }) {
+  const { t } = useTranslation('detail');
+  const size = useFormatter().formatNumber(Math.ceil(sizeBytes / BYTES_PER_MEGABYTE));
+  const [removeStreetMap] = useRemoveStreetMapMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmRemoval() {
+    setIsConfirming(false);
+    removeStreetMap(id).unwrap().catch(showErrorToast);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={isAvailable ? 'map-outline' : 'alert'}
+        title={name}
+        caption={isAvailable ? t('streetMaps.size', { size }) : t('streetMaps.missing')}
+        trailing={
+          <IconButton
+            icon="trash-can-outline"
+            variant="plain"
+            label={t('streetMaps.removeNamed', { name })}
+            onPress={() => setIsConfirming(true)}
+          />
+        }
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isConfirming}
+        title={t('streetMaps.removeTitle')}
+        message={t('streetMaps.removeMessage', { name })}
+        confirmLabel={t('streetMaps.remove')}
+        onConfirm={confirmRemoval}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function StreetMapsScreen() {
+  const { t } = useTranslation('detail');
+  const query = useListStreetMapsQuery();
+  const { pickStreetMap, isBusy, error } = useStreetMapPicker();
+  const emptyState = (
+    <EmptyState
+      icon="map-outline"
+      title={t('streetMaps.emptyTitle')}
+      message={t('streetMaps.emptyMessage')}
+    />
+  );
+  const footer = (
+    <>
+      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <Button icon="plus" label={t('streetMaps.add')} isLoading={isBusy} onPress={pickStreetMap} />
+    </>
+  );
+  return (
+    <Screen header={<NavigationBar title={t('streetMaps.title')} />} footer={footer}>
+      <QueryView query={query} empty={emptyState}>
+        {streetMaps => (
+          <ListCard>
+            {streetMaps.map(streetMap => (
+              <StreetMapRow key={streetMap.id} streetMap={streetMap} />
+            ))}
+          </ListCard>
+        )}
+      </QueryView>
+      <Footnote icon="information-outline" message={t('streetMaps.source')} />
+    </Screen>
+  );
+}
