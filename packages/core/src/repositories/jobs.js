@@ -8,12 +8,13 @@ export function buildEnqueueStatements(type, subjectIds) {
   return buildInsertStatements('jobs', rows, { onConflict: 'REPLACE' });
 }
 
-/** Queues a job of `type` for every activity, newest first. */
-export function buildEnqueueAllActivitiesStatement(type) {
+/** Queues a job of `type` for every activity, or only those of `sport`, newest first. */
+export function buildEnqueueAllActivitiesStatement(type, sport = null) {
   return {
     sql: `INSERT OR REPLACE INTO jobs (type, subjectId)
-      SELECT ?, id FROM activities WHERE isPurged = 0 ORDER BY startTimeMs DESC`,
-    params: [type],
+      SELECT ?, id FROM activities WHERE isPurged = 0 AND sport = COALESCE(?, sport)
+      ORDER BY startTimeMs DESC`,
+    params: [type, sport],
   };
 }
 

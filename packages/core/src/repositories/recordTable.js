@@ -51,13 +51,13 @@ export function defineRecordTable({ tableName, topic, columns, buildFollowUpStat
     },
 
     /** Inserts or replaces `records`, which carry their versions. */
-    buildWriteStatements(records) {
+    buildWriteStatements(records, { needsFollowUp = true } = {}) {
       if (records.length === 0) return [];
       const rows = records.map(record => convertColumns(record, 'encode'));
       const options = { onConflict: 'REPLACE', expressions: { changeSeq: CHANGE_SEQ_SQL } };
       return [
         ...buildInsertStatements(tableName, rows, options),
-        ...(buildFollowUpStatements?.(records) ?? []),
+        ...((needsFollowUp && buildFollowUpStatements?.(records)) || []),
       ];
     },
   };

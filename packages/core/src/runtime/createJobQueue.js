@@ -12,12 +12,12 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
   const workersByType = new Map();
   let pollTimer = null;
 
-  async function drainJobs(worker, initialCount) {
+  async function drainJobs(worker) {
     const { type, batchSize, handleJobs } = worker;
     const yieldIfDue = createTimeSlicer();
     let completedCount = 0;
     const emitProgress = isFinished => {
-      const counts = { completedCount, totalCount: Math.max(initialCount, completedCount) };
+      const counts = { completedCount, totalCount: completedCount + worker.queuedCount };
       events.emit({ type: 'taskProgress', taskId: type, kind: type, ...counts, isFinished });
     };
     try {
@@ -37,6 +37,7 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
         if (isDeferred) continue;
         await deleteJobs(database, jobs);
         completedCount += jobs.length;
+        worker.queuedCount = Math.max(0, worker.queuedCount - jobs.length);
         await yieldIfDue();
       }
     } catch (error) {
@@ -52,7 +53,8 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
     for (const { type, jobCount } of await countJobsByType(database)) {
       const worker = workersByType.get(type);
       if (!worker || worker.isSuspended || lifecycle.isStopped()) continue;
-      worker.activeRun ??= drainJobs(worker, jobCount);
+      worker.queuedCount = jobCount;
+      worker.activeRun ??= drainJobs(worker);
     }
   }
 

@@ -36,6 +36,22 @@ describe('job queue', () => {
     ]);
   });
 
+  test('the progress total includes jobs queued during the run', async () => {
+    const progressEvents = [];
+    await runJobs(['a', 'b'], ({ events, enqueueJobs, jobQueue, database }) => async () => {
+      events.subscribe(event => event.type === 'taskProgress' && progressEvents.push(event));
+      await enqueueJobs('scan', ['c', 'd', 'e']);
+      // Polls at once; the query after it completes when the poll has counted the jobs.
+      jobQueue.waitUntilIdle();
+      await database.queryRows('SELECT 1', []);
+    });
+    expect(progressEvents.map(event => [event.completedCount, event.totalCount])).toEqual([
+      [2, 5],
+      [4, 5],
+      [5, 5],
+    ]);
+  });
+
   test.each([
     ['throws', () => Promise.reject(new Error('failure')), 1],
     ['suspends its worker', (_, { suspendWorker }) => suspendWorker(), 0],

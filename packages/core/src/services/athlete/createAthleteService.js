@@ -12,7 +12,12 @@ import { athleteProfileTable, zoneSetTable } from '../../repositories/athlete.js
 const PROFILE_ID = 'athlete';
 const getZoneSetId = ({ sport, metric }) => `${sport}:${metric}`;
 
-/** Every change recalculates zone times and loads in the background, as the task `recalculation`. */
+const DERIVED_DATA_INPUTS = ['maxHr', 'restHr', 'ftpW', 'bounds'];
+
+const changesDerivedData = (record, previous = DEFAULT_ATHLETE_PROFILE) =>
+  DERIVED_DATA_INPUTS.some(name => JSON.stringify(record[name]) !== JSON.stringify(previous[name]));
+
+/** Zone times and loads follow a change in the background, as the task `recalculation`. */
 export function createAthleteService(context) {
   const { database, athleteStore, createVersion, runExclusive, commit } = context;
 
@@ -20,7 +25,10 @@ export function createAthleteService(context) {
     runExclusive(async () => {
       const [previous] = await table.readByIds(database, [id]);
       const record = { deleted: false, ...buildFields(previous), id, ...createVersion(previous) };
-      await commit(table.buildWriteStatements([record]), { topics: [table.topic] });
+      const needsFollowUp = changesDerivedData(record, previous);
+      await commit(table.buildWriteStatements([record], { needsFollowUp }), {
+        topics: [table.topic],
+      });
     });
 
   const getProfile = async () => (await athleteStore.readSettings()).profile;

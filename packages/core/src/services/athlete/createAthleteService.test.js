@@ -58,3 +58,35 @@ test('pace zones exist from when they are set until they are reset', async () =>
   await services.athlete.resetZoneSet({ sport: 'run', metric: 'pace' });
   expect(await readZoneTimes()).toEqual([]);
 });
+
+test.each([
+  ['updateProfile', { weightKg: 71 }, 0],
+  ['updateProfile', { maxHr: 185 }, 2],
+  ['saveZoneSet', { sport: 'ride', metric: 'hr', bounds: [90, 110, 130, 150, 170] }, 1],
+])('%s(%j) recalculates %i activities', async (methodName, input, expectedCount) => {
+  const { services } = await createTestServices();
+  await saveActivity(services, DRAFT);
+  await saveActivity(services, buildTrackDraft({ sport: 'ride', startTime: '2026-06-02T07:00Z' }));
+  let recalculatedCount = 0;
+  services.subscribe(event => {
+    if (event.kind === 'recalculation') recalculatedCount = event.completedCount;
+  });
+
+  await services.athlete[methodName](input);
+  await services.tasks.waitForJobs();
+
+  expect(recalculatedCount).toBe(expectedCount);
+});
+
+test.each([
+  ['hr', [90, 110, 130, 150, 1700], 'bounds.4'],
+  ['hr', [90, 110, 110, 150, 170], 'bounds.2'],
+  ['power', [-1, 100, 200, 300, 400], 'bounds.0'],
+  ['pace', [2, 3, 4, 5, 1000], 'bounds.4'],
+  ['pace', [2, 3, 4, 5], 'bounds'],
+])('refuses %s bounds %j', async (metric, bounds, path) => {
+  const { services } = await createTestServices();
+  await expect(
+    services.athlete.saveZoneSet({ sport: 'run', metric, bounds }),
+  ).rejects.toMatchObject({ code: 'invalid_input', details: { issues: [{ path }] } });
+});
