@@ -1,0 +1,65 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { api } from './api.js';
+import { connectServiceEvents } from './connectServiceEvents.js';
+
+const QUERY_DURATION_MS = 10;
+
+const { getRevision } = api.injectEndpoints({
+  endpoints: build => ({
+    getRevision: build.query({ query: () => ['log.getRevision'], providesTags: ['activities'] }),
+  }),
+}).endpoints;
+
+/** Subscribes to a query that reads its value when it starts and resolves later. */
+function subscribeToRevision() {
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  let revision = 0;
+  const readRevision = vi.fn(
+    () => new Promise(resolve => setTimeout(resolve, QUERY_DURATION_MS, revision)),
+  );
+  const services = { subscribe: vi.fn(), log: { getRevision: readRevision } };
+  const store = configureStore({
+    reducer: { api: api.reducer },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({ thunk: { extraArgument: { services } } }).concat(api.middleware),
+  });
+  connectServiceEvents(store, services);
+  const [emitEvent] = services.subscribe.mock.lastCall;
+  store.dispatch(getRevision.initiate());
+  return {
+    readRevision,
+    getCachedRevision: () => getRevision.select()(store.getState()).data,
+    commitChange(topic = 'activities') {
+      revision++;
+      emitEvent({ type: 'change', topics: [topic] });
+    },
+  };
+}
+
+test.each([
+  ['after a query has finished', 100, 'activities', 1],
+  ['while a query is running', QUERY_DURATION_MS / 2, 'activities', 1],
+  ['to another topic', 100, 'equipment', 0],
+])('handles a change %s', async (_, delayMs, topic, expectedRevision) => {
+  const { commitChange, getCachedRevision } = subscribeToRevision();
+  await vi.advanceTimersByTimeAsync(delayMs);
+
+  commitChange(topic);
+  await vi.advanceTimersByTimeAsync(3 * QUERY_DURATION_MS);
+
+  expect(getCachedRevision()).toBe(expectedRevision);
+});
+
+test('a long series of changes causes few refetches and ends on the latest value', async () => {
+  const { commitChange, getCachedRevision, readRevision } = subscribeToRevision();
+  for (let index = 0; index < 500; index++) {
+    await vi.advanceTimersByTimeAsync(20);
+    commitChange();
+  }
+  await vi.advanceTimersByTimeAsync(2000);
+
+  expect(getCachedRevision()).toBe(500);
+  expect(readRevision.mock.calls.length).toBeLessThan(15);
+});
