@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { HasTabBarContext } from '../components/Screen.jsx';
 import { SettingsRowsContext } from '../screens/Settings/SettingsRowsContext.js';
 import { SETTINGS_ROWS, STACK_SCREENS, TAB_SCREENS } from './featureRoutes.js';
@@ -18,6 +20,18 @@ function TabStack({ route }) {
   );
 }
 
+/** In a browser window, an inactive tab stays in the document, where the Tab key would reach it. */
+function TabLayout({ children }) {
+  const isFocused = useIsFocused();
+  return (
+    <View inert={!isFocused} style={styles.tab}>
+      {children}
+    </View>
+  );
+}
+
+const renderTabLayout = ({ children }) => <TabLayout>{children}</TabLayout>;
+
 function renderTabBar({ state, descriptors, navigation }) {
   if (descriptors[state.routes[state.index].key].options.isTabBarHidden) return null;
   const handleTabPress = index => {
@@ -33,7 +47,12 @@ export function TabNavigator() {
   return (
     <HasTabBarContext value>
       <SettingsRowsContext value={SETTINGS_ROWS}>
-        <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar} backBehavior="history">
+        <Tab.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={renderTabLayout}
+          tabBar={renderTabBar}
+          backBehavior="history"
+        >
           {TABS.map(({ routeName }) => (
             <Tab.Screen key={routeName} name={routeName} component={TabStack} />
           ))}
@@ -42,3 +61,5 @@ export function TabNavigator() {
     </HasTabBarContext>
   );
 }
+
+const styles = StyleSheet.create({ tab: { flex: 1 } });
