@@ -1,4 +1,4 @@
-// Builds and compiles the release bundle of each platform. Usage: checkBundles.mjs [entryFile]
+// Builds and compiles the release bundle of each platform.
 import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
@@ -15,7 +15,6 @@ const HERMESC_PATHS = {
   win32: 'hermesc/win64-bin/hermesc.exe',
 };
 
-const [entryFile = 'index.js'] = process.argv.slice(2);
 const reactNativeManifestPath = createRequire(import.meta.url).resolve('react-native/package.json');
 
 /** Resolves a file of react-native or of one of its dependencies. */
@@ -31,10 +30,12 @@ const runCommand = (command, ...args) => promisify(execFile)(command, args, { cw
 const buildBundle = (platform, bundlePath) =>
   runCommand(
     process.execPath,
+    // Babel's syntax trees are short-lived, so a larger young generation saves collection time.
+    '--max-semi-space-size=128',
     resolvePackageFile('react-native', 'cli.js'),
     'bundle',
     `--platform=${platform}`,
-    `--entry-file=${entryFile}`,
+    '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--max-workers=${Math.ceil(availableParallelism() / PLATFORMS.length)}`,
@@ -59,7 +60,6 @@ function compileBundle(bundlePath) {
 async function checkPlatform(platform) {
   const bundlePath = path.join(APP_DIRECTORY, 'build', platform, 'main.js');
   try {
-    await fs.mkdir(path.dirname(bundlePath), { recursive: true });
     await buildBundle(platform, bundlePath);
     await assertNoDevelopmentSources(bundlePath);
     await compileBundle(bundlePath);

@@ -2,5 +2,5 @@ import 'intl-pluralrules';
 import 'react-native-get-random-values';
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 
-// Activity files need streaming, UTF-16 and the legacy encodings.
+// Hermes has no TextDecoder. Activity files need streaming, UTF-16 and the legacy encodings.
 globalThis.TextDecoder = TextDecoder;
