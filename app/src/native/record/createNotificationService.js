@@ -2,11 +2,17 @@ const AUTHORIZED_STATUS = 1;
 const CHANNEL_ID = 'notices';
 export const NOTIFICATION_ICON = 'ic_notification';
 
+const escapeHtml = text => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+
 /**
  * The `notificationService` adapter over react-native-notify-kit. The core has no user-facing text,
  * so `translate(key, values)` supplies `<messageKey>.title` and `<messageKey>.body`.
  */
-export function createNotificationService(notifee, translate) {
+export function createNotificationService({ notifee, Platform, translate }) {
+  // On Android the library parses title and body as HTML, and they can hold the user's text.
+  const formatText = (key, values) =>
+    Platform.OS === 'android' ? escapeHtml(translate(key, values)) : translate(key, values);
+
   return {
     async requestPermission() {
       const { authorizationStatus } = await notifee.requestPermission();
@@ -20,8 +26,8 @@ export function createNotificationService(notifee, translate) {
       await notifee.createChannel({ id: CHANNEL_ID, name: translate('record.channels.notices') });
       await notifee.displayNotification({
         id,
-        title: translate(`${messageKey}.title`, values),
-        body: translate(`${messageKey}.body`, values),
+        title: formatText(`${messageKey}.title`, values),
+        body: formatText(`${messageKey}.body`, values),
         android: { channelId: CHANNEL_ID, smallIcon: NOTIFICATION_ICON },
       });
       return true;

@@ -1,0 +1,77 @@
+import { createAndroidLocationAccess, createIosLocationAccess } from './locationAccess.js';
+
+const WATCH_OPTIONS = {
+  accuracy: { ios: 'best', android: 'high' },
+  distanceFilter: 0,
+  interval: 1000,
+  fastestInterval: 1000,
+  showsBackgroundLocationIndicator: true,
+  forceRequestLocation: true,
+  // The Record screen explains disabled services itself.
+  showLocationDialog: false,
+};
+
+// iOS does not report "Precise Location: off"; it shows as kilometre-scale accuracy. So does the first
+// fix of a cold start, which a better one soon follows.
+const APPROXIMATE_ACCURACY_M = 1000;
+const APPROXIMATE_TIMEOUT_MS = 20_000;
+
+// An unknown value is negative on iOS and 0 on Android. A speed of 0 is kept, because it can be true.
+function toFix({ timestamp, coords }) {
+  const hasAltitude = coords.altitude !== 0 && !(coords.altitudeAccuracy < 0);
+  return {
+    timeMs: timestamp,
+    lat: coords.latitude,
+    lon: coords.longitude,
+    accuracyM: coords.accuracy > 0 ? coords.accuracy : null,
+    altitudeM: hasAltitude ? coords.altitude : null,
+    altitudeAccuracyM: coords.altitudeAccuracy > 0 ? coords.altitudeAccuracy : null,
+    speedMps: coords.speed >= 0 ? coords.speed : null,
+  };
+}
+
+/**
+ * The `locationProvider` adapter over react-native-geolocation-service. Access is one of 'granted',
+ * 'approximate', 'denied', 'blocked' and 'servicesOff'.
+ */
+export function createLocationProvider(libraries) {
+  const { Geolocation, Platform } = libraries;
+  const isIos = Platform.OS === 'ios';
+  const createAccess = isIos ? createIosLocationAccess : createAndroidLocationAccess;
+  const { mapWatchError, ...accessMethods } = createAccess(libraries);
+
+  function watchPosition({ onFix, onAccessChange }) {
+    let approximateTimeoutId = null;
+    let access = 'granted';
+
+    function setAccess(nextAccess) {
+      clearTimeout(approximateTimeoutId);
+      approximateTimeoutId = null;
+      if (nextAccess === access) return;
+      access = nextAccess;
+      onAccessChange(access);
+    }
+
+    function handlePosition(position) {
+      if (isIos && position.coords.accuracy >= APPROXIMATE_ACCURACY_M) {
+        approximateTimeoutId ??= setTimeout(setAccess, APPROXIMATE_TIMEOUT_MS, 'approximate');
+      } else {
+        setAccess('granted');
+      }
+      onFix(toFix(position));
+    }
+
+    function handleError(error) {
+      const nextAccess = mapWatchError(error);
+      if (nextAccess) setAccess(nextAccess);
+    }
+
+    const watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    return () => {
+      clearTimeout(approximateTimeoutId);
+      Geolocation.clearWatch(watchId);
+    };
+  }
+
+  return { ...accessMethods, watchPosition };
+}
