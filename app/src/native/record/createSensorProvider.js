@@ -100,7 +100,7 @@ export function createSensorProvider({ BleManager, Linking, PermissionsAndroid, 
           if (peripheral === sensorId && profile) onPayload(profile.kind, value);
         }),
         BleManager.onDisconnectPeripheral(({ peripheral }) => peripheral === sensorId && fail()),
-        // Switching Bluetooth off sends no disconnect event on iOS.
+        // Switching Bluetooth off also ends a pending attempt, which has no disconnect event.
         BleManager.onDidUpdateState(({ state }) => state !== 'on' && fail()),
       ];
 

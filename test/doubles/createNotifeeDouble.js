@@ -1,0 +1,53 @@
+const UNDETERMINED = -1;
+const ACTION_PRESS_EVENT = 2;
+
+/** react-native-notify-kit, with the checks that make the real one throw. */
+export function createNotifeeDouble() {
+  const channelIds = new Set();
+  const notifications = new Map();
+  let authorizationStatus = UNDETERMINED;
+  let permissionAnswer = true;
+  let isTaskRunning = false;
+  let runTask;
+  let handleBackgroundEvent;
+
+  const findServiceNotification = () =>
+    [...notifications.values()].find(({ android }) => android.asForegroundService);
+
+  const notifee = {
+    registerForegroundService: runner => void (runTask = runner),
+    onBackgroundEvent: handler => void (handleBackgroundEvent = handler),
+    onForegroundEvent: () => () => {},
+    getNotificationSettings: async () => ({ authorizationStatus }),
+    async requestPermission() {
+      authorizationStatus = Number(permissionAnswer);
+      return { authorizationStatus };
+    },
+    createChannel: async ({ id }) => void channelIds.add(id),
+    async displayNotification(notification) {
+      const { channelId, asForegroundService, foregroundServiceTypes } = notification.android;
+      if (!channelIds.has(channelId)) throw new Error(`channelId ${channelId} does not exist`);
+      if (foregroundServiceTypes?.length === 0) throw new Error('foregroundServiceTypes is empty');
+      notifications.set(notification.id, notification);
+      if (!asForegroundService || isTaskRunning) return;
+      isTaskRunning = true;
+      runTask(notification).then(() => (isTaskRunning = false));
+    },
+    stopForegroundService: async () => void notifications.delete(findServiceNotification().id),
+  };
+
+  return {
+    notifee,
+    isTaskRunning: () => isTaskRunning,
+    getNotifications: () => [...notifications.values()],
+    setPermissionAnswer: answer => void (permissionAnswer = answer),
+    pressAction() {
+      const notification = findServiceNotification();
+      const [{ pressAction }] = notification.android.actions;
+      return handleBackgroundEvent({
+        type: ACTION_PRESS_EVENT,
+        detail: { notification, pressAction },
+      });
+    },
+  };
+}
