@@ -41,7 +41,7 @@ export function createRouteCursor(routeName, random) {
 
   return {
     advance(distanceM) {
-      for (let remainingM = distanceM; remainingM > 0; ) {
+      for (let remainingM = distanceM; remainingM > 0;) {
         const stepM = Math.min(remainingM, remainingArcM, INTEGRATION_STEP_M);
         const midHeading = heading + (arc.curvature * stepM) / 2;
         position.eastM += stepM * Math.cos(midHeading);

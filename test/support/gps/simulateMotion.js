@@ -34,6 +34,11 @@ export function* simulateMotion({ routeName, sport, random, hasStops = true, hil
     speedMps += change;
     distanceM += stepM;
     const altitudeM = BASE_ALTITUDE_M + hillHeightM * Math.sin((Math.PI * distanceM) / 3000) ** 2;
-    yield { ...offsetPosition(ROUTE_ORIGIN, cursor.advance(stepM)), altitudeM, speedMps, distanceM };
+    yield {
+      ...offsetPosition(ROUTE_ORIGIN, cursor.advance(stepM)),
+      altitudeM,
+      speedMps,
+      distanceM,
+    };
   }
 }
