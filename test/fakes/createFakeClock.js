@@ -16,6 +16,10 @@ export function createFakeClock({ time = '2026-10-06T12:00:00Z', timeZone = 'UTC
     setTimeMs(timeMs) {
       state.timeMs = timeMs;
     },
+    /** Restarts the monotonic clock, as a reboot does. */
+    resetMonotonicTime() {
+      state.monotonicTimeMs = 0;
+    },
     setTimeZone(nextTimeZone) {
       state.timeZone = nextTimeZone;
     },

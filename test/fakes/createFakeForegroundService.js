@@ -1,4 +1,4 @@
-import { createObservableValue } from './createObservableValue.js';
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 
 /** A `foregroundService`. `shownStatus` holds what its notification shows, or null. */
 export function createFakeForegroundService() {

@@ -5,7 +5,10 @@ export function createFakeLocationProvider() {
   let access = 'granted';
   return {
     getAccess: async () => access,
-    requestAccess: async () => access,
+    async requestAccess() {
+      if (access === 'undetermined') access = 'granted';
+      return access;
+    },
     openSettings: async currentAccess => void openedSettings.push(currentAccess),
     watchPosition(watcher) {
       watchers.add(watcher);

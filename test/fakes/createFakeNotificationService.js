@@ -1,4 +1,4 @@
-import { createObservableValue } from './createObservableValue.js';
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 
 /**
  * A `notificationService` that keeps what it was asked to show. As on a phone, it shows nothing

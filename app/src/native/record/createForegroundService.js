@@ -30,7 +30,8 @@ export function createForegroundService({ notifee, Platform, describeStatus }) {
     async showStatus(status) {
       if (Platform.OS !== 'android') return;
       const { channelName, title, body, actionTitle } = describeStatus(status);
-      if (!runningTask) {
+      const isStarting = !runningTask;
+      if (isStarting) {
         await notifee.createChannel({
           id: NOTIFICATION_ID,
           name: channelName,
@@ -57,6 +58,8 @@ export function createForegroundService({ notifee, Platform, describeStatus }) {
           actions: [{ title: actionTitle, pressAction: { id: status.action } }],
         },
       });
+      // The service runs without this permission, but Android 13 and later then hide its notification.
+      if (isStarting) await notifee.requestPermission();
     },
 
     async stop() {

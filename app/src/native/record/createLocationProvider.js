@@ -1,5 +1,6 @@
 import { createAndroidLocationAccess, createIosLocationAccess } from './locationAccess.js';
 
+const ACCESS_REQUESTED_KEY = 'isLocationAccessRequested';
 const WATCH_OPTIONS = {
   accuracy: { ios: 'best', android: 'high' },
   distanceFilter: 0,
@@ -31,14 +32,14 @@ function toFix({ timestamp, coords }) {
 }
 
 /**
- * The `locationProvider` adapter over react-native-geolocation-service. Access is one of 'granted',
- * 'approximate', 'denied', 'blocked' and 'servicesOff'.
+ * The `locationProvider` adapter over react-native-geolocation-service. Access is one of
+ * 'undetermined', 'granted', 'approximate', 'denied', 'blocked' and 'servicesOff'.
  */
 export function createLocationProvider(libraries) {
-  const { Geolocation, Platform } = libraries;
+  const { Geolocation, Platform, keyValueStorage } = libraries;
   const isIos = Platform.OS === 'ios';
   const createAccess = isIos ? createIosLocationAccess : createAndroidLocationAccess;
-  const { mapWatchError, ...accessMethods } = createAccess(libraries);
+  const { getAccess, requestAccess, openSettings, mapWatchError } = createAccess(libraries);
 
   function watchPosition({ onFix, onAccessChange }) {
     let approximateTimeoutId = null;
@@ -73,5 +74,15 @@ export function createLocationProvider(libraries) {
     };
   }
 
-  return { ...accessMethods, watchPosition };
+  return {
+    watchPosition,
+    openSettings,
+    // Neither library call tells "not asked yet" from a refusal without showing the prompt.
+    getAccess: async () =>
+      (await keyValueStorage.getItem(ACCESS_REQUESTED_KEY)) ? getAccess() : 'undetermined',
+    async requestAccess() {
+      await keyValueStorage.setItem(ACCESS_REQUESTED_KEY, 'true');
+      return requestAccess();
+    },
+  };
 }

@@ -23,7 +23,7 @@ export function createNotificationService({ notifee, Platform, translate }) {
     async showNotification({ id, messageKey, values }) {
       const { authorizationStatus } = await notifee.getNotificationSettings();
       if (authorizationStatus < AUTHORIZED_STATUS) return false;
-      await notifee.createChannel({ id: CHANNEL_ID, name: translate('record.channels.notices') });
+      await notifee.createChannel({ id: CHANNEL_ID, name: translate('record:channels.notices') });
       await notifee.displayNotification({
         id,
         title: formatText(`${messageKey}.title`, values),

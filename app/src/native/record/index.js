@@ -1,1 +1,32 @@
-export const createRecordAdapters = () => ({});
+import Speech from '@mhpdev/react-native-speech';
+import * as KeepAwake from '@sayem314/react-native-keep-awake';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import BleManager from 'react-native-ble-manager';
+import Geolocation from 'react-native-geolocation-service';
+import HapticFeedback from 'react-native-haptic-feedback';
+import notifee from 'react-native-notify-kit';
+import { i18n } from '../../i18n/i18n.js';
+import { describeServiceStatus, describeSplit } from '../../i18n/recordingText.js';
+import { createForegroundService } from './createForegroundService.js';
+import { createLocationProvider } from './createLocationProvider.js';
+import { createNotificationService } from './createNotificationService.js';
+import { createSensorProvider } from './createSensorProvider.js';
+import { createHaptics, createKeepAwake, createSpeechService } from './feedbackAdapters.js';
+
+export function createRecordAdapters({ platformAdapters: { keyValueStorage, locale } }) {
+  const system = { Linking, PermissionsAndroid, Platform };
+  const describeStatus = status => describeServiceStatus(status, locale);
+  return {
+    coreAdapters: {
+      foregroundService: createForegroundService({ notifee, Platform, describeStatus }),
+      locationProvider: createLocationProvider({ ...system, Geolocation, keyValueStorage }),
+      notificationService: createNotificationService({ notifee, Platform, translate: i18n.t }),
+      sensorProvider: createSensorProvider({ ...system, BleManager }),
+      speechService: createSpeechService({ Speech, language: i18n.language, describeSplit }),
+    },
+    platformAdapters: {
+      haptics: createHaptics(HapticFeedback),
+      keepAwake: createKeepAwake(KeepAwake),
+    },
+  };
+}

@@ -16,9 +16,19 @@ const DRAFT_BATCH_SIZE = 100;
 const hasSameFields = (record, otherRecord, fields) =>
   fields.every(field => JSON.stringify(record[field]) === JSON.stringify(otherRecord[field]));
 
-function selectCandidates({ source, sourceIds }, candidates) {
-  if (source === 'manual') return sourceIds.length > 0 ? candidates : [];
-  return source === 'recorded' ? candidates.filter(candidate => !candidate.deleted) : candidates;
+// After a false start, the real workout begins within a minute and can have the same distance of 0.
+function canMergeRecording(record, candidate) {
+  if (candidate.deleted) return false;
+  if (candidate.measurement.recordingReport)
+    return candidate.sourceIds.includes(record.sourceIds[0]);
+  const { distanceM, durationS } = record.measurement.totals;
+  return distanceM > 0 || candidate.measurement.totals.elapsedS >= durationS / 2;
+}
+
+function selectCandidates(record, candidates) {
+  if (record.source === 'manual') return record.sourceIds.length > 0 ? candidates : [];
+  if (record.source !== 'recorded') return candidates;
+  return candidates.filter(candidate => canMergeRecording(record, candidate));
 }
 
 /** The single path from an ActivityDraft to a stored activity. */

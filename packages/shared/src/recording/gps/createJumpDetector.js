@@ -1,4 +1,4 @@
-import { computeDistanceM } from '../calc/geo.js';
+import { computeDistanceM } from '../../calc/geo.js';
 import { createMovingAverage } from './createMovingAverage.js';
 
 const MIN_MARGIN_M = 15;

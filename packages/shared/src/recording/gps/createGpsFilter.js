@@ -1,18 +1,25 @@
-import { computeDistanceM } from '../calc/geo.js';
+import { computeDistanceM } from '../../calc/geo.js';
 import { createAltitudeFilter } from './createAltitudeFilter.js';
 import { createJumpDetector } from './createJumpDetector.js';
 import { createMotionDetector } from './createMotionDetector.js';
+import { createMovingAverage } from './createMovingAverage.js';
 import { createOdometer } from './createOdometer.js';
 import { SPORT_PROFILES } from './sportProfiles.js';
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 const MIN_DRIFT_RADIUS_M = 20;
 const DRIFT_RADIUS_PER_ACCURACY = 4;
+// Speed is averaged over the fixes that cover this distance at the sport's slowest usual pace.
+const SPEED_WINDOW_M = 14;
+
+const isValidPosition = ({ lat, lon }) =>
+  Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180 && (lat !== 0 || lon !== 0);
 
 /**
  * Turns fixes `{t, lat, lon, accuracyM, altitudeM, altitudeAccuracyM, speedMps}`, with `t` in
- * increasing seconds, into points `{t, lat, lon, eleM, stepM, isMoving}` for `onPoint`. A point can
- * follow its fix by some seconds while it is unclear whether the athlete has stopped or started.
+ * increasing seconds, into points `{t, lat, lon, eleM, speedMps, stepM, lagM, isMoving}` for
+ * `onPoint`. `lagM` is how far the smoothed path trails the athlete. A point can follow its fix by
+ * some seconds while it is unclear whether the athlete has stopped or started.
  */
 export function createGpsFilter(sport, onPoint) {
   const profile = SPORT_PROFILES[sport];
@@ -26,7 +33,7 @@ export function createGpsFilter(sport, onPoint) {
   };
   let filterAltitude = createAltitudeFilter(profile);
   let position = null;
-  let lagM = 0;
+  let speedAverage = null;
 
   // Progress slower than the stop speed, as on a scramble, counts once drift cannot explain it.
   function measureCreepM({ position: { lat, lon }, fix }) {
@@ -35,19 +42,36 @@ export function createGpsFilter(sport, onPoint) {
     return distanceM > radiusM ? distanceM : 0;
   }
 
+  function smoothSpeed(sample, isMoving) {
+    if (!isMoving || sample.fixClass === 'start') {
+      speedAverage = null;
+      return 0;
+    }
+    speedAverage ??= createMovingAverage(SPEED_WINDOW_M / profile.slowSpeedMps);
+    return speedAverage.addValue(sample.speedMps);
+  }
+
   function emitSample(sample, isMoving) {
     if (sample.fixClass !== 'reachable') position = sample.position;
     const stepM = isMoving ? sample.stepM : measureCreepM(sample);
     if (stepM > 0) position = sample.position;
-    lagM = isMoving ? sample.lagM : 0;
-    const eleM = filterAltitude(sample.fix, stepM);
-    onPoint({ t: sample.t, lat: position.lat, lon: position.lon, eleM, stepM, isMoving });
+    onPoint({
+      t: sample.t,
+      lat: position.lat,
+      lon: position.lon,
+      eleM: filterAltitude(sample.fix, stepM),
+      speedMps: smoothSpeed(sample, isMoving),
+      stepM,
+      lagM: isMoving ? sample.lagM : 0,
+      isMoving,
+    });
   }
 
   return {
     /** Returns null if the fix is used, and otherwise 'inaccurate' or 'impossible'. */
     addFix(fix) {
-      if (!(fix.accuracyM <= MAX_ACCURACY_M)) return 'inaccurate';
+      if (!(fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M)) return 'inaccurate';
+      if (!isValidPosition(fix)) return 'impossible';
       const fixClass = jumpDetector.classifyFix(fix);
       if (fixClass === 'jump') return 'impossible';
       const step = measureByClass[fixClass](fix);
@@ -58,14 +82,11 @@ export function createGpsFilter(sport, onPoint) {
     /** Emits the points that are held back. */
     flush: motionDetector.flush,
 
-    /** Ends the path, so that nothing bridges to the next fix. Returns the distance not yet emitted. */
+    /** Ends the path, so that nothing bridges to the next fix. */
     endPath() {
       motionDetector.flush();
       jumpDetector.reset();
       filterAltitude = createAltitudeFilter(profile);
-      const remainingM = lagM;
-      lagM = 0;
-      return remainingM;
     },
   };
 }

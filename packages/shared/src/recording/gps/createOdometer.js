@@ -1,12 +1,15 @@
-import { computeDistanceM } from '../calc/geo.js';
+import { computeDistanceM } from '../../calc/geo.js';
 import { createPathSmoother } from './createPathSmoother.js';
+import { createScatterDetector } from './createScatterDetector.js';
 import { createSpeedCalibrator } from './createSpeedCalibrator.js';
+import { MIN_GAP_S } from './gpsQuality.js';
 
-export const MIN_GAP_S = 10;
 // The distance gained on, or lost to, the stop speed that proves a start or a stop.
 const DECISIVE_DISTANCE_M = 1.5;
 const STOP_SPEED_PER_NOISE = 1.6;
 const DECISIVE_DISTANCE_PER_NOISE = 1.5;
+// Weak enough that the few seconds around a U-turn do not prove a stop.
+const SCATTER_EVIDENCE = -0.15;
 
 /**
  * Measures the step to each fix: from reported speed where there is one, otherwise along the smoothed
@@ -16,6 +19,7 @@ const DECISIVE_DISTANCE_PER_NOISE = 1.5;
 export function createOdometer(profile) {
   const pathSmoother = createPathSmoother(profile);
   const calibrate = createSpeedCalibrator();
+  const isScattering = createScatterDetector(profile);
   let lastFix;
   let lastStep;
 
@@ -47,7 +51,9 @@ export function createOdometer(profile) {
   function measureFromPath(fix, intervalS, { position, stepM, stepNoiseM, gain, lagM }) {
     const stopStepM = Math.max(profile.stopSpeedMps * intervalS, STOP_SPEED_PER_NOISE * stepNoiseM);
     const decisiveM = DECISIVE_DISTANCE_M + (DECISIVE_DISTANCE_PER_NOISE * stepNoiseM) / gain;
-    return createStep(fix, { position, stepM, lagM, evidence: (stepM - stopStepM) / decisiveM });
+    const maxEvidence = isScattering(fix) ? SCATTER_EVIDENCE : Infinity;
+    const evidence = Math.min(maxEvidence, (stepM - stopStepM) / decisiveM);
+    return createStep(fix, { position, stepM, lagM, evidence });
   }
 
   return {

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../calc/geo.js';
 
 const getMetresPerLongitude = lat => METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 

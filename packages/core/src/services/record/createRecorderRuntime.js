@@ -1,0 +1,103 @@
+import { isCapturing } from '@lapwing/shared/recording/createRecording.js';
+import { createLocationMonitor } from './createLocationMonitor.js';
+import { createRecordingNotifier } from './createRecordingNotifier.js';
+import { createSensorManager } from './createSensorManager.js';
+
+const REFRESH_INTERVAL_MS = 500;
+const HEARTBEAT_INTERVAL_S = 5;
+
+/**
+ * Feeds the current session from the location watch and the sensors, runs those only while something
+ * needs them, and emits `recorderState` events. Its timer only refreshes the display and marks time
+ * without a signal; no measurement depends on it.
+ */
+export function createRecorderRuntime(context) {
+  const { adapters, events, lifecycle, reportError } = context;
+  const { appStateMonitor } = adapters;
+  const location = createLocationMonitor(context, { onFix: handleFix, onChange: publishState });
+  const sensors = createSensorManager(context, { onReading: handleReading });
+  const notify = createRecordingNotifier(context);
+  let session = null;
+  let preview = null;
+  let refreshIntervalId = null;
+  let isPublishQueued = false;
+
+  const isSessionCapturing = () => isCapturing(session?.recording.getStatus());
+  const isCapturingLocation = () => isSessionCapturing() && session.recording.usesLocation();
+
+  function handleFix(fix) {
+    if (isCapturingLocation()) session.addEntry('fix', { fix });
+    publishState();
+  }
+
+  function handleReading(values) {
+    if (isSessionCapturing()) session.addEntry('reading', { values });
+  }
+
+  // Without fixes, only a heartbeat tells a later recovery how long the recording ran.
+  function refreshState() {
+    const isIdle = isCapturingLocation() && session.getIdleTimeS() >= HEARTBEAT_INTERVAL_S;
+    if (isIdle) session.addEntry('heartbeat');
+    publishState();
+  }
+
+  const getState = () => ({
+    recording: session?.getSnapshot() ?? null,
+    writeErrorCode: session?.journal.getWriteErrorCode() ?? null,
+    gps: location.getStatus(),
+    sensorValues: sensors.getValues(),
+  });
+
+  function publishState() {
+    if (isPublishQueued) return;
+    isPublishQueued = true;
+    queueMicrotask(() => {
+      isPublishQueued = false;
+      const state = getState();
+      const unitSystem = session?.recording.getOptions().unitSystem;
+      notify(state, { unitSystem, usesSensors: sensors.hasLinks() });
+      if (appStateMonitor.isForeground()) events.emit({ type: 'recorderState', state });
+    });
+  }
+
+  function updateInputs() {
+    const isRunning = session !== null && session.recording.getStatus() !== 'interrupted';
+    const isVisible = preview !== null && appStateMonitor.isForeground();
+    const isActive = (isRunning || isVisible) && !lifecycle.isStopped();
+    location.setActive(isActive && (session?.recording.usesLocation() ?? preview.usesLocation));
+    sensors.setActive(isActive);
+    clearInterval(refreshIntervalId);
+    if (isActive) refreshIntervalId = setInterval(refreshState, REFRESH_INTERVAL_MS);
+    publishState();
+  }
+
+  function setSession(nextSession) {
+    session = nextSession;
+    updateInputs();
+  }
+
+  const unsubscribe = appStateMonitor.subscribe(isForeground => {
+    // The user may be returning from the system's settings.
+    if (isForeground && (session || preview)) location.refreshAccess().catch(reportError);
+    updateInputs();
+  });
+  lifecycle.onStop(async () => {
+    const journal = session?.journal;
+    unsubscribe();
+    setSession(null);
+    await journal?.flush();
+  });
+
+  return {
+    location,
+    sensors,
+    getState,
+    updateInputs,
+    setSession,
+    getSession: () => session,
+    setPreview(nextPreview) {
+      preview = nextPreview;
+      updateInputs();
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
+import { describe, expect, it } from 'vitest';
+
+describe('location', () => {
+  it('runs only for a visible Record screen or an outdoor recording', async () => {
+    const { services, locationProvider, appStateMonitor, ...harness } =
+      await createRecorderHarness();
+    const steps = [
+      [false, () => services.recorder.setPreview({ usesLocation: false })],
+      [true, () => services.recorder.setPreview({ usesLocation: true })],
+      [false, () => appStateMonitor.setForeground(false)],
+      [true, () => appStateMonitor.setForeground(true)],
+      [false, () => services.recorder.setPreview(null)],
+      [true, () => harness.startRecording()],
+      [true, () => appStateMonitor.setForeground(false)],
+      [false, () => harness.finishRecording()],
+      [false, () => harness.startRecording({ isIndoor: true })],
+    ];
+    for (const [isExpected, runStep] of steps) {
+      await runStep();
+      expect(locationProvider.isWatching(), String(runStep)).toBe(isExpected);
+    }
+  });
+
+  it.each(['undetermined', 'denied', 'blocked', 'approximate', 'servicesOff'])(
+    'allows only a time-only recording while access is %s',
+    async access => {
+      const harness = await createRecorderHarness();
+      harness.locationProvider.setAccess(access);
+      await expect(harness.startRecording()).rejects.toMatchObject({
+        code: 'location_unavailable',
+      });
+      await harness.startRecording({ isIndoor: true });
+      await harness.moveAthlete(60, 3);
+      expect(harness.foregroundService.shownStatus.getValue()).toBeNull();
+      expect(await harness.finishRecording()).toMatchObject({ durationS: 60, distanceM: 0 });
+    },
+  );
+
+  it('keeps the route and the timer when access is revoked in mid-run', async () => {
+    const harness = await createRecorderHarness();
+    const { recorder } = harness.services;
+    await harness.startRecording();
+    await harness.moveAthlete(101, 3);
+    harness.locationProvider.setAccess('blocked');
+    expect((await recorder.getState()).gps).toMatchObject({ access: 'blocked', quality: 'off' });
+    await recorder.continueWithoutLocation();
+    await harness.killApp(() => harness.moveAthlete(99, 3));
+    const activity = await harness.finishRecording();
+    expect(activity).toMatchObject({ durationS: 200, distanceM: 300, isIndoor: false });
+  });
+
+  it('starts when the user returns from granting access in settings', async () => {
+    const { services, locationProvider, appStateMonitor } = await createRecorderHarness();
+    locationProvider.setAccess('blocked');
+    await services.recorder.setPreview({ usesLocation: true });
+    appStateMonitor.setForeground(false);
+    locationProvider.setAccess('granted');
+    appStateMonitor.setForeground(true);
+    await expect.poll(locationProvider.isWatching).toBe(true);
+  });
+});
+
+describe('the foreground service', () => {
+  it('shows time and distance, pauses and resumes, and stops with the recording', async () => {
+    const harness = await createRecorderHarness();
+    const { shownStatus, pressAction } = harness.foregroundService;
+    await harness.startRecording();
+    await harness.moveAthlete(61, 3);
+    expect(shownStatus.getValue()).toMatchObject({
+      durationS: 61,
+      distanceM: 180,
+      action: 'pause',
+    });
+    await pressAction();
+    expect(shownStatus.getValue()).toMatchObject({ status: 'paused', action: 'resume' });
+    await pressAction();
+    expect((await harness.getRecording()).status).toBe('recording');
+    await harness.finishRecording();
+    expect(shownStatus.getValue()).toBeNull();
+  });
+});
+
+describe('commands', () => {
+  it('refuse an unknown sport, a second recording and a missing one', async () => {
+    const { startRecording, finishRecording } = await createRecorderHarness();
+    await expect(finishRecording()).rejects.toMatchObject({ code: 'no_recording' });
+    await expect(startRecording({ sport: 'ski' })).rejects.toMatchObject({ code: 'invalid_input' });
+    await startRecording();
+    await expect(startRecording()).rejects.toMatchObject({ code: 'recording_in_progress' });
+  });
+});

@@ -1,0 +1,128 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { recordingOptionsSchema, recordingSetupSchema } from '@lapwing/shared/schemas/recording.js';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { restoreSession, startSession } from './recordingSession.js';
+
+const previewSchema = z.object({ usesLocation: z.boolean() }).nullable();
+const startIndexSchema = z.int().nonnegative().default(0);
+
+/** The user's commands. They run one at a time, after any unfinished recording is restored. */
+export function createRecorderService(context, runtime) {
+  const { activityStore, adapters, database, lifecycle, reportError } = context;
+  const { location } = runtime;
+  const mutex = new Mutex();
+  let isRestored = false;
+  let lastFinishResult = null;
+
+  async function restoreOnce() {
+    if (isRestored) return;
+    runtime.setSession(await restoreSession(context));
+    isRestored = true;
+  }
+
+  const defineCommand =
+    operation =>
+    (...args) =>
+      mutex.runExclusive(async () => {
+        await restoreOnce();
+        return operation(...args);
+      });
+
+  function requireSession() {
+    const session = runtime.getSession();
+    if (session) return session;
+    throw new LapwingError('no_recording', 'No recording is in progress');
+  }
+
+  async function addEntry(type, fields) {
+    const writePromise = requireSession().addEntry(type, fields);
+    runtime.updateInputs();
+    await writePromise;
+  }
+
+  async function startRecording(input) {
+    const setup = parseInput(recordingSetupSchema, input);
+    if (runtime.getSession()) {
+      throw new LapwingError('recording_in_progress', 'Another recording is in progress');
+    }
+    if (!setup.isIndoor && (await location.refreshAccess()) !== 'granted') {
+      throw new LapwingError('location_unavailable', `Location access is ${location.getAccess()}`);
+    }
+    const session = startSession(context, setup);
+    lastFinishResult = null;
+    runtime.setSession(session);
+    await session.journal.flush();
+  }
+
+  async function resumeRecording() {
+    if (requireSession().recording.usesLocation()) await location.refreshAccess();
+    await addEntry('resume');
+  }
+
+  async function setOptions(input) {
+    const options = parseInput(recordingOptionsSchema, input);
+    const currentOptions = runtime.getSession()?.recording.getOptions() ?? options;
+    const isChanged = Object.keys(options).some(name => options[name] !== currentOptions[name]);
+    if (isChanged) await addEntry('options', { options });
+  }
+
+  // One transaction stores the activity and deletes the journal. If it fails, the recording is paused.
+  async function finishRecording() {
+    if (lastFinishResult) return lastFinishResult;
+    const { recording, journal } = requireSession();
+    await addEntry('pause');
+    const { activity } = await journal.close(deleteStatements =>
+      activityStore.saveDraft(recording.buildDraft(), {
+        buildExtraStatements: () => deleteStatements,
+      }),
+    );
+    runtime.setSession(null);
+    lastFinishResult = { activityId: activity.id };
+    return lastFinishResult;
+  }
+
+  async function discardRecording() {
+    await runtime.getSession()?.journal.close(statements => database.executeBatch(statements));
+    runtime.setSession(null);
+  }
+
+  const service = {
+    /** `{recording, writeErrorCode, gps, sensorValues}`, as in each `recorderState` event. */
+    getState: defineCommand(runtime.getState),
+    startRecording: defineCommand(startRecording),
+    pauseRecording: defineCommand(() => addEntry('pause')),
+    resumeRecording: defineCommand(resumeRecording),
+    startLap: defineCommand(() => addEntry('lap')),
+    /** Keeps the route so far, and records only time and sensors from here on. */
+    continueWithoutLocation: defineCommand(() => addEntry('locationOff')),
+    /** Changes the options of the recording in progress, if there is one. */
+    setOptions: defineCommand(setOptions),
+    /** Resolves `{activityId}`. A repeated call resolves the same activity. */
+    finishRecording: defineCommand(finishRecording),
+    discardRecording: defineCommand(discardRecording),
+
+    /** The route for the live map, from `startIndex` up to the recording's `routePointCount`. */
+    getRoutePoints: async startIndex =>
+      runtime.getSession()?.recording.getRoutePoints(parseInput(startIndexSchema, startIndex)) ??
+      [],
+
+    /** `{usesLocation}` while the Record screen is open, so that GPS and sensors get ready; else null. */
+    async setPreview(input) {
+      const preview = parseInput(previewSchema, input);
+      runtime.setPreview(preview);
+      if (preview?.usesLocation) await location.refreshAccess();
+    },
+    requestLocationAccess: location.requestAccess,
+    openLocationSettings: location.openSettings,
+  };
+
+  const commandsByAction = { pause: service.pauseRecording, resume: service.resumeRecording };
+  lifecycle.onStart(() => void service.getState().catch(reportError));
+  lifecycle.onStop(() => mutex.waitForUnlock());
+  lifecycle.onStop(
+    adapters.foregroundService.subscribe(action => commandsByAction[action]().catch(reportError)),
+  );
+  return service;
+}

@@ -1,0 +1,72 @@
+import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
+import { describe, expect, it } from 'vitest';
+
+/** 300 s of running in two laps, a pause of 60 s, and 200 s of driving. */
+async function recordRunAndDrive() {
+  const { services, ...harness } = await createRecorderHarness();
+  await harness.startRecording();
+  harness.emitFix({ speedMps: 3 });
+  await harness.moveAthlete(100, 3);
+  await services.recorder.startLap();
+  await harness.moveAthlete(200, 3);
+  await services.recorder.pauseRecording();
+  await harness.moveAthlete(60, 0);
+  await services.recorder.resumeRecording();
+  await harness.moveAthlete(200, 15);
+  const { id } = await harness.finishRecording();
+  return {
+    services,
+    trimActivity: (startS, endS) => services.trim.trimActivity(id, { startS, endS }),
+    getActivity: () => services.activities.getActivity(id),
+  };
+}
+
+describe('trimActivity', () => {
+  it('cuts off the drive home with its bests, and can be undone', async () => {
+    const { services, trimActivity, getActivity } = await recordRunAndDrive();
+    const { distanceM, bests } = await getActivity();
+    expect(bests).toHaveLength(1);
+    const { undoId } = await trimActivity(0, 330);
+    expect(await getActivity()).toMatchObject({
+      distanceM: 900,
+      elapsedS: 300,
+      pauses: [],
+      bests: [],
+      laps: [{ distanceM: 300 }, { distanceM: 600, durationS: 200 }],
+    });
+    await services.undo.undoChange(undoId);
+    expect(await getActivity()).toMatchObject({ distanceM, bests });
+  });
+
+  it('moves the start time, laps and pauses with a cut at the start', async () => {
+    const { trimActivity, getActivity } = await recordRunAndDrive();
+    const { distanceM } = await getActivity();
+    await trimActivity(50, 9999);
+    expect(await getActivity()).toMatchObject({
+      startTime: '2026-10-06T08:00:50.000Z',
+      distanceM: distanceM - 150,
+      durationS: 450,
+      pauses: [{ startS: 250, endS: 310 }],
+      laps: [{ startS: 0, distanceM: 150 }, { startS: 50 }],
+    });
+  });
+
+  it.each([
+    [100, 100, 'invalid_input'],
+    [-1, 100, 'invalid_input'],
+    [310, 350, 'empty_trim_range'],
+    [600, 700, 'empty_trim_range'],
+  ])('refuses the range %i to %i', async (startS, endS, code) => {
+    const { trimActivity } = await recordRunAndDrive();
+    await expect(trimActivity(startS, endS)).rejects.toMatchObject({ code });
+  });
+
+  it('shortens a time-only activity', async () => {
+    const { services, clock, ...harness } = await createRecorderHarness();
+    await harness.startRecording({ isIndoor: true });
+    clock.advanceTime(36_000_000);
+    const { id } = await harness.finishRecording();
+    await services.trim.trimActivity(id, { startS: 0, endS: 2700 });
+    expect((await services.activities.getActivity(id)).durationS).toBe(2700);
+  });
+});

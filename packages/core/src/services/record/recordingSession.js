@@ -1,0 +1,85 @@
+// A session joins a recording's state machine to its journal and to the monotonic clock.
+import { createRecording } from '@lapwing/shared/recording/createRecording.js';
+import { v4 as createUuid } from 'uuid';
+import { readEntryPage, readUnfinishedRecordingId } from '../../repositories/recordingEntries.js';
+import { createJournal } from './createJournal.js';
+
+const readClocks = clock => ({
+  timeMs: Math.round(clock.getTimeMs()),
+  uptimeMs: Math.round(clock.getMonotonicTimeMs()),
+});
+
+/** The time between two readings of the clocks. Only after a reboot does the wall clock decide. */
+function measureDowntimeMs(before, after) {
+  const wallTimeMs = after.timeMs - before.timeMs;
+  const hasRebooted = after.uptimeMs < before.uptimeMs || wallTimeMs >= after.uptimeMs;
+  return hasRebooted ? Math.max(wallTimeMs, after.uptimeMs) : after.uptimeMs - before.uptimeMs;
+}
+
+function createSession(context, { recording, storedCount, startUptimeMs }) {
+  const { adapters, clock, reportError } = context;
+  const journal = createJournal(context, recording.id, storedCount);
+  const toTimeS = ({ uptimeMs }) => (uptimeMs - startUptimeMs) / 1000;
+  const getTimeS = () => toTimeS(readClocks(clock));
+  let lastEntryTimeS = getTimeS();
+
+  return {
+    recording,
+    journal,
+    getSnapshot: () => recording.getSnapshot(getTimeS()),
+    getIdleTimeS: () => getTimeS() - lastEntryTimeS,
+
+    /** Takes effect at once, and resolves after the attempt to store it. */
+    addEntry(type, fields) {
+      const clocks = readClocks(clock);
+      lastEntryTimeS = toTimeS(clocks);
+      const entry = { type, t: lastEntryTimeS, ...clocks, ...fields };
+      const split = recording.applyEntry(entry).at(-1);
+      if (split && recording.getOptions().hasSpokenSplits) {
+        adapters.speechService.announceSplit(split).catch(reportError);
+      }
+      return journal.appendEntry(entry);
+    },
+  };
+}
+
+export function startSession(context, setup) {
+  const clocks = readClocks(context.clock);
+  const utcOffsetS = context.clock.getUtcOffsetS(clocks.timeMs);
+  const entry = { type: 'start', t: 0, ...clocks, ...setup, id: createUuid(), utcOffsetS };
+  const recording = createRecording(entry);
+  const session = createSession(context, {
+    recording,
+    storedCount: 0,
+    startUptimeMs: clocks.uptimeMs,
+  });
+  session.journal.appendEntry(entry);
+  return session;
+}
+
+async function replayJournal(database, recordingId) {
+  let recording = null;
+  let lastEntry = null;
+  let storedCount = 0;
+  for (;;) {
+    const entries = await readEntryPage(database, recordingId, storedCount);
+    if (entries.length === 0) return { recording, lastEntry, storedCount };
+    recording ??= createRecording(entries[0]);
+    for (const entry of entries) recording.applyEntry(entry);
+    lastEntry = entries.at(-1);
+    storedCount += entries.length;
+  }
+}
+
+/** The session that an earlier process left unfinished, as 'interrupted'; null if there is none. */
+export async function restoreSession(context) {
+  const recordingId = await readUnfinishedRecordingId(context.database);
+  if (!recordingId) return null;
+  const { recording, lastEntry, storedCount } = await replayJournal(context.database, recordingId);
+  const clocks = readClocks(context.clock);
+  const elapsedMs = Math.round(lastEntry.t * 1000) + measureDowntimeMs(lastEntry, clocks);
+  const startUptimeMs = clocks.uptimeMs - elapsedMs;
+  const session = createSession(context, { recording, storedCount, startUptimeMs });
+  await session.addEntry('interruption');
+  return session;
+}

@@ -1,0 +1,110 @@
+import { roundOrNull } from '../calc/rounding.js';
+import { MAX_POINT_COUNT } from '../constants/limits.js';
+import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
+import { SECONDS_PER_DAY } from '../constants/time.js';
+import { ActivityAccumulator, createEmptyPoint } from '../track/ActivityAccumulator.js';
+import { mapSeries } from '../track/mapSeries.js';
+import { createSensorBuffer } from './createSensorBuffer.js';
+
+const TIME_RESOLUTION_S = 0.1;
+const SENSOR_POINT_INTERVAL_S = 1;
+const DROPOUT_MARK_DELAY_S = 2;
+const ROUTE_POINT_SPACING_M = 5;
+
+/** Rounds as stored tracks do, so that points and pauses keep their order when saved. */
+export const roundTimeS = timeS => roundOrNull(timeS, 1);
+
+function thinColumn(column) {
+  if (column.length <= MAX_POINT_COUNT) return column;
+  const stride = (column.length - 1) / (MAX_POINT_COUNT - 1);
+  return Array.from({ length: MAX_POINT_COUNT }, (_, index) => column[Math.round(index * stride)]);
+}
+
+/** Merges filtered GPS points and sensor readings into one track, with its running totals. */
+export function createTrackBuilder(sport) {
+  const accumulator = new ActivityAccumulator({ sport, hasOdometer: true });
+  const sensorBuffer = createSensorBuffer();
+  const series = mapSeries(createEmptyPoint(), () => []);
+  const routePoints = [];
+  let lastTimeS = -Infinity;
+  let segmentEndS = -Infinity;
+  let lastGpsPoint = { t: 0, distM: 0 };
+  let isSegmentStart = true;
+  let stepSumM = 0;
+  let distanceM = 0;
+
+  function appendPoint(values) {
+    const point = { ...createEmptyPoint(), ...sensorBuffer.takeValues(values.t), ...values };
+    point.t = lastTimeS = roundTimeS(Math.max(values.t, lastTimeS + TIME_RESOLUTION_S));
+    accumulator.addPoint(point);
+    for (const name in series) series[name].push(point[name]);
+    return point;
+  }
+
+  /** Gives the readings up to `endS` points of their own, as indoors or in a tunnel. */
+  function appendSensorPoints(endS) {
+    for (;;) {
+      const t = Math.max(sensorBuffer.getOldestTimeS(), lastTimeS + SENSOR_POINT_INTERVAL_S);
+      if (t > endS) return;
+      // An empty point marks a dropout, which charts would otherwise draw a line across.
+      if (t - lastTimeS > 2 * DROPOUT_MARK_DELAY_S && lastTimeS > segmentEndS) {
+        appendPoint({ t: lastTimeS + DROPOUT_MARK_DELAY_S });
+      }
+      appendPoint({ t });
+    }
+  }
+
+  // Slow progress arrives as one long step, which readers of the track would reject as a jump.
+  function advanceOdometerM({ t, stepM, lagM }) {
+    stepSumM += stepM;
+    distanceM = Math.max(distanceM, stepSumM + lagM);
+    const maxStepM = (IMPOSSIBLE_SPEED_MPS[sport] - 1) * (roundTimeS(t) - lastGpsPoint.t);
+    return Math.min(stepSumM, lastGpsPoint.distM + Math.max(0, maxStepM));
+  }
+
+  function extendRoute({ lat, lon, distM, speedMps }) {
+    if (!isSegmentStart && distM - routePoints.at(-1).distM < ROUTE_POINT_SPACING_M) return;
+    routePoints.push({ lat, lon, distM, speedMps, isBreak: isSegmentStart });
+    isSegmentStart = false;
+  }
+
+  return {
+    addReading: sensorBuffer.addReading,
+    dropReadings: endS => void sensorBuffer.takeValues(endS),
+    appendSensorPoints,
+
+    addGpsPoint(gpsPoint) {
+      const { t, lat, lon, eleM, speedMps } = gpsPoint;
+      appendSensorPoints(t - SENSOR_POINT_INTERVAL_S);
+      lastGpsPoint = appendPoint({
+        t,
+        lat,
+        lon,
+        eleM: eleM ?? NaN,
+        speedMps: roundOrNull(speedMps, 2),
+        distM: advanceOdometerM(gpsPoint),
+      });
+      extendRoute(lastGpsPoint);
+    },
+
+    endSegment(endS) {
+      appendSensorPoints(endS);
+      sensorBuffer.takeValues(Infinity);
+      accumulator.addBreak();
+      stepSumM = distanceM;
+      segmentEndS = lastTimeS;
+      isSegmentStart = true;
+    },
+
+    getTotals: () => ({ ...accumulator.getTotals(), distanceM }),
+    getRoutePointCount: () => routePoints.length,
+    getRoutePoints: startIndex => routePoints.slice(startIndex),
+
+    /** The series of a recording that ended at `endS`, thinned to the limit of a stored track. */
+    buildSeries(endS) {
+      // A duration of days is believed only if a point confirms it.
+      if (endS - Math.max(0, lastTimeS) > SECONDS_PER_DAY) appendPoint({ t: endS });
+      return mapSeries(series, thinColumn);
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { LapwingError } from '../LapwingError.js';
+import { MIN_TRIMMED_DURATION_S } from '../schemas/recording.js';
+import { mapSeries } from '../track/mapSeries.js';
+
+/** Moves an end of the range that lies in a pause to the recorded part next to it. */
+function excludeEdgePauses({ startS, endS }, pauses) {
+  return {
+    startS: pauses.find(pause => pause.startS <= startS && startS < pause.endS)?.endS ?? startS,
+    endS: pauses.find(pause => pause.startS < endS && endS <= pause.endS)?.startS ?? endS,
+  };
+}
+
+// A lap that is cut loses its totals, which are then computed from the points that remain.
+function trimLaps(laps, { startS, endS }) {
+  const keptLaps = laps.filter(lap => lap.startS < endS && lap.startS + lap.elapsedS > startS);
+  return keptLaps.map(lap => ({
+    ...(lap.startS >= startS && lap.startS + lap.elapsedS <= endS && lap),
+    startS: Math.max(0, lap.startS - startS),
+  }));
+}
+
+function trimPoints({ series, breakIndexes }, { startS, endS }) {
+  const times = series.t ?? [];
+  const startIndex = times.filter(timeS => timeS < startS).length;
+  const endIndex = times.filter(timeS => timeS <= endS).length;
+  const keptSeries = mapSeries(series, column => column.slice(startIndex, endIndex));
+  const offsets = { t: startS, distM: startS > 0 ? keptSeries.distM?.find(Number.isFinite) : 0 };
+  return {
+    series: mapSeries(keptSeries, (column, name) =>
+      offsets[name] ? column.map(value => value - offsets[name]) : column,
+    ),
+    breakIndexes: breakIndexes
+      .filter(index => index > startIndex && index < endIndex)
+      .map(index => index - startIndex),
+  };
+}
+
+/** The part of a measured draft from `startS` to `endS`, to be summarized again. */
+export function trimDraft(draft, requestedRange) {
+  const range = excludeEdgePauses(requestedRange, draft.pauses);
+  const { startS, endS } = range;
+  if (endS - startS < MIN_TRIMMED_DURATION_S) {
+    throw new LapwingError('empty_trim_range', `No recorded time from ${startS} s to ${endS} s`);
+  }
+  return {
+    ...draft,
+    ...trimPoints(draft, range),
+    startTimeMs: draft.startTimeMs + startS * 1000,
+    deviceTotals: { elapsedS: endS - startS },
+    laps: trimLaps(draft.laps, range),
+    pauses: draft.pauses
+      .filter(pause => pause.startS >= startS && pause.endS <= endS)
+      .map(pause => ({ startS: pause.startS - startS, endS: pause.endS - startS })),
+  };
+}

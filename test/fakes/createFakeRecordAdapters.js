@@ -1,0 +1,25 @@
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+import { createFakeForegroundService } from './createFakeForegroundService.js';
+import { createFakeLocationProvider } from './createFakeLocationProvider.js';
+import { createFakeSensorProvider } from './createFakeSensorProvider.js';
+
+const appendValue = (list, value) => list.setValue([...list.getValue(), value]);
+
+/** Fakes of the adapters that only a phone has, for the recorder and its screens. */
+export function createFakeRecordAdapters() {
+  const splits = createObservableValue([]);
+  const effects = createObservableValue([]);
+  const isEnabled = createObservableValue(false);
+  return {
+    coreAdapters: {
+      foregroundService: createFakeForegroundService(),
+      locationProvider: createFakeLocationProvider(),
+      sensorProvider: createFakeSensorProvider(),
+      speechService: { announceSplit: async split => appendValue(splits, split), splits },
+    },
+    platformAdapters: {
+      haptics: { playEffect: effect => appendValue(effects, effect), effects },
+      keepAwake: { setEnabled: isEnabled.setValue, isEnabled },
+    },
+  };
+}
