@@ -1,6 +1,6 @@
 import { createDatabase as createPhoneDatabase } from '@lapwing/app/src/native/createDatabase.js';
-import { createServices } from '@lapwing/core';
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
+import { createSubscriberServices } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { onTestFinished } from 'vitest';
 import { createSqliteStorageDouble } from '../doubles/createSqliteStorageDouble.js';
 import { createFakeBaseAdapters } from '../fakes/createFakeBaseAdapters.js';
@@ -25,7 +25,7 @@ export async function createTestServices(adapterOverrides = {}) {
     reportError: error => backgroundErrors.push(error),
     ...adapterOverrides,
   };
-  let currentServices = await createServices(adapters);
+  let currentServices = await createSubscriberServices(adapters);
   onTestFinished(async () => {
     await currentServices.close();
     if (backgroundErrors.length > 0) throw backgroundErrors[0];
@@ -33,7 +33,7 @@ export async function createTestServices(adapterOverrides = {}) {
 
   async function restartServices() {
     await currentServices.close();
-    currentServices = await createServices(adapters);
+    currentServices = await createSubscriberServices(adapters);
     return currentServices;
   }
 

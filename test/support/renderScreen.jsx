@@ -1,7 +1,7 @@
 import { AppProviders } from '@lapwing/app/src/AppProviders.jsx';
 import { SCREEN_OPTIONS, Stack } from '@lapwing/app/src/navigation/stack.jsx';
-import { createServices } from '@lapwing/core';
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
+import { createSubscriberServices } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { createFakeBaseAdapters } from '../fakes/createFakeBaseAdapters.js';
@@ -37,7 +37,7 @@ export async function createTestDependencies(overrides = {}) {
     shareSheet: createFakeShareSheet(coreAdapters.fileSystem),
     ...overrides.platformAdapters,
   };
-  const services = await createServices(coreAdapters);
+  const services = await createSubscriberServices(coreAdapters);
   openServices.push(services);
   return { services, coreAdapters, platformAdapters };
 }

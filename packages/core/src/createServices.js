@@ -4,6 +4,8 @@ import { createActivityService } from './services/activities/createActivityServi
 import { createActivityStore } from './services/activities/createActivityStore.js';
 import { createAthleteService } from './services/athlete/createAthleteService.js';
 import { createAthleteStore } from './services/athlete/createAthleteStore.js';
+import { createEquipmentStore } from './services/equipment/createEquipmentStore.js';
+import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
 import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
 import { createAnalysisServices } from './services/analysis/index.js';
 import { createBackupServices } from './services/backup/index.js';
@@ -44,7 +46,15 @@ export async function createServices(adapters) {
   const healthSampleStore = createHealthSampleStore(runtime);
 
   const services = {};
-  const context = { ...runtime, athleteStore, activityStore, healthSampleStore, services };
+  const context = {
+    ...runtime,
+    athleteStore,
+    activityStore,
+    healthSampleStore,
+    entitlementStore: createEntitlementStore(runtime),
+    equipmentStore: createEquipmentStore(runtime),
+    services,
+  };
   Object.assign(services, {
     subscribe: runtime.events.subscribe,
     close: runtime.lifecycle.stop,

@@ -36,5 +36,5 @@ export function createTaskRunner({ events, lifecycle }) {
     for (const task of runningTasks) if (task.taskId === taskId) task.isCancelled = true;
   }
 
-  return { runTask, cancelTask };
+  return { runTask, cancelTask, hasRunningTasks: () => runningTasks.size > 0 };
 }

@@ -7,3 +7,11 @@ export function toWallClockDate(timeMs, utcOffsetS) {
 export function toLocalDate(timeMs, utcOffsetS) {
   return toWallClockDate(timeMs, utcOffsetS).toISOString().slice(0, 10);
 }
+
+/** The instant at which `localDate` begins in the time zone that `getUtcOffsetS(timeMs)` describes. */
+export function getDayStartMs(localDate, getUtcOffsetS) {
+  const utcMidnightMs = Date.parse(localDate);
+  // The offset can change between UTC midnight and local midnight, so it is read twice.
+  const estimateMs = utcMidnightMs - getUtcOffsetS(utcMidnightMs) * 1000;
+  return utcMidnightMs - getUtcOffsetS(estimateMs) * 1000;
+}

@@ -16,7 +16,7 @@ const activityIdsSchema = z.array(z.string());
 const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
 const draftsSchema = z.array(z.unknown());
 
-export function createActivityService({ database, activityStore }) {
+export function createActivityService({ database, activityStore, entitlementStore }) {
   async function readOverview(measurement) {
     if (measurement.pointCount > MAX_UNREDUCED_POINT_COUNT) {
       return readStoredOverview(database, measurement.trackId);
@@ -29,6 +29,12 @@ export function createActivityService({ database, activityStore }) {
     const record = await activityStore.readLiveRecord(activityId);
     const series = await readColumns(record.measurement);
     return toSerializableSeries(scaleSeriesDistance(series, getDistanceScale(record)));
+  }
+
+  async function changesEquipment(activityId, { equipmentIds }) {
+    if (!equipmentIds) return false;
+    const record = await activityStore.readLiveRecord(activityId);
+    return [...equipmentIds].sort().join() !== record.equipmentIds.join();
   }
 
   return {
@@ -76,8 +82,11 @@ export function createActivityService({ database, activityStore }) {
     /** The points that buildTrackOverview selects, at a cost that does not grow with the track. */
     getOverviewSeries: activityId => readCorrectedSeries(activityId, readOverview),
 
-    updateActivity: async (activityId, changes) =>
-      activityStore.updateActivity(activityId, parseInput(activityChangesSchema, changes)),
+    async updateActivity(activityId, input) {
+      const changes = parseInput(activityChangesSchema, input);
+      if (await changesEquipment(activityId, changes)) await entitlementStore.assertPro();
+      return activityStore.updateActivity(activityId, changes);
+    },
 
     /** Returns `{undoId, deletedCount}`; `undoId` is for `undo.undoChange`. */
     deleteActivities: async (activityIds, options) =>

@@ -1,0 +1,59 @@
+import { PRO_PRODUCT_ID } from '@lapwing/shared/subscription/entitlement.js';
+import { chooseOffer, hasFreeTrial, toEntitlement } from './storePurchases.js';
+
+// A Play purchase does not say which offer it came from.
+const TRIAL_STORAGE_KEY = 'billing.startedWithTrial';
+
+/** The `billingService` adapter over the app's own LapwingBilling module. */
+export function createBillingService(LapwingBilling, { clock, keyValueStorage }) {
+  async function findOffer() {
+    const offer = chooseOffer(await LapwingBilling.getOffers(PRO_PRODUCT_ID));
+    if (!offer) throw new Error(`productId ${PRO_PRODUCT_ID} has no yearly offer in the store`);
+    return offer;
+  }
+
+  async function getEntitlement() {
+    const allPurchases = await LapwingBilling.getPurchases();
+    const purchases = allPurchases.filter(({ productId }) => productId === PRO_PRODUCT_ID);
+    // A failed acknowledgement must not withhold what was paid for. The next query repeats it.
+    await Promise.allSettled(
+      purchases
+        .filter(({ isPending, isAcknowledged }) => !isPending && !isAcknowledged)
+        .map(({ token }) => LapwingBilling.acknowledgePurchase(token)),
+    );
+    const startedWithTrial = (await keyValueStorage.getItem(TRIAL_STORAGE_KEY)) === 'true';
+    return toEntitlement(purchases, { startedWithTrial, nowMs: clock.getTimeMs() });
+  }
+
+  return {
+    getEntitlement,
+
+    async getOffer() {
+      const offer = await findOffer();
+      const price = offer.phases.at(-1).formattedPrice;
+      return { productId: PRO_PRODUCT_ID, price, trialEligible: hasFreeTrial(offer) };
+    },
+
+    async purchase() {
+      const offer = await findOffer();
+      const outcome = await LapwingBilling.purchase(PRO_PRODUCT_ID, offer.offerToken);
+      if (outcome === 'purchased' || outcome === 'pending') {
+        await keyValueStorage.setItem(TRIAL_STORAGE_KEY, String(hasFreeTrial(offer)));
+      }
+      const entitlement = await getEntitlement();
+      // The App Store does not list a purchase that awaits approval.
+      return { ...entitlement, isPending: entitlement.isPending || outcome === 'pending' };
+    },
+
+    async restore() {
+      await LapwingBilling.syncPurchases();
+      return getEntitlement();
+    },
+
+    /** Calls `listener` after a renewal, approval or refund. */
+    subscribe(listener) {
+      const subscription = LapwingBilling.onPurchasesChanged(listener);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { Header } from '../../components/Header.jsx';
+import { ListCard } from '../../components/ListRow.jsx';
+import { Logo } from '../../components/Logo.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { ProFeatureRow } from './ProFeatureRow.jsx';
+import { ReadOnlyNotice } from './ReadOnlyNotice.jsx';
+
+const HUB_FEATURES = ['Equipment'];
+
+function PlanBanner() {
+  const { t } = useTranslation('subscription');
+  const { formatDate } = useFormatter();
+  const { status, trial, expiresAt } = useEntitlement();
+  const planKey = `hub.${trial ? 'trial' : status}`;
+  return (
+    <Banner
+      leading={<Logo size={40} />}
+      label={t('productName')}
+      title={t(`${planKey}.title`)}
+      caption={t(`${planKey}.caption`, { date: formatDate(expiresAt) })}
+    />
+  );
+}
+
+export function ProHubScreen({ navigation }) {
+  const { t } = useTranslation('subscription');
+  return (
+    <Screen header={<Header title={t('tabs.Pro')} />}>
+      <PlanBanner />
+      <ReadOnlyNotice />
+      <ListCard>
+        {HUB_FEATURES.map(feature => (
+          <ProFeatureRow
+            key={feature}
+            feature={feature}
+            onPress={() => navigation.navigate(feature)}
+          />
+        ))}
+      </ListCard>
+      <Footnote isCentered message={t('hub.manage')} />
+    </Screen>
+  );
+}

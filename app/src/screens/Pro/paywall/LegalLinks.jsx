@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { TextButton } from '../../../components/TextButton.jsx';
+import { spacing } from '../../../theme/tokens.js';
+
+function LegalLink({ documentName }) {
+  const { t } = useTranslation('subscription');
+  const [isOpen, setIsOpen] = useState(false);
+  const { title, paragraphs } = t(`legal.${documentName}`, { returnObjects: true });
+  return (
+    <>
+      <TextButton label={title} onPress={() => setIsOpen(true)} />
+      <BottomSheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        {paragraphs.map(paragraph => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
+      </BottomSheet>
+    </>
+  );
+}
+
+export function LegalLinks() {
+  return (
+    <View style={styles.row}>
+      <LegalLink documentName="terms" />
+      <LegalLink documentName="privacy" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    marginVertical: -spacing.sm,
+  },
+});

@@ -1,0 +1,66 @@
+import { TRIAL_DAY_COUNT } from '@lapwing/shared/subscription/entitlement.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../../components/Badge.jsx';
+import { Card } from '../../../components/Card.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { createStyles } from '../../../theme/createStyles.js';
+
+function Payment({ label, amount }) {
+  return (
+    <Text variant="small" color="textSecondary">
+      {`${label} `}
+      <Text variant="small" weight="bold">
+        {amount}
+      </Text>
+    </Text>
+  );
+}
+
+export function PlanCard({ offer: { price, trialEligible } }) {
+  const { t } = useTranslation('subscription');
+  const styles = useStyles();
+  const values = { price, dayCount: TRIAL_DAY_COUNT };
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.row}>
+          <Text variant="subtitle">{t('plan.name')}</Text>
+          {trialEligible && <Badge tone="success" label={t('plan.trialBadge', values)} />}
+        </View>
+        <Text variant="title">{price}</Text>
+      </View>
+      <View style={styles.row}>
+        <Text variant="small" color="textSecondary">
+          {t('plan.scope')}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {t('plan.period')}
+        </Text>
+      </View>
+      {trialEligible && (
+        <View style={[styles.row, styles.payments]}>
+          <Payment label={t('plan.today')} amount={t('plan.free')} />
+          <Payment label={t('plan.afterTrial', values)} amount={t('plan.yearlyPrice', values)} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  card: { gap: 0, paddingVertical: spacing.md, borderWidth: 2, borderColor: colors.accent },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  payments: {
+    marginTop: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,20 @@
+import { createServices } from '@lapwing/core';
+import { createFakeBillingService } from './createFakeBillingService.js';
+
+/** A fake `billingService` whose user has a paid subscription that outlasts any test. */
+export function createSubscribedBillingService(clock) {
+  const subscription = { trial: false, expiresAt: '2099-01-01T00:00:00.000Z' };
+  return createFakeBillingService(clock, { subscription, isTrialEligible: false });
+}
+
+/**
+ * The real services once they have heard from the store, which reports a subscriber unless
+ * `adapters` has its own `billingService` (undefined for a host without a store).
+ */
+export async function createSubscriberServices(adapters) {
+  const billingService = createSubscribedBillingService(adapters.clock);
+  const services = await createServices({ billingService, ...adapters });
+  await services.billing?.refreshEntitlement();
+  await services.equipment.checkWear();
+  return services;
+}

@@ -1,0 +1,85 @@
+import { listAlerts } from '@lapwing/shared/equipment/maintenance.js';
+import { getStatusRank } from '@lapwing/shared/equipment/wear.js';
+import { describeWearNotices } from '@lapwing/shared/equipment/wearNotices.js';
+import { Mutex } from 'async-mutex';
+import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+
+// The status that the user was last told of, by item or reminder id. Each device has its own.
+const NOTIFIED_STATUSES_KEY = 'equipmentNotifiedStatuses';
+
+const toStatusesById = alerts => Object.fromEntries(alerts.map(({ id, status }) => [id, status]));
+
+const toNotice = ({ item, reminder, status, wear }) => ({
+  kind: reminder ? 'service' : status,
+  equipmentId: item.id,
+  name: item.name,
+  reminderName: reminder?.name ?? null,
+  percent: wear.percent,
+});
+
+/**
+ * Tells the user once of each crossed threshold. A crossing stays outstanding until a screen has
+ * taken it or the system has shown it. Nothing here uses a timer, which stops in the background.
+ */
+export function createWearMonitor(context, reader) {
+  const { adapters, database, entitlementStore, events, lifecycle, taskRunner } = context;
+  const mutex = new Mutex();
+  let queuedCheck = null;
+
+  /** `deliverNotices(notices)` resolves whether the user has been told. */
+  async function processCrossings(deliverNotices) {
+    // A bulk import is a task, so its crossings are delivered together when it ends.
+    if (lifecycle.isStopped() || taskRunner.hasRunningTasks()) return [];
+    if ((await entitlementStore.getEntitlement()).status === 'none') return [];
+    const alerts = listAlerts(await reader.listSummaries());
+    const notified = (await readLocalValue(database, NOTIFIED_STATUSES_KEY)) ?? {};
+    const isCrossing = ({ id, status }) => getStatusRank(status) > getStatusRank(notified[id]);
+    const notices = alerts.filter(isCrossing).map(toNotice);
+    const isDelivered = notices.length > 0 && (await deliverNotices(notices));
+
+    // Storing a status that has fallen re-arms its threshold.
+    const keepOutstanding = alert =>
+      isCrossing(alert) ? { ...alert, status: notified[alert.id] } : alert;
+    const nextNotified = toStatusesById(isDelivered ? alerts : alerts.map(keepOutstanding));
+    if (JSON.stringify(nextNotified) !== JSON.stringify(notified)) {
+      await database.executeBatch([buildLocalValueStatement(NOTIFIED_STATUSES_KEY, nextNotified)]);
+    }
+    return notices;
+  }
+
+  function announceNotices(notices) {
+    if (adapters.appStateMonitor.isForeground()) {
+      events.emit({ type: 'wearNoticesAvailable' });
+      return false;
+    }
+    const id = `equipment-${notices[0].equipmentId}`;
+    return adapters.notificationService.showNotification({ id, ...describeWearNotices(notices) });
+  }
+
+  // Changes that arrive during a check share the next one.
+  function checkWear() {
+    queuedCheck ??= mutex.runExclusive(async () => {
+      queuedCheck = null;
+      await processCrossings(announceNotices);
+    });
+    return queuedCheck;
+  }
+
+  const startCheck = () => void checkWear().catch(context.reportError);
+  events.subscribeToTopics(['activities', 'equipment', 'entitlement'], startCheck);
+  events.subscribe(event => event.type === 'taskProgress' && event.isFinished && startCheck());
+  lifecycle.onStop(
+    adapters.appStateMonitor.subscribe(isForeground => isForeground && startCheck()),
+  );
+  lifecycle.onStop(() => mutex.waitForUnlock());
+
+  return {
+    /** Resolves once the thresholds have been checked against every change made so far. */
+    checkWear,
+
+    /** The outstanding `[{kind, equipmentId, name, reminderName, percent}]`, each returned once. */
+    takeWearNotices: () => mutex.runExclusive(() => processCrossings(() => true)),
+
+    requestNotificationPermission: () => adapters.notificationService.requestPermission(),
+  };
+}

@@ -1,0 +1,92 @@
+// Pure functions from a catalog to the patches that equipmentStore.applyChange writes.
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { v4 as createUuid } from 'uuid';
+import { getLastBikeId, listPeriods, requireActiveItem, requireRecord } from './catalogLookup.js';
+
+export function assertNotFuture(timeMs, clock) {
+  if (timeMs <= clock.getTimeMs()) return;
+  throw new LapwingError('equipment_time_in_future', `timeMs ${timeMs} is in the future`);
+}
+
+/** Keeps an item's moves and retirement in the order in which they were entered. */
+function assertInOrder({ id, name }, timeMs, previousMs = -Infinity, nextMs = Infinity) {
+  if (previousMs < timeMs && timeMs < nextMs) return;
+  const code = timeMs <= previousMs ? 'equipment_time_too_early' : 'equipment_time_too_late';
+  const message = `timeMs ${timeMs} of equipmentId ${id} is outside (${previousMs}, ${nextMs})`;
+  throw new LapwingError(code, message, { details: { name } });
+}
+
+/** The time of a new event of `items`: `requestedTimeMs` if it is valid, or now if it is absent. */
+export function resolveEventTimeMs(catalog, items, requestedTimeMs, clock) {
+  const getLastMoveMs = item => listPeriods(catalog, item.id).at(-1)?.fromMs ?? -Infinity;
+  if (requestedTimeMs === undefined) {
+    return Math.max(Math.floor(clock.getTimeMs()), ...items.map(item => getLastMoveMs(item) + 1));
+  }
+  assertNotFuture(requestedTimeMs, clock);
+  for (const item of items) assertInOrder(item, requestedTimeMs, getLastMoveMs(item));
+  return requestedTimeMs;
+}
+
+/** The mount records that put each `{part, bikeId}` in place at `timeMs`, as one move. */
+export function planMounts(catalog, placements, timeMs) {
+  for (const { part, bikeId } of placements) {
+    const targetType = bikeId === null ? 'bike' : requireRecord(catalog.items, bikeId).type;
+    if (!isMountable(part) || targetType !== 'bike') {
+      const message = `type ${part.type} cannot be mounted on type ${targetType}`;
+      throw new LapwingError('equipment_not_mountable', message);
+    }
+  }
+  const moveId = createUuid();
+  return placements
+    .filter(({ part, bikeId }) => bikeId !== getLastBikeId(catalog, part))
+    .map(({ part, bikeId }) => ({ id: createUuid(), moveId, partId: part.id, bikeId, timeMs }));
+}
+
+export function planMove(catalog, move, clock) {
+  const placements = move.placements.map(({ partId, bikeId }) => ({
+    part: requireActiveItem(catalog, partId),
+    bikeId: bikeId && requireActiveItem(catalog, bikeId).id,
+  }));
+  const parts = placements.map(({ part }) => part);
+  const timeMs = resolveEventTimeMs(catalog, parts, move.timeMs, clock);
+  return { mounts: planMounts(catalog, placements, timeMs) };
+}
+
+/** Gives a move another time, and with it the start date and the retirement that it caused. */
+export function planMoveTimeChange(catalog, moveId, timeMs, clock) {
+  const { fromMs: previousTimeMs } = requireRecord(catalog.periods, moveId, 'moveId');
+  assertNotFuture(timeMs, clock);
+  const toDate = instantMs => toLocalDate(instantMs, clock.getUtcOffsetS(instantMs));
+  const change = { items: [], mounts: [] };
+  for (const period of catalog.periods.filter(candidate => candidate.moveId === moveId)) {
+    const part = requireRecord(catalog.items, period.partId);
+    const periods = listPeriods(catalog, part.id);
+    const index = periods.indexOf(period);
+    assertInOrder(part, timeMs, periods[index - 1]?.fromMs, period.toMs);
+    change.mounts.push({ id: period.id, timeMs });
+    if (index > 0) continue;
+
+    if (part.startDate === toDate(previousTimeMs)) {
+      change.items.push({ id: part.id, startDate: toDate(timeMs) });
+    }
+    const predecessor = catalog.items.find(item => item.id === part.predecessorId);
+    if (predecessor?.retiredAtMs === previousTimeMs) {
+      const retiredAtMs = resolveEventTimeMs(catalog, [predecessor], timeMs, clock);
+      change.items.push({ id: predecessor.id, retiredAtMs });
+    }
+  }
+  return change;
+}
+
+/** Retires `item`, or corrects the time of its retirement and of its successor's mount. */
+export function planRetirement(catalog, item, requestedTimeMs, clock) {
+  if (item.retiredAtMs !== null && requestedTimeMs === undefined) return {};
+  const timeMs = resolveEventTimeMs(catalog, [item], requestedTimeMs, clock);
+  const successor = catalog.items.find(other => other.predecessorId === item.id);
+  const [firstPeriod] = listPeriods(catalog, successor?.id);
+  return firstPeriod && firstPeriod.fromMs === item.retiredAtMs
+    ? planMoveTimeChange(catalog, firstPeriod.moveId, timeMs, clock)
+    : { items: [{ id: item.id, retiredAtMs: timeMs }] };
+}

@@ -1,0 +1,67 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { applyStoreEntitlement } from '@lapwing/shared/subscription/entitlement.js';
+import { Mutex } from 'async-mutex';
+
+const UNAVAILABLE_CODE = 'billing_unavailable';
+
+/** Keeps the cached entitlement in step with the `billingService` adapter. */
+export function createBilling(context) {
+  const { adapters, clock, entitlementStore, events, lifecycle, reportError } = context;
+  const { billingService, appStateMonitor } = adapters;
+  // Orders cache writes, so that a slow answer from before a purchase cannot revoke it.
+  const cacheMutex = new Mutex();
+
+  async function callStore(methodName) {
+    try {
+      return await billingService[methodName]();
+    } catch (cause) {
+      const message = `billingService.${methodName} failed: ${cause.message}`;
+      throw new LapwingError(UNAVAILABLE_CODE, message, { cause });
+    }
+  }
+
+  async function cacheEntitlement(storeEntitlement) {
+    if (lifecycle.isStopped()) return;
+    const cached = await entitlementStore.readCachedEntitlement();
+    await entitlementStore.writeCachedEntitlement(
+      applyStoreEntitlement(cached, storeEntitlement, clock.getTimeMs()),
+    );
+  }
+
+  async function refreshEntitlement() {
+    try {
+      await cacheMutex.runExclusive(async () =>
+        cacheEntitlement(await callStore('getEntitlement')),
+      );
+    } catch (error) {
+      if (error.code !== UNAVAILABLE_CODE) throw error;
+      // The cache stands, but its grace period may have ended since the screens last read it.
+      events.emit({ type: 'change', topics: ['entitlement'] });
+    }
+  }
+
+  async function requestEntitlement(methodName) {
+    const storeEntitlement = await callStore(methodName);
+    await cacheMutex.runExclusive(() => cacheEntitlement(storeEntitlement));
+    const isPending = Boolean(storeEntitlement.isPending);
+    return { ...(await entitlementStore.getEntitlement()), isPending };
+  }
+
+  const startRefresh = () => void refreshEntitlement().catch(reportError);
+  lifecycle.onStart(startRefresh);
+  lifecycle.onStop(billingService.subscribe(startRefresh));
+  lifecycle.onStop(appStateMonitor.subscribe(isForeground => isForeground && startRefresh()));
+
+  return {
+    /** `{productId, price, trialEligible}`. */
+    getOffer: () => callStore('getOffer'),
+
+    /** The entitlement. Without `pro`, the purchase `isPending` or was cancelled. */
+    purchase: () => requestEntitlement('purchase'),
+
+    restore: () => requestEntitlement('restore'),
+
+    /** Asks the store now. An unreachable store is not an error: the cache then applies. */
+    refreshEntitlement,
+  };
+}

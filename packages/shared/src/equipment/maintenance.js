@@ -1,0 +1,61 @@
+// Everything here takes the results of summarizeItem.
+import { compareUrgency } from './wear.js';
+
+export const listParts = (items, bike) => items.filter(item => item.bikeId === bike.id);
+
+/**
+ * The replacements and services that lie ahead for `item` and its parts, the most urgent first:
+ * `{id, item, reminder, status, wear, dueAtMs}`, where `reminder` is null for a replacement.
+ */
+export function listMaintenanceTasks(items, item) {
+  const toTask = (owner, reminder) => {
+    const { id, status, wear, dueAtMs } = reminder ?? owner;
+    return { id, item: owner, reminder, status, wear, dueAtMs };
+  };
+  return (item.retired ? [] : [item, ...listParts(items, item)])
+    .flatMap(owner => [null, ...owner.reminders].map(reminder => toTask(owner, reminder)))
+    .filter(task => task.wear)
+    .sort(compareUrgency);
+}
+
+/** A replacement needs attention from 90%, a service only once it is due. */
+export const isAlert = ({ reminder, status }) =>
+  reminder ? status === 'replace' : status !== 'fine';
+
+const listUnmountedItems = items => items.filter(item => item.bikeId === null);
+
+export function listAlerts(items) {
+  return listUnmountedItems(items)
+    .flatMap(item => listMaintenanceTasks(items, item))
+    .filter(isAlert)
+    .sort(compareUrgency);
+}
+
+/** The first of `tasks` that needs attention, or else the most worn item's replacement. */
+export const findLeadingTask = tasks =>
+  tasks.find(isAlert) ?? tasks.find(task => !task.reminder) ?? tasks[0] ?? null;
+
+/** The overdue one of `tasks`, or else the one predicted first, or else the most advanced. */
+export function findNextTask(tasks) {
+  const getDueAtMs = task => (task.status === 'replace' ? 0 : (task.dueAtMs ?? Number.MAX_VALUE));
+  return [...tasks].sort((a, b) => getDueAtMs(a) - getDueAtMs(b))[0] ?? null;
+}
+
+/** The list's sections of `{item, partCount, task}`. A mounted part appears through its bike. */
+export function groupItems(items) {
+  const entries = listUnmountedItems(items)
+    .map(item => ({
+      item,
+      partCount: listParts(items, item).length,
+      task: findLeadingTask(listMaintenanceTasks(items, item)),
+    }))
+    .sort((a, b) => compareUrgency(a.task ?? a.item, b.task ?? b.item));
+  const needsAttention = ({ task }) => task !== null && isAlert(task);
+  return {
+    attention: entries.filter(needsAttention),
+    fine: entries.filter(entry => !entry.item.retired && !needsAttention(entry)),
+    retired: entries
+      .filter(({ item }) => item.retired)
+      .sort((a, b) => b.item.retiredAtMs - a.item.retiredAtMs),
+  };
+}

@@ -1,0 +1,56 @@
+// A usage range, `{linkedId, isIndoor, exceptId, fromMs, toMs}`, selects the activities that are
+// linked to `linkedId` but not to `exceptId` and start in [fromMs, toMs).
+import { MAX_START_TIME_MS } from '../constants/limits.js';
+
+const END_OF_TIME_MS = MAX_START_TIME_MS + 1;
+
+/** The disjoint ranges that count for `item` from `sinceMs` on. `periods` are its own, in order. */
+export function buildUsageRanges(item, periods, sinceMs = 0) {
+  const ranges = [];
+  for (const isIndoor of [false, true]) {
+    const addRange = (linkedId, exceptId, fromMs, toMs) => {
+      const range = { linkedId, isIndoor, exceptId, fromMs: Math.max(fromMs, sinceMs), toMs };
+      if (range.fromMs < range.toMs) ranges.push(range);
+    };
+    let unmountedFromMs = 0;
+    for (const { bikeId, fromMs, toMs } of isIndoor && !item.countsIndoor ? [] : periods) {
+      if (bikeId === null || fromMs >= toMs) continue;
+      addRange(item.id, null, unmountedFromMs, fromMs);
+      addRange(bikeId, null, fromMs, Math.min(toMs, END_OF_TIME_MS));
+      addRange(item.id, bikeId, fromMs, toMs);
+      unmountedFromMs = toMs;
+    }
+    addRange(item.id, null, unmountedFromMs, END_OF_TIME_MS);
+  }
+  return ranges;
+}
+
+/**
+ * Cuts overlapping `ranges` into disjoint `slices`, so that a bike's rides are read once for all of
+ * its parts. `getSliceSpan(range)` is the `[start, end)` of the indexes of the slices that it covers.
+ */
+export function sliceUsageRanges(ranges) {
+  const getKey = ({ linkedId, isIndoor, exceptId }) => `${linkedId} ${isIndoor} ${exceptId}`;
+  const groupsByKey = new Map();
+  for (const range of ranges) {
+    const key = getKey(range);
+    if (!groupsByKey.has(key)) groupsByKey.set(key, { range, indexesByTimeMs: new Map() });
+    groupsByKey.get(key).indexesByTimeMs.set(range.fromMs, null).set(range.toMs, null);
+  }
+
+  const slices = [];
+  for (const { range, indexesByTimeMs } of groupsByKey.values()) {
+    const timesMs = [...indexesByTimeMs.keys()].sort((a, b) => a - b);
+    timesMs.forEach((fromMs, index) => {
+      indexesByTimeMs.set(fromMs, slices.length);
+      if (index + 1 < timesMs.length) slices.push({ ...range, fromMs, toMs: timesMs[index + 1] });
+    });
+  }
+
+  function getSliceSpan(range) {
+    const { indexesByTimeMs } = groupsByKey.get(getKey(range));
+    return [indexesByTimeMs.get(range.fromMs), indexesByTimeMs.get(range.toMs)];
+  }
+
+  return { slices, getSliceSpan };
+}

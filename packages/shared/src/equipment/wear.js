@@ -1,0 +1,62 @@
+import { MILLISECONDS_PER_DAY } from '../constants/time.js';
+
+export const WARNING_FRACTION = 0.9;
+
+/** In order of urgency. For a reminder, "replace" means that the service is due. */
+export const WEAR_STATUSES = ['fine', 'warning', 'replace'];
+
+// Distances are stored to the centimetre, so whole miles can sum to just short of a limit in miles.
+const TOLERANCES = { distance: 0.0005, time: 1e-9, days: 0 };
+// A rounded percentage must not claim a threshold that the status has not reached.
+const MAX_PERCENTS = { fine: 89, warning: 99, replace: Infinity };
+const MAX_FORECAST_MS = 5 * 365 * MILLISECONDS_PER_DAY;
+
+/** The fields that hold each measure, in kilometres and hours. */
+export const MEASURE_FIELDS = {
+  distance: { used: 'usedKm', limit: 'limitKm', initial: 'initialKm', weekly: 'weeklyKm' },
+  time: { used: 'usedH', limit: 'limitH', initial: 'initialH', weekly: 'weeklyH' },
+};
+
+export function getGaugeStatus({ measure, used, limit }) {
+  const reached = used + TOLERANCES[measure];
+  if (reached >= limit) return 'replace';
+  return reached >= limit * WARNING_FRACTION ? 'warning' : 'fine';
+}
+
+export const getStatusRank = status => WEAR_STATUSES.indexOf(status);
+
+function predictDueTimeMs(gauges, nowMs) {
+  const remainingTimesMs = gauges
+    .filter(gauge => gauge.dailyRate > 0)
+    .map(({ used, limit, dailyRate }) => ((limit - used) / dailyRate) * MILLISECONDS_PER_DAY);
+  const remainingMs = Math.min(...remainingTimesMs);
+  return remainingMs <= MAX_FORECAST_MS ? Math.round(nowMs + remainingMs) : null;
+}
+
+/**
+ * Assesses `[{measure, used, limit, dailyRate}]`. `wear` is the gauge nearest to its limit, or null
+ * without one. `dueAtMs` is when the first limit will be reached, or null if that is unknown or past.
+ */
+export function assessWear(allGauges, nowMs) {
+  const gauges = allGauges.filter(gauge => gauge.limit !== null);
+  if (gauges.length === 0) return { status: 'fine', wear: null, dueAtMs: null };
+  const [{ status, wear }] = gauges
+    .map(({ measure, used, limit }) => ({
+      status: getGaugeStatus({ measure, used, limit }),
+      wear: { measure, used, limit, fraction: used / limit },
+    }))
+    .sort(compareUrgency);
+  return {
+    status,
+    wear: { ...wear, percent: Math.min(Math.round(wear.fraction * 100), MAX_PERCENTS[status]) },
+    dueAtMs: status === 'replace' ? null : predictDueTimeMs(gauges, nowMs),
+  };
+}
+
+/** Orders results of assessWear, the most urgent first. */
+export function compareUrgency(a, b) {
+  return (
+    getStatusRank(b.status) - getStatusRank(a.status) ||
+    (b.wear?.fraction ?? -1) - (a.wear?.fraction ?? -1)
+  );
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { MILLISECONDS_PER_DAY } from '../constants/time.js';
+
+export const PRO_PRODUCT_ID = 'app.lapwing.pro.yearly';
+export const TRIAL_DAY_COUNT = 7;
+export const TRIAL_DURATION_MS = TRIAL_DAY_COUNT * MILLISECONDS_PER_DAY;
+
+const GRACE_PERIOD_MS = 3 * MILLISECONDS_PER_DAY;
+
+/** The cached entitlement. `expiresAt` is null only for a user who has never subscribed. */
+export const entitlementSchema = z.object({
+  pro: z.boolean(),
+  trial: z.boolean(),
+  expiresAt: z.iso.datetime().nullable(),
+  lastChecked: z.iso.datetime().nullable(),
+});
+
+export const NO_ENTITLEMENT = { pro: false, trial: false, expiresAt: null, lastChecked: null };
+
+/** "none" (paywall), "active" (everything) or "lapsed" (Pro data is read-only). */
+export function getEntitlementStatus({ pro, expiresAt }, nowMs) {
+  if (expiresAt === null) return 'none';
+  return pro && nowMs <= Date.parse(expiresAt) + GRACE_PERIOD_MS ? 'active' : 'lapsed';
+}
+
+/** The entitlement to cache after the store has answered with `{pro, trial, expiresAt}`. */
+export function applyStoreEntitlement(cached, { pro, trial, expiresAt }, nowMs) {
+  const lastChecked = new Date(nowMs).toISOString();
+  if (pro) return { pro, trial, expiresAt, lastChecked };
+  // The stores do not list ended subscriptions, so only the cache knows that there was one.
+  const knownExpiry = expiresAt ?? cached.expiresAt;
+  const endedAt = knownExpiry && new Date(Math.min(Date.parse(knownExpiry), nowMs)).toISOString();
+  return { pro, trial: false, expiresAt: endedAt, lastChecked };
+}
