@@ -6,15 +6,19 @@ import { spacing } from '../../theme/tokens.js';
 import { ProgressBar } from '../ProgressBar.jsx';
 import { Text } from '../Text.jsx';
 
+const MIN_OTHER_TIME_RATIO = 0.01;
+
 const Cell = props => <Text variant="small" isTabular maxFontSizeMultiplier={1.2} {...props} />;
 
-/** The time in each of the five zones and its share of their sum. The longest fills its bar. */
-export function ZoneBars({ timesS }) {
+/** The time in each of the five zones, and its share of `durationS` or, without that, of their sum. */
+export function ZoneBars({ timesS, durationS = 0 }) {
   const { t } = useTranslation('detail');
   const { colors } = useTheme();
   const { formatDuration, formatPercent } = useFormatter();
-  const totalTimeS = timesS.reduce((sum, timeS) => sum + timeS, 0);
-  const maxTimeS = Math.max(1, ...timesS);
+  const zoneTimeS = timesS.reduce((sum, timeS) => sum + timeS, 0);
+  const totalTimeS = Math.max(zoneTimeS, durationS);
+  const otherTimeS = totalTimeS - zoneTimeS;
+  const maxTimeS = Math.max(1, otherTimeS, ...timesS);
   return (
     <View role="list" style={styles.list}>
       {timesS.map((timeS, index) => (
@@ -37,6 +41,11 @@ export function ZoneBars({ timesS }) {
           </Cell>
         </View>
       ))}
+      {otherTimeS > totalTimeS * MIN_OTHER_TIME_RATIO && (
+        <Text role="listitem" variant="caption" color="textSecondary">
+          {t('zones.otherTime', { time: formatDuration(otherTimeS) })}
+        </Text>
+      )}
     </View>
   );
 }

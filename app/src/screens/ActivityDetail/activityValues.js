@@ -37,9 +37,10 @@ export function listSummaryFields(activity) {
 
 export function listMetricFields(activity) {
   const summaryFields = listSummaryFields(activity);
-  // A load of 0 means that there was nothing to compute it from.
-  const values = { ...activity, trainingLoad: activity.trainingLoad || null };
-  return METRIC_FIELDS.filter(field => values[field] !== null && !summaryFields.includes(field));
+  // Zero says nothing, except as the ascent of a flat route.
+  const hasValue = field =>
+    activity[field] > 0 || (field === 'ascentM' && activity.ascentM === 0 && activity.lat !== null);
+  return METRIC_FIELDS.filter(field => hasValue(field) && !summaryFields.includes(field));
 }
 
 /** Returns `{field, label, value, unit, text, colorName}`. */

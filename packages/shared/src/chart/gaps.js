@@ -1,7 +1,10 @@
 import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
 
 // Sensors report at their own rates, so most series lack a value at some points.
-const MAX_HOLD_DURATION_S = 15;
+const MIN_HOLD_DURATION_S = 15;
+// A sparse series, such as one speed for each pool length, is held for this many of its intervals.
+const HOLD_INTERVAL_COUNT = 2;
+const MAX_HOLD_DURATION_S = 120;
 // An interval is a gap only if it is also this many times the track's usual one.
 const GAP_INTERVAL_RATIO = 5;
 const INTERVAL_SAMPLE_COUNT = 101;
@@ -16,12 +19,20 @@ export function forEachDropout(column, visitDropout) {
   }
 }
 
-/** Holds each value until the next one where the two are only seconds apart. */
+function computeHoldDurationS(times, column) {
+  let valueCount = column.length;
+  forEachDropout(column, (startIndex, endIndex) => (valueCount -= endIndex - startIndex));
+  const durationS = (HOLD_INTERVAL_COUNT * (times[times.length - 1] - times[0])) / valueCount;
+  return Math.max(MIN_HOLD_DURATION_S, Math.min(MAX_HOLD_DURATION_S, durationS));
+}
+
+/** Holds each value until the next one, unless the sensor was silent for unusually long. */
 export function fillShortDropouts(times, column) {
   if (!column.includes(NaN)) return column;
+  const holdDurationS = computeHoldDurationS(times, column);
   const filledColumn = column.slice();
   forEachDropout(column, (startIndex, endIndex) => {
-    if (times[endIndex] - times[startIndex - 1] <= MAX_HOLD_DURATION_S) {
+    if (times[endIndex] - times[startIndex - 1] <= holdDurationS) {
       filledColumn.fill(column[startIndex - 1], startIndex, endIndex);
     }
   });

@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { DataTable } from '../../../components/DataTable.jsx';
 import { TextButton } from '../../../components/TextButton.jsx';
+import { spacing } from '../../../theme/tokens.js';
 import { describeValue } from '../activityValues.js';
 import { useCursor, useTrack } from '../track/trackModel.js';
 
@@ -15,20 +17,22 @@ function buildRow(lap, { timeField, lastField }, format) {
     distance: describeValue('distanceM', lap.distanceM, format).text,
     time: format.formatter.formatDuration(timeS),
     speed: describeValue('avgSpeedMps', lap.distanceM / timeS, format).value,
-    last: describeValue(lastField, lap[lastField], format).text,
+    last: describeValue(lastField, lap[lastField], format).value,
   };
 }
 
-function listColumns({ title, laps, lastField }, { t, formatter, sport }) {
+function listColumns({ title, laps, lastField }, format) {
+  const { t, formatter, sport } = format;
   const hasDistance = laps.some(lap => lap.distanceM > 0);
   const { isPace, label: unit } = formatter.getUnit('speed', sport);
   const speedTitle = isPace ? t('labelWithUnit', { label: t('series.pace'), unit }) : unit;
   return [
-    { key: 'number', title, isBold: true, flex: 0.9 },
-    hasDistance && { key: 'distance', title: t('fields.distanceM'), flex: 1.1 },
-    { key: 'time', title: t('chart.time') },
-    hasDistance && { key: 'speed', title: speedTitle, isBold: true, flex: 1.1 },
-    { key: 'last', title: t(`fields.${lastField}`), flex: 1.2 },
+    { key: 'number', title, isBold: true },
+    hasDistance && { key: 'distance', title: t('fields.distanceM'), flex: 1.2 },
+    { key: 'time', title: t('chart.time'), flex: 1.1 },
+    hasDistance && { key: 'speed', title: speedTitle, isBold: true, flex: 1.05 },
+    // The chip above this column names it.
+    { key: 'last', title: describeValue(lastField, 0, format).unit || t('chart.time') },
   ].filter(Boolean);
 }
 
@@ -37,10 +41,11 @@ export function LapsTable(props) {
   const { title, laps } = props;
   const { overview, format } = useTrack();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const cursorLapIndex = useCursor(index => {
-    const lapIndex = laps.findLastIndex(lap => lap.startS <= overview.t[index]);
-    return Math.min(lapIndex, rowCount);
-  });
+  // The first hidden lap stands for all later ones, so scrubbing through them renders nothing.
+  const candidateLaps = laps.slice(0, rowCount + 1);
+  const cursorLapIndex = useCursor(index =>
+    candidateLaps.findLastIndex(lap => lap.startS <= overview.t[index]),
+  );
   const nextRowCount = Math.min(PAGE_ROW_COUNT, laps.length - rowCount);
   return (
     <>
@@ -49,6 +54,7 @@ export function LapsTable(props) {
         columns={listColumns(props, format)}
         rows={laps.slice(0, rowCount).map(lap => buildRow(lap, props, format))}
         highlightedRowKey={cursorLapIndex}
+        style={styles.table}
       />
       {nextRowCount > 0 && (
         <TextButton
@@ -59,3 +65,5 @@ export function LapsTable(props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ table: { paddingHorizontal: spacing.md } });

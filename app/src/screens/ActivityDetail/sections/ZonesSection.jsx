@@ -9,7 +9,7 @@ export function ZonesSection({ activity }) {
     .filter(({ timesS }) => timesS.some(timeS => timeS > 0))
     .map(({ metric, timesS }) => (
       <TitledCard key={metric} title={t(`zones.${metric}`)}>
-        <ZoneBars timesS={timesS} />
+        <ZoneBars timesS={timesS} durationS={activity.durationS} />
         {metric === 'hr' && <DefaultProfileNotice />}
       </TitledCard>
     ));

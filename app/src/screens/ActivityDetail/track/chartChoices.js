@@ -7,8 +7,10 @@ export const NO_COLOR_SERIES = '';
  * Applies the choices remembered for a sport to the `metrics` that one activity has. A chosen series
  * that this activity lacks stays in `seriesNames`, so that it returns on the next one.
  */
-export function resolveChoices(choices, metrics, hasDistance) {
-  const { seriesNames: chosenNames = [], xAxisName = 'distance', colorSeriesName } = choices;
+export function resolveChoices(choices, { metrics, sport, hasDistance }) {
+  // A pool's distance advances a length at a time, and hides the rests.
+  const defaultXAxisName = sport === 'swim' ? 'time' : 'distance';
+  const { seriesNames: chosenNames = [], xAxisName = defaultXAxisName, colorSeriesName } = choices;
   const defaultNames = metrics.slice(0, DEFAULT_SERIES_COUNT).map(({ name }) => name);
   const hasChosenSeries = metrics.some(({ name }) => chosenNames.includes(name));
   const seriesNames = hasChosenSeries ? chosenNames : [...chosenNames, ...defaultNames];

@@ -33,14 +33,14 @@ export function useTrackModel({ id: activityId, sport, seriesInfo }, overview) {
   return useMemo(
     () => ({
       ...points,
-      ...resolveChoices(choices, metrics, Boolean(points.overview.distM)),
+      ...resolveChoices(choices, { metrics, sport, hasDistance: Boolean(points.overview.distM) }),
       activityId,
       format,
       metrics,
       hasMap: Boolean(points.overview.lat),
-      saveChoices: changes => dispatch(setChartChoices({ sport: format.sport, ...changes })),
+      saveChoices: changes => dispatch(setChartChoices({ sport, ...changes })),
     }),
-    [points, choices, metrics, activityId, format, dispatch],
+    [points, choices, metrics, activityId, sport, format, dispatch],
   );
 }
 

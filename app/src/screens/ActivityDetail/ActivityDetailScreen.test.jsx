@@ -1,0 +1,51 @@
+import { buildDraft, buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ActivityDetailScreen } from './ActivityDetailScreen.jsx';
+
+async function renderDetail(draft) {
+  const dependencies = await createTestDependencies();
+  const { id: activityId, title } = await saveActivity(dependencies.services, draft);
+  await renderScreen(ActivityDetailScreen, { dependencies, params: { activityId } });
+  await screen.findByText(title);
+}
+
+describe('ActivityDetailScreen', () => {
+  it.each([
+    ['run', 'Avg pace, /km6:00'],
+    ['ride', 'Avg speed, km/h10.0'],
+    ['swim', 'Avg pace, /100m0:36'],
+    ['row', 'Avg pace, /500m3:00'],
+  ])(
+    'shows a %s without points in its own terms, with no empty section',
+    async (sport, expectedText) => {
+      await renderDetail(buildDraft({ sport }));
+      expect(screen.getByTestId('summary-avgSpeedMps')).toHaveTextContent(expectedText);
+      expect(screen.queryByLabelText('Route map')).toBeNull();
+      expect(screen.queryByText(/chart|Splits|zones|Bests/)).toBeNull();
+    },
+  );
+
+  it("lists a device's own values and the local time under All data", async () => {
+    await renderDetail(
+      buildTrackDraft({
+        distanceM: 900,
+        utcOffsetS: 19_800,
+        getPoint: () => ({ formPower: 61.5 }),
+        seriesInfo: { formPower: { label: 'Form power', unit: 'W' } },
+        extras: [{ key: 'Training effect', value: 3.4 }],
+      }),
+    );
+    fireEvent.press(screen.getByText('All data'));
+    expect(await screen.findByText('61.5 W')).toBeVisible();
+    for (const text of ['Training effect', '3.4', '1 Jun 2026, 12:30', 'UTC+5:30']) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+  });
+
+  it('says so when the activity no longer exists', async () => {
+    await renderScreen(ActivityDetailScreen, { params: { activityId: 'missing' } });
+    expect(await screen.findByText('This activity is no longer in your log.')).toBeVisible();
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+});

@@ -1,0 +1,53 @@
+import { buildDraft, buildSeries, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import { createTestServices } from '@lapwing/test/support/createTestServices.js';
+import { describe, expect, it } from 'vitest';
+
+async function saveSeries(series) {
+  const { services } = await createTestServices();
+  const draft = buildDraft({ durationS: null, distanceM: null, series });
+  const { id } = await saveActivity(services, draft);
+  const listSplits = async splitDistanceM =>
+    (await services.detail.listSplits(id, splitDistanceM)).map(split =>
+      [split.distanceM, split.movingTimeS].map(Math.round),
+    );
+  return { services, id, listSplits };
+}
+
+describe('listSplits', () => {
+  it('interpolates between sparse points, in kilometres and miles', async () => {
+    const { listSplits } = await saveSeries(buildSeries(630, t => ({ distM: 4 * t }), 70));
+    expect((await listSplits(1000)).flat()).toEqual([1000, 250, 1000, 250, 520, 130]);
+    expect((await listSplits(1609.344)).flat()).toEqual([1609, 402, 911, 228]);
+  });
+
+  it('leaves a stop out of the time, and averages each split alone', async () => {
+    const getPoint = t => ({
+      distM: 4 * (Math.min(t, 100) + Math.max(0, t - 400)),
+      hr: t <= 550 ? 120 : 160,
+    });
+    const { services, id } = await saveSeries(buildSeries(801, getPoint));
+    expect(await services.detail.listSplits(id, 1000)).toMatchObject([
+      { distanceM: 1000, movingTimeS: 250, elapsedS: 550, avgHr: 120 },
+      { distanceM: 1004, movingTimeS: 251, avgHr: 160 },
+    ]);
+  });
+
+  it('follows a corrected distance', async () => {
+    const { services, id, listSplits } = await saveSeries(
+      buildSeries(600, t => ({ distM: 3 * t })),
+    );
+    await services.activities.updateActivity(id, { distanceM: 2000 });
+    expect((await listSplits(1000)).flat()).toEqual([1000, 300, 1000, 300]);
+    await expect(listSplits(0)).rejects.toMatchObject({ code: 'invalid_input' });
+  });
+});
+
+describe('listSeriesStatistics', () => {
+  it("covers a device's own series, and not time or distance", async () => {
+    const series = { t: [0, 10, 40], distM: [0, 5, 9], depth: [0, -4, 8] };
+    const { services, id } = await saveSeries(series);
+    expect(await services.detail.listSeriesStatistics(id)).toEqual([
+      { seriesName: 'depth', min: -4, mean: 5, max: 8 },
+    ]);
+  });
+});

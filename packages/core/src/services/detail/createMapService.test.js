@@ -1,0 +1,60 @@
+import { buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import { buildStreetMap } from '@lapwing/test/support/buildStreetMap.js';
+import { createTestServices } from '@lapwing/test/support/createTestServices.js';
+import { describe, expect, it } from 'vitest';
+
+const TILE_TYPE_OFFSET = 99;
+const PNG_TILE_TYPE = 2;
+
+describe('street maps', () => {
+  it('keeps, reads, replaces and removes a file', async () => {
+    const { services, fileSystem } = await createTestServices();
+    const addBristol = () =>
+      services.maps.addStreetMap(fileSystem.addFile('Bristol.PMTILES', buildStreetMap()));
+    await addBristol();
+    await addBristol();
+    const streetMaps = await services.maps.listStreetMaps();
+    expect(streetMaps).toMatchObject([{ maxZoom: 10, west: -2.8, north: 51.6, isAvailable: true }]);
+    const range = { streetMapId: streetMaps[0].id, offset: 2, length: 5 };
+    expect(atob(await services.maps.readTiles(range))).toBe('Tiles');
+
+    await fileSystem.deletePersistedFiles();
+    expect(await services.maps.listStreetMaps()).toMatchObject([{ isAvailable: false }]);
+    await services.maps.removeStreetMap(range.streetMapId);
+    expect(await services.maps.listStreetMaps()).toEqual([]);
+  });
+
+  it.each([
+    ['an empty file', '', 'street_map_invalid'],
+    ['a GPX file', '<gpx></gpx>'.repeat(50), 'street_map_invalid'],
+    ['a partial download', buildStreetMap().subarray(0, -10), 'street_map_truncated'],
+    [
+      'raster tiles',
+      buildStreetMap().with(TILE_TYPE_OFFSET, PNG_TILE_TYPE),
+      'street_map_unsupported',
+    ],
+    ['another schema', buildStreetMap({ layerIds: ['transportation'] }), 'street_map_unsupported'],
+  ])('refuses %s', async (description, content, code) => {
+    const { services, fileSystem } = await createTestServices();
+    const file = fileSystem.addFile('map.pmtiles', content);
+    await expect(services.maps.addStreetMap(file)).rejects.toMatchObject({ code });
+    expect(await services.maps.listStreetMaps()).toEqual([]);
+  });
+});
+
+describe('listRoutes', () => {
+  it('finds the other live routes in view, across the date line too', async () => {
+    const { services } = await createTestServices();
+    const saveRun = (day, lon) =>
+      saveActivity(services, buildTrackDraft({ startTime: `2026-06-0${day}`, lat: -16.8, lon }));
+    const [current, deleted] = await Promise.all(
+      [179.99, 179.98, -179.99, 170].map((lon, index) => saveRun(index + 1, lon)),
+    );
+    await services.activities.deleteActivities([deleted.id]);
+    const bounds = { south: -17, north: -16, west: 179.9, east: 180.1 };
+    expect(await services.maps.listRoutes({ bounds })).toHaveLength(2);
+    expect(await services.maps.listRoutes({ bounds, excludedActivityId: current.id })).toHaveLength(
+      1,
+    );
+  });
+});
