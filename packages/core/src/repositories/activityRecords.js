@@ -3,6 +3,7 @@ import {
   getFixTimeMs,
   START_TOLERANCE_MS,
 } from '@lapwing/shared/activity/duplicates.js';
+import { AUTOMATIC_CHANGE_SUFFIX } from '@lapwing/shared/sync/versions.js';
 import {
   buildDeleteStatements,
   buildInsertStatements,
@@ -93,4 +94,15 @@ export function buildSetDeletedStatements(activityIds, deleted, version) {
       WHERE +deleted = ${Number(!deleted)} AND isPurged = 0 AND id IN (${placeholders})`,
     [version.updatedAtMs, version.updatedBy],
   );
+}
+
+/** Removes every link to `equipmentIds`, as an automatic change that overwrites no edit. */
+export function buildEquipmentUnlinkStatements(equipmentIds) {
+  const buildVersionSql = placeholders => `UPDATE activities
+    SET updatedBy = updatedBy || ?, changeSeq = ${CHANGE_SEQ_SQL}
+    WHERE id IN (SELECT activityId FROM activity_equipment WHERE equipmentId IN (${placeholders}))`;
+  return [
+    ...buildStatementsForIds(equipmentIds, buildVersionSql, [AUTOMATIC_CHANGE_SUFFIX]),
+    ...buildDeleteStatements('activity_equipment', 'equipmentId', equipmentIds),
+  ];
 }

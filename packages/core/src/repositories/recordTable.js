@@ -14,8 +14,9 @@ const COLUMN_CODECS = {
  * The repository of a table made by buildRecordTableSql. Sync and backup move its records without
  * knowing the feature. `columns` maps each column to text, number, boolean or json; `topic` is
  * announced after a write; `buildFollowUpStatements(records)` queues whatever depends on them.
+ * A record from another device or a backup must, unless deleted, also pass the zod `schema`.
  */
-export function defineRecordTable({ tableName, topic, columns, buildFollowUpStatements }) {
+export function defineRecordTable({ tableName, topic, columns, schema, buildFollowUpStatements }) {
   const columnTypes = {
     id: 'text',
     ...columns,
@@ -36,6 +37,7 @@ export function defineRecordTable({ tableName, topic, columns, buildFollowUpStat
     tableName,
     topic,
     columnTypes,
+    schema,
     toRecord,
 
     /** Every record that is not deleted. */

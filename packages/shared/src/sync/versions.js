@@ -1,0 +1,29 @@
+// A version is `{updatedAtMs, updatedBy}`: the time of an edit and the id of the device that made it.
+
+/** Appended to `updatedBy` for each change that the app makes by itself. */
+export const AUTOMATIC_CHANGE_SUFFIX = '+';
+
+export const compareValues = (a, b) => Number(a > b) - Number(a < b);
+
+/** Positive if `a` has the later version, negative if `b` has. */
+export function compareVersions(a, b) {
+  return a.updatedAtMs - b.updatedAtMs || compareValues(a.updatedBy, b.updatedBy);
+}
+
+/**
+ * The version of a change that the app makes by itself. It is later than the given version, but
+ * earlier than any edit or deletion that another device makes on top of that version.
+ */
+export function createAutomaticVersion({ updatedAtMs, updatedBy }) {
+  return { updatedAtMs, updatedBy: updatedBy + AUTOMATIC_CHANGE_SUFFIX };
+}
+
+/**
+ * The one of `a` and `b` with the later version. Automatic changes on two devices can give equal
+ * versions, so the values of `fields` break a tie, and every device selects the same one.
+ */
+export function selectLatest(a, b, fields) {
+  const serializeFields = record => JSON.stringify(fields.map(field => record[field]));
+  const order = compareVersions(a, b) || compareValues(serializeFields(a), serializeFields(b));
+  return order >= 0 ? a : b;
+}
