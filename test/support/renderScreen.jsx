@@ -10,6 +10,7 @@ import { createFakeFilePicker } from '../fakes/createFakeFilePicker.js';
 import { createFakeIncomingFiles } from '../fakes/createFakeIncomingFiles.js';
 import { createFakeKeyValueStorage } from '../fakes/createFakeKeyValueStorage.js';
 import { createFakeLocale } from '../fakes/createFakeLocale.js';
+import { createFakeRecordAdapters } from '../fakes/createFakeRecordAdapters.js';
 import { createFakeShareSheet } from '../fakes/createFakeShareSheet.js';
 import { FakeMapView } from '../fakes/FakeMapView.jsx';
 
@@ -22,12 +23,15 @@ afterEach(async () => {
 
 /** The real services on in-memory SQLite and fake adapters, closed when the Jest test ends. */
 export async function createTestDependencies(overrides = {}) {
+  const recordAdapters = createFakeRecordAdapters();
   const coreAdapters = {
     ...createFakeBaseAdapters(),
+    ...recordAdapters.coreAdapters,
     database: await createDatabase(':memory:'),
     ...overrides.coreAdapters,
   };
   const platformAdapters = {
+    ...recordAdapters.platformAdapters,
     datePicker: createFakeDatePicker(),
     filePicker: createFakeFilePicker(coreAdapters.fileSystem),
     incomingFiles: createFakeIncomingFiles(),

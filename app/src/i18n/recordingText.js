@@ -23,17 +23,20 @@ export function describeSplit({ unitSystem, distanceM, durationS, splitDurationS
   });
 }
 
+/** Returns "25:40 · 5.48 km", or the time alone without location. */
+export function describeProgress({ durationS, distanceM, usesLocation }, formatter) {
+  const time = formatter.formatDuration(durationS);
+  const distance = formatter.formatQuantity('distance', distanceM, { fractionDigits: 2 });
+  return usesLocation ? `${time} · ${distance}` : time;
+}
+
 /** The text of the Android foreground service's notification. */
 export function describeServiceStatus(serviceStatus, locale) {
-  const { sport, status, action, durationS, distanceM, unitSystem, usesLocation } = serviceStatus;
-  const { formatDuration, formatQuantity } = createFormatter(unitSystem, locale);
-  const time = formatDuration(durationS);
+  const { sport, status, action, unitSystem } = serviceStatus;
   return {
     channelName: t('channels.recording'),
     title: `${t(`sports.${sport}`)} · ${t(`status.${status}`)}`,
-    body: usesLocation
-      ? `${time} · ${formatQuantity('distance', distanceM, { fractionDigits: 2 })}`
-      : time,
+    body: describeProgress(serviceStatus, createFormatter(unitSystem, locale)),
     actionTitle: t(`controls.${action}`),
   };
 }

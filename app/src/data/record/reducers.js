@@ -1,1 +1,6 @@
-export const recordReducers = { persisted: {}, transient: {} };
+import { recordSettingsSlice } from './recordSettingsSlice.js';
+
+export const recordReducers = {
+  persisted: { recordSettings: recordSettingsSlice.reducer },
+  transient: {},
+};

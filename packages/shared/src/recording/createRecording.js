@@ -11,6 +11,11 @@ const AUTO_PAUSE_DELAY_S = 3;
 
 const getUnitDistanceM = unitSystem => unitSystem && getUnit('distance', unitSystem).toStored(1);
 
+function addAverageSpeed(totals) {
+  const movingTimeS = Math.round(totals.movingTimeS);
+  return { ...totals, avgSpeedMps: movingTimeS > 0 ? totals.distanceM / movingTimeS : null };
+}
+
 /** True for the states in which a recording takes fixes and sensor readings. */
 export const isCapturing = status => status === 'recording' || status === 'autoPaused';
 
@@ -165,8 +170,8 @@ export function createRecording(startEntry) {
         startTimeMs,
         status,
         usesLocation,
-        totals: { ...mark, durationS: Math.round(mark.durationS) },
-        lap: laps.getCurrentLap(mark),
+        totals: addAverageSpeed({ ...mark, durationS: Math.round(mark.durationS) }),
+        lap: addAverageSpeed(laps.getCurrentLap(mark)),
         speedMps: hasSignal(timeS) ? (lastPoint?.speedMps ?? null) : null,
         position: lastPoint ? { lat: lastPoint.lat, lon: lastPoint.lon } : null,
         routePointCount: track.getRoutePointCount(),

@@ -19,10 +19,14 @@ function trimLaps(laps, { startS, endS }) {
   }));
 }
 
+/** The indexes of the `times` inside a range; `endIndex` is exclusive. */
+export const findPointRange = (times, { startS, endS }) => ({
+  startIndex: times.filter(timeS => timeS < startS).length,
+  endIndex: times.filter(timeS => timeS <= endS).length,
+});
+
 function trimPoints({ series, breakIndexes }, { startS, endS }) {
-  const times = series.t ?? [];
-  const startIndex = times.filter(timeS => timeS < startS).length;
-  const endIndex = times.filter(timeS => timeS <= endS).length;
+  const { startIndex, endIndex } = findPointRange(series.t ?? [], { startS, endS });
   const keptSeries = mapSeries(series, column => column.slice(startIndex, endIndex));
   const offsets = { t: startS, distM: startS > 0 ? keptSeries.distM?.find(Number.isFinite) : 0 };
   return {

@@ -71,6 +71,7 @@ export function createActivityService({ database, activityStore, entitlementStor
         pauses,
         extras,
         recordingReport,
+        measuredElapsedS: record.measurement.totals.elapsedS,
         bounds: route?.bounds ?? null,
       };
     },

@@ -156,7 +156,7 @@ describe('options', () => {
       snapshots.push(await harness.getRecording());
     }
     const durationsS = snapshots.map(({ totals }) => totals.durationS);
-    expect(durationsS).toEqual(durationsS.toSorted((a, b) => a - b));
+    expect(durationsS).toEqual([...durationsS].sort((a, b) => a - b));
     expect([snapshots[110].status, snapshots[205].status]).toEqual(['autoPaused', 'recording']);
     const activity = await harness.finishRecording();
     expectWithin(activity.durationS, 201, 6);

@@ -1,0 +1,46 @@
+import { api } from '../api.js';
+import { useServices } from '../dependencies.js';
+
+async function streamRecorderState(
+  _,
+  { extra, updateCachedData, cacheDataLoaded, cacheEntryRemoved },
+) {
+  await cacheDataLoaded;
+  const unsubscribe = extra.services.subscribe(event => {
+    if (event.type === 'recorderState') updateCachedData(() => event.state);
+  });
+  await cacheEntryRemoved;
+  unsubscribe();
+}
+
+export const {
+  useGetRecorderStateQuery,
+  useCallRecorderMutation,
+  useGetSensorStatusQuery,
+  useCallSensorsMutation,
+  useTrimActivityMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getRecorderState: build.query({
+      query: () => ['recorder.getState'],
+      onCacheEntryAdded: streamRecorderState,
+    }),
+    callRecorder: build.mutation({ query: ({ method, input }) => [`recorder.${method}`, input] }),
+    getSensorStatus: build.query({ query: () => ['sensors.getStatus'], providesTags: ['sensors'] }),
+    callSensors: build.mutation({ query: ({ method, input }) => [`sensors.${method}`, input] }),
+    trimActivity: build.mutation({
+      query: ({ activityId, range }) => ['trim.trimActivity', activityId, range],
+    }),
+  }),
+});
+
+/** The recording in progress; null if there is none or this device cannot record. */
+export function useRecording() {
+  const skip = !useServices().recorder;
+  return useGetRecorderStateQuery(undefined, { skip }).data?.recording ?? null;
+}
+
+/** The kinds of measurement ('heartRate', 'power', 'cadence') that the paired sensors supply. */
+export function usePairedSensorKinds() {
+  return useGetSensorStatusQuery().data?.pairedSensors.flatMap(({ kinds }) => kinds) ?? [];
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Header } from '../../components/Header.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { useGetRecorderStateQuery } from '../../data/record/recordApi.js';
+import { LiveView } from './live/LiveView.jsx';
+import { RecoveryView } from './live/RecoveryView.jsx';
+import { ReadyView } from './ready/ReadyView.jsx';
+
+export function RecordScreen() {
+  const { t } = useTranslation();
+  const query = useGetRecorderStateQuery();
+  const state = query.data;
+  if (!state) {
+    return (
+      <Screen header={<Header title={t('tabs.Record')} />}>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  if (!state.recording) return <ReadyView {...state} />;
+  const View = state.recording.status === 'interrupted' ? RecoveryView : LiveView;
+  return <View key={state.recording.id} {...state} />;
+}

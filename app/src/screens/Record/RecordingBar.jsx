@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../components/Icon.jsx';
+import { SPORT_ICONS } from '../../components/SportIcon.jsx';
+import { Text } from '../../components/Text.jsx';
+import { Touchable } from '../../components/Touchable.jsx';
+import { useRecording } from '../../data/record/recordApi.js';
+import { describeProgress } from '../../i18n/recordingText.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { createStyles } from '../../theme/createStyles.js';
+
+/** Above the tab bar while a recording is in progress; leads back to it. */
+export function RecordingBar() {
+  const { t } = useTranslation('record');
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const recording = useRecording();
+  if (!recording) return null;
+  const { sport, status, totals, usesLocation } = recording;
+  return (
+    <Touchable
+      accessibilityHint={t('live.returnHint')}
+      onPress={() => navigation.navigate('Record')}
+      style={styles.bar}
+    >
+      <Icon name={SPORT_ICONS[sport]} color="onAccent" />
+      <Text weight="bold" color="onAccent" numberOfLines={1} style={styles.status}>
+        {t(`status.${status}`)}
+      </Text>
+      <Text weight="bold" color="onAccent" isTabular maxFontSizeMultiplier={1.3}>
+        {describeProgress({ ...totals, usesLocation }, formatter)}
+      </Text>
+      <Icon name="chevron-up" color="onAccent" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.accent,
+  },
+  status: { flex: 1 },
+}));

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { createStyles } from '../../../theme/createStyles.js';
+import { useRecorderCommands } from '../useRecorderCommands.js';
+
+const CONTROL_HEIGHT = 68;
+const UNLOCK_DELAY_MS = 800;
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
+function SideButton({ icon, label, ...touchableProps }) {
+  return (
+    <Touchable {...touchableProps} style={useStyles().sideButton}>
+      <Icon name={icon} size={22} />
+      <Text variant="small" weight="bold" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function LiveControls({ isPaused, onFinishPress }) {
+  const { t } = useTranslation('record');
+  const styles = useStyles();
+  const { startLap, pauseRecording, resumeRecording } = useRecorderCommands();
+  return (
+    <View style={styles.row}>
+      <SideButton
+        icon="flag-variant-outline"
+        label={t('controls.lap')}
+        isDisabled={isPaused}
+        onPress={startLap}
+      />
+      <Button
+        icon={isPaused ? 'play' : 'pause'}
+        label={t(isPaused ? 'controls.resume' : 'controls.pause')}
+        onPress={isPaused ? resumeRecording : pauseRecording}
+        style={styles.mainButton}
+      />
+      <SideButton icon="stop" label={t('controls.finish')} onPress={onFinishPress} />
+    </View>
+  );
+}
+
+export function UnlockButton({ onUnlock }) {
+  const { t } = useTranslation('record');
+  return (
+    <Button
+      variant="tonal"
+      icon="lock-outline"
+      label={t('controls.unlock')}
+      delayLongPress={UNLOCK_DELAY_MS}
+      onLongPress={onUnlock}
+      accessibilityActions={ACTIVATE_ACTIONS}
+      onAccessibilityAction={onUnlock}
+      style={useStyles().unlockButton}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  row: { flexDirection: 'row', gap: spacing.sm, minHeight: CONTROL_HEIGHT },
+  mainButton: { flex: 1.5, paddingHorizontal: spacing.md },
+  sideButton: {
+    flex: 1,
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+  unlockButton: { minHeight: CONTROL_HEIGHT },
+}));

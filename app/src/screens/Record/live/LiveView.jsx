@@ -1,0 +1,121 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Card } from '../../../components/Card.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { usePlatformAdapters } from '../../../data/dependencies.js';
+import { usePairedSensorKinds } from '../../../data/record/recordApi.js';
+import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.js';
+import { spacing } from '../../../theme/tokens.js';
+import { GpsBadge } from '../GpsBadge.jsx';
+import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
+import { useRecorderCommands } from '../useRecorderCommands.js';
+import { DiscardDialog } from './DiscardDialog.jsx';
+import { FinishSheet } from './FinishSheet.jsx';
+import { HeartRateZone } from './HeartRateZone.jsx';
+import { LapRow } from './LapRow.jsx';
+import { LiveControls, UnlockButton } from './LiveControls.jsx';
+import { LiveMap } from './LiveMap.jsx';
+import { LiveMetrics } from './LiveMetrics.jsx';
+import { RecordingFrame } from './RecordingFrame.jsx';
+
+function useKeepScreenOn() {
+  const { keepAwake } = usePlatformAdapters();
+  const { keepsScreenOn } = useSelector(selectRecordSettings);
+  const isEnabled = useIsFocused() && keepsScreenOn;
+  useEffect(() => {
+    keepAwake.setEnabled(isEnabled);
+    return () => keepAwake.setEnabled(false);
+  }, [keepAwake, isEnabled]);
+}
+
+function HeaderActions({ isLocked, onLockPress }) {
+  const { t } = useTranslation('record');
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon="tune-variant"
+        label={t('options.title')}
+        isDisabled={isLocked}
+        onPress={() => navigation.navigate('RecordingOptions')}
+      />
+      <IconButton
+        icon="lock-outline"
+        label={t('controls.lock')}
+        isDisabled={isLocked}
+        onPress={onLockPress}
+      />
+    </>
+  );
+}
+
+function LocationLossNotice({ access }) {
+  const { t } = useTranslation('record');
+  const { continueWithoutLocation } = useRecorderCommands();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <Notice
+        tone="danger"
+        message={t('location.lost')}
+        actionLabel={t('location.fix')}
+        onActionPress={() => setIsSheetVisible(true)}
+      />
+      <LocationAccessSheet
+        isVisible={isSheetVisible}
+        isRecording
+        access={access}
+        onTimeOnlyPress={continueWithoutLocation}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
+  const { sport, status, usesLocation } = recording;
+  const hasHeartRateSensor = usePairedSensorKinds().includes('heartRate');
+  const [isLocked, setIsLocked] = useState(false);
+  const [dialogName, setDialogName] = useState(null);
+  const closeDialog = () => setDialogName(null);
+  useKeepScreenOn();
+
+  const footer = isLocked ? (
+    <UnlockButton onUnlock={() => setIsLocked(false)} />
+  ) : (
+    <LiveControls isPaused={status === 'paused'} onFinishPress={() => setDialogName('finish')} />
+  );
+  return (
+    <RecordingFrame
+      recording={recording}
+      writeErrorCode={writeErrorCode}
+      isLocked={isLocked}
+      headerBadge={usesLocation && <GpsBadge quality={gps.quality} isStandalone />}
+      headerActions={<HeaderActions isLocked={isLocked} onLockPress={() => setIsLocked(true)} />}
+      footer={footer}
+    >
+      {usesLocation && gps.quality === 'off' && <LocationLossNotice access={gps.access} />}
+      <LiveMetrics recording={recording} sensorValues={sensorValues} />
+      <Card style={styles.card}>
+        {(hasHeartRateSensor || sensorValues.hr !== null) && (
+          <HeartRateZone hr={sensorValues.hr} sport={sport} />
+        )}
+        <LapRow recording={recording} />
+      </Card>
+      {usesLocation && <LiveMap recording={recording} receiverPosition={gps.position} />}
+      <FinishSheet
+        isVisible={dialogName === 'finish'}
+        recording={recording}
+        onDiscardPress={() => setDialogName('discard')}
+        onClose={closeDialog}
+      />
+      <DiscardDialog isVisible={dialogName === 'discard'} onClose={closeDialog} />
+    </RecordingFrame>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });

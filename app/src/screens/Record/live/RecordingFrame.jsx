@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { HasTabBarContext, Screen } from '../../../components/Screen.jsx';
+import { SPORT_ICONS } from '../../../components/SportIcon.jsx';
+import { useHiddenTabBar } from '../../../components/useHiddenTabBar.js';
+import { HEADER_HEIGHT, spacing } from '../../../theme/tokens.js';
+
+/** The page of a recording in progress, which takes the place of the tab bar. */
+export function RecordingFrame({
+  recording: { sport, status },
+  writeErrorCode,
+  isLocked,
+  headerBadge,
+  headerActions,
+  footer,
+  children,
+}) {
+  const { t } = useTranslation('record');
+  const navigation = useNavigation();
+  useHiddenTabBar(true);
+  const header = (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-down"
+        label={t('live.minimize')}
+        isDisabled={isLocked}
+        onPress={() => navigation.navigate('Activities')}
+      />
+      <View role="status" style={styles.status}>
+        <Badge
+          icon={SPORT_ICONS[sport]}
+          tone={status === 'recording' ? 'danger' : 'warning'}
+          label={t(`status.${status}`)}
+        />
+        {headerBadge}
+      </View>
+      {headerActions}
+    </View>
+  );
+  return (
+    <HasTabBarContext value={false}>
+      <Screen hasGradient={false} header={header} footer={footer} contentStyle={styles.content}>
+        {writeErrorCode && (
+          <Notice tone="danger" message={t(`writeErrors.${writeErrorCode}.body`)} />
+        )}
+        {children}
+      </Screen>
+    </HasTabBarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: 14,
+  },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 2,
+  },
+  content: { paddingTop: 0, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '../../../components/Button.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { useRecorderCommands } from '../useRecorderCommands.js';
+import { DiscardDialog } from './DiscardDialog.jsx';
+import { LiveMap } from './LiveMap.jsx';
+import { RecordingFrame } from './RecordingFrame.jsx';
+import { RecordingSummary } from './RecordingSummary.jsx';
+
+/** Offers a recording that a kill, a crash or a flat battery cut off. */
+export function RecoveryView({ recording, writeErrorCode }) {
+  const { t } = useTranslation('record');
+  const { formatDate } = useFormatter();
+  const { resumeRecording, finishRecording, isLoading } = useRecorderCommands();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const startTime = formatDate(recording.startTimeMs, { style: 'weekdayDateTime' });
+  const footer = (
+    <>
+      <Button
+        icon="play"
+        label={t('controls.resume')}
+        isDisabled={isLoading}
+        onPress={resumeRecording}
+      />
+      <ButtonRow>
+        <Button
+          variant="danger"
+          label={t('controls.discard')}
+          isDisabled={isLoading}
+          onPress={() => setIsDiscarding(true)}
+        />
+        <Button
+          variant="tonal"
+          label={t('actions.save')}
+          isDisabled={isLoading}
+          onPress={finishRecording}
+        />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <RecordingFrame recording={recording} writeErrorCode={writeErrorCode} footer={footer}>
+      <Text role="heading" variant="headline">
+        {t('recovery.title')}
+      </Text>
+      <Text color="textSecondary">
+        {t(recording.usesLocation ? 'recovery.message' : 'recovery.timeOnlyMessage', { startTime })}
+      </Text>
+      <RecordingSummary recording={recording} />
+      {recording.routePointCount > 0 && <LiveMap recording={recording} />}
+      <DiscardDialog isVisible={isDiscarding} onClose={() => setIsDiscarding(false)} />
+    </RecordingFrame>
+  );
+}

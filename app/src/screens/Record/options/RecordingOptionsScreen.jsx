@@ -1,0 +1,91 @@
+import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Card } from '../../../components/Card.jsx';
+import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { Footnote } from '../../../components/Footnote.jsx';
+import { ListCard, ListRow } from '../../../components/ListRow.jsx';
+import { NavigationBar } from '../../../components/NavigationBar.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
+import { useSportOptions } from '../../../components/SportIcon.jsx';
+import { SwitchRow } from '../../../components/SwitchRow.jsx';
+import {
+  selectRecordSettings,
+  updateRecordSettings,
+} from '../../../data/record/recordSettingsSlice.js';
+import { MAX_FIELD_COUNT } from '../live/liveFields.js';
+import { SensorsSettingsRow } from '../SettingsRows.jsx';
+import { LiveFieldPicker } from './LiveFieldPicker.jsx';
+
+function useSetting(name) {
+  const dispatch = useDispatch();
+  return {
+    value: useSelector(selectRecordSettings)[name],
+    onChange: value => dispatch(updateRecordSettings({ [name]: value })),
+  };
+}
+
+function SettingSwitch({ name }) {
+  const { t } = useTranslation('record');
+  const setting = useSetting(name);
+  return (
+    <SwitchRow
+      title={t(`options.${name}.title`)}
+      caption={t(`options.${name}.caption`)}
+      {...setting}
+    />
+  );
+}
+
+export function RecordingOptionsScreen() {
+  const { t } = useTranslation('record');
+  const sportOptions = useSportOptions();
+  const [sport, setSport] = useState(useSetting('sport').value);
+  const autoLapSetting = useSetting('autoLapUnitSystem');
+  const autoLapOptions = [null, ...UNIT_SYSTEMS].map(value => ({
+    value,
+    label: t(`options.autoLap.${value ?? 'off'}`),
+  }));
+
+  return (
+    <Screen header={<NavigationBar title={t('options.title')} />}>
+      <ListCard>
+        <SettingSwitch name="hasAutoPause" />
+        <ListRow
+          title={t('options.autoLap.title')}
+          trailing={
+            <SegmentedControl
+              label={t('options.autoLap.title')}
+              options={autoLapOptions}
+              {...autoLapSetting}
+            />
+          }
+        />
+        <SettingSwitch name="hasSpokenSplits" />
+        <SettingSwitch name="keepsScreenOn" />
+      </ListCard>
+      <ListCard>
+        <SensorsSettingsRow />
+      </ListCard>
+      <SectionLabel title={t('options.fields')} />
+      <ChipRow isScrollable>
+        {sportOptions.map(({ value, ...chipProps }) => (
+          <Chip
+            key={value}
+            {...chipProps}
+            role="radio"
+            isSelected={value === sport}
+            onPress={() => setSport(value)}
+          />
+        ))}
+      </ChipRow>
+      <Card>
+        <LiveFieldPicker sport={sport} />
+        <Footnote message={t('options.fieldsNote', { count: MAX_FIELD_COUNT })} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../../components/Button.jsx';
+import { Header } from '../../../components/Header.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
+import { useCallRecorderMutation } from '../../../data/record/recordApi.js';
+import {
+  selectRecordSettings,
+  setIndoor,
+  updateRecordSettings,
+} from '../../../data/record/recordSettingsSlice.js';
+import { selectRecordingOptions } from '../../../data/record/selectRecordingOptions.js';
+import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
+import { useRecorderCommands } from '../useRecorderCommands.js';
+import { ReadinessCard } from './ReadinessCard.jsx';
+import { SportPicker } from './SportPicker.jsx';
+
+/** Runs GPS and sensors while the screen is focused. */
+function useRecorderPreview(usesLocation) {
+  const [callRecorder] = useCallRecorderMutation();
+  useFocusEffect(
+    useCallback(() => {
+      callRecorder({ method: 'setPreview', input: { usesLocation } });
+      return () => callRecorder({ method: 'setPreview', input: null });
+    }, [callRecorder, usesLocation]),
+  );
+}
+
+function ReadyHeader({ isIndoor }) {
+  const { t } = useTranslation('record');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  return (
+    <Header title={t('tabs.Record')}>
+      <SegmentedControl
+        label={t('ready.environment')}
+        options={[
+          { value: false, label: t('ready.outdoor') },
+          { value: true, label: t('ready.indoor') },
+        ]}
+        value={isIndoor}
+        onChange={value => dispatch(setIndoor(value))}
+      />
+      <IconButton
+        icon="tune-variant"
+        label={t('options.title')}
+        onPress={() => navigation.navigate('RecordingOptions')}
+      />
+    </Header>
+  );
+}
+
+export function ReadyView({ gps, sensorValues }) {
+  const { t } = useTranslation('record');
+  const dispatch = useDispatch();
+  const { sport, isIndoorBySport } = useSelector(selectRecordSettings);
+  const options = useSelector(selectRecordingOptions);
+  const { startRecording, isLoading } = useRecorderCommands();
+  const [equipmentIds, setEquipmentIds] = useState(null);
+  const [isAccessSheetVisible, setIsAccessSheetVisible] = useState(false);
+  const isIndoor = isIndoorBySport[sport] ?? false;
+  const setup = { sport, isIndoor, equipmentIds, options };
+  useRecorderPreview(!isIndoor);
+
+  function handleSportChange(nextSport) {
+    dispatch(updateRecordSettings({ sport: nextSport }));
+    setEquipmentIds(null);
+  }
+
+  function handleStartPress() {
+    if (!isIndoor && gps.quality === 'off') setIsAccessSheetVisible(true);
+    else startRecording(setup);
+  }
+
+  return (
+    <Screen
+      header={<ReadyHeader isIndoor={isIndoor} />}
+      footer={
+        <Button
+          icon="play"
+          label={t('controls.start')}
+          isLoading={isLoading}
+          onPress={handleStartPress}
+        />
+      }
+    >
+      <SportPicker sport={sport} onChange={handleSportChange} />
+      <ReadinessCard
+        isIndoor={isIndoor}
+        gps={gps}
+        sensorValues={sensorValues}
+        onAccessPress={() => setIsAccessSheetVisible(true)}
+      />
+      <LocationAccessSheet
+        isVisible={isAccessSheetVisible}
+        access={gps.access}
+        onTimeOnlyPress={() => startRecording({ ...setup, isIndoor: true })}
+        onClose={() => setIsAccessSheetVisible(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OptionSheet } from '../../../components/OptionSheet.jsx';
+import { OptionTile } from '../../../components/OptionTile.jsx';
+import { useSportOptions } from '../../../components/SportIcon.jsx';
+import { spacing } from '../../../theme/tokens.js';
+
+const TILE_COUNT = 4;
+
+export function SportPicker({ sport, onChange }) {
+  const { t } = useTranslation('record');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const options = useSportOptions();
+  const selectedIndex = options.findIndex(({ value }) => value === sport);
+  const lastOption = options[Math.max(selectedIndex, TILE_COUNT - 1)];
+  return (
+    <View role="radiogroup" aria-label={t('sport')} style={styles.row}>
+      {[...options.slice(0, TILE_COUNT - 1), lastOption].map(({ value, ...tileProps }) => (
+        <OptionTile
+          key={value}
+          {...tileProps}
+          isSelected={value === sport}
+          onPress={() => onChange(value)}
+          style={styles.tile}
+        />
+      ))}
+      <OptionTile
+        role="button"
+        icon="dots-horizontal"
+        iconColor="textSecondary"
+        label={t('ready.moreSports')}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.tile}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={t('sport')}
+        options={options}
+        value={sport}
+        onSelect={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: { flex: 1 },
+});

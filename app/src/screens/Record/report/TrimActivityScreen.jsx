@@ -1,0 +1,83 @@
+import { MIN_TRIMMED_DURATION_S } from '@lapwing/shared/schemas/recording.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.jsx';
+import { Card } from '../../../components/Card.jsx';
+import { NavigationBar } from '../../../components/NavigationBar.jsx';
+import { QueryView } from '../../../components/QueryView.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { showErrorToast } from '../../../components/Toast.jsx';
+import { useUndoToast } from '../../../components/undo/useUndoToast.js';
+import { useGetActivityQuery, useGetOverviewSeriesQuery } from '../../../data/detail/detailApi.js';
+import { useTrimActivityMutation } from '../../../data/record/recordApi.js';
+import { TrimHandle } from './TrimHandle.jsx';
+import { TrimPreview } from './TrimPreview.jsx';
+import { TrimSpeedChart } from './TrimSpeedChart.jsx';
+
+function TrimEditor({ activity, series, range: editedRange, onChange }) {
+  const maxTimeS = activity.measuredElapsedS;
+  const range = editedRange ?? { startS: 0, endS: maxTimeS };
+  const { startS, endS } = range;
+  const changeRange = nextRange =>
+    onChange(nextRange.endS - nextRange.startS < maxTimeS ? nextRange : null);
+  const changeStart = timeS =>
+    changeRange({ endS, startS: Math.max(0, Math.min(timeS, endS - MIN_TRIMMED_DURATION_S)) });
+  const changeEnd = timeS =>
+    changeRange({
+      startS,
+      endS: Math.min(maxTimeS, Math.max(timeS, startS + MIN_TRIMMED_DURATION_S)),
+    });
+  return (
+    <>
+      <TrimPreview activity={activity} series={series} range={range} />
+      <Card>
+        {series.speedMps && <TrimSpeedChart series={series} range={range} maxTimeS={maxTimeS} />}
+        <TrimHandle edge="start" timeS={startS} maxTimeS={maxTimeS} onChange={changeStart} />
+        <TrimHandle edge="end" timeS={endS} maxTimeS={maxTimeS} onChange={changeEnd} />
+      </Card>
+    </>
+  );
+}
+
+export function TrimActivityScreen({ navigation, route }) {
+  const { activityId } = route.params;
+  const { t } = useTranslation('record');
+  const activityQuery = useGetActivityQuery(activityId);
+  const seriesQuery = useGetOverviewSeriesQuery(activityId);
+  const [trimActivity, { isLoading }] = useTrimActivityMutation();
+  const showUndoToast = useUndoToast();
+  // null keeps the whole activity.
+  const [range, setRange] = useState(null);
+
+  async function handleTrimPress() {
+    const { data, error } = await trimActivity({ activityId, range });
+    if (error) return showErrorToast(error);
+    navigation.goBack();
+    showUndoToast({ message: t('trim.done'), undoId: data.undoId });
+  }
+
+  return (
+    <Screen
+      header={<NavigationBar isModal title={t('trim.title')} />}
+      footer={
+        <Button
+          icon="content-cut"
+          label={t('trim.confirm')}
+          isDisabled={!range}
+          isLoading={isLoading}
+          onPress={handleTrimPress}
+        />
+      }
+    >
+      <QueryView query={activityQuery}>
+        {activity => (
+          <QueryView query={seriesQuery}>
+            {series => (
+              <TrimEditor activity={activity} series={series} range={range} onChange={setRange} />
+            )}
+          </QueryView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { Slider } from '../../../components/Slider.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+
+const NUDGE_S = 5;
+
+/** Sets the `edge` ('start' or 'end') of the range to keep. The buttons make fine adjustments. */
+export function TrimHandle({ edge, timeS, maxTimeS, onChange }) {
+  const { t } = useTranslation('record');
+  const { formatDuration } = useFormatter();
+  return (
+    <View>
+      <View style={styles.row}>
+        <Text weight="semiBold" style={styles.label}>
+          {t(`trim.${edge}.label`)}
+        </Text>
+        <IconButton
+          variant="tonal"
+          icon="minus"
+          label={t(`trim.${edge}.earlier`)}
+          onPress={() => onChange(timeS - NUDGE_S)}
+        />
+        <Text variant="subtitle" align="center" isTabular style={styles.time}>
+          {formatDuration(timeS)}
+        </Text>
+        <IconButton
+          variant="tonal"
+          icon="plus"
+          label={t(`trim.${edge}.later`)}
+          onPress={() => onChange(timeS + NUDGE_S)}
+        />
+      </View>
+      <Slider label={t(`trim.${edge}.label`)} value={timeS} max={maxTimeS} onChange={onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  label: { flex: 1 },
+  time: { minWidth: 70 },
+});

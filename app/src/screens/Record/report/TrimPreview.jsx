@@ -1,0 +1,49 @@
+import { findPointRange } from '@lapwing/shared/recording/trimDraft.js';
+import { sumPausedTimeS } from '@lapwing/shared/track/pauses.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../../components/Banner.jsx';
+import { TrackMap } from '../../../components/map/TrackMap.jsx';
+import { describeProgress } from '../../../i18n/recordingText.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { radii } from '../../../theme/tokens.js';
+
+/** The part of the route that `range` keeps, with its time and distance. */
+export function TrimPreview({ activity, series, range }) {
+  const { t } = useTranslation('record');
+  const formatter = useFormatter();
+  const { startIndex, endIndex } = findPointRange(series.t ?? [], range);
+  const highlight = useMemo(() => ({ startIndex, endIndex: endIndex - 1 }), [startIndex, endIndex]);
+  const distancesM = series.distM?.slice(startIndex, endIndex).filter(Number.isFinite) ?? [];
+  const usesLocation = Boolean(series.distM);
+  const keptTotals = {
+    durationS:
+      range.endS - range.startS - sumPausedTimeS(activity.pauses, range.startS, range.endS),
+    distanceM: distancesM.at(-1) - distancesM[0] || 0,
+  };
+  return (
+    <>
+      {series.lat && (
+        <TrackMap
+          label={t('trim.map')}
+          track={series}
+          activityId={activity.id}
+          highlight={highlight}
+          style={styles.map}
+        />
+      )}
+      <Banner
+        label={t('trim.kept')}
+        title={describeProgress({ ...keptTotals, usesLocation }, formatter)}
+        caption={t('trim.original', {
+          totals: describeProgress({ ...activity, usesLocation }, formatter),
+        })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 160, borderRadius: radii.card },
+});

@@ -1,0 +1,120 @@
+import { listTrackFixes } from '@lapwing/test/support/gps/listTrackFixes.js';
+import { CRUISE_SPEEDS_MPS, simulateMotion } from '@lapwing/test/support/gps/simulateMotion.js';
+import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
+import { createMeasurementEmitter } from './createMeasurementEmitter.js';
+import { createStoredState } from './createStoredState.js';
+import { replayTrack } from './replayTrack.js';
+
+const TICK_INTERVAL_MS = 100;
+const HILL_HEIGHT_M = 40;
+
+/**
+ * Moves an athlete along the route of `settings` while a recording is in progress, one step for each
+ * second of the injected clock. At other times the athlete waits at the route's start.
+ */
+export function createSimulator(adapters, settings) {
+  const { clock } = adapters;
+  const emitMeasurements = createMeasurementEmitter(adapters);
+  const progress = createStoredState('dev:routeProgress', {
+    recordingId: null,
+    sport: 'run',
+    stepCount: 0,
+  });
+  let activityFixes = null;
+  let nextStepTimeMs = 0;
+  let motion;
+  let state;
+
+  function restoreMotion() {
+    const { sport, stepCount } = progress.getValue();
+    motion = activityFixes
+      ? replayTrack(activityFixes)
+      : simulateMotion({
+          routeName: settings.getValue().routeName,
+          sport: sport in CRUISE_SPEEDS_MPS ? sport : 'walk',
+          random: createRandom(1),
+          hasStops: false,
+          hillHeightM: HILL_HEIGHT_M,
+        });
+    for (let count = 0; count <= stepCount; count += 1) state = motion.next().value;
+  }
+
+  function restartRoute(changes) {
+    progress.updateValue({ ...changes, stepCount: 0 });
+    restoreMotion();
+  }
+
+  function runStep() {
+    const { recordingId, stepCount } = progress.getValue();
+    const isMoving = recordingId !== null && settings.getValue().isMoving;
+    if (isMoving) {
+      state = motion.next().value;
+      progress.updateValue({ stepCount: stepCount + 1 });
+    }
+    emitMeasurements(isMoving ? state : { ...state, speedMps: 0 }, settings.getValue().signal);
+  }
+
+  function fastForward(durationMs) {
+    // A throttled background tab misses steps, which are not made up for.
+    nextStepTimeMs = Math.max(nextStepTimeMs, clock.getMonotonicTimeMs() - 5 * TICK_INTERVAL_MS);
+    let remainingMs = durationMs;
+    for (;;) {
+      const waitMs = Math.max(0, nextStepTimeMs - clock.getMonotonicTimeMs());
+      if (waitMs > remainingMs) return clock.advanceTime(remainingMs);
+      clock.advanceTime(waitMs);
+      remainingMs -= waitMs;
+      nextStepTimeMs += 1000;
+      runStep();
+    }
+  }
+
+  function handleTick() {
+    const speedFactor = progress.getValue().recordingId ? settings.getValue().speedFactor : 1;
+    fastForward((speedFactor - 1) * TICK_INTERVAL_MS);
+  }
+
+  function handleRecorderState({ recording }) {
+    const recordingId = recording?.id ?? null;
+    if (recordingId !== progress.getValue().recordingId)
+      restartRoute({ recordingId, sport: recording?.sport });
+  }
+
+  async function loadActivityFixes(services, activityId) {
+    const fixes = listTrackFixes(await services.activities.getSeries(activityId));
+    if (fixes.length === 0) throw new Error('This activity has no route.');
+    activityFixes = fixes;
+  }
+
+  function selectRoute(routeName) {
+    activityFixes = null;
+    settings.updateValue({ routeName, activityId: null });
+    restartRoute();
+  }
+
+  restoreMotion();
+  return {
+    fastForward,
+    selectRoute,
+
+    async selectActivity(services, activityId) {
+      await loadActivityFixes(services, activityId);
+      settings.updateValue({ activityId });
+      restartRoute();
+    },
+
+    /** Starts following the recorder of `services`. Returns the function that stops it. */
+    start(services) {
+      const { activityId, routeName } = settings.getValue();
+      if (activityId)
+        loadActivityFixes(services, activityId).then(restoreMotion, () => selectRoute(routeName));
+      const intervalId = setInterval(handleTick, TICK_INTERVAL_MS);
+      const unsubscribe = services.subscribe(
+        event => event.type === 'recorderState' && handleRecorderState(event.state),
+      );
+      return () => {
+        clearInterval(intervalId);
+        unsubscribe();
+      };
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+
+/** An observable object that survives a reload, as the world survives a killed app. */
+export function createStoredState(key, defaults) {
+  const { getValue, setValue, subscribe } = createObservableValue({
+    ...defaults,
+    ...JSON.parse(localStorage.getItem(key)),
+  });
+  subscribe(value => localStorage.setItem(key, JSON.stringify(value)));
+  return { getValue, subscribe, updateValue: changes => setValue({ ...getValue(), ...changes }) };
+}
