@@ -4,7 +4,8 @@ import { computeQuantiles } from './computeQuantiles.js';
 const AXIS_SIDES = ['left', 'right'];
 // A stop is an endless pace, so the axis ends at this multiple of the median.
 const SLOWEST_PACE_RATIO = 1.75;
-// Keeps a few metres of sensor noise on a flat course from looking like hills.
+// These keep sensor noise on a flat course or at a steady pace from filling the chart.
+const MIN_PACE_SPAN_RATIO = 0.4;
 const MIN_ELEVATION_SPAN_M = 30;
 const BACKDROP_HEIGHT_RATIO = 0.45;
 const LINE_WIDTH_PX = 1.25;
@@ -28,9 +29,14 @@ function describeXAxis({ overview, xAxisName, format: { sport, formatter } }) {
   return { x: overview.distM.map(unit.fromStored), xAxis: { formatTick } };
 }
 
-function computePaceDomain(paces) {
-  const [fastest, median, slowest] = computeQuantiles(paces, [0, 0.5, 1]);
-  return median && [fastest, Math.min(slowest, median * SLOWEST_PACE_RATIO)];
+function describePaceAxis(paces) {
+  const [fastest = 0, median = 0, slowest = 0] = computeQuantiles(paces, [0, 0.5, 1]);
+  return {
+    kind: 'duration',
+    isInverted: true,
+    domain: [fastest, Math.min(slowest, median * SLOWEST_PACE_RATIO)],
+    minSpan: median * MIN_PACE_SPAN_RATIO,
+  };
 }
 
 /** The `series`, `xAxis` and `yAxes` of the chart of `track`, and the `x` of each of its points. */
@@ -52,7 +58,7 @@ export function buildChartModel(track) {
       formatTick,
       ...(isBackdrop ? { heightRatio: BACKDROP_HEIGHT_RATIO } : { side: freeSides.shift() }),
       ...(isElevation && { minSpan: fromStored(MIN_ELEVATION_SPAN_M) }),
-      ...(isPace && { kind: 'duration', isInverted: true, domain: computePaceDomain(y) }),
+      ...(isPace && describePaceAxis(y)),
     });
   }
   return { x, xAxis: { ...xAxis, domain: [Math.min(0, x[0]), x.at(-1)] }, series, yAxes };
