@@ -25,7 +25,7 @@ export async function dragChart(page, startRatio, endRatio, stepCount = 4) {
   await getChart(page).scrollIntoViewIfNeeded();
   const { x, width } = await getApp(page)
     .getByTestId('series-eleM')
-    .filter({ visible: true })
+    .last()
     .evaluate(path => path.getBoundingClientRect().toJSON());
   const { y, height } = await getChart(page).boundingBox();
   await page.mouse.move(x + width * startRatio, y + height / 2);
