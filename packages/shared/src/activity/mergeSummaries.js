@@ -1,20 +1,20 @@
 // A summary is the `{measurement, track}` that summarizeActivity returns.
 import { MAX_SERIES_COUNT } from '../constants/limits.js';
-import { averageColumn } from '../track/averageColumn.js';
+import { getCoveredTimeS } from '../track/averageColumn.js';
 import { resampleColumn } from '../track/resampleColumn.js';
 import { summarizeActivity, toMeasuredDraft } from './summarizeActivity.js';
 
 const MIN_COVERAGE_GAIN = 1.05;
-const MIN_ROUTE_COVERAGE_GAIN = 1.2;
 // Two devices' positions and odometers are never mixed within one track.
 const ROUTE_SERIES_NAMES = ['t', 'lat', 'lon', 'distM'];
 
-function getCoveredTimeS({ series }, seriesName) {
-  return series[seriesName] ? 1 + averageColumn(series.t, series[seriesName]).coveredTimeS : 0;
+// A single value covers no time, but is still more than none.
+function getCoverage({ series }, seriesName) {
+  return series[seriesName] ? 1 + getCoveredTimeS(series, seriesName) : 0;
 }
 
-function hasMoreCoverage(track, otherTrack, seriesName, minGain = MIN_COVERAGE_GAIN) {
-  return getCoveredTimeS(track, seriesName) > minGain * getCoveredTimeS(otherTrack, seriesName);
+function hasMoreCoverage(track, otherTrack, seriesName) {
+  return getCoverage(track, seriesName) > MIN_COVERAGE_GAIN * getCoverage(otherTrack, seriesName);
 }
 
 const countDeviceTotals = ({ deviceTotals }) => Object.values(deviceTotals).filter(Boolean).length;
@@ -30,11 +30,37 @@ function isSamePeriod(first, second) {
   });
 }
 
-function isBetterBase(candidate, current) {
+const countFixes = ({ series }) => series.lat?.filter(lat => !Number.isNaN(lat)).length ?? 0;
+
+// The first criterion on which one track exceeds the other by `minGain` decides which is better.
+const TRACK_CRITERIA = [
+  { getScore: track => getCoverage(track, 'lat'), minGain: 1.2 },
+  { getScore: track => getCoverage(track, 't'), minGain: 1.2 },
+  { getScore: countFixes, minGain: 2 },
+];
+
+const REVISION_SCORES = [
+  ({ track }) => countFixes(track),
+  ({ measurement }) => measurement.pointCount,
+  ...['distanceM', 'ascentM', 'calories'].map(
+    name =>
+      ({ measurement }) =>
+        measurement.deviceTotals[name],
+  ),
+];
+
+const hasGrown = (revision, stored) =>
+  REVISION_SCORES.some(getScore => getScore(revision) > getScore(stored));
+
+function isBetterBase(candidate, current, isPreferred) {
   if (current.measurement.isTrimmed) return false;
   if (candidate.measurement.isTrimmed) return true;
-  if (hasMoreCoverage(candidate.track, current.track, 'lat', MIN_ROUTE_COVERAGE_GAIN)) return true;
-  if (hasMoreCoverage(current.track, candidate.track, 'lat', MIN_ROUTE_COVERAGE_GAIN)) return false;
+  for (const { getScore, minGain } of TRACK_CRITERIA) {
+    const [candidateScore, currentScore] = [getScore(candidate.track), getScore(current.track)];
+    if (candidateScore > minGain * currentScore) return true;
+    if (currentScore > minGain * candidateScore) return false;
+  }
+  if (isPreferred) return true;
   const getRank = isSamePeriod(candidate, current)
     ? measurement => measurement.seriesNames.length * 100 + countDeviceTotals(measurement)
     : measurement => (measurement.pointCount > 0 ? measurement.totals.elapsedS : 0);
@@ -98,12 +124,16 @@ function isRicher(merged, stored) {
 
 /**
  * Combines two summaries of one workout: the better track, with the series, device totals and laps
- * that only the other has. Returns null when `incoming` adds nothing to `stored`.
+ * that only the other has. With `isRevision`, both come from one source, which may have added to its
+ * points and totals since `stored`. Returns null when `incoming` adds nothing.
  */
-export function mergeSummaries(stored, incoming) {
-  const [base, other] = isBetterBase(incoming, stored) ? [incoming, stored] : [stored, incoming];
+export function mergeSummaries(stored, incoming, { isRevision = false } = {}) {
+  const isPreferred = isRevision && hasGrown(incoming, stored);
+  const [base, other] = isBetterBase(incoming, stored, isPreferred)
+    ? [incoming, stored]
+    : [stored, incoming];
   const merged = summarizeActivity(mergeDrafts(base, other), () => stored.measurement.utcOffsetS);
   if (base.measurement.isTrimmed) merged.measurement.isTrimmed = true;
-  const isNewlyTrimmed = base === incoming && incoming.measurement.isTrimmed;
-  return isNewlyTrimmed || isRicher(merged, stored) ? merged : null;
+  const isReplaced = base === incoming && (isPreferred || incoming.measurement.isTrimmed);
+  return isReplaced || isRicher(merged, stored) ? merged : null;
 }

@@ -8,3 +8,8 @@ export function averageColumn(times, column) {
   }
   return accumulator;
 }
+
+/** The time in seconds for which `series` has values of `seriesName`. */
+export function getCoveredTimeS(series, seriesName) {
+  return series[seriesName] ? averageColumn(series.t, series[seriesName]).coveredTimeS : 0;
+}

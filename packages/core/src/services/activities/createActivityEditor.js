@@ -111,7 +111,8 @@ export function createActivityEditor(context, { reader, writer, merger }) {
 
   function revertChanges(changes, extraStatements) {
     const changesById = new Map();
-    for (const change of changes) {
+    const absorbedEntries = changes.flatMap(change => change.absorbedEntry ?? []);
+    for (const change of [...changes, ...absorbedEntries]) {
       const { id } = change.record;
       changesById.set(id, [...(changesById.get(id) ?? []), change]);
     }

@@ -16,6 +16,14 @@ const DRAFT_BATCH_SIZE = 100;
 const hasSameFields = (record, otherRecord, fields) =>
   fields.every(field => JSON.stringify(record[field]) === JSON.stringify(otherRecord[field]));
 
+const describePlan = ({ status, reason, entry }) => ({
+  status,
+  reason,
+  isCompleted: status === 'skipped' && Boolean(entry?.track),
+});
+
+const listWrittenEntries = ({ entry, absorbedEntry }) => [entry, absorbedEntry].filter(Boolean);
+
 // After a false start, the real workout begins within a minute and can have the same distance of 0.
 function canMergeRecording(record, candidate) {
   if (candidate.deleted) return false;
@@ -62,6 +70,28 @@ export function createDraftSaver(context, { writer, merger }) {
     return { status: 'skipped', reason, record: merged.record, entry: isUnchanged ? null : merged };
   }
 
+  // A workout can arrive before its distance, and only then match an activity that is stored too.
+  async function planAbsorption(completion, candidates) {
+    const { record, previousRecord, track } = completion.entry ?? {};
+    if (!track) return completion;
+    const others = selectCandidates(record, candidates).filter(
+      ({ id, deleted, source }) => id !== record.id && !deleted && source !== 'manual',
+    );
+    const duplicate = findDuplicate(record, others);
+    if (!duplicate) return completion;
+    // The duplicate's equipment stands, so that one run never wears two pairs of shoes.
+    const equipmentIds =
+      duplicate.record.equipmentIds.length > 0 && record.source !== 'recorded'
+        ? []
+        : record.equipmentIds;
+    const entry = { record: { ...record, equipmentIds }, track };
+    const deletedRecord = { ...previousRecord, ...createVersion(previousRecord), deleted: true };
+    return {
+      ...(await planCompletion(entry, duplicate.record, duplicate.reason)),
+      absorbedEntry: { record: deletedRecord, previousRecord },
+    };
+  }
+
   async function planRestoration(entry, stored) {
     const restored = stored.isPurged
       ? { ...entry, previousRecord: stored }
@@ -76,10 +106,11 @@ export function createDraftSaver(context, { writer, merger }) {
     return { status: 'imported', reason: null, record, entry: { ...restored, record } };
   }
 
-  function planSave(entry, duplicate, isAutomatic) {
+  async function planSave(entry, duplicate, { candidates, isAutomatic }) {
     if (!duplicate) return { status: 'imported', reason: null, record: entry.record, entry };
     const { record: stored, reason } = duplicate;
-    if (!stored.deleted) return planCompletion(entry, stored, reason);
+    if (!stored.deleted)
+      return planAbsorption(await planCompletion(entry, stored, reason), candidates);
     if (isAutomatic) return { status: 'skipped', reason: 'deleted', record: stored, entry: null };
     return planRestoration(entry, stored);
   }
@@ -89,11 +120,14 @@ export function createDraftSaver(context, { writer, merger }) {
     const records = entries.map(({ record }) => record);
     const candidates = await readDuplicateCandidates(database, records);
     const plans = [];
+    const plannedIds = new Set();
     for (const entry of entries) {
       const duplicate = findDuplicate(entry.record, selectCandidates(entry.record, candidates));
-      if (plans.some(plan => plan.entry && plan.record.id === duplicate?.record.id)) break;
-      const plan = await planSave(entry, duplicate, isAutomatic);
+      if (plannedIds.has(duplicate?.record.id)) break;
+      const unplanned = candidates.filter(({ id }) => !plannedIds.has(id));
+      const plan = await planSave(entry, duplicate, { candidates: unplanned, isAutomatic });
       plans.push(plan);
+      for (const { record } of listWrittenEntries(plan)) plannedIds.add(record.id);
       if (plan.entry) candidates.push(plan.record);
     }
     return plans;
@@ -110,29 +144,33 @@ export function createDraftSaver(context, { writer, merger }) {
 
   async function saveTransaction(entries, { isAutomatic = false, buildExtraStatements }) {
     const plans = await planTransaction(entries, isAutomatic);
-    const writtenEntries = plans.flatMap(plan => plan.entry ?? []);
+    const writtenEntries = plans.flatMap(listWrittenEntries);
     await linkDefaultEquipment(writtenEntries);
-    const extraStatements = plans.flatMap(({ status, reason, record }, index) => {
+    const extraStatements = plans.flatMap((plan, index) => {
       const { draftIndex } = entries[index];
-      return buildExtraStatements?.({ status, reason, activityId: record.id, draftIndex }) ?? [];
+      return (
+        buildExtraStatements?.({ ...describePlan(plan), activityId: plan.record.id, draftIndex }) ??
+        []
+      );
     });
     if (writtenEntries.length > 0) await writer.writeEntries(writtenEntries, extraStatements);
     else if (extraStatements.length > 0) await database.executeBatch(extraStatements);
-    return plans.map(({ status, reason, record, entry }) => ({
-      status,
-      reason,
-      isCompleted: status === 'skipped' && Boolean(entry?.track),
-      activity: describeActivity(record),
-      change:
-        status === 'skipped' && entry ? { record, previousRecord: entry.previousRecord } : null,
-    }));
+    return plans.map(plan => {
+      const { status, record, entry, absorbedEntry } = plan;
+      const change =
+        status === 'skipped' && entry
+          ? { record, previousRecord: entry.previousRecord, absorbedEntry }
+          : null;
+      return { ...describePlan(plan), activity: describeActivity(record), change };
+    });
   }
 
   /**
    * Returns for each draft `{status, reason, isCompleted, activity, change}`. `status` is imported
    * or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was altered,
    * is for revertChanges. With `isAutomatic`, a deleted activity stays deleted.
-   * `buildExtraStatements({status, reason, activityId, draftIndex})` joins the draft's transaction.
+   * `buildExtraStatements({status, reason, isCompleted, activityId, draftIndex})` joins the draft's
+   * transaction.
    */
   async function saveDrafts(drafts, options = {}) {
     const yieldIfDue = createTimeSlicer();

@@ -10,6 +10,18 @@ function hasSameStartPosition(measurement, otherMeasurement) {
   return a && b && computeDistanceM(a.lat, a.lon, b.lat, b.lon) <= SAME_PLACE_RADIUS_M;
 }
 
+const hasSameSources = ({ sourceIds }, other) =>
+  sourceIds.length > 0 && String(sourceIds) === String(other.sourceIds);
+
+// The user chose a recording's equipment, while its copy from the watch only got the defaults.
+function selectRecordedEquipment(records) {
+  const recording = records.find(({ source }) => source === 'recorded');
+  const hasWatchCopy = records.some(({ source }) => source === 'health');
+  return hasWatchCopy && recording?.equipmentIds.length > 0
+    ? { equipmentIds: recording.equipmentIds }
+    : {};
+}
+
 /** Builds write entries that give a record another measurement. Nothing here writes. */
 export function createRecordMerger({ createVersion }, reader) {
   /** Gives a measurement from summarizeActivity its track id and a version after `previous`. */
@@ -39,8 +51,12 @@ export function createRecordMerger({ createVersion }, reader) {
     const summary = mergeSummaries(
       { measurement: record.measurement, track: await reader.readTrack(record) },
       { measurement: other.measurement, track: otherTrack ?? (await reader.readTrack(other)) },
+      { isRevision: hasSameSources(record, other) },
     );
-    const mergedRecord = mergeUserFields(record, other);
+    const mergedRecord = {
+      ...mergeUserFields(record, other),
+      ...selectRecordedEquipment([record, other]),
+    };
     const entry = summary ? buildRemeasuredEntry(mergedRecord, summary) : { record: mergedRecord };
     return { ...entry, previousRecord: record };
   }

@@ -1,3 +1,74 @@
-export function createWatchServices() {
-  return {};
+import { healthImportSchema } from '@lapwing/shared/schemas/healthImport.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { z } from 'zod';
+import { createHealthChecker } from './createHealthChecker.js';
+import { createHealthConnection } from './createHealthConnection.js';
+import { createHealthState } from './createHealthState.js';
+import { createRangeImporter } from './createRangeImporter.js';
+import { createWorkoutImporter, LATE_DATA_PERIOD_MS } from './createWorkoutImporter.js';
+import { createWorkoutLog } from './createWorkoutLog.js';
+
+export function createWatchServices(coreContext) {
+  const { healthStore, notificationService, clock } = coreContext.adapters;
+  if (!healthStore) return {};
+
+  const healthState = createHealthState(coreContext);
+  const context = {
+    ...coreContext,
+    healthState,
+    workoutImporter: createWorkoutImporter(coreContext),
+  };
+  const checker = createHealthChecker(context);
+  const rangeImporter = createRangeImporter(context);
+  const connection = createHealthConnection(context, { checker, rangeImporter });
+
+  async function getStatus() {
+    const [access, storedConnection, lastCheck, interruptedImport] = await Promise.all([
+      healthStore.getAccess(),
+      healthState.connection.read(),
+      healthState.lastCheck.read(),
+      rangeImporter.readInterruptedCounts(),
+    ]);
+    return {
+      storeName: healthStore.name,
+      access,
+      isConnected: storedConnection !== null && access.status !== 'notRequested',
+      isAutomatic: storedConnection?.isAutomatic ?? false,
+      isChecking: checker.isChecking(),
+      lastCheck,
+      interruptedImport,
+    };
+  }
+
+  /** Asks for permission, then imports the past week. */
+  async function connect() {
+    await connection.connect(clock.getTimeMs() - LATE_DATA_PERIOD_MS);
+    if (healthStore.hasBackgroundDelivery) await notificationService.requestPermission();
+    await checker.requestCheck({ isManual: true });
+  }
+
+  /** Resolves `{importedCount, skippedCount, failedCount, sampleCount, isCancelled, workouts}`. */
+  async function importRange(request) {
+    const range = parseInput(healthImportSchema, request);
+    await connection.connect(clock.getTimeMs());
+    return rangeImporter.importRange(range);
+  }
+
+  return {
+    health: {
+      ...createWorkoutLog(context),
+      getStatus,
+      connect,
+      setAutomaticImport: async isAutomatic =>
+        connection.setAutomaticImport(parseInput(z.boolean(), isAutomatic)),
+      checkNow: () => checker.requestCheck({ isManual: true }),
+      waitForCheck: checker.waitUntilIdle,
+      importRange,
+      resumeImport: rangeImporter.resumeImport,
+      discardImport: rangeImporter.discardImport,
+      undoImport: rangeImporter.undoImport,
+      getImportResult: rangeImporter.readResult,
+      openSettings: async () => void (await healthStore.openSettings()),
+    },
+  };
 }

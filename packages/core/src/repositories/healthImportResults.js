@@ -1,0 +1,32 @@
+import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
+
+export const CLEAR_RESULTS_STATEMENT = { sql: 'DELETE FROM health_import_results', params: [] };
+
+export function buildResultStatements(result) {
+  const row = { workoutId: result.id, status: result.status, result: JSON.stringify(result) };
+  return buildInsertStatements('health_import_results', [row], { onConflict: 'REPLACE' });
+}
+
+export function readResultStatuses(database) {
+  return database.queryRows('SELECT workoutId, status FROM health_import_results', []);
+}
+
+/** The results in the order of import, each with a short summary of its `activities`. */
+export async function readResults(database) {
+  const rows = await database.queryRows(
+    'SELECT result FROM health_import_results ORDER BY rowid',
+    [],
+  );
+  const results = rows.map(row => JSON.parse(row.result));
+  const activities = await queryRowsForIds(
+    database,
+    results.flatMap(result => result.activityIds),
+    placeholders => `SELECT id, sport, title, localDate, distanceM, durationS FROM activities
+      WHERE id IN (${placeholders})`,
+  );
+  const activitiesById = new Map(activities.map(activity => [activity.id, activity]));
+  return results.map(({ activityIds, ...result }) => ({
+    ...result,
+    activities: activityIds.map(activityId => activitiesById.get(activityId)),
+  }));
+}

@@ -1,0 +1,76 @@
+import { buildDeleteStatements, buildInsertStatements, queryRowsForIds } from '../db/statements.js';
+
+const toLogEntry = row => ({
+  ...row,
+  error: JSON.parse(row.error),
+  needsRouteConsent: Boolean(row.needsRouteConsent),
+  needsReread: Boolean(row.needsReread),
+});
+
+export function buildLogEntryStatements(entry) {
+  const row = {
+    ...entry,
+    error: entry.error && JSON.stringify(entry.error),
+    needsRouteConsent: Number(entry.needsRouteConsent),
+    needsReread: Number(entry.needsReread),
+  };
+  return buildInsertStatements('health_workouts', [row], { onConflict: 'REPLACE' });
+}
+
+export async function readLogEntries(database, workoutIds) {
+  const buildSql = placeholders => `SELECT * FROM health_workouts WHERE id IN (${placeholders})`;
+  return (await queryRowsForIds(database, workoutIds, buildSql)).map(toLogEntry);
+}
+
+/** Workouts that failed or may still gain data, least recently read first. */
+export async function readEntriesToReread(database, limit) {
+  const sql = 'SELECT * FROM health_workouts WHERE needsReread = 1 ORDER BY readAtMs LIMIT ?';
+  return (await database.queryRows(sql, [limit])).map(toLogEntry);
+}
+
+/**
+ * The latest `limit` workouts and the latest `limit` that are not stored, newest first. Their
+ * `activityId` is found by source id, which follows a merge.
+ */
+export async function readRecentEntries(database, limit) {
+  const sql = `SELECT recent.*, (
+      SELECT activityId FROM activity_sources CROSS JOIN activities ON activities.id = activityId
+      WHERE activity_sources.sourceId = recent.sourceId AND deleted = 0
+    ) AS activityId
+    FROM (
+      SELECT * FROM (SELECT * FROM health_workouts ORDER BY startMs DESC LIMIT ?)
+      UNION SELECT * FROM
+        (SELECT * FROM health_workouts WHERE outcome IS NULL ORDER BY startMs DESC LIMIT ?)
+    ) recent ORDER BY startMs DESC`;
+  return (await database.queryRows(sql, [limit, limit])).map(toLogEntry);
+}
+
+export async function readWithheldRouteId(database, activityId) {
+  const sql = `SELECT id FROM activity_details
+    CROSS JOIN activity_sources USING (activityId) CROSS JOIN health_workouts USING (sourceId)
+    WHERE activityId = ? AND lat IS NULL AND needsRouteConsent = 1`;
+  const [row] = await database.queryRows(sql, [activityId]);
+  return row?.id ?? null;
+}
+
+export function buildAnnouncementStatements(activityIds) {
+  const rows = activityIds.map(activityId => ({ activityId }));
+  return buildInsertStatements('health_announcements', rows, { onConflict: 'IGNORE' });
+}
+
+export async function readAnnouncementIds(database) {
+  const rows = await database.queryRows('SELECT activityId FROM health_announcements', []);
+  return rows.map(row => row.activityId);
+}
+
+export function deleteAnnouncements(database, activityIds) {
+  return database.executeBatch(
+    buildDeleteStatements('health_announcements', 'activityId', activityIds),
+  );
+}
+
+export async function readRecordingIdsSince(database, startTimeMs) {
+  const sql = `SELECT id FROM activities INDEXED BY activities_start
+    WHERE startTimeMs >= ? AND source = 'recorded' AND deleted = 0`;
+  return (await database.queryRows(sql, [startTimeMs])).map(row => row.id);
+}

@@ -1,0 +1,73 @@
+import { Mutex } from 'async-mutex';
+import { LATE_DATA_PERIOD_MS } from './createWorkoutImporter.js';
+import { fillRecordingHeartRates } from './fillRecordingHeartRates.js';
+import { assertReadable, describeError } from './healthErrors.js';
+import { importChanges } from './importChanges.js';
+
+/** Runs checks of the health store, one at a time, and keeps the outcome of the last. */
+export function createHealthChecker(context) {
+  const { adapters, clock, events, lifecycle, healthState, reportError } = context;
+  const { healthStore, appStateMonitor, notificationService } = adapters;
+  const mutex = new Mutex();
+  let queuedCheck = null;
+  let isChecking = false;
+
+  async function importNewData({ scanStartMs }, isManual) {
+    const previousCheck = (await healthState.lastCheck.read()) ?? { timeMs: null, newCount: 0 };
+    const newIds = [];
+    const onResult = ({ status, activityIds }) =>
+      status === 'imported' && newIds.push(activityIds[0]);
+    let check;
+    try {
+      assertReadable(await healthStore.getAccess());
+      await importChanges(context, { scanStartMs, isManual, onResult });
+      await fillRecordingHeartRates(
+        context,
+        (previousCheck.timeMs ?? scanStartMs) - LATE_DATA_PERIOD_MS,
+      );
+      check = { timeMs: clock.getTimeMs(), newCount: newIds.length, error: null };
+    } catch (error) {
+      check = { ...previousCheck, error: describeError(error, reportError) };
+    }
+    await healthState.lastCheck.write(check);
+    return newIds;
+  }
+
+  async function runCheck(isManual) {
+    const connection = await healthState.connection.read();
+    if (!connection || !(isManual || connection.isAutomatic)) return;
+    isChecking = true;
+    healthState.announceChange();
+    const newIds = await importNewData(connection, isManual).finally(() => {
+      isChecking = false;
+      healthState.announceChange();
+      events.emit({ type: 'healthCheckFinished' });
+    });
+    if (newIds.length === 0 || appStateMonitor.isForeground()) return;
+    // The system suspends the app soon after a background delivery, so nothing is left to a timer.
+    await context.services.equipment.checkWear();
+    await notificationService.showNotification({
+      id: 'newWorkouts',
+      messageKey: 'watch:notification',
+      values: { count: newIds.length },
+    });
+  }
+
+  /** Requests that arrive during a check share the one check that follows it. */
+  function requestCheck({ isManual = false } = {}) {
+    queuedCheck ??= {
+      promise: mutex.runExclusive(async () => {
+        const check = queuedCheck;
+        queuedCheck = null;
+        if (!lifecycle.isStopped()) await runCheck(check.isManual);
+      }),
+    };
+    queuedCheck.isManual ||= isManual;
+    return queuedCheck.promise;
+  }
+
+  const waitUntilIdle = () => mutex.runExclusive(() => {});
+  lifecycle.onStop(waitUntilIdle);
+
+  return { requestCheck, waitUntilIdle, isChecking: () => isChecking };
+}

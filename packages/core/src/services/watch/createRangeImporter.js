@@ -1,0 +1,135 @@
+import { getDayStartMs, toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
+import { Mutex } from 'async-mutex';
+import {
+  buildResultStatements,
+  CLEAR_RESULTS_STATEMENT,
+  readResults,
+  readResultStatuses,
+} from '../../repositories/healthImportResults.js';
+import { assertReadable } from './healthErrors.js';
+import { importDailySamples } from './importDailySamples.js';
+
+const TASK = { taskId: HEALTH_IMPORT_TASK_KIND, kind: HEALTH_IMPORT_TASK_KIND };
+const EARLIEST_START_MS = Date.UTC(2000, 0, 1);
+
+function countStatuses(results) {
+  const counts = { importedCount: 0, skippedCount: 0, failedCount: 0 };
+  for (const { status } of results) counts[`${status}Count`]++;
+  return counts;
+}
+
+/** Imports a date range, one workout at a time. Each result is stored with its workout. */
+export function createRangeImporter(context) {
+  const { adapters, database, clock, events, lifecycle, healthState, workoutImporter } = context;
+  const mutex = new Mutex();
+  const runExclusive = operation =>
+    mutex.runExclusive(operation).finally(healthState.announceChange);
+
+  function toTimeRange({ fromDate, toDate }) {
+    const getStartMs = date => getDayStartMs(date, clock.getUtcOffsetS);
+    const startMs = fromDate ? getStartMs(fromDate) : -Infinity;
+    const endMs = toDate ? getStartMs(toLocalDate(Date.parse(toDate), SECONDS_PER_DAY)) : Infinity;
+    return {
+      startMs: Math.max(startMs, EARLIEST_START_MS),
+      endMs: Math.min(endMs, clock.getTimeMs() + MILLISECONDS_PER_DAY),
+    };
+  }
+
+  const resetImport = state =>
+    database.executeBatch([CLEAR_RESULTS_STATEMENT, healthState.rangeImport.buildStatement(state)]);
+
+  async function importWorkouts(range, task) {
+    const earlierResults = await readResultStatuses(database);
+    const finishedIds = new Set(earlierResults.map(result => result.workoutId));
+    const counts = countStatuses(earlierResults);
+    const workouts = (
+      range.startMs < range.endMs ? await adapters.healthStore.listWorkouts(range) : []
+    )
+      .filter(({ id }) => !finishedIds.has(id))
+      .sort((a, b) => b.startMs - a.startMs);
+    const totalCount = finishedIds.size + workouts.length;
+    for (const [index, workout] of workouts.entries()) {
+      await task.yieldIfDue();
+      if (task.isCancelled()) break;
+      const { status } = await workoutImporter.importWorkout(workout, {
+        isAutomatic: false,
+        buildResultStatements: result => buildResultStatements({ ...workout, ...result }),
+      });
+      counts[`${status}Count`]++;
+      task.reportProgress({ ...counts, completedCount: finishedIds.size + index + 1, totalCount });
+    }
+    return counts;
+  }
+
+  async function readResult() {
+    const state = await healthState.rangeImport.read();
+    if (!state?.summary) return null;
+    const workouts = await readResults(database);
+    return { ...countStatuses(workouts), ...state.summary, workouts };
+  }
+
+  const runImport = ({ startMs, endMs }) =>
+    context.taskRunner.runTask(TASK, async task => {
+      task.reportProgress({});
+      assertReadable(await adapters.healthStore.getAccess());
+      const counts = await importWorkouts({ startMs, endMs }, task);
+      const sampleCount = await importDailySamples(
+        context,
+        { startMs, endMs: endMs - 1 },
+        task.isCancelled,
+      );
+      if (lifecycle.isStopped()) return;
+      const summary = { sampleCount, isCancelled: task.isCancelled() };
+      await healthState.rangeImport.write({ startMs, endMs, summary });
+      events.emit({ type: 'healthImportFinished', ...counts });
+    });
+
+  async function readUnfinishedRange() {
+    const state = await healthState.rangeImport.read();
+    return state?.summary ? null : state;
+  }
+
+  async function undoImport() {
+    const importedResults = (await readResults(database)).filter(
+      ({ status }) => status === 'imported',
+    );
+    await context.activityStore.deleteActivities(
+      importedResults.flatMap(result => result.activities.map(({ id }) => id)),
+    );
+    await resetImport(null);
+  }
+
+  lifecycle.onStop(() => mutex.waitForUnlock());
+
+  return {
+    isRunning: () => mutex.isLocked(),
+    /** The result of the latest import, or null if it has not ended. */
+    readResult,
+
+    importRange: dateRange =>
+      runExclusive(async () => {
+        const range = toTimeRange(dateRange);
+        await resetImport(range);
+        await runImport(range);
+        return readResult();
+      }),
+
+    resumeImport: () =>
+      runExclusive(async () => {
+        const range = await readUnfinishedRange();
+        if (range) await runImport(range);
+      }),
+
+    /** The counts of an import that is waiting to be resumed, or null. */
+    async readInterruptedCounts() {
+      if (mutex.isLocked() || !(await readUnfinishedRange())) return null;
+      return countStatuses(await readResultStatuses(database));
+    },
+
+    discardImport: () => runExclusive(async () => void (await resetImport(null))),
+    /** Deletes the activities that the latest import added. */
+    undoImport: () => runExclusive(undoImport),
+  };
+}

@@ -1,0 +1,31 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+
+const ACCESS_ERROR_CODES = {
+  unavailable: 'health_unavailable',
+  notInstalled: 'health_not_installed',
+  notRequested: 'health_not_connected',
+  denied: 'health_denied',
+};
+
+// These affect every workout alike, so they end an import. Any other error fails one workout.
+const INTERRUPTION_CODES = [
+  ...Object.values(ACCESS_ERROR_CODES),
+  'health_locked',
+  'health_background',
+  'health_rate_limited',
+  'storage_full',
+];
+
+export const isInterruption = error => INTERRUPTION_CODES.includes(error.code);
+
+export function assertReadable({ status }) {
+  const code = ACCESS_ERROR_CODES[status];
+  if (code) throw new LapwingError(code, `health store access status is ${status}`);
+}
+
+/** Returns `{code, details}` for the screens, and reports an error that was not expected. */
+export function describeError(error, reportError) {
+  if (error instanceof LapwingError) return { code: error.code, details: error.details };
+  reportError(error);
+  return { code: 'unexpected', details: {} };
+}

@@ -1,0 +1,78 @@
+// A workout is what `healthStore.readWorkout` resolves; docs/watch.md lists its fields.
+import { getCoveredTimeS } from '../track/averageColumn.js';
+import { normalizePauses, sumPausedTimeS } from '../track/pauses.js';
+import { selectAmounts, sumAmounts } from './workoutSamples.js';
+import { buildWorkoutSeries } from './workoutSeries.js';
+
+const AMOUNT_NAMES = ['distanceM', 'ascentM', 'calories'];
+const MIN_COMPLETE_COVERAGE = 0.8;
+
+/** The parts of `intervals` that lie inside `leg`, in seconds from its start. */
+function clipIntervals(intervals, leg) {
+  return intervals
+    .map(({ startMs, endMs, ...fields }) => ({
+      ...fields,
+      startS: (Math.max(startMs, leg.startMs) - leg.startMs) / 1000,
+      endS: (Math.min(endMs, leg.endMs) - leg.startMs) / 1000,
+    }))
+    .filter(({ startS, endS }) => endS > startS);
+}
+
+function buildLegDraft(workout, leg) {
+  const { startMs, endMs } = leg;
+  const { isIndoor, utcOffsetS, title, notes, deviceName, weatherTempC, samples } = workout;
+  const pauses = normalizePauses(clipIntervals(workout.pauses, leg));
+  const deviceTotals = { ...leg.totals, elapsedS: (endMs - startMs) / 1000 };
+  for (const name of AMOUNT_NAMES) {
+    deviceTotals[name] ??= sumAmounts(selectAmounts(samples[name] ?? [], leg));
+  }
+  return {
+    source: 'health',
+    sourceId: `health:${leg.id}`,
+    sport: leg.sport,
+    subSport: leg.subSport,
+    startTimeMs: startMs,
+    isIndoor,
+    utcOffsetS,
+    title,
+    notes,
+    deviceName,
+    weatherTempC,
+    deviceTotals,
+    pauses,
+    laps: clipIntervals(workout.laps, leg).map(({ startS, endS, distanceM }) => ({
+      startS,
+      elapsedS: endS - startS,
+      distanceM,
+    })),
+    series: buildWorkoutSeries(workout, { startMs, endMs, pauses }),
+  };
+}
+
+/** One ActivityDraft, or one for each leg of a multisport workout. */
+export function buildWorkoutDrafts(workout) {
+  if (workout.legs.length === 0) return [buildLegDraft(workout, workout)];
+  return workout.legs.map((leg, index) =>
+    buildLegDraft(workout, { ...leg, id: `${workout.id}:${index}` }),
+  );
+}
+
+/** Whether a draft has its heart rate and, if it is of a kind that has one, its route. */
+export function isDraftComplete({ sport, subSport, isIndoor, deviceTotals, pauses, series }) {
+  const durationS = deviceTotals.elapsedS - sumPausedTimeS(pauses, 0, deviceTotals.elapsedS);
+  const isCovered = seriesName =>
+    getCoveredTimeS(series, seriesName) >= MIN_COMPLETE_COVERAGE * durationS;
+  const isStationary = isIndoor || sport === 'strength' || subSport === 'pool';
+  return isCovered('hr') && (isStationary || isCovered('lat'));
+}
+
+/** A text that changes when data is added to `workout`. */
+export function buildWorkoutFingerprint({ startMs, endMs, totals, laps, route, samples }) {
+  const counts = [laps, route, ...Object.values(samples)].map(items => items.length);
+  return [
+    startMs,
+    endMs,
+    totals.distanceM ?? sumAmounts(samples.distanceM ?? []),
+    ...counts,
+  ].join();
+}

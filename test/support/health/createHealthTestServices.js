@@ -1,0 +1,36 @@
+import { createFakeHealthStore } from '../../fakes/createFakeHealthStore.js';
+import { createTestServices } from '../createTestServices.js';
+
+/** createTestServices with a fake `healthStore`, its `device`, and shortcuts for the tests. */
+export async function createHealthTestServices({ isConnected = true, ...adapterOverrides } = {}) {
+  const healthStore = createFakeHealthStore();
+  const testServices = await createTestServices({ healthStore, ...adapterOverrides });
+  const subject = {
+    ...testServices,
+    device: healthStore.device,
+    health: testServices.services.health,
+
+    async restartApp() {
+      subject.services = await testServices.restartServices();
+      subject.health = subject.services.health;
+      await subject.health.waitForCheck();
+    },
+
+    /** Saves workouts in the health store and waits for the check that their delivery starts. */
+    async deliverWorkouts(...workouts) {
+      healthStore.device.saveWorkouts(workouts);
+      await subject.health.waitForCheck();
+    },
+
+    async listActivities() {
+      const sql = 'SELECT id FROM activities WHERE deleted = 0 ORDER BY startTimeMs';
+      const rows = await testServices.database.queryRows(sql, []);
+      return Promise.all(rows.map(({ id }) => subject.services.activities.getActivity(id)));
+    },
+
+    listOutcomes: async () =>
+      (await subject.health.listRecentWorkouts()).map(({ outcome }) => outcome),
+  };
+  if (isConnected) await subject.health.connect();
+  return subject;
+}
