@@ -8,7 +8,6 @@ import { segmentsReducers } from './segments/reducers.js';
 import { settingsReducers } from './settings/reducers.js';
 import { subscriptionReducers } from './subscription/reducers.js';
 import { syncReducers } from './sync/reducers.js';
-import { watchReducers } from './watch/reducers.js';
 
 const FEATURE_REDUCERS = [
   analysisReducers,
@@ -21,7 +20,6 @@ const FEATURE_REDUCERS = [
   settingsReducers,
   subscriptionReducers,
   syncReducers,
-  watchReducers,
 ];
 
 const mergeReducers = kind => Object.assign({}, ...FEATURE_REDUCERS.map(feature => feature[kind]));

@@ -1,11 +1,5 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-
-const ACCESS_ERROR_CODES = {
-  unavailable: 'health_unavailable',
-  notInstalled: 'health_not_installed',
-  notRequested: 'health_not_connected',
-  denied: 'health_denied',
-};
+import { ACCESS_ERROR_CODES } from '@lapwing/shared/health/accessStatus.js';
 
 // These affect every workout alike, so they end an import. Any other error fails one workout.
 const INTERRUPTION_CODES = [

@@ -1,0 +1,125 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ButtonRow } from '../../components/Button.jsx';
+import { Card } from '../../components/Card.jsx';
+import { Chip, ChipRow } from '../../components/Chip.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { DateField } from '../../components/form/DateField.jsx';
+import { FieldRow } from '../../components/form/FieldRow.jsx';
+import { IconTile } from '../../components/IconTile.jsx';
+import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { showErrorToast } from '../../components/Toast.jsx';
+import { useDiscardHealthImportMutation } from '../../data/watch/healthApi.js';
+import { ImportCounts } from '../Import/ImportCounts.jsx';
+import { ImportHeading } from '../Import/ImportHeading.jsx';
+import { AccessNotices } from '../Watch/AccessNotices.jsx';
+import { getBlockingError, isStoreMissing } from '../Watch/watchState.js';
+import { PERIODS } from './useRangeForm.js';
+
+const CONTENT_ICONS = { workouts: 'watch', samples: 'sleep' };
+
+function InterruptedImportCard({ counts, onResume }) {
+  const { t } = useTranslation('watch');
+  const [discardImport] = useDiscardHealthImportMutation();
+  return (
+    <Card>
+      <ImportHeading
+        icon="pause"
+        iconColor="warningText"
+        title={t('rangeImport.interrupted.title')}
+        caption={t('rangeImport.interrupted.caption')}
+      />
+      <ImportCounts counts={counts} />
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="tonal"
+          label={t('actions.dismiss')}
+          onPress={() => discardImport().unwrap().catch(showErrorToast)}
+        />
+        <Button isCompact label={t('rangeImport.interrupted.resume')} onPress={onResume} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+function RangeCard({ form, period, choosePeriod }) {
+  const { t } = useTranslation('watch');
+  return (
+    <Card>
+      <ImportHeading
+        icon="heart-pulse"
+        iconColor="dangerText"
+        title={t('rangeImport.heading')}
+        caption={t('rangeImport.caption')}
+      />
+      <View role="radiogroup" aria-label={t('rangeImport.period')}>
+        <ChipRow>
+          {PERIODS.map(option => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`rangeImport.periods.${option}`)}
+              isSelected={option === period}
+              onPress={() => choosePeriod(option)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {period === 'custom' && (
+        <FieldRow>
+          <DateField control={form.control} name="fromDate" label={t('rangeImport.from')} />
+          <DateField control={form.control} name="toDate" label={t('rangeImport.to')} />
+        </FieldRow>
+      )}
+    </Card>
+  );
+}
+
+export function HealthImportStart({
+  title,
+  status,
+  rangeForm,
+  error,
+  isStarting,
+  onStart,
+  onResume,
+}) {
+  const { t } = useTranslation('watch');
+  const { storeName, access, isConnected, interruptedImport } = status;
+  return (
+    <Screen
+      header={<NavigationBar isModal title={title} />}
+      footer={
+        <Button
+          label={t('rangeImport.start')}
+          isLoading={isStarting}
+          isDisabled={isStoreMissing(status)}
+          onPress={rangeForm.form.handleSubmit(range => onStart(range))}
+        />
+      }
+    >
+      <AccessNotices access={access} error={error ?? getBlockingError(status)} />
+      {interruptedImport && (
+        <InterruptedImportCard counts={interruptedImport} onResume={onResume} />
+      )}
+      <RangeCard {...rangeForm} />
+      <SectionLabel title={t('rangeImport.contents')} />
+      <ListCard>
+        {Object.entries(CONTENT_ICONS).map(([key, icon]) => (
+          <ListRow
+            key={key}
+            leading={<IconTile icon={icon} />}
+            title={t(`rangeImport.${key}.title`)}
+            caption={t(`rangeImport.${key}.caption`)}
+          />
+        ))}
+      </ListCard>
+      {!isConnected && <Footnote icon="sync" message={t('rangeImport.automaticHint')} />}
+      <Footnote icon="lock-outline" message={t('privacy', { store: t(`stores.${storeName}`) })} />
+    </Screen>
+  );
+}

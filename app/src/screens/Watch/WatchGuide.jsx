@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../components/IconTile.jsx';
+import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+
+export function WatchGuide({ storeName, store }) {
+  const { t } = useTranslation('watch');
+  const { navigate } = useNavigation();
+  const steps = [
+    { title: t('guide.share.title', { store }), caption: t(`guide.share.${storeName}`) },
+    { title: t('guide.record.title'), caption: t('guide.record.caption') },
+    { title: t('guide.sync.title'), caption: t('guide.sync.caption') },
+  ];
+  return (
+    <>
+      <SectionLabel title={t('guide.title')} />
+      <ListCard>
+        {steps.map((step, index) => (
+          <ListRow
+            key={step.title}
+            leading={<IconTile icon={`numeric-${index + 1}`} />}
+            {...step}
+          />
+        ))}
+        <ListRow
+          leading={<IconTile icon="map-marker-path" color="textSecondary" />}
+          title={t('guide.noRoute.title')}
+          caption={t('guide.noRoute.caption')}
+          onPress={() => navigate('Import')}
+        />
+      </ListCard>
+    </>
+  );
+}

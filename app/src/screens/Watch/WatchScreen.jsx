@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import {
+  useConnectHealthMutation,
+  useGetHealthStatusQuery,
+  useListWatchWorkoutsQuery,
+} from '../../data/watch/healthApi.js';
+import { AccessNotices } from './AccessNotices.jsx';
+import { ImportControls } from './ImportControls.jsx';
+import { RecentWorkouts } from './RecentWorkouts.jsx';
+import { WatchGuide } from './WatchGuide.jsx';
+import { getBlockingError, getWatchState, isStoreMissing } from './watchState.js';
+import { WatchStatusCard } from './WatchStatusCard.jsx';
+
+function WatchContent({ status, store, connectError }) {
+  const { t } = useTranslation('watch');
+  const workoutsQuery = useListWatchWorkoutsQuery();
+  const { storeName, access, isConnected } = status;
+  const error = getBlockingError(status) ?? connectError;
+  return (
+    <>
+      <WatchStatusCard state={getWatchState(status, workoutsQuery.data)} store={store} />
+      <AccessNotices access={access} error={error} />
+      {isConnected && <ImportControls status={status} />}
+      {isConnected && (
+        <RecentWorkouts query={workoutsQuery} storeName={storeName} isBlocked={Boolean(error)} />
+      )}
+      <WatchGuide storeName={storeName} store={store} />
+      <Footnote icon="lock-outline" message={t('privacy', { store })} />
+    </>
+  );
+}
+
+export function WatchScreen({ navigation }) {
+  const { t } = useTranslation('watch');
+  const statusQuery = useGetHealthStatusQuery(undefined, { refetchOnMountOrArgChange: true });
+  const [connect, connectState] = useConnectHealthMutation();
+  const { data: status } = statusQuery;
+  const store = status && t(`stores.${status.storeName}`);
+
+  const mainButton = status?.isConnected ? (
+    <Button
+      variant="tonal"
+      icon="calendar-range"
+      label={t('rangeImport.open')}
+      onPress={() => navigation.navigate('HealthImport')}
+    />
+  ) : (
+    <Button
+      icon="heart-pulse"
+      label={t('connect', { store })}
+      isLoading={connectState.isLoading}
+      onPress={() => connect()}
+    />
+  );
+
+  return (
+    <Screen
+      header={<NavigationBar title={t('title')} />}
+      footer={status && !isStoreMissing(status) && mainButton}
+    >
+      <QueryView query={statusQuery}>
+        {() => <WatchContent status={status} store={store} connectError={connectState.error} />}
+      </QueryView>
+    </Screen>
+  );
+}

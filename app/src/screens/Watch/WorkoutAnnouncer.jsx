@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../../components/Toast.jsx';
+import { useServiceEvent, useServices } from '../../data/dependencies.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { formatCounts } from '../Import/importStatuses.js';
+import { formatWorkout } from './formatWorkout.js';
+
+/** Announces new workouts, and an import by date range that ends off screen. */
+export function WorkoutAnnouncer() {
+  const { t } = useTranslation('watch');
+  const { t: translateImport } = useTranslation('import');
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const { health } = useServices();
+
+  const showNotice = (texts, ...destination) =>
+    showToast({
+      ...texts,
+      tone: 'accent',
+      icon: 'watch',
+      actionLabel: t('notification.view'),
+      onActionPress: () => navigation.navigate(...destination),
+      isQueued: true,
+    });
+
+  function showActivities(activities) {
+    const [activity] = activities;
+    const title = t('notification.title', { count: activities.length });
+    if (activities.length > 1) showNotice({ message: title }, 'Watch');
+    else if (activity) {
+      const message = formatWorkout(activity.title, activity, formatter);
+      showNotice({ title, message }, 'ActivityDetail', { activityId: activity.id });
+    }
+  }
+
+  const announceWorkouts = () => health?.takeAnnouncements().then(showActivities, showErrorToast);
+  useServiceEvent('healthCheckFinished', announceWorkouts);
+  // The check at start can finish before this component mounts.
+  const handleMount = useEffectEvent(announceWorkouts);
+  useEffect(() => void handleMount(), []);
+
+  useServiceEvent('healthImportFinished', counts => {
+    if (navigation.getCurrentRoute().name === 'HealthImport') return;
+    showNotice({ message: formatCounts(counts, translateImport) }, 'HealthImport', {
+      showsResult: true,
+    });
+  });
+
+  return null;
+}
