@@ -1,6 +1,7 @@
 // The mapping between an activity record and its rows.
 import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
 import { getFixTimeMs } from '@lapwing/shared/activity/duplicates.js';
+import { buildListColumns } from './list/listColumns.js';
 
 export const LINK_TABLES = [
   { tableName: 'activity_sources', columnName: 'sourceId', field: 'sourceIds' },
@@ -64,7 +65,8 @@ function copyFields(target, source, fields, convertValue = value => value) {
 export function toActivityRow(record) {
   const row = copyFields({}, record, RECORD_COLUMNS);
   copyFields(row, record, FLAG_COLUMNS, Number);
-  return copyFields(row, describeActivity(record), SUMMARY_COLUMNS);
+  const activity = describeActivity(record);
+  return Object.assign(copyFields(row, activity, SUMMARY_COLUMNS), buildListColumns(activity));
 }
 
 export function toDetailRow(record) {

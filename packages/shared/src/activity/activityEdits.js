@@ -1,6 +1,9 @@
 import { MAX_NOTES_LENGTH, MAX_TAG_COUNT } from '../constants/limits.js';
-import { describeActivity, normalizeUserFields } from './activityRecord.js';
+import { describeActivity, EMPTY_USER_FIELDS, normalizeUserFields } from './activityRecord.js';
 import { normalizeTags } from './tags.js';
+
+// A new record's user fields are versioned moments after its measurement, which is not an edit.
+const MIN_EDIT_DELAY_MS = 1000;
 
 const OVERRIDE_FIELDS = {
   title: 'editedTitle',
@@ -56,6 +59,18 @@ export function mergeUserFields(record, other) {
     merged[field] ??= other[field];
   }
   return normalizeUserFields(merged);
+}
+
+/** When the user last edited `record`, or 0. */
+export const getEditTimeMs = ({ updatedAtMs, measurement }) =>
+  updatedAtMs - measurement.updatedAtMs >= MIN_EDIT_DELAY_MS ? updatedAtMs : 0;
+
+/** Where both have a title or another single value, the one that the user edited last keeps it. */
+export function adoptLaterEdits(record, other) {
+  if (getEditTimeMs(other) <= getEditTimeMs(record)) return record;
+  const merged = mergeUserFields(other, record);
+  const userFields = Object.keys(EMPTY_USER_FIELDS).map(field => [field, merged[field]]);
+  return { ...record, ...Object.fromEntries(userFields) };
 }
 
 /** The factor by which a corrected distance, as after a treadmill run, stretches points and laps. */

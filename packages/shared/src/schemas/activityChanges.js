@@ -9,22 +9,46 @@ import {
   MAX_TITLE_LENGTH,
   MIN_START_TIME_MS,
 } from '../constants/limits.js';
+import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { SPORTS, SUB_SPORTS } from '../constants/sports.js';
 
-/** The fields of an activity that the user can edit. */
-export const activityChangesSchema = z
-  .strictObject({
-    title: z.string().trim().max(MAX_TITLE_LENGTH),
-    sport: z.enum(SPORTS),
-    subSport: z.enum(SUB_SPORTS).nullable(),
-    isIndoor: z.boolean(),
-    notes: z.string().trim().max(MAX_NOTES_LENGTH),
-    tags: z.array(z.string().trim().max(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT),
-    rpe: z.int().min(1).max(10).nullable(),
-    equipmentIds: z.array(z.string().min(1).max(100)).max(100),
-    place: z.string().trim().max(MAX_TITLE_LENGTH).nullable(),
-    startTimeMs: z.int().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS),
-    distanceM: z.number().min(0).max(MAX_DISTANCE_M),
-    durationS: z.int().min(0).max(MAX_DURATION_S),
-  })
-  .partial();
+const MAX_MANUAL_ASCENT_M = 100_000;
+
+const tagsSchema = z
+  .array(z.string().trim().max(MAX_TAG_LENGTH))
+  .max(MAX_TAG_COUNT, 'too_many_tags');
+
+const editableFieldsSchema = z.strictObject({
+  title: z.string().trim().max(MAX_TITLE_LENGTH),
+  sport: z.enum(SPORTS),
+  subSport: z.enum(SUB_SPORTS).nullable(),
+  isIndoor: z.boolean(),
+  notes: z.string().trim().max(MAX_NOTES_LENGTH),
+  tags: tagsSchema,
+  rpe: z.int().min(1).max(10).nullable(),
+  equipmentIds: z.array(z.string().min(1).max(100)).max(100),
+  place: z.string().trim().max(MAX_TITLE_LENGTH).nullable(),
+  startTimeMs: z.int().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS),
+  distanceM: z.number().min(0).max(MAX_DISTANCE_M).nullable(),
+  durationS: z.int().min(0).max(MAX_DURATION_S),
+});
+
+/** The fields that the user can edit. An empty title, place or distance restores the original. */
+export const activityChangesSchema = editableFieldsSchema.partial();
+
+/** An activity entered by hand. `equipmentIds` null links the default equipment. */
+export const manualActivitySchema = activityChangesSchema
+  .required({ sport: true, startTimeMs: true })
+  .extend({
+    durationS: z.int().min(1).max(MAX_DURATION_S),
+    ascentM: z.number().min(0).max(MAX_MANUAL_ASCENT_M).nullish(),
+    avgHr: z.int().min(SERIES_DEFINITIONS.hr.min).max(SERIES_DEFINITIONS.hr.max).nullish(),
+    equipmentIds: editableFieldsSchema.shape.equipmentIds.nullish(),
+  });
+
+/** What can be changed in many activities at once. */
+export const bulkEditSchema = activityChangesSchema
+  .pick({ sport: true, subSport: true })
+  .extend({ addedTags: tagsSchema.default([]), removedTags: z.array(z.string()).default([]) });
+
+export const activityIdsSchema = z.array(z.string());

@@ -4,7 +4,10 @@ import {
   buildTrackOverview,
   MAX_UNREDUCED_POINT_COUNT,
 } from '@lapwing/shared/chart/trackOverview.js';
-import { activityChangesSchema } from '@lapwing/shared/schemas/activityChanges.js';
+import {
+  activityChangesSchema,
+  activityIdsSchema,
+} from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
@@ -12,7 +15,6 @@ import { z } from 'zod';
 import { readBests, readZoneTimes } from '../../repositories/derivedData.js';
 import { readLaps, readSeries, readStoredOverview } from '../../repositories/tracks.js';
 
-const activityIdsSchema = z.array(z.string());
 const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
 const draftsSchema = z.array(z.unknown());
 

@@ -24,7 +24,13 @@ export const ACTIVITIES_SCHEMA = [
     trainingLoad REAL NOT NULL,
     weatherTempC REAL,
     title TEXT NOT NULL,
-    place TEXT
+    place TEXT,
+    localStartMs INTEGER NOT NULL,
+    country TEXT,
+    tagKeys TEXT NOT NULL,
+    titleKey TEXT NOT NULL,
+    placeKey TEXT,
+    searchText TEXT NOT NULL
   )`,
   'CREATE INDEX activities_change ON activities (changeSeq, id)',
   'CREATE INDEX activities_start ON activities (startTimeMs, id)',

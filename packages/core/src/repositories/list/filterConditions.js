@@ -1,0 +1,101 @@
+// A condition is `{sql, params}` on the `activities` table, or null where nothing is restricted.
+// `criteria` is a list filter with its period resolved to `fromDate` and `toDate`, and its search to
+// `searchTerms`: `[{word, equipmentRowIds}]`.
+import { SPORTS, SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { NO_EQUIPMENT_ID, RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js';
+import { buildPlaceholders } from '../../db/statements.js';
+import { encodeTagKeys } from './listColumns.js';
+
+export const NO_EQUIPMENT_SQL = `NOT EXISTS (
+  SELECT 1 FROM activity_equipment link WHERE link.activityId = activities.id
+    AND +link.equipmentId IN (SELECT item.id FROM equipment item WHERE item.deleted = 0))`;
+
+export const createCondition = (sql, ...params) => ({ sql, params });
+
+export function joinConditions(operator, conditions) {
+  const presentConditions = conditions.filter(Boolean);
+  if (presentConditions.length === 0) return null;
+  return {
+    sql: presentConditions.map(({ sql }) => `(${sql})`).join(` ${operator} `),
+    params: presentConditions.flatMap(({ params }) => params),
+  };
+}
+
+const matchValues = (columnSql, values) =>
+  values.length > 0
+    ? createCondition(`${columnSql} IN (${buildPlaceholders(values)})`, ...values)
+    : null;
+
+export const matchDates = ({ fromDate, toDate }) =>
+  joinConditions('AND', [
+    fromDate && createCondition('localStartMs >= ?', Date.parse(fromDate)),
+    toDate && createCondition('localStartMs < ?', Date.parse(toDate) + MILLISECONDS_PER_DAY),
+  ]);
+
+// "Run, Ride, Trail" means trail runs and all rides: a sub-sport narrows only the sports that have it.
+function matchSubSports({ sports, subSports }) {
+  if (subSports.length === 0) return null;
+  const isNarrowed = sport => SUB_SPORTS_BY_SPORT[sport].some(name => subSports.includes(name));
+  return joinConditions('OR', [
+    matchValues('subSport', subSports),
+    matchValues(
+      '+sport',
+      SPORTS.filter(sport => sports.includes(sport) && !isNarrowed(sport)),
+    ),
+  ]);
+}
+
+const matchTags = ({ tags, tagMatch }) =>
+  joinConditions(
+    tagMatch === 'all' ? 'AND' : 'OR',
+    tags.map(tag => createCondition('instr(tagKeys, ?)', encodeTagKeys([tag]))),
+  );
+
+function matchEquipment({ equipmentIds }) {
+  const itemCondition = matchValues(
+    'equipmentId',
+    equipmentIds.filter(id => id !== NO_EQUIPMENT_ID),
+  );
+  return joinConditions('OR', [
+    itemCondition &&
+      createCondition(
+        `+id IN (SELECT activityId FROM equipment_activities WHERE ${itemCondition.sql})`,
+        ...itemCondition.params,
+      ),
+    equipmentIds.includes(NO_EQUIPMENT_ID) && createCondition(NO_EQUIPMENT_SQL),
+  ]);
+}
+
+// The integer row ids are inlined, since words times items could exceed the limit on variables.
+const matchSearchTerm = ({ word, equipmentRowIds }) =>
+  joinConditions('OR', [
+    createCondition('instr(searchText, ?)', word),
+    equipmentRowIds.length > 0 &&
+      createCondition(`+id IN (SELECT activityId FROM equipment item
+        CROSS JOIN activity_equipment ON equipmentId = item.id
+        WHERE item.rowid IN (${equipmentRowIds.map(Number).join(',')}))`),
+  ]);
+
+/** The condition that selects the activities matching `criteria`, cheapest tests first. */
+export function buildFilterCondition(criteria) {
+  return joinConditions('AND', [
+    createCondition('deleted = 0'),
+    matchDates(criteria),
+    matchValues('+sport', criteria.sports),
+    matchSubSports(criteria),
+    matchValues('source', criteria.sources),
+    criteria.isIndoor !== null && createCondition('isIndoor = ?', Number(criteria.isIndoor)),
+    ...RANGE_FIELDS.flatMap(field => [
+      criteria[field].min !== null && createCondition(`${field} >= ?`, criteria[field].min),
+      criteria[field].max !== null && createCondition(`${field} <= ?`, criteria[field].max),
+    ]),
+    joinConditions('OR', [
+      matchValues('place', criteria.places),
+      matchValues('country', criteria.countries),
+    ]),
+    matchTags(criteria),
+    ...criteria.searchTerms.map(matchSearchTerm),
+    matchEquipment(criteria),
+  ]);
+}

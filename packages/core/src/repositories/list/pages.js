@@ -1,0 +1,75 @@
+// The order is the sort value, then the local start time, then the id, all in the sort's direction,
+// with missing values last. The rows that follow a cursor are up to three index ranges: its ties,
+// the remaining values, and the missing ones. Reading them in turn costs the same at any depth.
+import { TEXT_SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
+import { SORT_KEYS_SQL } from '../../db/migrations/001-initial/list.js';
+import { buildFilterCondition, createCondition, joinConditions } from './filterConditions.js';
+
+const NULLABLE_SORT_FIELDS = ['avgSpeedMps', 'ascentM', 'avgHr', 'avgPowerW', 'place'];
+const ID_BEFORE_ALL_ROWS = { asc: '', desc: '\uffee' };
+
+export const ROW_COLUMNS_SQL = `id, source, sport, subSport, isIndoor, title, place, startTimeMs,
+  utcOffsetS, localStartMs, localDate, distanceM, durationS, avgSpeedMps, ascentM, avgHr, avgPowerW,
+  trainingLoad,
+  (SELECT routeOutline FROM activity_details WHERE activityId = activities.id) AS routeOutline`;
+
+export const toListRow = row => Object.assign(row, { isIndoor: Boolean(row.isIndoor) });
+
+/** The `{condition, keySql}` of each range to read; `keySql` is set where the sort value varies. */
+function listRanges({ sort, cursor, isBackward }, operator) {
+  const afterCursorTime =
+    cursor &&
+    createCondition(
+      `localStartMs ${operator}= ? AND (localStartMs <> ? OR +id ${operator} ?)`,
+      cursor.localStartMs,
+      cursor.localStartMs,
+      cursor.id ?? ID_BEFORE_ALL_ROWS[sort.direction],
+    );
+  const keySql = SORT_KEYS_SQL[sort.field];
+  if (!keySql) return [{ condition: afterCursorTime }];
+
+  const isText = TEXT_SORT_FIELDS.includes(sort.field);
+  // Adding 0 converts Android's text. CAST would add an affinity that rules out expression indexes.
+  const compareKey = (keyOperator, value) =>
+    createCondition(`${keySql} ${keyOperator} ${isText ? '?' : '? + 0'}`, value);
+  // A lower bound seeks past the missing values, which IS NOT NULL would scan.
+  const valueRange = { keySql, condition: compareKey('>=', isText ? '' : 0) };
+  const isMissing = createCondition(`${keySql} IS NULL`);
+  const missingRanges = NULLABLE_SORT_FIELDS.includes(sort.field) ? [{ condition: isMissing }] : [];
+  if (!cursor) return isBackward ? [...missingRanges, valueRange] : [valueRange, ...missingRanges];
+
+  const buildTieRange = isTied => ({ condition: joinConditions('AND', [isTied, afterCursorTime]) });
+  if (cursor.sortValue === null)
+    return [buildTieRange(isMissing), ...(isBackward ? [valueRange] : [])];
+
+  return [
+    buildTieRange(compareKey('=', cursor.sortValue)),
+    { keySql, condition: compareKey(operator, cursor.sortValue) },
+    ...(isBackward ? [] : missingRanges),
+  ];
+}
+
+/** Up to `limit` rows after `cursor`, or before it with `isBackward`, always in the list's order. */
+export async function readPage(database, criteria, request) {
+  const { sort, isBackward, limit } = request;
+  const [direction, operator] =
+    (sort.direction === 'asc') === isBackward ? ['DESC', '<'] : ['ASC', '>'];
+  const filterCondition = buildFilterCondition(criteria);
+  const rows = [];
+  for (const { condition, keySql } of listRanges(request, operator)) {
+    const { sql, params } = joinConditions('AND', [condition, filterCondition]);
+    const orderSql = [keySql, 'localStartMs', 'id']
+      .filter(Boolean)
+      .map(term => `${term} ${direction}`);
+    const rangeRows = await database.queryRows(
+      `SELECT ${ROW_COLUMNS_SQL}, ${SORT_KEYS_SQL[sort.field] ?? 'localStartMs'} AS sortValue
+        FROM activities INDEXED BY activities_by_${sort.field}
+        WHERE ${sql} ORDER BY ${orderSql.join(', ')} LIMIT CAST(? AS INTEGER)`,
+      [...params, limit + 1 - rows.length],
+    );
+    rows.push(...rangeRows);
+    if (rows.length > limit) break;
+  }
+  const pageRows = rows.slice(0, limit).map(toListRow);
+  return { rows: isBackward ? pageRows.reverse() : pageRows, hasMore: rows.length > limit };
+}

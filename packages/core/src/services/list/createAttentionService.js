@@ -1,0 +1,96 @@
+import { adoptLaterEdits } from '@lapwing/shared/activity/activityEdits.js';
+import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
+import { suggestSport } from '@lapwing/shared/activity/implausibleSpeed.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { z } from 'zod';
+import { readAttentionItems, readListRows } from '../../repositories/list/attentionItems.js';
+import { dismissalTable } from '../../repositories/list/tables.js';
+
+const MAX_ITEM_COUNT = 99;
+
+const itemIdSchema = z
+  .string()
+  .max(300)
+  .regex(/^(overlap|speed):/);
+
+function assertOverlap(records) {
+  const [first, second] = records.map(describeActivity);
+  const startsBeforeEnd = (a, b) => a.startTimeMs < b.startTimeMs + b.elapsedS * 1000;
+  if (first.id !== second.id && startsBeforeEnd(first, second) && startsBeforeEnd(second, first))
+    return;
+  throw new LapwingError(
+    'no_overlap',
+    `activityIds ${first.id} and ${second.id} are not two overlapping activities`,
+  );
+}
+
+export function createAttentionService(context) {
+  const { database, activityStore, undoRegistry, runExclusive, createVersion, commit } = context;
+
+  async function mergeActivities(activityIds) {
+    // The lower id survives, so two devices that merge the same pair do not delete both.
+    const [survivor, other] = await Promise.all(
+      activityIds.sort().map(activityStore.readLiveRecord),
+    );
+    assertOverlap([survivor, other]);
+    const merged = await activityStore.buildMergedEntry(adoptLaterEdits(survivor, other), other);
+    const changes = [
+      { record: { ...merged.record, ...createVersion(survivor) }, previousRecord: survivor },
+      {
+        record: { ...other, ...createVersion(other), deleted: true, sourceIds: [] },
+        previousRecord: other,
+      },
+    ];
+    await activityStore.writeEntries([{ ...changes[0], track: merged.track }, changes[1]]);
+    const undoId = undoRegistry.registerUndo({
+      undo: () => activityStore.revertChanges(changes),
+      onExpire: () => activityStore.purgeActivities([other.id]),
+    });
+    return { activityId: survivor.id, undoId };
+  }
+
+  return {
+    /** `{items: [{id, reason, activities, suggestedSport}], hasMore}`, newest first. */
+    async listItems() {
+      const foundItems = await readAttentionItems(database, MAX_ITEM_COUNT + 1);
+      const listActivityIds = item => [item.activityId, item.otherActivityId].filter(Boolean);
+      const rows = await readListRows(database, foundItems.flatMap(listActivityIds));
+      const rowsById = new Map(rows.map(row => [row.id, row]));
+      const items = foundItems
+        .sort((a, b) => b.startTimeMs - a.startTimeMs)
+        .slice(0, MAX_ITEM_COUNT)
+        .map(item => {
+          const activities = listActivityIds(item).map(id => rowsById.get(id));
+          const suggestedSport =
+            item.reason === 'speed' ? suggestSport(activities[0].avgSpeedMps) : null;
+          return { id: item.id, reason: item.reason, activities, suggestedSport };
+        });
+      return { items, hasMore: foundItems.length > MAX_ITEM_COUNT };
+    },
+
+    /** Makes one activity of two that overlap in time. Returns `{activityId, undoId}`. */
+    mergeActivities: (activityId, otherActivityId) =>
+      runExclusive(() => mergeActivities([activityId, otherActivityId])),
+
+    /** Hides an item for good. Returns `{undoId}`. */
+    async dismissItem(itemId) {
+      const id = parseInput(itemIdSchema, itemId);
+      const writeDismissal = deleted =>
+        runExclusive(async () => {
+          const [previousRecord] = await dismissalTable.readByIds(database, [id]);
+          const record = {
+            id,
+            reason: id.split(':')[0],
+            deleted,
+            ...createVersion(previousRecord),
+          };
+          await commit(dismissalTable.buildWriteStatements([record]), {
+            topics: [dismissalTable.topic],
+          });
+        });
+      await writeDismissal(false);
+      return { undoId: undoRegistry.registerUndo({ undo: () => writeDismissal(true) }) };
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { foldText, splitSearchWords } from '@lapwing/shared/list/foldText.js';
+import { DEFAULT_FILTER, filterSchema, pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
+import { resolvePeriod } from '@lapwing/shared/list/periods.js';
+import { sumTotals } from '@lapwing/shared/list/sumTotals.js';
+import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import {
+  countByColumn,
+  countTagKeysOfActivities,
+  hasActivities,
+  readEquipmentNames,
+  readMatches,
+  readMonthTotals,
+} from '../../repositories/list/aggregates.js';
+import { readPage } from '../../repositories/list/pages.js';
+import { countFilterChoices, toTagChoices } from './countFilterChoices.js';
+
+export function createListQueries({ database, clock }) {
+  function getToday() {
+    const timeMs = clock.getTimeMs();
+    return toLocalDate(timeMs, clock.getUtcOffsetS(timeMs));
+  }
+
+  async function resolveSearchTerms(search) {
+    const words = splitSearchWords(search);
+    const items = words.length > 0 ? await readEquipmentNames(database) : [];
+    return words.map(word => ({
+      word,
+      equipmentRowIds: items
+        .filter(({ name }) => foldText(name).includes(word))
+        .map(({ rowId }) => rowId),
+    }));
+  }
+
+  const resolveCriteria = async filter => ({
+    ...filter,
+    ...resolvePeriod(filter, getToday()),
+    searchTerms: await resolveSearchTerms(filter.search),
+  });
+
+  const parseCriteria = (filter = {}) => resolveCriteria(parseInput(filterSchema, filter));
+
+  return {
+    /** Returns `{rows, hasMore}`. The last row is the `cursor` of the next page. */
+    async getPage(unvalidatedRequest = {}) {
+      const request = parseInput(pageRequestSchema, unvalidatedRequest);
+      return readPage(database, await resolveCriteria(request.filter), request);
+    },
+
+    /** The totals of all matches and of each month. `isLibraryEmpty` disregards the filter. */
+    async getSummary(filter) {
+      const months = await readMonthTotals(database, await parseCriteria(filter));
+      const isLibraryEmpty = months.length === 0 && !(await hasActivities(database));
+      return { totals: sumTotals(months), months, isLibraryEmpty };
+    },
+
+    getFilterCounts: async filter =>
+      countFilterChoices(database, await parseCriteria(filter), getToday()),
+
+    /** The id and totals of every match, for "Select all". */
+    listMatches: async filter => readMatches(database, await parseCriteria(filter)),
+
+    /** `[{value, count}]` for the tags of `activityIds`, or of all activities. */
+    async listTags(activityIds) {
+      const tagKeyCounts = activityIds
+        ? await countTagKeysOfActivities(database, parseInput(activityIdsSchema, activityIds))
+        : await countByColumn(database, await resolveCriteria(DEFAULT_FILTER), 'tagKeys');
+      return toTagChoices(database, tagKeyCounts);
+    },
+  };
+}

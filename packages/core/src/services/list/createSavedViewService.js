@@ -1,0 +1,48 @@
+import { foldText } from '@lapwing/shared/list/foldText.js';
+import { savedViewSchema } from '@lapwing/shared/list/listQuery.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { v4 as createUuid } from 'uuid';
+import { savedViewTable } from '../../repositories/list/tables.js';
+
+/** A record from a backup or a newer version may hold a filter that this version cannot apply. */
+function toValidViews({ id, name, listFilter, listSort }) {
+  const { data } = savedViewSchema.safeParse({ name, filter: listFilter, sort: listSort });
+  return data ? [{ id, ...data }] : [];
+}
+
+export function createSavedViewService({ database, runExclusive, createVersion, commit }) {
+  const writeRecord = (record, previousRecord) =>
+    commit(savedViewTable.buildWriteStatements([{ ...record, ...createVersion(previousRecord) }]), {
+      topics: [savedViewTable.topic],
+    });
+
+  return {
+    /** `[{id, name, filter, sort}]`, by name. */
+    async listViews() {
+      const views = (await savedViewTable.readAll(database)).flatMap(toValidViews);
+      return views.sort((a, b) => (foldText(a.name) < foldText(b.name) ? -1 : 1));
+    },
+
+    /** Stores `{name, filter, sort}`, in place of any view of that name. Returns its id. */
+    saveView: view =>
+      runExclusive(async () => {
+        const { name, filter, sort } = parseInput(savedViewSchema, view);
+        const records = await savedViewTable.readAll(database);
+        const previousRecord = records.find(
+          record => record.name.toLowerCase() === name.toLowerCase(),
+        );
+        const id = previousRecord?.id ?? createUuid();
+        await writeRecord(
+          { id, name, listFilter: filter, listSort: sort, deleted: false },
+          previousRecord,
+        );
+        return id;
+      }),
+
+    deleteView: viewId =>
+      runExclusive(async () => {
+        const [record] = await savedViewTable.readByIds(database, [String(viewId)]);
+        if (record) await writeRecord({ id: record.id, name: '', deleted: true }, record);
+      }),
+  };
+}
