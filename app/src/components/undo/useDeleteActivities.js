@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDeleteActivitiesMutation } from '../../data/list/activityChangesApi.js';
-import { useFormatter } from '../../i18n/useFormatter.js';
+import { useCountText } from '../../i18n/useCountText.js';
 import { showErrorToast } from '../Toast.jsx';
 import { useUndoToast } from './useUndoToast.js';
 
@@ -10,8 +9,7 @@ import { useUndoToast } from './useUndoToast.js';
  * it succeeded. A toast replaces the one before it, so consecutive deletes share one Undo.
  */
 export function useDeleteActivities() {
-  const { t } = useTranslation('list');
-  const { formatNumber } = useFormatter();
+  const getCountText = useCountText('list');
   const [deleteActivities] = useDeleteActivitiesMutation();
   const showUndoToast = useUndoToast();
   return useCallback(
@@ -21,11 +19,11 @@ export function useDeleteActivities() {
         showErrorToast(error);
         return false;
       }
-      const { undoId, deletedCount: count } = data;
-      const message = t('deleted', { count, countText: formatNumber(count) });
+      const { undoId, deletedCount } = data;
+      const message = getCountText('deleted', deletedCount);
       showUndoToast({ undoId, message, tone: 'neutral', icon: 'trash-can-outline' });
       return true;
     },
-    [deleteActivities, formatNumber, showUndoToast, t],
+    [deleteActivities, getCountText, showUndoToast],
   );
 }

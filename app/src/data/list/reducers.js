@@ -1,1 +1,3 @@
-export const listReducers = { persisted: {}, transient: {} };
+import { listViewSlice } from './listView.js';
+
+export const listReducers = { persisted: { listView: listViewSlice.reducer } };

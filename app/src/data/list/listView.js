@@ -1,0 +1,50 @@
+import {
+  DEFAULT_FILTER,
+  DEFAULT_SORT,
+  filterSchema,
+  TEXT_SORT_FIELDS,
+} from '@lapwing/shared/list/listQuery.js';
+import { bindActionCreators, createSelector, createSlice } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+/** Both directions of a sort field, the usual one first: text from A, numbers from the highest. */
+export const listSortDirections = field =>
+  TEXT_SORT_FIELDS.includes(field) ? ['asc', 'desc'] : ['desc', 'asc'];
+
+export const listViewSlice = createSlice({
+  name: 'listView',
+  initialState: { filter: {}, sort: DEFAULT_SORT },
+  reducers: {
+    changeFilter(state, { payload: changes }) {
+      Object.assign(state.filter, changes);
+    },
+    clearFilter: {
+      // Used as a press handler, whose event must not become the payload.
+      prepare: () => ({ payload: undefined }),
+      reducer: state => ({ ...state, filter: {} }),
+    },
+    /** Replaces the `filter`, the `sort` or both. */
+    setView: (state, { payload: { filter = state.filter, sort = state.sort } }) => ({
+      filter,
+      sort,
+    }),
+  },
+});
+
+// The stored filter holds only what was changed, and may come from another version of the app.
+const selectFilter = createSelector(
+  state => state.listView.filter,
+  filter => filterSchema.safeParse(filter).data ?? DEFAULT_FILTER,
+);
+
+/** The list's `filter` and `sort`, which survive a restart, and the slice's actions. */
+export function useListView() {
+  const dispatch = useDispatch();
+  const actions = useMemo(() => bindActionCreators(listViewSlice.actions, dispatch), [dispatch]);
+  return {
+    filter: useSelector(selectFilter),
+    sort: useSelector(state => state.listView.sort),
+    ...actions,
+  };
+}

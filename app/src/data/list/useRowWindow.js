@@ -1,0 +1,44 @@
+import { getMonthCursor } from '@lapwing/shared/list/periods.js';
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+import { createTopicBatcher } from '../createTopicBatcher.js';
+import { useServiceEvent, useServices } from '../dependencies.js';
+import { createRowWindow } from './createRowWindow.js';
+import { LIST_TOPICS } from './listApi.js';
+
+/**
+ * The state of createRowWindow for `filter` and `sort`, with its actions. A change to the data is
+ * read at once while `isActive`, and otherwise when the list becomes active again.
+ */
+export function useRowWindow({ filter, sort, isActive }) {
+  const { list } = useServices();
+  const [rowWindow] = useState(() => createRowWindow(request => list.getPage(request)));
+  const [batcher] = useState(() => createTopicBatcher(rowWindow.refresh));
+  const isStaleRef = useRef(false);
+
+  useEffect(() => void rowWindow.start({ filter, sort }), [rowWindow, filter, sort]);
+
+  useServiceEvent('change', ({ topics }) => {
+    if (!topics.some(topic => LIST_TOPICS.includes(topic))) return;
+    if (isActive) batcher.addTopics(topics);
+    else isStaleRef.current = true;
+  });
+  useEffect(() => batcher.cancelFlush, [batcher]);
+
+  useEffect(() => {
+    if (!isActive || !isStaleRef.current) return;
+    isStaleRef.current = false;
+    rowWindow.refresh();
+  }, [rowWindow, isActive]);
+
+  const actions = useMemo(
+    () => ({
+      refresh: rowWindow.refresh,
+      setVisibleRows: rowWindow.setVisibleRows,
+      scrollToTop: () => rowWindow.start({ filter, sort }),
+      scrollToMonth: month =>
+        rowWindow.start({ filter, sort }, getMonthCursor(month, sort.direction)),
+    }),
+    [rowWindow, filter, sort],
+  );
+  return { ...useSyncExternalStore(rowWindow.subscribe, rowWindow.getState), ...actions };
+}

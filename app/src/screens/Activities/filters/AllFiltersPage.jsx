@@ -1,0 +1,119 @@
+import { RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { useListView } from '../../../data/list/listView.js';
+import { createStyles } from '../../../theme/createStyles.js';
+import { ChoiceChips } from './ChoiceChips.jsx';
+import { CHOICE_PAGE_FIELDS } from './ChoicePage.jsx';
+import { getPeriodChanges } from './filterChoices.js';
+import { RangeFilter } from './RangeFilter.jsx';
+import { SavedViews } from './SavedViews.jsx';
+import { SportChoices } from './SportChoices.jsx';
+import { useFilterChoices } from './useFilterChoices.js';
+import { useFilterTexts } from './useFilterTexts.js';
+
+const QUICK_PERIODS = ['last30Days', 'thisYear', 'last2Years', 'allTime'];
+const SUGGESTED_CHOICE_COUNT = 6;
+
+/** The most frequent and the chosen of `choices` in one line; `onMorePress` opens the others. */
+function ChoiceLine({ name, choices, onMorePress }) {
+  const { t } = useTranslation('list');
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Text variant="label" color="textSecondary" style={styles.lineLabel}>
+        {t(`filters.pages.${name}`)}
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        <ChoiceChips
+          choices={choices.filter(
+            ({ isSelected }, index) => isSelected || index < SUGGESTED_CHOICE_COUNT,
+          )}
+        />
+        {choices.length === 0 && (
+          <Text variant="small" color="textSecondary">
+            {t('filters.none')}
+          </Text>
+        )}
+      </ScrollView>
+      {onMorePress && (
+        <IconButton
+          icon="chevron-right"
+          variant="plain"
+          color="outline"
+          label={t(`filters.open.${name}`)}
+          onPress={onMorePress}
+        />
+      )}
+    </View>
+  );
+}
+
+export function AllFiltersPage({ onOpenPage, onClose }) {
+  const { t } = useTranslation('list');
+  const { filter, changeFilter } = useListView();
+  const styles = useStyles();
+  const { getPeriodText } = useFilterTexts(filter);
+  const listChoices = useFilterChoices();
+  return (
+    <>
+      <SavedViews onClose={onClose} />
+      <SectionLabel title={t('filters.pages.sport')} />
+      <SportChoices />
+      <View>
+        <SectionLabel
+          title={t('filters.pages.period')}
+          actionLabel={
+            QUICK_PERIODS.includes(filter.period) ? t('filters.chooseDates') : getPeriodText()
+          }
+          onActionPress={() => onOpenPage('period')}
+          style={styles.periodLabel}
+        />
+        <SegmentedControl
+          label={t('filters.pages.period')}
+          options={QUICK_PERIODS.map(value => ({ value, label: t(`periods.${value}`) }))}
+          value={filter.period}
+          onChange={period => changeFilter(getPeriodChanges(period))}
+        />
+        {Object.entries(CHOICE_PAGE_FIELDS).map(([page, fields]) => (
+          <ChoiceLine
+            key={page}
+            name={page}
+            choices={fields.flatMap(field => listChoices(field))}
+            onMorePress={() => onOpenPage(page)}
+          />
+        ))}
+        <ChoiceLine name="isIndoor" choices={listChoices('isIndoor', [false, true])} />
+        <ChoiceLine name="sources" choices={listChoices('sources')} />
+      </View>
+      <View>
+        <SectionLabel title={t('filters.ranges')} />
+        {RANGE_FIELDS.map(field => (
+          <RangeFilter key={field} field={field} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  periodLabel: { marginBottom: -spacing.xxs },
+  line: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  lineLabel: { minWidth: 86, paddingRight: spacing.sm },
+  chips: { gap: spacing.xs, paddingRight: spacing.lg },
+}));

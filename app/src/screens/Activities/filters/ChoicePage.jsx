@@ -1,0 +1,90 @@
+import { foldText } from '@lapwing/shared/list/foldText.js';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState.jsx';
+import { SearchInput } from '../../../components/form/SearchInput.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { ListRow } from '../../../components/ListRow.jsx';
+import { LoadingState } from '../../../components/LoadingState.jsx';
+import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
+import { useGetFilterCountsQuery } from '../../../data/list/listApi.js';
+import { useListView } from '../../../data/list/listView.js';
+import { useFilterChoices } from './useFilterChoices.js';
+
+export const CHOICE_PAGE_FIELDS = {
+  place: ['countries', 'places'],
+  tags: ['tags'],
+  equipment: ['equipmentIds'],
+};
+
+const FIELD_ICONS = { countries: 'earth', places: 'map-marker-outline', tags: 'tag-outline' };
+const FREE_SCROLL_POSITION = { disabled: true };
+
+function renderChoice({ item: { icon, label, countText, isSelected, toggleChoice } }) {
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      icon={icon}
+      title={label}
+      value={countText}
+      hasChevron={false}
+      trailing={
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          size={24}
+          color={isSelected ? 'accentText' : 'outline'}
+        />
+      }
+      onPress={toggleChoice}
+    />
+  );
+}
+
+/** Every place, tag or item of equipment, with a search of its own. */
+export function ChoicePage({ page }) {
+  const { t } = useTranslation('list');
+  const { filter, changeFilter } = useListView();
+  const { isLoading } = useGetFilterCountsQuery(filter);
+  const listChoices = useFilterChoices();
+  const [searchText, setSearchText] = useState('');
+  const searchKey = foldText(searchText).trim();
+  const choices = CHOICE_PAGE_FIELDS[page]
+    .flatMap(field => listChoices(field).map(choice => ({ ...choice, icon: FIELD_ICONS[field] })))
+    .filter(({ label }) => foldText(label).includes(searchKey));
+  return (
+    <>
+      <SearchInput
+        label={t(`filters.find.${page}`)}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {page === 'tags' && (
+        <SegmentedControl
+          label={t('filters.tagMatch.label')}
+          options={['any', 'all'].map(value => ({ value, label: t(`filters.tagMatch.${value}`) }))}
+          value={filter.tagMatch}
+          onChange={tagMatch => changeFilter({ tagMatch })}
+        />
+      )}
+      <FlashList
+        data={choices}
+        renderItem={renderChoice}
+        keyExtractor={choice => choice.key}
+        maintainVisibleContentPosition={FREE_SCROLL_POSITION}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          isLoading ? (
+            <LoadingState />
+          ) : (
+            <EmptyState
+              title={t('filters.noChoices.title')}
+              message={t(`filters.noChoices.${page}`)}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

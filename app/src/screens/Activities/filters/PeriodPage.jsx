@@ -1,0 +1,50 @@
+import { PRESET_PERIODS } from '@lapwing/shared/list/periods.js';
+import { useTranslation } from 'react-i18next';
+import { DateInput } from '../../../components/form/DateField.jsx';
+import { Field } from '../../../components/form/Field.jsx';
+import { FieldRow } from '../../../components/form/FieldRow.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
+import { useListView } from '../../../data/list/listView.js';
+import { getPeriodChanges } from './filterChoices.js';
+import { useFilterChoices } from './useFilterChoices.js';
+
+export function PeriodPage() {
+  const { t } = useTranslation('list');
+  const { filter, changeFilter } = useListView();
+  const listChoices = useFilterChoices();
+  const limitsByField = {
+    fromDate: { maxDate: filter.toDate },
+    toDate: { minDate: filter.fromDate },
+  };
+  const renderDateField = ([field, limits]) => (
+    <Field key={field} label={t(`filters.${field}`)}>
+      <DateInput
+        {...limits}
+        label={t(`filters.${field}`)}
+        value={filter[field]}
+        onChange={date => changeFilter({ period: 'custom', [field]: date })}
+      />
+    </Field>
+  );
+  const presets = listChoices('period', PRESET_PERIODS);
+  return (
+    <>
+      <ListGroup>
+        {presets.map(({ value, countText, isSelected }) => (
+          <ListRow
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            title={t([`longPeriods.${value}`, `periods.${value}`])}
+            value={countText}
+            hasChevron={false}
+            trailing={<Icon name="check" color={isSelected ? 'accentText' : 'transparent'} />}
+            onPress={() => changeFilter(getPeriodChanges(value))}
+          />
+        ))}
+      </ListGroup>
+      <FieldRow>{Object.entries(limitsByField).map(renderDateField)}</FieldRow>
+    </>
+  );
+}

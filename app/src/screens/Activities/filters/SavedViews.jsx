@@ -1,0 +1,103 @@
+import { savedViewSchema } from '@lapwing/shared/list/listQuery.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
+import { TextField } from '../../../components/form/TextField.jsx';
+import { useZodForm } from '../../../components/form/useZodForm.js';
+import { Notice } from '../../../components/Notice.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import {
+  useDeleteSavedViewMutation,
+  useListSavedViewsQuery,
+  useSaveViewMutation,
+} from '../../../data/list/listApi.js';
+import { useListView } from '../../../data/list/listView.js';
+import { getErrorText } from '../../../i18n/getErrorText.js';
+import { spacing } from '../../../theme/tokens.js';
+import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';
+
+const serializeView = ({ filter, sort }) => JSON.stringify([filter, sort.field, sort.direction]);
+
+function SaveViewDialog({ view, onClose }) {
+  const { t } = useTranslation('list');
+  const [saveView, { error, isLoading }] = useSaveViewMutation();
+  const { control, handleSubmit } = useZodForm(savedViewSchema, {
+    defaultValues: { name: '', ...view },
+  });
+  const submitForm = handleSubmit(values =>
+    saveView(values).then(result => result.error || onClose()),
+  );
+  return (
+    <ConfirmDialog
+      isVisible
+      title={t('views.save')}
+      message={t('views.saveMessage')}
+      confirmLabel={t('actions.save')}
+      isLoading={isLoading}
+      onConfirm={submitForm}
+      onCancel={onClose}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('views.name')}
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+      {error && <Notice tone="danger" message={getErrorText(error)} />}
+    </ConfirmDialog>
+  );
+}
+
+function DeleteViewDialog({ view, onClose }) {
+  const { t } = useTranslation('list');
+  const [deleteView, { error }] = useDeleteSavedViewMutation();
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={t('views.deleteTitle', { name: view.name })}
+      message={error ? getErrorText(error) : t('views.deleteMessage')}
+      confirmLabel={t('actions.delete')}
+      onConfirm={() => deleteView(view.id).then(result => result.error || onClose())}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** The saved views as chips. The current filter and sort can be saved, or deleted if they are. */
+export function SavedViews({ onClose }) {
+  const { t } = useTranslation('list');
+  const { filter, sort, setView } = useListView();
+  const { data: views = [] } = useListSavedViewsQuery();
+  const [dialogView, setDialogView] = useState(null);
+  const currentView = views.find(view => serializeView(view) === serializeView({ filter, sort }));
+  const Dialog = dialogView?.id ? DeleteViewDialog : SaveViewDialog;
+  return (
+    <>
+      <SectionLabel
+        title={t('views.title')}
+        actionLabel={t(currentView ? 'views.delete' : 'views.save')}
+        onActionPress={() => setDialogView(currentView ?? { filter, sort })}
+      />
+      <ChipRow isScrollable style={styles.chips}>
+        {views.map(view => (
+          <Chip
+            key={view.id}
+            role="radio"
+            icon="bookmark-outline"
+            label={view.name}
+            isSelected={view === currentView}
+            onPress={() => setView(view)}
+          />
+        ))}
+        <AttentionChip onOpen={onClose} />
+      </ChipRow>
+      {dialogView && <Dialog view={dialogView} onClose={() => setDialogView(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { marginVertical: -spacing.xs } });

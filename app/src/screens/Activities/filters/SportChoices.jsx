@@ -1,0 +1,69 @@
+import { SPORTS } from '@lapwing/shared/constants/sports.js';
+import { useWindowDimensions, View } from 'react-native';
+import { ChipRow } from '../../../components/Chip.jsx';
+import { SportIcon } from '../../../components/SportIcon.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { useListView } from '../../../data/list/listView.js';
+import { createStyles } from '../../../theme/createStyles.js';
+import { ChoiceChips } from './ChoiceChips.jsx';
+import { listSubSports } from './filterChoices.js';
+import { useFilterChoices } from './useFilterChoices.js';
+
+const MIN_TILE_WIDTH = 78;
+
+/** A tile for each sport and, below them, the sub-sports of those that are chosen. */
+export function SportChoices() {
+  const styles = useStyles();
+  const widthStyle = { minWidth: MIN_TILE_WIDTH * useWindowDimensions().fontScale };
+  const listChoices = useFilterChoices();
+  const subSports = listSubSports(useListView().filter.sports);
+  const sportChoices = listChoices('sports', SPORTS);
+  return (
+    <View>
+      <View style={styles.grid}>
+        {sportChoices.map(({ value, label, countText, isSelected, toggleChoice }) => (
+          <Touchable
+            key={value}
+            role="checkbox"
+            aria-checked={isSelected}
+            aria-label={`${label} ${countText}`}
+            onPress={toggleChoice}
+            style={[styles.tile, widthStyle, isSelected && styles.selected]}
+          >
+            <View style={styles.tileTop}>
+              <SportIcon sport={value} />
+              <Text variant="caption" color={isSelected ? 'accentText' : 'textSecondary'}>
+                {countText}
+              </Text>
+            </View>
+            <Text variant="small" weight="bold" color={isSelected ? 'accentText' : 'text'}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {subSports.length > 0 && (
+        <ChipRow style={styles.subSports}>
+          <ChoiceChips choices={listChoices('subSports', subSports)} />
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  tile: {
+    flexBasis: '22%',
+    flexGrow: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selected: { borderColor: colors.accentText, backgroundColor: colors.accentContainer },
+  tileTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  subSports: { marginTop: spacing.xxs },
+}));

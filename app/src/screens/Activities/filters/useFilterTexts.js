@@ -1,0 +1,51 @@
+import { NO_EQUIPMENT_ID } from '@lapwing/shared/list/listQuery.js';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { FIELD_QUANTITIES } from '../rows/describeRow.js';
+
+const TRANSLATED_FIELDS = {
+  sports: 'sports',
+  subSports: 'subSports',
+  sources: 'sources',
+  isIndoor: 'indoor',
+};
+
+/** The functions that put the parts of `filter` into words. */
+export function useFilterTexts(filter) {
+  const { t } = useTranslation('list');
+  const { formatDate, formatNumberInput, formatShortDuration, getUnit } = useFormatter();
+
+  function getChoiceText(field, value) {
+    if (TRANSLATED_FIELDS[field]) return t(`${TRANSLATED_FIELDS[field]}.${value}`);
+    if (field !== 'equipmentIds') return value;
+    if (value === NO_EQUIPMENT_ID) return t('filters.noEquipment');
+    return t('filters.pages.equipment');
+  }
+
+  function formatBound(field, value, hasUnit = true) {
+    if (field === 'durationS') return formatShortDuration(value);
+    const unit = getUnit(FIELD_QUANTITIES[field]);
+    const text = formatNumberInput(unit.fromStored(value), unit.fractionDigits);
+    return hasUnit ? `${text} ${unit.label}` : text;
+  }
+
+  function getRangeText(field, { min, max } = filter[field]) {
+    if (min === null && max === null) return t('range.any');
+    if (max === null) return t('range.atLeast', { min: formatBound(field, min) });
+    if (min === null) return t('range.atMost', { max: formatBound(field, max) });
+    return t('range.between', {
+      min: formatBound(field, min, false),
+      max: formatBound(field, max),
+    });
+  }
+
+  function getPeriodText() {
+    const { period, fromDate, toDate } = filter;
+    const [min, max] = [fromDate, toDate].map(date => date && formatDate(date));
+    if (min && max) return t('range.between', { min, max });
+    if (min || max) return t(min ? 'range.since' : 'range.until', { min, max });
+    return t(`periods.${period}`);
+  }
+
+  return { getChoiceText, getRangeText, getPeriodText };
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Chip } from '../../../components/Chip.jsx';
+import { Header } from '../../../components/Header.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { showErrorToast } from '../../../components/Toast.jsx';
+import { useListView } from '../../../data/list/listView.js';
+import { useCountText } from '../../../i18n/useCountText.js';
+import { spacing } from '../../../theme/tokens.js';
+import { FilterSheet } from '../filters/FilterSheet.jsx';
+import { AddButton } from './AddButton.jsx';
+import { FilterChips } from './FilterChips.jsx';
+import { ListSearch } from './ListSearch.jsx';
+import { ListTotals } from './ListTotals.jsx';
+import { SortButton } from './SortButton.jsx';
+
+const MIN_WIDTH_FOR_PERIOD_CHIP = 360;
+
+function BrowsingTitle({ onPeriodPress, onSelectPress }) {
+  const { t } = useTranslation('list');
+  const { width, fontScale } = useWindowDimensions();
+  const periodText = t(`periods.${useListView().filter.period}`);
+  return (
+    <Header title={t('tabs.Activities')}>
+      {width / fontScale >= MIN_WIDTH_FOR_PERIOD_CHIP && (
+        <Chip
+          label={periodText}
+          aria-label={t('filters.periodLabel', { period: periodText })}
+          trailingIcon="chevron-down"
+          onPress={onPeriodPress}
+        />
+      )}
+      <IconButton
+        icon="checkbox-multiple-marked-circle-outline"
+        label={t('selection.start')}
+        onPress={onSelectPress}
+      />
+      <AddButton />
+    </Header>
+  );
+}
+
+function SelectionTitle({ selection, matchCount }) {
+  const { t } = useTranslation('list');
+  const getCountText = useCountText('list');
+  const { count } = selection.totals;
+  const title = getCountText('selection.title', count);
+  return (
+    <Header title={title}>
+      {count < matchCount ? (
+        <Chip
+          label={t('selection.all')}
+          onPress={() => selection.selectAll().catch(showErrorToast)}
+        />
+      ) : (
+        <Chip label={t('selection.none')} onPress={() => selection.selectRows([])} />
+      )}
+      <IconButton icon="close" label={t('selection.stop')} onPress={selection.stopSelecting} />
+    </Header>
+  );
+}
+
+export function ListHeader({ totals, selection }) {
+  const [filterPage, setFilterPage] = useState(null);
+  return (
+    <>
+      {selection.isSelecting ? (
+        <SelectionTitle selection={selection} matchCount={totals?.count} />
+      ) : (
+        <BrowsingTitle
+          onPeriodPress={() => setFilterPage('period')}
+          onSelectPress={() => selection.selectRows([])}
+        />
+      )}
+      <View style={styles.controls}>
+        {selection.isSelecting ? (
+          <ListTotals totals={selection.totals} matchCount={totals?.count} />
+        ) : (
+          <ListTotals totals={totals} />
+        )}
+        <View style={styles.searchRow}>
+          <ListSearch />
+          <SortButton />
+        </View>
+        <FilterChips onOpenPage={setFilterPage} />
+      </View>
+      {filterPage && <FilterSheet firstPage={filterPage} onClose={() => setFilterPage(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg },
+  searchRow: { flexDirection: 'row', gap: spacing.sm, marginTop: 10, marginBottom: 2 },
+});

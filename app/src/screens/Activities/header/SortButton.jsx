@@ -1,0 +1,80 @@
+import { SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Chip } from '../../../components/Chip.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { listSortDirections, useListView } from '../../../data/list/listView.js';
+import { createStyles } from '../../../theme/createStyles.js';
+
+export function SortButton() {
+  const { t } = useTranslation('list');
+  const styles = useStyles();
+  const { sort, setView } = useListView();
+  const [isOpen, setIsOpen] = useState(false);
+  const getDirectionText = ({ field, direction }) =>
+    t([`sort.${field}.${direction}`, `sort.${direction}`]);
+  const describeSort = option =>
+    t('sort.option', { field: t(`fields.${option.field}`), direction: getDirectionText(option) });
+
+  const renderOption = option => (
+    <Chip
+      key={option.direction}
+      role="radio"
+      label={getDirectionText(option)}
+      aria-label={describeSort(option)}
+      isSelected={option.field === sort.field && option.direction === sort.direction}
+      onPress={() => {
+        setIsOpen(false);
+        setView({ sort: option });
+      }}
+      style={styles.option}
+    />
+  );
+  return (
+    <>
+      <Touchable
+        aria-label={t('sort.label', { sort: describeSort(sort) })}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Icon name={sort.direction === 'asc' ? 'arrow-up' : 'arrow-down'} size={16} />
+        <Text variant="small" weight="semiBold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {t(`fields.${sort.field}`)}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <BottomSheet isVisible title={t('sort.heading')} onClose={() => setIsOpen(false)}>
+          <ListGroup>
+            {SORT_FIELDS.map(field => (
+              <ListRow
+                key={field}
+                title={t(`fields.${field}`)}
+                trailing={listSortDirections(field).map(direction =>
+                  renderOption({ field, direction }),
+                )}
+              />
+            ))}
+          </ListGroup>
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  option: { minWidth: 84 },
+}));

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { Text } from '../../../components/Text.jsx';
+import { useCountText } from '../../../i18n/useCountText.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { createStyles } from '../../../theme/createStyles.js';
+
+/** `totals` is undefined until the summary has loaded. */
+export function MonthHeader({ month, totals, style, ...viewProps }) {
+  const styles = useStyles();
+  const getCountText = useCountText('list');
+  const { formatDate, formatQuantity, formatShortDuration } = useFormatter();
+  const totalTexts = totals
+    ? [
+        getCountText('activityCount', totals.count),
+        totals.distanceM > 0 && formatQuantity('distance', totals.distanceM),
+        formatShortDuration(totals.durationS),
+      ]
+    : [];
+  const monthText = formatDate(month, { style: 'monthYear' });
+  return (
+    <View {...viewProps} style={[styles.header, style]}>
+      <Text role="heading" aria-level={2} variant="label" maxFontSizeMultiplier={1.3}>
+        {monthText}
+      </Text>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="right"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.totals}
+      >
+        {totalTexts.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  header: {
+    height: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    backgroundColor: colors.background,
+  },
+  totals: { flex: 1 },
+}));

@@ -1,0 +1,24 @@
+export const FIELD_QUANTITIES = {
+  distanceM: 'distance',
+  avgSpeedMps: 'speed',
+  ascentM: 'elevation',
+  avgHr: 'heartRate',
+  avgPowerW: 'power',
+};
+
+/** The `{value, unit}` text of a numeric `field` of a list row. */
+export function formatRowValue(formatter, row, field) {
+  if (field === 'durationS') return { value: formatter.formatDuration(row.durationS), unit: '' };
+  if (field === 'trainingLoad')
+    return { value: formatter.formatNumber(row.trainingLoad), unit: '' };
+  return formatter.formatQuantityParts(FIELD_QUANTITIES[field], row[field], { sport: row.sport });
+}
+
+/** `[{field, value, unit}]` for those of distance, duration and heart rate that `row` has. */
+export function listRowMetrics(formatter, row) {
+  return ['distanceM', 'durationS', 'avgHr']
+    .filter(field => row[field] > 0 || field === 'durationS')
+    .map(field => ({ field, ...formatRowValue(formatter, row, field) }));
+}
+
+export const joinValueAndUnit = ({ value, unit }) => (unit ? `${value} ${unit}` : value);

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { useUndoToast } from '../../../components/undo/useUndoToast.js';
+import { useEditActivitiesMutation } from '../../../data/list/activityChangesApi.js';
+import { getErrorText } from '../../../i18n/getErrorText.js';
+import { useCountText } from '../../../i18n/useCountText.js';
+
+/** A sheet that applies `edit` to `activityIds` and offers Undo. A null `edit` disables Apply. */
+export function BulkEditSheet({ activityIds, edit, onDone, ...sheetProps }) {
+  const { t } = useTranslation('list');
+  const getCountText = useCountText('list');
+  const showUndoToast = useUndoToast();
+  const [editActivities, { error, isLoading }] = useEditActivitiesMutation();
+  const applyEdit = async () => {
+    const { data } = await editActivities({ activityIds, edit });
+    if (!data) return;
+    onDone();
+    showUndoToast({
+      undoId: data.undoId,
+      message: getCountText('selection.changed', data.changedCount),
+    });
+  };
+  const footer = (
+    <>
+      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <Button
+        label={t('selection.apply')}
+        isDisabled={!edit}
+        isLoading={isLoading}
+        onPress={applyEdit}
+      />
+    </>
+  );
+  const label = getCountText('activityCount', activityIds.length);
+  return <BottomSheet {...sheetProps} label={label} footer={footer} />;
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteSelectionDialog } from './DeleteSelectionDialog.jsx';
+import { SportSheet } from './SportSheet.jsx';
+import { TagSheet } from './TagSheet.jsx';
+
+// A `Dialog` takes `{isVisible, activityIds, onClose, onDone}`.
+const ACTIONS = [
+  { name: 'tags', icon: 'tag-outline', Dialog: TagSheet },
+  { name: 'sport', icon: 'run', Dialog: SportSheet },
+  { name: 'delete', icon: 'trash-can-outline', color: 'dangerText', Dialog: DeleteSelectionDialog },
+];
+
+/** What can be done with `selection`, as buttons for any layout, and the open `dialog` to render. */
+export function useSelectionActions({ activityIds, stopSelecting }) {
+  const { t } = useTranslation('list');
+  const [openAction, setOpenAction] = useState(null);
+  const closeDialog = () => setOpenAction(null);
+  const finishAction = () => {
+    closeDialog();
+    stopSelecting();
+  };
+  return {
+    actions: ACTIONS.map(action => ({
+      ...action,
+      label: t(`selection.actions.${action.name}`),
+      isDisabled: activityIds.length === 0,
+      onPress: () => setOpenAction(action),
+    })),
+    dialog: openAction && (
+      <openAction.Dialog
+        isVisible
+        activityIds={activityIds}
+        onClose={closeDialog}
+        onDone={finishAction}
+      />
+    ),
+  };
+}

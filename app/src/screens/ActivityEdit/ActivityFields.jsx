@@ -1,0 +1,88 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SportPicker } from '../../components/activity/SportPicker.jsx';
+import { TagInput } from '../../components/activity/TagInput.jsx';
+import { DateTimeField } from '../../components/form/DateField.jsx';
+import { DurationField } from '../../components/form/DurationField.jsx';
+import { Field } from '../../components/form/Field.jsx';
+import { getFieldErrorText } from '../../components/form/fieldErrors.js';
+import { QuantityField } from '../../components/form/QuantityField.jsx';
+import { SwitchField } from '../../components/form/SwitchField.jsx';
+import { TextField } from '../../components/form/TextField.jsx';
+import { EffortField } from './EffortField.jsx';
+
+export function TitleAndSportFields({ control }) {
+  const { t } = useTranslation('list');
+  const { field: sportField } = useController({ control, name: 'sport' });
+  const { field: subSportField } = useController({ control, name: 'subSport' });
+  const changeSport = ({ sport, subSport }) => {
+    sportField.onChange(sport);
+    subSportField.onChange(subSport);
+  };
+  return (
+    <>
+      <TextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        placeholder={t('edit.titlePlaceholder')}
+      />
+      <Field label={t('fields.sport')}>
+        <SportPicker
+          sport={sportField.value}
+          subSport={subSportField.value}
+          onChange={changeSport}
+        />
+      </Field>
+    </>
+  );
+}
+
+/** When, how long, how far and where. `children` follow the distance. */
+export function MeasuredFields({ control, utcOffsetS, distanceHint, children }) {
+  const { t } = useTranslation('list');
+  const sport = useWatch({ control, name: 'sport' });
+  return (
+    <>
+      <DateTimeField
+        control={control}
+        name="startTimeMs"
+        label={t('edit.start')}
+        utcOffsetS={utcOffsetS}
+      />
+      <DurationField control={control} name="durationS" label={t('fields.durationS')} />
+      <QuantityField
+        control={control}
+        name="distanceM"
+        quantity={sport === 'swim' ? 'shortDistance' : 'distance'}
+        label={t('fields.distanceM')}
+        hint={distanceHint}
+      />
+      {children}
+      <TextField
+        control={control}
+        name="place"
+        label={t('fields.place')}
+        placeholder={t('edit.placePlaceholder')}
+      />
+      <SwitchField control={control} name="isIndoor" label={t('indoor.true')} />
+    </>
+  );
+}
+
+export function DescriptionFields({ control }) {
+  const { t } = useTranslation('list');
+  const { field, fieldState } = useController({ control, name: 'tags' });
+  return (
+    <>
+      <TextField control={control} name="notes" label={t('edit.notes')} multiline />
+      <TagInput
+        label={t('edit.tags')}
+        tags={field.value}
+        onChange={field.onChange}
+        errorText={getFieldErrorText(fieldState.error)}
+      />
+      <EffortField control={control} />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
+import { manualActivitySchema } from '@lapwing/shared/schemas/activityChanges.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../components/form/FieldRow.jsx';
+import { FormScreen } from '../../components/form/FormScreen.jsx';
+import { QuantityField } from '../../components/form/QuantityField.jsx';
+import { useZodForm } from '../../components/form/useZodForm.js';
+import { showToast } from '../../components/Toast.jsx';
+import { useAddManualActivityMutation } from '../../data/list/activityChangesApi.js';
+import { DescriptionFields, MeasuredFields, TitleAndSportFields } from './ActivityFields.jsx';
+
+const START_STEP_MS = 5 * 60_000;
+const TOAST_DURATION_MS = 4000;
+
+function createDefaultValues() {
+  const hourAgoMs = Date.now() - SECONDS_PER_HOUR * 1000;
+  return {
+    title: '',
+    sport: 'run',
+    subSport: null,
+    startTimeMs: hourAgoMs - (hourAgoMs % START_STEP_MS),
+    durationS: null,
+    distanceM: null,
+    ascentM: null,
+    avgHr: null,
+    place: '',
+    isIndoor: false,
+    notes: '',
+    tags: [],
+    equipmentIds: null,
+    rpe: null,
+  };
+}
+
+export function ManualEntryScreen({ navigation }) {
+  const { t } = useTranslation('list');
+  const [addManualActivity] = useAddManualActivityMutation();
+  const [defaultValues] = useState(createDefaultValues);
+  const form = useZodForm(manualActivitySchema, { defaultValues });
+  const { control } = form;
+
+  async function saveActivity(values) {
+    const { id, title } = await addManualActivity(values).unwrap();
+    navigation.goBack();
+    // The list's filter or scroll position may hide the new row.
+    showToast({
+      tone: 'success',
+      message: t('edit.added', { title }),
+      actionLabel: t('edit.open'),
+      onActionPress: () => navigation.navigate('ActivityDetail', { activityId: id }),
+      durationMs: TOAST_DURATION_MS,
+    });
+  }
+
+  return (
+    <FormScreen form={form} title={t('edit.manualTitle')} onSubmit={saveActivity}>
+      <TitleAndSportFields control={control} />
+      <MeasuredFields control={control}>
+        <FieldRow>
+          <QuantityField
+            control={control}
+            name="ascentM"
+            quantity="elevation"
+            label={t('fields.ascentM')}
+          />
+          <QuantityField
+            control={control}
+            name="avgHr"
+            quantity="heartRate"
+            isInteger
+            label={t('fields.avgHr')}
+          />
+        </FieldRow>
+      </MeasuredFields>
+      <DescriptionFields control={control} />
+    </FormScreen>
+  );
+}

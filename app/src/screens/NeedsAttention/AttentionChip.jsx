@@ -1,0 +1,28 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip.jsx';
+import { useListAttentionItemsQuery } from '../../data/list/listApi.js';
+
+export function AttentionChip({ isHiddenWhenEmpty = false, onOpen }) {
+  const { t } = useTranslation('list');
+  const navigation = useNavigation();
+  const { data } = useListAttentionItemsQuery(undefined, { skip: !useIsFocused() });
+  const count = data?.items.length ?? 0;
+  if (count === 0 && isHiddenWhenEmpty) return null;
+  const openScreen = () => {
+    onOpen?.();
+    navigation.navigate('NeedsAttention');
+  };
+  return (
+    <Chip
+      icon={count > 0 ? 'alert' : 'check-circle-outline'}
+      iconColor={count > 0 ? 'warningText' : 'successText'}
+      label={
+        count > 0
+          ? t(data?.hasMore ? 'attention.chipOverflow' : 'attention.chip', { count })
+          : t('attention.title')
+      }
+      onPress={openScreen}
+    />
+  );
+}
