@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
-import { Chip, ChipRow } from '../../components/Chip.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { DateField } from '../../components/form/DateField.jsx';
 import { FieldRow } from '../../components/form/FieldRow.jsx';
@@ -11,6 +9,7 @@ import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { showErrorToast } from '../../components/Toast.jsx';
 import { useDiscardHealthImportMutation } from '../../data/watch/healthApi.js';
 import { ImportCounts } from '../Import/ImportCounts.jsx';
@@ -56,19 +55,12 @@ function RangeCard({ form, period, choosePeriod }) {
         title={t('rangeImport.heading')}
         caption={t('rangeImport.caption')}
       />
-      <View role="radiogroup" aria-label={t('rangeImport.period')}>
-        <ChipRow>
-          {PERIODS.map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`rangeImport.periods.${option}`)}
-              isSelected={option === period}
-              onPress={() => choosePeriod(option)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <SegmentedControl
+        label={t('rangeImport.period')}
+        options={PERIODS.map(value => ({ value, label: t(`rangeImport.periods.${value}`) }))}
+        value={period}
+        onChange={choosePeriod}
+      />
       {period === 'custom' && (
         <FieldRow>
           <DateField control={form.control} name="fromDate" label={t('rangeImport.from')} />

@@ -1,3 +1,4 @@
+import { healthSampleSchema } from '@lapwing/shared/schemas/healthSample.js';
 import { buildPlaceholders } from '../db/statements.js';
 import { defineRecordTable } from './recordTable.js';
 
@@ -5,6 +6,7 @@ export const healthSampleTable = defineRecordTable({
   tableName: 'health_samples',
   topic: 'healthSamples',
   columns: { date: 'text', type: 'text', value: 'number' },
+  schema: healthSampleSchema,
 });
 
 export function readHealthSamples(database, { types, fromDate, toDate }) {

@@ -60,3 +60,19 @@ export function findDuplicate(record, candidates) {
   }
   return null;
 }
+
+// After a false start, the real workout begins within a minute and can have the same distance of 0.
+function canMergeRecording(record, candidate) {
+  if (candidate.deleted) return false;
+  if (candidate.measurement.recordingReport)
+    return candidate.sourceIds.includes(record.sourceIds[0]);
+  const { distanceM, durationS } = record.measurement.totals;
+  return distanceM > 0 || candidate.measurement.totals.elapsedS >= durationS / 2;
+}
+
+/** The `candidates` that `record` may duplicate: the user's own entries are never skipped. */
+export function selectCandidates(record, candidates) {
+  if (record.source === 'manual') return record.sourceIds.length > 0 ? candidates : [];
+  if (record.source !== 'recorded') return candidates;
+  return candidates.filter(candidate => canMergeRecording(record, candidate));
+}

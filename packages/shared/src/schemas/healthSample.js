@@ -11,9 +11,11 @@ export const HEALTH_SAMPLE_RANGES = {
 const HEALTH_SAMPLE_TYPES = Object.keys(HEALTH_SAMPLE_RANGES);
 const typeSchema = z.enum(HEALTH_SAMPLE_TYPES);
 
-export const healthSamplesSchema = z.array(
-  z.object({ date: z.iso.date(), type: typeSchema, value: z.number() }),
-);
+export const healthSampleSchema = z.object({
+  date: z.iso.date(),
+  type: typeSchema,
+  value: z.number(),
+});
 
 export const healthSampleQuerySchema = z
   .object({

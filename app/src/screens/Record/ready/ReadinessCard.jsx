@@ -8,6 +8,7 @@ import { TrackMap } from '../../../components/map/TrackMap.jsx';
 import { useGetSensorStatusQuery } from '../../../data/record/recordApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
+import { WatchRow } from '../../Watch/WatchRow.jsx';
 import { GpsBadge } from '../GpsBadge.jsx';
 import { PairedSensorRow, SensorIcon } from '../sensors/SensorRow.jsx';
 
@@ -82,6 +83,7 @@ export function ReadinessCard({ isIndoor, gps, sensorValues, onAccessPress }) {
             <GpsRow gps={gps} onAccessPress={onAccessPress} />
           )}
           <SensorRows sensorValues={sensorValues} />
+          <WatchRow />
         </ListGroup>
       </View>
     </Card>

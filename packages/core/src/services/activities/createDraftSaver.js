@@ -3,9 +3,10 @@ import {
   describeActivity,
   EMPTY_USER_FIELDS,
 } from '@lapwing/shared/activity/activityRecord.js';
-import { findDuplicate } from '@lapwing/shared/activity/duplicates.js';
+import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplicates.js';
 import { summarizeActivity } from '@lapwing/shared/activity/summarizeActivity.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
+import { createAutomaticVersion } from '@lapwing/shared/sync/versions.js';
 import { v4 as createUuid } from 'uuid';
 import { splitIntoBatches } from '../../db/statements.js';
 import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
@@ -24,24 +25,9 @@ const describePlan = ({ status, reason, entry }) => ({
 
 const listWrittenEntries = ({ entry, absorbedEntry }) => [entry, absorbedEntry].filter(Boolean);
 
-// After a false start, the real workout begins within a minute and can have the same distance of 0.
-function canMergeRecording(record, candidate) {
-  if (candidate.deleted) return false;
-  if (candidate.measurement.recordingReport)
-    return candidate.sourceIds.includes(record.sourceIds[0]);
-  const { distanceM, durationS } = record.measurement.totals;
-  return distanceM > 0 || candidate.measurement.totals.elapsedS >= durationS / 2;
-}
-
-function selectCandidates(record, candidates) {
-  if (record.source === 'manual') return record.sourceIds.length > 0 ? candidates : [];
-  if (record.source !== 'recorded') return candidates;
-  return candidates.filter(candidate => canMergeRecording(record, candidate));
-}
-
 /** The single path from an ActivityDraft to a stored activity. */
 export function createDraftSaver(context, { writer, merger }) {
-  const { database, clock, deviceId, createVersion, runExclusive } = context;
+  const { database, clock, createVersion, runExclusive } = context;
   let resolveDefaultEquipment = async activities => activities.map(() => []);
 
   function prepareEntry(unvalidatedDraft) {
@@ -49,7 +35,8 @@ export function createDraftSaver(context, { writer, merger }) {
     const { measurement, track } = summarizeActivity(draft, timeMs => clock.getUtcOffsetS(timeMs));
     const record = createActivityRecord(createUuid(), draft, merger.stampMeasurement(measurement));
     const usesDefaultEquipment = draft.equipmentIds === null;
-    return { record: { ...record, ...createVersion() }, track, usesDefaultEquipment };
+    const { updatedAtMs, updatedBy } = record.measurement;
+    return { record: { ...record, updatedAtMs, updatedBy }, track, usesDefaultEquipment };
   }
 
   async function planCompletion(entry, stored, reason) {
@@ -62,11 +49,10 @@ export function createDraftSaver(context, { writer, merger }) {
       merged.record.equipmentIds = incoming.equipmentIds;
     }
     if (!hasSameFields(merged.record, stored, Object.keys(EMPTY_USER_FIELDS))) {
-      // The smallest step, so that an edit made meanwhile on another device is still the latest.
-      Object.assign(merged.record, { updatedAtMs: stored.updatedAtMs + 1, updatedBy: deviceId });
+      Object.assign(merged.record, createAutomaticVersion(stored));
     }
     const isUnchanged =
-      !merged.track && hasSameFields(merged.record, stored, ['updatedAtMs', 'sourceIds']);
+      !merged.track && hasSameFields(merged.record, stored, ['updatedBy', 'sourceIds']);
     return { status: 'skipped', reason, record: merged.record, entry: isUnchanged ? null : merged };
   }
 
@@ -85,7 +71,12 @@ export function createDraftSaver(context, { writer, merger }) {
         ? []
         : record.equipmentIds;
     const entry = { record: { ...record, equipmentIds }, track };
-    const deletedRecord = { ...previousRecord, ...createVersion(previousRecord), deleted: true };
+    const deletedRecord = {
+      ...previousRecord,
+      ...createVersion(previousRecord),
+      deleted: true,
+      sourceIds: [],
+    };
     return {
       ...(await planCompletion(entry, duplicate.record, duplicate.reason)),
       absorbedEntry: { record: deletedRecord, previousRecord },

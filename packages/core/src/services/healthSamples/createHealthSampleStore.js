@@ -1,7 +1,7 @@
 import { hasPlausibleValue } from '@lapwing/shared/health/dailySamples.js';
 import {
   healthSampleQuerySchema,
-  healthSamplesSchema,
+  healthSampleSchema,
 } from '@lapwing/shared/schemas/healthSample.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { healthSampleTable, readHealthSamples } from '../../repositories/healthSamples.js';
@@ -23,7 +23,7 @@ export function createHealthSampleStore(runtime) {
   }
 
   async function writeSamples(samples, isKept) {
-    const validSamples = parseInput(healthSamplesSchema, samples).filter(hasPlausibleValue);
+    const validSamples = parseInput(healthSampleSchema.array(), samples).filter(hasPlausibleValue);
     const samplesById = new Map(validSamples.map(toEntry));
     const storedRecords = await healthSampleTable.readByIds(database, [...samplesById.keys()]);
     const storedById = new Map(storedRecords.map(record => [record.id, record]));

@@ -97,6 +97,7 @@ export function createRangeImporter(context) {
     );
     await context.activityStore.deleteActivities(
       importedResults.flatMap(result => result.activities.map(({ id }) => id)),
+      { clearsSourceIds: true },
     );
     await resetImport(null);
   }
