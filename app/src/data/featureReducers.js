@@ -1,7 +1,6 @@
 import { analysisReducers } from './analysis/reducers.js';
 import { backupReducers } from './backup/reducers.js';
 import { detailReducers } from './detail/reducers.js';
-import { equipmentReducers } from './equipment/reducers.js';
 import { listReducers } from './list/reducers.js';
 import { recordReducers } from './record/reducers.js';
 import { segmentsReducers } from './segments/reducers.js';
@@ -13,7 +12,6 @@ const FEATURE_REDUCERS = [
   analysisReducers,
   backupReducers,
   detailReducers,
-  equipmentReducers,
   listReducers,
   recordReducers,
   segmentsReducers,

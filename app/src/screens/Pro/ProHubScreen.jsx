@@ -5,8 +5,11 @@ import { Header } from '../../components/Header.jsx';
 import { ListCard } from '../../components/ListRow.jsx';
 import { Logo } from '../../components/Logo.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { useAttentionEntries } from '../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
+import { EquipmentCard } from '../Equipment/EquipmentCard.jsx';
 import { ProFeatureRow } from './ProFeatureRow.jsx';
 import { ReadOnlyNotice } from './ReadOnlyNotice.jsx';
 
@@ -29,6 +32,7 @@ function PlanBanner() {
 
 export function ProHubScreen({ navigation }) {
   const { t } = useTranslation('subscription');
+  const attentionEntries = useAttentionEntries();
   return (
     <Screen header={<Header title={t('tabs.Pro')} />}>
       <PlanBanner />
@@ -42,6 +46,10 @@ export function ProHubScreen({ navigation }) {
           />
         ))}
       </ListCard>
+      {attentionEntries.length > 0 && <SectionLabel title={t('equipment:list.attention')} />}
+      {attentionEntries.map(entry => (
+        <EquipmentCard key={entry.item.id} entry={entry} />
+      ))}
       <Footnote isCentered message={t('hub.manage')} />
     </Screen>
   );

@@ -70,6 +70,12 @@ const UNITS_BY_QUANTITY = {
   power: defineUnits(createLinearUnit('watt', 1)),
   energy: defineUnits(createLinearUnit('kcal', 1)),
   hours: defineUnits(createLinearUnit('h', SECONDS_PER_HOUR, 1)),
+  // The usage and limits of equipment are stored in kilometres and hours.
+  usageDistance: defineUnits(
+    createLinearUnit('km', 1, 1),
+    createLinearUnit('mi', METRES_PER_MILE / METRES_PER_KILOMETRE, 1),
+  ),
+  usageTime: defineUnits(createLinearUnit('h', 1, 1)),
 };
 
 const ON_FOOT_QUANTITIES = { speed: 'pace', cadence: 'stepRate' };

@@ -20,6 +20,15 @@ export const listItemSports = ({ sport, defaultFor }) => [
   ...new Set([sport, ...defaultFor.map(kind => parseActivityKind(kind).sport)]),
 ];
 
+const RELATED_SPORTS_BY_TYPE = { shoe: ['run', 'walk', 'hike'], other: SPORTS };
+
+/** The sports in which `item` is likely to be used. */
+export const listCandidateSports = item =>
+  SPORTS.filter(
+    sport =>
+      listItemSports(item).includes(sport) || RELATED_SPORTS_BY_TYPE[item.type]?.includes(sport),
+  );
+
 const isInServiceAt = ({ startDate, retiredAtMs }, { localDate, startTimeMs }) =>
   startDate <= localDate && startTimeMs < (retiredAtMs ?? Infinity);
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundOrNull } from '../calc/rounding.js';
 import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '../constants/limits.js';
 import { SPORTS } from '../constants/sports.js';
 import { ACTIVITY_KINDS } from './defaultEquipment.js';
@@ -12,9 +13,15 @@ const MAX_PRICE = 1_000_000_000;
 const MAX_INTERVAL_MONTHS = 120;
 const MAX_ITEM_COUNT = 100;
 
-export const idSchema = z.string().min(1).max(100);
+const idSchema = z.string().min(1).max(100);
 export const timeMsSchema = z.int().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS);
-export const limitKmSchema = z.number().positive().max(MAX_USAGE_KM).nullable();
+// Rounding to the millimetre removes the binary error of a limit converted from miles.
+export const limitKmSchema = z
+  .number()
+  .overwrite(limitKm => roundOrNull(limitKm, 6))
+  .positive()
+  .max(MAX_USAGE_KM)
+  .nullable();
 const limitHSchema = z.number().positive().max(MAX_USAGE_H).nullable();
 const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 const priceSchema = z.number().min(0).max(MAX_PRICE).nullable();
@@ -67,7 +74,7 @@ export const replacementSchema = z.strictObject({
 export const moveSchema = z.strictObject({
   placements: z
     .array(z.strictObject({ partId: idSchema, bikeId: idSchema.nullable() }))
-    .min(1)
+    .min(1, 'equipment_no_parts')
     .max(MAX_ITEM_COUNT)
     .refine(
       placements => new Set(placements.map(({ partId }) => partId)).size === placements.length,

@@ -1,3 +1,6 @@
+import { roundOrNull } from '../calc/rounding.js';
+import { getUnit } from '../calc/units.js';
+
 const definePartType = (partGroup, countsIndoor, limitsKm, limitsMi) => ({
   sport: 'ride',
   partGroup,
@@ -31,6 +34,11 @@ export const EQUIPMENT_TYPE_DEFINITIONS = {
 export const EQUIPMENT_TYPES = Object.keys(EQUIPMENT_TYPE_DEFINITIONS);
 
 export const PART_GROUPS = ['drivetrain', 'wheelsAndBrakes', 'other'];
+
+export const listSuggestedLimitsKm = (type, unitSystem) =>
+  EQUIPMENT_TYPE_DEFINITIONS[type].suggestedLimits[unitSystem].map(limit =>
+    roundOrNull(getUnit('usageDistance', unitSystem).toStored(limit), 6),
+  );
 
 export const getPartGroup = ({ type }) => EQUIPMENT_TYPE_DEFINITIONS[type].partGroup;
 

@@ -3,6 +3,19 @@ import { compareUrgency } from './wear.js';
 
 export const listParts = (items, bike) => items.filter(item => item.bikeId === bike.id);
 
+export const listActiveBikes = items =>
+  items
+    .filter(item => item.type === 'bike' && !item.retired)
+    .sort((a, b) => (`${a.startDate} ${a.name}` < `${b.startDate} ${b.name}` ? -1 : 1));
+
+/** The mean fraction of the limit over the `parts` that have one, or null if none has. */
+export function computeMeanWear(parts) {
+  const fractions = parts.flatMap(({ wear }) => (wear ? Math.min(wear.fraction, 1) : []));
+  return fractions.length > 0
+    ? fractions.reduce((sum, value) => sum + value) / fractions.length
+    : null;
+}
+
 /**
  * The replacements and services that lie ahead for `item` and its parts, the most urgent first:
  * `{id, item, reminder, status, wear, dueAtMs}`, where `reminder` is null for a replacement.

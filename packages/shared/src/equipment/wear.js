@@ -3,7 +3,7 @@ import { MILLISECONDS_PER_DAY } from '../constants/time.js';
 export const WARNING_FRACTION = 0.9;
 
 /** In order of urgency. For a reminder, "replace" means that the service is due. */
-export const WEAR_STATUSES = ['fine', 'warning', 'replace'];
+const WEAR_STATUSES = ['fine', 'warning', 'replace'];
 
 // Distances are stored to the centimetre, so whole miles can sum to just short of a limit in miles.
 const TOLERANCES = { distance: 0.0005, time: 1e-9, days: 0 };
@@ -11,10 +11,10 @@ const TOLERANCES = { distance: 0.0005, time: 1e-9, days: 0 };
 const MAX_PERCENTS = { fine: 89, warning: 99, replace: Infinity };
 const MAX_FORECAST_MS = 5 * 365 * MILLISECONDS_PER_DAY;
 
-/** The fields that hold each measure, in kilometres and hours. */
+/** The fields of an item that hold each measure, and its quantity for getUnit. */
 export const MEASURE_FIELDS = {
-  distance: { used: 'usedKm', limit: 'limitKm', initial: 'initialKm', weekly: 'weeklyKm' },
-  time: { used: 'usedH', limit: 'limitH', initial: 'initialH', weekly: 'weeklyH' },
+  distance: { used: 'usedKm', limit: 'limitKm', weekly: 'weeklyKm', quantity: 'usageDistance' },
+  time: { used: 'usedH', limit: 'limitH', weekly: 'weeklyH', quantity: 'usageTime' },
 };
 
 export function getGaugeStatus({ measure, used, limit }) {

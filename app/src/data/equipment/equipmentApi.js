@@ -1,0 +1,66 @@
+import { groupItems } from '@lapwing/shared/equipment/maintenance.js';
+import { useMemo } from 'react';
+import { api } from '../api.js';
+import { useEntitlement } from '../subscription/useEntitlement.js';
+
+const NO_ITEMS = [];
+
+const equipmentApi = api.injectEndpoints({
+  endpoints(build) {
+    // The entitlement topic also fires on each return to the foreground, when dates have moved on.
+    const defineQuery = methodName =>
+      build.query({
+        query: argument => [`equipment.${methodName}`, argument],
+        providesTags: ['activities', 'equipment', 'entitlement'],
+      });
+    return {
+      listEquipment: defineQuery('listEquipment'),
+      getEquipment: defineQuery('getEquipment'),
+      getDefaultEquipmentIds: defineQuery('getDefaultEquipmentIds'),
+      countPastActivities: defineQuery('countPastActivities'),
+      countMissingEquipment: defineQuery('countMissingEquipment'),
+      listMissingEquipment: defineQuery('listMissingEquipment'),
+      changeEquipment: build.mutation({
+        query: ([methodName, ...args]) => [`equipment.${methodName}`, ...args],
+      }),
+    };
+  },
+});
+
+export const {
+  useCountPastActivitiesQuery,
+  useGetEquipmentQuery,
+  useListEquipmentQuery,
+  useListMissingEquipmentQuery,
+} = equipmentApi;
+
+/** Returns `changeEquipment(methodName, ...args)`, which calls the equipment service. */
+export function useChangeEquipment() {
+  const [runMutation] = equipmentApi.useChangeEquipmentMutation();
+  return (...call) => runMutation(call).unwrap();
+}
+
+/** Every item, for the screens outside Pro: none for a user who has never subscribed. */
+export function useEquipmentItems() {
+  const skip = useEntitlement().status === 'none';
+  return useListEquipmentQuery(undefined, { skip }).currentData ?? NO_ITEMS;
+}
+
+/** The entries of groupItems that are worn or have a service due. */
+export function useAttentionEntries() {
+  const items = useEquipmentItems();
+  return useMemo(() => groupItems(items).attention, [items]);
+}
+
+/** The items with `equipmentIds` or, if that is null, the defaults of `{sport, isIndoor, startTimeMs?}`. */
+export function useSelectedItems(equipmentIds, activity) {
+  const items = useEquipmentItems();
+  const skip = equipmentIds !== null || items.length === 0;
+  const { data: defaultIds } = equipmentApi.useGetDefaultEquipmentIdsQuery(activity, { skip });
+  return items.filter(item => (equipmentIds ?? defaultIds)?.includes(item.id));
+}
+
+export function useMissingEquipmentCount() {
+  const skip = !useEntitlement().canEdit;
+  return equipmentApi.useCountMissingEquipmentQuery(undefined, { skip }).currentData ?? 0;
+}

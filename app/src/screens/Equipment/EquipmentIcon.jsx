@@ -1,0 +1,20 @@
+import { IconTile } from '../../components/IconTile.jsx';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+
+export const TYPE_ICONS = {
+  shoe: 'shoe-sneaker',
+  bike: 'bike',
+  chain: 'link-variant',
+  cassette: 'cog',
+  chainring: 'decagram-outline',
+  tyre: 'tire',
+  brakePads: 'car-brake-worn-linings',
+  wheel: 'circle-double',
+  other: 'toolbox-outline',
+};
+
+export function EquipmentIcon({ item, size }) {
+  const { colors } = useTheme();
+  const color = item.retired ? colors.textSecondary : colors.sports[item.sport];
+  return <IconTile icon={TYPE_ICONS[item.type]} color={color} size={size} />;
+}

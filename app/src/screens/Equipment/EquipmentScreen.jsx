@@ -1,0 +1,85 @@
+import { groupItems } from '@lapwing/shared/equipment/maintenance.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Header } from '../../components/Header.jsx';
+import { IconButton } from '../../components/IconButton.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { useListEquipmentQuery } from '../../data/equipment/equipmentApi.js';
+import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { ReadOnlyNotice } from '../Pro/ReadOnlyNotice.jsx';
+import { EquipmentCard } from './EquipmentCard.jsx';
+
+function Section({ entries, isCollapsed = false, ...labelProps }) {
+  if (entries.length === 0) return null;
+  return (
+    <>
+      <SectionLabel {...labelProps} />
+      {!isCollapsed && entries.map(entry => <EquipmentCard key={entry.item.id} entry={entry} />)}
+    </>
+  );
+}
+
+function EquipmentSections({ items }) {
+  const { t } = useTranslation('equipment');
+  const [showsRetired, setShowsRetired] = useState(false);
+  const { attention, fine, retired } = groupItems(items);
+  return (
+    <>
+      <Section
+        entries={attention}
+        title={t('list.attention')}
+        caption={t('itemCount', { count: attention.length })}
+      />
+      <Section entries={fine} title={t('list.fine')} />
+      <Section
+        entries={retired}
+        isCollapsed={!showsRetired}
+        title={t('status.retired')}
+        actionLabel={t(showsRetired ? 'list.hideRetired' : 'list.showRetired', {
+          count: retired.length,
+        })}
+        onActionPress={() => setShowsRetired(!showsRetired)}
+      />
+    </>
+  );
+}
+
+export function EquipmentScreen({ navigation }) {
+  const { t } = useTranslation('equipment');
+  const { canEdit } = useEntitlement();
+  const query = useListEquipmentQuery();
+  const addProps = {
+    icon: 'plus',
+    label: t('form.addTitle'),
+    onPress: () => navigation.navigate('EquipmentForm'),
+  };
+  return (
+    <Screen
+      header={
+        <Header hasBackButton title={t('title')}>
+          {canEdit && <IconButton variant="primary" {...addProps} />}
+        </Header>
+      }
+    >
+      <ReadOnlyNotice />
+      <QueryView
+        query={query}
+        empty={
+          <EmptyState
+            icon="shoe-sneaker"
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          >
+            {canEdit && <Button {...addProps} label={t('list.addFirst')} />}
+          </EmptyState>
+        }
+      >
+        {items => <EquipmentSections items={items} />}
+      </QueryView>
+    </Screen>
+  );
+}

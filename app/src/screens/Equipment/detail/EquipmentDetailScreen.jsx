@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { NavigationBar } from '../../../components/NavigationBar.jsx';
+import { QueryView } from '../../../components/QueryView.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { useEquipmentItems, useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
+import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { spacing } from '../../../theme/tokens.js';
+import { ReadOnlyNotice } from '../../Pro/ReadOnlyNotice.jsx';
+import { BikeOverview } from './BikeOverview.jsx';
+import { BikeSwitcher } from './BikeSwitcher.jsx';
+import { DeleteItemButton } from './DeleteItemButton.jsx';
+import { HistorySection } from './HistorySection.jsx';
+import { ItemActions } from './ItemActions.jsx';
+import { ItemFacts } from './ItemFacts.jsx';
+import { PredecessorsSection } from './PredecessorsSection.jsx';
+import { RemindersSection } from './RemindersSection.jsx';
+import { WearOverview } from './WearOverview.jsx';
+
+function ItemTitle({ item }) {
+  const { t } = useTranslation('equipment');
+  const { formatDate } = useFormatter();
+  const bike = useEquipmentItems().find(({ id }) => id === item.bikeId);
+  const values = {
+    start: formatDate(item.startDate),
+    end: formatDate(item.retiredAtMs),
+    bikeName: bike?.name,
+  };
+  const activeKey = bike ? 'detail.onBike' : 'detail.since';
+  return (
+    <View style={styles.title}>
+      <Text role="heading" variant="headline" style={styles.name}>
+        {item.name}
+      </Text>
+      <Text variant="small" color="textSecondary" style={styles.name}>
+        {t(item.retired ? 'detail.period' : activeKey, values)}
+      </Text>
+    </View>
+  );
+}
+
+function ItemDetail({ item }) {
+  const { canEdit } = useEntitlement();
+  const isBike = item.type === 'bike';
+  return (
+    <>
+      {isBike && <BikeSwitcher bikeId={item.id} />}
+      <ItemTitle item={item} />
+      {isBike && <BikeOverview bike={item} />}
+      {(!isBike || item.wear !== null || item.activityCount > 0) && (
+        <Card>
+          <WearOverview item={item} />
+        </Card>
+      )}
+      {canEdit && !isBike && <ItemActions item={item} />}
+      <RemindersSection item={item} />
+      <ItemFacts item={item} />
+      <PredecessorsSection item={item} />
+      <HistorySection item={item} />
+      {canEdit && isBike && <ItemActions item={item} />}
+      {canEdit && <DeleteItemButton item={item} />}
+    </>
+  );
+}
+
+export function EquipmentDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('equipment');
+  const { canEdit } = useEntitlement();
+  const { equipmentId } = route.params;
+  const query = useGetEquipmentQuery(equipmentId);
+  return (
+    <Screen
+      header={
+        <NavigationBar title={t(query.data?.type === 'bike' ? 'bike.title' : 'title')}>
+          {canEdit && query.isSuccess && (
+            <IconButton
+              icon="pencil-outline"
+              label={t('actions.edit')}
+              onPress={() => navigation.navigate('EquipmentForm', { equipmentId })}
+            />
+          )}
+        </NavigationBar>
+      }
+    >
+      <ReadOnlyNotice />
+      <QueryView query={query}>{item => <ItemDetail item={item} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  name: { flexShrink: 1 },
+});

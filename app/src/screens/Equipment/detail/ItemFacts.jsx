@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow } from '../../../components/ListRow.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { getCountContext, useWearText } from '../useWearText.js';
+import { PastActivitiesOffer } from './PastActivitiesOffer.jsx';
+
+const SMALL_COST = 0.1;
+
+export function ItemFacts({ item }) {
+  const { t } = useTranslation('equipment');
+  const navigation = useNavigation();
+  const { formatNumber, getUnit } = useFormatter();
+  const { formatAmount, formatUsage } = useWearText();
+  const distanceUnit = getUnit('usageDistance');
+  const cost = item.costPerKm * distanceUnit.toStored(1);
+  const formatMeasure = (measure, used, limit) =>
+    limit === null
+      ? formatAmount(measure, used)
+      : formatUsage({ ...item, wear: { measure, limit } });
+  const showActivities = () =>
+    navigation.navigate('Activities', { filter: { equipmentIds: [item.id] } });
+  return (
+    <>
+      <SectionLabel title={t('detail.facts')} />
+      <ListCard>
+        <ListRow
+          title={t('tabs.Activities')}
+          value={t('activityCount', { count: item.activityCount, context: getCountContext(item) })}
+          onPress={item.activityCount > 0 ? showActivities : undefined}
+        />
+        <PastActivitiesOffer item={item} />
+        <ListRow
+          title={t('detail.distance')}
+          value={formatMeasure('distance', item.usedKm, item.limitKm)}
+        />
+        <ListRow
+          title={t('detail.movingTime')}
+          value={formatMeasure('time', item.usedH, item.limitH)}
+        />
+        {item.costPerKm !== null && (
+          <ListRow
+            title={t('detail.cost', { unit: distanceUnit.label })}
+            value={formatNumber(cost, { fractionDigits: cost < SMALL_COST ? 3 : 2 })}
+          />
+        )}
+        {item.notes !== '' && <ListRow title={t('form.notes')} caption={item.notes} />}
+      </ListCard>
+    </>
+  );
+}

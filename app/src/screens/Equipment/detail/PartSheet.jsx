@@ -1,0 +1,50 @@
+import { getPartGroup } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Chip } from '../../../components/Chip.jsx';
+import { ListGroup } from '../../../components/ListRow.jsx';
+import { QueryView } from '../../../components/QueryView.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
+import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { HistoryRows } from './HistoryRows.jsx';
+import { ItemActions } from './ItemActions.jsx';
+import { WearOverview } from './WearOverview.jsx';
+
+const EVENT_COUNT = 3;
+
+export function PartSheet({ bike, part, onClose }) {
+  const { t } = useTranslation('equipment');
+  const navigation = useNavigation();
+  const { canEdit } = useEntitlement();
+  const query = useGetEquipmentQuery(part.id);
+  const openDetail = () => {
+    onClose();
+    navigation.push('EquipmentDetail', { equipmentId: part.id });
+  };
+  return (
+    <BottomSheet
+      isVisible
+      label={`${bike.name} · ${t(`partGroups.${getPartGroup(part)}`)}`}
+      title={part.name}
+      headerAction={
+        <Chip label={t('detail.facts')} trailingIcon="chevron-right" onPress={openDetail} />
+      }
+      footer={canEdit && <ItemActions item={part} onAction={onClose} />}
+      onClose={onClose}
+    >
+      <QueryView query={query}>
+        {item => (
+          <>
+            <WearOverview item={item} />
+            <SectionLabel title={t('history.title')} />
+            <ListGroup>
+              <HistoryRows item={item} eventCount={EVENT_COUNT} />
+            </ListGroup>
+          </>
+        )}
+      </QueryView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow } from '../../../components/ListRow.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { getLeadingMeasure, useWearText } from '../useWearText.js';
+
+export function PredecessorsSection({ item }) {
+  const { t } = useTranslation('equipment');
+  const navigation = useNavigation();
+  const { formatDate } = useFormatter();
+  const { formatAmount } = useWearText();
+  const { predecessors } = item;
+  if (predecessors.length === 0) return null;
+  const measure = getLeadingMeasure(item);
+  const amounts = predecessors.map(predecessor => predecessor[MEASURE_FIELDS[measure].used]);
+  const meanAmount = amounts.reduce((sum, amount) => sum + amount) / amounts.length;
+  const formatLifetime = amount => formatAmount(measure, amount, { isWhole: true });
+  return (
+    <>
+      <SectionLabel
+        title={t('predecessors.title')}
+        caption={t('predecessors.average', {
+          count: amounts.length,
+          amount: formatLifetime(meanAmount),
+        })}
+      />
+      <ListCard>
+        {predecessors.map(({ id, name, startDate, retiredAtMs }, index) => (
+          <ListRow
+            key={id}
+            icon="archive-outline"
+            title={name}
+            caption={t('detail.period', {
+              start: formatDate(startDate),
+              end: formatDate(retiredAtMs),
+            })}
+            value={formatLifetime(amounts[index])}
+            onPress={() => navigation.push('EquipmentDetail', { equipmentId: id })}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

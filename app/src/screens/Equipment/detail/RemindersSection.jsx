@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { Card } from '../../../components/Card.jsx';
+import { Footnote } from '../../../components/Footnote.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { spacing } from '../../../theme/tokens.js';
+import { useEquipmentAction } from '../useEquipmentAction.js';
+import { useWearText } from '../useWearText.js';
+import { WearBar } from '../WearIndicators.jsx';
+
+function ReminderCard({ reminder, onEdit }) {
+  const { t } = useTranslation('equipment');
+  const { canEdit } = useEntitlement();
+  const { formatAmount, formatRemaining } = useWearText();
+  const runAction = useEquipmentAction();
+  const { id, name, intervalKm, intervalH, intervalMonths, status } = reminder;
+  const intervals = [
+    intervalKm && formatAmount('distance', intervalKm),
+    intervalH && formatAmount('time', intervalH),
+    intervalMonths && t('reminders.monthCount', { count: intervalMonths }),
+  ];
+  const isDue = status === 'replace';
+  const Container = canEdit ? Touchable : View;
+  return (
+    <Card style={styles.card}>
+      <Container onPress={onEdit} style={styles.texts}>
+        <Text weight="bold">{name}</Text>
+        <WearBar task={reminder} height={4} />
+        <Text variant="caption" color={isDue ? 'dangerText' : 'textSecondary'}>
+          {t(isDue ? 'reminders.dueCaption' : 'reminders.caption', {
+            interval: intervals.filter(Boolean).join(t('reminders.intervalSeparator')),
+            remaining: formatRemaining(reminder),
+          })}
+        </Text>
+      </Container>
+      {canEdit && (
+        <Button
+          isCompact
+          variant={isDue ? 'primary' : 'tonal'}
+          label={t('actions.done')}
+          aria-label={t('reminders.doneLabel', { name })}
+          onPress={() => runAction(t('reminders.logged', { name }), 'completeReminder', id)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function RemindersSection({ item }) {
+  const { t } = useTranslation('equipment');
+  const navigation = useNavigation();
+  const { canEdit } = useEntitlement();
+  if (item.retired || (!canEdit && item.reminders.length === 0)) return null;
+  const openForm = reminder =>
+    navigation.navigate('EquipmentReminder', { equipmentId: item.id, reminder });
+  return (
+    <>
+      <SectionLabel
+        title={t('reminders.title')}
+        actionLabel={canEdit && t('reminders.add')}
+        onActionPress={() => openForm()}
+      />
+      {item.reminders.map(reminder => (
+        <ReminderCard key={reminder.id} reminder={reminder} onEdit={() => openForm(reminder)} />
+      ))}
+      {item.reminders.length === 0 && <Footnote message={t('reminders.empty')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, alignItems: 'stretch', gap: spacing.xs },
+});

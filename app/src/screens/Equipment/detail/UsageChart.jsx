@@ -1,0 +1,72 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listTicks } from '../../../components/chart/axisTicks.js';
+import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
+import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { useTheme } from '../../../theme/ThemeProvider.jsx';
+import { getLeadingMeasure } from '../useWearText.js';
+
+const MAX_DATE_TICK_COUNT = 6;
+const DAYS_PER_YEAR = 365;
+
+const toDay = timeMs => timeMs / MILLISECONDS_PER_DAY;
+
+function buildChartProps(item, { t, colors, formatter }) {
+  const fields = MEASURE_FIELDS[getLeadingMeasure(item)];
+  const unit = formatter.getUnit(fields.quantity);
+  const x = item.usageSeries.map(point => toDay(point.timeMs));
+  const y = item.usageSeries.map(point => unit.fromStored(point[fields.used]));
+  const series = [{ key: 'used', color: colors.accentText, x, y, isFilled: true }];
+  if (item.dueAtMs) {
+    const dueDay = Math.max(toDay(item.dueAtMs), x.at(-1));
+    const dueAmount = y.at(-1) + (unit.fromStored(item[fields.weekly]) / 7) * (dueDay - x.at(-1));
+    const line = { x: [x.at(-1), dueDay], y: [y.at(-1), dueAmount] };
+    series.push({ key: 'forecast', color: colors.warning, isDashed: true, ...line });
+  }
+  const domain = [x[0], Math.max(series.at(-1).x.at(-1), x[0] + 1)];
+  const style = domain[1] - domain[0] > DAYS_PER_YEAR ? 'monthYear' : 'dayMonth';
+  return {
+    label: t('detail.usage', { unit: unit.label }),
+    series,
+    xAxis: {
+      domain,
+      ticks: listTicks(domain, MAX_DATE_TICK_COUNT, 'day'),
+      formatTick: day => formatter.formatDate(day * MILLISECONDS_PER_DAY, { style, utcOffsetS: 0 }),
+    },
+    yAxes: [
+      {
+        side: 'left',
+        includesZero: true,
+        minSpan: 10,
+        formatTick: value => formatter.formatNumber(value),
+      },
+    ],
+    limitLines: item.wear
+      ? [{ y: unit.fromStored(item.wear.limit), color: colors.dangerText, label: t('form.limit') }]
+      : [],
+  };
+}
+
+/** Usage over time, with the limit and the forecast. Empty until the item has an activity. */
+export function UsageChart({ item }) {
+  const { t } = useTranslation('equipment');
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const chartProps = useMemo(
+    () => buildChartProps(item, { t, colors, formatter }),
+    [item, t, colors, formatter],
+  );
+  if (item.activityCount === 0) return null;
+  return (
+    <>
+      <SectionLabel
+        title={chartProps.label}
+        caption={item.dueAtMs ? t('detail.forecastLegend') : undefined}
+      />
+      <SeriesChart {...chartProps} />
+    </>
+  );
+}

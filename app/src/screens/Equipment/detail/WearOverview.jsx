@@ -1,0 +1,72 @@
+import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge.jsx';
+import { Footnote } from '../../../components/Footnote.jsx';
+import { Metric, MetricRow } from '../../../components/Metric.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { spacing } from '../../../theme/tokens.js';
+import { getLeadingMeasure, useWearText } from '../useWearText.js';
+import { WearBadge, WearBar } from '../WearIndicators.jsx';
+import { UsageChart } from './UsageChart.jsx';
+
+function Outlook({ item, measure }) {
+  const { t } = useTranslation('equipment');
+  const { formatAmountParts, formatDay } = useWearText();
+  const { wear, status, dueAtMs } = item;
+  const weeklyAmount = item[MEASURE_FIELDS[measure].weekly];
+  return (
+    <>
+      <MetricRow>
+        <Metric
+          caption={t(status === 'replace' ? 'detail.overLimit' : 'detail.remaining')}
+          {...formatAmountParts(measure, Math.abs(wear.limit - wear.used))}
+        />
+        {weeklyAmount !== null && (
+          <Metric
+            caption={t('detail.weeklyAverage')}
+            {...formatAmountParts(measure, weeklyAmount)}
+          />
+        )}
+        {dueAtMs !== null && (
+          <Metric caption={t('detail.replaceAround')} value={formatDay(dueAtMs)} />
+        )}
+      </MetricRow>
+      {dueAtMs === null && status !== 'replace' && <Footnote message={t('detail.noForecast')} />}
+    </>
+  );
+}
+
+/** The gauge, the forecast and the chart of a result of getEquipment. */
+export function WearOverview({ item }) {
+  const { t } = useTranslation('equipment');
+  const { formatAmountParts, formatLimit } = useWearText();
+  const measure = getLeadingMeasure(item);
+  const used = formatAmountParts(measure, item[MEASURE_FIELDS[measure].used]);
+  return (
+    <>
+      <View style={styles.headline}>
+        <Text variant="displayLarge">
+          {used.value}
+          <Text variant="subtitle" weight="medium" color="textSecondary">
+            {` ${item.wear ? formatLimit(item.wear) : used.unit}`}
+          </Text>
+        </Text>
+        {item.retired ? <Badge label={t('status.retired')} /> : <WearBadge task={item} />}
+      </View>
+      <WearBar task={item} />
+      {item.wear && !item.retired && <Outlook item={item} measure={measure} />}
+      <UsageChart item={item} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xxs,
+  },
+});

@@ -1,0 +1,13 @@
+import { IconButton } from '../../../components/IconButton.jsx';
+import { showErrorToast } from '../../../components/Toast.jsx';
+
+/** Deletes the record that `form` edits. Its edits are dropped first, so that leaving asks nothing. */
+export function DeleteRecordButton({ form, label, onDelete }) {
+  const deleteRecord = () => {
+    form.reset();
+    onDelete().catch(showErrorToast);
+  };
+  return (
+    <IconButton icon="trash-can-outline" color="dangerText" label={label} onPress={deleteRecord} />
+  );
+}

@@ -1,0 +1,51 @@
+import { timeMsSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { DateTimeField } from '../../../components/form/DateField.jsx';
+import { FormScreen } from '../../../components/form/FormScreen.jsx';
+import { useZodForm } from '../../../components/form/useZodForm.js';
+import { Text } from '../../../components/Text.jsx';
+import { DeleteRecordButton } from './DeleteRecordButton.jsx';
+import { useSubmitChange } from './useSubmitChange.js';
+
+const eventSchema = z.object({ timeMs: timeMsSchema });
+
+function getEventMethods({ moveId, serviceEntryId }, equipmentId) {
+  if (moveId) return { id: moveId, setTime: 'setMoveTime', remove: 'deleteMove' };
+  if (serviceEntryId)
+    return { id: serviceEntryId, setTime: 'setServiceTime', remove: 'deleteServiceEntry' };
+  return { id: equipmentId, setTime: 'retireEquipment' };
+}
+
+/** Corrects the time of a move, a service or a retirement from an item's history. */
+export function EventScreen({ route }) {
+  const { t } = useTranslation('equipment');
+  const submitChange = useSubmitChange();
+  const { equipmentId, event } = route.params;
+  const { id, setTime, remove } = getEventMethods(event, equipmentId);
+  const form = useZodForm(eventSchema, { defaultValues: { timeMs: event.timeMs } });
+  return (
+    <FormScreen
+      form={form}
+      title={t('event.title')}
+      onSubmit={({ timeMs }) => submitChange(t('event.saved'), setTime, id, timeMs)}
+      headerAction={
+        remove && (
+          <DeleteRecordButton
+            form={form}
+            label={t('event.delete')}
+            onDelete={() => submitChange(t('event.deleted'), remove, id)}
+          />
+        )
+      }
+    >
+      <Text variant="title">{t(`history.${event.kind}`, { name: event.name })}</Text>
+      <DateTimeField
+        control={form.control}
+        name="timeMs"
+        label={t('event.time')}
+        hint={t(event.moveId ? 'event.moveHint' : 'event.hint')}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { replacementSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '../../../components/form/DateField.jsx';
+import { FormScreen } from '../../../components/form/FormScreen.jsx';
+import { NumberField } from '../../../components/form/NumberField.jsx';
+import { TextField } from '../../../components/form/TextField.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { ItemFormLoader } from './ItemFormLoader.jsx';
+import { useEventForm } from './useEventForm.js';
+import { useSubmitChange } from './useSubmitChange.js';
+
+function ReplaceForm({ item: { id, name, price, bikeId } }) {
+  const { t } = useTranslation('equipment');
+  const submitChange = useSubmitChange();
+  const { form, toRequest } = useEventForm(replacementSchema, { name, price });
+  return (
+    <FormScreen
+      form={form}
+      title={t('replace.title', { name })}
+      submitLabel={t('detail.replace')}
+      onSubmit={values =>
+        submitChange(t('replace.done', { name }), 'replaceEquipment', id, toRequest(values))
+      }
+    >
+      <Notice
+        icon="autorenew"
+        message={t(bikeId ? 'replace.partHint' : 'replace.hint', { name })}
+      />
+      <TextField control={form.control} name="name" label={t('replace.name')} />
+      <DateTimeField control={form.control} name="timeMs" label={t('event.time')} />
+      <NumberField
+        control={form.control}
+        name="price"
+        label={t('form.price')}
+        hint={t('form.priceHint')}
+      />
+    </FormScreen>
+  );
+}
+
+export function ReplaceScreen({ route }) {
+  const { t } = useTranslation('equipment');
+  return (
+    <ItemFormLoader title={t('detail.replace')} equipmentId={route.params.equipmentId}>
+      {(_, item) => <ReplaceForm item={item} />}
+    </ItemFormLoader>
+  );
+}

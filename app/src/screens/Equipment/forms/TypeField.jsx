@@ -1,0 +1,48 @@
+import { EQUIPMENT_TYPES } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { Field } from '../../../components/form/Field.jsx';
+import { OptionTileGroup } from '../../../components/OptionTile.jsx';
+import { TYPE_ICONS } from '../EquipmentIcon.jsx';
+
+const TILE_TYPES = ['shoe', 'bike', 'chain', 'tyre'];
+const CHIP_TYPES = EQUIPMENT_TYPES.filter(type => !TILE_TYPES.includes(type));
+
+/** The common types as tiles. The last tile reveals the rest. */
+export function TypeField({ control, onChange }) {
+  const { t } = useTranslation('equipment');
+  const { field } = useController({ control, name: 'type' });
+  const showsChips = CHIP_TYPES.includes(field.value);
+  const changeType = type => {
+    field.onChange(type);
+    onChange?.(type);
+  };
+  const toOption = type => ({ label: t(`types.${type}`), icon: TYPE_ICONS[type] });
+  return (
+    <Field label={t('form.type')}>
+      <OptionTileGroup
+        label={t('form.type')}
+        options={[
+          ...TILE_TYPES.map(type => ({ value: type, ...toOption(type) })),
+          { value: 'other', label: t('form.moreTypes'), icon: 'dots-horizontal' },
+        ]}
+        value={showsChips ? 'other' : field.value}
+        onChange={changeType}
+      />
+      {showsChips && (
+        <ChipRow>
+          {CHIP_TYPES.map(type => (
+            <Chip
+              key={type}
+              role="radio"
+              {...toOption(type)}
+              isSelected={type === field.value}
+              onPress={() => changeType(type)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </Field>
+  );
+}

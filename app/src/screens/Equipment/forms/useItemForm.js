@@ -1,0 +1,45 @@
+import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
+import {
+  getInitialItemFields,
+  itemFieldsSchema,
+  newItemSchema,
+  pickItemFields,
+} from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { suggestItemFields } from '@lapwing/shared/equipment/suggestItemFields.js';
+import { useState } from 'react';
+import { useZodForm } from '../../../components/form/useZodForm.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+
+function getToday() {
+  const { getTimeMs, getUtcOffsetS } = createSystemClock();
+  return toLocalDate(getTimeMs(), getUtcOffsetS(getTimeMs()));
+}
+
+/**
+ * The form of `item`, or of a new one of `type`. For a new one, `applySuggestions({type, sport?})`
+ * updates the fields that still hold the previous suggestion.
+ */
+export function useItemForm({ items, item, type = 'shoe', bikeId = null }) {
+  const { unitSystem } = useFormatter();
+  const suggestFields = choice => suggestItemFields(items, { bikeId, unitSystem, ...choice });
+  const [suggestion, setSuggestion] = useState(() => suggestFields({ type }));
+  const [defaultValues] = useState(() =>
+    item
+      ? pickItemFields(item)
+      : { name: '', ...getInitialItemFields(type, getToday()), ...suggestion },
+  );
+  const form = useZodForm(item ? itemFieldsSchema : newItemSchema, { defaultValues });
+
+  function applySuggestions(choice) {
+    if (item) return;
+    const nextSuggestion = suggestFields(choice);
+    for (const [name, value] of Object.entries(nextSuggestion)) {
+      const isUnedited = JSON.stringify(form.getValues(name)) === JSON.stringify(suggestion[name]);
+      if (isUnedited) form.setValue(name, value);
+    }
+    setSuggestion(nextSuggestion);
+  }
+
+  return { form, applySuggestions };
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Button, ButtonRow } from '../../../components/Button.jsx';
+import { Footnote } from '../../../components/Footnote.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
+import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEquipmentAction } from '../useEquipmentAction.js';
+import { EquipmentChoices, isSelectable } from './EquipmentPickerSheet.jsx';
+
+function UnavailableSheet(sheetProps) {
+  const { t } = useTranslation('equipment');
+  const navigation = useNavigation();
+  const { status, canEdit } = useEntitlement();
+  const openNextStep = () => {
+    sheetProps.onClose();
+    navigation.navigate(canEdit ? 'EquipmentForm' : 'Paywall');
+  };
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={<Button label={t(`assign.unavailable.${status}.action`)} onPress={openNextStep} />}
+    >
+      <Text color="textSecondary">{t(`assign.unavailable.${status}.message`)}</Text>
+    </BottomSheet>
+  );
+}
+
+/** Links equipment to `activityIds`, with Undo, then calls `onDone`. */
+export function AssignEquipmentSheet({ isVisible, activityIds, sport, onClose, onDone }) {
+  const { t } = useTranslation('equipment');
+  const { canEdit } = useEntitlement();
+  const items = useEquipmentItems();
+  const runAction = useEquipmentAction();
+  const [selectedIds, setSelectedIds] = useState([]);
+  const count = activityIds.length;
+
+  const closeSheet = () => {
+    setSelectedIds([]);
+    onClose();
+  };
+  const assignEquipment = async (equipmentIds, message) => {
+    closeSheet();
+    if (await runAction(message, 'assignEquipment', { activityIds, equipmentIds })) onDone?.();
+  };
+
+  const sheetProps = {
+    isVisible,
+    label: t('activityCount', { count }),
+    title: t('title'),
+    onClose: closeSheet,
+  };
+  if (!canEdit || !items.some(isSelectable)) return <UnavailableSheet {...sheetProps} />;
+  return (
+    <BottomSheet
+      {...sheetProps}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="tonal"
+            label={t('assign.remove')}
+            onPress={() => assignEquipment([], t('assign.removed', { count }))}
+          />
+          <Button
+            label={t('assign.link')}
+            isDisabled={selectedIds.length === 0}
+            onPress={() => assignEquipment(selectedIds, t('assign.linked', { count }))}
+          />
+        </ButtonRow>
+      }
+    >
+      <EquipmentChoices sport={sport} selectedIds={selectedIds} onChange={setSelectedIds} />
+      <Footnote message={t('assign.hint')} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import { addItemId, listItemSports } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { ListGroup } from '../../../components/ListRow.jsx';
+import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
+import { EquipmentCheckRow } from './EquipmentCheckRow.jsx';
+
+/** A mounted part is not offered, because it comes with its bike. */
+export const isSelectable = item => !item.retired && item.bikeId === null;
+
+/** Lists the items of `sport` first. Choosing shoes or a bike deselects the other ones. */
+export function EquipmentChoices({ sport, selectedIds, onChange }) {
+  const items = useEquipmentItems();
+  // A linked item that is no longer selectable stays listed, so that it can be removed and put back.
+  const [initialIds] = useState(selectedIds);
+  const fitsSport = item => listItemSports(item).includes(sport);
+  const choices = items
+    .filter(item => isSelectable(item) || initialIds.includes(item.id))
+    .sort((a, b) => fitsSport(b) - fitsSport(a) || a.name.localeCompare(b.name));
+  return (
+    <ListGroup>
+      {choices.map(item => (
+        <EquipmentCheckRow
+          key={item.id}
+          item={item}
+          isChecked={selectedIds.includes(item.id)}
+          onChange={isChecked =>
+            onChange(
+              isChecked
+                ? addItemId(selectedIds, item, items)
+                : selectedIds.filter(id => id !== item.id),
+            )
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function EquipmentPickerSheet({ isVisible, sport, selectedItems, onChange, onClose }) {
+  const { t } = useTranslation('equipment');
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('title')}
+      footer={<Button label={t('actions.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <EquipmentChoices
+        sport={sport}
+        selectedIds={selectedItems.map(({ id }) => id)}
+        onChange={onChange}
+      />
+    </BottomSheet>
+  );
+}

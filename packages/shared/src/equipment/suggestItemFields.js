@@ -1,0 +1,26 @@
+import { listActivityKinds } from './defaultEquipment.js';
+import { EQUIPMENT_TYPE_DEFINITIONS, listSuggestedLimitsKm } from './equipmentTypes.js';
+import { listActiveBikes } from './maintenance.js';
+
+/**
+ * What the form proposes for a new item of `type` beside the existing `items`: the typical limit,
+ * the defaults that no other shoes or bike hold, and for a part `bikeId` or else the only bike.
+ */
+export function suggestItemFields(items, { type, sport: chosenSport, bikeId, unitSystem }) {
+  const { sport: typicalSport, countsIndoor, isExclusive } = EQUIPMENT_TYPE_DEFINITIONS[type];
+  const sport = chosenSport ?? typicalSport;
+  const takenKinds = items.flatMap(item =>
+    item.type === type && !item.retired ? item.defaultFor : [],
+  );
+  const bikes = listActiveBikes(items);
+  const onlyBikeId = bikes.length === 1 && sport === 'ride' ? bikes[0].id : null;
+  return {
+    sport,
+    countsIndoor,
+    limitKm: listSuggestedLimitsKm(type, unitSystem)[1] ?? null,
+    defaultFor: isExclusive
+      ? listActivityKinds(sport).filter(kind => !takenKinds.includes(kind))
+      : [],
+    bikeId: isExclusive ? null : (bikeId ?? onlyBikeId),
+  };
+}
