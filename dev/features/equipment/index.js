@@ -1,3 +1,5 @@
+import { EquipmentSection } from './EquipmentSection.jsx';
+
 export function createEquipmentFeature() {
-  return {};
+  return { panelSections: [{ title: 'Demo equipment', Component: EquipmentSection }] };
 }

@@ -14,39 +14,51 @@ export function ItemActions({ item, onAction }) {
   const runAction = useEquipmentAction();
   const { id: equipmentId, name } = item;
 
-  const renderButton = (actionName, icon, variant, performAction) => (
-    <Button
-      icon={icon}
-      variant={variant}
-      label={t(`detail.${actionName}`)}
-      onPress={() => {
-        onAction?.();
-        performAction();
-      }}
-    />
-  );
+  const openForm = routeName => () => {
+    onAction?.();
+    navigation.navigate(routeName, { equipmentId });
+  };
+  const changeItem = (messageKey, methodName) => () => {
+    onAction?.();
+    runAction(t(messageKey, { name }), methodName, equipmentId);
+  };
 
   if (item.retired) {
-    return renderButton('reinstate', 'archive-arrow-up-outline', 'tonal', () =>
-      runAction(t('detail.reinstated', { name }), 'reinstateEquipment', equipmentId),
+    return (
+      <Button
+        variant="tonal"
+        icon="archive-arrow-up-outline"
+        label={t('detail.reinstate')}
+        onPress={changeItem('detail.reinstated', 'reinstateEquipment')}
+      />
     );
   }
   const canMove =
     item.bikeId !== null || (isMountable(item) && item.sport === 'ride' && bikes.length > 0);
   return (
     <>
-      {item.type !== 'bike' &&
-        renderButton('replace', 'autorenew', 'primary', () =>
-          navigation.navigate('EquipmentReplace', { equipmentId }),
-        )}
+      {item.type !== 'bike' && (
+        <Button
+          icon="autorenew"
+          label={t('detail.replace')}
+          onPress={openForm('EquipmentReplace')}
+        />
+      )}
       <ButtonRow>
-        {canMove &&
-          renderButton('move', 'swap-horizontal', 'tonal', () =>
-            navigation.navigate('EquipmentMove', { equipmentId }),
-          )}
-        {renderButton('retire', 'archive-outline', 'tonal', () =>
-          runAction(t('detail.retired', { name }), 'retireEquipment', equipmentId),
+        {canMove && (
+          <Button
+            variant="tonal"
+            icon="swap-horizontal"
+            label={t('detail.move')}
+            onPress={openForm('EquipmentMove')}
+          />
         )}
+        <Button
+          variant="tonal"
+          icon="archive-outline"
+          label={t('detail.retire')}
+          onPress={changeItem('detail.retired', 'retireEquipment')}
+        />
       </ButtonRow>
     </>
   );

@@ -14,6 +14,7 @@ export function LimitCard({ form: { control, setValue } }) {
   const { unitSystem } = useFormatter();
   const { formatAmount } = useWearText();
   const [type, limitKm, limitH] = useWatch({ control, name: ['type', 'limitKm', 'limitH'] });
+  const formatDistance = distanceKm => formatAmount('distance', distanceKm);
   const suggestionsKm = listSuggestedLimitsKm(type, unitSystem);
   const amounts = Object.entries({ distance: limitKm, time: limitH })
     .filter(([, limit]) => limit > 0)
@@ -33,7 +34,7 @@ export function LimitCard({ form: { control, setValue } }) {
             <Chip
               key={suggestionKm}
               role="radio"
-              label={formatAmount('distance', suggestionKm)}
+              label={formatDistance(suggestionKm)}
               isSelected={suggestionKm === limitKm}
               onPress={() =>
                 setValue('limitKm', suggestionKm, { shouldDirty: true, shouldValidate: true })

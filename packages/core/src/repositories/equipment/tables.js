@@ -1,19 +1,14 @@
-import { buildDeleteStatements } from '../../db/statements.js';
+import { itemFieldsSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { buildEquipmentUnlinkStatements } from '../activityRecords.js';
 import { defineRecordTable } from '../recordTable.js';
 
-const defineTable = (tableName, columns, buildFollowUpStatements) =>
-  defineRecordTable({ tableName, topic: 'equipment', columns, buildFollowUpStatements });
+const defineTable = (tableName, columns) =>
+  defineRecordTable({ tableName, topic: 'equipment', columns });
 
-// Each device removes the links when it writes the tombstone, so the activities keep their versions
-// and an edit made elsewhere is not overwritten.
-function buildUnlinkStatements(items) {
-  const deletedIds = items.filter(item => item.deleted).map(item => item.id);
-  return buildDeleteStatements('activity_equipment', 'equipmentId', deletedIds);
-}
-
-export const equipmentTable = defineTable(
-  'equipment',
-  {
+export const equipmentTable = defineRecordTable({
+  tableName: 'equipment',
+  topic: 'equipment',
+  columns: {
     name: 'text',
     type: 'text',
     sport: 'text',
@@ -29,8 +24,19 @@ export const equipmentTable = defineTable(
     retiredAtMs: 'number',
     predecessorId: 'text',
   },
-  buildUnlinkStatements,
-);
+  schema: itemFieldsSchema
+    .pick({
+      type: true,
+      sport: true,
+      startDate: true,
+      limitKm: true,
+      limitH: true,
+      defaultFor: true,
+    })
+    .loose(),
+  buildFollowUpStatements: items =>
+    buildEquipmentUnlinkStatements(items.filter(item => item.deleted).map(item => item.id)),
+});
 
 /** The record tables, by the name that their records have in a catalog. */
 export const EQUIPMENT_TABLES = {

@@ -1,0 +1,60 @@
+import { addMonths } from '@lapwing/shared/calc/addMonths.js';
+import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { listItemSports } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { DEMO_EQUIPMENT } from './demoEquipment.js';
+
+const HISTORY_MONTH_COUNT = 15;
+
+/** Splits `activities`, which are latest first, among the generations of an item, oldest first. */
+function splitIntoGenerations(activities, { fields: { limitKm = Infinity }, wear = 1 }) {
+  const generations = [[]];
+  let remainingKm = limitKm * wear;
+  for (const activity of activities) {
+    remainingKm -= activity.distanceM / 1000;
+    if (remainingKm < 0 && generations[0].length > 0) {
+      generations.unshift([]);
+      remainingKm = limitKm;
+    }
+    generations[0].push(activity);
+  }
+  return generations;
+}
+
+async function replayHistory(equipment, firstItem, definition, activities) {
+  let equipmentId = firstItem.id;
+  for (const [index, generation] of splitIntoGenerations(activities, definition).entries()) {
+    if (index > 0) {
+      const timeMs = Date.parse(generation.at(-1).localDate);
+      ({ equipmentId } = await equipment.replaceEquipment(equipmentId, { timeMs }));
+    }
+    if (firstItem.bikeId === null) {
+      const activityIds = generation.map(({ id }) => id);
+      await equipment.assignEquipment({ activityIds, equipmentIds: [equipmentId] });
+    }
+  }
+  // The limit comes last, so that earlier generations raise no notices.
+  await equipment.updateEquipment(equipmentId, { limitKm: definition.fields.limitKm ?? null });
+  if (definition.reminder) await equipment.createReminder(equipmentId, definition.reminder);
+}
+
+/** Subscribes, then gives the recent demo activities shoes, bikes and parts, unless there are some. */
+export async function seedEquipment({ billing, equipment, subscription }) {
+  if ((await equipment.listEquipment()).length > 0) return;
+  if (!(await subscription.getEntitlement()).pro) await billing.purchase();
+  const startDate = toLocalDate(addMonths(Date.now(), -HISTORY_MONTH_COUNT), 0);
+  const createItem = ({ fields }, bikeId) =>
+    equipment.createEquipment({ ...fields, limitKm: null, startDate, bikeId });
+
+  for (const definition of DEMO_EQUIPMENT) {
+    const item = await createItem(definition);
+    const activities = (await equipment.listMissingEquipment()).filter(
+      ({ sport, title }) =>
+        listItemSports(item).includes(sport) && definition.titlePattern.test(title),
+    );
+    await replayHistory(equipment, item, definition, activities);
+    for (const partDefinition of definition.parts ?? []) {
+      const part = await createItem(partDefinition, item.id);
+      await replayHistory(equipment, part, partDefinition, activities);
+    }
+  }
+}
