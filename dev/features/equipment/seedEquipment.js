@@ -5,17 +5,19 @@ import { DEMO_EQUIPMENT } from './demoEquipment.js';
 
 const HISTORY_MONTH_COUNT = 15;
 
-/** Splits `activities`, which are latest first, among the generations of an item, oldest first. */
-function splitIntoGenerations(activities, { fields: { limitKm = Infinity }, wear = 1 }) {
-  const generations = [[]];
-  let remainingKm = limitKm * wear;
+/**
+ * Splits `activities`, which are latest first, among the generations of an item, oldest first.
+ * `initialKm` is what a generation's activities lack of its usage.
+ */
+function splitIntoGenerations(activities, { fields: { limitKm }, wear }) {
+  if (!limitKm) return [{ activities, initialKm: 0 }];
+  const generations = [{ activities: [], initialKm: limitKm * wear }];
   for (const activity of activities) {
-    remainingKm -= activity.distanceM / 1000;
-    if (remainingKm < 0 && generations[0].length > 0) {
-      generations.unshift([]);
-      remainingKm = limitKm;
-    }
-    generations[0].push(activity);
+    const distanceKm = activity.distanceM / 1000;
+    if (distanceKm > generations[0].initialKm)
+      generations.unshift({ activities: [], initialKm: limitKm });
+    generations[0].activities.push(activity);
+    generations[0].initialKm -= distanceKm;
   }
   return generations;
 }
@@ -24,11 +26,14 @@ async function replayHistory(equipment, firstItem, definition, activities) {
   let equipmentId = firstItem.id;
   for (const [index, generation] of splitIntoGenerations(activities, definition).entries()) {
     if (index > 0) {
-      const timeMs = Date.parse(generation.at(-1).localDate);
+      const timeMs = Date.parse(generation.activities.at(-1).localDate);
       ({ equipmentId } = await equipment.replaceEquipment(equipmentId, { timeMs }));
     }
+    await equipment.updateEquipment(equipmentId, {
+      initialKm: Math.round(generation.initialKm / 10) * 10,
+    });
     if (firstItem.bikeId === null) {
-      const activityIds = generation.map(({ id }) => id);
+      const activityIds = generation.activities.map(({ id }) => id);
       await equipment.assignEquipment({ activityIds, equipmentIds: [equipmentId] });
     }
   }
