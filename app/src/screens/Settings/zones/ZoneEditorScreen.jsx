@@ -10,7 +10,7 @@ import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Text } from '../../../components/Text.jsx';
 import { useListZoneSetsQuery, useSaveZoneSetMutation } from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { describeZoneSet } from './zoneFormat.js';
+import { describeZoneSet } from './describeZoneSet.js';
 
 const EMPTY_BOUNDS = Array(ZONE_COUNT).fill(null);
 
@@ -21,9 +21,11 @@ function ZoneForm({ zoneSet }) {
   const { quantity, metricName, isInteger, bounds } = describeZoneSet(zoneSet, useFormatter());
   const defaultValues = { ...zoneSet, bounds: bounds ?? EMPTY_BOUNDS };
   const form = useZodForm(zoneSetSchema, { defaultValues });
+  const { isDirty } = form.formState;
 
   const saveZones = async values => {
-    await saveZoneSet(values).unwrap();
+    // Storing unchanged bounds would stop them from following the profile.
+    if (isDirty) await saveZoneSet(values).unwrap();
     navigation.goBack();
   };
 

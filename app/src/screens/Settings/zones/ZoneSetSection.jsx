@@ -11,7 +11,7 @@ import {
 } from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
-import { describeZoneSet } from './zoneFormat.js';
+import { describeZoneSet } from './describeZoneSet.js';
 
 function ResetRow({ zoneSet }) {
   const { t } = useTranslation('settings');

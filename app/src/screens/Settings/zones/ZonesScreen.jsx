@@ -16,7 +16,7 @@ export function ZonesScreen({ route, navigation }) {
   const sport = route.params?.sport ?? sportOptions[0].value;
   return (
     <Screen header={<NavigationBar title={t('zones.title')} />}>
-      <ChipRow isScrollable>
+      <ChipRow>
         {sportOptions.map(({ value, ...chipProps }) => (
           <Chip
             key={value}
