@@ -14,3 +14,13 @@ console.warn = (message, ...details) => {
   if (!String(message).startsWith('SafeAreaView has been deprecated'))
     logWarning(message, ...details);
 };
+
+// RTK Query's cache expiry timers outlive their store, and Jest fails if one fires after teardown.
+const timeoutIds = [];
+const scheduleTimeout = setTimeout;
+globalThis.setTimeout = (...args) => {
+  const timeoutId = scheduleTimeout(...args);
+  timeoutIds.push(timeoutId);
+  return timeoutId;
+};
+afterAll(() => timeoutIds.forEach(clearTimeout));
