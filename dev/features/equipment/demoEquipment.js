@@ -14,7 +14,7 @@ const defineShoes = (name, limitKm, price, wear, titlePattern, defaultFor = []) 
 });
 
 export const DEMO_EQUIPMENT = [
-  defineShoes('Trail shoes', 300, 140, 1.05, /trails|Ridge|singletrack/),
+  defineShoes('Trail shoes', 500, 140, 1.05, /trails|Ridge|singletrack/),
   defineShoes(
     'Tempo trainers',
     400,

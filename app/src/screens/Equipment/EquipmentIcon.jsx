@@ -6,7 +6,7 @@ export const TYPE_ICONS = {
   bike: 'bike',
   chain: 'link-variant',
   cassette: 'cog',
-  chainring: 'decagram-outline',
+  chainring: 'cog-outline',
   tyre: 'tire',
   brakePads: 'car-brake-worn-linings',
   wheel: 'circle-double',

@@ -19,6 +19,7 @@ import { ItemActions } from './ItemActions.jsx';
 import { ItemFacts } from './ItemFacts.jsx';
 import { PredecessorsSection } from './PredecessorsSection.jsx';
 import { RemindersSection } from './RemindersSection.jsx';
+import { UsageChart } from './UsageChart.jsx';
 import { WearOverview } from './WearOverview.jsx';
 
 function ItemTitle({ item }) {
@@ -46,15 +47,14 @@ function ItemTitle({ item }) {
 function ItemDetail({ item }) {
   const { canEdit } = useEntitlement();
   const isBike = item.type === 'bike';
+  const hasGauge = !isBike || item.wear !== null;
   return (
     <>
       {isBike && <BikeSwitcher bikeId={item.id} />}
       <ItemTitle item={item} />
       {isBike && <BikeOverview bike={item} />}
-      {(!isBike || item.wear !== null || item.activityCount > 0) && (
-        <Card>
-          <WearOverview item={item} />
-        </Card>
+      {(hasGauge || item.activityCount > 0) && (
+        <Card>{hasGauge ? <WearOverview item={item} /> : <UsageChart item={item} />}</Card>
       )}
       {canEdit && !isBike && <ItemActions item={item} />}
       <RemindersSection item={item} />

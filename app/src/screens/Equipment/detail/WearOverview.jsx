@@ -46,7 +46,7 @@ export function WearOverview({ item }) {
   return (
     <>
       <View style={styles.headline}>
-        <Text variant="displayLarge">
+        <Text variant="display">
           {used.value}
           <Text variant="subtitle" weight="medium" color="textSecondary">
             {` ${item.wear ? formatLimit(item.wear) : used.unit}`}

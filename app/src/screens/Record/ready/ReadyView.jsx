@@ -14,6 +14,7 @@ import {
   updateRecordSettings,
 } from '../../../data/record/recordSettingsSlice.js';
 import { selectRecordingOptions } from '../../../data/record/selectRecordingOptions.js';
+import { RecordEquipmentCard } from '../../Equipment/linking/RecordEquipmentCard.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { ReadinessCard } from './ReadinessCard.jsx';
@@ -94,6 +95,12 @@ export function ReadyView({ gps, sensorValues }) {
         gps={gps}
         sensorValues={sensorValues}
         onAccessPress={() => setIsAccessSheetVisible(true)}
+      />
+      <RecordEquipmentCard
+        sport={sport}
+        isIndoor={isIndoor}
+        equipmentIds={equipmentIds}
+        onChange={setEquipmentIds}
       />
       <LocationAccessSheet
         isVisible={isAccessSheetVisible}
