@@ -9,6 +9,7 @@ import { getFieldErrorText } from '../../components/form/fieldErrors.js';
 import { QuantityField } from '../../components/form/QuantityField.jsx';
 import { SwitchField } from '../../components/form/SwitchField.jsx';
 import { TextField } from '../../components/form/TextField.jsx';
+import { EquipmentField } from '../Equipment/linking/EquipmentField.jsx';
 import { EffortField } from './EffortField.jsx';
 
 export function TitleAndSportFields({ control }) {
@@ -72,6 +73,7 @@ export function MeasuredFields({ control, utcOffsetS, distanceHint, children }) 
 
 export function DescriptionFields({ control }) {
   const { t } = useTranslation('list');
+  const [sport, isIndoor] = useWatch({ control, name: ['sport', 'isIndoor'] });
   const { field, fieldState } = useController({ control, name: 'tags' });
   return (
     <>
@@ -82,6 +84,7 @@ export function DescriptionFields({ control }) {
         onChange={field.onChange}
         errorText={getFieldErrorText(fieldState.error)}
       />
+      <EquipmentField control={control} name="equipmentIds" sport={sport} isIndoor={isIndoor} />
       <EffortField control={control} />
     </>
   );

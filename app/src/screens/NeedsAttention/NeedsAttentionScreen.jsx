@@ -6,8 +6,10 @@ import { Footnote } from '../../components/Footnote.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { useMissingEquipmentCount } from '../../data/equipment/equipmentApi.js';
 import { useListAttentionItemsQuery } from '../../data/list/listApi.js';
 import { spacing } from '../../theme/tokens.js';
+import { MissingEquipmentCard } from '../Equipment/linking/MissingEquipmentCard.jsx';
 import { AttentionCard } from './AttentionCard.jsx';
 
 // The key keeps a card's running action from passing to the item that reuses its cell.
@@ -15,11 +17,12 @@ const renderItem = ({ item }) => <AttentionCard key={item.id} item={item} style=
 
 export function NeedsAttentionScreen() {
   const { t } = useTranslation('list');
+  const missingEquipmentCount = useMissingEquipmentCount();
   return (
     <Screen isScrollable={false} header={<NavigationBar title={t('attention.title')} />}>
       <QueryView
         query={useListAttentionItemsQuery()}
-        isEmpty={({ items }) => items.length === 0}
+        isEmpty={({ items }) => items.length === 0 && !missingEquipmentCount}
         empty={
           <EmptyState
             icon="check-circle-outline"
@@ -34,6 +37,7 @@ export function NeedsAttentionScreen() {
             data={items}
             renderItem={renderItem}
             keyExtractor={item => item.id}
+            ListHeaderComponent={MissingEquipmentCard}
             ListFooterComponent={
               hasMore ? (
                 <Footnote isCentered message={t('attention.more')} style={styles.item} />

@@ -10,7 +10,7 @@ import { ChoiceChips } from './ChoiceChips.jsx';
 import { listSubSports } from './filterChoices.js';
 import { useFilterChoices } from './useFilterChoices.js';
 
-const MIN_TILE_WIDTH = 78;
+const MIN_TILE_WIDTH = 76;
 
 /** A tile for each sport and, below them, the sub-sports of those that are chosen. */
 export function SportChoices() {

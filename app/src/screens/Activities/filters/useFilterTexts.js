@@ -1,5 +1,6 @@
 import { NO_EQUIPMENT_ID } from '@lapwing/shared/list/listQuery.js';
 import { useTranslation } from 'react-i18next';
+import { useListEquipmentChoicesQuery } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { FIELD_QUANTITIES } from '../rows/describeRow.js';
 
@@ -14,12 +15,15 @@ const TRANSLATED_FIELDS = {
 export function useFilterTexts(filter) {
   const { t } = useTranslation('list');
   const { formatDate, formatNumberInput, formatShortDuration, getUnit } = useFormatter();
+  const { data: equipment } = useListEquipmentChoicesQuery(undefined, {
+    skip: filter.equipmentIds.length === 0,
+  });
 
   function getChoiceText(field, value) {
     if (TRANSLATED_FIELDS[field]) return t(`${TRANSLATED_FIELDS[field]}.${value}`);
     if (field !== 'equipmentIds') return value;
     if (value === NO_EQUIPMENT_ID) return t('filters.noEquipment');
-    return t('filters.pages.equipment');
+    return equipment?.find(({ id }) => id === value)?.name ?? t('filters.pages.equipment');
   }
 
   function formatBound(field, value, hasUnit = true) {

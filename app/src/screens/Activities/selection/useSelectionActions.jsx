@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AssignEquipmentSheet } from '../../Equipment/linking/AssignEquipmentSheet.jsx';
 import { DeleteSelectionDialog } from './DeleteSelectionDialog.jsx';
 import { SportSheet } from './SportSheet.jsx';
 import { TagSheet } from './TagSheet.jsx';
@@ -8,6 +9,7 @@ import { TagSheet } from './TagSheet.jsx';
 const ACTIONS = [
   { name: 'tags', icon: 'tag-outline', Dialog: TagSheet },
   { name: 'sport', icon: 'run', Dialog: SportSheet },
+  { name: 'equipment', icon: 'shoe-sneaker', Dialog: AssignEquipmentSheet },
   { name: 'delete', icon: 'trash-can-outline', color: 'dangerText', Dialog: DeleteSelectionDialog },
 ];
 
