@@ -5,6 +5,7 @@ import { PanelButton, PanelSelect, PanelToggle } from '../../panel/controls.jsx'
 const toOptions = labels => Object.entries(labels).map(([value, label]) => ({ value, label }));
 
 const ROUTE_OPTIONS = toOptions({
+  streets: 'Gothenburg streets',
   cityBlocks: 'City blocks',
   openRoad: 'Open road',
   switchbacks: 'Switchbacks',

@@ -3,10 +3,16 @@ import { CRUISE_SPEEDS_MPS, simulateMotion } from '@lapwing/test/support/gps/sim
 import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
 import { createMeasurementEmitter } from './createMeasurementEmitter.js';
 import { createStoredState } from './createStoredState.js';
-import { replayTrack } from './replayTrack.js';
+import { listStreetFixes, replayTrack } from './replayTrack.js';
 
 const TICK_INTERVAL_MS = 100;
 const HILL_HEIGHT_M = 40;
+
+function createRouteMotion(routeName, sport) {
+  if (routeName === 'streets') return replayTrack(listStreetFixes(CRUISE_SPEEDS_MPS[sport]));
+  const random = createRandom(1);
+  return simulateMotion({ routeName, sport, random, hasStops: false, hillHeightM: HILL_HEIGHT_M });
+}
 
 /**
  * Moves an athlete along the route of `settings` while a recording is in progress, one step for each
@@ -29,13 +35,10 @@ export function createSimulator(adapters, settings) {
     const { sport, stepCount } = progress.getValue();
     motion = activityFixes
       ? replayTrack(activityFixes)
-      : simulateMotion({
-          routeName: settings.getValue().routeName,
-          sport: sport in CRUISE_SPEEDS_MPS ? sport : 'walk',
-          random: createRandom(1),
-          hasStops: false,
-          hillHeightM: HILL_HEIGHT_M,
-        });
+      : createRouteMotion(
+          settings.getValue().routeName,
+          sport in CRUISE_SPEEDS_MPS ? sport : 'walk',
+        );
     for (let count = 0; count <= stepCount; count += 1) state = motion.next().value;
   }
 

@@ -10,7 +10,7 @@ import { PhoneOutputSection } from './PhoneOutputSection.jsx';
 import { SimulatorSection } from './SimulatorSection.jsx';
 
 const DEFAULT_SETTINGS = {
-  routeName: 'cityBlocks',
+  routeName: 'streets',
   activityId: null,
   speedFactor: 1,
   signal: 'openSky',

@@ -1,6 +1,9 @@
 import { computeDistanceM } from '@lapwing/shared/calc/geo.js';
+import { chooseRoute } from '../../demo/demoTracks.js';
 
-const MAX_INTERVAL_S = 120;
+const MAX_INTERVAL_S = 600;
+const STREET_LOOP_LENGTH_M = 6000;
+const STREET_LOOP_COUNT = 30;
 
 /** Yields the state along `fixes` once a second, as simulateMotion does, and then stays at the end. */
 export function* replayTrack(fixes) {
@@ -20,4 +23,17 @@ export function* replayTrack(fixes) {
   }
   const { lat, lon, altitudeM } = fixes.at(-1);
   for (;;) yield { lat, lon, altitudeM, speedMps: 0 };
+}
+
+/** The fixes of repeated laps of a street loop of the demo data, over one hill. */
+export function listStreetFixes(speedMps) {
+  const { points, distancesM, lengthM } = chooseRoute(STREET_LOOP_LENGTH_M).loop;
+  const listLapFixes = (_, lapIndex) =>
+    points.map(([lat, lon], index) => ({
+      t: (lapIndex * lengthM + distancesM[index]) / speedMps,
+      lat,
+      lon,
+      altitudeM: 20 + 50 * Math.sin((Math.PI * distancesM[index]) / lengthM) ** 2,
+    }));
+  return Array.from({ length: STREET_LOOP_COUNT }, listLapFixes).flat();
 }

@@ -110,7 +110,7 @@ export function createRecording(startEntry) {
     pause({ t }) {
       endSegment(t);
       stopwatch.pause(t);
-      status = 'paused';
+      if (isCapturing(status)) status = 'paused';
     },
 
     resume({ t }) {

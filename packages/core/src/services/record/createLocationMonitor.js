@@ -1,5 +1,7 @@
 import { classifyAccuracy, MIN_GAP_S } from '@lapwing/shared/recording/gps/gpsQuality.js';
 
+const MAX_FIX_AGE_MS = MIN_GAP_S * 1000;
+
 /** Keeps the location watch running while it is active and permitted, and knows why it is not. */
 export function createLocationMonitor({ adapters, clock }, { onFix, onChange }) {
   const { locationProvider } = adapters;
@@ -7,11 +9,20 @@ export function createLocationMonitor({ adapters, clock }, { onFix, onChange }) 
   let isActive = false;
   let stopWatch = null;
   let lastFix = null;
-  let lastFixUptimeMs = 0;
+  let lastFixUptimeMs = -Infinity;
+  let lastArrivalUptimeMs = -Infinity;
 
+  const isRecent = uptimeMs => clock.getMonotonicTimeMs() - uptimeMs < MAX_FIX_AGE_MS;
+
+  // A lone fix with an old timestamp comes from the system's cache and says nothing of the signal.
   function handleFix(fix) {
-    lastFix = fix;
-    lastFixUptimeMs = clock.getMonotonicTimeMs();
+    const isCurrent =
+      isRecent(lastArrivalUptimeMs) || clock.getTimeMs() - fix.timeMs < MAX_FIX_AGE_MS;
+    lastArrivalUptimeMs = clock.getMonotonicTimeMs();
+    if (isCurrent) {
+      lastFix = fix;
+      lastFixUptimeMs = lastArrivalUptimeMs;
+    }
     onFix(fix);
   }
 
@@ -57,8 +68,7 @@ export function createLocationMonitor({ adapters, clock }, { onFix, onChange }) 
       const position = lastFix && { lat: lastFix.lat, lon: lastFix.lon };
       const status = { access, position, accuracyM: null };
       if (access && access !== 'granted') return { ...status, quality: 'off' };
-      const isFresh = lastFix && clock.getMonotonicTimeMs() - lastFixUptimeMs < MIN_GAP_S * 1000;
-      if (!isFresh) return { ...status, quality: 'searching' };
+      if (!isRecent(lastFixUptimeMs)) return { ...status, quality: 'searching' };
       const { accuracyM } = lastFix;
       return { ...status, accuracyM, quality: classifyAccuracy(accuracyM) };
     },

@@ -40,6 +40,7 @@ describe('distance and time', () => {
     await harness.startRecording();
     const timeMs = Date.parse('2026-10-06T07:20:00Z');
     harness.emitFix({ timeMs, offset: { eastM: 6000 }, accuracyM: 15 });
+    expect((await recorder.getState()).gps).toMatchObject({ quality: 'searching', position: null });
     await harness.moveAthlete(5, 0, second => (second < 5 ? null : { speedMps: 3 }));
     await harness.moveAthlete(300, 3);
     const activity = await harness.finishRecording();

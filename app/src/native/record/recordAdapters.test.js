@@ -1,0 +1,127 @@
+import { describeContract } from '@lapwing/test/contracts/describeContract.js';
+import {
+  foregroundServiceContract,
+  locationProviderContract,
+  notificationServiceContract,
+  sensorProviderContract,
+  SERVICE_STATUS,
+} from '@lapwing/test/contracts/recordContracts.js';
+import { createBleManagerDouble } from '@lapwing/test/doubles/createBleManagerDouble.js';
+import { createGeolocationDouble } from '@lapwing/test/doubles/createGeolocationDouble.js';
+import { createNotifeeDouble } from '@lapwing/test/doubles/createNotifeeDouble.js';
+import { createFakeKeyValueStorage } from '@lapwing/test/fakes/createFakeKeyValueStorage.js';
+import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { i18n } from '../../i18n/i18n.js';
+import { describeServiceStatus, describeSplit } from '../../i18n/recordingText.js';
+import { createForegroundService } from './createForegroundService.js';
+import { createLocationProvider } from './createLocationProvider.js';
+import { createNotificationService } from './createNotificationService.js';
+import { createSensorProvider } from './createSensorProvider.js';
+import { createSpeechService } from './feedbackAdapters.js';
+
+function createLocationSubject(os) {
+  const device = createGeolocationDouble(os);
+  const keyValueStorage = createFakeKeyValueStorage();
+  return { device, adapter: createLocationProvider({ ...device.libraries, keyValueStorage }) };
+}
+
+function createNotifeeSubject(createAdapter, os, translate = i18n.t) {
+  const device = createNotifeeDouble();
+  const describeStatus = status => describeServiceStatus(status, createFakeLocale());
+  const libraries = { notifee: device.notifee, Platform: { OS: os } };
+  return { device, adapter: createAdapter({ ...libraries, describeStatus, translate }) };
+}
+
+describe.each(['ios', 'android'])('on %s', os => {
+  describeContract('locationProvider', locationProviderContract, () => createLocationSubject(os));
+  describeContract('notificationService', notificationServiceContract, () =>
+    createNotifeeSubject(createNotificationService, os),
+  );
+  describeContract('sensorProvider', sensorProviderContract, () => {
+    const device = createBleManagerDouble(os);
+    return { device, adapter: createSensorProvider(device.libraries) };
+  });
+
+  it('does not prompt for location before the app has given its reason', async () => {
+    expect(await createLocationSubject(os).adapter.getAccess()).toBe('undetermined');
+  });
+});
+
+describe('locationProvider', () => {
+  it('reads approximate access from the permissions on Android', async () => {
+    const { adapter, device } = createLocationSubject('android');
+    device.setAccess('approximate');
+    expect(await adapter.requestAccess()).toBe('approximate');
+  });
+
+  it('asks for every fix, and infers approximate access from lasting coarse fixes on iOS', () => {
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+    const { adapter, device } = createLocationSubject('ios');
+    const onAccessChange = vi.fn();
+    adapter.watchPosition({ onFix() {}, onAccessChange });
+    expect(device.getWatchOptions()).toMatchObject({ distanceFilter: 0, interval: 1000 });
+    for (const accuracyM of [1400, 10, 10, 3000]) {
+      device.emitFix({ lat: 51, lon: -2, accuracyM });
+      vi.advanceTimersByTime(15_000);
+    }
+    expect(onAccessChange).not.toHaveBeenCalled();
+    vi.advanceTimersByTime(5000);
+    expect(onAccessChange.mock.calls).toEqual([['approximate']]);
+  });
+});
+
+describeContract('foregroundService', foregroundServiceContract, () =>
+  createNotifeeSubject(createForegroundService, 'android'),
+);
+
+describe('the foreground service', () => {
+  it('runs with only the permitted types, and shows time and distance', async () => {
+    const { adapter, device } = createNotifeeSubject(createForegroundService, 'android');
+    await adapter.showStatus(SERVICE_STATUS);
+    expect(device.isTaskRunning()).toBe(true);
+    expect(device.getNotifications()).toMatchObject([
+      {
+        title: 'Run · Recording',
+        body: '25:40 · 5.48 km',
+        android: { foregroundServiceTypes: [8], actions: [{ title: 'Pause' }] },
+      },
+    ]);
+    await adapter.stop();
+    await expect.poll(device.isTaskRunning).toBe(false);
+    expect(device.getNotifications()).toEqual([]);
+  });
+
+  it('shows nothing on iOS', async () => {
+    const { adapter, device } = createNotifeeSubject(createForegroundService, 'ios');
+    await adapter.showStatus(SERVICE_STATUS);
+    expect(device.getNotifications()).toEqual([]);
+  });
+});
+
+it("escapes the user's text in an Android notification", async () => {
+  const { adapter, device } = createNotifeeSubject(
+    createNotificationService,
+    'android',
+    () => '<b> & co',
+  );
+  await adapter.requestPermission();
+  await adapter.showNotification({ id: 'test', messageKey: 'test' });
+  expect(device.getNotifications()[0].title).toBe('&lt;b> &amp; co');
+});
+
+it('speaks a split in words', async () => {
+  const Speech = { speak: vi.fn() };
+  const split = {
+    unitSystem: 'imperial',
+    distanceM: 3218.688,
+    durationS: 3601,
+    splitDurationS: 482,
+  };
+  await createSpeechService({ Speech, language: 'en', describeSplit }).announceSplit(split);
+  expect(Speech.speak).toHaveBeenCalledWith(
+    '2 miles. Split 8 minutes 2 seconds. Total time 1 hour 1 second.',
+    { language: 'en', ducking: true },
+  );
+});

@@ -1,0 +1,63 @@
+import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RecordScreen } from './RecordScreen.jsx';
+
+async function pressButton(name, eventName = 'press') {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent(button, eventName));
+}
+
+async function renderWithAccess(access) {
+  const dependencies = await createTestDependencies();
+  dependencies.coreAdapters.locationProvider.setAccess(access);
+  await renderScreen(RecordScreen, { dependencies });
+  await screen.findByText(access === 'granted' ? 'Searching' : /location|this phone/);
+  await pressButton('Start');
+  return { ...dependencies.coreAdapters, ...dependencies.platformAdapters };
+}
+
+it.each([
+  ['blocked', 'Location is turned off'],
+  ['approximate', 'Precise location is off'],
+  ['servicesOff', 'Location services are off'],
+])('explains %s access and links to settings', async (access, title) => {
+  const { locationProvider } = await renderWithAccess(access);
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+  await pressButton('Open settings');
+  expect(locationProvider.openedSettings).toEqual([access]);
+});
+
+it('gives its reason before it asks for location', async () => {
+  const { locationProvider } = await renderWithAccess('undetermined');
+  expect(await screen.findByText('Map your route')).toBeOnTheScreen();
+  expect(locationProvider.isWatching()).toBe(false);
+  await pressButton('Allow location');
+  expect(locationProvider.isWatching()).toBe(true);
+});
+
+it('offers to go on with time only when location is revoked in mid-run', async () => {
+  const { locationProvider } = await renderWithAccess('granted');
+  await screen.findByText('Distance, km');
+  await act(async () => locationProvider.setAccess('blocked'));
+  await pressButton('Fix');
+  await pressButton('Continue with time only');
+  expect(screen.queryByText('Distance, km')).toBeNull();
+  expect(screen.getByText('Recording')).toBeOnTheScreen();
+});
+
+it('keeps the screen on, locks its controls and asks before it discards', async () => {
+  const { keepAwake, haptics } = await renderWithAccess('granted');
+  await pressButton('Lock controls');
+  await pressButton('Hold to unlock');
+  expect(screen.queryByText('Pause')).toBeNull();
+  await pressButton('Hold to unlock', 'longPress');
+  await pressButton('Pause');
+  expect(haptics.effects.getValue()).toEqual(['success', 'impact']);
+  await pressButton('Finish');
+  await pressButton('Discard');
+  expect(await screen.findByText('Discard this recording?')).toBeOnTheScreen();
+  expect(keepAwake.isEnabled.getValue()).toBe(true);
+  await pressButton('Discard');
+  expect(await screen.findByText('Start')).toBeOnTheScreen();
+  expect(keepAwake.isEnabled.getValue()).toBe(false);
+});
