@@ -7,6 +7,7 @@ import { SECONDS_PER_DAY } from '../constants/time.js';
 const MAX_UNCONFIRMED_DURATION_S = 7 * SECONDS_PER_DAY;
 const MAX_CLIMB_RATE_MPS = 10;
 const MAX_CALORIES_PER_S = 2;
+const MIN_TIMED_DISTANCE_FRACTION = 0.5;
 
 // A device total of 0 is believed only when the points give nothing better.
 function chooseTotal(deviceValue, maxValue, computedValue = null) {
@@ -19,12 +20,19 @@ function resolveTimes(device, computed, getPausedTimeS) {
   const maxTimeS = Math.max(MAX_UNCONFIRMED_DURATION_S, 1.1 * pointSpanS);
   const elapsedS = chooseTotal(device.elapsedS, maxTimeS, pointSpanS || computed.movingTimeS) ?? 0;
   const durationS = chooseTotal(device.durationS, maxTimeS, elapsedS - getPausedTimeS(elapsedS));
-  const movingTimeS = computed.movingTimeS ?? chooseTotal(device.movingTimeS, durationS, durationS);
   return {
     elapsedS: Math.round(Math.max(elapsedS, durationS)),
     durationS: Math.round(durationS),
-    movingTimeS: Math.round(Math.min(movingTimeS, durationS)),
   };
+}
+
+// Points that time only a small part of the distance would give an impossible average speed.
+function resolveMovingTimeS(device, computed, { durationS, distanceM }) {
+  const isMeasured = computed.timedDistanceM >= MIN_TIMED_DISTANCE_FRACTION * distanceM;
+  const movingTimeS =
+    (isMeasured ? computed.movingTimeS : null) ??
+    chooseTotal(device.movingTimeS, Infinity, durationS);
+  return Math.round(Math.min(movingTimeS, durationS));
 }
 
 /** The totals of an activity or lap: the device's where plausible, else those computed from points. */
@@ -37,9 +45,11 @@ export function resolveTotals({ device, computed, sport, getPausedTimeS }) {
   const { hr, powerW, cadence } = SERIES_DEFINITIONS;
   // Without samples, a device's power of 0 means that there was no power meter.
   const resolvePower = name => resolveTotal(name, powerW.max) || roundOrNull(computed[name]);
+  const distanceM = resolveTotal('distanceM', maxDistanceM, 2) ?? 0;
   return {
     ...times,
-    distanceM: resolveTotal('distanceM', maxDistanceM, 2) ?? 0,
+    movingTimeS: resolveMovingTimeS(device, computed, { ...times, distanceM }),
+    distanceM,
     ascentM: resolveTotal('ascentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),
     descentM: resolveTotal('descentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),
     avgHr: resolveTotal('avgHr', hr.max) || null,

@@ -17,6 +17,12 @@ function getTypedTotals({ source, deviceTotals }) {
   return { elapsedS: durationS, durationS, movingTimeS: durationS, distanceM };
 }
 
+// At a finer precision than the points' times, a pause would overlap the step next to it.
+const roundPause = ({ startS, endS }) => ({
+  startS: roundOrNull(startS, 1),
+  endS: roundOrNull(endS, 1),
+});
+
 function computeHrCoverage(series, hrTimeS, { avgHr, durationS }) {
   if (avgHr === null) return 0;
   return series.hr && durationS > 0 ? roundOrNull(Math.min(1, hrTimeS / durationS), 3) : 1;
@@ -37,7 +43,7 @@ function resolveUtcOffsetS({ utcOffsetS, startTimeMs }, route, getDeviceOffsetS)
 export function summarizeActivity(draft, getDeviceOffsetS) {
   const { sport, breakIndexes, deviceTotals } = draft;
   const series = normalizeSeries(draft.series);
-  const pauses = normalizePauses(draft.pauses);
+  const pauses = normalizePauses(draft.pauses.map(roundPause));
   const breakFlags = buildBreakFlags(series.t, { pauses, breakIndexes });
   const { totals: computed, distancesM } = accumulateSeries(series, breakFlags, sport);
   if (computed.distanceM > 0) series.distM = distancesM;

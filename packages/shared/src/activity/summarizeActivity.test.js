@@ -29,6 +29,19 @@ test('time below 0.5 m/s is not moving time', () => {
   expect(measureSeries(series).totals).toMatchObject({ durationS: 200, movingTimeS: 120 });
 });
 
+test('a pause between fractional times takes no step beside it', () => {
+  const series = { t: [0, 10.06, 100.04, 110], distM: [0, 30, 30, 60], eleM: [0, 0, 0, 0] };
+  const pauses = [{ startS: 10.06, endS: 100.04 }];
+  const { totals } = measureDraft(buildDraft({ durationS: null, distanceM: null, series, pauses }));
+  expect(totals).toMatchObject({ durationS: 20, movingTimeS: 20 });
+});
+
+test("points that cover little of the device's distance give no moving time", () => {
+  const series = buildSeries(60, t => ({ distM: t * 3 }));
+  const { totals } = measureDraft(buildDraft({ durationS: 3000, distanceM: 9000, series }));
+  expect(totals.movingTimeS).toBe(3000);
+});
+
 test('without speed data the moving time is the duration', () => {
   const series = buildSeries(200, () => ({ hr: 110, distM: 0, speedMps: 0 }));
   expect(measureSeries(series).totals).toMatchObject({

@@ -12,6 +12,8 @@ export class MotionAccumulator {
   hasDistance = false;
   hasMotionData = false;
   distanceM = 0;
+  // The part of the distance whose points say how long it took.
+  timedDistanceM = 0;
   movingTimeS = 0;
   previousTimeS = NaN;
   lat = NaN;
@@ -39,6 +41,7 @@ export class MotionAccumulator {
     this.hasMotionData = true;
     const usesReportedSpeed = hasSpeed && (!hasStep || intervalS <= MAX_REPORTED_SPEED_INTERVAL_S);
     const speedMps = usesReportedSpeed ? point.speedMps : stepM / intervalS;
+    this.timedDistanceM += hasStep ? stepM : speedMps * intervalS;
     if (speedMps >= MIN_MOVING_SPEED_MPS) this.movingTimeS += intervalS;
   }
 

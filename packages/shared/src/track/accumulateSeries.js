@@ -24,5 +24,9 @@ export function accumulateSeries(series, breakFlags, sport) {
     distancesM[index] = Math.floor(accumulator.motion.distanceM * scale + 0.5) / scale;
     if (point.t > lastTimeS) lastTimeS = point.t;
   }
-  return { totals: { ...accumulator.getTotals(), elapsedS: lastTimeS }, distancesM };
+  const { timedDistanceM } = accumulator.motion;
+  return {
+    totals: { ...accumulator.getTotals(), timedDistanceM, elapsedS: lastTimeS },
+    distancesM,
+  };
 }

@@ -84,6 +84,10 @@ function fillDistance(builder, distances) {
   });
 }
 
+// A watch that reports distance only at the wall leaves the rests indistinguishable from swimming.
+const hasContinuousDistance = builder =>
+  builder.getValues('distM')?.filter(value => value > 0).length > builder.pointCount / 2;
+
 // Running power meters write a developer field, which stands in for a missing native one.
 function promoteDeveloperPower(builder) {
   const name = [...builder.columns.keys()].find(key => /^custom:(rp )?power$/i.test(key));
@@ -101,8 +105,7 @@ export function addDerivedSeries(builder, messages) {
     addPoints(builder, Float64Array.from(times).sort());
   }
   if (beats.times.length > 0) fillHeartRate(builder, beats);
-  if (distances.times.length > 0 && !builder.getValues('distM')?.some(value => value > 0)) {
+  if (distances.times.length > 0 && !hasContinuousDistance(builder))
     fillDistance(builder, distances);
-  }
   promoteDeveloperPower(builder);
 }

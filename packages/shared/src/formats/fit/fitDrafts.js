@@ -8,6 +8,7 @@ const FIT_EPOCH_S = Date.UTC(1989, 11, 31) / 1000;
 // Lower timestamps count seconds since the device was switched on.
 const MIN_ABSOLUTE_TIMESTAMP = 0x10000000;
 const UTC_OFFSET_STEP_S = 900;
+const MIN_SWAPPED_TIME_RATIO = 1.5;
 
 const TRANSITION_SPORT = 3;
 const TIMER_EVENT = 0;
@@ -20,9 +21,12 @@ const TOTAL_NAMES = [
 ];
 
 function pickTotals(message) {
-  const { avgCadence, avgFractionalCadence = 0 } = message;
+  const { avgCadence, avgFractionalCadence = 0, elapsedS, durationS } = message;
+  // Some exporters swap the two times.
+  const isSwapped = elapsedS > 0 && durationS > MIN_SWAPPED_TIME_RATIO * elapsedS;
   return {
     ...Object.fromEntries(TOTAL_NAMES.map(name => [name, message[name] ?? null])),
+    ...(isSwapped && { elapsedS: durationS, durationS: elapsedS }),
     avgCadence: avgCadence === undefined ? null : avgCadence + avgFractionalCadence,
   };
 }

@@ -2,6 +2,7 @@
 // A field's value is `raw / scale - valueOffset`.
 
 export const RECORD_MESSAGE_NUMBER = 20;
+export const TOTAL_DISTANCE_FIELD_NUMBER = 9;
 
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 
@@ -69,7 +70,7 @@ const INTERVAL_FIELDS = {
   2: defineNumber('startTime'),
   7: defineNumber('elapsedS', 1000),
   8: defineNumber('durationS', 1000),
-  9: defineNumber('distanceM', 100),
+  [TOTAL_DISTANCE_FIELD_NUMBER]: defineNumber('distanceM', 100),
   11: defineNumber('calories'),
 };
 
@@ -160,6 +161,7 @@ export const MESSAGES = {
       6: defineNumber('scale'),
       7: defineNumber('valueOffset'),
       8: defineString('unit'),
+      15: defineNumber('nativeNumber'),
     },
   },
 };

@@ -5,7 +5,12 @@ import { formatLabel } from '../labels.js';
 import { createFitDecoder } from './fitDecoder.js';
 import { buildFitDrafts } from './fitDrafts.js';
 import { FIELD_READERS, getTypeNumber } from './fitFields.js';
-import { MESSAGES, RECORD_FIELDS, RECORD_MESSAGE_NUMBER } from './fitProfile.js';
+import {
+  MESSAGES,
+  RECORD_FIELDS,
+  RECORD_MESSAGE_NUMBER,
+  TOTAL_DISTANCE_FIELD_NUMBER,
+} from './fitProfile.js';
 import { createRecordCollector } from './fitRecords.js';
 
 // For each kind of message other than `record`.
@@ -23,11 +28,21 @@ function assertActivityFile({ type = ACTIVITY_FILE_TYPE }) {
 
 const getDeveloperFieldKey = ({ developerIndex, number }) => `${developerIndex}:${number}`;
 
-function describeDeveloperField({ typeByte, name, unit = null, scale, valueOffset = 0 }) {
+function describeDeveloperField(description) {
+  const { typeByte, name, unit = null, scale, valueOffset = 0, nativeNumber } = description;
   if (typeByte === undefined || !name) return undefined;
+  // A Connect IQ app that counts pool lengths overrides the distance of its laps and session.
+  const isDistance = nativeNumber === TOTAL_DISTANCE_FIELD_NUMBER && /^m(et|$)/i.test(unit);
   return {
     type: getTypeNumber(typeByte),
-    profile: { kind: 'scalar', label: formatLabel(name), unit, scale: scale || 1, valueOffset },
+    profile: {
+      kind: 'scalar',
+      name: isDistance ? 'distanceM' : null,
+      label: formatLabel(name),
+      unit,
+      scale: scale || 1,
+      valueOffset,
+    },
   };
 }
 

@@ -168,6 +168,39 @@ describe('sessions', () => {
     expect(draft).toMatchObject({ startTimeMs: START_TIME_MS, series: { t: [0, 7] } });
   });
 
+  it('spreads the distance that a pool swim reports at the wall over its length', () => {
+    const { series } = readMessages(
+      buildRecords(0, 30, 40),
+      buildRecord(50, [5, 'uint32', 2500]),
+      buildInterval('length', 30, 50, [3, 'uint32', 20_000]),
+      buildSession(0, 50, 5, [44, 'uint16', 2500]),
+    );
+    expect(series.distM).toEqual([0, 0, 12.5, 25]);
+  });
+
+  it('takes the distance from a developer field that overrides it', () => {
+    const fields = [
+      [0, 'uint8', 0],
+      [1, 'uint8', 0],
+      [2, 'uint8', 0x84],
+      [3, 'string', 'Distance'],
+      [8, 'string', 'm'],
+      [15, 'uint8', 9],
+    ];
+    const session = {
+      ...buildSession(0, 900, 5, [9, 'uint32', 0]),
+      developerFields: [[0, 'uint16', 750]],
+    };
+    expect(readMessages({ name: 'fieldDescription', fields }, session).deviceTotals.distanceM).toBe(
+      750,
+    );
+  });
+
+  it('puts swapped elapsed and timer times right', () => {
+    const { deviceTotals } = readMessages(buildSession(0, 600, 1, [8, 'uint32', 3_000_000]));
+    expect(deviceTotals).toMatchObject({ elapsedS: 3000, durationS: 600 });
+  });
+
   it('derives the distance of a pool swim that has lengths and no records', () => {
     const lengths = [
       [0, 1],

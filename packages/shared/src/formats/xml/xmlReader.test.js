@@ -39,7 +39,7 @@ describe.each([
     ['times without a zone', text.replaceAll('.000Z', '')],
     ['a space in times', text.replaceAll('03T', '03 ')],
   ])('gives the same draft with %s', (_, variant) => {
-    expect(readDraft(variant, 501)).toEqual(readDraft(text));
+    expect(readDraft(variant, 501)).toEqual({ ...readDraft(text), sourceId: expect.any(String) });
   });
 });
 
