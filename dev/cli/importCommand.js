@@ -1,6 +1,9 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
+// Of an activity's lists and objects, only these are printed.
+const LIST_FIELDS = ['tags', 'equipmentIds', 'bests'];
+
 /** Expands a directory to the files below it, hidden ones left out. A missing path stays listed. */
 function listFilePaths(path) {
   if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) return [path];
@@ -17,10 +20,11 @@ export async function runImportCommand({ services, operands }) {
     await services.fileImport.importFiles(request);
   await services.tasks.waitForJobs();
 
-  // A later file of the batch, or the place lookup, may have completed an activity since.
-  async function readStoredActivity(summary) {
-    const activity = await services.activities.getActivity(summary.id);
-    return Object.fromEntries([...Object.keys(summary), 'bests'].map(key => [key, activity[key]]));
+  async function readStoredActivity({ id }) {
+    const entries = Object.entries(await services.activities.getActivity(id));
+    return Object.fromEntries(
+      entries.filter(([key, value]) => LIST_FIELDS.includes(key) || !(value instanceof Object)),
+    );
   }
 
   const describeFile = async ({ path, status, reason, activities }) => ({

@@ -7,7 +7,7 @@ import {
   listCorpusEntries,
   listDuplicatePairs,
 } from '../support/corpus.js';
-import { createTestServices } from '../support/createTestServices.js';
+import { createImportHarness } from '../support/createImportHarness.js';
 
 const TOLERANCES = {
   startTime: () => 2000,
@@ -37,9 +37,9 @@ function listDeviations(activity, expectedActivity) {
 }
 
 async function importCorpusFiles(names) {
-  const { services, fileSystem } = await createTestServices();
-  const files = names.map(name => fileSystem.addFile(name, readFileSync(getCorpusPath(name))));
-  return (await services.fileImport.importFiles({ files })).files;
+  const { importContents } = await createImportHarness();
+  const entries = names.map(name => [name, readFileSync(getCorpusPath(name))]);
+  return (await importContents(Object.fromEntries(entries))).files;
 }
 
 describe('the corpus of real files', () => {

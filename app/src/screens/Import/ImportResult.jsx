@@ -23,7 +23,7 @@ const renderFile = ({ item, index, section }) => (
 );
 
 /** The screen of a finished import. `countText` names what was read, such as "12 files". */
-export function ImportResult({ title, result, countText, isUndoing, onUndo }) {
+export function ImportResult({ title, result, countText, undoMessage, isUndoing, onUndo }) {
   const { t } = useTranslation('import');
   const { navigate } = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -68,7 +68,7 @@ export function ImportResult({ title, result, countText, isUndoing, onUndo }) {
         isDestructive
         isVisible={isConfirming}
         title={t('undoDialog.title')}
-        message={t('undoDialog.message')}
+        message={undoMessage ?? t('undoDialog.message')}
         confirmLabel={t('actions.undo')}
         cancelLabel={t('undoDialog.keep')}
         onConfirm={confirmUndo}

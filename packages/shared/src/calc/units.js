@@ -2,12 +2,12 @@ import { SECONDS_PER_HOUR } from '../constants/time.js';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'];
 
-const METRES_PER_KILOMETRE = 1000;
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_KILOMETRE = 1000;
+export const METRES_PER_MILE = 1609.344;
 const METRES_PER_YARD = 0.9144;
 const METRES_PER_FOOT = 0.3048;
 const MILLIMETRES_PER_INCH = 25.4;
-const KILOGRAMS_PER_POUND = 0.45359237;
+export const KILOGRAMS_PER_POUND = 0.45359237;
 const STRIDES_PER_STEP = 0.5;
 
 /** `size` is the amount of the stored unit in one of this unit. */

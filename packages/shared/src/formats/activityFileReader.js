@@ -14,15 +14,12 @@ const HEAD_BYTE_COUNT = 512;
 // A download of a .gz file is sometimes compressed once more in transit.
 const MAX_GZIP_DEPTH = 2;
 
-const isZip = bytes => bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 9;
-
 function selectReader(head, gzipDepth) {
   if (head.length === 0) throw new LapwingError('empty_file', 'The file has 0 bytes');
   if (isFitHeader(head, 0)) return createFitReader();
   if (isGzip(head) && gzipDepth < MAX_GZIP_DEPTH) {
     return createGzipReader(createDetectingReader(gzipDepth + 1));
   }
-  if (isZip(head)) throw new LapwingError('zip_archive', 'The file is a ZIP archive');
   if (isXml(head)) return createXmlReader(head);
   throw new LapwingError('unsupported_format', 'The file has no FIT, XML or gzip signature');
 }

@@ -1,15 +1,10 @@
 import { Gunzip } from 'fflate';
 import { LapwingError } from '../LapwingError.js';
 import { concatBytes } from './concatBytes.js';
-import { createFileSizeError } from './fileLimits.js';
+import { assertExpansion } from './fileLimits.js';
 
 // Deflate expands at most 1,032-fold, so this bounds the output of one push to about 16 MB.
 const INPUT_SLICE_BYTE_COUNT = 16_384;
-
-// Activity files expand 3- to 40-fold. A far higher ratio shows a decompression bomb long before
-// its output reaches the size limit.
-const MAX_EXPANSION_RATIO = 200;
-const EXPANSION_ALLOWANCE_BYTE_COUNT = 8 * 2 ** 20;
 
 // The CRC-32 of the content, then its size.
 const TRAILER_SIZE = 8;
@@ -36,10 +31,7 @@ export function createGzipReader(contentReader) {
     inputByteCount += slice.length;
     lastBytes = concatBytes(lastBytes, slice.subarray(-TRAILER_SIZE)).subarray(-TRAILER_SIZE);
     for (const bytes of outputChunks.splice(0)) {
-      outputByteCount += bytes.length;
-      if (outputByteCount > EXPANSION_ALLOWANCE_BYTE_COUNT + MAX_EXPANSION_RATIO * inputByteCount) {
-        throw createFileSizeError(`${inputByteCount} gzip bytes expand to ${outputByteCount}`);
-      }
+      assertExpansion(inputByteCount, (outputByteCount += bytes.length));
       contentReader.write(bytes);
     }
   }

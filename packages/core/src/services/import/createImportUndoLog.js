@@ -7,7 +7,7 @@ export function createImportUndoLog({ activityStore }) {
 
   /** Pass the outcomes of `activityStore.saveDrafts` to the returned `addOutcomes`. */
   function startBatch() {
-    const batch = { undoId: createUuid(), importedIds: new Set(), changes: [] };
+    const batch = { undoId: createUuid(), importedIds: new Set(), changes: [], undoSteps: [] };
     latestBatch = batch;
     return {
       addOutcomes(outcomes) {
@@ -16,8 +16,13 @@ export function createImportUndoLog({ activityStore }) {
           if (change && !batch.importedIds.has(activity.id)) batch.changes.push(change);
         }
       },
+      /** `undoStep()` removes something other than activities that the batch added. */
+      addUndoStep: undoStep => void batch.undoSteps.push(undoStep),
       /** Null while there is nothing to undo. */
-      getUndoId: () => (batch.importedIds.size + batch.changes.length > 0 ? batch.undoId : null),
+      getUndoId: () =>
+        batch.importedIds.size + batch.changes.length + batch.undoSteps.length > 0
+          ? batch.undoId
+          : null,
     };
   }
 
@@ -29,7 +34,11 @@ export function createImportUndoLog({ activityStore }) {
     }
     if (batch.changes.length > 0) await activityStore.revertChanges(batch.changes);
     batch.changes = [];
-    if (batch.importedIds.size > 0) await activityStore.deleteActivities([...batch.importedIds]);
+    if (batch.importedIds.size > 0) {
+      // With source ids, the tombstones would also delete a paired device's own copies.
+      await activityStore.deleteActivities([...batch.importedIds], { clearsSourceIds: true });
+    }
+    for (const undoStep of batch.undoSteps) await undoStep();
     if (latestBatch === batch) latestBatch = null;
   }
 

@@ -1,25 +1,63 @@
+import { isZip, ZIP_SIGNATURE_BYTE_COUNT } from '@lapwing/shared/archives/zipReader.js';
 import { FILE_IMPORT_TASK_KIND, fileImportSchema } from '@lapwing/shared/schemas/fileImport.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { Mutex } from 'async-mutex';
-import { createSourceImporter } from './createSourceImporter.js';
+import { createImportRun, isCancellation } from './createImportRun.js';
+import { createImportUndoLog } from './createImportUndoLog.js';
+import { importArchive } from './importArchive.js';
+import { openFile } from './openFile.js';
 
 export function createImportServices(context) {
-  const { adapters, taskRunner } = context;
-  const { importSources, undoImport } = createSourceImporter(context);
+  const { adapters, lifecycle, reportError, taskRunner } = context;
+  const { startBatch, undoImport } = createImportUndoLog(context);
+  // An automatic import must not take away the undo of the user's latest one.
+  const automaticLog = createImportUndoLog(context);
   // A file that another app hands over during an import waits for that import.
   const importMutex = new Mutex();
 
-  const toSource = ({ path, name }) => ({
-    path,
-    name,
-    getSize: () => adapters.fileSystem.getFileSize(path),
-    readChunk: (offset, length) => adapters.fileSystem.readChunk(path, offset, length),
-  });
+  // The process can end while a nested archive is copied out.
+  lifecycle.onStart(() => adapters.fileSystem.deleteTemporaryFiles().catch(reportError));
 
-  async function importFiles(request) {
-    const { taskId, files } = parseInput(fileImportSchema, request);
-    return taskRunner.runTask({ taskId, kind: FILE_IMPORT_TASK_KIND }, task =>
-      importMutex.runExclusive(() => importSources(files.map(toSource), task)),
+  async function importFile(item, run) {
+    const file = await openFile(adapters.fileSystem, item.path);
+    if (isZip(await file.readChunk(0, ZIP_SIGNATURE_BYTE_COUNT))) {
+      await importArchive(context, run, { path: item.path, file });
+      return;
+    }
+    const { drafts, isTruncated } = await run.readActivityFile(file);
+    await run.saveDrafts(item, drafts, isTruncated);
+  }
+
+  async function runImport({ files, isAutomatic }, task) {
+    const batch = isAutomatic ? automaticLog.startBatch() : startBatch();
+    const run = createImportRun(context, { task, batch, saveOptions: { isAutomatic } });
+    run.progress.totalCount = files.length;
+    let isCancelled = false;
+    try {
+      for (const item of files) {
+        await run.catchFailure(item, () => importFile(item, run));
+        run.progress.completedCount++;
+      }
+    } catch (error) {
+      isCancelled = isCancellation(error);
+      if (!isCancelled) throw error;
+    }
+    return {
+      ...run.counts,
+      files: run.files,
+      isCancelled,
+      undoId: isAutomatic ? null : batch.getUndoId(),
+    };
+  }
+
+  /**
+   * Imports activity files and ZIP archives. The result has a line in `files` for each file, or for
+   * each activity of an archive, and counts those lines. After a cancellation it lacks the rest.
+   */
+  async function importFiles(unvalidatedRequest) {
+    const request = parseInput(fileImportSchema, unvalidatedRequest);
+    return taskRunner.runTask({ taskId: request.taskId, kind: FILE_IMPORT_TASK_KIND }, task =>
+      importMutex.runExclusive(() => runImport(request, task)),
     );
   }
 

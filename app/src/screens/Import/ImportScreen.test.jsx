@@ -1,0 +1,43 @@
+import { buildFileActivity, buildGpx } from '@lapwing/test/support/activityFiles.js';
+import { renderApp } from '@lapwing/test/support/renderApp.jsx';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+/** Opens two files from another app. Reading them waits until `releaseReads` is called. */
+async function startHeldImport() {
+  const { coreAdapters, platformAdapters } = await renderApp({ routeName: 'Settings' });
+  const { fileSystem } = coreAdapters;
+  const { readChunk } = fileSystem;
+  let releaseReads;
+  const released = new Promise(resolve => (releaseReads = resolve));
+  fileSystem.readChunk = (...args) => released.then(() => readChunk(...args));
+  const files = [
+    fileSystem.addFile('run.gpx', buildGpx(buildFileActivity())),
+    fileSystem.addFile('map.kml', '<kml/>'),
+  ];
+  await act(async () => platformAdapters.incomingFiles.openFiles(files));
+  await screen.findByText('0 of 2');
+  return { fileSystem, files, releaseReads };
+}
+
+it('goes on after the user leaves, announces its result and releases the files', async () => {
+  const { fileSystem, files, releaseReads } = await startHeldImport();
+  await pressButton('Close');
+  releaseReads();
+  const options = { includeHiddenElements: true };
+  fireEvent.press(await screen.findByText('1 imported, 0 skipped (duplicates), 1 failed', options));
+
+  expect(await screen.findByText('Not a GPX, TCX, FIT or ZIP file.')).toBeOnTheScreen();
+  await expect(fileSystem.getFileSize(files[0].path)).rejects.toMatchObject({
+    code: 'file_not_found',
+  });
+});
+
+it('stops on Cancel', async () => {
+  const { releaseReads } = await startHeldImport();
+  await pressButton('Cancel');
+  releaseReads();
+  expect(await screen.findByText('Import cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText('Undo import')).toBeNull();
+});

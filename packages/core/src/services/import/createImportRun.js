@@ -1,0 +1,120 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { createActivityFileReader } from '@lapwing/shared/formats/activityFileReader.js';
+import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
+import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
+
+// Parsing blocks the UI, so its slices are small.
+const PARSE_BYTE_COUNT = 2 ** 15;
+
+export const isCancellation = error => error.code === 'import_cancelled';
+
+// The result of a large archive lists every activity, so it keeps only what a result line shows.
+const toActivityLine = ({ id, sport, title, localDate, distanceM, durationS }) => ({
+  id,
+  sport,
+  title,
+  localDate,
+  distanceM,
+  durationS,
+});
+
+/** A file is imported when any of its activities is; a skipped file lists what it matched. */
+function describeOutcomes(outcomes, isTruncated) {
+  const importedOutcomes = outcomes.filter(({ status }) => status === 'imported');
+  const listedOutcomes = importedOutcomes.length > 0 ? importedOutcomes : outcomes;
+  const [{ status, reason }] = listedOutcomes;
+  return {
+    status,
+    reason: reason ?? (isTruncated ? 'truncated' : null),
+    isCompleted: listedOutcomes.some(({ isCompleted }) => isCompleted),
+    activities: listedOutcomes.map(({ activity }) => toActivityLine(activity)),
+  };
+}
+
+/**
+ * The progress and result of one import. An item, `{path, name}`, is whatever gets a result line:
+ * a file, an archive's entry, or a row of an account export.
+ */
+export function createImportRun({ activityStore, reportError }, { task, batch, saveOptions }) {
+  const counts = {
+    importedCount: 0,
+    skippedCount: 0,
+    failedCount: 0,
+    ignoredCount: 0,
+    equipmentCount: 0,
+    sampleCount: 0,
+  };
+  const progress = { completedCount: 0, totalCount: 0, fileFraction: 0, name: null };
+  const files = [];
+
+  /** Lets the UI run, and throws once the user has cancelled. */
+  async function yieldIfDue() {
+    task.reportProgress({ ...counts, ...progress });
+    await task.yieldIfDue();
+    if (task.isCancelled()) throw new LapwingError('import_cancelled', 'The task was cancelled');
+  }
+
+  function addLine({ path, name }, line) {
+    files.push({ path, name, ...line });
+    counts[`${line.status}Count`]++;
+  }
+
+  /** Awaits `operation`. Its error gives `item` a failed line, unless `isIgnored(error)`. */
+  async function catchFailure(item, operation, isIgnored) {
+    try {
+      Object.assign(progress, { name: item.name, fileFraction: 0 });
+      await yieldIfDue();
+      await operation();
+    } catch (error) {
+      if (isCancellation(error)) throw error;
+      const isExpected = error instanceof LapwingError;
+      if (!isExpected) reportError(error);
+      const { code, details } = isExpected ? error : { code: 'unexpected', details: {} };
+      if (isIgnored?.(error)) counts.ignoredCount++;
+      else
+        addLine(item, {
+          status: 'failed',
+          reason: code,
+          details,
+          message: error.message,
+          activities: [],
+        });
+    }
+  }
+
+  /** Reads `source`, `{byteCount, streamChunks(onChunk)}`, as a FIT, GPX or TCX file. */
+  async function readActivityFile({ byteCount, streamChunks }) {
+    assertFileSize(byteCount);
+    const reader = createActivityFileReader();
+    await streamChunks(async chunk => {
+      for (let offset = 0; offset < chunk.length; offset += PARSE_BYTE_COUNT) {
+        const slice = chunk.subarray(offset, offset + PARSE_BYTE_COUNT);
+        await yieldIfDue();
+        reader.write(slice);
+        progress.fileFraction += slice.length / byteCount;
+      }
+    });
+    return reader.end();
+  }
+
+  /** Stores an item's drafts and adds its line. Resolves the activity of each draft. */
+  async function saveDrafts(item, drafts, isTruncated = false) {
+    // One invalid leg fails the file before any other leg is stored.
+    const validDrafts = drafts.map(draft => validateDraft({ source: 'file', ...draft }));
+    const outcomes = await activityStore.saveDrafts(validDrafts, saveOptions);
+    batch.addOutcomes(outcomes);
+    addLine(item, describeOutcomes(outcomes, isTruncated));
+    return outcomes.map(({ activity }) => toActivityLine(activity));
+  }
+
+  return {
+    counts,
+    progress,
+    files,
+    addUndoStep: batch.addUndoStep,
+    yieldIfDue,
+    catchFailure,
+    readActivityFile,
+    saveDrafts,
+  };
+}

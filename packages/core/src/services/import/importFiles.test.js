@@ -1,0 +1,96 @@
+import {
+  buildFileActivity,
+  buildFit,
+  buildGpx,
+  buildTcx,
+} from '@lapwing/test/support/activityFiles.js';
+import { createImportHarness } from '@lapwing/test/support/createImportHarness.js';
+import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
+import { expect, it, vi } from 'vitest';
+
+const buildRun = (day, fields) =>
+  buildFileActivity({ startTime: `2026-05-0${day}T07:00:00Z`, ...fields });
+
+it('gives each file a line and goes on after a failure', async () => {
+  const { importContents, countRows } = await createImportHarness();
+  const result = await importContents({
+    'run.gpx': buildGpx(buildRun(1)),
+    'empty.fit': '',
+    'notes.gpx': 'Not a track',
+    'copy.tcx': buildTcx(buildRun(1)),
+    'mislabelled.gpx': buildFit(buildRun(2)),
+    'cut.gpx': buildGpx(buildRun(3)).slice(0, 5000),
+  });
+  expect(result.lines).toEqual([
+    'run.gpx imported',
+    'empty.fit empty_file',
+    'notes.gpx unsupported_format',
+    'copy.tcx same_start_and_distance',
+    'mislabelled.gpx imported',
+    'cut.gpx truncated',
+  ]);
+  expect(result).toMatchObject({ importedCount: 3, skippedCount: 1, failedCount: 2 });
+  expect(await countRows('activities')).toBe(3);
+});
+
+it('refuses an oversized file before reading its content', async () => {
+  const { importContents, fileSystem } = await createImportHarness();
+  vi.spyOn(fileSystem, 'getFileSize').mockResolvedValue(2 ** 30);
+  const readChunk = vi.spyOn(fileSystem, 'readChunk');
+  const { files } = await importContents({ 'video.gpx': '<gpx>' });
+  expect(files).toMatchObject([{ reason: 'file_too_large', details: { limit: 512 } }]);
+  expect(readChunk.mock.calls.map(([, , length]) => length)).toEqual([4]);
+});
+
+it('stores nothing of a file whose write fails halfway', async () => {
+  const database = await createTestDatabase();
+  const { importContents, countRows } = await createImportHarness({ database });
+  const { executeBatch } = database;
+  vi.spyOn(database, 'executeBatch').mockImplementationOnce(statements =>
+    executeBatch([...statements, { sql: 'DELETE FROM missing_table', params: [] }]),
+  );
+  const { lines } = await importContents({
+    'a.gpx': buildGpx(buildRun(1)),
+    'b.gpx': buildGpx(buildRun(2)),
+  });
+  expect(lines).toEqual(['a.gpx database_error', 'b.gpx imported']);
+  expect([await countRows('activities'), await countRows('track_chunks', '1')]).toEqual([1, 1]);
+});
+
+it('keeps the finished files when cancelled, and nothing of the current one', async () => {
+  const { importContents, countRows, services, fileSystem } = await createImportHarness();
+  const { readChunk } = fileSystem;
+  vi.spyOn(fileSystem, 'readChunk').mockImplementation(async (path, ...range) => {
+    if (path.endsWith('2.gpx')) await services.tasks.cancelTask('task');
+    return readChunk(path, ...range);
+  });
+  const entries = [1, 2, 3].map(day => [`${day}.gpx`, buildGpx(buildRun(day))]);
+  const result = await importContents(Object.fromEntries(entries), { taskId: 'task' });
+  expect(result).toMatchObject({ isCancelled: true, lines: ['1.gpx imported'] });
+  expect(await countRows('activities')).toBe(1);
+});
+
+it('undoes the latest import: its new activities and what it added to others', async () => {
+  const { importContents, countRows, services } = await createImportHarness();
+  const first = await importContents({ 'a.gpx': buildGpx(buildRun(1)) });
+  const second = await importContents({
+    'a.fit': buildFit(buildRun(1, { hr: 140 })),
+    'b.fit': buildFit(buildRun(2)),
+  });
+  expect(second.files[0]).toMatchObject({ isCompleted: true, activities: [{ avgHr: 140 }] });
+
+  await expect(services.fileImport.undoImport(first.undoId)).rejects.toMatchObject({
+    code: 'import_undo_expired',
+  });
+  await services.fileImport.undoImport(second.undoId);
+  expect(await countRows('activities')).toBe(1);
+  expect((await services.activities.getActivity(first.activities[0].id)).avgHr).toBeNull();
+});
+
+it('brings a deleted activity back only when the user picks the file', async () => {
+  const { importContents, services } = await createImportHarness();
+  const contents = { 'a.gpx': buildGpx(buildRun(1)) };
+  await services.fileImport.undoImport((await importContents(contents)).undoId);
+  expect((await importContents(contents, { isAutomatic: true })).lines).toEqual(['a.gpx deleted']);
+  expect((await importContents(contents)).lines).toEqual(['a.gpx imported']);
+});

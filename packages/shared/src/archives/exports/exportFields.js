@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
+import { formatLabel } from '../../formats/labels.js';
+import { classifySportName } from '../../formats/sportNames.js';
+
+const MAX_WORKOUT_DAY_COUNT = 31;
+
+// The layouts are undocumented and change, so an unexpected value costs only that value.
+export const defineOptional = schema => schema.nullish().catch(null);
+export const optionalNumber = defineOptional(z.number());
+export const optionalText = defineOptional(z.string());
+export const optionalId = defineOptional(z.union([z.string(), z.number()]));
+
+export const scaleValue = (value, factor) => (value == null ? null : value * factor);
+
+/** A draft's sport fields, and a title that keeps the name of a sport that Lapwing does not have. */
+export function describeSport(sportName) {
+  const fields = classifySportName(sportName);
+  const isNamed = fields.sport === 'other' && /\D/.test(sportName);
+  return { ...fields, title: isNamed ? formatLabel(sportName.toLowerCase()) : null };
+}
+
+/** A reading for aggregateDailySamples. A time without an offset is a wall-clock time. */
+export function buildReading(type, { timeMs, utcOffsetS }, value) {
+  return { type, startMs: timeMs, endMs: timeMs, utcOffsetS: utcOffsetS ?? 0, value };
+}
+
+export function buildSleepReading(endTime, asleepS) {
+  return { ...buildReading('sleepH', endTime), startMs: endTime.timeMs - asleepS * 1000 };
+}
+
+/** The UTC days, counted from 1970, that a workout touches. */
+export function listDayNumbers({ startMs, endMs }) {
+  const [firstDay, lastDay] = [startMs, endMs].map(timeMs =>
+    Math.floor(timeMs / MILLISECONDS_PER_DAY),
+  );
+  const length = Math.min(lastDay - firstDay + 1, MAX_WORKOUT_DAY_COUNT);
+  return Array.from({ length }, (_, index) => firstDay + index);
+}

@@ -1,0 +1,122 @@
+import { z } from 'zod';
+import { toLocalDate } from '../../calc/localTime.js';
+import { METRES_PER_KILOMETRE, METRES_PER_MILE } from '../../calc/units.js';
+import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
+import { readCsvTable, requireColumns } from '../csvTable.js';
+import { parseDateText } from '../dateText.js';
+import { readJson } from '../entryText.js';
+import { TimedSeries } from '../TimedSeries.js';
+import {
+  defineOptional,
+  describeSport,
+  listDayNumbers,
+  optionalNumber,
+  optionalText,
+  scaleValue,
+} from './exportFields.js';
+import { FITBIT_READING_PATTERNS, parseFitbitDate, readFitbitReadings } from './fitbitReadings.js';
+
+const EXERCISES_PATTERN = /(^|\/)exercise-\d+\.json$/;
+// One file for each kind of sample and UTC day.
+const DAY_FILE_PATTERN = /(?:^|\/)((?:gps_location|heart_rate)_\d{4}-\d\d-\d\d)\.csv$/;
+
+const COLUMN_NAMES_BY_KIND = {
+  gps_location: { lat: 'latitude', lon: 'longitude', eleM: 'altitude' },
+  heart_rate: { hr: 'beats per minute' },
+};
+
+const METRES_BY_UNIT = new Map([
+  ['Kilometer', METRES_PER_KILOMETRE],
+  ['Mile', METRES_PER_MILE],
+]);
+
+// `activityName` is in the account's language, so the common types are also known by their id.
+const SPORT_NAMES_BY_TYPE_ID = {
+  90001: 'bike',
+  90009: 'run',
+  90012: 'hike',
+  90013: 'walk',
+  90024: 'swim',
+};
+
+const exerciseSchema = z.object({
+  activityName: z.string().catch(''),
+  activityTypeId: optionalNumber,
+  startTime: z.string().catch(''),
+  duration: z.number().catch(0),
+  activeDuration: optionalNumber,
+  distance: optionalNumber,
+  distanceUnit: optionalText,
+  calories: optionalNumber,
+  averageHeartRate: optionalNumber,
+  source: defineOptional(z.object({ name: optionalText })),
+});
+
+/** The rows inside `period`. When phone and tracker both recorded, only the fuller source counts. */
+async function readRows(entries, { startMs, endMs }) {
+  const rowsBySource = new Map();
+  for (const entry of entries) {
+    await readCsvTable(entry, requireColumns('timestamp'), row => {
+      const { timeMs } = parseDateText(row.getText('timestamp'));
+      if (timeMs < startMs || timeMs > endMs) return;
+      const source = row.getText('data source');
+      if (!rowsBySource.has(source)) rowsBySource.set(source, []);
+      rowsBySource.get(source).push({ timeS: (timeMs - startMs) / 1000, row });
+    });
+  }
+  return [...rowsBySource.values()].sort((first, second) => second.length - first.length)[0] ?? [];
+}
+
+async function readSeries(dayEntriesByName, period) {
+  const series = new TimedSeries();
+  const dates = listDayNumbers(period).map(day => toLocalDate(day * MILLISECONDS_PER_DAY, 0));
+  for (const [kind, columnNames] of Object.entries(COLUMN_NAMES_BY_KIND)) {
+    const entries = dates.flatMap(date => dayEntriesByName.get(`${kind}_${date}`) ?? []);
+    for (const { timeS, row } of await readRows(entries, period)) {
+      for (const [seriesName, columnName] of Object.entries(columnNames)) {
+        series.addSample(seriesName, timeS, row.getNumber(columnName));
+      }
+    }
+  }
+  return series.buildSeries();
+}
+
+async function toDraft(exercise, dayEntriesByName) {
+  const sportFields = describeSport(exercise.activityName);
+  const typeName = SPORT_NAMES_BY_TYPE_ID[exercise.activityTypeId];
+  const startMs = parseFitbitDate(exercise.startTime).timeMs;
+  return {
+    ...(sportFields.sport === 'other' && typeName ? describeSport(typeName) : sportFields),
+    // Newer values of `logId` exceed 2^53, so JSON.parse cannot keep them apart.
+    sourceId: `fitbit:${startMs}`,
+    startTimeMs: startMs,
+    deviceName: exercise.source?.name,
+    deviceTotals: {
+      elapsedS: exercise.duration / 1000,
+      durationS: scaleValue(exercise.activeDuration, 0.001),
+      distanceM: scaleValue(exercise.distance, METRES_BY_UNIT.get(exercise.distanceUnit)),
+      calories: exercise.calories,
+      avgHr: exercise.averageHeartRate,
+    },
+    series: await readSeries(dayEntriesByName, { startMs, endMs: startMs + exercise.duration }),
+  };
+}
+
+export const fitbitExport = {
+  entryPatterns: [EXERCISES_PATTERN, DAY_FILE_PATTERN, ...FITBIT_READING_PATTERNS],
+
+  async readContents(archive, { listings, readings }) {
+    const dayEntriesByName = new Map(
+      archive
+        .listEntries(DAY_FILE_PATTERN)
+        .map(entry => [DAY_FILE_PATTERN.exec(entry.name)[1], entry]),
+    );
+    await archive.readEntries(EXERCISES_PATTERN, async entry => {
+      (await readJson(entry, z.array(exerciseSchema))).forEach((exercise, index) => {
+        const buildDrafts = async () => [await toDraft(exercise, dayEntriesByName)];
+        listings.push({ name: `${entry.name}:${index + 1}`, buildDrafts });
+      });
+    });
+    await readFitbitReadings(archive, readings);
+  },
+};

@@ -1,0 +1,167 @@
+import { z } from 'zod';
+import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
+import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
+import { readCsvTable, requireColumns } from '../csvTable.js';
+import { detectDayFirst, parseDateText } from '../dateText.js';
+import { parseJson } from '../entryText.js';
+import { TimedSeries } from '../TimedSeries.js';
+import {
+  buildReading,
+  buildSleepReading,
+  describeSport,
+  listDayNumbers,
+  optionalNumber,
+} from './exportFields.js';
+
+const ACTIVITIES_PATTERN = /(^|\/)activities\.csv$/i;
+const WEIGHT_PATTERN = /(^|\/)weight\.csv$/i;
+const SLEEP_PATTERN = /(^|\/)sleep\.csv$/i;
+const SAMPLES_PATTERN =
+  /(?:^|\/)raw_(?:hr|tracker|location)_(hr|latitude|longitude|altitude)\.csv$/;
+
+const SERIES_NAMES = { hr: 'hr', latitude: 'lat', longitude: 'lon', altitude: 'eleM' };
+const ACTIVITY_COLUMN_NAMES = [
+  'from',
+  'to',
+  'from (manual)',
+  'to (manual)',
+  'timezone',
+  'activity type',
+  'data',
+];
+const SLEEP_STAGE_NAMES = ['light (s)', 'deep (s)', 'rem (s)'];
+
+const activityDataSchema = z.object({
+  distance: optionalNumber,
+  calories: optionalNumber,
+  hr_average: optionalNumber,
+  hr_max: optionalNumber,
+});
+
+// Withings translates its headers, but keeps their order and their bracketed parts.
+function getActivityColumnNames(names) {
+  const [from, to, manualFrom, manualTo] = names;
+  const isTranslated = manualFrom?.startsWith(`${from} (`) && manualTo?.startsWith(`${to} (`);
+  return (
+    requireColumns('from', 'to', 'activity type')(names) ??
+    (isTranslated ? ACTIVITY_COLUMN_NAMES : null)
+  );
+}
+
+function getSleepColumnNames(names) {
+  const isTranslated = [2, 3, 4].every(index => names[index]?.endsWith('(s)'));
+  return (
+    requireColumns('to', 'light (s)')(names) ??
+    (isTranslated ? ['from', 'to', ...SLEEP_STAGE_NAMES] : null)
+  );
+}
+
+function getWeightColumnNames(names) {
+  if (names.includes('date') && names.some(name => /^weight \((kg|lb)\)$/.test(name))) return names;
+  const unit = /\((kg|lb)\)$/.exec(names[1])?.[0];
+  return unit ? ['date', `weight ${unit}`] : null;
+}
+
+function readWorkout(row) {
+  const [start, end] = ['from', 'to'].map(name =>
+    parseDateText(row.getText(`${name} (manual)`) || row.getText(name)),
+  );
+  const series = new TimedSeries();
+  function buildDrafts() {
+    const data = parseJson(row.getText('data') || '{}', activityDataSchema);
+    const deviceTotals = {
+      elapsedS: (end.timeMs - start.timeMs) / 1000,
+      distanceM: data.distance,
+      calories: data.calories,
+      avgHr: data.hr_average,
+      maxHr: data.hr_max,
+    };
+    return [
+      {
+        ...describeSport(row.getText('activity type')),
+        sourceId: `withings:${start.timeMs}`,
+        startTimeMs: start.timeMs,
+        utcOffsetS: start.utcOffsetS ?? 0,
+        deviceTotals,
+        series: series.buildSeries(),
+      },
+    ];
+  }
+  return { startMs: start.timeMs, endMs: end.timeMs, series, buildDrafts };
+}
+
+/** A row is `start,[durations],[values]`. The lists are not always quoted, so cells are rejoined. */
+function listSamples(row, seriesName) {
+  const [durations = [], values = []] = (row.cells.join().match(/\[[^[\]]*\]/g) ?? []).map(list =>
+    list.slice(1, -1).split(',').map(parseFloat),
+  );
+  let timeMs = parseDateText(row.getText('start')).timeMs;
+  // In a location row, any value after the first is not a coordinate.
+  return values.slice(0, seriesName === 'hr' ? undefined : 1).map((value, index) => {
+    const sample = { timeMs, value };
+    timeMs += durations[index] * 1000;
+    return sample;
+  });
+}
+
+/** Each sample file covers the whole account, so only the samples inside a workout are kept. */
+async function readSamples(archive, workouts) {
+  const workoutsByDay = new Map();
+  for (const workout of workouts) {
+    for (const day of listDayNumbers(workout))
+      workoutsByDay.set(day, [...(workoutsByDay.get(day) ?? []), workout]);
+  }
+  await archive.readEntries(SAMPLES_PATTERN, entry => {
+    const seriesName = SERIES_NAMES[SAMPLES_PATTERN.exec(entry.name)[1]];
+    return readCsvTable(entry, requireColumns('start', 'value'), row => {
+      for (const { timeMs, value } of listSamples(row, seriesName)) {
+        const dayWorkouts = workoutsByDay.get(Math.floor(timeMs / MILLISECONDS_PER_DAY)) ?? [];
+        for (const { startMs, endMs, series } of dayWorkouts) {
+          if (timeMs >= startMs && timeMs <= endMs)
+            series.addSample(seriesName, (timeMs - startMs) / 1000, value);
+        }
+      }
+    });
+  });
+}
+
+async function readWeights(entry, readings) {
+  const rows = [];
+  await readCsvTable(entry, getWeightColumnNames, row => {
+    if (/\d/.test(row.getText('date'))) rows.push(row);
+  });
+  const isDayFirst = detectDayFirst(rows.map(row => row.getText('date')));
+  for (const row of rows) {
+    const weightKg =
+      row.getNumber('weight (kg)') ?? row.getNumber('weight (lb)') * KILOGRAMS_PER_POUND;
+    readings.push(buildReading('weight', parseDateText(row.getText('date'), isDayFirst), weightKg));
+  }
+}
+
+export const withingsExport = {
+  entryPatterns: [ACTIVITIES_PATTERN, WEIGHT_PATTERN, SLEEP_PATTERN, SAMPLES_PATTERN],
+
+  async readContents(archive, { listings, readings }) {
+    const workouts = [];
+    await archive.readEntries(ACTIVITIES_PATTERN, entry =>
+      readCsvTable(entry, getActivityColumnNames, row => {
+        const name = `${entry.name}:${row.rowNumber}`;
+        try {
+          workouts.push(readWorkout(row));
+          listings.push({ name, buildDrafts: workouts.at(-1).buildDrafts });
+        } catch (error) {
+          listings.push({ name, buildDrafts: () => Promise.reject(error) });
+        }
+      }),
+    );
+    if (workouts.length > 0) await readSamples(archive, workouts);
+    await archive.readEntries(WEIGHT_PATTERN, entry => readWeights(entry, readings));
+    await archive.readEntries(SLEEP_PATTERN, entry =>
+      readCsvTable(entry, getSleepColumnNames, row => {
+        const asleepS = SLEEP_STAGE_NAMES.reduce((sum, name) => sum + row.getNumber(name), 0);
+        if (row.getText('to'))
+          readings.push(buildSleepReading(parseDateText(row.getText('to')), asleepS));
+      }),
+    );
+  },
+};

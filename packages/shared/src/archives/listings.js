@@ -1,0 +1,60 @@
+// A listing is what an account export says about one activity:
+//   name           the entry or row, for the result line
+//   fields         draft fields that take precedence over those of the activity's file
+//   fileName       the base name of that file, if the export gives it
+//   startTimeMs    matches a file otherwise, unless `isManual`
+//   equipment      items of the export's equipment list
+//   buildDrafts    gives the drafts when no file matches; receives the Map of matched listings
+//                  to their stored activities
+import { START_TOLERANCE_MS } from '../activity/duplicates.js';
+
+/** The lower-case base name without ".gz", which stays the same when the user repacks an export. */
+export const getFileKey = path => path.split(/[\\/]/).pop().toLowerCase().replace(/\.gz$/, '');
+
+const getTimeBucket = timeMs => Math.floor(timeMs / START_TOLERANCE_MS);
+
+/** Returns `findListing(entryName, drafts, draft)`, which gives each listing at most once. */
+export function createListingMatcher(listings) {
+  const listingsByKey = new Map();
+  for (const listing of listings) {
+    const key = listing.fileName
+      ? getFileKey(listing.fileName)
+      : getTimeBucket(listing.startTimeMs);
+    if (!listingsByKey.has(key)) listingsByKey.set(key, []);
+    listingsByKey.get(key).push(listing);
+  }
+  const takenListings = new Set();
+  const listCandidates = (...keys) =>
+    keys
+      .flatMap(key => listingsByKey.get(key) ?? [])
+      .filter(listing => !takenListings.has(listing));
+
+  return function findListing(entryName, drafts, { startTimeMs }) {
+    const bucket = getTimeBucket(startTimeMs);
+    const getOffsetMs = listing => Math.abs(listing.startTimeMs - startTimeMs);
+    const namedListings = listCandidates(getFileKey(entryName));
+    // The legs of a multisport file share its name, so their start times tell them apart.
+    const [listing] =
+      drafts.length === 1 && namedListings.length > 0
+        ? namedListings
+        : [...namedListings, ...listCandidates(bucket - 1, bucket, bucket + 1)]
+            .filter(
+              candidate => !candidate.isManual && getOffsetMs(candidate) <= START_TOLERANCE_MS,
+            )
+            .sort((first, second) => getOffsetMs(first) - getOffsetMs(second));
+    takenListings.add(listing);
+    return listing;
+  };
+}
+
+/** A listed sport replaces the file's, whose sub-sport stays if the two agree. */
+export function applyListedFields(draft, { sport = draft.sport, subSport, isIndoor, ...fields }) {
+  const fileSport = sport === draft.sport ? draft : {};
+  return {
+    ...draft,
+    ...Object.fromEntries(Object.entries(fields).filter(([, value]) => (value ?? '') !== '')),
+    sport,
+    subSport: subSport ?? fileSport.subSport,
+    isIndoor: Boolean(isIndoor || draft.isIndoor),
+  };
+}

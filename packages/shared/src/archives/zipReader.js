@@ -1,0 +1,107 @@
+// zip.js stays at 2.8.34: version 2.54 has a computed import(), which Metro cannot bundle.
+import {
+  ERR_ENCRYPTED,
+  ERR_UNSUPPORTED_COMPRESSION,
+  Reader,
+  Writer,
+  ZipReader,
+} from '@zip.js/zip.js';
+import { LapwingError } from '../LapwingError.js';
+import { assertCount, assertExpansion } from '../formats/fileLimits.js';
+
+const MAX_ENTRY_COUNT = 500_000;
+// zip.js reads an entry's header and data separately, and each read crosses to native code.
+const READ_AHEAD_BYTE_COUNT = 2 ** 17;
+
+const READER_OPTIONS = { checkSignature: true, useWebWorkers: false };
+
+const ERROR_CODES_BY_MESSAGE = new Map([
+  [ERR_ENCRYPTED, 'encrypted_archive'],
+  [ERR_UNSUPPORTED_COMPRESSION, 'unsupported_compression'],
+]);
+
+export const ZIP_SIGNATURE_BYTE_COUNT = 4;
+
+export const isZip = head => head[0] === 0x50 && head[1] === 0x4b && head[2] < 9 && head[3] < 9;
+
+function rethrowZipError(cause) {
+  if (cause instanceof LapwingError) throw cause;
+  const code = ERROR_CODES_BY_MESSAGE.get(cause.message) ?? 'damaged_archive';
+  throw new LapwingError(code, `Invalid ZIP data: ${cause.message}`, { cause });
+}
+
+class BufferedFileReader extends Reader {
+  constructor({ byteCount, readChunk }) {
+    super();
+    this.size = byteCount;
+    this.readChunk = readChunk;
+    this.window = { offset: 0, bytes: new Uint8Array(0) };
+  }
+
+  async readUint8Array(offset, length) {
+    const endOffset = Math.min(offset + length, this.size);
+    if (offset < 0 || endOffset <= offset) return new Uint8Array(0);
+    let { window } = this;
+    if (offset < window.offset || endOffset > window.offset + window.bytes.length) {
+      const readLength = Math.min(Math.max(length, READ_AHEAD_BYTE_COUNT), this.size - offset);
+      window = this.window = { offset, bytes: await this.readChunk(offset, readLength) };
+    }
+    return window.bytes.slice(offset - window.offset, endOffset - window.offset);
+  }
+}
+
+class CallbackWriter extends Writer {
+  constructor(onChunk) {
+    super();
+    this.onChunk = onChunk;
+  }
+
+  async writeUint8Array(bytes) {
+    try {
+      await this.onChunk(bytes);
+    } catch (error) {
+      this.callbackError = error;
+      throw error;
+    }
+  }
+}
+
+function toEntry(zipEntry) {
+  return {
+    // PowerShell and old versions of .NET separate directories with backslashes.
+    name: zipEntry.filename.replaceAll('\\', '/'),
+    byteCount: zipEntry.uncompressedSize,
+    async streamChunks(onChunk) {
+      assertExpansion(zipEntry.compressedSize, zipEntry.uncompressedSize);
+      const writer = new CallbackWriter(onChunk);
+      await zipEntry.getData(writer).catch(error => {
+        if (writer.callbackError) throw writer.callbackError;
+        rethrowZipError(error);
+      });
+    },
+  };
+}
+
+/**
+ * Awaits `visitEntry({name, byteCount, streamChunks})` for each file in a ZIP or ZIP64 archive,
+ * which is `{byteCount, readChunk(offset, length)}`. Only the central directory is held in memory.
+ *
+ * `streamChunks(onChunk)`, which may also be called after the visit, awaits `onChunk(bytes)` for
+ * each part of the content and then verifies its size and CRC-32. An error from `onChunk` stops it
+ * and is rethrown as it is.
+ */
+export async function visitZipEntries(archiveFile, visitEntry) {
+  const zipReader = new ZipReader(new BufferedFileReader(archiveFile), READER_OPTIONS);
+  const iterator = zipReader.getEntriesGenerator();
+  let compressedByteCount = 0;
+  for (let entryCount = 1; ; entryCount++) {
+    const { done, value: zipEntry } = await iterator.next().catch(rethrowZipError);
+    if (done) return;
+    assertCount('too_many_entries', 'entryCount', entryCount, MAX_ENTRY_COUNT);
+    if ((compressedByteCount += zipEntry.compressedSize) > archiveFile.byteCount) {
+      const message = `Entries overlap: ${compressedByteCount} bytes in ${archiveFile.byteCount}`;
+      throw new LapwingError('damaged_archive', message);
+    }
+    if (!zipEntry.directory) await visitEntry(toEntry(zipEntry));
+  }
+}

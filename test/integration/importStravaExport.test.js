@@ -1,0 +1,151 @@
+import { describe, expect, it } from 'vitest';
+import { buildStravaEntries, STRAVA_CSV, STRAVA_HEADER } from '../support/accountExports.js';
+import { buildZip } from '../support/buildZip.js';
+import { createImportHarness } from '../support/createImportHarness.js';
+
+const EXPECTED_ACTIVITIES = [
+  {
+    title: 'Café loop, easy',
+    notes: 'Muddy\nbut "fun"\n\nLeft knee',
+    sport: 'run',
+    subSport: 'trail',
+    pointCount: 121,
+  },
+  { title: 'Home', sport: 'ride', source: 'file' },
+  {
+    title: 'Pool',
+    sport: 'swim',
+    source: 'manual',
+    startTime: '2026-05-06T00:15:00.000Z',
+    distanceM: 1500.5,
+    durationS: 1800,
+  },
+];
+
+async function importExport(csv, harness) {
+  const { importContents } = harness ?? (await createImportHarness());
+  return importContents({ 'export.zip': await buildZip(buildStravaEntries(csv)) });
+}
+
+const replaceDates = (...texts) => STRAVA_CSV.replace(/"May [^"]*"/g, () => texts.shift());
+
+it('imports titles, notes, sports, gear and manual entries, once', async () => {
+  const harness = await createImportHarness();
+  const result = await importExport(STRAVA_CSV, harness);
+  expect(result).toMatchObject({
+    activities: EXPECTED_ACTIVITIES,
+    failedCount: 0,
+    ignoredCount: 2,
+    equipmentCount: 2,
+  });
+  expect(result.activities[1].tags).toEqual(['commute']);
+  const items = await harness.database.queryRows('SELECT * FROM equipment ORDER BY name', []);
+  expect(items).toMatchObject([
+    { name: 'Brooks Ghost 15', type: 'shoe', startDate: '2026-05-03' },
+    { name: 'Old steel', type: 'bike', startDate: '2026-05-14' },
+  ]);
+  expect(result.activities.map(({ equipmentIds }) => equipmentIds)).toEqual([
+    [items[0].id],
+    [items[1].id],
+    [],
+  ]);
+
+  const repeatedResult = await importExport(STRAVA_CSV, harness);
+  expect(repeatedResult).toMatchObject({
+    importedCount: 0,
+    skippedCount: 3,
+    equipmentCount: 0,
+    undoId: null,
+  });
+});
+
+it('removes the gear too on undo', async () => {
+  const harness = await createImportHarness();
+  await harness.services.fileImport.undoImport((await importExport(STRAVA_CSV, harness)).undoId);
+  expect([await harness.countRows('activities'), await harness.countRows('equipment')]).toEqual([
+    0, 0,
+  ]);
+});
+
+it('adds title and gear to an activity whose file was imported before', async () => {
+  const harness = await createImportHarness();
+  await harness.importContents({ 'ride.fit': buildStravaEntries()['activities/502.fit.gz'] });
+  const { files } = await importExport(STRAVA_CSV, harness);
+  expect(files[1]).toMatchObject({
+    status: 'skipped',
+    activities: [{ title: 'Home', equipmentIds: [expect.any(String)] }],
+  });
+});
+
+describe('activities.csv', () => {
+  const toSemicolons = csv =>
+    csv.replace(/"[^"]*"|,|(?<=\d)\.(?=\d)/g, match => ({ ',': ';', '.': ',' })[match] ?? match);
+  const translatedHeader = STRAVA_HEADER.replace(/[^,]+/g, name => [...name].reverse().join(''));
+
+  it.each([
+    ['semicolons and decimal commas', toSemicolons(STRAVA_CSV)],
+    ['a byte order mark and CRLF', `\ufeff${STRAVA_CSV.replaceAll('\n', '\r\n')}`],
+    ['Windows-1252', Buffer.from(STRAVA_CSV, 'latin1')],
+    ['UTF-16', Buffer.from(`\ufeff${STRAVA_CSV}`, 'utf16le')],
+    ['a title, empty rows and a sum', `My runs\n\n${STRAVA_CSV},,,\nTotal,,,,,3100\n`],
+    ['ids in scientific notation', STRAVA_CSV.replace(/^110\d+/gm, '1.10914E+10')],
+    ['rounded ids', STRAVA_CSV.replace(/^110\d+/gm, '11091400000')],
+    ['a translated header', STRAVA_CSV.replace(STRAVA_HEADER, translatedHeader)],
+    ['day-first dates', replaceDates('03/05/2026 07:00', '14/05/2026 17:30', '06/05/2026 00:15')],
+    ['month-first dates', replaceDates('5/3/26 7:00', '5/14/26 17:30', '5/6/26 0:15')],
+    ['rows that span many chunks', STRAVA_CSV.replace(/,0\.0\n/g, `,0.0,"${'a\n'.repeat(2e5)}"\n`)],
+  ])('gives the same activities with %s', async (_, csv) => {
+    expect(await importExport(csv)).toMatchObject({
+      activities: EXPECTED_ACTIVITIES,
+      importedCount: 3,
+      failedCount: 0,
+      equipmentCount: 2,
+    });
+  });
+
+  it('fails only the manual entry when no date shows whether the day is first', async () => {
+    const { lines, files } = await importExport(
+      replaceDates('03/05/2026', '04/05/2026', '06/05/2026'),
+    );
+    expect(lines).toEqual([
+      '501.gpx imported',
+      '502.fit.gz imported',
+      'activities.csv:4 ambiguous_date',
+    ]);
+    expect(files[2].details).toEqual({ value: '06/05/2026' });
+  });
+
+  it('supplies the totals of an activity whose file is missing', async () => {
+    const { activities } = await importExport(
+      `${STRAVA_CSV}7,"Jun 1, 2026, 9:00:00 AM",Lost,Hike,,,,,,,,,activities/7.gpx,,,4000,3600,5000,,,120`,
+    );
+    expect(activities[3]).toMatchObject({
+      title: 'Lost',
+      sport: 'hike',
+      distanceM: 5000,
+      ascentM: 120,
+    });
+  });
+
+  it.each([
+    ['2.00', 5000],
+    ['1.24', 8046.72],
+  ])(
+    'of an old export has its unit taken from a 2 km run listed as %s',
+    async (listed, distanceM) => {
+      const { activities } =
+        await importExport(`Activity ID,Activity Date,Activity Type,Elapsed Time,Distance,Filename
+1,2026-05-03 07:00:00,Run,600,${listed},activities/501.gpx
+2,2026-05-04 07:00:00,Run,1800,5,`);
+      expect(activities.at(-1).distanceM).toBeCloseTo(distanceM);
+    },
+  );
+
+  it.each([
+    ['unknown_layout', 'a,b\n1,activities/501.gpx'],
+    ['damaged_file', `${STRAVA_CSV}4,"May`],
+  ])('fails as %s while the files still import', async (code, csv) => {
+    const { lines, importedCount } = await importExport(csv);
+    expect([lines[0], importedCount]).toEqual([`activities.csv ${code}`, 2]);
+  });
+});
