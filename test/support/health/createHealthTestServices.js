@@ -16,6 +16,18 @@ export async function createHealthTestServices({ isConnected = true, ...adapterO
       await subject.health.waitForCheck();
     },
 
+    async reopenApp() {
+      [false, true].forEach(isForeground =>
+        testServices.appStateMonitor.setForeground(isForeground),
+      );
+      await subject.health.waitForCheck();
+    },
+
+    async amendWorkout(fields) {
+      healthStore.device.amendWorkout(fields.id, fields);
+      await subject.health.waitForCheck();
+    },
+
     /** Saves workouts in the health store and waits for the check that their delivery starts. */
     async deliverWorkouts(...workouts) {
       healthStore.device.saveWorkouts(workouts);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../components/IconTile.jsx';
+import { Badge } from '../../components/Badge.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { SectionLabel } from '../../components/SectionLabel.jsx';
 
@@ -17,14 +17,12 @@ export function WatchGuide({ storeName, store }) {
       <SectionLabel title={t('guide.title')} />
       <ListCard>
         {steps.map((step, index) => (
-          <ListRow
-            key={step.title}
-            leading={<IconTile icon={`numeric-${index + 1}`} />}
-            {...step}
-          />
+          <ListRow key={step.title} leading={<Badge tone="accent" label={index + 1} />} {...step} />
         ))}
+      </ListCard>
+      <ListCard>
         <ListRow
-          leading={<IconTile icon="map-marker-path" color="textSecondary" />}
+          icon="file-import-outline"
           title={t('guide.noRoute.title')}
           caption={t('guide.noRoute.caption')}
           onPress={() => navigate('Import')}

@@ -1,0 +1,160 @@
+import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
+import { buildInterval, buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
+import { createHealthTestServices } from '@lapwing/test/support/health/createHealthTestServices.js';
+import { createFillableDatabase } from '@lapwing/test/support/recorder/createFillableDatabase.js';
+import { expect, test, vi } from 'vitest';
+
+const HOUR_MS = 3_600_000;
+const morningRun = buildWorkout({ id: 'morning' });
+const laterRun = buildWorkout({ id: 'later', startTime: '2026-10-06T10:00:00Z' });
+
+test('connecting imports the past week, and nothing is read before', async () => {
+  const subject = await createHealthTestServices({ isConnected: false });
+  await subject.deliverWorkouts(morningRun, buildWorkout({ startTime: '2026-09-28T07:00:00Z' }));
+  expect(await subject.health.getStatus()).toMatchObject({ isConnected: false, lastCheck: null });
+
+  await subject.health.connect();
+  expect(await subject.listActivities()).toMatchObject([
+    { source: 'health', sourceId: 'health:morning', distanceM: 1800, avgHr: 150, pointCount: 601 },
+  ]);
+  expect(await subject.health.getStatus()).toMatchObject({
+    isConnected: true,
+    isAutomatic: true,
+    lastCheck: { timeMs: subject.clock.getTimeMs(), newCount: 1, error: null },
+  });
+});
+
+test.each([
+  ['a start', subject => subject.restartApp()],
+  ['a return to the foreground', subject => subject.reopenApp()],
+  ['a delivery', subject => subject.deliverWorkouts()],
+])('%s imports a new workout and announces it once', async (_trigger, runTrigger) => {
+  const subject = await createHealthTestServices();
+  subject.device.saveWorkouts([morningRun], { isDelivered: false });
+  await runTrigger(subject);
+  expect(await subject.listOutcomes()).toEqual(['new']);
+  expect(await subject.health.takeAnnouncements()).toMatchObject([{ distanceM: 1800 }]);
+  expect(await subject.health.takeAnnouncements()).toEqual([]);
+});
+
+test('a workout that arrives in the background is notified, and announced on opening', async () => {
+  const subject = await createHealthTestServices();
+  subject.appStateMonitor.setForeground(false);
+  await subject.deliverWorkouts(morningRun);
+  expect(subject.notificationService.getNotifications()).toMatchObject([{ values: { count: 1 } }]);
+  expect(await subject.health.takeAnnouncements()).toEqual([]);
+  await subject.restartApp();
+  await subject.reopenApp();
+  expect(await subject.health.takeAnnouncements()).toHaveLength(1);
+});
+
+test('with automatic import off, only Check now imports', async () => {
+  const subject = await createHealthTestServices();
+  await subject.health.setAutomaticImport(false);
+  await subject.deliverWorkouts(morningRun);
+  await subject.restartApp();
+  expect(await subject.listOutcomes()).toEqual([]);
+  await subject.health.checkNow();
+  expect(await subject.listOutcomes()).toEqual(['new']);
+});
+
+test('a check with nothing new reads only the change feed', async () => {
+  const subject = await createHealthTestServices();
+  await subject.deliverWorkouts(morningRun);
+  subject.clock.advanceTime(HOUR_MS);
+  await subject.reopenApp();
+  const spies = ['readChanges', 'readWorkout', 'listWorkouts', 'readDailyReadings'].map(name =>
+    vi.spyOn(subject.healthStore, name),
+  );
+  await subject.reopenApp();
+  expect(spies.map(spy => spy.mock.calls.length)).toEqual([1, 0, 0, 0]);
+});
+
+test('the cursor stays behind a workout that could not be stored', async () => {
+  let isFull = false;
+  const database = createFillableDatabase(await createTestDatabase(), () => isFull);
+  const subject = await createHealthTestServices({ database });
+  isFull = true;
+  await subject.deliverWorkouts(morningRun);
+  isFull = false;
+  await subject.deliverWorkouts();
+  expect(await subject.listOutcomes()).toEqual(['new']);
+});
+
+test('an expired cursor falls back to a rescan', async () => {
+  const subject = await createHealthTestServices();
+  await subject.deliverWorkouts(morningRun);
+  subject.clock.advanceTime(60 * 24 * HOUR_MS);
+  subject.device.expireCursors();
+  await subject.deliverWorkouts(laterRun);
+  expect(await subject.listOutcomes()).toEqual(['imported', 'imported']);
+});
+
+test('a cursor that skips a workout without an error is found out within a day', async () => {
+  const subject = await createHealthTestServices();
+  subject.device.amendWorkout(morningRun.id, morningRun);
+  await subject.health.waitForCheck();
+  expect(await subject.listOutcomes()).toEqual([]);
+  subject.clock.advanceTime(24 * HOUR_MS);
+  await subject.reopenApp();
+  expect(await subject.listOutcomes()).toEqual(['imported']);
+});
+
+test('a workout that fails is listed, blocks no other, and is retried', async () => {
+  const subject = await createHealthTestServices();
+  subject.device.updateSettings({ failingIds: ['morning'] });
+  await subject.deliverWorkouts(morningRun, laterRun);
+  expect(await subject.health.listRecentWorkouts()).toMatchObject([
+    { outcome: 'new' },
+    { outcome: 'failed', sport: 'run', error: { code: 'health_read_failed' } },
+  ]);
+  await expect(subject.health.retryWorkout('morning')).rejects.toMatchObject({
+    code: 'health_read_failed',
+  });
+
+  subject.clock.advanceTime(30 * 24 * HOUR_MS);
+  await subject.reopenApp();
+  subject.device.updateSettings({ failingIds: [] });
+  await subject.reopenApp();
+  expect(await subject.listOutcomes()).toEqual(['imported', 'imported']);
+});
+
+test.each([
+  ['health_locked', 'isLocked', true],
+  ['health_denied', 'isAllowed', false],
+  ['health_not_installed', 'isInstalled', false],
+])('%s holds the check until it is resolved', async (code, settingName, value) => {
+  const subject = await createHealthTestServices();
+  subject.device.updateSettings({ [settingName]: value });
+  await subject.deliverWorkouts(morningRun);
+  expect((await subject.health.getStatus()).lastCheck.error.code).toBe(code);
+  expect(await subject.listOutcomes()).toEqual([]);
+
+  subject.device.updateSettings({ [settingName]: !value });
+  await subject.reopenApp();
+  expect((await subject.health.getStatus()).lastCheck).toMatchObject({ newCount: 1, error: null });
+});
+
+test('a refused prompt does not connect', async () => {
+  const { health, device } = await createHealthTestServices({ isConnected: false });
+  device.updateSettings({ isAllowed: false });
+  await expect(health.connect()).rejects.toMatchObject({ code: 'health_denied' });
+  expect((await health.getStatus()).isConnected).toBe(false);
+});
+
+test('a second source extends a night without counting the overlap twice', async () => {
+  const subject = await createHealthTestServices();
+  const evening = { startMs: Date.parse('2026-10-04T22:00:00Z') };
+  for (const [startH, endH] of [
+    [0, 7],
+    [1, 8.5],
+  ]) {
+    subject.device.addReadings([
+      buildInterval(evening, startH * 3600, endH * 3600, { type: 'sleepH' }),
+    ]);
+    await subject.reopenApp();
+  }
+  expect(await subject.services.healthSamples.listSamples()).toEqual([
+    { date: '2026-10-05', type: 'sleepH', value: 8.5 },
+  ]);
+});
