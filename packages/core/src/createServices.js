@@ -7,6 +7,7 @@ import { createAthleteStore } from './services/athlete/createAthleteStore.js';
 import { createEquipmentStore } from './services/equipment/createEquipmentStore.js';
 import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
 import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
+import { createRecordExchange } from './services/recordExchange/createRecordExchange.js';
 import { createAnalysisServices } from './services/analysis/index.js';
 import { createBackupServices } from './services/backup/index.js';
 import { createDetailServices } from './services/detail/index.js';
@@ -53,6 +54,7 @@ export async function createServices(adapters) {
     healthSampleStore,
     entitlementStore: createEntitlementStore(runtime),
     equipmentStore: createEquipmentStore(runtime),
+    recordExchange: createRecordExchange({ ...runtime, activityStore }),
     services,
   };
   Object.assign(services, {

@@ -52,6 +52,11 @@ export function defineRecordTable({ tableName, topic, columns, schema, buildFoll
       return (await queryRowsForIds(database, ids, buildSql)).map(toRecord);
     },
 
+    async readRequiredColumnNames(database) {
+      const columnRows = await database.queryRows(`PRAGMA table_info(${tableName})`, []);
+      return columnRows.filter(column => column.notnull).map(column => column.name);
+    },
+
     /** Inserts or replaces `records`, which carry their versions. */
     buildWriteStatements(records, { needsFollowUp = true } = {}) {
       if (records.length === 0) return [];

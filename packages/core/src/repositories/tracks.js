@@ -1,5 +1,5 @@
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
-import { buildInsertStatements, buildStatementsForIds } from '../db/statements.js';
+import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
 
 const LAP_COLUMNS = [
   'startS',
@@ -40,6 +40,34 @@ export async function readLaps(database, trackId) {
   const sql = `SELECT lapIndex AS "index", ${LAP_COLUMNS.join(', ')}
     FROM laps WHERE trackId = ? ORDER BY lapIndex`;
   return database.queryRows(sql, [trackId]);
+}
+
+/**
+ * `{id, laps, chunks}` for each of `trackIds` that exists, with the chunks from `startChunkIndex` up
+ * to `endChunkIndex` (exclusive) as they are stored. The laps come with the first chunk only.
+ */
+export async function readEncodedTracks(database, trackIds, { startChunkIndex, endChunkIndex }) {
+  const [trackRows, lapRows, chunkRows] = await Promise.all([
+    queryRowsForIds(database, trackIds, ids => `SELECT id FROM tracks WHERE id IN (${ids})`),
+    queryRowsForIds(
+      database,
+      startChunkIndex === 0 ? trackIds : [],
+      ids => `SELECT trackId, ${LAP_COLUMNS.join(', ')} FROM laps
+        WHERE trackId IN (${ids}) ORDER BY trackId, lapIndex`,
+    ),
+    queryRowsForIds(
+      database,
+      trackIds,
+      ids => `SELECT trackId, data FROM track_chunks
+        WHERE chunkIndex >= ? AND chunkIndex < ? AND isOverview = 0 AND trackId IN (${ids})
+        ORDER BY trackId, chunkIndex`,
+      [startChunkIndex, endChunkIndex],
+    ),
+  ]);
+  const tracksById = new Map(trackRows.map(({ id }) => [id, { id, laps: [], chunks: [] }]));
+  for (const { trackId, ...lap } of lapRows) tracksById.get(trackId).laps.push(lap);
+  for (const { trackId, data } of chunkRows) tracksById.get(trackId).chunks.push(data);
+  return [...tracksById.values()];
 }
 
 /** A track's content never changes, so rows that exist under its id are left as they are. */

@@ -2,8 +2,12 @@
 
 /** Appended to `updatedBy` for each change that the app makes by itself. */
 export const AUTOMATIC_CHANGE_SUFFIX = '+';
+// Sorts after any run of AUTOMATIC_CHANGE_SUFFIX.
+const AUTOMATIC_DELETION_SUFFIX = '~';
 
-export const compareValues = (a, b) => Number(a > b) - Number(a < b);
+const compareValues = (a, b) => Number(a > b) - Number(a < b);
+
+export const pickVersion = ({ updatedAtMs, updatedBy }) => ({ updatedAtMs, updatedBy });
 
 /** Positive if `a` has the later version, negative if `b` has. */
 export function compareVersions(a, b) {
@@ -18,11 +22,16 @@ export function createAutomaticVersion({ updatedAtMs, updatedBy }) {
   return { updatedAtMs, updatedBy: updatedBy + AUTOMATIC_CHANGE_SUFFIX };
 }
 
+/** As createAutomaticVersion, but also later than every automatic change to the given version. */
+export function createAutomaticDeletionVersion({ updatedAtMs, updatedBy }) {
+  return { updatedAtMs, updatedBy: updatedBy + AUTOMATIC_DELETION_SUFFIX };
+}
+
 /**
  * The one of `a` and `b` with the later version. Automatic changes on two devices can give equal
  * versions, so the values of `fields` break a tie, and every device selects the same one.
  */
-export function selectLatest(a, b, fields) {
+export function selectLatest(a, b, fields = []) {
   const serializeFields = record => JSON.stringify(fields.map(field => record[field]));
   const order = compareVersions(a, b) || compareValues(serializeFields(a), serializeFields(b));
   return order >= 0 ? a : b;

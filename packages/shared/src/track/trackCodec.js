@@ -70,6 +70,19 @@ export function encodeChunks(series) {
   return chunks;
 }
 
+/** Whether `chunk`, from an untrusted source, holds `pointCount` values of each of `seriesNames`. */
+export function isValidChunk(chunk, pointCount, seriesNames) {
+  const [header, ...lines] = chunk.split('\n');
+  // The last character of a token is in the range ?..^ and the others are in the range _..~.
+  const isValidLine = line =>
+    !/[^?-~]/.test(line) && line.replace(/[_-~]+/g, '').length === pointCount;
+  return (
+    header === JSON.stringify([pointCount, ...seriesNames]) &&
+    lines.length === seriesNames.length &&
+    lines.every(isValidLine)
+  );
+}
+
 /** Decodes consecutive chunks. With `seriesNames`, only those series and `t` are decoded. */
 export function decodeChunks(chunks, seriesNames) {
   const parsedChunks = chunks.map(chunk => {

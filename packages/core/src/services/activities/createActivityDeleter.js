@@ -2,6 +2,7 @@ import { toTombstone } from '@lapwing/shared/activity/activityRecord.js';
 import { splitIntoBatches } from '../../db/statements.js';
 import {
   buildSetDeletedStatements,
+  buildSourceIdDeleteStatements,
   readUnpurgedDeletedIds,
 } from '../../repositories/activityRecords.js';
 import { deleteSupersededTracks } from '../../repositories/tracks.js';
@@ -14,12 +15,15 @@ export function createActivityDeleter(context, { reader, writer }) {
   const { database, lifecycle, undoRegistry, createVersion, runExclusive, commit } = context;
   let previousDeletion = null;
 
-  const setDeleted = (activityIds, deleted) =>
+  const setDeleted = (activityIds, deleted, extraStatements = []) =>
     runExclusive(() =>
-      commit(buildSetDeletedStatements(activityIds, deleted, createVersion()), {
-        topics: ['activities'],
-        activityIds,
-      }),
+      commit(
+        [...buildSetDeletedStatements(activityIds, deleted, createVersion()), ...extraStatements],
+        {
+          topics: ['activities'],
+          activityIds,
+        },
+      ),
     );
 
   async function purgeBatch(activityIds) {
@@ -42,9 +46,14 @@ export function createActivityDeleter(context, { reader, writer }) {
   /**
    * With `extendsPreviousUndo`, the returned `undoId` also restores the previous such deletion if
    * that can still be undone. `deletedCount` is the number of activities that it restores.
+   * `clearsSourceIds` is for taking back an import: another device then keeps its own copies.
    */
-  async function deleteActivities(activityIds, { extendsPreviousUndo = false } = {}) {
-    await setDeleted(activityIds, true);
+  async function deleteActivities(activityIds, { extendsPreviousUndo, clearsSourceIds } = {}) {
+    await setDeleted(
+      activityIds,
+      true,
+      buildSourceIdDeleteStatements(clearsSourceIds ? activityIds : []),
+    );
     const isExtended = extendsPreviousUndo && undoRegistry.unregisterUndo(previousDeletion?.undoId);
     const deletedIds = [
       ...new Set([...(isExtended ? previousDeletion.deletedIds : []), ...activityIds]),

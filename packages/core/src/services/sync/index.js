@@ -1,3 +1,48 @@
-export function createSyncServices() {
-  return {};
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { z } from 'zod';
+import { createSyncClient } from './client/createSyncClient.js';
+import { createSyncStore } from './createSyncStore.js';
+import { createSyncServer } from './server/createSyncServer.js';
+
+const FACTORIES_BY_ROLE = { phone: createSyncClient, desktop: createSyncServer };
+
+/** `sync` exists only on a host with a `syncTransport`, whose `role` decides the further methods. */
+export function createSyncServices(context) {
+  const role = context.adapters.syncTransport?.role;
+  if (!role) return {};
+  const store = createSyncStore(context);
+  const { getStatus, applyEnabled, removePeer, ...methods } = FACTORIES_BY_ROLE[role](
+    context,
+    store,
+  );
+
+  async function setEnabled(isEnabled) {
+    await store.setEnabled(parseInput(z.boolean(), isEnabled));
+    await applyEnabled();
+  }
+
+  async function removePeers(isRemoved) {
+    for (const peer of (await store.readPeers()).filter(isRemoved)) await removePeer(peer);
+  }
+
+  return {
+    sync: {
+      ...methods,
+      setEnabled,
+
+      /**
+       * `{role, state, peers, lastSyncAtMs, progress, errorCode}`. `state` is off, waitingForNetwork,
+       * unpaired, searching, syncing, synced or error. The desktop adds `addresses` and `pairing`.
+       */
+      getStatus: async () => ({ role, ...(await getStatus()) }),
+
+      unpairDevice: peerId => removePeers(peer => peer.id === peerId),
+
+      /** Unpairs every device and turns sync off. Nothing is merged after this resolves. */
+      async resetSync() {
+        await removePeers(() => true);
+        await setEnabled(false);
+      },
+    },
+  };
 }

@@ -1,0 +1,112 @@
+// Two devices that import one workout give it two ids. This is where the copies meet.
+import { adoptLaterEdits, getEditTimeMs } from '@lapwing/shared/activity/activityEdits.js';
+import { toTombstone } from '@lapwing/shared/activity/activityRecord.js';
+import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplicates.js';
+import {
+  createAutomaticDeletionVersion,
+  createAutomaticVersion,
+  pickVersion,
+  selectLatest,
+} from '@lapwing/shared/sync/versions.js';
+import { splitIntoBatches } from '../../db/statements.js';
+import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
+import { createRecordMerger } from '../activities/createRecordMerger.js';
+
+// readDuplicateCandidates binds three variables for each source id.
+const PROBE_BATCH_SIZE = 300;
+
+const isDuplicate = (record, other) =>
+  Boolean(findDuplicate(record, selectCandidates(record, [other])));
+
+async function readCandidates(database, records) {
+  const probes = records.flatMap(({ measurement, sourceIds }) =>
+    (sourceIds.length > 1 ? splitIntoBatches(sourceIds, 1) : [sourceIds]).map(ids => ({
+      measurement,
+      sourceIds: ids,
+    })),
+  );
+  const batches = splitIntoBatches(probes, PROBE_BATCH_SIZE);
+  return (await Promise.all(batches.map(batch => readDuplicateCandidates(database, batch)))).flat();
+}
+
+// Without source ids, a tombstone stands for one copy only and deletes no other.
+function buildRemovalEntry({ record, previousRecord }, version) {
+  return { record: toTombstone({ ...record, ...version, sourceIds: [] }), previousRecord };
+}
+
+/** The entries in which the lower id survives with the data, links and edits of both. */
+async function buildCombinedEntries(merger, entries) {
+  const [survivor, other] = entries.sort((a, b) => (a.record.id < b.record.id ? -1 : 1));
+  const editedRecord = adoptLaterEdits(survivor.record, other.record);
+  const merged = await merger.buildMergedEntry(editedRecord, other.record);
+  const isOtherEditedLast = getEditTimeMs(other.record) > survivor.record.updatedAtMs;
+  const version = createAutomaticVersion((isOtherEditedLast ? other : survivor).record);
+  return [
+    {
+      ...survivor,
+      record: { ...merged.record, ...version },
+      track: merged.track ?? survivor.track,
+    },
+    buildRemovalEntry(other, createAutomaticDeletionVersion(other.record)),
+  ];
+}
+
+/**
+ * The tombstone of another copy that the user deleted on this device, not knowing of this copy.
+ * Another device's deletion does not count: its user may have seen both and chosen to keep one.
+ */
+function findDeletedCopy({ record, previousRecord }, candidates, deviceId) {
+  if (previousRecord?.sourceIds.length > 0) return undefined;
+  return candidates.find(
+    candidate =>
+      candidate.deleted &&
+      candidate.sourceIds.length > 0 &&
+      candidate.updatedBy.startsWith(deviceId) &&
+      candidate.updatedAtMs >= getEditTimeMs(record) &&
+      isDuplicate(record, candidate),
+  );
+}
+
+/**
+ * Amends the write entries in `entriesById`, so that an activity that arrives adds no second copy of
+ * a workout and brings back no deleted one. `liveIds` are those that the sender keeps apart.
+ */
+export async function resolveDuplicates(context, entriesById, { liveIds, isRestore }) {
+  const { database, deviceId, activityStore } = context;
+  const merger = createRecordMerger(context, {
+    readTrack: record => entriesById.get(record.id)?.track ?? activityStore.readTrack(record),
+  });
+  const arrivals = [...entriesById.values()].filter(
+    ({ record, previousRecord }) => !record.deleted && (!previousRecord || previousRecord.deleted),
+  );
+  const storedCandidates = await readCandidates(
+    database,
+    arrivals.map(({ record }) => record),
+  );
+  const getEntry = stored =>
+    entriesById.get(stored.id) ?? { record: stored, previousRecord: stored };
+
+  async function buildEntries(arrival) {
+    const candidates = storedCandidates.filter(({ id }) => !liveIds.has(id)).map(getEntry);
+    // The rule must hold both ways, because either copy could have been stored first.
+    const liveCopy = candidates.find(
+      ({ record }) =>
+        !record.deleted &&
+        isDuplicate(arrival.record, record) &&
+        isDuplicate(record, arrival.record),
+    );
+    if (liveCopy) return buildCombinedEntries(merger, [arrival, liveCopy]);
+    const deletedCopy = findDeletedCopy(
+      arrival,
+      candidates.map(({ record }) => record),
+      deviceId,
+    );
+    if (!deletedCopy || isRestore) return [];
+    const version = selectLatest(deletedCopy, createAutomaticDeletionVersion(arrival.record));
+    return [buildRemovalEntry(arrival, pickVersion(version))];
+  }
+
+  for (const arrival of arrivals) {
+    for (const entry of await buildEntries(arrival)) entriesById.set(entry.record.id, entry);
+  }
+}

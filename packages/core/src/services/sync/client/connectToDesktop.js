@@ -1,0 +1,47 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { selectEarliestCursor } from '../../../repositories/changeFeed.js';
+import { requestSession } from './desktopRequests.js';
+
+/**
+ * Opens a session with the paired desktop, at its last address or else wherever Bonjour finds it.
+ * Resolves `{desktop, address, cursors}`, where `desktop` has the session's methods.
+ */
+export async function connectToDesktop(
+  { adapters, deviceId },
+  { peer, sharedSecret, signal, onSearch },
+) {
+  const { syncTransport } = adapters;
+  // A library that has moved to a new phone comes without the old phone's secrets.
+  if (!sharedSecret) throw new LapwingError('sync_not_paired', `peer ${peer.id} has no secret`);
+  const credentials = { sharedSecret, phoneId: deviceId, desktopId: peer.id };
+
+  async function connectToAny(addresses) {
+    for (const address of addresses) {
+      try {
+        const desktop = await requestSession({ syncTransport, address, signal }, credentials);
+        const remoteCursors = await desktop.readCursors();
+        // Both sides store the cursors. If either was restored from a backup, its own are earlier.
+        const selectCursor = role => selectEarliestCursor(peer.cursors[role], remoteCursors[role]);
+        return {
+          desktop,
+          address,
+          cursors: { phone: selectCursor('phone'), desktop: selectCursor('desktop') },
+        };
+      } catch (error) {
+        if (error.code !== 'sync_unreachable' || signal.aborted) throw error;
+      }
+    }
+    return null;
+  }
+
+  async function findAddresses() {
+    onSearch();
+    const desktops = await syncTransport.findDesktops();
+    return desktops.filter(({ id }) => id === peer.id).flatMap(({ addresses }) => addresses);
+  }
+
+  const connection =
+    (await connectToAny([peer.address])) ?? (await connectToAny(await findAddresses()));
+  if (connection) return connection;
+  throw new LapwingError('sync_unreachable', `peer ${peer.id} is not on this network`);
+}

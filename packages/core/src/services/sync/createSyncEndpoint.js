@@ -1,0 +1,80 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { countChunks } from '@lapwing/shared/sync/encodedTracks.js';
+import { TARGET_BATCH_LENGTH } from '../recordExchange/createChangeFeed.js';
+
+const ESTIMATED_VALUE_LENGTH = 2;
+const ESTIMATED_LAP_LENGTH = 220;
+
+function estimateTrackLength({ pointCount, seriesNames, lapCount }) {
+  return pointCount * seriesNames.length * ESTIMATED_VALUE_LENGTH + lapCount * ESTIMATED_LAP_LENGTH;
+}
+
+/** Requests of about TARGET_BATCH_LENGTH each: several short tracks, or a part of a long one. */
+function planTrackRequests(measurements) {
+  const requests = [];
+  let sharedLength = Infinity;
+  for (const measurement of measurements) {
+    const trackLength = estimateTrackLength(measurement);
+    const chunkCount = Math.max(1, countChunks(measurement.pointCount));
+    if (sharedLength + trackLength <= TARGET_BATCH_LENGTH) {
+      const request = requests.at(-1);
+      request.trackIds.push(measurement.trackId);
+      request.endChunkIndex = Math.max(request.endChunkIndex, chunkCount);
+      sharedLength += trackLength;
+      continue;
+    }
+    const stride = Math.max(1, Math.floor((chunkCount * TARGET_BATCH_LENGTH) / trackLength));
+    for (let startChunkIndex = 0; startChunkIndex < chunkCount; startChunkIndex += stride) {
+      const endChunkIndex = Math.min(chunkCount, startChunkIndex + stride);
+      requests.push({ trackIds: [measurement.trackId], startChunkIndex, endChunkIndex });
+    }
+    sharedLength = trackLength;
+  }
+  return requests;
+}
+
+const getRecordKey = ({ tableName, id }) => `${tableName} ${id}`;
+
+/**
+ * One device's side of a session. The `merge` methods take what the `read` methods of the other side
+ * return, and resolve the next request for its `readTracks`, or null once the batch is merged.
+ */
+export function createSyncEndpoint(recordExchange) {
+  // Records received in this session are not sent back. Remembering them for longer would hide
+  // them from a peer that has since been restored from a backup.
+  const receivedSeqsByKey = new Map();
+  const onCopied = change => receivedSeqsByKey.set(getRecordKey(change), change.changeSeq);
+  let merge = null;
+  let trackRequests = [];
+  let partialTrack = null;
+
+  function isSkipped(change) {
+    return change.changeSeq <= receivedSeqsByKey.get(getRecordKey(change));
+  }
+
+  return {
+    readChanges: cursor => recordExchange.readChanges(cursor, { isSkipped }),
+
+    readTracks: ({ trackIds, ...chunkRange }) => recordExchange.readTracks(trackIds, chunkRange),
+
+    async mergeChanges({ recordsByTable }) {
+      merge = await recordExchange.startMerge(recordsByTable, { onCopied });
+      trackRequests = planTrackRequests(merge.listMissingTracks());
+      return trackRequests[0] ?? null;
+    },
+
+    // The sender leaves out a track that it no longer has. That activity has changed since the batch
+    // was read, so it comes again in a later one.
+    async mergeTracks(tracks) {
+      const request = trackRequests.shift();
+      if (!request) throw new LapwingError('sync_invalid_message', 'no tracks have been requested');
+      const appendChunks = ({ chunks }) =>
+        partialTrack ? { ...partialTrack, chunks: [...partialTrack.chunks, ...chunks] } : [];
+      const joinedTracks = request.startChunkIndex > 0 ? tracks.flatMap(appendChunks) : tracks;
+      const nextRequest = trackRequests[0] ?? null;
+      if (nextRequest?.startChunkIndex > 0) [partialTrack] = joinedTracks;
+      else await merge.addTracks(joinedTracks);
+      return nextRequest;
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import isEqual from 'fast-deep-equal';
+import { parsePeerValue } from '../protocol/messages.js';
+import {
+  CALL_TIMEOUT_MS,
+  callSchema,
+  METHOD_SCHEMAS,
+  WAIT_DURATION_MS,
+} from '../protocol/methods.js';
+
+const IDLE_TRANSFER = { progress: null, errorCode: null };
+
+const compareEntitlements = (a, b) =>
+  a.pro - b.pro || Date.parse(a.expiresAt) - Date.parse(b.expiresAt);
+
+/** Runs the authenticated calls of paired phones. */
+export function createCallHandler(context, store, removePeer) {
+  const { entitlementStore, events, lifecycle, recordExchange, reportError } = context;
+  let transfer = IDLE_TRANSFER;
+  let progressTimer = null;
+
+  // A phone that goes out of range reports nothing, so its progress is dropped after a timeout.
+  function setTransfer(changes) {
+    transfer = { ...IDLE_TRANSFER, ...changes };
+    clearTimeout(progressTimer);
+    if (transfer.progress && !lifecycle.isStopped())
+      progressTimer = setTimeout(setTransfer, CALL_TIMEOUT_MS);
+    store.announceChange();
+  }
+  lifecycle.onStop(() => clearTimeout(progressTimer));
+
+  // With several phones, one that has no subscription must not lock the desktop.
+  async function adoptBestEntitlement() {
+    const best = (await store.readPeers())
+      .map(peer => peer.entitlement)
+      .filter(entitlement => entitlement?.expiresAt)
+      .sort(compareEntitlements)
+      .at(-1);
+    if (best && !isEqual(best, await entitlementStore.readCachedEntitlement())) {
+      await entitlementStore.writeCachedEntitlement(best);
+    }
+  }
+
+  const sessionMethods = {
+    async readCursors(_, { peerId }) {
+      const peer = (await store.readPeers()).find(({ id }) => id === peerId);
+      if (!peer) throw new LapwingError('sync_not_paired', `peerId ${peerId} has been unpaired`);
+      return peer.cursors;
+    },
+
+    async saveProgress({ progress, ...changes }, { peerId }) {
+      await store.saveProgress(peerId, changes);
+      await adoptBestEntitlement();
+      setTransfer({ progress: changes.isComplete ? null : progress });
+    },
+
+    /** Resolves true as soon as the feed has a change after `cursor`, or else false. */
+    waitForChanges: (cursor, session) =>
+      new Promise(resolve => {
+        function endWait(hasChanges = false) {
+          clearTimeout(timer);
+          unsubscribe();
+          resolve(hasChanges);
+        }
+        const checkFeed = () =>
+          recordExchange
+            .countChanges(cursor)
+            .then(count => count > 0 && endWait(true), reportError);
+        const timer = setTimeout(endWait, WAIT_DURATION_MS);
+        const unsubscribe = events.subscribeToTopics(recordExchange.listTopics(), checkFeed);
+        session.endWait = endWait;
+        checkFeed();
+      }),
+
+    unpair: (_, { peerId }) => removePeer({ id: peerId }),
+  };
+
+  return {
+    /** `{progress, errorCode}` of the latest sync. */
+    getTransfer: () => transfer,
+
+    async handleCall(call, session) {
+      try {
+        const { method, params } = parsePeerValue(callSchema, call);
+        const runMethod = sessionMethods[method] ?? session.endpoint[method];
+        return await runMethod(parsePeerValue(METHOD_SCHEMAS[method].params, params), session);
+      } catch (error) {
+        setTransfer({ errorCode: error.code ?? 'unexpected' });
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import { createFakeAppStateMonitor } from '../../fakes/createFakeAppStateMonitor.js';
+import { createTestServices } from '../createTestServices.js';
+
+/** A desktop on `network` with sync turned on. */
+export async function createDesktop(network, adapterOverrides) {
+  const syncTransport = network.createDesktopTransport();
+  const desktop = await createTestServices({
+    syncTransport,
+    billingService: undefined,
+    ...adapterOverrides,
+  });
+  await desktop.services.sync.setEnabled(true);
+  return desktop;
+}
+
+/** A phone on `network`. It is in the background, so it neither waits for changes nor retries. */
+export function createPhone(network, adapterOverrides) {
+  const appStateMonitor = createFakeAppStateMonitor();
+  appStateMonitor.setForeground(false);
+  return createTestServices({
+    syncTransport: network.createPhoneTransport(),
+    appStateMonitor,
+    ...adapterOverrides,
+  });
+}
+
+/** Syncs once and resolves the phone's status. */
+export async function syncPhone({ services }) {
+  await services.sync.syncNow();
+  return services.sync.getStatus();
+}
+
+/** Pairs and syncs. Resolves the phone's status. */
+export async function pairDevices(phone, desktop) {
+  const code = await desktop.services.sync.createPairingCode();
+  const [address] = (await desktop.services.sync.getStatus()).addresses;
+  await phone.services.sync.pairDesktop({ address, code });
+  return syncPhone(phone);
+}
+
+/** `{network, phone, desktop}`, not yet paired. */
+export async function createDevices() {
+  const network = createFakeSyncNetwork();
+  return { network, phone: await createPhone(network), desktop: await createDesktop(network) };
+}
+
+export async function createPairedDevices() {
+  const devices = await createDevices();
+  await pairDevices(devices.phone, devices.desktop);
+  return devices;
+}
