@@ -73,7 +73,10 @@ export function MeasuredFields({ control, utcOffsetS, distanceHint, children }) 
 
 export function DescriptionFields({ control }) {
   const { t } = useTranslation('list');
-  const [sport, isIndoor] = useWatch({ control, name: ['sport', 'isIndoor'] });
+  const [sport, isIndoor, startTimeMs] = useWatch({
+    control,
+    name: ['sport', 'isIndoor', 'startTimeMs'],
+  });
   const { field, fieldState } = useController({ control, name: 'tags' });
   return (
     <>
@@ -84,7 +87,13 @@ export function DescriptionFields({ control }) {
         onChange={field.onChange}
         errorText={getFieldErrorText(fieldState.error)}
       />
-      <EquipmentField control={control} name="equipmentIds" sport={sport} isIndoor={isIndoor} />
+      <EquipmentField
+        control={control}
+        name="equipmentIds"
+        sport={sport}
+        isIndoor={isIndoor}
+        startTimeMs={startTimeMs}
+      />
       <EffortField control={control} />
     </>
   );

@@ -17,7 +17,9 @@ const PRESET_RANGES = {
     [year - 1, 1, 1],
     [year - 1, 12, 31],
   ],
-  last2Years: (year, month, day) => [[year - 2, month, day + 1]],
+  last2Years: (year, month, day) => [
+    [year - 2, month, (month === 2 ? Math.min(day, 28) : day) + 1],
+  ],
 };
 
 export const PRESET_PERIODS = [...Object.keys(PRESET_RANGES), 'allTime'];

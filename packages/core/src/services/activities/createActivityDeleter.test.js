@@ -1,5 +1,6 @@
 import { buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createTestServices } from '@lapwing/test/support/createTestServices.js';
+import { listPageValues, saveDailyActivities } from '@lapwing/test/support/listFixtures.js';
 import { afterEach, expect, test, vi } from 'vitest';
 
 const DRAFT = buildTrackDraft({
@@ -71,4 +72,23 @@ test('the next start purges it, and importing the file again brings it back', as
     pointCount: 601,
     bests: activity.bests,
   });
+});
+
+test('consecutive deletes share one undo, whose time starts again with each', async () => {
+  const { services } = await createTestServices();
+  const activityIds = await saveDailyActivities(services, [{}, {}, {}]);
+  vi.useFakeTimers();
+  const deleteAndWait = async (activityId, waitMs) => {
+    const result = await services.activities.deleteActivities([activityId], {
+      extendsPreviousUndo: true,
+    });
+    await vi.advanceTimersByTimeAsync(waitMs);
+    return result;
+  };
+  await deleteAndWait(activityIds[0], 13_000);
+  await deleteAndWait(activityIds[1], 9000);
+  const { undoId, deletedCount } = await deleteAndWait(activityIds[2], 9000);
+  await services.undo.undoChange(undoId);
+  expect(deletedCount).toBe(2);
+  expect(await listPageValues(services, 'id')).toEqual(activityIds.slice(1));
 });
