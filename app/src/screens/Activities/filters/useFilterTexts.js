@@ -1,6 +1,6 @@
 import { NO_EQUIPMENT_ID } from '@lapwing/shared/list/listQuery.js';
 import { useTranslation } from 'react-i18next';
-import { useListEquipmentChoicesQuery } from '../../../data/equipment/equipmentApi.js';
+import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { FIELD_QUANTITIES } from '../rows/describeRow.js';
 
@@ -15,9 +15,7 @@ const TRANSLATED_FIELDS = {
 export function useFilterTexts(filter) {
   const { t } = useTranslation('list');
   const { formatDate, formatNumberInput, formatShortDuration, getUnit } = useFormatter();
-  const { data: equipment } = useListEquipmentChoicesQuery(undefined, {
-    skip: filter.equipmentIds.length === 0,
-  });
+  const equipment = useEquipmentItems();
 
   function getChoiceText(field, value) {
     if (TRANSLATED_FIELDS[field]) return t(`${TRANSLATED_FIELDS[field]}.${value}`);
