@@ -37,6 +37,8 @@ const overlaps = (sample, { startMs, endMs }) => sample.endMs >= startMs && samp
 
 /** The `healthStore` adapter over react-native-health-connect. */
 export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor) {
+  let isInitialized = false;
+
   // In the background, Health Connect can hide other apps' records without an error.
   async function readInForeground(promise) {
     const reply = await promise;
@@ -53,7 +55,7 @@ export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor
   }
 
   async function readGrantedRecordTypes() {
-    await HealthConnect.initialize();
+    isInitialized ||= await HealthConnect.initialize();
     const permissions = await HealthConnect.getGrantedPermissions();
     return permissions
       .filter(({ accessType }) => accessType === 'read')
@@ -166,7 +168,7 @@ export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor
   }
 
   async function requestRoute(workoutId) {
-    await HealthConnect.initialize();
+    isInitialized ||= await HealthConnect.initialize();
     return HealthConnect.requestExerciseRoute(workoutId)
       .finally(waitUntilForeground)
       .then(toRoute, error => {

@@ -94,7 +94,7 @@ export function HealthImportStart({
         />
       }
     >
-      <AccessNotices access={access} error={error ?? getBlockingError(status)} />
+      <AccessNotices access={access} error={getBlockingError(status, error)} />
       {interruptedImport && (
         <InterruptedImportCard counts={interruptedImport} onResume={onResume} />
       )}

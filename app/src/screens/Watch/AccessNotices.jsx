@@ -34,10 +34,9 @@ export function AccessNotices({ access, error }) {
   const { t } = useTranslation('watch');
   const { formatDate } = useFormatter();
   const types = access.missingTypes.map(type => t(`access.types.${type}`)).join(', ');
-  const isErrorResolved = error?.code in ACTION_KEYS_BY_ERROR_CODE && access.status === 'granted';
   return (
     <>
-      {error && !isErrorResolved && <ErrorNotice error={error} />}
+      {error && <ErrorNotice error={error} />}
       {Boolean(types) && <SettingsNotice tone="warning" message={t('access.partial', { types })} />}
       {access.earliestMs !== null && (
         <SettingsNotice message={t('access.limited', { date: formatDate(access.earliestMs) })} />

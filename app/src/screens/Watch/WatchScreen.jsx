@@ -20,7 +20,7 @@ function WatchContent({ status, store, connectError }) {
   const { t } = useTranslation('watch');
   const workoutsQuery = useListWatchWorkoutsQuery();
   const { storeName, access, isConnected } = status;
-  const error = getBlockingError(status) ?? connectError;
+  const error = getBlockingError(status, connectError);
   return (
     <>
       <WatchStatusCard state={getWatchState(status, workoutsQuery.data)} store={store} />

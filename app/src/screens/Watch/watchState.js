@@ -3,12 +3,14 @@ import { ACCESS_ERROR_CODES } from '@lapwing/shared/health/accessStatus.js';
 export const isStoreMissing = ({ access }) =>
   ['unavailable', 'notInstalled'].includes(access.status);
 
-/** The `{code}` of whatever keeps workouts from arriving, or null. */
-export function getBlockingError(status) {
-  // Health Connect also reports a denial before the user has been asked.
-  if (!status.isConnected && !isStoreMissing(status)) return null;
+/** The `{code}` of whatever keeps workouts from arriving, or null. `commandError` is from a tap. */
+export function getBlockingError(status, commandError) {
   const code = ACCESS_ERROR_CODES[status.access.status];
-  return code ? { code } : (status.lastCheck?.error ?? null);
+  // Health Connect also reports a denial before the user has been asked.
+  if (code) return status.isConnected || isStoreMissing(status) ? { code } : (commandError ?? null);
+  const error = commandError ?? status.lastCheck?.error;
+  const isResolved = Object.values(ACCESS_ERROR_CODES).includes(error?.code);
+  return error && !isResolved ? error : null;
 }
 
 /** Reduces the result of `health.getStatus` to a key of the `status` strings. */

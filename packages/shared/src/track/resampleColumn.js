@@ -7,8 +7,9 @@ const MAX_EXTRAPOLATION_S = 3;
  * apart, and NaN in longer gaps.
  */
 export function resampleColumn(times, column, targetTimes, maxIntervalS = MAX_SAMPLE_INTERVAL_S) {
-  const sampleTimes = times.filter((_, index) => !Number.isNaN(column[index]));
-  const samples = column.filter(value => !Number.isNaN(value));
+  const hasGaps = column.includes(NaN);
+  const sampleTimes = hasGaps ? times.filter((_, index) => !Number.isNaN(column[index])) : times;
+  const samples = hasGaps ? column.filter(value => !Number.isNaN(value)) : column;
   let nextIndex = 0;
   return targetTimes.map(timeS => {
     while (nextIndex < samples.length && sampleTimes[nextIndex] < timeS) nextIndex++;

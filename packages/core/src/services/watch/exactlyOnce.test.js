@@ -53,7 +53,10 @@ async function createSimulation() {
     expireCursor: () => device.expireCursors(),
     advanceTime: ({ count }) => subject.clock.advanceTime(count * 1_800_000),
     importRange: () => subject.health.importRange({ fromDate: '2026-10-06' }).catch(reportError),
-    restartApp: () => subject.restartApp(),
+    restartApp() {
+      pendingFailure = null;
+      return subject.restartApp();
+    },
   };
   return { subject, actions, unexpectedErrors };
 }
