@@ -8,6 +8,7 @@ import {
   getDialog,
   getHeading,
   getText,
+  getToast,
   openApp,
   openTab,
   pressButton,
@@ -61,6 +62,8 @@ test('shows markup as text, and requests only its own files and one rounded plac
   await getChart(page).scrollIntoViewIfNeeded();
   await kilometreMarker.click({ force: true });
   await expect(getChart(page)).toHaveAttribute('aria-valuetext', /^(0\.9|1\.0)\d km/);
+  await getChart(page).press('ArrowRight');
+  await expect(getChart(page)).toHaveAttribute('aria-valuetext', /^1\.(0[4-9]|1\d) km/);
 
   const isOwnFile = url => /^\/(assets\/[\w.-]+)?$/.test(url);
   expect(urls.filter(url => !isOwnFile(url))).toEqual(['/v1/place?lat=51.45&lon=-2.59']);
@@ -89,6 +92,9 @@ test('remembers the chart for each sport, and follows a track across the date li
   const ride = buildFile({ startTime: '2026-05-05T07:00:00Z', sport: 'ride' });
   await openFileInDetail(page, { ...ride, name: 'ride.gpx' });
   await expect(getSeriesChip(page, 'HR')).toBeChecked();
+  await pressButton(page, 'Delete');
+  await expect(getToast(page)).toContainText('Undo');
+  await expect(getChart(page)).toBeHidden();
 });
 
 test('draws an added street map, and names the fault of a wrong file', async ({ page }) => {

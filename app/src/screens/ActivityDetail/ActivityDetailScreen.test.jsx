@@ -1,6 +1,7 @@
 import { buildDraft, buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ActivityDetail } from './ActivityDetail.jsx';
 import { ActivityDetailScreen } from './ActivityDetailScreen.jsx';
 
 async function renderDetail(draft) {
@@ -41,6 +42,18 @@ describe('ActivityDetailScreen', () => {
     for (const text of ['Training effect', '3.4', '1 Jun 2026, 12:30', 'UTC+5:30']) {
       expect(screen.getByText(text)).toBeVisible();
     }
+  });
+
+  it('works as a pane, which its host closes', async () => {
+    const dependencies = await createTestDependencies();
+    const { id, title } = await saveActivity(dependencies.services, buildDraft());
+    const onClose = jest.fn();
+    await renderScreen(() => <ActivityDetail isPane activityId={id} onClose={onClose} />, {
+      dependencies,
+    });
+    await screen.findByText(title);
+    fireEvent.press(screen.getByLabelText('Close'));
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   it('says so when the activity no longer exists', async () => {

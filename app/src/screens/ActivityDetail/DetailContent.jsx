@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
+import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
+import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
+import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
 import { BestsCard } from './sections/BestsCard.jsx';
 import { LapsSection } from './sections/LapsSection.jsx';
 import { MetricsSection } from './sections/MetricsSection.jsx';
@@ -40,12 +43,15 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
           onTrackDrawn={() => setIsDeferring(false)}
         />
         <View style={styles.sections}>
+          <WithheldRouteNotice activityId={activity.id} />
           <NotesCard activity={activity} />
           <MetricsSection activity={activity} />
           {track.metrics.length > 0 && <ChartCard isMapMounted={!isDeferring} />}
           {!isDeferring && <LapsSection activity={activity} />}
           <ZonesSection activity={activity} />
           <BestsCard activity={activity} />
+          <ActivityEquipmentCard activity={activity} />
+          <RecordingReportCard activity={activity} />
         </View>
       </ScrollView>
       {isScrolled && (
