@@ -27,7 +27,7 @@ const DARK_BACKGROUND = 'rgb(10, 10, 10)';
 const METRIC_TEXT = /\.\d+ (km|kg)|, km|\/km|km\/h/;
 
 const IMPERIAL_TEXTS_BY_TAB = {
-  Activities: null,
+  Activities: '5.00 mi',
   Record: null,
   Analyze: null,
   Pro: null,
