@@ -67,15 +67,3 @@ export function PanelSelect({ label, options, value, onChange }) {
     </PanelField>
   );
 }
-
-/** `onChange` gets a number when `type` is "number" or "range", and text otherwise. */
-export function PanelInput({ type = 'number', onChange, ...inputProps }) {
-  const parseValue = type === 'number' || type === 'range' ? Number : String;
-  return (
-    <PanelField
-      type={type}
-      onChange={event => onChange(parseValue(event.target.value))}
-      {...inputProps}
-    />
-  );
-}

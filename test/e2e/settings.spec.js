@@ -28,7 +28,7 @@ const METRIC_TEXT = /\.\d+ (km|kg)|, km|\/km|km\/h/;
 
 const IMPERIAL_TEXTS_BY_TAB = {
   Activities: '5.00 mi',
-  Record: null,
+  Record: /\d ft/,
   Analyze: null,
   Pro: null,
   Settings: '154.3 lb',
