@@ -6,7 +6,6 @@ import { recordReducers } from './record/reducers.js';
 import { segmentsReducers } from './segments/reducers.js';
 import { settingsReducers } from './settings/reducers.js';
 import { subscriptionReducers } from './subscription/reducers.js';
-import { syncReducers } from './sync/reducers.js';
 
 const FEATURE_REDUCERS = [
   analysisReducers,
@@ -17,7 +16,6 @@ const FEATURE_REDUCERS = [
   segmentsReducers,
   settingsReducers,
   subscriptionReducers,
-  syncReducers,
 ];
 
 const mergeReducers = kind => Object.assign({}, ...FEATURE_REDUCERS.map(feature => feature[kind]));

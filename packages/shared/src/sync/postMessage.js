@@ -1,4 +1,4 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { LapwingError } from '../LapwingError.js';
 
 /** Resolves the answer to one sync message. Rejects with `sync_unreachable` if none arrives. */
 export async function postMessage(url, text, signal) {

@@ -1,1 +1,0 @@
-export const syncReducers = { persisted: {}, transient: {} };

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
+import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { TextButton } from '../../components/TextButton.jsx';
+import { showErrorToast } from '../../components/Toast.jsx';
+import { useUnpairDeviceMutation } from '../../data/sync/syncApi.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+
+const PEER_ICONS = { phone: 'laptop', desktop: 'cellphone' };
+
+function PeerRow({ peer: { id, name, lastSyncAtMs }, icon }) {
+  const { t } = useTranslation('sync');
+  const time = useFormatter().formatDate(lastSyncAtMs, { style: 'dateTime' });
+  const [unpairDevice] = useUnpairDeviceMutation();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={name}
+        caption={lastSyncAtMs ? t('peers.lastSync', { time }) : t('peers.neverSynced')}
+        trailing={
+          <TextButton
+            label={t('peers.unpair')}
+            aria-label={t('peers.unpairNamed', { name })}
+            color="dangerText"
+            onPress={() => setIsDialogVisible(true)}
+          />
+        }
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isDialogVisible}
+        title={t('peers.unpairTitle', { name })}
+        message={t('peers.unpairMessage')}
+        confirmLabel={t('peers.unpair')}
+        onCancel={() => setIsDialogVisible(false)}
+        onConfirm={() => {
+          setIsDialogVisible(false);
+          unpairDevice(id).unwrap().catch(showErrorToast);
+        }}
+      />
+    </>
+  );
+}
+
+export function PairedDevices({ status: { role, peers } }) {
+  const { t } = useTranslation('sync');
+  return (
+    <>
+      <SectionLabel title={t('peers.title', { context: role })} />
+      <ListCard>
+        {peers.map(peer => (
+          <PeerRow key={peer.id} peer={peer} icon={PEER_ICONS[role]} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { ListCard } from '../../components/ListRow.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SwitchRow } from '../../components/SwitchRow.jsx';
+import { showErrorToast } from '../../components/Toast.jsx';
+import {
+  useCreatePairingCodeMutation,
+  useSetSyncEnabledMutation,
+  useSyncNowMutation,
+} from '../../data/sync/syncApi.js';
+import { NearbyDesktops } from './NearbyDesktops.jsx';
+import { PairedDevices } from './PairedDevices.jsx';
+import { PairingCode } from './PairingCode.jsx';
+import { SyncSummary } from './SyncSummary.jsx';
+import { useSyncStatus } from './useSyncStatus.js';
+
+function SyncSwitch({ status: { role, state, peers } }) {
+  const { t } = useTranslation('sync');
+  const [setSyncEnabled] = useSetSyncEnabledMutation();
+  const [createPairingCode] = useCreatePairingCodeMutation();
+
+  async function changeEnabled(isEnabled) {
+    await setSyncEnabled(isEnabled).unwrap();
+    if (isEnabled && role === 'desktop' && peers.length === 0) await createPairingCode().unwrap();
+  }
+
+  return (
+    <ListCard>
+      <SwitchRow
+        icon="wifi"
+        title={t('switch', { context: role })}
+        value={state !== 'off'}
+        onChange={isEnabled => changeEnabled(isEnabled).catch(showErrorToast)}
+      />
+    </ListCard>
+  );
+}
+
+function SyncNowButton({ isSyncing }) {
+  const { t } = useTranslation('sync');
+  const [syncNow, { isLoading }] = useSyncNowMutation();
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="sync"
+      label={t('syncNow')}
+      isLoading={isSyncing || isLoading}
+      onPress={() => syncNow()}
+    />
+  );
+}
+
+function SyncContent({ status, summary }) {
+  const { t } = useTranslation('sync');
+  const { role, state, peers } = status;
+  const isActive = state !== 'off' && state !== 'waitingForNetwork';
+  const isActivePhone = isActive && role === 'phone';
+  const isPaired = peers.length > 0;
+  return (
+    <>
+      <SyncSwitch status={status} />
+      <SyncSummary summary={summary}>
+        {isActivePhone && isPaired && <SyncNowButton isSyncing={state === 'syncing'} />}
+      </SyncSummary>
+      {isActivePhone && !isPaired && <NearbyDesktops />}
+      {isPaired && <PairedDevices status={status} />}
+      {isActive && role === 'desktop' && <PairingCode status={status} />}
+      <Footnote icon="lock-outline" message={t('privacy')} />
+    </>
+  );
+}
+
+export function SyncScreen() {
+  const { t } = useTranslation('sync');
+  const { query, summary } = useSyncStatus();
+  return (
+    <Screen header={<NavigationBar title={t('title')} />}>
+      <QueryView query={query}>
+        {status => <SyncContent status={status} summary={summary} />}
+      </QueryView>
+    </Screen>
+  );
+}
