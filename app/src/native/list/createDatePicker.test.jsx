@@ -1,0 +1,65 @@
+import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { useForm, useWatch } from 'react-hook-form';
+import { Text } from 'react-native';
+import { DateInput, DateTimeField } from '../../components/form/DateField.jsx';
+import { createAndroidDatePicker, createIosDatePicker } from './createDatePicker.jsx';
+
+function TokyoStartForm() {
+  const { control } = useForm({ defaultValues: { timeMs: Date.parse('2026-04-09T22:00:30Z') } });
+  return (
+    <>
+      <DateTimeField control={control} name="timeMs" label="Start" utcOffsetS={32_400} />
+      <Text testID="value">{new Date(useWatch({ control, name: 'timeMs' })).toISOString()}</Text>
+    </>
+  );
+}
+
+const renderWithPicker = async (Component, datePicker) =>
+  renderScreen(Component, {
+    dependencies: await createTestDependencies({ platformAdapters: { datePicker } }),
+  });
+const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
+const expectValue = text => expect(screen.getByTestId('value')).toHaveTextContent(text);
+
+test("Android's dialogs edit the wall clock of the activity's time zone", async () => {
+  const open = jest.fn();
+  await renderWithPicker(TokyoStartForm, createAndroidDatePicker({ open }));
+  const chooseDate = date => act(async () => open.mock.lastCall[0].onValueChange({}, date));
+
+  await pressButton('Start, date: 10 Apr 2026');
+  expect(open.mock.lastCall[0]).toMatchObject({ mode: 'date', value: new Date(2026, 3, 10, 12) });
+  await chooseDate(new Date(2026, 3, 10));
+  expectValue('2026-04-09T22:00:30.000Z');
+  await chooseDate(new Date(2026, 0, 5, 23, 59));
+  await pressButton('Start, time: 7:00');
+  expect(open.mock.lastCall[0]).toMatchObject({ mode: 'time', is24Hour: true });
+  await chooseDate(new Date(2026, 5, 1, 18, 5));
+  expectValue('2026-01-05T09:05:00.000Z');
+});
+
+test('without a value, the dialog opens within the limits', async () => {
+  const open = jest.fn();
+  await renderWithPicker(
+    () => <DateInput label="From" value={null} maxDate="2020-02-29" />,
+    createAndroidDatePicker({ open }),
+  );
+  await pressButton('From: Choose');
+  const lastMoment = new Date(2020, 1, 29, 23, 59, 59);
+  expect(open.mock.lastCall[0]).toMatchObject({ value: lastMoment, maximumDate: lastMoment });
+});
+
+test("on iOS, a date from the library's view applies only after Done", async () => {
+  await renderWithPicker(TokyoStartForm, createIosDatePicker(DateTimePicker));
+  const chooseDate = async buttonName => {
+    await pressButton('Start, date: 10 Apr 2026');
+    const nativeEvent = { timestamp: new Date(2026, 3, 12, 12).getTime(), utcOffset: 0 };
+    await fireEventAsync(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', { nativeEvent });
+    await pressButton(buttonName);
+  };
+  await chooseDate('Close');
+  expectValue('2026-04-09T22:00:30.000Z');
+  await chooseDate('Done');
+  expectValue('2026-04-11T22:00:00.000Z');
+});
