@@ -1,10 +1,10 @@
 import { AppProviders } from './AppProviders.jsx';
 import { RootNavigator } from './navigation/RootNavigator.jsx';
 
-export function App({ services, platformAdapters }) {
+export function App({ services, platformAdapters, Navigator = RootNavigator }) {
   return (
     <AppProviders services={services} platformAdapters={platformAdapters}>
-      <RootNavigator />
+      <Navigator />
     </AppProviders>
   );
 }

@@ -33,9 +33,10 @@ function StartupScreen({ error, onRetry }) {
 
 /**
  * Shows the app once `loadDependencies()` resolves to `{services, platformAdapters}`; Retry calls
- * it again. An entry point that draws its own device frame passes an `InsetsProvider`.
+ * it again. An entry point that draws its own device frame passes an `InsetsProvider`, and one with
+ * another layout a `Navigator`.
  */
-export function AppRoot({ loadDependencies, InsetsProvider = SafeAreaProvider }) {
+export function AppRoot({ loadDependencies, InsetsProvider = SafeAreaProvider, Navigator }) {
   const [{ dependencies, error }, setResult] = useState({});
   const isLoading = !dependencies && !error;
 
@@ -53,7 +54,7 @@ export function AppRoot({ loadDependencies, InsetsProvider = SafeAreaProvider })
   return (
     <InsetsProvider initialMetrics={initialWindowMetrics}>
       {dependencies ? (
-        <App {...dependencies} />
+        <App {...dependencies} Navigator={Navigator} />
       ) : (
         <StartupScreen error={error} onRetry={() => setResult({})} />
       )}

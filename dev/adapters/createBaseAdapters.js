@@ -1,13 +1,13 @@
+import { createLocale } from '@lapwing/desktop/window/adapters/createLocale.js';
+import { createShareSheet } from '@lapwing/desktop/window/adapters/createShareSheet.js';
 import { createFakeAppStateMonitor } from '@lapwing/test/fakes/createFakeAppStateMonitor.js';
 import { createFakeFileSystem } from '@lapwing/test/fakes/createFakeFileSystem.js';
 import { createFakeIncomingFiles } from '@lapwing/test/fakes/createFakeIncomingFiles.js';
-import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
 import { createFakeNetworkMonitor } from '@lapwing/test/fakes/createFakeNetworkMonitor.js';
 import { createFakeSecureStore } from '@lapwing/test/fakes/createFakeSecureStore.js';
 import { createDatabase } from './createDatabase.js';
 import { createFilePicker } from './createFilePicker.js';
 import { createOpfsBlobStore } from './createOpfsBlobStore.js';
-import { createShareSheet } from './createShareSheet.js';
 
 const keyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -36,9 +36,9 @@ export async function createBaseAdapters({ onWaitingForLock } = {}) {
     platformAdapters: {
       filePicker: createFilePicker(fileSystem),
       incomingFiles: createFakeIncomingFiles(),
-      shareSheet: createShareSheet(fileSystem),
+      shareSheet: createShareSheet(fileSystem.getBlob),
       keyValueStorage,
-      locale: createFakeLocale(new Intl.DateTimeFormat().resolvedOptions().locale),
+      locale: createLocale(),
     },
   };
 }

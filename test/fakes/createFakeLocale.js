@@ -1,10 +1,3 @@
-export function createFakeLocale(languageTag = 'en-GB') {
-  const { region } = new Intl.Locale(languageTag).maximize();
-  const { hour12 } = new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions();
-  return {
-    getLanguageTag: () => languageTag,
-    getRegionCode: () => region,
-    usesMetricSystem: () => !['US', 'LR', 'MM'].includes(region),
-    uses24HourClock: () => !hour12,
-  };
-}
+import { createLocale } from '@lapwing/desktop/window/adapters/createLocale.js';
+
+export const createFakeLocale = (languageTag = 'en-GB') => createLocale(languageTag);

@@ -26,6 +26,7 @@ export function createDatabase(filePath) {
     ...mapDatabaseErrors({
       queryRows: async (sql, params = []) => prepareStatement(sql).all(params),
       executeBatch: async statements => runBatch.immediate(statements),
+      copyToFile: destinationPath => connection.backup(destinationPath),
     }),
     close: () => void connection.close(),
   };

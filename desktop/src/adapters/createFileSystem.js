@@ -1,6 +1,6 @@
 import { constants } from 'node:fs';
 import fs from 'node:fs/promises';
-import { join } from 'node:path';
+import { join, normalize, sep } from 'node:path';
 import { mapFileErrors } from '@lapwing/shared/storage/storageErrors.js';
 import { toPathSegment } from '@lapwing/shared/storage/toPathSegment.js';
 
@@ -31,7 +31,7 @@ const deleteDirectory = directory => fs.rm(directory, { recursive: true, force: 
 export function createFileSystem(dataDirectory) {
   const temporaryDirectory = join(dataDirectory, 'lapwing-temporary');
   const persistedDirectory = join(dataDirectory, 'lapwing-files');
-  return mapFileErrors({
+  const fileSystem = mapFileErrors({
     getFileSize,
     readChunk,
     async createTemporaryFile(fileName) {
@@ -49,4 +49,6 @@ export function createFileSystem(dataDirectory) {
     },
     deletePersistedFiles: () => deleteDirectory(persistedDirectory),
   });
+  const isTemporaryPath = path => normalize(path).startsWith(temporaryDirectory + sep);
+  return { ...fileSystem, isTemporaryPath };
 }

@@ -1,6 +1,6 @@
 import basemapUrl from '@lapwing/app/map/assets/basemap.pmtiles?url';
 import { createPlaceLookup } from '@lapwing/app/src/native/detail/createPlaceLookup.js';
-import { IframeMapView } from '@lapwing/desktop/window/IframeMapView.jsx';
+import { IframeMapView } from '@lapwing/desktop/window/adapters/IframeMapView.jsx';
 
 const basemap = {
   async readChunk(offset, length) {

@@ -1,4 +1,4 @@
-import { datePicker } from '@lapwing/desktop/window/datePicker.jsx';
+import { datePicker } from '@lapwing/desktop/window/adapters/datePicker.jsx';
 import { DemoDataSection } from './DemoDataSection.jsx';
 
 export function createListFeature() {

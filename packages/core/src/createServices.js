@@ -37,9 +37,9 @@ const FEATURE_FACTORIES = [
 /**
  * Opens the library on `adapters` and returns `{subscribe, close, <service>: {<method>}}`. Every
  * service method is async and takes and returns JSON values. A feature whose adapter the host lacks
- * contributes no service.
+ * contributes no service. `hostFeatureFactories` add the features that need the host's own modules.
  */
-export async function createServices(adapters) {
+export async function createServices(adapters, hostFeatureFactories = []) {
   await migrateDatabase(adapters.database);
   const runtime = await createRuntime(adapters);
   const athleteStore = createAthleteStore(runtime);
@@ -69,7 +69,9 @@ export async function createServices(adapters) {
     athlete: createAthleteService(context),
     healthSamples: { listSamples: healthSampleStore.listSamples },
   });
-  for (const createFeature of FEATURE_FACTORIES) Object.assign(services, createFeature(context));
+  for (const createFeature of [...FEATURE_FACTORIES, ...hostFeatureFactories]) {
+    Object.assign(services, createFeature(context));
+  }
 
   await runtime.lifecycle.start();
   return services;

@@ -4,9 +4,17 @@ import { INITIAL_SCHEMA } from './migrations/001-initial/index.js';
 /** Migration N is at index N - 1. A released migration is never edited. */
 const MIGRATIONS = [INITIAL_SCHEMA];
 
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+/** The number of migrations that `database` has had. */
+export async function readSchemaVersion(database) {
+  const [{ user_version: version }] = await database.queryRows('PRAGMA user_version', []);
+  return version;
+}
+
 /** Brings the schema up to date, one transaction a migration. A newer database is left untouched. */
 export async function migrateDatabase(database, migrations = MIGRATIONS) {
-  const [{ user_version: storedVersion }] = await database.queryRows('PRAGMA user_version', []);
+  const storedVersion = await readSchemaVersion(database);
   if (storedVersion > migrations.length) {
     throw new LapwingError(
       'database_too_new',

@@ -1,8 +1,8 @@
-/** The `shareSheet` adapter of the browser, where sharing a file downloads it. */
-export function createShareSheet(fileSystem) {
+/** The `shareSheet` adapter for browsers, where sharing a file downloads it. */
+export function createShareSheet(readBlob) {
   return {
     async shareFile({ path, fileName, mimeType }) {
-      const blob = new Blob([await fileSystem.getBlob(path)], { type: mimeType });
+      const blob = new Blob([await readBlob(path)], { type: mimeType });
       const href = URL.createObjectURL(blob);
       Object.assign(document.createElement('a'), { href, download: fileName }).click();
       URL.revokeObjectURL(href);

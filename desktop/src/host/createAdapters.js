@@ -1,0 +1,37 @@
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { createClock } from '../adapters/createClock.js';
+import { createFileSystem } from '../adapters/createFileSystem.js';
+import { createJsonStorage } from '../adapters/createJsonStorage.js';
+import { createNetworkMonitor } from '../adapters/createNetworkMonitor.js';
+import { createPlaceLookup } from '../adapters/createPlaceLookup.js';
+import { createSecureStore } from '../adapters/createSecureStore.js';
+import { createSyncTransport } from '../sync/createSyncTransport.js';
+
+const BASEMAP_PATH = createRequire(import.meta.url).resolve(
+  '@lapwing/app/map/assets/basemap.pmtiles',
+);
+
+// A refused notice stays outstanding, and the next window shows it.
+const notificationService = {
+  requestPermission: async () => false,
+  showNotification: async () => false,
+};
+
+/** The core's adapters, apart from `database`. The host is in the foreground while `hasWindow`. */
+export async function createAdapters({ dataDirectory, syncOptions, hasWindow, reportError }) {
+  const fileSystem = createFileSystem(dataDirectory);
+  return {
+    keyValueStorage: await createJsonStorage(join(dataDirectory, 'settings.json')),
+    secureStore: await createSecureStore(join(dataDirectory, 'secrets.json')),
+    appStateMonitor: { isForeground: hasWindow.getValue, subscribe: hasWindow.subscribe },
+    basemap: { readChunk: (offset, length) => fileSystem.readChunk(BASEMAP_PATH, offset, length) },
+    clock: createClock(),
+    fileSystem,
+    networkMonitor: createNetworkMonitor(syncOptions?.host),
+    notificationService,
+    placeLookup: createPlaceLookup(),
+    reportError,
+    syncTransport: createSyncTransport({ ...syncOptions, reportError }),
+  };
+}

@@ -1,0 +1,35 @@
+import { setTimeout as wait } from 'node:timers/promises';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { buildWindow } from './host/buildWindow.js';
+import { findLaunchUrl } from './host/launchFile.js';
+import { loadConfig } from './host/loadConfig.js';
+import { openWindow } from './host/openWindow.js';
+import { startHost } from './host/startHost.js';
+
+const RETRY_DELAY_MS = 200;
+
+/** Starts the host unless one is running, and resolves the URL that opens its window. */
+async function ensureHost(options) {
+  try {
+    const host = await startHost({ ...options, onIdle: () => host.close() });
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, host.close);
+    console.log(`Lapwing keeps your library in ${options.dataDirectory}`);
+    console.log('It stops when you close its window. While sync is on, stop it with Ctrl+C.');
+  } catch (error) {
+    if (error.code !== 'already_running') throw error;
+  }
+  // The running host has no launch file while it starts or stops.
+  return (
+    findLaunchUrl(options.dataDirectory) ?? wait(RETRY_DELAY_MS).then(() => ensureHost(options))
+  );
+}
+
+try {
+  const { chromiumPath, ...hostOptions } = loadConfig(process.env);
+  const launchUrl = await ensureHost({ ...hostOptions, windowDirectory: await buildWindow() });
+  console.log(`If no window opens, open ${launchUrl}`);
+  await openWindow(launchUrl, chromiumPath);
+} catch (error) {
+  console.error('Lapwing could not start:', error instanceof LapwingError ? error.message : error);
+  process.exitCode = 1;
+}

@@ -1,0 +1,17 @@
+// What the host and its window agree on.
+
+export const RPC_PATH = '/api/rpc';
+export const FILES_PATH = '/api/files';
+
+export const RPC_OPTIONS = {
+  serialize: JSON.stringify,
+  deserialize: JSON.parse,
+  // An import is one call, which can take many minutes.
+  timeout: -1,
+};
+
+/** JSON turns `undefined` into null in an array, but omits it from an object, so defaults apply. */
+export const encodeArguments = values => ({ ...values });
+export const decodeArguments = valuesByIndex => Object.assign([], valuesByIndex);
+
+export const MAX_UPLOAD_CHUNK_BYTES = 8 * 1024 * 1024;

@@ -1,0 +1,42 @@
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+import { RPC_PATH } from '../protocol.js';
+import { createFileAdapters } from './adapters/createFileAdapters.js';
+import { createLocale } from './adapters/createLocale.js';
+import { createShareSheet } from './adapters/createShareSheet.js';
+import { datePicker } from './adapters/datePicker.jsx';
+import { IframeMapView } from './adapters/IframeMapView.jsx';
+import { showFileChooser } from './adapters/showFileChooser.js';
+import { connectServices } from './host/connectServices.js';
+import { createFileClient } from './host/createFileClient.js';
+
+const TOKEN_KEY = 'token';
+
+/** Moves the token from the address, which may be copied, to storage that survives a reload. */
+function takeToken() {
+  if (location.hash) {
+    sessionStorage.setItem(TOKEN_KEY, location.hash.slice(1));
+    history.replaceState(null, '', location.pathname);
+  }
+  return sessionStorage.getItem(TOKEN_KEY) ?? undefined;
+}
+
+export async function loadDependencies() {
+  const token = takeToken();
+  const socket = new WebSocket(`ws://${location.host}${RPC_PATH}`, token);
+  const services = await connectServices(socket);
+  const isHostConnected = createObservableValue(true);
+  socket.addEventListener('close', () => isHostConnected.setValue(false));
+  const fileClient = createFileClient(location.origin, token);
+  return {
+    services,
+    platformAdapters: {
+      ...createFileAdapters(fileClient, showFileChooser),
+      datePicker,
+      isHostConnected,
+      keyValueStorage: services.windowStorage,
+      locale: createLocale(),
+      mapView: IframeMapView,
+      shareSheet: createShareSheet(fileClient.readBlob),
+    },
+  };
+}

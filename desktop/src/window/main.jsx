@@ -1,0 +1,6 @@
+import './app.css';
+import { AppRoot } from '@lapwing/app/src/AppRoot.jsx';
+import { createRoot } from 'react-dom/client';
+import { loadDependencies } from './loadDependencies.js';
+
+createRoot(document.getElementById('root')).render(<AppRoot loadDependencies={loadDependencies} />);
