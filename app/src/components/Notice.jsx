@@ -14,20 +14,26 @@ export const TONE_ICONS = {
   danger: 'alert-circle',
 };
 
-/** A tinted sentence inside a page, with an optional action. */
+/** A tinted sentence inside a page, with an optional action beside it or, if long, below. */
 export function Notice({
   message,
   tone = 'accent',
   icon = TONE_ICONS[tone],
   actionLabel,
   onActionPress,
+  hasActionBelow = false,
   style,
 }) {
   const { text, container } = getToneColors(useTheme().colors, tone);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: container }, style]}
+      style={[
+        styles.notice,
+        hasActionBelow && styles.wrapping,
+        { backgroundColor: container },
+        style,
+      ]}
     >
       <Icon name={icon} size={18} color={text} />
       <Text variant="small" weight="semiBold" color={text} style={styles.message}>
@@ -38,7 +44,8 @@ export function Notice({
           label={actionLabel}
           color="text"
           onPress={onActionPress}
-          style={styles.action}
+          align={hasActionBelow ? 'right' : 'center'}
+          style={hasActionBelow ? styles.actionBelow : styles.action}
         />
       )}
     </View>
@@ -55,4 +62,6 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%' },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  actionBelow: { width: '100%', marginTop: -spacing.lg },
 });

@@ -3,7 +3,6 @@ import { Button, ButtonRow } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { DateField } from '../../components/form/DateField.jsx';
-import { FieldRow } from '../../components/form/FieldRow.jsx';
 import { IconTile } from '../../components/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
@@ -62,10 +61,10 @@ function RangeCard({ form, period, choosePeriod }) {
         onChange={choosePeriod}
       />
       {period === 'custom' && (
-        <FieldRow>
+        <>
           <DateField control={form.control} name="fromDate" label={t('rangeImport.from')} />
           <DateField control={form.control} name="toDate" label={t('rangeImport.to')} />
-        </FieldRow>
+        </>
       )}
     </Card>
   );

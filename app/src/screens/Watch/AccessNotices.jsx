@@ -16,6 +16,7 @@ function SettingsNotice({ actionKey = 'openSettings', ...noticeProps }) {
   return (
     <Notice
       {...noticeProps}
+      hasActionBelow
       actionLabel={t(`access.${actionKey}`)}
       onActionPress={() => openSettings().unwrap().catch(showErrorToast)}
     />

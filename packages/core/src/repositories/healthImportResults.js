@@ -2,9 +2,14 @@ import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
 export const CLEAR_RESULTS_STATEMENT = { sql: 'DELETE FROM health_import_results', params: [] };
 
-export function buildResultStatements(result) {
-  const row = { workoutId: result.id, status: result.status, result: JSON.stringify(result) };
-  return buildInsertStatements('health_import_results', [row], { onConflict: 'REPLACE' });
+/** A workout that is saved again after a partly failed batch keeps its first result. */
+export function buildResultStatements({ id, sport, startMs }, result) {
+  const row = {
+    workoutId: id,
+    status: result.status,
+    result: JSON.stringify({ id, sport, startMs, ...result }),
+  };
+  return buildInsertStatements('health_import_results', [row], { onConflict: 'IGNORE' });
 }
 
 export function readResultStatuses(database) {

@@ -115,8 +115,8 @@ export function createDraftSaver(context, { writer, merger }) {
     for (const entry of entries) {
       const duplicate = findDuplicate(entry.record, selectCandidates(entry.record, candidates));
       if (plannedIds.has(duplicate?.record.id)) break;
-      const unplanned = candidates.filter(({ id }) => !plannedIds.has(id));
-      const plan = await planSave(entry, duplicate, { candidates: unplanned, isAutomatic });
+      const plan = await planSave(entry, duplicate, { candidates, isAutomatic });
+      if (plannedIds.has(plan.record.id)) break;
       plans.push(plan);
       for (const { record } of listWrittenEntries(plan)) plannedIds.add(record.id);
       if (plan.entry) candidates.push(plan.record);

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { LATE_DATA_PERIOD_MS } from './createWorkoutImporter.js';
 import { fillRecordingHeartRates } from './fillRecordingHeartRates.js';
 import { assertReadable, describeError } from './healthErrors.js';
 import { importChanges } from './importChanges.js';
+import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
 
 /** Runs checks of the health store, one at a time, and keeps the outcome of the last. */
 export function createHealthChecker(context) {

@@ -2,6 +2,7 @@ import { getDayStartMs, toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
 import { Mutex } from 'async-mutex';
+import { splitIntoBatches } from '../../db/statements.js';
 import {
   buildResultStatements,
   CLEAR_RESULTS_STATEMENT,
@@ -13,6 +14,8 @@ import { importDailySamples } from './importDailySamples.js';
 
 const TASK = { taskId: HEALTH_IMPORT_TASK_KIND, kind: HEALTH_IMPORT_TASK_KIND };
 const EARLIEST_START_MS = Date.UTC(2000, 0, 1);
+// The most workouts that are in memory, and in one transaction.
+const WORKOUT_BATCH_SIZE = 20;
 
 function countStatuses(results) {
   const counts = { importedCount: 0, skippedCount: 0, failedCount: 0 };
@@ -20,7 +23,7 @@ function countStatuses(results) {
   return counts;
 }
 
-/** Imports a date range, one workout at a time. Each result is stored with its workout. */
+/** Imports a date range, newest workouts first. Each result is stored with its workout. */
 export function createRangeImporter(context) {
   const { adapters, database, clock, events, lifecycle, healthState, workoutImporter } = context;
   const mutex = new Mutex();
@@ -50,18 +53,21 @@ export function createRangeImporter(context) {
       .filter(({ id }) => !finishedIds.has(id))
       .sort((a, b) => b.startMs - a.startMs);
     const totalCount = finishedIds.size + workouts.length;
-    for (const [index, workout] of workouts.entries()) {
-      await task.yieldIfDue();
-      if (task.isCancelled()) break;
-      const { status } = await workoutImporter.importWorkout(workout, {
+    let completedCount = finishedIds.size;
+    for (const batch of splitIntoBatches(workouts, WORKOUT_BATCH_SIZE)) {
+      if (task.isCancelled()) return;
+      const results = await workoutImporter.importWorkouts(batch, {
         isAutomatic: false,
-        buildResultStatements: result => buildResultStatements({ ...workout, ...result }),
+        task,
+        buildResultStatements,
       });
-      counts[`${status}Count`]++;
-      task.reportProgress({ ...counts, completedCount: finishedIds.size + index + 1, totalCount });
+      for (const { status } of results) counts[`${status}Count`]++;
+      completedCount += results.length;
+      task.reportProgress({ ...counts, completedCount, totalCount });
     }
-    return counts;
   }
+
+  const readCounts = async () => countStatuses(await readResultStatuses(database));
 
   async function readResult() {
     const state = await healthState.rangeImport.read();
@@ -74,7 +80,7 @@ export function createRangeImporter(context) {
     context.taskRunner.runTask(TASK, async task => {
       task.reportProgress({});
       assertReadable(await adapters.healthStore.getAccess());
-      const counts = await importWorkouts({ startMs, endMs }, task);
+      await importWorkouts({ startMs, endMs }, task);
       const sampleCount = await importDailySamples(
         context,
         { startMs, endMs: endMs - 1 },
@@ -83,7 +89,7 @@ export function createRangeImporter(context) {
       if (lifecycle.isStopped()) return;
       const summary = { sampleCount, isCancelled: task.isCancelled() };
       await healthState.rangeImport.write({ startMs, endMs, summary });
-      events.emit({ type: 'healthImportFinished', ...counts });
+      events.emit({ type: 'healthImportFinished', ...(await readCounts()) });
     });
 
   async function readUnfinishedRange() {
@@ -126,7 +132,7 @@ export function createRangeImporter(context) {
     /** The counts of an import that is waiting to be resumed, or null. */
     async readInterruptedCounts() {
       if (mutex.isLocked() || !(await readUnfinishedRange())) return null;
-      return countStatuses(await readResultStatuses(database));
+      return readCounts();
     },
 
     discardImport: () => runExclusive(async () => void (await resetImport(null))),

@@ -44,8 +44,8 @@ export function createWorkoutLog(context) {
     throw new LapwingError('health_workout_missing', `workoutId ${workoutId} is not in the log`);
   }
 
-  async function reimportWorkout(entry, options) {
-    const { status, reason, details } = await workoutImporter.importWorkout(entry, options);
+  async function reimportWorkout(entry, route) {
+    const { status, reason, details } = await workoutImporter.importWorkout(entry, route);
     healthState.announceChange();
     if (status === 'failed')
       throw new LapwingError(reason, `workout ${entry.id} failed again`, { details });
@@ -73,7 +73,7 @@ export function createWorkoutLog(context) {
     async importRoute(workoutId) {
       const entry = await readEntry(workoutId);
       const route = await adapters.healthStore.requestRoute(entry.id);
-      if (route) await reimportWorkout(entry, { route });
+      if (route) await reimportWorkout(entry, route);
       return route !== null;
     },
 

@@ -5,8 +5,9 @@ import { createHealthChecker } from './createHealthChecker.js';
 import { createHealthConnection } from './createHealthConnection.js';
 import { createHealthState } from './createHealthState.js';
 import { createRangeImporter } from './createRangeImporter.js';
-import { createWorkoutImporter, LATE_DATA_PERIOD_MS } from './createWorkoutImporter.js';
+import { createWorkoutImporter } from './createWorkoutImporter.js';
 import { createWorkoutLog } from './createWorkoutLog.js';
+import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
 
 export function createWatchServices(coreContext) {
   const { healthStore, notificationService, clock } = coreContext.adapters;

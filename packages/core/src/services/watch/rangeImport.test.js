@@ -70,6 +70,17 @@ test('workouts that two apps saved are imported once', async () => {
   expect(await subject.listActivities()).toEqual(activities);
 });
 
+test('copies that only match once both are complete become one activity', async () => {
+  const copies = ['first', 'second'].map(id => buildWorkout({ id, hasRoute: false }));
+  const subject = await createSubject(
+    copies.map((copy, index) => ({ ...copy, totals: { distanceM: 500 + 500 * index } })),
+  );
+  expect((await subject.health.importRange(TODAY)).importedCount).toBe(2);
+  subject.device.saveWorkouts(copies, { isDelivered: false });
+  await subject.health.importRange(TODAY);
+  expect(await subject.listActivities()).toMatchObject([{ distanceM: 1800 }]);
+});
+
 test('a range covers whole local dates', async () => {
   const startTimes = ['03-08T04:59', '03-08T05:00', '03-09T03:59', '03-09T04:00'];
   const subject = await createSubject(
@@ -104,6 +115,14 @@ test('an import that the app closes resumes at the next start, and reads nothing
     .poll(subject.health.getImportResult, { timeout: 60_000 })
     .toMatchObject({ importedCount: 9, skippedCount: 0, failedCount: 1 });
   expect(spy).toHaveBeenCalledTimes(10);
+});
+
+test('an invalid workout fails alone', async () => {
+  const laps = Array(10_001).fill({ startMs: history[4].startMs, endMs: history[4].endMs });
+  const { health } = await createSubject(history.with(4, { ...history[4], laps }));
+  const { workouts, importedCount } = await health.importRange({});
+  expect(importedCount).toBe(9);
+  expect(workouts[5]).toMatchObject({ status: 'failed', reason: 'invalid_activity' });
 });
 
 test('locking the phone interrupts an import without failing any workout', async () => {
