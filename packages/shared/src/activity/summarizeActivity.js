@@ -55,7 +55,7 @@ export function summarizeActivity(draft, getDeviceOffsetS) {
     ...getTypedTotals(draft),
   };
   const { elapsedS } = totals;
-  const laps = summarizeLaps(draft.laps, { series, breakFlags, pauses, sport, elapsedS });
+  const laps = summarizeLaps(draft.laps, { series, breakFlags, pauses, sport, elapsedS, computed });
   const route = describeRoute(series);
   const sensorTempC = series.tempC && averageColumn(series.t, series.tempC).getMean();
   const measurement = {

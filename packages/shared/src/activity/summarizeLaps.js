@@ -29,11 +29,15 @@ export function summarizeLaps(draftLaps, activity) {
     while (pointIndex + 1 < series.t.length && series.t[pointIndex + 1] <= timeS) pointIndex++;
     return pointIndex;
   };
+  const computeTotals = (startS, endS) =>
+    startS === 0 && endS === Infinity
+      ? activity.computed
+      : accumulateRange(activity, advanceTo(startS), advanceTo(endS));
   return laps.map((lap, index) => {
     const startS = Math.min(Math.max(0, lap.startS), activity.elapsedS);
     const endS = Math.max(startS, Math.min(laps[index + 1]?.startS ?? Infinity, activity.elapsedS));
     const computed = isMissingTotals(lap, series)
-      ? accumulateRange(activity, advanceTo(startS), advanceTo(laps[index + 1] ? endS : Infinity))
+      ? computeTotals(startS, laps[index + 1] ? endS : Infinity)
       : {};
     const totals = resolveTotals({
       device: lap,

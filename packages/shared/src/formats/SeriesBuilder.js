@@ -1,12 +1,13 @@
-import { MAX_SERIES_COUNT } from '../constants/limits.js';
+import { MAX_POINT_COUNT, MAX_SERIES_COUNT } from '../constants/limits.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { assertPointCount } from './fileLimits.js';
 
 const INITIAL_CAPACITY = 1024;
+const CAPACITY_MARGIN = 1.1;
 const MAX_CUSTOM_SERIES_COUNT = MAX_SERIES_COUNT - Object.keys(SERIES_DEFINITIONS).length;
 
 export function hasValues(values = []) {
-  for (let index = 0; index < values.length; index++) {
+  for (let index = 0, { length } = values; index < length; index++) {
     if (values[index] === values[index]) return true;
   }
   return false;
@@ -17,8 +18,10 @@ export function hasValues(values = []) {
  * `column.values[index]`; a value that it does not assign is NaN.
  */
 export class SeriesBuilder {
-  constructor(maxPointCount) {
+  /** `getReadFraction()` is the part of the input read so far, from which columns are sized. */
+  constructor(maxPointCount, getReadFraction = () => NaN) {
     this.maxPointCount = maxPointCount;
+    this.getReadFraction = getReadFraction;
     this.pointCount = 0;
     this.capacity = 0;
     this.customSeriesCount = 0;
@@ -33,7 +36,12 @@ export class SeriesBuilder {
 
   growColumns() {
     assertPointCount(this.pointCount + 1, this.maxPointCount);
-    this.capacity = Math.min(Math.max(INITIAL_CAPACITY, 2 * this.capacity), this.maxPointCount);
+    const expectedCount = Math.min(this.pointCount / this.getReadFraction(), MAX_POINT_COUNT);
+    const capacity =
+      expectedCount > this.capacity
+        ? Math.ceil(CAPACITY_MARGIN * expectedCount)
+        : 2 * this.capacity;
+    this.capacity = Math.min(Math.max(INITIAL_CAPACITY, capacity), this.maxPointCount);
     for (const column of this.columns.values()) {
       const values = new Float64Array(this.capacity).fill(NaN, this.pointCount);
       values.set(column.values);
@@ -74,7 +82,7 @@ export class SeriesBuilder {
       if (column.info) seriesInfo[name] = column.info;
     }
     const { t = [] } = series;
-    for (let index = 0; index < t.length; index++) t[index] -= startTimeS;
+    for (let index = 0, { length } = t; index < length; index++) t[index] -= startTimeS;
     return { series, seriesInfo };
   }
 }

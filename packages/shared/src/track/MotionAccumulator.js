@@ -51,7 +51,7 @@ export class MotionAccumulator {
   }
 
   readOdometerStep({ t, distM }) {
-    if (Number.isNaN(distM)) return NaN;
+    if (distM !== distM) return NaN;
     const stepM = distM - this.odometerM;
     if (stepM <= 0 && stepM > -ODOMETER_RESET_M) return 0;
     this.odometerM = distM;
@@ -59,8 +59,8 @@ export class MotionAccumulator {
   }
 
   readPositionStep({ t, lat, lon }) {
-    if (Number.isNaN(lat)) return NaN;
-    const stepM = Number.isNaN(this.lat) ? 0 : computeDistanceM(this.lat, this.lon, lat, lon);
+    if (lat !== lat) return NaN;
+    const stepM = this.lat !== this.lat ? 0 : computeDistanceM(this.lat, this.lon, lat, lon);
     this.lat = lat;
     this.lon = lon;
     return this.rejectImpossibleStep(stepM, t);

@@ -9,7 +9,7 @@ export function accumulateSeries(series, breakFlags, sport) {
   const distancesM = new Float64Array(t.length);
   const point = createEmptyPoint();
   let lastTimeS = 0;
-  for (let index = 0; index < t.length; index++) {
+  for (let index = 0, { length } = t; index < length; index++) {
     if (breakFlags[index]) accumulator.addBreak();
     point.t = t[index];
     if (lat) point.lat = lat[index];

@@ -1,12 +1,12 @@
 import { roundOrNull } from '../calc/rounding.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.js';
-import { findWindowExtremes } from './cumulativeWindow.js';
+import { findExtremeIncrease } from './cumulativeWindow.js';
 import { integratePower } from './power.js';
 
 // A clock that steps back must not shorten a best.
 function toMonotonicTimes(times) {
   const monotonicTimes = new Float64Array(times.length);
-  for (let index = 1; index < times.length; index++) {
+  for (let index = 1, { length } = times; index < length; index++) {
     const intervalS = times[index] - times[index - 1];
     monotonicTimes[index] = monotonicTimes[index - 1] + (intervalS > 0 ? intervalS : 0);
   }
@@ -16,7 +16,7 @@ function toMonotonicTimes(times) {
 function computeDistanceBests({ t, distM }) {
   const times = toMonotonicTimes(t);
   return Object.entries(BEST_DISTANCES_M).flatMap(([key, distanceM]) => {
-    const valueS = roundOrNull(findWindowExtremes(distM, times, distanceM)?.min, 1);
+    const valueS = roundOrNull(findExtremeIncrease(distM, times, distanceM, false), 1);
     return valueS > 0 ? [{ kind: 'distance', key, valueS }] : [];
   });
 }
@@ -24,7 +24,7 @@ function computeDistanceBests({ t, distM }) {
 function computePowerBests(series, breakFlags) {
   const { energiesJ, elapsedTimesS } = integratePower(series, breakFlags);
   return Object.entries(BEST_POWER_DURATIONS_S).flatMap(([key, durationS]) => {
-    const energyJ = findWindowExtremes(elapsedTimesS, energiesJ, durationS)?.max;
+    const energyJ = findExtremeIncrease(elapsedTimesS, energiesJ, durationS, true);
     return energyJ > 0 ? [{ kind: 'power', key, valueW: roundOrNull(energyJ / durationS, 1) }] : [];
   });
 }

@@ -2,7 +2,7 @@ import { buildSeries } from '@lapwing/test/support/buildDraft.js';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { computeBests } from './bests.js';
-import { findWindowExtremes } from './cumulativeWindow.js';
+import { findExtremeIncrease } from './cumulativeWindow.js';
 import { normalizeSeries } from './normalizeSeries.js';
 
 const computeSeriesBests = series =>
@@ -41,10 +41,8 @@ test('window extremes equal a search over every whole offset', () => {
       const sums = Array.from({ length: slopes.length - windowX + 1 }, (_, offset) =>
         slopes.slice(offset, offset + windowX).reduce((sum, slope) => sum + slope),
       );
-      expect(findWindowExtremes(xs, ys, windowX)).toEqual({
-        min: Math.min(...sums),
-        max: Math.max(...sums),
-      });
+      expect(findExtremeIncrease(xs, ys, windowX, false)).toBe(Math.min(...sums));
+      expect(findExtremeIncrease(xs, ys, windowX, true)).toBe(Math.max(...sums));
     },
   );
   fc.assert(property, { seed: 2, numRuns: 500 });

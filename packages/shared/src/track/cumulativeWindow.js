@@ -1,12 +1,12 @@
 /**
- * The smallest and largest increase of `ys` over any window of width `windowX`, where `xs` does not
- * decrease and `ys` is linear between points. Null if `xs` spans less than the window.
+ * The smallest or, with `isMaximum`, the largest increase of `ys` over any window of width
+ * `windowX`. Neither column decreases, and `ys` is linear between points. Null if `xs` spans less
+ * than the window.
  */
-export function findWindowExtremes(xs, ys, windowX) {
+export function findExtremeIncrease(xs, ys, windowX, isMaximum) {
   const lastIndex = xs.length - 1;
   if (!(xs[lastIndex] - xs[0] >= windowX)) return null;
-  let min = Infinity;
-  let max = -Infinity;
+  let extreme = isMaximum ? -Infinity : Infinity;
   let startIndex = 0;
   let endIndex = 1;
   while (xs[endIndex] - xs[0] < windowX) endIndex++;
@@ -19,10 +19,23 @@ export function findWindowExtremes(xs, ys, windowX) {
       const segmentX = xs[segmentIndex] - xs[segmentIndex - 1];
       increase -= (excessX * (ys[segmentIndex] - ys[segmentIndex - 1])) / segmentX;
     }
-    if (increase < min) min = increase;
-    if (increase > max) max = increase;
-    if (excessX >= 0) startIndex++;
-    else endIndex++;
+    if (isMaximum ? increase > extreme : increase < extreme) extreme = increase;
+
+    // No later window is better until one end has moved by what this one is short of the extreme.
+    if (excessX < 0) {
+      endIndex++;
+    } else if (isMaximum) {
+      const limitY = ys[startIndex++] + extreme;
+      if (!(ys[endIndex + 1] < limitY)) continue;
+      while (endIndex < lastIndex && ys[endIndex + 1] < limitY) endIndex++;
+      for (const endX = xs[endIndex]; endX - xs[startIndex] >= windowX;) startIndex++;
+    } else {
+      const limitY = ys[startIndex++] + increase - extreme;
+      if (!(ys[startIndex] < limitY)) continue;
+      while (startIndex < lastIndex && ys[startIndex + 1] < limitY) startIndex++;
+      const startX = xs[startIndex];
+      while (endIndex <= lastIndex && xs[endIndex] - startX < windowX) endIndex++;
+    }
   }
-  return { min, max };
+  return extreme;
 }

@@ -5,7 +5,7 @@ const ZERO_FILLED_SERIES_NAMES = ['distM', 'speedMps'];
 
 function normalizeColumn(values, { scale, min, max }) {
   const column = new Float64Array(values.length);
-  for (let index = 0; index < column.length; index++) {
+  for (let index = 0, { length } = column; index < length; index++) {
     const value = values[index] ?? NaN;
     column[index] = value >= min && value <= max ? Math.floor(value * scale + 0.5) / scale : NaN;
   }
@@ -13,14 +13,16 @@ function normalizeColumn(values, { scale, min, max }) {
 }
 
 function fillMissingTimes(times) {
-  for (let index = 0; index < times.length; index++) {
-    if (Number.isNaN(times[index])) times[index] = index > 0 ? times[index - 1] : 0;
+  for (let index = 0, { length } = times; index < length; index++) {
+    if (times[index] !== times[index]) times[index] = index > 0 ? times[index - 1] : 0;
   }
 }
 
 function clearInvalidPositions(lats, lons) {
-  for (let index = 0; index < lats.length; index++) {
-    if (Number.isNaN(lats[index] + lons[index]) || (lats[index] === 0 && lons[index] === 0)) {
+  for (let index = 0, { length } = lats; index < length; index++) {
+    const lat = lats[index];
+    const lon = lons[index];
+    if (!(lat * lat + lon * lon > 0)) {
       lats[index] = NaN;
       lons[index] = NaN;
     }

@@ -23,7 +23,7 @@ export function buildBreakFlags(times, { pauses, breakIndexes }) {
   for (const index of breakIndexes) breakFlags[index] = 1;
   if (pauses.length === 0) return breakFlags;
   let pauseIndex = 0;
-  for (let index = 1; index < times.length; index++) {
+  for (let index = 1, { length } = times; index < length; index++) {
     const previousTimeS = times[index - 1];
     while (pauseIndex > 0 && pauses[pauseIndex - 1].endS > previousTimeS) pauseIndex--;
     while (pauseIndex < pauses.length && pauses[pauseIndex].endS <= previousTimeS) pauseIndex++;

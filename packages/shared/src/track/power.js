@@ -10,7 +10,7 @@ export function integratePower({ t, powerW }, breakFlags) {
   let count = 0;
   let previousTimeS = 0;
   let hasBreak = false;
-  for (let index = 0; index < t.length; index++) {
+  for (let index = 0, { length } = t; index < length; index++) {
     if (breakFlags[index]) hasBreak = true;
     if (!(powerW[index] >= 0)) continue;
     if (count > 0) {
@@ -39,7 +39,7 @@ export function computeNormalizedPowerW(series, breakFlags) {
   let weightedSum = 0;
   let totalWeightS = 0;
   let startIndex = 1;
-  for (let index = 1; index < times.length; index++) {
+  for (let index = 1, { length } = times; index < length; index++) {
     const windowStartS = times[index] - ROLLING_WINDOW_S;
     if (windowStartS < 0) continue;
     while (times[startIndex] <= windowStartS) startIndex++;

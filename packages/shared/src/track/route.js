@@ -12,7 +12,7 @@ const POLYLINE_TOLERANCE = 0.15;
 function listPositionIndexes(lats) {
   const indexes = new Uint32Array(lats.length);
   let count = 0;
-  for (let index = 0; index < lats.length; index++) {
+  for (let index = 0, { length } = lats; index < length; index++) {
     if (lats[index] >= -90) indexes[count++] = index;
   }
   return indexes.subarray(0, count);
@@ -26,7 +26,7 @@ const unwrapLongitude = (lon, firstLon) =>
 function computeBounds({ lat, lon }, indexes) {
   const firstLon = lon[indexes[0]];
   const bounds = { minLat: Infinity, maxLat: -Infinity, minLon: Infinity, maxLon: -Infinity };
-  for (let position = 0; position < indexes.length; position++) {
+  for (let position = 0, { length } = indexes; position < length; position++) {
     const pointLat = lat[indexes[position]];
     const pointLon = unwrapLongitude(lon[indexes[position]], firstLon);
     if (pointLat < bounds.minLat) bounds.minLat = pointLat;

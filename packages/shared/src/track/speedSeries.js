@@ -6,7 +6,7 @@ export function getSpeedSeries({ t, distM, speedMps }, breakFlags) {
   if (!distM) return null;
   const speeds = new Float64Array(t.length);
   let startIndex = 0;
-  for (let index = 0; index < t.length; index++) {
+  for (let index = 0, { length } = t; index < length; index++) {
     if (breakFlags[index] || t[index] < t[startIndex]) startIndex = index;
     while (startIndex + 1 < index && t[index] - t[startIndex + 1] >= SMOOTHING_WINDOW_S) {
       startIndex++;

@@ -7,36 +7,38 @@ import { getSeriesDefinition } from '../constants/series.js';
 export const CHUNK_POINT_COUNT = 4096;
 
 const FIRST_CHARACTER_CODE = 63;
+const DIGIT_BIT_COUNT = 5;
 const DIGIT_BASE = 32;
+const MAX_INT32 = 0x7fffffff;
 const MAX_TOKEN_LENGTH = 10;
 
 const characterCodes = new Uint8Array(CHUNK_POINT_COUNT * MAX_TOKEN_LENGTH);
 
 function encodeColumn(column, scale) {
-  let length = 0;
+  let textLength = 0;
   let previousValue = 0;
-  for (let index = 0; index < column.length; index++) {
+  for (let index = 0, { length } = column; index < length; index++) {
     const value = Math.floor(column[index] * scale + 0.5);
     let token = 0;
-    if (!Number.isNaN(value)) {
+    if (value === value) {
       const delta = value - previousValue;
       token = delta >= 0 ? 2 * delta + 1 : -2 * delta;
       previousValue = value;
     }
     while (token >= DIGIT_BASE) {
       const digit = token & (DIGIT_BASE - 1);
-      characterCodes[length++] = FIRST_CHARACTER_CODE + DIGIT_BASE + digit;
-      token = (token - digit) / DIGIT_BASE;
+      characterCodes[textLength++] = FIRST_CHARACTER_CODE + DIGIT_BASE + digit;
+      token = token <= MAX_INT32 ? token >> DIGIT_BIT_COUNT : (token - digit) / DIGIT_BASE;
     }
-    characterCodes[length++] = FIRST_CHARACTER_CODE + token;
+    characterCodes[textLength++] = FIRST_CHARACTER_CODE + token;
   }
-  return String.fromCharCode.apply(null, characterCodes.subarray(0, length));
+  return String.fromCharCode.apply(null, characterCodes.subarray(0, textLength));
 }
 
 function decodeColumn(text, scale, column) {
   let textIndex = 0;
   let value = 0;
-  for (let index = 0; index < column.length; index++) {
+  for (let index = 0, { length } = column; index < length; index++) {
     let token = 0;
     let multiplier = 1;
     let digit = text.charCodeAt(textIndex++) - FIRST_CHARACTER_CODE;

@@ -12,7 +12,7 @@ const COLUMN_READERS = {
 function sumTimeByZone(times, values, breakFlags, bounds) {
   const timesS = new Float64Array(ZONE_COUNT);
   const accumulator = new AverageAccumulator();
-  for (let index = 0; index < times.length; index++) {
+  for (let index = 0, { length } = times; index < length; index++) {
     if (breakFlags[index]) accumulator.addBreak();
     if (!(values[index] >= 0)) continue;
     const weightS = accumulator.addSample(times[index], values[index]);

@@ -59,8 +59,11 @@ function parseDefinition(bytes, view, offset, endOffset) {
  */
 export function createFitDecoder(createMessageReader) {
   let pendingBytes = new Uint8Array(0);
+  // The length of the bytes being decoded: without a JIT, each `bytes.length` is a native call.
+  let byteCount = 0;
   let localTypes = [];
   let timestamp = NaN;
+  let dataSize = 0;
   // Data bytes left in the current file, and bytes to discard before the next header.
   let remainingDataSize = 0;
   let trailerSize = 0;
@@ -68,11 +71,11 @@ export function createFitDecoder(createMessageReader) {
 
   function decodeHeader(bytes, view, startOffset) {
     const offset = startOffset + trailerSize;
-    if (offset + MIN_HEADER_SIZE > bytes.length) return startOffset;
+    if (offset + MIN_HEADER_SIZE > byteCount) return startOffset;
     isStopped = !isFitHeader(bytes, offset);
-    if (isStopped || offset + bytes[offset] > bytes.length) return startOffset;
+    if (isStopped || offset + bytes[offset] > byteCount) return startOffset;
     // A recorder that is interrupted leaves the size at 0.
-    remainingDataSize = view.getUint32(offset + 4, true) || Infinity;
+    remainingDataSize = dataSize = view.getUint32(offset + 4, true) || Infinity;
     trailerSize = CRC_SIZE;
     localTypes = [];
     return offset + bytes[offset];
@@ -80,7 +83,7 @@ export function createFitDecoder(createMessageReader) {
 
   function decodeDefinition(bytes, view, offset) {
     const endOffset = findDefinitionEnd(bytes, offset);
-    if (!(endOffset <= bytes.length)) return offset;
+    if (!(endOffset <= byteCount)) return offset;
     isStopped = bytes[offset + 2] > 1;
     if (isStopped) return offset;
     const definition = parseDefinition(bytes, view, offset, endOffset);
@@ -97,7 +100,7 @@ export function createFitDecoder(createMessageReader) {
     isStopped = localType === undefined;
     if (isStopped) return offset;
     const { messageSize, timestampOffset, isLittleEndian } = localType.definition;
-    if (offset + messageSize > bytes.length) return offset;
+    if (offset + messageSize > byteCount) return offset;
 
     if (hasTimeOffset) {
       timestamp += (header - timestamp) & 0x1f;
@@ -113,9 +116,10 @@ export function createFitDecoder(createMessageReader) {
     write(chunk) {
       if (isStopped) return;
       const bytes = concatBytes(pendingBytes, chunk);
-      const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+      byteCount = bytes.length;
+      const view = new DataView(bytes.buffer, bytes.byteOffset, byteCount);
       let offset = 0;
-      while (offset < bytes.length) {
+      while (offset < byteCount) {
         const isInData = remainingDataSize > 0;
         const endOffset = isInData
           ? decodeMessage(bytes, view, offset)
@@ -126,6 +130,8 @@ export function createFitDecoder(createMessageReader) {
       }
       pendingBytes = bytes.subarray(offset);
     },
+
+    getReadFraction: () => 1 - remainingDataSize / dataSize,
 
     /** Whether the input ended, or became undecodable, before the end of the data. */
     isTruncated: () =>

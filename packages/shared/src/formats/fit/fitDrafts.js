@@ -91,6 +91,7 @@ function splitIntoLegs(sessions, times, laps) {
     const fromTime = index === 0 ? -Infinity : session.startTime;
     const toTime = sessions[index + 1]?.startTime ?? Infinity;
     const startIndex = endIndex;
+    if (toTime === Infinity) endIndex = times.length;
     while (endIndex < times.length && times[endIndex] < toTime) endIndex++;
     const legLaps = [];
     for (const lap of laps) {

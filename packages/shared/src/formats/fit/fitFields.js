@@ -1,41 +1,42 @@
 const STRING_TYPE = 7;
 
-// Indexed by base type number. The 64-bit integer types are absent, so their fields are skipped.
-const TYPE_SIZES = [1, 1, 1, 2, 2, 4, 4, 1, 4, 8, 1, 2, 4, 1];
+const defineType = (getterName, size, invalidValue) => ({
+  size,
+  invalidValue,
+  getValue: DataView.prototype[getterName],
+});
+const UINT8 = defineType('getUint8', 1, 0xff);
+
+/**
+ * By base type number. `getValue` is a method of DataView. The 64-bit integer types are absent, so
+ * their fields are skipped.
+ */
+export const BASE_TYPES = [
+  UINT8, // enum
+  defineType('getInt8', 1, 0x7f),
+  UINT8,
+  defineType('getInt16', 2, 0x7fff),
+  defineType('getUint16', 2, 0xffff),
+  defineType('getInt32', 4, 0x7fffffff),
+  defineType('getUint32', 4, 0xffffffff),
+  undefined, // string
+  defineType('getFloat32', 4, NaN),
+  defineType('getFloat64', 8, NaN),
+  defineType('getUint8', 1, 0),
+  defineType('getUint16', 2, 0),
+  defineType('getUint32', 4, 0),
+  UINT8, // byte
+];
 
 export const getTypeNumber = typeByte => typeByte & 0x1f;
 
-export const isScalarField = ({ type, size }) => type !== STRING_TYPE && TYPE_SIZES[type] === size;
+export const isScalarField = ({ type, size }) => BASE_TYPES[type]?.size === size;
 
 /** Reads one value of a base type. Returns NaN for the type's "invalid" marker. */
-export function readNumber(view, offset, type, isLittleEndian) {
-  let value;
-  switch (type) {
-    case 0: // enum
-    case 2: // uint8
-    case 13: // byte
-      return (value = view.getUint8(offset)) === 0xff ? NaN : value;
-    case 1:
-      return (value = view.getInt8(offset)) === 0x7f ? NaN : value;
-    case 3:
-      return (value = view.getInt16(offset, isLittleEndian)) === 0x7fff ? NaN : value;
-    case 4:
-      return (value = view.getUint16(offset, isLittleEndian)) === 0xffff ? NaN : value;
-    case 5:
-      return (value = view.getInt32(offset, isLittleEndian)) === 0x7fffffff ? NaN : value;
-    case 6:
-      return (value = view.getUint32(offset, isLittleEndian)) === 0xffffffff ? NaN : value;
-    case 8:
-      return Number.isFinite((value = view.getFloat32(offset, isLittleEndian))) ? value : NaN;
-    case 9:
-      return Number.isFinite((value = view.getFloat64(offset, isLittleEndian))) ? value : NaN;
-    case 10: // uint8z
-      return view.getUint8(offset) || NaN;
-    case 11: // uint16z
-      return view.getUint16(offset, isLittleEndian) || NaN;
-    default: // uint32z
-      return view.getUint32(offset, isLittleEndian) || NaN;
-  }
+function readNumber(view, offset, type, isLittleEndian) {
+  const { getValue, invalidValue } = BASE_TYPES[type];
+  const value = getValue.call(view, offset, isLittleEndian);
+  return value !== invalidValue && Number.isFinite(value) ? value : NaN;
 }
 
 const getBytes = (view, offset, size) =>
@@ -51,7 +52,7 @@ function readString(view, offset, { type, size }) {
 }
 
 function readArray(view, offset, { type, size }, isLittleEndian) {
-  const elementSize = type === STRING_TYPE ? NaN : TYPE_SIZES[type];
+  const elementSize = BASE_TYPES[type]?.size;
   if (size % elementSize !== 0) return undefined;
   return Array.from({ length: size / elementSize }, (_, index) =>
     readNumber(view, offset + index * elementSize, type, isLittleEndian),

@@ -62,7 +62,7 @@ function readMessage(view, messageOffset, fields, isLittleEndian) {
 
 /** See `createActivityFileReader` for the interface. */
 export function createFitReader() {
-  const builder = new SeriesBuilder(MAX_FILE_POINT_COUNT);
+  const builder = new SeriesBuilder(MAX_FILE_POINT_COUNT, () => decoder.getReadFraction());
   const { createRecordReader } = createRecordCollector(builder);
   const messages = Object.fromEntries(
     Object.values(MESSAGES).map(({ listName }) => [listName, []]),

@@ -1,6 +1,8 @@
-import { isScalarField, readNumber } from './fitFields.js';
+import { BASE_TYPES, isScalarField } from './fitFields.js';
 
 const COMPRESSED_SPEED_DISTANCE_FIELD_NUMBER = 8;
+// For fields beyond the limit of series. A typed array ignores writes past its end.
+const DISCARDED_COLUMN = { values: new Float64Array(0) };
 
 /** Writes `record` messages into the columns of `builder`, with FIT timestamps in `t`. */
 export function createRecordCollector(builder) {
@@ -37,7 +39,17 @@ export function createRecordCollector(builder) {
       .sort((first, second) => first.number - second.number)
       .map(({ offset, type, profile }) => {
         const { scale, valueOffset, combine = null } = profile;
-        return { offset, type, scale, valueOffset, combine, profile, column: undefined };
+        const { getValue, invalidValue } = BASE_TYPES[type];
+        return {
+          offset,
+          getValue,
+          invalidValue,
+          scale,
+          valueOffset,
+          combine,
+          profile,
+          column: null,
+        };
       });
     const compressedField = fields.find(
       ({ number, size }) => number === COMPRESSED_SPEED_DISTANCE_FIELD_NUMBER && size === 3,
@@ -60,12 +72,10 @@ export function createRecordCollector(builder) {
       }
       for (let bindingIndex = 0; bindingIndex < bindings.length; bindingIndex++) {
         const binding = bindings[bindingIndex];
-        const raw = readNumber(view, messageOffset + binding.offset, binding.type, isLittleEndian);
-        if (raw !== raw) continue;
+        const raw = binding.getValue.call(view, messageOffset + binding.offset, isLittleEndian);
+        if (raw === binding.invalidValue || raw !== raw) continue;
         // Devices define many fields that they never fill, so a column starts at its first value.
-        if (binding.column === undefined) binding.column = getColumn(binding.profile);
-        if (binding.column === null) continue;
-        const { values } = binding.column;
+        const { values } = (binding.column ??= getColumn(binding.profile) ?? DISCARDED_COLUMN);
         const value = raw / binding.scale - binding.valueOffset;
         values[index] = binding.combine === null ? value : binding.combine(value, values[index]);
       }

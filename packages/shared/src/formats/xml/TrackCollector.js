@@ -102,6 +102,7 @@ export class TrackCollector {
       this.timeColumn.values[this.pointIndex] = this.parseTime(text);
     });
     return defineElement({
+      isPoint: true,
       children: { ...children, time },
       getOtherChild,
       onOpen: getAttributes => {
@@ -123,7 +124,7 @@ export class TrackCollector {
     const times = builder.getValues('t');
     let minTimeS = Infinity;
     let maxTimeS = -Infinity;
-    for (let index = 0; index < times.length; index++) {
+    for (let index = 0, { length } = times; index < length; index++) {
       if (times[index] < minTimeS) minTimeS = times[index];
       if (times[index] > maxTimeS) maxTimeS = times[index];
     }

@@ -7,9 +7,16 @@ const MAX_CACHED_NAME_COUNT = 256;
  * - `onOpen(getAttributes)` and `onClose(rawText)` are called for each occurrence.
  * - `children` maps lower-case local names to elements.
  * - `getOtherChild(localName)` gives the element for any other child; by default it is ignored.
+ * - `isPoint` marks a track point, whose siblings are read by template.
  */
-export function defineElement({ onOpen = null, onClose = null, children = {}, getOtherChild }) {
-  return { onOpen, onClose, children, getOtherChild, childrenByTagName: new Map() };
+export function defineElement({
+  onOpen = null,
+  onClose = null,
+  children = {},
+  getOtherChild,
+  isPoint = false,
+}) {
+  return { onOpen, onClose, children, getOtherChild, isPoint, childrenByTagName: new Map() };
 }
 
 export const IGNORED_ELEMENT = defineElement({});

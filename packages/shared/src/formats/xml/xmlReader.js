@@ -1,6 +1,7 @@
 import { Parser } from 'saxen';
 import { LapwingError } from '../../LapwingError.js';
 import { createGpxDocument } from './gpxDocument.js';
+import { createPointReader, findPointEnd } from './pointTemplates.js';
 import { createTcxDocument } from './tcxDocument.js';
 import { defineElement, getChildElement } from './xmlElements.js';
 import { createXmlTextDecoder } from './xmlText.js';
@@ -42,6 +43,7 @@ function createParser(rootElement, state) {
       throw createUnsafeXmlError(`Element depth exceeds the limit of ${MAX_DEPTH}`);
     }
     element = getChildElement(element, tagName);
+    state.pointParent = null;
     text = '';
     state.lengthSinceTag = 0;
     if (element.onOpen === null) return;
@@ -51,7 +53,9 @@ function createParser(rootElement, state) {
   });
   parser.on('closeTag', () => {
     if (element.onClose !== null) element.onClose(text);
+    const { isPoint } = element;
     element = ancestors.pop();
+    state.pointParent = isPoint ? element : null;
     text = '';
   });
   parser.on('text', rawText => (text += rawText));
@@ -67,7 +71,9 @@ function createParser(rootElement, state) {
 /** Reads GPX or TCX, as the root element says. See `createActivityFileReader` for the interface. */
 export function createXmlReader(head) {
   const decoder = createXmlTextDecoder(head);
-  const state = { lengthSinceTag: 0, isMalformed: false };
+  // `pointParent` is set while the latest tag is the end of a track point.
+  const state = { lengthSinceTag: 0, isMalformed: false, pointParent: null };
+  const readPoints = createPointReader();
   let document = null;
 
   function openDocument(rootName) {
@@ -82,14 +88,26 @@ export function createXmlReader(head) {
 
   const parser = createParser(defineElement({ getOtherChild: openDocument }), state);
 
+  /** Returns the parent of the track point with which `markup` ends, or null. */
+  function parseMarkup(markup) {
+    state.pointParent = null;
+    state.lengthSinceTag += markup.length;
+    parser.write(markup);
+    if (state.lengthSinceTag > MAX_TOKEN_LENGTH) {
+      throw createUnsafeXmlError(`A token exceeds the limit of ${MAX_TOKEN_LENGTH} characters`);
+    }
+    // What looks like an end tag could lie in an unfinished comment or CDATA section.
+    return state.isMalformed || /<[!?]/.test(markup) ? null : state.pointParent;
+  }
+
   return {
     write(bytes) {
-      if (state.isMalformed) return;
       const text = decoder.decode(bytes, { stream: true });
-      state.lengthSinceTag += text.length;
-      parser.write(text);
-      if (state.lengthSinceTag > MAX_TOKEN_LENGTH) {
-        throw createUnsafeXmlError(`A token exceeds the limit of ${MAX_TOKEN_LENGTH} characters`);
+      for (let index = 0; index < text.length && !state.isMalformed;) {
+        const endIndex = findPointEnd(text, index);
+        if (endIndex < 0) return void parseMarkup(text.slice(index));
+        const parent = parseMarkup(text.slice(index, endIndex));
+        index = parent ? readPoints(text, endIndex, parent) : endIndex;
       }
     },
 

@@ -39,6 +39,7 @@ export function parseText(rawText = '') {
 
 /** Returns NaN unless `text` is a finite number, with a decimal point or a decimal comma. */
 export function parseNumber(text = '') {
+  if (text === '') return NaN;
   let value = +text;
   if (value !== value) value = +text.replace(',', '.');
   if (value === 0) return text.trim() === '' ? NaN : 0;

@@ -1,0 +1,111 @@
+// Nearly all of a file is track points with the same few layouts. A template is a regular
+// expression for one layout, which the engine matches natively, several times as fast as saxen
+// reads it. Anything that no template covers, malformed markup included, is left to saxen.
+import { getChildElement } from './xmlElements.js';
+
+const MAX_TEMPLATE_COUNT = 64;
+const MAX_POINT_LENGTH = 4096;
+const MAX_POINT_DEPTH = 8;
+
+const POINT_END_PATTERN = /<\/(?:[\w.-]+:)?(?:trkpt|Trackpoint)>/g;
+// A whole tag with plain attributes, and the text that follows it.
+const TOKEN_PATTERN = /<(\/?)([a-z_][\w:.-]*)((?:\s+[a-z_][\w:.-]*="[^"<]*")*)\s*(\/?)>([^<]*)/giy;
+const ATTRIBUTE_PATTERN = /([\w:.-]+)="[^"]*"/g;
+const VALUE_PATTERN = /"[^"]*"|>[^<]*<\//g;
+
+function compileOpenStep(onOpen, attributeNames, firstGroup) {
+  let currentMatch;
+  function getAttributes() {
+    const attributes = {};
+    for (let index = 0; index < attributeNames.length; index++) {
+      attributes[attributeNames[index]] = currentMatch[firstGroup + index];
+    }
+    return attributes;
+  }
+  return match => {
+    currentMatch = match;
+    onOpen(getAttributes);
+  };
+}
+
+/** Returns `{pattern, steps}` for the layout of `markup`, or null unless it is one plain element. */
+function compileTemplate(markup, parent) {
+  const stack = [{ element: parent }];
+  const steps = [];
+  let source = '\\s*';
+  let groupCount = 0;
+  let length = 0;
+  for (const [token, endMark, tagName, attributeText, emptyMark, text] of markup.matchAll(
+    TOKEN_PATTERN,
+  )) {
+    if (length > 0 && stack.length === 1) return null;
+    length += token.length;
+    const attributeNames = Array.from(attributeText.matchAll(ATTRIBUTE_PATTERN), match => match[1]);
+    if (!endMark) {
+      const element = getChildElement(stack.at(-1).element, tagName);
+      if (stack.push({ tagName, element }) > MAX_POINT_DEPTH) return null;
+      if (element.onOpen)
+        steps.push(compileOpenStep(element.onOpen, attributeNames, groupCount + 1));
+    } else if (stack.at(-1).tagName !== tagName || attributeText || emptyMark) {
+      return null;
+    }
+    if (endMark || emptyMark) {
+      const { onClose } = stack.pop().element;
+      const textGroup = groupCount;
+      if (onClose) steps.push(match => onClose(endMark ? match[textGroup] : ''));
+    }
+    // Only text before an end tag is a value.
+    const hasValue = markup[length + 1] === '/';
+    const tag = token.slice(0, token.length - text.length);
+    source += tag.replace(ATTRIBUTE_PATTERN, '$1="([^"<]*)"').replaceAll('.', '\\.');
+    if (stack.length > 1) source += hasValue ? '([^<]*)' : '[^<]*';
+    groupCount += attributeNames.length + Number(hasValue);
+  }
+  const isComplete = length === markup.length && stack.length === 1;
+  return isComplete ? { parent, steps, pattern: new RegExp(source, 'y') } : null;
+}
+
+/** The index after the next end tag of a track point, or -1. */
+export function findPointEnd(text, startIndex) {
+  POINT_END_PATTERN.lastIndex = startIndex;
+  return POINT_END_PATTERN.test(text) ? POINT_END_PATTERN.lastIndex : -1;
+}
+
+/**
+ * Returns `readPoints(text, startIndex, parent)`, which reads consecutive children of `parent` and
+ * returns the index at which it stopped. `startIndex` must lie between two tokens.
+ */
+export function createPointReader() {
+  const templatesByLayout = new Map();
+  let template = null;
+
+  function selectTemplate(text, startIndex, parent) {
+    const endIndex = findPointEnd(text, startIndex);
+    if (endIndex < 0 || endIndex - startIndex > MAX_POINT_LENGTH) return;
+    const markup = text.slice(startIndex, endIndex).trimStart();
+    const layout = markup.replace(VALUE_PATTERN, '');
+    if (!templatesByLayout.has(layout) && templatesByLayout.size < MAX_TEMPLATE_COUNT) {
+      templatesByLayout.set(layout, compileTemplate(markup, parent));
+    }
+    template = templatesByLayout.get(layout) ?? template;
+  }
+
+  function matchTemplate(text, startIndex, parent) {
+    if (template?.parent !== parent) return null;
+    template.pattern.lastIndex = startIndex;
+    return template.pattern.exec(text);
+  }
+
+  return function readPoints(text, startIndex, parent) {
+    for (let index = startIndex; ; index = template.pattern.lastIndex) {
+      let match = matchTemplate(text, index, parent);
+      if (match === null) {
+        selectTemplate(text, index, parent);
+        match = matchTemplate(text, index, parent);
+        if (match === null) return index;
+      }
+      const { steps } = template;
+      for (let stepIndex = 0; stepIndex < steps.length; stepIndex++) steps[stepIndex](match);
+    }
+  };
+}
