@@ -1,8 +1,13 @@
 import { expect } from '@playwright/test';
-import { getApp, getDialog, getPanelSection, pressButton } from './appPage.js';
+import { getApp, getDialog, getPanelSection, openTab, pressButton } from './appPage.js';
 
 /** The sentence "n imported, m skipped (duplicates), k failed" of a finished import. */
 export const getImportCounts = page => getApp(page).getByTestId('import-counts');
+
+export async function openImport(page) {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Import files and archives');
+}
 
 async function chooseFiles(page, openChooser, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openChooser()]);

@@ -9,6 +9,7 @@ import { createXmlTextDecoder } from './xmlText.js';
 const MAX_DEPTH = 64;
 // saxen buffers and rescans an unfinished token, so its length needs a bound.
 const MAX_TOKEN_LENGTH = 2 ** 21;
+const MAX_PENDING_LENGTH = 4096;
 
 const DOCUMENT_FACTORIES = new Map([
   ['gpx', createGpxDocument],
@@ -75,6 +76,7 @@ export function createXmlReader(head) {
   const state = { lengthSinceTag: 0, isMalformed: false, pointParent: null };
   const readPoints = createPointReader();
   let document = null;
+  let pendingText = '';
 
   function openDocument(rootName) {
     if (document) return undefined;
@@ -100,18 +102,28 @@ export function createXmlReader(head) {
     return state.isMalformed || /<[!?]/.test(markup) ? null : state.pointParent;
   }
 
+  function readText(text) {
+    for (let index = 0; index < text.length && !state.isMalformed;) {
+      const endIndex = findPointEnd(text, index);
+      if (endIndex < 0) return void parseMarkup(text.slice(index));
+      const parent = parseMarkup(text.slice(index, endIndex));
+      index = parent ? readPoints(text, endIndex, parent) : endIndex;
+    }
+  }
+
   return {
     write(bytes) {
-      const text = decoder.decode(bytes, { stream: true });
-      for (let index = 0; index < text.length && !state.isMalformed;) {
-        const endIndex = findPointEnd(text, index);
-        if (endIndex < 0) return void parseMarkup(text.slice(index));
-        const parent = parseMarkup(text.slice(index, endIndex));
-        index = parent ? readPoints(text, endIndex, parent) : endIndex;
-      }
+      const text = pendingText + decoder.decode(bytes, { stream: true });
+      // saxen takes a ">" in an unfinished attribute value for the end of the tag.
+      const tagIndex = text.lastIndexOf('<');
+      const splitIndex =
+        tagIndex >= 0 && text.length - tagIndex <= MAX_PENDING_LENGTH ? tagIndex : text.length;
+      pendingText = text.slice(splitIndex);
+      readText(text.slice(0, splitIndex));
     },
 
     end() {
+      readText(pendingText);
       parser.end();
       const drafts = document?.buildDrafts(state.isMalformed) ?? [];
       return { drafts, isTruncated: state.isMalformed };

@@ -1,0 +1,37 @@
+import { buildStravaEntries } from '../support/accountExports.js';
+import { buildZip } from '../support/buildZip.js';
+import { expect, test } from './fixtures.js';
+import { expectAccessible } from './pages/accessibility.js';
+import { getText, getToast, openApp, openTab, pressButton } from './pages/appPage.js';
+import {
+  getImportCounts,
+  openFilesFromOtherApp,
+  openImport,
+  undoImport,
+} from './pages/importPage.js';
+import { expectTitles } from './pages/listPage.js';
+
+test('an archive from another app is imported, listed, and undone later', async ({ page }) => {
+  const entries = buildStravaEntries();
+  await openApp(page);
+  await openFilesFromOtherApp(page, [
+    { name: 'export.zip', content: await buildZip(entries) },
+    { name: 'copy.gpx', content: entries['activities/501.gpx'] },
+    { name: 'coast.kml', content: '<kml/>' },
+  ]);
+  await expect(getImportCounts(page)).toHaveText('3 imported, 1 skipped (duplicates), 1 failed');
+  await expect(getText(page, 'Not a GPX, TCX, FIT or ZIP file.')).toBeVisible();
+  await expect(getText(page, 'Same start and distance as “Café loop, easy”')).toBeVisible();
+  await expectAccessible(page);
+
+  await pressButton(page, 'View activities');
+  await expectTitles(page, ['Home', 'Pool', 'Café loop, easy']);
+
+  await openImport(page);
+  await pressButton(page, /^Last import/);
+  await undoImport(page);
+  await expect(getToast(page)).toContainText('Import undone');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Activities');
+  await expect(getText(page, 'No activities yet')).toBeVisible();
+});
