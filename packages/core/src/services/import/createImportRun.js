@@ -97,12 +97,21 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
     return reader.end();
   }
 
+  /** A draft can show that two stored activities are one, after which only one of them exists. */
+  function redirectAbsorbedLines({ change, activity }) {
+    if (!change?.absorbedEntry) return;
+    for (const line of files.flatMap(({ activities }) => activities)) {
+      if (line.id === change.absorbedEntry.record.id) line.id = activity.id;
+    }
+  }
+
   /** Stores an item's drafts and adds its line. Resolves the activity of each draft. */
   async function saveDrafts(item, drafts, isTruncated = false) {
     // One invalid leg fails the file before any other leg is stored.
     const validDrafts = drafts.map(draft => validateDraft({ source: 'file', ...draft }));
     const outcomes = await activityStore.saveDrafts(validDrafts, saveOptions);
     batch.addOutcomes(outcomes);
+    outcomes.forEach(redirectAbsorbedLines);
     addLine(item, describeOutcomes(outcomes, isTruncated));
     return outcomes.map(({ activity }) => toActivityLine(activity));
   }

@@ -13,7 +13,9 @@ export function createImportUndoLog({ activityStore }) {
       addOutcomes(outcomes) {
         for (const { status, activity, change } of outcomes) {
           if (status === 'imported') batch.importedIds.add(activity.id);
-          if (change && !batch.importedIds.has(activity.id)) batch.changes.push(change);
+          // Deleting a new activity undoes its changes, unless it absorbed an older activity.
+          const isCovered = batch.importedIds.has(activity.id) && !change?.absorbedEntry;
+          if (change && !isCovered) batch.changes.push(change);
         }
       },
       /** `undoStep()` removes something other than activities that the batch added. */

@@ -87,6 +87,25 @@ it('undoes the latest import: its new activities and what it added to others', a
   expect((await services.activities.getActivity(first.activities[0].id)).avgHr).toBeNull();
 });
 
+it('restores on undo an older activity that a new one absorbed', async () => {
+  const { importContents, services } = await createImportHarness();
+  const getTreadmillPoint = t => ({ distM: t * 4, lat: null });
+  const older = await importContents({
+    'a.fit': buildFit(buildRun(1, { getPoint: getTreadmillPoint })),
+  });
+  const { activities, undoId } = await importContents({
+    'route.gpx': buildGpx(buildRun(1)),
+    'both.fit': buildFit(buildRun(1, { getPoint: t => ({ distM: t * 4 }) })),
+  });
+  expect(activities[1].id).toBe(activities[0].id);
+
+  await services.fileImport.undoImport(undoId);
+  expect(await services.activities.getActivity(older.activities[0].id)).toMatchObject({
+    distanceM: 2400,
+    lat: null,
+  });
+});
+
 it('brings a deleted activity back only when the user picks the file', async () => {
   const { importContents, services } = await createImportHarness();
   const contents = { 'a.gpx': buildGpx(buildRun(1)) };
