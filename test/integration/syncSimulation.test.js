@@ -1,4 +1,3 @@
-import assert from 'node:assert';
 import { migrateDatabase } from '@lapwing/core/db/migrate.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { compareVersions } from '@lapwing/shared/sync/versions.js';
@@ -94,17 +93,13 @@ describe('two phones and a desktop, with clocks a day apart', () => {
       for (let scheduleIndex = 0; scheduleIndex < SCHEDULES_PER_SEED; scheduleIndex++) {
         const workout = await runSchedule(devices, { scheduleIndex, random });
         await syncUntilStable(devices);
-
-        const desktopLibrary = await readLibrary(devices.desktop);
-        for (const phone of devices.phones) {
-          assert.deepStrictEqual(await readLibrary(phone), desktopLibrary);
-        }
         const sql = 'SELECT title FROM activities WHERE startTimeMs = ? AND deleted = 0';
-        expectOutcome(
-          workout,
-          await devices.desktop.database.queryRows(sql, [workout.startTimeMs]),
-        );
+        for (const { database } of [...devices.phones, devices.desktop]) {
+          expectOutcome(workout, await database.queryRows(sql, [workout.startTimeMs]));
+        }
       }
+      const desktopLibrary = await readLibrary(devices.desktop);
+      for (const phone of devices.phones) expect(await readLibrary(phone)).toEqual(desktopLibrary);
     },
   );
 });

@@ -50,3 +50,14 @@ export async function createPairedDevices() {
   await pairDevices(devices.phone, devices.desktop);
   return devices;
 }
+
+/** Returns an array that collects each `{request, response}` on `network` from now on. */
+export function recordMessages(network) {
+  const exchanges = [];
+  network.setInterceptor(async (request, deliver) => {
+    const response = await deliver(request);
+    exchanges.push({ request, response });
+    return response;
+  });
+  return exchanges;
+}

@@ -1,0 +1,181 @@
+import { MAX_MESSAGE_LENGTH } from '@lapwing/shared/sync/syncTransport.js';
+import { buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import { readLibrary } from '@lapwing/test/support/sync/readLibrary.js';
+import {
+  createDevices,
+  createPairedDevices,
+  pairDevices,
+  recordMessages,
+  syncPhone,
+} from '@lapwing/test/support/sync/syncDevices.js';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { readDeviceId } from '../../repositories/localState.js';
+import { requestSession } from './client/desktopRequests.js';
+import { createNonce } from './protocol/messages.js';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const changeFields = (text, fields) => JSON.stringify({ ...JSON.parse(text), ...fields });
+
+async function sendToDesktop({ network, desktop }, text) {
+  return JSON.parse(await network.deliverMessage(desktop.syncTransport.address, text));
+}
+
+/** A session with the phone's credentials, in which a test can send anything. */
+async function openSession({ phone, desktop }, credentialOverrides) {
+  const [phoneId, desktopId] = await Promise.all(
+    [phone, desktop].map(({ database }) => readDeviceId(database)),
+  );
+  const sharedSecret = await phone.secureStore.getSecret(`sync.${desktopId}`);
+  const target = { syncTransport: phone.syncTransport, address: desktop.syncTransport.address };
+  return requestSession(target, { phoneId, desktopId, sharedSecret, ...credentialOverrides });
+}
+
+describe('the channel', () => {
+  it('carries no readable name or activity', async () => {
+    const { network, phone, desktop } = await createDevices();
+    await saveActivity(phone.services, buildTrackDraft({ title: 'Secret loop' }));
+    const exchanges = recordMessages(network);
+    await pairDevices(phone, desktop);
+    const traffic = JSON.stringify(exchanges);
+    const decodedValues = traffic.match(/[\w+/]{40,}/g).map(value => Buffer.from(value, 'base64'));
+    expect(traffic + decodedValues.join()).not.toMatch(/Secret loop|iPhone|measurement/);
+    expect((await readLibrary(desktop)).activities).toHaveLength(1);
+  });
+
+  it('refuses a device that is not paired, and one that only knows the id of a phone', async () => {
+    const devices = await createPairedDevices();
+    await expect(openSession(devices, { phoneId: 'f'.repeat(32) })).rejects.toMatchObject({
+      code: 'sync_not_paired',
+    });
+
+    const phoneSession = await openSession(devices);
+    await phoneSession.readCursors();
+    const forgedSession = await openSession(devices, { sharedSecret: createNonce() });
+    await expect(forgedSession.readChanges({})).rejects.toMatchObject({
+      code: 'sync_invalid_message',
+    });
+    await expect(phoneSession.readChanges({})).resolves.toMatchObject({ remainingCount: 0 });
+  });
+
+  it('refuses a replayed request, in its own session and in a replayed one', async () => {
+    const devices = await createPairedDevices();
+    const exchanges = recordMessages(devices.network);
+    await syncPhone(devices.phone);
+    const [openRequest, ...calls] = exchanges.map(({ request }) => request);
+    const { sessionId } = (await sendToDesktop(devices, openRequest)).result;
+
+    expect(calls).toHaveLength(3);
+    for (const request of [...calls, ...calls.map(call => changeFields(call, { sessionId }))]) {
+      expect(await sendToDesktop(devices, request)).toEqual({
+        version: 1,
+        errorCode: 'sync_invalid_message',
+      });
+    }
+  });
+
+  it('refuses a replayed response', async () => {
+    const { network, phone } = await createPairedDevices();
+    const exchanges = recordMessages(network);
+    await syncPhone(phone);
+    network.setInterceptor(async () => exchanges.shift().response);
+    expect(await syncPhone(phone)).toMatchObject({
+      state: 'error',
+      errorCode: 'sync_invalid_message',
+    });
+  });
+
+  it('refuses malformed and oversized messages, and a newer protocol, on both sides', async () => {
+    const devices = await createPairedDevices();
+    const ping = '{"version":1,"type":"ping"}';
+    const invalidTexts = [
+      '',
+      'null',
+      '[',
+      '{"version":1}',
+      '{"version":1,"type":"constructor"}',
+      ping.padEnd(MAX_MESSAGE_LENGTH + 1),
+    ];
+    const cases = [
+      ...invalidTexts.map(text => [text, 'sync_invalid_message']),
+      [changeFields(ping, { version: 2 }), 'sync_app_outdated'],
+    ];
+    for (const [text, errorCode] of cases) {
+      expect(await sendToDesktop(devices, text)).toMatchObject({ errorCode });
+      devices.network.setInterceptor(async () => text);
+      expect(await syncPhone(devices.phone)).toMatchObject({ state: 'error', errorCode });
+    }
+    devices.network.setInterceptor(null);
+    expect((await syncPhone(devices.phone)).state).toBe('synced');
+  });
+});
+
+describe('a batch from a paired device', () => {
+  const version = { updatedAtMs: 1, updatedBy: 'phone', deleted: false };
+  const profile = { id: 'athlete', maxHr: 180, restHr: 50, ftpW: null, weightKg: null, ...version };
+
+  async function prepareBatch() {
+    const devices = await createPairedDevices();
+    await saveActivity(devices.desktop.services, buildTrackDraft({ durationS: 10, distanceM: 30 }));
+    const session = await openSession(devices);
+    const [stored] = (await session.readChanges({})).recordsByTable.activities;
+    const [track] = await session.readTracks({
+      trackIds: [stored.measurement.trackId],
+      startChunkIndex: 0,
+      endChunkIndex: 1,
+    });
+    const activity = {
+      ...stored,
+      id: 'new',
+      measurement: { ...stored.measurement, trackId: 'new' },
+    };
+    const library = await readLibrary(devices.desktop);
+    async function expectRefusal(request) {
+      await expect(request).rejects.toMatchObject({ code: 'invalid_record' });
+      expect(await readLibrary(devices.desktop)).toEqual(library);
+    }
+    return { session, activity, track: { ...track, id: 'new' }, expectRefusal };
+  }
+
+  it('changes nothing if any record is invalid', async () => {
+    const { session, activity, expectRefusal } = await prepareBatch();
+    const changeMeasurement = fields => ({ measurement: { ...activity.measurement, ...fields } });
+    const invalidActivityFields = [
+      { sport: 'quidditch' },
+      { updatedAtMs: 9e15 },
+      { tags: [{}] },
+      { isPurged: true },
+      { unknownField: 1 },
+      changeMeasurement({ pointCount: 1e9 }),
+      changeMeasurement({ trackId: null }),
+    ];
+    const invalidBatches = [
+      ...invalidActivityFields.map(fields => ({ activities: [{ ...activity, ...fields }] })),
+      { activities: [activity, activity] },
+      { athlete_profiles: [{ ...profile, maxHr: null, deleted: true }] },
+      { zone_sets: [{ id: 'run:hr', sport: 'run', metric: 'hr', bounds: 'none', ...version }] },
+      { local_values: [{ key: 'entitlement', value: '{}' }] },
+    ];
+    for (const batch of invalidBatches) {
+      await expectRefusal(
+        session.mergeChanges({ recordsByTable: { athlete_profiles: [profile], ...batch } }),
+      );
+    }
+  });
+
+  it('changes nothing if a track does not match its activity', async () => {
+    const { session, activity, track, expectRefusal } = await prepareBatch();
+    const [chunk] = track.chunks;
+    for (const chunks of [
+      [],
+      [chunk, chunk],
+      [chunk.slice(0, -1)],
+      [chunk.replace('[11', '[999999999')],
+      [`${chunk} `],
+    ]) {
+      await session.mergeChanges({ recordsByTable: { activities: [activity] } });
+      await expectRefusal(session.mergeTracks([{ ...track, chunks }]));
+    }
+  });
+});

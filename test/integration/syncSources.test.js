@@ -1,0 +1,96 @@
+// Whatever a source can store, the other device must accept.
+import { readFileSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { createFakeRecordAdapters } from '../fakes/createFakeRecordAdapters.js';
+import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
+import { buildFileActivity, buildGpx } from '../support/activityFiles.js';
+import { buildTrackDraft, saveActivity } from '../support/buildDraft.js';
+import {
+  getCorpusPath,
+  HAS_CORPUS,
+  listCorpusEntries,
+  MISSING_CORPUS_MESSAGE,
+} from '../support/corpus.js';
+import { createHealthTestServices } from '../support/health/createHealthTestServices.js';
+import { readLibrary } from '../support/sync/readLibrary.js';
+import {
+  createDesktop,
+  createDevices,
+  createPhone,
+  pairDevices,
+  syncPhone,
+} from '../support/sync/syncDevices.js';
+
+function importFiles({ services, fileSystem }, entries) {
+  return services.fileImport.importFiles({
+    files: entries.map(entry => fileSystem.addFile(...entry)),
+  });
+}
+
+describe('sync', () => {
+  it('carries every activity of the corpus unchanged', async ({ skip }) => {
+    skip(!HAS_CORPUS, MISSING_CORPUS_MESSAGE);
+    const { phone, desktop } = await createDevices();
+    const entries = listCorpusEntries().map(({ file }) => [
+      file,
+      readFileSync(getCorpusPath(file)),
+    ]);
+    const { importedCount } = await importFiles(desktop, entries);
+    expect(await pairDevices(phone, desktop)).toMatchObject({ state: 'synced', errorCode: null });
+
+    const library = await readLibrary(phone);
+    expect(library.activities.length).toBeGreaterThanOrEqual(importedCount);
+    expect(library).toEqual(await readLibrary(desktop));
+  });
+
+  it("keeps the desktop's copy of a file whose import was undone on the phone", async () => {
+    const { phone, desktop } = await createDevices();
+    const entries = [['run.gpx', buildGpx(buildFileActivity())]];
+    await importFiles(desktop, entries);
+    await phone.services.fileImport.undoImport((await importFiles(phone, entries)).undoId);
+    await pairDevices(phone, desktop);
+    expect((await readLibrary(phone)).activities).toHaveLength(1);
+  });
+
+  it('keeps a trim when the other device completes the recording later', async () => {
+    const network = createFakeSyncNetwork();
+    const phone = await createPhone(network, createFakeRecordAdapters().coreAdapters);
+    const desktop = await createDesktop(network);
+    const recording = buildTrackDraft({
+      source: 'recorded',
+      sourceId: 'a',
+      recordingReport: { gaps: { count: 0 } },
+    });
+    const { id } = await saveActivity(phone.services, recording);
+    await pairDevices(phone, desktop);
+
+    await phone.services.sync.setEnabled(false);
+    await phone.services.trim.trimActivity(id, { startS: 0, endS: 300 });
+    desktop.clock.advanceTime(60_000);
+    await saveActivity(desktop.services, buildTrackDraft({ getPoint: () => ({ hr: 150 }) }));
+    await phone.services.sync.setEnabled(true);
+    await syncPhone(phone);
+    expect(await desktop.services.activities.getActivity(id)).toMatchObject({
+      elapsedS: 300,
+      pointCount: 301,
+    });
+    expect(await readLibrary(phone)).toEqual(await readLibrary(desktop));
+  });
+
+  it('carries health samples to the desktop', async () => {
+    const network = createFakeSyncNetwork();
+    const phone = await createHealthTestServices({
+      isConnected: false,
+      syncTransport: network.createPhoneTransport(),
+    });
+    const desktop = await createDesktop(network);
+    const startMs = phone.clock.getTimeMs() - 1000;
+    phone.device.addReadings([{ type: 'weight', startMs, endMs: startMs, value: 71 }]);
+    await phone.health.connect();
+    await phone.health.waitForCheck();
+    await pairDevices(phone, desktop);
+    expect(await desktop.services.healthSamples.listSamples()).toEqual([
+      { date: '2026-10-06', type: 'weight', value: 71 },
+    ]);
+  });
+});
