@@ -1,18 +1,18 @@
 import { computeDistanceM } from '@lapwing/shared/calc/geo.js';
 import { chooseRoute } from '../../demo/demoTracks.js';
 
-const MAX_INTERVAL_S = 600;
 const STREET_LOOP_LENGTH_M = 6000;
 const STREET_LOOP_COUNT = 30;
 
 /** Yields the state along `fixes` once a second, as simulateMotion does, and then stays at the end. */
 export function* replayTrack(fixes) {
+  let timeS = 0;
   for (let index = 1; index < fixes.length; index += 1) {
     const [from, to] = [fixes[index - 1], fixes[index]];
-    const intervalS = Math.min(MAX_INTERVAL_S, Math.round(to.t) - Math.round(from.t));
-    const speedMps = computeDistanceM(from.lat, from.lon, to.lat, to.lon) / intervalS;
-    for (let second = 0; second < intervalS; second += 1) {
-      const interpolate = name => from[name] + ((to[name] - from[name]) * second) / intervalS;
+    const speedMps = computeDistanceM(from.lat, from.lon, to.lat, to.lon) / (to.t - from.t);
+    for (; timeS < to.t; timeS += 1) {
+      const fraction = (timeS - from.t) / (to.t - from.t);
+      const interpolate = name => from[name] + fraction * (to[name] - from[name]);
       yield {
         lat: interpolate('lat'),
         lon: interpolate('lon'),

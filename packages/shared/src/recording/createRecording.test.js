@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { summarizeActivity } from '../activity/summarizeActivity.js';
 import { MAX_POINT_COUNT } from '../constants/limits.js';
 import { validateDraft } from '../schemas/activityDraft.js';
+import { offsetPosition } from './gps/localPlane.js';
 
 const DURATION_S = 3500;
 
@@ -54,6 +55,23 @@ describe('a recording of noisy fixes', () => {
       }
     },
   );
+});
+
+describe('a shuttle run', () => {
+  it('keeps the distance of its U-turns when speed is reported', () => {
+    const fixes = Array.from({ length: 601 }, (_, t) => ({
+      t,
+      ...offsetPosition(
+        { lat: 60, lon: 179.9998 },
+        { eastM: Math.abs(((3 * t) % 60) - 30), northM: 0 },
+      ),
+      accuracyM: 5,
+      speedMps: 3,
+    }));
+    expect(replayFixes(fixes, { sport: 'run' }).getSnapshot(600).totals.distanceM).toBeCloseTo(
+      1800,
+    );
+  });
 });
 
 describe('a recording beyond the point limit', () => {

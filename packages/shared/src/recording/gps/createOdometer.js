@@ -30,6 +30,7 @@ export function createOdometer(profile) {
     return lastStep;
   }
 
+  const measureLineM = ({ lat, lon }) => computeDistanceM(lastFix.lat, lastFix.lon, lat, lon);
   const computeEvidence = (stepM, intervalS) =>
     (stepM - profile.stopSpeedMps * intervalS) / DECISIVE_DISTANCE_M;
 
@@ -43,7 +44,14 @@ export function createOdometer(profile) {
     const evidence = computeEvidence(speedStepM, intervalS);
     const stepM =
       evidence > 0
-        ? calibrate({ speedStepM, pathStepM, stepNoiseM, intervalS, accuracyM: fix.accuracyM })
+        ? calibrate({
+            speedStepM,
+            pathStepM,
+            rawStepM: measureLineM(fix),
+            stepNoiseM,
+            intervalS,
+            accuracyM: fix.accuracyM,
+          })
         : speedStepM;
     return createStep(fix, { position, stepM, evidence });
   }
@@ -67,10 +75,7 @@ export function createOdometer(profile) {
 
     moveTo(fix) {
       const intervalS = fix.t - lastFix.t;
-      if (intervalS >= MIN_GAP_S) {
-        const lineM = computeDistanceM(lastFix.lat, lastFix.lon, fix.lat, fix.lon);
-        return restartAt(fix, lastStep.lagM + lineM);
-      }
+      if (intervalS >= MIN_GAP_S) return restartAt(fix, lastStep.lagM + measureLineM(fix));
       // Android reports an unknown speed as 0, so only the path can tell whether 0 is true.
       const measure = fix.speedMps > 0 ? measureFromSpeed : measureFromPath;
       return measure(fix, intervalS, pathSmoother.addFix(fix));
