@@ -23,7 +23,9 @@ export async function createRecorderHarness() {
   let northM = 0;
   const database = createFillableDatabase(await createTestDatabase(), () => isDiskFull);
   const { coreAdapters } = createFakeRecordAdapters();
-  const harness = await createTestServices({ ...coreAdapters, clock, database, reportError });
+  // With a store, each restart would subscribe again, which fails on a full disk.
+  const adapters = { ...coreAdapters, clock, database, reportError, billingService: undefined };
+  const harness = await createTestServices(adapters);
 
   function emitFix({ offset, ...fields } = {}) {
     harness.locationProvider.emitFix({
