@@ -85,6 +85,7 @@ describe('activities.csv', () => {
   it.each([
     ['semicolons and decimal commas', toSemicolons(STRAVA_CSV)],
     ['a byte order mark and CRLF', `\ufeff${STRAVA_CSV.replaceAll('\n', '\r\n')}`],
+    ['mixed line ends', STRAVA_CSV.replace('\n', '\r\n')],
     ['Windows-1252', Buffer.from(STRAVA_CSV, 'latin1')],
     ['UTF-16', Buffer.from(`\ufeff${STRAVA_CSV}`, 'utf16le')],
     ['a title, empty rows and a sum', `My runs\n\n${STRAVA_CSV},,,\nTotal,,,,,3100\n`],

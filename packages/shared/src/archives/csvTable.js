@@ -12,6 +12,7 @@ const AMBIGUOUS_NUMBER_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
 const normalizeName = name =>
   name
+    .normalize('NFKC')
     .trim()
     .toLowerCase()
     .replace(/[\s_]+/g, ' ');
@@ -37,11 +38,18 @@ class CsvRow {
   /** Empty if there is no such column. Of two columns with one name, the last counts. */
   getText(columnName) {
     const cell = this.cells[this.table.columnIndexes.get(columnName)] ?? '';
-    return cell.trim().replace(/\r\n?/g, '\n');
+    return cell.trim();
   }
 
   getNumber(columnName) {
     return parseCellNumber(this.getText(columnName), this.table.decimalMark);
+  }
+
+  /** The value of each column that has this name. */
+  listNumbers(columnName) {
+    const { columnNames, decimalMark } = this.table;
+    const cells = this.cells.filter((_, index) => columnNames[index] === columnName);
+    return cells.map(cell => parseCellNumber(cell, decimalMark));
   }
 }
 
@@ -89,11 +97,12 @@ export const requireColumns =
  * null if the entry has no such row.
  */
 export async function readCsvTable(entry, getColumnNames, onRow) {
-  const text = await readText(entry);
+  const text = (await readText(entry)).replace(/\r\n?/g, '\n');
   const header = findHeader(text, getColumnNames);
   if (!header) return null;
   const { delimiter, columnNames } = header;
   const table = {
+    columnNames,
     columnIndexes: new Map(columnNames.map((name, index) => [name, index])),
     decimalMark: delimiter !== ',' && /[;\t|]"?\d+,\d\d?"?[;\t|\r\n]/.test(text) ? ',' : '.',
   };

@@ -20,7 +20,9 @@ import { parseInput } from './parseInput.js';
 const defineOptional = schema => schema.nullable().catch(null).default(null);
 const defineText = maxLength => z.string().transform(text => text.trim().slice(0, maxLength));
 const quantitySchema = defineOptional(z.number().nonnegative());
-const labelSchema = defineText(MAX_TITLE_LENGTH);
+const labelSchema = defineText(MAX_TITLE_LENGTH).transform(text =>
+  text.replace(/\p{Cc}+/gu, ' ').trim(),
+);
 
 const totalsSchema = z.object({
   elapsedS: quantitySchema,

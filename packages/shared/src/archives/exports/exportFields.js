@@ -7,7 +7,9 @@ const MAX_WORKOUT_DAY_COUNT = 31;
 
 // The layouts are undocumented and change, so an unexpected value costs only that value.
 export const defineOptional = schema => schema.nullish().catch(null);
-export const optionalNumber = defineOptional(z.number());
+export const optionalNumber = defineOptional(
+  z.union([z.number(), z.string().min(1).pipe(z.coerce.number())]),
+);
 export const optionalText = defineOptional(z.string());
 export const optionalId = defineOptional(z.union([z.string(), z.number()]));
 

@@ -16,7 +16,6 @@ const MIN_SWIM_DISTANCE_M = 100;
 const COLUMN_NAMES_BY_TOTAL = {
   elapsedS: 'elapsed time',
   movingTimeS: 'moving time',
-  distanceM: 'distance',
   ascentM: 'elevation gain',
   descentM: 'elevation loss',
   avgHr: 'average heart rate',
@@ -32,7 +31,8 @@ function readRow(row, columnNames) {
   const isSportKnown =
     sportFields.sport !== 'other' || (sportName && !columnNames.includes(undefined));
   const notes = ['activity description', 'activity private note'].map(name => row.getText(name));
-  const totals = {};
+  // Of the two distances, in display units and in metres, the second is never the smaller.
+  const totals = { distanceM: Math.max(0, ...row.listNumbers('distance')) };
   for (const [total, name] of Object.entries(COLUMN_NAMES_BY_TOTAL))
     totals[total] = row.getNumber(name);
   return {
