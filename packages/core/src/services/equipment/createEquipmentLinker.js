@@ -1,13 +1,13 @@
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import {
-  addItemId,
   listActivityKinds,
   listItemSports,
   parseActivityKind,
   selectDefaultItems,
 } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { assignmentSchema, timeMsSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
@@ -18,6 +18,7 @@ import {
 } from '../../repositories/equipment/unlinkedActivities.js';
 import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
 import { listPeriods, requireRecord } from './catalogLookup.js';
+import { createLinkWriter } from './createLinkWriter.js';
 
 // For each sport, the time up to which the user has dismissed activities without equipment.
 const DISMISSALS_KEY = 'missingEquipmentDismissals';
@@ -34,6 +35,7 @@ const listIds = records => records.map(({ id }) => id);
 /** Links between activities and items. `edits` are the methods that need Pro. */
 export function createEquipmentLinker(context) {
   const { database, clock, activityStore, entitlementStore, runExclusive, commit } = context;
+  const changeLinks = createLinkWriter(context);
 
   async function resolveDefaultIds(activities) {
     const items = await equipmentTable.readAll(database);
@@ -97,9 +99,7 @@ export function createEquipmentLinker(context) {
     async linkPastActivities(equipmentId) {
       const search = await buildPastActivitySearch(equipmentId);
       const activityIds = listIds(await readUnlinkedActivities(database, search));
-      return activityStore.updateActivities(activityIds, ({ equipmentIds }) => ({
-        equipmentIds: [...equipmentIds, equipmentId],
-      }));
+      return changeLinks(activityIds, { addedIds: [equipmentId], removedIds: [] });
     },
 
     /**
@@ -110,13 +110,12 @@ export function createEquipmentLinker(context) {
       const { activityIds, equipmentIds } = parseInput(assignmentSchema, input);
       const items = await equipmentTable.readAll(database);
       const assignedItems = equipmentIds.map(id => requireRecord(items, id));
-      const addItems = linkedIds => [
-        ...assignedItems.reduce((ids, item) => addItemId(ids, item, items), linkedIds),
-        ...equipmentIds,
-      ];
-      return activityStore.updateActivities(activityIds, record => ({
-        equipmentIds: equipmentIds.length > 0 ? addItems(record.equipmentIds) : [],
-      }));
+      const isDisplaced = item =>
+        assignedItems.length === 0 || assignedItems.some(other => areAlternatives(item, other));
+      const removedIds = listIds(
+        items.filter(item => !assignedItems.includes(item) && isDisplaced(item)),
+      );
+      return changeLinks(activityIds, { addedIds: equipmentIds, removedIds });
     },
 
     dismissMissingEquipment: sport =>

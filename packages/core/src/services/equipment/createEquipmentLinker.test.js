@@ -1,0 +1,91 @@
+import { createEquipmentFixture, getNoonMs } from '@lapwing/test/support/createEquipmentFixture.js';
+import { expect, it } from 'vitest';
+
+it('keeps separate defaults for each sport, indoors and outdoors', async () => {
+  const { equipment, addItem, addRun, readLinkedIds } = await createEquipmentFixture();
+  const roadId = await addItem('shoe', {
+    defaultFor: ['run:outdoor', 'run:indoor', 'walk:outdoor'],
+  });
+  const treadmillId = await addItem('shoe', {
+    defaultFor: ['run:indoor'],
+    startDate: '2025-01-01',
+  });
+  const strapId = await addItem('other', { defaultFor: ['run:outdoor'] });
+
+  expect(await readLinkedIds(await addRun('06-01', 5))).toEqual([roadId, strapId].sort());
+  expect(await readLinkedIds(await addRun('06-02', 5, null, { isIndoor: true }))).toEqual([
+    treadmillId,
+  ]);
+  expect(await equipment.getDefaultEquipmentIds({ sport: 'walk' })).toEqual([roadId]);
+  expect(await equipment.getDefaultEquipmentIds({ sport: 'walk', isIndoor: true })).toEqual([]);
+});
+
+it('compares the start date with the local date of the activity', async () => {
+  const { addItem, addRun, readLinkedIds } = await createEquipmentFixture();
+  const shoeId = await addItem('shoe', { startDate: '2026-06-01', defaultFor: ['run:outdoor'] });
+  const inSydney = { startTime: '2026-05-31T20:00:00Z', utcOffsetS: 36_000 };
+  expect(await readLinkedIds(await addRun('05-31', 5, null, inSydney))).toEqual([shoeId]);
+  expect(await readLinkedIds(await addRun('06-01', 5, null, { utcOffsetS: -36_000 }))).toEqual([]);
+});
+
+it('splits the day of a replacement between the old and the new default', async () => {
+  const { equipment, addItem, addRun, readLinkedIds } = await createEquipmentFixture();
+  const oldId = await addItem('shoe', { defaultFor: ['run:outdoor'] });
+  const { equipmentId: newId } = await equipment.replaceEquipment(oldId, {
+    timeMs: getNoonMs('06-01'),
+  });
+  const inEvening = { startTime: '2026-06-01T18:00:00Z' };
+  expect(await readLinkedIds(await addRun('06-01', 5))).toEqual([oldId]);
+  expect(await readLinkedIds(await addRun('06-01', 5, null, inEvening))).toEqual([newId]);
+
+  await equipment.reinstateEquipment(oldId);
+  expect(await equipment.getDefaultEquipmentIds({ sport: 'run' })).toEqual([newId]);
+});
+
+it('links the past activities that have no other shoes, with undo', async () => {
+  const { services, equipment, addItem, addRun, addRide, readUsedKm } =
+    await createEquipmentFixture();
+  await addRun('04-30', 1);
+  await addRun('05-01', 2);
+  await addRun('05-02', 4, [await addItem('other')]);
+  await addRun('05-03', 8, [await addItem('shoe')]);
+  await addRide('05-04', 16);
+  const shoeId = await addItem('shoe', { startDate: '2026-05-01' });
+
+  expect(await equipment.countPastActivities(shoeId)).toBe(2);
+  const { undoId } = await equipment.linkPastActivities(shoeId);
+  expect(await readUsedKm(shoeId)).toEqual([6]);
+  expect(await equipment.countPastActivities(shoeId)).toBe(0);
+  await services.undo.undoChange(undoId);
+  expect(await readUsedKm(shoeId)).toEqual([0]);
+});
+
+it('assigns shoes to a selection in place of other shoes and keeps other items', async () => {
+  const { equipment, addItem, addRun, readUsedKm } = await createEquipmentFixture();
+  const [oldId, newId, strapId] = [
+    await addItem('shoe'),
+    await addItem('shoe'),
+    await addItem('other'),
+  ];
+  const activityIds = [await addRun('05-01', 1, [oldId, strapId]), await addRun('05-02', 2)];
+
+  await equipment.assignEquipment({ activityIds, equipmentIds: [newId] });
+  expect(await readUsedKm(oldId, newId, strapId)).toEqual([0, 3, 1]);
+  await equipment.assignEquipment({ activityIds, equipmentIds: [] });
+  expect(await readUsedKm(oldId, newId, strapId)).toEqual([0, 0, 0]);
+});
+
+it('lists activities without equipment in a sport that has some, until dismissed', async () => {
+  const { equipment, addItem, addRun, addRide } = await createEquipmentFixture();
+  const shoeId = await addItem('shoe', { startDate: '2026-05-01' });
+  await addRun('04-30', 5);
+  await addRun('05-01', 5, [shoeId]);
+  await addRide('05-02', 5);
+  const runId = await addRun('05-03', 5);
+  expect(await equipment.listMissingEquipment()).toMatchObject([{ id: runId }]);
+
+  await equipment.dismissMissingEquipment('run');
+  expect(await equipment.countMissingEquipment()).toBe(0);
+  await addRun('10-07', 5);
+  expect(await equipment.countMissingEquipment()).toBe(1);
+});
