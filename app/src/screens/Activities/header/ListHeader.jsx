@@ -15,15 +15,16 @@ import { ListSearch } from './ListSearch.jsx';
 import { ListTotals } from './ListTotals.jsx';
 import { SortButton } from './SortButton.jsx';
 
-const MIN_WIDTH_FOR_PERIOD_CHIP = 360;
+const MIN_WIDTH_FOR_PERIOD_CHIP = 340;
+const TITLE_CHARACTER_WIDTH = 15;
+const SELECTION_ACTIONS_WIDTH = 148;
 
-function BrowsingTitle({ onPeriodPress, onSelectPress }) {
+function BrowsingTitle({ width, onPeriodPress, onSelectPress }) {
   const { t } = useTranslation('list');
-  const { width, fontScale } = useWindowDimensions();
   const periodText = t(`periods.${useListView().filter.period}`);
   return (
     <Header title={t('tabs.Activities')}>
-      {width / fontScale >= MIN_WIDTH_FOR_PERIOD_CHIP && (
+      {width >= MIN_WIDTH_FOR_PERIOD_CHIP && (
         <Chip
           label={periodText}
           aria-label={t('filters.periodLabel', { period: periodText })}
@@ -41,13 +42,14 @@ function BrowsingTitle({ onPeriodPress, onSelectPress }) {
   );
 }
 
-function SelectionTitle({ selection, matchCount }) {
+function SelectionTitle({ width, selection, matchCount }) {
   const { t } = useTranslation('list');
   const getCountText = useCountText('list');
   const { count } = selection.totals;
   const title = getCountText('selection.title', count);
+  const isTitleTooLong = title.length * TITLE_CHARACTER_WIDTH + SELECTION_ACTIONS_WIDTH > width;
   return (
-    <Header title={title}>
+    <Header title={isTitleTooLong ? t('selection.shortTitle') : title}>
       {count < matchCount ? (
         <Chip
           label={t('selection.all')}
@@ -63,21 +65,29 @@ function SelectionTitle({ selection, matchCount }) {
 
 export function ListHeader({ totals, selection }) {
   const [filterPage, setFilterPage] = useState(null);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [layoutWidth, setLayoutWidth] = useState(windowWidth);
+  // The room for text at its standard size.
+  const width = (layoutWidth - 2 * spacing.lg) / fontScale;
   return (
     <>
       {selection.isSelecting ? (
-        <SelectionTitle selection={selection} matchCount={totals?.count} />
+        <SelectionTitle width={width} selection={selection} matchCount={totals?.count} />
       ) : (
         <BrowsingTitle
+          width={width}
           onPeriodPress={() => setFilterPage('period')}
           onSelectPress={() => selection.selectRows([])}
         />
       )}
-      <View style={styles.controls}>
+      <View
+        onLayout={event => setLayoutWidth(event.nativeEvent.layout.width || layoutWidth)}
+        style={styles.controls}
+      >
         {selection.isSelecting ? (
-          <ListTotals totals={selection.totals} matchCount={totals?.count} />
+          <ListTotals width={width} totals={selection.totals} matchCount={totals?.count} />
         ) : (
-          <ListTotals totals={totals} />
+          <ListTotals width={width} totals={totals} />
         )}
         <View style={styles.searchRow}>
           <ListSearch />

@@ -4,32 +4,49 @@ import { Metric, MetricRow } from '../../../components/Metric.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
 const MAX_EXACT_DURATION_S = 100 * SECONDS_PER_HOUR;
+const LARGE_CHARACTER_WIDTH = 13;
+const MIN_COLUMN_WIDTH = 64;
+const TOTAL_GAP_WIDTH = 24;
 
-/** With `matchCount`, the totals are those of a selection out of that many activities. */
-export function ListTotals({ totals = {}, matchCount }) {
+const estimateWidth = metrics =>
+  metrics.reduce(
+    (sum, { value, unit = '' }) =>
+      sum + Math.max(MIN_COLUMN_WIDTH, (value.length + unit.length / 2) * LARGE_CHARACTER_WIDTH),
+    TOTAL_GAP_WIDTH,
+  );
+
+/**
+ * With `matchCount`, the totals are those of a selection out of that many activities. The figures
+ * are smaller where large ones would not fit `width`.
+ */
+export function ListTotals({ totals = {}, matchCount, width = Infinity }) {
   const { t } = useTranslation('list');
   const { formatNumber, formatDuration, formatQuantityParts, getUnit } = useFormatter();
-  const describeTotal = (field, quantity) => ({
-    caption: `${t(`totals.${field}`)}, ${getUnit(quantity).label}`,
-    value: formatQuantityParts(quantity, totals[field]).value,
+  const describeQuantity = (name, quantity, value) => ({
+    name,
+    caption: `${t(`totals.${name}`)}, ${getUnit(quantity).label}`,
+    value: formatQuantityParts(quantity, value).value,
   });
-  const time =
+  const metrics = [
+    {
+      name: 'count',
+      caption: t('totals.count'),
+      value: formatNumber(totals.count),
+      unit:
+        totals.count < matchCount ? t('totals.outOf', { countText: formatNumber(matchCount) }) : '',
+    },
+    describeQuantity('distance', 'distance', totals.distanceM),
     totals.durationS < MAX_EXACT_DURATION_S
-      ? { caption: t('totals.durationS'), value: formatDuration(totals.durationS) }
-      : describeTotal('durationS', 'hours');
-  const distance = describeTotal('distanceM', 'distance');
-  const ascent = describeTotal('ascentM', 'elevation');
+      ? { name: 'time', caption: t('totals.time'), value: formatDuration(totals.durationS) }
+      : describeQuantity('time', 'hours', totals.durationS),
+    describeQuantity('ascent', 'elevation', totals.ascentM),
+  ];
+  const variant = estimateWidth(metrics) <= width ? 'title' : 'subtitle';
   return (
     <MetricRow>
-      <Metric
-        testID="total-count"
-        caption={t('totals.count')}
-        value={formatNumber(totals.count)}
-        unit={matchCount && t('totals.outOf', { countText: formatNumber(matchCount) })}
-      />
-      <Metric testID="total-distance" {...distance} />
-      <Metric {...time} />
-      <Metric {...ascent} />
+      {metrics.map(({ name, ...metricProps }) => (
+        <Metric key={name} testID={`total-${name}`} variant={variant} {...metricProps} />
+      ))}
     </MetricRow>
   );
 }

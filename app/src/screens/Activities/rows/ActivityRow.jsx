@@ -133,6 +133,6 @@ const useStyles = createStyles(({ spacing }) => ({
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  distanceM: { minWidth: 58 },
-  durationS: { minWidth: 54 },
+  distanceM: { minWidth: 56 },
+  durationS: { minWidth: 52 },
 }));

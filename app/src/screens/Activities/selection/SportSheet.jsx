@@ -5,10 +5,12 @@ import { BulkEditSheet } from './BulkEditSheet.jsx';
 
 export function SportSheet(sheetProps) {
   const { t } = useTranslation('list');
-  const [edit, setEdit] = useState(null);
+  const [choice, setChoice] = useState(null);
+  // Without a chosen sub-sport, a trail run among the selected activities stays one.
+  const edit = choice && { sport: choice.sport, subSport: choice.subSport ?? undefined };
   return (
     <BulkEditSheet {...sheetProps} title={t('selection.changeSport')} edit={edit}>
-      <SportPicker {...edit} onChange={setEdit} />
+      <SportPicker {...choice} onChange={setChoice} />
     </BulkEditSheet>
   );
 }
