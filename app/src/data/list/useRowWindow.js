@@ -35,6 +35,7 @@ export function useRowWindow({ filter, sort, isActive }) {
       refresh: rowWindow.refresh,
       setVisibleRows: rowWindow.setVisibleRows,
       scrollToTop: () => rowWindow.start({ filter, sort }),
+      scrollToRow: row => rowWindow.start({ filter, sort }, { ...row, id: undefined }),
       scrollToMonth: month =>
         rowWindow.start({ filter, sort }, getMonthCursor(month, sort.direction)),
     }),

@@ -1,27 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { ErrorState } from '../../components/ErrorState.jsx';
 import { Header } from '../../components/Header.jsx';
-import { LoadingState } from '../../components/LoadingState.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { useListView } from '../../data/list/listView.js';
-import { EmptyLibrary } from './EmptyLibrary.jsx';
 import { AddButton } from './header/AddButton.jsx';
 import { ListHeader } from './header/ListHeader.jsx';
+import { ListStatus } from './ListStatus.jsx';
 import { ActivityList } from './rows/ActivityList.jsx';
 import { SelectionBar } from './selection/SelectionBar.jsx';
 import { useActivityList } from './useActivityList.js';
-
-function NoMatches() {
-  const { t } = useTranslation('list');
-  const { clearFilter } = useListView();
-  return (
-    <EmptyState icon="magnify" title={t('noMatches.title')} message={t('noMatches.message')}>
-      <Button variant="tonal" label={t('noMatches.clear')} onPress={clearFilter} />
-    </EmptyState>
-  );
-}
 
 export function ActivitiesScreen() {
   const { t } = useTranslation('list');
@@ -35,10 +20,7 @@ export function ActivitiesScreen() {
   return (
     <>
       <Screen header={header} isScrollable={status !== 'rows'}>
-        {status === 'loading' && <LoadingState />}
-        {status === 'error' && <ErrorState error={error} onRetry={retryLoad} />}
-        {status === 'empty' && <EmptyLibrary />}
-        {status === 'noMatches' && <NoMatches />}
+        <ListStatus status={status} error={error} onRetry={retryLoad} />
         {status === 'rows' && (
           <ActivityList rowWindow={rowWindow} months={summary?.months} selection={selection} />
         )}

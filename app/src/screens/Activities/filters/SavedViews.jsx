@@ -8,17 +8,12 @@ import { TextField } from '../../../components/form/TextField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Notice } from '../../../components/Notice.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import {
-  useDeleteSavedViewMutation,
-  useListSavedViewsQuery,
-  useSaveViewMutation,
-} from '../../../data/list/listApi.js';
+import { useDeleteSavedViewMutation, useSaveViewMutation } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
+import { useSavedViews } from '../../../data/list/useSavedViews.js';
 import { getErrorText } from '../../../i18n/getErrorText.js';
 import { spacing } from '../../../theme/tokens.js';
 import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';
-
-const serializeView = ({ filter, sort }) => JSON.stringify([filter, sort.field, sort.direction]);
 
 function SaveViewDialog({ view, onClose }) {
   const { t } = useTranslation('list');
@@ -71,9 +66,8 @@ function DeleteViewDialog({ view, onClose }) {
 export function SavedViews({ onClose }) {
   const { t } = useTranslation('list');
   const { filter, sort, setView } = useListView();
-  const { data: views = [] } = useListSavedViewsQuery();
+  const { views, currentView } = useSavedViews();
   const [dialogView, setDialogView] = useState(null);
-  const currentView = views.find(view => serializeView(view) === serializeView({ filter, sort }));
   const Dialog = dialogView?.id ? DeleteViewDialog : SaveViewDialog;
   return (
     <>

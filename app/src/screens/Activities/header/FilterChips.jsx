@@ -39,14 +39,14 @@ function useActiveFilters(filter) {
 }
 
 /** `onOpenPage(page)` opens the FilterSheet at that page. */
-export function FilterChips({ onOpenPage }) {
+export function FilterChips({ isScrollable = true, onOpenPage, children }) {
   const { t } = useTranslation('list');
   const { filter, changeFilter } = useListView();
   const activeFilters = useActiveFilters(filter);
   const count = activeFilters.length;
   // The key scrolls the row back to the active filters when one is added.
   return (
-    <ChipRow key={count} isScrollable>
+    <ChipRow key={count} isScrollable={isScrollable}>
       <Chip
         icon="tune-variant"
         label={count > 0 ? count : t('filters.pages.all')}
@@ -65,6 +65,7 @@ export function FilterChips({ onOpenPage }) {
         />
       ))}
       <AttentionChip isHiddenWhenEmpty />
+      {children}
       {SHORTCUT_PAGES.map(page => (
         <Chip
           key={page}

@@ -19,19 +19,24 @@ const MIN_WIDTH_FOR_PERIOD_CHIP = 340;
 const TITLE_CHARACTER_WIDTH = 15;
 const SELECTION_ACTIONS_WIDTH = 148;
 
-function BrowsingTitle({ width, onPeriodPress, onSelectPress }) {
+export function PeriodChip({ onPress }) {
   const { t } = useTranslation('list');
   const periodText = t(`periods.${useListView().filter.period}`);
   return (
+    <Chip
+      label={periodText}
+      aria-label={t('filters.periodLabel', { period: periodText })}
+      trailingIcon="chevron-down"
+      onPress={onPress}
+    />
+  );
+}
+
+function BrowsingTitle({ width, onPeriodPress, onSelectPress }) {
+  const { t } = useTranslation('list');
+  return (
     <Header title={t('tabs.Activities')}>
-      {width >= MIN_WIDTH_FOR_PERIOD_CHIP && (
-        <Chip
-          label={periodText}
-          aria-label={t('filters.periodLabel', { period: periodText })}
-          trailingIcon="chevron-down"
-          onPress={onPeriodPress}
-        />
-      )}
+      {width >= MIN_WIDTH_FOR_PERIOD_CHIP && <PeriodChip onPress={onPeriodPress} />}
       <IconButton
         icon="checkbox-multiple-marked-circle-outline"
         label={t('selection.start')}
@@ -42,7 +47,7 @@ function BrowsingTitle({ width, onPeriodPress, onSelectPress }) {
   );
 }
 
-function SelectionTitle({ width, selection, matchCount }) {
+export function SelectionTitle({ selection, matchCount, width = Infinity }) {
   const { t } = useTranslation('list');
   const getCountText = useCountText('list');
   const { count } = selection.totals;

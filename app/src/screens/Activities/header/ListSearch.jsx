@@ -7,7 +7,7 @@ import { useListView } from '../../../data/list/listView.js';
 
 const DEBOUNCE_MS = 120;
 
-export function ListSearch() {
+export function ListSearch(inputProps) {
   const { t } = useTranslation('list');
   const { filter, changeFilter } = useListView();
   const [pendingText, setPendingText] = useState(null);
@@ -20,6 +20,7 @@ export function ListSearch() {
 
   return (
     <SearchInput
+      {...inputProps}
       label={t('search')}
       value={pendingText ?? filter.search}
       maxLength={MAX_SEARCH_LENGTH}

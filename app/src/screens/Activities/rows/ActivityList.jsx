@@ -1,57 +1,30 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDeleteActivities } from '../../../components/undo/useDeleteActivities.js';
 import { spacing } from '../../../theme/tokens.js';
 import { ActivityRow } from './ActivityRow.jsx';
 import { MonthHeader } from './MonthHeader.jsx';
 import { MonthScrubber, SCRUBBER_WIDTH } from './MonthScrubber.jsx';
+import { useRowList } from './useRowList.js';
 
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 const MIN_WIDTH_FOR_THUMBNAILS = { browsing: 350, selecting: 385 };
 
-const getMonth = item => item.month ?? item.localDate.slice(0, 'YYYY-MM'.length);
 const getItemType = item => (item.month ? 'month' : `row:${item.routeOutline !== null}`);
-const getItemKey = item => item.month ?? item.id;
-
-/** Puts `{month}` before each month's first row. A window can begin in the middle of a month. */
-function insertMonthHeaders(rows, hasPrevious) {
-  return rows.flatMap((row, index) => {
-    const startsMonth = index === 0 ? !hasPrevious : getMonth(rows[index - 1]) !== getMonth(row);
-    return startsMonth ? [{ month: getMonth(row) }, row] : row;
-  });
-}
 
 export function ActivityList({ rowWindow, months, selection }) {
-  const { rows, query, hasPrevious, positionKey, startIndex, setVisibleRows, scrollToTop } =
-    rowWindow;
+  const { query, positionKey, scrollToTop } = rowWindow;
+  const { isByDate, topMonth, totalsByMonth, scrubberProps, listProps } = useRowList(
+    rowWindow,
+    months,
+  );
   const navigation = useNavigation();
   const deleteActivities = useDeleteActivities();
   const { width } = useWindowDimensions();
   useScrollToTop(useMemo(() => ({ current: { scrollToTop } }), [scrollToTop]));
 
   const sortField = query.sort.field;
-  const isByDate = sortField === 'date';
-  const items = useMemo(
-    () => (isByDate ? insertMonthHeaders(rows, hasPrevious) : rows),
-    [rows, hasPrevious, isByDate],
-  );
-  const totalsByMonth = useMemo(
-    () => new Map(months?.map(totals => [totals.month, totals])),
-    [months],
-  );
-  const [topMonth, setTopMonth] = useState(() => getMonth(rows[0]));
-
-  const handleViewableItemsChanged = useCallback(
-    ({ viewableItems }) => {
-      const visibleRows = viewableItems.map(({ item }) => item).filter(item => item?.id);
-      if (visibleRows.length === 0) return;
-      if (isByDate) setTopMonth(getMonth(visibleRows[0]));
-      setVisibleRows(visibleRows[0].id, visibleRows[visibleRows.length - 1].id);
-    },
-    [isByDate, setVisibleRows],
-  );
   const openActivity = useCallback(
     ({ id }) => navigation.navigate('ActivityDetail', { activityId: id }),
     [navigation],
@@ -78,23 +51,15 @@ export function ActivityList({ rowWindow, months, selection }) {
     [deleteActivities, openActivity, selection, sortField, totalsByMonth, width],
   );
 
-  const startItemIndex = items.indexOf(rows[startIndex]);
   return (
     <View style={styles.container}>
       <FlashList
         key={positionKey}
-        testID="activity-list"
-        data={items}
+        {...listProps}
         renderItem={renderItem}
-        keyExtractor={getItemKey}
         getItemType={getItemType}
-        initialScrollIndex={startIndex > 0 && startItemIndex > 0 ? startItemIndex - 1 : undefined}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={handleViewableItemsChanged}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        // It would show the position in the window, not in the whole list.
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={isByDate ? styles.contentBesideScrubber : styles.content}
       />
       {isByDate && (
@@ -107,13 +72,7 @@ export function ActivityList({ rowWindow, months, selection }) {
             totals={totalsByMonth.get(topMonth)}
             style={styles.stickyHeader}
           />
-          {months?.length > 1 && (
-            <MonthScrubber
-              months={query.sort.direction === 'asc' ? months : [...months].reverse()}
-              currentMonth={topMonth}
-              onSelect={rowWindow.scrollToMonth}
-            />
-          )}
+          {scrubberProps && <MonthScrubber {...scrubberProps} />}
         </>
       )}
     </View>

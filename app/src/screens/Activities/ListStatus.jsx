@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { ErrorState } from '../../components/ErrorState.jsx';
+import { LoadingState } from '../../components/LoadingState.jsx';
+import { useListView } from '../../data/list/listView.js';
+import { EmptyLibrary } from './EmptyLibrary.jsx';
+
+function NoMatches() {
+  const { t } = useTranslation('list');
+  const { clearFilter } = useListView();
+  return (
+    <EmptyState icon="magnify" title={t('noMatches.title')} message={t('noMatches.message')}>
+      <Button variant="tonal" label={t('noMatches.clear')} onPress={clearFilter} />
+    </EmptyState>
+  );
+}
+
+/** What a list shows for each `status` of useActivityList other than rows. */
+export function ListStatus({ status, error, onRetry }) {
+  return (
+    <>
+      {status === 'loading' && <LoadingState />}
+      {status === 'error' && <ErrorState error={error} onRetry={onRetry} />}
+      {status === 'empty' && <EmptyLibrary />}
+      {status === 'noMatches' && <NoMatches />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useCallback, useMemo, useState } from 'react';
+
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+
+const getMonth = item => item.month ?? item.localDate.slice(0, 'YYYY-MM'.length);
+const getItemKey = item => item.month ?? item.id;
+
+/** Puts `{month}` before each month's first row. A window can begin in the middle of a month. */
+function insertMonthHeaders(rows, hasPrevious) {
+  return rows.flatMap((row, index) => {
+    const startsMonth = index === 0 ? !hasPrevious : getMonth(rows[index - 1]) !== getMonth(row);
+    return startsMonth ? [{ month: getMonth(row) }, row] : row;
+  });
+}
+
+/** Connects a row window to a FlashList, which takes `listProps` and the key `positionKey`. */
+export function useRowList(rowWindow, months) {
+  const { rows, query, hasPrevious, startIndex, setVisibleRows, scrollToMonth } = rowWindow;
+  const isByDate = query.sort.field === 'date';
+  const items = useMemo(
+    () => (isByDate ? insertMonthHeaders(rows, hasPrevious) : rows),
+    [rows, hasPrevious, isByDate],
+  );
+  const totalsByMonth = useMemo(
+    () => new Map(months?.map(totals => [totals.month, totals])),
+    [months],
+  );
+  const [topMonth, setTopMonth] = useState(() => getMonth(rows[0]));
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }) => {
+      const visibleRows = viewableItems.map(({ item }) => item).filter(item => item?.id);
+      if (visibleRows.length === 0) return;
+      if (isByDate) setTopMonth(getMonth(visibleRows[0]));
+      setVisibleRows(visibleRows[0].id, visibleRows[visibleRows.length - 1].id);
+    },
+    [isByDate, setVisibleRows],
+  );
+
+  const startItemIndex = items.indexOf(rows[startIndex]);
+  return {
+    items,
+    isByDate,
+    topMonth,
+    totalsByMonth,
+    scrubberProps:
+      isByDate && months?.length > 1
+        ? {
+            months: query.sort.direction === 'asc' ? months : [...months].reverse(),
+            currentMonth: topMonth,
+            onSelect: scrollToMonth,
+          }
+        : null,
+    listProps: {
+      testID: 'activity-list',
+      data: items,
+      keyExtractor: getItemKey,
+      initialScrollIndex: startIndex > 0 && startItemIndex > 0 ? startItemIndex - 1 : undefined,
+      viewabilityConfig: VIEWABILITY_CONFIG,
+      onViewableItemsChanged: handleViewableItemsChanged,
+      // It would show the position in the window, not in the whole list.
+      showsVerticalScrollIndicator: false,
+    },
+  };
+}
