@@ -70,11 +70,12 @@ export function EmptyLibrary() {
   const styles = useStyles();
   const navigation = useNavigation();
   const options = useAddOptions().filter(({ value }) => value !== 'ManualEntry');
+  const canRecord = options.some(({ value }) => value === 'Record');
   return (
     <EmptyState
       illustration={<Illustration />}
       title={t('empty.title')}
-      message={t('empty.message')}
+      message={t(canRecord ? 'empty.message' : 'empty.messageWithoutRecording')}
       style={styles.container}
     >
       {options.map(({ value, ...buttonProps }, index) => (
