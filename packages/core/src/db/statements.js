@@ -53,3 +53,23 @@ export function buildInsertStatements(
     return { sql: prefix + batch.map(() => tuple).join(','), params };
   });
 }
+
+/** Multi-row updates. The first key of `rows` identifies a row, and the others are set. */
+export function buildUpdateStatements(tableName, rows) {
+  const columnNames = Object.keys(rows[0] ?? {});
+  const [keyName, ...valueNames] = columnNames;
+  if (valueNames.length === 0) return [];
+  const tuple = `(${buildPlaceholders(columnNames)})`;
+  const batchSize = Math.floor(MAX_VARIABLE_COUNT / (columnNames.length + 1));
+  return splitIntoBatches(rows, batchSize).map(batch => ({
+    // Android binds numbers and nulls with their types only if a statement starts with UPDATE.
+    sql: `UPDATE ${tableName} SET (${valueNames}) = (
+        WITH patch (${columnNames}) AS (VALUES ${batch.map(() => tuple)})
+        SELECT ${valueNames} FROM patch WHERE patch.${keyName} = ${tableName}.${keyName}
+      ) WHERE ${keyName} IN (${buildPlaceholders(batch)})`,
+    params: [
+      ...batch.flatMap(row => columnNames.map(name => row[name] ?? null)),
+      ...batch.map(row => row[keyName]),
+    ],
+  }));
+}

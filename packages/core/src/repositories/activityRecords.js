@@ -8,6 +8,7 @@ import {
   buildDeleteStatements,
   buildInsertStatements,
   buildStatementsForIds,
+  buildUpdateStatements,
   queryRowsForIds,
 } from '../db/statements.js';
 import { CHANGE_SEQ_SQL } from '../db/versioning.js';
@@ -65,6 +66,12 @@ export async function readUnpurgedDeletedIds(database) {
   return (await database.queryRows(sql, [])).map(row => row.id);
 }
 
+function buildLinkInsertStatements({ tableName, columnName, field }, records) {
+  const toLinkRows = record =>
+    record[field].map(value => ({ activityId: record.id, [columnName]: value }));
+  return buildInsertStatements(tableName, records.flatMap(toLinkRows));
+}
+
 /** Writes `records`, first removing the rows of `replacedIds`. */
 export function buildRecordWriteStatements(records, replacedIds) {
   const expressions = { changeSeq: CHANGE_SEQ_SQL };
@@ -76,10 +83,50 @@ export function buildRecordWriteStatements(records, replacedIds) {
     ...buildDeleteStatements('activities', 'id', replacedIds),
     ...buildInsertStatements('activities', records.map(toActivityRow), { expressions }),
     ...buildInsertStatements('activity_details', records.map(toDetailRow)),
-    ...LINK_TABLES.flatMap(({ tableName, columnName, field }) => {
-      const toLinkRows = record =>
-        record[field].map(value => ({ activityId: record.id, [columnName]: value }));
-      return buildInsertStatements(tableName, records.flatMap(toLinkRows));
+    ...LINK_TABLES.flatMap(linkTable => buildLinkInsertStatements(linkTable, records)),
+  ];
+}
+
+/** Sets only the columns in which some entry's row differs from its previous one. */
+function buildColumnUpdateStatements(tableName, keyName, toRow, entries) {
+  const rows = entries.map(({ record }) => toRow(record));
+  const previousRows = entries.map(({ previousRecord }) => toRow(previousRecord));
+  const changedNames = Object.keys(rows[0] ?? {}).filter(name =>
+    rows.some((row, index) => row[name] !== previousRows[index][name]),
+  );
+  const pickChanges = row =>
+    Object.fromEntries([keyName, ...changedNames].map(name => [name, row[name]]));
+  return buildUpdateStatements(tableName, rows.map(pickChanges));
+}
+
+/**
+ * Has the effect of buildRecordWriteStatements for `entries`, `[{record, previousRecord}]`, but leaves
+ * unchanged columns, links and indexes alone. Each `previousRecord` must be exactly what is stored.
+ */
+export function buildRecordUpdateStatements(entries) {
+  return [
+    ...buildColumnUpdateStatements('activities', 'id', toActivityRow, entries),
+    ...buildColumnUpdateStatements('activity_details', 'activityId', toDetailRow, entries),
+    ...buildStatementsForIds(
+      entries.map(({ record }) => record.id),
+      placeholders =>
+        `UPDATE activities SET changeSeq = ${CHANGE_SEQ_SQL} WHERE id IN (${placeholders})`,
+    ),
+    ...LINK_TABLES.flatMap(linkTable => {
+      const serializeLinks = record => JSON.stringify(record[linkTable.field]);
+      const records = entries
+        .filter(
+          ({ record, previousRecord }) => serializeLinks(record) !== serializeLinks(previousRecord),
+        )
+        .map(({ record }) => record);
+      return [
+        ...buildDeleteStatements(
+          linkTable.tableName,
+          'activityId',
+          records.map(({ id }) => id),
+        ),
+        ...buildLinkInsertStatements(linkTable, records),
+      ];
     }),
   ];
 }

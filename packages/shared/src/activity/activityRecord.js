@@ -67,9 +67,10 @@ export function describeActivity(record) {
   const durationS = record.editedDurationS ?? totals.durationS;
   const movingTimeS = record.editedDurationS ?? totals.movingTimeS;
   const speedTimeS = movingTimeS || durationS;
+  // V8 is several times slower when a literal of this size starts with the spread.
   return {
-    ...totals,
     id: record.id,
+    ...totals,
     sport,
     subSport: record.subSport,
     isIndoor: record.isIndoor,

@@ -32,7 +32,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
       const entries = (await reader.readRecords(batch))
         .map(previousRecord => ({ record: rewriteRecord(previousRecord), previousRecord }))
         .filter(({ record }) => record);
-      statements.push(...(await writer.buildWriteStatements(entries)));
+      statements.push(...(await writer.buildWriteStatements(entries, { isInPlace: true })));
       activityIds.push(...entries.map(({ record }) => record.id));
       await yieldIfDue();
     }

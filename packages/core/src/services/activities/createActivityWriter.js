@@ -6,7 +6,10 @@ import {
   MAX_UNREDUCED_POINT_COUNT,
 } from '@lapwing/shared/chart/trackOverview.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
-import { buildRecordWriteStatements } from '../../repositories/activityRecords.js';
+import {
+  buildRecordUpdateStatements,
+  buildRecordWriteStatements,
+} from '../../repositories/activityRecords.js';
 import { buildEnqueueStatements, RECALCULATION_JOB } from '../../repositories/jobs.js';
 import {
   buildMarkCurrentTrackStatements,
@@ -52,14 +55,16 @@ export function createActivityWriter({ athleteStore, commit }, { buildDerivedDat
     ];
   }
 
-  /** Also sets `trainingLoad` on each entry's record. */
-  async function buildWriteStatements(entries) {
+  /** Also sets `trainingLoad` on each entry's record. For `isInPlace`, see buildRecordUpdateStatements. */
+  async function buildWriteStatements(entries, { isInPlace = false } = {}) {
     const { profile } = await athleteStore.readSettings();
     const records = entries.map(({ record }) => record);
     for (const record of records) record.trainingLoad = computeRecordLoad(record, profile);
     const replacedIds = listIds(entries.filter(entry => entry.previousRecord));
     return [
-      ...buildRecordWriteStatements(records, replacedIds),
+      ...(isInPlace
+        ? buildRecordUpdateStatements(entries)
+        : buildRecordWriteStatements(records, replacedIds)),
       ...entries.flatMap(buildTrackStatements),
       ...buildTrackDeleteStatements(listIds(entries.filter(({ record }) => record.isPurged))),
       ...buildMarkCurrentTrackStatements(listIds(entries.filter(isTrackReplaced))),

@@ -32,6 +32,23 @@ test('a bulk edit of 1,000 activities is one transaction, and so is its undo', a
   expect(await services.list.listTags()).toEqual([{ value: 'Old', count: 1000 }]);
 });
 
+test('a bulk edit stores the same row as a single edit, under a new change number', async () => {
+  const { services, database } = await createTestServices();
+  const fields = {
+    source: 'manual',
+    startTime: '2026-06-01T07:00Z',
+    subSport: 'trail',
+    notes: '007',
+  };
+  const [singleId, bulkId] = await saveDailyActivities(services, [fields, fields]);
+  await services.activities.updateActivity(singleId, { sport: 'hike', tags: ['Été'] });
+  await services.list.editActivities([bulkId], { sport: 'hike', addedTags: ['Été'] });
+  const [singleRow, bulkRow] = await database.queryRows(
+    'SELECT * FROM activities ORDER BY changeSeq',
+  );
+  expect(bulkRow).toEqual({ ...singleRow, id: bulkId, changeSeq: singleRow.changeSeq + 1 });
+});
+
 test('a bulk edit skips deleted and unaffected activities, and its undo keeps a later edit', async () => {
   const { services } = await createTestServices();
   const activityIds = await saveDailyActivities(services, [
