@@ -24,7 +24,7 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   webServer: {
-    command: `node ../dev/start.js --production --port ${port}`,
+    command: `node ../dev/start.js --production --without-desktop --port ${port}`,
     url: baseURL,
     timeout: 180_000,
   },

@@ -21,10 +21,10 @@ export function useSyncStatus() {
   const query = useGetSyncStatusQuery(undefined, { skip: !useServices().sync });
   if (!query.data) return { query };
 
-  const { role, state, peers, lastSyncAtMs, progress, errorCode } = query.data;
+  const { role, device, state, peers, lastSyncAtMs, progress, errorCode } = query.data;
   const isToday = formatDate(lastSyncAtMs) === formatDate(query.fulfilledTimeStamp);
   const time = formatDate(lastSyncAtMs, { style: isToday ? 'time' : 'date' });
-  const options = { context: role, name: peers[0]?.name, time };
+  const options = { context: role, name: peers[0]?.name, deviceName: device.name, time };
   const progressText =
     state === 'syncing' &&
     progress &&

@@ -8,8 +8,9 @@ const FACTORIES_BY_ROLE = { phone: createSyncClient, desktop: createSyncServer }
 
 /** `sync` exists only on a host with a `syncTransport`, whose `role` decides the further methods. */
 export function createSyncServices(context) {
-  const role = context.adapters.syncTransport?.role;
+  const { role, deviceName } = context.adapters.syncTransport ?? {};
   if (!role) return {};
+  const device = { id: context.deviceId, name: deviceName };
   const store = createSyncStore(context);
   const { getStatus, applyEnabled, removePeer, ...methods } = FACTORIES_BY_ROLE[role](
     context,
@@ -31,10 +32,11 @@ export function createSyncServices(context) {
       setEnabled,
 
       /**
-       * `{role, state, peers, lastSyncAtMs, progress, errorCode}`. `state` is off, waitingForNetwork,
-       * unpaired, searching, syncing, synced or error. The desktop adds `addresses` and `pairing`.
+       * `{role, device, state, peers, lastSyncAtMs, progress, errorCode}`, and on the desktop also
+       * `addresses` and `pairing`. `state` is off, waitingForNetwork, unpaired, searching, syncing,
+       * synced or error.
        */
-      getStatus: async () => ({ role, ...(await getStatus()) }),
+      getStatus: async () => ({ role, device, ...(await getStatus()) }),
 
       unpairDevice: peerId => removePeers(peer => peer.id === peerId),
 
