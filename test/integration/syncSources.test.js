@@ -1,5 +1,6 @@
 // Whatever a source can store, the other device must accept.
 import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createFakeRecordAdapters } from '../fakes/createFakeRecordAdapters.js';
 import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
@@ -27,7 +28,51 @@ function importFiles({ services, fileSystem }, entries) {
   });
 }
 
+const textArbitrary = fc.oneof(
+  fc.string({ unit: 'binary' }),
+  // Cutting this to a maximum length splits a surrogate pair.
+  fc.constant(`a${'🏃'.repeat(10_001)}`),
+);
+const numberArbitrary = fc.oneof(fc.double({ min: -100, max: 300 }), fc.double());
+const timeArbitrary = fc.integer({ min: -500, max: 5000 });
+const columnArbitrary = fc.array(numberArbitrary, { minLength: 6, maxLength: 6 });
+const buildOptionalFields = (names, arbitrary, requiredKeys = []) =>
+  fc.record(Object.fromEntries(names.map(name => [name, arbitrary])), {
+    requiredKeys,
+    noNullPrototype: true,
+  });
+
+const draftArbitrary = fc.record({
+  source: fc.constantFrom('file', 'manual'),
+  sport: fc.constantFrom('run', 'other'),
+  title: textArbitrary,
+  notes: textArbitrary,
+  place: textArbitrary,
+  tags: fc.array(textArbitrary, { maxLength: 2 }),
+  deviceTotals: buildOptionalFields(
+    ['elapsedS', 'durationS', 'distanceM', 'ascentM', 'avgHr'],
+    timeArbitrary,
+  ),
+  series: buildOptionalFields(
+    ['t', 'lat', 'lon', 'distM', 'eleM', 'hr', 'powerW', 'speedMps', '7'],
+    columnArbitrary,
+    ['t'],
+  ),
+  laps: fc.array(fc.record({ startS: timeArbitrary })),
+  pauses: fc.array(fc.record({ startS: timeArbitrary, endS: timeArbitrary })),
+});
+
 describe('sync', () => {
+  it('carries activities from arbitrary drafts', async () => {
+    const drafts = fc
+      .sample(draftArbitrary, { numRuns: 200, seed: 1 })
+      .map((draft, index) => ({ ...draft, startTimeMs: Date.UTC(2000, 0, 1 + index) }));
+    const { phone, desktop } = await createDevices();
+    await phone.services.activities.saveDrafts(drafts);
+    expect(await pairDevices(phone, desktop)).toMatchObject({ state: 'synced', errorCode: null });
+    expect((await readLibrary(desktop)).activities).toHaveLength(drafts.length);
+  });
+
   it('carries every activity of the corpus unchanged', async ({ skip }) => {
     skip(!HAS_CORPUS, MISSING_CORPUS_MESSAGE);
     const { phone, desktop } = await createDevices();

@@ -2,9 +2,6 @@ import { MAX_NOTES_LENGTH, MAX_TAG_COUNT } from '../constants/limits.js';
 import { describeActivity, EMPTY_USER_FIELDS, normalizeUserFields } from './activityRecord.js';
 import { normalizeTags } from './tags.js';
 
-// A new record's user fields are versioned moments after its measurement, which is not an edit.
-const MIN_EDIT_DELAY_MS = 1000;
-
 const OVERRIDE_FIELDS = {
   title: 'editedTitle',
   place: 'editedPlace',
@@ -61,13 +58,17 @@ export function mergeUserFields(record, other) {
   return normalizeUserFields(merged);
 }
 
-/** When the user last edited `record`, or 0. */
+/** When the user last edited `record`; 0 if not since it was measured. */
 export const getEditTimeMs = ({ updatedAtMs, measurement }) =>
-  updatedAtMs - measurement.updatedAtMs >= MIN_EDIT_DELAY_MS ? updatedAtMs : 0;
+  updatedAtMs > measurement.updatedAtMs ? updatedAtMs : 0;
+
+// A record that was measured again may hold earlier edits, so it ranks above an untouched one.
+const getEditRank = record =>
+  getEditTimeMs(record) || Number(record.updatedAtMs < record.measurement.updatedAtMs);
 
 /** Where both have a title or another single value, the one that the user edited last keeps it. */
 export function adoptLaterEdits(record, other) {
-  if (getEditTimeMs(other) <= getEditTimeMs(record)) return record;
+  if (getEditRank(other) <= getEditRank(record)) return record;
   const merged = mergeUserFields(other, record);
   const userFields = Object.keys(EMPTY_USER_FIELDS).map(field => [field, merged[field]]);
   return { ...record, ...Object.fromEntries(userFields) };

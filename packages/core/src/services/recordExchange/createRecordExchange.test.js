@@ -164,6 +164,27 @@ describe('copies of one workout', () => {
     ]);
   });
 
+  it('keep a title that was typed before a late completion', async () => {
+    const devices = await createDevices();
+    for (let dayIndex = 1; dayIndex <= 8; dayIndex++) {
+      const fields = { startTimeMs: Date.UTC(2026, 0, dayIndex), intervalS: 20 };
+      const { id } = await saveActivity(devices.phone.services, buildTrackDraft(fields));
+      await editLater(devices.phone, 5000, id, { title: 'Parkrun' });
+      devices.phone.clock.advanceTime(5000);
+      await saveActivity(
+        devices.phone.services,
+        buildTrackDraft({ ...fields, getPoint: () => ({ hr: 150 }) }),
+      );
+      await saveActivity(
+        devices.desktop.services,
+        buildTrackDraft({ ...fields, title: 'Morning Run' }),
+      );
+    }
+    expect(await pairAndListActivities(devices)).toMatchObject(
+      Array(8).fill({ editedTitle: 'Parkrun' }),
+    );
+  });
+
   it('do not bring back the one that was deleted', async () => {
     const { ids, ...devices } = await saveOnBothDevices(buildTrackDraft({ sourceId: 'a' }));
     await devices.phone.services.activities.deleteActivities([ids[0]]);

@@ -87,6 +87,17 @@ describe('a phone in the foreground', () => {
 });
 
 describe('transfers', () => {
+  it('reach the desktop when another server has taken its address', async () => {
+    const { network, phone, desktop } = await createPairedDevices();
+    const otherServer = network.createDesktopTransport();
+    [otherServer.address, desktop.syncTransport.address] = [
+      desktop.syncTransport.address,
+      otherServer.address,
+    ];
+    await otherServer.listen({ deviceId: 'other', handleMessage: async () => '<html>' });
+    expect((await syncPhone(phone)).state).toBe('synced');
+  });
+
   it('send an edit without its track or any other record', async () => {
     const { network, phone } = await createPairedDevices();
     const { id } = await saveActivity(

@@ -15,7 +15,7 @@ export async function connectToDesktop(
   if (!sharedSecret) throw new LapwingError('sync_not_paired', `peer ${peer.id} has no secret`);
   const credentials = { sharedSecret, phoneId: deviceId, desktopId: peer.id };
 
-  async function connectToAny(addresses) {
+  async function connectToAny(addresses, skippedErrorCodes) {
     for (const address of addresses) {
       try {
         const desktop = await requestSession({ syncTransport, address, signal }, credentials);
@@ -28,7 +28,7 @@ export async function connectToDesktop(
           cursors: { phone: selectCursor('phone'), desktop: selectCursor('desktop') },
         };
       } catch (error) {
-        if (error.code !== 'sync_unreachable' || signal.aborted) throw error;
+        if (!skippedErrorCodes.includes(error.code) || signal.aborted) throw error;
       }
     }
     return null;
@@ -40,8 +40,10 @@ export async function connectToDesktop(
     return desktops.filter(({ id }) => id === peer.id).flatMap(({ addresses }) => addresses);
   }
 
+  // By now, another server may have the last address.
   const connection =
-    (await connectToAny([peer.address])) ?? (await connectToAny(await findAddresses()));
+    (await connectToAny([peer.address], ['sync_unreachable', 'sync_invalid_message'])) ??
+    (await connectToAny(await findAddresses(), ['sync_unreachable']));
   if (connection) return connection;
   throw new LapwingError('sync_unreachable', `peer ${peer.id} is not on this network`);
 }
