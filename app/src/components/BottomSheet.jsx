@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -13,7 +13,11 @@ import { Text } from './Text.jsx';
 const ENTRY_OFFSET = 120;
 const DISMISS_DRAG_DISTANCE = 80;
 
+/** True in the desktop's window, where a sheet is a dialog in the middle. */
+export const AreSheetsCenteredContext = createContext(false);
+
 function SheetPanel({
+  isCentered,
   title,
   label,
   headerLeading,
@@ -26,7 +30,7 @@ function SheetPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const [translateY] = useState(() => new Animated.Value(isCentered ? 0 : ENTRY_OFFSET));
   useEffect(() => animateTo(translateY, 0), [translateY]);
 
   const dragGesture = Gesture.Pan()
@@ -42,13 +46,14 @@ function SheetPanel({
     <Animated.View
       style={[
         styles.sheet,
+        isCentered && styles.centeredSheet,
         !isScrollable && styles.fill,
         { paddingBottom, transform: [{ translateY }] },
       ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
-          <View style={styles.handle} />
+          {!isCentered && <View style={styles.handle} />}
           <View style={styles.header}>
             {headerLeading}
             <View style={styles.fill}>
@@ -90,20 +95,23 @@ function SheetPanel({
  */
 export function BottomSheet({ isVisible, accessibilityLabel, ...panelProps }) {
   const styles = useStyles();
+  const isCentered = useContext(AreSheetsCenteredContext);
   return (
     <Overlay
       isVisible={isVisible}
       label={accessibilityLabel ?? panelProps.title}
       onClose={panelProps.onClose}
-      style={styles.overlay}
+      style={[styles.overlay, isCentered && styles.centeredOverlay]}
     >
-      <SheetPanel {...panelProps} />
+      <SheetPanel {...panelProps} isCentered={isCentered} />
     </Overlay>
   );
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
   overlay: { justifyContent: 'flex-end', alignItems: 'center' },
+  centeredOverlay: { justifyContent: 'center', paddingTop: spacing.xxxl, paddingBottom: spacing.xxxl },
+  centeredSheet: { paddingTop: spacing.sm, borderRadius: radii.sheet },
   sheet: {
     width: '100%',
     maxWidth: 560,

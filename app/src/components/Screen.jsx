@@ -5,6 +5,9 @@ import { createStyles } from '../theme/createStyles.js';
 import { spacing } from '../theme/tokens.js';
 import { HeaderGradient } from './HeaderGradient.jsx';
 
+// On a tablet or in a desktop window, wider rows would be hard to read across.
+const MAX_COLUMN_WIDTH = 760;
+
 /** True where a tab bar below the screen already covers the bottom inset. */
 export const HasTabBarContext = createContext(false);
 
@@ -34,26 +37,27 @@ export function Screen({
   return (
     <View testID={testID} style={[styles.screen, insetStyle]}>
       {hasGradient && <HeaderGradient />}
-      {header}
+      <View style={styles.column}>{header}</View>
       {isScrollable ? (
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.scrollContent, contentStyle]}
+          contentContainerStyle={[styles.column, styles.scrollContent, contentStyle]}
           {...scrollViewProps}
         >
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.fixedContent, contentStyle]}>{children}</View>
+        <View style={[styles.column, styles.fixedContent, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   fixedContent: { flex: 1 },
   footer: {

@@ -18,7 +18,7 @@ function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel 
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View testID="toast" style={styles.toast}>
+<View style={styles.frame}><View testID="toast" style={styles.toast}>
       <Icon name={icon} color={getToneColors(colors, tone).text} />
       <View style={styles.texts}>
         {Boolean(title) && <Text weight="bold">{title}</Text>}
@@ -31,7 +31,7 @@ function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel 
           {actionLabel}
         </Text>
       )}
-    </View>
+    </View></View>
   );
 }
 
@@ -46,7 +46,7 @@ export function ToastHost() {
   const styles = useStyles();
   const notifierRef = useRef(null);
   // Below the header, so that a toast never covers Back.
-  const containerStyle = { top: useSafeAreaInsets().top + HEADER_HEIGHT, pointerEvents: 'auto' };
+  const containerStyle = { top: useSafeAreaInsets().top + HEADER_HEIGHT };
   // The notifier only moves a dismissed toast off screen, where screen readers would still find it.
   const [isShown, setIsShown] = useState(false);
 
@@ -119,6 +119,7 @@ export function showErrorToast(error) {
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   host: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  frame: { width: '100%', maxWidth: 520, alignSelf: 'center', pointerEvents: 'auto' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { analysisReducers } from './analysis/reducers.js';
 import { backupReducers } from './backup/reducers.js';
+import { desktopReducers } from './desktop/reducers.js';
 import { detailReducers } from './detail/reducers.js';
 import { listReducers } from './list/reducers.js';
 import { recordReducers } from './record/reducers.js';
@@ -10,6 +11,7 @@ import { subscriptionReducers } from './subscription/reducers.js';
 const FEATURE_REDUCERS = [
   analysisReducers,
   backupReducers,
+  desktopReducers,
   detailReducers,
   listReducers,
   recordReducers,

@@ -1,0 +1,3 @@
+import { tableColumnsSlice } from './tableColumnsSlice.js';
+
+export const desktopReducers = { persisted: { tableColumns: tableColumnsSlice.reducer } };

@@ -1,0 +1,70 @@
+import { HasBackButtonContext } from '@lapwing/app/src/components/BackButton.jsx';
+import { AreSheetsCenteredContext } from '@lapwing/app/src/components/BottomSheet.jsx';
+import {
+  BACKGROUND_COMPONENTS,
+  SETTINGS_ROWS,
+  TAB_SCREENS,
+} from '@lapwing/app/src/navigation/featureRoutes.js';
+import {
+  renderInErrorBoundary,
+  renderScreens,
+  SCREEN_OPTIONS,
+  Stack,
+} from '@lapwing/app/src/navigation/stack.jsx';
+import { SettingsRowsContext } from '@lapwing/app/src/screens/Settings/SettingsRowsContext.js';
+import { useTheme } from '@lapwing/app/src/theme/ThemeProvider.jsx';
+import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DropTarget } from '../overlays/DropTarget.jsx';
+import { HostStoppedOverlay } from '../overlays/HostStoppedOverlay.jsx';
+import { UploadProgress } from '../overlays/UploadProgress.jsx';
+import { HOME_ROUTE_NAME, SCREENS } from './desktopRoutes.js';
+import { createSectionRouter, getSectionName, isSectionRoute } from './sectionRouter.js';
+import { Sidebar } from './Sidebar.jsx';
+
+const sectionRouter = createSectionRouter(Object.keys(TAB_SCREENS));
+
+const renderScreenLayout = props => (
+  <HasBackButtonContext value={!isSectionRoute(props.route)}>
+    {renderInErrorBoundary(props)}
+  </HasBackButtonContext>
+);
+
+/** The sidebar beside one stack that holds every screen. */
+export function DesktopNavigator() {
+  const { navigationTheme } = useTheme();
+  const [sectionName, setSectionName] = useState(null);
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setSectionName(HOME_ROUTE_NAME)}
+      onStateChange={state => setSectionName(getSectionName(state))}
+    >
+      <AreSheetsCenteredContext value>
+        <View style={styles.window}>
+          <Sidebar sectionName={sectionName} />
+          <View role="main" style={styles.main}>
+            <SettingsRowsContext value={SETTINGS_ROWS}>
+              <Stack.Navigator
+                initialRouteName={HOME_ROUTE_NAME}
+                screenOptions={SCREEN_OPTIONS}
+                screenLayout={renderScreenLayout}
+                UNSTABLE_router={sectionRouter}
+              >
+                {renderScreens(SCREENS)}
+              </Stack.Navigator>
+            </SettingsRowsContext>
+          </View>
+        </View>
+        {sectionName && BACKGROUND_COMPONENTS.map((Component, index) => <Component key={index} />)}
+        <DropTarget />
+        <UploadProgress />
+        <HostStoppedOverlay />
+      </AreSheetsCenteredContext>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1, flexDirection: 'row' }, main: { flex: 1 } });

@@ -1,0 +1,35 @@
+import {
+  FULL_SCREENS,
+  STACK_SCREENS,
+  TAB_SCREENS,
+} from '@lapwing/app/src/navigation/featureRoutes.js';
+import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/useEquipmentBadge.js';
+import { ActivityTableScreen } from '../screens/ActivityTable/ActivityTableScreen.jsx';
+
+/** Screens that only the desktop has, or that it lays out differently, by route name. */
+const DESKTOP_SCREENS = { Activities: ActivityTableScreen };
+
+export const SCREENS = { ...TAB_SCREENS, ...STACK_SCREENS, ...FULL_SCREENS, ...DESKTOP_SCREENS };
+
+export const HOME_ROUTE_NAME = 'Activities';
+
+const listAvailable = links => links.filter(({ routeName }) => routeName in SCREENS);
+
+/** The sidebar's links by group. A link's label is the string `desktop:sections.<routeName>`. */
+export const SIDEBAR_LINKS = {
+  library: listAvailable([
+    { routeName: HOME_ROUTE_NAME, icon: 'format-list-bulleted', countedFilter: {} },
+    { routeName: 'Analyze', icon: 'chart-box-outline' },
+    { routeName: 'Compare', icon: 'compare-horizontal' },
+  ]),
+  pro: listAvailable([
+    { routeName: 'Segments', icon: 'flag-checkered' },
+    { routeName: 'Equipment', icon: 'shoe-sneaker', useBadge: useEquipmentBadge },
+    { routeName: 'History', icon: 'history' },
+    { routeName: 'Performance', icon: 'chart-bell-curve-cumulative' },
+  ]),
+  footer: listAvailable([
+    { routeName: 'Connections', icon: 'link-variant' },
+    { routeName: 'Settings', icon: 'cog-outline' },
+  ]),
+};

@@ -1,0 +1,25 @@
+import { Button } from '@lapwing/app/src/components/Button.jsx';
+import { ProgressBar } from '@lapwing/app/src/components/ProgressBar.jsx';
+import { Text } from '@lapwing/app/src/components/Text.jsx';
+import { usePlatformAdapters } from '@lapwing/app/src/data/dependencies.js';
+import { useTranslation } from 'react-i18next';
+import { CenteredCard } from './CenteredCard.jsx';
+import { useObservableValue } from './useObservableValue.js';
+
+export function UploadProgress() {
+  const { t } = useTranslation('desktop');
+  const upload = useObservableValue(usePlatformAdapters().uploadProgress);
+  if (!upload) return null;
+  return (
+    <CenteredCard label={t('upload.title')}>
+      <Text role="heading" variant="title">
+        {t('upload.title')}
+      </Text>
+      <Text color="textSecondary" numberOfLines={1}>
+        {upload.name}
+      </Text>
+      <ProgressBar label={t('upload.title')} fraction={upload.fraction} />
+      <Button variant="tonal" label={t('actions.cancel')} onPress={upload.cancelUpload} />
+    </CenteredCard>
+  );
+}

@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from 'react';
+
+export const useObservableValue = ({ subscribe, getValue }) =>
+  useSyncExternalStore(subscribe, getValue);

@@ -1,0 +1,130 @@
+import { MonthHeader } from '@lapwing/app/src/screens/Activities/rows/MonthHeader.jsx';
+import {
+  MonthScrubber,
+  SCRUBBER_WIDTH,
+} from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';
+import { useRowList } from '@lapwing/app/src/screens/Activities/rows/useRowList.js';
+import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
+import { TOUCH_TARGET_SIZE } from '@lapwing/app/src/theme/tokens.js';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ColumnHeaders } from './ColumnHeaders.jsx';
+import { ROW_HEIGHT, ROW_PADDING } from './columns.js';
+import { getRowElementId, TableRow } from './TableRow.jsx';
+
+/** Scrolls as little as shows item `index` and one row above it, where the month is pinned. */
+function revealItem(list, index) {
+  const { y } = list.getLayout(index);
+  const minOffset = y + 2 * ROW_HEIGHT - list.getWindowSize().height;
+  const offset = Math.min(y - ROW_HEIGHT, Math.max(minOffset, list.getAbsoluteLastScrollOffset()));
+  list.scrollToOffset({ offset, animated: false });
+}
+
+export function ActivityTable({ ref, rowWindow, months, columns, cursor, selection, onRowClick }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const listRef = useRef(null);
+  const { items, isByDate, topMonth, totalsByMonth, scrubberProps, listProps } = useRowList(
+    rowWindow,
+    months,
+  );
+  const cursorId = cursor.row?.id;
+
+  const revealCursor = useEffectEvent(() => {
+    const index = items.findIndex(item => item.id === cursorId);
+    if (index < 0) rowWindow.scrollToRow(cursor.row);
+    else revealItem(listRef.current, index);
+  });
+  useEffect(() => {
+    if (cursor.lastMove) revealCursor();
+  }, [cursor.lastMove]);
+
+  const renderMonth = month => (
+    <MonthHeader month={month} totals={totalsByMonth.get(month)} style={styles.month} />
+  );
+  const renderItem = ({ item }) =>
+    item.month ? (
+      <View role="row">
+        <View role="rowheader">{renderMonth(item.month)}</View>
+      </View>
+    ) : (
+      <TableRow
+        row={item}
+        columns={columns}
+        hasMonthHeader={isByDate}
+        isSelected={selection.isSelecting ? selection.isSelected(item.id) : item.id === cursorId}
+        hasCursor={item.id === cursorId}
+        onClick={onRowClick}
+      />
+    );
+
+  return (
+    <View style={styles.card}>
+      <View
+        ref={ref}
+        role="grid"
+        tabIndex={0}
+        aria-label={t('tabs.Activities')}
+        aria-multiselectable
+        aria-activedescendant={getRowElementId(cursorId)}
+        style={styles.grid}
+      >
+        <ColumnHeaders columns={columns} />
+        <View role="rowgroup" style={styles.rows}>
+          <FlashList
+            key={rowWindow.positionKey}
+            ref={listRef}
+            {...listProps}
+            getItemType={item => (item.month ? 'month' : 'row')}
+            renderItem={renderItem}
+          />
+          {isByDate && (
+            <View aria-hidden testID="sticky-month" style={styles.pinnedMonth}>
+              {renderMonth(topMonth)}
+            </View>
+          )}
+        </View>
+      </View>
+      {scrubberProps && (
+        <View style={styles.rail}>
+          <View style={styles.rows}>
+            <MonthScrubber {...scrubberProps} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    margin: spacing.lg,
+    marginTop: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  // The cursor's row shows where the focus is.
+  grid: { flex: 1, outlineStyle: 'none' },
+  rows: { flex: 1 },
+  month: {
+    paddingLeft: ROW_PADDING + 5,
+    paddingRight: ROW_PADDING + 5,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  pinnedMonth: { position: 'absolute', top: 0, left: 0, right: 0 },
+  rail: {
+    width: SCRUBBER_WIDTH + 1,
+    paddingTop: TOUCH_TARGET_SIZE,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+}));

@@ -1,0 +1,104 @@
+import { HeaderGradient } from '@lapwing/app/src/components/HeaderGradient.jsx';
+import { tableColumnsSlice } from '@lapwing/app/src/data/desktop/tableColumnsSlice.js';
+import { ListStatus } from '@lapwing/app/src/screens/Activities/ListStatus.jsx';
+import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';
+import { useSelectionActions } from '@lapwing/app/src/screens/Activities/selection/useSelectionActions.jsx';
+import { useActivityList } from '@lapwing/app/src/screens/Activities/useActivityList.js';
+import { spacing } from '@lapwing/app/src/theme/tokens.js';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
+import { useWindowLayout } from '../../useWindowLayout.js';
+import { ActivityTable } from './ActivityTable.jsx';
+import { fitColumns } from './columns.js';
+import { DetailPane } from './DetailPane.jsx';
+import { TableTitle, TableToolbar } from './TableToolbar.jsx';
+import { useTableCursor } from './useTableCursor.js';
+import { useTableShortcuts } from './useTableShortcuts.js';
+
+const TABLE_MARGIN_WIDTH = 2 * spacing.lg + SCRUBBER_WIDTH;
+
+function useColumns(availableWidth) {
+  const choices = useSelector(tableColumnsSlice.selectSlice);
+  const tableWidth = availableWidth - TABLE_MARGIN_WIDTH;
+  return useMemo(() => fitColumns(choices, tableWidth), [choices, tableWidth]);
+}
+
+/** The activity list as a table, with the detail of the cursor's row beside it. */
+export function ActivityTableScreen({ navigation }) {
+  const { status, rowWindow, summary, selection, error, retryLoad } = useActivityList();
+  const { actions, dialog } = useSelectionActions(selection);
+  const cursor = useTableCursor(rowWindow, selection);
+  const { mainWidth, paneWidth } = useWindowLayout();
+  const [isPaneOpen, setIsPaneOpen] = useState(true);
+  const hasPane = isPaneOpen && paneWidth > 0 && cursor.row !== undefined;
+  const columns = useColumns(mainWidth - (hasPane ? paneWidth : 0));
+  const searchRef = useRef(null);
+  const tableRef = useRef(null);
+
+  const commands = {
+    closePane: useCallback(() => setIsPaneOpen(false), []),
+    deleteSelection() {
+      const { isDisabled, onPress } = actions.find(({ name }) => name === 'delete');
+      if (!isDisabled) onPress();
+    },
+    focusSearch: () => searchRef.current?.focus(),
+    focusTable: () => tableRef.current?.focus(),
+    openRow: ({ id }) => navigation.navigate('ActivityDetail', { activityId: id }),
+  };
+  useTableShortcuts({ rowWindow, cursor, selection, commands });
+
+  const handleRowClick = useLatestCallback((row, { shiftKey, ctrlKey, metaKey, detail }) => {
+    if (shiftKey) return cursor.extendTo(row);
+    if (ctrlKey || metaKey) return cursor.toggleRow(row);
+    selection.stopSelecting();
+    cursor.moveTo(row);
+    const isDoubleClick = detail === 2;
+    return isDoubleClick || paneWidth === 0 ? commands.openRow(row) : setIsPaneOpen(true);
+  });
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.list}>
+        <HeaderGradient />
+        {status === 'empty' ? (
+          <TableTitle />
+        ) : (
+          <TableToolbar
+            totals={summary?.totals}
+            columns={columns}
+            selection={selection}
+            selectionActions={actions}
+            searchProps={{ ref: searchRef, onSubmitEditing: commands.focusTable }}
+          />
+        )}
+        {status === 'rows' ? (
+          <ActivityTable
+            ref={tableRef}
+            rowWindow={rowWindow}
+            months={summary?.months}
+            columns={columns}
+            cursor={cursor}
+            selection={selection}
+            onRowClick={handleRowClick}
+          />
+        ) : (
+          <ScrollView contentContainerStyle={styles.status}>
+            <ListStatus status={status} error={error} onRetry={retryLoad} />
+          </ScrollView>
+        )}
+      </View>
+      {hasPane && (
+        <DetailPane activityId={cursor.row.id} width={paneWidth} onClose={commands.closePane} />
+      )}
+      {dialog}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1, paddingTop: spacing.md },
+  status: { flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', padding: spacing.lg },
+});

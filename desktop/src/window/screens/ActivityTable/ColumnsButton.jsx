@@ -1,0 +1,35 @@
+import { BottomSheet } from '@lapwing/app/src/components/BottomSheet.jsx';
+import { Chip } from '@lapwing/app/src/components/Chip.jsx';
+import { ListGroup } from '@lapwing/app/src/components/ListRow.jsx';
+import { SwitchRow } from '@lapwing/app/src/components/SwitchRow.jsx';
+import { tableColumnsSlice } from '@lapwing/app/src/data/desktop/tableColumnsSlice.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+/** `columns` are those that the table has room for. */
+export function ColumnsButton({ columns }) {
+  const { t } = useTranslation('desktop');
+  const dispatch = useDispatch();
+  const choices = useSelector(tableColumnsSlice.selectSlice);
+  const [isOpen, setIsOpen] = useState(false);
+  const isShown = field => columns.some(column => column.field === field);
+  return (
+    <>
+      <Chip icon="view-column-outline" label={t('table.columns')} onPress={() => setIsOpen(true)} />
+      <BottomSheet isVisible={isOpen} title={t('table.columns')} onClose={() => setIsOpen(false)}>
+        <ListGroup>
+          {Object.entries(choices).map(([field, isChosen]) => (
+            <SwitchRow
+              key={field}
+              title={t(`list:fields.${field}`)}
+              caption={isChosen && !isShown(field) ? t('table.noRoom') : undefined}
+              value={isChosen}
+              onChange={() => dispatch(tableColumnsSlice.actions.toggleColumn(field))}
+            />
+          ))}
+        </ListGroup>
+      </BottomSheet>
+    </>
+  );
+}

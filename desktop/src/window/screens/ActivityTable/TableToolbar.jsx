@@ -1,0 +1,105 @@
+import { Button } from '@lapwing/app/src/components/Button.jsx';
+import { Chip, ChipRow } from '@lapwing/app/src/components/Chip.jsx';
+import { Header } from '@lapwing/app/src/components/Header.jsx';
+import { IconButton } from '@lapwing/app/src/components/IconButton.jsx';
+import { FilterSheet } from '@lapwing/app/src/screens/Activities/filters/FilterSheet.jsx';
+import { FilterChips } from '@lapwing/app/src/screens/Activities/header/FilterChips.jsx';
+import {
+  PeriodChip,
+  SelectionTitle,
+} from '@lapwing/app/src/screens/Activities/header/ListHeader.jsx';
+import { ListSearch } from '@lapwing/app/src/screens/Activities/header/ListSearch.jsx';
+import { ListTotals } from '@lapwing/app/src/screens/Activities/header/ListTotals.jsx';
+import { spacing } from '@lapwing/app/src/theme/tokens.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ColumnsButton } from './ColumnsButton.jsx';
+import { ShortcutsButton } from './ShortcutsButton.jsx';
+
+/** The title, then `children`, then the ways to add an activity. */
+export function TableTitle({ children }) {
+  const { t } = useTranslation('desktop');
+  const navigation = useNavigation();
+  return (
+    <Header title={t('tabs.Activities')}>
+      {children}
+      <IconButton
+        icon="plus"
+        label={t('list:add.ManualEntry')}
+        onPress={() => navigation.navigate('ManualEntry')}
+      />
+      <Button
+        isCompact
+        icon="tray-arrow-down"
+        label={t('table.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </Header>
+  );
+}
+
+function SelectionActions({ actions }) {
+  return (
+    <View role="toolbar">
+      <ChipRow>
+        {actions.map(({ name, label, icon, color, isDisabled, onPress }) => (
+          <Chip key={name} {...{ label, icon, isDisabled, onPress }} iconColor={color} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+export function TableToolbar({ totals, columns, selection, selectionActions, searchProps }) {
+  const [filterPage, setFilterPage] = useState(null);
+  const { isSelecting } = selection;
+  const matchCount = totals?.count;
+  return (
+    <>
+      {isSelecting ? (
+        <SelectionTitle selection={selection} matchCount={matchCount} />
+      ) : (
+        <TableTitle>
+          <View style={styles.search}>
+            <ListSearch {...searchProps} />
+          </View>
+        </TableTitle>
+      )}
+      <View style={styles.row}>
+        <View style={styles.totals}>
+          <ListTotals {...(isSelecting ? { totals: selection.totals, matchCount } : { totals })} />
+        </View>
+        <View style={styles.tools}>
+          <ShortcutsButton />
+          <ColumnsButton columns={columns} />
+        </View>
+      </View>
+      <View style={styles.chips}>
+        {isSelecting ? (
+          <SelectionActions actions={selectionActions} />
+        ) : (
+          <FilterChips isScrollable={false} onOpenPage={setFilterPage}>
+            <PeriodChip onPress={() => setFilterPage('period')} />
+          </FilterChips>
+        )}
+      </View>
+      {filterPage && <FilterSheet firstPage={filterPage} onClose={() => setFilterPage(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { width: 'clamp(150px, 20vw, 340px)', flexDirection: 'row', marginRight: spacing.xxs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+  },
+  totals: { flexGrow: 1, flexBasis: 320, maxWidth: 480 },
+  tools: { flexDirection: 'row', alignItems: 'center' },
+  chips: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
+});

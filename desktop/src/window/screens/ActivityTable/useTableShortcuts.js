@@ -1,0 +1,88 @@
+import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
+import { useDeleteActivities } from '@lapwing/app/src/components/undo/useDeleteActivities.js';
+import { useServices } from '@lapwing/app/src/data/dependencies.js';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+const PAGE_ROW_COUNT = 20;
+
+/** These keep their own keys, as a text field, a slider and the scrolling pane do. */
+const KEY_OWNER_SELECTOR = 'input, textarea, aside, [role="slider"], [aria-modal="true"]';
+const CONTROL_SELECTOR = 'button, [role="link"]';
+const CONTROL_KEYS = ['enter', ' '];
+
+/** Such as "arrowup" or "mod+a", where "mod" is Ctrl or Command. */
+const getKeyName = ({ key, ctrlKey, metaKey }) =>
+  `${ctrlKey || metaKey ? 'mod+' : ''}${key.toLowerCase()}`;
+
+function isForTable(event) {
+  const { target, altKey } = event;
+  if (altKey || target.closest(KEY_OWNER_SELECTOR)) return false;
+  return !(CONTROL_KEYS.includes(getKeyName(event)) && target.closest(CONTROL_SELECTOR));
+}
+
+/** The table's keys. They work wherever the focus is, unless the focused element needs them. */
+export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { list } = useServices();
+  const deleteActivities = useDeleteActivities();
+  const { query, rows } = rowWindow;
+
+  /** The row `offset` rows from `origin`. Without an origin, 1 is the first row and -1 the last. */
+  async function findRow(origin, offset) {
+    const index = rows.findIndex(row => row.id === origin?.id);
+    if (index >= 0 && rows[index + offset]) return rows[index + offset];
+    const request = { cursor: origin, isBackward: offset < 0, limit: Math.abs(offset) };
+    const page = await list.getPage({ ...query, ...request });
+    return page.rows.at(offset < 0 ? 0 : -1) ?? cursor.row;
+  }
+
+  const moves = {
+    arrowup: [cursor.row, -1],
+    arrowdown: [cursor.row, 1],
+    pageup: [cursor.row, -PAGE_ROW_COUNT],
+    pagedown: [cursor.row, PAGE_ROW_COUNT],
+    home: [null, 1],
+    end: [null, -1],
+  };
+  const deleteRows = () =>
+    selection.isSelecting ? commands.deleteSelection() : deleteActivities([cursor.row.id]);
+  const rowActions = {
+    ' ': () => cursor.toggleRow(cursor.row),
+    'mod+a'() {
+      selection.selectRows([]);
+      selection.selectAll().catch(showErrorToast);
+    },
+    enter: () => commands.openRow(cursor.row),
+    e: () => navigation.navigate('ActivityEdit', { activityId: cursor.row.id }),
+    delete: deleteRows,
+    // A Mac's Delete key is Backspace.
+    'mod+backspace': deleteRows,
+  };
+  const actions = {
+    ...(cursor.row && rowActions),
+    '/': commands.focusSearch,
+    'mod+f': commands.focusSearch,
+    escape: selection.isSelecting ? selection.stopSelecting : commands.closePane,
+  };
+
+  const handleKeyDown = useEffectEvent(event => {
+    if (!isFocused || !isForTable(event)) return;
+    const move = cursor.row && moves[getKeyName(event)];
+    const runAction = actions[getKeyName(event)];
+    if (move || runAction) event.preventDefault();
+    if (move) {
+      commands.focusTable();
+      findRow(...move).then(event.shiftKey ? cursor.extendTo : cursor.moveTo, showErrorToast);
+    }
+    // A held Delete key must not delete one row after another.
+    if (!event.repeat) runAction?.();
+  });
+
+  useEffect(() => {
+    const listener = event => handleKeyDown(event);
+    window.addEventListener('keydown', listener);
+    return () => window.removeEventListener('keydown', listener);
+  }, []);
+}
