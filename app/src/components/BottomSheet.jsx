@@ -110,7 +110,11 @@ export function BottomSheet({ isVisible, accessibilityLabel, ...panelProps }) {
 
 const useStyles = createStyles(({ colors, radii }) => ({
   overlay: { justifyContent: 'flex-end', alignItems: 'center' },
-  centeredOverlay: { justifyContent: 'center', paddingTop: spacing.xxxl, paddingBottom: spacing.xxxl },
+  centeredOverlay: {
+    justifyContent: 'center',
+    paddingTop: spacing.xxxl,
+    paddingBottom: spacing.xxxl,
+  },
   centeredSheet: { paddingTop: spacing.sm, borderRadius: radii.sheet },
   sheet: {
     width: '100%',

@@ -7,7 +7,9 @@ import { Text } from './Text.jsx';
 export function NavigationBar({ title, isModal = false, onBack, children }) {
   return (
     <View style={styles.bar}>
-      <View style={styles.actions}><BackButton isClose={isModal} onPress={onBack} /></View>
+      <View style={styles.actions}>
+        <BackButton isClose={isModal} onPress={onBack} />
+      </View>
       <View style={styles.title}>
         {Boolean(title) && (
           <Text role="heading" variant="subtitle" align="center" numberOfLines={1}>

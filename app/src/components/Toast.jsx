@@ -18,20 +18,22 @@ function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel 
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-<View style={styles.frame}><View testID="toast" style={styles.toast}>
-      <Icon name={icon} color={getToneColors(colors, tone).text} />
-      <View style={styles.texts}>
-        {Boolean(title) && <Text weight="bold">{title}</Text>}
-        <Text variant={title ? 'small' : 'body'} numberOfLines={4}>
-          {description}
-        </Text>
+    <View style={styles.frame}>
+      <View testID="toast" style={styles.toast}>
+        <Icon name={icon} color={getToneColors(colors, tone).text} />
+        <View style={styles.texts}>
+          {Boolean(title) && <Text weight="bold">{title}</Text>}
+          <Text variant={title ? 'small' : 'body'} numberOfLines={4}>
+            {description}
+          </Text>
+        </View>
+        {Boolean(actionLabel) && (
+          <Text weight="bold" color="accentText">
+            {actionLabel}
+          </Text>
+        )}
       </View>
-      {Boolean(actionLabel) && (
-        <Text weight="bold" color="accentText">
-          {actionLabel}
-        </Text>
-      )}
-    </View></View>
+    </View>
   );
 }
 

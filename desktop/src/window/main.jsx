@@ -4,4 +4,6 @@ import { createRoot } from 'react-dom/client';
 import { loadDependencies } from './loadDependencies.js';
 import { DesktopNavigator } from './navigation/DesktopNavigator.jsx';
 
-createRoot(document.getElementById('root')).render(<AppRoot loadDependencies={loadDependencies} Navigator={DesktopNavigator} />);
+createRoot(document.getElementById('root')).render(
+  <AppRoot loadDependencies={loadDependencies} Navigator={DesktopNavigator} />,
+);

@@ -50,7 +50,8 @@ export const TableRow = memo(function TableRow({
 
   function renderContent({ field, isNumeric }) {
     if (isNumeric) return <NumericText row={row} field={field} />;
-    if (field !== 'title') return <CellText color="textSecondary">{secondaryTexts[field]}</CellText>;
+    if (field !== 'title')
+      return <CellText color="textSecondary">{secondaryTexts[field]}</CellText>;
     return (
       <>
         <SportIcon sport={row.sport} size={18} />

@@ -3,7 +3,8 @@ function findSuccessor(row, previousRows, { rows, hasPrevious, hasNext }) {
   const index = previousRows.findIndex(({ id }) => id === row.id);
   if (index < 0) return undefined;
   const rowsById = new Map(rows.map(loadedRow => [loadedRow.id, loadedRow]));
-  const findSurvivor = candidates => rowsById.get(candidates.find(({ id }) => rowsById.has(id))?.id);
+  const findSurvivor = candidates =>
+    rowsById.get(candidates.find(({ id }) => rowsById.has(id))?.id);
   const rowAbove = findSurvivor(previousRows.slice(0, index).reverse());
   const rowBelow = findSurvivor(previousRows.slice(index + 1));
   const isPositionLoaded = (rowAbove || !hasPrevious) && (rowBelow || !hasNext);
@@ -16,7 +17,8 @@ function findSuccessor(row, previousRows, { rows, hasPrevious, hasNext }) {
  */
 export function followRows(state, rowWindow) {
   const { query, rows } = rowWindow;
-  const isSameQuery = state.row && state.query.filter === query.filter && state.query.sort === query.sort;
+  const isSameQuery =
+    state.row && state.query.filter === query.filter && state.query.sort === query.sort;
   if (!isSameQuery || rows.length === 0) {
     return { query, rows, row: rows[0], anchorRow: rows[0] };
   }
