@@ -32,6 +32,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+* {
+  scrollbar-width: thin;
+  scrollbar-color: #8886 transparent;
+}
+
 #root {
   display: flex;
   position: fixed;

@@ -18,7 +18,7 @@ const CellText = props => <Text variant="small" numberOfLines={1} {...props} />;
 /** A value shows its unit only where that depends on the sport, as for pace or a swim's metres. */
 function NumericText({ row, field }) {
   const formatter = useFormatter();
-  const { value, unit } = formatRowValue(formatter, row, field);
+  const { value, unit } = formatRowValue(formatter, { ...row, distanceM: row.distanceM || null }, field);
   const hasOwnUnit =
     Boolean(unit) &&
     (field === 'avgSpeedMps' || unit !== formatter.getUnit(FIELD_QUANTITIES[field]).label);

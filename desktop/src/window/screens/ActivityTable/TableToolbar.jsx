@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.xxl,
+    marginTop: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
   totals: { flexGrow: 1, flexBasis: 320, maxWidth: 480 },

@@ -4,7 +4,7 @@ export const ROW_PADDING = 8;
 // A column with `flexGrow` shares the spare width. The lowest `priority` is hidden first.
 const COLUMNS = [
   { field: 'date', width: 92, priority: Infinity },
-  { field: 'title', width: 150, flexGrow: 3, priority: Infinity },
+  { field: 'title', width: 136, flexGrow: 3, priority: Infinity },
   { field: 'sport', width: 72, priority: 5 },
   { field: 'place', width: 86, flexGrow: 1, priority: 4 },
   { field: 'distanceM', width: 58, isNumeric: true, priority: 9 },
