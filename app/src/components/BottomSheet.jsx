@@ -114,6 +114,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     justifyContent: 'center',
     paddingTop: spacing.xxxl,
     paddingBottom: spacing.xxxl,
+    paddingHorizontal: spacing.lg,
   },
   centeredSheet: { paddingTop: spacing.sm, borderRadius: radii.sheet },
   sheet: {

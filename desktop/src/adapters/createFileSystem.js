@@ -1,6 +1,6 @@
 import { constants } from 'node:fs';
 import fs from 'node:fs/promises';
-import { join, normalize, sep } from 'node:path';
+import { join } from 'node:path';
 import { mapFileErrors } from '@lapwing/shared/storage/storageErrors.js';
 import { toPathSegment } from '@lapwing/shared/storage/toPathSegment.js';
 
@@ -31,6 +31,8 @@ const deleteDirectory = directory => fs.rm(directory, { recursive: true, force: 
 export function createFileSystem(dataDirectory) {
   const temporaryDirectory = join(dataDirectory, 'lapwing-temporary');
   const persistedDirectory = join(dataDirectory, 'lapwing-files');
+  // Each temporary file has a directory of its own.
+  const isTemporaryPath = path => join(path, '../..') === temporaryDirectory;
   const fileSystem = mapFileErrors({
     getFileSize,
     readChunk,
@@ -40,7 +42,8 @@ export function createFileSystem(dataDirectory) {
       return path;
     },
     appendChunk: (path, bytes) => fs.appendFile(path, bytes),
-    deleteFile: path => fs.rm(path, { force: true }),
+    deleteFile: path =>
+      isTemporaryPath(path) ? deleteDirectory(join(path, '..')) : fs.rm(path, { force: true }),
     deleteTemporaryFiles: () => deleteDirectory(temporaryDirectory),
     async persistFile(path, fileName) {
       const persistedPath = await createUniquePath(persistedDirectory, fileName);
@@ -49,6 +52,5 @@ export function createFileSystem(dataDirectory) {
     },
     deletePersistedFiles: () => deleteDirectory(persistedDirectory),
   });
-  const isTemporaryPath = path => normalize(path).startsWith(temporaryDirectory + sep);
   return { ...fileSystem, isTemporaryPath };
 }

@@ -4,6 +4,8 @@ import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import {
   FIELD_QUANTITIES,
   formatRowValue,
+  joinValueAndUnit,
+  listRowMetrics,
 } from '@lapwing/app/src/screens/Activities/rows/describeRow.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { memo, useState } from 'react';
@@ -18,7 +20,11 @@ const CellText = props => <Text variant="small" numberOfLines={1} {...props} />;
 /** A value shows its unit only where that depends on the sport, as for pace or a swim's metres. */
 function NumericText({ row, field }) {
   const formatter = useFormatter();
-  const { value, unit } = formatRowValue(formatter, { ...row, distanceM: row.distanceM || null }, field);
+  const { value, unit } = formatRowValue(
+    formatter,
+    { ...row, distanceM: row.distanceM || null },
+    field,
+  );
   const hasOwnUnit =
     Boolean(unit) &&
     (field === 'avgSpeedMps' || unit !== formatter.getUnit(FIELD_QUANTITIES[field]).label);
@@ -40,13 +46,17 @@ export const TableRow = memo(function TableRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatter();
+  const formatter = useFormatter();
   const [isHovered, setIsHovered] = useState(false);
   const secondaryTexts = {
-    date: formatDate(row.localDate, { style: hasMonthHeader ? 'weekdayDayMonth' : 'date' }),
+    date: formatter.formatDate(row.localDate, {
+      style: hasMonthHeader ? 'weekdayDayMonth' : 'date',
+    }),
     sport: t(`sports.${row.sport}`),
     place: row.place?.split(',')[0],
   };
+  const metricTexts = listRowMetrics(formatter, row).map(joinValueAndUnit);
+  const label = [row.title, secondaryTexts.sport, secondaryTexts.date, ...metricTexts];
 
   function renderContent({ field, isNumeric }) {
     if (isNumeric) return <NumericText row={row} field={field} />;
@@ -67,6 +77,7 @@ export const TableRow = memo(function TableRow({
       id={getRowElementId(row.id)}
       testID="activity-row"
       role="row"
+      aria-label={label.join(', ')}
       aria-selected={isSelected}
       onClick={event => onClick(row, event)}
       onPointerEnter={() => setIsHovered(true)}
@@ -100,5 +111,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   hovered: { backgroundColor: colors.surfaceVariant },
   selected: { backgroundColor: colors.accentContainer },
   cursor: { boxShadow: `inset 3px 0 0 ${colors.accentText}` },
-  title: { marginLeft: spacing.xs },
+  title: { flex: 1, marginLeft: spacing.xs },
 }));

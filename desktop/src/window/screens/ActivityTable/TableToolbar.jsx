@@ -91,7 +91,7 @@ export function TableToolbar({ totals, columns, selection, selectionActions, sea
 }
 
 const styles = StyleSheet.create({
-  search: { width: 'clamp(150px, 20vw, 340px)', flexDirection: 'row', marginRight: spacing.xxs },
+  search: { width: 'clamp(224px, 20vw, 340px)', flexDirection: 'row', marginRight: spacing.xxs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

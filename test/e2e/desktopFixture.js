@@ -1,0 +1,36 @@
+import { buildWindow } from '@lapwing/desktop/host/buildWindow.js';
+import { test as baseTest } from '@playwright/test';
+import {
+  createTemporaryDirectory,
+  deleteDirectory,
+  startTestHost,
+} from '../support/startTestHost.js';
+import { DESKTOP_VIEWPORT, openDesktopWindow } from './pages/desktopPage.js';
+
+/**
+ * `desktop` is a real host on an empty library, with its window in `desktop.page`, beside the phone's
+ * `page`. `desktop.services` are the host's, and `startHost` after `stopHost` is a restart.
+ */
+export const test = baseTest.extend({
+  async desktop({ browser }, provide) {
+    const options = {
+      dataDirectory: await createTemporaryDirectory(),
+      windowDirectory: await buildWindow(),
+    };
+    const context = await browser.newContext({ viewport: DESKTOP_VIEWPORT });
+    const desktop = {
+      page: await context.newPage(),
+      dataDirectory: options.dataDirectory,
+      async startHost() {
+        const { url, services, close } = await startTestHost(options);
+        Object.assign(desktop, { url, services, stopHost: close });
+        await openDesktopWindow(desktop.page, url);
+      },
+    };
+    await desktop.startHost();
+    await provide(desktop);
+    await context.close();
+    await desktop.stopHost();
+    await deleteDirectory(options.dataDirectory);
+  },
+});
