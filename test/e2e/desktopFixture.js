@@ -1,10 +1,10 @@
 import { buildWindow } from '@lapwing/desktop/host/buildWindow.js';
-import { test as baseTest } from '@playwright/test';
 import {
   createTemporaryDirectory,
   deleteDirectory,
   startTestHost,
 } from '../support/startTestHost.js';
+import { test as baseTest, recordConsoleProblems } from './fixtures.js';
 import { DESKTOP_VIEWPORT, openDesktopWindow } from './pages/desktopPage.js';
 
 /**
@@ -12,12 +12,13 @@ import { DESKTOP_VIEWPORT, openDesktopWindow } from './pages/desktopPage.js';
  * `page`. `desktop.services` are the host's, and `startHost` after `stopHost` is a restart.
  */
 export const test = baseTest.extend({
-  async desktop({ browser }, provide) {
+  async desktop({ browser, pageProblems, expectedConsolePattern }, provide) {
     const options = {
       dataDirectory: await createTemporaryDirectory(),
       windowDirectory: await buildWindow(),
     };
     const context = await browser.newContext({ viewport: DESKTOP_VIEWPORT });
+    recordConsoleProblems(context, pageProblems, expectedConsolePattern);
     const desktop = {
       page: await context.newPage(),
       dataDirectory: options.dataDirectory,

@@ -6,6 +6,16 @@ const LIBRARY_WARNING = /^Animated: `useNativeDriver` is not supported/;
 
 export { expect };
 
+export function recordConsoleProblems(context, problems, expectedConsolePattern) {
+  context.on('console', message => {
+    const text = message.text();
+    const isExpected = LIBRARY_WARNING.test(text) || expectedConsolePattern?.test(text);
+    if (['error', 'warning'].includes(message.type()) && !isExpected)
+      problems.push(`console.${message.type()}: ${text}`);
+  });
+  context.on('weberror', webError => problems.push(`uncaught: ${webError.error().stack}`));
+}
+
 /** Fails a test on a console error or warning, an uncaught error or a request to another origin. */
 export const test = baseTest.extend({
   // A RegExp for the console messages that a test provokes on purpose; set it with `test.use`.
@@ -14,13 +24,7 @@ export const test = baseTest.extend({
   pageProblems: [
     async ({ context, baseURL, expectedConsolePattern }, runTest) => {
       const problems = [];
-      context.on('console', message => {
-        const text = message.text();
-        const isExpected = LIBRARY_WARNING.test(text) || expectedConsolePattern?.test(text);
-        if (['error', 'warning'].includes(message.type()) && !isExpected)
-          problems.push(`console.${message.type()}: ${text}`);
-      });
-      context.on('weberror', webError => problems.push(`uncaught: ${webError.error().stack}`));
+      recordConsoleProblems(context, problems, expectedConsolePattern);
       context.on('request', request => {
         const { protocol, origin, href } = new URL(request.url());
         if (protocol.startsWith('http') && origin !== new URL(baseURL).origin)

@@ -65,18 +65,20 @@ export function ActivityTable({ ref, rowWindow, months, columns, cursor, selecti
       <View
         ref={ref}
         role="grid"
-        tabIndex={0}
+        tabIndex={-1}
         aria-label={t('tabs.Activities')}
         aria-multiselectable
         aria-activedescendant={getRowElementId(cursorId)}
         style={styles.grid}
       >
         <ColumnHeaders columns={columns} />
-        <View role="rowgroup" style={styles.rows}>
+        <View style={styles.rows}>
           <FlashList
             key={rowWindow.positionKey}
             ref={listRef}
             {...listProps}
+            role="rowgroup"
+            tabIndex={0}
             getItemType={item => (item.month ? 'month' : 'row')}
             renderItem={renderItem}
           />
