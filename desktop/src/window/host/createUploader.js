@@ -1,7 +1,8 @@
 import { getEntryKind } from '@lapwing/shared/archives/accountExports.js';
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { BlobReader, ZipWriter } from '@zip.js/zip.js';
+// The default entry loads WebAssembly, which the content security policy forbids.
+import { BlobReader, ZipWriter } from '@zip.js/zip.js/lib/zip-native.js';
 import { MAX_UPLOAD_CHUNK_BYTES } from '../../protocol.js';
 
 const SKIPPED_ENTRY_KINDS = ['hidden', 'unrelated'];
