@@ -13,8 +13,11 @@ export function createPlaceRequester({ adapters, lifecycle, reportError }, resum
   let retryTimer = null;
   let isRetryAfterPending = false;
 
+  // The desktop's adapter reads the gazetteer in process.
+  const isReachable = () => placeLookup.worksOffline || networkMonitor.getStatus().isConnected;
+
   function resumeIfAllowed() {
-    if (networkMonitor.getStatus().isConnected && !isRetryAfterPending) resumeWorker();
+    if (isReachable() && !isRetryAfterPending) resumeWorker();
   }
 
   function scheduleRetry(retryAfterS = null) {
@@ -33,7 +36,7 @@ export function createPlaceRequester({ adapters, lifecycle, reportError }, resum
 
   return async function requestPlace(position, suspendWorker) {
     const initialStatus = networkMonitor.getStatus();
-    if (!initialStatus.isConnected || lifecycle.isStopped()) {
+    if (!isReachable() || lifecycle.isStopped()) {
       suspendWorker();
       return null;
     }

@@ -73,6 +73,15 @@ describe('place lookup', () => {
     expect(await readSettledPlace(services, activity)).toBe(BRISTOL);
   });
 
+  it('needs no network with an adapter that works offline', async () => {
+    const { services } = await createSubject({
+      networkMonitor: createFakeNetworkMonitor(OFFLINE),
+      placeLookup: { ...createFakePlaceLookup(), worksOffline: true },
+    });
+    const activity = await saveActivity(services, buildRun());
+    expect(await readSettledPlace(services, activity)).toBe(BRISTOL);
+  });
+
   it('retries a request during which the network changed', async () => {
     const subject = await createSubject();
     const { activity, request } = await saveDuringOpenRequest(subject);
