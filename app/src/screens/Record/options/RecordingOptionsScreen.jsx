@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { Card } from '../../../components/Card.jsx';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { Footnote } from '../../../components/Footnote.jsx';
 import { ListCard, ListRow } from '../../../components/ListRow.jsx';
 import { NavigationBar } from '../../../components/NavigationBar.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
 import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
-import { useSportOptions } from '../../../components/SportIcon.jsx';
+import { SportChips } from '../../../components/SportChips.jsx';
 import { SwitchRow } from '../../../components/SwitchRow.jsx';
 import {
   selectRecordSettings,
@@ -42,7 +41,6 @@ function SettingSwitch({ name }) {
 
 export function RecordingOptionsScreen() {
   const { t } = useTranslation('record');
-  const sportOptions = useSportOptions();
   const [sport, setSport] = useState(useSetting('sport').value);
   const autoLapSetting = useSetting('autoLapUnitSystem');
   const autoLapOptions = [null, ...UNIT_SYSTEMS].map(value => ({
@@ -71,17 +69,7 @@ export function RecordingOptionsScreen() {
         <SensorsSettingsRow />
       </ListCard>
       <SectionLabel title={t('options.fields')} />
-      <ChipRow isScrollable>
-        {sportOptions.map(({ value, ...chipProps }) => (
-          <Chip
-            key={value}
-            {...chipProps}
-            role="radio"
-            isSelected={value === sport}
-            onPress={() => setSport(value)}
-          />
-        ))}
-      </ChipRow>
+      <SportChips isScrollable sport={sport} onChange={setSport} />
       <Card>
         <LiveFieldPicker sport={sport} />
         <Footnote message={t('options.fieldsNote', { count: MAX_FIELD_COUNT })} />

@@ -1,32 +1,21 @@
+import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { DefaultProfileNotice } from '../../../components/DefaultProfileNotice.jsx';
 import { NavigationBar } from '../../../components/NavigationBar.jsx';
 import { QueryView } from '../../../components/QueryView.jsx';
 import { RecalculationProgress } from '../../../components/RecalculationProgress.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { useSportOptions } from '../../../components/SportIcon.jsx';
+import { SportChips } from '../../../components/SportChips.jsx';
 import { useListZoneSetsQuery } from '../../../data/settings/athleteApi.js';
 import { ZoneSetSection } from './ZoneSetSection.jsx';
 
 export function ZonesScreen({ route, navigation }) {
   const { t } = useTranslation('settings');
-  const sportOptions = useSportOptions();
   const zoneSetsQuery = useListZoneSetsQuery();
-  const sport = route.params?.sport ?? sportOptions[0].value;
+  const sport = route.params?.sport ?? SPORTS[0];
   return (
     <Screen header={<NavigationBar title={t('zones.title')} />}>
-      <ChipRow>
-        {sportOptions.map(({ value, ...chipProps }) => (
-          <Chip
-            key={value}
-            {...chipProps}
-            role="radio"
-            isSelected={value === sport}
-            onPress={() => navigation.setParams({ sport: value })}
-          />
-        ))}
-      </ChipRow>
+      <SportChips sport={sport} onChange={value => navigation.setParams({ sport: value })} />
       <DefaultProfileNotice />
       <RecalculationProgress />
       <QueryView query={zoneSetsQuery}>
