@@ -40,7 +40,7 @@ export function TitleAndSportFields({ control }) {
 }
 
 /** When, how long, how far and where. `children` follow the distance. */
-export function MeasuredFields({ control, utcOffsetS, distanceHint, children }) {
+export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, children }) {
   const { t } = useTranslation('list');
   const sport = useWatch({ control, name: 'sport' });
   return (
@@ -50,6 +50,7 @@ export function MeasuredFields({ control, utcOffsetS, distanceHint, children }) 
         name="startTimeMs"
         label={t('edit.start')}
         utcOffsetS={utcOffsetS}
+        maxDate={maxDate}
       />
       <DurationField control={control} name="durationS" label={t('fields.durationS')} />
       <QuantityField

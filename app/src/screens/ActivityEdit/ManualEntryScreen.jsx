@@ -1,4 +1,6 @@
+import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
+import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 import { manualActivitySchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +39,7 @@ export function ManualEntryScreen({ navigation }) {
   const { t } = useTranslation('list');
   const [addManualActivity] = useAddManualActivityMutation();
   const [defaultValues] = useState(createDefaultValues);
+  const [today] = useState(() => getToday(createSystemClock()));
   const form = useZodForm(manualActivitySchema, { defaultValues });
   const { control } = form;
 
@@ -56,7 +59,7 @@ export function ManualEntryScreen({ navigation }) {
   return (
     <FormScreen form={form} title={t('edit.manualTitle')} onSubmit={saveActivity}>
       <TitleAndSportFields control={control} />
-      <MeasuredFields control={control}>
+      <MeasuredFields control={control} maxDate={today}>
         <FieldRow>
           <QuantityField
             control={control}

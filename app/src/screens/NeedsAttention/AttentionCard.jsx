@@ -60,12 +60,12 @@ export function AttentionCard({ item: { id, reason, activities, suggestedSport }
     sport: t(`sports.${activities[0].sport}`).toLowerCase(),
     suggestedSport: suggestedSport && t(`sports.${suggestedSport}`),
   });
-  const fix =
-    reason === 'overlap'
-      ? { mutation: mergeMutation, argument: activityIds }
-      : { mutation: editMutation, argument: { activityIds, edit: { sport: suggestedSport } } };
+  const fix = {
+    overlap: { mutation: mergeMutation, argument: activityIds },
+    speed: { mutation: editMutation, argument: { activityIds, edit: { sport: suggestedSport } } },
+  }[reason];
   return (
-    <Card testID={`attention-${reason}`} style={style}>
+    <Card style={style}>
       <View>
         <Text role="heading" aria-level={2} variant="subtitle">
           {texts.title}
@@ -95,7 +95,7 @@ export function AttentionCard({ item: { id, reason, activities, suggestedSport }
             onPress={() => navigation.navigate('ActivityEdit', { activityId: activityIds[0] })}
           />
         )}
-        <FixButton {...fix} label={texts.fix} doneMessage={texts.fixed} />
+        {fix && <FixButton {...fix} label={texts.fix} doneMessage={texts.fixed} />}
       </ButtonRow>
     </Card>
   );

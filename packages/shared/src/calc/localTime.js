@@ -8,6 +8,12 @@ export function toLocalDate(timeMs, utcOffsetS) {
   return toWallClockDate(timeMs, utcOffsetS).toISOString().slice(0, 10);
 }
 
+/** The current date on `clock`, as YYYY-MM-DD. */
+export function getToday(clock) {
+  const timeMs = clock.getTimeMs();
+  return toLocalDate(timeMs, clock.getUtcOffsetS(timeMs));
+}
+
 /** The instant at which `localDate` begins in the time zone that `getUtcOffsetS(timeMs)` describes. */
 export function getDayStartMs(localDate, getUtcOffsetS) {
   const utcMidnightMs = Date.parse(localDate);

@@ -8,8 +8,11 @@ import { Icon } from '../../../components/Icon.jsx';
 import { ListRow } from '../../../components/ListRow.jsx';
 import { LoadingState } from '../../../components/LoadingState.jsx';
 import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
+import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useGetFilterCountsQuery } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { TYPE_ICONS } from '../../Equipment/EquipmentIcon.jsx';
 import { useFilterChoices } from './useFilterChoices.js';
 
 export const CHOICE_PAGE_FIELDS = {
@@ -18,16 +21,22 @@ export const CHOICE_PAGE_FIELDS = {
   equipment: ['equipmentIds'],
 };
 
-const FIELD_ICONS = { countries: 'earth', places: 'map-marker-outline', tags: 'tag-outline' };
+const FIELD_ICONS = {
+  countries: 'earth',
+  places: 'map-marker-outline',
+  tags: 'tag-outline',
+  equipmentIds: 'cancel',
+};
 const FREE_SCROLL_POSITION = { disabled: true };
 
-function renderChoice({ item: { icon, label, countText, isSelected, toggleChoice } }) {
+function renderChoice({ item: { icon, caption, label, countText, isSelected, toggleChoice } }) {
   return (
     <ListRow
       role="checkbox"
       aria-checked={isSelected}
       icon={icon}
       title={label}
+      caption={caption}
       value={countText}
       hasChevron={false}
       trailing={
@@ -42,6 +51,25 @@ function renderChoice({ item: { icon, label, countText, isSelected, toggleChoice
   );
 }
 
+/** Returns `describeChoice(field, value)`. A caption tells apart equipment of the same name. */
+function useChoiceDescriptions() {
+  const { t } = useTranslation('list');
+  const { formatDate } = useFormatter();
+  const itemsById = new Map(useEquipmentItems().map(item => [item.id, item]));
+  return function describeChoice(field, value) {
+    const item = itemsById.get(value);
+    if (!item) return { icon: FIELD_ICONS[field] };
+    const [min, max] = [item.startDate, item.retiredAtMs].map(time =>
+      formatDate(time, { style: 'monthYear' }),
+    );
+    const periodText = t(item.retired ? 'range.between' : 'range.since', { min, max });
+    return {
+      icon: TYPE_ICONS[item.type],
+      caption: [itemsById.get(item.bikeId)?.name, periodText].filter(Boolean).join(' · '),
+    };
+  };
+}
+
 /** Every place, tag or item of equipment, with a search of its own. */
 export function ChoicePage({ page }) {
   const { t } = useTranslation('list');
@@ -49,9 +77,12 @@ export function ChoicePage({ page }) {
   const { isLoading } = useGetFilterCountsQuery(filter);
   const listChoices = useFilterChoices();
   const [searchText, setSearchText] = useState('');
+  const describeChoice = useChoiceDescriptions();
   const searchKey = foldText(searchText).trim();
   const choices = CHOICE_PAGE_FIELDS[page]
-    .flatMap(field => listChoices(field).map(choice => ({ ...choice, icon: FIELD_ICONS[field] })))
+    .flatMap(field =>
+      listChoices(field).map(choice => ({ ...choice, ...describeChoice(field, choice.value) })),
+    )
     .filter(({ label }) => foldText(label).includes(searchKey));
   return (
     <>

@@ -43,7 +43,7 @@ export function SortButton() {
       >
         <Icon name={sort.direction === 'asc' ? 'arrow-up' : 'arrow-down'} size={16} />
         <Text variant="small" weight="semiBold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {t(`fields.${sort.field}`)}
+          {t([`sort.${sort.field}.shortName`, `fields.${sort.field}`])}
         </Text>
       </Touchable>
       {isOpen && (

@@ -132,7 +132,7 @@ const useStyles = createStyles(({ spacing }) => ({
   date: { width: 44, marginRight: spacing.xxs },
   texts: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  distanceM: { minWidth: 56 },
-  durationS: { minWidth: 52 },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 9 },
+  distanceM: { minWidth: 53 },
+  durationS: { minWidth: 50 },
 }));

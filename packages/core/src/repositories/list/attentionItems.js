@@ -39,6 +39,6 @@ export function readAttentionItems(database, limit) {
 
 export async function readListRows(database, activityIds) {
   const buildSql = placeholders =>
-    `SELECT ${ROW_COLUMNS_SQL} FROM activities WHERE id IN (${placeholders})`;
+    `SELECT ${ROW_COLUMNS_SQL}, elapsedS FROM activities WHERE id IN (${placeholders})`;
   return (await queryRowsForIds(database, activityIds, buildSql)).map(toListRow);
 }

@@ -1,6 +1,7 @@
 import { adoptLaterEdits } from '@lapwing/shared/activity/activityEdits.js';
 import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
 import { suggestSport } from '@lapwing/shared/activity/implausibleSpeed.js';
+import { canMergeActivities, keepsRecordedTime } from '@lapwing/shared/activity/overlap.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
@@ -14,15 +15,26 @@ const itemIdSchema = z
   .max(300)
   .regex(/^(overlap|speed):/);
 
-function assertOverlap(records) {
-  const [first, second] = records.map(describeActivity);
-  const startsBeforeEnd = (a, b) => a.startTimeMs < b.startTimeMs + b.elapsedS * 1000;
-  if (first.id !== second.id && startsBeforeEnd(first, second) && startsBeforeEnd(second, first))
+function assertCompleteMerge(mergedRecord, records) {
+  if (
+    canMergeActivities(...records.map(describeActivity)) &&
+    keepsRecordedTime(mergedRecord, records)
+  )
     return;
   throw new LapwingError(
-    'no_overlap',
-    `activityIds ${first.id} and ${second.id} are not two overlapping activities`,
+    'merge_incomplete',
+    `activityIds ${records.map(({ id }) => id)} are not two recordings of the same period`,
   );
+}
+
+function describeItem({ id, reason }, activities) {
+  if (reason === 'speed')
+    return { id, reason, activities, suggestedSport: suggestSport(activities[0].avgSpeedMps) };
+  return {
+    id,
+    reason: canMergeActivities(...activities) ? 'overlap' : 'partialOverlap',
+    activities,
+  };
 }
 
 export function createAttentionService(context) {
@@ -33,8 +45,9 @@ export function createAttentionService(context) {
     const [survivor, other] = await Promise.all(
       activityIds.sort().map(activityStore.readLiveRecord),
     );
-    assertOverlap([survivor, other]);
+
     const merged = await activityStore.buildMergedEntry(adoptLaterEdits(survivor, other), other);
+    assertCompleteMerge(merged.record, [survivor, other]);
     const changes = [
       { record: { ...merged.record, ...createVersion(survivor) }, previousRecord: survivor },
       {
@@ -51,7 +64,7 @@ export function createAttentionService(context) {
   }
 
   return {
-    /** `{items: [{id, reason, activities, suggestedSport}], hasMore}`, newest first. */
+    /** `{items: [{id, reason, activities, suggestedSport?}], hasMore}`, newest first. */
     async listItems() {
       const foundItems = await readAttentionItems(database, MAX_ITEM_COUNT + 1);
       const listActivityIds = item => [item.activityId, item.otherActivityId].filter(Boolean);
@@ -60,12 +73,12 @@ export function createAttentionService(context) {
       const items = foundItems
         .sort((a, b) => b.startTimeMs - a.startTimeMs)
         .slice(0, MAX_ITEM_COUNT)
-        .map(item => {
-          const activities = listActivityIds(item).map(id => rowsById.get(id));
-          const suggestedSport =
-            item.reason === 'speed' ? suggestSport(activities[0].avgSpeedMps) : null;
-          return { id: item.id, reason: item.reason, activities, suggestedSport };
-        });
+        .map(item =>
+          describeItem(
+            item,
+            listActivityIds(item).map(id => rowsById.get(id)),
+          ),
+        );
       return { items, hasMore: foundItems.length > MAX_ITEM_COUNT };
     },
 

@@ -89,9 +89,44 @@ test('back-to-back activities are not flagged, and separate ones cannot be merge
   expect(await listReasons(services)).toEqual([]);
   for (const otherId of [firstId, thirdId]) {
     await expect(services.attention.mergeActivities(firstId, otherId)).rejects.toMatchObject({
-      code: 'no_overlap',
+      code: 'merge_incomplete',
     });
   }
+});
+
+test('a merge that would discard much of a recording is refused', async () => {
+  const { services } = await createTestServices();
+  const { id } = await saveActivity(services, PHONE_DRAFT);
+  const laterRun = await saveActivity(
+    services,
+    buildTrackDraft({ startTime: '2026-06-01T07:06Z' }),
+  );
+  expect(await listReasons(services)).toEqual(['partialOverlap']);
+  const longerRun = await saveActivity(
+    services,
+    buildDraft({ series: buildSeries(1800, () => ({ hr: 150 })) }),
+  );
+  for (const other of [laterRun, longerRun]) {
+    await expect(services.attention.mergeActivities(id, other.id)).rejects.toMatchObject({
+      code: 'merge_incomplete',
+    });
+  }
+  expect(await listPageValues(services, 'id')).toHaveLength(3);
+});
+
+test('a manual entry with approximate times merges into the recording', async () => {
+  const { services } = await createTestServices();
+  const { id } = await saveActivity(services, PHONE_DRAFT);
+  const entry = await saveActivity(
+    services,
+    buildDraft({ source: 'manual', startTime: '2026-06-01T07:05Z', rpe: 7 }),
+  );
+  const { activityId } = await services.attention.mergeActivities(id, entry.id);
+  expect(await services.activities.getActivity(activityId)).toMatchObject({
+    rpe: 7,
+    durationS: 600,
+    pointCount: 601,
+  });
 });
 
 test('an implausible speed comes with the sport that fixes it', async () => {

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { foldText, splitSearchWords } from '@lapwing/shared/list/foldText.js';
 import { DEFAULT_FILTER, filterSchema, pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
 import { resolvePeriod } from '@lapwing/shared/list/periods.js';
@@ -17,11 +17,6 @@ import { readPage } from '../../repositories/list/pages.js';
 import { countFilterChoices, toTagChoices } from './countFilterChoices.js';
 
 export function createListQueries({ database, clock }) {
-  function getToday() {
-    const timeMs = clock.getTimeMs();
-    return toLocalDate(timeMs, clock.getUtcOffsetS(timeMs));
-  }
-
   async function resolveSearchTerms(search) {
     const words = splitSearchWords(search);
     const items = words.length > 0 ? await readEquipmentNames(database) : [];
@@ -35,7 +30,7 @@ export function createListQueries({ database, clock }) {
 
   const resolveCriteria = async filter => ({
     ...filter,
-    ...resolvePeriod(filter, getToday()),
+    ...resolvePeriod(filter, getToday(clock)),
     searchTerms: await resolveSearchTerms(filter.search),
   });
 
@@ -56,7 +51,7 @@ export function createListQueries({ database, clock }) {
     },
 
     getFilterCounts: async filter =>
-      countFilterChoices(database, await parseCriteria(filter), getToday()),
+      countFilterChoices(database, await parseCriteria(filter), getToday(clock)),
 
     /** The id and totals of every match, for "Select all". */
     listMatches: async filter => readMatches(database, await parseCriteria(filter)),
