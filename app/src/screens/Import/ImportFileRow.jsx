@@ -12,6 +12,8 @@ import { STATUS_TONES } from './importStatuses.js';
 const MAX_LISTED_ACTIVITY_COUNT = 3;
 const STATUS_ICONS = { skipped: 'content-duplicate', failed: 'file-alert-outline' };
 
+const preventWrapping = text => text.replaceAll(' ', '\u00a0');
+
 function useCaption({ status, reason, details, isCompleted, activities }) {
   const { t } = useTranslation('import');
   const { formatDate, formatQuantity, formatShortDuration } = useFormatter();
@@ -20,8 +22,10 @@ function useCaption({ status, reason, details, isCompleted, activities }) {
   const describeActivity = ({ title, localDate, distanceM, durationS }) =>
     t(status === 'skipped' ? `matches.${reason}` : 'file.activity', {
       title,
-      date: formatDate(localDate),
-      size: distanceM > 0 ? formatQuantity('distance', distanceM) : formatShortDuration(durationS),
+      date: preventWrapping(formatDate(localDate)),
+      size: preventWrapping(
+        distanceM > 0 ? formatQuantity('distance', distanceM) : formatShortDuration(durationS),
+      ),
     });
   const lines =
     activities.length > MAX_LISTED_ACTIVITY_COUNT

@@ -3,6 +3,7 @@ import { LapwingError } from '../LapwingError.js';
 import { readText } from './entryText.js';
 
 const CHUNK_LENGTH = 2 ** 18;
+const MAX_NUMBER_LENGTH = 64;
 const DELIMITERS = [',', ';', '\t', '|'];
 // A title and empty rows may precede the header.
 const MAX_HEADER_ROW_NUMBER = 20;
@@ -18,6 +19,7 @@ const normalizeName = name =>
     .replace(/[\s_]+/g, ' ');
 
 function parseCellNumber(cell, decimalMark) {
+  if (cell.length > MAX_NUMBER_LENGTH) return null;
   const text = cell.replace(/[\s'’]/g, '').replace('\u2212', '-');
   const marks = text.match(/[.,]/g) ?? [];
   const lastMark = marks.at(-1);

@@ -8,7 +8,7 @@ import { parseInput } from '../schemas/parseInput.js';
 const MAX_TEXT_MEGABYTES = 128;
 
 // Polar writes NaN, which is not JSON. The first alternative skips over strings.
-const STRING_OR_NAN_PATTERN = /("[^"\\]*(?:\\.[^"\\]*)*")|\bNaN\b/g;
+const STRING_OR_NAN_PATTERN = /("[^"\\]*(?:\\.[^"\\]*)*"?)|\bNaN\b/g;
 
 /** Decodes UTF-8, or what a spreadsheet saves: UTF-16 with a byte order mark, or Windows-1252. */
 export async function readText(entry) {

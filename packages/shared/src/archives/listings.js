@@ -5,8 +5,14 @@
 //   startTimeMs    matches a file otherwise, unless `isManual`
 //   equipment      items of the export's equipment list
 //   buildDrafts    gives the drafts when no file matches; receives the Map of matched listings
-//                  to their stored activities
+//                  to the distances of their activities
 import { START_TOLERANCE_MS } from '../activity/duplicates.js';
+import { appendWithinLimit } from '../formats/fileLimits.js';
+
+const MAX_LISTING_COUNT = 100_000;
+
+export const addListing = (listings, listing) =>
+  appendWithinLimit(listings, listing, MAX_LISTING_COUNT);
 
 /** The lower-case base name without ".gz", which stays the same when the user repacks an export. */
 export const getFileKey = path => path.split(/[\\/]/).pop().toLowerCase().replace(/\.gz$/, '');

@@ -161,7 +161,7 @@ export function createDraftSaver(context, { writer, merger }) {
    * or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was altered,
    * is for revertChanges. With `isAutomatic`, a deleted activity stays deleted.
    * `buildExtraStatements({status, reason, isCompleted, activityId, draftIndex})` joins the draft's
-   * transaction.
+   * transaction, and `onCommit(outcomes)` follows each transaction.
    */
   async function saveDrafts(drafts, options = {}) {
     const yieldIfDue = createTimeSlicer();
@@ -176,6 +176,7 @@ export function createDraftSaver(context, { writer, merger }) {
       while (entries.length > 0) {
         const savedOutcomes = await runExclusive(() => saveTransaction(entries, options));
         outcomes.push(...savedOutcomes);
+        options.onCommit?.(savedOutcomes);
         entries.splice(0, savedOutcomes.length);
       }
     }

@@ -2,6 +2,7 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createActivityFileReader } from '@lapwing/shared/formats/activityFileReader.js';
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
+import { createDraftQueue } from './createDraftQueue.js';
 
 // Parsing blocks the UI, so its slices are small.
 const PARSE_BYTE_COUNT = 2 ** 15;
@@ -54,9 +55,21 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
     if (task.isCancelled()) throw new LapwingError('import_cancelled', 'The task was cancelled');
   }
 
-  function addLine({ path, name }, line) {
-    files.push({ path, name, ...line });
+  function addLine({ path, name }) {
+    files.push({ path, name, activities: [] });
+    return files.at(-1);
+  }
+
+  function finishLine(line, fields) {
+    Object.assign(line, fields);
     counts[`${line.status}Count`]++;
+  }
+
+  function failLine(line, error) {
+    const isExpected = error instanceof LapwingError;
+    if (!isExpected) reportError(error);
+    const { code, details } = isExpected ? error : { code: 'unexpected', details: {} };
+    finishLine(line, { status: 'failed', reason: code, details, message: error.message });
   }
 
   /** Awaits `operation`. Its error gives `item` a failed line, unless `isIgnored(error)`. */
@@ -67,18 +80,8 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
       await operation();
     } catch (error) {
       if (isCancellation(error)) throw error;
-      const isExpected = error instanceof LapwingError;
-      if (!isExpected) reportError(error);
-      const { code, details } = isExpected ? error : { code: 'unexpected', details: {} };
       if (isIgnored?.(error)) counts.ignoredCount++;
-      else
-        addLine(item, {
-          status: 'failed',
-          reason: code,
-          details,
-          message: error.message,
-          activities: [],
-        });
+      else failLine(addLine(item), error);
     }
   }
 
@@ -105,15 +108,27 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
     }
   }
 
-  /** Stores an item's drafts and adds its line. Resolves the activity of each draft. */
-  async function saveDrafts(item, drafts, isTruncated = false) {
+  const draftQueue = createDraftQueue(activityStore, {
+    saveOptions,
+    onCommit(outcomes) {
+      batch.addOutcomes(outcomes);
+      outcomes.forEach(redirectAbsorbedLines);
+    },
+  });
+
+  /** Adds an item's line. Its drafts are stored by the next `flushDrafts` at the latest. */
+  function queueDrafts(item, { drafts, isTruncated, onSaved }) {
     // One invalid leg fails the file before any other leg is stored.
     const validDrafts = drafts.map(draft => validateDraft({ source: 'file', ...draft }));
-    const outcomes = await activityStore.saveDrafts(validDrafts, saveOptions);
-    batch.addOutcomes(outcomes);
-    outcomes.forEach(redirectAbsorbedLines);
-    addLine(item, describeOutcomes(outcomes, isTruncated));
-    return outcomes.map(({ activity }) => toActivityLine(activity));
+    const line = addLine(item);
+    return draftQueue.addGroup({
+      drafts: validDrafts,
+      onSaved(outcomes) {
+        finishLine(line, describeOutcomes(outcomes, isTruncated));
+        onSaved?.(outcomes);
+      },
+      onFailed: error => failLine(line, error),
+    });
   }
 
   return {
@@ -124,6 +139,7 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
     yieldIfDue,
     catchFailure,
     readActivityFile,
-    saveDrafts,
+    queueDrafts,
+    flushDrafts: draftQueue.flushGroups,
   };
 }

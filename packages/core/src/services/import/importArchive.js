@@ -86,10 +86,11 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
     const listedDrafts = drafts.map((draft, index) =>
       applyListing(applySuuntoSport(draft, entry.name), listings[index]),
     );
-    const activities = await run.saveDrafts(item, listedDrafts, isTruncated);
-    listings.forEach((listing, index) => {
-      if (listing) catalog.activitiesByListing.set(listing, activities[index]);
-    });
+    const onSaved = outcomes =>
+      listings.forEach((listing, index) => {
+        if (listing) catalog.distancesByListing.set(listing, outcomes[index].activity.distanceM);
+      });
+    await run.queueDrafts(item, { drafts: listedDrafts, isTruncated, onSaved });
   }
 
   // Reading a ZIP needs random access, so a nested one is copied out, never under its own name.
@@ -123,11 +124,8 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
   async function importListing(listing, { path, catalog }) {
     const item = toItem(path, listing.name);
     await run.catchFailure(item, async () => {
-      const drafts = await listing.buildDrafts(catalog.activitiesByListing);
-      await run.saveDrafts(
-        item,
-        drafts.map(draft => applyListing(draft, listing)),
-      );
+      const drafts = await listing.buildDrafts(catalog.distancesByListing);
+      await run.queueDrafts(item, { drafts: drafts.map(draft => applyListing(draft, listing)) });
     });
     run.progress.completedCount++;
   }
@@ -135,13 +133,14 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
   async function importContents(file, outerScope) {
     const contents = await readExport(file, outerScope.path);
     const { listings, equipment, readings } = contents;
-    const activitiesByListing = new Map();
-    const catalog = { findListing: createListingMatcher(listings), activitiesByListing };
+    const distancesByListing = new Map();
+    const catalog = { findListing: createListingMatcher(listings), distancesByListing };
     const scope = listings.length > 0 ? { ...outerScope, catalog } : outerScope;
     await saveEquipment(context, run, contents);
     await visitZipEntries(file, entry => importEntry(entry, scope));
+    if (listings.length > 0) await run.flushDrafts();
 
-    const remainingListings = listings.filter(listing => !activitiesByListing.has(listing));
+    const remainingListings = listings.filter(listing => !distancesByListing.has(listing));
     run.progress.totalCount += remainingListings.length;
     for (const listing of remainingListings) await importListing(listing, scope);
     await saveReadings(context, run, readings);

@@ -46,9 +46,11 @@ it('stores nothing of a file whose write fails halfway', async () => {
   const database = await createTestDatabase();
   const { importContents, countRows } = await createImportHarness({ database });
   const { executeBatch } = database;
-  vi.spyOn(database, 'executeBatch').mockImplementationOnce(statements =>
-    executeBatch([...statements, { sql: 'DELETE FROM missing_table', params: [] }]),
-  );
+  vi.spyOn(database, 'executeBatch').mockImplementation(statements => {
+    const failingStatement = { sql: 'DELETE FROM missing_table', params: [] };
+    const isFailing = statements.some(({ params }) => params?.includes('2026-05-01'));
+    return executeBatch(isFailing ? [...statements, failingStatement] : statements);
+  });
   const { lines } = await importContents({
     'a.gpx': buildGpx(buildRun(1)),
     'b.gpx': buildGpx(buildRun(2)),

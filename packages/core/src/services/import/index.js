@@ -24,8 +24,7 @@ export function createImportServices(context) {
       await importArchive(context, run, { path: item.path, file });
       return;
     }
-    const { drafts, isTruncated } = await run.readActivityFile(file);
-    await run.saveDrafts(item, drafts, isTruncated);
+    await run.queueDrafts(item, await run.readActivityFile(file));
   }
 
   async function runImport({ files, isAutomatic }, task) {
@@ -42,6 +41,7 @@ export function createImportServices(context) {
       isCancelled = isCancellation(error);
       if (!isCancelled) throw error;
     }
+    await run.flushDrafts();
     return {
       ...run.counts,
       files: run.files,

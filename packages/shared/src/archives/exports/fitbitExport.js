@@ -5,6 +5,7 @@ import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
 import { readCsvTable, requireColumns } from '../csvTable.js';
 import { parseDateText } from '../dateText.js';
 import { readJson } from '../entryText.js';
+import { addListing } from '../listings.js';
 import { TimedSeries } from '../TimedSeries.js';
 import {
   defineOptional,
@@ -114,7 +115,7 @@ export const fitbitExport = {
     await archive.readEntries(EXERCISES_PATTERN, async entry => {
       (await readJson(entry, z.array(exerciseSchema))).forEach((exercise, index) => {
         const buildDrafts = async () => [await toDraft(exercise, dayEntriesByName)];
-        listings.push({ name: `${entry.name}:${index + 1}`, buildDrafts });
+        addListing(listings, { name: `${entry.name}:${index + 1}`, buildDrafts });
       });
     });
     await readFitbitReadings(archive, readings);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { METRES_PER_KILOMETRE } from '../../calc/units.js';
 import { classifySportName } from '../../formats/sportNames.js';
 import { readJson } from '../entryText.js';
+import { addListing } from '../listings.js';
 import { optionalId, optionalNumber, optionalText, scaleValue } from './exportFields.js';
 
 const SUMMARIES_PATTERN = /summarizedActivities\.json$/i;
@@ -118,7 +119,7 @@ export const garminExport = {
       const parts = await readJson(entry, summaryFileSchema);
       for (const summary of parts.flatMap(part => part.summarizedActivitiesExport)) {
         if (CONTAINER_TYPE_PATTERN.test(summary.activityType)) continue;
-        listings.push({
+        addListing(listings, {
           ...toListing(summary),
           name: `${entry.name}:${summary.activityId}`,
           equipment: itemsByActivityId.get(String(summary.activityId)),

@@ -4,6 +4,7 @@ import { classifySportName } from '../../formats/sportNames.js';
 import { readCsvTable } from '../csvTable.js';
 import { detectDayFirst, parseDateText } from '../dateText.js';
 import { readText } from '../entryText.js';
+import { addListing } from '../listings.js';
 import { scaleValue } from './exportFields.js';
 import { getStravaColumnNames } from './stravaColumns.js';
 import { readStravaGear, STRAVA_GEAR_PATTERN } from './stravaGear.js';
@@ -43,6 +44,7 @@ function readRow(row, columnNames) {
     gearName: row.getText('activity gear'),
     totals,
     fields: {
+      sourceId: null,
       ...(isSportKnown && sportFields),
       title: row.getText('activity name'),
       notes: notes.filter(Boolean).join('\n\n'),
@@ -54,9 +56,9 @@ function readRow(row, columnNames) {
 }
 
 /** Old exports give only the display distance. The activities that have a file show its unit. */
-function detectDistanceUnitM(activitiesByListing) {
-  const ratios = [...activitiesByListing]
-    .map(([{ totals }, { distanceM }]) => distanceM / totals?.distanceM)
+function detectDistanceUnitM(distancesByListing) {
+  const ratios = [...distancesByListing]
+    .map(([{ totals }, distanceM]) => distanceM / totals?.distanceM)
     .filter(ratio => ratio > 0 && ratio < Infinity);
   const mileCount = ratios.filter(
     ratio => ratio > (METRES_PER_KILOMETRE + METRES_PER_MILE) / 2,
@@ -82,10 +84,10 @@ class StravaListing {
     return `${this.table.entryName}:${this.rowNumber}`;
   }
 
-  buildDrafts(activitiesByListing) {
+  buildDrafts(distancesByListing) {
     const { table, totals, fields } = this;
     const startTimeMs = parseDateText(this.dateText, table.isDayFirst).timeMs;
-    table.distanceUnitM ??= detectDistanceUnitM(activitiesByListing);
+    table.distanceUnitM ??= detectDistanceUnitM(distancesByListing);
     const isInMetres = fields.sport === 'swim' && totals.distanceM >= MIN_SWIM_DISTANCE_M;
     const durationS = totals.movingTimeS || totals.elapsedS;
     const distanceM = scaleValue(totals.distanceM, isInMetres ? 1 : table.distanceUnitM);
@@ -108,7 +110,7 @@ async function readActivities(entry, archive, { listings, equipment }) {
     const row = readRow(csvRow, names);
     // A row of sums or a note that the user added.
     if (!/\d/.test(row.dateText) && !row.fileName.includes('.')) return;
-    rows.push(row);
+    addListing(rows, row);
     idCounts.set(row.id, (idCounts.get(row.id) ?? 0) + 1);
   });
   if (!columnNames) {

@@ -4,6 +4,7 @@ import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
 import { readCsvTable, requireColumns } from '../csvTable.js';
 import { detectDayFirst, parseDateText } from '../dateText.js';
 import { parseJson } from '../entryText.js';
+import { addListing } from '../listings.js';
 import { TimedSeries } from '../TimedSeries.js';
 import {
   buildReading,
@@ -148,9 +149,9 @@ export const withingsExport = {
         const name = `${entry.name}:${row.rowNumber}`;
         try {
           workouts.push(readWorkout(row));
-          listings.push({ name, buildDrafts: workouts.at(-1).buildDrafts });
+          addListing(listings, { name, buildDrafts: workouts.at(-1).buildDrafts });
         } catch (error) {
-          listings.push({ name, buildDrafts: () => Promise.reject(error) });
+          addListing(listings, { name, buildDrafts: () => Promise.reject(error) });
         }
       }),
     );

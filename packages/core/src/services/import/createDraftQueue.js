@@ -1,0 +1,46 @@
+const MAX_DRAFT_COUNT = 50;
+const MAX_POINT_COUNT = 50_000;
+
+/**
+ * Stores the drafts of several files in one transaction, since a commit costs more than reading a
+ * short file. A group, `{drafts, onSaved(outcomes), onFailed(error)}`, is one file's drafts.
+ */
+export function createDraftQueue(activityStore, { saveOptions, onCommit }) {
+  const groups = [];
+  let draftCount = 0;
+  let pointCount = 0;
+
+  async function saveGroups(unsavedGroups) {
+    const outcomes = [];
+    function handleCommit(committedOutcomes) {
+      outcomes.push(...committedOutcomes);
+      while (outcomes.length >= unsavedGroups[0]?.drafts.length) {
+        const { drafts, onSaved } = unsavedGroups.shift();
+        onSaved(outcomes.splice(0, drafts.length));
+      }
+      onCommit(committedOutcomes);
+    }
+    try {
+      const drafts = unsavedGroups.flatMap(group => group.drafts);
+      await activityStore.saveDrafts(drafts, { ...saveOptions, onCommit: handleCommit });
+    } catch (error) {
+      // Saved one by one, only the file that causes the error fails.
+      if (unsavedGroups.length === 1) unsavedGroups[0].onFailed(error);
+      else for (const group of unsavedGroups) await saveGroups([group]);
+    }
+  }
+
+  function flushGroups() {
+    draftCount = pointCount = 0;
+    return saveGroups(groups.splice(0));
+  }
+
+  async function addGroup(group) {
+    groups.push(group);
+    draftCount += group.drafts.length;
+    for (const { series } of group.drafts) pointCount += series.t?.length ?? 0;
+    if (draftCount >= MAX_DRAFT_COUNT || pointCount >= MAX_POINT_COUNT) await flushGroups();
+  }
+
+  return { addGroup, flushGroups };
+}
