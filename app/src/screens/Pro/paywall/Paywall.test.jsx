@@ -1,0 +1,55 @@
+import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PaywallScreen } from './PaywallScreen.jsx';
+
+async function renderPaywall(storeState) {
+  const dependencies = await createTestDependencies();
+  const { billingService } = dependencies.coreAdapters;
+  billingService.setState({ subscription: null, ...storeState });
+  await dependencies.services.billing.refreshEntitlement();
+  return { billingService, ...(await renderScreen(PaywallScreen, { dependencies })) };
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
+
+it('is silent about a cancelled purchase, explains a pending one, and retries a failed one', async () => {
+  const { billingService, navigationActions } = await renderPaywall({ purchaseOutcome: 'cancel' });
+  await pressButton('Subscribe');
+  expect(screen.getByText(/^£29.99 a year, renewed automatically/)).toBeOnTheScreen();
+  expect(screen.queryByText(/free|could not|waiting/)).toBeNull();
+
+  await act(async () => billingService.setState({ purchaseOutcome: 'pending' }));
+  await pressButton('Subscribe');
+  await screen.findByText(/waiting for approval/);
+
+  await act(async () => billingService.setState({ purchaseOutcome: 'fail' }));
+  await pressButton('Subscribe');
+  await screen.findByText('The store could not complete the purchase.');
+
+  await act(async () => billingService.setState({ purchaseOutcome: 'succeed' }));
+  await pressButton('Retry');
+  await waitFor(() => expect(navigationActions).toMatchObject([{ type: 'GO_BACK' }]));
+});
+
+it('offers a retry when the store is unreachable, and says when there is nothing to restore', async () => {
+  const { billingService } = await renderPaywall({ isReachable: false });
+  await screen.findByText(/could not be reached/);
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+
+  await act(async () => billingService.setState({ isReachable: true }));
+  await pressButton('Restore');
+  await screen.findByText('This store account has no active subscription.');
+});
+
+it('says to subscribe on the phone where there is no store', async () => {
+  const dependencies = await createTestDependencies({
+    coreAdapters: { billingService: undefined },
+  });
+  await renderScreen(PaywallScreen, { dependencies });
+  expect(await screen.findByText(/^Subscribe in Lapwing on your phone/)).toBeOnTheScreen();
+  expect(screen.queryByText('Restore')).toBeNull();
+});

@@ -1,0 +1,99 @@
+import { expect, test } from './fixtures.js';
+import { expectAccessible } from './pages/accessibility.js';
+import {
+  getButton,
+  getDialog,
+  getHeading,
+  getText,
+  getTextbox,
+  getToast,
+  openTab,
+  pressButton,
+} from './pages/appPage.js';
+import {
+  addItem,
+  fillDate,
+  fillItemForm,
+  getItemCard,
+  getPartTile,
+  getPastDate,
+  getPastTimeMs,
+} from './pages/equipmentPage.js';
+import { addActivities, expectTitles } from './pages/listPage.js';
+import { getPaywall, getStore, openAppAsSubscriber, openProFeature } from './pages/proPage.js';
+
+const buildRide = (title, dayCount, distanceM) => ({
+  title,
+  sport: 'ride',
+  startTimeMs: getPastTimeMs(dayCount),
+  distanceM,
+});
+
+test('a chain follows its bike through a replacement, a corrected date and a move', async ({
+  page,
+}) => {
+  await openAppAsSubscriber(page);
+  await addActivities(page, [buildRide('Old ride', 20, 60_000), buildRide('New ride', 5, 30_000)]);
+  await openProFeature(page, 'Equipment');
+  await addItem(page, { type: 'Bike', Name: 'Road bike', startDate: getPastDate(30) });
+  await expect(getDialog(page)).toContainText('Link 2 rides?');
+  await pressButton(page, 'Link');
+
+  await pressButton(page, 'Add part');
+  await fillItemForm(page, { Name: 'Chain', startDate: getPastDate(30), 'Distance limit': '200' });
+  await expectAccessible(page);
+  await pressButton(page, 'Add equipment');
+  await expect(getPartTile(page, 'Chain')).toContainText('110 km left');
+  await expectAccessible(page);
+
+  await getPartTile(page, 'Chain').click();
+  await pressButton(page, 'Replace');
+  await getTextbox(page, 'Name of the new one').fill('Waxed chain');
+  await pressButton(page, 'Replace');
+  await getPartTile(page, 'Waxed chain').click();
+  await pressButton(page, 'Details');
+  await expect(getText(page, 'Lasted 90 km')).toBeVisible();
+
+  await pressButton(page, /^Fitted to Road bike/);
+  await fillDate(page, 'When, date', getPastDate(10));
+  await pressButton(page, 'Save');
+  await expect(getText(page, 'Lasted 60 km')).toBeVisible();
+
+  await pressButton(page, 'Move');
+  await fillDate(page, 'When, date', getPastDate(15));
+  await pressButton(page, 'Move 1 part');
+  await expect(getText(page, /cannot be in two places at once/)).toBeVisible();
+  await fillDate(page, 'When, date', getPastDate(2));
+  await pressButton(page, 'Move 1 part');
+  await expect(getToast(page)).toContainText('1 part moved');
+
+  await pressButton(page, 'Activities 1 ride');
+  await expectTitles(page, ['New ride']);
+  await openTab(page, 'Pro');
+  await expect(getItemCard(page, 'Waxed chain')).toContainText('On the shelf');
+  await getItemCard(page, 'Waxed chain').click();
+  await pressButton(page, 'Delete this item');
+  await pressButton(page, 'Delete');
+  await expect(getItemCard(page, 'Road bike')).toContainText('90 km · 2 rides');
+  await expect(getItemCard(page, 'Waxed chain')).toBeHidden();
+});
+
+test('after a lapse equipment is read-only until the user renews', async ({ page }) => {
+  await openAppAsSubscriber(page);
+  await openProFeature(page, 'Equipment');
+  await addItem(page, { Name: 'Trainers' });
+  await expect(getButton(page, 'Retire')).toBeVisible();
+
+  await getStore(page).getByRole('button', { name: 'Lapse subscription' }).click();
+  await expect(getText(page, 'Pro has ended. Your data is read-only.')).toBeVisible();
+  await expect(getHeading(page, 'Trainers')).toBeVisible();
+  await expect(getButton(page, /^(Edit|Replace|Retire|Add|Delete)/)).toHaveCount(0);
+  await pressButton(page, 'Back');
+  await expect(getItemCard(page, 'Trainers')).toContainText('0 of 600 km');
+  await expect(getButton(page, 'Add equipment')).toBeHidden();
+
+  await pressButton(page, 'Renew');
+  await pressButton(page, 'Subscribe');
+  await expect(getPaywall(page)).toBeHidden();
+  await expect(getButton(page, 'Add equipment')).toBeVisible();
+});

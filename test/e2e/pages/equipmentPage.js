@@ -1,0 +1,50 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import {
+  chooseOption,
+  getApp,
+  getButton,
+  getByRole,
+  getTextbox,
+  openTab,
+  pressButton,
+} from './appPage.js';
+import { openManualEntry } from './listPage.js';
+
+export const getPastTimeMs = dayCount => Date.now() - dayCount * MILLISECONDS_PER_DAY;
+
+export const getPastDate = dayCount => new Date(getPastTimeMs(dayCount)).toISOString().slice(0, 10);
+
+/** An item's card in the list. */
+export const getItemCard = (page, name) => getButton(page, new RegExp(`^${name} `));
+
+export const getPartTile = (page, name) => getButton(page, new RegExp(`^${name} \\d+% worn`));
+
+export const fillDate = (page, label, date) =>
+  getApp(page).getByLabel(label, { exact: true }).fill(date);
+
+/** Fills the open form. `textsByLabel` is for its text inputs. */
+export async function fillItemForm(page, { type, startDate, ...textsByLabel }) {
+  if (type) await chooseOption(page, type);
+  if (startDate) await fillDate(page, 'Start date', startDate);
+  for (const [label, text] of Object.entries(textsByLabel))
+    await getTextbox(page, label).fill(text);
+}
+
+export async function addItem(page, fields) {
+  await pressButton(page, 'Add equipment');
+  await fillItemForm(page, fields);
+  await pressButton(page, 'Add equipment');
+}
+
+/** Toggles an item in the open picker. */
+export const toggleItem = (page, name) =>
+  getByRole(page, 'checkbox', new RegExp(`^${name} `)).click();
+
+/** Adds a one-hour run by hand, with the default equipment. */
+export async function addRunByHand(page, distanceText) {
+  await openTab(page, 'Activities');
+  await openManualEntry(page);
+  await getTextbox(page, 'Duration, hours').fill('1');
+  await getTextbox(page, 'Distance').fill(distanceText);
+  await pressButton(page, 'Save');
+}
