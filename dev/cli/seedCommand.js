@@ -1,4 +1,5 @@
 import { seedDemoData } from '../demo/seedDemoData.js';
+import { seedEquipment } from '../features/equipment/seedEquipment.js';
 
 const MAX_COUNT = 1_000_000;
 
@@ -7,9 +8,11 @@ function parseInteger(optionName, text, maxValue) {
   throw new Error(`--${optionName} must be an integer from 0 to ${maxValue}, received ${text}`);
 }
 
-export function runSeedCommand({ services, options: { count, seed = '1' } }) {
-  return seedDemoData(services, {
+export async function runSeedCommand({ services, options: { count, seed = '1' } }) {
+  const result = await seedDemoData(services, {
     count: parseInteger('count', count, MAX_COUNT),
     seed: parseInteger('seed', seed, 2 ** 32 - 1),
   });
+  await seedEquipment(services);
+  return result;
 }

@@ -1,7 +1,10 @@
 import { AppProviders } from '@lapwing/app/src/AppProviders.jsx';
 import { SCREEN_OPTIONS, Stack } from '@lapwing/app/src/navigation/stack.jsx';
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
-import { createSubscriberServices } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
+import {
+  createSubscribedBillingService,
+  createSubscriberServices,
+} from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { createFakeBaseAdapters } from '../fakes/createFakeBaseAdapters.js';
@@ -24,8 +27,10 @@ afterEach(async () => {
 /** The real services on in-memory SQLite and fake adapters, closed when the Jest test ends. */
 export async function createTestDependencies(overrides = {}) {
   const recordAdapters = createFakeRecordAdapters();
+  const baseAdapters = createFakeBaseAdapters();
   const coreAdapters = {
-    ...createFakeBaseAdapters(),
+    ...baseAdapters,
+    billingService: createSubscribedBillingService(baseAdapters.clock),
     ...recordAdapters.coreAdapters,
     database: await createDatabase(':memory:'),
     ...overrides.coreAdapters,

@@ -26,7 +26,8 @@ async function replayHistory(equipment, firstItem, definition, activities) {
   let equipmentId = firstItem.id;
   for (const [index, generation] of splitIntoGenerations(activities, definition).entries()) {
     if (index > 0) {
-      const timeMs = Date.parse(generation.activities.at(-1).localDate);
+      // `index` keeps two replacements on one day in order.
+      const timeMs = Date.parse(generation.activities.at(-1).localDate) + index;
       ({ equipmentId } = await equipment.replaceEquipment(equipmentId, { timeMs }));
     }
     await equipment.updateEquipment(equipmentId, {

@@ -56,7 +56,7 @@ export const newItemSchema = itemFieldsSchema.extend({ bikeId: idSchema.nullable
 /** The values of the fields that the user leaves untouched on a new item of `type`. */
 export function getInitialItemFields(type, startDate) {
   const { sport, countsIndoor } = EQUIPMENT_TYPE_DEFINITIONS[type];
-  const emptyFields = { limitKm: null, limitH: null, initialKm: 0, initialH: 0, price: null };
+  const emptyFields = { limitKm: null, limitH: null, initialKm: null, initialH: null, price: null };
   return { ...emptyFields, type, sport, startDate, countsIndoor, notes: '', defaultFor: [] };
 }
 

@@ -48,9 +48,9 @@ export function listAlerts(items) {
 export const findLeadingTask = tasks =>
   tasks.find(isAlert) ?? tasks.find(task => !task.reminder) ?? tasks[0] ?? null;
 
-/** The overdue one of `tasks`, or else the one predicted first, or else the most advanced. */
+/** The one of `tasks` that is due first. Without a date, a worn one leads and a fine one trails. */
 export function findNextTask(tasks) {
-  const getDueAtMs = task => (task.status === 'replace' ? 0 : (task.dueAtMs ?? Number.MAX_VALUE));
+  const getDueAtMs = task => task.dueAtMs ?? (task.status === 'fine' ? Number.MAX_VALUE : 0);
   return [...tasks].sort((a, b) => getDueAtMs(a) - getDueAtMs(b))[0] ?? null;
 }
 

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { NavigationBar } from '../../../components/NavigationBar.jsx';
+import { Notice } from '../../../components/Notice.jsx';
 import { QueryView } from '../../../components/QueryView.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { Text } from '../../../components/Text.jsx';
@@ -44,6 +46,21 @@ function ItemTitle({ item }) {
   );
 }
 
+function SuccessorNotice({ item }) {
+  const { t } = useTranslation('equipment');
+  const navigation = useNavigation();
+  const successor = useEquipmentItems().find(other => other.predecessorId === item.id);
+  if (!successor) return null;
+  return (
+    <Notice
+      icon="autorenew"
+      message={t('detail.replacedBy', { name: successor.name })}
+      actionLabel={t('notices.view')}
+      onActionPress={() => navigation.setParams({ equipmentId: successor.id })}
+    />
+  );
+}
+
 function ItemDetail({ item }) {
   const { canEdit } = useEntitlement();
   const isBike = item.type === 'bike';
@@ -52,6 +69,7 @@ function ItemDetail({ item }) {
     <>
       {isBike && <BikeSwitcher bikeId={item.id} />}
       <ItemTitle item={item} />
+      {item.retired && <SuccessorNotice item={item} />}
       {isBike && <BikeOverview bike={item} />}
       {(hasGauge || item.activityCount > 0) && (
         <Card>{hasGauge ? <WearOverview item={item} /> : <UsageChart item={item} />}</Card>

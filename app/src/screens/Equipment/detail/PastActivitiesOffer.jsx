@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
 import { ListRow } from '../../../components/ListRow.jsx';
@@ -19,6 +19,10 @@ export function PastActivitiesOffer({ item }) {
   const { currentData: count } = useCountPastActivitiesQuery(item.id, { skip: !canEdit });
   const runAction = useEquipmentAction();
   const [isLinking, setIsLinking] = useState(false);
+  // With nothing to link the offer ends, or it would open when an activity next matches.
+  useEffect(() => {
+    if (count === 0 && isDialogOpen) navigation.setParams({ offersLinking: false });
+  }, [count, isDialogOpen, navigation]);
   if (!count) return null;
 
   const setDialogOpen = offersLinking => navigation.setParams({ offersLinking });

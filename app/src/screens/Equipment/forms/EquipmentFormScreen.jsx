@@ -46,7 +46,11 @@ function ItemForm({ title, items, item, preset }) {
     const { id } = await changeEquipment('createEquipment', { ...values, bikeId });
     changeEquipment('requestNotificationPermission').catch(showErrorToast);
     if (bikeId) navigation.goBack();
-    else navigation.replace('EquipmentDetail', { equipmentId: id, offersLinking: !canBeMounted });
+    else
+      navigation.replace('EquipmentDetail', {
+        equipmentId: id,
+        offersLinking: !canBeMounted || values.sport !== 'ride',
+      });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 import {
   getInitialItemFields,
@@ -11,11 +11,6 @@ import { useState } from 'react';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
-function getToday() {
-  const { getTimeMs, getUtcOffsetS } = createSystemClock();
-  return toLocalDate(getTimeMs(), getUtcOffsetS(getTimeMs()));
-}
-
 /**
  * The form of `item`, or of a new one of `type`. For a new one, `applySuggestions({type, sport?})`
  * updates the fields that still hold the previous suggestion.
@@ -27,7 +22,7 @@ export function useItemForm({ items, item, type = 'shoe', bikeId = null }) {
   const [defaultValues] = useState(() =>
     item
       ? pickItemFields(item)
-      : { name: '', ...getInitialItemFields(type, getToday()), ...suggestion },
+      : { name: '', ...getInitialItemFields(type, getToday(createSystemClock())), ...suggestion },
   );
   const form = useZodForm(item ? itemFieldsSchema : newItemSchema, { defaultValues });
 

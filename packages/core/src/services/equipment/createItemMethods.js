@@ -1,4 +1,4 @@
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getToday } from '@lapwing/shared/calc/localTime.js';
 import {
   getInitialItemFields,
   itemFieldsSchema,
@@ -23,9 +23,10 @@ export function createItemMethods({ clock, equipmentStore }, reader) {
   return {
     /** Only `name` and `type` are required. Resolves the item. */
     async createEquipment(input) {
-      const nowMs = clock.getTimeMs();
-      const today = toLocalDate(nowMs, clock.getUtcOffsetS(nowMs));
-      const initialFields = getInitialItemFields(parseInput(typeSchema, input).type, today);
+      const initialFields = getInitialItemFields(
+        parseInput(typeSchema, input).type,
+        getToday(clock),
+      );
       const item = {
         ...parseInput(newItemSchema, { ...initialFields, ...input }),
         id: createUuid(),
