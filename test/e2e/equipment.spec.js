@@ -18,8 +18,9 @@ import {
   getPartTile,
   getPastDate,
   getPastTimeMs,
+  toggleItem,
 } from './pages/equipmentPage.js';
-import { addActivities, expectTitles } from './pages/listPage.js';
+import { addActivities, expectTitles, getRow } from './pages/listPage.js';
 import { getPaywall, getStore, openAppAsSubscriber, openProFeature } from './pages/proPage.js';
 
 const buildRide = (title, dayCount, distanceM) => ({
@@ -78,10 +79,31 @@ test('a chain follows its bike through a replacement, a corrected date and a mov
   await expect(getItemCard(page, 'Waxed chain')).toBeHidden();
 });
 
-test('after a lapse equipment is read-only until the user renews', async ({ page }) => {
+test('linked equipment is read-only after a lapse, until the user renews', async ({ page }) => {
   await openAppAsSubscriber(page);
+  await addActivities(page, [
+    { title: 'Easy run', startTimeMs: getPastTimeMs(2), distanceM: 8000 },
+    { title: 'Long run', startTimeMs: getPastTimeMs(1), distanceM: 10_000 },
+  ]);
   await openProFeature(page, 'Equipment');
-  await addItem(page, { Name: 'Trainers' });
+  await addItem(page, { Name: 'Trainers', startDate: getPastDate(5) });
+  await pressButton(page, 'Not now');
+
+  await openTab(page, 'Activities');
+  await pressButton(page, /attention/);
+  await pressButton(page, 'Choose for all');
+  await toggleItem(page, 'Trainers');
+  await pressButton(page, 'Link');
+  await pressButton(page, 'Back');
+  await getRow(page, 'Easy run').click();
+  await expect(getItemCard(page, 'Trainers')).toContainText('18 of 600 km');
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Equipment: Trainers');
+  await toggleItem(page, 'Trainers');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+  await openTab(page, 'Pro');
+  await getItemCard(page, 'Trainers').click();
   await expect(getButton(page, 'Retire')).toBeVisible();
 
   await getStore(page).getByRole('button', { name: 'Lapse subscription' }).click();
@@ -89,7 +111,7 @@ test('after a lapse equipment is read-only until the user renews', async ({ page
   await expect(getHeading(page, 'Trainers')).toBeVisible();
   await expect(getButton(page, /^(Edit|Replace|Retire|Add|Delete)/)).toHaveCount(0);
   await pressButton(page, 'Back');
-  await expect(getItemCard(page, 'Trainers')).toContainText('0 of 600 km');
+  await expect(getItemCard(page, 'Trainers')).toContainText('10 of 600 km');
   await expect(getButton(page, 'Add equipment')).toBeHidden();
 
   await pressButton(page, 'Renew');

@@ -18,8 +18,8 @@ function TaskProgress({ item, task }) {
   return (
     <View style={styles.progress}>
       <WearBar task={task} />
-      <View style={styles.figures}>
-        <Text variant="small" color="textSecondary" style={styles.usage}>
+      <View style={styles.spread}>
+        <Text variant="small" color="textSecondary" style={styles.shrinking}>
           <Text variant="small" weight="bold">
             {`${subjectName} ${formatAmountParts(wear.measure, wear.used).value} `.trimStart()}
           </Text>
@@ -57,15 +57,17 @@ export function EquipmentCard({ entry: { item, partCount, task } }) {
       <View style={styles.header}>
         <EquipmentIcon item={item} size={40} />
         <View style={styles.texts}>
-          <Text variant="subtitle" numberOfLines={2}>
-            {item.name}
-          </Text>
+          <View style={styles.spread}>
+            <Text variant="subtitle" numberOfLines={2} style={styles.shrinking}>
+              {item.name}
+            </Text>
+            {task && <WearBadge task={task} />}
+            {item.retired && <Badge label={t('status.retired')} />}
+          </View>
           <Text variant="small" color="textSecondary">
             {captionParts.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        {task && <WearBadge task={task} />}
-        {item.retired && <Badge label={t('status.retired')} />}
       </View>
       {task && <TaskProgress item={item} task={task} />}
     </Card>
@@ -77,11 +79,12 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   progress: { gap: spacing.xs },
-  figures: {
+  spread: {
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  usage: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -1,34 +1,19 @@
 import { listCandidateSports } from '@lapwing/shared/equipment/defaultEquipment.js';
-import { isAlert, listMaintenanceTasks } from '@lapwing/shared/equipment/maintenance.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { ListRow } from '../../../components/ListRow.jsx';
-import { Notice } from '../../../components/Notice.jsx';
 import { TextButton } from '../../../components/TextButton.jsx';
 import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { spacing } from '../../../theme/tokens.js';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
 import { useWearText } from '../useWearText.js';
-import { STATUS_TONES, WearBar } from '../WearIndicators.jsx';
+import { WearBar } from '../WearIndicators.jsx';
 import { EquipmentPickerSheet, isSelectable } from './EquipmentPickerSheet.jsx';
 
-function AlertNotice({ task }) {
-  const { t } = useTranslation('equipment');
-  const { formatRemaining } = useWearText();
-  const { item, reminder, status, wear } = task;
-  const message = t(`record.${reminder ? 'service' : status}`, {
-    name: item.name,
-    reminderName: reminder?.name,
-    percent: wear.percent,
-    remaining: formatRemaining(task),
-  });
-  return <Notice tone={reminder ? 'warning' : STATUS_TONES[status]} message={message} />;
-}
-
-/** The equipment of the next recording and its wear. `equipmentIds` of null means the defaults. */
+/** The equipment of the next recording. `equipmentIds` of null means the defaults. */
 export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange }) {
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
@@ -41,10 +26,6 @@ export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange })
     canEdit && items.some(item => isSelectable(item) && listCandidateSports(item).includes(sport));
   if (!firstItem && !hasChoice) return null;
 
-  const alerts = selectedItems
-    .filter(item => !selectedItems.some(({ id }) => id === item.bikeId))
-    .flatMap(item => listMaintenanceTasks(items, item))
-    .filter(isAlert);
   return (
     <Card style={styles.card}>
       <ListRow
@@ -63,9 +44,6 @@ export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange })
         style={styles.row}
       />
       {firstItem && <WearBar task={firstItem} />}
-      {alerts.map(task => (
-        <AlertNotice key={task.id} task={task} />
-      ))}
       <EquipmentPickerSheet
         isVisible={isOpen}
         sport={sport}

@@ -2,11 +2,15 @@ import { createTestDependencies, renderScreen } from '@lapwing/test/support/rend
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { RecordEquipmentCard } from './RecordEquipmentCard.jsx';
+import { WearWarning } from './WearWarning.jsx';
 
 function RideSetup() {
   const [equipmentIds, setEquipmentIds] = useState(null);
   return (
-    <RecordEquipmentCard sport="ride" equipmentIds={equipmentIds} onChange={setEquipmentIds} />
+    <>
+      <RecordEquipmentCard sport="ride" equipmentIds={equipmentIds} onChange={setEquipmentIds} />
+      <WearWarning sport="ride" equipmentIds={equipmentIds} />
+    </>
   );
 }
 

@@ -15,6 +15,7 @@ import {
 } from '../../../data/record/recordSettingsSlice.js';
 import { selectRecordingOptions } from '../../../data/record/selectRecordingOptions.js';
 import { RecordEquipmentCard } from '../../Equipment/linking/RecordEquipmentCard.jsx';
+import { WearWarning } from '../../Equipment/linking/WearWarning.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { ReadinessCard } from './ReadinessCard.jsx';
@@ -81,12 +82,15 @@ export function ReadyView({ gps, sensorValues }) {
     <Screen
       header={<ReadyHeader isIndoor={isIndoor} />}
       footer={
-        <Button
-          icon="play"
-          label={t('controls.start')}
-          isLoading={isLoading}
-          onPress={handleStartPress}
-        />
+        <>
+          <WearWarning sport={sport} isIndoor={isIndoor} equipmentIds={equipmentIds} />
+          <Button
+            icon="play"
+            label={t('controls.start')}
+            isLoading={isLoading}
+            onPress={handleStartPress}
+          />
+        </>
       }
     >
       <SportPicker sport={sport} onChange={handleSportChange} />
