@@ -1,7 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { buildWindow } from './host/buildWindow.js';
-import { findLaunchUrl } from './host/launchFile.js';
+import { requestLaunchUrl } from './host/launchFile.js';
 import { loadConfig } from './host/loadConfig.js';
 import { openWindow } from './host/openWindow.js';
 import { startHost } from './host/startHost.js';
@@ -12,22 +12,22 @@ const RETRY_DELAY_MS = 200;
 async function ensureHost(options) {
   try {
     const host = await startHost({ ...options, onIdle: () => host.close() });
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, host.close);
-    console.log(`Lapwing keeps your library in ${options.dataDirectory}`);
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, host.close);
+    console.log(`Lapwing is running at ${host.url}`);
+    console.log(`Your library is in ${options.dataDirectory}`);
     console.log('It stops when you close its window. While sync is on, stop it with Ctrl+C.');
   } catch (error) {
     if (error.code !== 'already_running') throw error;
   }
-  // The running host has no launch file while it starts or stops.
   return (
-    findLaunchUrl(options.dataDirectory) ?? wait(RETRY_DELAY_MS).then(() => ensureHost(options))
+    requestLaunchUrl(options.dataDirectory) ?? wait(RETRY_DELAY_MS).then(() => ensureHost(options))
   );
 }
 
 try {
   const { chromiumPath, ...hostOptions } = loadConfig(process.env);
   const launchUrl = await ensureHost({ ...hostOptions, windowDirectory: await buildWindow() });
-  console.log(`If no window opens, open ${launchUrl}`);
+  console.log(`Opening ${launchUrl}`);
   await openWindow(launchUrl, chromiumPath);
 } catch (error) {
   console.error('Lapwing could not start:', error instanceof LapwingError ? error.message : error);

@@ -1,4 +1,4 @@
-import { appendFile } from 'node:fs/promises';
+import { appendFile, cp, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { createServices } from '@lapwing/core';
 import { SCHEMA_VERSION } from '@lapwing/core/db/migrate.js';
@@ -9,7 +9,7 @@ import { OWNER_ONLY_FILE_MODE } from '../adapters/fileModes.js';
 import { startApiServer } from './api/startApiServer.js';
 import { createAdapters } from './createAdapters.js';
 import { scheduleDailyBackups, writeMigrationBackup } from './databaseBackups.js';
-import { deleteLaunchFile, writeLaunchFile } from './launchFile.js';
+import { deleteLaunchFile, isWindowExpected, writeLaunchFile } from './launchFile.js';
 import { lockDataDirectory } from './lockDataDirectory.js';
 import { HOST_FEATURE_FACTORIES } from './services/index.js';
 import { watchIdleState } from './watchIdleState.js';
@@ -30,6 +30,14 @@ async function openLibrary(options, onStop) {
   return { services, fileSystem: adapters.fileSystem };
 }
 
+/** A later build deletes this one, possibly while the host is running, so the host serves a copy. */
+async function copyWindowBuild({ dataDirectory, windowDirectory }, onStop) {
+  const copyDirectory = join(dataDirectory, 'lapwing-window');
+  onStop(() => rm(copyDirectory, { recursive: true, force: true }));
+  await cp(windowDirectory, copyDirectory, { recursive: true });
+  return copyDirectory;
+}
+
 async function startComponents(options, onStop) {
   const { dataDirectory } = options;
   onStop(lockDataDirectory(dataDirectory));
@@ -37,14 +45,17 @@ async function startComponents(options, onStop) {
   deleteLaunchFile(dataDirectory);
 
   const { services, fileSystem } = await openLibrary(options, onStop);
-  const apiServer = await startApiServer({ ...options, services, fileSystem });
+  const windowDirectory = await copyWindowBuild(options, onStop);
+  const apiServer = await startApiServer({ ...options, windowDirectory, services, fileSystem });
   // Closing the services cancels a running import, which needs the database until it returns.
   onStop(() => Promise.all([apiServer.close(), services.close(), apiServer.waitForCalls()]));
   await writeLaunchFile(dataDirectory, apiServer.url);
   onStop(() => deleteLaunchFile(dataDirectory));
 
   const isBusy = async () =>
-    apiServer.hasPendingCalls() || (await services.sync.getStatus()).state !== 'off';
+    apiServer.hasPendingCalls() ||
+    isWindowExpected(dataDirectory) ||
+    (await services.sync.getStatus()).state !== 'off';
   onStop(watchIdleState({ ...options, isBusy }));
   return { url: apiServer.url, services };
 }

@@ -39,7 +39,7 @@ it('refuses a newer database, and releases the lock', async () => {
 });
 
 it('is idle only when its last window has closed and sync is off', async () => {
-  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval', 'Date'] });
   onTestFinished(() => vi.useRealTimers());
   const onIdle = vi.fn();
   const { services, openSocket } = await connectTestHost({ onIdle });
