@@ -37,18 +37,27 @@ export async function writeDailyBackup(database, directory, timeMs) {
   await Promise.all(expiredNames.map(name => fs.rm(join(directory, name))));
 }
 
-/** Keeps a backup for each day that the host runs. Returns an async function that stops. */
-export function scheduleDailyBackups({ database, clock, reportError }, directory) {
+/** The `databaseBackups` adapter. From `start` to `stop` it writes a backup each day. */
+export function createDatabaseBackups({ database, clock, reportError }, directory) {
   let lastBackup = Promise.resolve();
+  let timer = null;
   function queueBackup() {
     lastBackup = lastBackup
       .then(() => writeDailyBackup(database, directory, clock.getTimeMs()))
       .catch(reportError);
   }
-  queueBackup();
-  const timer = setInterval(queueBackup, CHECK_INTERVAL_MS);
-  return () => {
-    clearInterval(timer);
-    return lastBackup;
+  return {
+    start() {
+      queueBackup();
+      timer = setInterval(queueBackup, CHECK_INTERVAL_MS);
+    },
+    stop() {
+      clearInterval(timer);
+      return lastBackup;
+    },
+    async deleteBackups() {
+      await lastBackup;
+      await fs.rm(directory, { recursive: true, force: true });
+    },
   };
 }

@@ -4,7 +4,11 @@ import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { createTestDirectory } from '@lapwing/test/support/connectTestHost.js';
 import { beforeEach, expect, it } from 'vitest';
 import { createDatabase } from '../adapters/createDatabase.js';
-import { writeDailyBackup, writeMigrationBackup } from './databaseBackups.js';
+import {
+  createDatabaseBackups,
+  writeDailyBackup,
+  writeMigrationBackup,
+} from './databaseBackups.js';
 
 let database;
 let directory;
@@ -33,6 +37,21 @@ it('keeps the first backup of each of the last five days', async () => {
   }
   expect(await readdir(directory)).toEqual([4, 5, 6, 7, 8].map(day => `daily-1970-01-0${day}.db`));
   expect(await countBackupRows('daily-1970-01-08.db')).toBe(15);
+});
+
+it('deletes every backup, also one that is being written', async () => {
+  const errors = [];
+  const options = {
+    database,
+    clock: { getTimeMs: () => 0 },
+    reportError: error => errors.push(error),
+  };
+  const backups = createDatabaseBackups(options, directory);
+  backups.start();
+  await backups.deleteBackups();
+  await backups.stop();
+  await expect(readdir(directory)).rejects.toMatchObject({ code: 'ENOENT' });
+  expect(errors).toEqual([]);
 });
 
 it.each([

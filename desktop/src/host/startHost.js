@@ -8,7 +8,7 @@ import { createDatabase } from '../adapters/createDatabase.js';
 import { OWNER_ONLY_FILE_MODE } from '../adapters/fileModes.js';
 import { startApiServer } from './api/startApiServer.js';
 import { createAdapters } from './createAdapters.js';
-import { scheduleDailyBackups, writeMigrationBackup } from './databaseBackups.js';
+import { createDatabaseBackups, writeMigrationBackup } from './databaseBackups.js';
 import { deleteLaunchFile, isWindowExpected, writeLaunchFile } from './launchFile.js';
 import { lockDataDirectory } from './lockDataDirectory.js';
 import { HOST_FEATURE_FACTORIES } from './services/index.js';
@@ -24,8 +24,10 @@ async function openLibrary(options, onStop) {
   const adapters = { ...(await createAdapters(options)), database };
   onStop(adapters.networkMonitor.close);
   await writeMigrationBackup(database, backupDirectory, SCHEMA_VERSION);
-  const services = await createServices(adapters, HOST_FEATURE_FACTORIES);
-  onStop(scheduleDailyBackups(adapters, backupDirectory));
+  const databaseBackups = createDatabaseBackups(adapters, backupDirectory);
+  const services = await createServices({ ...adapters, databaseBackups }, HOST_FEATURE_FACTORIES);
+  databaseBackups.start();
+  onStop(databaseBackups.stop);
   onStop(services.close);
   return { services, fileSystem: adapters.fileSystem };
 }
