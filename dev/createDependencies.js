@@ -1,6 +1,5 @@
 import { createServices } from '@lapwing/core';
 import { createBaseAdapters } from './adapters/createBaseAdapters.js';
-import { createAnalysisFeature } from './features/analysis/index.js';
 import { createBackupFeature } from './features/backup/index.js';
 import { createDetailFeature } from './features/detail/index.js';
 import { createEquipmentFeature } from './features/equipment/index.js';
@@ -22,7 +21,6 @@ const FEATURE_FACTORIES = [
   createSubscriptionFeature,
   createEquipmentFeature,
   createDetailFeature,
-  createAnalysisFeature,
   createSegmentsFeature,
   createBackupFeature,
   createSyncFeature,

@@ -1,4 +1,5 @@
 import { seedDemoData } from '../demo/seedDemoData.js';
+import { seedDemoHealthSamples } from '../demo/seedDemoHealthSamples.js';
 import { seedEquipment } from '../features/equipment/seedEquipment.js';
 
 const MAX_COUNT = 1_000_000;
@@ -13,6 +14,7 @@ export async function runSeedCommand({ services, options: { count, seed = '1' } 
     count: parseInteger('count', count, MAX_COUNT),
     seed: parseInteger('seed', seed, 2 ** 32 - 1),
   });
+  await seedDemoHealthSamples(services);
   await seedEquipment(services);
   return result;
 }

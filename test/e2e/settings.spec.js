@@ -29,7 +29,7 @@ const METRIC_TEXT = /\.\d+ (km|kg)|, km|\/km|km\/h/;
 const IMPERIAL_TEXTS_BY_TAB = {
   Activities: '5.00 mi',
   Record: /\d ft/,
-  Analyze: null,
+  Analyze: '8:00 /mi',
   Pro: null,
   Settings: '154.3 lb',
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { seedDemoData } from '../../demo/seedDemoData.js';
+import { seedDemoHealthSamples } from '../../demo/seedDemoHealthSamples.js';
 import { PanelButton, PanelText } from '../../panel/controls.jsx';
 
 const ACTIVITY_COUNTS = [300, 10_000];
@@ -13,6 +14,7 @@ export function DemoDataSection({ services }) {
       count,
       onProgress: doneCount => setStatusText(`${formatCount(doneCount)} of ${formatCount(count)}…`),
     });
+    await seedDemoHealthSamples(services);
     setStatusText(`Loaded ${formatCount(importedCount)} activities.`);
   };
   return (

@@ -67,7 +67,10 @@ export async function createServices(adapters, hostFeatureFactories = []) {
     undo: { undoChange: runtime.undoRegistry.undoChange },
     activities: createActivityService(context),
     athlete: createAthleteService(context),
-    healthSamples: { listSamples: healthSampleStore.listSamples },
+    healthSamples: {
+      listSamples: healthSampleStore.listSamples,
+      addMissingSamples: healthSampleStore.addMissingSamples,
+    },
   });
   for (const createFeature of [...FEATURE_FACTORIES, ...hostFeatureFactories]) {
     Object.assign(services, createFeature(context));

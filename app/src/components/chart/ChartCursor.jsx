@@ -3,6 +3,7 @@ import { createStyles } from '../../theme/createStyles.js';
 import { findNearestIndex } from './seriesGeometry.js';
 
 const DOT_SIZE_PX = 12;
+const MIN_BAND_WIDTH_PX = 6;
 
 /** A vertical line at `cursorX`, with a dot on each series that has a value there. */
 export function ChartCursor({ layout: { plot, xScale, yAxes }, series, cursorX, cursorIndex }) {
@@ -28,7 +29,16 @@ export function ChartCursor({ layout: { plot, xScale, yAxes }, series, cursorX, 
   );
 }
 
+/** A band behind the bar at `cursorX`. */
+export function BarCursor({ layout: { plot, xScale }, barInterval, cursorX }) {
+  const styles = useStyles();
+  const width = Math.max(MIN_BAND_WIDTH_PX, barInterval / xScale.unitsPerPx);
+  const left = xScale.toPx(cursorX) - width / 2;
+  return <View style={[styles.band, { left, width, height: plot.bottom }]} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
+  band: { position: 'absolute', top: 0, borderRadius: 6, backgroundColor: colors.accentContainer },
   line: { position: 'absolute', top: 0, left: -0.5, width: 1, backgroundColor: colors.text },
   dot: {
     position: 'absolute',

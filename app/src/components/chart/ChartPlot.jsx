@@ -1,8 +1,8 @@
 import { memo, useId } from 'react';
-import Svg, { Defs, G, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
+import Svg, { Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { estimateLabelWidthPx, LABEL_GAP_PX } from './computeChartLayout.js';
-import { buildSeriesPaths } from './seriesGeometry.js';
+import { buildBarPath, buildSeriesPaths } from './seriesGeometry.js';
 
 const LABEL_SIZE_PX = 11;
 const LABEL_CENTER_OFFSET_PX = 4;
@@ -80,6 +80,24 @@ function SeriesPath({ series, layout: { xScale, yAxes, plot } }) {
   );
 }
 
+function SeriesBars({ series, layout: { xScale, yAxes } }) {
+  const path = buildBarPath(series, { xScale, yScale: yAxes[series.axisIndex ?? 0].scale });
+  return <Path testID={`series-${series.key}`} d={path} fill={series.color} />;
+}
+
+function ShadedRange({ range: { startX, endX, label }, layout: { xScale, plot } }) {
+  const { colors } = useTheme();
+  const [left, right] = [startX, endX].map(xScale.toPx);
+  return (
+    <G>
+      <Rect x={left} width={right - left} height={plot.bottom} fill={colors.surfaceVariant} />
+      <Label x={right - LABEL_CENTER_OFFSET_PX} y={plot.top + LABEL_GAP_PX} textAnchor="end">
+        {label}
+      </Label>
+    </G>
+  );
+}
+
 function LimitLine({ limit: { y: value, color, label, axisIndex = 0 }, layout: { yAxes, plot } }) {
   const y = yAxes[axisIndex].scale.toPx(value);
   return (
@@ -97,18 +115,20 @@ function LimitLine({ limit: { y: value, color, label, axisIndex = 0 }, layout: {
 }
 
 /** The part of a chart that does not change while it is scrubbed. */
-export const ChartPlot = memo(function ChartPlot({ layout, series, limitLines }) {
+export const ChartPlot = memo(function ChartPlot({ layout, series, limitLines, shadedRange }) {
   const gridAxis = layout.yAxes.find(axis => axis.side);
   const filledFirst = [...series].sort((a, b) => Boolean(b.isFilled) - Boolean(a.isFilled));
   return (
     <Svg aria-hidden width={layout.width} height={layout.height}>
+      {shadedRange && <ShadedRange range={shadedRange} layout={layout} />}
       {layout.yAxes.map((axis, index) => (
         <YAxis key={index} axis={axis} plot={layout.plot} hasGridLines={axis === gridAxis} />
       ))}
       <XAxis layout={layout} />
-      {filledFirst.map(entry => (
-        <SeriesPath key={entry.key} series={entry} layout={layout} />
-      ))}
+      {filledFirst.map(entry => {
+        const Series = entry.barInterval ? SeriesBars : SeriesPath;
+        return <Series key={entry.key} series={entry} layout={layout} />;
+      })}
       {limitLines.map((limit, index) => (
         <LimitLine key={index} limit={limit} layout={layout} />
       ))}

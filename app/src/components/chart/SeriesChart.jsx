@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChartCursor } from './ChartCursor.jsx';
+import { BarCursor, ChartCursor } from './ChartCursor.jsx';
 import { ChartPlot } from './ChartPlot.jsx';
 import { ChartScrubber } from './ChartScrubber.jsx';
 import { ChartTooltip } from './ChartTooltip.jsx';
@@ -24,18 +24,21 @@ function TooltipRow({ items, ratio }) {
 }
 
 /**
- * A line chart. The lines are redrawn whenever `series`, an axis or `limitLines` changes identity,
- * so these should be memoized.
+ * A line or bar chart. It is redrawn whenever `series`, an axis, `limitLines` or `shadedRange`
+ * changes identity, so these should be memoized.
  *
  * - `series`: `[{key, color, x, y, axisIndex?, breakIndexes?, isFilled?, isDashed?, lineWidth?}]`.
- *   `x` ascends. A line ends at a null `y` and before each of `breakIndexes`.
+ *   `x` ascends. A line ends at a null `y` and before each of `breakIndexes`. With `barInterval`,
+ *   the step of `x`, a series is drawn as bars, which start at the values of `baseY` or at 0.
  * - `xAxis`: `{domain?, ticks?, kind?, formatTick?(value, {isLast})}`; see listTicks for `kind`.
  * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
  *   without a `side` has no labels.
  * - `limitLines`: `[{y, color, label, axisIndex?}]`.
+ * - `shadedRange`: `{startX, endX, label}`.
  * - `onCursorChange(x)` makes the chart scrubbable. The cursor is drawn at `cursorX`; `cursorIndex`
  *   selects its point where several share one x.
  * - `tooltip`: the items of a ChartTooltip above the cursor. An empty array keeps its space.
+ * - `valueText`: what a screen reader says at the cursor, by default the tooltip's text.
  */
 export function SeriesChart({
   label,
@@ -43,11 +46,13 @@ export function SeriesChart({
   xAxis = DEFAULT_X_AXIS,
   yAxes = DEFAULT_Y_AXES,
   limitLines = NO_LIMIT_LINES,
+  shadedRange,
   height = 160,
   cursorX = null,
   cursorIndex,
   onCursorChange,
   tooltip,
+  valueText = tooltip?.map(item => item.text).join(', '),
   style,
 }) {
   const [width, setWidth] = useState(0);
@@ -59,6 +64,7 @@ export function SeriesChart({
     [series, xAxis, yAxes, limitLines, width, height],
   );
   const hasCursor = layout !== null && cursorX !== null;
+  const barInterval = series[0]?.barInterval;
   const imageProps = !onCursorChange && { accessible: true, role: 'img', 'aria-label': label };
 
   return (
@@ -67,10 +73,20 @@ export function SeriesChart({
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[{ height }, tooltip && styles.belowTooltip, style]}
     >
+      {hasCursor && barInterval && (
+        <BarCursor layout={layout} barInterval={barInterval} cursorX={cursorX} />
+      )}
       <View style={StyleSheet.absoluteFill}>
-        {layout && <ChartPlot layout={layout} series={series} limitLines={limitLines} />}
+        {layout && (
+          <ChartPlot
+            layout={layout}
+            series={series}
+            limitLines={limitLines}
+            shadedRange={shadedRange}
+          />
+        )}
       </View>
-      {hasCursor && (
+      {hasCursor && !barInterval && (
         <ChartCursor layout={layout} series={series} cursorX={cursorX} cursorIndex={cursorIndex} />
       )}
       {hasCursor && tooltip?.length > 0 && (
@@ -82,7 +98,7 @@ export function SeriesChart({
           series={series}
           xScale={layout.xScale}
           cursorX={cursorX}
-          valueText={tooltip?.map(item => item.text).join(', ')}
+          valueText={valueText}
           onCursorChange={onCursorChange}
         />
       )}

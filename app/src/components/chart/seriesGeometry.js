@@ -1,3 +1,6 @@
+// The rest of a bar's interval is the gap to its neighbours.
+const BAR_WIDTH_RATIO = 0.68;
+
 /** The index of the value nearest to `target` in the ascending `values`. */
 export function findNearestIndex(values, target) {
   let low = 0;
@@ -48,9 +51,10 @@ export function downsampleSeries(series, bucketWidth) {
   return listUnbrokenRanges(series).map(range => downsampleRange(series, range, bucketWidth));
 }
 
+const roundPx = value => Math.round(value * 10) / 10;
+
 /** The SVG paths of a series' line, and of the area between the line and `baselinePx`. */
 export function buildSeriesPaths(series, { xScale, yScale, baselinePx }) {
-  const roundPx = value => Math.round(value * 10) / 10;
   const getXPx = index => roundPx(xScale.toPx(series.x[index]));
   let linePath = '';
   let areaPath = '';
@@ -64,4 +68,19 @@ export function buildSeriesPaths(series, { xScale, yScale, baselinePx }) {
     areaPath += `${path}V${baselinePx}H${getXPx(indexes[0])}Z`;
   }
   return { linePath, areaPath };
+}
+
+/** The SVG path of a series' bars, each from its `baseY`, or 0, up to its `y`. */
+export function buildBarPath({ x, y, baseY, barInterval }, { xScale, yScale }) {
+  const halfWidth = (barInterval * BAR_WIDTH_RATIO) / 2;
+  const bars = y.map((value, index) => {
+    const baseValue = baseY?.[index] ?? 0;
+    if (!(value > baseValue)) return '';
+    const [left, right] = [x[index] - halfWidth, x[index] + halfWidth]
+      .map(xScale.toPx)
+      .map(roundPx);
+    const [top, bottom] = [value, baseValue].map(yScale.toPx).map(roundPx);
+    return `M${left} ${bottom}V${top}H${right}V${bottom}Z`;
+  });
+  return bars.join('');
 }

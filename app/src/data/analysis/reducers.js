@@ -1,1 +1,3 @@
-export const analysisReducers = { persisted: {}, transient: {} };
+import { analysisSlice } from './analysisSlice.js';
+
+export const analysisReducers = { persisted: { analysis: analysisSlice.reducer } };

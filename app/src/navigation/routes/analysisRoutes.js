@@ -1,5 +1,14 @@
-import { createTitledScreen } from '../createTitledScreen.jsx';
+import { AnalyzeScreen } from '../../screens/Analyze/AnalyzeScreen.jsx';
+import { CompareScreen } from '../../screens/Compare/CompareScreen.jsx';
+import { HistoryScreen } from '../../screens/History/HistoryScreen.jsx';
+import { PerformanceScreen } from '../../screens/Performance/PerformanceScreen.jsx';
+import { withProGate } from '../../screens/Pro/withProGate.jsx';
 
 export const analysisRoutes = {
-  tabScreens: { Analyze: createTitledScreen('Analyze') },
+  tabScreens: { Analyze: AnalyzeScreen },
+  stackScreens: {
+    Compare: CompareScreen,
+    History: withProGate(HistoryScreen),
+    Performance: withProGate(PerformanceScreen),
+  },
 };

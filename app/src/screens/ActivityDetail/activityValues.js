@@ -43,15 +43,21 @@ export function listMetricFields(activity) {
   return METRIC_FIELDS.filter(field => hasValue(field) && !summaryFields.includes(field));
 }
 
-/** Returns `{field, label, value, unit, text, colorName}`. */
-export function describeValue(field, storedValue, { sport, formatter, t }) {
+/** Returns `{label, quantity, isDuration, colorName}`. */
+export function describeField(field, { sport, formatter, t }) {
   const { isDuration, colorName, ...format } = FIELD_FORMATS[field];
   const quantity = format.quantity === 'distance' ? getDistanceQuantity(sport) : format.quantity;
+  const isPace = quantity && formatter.getUnit(quantity, sport).isPace;
+  return { label: t(`fields.${isPace ? 'avgPace' : field}`), quantity, isDuration, colorName };
+}
+
+/** Returns `{field, label, value, unit, text, colorName}`. */
+export function describeValue(field, storedValue, format) {
+  const { sport, formatter } = format;
+  const { label, quantity, isDuration, colorName } = describeField(field, format);
   const formatUnitless = isDuration ? formatter.formatDuration : formatter.formatNumber;
   const { value, unit } = quantity
     ? formatter.formatQuantityParts(quantity, storedValue, { sport })
     : { value: formatUnitless(storedValue), unit: '' };
-  const isPace = quantity && formatter.getUnit(quantity, sport).isPace;
-  const label = t(`fields.${isPace ? 'avgPace' : field}`);
   return { field, label, value, unit, text: `${value} ${unit}`.trim(), colorName };
 }

@@ -1,13 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDeleteActivities } from '../../components/undo/useDeleteActivities.js';
+import { useCompareActivities } from '../Compare/useCompareActivities.js';
 
 /** `[{icon, label, onPress}]`, for the summary's buttons and the title bar's menu. */
 export function useActivityActions({ id: activityId }, onDeleted) {
   const { t } = useTranslation('detail');
   const navigation = useNavigation();
   const deleteActivities = useDeleteActivities();
+  const compareActivities = useCompareActivities();
   return [
+    {
+      icon: 'compare-horizontal',
+      label: t('analysis:compare.title'),
+      onPress: () => compareActivities([activityId]),
+    },
     {
       icon: 'pencil-outline',
       label: t('actions.edit'),

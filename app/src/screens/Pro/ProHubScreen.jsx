@@ -13,7 +13,7 @@ import { EquipmentCard } from '../Equipment/EquipmentCard.jsx';
 import { ProFeatureRow } from './ProFeatureRow.jsx';
 import { ReadOnlyNotice } from './ReadOnlyNotice.jsx';
 
-const HUB_FEATURES = ['Equipment'];
+const HUB_FEATURES = ['Equipment', 'History', 'Performance'];
 
 function PlanBanner() {
   const { t } = useTranslation('subscription');

@@ -1,6 +1,6 @@
 import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
 
-const ZONE_COLUMNS = ['zone1S', 'zone2S', 'zone3S', 'zone4S', 'zone5S'];
+export const ZONE_COLUMNS = ['zone1S', 'zone2S', 'zone3S', 'zone4S', 'zone5S'];
 
 export async function readBests(database, activityId) {
   // Longer distances take longer and longer durations have less power, so this is size order.

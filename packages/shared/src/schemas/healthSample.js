@@ -8,7 +8,7 @@ export const HEALTH_SAMPLE_RANGES = {
   sleepH: { min: 0.01, max: 24 },
 };
 
-const HEALTH_SAMPLE_TYPES = Object.keys(HEALTH_SAMPLE_RANGES);
+export const HEALTH_SAMPLE_TYPES = Object.keys(HEALTH_SAMPLE_RANGES);
 const typeSchema = z.enum(HEALTH_SAMPLE_TYPES);
 
 export const healthSampleSchema = z.object({

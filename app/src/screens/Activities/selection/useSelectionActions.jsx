@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCompareActivities } from '../../Compare/useCompareActivities.js';
 import { AssignEquipmentSheet } from '../../Equipment/linking/AssignEquipmentSheet.jsx';
 import { DeleteSelectionDialog } from './DeleteSelectionDialog.jsx';
 import { SportSheet } from './SportSheet.jsx';
@@ -7,6 +8,7 @@ import { TagSheet } from './TagSheet.jsx';
 
 // A `Dialog` takes `{isVisible, activityIds, onClose, onDone}`.
 const ACTIONS = [
+  { name: 'compare', icon: 'compare-horizontal' },
   { name: 'tags', icon: 'tag-outline', Dialog: TagSheet },
   { name: 'sport', icon: 'run', Dialog: SportSheet },
   { name: 'equipment', icon: 'shoe-sneaker', Dialog: AssignEquipmentSheet },
@@ -17,17 +19,21 @@ const ACTIONS = [
 export function useSelectionActions({ activityIds, stopSelecting }) {
   const { t } = useTranslation('list');
   const [openAction, setOpenAction] = useState(null);
+  const compareActivities = useCompareActivities();
   const closeDialog = () => setOpenAction(null);
   const finishAction = () => {
     closeDialog();
     stopSelecting();
+  };
+  const compareSelection = async () => {
+    if (await compareActivities(activityIds)) stopSelecting();
   };
   return {
     actions: ACTIONS.map(action => ({
       ...action,
       label: t(`selection.actions.${action.name}`),
       isDisabled: activityIds.length === 0,
-      onPress: () => setOpenAction(action),
+      onPress: action.name === 'compare' ? compareSelection : () => setOpenAction(action),
     })),
     dialog: openAction && (
       <openAction.Dialog

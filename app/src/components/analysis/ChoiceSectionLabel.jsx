@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '../OptionSheet.jsx';
+import { SectionLabel } from '../SectionLabel.jsx';
+
+/** A SectionLabel that names the chosen one of `options` and, if there are others, offers them. */
+export function ChoiceSectionLabel({ title, label, options, value, onChange }) {
+  const { t } = useTranslation('analysis');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const valueLabel = options.find(option => option.value === value)?.label;
+  if (options.length <= 1) return <SectionLabel title={title} caption={valueLabel} />;
+  return (
+    <>
+      <SectionLabel
+        title={title}
+        actionLabel={valueLabel}
+        actionAccessibilityLabel={t('choice', { label, value: valueLabel })}
+        onActionPress={() => setIsChoosing(true)}
+      />
+      <OptionSheet
+        isVisible={isChoosing}
+        title={label}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsChoosing(false)}
+      />
+    </>
+  );
+}

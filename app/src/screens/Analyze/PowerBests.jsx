@@ -1,0 +1,43 @@
+import { BEST_POWER_DURATIONS_S } from '@lapwing/shared/constants/training.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card.jsx';
+import { Metric } from '../../components/Metric.jsx';
+import { ProgressBar } from '../../components/ProgressBar.jsx';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { spacing } from '../../theme/tokens.js';
+
+function PowerTile({ bestKey, powerW, maxPowerW, onPress }) {
+  const { t } = useTranslation('detail');
+  const { colors } = useTheme();
+  const valueParts = useFormatter().formatQuantityParts('power', powerW);
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <Metric caption={t(`bestNames.${bestKey}`)} {...valueParts} />
+      <ProgressBar fraction={(powerW ?? 0) / maxPowerW} color={colors.metrics.power} height={4} />
+    </Card>
+  );
+}
+
+export function PowerBests({ bestsByKey, onOpen }) {
+  const maxPowerW = Math.max(...Object.values(bestsByKey).map(({ value }) => value));
+  return (
+    <View style={styles.tiles}>
+      {Object.keys(BEST_POWER_DURATIONS_S).map(key => (
+        <PowerTile
+          key={key}
+          bestKey={key}
+          powerW={bestsByKey[key]?.value}
+          maxPowerW={maxPowerW}
+          onPress={bestsByKey[key] && (() => onOpen(bestsByKey[key]))}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, gap: spacing.xs, padding: 10 },
+});

@@ -1,0 +1,69 @@
+import { MAX_SEARCH_LENGTH } from '@lapwing/shared/list/listQuery.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../components/BottomSheet.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { SearchInput } from '../../components/form/SearchInput.jsx';
+import { ListGroup, ListRow } from '../../components/ListRow.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { SportIcon } from '../../components/SportIcon.jsx';
+import { useGetCompareCandidatesQuery } from '../../data/analysis/analysisApi.js';
+import { describeValue } from '../ActivityDetail/activityValues.js';
+import { useValueFormat } from '../ActivityDetail/useValueFormat.js';
+import { useCompareActivities } from './useCompareActivities.js';
+
+const MAX_ROW_COUNT = 30;
+
+function CandidateRow({ row, onPress }) {
+  const format = useValueFormat(row.sport);
+  const field = row.distanceM > 0 ? 'distanceM' : 'durationS';
+  return (
+    <ListRow
+      leading={<SportIcon sport={row.sport} />}
+      title={row.title}
+      caption={format.formatter.formatDate(row.localStartMs, { utcOffsetS: 0 })}
+      value={describeValue(field, row[field], format).text}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Adds one of the latest activities, or one found by search, to the tray. */
+export function ActivityPickerSheet({ trayIds, onClose }) {
+  const { t } = useTranslation('analysis');
+  const compareActivities = useCompareActivities();
+  const [search, setSearch] = useState('');
+  const query = useGetCompareCandidatesQuery({ filter: { search }, limit: MAX_ROW_COUNT });
+  const listCandidates = page => page.rows.filter(({ id }) => !trayIds.includes(id));
+
+  function addActivity(activityId) {
+    onClose();
+    compareActivities([activityId]);
+  }
+
+  return (
+    <BottomSheet isVisible title={t('compare.add')} onClose={onClose}>
+      <SearchInput
+        label={t('compare.search')}
+        value={search}
+        maxLength={MAX_SEARCH_LENGTH}
+        onChangeText={setSearch}
+      />
+      <QueryView
+        query={query}
+        isEmpty={page => listCandidates(page).length === 0}
+        empty={<Footnote isCentered message={t('compare.noMatches')} />}
+      >
+        {page => (
+          <ListGroup>
+            {listCandidates(page).map(row => (
+              <CandidateRow key={row.id} row={row} onPress={() => addActivity(row.id)} />
+            ))}
+            {page.hasMore && <Footnote isCentered message={t('compare.moreMatches')} />}
+          </ListGroup>
+        )}
+      </QueryView>
+    </BottomSheet>
+  );
+}

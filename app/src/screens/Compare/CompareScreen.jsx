@@ -1,0 +1,86 @@
+import {
+  chooseUnitSport,
+  MAX_COMPARED_COUNT,
+  MIN_COMPARED_COUNT,
+} from '@lapwing/shared/analysis/comparison.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { IconButton } from '../../components/IconButton.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { showToast } from '../../components/Toast.jsx';
+import { useListCompareEntriesQuery } from '../../data/analysis/analysisApi.js';
+import { selectTrayIds } from '../../data/analysis/analysisSlice.js';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { useValueFormat } from '../ActivityDetail/useValueFormat.js';
+import { ActivityPickerSheet } from './ActivityPickerSheet.jsx';
+import { CompareChartCard } from './CompareChartCard.jsx';
+import { CompareTable } from './CompareTable.jsx';
+import { CompareTray } from './CompareTray.jsx';
+
+const ENTRY_LETTERS = 'ABCD';
+
+function Comparison({ storedEntries, onAdd }) {
+  const { t } = useTranslation('analysis');
+  const { colors } = useTheme();
+  const format = useValueFormat(chooseUnitSport(storedEntries.map(entry => entry.activity.sport)));
+  const entries = useMemo(
+    () =>
+      storedEntries.map((entry, index) => ({
+        ...entry,
+        letter: ENTRY_LETTERS[index],
+        color: colors.series[index],
+      })),
+    [storedEntries, colors],
+  );
+  const trayKey = entries.map(({ activity }) => activity.id).join();
+  return (
+    <>
+      <CompareTray entries={entries} />
+      {entries.length >= MIN_COMPARED_COUNT ? (
+        <>
+          <CompareChartCard key={trayKey} entries={entries} format={format} />
+          <CompareTable entries={entries} format={format} />
+        </>
+      ) : (
+        <EmptyState
+          icon="compare-horizontal"
+          title={t(entries.length === 0 ? 'compare.emptyTitle' : 'compare.singleTitle')}
+          message={t('compare.emptyMessage')}
+        >
+          <Button label={t('compare.choose')} onPress={onAdd} />
+        </EmptyState>
+      )}
+    </>
+  );
+}
+
+export function CompareScreen() {
+  const { t } = useTranslation('analysis');
+  const trayIds = useSelector(selectTrayIds);
+  const query = useListCompareEntriesQuery(trayIds);
+  const [isPicking, setIsPicking] = useState(false);
+
+  function startPicking() {
+    if (query.data?.length === MAX_COMPARED_COUNT) showToast({ message: t('compare.trayFull') });
+    else setIsPicking(true);
+  }
+
+  const header = (
+    <NavigationBar title={t('compare.title')}>
+      <IconButton icon="plus" label={t('compare.add')} onPress={startPicking} />
+    </NavigationBar>
+  );
+  return (
+    <Screen header={header}>
+      <QueryView query={query}>
+        {entries => <Comparison storedEntries={entries} onAdd={startPicking} />}
+      </QueryView>
+      {isPicking && <ActivityPickerSheet trayIds={trayIds} onClose={() => setIsPicking(false)} />}
+    </Screen>
+  );
+}

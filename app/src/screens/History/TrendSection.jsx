@@ -1,0 +1,62 @@
+import { hasValues } from '@lapwing/shared/analysis/dateSeries.js';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateChart } from '../../components/analysis/DateChart.jsx';
+import { MissingDataCard } from '../../components/analysis/MissingData.jsx';
+import { useDateCursor } from '../../components/analysis/useDateCursor.js';
+import { Card } from '../../components/Card.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { describeTrend } from './describeTrend.js';
+
+// In the displayed unit. Keeps the noise of a steady value from filling the chart.
+const MIN_Y_SPAN = 4;
+
+function TrendCard({ name, dateSeries }) {
+  const { t } = useTranslation('analysis');
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const { days, cursorIndex, setCursorDay } = useDateCursor(dateSeries);
+  const { formatValue, ...chartProps } = useMemo(() => {
+    const trend = describeTrend(name, { t, colors, formatter });
+    const { color, barInterval, fromStored = value => value } = trend;
+    const y = dateSeries.values.map(value => (value === null ? null : fromStored(value)));
+    const formatTick = value => formatter.formatNumber(value);
+    return {
+      formatValue: trend.formatValue,
+      series: [{ key: name, color, x: days, y, barInterval }],
+      yAxes: [
+        { side: 'left', includesZero: Boolean(barInterval), minSpan: MIN_Y_SPAN, formatTick },
+      ],
+    };
+  }, [name, dateSeries, days, t, colors, formatter]);
+
+  const cursorValue = dateSeries.values[cursorIndex];
+  return (
+    <Card>
+      <DateChart
+        {...chartProps}
+        label={t(`history.${name}.title`)}
+        cursorX={days[cursorIndex]}
+        valueText={cursorValue === null ? null : formatValue(cursorValue)}
+        onCursorChange={setCursorDay}
+      />
+    </Card>
+  );
+}
+
+/** The chart of the weekly load or of one daily value, or what it needs. */
+export function TrendSection({ name, dateSeries }) {
+  const { t } = useTranslation('analysis');
+  return (
+    <>
+      <SectionLabel title={t(`history.${name}.title`)} />
+      {hasValues(dateSeries) ? (
+        <TrendCard key={dateSeries.startDate} name={name} dateSeries={dateSeries} />
+      ) : (
+        <MissingDataCard message={t(`history.${name}.empty`)} />
+      )}
+    </>
+  );
+}
