@@ -29,13 +29,17 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
   const deleteActivities = useDeleteActivities();
   const { query, rows } = rowWindow;
 
-  /** The row `offset` rows from `origin`. Without an origin, 1 is the first row and -1 the last. */
-  async function findRow(origin, offset) {
+  /**
+   * Calls `onRow` with the row `offset` rows from `origin`; without an origin, 1 is the first row and
+   * -1 the last. For a loaded row the call is synchronous, so the next key finds the cursor moved.
+   */
+  function findRow(origin, offset, onRow) {
     const index = rows.findIndex(row => row.id === origin?.id);
-    if (index >= 0 && rows[index + offset]) return rows[index + offset];
-    const request = { cursor: origin, isBackward: offset < 0, limit: Math.abs(offset) };
-    const page = await list.getPage({ ...query, ...request });
-    return page.rows.at(offset < 0 ? 0 : -1) ?? cursor.row;
+    if (index >= 0 && rows[index + offset]) return onRow(rows[index + offset]);
+    const isBackward = offset < 0;
+    return list
+      .getPage({ ...query, cursor: origin, isBackward, limit: Math.abs(offset) })
+      .then(page => onRow(page.rows.at(isBackward ? 0 : -1) ?? cursor.row), showErrorToast);
   }
 
   const moves = {
@@ -74,7 +78,7 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
     if (move || runAction) event.preventDefault();
     if (move) {
       commands.focusTable();
-      findRow(...move).then(event.shiftKey ? cursor.extendTo : cursor.moveTo, showErrorToast);
+      findRow(...move, event.shiftKey ? cursor.extendTo : cursor.moveTo);
     }
     // A held Delete key must not delete one row after another.
     if (!event.repeat) runAction?.();
