@@ -118,6 +118,16 @@ describe('merging by id', () => {
     });
   });
 
+  it('does not let an automatic change undo a deletion made on a slow clock', async () => {
+    const { id, ...devices } = await createDevicesWithActivity();
+    devices.desktop.clock.advanceTime(-MILLISECONDS_PER_DAY);
+    await devices.desktop.services.activities.deleteActivities([id]);
+    for (const tag of ['first', 'second']) {
+      await saveActivity(devices.phone.services, buildTrackDraft({ sourceId: tag, tags: [tag] }));
+    }
+    expect((await expectConvergence(devices)).activities).toEqual([]);
+  });
+
   it('removes a link that was made while the other device deleted the item', async () => {
     const { id, ...devices } = await createDevicesWithActivity();
     const shoe = await devices.phone.services.equipment.createEquipment({
