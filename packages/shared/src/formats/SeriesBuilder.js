@@ -3,7 +3,7 @@ import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { assertPointCount } from './fileLimits.js';
 
 const INITIAL_CAPACITY = 1024;
-const CAPACITY_MARGIN = 1.1;
+const CAPACITY_MARGIN = 1.05;
 const MAX_CUSTOM_SERIES_COUNT = MAX_SERIES_COUNT - Object.keys(SERIES_DEFINITIONS).length;
 
 export function hasValues(values = []) {

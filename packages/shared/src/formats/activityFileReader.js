@@ -1,6 +1,6 @@
-import CRC32 from 'crc-32';
 import { LapwingError } from '../LapwingError.js';
 import { concatBytes } from './concatBytes.js';
+import { createContentHasher } from './createContentHasher.js';
 import { assertFileSize } from './fileLimits.js';
 import { isFitHeader } from './fit/fitDecoder.js';
 import { createFitReader } from './fit/fitReader.js';
@@ -34,7 +34,7 @@ function assertHasDrafts({ drafts, isTruncated }) {
 function createDetectingReader(gzipDepth) {
   let head = new Uint8Array(0);
   let byteCount = 0;
-  let checksum = 0;
+  const hasher = createContentHasher();
   let reader = null;
 
   function startReader() {
@@ -45,7 +45,7 @@ function createDetectingReader(gzipDepth) {
   return {
     write(bytes) {
       assertFileSize((byteCount += bytes.length));
-      checksum = CRC32.buf(bytes, checksum);
+      hasher.addBytes(bytes);
       if (reader) return reader.write(bytes);
       head = concatBytes(head, bytes);
       if (head.length >= HEAD_BYTE_COUNT) startReader();
@@ -55,15 +55,14 @@ function createDetectingReader(gzipDepth) {
       if (!reader) startReader();
       const result = reader.end();
       assertHasDrafts(result);
-      // CRC-32 is three times as fast as any wider hash without a JIT. With the size and the start
-      // time beside it, only two files of one length that start in one millisecond could collide.
+      // 32 bits suffice, since only files of one length that start at one time could collide.
       result.drafts.forEach((draft, index) => {
-        draft.sourceId ??= ['file', checksum >>> 0, byteCount, draft.startTimeMs, index].join(':');
+        draft.sourceId ??= ['file', hasher.getHash(), byteCount, draft.startTimeMs, index].join(
+          ':',
+        );
       });
       return result;
     },
-
-    getChecksum: () => checksum,
   };
 }
 

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { Gunzip } from 'fflate';
 import { LapwingError } from '../LapwingError.js';
 import { concatBytes } from './concatBytes.js';
@@ -11,10 +12,11 @@ const TRAILER_SIZE = 8;
 
 export const isGzip = bytes => bytes[0] === 0x1f && bytes[1] === 0x8b;
 
-/** Decompresses a gzip stream into `contentReader`, which also provides `getChecksum()`. */
+/** Decompresses a gzip stream into `contentReader`. */
 export function createGzipReader(contentReader) {
   let inputByteCount = 0;
   let outputByteCount = 0;
+  let contentChecksum = 0;
   let streamError = null;
   let lastBytes = new Uint8Array(0);
   let memberCount = 1;
@@ -32,6 +34,7 @@ export function createGzipReader(contentReader) {
     lastBytes = concatBytes(lastBytes, slice.subarray(-TRAILER_SIZE)).subarray(-TRAILER_SIZE);
     for (const bytes of outputChunks.splice(0)) {
       assertExpansion(inputByteCount, (outputByteCount += bytes.length));
+      contentChecksum = CRC32.buf(bytes, contentChecksum);
       contentReader.write(bytes);
     }
   }
@@ -42,7 +45,7 @@ export function createGzipReader(contentReader) {
     if (streamError) return outputByteCount === 0;
     const checksum =
       lastBytes[0] | (lastBytes[1] << 8) | (lastBytes[2] << 16) | (lastBytes[3] << 24);
-    return memberCount === 1 && checksum !== contentReader.getChecksum();
+    return memberCount === 1 && checksum !== contentChecksum;
   }
 
   return {
