@@ -17,7 +17,7 @@ const SOURCE_ICONS = { files: 'file-outline', archives: 'folder-zip-outline' };
 
 export function ImportStart({ error, lastResult, onFilesPicked, onLastResultPress }) {
   const { t } = useTranslation('import');
-  const { filePicker } = usePlatformAdapters();
+  const { filePicker, incomingFiles } = usePlatformAdapters();
   // The phone copies the chosen files before it returns them, which takes a while for an archive.
   const [isPicking, setIsPicking] = useState(false);
 
@@ -42,7 +42,7 @@ export function ImportStart({ error, lastResult, onFilesPicked, onLastResultPres
       <EmptyState
         icon="file-import-outline"
         title={t('start.title')}
-        message={t('start.message')}
+        message={t(incomingFiles?.addDroppedFiles ? 'start.dropMessage' : 'start.message')}
       />
       {lastResult && (
         <ListCard>
