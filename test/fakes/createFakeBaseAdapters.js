@@ -1,3 +1,4 @@
+import { createUnavailableSegmentSource } from '@lapwing/shared/segments/segmentSource.js';
 import { createFakeAppStateMonitor } from './createFakeAppStateMonitor.js';
 import { createFakeClock } from './createFakeClock.js';
 import { createFakeFileSystem } from './createFakeFileSystem.js';
@@ -14,5 +15,6 @@ export function createFakeBaseAdapters() {
     networkMonitor: createFakeNetworkMonitor(),
     notificationService: createFakeNotificationService(),
     secureStore: createFakeSecureStore(),
+    segmentSource: createUnavailableSegmentSource(),
   };
 }

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { createUnavailableSegmentSource } from '@lapwing/shared/segments/segmentSource.js';
 import { createClock } from '../adapters/createClock.js';
 import { createFileSystem } from '../adapters/createFileSystem.js';
 import { createJsonStorage } from '../adapters/createJsonStorage.js';
@@ -32,6 +33,7 @@ export async function createAdapters({ dataDirectory, syncOptions, hasWindow, re
     notificationService,
     placeLookup: createPlaceLookup(),
     reportError,
+    segmentSource: createUnavailableSegmentSource(),
     syncTransport: createSyncTransport({ ...syncOptions, reportError }),
   };
 }

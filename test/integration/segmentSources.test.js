@@ -1,0 +1,23 @@
+import { createSegmentsAdapters } from '@lapwing/app/src/native/segments/index.js';
+import { createFakeSegmentSource } from '@lapwing/dev/features/segments/createFakeSegmentSource.js';
+import { describeContract } from '../contracts/describeContract.js';
+import {
+  connectedSegmentSourceContract,
+  unavailableSegmentSourceContract,
+} from '../contracts/segmentSourceContract.js';
+
+describeContract(
+  'the segmentSource of the phone',
+  unavailableSegmentSourceContract,
+  () => createSegmentsAdapters().coreAdapters,
+);
+
+describeContract('the fake segmentSource, unavailable', unavailableSegmentSourceContract, () => ({
+  segmentSource: createFakeSegmentSource({ isAvailable: false }),
+}));
+
+describeContract('the fake segmentSource, connected', connectedSegmentSourceContract, async () => {
+  const segmentSource = createFakeSegmentSource();
+  await segmentSource.connectAccount();
+  return { segmentSource, setReachable: isReachable => segmentSource.setState({ isReachable }) };
+});
