@@ -18,13 +18,20 @@ export function createDatabase(filePath) {
     return statementsBySql.get(sql);
   }
 
+  function queryRows(sql, params = []) {
+    const statement = prepareStatement(sql);
+    if (statement.reader) return statement.all(params);
+    statement.run(params);
+    return [];
+  }
+
   const runBatch = connection.transaction(statements => {
     for (const { sql, params = [] } of statements) prepareStatement(sql).run(params);
   });
 
   return {
     ...mapDatabaseErrors({
-      queryRows: async (sql, params = []) => prepareStatement(sql).all(params),
+      queryRows,
       executeBatch: async statements => runBatch.immediate(statements),
       copyToFile: destinationPath => connection.backup(destinationPath),
     }),

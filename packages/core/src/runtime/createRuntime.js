@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { ADVANCE_CHANGE_SEQ_STATEMENT } from '../db/versioning.js';
 import { readDeviceId } from '../repositories/localState.js';
+import { createDataDeletion } from './createDataDeletion.js';
 import { createEventBus } from './createEventBus.js';
 import { createJobQueue } from './createJobQueue.js';
 import { createLifecycle } from './createLifecycle.js';
@@ -23,6 +24,7 @@ export async function createRuntime(adapters) {
     events,
     lifecycle,
     reportError,
+    dataDeletion: createDataDeletion(),
     taskRunner: createTaskRunner({ events, lifecycle }),
     jobQueue: createJobQueue({ database, events, lifecycle, reportError }),
     undoRegistry: createUndoRegistry({ lifecycle, reportError }),

@@ -9,6 +9,8 @@ export function createTaskRunner({ events, lifecycle }) {
   /** `taskId` is chosen by the caller, so that it can follow and cancel the task while it waits. */
   async function runTask({ taskId = null, kind }, operation) {
     const task = { taskId, isCancelled: false };
+    let resolveFinished;
+    task.finished = new Promise(resolve => (resolveFinished = resolve));
     let progress = { completedCount: 0, totalCount: null };
     let lastEmitMs = -Infinity;
     const emitProgress = isFinished =>
@@ -29,6 +31,7 @@ export function createTaskRunner({ events, lifecycle }) {
     } finally {
       runningTasks.delete(task);
       emitProgress(true);
+      resolveFinished();
     }
   }
 
@@ -36,5 +39,11 @@ export function createTaskRunner({ events, lifecycle }) {
     for (const task of runningTasks) if (task.taskId === taskId) task.isCancelled = true;
   }
 
-  return { runTask, cancelTask, hasRunningTasks: () => runningTasks.size > 0 };
+  /** Resolves once every running task has ended. */
+  async function cancelAllTasks() {
+    for (const task of runningTasks) task.isCancelled = true;
+    await Promise.all([...runningTasks].map(task => task.finished));
+  }
+
+  return { runTask, cancelTask, cancelAllTasks, hasRunningTasks: () => runningTasks.size > 0 };
 }

@@ -7,9 +7,16 @@ const GRACE_PERIOD_MS = 2000;
 
 export function createUndoRegistry({ lifecycle, reportError }) {
   const entriesById = new Map();
-  lifecycle.onStop(() => entriesById.forEach(({ timer }) => clearTimeout(timer)));
+
+  function clearEntries() {
+    entriesById.forEach(({ timer }) => clearTimeout(timer));
+    entriesById.clear();
+  }
+  lifecycle.onStop(clearEntries);
 
   return {
+    clearEntries,
+
     /** Returns the `undoId` that runs `undo`. If it goes unused, `onExpire` runs instead. */
     registerUndo({ undo, onExpire }) {
       const undoId = createUuid();

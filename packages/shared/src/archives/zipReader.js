@@ -1,13 +1,8 @@
 // zip.js stays at 2.8.34: version 2.54 has a computed import(), which Metro cannot bundle.
-import {
-  ERR_ENCRYPTED,
-  ERR_UNSUPPORTED_COMPRESSION,
-  Reader,
-  Writer,
-  ZipReader,
-} from '@zip.js/zip.js';
+import { ERR_ENCRYPTED, ERR_UNSUPPORTED_COMPRESSION, Reader, ZipReader } from '@zip.js/zip.js';
 import { LapwingError } from '../LapwingError.js';
 import { assertCount, assertExpansion } from '../formats/fileLimits.js';
+import { CallbackWriter } from './CallbackWriter.js';
 
 const MAX_ENTRY_COUNT = 500_000;
 // zip.js reads an entry's header and data separately, and each read crosses to native code.
@@ -47,22 +42,6 @@ class BufferedFileReader extends Reader {
       window = this.window = { offset, bytes: await this.readChunk(offset, readLength) };
     }
     return window.bytes.slice(offset - window.offset, endOffset - window.offset);
-  }
-}
-
-class CallbackWriter extends Writer {
-  constructor(onChunk) {
-    super();
-    this.onChunk = onChunk;
-  }
-
-  async writeUint8Array(bytes) {
-    try {
-      await this.onChunk(bytes);
-    } catch (error) {
-      this.callbackError = error;
-      throw error;
-    }
   }
 }
 

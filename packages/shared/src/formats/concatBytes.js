@@ -1,8 +1,13 @@
-/** Returns `second` itself when `first` is empty. */
-export function concatBytes(first, second) {
-  if (first.length === 0) return second;
-  const bytes = new Uint8Array(first.length + second.length);
-  bytes.set(first);
-  bytes.set(second, first.length);
+export function joinBytes(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
   return bytes;
 }
+
+/** Returns `second` itself when `first` is empty. */
+export const concatBytes = (first, second) =>
+  first.length === 0 ? second : joinBytes([first, second]);

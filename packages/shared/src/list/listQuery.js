@@ -60,7 +60,7 @@ export const filterSchema = z
     error: 'must be "custom" when fromDate or toDate is set',
   });
 
-const sortSchema = z.strictObject({
+export const sortSchema = z.strictObject({
   field: z.enum(SORT_FIELDS).default('date'),
   direction: z.enum(['asc', 'desc']).default('desc'),
 });

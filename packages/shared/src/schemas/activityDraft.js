@@ -42,7 +42,7 @@ const totalsSchema = z.object({
 });
 
 /** What every source of activities produces. Only the first three fields are required. */
-const activityDraftSchema = z.object({
+export const activityDraftSchema = z.object({
   source: z.enum(ACTIVITY_SOURCES),
   sport: z.enum(SPORTS),
   startTimeMs: z.number().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS).transform(Math.round),

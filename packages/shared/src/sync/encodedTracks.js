@@ -10,6 +10,14 @@ export const countChunks = pointCount => Math.ceil(pointCount / CHUNK_POINT_COUN
 
 export const MAX_CHUNK_COUNT = countChunks(MAX_POINT_COUNT);
 
+const ESTIMATED_VALUE_LENGTH = 2;
+const ESTIMATED_LAP_LENGTH = 220;
+
+/** In characters of JSON, from the track's measurement. */
+export function estimateTrackLength({ pointCount, seriesNames, lapCount }) {
+  return pointCount * seriesNames.length * ESTIMATED_VALUE_LENGTH + lapCount * ESTIMATED_LAP_LENGTH;
+}
+
 export const encodedTracksSchema = z.array(
   z.strictObject({
     id: recordIdSchema,
@@ -18,8 +26,8 @@ export const encodedTracksSchema = z.array(
   }),
 );
 
-/** Returns `{series, laps}`. Throws `invalid_record` unless the track matches its `measurement`. */
-export function decodeTrack({ id, laps, chunks }, { pointCount, lapCount, seriesNames }) {
+/** Throws `invalid_record` unless the track matches its measurement. */
+export function assertTrackMatches({ id, laps, chunks }, { pointCount, lapCount, seriesNames }) {
   const isExpectedChunk = (chunk, chunkIndex) => {
     const remainingPointCount = pointCount - chunkIndex * CHUNK_POINT_COUNT;
     return isValidChunk(chunk, Math.min(remainingPointCount, CHUNK_POINT_COUNT), seriesNames);
@@ -31,8 +39,13 @@ export function decodeTrack({ id, laps, chunks }, { pointCount, lapCount, series
       `track ${id} does not hold pointCount ${pointCount} and lapCount ${lapCount}`,
     );
   }
+}
+
+/** Returns `{series, laps}` of a track that matches its `measurement`. */
+export function decodeTrack(track, measurement) {
+  assertTrackMatches(track, measurement);
   return {
-    series: normalizeSeries(decodeChunks(chunks)),
-    laps: laps.map((lap, index) => ({ ...lap, index })),
+    series: normalizeSeries(decodeChunks(track.chunks)),
+    laps: track.laps.map((lap, index) => ({ ...lap, index })),
   };
 }

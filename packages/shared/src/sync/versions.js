@@ -27,6 +27,8 @@ export function createAutomaticDeletionVersion({ updatedAtMs, updatedBy }) {
   return { updatedAtMs, updatedBy: updatedBy + AUTOMATIC_DELETION_SUFFIX };
 }
 
+export const isAutomaticDeletion = ({ updatedBy }) => updatedBy.endsWith(AUTOMATIC_DELETION_SUFFIX);
+
 /**
  * The one of `a` and `b` with the later version. Automatic changes on two devices can give equal
  * versions, so the values of `fields` break a tie, and every device selects the same one.

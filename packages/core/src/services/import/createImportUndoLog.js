@@ -2,8 +2,9 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { v4 as createUuid } from 'uuid';
 
 /** Remembers what the latest import changed, until the next import starts or the app closes. */
-export function createImportUndoLog({ activityStore }) {
+export function createImportUndoLog({ activityStore, dataDeletion }) {
   let latestBatch = null;
+  dataDeletion.afterDelete(() => (latestBatch = null));
 
   /** Pass the outcomes of `activityStore.saveDrafts` to the returned `addOutcomes`. */
   function startBatch() {

@@ -3,6 +3,7 @@ import { getEntryKind, readAccountExports } from '@lapwing/shared/archives/accou
 import { applySuuntoSport } from '@lapwing/shared/archives/exports/suuntoExport.js';
 import { applyListedFields, createListingMatcher } from '@lapwing/shared/archives/listings.js';
 import { visitZipEntries } from '@lapwing/shared/archives/zipReader.js';
+import { BACKUP_IMPORT_CODE, isManifestName } from '@lapwing/shared/export/backupFormat.js';
 import { assertCount, assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
 import { openFile } from './openFile.js';
 import { saveEquipment, saveReadings } from './saveExportData.js';
@@ -62,6 +63,9 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
   async function readExport(file, path) {
     const exportEntries = [];
     await visitZipEntries(file, async entry => {
+      if (isManifestName(entry.name)) {
+        throw new LapwingError(BACKUP_IMPORT_CODE, `entry ${entry.name} marks a backup`);
+      }
       const kind = getEntryKind(entry.name);
       if (kind === 'export') exportEntries.push(guardEntry(entry));
       if (kind === 'unrelated') run.counts.ignoredCount++;

@@ -105,6 +105,7 @@ export function createSensorManager(context, { onReading }) {
   }
 
   lifecycle.onStop(() => applyChange(stopScan));
+  context.dataDeletion.afterDelete(() => applyChange(stopScan));
 
   return {
     getValues: sensorValues.getValues,

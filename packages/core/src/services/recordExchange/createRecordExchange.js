@@ -1,5 +1,9 @@
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { decodeTrack, encodedTracksSchema } from '@lapwing/shared/sync/encodedTracks.js';
+import {
+  assertTrackMatches,
+  decodeTrack,
+  encodedTracksSchema,
+} from '@lapwing/shared/sync/encodedTracks.js';
 import {
   buildTableRecordSchema,
   portableActivitySchema,
@@ -45,24 +49,36 @@ export function createRecordExchange(context) {
     return recordsByTable;
   }
 
+  /** Throws `invalid_record` unless the batch is valid and the parsed `tracks` complete it. */
+  async function validateBatch(input, tracks) {
+    const { activities = [] } = await parseRecords(input);
+    for (const { measurement } of activities) {
+      const emptyTrack = { id: measurement.trackId, laps: [], chunks: [] };
+      assertTrackMatches(tracks.find(({ id }) => id === emptyTrack.id) ?? emptyTrack, measurement);
+    }
+  }
+
   /**
    * Merges a batch from readChanges by id. An invalid batch throws `invalid_record` and changes
    * nothing. An activity whose track this library lacks is merged when `addTracks` supplies it.
-   * With `isRestore`, a record also replaces a later deletion. `onCopied({tableName, id, changeSeq})`
-   * is called for each record that is stored exactly as given.
+   * With `isRestore`, a record also replaces a later deletion, and a tombstone deletes no activity.
+   * `liveIds` are activities that are not duplicates of each other, by default those of the batch.
+   * `onCopied({tableName, id, changeSeq})` is called for each record that is stored exactly as given.
+   * `writtenCounts` accumulates the number of changed live records by table name.
    */
-  async function startMerge(input, { isRestore = false, onCopied } = {}) {
+  async function startMerge(input, options = {}) {
+    const { isRestore = false, onCopied, writtenCounts = {} } = options;
     const { activities = [], ...tableRecords } = await parseRecords(input);
-    const liveIds = new Set(activities.filter(({ deleted }) => !deleted).map(({ id }) => id));
-    const writtenCounts = {};
+    const liveIds =
+      options.liveIds ?? new Set(activities.filter(({ deleted }) => !deleted).map(({ id }) => id));
 
     // Resolves the records that `mergeRecords` could not merge without their tracks.
     const applyMerge = mergeRecords =>
       runExclusive(async () => {
         const { writes, deferredRecords } = await mergeRecords();
         const changeSeq = onCopied && writes.length > 0 ? await readChangeSeq(database) : null;
-        for (const { tableName, id, isCopy } of writes) {
-          writtenCounts[tableName] = (writtenCounts[tableName] ?? 0) + 1;
+        for (const { tableName, id, deleted, isCopy } of writes) {
+          if (!deleted) writtenCounts[tableName] = (writtenCounts[tableName] ?? 0) + 1;
           if (isCopy) onCopied?.({ tableName, id, changeSeq });
         }
         return deferredRecords;
@@ -74,9 +90,6 @@ export function createRecordExchange(context) {
     let pendingActivities = await applyActivities(activities, new Map());
 
     return {
-      /** How many records have changed so far, by table name. */
-      writtenCounts,
-
       /** The measurements, each with its `trackId`, whose tracks are still needed. */
       listMissingTracks: () => pendingActivities.map(record => record.measurement),
 
@@ -96,5 +109,5 @@ export function createRecordExchange(context) {
     };
   }
 
-  return { ...createChangeFeed(context), startMerge };
+  return { ...createChangeFeed(context), validateBatch, startMerge };
 }

@@ -19,6 +19,7 @@ function isLostSinceBackup(stored, incoming) {
 
 function mergeWithStored({ createVersion }, stored, incoming, { isRestore }) {
   if (!stored) return { ...incoming };
+  if (isRestore && incoming.deleted) return stored;
   const isRestored = isRestore && isLostSinceBackup(stored, incoming);
   const version = isRestored ? createVersion(selectLatest(stored, incoming)) : {};
   return mergeActivityVersions(stored, { ...incoming, ...version });
@@ -65,6 +66,7 @@ export async function mergeActivities(context, incomingRecords, options) {
   const writes = entries.map(({ record }) => ({
     tableName: 'activities',
     id: record.id,
+    deleted: record.deleted,
     isCopy: isEqual(toPortableActivity(record), incomingById.get(record.id)),
   }));
   return { writes, deferredRecords };

@@ -27,10 +27,11 @@ export async function mergeTableRecords(context, recordsByTable, options) {
     const records = await planTableMerge(context, table, incomingRecords, options);
     statements.push(...table.buildWriteStatements(records));
     for (const record of records) {
-      writes.push({ tableName, id: record.id, isCopy: incomingRecords.includes(record) });
+      const { id, deleted } = record;
+      writes.push({ tableName, id, deleted, isCopy: incomingRecords.includes(record) });
       topics.add(table.topic);
       // A deletion, as of equipment, can remove links from activities.
-      if (record.deleted) topics.add('activities');
+      if (deleted) topics.add('activities');
     }
   }
   if (writes.length > 0) await context.commit(statements, { topics: [...topics] });

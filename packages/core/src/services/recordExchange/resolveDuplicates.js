@@ -5,6 +5,7 @@ import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplic
 import {
   createAutomaticDeletionVersion,
   createAutomaticVersion,
+  isAutomaticDeletion,
   pickVersion,
   selectLatest,
 } from '@lapwing/shared/sync/versions.js';
@@ -95,6 +96,11 @@ export async function resolveDuplicates(context, entriesById, { liveIds, isResto
         isDuplicate(arrival.record, record) &&
         isDuplicate(record, arrival.record),
     );
+    const { previousRecord } = arrival;
+    // A copy that has been combined with `liveCopy` before must not be combined with it again.
+    if (liveCopy && isRestore && previousRecord && isAutomaticDeletion(previousRecord)) {
+      return [{ record: previousRecord, previousRecord }];
+    }
     if (liveCopy) return buildCombinedEntries(merger, [arrival, liveCopy]);
     const deletedCopy = findDeletedCopy(
       arrival,

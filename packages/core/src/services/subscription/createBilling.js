@@ -49,6 +49,7 @@ export function createBilling(context) {
 
   const startRefresh = () => void refreshEntitlement().catch(reportError);
   lifecycle.onStart(startRefresh);
+  context.dataDeletion.afterDelete(refreshEntitlement);
   lifecycle.onStop(billingService.subscribe(startRefresh));
   lifecycle.onStop(appStateMonitor.subscribe(isForeground => isForeground && startRefresh()));
 

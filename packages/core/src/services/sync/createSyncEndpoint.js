@@ -1,13 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { countChunks } from '@lapwing/shared/sync/encodedTracks.js';
+import { countChunks, estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
 import { TARGET_BATCH_LENGTH } from '../recordExchange/createChangeFeed.js';
-
-const ESTIMATED_VALUE_LENGTH = 2;
-const ESTIMATED_LAP_LENGTH = 220;
-
-function estimateTrackLength({ pointCount, seriesNames, lapCount }) {
-  return pointCount * seriesNames.length * ESTIMATED_VALUE_LENGTH + lapCount * ESTIMATED_LAP_LENGTH;
-}
 
 /** Requests of about TARGET_BATCH_LENGTH each: several short tracks, or a part of a long one. */
 function planTrackRequests(measurements) {

@@ -26,6 +26,11 @@ export function createSyncServices(context) {
     for (const peer of (await store.readPeers()).filter(isRemoved)) await removePeer(peer);
   }
 
+  context.dataDeletion.beforeDelete(async () => {
+    await removePeers(() => true);
+    await setEnabled(false);
+  });
+
   return {
     sync: {
       ...methods,
@@ -39,12 +44,6 @@ export function createSyncServices(context) {
       getStatus: async () => ({ role, device, ...(await getStatus()) }),
 
       unpairDevice: peerId => removePeers(peer => peer.id === peerId),
-
-      /** Unpairs every device and turns sync off. Nothing is merged after this resolves. */
-      async resetSync() {
-        await removePeers(() => true);
-        await setEnabled(false);
-      },
     },
   };
 }

@@ -36,7 +36,7 @@ describe('pairing', () => {
     await services.sync.setEnabled(true);
     const restartedServices = await restartServices();
     expect(await findDesktops()).toMatchObject([{ name: 'Study' }]);
-    await restartedServices.sync.resetSync();
+    await restartedServices.backup.deleteAllData();
     expect(await findDesktops()).toEqual([]);
   });
 

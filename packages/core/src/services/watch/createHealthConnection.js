@@ -61,6 +61,11 @@ export function createHealthConnection(context, { checker, rangeImporter }) {
       : [],
   );
 
+  context.dataDeletion.beforeDelete(async () => {
+    if (await healthState.connection.read()) await saveConnection(null).catch(handleError);
+    await checker.waitUntilIdle();
+  });
+
   lifecycle.onStart(() => {
     const unsubscribeFromAppState = appStateMonitor.subscribe(
       isForeground => isForeground && handleForeground(),

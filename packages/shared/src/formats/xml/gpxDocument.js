@@ -3,6 +3,7 @@ import { MAX_LAP_COUNT } from '../../constants/limits.js';
 import { appendWithinLimit } from '../fileLimits.js';
 import { classifySportName } from '../sportNames.js';
 import { TrackCollector } from './TrackCollector.js';
+import { applyLapwingSummary, SUMMARY_ELEMENT_NAME } from './lapwingSummary.js';
 import { IGNORED_ELEMENT, defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber, parseText } from './xmlText.js';
 import { parseTime } from './xmlTime.js';
@@ -110,14 +111,18 @@ export function createGpxDocument() {
           trkpt,
         },
       }),
-      extensions: defineAncestor({ children: { lap: defineLapElement(laps) } }),
+      extensions: defineAncestor({
+        children: { lap: defineLapElement(laps), [SUMMARY_ELEMENT_NAME]: defineText('summary') },
+      }),
     },
   });
 
   function buildDrafts(isTruncated) {
     const finishedTrack = track.finishTrack();
     const { minTimeS, maxTimeS } = finishedTrack;
-    if (maxTimeS > minTimeS) return [buildDraft(finishedTrack, texts, laps)];
+    if (maxTimeS > minTimeS) {
+      return [applyLapwingSummary(buildDraft(finishedTrack, texts, laps), texts.summary)];
+    }
     if (track.completePointCount > 1) {
       throw new LapwingError('no_times', `${track.completePointCount} track points span no time`);
     }

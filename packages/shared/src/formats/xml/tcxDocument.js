@@ -2,6 +2,7 @@ import { LapwingError } from '../../LapwingError.js';
 import { MAX_LAP_COUNT } from '../../constants/limits.js';
 import { MAX_FILE_POINT_COUNT, appendWithinLimit, assertPointCount } from '../fileLimits.js';
 import { TrackCollector } from './TrackCollector.js';
+import { applyLapwingSummary, SUMMARY_ELEMENT_NAME } from './lapwingSummary.js';
 import { buildTcxDraft } from './tcxDrafts.js';
 import { defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber, parseText } from './xmlText.js';
@@ -82,7 +83,8 @@ export function createTcxDocument() {
   function finishActivity() {
     assertPointCount((filePointCount += track.completePointCount), MAX_FILE_POINT_COUNT);
     const draft = buildTcxDraft(activity, track.finishTrack());
-    if (draft) appendWithinLimit(drafts, draft, MAX_ACTIVITY_COUNT);
+    const { summary } = activity;
+    if (draft) appendWithinLimit(drafts, applyLapwingSummary(draft, summary), MAX_ACTIVITY_COUNT);
     else if (track.completePointCount > 0) errorCode = 'no_times';
     activity = null;
   }
@@ -102,6 +104,9 @@ export function createTcxDocument() {
           id: defineLeaf(text => (activity.id = parseTime(text))),
           notes: defineText('notes'),
           creator: defineElement({ children: { name: defineText('deviceName') } }),
+          extensions: defineElement({
+            children: { [SUMMARY_ELEMENT_NAME]: defineText('summary') },
+          }),
           training: defineAncestor({ children: { name: defineText('planName') } }),
         },
       }),

@@ -1,0 +1,94 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { getToday } from '@lapwing/shared/calc/localTime.js';
+import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
+import {
+  ACTIVITY_FILE_FORMATS,
+  buildActivityFileName,
+  toExportedActivity,
+} from '@lapwing/shared/export/activityFiles.js';
+import { EXPORT_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
+import { pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { z } from 'zod';
+import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
+import { createExportFileWriter } from './createExportFileWriter.js';
+import { runCancellableTask } from './runCancellableTask.js';
+import { writeActivityCsv } from './writeActivityCsv.js';
+import { writeBackup } from './writeBackup.js';
+
+const LAST_EXPORT_KEY = 'lastExportAtMs';
+
+const unitSystemSchema = z.enum(UNIT_SYSTEMS).default('metric');
+const backupRequestSchema = z.strictObject({
+  taskId: z.string().optional(),
+  hasActivityFiles: z.boolean().default(true),
+  unitSystem: unitSystemSchema,
+  deviceSettings: z.record(z.string(), z.json()).default({}),
+});
+const activityRequestSchema = z.strictObject({
+  activityId: z.string(),
+  format: z.enum(Object.keys(ACTIVITY_FILE_FORMATS)),
+});
+const listRequestSchema = pageRequestSchema
+  .pick({ filter: true, sort: true })
+  .extend({ unitSystem: unitSystemSchema });
+
+/** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes}`. */
+export function createExportMethods(context) {
+  const { activityStore, adapters, clock, database, taskRunner } = context;
+  // Apart, so that exporting one activity does not delete a backup that is waiting to be saved.
+  const writeBackupFile = createExportFileWriter(adapters.fileSystem);
+  const writeSingleFile = createExportFileWriter(adapters.fileSystem);
+
+  function writeTextFile(file, writeContent) {
+    const encoder = new TextEncoder();
+    const yieldIfDue = createTimeSlicer();
+    return writeSingleFile(file, writeBytes =>
+      writeContent(text => writeBytes(encoder.encode(text)).then(yieldIfDue)),
+    );
+  }
+
+  return {
+    /** Resolves null if it is cancelled. */
+    async exportBackup(input = {}) {
+      const request = parseInput(backupRequestSchema, input);
+      const file = {
+        fileName: `lapwing-backup-${getToday(clock)}.zip`,
+        mimeType: 'application/zip',
+      };
+      const identity = { taskId: request.taskId, kind: EXPORT_TASK_KIND };
+      return runCancellableTask(taskRunner, identity, task =>
+        writeBackupFile(file, writeBytes => writeBackup(context, { request, task }, writeBytes)),
+      );
+    },
+
+    async exportActivity(input) {
+      const { activityId, format } = parseInput(activityRequestSchema, input);
+      const record = await activityStore.readLiveRecord(activityId);
+      if (format === 'gpx' && !record.measurement.route) {
+        throw new LapwingError('gpx_needs_route', `activityId ${activityId} has no positions`);
+      }
+      const exported = toExportedActivity(record, await activityStore.readTrack(record));
+      const { mimeType, generateText } = ACTIVITY_FILE_FORMATS[format];
+      const fileName = buildActivityFileName(exported.activity, format);
+      return writeTextFile({ fileName, mimeType }, async writeText => {
+        for (const text of generateText(exported)) await writeText(text);
+      });
+    },
+
+    async exportList(input = {}) {
+      const request = parseInput(listRequestSchema, input);
+      const file = { fileName: `lapwing-activities-${getToday(clock)}.csv`, mimeType: 'text/csv' };
+      return writeTextFile(file, writeText => writeActivityCsv(context, request, writeText));
+    },
+
+    /** A backup counts only once it has left the temporary directory, which the caller knows. */
+    markBackupSaved: () =>
+      context.commit([buildLocalValueStatement(LAST_EXPORT_KEY, clock.getTimeMs())], {
+        topics: ['backup'],
+      }),
+
+    getLastExportTime: () => readLocalValue(database, LAST_EXPORT_KEY),
+  };
+}

@@ -1,0 +1,48 @@
+import { estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
+
+// In characters. A part is held in memory and restored in one transaction.
+const TARGET_TRACKS_LENGTH = 2 ** 19;
+
+function groupByTrackLength(activities) {
+  const groups = [];
+  let groupLength = Infinity;
+  for (const record of activities) {
+    const trackLength = estimateTrackLength(record.measurement);
+    if (groupLength + trackLength > TARGET_TRACKS_LENGTH) {
+      groups.push([]);
+      groupLength = 0;
+    }
+    groups.at(-1).push(record);
+    groupLength += trackLength;
+  }
+  return groups;
+}
+
+async function readActivityPart(recordExchange, activities) {
+  const trackIds = activities.flatMap(({ measurement }) => measurement.trackId ?? []);
+  const tracks = await recordExchange.readTracks(trackIds);
+  const foundIds = new Set([null, ...tracks.map(track => track.id)]);
+  // An activity whose track is gone has changed since it was read, so a later batch has it.
+  const isComplete = ({ measurement }) => foundIds.has(measurement.trackId);
+  return { records: { activities: activities.filter(isComplete) }, tracks };
+}
+
+/**
+ * Awaits `visitPart({records, tracks})` for each part of the library. Only activities keep their
+ * tombstones, which hold no text or location and stop automatic sources from adding them again.
+ */
+export async function visitLibraryParts(recordExchange, visitPart) {
+  let batch = { cursor: {} };
+  do {
+    batch = await recordExchange.readChanges(batch.cursor);
+    const { activities = [], ...tableRecords } = batch.recordsByTable;
+    for (const [tableName, records] of Object.entries(tableRecords)) {
+      const liveRecords = records.filter(({ deleted }) => !deleted);
+      await visitPart({ records: { [tableName]: liveRecords }, tracks: [] });
+    }
+    for (const group of groupByTrackLength(activities)) {
+      await visitPart(await readActivityPart(recordExchange, group));
+    }
+    // `remainingCount` would miss what has changed while the last batch was visited.
+  } while (Object.keys(batch.recordsByTable).length > 0);
+}

@@ -1,0 +1,61 @@
+// Lapwing's extension element holds, as JSON, what GPX and TCX have no element for.
+import { z } from 'zod';
+import { activityDraftSchema } from '../../schemas/activityDraft.js';
+
+export const SUMMARY_ELEMENT_NAME = 'lapwing';
+
+const SUMMARY_FIELD_NAMES = [
+  'sport',
+  'subSport',
+  'isIndoor',
+  'title',
+  'tags',
+  'rpe',
+  'place',
+  'startTimeMs',
+  'utcOffsetS',
+  'deviceName',
+  'weatherTempC',
+  'deviceTotals',
+  'pauses',
+];
+
+export const summarySchema = activityDraftSchema
+  .pick(Object.fromEntries(SUMMARY_FIELD_NAMES.map(name => [name, true])))
+  .extend({
+    laps: activityDraftSchema.shape.laps.nullable(),
+    pointCount: z.int(),
+    firstPointTimeMs: z.number().nullable(),
+  });
+
+// Times are written in tenths of a second.
+const TIME_TOLERANCE_MS = 100;
+
+function parseSummary(summaryText) {
+  try {
+    return summarySchema.parse(JSON.parse(summaryText));
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * Completes `draft` from the element's text. A summary that does not match the points is ignored:
+ * another app has cropped or shifted the track and kept the element.
+ */
+export function applyLapwingSummary(draft, summaryText) {
+  const summary = summaryText && parseSummary(summaryText);
+  if (!summary) return draft;
+  const { pointCount, firstPointTimeMs, laps, ...fields } = summary;
+  const { t: times = [] } = draft.series;
+  const firstTimeErrorMs = Math.abs(draft.startTimeMs + times[0] * 1000 - firstPointTimeMs);
+  if (pointCount !== times.length || firstTimeErrorMs > TIME_TOLERANCE_MS) return draft;
+  const shiftS = (draft.startTimeMs - fields.startTimeMs) / 1000;
+  return {
+    ...draft,
+    ...fields,
+    series: { ...draft.series, t: times.map(timeS => timeS + shiftS) },
+    laps:
+      laps ?? draft.laps.map(lap => ({ ...lap, startS: lap.startS > 0 ? lap.startS + shiftS : 0 })),
+  };
+}

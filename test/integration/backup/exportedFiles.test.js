@@ -1,0 +1,207 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import * as togeojson from '@tmcw/togeojson';
+import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
+import Papa from 'papaparse';
+import { describe, expect, it, vi } from 'vitest';
+import {
+  createBackupHarness,
+  createSampleHarness,
+  readZipTexts,
+} from '../../support/backup/createBackupHarness.js';
+import { SAMPLE_RUN } from '../../support/backup/seedSampleLibrary.js';
+import { buildDraft, buildTrackDraft, saveActivity } from '../../support/buildDraft.js';
+
+// These hold ids, or depend on the importing library or on the order of a file's elements.
+const LIBRARY_FIELD_NAMES = [
+  'id',
+  'trackId',
+  'source',
+  'sourceId',
+  'equipmentIds',
+  'updatedAt',
+  'trainingLoad',
+  'zoneTimes',
+  'bests',
+  'seriesNames',
+];
+
+const parseXml = text =>
+  new DOMParser({ onError: onWarningStopParsing }).parseFromString(text, 'text/xml');
+
+const exportText = async ({ services, readBytes }, activityId, format) =>
+  (await readBytes(await services.backup.exportActivity({ activityId, format }))).toString();
+
+async function exportRows({ services, readBytes }, request) {
+  const text = (await readBytes(await services.backup.exportList(request))).toString();
+  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+}
+
+async function importText(text) {
+  const harness = await createBackupHarness();
+  const [activity] = (await harness.importContents({ file: text })).activities;
+  return { activity, series: await harness.services.activities.getSeries(activity.id) };
+}
+
+describe.each(['gpx', 'tcx'])('an exported %s file', format => {
+  it('gives an independent reader the same points and times', async () => {
+    const harness = await createSampleHarness();
+    const { t, lat, lon, eleM, hr } = await harness.services.activities.getSeries(harness.runId);
+    const { features } = togeojson[format](
+      parseXml(await exportText(harness, harness.runId, format)),
+    );
+    const listValues = name =>
+      features.flatMap(({ properties }) => properties.coordinateProperties[name]);
+
+    expect(features.flatMap(({ geometry }) => geometry.coordinates)).toEqual(
+      t.map((_, index) => [lon[index], lat[index], eleM[index]]),
+    );
+    expect(listValues('times').map(Date.parse)).toEqual(
+      t.map(timeS => Date.parse(SAMPLE_RUN.startTime) + timeS * 1000),
+    );
+    expect(listValues('heart')).toEqual(hr);
+  });
+
+  it('starts a segment after a pause, and has the corrected start time and distance', async () => {
+    const harness = await createBackupHarness();
+    const pauses = [{ startS: 300.2, endS: 300.8 }];
+    const { id } = await saveActivity(harness.services, buildTrackDraft({ pauses }));
+    const changes = { startTimeMs: Date.UTC(2025, 1, 3, 4, 5), distanceM: 2000 };
+    await harness.services.activities.updateActivity(id, changes);
+    const text = await exportText(harness, id, format);
+    expect(text.match(/<(trkseg|Track)>/g)).toHaveLength(2);
+    expect(text).toContain('2025-02-03T04:15:00Z');
+    expect((await importText(text)).activity).toMatchObject({ ...changes, pauses });
+  });
+
+  it('keeps markup as text and drops the characters that XML forbids', async () => {
+    const harness = await createBackupHarness();
+    const notes = '</desc></Notes><a b="c">\u0008\uffff&lt;';
+    const { id } = await saveActivity(harness.services, buildTrackDraft({ notes }));
+    const document = parseXml(await exportText(harness, id, format));
+    const [element] = document.getElementsByTagName(format === 'gpx' ? 'desc' : 'Notes');
+    expect(element.textContent).toBe('</desc></Notes><a b="c">&lt;');
+  });
+});
+
+describe('importing an exported file', () => {
+  it.each([
+    ['gpx', 'runId'],
+    ['tcx', 'runId'],
+    ['tcx', 'trainerRideId'],
+    ['tcx', 'manualSwimId'],
+  ])('gives the same activity from %s for %s', async (format, idName) => {
+    const harness = await createSampleHarness();
+    const { activities } = harness.services;
+    const original = await activities.getActivity(harness[idName]);
+    const { activity, series } = await importText(await exportText(harness, original.id, format));
+
+    for (const name of LIBRARY_FIELD_NAMES) delete original[name];
+    expect(activity).toMatchObject(original);
+    expect(series).toEqual(await activities.getSeries(harness[idName]));
+  });
+
+  it('computes the totals of a track that another app has cropped', async () => {
+    const harness = await createSampleHarness();
+    const text = await exportText(harness, harness.runId, 'gpx');
+    const { activity } = await importText(text.replace(/(<trkpt.*\n){100}/, ''));
+    expect(activity).toMatchObject({ title: SAMPLE_RUN.title, sport: 'run', durationS: 1300 });
+    expect(activity.distanceM).toBeCloseTo(5220 - 1500, 0);
+  });
+});
+
+it('refuses GPX for an activity without a route', async () => {
+  const harness = await createSampleHarness();
+  await expect(exportText(harness, harness.trainerRideId, 'gpx')).rejects.toMatchObject({
+    code: 'gpx_needs_route',
+  });
+});
+
+describe('the CSV of the list', () => {
+  it("follows the filter and the sort, in the user's units", async () => {
+    const rows = await exportRows(await createSampleHarness(), {
+      filter: { sports: ['run', 'swim'] },
+      sort: { field: 'distanceM', direction: 'desc' },
+      unitSystem: 'imperial',
+    });
+    expect(rows).toMatchObject([
+      {
+        Date: '2026-06-01',
+        Time: '08:00:00',
+        Title: SAMPLE_RUN.title,
+        'Distance (mi)': '3.244',
+        'Duration (s)': '1825',
+        'Average speed (mph)': '6.71',
+        'Ascent (ft)': '157.5',
+        'Average cadence (/min)': '170',
+        Tags: 'club; tempo',
+        Equipment: 'Harbour shoes',
+        Notes: SAMPLE_RUN.notes,
+      },
+      { Sport: 'swim', Place: 'Lido', 'Distance (mi)': '0.932', 'Temperature (°F)': '' },
+    ]);
+  });
+
+  it('keeps formulas as text and negative numbers as numbers', async () => {
+    const harness = await createBackupHarness();
+    const texts = { title: '=1+1', notes: '@SUM(A1)\nmore', place: '+A1', tags: ['-2+3'] };
+    await saveActivity(harness.services, buildDraft({ ...texts, weatherTempC: -5 }));
+    expect(await exportRows(harness)).toMatchObject([
+      {
+        Title: "'=1+1",
+        Notes: "'@SUM(A1)\nmore",
+        Place: "'+A1",
+        Tags: "'-2+3",
+        'Temperature (°C)': '-5',
+      },
+    ]);
+  });
+});
+
+describe('the export of all data', () => {
+  it('has a row and a safe, unique file name for each activity', async () => {
+    const { services, exportBytes } = await createBackupHarness();
+    const titles = ['../../a:b', '../../A:B', ...Array(203).fill('🏃'.repeat(100))];
+    await services.activities.saveDrafts(
+      titles.map((title, index) =>
+        buildDraft({
+          source: 'manual',
+          title,
+          durationS: 60,
+          startTimeMs: Date.UTC(2026, 5, 1, 0, 5 * index),
+        }),
+      ),
+    );
+    const texts = readZipTexts(await exportBytes());
+    const names = Object.keys(texts).filter(name => name.startsWith('activities/'));
+    expect(new Set(names.map(name => name.toLowerCase())).size).toBe(titles.length);
+    for (const name of names)
+      expect(name).toMatch(/^activities\/2026\/2026-06-01 [^/\\:]{9,46}\.tcx$/u);
+    expect(texts['activities.csv'].trim().split('\r\n')).toHaveLength(1 + titles.length);
+  });
+
+  it('holds neither the entitlement nor what was deleted', async () => {
+    const { services, exportBytes } = await createSampleHarness();
+    const item = { name: 'Deleted shoes', type: 'shoe', startDate: '2026-01-01' };
+    await services.equipment.deleteEquipment((await services.equipment.createEquipment(item)).id);
+    expect(Object.values(readZipTexts(await exportBytes())).join()).not.toMatch(
+      /Deleted (run|shoes)|expiresAt/,
+    );
+  });
+
+  it('leaves no file after Cancel or on a full disk', async () => {
+    const { services, fileSystem } = await createSampleHarness();
+    const createFile = vi.spyOn(fileSystem, 'createTemporaryFile');
+    const cancelledExport = services.backup.exportBackup({ taskId: 'export' });
+    await services.tasks.cancelTask('export');
+    expect(await cancelledExport).toBeNull();
+
+    vi.spyOn(fileSystem, 'appendChunk').mockRejectedValue(
+      new LapwingError('storage_full', 'ENOSPC'),
+    );
+    await expect(services.backup.exportBackup()).rejects.toMatchObject({ code: 'storage_full' });
+    expect(createFile).toHaveBeenCalledTimes(2);
+    for (const { value: path } of createFile.mock.settledResults) {
+      await expect(fileSystem.getFileSize(path)).rejects.toMatchObject({ code: 'file_not_found' });
+    }
+  });
+});

@@ -1,0 +1,46 @@
+// Every release must open the files of all earlier ones. dev/writeFormatFixtures.js makes them.
+import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
+import { SAMPLE_RUN, SAMPLE_SHOES } from '../../support/backup/seedSampleLibrary.js';
+import { createTemporaryDirectory, deleteDirectory } from '../../support/startTestHost.js';
+
+const FIXTURE_DIRECTORY = join(import.meta.dirname, '../../fixtures/formats');
+
+async function expectSampleLibrary({ activities, athlete, equipment, list, savedViews }) {
+  const { rows } = await list.getPage();
+  expect(rows).toMatchObject([
+    { sport: 'swim', distanceM: 1500, place: 'Lido' },
+    { sport: 'ride', isIndoor: true, avgHr: 130 },
+    { sport: 'run' },
+  ]);
+  expect(await activities.getActivity(rows[2].id)).toMatchObject(SAMPLE_RUN);
+  const { t, lat, eleM } = await activities.getSeries(rows[2].id);
+  expect([t[0], lat[0], t.at(-1), eleM.at(-1)]).toEqual([25, 51.45, 1825, 55]);
+  expect(await equipment.listEquipment()).toContainEqual(expect.objectContaining(SAMPLE_SHOES));
+  expect(await athlete.getProfile()).toMatchObject({ maxHr: 187, restHr: 48, ftpW: 255 });
+  expect(await savedViews.listViews()).toMatchObject([{ name: 'Harbour runs' }]);
+}
+
+describe.each(readdirSync(FIXTURE_DIRECTORY))('the files of release %s', release => {
+  const readFixture = fileName => readFileSync(join(FIXTURE_DIRECTORY, release, fileName));
+
+  it('include a database that opens', async () => {
+    const directory = await createTemporaryDirectory();
+    const databasePath = join(directory, 'lapwing.db');
+    writeFileSync(databasePath, gunzipSync(readFixture('lapwing.db.gz')));
+    const database = createDatabase(databasePath);
+    onTestFinished(() => deleteDirectory(directory));
+    onTestFinished(database.close);
+    await expectSampleLibrary((await createBackupHarness({ database })).services);
+  });
+
+  it('include a backup that restores', async () => {
+    const { services, restoreBytes } = await createBackupHarness();
+    await restoreBytes(readFixture('backup.zip'));
+    await expectSampleLibrary(services);
+  });
+});
