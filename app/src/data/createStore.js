@@ -1,6 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from './api.js';
+import { reduceDeviceSettings } from './backup/deviceSettings.js';
 import { PERSISTED_REDUCERS, TRANSIENT_REDUCERS } from './featureReducers.js';
 import { resetDeviceState } from './resetDeviceState.js';
 import { createInitialSettings } from './settings/settingsSlice.js';
@@ -27,7 +28,7 @@ export function createStore({ services, platformAdapters }) {
     combinedReducer(
       resetDeviceState.match(action)
         ? { ...preloadedState, api: state.api, tasks: state.tasks }
-        : state,
+        : reduceDeviceSettings(state, action),
       action,
     );
   const persistConfig = {

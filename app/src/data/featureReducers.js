@@ -1,5 +1,4 @@
 import { analysisReducers } from './analysis/reducers.js';
-import { backupReducers } from './backup/reducers.js';
 import { desktopReducers } from './desktop/reducers.js';
 import { detailReducers } from './detail/reducers.js';
 import { listReducers } from './list/reducers.js';
@@ -10,7 +9,6 @@ import { subscriptionReducers } from './subscription/reducers.js';
 
 const FEATURE_REDUCERS = [
   analysisReducers,
-  backupReducers,
   desktopReducers,
   detailReducers,
   listReducers,

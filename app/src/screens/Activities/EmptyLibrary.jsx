@@ -6,6 +6,7 @@ import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { SportIcon } from '../../components/SportIcon.jsx';
+import { TextButton } from '../../components/TextButton.jsx';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { useAddOptions } from './useAddOptions.js';
@@ -86,6 +87,7 @@ export function EmptyLibrary() {
           onPress={() => navigation.navigate(value)}
         />
       ))}
+      <TextButton label={t('backup:restore.row')} onPress={() => navigation.navigate('Restore')} />
       <Footnote isCentered icon="lock-outline" message={t('empty.privacy')} />
     </EmptyState>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
+import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
 import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
 import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
@@ -17,7 +18,11 @@ import { useActivityActions } from './useActivityActions.js';
 
 export function DetailContent({ activity, overview, isPane, onClose }) {
   const track = useTrackModel(activity, overview);
-  const actions = useActivityActions(activity, onClose);
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const actions = useActivityActions(activity, {
+    onExport: () => setIsExportOpen(true),
+    onDeleted: onClose,
+  });
   const [isScrolled, setIsScrolled] = useState(false);
   // The second map and the splits start out of view, so they wait for the first map or a scroll.
   const [isDeferring, setIsDeferring] = useState(track.hasMap);
@@ -57,6 +62,11 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
       {isScrolled && (
         <TitleBar title={activity.title} actions={actions} isPane={isPane} onClose={onClose} />
       )}
+      <ExportActivitySheet
+        activity={activity}
+        isVisible={isExportOpen}
+        onClose={() => setIsExportOpen(false)}
+      />
     </TrackContext>
   );
 }

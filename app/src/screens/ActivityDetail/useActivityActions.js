@@ -4,7 +4,7 @@ import { useDeleteActivities } from '../../components/undo/useDeleteActivities.j
 import { useCompareActivities } from '../Compare/useCompareActivities.js';
 
 /** `[{icon, label, onPress}]`, for the summary's buttons and the title bar's menu. */
-export function useActivityActions({ id: activityId }, onDeleted) {
+export function useActivityActions({ id: activityId }, { onExport, onDeleted }) {
   const { t } = useTranslation('detail');
   const navigation = useNavigation();
   const deleteActivities = useDeleteActivities();
@@ -20,6 +20,7 @@ export function useActivityActions({ id: activityId }, onDeleted) {
       label: t('actions.edit'),
       onPress: () => navigation.navigate('ActivityEdit', { activityId }),
     },
+    { icon: 'export-variant', label: t('backup:activity.action'), onPress: onExport },
     {
       icon: 'trash-can-outline',
       label: t('actions.delete'),

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
@@ -8,25 +7,17 @@ import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { formatCounts } from './importStatuses.js';
+import { useFilePicking } from './useFilePicking.js';
 
 const SOURCE_ICONS = { files: 'file-outline', archives: 'folder-zip-outline' };
 
 export function ImportStart({ error, lastResult, onFilesPicked, onLastResultPress }) {
   const { t } = useTranslation('import');
-  const { filePicker, incomingFiles } = usePlatformAdapters();
-  // The phone copies the chosen files before it returns them, which takes a while for an archive.
-  const [isPicking, setIsPicking] = useState(false);
-
-  async function pickFiles() {
-    setIsPicking(true);
-    const files = await filePicker.pickFiles({ allowMultiple: true }).catch(showErrorToast);
-    setIsPicking(false);
-    if (files?.length > 0) onFilesPicked(files);
-  }
+  const { incomingFiles } = usePlatformAdapters();
+  const { isPicking, pickFiles } = useFilePicking({ allowMultiple: true }, onFilesPicked);
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { DEFAULT_FILTER, RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js'
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { useListView } from '../../../data/list/listView.js';
+import { ExportListChip } from '../../Backup/ExportListChip.jsx';
 import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';
 import {
   CHOICE_FIELDS,
@@ -75,6 +76,7 @@ export function FilterChips({ isScrollable = true, onOpenPage, children }) {
           onPress={() => onOpenPage(page)}
         />
       ))}
+      <ExportListChip />
     </ChipRow>
   );
 }

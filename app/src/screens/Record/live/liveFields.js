@@ -27,6 +27,10 @@ export function useLiveFieldNames(sport) {
   const sensorKinds = usePairedSensorKinds();
   const bikeSensorNames = ['power', 'cadence'].filter(kind => sensorKinds.includes(kind));
   return (
-    fieldNamesBySport[sport] ?? ['distance', 'speed', ...(sport === 'ride' ? bikeSensorNames : [])]
+    fieldNamesBySport[sport]?.filter(name => Object.hasOwn(LIVE_FIELDS, name)) ?? [
+      'distance',
+      'speed',
+      ...(sport === 'ride' ? bikeSensorNames : []),
+    ]
   );
 }

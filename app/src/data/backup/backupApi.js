@@ -1,0 +1,28 @@
+import { api } from '../api.js';
+import { useGetListSummaryQuery } from '../list/listApi.js';
+
+export const {
+  useGetLastExportTimeQuery,
+  useDescribeBackupQuery,
+  useExportBackupMutation,
+  useExportFileMutation,
+  useMarkBackupSavedMutation,
+  useRestoreBackupMutation,
+  useDeleteAllDataMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    getLastExportTime: build.query({
+      query: () => ['backup.getLastExportTime'],
+      providesTags: ['backup'],
+    }),
+    describeBackup: build.query({ query: path => ['backup.describeBackup', { path }] }),
+    exportBackup: build.mutation({ query: request => ['backup.exportBackup', request] }),
+    exportFile: build.mutation({ query: ({ method, request }) => [`backup.${method}`, request] }),
+    markBackupSaved: build.mutation({ query: () => ['backup.markBackupSaved'] }),
+    restoreBackup: build.mutation({ query: request => ['backup.restoreBackup', request] }),
+    deleteAllData: build.mutation({ query: () => ['backup.deleteAllData'] }),
+  }),
+});
+
+/** The number of activities in the library; undefined while it loads. */
+export const useActivityCount = () => useGetListSummaryQuery({}).data?.totals.count;

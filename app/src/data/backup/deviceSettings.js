@@ -1,0 +1,59 @@
+import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
+import { SPORTS } from '@lapwing/shared/constants/sports.js';
+import { sortSchema } from '@lapwing/shared/list/listQuery.js';
+import { createAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { THEME_MODES } from '../settings/settingsSlice.js';
+
+const sportSchema = z.enum(SPORTS);
+const unitSystemSchema = z.enum(UNIT_SYSTEMS);
+const namesSchema = z.array(z.string());
+const defineFields = shape => z.object(shape).partial();
+const defineBySport = schema => z.partialRecord(sportSchema, schema);
+
+/** What a backup carries of each persisted slice. Invalid state would break the app at each start. */
+const DEVICE_SETTINGS_SCHEMAS = {
+  settings: defineFields({ unitSystem: unitSystemSchema, themeMode: z.enum(THEME_MODES) }),
+  recordSettings: defineFields({
+    sport: sportSchema,
+    isIndoorBySport: defineBySport(z.boolean()),
+    fieldNamesBySport: defineBySport(namesSchema),
+    hasAutoPause: z.boolean(),
+    hasSpokenSplits: z.boolean(),
+    autoLapUnitSystem: unitSystemSchema.nullable(),
+    keepsScreenOn: z.boolean(),
+  }),
+  chartChoices: defineBySport(
+    defineFields({
+      seriesNames: namesSchema,
+      xAxisName: z.enum(['time', 'distance']),
+      colorSeriesName: z.string(),
+    }),
+  ),
+  // Without the filter, which would hide activities that have just been restored.
+  listView: defineFields({ sort: sortSchema }),
+  analysis: defineFields({ trayIds: namesSchema, plannedLoad: z.number().nonnegative() }),
+  tableColumns: z.record(z.string(), z.boolean()),
+};
+
+/** The valid settings in `slices`, which is the store's state or a backup's `deviceSettings`. */
+export function pickDeviceSettings(slices) {
+  return Object.fromEntries(
+    Object.entries(DEVICE_SETTINGS_SCHEMAS).map(([name, schema]) => [
+      name,
+      schema.safeParse(slices[name]).data ?? {},
+    ]),
+  );
+}
+
+export const restoreDeviceSettings = createAction('device/restoreSettings');
+
+/** Applies `restoreDeviceSettings` to the store's whole state. */
+export function reduceDeviceSettings(state, action) {
+  if (!restoreDeviceSettings.match(action)) return state;
+  const slices = Object.entries(pickDeviceSettings(action.payload)).map(([name, settings]) => [
+    name,
+    { ...state[name], ...settings },
+  ]);
+  return { ...state, ...Object.fromEntries(slices) };
+}

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { showToast } from '../../components/Toast.jsx';
+import { useActivityCount } from '../../data/backup/backupApi.js';
+import { useDeleteAllData } from '../../data/backup/useDeleteAllData.js';
+import { useRecording } from '../../data/record/recordApi.js';
+import { getErrorText } from '../../i18n/getErrorText.js';
+import { useCountText } from '../../i18n/useCountText.js';
+import { useLastCopyText } from './useLastCopyText.js';
+
+export function DeleteDataScreen({ navigation }) {
+  const { t } = useTranslation('backup');
+  const getCountText = useCountText('backup');
+  const activityCount = useActivityCount();
+  const lastCopyText = useLastCopyText();
+  const isRecording = Boolean(useRecording());
+  const { deleteAllData, isDeleting, error } = useDeleteAllData();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const question =
+    activityCount > 0 ? getCountText('delete.question', activityCount) : t('delete.emptyQuestion');
+
+  async function confirmDeletion() {
+    const isDeleted = await deleteAllData();
+    setIsConfirming(false);
+    if (!isDeleted) return;
+    navigation.navigate('Activities');
+    showToast({ message: t('delete.done') });
+  }
+
+  return (
+    <Screen
+      header={<NavigationBar isModal title={t('delete.title')} />}
+      footer={
+        <>
+          <Button
+            label={t('delete.exportFirst')}
+            onPress={() => navigation.navigate('ExportData')}
+          />
+          <Button
+            variant="danger"
+            label={t('delete.title')}
+            isDisabled={isRecording}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      }
+    >
+      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      {isRecording && <Notice tone="warning" message={t('errors.delete_during_recording')} />}
+      <EmptyState
+        icon="trash-can-outline"
+        iconColor="dangerText"
+        title={t('delete.heading')}
+        message={t('delete.message')}
+      />
+      <ListCard>
+        <ListRow icon="history" title={lastCopyText} caption={t('delete.noAccount')} />
+        <ListRow
+          icon="shield-check-outline"
+          title={t('delete.kept')}
+          caption={t('delete.keptCaption')}
+        />
+      </ListCard>
+      <ConfirmDialog
+        isVisible={isConfirming || isDeleting}
+        isDestructive
+        title={question}
+        message={t('delete.warning')}
+        confirmLabel={t('actions.delete')}
+        isLoading={isDeleting}
+        onConfirm={confirmDeletion}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { EXPORT_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { Card } from '../../components/Card.jsx';
+import { Footnote } from '../../components/Footnote.jsx';
+import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { SwitchRow } from '../../components/SwitchRow.jsx';
+import { Text } from '../../components/Text.jsx';
+import { showErrorToast, showToast } from '../../components/Toast.jsx';
+import { useActivityCount } from '../../data/backup/backupApi.js';
+import { useBackupExport } from '../../data/backup/useBackupExport.js';
+import { useRecording } from '../../data/record/recordApi.js';
+import { useRunningTask } from '../../data/tasks.js';
+import { getErrorText } from '../../i18n/getErrorText.js';
+import { useCountText } from '../../i18n/useCountText.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { ImportHeading } from '../Import/ImportHeading.jsx';
+import { TaskProgress } from './TaskProgress.jsx';
+import { useLastCopyText } from './useLastCopyText.js';
+
+function ExportProgress({ header }) {
+  const { t } = useTranslation('backup');
+  const { formatNumber } = useFormatter();
+  const task = useRunningTask(EXPORT_TASK_KIND);
+  const caption = task?.totalCount
+    ? t('export.progress', {
+        completed: formatNumber(task.completedCount),
+        total: formatNumber(task.totalCount),
+      })
+    : t('starting');
+  return (
+    <TaskProgress
+      {...{ header, task, caption }}
+      icon="export-variant"
+      title={t('export.running')}
+    />
+  );
+}
+
+function LibraryCard() {
+  const { t } = useTranslation('backup');
+  const getCountText = useCountText('backup');
+  const activityCount = useActivityCount();
+  const title =
+    activityCount === undefined
+      ? t('states.loading')
+      : getCountText('activityCount', activityCount);
+  return (
+    <Card>
+      <ImportHeading icon="folder-zip-outline" title={title} caption={useLastCopyText()} />
+      <Text color="textSecondary">{t('export.message')}</Text>
+    </Card>
+  );
+}
+
+export function ExportDataScreen() {
+  const { t } = useTranslation('backup');
+  const { formatDate } = useFormatter();
+  const { isRunning, error, unsavedFile, finishedAtMs, exportBackup, saveFile } = useBackupExport();
+  const recording = useRecording();
+  const [hasActivityFiles, setHasActivityFiles] = useState(true);
+  const header = <NavigationBar isModal title={t('export.title')} />;
+  if (isRunning) return <ExportProgress header={header} />;
+
+  const announceOutcome = sharing =>
+    sharing.then(isShared => isShared && showToast({ message: t('export.saved') }), showErrorToast);
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          variant={unsavedFile ? 'tonal' : 'primary'}
+          label={t(unsavedFile ? 'export.restart' : 'export.start')}
+          onPress={() => announceOutcome(exportBackup({ hasActivityFiles }))}
+        />
+      }
+    >
+      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      {unsavedFile && (
+        <Notice
+          tone="warning"
+          message={t('export.unsaved', { time: formatDate(finishedAtMs, { style: 'dateTime' }) })}
+          actionLabel={t('actions.save')}
+          onActionPress={() => announceOutcome(saveFile(unsavedFile))}
+        />
+      )}
+      {recording && <Notice message={t('export.recording')} />}
+      <LibraryCard />
+      <SectionLabel title={t('export.contents')} />
+      <ListCard>
+        <ListRow
+          icon="backup-restore"
+          title={t('export.backup.title')}
+          caption={t('export.backup.caption')}
+        />
+        <ListRow icon="table" title={t('export.csv.title')} caption={t('export.csv.caption')} />
+        <SwitchRow
+          icon="map-marker-path"
+          title={t('export.files.title')}
+          caption={t('export.files.caption')}
+          value={hasActivityFiles}
+          onChange={setHasActivityFiles}
+        />
+      </ListCard>
+      <Footnote icon="lock-open-variant-outline" message={t('export.privacy')} />
+    </Screen>
+  );
+}

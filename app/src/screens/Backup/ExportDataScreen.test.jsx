@@ -1,0 +1,17 @@
+import { renderApp } from '@lapwing/test/support/renderApp.jsx';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+it('counts an export only once it is saved, and offers a dismissed one again', async () => {
+  const { shareSheet } = (await renderApp({ routeName: 'ExportData' })).platformAdapters;
+  jest.spyOn(shareSheet, 'shareFile').mockResolvedValueOnce({ isShared: false });
+  fireEvent.press(await screen.findByRole('button', { name: 'Export' }));
+  await screen.findByText(/is ready, but has not been saved/);
+  expect(screen.getByText('Not exported yet')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText(/^Last exported .*Oct.* 2026$/)).toBeOnTheScreen();
+  expect(screen.queryByText(/has not been saved/)).toBeNull();
+  expect(shareSheet.sharedFiles).toMatchObject([
+    { fileName: 'lapwing-backup-2026-10-06.zip', mimeType: 'application/zip' },
+  ]);
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Chip } from '../../components/Chip.jsx';
+import { useListView } from '../../data/list/listView.js';
+import { selectUnitSystem } from '../../data/settings/settingsSlice.js';
+import { useFileExport } from './useFileExport.js';
+
+/** Exports the list, as it is filtered and sorted, as CSV. */
+export function ExportListChip() {
+  const { t } = useTranslation('backup');
+  const { filter, sort } = useListView();
+  const unitSystem = useSelector(selectUnitSystem);
+  const { exportFile, isExporting } = useFileExport('exportList');
+  return (
+    <Chip
+      icon="export-variant"
+      label={t(isExporting ? 'list.exporting' : 'list.export')}
+      isDisabled={isExporting}
+      onPress={() => exportFile({ filter, sort, unitSystem })}
+    />
+  );
+}

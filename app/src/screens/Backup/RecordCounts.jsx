@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Metric, MetricRow } from '../../components/Metric.jsx';
+import { useFormatter } from '../../i18n/useFormatter.js';
+
+/** `countsByTable` holds a number of records for each table name. */
+export function RecordCounts({ countsByTable: { activities = 0, equipment = 0, ...otherCounts } }) {
+  const { t } = useTranslation('backup');
+  const { formatNumber } = useFormatter();
+  const other = Object.values(otherCounts).reduce((sum, count) => sum + count, 0);
+  return (
+    <MetricRow>
+      {Object.entries({ activities, equipment, other }).map(([name, count]) => (
+        <Metric
+          key={name}
+          testID={`backup-${name}`}
+          variant="title"
+          caption={t(`counts.${name}`)}
+          value={formatNumber(count)}
+        />
+      ))}
+    </MetricRow>
+  );
+}

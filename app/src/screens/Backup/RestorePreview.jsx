@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { Card } from '../../components/Card.jsx';
+import { ListCard } from '../../components/ListRow.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { SwitchRow } from '../../components/SwitchRow.jsx';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { ImportHeading } from '../Import/ImportHeading.jsx';
+import { RecordCounts } from './RecordCounts.jsx';
+
+export function RestorePreview({ header, backup: { createdAt, recordCounts }, onRestore }) {
+  const { t } = useTranslation('backup');
+  const { formatDate } = useFormatter();
+  const [restoresSettings, setRestoresSettings] = useState(true);
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={t('restore.start')} onPress={() => onRestore({ restoresSettings })} />}
+    >
+      <Card>
+        <ImportHeading
+          icon="folder-zip-outline"
+          title={t('restore.backup')}
+          caption={t('restore.createdAt', {
+            time: formatDate(Date.parse(createdAt), { style: 'dateTime' }),
+          })}
+        />
+        <RecordCounts countsByTable={recordCounts} />
+      </Card>
+      <ListCard>
+        <SwitchRow
+          icon="cog-outline"
+          title={t('restore.settings')}
+          caption={t('restore.settingsCaption')}
+          value={restoresSettings}
+          onChange={setRestoresSettings}
+        />
+      </ListCard>
+      <Notice message={t('restore.mergeRule')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.jsx';
+import { Card } from '../../components/Card.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { ImportHeading } from '../Import/ImportHeading.jsx';
+import { RecordCounts } from './RecordCounts.jsx';
+
+/** The key of the strings that describe `result`. */
+export function getOutcomeKey({ isCancelled, writtenCounts }) {
+  if (isCancelled) return 'restore.cancelled';
+  return Object.keys(writtenCounts).length > 0 ? 'restore.finished' : 'restore.unchanged';
+}
+
+export function RestoreResult({ header, result }) {
+  const { t } = useTranslation('backup');
+  const { navigate } = useNavigation();
+  const outcomeKey = getOutcomeKey(result);
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={t('restore.view')} onPress={() => navigate('Activities')} />}
+    >
+      <Card>
+        <ImportHeading
+          icon={result.isCancelled ? 'stop-circle-outline' : 'check-bold'}
+          iconColor={result.isCancelled ? 'warningText' : 'successText'}
+          title={t(`${outcomeKey}.title`)}
+          caption={t(`${outcomeKey}.caption`)}
+        />
+        <RecordCounts countsByTable={result.writtenCounts} />
+      </Card>
+    </Screen>
+  );
+}
