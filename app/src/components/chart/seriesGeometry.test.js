@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { downsampleSeries, findNearestIndex } from './seriesGeometry.js';
+import { buildBarPath, downsampleSeries, findNearestIndex } from './seriesGeometry.js';
 
 const createSeries = (y, breakIndexes) => ({ x: y.map((_, index) => index), y, breakIndexes });
 
@@ -28,4 +28,10 @@ describe('findNearestIndex', () => {
   ])('maps %d to index %d', (target, expectedIndex) => {
     expect(findNearestIndex([0, 10, 20, 40], target)).toBe(expectedIndex);
   });
+});
+
+it('buildBarPath draws each bar from its base, and none for a missing or empty value', () => {
+  const series = { x: [1, 2, 3], y: [5, null, 2], baseY: [2, 0, 2], barInterval: 1 };
+  const scales = { xScale: { toPx: x => 100 * x }, yScale: { toPx: y => 100 - 10 * y } };
+  expect(buildBarPath(series, scales)).toBe('M66 80V50H134V80Z');
 });

@@ -8,6 +8,10 @@ import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { spacing } from '../../theme/tokens.js';
 
+const KEYS = Object.keys(BEST_POWER_DURATIONS_S);
+// Tiles wrap in pairs, so that none is alone in its row.
+const KEY_PAIRS = [KEYS.slice(0, 2), KEYS.slice(2)];
+
 function PowerTile({ bestKey, powerW, maxPowerW, onPress }) {
   const { t } = useTranslation('detail');
   const { colors } = useTheme();
@@ -24,14 +28,18 @@ export function PowerBests({ bestsByKey, onOpen }) {
   const maxPowerW = Math.max(...Object.values(bestsByKey).map(({ value }) => value));
   return (
     <View style={styles.tiles}>
-      {Object.keys(BEST_POWER_DURATIONS_S).map(key => (
-        <PowerTile
-          key={key}
-          bestKey={key}
-          powerW={bestsByKey[key]?.value}
-          maxPowerW={maxPowerW}
-          onPress={bestsByKey[key] && (() => onOpen(bestsByKey[key]))}
-        />
+      {KEY_PAIRS.map(keys => (
+        <View key={keys[0]} style={styles.pair}>
+          {keys.map(key => (
+            <PowerTile
+              key={key}
+              bestKey={key}
+              powerW={bestsByKey[key]?.value}
+              maxPowerW={maxPowerW}
+              onPress={bestsByKey[key] && (() => onOpen(bestsByKey[key]))}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );
@@ -39,5 +47,6 @@ export function PowerBests({ bestsByKey, onOpen }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   tile: { flexGrow: 1, gap: spacing.xs, padding: 10 },
 });

@@ -1,6 +1,8 @@
 import { roundOrNull } from '@lapwing/shared/calc/rounding.js';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { DataTable } from '../../components/DataTable.jsx';
+import { spacing } from '../../theme/tokens.js';
 import { describeField } from '../ActivityDetail/activityValues.js';
 
 const COMPARED_FIELDS = [
@@ -14,6 +16,10 @@ const COMPARED_FIELDS = [
   'avgCadence',
   'trainingLoad',
 ];
+
+const LABEL_COLUMN_FLEX = 1.6;
+// Fits a time with hours. A table that needs more than the screen's width scrolls sideways.
+const MIN_COLUMN_WIDTH = 62;
 
 function buildRow(field, entries, format) {
   const { sport, formatter, t } = format;
@@ -41,8 +47,9 @@ function buildRow(field, entries, format) {
 /** The totals of `entries` side by side and, for exactly two, their difference. */
 export function CompareTable({ entries, format }) {
   const { t } = useTranslation('analysis');
+  const { fontScale } = useWindowDimensions();
   const columns = [
-    { key: 'label', title: t('compare.metric'), flex: entries.length > 3 ? 1.2 : 1.8 },
+    { key: 'label', title: t('compare.metric'), flex: LABEL_COLUMN_FLEX },
     ...entries.map(({ letter, color }) => ({
       key: letter,
       title: letter,
@@ -54,5 +61,26 @@ export function CompareTable({ entries, format }) {
   const rows = COMPARED_FIELDS.filter(field =>
     entries.some(({ activity }) => activity[field] > 0),
   ).map(field => buildRow(field, entries, format));
-  return <DataTable label={t('compare.table')} columns={columns} rows={rows} />;
+  const width = (LABEL_COLUMN_FLEX + columns.length - 1) * MIN_COLUMN_WIDTH * fontScale;
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <DataTable
+        label={t('compare.table')}
+        columns={columns}
+        rows={rows}
+        style={[styles.table, { width }]}
+      />
+    </ScrollView>
+  );
 }
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  content: { flexGrow: 1 },
+  table: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

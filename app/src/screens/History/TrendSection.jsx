@@ -12,6 +12,14 @@ import { describeTrend } from './describeTrend.js';
 
 // In the displayed unit. Keeps the noise of a steady value from filling the chart.
 const MIN_Y_SPAN = 4;
+const DOT_SIZE_PX = 4;
+
+/** A value between two gaps, such as a weekly weigh-in, has no line and needs a larger mark. */
+function buildIsolatedDots({ key, color, x, y }) {
+  const isIsolated = index => !Number.isFinite(y[index - 1]) && !Number.isFinite(y[index + 1]);
+  const dotY = y.map((value, index) => (isIsolated(index) ? value : null));
+  return { key: `${key}Dots`, color, x, y: dotY, lineWidth: DOT_SIZE_PX };
+}
 
 function TrendCard({ name, dateSeries }) {
   const { t } = useTranslation('analysis');
@@ -22,10 +30,11 @@ function TrendCard({ name, dateSeries }) {
     const trend = describeTrend(name, { t, colors, formatter });
     const { color, barInterval, fromStored = value => value } = trend;
     const y = dateSeries.values.map(value => (value === null ? null : fromStored(value)));
+    const series = { key: name, color, x: days, y, barInterval };
     const formatTick = value => formatter.formatNumber(value);
     return {
       formatValue: trend.formatValue,
-      series: [{ key: name, color, x: days, y, barInterval }],
+      series: barInterval ? [series] : [series, buildIsolatedDots(series)],
       yAxes: [
         { side: 'left', includesZero: Boolean(barInterval), minSpan: MIN_Y_SPAN, formatTick },
       ],

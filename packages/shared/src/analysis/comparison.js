@@ -3,6 +3,9 @@ import { getUnit } from '../calc/units.js';
 export const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 4;
 
+// A track's own length, converted to miles and back, can exceed it by a rounding error.
+const DISTANCE_TOLERANCE_M = 1e-6;
+
 export const COMPARED_SERIES_NAMES = ['speedMps', 'hr', 'eleM', 'powerW', 'cadence'];
 
 /**
@@ -27,10 +30,10 @@ export const getCommonDistanceM = tracks =>
 
 /** The elapsed time at which a track first reaches `distanceM`, or null if it ends before. */
 function interpolateTimeS({ t, distM }, distanceM) {
-  const index = distM.findIndex(value => value >= distanceM);
+  const index = distM.findIndex(value => value >= distanceM - DISTANCE_TOLERANCE_M);
   if (index <= 0) return t[index] ?? null;
   const fraction = (distanceM - distM[index - 1]) / (distM[index] - distM[index - 1]);
-  return t[index - 1] + fraction * (t[index] - t[index - 1]);
+  return t[index - 1] + Math.min(1, fraction) * (t[index] - t[index - 1]);
 }
 
 /**

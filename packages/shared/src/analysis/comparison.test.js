@@ -31,6 +31,7 @@ test.each([
   [400, { trackIndex: 1, leadS: 20 }],
   [500, { trackIndex: 1, leadS: 25 }],
   [1000, { trackIndex: 0, leadS: 50 }],
+  [1500 + 1e-9, { trackIndex: 0, leadS: expect.closeTo(25) }],
   [1501, null],
 ])('the lead at %d m is %o', (distanceM, expected) => {
   expect(computeLead([STEADY_TRACK, STOPPING_TRACK, SLOW_TRACK], distanceM)).toEqual(expected);
