@@ -91,9 +91,11 @@ function ShadedRange({ range: { startX, endX, label }, layout: { xScale, plot } 
   return (
     <G>
       <Rect x={left} width={right - left} height={plot.bottom} fill={colors.surfaceVariant} />
-      <Label x={right - LABEL_CENTER_OFFSET_PX} y={plot.top + LABEL_GAP_PX} textAnchor="end">
-        {label}
-      </Label>
+      {estimateLabelWidthPx(label) <= right - left && (
+        <Label x={(left + right) / 2} y={plot.top + LABEL_GAP_PX} textAnchor="middle">
+          {label}
+        </Label>
+      )}
     </G>
   );
 }

@@ -34,7 +34,7 @@ function TooltipRow({ items, ratio }) {
  * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
  *   without a `side` has no labels.
  * - `limitLines`: `[{y, color, label, axisIndex?}]`.
- * - `shadedRange`: `{startX, endX, label}`.
+ * - `shadedRange`: `{startX, endX, label}`. The label is left out where it does not fit.
  * - `onCursorChange(x)` makes the chart scrubbable. The cursor is drawn at `cursorX`; `cursorIndex`
  *   selects its point where several share one x.
  * - `tooltip`: the items of a ChartTooltip above the cursor. An empty array keeps its space.

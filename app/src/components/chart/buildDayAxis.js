@@ -1,7 +1,7 @@
 import { toDate } from '@lapwing/shared/analysis/dateSeries.js';
 import { listTicks } from './axisTicks.js';
 
-const MAX_TICK_COUNT = 5;
+const MAX_TICK_COUNT = 6;
 const DAYS_PER_YEAR = 365;
 
 /** An `xAxis` of days since 1970-01-01, labelled with dates at round intervals from `anchorDay`. */

@@ -48,5 +48,5 @@ export function PowerBests({ bestsByKey, onOpen }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
-  tile: { flexGrow: 1, gap: spacing.xs, padding: 10 },
+  tile: { flexGrow: 1, minWidth: 79, gap: spacing.xs, padding: 10 },
 });

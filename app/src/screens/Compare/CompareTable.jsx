@@ -80,7 +80,7 @@ export function CompareTable({ entries, format }) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
-  content: { flexGrow: 1 },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
   table: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

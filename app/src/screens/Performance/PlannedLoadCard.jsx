@@ -1,4 +1,4 @@
-import { listLoadPresets } from '@lapwing/shared/analysis/fitness.js';
+import { FORECAST_DAY_COUNT, listLoadPresets } from '@lapwing/shared/analysis/fitness.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -20,7 +20,7 @@ export function PlannedLoadCard({ load, maxLoad, fitness }) {
     <Card style={styles.card}>
       <ListRow
         title={t('performance.plannedLoad')}
-        caption={canEdit && t('performance.plannedLoadHint')}
+        caption={canEdit && t('performance.plannedLoadHint', { dayCount: FORECAST_DAY_COUNT })}
         trailing={
           <Text variant="headline" isTabular>
             {load}

@@ -1,9 +1,5 @@
 import { listSeriesDays } from '@lapwing/shared/analysis/dateSeries.js';
-import {
-  FATIGUE_DAY_COUNT,
-  FITNESS_DAY_COUNT,
-  FORECAST_DAY_COUNT,
-} from '@lapwing/shared/analysis/fitness.js';
+import { FATIGUE_DAY_COUNT, FITNESS_DAY_COUNT } from '@lapwing/shared/analysis/fitness.js';
 import { buildDayAxis } from '../../components/chart/buildDayAxis.js';
 
 /** The fields of a fitness state, in the order of the theme's series colours. */
@@ -44,13 +40,12 @@ export function buildFitnessChart({ history, forecast }, { t, colors, formatter 
   const dayAxis = buildDayAxis([days[0], days.at(-1)], formatter.formatDate, today);
   const formatDayTick = day => (day === today ? t('performance.today') : dayAxis.formatTick(day));
   const formatTick = value => formatter.formatNumber(value);
-  const forecastLabel = t('performance.forecast', { dayCount: FORECAST_DAY_COUNT });
   const chartProps = {
     // Fitness is drawn above the other lines.
     series: [...lines.reverse(), peakMarker],
     xAxis: { ...dayAxis, formatTick: formatDayTick },
     yAxes: [{ side: 'left', includesZero: true, minSpan: MIN_Y_SPAN, formatTick }],
-    shadedRange: { startX: today, endX: days.at(-1), label: forecastLabel },
+    shadedRange: { startX: today, endX: days.at(-1), label: t('performance.forecast') },
   };
   return { states, days, todayIndex, chartProps };
 }
