@@ -64,6 +64,7 @@ function copyFields(target, source, fields, convertValue = value => value) {
 
 export function toActivityRow(record) {
   const row = copyFields({}, record, RECORD_COLUMNS);
+  row.routeOutline = record.measurement.route?.outline;
   copyFields(row, record, FLAG_COLUMNS, Number);
   const activity = describeActivity(record);
   return Object.assign(copyFields(row, activity, SUMMARY_COLUMNS), buildListColumns(activity));
@@ -74,7 +75,6 @@ export function toDetailRow(record) {
   const { route } = measurement;
   const row = {
     activityId: record.id,
-    routeOutline: route?.outline,
     measuredStartTimeMs: measurement.startTimeMs,
     firstFixTimeMs: getFixTimeMs(measurement, 'firstFix'),
     trackId: measurement.trackId,

@@ -10,8 +10,7 @@ const ID_BEFORE_ALL_ROWS = { asc: '', desc: '\uffee' };
 
 export const ROW_COLUMNS_SQL = `id, source, sport, subSport, isIndoor, title, place, startTimeMs,
   utcOffsetS, localStartMs, localDate, distanceM, durationS, avgSpeedMps, ascentM, avgHr, avgPowerW,
-  trainingLoad,
-  (SELECT routeOutline FROM activity_details WHERE activityId = activities.id) AS routeOutline`;
+  trainingLoad, routeOutline`;
 
 export const toListRow = row => Object.assign(row, { isIndoor: Boolean(row.isIndoor) });
 

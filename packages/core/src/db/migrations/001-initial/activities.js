@@ -30,6 +30,7 @@ export const ACTIVITIES_SCHEMA = [
     tagKeys TEXT NOT NULL,
     titleKey TEXT NOT NULL,
     placeKey TEXT,
+    routeOutline TEXT,
     searchText TEXT NOT NULL
   )`,
   'CREATE INDEX activities_change ON activities (changeSeq, id)',
@@ -39,7 +40,6 @@ export const ACTIVITIES_SCHEMA = [
   // The rest of each record, apart from `activities` so that scans of that table stay short.
   `CREATE TABLE activity_details (
     activityId TEXT PRIMARY KEY NOT NULL,
-    routeOutline TEXT,
     measuredStartTimeMs INTEGER NOT NULL,
     firstFixTimeMs INTEGER,
     lat REAL,
