@@ -4,10 +4,13 @@ const LOCK_NAME = 'lapwing-database';
 const MAX_CACHED_STATEMENT_COUNT = 200;
 
 // The OPFS pool has no shared memory, so WAL requires the exclusive locking mode.
+// Each OPFS read or write is costly, hence large pages and a short log to replay after a reload.
 const PRAGMAS = `
+  PRAGMA page_size = 32768;
   PRAGMA foreign_keys = ON;
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
+  PRAGMA wal_autocheckpoint = 200;
   PRAGMA synchronous = NORMAL;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -65536;`;
