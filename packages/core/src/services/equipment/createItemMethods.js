@@ -13,11 +13,12 @@ import { v4 as createUuid } from 'uuid';
 import { requireActiveItem, requireRecord } from './catalogLookup.js';
 import { planCreation, planReinstatement, planReplacement, planUpdate } from './itemPlans.js';
 import { planMove, planMoveTimeChange, planRetirement } from './mountPlans.js';
+import { planDeletion } from './planDeletion.js';
 
 const typeSchema = itemFieldsSchema.pick({ type: true }).loose();
 
 /** The user's edits of items and mounts. Unless stated otherwise, each resolves `{undoId}`. */
-export function createItemMethods({ clock, equipmentStore }, reader) {
+export function createItemMethods({ database, clock, equipmentStore }, reader) {
   const { applyChange, applyUndoableChange } = equipmentStore;
 
   return {
@@ -46,7 +47,11 @@ export function createItemMethods({ clock, equipmentStore }, reader) {
     },
 
     /** Cannot be undone. */
-    deleteEquipment: equipmentId => equipmentStore.deleteItems([equipmentId]),
+    async deleteEquipment(equipmentId) {
+      await applyChange(catalog =>
+        planDeletion(database, catalog, [requireRecord(catalog.items, equipmentId).id]),
+      );
+    },
 
     /** For an item that is already retired, `timeMs` corrects the time. */
     retireEquipment: (equipmentId, timeMs) =>

@@ -130,6 +130,7 @@ it('deletes a bike, keeps its rides, and shelves its parts with their wear', asy
   const { equipment, addRide, readLinkedIds, bikeId, chainId, rideIds } = await createBikeFixture();
   await addRide('08-01', 5, [bikeId, chainId]);
   await equipment.deleteEquipment(bikeId);
+  await expectRejection(equipment.deleteEquipment(bikeId), 'equipment_not_found');
   expect(await readLinkedIds(rideIds[0])).toEqual([]);
   expect(await equipment.listEquipment()).toMatchObject([
     { id: chainId, bikeId: null, usedKm: 75, usedH: 4 },
