@@ -13,6 +13,7 @@ import { readChangeSeq } from '../../repositories/changeFeed.js';
 import { createChangeFeed, MAX_BATCH_RECORD_COUNT } from './createChangeFeed.js';
 import { mergeActivities } from './mergeActivities.js';
 import { mergeTableRecords } from './mergeTableRecords.js';
+import { createSeparationCheck } from './resolveDuplicates.js';
 
 const ERROR_CODE = 'invalid_record';
 
@@ -62,15 +63,16 @@ export function createRecordExchange(context) {
    * Merges a batch from readChanges by id. An invalid batch throws `invalid_record` and changes
    * nothing. An activity whose track this library lacks is merged when `addTracks` supplies it.
    * With `isRestore`, a record also replaces a later deletion, and a tombstone deletes no activity.
-   * `liveIds` are activities that are not duplicates of each other, by default those of the batch.
+   * `liveIds` are activities that are never combined with each other.
    * `onCopied({tableName, id, changeSeq})` is called for each record that is stored exactly as given.
    * `writtenCounts` accumulates the number of changed live records by table name.
    */
   async function startMerge(input, options = {}) {
-    const { isRestore = false, onCopied, writtenCounts = {} } = options;
+    const { isRestore = false, liveIds, onCopied, writtenCounts = {} } = options;
     const { activities = [], ...tableRecords } = await parseRecords(input);
-    const liveIds =
-      options.liveIds ?? new Set(activities.filter(({ deleted }) => !deleted).map(({ id }) => id));
+    const isKeptApart = liveIds
+      ? (_id, otherId) => liveIds.has(otherId)
+      : createSeparationCheck(activities);
 
     // Resolves the records that `mergeRecords` could not merge without their tracks.
     const applyMerge = mergeRecords =>
@@ -84,7 +86,7 @@ export function createRecordExchange(context) {
         return deferredRecords;
       });
     const applyActivities = (records, tracksById) =>
-      applyMerge(() => mergeActivities(context, records, { tracksById, liveIds, isRestore }));
+      applyMerge(() => mergeActivities(context, records, { tracksById, isKeptApart, isRestore }));
 
     await applyMerge(() => mergeTableRecords(context, tableRecords, { isRestore }));
     let pendingActivities = await applyActivities(activities, new Map());

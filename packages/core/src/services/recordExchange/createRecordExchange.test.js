@@ -201,6 +201,31 @@ describe('copies of one workout', () => {
     expect(await pairAndListActivities(devices)).toEqual([]);
   });
 
+  it('become one when a deletion is undone after the other copy has arrived', async () => {
+    const { ids, ...devices } = await saveOnBothDevices(buildTrackDraft({ sourceId: 'a' }));
+    const { undoId } = await devices.phone.services.activities.deleteActivities([ids[0]]);
+    await editLater(devices.desktop, 5000, ids[1], { title: 'Parkrun' });
+    expect(await pairAndListActivities(devices)).toMatchObject([{ id: ids[1] }]);
+
+    await devices.phone.services.undo.undoChange(undoId);
+    await editLater(devices.phone, 9000, ids[1], { notes: 'Windy' });
+    expect((await expectConvergence(devices)).activities).toMatchObject([
+      { editedTitle: 'Parkrun', notes: 'Windy' },
+    ]);
+  });
+
+  it('stay apart when a merge by the user is undone', async () => {
+    const { ids, ...devices } = await saveOnBothDevices(
+      buildTrackDraft({ sourceId: 'a' }),
+      buildTrackDraft({ sourceId: 'b', distanceM: 2000, getPoint: () => ({ hr: 150 }) }),
+    );
+    await pairDevices(devices.phone, devices.desktop);
+    const { undoId } = await devices.phone.services.attention.mergeActivities(...ids);
+    expect((await expectConvergence(devices)).activities).toHaveLength(1);
+    await devices.phone.services.undo.undoChange(undoId);
+    expect((await expectConvergence(devices)).activities).toHaveLength(2);
+  });
+
   it('stay apart if one was entered by hand', async () => {
     const devices = await saveOnBothDevices(
       buildDraft({ source: 'manual' }),

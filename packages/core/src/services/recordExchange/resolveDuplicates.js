@@ -19,6 +19,21 @@ const PROBE_BATCH_SIZE = 300;
 const isDuplicate = (record, other) =>
   Boolean(findDuplicate(record, selectCandidates(record, [other])));
 
+// The rule must hold both ways, because either copy could have been stored first.
+const areDuplicates = (record, other) => isDuplicate(record, other) && isDuplicate(other, record);
+
+/**
+ * Returns `isKeptApart(id, otherId)`: whether both are in `activities` and are not duplicates there.
+ * The stored versions can say otherwise until they are replaced, as after an undone merge.
+ */
+export function createSeparationCheck(activities) {
+  const liveById = new Map(
+    activities.filter(({ deleted }) => !deleted).map(record => [record.id, record]),
+  );
+  return (id, otherId) =>
+    liveById.has(otherId) && !areDuplicates(liveById.get(id), liveById.get(otherId));
+}
+
 async function readCandidates(database, records) {
   const probes = records.flatMap(({ measurement, sourceIds }) =>
     (sourceIds.length > 1 ? splitIntoBatches(sourceIds, 1) : [sourceIds]).map(ids => ({
@@ -70,9 +85,9 @@ function findDeletedCopy({ record, previousRecord }, candidates, deviceId) {
 
 /**
  * Amends the write entries in `entriesById`, so that an activity that arrives adds no second copy of
- * a workout and brings back no deleted one. `liveIds` are those that the sender keeps apart.
+ * a workout and brings back no deleted one.
  */
-export async function resolveDuplicates(context, entriesById, { liveIds, isRestore }) {
+export async function resolveDuplicates(context, entriesById, { isKeptApart, isRestore }) {
   const { database, deviceId, activityStore } = context;
   const merger = createRecordMerger(context, {
     readTrack: record => entriesById.get(record.id)?.track ?? activityStore.readTrack(record),
@@ -88,13 +103,12 @@ export async function resolveDuplicates(context, entriesById, { liveIds, isResto
     entriesById.get(stored.id) ?? { record: stored, previousRecord: stored };
 
   async function buildEntries(arrival) {
-    const candidates = storedCandidates.filter(({ id }) => !liveIds.has(id)).map(getEntry);
-    // The rule must hold both ways, because either copy could have been stored first.
+    const arrivalId = arrival.record.id;
+    const candidates = storedCandidates
+      .filter(({ id }) => id !== arrivalId && !isKeptApart(arrivalId, id))
+      .map(getEntry);
     const liveCopy = candidates.find(
-      ({ record }) =>
-        !record.deleted &&
-        isDuplicate(arrival.record, record) &&
-        isDuplicate(record, arrival.record),
+      ({ record }) => !record.deleted && areDuplicates(arrival.record, record),
     );
     const { previousRecord } = arrival;
     // A copy that has been combined with `liveCopy` before must not be combined with it again.
@@ -112,7 +126,10 @@ export async function resolveDuplicates(context, entriesById, { liveIds, isResto
     return [buildRemovalEntry(arrival, pickVersion(version))];
   }
 
-  for (const arrival of arrivals) {
+  for (const { record } of arrivals) {
+    // An earlier arrival may have been combined with this one.
+    const arrival = entriesById.get(record.id);
+    if (arrival.record.deleted) continue;
     for (const entry of await buildEntries(arrival)) entriesById.set(entry.record.id, entry);
   }
 }
