@@ -1,10 +1,9 @@
 import { addMonths } from '../calc/addMonths.js';
 import { roundOrNull } from '../calc/rounding.js';
-import { MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '../constants/time.js';
+import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '../constants/time.js';
 import { pickItemFields } from './equipmentSchemas.js';
 import { assessWear, compareUrgency } from './wear.js';
 
-const DAYS_PER_WEEK = 7;
 const RECENT_PERIOD_MS = 84 * MILLISECONDS_PER_DAY;
 const MIN_RECENT_DAY_COUNT = 14;
 const MIN_RECENT_ACTIVITY_COUNT = 3;

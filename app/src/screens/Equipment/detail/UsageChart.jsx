@@ -1,16 +1,13 @@
-import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listTicks } from '../../../components/chart/axisTicks.js';
+import { buildDayAxis } from '../../../components/chart/buildDayAxis.js';
 import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { getLeadingMeasure } from '../useWearText.js';
-
-const MAX_DATE_TICK_COUNT = 6;
-const DAYS_PER_YEAR = 365;
 
 const toDay = timeMs => timeMs / MILLISECONDS_PER_DAY;
 
@@ -22,20 +19,16 @@ function buildChartProps(item, { t, colors, formatter }) {
   const series = [{ key: 'used', color: colors.accentText, x, y, isFilled: true }];
   if (item.dueAtMs) {
     const dueDay = Math.max(toDay(item.dueAtMs), x.at(-1));
-    const dueAmount = y.at(-1) + (unit.fromStored(item[fields.weekly]) / 7) * (dueDay - x.at(-1));
+    const dueAmount =
+      y.at(-1) + (unit.fromStored(item[fields.weekly]) / DAYS_PER_WEEK) * (dueDay - x.at(-1));
     const line = { x: [x.at(-1), dueDay], y: [y.at(-1), dueAmount] };
     series.push({ key: 'forecast', color: colors.warning, isDashed: true, ...line });
   }
   const domain = [x[0], Math.max(series.at(-1).x.at(-1), x[0] + 1)];
-  const style = domain[1] - domain[0] > DAYS_PER_YEAR ? 'monthYear' : 'dayMonth';
   return {
     label: t('detail.usage', { unit: unit.label }),
     series,
-    xAxis: {
-      domain,
-      ticks: listTicks(domain, MAX_DATE_TICK_COUNT, 'day'),
-      formatTick: day => formatter.formatDate(day * MILLISECONDS_PER_DAY, { style, utcOffsetS: 0 }),
-    },
+    xAxis: buildDayAxis(domain, formatter.formatDate),
     yAxes: [
       {
         side: 'left',
