@@ -16,3 +16,7 @@ export const listCorpusEntries = () => (HAS_CORPUS ? readJson('manifest.json') :
 /** Pairs of files that hold the same activity. */
 export const listDuplicatePairs = () =>
   HAS_CORPUS ? readJson('groups.json').duplicates.map(({ files }) => files) : [];
+
+/** Pairs of files that hold different activities on one route. */
+export const listSharedRoutePairs = () =>
+  HAS_CORPUS ? readJson('groups.json').sharedRoutes.map(({ files }) => files) : [];

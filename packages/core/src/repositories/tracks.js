@@ -1,3 +1,4 @@
+import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
 
@@ -80,9 +81,10 @@ export function buildTrackInsertStatements({ trackId, activityId, series, overvi
     lapIndex: lap.index,
     ...Object.fromEntries(LAP_COLUMNS.map(name => [name, lap[name]])),
   }));
+  const trackRow = { id: trackId, activityId, isCurrent: 1, cellMask: buildCellMask(series) };
   const options = { onConflict: 'IGNORE' };
   return [
-    ...buildInsertStatements('tracks', [{ id: trackId, activityId, isCurrent: 1 }], options),
+    ...buildInsertStatements('tracks', [trackRow], options),
     ...chunkRows.flatMap(row => buildInsertStatements('track_chunks', [row], options)),
     ...buildInsertStatements('laps', lapRows, options),
   ];

@@ -4,8 +4,9 @@ export const TRACKS_SCHEMA = [
   `CREATE TABLE tracks (
     id TEXT PRIMARY KEY NOT NULL,
     activityId TEXT NOT NULL,
-    isCurrent INTEGER NOT NULL
-  ) WITHOUT ROWID`,
+    isCurrent INTEGER NOT NULL,
+    cellMask TEXT
+  )`,
   'CREATE INDEX tracks_activity ON tracks (activityId)',
   'CREATE INDEX tracks_superseded ON tracks (isCurrent) WHERE isCurrent = 0',
   `CREATE TABLE track_chunks (

@@ -1,0 +1,46 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { extractSegmentPoints } from '@lapwing/shared/segments/extractSegmentPoints.js';
+import { newSegmentSchema, segmentChangesSchema } from '@lapwing/shared/segments/segmentSchemas.js';
+import { v4 as createUuid } from 'uuid';
+import { readPositionTrack } from '../../repositories/segments/scans.js';
+import { segmentTable } from '../../repositories/segments/segmentTable.js';
+import { createSegmentRecord } from './createSegmentRecord.js';
+import { readLiveSegment } from './createSegmentQueries.js';
+
+// A tombstone keeps no location or text.
+const TOMBSTONE_FIELDS = { deleted: true, name: '', points: [] };
+
+export function createSegmentEditing(context) {
+  const { database, activityStore, runExclusive, commit, createVersion } = context;
+
+  const writeSegment = (segment, options) =>
+    commit(segmentTable.buildWriteStatements([segment], options), { topics: ['segments'] });
+
+  const changeSegment = (segmentId, changes, options) =>
+    runExclusive(async () => {
+      const segment = await readLiveSegment(database, segmentId);
+      await writeSegment({ ...segment, ...changes, ...createVersion(segment) }, options);
+    });
+
+  return {
+    /** Creates a segment from a time range of an activity. Its efforts are found in the background. */
+    async createSegment(input) {
+      const { activityId, name, ...range } = parseInput(newSegmentSchema, input);
+      const record = await activityStore.readLiveRecord(activityId);
+      if (!record.measurement.route) {
+        throw new LapwingError('segment_needs_route', `activityId ${activityId} has no positions`);
+      }
+      const points = extractSegmentPoints(await readPositionTrack(database, record), range);
+      const id = createUuid();
+      const segment = createSegmentRecord(context, { id, name, sport: record.sport, points });
+      await runExclusive(() => writeSegment(segment));
+      return readLiveSegment(database, id);
+    },
+
+    updateSegment: async (segmentId, changes) =>
+      changeSegment(segmentId, parseInput(segmentChangesSchema, changes), { needsFollowUp: false }),
+
+    deleteSegment: segmentId => changeSegment(segmentId, TOMBSTONE_FIELDS),
+  };
+}

@@ -1,0 +1,143 @@
+import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import {
+  addSegment,
+  createSegmentFixture,
+  readRanking as readDeviceRanking,
+} from '@lapwing/test/support/createSegmentFixture.js';
+import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
+import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
+import { buildPathDraft } from '@lapwing/test/support/segmentRoutes.js';
+import { createPairedDevices, syncPhone } from '@lapwing/test/support/sync/syncDevices.js';
+import { describe, expect, it } from 'vitest';
+
+describe('efforts', () => {
+  it('gives equal times one rank, and leaves other sports out', async () => {
+    const { services, addRun, readRanking } = await createSegmentFixture();
+    const slowId = await addRun({ title: 'B', day: 2, speedMps: 2.5 });
+    const tiedId = await addRun({ title: 'C', day: 3 });
+    await addRun({ title: 'D', day: 4, speedMps: 10, sport: 'ride' });
+    expect(await readRanking()).toEqual(['1 A 250', '1 C 250', '3 B 400']);
+    expect(await services.segments.listActivityEfforts(tiedId)).toMatchObject([{ rank: 1 }]);
+    expect(await services.segments.listActivityEfforts(slowId)).toMatchObject([
+      { name: 'Hill', startS: 160, elapsedS: 400, rank: 3, effortCount: 3, bestElapsedS: 250 },
+    ]);
+  });
+
+  it('follows a delete, its undo and the purge', async () => {
+    const { services, database, addRun, readRanking, restartServices, activityId } =
+      await createSegmentFixture();
+    const fastId = await addRun({ title: 'B', day: 2, speedMps: 5 });
+    const { undoId } = await services.activities.deleteActivities([fastId]);
+    expect(await readRanking()).toEqual(['1 A 250']);
+    expect(await services.segments.listActivityEfforts(activityId)).toMatchObject([
+      { rank: 1, effortCount: 1, bestElapsedS: 250 },
+    ]);
+
+    await services.undo.undoChange(undoId);
+    expect(await readRanking()).toEqual(['1 B 200', '2 A 250']);
+
+    await services.activities.deleteActivities([fastId]);
+    await restartServices();
+    await expect
+      .poll(() => database.queryRows('SELECT activityId FROM segment_efforts', []))
+      .toEqual([{ activityId }]);
+  });
+
+  it('follows a change of sport', async () => {
+    const { services, activityId, readRanking } = await createSegmentFixture();
+    await services.activities.updateActivity(activityId, { sport: 'walk' });
+    expect(await readRanking()).toEqual([]);
+    await services.activities.updateActivity(activityId, { sport: 'run' });
+    expect(await readRanking()).toEqual(['1 A 250']);
+  });
+
+  it('follows trims and their undo', async () => {
+    const { services, activityId, readRanking } = await createSegmentFixture();
+    await services.trim.trimActivity(activityId, { startS: 60, endS: 500 });
+    const { undoId } = await services.trim.trimActivity(activityId, { startS: 0, endS: 200 });
+    expect(await readRanking()).toEqual([]);
+    await services.undo.undoChange(undoId);
+    expect(await readRanking()).toEqual(['1 A 250']);
+    expect(await services.segments.listActivityEfforts(activityId)).toMatchObject([{ startS: 40 }]);
+  });
+
+  it('follows a merge and its undo', async () => {
+    const { services, activityId, addRun, readRanking } = await createSegmentFixture();
+    const path = [
+      [0, -600],
+      [0, 2000],
+    ];
+    const copyId = await addRun({ title: 'A', path, startTimeMs: Date.UTC(2026, 5, 1, 6, 57, 30) });
+    expect(await readRanking()).toHaveLength(2);
+    const { undoId } = await services.attention.mergeActivities(activityId, copyId);
+    expect(await readRanking()).toEqual(['1 A 250']);
+    await services.undo.undoChange(undoId);
+    expect(await readRanking()).toEqual(['1 A 250', '1 A 250']);
+  });
+
+  it('scans an activity whose route arrives later', async () => {
+    const { services, addRun, readRanking } = await createSegmentFixture();
+    const fields = { title: 'B', source: 'health', sourceId: 'workout' };
+    await saveActivity(
+      services,
+      buildDraft({ ...fields, startTime: '2026-06-02T07:00:00Z', durationS: 400, distanceM: 2000 }),
+    );
+    await addRun({ ...fields, day: 2, speedMps: 5 });
+    expect(await readRanking()).toEqual(['1 B 200', '2 A 250']);
+  });
+
+  it('follows segments and activities that arrive by sync', async () => {
+    const { phone, desktop } = await createPairedDevices();
+    await saveActivity(desktop.services, buildPathDraft({ title: 'B', day: 2, speedMps: 5 }));
+    const { segmentId, activityId, readRanking } = await addSegment(phone.services);
+    await syncPhone(phone);
+    expect(await readRanking()).toEqual(['1 B 200', '2 A 250']);
+    expect(await readDeviceRanking(desktop.services, segmentId)).toEqual(await readRanking());
+
+    await desktop.services.segments.deleteSegment(segmentId);
+    await syncPhone(phone);
+    expect(await phone.services.segments.listActivityEfforts(activityId)).toEqual([]);
+  });
+
+  it('reads no track that only surrounds the segment, and none after an edit of text', async () => {
+    const sqlTexts = [];
+    const database = observeDatabase(await createTestDatabase(), texts => sqlTexts.push(...texts));
+    const { services, activityId, segmentId, addRun, readRanking } = await createSegmentFixture({
+      database,
+    });
+    await addRun({
+      day: 2,
+      path: [
+        [-300, 0],
+        [-300, 2000],
+        [300, 2000],
+      ],
+    });
+    sqlTexts.length = 0;
+    await services.activities.updateActivity(activityId, { title: 'Z' });
+    await services.segments.updateSegment(segmentId, { name: 'Z' });
+    expect(await readRanking()).toEqual(['1 Z 250']);
+    expect(sqlTexts.filter(sql => sql.includes('track_chunks'))).toEqual([]);
+  });
+
+  it('reports progress and resumes after a restart', async () => {
+    const { services, database, segmentId, restartServices } = await createSegmentFixture();
+    const progressEvents = [];
+    services.subscribe(event => {
+      if (event.kind !== 'effortScan') return;
+      progressEvents.push(event);
+      services.close();
+    });
+    await services.activities.saveDrafts(
+      Array.from({ length: 60 }, (_, index) => buildPathDraft({ day: 2 + index, speedMps: 10 })),
+    );
+    await services.tasks.waitForJobs();
+    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 50, totalCount: 60 });
+    expect(await database.queryRows('SELECT * FROM segment_efforts', [])).toHaveLength(51);
+
+    const { tasks, segments } = await restartServices();
+    await tasks.waitForJobs();
+    const { effortCount, efforts } = await segments.getSegment(segmentId, { limit: 5 });
+    expect([effortCount, efforts.length]).toEqual([61, 5]);
+  });
+});

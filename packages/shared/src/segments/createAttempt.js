@@ -1,0 +1,85 @@
+import { measureDistanceM, measureEdgeDistanceM } from './plane.js';
+import { MAX_CHECKPOINT_SPACING_M } from './segmentGeometry.js';
+import { getMaxMissCount, MATCH_RADIUS_M } from './segmentRules.js';
+
+// Points closer than this to the previous one are skipped, so a stop counts as one point.
+const MIN_STEP_M = 5;
+
+// Without this limit, parts of several laps could add up to one effort.
+const MAX_LENGTH_RATIO = 1.5;
+
+// Of two overlapping efforts, the longer is preferred if a quarter of its extra distance follows
+// parts of the segment that the other one misses.
+const DISTANCE_PENALTY = 0.25;
+
+/** Adds `value` to `tails`, whose length is that of the longest increasing subsequence so far. */
+function extendSubsequence(tails, value) {
+  let low = 0;
+  let high = tails.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (tails[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  tails[low] = value;
+}
+
+/**
+ * Compares a track, fed edge by edge from `startPoint`, with a segment's `checkpoints`. Only those
+ * that are passed in order count as covered, which rules out the wrong direction round a loop.
+ */
+export function createAttempt(checkpoints, startPoint) {
+  const lengthM = checkpoints.length * MAX_CHECKPOINT_SPACING_M;
+  const coveredTails = [];
+  let lastPoint = startPoint;
+  let pointCount = 0;
+  let offRouteCount = 0;
+  let odometerPoint = startPoint;
+  let onRouteDistanceM = 0;
+
+  /** Returns whether the edge comes near any checkpoint. */
+  function coverCheckpoints(from, to) {
+    let isNear = false;
+    for (let index = 0; index < checkpoints.length; index++) {
+      const excessM = measureEdgeDistanceM(from, to, checkpoints[index]) - MATCH_RADIUS_M;
+      // By the triangle inequality, the checkpoints that are skipped are out of reach too.
+      if (excessM > 0) index += Math.floor(excessM / MAX_CHECKPOINT_SPACING_M);
+      else {
+        extendSubsequence(coveredTails, index);
+        isNear = true;
+      }
+    }
+    return isNear;
+  }
+
+  // Steps as long as the radius keep GPS drift out of the distance.
+  function advanceOdometer(point) {
+    const stepM = measureDistanceM(odometerPoint, point);
+    if (stepM < MATCH_RADIUS_M) return;
+    onRouteDistanceM += stepM;
+    odometerPoint = point;
+  }
+
+  return {
+    /** Follows `edge` up to `endPoint`, which is never skipped if it is given. */
+    addEdge(edge, endPoint) {
+      const point = endPoint ?? edge.to;
+      if (!endPoint && measureDistanceM(lastPoint, point) < MIN_STEP_M) return;
+      pointCount++;
+      if (coverCheckpoints(edge.from === edge.to ? point : lastPoint, point))
+        advanceOdometer(point);
+      else offRouteCount++;
+      lastPoint = point;
+    },
+
+    isAbandoned: () =>
+      onRouteDistanceM > lengthM * MAX_LENGTH_RATIO || offRouteCount * MIN_STEP_M > lengthM,
+
+    isMatch: () =>
+      checkpoints.length - coveredTails.length <= getMaxMissCount(checkpoints.length) &&
+      offRouteCount <= getMaxMissCount(pointCount),
+
+    getScore: () =>
+      coveredTails.length * MAX_CHECKPOINT_SPACING_M - onRouteDistanceM * DISTANCE_PENALTY,
+  };
+}

@@ -1,0 +1,91 @@
+// A gate is the line across a segment at its start or end: `{center, direction, isStart}`. A pass is
+// one visit of a track to the circle around it, timed at `{edgeIndex, point, timeS}`.
+import { METRES_PER_DEGREE } from '../calc/geo.js';
+import {
+  findClosestFraction,
+  interpolatePoint,
+  measureDistanceM,
+  measureEdgeDistanceM,
+} from './plane.js';
+import { MATCH_RADIUS_M } from './segmentRules.js';
+import { readEdge } from './trackEdges.js';
+
+// A crossing this much further from the centre than the closest approach is another leg of a bend.
+const CROSSING_TOLERANCE_M = 8;
+
+// Absorbs the rounding of a segment's stored coordinates.
+const GATE_THICKNESS_M = 0.1;
+
+/** The start and end gates, each facing along the segment's nearest two checkpoint intervals. */
+export function createGates(checkpoints) {
+  const getDirection = (fromIndex, toIndex) => {
+    const [from, to] = [checkpoints.at(fromIndex), checkpoints.at(toIndex)];
+    const angle = Math.atan2(to.y - from.y, to.x - from.x);
+    return { x: Math.cos(angle), y: Math.sin(angle) };
+  };
+  return [
+    { center: checkpoints[0], direction: getDirection(0, 2), isStart: true },
+    { center: checkpoints.at(-1), direction: getDirection(-3, -1), isStart: false },
+  ];
+}
+
+/** Where the edge crosses the gate in the segment's direction, from 0 to 1; or null. */
+function findCrossingFraction({ from, to }, { center, direction, isStart }) {
+  const measureOffsetM = ({ x, y }) =>
+    (x - center.x) * direction.x +
+    (y - center.y) * direction.y +
+    (isStart ? -GATE_THICKNESS_M : GATE_THICKNESS_M);
+  const fromM = measureOffsetM(from);
+  const toM = measureOffsetM(to);
+  return fromM <= 0 && toM > 0 ? fromM / (fromM - toM) : null;
+}
+
+/** The edges of each visit to the circle around `center`, with their `edgeIndex`. */
+function listVisits(track, plane, center) {
+  const { lat } = track;
+  const [centerLat] = plane.toPosition(center);
+  const minLat = centerLat - MATCH_RADIUS_M / METRES_PER_DEGREE;
+  const maxLat = centerLat + MATCH_RADIUS_M / METRES_PER_DEGREE;
+  const visits = [];
+  let lastInsideIndex = null;
+  for (let index = 1, { length } = lat; index < length; index++) {
+    const fromLat = lat[index - 1];
+    const toLat = lat[index];
+    if (toLat < minLat ? fromLat < minLat : toLat > maxLat && fromLat > maxLat) continue;
+    const edge = readEdge(track, plane, index);
+    if (measureEdgeDistanceM(edge.from, edge.to, center) > MATCH_RADIUS_M) continue;
+    if (lastInsideIndex !== index - 1) visits.push([]);
+    visits.at(-1).push({ edge, edgeIndex: index });
+    if (measureDistanceM(edge.to, center) <= MATCH_RADIUS_M) lastInsideIndex = index;
+  }
+  return visits;
+}
+
+// The last crossing of the start and the first of the end count, so that waiting there does not. A
+// track that turns or stops short of the gate is timed at its closest approach.
+function timeVisit(visit, gate) {
+  const locatePass = ({ edge, edgeIndex }, fraction) => {
+    const point = interpolatePoint(edge.from, edge.to, fraction);
+    const timeS = edge.fromS + (edge.toS - edge.fromS) * fraction;
+    return { edgeIndex, point, timeS, distanceM: measureDistanceM(point, gate.center) };
+  };
+  const entries = gate.isStart ? [...visit].reverse() : visit;
+  const closestPass = entries
+    .map(entry =>
+      locatePass(entry, findClosestFraction(entry.edge.from, entry.edge.to, gate.center)),
+    )
+    .reduce((closest, pass) =>
+      pass.distanceM < closest.distanceM - GATE_THICKNESS_M ? pass : closest,
+    );
+  for (const entry of entries) {
+    const fraction = findCrossingFraction(entry.edge, gate);
+    if (fraction === null) continue;
+    const pass = locatePass(entry, fraction);
+    if (pass.distanceM <= closestPass.distanceM + CROSSING_TOLERANCE_M) return pass;
+  }
+  return closestPass;
+}
+
+/** The passes of `track` through `gate`, in the track's order. */
+export const listGatePasses = (track, plane, gate) =>
+  listVisits(track, plane, gate.center).map(visit => timeVisit(visit, gate));

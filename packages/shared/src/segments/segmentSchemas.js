@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { MAX_POINT_COUNT } from '../constants/limits.js';
+import { SPORTS } from '../constants/sports.js';
+import { findGeometryError } from './segmentGeometry.js';
+import { MAX_SEGMENT_NAME_LENGTH, MAX_SEGMENT_POINT_COUNT } from './segmentRules.js';
+
+const MAX_STARRED_COUNT = 2000;
+
+const nameSchema = z.string().trim().min(1).max(MAX_SEGMENT_NAME_LENGTH);
+const positionsSchema = z
+  .array(z.tuple([z.number().min(-90).max(90), z.number().min(-180).max(180)]))
+  .min(2);
+
+export const segmentChangesSchema = z.strictObject({ name: nameSchema });
+
+/** `startS` and `endS` are times in the activity's track. */
+export const newSegmentSchema = segmentChangesSchema.extend({
+  activityId: z.string(),
+  startS: z.number(),
+  endS: z.number(),
+});
+
+export const segmentRecordSchema = z.object({
+  sport: z.enum(SPORTS),
+  points: positionsSchema.max(MAX_SEGMENT_POINT_COUNT).refine(points => !findGeometryError(points)),
+});
+
+export const starredListSchema = z.array(z.unknown()).max(MAX_STARRED_COUNT);
+
+export const starredSegmentSchema = z.object({
+  stravaId: z.int().positive(),
+  name: z
+    .string()
+    .trim()
+    .min(1)
+    .transform(name => [...name].slice(0, MAX_SEGMENT_NAME_LENGTH).join('')),
+  sport: z.enum(SPORTS).default('run'),
+  points: positionsSchema.max(MAX_POINT_COUNT),
+});
+
+export const leaderboardOptionsSchema = z
+  .strictObject({ limit: z.int().positive().default(50) })
+  .prefault({});
