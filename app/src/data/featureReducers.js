@@ -3,7 +3,6 @@ import { desktopReducers } from './desktop/reducers.js';
 import { detailReducers } from './detail/reducers.js';
 import { listReducers } from './list/reducers.js';
 import { recordReducers } from './record/reducers.js';
-import { segmentsReducers } from './segments/reducers.js';
 import { settingsReducers } from './settings/reducers.js';
 import { subscriptionReducers } from './subscription/reducers.js';
 
@@ -13,7 +12,6 @@ const FEATURE_REDUCERS = [
   detailReducers,
   listReducers,
   recordReducers,
-  segmentsReducers,
   settingsReducers,
   subscriptionReducers,
 ];

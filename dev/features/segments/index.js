@@ -1,3 +1,9 @@
+import { createFakeSegmentSource } from './createFakeSegmentSource.js';
+import { SegmentsSection } from './SegmentsSection.jsx';
+
 export function createSegmentsFeature() {
-  return {};
+  return {
+    coreAdapters: { segmentSource: createFakeSegmentSource() },
+    panelSections: [{ title: 'Segments', Component: SegmentsSection }],
+  };
 }

@@ -15,11 +15,11 @@ const analysisApi = api.injectEndpoints({
     ]),
     getPerformance: defineQuery(builder, 'analysis.getPerformance'),
     listCompareEntries: defineQuery(builder, 'compare.listEntries'),
-    getCompareCandidates: defineQuery(builder, 'list.getPage'),
+    getPickerCandidates: defineQuery(builder, 'list.getPage'),
   }),
 });
 
-export const { useListCompareEntriesQuery, useGetCompareCandidatesQuery } = analysisApi;
+export const { useListCompareEntriesQuery, useGetPickerCandidatesQuery } = analysisApi;
 
 export const useOverviewQuery = year =>
   analysisApi.useGetAnalysisOverviewQuery(year, DATE_REFRESH_OPTIONS);

@@ -4,6 +4,7 @@ import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
 import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
 import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
+import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
 import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
 import { BestsCard } from './sections/BestsCard.jsx';
 import { LapsSection } from './sections/LapsSection.jsx';
@@ -55,6 +56,7 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
           {!isDeferring && <LapsSection activity={activity} />}
           <ZonesSection activity={activity} />
           <BestsCard activity={activity} />
+          {track.hasMap && <ActivityEffortsCard activity={activity} />}
           <ActivityEquipmentCard activity={activity} />
           <RecordingReportCard activity={activity} />
         </View>

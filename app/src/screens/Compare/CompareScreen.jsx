@@ -16,11 +16,12 @@ import { showToast } from '../../components/Toast.jsx';
 import { useListCompareEntriesQuery } from '../../data/analysis/analysisApi.js';
 import { selectTrayIds } from '../../data/analysis/analysisSlice.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { ActivityPickerSheet } from '../Activities/ActivityPickerSheet.jsx';
 import { useValueFormat } from '../ActivityDetail/useValueFormat.js';
-import { ActivityPickerSheet } from './ActivityPickerSheet.jsx';
 import { CompareChartCard } from './CompareChartCard.jsx';
 import { CompareTable } from './CompareTable.jsx';
 import { CompareTray } from './CompareTray.jsx';
+import { useCompareActivities } from './useCompareActivities.js';
 
 const ENTRY_LETTERS = 'ABCD';
 
@@ -63,6 +64,7 @@ export function CompareScreen() {
   const { t } = useTranslation('analysis');
   const trayIds = useSelector(selectTrayIds);
   const query = useListCompareEntriesQuery(trayIds);
+  const compareActivities = useCompareActivities();
   const [isPicking, setIsPicking] = useState(false);
 
   function startPicking() {
@@ -80,7 +82,14 @@ export function CompareScreen() {
       <QueryView query={query}>
         {entries => <Comparison storedEntries={entries} onAdd={startPicking} />}
       </QueryView>
-      {isPicking && <ActivityPickerSheet trayIds={trayIds} onClose={() => setIsPicking(false)} />}
+      {isPicking && (
+        <ActivityPickerSheet
+          title={t('compare.add')}
+          isEligible={({ id }) => !trayIds.includes(id)}
+          onSelect={activityId => compareActivities([activityId])}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </Screen>
   );
 }

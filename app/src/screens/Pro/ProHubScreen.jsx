@@ -10,10 +10,8 @@ import { useAttentionEntries } from '../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { EquipmentCard } from '../Equipment/EquipmentCard.jsx';
-import { ProFeatureRow } from './ProFeatureRow.jsx';
+import { PRO_FEATURES, ProFeatureRow } from './ProFeatureRow.jsx';
 import { ReadOnlyNotice } from './ReadOnlyNotice.jsx';
-
-const HUB_FEATURES = ['Equipment', 'History', 'Performance'];
 
 function PlanBanner() {
   const { t } = useTranslation('subscription');
@@ -38,7 +36,7 @@ export function ProHubScreen({ navigation }) {
       <PlanBanner />
       <ReadOnlyNotice />
       <ListCard>
-        {HUB_FEATURES.map(feature => (
+        {PRO_FEATURES.map(feature => (
           <ProFeatureRow
             key={feature}
             feature={feature}

@@ -5,11 +5,12 @@ import { createSegmentQueries } from './createSegmentQueries.js';
 import { importStarred } from './importStarred.js';
 import { registerEffortWorkers } from './registerEffortWorkers.js';
 
-function createSourceService({ adapters, events }) {
+function createSourceService({ adapters, events, dataDeletion }) {
   async function changeAccount(methodName) {
     await adapters.segmentSource[methodName]();
     events.emit({ type: 'change', topics: ['connections'] });
   }
+  dataDeletion.beforeDelete(() => changeAccount('disconnectAccount'));
   return {
     getStatus: async () => adapters.segmentSource.getStatus(),
     connectAccount: () => changeAccount('connectAccount'),

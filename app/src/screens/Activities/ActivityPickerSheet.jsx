@@ -7,10 +7,9 @@ import { SearchInput } from '../../components/form/SearchInput.jsx';
 import { ListGroup, ListRow } from '../../components/ListRow.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { SportIcon } from '../../components/SportIcon.jsx';
-import { useGetCompareCandidatesQuery } from '../../data/analysis/analysisApi.js';
+import { useGetPickerCandidatesQuery } from '../../data/analysis/analysisApi.js';
 import { describeValue } from '../ActivityDetail/activityValues.js';
 import { useValueFormat } from '../ActivityDetail/useValueFormat.js';
-import { useCompareActivities } from './useCompareActivities.js';
 
 const MAX_ROW_COUNT = 30;
 
@@ -29,23 +28,25 @@ function CandidateRow({ row, onPress }) {
   );
 }
 
-/** Adds one of the latest activities, or one found by search, to the tray. */
-export function ActivityPickerSheet({ trayIds, onClose }) {
-  const { t } = useTranslation('analysis');
-  const compareActivities = useCompareActivities();
+/** Offers the latest activities, or those found by search, that pass `filter` and `isEligible`. */
+export function ActivityPickerSheet({ title, filter, isEligible, onSelect, onClose }) {
+  const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const query = useGetCompareCandidatesQuery({ filter: { search }, limit: MAX_ROW_COUNT });
-  const listCandidates = page => page.rows.filter(({ id }) => !trayIds.includes(id));
+  const query = useGetPickerCandidatesQuery({
+    filter: { ...filter, search },
+    limit: MAX_ROW_COUNT,
+  });
+  const listCandidates = page => page.rows.filter(isEligible);
 
-  function addActivity(activityId) {
+  function selectActivity(activityId) {
     onClose();
-    compareActivities([activityId]);
+    onSelect(activityId);
   }
 
   return (
-    <BottomSheet isVisible title={t('compare.add')} onClose={onClose}>
+    <BottomSheet isVisible title={title} onClose={onClose}>
       <SearchInput
-        label={t('compare.search')}
+        label={t('activityPicker.search')}
         value={search}
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={setSearch}
@@ -53,14 +54,14 @@ export function ActivityPickerSheet({ trayIds, onClose }) {
       <QueryView
         query={query}
         isEmpty={page => listCandidates(page).length === 0}
-        empty={<Footnote isCentered message={t('compare.noMatches')} />}
+        empty={<Footnote isCentered message={t('activityPicker.noMatches')} />}
       >
         {page => (
           <ListGroup>
             {listCandidates(page).map(row => (
-              <CandidateRow key={row.id} row={row} onPress={() => addActivity(row.id)} />
+              <CandidateRow key={row.id} row={row} onPress={() => selectActivity(row.id)} />
             ))}
-            {page.hasMore && <Footnote isCentered message={t('compare.moreMatches')} />}
+            {page.hasMore && <Footnote isCentered message={t('activityPicker.moreMatches')} />}
           </ListGroup>
         )}
       </QueryView>

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge.jsx';
+import { Text } from '../../components/Text.jsx';
+import { useFormatter } from '../../i18n/useFormatter.js';
+
+/** The end of an effort's row: its time, with the top badge or the gap to `bestElapsedS`. */
+export function EffortTime({ effort: { elapsedS, rank }, bestElapsedS }) {
+  const { t } = useTranslation('segments');
+  const { formatDuration } = useFormatter();
+  return (
+    <>
+      {rank === 1 && <Badge tone="accent" icon="trophy" label={t('top')} />}
+      <View>
+        <Text variant="subtitle" weight="extraBold" align="right" isTabular>
+          {formatDuration(elapsedS)}
+        </Text>
+        {rank > 1 && (
+          <Text variant="caption" color="textSecondary" align="right" isTabular>
+            {`+${formatDuration(elapsedS - bestElapsedS)}`}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Header } from '../../components/Header.jsx';
+import { IconButton } from '../../components/IconButton.jsx';
+import { QueryView } from '../../components/QueryView.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { useListSegmentsQuery } from '../../data/segments/segmentsApi.js';
+import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { spacing } from '../../theme/tokens.js';
+import { ActivityPickerSheet } from '../Activities/ActivityPickerSheet.jsx';
+import { ReadOnlyNotice } from '../Pro/ReadOnlyNotice.jsx';
+import { ScanProgress } from './ScanProgress.jsx';
+import { SegmentCard } from './SegmentCard.jsx';
+import { StravaSheet } from './strava/StravaSheet.jsx';
+
+const hasRoute = row => row.routeOutline !== null;
+const renderSegment = ({ item }) => <SegmentCard segment={item} />;
+
+export function SegmentsScreen({ navigation }) {
+  const { t } = useTranslation('segments');
+  const { canEdit } = useEntitlement();
+  const query = useListSegmentsQuery();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const createProps = {
+    icon: 'plus',
+    label: t('form.title'),
+    onPress: () => setOpenSheet('picker'),
+  };
+  const importProps = {
+    icon: 'cloud-download-outline',
+    label: t('strava.import'),
+    onPress: () => setOpenSheet('strava'),
+  };
+  const emptyState = (
+    <EmptyState icon="flag-checkered" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+      {canEdit && <Button {...createProps} />}
+      {canEdit && <Button variant="tonal" {...importProps} />}
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header hasBackButton title={t('title')}>
+          {canEdit && query.data?.length > 0 && (
+            <>
+              <IconButton {...importProps} />
+              <IconButton variant="primary" {...createProps} />
+            </>
+          )}
+        </Header>
+      }
+    >
+      <FlatList
+        data={query.isError ? [] : query.data}
+        renderItem={renderSegment}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.notices}>
+            <ReadOnlyNotice />
+            <ScanProgress />
+          </View>
+        }
+        ListEmptyComponent={<QueryView query={query} empty={emptyState} />}
+      />
+      {openSheet === 'picker' && (
+        <ActivityPickerSheet
+          title={t('form.chooseActivity')}
+          filter={{ isIndoor: false }}
+          isEligible={hasRoute}
+          onSelect={activityId => navigation.navigate('NewSegment', { activityId })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'strava' && <StravaSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
+  notices: { gap: spacing.sm },
+});

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { QueryView } from '../../../components/QueryView.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { showErrorToast, showToast } from '../../../components/Toast.jsx';
+import {
+  useConnectSegmentSourceMutation,
+  useDisconnectSegmentSourceMutation,
+  useGetSegmentSourceStatusQuery,
+  useImportStarredMutation,
+} from '../../../data/segments/segmentsApi.js';
+import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useCountText } from '../../../i18n/useCountText.js';
+
+function UnavailableActions({ hasConnections, openRoute }) {
+  const { t } = useTranslation('segments');
+  return (
+    <>
+      <Button label={t('strava.importArchive')} onPress={() => openRoute('Import')} />
+      {hasConnections && (
+        <Button
+          variant="tonal"
+          label={t('strava.openConnections')}
+          onPress={() => openRoute('Connections')}
+        />
+      )}
+    </>
+  );
+}
+
+function DisconnectedActions() {
+  const { t } = useTranslation('segments');
+  const [connectAccount, { isLoading }] = useConnectSegmentSourceMutation();
+  return (
+    <Button
+      label={t('strava.connect')}
+      isLoading={isLoading}
+      onPress={() => connectAccount().unwrap().catch(showErrorToast)}
+    />
+  );
+}
+
+function ConnectedActions({ openRoute, onClose }) {
+  const { t } = useTranslation('segments');
+  const getCountText = useCountText('segments');
+  const { canEdit } = useEntitlement();
+  const [importStarred, { isLoading }] = useImportStarredMutation();
+  const [disconnectAccount] = useDisconnectSegmentSourceMutation();
+
+  async function importSegments() {
+    const { importedCount, failedCount } = await importStarred().unwrap();
+    const sentences = [getCountText('strava.imported', importedCount)];
+    if (failedCount > 0) sentences.push(getCountText('strava.failed', failedCount));
+    onClose();
+    showToast({ message: sentences.join(' '), tone: failedCount > 0 ? 'warning' : 'success' });
+  }
+
+  return (
+    <>
+      <Button
+        icon={canEdit ? 'star-outline' : 'lock-outline'}
+        label={t('strava.importStarred')}
+        isLoading={isLoading}
+        onPress={() => (canEdit ? importSegments().catch(showErrorToast) : openRoute('Paywall'))}
+      />
+      <Button
+        variant="tonal"
+        label={t('strava.disconnect')}
+        onPress={() => disconnectAccount().unwrap().catch(showErrorToast)}
+      />
+    </>
+  );
+}
+
+export function StravaSheet({ onClose }) {
+  const { t } = useTranslation('segments');
+  const navigation = useNavigation();
+  // Access can be revoked on Strava's side, which no event announces.
+  const query = useGetSegmentSourceStatusQuery(undefined, { refetchOnMountOrArgChange: true });
+
+  function openRoute(routeName) {
+    onClose();
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <BottomSheet isVisible title={t('strava.title')} onClose={onClose}>
+      <QueryView query={query}>
+        {({ state }) => (
+          <>
+            <Text color="textSecondary">{t(`strava.messages.${state}`)}</Text>
+            {state === 'unavailable' && (
+              <UnavailableActions
+                hasConnections={navigation.getState().routeNames.includes('Connections')}
+                openRoute={openRoute}
+              />
+            )}
+            {state === 'disconnected' && <DisconnectedActions />}
+            {state === 'connected' && <ConnectedActions openRoute={openRoute} onClose={onClose} />}
+          </>
+        )}
+      </QueryView>
+    </BottomSheet>
+  );
+}
