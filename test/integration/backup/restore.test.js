@@ -248,7 +248,14 @@ describe('a refused restore', () => {
     return bytes;
   }
 
+  function understateManifestSize(bytes) {
+    // In the central directory, the uncompressed size starts 22 bytes before the name.
+    bytes.writeUInt32LE(1, bytes.lastIndexOf(MANIFEST_NAME) - 22);
+    return bytes;
+  }
+
   it.each([
+    ['a wrong size', 'damaged_backup', understateManifestSize],
     ['a flipped bit', 'damaged_backup', flipByteOfLastPart],
     ['invalid JSON', 'damaged_backup', editLastPart(/.$/, '')],
     ['an invalid record', 'damaged_backup', editLastPart('"rpe":6', '"rpe":66')],

@@ -52,7 +52,12 @@ function toEntry(zipEntry) {
     byteCount: zipEntry.uncompressedSize,
     async streamChunks(onChunk) {
       assertExpansion(zipEntry.compressedSize, zipEntry.uncompressedSize);
-      const writer = new CallbackWriter(onChunk);
+      let remainingByteCount = zipEntry.uncompressedSize;
+      const writer = new CallbackWriter(bytes => {
+        if ((remainingByteCount -= bytes.length) >= 0) return onChunk(bytes);
+        const message = `The entry exceeds its stated size of ${zipEntry.uncompressedSize} bytes`;
+        throw new LapwingError('damaged_archive', message);
+      });
       await zipEntry.getData(writer).catch(error => {
         if (writer.callbackError) throw writer.callbackError;
         rethrowZipError(error);
