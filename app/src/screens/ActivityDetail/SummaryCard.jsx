@@ -61,9 +61,11 @@ function Actions({ actions: [mainAction, ...otherActions] }) {
   return (
     <View style={styles.actions}>
       <Button {...mainAction} isCompact style={styles.mainAction} />
-      {otherActions.map(action => (
-        <IconButton key={action.label} {...action} variant="tonal" size={48} />
-      ))}
+      <View style={styles.actions}>
+        {otherActions.map(action => (
+          <IconButton key={action.label} {...action} variant="tonal" size={48} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -112,6 +114,12 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   heading: { gap: 2 },
   origin: { flexDirection: 'row', gap: spacing.xs },
   fill: { flex: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  mainAction: { flex: 1, minHeight: 48 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  mainAction: { flexGrow: 1, minHeight: 48 },
 }));
