@@ -1,6 +1,5 @@
 import { createServices } from '@lapwing/core';
 import { createBaseAdapters } from './adapters/createBaseAdapters.js';
-import { createBackupFeature } from './features/backup/index.js';
 import { createDetailFeature } from './features/detail/index.js';
 import { createEquipmentFeature } from './features/equipment/index.js';
 import { createImportFeature } from './features/import/index.js';
@@ -22,7 +21,6 @@ const FEATURE_FACTORIES = [
   createEquipmentFeature,
   createDetailFeature,
   createSegmentsFeature,
-  createBackupFeature,
   createSyncFeature,
 ];
 

@@ -9,6 +9,7 @@ import { CallbackWriter } from './CallbackWriter.js';
 // Compressing blocks the UI, so its slices are small.
 const SLICE_BYTE_COUNT = 2 ** 16;
 const DEFLATE_METHOD = 8;
+// Without a JIT, compression is most of an export's time even at the fastest level.
 const DEFLATE_OPTIONS = { level: 1, mem: 3 };
 const WRITER_OPTIONS = { useWebWorkers: false, passThrough: true, extendedTimestamp: false };
 

@@ -1,7 +1,7 @@
 import { estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
 
-// In characters. A part is held in memory and restored in one transaction.
-const TARGET_TRACKS_LENGTH = 2 ** 19;
+// In characters. Restoring a part blocks the UI, so it is small.
+const TARGET_TRACKS_LENGTH = 2 ** 17;
 
 function groupByTrackLength(activities) {
   const groups = [];
