@@ -11,26 +11,40 @@ import {
 import { createImportHarness } from '../support/createImportHarness.js';
 
 const RANGE = { startS: 300, endS: 400 };
+const MIN_TIME_S = 50;
+const MAX_TIME_S = 200;
 const TOLERANCE_S = 5;
 
-/** The time of the nearest point in each run of points within 25 m of `position`. */
-function listApproachTimes({ t, lat, lon }, position) {
-  const distancesM = t.map((_, index) => computeDistanceM(lat[index], lon[index], ...position));
-  const nearestIndexes = [];
-  distancesM.forEach((distanceM, index) => {
-    if (distanceM > 25) return;
-    if (!(distancesM[index - 1] <= 25)) nearestIndexes.push(index);
-    else if (distanceM < distancesM[nearestIndexes.at(-1)]) nearestIndexes.splice(-1, 1, index);
-  });
-  return nearestIndexes.map(index => t[index]);
+function readFix({ lat, lon }, index) {
+  const heading = [lat[index + 1] - lat[index - 1], lon[index + 1] - lon[index - 1]];
+  return { position: [lat[index], lon[index]], heading };
 }
 
-// These files never leave their route, so each start that an end follows is an effort.
-function listExpectedTimes(series, points) {
-  const endTimes = listApproachTimes(series, points.at(-1));
-  return listApproachTimes(series, points[0])
-    .map(startS => endTimes.find(endS => endS > startS) - startS)
-    .filter(Number.isFinite);
+/** The times at which `series` comes nearest to a fix while heading the same way. */
+function listApproachTimes(series, { position, heading }) {
+  const { t, lat, lon } = series;
+  const distancesM = t.map((_, index) => computeDistanceM(lat[index], lon[index], ...position));
+  return t.filter((_, index) => {
+    const [latDelta, lonDelta] = readFix(series, index).heading;
+    const nearestM = Math.min(25, ...distancesM.slice(Math.max(0, index - 5), index + 6));
+    return distancesM[index] === nearestM && latDelta * heading[0] + lonDelta * heading[1] > 0;
+  });
+}
+
+// These files never leave their route, so each start that an end follows in time is an effort.
+function listExpectedTimes(series, sourceSeries) {
+  const [startTimes, endTimes] = Object.values(RANGE).map(timeS =>
+    listApproachTimes(
+      series,
+      readFix(
+        sourceSeries,
+        sourceSeries.t.findIndex(t => t >= timeS - 1),
+      ),
+    ),
+  );
+  return startTimes
+    .map(startS => endTimes.find(endS => endS > startS + MIN_TIME_S) - startS)
+    .filter(timeS => timeS < MAX_TIME_S);
 }
 
 it('finds every lap in both files of each shared route', async ({ skip }) => {
@@ -41,13 +55,14 @@ it('finds every lap in both files of each shared route', async ({ skip }) => {
       Object.fromEntries(files.map(file => [basename(file), readFileSync(getCorpusPath(file))])),
     );
     const input = { activityId: activities[0].id, name: 'Shared', ...RANGE };
-    const { points } = await services.segments.createSegment(input);
+    const sourceSeries = await services.activities.getOverviewSeries(input.activityId);
+    await services.segments.createSegment(input);
     await services.tasks.waitForJobs();
 
     for (const { id } of activities) {
       const expectedTimesS = listExpectedTimes(
         await services.activities.getOverviewSeries(id),
-        points,
+        sourceSeries,
       );
       const efforts = await services.segments.listActivityEfforts(id);
       expect(expectedTimesS.length).toBeGreaterThan(1);

@@ -32,6 +32,17 @@ export async function readSeries(database, trackId, seriesNames) {
   return decodeChunks(await readChunks(database, trackId, false), seriesNames);
 }
 
+/** A Map from each of `trackIds` to its encoded chunks. */
+export async function readChunksByTrackId(database, trackIds) {
+  const buildSql = placeholders => `SELECT trackId, data FROM track_chunks
+    WHERE trackId IN (${placeholders}) AND isOverview = 0 ORDER BY trackId, chunkIndex`;
+  const chunksByTrackId = new Map(trackIds.map(trackId => [trackId, []]));
+  for (const { trackId, data } of await queryRowsForIds(database, trackIds, buildSql)) {
+    chunksByTrackId.get(trackId).push(data);
+  }
+  return chunksByTrackId;
+}
+
 export async function readStoredOverview(database, trackId) {
   return decodeChunks(await readChunks(database, trackId, true));
 }

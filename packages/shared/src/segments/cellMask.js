@@ -7,6 +7,7 @@ import {
   RADIANS_PER_DEGREE,
   wrapLongitude,
 } from '../calc/geo.js';
+import { projectSegment } from './segmentGeometry.js';
 import { getMaxMissCount, MATCH_RADIUS_M, MAX_EDGE_LENGTH_M } from './segmentRules.js';
 
 const CELLS_PER_DEGREE = 1000;
@@ -68,13 +69,15 @@ function listNearbyBits([lat, lon]) {
 }
 
 /**
- * Returns `canMatch(cellMask)`, which is false only for a track that has no effort on the segment
- * whose checkpoints are at `positions`.
+ * For the segment through `positions`. `canMatch(cellMask)` is false only for a
+ * track that has no effort on it, and requires one of `startBits`: `[{characterIndex, bit}]`.
  */
 export function createCellMaskFilter(positions) {
-  const bitLists = positions.map(listNearbyBits);
-  const maxMissCount = getMaxMissCount(positions.length);
-  return function canMatch(cellMask) {
+  const { plane, checkpoints } = projectSegment(positions);
+  const bitLists = checkpoints.map(plane.toPosition).map(listNearbyBits);
+  const maxMissCount = getMaxMissCount(checkpoints.length);
+
+  function canMatch(cellMask) {
     const isBitSet = ({ characterIndex, bit }) => cellMask.charCodeAt(characterIndex) & bit;
     let missCount = 0;
     return (
@@ -82,5 +85,7 @@ export function createCellMaskFilter(positions) {
       bitLists.at(-1).some(isBitSet) &&
       bitLists.every(bits => bits.some(isBitSet) || ++missCount <= maxMissCount)
     );
-  };
+  }
+
+  return { canMatch, startBits: bitLists[0] };
 }

@@ -8,10 +8,6 @@ const MIN_STEP_M = 5;
 // Without this limit, parts of several laps could add up to one effort.
 const MAX_LENGTH_RATIO = 1.5;
 
-// Of two overlapping efforts, the longer is preferred if a quarter of its extra distance follows
-// parts of the segment that the other one misses.
-const DISTANCE_PENALTY = 0.25;
-
 /** Adds `value` to `tails`, whose length is that of the longest increasing subsequence so far. */
 function extendSubsequence(tails, value) {
   let low = 0;
@@ -32,6 +28,7 @@ export function createAttempt(checkpoints, startPoint) {
   const lengthM = checkpoints.length * MAX_CHECKPOINT_SPACING_M;
   const coveredTails = [];
   let lastPoint = startPoint;
+  let trackLengthM = 0;
   let pointCount = 0;
   let offRouteCount = 0;
   let odometerPoint = startPoint;
@@ -39,12 +36,18 @@ export function createAttempt(checkpoints, startPoint) {
 
   /** Returns whether the edge comes near any checkpoint. */
   function coverCheckpoints(from, to) {
+    const reachM = MATCH_RADIUS_M + measureDistanceM(from, to);
     let isNear = false;
     for (let index = 0; index < checkpoints.length; index++) {
-      const excessM = measureEdgeDistanceM(from, to, checkpoints[index]) - MATCH_RADIUS_M;
-      // By the triangle inequality, the checkpoints that are skipped are out of reach too.
-      if (excessM > 0) index += Math.floor(excessM / MAX_CHECKPOINT_SPACING_M);
-      else {
+      const checkpoint = checkpoints[index];
+      const distanceM = measureDistanceM(to, checkpoint);
+      if (distanceM > reachM) {
+        // By the triangle inequality, the checkpoints that are skipped are out of reach too.
+        index += Math.floor((distanceM - reachM) / MAX_CHECKPOINT_SPACING_M);
+      } else if (
+        distanceM <= MATCH_RADIUS_M ||
+        measureEdgeDistanceM(from, to, checkpoint) <= MATCH_RADIUS_M
+      ) {
         extendSubsequence(coveredTails, index);
         isNear = true;
       }
@@ -64,7 +67,9 @@ export function createAttempt(checkpoints, startPoint) {
     /** Follows `edge` up to `endPoint`, which is never skipped if it is given. */
     addEdge(edge, endPoint) {
       const point = endPoint ?? edge.to;
-      if (!endPoint && measureDistanceM(lastPoint, point) < MIN_STEP_M) return;
+      const stepM = measureDistanceM(lastPoint, point);
+      if (!endPoint && stepM < MIN_STEP_M) return;
+      trackLengthM += stepM;
       pointCount++;
       if (coverCheckpoints(edge.from === edge.to ? point : lastPoint, point))
         advanceOdometer(point);
@@ -79,7 +84,6 @@ export function createAttempt(checkpoints, startPoint) {
       checkpoints.length - coveredTails.length <= getMaxMissCount(checkpoints.length) &&
       offRouteCount <= getMaxMissCount(pointCount),
 
-    getScore: () =>
-      coveredTails.length * MAX_CHECKPOINT_SPACING_M - onRouteDistanceM * DISTANCE_PENALTY,
+    getProgress: () => ({ coveredM: coveredTails.length * MAX_CHECKPOINT_SPACING_M, trackLengthM }),
   };
 }

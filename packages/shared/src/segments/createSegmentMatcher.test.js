@@ -4,7 +4,7 @@ import { buildPathSeries, toPositions } from '@lapwing/test/support/segmentRoute
 import { describe, expect, it } from 'vitest';
 import { offsetPosition } from '../recording/gps/localPlane.js';
 import { mapSeries } from '../track/mapSeries.js';
-import { buildCellMask } from './cellMask.js';
+import { buildCellMask, createCellMaskFilter } from './cellMask.js';
 import { createSegmentMatcher } from './createSegmentMatcher.js';
 import { buildPositionTrack } from './trackEdges.js';
 
@@ -25,10 +25,11 @@ function findEfforts(
   { editSeries = series => series, pauses = [], ...options } = {},
 ) {
   const series = editSeries(buildPathSeries(parsePath(path), options));
-  const matcher = createSegmentMatcher(toPositions(parsePath(segment), options.origin));
+  const positions = toPositions(parsePath(segment), options.origin);
   const record = { sport: 'ride', measurement: { pauses, breakIndexes: [] } };
-  const efforts = matcher.findEfforts(buildPositionTrack(series, record));
-  if (efforts.length > 0) expect(matcher.canMatch(buildCellMask(series))).toBe(true);
+  const efforts = createSegmentMatcher(positions).findEfforts(buildPositionTrack(series, record));
+  const { canMatch } = createCellMaskFilter(positions);
+  if (efforts.length > 0) expect(canMatch(buildCellMask(series))).toBe(true);
   return efforts.map(({ startS, elapsedS }) => [startS, elapsedS]);
 }
 
@@ -63,6 +64,8 @@ describe('efforts at 4 m/s, as [startS, elapsedS]', () => {
     ['a detour that returns to the same spot', STRAIGHT, '0,0 0,500 300,500 0,500 0,1000', []],
     ['a stop inside', STRAIGHT, '0,0 0,500,600 0,1000', [[0, 850]]],
     ['stops on the start and the end', STRAIGHT, '0,-100 0,0,60 0,1000,60 0,1100', [[85, 250]]],
+    ['a stroll around the end', STRAIGHT, '12,0 12,1010 0,1000 0,990 0,1010', [[0, 250]]],
+    ['a turn just behind the start', STRAIGHT, '0,100 0,-28 0,1100', [[39, 250]]],
     ['a false start', STRAIGHT, '0,-40 0,100 0,-40 0,1100', [[80, 250]]],
     [
       'hill repeats that turn short',

@@ -10,8 +10,8 @@ import {
 import { MATCH_RADIUS_M } from './segmentRules.js';
 import { readEdge } from './trackEdges.js';
 
-// A crossing this much further from the centre than the closest approach is another leg of a bend.
-const CROSSING_TOLERANCE_M = 8;
+// At a street corner the other street runs along the gate, and GPS drift alone would cross it.
+const MIN_CROSSING_COSINE = 0.5;
 
 // Absorbs the rounding of a segment's stored coordinates.
 const GATE_THICKNESS_M = 0.1;
@@ -37,7 +37,8 @@ function findCrossingFraction({ from, to }, { center, direction, isStart }) {
     (isStart ? -GATE_THICKNESS_M : GATE_THICKNESS_M);
   const fromM = measureOffsetM(from);
   const toM = measureOffsetM(to);
-  return fromM <= 0 && toM > 0 ? fromM / (fromM - toM) : null;
+  const isHeadingThrough = toM - fromM >= measureDistanceM(from, to) * MIN_CROSSING_COSINE;
+  return fromM <= 0 && toM > 0 && isHeadingThrough ? fromM / (fromM - toM) : null;
 }
 
 /** The edges of each visit to the circle around `center`, with their `edgeIndex`. */
@@ -70,20 +71,15 @@ function timeVisit(visit, gate) {
     return { edgeIndex, point, timeS, distanceM: measureDistanceM(point, gate.center) };
   };
   const entries = gate.isStart ? [...visit].reverse() : visit;
-  const closestPass = entries
-    .map(entry =>
-      locatePass(entry, findClosestFraction(entry.edge.from, entry.edge.to, gate.center)),
-    )
-    .reduce((closest, pass) =>
-      pass.distanceM < closest.distanceM - GATE_THICKNESS_M ? pass : closest,
-    );
   for (const entry of entries) {
     const fraction = findCrossingFraction(entry.edge, gate);
-    if (fraction === null) continue;
-    const pass = locatePass(entry, fraction);
-    if (pass.distanceM <= closestPass.distanceM + CROSSING_TOLERANCE_M) return pass;
+    const pass = fraction === null ? null : locatePass(entry, fraction);
+    if (pass?.distanceM <= MATCH_RADIUS_M) return pass;
   }
-  return closestPass;
+  const locateApproach = entry =>
+    locatePass(entry, findClosestFraction(entry.edge.from, entry.edge.to, gate.center));
+  const selectCloser = (a, b) => (b.distanceM < a.distanceM - GATE_THICKNESS_M ? b : a);
+  return entries.map(locateApproach).reduce(selectCloser);
 }
 
 /** The passes of `track` through `gate`, in the track's order. */

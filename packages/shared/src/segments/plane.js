@@ -15,7 +15,11 @@ export function createPlane([originLat, originLon]) {
   };
 }
 
-export const measureDistanceM = (a, b) => Math.sqrt((b.x - a.x) ** 2 + (b.y - a.y) ** 2);
+export function measureDistanceM(from, to) {
+  const deltaX = to.x - from.x;
+  const deltaY = to.y - from.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
 
 export const interpolatePoint = (from, to, fraction) => ({
   x: from.x + (to.x - from.x) * fraction,

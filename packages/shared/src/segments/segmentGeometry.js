@@ -48,8 +48,7 @@ export function findGeometryError(positions) {
   return findLengthError(positions.some(isFarFromStart) ? computeLengthM(positions) : 0);
 }
 
-/** Evenly spaced points along the line through the plane's `points`, both ends included. */
-export function listCheckpoints(points) {
+function listCheckpoints(points) {
   let lengthM = 0;
   const distancesM = points.map(
     (point, index) => (lengthM += measureDistanceM(points[index - 1] ?? point, point)),
@@ -63,4 +62,11 @@ export function listCheckpoints(points) {
     return interpolatePoint(points[index], points[index - 1], fraction);
   });
   return [...checkpoints, points.at(-1)];
+}
+
+/** The segment's `plane`, and on it evenly spaced `checkpoints` that include both ends. */
+export function projectSegment(positions) {
+  const plane = createPlane(positions[0]);
+  const points = positions.map(position => plane.toPoint(...position));
+  return { plane, checkpoints: listCheckpoints(points) };
 }

@@ -5,8 +5,6 @@ import { buildBreakFlags } from '../track/pauses.js';
 import { measureDistanceM } from './plane.js';
 import { MAX_EDGE_LENGTH_M } from './segmentRules.js';
 
-export const POSITION_SERIES_NAMES = ['lat', 'lon'];
-
 function dropMissingPositions(columns) {
   const { lat, breakFlags } = columns;
   if (!lat.includes(NaN)) return columns;

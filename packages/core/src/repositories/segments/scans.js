@@ -1,5 +1,4 @@
 // A pair is `{activityId, segmentId}`: one track to compare with one segment.
-import { buildPositionTrack, POSITION_SERIES_NAMES } from '@lapwing/shared/segments/trackEdges.js';
 import {
   buildDeleteStatements,
   buildInsertStatements,
@@ -7,7 +6,6 @@ import {
   queryRowsForIds,
 } from '../../db/statements.js';
 import { buildEnqueueStatements } from '../jobs.js';
-import { readSeries } from '../tracks.js';
 
 /** Finds the activities that may follow a segment. */
 export const SEGMENT_SEARCH_JOB = 'segmentSearch';
@@ -16,28 +14,8 @@ export const ACTIVITY_SEARCH_JOB = 'activitySegmentSearch';
 /** Replaces the efforts of a pair. */
 export const EFFORT_SCAN_JOB = 'effortScan';
 
-const CURRENT_TRACKS_SQL = `activity_details details
-  CROSS JOIN activities ON activities.id = details.activityId
-  CROSS JOIN tracks ON tracks.id = details.trackId AND cellMask IS NOT NULL`;
-
-/** `{activityId, sport, cellMask}` for those of `activityIds` that have positions. */
-export function readCellMasks(database, activityIds) {
-  const buildSql = placeholders => `SELECT details.activityId, sport, cellMask
-    FROM ${CURRENT_TRACKS_SQL} WHERE details.activityId IN (${placeholders})`;
-  return queryRowsForIds(database, activityIds, buildSql);
-}
-
-/** The same for the activities of `sport` that reach the latitudes `minLat`..`maxLat`. */
-export function readCellMasksInBand(database, { sport, minLat, maxLat }) {
-  const sql = `SELECT details.activityId, sport, cellMask FROM ${CURRENT_TRACKS_SQL}
-    WHERE sport = ? AND minLat <= ? AND maxLat >= ?`;
-  return database.queryRows(sql, [sport, maxLat, minLat]);
-}
-
-export async function readPositionTrack(database, record) {
-  const series = await readSeries(database, record.measurement.trackId, POSITION_SERIES_NAMES);
-  return buildPositionTrack(series, record);
-}
+// No id holds a control character.
+const ID_SEPARATOR = '\n';
 
 export function readMatchedPairs(database, segmentIds) {
   const buildSql = placeholders =>
@@ -45,12 +23,16 @@ export function readMatchedPairs(database, segmentIds) {
   return queryRowsForIds(database, segmentIds, buildSql);
 }
 
+/** Queues the pairs of one activity together, so that a scan decodes its track once for all. */
 export function buildPairEnqueueStatements(pairs) {
-  const toSubjectId = ({ activityId, segmentId }) => JSON.stringify({ activityId, segmentId });
-  return buildEnqueueStatements(EFFORT_SCAN_JOB, pairs.map(toSubjectId));
+  const toSubjectId = ({ activityId, segmentId }) => activityId + ID_SEPARATOR + segmentId;
+  return buildEnqueueStatements(EFFORT_SCAN_JOB, pairs.map(toSubjectId).sort());
 }
 
-export const parsePair = subjectId => JSON.parse(subjectId);
+export function parsePair(subjectId) {
+  const [activityId, segmentId] = subjectId.split(ID_SEPARATOR);
+  return { activityId, segmentId };
+}
 
 /** Queues a search for those of `activityIds` whose sport has a segment. */
 export function buildActivitySearchStatements(activityIds) {

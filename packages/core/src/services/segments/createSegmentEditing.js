@@ -2,8 +2,8 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { extractSegmentPoints } from '@lapwing/shared/segments/extractSegmentPoints.js';
 import { newSegmentSchema, segmentChangesSchema } from '@lapwing/shared/segments/segmentSchemas.js';
+import { buildPositionTrack } from '@lapwing/shared/segments/trackEdges.js';
 import { v4 as createUuid } from 'uuid';
-import { readPositionTrack } from '../../repositories/segments/scans.js';
 import { segmentTable } from '../../repositories/segments/segmentTable.js';
 import { createSegmentRecord } from './createSegmentRecord.js';
 import { readLiveSegment } from './createSegmentQueries.js';
@@ -31,7 +31,8 @@ export function createSegmentEditing(context) {
       if (!record.measurement.route) {
         throw new LapwingError('segment_needs_route', `activityId ${activityId} has no positions`);
       }
-      const points = extractSegmentPoints(await readPositionTrack(database, record), range);
+      const { series } = await activityStore.readTrack(record);
+      const points = extractSegmentPoints(buildPositionTrack(series, record), range);
       const id = createUuid();
       const segment = createSegmentRecord(context, { id, name, sport: record.sport, points });
       await runExclusive(() => writeSegment(segment));
