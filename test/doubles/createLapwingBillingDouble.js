@@ -10,6 +10,7 @@ export function createLapwingBillingDouble(platform, clock) {
   const listeners = new Set();
   const store = { purchases: [], purchaseOutcome: 'succeed', isTrialEligible: true };
   let requestedOfferToken = null;
+  let lastExpiryMs = null;
 
   function listOffers() {
     const baseOffer = { offerToken: 'base', phases: [YEARLY_PHASE] };
@@ -37,6 +38,7 @@ export function createLapwingBillingDouble(platform, clock) {
 
   function completePurchase() {
     Object.assign(store, { purchases: [buildPurchase(false)], isTrialEligible: false });
+    lastExpiryMs = store.purchases[0].expiresAtMs;
   }
 
   const LapwingBilling = {
@@ -52,7 +54,8 @@ export function createLapwingBillingDouble(platform, clock) {
       completePurchase();
       return 'purchased';
     },
-    getPurchases: async () => structuredClone(store.purchases),
+    getPurchases: async () => store.purchases.map(purchase => ({ ...purchase })),
+    getLastExpiryMs: async () => lastExpiryMs,
     async acknowledgePurchase(token) {
       store.purchases.find(purchase => purchase.token === token).isAcknowledged = true;
     },

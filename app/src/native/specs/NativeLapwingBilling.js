@@ -25,8 +25,6 @@ type Purchase = {
   expiresAtMs: ?number,
   /** Null on Android. */
   isIntroductory: ?boolean,
-  /** Null on iOS. */
-  isAutoRenewing: ?boolean,
 };
 
 /** StoreKit 2 and Play Billing, without rules. Store failures reject with `billing_unavailable`. */
@@ -36,6 +34,8 @@ export interface Spec extends TurboModule {
   /** Resolves 'purchased', 'pending', 'cancelled' or, on Android, 'already_owned'. */
   +purchase: (productId: string, offerToken: string) => Promise<string>;
   +getPurchases: () => Promise<Array<Purchase>>;
+  /** When the last purchase of `productId` ended. Always null on Android, which keeps no history. */
+  +getLastExpiryMs: (productId: string) => Promise<?number>;
   /** Play refunds a purchase that is not acknowledged within three days. No effect on iOS. */
   +acknowledgePurchase: (token: string) => Promise<void>;
   /** Refreshes the App Store's local records, which may prompt to sign in. No effect on Android. */

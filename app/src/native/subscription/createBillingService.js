@@ -22,7 +22,10 @@ export function createBillingService(LapwingBilling, { clock, keyValueStorage })
         .map(({ token }) => LapwingBilling.acknowledgePurchase(token)),
     );
     const startedWithTrial = (await keyValueStorage.getItem(TRIAL_STORAGE_KEY)) === 'true';
-    return toEntitlement(purchases, { startedWithTrial, nowMs: clock.getTimeMs() });
+    const entitlement = toEntitlement(purchases, { startedWithTrial, nowMs: clock.getTimeMs() });
+    if (entitlement.pro) return entitlement;
+    const expiryMs = await LapwingBilling.getLastExpiryMs(PRO_PRODUCT_ID);
+    return { ...entitlement, expiresAt: expiryMs ? new Date(expiryMs).toISOString() : null };
   }
 
   return {

@@ -41,6 +41,16 @@ it.each([
   expect(await billingService.getEntitlement()).toMatchObject({ pro: true, expiresAt });
 });
 
+it.each([
+  ['ios', '2026-10-13T12:00:00.000Z'],
+  ['android', null],
+])('after a lapse, %s reports the expiry %s and no Pro', async (platform, expiresAt) => {
+  const { billingService, lapseSubscription } = createSubject(platform);
+  await billingService.purchase();
+  lapseSubscription();
+  expect(await billingService.getEntitlement()).toMatchObject({ pro: false, expiresAt });
+});
+
 it('ignores other products, and rejects when the store has no yearly offer', async () => {
   const { billingService, LapwingBilling, store } = createSubject('ios');
   await billingService.purchase();

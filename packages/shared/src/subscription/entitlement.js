@@ -23,12 +23,20 @@ export function getEntitlementStatus({ pro, expiresAt }, nowMs) {
   return pro && nowMs <= Date.parse(expiresAt) + GRACE_PERIOD_MS ? 'active' : 'lapsed';
 }
 
+const getEndTime = (expiresAt, nowMs) =>
+  expiresAt && new Date(Math.min(Date.parse(expiresAt), nowMs)).toISOString();
+
 /** The entitlement to cache after the store has answered with `{pro, trial, expiresAt}`. */
 export function applyStoreEntitlement(cached, { pro, trial, expiresAt }, nowMs) {
   const lastChecked = new Date(nowMs).toISOString();
   if (pro) return { pro, trial, expiresAt, lastChecked };
-  // The stores do not list ended subscriptions, so only the cache knows that there was one.
-  const knownExpiry = expiresAt ?? cached.expiresAt;
-  const endedAt = knownExpiry && new Date(Math.min(Date.parse(knownExpiry), nowMs)).toISOString();
+  // Google Play does not list ended subscriptions, so only the cache knows that there was one.
+  const endedAt = getEndTime(expiresAt ?? cached.expiresAt, nowMs);
   return { pro, trial: false, expiresAt: endedAt, lastChecked };
+}
+
+/** Turns "none" into "lapsed" if a library arrives with an `expiresAt`. Only the store grants Pro. */
+export function applyFormerSubscription(cached, expiresAt, nowMs) {
+  if (cached.expiresAt !== null) return cached;
+  return { ...cached, pro: false, expiresAt: getEndTime(expiresAt, nowMs) };
 }

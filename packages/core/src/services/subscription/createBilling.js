@@ -22,8 +22,7 @@ export function createBilling(context) {
 
   async function cacheEntitlement(storeEntitlement) {
     if (lifecycle.isStopped()) return;
-    const cached = await entitlementStore.readCachedEntitlement();
-    await entitlementStore.writeCachedEntitlement(
+    await entitlementStore.updateCachedEntitlement(cached =>
       applyStoreEntitlement(cached, storeEntitlement, clock.getTimeMs()),
     );
   }

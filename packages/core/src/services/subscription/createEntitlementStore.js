@@ -1,16 +1,20 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
+  applyFormerSubscription,
   entitlementSchema,
   getEntitlementStatus,
   NO_ENTITLEMENT,
 } from '@lapwing/shared/subscription/entitlement.js';
+import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
 import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
 
 const ENTITLEMENT_KEY = 'entitlement';
 
 /** The cached entitlement. The phone writes it from the store, and the desktop from the phone. */
 export function createEntitlementStore({ database, clock, events }) {
+  const mutex = new Mutex();
   const readCachedEntitlement = async () =>
     (await readLocalValue(database, ENTITLEMENT_KEY)) ?? NO_ENTITLEMENT;
 
@@ -21,17 +25,32 @@ export function createEntitlementStore({ database, clock, events }) {
     return { ...cached, status, pro, trial: pro && cached.trial };
   }
 
+  async function writeCachedEntitlement(entitlement) {
+    const validEntitlement = parseInput(entitlementSchema, entitlement);
+    await database.executeBatch([buildLocalValueStatement(ENTITLEMENT_KEY, validEntitlement)]);
+    events.emit({ type: 'change', topics: ['entitlement'] });
+  }
+
+  const updateCachedEntitlement = getUpdated =>
+    mutex.runExclusive(async () => {
+      const cached = await readCachedEntitlement();
+      const updated = getUpdated(cached);
+      if (!isEqual(updated, cached)) await writeCachedEntitlement(updated);
+    });
+
   return {
     readCachedEntitlement,
+    writeCachedEntitlement,
+    updateCachedEntitlement,
 
     /** The cached entitlement as it applies now, with its `status`. */
     getEntitlement,
 
-    async writeCachedEntitlement(entitlement) {
-      const validEntitlement = parseInput(entitlementSchema, entitlement);
-      await database.executeBatch([buildLocalValueStatement(ENTITLEMENT_KEY, validEntitlement)]);
-      events.emit({ type: 'change', topics: ['entitlement'] });
-    },
+    /** Makes Pro data readable if its source, a backup or a desktop, knew an `expiresAt`. */
+    recordFormerSubscription: expiresAt =>
+      updateCachedEntitlement(cached =>
+        applyFormerSubscription(cached, expiresAt, clock.getTimeMs()),
+      ),
 
     /** Guards the user's own edits of Pro data. Import, restore and sync do not call it. */
     async assertPro() {
