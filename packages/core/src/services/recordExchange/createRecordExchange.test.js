@@ -201,6 +201,24 @@ describe('copies of one workout', () => {
     expect(await pairAndListActivities(devices)).toEqual([]);
   });
 
+  it('come back when either file is picked again after the deletion', async () => {
+    const devices = await createDevices();
+    const buildDrafts = format =>
+      Array.from({ length: 8 }, (_, index) =>
+        buildDraft({ sourceId: `${format}:${index}`, startTimeMs: Date.UTC(2026, 0, 1 + index) }),
+      );
+    const outcomes = await devices.phone.services.activities.saveDrafts(buildDrafts('gpx'));
+    await devices.phone.services.activities.deleteActivities(
+      outcomes.map(({ activity }) => activity.id),
+    );
+    await devices.desktop.services.activities.saveDrafts(buildDrafts('fit'));
+    expect(await pairAndListActivities(devices)).toEqual([]);
+
+    devices.desktop.clock.advanceTime(5000);
+    await devices.desktop.services.activities.saveDrafts(buildDrafts('fit'));
+    expect((await expectConvergence(devices)).activities).toHaveLength(8);
+  });
+
   it('become one when a deletion is undone after the other copy has arrived', async () => {
     const { ids, ...devices } = await saveOnBothDevices(buildTrackDraft({ sourceId: 'a' }));
     const { undoId } = await devices.phone.services.activities.deleteActivities([ids[0]]);

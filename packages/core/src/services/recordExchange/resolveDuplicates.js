@@ -72,13 +72,14 @@ async function buildCombinedEntries(merger, entries) {
  * Another device's deletion does not count: its user may have seen both and chosen to keep one.
  */
 function findDeletedCopy({ record, previousRecord }, candidates, deviceId) {
-  if (previousRecord?.sourceIds.length > 0) return undefined;
+  // Only the user can make a deleted copy live again, so that counts as an edit.
+  const editTimeMs = previousRecord ? record.updatedAtMs : getEditTimeMs(record);
   return candidates.find(
     candidate =>
       candidate.deleted &&
       candidate.sourceIds.length > 0 &&
       candidate.updatedBy.startsWith(deviceId) &&
-      candidate.updatedAtMs >= getEditTimeMs(record) &&
+      candidate.updatedAtMs >= editTimeMs &&
       isDuplicate(record, candidate),
   );
 }
