@@ -105,7 +105,7 @@ describe('pairing', () => {
     expect((await readLibrary(phone)).activities).toHaveLength(1);
   });
 
-  it('gives the desktop the best entitlement of its phones, and gives the phones none', async () => {
+  it('gives the desktop the best entitlement of its phones, and another phone read access', async () => {
     const { network, phone, desktop } = await createDevices();
     const freePhone = await createPhone(network, {
       billingService: undefined,
@@ -115,6 +115,6 @@ describe('pairing', () => {
 
     await pairDevices(phone, desktop);
     await pairDevices(freePhone, desktop);
-    expect([await getStatus(desktop), await getStatus(freePhone)]).toEqual(['active', 'none']);
+    expect([await getStatus(desktop), await getStatus(freePhone)]).toEqual(['active', 'lapsed']);
   });
 });

@@ -29,7 +29,9 @@ export async function exchangeChanges(context, { desktop, cursors: startCursors 
     isComplete = remainingCount === 0 && fetched.recordCount === 0;
     const progress = { completedCount, totalCount: completedCount + remainingCount };
     const entitlement = await context.entitlementStore.readCachedEntitlement();
-    await desktop.saveProgress({ cursors, progress, isComplete, entitlement });
+    const proExpiresAt = await desktop.saveProgress({ cursors, progress, isComplete, entitlement });
+    // A phone that never subscribed receives Pro data too, and must be able to read it.
+    await context.entitlementStore.recordFormerSubscription(proExpiresAt);
     await saveProgress({ cursors, progress, isComplete });
   }
   return cursors;

@@ -49,7 +49,7 @@ export const METHOD_SCHEMAS = {
       isComplete: z.boolean(),
       entitlement: entitlementSchema,
     }),
-    result: z.undefined(),
+    result: entitlementSchema.shape.expiresAt,
   },
   waitForChanges: { params: cursorSchema, result: z.boolean() },
   unpair: { params: z.undefined(), result: z.undefined() },

@@ -52,6 +52,7 @@ export function createCallHandler(context, store, removePeer) {
       await store.saveProgress(peerId, changes);
       await adoptBestEntitlement();
       setTransfer({ progress: changes.isComplete ? null : progress });
+      return (await entitlementStore.readCachedEntitlement()).expiresAt;
     },
 
     /** Resolves true as soon as the feed has a change after `cursor`, or else false. */
