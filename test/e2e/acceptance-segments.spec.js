@@ -43,5 +43,5 @@ test('acceptance 9: a second activity on a segment’s route gives two ranked ef
 
   await openFilesFromOtherApp(page, [buildRunFile('Tempo', '2026-05-10T07:00:00Z', 500)]);
   await pressButton(page, 'Close');
-  await expect(getEffortRows(page)).toHaveText([/^1Tempo.*Top4:10/, /^2Steady.*5:00\+0:50/]);
+  await expect(getEffortRows(page)).toHaveText([/^1Tempo.*4:10.*Top/, /^2Steady.*5:00\+0:50/]);
 });

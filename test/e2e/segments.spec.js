@@ -28,7 +28,7 @@ test('a segment is created without the map, renamed and deleted', async ({ page 
   await expect(getText(page, 'Length 0.90 km')).toBeVisible();
   await expectAccessible(page);
   await saveSegment(page, 'Hill');
-  await expect(getEffortRows(page)).toHaveText([/Top3:45/]);
+  await expect(getEffortRows(page)).toHaveText([/3:45.*Top/]);
   await expectAccessible(page);
 
   await pressButton(page, 'Segment options');

@@ -9,18 +9,17 @@ export function EffortTime({ effort: { elapsedS, rank }, bestElapsedS }) {
   const { t } = useTranslation('segments');
   const { formatDuration } = useFormatter();
   return (
-    <>
-      {rank === 1 && <Badge tone="accent" icon="trophy" label={t('top')} />}
-      <View>
-        <Text variant="subtitle" weight="extraBold" align="right" isTabular>
-          {formatDuration(elapsedS)}
+    <View>
+      <Text variant="subtitle" weight="extraBold" align="right" isTabular>
+        {formatDuration(elapsedS)}
+      </Text>
+      {rank === 1 ? (
+        <Badge tone="accent" icon="trophy" label={t('top')} />
+      ) : (
+        <Text variant="caption" color="textSecondary" align="right" isTabular>
+          {`+${formatDuration(elapsedS - bestElapsedS)}`}
         </Text>
-        {rank > 1 && (
-          <Text variant="caption" color="textSecondary" align="right" isTabular>
-            {`+${formatDuration(elapsedS - bestElapsedS)}`}
-          </Text>
-        )}
-      </View>
-    </>
+      )}
+    </View>
   );
 }

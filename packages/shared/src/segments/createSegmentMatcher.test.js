@@ -17,6 +17,7 @@ const parsePath = text =>
 
 const STRAIGHT = '0,0 0,1000';
 const LOOP = '0,0 200,0 200,200 0,200 0,0';
+const SWITCHBACKS = '0,0 20,0 20,8 -10,8 -10,16 10,16 10,310';
 const THROUGH_STRAIGHT = '0,-100 0,1100';
 
 function findEfforts(
@@ -66,6 +67,7 @@ describe('efforts at 4 m/s, as [startS, elapsedS]', () => {
     ['stops on the start and the end', STRAIGHT, '0,-100 0,0,60 0,1000,60 0,1100', [[85, 250]]],
     ['a stroll around the end', STRAIGHT, '12,0 12,1010 0,1000 0,990 0,1010', [[0, 250]]],
     ['a turn just behind the start', STRAIGHT, '0,100 0,-28 0,1100', [[39, 250]]],
+    ['switchbacks across the start', SWITCHBACKS, `-40,0 ${SWITCHBACKS}`, [[10, 95]]],
     ['a false start', STRAIGHT, '0,-40 0,100 0,-40 0,1100', [[80, 250]]],
     [
       'hill repeats that turn short',

@@ -1,5 +1,5 @@
-// A gate is the line across a segment at its start or end: `{center, direction, isStart}`. A pass is
-// one visit of a track to the circle around it, timed at `{edgeIndex, point, timeS}`.
+// A gate is the line across a segment at its start or end. A pass is one visit of a track to the
+// circle around it, timed at `{edgeIndex, point, timeS}`.
 import { METRES_PER_DEGREE } from '../calc/geo.js';
 import {
   findClosestFraction,
@@ -13,21 +13,36 @@ import { readEdge } from './trackEdges.js';
 // At a street corner the other street runs along the gate, and GPS drift alone would cross it.
 const MIN_CROSSING_COSINE = 0.5;
 
+const DIRECTION_CHECKPOINT_INDEX = 2;
+
 // Absorbs the rounding of a segment's stored coordinates.
 const GATE_THICKNESS_M = 0.1;
 
-/** The start and end gates, each facing along the segment's nearest two checkpoint intervals. */
-export function createGates(checkpoints) {
-  const getDirection = (fromIndex, toIndex) => {
-    const [from, to] = [checkpoints.at(fromIndex), checkpoints.at(toIndex)];
-    const angle = Math.atan2(to.y - from.y, to.x - from.x);
-    return { x: Math.cos(angle), y: Math.sin(angle) };
+/** The gate at the first of `checkpoints`, which lead from there into the segment. */
+function createGate(checkpoints, isStart) {
+  const [center] = checkpoints;
+  const { x, y } = checkpoints[DIRECTION_CHECKPOINT_INDEX];
+  const angle = Math.atan2(y - center.y, x - center.x) + (isStart ? 0 : Math.PI);
+  const exitIndex = checkpoints.findIndex(
+    point => measureDistanceM(center, point) > MATCH_RADIUS_M,
+  );
+  return {
+    center,
+    isStart,
+    direction: { x: Math.cos(angle), y: Math.sin(angle) },
+    // On switchbacks, further legs of the segment cross the gate before it leaves the circle.
+    otherLegPoints: checkpoints.slice(DIRECTION_CHECKPOINT_INDEX + 1, exitIndex),
   };
-  return [
-    { center: checkpoints[0], direction: getDirection(0, 2), isStart: true },
-    { center: checkpoints.at(-1), direction: getDirection(-3, -1), isStart: false },
-  ];
 }
+
+export const createGates = checkpoints => [
+  createGate(checkpoints, true),
+  createGate([...checkpoints].reverse(), false),
+];
+
+const isOnGate = ({ point, distanceM }, { otherLegPoints }) =>
+  distanceM <= MATCH_RADIUS_M &&
+  otherLegPoints.every(other => measureDistanceM(point, other) >= distanceM);
 
 /** Where the edge crosses the gate in the segment's direction, from 0 to 1; or null. */
 function findCrossingFraction({ from, to }, { center, direction, isStart }) {
@@ -73,8 +88,9 @@ function timeVisit(visit, gate) {
   const entries = gate.isStart ? [...visit].reverse() : visit;
   for (const entry of entries) {
     const fraction = findCrossingFraction(entry.edge, gate);
-    const pass = fraction === null ? null : locatePass(entry, fraction);
-    if (pass?.distanceM <= MATCH_RADIUS_M) return pass;
+    if (fraction === null) continue;
+    const pass = locatePass(entry, fraction);
+    if (isOnGate(pass, gate)) return pass;
   }
   const locateApproach = entry =>
     locatePass(entry, findClosestFraction(entry.edge.from, entry.edge.to, gate.center));
