@@ -1,10 +1,11 @@
 import { createFakeSegmentSource } from '@lapwing/dev/features/segments/createFakeSegmentSource.js';
 import { createSubscribedBillingService } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
-import { createFakeClock } from '../fakes/createFakeClock.js';
-import { buildDraft, saveActivity } from '../support/buildDraft.js';
-import { createSegmentFixture } from '../support/createSegmentFixture.js';
-import { buildPathDraft, toPositions } from '../support/segmentRoutes.js';
 import { describe, expect, it } from 'vitest';
+import { createFakeClock } from '../fakes/createFakeClock.js';
+import { createBackupHarness } from '../support/backup/createBackupHarness.js';
+import { buildDraft, saveActivity } from '../support/buildDraft.js';
+import { addSegment, createSegmentFixture } from '../support/createSegmentFixture.js';
+import { buildPathDraft, toPositions } from '../support/segmentRoutes.js';
 
 const STARRED_SEGMENT = {
   stravaId: 2 ** 40,
@@ -52,6 +53,16 @@ describe('editing segments', () => {
     ]);
   });
 
+  it('keeps a stretch that doubles back along the same line', async () => {
+    const { services, addRun } = await createSegmentFixture();
+    const activityId = await addRun({
+      day: 2,
+      path: [0, 400, 200, 600].map(northM => [0, northM]),
+    });
+    const input = { activityId, name: 'Shuttle', startS: 0, endS: 250 };
+    expect(await services.segments.createSegment(input)).toMatchObject({ lengthM: 1000 });
+  });
+
   it('leaves a GPS jump out of the line', async () => {
     const { services } = await createSegmentFixture();
     const draft = buildPathDraft({ day: 2 });
@@ -74,6 +85,15 @@ describe('editing segments', () => {
       'segment_has_gap',
       buildPathDraft({ day: 2, intervalS: 50, pauses: [{ startS: 50, endS: 100 }] }),
       {},
+    ],
+    [
+      'segment_too_many_laps',
+      buildPathDraft({
+        day: 2,
+        speedMps: 20,
+        path: Array.from({ length: 20 }, (_, index) => [0, (index % 2) * 200]),
+      }),
+      { endS: 190 },
     ],
     ['segment_needs_route', buildDraft({ startTime: '2026-06-02T07:00:00Z' }), {}],
   ])('refuses with %s (%#)', async (code, draft, fields) => {
@@ -169,4 +189,19 @@ describe('importing starred segments', () => {
     await expect(services.segments.importStarred()).rejects.toMatchObject({ code });
     expect(await services.segments.listSegments()).toEqual(segments);
   });
+});
+
+it('removes segments and the account with all data, and ranks again after a restore', async () => {
+  const { services, exportBytes, restoreBytes } = await createBackupHarness({
+    segmentSource: createSource(),
+  });
+  const { addRun, readRanking } = await addSegment(services);
+  await addRun({ title: 'B', day: 2, speedMps: 5 });
+  const bytes = await exportBytes();
+  await services.backup.deleteAllData();
+  expect(await services.segments.listSegments()).toEqual([]);
+  expect(await services.segmentSource.getStatus()).toEqual({ state: 'disconnected' });
+
+  await restoreBytes(bytes);
+  expect(await readRanking()).toEqual(['1 B 200', '2 A 250']);
 });

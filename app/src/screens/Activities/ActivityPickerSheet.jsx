@@ -29,7 +29,14 @@ function CandidateRow({ row, onPress }) {
 }
 
 /** Offers the latest activities, or those found by search, that pass `filter` and `isEligible`. */
-export function ActivityPickerSheet({ title, filter, isEligible, onSelect, onClose }) {
+export function ActivityPickerSheet({
+  title,
+  emptyMessage,
+  filter,
+  isEligible,
+  onSelect,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useGetPickerCandidatesQuery({
@@ -54,7 +61,7 @@ export function ActivityPickerSheet({ title, filter, isEligible, onSelect, onClo
       <QueryView
         query={query}
         isEmpty={page => listCandidates(page).length === 0}
-        empty={<Footnote isCentered message={t('activityPicker.noMatches')} />}
+        empty={<Footnote isCentered message={emptyMessage ?? t('activityPicker.noMatches')} />}
       >
         {page => (
           <ListGroup>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
@@ -14,7 +14,7 @@ export function EffortTime({ effort: { elapsedS, rank }, bestElapsedS }) {
         {formatDuration(elapsedS)}
       </Text>
       {rank === 1 ? (
-        <Badge tone="accent" icon="trophy" label={t('top')} />
+        <Badge tone="accent" icon="trophy" label={t('top')} style={styles.badge} />
       ) : (
         <Text variant="caption" color="textSecondary" align="right" isTabular>
           {`+${formatDuration(elapsedS - bestElapsedS)}`}
@@ -23,3 +23,5 @@ export function EffortTime({ effort: { elapsedS, rank }, bestElapsedS }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignSelf: 'flex-end', paddingVertical: 1 } });

@@ -71,6 +71,7 @@ export function SegmentsScreen({ navigation }) {
       {openSheet === 'picker' && (
         <ActivityPickerSheet
           title={t('form.chooseActivity')}
+          emptyMessage={t('form.noActivities')}
           filter={{ isIndoor: false }}
           isEligible={hasRoute}
           onSelect={activityId => navigation.navigate('NewSegment', { activityId })}

@@ -5,10 +5,13 @@ import {
   MATCH_RADIUS_M,
   MAX_SEGMENT_LENGTH_M,
   MAX_SEGMENT_POINT_COUNT,
+  MAX_SEGMENT_REPEAT_COUNT,
   MIN_SEGMENT_LENGTH_M,
 } from './segmentRules.js';
 
 const SIMPLIFY_TOLERANCE_M = 1;
+const TURNAROUND_TOLERANCE_FACTOR = 10;
+const REPEAT_CELL_SIZE_M = 50;
 const COORDINATE_DECIMAL_COUNT = 6;
 
 export const MAX_CHECKPOINT_SPACING_M = 10;
@@ -22,30 +25,34 @@ export function computeLengthM(positions) {
   return Math.round(positions.slice(1).reduce(addEdge, 0));
 }
 
+// Douglas-Peucker alone would drop a stretch that doubles back along the same line, so each leg
+// between two turnarounds is simplified separately.
+function simplifyLegs(points, toleranceM) {
+  const turnIndexes = [0];
+  let farthestIndex = 0;
+  const measureReachM = index => measureDistanceM(points[turnIndexes.at(-1)], points[index]);
+  for (let index = 1; index < points.length; index++) {
+    const retreatM = measureReachM(farthestIndex) - measureReachM(index);
+    const hasTurned = retreatM > toleranceM * TURNAROUND_TOLERANCE_FACTOR;
+    if (hasTurned) turnIndexes.push(farthestIndex);
+    if (hasTurned || retreatM < 0) farthestIndex = index;
+  }
+  return turnIndexes.flatMap((startIndex, legIndex) => {
+    const leg = points.slice(startIndex, (turnIndexes[legIndex + 1] ?? points.length) + 1);
+    return simplify(leg, toleranceM).slice(legIndex === 0 ? 0 : 1);
+  });
+}
+
 /** Reduces `positions` to the points that a segment stores. */
 export function simplifyPositions(positions) {
   const plane = createPlane(positions[0]);
   let points = positions.map(position => plane.toPoint(...position));
   let toleranceM = SIMPLIFY_TOLERANCE_M;
   do {
-    points = simplify(points, toleranceM);
+    points = simplifyLegs(points, toleranceM);
     toleranceM *= 2;
   } while (points.length > MAX_SEGMENT_POINT_COUNT);
   return points.map(point => plane.toPosition(point).map(roundCoordinate));
-}
-
-/** The error code for a segment of `lengthM`, or null. */
-export function findLengthError(lengthM) {
-  if (lengthM < MIN_SEGMENT_LENGTH_M) return 'segment_too_short';
-  return lengthM > MAX_SEGMENT_LENGTH_M ? 'segment_too_long' : null;
-}
-
-/** The error code for a segment along `positions`, or null. */
-export function findGeometryError(positions) {
-  // A line that stays closer to its start could be matched without moving.
-  const isFarFromStart = position =>
-    computeDistanceM(...positions[0], ...position) > 2 * MATCH_RADIUS_M;
-  return findLengthError(positions.some(isFarFromStart) ? computeLengthM(positions) : 0);
 }
 
 function listCheckpoints(points) {
@@ -69,4 +76,30 @@ export function projectSegment(positions) {
   const plane = createPlane(positions[0]);
   const points = positions.map(position => plane.toPoint(...position));
   return { plane, checkpoints: listCheckpoints(points) };
+}
+
+/** How often the segment enters its most visited cell of a grid. */
+function countRepeats(positions) {
+  const visitsByCell = new Map();
+  let maxVisitCount = 0;
+  projectSegment(positions).checkpoints.forEach(({ x, y }, index) => {
+    const cell = [x, y].map(value => Math.round(value / REPEAT_CELL_SIZE_M)).join();
+    const { count = 0, lastIndex = -Infinity } = visitsByCell.get(cell) ?? {};
+    const isNewVisit = (index - lastIndex) * MAX_CHECKPOINT_SPACING_M > REPEAT_CELL_SIZE_M;
+    const visitCount = count + Number(isNewVisit);
+    visitsByCell.set(cell, { count: visitCount, lastIndex: index });
+    maxVisitCount = Math.max(maxVisitCount, visitCount);
+  });
+  return maxVisitCount;
+}
+
+/** The error code for a segment along `positions`, or null. */
+export function findGeometryError(positions) {
+  const lengthM = computeLengthM(positions);
+  // A line that stays closer to its start could be matched without moving.
+  const isFarFromStart = position =>
+    computeDistanceM(...positions[0], ...position) > 2 * MATCH_RADIUS_M;
+  if (lengthM < MIN_SEGMENT_LENGTH_M || !positions.some(isFarFromStart)) return 'segment_too_short';
+  if (lengthM > MAX_SEGMENT_LENGTH_M) return 'segment_too_long';
+  return countRepeats(positions) > MAX_SEGMENT_REPEAT_COUNT ? 'segment_too_many_laps' : null;
 }

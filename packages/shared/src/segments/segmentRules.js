@@ -12,6 +12,9 @@ export const MAX_SEGMENT_LENGTH_M = 300_000;
 export const MAX_SEGMENT_POINT_COUNT = 4000;
 export const MAX_SEGMENT_NAME_LENGTH = 100;
 
+/** How often a segment may pass one spot. The cost of matching grows with the cube of its laps. */
+export const MAX_SEGMENT_REPEAT_COUNT = 15;
+
 /** How many of `pointCount` points may lie outside MATCH_RADIUS_M. */
 export const getMaxMissCount = pointCount =>
   Math.floor((pointCount * (100 - MIN_MATCH_PERCENT)) / 100);

@@ -22,7 +22,11 @@ export const newSegmentSchema = segmentChangesSchema.extend({
 
 export const segmentRecordSchema = z.object({
   sport: z.enum(SPORTS),
-  points: positionsSchema.max(MAX_SEGMENT_POINT_COUNT).refine(points => !findGeometryError(points)),
+  lengthM: z.number().positive(),
+  createdAtMs: z.coerce.date(),
+  points: positionsSchema
+    .max(MAX_SEGMENT_POINT_COUNT)
+    .pipe(z.custom(points => !findGeometryError(points))),
 });
 
 export const starredListSchema = z.array(z.unknown()).max(MAX_STARRED_COUNT);
