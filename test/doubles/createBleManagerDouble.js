@@ -37,7 +37,11 @@ export function createBleManagerDouble(os) {
     onDiscoverPeripheral: createSubscriber('discover'),
     onDisconnectPeripheral: createSubscriber('disconnect'),
     onDidUpdateValueForCharacteristic: createSubscriber('value'),
-    start: async () => void (os === 'ios' ? setImmediate(reportState) : reportState()),
+    async start() {
+      if (os === 'ios') return void setImmediate(reportState);
+      reportState();
+      if (access === 'unsupported') throw 'No bluetooth support';
+    },
     checkState: async () => state,
     async scan() {
       for (const { id, name, kinds } of Object.values(FAKE_SENSORS)) {

@@ -7,22 +7,33 @@ export function createGeolocationDouble(os) {
   const watches = [];
   const unknownValue = os === 'ios' ? -1 : 0;
   let access = 'granted';
+  let resolveAuthorization;
 
   const isPermitted = name =>
     ['granted', 'servicesOff'].includes(access) ||
     (access === 'approximate' && name !== FINE_LOCATION);
   const emitError = error => watches.forEach(watch => watch?.onError(error));
+  const servicesOffError = {
+    code: 2,
+    message: os === 'ios' ? 'Location service is turned off' : 'Unable to retrieve location.',
+  };
 
   const libraries = {
     Platform: { OS: os },
     Geolocation: {
       async requestAuthorization() {
         if (os !== 'ios') throw 'requestAuthorization is only for iOS';
-        return IOS_STATUS_BY_ACCESS[access] ?? 'granted';
+        // The native module keeps only the latest caller's promise.
+        queueMicrotask(() => resolveAuthorization(IOS_STATUS_BY_ACCESS[access] ?? 'granted'));
+        return new Promise(resolve => (resolveAuthorization = resolve));
       },
-      // The first id is 0.
-      watchPosition: (onPosition, onError, options) =>
-        watches.push({ onPosition, onError, options }) - 1,
+      watchPosition(onPosition, onError, options) {
+        // Android requests updates only after its check of the settings has passed.
+        const isStarted = os === 'ios' || access !== 'servicesOff';
+        if (!isStarted) queueMicrotask(() => onError(servicesOffError));
+        // The first id is 0.
+        return watches.push({ onPosition, onError, options, isStarted }) - 1;
+      },
       clearWatch: watchId => void (watches[watchId] = null),
     },
     PermissionsAndroid: {
@@ -45,10 +56,7 @@ export function createGeolocationDouble(os) {
     setAccess(nextAccess) {
       access = nextAccess;
       if (access === 'blocked') emitError({ code: 1, message: 'Location permission denied' });
-      if (access !== 'servicesOff') return;
-      const message =
-        os === 'ios' ? 'Location service is turned off' : 'Unable to retrieve location.';
-      emitError({ code: 2, message });
+      if (access === 'servicesOff') emitError(servicesOffError);
     },
     emitFix(fix) {
       const coords = {
@@ -60,7 +68,8 @@ export function createGeolocationDouble(os) {
         speed: fix.speedMps ?? unknownValue,
         heading: unknownValue,
       };
-      watches.forEach(watch => watch?.onPosition({ timestamp: fix.timeMs, coords }));
+      const position = { timestamp: fix.timeMs, coords };
+      watches.forEach(watch => watch?.isStarted && watch.onPosition(position));
     },
   };
 }

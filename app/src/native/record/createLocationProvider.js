@@ -17,6 +17,10 @@ const WATCH_OPTIONS = {
 const APPROXIMATE_ACCURACY_M = 1000;
 const APPROXIMATE_TIMEOUT_MS = 20_000;
 
+// On Android, a watch that starts while location services are off never delivers a fix, and switching
+// them on in Quick Settings sends the app no event.
+const RESTART_DELAY_MS = 3000;
+
 // An unknown value is negative on iOS and 0 on Android. A speed of 0 is kept, because it can be true.
 function toFix({ timestamp, coords }) {
   const hasAltitude = coords.altitude !== 0 && !(coords.altitudeAccuracy < 0);
@@ -43,7 +47,9 @@ export function createLocationProvider(libraries) {
 
   function watchPosition({ onFix, onAccessChange }) {
     let approximateTimeoutId = null;
+    let restartTimeoutId = null;
     let access = 'granted';
+    let watchId;
 
     function setAccess(nextAccess) {
       clearTimeout(approximateTimeoutId);
@@ -54,6 +60,7 @@ export function createLocationProvider(libraries) {
     }
 
     function handlePosition(position) {
+      clearTimeout(restartTimeoutId);
       if (isIos && position.coords.accuracy >= APPROXIMATE_ACCURACY_M) {
         approximateTimeoutId ??= setTimeout(setAccess, APPROXIMATE_TIMEOUT_MS, 'approximate');
       } else {
@@ -64,11 +71,25 @@ export function createLocationProvider(libraries) {
 
     function handleError(error) {
       const nextAccess = mapWatchError(error);
+      if (!isIos && nextAccess === 'servicesOff') {
+        clearTimeout(restartTimeoutId);
+        restartTimeoutId = setTimeout(restartWatch, RESTART_DELAY_MS);
+      }
       if (nextAccess) setAccess(nextAccess);
     }
 
-    const watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    function startWatch() {
+      watchId = Geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    }
+
+    function restartWatch() {
+      Geolocation.clearWatch(watchId);
+      startWatch();
+    }
+
+    startWatch();
     return () => {
+      clearTimeout(restartTimeoutId);
       clearTimeout(approximateTimeoutId);
       Geolocation.clearWatch(watchId);
     };

@@ -5,6 +5,8 @@ const GATT_PROFILES = [
 ];
 const BATTERY_PROFILE = { service: '180f', characteristic: '2a19' };
 const ACCESS_BY_STATE = { on: 'granted', unauthorized: 'denied', unsupported: 'unsupported' };
+// Android rejects `start` with this text on a device without Bluetooth; its state is then 'unsupported'.
+const NO_ADAPTER_MESSAGE = 'No bluetooth support';
 const FIRST_API_WITH_BLUETOOTH_PERMISSIONS = 31;
 
 // iOS reports `2A37`; Android reports `00002a37-0000-1000-8000-00805f9b34fb`.
@@ -56,7 +58,9 @@ export function createSensorProvider({ BleManager, Linking, PermissionsAndroid, 
     async requestAccess() {
       if (Platform.OS === 'android' && !(await requestAndroidPermissions())) return 'denied';
       // Starting the library shows the iOS prompt, so it is not started with the app.
-      startPromise ??= BleManager.start({ showAlert: false });
+      startPromise ??= BleManager.start({ showAlert: false }).catch(message => {
+        if (message !== NO_ADAPTER_MESSAGE) throw new Error(`BleManager.start failed: ${message}`);
+      });
       await startPromise;
       return ACCESS_BY_STATE[await waitForKnownState()] ?? 'off';
     },

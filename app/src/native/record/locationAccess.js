@@ -13,9 +13,16 @@ const ACCESS_BY_IOS_STATUS = {
 };
 
 export function createIosLocationAccess({ Geolocation, Linking }) {
+  let pendingRequest = null;
+
   // The library has no call that only reads the status. This one prompts only while it is undetermined.
-  const requestAccess = async () =>
-    ACCESS_BY_IOS_STATUS[await Geolocation.requestAuthorization('whenInUse')];
+  async function requestAccess() {
+    // A second call during the prompt would leave the first one pending for good.
+    pendingRequest ??= Geolocation.requestAuthorization('whenInUse').finally(() => {
+      pendingRequest = null;
+    });
+    return ACCESS_BY_IOS_STATUS[await pendingRequest];
+  }
 
   return {
     requestAccess,

@@ -18,7 +18,7 @@ import { createForegroundService } from './createForegroundService.js';
 import { createLocationProvider } from './createLocationProvider.js';
 import { createNotificationService } from './createNotificationService.js';
 import { createSensorProvider } from './createSensorProvider.js';
-import { createSpeechService } from './feedbackAdapters.js';
+import { createHaptics, createKeepAwake, createSpeechService } from './feedbackAdapters.js';
 
 function createLocationSubject(os) {
   const device = createGeolocationDouble(os);
@@ -46,6 +46,12 @@ describe.each(['ios', 'android'])('on %s', os => {
   it('does not prompt for location before the app has given its reason', async () => {
     expect(await createLocationSubject(os).adapter.getAccess()).toBe('undetermined');
   });
+
+  it('reports a phone without Bluetooth as unsupported', async () => {
+    const device = createBleManagerDouble(os);
+    device.setAccess('unsupported');
+    expect(await createSensorProvider(device.libraries).requestAccess()).toBe('unsupported');
+  });
 });
 
 describe('locationProvider', () => {
@@ -53,6 +59,32 @@ describe('locationProvider', () => {
     const { adapter, device } = createLocationSubject('android');
     device.setAccess('approximate');
     expect(await adapter.requestAccess()).toBe('approximate');
+  });
+
+  it('answers each of two requests that overlap on iOS', async () => {
+    const { adapter } = createLocationSubject('ios');
+    const answers = await Promise.all([adapter.requestAccess(), adapter.requestAccess()]);
+    expect(answers).toEqual(['granted', 'granted']);
+  });
+
+  it('delivers fixes on Android once services are on, if the watch began without them', async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+    const { adapter, device } = createLocationSubject('android');
+    const listeners = { onFix: vi.fn(), onAccessChange: vi.fn() };
+    device.setAccess('servicesOff');
+    const stopWatch = adapter.watchPosition(listeners);
+    await vi.advanceTimersByTimeAsync(10_000);
+    device.setAccess('granted');
+    await vi.advanceTimersByTimeAsync(3000);
+    device.emitFix({ lat: 51, lon: -2 });
+    expect(listeners.onAccessChange.mock.calls).toEqual([['servicesOff'], ['granted']]);
+    expect(listeners.onFix).toHaveBeenCalledOnce();
+
+    device.setAccess('servicesOff');
+    stopWatch();
+    await vi.advanceTimersByTimeAsync(10_000);
+    expect(device.isWatching()).toBe(false);
   });
 
   it('asks for every fix, and infers approximate access from lasting coarse fixes on iOS', () => {
@@ -124,4 +156,24 @@ it('speaks a split in words', async () => {
     '2 miles. Split 8 minutes 2 seconds. Total time 1 hour 1 second.',
     { language: 'en', ducking: true },
   );
+});
+
+it.each([
+  ['impact', 'impactMedium'],
+  ['success', 'notificationSuccess'],
+])('plays the %s effect as %s, or as a vibration without a haptic engine', (effect, type) => {
+  const trigger = vi.fn();
+  createHaptics({ trigger }).playEffect(effect);
+  expect(trigger.mock.calls).toEqual([[type, { enableVibrateFallback: true }]]);
+});
+
+it('keeps the screen on only while that is enabled', () => {
+  const states = [];
+  const keepAwake = createKeepAwake({
+    activateKeepAwake: () => states.push('on'),
+    deactivateKeepAwake: () => states.push('off'),
+  });
+  keepAwake.setEnabled(true);
+  keepAwake.setEnabled(false);
+  expect(states).toEqual(['on', 'off']);
 });
