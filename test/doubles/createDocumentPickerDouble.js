@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 /**
  * The document picker library as on Android, writing through `RNFS`. A document is `{name, text}`;
  * one without `text` cannot be opened.
@@ -28,7 +30,7 @@ export function createDocumentPickerDouble(RNFS) {
       throw Object.assign(new Error('user canceled'), { code: 'OPERATION_CANCELED' });
     },
     async keepLocalCopy({ files }) {
-      const directory = `${RNFS.CachesDirectoryPath}/${crypto.randomUUID()}`;
+      const directory = `${RNFS.CachesDirectoryPath}/${randomUUID()}`;
       await RNFS.mkdir(directory);
       return Promise.all(
         files.map(file => copyDocument(file.uri, `${directory}/${file.fileName}`)),

@@ -28,7 +28,8 @@ function invokeCallbacks(operation, onSuccess, onError) {
     .then(onSuccess, error => onError({ message: error.message, code: 0 }));
 }
 
-function createConnection(sqlite) {
+/** Returns `executeStatement(sql, params)`, which returns the rows. */
+function createStatementExecutor(sqlite) {
   const statementsBySql = new Map();
 
   function prepareStatement(sql) {
@@ -41,27 +42,31 @@ function createConnection(sqlite) {
     return statementsBySql.get(sql);
   }
 
-  function executeStatement(sql, params) {
+  sqlite.pragma('foreign_keys = OFF');
+  return function executeStatement(sql, params) {
     const statement = prepareStatement(sql);
     const bindValue = TYPED_BINDING_PATTERN.test(sql) ? bindTyped : bindAsText;
     const values = params.map(value => bindValue(toBridgeValue(value)));
     if (!statement.reader) {
       statement.run(values);
-      return { rows: { raw: () => [] } };
+      return [];
     }
     const rows = statement.all(values);
     rows.forEach(assertFitsCursorWindow);
-    return { rows: { raw: () => rows } };
-  }
+    return rows;
+  };
+}
 
+function createConnection(sqlite) {
+  const executeStatement = createStatementExecutor(sqlite);
+  const toResultSet = rows => ({ rows: { raw: () => rows } });
   const executeBatch = sqlite.transaction(batch => {
     for (const [sql, params] of batch) executeStatement(sql, params);
   });
 
-  sqlite.pragma('foreign_keys = OFF');
   return {
     executeSql: (sql, params, onSuccess, onError) =>
-      invokeCallbacks(() => executeStatement(sql, params), onSuccess, onError),
+      invokeCallbacks(() => toResultSet(executeStatement(sql, params)), onSuccess, onError),
     sqlBatch: (batch, onSuccess, onError) =>
       invokeCallbacks(() => executeBatch(batch), onSuccess, onError),
   };
@@ -77,5 +82,28 @@ export function createSqliteStorageDouble() {
   return {
     openDatabase: (_options, onSuccess, onError) =>
       invokeCallbacks(() => createConnection(sqlite), onSuccess, onError),
+  };
+}
+
+/** The patched native module below the library's own JavaScript: a batch stops at its first error. */
+export function createSqliteModuleDouble() {
+  const executeStatement = createStatementExecutor(new Database(':memory:'));
+
+  function executeStatements(statements) {
+    let failure = null;
+    return statements.map(({ sql, params }) => {
+      try {
+        return failure ?? { type: 'success', result: { rows: executeStatement(sql, params) } };
+      } catch ({ message }) {
+        return (failure = { type: 'error', result: { message } });
+      }
+    });
+  }
+
+  return {
+    open: (_options, onSuccess, onError) =>
+      invokeCallbacks(() => 'Database opened', onSuccess, onError),
+    backgroundExecuteSqlBatch: ({ executes }, onSuccess, onError) =>
+      invokeCallbacks(() => executeStatements(executes), onSuccess, onError),
   };
 }
