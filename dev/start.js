@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { MOCK_KEY } from './features/connections/createMockAccount.js';
 import { startDevelopmentDesktop } from './features/sync/startDevelopmentDesktop.js';
 import { serveApp } from './serveApp.js';
 
@@ -23,4 +24,5 @@ console.log(`The place server is at ${placeServerUrl}`);
 if (!values['without-desktop']) {
   desktop = await startDevelopmentDesktop(new URL(url).port);
   console.log(`The desktop app is at ${desktop.url}`);
+  console.log(`Its connections go to mock services. Every id, secret and key is "${MOCK_KEY}".`);
 }

@@ -1,5 +1,7 @@
 import { setTimeout as wait } from 'node:timers/promises';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { createServiceGateway } from './adapters/createServiceGateway.js';
+import { createVolumes } from './adapters/createVolumes.js';
 import { buildWindow } from './host/buildWindow.js';
 import { requestLaunchUrl } from './host/launchFile.js';
 import { loadConfig } from './host/loadConfig.js';
@@ -26,7 +28,12 @@ async function ensureHost(options) {
 
 try {
   const { chromiumPath, ...hostOptions } = loadConfig(process.env);
-  const launchUrl = await ensureHost({ ...hostOptions, windowDirectory: await buildWindow() });
+  const launchUrl = await ensureHost({
+    ...hostOptions,
+    serviceGateway: createServiceGateway(),
+    volumes: createVolumes(),
+    windowDirectory: await buildWindow(),
+  });
   console.log(`Opening ${launchUrl}`);
   await openWindow(launchUrl, chromiumPath);
 } catch (error) {

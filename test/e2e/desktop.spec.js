@@ -1,11 +1,12 @@
 import fs from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { buildStravaEntries } from '../support/accountExports.js';
 import { buildFileActivity, buildGpx } from '../support/activityFiles.js';
 import { buildStreetMap } from '../support/buildStreetMap.js';
 import { buildZip } from '../support/buildZip.js';
 import { saveDailyActivities } from '../support/listFixtures.js';
+import { writeFiles } from '../support/writeFiles.js';
 import { test } from './desktopFixture.js';
 import { expectAccessible } from './pages/accessibility.js';
 import {
@@ -30,13 +31,6 @@ import { getImportCounts } from './pages/importPage.js';
 import { expectTitles, expectTotal, getRow } from './pages/listPage.js';
 
 const buildNamedGpx = (title, startTime) => buildGpx(buildFileActivity({ title, startTime }));
-
-async function writeFiles(directory, contentsByName) {
-  for (const [name, content] of Object.entries(contentsByName)) {
-    await fs.mkdir(dirname(join(directory, name)), { recursive: true });
-    await fs.writeFile(join(directory, name), content);
-  }
-}
 
 test('the table is driven by keyboard and mouse', async ({ desktop: { page, services } }) => {
   const runs = Array.from({ length: 200 }, (_, index) => ({ title: `Run ${index + 1}` }));

@@ -12,8 +12,12 @@ import { DESKTOP_VIEWPORT, openDesktopWindow } from './pages/desktopPage.js';
  * `page`. `desktop.services` are the host's, and `startHost` after `stopHost` is a restart.
  */
 export const test = baseTest.extend({
-  async desktop({ browser, pageProblems, expectedConsolePattern }, provide) {
+  // Further options for startHost.
+  hostOptions: [{}, { option: true }],
+
+  async desktop({ browser, hostOptions, pageProblems, expectedConsolePattern }, provide) {
     const options = {
+      ...hostOptions,
       dataDirectory: await createTemporaryDirectory(),
       windowDirectory: await buildWindow(),
     };

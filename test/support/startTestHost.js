@@ -7,6 +7,16 @@ export const createTemporaryDirectory = () => mkdtemp(join(tmpdir(), 'lapwing-')
 
 export const deleteDirectory = path => rm(path, { recursive: true, force: true });
 
-/** The real desktop host. Its sync stays on loopback and advertises nothing. */
-export const startTestHost = options =>
-  startHost({ syncOptions: { host: '127.0.0.1', port: 0 }, ...options });
+const ISOLATED_OPTIONS = {
+  syncOptions: { host: '127.0.0.1', port: 0 },
+  volumes: { listVolumes: async () => [] },
+  serviceGateway: {
+    redirectPort: 0,
+    resolveUrl(url) {
+      throw new Error(`a request to ${url.host} needs the serviceGateway of startMockServices`);
+    },
+  },
+};
+
+/** The real desktop host. Its sync stays on loopback, and it reaches no device or service. */
+export const startTestHost = options => startHost({ ...ISOLATED_OPTIONS, ...options });

@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import analysis from './en/analysis.json';
 import backup from './en/backup.json';
 import common from './en/common.json';
+import connections from './en/connections.json';
 import desktop from './en/desktop.json';
 import detail from './en/detail.json';
 import equipment from './en/equipment.json';
@@ -19,6 +20,7 @@ const en = {
   common,
   analysis,
   backup,
+  connections,
   desktop,
   detail,
   equipment,

@@ -1,12 +1,12 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { createUnavailableSegmentSource } from '@lapwing/shared/segments/segmentSource.js';
 import { createClock } from '../adapters/createClock.js';
 import { createFileSystem } from '../adapters/createFileSystem.js';
 import { createJsonStorage } from '../adapters/createJsonStorage.js';
 import { createNetworkMonitor } from '../adapters/createNetworkMonitor.js';
 import { createPlaceLookup } from '../adapters/createPlaceLookup.js';
 import { createSecureStore } from '../adapters/createSecureStore.js';
+import { createAccountAdapters } from '../connections/createAccountAdapters.js';
 import { createSyncTransport } from '../sync/createSyncTransport.js';
 
 const BASEMAP_PATH = createRequire(import.meta.url).resolve(
@@ -20,9 +20,16 @@ const notificationService = {
 };
 
 /** The core's adapters, apart from `database`. The host is in the foreground while `hasWindow`. */
-export async function createAdapters({ dataDirectory, syncOptions, hasWindow, reportError }) {
+export async function createAdapters({
+  dataDirectory,
+  syncOptions,
+  serviceGateway,
+  volumes,
+  hasWindow,
+  reportError,
+}) {
   const fileSystem = createFileSystem(dataDirectory);
-  return {
+  const adapters = {
     keyValueStorage: await createJsonStorage(join(dataDirectory, 'settings.json')),
     secureStore: await createSecureStore(join(dataDirectory, 'secrets.json')),
     appStateMonitor: { isForeground: hasWindow.getValue, subscribe: hasWindow.subscribe },
@@ -33,7 +40,9 @@ export async function createAdapters({ dataDirectory, syncOptions, hasWindow, re
     notificationService,
     placeLookup: createPlaceLookup(),
     reportError,
-    segmentSource: createUnavailableSegmentSource(),
+    serviceGateway,
     syncTransport: createSyncTransport({ ...syncOptions, reportError }),
+    volumes,
   };
+  return { ...adapters, ...createAccountAdapters(adapters) };
 }

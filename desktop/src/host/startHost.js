@@ -66,12 +66,14 @@ async function startComponents(options, onStop) {
  * Opens the library in `dataDirectory` and serves the window that buildWindow put in
  * `windowDirectory`, without opening one. Resolves `{url, services, close}`, or rejects with
  * `already_running`. `syncOptions` go to createSyncTransport. `onIdle` is called when the last
- * window has closed, no call is running and sync is off.
+ * window has closed, no call is running and sync is off. `serviceGateway` and `volumes` are adapters.
  */
 export async function startHost({
   dataDirectory,
   windowDirectory,
   syncOptions,
+  serviceGateway,
+  volumes,
   onIdle = () => {},
   reportError = console.error,
 }) {
@@ -81,6 +83,8 @@ export async function startHost({
     hasWindow: createObservableValue(false),
     windowDirectory,
     syncOptions,
+    serviceGateway,
+    volumes,
     onIdle,
     reportError,
   };

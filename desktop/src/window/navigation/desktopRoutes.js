@@ -5,9 +5,17 @@ import {
 } from '@lapwing/app/src/navigation/featureRoutes.js';
 import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/useEquipmentBadge.js';
 import { ActivityTableScreen } from '../screens/ActivityTable/ActivityTableScreen.jsx';
+import { AddDirectoryScreen } from '../screens/Connections/AddDirectoryScreen.jsx';
+import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen.jsx';
+import { ConnectServiceScreen } from '../screens/Connections/ConnectServiceScreen.jsx';
 
 /** Screens that only the desktop has, or that it lays out differently, by route name. */
-const DESKTOP_SCREENS = { Activities: ActivityTableScreen };
+const DESKTOP_SCREENS = {
+  Activities: ActivityTableScreen,
+  Connections: ConnectionsScreen,
+  ConnectService: ConnectServiceScreen,
+  AddDirectory: AddDirectoryScreen,
+};
 
 export const SCREENS = { ...TAB_SCREENS, ...STACK_SCREENS, ...FULL_SCREENS, ...DESKTOP_SCREENS };
 

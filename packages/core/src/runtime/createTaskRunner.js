@@ -6,9 +6,12 @@ const PROGRESS_INTERVAL_MS = 100;
 export function createTaskRunner({ events, lifecycle }) {
   const runningTasks = new Set();
 
-  /** `taskId` is chosen by the caller, so that it can follow and cancel the task while it waits. */
-  async function runTask({ taskId = null, kind }, operation) {
-    const task = { taskId, isCancelled: false };
+  /**
+   * `taskId` is chosen by the caller, so that it can follow and cancel the task while it waits.
+   * `onCancel` is for ending a wait during which the task cannot check `isCancelled`.
+   */
+  async function runTask({ taskId = null, kind, onCancel }, operation) {
+    const task = { taskId, onCancel, isCancelled: false };
     let resolveFinished;
     task.finished = new Promise(resolve => (resolveFinished = resolve));
     let progress = { completedCount: 0, totalCount: null };
@@ -35,13 +38,18 @@ export function createTaskRunner({ events, lifecycle }) {
     }
   }
 
+  function markCancelled(task) {
+    task.isCancelled = true;
+    task.onCancel?.();
+  }
+
   function cancelTask(taskId) {
-    for (const task of runningTasks) if (task.taskId === taskId) task.isCancelled = true;
+    for (const task of runningTasks) if (task.taskId === taskId) markCancelled(task);
   }
 
   /** Resolves once every running task has ended. */
   async function cancelAllTasks() {
-    for (const task of runningTasks) task.isCancelled = true;
+    runningTasks.forEach(markCancelled);
     await Promise.all([...runningTasks].map(task => task.finished));
   }
 

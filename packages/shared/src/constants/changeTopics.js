@@ -7,6 +7,7 @@ export const CHANGE_TOPICS = [
   'connections',
   'entitlement',
   'equipment',
+  'fileSources',
   'healthImport',
   'healthSamples',
   'recording',

@@ -14,6 +14,9 @@ const HEAD_BYTE_COUNT = 512;
 // A download of a .gz file is sometimes compressed once more in transit.
 const MAX_GZIP_DEPTH = 2;
 
+/** The errors of a valid file that holds something else, such as a route, a plan or settings. */
+export const NO_ACTIVITY_CODES = ['no_activity', 'no_times', 'course_file', 'workout_file'];
+
 function selectReader(head, gzipDepth) {
   if (head.length === 0) throw new LapwingError('empty_file', 'The file has 0 bytes');
   if (isFitHeader(head, 0)) return createFitReader();

@@ -4,6 +4,14 @@ import { buildEnqueueStatements } from '../jobs.js';
 import { defineRecordTable } from '../recordTable.js';
 import { SEGMENT_SEARCH_JOB } from './scans.js';
 
+// A tombstone keeps no location or text.
+export const TOMBSTONE_FIELDS = { deleted: true, name: '', points: [] };
+
+export async function readStravaSegmentIds(database) {
+  const sql = 'SELECT id FROM segments WHERE stravaId IS NOT NULL AND deleted = 0';
+  return (await database.queryRows(sql, [])).map(({ id }) => id);
+}
+
 export const segmentTable = defineRecordTable({
   tableName: 'segments',
   topic: 'segments',

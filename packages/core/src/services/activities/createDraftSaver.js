@@ -97,17 +97,18 @@ export function createDraftSaver(context, { writer, merger }) {
     return { status: 'imported', reason: null, record, entry: { ...restored, record } };
   }
 
-  async function planSave(entry, duplicate, { candidates, isAutomatic }) {
+  async function planSave(entry, duplicate, { candidates, isAutomatic, restorableIds }) {
     if (!duplicate) return { status: 'imported', reason: null, record: entry.record, entry };
     const { record: stored, reason } = duplicate;
     if (!stored.deleted)
       return planAbsorption(await planCompletion(entry, stored, reason), candidates);
-    if (isAutomatic) return { status: 'skipped', reason: 'deleted', record: stored, entry: null };
+    if (isAutomatic && !restorableIds?.has(stored.id))
+      return { status: 'skipped', reason: 'deleted', record: stored, entry: null };
     return planRestoration(entry, stored);
   }
 
   // Stops before an entry that matches an earlier one, which must be stored before they can merge.
-  async function planTransaction(entries, isAutomatic) {
+  async function planTransaction(entries, options) {
     const records = entries.map(({ record }) => record);
     const candidates = await readDuplicateCandidates(database, records);
     const plans = [];
@@ -115,7 +116,7 @@ export function createDraftSaver(context, { writer, merger }) {
     for (const entry of entries) {
       const duplicate = findDuplicate(entry.record, selectCandidates(entry.record, candidates));
       if (plannedIds.has(duplicate?.record.id)) break;
-      const plan = await planSave(entry, duplicate, { candidates, isAutomatic });
+      const plan = await planSave(entry, duplicate, { ...options, candidates });
       if (plannedIds.has(plan.record.id)) break;
       plans.push(plan);
       for (const { record } of listWrittenEntries(plan)) plannedIds.add(record.id);
@@ -133,8 +134,8 @@ export function createDraftSaver(context, { writer, merger }) {
     });
   }
 
-  async function saveTransaction(entries, { isAutomatic = false, buildExtraStatements }) {
-    const plans = await planTransaction(entries, isAutomatic);
+  async function saveTransaction(entries, { buildExtraStatements, ...options }) {
+    const plans = await planTransaction(entries, options);
     const writtenEntries = plans.flatMap(listWrittenEntries);
     await linkDefaultEquipment(writtenEntries);
     const extraStatements = plans.flatMap((plan, index) => {
@@ -159,7 +160,8 @@ export function createDraftSaver(context, { writer, merger }) {
   /**
    * Returns for each draft `{status, reason, isCompleted, activity, change}`. `status` is imported
    * or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was altered,
-   * is for revertChanges. With `isAutomatic`, a deleted activity stays deleted.
+   * is for revertChanges. With `isAutomatic`, a deleted activity stays deleted, unless the Set
+   * `restorableIds` has its id.
    * `buildExtraStatements({status, reason, isCompleted, activityId, draftIndex})` joins the draft's
    * transaction, and `onCommit(outcomes)` follows each transaction.
    */

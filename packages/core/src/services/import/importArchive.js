@@ -5,6 +5,7 @@ import { applyListedFields, createListingMatcher } from '@lapwing/shared/archive
 import { visitZipEntries } from '@lapwing/shared/archives/zipReader.js';
 import { BACKUP_IMPORT_CODE, isManifestName } from '@lapwing/shared/export/backupFormat.js';
 import { assertCount, assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
+import { NO_ACTIVITY_CODES } from '@lapwing/shared/formats/activityFileReader.js';
 import { openFile } from './openFile.js';
 import { saveEquipment, saveReadings } from './saveExportData.js';
 
@@ -13,7 +14,6 @@ const FILE_KINDS = ['activity', 'archive', 'unknown'];
 
 // A device's directory holds settings and monitoring files, and an export also routes and plans.
 const DEVICE_FILE_CODES = ['no_activity'];
-const EXPORT_FILE_CODES = ['no_activity', 'no_times', 'course_file', 'workout_file'];
 const UNKNOWN_FILE_CODES = [
   'unsupported_format',
   'empty_file',
@@ -119,7 +119,7 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
     const item = toItem(scope.path, entry.name);
     const importItem = kind === 'archive' ? importNestedArchive : importActivityEntry;
     const isIgnored = ({ code }) =>
-      (scope.catalog ? EXPORT_FILE_CODES : DEVICE_FILE_CODES).includes(code) ||
+      (scope.catalog ? NO_ACTIVITY_CODES : DEVICE_FILE_CODES).includes(code) ||
       (kind === 'unknown' && UNKNOWN_FILE_CODES.includes(code));
     await run.catchFailure(item, () => importItem(guardEntry(entry), item, scope), isIgnored);
     run.progress.completedCount++;

@@ -4,12 +4,9 @@ import { extractSegmentPoints } from '@lapwing/shared/segments/extractSegmentPoi
 import { newSegmentSchema, segmentChangesSchema } from '@lapwing/shared/segments/segmentSchemas.js';
 import { buildPositionTrack } from '@lapwing/shared/segments/trackEdges.js';
 import { v4 as createUuid } from 'uuid';
-import { segmentTable } from '../../repositories/segments/segmentTable.js';
+import { segmentTable, TOMBSTONE_FIELDS } from '../../repositories/segments/segmentTable.js';
 import { createSegmentRecord } from './createSegmentRecord.js';
 import { readLiveSegment } from './createSegmentQueries.js';
-
-// A tombstone keeps no location or text.
-const TOMBSTONE_FIELDS = { deleted: true, name: '', points: [] };
 
 export function createSegmentEditing(context) {
   const { database, activityStore, runExclusive, commit, createVersion } = context;

@@ -9,7 +9,7 @@ const defineObject = shape => defineOptional(z.object(shape));
 // Sample lists are too long to validate value by value. TimedSeries ignores what is not a number.
 const sampleListSchema = z.instanceof(Array).catch([]);
 
-const durationSSchema = defineOptional(
+export const durationSSchema = defineOptional(
   z.iso.duration().transform(text => {
     const { hours = 0, minutes = 0, seconds = 0 } = parseDuration(text);
     return hours * SECONDS_PER_HOUR + minutes * SECONDS_PER_MINUTE + seconds;

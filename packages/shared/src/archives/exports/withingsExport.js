@@ -32,12 +32,20 @@ const ACTIVITY_COLUMN_NAMES = [
 ];
 const SLEEP_STAGE_NAMES = ['light (s)', 'deep (s)', 'rem (s)'];
 
-const activityDataSchema = z.object({
-  distance: optionalNumber,
-  calories: optionalNumber,
-  hr_average: optionalNumber,
-  hr_max: optionalNumber,
-});
+/** Parses a workout's `data`, which the API has too, to device totals. */
+export const withingsTotalsSchema = z
+  .object({
+    distance: optionalNumber,
+    calories: optionalNumber,
+    hr_average: optionalNumber,
+    hr_max: optionalNumber,
+  })
+  .transform(data => ({
+    distanceM: data.distance,
+    calories: data.calories,
+    avgHr: data.hr_average,
+    maxHr: data.hr_max,
+  }));
 
 // Withings translates its headers, but keeps their order and their bracketed parts.
 function getActivityColumnNames(names) {
@@ -69,13 +77,9 @@ function readWorkout(row) {
   );
   const series = new TimedSeries();
   function buildDrafts() {
-    const data = parseJson(row.getText('data') || '{}', activityDataSchema);
     const deviceTotals = {
       elapsedS: (end.timeMs - start.timeMs) / 1000,
-      distanceM: data.distance,
-      calories: data.calories,
-      avgHr: data.hr_average,
-      maxHr: data.hr_max,
+      ...parseJson(row.getText('data') || '{}', withingsTotalsSchema),
     };
     return [
       {

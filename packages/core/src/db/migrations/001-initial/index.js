@@ -1,4 +1,5 @@
 import { ACTIVITIES_SCHEMA } from './activities.js';
+import { CONNECTIONS_SCHEMA } from './connections.js';
 import { DETAIL_SCHEMA } from './detail.js';
 import { EQUIPMENT_SCHEMA } from './equipment.js';
 import { FOUNDATION_SCHEMA } from './foundation.js';
@@ -21,4 +22,5 @@ export const INITIAL_SCHEMA = [
   ...EQUIPMENT_SCHEMA,
   ...SEGMENTS_SCHEMA,
   ...SYNC_SCHEMA,
+  ...CONNECTIONS_SCHEMA,
 ];

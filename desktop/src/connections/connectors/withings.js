@@ -1,0 +1,158 @@
+// The Withings Public API. It gives the totals of a workout, but no track.
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import {
+  describeSport,
+  optionalNumber,
+  optionalText,
+} from '@lapwing/shared/archives/exports/exportFields.js';
+import { withingsTotalsSchema } from '@lapwing/shared/archives/exports/withingsExport.js';
+import { getTimeZoneOffsetS } from '@lapwing/shared/calc/timeZone.js';
+import { z } from 'zod';
+import { parseReply, readJsonBody } from '../engine/httpRequests.js';
+import { defineOAuth } from '../engine/oauth.js';
+import { readAllItems } from '../engine/paging.js';
+import { defineIdSchema, listSleepReadings } from './fields.js';
+
+const WEIGHT_TYPE = 1;
+const MEASURED_CATEGORY = 1;
+
+const CODES_BY_STATUS = {
+  ...Object.fromEntries([100, 101, 102, 200, 401].map(status => [status, 'service_unauthorized'])),
+  // "Invalid params", which includes a wrong code or refresh token.
+  503: 'service_refused',
+  601: 'service_rate_limited',
+};
+
+const SPORT_NAMES_BY_CATEGORY = {
+  1: 'walking',
+  2: 'running',
+  3: 'hiking',
+  6: 'cycling',
+  7: 'swimming',
+  12: 'tennis',
+  16: 'strength',
+  18: 'elliptical',
+  28: 'yoga',
+  34: 'skiing',
+  187: 'rowing',
+  306: 'indoor walking',
+  307: 'indoor running',
+  308: 'indoor cycling',
+  498: 'trail running',
+  523: 'mountain biking',
+  524: 'gravel biking',
+  525: 'e-biking',
+  547: 'indoor cycling',
+  566: 'walking',
+};
+
+const periodShape = { startdate: z.number(), enddate: z.number(), timezone: optionalText };
+
+const toTime = (timeS, timeZone) => ({
+  timeMs: timeS * 1000,
+  utcOffsetS: timeZone && getTimeZoneOffsetS(timeZone, timeS * 1000),
+});
+
+const summarySchema = z
+  .object({ ...periodShape, category: z.number(), data: withingsTotalsSchema.catch({}) })
+  .transform(({ startdate, enddate, timezone, category, data }) => ({
+    ...describeSport(SPORT_NAMES_BY_CATEGORY[category] ?? ''),
+    startTimeMs: startdate * 1000,
+    utcOffsetS: toTime(startdate, timezone).utcOffsetS,
+    deviceTotals: { ...data, elapsedS: enddate - startdate },
+  }));
+
+const sleepSchema = z
+  .object({ ...periodShape, data: z.object({ total_sleep_time: optionalNumber }).catch({}) })
+  .transform(({ enddate, timezone, data }) =>
+    listSleepReadings(toTime(enddate, timezone), data.total_sleep_time),
+  );
+
+const measureSchema = z.object({ type: z.number(), value: z.number(), unit: z.number() });
+const weighingSchema = z
+  .object({ date: z.number(), measures: z.array(measureSchema) })
+  .transform(({ date, measures }) =>
+    measures
+      .filter(({ type }) => type === WEIGHT_TYPE)
+      .map(({ value, unit }) => ({
+        type: 'weight',
+        startMs: date * 1000,
+        endMs: date * 1000,
+        value: value * 10 ** unit,
+      })),
+  );
+
+async function readPage(account, { path, listField = 'series', itemSchema, parameters }, offset) {
+  const bodySchema = z
+    .object({
+      [listField]: z.array(itemSchema),
+      more: z.union([z.boolean(), z.number()]).nullish(),
+      offset: z.number().nullish(),
+    })
+    .refine(body => !body.more || body.offset, 'offset is missing');
+  const { body } = await account.requestJson(path, z.object({ body: bodySchema }), {
+    method: 'POST',
+    body: new URLSearchParams({ ...parameters, ...(offset && { offset }) }),
+  });
+  return { items: body[listField], nextPage: body.more && body.offset };
+}
+
+export const withingsConnector = {
+  id: 'withings',
+  apiUrl: 'https://wbsapi.withings.net',
+  idSchema: defineIdSchema('id'),
+  summarySchema,
+
+  authentication: defineOAuth({
+    authorizationUrl: 'https://account.withings.com/oauth2_user/authorize2',
+    tokenUrl: 'https://wbsapi.withings.net/v2/oauth2',
+    authorizationParameters: { scope: 'user.activity,user.metrics' },
+    tokenParameters: { action: 'requesttoken' },
+    unwrapReply: ({ body }) => body,
+  }),
+
+  assertReply(reply) {
+    const { status } = parseReply(z.object({ status: z.number() }), readJsonBody(reply));
+    if (status === 0) return;
+    const code = CODES_BY_STATUS[status] ?? 'service_failed';
+    throw new LapwingError(code, `Withings answered with status ${status}`, {
+      details: { status },
+    });
+  },
+
+  listActivities(account, { sinceMs, page }) {
+    const parameters = {
+      action: 'getworkouts',
+      lastupdate: Math.floor((sinceMs ?? 0) / 1000),
+      data_fields: 'calories,distance,hr_average,hr_max',
+    };
+    return readPage(account, { path: '/v2/measure', itemSchema: z.unknown(), parameters }, page);
+  },
+
+  async listReadings(account, { fromMs, toMs, fromDate, toDate }) {
+    const readList = list => readAllItems(offset => readPage(account, list, offset));
+    const weighings = await readList({
+      path: '/measure',
+      listField: 'measuregrps',
+      itemSchema: weighingSchema,
+      parameters: {
+        action: 'getmeas',
+        meastypes: WEIGHT_TYPE,
+        category: MEASURED_CATEGORY,
+        startdate: Math.floor(fromMs / 1000),
+        enddate: Math.floor(toMs / 1000),
+      },
+    });
+    const nights = await readList({
+      path: '/v2/sleep',
+      itemSchema: sleepSchema,
+      parameters: {
+        action: 'getsummary',
+        startdateymd: fromDate,
+        enddateymd: toDate,
+        data_fields: 'total_sleep_time',
+      },
+    });
+    return [...weighings, ...nights].flat();
+  },
+};

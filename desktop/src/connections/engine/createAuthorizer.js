@@ -1,0 +1,70 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
+import { Mutex } from 'async-mutex';
+import { describeError } from '../../host/api/describeError.js';
+import { CONNECTIONS_CHANGE } from './createConnection.js';
+import { startCallbackServer } from './startCallbackServer.js';
+
+const TIMEOUT_MS = 10 * SECONDS_PER_MINUTE * 1000;
+
+/** Runs one browser sign-in at a time. Its credentials stay in memory until it succeeds. */
+export function createAuthorizer({ adapters, events, reportError }) {
+  const mutex = new Mutex();
+  let pending = null;
+  let failure = null;
+
+  function endAuthorization(error) {
+    failure = error && { connection: pending.connection, error: describeError(error, reportError) };
+    clearTimeout(pending?.timer);
+    pending?.server.close();
+    pending = null;
+    events.emit(CONNECTIONS_CHANGE);
+  }
+
+  async function completeAuthorization(callbackUrl) {
+    // Any page can request the callback, so a wrong `state` leaves the sign-in as it is.
+    if (!pending || callbackUrl.searchParams.get('state') !== pending.state) {
+      throw new LapwingError('invalid_callback_url', 'state matches no pending authorization');
+    }
+    const { connection, completeGrant, timer } = pending;
+    clearTimeout(timer);
+    try {
+      await completeGrant(callbackUrl);
+      await connection.restartImport();
+    } catch (error) {
+      endAuthorization(error);
+      throw error;
+    }
+    endAuthorization();
+  }
+
+  const handleCallback = url => mutex.runExclusive(() => completeAuthorization(url));
+
+  async function startAuthorization(connection, credentials) {
+    endAuthorization();
+    const server = await startCallbackServer(adapters.serviceGateway.redirectPort, handleCallback);
+    const timeoutError = new LapwingError('authorization_timeout', `timeout of ${TIMEOUT_MS} ms`);
+    const timer = setTimeout(endAuthorization, TIMEOUT_MS, timeoutError);
+    pending = { connection, server, timer };
+    const grant = await connection.account.startAuthorization(credentials, server.redirectUrl);
+    Object.assign(pending, grant);
+    events.emit(CONNECTIONS_CHANGE);
+    return grant.url;
+  }
+
+  return {
+    handleCallback,
+    /** Resolves the URL of the service's consent page. */
+    startAuthorization: (connection, credentials) =>
+      mutex.runExclusive(() => startAuthorization(connection, credentials)),
+    cancelAuthorization: () => mutex.runExclusive(() => endAuthorization()),
+
+    getStatus: connection => ({
+      authorization:
+        pending?.connection === connection
+          ? { url: pending.url, hasOwnRedirect: pending.hasOwnRedirect }
+          : null,
+      authorizationError: failure?.connection === connection ? failure.error : null,
+    }),
+  };
+}

@@ -1,0 +1,131 @@
+import {
+  buildQueueClearStatement,
+  summarizeQueue,
+} from '@lapwing/core/repositories/connections/serviceItems.js';
+import { buildLocalValueStatement, readLocalValue } from '@lapwing/core/repositories/localState.js';
+import {
+  MILLISECONDS_PER_DAY,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+} from '@lapwing/shared/constants/time.js';
+import { Mutex } from 'async-mutex';
+import { describeError } from '../../host/api/describeError.js';
+import { importActivities } from './importActivities.js';
+import { importHealthSamples } from './importHealthSamples.js';
+import { countServiceData, deleteServiceData } from './serviceData.js';
+
+const CHECK_INTERVAL_MS = SECONDS_PER_HOUR * 1000;
+const FAILURE_DELAY_MS = 15 * SECONDS_PER_MINUTE * 1000;
+const MAX_DELAY_MS = MILLISECONDS_PER_DAY;
+
+export const CONNECTIONS_CHANGE = { type: 'change', topics: ['connections'] };
+
+/** A connection's cursors and latest result. `statements` join the transaction of an update. */
+function createStateStore({ database, events }, serviceId) {
+  const key = `connection.${serviceId}`;
+  const readState = async () => (await readLocalValue(database, key)) ?? {};
+  async function writeState(state, statements = []) {
+    await database.executeBatch([buildLocalValueStatement(key, state), ...statements]);
+    events.emit(CONNECTIONS_CHANGE);
+  }
+  return {
+    readState,
+    writeState,
+    updateState: async (changes, statements) =>
+      writeState({ ...(await readState()), ...changes }, statements),
+  };
+}
+
+/** The imports from one account. They never overlap each other or a disconnect. */
+export function createConnection(context, account) {
+  const { database, clock, events, taskRunner, reportError } = context;
+  const { connector } = account;
+  const stateStore = createStateStore(context, connector.id);
+  const mutex = new Mutex();
+  let isImporting = false;
+
+  async function importAll(run) {
+    if (connector.registerUser && !(await stateStore.readState()).isRegistered) {
+      await connector.registerUser(account);
+      await stateStore.updateState({ isRegistered: true });
+    }
+    await importActivities(context, run);
+    await importHealthSamples(context, run);
+    if (run.task.isCancelled()) return;
+    const checkedAtMs = clock.getTimeMs();
+    const nextCheckAtMs = checkedAtMs + (connector.checkIntervalMs ?? CHECK_INTERVAL_MS);
+    await stateStore.updateState({ checkedAtMs, nextCheckAtMs });
+  }
+
+  async function storeFailure(cause) {
+    if (cause.code === 'request_cancelled') return;
+    const error = describeError(cause, reportError);
+    const retryAtMs = error.code === 'service_rate_limited' && error.details.retryAtMs;
+    const nowMs = clock.getTimeMs();
+    const nextCheckAtMs = Math.min(retryAtMs || nowMs + FAILURE_DELAY_MS, nowMs + MAX_DELAY_MS);
+    await stateStore.updateState({ error, nextCheckAtMs });
+  }
+
+  async function isDue(isManual) {
+    if (!(await account.isConnected())) return false;
+    const { nextCheckAtMs, error } = await stateStore.readState();
+    if (isManual && error?.code !== 'service_rate_limited') return true;
+    return error?.code !== 'service_unauthorized' && !(nextCheckAtMs > clock.getTimeMs());
+  }
+
+  async function runImport(isManual) {
+    if (!(await isDue(isManual)) || context.lifecycle.isStopped()) return;
+    isImporting = true;
+    try {
+      // Without a next check, an import that the host's exit interrupts resumes at the next start.
+      await stateStore.updateState({ error: null, nextCheckAtMs: null });
+      await taskRunner.runTask({ kind: 'serviceImport', onCancel: account.abortRequests }, task =>
+        importAll({ account, stateStore, task, isManual }).catch(storeFailure),
+      );
+    } finally {
+      isImporting = false;
+      events.emit(CONNECTIONS_CHANGE);
+    }
+  }
+
+  const resetState = () => stateStore.writeState({}, [buildQueueClearStatement(connector.id)]);
+
+  return {
+    account,
+    importNow: () => mutex.runExclusive(() => runImport(true)),
+
+    async importIfDue() {
+      if (!mutex.isLocked()) await mutex.runExclusive(() => runImport(false));
+    },
+
+    /** Follows a sign-in, which may be to another account than before. */
+    async restartImport() {
+      account.abortRequests();
+      await mutex.runExclusive(resetState);
+      mutex.runExclusive(() => runImport(false)).catch(reportError);
+    },
+
+    stopImport() {
+      account.abortRequests();
+      return mutex.waitForUnlock();
+    },
+
+    async disconnectService({ deletesData }) {
+      await account.disconnectAccount();
+      await mutex.runExclusive(async () => {
+        if (deletesData) await deleteServiceData(context, connector);
+        await resetState();
+      });
+    },
+
+    countData: () => countServiceData(context, connector),
+
+    async getStatus() {
+      const status = { id: connector.id, isConnected: await account.isConnected() };
+      if (!status.isConnected) return status;
+      const { checkedAtMs, nextCheckAtMs, lastImport, error } = await stateStore.readState();
+      const queue = await summarizeQueue(database, connector.id);
+      return { ...status, ...queue, isImporting, checkedAtMs, nextCheckAtMs, lastImport, error };
+    },
+  };
+}

@@ -1,0 +1,94 @@
+// No error from this module has a cause, a header or a body, since those can hold credentials.
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import pRetry from 'p-retry';
+
+const TIMEOUT_MS = 60_000;
+const MAX_REPLY_MEGABYTES = 128;
+const RETRY_COUNT = 3;
+const RETRIED_CODES = ['service_unreachable', 'service_failed'];
+
+const CODES_BY_STATUS = {
+  401: 'service_unauthorized',
+  403: 'service_forbidden',
+  404: 'service_not_found',
+  408: 'service_failed',
+  429: 'service_rate_limited',
+};
+
+export const parseReply = (schema, value) => parseInput(schema, value, 'service_malformed_reply');
+
+/** The JSON value in a reply's body, or null for 204 No Content. */
+export function readJsonBody({ status, body }) {
+  try {
+    return status === 204 ? null : JSON.parse(body);
+  } catch {
+    throw new LapwingError('service_malformed_reply', `body of ${body.length} bytes is not JSON`);
+  }
+}
+
+async function readBody(response) {
+  const chunks = [];
+  let byteCount = 0;
+  for await (const chunk of response.body ?? []) {
+    assertFileSize((byteCount += chunk.length), MAX_REPLY_MEGABYTES);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+async function fetchReply(url, { signal, ...options }) {
+  const timeoutSignal = AbortSignal.timeout(TIMEOUT_MS);
+  try {
+    const signals = [timeoutSignal, signal].filter(Boolean);
+    const response = await fetch(url, { ...options, signal: AbortSignal.any(signals) });
+    return { status: response.status, headers: response.headers, body: await readBody(response) };
+  } catch (error) {
+    if (error instanceof LapwingError) throw error;
+    const reason = timeoutSignal.aborted ? 'timeout' : (error.cause?.code ?? error.name);
+    throw new LapwingError('service_unreachable', `request to ${url.host} failed: ${reason}`);
+  }
+}
+
+/** When a rate limit ends, by the reply's Retry-After in either form; null if it has none. */
+function getRetryTimeMs(headers, nowMs) {
+  const text = headers.get('Retry-After') ?? '';
+  return (/^\d+$/.test(text) ? nowMs + text * 1000 : Date.parse(text)) || null;
+}
+
+/**
+ * Returns `sendRequest(url, fetchOptions)`, which resolves a successful `{status, headers, body}`.
+ * It retries network and server failures with exponential backoff, unless `isRetried` is false.
+ */
+export function createRequestSender({ serviceGateway, clock }, connector) {
+  function assertSuccess({ status, headers }, { host }) {
+    if (status < 300) return;
+    const nowMs = clock.getTimeMs();
+    const retryAtMs = getRetryTimeMs(headers, nowMs);
+    // An exhausted quota can also be a 403 or 503, which then says when to retry.
+    const code = retryAtMs ? CODES_BY_STATUS[429] : CODES_BY_STATUS[status];
+    throw new LapwingError(
+      code ?? (status >= 500 ? 'service_failed' : 'service_refused'),
+      `${host} answered with status ${status}`,
+      { details: { status, retryAtMs: retryAtMs ?? connector.getRetryTimeMs?.(headers, nowMs) } },
+    );
+  }
+
+  return function sendRequest(urlText, { isRetried = true, ...options }) {
+    const url = new URL(urlText);
+    async function sendOnce() {
+      const reply = await fetchReply(serviceGateway.resolveUrl(url), options);
+      assertSuccess(reply, url);
+      connector.assertReply?.(reply);
+      return reply;
+    }
+    return pRetry(sendOnce, {
+      retries: isRetried ? RETRY_COUNT : 0,
+      minTimeout: serviceGateway.retryDelayMs,
+      randomize: true,
+      signal: options.signal,
+      shouldRetry: ({ error }) => RETRIED_CODES.includes(error.code),
+    });
+  };
+}

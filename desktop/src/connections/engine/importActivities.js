@@ -1,0 +1,61 @@
+import { readRestorableIds } from '@lapwing/core/repositories/connections/serviceData.js';
+import {
+  buildItemFailedStatement,
+  buildItemImportedStatement,
+  readQueuedItems,
+} from '@lapwing/core/repositories/connections/serviceItems.js';
+import { describeError } from '../../host/api/describeError.js';
+import { downloadDrafts } from './downloadDrafts.js';
+import { queueActivities } from './queueActivities.js';
+
+// After this many, an activity is tried only with a full pass, so that it cannot use up the quota.
+const MAX_ATTEMPT_COUNT = 5;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
+
+// These would fail every other activity too.
+const CONNECTION_ERROR_CODES = [
+  'request_cancelled',
+  'service_rate_limited',
+  'service_unauthorized',
+  'service_unreachable',
+  'storage_full',
+];
+
+/** Lists, then downloads. An activity leaves the queue only once it is stored. */
+export async function importActivities(context, run) {
+  const { database, activityStore, reportError } = context;
+  const { account, stateStore, task } = run;
+  const serviceId = account.connector.id;
+  const isFullPass = await queueActivities(context, run);
+  const items = (await readQueuedItems(database, serviceId)).filter(
+    ({ attemptCount }) => isFullPass || attemptCount < MAX_ATTEMPT_COUNT,
+  );
+  const saveOptions = { isAutomatic: true, restorableIds: await readRestorableIds(database) };
+  let importedCount = 0;
+  let consecutiveFailureCount = 0;
+
+  async function importItem(item) {
+    const drafts = await downloadDrafts(account, item);
+    const outcomes = await activityStore.saveDrafts(drafts, saveOptions);
+    importedCount += outcomes.filter(({ status }) => status === 'imported').length;
+    const lastImport = { timeMs: context.clock.getTimeMs(), importedCount };
+    await stateStore.updateState(importedCount > 0 ? { lastImport } : {}, [
+      buildItemImportedStatement(serviceId, item.itemId),
+    ]);
+  }
+
+  for (const item of items) {
+    if (task.isCancelled()) return;
+    try {
+      await importItem(item);
+      consecutiveFailureCount = 0;
+    } catch (error) {
+      if (CONNECTION_ERROR_CODES.includes(error.code)) throw error;
+      const description = describeError(error, reportError);
+      await stateStore.updateState({}, [
+        buildItemFailedStatement(serviceId, item.itemId, description),
+      ]);
+      if (++consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) return;
+    }
+  }
+}

@@ -1,0 +1,44 @@
+import {
+  buildServiceResetStatements,
+  readServiceActivityIds,
+  readServiceSamples,
+} from '@lapwing/core/repositories/connections/serviceData.js';
+import {
+  readStravaSegmentIds,
+  segmentTable,
+  TOMBSTONE_FIELDS,
+} from '@lapwing/core/repositories/segments/segmentTable.js';
+
+/** The ids of what came from a service's API and from nowhere else. */
+async function readServiceData(database, connector) {
+  return {
+    activityIds: await readServiceActivityIds(database, connector.id),
+    sampleIds: (await readServiceSamples(database, connector.id)).map(({ id }) => id),
+    segmentIds: connector.hasSegments ? await readStravaSegmentIds(database) : [],
+  };
+}
+
+export async function countServiceData({ database }, connector) {
+  const { activityIds, sampleIds, segmentIds } = await readServiceData(database, connector);
+  return { activities: activityIds.length, samples: sampleIds.length, segments: segmentIds.length };
+}
+
+async function deleteSegments({ database, createVersion, commit }, segmentIds) {
+  const segments = (await segmentTable.readByIds(database, segmentIds)).map(segment => ({
+    ...segment,
+    ...createVersion(segment),
+    ...TOMBSTONE_FIELDS,
+  }));
+  await commit(segmentTable.buildWriteStatements(segments), { topics: [segmentTable.topic] });
+}
+
+export async function deleteServiceData(context, connector) {
+  const { database, activityStore, healthSampleStore, runExclusive } = context;
+  const { activityIds, sampleIds, segmentIds } = await readServiceData(database, connector);
+  await database.executeBatch(buildServiceResetStatements(connector.id, activityIds));
+  // With source ids, the tombstones would also delete a paired phone's own copies.
+  await activityStore.deleteActivities(activityIds, { clearsSourceIds: true });
+  await activityStore.purgeActivities(activityIds);
+  await healthSampleStore.deleteSamples(sampleIds);
+  await runExclusive(() => deleteSegments(context, segmentIds));
+}

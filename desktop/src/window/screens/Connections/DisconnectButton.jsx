@@ -1,0 +1,66 @@
+import { ConfirmDialog } from '@lapwing/app/src/components/ConfirmDialog.jsx';
+import { SwitchRow } from '@lapwing/app/src/components/SwitchRow.jsx';
+import { TextButton } from '@lapwing/app/src/components/TextButton.jsx';
+import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
+import {
+  useCountServiceDataQuery,
+  useDisconnectServiceMutation,
+} from '@lapwing/app/src/data/connections/connectionsApi.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** Disconnects, with the offer to delete the service's data. The offer stays while data is left. */
+export function DisconnectButton({ service: { id: serviceId, isConnected } }) {
+  const { t } = useTranslation('connections');
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const [deletesData, setDeletesData] = useState(false);
+  const [disconnectService, { isLoading }] = useDisconnectServiceMutation();
+  const { data: countsByKind = {} } = useCountServiceDataQuery(serviceId, {
+    skip: isConnected && !isDialogVisible,
+  });
+  const counts = Object.entries(countsByKind)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`disconnectDialog.${kind}`, { count }));
+  if (!isConnected && counts.length === 0) return null;
+
+  function openDialog() {
+    setDeletesData(!isConnected);
+    setIsDialogVisible(true);
+  }
+
+  const confirmDialog = () =>
+    disconnectService({ serviceId, deletesData })
+      .unwrap()
+      .then(() => setIsDialogVisible(false), showErrorToast);
+
+  const name = t(`services.${serviceId}.name`);
+  const deleteMessage = t('disconnectDialog.deleteMessage', { counts });
+  return (
+    <>
+      <TextButton
+        label={isConnected ? t('accounts.disconnect') : t('accounts.deleteData')}
+        color="dangerText"
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isDialogVisible}
+        isLoading={isLoading}
+        title={t('disconnectDialog.title', { name, context: isConnected ? null : 'delete' })}
+        message={isConnected ? t('disconnectDialog.message', { name }) : deleteMessage}
+        confirmLabel={isConnected ? t('accounts.disconnect') : t('actions.delete')}
+        onCancel={() => setIsDialogVisible(false)}
+        onConfirm={confirmDialog}
+      >
+        {isConnected && counts.length > 0 && (
+          <SwitchRow
+            title={t('disconnectDialog.deleteSwitch')}
+            caption={deleteMessage}
+            value={deletesData}
+            onChange={setDeletesData}
+          />
+        )}
+      </ConfirmDialog>
+    </>
+  );
+}

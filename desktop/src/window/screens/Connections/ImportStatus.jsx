@@ -1,0 +1,36 @@
+import { Footnote } from '@lapwing/app/src/components/Footnote.jsx';
+import { Notice } from '@lapwing/app/src/components/Notice.jsx';
+import { getErrorText } from '@lapwing/app/src/i18n/getErrorText.js';
+import { useConnectionTexts } from './useConnectionTexts.js';
+
+export function ImportStatus({ service, state }) {
+  const { t, formatTime, describeLastImport } = useConnectionTexts();
+  const { lastImport, checkedAtMs, nextCheckAtMs, queuedCount, failedCount, error } = service;
+  const reason = getErrorText(error);
+  const summaryParts = [
+    describeLastImport(lastImport),
+    queuedCount > 0 && t('accounts.queued', { count: queuedCount }),
+    checkedAtMs && t('accounts.checked', { time: formatTime(checkedAtMs) }),
+  ];
+  return (
+    <>
+      {state === 'expired' && <Notice tone="danger" message={reason} />}
+      {state === 'paused' && (
+        <Notice
+          tone="warning"
+          message={t('accounts.retrying', { reason, time: formatTime(nextCheckAtMs) })}
+        />
+      )}
+      {failedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('accounts.failed', {
+            count: failedCount,
+            reason: getErrorText(service.itemError),
+          })}
+        />
+      )}
+      <Footnote icon="history" message={summaryParts.filter(Boolean).join(' · ')} />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { Badge } from '@lapwing/app/src/components/Badge.jsx';
+import { Button } from '@lapwing/app/src/components/Button.jsx';
+import { Card } from '@lapwing/app/src/components/Card.jsx';
+import { Notice } from '@lapwing/app/src/components/Notice.jsx';
+import { Text } from '@lapwing/app/src/components/Text.jsx';
+import { getErrorText } from '@lapwing/app/src/i18n/getErrorText.js';
+import { spacing } from '@lapwing/app/src/theme/tokens.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CardSection } from './CardSection.jsx';
+import { ExternalLink } from './ExternalLink.jsx';
+import { ImportStatus } from './ImportStatus.jsx';
+import { PendingAuthorization } from './PendingAuthorization.jsx';
+import { ServiceActions } from './ServiceActions.jsx';
+import { SERVICE_LINKS } from './serviceLinks.js';
+
+const BADGE_TONES = {
+  authorizing: 'accent',
+  importing: 'accent',
+  connected: 'success',
+  paused: 'warning',
+  expired: 'danger',
+};
+
+function getServiceState({ authorization, isConnected, isImporting, error }) {
+  if (authorization) return 'authorizing';
+  if (!isConnected) return 'disconnected';
+  if (isImporting) return 'importing';
+  if (!error) return 'connected';
+  return ['service_unauthorized', 'service_forbidden'].includes(error.code) ? 'expired' : 'paused';
+}
+
+export function ServiceCard({ service, redirectUrl }) {
+  const { t } = useTranslation('connections');
+  const navigation = useNavigation();
+  const { id, isConnected, authorization, authorizationError } = service;
+  const { archiveUrl, keyUrl, termsUrl } = SERVICE_LINKS[id];
+  const name = t(`services.${id}.name`);
+  const state = getServiceState(service);
+  return (
+    <Card role="group" aria-label={name} style={styles.card}>
+      <View style={styles.header}>
+        <Text role="heading" aria-level={3} variant="title">
+          {name}
+        </Text>
+        {state in BADGE_TONES && (
+          <Badge tone={BADGE_TONES[state]} label={t(`accounts.states.${state}`)} />
+        )}
+      </View>
+      <CardSection
+        title={t('accounts.archiveTitle')}
+        message={t(`services.${id}.archive`)}
+        links={<ExternalLink label={t('accounts.requestArchive')} url={archiveUrl} />}
+        action={
+          <Button
+            isCompact
+            variant="tonal"
+            label={t('accounts.importArchive')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        }
+      />
+      <CardSection
+        title={t('accounts.apiTitle')}
+        message={`${t(`services.${id}.key`)} ${t(`services.${id}.terms`)}`}
+        links={
+          <>
+            <ExternalLink label={t('accounts.getKey')} url={keyUrl} />
+            <ExternalLink label={t('accounts.terms')} url={termsUrl} />
+          </>
+        }
+        action={<ServiceActions service={service} state={state} redirectUrl={redirectUrl} />}
+      >
+        {authorization && <PendingAuthorization name={name} authorization={authorization} />}
+        {authorizationError && <Notice tone="danger" message={getErrorText(authorizationError)} />}
+        {isConnected && !authorization && <ImportStatus service={service} state={state} />}
+      </CardSection>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
