@@ -1,35 +1,40 @@
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../components/BottomSheet.jsx';
-import { ListGroup, ListRow } from '../../components/ListRow.jsx';
-import { LoadingState } from '../../components/LoadingState.jsx';
+import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { showToast } from '../../components/Toast.jsx';
 import { useFileExport } from './useFileExport.js';
 
-export function ExportActivitySheet({ activity, isVisible, onClose }) {
+/** It closes before the share sheet opens: iOS freezes if a presenting Modal is unmounted. */
+export function ExportActivitySheet({ activity, ...sheetProps }) {
   const { t } = useTranslation('backup');
-  const { exportFile, isExporting } = useFileExport('exportActivity');
+  const { exportFile } = useFileExport('exportActivity');
   const hasRoute = activity.bounds !== null;
-  const exportAs = format => exportFile({ activityId: activity.id, format }).then(onClose);
+  const options = [
+    {
+      value: 'gpx',
+      icon: 'map-marker-path',
+      label: t('activity.gpx'),
+      caption: t(hasRoute ? 'activity.gpxCaption' : 'errors.gpx_needs_route'),
+      isDisabled: !hasRoute,
+    },
+    {
+      value: 'tcx',
+      icon: 'timer-outline',
+      label: t('activity.tcx'),
+      caption: t('activity.tcxCaption'),
+    },
+  ];
+
+  function exportActivity(format) {
+    showToast({ message: t('activity.preparing') });
+    exportFile({ activityId: activity.id, format });
+  }
+
   return (
-    <BottomSheet isVisible={isVisible} title={t('activity.title')} onClose={onClose}>
-      {isExporting ? (
-        <LoadingState />
-      ) : (
-        <ListGroup>
-          <ListRow
-            icon="map-marker-path"
-            title={t('activity.gpx')}
-            caption={t(hasRoute ? 'activity.gpxCaption' : 'errors.gpx_needs_route')}
-            isDisabled={!hasRoute}
-            onPress={() => exportAs('gpx')}
-          />
-          <ListRow
-            icon="timer-outline"
-            title={t('activity.tcx')}
-            caption={t('activity.tcxCaption')}
-            onPress={() => exportAs('tcx')}
-          />
-        </ListGroup>
-      )}
-    </BottomSheet>
+    <OptionSheet
+      {...sheetProps}
+      title={t('activity.title')}
+      options={options}
+      onSelect={exportActivity}
+    />
   );
 }
