@@ -184,7 +184,7 @@ describe('the export of all data', () => {
     const item = { name: 'Deleted shoes', type: 'shoe', startDate: '2026-01-01' };
     await services.equipment.deleteEquipment((await services.equipment.createEquipment(item)).id);
     expect(Object.values(readZipTexts(await exportBytes())).join()).not.toMatch(
-      /Deleted (run|shoes)|expiresAt/,
+      /Deleted (run|shoes)|"(pro|trial)"/,
     );
   });
 

@@ -36,6 +36,7 @@ async function readState(harness) {
     bests: await readDerivedRows('bests'),
     zoneTimes: await readDerivedRows('zone_times'),
     ledger: await readDerivedRows('equipment_ledger'),
+    efforts: await readDerivedRows('segment_efforts'),
   };
 }
 
@@ -74,7 +75,7 @@ describe('a round trip', () => {
     await expectRoundTrip(harness, RECORDS_ONLY);
   });
 
-  it('X1: gives the same values to a free user in another time zone', async () => {
+  it('X1: gives the same values in another time zone, with Pro data read-only', async () => {
     const source = await createSampleHarness();
     const deviceSettings = { settings: { unitSystem: 'imperial' } };
     const clock = createFakeClock({ timeZone: 'Pacific/Auckland' });
@@ -89,7 +90,7 @@ describe('a round trip', () => {
     expect(await activities.getActivity(source.runId)).toMatchObject(SAMPLE_RUN);
     expect((await activities.getActivity(source.manualSwimId)).localDate).toBe('2026-06-03');
     expect(await equipment.listEquipment()).toContainEqual(expect.objectContaining(SAMPLE_SHOES));
-    expect((await subscription.getEntitlement()).status).toBe('none');
+    expect((await subscription.getEntitlement()).status).toBe('lapsed');
     await expectRoundTrip(target);
   });
 
@@ -128,8 +129,8 @@ describe('a round trip', () => {
     expect(await readCounts()).toEqual([10_000, 9600, 12, 3]);
   });
 
-  it('keeps apart two like activities that are in different parts', async () => {
-    const harness = await createBackupHarness();
+  it("keeps apart a free user's like activities that are in different parts", async () => {
+    const harness = await createBackupHarness({ billingService: undefined });
     const { services } = harness;
     const { startTimeMs } = await saveActivity(services, buildDraft());
     await seedDemoData(services, {

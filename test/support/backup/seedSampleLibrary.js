@@ -61,7 +61,7 @@ function buildTrainerDraft(equipmentIds) {
 
 /** Stores three activities, a deleted one, and other kinds of record. Resolves the three's ids. */
 export async function seedSampleLibrary(services) {
-  const { activities, athlete, equipment, savedViews } = services;
+  const { activities, athlete, equipment, savedViews, segments } = services;
   const createItem = async fields =>
     (await equipment.createEquipment({ startDate: '2026-01-01', ...fields })).id;
   const addActivity = async draft => (await saveActivity(services, draft)).id;
@@ -85,6 +85,12 @@ export async function seedSampleLibrary(services) {
     manualSwimId: await addActivity(swimDraft),
   };
   await activities.updateActivity(activityIds.manualSwimId, { distanceM: 1500, place: 'Lido' });
+  await segments.createSegment({
+    activityId: activityIds.runId,
+    name: 'Quay',
+    startS: 50,
+    endS: 350,
+  });
   const deletedDraft = buildDraft({ startTime: '2026-06-04T07:00:00Z', title: 'Deleted run' });
   await activities.deleteActivities([await addActivity(deletedDraft)]);
   await services.tasks.waitForJobs();

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { LapwingError } from '../LapwingError.js';
 import { parseInput } from '../schemas/parseInput.js';
+import { entitlementSchema } from '../subscription/entitlement.js';
 import { encodedTracksSchema } from '../sync/encodedTracks.js';
 
 export const EXPORT_TASK_KIND = 'backupExport';
@@ -20,6 +21,7 @@ const manifestSchema = versionSchema.extend({
   createdAt: z.iso.datetime(),
   partCount: z.int().nonnegative(),
   recordCounts: z.record(z.string(), z.int().nonnegative()),
+  proExpiresAt: entitlementSchema.shape.expiresAt,
   deviceSettings: z.record(z.string(), z.unknown()),
 });
 

@@ -23,7 +23,7 @@ async function visitParts({ manifest, readPart }, { task, phase }, visitPart) {
   }
 }
 
-export function createRestoreMethods({ adapters, recordExchange, taskRunner }) {
+export function createRestoreMethods({ adapters, entitlementStore, recordExchange, taskRunner }) {
   const openPath = path => openBackup(adapters.fileSystem, path).catch(rethrowDamage);
 
   /** Validates every part without writing, and resolves the ids of the backup's activities. */
@@ -67,6 +67,7 @@ export function createRestoreMethods({ adapters, recordExchange, taskRunner }) {
       const deviceSettings = await runCancellableTask(taskRunner, identity, async task => {
         const backup = await openPath(path);
         const liveIds = await verifyBackup(backup, task).catch(rethrowDamage);
+        await entitlementStore.recordFormerSubscription(backup.manifest.proExpiresAt);
         await visitParts(backup, { task, phase: 'restoring' }, part => mergePart(part, liveIds));
         return backup.manifest.deviceSettings;
       });

@@ -45,7 +45,7 @@ function createActivityFileAdder(zipWriter) {
 
 /** Awaits `writeBytes` with each part of the ZIP of the whole library. */
 export async function writeBackup(context, { request, task }, writeBytes) {
-  const { clock, recordExchange, services } = context;
+  const { clock, entitlementStore, recordExchange, services } = context;
   const { deviceSettings, hasActivityFiles, unitSystem } = request;
   const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
   const addTextEntry = (name, text) => zipWriter.addEntry(name, writeText => writeText(text));
@@ -72,6 +72,7 @@ export async function writeBackup(context, { request, task }, writeBytes) {
     createdAt: new Date(clock.getTimeMs()).toISOString(),
     partCount,
     recordCounts: tally.getCounts(),
+    proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
     deviceSettings,
   });
   await addTextEntry(MANIFEST_NAME, JSON.stringify(manifest, null, 2));
