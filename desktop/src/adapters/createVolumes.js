@@ -1,5 +1,4 @@
 import fs from 'node:fs/promises';
-import { userInfo } from 'node:os';
 import { join } from 'node:path';
 
 const WINDOWS_DRIVE_LETTERS = [...'DEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -11,11 +10,11 @@ export async function listMounts(directory) {
 }
 
 async function listLinuxVolumes() {
-  const { username, uid } = userInfo();
+  const username = process.env.USER;
   const driveDirectories = ['/media', `/media/${username}`, `/run/media/${username}`];
   const drives = await Promise.all(driveDirectories.map(listMounts));
   // GVfs also mounts network shares, which must not be polled.
-  const gvfsMounts = await listMounts(`/run/user/${uid}/gvfs`);
+  const gvfsMounts = await listMounts(`/run/user/${process.getuid()}/gvfs`);
   return [...drives.flat(), ...gvfsMounts.filter(({ isMtp }) => isMtp)];
 }
 

@@ -1,5 +1,5 @@
 import {
-  buildFileDeleteStatement,
+  buildSourceClearStatement,
   readFailedFiles,
 } from '@lapwing/core/repositories/connections/sourceFiles.js';
 import { buildLocalValueStatement, readLocalValue } from '@lapwing/core/repositories/localState.js';
@@ -87,7 +87,7 @@ export function createFileSourceServices(context) {
     scannersById.get(sourceId)?.stopImport();
     await scanMutex.runExclusive(async () => {
       scannersById.delete(sourceId);
-      await database.executeBatch([buildFileDeleteStatement(sourceId)]);
+      await database.executeBatch([buildSourceClearStatement(sourceId)]);
     });
   }
 

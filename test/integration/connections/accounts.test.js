@@ -146,6 +146,35 @@ describe('importing', () => {
     expect(await harness.listDistancesKm()).toEqual([1, 2]);
   });
 
+  it('imports the pages before one that keeps failing, and the rest later', async () => {
+    const { harness, mock } = await createConnectedHarness('strava', []);
+    [1, 2, 3].forEach(day => mock.addActivity(buildDayActivity(day)));
+    mock.maxPageSize = 2;
+    mock.interceptor = ({ query }, response, next) =>
+      query.page === '2' ? response.sendStatus(500) : next();
+    expect((await harness.importNow('strava')).error.code).toBe('service_failed');
+    expect(await harness.listDistancesKm()).toEqual([2, 3]);
+
+    mock.interceptor = null;
+    await harness.importLater('strava', DAY_MS);
+    expect(await harness.listDistancesKm()).toEqual([1, 2, 3]);
+  });
+
+  it('finishes a history that needs many periods of the rate limit', async () => {
+    const { harness, mock } = await createConnectedHarness('strava', []);
+    const days = [1, 2, 3, 4, 5, 6, 7];
+    days.forEach(day => mock.addActivity(buildDayActivity(day)));
+    let remainingCount = 4;
+    mock.interceptor = (_request, response, next) =>
+      remainingCount-- > 0 ? next() : response.sendStatus(429);
+    expect(await harness.importNow('strava')).toMatchObject({ queuedCount: 5, failedCount: 0 });
+    for (const queuedCount of [3, 1, 0]) {
+      remainingCount = 4;
+      expect(await harness.importLater('strava', 900_000)).toMatchObject({ queuedCount });
+    }
+    expect(await harness.listDistancesKm()).toEqual(days);
+  });
+
   it('follows a page token past an empty page, and refuses one that repeats', async () => {
     const { harness, mock } = await createConnectedHarness('fitbit', []);
     mock.addActivity(buildDayActivity(1));

@@ -144,6 +144,14 @@ describe('a watched directory', () => {
     expect(await harness.listDistancesKm()).toEqual([1]);
   });
 
+  it('reports an unreadable file until it is removed', async () => {
+    const { harness, filePath } = await watchDirectory();
+    await fs.writeFile(filePath, 'not an activity');
+    expect(await harness.scanSources()).toMatchObject([{ failedCount: 1 }]);
+    await fs.rm(filePath);
+    expect(await harness.scanSources()).toMatchObject([{ failedCount: 0 }]);
+  });
+
   it('does not import a file that is being written', async () => {
     const { harness, filePath } = await watchDirectory();
     const bytes = buildFit(buildDayActivity(4));

@@ -15,6 +15,7 @@ import { defineIdSchema, listSleepReadings } from './fields.js';
 
 const WEIGHT_TYPE = 1;
 const MEASURED_CATEGORY = 1;
+const NO_ACTIVITY_CATEGORY = 128;
 
 const CODES_BY_STATUS = {
   ...Object.fromEntries([100, 101, 102, 200, 401].map(status => [status, 'service_unauthorized'])),
@@ -120,13 +121,15 @@ export const withingsConnector = {
     });
   },
 
-  listActivities(account, { sinceMs, page }) {
+  async listActivities(account, { sinceMs, page }) {
     const parameters = {
       action: 'getworkouts',
       lastupdate: Math.floor((sinceMs ?? 0) / 1000),
       data_fields: 'calories,distance,hr_average,hr_max',
     };
-    return readPage(account, { path: '/v2/measure', itemSchema: z.unknown(), parameters }, page);
+    const list = { path: '/v2/measure', itemSchema: z.looseObject({}), parameters };
+    const { items, nextPage } = await readPage(account, list, page);
+    return { items: items.filter(({ category }) => category !== NO_ACTIVITY_CATEGORY), nextPage };
   },
 
   async listReadings(account, { fromMs, toMs, fromDate, toDate }) {

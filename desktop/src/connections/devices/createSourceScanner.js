@@ -1,6 +1,8 @@
 import { splitIntoBatches } from '@lapwing/core/db/statements.js';
 import {
+  buildFileDeleteStatements,
   buildFileWriteStatements,
+  readFailedFiles,
   readFileSignatures,
 } from '@lapwing/core/repositories/connections/sourceFiles.js';
 import { isCancellation } from '@lapwing/core/services/import/createImportRun.js';
@@ -42,10 +44,22 @@ export function createSourceScanner(context, source, { onChange, onImport }) {
     if (isChanged) onChange();
   }
 
+  /** Removing an unreadable file also removes its error. */
+  async function clearMissingFailures(listedFiles) {
+    const listedPaths = new Set(listedFiles.map(({ path }) => path));
+    const failedPaths = (await readFailedFiles(database, source.id)).map(({ path }) => path);
+    const missingPaths = failedPaths.filter(path => !listedPaths.has(path));
+    if (missingPaths.length === 0) return;
+    await database.executeBatch(buildFileDeleteStatements(source.id, missingPaths));
+    onChange();
+  }
+
   async function listReadyFiles() {
     const storedSignatures = await readFileSignatures(database, source.id);
     const startMs = clock.getMonotonicTimeMs();
-    const newFiles = (await listActivityFiles(source.path)).filter(
+    const listedFiles = await listActivityFiles(source.path);
+    await clearMissingFailures(listedFiles);
+    const newFiles = listedFiles.filter(
       ({ path, signature }) => storedSignatures.get(path) !== signature,
     );
     const readyAtMs = clock.getMonotonicTimeMs() + SETTLE_TIME_MS;

@@ -21,12 +21,10 @@ const CONNECTION_ERROR_CODES = [
   'storage_full',
 ];
 
-/** Lists, then downloads. An activity leaves the queue only once it is stored. */
-export async function importActivities(context, run) {
+/** An activity leaves the queue only once it is stored. */
+async function importQueuedItems(context, { account, stateStore, task }, isFullPass) {
   const { database, activityStore, reportError } = context;
-  const { account, stateStore, task } = run;
   const serviceId = account.connector.id;
-  const isFullPass = await queueActivities(context, run);
   const items = (await readQueuedItems(database, serviceId)).filter(
     ({ attemptCount }) => isFullPass || attemptCount < MAX_ATTEMPT_COUNT,
   );
@@ -58,4 +56,15 @@ export async function importActivities(context, run) {
       if (++consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) return;
     }
   }
+}
+
+export async function importActivities(context, run) {
+  const isFullPass = await queueActivities(context, run).catch(async error => {
+    if (CONNECTION_ERROR_CODES.includes(error.code)) throw error;
+    // A page that keeps failing, or whose token has expired, must not block the pages before it.
+    await run.stateStore.updateState({ pass: null });
+    await importQueuedItems(context, run, false);
+    throw error;
+  });
+  await importQueuedItems(context, run, isFullPass);
 }

@@ -24,21 +24,15 @@ export async function queueActivities({ database, clock }, { account, stateStore
   const { startedAtMs, sinceMs } = pass;
   const isFull = sinceMs === null;
   const readPage = page => connector.listActivities(account, { sinceMs, page });
-  try {
-    for await (const { items: listings, nextPage } of readPages(readPage, pass.page)) {
-      const items = listings.map(listing => ({
-        itemId: String(parseReply(connector.idSchema, listing)),
-        listing,
-      }));
-      const cursor = nextPage
-        ? { pass: { ...pass, page: nextPage } }
-        : { pass: null, listedAtMs: startedAtMs, ...(isFull && { fullyListedAtMs: startedAtMs }) };
-      await stateStore.updateState(cursor, await planItemStatements(database, connector.id, items));
-    }
-  } catch (error) {
-    // A stored page token can expire.
-    if (error.code === 'service_refused') await stateStore.updateState({ pass: null });
-    throw error;
+  for await (const { items: listings, nextPage } of readPages(readPage, pass.page)) {
+    const items = listings.map(listing => ({
+      itemId: String(parseReply(connector.idSchema, listing)),
+      listing,
+    }));
+    const cursor = nextPage
+      ? { pass: { ...pass, page: nextPage } }
+      : { pass: null, listedAtMs: startedAtMs, ...(isFull && { fullyListedAtMs: startedAtMs }) };
+    await stateStore.updateState(cursor, await planItemStatements(database, connector.id, items));
   }
   return isFull;
 }

@@ -2,6 +2,8 @@ import { Text } from '@lapwing/app/src/components/Text.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { View } from 'react-native';
 
+export const ACTION_WIDTH = 176;
+
 /** One way of importing from a service: what it is, its `links`, and its `action` beside them. */
 export function CardSection({ title, message, links, action, children }) {
   const styles = useStyles();
@@ -33,5 +35,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: 2 },
   // The links' touch targets extend into the space around them.
   links: { flexDirection: 'row', gap: spacing.xl, marginTop: -spacing.sm, marginBottom: -10 },
-  action: { width: 176, gap: spacing.xxs },
+  action: { width: ACTION_WIDTH, gap: spacing.xxs },
 }));

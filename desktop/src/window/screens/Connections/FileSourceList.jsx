@@ -15,6 +15,7 @@ import { getErrorText } from '@lapwing/app/src/i18n/getErrorText.js';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ACTION_WIDTH } from './CardSection.jsx';
 import { useConnectionTexts } from './useConnectionTexts.js';
 
 const ICONS = { device: 'watch', directory: 'folder-outline' };
@@ -31,6 +32,8 @@ function NewDeviceRow({ source: { id, name } }) {
       trailing={
         <Button
           isCompact
+          variant="tonal"
+          style={styles.button}
           label={t('sources.allow')}
           aria-label={t('sources.allowNamed', { name })}
           onPress={() => allowDevice(id).unwrap().catch(showErrorToast)}
@@ -127,5 +130,6 @@ export function FileSourceList({ kind }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xxs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  button: { width: ACTION_WIDTH },
   notice: { marginBottom: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { buildInsertStatements } from '../../db/statements.js';
+import { buildInsertStatements, buildStatementsForIds } from '../../db/statements.js';
 
 /** The signature that each file of a source had when it was read, by path. */
 export async function readFileSignatures(database, sourceId) {
@@ -24,7 +24,14 @@ export function buildFileWriteStatements(sourceId, files) {
   return buildInsertStatements('source_files', rows, { onConflict: 'REPLACE' });
 }
 
-export const buildFileDeleteStatement = sourceId => ({
+export const buildFileDeleteStatements = (sourceId, paths) =>
+  buildStatementsForIds(
+    paths,
+    placeholders => `DELETE FROM source_files WHERE sourceId = ? AND path IN (${placeholders})`,
+    [sourceId],
+  );
+
+export const buildSourceClearStatement = sourceId => ({
   sql: 'DELETE FROM source_files WHERE sourceId = ?',
   params: [sourceId],
 });
