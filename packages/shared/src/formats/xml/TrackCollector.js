@@ -2,6 +2,7 @@ import { MAX_PAUSE_COUNT, MAX_POINT_COUNT } from '../../constants/limits.js';
 import { SeriesBuilder } from '../SeriesBuilder.js';
 import { appendWithinLimit } from '../fileLimits.js';
 import { formatLabel } from '../labels.js';
+import { clearOutlierTimes } from './outlierTimes.js';
 import { defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber } from './xmlText.js';
 import { createTimeSequenceParser, parseTime } from './xmlTime.js';
@@ -22,23 +23,45 @@ function interpolateTimes(times, startIndex, endIndex) {
   return firstIndex < 0 ? null : [firstIndex, lastIndex + 1];
 }
 
-/** Removes the points that cannot be given a time, and returns the new segment start indexes. */
-function removeUntimedPoints(builder, segmentStartIndexes) {
+/**
+ * Removes the points that cannot be given a time, and each segment that repeats an earlier one's
+ * period. Returns the remaining segments as `{startIndex, startS, endS}`.
+ */
+function removeUnusablePoints(builder, segmentStartIndexes) {
   const times = builder.getValues('t');
-  const startIndexes = [];
+  const segments = [];
+  const periodKeys = new Set();
   let pointCount = 0;
   segmentStartIndexes.forEach((startIndex, index) => {
     const endIndex = segmentStartIndexes[index + 1] ?? times.length;
+    clearOutlierTimes(times.subarray(startIndex, endIndex));
     const range = interpolateTimes(times, startIndex, endIndex);
     if (!range) return;
+    const [startS, endS] = [times[range[0]], times[range[1] - 1]];
+    const periodKey = `${startS} ${endS}`;
+    if (endS > startS && periodKeys.has(periodKey)) return;
+    periodKeys.add(periodKey);
     if (range[0] > pointCount) {
       for (const { values } of builder.columns.values()) values.copyWithin(pointCount, ...range);
     }
-    startIndexes.push(pointCount);
+    segments.push({ startIndex: pointCount, startS, endS });
     pointCount += range[1] - range[0];
   });
   builder.pointCount = pointCount;
-  return startIndexes;
+  return segments;
+}
+
+/** The periods between `segments`, which a file need not list in order of time. */
+function listPauses(segments, startTimeS) {
+  const pauses = [];
+  let latestEndS = null;
+  for (const { startS, endS } of [...segments].sort((a, b) => a.startS - b.startS)) {
+    latestEndS ??= startS;
+    if (startS > latestEndS)
+      pauses.push({ startS: latestEndS - startTimeS, endS: startS - startTimeS });
+    latestEndS = Math.max(latestEndS, endS);
+  }
+  return pauses;
 }
 
 /** Collects the track points of a GPX or TCX activity. */
@@ -120,7 +143,7 @@ export class TrackCollector {
   finishTrack() {
     const { builder, firstTime } = this;
     builder.pointCount = this.completePointCount;
-    const breakIndexes = removeUntimedPoints(builder, this.segmentStartIndexes).slice(1);
+    const segments = removeUnusablePoints(builder, this.segmentStartIndexes);
     const times = builder.getValues('t');
     let minTimeS = Infinity;
     let maxTimeS = -Infinity;
@@ -132,10 +155,8 @@ export class TrackCollector {
       ...builder.takeSeries(startTimeS),
       startTimeMs: Math.round(startTimeS * 1000),
       utcOffsetS: firstTime?.utcOffsetS ?? null,
-      breakIndexes,
-      pauses: breakIndexes
-        .map(index => ({ startS: times[index - 1], endS: times[index] }))
-        .filter(({ startS, endS }) => endS > startS),
+      breakIndexes: segments.slice(1).map(({ startIndex }) => startIndex),
+      pauses: listPauses(segments, startTimeS),
     });
     return { firstTimeS: times[0], minTimeS, maxTimeS, getDraftFields };
   }

@@ -4,7 +4,7 @@ import { createGpxDocument } from './gpxDocument.js';
 import { createPointReader, findPointEnd } from './pointTemplates.js';
 import { createTcxDocument } from './tcxDocument.js';
 import { defineElement, getChildElement } from './xmlElements.js';
-import { createXmlTextDecoder } from './xmlText.js';
+import { createXmlTextDecoder, escapeFreeText, findUnfinishedMarkup } from './xmlText.js';
 
 const MAX_DEPTH = 64;
 // saxen buffers and rescans an unfinished token, so its length needs a bound.
@@ -94,7 +94,7 @@ export function createXmlReader(head) {
   function parseMarkup(markup) {
     state.pointParent = null;
     state.lengthSinceTag += markup.length;
-    parser.write(markup);
+    parser.write(escapeFreeText(markup));
     if (state.lengthSinceTag > MAX_TOKEN_LENGTH) {
       throw createUnsafeXmlError(`A token exceeds the limit of ${MAX_TOKEN_LENGTH} characters`);
     }
@@ -115,11 +115,10 @@ export function createXmlReader(head) {
     write(bytes) {
       const text = pendingText + decoder.decode(bytes, { stream: true });
       // saxen takes a ">" in an unfinished attribute value for the end of the tag.
-      const tagIndex = text.lastIndexOf('<');
-      const splitIndex =
-        tagIndex >= 0 && text.length - tagIndex <= MAX_PENDING_LENGTH ? tagIndex : text.length;
-      pendingText = text.slice(splitIndex);
-      readText(text.slice(0, splitIndex));
+      const tail = text.slice(-MAX_PENDING_LENGTH);
+      const unfinishedIndex = findUnfinishedMarkup(tail);
+      pendingText = unfinishedIndex < 0 ? '' : tail.slice(unfinishedIndex);
+      readText(text.slice(0, text.length - pendingText.length));
     },
 
     end() {

@@ -61,6 +61,50 @@ describe('GPX', () => {
     expect(readDraft(text)).toMatchObject({ series: { t: [0, 10, 20, 30] }, breakIndexes: [] });
   });
 
+  it('finds the pause between segments that are out of order', () => {
+    const draft = readDraft(formatGpx(formatSegment(70, 80), formatSegment(0, 10)));
+    expect(draft).toMatchObject({
+      series: { t: [70, 80, 0, 10] },
+      pauses: [{ startS: 10, endS: 70 }],
+    });
+  });
+
+  it('reads a repeated segment once', () => {
+    const text = formatGpx(formatSegment(0, 10), formatSegment(0, 10), formatSegment(70, 80));
+    expect(readDraft(text).series.t).toEqual([0, 10, 70, 80]);
+  });
+
+  it.each([
+    ['an hour early', [0, 1, -3600, 3, 4, 5, 6]],
+    ['a day late, twice in a row', [0, 1, 86_402, 86_403, 4, 5, 6]],
+    ['late in turns with correct ones', [0, 1, 514, 3, 516, 5, 6]],
+    ['cached days before the start', [-259_200, 0, 1, 2, 3, 4, 5, 6]],
+    ['a GPS week rollover early at the end', [0, 1, 2, 3, 4, 5, 6, -619_315_200]],
+  ])('disregards a time that is %s', (_, times) => {
+    expect(readDraft(formatGpx(formatSegment(...times)))).toMatchObject({
+      startTimeMs: START_TIME_MS,
+      deviceTotals: { elapsedS: 6 },
+      series: { t: [0, 1, 2, 3, 4, 5, 6] },
+    });
+  });
+
+  it.each([
+    ['a point every two days', [0, 172_800, 345_600]],
+    ['a last point after a long rest', [0, 1, 2, 3, 4, 5, 7200]],
+    ['two swapped points', [0, 2, 1, 3]],
+  ])('keeps the times of %s', (_, times) => {
+    expect(readDraft(formatGpx(formatSegment(...times))).series.t).toEqual(times);
+  });
+
+  it.each([1, 7, 4096])('reads unescaped text in chunks of %i bytes', chunkSize => {
+    const texts = '<name>Tom & Jerry <3</name><desc>HR < 150<br>felt <b>good</b></desc>';
+    const text = formatGpx(' '.repeat(600), texts, formatSegment(0, 1));
+    expect(readActivityFile(text, chunkSize)).toMatchObject({
+      isTruncated: false,
+      drafts: [{ title: 'Tom & Jerry <3', notes: 'HR < 150<br>felt <b>good</b>' }],
+    });
+  });
+
   it('takes the UTC offset from the times', () => {
     const draft = readDraft(formatGpx(formatSegment(0, 10)).replaceAll('Z', '-03:30'));
     expect(draft).toMatchObject({ utcOffsetS: -12_600, startTimeMs: START_TIME_MS + 12_600_000 });

@@ -14,7 +14,8 @@ export function parseTime(text = '') {
   if (!match) return null;
   const [, prefix, year, month, day, hour, minute, second = '0', suffix, sign] = match;
   const [offsetHours = 0, offsetMinutes = 0] = match.slice(10);
-  if (month < 1 || month > 12 || day < 1 || day > 31 || hour > 24 || minute > 59) return null;
+  if (month < 1 || month > 12 || day < 1 || hour > 24 || minute > 59) return null;
+  if (day > 28 && Date.UTC(year, month - 1, day) >= Date.UTC(year, month, 1)) return null;
   const offsetS =
     (sign === '-' ? -1 : 1) * (offsetHours * SECONDS_PER_HOUR + offsetMinutes * SECONDS_PER_MINUTE);
   const minuteTimeMs = Date.UTC(year, month - 1, day, hour, minute) - offsetS * 1000;

@@ -1,0 +1,49 @@
+import { SECONDS_PER_DAY } from '../../constants/time.js';
+
+const MAX_RUN_STEP_S = 60;
+const MAX_OUTLIER_POINT_COUNT = 5;
+
+/** Splits the timed points wherever the time changes by more than MAX_RUN_STEP_S either way. */
+function splitIntoRuns(times) {
+  const runs = [];
+  let run = null;
+  for (let index = 0, { length } = times; index < length; index++) {
+    const timeS = times[index];
+    if (timeS !== timeS) continue;
+    if (run === null || timeS > run.lastS + MAX_RUN_STEP_S || timeS < run.lastS - MAX_RUN_STEP_S) {
+      runs.push((run = { startIndex: index, endIndex: index, firstS: timeS, lastS: timeS }));
+    }
+    run.endIndex = index + 1;
+    run.lastS = timeS;
+  }
+  return runs;
+}
+
+const isShortRun = ({ startIndex, endIndex }) => endIndex - startIndex <= MAX_OUTLIER_POINT_COUNT;
+const isInOrder = (run, nextRun) => run.lastS <= nextRun.firstS + MAX_RUN_STEP_S;
+const isConnected = (run, nextRun) =>
+  isInOrder(run, nextRun) && nextRun.firstS - run.lastS <= SECONDS_PER_DAY;
+
+function isOutlier(previousRun, run, nextRun) {
+  if (!isShortRun(run)) return false;
+  if (previousRun && nextRun) {
+    return (
+      isInOrder(previousRun, nextRun) && !(isInOrder(previousRun, run) && isInOrder(run, nextRun))
+    );
+  }
+  if (previousRun) return !isShortRun(previousRun) && !isConnected(previousRun, run);
+  return Boolean(nextRun) && !isShortRun(nextRun) && !isConnected(run, nextRun);
+}
+
+/**
+ * Sets to NaN the `times` of one segment that contradict their neighbours, as those of a cached fix
+ * or a receiver without the date do. One of them would otherwise decide the start or the duration.
+ */
+export function clearOutlierTimes(times) {
+  const runs = splitIntoRuns(times);
+  let previousRun = null;
+  runs.forEach((run, index) => {
+    if (isOutlier(previousRun, run, runs[index + 1])) times.fill(NaN, run.startIndex, run.endIndex);
+    else previousRun = run;
+  });
+}
