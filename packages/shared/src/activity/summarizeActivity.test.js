@@ -1,6 +1,7 @@
 import { buildDraft, buildSeries, buildTrackDraft } from '@lapwing/test/support/buildDraft.js';
 import { expect, test } from 'vitest';
 import { validateDraft } from '../schemas/activityDraft.js';
+import { computeBests } from '../track/bests.js';
 import { summarizeActivity } from './summarizeActivity.js';
 
 const DEVICE_OFFSET_S = -18_000;
@@ -22,6 +23,28 @@ test('a pause adds no time, distance or ascent', () => {
 test('an impossible jump and the position 0,0 add no distance', () => {
   const outliersByTime = { 100: { lat: 52 }, 200: { lat: 0, lon: 0 } };
   expect(measureTrack({ getPoint: t => outliersByTime[t] }).totals.distanceM).toBeCloseTo(1794, 0);
+});
+
+test.each([
+  ['no positions', () => ({}), { lat: null, lon: null }],
+  ['no distances', t => ({ distM: t * 3 }), { distM: null }],
+  ['distances of 0', t => ({ distM: t * 3 }), { distM: 0 }],
+  ['a repeated distance', t => ({ distM: t * 3 }), { distM: 600 }],
+])('a tunnel with %s gives no faster best', (_, getPoint, tunnelPoint) => {
+  const draft = buildTrackDraft({
+    getPoint: t => (t > 200 && t < 400 ? tunnelPoint : getPoint(t)),
+  });
+  const { measurement, track } = summarizeActivity(validateDraft(draft));
+  expect(measurement.totals.distanceM).toBeCloseTo(1800, 0);
+  expect(computeBests(track.series)).toEqual([{ kind: 'distance', key: '1km', valueS: 333.3 }]);
+});
+
+test.each([
+  ['is missing on a plateau', t => (t < 5 || t === 300 ? 0 : 500), 0],
+  ['is sea level below a hill', t => Math.min(40, Math.max(0, t - 100)), 40],
+])('an elevation of 0 %s', (_, getElevationM, ascentM) => {
+  const { totals } = measureTrack({ getPoint: t => ({ eleM: getElevationM(t) }) });
+  expect(totals.ascentM).toBe(ascentM);
 });
 
 test('time below 0.5 m/s is not moving time', () => {

@@ -3,11 +3,14 @@ import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.
 import { findExtremeIncrease } from './cumulativeWindow.js';
 import { integratePower } from './power.js';
 
-// A clock that steps back must not shorten a best.
+// A clock that steps back must not shorten a best, and a point out of order must not lengthen it.
 function toMonotonicTimes(times) {
   const monotonicTimes = new Float64Array(times.length);
+  let latestTimeS = times[0];
   for (let index = 1, { length } = times; index < length; index++) {
-    const intervalS = times[index] - times[index - 1];
+    const isLatest = times[index] > latestTimeS;
+    const intervalS = times[index] - (isLatest ? latestTimeS : times[index - 1]);
+    if (isLatest) latestTimeS = times[index];
     monotonicTimes[index] = monotonicTimes[index - 1] + (intervalS > 0 ? intervalS : 0);
   }
   return monotonicTimes;
