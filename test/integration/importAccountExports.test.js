@@ -227,6 +227,31 @@ soon,later,,,,Yoga,`,
       expect(samples).toEqual({ 'weight:2026-05-03': 69.99, 'sleepH:2026-05-03': 7.5 });
     },
   );
+
+  it.each([
+    ['a unit', 'Date,Weight (kg)\n2026-05-03,70.4 kg', 70.4],
+    ["a unit other than the header's", 'Date,Weight (kg)\n2026-05-03,154.3lbs', 69.99],
+    ['full-width digits', 'Date,Weight (kg)\n2026-05-03,７０．４', 70.4],
+    ['quoted decimal commas', 'Date,Weight (kg),Fat\n2026-05-03,"70,412","12,5"', 70.41],
+  ])('has a weight written with %s', async (_, csv, weightKg) => {
+    const { samples } = await importEntries({ 'weight.csv': csv });
+    expect(samples).toEqual({ 'weight:2026-05-03': weightKg });
+  });
+
+  it.each(['14.400;7.200;5.400', '4 h;120 min;5400s'])('has sleep written as %s', async cells => {
+    const { samples } = await importEntries({
+      'sleep.csv': `to;light (s);deep (s);rem (s)\n03/05/2026 07:00;${cells}\n14/05/2026 07:00;;60;60`,
+    });
+    expect(samples).toEqual({ 'sleepH:2026-05-03': 7.5 });
+  });
+
+  it('names an unreadable weight and keeps the other rows', async () => {
+    const { samples, files } = await importEntries({
+      'weight.csv': 'Date,Weight (kg)\n2026-05-01,n/a\n2026-05-02,about 71\n2026-05-03,70',
+    });
+    expect(files).toMatchObject([{ reason: 'invalid_number', details: { value: 'about 71' } }]);
+    expect(samples).toEqual({ 'weight:2026-05-03': 70 });
+  });
 });
 
 describe('a Fitbit export', () => {

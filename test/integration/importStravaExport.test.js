@@ -116,6 +116,15 @@ describe('activities.csv', () => {
     expect(files[2].details).toEqual({ value: '06/05/2026' });
   });
 
+  it('fails only a manual entry for an unreadable time', async () => {
+    const { lines } = await importExport(STRAVA_CSV.replace(/,(600|1800)\.0,/g, ',about 30,'));
+    expect(lines).toEqual([
+      '501.gpx imported',
+      '502.fit.gz imported',
+      'activities.csv:4 invalid_number',
+    ]);
+  });
+
   it('supplies the totals of an activity whose file is missing', async () => {
     const { activities } = await importExport(
       `${STRAVA_CSV}7,"Jun 1, 2026, 9:00:00 AM",Lost,Hike,,,,,,,,,activities/7.gpx,,,4000,3600,5000,,,120`,

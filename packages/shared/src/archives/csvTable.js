@@ -1,15 +1,12 @@
 import Papa from 'papaparse';
 import { LapwingError } from '../LapwingError.js';
+import { detectDecimalMark, parseCellNumber, parseCellQuantity } from './csvNumbers.js';
 import { readText } from './entryText.js';
 
 const CHUNK_LENGTH = 2 ** 18;
-const MAX_NUMBER_LENGTH = 64;
 const DELIMITERS = [',', ';', '\t', '|'];
 // A title and empty rows may precede the header.
 const MAX_HEADER_ROW_NUMBER = 20;
-
-// "1,500" or "1.500": a grouped integer or a fraction, depending on the table's decimal mark.
-const AMBIGUOUS_NUMBER_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
 const normalizeName = name =>
   name
@@ -17,18 +14,6 @@ const normalizeName = name =>
     .trim()
     .toLowerCase()
     .replace(/[\s_]+/g, ' ');
-
-function parseCellNumber(cell, decimalMark) {
-  if (cell.length > MAX_NUMBER_LENGTH) return null;
-  const text = cell.replace(/[\s'’]/g, '').replace('\u2212', '-');
-  const marks = text.match(/[.,]/g) ?? [];
-  const lastMark = marks.at(-1);
-  const isInteger = AMBIGUOUS_NUMBER_PATTERN.test(text)
-    ? lastMark !== decimalMark
-    : lastMark === marks.at(-2);
-  const value = Number(text.replace(isInteger ? /[.,]/g : /[.,](?=.*[.,])/g, '').replace(',', '.'));
-  return text && Number.isFinite(value) ? value : null;
-}
 
 class CsvRow {
   constructor(table, cells, rowNumber) {
@@ -43,15 +28,21 @@ class CsvRow {
     return cell.trim();
   }
 
+  /** Null for a cell that is not a number. */
   getNumber(columnName) {
-    return parseCellNumber(this.getText(columnName), this.table.decimalMark);
+    return parseCellNumber(this.getText(columnName), this.table.getDecimalMark);
+  }
+
+  /** For a value that must not be lost unnoticed; see parseCellQuantity. */
+  getQuantity(columnName, factorsByUnit = { '': 1 }) {
+    return parseCellQuantity(this.getText(columnName), factorsByUnit, this.table.getDecimalMark);
   }
 
   /** The value of each column that has this name. */
   listNumbers(columnName) {
-    const { columnNames, decimalMark } = this.table;
+    const { columnNames, getDecimalMark } = this.table;
     const cells = this.cells.filter((_, index) => columnNames[index] === columnName);
-    return cells.map(cell => parseCellNumber(cell, decimalMark));
+    return cells.map(cell => parseCellNumber(cell, getDecimalMark));
   }
 }
 
@@ -103,10 +94,12 @@ export async function readCsvTable(entry, getColumnNames, onRow) {
   const header = findHeader(text, getColumnNames);
   if (!header) return null;
   const { delimiter, columnNames } = header;
+  const listHeadCells = () => Papa.parse(text.slice(0, CHUNK_LENGTH), { delimiter }).data.flat();
+  let decimalMark = null;
   const table = {
     columnNames,
     columnIndexes: new Map(columnNames.map((name, index) => [name, index])),
-    decimalMark: delimiter !== ',' && /[;\t|]"?\d+,\d\d?"?[;\t|\r\n]/.test(text) ? ',' : '.',
+    getDecimalMark: () => (decimalMark ??= detectDecimalMark(listHeadCells(), delimiter)),
   };
   let rowNumber = 0;
   const onCells = cells => {

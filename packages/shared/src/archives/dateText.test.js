@@ -27,6 +27,6 @@ it('takes the order of day and month from the column, or refuses', () => {
   );
 });
 
-it.each(['', 'soon', '13/13/2025', '18:30'])('refuses "%s"', text => {
+it.each(['', 'soon', '13/13/2025', '2025-02-29', '31.04.2025', '18:30'])('refuses "%s"', text => {
   expect(() => parseDateText(text)).toThrow(expect.objectContaining({ code: 'invalid_date' }));
 });

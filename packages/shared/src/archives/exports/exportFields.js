@@ -1,9 +1,30 @@
 import { z } from 'zod';
-import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
+import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
+import {
+  MILLISECONDS_PER_DAY,
+  SECONDS_PER_HOUR,
+  SECONDS_PER_MINUTE,
+} from '../../constants/time.js';
 import { formatLabel } from '../../formats/labels.js';
 import { classifySportName } from '../../formats/sportNames.js';
 
 const MAX_WORKOUT_DAY_COUNT = 31;
+
+// The units that a user may type after a number, for `row.getQuantity`.
+export const SECONDS_BY_UNIT = {
+  '': 1,
+  s: 1,
+  sec: 1,
+  min: SECONDS_PER_MINUTE,
+  h: SECONDS_PER_HOUR,
+};
+export const KILOGRAMS_BY_UNIT = {
+  '': 1,
+  kg: 1,
+  g: 0.001,
+  lb: KILOGRAMS_PER_POUND,
+  lbs: KILOGRAMS_PER_POUND,
+};
 
 // The layouts are undocumented and change, so an unexpected value costs only that value.
 export const defineOptional = schema => schema.nullish().catch(null);

@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
 import { SECONDS_PER_MINUTE } from '../../constants/time.js';
-import { readCsvTable, requireColumns } from '../csvTable.js';
+import { requireColumns } from '../csvTable.js';
 import { parseDateText } from '../dateText.js';
 import { readJson } from '../entryText.js';
-import { buildReading, buildSleepReading, optionalNumber, optionalText } from './exportFields.js';
+import { readDatedRows } from '../readDatedRows.js';
+import {
+  buildReading,
+  buildSleepReading,
+  KILOGRAMS_BY_UNIT,
+  optionalNumber,
+  optionalText,
+} from './exportFields.js';
 
 // A weight log has no unit. Weight over BMI is the squared height, which in kilograms stays below
 // this value and in pounds exceeds it, for anyone between 1.42 and 2.09 m tall.
@@ -57,13 +64,14 @@ const CSV_SOURCES = [
     pattern: /(^|\/)weight[\d_-]*\.csv$/,
     type: 'weight',
     columnName: 'weight grams',
-    scale: 0.001,
+    factorsByUnit: { ...KILOGRAMS_BY_UNIT, '': KILOGRAMS_BY_UNIT.g },
     isInstant: true,
   },
   {
     pattern: /(^|\/)daily_resting_heart_rate[\d_-]*\.csv$/,
     type: 'restHr',
     columnName: 'beats per minute',
+    factorsByUnit: { '': 1, bpm: 1 },
   },
 ];
 
@@ -77,14 +85,16 @@ export async function readFitbitReadings(archive, readings) {
       for (const item of await readJson(entry, z.array(schema))) readings.push(toReading(item));
     });
   }
-  for (const { pattern, type, columnName, scale = 1, isInstant } of CSV_SOURCES) {
+  for (const { pattern, type, columnName, factorsByUnit, isInstant } of CSV_SOURCES) {
+    const layout = {
+      getColumnNames: requireColumns('timestamp', columnName),
+      dateColumnName: 'timestamp',
+    };
     await archive.readEntries(pattern, entry =>
-      readCsvTable(entry, requireColumns('timestamp', columnName), row => {
-        const { timeMs } = parseDateText(row.getText('timestamp'));
+      readDatedRows(entry, layout, (row, { timeMs }) => {
         const utcOffsetS = isInstant ? archive.getUtcOffsetS(timeMs) : 0;
-        readings.push(
-          buildReading(type, { timeMs, utcOffsetS }, row.getNumber(columnName) * scale),
-        );
+        const value = row.getQuantity(columnName, factorsByUnit);
+        readings.push(buildReading(type, { timeMs, utcOffsetS }, value));
       }),
     );
   }

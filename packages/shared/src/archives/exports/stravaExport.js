@@ -5,7 +5,7 @@ import { readCsvTable } from '../csvTable.js';
 import { detectDayFirst, parseDateText } from '../dateText.js';
 import { readText } from '../entryText.js';
 import { addListing } from '../listings.js';
-import { scaleValue } from './exportFields.js';
+import { scaleValue, SECONDS_BY_UNIT } from './exportFields.js';
 import { getStravaColumnNames } from './stravaColumns.js';
 import { readStravaGear, STRAVA_GEAR_PATTERN } from './stravaGear.js';
 
@@ -15,8 +15,6 @@ const FILE_NAME_PATTERN = /activities\/\d+\.(fit|gpx|tcx)/;
 const MIN_SWIM_DISTANCE_M = 100;
 
 const COLUMN_NAMES_BY_TOTAL = {
-  elapsedS: 'elapsed time',
-  movingTimeS: 'moving time',
   ascentM: 'elevation gain',
   descentM: 'elevation loss',
   avgHr: 'average heart rate',
@@ -25,6 +23,23 @@ const COLUMN_NAMES_BY_TOTAL = {
   calories: 'calories',
 };
 
+/** Returns `{totals}`, or the `totalsError` that fails the activity if it has no file. */
+function readTotals(row) {
+  try {
+    const totals = {
+      elapsedS: row.getQuantity('elapsed time', SECONDS_BY_UNIT),
+      movingTimeS: row.getQuantity('moving time', SECONDS_BY_UNIT),
+      // Of the two distances, in display units and in metres, the second is never the smaller.
+      distanceM: Math.max(0, row.getQuantity('distance'), ...row.listNumbers('distance')),
+    };
+    for (const [total, name] of Object.entries(COLUMN_NAMES_BY_TOTAL))
+      totals[total] = row.getNumber(name);
+    return { totals };
+  } catch (totalsError) {
+    return { totalsError };
+  }
+}
+
 function readRow(row, columnNames) {
   const sportName = row.getText('activity type');
   const sportFields = classifySportName(sportName);
@@ -32,17 +47,13 @@ function readRow(row, columnNames) {
   const isSportKnown =
     sportFields.sport !== 'other' || (sportName && !columnNames.includes(undefined));
   const notes = ['activity description', 'activity private note'].map(name => row.getText(name));
-  // Of the two distances, in display units and in metres, the second is never the smaller.
-  const totals = { distanceM: Math.max(0, ...row.listNumbers('distance')) };
-  for (const [total, name] of Object.entries(COLUMN_NAMES_BY_TOTAL))
-    totals[total] = row.getNumber(name);
   return {
     rowNumber: row.rowNumber,
     id: row.getText('activity id'),
     dateText: row.getText('activity date'),
     fileName: row.getText('filename'),
     gearName: row.getText('activity gear'),
-    totals,
+    ...readTotals(row),
     fields: {
       sourceId: null,
       ...(isSportKnown && sportFields),
@@ -67,8 +78,8 @@ function detectDistanceUnitM(distancesByListing) {
 }
 
 class StravaListing {
-  constructor({ rowNumber, id, dateText, fileName, gearName, totals, fields }, table) {
-    Object.assign(this, { rowNumber, dateText, fileName, totals, fields, table });
+  constructor({ rowNumber, id, dateText, fileName, gearName, totals, totalsError, fields }, table) {
+    Object.assign(this, { rowNumber, dateText, fileName, totals, totalsError, fields, table });
     this.isManual = !fileName;
     this.equipment = gearName ? [table.getGear(gearName, fields.sport ?? 'other')] : [];
     // A spreadsheet rounds long ids, which makes different activities share one.
@@ -85,7 +96,8 @@ class StravaListing {
   }
 
   buildDrafts(distancesByListing) {
-    const { table, totals, fields } = this;
+    const { table, totals, totalsError, fields } = this;
+    if (totalsError) throw totalsError;
     const startTimeMs = parseDateText(this.dateText, table.isDayFirst).timeMs;
     table.distanceUnitM ??= detectDistanceUnitM(distancesByListing);
     const isInMetres = fields.sport === 'swim' && totals.distanceM >= MIN_SWIM_DISTANCE_M;

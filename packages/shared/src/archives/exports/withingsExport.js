@@ -2,16 +2,19 @@ import { z } from 'zod';
 import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
 import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
 import { readCsvTable, requireColumns } from '../csvTable.js';
-import { detectDayFirst, parseDateText } from '../dateText.js';
+import { parseDateText } from '../dateText.js';
 import { parseJson } from '../entryText.js';
 import { addListing } from '../listings.js';
+import { readDatedRows } from '../readDatedRows.js';
 import { TimedSeries } from '../TimedSeries.js';
 import {
   buildReading,
   buildSleepReading,
   describeSport,
+  KILOGRAMS_BY_UNIT,
   listDayNumbers,
   optionalNumber,
+  SECONDS_BY_UNIT,
 } from './exportFields.js';
 
 const ACTIVITIES_PATTERN = /(^|\/)activities\.csv$/i;
@@ -130,17 +133,25 @@ async function readSamples(archive, workouts) {
   });
 }
 
-async function readWeights(entry, readings) {
-  const rows = [];
-  await readCsvTable(entry, getWeightColumnNames, row => {
-    if (/\d/.test(row.getText('date'))) rows.push(row);
-  });
-  const isDayFirst = detectDayFirst(rows.map(row => row.getText('date')));
-  for (const row of rows) {
+function readWeights(entry, readings) {
+  const layout = { getColumnNames: getWeightColumnNames, dateColumnName: 'date' };
+  return readDatedRows(entry, layout, (row, time) => {
     const weightKg =
-      row.getNumber('weight (kg)') ?? row.getNumber('weight (lb)') * KILOGRAMS_PER_POUND;
-    readings.push(buildReading('weight', parseDateText(row.getText('date'), isDayFirst), weightKg));
-  }
+      row.getQuantity('weight (kg)', KILOGRAMS_BY_UNIT) ??
+      row.getQuantity('weight (lb)', { ...KILOGRAMS_BY_UNIT, '': KILOGRAMS_PER_POUND });
+    readings.push(buildReading('weight', time, weightKg));
+  });
+}
+
+function readNights(entry, readings) {
+  const layout = { getColumnNames: getSleepColumnNames, dateColumnName: 'to' };
+  return readDatedRows(entry, layout, (row, endTime) => {
+    const [lightS, deepS, remS] = SLEEP_STAGE_NAMES.map(name =>
+      row.getQuantity(name, SECONDS_BY_UNIT),
+    );
+    // Older trackers lack the other stages, but a night without light sleep is incomplete.
+    if (lightS !== null) readings.push(buildSleepReading(endTime, lightS + deepS + remS));
+  });
 }
 
 export const withingsExport = {
@@ -161,12 +172,6 @@ export const withingsExport = {
     );
     if (workouts.length > 0) await readSamples(archive, workouts);
     await archive.readEntries(WEIGHT_PATTERN, entry => readWeights(entry, readings));
-    await archive.readEntries(SLEEP_PATTERN, entry =>
-      readCsvTable(entry, getSleepColumnNames, row => {
-        const asleepS = SLEEP_STAGE_NAMES.reduce((sum, name) => sum + row.getNumber(name), 0);
-        if (row.getText('to'))
-          readings.push(buildSleepReading(parseDateText(row.getText('to')), asleepS));
-      }),
-    );
+    await archive.readEntries(SLEEP_PATTERN, entry => readNights(entry, readings));
   },
 };
