@@ -33,7 +33,7 @@ const decodeSupplementaryCharacters = text =>
 
 // Some apps write what the user typed without escaping it, as in `<name>Sunday <3</name>`.
 const UNESCAPED_TEXT_PATTERN = /<(name|desc|cmt|notes)>([^<]*(?:<(?![!?]|\/?\1\b)[^<]*)+)<\/\1>/gi;
-const UNCLOSED_TEXT_PATTERN = /<(name|desc|cmt|notes)>(?![^]*?<\/\1\b)/i;
+const FINAL_TEXT_PATTERN = /<(name|desc|cmt|notes)>(?![^]*?<\/\1\b[^<]*<)/i;
 
 /** Escapes each "<" inside the free-text elements of `markup`. */
 export const escapeFreeText = markup =>
@@ -42,9 +42,9 @@ export const escapeFreeText = markup =>
     (_, tagName, text) => `<${tagName}>${text.replaceAll('<', '&lt;')}</${tagName}>`,
   );
 
-/** The index of the free-text element that `markup` leaves open, or else of its last tag, or -1. */
+/** The index of the last tag of `markup`, or of the free-text element that it is part of, or -1. */
 export function findUnfinishedMarkup(markup) {
-  return UNCLOSED_TEXT_PATTERN.exec(markup)?.index ?? markup.lastIndexOf('<');
+  return FINAL_TEXT_PATTERN.exec(markup)?.index ?? markup.lastIndexOf('<');
 }
 
 /** Returns raw XML content as plain text, or null when it is blank. */
