@@ -1,6 +1,16 @@
 import { LapwingError } from '../LapwingError.js';
 import { MIN_TRIMMED_DURATION_S } from '../schemas/recording.js';
 import { mapSeries } from '../track/mapSeries.js';
+import { sumPausedTimeS } from '../track/pauses.js';
+
+const SERIES_NAMES_BY_TOTAL = {
+  distanceM: 'distM',
+  ascentM: 'eleM',
+  descentM: 'eleM',
+  avgHr: 'hr',
+  avgPowerW: 'powerW',
+  avgCadence: 'cadence',
+};
 
 /** Moves an end of the range that lies in a pause to the recorded part next to it. */
 function excludeEdgePauses({ startS, endS }, pauses) {
@@ -39,6 +49,25 @@ function trimPoints({ series, breakIndexes }, { startS, endS }) {
   };
 }
 
+/** The device totals that the points cannot supply: averages as they are, sums by `keptFraction`. */
+function trimDeviceTotals({ deviceTotals, series }, keptFraction) {
+  const entries = Object.entries(SERIES_NAMES_BY_TOTAL)
+    .filter(([name, seriesName]) => deviceTotals[name] && !series[seriesName])
+    .map(([name]) => [name, deviceTotals[name] * (name.startsWith('avg') ? 1 : keptFraction)]);
+  return Object.fromEntries(entries);
+}
+
+function computeKeptFraction({ deviceTotals, series, pauses }, { startS, endS }) {
+  const getTimerTimeS = (fromS, toS) => toS - fromS - sumPausedTimeS(pauses, fromS, toS);
+  const elapsedS = Math.max(
+    endS,
+    deviceTotals.elapsedS,
+    deviceTotals.durationS,
+    series.t?.at(-1) ?? 0,
+  );
+  return getTimerTimeS(startS, endS) / getTimerTimeS(0, elapsedS);
+}
+
 /** The part of a measured draft from `startS` to `endS`, to be summarized again. */
 export function trimDraft(draft, requestedRange) {
   const range = excludeEdgePauses(requestedRange, draft.pauses);
@@ -50,7 +79,10 @@ export function trimDraft(draft, requestedRange) {
     ...draft,
     ...trimPoints(draft, range),
     startTimeMs: draft.startTimeMs + startS * 1000,
-    deviceTotals: { elapsedS: endS - startS },
+    deviceTotals: {
+      ...trimDeviceTotals(draft, computeKeptFraction(draft, range)),
+      elapsedS: endS - startS,
+    },
     laps: trimLaps(draft.laps, range),
     pauses: draft.pauses
       .filter(pause => pause.startS >= startS && pause.endS <= endS)

@@ -83,7 +83,8 @@ export function createActivityEditor(context, { reader, writer, merger }) {
       // Corrected totals described the whole activity; a corrected start moves with the cut.
       const shiftMs = draft.startTimeMs - measurement.startTimeMs;
       Object.assign(entry.record, createVersion(previousRecord), {
-        editedDistanceM: null,
+        // A distance typed in after a treadmill run is the only one that it has.
+        editedDistanceM: measurement.totals.distanceM > 0 ? null : previousRecord.editedDistanceM,
         editedDurationS: null,
         editedStartTimeMs:
           previousRecord.editedStartTimeMs && previousRecord.editedStartTimeMs + shiftMs,

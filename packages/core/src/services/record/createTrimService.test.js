@@ -1,3 +1,4 @@
+import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
 import { describe, expect, it } from 'vitest';
 
@@ -61,12 +62,27 @@ describe('trimActivity', () => {
     await expect(trimActivity(startS, endS)).rejects.toMatchObject({ code });
   });
 
-  it('shortens a time-only activity', async () => {
+  it('shortens a time-only activity and keeps its typed distance', async () => {
     const { services, clock, ...harness } = await createRecorderHarness();
     await harness.startRecording({ isIndoor: true });
     clock.advanceTime(36_000_000);
     const { id } = await harness.finishRecording();
+    await services.activities.updateActivity(id, { distanceM: 8000 });
     await services.trim.trimActivity(id, { startS: 0, endS: 2700 });
-    expect((await services.activities.getActivity(id)).durationS).toBe(2700);
+    expect(await services.activities.getActivity(id)).toMatchObject({
+      durationS: 2700,
+      distanceM: 8000,
+    });
+  });
+
+  it("keeps the share of a device's totals that has no points", async () => {
+    const { services } = await createRecorderHarness();
+    const draft = buildDraft({ durationS: 1800, distanceM: 6000, deviceTotals: { avgHr: 150 } });
+    const { id } = await saveActivity(services, draft);
+    await services.trim.trimActivity(id, { startS: 0, endS: 1500 });
+    expect(await services.activities.getActivity(id)).toMatchObject({
+      distanceM: 5000,
+      avgHr: 150,
+    });
   });
 });
