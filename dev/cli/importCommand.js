@@ -1,4 +1,4 @@
-import { readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 // Of an activity's lists and objects, only these are printed.
@@ -6,7 +6,7 @@ const LIST_FIELDS = ['tags', 'equipmentIds', 'bests'];
 
 /** Expands a directory to the files below it, hidden ones left out. A missing path stays listed. */
 function listFilePaths(path) {
-  if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) return [path];
+  if (!existsSync(path) || !statSync(path).isDirectory()) return [path];
   return readdirSync(path, { recursive: true, withFileTypes: true })
     .filter(entry => !entry.isDirectory() && !entry.name.startsWith('.'))
     .map(entry => join(entry.parentPath, entry.name))

@@ -1,0 +1,42 @@
+import { buildFileActivity, buildGpx } from '@lapwing/test/support/activityFiles.js';
+import { createTemporaryDirectory, deleteDirectory } from '@lapwing/test/support/startTestHost.js';
+import { execFile } from 'node:child_process';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect, onTestFinished, test } from 'vitest';
+
+test('import expands directories and reports missing paths, and call reads the result', async () => {
+  const cwd = await createTemporaryDirectory();
+  onTestFinished(() => deleteDirectory(cwd));
+  async function runCli(...args) {
+    const nodeArgs = [join(import.meta.dirname, 'cli.js'), '--database', 'lapwing.db', ...args];
+    return JSON.parse((await promisify(execFile)(process.execPath, nodeArgs, { cwd })).stdout);
+  }
+  const runPath = join('runs', '2026', 'RUN.GPX');
+  await mkdir(join(cwd, runPath, '..'), { recursive: true });
+  await writeFile(join(cwd, runPath), buildGpx(buildFileActivity()));
+
+  const result = await runCli('import', 'runs', runPath, 'missing.fit', join(runPath, 'below'));
+
+  expect(result).toMatchObject({ importedCount: 1, skippedCount: 1, failedCount: 2 });
+  expect(result.files).toMatchObject([
+    { path: runPath, status: 'imported', reason: null },
+    { status: 'skipped', reason: 'same_source' },
+    { status: 'failed', reason: 'file_not_found', activities: [] },
+    { status: 'failed', activities: [] },
+  ]);
+  const [activity] = result.files[0].activities;
+  expect(activity).toMatchObject({
+    startTime: '2026-05-03T07:00:00.000Z',
+    utcOffsetS: 3600,
+    elapsedS: 600,
+    distanceM: 2000,
+    avgHr: null,
+    pointCount: 121,
+    lapCount: 0,
+    bests: [{ activityId: activity.id, kind: 'distance', key: '1km', valueS: 300 }],
+  });
+  const storedActivity = await runCli('call', 'activities.getActivity', `"${activity.id}"`);
+  expect(storedActivity).toMatchObject(activity);
+});
