@@ -61,6 +61,13 @@ export async function readDuplicateCandidates(database, records) {
   return (await database.queryRows(sql, probes.flat())).map(toActivityRecord);
 }
 
+/** Those of `activityIds` that exist and are not deleted. */
+export async function readLiveActivityIds(database, activityIds) {
+  const buildSql = placeholders =>
+    `SELECT id FROM activities WHERE +deleted = 0 AND id IN (${placeholders})`;
+  return (await queryRowsForIds(database, activityIds, buildSql)).map(row => row.id);
+}
+
 export async function readUnpurgedDeletedIds(database) {
   const sql = 'SELECT id FROM activities WHERE deleted = 1 AND isPurged = 0';
   return (await database.queryRows(sql, [])).map(row => row.id);

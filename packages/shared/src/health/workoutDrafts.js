@@ -4,6 +4,8 @@ import { normalizePauses, sumPausedTimeS } from '../track/pauses.js';
 import { selectAmounts, sumAmounts } from './workoutSamples.js';
 import { buildWorkoutSeries } from './workoutSeries.js';
 
+export const HEALTH_SOURCE_PREFIX = 'health:';
+
 const AMOUNT_NAMES = ['distanceM', 'ascentM', 'calories'];
 const MIN_COMPLETE_COVERAGE = 0.8;
 
@@ -28,7 +30,7 @@ function buildLegDraft(workout, leg) {
   }
   return {
     source: 'health',
-    sourceId: `health:${leg.id}`,
+    sourceId: HEALTH_SOURCE_PREFIX + leg.id,
     sport: leg.sport,
     subSport: leg.subSport,
     startTimeMs: startMs,

@@ -51,4 +51,5 @@ export const bulkEditSchema = activityChangesSchema
   .pick({ sport: true, subSport: true })
   .extend({ addedTags: tagsSchema.default([]), removedTags: z.array(z.string()).default([]) });
 
-export const activityIdsSchema = z.array(z.string());
+export const activityIdSchema = z.string();
+export const activityIdsSchema = z.array(activityIdSchema);

@@ -18,6 +18,8 @@ export const athleteProfileSchema = z
     error: 'rest_hr_not_below_max_hr',
   });
 
+export const profileChangesSchema = z.strictObject(athleteProfileSchema.shape).partial();
+
 export const zoneSetKeySchema = z.object({ sport: z.enum(SPORTS), metric: z.enum(ZONE_METRICS) });
 
 const defineZoneSetSchema = (metric, boundSchema, orderErrorCode = 'zone_bounds_not_ascending') =>

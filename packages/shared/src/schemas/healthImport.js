@@ -4,7 +4,7 @@ export const HEALTH_IMPORT_TASK_KIND = 'healthImport';
 
 /** Inclusive local dates. A null date leaves that end of the range open. */
 export const healthImportSchema = z
-  .object({
+  .strictObject({
     fromDate: z.iso.date().nullable().default(null),
     toDate: z.iso.date().nullable().default(null),
   })

@@ -3,12 +3,13 @@ import { splitIntoBatches } from '../../db/statements.js';
 import {
   buildSetDeletedStatements,
   buildSourceIdDeleteStatements,
+  readLiveActivityIds,
   readUnpurgedDeletedIds,
 } from '../../repositories/activityRecords.js';
 import { deleteSupersededTracks } from '../../repositories/tracks.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
-const PURGE_BATCH_SIZE = 100;
+const RECORD_BATCH_SIZE = 100;
 
 /** Deleting hides an activity at once. Purging, once undo has expired, leaves only a tombstone. */
 export function createActivityDeleter(context, { reader, writer }) {
@@ -36,7 +37,7 @@ export function createActivityDeleter(context, { reader, writer }) {
   /** Purges those of `activityIds` that are still deleted. */
   async function purgeActivities(activityIds) {
     const yieldIfDue = createTimeSlicer();
-    for (const batch of splitIntoBatches(activityIds, PURGE_BATCH_SIZE)) {
+    for (const batch of splitIntoBatches(activityIds, RECORD_BATCH_SIZE)) {
       if (lifecycle.isStopped()) return;
       await runExclusive(() => purgeBatch(batch));
       await yieldIfDue();
@@ -46,14 +47,10 @@ export function createActivityDeleter(context, { reader, writer }) {
   /**
    * With `extendsPreviousUndo`, the returned `undoId` also restores the previous such deletion if
    * that can still be undone. `deletedCount` is the number of activities that it restores.
-   * `clearsSourceIds` is for taking back an import: another device then keeps its own copies.
    */
-  async function deleteActivities(activityIds, { extendsPreviousUndo, clearsSourceIds } = {}) {
-    await setDeleted(
-      activityIds,
-      true,
-      buildSourceIdDeleteStatements(clearsSourceIds ? activityIds : []),
-    );
+  async function deleteActivities(requestedIds, { extendsPreviousUndo, extraStatements } = {}) {
+    const activityIds = await readLiveActivityIds(database, requestedIds);
+    await setDeleted(activityIds, true, extraStatements);
     const isExtended = extendsPreviousUndo && undoRegistry.unregisterUndo(previousDeletion?.undoId);
     const deletedIds = [
       ...new Set([...(isExtended ? previousDeletion.deletedIds : []), ...activityIds]),
@@ -66,6 +63,22 @@ export function createActivityDeleter(context, { reader, writer }) {
     return { undoId, deletedCount: deletedIds.length };
   }
 
+  /**
+   * Takes back an import. An activity with a source id for which `isImportedSource` is false has
+   * absorbed another since, and is kept.
+   */
+  async function deleteImportedActivities(importedIds, isImportedSource) {
+    const activityIds = [];
+    for (const batch of splitIntoBatches(importedIds, RECORD_BATCH_SIZE)) {
+      for (const { id, sourceIds } of await reader.readRecords(batch)) {
+        if (sourceIds.every(isImportedSource)) activityIds.push(id);
+      }
+    }
+    // With source ids, the tombstones would also delete a paired device's own copies.
+    const extraStatements = buildSourceIdDeleteStatements(activityIds);
+    await deleteActivities(activityIds, { extraStatements });
+  }
+
   lifecycle.onStart(async () => {
     await deleteSupersededTracks(database);
     const purge = purgeActivities(await readUnpurgedDeletedIds(database)).catch(
@@ -74,5 +87,5 @@ export function createActivityDeleter(context, { reader, writer }) {
     lifecycle.onStop(() => purge);
   });
 
-  return { deleteActivities, purgeActivities };
+  return { deleteActivities, deleteImportedActivities, purgeActivities };
 }

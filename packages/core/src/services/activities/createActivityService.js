@@ -8,12 +8,15 @@ import {
   activityChangesSchema,
   activityIdsSchema,
 } from '@lapwing/shared/schemas/activityChanges.js';
+import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { z } from 'zod';
 import { readBests, readZoneTimes } from '../../repositories/derivedData.js';
+import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { readLaps, readSeries, readStoredOverview } from '../../repositories/tracks.js';
+import { requireRecord } from '../equipment/catalogLookup.js';
 
 const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
 const draftsSchema = z.array(z.unknown());
@@ -33,16 +36,21 @@ export function createActivityService({ database, activityStore, entitlementStor
     return toSerializableSeries(scaleSeriesDistance(series, getDistanceScale(record)));
   }
 
-  async function changesEquipment(activityId, { equipmentIds }) {
-    if (!equipmentIds) return false;
+  async function assertEquipmentChangeAllowed(activityId, equipmentIds) {
     const record = await activityStore.readLiveRecord(activityId);
-    return [...equipmentIds].sort().join() !== record.equipmentIds.join();
+    if ([...equipmentIds].sort().join() === record.equipmentIds.join()) return;
+    await entitlementStore.assertPro();
+    const addedIds = equipmentIds.filter(id => !record.equipmentIds.includes(id));
+    const items = await equipmentTable.readAll(database);
+    for (const id of addedIds) requireRecord(items, id);
   }
 
   return {
     /** Stores drafts, as the user's own action: `[{status, reason, isCompleted, activity}]`. */
     async saveDrafts(drafts) {
-      const outcomes = await activityStore.saveDrafts(parseInput(draftsSchema, drafts));
+      // They are stored in several transactions, so all are checked before the first.
+      const validDrafts = parseInput(draftsSchema, drafts).map(validateDraft);
+      const outcomes = await activityStore.saveDrafts(validDrafts);
       return outcomes.map(({ status, reason, isCompleted, activity }) => ({
         status,
         reason,
@@ -87,7 +95,8 @@ export function createActivityService({ database, activityStore, entitlementStor
 
     async updateActivity(activityId, input) {
       const changes = parseInput(activityChangesSchema, input);
-      if (await changesEquipment(activityId, changes)) await entitlementStore.assertPro();
+      if (changes.equipmentIds)
+        await assertEquipmentChangeAllowed(activityId, changes.equipmentIds);
       return activityStore.updateActivity(activityId, changes);
     },
 

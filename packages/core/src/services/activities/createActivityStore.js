@@ -1,4 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { activityIdSchema } from '@lapwing/shared/schemas/activityChanges.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { readActivityRecords } from '../../repositories/activityRecords.js';
 import { readLaps, readSeries } from '../../repositories/tracks.js';
 import { createActivityDeleter } from './createActivityDeleter.js';
@@ -13,7 +15,9 @@ function createActivityReader(database) {
     readRecords: activityIds => readActivityRecords(database, activityIds),
 
     async readLiveRecord(activityId) {
-      const [record] = await readActivityRecords(database, [String(activityId)]);
+      const [record] = await readActivityRecords(database, [
+        parseInput(activityIdSchema, activityId),
+      ]);
       if (record && !record.deleted) return record;
       throw new LapwingError('activity_not_found', `activityId ${activityId} does not exist`);
     },

@@ -153,15 +153,16 @@ export function createDraftSaver(context, { writer, merger }) {
         status === 'skipped' && entry
           ? { record, previousRecord: entry.previousRecord, absorbedEntry }
           : null;
-      return { ...describePlan(plan), activity: describeActivity(record), change };
+      const { sourceIds } = record;
+      return { ...describePlan(plan), activity: describeActivity(record), sourceIds, change };
     });
   }
 
   /**
-   * Returns for each draft `{status, reason, isCompleted, activity, change}`. `status` is imported
-   * or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was altered,
-   * is for revertChanges. With `isAutomatic`, a deleted activity stays deleted, unless the Set
-   * `restorableIds` has its id.
+   * Returns for each draft `{status, reason, isCompleted, activity, sourceIds, change}`. `status` is
+   * imported or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was
+   * altered, is for revertChanges. With `isAutomatic`, a deleted activity stays deleted, unless the
+   * Set `restorableIds` has its id.
    * `buildExtraStatements({status, reason, isCompleted, activityId, draftIndex})` joins the draft's
    * transaction, and `onCommit(outcomes)` follows each transaction.
    */

@@ -2,6 +2,7 @@ import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { DEFAULT_ATHLETE_PROFILE, ZONE_METRICS } from '@lapwing/shared/constants/training.js';
 import {
   athleteProfileSchema,
+  profileChangesSchema,
   zoneSetKeySchema,
   zoneSetSchema,
 } from '@lapwing/shared/schemas/athlete.js';
@@ -36,7 +37,8 @@ export function createAthleteService(context) {
   return {
     getProfile,
 
-    async updateProfile(changes) {
+    async updateProfile(input) {
+      const changes = parseInput(profileChangesSchema, input);
       await writeRecord(athleteProfileTable, PROFILE_ID, (previous = DEFAULT_ATHLETE_PROFILE) =>
         parseInput(athleteProfileSchema, { ...previous, ...changes }),
       );

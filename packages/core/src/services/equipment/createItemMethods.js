@@ -10,12 +10,14 @@ import {
 } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
 import { requireActiveItem, requireRecord } from './catalogLookup.js';
 import { planCreation, planReinstatement, planReplacement, planUpdate } from './itemPlans.js';
 import { planMove, planMoveTimeChange, planRetirement } from './mountPlans.js';
 import { planDeletion } from './planDeletion.js';
 
 const typeSchema = itemFieldsSchema.pick({ type: true }).loose();
+const changesSchema = z.looseObject({});
 
 /** The user's edits of items and mounts. Unless stated otherwise, each resolves `{undoId}`. */
 export function createItemMethods({ database, clock, equipmentStore }, reader) {
@@ -37,7 +39,8 @@ export function createItemMethods({ database, clock, equipmentStore }, reader) {
     },
 
     /** Resolves the item. */
-    async updateEquipment(equipmentId, changes) {
+    async updateEquipment(equipmentId, input) {
+      const changes = parseInput(changesSchema, input);
       await applyChange(catalog => {
         const item = requireRecord(catalog.items, equipmentId);
         const fields = parseInput(itemFieldsSchema, { ...pickItemFields(item), ...changes });

@@ -8,11 +8,18 @@ export function createImportUndoLog({ activityStore, dataDeletion }) {
 
   /** Pass the outcomes of `activityStore.saveDrafts` to the returned `addOutcomes`. */
   function startBatch() {
-    const batch = { undoId: createUuid(), importedIds: new Set(), changes: [], undoSteps: [] };
+    const batch = {
+      undoId: createUuid(),
+      importedIds: new Set(),
+      sourceIds: new Set(),
+      changes: [],
+      undoSteps: [],
+    };
     latestBatch = batch;
     return {
       addOutcomes(outcomes) {
-        for (const { status, activity, change } of outcomes) {
+        for (const { status, activity, sourceIds, change } of outcomes) {
+          for (const sourceId of sourceIds) batch.sourceIds.add(sourceId);
           if (status === 'imported') batch.importedIds.add(activity.id);
           // Deleting a new activity undoes its changes, unless it absorbed an older activity.
           const isCovered = batch.importedIds.has(activity.id) && !change?.absorbedEntry;
@@ -38,8 +45,9 @@ export function createImportUndoLog({ activityStore, dataDeletion }) {
     if (batch.changes.length > 0) await activityStore.revertChanges(batch.changes);
     batch.changes = [];
     if (batch.importedIds.size > 0) {
-      // With source ids, the tombstones would also delete a paired device's own copies.
-      await activityStore.deleteActivities([...batch.importedIds], { clearsSourceIds: true });
+      await activityStore.deleteImportedActivities([...batch.importedIds], sourceId =>
+        batch.sourceIds.has(sourceId),
+      );
     }
     for (const undoStep of batch.undoSteps) await undoStep();
     if (latestBatch === batch) latestBatch = null;

@@ -108,6 +108,23 @@ it('restores on undo an older activity that a new one absorbed', async () => {
   });
 });
 
+it('keeps on undo an older activity that has since been merged with a new one', async () => {
+  const { importContents, countRows, services } = await createImportHarness();
+  // Either of two random ids can survive a merge, so there are several pairs.
+  const days = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+  const importRuns = distanceM =>
+    importContents(
+      Object.fromEntries(days.map(day => [day, buildFit(buildRun(day, { distanceM }))])),
+    );
+  const [older, newer] = [await importRuns(2000), await importRuns(2100)];
+  for (const [index, { id }] of older.activities.entries()) {
+    await services.attention.mergeActivities(id, newer.activities[index].id);
+  }
+
+  await services.fileImport.undoImport(newer.undoId);
+  expect(await countRows('activities')).toBe(days.length);
+});
+
 it('brings a deleted activity back only when the user picks the file', async () => {
   const { importContents, services } = await createImportHarness();
   const contents = { 'a.gpx': buildGpx(buildRun(1)) };

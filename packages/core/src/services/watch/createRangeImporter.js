@@ -1,5 +1,6 @@
 import { getDayStartMs, toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { HEALTH_SOURCE_PREFIX } from '@lapwing/shared/health/workoutDrafts.js';
 import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
 import { Mutex } from 'async-mutex';
 import { splitIntoBatches } from '../../db/statements.js';
@@ -101,9 +102,9 @@ export function createRangeImporter(context) {
     const importedResults = (await readResults(database)).filter(
       ({ status }) => status === 'imported',
     );
-    await context.activityStore.deleteActivities(
+    await context.activityStore.deleteImportedActivities(
       importedResults.flatMap(result => result.activities.map(({ id }) => id)),
-      { clearsSourceIds: true },
+      sourceId => sourceId.startsWith(HEALTH_SOURCE_PREFIX),
     );
     await resetImport(null);
   }
