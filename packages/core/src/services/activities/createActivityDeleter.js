@@ -47,10 +47,15 @@ export function createActivityDeleter(context, { reader, writer }) {
   /**
    * With `extendsPreviousUndo`, the returned `undoId` also restores the previous such deletion if
    * that can still be undone. `deletedCount` is the number of activities that it restores.
+   * `clearsSourceIds` is for taking back an import: another device then keeps its own copies.
    */
-  async function deleteActivities(requestedIds, { extendsPreviousUndo, extraStatements } = {}) {
+  async function deleteActivities(requestedIds, { extendsPreviousUndo, clearsSourceIds } = {}) {
     const activityIds = await readLiveActivityIds(database, requestedIds);
-    await setDeleted(activityIds, true, extraStatements);
+    await setDeleted(
+      activityIds,
+      true,
+      buildSourceIdDeleteStatements(clearsSourceIds ? requestedIds : []),
+    );
     const isExtended = extendsPreviousUndo && undoRegistry.unregisterUndo(previousDeletion?.undoId);
     const deletedIds = [
       ...new Set([...(isExtended ? previousDeletion.deletedIds : []), ...activityIds]),
@@ -74,9 +79,7 @@ export function createActivityDeleter(context, { reader, writer }) {
         if (sourceIds.every(isImportedSource)) activityIds.push(id);
       }
     }
-    // With source ids, the tombstones would also delete a paired device's own copies.
-    const extraStatements = buildSourceIdDeleteStatements(activityIds);
-    await deleteActivities(activityIds, { extraStatements });
+    await deleteActivities(activityIds, { clearsSourceIds: true });
   }
 
   lifecycle.onStart(async () => {
