@@ -4,6 +4,7 @@ import {
   buildGpx,
   buildTcx,
 } from '@lapwing/test/support/activityFiles.js';
+import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createImportHarness } from '@lapwing/test/support/createImportHarness.js';
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { expect, it, vi } from 'vitest';
@@ -108,22 +109,24 @@ it('restores on undo an older activity that a new one absorbed', async () => {
   });
 });
 
-it('keeps on undo an older activity that has since been merged with a new one', async () => {
-  const { importContents, countRows, services } = await createImportHarness();
-  // Either of two random ids can survive a merge, so there are several pairs.
-  const days = [1, 2, 3, 4, 5, 6, 7, 8, 9];
-  const importRuns = distanceM =>
-    importContents(
-      Object.fromEntries(days.map(day => [day, buildFit(buildRun(day, { distanceM }))])),
+it.each([{ source: 'file' }, { source: 'manual', sourceId: null }])(
+  'keeps on undo a $source activity that has since been merged with a new one',
+  async fields => {
+    const { importContents, countRows, services } = await createImportHarness();
+    // Either of two random ids can survive a merge, so there are several pairs.
+    const days = [1, 2, 3, 4, 5, 6, 7, 8, 9];
+    const { activities, undoId } = await importContents(
+      Object.fromEntries(days.map(day => [`${day}.fit`, buildFit(buildRun(day))])),
     );
-  const [older, newer] = [await importRuns(2000), await importRuns(2100)];
-  for (const [index, { id }] of older.activities.entries()) {
-    await services.attention.mergeActivities(id, newer.activities[index].id);
-  }
+    for (const { id, startTime } of activities) {
+      const draft = buildDraft({ startTime, durationS: 600, sourceId: startTime, ...fields });
+      await services.attention.mergeActivities(id, (await saveActivity(services, draft)).id);
+    }
 
-  await services.fileImport.undoImport(newer.undoId);
-  expect(await countRows('activities')).toBe(days.length);
-});
+    await services.fileImport.undoImport(undoId);
+    expect(await countRows('activities')).toBe(days.length);
+  },
+);
 
 it('brings a deleted activity back only when the user picks the file', async () => {
   const { importContents, services } = await createImportHarness();

@@ -48,6 +48,10 @@ export function createAttentionService(context) {
 
     const merged = await activityStore.buildMergedEntry(adoptLaterEdits(survivor, other), other);
     assertCompleteMerge(merged.record, [survivor, other]);
+    // Undo import keeps an activity with a foreign source id, which a manual entry does not supply.
+    if (other.sourceIds.length === 0 && survivor.sourceIds.length > 0) {
+      merged.record.sourceIds = [...survivor.sourceIds, `merged:${other.id}`].sort();
+    }
     const changes = [
       { record: { ...merged.record, ...createVersion(survivor) }, previousRecord: survivor },
       {
