@@ -10,6 +10,7 @@ const POLL_DELAY_MS = 150;
  */
 export function createJobQueue({ database, events, lifecycle, reportError }) {
   const workersByType = new Map();
+  const workersAwaitingStorage = [];
   let pollTimer = null;
 
   async function drainJobs(worker) {
@@ -42,6 +43,7 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
       }
     } catch (error) {
       worker.isSuspended = true;
+      if (error.code === 'storage_full') workersAwaitingStorage.push(worker);
       reportError(error);
     }
     worker.activeRun = null;
@@ -70,6 +72,10 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
     [...workersByType.values()].flatMap(({ activeRun }) => activeRun ?? []);
 
   events.subscribe(event => event.type === 'change' && schedulePoll());
+  // A stored activity shows that there may be free space again.
+  events.subscribeToTopics(['activities'], () => {
+    for (const worker of workersAwaitingStorage.splice(0)) worker.isSuspended = false;
+  });
   lifecycle.onStart(schedulePoll);
   lifecycle.onStop(() => {
     clearTimeout(pollTimer);

@@ -1,3 +1,4 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createFakeClock } from '@lapwing/test/fakes/createFakeClock.js';
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -64,6 +65,19 @@ describe('job queue', () => {
 
     expect(listBatches()).toEqual([['a'], ['a']]);
     expect(reportError).toHaveBeenCalledTimes(errorCount);
+  });
+
+  test('jobs that met a full disk run again once an activity has been stored', async () => {
+    const error = new LapwingError('storage_full', 'database or disk is full');
+    const { listBatches, jobQueue, commit } = await runJobs(
+      ['a'],
+      () => () => Promise.reject(error),
+    );
+
+    await commit([], { topics: ['activities'] });
+    await jobQueue.waitUntilIdle();
+
+    expect(listBatches()).toEqual([['a'], ['a']]);
   });
 });
 
