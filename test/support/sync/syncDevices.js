@@ -1,6 +1,9 @@
 import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
 import { createFakeAppStateMonitor } from '../../fakes/createFakeAppStateMonitor.js';
 import { createTestServices } from '../createTestServices.js';
+import { pairDevices } from './pairDevices.js';
+
+export { pairDevices, syncPhone } from './pairDevices.js';
 
 /** A desktop on `network` with sync turned on. */
 export async function createDesktop(network, adapterOverrides) {
@@ -23,20 +26,6 @@ export function createPhone(network, adapterOverrides) {
     appStateMonitor,
     ...adapterOverrides,
   });
-}
-
-/** Syncs once and resolves the phone's status. */
-export async function syncPhone({ services }) {
-  await services.sync.syncNow();
-  return services.sync.getStatus();
-}
-
-/** Pairs and syncs. Resolves the phone's status. */
-export async function pairDevices(phone, desktop) {
-  const code = await desktop.services.sync.createPairingCode();
-  const [address] = (await desktop.services.sync.getStatus()).addresses;
-  await phone.services.sync.pairDesktop({ address, code });
-  return syncPhone(phone);
 }
 
 /** `{network, phone, desktop}`, not yet paired. */
