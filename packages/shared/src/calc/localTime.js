@@ -19,5 +19,7 @@ export function getDayStartMs(localDate, getUtcOffsetS) {
   const utcMidnightMs = Date.parse(localDate);
   // The offset can change between UTC midnight and local midnight, so it is read twice.
   const estimateMs = utcMidnightMs - getUtcOffsetS(utcMidnightMs) * 1000;
-  return utcMidnightMs - getUtcOffsetS(estimateMs) * 1000;
+  const startMs = utcMidnightMs - getUtcOffsetS(estimateMs) * 1000;
+  // Where summer time skips midnight, the second offset gives an instant on the previous date.
+  return toLocalDate(startMs, getUtcOffsetS(startMs)) < localDate ? estimateMs : startMs;
 }
