@@ -18,6 +18,11 @@ test('a rest counts inside a best but not before or after it', () => {
   expect(computeSeriesBests(series)[0].valueS).toBe(260);
 });
 
+test('a point out of order does not lengthen a best', () => {
+  const series = { t: [0, 200, 100, 300], distM: [0, 400, 600, 1000] };
+  expect(computeSeriesBests(series)[0].valueS).toBe(300);
+});
+
 test('power bests exist for each duration that the activity covers', () => {
   const series = buildSeries(120, t => ({ powerW: t > 30 && t <= 40 ? 800 : 200 }));
   expect(computeSeriesBests(series)).toEqual([

@@ -1,6 +1,7 @@
 import { MAX_EXTRA_COUNT, MAX_LAP_COUNT, MAX_PAUSE_COUNT } from '../../constants/limits.js';
 import { SECONDS_PER_DAY } from '../../constants/time.js';
 import { appendWithinLimit } from '../fileLimits.js';
+import { repairTimes } from '../pointTimes.js';
 import { addDerivedSeries } from './fitDerivedSeries.js';
 import { classifyFitSport, getDeviceName } from './fitNames.js';
 
@@ -34,6 +35,16 @@ function pickTotals(message) {
 // A session or lap is written at its end, which is what its timestamp holds.
 const getStartTime = ({ startTime, timestamp, elapsedS, durationS }) =>
   startTime || timestamp - (elapsedS ?? durationS);
+
+function repairRecordTimes(times) {
+  // A device that learns the date in mid-recording counts from power-on until then.
+  const datedIndex = times.findIndex(time => time >= MIN_ABSOLUTE_TIMESTAMP);
+  const shiftS = times[datedIndex] - 1 - times[datedIndex - 1];
+  for (let index = 0; index < datedIndex; index++) times[index] += shiftS;
+
+  const [startIndex, endIndex] = repairTimes(times) ?? [0, 0];
+  times.fill(times[startIndex], 0, startIndex).fill(times[endIndex - 1], endIndex);
+}
 
 /** Returns the sessions in start order. A recording that was cut off has none, and gets one. */
 function listSessions({ sessions, sports, laps }, times) {
@@ -111,6 +122,7 @@ function isActivityLeg({ session, startIndex, endIndex }, _, legs) {
 
 /** Returns one draft for each session of a decoded file, transitions left out. */
 export function buildFitDrafts(messages, builder) {
+  repairRecordTimes(builder.getValues('t'));
   addDerivedSeries(builder, messages);
   const times = builder.getValues('t');
   const pauses = listPauses(messages.events);

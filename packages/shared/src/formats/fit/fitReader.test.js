@@ -51,6 +51,17 @@ describe('records', () => {
     });
   });
 
+  it.each([
+    ['is a day late', [0, 1, 86_402, 3, 4, 5, 6], [0, 1, 2, 3, 4, 5, 6]],
+    ['is cached from days before', [-259_200, 0, 1, 2, 3, 4, 5], [0, 0, 1, 2, 3, 4, 5]],
+    ['counts from power-on at first', [50 - START, 52 - START, 3, 4], [0, 2, 3, 4]],
+  ])('corrects a timestamp that %s', (_, times, expectedTimes) => {
+    expect(readMessages(buildRecords(...times))).toMatchObject({
+      startTimeMs: START_TIME_MS,
+      series: { t: expectedTimes },
+    });
+  });
+
   it('follows compressed timestamps across a rollover', () => {
     const compressed = [20, 40, 60].map(t => ({
       name: 'record',

@@ -2,26 +2,10 @@ import { MAX_PAUSE_COUNT, MAX_POINT_COUNT } from '../../constants/limits.js';
 import { SeriesBuilder } from '../SeriesBuilder.js';
 import { appendWithinLimit } from '../fileLimits.js';
 import { formatLabel } from '../labels.js';
-import { clearOutlierTimes } from './outlierTimes.js';
+import { repairTimes } from '../pointTimes.js';
 import { defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber } from './xmlText.js';
 import { createTimeSequenceParser, parseTime } from './xmlTime.js';
-
-/** Gives untimed points between timed ones evenly spaced times, and returns the timed range. */
-function interpolateTimes(times, startIndex, endIndex) {
-  let firstIndex = -1;
-  let lastIndex = -1;
-  for (let index = startIndex; index < endIndex; index++) {
-    if (times[index] !== times[index]) continue;
-    if (firstIndex < 0) firstIndex = lastIndex = index;
-    for (let gapIndex = lastIndex + 1; gapIndex < index; gapIndex++) {
-      const fraction = (gapIndex - lastIndex) / (index - lastIndex);
-      times[gapIndex] = times[lastIndex] + fraction * (times[index] - times[lastIndex]);
-    }
-    lastIndex = index;
-  }
-  return firstIndex < 0 ? null : [firstIndex, lastIndex + 1];
-}
 
 /**
  * Removes the points that cannot be given a time, and each segment that repeats an earlier one's
@@ -34,8 +18,7 @@ function removeUnusablePoints(builder, segmentStartIndexes) {
   let pointCount = 0;
   segmentStartIndexes.forEach((startIndex, index) => {
     const endIndex = segmentStartIndexes[index + 1] ?? times.length;
-    clearOutlierTimes(times.subarray(startIndex, endIndex));
-    const range = interpolateTimes(times, startIndex, endIndex);
+    const range = repairTimes(times, startIndex, endIndex);
     if (!range) return;
     const [startS, endS] = [times[range[0]], times[range[1] - 1]];
     const periodKey = `${startS} ${endS}`;

@@ -1,4 +1,4 @@
-import { SECONDS_PER_DAY } from '../../constants/time.js';
+import { SECONDS_PER_DAY } from '../constants/time.js';
 
 const MAX_RUN_STEP_S = 60;
 const MAX_OUTLIER_POINT_COUNT = 5;
@@ -39,11 +39,36 @@ function isOutlier(previousRun, run, nextRun) {
  * Sets to NaN the `times` of one segment that contradict their neighbours, as those of a cached fix
  * or a receiver without the date do. One of them would otherwise decide the start or the duration.
  */
-export function clearOutlierTimes(times) {
+function clearOutlierTimes(times) {
   const runs = splitIntoRuns(times);
   let previousRun = null;
   runs.forEach((run, index) => {
     if (isOutlier(previousRun, run, runs[index + 1])) times.fill(NaN, run.startIndex, run.endIndex);
     else previousRun = run;
   });
+}
+
+/** Gives untimed points between timed ones evenly spaced times, and returns the timed range. */
+function interpolateTimes(times, startIndex, endIndex) {
+  let firstIndex = -1;
+  let lastIndex = -1;
+  for (let index = startIndex; index < endIndex; index++) {
+    if (times[index] !== times[index]) continue;
+    if (firstIndex < 0) firstIndex = lastIndex = index;
+    for (let gapIndex = lastIndex + 1; gapIndex < index; gapIndex++) {
+      const fraction = (gapIndex - lastIndex) / (index - lastIndex);
+      times[gapIndex] = times[lastIndex] + fraction * (times[index] - times[lastIndex]);
+    }
+    lastIndex = index;
+  }
+  return firstIndex < 0 ? null : [firstIndex, lastIndex + 1];
+}
+
+/**
+ * Replaces the missing and outlying times of one segment in place. Returns the range of indexes that
+ * then has times, or null if none has.
+ */
+export function repairTimes(times, startIndex = 0, endIndex = times.length) {
+  clearOutlierTimes(times.subarray(startIndex, endIndex));
+  return interpolateTimes(times, startIndex, endIndex);
 }
