@@ -1,6 +1,6 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { fromByteArray } from 'base64-js';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import {
@@ -73,9 +73,9 @@ export function createMapService({ adapters, database, commit, runExclusive }) {
     /** A byte range, as base64, of a street map or, if `streetMapId` is null, of the basemap. */
     async readTiles(range) {
       const { streetMapId, offset, length } = parseInput(rangeSchema, range);
-      if (streetMapId === null) return fromByteArray(await basemap.readChunk(offset, length));
+      if (streetMapId === null) return toBase64(await basemap.readChunk(offset, length));
       const { path } = await getStreetMap(streetMapId);
-      return fromByteArray(await fileSystem.readChunk(path, offset, length));
+      return toBase64(await fileSystem.readChunk(path, offset, length));
     },
 
     /** The simplified routes of the newest activities in `bounds`, as encoded polylines. */
