@@ -85,7 +85,8 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
   return {
     /**
      * `handleJobs(subjectIds, {suspendWorker, yieldIfDue})` handles up to `batchSize` jobs. If it
-     * throws or calls `suspendWorker`, they stay queued until resumeWorker or the next start.
+     * throws or calls `suspendWorker`, they stay queued until resumeWorker or the next start, or
+     * after `storage_full` until an activity is next written.
      */
     registerWorker({ type, batchSize, handleJobs }) {
       workersByType.set(type, { type, batchSize, handleJobs, isSuspended: false, activeRun: null });

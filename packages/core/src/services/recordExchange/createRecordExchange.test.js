@@ -8,6 +8,7 @@ import {
 } from '@lapwing/test/support/sync/syncDevices.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { readDeviceId } from '../../repositories/localState.js';
 
 // Without timers, the phone syncs only when a test tells it to.
 beforeEach(() => void vi.useFakeTimers());
@@ -83,6 +84,17 @@ describe('merging by id', () => {
     await editLater(devices.desktop, 9000, id, { title: 'Later' });
     await editLater(devices.phone, 5000, id, { title: 'Earlier' });
     expect((await expectConvergence(devices)).activities).toMatchObject([{ editedTitle: 'Later' }]);
+  });
+
+  it('gives simultaneous edits to the higher device id', async () => {
+    const { id, phone, desktop } = await createDevicesWithActivity();
+    const deviceIds = [];
+    for (const device of [phone, desktop]) {
+      deviceIds.push(await readDeviceId(device.database));
+      await editLater(device, 5000, id, { title: deviceIds.at(-1) });
+    }
+    const { activities } = await expectConvergence({ phone, desktop });
+    expect(activities).toMatchObject([{ editedTitle: deviceIds.sort()[1] }]);
   });
 
   it('accepts an edit from a device whose clock is a day behind', async () => {
