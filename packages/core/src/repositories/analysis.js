@@ -1,6 +1,5 @@
 // A `range` is the inclusive `{fromDate, toDate}` of the activities' local dates.
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { buildPlaceholders } from '../db/statements.js';
 import { ZONE_COLUMNS } from './derivedData.js';
 
 const IN_RANGE_SQL = 'deleted = 0 AND localStartMs >= ? AND localStartMs < ?';
@@ -71,11 +70,4 @@ export function readDailyTemperatures(database, range) {
   const sql = `SELECT localDate AS date, avg(weatherTempC) AS value FROM activities
     WHERE ${IN_RANGE_SQL} AND weatherTempC IS NOT NULL AND isIndoor = 0 GROUP BY localDate`;
   return database.queryRows(sql, toRangeParams(range));
-}
-
-/** Those of a few `activityIds` that exist and are not deleted, in the same order. */
-export async function filterLiveActivityIds(database, activityIds) {
-  const sql = `SELECT id FROM activities WHERE id IN (${buildPlaceholders(activityIds)}) AND deleted = 0`;
-  const rows = await database.queryRows(sql, activityIds);
-  return activityIds.filter(activityId => rows.some(({ id }) => id === activityId));
 }

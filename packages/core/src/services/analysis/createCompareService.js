@@ -1,15 +1,17 @@
 import { COMPARED_SERIES_NAMES, MAX_COMPARED_COUNT } from '@lapwing/shared/analysis/comparison.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
-import { filterLiveActivityIds } from '../../repositories/analysis.js';
+import { readLiveActivityIds } from '../../repositories/activityRecords.js';
 
 const TRACK_SERIES_NAMES = ['t', 'distM', 'isGap', ...COMPARED_SERIES_NAMES];
 
 const trayIdsSchema = z.array(z.string()).max(MAX_COMPARED_COUNT);
 
 export function createCompareService({ database, services }) {
-  const listLiveIds = async activityIds =>
-    filterLiveActivityIds(database, parseInput(trayIdsSchema, activityIds));
+  async function listLiveIds(activityIds) {
+    const liveIds = await readLiveActivityIds(database, parseInput(trayIdsSchema, activityIds));
+    return activityIds.filter(activityId => liveIds.includes(activityId));
+  }
 
   async function readEntry(activityId) {
     const [activity, overview] = await Promise.all([
