@@ -7,13 +7,25 @@ const SINGLE_PART_TYPES = ['chain', 'cassette'];
 export const listPartsAt = (items, bikeId) =>
   items.filter(item => isMountable(item) && !item.retired && item.bikeId === bikeId);
 
-/** Places `parts` at `bikeId`, and the chain or cassette that one displaces where it came from. */
+/** The chain or cassette at `bikeId` that would change places with `part`: the least used one. */
+function findCounterpart(items, part, bikeId) {
+  if (!SINGLE_PART_TYPES.includes(part.type)) return undefined;
+  return listPartsAt(items, bikeId)
+    .filter(({ type }) => type === part.type)
+    .sort((a, b) => a.usedKm - b.usedKm)[0];
+}
+
+/** The one of `bikeIds`, where null is the shelf, that `part` most likely goes to. */
+export function suggestDestination(items, part, bikeIds) {
+  if (part.bikeId !== null && findCounterpart(items, part, null)) return null;
+  return bikeIds.find(bikeId => findCounterpart(items, part, bikeId)) ?? bikeIds[0] ?? null;
+}
+
+/** Places `parts` at `bikeId`, and the counterpart of a chain or cassette where that came from. */
 export function suggestPlacements(items, parts, bikeId) {
-  const displacedParts = (bikeId === null ? [] : listPartsAt(items, bikeId)).filter(
-    ({ type }) => SINGLE_PART_TYPES.includes(type) && parts.some(part => part.type === type),
-  );
+  const counterparts = new Set(parts.flatMap(part => findCounterpart(items, part, bikeId) ?? []));
   return [
     ...parts.map(part => ({ partId: part.id, bikeId })),
-    ...displacedParts.map(part => ({ partId: part.id, bikeId: parts[0].bikeId })),
+    ...[...counterparts].map(part => ({ partId: part.id, bikeId: parts[0].bikeId })),
   ];
 }

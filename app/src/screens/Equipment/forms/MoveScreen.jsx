@@ -1,5 +1,9 @@
 import { moveSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
-import { listPartsAt, suggestPlacements } from '@lapwing/shared/equipment/partMoves.js';
+import {
+  listPartsAt,
+  suggestDestination,
+  suggestPlacements,
+} from '@lapwing/shared/equipment/partMoves.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +50,13 @@ function MoveForm({ items, part }) {
   const sourceId = part.bikeId;
   const sourceName = items.find(({ id }) => id === sourceId)?.name ?? t('move.shelf');
   const destinations = useLocationOptions(items).filter(({ value }) => value !== sourceId);
-  const [destinationId, setDestinationId] = useState(destinations[0]?.value ?? null);
+  const [destinationId, setDestinationId] = useState(() =>
+    suggestDestination(
+      items,
+      part,
+      destinations.map(({ value }) => value),
+    ),
+  );
   const { form, toRequest } = useEventForm(moveSchema, {
     placements: suggestPlacements(items, [part], destinationId),
   });
