@@ -23,6 +23,7 @@ export function WatchSection({ services, coreAdapters: { database, watchSimulato
   const { device, runAction } = watchSimulator;
   const settings = useSyncExternalStore(device.subscribeToSettings, device.getSettings);
   const [sport, setSport] = useState('run');
+  const [isIndoor, setIsIndoor] = useState(false);
   const [routeDelivery, setRouteDelivery] = useState('now');
   const [yearCount, setYearCount] = useState(1);
 
@@ -42,6 +43,7 @@ export function WatchSection({ services, coreAdapters: { database, watchSimulato
         value={sport}
         onChange={setSport}
       />
+      <PanelToggle label="Indoor workout" value={isIndoor} onChange={setIsIndoor} />
       <PanelSelect
         label="Route arrives"
         options={ROUTE_DELIVERIES}
@@ -50,7 +52,7 @@ export function WatchSection({ services, coreAdapters: { database, watchSimulato
       />
       <PanelButton
         label="Finish workout"
-        onClick={() => runAction('finishWorkout', { sport, routeDelivery })}
+        onClick={() => runAction('finishWorkout', { sport, isIndoor, routeDelivery })}
       />
       <PanelButton label="Deliver late routes" onClick={() => runAction('deliverRoutes')} />
       <PanelButton label="Copy by a second app" onClick={() => runAction('copyLastWorkout')} />

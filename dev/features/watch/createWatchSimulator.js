@@ -11,20 +11,20 @@ export function createWatchSimulator(storage, clock) {
   const device = createFakeHealthDevice(settings);
   const finishedWorkouts = [];
 
-  function findFreeWorkout(sport, endMs) {
-    const workout = simulateWorkout({ sport, endMs });
+  function findFreeWorkout(kind, endMs) {
+    const workout = simulateWorkout({ ...kind, endMs });
     const overlapping = finishedWorkouts.find(
       other => other.startMs < endMs && other.endMs > workout.startMs,
     );
-    return overlapping ? findFreeWorkout(sport, overlapping.startMs - WORKOUT_GAP_MS) : workout;
+    return overlapping ? findFreeWorkout(kind, overlapping.startMs - WORKOUT_GAP_MS) : workout;
   }
 
   const handlers = {
     /** `routeDelivery` is now, later or consent. */
-    finishWorkout({ sport, routeDelivery, nowMs }) {
+    finishWorkout({ sport, isIndoor, routeDelivery, nowMs }) {
       const workout = {
-        ...findFreeWorkout(sport, nowMs),
-        needsRouteConsent: routeDelivery === 'consent' && sport !== 'strength',
+        ...findFreeWorkout({ sport, isIndoor }, nowMs),
+        needsRouteConsent: routeDelivery === 'consent' && sport !== 'strength' && !isIndoor,
       };
       finishedWorkouts.push(workout);
       device.saveWorkouts([routeDelivery === 'later' ? { ...workout, route: [] } : workout]);

@@ -39,7 +39,7 @@ function convertSeries(series, startMs) {
 }
 
 /** A workout on the demo athlete's streets. The same arguments give the same workout. */
-export function simulateWorkout({ sport, endMs }) {
+export function simulateWorkout({ sport, endMs, isIndoor = false }) {
   const createRandom = () => randomLcg(Math.abs(Math.sin(endMs)));
   const random = createRandom();
   const { distanceM: typicalDistanceM, speedMps, ...effort } = EFFORTS_BY_SPORT[sport];
@@ -52,8 +52,17 @@ export function simulateWorkout({ sport, endMs }) {
   const startMs = endMs - durationS * 1000;
 
   function loadDetails() {
-    const series = buildFullSeries({ route, location: HOME, totals }, createRandom());
-    const fields = { startTime: startMs, durationS, distanceM, isIndoor: !route, utcOffsetS: null };
+    const series = buildFullSeries(
+      { route: isIndoor ? null : route, location: HOME, totals },
+      createRandom(),
+    );
+    const fields = {
+      startTime: startMs,
+      durationS,
+      distanceM,
+      isIndoor: isIndoor || !route,
+      utcOffsetS: null,
+    };
     return buildWorkout({
       ...fields,
       heartRate: null,
