@@ -28,11 +28,12 @@ function BestRow({ title, best: { key, sport, value: timeS, localDate, isNew }, 
 
 export function DistanceBests({ bestsByKey, onOpen }) {
   const { t } = useTranslation('analysis');
+  const sport = Object.values(bestsByKey)[0]?.sport;
   return (
     <ListCard>
       {Object.keys(BEST_DISTANCES_M).map(key => {
         const best = bestsByKey[key];
-        const title = t(`detail:bestNames.${key}`);
+        const title = t(`detail:bestNames.${key}`, { context: sport });
         return best ? (
           <BestRow key={key} title={title} best={best} onPress={() => onOpen(best)} />
         ) : (

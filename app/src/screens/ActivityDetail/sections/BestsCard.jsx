@@ -14,7 +14,11 @@ export function BestsCard({ activity: { sport, bests } }) {
     <TitledCard title={t('bests')}>
       <MetricGrid>
         {bests.map(best => (
-          <Metric key={best.key} caption={t(`bestNames.${best.key}`)} {...formatBest(best)} />
+          <Metric
+            key={best.key}
+            caption={t(`bestNames.${best.key}`, { context: sport })}
+            {...formatBest(best)}
+          />
         ))}
       </MetricGrid>
     </TitledCard>
