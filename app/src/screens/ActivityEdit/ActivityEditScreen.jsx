@@ -16,7 +16,11 @@ const pickFields = (source, fields) =>
 function ActivityForm({ activity, onSaved }) {
   const { t } = useTranslation('list');
   const [updateActivity] = useUpdateActivityMutation();
-  const [defaultValues] = useState(() => pickFields(activity, EDITABLE_FIELDS));
+  // Without a value, the equipment follows the sport until the user chooses it.
+  const [defaultValues] = useState(() => ({
+    ...pickFields(activity, EDITABLE_FIELDS),
+    equipmentIds: undefined,
+  }));
   const form = useZodForm(activityChangesSchema, { defaultValues });
 
   // An untouched field is not sent: a place lookup or a sync may have changed it meanwhile.
@@ -35,7 +39,7 @@ function ActivityForm({ activity, onSaved }) {
   return (
     <FormScreen form={form} title={t('edit.title')} onSubmit={saveChanges}>
       <TitleAndSportFields control={form.control} />
-      <DescriptionFields control={form.control} />
+      <DescriptionFields control={form.control} activity={activity} />
       <MeasuredFields
         control={form.control}
         utcOffsetS={activity.utcOffsetS}

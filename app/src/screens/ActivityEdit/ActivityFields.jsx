@@ -72,7 +72,8 @@ export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, chi
   );
 }
 
-export function DescriptionFields({ control }) {
+/** `activity` is the stored one, if the form edits one. */
+export function DescriptionFields({ control, activity }) {
   const { t } = useTranslation('list');
   const [sport, isIndoor, startTimeMs] = useWatch({
     control,
@@ -91,6 +92,7 @@ export function DescriptionFields({ control }) {
       <EquipmentField
         control={control}
         name="equipmentIds"
+        activity={activity}
         sport={sport}
         isIndoor={isIndoor}
         startTimeMs={startTimeMs}

@@ -21,7 +21,7 @@ function TaskProgress({ item, task }) {
       <View style={styles.spread}>
         <Text variant="small" color="textSecondary" style={styles.shrinking}>
           <Text variant="small" weight="bold">
-            {`${subjectName} ${formatAmountParts(wear.measure, wear.used).value} `.trimStart()}
+            {`${[subjectName, formatAmountParts(wear.measure, wear.used).value].filter(Boolean).join(' · ')} `}
           </Text>
           {formatLimit(wear)}
         </Text>

@@ -4,6 +4,7 @@ import { useTheme } from '../../theme/ThemeProvider.jsx';
 export const TYPE_ICONS = {
   shoe: 'shoe-sneaker',
   bike: 'bike',
+  trainer: 'bike-pedal',
   chain: 'link-variant',
   cassette: 'cog',
   chainring: 'cog-outline',

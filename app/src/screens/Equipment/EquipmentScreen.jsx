@@ -26,7 +26,7 @@ function Section({ entries, isCollapsed = false, ...labelProps }) {
 function EquipmentSections({ items }) {
   const { t } = useTranslation('equipment');
   const [showsRetired, setShowsRetired] = useState(false);
-  const { attention, fine, retired } = groupItems(items);
+  const { attention, fine, unlimited, retired } = groupItems(items);
   return (
     <>
       <Section
@@ -35,6 +35,7 @@ function EquipmentSections({ items }) {
         caption={t('itemCount', { count: attention.length })}
       />
       <Section entries={fine} title={t('list.fine')} />
+      <Section entries={unlimited} title={t('list.unlimited')} />
       <Section
         entries={retired}
         isCollapsed={!showsRetired}

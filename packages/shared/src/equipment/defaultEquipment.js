@@ -1,5 +1,5 @@
 import { SPORTS } from '../constants/sports.js';
-import { areAlternatives } from './equipmentTypes.js';
+import { areAlternatives, EQUIPMENT_TYPE_DEFINITIONS } from './equipmentTypes.js';
 
 /** An activity kind, such as "run:outdoor", is what an item can be the default for. */
 export const getActivityKind = ({ sport, isIndoor }) =>
@@ -14,6 +14,12 @@ export const listActivityKinds = sport =>
   [false, true].map(isIndoor => getActivityKind({ sport, isIndoor }));
 
 export const ACTIVITY_KINDS = SPORTS.flatMap(listActivityKinds);
+
+/** The kinds of the item's own sport in which its type can be used. */
+export const listOwnKinds = ({ type, sport }) =>
+  EQUIPMENT_TYPE_DEFINITIONS[type].isIndoorOnly
+    ? [getActivityKind({ sport, isIndoor: true })]
+    : listActivityKinds(sport);
 
 /** The item's own sport, then the others that it is a default for. */
 export const listItemSports = ({ sport, defaultFor }) => [
@@ -48,6 +54,44 @@ export function selectDefaultItems(items, activity) {
     );
   return candidates.filter(item => !isSuperseded(item));
 }
+
+const isSuitable = (item, { sport, isIndoor }) =>
+  listCandidateSports(item).includes(sport) &&
+  (isIndoor || !EQUIPMENT_TYPE_DEFINITIONS[item.type].isIndoorOnly);
+
+/**
+ * The equipment ids of `activity` once it is corrected to `{sport, isIndoor}`. Items that no longer
+ * suit it give way to the new defaults; a suitable item that the user chose stays.
+ */
+export function adaptEquipmentIds(items, activity, { sport, isIndoor }) {
+  const corrected = { ...activity, sport, isIndoor };
+  const previousDefaults = selectDefaultItems(items, activity);
+  const defaults = selectDefaultItems(items, corrected);
+
+  function isObsolete(item) {
+    if (isSuitable(item, activity) && !isSuitable(item, corrected)) return true;
+    if (!previousDefaults.includes(item) || defaults.includes(item)) return false;
+    // A run that was a walk still wore its shoes, unless walks have their own.
+    const { isExclusive } = EQUIPMENT_TYPE_DEFINITIONS[item.type];
+    return !isExclusive || defaults.some(other => areAlternatives(item, other));
+  }
+
+  const obsoleteIds = items.filter(isObsolete).map(({ id }) => id);
+  const keptIds = activity.equipmentIds.filter(id => !obsoleteIds.includes(id));
+  const keptItems = items.filter(({ id }) => keptIds.includes(id));
+  const addedItems = defaults.filter(
+    item =>
+      !previousDefaults.includes(item) &&
+      !keptItems.some(other => other === item || areAlternatives(item, other)),
+  );
+  return [...keptIds, ...addedItems.map(({ id }) => id)];
+}
+
+/** Those of `activityKinds` that no active alternative of `item` is the default for. */
+export const listVacantKinds = (items, item, activityKinds) =>
+  activityKinds.filter(
+    kind => releaseDefaults(items, { ...item, defaultFor: [kind] }).length === 0,
+  );
 
 /** `{id, defaultFor}` of each active alternative of `item`, after it has lost a default to it. */
 export function releaseDefaults(items, item) {

@@ -22,6 +22,13 @@ export const EQUIPMENT_TYPE_DEFINITIONS = {
     suggestedLimits: { metric: [400, 600, 700, 800], imperial: [250, 350, 400, 500] },
   },
   bike: { sport: 'ride', isExclusive: true, countsIndoor: true, suggestedLimits: NO_SUGGESTIONS },
+  trainer: {
+    sport: 'ride',
+    isExclusive: true,
+    isIndoorOnly: true,
+    countsIndoor: true,
+    suggestedLimits: NO_SUGGESTIONS,
+  },
   chain: definePartType('drivetrain', true, [2000, 3000, 5000], [1500, 2000, 3000]),
   cassette: definePartType('drivetrain', true, [8000, 12_000, 16_000], [5000, 7500, 10_000]),
   chainring: definePartType('drivetrain', true, [15_000, 25_000, 35_000], [10_000, 15_000, 20_000]),
@@ -39,6 +46,9 @@ export const listSuggestedLimitsKm = (type, unitSystem) =>
   EQUIPMENT_TYPE_DEFINITIONS[type].suggestedLimits[unitSystem].map(limit =>
     roundOrNull(getUnit('usageDistance', unitSystem).toStored(limit), 6),
   );
+
+export const isWearItem = ({ type }) =>
+  EQUIPMENT_TYPE_DEFINITIONS[type].suggestedLimits !== NO_SUGGESTIONS;
 
 export const getPartGroup = ({ type }) => EQUIPMENT_TYPE_DEFINITIONS[type].partGroup;
 

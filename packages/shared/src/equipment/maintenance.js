@@ -66,7 +66,8 @@ export function groupItems(items) {
   const needsAttention = ({ task }) => task !== null && isAlert(task);
   return {
     attention: entries.filter(needsAttention),
-    fine: entries.filter(entry => !entry.item.retired && !needsAttention(entry)),
+    fine: entries.filter(entry => entry.task !== null && !needsAttention(entry)),
+    unlimited: entries.filter(({ item, task }) => task === null && !item.retired),
     retired: entries
       .filter(({ item }) => item.retired)
       .sort((a, b) => b.item.retiredAtMs - a.item.retiredAtMs),

@@ -1,4 +1,4 @@
-import { listActivityKinds } from './defaultEquipment.js';
+import { listOwnKinds, listVacantKinds } from './defaultEquipment.js';
 import { EQUIPMENT_TYPE_DEFINITIONS, listSuggestedLimitsKm } from './equipmentTypes.js';
 import { listActiveBikes } from './maintenance.js';
 
@@ -9,18 +9,13 @@ import { listActiveBikes } from './maintenance.js';
 export function suggestItemFields(items, { type, sport: chosenSport, bikeId, unitSystem }) {
   const { sport: typicalSport, countsIndoor, isExclusive } = EQUIPMENT_TYPE_DEFINITIONS[type];
   const sport = chosenSport ?? typicalSport;
-  const takenKinds = items.flatMap(item =>
-    item.type === type && !item.retired ? item.defaultFor : [],
-  );
   const bikes = listActiveBikes(items);
   const onlyBikeId = bikes.length === 1 && sport === 'ride' ? bikes[0].id : null;
   return {
     sport,
     countsIndoor,
     limitKm: listSuggestedLimitsKm(type, unitSystem)[1] ?? null,
-    defaultFor: isExclusive
-      ? listActivityKinds(sport).filter(kind => !takenKinds.includes(kind))
-      : [],
+    defaultFor: isExclusive ? listVacantKinds(items, { type }, listOwnKinds({ type, sport })) : [],
     bikeId: isExclusive ? null : (bikeId ?? onlyBikeId),
   };
 }

@@ -1,3 +1,4 @@
+import { isWearItem } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -61,6 +62,20 @@ function SuccessorNotice({ item }) {
   );
 }
 
+function MissingLimitNotice({ item }) {
+  const { t } = useTranslation('equipment');
+  const navigation = useNavigation();
+  if (item.retired || item.wear !== null || !isWearItem(item)) return null;
+  return (
+    <Notice
+      icon="bell-outline"
+      message={t('detail.noLimit')}
+      actionLabel={t('detail.setLimit')}
+      onActionPress={() => navigation.navigate('EquipmentForm', { equipmentId: item.id })}
+    />
+  );
+}
+
 function ItemDetail({ item }) {
   const { canEdit } = useEntitlement();
   const isBike = item.type === 'bike';
@@ -70,6 +85,7 @@ function ItemDetail({ item }) {
       {isBike && <BikeSwitcher bikeId={item.id} />}
       <ItemTitle item={item} />
       {item.retired && <SuccessorNotice item={item} />}
+      {canEdit && <MissingLimitNotice item={item} />}
       {isBike && <BikeOverview bike={item} />}
       {(hasGauge || item.activityCount > 0) && (
         <Card>{hasGauge ? <WearOverview item={item} /> : <UsageChart item={item} />}</Card>

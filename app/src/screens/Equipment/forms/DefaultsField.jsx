@@ -1,6 +1,7 @@
 import {
   listActivityKinds,
   listCandidateSports,
+  listOwnKinds,
   parseActivityKind,
   releaseDefaults,
 } from '@lapwing/shared/equipment/defaultEquipment.js';
@@ -57,7 +58,7 @@ export function DefaultsField({ control, equipmentId, items }) {
         title={t('form.isDefault')}
         caption={t(names ? 'form.defaultTakeover' : 'form.defaultHint', { names })}
         value={isDefault}
-        onChange={isOn => field.onChange(isOn ? listActivityKinds(sport) : [])}
+        onChange={isOn => field.onChange(isOn ? listOwnKinds(item) : [])}
       />
       {isDefault &&
         listCandidateSports(item).map(rowSport => (

@@ -1,23 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge.jsx';
 import { ListCard, ListRow } from '../../../components/ListRow.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import { useSelectedItems } from '../../../data/equipment/equipmentApi.js';
+import { showErrorToast } from '../../../components/Toast.jsx';
+import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
+import { useUpdateActivityMutation } from '../../../data/list/activityChangesApi.js';
+import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
 import { useWearText } from '../useWearText.js';
 import { WearBadge } from '../WearIndicators.jsx';
+import { EquipmentPickerSheet, hasChoicesForSport } from './EquipmentPickerSheet.jsx';
+
+/** Saves when the picker closes, so that trying out a choice raises no wear notice. */
+function useEquipmentPicker({ id: activityId, sport, equipmentIds }) {
+  const [updateActivity] = useUpdateActivityMutation();
+  const [isVisible, setIsVisible] = useState(false);
+  const [chosenIds, setChosenIds] = useState(null);
+  const selectedItems = useSelectedItems(chosenIds ?? equipmentIds);
+
+  function openPicker() {
+    setChosenIds(null);
+    setIsVisible(true);
+  }
+
+  function onClose() {
+    setIsVisible(false);
+    if (chosenIds === null) return;
+    updateActivity({ activityId, changes: { equipmentIds: chosenIds } })
+      .unwrap()
+      .catch(showErrorToast);
+  }
+
+  return {
+    openPicker,
+    pickerProps: { isVisible, sport, selectedItems, onChange: setChosenIds, onClose },
+  };
+}
 
 export function ActivityEquipmentCard({ activity }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const { formatUsage } = useWearText();
   const items = useSelectedItems(activity.equipmentIds);
-  if (items.length === 0) return null;
+  const allItems = useEquipmentItems();
+  const canChange = useEntitlement().canEdit && hasChoicesForSport(allItems, activity.sport);
+  const { openPicker, pickerProps } = useEquipmentPicker(activity);
+  if (items.length === 0 && !canChange) return null;
   return (
     <>
-      <SectionLabel title={t('title')} />
+      <SectionLabel
+        title={t('title')}
+        actionLabel={canChange && items.length > 0 ? t('record.change') : undefined}
+        onActionPress={openPicker}
+      />
       <ListCard>
+        {items.length === 0 && <ListRow title={t('picker.choose')} onPress={openPicker} />}
         {items.map(item => (
           <ListRow
             key={item.id}
@@ -31,6 +70,7 @@ export function ActivityEquipmentCard({ activity }) {
           />
         ))}
       </ListCard>
+      <EquipmentPickerSheet {...pickerProps} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { adaptEquipmentIds } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,21 @@ import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
 import { EquipmentPickerSheet, isSelectable } from './EquipmentPickerSheet.jsx';
 
-/** Edits an activity's equipment ids. A value of null stands for the defaults at `startTimeMs`. */
-export function EquipmentField({ control, name, sport, isIndoor, startTimeMs }) {
+/**
+ * Edits equipment ids. Without a value it shows what a save would link: the equipment of the stored
+ * `activity` adapted to `sport` and `isIndoor`, or for a new one the defaults at `startTimeMs`.
+ */
+export function EquipmentField({ control, name, activity, sport, isIndoor, startTimeMs }) {
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
   const { field, fieldState } = useController({ control, name });
   const items = useEquipmentItems();
-  const selectedItems = useSelectedItems(field.value, { sport, isIndoor, startTimeMs });
+  const adaptedIds = activity ? adaptEquipmentIds(items, activity, { sport, isIndoor }) : null;
+  const selectedItems = useSelectedItems(field.value ?? adaptedIds, {
+    sport,
+    isIndoor,
+    startTimeMs,
+  });
   const [isOpen, setIsOpen] = useState(false);
   if (selectedItems.length === 0 && !fieldState.isDirty && !items.some(isSelectable)) return null;
   return (

@@ -1,4 +1,9 @@
-import { addItemId, listItemSports } from '@lapwing/shared/equipment/defaultEquipment.js';
+import {
+  addItemId,
+  listCandidateSports,
+  listItemSports,
+} from '@lapwing/shared/equipment/defaultEquipment.js';
+import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
@@ -10,6 +15,9 @@ import { EquipmentCheckRow } from './EquipmentCheckRow.jsx';
 /** A mounted part is not offered, because it comes with its bike. */
 export const isSelectable = item => !item.retired && item.bikeId === null;
 
+export const hasChoicesForSport = (items, sport) =>
+  items.some(item => isSelectable(item) && listCandidateSports(item).includes(sport));
+
 /** Lists the items of `sport` first. Choosing shoes or a bike deselects the other ones. */
 export function EquipmentChoices({ sport, selectedIds, onChange }) {
   const items = useEquipmentItems();
@@ -18,7 +26,12 @@ export function EquipmentChoices({ sport, selectedIds, onChange }) {
   const fitsSport = item => listItemSports(item).includes(sport);
   const choices = items
     .filter(item => isSelectable(item) || initialIds.includes(item.id))
-    .sort((a, b) => fitsSport(b) - fitsSport(a) || a.name.localeCompare(b.name));
+    .sort(
+      (a, b) =>
+        fitsSport(b) - fitsSport(a) ||
+        isMountable(a) - isMountable(b) ||
+        a.name.localeCompare(b.name),
+    );
   return (
     <ListGroup>
       {choices.map(item => (

@@ -1,4 +1,3 @@
-import { listCandidateSports } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +10,7 @@ import { spacing } from '../../../theme/tokens.js';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
 import { useWearText } from '../useWearText.js';
 import { WearBar } from '../WearIndicators.jsx';
-import { EquipmentPickerSheet, isSelectable } from './EquipmentPickerSheet.jsx';
+import { EquipmentPickerSheet, hasChoicesForSport } from './EquipmentPickerSheet.jsx';
 
 /** The equipment of the next recording. `equipmentIds` of null means the defaults. */
 export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange }) {
@@ -22,9 +21,7 @@ export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange })
   const selectedItems = useSelectedItems(equipmentIds, { sport, isIndoor });
   const [isOpen, setIsOpen] = useState(false);
   const [firstItem] = selectedItems;
-  const hasChoice =
-    canEdit && items.some(item => isSelectable(item) && listCandidateSports(item).includes(sport));
-  if (!firstItem && !hasChoice) return null;
+  if (!firstItem && !(canEdit && hasChoicesForSport(items, sport))) return null;
 
   return (
     <Card style={styles.card}>

@@ -1,8 +1,10 @@
 import { applyActivityChanges } from '@lapwing/shared/activity/activityEdits.js';
 import { describeActivity, EMPTY_USER_FIELDS } from '@lapwing/shared/activity/activityRecord.js';
 import { summarizeActivity, toMeasuredDraft } from '@lapwing/shared/activity/summarizeActivity.js';
+import { adaptEquipmentIds, getActivityKind } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { splitIntoBatches } from '../../db/statements.js';
+import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
 const REWRITE_BATCH_SIZE = 300;
@@ -19,9 +21,19 @@ const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b)
 // An undo entry for thousands of edits must not keep their measurements in memory.
 const omitMeasurement = record => ({ ...record, measurement: null });
 
+/** Unless `changes` names the equipment, it follows a change of `sport` or `isIndoor`. */
+function editRecord(previousRecord, changes, equipmentItems) {
+  const record = applyActivityChanges(previousRecord, changes);
+  if (changes.equipmentIds || getActivityKind(record) === getActivityKind(previousRecord))
+    return record;
+  return applyActivityChanges(record, {
+    equipmentIds: adaptEquipmentIds(equipmentItems, describeActivity(previousRecord), record),
+  });
+}
+
 /** Changes to stored activities. A `change` is the `{record, previousRecord}` that was written. */
 export function createActivityEditor(context, { reader, writer, merger }) {
-  const { createVersion, runExclusive, commit, undoRegistry } = context;
+  const { database, createVersion, runExclusive, commit, undoRegistry } = context;
 
   /** Replaces each record by `rewriteRecord(record)`, unless that is null, in one transaction. */
   async function rewriteRecords(candidateIds, rewriteRecord, extraStatements = []) {
@@ -40,10 +52,11 @@ export function createActivityEditor(context, { reader, writer, merger }) {
   }
 
   async function updateActivities(activityIds, getChanges) {
+    const equipmentItems = await equipmentTable.readAll(database);
     const changes = [];
     await rewriteRecords(activityIds, previousRecord => {
       if (previousRecord.deleted) return null;
-      const record = applyActivityChanges(previousRecord, getChanges(previousRecord));
+      const record = editRecord(previousRecord, getChanges(previousRecord), equipmentItems);
       if (REVERTIBLE_FIELDS.every(field => isSameValue(record[field], previousRecord[field])))
         return null;
       changes.push({
@@ -61,7 +74,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
   async function updateActivity(activityId, changes) {
     const previousRecord = await reader.readLiveRecord(activityId);
     const record = {
-      ...applyActivityChanges(previousRecord, changes),
+      ...editRecord(previousRecord, changes, await equipmentTable.readAll(database)),
       ...createVersion(previousRecord),
     };
     await writer.writeEntries([{ record, previousRecord }]);

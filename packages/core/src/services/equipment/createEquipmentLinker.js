@@ -3,6 +3,7 @@ import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import {
   listActivityKinds,
   listItemSports,
+  listOwnKinds,
   parseActivityKind,
   selectDefaultItems,
 } from '@lapwing/shared/equipment/defaultEquipment.js';
@@ -48,7 +49,7 @@ export function createEquipmentLinker(context) {
     const item = requireRecord(catalog.items, equipmentId);
     // A part that has been mounted gets its activities from the bike.
     if (listPeriods(catalog, item.id).length > 0) return { scopes: [] };
-    const kinds = item.defaultFor.length > 0 ? item.defaultFor : listActivityKinds(item.sport);
+    const kinds = item.defaultFor.length > 0 ? item.defaultFor : listOwnKinds(item);
     const bounds = { fromDate: item.startDate, toMs: item.retiredAtMs };
     return { item, scopes: kinds.map(kind => ({ ...parseActivityKind(kind), ...bounds })) };
   }

@@ -35,12 +35,10 @@ it('orders the list by the nearer limit of each item, or of a bike’s worst par
   await addItem('chain', { bikeId: await addItem('bike'), limitKm: 100, initialKm: 95 });
   await equipment.retireEquipment(await addItem('shoe', { name: 'Old', limitKm: 1, initialKm: 9 }));
 
-  const { attention, fine, retired } = groupItems(await equipment.listEquipment());
-  expect([attention, fine, retired].map(entries => entries.map(({ item }) => item.name))).toEqual([
-    ['Out of hours', 'bike'],
-    ['Half worn', 'No limit'],
-    ['Old'],
-  ]);
+  const { attention, fine, unlimited, retired } = groupItems(await equipment.listEquipment());
+  expect(
+    [attention, fine, unlimited, retired].map(entries => entries.map(({ item }) => item.name)),
+  ).toEqual([['Out of hours', 'bike'], ['Half worn'], ['No limit'], ['Old']]);
 });
 
 it('tells the history with the usage at each event', async () => {
