@@ -59,6 +59,61 @@ it('imports titles, notes, sports, gear and manual entries, once', async () => {
   });
 });
 
+describe('gear', () => {
+  const CSV = `${STRAVA_HEADER}
+1,"Mar 20, 2019, 7:00:00 AM",First,Run,,1800,5,,,false,,Nike Pegasus,,,,1800,1800,5000,,,
+2,"Apr 20, 2025, 7:00:00 AM",Last,Run,,1800,5,,,false,,Nike Pegasus,,,,1800,1800,5000,,,
+3,"Jun 20, 2025, 7:00:00 AM",Track,Run,,1800,5,,,false,,Nike Dragonfly,,,,1800,1800,5000,,,
+4,"May 20, 2026, 7:00:00 AM",Daily,Run,,1800,5,,,false,,Brooks Ghost,,,,1800,1800,5000,,,
+5,"May 21, 2026, 7:00:00 AM",Barefoot,Run,,1800,5,,,false,,,,,,1800,1800,5000,,,
+`;
+  const SHOES_CSV = `Shoe Name,Shoe Brand,Shoe Model,Shoe Default Sport Types
+,Nike,Dragonfly,Trail Run
+,Brooks,Ghost,"Run, Walk"
+,Nike,Pegasus,
+`;
+
+  async function importGear(arrange) {
+    const { services, importContents } = await createImportHarness();
+    await arrange?.(services.equipment);
+    const archive = await buildZip({ 'activities.csv': CSV, 'shoes.csv': SHOES_CSV });
+    await importContents({ 'export.zip': archive });
+    const items = await services.equipment.listEquipment();
+    return Object.fromEntries(items.map(item => [item.name, item]));
+  }
+
+  it('retires what went unused in the last year of the export, after its last activity', async () => {
+    expect(await importGear()).toMatchObject({
+      'Nike Pegasus': {
+        startDate: '2019-03-20',
+        retiredAtMs: Date.parse('2025-04-21T07:00:00Z'),
+        usedKm: 10,
+      },
+      'Nike Dragonfly': { retired: false },
+      'Brooks Ghost': { retired: false },
+    });
+  });
+
+  it('keeps the default sports, without applying them to the export itself', async () => {
+    expect(await importGear()).toMatchObject({
+      'Brooks Ghost': {
+        defaultFor: ['run:outdoor', 'run:indoor', 'walk:outdoor', 'walk:indoor'],
+        usedKm: 5,
+      },
+      'Nike Dragonfly': { defaultFor: [] },
+    });
+  });
+
+  it('takes no default from an existing item', async () => {
+    const defaultFor = ['run:outdoor', 'run:indoor'];
+    const items = await importGear(equipment =>
+      equipment.createEquipment({ name: 'Mine', type: 'shoe', defaultFor }),
+    );
+    expect(items.Mine.defaultFor).toEqual(defaultFor);
+    expect(items['Brooks Ghost'].defaultFor).toEqual(['walk:outdoor', 'walk:indoor']);
+  });
+});
+
 it('removes the gear too on undo', async () => {
   const harness = await createImportHarness();
   await harness.services.fileImport.undoImport((await importExport(STRAVA_CSV, harness)).undoId);

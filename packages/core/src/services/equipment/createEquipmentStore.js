@@ -1,3 +1,4 @@
+import { listVacantKinds } from '@lapwing/shared/equipment/defaultEquipment.js';
 import {
   getInitialItemFields,
   itemFieldsSchema,
@@ -26,7 +27,7 @@ function parseImportedItem({ name, type, sport, startDate, limitKm }) {
  * key of EQUIPMENT_TABLES; a patch is `{id, ...fields}`, with every field if the record is new.
  */
 export function createEquipmentStore(runtime) {
-  const { database, clock, undoRegistry, createVersion, runExclusive, commit } = runtime;
+  const { database, undoRegistry, createVersion, runExclusive, commit } = runtime;
   runtime.recordTables.push(...Object.values(EQUIPMENT_TABLES));
 
   async function planTableWrite([tableKey, patches]) {
@@ -83,8 +84,8 @@ export function createEquipmentStore(runtime) {
     },
 
     /**
-     * Resolves `{id, isNew}` for each `{name, type, sport, startDate, limitKm, retired}`. An item
-     * with the same type and name, in any letter case, is reused unchanged.
+     * Resolves `{id, isNew}` for each `{name, type, sport, startDate, limitKm, retiredAtMs}`. An
+     * item with the same type and name, in any letter case, is reused unchanged.
      */
     async importItems(importedItems) {
       const results = [];
@@ -94,13 +95,22 @@ export function createEquipmentStore(runtime) {
           const fields = parseImportedItem(importedItem);
           const match = [...items, ...newItems].find(item => hasSameIdentity(item, fields));
           const id = match?.id ?? createUuid();
-          const retiredAtMs = importedItem.retired ? clock.getTimeMs() : null;
+          const { retiredAtMs } = importedItem;
           if (!match) newItems.push({ ...fields, id, retiredAtMs });
           results.push({ id, isNew: !match });
         }
         return { items: newItems };
       });
       return results;
+    },
+
+    /** Gives each `{id, type, defaultFor}` those of its defaults that no alternative in use holds. */
+    async importDefaults(importedItems) {
+      for (const { id, type, defaultFor } of importedItems) {
+        await applyChange(({ items }) => ({
+          items: [{ id, defaultFor: listVacantKinds(items, { id, type }, defaultFor) }],
+        }));
+      }
     },
 
     /** Their activities stay. */

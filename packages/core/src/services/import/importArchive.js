@@ -7,7 +7,7 @@ import { BACKUP_IMPORT_CODE, isManifestName } from '@lapwing/shared/export/backu
 import { assertCount, assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
 import { NO_ACTIVITY_CODES } from '@lapwing/shared/formats/activityFileReader.js';
 import { openFile } from './openFile.js';
-import { saveEquipment, saveReadings } from './saveExportData.js';
+import { saveDefaults, saveEquipment, saveReadings } from './saveExportData.js';
 
 const MAX_ARCHIVE_DEPTH = 4;
 const FILE_KINDS = ['activity', 'archive', 'unknown'];
@@ -147,6 +147,7 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
     const remainingListings = listings.filter(listing => !distancesByListing.has(listing));
     run.progress.totalCount += remainingListings.length;
     for (const listing of remainingListings) await importListing(listing, scope);
+    await saveDefaults(context, run, equipment);
     await saveReadings(context, run, readings);
     hasExportData ||= equipment.length + readings.length > 0;
   }

@@ -1,30 +1,63 @@
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { aggregateDailySamples } from '@lapwing/shared/health/dailySamples.js';
 
-/** Stores an export's equipment and gives each item its `id`. An item starts with its first use. */
-export async function saveEquipment({ equipmentStore, clock }, run, { equipment, listings }) {
-  if (equipment.length === 0) return;
-  const firstUseTimesMs = new Map(equipment.map(item => [item, clock.getTimeMs()]));
-  for (const { equipment: items = [], startTimeMs } of listings) {
-    for (const item of items) {
-      if (startTimeMs > 0 && startTimeMs < firstUseTimesMs.get(item))
-        firstUseTimesMs.set(item, startTimeMs);
+const MAX_IDLE_MS = 365 * MILLISECONDS_PER_DAY;
+
+/** For each item that has dated activities, the `{firstMs, lastMs}` of their start times. */
+function findUsagePeriods(listings) {
+  const periodsByItem = new Map();
+  for (const { equipment = [], startTimeMs } of listings) {
+    if (!(startTimeMs > 0)) continue;
+    for (const item of equipment) {
+      const { firstMs = Infinity, lastMs = 0 } = periodsByItem.get(item) ?? {};
+      periodsByItem.set(item, {
+        firstMs: Math.min(firstMs, startTimeMs),
+        lastMs: Math.max(lastMs, startTimeMs),
+      });
     }
   }
-  const getFirstUseDate = timeMs => toLocalDate(timeMs, clock.getUtcOffsetS(timeMs));
-  const storedItems = await equipmentStore.importItems(
-    equipment.map(item => ({
-      limitKm: null,
-      retired: false,
-      ...item,
-      startDate: item.startDate ?? getFirstUseDate(firstUseTimesMs.get(item)),
-    })),
+  return periodsByItem;
+}
+
+/**
+ * Stores an export's equipment and gives each item its `id` and `isNew`. An item starts with its
+ * first use, and a retired one ends a day after its last.
+ */
+export async function saveEquipment({ equipmentStore, clock }, run, { equipment, listings }) {
+  if (equipment.length === 0) return;
+  const nowMs = clock.getTimeMs();
+  const periodsByItem = findUsagePeriods(listings);
+  const latestMs = listings.reduce(
+    (timeMs, listing) => Math.max(timeMs, listing.startTimeMs || 0),
+    0,
   );
-  equipment.forEach((item, index) => (item.id = storedItems[index].id));
+
+  function describeItem(item) {
+    const { firstMs = nowMs, lastMs = nowMs } = periodsByItem.get(item) ?? {};
+    // Strava's export does not say which gear is retired.
+    const isRetired = item.retired ?? Math.min(latestMs, nowMs) - lastMs > MAX_IDLE_MS;
+    return {
+      ...item,
+      startDate: item.startDate ?? toLocalDate(firstMs, clock.getUtcOffsetS(firstMs)),
+      retiredAtMs: isRetired ? Math.min(lastMs + MILLISECONDS_PER_DAY, nowMs) : null,
+    };
+  }
+
+  const storedItems = await equipmentStore.importItems(equipment.map(describeItem));
+  equipment.forEach((item, index) => Object.assign(item, storedItems[index]));
 
   const newIds = [...new Set(storedItems.filter(({ isNew }) => isNew).map(({ id }) => id))];
   run.counts.equipmentCount += newIds.length;
   if (newIds.length > 0) run.addUndoStep(() => equipmentStore.deleteItems(newIds));
+}
+
+export async function saveDefaults({ equipmentStore }, run, equipment) {
+  const items = equipment.filter(item => item.isNew && item.defaultFor?.length > 0);
+  if (items.length === 0) return;
+  // The export's own activities without gear must not get these defaults.
+  await run.flushDrafts();
+  await equipmentStore.importDefaults(items);
 }
 
 export async function saveReadings({ healthSampleStore, clock }, run, readings) {

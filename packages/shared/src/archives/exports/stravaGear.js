@@ -1,3 +1,9 @@
+import {
+  getActivityKind,
+  listActivityKinds,
+  listCandidateSports,
+} from '../../equipment/defaultEquipment.js';
+import { classifySportName } from '../../formats/sportNames.js';
 import { readCsvTable } from '../csvTable.js';
 
 export const STRAVA_GEAR_PATTERN = /(^|\/)(shoe|bike)s\.csv$/i;
@@ -13,6 +19,21 @@ function getGearColumnNames(names) {
   const shortNames = names.map(name => name.replace(/^(shoe|bike) /, ''));
   if (shortNames.includes('brand')) return shortNames;
   return names.filter(Boolean).length >= GEAR_COLUMN_NAMES.length ? GEAR_COLUMN_NAMES : null;
+}
+
+/** The activity kinds of a list such as "Ride, Virtual Ride". */
+function parseDefaults(item, sportNamesText) {
+  const sports = listCandidateSports({ ...item, defaultFor: [] });
+  const kinds = sportNamesText.split(/[,;]/).flatMap(sportName => {
+    const { sport, subSport, isIndoor } = classifySportName(sportName.trim());
+    // Lapwing has no default for a sub-sport, and trail shoes must not get every run.
+    if (!sports.includes(sport) || (subSport && !isIndoor)) return [];
+    // Strava files a treadmill run under Run, but a trainer ride mostly under Virtual Ride.
+    return isIndoor || sport === 'ride'
+      ? getActivityKind({ sport, isIndoor })
+      : listActivityKinds(sport);
+  });
+  return [...new Set(kinds)];
 }
 
 /**
@@ -35,8 +56,13 @@ export async function readStravaGear(archive, equipment) {
       const [nickname, brand, model] = GEAR_COLUMN_NAMES.map(name => row.getText(name));
       const product = joinWords(brand, model);
       const name = nickname || product;
-      if (name)
-        addItem({ name, type, sport: SPORTS_BY_TYPE[type] }, [product, `${product} ${nickname}`]);
+      if (!name) return;
+      const item = { name, type, sport: SPORTS_BY_TYPE[type] };
+      const defaultFor = parseDefaults(item, row.getText('default sport types'));
+      addItem({ ...item, defaultFor, ...(defaultFor.length > 0 && { retired: false }) }, [
+        product,
+        `${product} ${nickname}`,
+      ]);
     });
   });
 
