@@ -11,7 +11,7 @@ const INTERVAL_SAMPLE_COUNT = 101;
 
 /** Calls `visitDropout(startIndex, endIndex)` for each run of missing values; the end is exclusive. */
 export function forEachDropout(column, visitDropout) {
-  for (let index = 0; index < column.length; index++) {
+  for (let index = 0, { length } = column; index < length; index++) {
     if (column[index] > -Infinity) continue;
     const startIndex = index;
     while (Number.isNaN(column[index])) index++;
@@ -52,7 +52,7 @@ export function buildGapFlags(times, breakFlags) {
   const usualIntervalS = estimateMedianIntervalS(times);
   const maxIntervalS = Math.max(MAX_SAMPLE_INTERVAL_S, GAP_INTERVAL_RATIO * usualIntervalS);
   const gapFlags = breakFlags.slice();
-  for (let index = 1; index < times.length; index++) {
+  for (let index = 1, { length } = times; index < length; index++) {
     if (times[index] - times[index - 1] > maxIntervalS) gapFlags[index] = 1;
   }
   return gapFlags;

@@ -62,7 +62,16 @@ function selectIndexes(series, gapFlags) {
   for (let index = 1; index < pointCount - 1; index++) {
     if (selectionFlags[index] || gapFlags[index] || gapFlags[index + 1]) indexes.push(index);
   }
-  return [...indexes, pointCount - 1];
+  indexes.push(pointCount - 1);
+  return indexes;
+}
+
+function pickValues(column, indexes) {
+  const values = new Float64Array(indexes.length);
+  for (let position = 0, { length } = values; position < length; position++) {
+    values[position] = column[indexes[position]];
+  }
+  return values;
 }
 
 /**
@@ -77,8 +86,7 @@ export function buildTrackOverview(series, breakFlags) {
   );
   const gapFlags = buildGapFlags(series.t, breakFlags);
   const indexes = selectIndexes(columns, gapFlags);
-  return mapSeries(
-    { ...columns, isBreak: breakFlags, isGap: gapFlags },
-    column => new Float64Array(indexes.map(index => column[index])),
+  return mapSeries({ ...columns, isBreak: breakFlags, isGap: gapFlags }, column =>
+    pickValues(column, indexes),
   );
 }

@@ -3,6 +3,8 @@ import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.
 import { findExtremeIncrease } from './cumulativeWindow.js';
 import { integratePower } from './power.js';
 
+export const BEST_SERIES_NAMES = ['distM', 'powerW'];
+
 // A clock that steps back must not shorten a best, and a point out of order must not lengthen it.
 function toMonotonicTimes(times) {
   const monotonicTimes = new Float64Array(times.length);
@@ -25,9 +27,9 @@ function computeDistanceBests({ t, distM }) {
 }
 
 function computePowerBests(series, breakFlags) {
-  const { energiesJ, elapsedTimesS } = integratePower(series, breakFlags);
+  const { energiesJ, times } = integratePower(series, breakFlags, { skipsGaps: false });
   return Object.entries(BEST_POWER_DURATIONS_S).flatMap(([key, durationS]) => {
-    const energyJ = findExtremeIncrease(elapsedTimesS, energiesJ, durationS, true);
+    const energyJ = findExtremeIncrease(times, energiesJ, durationS, true);
     return energyJ > 0 ? [{ kind: 'power', key, valueW: roundOrNull(energyJ / durationS, 1) }] : [];
   });
 }

@@ -16,10 +16,11 @@ const DROPOUT_TESTS = {
 };
 
 function normalizeColumn(values, { scale, min, max }) {
+  const { floor } = Math;
   const column = new Float64Array(values.length);
   for (let index = 0, { length } = column; index < length; index++) {
     const value = values[index] ?? NaN;
-    column[index] = value >= min && value <= max ? Math.floor(value * scale + 0.5) / scale : NaN;
+    column[index] = value >= min && value <= max ? floor(value * scale + 0.5) / scale : NaN;
   }
   return column;
 }

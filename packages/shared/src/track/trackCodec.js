@@ -2,6 +2,7 @@
 // JSON array [pointCount, ...seriesNames]; each further line is one series. A value is the token 0
 // when missing, else 1 + the zigzag-coded difference from the previous value at storage precision.
 // A token is written five bits a character, low bits first, with 32 added while more follow.
+import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { getSeriesDefinition } from '../constants/series.js';
 
 export const CHUNK_POINT_COUNT = 4096;
@@ -12,13 +13,14 @@ const DIGIT_BASE = 32;
 const MAX_INT32 = 0x7fffffff;
 const MAX_TOKEN_LENGTH = 10;
 
-const characterCodes = new Uint8Array(CHUNK_POINT_COUNT * MAX_TOKEN_LENGTH);
+const lineBuffer = new Uint8Array(CHUNK_POINT_COUNT * MAX_TOKEN_LENGTH);
 
 function encodeColumn(column, scale) {
+  const { floor } = Math;
   let textLength = 0;
   let previousValue = 0;
   for (let index = 0, { length } = column; index < length; index++) {
-    const value = Math.floor(column[index] * scale + 0.5);
+    const value = floor(column[index] * scale + 0.5);
     let token = 0;
     if (value === value) {
       const delta = value - previousValue;
@@ -27,12 +29,12 @@ function encodeColumn(column, scale) {
     }
     while (token >= DIGIT_BASE) {
       const digit = token & (DIGIT_BASE - 1);
-      characterCodes[textLength++] = FIRST_CHARACTER_CODE + DIGIT_BASE + digit;
+      lineBuffer[textLength++] = FIRST_CHARACTER_CODE + DIGIT_BASE + digit;
       token = token <= MAX_INT32 ? token >> DIGIT_BIT_COUNT : (token - digit) / DIGIT_BASE;
     }
-    characterCodes[textLength++] = FIRST_CHARACTER_CODE + token;
+    lineBuffer[textLength++] = FIRST_CHARACTER_CODE + token;
   }
-  return String.fromCharCode.apply(null, characterCodes.subarray(0, textLength));
+  return latin1toString(lineBuffer.subarray(0, textLength));
 }
 
 function decodeColumn(text, scale, column) {
