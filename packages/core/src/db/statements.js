@@ -8,6 +8,22 @@ export function splitIntoBatches(items, batchSize) {
   );
 }
 
+/** Batches of at most `maxSize` in total. An item that exceeds `maxSize` is a batch by itself. */
+export function splitByTotalSize(items, getSize, maxSize) {
+  const batches = [];
+  let totalSize = Infinity;
+  for (const item of items) {
+    const size = getSize(item);
+    if (totalSize + size > maxSize) {
+      batches.push([]);
+      totalSize = 0;
+    }
+    batches.at(-1).push(item);
+    totalSize += size;
+  }
+  return batches;
+}
+
 export function buildPlaceholders(values) {
   return values.map(() => '?').join(',');
 }

@@ -1,4 +1,9 @@
-import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
+import {
+  buildDeleteStatements,
+  buildInsertStatements,
+  buildUpdateStatements,
+  queryRowsForIds,
+} from '../db/statements.js';
 
 export const ZONE_COLUMNS = ['zone1S', 'zone2S', 'zone3S', 'zone4S', 'zone5S'];
 
@@ -22,11 +27,21 @@ export async function readZoneTimes(database, activityId) {
   }));
 }
 
-export function buildDerivedDataDeleteStatements(activityIds) {
-  return ['bests', 'zone_times'].flatMap(tableName =>
-    buildDeleteStatements(tableName, 'activityId', activityIds),
-  );
+/** The Set of those of `activityIds` that have a stored best. */
+export async function readIdsWithBests(database, activityIds) {
+  const buildSql = placeholders =>
+    `SELECT DISTINCT activityId FROM bests WHERE activityId IN (${placeholders})`;
+  const rows = await queryRowsForIds(database, activityIds, buildSql);
+  return new Set(rows.map(row => row.activityId));
 }
+
+export const buildZoneTimeDeleteStatements = activityIds =>
+  buildDeleteStatements('zone_times', 'activityId', activityIds);
+
+export const buildDerivedDataDeleteStatements = activityIds => [
+  ...buildDeleteStatements('bests', 'activityId', activityIds),
+  ...buildZoneTimeDeleteStatements(activityIds),
+];
 
 /** `results` are `[{activityId, bests, zoneTimes}]`. */
 export function buildDerivedDataInsertStatements(results) {
@@ -51,9 +66,5 @@ export function buildDerivedDataInsertStatements(results) {
   ];
 }
 
-export function buildTrainingLoadStatement(activityId, trainingLoad) {
-  return {
-    sql: 'UPDATE activities SET trainingLoad = ? WHERE id = ?',
-    params: [trainingLoad, activityId],
-  };
-}
+/** `rows` are `[{id, trainingLoad}]`. */
+export const buildTrainingLoadStatements = rows => buildUpdateStatements('activities', rows);

@@ -1,6 +1,12 @@
+import { MAX_POINT_COUNT } from '@lapwing/shared/constants/limits.js';
 import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
-import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
+import {
+  buildInsertStatements,
+  buildStatementsForIds,
+  queryRowsForIds,
+  splitByTotalSize,
+} from '../db/statements.js';
 
 const LAP_COLUMNS = [
   'startS',
@@ -41,6 +47,20 @@ export async function readChunksByTrackId(database, trackIds) {
     chunksByTrackId.get(trackId).push(data);
   }
   return chunksByTrackId;
+}
+
+/**
+ * Awaits `visitChunks(item, chunks)` for each of `items`, which have a `measurement`. It holds at most
+ * as many points at a time as the longest possible track has.
+ */
+export async function visitTrackChunks(database, items, visitChunks) {
+  const getPointCount = ({ measurement }) => measurement.pointCount;
+  for (const batch of splitByTotalSize(items, getPointCount, MAX_POINT_COUNT)) {
+    const trackIds = batch.map(({ measurement }) => measurement.trackId);
+    const chunksByTrackId = await readChunksByTrackId(database, trackIds);
+    for (const item of batch)
+      await visitChunks(item, chunksByTrackId.get(item.measurement.trackId));
+  }
 }
 
 export async function readStoredOverview(database, trackId) {

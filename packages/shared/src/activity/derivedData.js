@@ -1,12 +1,10 @@
 // Derived data depends on the athlete's profile and zones. It is recomputed, never synced.
 import { roundOrNull } from '../calc/rounding.js';
 import { computeTrainingLoad } from '../calc/trainingLoad.js';
-import { computeBests } from '../track/bests.js';
+import { BEST_SERIES_NAMES, computeBests } from '../track/bests.js';
 import { buildBreakFlags } from '../track/pauses.js';
-import { computeZoneTimes } from '../track/zoneTimes.js';
+import { computeZoneTimes, listZoneSeriesNames } from '../track/zoneTimes.js';
 import { getDistanceScale, scaleSeriesDistance } from './activityEdits.js';
-
-export const DERIVED_DATA_SERIES_NAMES = ['distM', 'speedMps', 'hr', 'powerW'];
 
 export function computeRecordLoad({ measurement, editedDurationS, rpe }, profile) {
   const { totals, hrCoverage, normalizedPowerW } = measurement;
@@ -20,11 +18,17 @@ export function computeRecordLoad({ measurement, editedDurationS, rpe }, profile
   return roundOrNull(computeTrainingLoad(effort, profile), 1);
 }
 
-export function computeBestsAndZoneTimes(record, storedSeries, boundsByMetric) {
+/** Those of the record's series, other than `t`, that computeBestsAndZoneTimes reads. */
+export function listInputSeriesNames({ measurement }, { boundsByMetric, needsBests }) {
+  const names = [...listZoneSeriesNames(boundsByMetric), ...(needsBests ? BEST_SERIES_NAMES : [])];
+  return measurement.seriesNames.filter(name => names.includes(name));
+}
+
+export function computeBestsAndZoneTimes(record, storedSeries, { boundsByMetric, needsBests }) {
   const series = scaleSeriesDistance(storedSeries, getDistanceScale(record));
   const breakFlags = buildBreakFlags(series.t, record.measurement);
   return {
-    bests: record.subSport === 'ebike' ? [] : computeBests(series, breakFlags),
+    bests: needsBests && record.subSport !== 'ebike' ? computeBests(series, breakFlags) : [],
     zoneTimes: computeZoneTimes(series, breakFlags, boundsByMetric),
   };
 }

@@ -10,6 +10,7 @@ import {
   buildRecordUpdateStatements,
   buildRecordWriteStatements,
 } from '../../repositories/activityRecords.js';
+import { buildDerivedDataDeleteStatements } from '../../repositories/derivedData.js';
 import { buildEnqueueStatements, RECALCULATION_JOB } from '../../repositories/jobs.js';
 import {
   buildMarkCurrentTrackStatements,
@@ -21,6 +22,7 @@ import {
 const MAX_IMMEDIATE_TRACK_READ_COUNT = 5;
 
 const listIds = entries => entries.map(({ record }) => record.id);
+const listReplacedIds = entries => listIds(entries.filter(entry => entry.previousRecord));
 
 function buildTrackStatements({ record, track }) {
   const { measurement } = record;
@@ -46,12 +48,12 @@ export function createActivityWriter({ athleteStore, commit }, { buildDerivedDat
   async function buildRefreshStatements(entries) {
     const staleEntries = entries.filter(isDerivedDataStale);
     const unreadEntries = staleEntries.filter(needsTrackRead);
-    if (unreadEntries.length <= MAX_IMMEDIATE_TRACK_READ_COUNT) {
-      return buildDerivedDataStatements(staleEntries);
-    }
+    const isDeferred = unreadEntries.length > MAX_IMMEDIATE_TRACK_READ_COUNT;
+    const immediateEntries = staleEntries.filter(entry => !isDeferred || !needsTrackRead(entry));
     return [
-      ...(await buildDerivedDataStatements(staleEntries.filter(entry => !needsTrackRead(entry)))),
-      ...buildEnqueueStatements(RECALCULATION_JOB, listIds(unreadEntries)),
+      ...buildDerivedDataDeleteStatements(listReplacedIds(staleEntries)),
+      ...(await buildDerivedDataStatements(immediateEntries)),
+      ...buildEnqueueStatements(RECALCULATION_JOB, isDeferred ? listIds(unreadEntries) : []),
     ];
   }
 
@@ -60,11 +62,10 @@ export function createActivityWriter({ athleteStore, commit }, { buildDerivedDat
     const { profile } = await athleteStore.readSettings();
     const records = entries.map(({ record }) => record);
     for (const record of records) record.trainingLoad = computeRecordLoad(record, profile);
-    const replacedIds = listIds(entries.filter(entry => entry.previousRecord));
     return [
       ...(isInPlace
         ? buildRecordUpdateStatements(entries)
-        : buildRecordWriteStatements(records, replacedIds)),
+        : buildRecordWriteStatements(records, listReplacedIds(entries))),
       ...entries.flatMap(buildTrackStatements),
       ...buildTrackDeleteStatements(listIds(entries.filter(({ record }) => record.isPurged))),
       ...buildMarkCurrentTrackStatements(listIds(entries.filter(isTrackReplaced))),

@@ -1,54 +1,74 @@
 import {
   computeBestsAndZoneTimes,
   computeRecordLoad,
-  DERIVED_DATA_SERIES_NAMES,
+  listInputSeriesNames,
 } from '@lapwing/shared/activity/derivedData.js';
+import { decodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { readActivityRecords } from '../../repositories/activityRecords.js';
 import {
-  buildDerivedDataDeleteStatements,
   buildDerivedDataInsertStatements,
-  buildTrainingLoadStatement,
+  buildTrainingLoadStatements,
+  buildZoneTimeDeleteStatements,
+  readIdsWithBests,
 } from '../../repositories/derivedData.js';
 import { RECALCULATION_JOB } from '../../repositories/jobs.js';
-import { readSeries } from '../../repositories/tracks.js';
+import { visitTrackChunks } from '../../repositories/tracks.js';
 
-const RECALCULATION_BATCH_SIZE = 25;
+// Each batch delays other writes, and its commit makes the screens and the wear check read again.
+const RECALCULATION_BATCH_SIZE = 200;
 
 /** Keeps bests, zone times and training load in step with tracks, edits and the athlete's profile. */
 export function createDerivedDataUpdater(context) {
   const { database, athleteStore, jobQueue, runExclusive, commit } = context;
 
-  /** Replaces the bests and zone times of `entries`: `[{record, previousRecord?, track?}]`. */
-  async function buildDerivedDataStatements(entries, yieldIfDue) {
+  /**
+   * Inserts the zone times of `entries`, `[{record, track?}]`, and the bests of those that are not in
+   * the Set `idsWithBests`.
+   */
+  async function buildDerivedDataStatements(entries, { idsWithBests, yieldIfDue } = {}) {
     const { getZoneBounds } = await athleteStore.readSettings();
+    const getOptions = ({ id, sport }) => ({
+      boundsByMetric: getZoneBounds(sport),
+      needsBests: !idsWithBests?.has(id),
+    });
+    const listSeriesNames = record => listInputSeriesNames(record, getOptions(record));
     const results = [];
-    for (const { record, track } of entries) {
-      const { trackId, pointCount } = record.measurement;
-      if (pointCount === 0) continue;
-      const series =
-        track?.series ?? (await readSeries(database, trackId, DERIVED_DATA_SERIES_NAMES));
-      const result = computeBestsAndZoneTimes(record, series, getZoneBounds(record.sport));
+    function addResult(record, series) {
+      const result = computeBestsAndZoneTimes(record, series, getOptions(record));
       results.push({ activityId: record.id, ...result });
-      await yieldIfDue?.();
     }
-    const replacedIds = entries.flatMap(entry => entry.previousRecord?.id ?? []);
-    return [
-      ...buildDerivedDataDeleteStatements(replacedIds),
-      ...buildDerivedDataInsertStatements(results),
-    ];
+
+    const unreadRecords = [];
+    for (const { record, track } of entries) {
+      if (listSeriesNames(record).length === 0) continue;
+      if (track) addResult(record, track.series);
+      else unreadRecords.push(record);
+    }
+    await visitTrackChunks(database, unreadRecords, (record, chunks) => {
+      addResult(record, decodeChunks(chunks, listSeriesNames(record)));
+      return yieldIfDue?.();
+    });
+    return buildDerivedDataInsertStatements(results);
   }
 
+  // Stored bests stand: they do not depend on the profile, and a write deletes outdated ones.
   async function recalculateActivities(activityIds, yieldIfDue) {
-    const { profile } = await athleteStore.readSettings();
-    const records = await readActivityRecords(database, activityIds);
-    const entries = records.map(record => ({ record, previousRecord: record }));
-    const loadStatements = records.flatMap(record => {
+    const [{ profile }, records, idsWithBests] = await Promise.all([
+      athleteStore.readSettings(),
+      readActivityRecords(database, activityIds),
+      readIdsWithBests(database, activityIds),
+    ]);
+    const changedLoads = records.flatMap(record => {
       const trainingLoad = computeRecordLoad(record, profile);
-      if (trainingLoad === record.trainingLoad) return [];
-      return buildTrainingLoadStatement(record.id, trainingLoad);
+      return trainingLoad === record.trainingLoad ? [] : { id: record.id, trainingLoad };
     });
-    const statements = await buildDerivedDataStatements(entries, yieldIfDue);
-    await commit([...statements, ...loadStatements], { topics: ['activities'], activityIds });
+    const entries = records.map(record => ({ record }));
+    const statements = [
+      ...buildZoneTimeDeleteStatements(activityIds),
+      ...(await buildDerivedDataStatements(entries, { idsWithBests, yieldIfDue })),
+      ...buildTrainingLoadStatements(changedLoads),
+    ];
+    await commit(statements, { topics: ['activities'], activityIds });
   }
 
   jobQueue.registerWorker({

@@ -1,5 +1,9 @@
 import { buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
-import { createTestServices } from '@lapwing/test/support/createTestServices.js';
+import {
+  createTestDatabase,
+  createTestServices,
+} from '@lapwing/test/support/createTestServices.js';
+import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
 import { expect, test } from 'vitest';
 
 const DRAFT = buildTrackDraft({
@@ -42,6 +46,28 @@ test('a profile change recalculates load and zones, also across a restart', asyn
     trainingLoad: 64,
     zoneTimes: [{ metric: 'power', timesS: [0, 0, 3600, 0, 0] }],
   });
+});
+
+test('a recalculation reads its tracks in one query and keeps their bests', async () => {
+  const sqlTexts = [];
+  const database = observeDatabase(await createTestDatabase(), texts => sqlTexts.push(...texts));
+  const { services } = await createTestServices({ database });
+  const activities = [];
+  for (const startTimeMs of [1.7e12, 1.71e12, 1.72e12]) {
+    const { id } = await saveActivity(services, { ...DRAFT, startTimeMs });
+    activities.push(await services.activities.getActivity(id));
+  }
+  await services.tasks.waitForJobs();
+  sqlTexts.length = 0;
+
+  await services.athlete.updateProfile({ ftpW: 250 });
+  await services.tasks.waitForJobs();
+
+  expect(sqlTexts.filter(sql => sql.includes('track_chunks'))).toHaveLength(1);
+  for (const { id, bests } of activities) {
+    expect(bests).not.toEqual([]);
+    expect(await services.activities.getActivity(id)).toMatchObject({ trainingLoad: 64, bests });
+  }
 });
 
 test('pace zones exist from when they are set until they are reset', async () => {

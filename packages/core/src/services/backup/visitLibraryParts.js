@@ -1,22 +1,10 @@
 import { estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
+import { splitByTotalSize } from '../../db/statements.js';
 
 // In characters. Restoring a part blocks the UI, so it is small.
 const TARGET_TRACKS_LENGTH = 2 ** 17;
 
-function groupByTrackLength(activities) {
-  const groups = [];
-  let groupLength = Infinity;
-  for (const record of activities) {
-    const trackLength = estimateTrackLength(record.measurement);
-    if (groupLength + trackLength > TARGET_TRACKS_LENGTH) {
-      groups.push([]);
-      groupLength = 0;
-    }
-    groups.at(-1).push(record);
-    groupLength += trackLength;
-  }
-  return groups;
-}
+const getTrackLength = ({ measurement }) => estimateTrackLength(measurement);
 
 async function readActivityPart(recordExchange, activities) {
   const trackIds = activities.flatMap(({ measurement }) => measurement.trackId ?? []);
@@ -40,7 +28,7 @@ export async function visitLibraryParts(recordExchange, visitPart) {
       const liveRecords = records.filter(({ deleted }) => !deleted);
       await visitPart({ records: { [tableName]: liveRecords }, tracks: [] });
     }
-    for (const group of groupByTrackLength(activities)) {
+    for (const group of splitByTotalSize(activities, getTrackLength, TARGET_TRACKS_LENGTH)) {
       await visitPart(await readActivityPart(recordExchange, group));
     }
     // `remainingCount` would miss what has changed while the last batch was visited.
