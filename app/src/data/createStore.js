@@ -1,15 +1,17 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from './api.js';
 import { reduceDeviceSettings } from './backup/deviceSettings.js';
-import { PERSISTED_REDUCERS, TRANSIENT_REDUCERS } from './featureReducers.js';
+import { PERSISTED_SLICES } from './persistedSlices.js';
 import { resetDeviceState } from './resetDeviceState.js';
 import { createInitialSettings } from './settings/settingsSlice.js';
 import { tasksSlice } from './tasks.js';
 
+const PERSISTED_SLICE_NAMES = PERSISTED_SLICES.map(({ name }) => name);
+
 /** Restores each slice over its initial state, so a setting added by an update gets its default. */
 function mergeStoredSlices(storedState, _, initialState) {
-  const restoredSlices = Object.keys(PERSISTED_REDUCERS).map(name => [
+  const restoredSlices = PERSISTED_SLICE_NAMES.map(name => [
     name,
     { ...initialState[name], ...storedState?.[name] },
   ]);
@@ -18,12 +20,7 @@ function mergeStoredSlices(storedState, _, initialState) {
 
 export function createStore({ services, platformAdapters }) {
   const preloadedState = { settings: createInitialSettings(platformAdapters.locale) };
-  const combinedReducer = combineReducers({
-    ...PERSISTED_REDUCERS,
-    ...TRANSIENT_REDUCERS,
-    api: api.reducer,
-    tasks: tasksSlice.reducer,
-  });
+  const combinedReducer = combineSlices(...PERSISTED_SLICES, api, tasksSlice);
   const rootReducer = (state, action) =>
     combinedReducer(
       resetDeviceState.match(action)
@@ -34,7 +31,7 @@ export function createStore({ services, platformAdapters }) {
   const persistConfig = {
     key: 'lapwing',
     storage: platformAdapters.keyValueStorage,
-    whitelist: Object.keys(PERSISTED_REDUCERS),
+    whitelist: PERSISTED_SLICE_NAMES,
     stateReconciler: mergeStoredSlices,
     // After a timeout, redux-persist would overwrite the stored settings with the defaults.
     timeout: 0,

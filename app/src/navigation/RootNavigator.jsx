@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { StatusBar } from 'react-native';
 import { HasTabBarContext } from '../components/Screen.jsx';
 import { useTheme } from '../theme/ThemeProvider.jsx';
-import { BACKGROUND_COMPONENTS, FULL_SCREENS, STACK_SCREENS } from './featureRoutes.js';
+import { EventWatchers } from './EventWatchers.jsx';
+import { FULL_SCREENS, STACK_SCREENS } from './routes.js';
 import { renderInErrorBoundary, renderScreens, SCREEN_OPTIONS, Stack } from './stack.jsx';
 import { TabBar } from './TabBar.jsx';
 import { TabNavigator } from './TabNavigator.jsx';
@@ -40,7 +41,7 @@ export function RootNavigator() {
         {renderScreens({ [TABS_ROUTE_NAME]: TabNavigator, ...FULL_SCREENS })}
         <Stack.Group screenLayout={renderWithTabBar}>{renderScreens(STACK_SCREENS)}</Stack.Group>
       </Stack.Navigator>
-      {isReady && BACKGROUND_COMPONENTS.map((Component, index) => <Component key={index} />)}
+      {isReady && <EventWatchers />}
     </NavigationContainer>
   );
 }

@@ -4,18 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.jsx';
 import { Text } from '../components/Text.jsx';
 import { Touchable } from '../components/Touchable.jsx';
+import { useEquipmentBadge } from '../screens/Equipment/useEquipmentBadge.js';
+import { RecordingBar } from '../screens/Record/RecordingBar.jsx';
 import { createStyles } from '../theme/createStyles.js';
 import { ThemeProvider } from '../theme/ThemeProvider.jsx';
 import { spacing } from '../theme/tokens.js';
-import { TAB_BADGE_HOOKS, TAB_BAR_ACCESSORIES } from './featureRoutes.js';
 import { TABS } from './tabs.js';
 
-const getNoBadge = () => null;
-
-function TabButton({ tab, isActive, onPress, useBadge = getNoBadge }) {
+function TabButton({ tab, badge, isActive, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const badge = useBadge();
   const label = t(`tabs.${tab.name}`);
   const color = isActive ? 'text' : 'textSecondary';
   return (
@@ -51,6 +49,7 @@ function TabButton({ tab, isActive, onPress, useBadge = getNoBadge }) {
 }
 
 function TabList({ activeIndex, onTabPress }) {
+  const equipmentBadge = useEquipmentBadge();
   const styles = useStyles();
   // The labels may reach a little into the bottom inset, which is far taller than the home bar.
   const paddingBottom = Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.sm);
@@ -61,7 +60,7 @@ function TabList({ activeIndex, onTabPress }) {
           key={tab.name}
           tab={tab}
           isActive={index === activeIndex}
-          useBadge={TAB_BADGE_HOOKS[tab.name]}
+          badge={tab.name === 'Pro' ? equipmentBadge : null}
           onPress={() => onTabPress(index)}
         />
       ))}
@@ -72,9 +71,7 @@ function TabList({ activeIndex, onTabPress }) {
 export function TabBar(props) {
   return (
     <>
-      {TAB_BAR_ACCESSORIES.map((Accessory, index) => (
-        <Accessory key={index} />
-      ))}
+      <RecordingBar />
       <ThemeProvider mode="dark">
         <TabList {...props} />
       </ThemeProvider>

@@ -2,8 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { HasTabBarContext } from '../components/Screen.jsx';
-import { SettingsRowsContext } from '../screens/Settings/SettingsRowsContext.js';
-import { SETTINGS_ROWS, STACK_SCREENS, TAB_SCREENS } from './featureRoutes.js';
+import { STACK_SCREENS, TAB_SCREENS } from './routes.js';
 import { renderInErrorBoundary, renderScreens, SCREEN_OPTIONS, Stack } from './stack.jsx';
 import { TabBar } from './TabBar.jsx';
 import { TABS } from './tabs.js';
@@ -46,18 +45,16 @@ function renderTabBar({ state, descriptors, navigation }) {
 export function TabNavigator() {
   return (
     <HasTabBarContext value>
-      <SettingsRowsContext value={SETTINGS_ROWS}>
-        <Tab.Navigator
-          screenOptions={SCREEN_OPTIONS}
-          screenLayout={renderTabLayout}
-          tabBar={renderTabBar}
-          backBehavior="history"
-        >
-          {TABS.map(({ routeName }) => (
-            <Tab.Screen key={routeName} name={routeName} component={TabStack} />
-          ))}
-        </Tab.Navigator>
-      </SettingsRowsContext>
+      <Tab.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={renderTabLayout}
+        tabBar={renderTabBar}
+        backBehavior="history"
+      >
+        {TABS.map(({ routeName }) => (
+          <Tab.Screen key={routeName} name={routeName} component={TabStack} />
+        ))}
+      </Tab.Navigator>
     </HasTabBarContext>
   );
 }

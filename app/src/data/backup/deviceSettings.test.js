@@ -1,13 +1,13 @@
-import { combineReducers } from '@reduxjs/toolkit';
+import { combineSlices } from '@reduxjs/toolkit';
 import { expect, it } from 'vitest';
-import { PERSISTED_REDUCERS } from '../featureReducers.js';
+import { PERSISTED_SLICES } from '../persistedSlices.js';
 import {
   pickDeviceSettings,
   reduceDeviceSettings,
   restoreDeviceSettings,
 } from './deviceSettings.js';
 
-const initialState = combineReducers(PERSISTED_REDUCERS)(undefined, { type: 'initialize' });
+const initialState = combineSlices(...PERSISTED_SLICES)(undefined, { type: 'initialize' });
 
 it("carries every persisted setting but the entitlement and the list's filter", () => {
   expect(pickDeviceSettings(initialState)).toEqual({

@@ -1,40 +1,47 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useContext, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote.jsx';
 import { Header } from '../../components/Header.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { BackupSettingsRows } from '../Backup/SettingsRows.jsx';
+import { ImportSettingsRow } from '../Import/ImportSettingsRow.jsx';
+import { RecordingOptionsRow, SensorsSettingsRow } from '../Record/SettingsRows.jsx';
+import { StravaRow } from '../Segments/strava/StravaRow.jsx';
+import { StreetMapsRow } from '../StreetMaps/StreetMapsRow.jsx';
+import { SyncRow } from '../Sync/SyncRow.jsx';
+import { WatchSettingsRow } from '../Watch/WatchRow.jsx';
+import { PreferenceRows } from './PreferenceRows.jsx';
 import { ProfileSection } from './ProfileSection.jsx';
-import { SettingsRowsContext } from './SettingsRowsContext.js';
-
-function RowSection({ title, rowComponents }) {
-  if (rowComponents.length === 0) return null;
-  return (
-    <>
-      <SectionLabel title={title} />
-      <ListCard>
-        {rowComponents.map((Row, index) => (
-          <Row key={index} />
-        ))}
-      </ListCard>
-    </>
-  );
-}
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const rowsBySection = useContext(SettingsRowsContext);
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
   return (
     <Screen header={<Header title={t('tabs.Settings')} />} scrollViewProps={{ ref: scrollViewRef }}>
       <ProfileSection />
-      {Object.entries(rowsBySection).map(([section, rowComponents]) => (
-        <RowSection key={section} title={t(`sections.${section}`)} rowComponents={rowComponents} />
-      ))}
+      <SectionLabel title={t('sections.preferences')} />
+      <ListCard>
+        <PreferenceRows />
+        <RecordingOptionsRow />
+        <StreetMapsRow />
+      </ListCard>
+      <SectionLabel title={t('sections.connections')} />
+      <ListCard>
+        <SensorsSettingsRow />
+        <SyncRow />
+        <WatchSettingsRow />
+        <StravaRow />
+      </ListCard>
+      <SectionLabel title={t('sections.data')} />
+      <ListCard>
+        <ImportSettingsRow />
+        <BackupSettingsRows />
+      </ListCard>
       <ListCard>
         <ListRow
           icon="information-outline"

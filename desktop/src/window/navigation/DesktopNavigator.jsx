@@ -1,17 +1,13 @@
 import { HasBackButtonContext } from '@lapwing/app/src/components/BackButton.jsx';
 import { AreSheetsCenteredContext } from '@lapwing/app/src/components/BottomSheet.jsx';
-import {
-  BACKGROUND_COMPONENTS,
-  SETTINGS_ROWS,
-  TAB_SCREENS,
-} from '@lapwing/app/src/navigation/featureRoutes.js';
+import { EventWatchers } from '@lapwing/app/src/navigation/EventWatchers.jsx';
+import { TAB_SCREENS } from '@lapwing/app/src/navigation/routes.js';
 import {
   renderInErrorBoundary,
   renderScreens,
   SCREEN_OPTIONS,
   Stack,
 } from '@lapwing/app/src/navigation/stack.jsx';
-import { SettingsRowsContext } from '@lapwing/app/src/screens/Settings/SettingsRowsContext.js';
 import { useTheme } from '@lapwing/app/src/theme/ThemeProvider.jsx';
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
@@ -46,19 +42,17 @@ export function DesktopNavigator() {
         <View style={styles.window}>
           <Sidebar sectionName={sectionName} />
           <View role="main" style={styles.main}>
-            <SettingsRowsContext value={SETTINGS_ROWS}>
-              <Stack.Navigator
-                initialRouteName={HOME_ROUTE_NAME}
-                screenOptions={SCREEN_OPTIONS}
-                screenLayout={renderScreenLayout}
-                UNSTABLE_router={sectionRouter}
-              >
-                {renderScreens(SCREENS)}
-              </Stack.Navigator>
-            </SettingsRowsContext>
+            <Stack.Navigator
+              initialRouteName={HOME_ROUTE_NAME}
+              screenOptions={SCREEN_OPTIONS}
+              screenLayout={renderScreenLayout}
+              UNSTABLE_router={sectionRouter}
+            >
+              {renderScreens(SCREENS)}
+            </Stack.Navigator>
           </View>
         </View>
-        {sectionName && BACKGROUND_COMPONENTS.map((Component, index) => <Component key={index} />)}
+        {sectionName && <EventWatchers />}
         <DropTarget />
         <UploadProgress />
         <HostStoppedOverlay />

@@ -2,6 +2,7 @@ import { Logo } from '@lapwing/app/src/components/Logo.jsx';
 import { Text } from '@lapwing/app/src/components/Text.jsx';
 import { useListView } from '@lapwing/app/src/data/list/listView.js';
 import { useSavedViews } from '@lapwing/app/src/data/list/useSavedViews.js';
+import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/useEquipmentBadge.js';
 import { SyncStatusCard } from '@lapwing/app/src/screens/Sync/SyncStatusCard.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { ThemeProvider } from '@lapwing/app/src/theme/ThemeProvider.jsx';
@@ -31,6 +32,7 @@ function SidebarContent({ sectionName }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { hasSidebarLabels, sidebarWidth } = useWindowLayout();
+  const equipmentBadge = useEquipmentBadge();
   const { setView } = useListView();
   const { views, currentView } = useSavedViews();
   const activeView = sectionName === HOME_ROUTE_NAME ? currentView : undefined;
@@ -46,6 +48,7 @@ function SidebarContent({ sectionName }) {
       key={routeName}
       {...linkProps}
       label={t(`sections.${routeName}`)}
+      badge={routeName === 'Equipment' ? equipmentBadge : null}
       isActive={routeName === sectionName && !activeView}
       onPress={() => showSection(routeName)}
     />

@@ -7,8 +7,6 @@ import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { Pressable, View } from 'react-native';
 import { useWindowLayout } from '../useWindowLayout.js';
 
-const getNoBadge = () => null;
-
 function MatchCount({ filter, color }) {
   const { formatNumber } = useFormatter();
   const count = useGetListSummaryQuery(filter).data?.totals.count;
@@ -19,18 +17,10 @@ function MatchCount({ filter, color }) {
   );
 }
 
-/** With `countedFilter`, it shows how many activities match. `useBadge` is a tab's badge hook. */
-export function SidebarLink({
-  label,
-  icon,
-  isActive,
-  countedFilter,
-  useBadge = getNoBadge,
-  onPress,
-}) {
+/** With `countedFilter`, it shows how many activities match. `badge` is `{count, label}`. */
+export function SidebarLink({ label, icon, isActive, countedFilter, badge, onPress }) {
   const styles = useStyles();
   const { hasSidebarLabels } = useWindowLayout();
-  const badge = useBadge();
   const secondaryColor = isActive ? 'onAccent' : 'textSecondary';
   return (
     <div title={label}>

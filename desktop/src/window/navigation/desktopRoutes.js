@@ -1,9 +1,4 @@
-import {
-  FULL_SCREENS,
-  STACK_SCREENS,
-  TAB_SCREENS,
-} from '@lapwing/app/src/navigation/featureRoutes.js';
-import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/useEquipmentBadge.js';
+import { FULL_SCREENS, STACK_SCREENS, TAB_SCREENS } from '@lapwing/app/src/navigation/routes.js';
 import { ActivityTableScreen } from '../screens/ActivityTable/ActivityTableScreen.jsx';
 import { AddDirectoryScreen } from '../screens/Connections/AddDirectoryScreen.jsx';
 import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen.jsx';
@@ -21,23 +16,21 @@ export const SCREENS = { ...TAB_SCREENS, ...STACK_SCREENS, ...FULL_SCREENS, ...D
 
 export const HOME_ROUTE_NAME = 'Activities';
 
-const listAvailable = links => links.filter(({ routeName }) => routeName in SCREENS);
-
 /** The sidebar's links by group. A link's label is the string `desktop:sections.<routeName>`. */
 export const SIDEBAR_LINKS = {
-  library: listAvailable([
+  library: [
     { routeName: HOME_ROUTE_NAME, icon: 'format-list-bulleted', countedFilter: {} },
     { routeName: 'Analyze', icon: 'chart-box-outline' },
     { routeName: 'Compare', icon: 'compare-horizontal' },
-  ]),
-  pro: listAvailable([
+  ],
+  pro: [
     { routeName: 'Segments', icon: 'flag-checkered' },
-    { routeName: 'Equipment', icon: 'shoe-sneaker', useBadge: useEquipmentBadge },
+    { routeName: 'Equipment', icon: 'shoe-sneaker' },
     { routeName: 'History', icon: 'history' },
     { routeName: 'Performance', icon: 'chart-bell-curve-cumulative' },
-  ]),
-  footer: listAvailable([
+  ],
+  footer: [
     { routeName: 'Connections', icon: 'link-variant' },
     { routeName: 'Settings', icon: 'cog-outline' },
-  ]),
+  ],
 };

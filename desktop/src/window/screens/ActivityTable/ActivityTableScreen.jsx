@@ -1,5 +1,5 @@
 import { HeaderGradient } from '@lapwing/app/src/components/HeaderGradient.jsx';
-import { tableColumnsSlice } from '@lapwing/app/src/data/desktop/tableColumnsSlice.js';
+import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { ListStatus } from '@lapwing/app/src/screens/Activities/ListStatus.jsx';
 import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';
 import { useSelectionActions } from '@lapwing/app/src/screens/Activities/selection/useSelectionActions.jsx';

@@ -2,7 +2,7 @@ import { BottomSheet } from '@lapwing/app/src/components/BottomSheet.jsx';
 import { Chip } from '@lapwing/app/src/components/Chip.jsx';
 import { ListGroup } from '@lapwing/app/src/components/ListRow.jsx';
 import { SwitchRow } from '@lapwing/app/src/components/SwitchRow.jsx';
-import { tableColumnsSlice } from '@lapwing/app/src/data/desktop/tableColumnsSlice.js';
+import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';

@@ -8,7 +8,7 @@ import { formatCounts } from '../Import/importStatuses.js';
 import { formatWorkout } from './formatWorkout.js';
 
 /** Announces new workouts, and an import by date range that ends off screen. */
-export function WorkoutAnnouncer() {
+export function WorkoutWatcher() {
   const { t } = useTranslation('watch');
   const { t: translateImport } = useTranslation('import');
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { showErrorToast, showToast } from '../../components/Toast.jsx';
 import { useServiceEvent, useServices } from '../../data/dependencies.js';
 
 /** Shows each crossed threshold as a toast, on whichever screen is open. */
-export function WearNotices() {
+export function WearWatcher() {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const services = useServices();

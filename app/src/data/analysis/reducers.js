@@ -1,3 +1,0 @@
-import { analysisSlice } from './analysisSlice.js';
-
-export const analysisReducers = { persisted: { analysis: analysisSlice.reducer } };

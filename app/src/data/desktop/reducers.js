@@ -1,3 +1,0 @@
-import { tableColumnsSlice } from './tableColumnsSlice.js';
-
-export const desktopReducers = { persisted: { tableColumns: tableColumnsSlice.reducer } };

@@ -1,3 +1,0 @@
-import { chartChoicesSlice } from './chartChoicesSlice.js';
-
-export const detailReducers = { persisted: { chartChoices: chartChoicesSlice.reducer } };

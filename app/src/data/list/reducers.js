@@ -1,3 +1,0 @@
-import { listViewSlice } from './listView.js';
-
-export const listReducers = { persisted: { listView: listViewSlice.reducer } };

@@ -1,6 +1,0 @@
-import { recordSettingsSlice } from './recordSettingsSlice.js';
-
-export const recordReducers = {
-  persisted: { recordSettings: recordSettingsSlice.reducer },
-  transient: {},
-};

@@ -1,3 +1,0 @@
-import { settingsSlice } from './settingsSlice.js';
-
-export const settingsReducers = { persisted: { settings: settingsSlice.reducer } };

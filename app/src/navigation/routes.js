@@ -1,0 +1,93 @@
+import { ActivitiesScreen } from '../screens/Activities/ActivitiesScreen.jsx';
+import { ActivityDetailScreen } from '../screens/ActivityDetail/ActivityDetailScreen.jsx';
+import { ActivityEditScreen } from '../screens/ActivityEdit/ActivityEditScreen.jsx';
+import { ManualEntryScreen } from '../screens/ActivityEdit/ManualEntryScreen.jsx';
+import { AnalyzeScreen } from '../screens/Analyze/AnalyzeScreen.jsx';
+import { DeleteDataScreen } from '../screens/Backup/DeleteDataScreen.jsx';
+import { ExportDataScreen } from '../screens/Backup/ExportDataScreen.jsx';
+import { RestoreScreen } from '../screens/Backup/RestoreScreen.jsx';
+import { CompareScreen } from '../screens/Compare/CompareScreen.jsx';
+import { EquipmentDetailScreen } from '../screens/Equipment/detail/EquipmentDetailScreen.jsx';
+import { EquipmentScreen } from '../screens/Equipment/EquipmentScreen.jsx';
+import { EquipmentFormScreen } from '../screens/Equipment/forms/EquipmentFormScreen.jsx';
+import { EventScreen } from '../screens/Equipment/forms/EventScreen.jsx';
+import { MoveScreen } from '../screens/Equipment/forms/MoveScreen.jsx';
+import { ReminderScreen } from '../screens/Equipment/forms/ReminderScreen.jsx';
+import { ReplaceScreen } from '../screens/Equipment/forms/ReplaceScreen.jsx';
+import { HealthImportScreen } from '../screens/HealthImport/HealthImportScreen.jsx';
+import { HistoryScreen } from '../screens/History/HistoryScreen.jsx';
+import { ImportScreen } from '../screens/Import/ImportScreen.jsx';
+import { NeedsAttentionScreen } from '../screens/NeedsAttention/NeedsAttentionScreen.jsx';
+import { PerformanceScreen } from '../screens/Performance/PerformanceScreen.jsx';
+import { PaywallScreen } from '../screens/Pro/paywall/PaywallScreen.jsx';
+import { ProHubScreen } from '../screens/Pro/ProHubScreen.jsx';
+import { withProGate } from '../screens/Pro/withProGate.jsx';
+import { RecordingOptionsScreen } from '../screens/Record/options/RecordingOptionsScreen.jsx';
+import { RecordScreen } from '../screens/Record/RecordScreen.jsx';
+import { TrimActivityScreen } from '../screens/Record/report/TrimActivityScreen.jsx';
+import { SensorsScreen } from '../screens/Record/sensors/SensorsScreen.jsx';
+import { NewSegmentScreen } from '../screens/Segments/forms/NewSegmentScreen.jsx';
+import { RenameSegmentScreen } from '../screens/Segments/forms/RenameSegmentScreen.jsx';
+import { SegmentDetailScreen } from '../screens/Segments/SegmentDetailScreen.jsx';
+import { SegmentsScreen } from '../screens/Segments/SegmentsScreen.jsx';
+import { AboutScreen } from '../screens/Settings/AboutScreen.jsx';
+import { AthleteProfileScreen } from '../screens/Settings/AthleteProfileScreen.jsx';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen.jsx';
+import { ZoneEditorScreen } from '../screens/Settings/zones/ZoneEditorScreen.jsx';
+import { ZonesScreen } from '../screens/Settings/zones/ZonesScreen.jsx';
+import { StreetMapsScreen } from '../screens/StreetMaps/StreetMapsScreen.jsx';
+import { PairDesktopScreen } from '../screens/Sync/PairDesktopScreen.jsx';
+import { SyncScreen } from '../screens/Sync/SyncScreen.jsx';
+import { WatchScreen } from '../screens/Watch/WatchScreen.jsx';
+
+/** The first screen of each tab, by tab name. */
+export const TAB_SCREENS = {
+  Activities: ActivitiesScreen,
+  Record: RecordScreen,
+  Analyze: AnalyzeScreen,
+  Pro: withProGate(ProHubScreen, { hasBackButton: false }),
+  Settings: SettingsScreen,
+};
+
+/** Screens that keep the tab bar, by route name. */
+export const STACK_SCREENS = {
+  About: AboutScreen,
+  ActivityDetail: ActivityDetailScreen,
+  Compare: CompareScreen,
+  Equipment: withProGate(EquipmentScreen),
+  EquipmentDetail: withProGate(EquipmentDetailScreen),
+  History: withProGate(HistoryScreen),
+  NeedsAttention: NeedsAttentionScreen,
+  Performance: withProGate(PerformanceScreen),
+  RecordingOptions: RecordingOptionsScreen,
+  SegmentDetail: withProGate(SegmentDetailScreen),
+  Segments: withProGate(SegmentsScreen),
+  Sensors: SensorsScreen,
+  StreetMaps: StreetMapsScreen,
+  Sync: SyncScreen,
+  Zones: ZonesScreen,
+};
+
+/** Screens that cover the tab bar, by route name. */
+export const FULL_SCREENS = {
+  ActivityEdit: ActivityEditScreen,
+  AthleteProfile: AthleteProfileScreen,
+  DeleteData: DeleteDataScreen,
+  EquipmentEvent: EventScreen,
+  EquipmentForm: EquipmentFormScreen,
+  EquipmentMove: MoveScreen,
+  EquipmentReminder: ReminderScreen,
+  EquipmentReplace: ReplaceScreen,
+  ExportData: ExportDataScreen,
+  HealthImport: HealthImportScreen,
+  Import: ImportScreen,
+  ManualEntry: ManualEntryScreen,
+  NewSegment: NewSegmentScreen,
+  PairDesktop: PairDesktopScreen,
+  Paywall: PaywallScreen,
+  RenameSegment: RenameSegmentScreen,
+  Restore: RestoreScreen,
+  TrimActivity: TrimActivityScreen,
+  Watch: WatchScreen,
+  ZoneEditor: ZoneEditorScreen,
+};
