@@ -11,6 +11,17 @@ const AUTO_PAUSE_DELAY_S = 3;
 
 const getUnitDistanceM = unitSystem => unitSystem && getUnit('distance', unitSystem).toStored(1);
 
+// A literal gives every fix one shape, which keeps the filter's property reads fast.
+const toFilterInput = ({ lat, lon, accuracyM, altitudeM, altitudeAccuracyM, speedMps }, t) => ({
+  t,
+  lat,
+  lon,
+  accuracyM,
+  altitudeM,
+  altitudeAccuracyM,
+  speedMps,
+});
+
 function addAverageSpeed(totals) {
   const movingTimeS = Math.round(totals.movingTimeS);
   return { ...totals, avgSpeedMps: movingTimeS > 0 ? totals.distanceM / movingTimeS : null };
@@ -41,11 +52,11 @@ export function createRecording(startEntry) {
   // The stretch since Start or Resume: `{startS, lastFixTimeS, lastMovingTimeS, lastPoint}`.
   let segment = { startS: 0 };
 
-  const getMark = timeS => ({
-    ...track.getTotals(),
-    t: stopwatch.getEndS(timeS),
-    durationS: stopwatch.getDurationS(timeS),
-  });
+  const getMark = timeS =>
+    Object.assign(track.getTotals(), {
+      t: stopwatch.getEndS(timeS),
+      durationS: stopwatch.getDurationS(timeS),
+    });
 
   // A pause begins when the stop is detected, so the timer never runs backwards. It ends where the
   // movement began, so no distance is lost.
@@ -81,7 +92,7 @@ export function createRecording(startEntry) {
 
   function addFix(entry) {
     const { t, rejection } = resolveFixTime(entry, segment.startS);
-    const reason = rejection ?? gpsFilter.addFix({ ...entry.fix, t });
+    const reason = rejection ?? gpsFilter.addFix(toFilterInput(entry.fix, t));
     if (reason) return report.addRejectedFix(reason);
     report.addUsedFix(entry.fix);
     report.addFixInterval(t - (segment.lastFixTimeS ?? segment.startS));

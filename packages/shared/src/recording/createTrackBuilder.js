@@ -34,7 +34,7 @@ export function createTrackBuilder(sport) {
   let distanceM = 0;
 
   function appendPoint(values) {
-    const point = { ...createEmptyPoint(), ...sensorBuffer.takeValues(values.t), ...values };
+    const point = Object.assign(createEmptyPoint(), sensorBuffer.takeValues(values.t), values);
     point.t = lastTimeS = roundTimeS(Math.max(values.t, lastTimeS + TIME_RESOLUTION_S));
     accumulator.addPoint(point);
     for (const name in series) series[name].push(point[name]);
@@ -96,7 +96,7 @@ export function createTrackBuilder(sport) {
       isSegmentStart = true;
     },
 
-    getTotals: () => ({ ...accumulator.getTotals(), distanceM }),
+    getTotals: () => Object.assign(accumulator.getTotals(), { distanceM }),
     getRoutePointCount: () => routePoints.length,
     getRoutePoints: startIndex => routePoints.slice(startIndex),
 

@@ -75,7 +75,7 @@ export function createGpsFilter(sport, onPoint) {
       const fixClass = jumpDetector.classifyFix(fix);
       if (fixClass === 'jump') return 'impossible';
       const step = measureByClass[fixClass](fix);
-      motionDetector.addSample({ ...step, t: fix.t, fix, fixClass }, step.evidence);
+      motionDetector.addSample({ t: fix.t, fix, fixClass, ...step }, step.evidence);
       return null;
     },
 
