@@ -47,7 +47,8 @@ function createActivityFileAdder(zipWriter) {
 export async function writeBackup(context, { request, task }, writeBytes) {
   const { clock, entitlementStore, recordExchange, services } = context;
   const { deviceSettings, hasActivityFiles, unitSystem } = request;
-  const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
+  const date = new Date(clock.getTimeMs());
+  const zipWriter = createZipWriter(writeBytes, { date, yieldIfDue: task.yieldIfDue });
   const addTextEntry = (name, text) => zipWriter.addEntry(name, writeText => writeText(text));
   const addActivityFile = createActivityFileAdder(zipWriter);
   const tally = createRecordTally();
@@ -69,7 +70,7 @@ export async function writeBackup(context, { request, task }, writeBytes) {
     writeActivityCsv(context, { unitSystem }, writeText),
   );
   const manifest = buildManifest({
-    createdAt: new Date(clock.getTimeMs()).toISOString(),
+    createdAt: date.toISOString(),
     partCount,
     recordCounts: tally.getCounts(),
     proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
