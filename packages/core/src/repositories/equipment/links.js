@@ -10,6 +10,14 @@ export function readLinks(database, activityIds) {
   return queryRowsForIds(database, activityIds, buildSql);
 }
 
+/** Those of `equipmentIds` that a live activity is linked to. */
+export async function readLinkedEquipmentIds(database, equipmentIds) {
+  const buildSql = placeholders => `SELECT DISTINCT equipmentId
+    FROM activity_equipment JOIN activities ON id = activityId
+    WHERE +deleted = 0 AND equipmentId IN (${placeholders})`;
+  return (await queryRowsForIds(database, equipmentIds, buildSql)).map(row => row.equipmentId);
+}
+
 const buildLinkSql =
   placeholders => `INSERT OR IGNORE INTO activity_equipment (activityId, equipmentId)
   SELECT activities.id, equipment.id FROM equipment CROSS JOIN activities

@@ -7,10 +7,21 @@ import {
 } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { hasSameIdentity } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { v4 as createUuid } from 'uuid';
+import {
+  createAutomaticDeletionVersion,
+  createAutomaticVersion,
+} from '@lapwing/shared/sync/versions.js';
+import { v5 as createNameUuid } from 'uuid';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
+import { readLinkedEquipmentIds } from '../../repositories/equipment/links.js';
 import { EQUIPMENT_TABLES } from '../../repositories/equipment/tables.js';
 import { planDeletion } from './planDeletion.js';
+
+const IMPORTED_ITEM_NAMESPACE = '3f0c9a52-6b1e-4d7a-9c84-5e2b7d10a6f3';
+
+// Devices that import the same item give it the same id, so that sync makes one record of them.
+const getImportedItemId = ({ type, name }) =>
+  createNameUuid(JSON.stringify([type, name.toLowerCase()]), IMPORTED_ITEM_NAMESPACE);
 
 function parseImportedItem({ name, type, sport, startDate, limitKm }) {
   return parseInput(itemFieldsSchema, {
@@ -27,10 +38,16 @@ function parseImportedItem({ name, type, sport, startDate, limitKm }) {
  * key of EQUIPMENT_TABLES; a patch is `{id, ...fields}`, with every field if the record is new.
  */
 export function createEquipmentStore(runtime) {
-  const { database, undoRegistry, createVersion, runExclusive, commit } = runtime;
+  const { database, deviceId, undoRegistry, createVersion, runExclusive, commit } = runtime;
   runtime.recordTables.push(...Object.values(EQUIPMENT_TABLES));
 
-  async function planTableWrite([tableKey, patches]) {
+  // An import must not overwrite what the user has done to the item on another device.
+  const createImportVersion = previous =>
+    previous ? createAutomaticVersion(previous) : { updatedAtMs: 0, updatedBy: deviceId };
+  const createImportUndoVersion = (previous, patch) =>
+    patch.deleted ? createAutomaticDeletionVersion(previous) : createVersion(previous);
+
+  async function planTableWrite([tableKey, patches], createPatchVersion) {
     const table = EQUIPMENT_TABLES[tableKey];
     const storedRecords = await table.readByIds(
       database,
@@ -44,7 +61,7 @@ export function createEquipmentStore(runtime) {
         deleted: false,
         ...previous,
         ...patch,
-        ...createVersion(previous),
+        ...createPatchVersion(previous, patch),
       });
       inversePatches.unshift(
         previous
@@ -60,10 +77,12 @@ export function createEquipmentStore(runtime) {
   }
 
   /** Writes the change that `planChange(catalog)` returns, and resolves its inverse. */
-  const applyChange = planChange =>
+  const applyChange = (planChange, createPatchVersion = createVersion) =>
     runExclusive(async () => {
       const change = await planChange(await readCatalog(database));
-      const writes = await Promise.all(Object.entries(change).map(planTableWrite));
+      const writes = await Promise.all(
+        Object.entries(change).map(entry => planTableWrite(entry, createPatchVersion)),
+      );
       const removesLinks = change.items?.some(patch => patch.deleted);
       await commit(
         writes.flatMap(write => write.statements),
@@ -84,8 +103,9 @@ export function createEquipmentStore(runtime) {
     },
 
     /**
-     * Resolves `{id, isNew}` for each `{name, type, sport, startDate, limitKm, retiredAtMs}`. An
-     * item with the same type and name, in any letter case, is reused unchanged.
+     * Resolves `{id, isNew}` for each `{name, type, sport, startDate, limitKm, retiredAtMs}`. An item
+     * with the same type and name, in any letter case, is reused unchanged, as is one that was
+     * imported under that name and renamed.
      */
     async importItems(importedItems) {
       const results = [];
@@ -93,29 +113,39 @@ export function createEquipmentStore(runtime) {
         const newItems = [];
         for (const importedItem of importedItems) {
           const fields = parseImportedItem(importedItem);
-          const match = [...items, ...newItems].find(item => hasSameIdentity(item, fields));
-          const id = match?.id ?? createUuid();
+          const importedId = getImportedItemId(fields);
+          const match =
+            [...items, ...newItems].find(item => hasSameIdentity(item, fields)) ??
+            items.find(item => item.id === importedId);
+          const id = match?.id ?? importedId;
           const { retiredAtMs } = importedItem;
-          if (!match) newItems.push({ ...fields, id, retiredAtMs });
+          if (!match) newItems.push({ ...fields, id, retiredAtMs, deleted: false });
           results.push({ id, isNew: !match });
         }
         return { items: newItems };
-      });
+      }, createImportVersion);
       return results;
     },
 
     /** Gives each `{id, type, defaultFor}` those of its defaults that no alternative in use holds. */
     async importDefaults(importedItems) {
       for (const { id, type, defaultFor } of importedItems) {
-        await applyChange(({ items }) => ({
-          items: [{ id, defaultFor: listVacantKinds(items, { id, type }, defaultFor) }],
-        }));
+        await applyChange(
+          ({ items }) => ({
+            items: [{ id, defaultFor: listVacantKinds(items, { id, type }, defaultFor) }],
+          }),
+          createImportVersion,
+        );
       }
     },
 
-    /** Their activities stay. */
-    async deleteItems(equipmentIds) {
-      await applyChange(catalog => planDeletion(database, catalog, equipmentIds));
+    /** Takes back importItems, except for the items that a remaining activity uses. */
+    async deleteImportedItems(equipmentIds) {
+      await applyChange(async catalog => {
+        const linkedIds = await readLinkedEquipmentIds(database, equipmentIds);
+        const unusedIds = equipmentIds.filter(id => !linkedIds.includes(id));
+        return planDeletion(database, catalog, unusedIds);
+      }, createImportUndoVersion);
     },
   };
 }

@@ -49,7 +49,7 @@ export async function saveEquipment({ equipmentStore, clock }, run, { equipment,
 
   const newIds = [...new Set(storedItems.filter(({ isNew }) => isNew).map(({ id }) => id))];
   run.counts.equipmentCount += newIds.length;
-  if (newIds.length > 0) run.addUndoStep(() => equipmentStore.deleteItems(newIds));
+  if (newIds.length > 0) run.addUndoStep(() => equipmentStore.deleteImportedItems(newIds));
 }
 
 export async function saveDefaults({ equipmentStore }, run, equipment) {

@@ -1,4 +1,12 @@
-import { selectLatest } from '@lapwing/shared/sync/versions.js';
+import {
+  createAutomaticVersion,
+  isAutomaticDeletion,
+  selectLatest,
+} from '@lapwing/shared/sync/versions.js';
+
+// Undoing an import takes back that device's own version, not one that another device made.
+const isUndoOfOtherCopy = (record, other) =>
+  isAutomaticDeletion(record) && !other.deleted && !record.updatedBy.startsWith(other.updatedBy);
 
 async function planTableMerge({ database, createVersion }, table, incomingRecords, { isRestore }) {
   const storedRecords = await table.readByIds(
@@ -8,11 +16,14 @@ async function planTableMerge({ database, createVersion }, table, incomingRecord
   const storedById = new Map(storedRecords.map(record => [record.id, record]));
   return incomingRecords.flatMap(incoming => {
     const stored = storedById.get(incoming.id);
-    if (isRestore && stored?.deleted && !incoming.deleted) {
+    if (!stored) return incoming;
+    if (isRestore && stored.deleted && !incoming.deleted) {
       return { ...incoming, ...createVersion(selectLatest(stored, incoming)) };
     }
-    const record = stored ? selectLatest(stored, incoming, Object.keys(stored)) : incoming;
-    return record === stored ? [] : record;
+    const latest = selectLatest(stored, incoming, Object.keys(stored));
+    const other = latest === stored ? incoming : stored;
+    if (isUndoOfOtherCopy(latest, other)) return { ...other, ...createAutomaticVersion(latest) };
+    return latest === stored ? [] : latest;
   });
 }
 
