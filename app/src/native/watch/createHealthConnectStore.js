@@ -1,4 +1,4 @@
-import { selectDensestSource } from '@lapwing/shared/health/workoutSamples.js';
+import { selectLargestGroup } from '@lapwing/shared/collections.js';
 import {
   DAILY_TYPES,
   HEART_RATE_TYPE,
@@ -115,10 +115,11 @@ export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor
     return getAccess();
   }
 
+  // Only the source with the most samples counts, since two sensors must not alternate.
   async function readHeartRate(range) {
     const [type] = await selectGranted([HEART_RATE_TYPE]);
     return type
-      ? selectDensestSource(await readSamples(type, range), sample => sample.dataOrigin)
+      ? selectLargestGroup(await readSamples(type, range), sample => sample.dataOrigin)
       : [];
   }
 

@@ -1,4 +1,4 @@
-import { selectDensestSource } from '@lapwing/shared/health/workoutSamples.js';
+import { selectLargestGroup } from '@lapwing/shared/collections.js';
 import { createHealthKitFeed, takeWorkoutHeaders } from './createHealthKitFeed.js';
 import {
   DAILY_TYPES,
@@ -72,9 +72,10 @@ export function createHealthKitStore(HealthKit, Linking) {
     );
   }
 
+  // Only the source with the most samples counts, since two sensors must not alternate.
   async function readHeartRate(range) {
     const samples = await queryQuantity(HEART_RATE_TYPE, toDateFilter(range));
-    return selectDensestSource(samples, getSourceName).map(toSample);
+    return selectLargestGroup(samples, getSourceName).map(toSample);
   }
 
   // Many apps save samples without linking them to their workout.

@@ -1,4 +1,3 @@
-import { splitIntoBatches } from '@lapwing/core/db/statements.js';
 import {
   buildFileDeleteStatements,
   buildFileWriteStatements,
@@ -7,6 +6,7 @@ import {
 } from '@lapwing/core/repositories/connections/sourceFiles.js';
 import { isCancellation } from '@lapwing/core/services/import/createImportRun.js';
 import { NO_ACTIVITY_CODES } from '@lapwing/shared/formats/activityFileReader.js';
+import { chunk } from 'es-toolkit/array';
 import { describeError } from '../../host/api/describeError.js';
 import { importSourceFiles } from './importSourceFiles.js';
 import { listActivityFiles } from './listActivityFiles.js';
@@ -88,7 +88,7 @@ export function createSourceScanner(context, source, { onChange, onImport }) {
   async function importFiles(files, runnerTask) {
     const task = { ...runnerTask, isCancelled: () => isStopped || runnerTask.isCancelled() };
     let importedCount = 0;
-    for (const batch of splitIntoBatches(files, BATCH_SIZE)) {
+    for (const batch of chunk(files, BATCH_SIZE)) {
       importedCount += await importBatch(batch, task);
       if (importedCount > 0) await onImport(importedCount);
       updateStatus();

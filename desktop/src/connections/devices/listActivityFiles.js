@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
-import { splitIntoBatches } from '@lapwing/core/db/statements.js';
 import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { assertCount } from '@lapwing/shared/formats/fileLimits.js';
+import { chunk } from 'es-toolkit/array';
 
 const MAX_ENTRY_COUNT = 50_000;
 // Leaves Node's file system threads to other work in between.
@@ -49,7 +49,7 @@ export async function listActivityFiles(rootDirectory) {
     path,
     signature: await readSignature(join(rootDirectory, path)),
   });
-  for (const paths of splitIntoBatches(await listRelativePaths(rootDirectory), STAT_BATCH_SIZE)) {
+  for (const paths of chunk(await listRelativePaths(rootDirectory), STAT_BATCH_SIZE)) {
     files.push(...(await Promise.all(paths.map(describeFile))));
   }
   return files.filter(({ signature }) => signature);

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit/array';
+
 // SQLite 3.18, the oldest version on a supported phone, binds at most 999 variables a statement.
 const MAX_VARIABLE_COUNT = 999;
 const MAX_ID_COUNT = 900;
@@ -30,7 +32,7 @@ export function buildPlaceholders(values) {
 
 /** As few statements as cover `ids`. `buildSql(placeholders)` binds `leadingParams`, then the ids. */
 export function buildStatementsForIds(ids, buildSql, leadingParams = []) {
-  return splitIntoBatches(ids, MAX_ID_COUNT).map(batch => ({
+  return chunk(ids, MAX_ID_COUNT).map(batch => ({
     sql: buildSql(buildPlaceholders(batch)),
     params: [...leadingParams, ...batch],
   }));
@@ -63,7 +65,7 @@ export function buildInsertStatements(
   const columnList = [...columnNames, ...Object.keys(expressions)].join(',');
   const tuple = `(${[buildPlaceholders(columnNames), ...Object.values(expressions)].join(',')})`;
   const prefix = `INSERT OR ${onConflict} INTO ${tableName} (${columnList}) VALUES `;
-  return splitIntoBatches(rows, Math.floor(MAX_VARIABLE_COUNT / columnNames.length)).map(batch => {
+  return chunk(rows, Math.floor(MAX_VARIABLE_COUNT / columnNames.length)).map(batch => {
     const params = [];
     for (const row of batch) for (const name of columnNames) params.push(row[name] ?? null);
     return { sql: prefix + batch.map(() => tuple).join(','), params };
@@ -77,7 +79,7 @@ export function buildUpdateStatements(tableName, rows) {
   if (valueNames.length === 0) return [];
   const tuple = `(${buildPlaceholders(columnNames)})`;
   const batchSize = Math.floor(MAX_VARIABLE_COUNT / (columnNames.length + 1));
-  return splitIntoBatches(rows, batchSize).map(batch => ({
+  return chunk(rows, batchSize).map(batch => ({
     // Android binds numbers and nulls with their types only if a statement starts with UPDATE.
     sql: `UPDATE ${tableName} SET (${valueNames}) = (
         WITH patch (${columnNames}) AS (VALUES ${batch.map(() => tuple)})

@@ -3,7 +3,9 @@ import {
   getFixTimeMs,
   START_TOLERANCE_MS,
 } from '@lapwing/shared/activity/duplicates.js';
+import { listIds } from '@lapwing/shared/collections.js';
 import { AUTOMATIC_CHANGE_SUFFIX } from '@lapwing/shared/sync/versions.js';
+import isEqual from 'fast-deep-equal';
 import {
   buildDeleteStatements,
   buildInsertStatements,
@@ -65,12 +67,12 @@ export async function readDuplicateCandidates(database, records) {
 export async function readLiveActivityIds(database, activityIds) {
   const buildSql = placeholders =>
     `SELECT id FROM activities WHERE +deleted = 0 AND id IN (${placeholders})`;
-  return (await queryRowsForIds(database, activityIds, buildSql)).map(row => row.id);
+  return listIds(await queryRowsForIds(database, activityIds, buildSql));
 }
 
 export async function readUnpurgedDeletedIds(database) {
   const sql = 'SELECT id FROM activities WHERE deleted = 1 AND isPurged = 0';
-  return (await database.queryRows(sql, [])).map(row => row.id);
+  return listIds(await database.queryRows(sql, []));
 }
 
 function buildLinkInsertStatements({ tableName, columnName, field }, records) {
@@ -106,6 +108,17 @@ function buildColumnUpdateStatements(tableName, keyName, toRow, entries) {
   return buildUpdateStatements(tableName, rows.map(pickChanges));
 }
 
+function buildLinkUpdateStatements(linkTable, entries) {
+  const { tableName, field } = linkTable;
+  const records = entries
+    .filter(({ record, previousRecord }) => !isEqual(record[field], previousRecord[field]))
+    .map(({ record }) => record);
+  return [
+    ...buildDeleteStatements(tableName, 'activityId', listIds(records)),
+    ...buildLinkInsertStatements(linkTable, records),
+  ];
+}
+
 /**
  * Has the effect of buildRecordWriteStatements for `entries`, `[{record, previousRecord}]`, but leaves
  * unchanged columns, links and indexes alone. Each `previousRecord` must be exactly what is stored.
@@ -119,22 +132,7 @@ export function buildRecordUpdateStatements(entries) {
       placeholders =>
         `UPDATE activities SET changeSeq = ${CHANGE_SEQ_SQL} WHERE id IN (${placeholders})`,
     ),
-    ...LINK_TABLES.flatMap(linkTable => {
-      const serializeLinks = record => JSON.stringify(record[linkTable.field]);
-      const records = entries
-        .filter(
-          ({ record, previousRecord }) => serializeLinks(record) !== serializeLinks(previousRecord),
-        )
-        .map(({ record }) => record);
-      return [
-        ...buildDeleteStatements(
-          linkTable.tableName,
-          'activityId',
-          records.map(({ id }) => id),
-        ),
-        ...buildLinkInsertStatements(linkTable, records),
-      ];
-    }),
+    ...LINK_TABLES.flatMap(linkTable => buildLinkUpdateStatements(linkTable, entries)),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { indexById } from '@lapwing/shared/collections.js';
 import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
 export const CLEAR_RESULTS_STATEMENT = { sql: 'DELETE FROM health_import_results', params: [] };
@@ -29,7 +30,7 @@ export async function readResults(database) {
     placeholders => `SELECT id, sport, title, localDate, distanceM, durationS FROM activities
       WHERE id IN (${placeholders})`,
   );
-  const activitiesById = new Map(activities.map(activity => [activity.id, activity]));
+  const activitiesById = indexById(activities);
   return results.map(({ activityIds, ...result }) => ({
     ...result,
     activities: activityIds.map(activityId => activitiesById.get(activityId)),

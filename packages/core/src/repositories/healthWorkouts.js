@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { buildDeleteStatements, buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
 const toLogEntry = row => ({
@@ -72,5 +73,5 @@ export function deleteAnnouncements(database, activityIds) {
 export async function readRecordingIdsSince(database, startTimeMs) {
   const sql = `SELECT id FROM activities INDEXED BY activities_start
     WHERE startTimeMs >= ? AND source = 'recorded' AND deleted = 0`;
-  return (await database.queryRows(sql, [startTimeMs])).map(row => row.id);
+  return listIds(await database.queryRows(sql, [startTimeMs]));
 }

@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
 
 export const RECALCULATION_JOB = 'recalculation';
@@ -28,6 +29,6 @@ export function readNextJobs(database, type, limit) {
 }
 
 export function deleteJobs(database, jobs) {
-  const jobIds = jobs.map(job => job.id);
+  const jobIds = listIds(jobs);
   return database.executeBatch(buildDeleteStatements('jobs', 'id', jobIds));
 }

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { roundOrNull } from '../calc/rounding.js';
 import { accumulateSeries } from '../track/accumulateSeries.js';
 import { mapSeries } from '../track/mapSeries.js';
@@ -34,8 +35,8 @@ export function summarizeLaps(draftLaps, activity) {
       ? activity.computed
       : accumulateRange(activity, advanceTo(startS), advanceTo(endS));
   return laps.map((lap, index) => {
-    const startS = Math.min(Math.max(0, lap.startS), activity.elapsedS);
-    const endS = Math.max(startS, Math.min(laps[index + 1]?.startS ?? Infinity, activity.elapsedS));
+    const startS = clamp(lap.startS, 0, activity.elapsedS);
+    const endS = clamp(laps[index + 1]?.startS ?? Infinity, startS, activity.elapsedS);
     const computed = isMissingTotals(lap, series)
       ? computeTotals(startS, laps[index + 1] ? endS : Infinity)
       : {};

@@ -7,6 +7,7 @@
 //   buildDrafts    gives the drafts when no file matches; receives the Map of matched listings
 //                  to the distances of their activities
 import { START_TOLERANCE_MS } from '../activity/duplicates.js';
+import { groupBy } from '../collections.js';
 import { appendWithinLimit } from '../formats/fileLimits.js';
 
 const MAX_LISTING_COUNT = 100_000;
@@ -21,14 +22,9 @@ const getTimeBucket = timeMs => Math.floor(timeMs / START_TOLERANCE_MS);
 
 /** Returns `findListing(entryName, drafts, draft)`, which gives each listing at most once. */
 export function createListingMatcher(listings) {
-  const listingsByKey = new Map();
-  for (const listing of listings) {
-    const key = listing.fileName
-      ? getFileKey(listing.fileName)
-      : getTimeBucket(listing.startTimeMs);
-    if (!listingsByKey.has(key)) listingsByKey.set(key, []);
-    listingsByKey.get(key).push(listing);
-  }
+  const listingsByKey = groupBy(listings, ({ fileName, startTimeMs }) =>
+    fileName ? getFileKey(fileName) : getTimeBucket(startTimeMs),
+  );
   const takenListings = new Set();
   const listCandidates = (...keys) =>
     keys

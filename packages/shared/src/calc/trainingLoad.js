@@ -1,9 +1,10 @@
+import { clamp } from 'es-toolkit/math';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../constants/time.js';
 
 const MIN_HR_COVERAGE = 0.5;
 
 function computeTrimp(durationS, avgHr, { restHr, maxHr }) {
-  const reserveFraction = Math.min(1, Math.max(0, (avgHr - restHr) / (maxHr - restHr)));
+  const reserveFraction = clamp((avgHr - restHr) / (maxHr - restHr), 0, 1);
   const minutes = durationS / SECONDS_PER_MINUTE;
   return minutes * reserveFraction * 0.64 * Math.exp(1.92 * reserveFraction);
 }

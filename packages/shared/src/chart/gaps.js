@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
 
 // Sensors report at their own rates, so most series lack a value at some points.
@@ -23,7 +24,7 @@ function computeHoldDurationS(times, column) {
   let valueCount = column.length;
   forEachDropout(column, (startIndex, endIndex) => (valueCount -= endIndex - startIndex));
   const durationS = (HOLD_INTERVAL_COUNT * (times[times.length - 1] - times[0])) / valueCount;
-  return Math.max(MIN_HOLD_DURATION_S, Math.min(MAX_HOLD_DURATION_S, durationS));
+  return clamp(durationS, MIN_HOLD_DURATION_S, MAX_HOLD_DURATION_S);
 }
 
 /** Holds each value until the next one, unless the sensor was silent for unusually long. */

@@ -1,4 +1,5 @@
 // Everything here takes the results of summarizeItem.
+import { mean } from 'es-toolkit/math';
 import { compareUrgency } from './wear.js';
 
 export const listParts = (items, bike) => items.filter(item => item.bikeId === bike.id);
@@ -11,9 +12,7 @@ export const listActiveBikes = items =>
 /** The mean fraction of the limit over the `parts` that have one, or null if none has. */
 export function computeMeanWear(parts) {
   const fractions = parts.flatMap(({ wear }) => (wear ? Math.min(wear.fraction, 1) : []));
-  return fractions.length > 0
-    ? fractions.reduce((sum, value) => sum + value) / fractions.length
-    : null;
+  return fractions.length > 0 ? mean(fractions) : null;
 }
 
 /**

@@ -1,5 +1,7 @@
+import { sumBy } from 'es-toolkit/math';
+
 export function joinBytes(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, chunk => chunk.length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

@@ -1,7 +1,9 @@
 // A reading is `{type, startMs, endMs, value, utcOffsetS?}`. One of type sleepH is an interval of
 // sleep and needs no value. A sample is `{date, type, value}`, one for each local date and type.
+import { mean, sum } from 'es-toolkit/math';
 import { toLocalDate } from '../calc/localTime.js';
 import { roundOrNull } from '../calc/rounding.js';
+import { groupBy } from '../collections.js';
 import { SECONDS_PER_HOUR } from '../constants/time.js';
 import { HEALTH_SAMPLE_RANGES } from '../schemas/healthSample.js';
 import { normalizePauses as mergeIntervals } from '../track/pauses.js';
@@ -9,12 +11,10 @@ import { normalizePauses as mergeIntervals } from '../track/pauses.js';
 // Sleep that ends after 18:00 belongs to the night that ends on the next date.
 const SLEEP_DATE_SHIFT_S = 6 * SECONDS_PER_HOUR;
 
-const computeSum = values => values.reduce((sum, value) => sum + value, 0);
-const computeMean = values => computeSum(values) / values.length;
 const getLast = values => values[values.length - 1];
 
 // A watch revises the resting heart rate during the day, so the last value is the best.
-const DAILY_REDUCERS = { restHr: getLast, weight: getLast, hrv: computeMean, sleepH: computeSum };
+const DAILY_REDUCERS = { restHr: getLast, weight: getLast, hrv: mean, sleepH: sum };
 
 export function hasPlausibleValue({ type, value }) {
   const { min, max } = HEALTH_SAMPLE_RANGES[type];
@@ -54,17 +54,11 @@ export function aggregateDailySamples(readings, getUtcOffsetS) {
       .sort((a, b) => a.endMs - b.endMs),
     ...mergeSleepReadings(readings.filter(isSleep)),
   ];
-  const groups = new Map();
-  for (const reading of orderedReadings) {
-    const { type } = reading;
-    const date = getReadingDate(reading, getUtcOffsetS);
-    const key = type + date;
-    if (!groups.has(key)) groups.set(key, { date, type, values: [] });
-    groups.get(key).values.push(reading.value);
-  }
-  return [...groups.values()].map(({ date, type, values }) => ({
-    date,
-    type,
-    value: roundOrNull(DAILY_REDUCERS[type](values), 2),
-  }));
+  const getDate = reading => getReadingDate(reading, getUtcOffsetS);
+  const groups = groupBy(orderedReadings, reading => reading.type + getDate(reading));
+  return [...groups.values()].map(group => {
+    const [{ type }] = group;
+    const dailyValue = DAILY_REDUCERS[type](group.map(({ value }) => value));
+    return { date: getDate(group[0]), type, value: roundOrNull(dailyValue, 2) };
+  });
 }

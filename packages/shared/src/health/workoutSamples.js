@@ -1,5 +1,6 @@
 // A workout sample is `{startMs, endMs, value}`. A rate (heart rate, power, cadence) holds for its
 // whole interval; an amount (distance, steps, ascent, calories) accrues over it.
+import { sumBy } from 'es-toolkit/math';
 import { SECONDS_PER_MINUTE } from '../constants/time.js';
 
 const BOUNDARY_TOLERANCE_MS = 60_000;
@@ -10,17 +11,6 @@ export const STEPS_PER_STRIDE = 2;
 
 export const sortSamples = samples =>
   [...samples].sort((a, b) => a.startMs - b.startMs || b.endMs - a.endMs);
-
-/** The samples of the one source that has the most, since two sensors must not alternate. */
-export function selectDensestSource(samples, getSourceName) {
-  const samplesBySource = new Map();
-  for (const sample of samples) {
-    const sourceName = getSourceName(sample);
-    if (!samplesBySource.has(sourceName)) samplesBySource.set(sourceName, []);
-    samplesBySource.get(sourceName).push(sample);
-  }
-  return [...samplesBySource.values()].reduce((a, b) => (b.length > a.length ? b : a), []);
-}
 
 /** The amounts that belong to `period`, in order, without those that repeat another's interval. */
 export function selectAmounts(samples, period) {
@@ -37,7 +27,7 @@ export function selectAmounts(samples, period) {
 
 /** Null without samples. */
 export function sumAmounts(samples) {
-  return samples.length > 0 ? samples.reduce((sum, { value }) => sum + value, 0) : null;
+  return samples.length > 0 ? sumBy(samples, ({ value }) => value) : null;
 }
 
 /** Converts ordered step counts to strides a minute. */

@@ -1,5 +1,6 @@
 // A health store keeps the route and each quantity on its own clock. A track has one time column,
 // so each quantity becomes a curve, `{times, values}`, that is resampled at the track's times.
+import { clamp } from 'es-toolkit/math';
 import { getCoveredTimeS } from '../track/averageColumn.js';
 import { resampleColumn } from '../track/resampleColumn.js';
 import { convertStepsToCadence, selectAmounts, sortSamples } from './workoutSamples.js';
@@ -55,7 +56,7 @@ function buildDistanceCurve(samples, period) {
   if (amounts.length < MIN_DISTANCE_SAMPLE_COUNT) return toCurve(times, values);
   let distanceM = 0;
   const addPoint = timeMs => {
-    const timeS = Math.max(0, Math.min(timeMs, period.endMs) - period.startMs) / 1000;
+    const timeS = (clamp(timeMs, period.startMs, period.endMs) - period.startMs) / 1000;
     if (timeS <= times[times.length - 1]) return;
     times.push(timeS);
     values.push(distanceM);

@@ -1,4 +1,5 @@
 // Which activities and health samples came from a service's API.
+import { listIds } from '@lapwing/shared/collections.js';
 import { buildInsertStatements, buildStatementsForIds } from '../../db/statements.js';
 
 export const buildApiSourceId = (serviceId, ...parts) => ['api', serviceId, ...parts].join(':');
@@ -10,7 +11,7 @@ export async function readServiceActivityIds(database, serviceId) {
     WHERE id IN (SELECT activityId FROM activity_sources WHERE sourceId GLOB ?)
       AND deleted = 0 AND source = 'file' AND NOT EXISTS (
         SELECT 1 FROM activity_sources WHERE activityId = id AND sourceId NOT GLOB ?)`;
-  return (await database.queryRows(sql, [pattern, pattern])).map(({ id }) => id);
+  return listIds(await database.queryRows(sql, [pattern, pattern]));
 }
 
 /** The live samples, as `{id, date, type}`, that still hold the value that the service wrote. */

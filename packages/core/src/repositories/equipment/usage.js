@@ -1,5 +1,6 @@
 import { sliceUsageRanges } from '@lapwing/shared/equipment/usageRanges.js';
-import { splitIntoBatches } from '../../db/statements.js';
+import { chunk } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 // Each slice binds four of SQLite's 999 variables.
 const SLICE_BATCH_SIZE = 240;
@@ -37,7 +38,7 @@ function querySliceTotals(database, slices, firstIndex) {
 export async function readUsageTotals(database, rangeLists) {
   const { slices, getSliceSpan } = sliceUsageRanges(rangeLists.flat());
   const rowBatches = await Promise.all(
-    splitIntoBatches(slices, SLICE_BATCH_SIZE).map((batch, batchIndex) =>
+    chunk(slices, SLICE_BATCH_SIZE).map((batch, batchIndex) =>
       querySliceTotals(database, batch, batchIndex * SLICE_BATCH_SIZE),
     ),
   );
@@ -48,7 +49,7 @@ export async function readUsageTotals(database, rangeLists) {
 
   return function getTotals(ranges) {
     const covered = ranges.flatMap(range => sliceTotals.slice(...getSliceSpan(range)));
-    const sumColumn = index => covered.reduce((sum, totals) => sum + totals[index], 0);
+    const sumColumn = index => sumBy(covered, totals => totals[index]);
     return { activityCount: sumColumn(0), distanceM: sumColumn(1), movingTimeS: sumColumn(2) };
   };
 }

@@ -1,5 +1,5 @@
 import { toTombstone } from '@lapwing/shared/activity/activityRecord.js';
-import { splitIntoBatches } from '../../db/statements.js';
+import { chunk } from 'es-toolkit/array';
 import {
   buildSetDeletedStatements,
   buildSourceIdDeleteStatements,
@@ -37,7 +37,7 @@ export function createActivityDeleter(context, { reader, writer }) {
   /** Purges those of `activityIds` that are still deleted. */
   async function purgeActivities(activityIds) {
     const yieldIfDue = createTimeSlicer();
-    for (const batch of splitIntoBatches(activityIds, RECORD_BATCH_SIZE)) {
+    for (const batch of chunk(activityIds, RECORD_BATCH_SIZE)) {
       if (lifecycle.isStopped()) return;
       await runExclusive(() => purgeBatch(batch));
       await yieldIfDue();
@@ -74,7 +74,7 @@ export function createActivityDeleter(context, { reader, writer }) {
    */
   async function deleteImportedActivities(importedIds, isImportedSource) {
     const activityIds = [];
-    for (const batch of splitIntoBatches(importedIds, RECORD_BATCH_SIZE)) {
+    for (const batch of chunk(importedIds, RECORD_BATCH_SIZE)) {
       for (const { id, sourceIds } of await reader.readRecords(batch)) {
         if (sourceIds.every(isImportedSource)) activityIds.push(id);
       }

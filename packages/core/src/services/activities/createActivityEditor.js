@@ -1,9 +1,11 @@
 import { applyActivityChanges } from '@lapwing/shared/activity/activityEdits.js';
 import { describeActivity, EMPTY_USER_FIELDS } from '@lapwing/shared/activity/activityRecord.js';
 import { summarizeActivity, toMeasuredDraft } from '@lapwing/shared/activity/summarizeActivity.js';
+import { groupBy } from '@lapwing/shared/collections.js';
 import { adaptEquipmentIds, getActivityKind } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
-import { splitIntoBatches } from '../../db/statements.js';
+import { chunk } from 'es-toolkit/array';
+import isEqual from 'fast-deep-equal';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
@@ -15,8 +17,6 @@ const REVERTIBLE_FIELDS = [
   'sourceIds',
   'lookedUpPlace',
 ];
-
-const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
 // An undo entry for thousands of edits must not keep their measurements in memory.
 const omitMeasurement = record => ({ ...record, measurement: null });
@@ -40,7 +40,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
     const yieldIfDue = createTimeSlicer();
     const statements = [];
     const activityIds = [];
-    for (const batch of splitIntoBatches([...new Set(candidateIds)], REWRITE_BATCH_SIZE)) {
+    for (const batch of chunk([...new Set(candidateIds)], REWRITE_BATCH_SIZE)) {
       const entries = (await reader.readRecords(batch))
         .map(previousRecord => ({ record: rewriteRecord(previousRecord), previousRecord }))
         .filter(({ record }) => record);
@@ -57,7 +57,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
     await rewriteRecords(activityIds, previousRecord => {
       if (previousRecord.deleted) return null;
       const record = editRecord(previousRecord, getChanges(previousRecord), equipmentItems);
-      if (REVERTIBLE_FIELDS.every(field => isSameValue(record[field], previousRecord[field])))
+      if (REVERTIBLE_FIELDS.every(field => isEqual(record[field], previousRecord[field])))
         return null;
       changes.push({
         record: omitMeasurement(record),
@@ -111,7 +111,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
   function revertChange(currentRecord, { record, previousRecord }) {
     const reverted = { ...currentRecord, ...createVersion(currentRecord) };
     for (const field of REVERTIBLE_FIELDS) {
-      if (isSameValue(currentRecord[field], record[field])) {
+      if (isEqual(currentRecord[field], record[field])) {
         reverted[field] = previousRecord[field];
       }
     }
@@ -124,12 +124,8 @@ export function createActivityEditor(context, { reader, writer, merger }) {
   }
 
   function revertChanges(changes, extraStatements) {
-    const changesById = new Map();
     const absorbedEntries = changes.flatMap(change => change.absorbedEntry ?? []);
-    for (const change of [...changes, ...absorbedEntries]) {
-      const { id } = change.record;
-      changesById.set(id, [...(changesById.get(id) ?? []), change]);
-    }
+    const changesById = groupBy([...changes, ...absorbedEntries], ({ record }) => record.id);
     const revertRecord = record =>
       record.isPurged ? null : changesById.get(record.id).reduceRight(revertChange, record);
     return rewriteRecords([...changesById.keys()], revertRecord, extraStatements);

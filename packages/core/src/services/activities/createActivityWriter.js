@@ -21,8 +21,8 @@ import {
 // A write that would have to read more tracks than this leaves them to the job queue.
 const MAX_IMMEDIATE_TRACK_READ_COUNT = 5;
 
-const listIds = entries => entries.map(({ record }) => record.id);
-const listReplacedIds = entries => listIds(entries.filter(entry => entry.previousRecord));
+const listRecordIds = entries => entries.map(({ record }) => record.id);
+const listReplacedIds = entries => listRecordIds(entries.filter(entry => entry.previousRecord));
 
 function buildTrackStatements({ record, track }) {
   const { measurement } = record;
@@ -53,7 +53,7 @@ export function createActivityWriter({ athleteStore, commit }, { buildDerivedDat
     return [
       ...buildDerivedDataDeleteStatements(listReplacedIds(staleEntries)),
       ...(await buildDerivedDataStatements(immediateEntries)),
-      ...buildEnqueueStatements(RECALCULATION_JOB, isDeferred ? listIds(unreadEntries) : []),
+      ...buildEnqueueStatements(RECALCULATION_JOB, isDeferred ? listRecordIds(unreadEntries) : []),
     ];
   }
 
@@ -67,8 +67,8 @@ export function createActivityWriter({ athleteStore, commit }, { buildDerivedDat
         ? buildRecordUpdateStatements(entries)
         : buildRecordWriteStatements(records, listReplacedIds(entries))),
       ...entries.flatMap(buildTrackStatements),
-      ...buildTrackDeleteStatements(listIds(entries.filter(({ record }) => record.isPurged))),
-      ...buildMarkCurrentTrackStatements(listIds(entries.filter(isTrackReplaced))),
+      ...buildTrackDeleteStatements(listRecordIds(entries.filter(({ record }) => record.isPurged))),
+      ...buildMarkCurrentTrackStatements(listRecordIds(entries.filter(isTrackReplaced))),
       ...(await buildRefreshStatements(entries)),
       ...writeHooks.flatMap(buildHookStatements => buildHookStatements(entries)),
     ];
@@ -79,7 +79,7 @@ export function createActivityWriter({ athleteStore, commit }, { buildDerivedDat
 
     async writeEntries(entries, extraStatements = []) {
       const statements = [...(await buildWriteStatements(entries)), ...extraStatements];
-      await commit(statements, { topics: ['activities'], activityIds: listIds(entries) });
+      await commit(statements, { topics: ['activities'], activityIds: listRecordIds(entries) });
     },
 
     /**

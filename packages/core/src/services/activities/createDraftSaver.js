@@ -7,15 +7,16 @@ import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplic
 import { summarizeActivity } from '@lapwing/shared/activity/summarizeActivity.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { createAutomaticVersion } from '@lapwing/shared/sync/versions.js';
+import { chunk } from 'es-toolkit/array';
+import isEqual from 'fast-deep-equal';
 import { v4 as createUuid } from 'uuid';
-import { splitIntoBatches } from '../../db/statements.js';
 import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
 const DRAFT_BATCH_SIZE = 100;
 
 const hasSameFields = (record, otherRecord, fields) =>
-  fields.every(field => JSON.stringify(record[field]) === JSON.stringify(otherRecord[field]));
+  fields.every(field => isEqual(record[field], otherRecord[field]));
 
 const describePlan = ({ status, reason, entry }) => ({
   status,
@@ -169,7 +170,7 @@ export function createDraftSaver(context, { writer, merger }) {
   async function saveDrafts(drafts, options = {}) {
     const yieldIfDue = createTimeSlicer();
     const outcomes = [];
-    for (const batch of splitIntoBatches(drafts, DRAFT_BATCH_SIZE)) {
+    for (const batch of chunk(drafts, DRAFT_BATCH_SIZE)) {
       const entries = [];
       for (const draft of batch) {
         // A single draft never waits for a timer, which Android stops in the background.

@@ -7,6 +7,7 @@ import {
   zoneSetSchema,
 } from '@lapwing/shared/schemas/athlete.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import isEqual from 'fast-deep-equal';
 import { athleteProfileTable, zoneSetTable } from '../../repositories/athlete.js';
 
 // Fixed ids make the records of two devices versions of each other.
@@ -16,7 +17,7 @@ const getZoneSetId = ({ sport, metric }) => `${sport}:${metric}`;
 const DERIVED_DATA_INPUTS = ['maxHr', 'restHr', 'ftpW', 'bounds'];
 
 const changesDerivedData = (record, previous = DEFAULT_ATHLETE_PROFILE) =>
-  DERIVED_DATA_INPUTS.some(name => JSON.stringify(record[name]) !== JSON.stringify(previous[name]));
+  DERIVED_DATA_INPUTS.some(name => !isEqual(record[name], previous[name]));
 
 /** Zone times and loads follow a change in the background, as the task `recalculation`. */
 export function createAthleteService(context) {

@@ -1,4 +1,5 @@
 import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
+import { listIds } from '@lapwing/shared/collections.js';
 import { createActivityCsvFormat } from '@lapwing/shared/export/activityCsv.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 
@@ -19,7 +20,7 @@ export async function writeActivityCsv(context, { filter, sort, unitSystem }, wr
   let cursor = null;
   do {
     const page = await services.list.getPage({ filter, sort, cursor, limit: PAGE_SIZE });
-    const records = await activityStore.readRecords(page.rows.map(row => row.id));
+    const records = await activityStore.readRecords(listIds(page.rows));
     const activitiesById = new Map(records.map(record => [record.id, describeRecord(record)]));
     await writeText(formatActivities(page.rows.map(row => activitiesById.get(row.id))));
     cursor = page.hasMore ? page.rows.at(-1) : null;

@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { v4 as createUuid } from 'uuid';
@@ -36,7 +37,7 @@ export function createMapService({ adapters, database, commit, runExclusive }) {
   }
 
   async function deleteStreetMaps(streetMaps, extraStatements = []) {
-    const statements = buildStreetMapDeleteStatements(streetMaps.map(({ id }) => id));
+    const statements = buildStreetMapDeleteStatements(listIds(streetMaps));
     await commit([...statements, ...extraStatements], { topics: ['streetMaps'] });
     await Promise.all(streetMaps.map(({ path }) => fileSystem.deleteFile(path)));
   }

@@ -26,11 +26,11 @@ function getRoundedPosition({ measurement }) {
 const getPositionKey = record => Object.values(getRoundedPosition(record)).join();
 
 function buildHookStatements(entries) {
-  const listIds = predicate =>
+  const listMatchingIds = predicate =>
     entries.flatMap(({ record }) => (predicate(record) ? record.id : []));
   return [
-    ...buildEnqueueStatements(PLACE_JOB, listIds(needsPlace)),
-    ...buildPlaceAnswerDeleteStatements(listIds(record => record.isPurged)),
+    ...buildEnqueueStatements(PLACE_JOB, listMatchingIds(needsPlace)),
+    ...buildPlaceAnswerDeleteStatements(listMatchingIds(record => record.isPurged)),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { listIds } from '@lapwing/shared/collections.js';
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import {
   listActivityKinds,
@@ -30,8 +31,6 @@ const plannedActivitySchema = z.object({
   isIndoor: z.boolean().default(false),
   startTimeMs: timeMsSchema.optional(),
 });
-
-const listIds = records => records.map(({ id }) => id);
 
 /** Links between activities and items. `edits` are the methods that need Pro. */
 export function createEquipmentLinker(context) {

@@ -1,3 +1,4 @@
+import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { listVacantKinds } from '@lapwing/shared/equipment/defaultEquipment.js';
 import {
   getInitialItemFields,
@@ -49,11 +50,8 @@ export function createEquipmentStore(runtime) {
 
   async function planTableWrite([tableKey, patches], createPatchVersion) {
     const table = EQUIPMENT_TABLES[tableKey];
-    const storedRecords = await table.readByIds(
-      database,
-      patches.map(({ id }) => id),
-    );
-    const recordsById = new Map(storedRecords.map(record => [record.id, record]));
+    const storedRecords = await table.readByIds(database, listIds(patches));
+    const recordsById = indexById(storedRecords);
     const inversePatches = [];
     for (const patch of patches) {
       const previous = recordsById.get(patch.id);

@@ -1,10 +1,11 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { buildLinkChangeStatements, readLinks } from '../../repositories/equipment/links.js';
 
 function planLinkChange(links, equipmentId, isLinked) {
   const linkedIds = new Set(
     links.filter(link => link.equipmentId === equipmentId).map(({ id }) => id),
   );
-  const changedIds = links.map(({ id }) => id).filter(id => linkedIds.has(id) !== isLinked);
+  const changedIds = listIds(links).filter(id => linkedIds.has(id) !== isLinked);
   return { equipmentId, isLinked, activityIds: [...new Set(changedIds)] };
 }
 

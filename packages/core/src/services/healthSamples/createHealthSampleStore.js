@@ -1,3 +1,4 @@
+import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { hasPlausibleValue } from '@lapwing/shared/health/dailySamples.js';
 import {
   healthSampleQuerySchema,
@@ -19,14 +20,14 @@ export function createHealthSampleStore(runtime) {
       const statements = healthSampleTable.buildWriteStatements(records);
       await commit(statements, { topics: [healthSampleTable.topic] });
     }
-    return records.map(record => record.id);
+    return listIds(records);
   }
 
   async function writeSamples(samples, isKept) {
     const validSamples = parseInput(healthSampleSchema.array(), samples).filter(hasPlausibleValue);
     const samplesById = new Map(validSamples.map(toEntry));
     const storedRecords = await healthSampleTable.readByIds(database, [...samplesById.keys()]);
-    const storedById = new Map(storedRecords.map(record => [record.id, record]));
+    const storedById = indexById(storedRecords);
     return writeRecords(
       [...samplesById].flatMap(([id, sample]) => {
         const stored = storedById.get(id);

@@ -2,6 +2,7 @@ import { adoptLaterEdits } from '@lapwing/shared/activity/activityEdits.js';
 import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
 import { suggestSport } from '@lapwing/shared/activity/implausibleSpeed.js';
 import { canMergeActivities, keepsRecordedTime } from '@lapwing/shared/activity/overlap.js';
+import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
@@ -23,7 +24,7 @@ function assertCompleteMerge(mergedRecord, records) {
     return;
   throw new LapwingError(
     'merge_incomplete',
-    `activityIds ${records.map(({ id }) => id)} are not two recordings of the same period`,
+    `activityIds ${listIds(records)} are not two recordings of the same period`,
   );
 }
 
@@ -73,7 +74,7 @@ export function createAttentionService(context) {
       const foundItems = await readAttentionItems(database, MAX_ITEM_COUNT + 1);
       const listActivityIds = item => [item.activityId, item.otherActivityId].filter(Boolean);
       const rows = await readListRows(database, foundItems.flatMap(listActivityIds));
-      const rowsById = new Map(rows.map(row => [row.id, row]));
+      const rowsById = indexById(rows);
       const items = foundItems
         .sort((a, b) => b.startTimeMs - a.startTimeMs)
         .slice(0, MAX_ITEM_COUNT)

@@ -1,5 +1,7 @@
+import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { toPortableActivity } from '@lapwing/shared/sync/activityVersions.js';
 import { MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
+import { sum } from 'es-toolkit/math';
 import { countPendingChanges, readPendingChanges } from '../../repositories/changeFeed.js';
 import { readEncodedTracks } from '../../repositories/tracks.js';
 
@@ -13,7 +15,7 @@ const MAX_BATCH_ACTIVITY_COUNT = 100;
 
 const ALL_CHUNKS = { startChunkIndex: 0, endChunkIndex: MAX_CHUNK_COUNT };
 
-const sumCounts = countsByTable => Object.values(countsByTable).reduce((sum, count) => sum + count);
+const sumCounts = countsByTable => sum(Object.values(countsByTable));
 
 /** Reads the library's records in the order in which they last changed. */
 export function createChangeFeed({ database, recordTables, activityStore, runExclusive }) {
@@ -40,10 +42,8 @@ export function createChangeFeed({ database, recordTables, activityStore, runExc
       cursor,
       Math.min(limit, maxRecordCount),
     );
-    const ids = changes.filter(change => !isSkipped({ tableName, ...change })).map(({ id }) => id);
-    const recordsById = new Map(
-      (await table.readByIds(database, ids)).map(record => [record.id, record]),
-    );
+    const ids = listIds(changes.filter(change => !isSkipped({ tableName, ...change })));
+    const recordsById = indexById(await table.readByIds(database, ids));
     return changes.map(change => ({ ...change, record: recordsById.get(change.id) }));
   }
 

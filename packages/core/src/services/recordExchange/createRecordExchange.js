@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
   assertTrackMatches,
@@ -17,7 +18,7 @@ import { createSeparationCheck } from './resolveDuplicates.js';
 
 const ERROR_CODE = 'invalid_record';
 
-const hasUniqueIds = records => new Set(records.map(record => record.id)).size === records.length;
+const hasUniqueIds = records => new Set(listIds(records)).size === records.length;
 
 const defineRecordList = recordSchema =>
   z

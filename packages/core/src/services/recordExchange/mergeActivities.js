@@ -1,3 +1,4 @@
+import { indexById } from '@lapwing/shared/collections.js';
 import {
   mergeActivityVersions,
   toPortableActivity,
@@ -6,8 +7,6 @@ import { createAutomaticVersion, selectLatest } from '@lapwing/shared/sync/versi
 import isEqual from 'fast-deep-equal';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { resolveDuplicates } from './resolveDuplicates.js';
-
-const indexById = records => new Map(records.map(record => [record.id, record]));
 
 // Deleting equipment removes its links without a new edit time, so restoring it restores them too.
 function isLostSinceBackup(stored, incoming) {

@@ -1,3 +1,4 @@
+import { indexById, listIds } from '@lapwing/shared/collections.js';
 import {
   createAutomaticVersion,
   isAutomaticDeletion,
@@ -9,11 +10,8 @@ const isUndoOfOtherCopy = (record, other) =>
   isAutomaticDeletion(record) && !other.deleted && !record.updatedBy.startsWith(other.updatedBy);
 
 async function planTableMerge({ database, createVersion }, table, incomingRecords, { isRestore }) {
-  const storedRecords = await table.readByIds(
-    database,
-    incomingRecords.map(record => record.id),
-  );
-  const storedById = new Map(storedRecords.map(record => [record.id, record]));
+  const storedRecords = await table.readByIds(database, listIds(incomingRecords));
+  const storedById = indexById(storedRecords);
   return incomingRecords.flatMap(incoming => {
     const stored = storedById.get(incoming.id);
     if (!stored) return incoming;

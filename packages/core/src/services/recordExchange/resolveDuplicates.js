@@ -9,7 +9,7 @@ import {
   pickVersion,
   selectLatest,
 } from '@lapwing/shared/sync/versions.js';
-import { splitIntoBatches } from '../../db/statements.js';
+import { chunk } from 'es-toolkit/array';
 import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
 import { createRecordMerger } from '../activities/createRecordMerger.js';
 
@@ -36,12 +36,12 @@ export function createSeparationCheck(activities) {
 
 async function readCandidates(database, records) {
   const probes = records.flatMap(({ measurement, sourceIds }) =>
-    (sourceIds.length > 1 ? splitIntoBatches(sourceIds, 1) : [sourceIds]).map(ids => ({
+    (sourceIds.length > 1 ? chunk(sourceIds, 1) : [sourceIds]).map(ids => ({
       measurement,
       sourceIds: ids,
     })),
   );
-  const batches = splitIntoBatches(probes, PROBE_BATCH_SIZE);
+  const batches = chunk(probes, PROBE_BATCH_SIZE);
   return (await Promise.all(batches.map(batch => readDuplicateCandidates(database, batch)))).flat();
 }
 

@@ -1,9 +1,10 @@
 import { getDayStartMs, toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { listIds } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { HEALTH_SOURCE_PREFIX } from '@lapwing/shared/health/workoutDrafts.js';
 import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
 import { Mutex } from 'async-mutex';
-import { splitIntoBatches } from '../../db/statements.js';
+import { chunk } from 'es-toolkit/array';
 import {
   buildResultStatements,
   CLEAR_RESULTS_STATEMENT,
@@ -55,7 +56,7 @@ export function createRangeImporter(context) {
       .sort((a, b) => b.startMs - a.startMs);
     const totalCount = finishedIds.size + workouts.length;
     let completedCount = finishedIds.size;
-    for (const batch of splitIntoBatches(workouts, WORKOUT_BATCH_SIZE)) {
+    for (const batch of chunk(workouts, WORKOUT_BATCH_SIZE)) {
       if (task.isCancelled()) return;
       const results = await workoutImporter.importWorkouts(batch, {
         isAutomatic: false,
@@ -103,7 +104,7 @@ export function createRangeImporter(context) {
       ({ status }) => status === 'imported',
     );
     await context.activityStore.deleteImportedActivities(
-      importedResults.flatMap(result => result.activities.map(({ id }) => id)),
+      importedResults.flatMap(result => listIds(result.activities)),
       sourceId => sourceId.startsWith(HEALTH_SOURCE_PREFIX),
     );
     await resetImport(null);

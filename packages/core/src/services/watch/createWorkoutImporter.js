@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { Mutex } from 'async-mutex';
 import {
   buildAnnouncementStatements,
@@ -40,10 +41,7 @@ export function createWorkoutImporter({ adapters, database, clock, activityStore
   async function loadEntries(headers, isAutomatic) {
     const readAtMs = Math.round(clock.getTimeMs());
     const newEntry = { ...EMPTY_LOG_ENTRY, arrivedAtMs: isAutomatic ? readAtMs : null };
-    const storedEntries = await readLogEntries(
-      database,
-      headers.map(({ id }) => id),
-    );
+    const storedEntries = await readLogEntries(database, listIds(headers));
     return headers.map(({ id, sport, startMs, endMs }) => {
       const entry = storedEntries.find(stored => stored.id === id) ?? newEntry;
       return { ...entry, id, sport, startMs, endMs, readAtMs };

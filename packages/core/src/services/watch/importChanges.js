@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { readEntriesToReread, readLogEntries } from '../../repositories/healthWorkouts.js';
 import { importDailySamples } from './importDailySamples.js';
@@ -30,11 +31,8 @@ export async function importChanges(context, { scanStartMs, isManual, onResult }
 
   async function listUnknownWorkouts(startMs) {
     const workouts = await healthStore.listWorkouts({ startMs: Math.min(startMs, nowMs), endMs });
-    const entries = await readLogEntries(
-      database,
-      workouts.map(({ id }) => id),
-    );
-    const knownIds = new Set(entries.map(({ id }) => id));
+    const entries = await readLogEntries(database, listIds(workouts));
+    const knownIds = new Set(listIds(entries));
     return workouts.filter(({ id }) => !knownIds.has(id));
   }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { toLocalDate } from '../../calc/localTime.js';
 import { METRES_PER_KILOMETRE, METRES_PER_MILE } from '../../calc/units.js';
+import { selectLargestGroup } from '../../collections.js';
 import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
 import { readCsvTable, requireColumns } from '../csvTable.js';
 import { parseDateText } from '../dateText.js';
@@ -55,17 +56,15 @@ const exerciseSchema = z.object({
 
 /** The rows inside `period`. When phone and tracker both recorded, only the fuller source counts. */
 async function readRows(entries, { startMs, endMs }) {
-  const rowsBySource = new Map();
+  const samples = [];
   for (const entry of entries) {
     await readCsvTable(entry, requireColumns('timestamp'), row => {
       const { timeMs } = parseDateText(row.getText('timestamp'));
       if (timeMs < startMs || timeMs > endMs) return;
-      const source = row.getText('data source');
-      if (!rowsBySource.has(source)) rowsBySource.set(source, []);
-      rowsBySource.get(source).push({ timeS: (timeMs - startMs) / 1000, row });
+      samples.push({ timeS: (timeMs - startMs) / 1000, row });
     });
   }
-  return [...rowsBySource.values()].sort((first, second) => second.length - first.length)[0] ?? [];
+  return selectLargestGroup(samples, ({ row }) => row.getText('data source'));
 }
 
 async function readSeries(dayEntriesByName, period) {

@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit/math';
 import { SECONDS_PER_DAY } from '../../constants/time.js';
 import { classifySportName } from '../sportNames.js';
 
-const sumLaps = (laps, getValue) => laps.reduce((sum, lap) => sum + (getValue(lap) || 0), 0);
+const sumLaps = (laps, getValue) => sumBy(laps, lap => getValue(lap) || 0);
 
 function combineLapTotals(laps) {
   const getSum = name => sumLaps(laps, lap => lap[name]) || null;

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { createMovingAverage } from './createMovingAverage.js';
 
 const DEFAULT_ACCURACY_M = 5;
@@ -42,10 +43,10 @@ export function createAltitudeFilter({ altitudeSmoothingS }) {
 
     extremeM ??= smoothedM;
     outputM ??= smoothedM;
-    followTrend(Math.max(MIN_THRESHOLD_M, Math.min(MAX_THRESHOLD_M, thresholdM)));
+    followTrend(clamp(thresholdM, MIN_THRESHOLD_M, MAX_THRESHOLD_M));
     // After a reversal the result catches up along a slope, not in one step.
     const maxChangeM = stepM > 0 ? Math.abs(changeM) + MAX_CATCH_UP_GRADE * stepM : 0;
-    outputM += Math.max(-maxChangeM, Math.min(maxChangeM, extremeM - outputM));
+    outputM += clamp(extremeM - outputM, -maxChangeM, maxChangeM);
     return outputM;
   };
 }

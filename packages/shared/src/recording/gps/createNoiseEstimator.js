@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { createMovingAverage } from './createMovingAverage.js';
 
 const WINDOW_LENGTH = 240;
@@ -46,7 +47,7 @@ export function createNoiseEstimator() {
     const lag1Variance = addToLag1(displacements);
     const lag2Variance = addToLag2(displacements);
     displacements.shift();
-    const driftM2 = Math.max(0, Math.min(lag1Variance, lag2Variance - lag1Variance)) / 6;
+    const driftM2 = clamp(lag2Variance - lag1Variance, 0, lag1Variance) / 6;
     noise = { driftM2PerS: driftM2 / intervalS, jitterM2: (lag1Variance - 6 * driftM2) / 20 };
     return noise;
   };

@@ -1,0 +1,20 @@
+import { maxBy } from 'es-toolkit/array';
+
+/** `Map.groupBy`, which Hermes lacks. Unlike an object, the Map is safe for keys read from files. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** The items with the most frequent key. Of equally large groups, the first is selected. */
+export const selectLargestGroup = (items, getKey) =>
+  maxBy([...groupBy(items, getKey).values()], group => group.length) ?? [];
+
+export const indexById = records => new Map(records.map(record => [record.id, record]));
+
+export const listIds = records => records.map(({ id }) => id);
