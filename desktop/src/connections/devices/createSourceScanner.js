@@ -5,9 +5,9 @@ import {
   readFileSignatures,
 } from '@lapwing/core/repositories/connections/sourceFiles.js';
 import { isCancellation } from '@lapwing/core/services/import/createImportRun.js';
+import { describeError } from '@lapwing/shared/describeError.js';
 import { NO_ACTIVITY_CODES } from '@lapwing/shared/formats/activityFileReader.js';
 import { chunk } from 'es-toolkit/array';
-import { describeError } from '../../host/api/describeError.js';
 import { importSourceFiles } from './importSourceFiles.js';
 import { listActivityFiles } from './listActivityFiles.js';
 

@@ -1,7 +1,7 @@
+import { describeError } from '@lapwing/shared/describeError.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { Mutex } from 'async-mutex';
-import { describeError } from '../../host/api/describeError.js';
 import { CONNECTIONS_CHANGE } from './createConnection.js';
 import { startCallbackServer } from './startCallbackServer.js';
 

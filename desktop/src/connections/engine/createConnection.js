@@ -8,8 +8,8 @@ import {
   SECONDS_PER_HOUR,
   SECONDS_PER_MINUTE,
 } from '@lapwing/shared/constants/time.js';
+import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
-import { describeError } from '../../host/api/describeError.js';
 import { importActivities } from './importActivities.js';
 import { importHealthSamples } from './importHealthSamples.js';
 import { countServiceData, deleteServiceData } from './serviceData.js';

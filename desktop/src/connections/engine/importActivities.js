@@ -4,7 +4,7 @@ import {
   buildItemImportedStatement,
   readQueuedItems,
 } from '@lapwing/core/repositories/connections/serviceItems.js';
-import { describeError } from '../../host/api/describeError.js';
+import { describeError } from '@lapwing/shared/describeError.js';
 import { downloadDrafts } from './downloadDrafts.js';
 import { queueActivities } from './queueActivities.js';
 

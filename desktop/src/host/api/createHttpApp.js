@@ -1,8 +1,8 @@
+import { describeError } from '@lapwing/shared/describeError.js';
 import express from 'express';
 import helmet from 'helmet';
 import { FILES_PATH } from '../../protocol.js';
 import { createFileRouter } from './createFileRouter.js';
-import { describeError } from './describeError.js';
 
 // The map is an inline document, which inherits this policy.
 const CONTENT_SECURITY_POLICY = {

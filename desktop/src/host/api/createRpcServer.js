@@ -1,7 +1,7 @@
+import { describeError } from '@lapwing/shared/describeError.js';
 import { createBirpc } from 'birpc';
 import { WebSocketServer } from 'ws';
 import { decodeArguments, RPC_OPTIONS, RPC_PATH } from '../../protocol.js';
-import { describeError } from './describeError.js';
 
 /** `[['service.method', method]]`. `subscribe` and `close` are functions, so they list nothing. */
 const listMethods = services =>

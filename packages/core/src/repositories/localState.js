@@ -16,3 +16,6 @@ export function buildLocalValueStatement(key, value) {
     params: [key, JSON.stringify(value)],
   };
 }
+
+export const writeLocalValue = (database, key, value) =>
+  database.executeBatch([buildLocalValueStatement(key, value)]);

@@ -7,25 +7,27 @@ export function createEventBus(reportError) {
     return () => void listeners.delete(listener);
   }
 
+  function emit(event) {
+    for (const listener of [...listeners]) {
+      try {
+        listener(event);
+      } catch (error) {
+        // A faulty listener must not make a committed write look failed.
+        reportError(error);
+      }
+    }
+  }
+
   return {
     subscribe,
-
     subscribeToTopics: (topics, listener) =>
       subscribe(event => {
         if (event.type === 'change' && event.topics.some(topic => topics.includes(topic))) {
           listener(event);
         }
       }),
-
-    emit(event) {
-      for (const listener of [...listeners]) {
-        try {
-          listener(event);
-        } catch (error) {
-          // A faulty listener must not make a committed write look failed.
-          reportError(error);
-        }
-      }
-    },
+    emit,
+    /** For state that changes without a commit. */
+    emitChange: topic => emit({ type: 'change', topics: [topic] }),
   };
 }

@@ -16,6 +16,12 @@ export async function createRuntime(adapters) {
   const lifecycle = createLifecycle(reportError);
   const writeMutex = new Mutex();
 
+  /** Runs `statements` as one transaction, then announces `change`: `{topics, activityIds?}`. */
+  async function commit(statements, change) {
+    await database.executeBatch([ADVANCE_CHANGE_SEQ_STATEMENT, ...statements]);
+    events.emit({ type: 'change', ...change });
+  }
+
   return {
     adapters,
     database,
@@ -41,10 +47,10 @@ export async function createRuntime(adapters) {
       updatedBy: deviceId,
     }),
 
-    /** Runs `statements` as one transaction, then announces `change`: `{topics, activityIds?}`. */
-    async commit(statements, change) {
-      await database.executeBatch([ADVANCE_CHANGE_SEQ_STATEMENT, ...statements]);
-      events.emit({ type: 'change', ...change });
-    },
+    commit,
+
+    /** Commits versioned `records` of a table from defineRecordTable. */
+    commitRecords: (table, records, options) =>
+      commit(table.buildWriteStatements(records, options), { topics: [table.topic] }),
   };
 }

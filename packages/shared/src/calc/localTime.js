@@ -8,11 +8,10 @@ export function toLocalDate(timeMs, utcOffsetS) {
   return toWallClockDate(timeMs, utcOffsetS).toISOString().slice(0, 10);
 }
 
-/** The current date on `clock`, as YYYY-MM-DD. */
-export function getToday(clock) {
-  const timeMs = clock.getTimeMs();
-  return toLocalDate(timeMs, clock.getUtcOffsetS(timeMs));
-}
+/** The date at `timeMs` in the time zone of `clock`, as YYYY-MM-DD. */
+export const getLocalDate = (clock, timeMs) => toLocalDate(timeMs, clock.getUtcOffsetS(timeMs));
+
+export const getToday = clock => getLocalDate(clock, clock.getTimeMs());
 
 /** The instant at which `localDate` begins in the time zone that `getUtcOffsetS(timeMs)` describes. */
 export function getDayStartMs(localDate, getUtcOffsetS) {

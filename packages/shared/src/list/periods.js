@@ -1,5 +1,6 @@
-const formatUtcDate = (year, month, day) =>
-  new Date(Date.UTC(year, month - 1, day)).toISOString().slice(0, 10);
+import { toLocalDate } from '../calc/localTime.js';
+
+const formatUtcDate = (year, month, day) => toLocalDate(Date.UTC(year, month - 1, day), 0);
 
 // Each takes today's date and returns the first and last day as [year, month, day], with overflow.
 const PRESET_RANGES = {

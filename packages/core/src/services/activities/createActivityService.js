@@ -12,6 +12,7 @@ import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { readBests, readZoneTimes } from '../../repositories/derivedData.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
@@ -38,7 +39,7 @@ export function createActivityService({ database, activityStore, entitlementStor
 
   async function assertEquipmentChangeAllowed(activityId, equipmentIds) {
     const record = await activityStore.readLiveRecord(activityId);
-    if ([...equipmentIds].sort().join() === record.equipmentIds.join()) return;
+    if (isEqual([...equipmentIds].sort(), record.equipmentIds)) return;
     await entitlementStore.assertPro();
     const addedIds = equipmentIds.filter(id => !record.equipmentIds.includes(id));
     const items = await equipmentTable.readAll(database);

@@ -33,7 +33,7 @@ export function createDraftSaver(context, { writer, merger }) {
 
   function prepareEntry(unvalidatedDraft) {
     const draft = validateDraft(unvalidatedDraft);
-    const { measurement, track } = summarizeActivity(draft, timeMs => clock.getUtcOffsetS(timeMs));
+    const { measurement, track } = summarizeActivity(draft, clock.getUtcOffsetS);
     const record = createActivityRecord(createUuid(), draft, merger.stampMeasurement(measurement));
     const usesDefaultEquipment = draft.equipmentIds === null;
     const { updatedAtMs, updatedBy } = record.measurement;

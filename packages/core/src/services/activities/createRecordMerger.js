@@ -1,6 +1,7 @@
 import { mergeUserFields } from '@lapwing/shared/activity/activityEdits.js';
 import { mergeSummaries } from '@lapwing/shared/activity/mergeSummaries.js';
 import { computeDistanceM } from '@lapwing/shared/calc/geo.js';
+import isEqual from 'fast-deep-equal';
 import { v4 as createUuid } from 'uuid';
 
 const SAME_PLACE_RADIUS_M = 500;
@@ -11,7 +12,7 @@ function hasSameStartPosition(measurement, otherMeasurement) {
 }
 
 const hasSameSources = ({ sourceIds }, other) =>
-  sourceIds.length > 0 && String(sourceIds) === String(other.sourceIds);
+  sourceIds.length > 0 && isEqual(sourceIds, other.sourceIds);
 
 // The user chose a recording's equipment, while its copy from the watch only got the defaults.
 function selectRecordedEquipment(records) {

@@ -21,16 +21,14 @@ const changesDerivedData = (record, previous = DEFAULT_ATHLETE_PROFILE) =>
 
 /** Zone times and loads follow a change in the background, as the task `recalculation`. */
 export function createAthleteService(context) {
-  const { database, athleteStore, createVersion, runExclusive, commit } = context;
+  const { database, athleteStore, createVersion, runExclusive, commitRecords } = context;
 
   const writeRecord = (table, id, buildFields) =>
     runExclusive(async () => {
       const [previous] = await table.readByIds(database, [id]);
       const record = { deleted: false, ...buildFields(previous), id, ...createVersion(previous) };
       const needsFollowUp = changesDerivedData(record, previous);
-      await commit(table.buildWriteStatements([record], { needsFollowUp }), {
-        topics: [table.topic],
-      });
+      await commitRecords(table, [record], { needsFollowUp });
     });
 
   const getProfile = async () => (await athleteStore.readSettings()).profile;

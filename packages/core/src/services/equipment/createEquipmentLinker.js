@@ -1,4 +1,4 @@
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { listIds } from '@lapwing/shared/collections.js';
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import {
@@ -78,7 +78,7 @@ export function createEquipmentLinker(context) {
     /** The ids that an activity of `{sport, isIndoor, startTimeMs?}` would be linked to. */
     async getDefaultEquipmentIds(input) {
       const { startTimeMs = clock.getTimeMs(), ...kind } = parseInput(plannedActivitySchema, input);
-      const localDate = toLocalDate(startTimeMs, clock.getUtcOffsetS(startTimeMs));
+      const localDate = getLocalDate(clock, startTimeMs);
       return (await resolveDefaultIds([{ ...kind, startTimeMs, localDate }]))[0];
     },
 

@@ -2,7 +2,8 @@ import { listAlerts } from '@lapwing/shared/equipment/maintenance.js';
 import { getStatusRank } from '@lapwing/shared/equipment/wear.js';
 import { describeWearNotices } from '@lapwing/shared/equipment/wearNotices.js';
 import { Mutex } from 'async-mutex';
-import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
+import { coalesceCalls } from '../../runtime/coalesceCalls.js';
 
 // The status that the user was last told of, by item or reminder id. Each device has its own.
 const NOTIFIED_STATUSES_KEY = 'equipmentNotifiedStatuses';
@@ -24,7 +25,6 @@ const toNotice = ({ item, reminder, status, wear }) => ({
 export function createWearMonitor(context, reader) {
   const { adapters, database, entitlementStore, events, lifecycle, taskRunner } = context;
   const mutex = new Mutex();
-  let queuedCheck = null;
 
   /** `deliverNotices(notices)` resolves whether the user has been told. */
   async function processCrossings(deliverNotices) {
@@ -42,7 +42,7 @@ export function createWearMonitor(context, reader) {
       isCrossing(alert) ? { ...alert, status: notified[alert.id] } : alert;
     const nextNotified = toStatusesById(isDelivered ? alerts : alerts.map(keepOutstanding));
     if (JSON.stringify(nextNotified) !== JSON.stringify(notified)) {
-      await database.executeBatch([buildLocalValueStatement(NOTIFIED_STATUSES_KEY, nextNotified)]);
+      await writeLocalValue(database, NOTIFIED_STATUSES_KEY, nextNotified);
     }
     return notices;
   }
@@ -56,15 +56,7 @@ export function createWearMonitor(context, reader) {
     return adapters.notificationService.showNotification({ id, ...describeWearNotices(notices) });
   }
 
-  // Changes that arrive during a check share the next one.
-  function checkWear() {
-    queuedCheck ??= mutex.runExclusive(async () => {
-      queuedCheck = null;
-      await processCrossings(announceNotices);
-    });
-    return queuedCheck;
-  }
-
+  const checkWear = coalesceCalls(mutex, () => processCrossings(announceNotices));
   const startCheck = () => void checkWear().catch(context.reportError);
   events.subscribeToTopics(['activities', 'equipment', 'entitlement'], startCheck);
   events.subscribe(event => event.type === 'taskProgress' && event.isFinished && startCheck());

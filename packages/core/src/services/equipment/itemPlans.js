@@ -1,6 +1,6 @@
 // Pure functions from a catalog to the patches that equipmentStore.applyChange writes.
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { getDayStartMs, toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getDayStartMs, getLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { releaseDefaults } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { pickItemFields } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { areAlternatives, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
@@ -36,7 +36,7 @@ function planStartDateChange(catalog, item, startDate, clock) {
   const followsStartDate =
     period &&
     startDate !== item.startDate &&
-    toLocalDate(period.fromMs, clock.getUtcOffsetS(period.fromMs)) === item.startDate &&
+    getLocalDate(clock, period.fromMs) === item.startDate &&
     catalog.periods.every(other => other === period || other.moveId !== period.moveId);
   return followsStartDate
     ? planMoveTimeChange(catalog, period.moveId, getMountTimeMs(startDate, clock), clock)
@@ -59,7 +59,7 @@ export function planReplacement(catalog, item, { id, timeMs: requestedTimeMs, ..
     id,
     name: fields.name ?? item.name,
     price: fields.price === undefined ? item.price : fields.price,
-    startDate: toLocalDate(timeMs, clock.getUtcOffsetS(timeMs)),
+    startDate: getLocalDate(clock, timeMs),
     initialKm: 0,
     initialH: 0,
     notes: '',

@@ -1,6 +1,6 @@
 // Pure functions from a catalog to the patches that equipmentStore.applyChange writes.
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { v4 as createUuid } from 'uuid';
 import { getLastBikeId, listPeriods, requireActiveItem, requireRecord } from './catalogLookup.js';
@@ -58,7 +58,6 @@ export function planMove(catalog, move, clock) {
 export function planMoveTimeChange(catalog, moveId, timeMs, clock) {
   const { fromMs: previousTimeMs } = requireRecord(catalog.periods, moveId, 'moveId');
   assertNotFuture(timeMs, clock);
-  const toDate = instantMs => toLocalDate(instantMs, clock.getUtcOffsetS(instantMs));
   const change = { items: [], mounts: [] };
   for (const period of catalog.periods.filter(candidate => candidate.moveId === moveId)) {
     const part = requireRecord(catalog.items, period.partId);
@@ -68,8 +67,8 @@ export function planMoveTimeChange(catalog, moveId, timeMs, clock) {
     change.mounts.push({ id: period.id, timeMs });
     if (index > 0) continue;
 
-    if (part.startDate === toDate(previousTimeMs)) {
-      change.items.push({ id: part.id, startDate: toDate(timeMs) });
+    if (part.startDate === getLocalDate(clock, previousTimeMs)) {
+      change.items.push({ id: part.id, startDate: getLocalDate(clock, timeMs) });
     }
     const predecessor = catalog.items.find(item => item.id === part.predecessorId);
     if (predecessor?.retiredAtMs === previousTimeMs) {

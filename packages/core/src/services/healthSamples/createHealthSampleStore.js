@@ -12,14 +12,11 @@ const toEntry = sample => [`${sample.type}:${sample.date}`, sample];
 
 /** Daily health values, `{date, type, value}`, from the health store, archives and connectors. */
 export function createHealthSampleStore(runtime) {
-  const { database, recordTables, runExclusive, createVersion, commit } = runtime;
+  const { database, recordTables, runExclusive, createVersion, commitRecords } = runtime;
   recordTables.push(healthSampleTable);
 
   async function writeRecords(records) {
-    if (records.length > 0) {
-      const statements = healthSampleTable.buildWriteStatements(records);
-      await commit(statements, { topics: [healthSampleTable.topic] });
-    }
+    if (records.length > 0) await commitRecords(healthSampleTable, records);
     return listIds(records);
   }
 

@@ -1,3 +1,4 @@
+import { describeError } from '@lapwing/shared/describeError.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createActivityFileReader } from '@lapwing/shared/formats/activityFileReader.js';
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
@@ -66,10 +67,8 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
   }
 
   function failLine(line, error) {
-    const isExpected = error instanceof LapwingError;
-    if (!isExpected) reportError(error);
-    const { code, details } = isExpected ? error : { code: 'unexpected', details: {} };
-    finishLine(line, { status: 'failed', reason: code, details, message: error.message });
+    const { code, ...description } = describeError(error, reportError);
+    finishLine(line, { status: 'failed', reason: code, ...description });
   }
 
   /** Awaits `operation`. Its error gives `item` a failed line, unless `isIgnored(error)`. */

@@ -1,4 +1,4 @@
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { aggregateDailySamples } from '@lapwing/shared/health/dailySamples.js';
 
@@ -39,7 +39,7 @@ export async function saveEquipment({ equipmentStore, clock }, run, { equipment,
     const isRetired = item.retired ?? Math.min(latestMs, nowMs) - lastMs > MAX_IDLE_MS;
     return {
       ...item,
-      startDate: item.startDate ?? toLocalDate(firstMs, clock.getUtcOffsetS(firstMs)),
+      startDate: item.startDate ?? getLocalDate(clock, firstMs),
       retiredAtMs: isRetired ? Math.min(lastMs + MILLISECONDS_PER_DAY, nowMs) : null,
     };
   }
@@ -62,7 +62,7 @@ export async function saveDefaults({ equipmentStore }, run, equipment) {
 
 export async function saveReadings({ healthSampleStore, clock }, run, readings) {
   if (readings.length === 0) return;
-  const samples = aggregateDailySamples(readings, timeMs => clock.getUtcOffsetS(timeMs));
+  const samples = aggregateDailySamples(readings, clock.getUtcOffsetS);
   const sampleIds = await healthSampleStore.addMissingSamples(samples);
   run.counts.sampleCount += sampleIds.length;
   if (sampleIds.length > 0) run.addUndoStep(() => healthSampleStore.deleteSamples(sampleIds));

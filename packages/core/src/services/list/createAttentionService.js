@@ -39,7 +39,8 @@ function describeItem({ id, reason }, activities) {
 }
 
 export function createAttentionService(context) {
-  const { database, activityStore, undoRegistry, runExclusive, createVersion, commit } = context;
+  const { database, activityStore, undoRegistry, runExclusive, createVersion, commitRecords } =
+    context;
 
   async function mergeActivities(activityIds) {
     // The lower id survives, so two devices that merge the same pair do not delete both.
@@ -103,9 +104,7 @@ export function createAttentionService(context) {
             deleted,
             ...createVersion(previousRecord),
           };
-          await commit(dismissalTable.buildWriteStatements([record]), {
-            topics: [dismissalTable.topic],
-          });
+          await commitRecords(dismissalTable, [record]);
         });
       await writeDismissal(false);
       return { undoId: undoRegistry.registerUndo({ undo: () => writeDismissal(true) }) };

@@ -10,11 +10,9 @@ function toValidViews({ id, name, listFilter, listSort }) {
   return data ? [{ id, ...data }] : [];
 }
 
-export function createSavedViewService({ database, runExclusive, createVersion, commit }) {
+export function createSavedViewService({ database, runExclusive, createVersion, commitRecords }) {
   const writeRecord = (record, previousRecord) =>
-    commit(savedViewTable.buildWriteStatements([{ ...record, ...createVersion(previousRecord) }]), {
-      topics: [savedViewTable.topic],
-    });
+    commitRecords(savedViewTable, [{ ...record, ...createVersion(previousRecord) }]);
 
   return {
     /** `[{id, name, filter, sort}]`, by name. */

@@ -1,6 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { Mutex } from 'async-mutex';
-import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 import { createSensorLink } from './createSensorLink.js';
 import { createSensorValues } from './createSensorValues.js';
 
@@ -18,7 +18,7 @@ export function createSensorManager(context, { onReading }) {
   let isActive = false;
   let endScan = null;
 
-  const emitChange = () => events.emit({ type: 'change', topics: ['sensors'] });
+  const emitChange = () => events.emitChange('sensors');
   const readPairedSensors = async () => (await readLocalValue(database, PAIRED_SENSORS_KEY)) ?? [];
 
   function openLink(sensorId) {
@@ -82,7 +82,7 @@ export function createSensorManager(context, { onReading }) {
   async function replacePairedSensor(sensorId, replacements) {
     const otherSensors = (await readPairedSensors()).filter(({ id }) => id !== sensorId);
     const sensors = [...otherSensors, ...replacements];
-    await database.executeBatch([buildLocalValueStatement(PAIRED_SENSORS_KEY, sensors)]);
+    await writeLocalValue(database, PAIRED_SENSORS_KEY, sensors);
   }
 
   function pairSensor(sensorId) {

@@ -35,7 +35,7 @@ export function createBilling(context) {
     } catch (error) {
       if (error.code !== UNAVAILABLE_CODE) throw error;
       // The cache stands, but its grace period may have ended since the screens last read it.
-      events.emit({ type: 'change', topics: ['entitlement'] });
+      events.emitChange('entitlement');
     }
   }
 

@@ -8,7 +8,7 @@ import {
 } from '@lapwing/shared/subscription/entitlement.js';
 import { Mutex } from 'async-mutex';
 import isEqual from 'fast-deep-equal';
-import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 
 const ENTITLEMENT_KEY = 'entitlement';
 
@@ -27,8 +27,8 @@ export function createEntitlementStore({ database, clock, events }) {
 
   async function writeCachedEntitlement(entitlement) {
     const validEntitlement = parseInput(entitlementSchema, entitlement);
-    await database.executeBatch([buildLocalValueStatement(ENTITLEMENT_KEY, validEntitlement)]);
-    events.emit({ type: 'change', topics: ['entitlement'] });
+    await writeLocalValue(database, ENTITLEMENT_KEY, validEntitlement);
+    events.emitChange('entitlement');
   }
 
   const updateCachedEntitlement = getUpdated =>
@@ -40,7 +40,6 @@ export function createEntitlementStore({ database, clock, events }) {
 
   return {
     readCachedEntitlement,
-    writeCachedEntitlement,
     updateCachedEntitlement,
 
     /** The cached entitlement as it applies now, with its `status`. */

@@ -7,7 +7,7 @@ const PAST_EXPIRY = '2025-01-01T00:00:00.000Z';
 
 async function createStore(adapterOverrides) {
   const { database, clock } = await createTestServices(adapterOverrides);
-  const events = { emit: vi.fn() };
+  const events = { emitChange: vi.fn() };
   return { events, store: createEntitlementStore({ database, clock, events }) };
 }
 
@@ -25,5 +25,5 @@ it('a former subscription leaves an active one alone, and announces no change', 
   const { store, events } = await createStore();
   await store.recordFormerSubscription(PAST_EXPIRY);
   expect((await store.getEntitlement()).status).toBe('active');
-  expect(events.emit).not.toHaveBeenCalled();
+  expect(events.emitChange).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 import { deletePeer, readPeers, updatePeer, writePeer } from '../../repositories/syncPeers.js';
 import { INITIAL_CURSORS } from './protocol/methods.js';
 
@@ -8,7 +8,7 @@ const getSecretKey = peerId => `sync.${peerId}`;
 
 /** Whether sync is on, and the paired devices with their secrets. */
 export function createSyncStore({ adapters: { secureStore }, database, clock, events }) {
-  const announceChange = () => events.emit({ type: 'change', topics: ['sync'] });
+  const announceChange = () => events.emitChange('sync');
   const getTimeMs = () => Math.round(clock.getTimeMs());
   const isEnabled = async () => (await readLocalValue(database, ENABLED_KEY)) === true;
 
@@ -19,7 +19,7 @@ export function createSyncStore({ adapters: { secureStore }, database, clock, ev
     readSecret: peerId => secureStore.getSecret(getSecretKey(peerId)),
 
     async setEnabled(value) {
-      await database.executeBatch([buildLocalValueStatement(ENABLED_KEY, value)]);
+      await writeLocalValue(database, ENABLED_KEY, value);
       announceChange();
     },
 

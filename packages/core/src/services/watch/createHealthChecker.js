@@ -1,6 +1,8 @@
+import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
+import { coalesceCalls } from '../../runtime/coalesceCalls.js';
 import { fillRecordingHeartRates } from './fillRecordingHeartRates.js';
-import { assertReadable, describeError } from './healthErrors.js';
+import { assertReadable } from './healthErrors.js';
 import { importChanges } from './importChanges.js';
 import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
 
@@ -9,7 +11,7 @@ export function createHealthChecker(context) {
   const { adapters, clock, events, lifecycle, healthState, reportError } = context;
   const { healthStore, appStateMonitor, notificationService } = adapters;
   const mutex = new Mutex();
-  let queuedCheck = null;
+  let isManualCheckQueued = false;
   let isChecking = false;
 
   async function importNewData({ scanStartMs }, isManual) {
@@ -53,17 +55,15 @@ export function createHealthChecker(context) {
     });
   }
 
-  /** Requests that arrive during a check share the one check that follows it. */
+  const queueCheck = coalesceCalls(mutex, async () => {
+    const isManual = isManualCheckQueued;
+    isManualCheckQueued = false;
+    if (!lifecycle.isStopped()) await runCheck(isManual);
+  });
+
   function requestCheck({ isManual = false } = {}) {
-    queuedCheck ??= {
-      promise: mutex.runExclusive(async () => {
-        const check = queuedCheck;
-        queuedCheck = null;
-        if (!lifecycle.isStopped()) await runCheck(check.isManual);
-      }),
-    };
-    queuedCheck.isManual ||= isManual;
-    return queuedCheck.promise;
+    isManualCheckQueued ||= isManual;
+    return queueCheck();
   }
 
   const waitUntilIdle = () => mutex.runExclusive(() => {});

@@ -1,6 +1,7 @@
+import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
 import { buildEnqueueStatements } from '../../repositories/jobs.js';
-import { assertReadable, describeError } from './healthErrors.js';
+import { assertReadable } from './healthErrors.js';
 
 const CHECK_JOB = 'healthCheck';
 

@@ -1,15 +1,16 @@
-import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+import {
+  buildLocalValueStatement,
+  readLocalValue,
+  writeLocalValue,
+} from '../../repositories/localState.js';
 
 /** The stored state of health import. Each value is null until it is first written. */
 export function createHealthState({ database, events }) {
-  function defineValue(key) {
-    const buildStatement = value => buildLocalValueStatement(key, value);
-    return {
-      buildStatement,
-      read: () => readLocalValue(database, key),
-      write: value => database.executeBatch([buildStatement(value)]),
-    };
-  }
+  const defineValue = key => ({
+    read: () => readLocalValue(database, key),
+    write: value => writeLocalValue(database, key, value),
+    buildStatement: value => buildLocalValueStatement(key, value),
+  });
 
   return {
     /** `{isAutomatic, scanStartMs}` */
@@ -21,6 +22,6 @@ export function createHealthState({ database, events }) {
     /** `{startMs, endMs, summary}` of the latest import by date range. `summary` is set at its end. */
     rangeImport: defineValue('healthRangeImport'),
 
-    announceChange: () => events.emit({ type: 'change', topics: ['healthImport'] }),
+    announceChange: () => events.emitChange('healthImport'),
   };
 }

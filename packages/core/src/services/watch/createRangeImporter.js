@@ -1,6 +1,7 @@
-import { getDayStartMs, toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
+import { getDayStartMs } from '@lapwing/shared/calc/localTime.js';
 import { listIds } from '@lapwing/shared/collections.js';
-import { MILLISECONDS_PER_DAY, SECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { HEALTH_SOURCE_PREFIX } from '@lapwing/shared/health/workoutDrafts.js';
 import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
 import { Mutex } from 'async-mutex';
@@ -35,7 +36,7 @@ export function createRangeImporter(context) {
   function toTimeRange({ fromDate, toDate }) {
     const getStartMs = date => getDayStartMs(date, clock.getUtcOffsetS);
     const startMs = fromDate ? getStartMs(fromDate) : -Infinity;
-    const endMs = toDate ? getStartMs(toLocalDate(Date.parse(toDate), SECONDS_PER_DAY)) : Infinity;
+    const endMs = toDate ? getStartMs(addDays(toDate, 1)) : Infinity;
     return {
       startMs: Math.max(startMs, EARLIEST_START_MS),
       endMs: Math.min(endMs, clock.getTimeMs() + MILLISECONDS_PER_DAY),

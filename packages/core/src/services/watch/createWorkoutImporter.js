@@ -1,11 +1,12 @@
 import { listIds } from '@lapwing/shared/collections.js';
+import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
 import {
   buildAnnouncementStatements,
   buildLogEntryStatements,
   readLogEntries,
 } from '../../repositories/healthWorkouts.js';
-import { describeError, isInterruption } from './healthErrors.js';
+import { isInterruption } from './healthErrors.js';
 import { planFailure, planWorkout } from './planWorkout.js';
 
 const EMPTY_LOG_ENTRY = {

@@ -16,10 +16,3 @@ export function assertReadable({ status }) {
   const code = ACCESS_ERROR_CODES[status];
   if (code) throw new LapwingError(code, `health store access status is ${status}`);
 }
-
-/** Returns `{code, details}` for the screens, and reports an error that was not expected. */
-export function describeError(error, reportError) {
-  if (error instanceof LapwingError) return { code: error.code, details: error.details };
-  reportError(error);
-  return { code: 'unexpected', details: {} };
-}

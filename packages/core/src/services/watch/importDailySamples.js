@@ -1,4 +1,4 @@
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { aggregateDailySamples } from '@lapwing/shared/health/dailySamples.js';
 
@@ -9,7 +9,6 @@ const MARGIN_MS = 3 * MILLISECONDS_PER_DAY;
 /** Stores the samples of every local date from `startMs` to `endMs`. Resolves how many changed. */
 export async function importDailySamples(context, { startMs, endMs }, isCancelled) {
   const { adapters, clock, healthSampleStore } = context;
-  const getDate = timeMs => toLocalDate(timeMs, clock.getUtcOffsetS(timeMs));
   let changedCount = 0;
   for (let lastMs = endMs; lastMs >= startMs && !isCancelled(); lastMs -= WINDOW_MS) {
     const firstMs = Math.max(startMs, lastMs - WINDOW_MS);
@@ -17,7 +16,7 @@ export async function importDailySamples(context, { startMs, endMs }, isCancelle
       startMs: firstMs - MARGIN_MS,
       endMs: lastMs + MARGIN_MS,
     });
-    const [firstDate, lastDate] = [getDate(firstMs), getDate(lastMs)];
+    const [firstDate, lastDate] = [getLocalDate(clock, firstMs), getLocalDate(clock, lastMs)];
     const changedIds = await healthSampleStore.saveSamples(
       aggregateDailySamples(readings, clock.getUtcOffsetS).filter(
         ({ date }) => date >= firstDate && date <= lastDate,

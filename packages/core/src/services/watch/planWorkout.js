@@ -41,7 +41,7 @@ export function planWorkout(entry, storedWorkout, { isAutomatic, route }) {
     : { entry: nextEntry, drafts };
 }
 
-/** `error` is `{code, details}`. */
+/** `error` is a result of describeError. */
 export function planFailure(entry, error) {
   const needsReread =
     !DATA_ERROR_CODES.includes(error.code) || isWithinPeriod(entry, LATE_DATA_PERIOD_MS);

@@ -1,5 +1,6 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
+import { coalesceCalls } from '../../../runtime/coalesceCalls.js';
 import { connectToDesktop } from './connectToDesktop.js';
 import { exchangeChanges } from './exchangeChanges.js';
 
@@ -21,7 +22,6 @@ export function createSyncRunner(context, store) {
   const mutex = new Mutex();
   let linkStatus = buildLinkStatus();
   let controller = new AbortController();
-  let queuedSync = null;
   let retryTimer = null;
   let failureCount = 0;
 
@@ -32,9 +32,7 @@ export function createSyncRunner(context, store) {
 
   function handleFailure(error, signal) {
     if (signal.aborted) return;
-    const isExpected = error instanceof LapwingError;
-    if (!isExpected) reportError(error);
-    const errorCode = isExpected ? error.code : 'unexpected';
+    const errorCode = describeError(error, reportError).code;
     setLinkStatus(
       errorCode === 'sync_unreachable' ? { state: 'searching' } : { state: 'error', errorCode },
     );
@@ -76,17 +74,13 @@ export function createSyncRunner(context, store) {
   }
 
   /** Resolves after a sync that starts after this call. A failure only shows in the link status. */
-  function requestSync() {
-    queuedSync ??= mutex.runExclusive(async () => {
-      queuedSync = null;
-      abortSync();
-      if (lifecycle.isStopped()) return;
-      controller = new AbortController();
-      const { signal } = controller;
-      await syncWithDesktop(signal).catch(error => handleFailure(error, signal));
-    });
-    return queuedSync;
-  }
+  const requestSync = coalesceCalls(mutex, async () => {
+    abortSync();
+    if (lifecycle.isStopped()) return;
+    controller = new AbortController();
+    const { signal } = controller;
+    await syncWithDesktop(signal).catch(error => handleFailure(error, signal));
+  });
 
   return {
     requestSync,

@@ -1,5 +1,4 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import isEqual from 'fast-deep-equal';
 import { parsePeerValue } from '../protocol/messages.js';
 import {
   CALL_TIMEOUT_MS,
@@ -36,9 +35,7 @@ export function createCallHandler(context, store, removePeer) {
       .filter(entitlement => entitlement?.expiresAt)
       .sort(compareEntitlements)
       .at(-1);
-    if (best && !isEqual(best, await entitlementStore.readCachedEntitlement())) {
-      await entitlementStore.writeCachedEntitlement(best);
-    }
+    if (best) await entitlementStore.updateCachedEntitlement(() => best);
   }
 
   const sessionMethods = {

@@ -1,6 +1,6 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { LapwingError } from './LapwingError.js';
 
-/** The JSON from which the window rebuilds `error`. An unexpected one is also reported here. */
+/** `error` as JSON. Any error but a LapwingError is reported, and gets the code `unexpected`. */
 export function describeError(error, reportError) {
   const { code, message, details } = error;
   if (error instanceof LapwingError) return { code, message, details };
