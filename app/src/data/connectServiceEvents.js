@@ -19,7 +19,7 @@ function invalidateTopics({ dispatch, getState }, topics) {
 export function connectServiceEvents(store, services) {
   const batcher = createTopicBatcher(topics => invalidateTopics(store, topics));
   const unsubscribe = services.subscribe(event => {
-    if (event.type === 'change') batcher.addTopics(event.topics);
+    if (event.type === 'change') batcher.addChange(event);
     if (event.type === 'taskProgress') store.dispatch(setTaskProgress(event));
   });
   return () => {

@@ -31,9 +31,9 @@ function subscribeToRevision() {
   return {
     readRevision,
     getCachedRevision: () => getRevision.select()(store.getState()).data,
-    commitChange(topic = 'activities') {
+    commitChange(topic = 'activities', activityCount = 1) {
       revision++;
-      emitEvent({ type: 'change', topics: [topic] });
+      emitEvent({ type: 'change', topics: [topic], activityIds: Array(activityCount).fill('id') });
     },
   };
 }
@@ -52,14 +52,20 @@ test.each([
   expect(getCachedRevision()).toBe(expectedRevision);
 });
 
-test('a long series of changes causes few refetches and ends on the latest value', async () => {
-  const { commitChange, getCachedRevision, readRevision } = subscribeToRevision();
-  for (let index = 0; index < 500; index++) {
-    await vi.advanceTimersByTimeAsync(20);
-    commitChange();
-  }
-  await vi.advanceTimersByTimeAsync(2000);
+test.each([
+  ['rapid changes', 500, 20, 1],
+  ['bulk transactions', 50, 200, 100],
+])(
+  'a long series of %s causes few refetches and ends on the latest value',
+  async (_, changeCount, intervalMs, activityCount) => {
+    const { commitChange, getCachedRevision, readRevision } = subscribeToRevision();
+    for (let index = 0; index < changeCount; index++) {
+      await vi.advanceTimersByTimeAsync(intervalMs);
+      commitChange('activities', activityCount);
+    }
+    await vi.advanceTimersByTimeAsync(2000);
 
-  expect(getCachedRevision()).toBe(500);
-  expect(readRevision.mock.calls.length).toBeLessThan(15);
-});
+    expect(getCachedRevision()).toBe(changeCount);
+    expect(readRevision.mock.calls.length).toBeLessThan(15);
+  },
+);

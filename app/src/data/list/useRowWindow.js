@@ -17,9 +17,9 @@ export function useRowWindow({ filter, sort, isActive }) {
 
   useEffect(() => void rowWindow.start({ filter, sort }), [rowWindow, filter, sort]);
 
-  useServiceEvent('change', ({ topics }) => {
-    if (!topics.some(topic => LIST_TOPICS.includes(topic))) return;
-    if (isActive) batcher.addTopics(topics);
+  useServiceEvent('change', change => {
+    if (!change.topics.some(topic => LIST_TOPICS.includes(topic))) return;
+    if (isActive) batcher.addChange(change);
     else isStaleRef.current = true;
   });
   useEffect(() => batcher.cancelFlush, [batcher]);
