@@ -1,7 +1,6 @@
 import { createServices } from '@lapwing/core';
 import { createBaseAdapters } from './adapters/createBaseAdapters.js';
 import { createDetailFeature } from './features/detail/index.js';
-import { createEquipmentFeature } from './features/equipment/index.js';
 import { createImportFeature } from './features/import/index.js';
 import { createListFeature } from './features/list/index.js';
 import { createRecordFeature } from './features/record/index.js';
@@ -11,14 +10,13 @@ import { createSyncFeature } from './features/sync/index.js';
 import { createWatchFeature } from './features/watch/index.js';
 import { DeviceSection } from './panel/DeviceSection.jsx';
 
-// Each factory receives the adapters of those before it. The first provides the clock.
+// Each factory receives the adapters of those before it. createRecordFeature provides the clock.
 const FEATURE_FACTORIES = [
-  createRecordFeature,
   createListFeature,
+  createRecordFeature,
   createImportFeature,
   createWatchFeature,
   createSubscriptionFeature,
-  createEquipmentFeature,
   createDetailFeature,
   createSegmentsFeature,
   createSyncFeature,

@@ -1,5 +1,6 @@
 import './panel.css';
 import { useState } from 'react';
+import { PanelText } from './controls.jsx';
 
 /** Shown beside the phone frame, or behind a toggle at the edge of a narrow window. */
 export function ControlPanel({ sections, dependencies }) {
@@ -10,7 +11,10 @@ export function ControlPanel({ sections, dependencies }) {
         Control panel
       </button>
       <div className="panel-body">
-        <h2>Control panel</h2>
+        <header>
+          <h2>Control panel</h2>
+          <PanelText>Stands in for the phone’s GPS, sensors, watch and app store.</PanelText>
+        </header>
         {sections.map(({ title, Component }) => (
           <details key={title} open aria-label={title} className="panel-section">
             <summary>{title}</summary>

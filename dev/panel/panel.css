@@ -99,9 +99,17 @@
   cursor: pointer;
 }
 
+.panel-button:hover:enabled {
+  background: #d8e0f8;
+}
+
 .panel-button:disabled {
   opacity: 0.5;
   cursor: default;
+}
+
+.panel-controls progress {
+  flex-basis: 100%;
 }
 
 .panel-text {

@@ -2,30 +2,51 @@ import { useState } from 'react';
 import { seedDemoData } from '../../demo/seedDemoData.js';
 import { seedDemoHealthSamples } from '../../demo/seedDemoHealthSamples.js';
 import { PanelButton, PanelText } from '../../panel/controls.jsx';
+import { seedEquipment } from '../equipment/seedEquipment.js';
 
 const ACTIVITY_COUNTS = [300, 10_000];
 
 const formatCount = count => count.toLocaleString('en');
 
 export function DemoDataSection({ services }) {
-  const [statusText, setStatusText] = useState('Routes © OpenStreetMap contributors.');
-  const loadActivities = async count => {
-    const { importedCount } = await seedDemoData(services, {
-      count,
-      onProgress: doneCount => setStatusText(`${formatCount(doneCount)} of ${formatCount(count)}…`),
-    });
+  const [statusText, setStatusText] = useState(
+    'Start here: an invented athlete’s history, on routes © OpenStreetMap contributors.',
+  );
+  const [progress, setProgress] = useState(null);
+
+  async function loadActivities(count) {
+    const onProgress = doneCount => {
+      setProgress(doneCount / count);
+      setStatusText(
+        `${formatCount(doneCount)} of ${formatCount(count)}. You can use the app meanwhile.`,
+      );
+    };
+    onProgress(0);
+    const { importedCount } = await seedDemoData(services, { count, onProgress });
     await seedDemoHealthSamples(services);
     setStatusText(`Loaded ${formatCount(importedCount)} activities.`);
-  };
+  }
+
+  async function loadEquipment() {
+    const { isLibraryEmpty } = await services.list.getSummary({});
+    if (isLibraryEmpty) throw new Error('Load activities first.');
+    await seedEquipment(services);
+    setStatusText('Subscribed. The shoes, bikes and parts are in the Pro tab.');
+  }
+
+  const isLoading = progress !== null;
   return (
     <>
       {ACTIVITY_COUNTS.map(count => (
         <PanelButton
           key={count}
           label={`Load ${formatCount(count)} activities`}
-          onClick={() => loadActivities(count)}
+          isDisabled={isLoading}
+          onClick={() => loadActivities(count).finally(() => setProgress(null))}
         />
       ))}
+      <PanelButton label="Load equipment" isDisabled={isLoading} onClick={loadEquipment} />
+      {isLoading && <progress aria-label="Loading activities" value={progress} />}
       <PanelText role="status">{statusText}</PanelText>
     </>
   );
