@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles.js';
@@ -8,6 +8,7 @@ import { spacing } from '../theme/tokens.js';
 import { animateTo } from './animateTo.js';
 import { IconButton } from './IconButton.jsx';
 import { Overlay } from './Overlay.jsx';
+import { ScrollArea } from './ScrollArea.jsx';
 import { Text } from './Text.jsx';
 
 const ENTRY_OFFSET = 120;
@@ -74,13 +75,7 @@ function SheetPanel({
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
       ) : (
         <View style={[styles.content, styles.fill]}>{children}</View>
       )}
@@ -140,8 +135,13 @@ const useStyles = createStyles(({ colors, radii }) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingVertical: spacing.xs,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
   footer: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

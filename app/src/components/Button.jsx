@@ -36,6 +36,7 @@ export function Button({
         weight="bold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}

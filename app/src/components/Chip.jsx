@@ -34,6 +34,7 @@ export function Chip({
           weight="semiBold"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

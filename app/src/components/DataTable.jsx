@@ -5,6 +5,8 @@ import { Card } from './Card.jsx';
 import { Dot } from './Dot.jsx';
 import { Text } from './Text.jsx';
 
+export const MAX_TABLE_FONT_SCALE = 1.25;
+
 function Row({ columns, cellRole, renderCell, style }) {
   const styles = useStyles();
   return (
@@ -40,6 +42,7 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
         variant={index === 0 ? 'label' : 'caption'}
         color="textSecondary"
         align={index === 0 ? 'left' : 'right'}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         style={styles.text}
       >
         {title}
@@ -56,7 +59,7 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
         isTabular
         weight={isBold || isHighlighted ? 'bold' : 'medium'}
         color={isHighlighted ? 'accentText' : 'text'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         style={styles.text}
       >
         {row[key]}

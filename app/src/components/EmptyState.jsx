@@ -11,7 +11,7 @@ export function EmptyState({ icon, iconColor, illustration, title, message, styl
         {illustration}
         {icon && <IconTile icon={icon} color={iconColor} size={64} />}
       </View>
-      <Text role="heading" aria-level={2} variant="title" align="center">
+      <Text role="heading" aria-level={2} variant="title" align="center" style={styles.title}>
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.message}>
@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   illustration: { marginBottom: spacing.sm },
-  message: { maxWidth: 350, paddingHorizontal: spacing.lg },
+  title: { alignSelf: 'stretch' },
+  message: { width: '100%', maxWidth: 350, paddingHorizontal: spacing.lg },
   actions: { width: '100%', maxWidth: 400, gap: spacing.md, marginTop: spacing.xl },
 });

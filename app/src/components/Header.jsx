@@ -1,15 +1,17 @@
-import { StyleSheet, View } from 'react-native';
-import { HEADER_HEIGHT, spacing } from '../theme/tokens.js';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { HEADER_HEIGHT, MIN_REGULAR_WIDTH, spacing } from '../theme/tokens.js';
 import { BackButton } from './BackButton.jsx';
 import { Text } from './Text.jsx';
 
 /** A large title with the actions in `children` at its right. */
 export function Header({ title, hasBackButton = false, children }) {
+  // On a small phone the large title would push the actions onto a second line.
+  const variant = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 'title' : 'headline';
   return (
     <View style={styles.header}>
       <View style={styles.group}>
         {hasBackButton && <BackButton />}
-        <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+        <Text role="heading" variant={variant} numberOfLines={2} style={styles.title}>
           {title}
         </Text>
       </View>
@@ -31,7 +33,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.xs,
   },
   title: { flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },

@@ -1,10 +1,14 @@
 import { createContext, useContext } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../theme/createStyles.js';
 import { Card } from './Card.jsx';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
+
+const MIN_TITLE_WIDTH = 50;
+const MIN_CAPTION_WIDTH = 96;
+const WIDTH_PER_FONT_SCALE = 110;
 
 const HasDividerContext = createContext(false);
 
@@ -26,6 +30,10 @@ export function ListRow({
   const styles = useStyles();
   const hasDivider = useContext(HasDividerContext);
   const Container = onPress ? Touchable : View;
+  // With less room than this for the texts, `value` and `trailing` move below them.
+  const flexBasis =
+    (caption ? MIN_CAPTION_WIDTH : MIN_TITLE_WIDTH) +
+    WIDTH_PER_FONT_SCALE * (useWindowDimensions().fontScale - 1);
   return (
     <Container
       {...containerProps}
@@ -35,7 +43,7 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : iconColor} />}
       <View style={styles.content}>
-        <View style={[styles.texts, Boolean(caption) && styles.wrappingTexts]}>
+        <View style={[styles.texts, { flexBasis }]}>
           <Text weight="semiBold" color={isDestructive ? 'dangerText' : 'text'}>
             {title}
           </Text>
@@ -89,8 +97,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 56, paddingVertical: 10 },
-  wrappingTexts: { flexBasis: 96 },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   value: { maxWidth: '68%' },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   // Every row has a top divider; the group clips the first one.

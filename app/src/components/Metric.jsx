@@ -20,14 +20,24 @@ export function Metric({
     <View accessible {...viewProps} style={[ALIGNMENT_STYLES[align], style]}>
       <View style={styles.caption}>
         {dotColor && <Dot color={dotColor} size={7} />}
-        <Text variant="caption" color="textSecondary" style={styles.captionText}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+          style={styles.captionText}
+        >
           {caption}
         </Text>
       </View>
       <Text variant={variant} color={color} isTabular={isTabular}>
         {value}
         {Boolean(unit) && (
-          <Text variant="caption" weight="semiBold" color="textSecondary">
+          <Text
+            variant="caption"
+            weight="semiBold"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+          >
             {` ${unit}`}
           </Text>
         )}

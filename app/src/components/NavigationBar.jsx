@@ -12,7 +12,13 @@ export function NavigationBar({ title, isModal = false, onBack, children }) {
       </View>
       <View style={styles.title}>
         {Boolean(title) && (
-          <Text role="heading" variant="subtitle" align="center" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="subtitle"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         )}

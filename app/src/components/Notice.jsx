@@ -5,6 +5,7 @@ import { radii, spacing } from '../theme/tokens.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { TextButton } from './TextButton.jsx';
+import { useIsNarrow } from './useIsNarrow.js';
 
 export const TONE_ICONS = {
   neutral: 'information-outline',
@@ -25,15 +26,11 @@ export function Notice({
   style,
 }) {
   const { text, container } = getToneColors(useTheme().colors, tone);
+  const isStacked = useIsNarrow() || hasActionBelow;
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[
-        styles.notice,
-        hasActionBelow && styles.wrapping,
-        { backgroundColor: container },
-        style,
-      ]}
+      style={[styles.notice, isStacked && styles.wrapping, { backgroundColor: container }, style]}
     >
       <Icon name={icon} size={18} color={text} />
       <Text variant="small" weight="semiBold" color={text} style={styles.message}>
@@ -44,8 +41,8 @@ export function Notice({
           label={actionLabel}
           color="text"
           onPress={onActionPress}
-          align={hasActionBelow ? 'right' : 'center'}
-          style={hasActionBelow ? styles.actionBelow : styles.action}
+          align={isStacked ? 'right' : 'center'}
+          style={isStacked ? styles.actionBelow : styles.action}
         />
       )}
     </View>

@@ -28,6 +28,7 @@ export function OptionTile({
         color={isSelected ? 'onAccent' : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
       >
         {label}
       </Text>

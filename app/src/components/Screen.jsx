@@ -1,9 +1,10 @@
 import { createContext, useContext } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles.js';
 import { spacing } from '../theme/tokens.js';
 import { HeaderGradient } from './HeaderGradient.jsx';
+import { ScrollArea } from './ScrollArea.jsx';
 
 // On a tablet or in a desktop window, wider rows would be hard to read across.
 const MAX_COLUMN_WIDTH = 760;
@@ -39,14 +40,12 @@ export function Screen({
       {hasGradient && <HeaderGradient />}
       <View style={styles.column}>{header}</View>
       {isScrollable ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+        <ScrollArea
           contentContainerStyle={[styles.column, styles.scrollContent, contentStyle]}
           {...scrollViewProps}
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={[styles.column, styles.fixedContent, contentStyle]}>{children}</View>
       )}

@@ -25,7 +25,7 @@ export function SectionLabel({
         {title}
       </Text>
       {Boolean(caption) && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
           {caption}
         </Text>
       )}

@@ -51,6 +51,6 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     backgroundColor: colors.surfaceVariant,
   },
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: 8 },
-  segment: { paddingHorizontal: 11, paddingVertical: 5, borderRadius: radii.pill },
+  segment: { paddingHorizontal: 8, paddingVertical: 5, borderRadius: radii.pill },
   selected: { backgroundColor: colors.surfaceRaised, ...shadows.control },
 }));

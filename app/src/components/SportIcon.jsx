@@ -15,10 +15,10 @@ export const SPORT_ICONS = {
   other: 'timer-outline',
 };
 
-export function SportIcon({ sport, size, hasTile = false }) {
+export function SportIcon({ sport, size, hasTile = false, style }) {
   const color = useTheme().colors.sports[sport];
   if (hasTile) return <IconTile icon={SPORT_ICONS[sport]} color={color} size={size} />;
-  return <Icon name={SPORT_ICONS[sport]} color={color} size={size} />;
+  return <Icon name={SPORT_ICONS[sport]} color={color} size={size} style={style} />;
 }
 
 /** Returns `sports` as the options that ChoiceField, OptionSheet and OptionTileGroup take. */

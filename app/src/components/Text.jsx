@@ -6,8 +6,16 @@ import { fonts, typography } from '../theme/tokens.js';
 const variantStyles = StyleSheet.create(typography);
 const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
 
-// Headings are already large, so they follow the system's text size less than body text does.
-const MAX_FONT_SCALES = { timer: 1, displayLarge: 1.1, display: 1.2, headline: 1.25, title: 1.4 };
+// Headings and labels are large or in capitals, so they follow the system's text size less.
+const MAX_FONT_SCALES = {
+  timer: 1,
+  displayLarge: 1.1,
+  display: 1.2,
+  headline: 1.25,
+  title: 1.4,
+  subtitle: 1.8,
+  label: 1.5,
+};
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 export function Text({

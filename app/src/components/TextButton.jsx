@@ -5,7 +5,7 @@ import { Touchable } from './Touchable.jsx';
 export function TextButton({ label, color = 'accentText', align = 'center', ...touchableProps }) {
   return (
     <Touchable {...touchableProps}>
-      <Text variant="small" weight="bold" color={color} align={align}>
+      <Text variant="small" weight="bold" color={color} align={align} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touchable>

@@ -4,6 +4,7 @@ export const radii = { input: 12, card: 16, sheet: 28, pill: 999 };
 
 export const TOUCH_TARGET_SIZE = 44;
 export const HEADER_HEIGHT = 52;
+export const MIN_REGULAR_WIDTH = 360;
 
 // Each weight is a font family of its own, so styles never set fontWeight.
 export const fonts = {

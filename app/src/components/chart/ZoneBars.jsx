@@ -53,7 +53,7 @@ export function ZoneBars({ timesS, durationS = 0 }) {
 const styles = StyleSheet.create({
   list: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { width: 72 },
+  name: { width: 78 },
   bar: { flex: 1 },
   time: { minWidth: 54 },
   share: { minWidth: 36 },

@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton.jsx';
 import { Metric, MetricRow } from '../../components/Metric.jsx';
 import { SportIcon } from '../../components/SportIcon.jsx';
 import { Text } from '../../components/Text.jsx';
+import { useIsNarrow } from '../../components/useIsNarrow.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
@@ -58,12 +59,18 @@ function Totals({ activity }) {
 
 function Actions({ actions: [mainAction, ...otherActions] }) {
   const styles = useStyles();
+  const hasIcon = !useIsNarrow();
   return (
     <View style={styles.actions}>
-      <Button {...mainAction} isCompact style={styles.mainAction} />
+      <Button
+        {...mainAction}
+        icon={hasIcon ? mainAction.icon : undefined}
+        isCompact
+        style={styles.mainAction}
+      />
       <View style={styles.actions}>
         {otherActions.map(action => (
-          <IconButton key={action.label} {...action} variant="tonal" size={48} />
+          <IconButton key={action.label} {...action} variant="tonal" size={TOUCH_TARGET_SIZE} />
         ))}
       </View>
     </View>
@@ -121,5 +128,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  mainAction: { flexGrow: 1, minHeight: 48 },
+  mainAction: { flexGrow: 1 },
 }));

@@ -1,7 +1,7 @@
 import { roundOrNull } from '@lapwing/shared/calc/rounding.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { DataTable } from '../../components/DataTable.jsx';
+import { DataTable, MAX_TABLE_FONT_SCALE } from '../../components/DataTable.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { describeField } from '../ActivityDetail/activityValues.js';
 
@@ -47,7 +47,7 @@ function buildRow(field, entries, format) {
 /** The totals of `entries` side by side and, for exactly two, their difference. */
 export function CompareTable({ entries, format }) {
   const { t } = useTranslation('analysis');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_TABLE_FONT_SCALE);
   const columns = [
     { key: 'label', title: t('compare.metric'), flex: LABEL_COLUMN_FLEX },
     ...entries.map(({ letter, color }) => ({

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Card } from '../../components/Card.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
@@ -10,13 +10,16 @@ import { removeFromTray } from '../../data/analysis/analysisSlice.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { radii, spacing } from '../../theme/tokens.js';
 
+const MIN_ITEM_WIDTH = 160;
+
 function TrayItem({ entry: { activity, letter, color } }) {
   const { t } = useTranslation('analysis');
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { formatDate } = useFormatter();
+  const flexBasis = MIN_ITEM_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card style={styles.item}>
+    <Card style={[styles.item, { flexBasis }]}>
       <Touchable
         onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
         style={styles.link}
@@ -61,8 +64,8 @@ const styles = StyleSheet.create({
   tray: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   item: {
     flexGrow: 1,
-    flexBasis: '40%',
-    minWidth: 160,
+    flexShrink: 1,
+    minWidth: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,

@@ -28,6 +28,7 @@ export function SegmentCard({ segment }) {
             <Badge tone="accent" icon="trophy" label={formatDuration(bestElapsedS)} />
           )
         }
+        hasChevron={false}
         onPress={() => navigation.navigate('SegmentDetail', { segmentId })}
       />
     </ListCard>

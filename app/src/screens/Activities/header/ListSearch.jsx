@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchInput } from '../../../components/form/SearchInput.jsx';
+import { useIsNarrow } from '../../../components/useIsNarrow.js';
 import { useListView } from '../../../data/list/listView.js';
 
 const DEBOUNCE_MS = 120;
 
 export function ListSearch(inputProps) {
   const { t } = useTranslation('list');
+  const isNarrow = useIsNarrow();
   const { filter, changeFilter } = useListView();
   const [pendingText, setPendingText] = useState(null);
   useEffect(() => {
@@ -22,6 +24,7 @@ export function ListSearch(inputProps) {
     <SearchInput
       {...inputProps}
       label={t('search')}
+      placeholder={t(isNarrow ? 'shortSearch' : 'search')}
       value={pendingText ?? filter.search}
       maxLength={MAX_SEARCH_LENGTH}
       onChangeText={setPendingText}

@@ -2,7 +2,7 @@ import { SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Chip } from '../../../components/Chip.jsx';
+import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
 import { Text } from '../../../components/Text.jsx';
@@ -53,9 +53,11 @@ export function SortButton() {
               <ListRow
                 key={field}
                 title={t(`fields.${field}`)}
-                trailing={listSortDirections(field).map(direction =>
-                  renderOption({ field, direction }),
-                )}
+                trailing={
+                  <ChipRow>
+                    {listSortDirections(field).map(direction => renderOption({ field, direction }))}
+                  </ChipRow>
+                }
               />
             ))}
           </ListGroup>

@@ -5,17 +5,18 @@ import { Text } from '../../../components/Text.jsx';
 import { spacing } from '../../../theme/tokens.js';
 
 export function NotesCard({ activity: { notes, tags } }) {
-  if (!notes && tags.length === 0) return null;
+  const tagRow = tags.length > 0 && (
+    <View style={styles.tags}>
+      {tags.map(tag => (
+        <Badge key={tag} label={tag} icon="tag-outline" />
+      ))}
+    </View>
+  );
+  if (!notes) return tagRow;
   return (
     <Card>
-      {Boolean(notes) && <Text selectable>{notes}</Text>}
-      {tags.length > 0 && (
-        <View style={styles.tags}>
-          {tags.map(tag => (
-            <Badge key={tag} label={tag} icon="tag-outline" />
-          ))}
-        </View>
-      )}
+      <Text selectable>{notes}</Text>
+      {tagRow}
     </Card>
   );
 }

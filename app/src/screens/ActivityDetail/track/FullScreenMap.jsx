@@ -23,12 +23,14 @@ export function FullScreenMap({ onClose }) {
   const label = t('map.fullScreenLabel');
   return (
     <Overlay isVisible label={label} onClose={onClose} style={[styles.overlay, { paddingBottom }]}>
-      <ActivityMap isInteractive hasLegend label={label} padding={PADDING} style={styles.map}>
+      <View style={styles.map}>
+        {/* First, so that the initial focus is on Close: the map's frame would swallow Escape. */}
         <View style={styles.header}>
           <BackButton isClose onPress={onClose} />
           <CursorValues />
         </View>
-      </ActivityMap>
+        <ActivityMap isInteractive hasLegend label={label} padding={PADDING} style={styles.map} />
+      </View>
     </Overlay>
   );
 }
@@ -38,6 +40,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   map: { flex: 1 },
   header: {
     position: 'absolute',
+    zIndex: 1,
     top: 0,
     left: spacing.md,
     right: spacing.md,

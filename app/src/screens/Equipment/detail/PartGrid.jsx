@@ -1,17 +1,16 @@
 import { getPartGroup, PART_GROUPS } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { Footnote } from '../../../components/Footnote.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { useIsNarrow } from '../../../components/useIsNarrow.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { useWearText } from '../useWearText.js';
 import { STATUS_ICONS, STATUS_TONES, WearBar } from '../WearIndicators.jsx';
-
-const MIN_THREE_COLUMN_WIDTH = 360;
 
 function PartTile({ part, onPress }) {
   const { t } = useTranslation('equipment');
@@ -53,8 +52,7 @@ function PartTile({ part, onPress }) {
 export function PartGrid({ parts, onPartPress, onAddPart }) {
   const { t } = useTranslation('equipment');
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const cellStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.halfCell : styles.thirdCell;
+  const cellStyle = useIsNarrow() ? styles.halfCell : styles.thirdCell;
   const addProps = { actionLabel: onAddPart && t('bike.addPart'), onActionPress: onAddPart };
   if (parts.length === 0) {
     return (
