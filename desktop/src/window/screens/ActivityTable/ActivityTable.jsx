@@ -14,6 +14,10 @@ import { ColumnHeaders } from './ColumnHeaders.jsx';
 import { ROW_HEIGHT, ROW_PADDING } from './columns.js';
 import { getRowElementId, TableRow } from './TableRow.jsx';
 
+// FlashList's defaults suit tall cards: it mounts two items per layout pass, and 1,000 points off screen.
+const LIST_OVERRIDES = { initialDrawBatchSize: 40 };
+const DRAW_DISTANCE = 6 * ROW_HEIGHT;
+
 /** Scrolls as little as shows item `index` and one row above it, where the month is pinned. */
 function revealItem(list, index) {
   const { y } = list.getLayout(index);
@@ -77,6 +81,8 @@ export function ActivityTable({ ref, rowWindow, months, columns, cursor, selecti
             key={rowWindow.positionKey}
             ref={listRef}
             {...listProps}
+            drawDistance={DRAW_DISTANCE}
+            overrideProps={LIST_OVERRIDES}
             role="rowgroup"
             tabIndex={0}
             getItemType={item => (item.month ? 'month' : 'row')}

@@ -22,18 +22,22 @@ function ColumnHeader({ column }) {
   const direction = sort.field === field ? sort.direction : null;
   const nextDirection = listSortDirections(field).find(candidate => candidate !== direction);
   const label = field === 'distanceM' ? getUnit('distance').label : t(`table.headers.${field}`);
-  const cellStyle = getCellStyle(column);
   return (
-    <View role="columnheader" aria-sort={DIRECTIONS[direction]?.ariaSort} style={cellStyle}>
+    <View
+      role="columnheader"
+      aria-sort={DIRECTIONS[direction]?.ariaSort}
+      style={getCellStyle(column)}
+    >
       <Touchable
         aria-label={t('table.sortBy', { field: t(`list:fields.${field}`) })}
         onPress={() => setView({ sort: { field, direction: nextDirection } })}
-        style={[styles.button, { justifyContent: cellStyle.justifyContent }]}
+        style={[styles.button, column.isNumeric ? styles.numericButton : styles.textButton]}
       >
         <Text
           variant="caption"
           weight="semiBold"
           color={direction ? 'accentText' : 'textSecondary'}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -62,4 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   button: { flex: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: 1 },
+  textButton: { justifyContent: 'flex-start' },
+  numericButton: { justifyContent: 'flex-end' },
+  label: { flexShrink: 0 },
 }));

@@ -4,16 +4,16 @@ export const ROW_PADDING = 8;
 // A column with `flexGrow` shares the spare width. The lowest `priority` is hidden first.
 const COLUMNS = [
   { field: 'date', width: 92, priority: Infinity },
-  { field: 'title', width: 136, flexGrow: 3, priority: Infinity },
+  { field: 'title', width: 156, flexGrow: 3, priority: Infinity },
   { field: 'sport', width: 72, priority: 5 },
   { field: 'place', width: 86, flexGrow: 1, priority: 4 },
-  { field: 'distanceM', width: 58, isNumeric: true, priority: 9 },
-  { field: 'durationS', width: 70, isNumeric: true, priority: 8 },
-  { field: 'avgSpeedMps', width: 96, isNumeric: true, priority: 7 },
-  { field: 'avgHr', width: 44, isNumeric: true, priority: 3 },
+  { field: 'distanceM', width: 54, isNumeric: true, priority: 9 },
+  { field: 'durationS', width: 68, isNumeric: true, priority: 8 },
+  { field: 'avgSpeedMps', width: 92, isNumeric: true, priority: 7 },
+  { field: 'avgHr', width: 42, isNumeric: true, priority: 3 },
   { field: 'avgPowerW', width: 62, isNumeric: true, priority: 6 },
-  { field: 'ascentM', width: 66, isNumeric: true, priority: 2 },
-  { field: 'trainingLoad', width: 54, isNumeric: true, priority: 1 },
+  { field: 'ascentM', width: 62, isNumeric: true, priority: 2 },
+  { field: 'trainingLoad', width: 50, isNumeric: true, priority: 1 },
 ];
 
 /** The columns that are not turned off in `choices` and that fit into `tableWidth`. */
@@ -28,12 +28,9 @@ export function fitColumns(choices, tableWidth) {
   );
 }
 
-export const getCellStyle = ({ width, flexGrow = 0, isNumeric }) => ({
+export const getCellStyle = ({ width, flexGrow = 0 }) => ({
   width,
   flexGrow,
   flexShrink: flexGrow,
-  flexDirection: 'row',
-  alignItems: 'center',
-  justifyContent: isNumeric ? 'flex-end' : 'flex-start',
-  paddingHorizontal: 5,
+  paddingInline: 5,
 });
