@@ -6,7 +6,7 @@ import { getErrorText } from '../i18n/getErrorText.js';
 import { getToneColors } from '../theme/colors.js';
 import { createStyles } from '../theme/createStyles.js';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider.jsx';
-import { HEADER_HEIGHT } from '../theme/tokens.js';
+import { HEADER_HEIGHT, spacing } from '../theme/tokens.js';
 import { Icon } from './Icon.jsx';
 import { TONE_ICONS } from './Notice.jsx';
 import { Text } from './Text.jsx';
@@ -48,7 +48,7 @@ export function ToastHost() {
   const styles = useStyles();
   const notifierRef = useRef(null);
   // Below the header, so that a toast never covers Back.
-  const containerStyle = { top: useSafeAreaInsets().top + HEADER_HEIGHT };
+  const containerStyle = { top: Math.max(useSafeAreaInsets().top, spacing.md) + HEADER_HEIGHT };
   // The notifier only moves a dismissed toast off screen, where screen readers would still find it.
   const [isShown, setIsShown] = useState(false);
 
@@ -119,7 +119,7 @@ export function showErrorToast(error) {
   showToast({ message: getErrorText(error), tone: 'danger' });
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows }) => ({
   host: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   frame: { width: '100%', maxWidth: 520, alignSelf: 'center', pointerEvents: 'auto' },
   toast: {
