@@ -1,4 +1,4 @@
-import { createDatabase } from '@lapwing/app/src/native/createDatabase.js';
+import { createDatabase } from '@lapwing/app/src/native/database/createDatabase.js';
 import { expect, it } from 'vitest';
 import { createSqliteStorageDouble } from './createSqliteStorageDouble.js';
 

@@ -1,5 +1,5 @@
-import { createHealthConnectStore } from '@lapwing/app/src/native/watch/createHealthConnectStore.js';
-import { createHealthKitStore } from '@lapwing/app/src/native/watch/createHealthKitStore.js';
+import { createHealthConnectStore } from '@lapwing/app/src/native/health/createHealthConnectStore.js';
+import { createHealthKitStore } from '@lapwing/app/src/native/health/createHealthKitStore.js';
 import { expect, test } from 'vitest';
 import { createHealthConnectDouble } from '../doubles/createHealthConnectDouble.js';
 import { createHealthKitDouble } from '../doubles/createHealthKitDouble.js';

@@ -1,4 +1,4 @@
-import { createSyncTransport as createPhoneTransport } from '@lapwing/app/src/native/sync/createSyncTransport.js';
+import { createSyncTransport as createPhoneTransport } from '@lapwing/app/src/native/network/createSyncTransport.js';
 import { createSyncTransport as createDesktopTransport } from '@lapwing/desktop/sync/createSyncTransport.js';
 import { MAX_MESSAGE_LENGTH, SYNC_PATH } from '@lapwing/shared/sync/syncTransport.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';

@@ -1,4 +1,4 @@
-import { createDatabase as createPhoneDatabase } from '@lapwing/app/src/native/createDatabase.js';
+import { createDatabase as createPhoneDatabase } from '@lapwing/app/src/native/database/createDatabase.js';
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
 import { createSubscriberServices } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { onTestFinished } from 'vitest';

@@ -1,5 +1,5 @@
 import basemapUrl from '@lapwing/app/map/assets/basemap.pmtiles?url';
-import { createPlaceLookup } from '@lapwing/app/src/native/detail/createPlaceLookup.js';
+import { createPlaceLookup } from '@lapwing/app/src/native/network/createPlaceLookup.js';
 import { IframeMapView } from '@lapwing/desktop/window/adapters/IframeMapView.jsx';
 
 const basemap = {

@@ -1,6 +1,6 @@
-import { createDatabase as createPhoneDatabase } from '@lapwing/app/src/native/createDatabase.js';
 import { mkdir, readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createDatabase as createPhoneDatabase } from '@lapwing/app/src/native/database/createDatabase.js';
 import { expect, it, onTestFinished } from 'vitest';
 import { createSqliteStorageDouble } from '../../doubles/createSqliteStorageDouble.js';
 import {

@@ -1,5 +1,5 @@
 // Usage: node runBonjourPeer.js desktop|phone. Runs only inside the test's own network namespaces.
-import { createSyncTransport as createPhoneTransport } from '@lapwing/app/src/native/sync/createSyncTransport.js';
+import { createSyncTransport as createPhoneTransport } from '@lapwing/app/src/native/network/createSyncTransport.js';
 import { createSyncTransport as createDesktopTransport } from '@lapwing/desktop/sync/createSyncTransport.js';
 import { Bonjour } from 'bonjour-service';
 import { createZeroconfDouble } from '../../doubles/createZeroconfDouble.js';

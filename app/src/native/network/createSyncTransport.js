@@ -1,6 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { SYNC_PATH, SYNC_SERVICE } from '@lapwing/shared/sync/syncTransport.js';
 import { postMessage } from '@lapwing/shared/sync/postMessage.js';
+import { SYNC_PATH, SYNC_SERVICE } from '@lapwing/shared/sync/syncTransport.js';
 
 const SCAN_DURATION_MS = 3000;
 // kDNSServiceErr_PolicyDenied: the user has refused iOS's Local Network permission.

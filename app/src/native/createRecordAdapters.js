@@ -5,13 +5,13 @@ import BleManager from 'react-native-ble-manager';
 import Geolocation from 'react-native-geolocation-service';
 import HapticFeedback from 'react-native-haptic-feedback';
 import notifee from 'react-native-notify-kit';
-import { i18n } from '../../i18n/i18n.js';
-import { describeServiceStatus, describeSplit } from '../../i18n/recordingText.js';
-import { createForegroundService } from './createForegroundService.js';
-import { createLocationProvider } from './createLocationProvider.js';
-import { createNotificationService } from './createNotificationService.js';
-import { createSensorProvider } from './createSensorProvider.js';
-import { createHaptics, createKeepAwake, createSpeechService } from './feedbackAdapters.js';
+import { i18n } from '../i18n/i18n.js';
+import { describeServiceStatus, describeSplit } from '../i18n/recordingText.js';
+import { createForegroundService } from './record/createForegroundService.js';
+import { createLocationProvider } from './record/createLocationProvider.js';
+import { createNotificationService } from './record/createNotificationService.js';
+import { createSensorProvider } from './record/createSensorProvider.js';
+import { createHaptics, createKeepAwake, createSpeechService } from './record/feedbackAdapters.js';
 
 export function createRecordAdapters({ platformAdapters: { keyValueStorage, locale } }) {
   const system = { Linking, PermissionsAndroid, Platform };

@@ -7,9 +7,9 @@ import {
   networkMonitorContract,
 } from '@lapwing/test/contracts/monitorContracts.js';
 import { expect, it, vi } from 'vitest';
+import { createNetworkMonitor } from '../network/createNetworkMonitor.js';
 import { createAppStateMonitor } from './createAppStateMonitor.js';
 import { createLocale } from './createLocale.js';
-import { createNetworkMonitor } from './createNetworkMonitor.js';
 import { createSecureStore } from './createSecureStore.js';
 
 function createNetInfoDouble(emitter = new EventEmitter()) {

@@ -1,5 +1,5 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { MAX_TITLE_LENGTH } from '@lapwing/shared/constants/limits.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { z } from 'zod';
 
 const TIMEOUT_MS = 8000;
