@@ -1,3 +1,5 @@
+import { memoizeSuccess } from '../memoizeSuccess.js';
+
 const GATT_PROFILES = [
   { kind: 'heartRate', service: '180d', characteristic: '2a37' },
   { kind: 'power', service: '1818', characteristic: '2a63' },
@@ -17,7 +19,12 @@ const toShortUuid = uuid => (uuid.length > 4 ? uuid.slice(4, 8) : uuid).toLowerC
  * 'off' and 'unsupported'. `scan` and `connect` need a `requestAccess` before them.
  */
 export function createSensorProvider({ BleManager, Linking, PermissionsAndroid, Platform }) {
-  let startPromise = null;
+  // Starting the library shows the iOS prompt, so it is not started with the app.
+  const startManager = memoizeSuccess(() =>
+    BleManager.start({ showAlert: false }).catch(message => {
+      if (message !== NO_ADAPTER_MESSAGE) throw new Error(`BleManager.start failed: ${message}`);
+    }),
+  );
 
   async function requestAndroidPermissions() {
     const names =
@@ -57,11 +64,7 @@ export function createSensorProvider({ BleManager, Linking, PermissionsAndroid, 
   return {
     async requestAccess() {
       if (Platform.OS === 'android' && !(await requestAndroidPermissions())) return 'denied';
-      // Starting the library shows the iOS prompt, so it is not started with the app.
-      startPromise ??= BleManager.start({ showAlert: false }).catch(message => {
-        if (message !== NO_ADAPTER_MESSAGE) throw new Error(`BleManager.start failed: ${message}`);
-      });
-      await startPromise;
+      await startManager();
       return ACCESS_BY_STATE[await waitForKnownState()] ?? 'off';
     },
 

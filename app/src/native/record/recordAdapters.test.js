@@ -47,6 +47,14 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(await createLocationSubject(os).adapter.getAccess()).toBe('undetermined');
   });
 
+  it('starts the Bluetooth library again after a failed start', async () => {
+    const { libraries } = createBleManagerDouble(os);
+    vi.spyOn(libraries.BleManager, 'start').mockRejectedValueOnce('Bluetooth is resetting');
+    const sensorProvider = createSensorProvider(libraries);
+    await expect(sensorProvider.requestAccess()).rejects.toThrow('BleManager.start failed');
+    expect(await sensorProvider.requestAccess()).toBe('granted');
+  });
+
   it('reports a phone without Bluetooth as unsupported', async () => {
     const device = createBleManagerDouble(os);
     device.setAccess('unsupported');
