@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { Chip } from './Chip.jsx';
 import { OptionSheet } from './OptionSheet.jsx';
+import { useOverlay } from './overlay/useOverlay.js';
 
 /** A chip that shows the chosen option and opens a sheet, titled `label`, of all `options`. */
 export function SelectChip({ label, options, value, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const valueLabel = options.find(option => option.value === value)?.label;
   return (
     <>
@@ -12,15 +12,15 @@ export function SelectChip({ label, options, value, onChange }) {
         label={valueLabel}
         aria-label={`${label}: ${valueLabel}`}
         trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
       <OptionSheet
-        isVisible={isOpen}
+        isVisible={sheet.isVisible}
         title={label}
         options={options}
         value={value}
         onSelect={onChange}
-        onClose={() => setIsOpen(false)}
+        onClose={sheet.close}
       />
     </>
   );

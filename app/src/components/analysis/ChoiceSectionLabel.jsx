@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../OptionSheet.jsx';
+import { useOverlay } from '../overlay/useOverlay.js';
 import { SectionLabel } from '../SectionLabel.jsx';
 
 /** A SectionLabel that names the chosen one of `options` and, if there are others, offers them. */
 export function ChoiceSectionLabel({ title, label, options, value, onChange }) {
   const { t } = useTranslation('analysis');
-  const [isChoosing, setIsChoosing] = useState(false);
+  const sheet = useOverlay();
   const valueLabel = options.find(option => option.value === value)?.label;
   if (options.length <= 1) return <SectionLabel title={title} caption={valueLabel} />;
   return (
@@ -15,15 +15,15 @@ export function ChoiceSectionLabel({ title, label, options, value, onChange }) {
         title={title}
         actionLabel={valueLabel}
         actionAccessibilityLabel={t('choice', { label, value: valueLabel })}
-        onActionPress={() => setIsChoosing(true)}
+        onActionPress={sheet.open}
       />
       <OptionSheet
-        isVisible={isChoosing}
+        isVisible={sheet.isVisible}
         title={label}
         options={options}
         value={value}
         onSelect={onChange}
-        onClose={() => setIsChoosing(false)}
+        onClose={sheet.close}
       />
     </>
   );

@@ -1,65 +1,38 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../OptionSheet.jsx';
-import { OptionTileGroup } from '../OptionTile.jsx';
-import { SegmentedControl } from '../SegmentedControl.jsx';
+import { useOverlay } from '../overlay/useOverlay.js';
 import { Field } from './Field.jsx';
 import { getFieldErrorText } from './fieldErrors.js';
 import { PickerButton } from './PickerButton.jsx';
 
-function SheetSelect({ label, options, value = null, onChange }) {
+/** One of `options`, `[{value, label, icon?, iconColor?}]`, chosen in a sheet. */
+export function ChoiceField({ control, name, label, options, onChange, ...fieldProps }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const selected = options.find(option => option.value === value);
-  return (
-    <>
-      <PickerButton
-        label={label}
-        text={selected?.label ?? t('actions.choose')}
-        icon={selected?.icon}
-        iconColor={selected?.iconColor}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        title={label}
-        isVisible={isOpen}
-        onClose={() => setIsOpen(false)}
-        options={options}
-        value={value}
-        onSelect={onChange}
-      />
-    </>
-  );
-}
-
-const CONTROLS = { sheet: SheetSelect, segments: SegmentedControl, tiles: OptionTileGroup };
-
-/** One of `options`, `[{value, label, icon?, iconColor?}]`, as a "sheet", "segments" or "tiles". */
-export function ChoiceField({
-  control,
-  name,
-  label,
-  options,
-  variant = 'sheet',
-  columnCount,
-  onChange,
-  ...fieldProps
-}) {
   const { field, fieldState } = useController({ control, name });
-  const Control = CONTROLS[variant];
-  const handleChange = value => {
-    field.onChange(value);
-    onChange?.(value);
+  const sheet = useOverlay();
+  const value = field.value ?? null;
+  const selectedOption = options.find(option => option.value === value);
+  const handleSelect = nextValue => {
+    field.onChange(nextValue);
+    onChange?.(nextValue);
   };
   return (
     <Field label={label} errorText={getFieldErrorText(fieldState.error)} {...fieldProps}>
-      <Control
+      <PickerButton
         label={label}
+        text={selectedOption?.label ?? t('actions.choose')}
+        icon={selectedOption?.icon}
+        iconColor={selectedOption?.iconColor}
+        onPress={sheet.open}
+      />
+      <OptionSheet
+        isVisible={sheet.isVisible}
+        title={label}
         options={options}
-        columnCount={columnCount}
-        value={field.value}
-        onChange={handleChange}
+        value={value}
+        onSelect={handleSelect}
+        onClose={sheet.close}
       />
     </Field>
   );

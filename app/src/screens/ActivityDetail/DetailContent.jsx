@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
 import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
@@ -19,9 +20,9 @@ import { useActivityActions } from './useActivityActions.js';
 
 export function DetailContent({ activity, overview, isPane, onClose }) {
   const track = useTrackModel(activity, overview);
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const exportSheet = useOverlay();
   const actions = useActivityActions(activity, {
-    onExport: () => setIsExportOpen(true),
+    onExport: exportSheet.open,
     onDeleted: onClose,
   });
   const [isScrolled, setIsScrolled] = useState(false);
@@ -66,8 +67,8 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
       )}
       <ExportActivitySheet
         activity={activity}
-        isVisible={isExportOpen}
-        onClose={() => setIsExportOpen(false)}
+        isVisible={exportSheet.isVisible}
+        onClose={exportSheet.close}
       />
     </TrackContext>
   );

@@ -1,31 +1,27 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { createStyles } from '../../theme/createStyles.js';
 
 /** Keeps Back and the actions in reach once the summary has scrolled away. */
 export function TitleBar({ title, actions, isPane, onClose }) {
   const { t } = useTranslation('detail');
   const styles = useStyles();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const menu = useOverlay();
   return (
     <View style={styles.bar}>
       <NavigationBar title={title} isModal={isPane} onBack={onClose}>
-        <IconButton
-          icon="dots-horizontal"
-          label={t('moreActions')}
-          onPress={() => setIsMenuOpen(true)}
-        />
+        <IconButton icon="dots-horizontal" label={t('moreActions')} onPress={menu.open} />
       </NavigationBar>
       <OptionSheet
-        isVisible={isMenuOpen}
+        isVisible={menu.isVisible}
         title={t('moreActions')}
         options={actions.map(({ icon, label }, index) => ({ value: index, icon, label }))}
         onSelect={index => actions[index].onPress()}
-        onClose={() => setIsMenuOpen(false)}
+        onClose={menu.close}
       />
     </View>
   );

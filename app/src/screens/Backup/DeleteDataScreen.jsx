@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
@@ -6,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { Notice } from '../../components/Notice.jsx';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { Screen } from '../../components/Screen.jsx';
 import { showToast } from '../../components/Toast.jsx';
 import { useActivityCount } from '../../data/backup/backupApi.js';
@@ -22,13 +22,13 @@ export function DeleteDataScreen({ navigation }) {
   const lastCopyText = useLastCopyText();
   const isRecording = Boolean(useRecording());
   const { deleteAllData, isDeleting, error } = useDeleteAllData();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const dialog = useOverlay();
   const question =
     activityCount > 0 ? getCountText('delete.question', activityCount) : t('delete.emptyQuestion');
 
   async function confirmDeletion() {
     const isDeleted = await deleteAllData();
-    setIsConfirming(false);
+    dialog.close();
     if (!isDeleted) return;
     navigation.navigate('Activities');
     showToast({ message: t('delete.done') });
@@ -47,7 +47,7 @@ export function DeleteDataScreen({ navigation }) {
             variant="danger"
             label={t('delete.title')}
             isDisabled={isRecording}
-            onPress={() => setIsConfirming(true)}
+            onPress={dialog.open}
           />
         </>
       }
@@ -69,14 +69,14 @@ export function DeleteDataScreen({ navigation }) {
         />
       </ListCard>
       <ConfirmDialog
-        isVisible={isConfirming || isDeleting}
+        isVisible={dialog.isVisible || isDeleting}
         isDestructive
         title={question}
         message={t('delete.warning')}
         confirmLabel={t('actions.delete')}
         isLoading={isDeleting}
         onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={dialog.close}
       />
     </Screen>
   );

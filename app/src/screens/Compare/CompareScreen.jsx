@@ -3,13 +3,14 @@ import {
   MAX_COMPARED_COUNT,
   MIN_COMPARED_COUNT,
 } from '@lapwing/shared/analysis/comparison.js';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { showToast } from '../../components/Toast.jsx';
@@ -65,11 +66,11 @@ export function CompareScreen() {
   const trayIds = useSelector(selectTrayIds);
   const query = useListCompareEntriesQuery(trayIds);
   const compareActivities = useCompareActivities();
-  const [isPicking, setIsPicking] = useState(false);
+  const picker = useOverlay();
 
   function startPicking() {
     if (query.data?.length === MAX_COMPARED_COUNT) showToast({ message: t('compare.trayFull') });
-    else setIsPicking(true);
+    else picker.open();
   }
 
   const header = (
@@ -82,12 +83,12 @@ export function CompareScreen() {
       <QueryView query={query}>
         {entries => <Comparison storedEntries={entries} onAdd={startPicking} />}
       </QueryView>
-      {isPicking && (
+      {picker.isVisible && (
         <ActivityPickerSheet
           title={t('compare.add')}
           isEligible={({ id }) => !trayIds.includes(id)}
           onSelect={activityId => compareActivities([activityId])}
-          onClose={() => setIsPicking(false)}
+          onClose={picker.close}
         />
       )}
     </Screen>

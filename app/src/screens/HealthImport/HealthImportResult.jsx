@@ -6,7 +6,6 @@ import { Footnote } from '../../components/Footnote.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
 import {
   useGetHealthImportResultQuery,
   useUndoHealthImportMutation,
@@ -29,11 +28,6 @@ function WorkoutResults({ title, result, store, onClose }) {
     return { ...result, files, undoId: result.importedCount > 0 };
   }, [result, t, formatDate]);
 
-  function handleUndone() {
-    showToast({ message: t('import:result.undone') });
-    onClose();
-  }
-
   return (
     <ImportResult
       title={title}
@@ -41,7 +35,7 @@ function WorkoutResults({ title, result, store, onClose }) {
       countText={t('rangeImport.workoutCount', { count: result.workouts.length })}
       undoMessage={t('rangeImport.undoMessage', { store })}
       isUndoing={undoState.isLoading}
-      onUndo={() => undoImport().unwrap().then(handleUndone, showErrorToast)}
+      onUndo={() => undoImport().unwrap().then(onClose)}
     />
   );
 }

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button.jsx';
 import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { Screen } from '../../components/Screen.jsx';
 import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { showToast } from '../../components/Toast.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { ImportFileRow } from './ImportFileRow.jsx';
 import { IMPORT_STATUSES } from './importStatuses.js';
@@ -26,13 +28,11 @@ const renderFile = ({ item, index, section }) => (
 export function ImportResult({ title, result, countText, undoMessage, isUndoing, onUndo }) {
   const { t } = useTranslation('import');
   const { navigate } = useNavigation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const sections = useMemo(() => groupByStatus(result.files), [result]);
-
-  function confirmUndo() {
-    setIsConfirming(false);
-    onUndo();
-  }
+  const confirmation = useConfirmation(async () => {
+    await onUndo();
+    showToast({ message: t('result.undone') });
+  });
 
   return (
     <Screen
@@ -46,7 +46,7 @@ export function ImportResult({ title, result, countText, undoMessage, isUndoing,
               icon="undo"
               label={t('result.undo')}
               isLoading={isUndoing}
-              onPress={() => setIsConfirming(true)}
+              onPress={confirmation.open}
             />
           )}
           <Button label={t('result.viewActivities')} onPress={() => navigate('Activities')} />
@@ -66,13 +66,11 @@ export function ImportResult({ title, result, countText, undoMessage, isUndoing,
       />
       <ConfirmDialog
         isDestructive
-        isVisible={isConfirming}
+        {...confirmation.dialogProps}
         title={t('undoDialog.title')}
         message={undoMessage ?? t('undoDialog.message')}
         confirmLabel={t('actions.undo')}
         cancelLabel={t('undoDialog.keep')}
-        onConfirm={confirmUndo}
-        onCancel={() => setIsConfirming(false)}
       />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { FILE_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/fileImport.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
 import { useFileImport } from '../../data/import/useFileImport.js';
 import { useRunningTask } from '../../data/tasks.js';
 import { ImportProgress } from './ImportProgress.jsx';
@@ -16,9 +15,6 @@ export function ImportScreen({ route }) {
   const [showsResult, setShowsResult] = useState(false);
   if (isRunning && !showsResult) setShowsResult(true);
 
-  const handleUndo = () =>
-    undoImport().then(() => showToast({ message: t('result.undone') }), showErrorToast);
-
   if (isRunning) return <ImportProgress title={t('title')} task={task} />;
   if (result && (showsResult || route.params?.showsResult)) {
     return (
@@ -27,7 +23,7 @@ export function ImportScreen({ route }) {
         result={result}
         countText={t('result.fileCount', { count: result.files.length })}
         isUndoing={isUndoing}
-        onUndo={handleUndo}
+        onUndo={undoImport}
       />
     );
   }

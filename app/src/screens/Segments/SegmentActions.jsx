@@ -1,35 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { OptionSheet } from '../../components/OptionSheet.jsx';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
+import { useConfirmation } from '../../components/overlay/useConfirmation.js';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
+import { showToast } from '../../components/Toast.jsx';
 import { useDeleteSegmentMutation } from '../../data/segments/segmentsApi.js';
 
 export function SegmentActions({ segment: { id: segmentId, name } }) {
   const { t } = useTranslation('segments');
   const navigation = useNavigation();
   const [deleteSegment] = useDeleteSegmentMutation();
-  const [overlay, setOverlay] = useState(null);
-  const closeOverlay = () => setOverlay(null);
-
-  async function confirmDeletion() {
-    closeOverlay();
+  const menu = useOverlay();
+  const confirmation = useConfirmation(async () => {
     await deleteSegment(segmentId).unwrap();
     navigation.goBack();
     showToast({ message: t('delete.done'), tone: 'success' });
-  }
+  });
 
   return (
     <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('detail.actions')}
-        onPress={() => setOverlay('menu')}
-      />
+      <IconButton icon="dots-horizontal" label={t('detail.actions')} onPress={menu.open} />
       <OptionSheet
-        isVisible={overlay === 'menu'}
+        isVisible={menu.isVisible}
         title={name}
         options={[
           { value: 'rename', label: t('rename'), icon: 'pencil-outline' },
@@ -43,18 +37,16 @@ export function SegmentActions({ segment: { id: segmentId, name } }) {
         onSelect={action =>
           action === 'rename'
             ? navigation.navigate('RenameSegment', { segmentId, name })
-            : setOverlay('confirmation')
+            : confirmation.open()
         }
-        onClose={closeOverlay}
+        onClose={menu.close}
       />
       <ConfirmDialog
-        isVisible={overlay === 'confirmation'}
+        {...confirmation.dialogProps}
         isDestructive
         title={t('delete.title', { name })}
         message={t('delete.message')}
         confirmLabel={t('actions.delete')}
-        onConfirm={() => confirmDeletion().catch(showErrorToast)}
-        onCancel={closeOverlay}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
@@ -8,9 +7,9 @@ import { IconButton } from '../../components/IconButton.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { Notice } from '../../components/Notice.jsx';
+import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
 import { useListStreetMapsQuery, useRemoveStreetMapMutation } from '../../data/detail/detailApi.js';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
@@ -22,12 +21,7 @@ function StreetMapRow({ streetMap: { id, name, sizeBytes, isAvailable } }) {
   const { t } = useTranslation('detail');
   const size = useFormatter().formatNumber(Math.ceil(sizeBytes / BYTES_PER_MEGABYTE));
   const [removeStreetMap] = useRemoveStreetMapMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmRemoval() {
-    setIsConfirming(false);
-    removeStreetMap(id).unwrap().catch(showErrorToast);
-  }
+  const confirmation = useConfirmation(() => removeStreetMap(id).unwrap());
 
   return (
     <>
@@ -40,18 +34,16 @@ function StreetMapRow({ streetMap: { id, name, sizeBytes, isAvailable } }) {
             icon="trash-can-outline"
             variant="plain"
             label={t('streetMaps.removeNamed', { name })}
-            onPress={() => setIsConfirming(true)}
+            onPress={confirmation.open}
           />
         }
       />
       <ConfirmDialog
         isDestructive
-        isVisible={isConfirming}
+        {...confirmation.dialogProps}
         title={t('streetMaps.removeTitle')}
         message={t('streetMaps.removeMessage', { name })}
         confirmLabel={t('streetMaps.remove')}
-        onConfirm={confirmRemoval}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { SectionLabel } from '../../components/SectionLabel.jsx';
 import { TextButton } from '../../components/TextButton.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
 import { useUnpairDeviceMutation } from '../../data/sync/syncApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
@@ -14,7 +13,7 @@ function PeerRow({ peer: { id, name, lastSyncAtMs }, icon }) {
   const { t } = useTranslation('sync');
   const time = useFormatter().formatDate(lastSyncAtMs, { style: 'dateTime' });
   const [unpairDevice] = useUnpairDeviceMutation();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const confirmation = useConfirmation(() => unpairDevice(id).unwrap());
   return (
     <>
       <ListRow
@@ -26,21 +25,16 @@ function PeerRow({ peer: { id, name, lastSyncAtMs }, icon }) {
             label={t('peers.unpair')}
             aria-label={t('peers.unpairNamed', { name })}
             color="dangerText"
-            onPress={() => setIsDialogVisible(true)}
+            onPress={confirmation.open}
           />
         }
       />
       <ConfirmDialog
         isDestructive
-        isVisible={isDialogVisible}
+        {...confirmation.dialogProps}
         title={t('peers.unpairTitle', { name })}
         message={t('peers.unpairMessage')}
         confirmLabel={t('peers.unpair')}
-        onCancel={() => setIsDialogVisible(false)}
-        onConfirm={() => {
-          setIsDialogVisible(false);
-          unpairDevice(id).unwrap().catch(showErrorToast);
-        }}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { DurationField } from '../../../components/form/DurationField.jsx';
 import { QuantityField } from '../../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Icon } from '../../../components/Icon.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Text } from '../../../components/Text.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { useListView } from '../../../data/list/listView.js';
@@ -52,7 +53,7 @@ export function RangeFilter({ field }) {
   const { filter, changeFilter } = useListView();
   const { getRangeText } = useFilterTexts(filter);
   const [draggedRange, setDraggedRange] = useState(null);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const dialog = useOverlay();
   const range = draggedRange ?? filter[field];
   const label = t(`fields.${field}`);
   const toStoredValue =
@@ -63,11 +64,11 @@ export function RangeFilter({ field }) {
   const applyRange = nextRange => {
     changeFilter({ [field]: nextRange });
     setDraggedRange(null);
-    setIsDialogOpen(false);
+    dialog.close();
   };
   return (
     <>
-      <Touchable onPress={() => setIsDialogOpen(true)} style={styles.heading}>
+      <Touchable onPress={dialog.open} style={styles.heading}>
         <Text variant="small" weight="semiBold" style={styles.label}>
           {label}
         </Text>
@@ -84,13 +85,8 @@ export function RangeFilter({ field }) {
         onDrag={setDraggedRange}
         onChange={applyRange}
       />
-      {isDialogOpen && (
-        <RangeDialog
-          field={field}
-          range={range}
-          onSubmit={applyRange}
-          onClose={() => setIsDialogOpen(false)}
-        />
+      {dialog.isVisible && (
+        <RangeDialog field={field} range={range} onSubmit={applyRange} onClose={dialog.close} />
       )}
     </>
   );

@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { OptionSheet } from '../../../components/OptionSheet.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useAddOptions } from '../useAddOptions.js';
 
 export function AddButton() {
   const { t } = useTranslation('list');
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   return (
     <>
-      <IconButton icon="plus" label={t('add.title')} onPress={() => setIsOpen(true)} />
+      <IconButton icon="plus" label={t('add.title')} onPress={sheet.open} />
       <OptionSheet
-        isVisible={isOpen}
+        isVisible={sheet.isVisible}
         title={t('add.title')}
         options={useAddOptions()}
         onSelect={routeName => navigation.navigate(routeName)}
-        onClose={() => setIsOpen(false)}
+        onClose={sheet.close}
       />
     </>
   );

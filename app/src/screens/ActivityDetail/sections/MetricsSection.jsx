@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { Card } from '../../../components/Card.jsx';
 import { ListCard, ListRow } from '../../../components/ListRow.jsx';
 import { Metric } from '../../../components/Metric.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { describeValue, listMetricFields } from '../activityValues.js';
@@ -13,8 +13,7 @@ export function MetricsSection({ activity }) {
   const { colors } = useTheme();
   const format = useValueFormat(activity.sport);
   const { t } = format;
-  const [isAllDataOpen, setIsAllDataOpen] = useState(false);
-  const openAllData = () => setIsAllDataOpen(true);
+  const allDataSheet = useOverlay();
   const metrics = listMetricFields(activity).map(field =>
     describeValue(field, activity[field], format),
   );
@@ -25,7 +24,7 @@ export function MetricsSection({ activity }) {
           <SectionLabel
             title={t('metrics')}
             actionLabel={t('allData.title')}
-            onActionPress={openAllData}
+            onActionPress={allDataSheet.open}
           />
           <Card>
             <MetricGrid>
@@ -43,12 +42,10 @@ export function MetricsSection({ activity }) {
         </>
       ) : (
         <ListCard>
-          <ListRow icon="table" title={t('allData.title')} onPress={openAllData} />
+          <ListRow icon="table" title={t('allData.title')} onPress={allDataSheet.open} />
         </ListCard>
       )}
-      {isAllDataOpen && (
-        <AllDataSheet activity={activity} onClose={() => setIsAllDataOpen(false)} />
-      )}
+      {allDataSheet.isVisible && <AllDataSheet activity={activity} onClose={allDataSheet.close} />}
     </>
   );
 }

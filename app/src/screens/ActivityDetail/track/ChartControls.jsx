@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
 import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { Dot } from '../../../components/Dot.jsx';
 import { ListGroup } from '../../../components/ListRow.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { SelectChip } from '../../../components/SelectChip.jsx';
 import { SwitchRow } from '../../../components/SwitchRow.jsx';
 import { spacing } from '../../../theme/tokens.js';
@@ -34,7 +34,7 @@ function XAxisChip() {
 export function ChartControls() {
   const { overview, metrics, plottedMetrics, seriesNames, saveChoices, format } = useTrack();
   const { t } = format;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sheet = useOverlay();
   const isPlotted = metric => plottedMetrics.includes(metric);
   const chipMetrics = metrics.filter(
     (metric, index) => index < FIXED_CHIP_COUNT || isPlotted(metric),
@@ -64,15 +64,11 @@ export function ChartControls() {
         <Chip
           label={t('chart.hiddenCount', { count: hiddenCount })}
           aria-label={t('chart.moreSeries')}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={sheet.open}
         />
       )}
       {overview.distM && <XAxisChip />}
-      <BottomSheet
-        isVisible={isSheetOpen}
-        title={t('chart.seriesTitle')}
-        onClose={() => setIsSheetOpen(false)}
-      >
+      <BottomSheet isVisible={sheet.isVisible} title={t('chart.seriesTitle')} onClose={sheet.close}>
         <ListGroup>
           {metrics.map(metric => (
             <SwitchRow

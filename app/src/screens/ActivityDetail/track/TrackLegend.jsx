@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.jsx';
 import { listTrackColors } from '../../../components/map/mapTheme.js';
 import { OptionSheet } from '../../../components/OptionSheet.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Text } from '../../../components/Text.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
@@ -30,7 +30,7 @@ export function TrackLegend({ colorScale }) {
   const styles = useStyles();
   const { metrics, colorMetric, saveChoices, format } = useTrack();
   const { t } = format;
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const range = colorMetric && {
     metric: colorMetric.label,
     min: colorMetric.formatValue(colorScale.min).split(' ')[0],
@@ -44,7 +44,7 @@ export function TrackLegend({ colorScale }) {
     <>
       <Touchable
         aria-label={range ? t('map.legend', range) : t('map.colorBy')}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
         style={styles.target}
       >
         <View style={styles.legend}>
@@ -55,12 +55,12 @@ export function TrackLegend({ colorScale }) {
         </View>
       </Touchable>
       <OptionSheet
-        isVisible={isOpen}
+        isVisible={sheet.isVisible}
         title={t('map.colorBy')}
         options={options}
         value={colorMetric?.name ?? NO_COLOR_SERIES}
         onSelect={colorSeriesName => saveChoices({ colorSeriesName })}
-        onClose={() => setIsOpen(false)}
+        onClose={sheet.close}
       />
     </>
   );

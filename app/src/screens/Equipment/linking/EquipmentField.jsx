@@ -1,9 +1,9 @@
 import { adaptEquipmentIds } from '@lapwing/shared/equipment/defaultEquipment.js';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/form/Field.jsx';
 import { PickerButton } from '../../../components/form/PickerButton.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
@@ -24,7 +24,7 @@ export function EquipmentField({ control, name, activity, sport, isIndoor, start
     isIndoor,
     startTimeMs,
   });
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   if (selectedItems.length === 0 && !fieldState.isDirty && !items.some(isSelectable)) return null;
   return (
     <Field label={t('title')} hint={canEdit ? undefined : t('subscription:lapsed.message')}>
@@ -33,14 +33,14 @@ export function EquipmentField({ control, name, activity, sport, isIndoor, start
         text={selectedItems.map(item => item.name).join(', ') || t('picker.none')}
         icon={TYPE_ICONS[selectedItems[0]?.type]}
         isDisabled={!canEdit}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
       <EquipmentPickerSheet
-        isVisible={isOpen}
+        isVisible={sheet.isVisible}
         sport={sport}
         selectedItems={selectedItems}
         onChange={field.onChange}
-        onClose={() => setIsOpen(false)}
+        onClose={sheet.close}
       />
     </Field>
   );

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { ListRow } from '../../../components/ListRow.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { TextButton } from '../../../components/TextButton.jsx';
 import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
@@ -19,7 +19,7 @@ export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange })
   const { formatUsage } = useWearText();
   const items = useEquipmentItems();
   const selectedItems = useSelectedItems(equipmentIds, { sport, isIndoor });
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const [firstItem] = selectedItems;
   if (!firstItem && !(canEdit && hasChoicesForSport(items, sport))) return null;
 
@@ -34,7 +34,7 @@ export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange })
             <TextButton
               label={t('record.change')}
               aria-label={t('record.changeLabel')}
-              onPress={() => setIsOpen(true)}
+              onPress={sheet.open}
             />
           )
         }
@@ -42,11 +42,11 @@ export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange })
       />
       {firstItem && <WearBar task={firstItem} />}
       <EquipmentPickerSheet
-        isVisible={isOpen}
+        isVisible={sheet.isVisible}
         sport={sport}
         selectedItems={selectedItems}
         onChange={onChange}
-        onClose={() => setIsOpen(false)}
+        onClose={sheet.close}
       />
     </Card>
   );

@@ -1,19 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Text } from '../../../components/Text.jsx';
 import { TextButton } from '../../../components/TextButton.jsx';
 import { spacing } from '../../../theme/tokens.js';
 
 function LegalLink({ documentName }) {
   const { t } = useTranslation('subscription');
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const { title, paragraphs } = t(`legal.${documentName}`, { returnObjects: true });
   return (
     <>
-      <TextButton label={title} onPress={() => setIsOpen(true)} />
-      <BottomSheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+      <TextButton label={title} onPress={sheet.open} />
+      <BottomSheet isVisible={sheet.isVisible} title={title} onClose={sheet.close}>
         {paragraphs.map(paragraph => (
           <Text key={paragraph}>{paragraph}</Text>
         ))}

@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { Card } from '../../../components/Card.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { Notice } from '../../../components/Notice.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { usePlatformAdapters } from '../../../data/dependencies.js';
 import { usePairedSensorKinds } from '../../../data/record/recordApi.js';
 import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.js';
@@ -56,21 +57,21 @@ function HeaderActions({ isLocked, onLockPress }) {
 function LocationLossNotice({ access }) {
   const { t } = useTranslation('record');
   const { continueWithoutLocation } = useRecorderCommands();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   return (
     <>
       <Notice
         tone="danger"
         message={t('location.lost')}
         actionLabel={t('location.fix')}
-        onActionPress={() => setIsSheetVisible(true)}
+        onActionPress={sheet.open}
       />
       <LocationAccessSheet
-        isVisible={isSheetVisible}
+        isVisible={sheet.isVisible}
         isRecording
         access={access}
         onTimeOnlyPress={continueWithoutLocation}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={sheet.close}
       />
     </>
   );

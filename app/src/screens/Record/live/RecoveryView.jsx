@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/Button.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Text } from '../../../components/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useRecorderCommands } from '../useRecorderCommands.js';
@@ -14,7 +14,7 @@ export function RecoveryView({ recording, writeErrorCode }) {
   const { t } = useTranslation('record');
   const { formatDate } = useFormatter();
   const { resumeRecording, finishRecording, isLoading } = useRecorderCommands();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const discardDialog = useOverlay();
   const startTime = formatDate(recording.startTimeMs, { style: 'weekdayDateTime' });
   const footer = (
     <>
@@ -29,7 +29,7 @@ export function RecoveryView({ recording, writeErrorCode }) {
           variant="danger"
           label={t('controls.discard')}
           isDisabled={isLoading}
-          onPress={() => setIsDiscarding(true)}
+          onPress={discardDialog.open}
         />
         <Button
           variant="tonal"
@@ -50,7 +50,7 @@ export function RecoveryView({ recording, writeErrorCode }) {
       </Text>
       <RecordingSummary recording={recording} />
       {recording.routePointCount > 0 && <LiveMap recording={recording} />}
-      <DiscardDialog isVisible={isDiscarding} onClose={() => setIsDiscarding(false)} />
+      <DiscardDialog isVisible={discardDialog.isVisible} onClose={discardDialog.close} />
     </RecordingFrame>
   );
 }

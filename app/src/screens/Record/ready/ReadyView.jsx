@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button.jsx';
 import { Header } from '../../../components/Header.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Screen } from '../../../components/Screen.jsx';
 import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
 import { useCallRecorderMutation } from '../../../data/record/recordApi.js';
@@ -63,7 +64,7 @@ export function ReadyView({ gps, sensorValues }) {
   const options = useSelector(selectRecordingOptions);
   const { startRecording, isLoading } = useRecorderCommands();
   const [equipmentIds, setEquipmentIds] = useState(null);
-  const [isAccessSheetVisible, setIsAccessSheetVisible] = useState(false);
+  const accessSheet = useOverlay();
   const isIndoor = isIndoorBySport[sport] ?? false;
   const setup = { sport, isIndoor, equipmentIds, options };
   useRecorderPreview(!isIndoor);
@@ -74,7 +75,7 @@ export function ReadyView({ gps, sensorValues }) {
   }
 
   function handleStartPress() {
-    if (!isIndoor && gps.quality === 'off') setIsAccessSheetVisible(true);
+    if (!isIndoor && gps.quality === 'off') accessSheet.open();
     else startRecording(setup);
   }
 
@@ -98,7 +99,7 @@ export function ReadyView({ gps, sensorValues }) {
         isIndoor={isIndoor}
         gps={gps}
         sensorValues={sensorValues}
-        onAccessPress={() => setIsAccessSheetVisible(true)}
+        onAccessPress={accessSheet.open}
       />
       <RecordEquipmentCard
         sport={sport}
@@ -107,10 +108,10 @@ export function ReadyView({ gps, sensorValues }) {
         onChange={setEquipmentIds}
       />
       <LocationAccessSheet
-        isVisible={isAccessSheetVisible}
+        isVisible={accessSheet.isVisible}
         access={gps.access}
         onTimeOnlyPress={() => startRecording({ ...setup, isIndoor: true })}
-        onClose={() => setIsAccessSheetVisible(false)}
+        onClose={accessSheet.close}
       />
     </Screen>
   );

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OptionSheet } from '../../../components/OptionSheet.jsx';
 import { OptionTile } from '../../../components/OptionTile.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useSportOptions } from '../../../components/SportIcon.jsx';
 import { spacing } from '../../../theme/tokens.js';
 
@@ -10,7 +10,7 @@ const TILE_COUNT = 4;
 
 export function SportPicker({ sport, onChange }) {
   const { t } = useTranslation('record');
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const sheet = useOverlay();
   const options = useSportOptions();
   const selectedIndex = options.findIndex(({ value }) => value === sport);
   const lastOption = options[Math.max(selectedIndex, TILE_COUNT - 1)];
@@ -30,16 +30,16 @@ export function SportPicker({ sport, onChange }) {
         icon="dots-horizontal"
         iconColor="textSecondary"
         label={t('ready.moreSports')}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={sheet.open}
         style={styles.tile}
       />
       <OptionSheet
-        isVisible={isSheetVisible}
+        isVisible={sheet.isVisible}
         title={t('sport')}
         options={options}
         value={sport}
         onSelect={onChange}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={sheet.close}
       />
     </View>
   );

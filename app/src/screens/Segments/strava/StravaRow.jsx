@@ -1,22 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useGetSegmentSourceStatusQuery } from '../../../data/segments/segmentsApi.js';
 import { StravaSheet } from './StravaSheet.jsx';
 
 export function StravaRow() {
   const { t } = useTranslation('segments');
   const { data: status } = useGetSegmentSourceStatusQuery();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   return (
     <>
       <ListRow
         icon="link-variant"
         title={t('strava.title')}
         value={status && t(`strava.states.${status.state}`)}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
-      {isOpen && <StravaSheet onClose={() => setIsOpen(false)} />}
+      {sheet.isVisible && <StravaSheet onClose={sheet.close} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { BottomSheet } from '@lapwing/app/src/components/BottomSheet.jsx';
 import { Chip } from '@lapwing/app/src/components/Chip.jsx';
 import { ListGroup } from '@lapwing/app/src/components/ListRow.jsx';
+import { useOverlay } from '@lapwing/app/src/components/overlay/useOverlay.js';
 import { SwitchRow } from '@lapwing/app/src/components/SwitchRow.jsx';
 import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -12,12 +12,12 @@ export function ColumnsButton({ columns }) {
   const { t } = useTranslation('desktop');
   const dispatch = useDispatch();
   const choices = useSelector(tableColumnsSlice.selectSlice);
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const isShown = field => columns.some(column => column.field === field);
   return (
     <>
-      <Chip icon="view-column-outline" label={t('table.columns')} onPress={() => setIsOpen(true)} />
-      <BottomSheet isVisible={isOpen} title={t('table.columns')} onClose={() => setIsOpen(false)}>
+      <Chip icon="view-column-outline" label={t('table.columns')} onPress={sheet.open} />
+      <BottomSheet isVisible={sheet.isVisible} title={t('table.columns')} onClose={sheet.close}>
         <ListGroup>
           {Object.entries(choices).map(([field, isChosen]) => (
             <SwitchRow

@@ -1,8 +1,8 @@
+import { Badge } from '@lapwing/app/src/components/Badge.jsx';
 import { BottomSheet } from '@lapwing/app/src/components/BottomSheet.jsx';
 import { IconButton } from '@lapwing/app/src/components/IconButton.jsx';
-import { Badge } from '@lapwing/app/src/components/Badge.jsx';
 import { ListGroup, ListRow } from '@lapwing/app/src/components/ListRow.jsx';
-import { useState } from 'react';
+import { useOverlay } from '@lapwing/app/src/components/overlay/useOverlay.js';
 import { useTranslation } from 'react-i18next';
 
 const KEY_NAMES = navigator.platform.startsWith('Mac')
@@ -11,7 +11,7 @@ const KEY_NAMES = navigator.platform.startsWith('Mac')
 
 export function ShortcutsButton() {
   const { t } = useTranslation('desktop');
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const title = t('shortcuts.title');
   return (
     <>
@@ -20,9 +20,9 @@ export function ShortcutsButton() {
         variant="plain"
         color="textSecondary"
         label={title}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
       />
-      <BottomSheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+      <BottomSheet isVisible={sheet.isVisible} title={title} onClose={sheet.close}>
         <ListGroup>
           {t('shortcuts.rows', { returnObjects: true, ...KEY_NAMES }).map(({ action, keys }) => (
             <ListRow key={action} title={action} trailing={<Badge label={keys} />} />

@@ -1,4 +1,5 @@
 import { ConfirmDialog } from '@lapwing/app/src/components/ConfirmDialog.jsx';
+import { useOverlay } from '@lapwing/app/src/components/overlay/useOverlay.js';
 import { SwitchRow } from '@lapwing/app/src/components/SwitchRow.jsx';
 import { TextButton } from '@lapwing/app/src/components/TextButton.jsx';
 import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
@@ -12,11 +13,11 @@ import { useTranslation } from 'react-i18next';
 /** Disconnects, with the offer to delete the service's data. The offer stays while data is left. */
 export function DisconnectButton({ service: { id: serviceId, isConnected } }) {
   const { t } = useTranslation('connections');
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const dialog = useOverlay();
   const [deletesData, setDeletesData] = useState(false);
   const [disconnectService, { isLoading }] = useDisconnectServiceMutation();
   const { data: countsByKind = {} } = useCountServiceDataQuery(serviceId, {
-    skip: isConnected && !isDialogVisible,
+    skip: isConnected && !dialog.isVisible,
   });
   const counts = Object.entries(countsByKind)
     .filter(([, count]) => count > 0)
@@ -25,13 +26,11 @@ export function DisconnectButton({ service: { id: serviceId, isConnected } }) {
 
   function openDialog() {
     setDeletesData(!isConnected);
-    setIsDialogVisible(true);
+    dialog.open();
   }
 
   const confirmDialog = () =>
-    disconnectService({ serviceId, deletesData })
-      .unwrap()
-      .then(() => setIsDialogVisible(false), showErrorToast);
+    disconnectService({ serviceId, deletesData }).unwrap().then(dialog.close, showErrorToast);
 
   const name = t(`services.${serviceId}.name`);
   const deleteMessage = t('disconnectDialog.deleteMessage', { counts });
@@ -44,12 +43,12 @@ export function DisconnectButton({ service: { id: serviceId, isConnected } }) {
       />
       <ConfirmDialog
         isDestructive
-        isVisible={isDialogVisible}
+        isVisible={dialog.isVisible}
         isLoading={isLoading}
         title={t('disconnectDialog.title', { name, context: isConnected ? null : 'delete' })}
         message={isConnected ? t('disconnectDialog.message', { name }) : deleteMessage}
         confirmLabel={isConnected ? t('accounts.disconnect') : t('actions.delete')}
-        onCancel={() => setIsDialogVisible(false)}
+        onCancel={dialog.close}
         onConfirm={confirmDialog}
       >
         {isConnected && counts.length > 0 && (
