@@ -1,19 +1,7 @@
-import { Chip, ChipRow } from './Chip.jsx';
+import { RadioChips } from './controls/RadioChips.jsx';
 import { useSportOptions } from './SportIcon.jsx';
 
-/** A single choice among all sports. Further props go to the ChipRow. */
-export function SportChips({ sport, onChange, ...rowProps }) {
-  return (
-    <ChipRow {...rowProps}>
-      {useSportOptions().map(({ value, ...chipProps }) => (
-        <Chip
-          key={value}
-          {...chipProps}
-          role="radio"
-          isSelected={value === sport}
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </ChipRow>
-  );
+/** A single choice among all sports. Further props go to RadioChips. */
+export function SportChips({ sport, ...chipsProps }) {
+  return <RadioChips {...chipsProps} options={useSportOptions()} value={sport} />;
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { getErrorText } from '../../i18n/getErrorText.js';
 import { Button } from '../Button.jsx';
 import { NavigationBar } from '../NavigationBar.jsx';
 import { Notice } from '../Notice.jsx';
 import { Screen } from '../Screen.jsx';
+import { ErrorNotice } from '../status/ErrorNotice.jsx';
 import { useDiscardGuard } from './useDiscardGuard.jsx';
 
 /**
@@ -37,7 +37,7 @@ export function FormScreen({ form, title, submitLabel, onSubmit, headerAction, f
         footer={
           <>
             {hasFieldErrors && <Notice tone="warning" message={t('validation.summary')} />}
-            {submitError && <Notice tone="danger" message={getErrorText(submitError)} />}
+            <ErrorNotice error={submitError} />
             <Button
               label={submitLabel ?? t('actions.save')}
               isLoading={isSubmitting}

@@ -7,11 +7,11 @@ import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { Screen } from '../../components/Screen.jsx';
+import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { showToast } from '../../components/Toast.jsx';
 import { useActivityCount } from '../../data/backup/backupApi.js';
 import { useDeleteAllData } from '../../data/backup/useDeleteAllData.js';
 import { useRecording } from '../../data/record/recordApi.js';
-import { getErrorText } from '../../i18n/getErrorText.js';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useLastCopyText } from './useLastCopyText.js';
 
@@ -52,7 +52,7 @@ export function DeleteDataScreen({ navigation }) {
         </>
       }
     >
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <ErrorNotice error={error} />
       {isRecording && <Notice tone="warning" message={t('errors.delete_during_recording')} />}
       <EmptyState
         icon="trash-can-outline"

@@ -3,12 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
+import { CardHeading } from '../../components/content/CardHeading.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { Notice } from '../../components/Notice.jsx';
+import { TaskProgressScreen } from '../../components/progress/TaskProgressScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { SwitchRow } from '../../components/SwitchRow.jsx';
 import { Text } from '../../components/Text.jsx';
 import { showErrorToast, showToast } from '../../components/Toast.jsx';
@@ -16,11 +19,8 @@ import { useActivityCount } from '../../data/backup/backupApi.js';
 import { useBackupExport } from '../../data/backup/useBackupExport.js';
 import { useRecording } from '../../data/record/recordApi.js';
 import { useRunningTask } from '../../data/tasks.js';
-import { getErrorText } from '../../i18n/getErrorText.js';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { ImportHeading } from '../Import/ImportHeading.jsx';
-import { TaskProgress } from './TaskProgress.jsx';
 import { useLastCopyText } from './useLastCopyText.js';
 
 function ExportProgress({ header }) {
@@ -34,10 +34,13 @@ function ExportProgress({ header }) {
       })
     : t('starting');
   return (
-    <TaskProgress
-      {...{ header, task, caption }}
+    <TaskProgressScreen
+      header={header}
+      task={task}
       icon="export-variant"
       title={t('export.running')}
+      caption={caption}
+      hint={t('progressHint')}
     />
   );
 }
@@ -52,7 +55,7 @@ function LibraryCard() {
       : getCountText('activityCount', activityCount);
   return (
     <Card>
-      <ImportHeading icon="folder-zip-outline" title={title} caption={useLastCopyText()} />
+      <CardHeading icon="folder-zip-outline" title={title} caption={useLastCopyText()} />
       <Text color="textSecondary">{t('export.message')}</Text>
     </Card>
   );
@@ -81,7 +84,7 @@ export function ExportDataScreen() {
         />
       }
     >
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <ErrorNotice error={error} />
       {unsavedFile && (
         <Notice
           tone="warning"

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
+import { CardHeading } from '../../components/content/CardHeading.jsx';
 import { ListCard } from '../../components/ListRow.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SwitchRow } from '../../components/SwitchRow.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { ImportHeading } from '../Import/ImportHeading.jsx';
 import { RecordCounts } from './RecordCounts.jsx';
 
 export function RestorePreview({ header, backup: { createdAt, recordCounts }, onRestore }) {
@@ -20,7 +20,7 @@ export function RestorePreview({ header, backup: { createdAt, recordCounts }, on
       footer={<Button label={t('restore.start')} onPress={() => onRestore({ restoresSettings })} />}
     >
       <Card>
-        <ImportHeading
+        <CardHeading
           icon="folder-zip-outline"
           title={t('restore.backup')}
           caption={t('restore.createdAt', {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
+import { CardHeading } from '../../components/content/CardHeading.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { ImportHeading } from '../Import/ImportHeading.jsx';
 import { RecordCounts } from './RecordCounts.jsx';
 
 /** The key of the strings that describe `result`. */
@@ -22,7 +22,7 @@ export function RestoreResult({ header, result }) {
       footer={<Button label={t('restore.view')} onPress={() => navigate('Activities')} />}
     >
       <Card>
-        <ImportHeading
+        <CardHeading
           icon={result.isCancelled ? 'stop-circle-outline' : 'check-bold'}
           iconColor={result.isCancelled ? 'warningText' : 'successText'}
           title={t(`${outcomeKey}.title`)}

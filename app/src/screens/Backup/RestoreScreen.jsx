@@ -2,6 +2,7 @@ import { RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { TaskProgressScreen } from '../../components/progress/TaskProgressScreen.jsx';
 import { showErrorToast, showToast } from '../../components/Toast.jsx';
 import { useDescribeBackupQuery } from '../../data/backup/backupApi.js';
 import { useRestore } from '../../data/backup/useRestore.js';
@@ -9,19 +10,19 @@ import { useRunningTask } from '../../data/tasks.js';
 import { RestorePreview } from './RestorePreview.jsx';
 import { getOutcomeKey, RestoreResult } from './RestoreResult.jsx';
 import { RestoreStart } from './RestoreStart.jsx';
-import { TaskProgress } from './TaskProgress.jsx';
 
 function RestoreProgress({ header }) {
   const { t } = useTranslation('backup');
   const task = useRunningTask(RESTORE_TASK_KIND);
   const phase = task?.phase ?? 'checking';
   return (
-    <TaskProgress
+    <TaskProgressScreen
       header={header}
       task={task}
       icon="backup-restore"
       title={t(`restore.${phase}.title`)}
       caption={t(`restore.${phase}.caption`)}
+      hint={t('progressHint')}
     />
   );
 }

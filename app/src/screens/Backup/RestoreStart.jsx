@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
+import { useFilePicker } from '../../components/controls/useFilePicker.js';
 import { EmptyState } from '../../components/EmptyState.jsx';
-import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { getErrorText } from '../../i18n/getErrorText.js';
-import { useFilePicking } from '../Import/useFilePicking.js';
+import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 
 export function RestoreStart({ header, error, isReading, onFilePicked }) {
   const { t } = useTranslation('backup');
-  const { isPicking, pickFiles } = useFilePicking({ allowMultiple: false }, ([file]) =>
+  const { isPicking, pickFiles } = useFilePicker({ allowMultiple: false }, ([file]) =>
     onFilePicked(file),
   );
   return (
@@ -22,7 +21,7 @@ export function RestoreStart({ header, error, isReading, onFilePicked }) {
         />
       }
     >
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <ErrorNotice error={error} />
       <EmptyState icon="backup-restore" title={t('restore.row')} message={t('restore.message')} />
     </Screen>
   );

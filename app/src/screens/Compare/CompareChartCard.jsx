@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MissingDataCard } from '../../components/analysis/MissingData.jsx';
 import { Card } from '../../components/Card.jsx';
 import { SeriesChart } from '../../components/chart/SeriesChart.jsx';
-import { Chip, ChipRow } from '../../components/Chip.jsx';
+import { RadioChips } from '../../components/controls/RadioChips.jsx';
 import { Dot } from '../../components/Dot.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { Text } from '../../components/Text.jsx';
@@ -105,17 +105,12 @@ export function CompareChartCard({ entries, format }) {
   return (
     <Card style={styles.card}>
       <View role="radiogroup" aria-label={t('compare.series')}>
-        <ChipRow isScrollable>
-          {metrics.map(({ name, label }) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={label}
-              isSelected={name === shownMetric.name}
-              onPress={() => setChosenName(name)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          isScrollable
+          options={metrics.map(({ name, label }) => ({ value: name, label }))}
+          value={shownMetric.name}
+          onChange={setChosenName}
+        />
       </View>
       <OverlayChart metric={shownMetric} recordedEntries={recordedEntries} format={format} />
       {missingLetters.length > 0 && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../components/Button.jsx';
 import { Card } from '../../components/Card.jsx';
+import { CardHeading } from '../../components/content/CardHeading.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { DateField } from '../../components/form/DateField.jsx';
 import { IconTile } from '../../components/IconTile.jsx';
@@ -12,7 +13,6 @@ import { SegmentedControl } from '../../components/SegmentedControl.jsx';
 import { showErrorToast } from '../../components/Toast.jsx';
 import { useDiscardHealthImportMutation } from '../../data/watch/healthApi.js';
 import { ImportCounts } from '../Import/ImportCounts.jsx';
-import { ImportHeading } from '../Import/ImportHeading.jsx';
 import { AccessNotices } from '../Watch/AccessNotices.jsx';
 import { getBlockingError, isStoreMissing } from '../Watch/watchState.js';
 import { PERIODS } from './useRangeForm.js';
@@ -24,7 +24,7 @@ function InterruptedImportCard({ counts, onResume }) {
   const [discardImport] = useDiscardHealthImportMutation();
   return (
     <Card>
-      <ImportHeading
+      <CardHeading
         icon="pause"
         iconColor="warningText"
         title={t('rangeImport.interrupted.title')}
@@ -48,7 +48,7 @@ function RangeCard({ form, period, choosePeriod }) {
   const { t } = useTranslation('watch');
   return (
     <Card>
-      <ImportHeading
+      <CardHeading
         icon="heart-pulse"
         iconColor="dangerText"
         title={t('rangeImport.heading')}

@@ -1,23 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.jsx';
+import { useFilePicker } from '../../components/controls/useFilePicker.js';
+import { EmptyState } from '../../components/EmptyState.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { IconTile } from '../../components/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { Notice } from '../../components/Notice.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
-import { getErrorText } from '../../i18n/getErrorText.js';
 import { formatCounts } from './importStatuses.js';
-import { useFilePicking } from './useFilePicking.js';
 
 const SOURCE_ICONS = { files: 'file-outline', archives: 'folder-zip-outline' };
 
 export function ImportStart({ error, lastResult, onFilesPicked, onLastResultPress }) {
   const { t } = useTranslation('import');
   const { incomingFiles } = usePlatformAdapters();
-  const { isPicking, pickFiles } = useFilePicking({ allowMultiple: true }, onFilesPicked);
+  const { isPicking, pickFiles } = useFilePicker({ allowMultiple: true }, onFilesPicked);
 
   return (
     <Screen
@@ -29,7 +28,7 @@ export function ImportStart({ error, lastResult, onFilesPicked, onLastResultPres
         </>
       }
     >
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <ErrorNotice error={error} />
       <EmptyState
         icon="file-import-outline"
         title={t('start.title')}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.jsx';
+import { CardHeading } from '../../components/content/CardHeading.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { Metric, MetricRow } from '../../components/Metric.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { ImportCounts } from './ImportCounts.jsx';
-import { ImportHeading } from './ImportHeading.jsx';
 import { getStatusCount, IMPORT_STATUSES, STATUS_TONES } from './importStatuses.js';
 import { summarizeImport } from './summarizeImport.js';
 
@@ -50,7 +50,7 @@ export function ImportSummaryCard({ result, countText }) {
   const distance = formatQuantityParts('distance', distanceM);
   return (
     <Card>
-      <ImportHeading
+      <CardHeading
         {...OUTCOME_ICONS[outcome]}
         title={t(`result.outcomes.${outcome}`)}
         caption={period ? t('result.caption', { countText, period }) : countText}

@@ -6,12 +6,11 @@ import { Footnote } from '../../components/Footnote.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
 import { ListCard, ListRow } from '../../components/ListRow.jsx';
 import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { Notice } from '../../components/Notice.jsx';
 import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { useListStreetMapsQuery, useRemoveStreetMapMutation } from '../../data/detail/detailApi.js';
-import { getErrorText } from '../../i18n/getErrorText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useStreetMapPicker } from './useStreetMapPicker.js';
 
@@ -62,7 +61,7 @@ export function StreetMapsScreen() {
   );
   const footer = (
     <>
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <ErrorNotice error={error} />
       <Button icon="plus" label={t('streetMaps.add')} isLoading={isBusy} onPress={pickStreetMap} />
     </>
   );

@@ -23,7 +23,7 @@ function SettingsNotice({ actionKey = 'openSettings', ...noticeProps }) {
   );
 }
 
-function ErrorNotice({ error }) {
+function AccessErrorNotice({ error }) {
   const actionKey = ACTION_KEYS_BY_ERROR_CODE[error.code];
   const message = getErrorText(error);
   if (!actionKey) return <Notice tone="warning" message={message} />;
@@ -37,7 +37,7 @@ export function AccessNotices({ access, error }) {
   const types = access.missingTypes.map(type => t(`access.types.${type}`)).join(', ');
   return (
     <>
-      {error && <ErrorNotice error={error} />}
+      {error && <AccessErrorNotice error={error} />}
       {Boolean(types) && <SettingsNotice tone="warning" message={t('access.partial', { types })} />}
       {access.earliestMs !== null && (
         <SettingsNotice message={t('access.limited', { date: formatDate(access.earliestMs) })} />

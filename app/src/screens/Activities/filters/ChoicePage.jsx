@@ -2,10 +2,9 @@ import { foldText } from '@lapwing/shared/list/foldText.js';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CheckRow } from '../../../components/controls/CheckRow.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { SearchInput } from '../../../components/form/SearchInput.jsx';
-import { Icon } from '../../../components/Icon.jsx';
-import { ListRow } from '../../../components/ListRow.jsx';
 import { LoadingState } from '../../../components/LoadingState.jsx';
 import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
@@ -31,22 +30,13 @@ const FREE_SCROLL_POSITION = { disabled: true };
 
 function renderChoice({ item: { icon, caption, label, countText, isSelected, toggleChoice } }) {
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
+    <CheckRow
       icon={icon}
       title={label}
       caption={caption}
       value={countText}
-      hasChevron={false}
-      trailing={
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          size={24}
-          color={isSelected ? 'accentText' : 'outline'}
-        />
-      }
-      onPress={toggleChoice}
+      isChecked={isSelected}
+      onChange={toggleChoice}
     />
   );
 }

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
-import { Notice } from '../../../components/Notice.jsx';
+import { ErrorNotice } from '../../../components/status/ErrorNotice.jsx';
 import { TextButton } from '../../../components/TextButton.jsx';
 import { useGetFilterCountsQuery, useGetListSummaryQuery } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
-import { getErrorText } from '../../../i18n/getErrorText.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { AllFiltersPage } from './AllFiltersPage.jsx';
 import { CHOICE_PAGE_FIELDS, ChoicePage } from './ChoicePage.jsx';
@@ -50,14 +49,7 @@ export function FilterSheet({ firstPage, onClose }) {
         />
       }
     >
-      {error && (
-        <Notice
-          tone="danger"
-          message={getErrorText(error)}
-          actionLabel={t('actions.retry')}
-          onActionPress={() => refetch()}
-        />
-      )}
+      <ErrorNotice error={error} actionLabel={t('actions.retry')} onActionPress={() => refetch()} />
       <Page page={page} onOpenPage={setPage} onClose={onClose} />
     </BottomSheet>
   );

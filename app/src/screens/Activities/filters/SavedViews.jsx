@@ -6,8 +6,8 @@ import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { Notice } from '../../../components/Notice.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { ErrorNotice } from '../../../components/status/ErrorNotice.jsx';
 import { useDeleteSavedViewMutation, useSaveViewMutation } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
 import { useSavedViews } from '../../../data/list/useSavedViews.js';
@@ -41,7 +41,7 @@ function SaveViewDialog({ view, onClose }) {
         autoFocus
         onSubmitEditing={submitForm}
       />
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <ErrorNotice error={error} />
     </ConfirmDialog>
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RouteThumbnail } from '../../../components/activity/RouteThumbnail.jsx';
-import { Icon } from '../../../components/Icon.jsx';
+import { CheckMark } from '../../../components/controls/CheckRow.jsx';
 import { SportIcon } from '../../../components/SportIcon.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
@@ -115,13 +115,7 @@ export const ActivityRow = memo(function ActivityRow({
         {hasThumbnail && row.routeOutline !== null && (
           <RouteThumbnail outline={row.routeOutline} sport={row.sport} />
         )}
-        {isSelecting && (
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle-outline'}
-            size={26}
-            color={isSelected ? 'accentText' : 'outline'}
-          />
-        )}
+        {isSelecting && <CheckMark isChecked={isSelected} size={26} />}
       </SwipeableCard>
     </View>
   );

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { Notice } from '../../../components/Notice.jsx';
+import { ErrorNotice } from '../../../components/status/ErrorNotice.jsx';
 import { useUndoToast } from '../../../components/undo/useUndoToast.js';
 import { useEditActivitiesMutation } from '../../../data/list/activityChangesApi.js';
-import { getErrorText } from '../../../i18n/getErrorText.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 
 /** A sheet that applies `edit` to `activityIds` and offers Undo. A null `edit` disables Apply. */
@@ -24,7 +23,7 @@ export function BulkEditSheet({ activityIds, edit, onDone, ...sheetProps }) {
   };
   const footer = (
     <>
-      {error && <Notice tone="danger" message={getErrorText(error)} />}
+      <ErrorNotice error={error} />
       <Button
         label={t('selection.apply')}
         isDisabled={!edit}

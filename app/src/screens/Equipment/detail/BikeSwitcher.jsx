@@ -1,7 +1,8 @@
 import { listActiveBikes } from '@lapwing/shared/equipment/maintenance.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { Chip } from '../../../components/Chip.jsx';
+import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 
@@ -11,17 +12,16 @@ export function BikeSwitcher({ bikeId }) {
   const { canEdit } = useEntitlement();
   const bikes = listActiveBikes(useEquipmentItems());
   return (
-    <ChipRow isScrollable>
-      {bikes.map(({ id, name }) => (
-        <Chip
-          key={id}
-          role="radio"
-          label={name}
-          icon={id === bikeId ? 'bike' : undefined}
-          isSelected={id === bikeId}
-          onPress={() => navigation.setParams({ equipmentId: id, offersLinking: false })}
-        />
-      ))}
+    <RadioChips
+      isScrollable
+      options={bikes.map(({ id, name }) => ({
+        value: id,
+        label: name,
+        icon: id === bikeId && 'bike',
+      }))}
+      value={bikeId}
+      onChange={equipmentId => navigation.setParams({ equipmentId, offersLinking: false })}
+    >
       {canEdit && (
         <Chip
           icon="plus"
@@ -29,6 +29,6 @@ export function BikeSwitcher({ bikeId }) {
           onPress={() => navigation.navigate('EquipmentForm', { type: 'bike' })}
         />
       )}
-    </ChipRow>
+    </RadioChips>
   );
 }

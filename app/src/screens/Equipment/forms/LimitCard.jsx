@@ -3,7 +3,7 @@ import { WARNING_FRACTION } from '@lapwing/shared/equipment/wear.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.jsx';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { Footnote } from '../../../components/Footnote.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useWearText } from '../useWearText.js';
@@ -14,7 +14,6 @@ export function LimitCard({ form: { control, setValue } }) {
   const { unitSystem } = useFormatter();
   const { formatAmount } = useWearText();
   const [type, limitKm, limitH] = useWatch({ control, name: ['type', 'limitKm', 'limitH'] });
-  const formatDistance = distanceKm => formatAmount('distance', distanceKm);
   const suggestionsKm = listSuggestedLimitsKm(type, unitSystem);
   const amounts = Object.entries({ distance: limitKm, time: limitH })
     .filter(([, limit]) => limit > 0)
@@ -29,19 +28,13 @@ export function LimitCard({ form: { control, setValue } }) {
         timeLabel={t('form.timeLimit')}
       />
       {suggestionsKm.length > 0 && (
-        <ChipRow>
-          {suggestionsKm.map(suggestionKm => (
-            <Chip
-              key={suggestionKm}
-              role="radio"
-              label={formatDistance(suggestionKm)}
-              isSelected={suggestionKm === limitKm}
-              onPress={() =>
-                setValue('limitKm', suggestionKm, { shouldDirty: true, shouldValidate: true })
-              }
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          options={suggestionsKm.map(value => ({ value, label: formatAmount('distance', value) }))}
+          value={limitKm}
+          onChange={value =>
+            setValue('limitKm', value, { shouldDirty: true, shouldValidate: true })
+          }
+        />
       )}
       <Footnote
         icon="bell-outline"

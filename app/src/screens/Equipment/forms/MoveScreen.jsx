@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { DateTimeField } from '../../../components/form/DateField.jsx';
 import { Field } from '../../../components/form/Field.jsx';
 import { getFieldErrorText } from '../../../components/form/fieldErrors.js';
@@ -88,17 +88,7 @@ function MoveForm({ items, part }) {
       onSubmit={moveParts}
     >
       <Field label={t('move.destination')}>
-        <ChipRow>
-          {destinations.map(({ value, ...chipProps }) => (
-            <Chip
-              key={String(value)}
-              role="radio"
-              {...chipProps}
-              isSelected={value === destinationId}
-              onPress={() => changeDestination(value)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips options={destinations} value={destinationId} onChange={changeDestination} />
       </Field>
       <DateTimeField control={form.control} name="timeMs" label={t('event.time')} />
       <PartsField

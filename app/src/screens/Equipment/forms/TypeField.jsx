@@ -1,7 +1,7 @@
 import { EQUIPMENT_TYPES } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { Field } from '../../../components/form/Field.jsx';
 import { OptionTileGroup } from '../../../components/OptionTile.jsx';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
@@ -18,30 +18,20 @@ export function TypeField({ control, onChange }) {
     field.onChange(type);
     onChange?.(type);
   };
-  const toOption = type => ({ label: t(`types.${type}`), icon: TYPE_ICONS[type] });
+  const toOption = type => ({ value: type, label: t(`types.${type}`), icon: TYPE_ICONS[type] });
   return (
     <Field label={t('form.type')}>
       <OptionTileGroup
         label={t('form.type')}
         options={[
-          ...TILE_TYPES.map(type => ({ value: type, ...toOption(type) })),
+          ...TILE_TYPES.map(toOption),
           { value: 'other', label: t('form.moreTypes'), icon: 'dots-horizontal' },
         ]}
         value={showsChips ? 'other' : field.value}
         onChange={changeType}
       />
       {showsChips && (
-        <ChipRow>
-          {CHIP_TYPES.map(type => (
-            <Chip
-              key={type}
-              role="radio"
-              {...toOption(type)}
-              isSelected={type === field.value}
-              onPress={() => changeType(type)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips options={CHIP_TYPES.map(toOption)} value={field.value} onChange={changeType} />
       )}
     </Field>
   );

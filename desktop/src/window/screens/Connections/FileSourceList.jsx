@@ -4,6 +4,7 @@ import { IconTile } from '@lapwing/app/src/components/IconTile.jsx';
 import { ListCard, ListRow } from '@lapwing/app/src/components/ListRow.jsx';
 import { Notice } from '@lapwing/app/src/components/Notice.jsx';
 import { QueryView } from '@lapwing/app/src/components/QueryView.jsx';
+import { ErrorNotice } from '@lapwing/app/src/components/status/ErrorNotice.jsx';
 import { TextButton } from '@lapwing/app/src/components/TextButton.jsx';
 import { showErrorToast, showToast } from '@lapwing/app/src/components/Toast.jsx';
 import {
@@ -88,7 +89,7 @@ function AllowedSourceRow({ source }) {
           </View>
         }
       />
-      {error && <Notice tone="danger" message={getErrorText(error)} style={styles.notice} />}
+      <ErrorNotice error={error} style={styles.notice} />
       {failedCount > 0 && (
         <Notice tone="warning" message={failureLines.join('\n')} style={styles.notice} />
       )}

@@ -1,9 +1,8 @@
 import { Badge } from '@lapwing/app/src/components/Badge.jsx';
 import { Button } from '@lapwing/app/src/components/Button.jsx';
 import { Card } from '@lapwing/app/src/components/Card.jsx';
-import { Notice } from '@lapwing/app/src/components/Notice.jsx';
+import { ErrorNotice } from '@lapwing/app/src/components/status/ErrorNotice.jsx';
 import { Text } from '@lapwing/app/src/components/Text.jsx';
-import { getErrorText } from '@lapwing/app/src/i18n/getErrorText.js';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -73,7 +72,7 @@ export function ServiceCard({ service, redirectUrl }) {
         action={<ServiceActions service={service} state={state} redirectUrl={redirectUrl} />}
       >
         {authorization && <PendingAuthorization name={name} authorization={authorization} />}
-        {authorizationError && <Notice tone="danger" message={getErrorText(authorizationError)} />}
+        <ErrorNotice error={authorizationError} />
         {isConnected && !authorization && <ImportStatus service={service} state={state} />}
       </CardSection>
     </Card>

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { IconTile } from '../../components/IconTile.jsx';
-import { Text } from '../../components/Text.jsx';
 import { spacing } from '../../theme/tokens.js';
+import { IconTile } from '../IconTile.jsx';
+import { Text } from '../Text.jsx';
 
-export function ImportHeading({ icon, iconColor, title, caption }) {
+export function CardHeading({ icon, iconColor, title, caption }) {
   return (
     <View style={styles.heading}>
       <IconTile icon={icon} color={iconColor} size={48} />

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { showErrorToast } from '../../components/Toast.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
+import { showErrorToast } from '../Toast.jsx';
 
 /** `pickFiles()` opens the file picker, and calls `onFilesPicked(files)` unless it is cancelled. */
-export function useFilePicking(pickerOptions, onFilesPicked) {
+export function useFilePicker(pickerOptions, onFilesPicked) {
   const { filePicker } = usePlatformAdapters();
   // The phone copies the chosen files before it returns them, which takes a while for an archive.
   const [isPicking, setIsPicking] = useState(false);
