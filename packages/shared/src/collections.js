@@ -15,6 +15,22 @@ export function groupBy(items, getKey) {
 export const selectLargestGroup = (items, getKey) =>
   maxBy([...groupBy(items, getKey).values()], group => group.length) ?? [];
 
+/** Batches of at most `maxSize` in total. An item that exceeds `maxSize` is a batch by itself. */
+export function splitByTotalSize(items, getSize, maxSize) {
+  const batches = [];
+  let totalSize = Infinity;
+  for (const item of items) {
+    const size = getSize(item);
+    if (totalSize + size > maxSize) {
+      batches.push([]);
+      totalSize = 0;
+    }
+    batches.at(-1).push(item);
+    totalSize += size;
+  }
+  return batches;
+}
+
 export const indexById = records => new Map(records.map(record => [record.id, record]));
 
 export const listIds = records => records.map(({ id }) => id);

@@ -4,28 +4,6 @@ import { chunk } from 'es-toolkit/array';
 const MAX_VARIABLE_COUNT = 999;
 const MAX_ID_COUNT = 900;
 
-export function splitIntoBatches(items, batchSize) {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, batchIndex) =>
-    items.slice(batchIndex * batchSize, (batchIndex + 1) * batchSize),
-  );
-}
-
-/** Batches of at most `maxSize` in total. An item that exceeds `maxSize` is a batch by itself. */
-export function splitByTotalSize(items, getSize, maxSize) {
-  const batches = [];
-  let totalSize = Infinity;
-  for (const item of items) {
-    const size = getSize(item);
-    if (totalSize + size > maxSize) {
-      batches.push([]);
-      totalSize = 0;
-    }
-    batches.at(-1).push(item);
-    totalSize += size;
-  }
-  return batches;
-}
-
 export function buildPlaceholders(values) {
   return values.map(() => '?').join(',');
 }

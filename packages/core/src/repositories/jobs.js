@@ -29,6 +29,5 @@ export function readNextJobs(database, type, limit) {
 }
 
 export function deleteJobs(database, jobs) {
-  const jobIds = listIds(jobs);
-  return database.executeBatch(buildDeleteStatements('jobs', 'id', jobIds));
+  return database.executeBatch(buildDeleteStatements('jobs', 'id', listIds(jobs)));
 }

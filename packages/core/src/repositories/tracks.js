@@ -1,12 +1,8 @@
+import { splitByTotalSize } from '@lapwing/shared/collections.js';
 import { MAX_POINT_COUNT } from '@lapwing/shared/constants/limits.js';
 import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
-import {
-  buildInsertStatements,
-  buildStatementsForIds,
-  queryRowsForIds,
-  splitByTotalSize,
-} from '../db/statements.js';
+import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
 
 const LAP_COLUMNS = [
   'startS',

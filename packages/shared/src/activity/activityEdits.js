@@ -1,5 +1,10 @@
 import { MAX_NOTES_LENGTH, MAX_TAG_COUNT } from '../constants/limits.js';
-import { describeActivity, EMPTY_USER_FIELDS, normalizeUserFields } from './activityRecord.js';
+import {
+  combineSourceIds,
+  describeActivity,
+  EMPTY_USER_FIELDS,
+  normalizeUserFields,
+} from './activityRecord.js';
 import { normalizeTags } from './tags.js';
 
 const OVERRIDE_FIELDS = {
@@ -43,7 +48,7 @@ export function mergeUserFields(record, other) {
     record.sport === record.measurement.sport && other.sport !== other.measurement.sport;
   const merged = {
     ...record,
-    sourceIds: [...new Set([...record.sourceIds, ...other.sourceIds])].sort(),
+    sourceIds: combineSourceIds(record, other),
     notes: mergeNotes(record.notes, other.notes),
     tags: normalizeTags([...record.tags, ...other.tags]).slice(0, MAX_TAG_COUNT),
     equipmentIds: [...record.equipmentIds, ...other.equipmentIds],

@@ -2,6 +2,7 @@
 // versions, so that what the app adds never overwrites an edit: the user's fields (`updatedAtMs`,
 // `updatedBy`) and the `measurement` (`measurement.updatedAtMs`, `measurement.updatedBy`).
 // `lookedUpPlace` follows from the measurement's first position and has no version.
+import { union } from 'es-toolkit/array';
 import { toLocalDate } from '../calc/localTime.js';
 import { SUB_SPORTS_BY_SPORT } from '../constants/sports.js';
 import { validateDraft } from '../schemas/activityDraft.js';
@@ -34,6 +35,8 @@ export function normalizeUserFields(record) {
     equipmentIds: [...new Set(record.equipmentIds)].sort(),
   };
 }
+
+export const combineSourceIds = (record, other) => union(record.sourceIds, other.sourceIds).sort();
 
 /** A record without versions, from a validated draft and its measurement. */
 export function createActivityRecord(id, draft, measurement) {

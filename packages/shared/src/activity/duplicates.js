@@ -1,4 +1,4 @@
-import { computeDistanceM } from '../calc/geo.js';
+import { computeSeparationM } from '../calc/geo.js';
 
 export const START_TOLERANCE_MS = 60_000;
 export const FIX_TOLERANCE_MS = 10_000;
@@ -37,7 +37,7 @@ function hasSameEndpoints({ measurement: first }, { measurement: second }) {
     const [a, b] = [first.route[fixName], second.route[fixName]];
     return (
       Math.abs(getFixTimeMs(first, fixName) - getFixTimeMs(second, fixName)) <= FIX_TOLERANCE_MS &&
-      computeDistanceM(a.lat, a.lon, b.lat, b.lon) <= FIX_TOLERANCE_M
+      computeSeparationM(a, b) <= FIX_TOLERANCE_M
     );
   });
 }

@@ -22,6 +22,19 @@ export function computeDistanceM(lat1, lon1, lat2, lon2) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+/** computeDistanceM for two `{lat, lon}` positions. */
+export const computeSeparationM = (from, to) =>
+  computeDistanceM(from.lat, from.lon, to.lat, to.lon);
+
+/** The length of one degree of longitude at `lat`. */
+export const getMetresPerLongitude = lat => METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+
+/** Half the height and width, in degrees, of the box that encloses a circle of `radiusM` at `lat`. */
+export const toDegreeRadii = (radiusM, lat) => ({
+  latRadius: radiusM / METRES_PER_DEGREE,
+  lonRadius: Math.min(180, radiusM / getMetresPerLongitude(lat)),
+});
+
 /** Maps any longitude, or difference of longitudes, to -180..180. */
 export function wrapLongitude(lon) {
   return lon - 360 * Math.round(lon / 360);

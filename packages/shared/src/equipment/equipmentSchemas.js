@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { roundOrNull } from '../calc/rounding.js';
-import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '../constants/limits.js';
 import { SPORTS } from '../constants/sports.js';
+import { idSchema, timeMsSchema } from '../schemas/fields.js';
 import { ACTIVITY_KINDS } from './defaultEquipment.js';
 import { EQUIPMENT_TYPE_DEFINITIONS, EQUIPMENT_TYPES } from './equipmentTypes.js';
 
@@ -13,8 +13,6 @@ const MAX_PRICE = 1_000_000_000;
 const MAX_INTERVAL_MONTHS = 120;
 const MAX_ITEM_COUNT = 100;
 
-const idSchema = z.string().min(1).max(100);
-export const timeMsSchema = z.int().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS);
 // Rounding to the millimetre removes the binary error of a limit converted from miles.
 export const limitKmSchema = z
   .number()

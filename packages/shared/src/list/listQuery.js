@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { defineNullable } from '../schemas/fields.js';
 import { PRESET_PERIODS } from './periods.js';
 
 // Together these keep a filter's SQL under SQLite's 999 variables.
@@ -27,7 +28,6 @@ export const RANGE_FIELDS = ['distanceM', 'durationS', 'ascentM', 'avgHr'];
 export const NO_EQUIPMENT_ID = 'none';
 
 const defineChoices = schema => z.array(schema).max(MAX_CHOICE_COUNT).default([]);
-const defineNullable = schema => schema.nullable().default(null);
 const boundSchema = defineNullable(z.number().min(0));
 
 /** Inclusive bounds in stored units; null is an open end. */

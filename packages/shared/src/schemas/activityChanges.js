@@ -3,14 +3,13 @@ import {
   MAX_DISTANCE_M,
   MAX_DURATION_S,
   MAX_NOTES_LENGTH,
-  MAX_START_TIME_MS,
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
   MAX_TITLE_LENGTH,
-  MIN_START_TIME_MS,
 } from '../constants/limits.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { idSchema, rpeSchema, timeMsSchema } from './fields.js';
 
 const MAX_MANUAL_ASCENT_M = 100_000;
 
@@ -25,10 +24,10 @@ const editableFieldsSchema = z.strictObject({
   isIndoor: z.boolean(),
   notes: z.string().trim().max(MAX_NOTES_LENGTH),
   tags: tagsSchema,
-  rpe: z.int().min(1).max(10).nullable(),
-  equipmentIds: z.array(z.string().min(1).max(100)).max(100),
+  rpe: rpeSchema.nullable(),
+  equipmentIds: z.array(idSchema).max(100),
   place: z.string().trim().max(MAX_TITLE_LENGTH).nullable(),
-  startTimeMs: z.int().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS),
+  startTimeMs: timeMsSchema,
   distanceM: z.number().min(0).max(MAX_DISTANCE_M).nullable(),
   durationS: z.int().min(0).max(MAX_DURATION_S),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { assertCount, assertPointCount } from '../formats/fileLimits.js';
 import { LapwingError } from '../LapwingError.js';
 import {
   MAX_EXTRA_COUNT,
@@ -14,6 +15,7 @@ import {
   MIN_START_TIME_MS,
 } from '../constants/limits.js';
 import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { rpeSchema } from './fields.js';
 import { parseInput } from './parseInput.js';
 
 // One unusable value from a device must not cost the user the activity, so it becomes null.
@@ -56,7 +58,7 @@ export const activityDraftSchema = z.object({
   notes: defineOptional(defineText(MAX_NOTES_LENGTH)),
   tags: z.array(defineText(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT).default([]),
   place: defineOptional(labelSchema),
-  rpe: defineOptional(z.int().min(1).max(10)),
+  rpe: defineOptional(rpeSchema),
   // null links the default equipment; an empty array links none.
   equipmentIds: z.array(z.string()).nullable().default(null),
   deviceName: defineOptional(labelSchema),
@@ -100,19 +102,8 @@ export const activityDraftSchema = z.object({
 function assertSeriesShape(series) {
   const names = Object.keys(series);
   const pointCount = series.t?.length ?? 0;
-  if (pointCount > MAX_POINT_COUNT) {
-    throw new LapwingError(
-      'too_many_points',
-      `pointCount ${pointCount} exceeds the limit of ${MAX_POINT_COUNT}`,
-      { details: { limit: MAX_POINT_COUNT } },
-    );
-  }
-  if (names.length > MAX_SERIES_COUNT) {
-    throw new LapwingError(
-      'invalid_activity',
-      `seriesCount ${names.length} exceeds the limit of ${MAX_SERIES_COUNT}`,
-    );
-  }
+  assertPointCount(pointCount, MAX_POINT_COUNT);
+  assertCount('invalid_activity', 'seriesCount', names.length, MAX_SERIES_COUNT);
   const unevenName = names.find(name => series[name].length !== pointCount);
   if (unevenName) {
     throw new LapwingError(

@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { defineNullable } from './fields.js';
 
 export const HEALTH_IMPORT_TASK_KIND = 'healthImport';
 
 /** Inclusive local dates. A null date leaves that end of the range open. */
 export const healthImportSchema = z
   .strictObject({
-    fromDate: z.iso.date().nullable().default(null),
-    toDate: z.iso.date().nullable().default(null),
+    fromDate: defineNullable(z.iso.date()),
+    toDate: defineNullable(z.iso.date()),
   })
   .refine(({ fromDate, toDate }) => !fromDate || !toDate || fromDate <= toDate, {
     path: ['toDate'],

@@ -1,12 +1,7 @@
 // A cell mask records which cells of a 0.001° grid a track crosses. The grid wraps every 64 cells on
 // both axes, so the mask has a constant size and, like a Bloom filter, false positives only. It is
 // text, six bits a character, because the phone's SQLite library binds no BLOBs.
-import {
-  computeDistanceM,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  wrapLongitude,
-} from '../calc/geo.js';
+import { computeDistanceM, toDegreeRadii, wrapLongitude } from '../calc/geo.js';
 import { projectSegment } from './segmentGeometry.js';
 import { getMaxMissCount, MATCH_RADIUS_M, MAX_EDGE_LENGTH_M } from './segmentRules.js';
 
@@ -60,8 +55,7 @@ export function buildCellMask({ lat: lats, lon: lons }) {
 }
 
 function listNearbyBits([lat, lon]) {
-  const latRadius = (MATCH_RADIUS_M * MARGIN_FACTOR) / METRES_PER_DEGREE;
-  const lonRadius = Math.min(180, latRadius / Math.cos(lat * RADIANS_PER_DEGREE));
+  const { latRadius, lonRadius } = toDegreeRadii(MATCH_RADIUS_M * MARGIN_FACTOR, lat);
   const bits = [];
   const addBit = (characterIndex, bit) => bits.push({ characterIndex, bit });
   visitCells(lat - latRadius, lon - lonRadius, lat + latRadius, lon + lonRadius, addBit);

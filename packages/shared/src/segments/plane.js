@@ -1,8 +1,8 @@
 // Matching works in metres on a plane that touches the earth at the segment's start.
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
+import { getMetresPerLongitude, METRES_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
 
 export function createPlane([originLat, originLon]) {
-  const metresPerLongitude = METRES_PER_DEGREE * Math.cos(originLat * RADIANS_PER_DEGREE);
+  const metresPerLongitude = getMetresPerLongitude(originLat);
   return {
     toPoint: (lat, lon) => ({
       x: wrapLongitude(lon - originLon) * metresPerLongitude,

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { MAX_POINT_COUNT } from '../constants/limits.js';
 import { SPORTS } from '../constants/sports.js';
+import { latSchema, lonSchema } from '../schemas/fields.js';
 import { findGeometryError } from './segmentGeometry.js';
 import { MAX_SEGMENT_NAME_LENGTH, MAX_SEGMENT_POINT_COUNT } from './segmentRules.js';
 
 const MAX_STARRED_COUNT = 2000;
 
 const nameSchema = z.string().trim().min(1).max(MAX_SEGMENT_NAME_LENGTH);
-const positionsSchema = z
-  .array(z.tuple([z.number().min(-90).max(90), z.number().min(-180).max(180)]))
-  .min(2);
+const positionsSchema = z.array(z.tuple([latSchema, lonSchema])).min(2);
 
 export const segmentChangesSchema = z.strictObject({ name: nameSchema });
 

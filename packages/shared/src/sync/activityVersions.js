@@ -1,5 +1,5 @@
 // How two versions of the activity with one id become one.
-import { EMPTY_USER_FIELDS, toTombstone } from '../activity/activityRecord.js';
+import { combineSourceIds, EMPTY_USER_FIELDS, toTombstone } from '../activity/activityRecord.js';
 import { compareVersions, createAutomaticVersion, pickVersion, selectLatest } from './versions.js';
 
 const TIE_BREAKING_FIELDS = ['deleted', ...Object.keys(EMPTY_USER_FIELDS), 'source', 'sourceIds'];
@@ -30,7 +30,7 @@ function mergeSourceIds(latest, other) {
     compareVersions(latest, other) > 0 &&
     compareVersions(latest.measurement, other.measurement) >= 0;
   if (isOtherSuperseded) return latest.sourceIds;
-  return [...new Set([...latest.sourceIds, ...other.sourceIds])].sort();
+  return combineSourceIds(latest, other);
 }
 
 /** The record to store: the latest user fields with the latest measurement. */

@@ -8,14 +8,13 @@ import {
   MAX_PAUSE_COUNT,
   MAX_POINT_COUNT,
   MAX_SERIES_COUNT,
-  MAX_START_TIME_MS,
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
   MAX_TITLE_LENGTH,
-  MIN_START_TIME_MS,
 } from '../constants/limits.js';
 import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
 import { SECONDS_PER_DAY } from '../constants/time.js';
+import { latSchema, lonSchema, rpeSchema, timeMsSchema } from '../schemas/fields.js';
 
 const MAX_ID_LENGTH = 1000;
 const MAX_LINK_COUNT = 300;
@@ -27,7 +26,7 @@ export const recordIdSchema = z
   .max(MAX_ID_LENGTH)
   .regex(/^[^\p{Cc}]+$/u);
 
-const timeMsSchema = z.int().min(0).max(MAX_TIME_MS);
+const clockTimeMsSchema = z.int().min(0).max(MAX_TIME_MS);
 const utcOffsetSchema = z.number().min(-SECONDS_PER_DAY).max(SECONDS_PER_DAY);
 const labelSchema = z.string().max(MAX_TITLE_LENGTH);
 const quantitySchema = z.number().nonnegative();
@@ -37,7 +36,7 @@ const polylineSchema = z
   .max(MAX_TEXT_LENGTH)
   .regex(/^[?-~]*$/);
 
-const VERSION_SHAPE = { updatedAtMs: timeMsSchema, updatedBy: recordIdSchema };
+const VERSION_SHAPE = { updatedAtMs: clockTimeMsSchema, updatedBy: recordIdSchema };
 
 const COLUMN_SCHEMAS = {
   text: z.string().max(MAX_TEXT_LENGTH),
@@ -73,8 +72,8 @@ export const resolvedTotalsSchema = z.strictObject({
 
 const fixSchema = z.strictObject({
   t: z.number(),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  lat: latSchema,
+  lon: lonSchema,
 });
 
 const routeSchema = z.strictObject({
@@ -94,7 +93,7 @@ const extraSchema = z.strictObject({
 
 const measurementSchema = z.strictObject({
   sport: z.enum(SPORTS),
-  startTimeMs: z.int().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS),
+  startTimeMs: timeMsSchema,
   utcOffsetS: utcOffsetSchema,
   sourceUtcOffsetS: utcOffsetSchema.nullable(),
   totals: resolvedTotalsSchema,
@@ -138,11 +137,11 @@ export const portableActivitySchema = z
     isIndoor: z.boolean(),
     notes: z.string().max(MAX_NOTES_LENGTH),
     tags: z.array(z.string().max(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT),
-    rpe: z.int().min(1).max(10).nullable(),
+    rpe: rpeSchema.nullable(),
     equipmentIds: linkedIdsSchema,
     editedTitle: labelSchema.nullable(),
     editedPlace: labelSchema.nullable(),
-    editedStartTimeMs: timeMsSchema.nullable(),
+    editedStartTimeMs: clockTimeMsSchema.nullable(),
     editedDistanceM: quantitySchema.nullable(),
     editedDurationS: quantitySchema.nullable(),
     lookedUpPlace: labelSchema.nullable(),

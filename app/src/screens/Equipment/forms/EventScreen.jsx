@@ -1,4 +1,4 @@
-import { timeMsSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { DateTimeField } from '../../../components/form/DateField.jsx';

@@ -1,7 +1,8 @@
 import { MAX_POINT_COUNT } from '@lapwing/shared/constants/limits.js';
 import { buildPositionTrack } from '@lapwing/shared/segments/trackEdges.js';
 import { decodeChunks } from '@lapwing/shared/track/trackCodec.js';
-import { queryRowsForIds, splitIntoBatches } from '../../db/statements.js';
+import { chunk } from 'es-toolkit/array';
+import { queryRowsForIds } from '../../db/statements.js';
 import { readChunksByTrackId } from '../tracks.js';
 
 const SELECT_MASKS_SQL = `SELECT activityId, sport, cellMask
@@ -36,7 +37,7 @@ export async function visitPositionTracks(database, activityIds, visitTrack) {
   const rows = await queryRowsForIds(database, activityIds, buildSql);
   for (const row of rows) row.measurement = JSON.parse(row.measurement);
   const maxPointCount = Math.max(1, ...rows.map(row => row.measurement.pointCount));
-  for (const batch of splitIntoBatches(rows, Math.floor(MAX_POINT_COUNT / maxPointCount) || 1)) {
+  for (const batch of chunk(rows, Math.floor(MAX_POINT_COUNT / maxPointCount) || 1)) {
     const trackIds = batch.map(row => row.measurement.trackId);
     const chunksByTrackId = await readChunksByTrackId(database, trackIds);
     for (const { activityId, sport, measurement } of batch) {

@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { segmentRecordSchema } from '@lapwing/shared/segments/segmentSchemas.js';
 import { buildDeleteStatements } from '../../db/statements.js';
 import { buildEnqueueStatements } from '../jobs.js';
@@ -9,7 +10,7 @@ export const TOMBSTONE_FIELDS = { deleted: true, name: '', points: [] };
 
 export async function readStravaSegmentIds(database) {
   const sql = 'SELECT id FROM segments WHERE stravaId IS NOT NULL AND deleted = 0';
-  return (await database.queryRows(sql, [])).map(({ id }) => id);
+  return listIds(await database.queryRows(sql, []));
 }
 
 export const segmentTable = defineRecordTable({
@@ -25,11 +26,11 @@ export const segmentTable = defineRecordTable({
   },
   schema: segmentRecordSchema,
   buildFollowUpStatements(segments) {
-    const listIds = isDeleted =>
+    const selectIds = isDeleted =>
       segments.flatMap(({ id, deleted }) => (deleted === isDeleted ? id : []));
     return [
-      ...buildDeleteStatements('segment_efforts', 'segmentId', listIds(true)),
-      ...buildEnqueueStatements(SEGMENT_SEARCH_JOB, listIds(false)),
+      ...buildDeleteStatements('segment_efforts', 'segmentId', selectIds(true)),
+      ...buildEnqueueStatements(SEGMENT_SEARCH_JOB, selectIds(false)),
     ];
   },
 });

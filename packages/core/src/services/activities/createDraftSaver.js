@@ -1,4 +1,5 @@
 import {
+  combineSourceIds,
   createActivityRecord,
   describeActivity,
   EMPTY_USER_FIELDS,
@@ -92,7 +93,7 @@ export function createDraftSaver(context, { writer, merger }) {
       ...restored.record,
       ...createVersion(stored),
       id: stored.id,
-      sourceIds: [...new Set([...stored.sourceIds, ...entry.record.sourceIds])].sort(),
+      sourceIds: combineSourceIds(stored, entry.record),
       deleted: false,
     };
     return { status: 'imported', reason: null, record, entry: { ...restored, record } };

@@ -1,6 +1,6 @@
 import { mergeUserFields } from '@lapwing/shared/activity/activityEdits.js';
 import { mergeSummaries } from '@lapwing/shared/activity/mergeSummaries.js';
-import { computeDistanceM } from '@lapwing/shared/calc/geo.js';
+import { computeSeparationM } from '@lapwing/shared/calc/geo.js';
 import isEqual from 'fast-deep-equal';
 import { v4 as createUuid } from 'uuid';
 
@@ -8,7 +8,7 @@ const SAME_PLACE_RADIUS_M = 500;
 
 function hasSameStartPosition(measurement, otherMeasurement) {
   const [a, b] = [measurement.route?.firstFix, otherMeasurement.route?.firstFix];
-  return a && b && computeDistanceM(a.lat, a.lon, b.lat, b.lon) <= SAME_PLACE_RADIUS_M;
+  return a && b && computeSeparationM(a, b) <= SAME_PLACE_RADIUS_M;
 }
 
 const hasSameSources = ({ sourceIds }, other) =>

@@ -1,5 +1,5 @@
+import { splitByTotalSize } from '@lapwing/shared/collections.js';
 import { estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
-import { splitByTotalSize } from '../../db/statements.js';
 
 // In characters. Restoring a part blocks the UI, so it is small.
 const TARGET_TRACKS_LENGTH = 2 ** 17;

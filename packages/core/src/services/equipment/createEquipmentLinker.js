@@ -8,8 +8,9 @@ import {
   parseActivityKind,
   selectDefaultItems,
 } from '@lapwing/shared/equipment/defaultEquipment.js';
-import { assignmentSchema, timeMsSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { assignmentSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
 import { readCatalog } from '../../repositories/equipment/catalog.js';

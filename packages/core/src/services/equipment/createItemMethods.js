@@ -6,8 +6,8 @@ import {
   newItemSchema,
   pickItemFields,
   replacementSchema,
-  timeMsSchema,
 } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';

@@ -1,4 +1,5 @@
-import { reminderSchema, timeMsSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { reminderSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { v4 as createUuid } from 'uuid';
 import { requireActiveItem, requireRecord } from './catalogLookup.js';

@@ -9,15 +9,13 @@ import { createSegmentRecord } from './createSegmentRecord.js';
 import { readLiveSegment } from './createSegmentQueries.js';
 
 export function createSegmentEditing(context) {
-  const { database, activityStore, runExclusive, commit, createVersion } = context;
-
-  const writeSegment = (segment, options) =>
-    commit(segmentTable.buildWriteStatements([segment], options), { topics: ['segments'] });
+  const { database, activityStore, runExclusive, commitRecords, createVersion } = context;
 
   const changeSegment = (segmentId, changes, options) =>
     runExclusive(async () => {
       const segment = await readLiveSegment(database, segmentId);
-      await writeSegment({ ...segment, ...changes, ...createVersion(segment) }, options);
+      const record = { ...segment, ...changes, ...createVersion(segment) };
+      await commitRecords(segmentTable, [record], options);
     });
 
   return {
@@ -32,7 +30,7 @@ export function createSegmentEditing(context) {
       const points = extractSegmentPoints(buildPositionTrack(series, record), range);
       const id = createUuid();
       const segment = createSegmentRecord(context, { id, name, sport: record.sport, points });
-      await runExclusive(() => writeSegment(segment));
+      await runExclusive(() => commitRecords(segmentTable, [segment]));
       return readLiveSegment(database, id);
     },
 

@@ -1,3 +1,4 @@
+import { indexById } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { findGeometryError, simplifyPositions } from '@lapwing/shared/segments/segmentGeometry.js';
@@ -31,7 +32,7 @@ function parseStarredSegment(starredSegment) {
 
 /** Adds the starred segments that the library lacks, in one transaction. */
 export async function importStarred(context) {
-  const { adapters, database, runExclusive, commit } = context;
+  const { adapters, database, runExclusive, commitRecords } = context;
   const starredSegments = await listStarred(adapters.segmentSource);
   const yieldIfDue = createTimeSlicer();
   const fieldsById = new Map();
@@ -45,14 +46,12 @@ export async function importStarred(context) {
 
   const importedCount = await runExclusive(async () => {
     const storedSegments = await segmentTable.readByIds(database, [...fieldsById.keys()]);
-    const storedById = new Map(storedSegments.map(segment => [segment.id, segment]));
+    const storedById = indexById(storedSegments);
     const segments = [...fieldsById.values()].flatMap(fields => {
       const stored = storedById.get(fields.id);
       return stored && !stored.deleted ? [] : createSegmentRecord(context, fields, stored);
     });
-    if (segments.length > 0) {
-      await commit(segmentTable.buildWriteStatements(segments), { topics: ['segments'] });
-    }
+    if (segments.length > 0) await commitRecords(segmentTable, segments);
     return segments.length;
   });
   const skippedCount = starredSegments.length - importedCount - failedCount;

@@ -8,7 +8,7 @@ import { registerEffortWorkers } from './registerEffortWorkers.js';
 function createSourceService({ adapters, events, dataDeletion }) {
   async function changeAccount(methodName) {
     await adapters.segmentSource[methodName]();
-    events.emit({ type: 'change', topics: ['connections'] });
+    events.emitChange('connections');
   }
   dataDeletion.beforeDelete(() => changeAccount('disconnectAccount'));
   return {

@@ -69,15 +69,15 @@ async function searchForActivities(database, activityIds, yieldIfDue) {
 }
 
 async function findEfforts(database, pairs, yieldIfDue) {
-  const listIds = field => [...new Set(pairs.map(pair => pair[field]))];
-  const segments = await readLiveSegments(database, listIds('segmentId'));
+  const listDistinctIds = field => [...new Set(pairs.map(pair => pair[field]))];
+  const segments = await readLiveSegments(database, listDistinctIds('segmentId'));
   const matchersById = new Map(
     segments.map(({ id, sport, points }) => [id, { sport, ...createSegmentMatcher(points) }]),
   );
   const efforts = [];
   await visitPositionTracks(
     database,
-    listIds('activityId'),
+    listDistinctIds('activityId'),
     async ({ activityId, sport, track }) => {
       for (const pair of pairs) {
         const matcher = matchersById.get(pair.segmentId);

@@ -1,0 +1,15 @@
+// The fields that drafts, forms and synced records have in common.
+import { z } from 'zod';
+import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '../constants/limits.js';
+
+export const idSchema = z.string().min(1).max(100);
+
+export const timeMsSchema = z.int().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS);
+
+export const latSchema = z.number().min(-90).max(90);
+export const lonSchema = z.number().min(-180).max(180);
+
+export const rpeSchema = z.int().min(1).max(10);
+
+/** An absent value becomes null. */
+export const defineNullable = schema => schema.nullable().default(null);
