@@ -2,20 +2,23 @@ import { migrateDatabase } from './db/migrate.js';
 import { createRuntime } from './runtime/createRuntime.js';
 import { createActivityService } from './services/activities/createActivityService.js';
 import { createActivityStore } from './services/activities/createActivityStore.js';
+import { createDetailService } from './services/activities/createDetailService.js';
+import { createTrimService } from './services/activities/createTrimService.js';
+import { createAnalysisServices } from './services/analysis/index.js';
 import { createAthleteService } from './services/athlete/createAthleteService.js';
 import { createAthleteStore } from './services/athlete/createAthleteStore.js';
-import { createEquipmentStore } from './services/equipment/createEquipmentStore.js';
-import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
-import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
-import { createRecordExchange } from './services/recordExchange/createRecordExchange.js';
-import { createAnalysisServices } from './services/analysis/index.js';
 import { createBackupServices } from './services/backup/index.js';
-import { createDetailServices } from './services/detail/index.js';
+import { createEquipmentStore } from './services/equipment/createEquipmentStore.js';
 import { createEquipmentServices } from './services/equipment/index.js';
+import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
 import { createImportServices } from './services/import/index.js';
 import { createListServices } from './services/list/index.js';
+import { createMapService } from './services/maps/createMapService.js';
+import { registerPlaceWorker } from './services/places/registerPlaceWorker.js';
 import { createRecordServices } from './services/record/index.js';
+import { createRecordExchange } from './services/recordExchange/createRecordExchange.js';
 import { createSegmentsServices } from './services/segments/index.js';
+import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
 import { createSubscriptionServices } from './services/subscription/index.js';
 import { createSyncServices } from './services/sync/index.js';
 import { createWatchServices } from './services/watch/index.js';
@@ -24,7 +27,6 @@ const FEATURE_FACTORIES = [
   createSubscriptionServices,
   createImportServices,
   createListServices,
-  createDetailServices,
   createRecordServices,
   createWatchServices,
   createEquipmentServices,
@@ -66,12 +68,16 @@ export async function createServices(adapters, hostFeatureFactories = []) {
     },
     undo: { undoChange: runtime.undoRegistry.undoChange },
     activities: createActivityService(context),
+    detail: createDetailService(context),
+    trim: createTrimService(context),
+    maps: createMapService(context),
     athlete: createAthleteService(context),
     healthSamples: {
       listSamples: healthSampleStore.listSamples,
       addMissingSamples: healthSampleStore.addMissingSamples,
     },
   });
+  registerPlaceWorker(context);
   for (const createFeature of [...FEATURE_FACTORIES, ...hostFeatureFactories]) {
     Object.assign(services, createFeature(context));
   }

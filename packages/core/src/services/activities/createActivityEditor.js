@@ -31,12 +31,21 @@ function editRecord(previousRecord, changes, equipmentItems) {
   });
 }
 
+/** Corrected totals described the whole activity; a corrected start moves with the cut. */
+const trimCorrections = ({ measurement, editedDistanceM, editedStartTimeMs }, trimmedDraft) => ({
+  // A distance typed in after a treadmill run is the only one that it has.
+  editedDistanceM: measurement.totals.distanceM > 0 ? null : editedDistanceM,
+  editedDurationS: null,
+  editedStartTimeMs:
+    editedStartTimeMs && editedStartTimeMs + trimmedDraft.startTimeMs - measurement.startTimeMs,
+});
+
 /** Changes to stored activities. A `change` is the `{record, previousRecord}` that was written. */
 export function createActivityEditor(context, { reader, writer, merger }) {
   const { database, createVersion, runExclusive, commit, undoRegistry } = context;
 
   /** Replaces each record by `rewriteRecord(record)`, unless that is null, in one transaction. */
-  async function rewriteRecords(candidateIds, rewriteRecord, extraStatements = []) {
+  async function rewriteRecords(candidateIds, rewriteRecord) {
     const yieldIfDue = createTimeSlicer();
     const statements = [];
     const activityIds = [];
@@ -48,7 +57,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
       activityIds.push(...entries.map(({ record }) => record.id));
       await yieldIfDue();
     }
-    await commit([...statements, ...extraStatements], { topics: ['activities'], activityIds });
+    await commit(statements, { topics: ['activities'], activityIds });
   }
 
   async function updateActivities(activityIds, getChanges) {
@@ -93,15 +102,8 @@ export function createActivityEditor(context, { reader, writer, merger }) {
     if (isTrim || measurement.isTrimmed) summary.measurement.isTrimmed = true;
     const entry = merger.buildRemeasuredEntry(previousRecord, summary);
     if (isTrim) {
-      // Corrected totals described the whole activity; a corrected start moves with the cut.
-      const shiftMs = draft.startTimeMs - measurement.startTimeMs;
-      Object.assign(entry.record, createVersion(previousRecord), {
-        // A distance typed in after a treadmill run is the only one that it has.
-        editedDistanceM: measurement.totals.distanceM > 0 ? null : previousRecord.editedDistanceM,
-        editedDurationS: null,
-        editedStartTimeMs:
-          previousRecord.editedStartTimeMs && previousRecord.editedStartTimeMs + shiftMs,
-      });
+      const corrections = trimCorrections(previousRecord, draft);
+      Object.assign(entry.record, createVersion(previousRecord), corrections);
     }
     await writer.writeEntries([entry]);
     return { record: entry.record, previousRecord };
@@ -123,12 +125,12 @@ export function createActivityEditor(context, { reader, writer, merger }) {
     return reverted;
   }
 
-  function revertChanges(changes, extraStatements) {
+  function revertChanges(changes) {
     const absorbedEntries = changes.flatMap(change => change.absorbedEntry ?? []);
     const changesById = groupBy([...changes, ...absorbedEntries], ({ record }) => record.id);
     const revertRecord = record =>
       record.isPurged ? null : changesById.get(record.id).reduceRight(revertChange, record);
-    return rewriteRecords([...changesById.keys()], revertRecord, extraStatements);
+    return rewriteRecords([...changesById.keys()], revertRecord);
   }
 
   const makeExclusive =

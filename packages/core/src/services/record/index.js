@@ -1,14 +1,8 @@
 import { createRecorderRuntime } from './createRecorderRuntime.js';
 import { createRecorderService } from './createRecorderService.js';
-import { createTrimService } from './createTrimService.js';
 
 export function createRecordServices(context) {
-  const trim = createTrimService(context);
-  if (!context.adapters.locationProvider) return { trim };
+  if (!context.adapters.locationProvider) return {};
   const runtime = createRecorderRuntime(context);
-  return {
-    trim,
-    recorder: createRecorderService(context, runtime),
-    sensors: runtime.sensors.service,
-  };
+  return { recorder: createRecorderService(context, runtime), sensors: runtime.sensors.service };
 }

@@ -47,26 +47,23 @@ export function createRangeImporter(context) {
     database.executeBatch([CLEAR_RESULTS_STATEMENT, healthState.rangeImport.buildStatement(state)]);
 
   async function importWorkouts(range, task) {
-    const earlierResults = await readResultStatuses(database);
-    const finishedIds = new Set(earlierResults.map(result => result.workoutId));
-    const counts = countStatuses(earlierResults);
+    const results = await readResultStatuses(database);
+    const finishedIds = new Set(results.map(result => result.workoutId));
     const workouts = (
       range.startMs < range.endMs ? await adapters.healthStore.listWorkouts(range) : []
     )
       .filter(({ id }) => !finishedIds.has(id))
       .sort((a, b) => b.startMs - a.startMs);
     const totalCount = finishedIds.size + workouts.length;
-    let completedCount = finishedIds.size;
     for (const batch of chunk(workouts, WORKOUT_BATCH_SIZE)) {
       if (task.isCancelled()) return;
-      const results = await workoutImporter.importWorkouts(batch, {
-        isAutomatic: false,
-        task,
-        buildResultStatements,
+      const options = { isAutomatic: false, task, buildResultStatements };
+      results.push(...(await workoutImporter.importWorkouts(batch, options)));
+      task.reportProgress({
+        ...countStatuses(results),
+        completedCount: results.length,
+        totalCount,
       });
-      for (const { status } of results) counts[`${status}Count`]++;
-      completedCount += results.length;
-      task.reportProgress({ ...counts, completedCount, totalCount });
     }
   }
 
