@@ -36,17 +36,18 @@ export function createMapService({ adapters, database, commit, runExclusive }) {
     throw new LapwingError('file_not_found', `streetMapId ${streetMapId} does not exist`);
   }
 
-  async function deleteStreetMaps(streetMaps, extraStatements = []) {
-    const statements = buildStreetMapDeleteStatements(listIds(streetMaps));
-    await commit([...statements, ...extraStatements], { topics: ['streetMaps'] });
-    await Promise.all(streetMaps.map(({ path }) => fileSystem.deleteFile(path)));
-  }
+  const commitChange = statements => commit(statements, { topics: ['streetMaps'] });
 
+  /** Resolves the older copies whose rows `streetMap` has replaced. */
   async function storeStreetMap(streetMap) {
     const isOlderCopy = other =>
       ['name', 'south', 'west', 'north', 'east'].every(key => other[key] === streetMap[key]);
     const olderCopies = (await readStreetMaps(database)).filter(isOlderCopy);
-    await deleteStreetMaps(olderCopies, buildStreetMapInsertStatements(streetMap));
+    await commitChange([
+      ...buildStreetMapDeleteStatements(listIds(olderCopies)),
+      ...buildStreetMapInsertStatements(streetMap),
+    ]);
+    return olderCopies;
   }
 
   async function describeStreetMap({ path, ...streetMap }) {
@@ -64,12 +65,20 @@ export function createMapService({ adapters, database, commit, runExclusive }) {
       const { path, name } = parseInput(fileSchema, file);
       const description = await inspectStreetMap(fileSystem, path);
       const persistedPath = await fileSystem.persistFile(path, name);
-      await runExclusive(() =>
-        storeStreetMap({ id: createUuid(), name, path: persistedPath, ...description }),
-      );
+      const streetMap = { id: createUuid(), name, path: persistedPath, ...description };
+      const olderCopies = await runExclusive(() => storeStreetMap(streetMap)).catch(async error => {
+        // The user cannot remove a file that has no row.
+        await fileSystem.deleteFile(persistedPath);
+        throw error;
+      });
+      await Promise.all(olderCopies.map(copy => fileSystem.deleteFile(copy.path)));
     },
 
-    removeStreetMap: async streetMapId => deleteStreetMaps([await getStreetMap(streetMapId)]),
+    async removeStreetMap(streetMapId) {
+      const { id, path } = await getStreetMap(streetMapId);
+      await commitChange(buildStreetMapDeleteStatements([id]));
+      await fileSystem.deleteFile(path);
+    },
 
     /** A byte range, as base64, of a street map or, if `streetMapId` is null, of the basemap. */
     async readTiles(range) {

@@ -1,7 +1,11 @@
 import { buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { buildStreetMap } from '@lapwing/test/support/buildStreetMap.js';
-import { createTestServices } from '@lapwing/test/support/createTestServices.js';
-import { describe, expect, it } from 'vitest';
+import {
+  createTestDatabase,
+  createTestServices,
+} from '@lapwing/test/support/createTestServices.js';
+import { createFillableDatabase } from '@lapwing/test/support/recorder/createFillableDatabase.js';
+import { describe, expect, it, vi } from 'vitest';
 
 const TILE_TYPE_OFFSET = 99;
 const PNG_TILE_TYPE = 2;
@@ -22,6 +26,22 @@ describe('street maps', () => {
     expect(await services.maps.listStreetMaps()).toMatchObject([{ isAvailable: false }]);
     await services.maps.removeStreetMap(range.streetMapId);
     expect(await services.maps.listStreetMaps()).toEqual([]);
+  });
+
+  it('deletes its copy of a file whose row does not fit on the disk', async () => {
+    let isFull = false;
+    const database = createFillableDatabase(await createTestDatabase(), () => isFull);
+    const { services, fileSystem } = await createTestServices({ database });
+    const persistFile = vi.spyOn(fileSystem, 'persistFile');
+    const file = fileSystem.addFile('map.pmtiles', buildStreetMap());
+
+    isFull = true;
+    await expect(services.maps.addStreetMap(file)).rejects.toMatchObject({ code: 'storage_full' });
+
+    const persistedPath = await persistFile.mock.results[0].value;
+    await expect(fileSystem.getFileSize(persistedPath)).rejects.toMatchObject({
+      code: 'file_not_found',
+    });
   });
 
   it.each([
