@@ -1,5 +1,5 @@
 /**
- * What features do for "Delete all data", which empties every table by itself. A handler that fails
+ * The hooks of "Delete all data", which empties every table by itself. A handler that fails
  * stops the deletion, and runs again when the user retries.
  */
 export function createDataDeletion() {

@@ -3,7 +3,7 @@ export function createLifecycle(reportError) {
   const stopHandlers = [];
   let isStopped = false;
 
-  // One failing handler, as on a full disk, must not keep the user from the library.
+  // One failing handler, as on a full disk, must not prevent the library from opening.
   async function runHandlers(handlers) {
     for (const handler of handlers.splice(0)) {
       try {

@@ -9,7 +9,7 @@ const MAX_CLIMB_RATE_MPS = 10;
 const MAX_CALORIES_PER_S = 2;
 const MIN_TIMED_DISTANCE_FRACTION = 0.5;
 
-// A device total of 0 is believed only when the points give nothing better.
+// A `deviceValue` of 0 is used only when there is no `computedValue`.
 function chooseTotal(deviceValue, maxValue, computedValue = null) {
   if (deviceValue > 0 && deviceValue <= maxValue) return deviceValue;
   return computedValue ?? (deviceValue === 0 ? 0 : null);

@@ -3,7 +3,7 @@ import { detectDayFirst, parseDateText } from './dateText.js';
 
 /**
  * Calls `onRow(row, time)` for each row of a CSV entry that has a date in `dateColumnName`. An
- * invalid row costs only itself: the first error is thrown after all other rows have been read.
+ * invalid row is skipped, and the first error is thrown after all other rows have been read.
  */
 export async function readDatedRows(entry, { getColumnNames, dateColumnName }, onRow) {
   const getDateText = row => row.getText(dateColumnName);

@@ -27,7 +27,7 @@ function computeHoldDurationS(times, column) {
   return clamp(durationS, MIN_HOLD_DURATION_S, MAX_HOLD_DURATION_S);
 }
 
-/** Holds each value until the next one, unless the sensor was silent for unusually long. */
+/** Holds each value until the next one, unless the dropout is unusually long. */
 export function fillShortDropouts(times, column) {
   if (!column.includes(NaN)) return column;
   const holdDurationS = computeHoldDurationS(times, column);

@@ -47,7 +47,7 @@ export function listAlerts(items) {
 export const findLeadingTask = tasks =>
   tasks.find(isAlert) ?? tasks.find(task => !task.reminder) ?? tasks[0] ?? null;
 
-/** The one of `tasks` that is due first. Without a date, a worn one leads and a fine one trails. */
+/** The one of `tasks` that is due first. Without `dueAtMs`, it is last if fine, else first. */
 export function findNextTask(tasks) {
   const getDueAtMs = task => task.dueAtMs ?? (task.status === 'fine' ? Number.MAX_VALUE : 0);
   return [...tasks].sort((a, b) => getDueAtMs(a) - getDueAtMs(b))[0] ?? null;

@@ -50,11 +50,11 @@ export function listPredecessors(items, item) {
   for (const id of predecessorIds) {
     predecessorIds.add(items.find(other => other.id === id)?.predecessorId);
   }
-  const isEarlierNamesake = other =>
+  const isEarlierWithSameName = other =>
     !isMountable(item) && other.startDate < item.startDate && hasSameIdentity(item, other);
   return items
     .filter(other => other.retiredAtMs !== null)
-    .filter(other => predecessorIds.has(other.id) || isEarlierNamesake(other))
+    .filter(other => predecessorIds.has(other.id) || isEarlierWithSameName(other))
     .sort((a, b) => b.retiredAtMs - a.retiredAtMs);
 }
 

@@ -44,7 +44,7 @@ export function parseManifest(value) {
 }
 
 /** Collects the ids of records that are not deleted. One that changes during an export comes twice. */
-export function createRecordTally() {
+export function createRecordCounter() {
   const idsByTable = { activities: new Set() };
   return {
     activityIds: idsByTable.activities,

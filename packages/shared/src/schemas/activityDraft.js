@@ -18,7 +18,7 @@ import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
 import { rpeSchema } from './fields.js';
 import { parseInput } from './parseInput.js';
 
-// One unusable value from a device must not cost the user the activity, so it becomes null.
+// An invalid value from a device becomes null instead of failing the whole draft.
 const defineOptional = schema => schema.nullable().catch(null).default(null);
 const defineText = maxLength => z.string().transform(text => text.trim().slice(0, maxLength));
 const quantitySchema = defineOptional(z.number().nonnegative());

@@ -1,4 +1,4 @@
-// How two versions of the activity with one id become one.
+// Merges two versions of the activity with one id.
 import { combineSourceIds, EMPTY_USER_FIELDS, toTombstone } from '../activity/activityRecord.js';
 import { compareVersions, createAutomaticVersion, pickVersion, selectLatest } from './versions.js';
 

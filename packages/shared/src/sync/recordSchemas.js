@@ -1,4 +1,4 @@
-// What a record from another device or a backup must look like.
+// The schemas of records from another device or a backup.
 import { z } from 'zod';
 import { normalizeUserFields, toTombstone } from '../activity/activityRecord.js';
 import {

@@ -1,4 +1,4 @@
-// What both ends of the `syncTransport` adapter agree on.
+// The constants that both ends of the `syncTransport` adapter share.
 
 /** The Bonjour service `_lapwing._tcp`. Its TXT record `id` is the desktop's device id. */
 export const SYNC_SERVICE = { type: 'lapwing', protocol: 'tcp' };

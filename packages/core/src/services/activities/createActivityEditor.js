@@ -109,7 +109,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
     return { record: entry.record, previousRecord };
   }
 
-  // Only what the change altered is put back, so an edit made since then stays.
+  // Only the fields that the change altered are reverted, so a later edit is kept.
   function revertChange(currentRecord, { record, previousRecord }) {
     const reverted = { ...currentRecord, ...createVersion(currentRecord) };
     for (const field of REVERTIBLE_FIELDS) {

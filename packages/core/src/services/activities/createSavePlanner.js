@@ -40,7 +40,7 @@ export function createSavePlanner({ database, createVersion }, merger) {
     );
     const duplicate = findDuplicate(record, others);
     if (!duplicate) return completion;
-    // The duplicate's equipment stands, so that one run never wears two pairs of shoes.
+    // The duplicate's `equipmentIds` take precedence, so one run never links two pairs of shoes.
     const equipmentIds =
       duplicate.record.equipmentIds.length > 0 && record.source !== 'recorded'
         ? []

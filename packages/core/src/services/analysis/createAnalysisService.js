@@ -62,11 +62,11 @@ export function createAnalysisService({ database, clock, healthSampleStore }) {
         readTopBests(database, { fromDate, toDate }),
         readWeeklyZoneTimes(database, wholeWeeks),
       ]);
-      const lastOldDate = addDays(getToday(clock), -NEW_BEST_DAY_COUNT);
+      const newBestCutoffDate = addDays(getToday(clock), -NEW_BEST_DAY_COUNT);
       const zoneRange = { fromDate: zoneRows[0]?.date, toDate: zoneRows.at(-1)?.date };
       return {
         years,
-        bests: bests.map(best => ({ ...best, isNew: best.localDate > lastOldDate })),
+        bests: bests.map(best => ({ ...best, isNew: best.localDate > newBestCutoffDate })),
         weeklyZones: buildZoneSeries(zoneRows, zoneRange),
       };
     },

@@ -37,7 +37,7 @@ const listRequestSchema = pageRequestSchema
 /** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes}`. */
 export function createExportMethods(context) {
   const { activityStore, adapters, clock, database, taskRunner } = context;
-  // Apart, so that exporting one activity does not delete a backup that is waiting to be saved.
+  // Separate writers, so that exporting one activity does not delete an unsaved backup.
   const writeBackupFile = createExportFileWriter(adapters.fileSystem);
   const writeSingleFile = createExportFileWriter(adapters.fileSystem);
 

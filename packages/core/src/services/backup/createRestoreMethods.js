@@ -1,5 +1,5 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { createRecordTally, RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
+import { createRecordCounter, RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
@@ -28,13 +28,13 @@ export function createRestoreMethods({ adapters, entitlementStore, recordExchang
 
   /** Validates every part without writing, and resolves the ids of the backup's activities. */
   async function verifyBackup(backup, task) {
-    const tally = createRecordTally();
+    const recordCounter = createRecordCounter();
     await visitParts(backup, { task, phase: 'checking' }, async ({ records, tracks }) => {
       await recordExchange.validateBatch(records, tracks);
-      tally.addRecords(records);
+      recordCounter.addRecords(records);
     });
-    const counts = [tally.getCounts(), backup.manifest.recordCounts];
-    if (isEqual(...counts)) return tally.activityIds;
+    const counts = [recordCounter.getCounts(), backup.manifest.recordCounts];
+    if (isEqual(...counts)) return recordCounter.activityIds;
     const [actualText, expectedText] = counts.map(value => JSON.stringify(value));
     throw new LapwingError(
       'damaged_backup',

@@ -6,7 +6,7 @@ import {
 } from '@lapwing/shared/export/activityFiles.js';
 import {
   buildManifest,
-  createRecordTally,
+  createRecordCounter,
   getPartName,
   MANIFEST_NAME,
 } from '@lapwing/shared/export/backupFormat.js';
@@ -51,7 +51,7 @@ export async function writeBackup(context, { request, task }, writeBytes) {
   const zipWriter = createZipWriter(writeBytes, { date, yieldIfDue: task.yieldIfDue });
   const addTextEntry = (name, text) => zipWriter.addEntry(name, writeText => writeText(text));
   const addActivityFile = createActivityFileAdder(zipWriter);
-  const tally = createRecordTally();
+  const recordCounter = createRecordCounter();
   const { totals } = await services.list.getSummary();
   let partCount = 0;
   let completedCount = 0;
@@ -59,12 +59,12 @@ export async function writeBackup(context, { request, task }, writeBytes) {
   await visitLibraryParts(recordExchange, async part => {
     await addTextEntry(getPartName(partCount++), JSON.stringify(part));
     for (const record of part.records.activities ?? []) {
-      if (record.deleted || tally.activityIds.has(record.id)) continue;
+      if (record.deleted || recordCounter.activityIds.has(record.id)) continue;
       if (hasActivityFiles) await addActivityFile(record, part.tracks);
       completedCount++;
       task.reportProgress({ completedCount, totalCount: Math.max(completedCount, totals.count) });
     }
-    tally.addRecords(part.records);
+    recordCounter.addRecords(part.records);
   });
   await zipWriter.addEntry('activities.csv', writeText =>
     writeActivityCsv(context, { unitSystem }, writeText),
@@ -72,7 +72,7 @@ export async function writeBackup(context, { request, task }, writeBytes) {
   const manifest = buildManifest({
     createdAt: date.toISOString(),
     partCount,
-    recordCounts: tally.getCounts(),
+    recordCounts: recordCounter.getCounts(),
     proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
     deviceSettings,
   });

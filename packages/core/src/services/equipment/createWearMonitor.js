@@ -38,9 +38,9 @@ export function createWearMonitor(context, reader) {
     const isDelivered = notices.length > 0 && (await deliverNotices(notices));
 
     // Storing a status that has fallen re-arms its threshold.
-    const keepOutstanding = alert =>
+    const keepNotifiedStatus = alert =>
       isCrossing(alert) ? { ...alert, status: notified[alert.id] } : alert;
-    const nextNotified = toStatusesById(isDelivered ? alerts : alerts.map(keepOutstanding));
+    const nextNotified = toStatusesById(isDelivered ? alerts : alerts.map(keepNotifiedStatus));
     if (JSON.stringify(nextNotified) !== JSON.stringify(notified)) {
       await writeLocalValue(database, NOTIFIED_STATUSES_KEY, nextNotified);
     }

@@ -19,10 +19,10 @@ export function planCreation(catalog, { bikeId, ...item }, clock) {
   };
 }
 
-function assertTypeFitsMounts({ periods }, { id, type }) {
-  const isMisfit = ({ partId, bikeId }) =>
+function assertTypeAllowsMounts({ periods }, { id, type }) {
+  const isIncompatible = ({ partId, bikeId }) =>
     (partId === id && !isMountable({ type })) || (bikeId === id && type !== 'bike');
-  if (periods.some(isMisfit)) {
+  if (periods.some(isIncompatible)) {
     throw new LapwingError(
       'equipment_type_in_use',
       `type ${type} does not fit the mounts of ${id}`,
@@ -45,7 +45,7 @@ function planStartDateChange(catalog, item, startDate, clock) {
 
 export function planUpdate(catalog, item, fields, clock) {
   const patch = { ...fields, id: item.id };
-  assertTypeFitsMounts(catalog, patch);
+  assertTypeAllowsMounts(catalog, patch);
   const { items, mounts } = planStartDateChange(catalog, item, fields.startDate, clock);
   const released = item.retiredAtMs === null ? releaseDefaults(catalog.items, patch) : [];
   return { items: [...items, patch, ...released], mounts };

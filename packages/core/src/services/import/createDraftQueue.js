@@ -24,7 +24,7 @@ export function createDraftQueue(activityStore, { saveOptions, onCommit }) {
       const drafts = unsavedGroups.flatMap(group => group.drafts);
       await activityStore.saveDrafts(drafts, { ...saveOptions, onCommit: handleCommit });
     } catch (error) {
-      // Saved one by one, only the file that causes the error fails.
+      // Retrying each group separately confines the error to the file that causes it.
       if (unsavedGroups.length === 1) unsavedGroups[0].onFailed(error);
       else for (const group of unsavedGroups) await saveGroups([group]);
     }

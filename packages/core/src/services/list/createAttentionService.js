@@ -92,7 +92,7 @@ export function createAttentionService(context) {
     mergeActivities: (activityId, otherActivityId) =>
       runExclusive(() => mergeActivities([activityId, otherActivityId])),
 
-    /** Hides an item for good. Returns `{undoId}`. */
+    /** Hides an item permanently. Returns `{undoId}`. */
     async dismissItem(itemId) {
       const id = parseInput(itemIdSchema, itemId);
       const writeDismissal = deleted =>

@@ -26,7 +26,7 @@ const routeFilterSchema = z.object({
   excludedActivityId: z.string().nullish(),
 });
 
-/** What the map page draws beneath a track. Street maps belong to this device and are not synced. */
+/** Tiles and routes for the map page. Street maps belong to this device and are not synced. */
 export function createMapService({ adapters, database, commit, runExclusive }) {
   const { basemap, fileSystem } = adapters;
 

@@ -16,7 +16,7 @@ export function createRecorderRuntime(context) {
   const { appStateMonitor } = adapters;
   const location = createLocationMonitor(context, { onFix: handleFix, onChange: publishState });
   const sensors = createSensorManager(context, { onReading: handleReading });
-  const notify = createRecordingNotifier(context);
+  const showState = createRecordingNotifier(context);
   let session = null;
   let preview = null;
   let refreshIntervalId = null;
@@ -55,7 +55,7 @@ export function createRecorderRuntime(context) {
       isPublishQueued = false;
       const state = getState();
       const unitSystem = session?.recording.getOptions().unitSystem;
-      notify(state, { unitSystem, usesSensors: sensors.hasLinks() });
+      showState(state, { unitSystem, usesSensors: sensors.hasLinks() });
       if (appStateMonitor.isForeground()) events.emit({ type: 'recorderState', state });
     });
   }

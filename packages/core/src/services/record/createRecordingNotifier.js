@@ -19,7 +19,7 @@ function describeService({ recording, gps }, { unitSystem, usesSensors }) {
 const getServiceKey = status => JSON.stringify({ ...status, distanceM: null });
 
 /**
- * Returns `notify(state, {unitSystem, usesSensors})`, which shows the recorder's state outside the
+ * Returns `showState(state, {unitSystem, usesSensors})`, which shows the recorder's state outside the
  * app: in the foreground service, and in a notification when writes begin to fail.
  */
 export function createRecordingNotifier({ adapters, reportError }) {
@@ -43,7 +43,7 @@ export function createRecordingNotifier({ adapters, reportError }) {
       .catch(reportError);
   });
 
-  return function notify(state, settings) {
+  return function showState(state, settings) {
     serviceStatus.setValue(describeService(state, settings));
     writeErrorCode.setValue(state.writeErrorCode);
   };

@@ -1,6 +1,6 @@
 const MAX_VALUE_AGE_MS = 4000;
 
-/** The latest value of each series. A series follows one sensor until that sensor falls silent. */
+/** The latest value of each series. A series follows one sensor until its value is stale. */
 export function createSensorValues(clock) {
   const latestByName = new Map();
   const isFresh = ({ uptimeMs }) => clock.getMonotonicTimeMs() - uptimeMs <= MAX_VALUE_AGE_MS;

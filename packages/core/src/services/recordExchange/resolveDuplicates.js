@@ -1,4 +1,4 @@
-// Two devices that import one workout give it two ids. This is where the copies meet.
+// Two devices that import one workout give it two ids. This module merges those copies.
 import { adoptLaterEdits, getEditTimeMs } from '@lapwing/shared/activity/activityEdits.js';
 import { toTombstone } from '@lapwing/shared/activity/activityRecord.js';
 import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplicates.js';

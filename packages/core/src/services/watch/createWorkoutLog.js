@@ -11,7 +11,7 @@ import {
 
 const RECENT_WORKOUT_COUNT = 15;
 
-/** What became of each workout, and what the user can do about it. */
+/** The import outcome of each workout, with retry and route consent. */
 export function createWorkoutLog(context) {
   const { adapters, database, clock, activityStore, healthState, workoutImporter } = context;
 

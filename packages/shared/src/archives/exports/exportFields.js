@@ -26,7 +26,7 @@ export const KILOGRAMS_BY_UNIT = {
   lbs: KILOGRAMS_PER_POUND,
 };
 
-// The layouts are undocumented and change, so an unexpected value costs only that value.
+// The layouts are undocumented and change, so an unexpected value becomes null.
 export const defineOptional = schema => schema.nullish().catch(null);
 export const optionalNumber = defineOptional(
   z.union([z.number(), z.string().min(1).pipe(z.coerce.number())]),

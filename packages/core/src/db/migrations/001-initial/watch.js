@@ -7,7 +7,7 @@ export const WATCH_SCHEMA = [
   ),
   'CREATE INDEX health_samples_date ON health_samples (date, type)',
 
-  // What became of each workout in this phone's health store. It is neither synced nor exported.
+  // The outcome of each workout in this phone's health store. It is neither synced nor exported.
   `CREATE TABLE health_workouts (
     id TEXT PRIMARY KEY NOT NULL,
     sport TEXT NOT NULL,

@@ -28,7 +28,7 @@ export function createPairingResponder({ adapters, clock, deviceId, lifecycle },
     return isExpired ? 'expired' : 'open';
   }
 
-  function assertOpen() {
+  function assertCodeValid() {
     if (pairing && getPairingState() === 'open') return;
     throw new LapwingError('sync_code_expired', 'no pairing code is valid');
   }
@@ -45,7 +45,7 @@ export function createPairingResponder({ adapters, clock, deviceId, lifecycle },
     } catch (cause) {
       pairing.remainingAttemptCount -= 1;
       store.announceChange();
-      assertOpen();
+      assertCodeValid();
       throw new LapwingError('sync_wrong_code', 'the pairing codes differ', { cause });
     }
   }
@@ -83,7 +83,7 @@ export function createPairingResponder({ adapters, clock, deviceId, lifecycle },
     },
 
     startPairing({ nonce, share }) {
-      assertOpen();
+      assertCodeValid();
       const exchange = startPairingExchange({ code: pairing.code, nonce, isInitiator: false });
       pairing.attempt = { nonce, ...exchange.completeExchange(share) };
       return { share: exchange.share };
@@ -91,7 +91,7 @@ export function createPairingResponder({ adapters, clock, deviceId, lifecycle },
 
     /** Returns the `phone`, its `sharedSecret` and the `response` to send once they are stored. */
     finishPairing({ nonce, ciphertext }) {
-      assertOpen();
+      assertCodeValid();
       const { attempt } = pairing;
       if (attempt?.nonce !== nonce) {
         throw new LapwingError('sync_invalid_message', 'nonce is not that of the latest attempt');
