@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { measureDistanceM, measureEdgeDistanceM } from './plane.js';
 import { MAX_CHECKPOINT_SPACING_M } from './segmentGeometry.js';
 import { getMaxMissCount, MATCH_RADIUS_M } from './segmentRules.js';
@@ -10,8 +11,9 @@ const MAX_LENGTH_RATIO = 1.5;
 
 /** Adds `value` to `tails`, whose length is that of the longest increasing subsequence so far. */
 function extendSubsequence(tails, value) {
-  let low = 0;
   let high = tails.length;
+  // `tails` holds increasing integers, so a value near the last one belongs near the end.
+  let low = high > 0 ? clamp(high - 1 - tails[high - 1] + value, 0, high) : 0;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (tails[middle] < value) low = middle + 1;

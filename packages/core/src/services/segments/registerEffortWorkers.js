@@ -19,7 +19,7 @@ import {
 import { segmentTable } from '../../repositories/segments/segmentTable.js';
 
 const SEARCH_BATCH_SIZE = 200;
-const SCAN_BATCH_SIZE = 50;
+const SCAN_BATCH_SIZE = 150;
 
 function buildActivityHookStatements(entries) {
   const changedEntries = entries.filter(

@@ -129,15 +129,15 @@ describe('efforts', () => {
       services.close();
     });
     await services.activities.saveDrafts(
-      Array.from({ length: 60 }, (_, index) => buildPathDraft({ day: 2 + index, speedMps: 10 })),
+      Array.from({ length: 160 }, (_, index) => buildPathDraft({ day: 2 + index, speedMps: 10 })),
     );
     await services.tasks.waitForJobs();
-    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 50, totalCount: 60 });
-    expect(await database.queryRows('SELECT * FROM segment_efforts', [])).toHaveLength(51);
+    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 150, totalCount: 160 });
+    expect(await database.queryRows('SELECT * FROM segment_efforts', [])).toHaveLength(151);
 
     const { tasks, segments } = await restartServices();
     await tasks.waitForJobs();
     const { effortCount, efforts } = await segments.getSegment(segmentId, { limit: 5 });
-    expect([effortCount, efforts.length]).toEqual([61, 5]);
+    expect([effortCount, efforts.length]).toEqual([161, 5]);
   });
 });
