@@ -121,19 +121,22 @@ describe('efforts', () => {
   });
 
   it('reports progress and resumes after a restart', async () => {
-    const { services, database, segmentId, restartServices } = await createSegmentFixture();
+    const { services, activityId, restartServices } = await createSegmentFixture();
+    await services.activities.saveDrafts(
+      Array.from({ length: 160 }, (_, index) => buildPathDraft({ day: 2 + index, speedMps: 10 })),
+    );
+    await services.tasks.waitForJobs();
     const progressEvents = [];
     services.subscribe(event => {
       if (event.kind !== 'effortScan') return;
       progressEvents.push(event);
       services.close();
     });
-    await services.activities.saveDrafts(
-      Array.from({ length: 160 }, (_, index) => buildPathDraft({ day: 2 + index, speedMps: 10 })),
-    );
+    const input = { activityId, name: 'Ramp', startS: 100, endS: 300 };
+    const { id: segmentId } = await services.segments.createSegment(input);
     await services.tasks.waitForJobs();
-    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 150, totalCount: 160 });
-    expect(await database.queryRows('SELECT * FROM segment_efforts', [])).toHaveLength(151);
+    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 150, totalCount: 161 });
+    expect(await services.segments.getSegment(segmentId)).toMatchObject({ effortCount: 150 });
 
     const { tasks, segments } = await restartServices();
     await tasks.waitForJobs();
