@@ -8,9 +8,9 @@ import { getSeriesDefinition } from '../constants/series.js';
 export const CHUNK_POINT_COUNT = 4096;
 
 const FIRST_CHARACTER_CODE = 63;
-const DIGIT_BIT_COUNT = 5;
 const DIGIT_BASE = 32;
-const MAX_INT32 = 0x7fffffff;
+const DIGIT_MASK = DIGIT_BASE - 1;
+const FIRST_CONTINUATION_CODE = FIRST_CHARACTER_CODE + DIGIT_BASE;
 const MAX_TOKEN_LENGTH = 10;
 
 const lineBuffer = new Uint8Array(CHUNK_POINT_COUNT * MAX_TOKEN_LENGTH);
@@ -28,9 +28,9 @@ function encodeColumn(column, scale) {
       previousValue = value;
     }
     while (token >= DIGIT_BASE) {
-      const digit = token & (DIGIT_BASE - 1);
-      lineBuffer[textLength++] = FIRST_CHARACTER_CODE + DIGIT_BASE + digit;
-      token = token <= MAX_INT32 ? token >> DIGIT_BIT_COUNT : (token - digit) / DIGIT_BASE;
+      const digit = token & DIGIT_MASK;
+      lineBuffer[textLength++] = FIRST_CONTINUATION_CODE + digit;
+      token = (token - digit) / DIGIT_BASE;
     }
     lineBuffer[textLength++] = FIRST_CHARACTER_CODE + token;
   }
