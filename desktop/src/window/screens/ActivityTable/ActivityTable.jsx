@@ -7,7 +7,7 @@ import { useRowList } from '@lapwing/app/src/screens/Activities/rows/useRowList.
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { TOUCH_TARGET_SIZE } from '@lapwing/app/src/theme/tokens.js';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ColumnHeaders } from './ColumnHeaders.jsx';
@@ -45,24 +45,29 @@ export function ActivityTable({ ref, rowWindow, months, columns, cursor, selecti
     if (cursor.lastMove) revealCursor();
   }, [cursor.lastMove]);
 
-  const renderMonth = month => (
-    <MonthHeader month={month} totals={totalsByMonth.get(month)} style={styles.month} />
+  // Stable while only the pinned month changes, so that scrolling renders just the entering rows.
+  const renderMonth = useCallback(
+    month => <MonthHeader month={month} totals={totalsByMonth.get(month)} style={styles.month} />,
+    [totalsByMonth, styles],
   );
-  const renderItem = ({ item }) =>
-    item.month ? (
-      <View role="row">
-        <View role="rowheader">{renderMonth(item.month)}</View>
-      </View>
-    ) : (
-      <TableRow
-        row={item}
-        columns={columns}
-        hasMonthHeader={isByDate}
-        isSelected={selection.isSelecting ? selection.isSelected(item.id) : item.id === cursorId}
-        hasCursor={item.id === cursorId}
-        onClick={onRowClick}
-      />
-    );
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.month ? (
+        <View role="row">
+          <View role="rowheader">{renderMonth(item.month)}</View>
+        </View>
+      ) : (
+        <TableRow
+          row={item}
+          columns={columns}
+          hasMonthHeader={isByDate}
+          isSelected={selection.isSelecting ? selection.isSelected(item.id) : item.id === cursorId}
+          hasCursor={item.id === cursorId}
+          onClick={onRowClick}
+        />
+      ),
+    [renderMonth, columns, isByDate, selection, cursorId, onRowClick],
+  );
 
   return (
     <View style={styles.card}>

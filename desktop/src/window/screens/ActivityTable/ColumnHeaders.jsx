@@ -4,6 +4,7 @@ import { Touchable } from '@lapwing/app/src/components/Touchable.jsx';
 import { listSortDirections, useListView } from '@lapwing/app/src/data/list/listView.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getCellStyle, ROW_PADDING } from './columns.js';
@@ -47,7 +48,7 @@ function ColumnHeader({ column }) {
   );
 }
 
-export function ColumnHeaders({ columns }) {
+export const ColumnHeaders = memo(function ColumnHeaders({ columns }) {
   const styles = useStyles();
   return (
     <View role="row" style={styles.row}>
@@ -56,7 +57,7 @@ export function ColumnHeaders({ columns }) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
