@@ -22,7 +22,7 @@ export function DemoDataSection({ services }) {
       );
     };
     onProgress(0);
-    const { importedCount } = await seedDemoData(services, { count, onProgress });
+    const { importedCount } = await seedDemoData(services, { count, concurrency: 2, onProgress });
     await seedDemoHealthSamples(services);
     setStatusText(`Loaded ${formatCount(importedCount)} activities.`);
   }
