@@ -2,8 +2,26 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
+const TOUCH_TARGET_SIZE = 44;
+const CONTROL_SELECTOR =
+  ':is(a, button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=slider])';
 
-/** Asserts that axe finds no serious violation on the current screen. */
+/** Only the phone app, which is the page with a control panel, is operated by touch. */
+const listSmallTouchTargets = page =>
+  page
+    .locator(`body:has(#panel) > div ${CONTROL_SELECTOR}:not([aria-hidden=true] *)`)
+    .evaluateAll(
+      (controls, minSize) =>
+        controls
+          .filter(
+            ({ offsetWidth, offsetHeight }) =>
+              offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minSize,
+          )
+          .map(control => control.ariaLabel ?? control.textContent),
+      TOUCH_TARGET_SIZE,
+    );
+
+/** Asserts that the current screen has no serious axe violation and no undersized touch target. */
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
     .exclude('#panel')
@@ -14,4 +32,5 @@ export async function expectAccessible(page) {
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));
   expect(descriptions).toEqual([]);
+  expect(await listSmallTouchTargets(page)).toEqual([]);
 }
