@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../theme/createStyles.js';
+import { spacing } from '../theme/tokens.js';
 import { Card } from './Card.jsx';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
@@ -30,10 +31,10 @@ export function ListRow({
   const styles = useStyles();
   const hasDivider = useContext(HasDividerContext);
   const Container = onPress ? Touchable : View;
+  const extraScale = Math.max(0, useWindowDimensions().fontScale - 1);
   // With less room than this for the texts, `value` and `trailing` move below them.
   const flexBasis =
-    (caption ? MIN_CAPTION_WIDTH : MIN_TITLE_WIDTH) +
-    WIDTH_PER_FONT_SCALE * (useWindowDimensions().fontScale - 1);
+    (caption ? MIN_CAPTION_WIDTH : MIN_TITLE_WIDTH) + WIDTH_PER_FONT_SCALE * extraScale;
   return (
     <Container
       {...containerProps}
@@ -42,7 +43,7 @@ export function ListRow({
     >
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : iconColor} />}
-      <View style={styles.content}>
+      <View style={[styles.content, { paddingBottom: spacing.sm * extraScale }]}>
         <View style={[styles.texts, { flexBasis }]}>
           <Text weight="semiBold" color={isDestructive ? 'dangerText' : 'text'}>
             {title}
@@ -54,7 +55,13 @@ export function ListRow({
           )}
         </View>
         {value != null && (
-          <Text variant="small" color="textSecondary" align="right" style={styles.value}>
+          <Text
+            variant="small"
+            color="textSecondary"
+            align="right"
+            maxFontSizeMultiplier={1.6}
+            style={styles.value}
+          >
             {value}
           </Text>
         )}
@@ -87,7 +94,7 @@ export function ListCard({ style, children, ...cardProps }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   content: {

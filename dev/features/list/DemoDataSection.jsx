@@ -5,6 +5,8 @@ import { PanelButton, PanelText } from '../../panel/controls.jsx';
 import { seedEquipment } from '../equipment/seedEquipment.js';
 
 const ACTIVITY_COUNTS = [300, 10_000];
+// Enough for the weekly zones of the last three months of the smaller library.
+const FULL_TRACK_COUNT = 70;
 
 const formatCount = count => count.toLocaleString('en');
 
@@ -22,7 +24,12 @@ export function DemoDataSection({ services }) {
       );
     };
     onProgress(0);
-    const { importedCount } = await seedDemoData(services, { count, concurrency: 2, onProgress });
+    const { importedCount } = await seedDemoData(services, {
+      count,
+      concurrency: 2,
+      fullTrackCount: FULL_TRACK_COUNT,
+      onProgress,
+    });
     await seedDemoHealthSamples(services);
     setStatusText(`Loaded ${formatCount(importedCount)} activities.`);
   }

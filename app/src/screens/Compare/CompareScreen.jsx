@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
+import { Header } from '../../components/Header.jsx';
 import { IconButton } from '../../components/IconButton.jsx';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { QueryView } from '../../components/QueryView.jsx';
 import { Screen } from '../../components/Screen.jsx';
@@ -74,9 +74,9 @@ export function CompareScreen() {
   }
 
   const header = (
-    <NavigationBar title={t('compare.title')}>
+    <Header hasBackButton title={t('compare.title')}>
       <IconButton icon="plus" label={t('compare.add')} onPress={startPicking} />
-    </NavigationBar>
+    </Header>
   );
   return (
     <Screen header={header}>

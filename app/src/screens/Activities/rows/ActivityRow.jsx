@@ -5,6 +5,7 @@ import { RouteThumbnail } from '../../../components/activity/RouteThumbnail.jsx'
 import { CheckMark } from '../../../components/controls/CheckRow.jsx';
 import { SportIcon } from '../../../components/SportIcon.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { useIsNarrow } from '../../../components/useIsNarrow.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { formatRowValue, joinValueAndUnit, listRowMetrics } from './describeRow.js';
@@ -70,6 +71,8 @@ export const ActivityRow = memo(function ActivityRow({
 }) {
   const styles = useStyles();
   const { metrics, caption, sortText, label } = useRowTexts(row, sortField);
+  // The tick takes the room of the third value.
+  const shownMetrics = useIsNarrow() && isSelecting ? metrics.slice(0, 2) : metrics;
   return (
     <View style={styles.row}>
       <RowDate localDate={row.localDate} hasMonthHeader={sortField === 'date'} />
@@ -96,7 +99,7 @@ export const ActivityRow = memo(function ActivityRow({
             {caption}
           </Text>
           <View style={styles.metrics}>
-            {metrics.map(({ field, value, unit }, index) => (
+            {shownMetrics.map(({ field, value, unit }, index) => (
               <Text
                 key={index}
                 variant="small"
