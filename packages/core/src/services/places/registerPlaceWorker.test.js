@@ -106,6 +106,18 @@ describe('place lookup', () => {
     expect(await readSettledPlace(services, activity)).toBe(BRISTOL);
   });
 
+  it('observes Retry-After across a restart', async () => {
+    const { services, placeLookup, clock, restartServices } = await createSubject();
+    placeLookup.setUnavailable({ retryAfterS: 3600 });
+    const activity = await saveActivity(services, buildRun());
+    await services.tasks.waitForJobs();
+    placeLookup.setPlace(BRISTOL);
+    expect(await readSettledPlace(await restartServices(), activity)).toBeNull();
+    clock.advanceTime(3_600_000);
+    expect(await readSettledPlace(await restartServices(), activity)).toBe(BRISTOL);
+    expect(placeLookup.requests).toHaveLength(2);
+  });
+
   it('keeps a place that the user types during the request', async () => {
     const subject = await createSubject();
     const { activity, request } = await saveDuringOpenRequest(subject);
