@@ -97,6 +97,37 @@ describe('sync', () => {
     expect((await readLibrary(phone)).activities).toHaveLength(1);
   });
 
+  it.each(['phone', 'desktop'])(
+    'keeps files that both devices imported when the %s undoes its import after the sync',
+    async deviceName => {
+      const devices = await createDevices();
+      // Either of two random ids can survive, so there are several pairs.
+      const entries = Array.from({ length: 12 }, (_, index) => [
+        `${index}.gpx`,
+        buildGpx(buildFileActivity({ startTime: `2026-05-${10 + index}T07:00:00Z` })),
+      ]);
+      const { phone, desktop } = devices;
+      const results = {
+        phone: await importFiles(phone, entries),
+        desktop: await importFiles(desktop, entries),
+      };
+      await pairDevices(phone, desktop);
+      await devices[deviceName].services.fileImport.undoImport(results[deviceName].undoId);
+      await syncPhone(phone);
+      expect((await readLibrary(phone)).activities).toHaveLength(entries.length);
+      expect(await readLibrary(desktop)).toEqual(await readLibrary(phone));
+    },
+  );
+
+  it('undoes on both devices an import that only one of them made', async () => {
+    const { phone, desktop } = await createDevices();
+    const { undoId } = await importFiles(phone, [['run.gpx', buildGpx(buildFileActivity())]]);
+    await pairDevices(phone, desktop);
+    expect(await phone.services.fileImport.undoImport(undoId)).toEqual({ keptCount: 0 });
+    await syncPhone(phone);
+    expect((await readLibrary(desktop)).activities).toEqual([]);
+  });
+
   it('keeps a trim when the other device completes the recording later', async () => {
     const network = createFakeSyncNetwork();
     const phone = await createPhone(network, createFakeRecordAdapters().coreAdapters);

@@ -33,8 +33,9 @@ export function useFileImport() {
   }
 
   async function undoImport() {
-    await runUndo(importState.data.undoId).unwrap();
+    const undoResult = await runUndo(importState.data.undoId).unwrap();
     importState.reset();
+    return undoResult;
   }
 
   return {

@@ -28,6 +28,12 @@ function WorkoutResults({ title, result, store, onClose }) {
     return { ...result, files, undoId: result.importedCount > 0 };
   }, [result, t, formatDate]);
 
+  async function handleUndo() {
+    const undoResult = await undoImport().unwrap();
+    onClose();
+    return undoResult;
+  }
+
   return (
     <ImportResult
       title={title}
@@ -35,7 +41,7 @@ function WorkoutResults({ title, result, store, onClose }) {
       countText={t('rangeImport.workoutCount', { count: result.workouts.length })}
       undoMessage={t('rangeImport.undoMessage', { store })}
       isUndoing={undoState.isLoading}
-      onUndo={() => undoImport().unwrap().then(onClose)}
+      onUndo={handleUndo}
     />
   );
 }

@@ -30,8 +30,10 @@ export function ImportResult({ title, result, countText, undoMessage, isUndoing,
   const { navigate } = useNavigation();
   const sections = useMemo(() => groupByStatus(result.files), [result]);
   const confirmation = useConfirmation(async () => {
-    await onUndo();
-    showToast({ message: t('result.undone') });
+    const { keptCount } = await onUndo();
+    showToast({
+      message: keptCount > 0 ? t('result.partlyUndone', { count: keptCount }) : t('result.undone'),
+    });
   });
 
   return (

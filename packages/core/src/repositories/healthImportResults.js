@@ -1,4 +1,5 @@
 import { indexById } from '@lapwing/shared/collections.js';
+import { omit } from 'es-toolkit/object';
 import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
 export const CLEAR_RESULTS_STATEMENT = { sql: 'DELETE FROM health_import_results', params: [] };
@@ -17,13 +18,26 @@ export function readResultStatuses(database) {
   return database.queryRows('SELECT workoutId, status FROM health_import_results', []);
 }
 
+async function readStoredResults(database) {
+  const sql = 'SELECT result FROM health_import_results ORDER BY rowid';
+  return (await database.queryRows(sql, [])).map(row => JSON.parse(row.result));
+}
+
+/** A Map from the id of each activity that the import added to the revision that it left. */
+export async function readImportedRevisions(database) {
+  const revisionsById = new Map();
+  for (const { status, activityIds, revisions = [] } of await readStoredResults(database)) {
+    revisions.forEach((revision, index) => {
+      const id = activityIds[index];
+      if (status === 'imported' || revisionsById.has(id)) revisionsById.set(id, revision);
+    });
+  }
+  return revisionsById;
+}
+
 /** The results in the order of import, each with a short summary of its `activities`. */
 export async function readResults(database) {
-  const rows = await database.queryRows(
-    'SELECT result FROM health_import_results ORDER BY rowid',
-    [],
-  );
-  const results = rows.map(row => JSON.parse(row.result));
+  const results = await readStoredResults(database);
   const activities = await queryRowsForIds(
     database,
     results.flatMap(result => result.activityIds),
@@ -31,8 +45,8 @@ export async function readResults(database) {
       WHERE id IN (${placeholders})`,
   );
   const activitiesById = indexById(activities);
-  return results.map(({ activityIds, ...result }) => ({
-    ...result,
-    activities: activityIds.map(activityId => activitiesById.get(activityId)),
+  return results.map(result => ({
+    ...omit(result, ['activityIds', 'revisions']),
+    activities: result.activityIds.map(activityId => activitiesById.get(activityId)),
   }));
 }

@@ -63,6 +63,10 @@ export function mergeUserFields(record, other) {
   return normalizeUserFields(merged);
 }
 
+/** Differs once `record` has been edited, merged or given another source, on any device. */
+export const getRevision = ({ updatedAtMs, updatedBy, sourceIds }) =>
+  [updatedAtMs, updatedBy, sourceIds.length].join();
+
 /** When the user last edited `record`; 0 if not since it was measured. */
 export const getEditTimeMs = ({ updatedAtMs, measurement }) =>
   updatedAtMs > measurement.updatedAtMs ? updatedAtMs : 0;

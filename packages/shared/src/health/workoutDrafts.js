@@ -4,7 +4,7 @@ import { normalizePauses, sumPausedTimeS } from '../track/pauses.js';
 import { selectAmounts, sumAmounts } from './workoutSamples.js';
 import { buildWorkoutSeries } from './workoutSeries.js';
 
-export const HEALTH_SOURCE_PREFIX = 'health:';
+const HEALTH_SOURCE_PREFIX = 'health:';
 
 const AMOUNT_NAMES = ['distanceM', 'ascentM', 'calories'];
 const MIN_COMPLETE_COVERAGE = 0.8;

@@ -1,3 +1,4 @@
+import { getRevision } from '@lapwing/shared/activity/activityEdits.js';
 import { toTombstone } from '@lapwing/shared/activity/activityRecord.js';
 import { chunk } from 'es-toolkit/array';
 import {
@@ -69,17 +70,18 @@ export function createActivityDeleter(context, { reader, writer }) {
   }
 
   /**
-   * Takes back an import. An activity with a source id for which `isImportedSource` is false has
-   * absorbed another since, and is kept.
+   * The Set of live activities whose revision is no longer that in `revisionsById`. They may hold
+   * edits or another copy's data, so the undo of an import must keep them.
    */
-  async function deleteImportedActivities(importedIds, isImportedSource) {
-    const activityIds = [];
-    for (const batch of chunk(importedIds, RECORD_BATCH_SIZE)) {
-      for (const { id, sourceIds } of await reader.readRecords(batch)) {
-        if (sourceIds.every(isImportedSource)) activityIds.push(id);
+  async function findRevisedIds(revisionsById) {
+    const revisedIds = new Set();
+    for (const batch of chunk([...revisionsById.keys()], RECORD_BATCH_SIZE)) {
+      for (const record of await reader.readRecords(batch)) {
+        const isRevised = getRevision(record) !== revisionsById.get(record.id);
+        if (isRevised && !record.deleted) revisedIds.add(record.id);
       }
     }
-    await deleteActivities(activityIds, { clearsSourceIds: true });
+    return revisedIds;
   }
 
   lifecycle.onStart(async () => {
@@ -90,5 +92,5 @@ export function createActivityDeleter(context, { reader, writer }) {
     lifecycle.onStop(() => purge);
   });
 
-  return { deleteActivities, deleteImportedActivities, purgeActivities };
+  return { deleteActivities, findRevisedIds, purgeActivities };
 }

@@ -1,3 +1,4 @@
+import { getRevision } from '@lapwing/shared/activity/activityEdits.js';
 import { createActivityRecord, describeActivity } from '@lapwing/shared/activity/activityRecord.js';
 import { summarizeActivity } from '@lapwing/shared/activity/summarizeActivity.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
@@ -8,9 +9,10 @@ import { createSavePlanner, listWrittenEntries } from './createSavePlanner.js';
 
 const DRAFT_BATCH_SIZE = 100;
 
-const describePlan = ({ status, reason, entry }) => ({
+const describePlan = ({ status, reason, record, entry }) => ({
   status,
   reason,
+  revision: getRevision(record),
   isCompleted: status === 'skipped' && Boolean(entry?.track),
 });
 
@@ -57,18 +59,17 @@ export function createDraftSaver(context, { writer, merger }) {
         status === 'skipped' && entry
           ? { record, previousRecord: entry.previousRecord, absorbedEntry }
           : null;
-      const { sourceIds } = record;
-      return { ...describePlan(plan), activity: describeActivity(record), sourceIds, change };
+      return { ...describePlan(plan), activity: describeActivity(record), change };
     });
   }
 
   /**
-   * Returns for each draft `{status, reason, isCompleted, activity, sourceIds, change}`. `status` is
+   * Returns for each draft `{status, reason, revision, isCompleted, activity, change}`. `status` is
    * imported or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was
    * altered, is for revertChanges. With `isAutomatic`, a deleted activity stays deleted, unless the
    * Set `restorableIds` has its id.
-   * `buildExtraStatements({status, reason, isCompleted, activityId, draftIndex})` joins the draft's
-   * transaction, and `onCommit(outcomes)` follows each transaction.
+   * `buildExtraStatements({status, reason, revision, isCompleted, activityId, draftIndex})` joins
+   * the draft's transaction, and `onCommit(outcomes)` follows each transaction.
    */
   async function saveDrafts(drafts, options = {}) {
     const yieldIfDue = createTimeSlicer();

@@ -11,15 +11,15 @@ export function createImportUndoLog({ activityStore, dataDeletion }) {
     const batch = {
       undoId: createUuid(),
       importedIds: new Set(),
-      sourceIds: new Set(),
+      revisionsById: new Map(),
       changes: [],
       undoSteps: [],
     };
     latestBatch = batch;
     return {
       addOutcomes(outcomes) {
-        for (const { status, activity, sourceIds, change } of outcomes) {
-          for (const sourceId of sourceIds) batch.sourceIds.add(sourceId);
+        for (const { status, activity, revision, change } of outcomes) {
+          if (status === 'imported' || change) batch.revisionsById.set(activity.id, revision);
           if (status === 'imported') batch.importedIds.add(activity.id);
           // Deleting a new activity undoes its changes, unless it absorbed an older activity.
           const isCovered = batch.importedIds.has(activity.id) && !change?.absorbedEntry;
@@ -36,21 +36,25 @@ export function createImportUndoLog({ activityStore, dataDeletion }) {
     };
   }
 
-  /** Deletes the batch's new activities and takes back what it added to existing ones. */
+  /**
+   * Deletes the batch's new activities and takes back what it added to existing ones. Resolves
+   * `{keptCount}`, the number of those that have changed since and stay as they are.
+   */
   async function undoImport(undoId) {
     const batch = latestBatch;
     if (!batch || batch.undoId !== undoId) {
       throw new LapwingError('import_undo_expired', `undoId ${undoId} is not the latest import's`);
     }
-    if (batch.changes.length > 0) await activityStore.revertChanges(batch.changes);
-    batch.changes = [];
-    if (batch.importedIds.size > 0) {
-      await activityStore.deleteImportedActivities([...batch.importedIds], sourceId =>
-        batch.sourceIds.has(sourceId),
-      );
+    const revisedIds = await activityStore.findRevisedIds(batch.revisionsById);
+    const changes = batch.changes.filter(({ record }) => !revisedIds.has(record.id));
+    if (changes.length > 0) await activityStore.revertChanges(changes);
+    const activityIds = [...batch.importedIds].filter(id => !revisedIds.has(id));
+    if (activityIds.length > 0) {
+      await activityStore.deleteActivities(activityIds, { clearsSourceIds: true });
     }
     for (const undoStep of batch.undoSteps) await undoStep();
     if (latestBatch === batch) latestBatch = null;
+    return { keptCount: revisedIds.size };
   }
 
   return { startBatch, undoImport };

@@ -128,6 +128,23 @@ it.each([{ source: 'file' }, { source: 'manual', sourceId: null }])(
   },
 );
 
+it('keeps on undo the activities that were edited since, and counts them', async () => {
+  const { importContents, countRows, services } = await createImportHarness();
+  await importContents({ 'a.gpx': buildGpx(buildRun(1)) });
+  const { activities, undoId } = await importContents(
+    Object.fromEntries([1, 2, 3, 4].map(day => [day, buildFit(buildRun(day, { hr: 140 }))])),
+  );
+  const [completedId, editedId, deletedId] = activities.map(({ id }) => id);
+  await services.activities.updateActivity(completedId, { rpe: 7 });
+  await services.activities.updateActivity(editedId, { notes: 'Windy' });
+  await services.activities.deleteActivities([deletedId]);
+
+  expect(await services.fileImport.undoImport(undoId)).toEqual({ keptCount: 2 });
+  expect(await countRows('activities')).toBe(2);
+  expect((await services.activities.getActivity(completedId)).avgHr).toBe(140);
+  expect((await services.activities.getActivity(editedId)).notes).toBe('Windy');
+});
+
 it('brings a deleted activity back only when the user picks the file', async () => {
   const { importContents, services } = await createImportHarness();
   const contents = { 'a.gpx': buildGpx(buildRun(1)) };

@@ -50,7 +50,7 @@ export function createAttentionService(context) {
 
     const merged = await activityStore.buildMergedEntry(adoptLaterEdits(survivor, other), other);
     assertCompleteMerge(merged.record, [survivor, other]);
-    // Undo import keeps an activity with a foreign source id, which a manual entry does not supply.
+    // Deleting a service's data keeps an activity with a foreign source id. A manual entry has none.
     if (other.sourceIds.length === 0 && survivor.sourceIds.length > 0) {
       merged.record.sourceIds = [...survivor.sourceIds, `merged:${other.id}`].sort();
     }

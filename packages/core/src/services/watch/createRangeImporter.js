@@ -1,14 +1,13 @@
 import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
 import { getDayStartMs } from '@lapwing/shared/calc/localTime.js';
-import { listIds } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { HEALTH_SOURCE_PREFIX } from '@lapwing/shared/health/workoutDrafts.js';
 import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
 import { Mutex } from 'async-mutex';
 import { chunk } from 'es-toolkit/array';
 import {
   buildResultStatements,
   CLEAR_RESULTS_STATEMENT,
+  readImportedRevisions,
   readResults,
   readResultStatuses,
 } from '../../repositories/healthImportResults.js';
@@ -30,6 +29,7 @@ function countStatuses(results) {
 export function createRangeImporter(context) {
   const { adapters, database, clock, events, lifecycle, healthState, workoutImporter } = context;
   const mutex = new Mutex();
+  let isDeletingData = false;
   const runExclusive = operation =>
     mutex.runExclusive(operation).finally(healthState.announceChange);
 
@@ -77,7 +77,8 @@ export function createRangeImporter(context) {
   }
 
   const runImport = ({ startMs, endMs }) =>
-    context.taskRunner.runTask(TASK, async task => {
+    context.taskRunner.runTask(TASK, async ({ isCancelled, ...controls }) => {
+      const task = { ...controls, isCancelled: () => isDeletingData || isCancelled() };
       task.reportProgress({});
       assertReadable(await adapters.healthStore.getAccess());
       await importWorkouts({ startMs, endMs }, task);
@@ -98,16 +99,19 @@ export function createRangeImporter(context) {
   }
 
   async function undoImport() {
-    const importedResults = (await readResults(database)).filter(
-      ({ status }) => status === 'imported',
-    );
-    await context.activityStore.deleteImportedActivities(
-      importedResults.flatMap(result => listIds(result.activities)),
-      sourceId => sourceId.startsWith(HEALTH_SOURCE_PREFIX),
-    );
+    const revisionsById = await readImportedRevisions(database);
+    const revisedIds = await context.activityStore.findRevisedIds(revisionsById);
+    const activityIds = [...revisionsById.keys()].filter(id => !revisedIds.has(id));
+    await context.activityStore.deleteActivities(activityIds, { clearsSourceIds: true });
     await resetImport(null);
+    return { keptCount: revisedIds.size };
   }
 
+  // An import that waits for `mutex` is not a task yet, so cancelAllTasks misses it.
+  context.dataDeletion.beforeDelete(async () => {
+    isDeletingData = true;
+    await mutex.runExclusive(() => (isDeletingData = false));
+  });
   lifecycle.onStop(() => mutex.waitForUnlock());
 
   return {
@@ -136,7 +140,7 @@ export function createRangeImporter(context) {
     },
 
     discardImport: () => runExclusive(async () => void (await resetImport(null))),
-    /** Deletes the activities that the latest import added. */
+    /** Deletes the activities that the latest import added, unless changed since: `{keptCount}`. */
     undoImport: () => runExclusive(undoImport),
   };
 }

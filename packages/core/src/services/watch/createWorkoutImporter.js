@@ -27,6 +27,7 @@ function describeLegs(legs) {
     reason: legs[0].reason,
     isCompleted: legs.some(leg => leg.isCompleted),
     activityIds: legs.map(leg => leg.activityId),
+    revisions: legs.map(leg => leg.revision),
   };
 }
 
@@ -118,8 +119,9 @@ export function createWorkoutImporter({ adapters, database, clock, activityStore
   }
 
   /**
-   * Resolves `{status, reason, details?, isCompleted?, activityIds}` for each of `headers` that was
-   * read before `task` was cancelled. It rejects only for an error that affects every workout.
+   * Resolves `{status, reason, details?, isCompleted?, activityIds, revisions?}` for each of
+   * `headers` that was read before `task` was cancelled. It rejects only for an error that affects
+   * every workout.
    * `buildResultStatements(header, result)` joins the workout's transaction.
    */
   const importWorkouts = (headers, options) =>

@@ -154,6 +154,51 @@ test('Cancel keeps what is imported and does not resume; Undo removes it', async
   expect(await subject.listActivities()).toEqual([]);
 });
 
+test('Undo keeps the workouts that were merged or edited since, also after a restart', async () => {
+  const subject = await createSubject(history);
+  const { workouts: earlierWorkouts } = await subject.health.importRange({});
+  await subject.health.setAutomaticImport(false);
+  subject.device.saveWorkouts([
+    ...history.map(({ startMs }) =>
+      buildWorkout({ id: `copy${startMs}`, startTime: startMs, durationS: 60, distanceM: 200 }),
+    ),
+    ...[2014, 2015].map(year => buildWorkout({ startTime: Date.UTC(year, 5, 1) })),
+  ]);
+  const newIds = (await subject.health.importRange({})).workouts
+    .filter(({ status }) => status === 'imported')
+    .map(({ activities }) => activities[0].id);
+  // Either of two random ids can survive a merge, so there are several pairs.
+  for (const [index, { activities }] of earlierWorkouts.entries()) {
+    await subject.services.attention.mergeActivities(activities[0].id, newIds[index]);
+  }
+  await subject.services.activities.updateActivity(newIds.at(-1), { notes: 'Windy' });
+
+  await subject.restartApp();
+  await subject.health.undoImport();
+  expect(await subject.listActivities()).toHaveLength(history.length + 1);
+});
+
+test.each([1, 2])(
+  'Delete all data ends %i pending imports and leaves nothing',
+  async importCount => {
+    const subject = await createSubject(history);
+    let deletion;
+    interruptImport(subject, () => (deletion = subject.services.backup.deleteAllData()));
+    await Promise.all(Array.from({ length: importCount }, () => subject.health.importRange({})));
+    await deletion;
+
+    await subject.restartApp();
+    await subject.health.resumeImport();
+    expect(await subject.listActivities()).toEqual([]);
+    expect(await subject.health.getImportResult()).toBeNull();
+    expect(await subject.health.getStatus()).toMatchObject({
+      isConnected: false,
+      interruptedImport: null,
+    });
+    expect((await subject.health.importRange({})).importedCount).toBe(history.length);
+  },
+);
+
 test('daily values are whole at the edges of the range and of each read', async () => {
   const subject = await createSubject([]);
   const nights = Array.from(
