@@ -72,15 +72,18 @@ export const getEditTimeMs = ({ updatedAtMs, measurement }) =>
   updatedAtMs > measurement.updatedAtMs ? updatedAtMs : 0;
 
 // A record that was measured again may hold earlier edits, so it ranks above an untouched one.
-const getEditRank = record =>
+export const getEditRank = record =>
   getEditTimeMs(record) || Number(record.updatedAtMs < record.measurement.updatedAtMs);
 
-/** Where both have a title or another single value, the one that the user edited last keeps it. */
+/**
+ * Where both have a title or another single value, the one that the user edited last keeps it.
+ * `equipmentIds` is left as it is, because combining it needs the items' types.
+ */
 export function adoptLaterEdits(record, other) {
   if (getEditRank(other) <= getEditRank(record)) return record;
   const merged = mergeUserFields(other, record);
   const userFields = Object.keys(EMPTY_USER_FIELDS).map(field => [field, merged[field]]);
-  return { ...record, ...Object.fromEntries(userFields) };
+  return { ...record, ...Object.fromEntries(userFields), equipmentIds: record.equipmentIds };
 }
 
 /** The factor by which a corrected distance, as after a treadmill run, stretches points and laps. */

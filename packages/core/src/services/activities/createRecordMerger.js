@@ -1,8 +1,10 @@
-import { mergeUserFields } from '@lapwing/shared/activity/activityEdits.js';
+import { getEditRank, mergeUserFields } from '@lapwing/shared/activity/activityEdits.js';
 import { mergeSummaries } from '@lapwing/shared/activity/mergeSummaries.js';
 import { computeSeparationM } from '@lapwing/shared/calc/geo.js';
+import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
 import isEqual from 'fast-deep-equal';
 import { v4 as createUuid } from 'uuid';
+import { equipmentTable } from '../../repositories/equipment/tables.js';
 
 const SAME_PLACE_RADIUS_M = 500;
 
@@ -14,17 +16,32 @@ function hasSameStartPosition(measurement, otherMeasurement) {
 const hasSameSources = ({ sourceIds }, other) =>
   sourceIds.length > 0 && isEqual(sourceIds, other.sourceIds);
 
-// The user chose a recording's equipment, while its copy from the watch only got the defaults.
-function selectRecordedEquipment(records) {
-  const recording = records.find(({ source }) => source === 'recorded');
-  const hasWatchCopy = records.some(({ source }) => source === 'health');
-  return hasWatchCopy && recording?.equipmentIds.length > 0
-    ? { equipmentIds: recording.equipmentIds }
-    : {};
+const isRecording = ({ source }) => source === 'recorded';
+
+/**
+ * The links of both `records`, except that one workout never wears two pairs of shoes or two bikes:
+ * those of a recording stand, or else of the record that was edited last, or else of the first.
+ */
+async function mergeEquipmentIds(database, records) {
+  const [preferred, other] = [...records].sort(
+    (a, b) => isRecording(b) - isRecording(a) || getEditRank(b) - getEditRank(a),
+  );
+  const equipmentIds = [...new Set(records.flatMap(record => record.equipmentIds))].sort();
+  const preferredIds = preferred.equipmentIds;
+  if ([0, equipmentIds.length].includes(preferredIds.length)) return equipmentIds;
+  // The user chose a recording's equipment, while its copy from the watch only got the defaults.
+  if (isRecording(preferred) && other.source === 'health') return preferredIds;
+
+  const items = await equipmentTable.readAll(database);
+  const preferredItems = items.filter(({ id }) => preferredIds.includes(id));
+  const displacedIds = items
+    .filter(item => preferredItems.some(preferredItem => areAlternatives(item, preferredItem)))
+    .map(({ id }) => id);
+  return equipmentIds.filter(id => preferredIds.includes(id) || !displacedIds.includes(id));
 }
 
 /** Builds write entries that give a record another measurement. Nothing here writes. */
-export function createRecordMerger({ createVersion }, reader) {
+export function createRecordMerger({ database, createVersion }, reader) {
   /** Gives a measurement from summarizeActivity its track id and a version after `previous`. */
   function stampMeasurement(measurement, previous) {
     const hasTrack = measurement.pointCount > 0 || measurement.lapCount > 0;
@@ -56,7 +73,7 @@ export function createRecordMerger({ createVersion }, reader) {
     );
     const mergedRecord = {
       ...mergeUserFields(record, other),
-      ...selectRecordedEquipment([record, other]),
+      equipmentIds: await mergeEquipmentIds(database, [record, other]),
     };
     const entry = summary ? buildRemeasuredEntry(mergedRecord, summary) : { record: mergedRecord };
     return { ...entry, previousRecord: record };

@@ -89,3 +89,24 @@ it('lists activities without equipment in a sport that has some, until dismissed
   await addRun('10-07', 5);
   expect(await equipment.countMissingEquipment()).toBe(1);
 });
+
+it.each([0, 1])('keeps only the shoes chosen for copy %i when two copies merge', async index => {
+  const { services, activities, addItem, addRun, readLinkedIds } = await createEquipmentFixture();
+  await addItem('shoe', { defaultFor: ['run:outdoor'] });
+  const strapId = await addItem('other', { defaultFor: ['run:outdoor'] });
+  const racerId = await addItem('shoe');
+  const copyIds = [await addRun('06-01', 10), await addRun('06-01', 10.5)].sort();
+  await activities.updateActivity(copyIds[index], { equipmentIds: [racerId] });
+
+  const { activityId } = await services.attention.mergeActivities(...copyIds);
+  expect(await readLinkedIds(activityId)).toEqual([racerId, strapId].sort());
+});
+
+it('adds no second pair of shoes from an imported duplicate', async () => {
+  const { addItem, addRun, readUsedKm } = await createEquipmentFixture();
+  const dailyId = await addItem('shoe', { defaultFor: ['run:outdoor'] });
+  const archivedId = await addItem('shoe');
+  await addRun('06-01', 10, null, { source: 'health', sourceId: 'health:1' });
+  await addRun('06-01', 10, [archivedId], { source: 'file', sourceId: 'strava:1' });
+  expect(await readUsedKm(dailyId, archivedId)).toEqual([10, 0]);
+});
