@@ -18,21 +18,19 @@ function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel 
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={styles.frame}>
-      <View testID="toast" style={styles.toast}>
-        <Icon name={icon} color={getToneColors(colors, tone).text} />
-        <View style={styles.texts}>
-          {Boolean(title) && <Text weight="bold">{title}</Text>}
-          <Text variant={title ? 'small' : 'body'} numberOfLines={4}>
-            {description}
-          </Text>
-        </View>
-        {Boolean(actionLabel) && (
-          <Text weight="bold" color="accentText">
-            {actionLabel}
-          </Text>
-        )}
+    <View testID="toast" style={styles.toast}>
+      <Icon name={icon} color={getToneColors(colors, tone).text} />
+      <View style={styles.texts}>
+        {Boolean(title) && <Text weight="bold">{title}</Text>}
+        <Text variant={title ? 'small' : 'body'} numberOfLines={4}>
+          {description}
+        </Text>
       </View>
+      {Boolean(actionLabel) && (
+        <Text weight="bold" color="accentText">
+          {actionLabel}
+        </Text>
+      )}
     </View>
   );
 }
@@ -48,7 +46,7 @@ export function ToastHost() {
   const styles = useStyles();
   const notifierRef = useRef(null);
   // Below the header, so that a toast never covers Back.
-  const containerStyle = { top: Math.max(useSafeAreaInsets().top, spacing.md) + HEADER_HEIGHT };
+  const top = Math.max(useSafeAreaInsets().top, spacing.md) + HEADER_HEIGHT;
   // The notifier only moves a dismissed toast off screen, where screen readers would still find it.
   const [isShown, setIsShown] = useState(false);
 
@@ -71,15 +69,17 @@ export function ToastHost() {
   return (
     <ThemeProvider mode="dark">
       <View aria-hidden={!isShown} inert={!isShown} style={styles.host}>
-        <NotifierRoot
-          ref={notifierRef}
-          omitGlobalMethodsHookup
-          Component={Toast}
-          containerStyle={containerStyle}
-          animationDuration={200}
-          onShown={({ finished }) => setIsShown(finished)}
-          onHidden={() => setIsShown(false)}
-        />
+        <View style={styles.column}>
+          <NotifierRoot
+            ref={notifierRef}
+            omitGlobalMethodsHookup
+            Component={Toast}
+            containerStyle={[styles.container, { top }]}
+            animationDuration={200}
+            onShown={({ finished }) => setIsShown(finished)}
+            onHidden={() => setIsShown(false)}
+          />
+        </View>
       </View>
     </ThemeProvider>
   );
@@ -121,7 +121,9 @@ export function showErrorToast(error) {
 
 const useStyles = createStyles(({ colors, radii, shadows }) => ({
   host: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  frame: { width: '100%', maxWidth: 520, alignSelf: 'center', pointerEvents: 'auto' },
+  // The notifier's own container spans the window, and would take the clicks beside the toast.
+  column: { flex: 1, width: '100%', maxWidth: 520, alignSelf: 'center', pointerEvents: 'box-none' },
+  container: { position: 'absolute', pointerEvents: 'auto' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
