@@ -87,14 +87,26 @@ export function EmptyLibrary() {
           onPress={() => navigation.navigate(value)}
         />
       ))}
-      <TextButton label={t('backup:restore.row')} onPress={() => navigation.navigate('Restore')} />
+      <View style={styles.links}>
+        <TextButton
+          label={t('backup:restore.row')}
+          onPress={() => navigation.navigate('Restore')}
+        />
+        <TextButton label={t('empty.sync')} onPress={() => navigation.navigate('Sync')} />
+      </View>
       <Footnote isCentered icon="lock-outline" message={t('empty.privacy')} />
     </EmptyState>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   container: { paddingVertical: 0 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+  },
   tile: {
     position: 'absolute',
     padding: 11,
