@@ -1,4 +1,4 @@
-import { listAlerts } from '@lapwing/shared/equipment/maintenance.js';
+import { listActiveBikes, listAlerts } from '@lapwing/shared/equipment/maintenance.js';
 import { getStatusRank } from '@lapwing/shared/equipment/wear.js';
 import { describeWearNotices } from '@lapwing/shared/equipment/wearNotices.js';
 import { Mutex } from 'async-mutex';
@@ -10,10 +10,17 @@ const NOTIFIED_STATUSES_KEY = 'equipmentNotifiedStatuses';
 
 const toStatusesById = alerts => Object.fromEntries(alerts.map(({ id, status }) => [id, status]));
 
-const toNotice = ({ item, reminder, status, wear }) => ({
+/** With several bikes, a part's name alone does not say which one needs the work. */
+function getNoticeName({ name, bikeId }, items) {
+  const bikes = listActiveBikes(items);
+  const bike = bikes.length > 1 && bikes.find(({ id }) => id === bikeId);
+  return bike ? `${name} (${bike.name})` : name;
+}
+
+const toNotice = ({ item, reminder, status, wear }, items) => ({
   kind: reminder ? 'service' : status,
   equipmentId: item.id,
-  name: item.name,
+  name: getNoticeName(item, items),
   reminderName: reminder?.name ?? null,
   percent: wear.percent,
 });
@@ -31,10 +38,11 @@ export function createWearMonitor(context, reader) {
     // A bulk import is a task, so its crossings are delivered together when it ends.
     if (lifecycle.isStopped() || taskRunner.hasRunningTasks()) return [];
     if ((await entitlementStore.getEntitlement()).status === 'none') return [];
-    const alerts = listAlerts(await reader.listSummaries());
+    const items = await reader.listSummaries();
+    const alerts = listAlerts(items);
     const notified = (await readLocalValue(database, NOTIFIED_STATUSES_KEY)) ?? {};
     const isCrossing = ({ id, status }) => getStatusRank(status) > getStatusRank(notified[id]);
-    const notices = alerts.filter(isCrossing).map(toNotice);
+    const notices = alerts.filter(isCrossing).map(alert => toNotice(alert, items));
     const isDelivered = notices.length > 0 && (await deliverNotices(notices));
 
     // Storing a status that has fallen re-arms its threshold.

@@ -113,3 +113,11 @@ it('announces a reminder by months on the first return to the app after its day'
   }
   expect([...announcedTimesMs]).toEqual([getNoonMs('12-06')]);
 });
+
+it('names the bike of a worn part when there are several bikes', async () => {
+  const { equipment, addItem } = await createEquipmentFixture();
+  await addItem('bike', { name: 'Road' });
+  const bikeId = await addItem('bike', { name: 'Gravel' });
+  await addItem('chain', { name: 'Chain', bikeId, limitKm: 100, initialKm: 95 });
+  expect(await equipment.takeWearNotices()).toMatchObject([{ name: 'Chain (Gravel)' }]);
+});

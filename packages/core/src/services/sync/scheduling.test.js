@@ -167,3 +167,31 @@ describe('transfers', () => {
     ]);
   });
 });
+
+it('gives the desktop one wear summary for a sync of several batches', async () => {
+  const { phone, desktop } = await createPairedDevices();
+  const { activities, equipment } = phone.services;
+  for (const limitKm of [100, 450]) {
+    await equipment.createEquipment({
+      name: `Limit ${limitKm}`,
+      type: 'other',
+      limitKm,
+      startDate: '2019-01-01',
+      defaultFor: ['run:outdoor'],
+    });
+  }
+  const drafts = Array.from({ length: 450 }, (_, dayIndex) =>
+    buildDraft({ startTimeMs: Date.UTC(2020, 0, 1 + dayIndex), distanceM: 1000 }),
+  );
+  await activities.saveDrafts(drafts);
+  const noticeRequests = [];
+  desktop.services.subscribe(({ type }) => {
+    if (type === 'wearNoticesAvailable')
+      noticeRequests.push(desktop.services.equipment.takeWearNotices());
+  });
+
+  await syncPhone(phone);
+  await desktop.services.equipment.checkWear();
+  const noticeLists = (await Promise.all(noticeRequests)).filter(({ length }) => length > 0);
+  expect(noticeLists).toMatchObject([[{ kind: 'replace' }, { kind: 'replace' }]]);
+});

@@ -14,19 +14,37 @@ const compareEntitlements = (a, b) =>
 
 /** Runs the authenticated calls of paired phones. */
 export function createCallHandler(context, store, removePeer) {
-  const { entitlementStore, events, lifecycle, recordExchange, reportError } = context;
+  const { entitlementStore, events, lifecycle, recordExchange, reportError, taskRunner } = context;
   let transfer = IDLE_TRANSFER;
   let progressTimer = null;
+  let resolveTask = null;
+
+  function endTask() {
+    resolveTask?.();
+    resolveTask = null;
+  }
+
+  // As on the phone, a transfer of several batches is one task, and so gives one wear summary.
+  function startTask() {
+    if (resolveTask) return;
+    const waitForEnd = () => new Promise(resolve => (resolveTask = resolve));
+    taskRunner.runTask({ kind: 'sync', onCancel: endTask }, waitForEnd).catch(reportError);
+  }
 
   // A phone that goes out of range reports nothing, so its progress is dropped after a timeout.
   function setTransfer(changes) {
     transfer = { ...IDLE_TRANSFER, ...changes };
     clearTimeout(progressTimer);
-    if (transfer.progress && !lifecycle.isStopped())
+    if (transfer.progress && !lifecycle.isStopped()) {
       progressTimer = setTimeout(setTransfer, CALL_TIMEOUT_MS);
+      startTask();
+    } else {
+      endTask();
+    }
     store.announceChange();
   }
   lifecycle.onStop(() => clearTimeout(progressTimer));
+  lifecycle.onStop(endTask);
 
   // With several phones, one that has no subscription must not lock the desktop.
   async function adoptBestEntitlement() {
@@ -47,8 +65,8 @@ export function createCallHandler(context, store, removePeer) {
 
     async saveProgress({ progress, ...changes }, { peerId }) {
       await store.saveProgress(peerId, changes);
-      await adoptBestEntitlement();
       setTransfer({ progress: changes.isComplete ? null : progress });
+      await adoptBestEntitlement();
       return (await entitlementStore.readCachedEntitlement()).expiresAt;
     },
 
