@@ -11,7 +11,8 @@ const MAX_PACE_S = 100 * SECONDS_PER_MINUTE;
 const THREE_DIGIT_QUANTITIES = ['distance', 'hours'];
 
 function getDefaultFractionDigits(quantity, unit, value) {
-  if (!THREE_DIGIT_QUANTITIES.includes(quantity)) return unit.fractionDigits;
+  if (!THREE_DIGIT_QUANTITIES.includes(quantity) || unit.fractionDigits === 0)
+    return unit.fractionDigits;
   if (Math.abs(value) >= 99.95) return 0;
   return Math.abs(value) >= 9.995 ? 1 : unit.fractionDigits;
 }

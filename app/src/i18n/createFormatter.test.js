@@ -10,6 +10,8 @@ describe('formatQuantity', () => {
     ['distance', 'run', 8240, '8.24 km', '5.12 mi'],
     ['distance', 'run', 9996, '10.0 km', '6.21 mi'],
     ['distance', 'ride', 160_934.4, '161 km', '100 mi'],
+    ['distance', 'swim', 1500, '1,500 m', '1,640 yd'],
+    ['distance', 'swim', 50, '50 m', '55 yd'],
     ['elevation', 'hike', 1000, '1,000 m', '3,281 ft'],
     ['speed', 'ride', 10, '36.0 km/h', '22.4 mph'],
     ['speed', 'run', 1000 / 299.7, '5:00 /km', '8:02 /mi'],

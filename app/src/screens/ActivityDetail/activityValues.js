@@ -22,9 +22,6 @@ const FIELD_FORMATS = {
 const SUMMARY_FIELD_COUNT = 3;
 const METRIC_FIELDS = ['avgHr', 'maxHr', 'ascentM', 'avgPowerW', 'avgCadence', 'trainingLoad'];
 
-/** Swimmers count metres or yards. */
-export const getDistanceQuantity = sport => (sport === 'swim' ? 'shortDistance' : 'distance');
-
 /** The fields for which `totals`, an activity or a lap, has a value. */
 export const listPresentFields = totals =>
   Object.keys(FIELD_FORMATS).filter(field => Number.isFinite(totals[field]));
@@ -45,8 +42,7 @@ export function listMetricFields(activity) {
 
 /** Returns `{label, quantity, isDuration, colorName}`. */
 export function describeField(field, { sport, formatter, t }) {
-  const { isDuration, colorName, ...format } = FIELD_FORMATS[field];
-  const quantity = format.quantity === 'distance' ? getDistanceQuantity(sport) : format.quantity;
+  const { quantity, isDuration, colorName } = FIELD_FORMATS[field];
   const isPace = quantity && formatter.getUnit(quantity, sport).isPace;
   return { label: t(`fields.${isPace ? 'avgPace' : field}`), quantity, isDuration, colorName };
 }

@@ -56,7 +56,8 @@ export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, chi
       <QuantityField
         control={control}
         name="distanceM"
-        quantity={sport === 'swim' ? 'shortDistance' : 'distance'}
+        quantity="distance"
+        sport={sport}
         label={t('fields.distanceM')}
         hint={distanceHint}
       />

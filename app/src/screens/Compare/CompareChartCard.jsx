@@ -10,7 +10,6 @@ import { Dot } from '../../components/Dot.jsx';
 import { Footnote } from '../../components/Footnote.jsx';
 import { Text } from '../../components/Text.jsx';
 import { spacing } from '../../theme/tokens.js';
-import { getDistanceQuantity } from '../ActivityDetail/activityValues.js';
 import { buildCompareChart, listComparedMetrics, listCursorItems } from './buildCompareChart.js';
 
 function describeLead(entries, distanceM, { t, formatter }) {
@@ -50,7 +49,7 @@ function CursorReadout({ positionText, leadText, items }) {
 /** `recordedEntries` are those with a line in any series; they decide the alignment and the lead. */
 function OverlayChart({ metric, recordedEntries, format }) {
   const { t } = useTranslation('analysis');
-  const { formatter } = format;
+  const { formatter, sport } = format;
   const commonDistanceM = getCommonDistanceM(recordedEntries.map(({ track }) => track));
   const isByDistance = commonDistanceM > 0;
   const chartProps = useMemo(
@@ -61,11 +60,10 @@ function OverlayChart({ metric, recordedEntries, format }) {
   const endXs = chartProps.series.map(({ x }) => x.at(-1));
   const cursorX = Math.min(chosenX ?? Math.min(...endXs) / 2, Math.max(...endXs));
 
-  const quantity = getDistanceQuantity(format.sport);
-  const distanceM = formatter.getUnit(quantity).toStored(cursorX);
+  const distanceM = formatter.getUnit('distance', sport).toStored(cursorX);
   const positionText = t('compare.position', {
     position: isByDistance
-      ? formatter.formatQuantity(quantity, distanceM)
+      ? formatter.formatQuantity('distance', distanceM, { sport })
       : formatter.formatDuration(cursorX),
   });
   const hasLead = isByDistance && recordedEntries.length > 1;

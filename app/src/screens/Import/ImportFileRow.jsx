@@ -19,12 +19,14 @@ function useCaption({ status, reason, details, isCompleted, activities }) {
   const { formatDate, formatQuantity, formatShortDuration } = useFormatter();
   if (status === 'failed') return getErrorText({ code: reason, details });
 
-  const describeActivity = ({ title, localDate, distanceM, durationS }) =>
+  const describeActivity = ({ title, sport, localDate, distanceM, durationS }) =>
     t(status === 'skipped' ? `matches.${reason}` : 'file.activity', {
       title,
       date: preventWrapping(formatDate(localDate)),
       size: preventWrapping(
-        distanceM > 0 ? formatQuantity('distance', distanceM) : formatShortDuration(durationS),
+        distanceM > 0
+          ? formatQuantity('distance', distanceM, { sport })
+          : formatShortDuration(durationS),
       ),
     });
   const lines =

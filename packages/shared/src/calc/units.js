@@ -83,11 +83,11 @@ const QUANTITIES_BY_SPORT = {
   run: ON_FOOT_QUANTITIES,
   walk: ON_FOOT_QUANTITIES,
   hike: ON_FOOT_QUANTITIES,
-  swim: { speed: 'swimPace', cadence: 'strokeRate' },
+  swim: { distance: 'shortDistance', speed: 'swimPace', cadence: 'strokeRate' },
   row: { speed: 'rowPace', cadence: 'strokeRate' },
 };
 
-/** Returns the display unit of `quantity`. With a `sport`, speed and cadence use its own terms. */
+/** The display unit of `quantity`. With a `sport`, distance, speed and cadence use its own terms. */
 export function getUnit(quantity, unitSystem, sport) {
   return UNITS_BY_QUANTITY[QUANTITIES_BY_SPORT[sport]?.[quantity] ?? quantity][unitSystem];
 }

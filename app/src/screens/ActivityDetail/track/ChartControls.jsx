@@ -7,7 +7,6 @@ import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { SelectChip } from '../../../components/SelectChip.jsx';
 import { SwitchRow } from '../../../components/SwitchRow.jsx';
 import { spacing } from '../../../theme/tokens.js';
-import { getDistanceQuantity } from '../activityValues.js';
 import { useTrack } from './trackModel.js';
 
 const FIXED_CHIP_COUNT = 3;
@@ -20,7 +19,7 @@ function XAxisChip() {
       <SelectChip
         label={t('chart.xAxis')}
         options={[
-          { value: 'distance', label: formatter.getUnit(getDistanceQuantity(sport)).label },
+          { value: 'distance', label: formatter.getUnit('distance', sport).label },
           { value: 'time', label: t('chart.time') },
         ]}
         value={xAxisName}

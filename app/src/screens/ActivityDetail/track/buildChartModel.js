@@ -1,4 +1,3 @@
-import { getDistanceQuantity } from '../activityValues.js';
 import { computeQuantiles } from './computeQuantiles.js';
 
 const AXIS_SIDES = ['left', 'right'];
@@ -23,7 +22,7 @@ function describeXAxis({ overview, xAxisName, format: { sport, formatter } }) {
       xAxis: { kind: 'duration', formatTick: timeS => formatter.formatDuration(timeS) },
     };
   }
-  const unit = formatter.getUnit(getDistanceQuantity(sport));
+  const unit = formatter.getUnit('distance', sport);
   const formatTick = (value, { isLast }) =>
     formatter.formatNumberInput(value) + (isLast ? ` ${unit.label}` : '');
   return { x: overview.distM.map(unit.fromStored), xAxis: { formatTick } };
@@ -70,7 +69,7 @@ export function listTooltipItems({ overview, plottedMetrics, xAxisName, format }
   const xText =
     xAxisName === 'time'
       ? format.formatter.formatDuration(overview.t[index])
-      : format.formatter.formatQuantity(getDistanceQuantity(format.sport), overview.distM[index]);
+      : format.formatter.formatQuantity('distance', overview.distM[index], { sport: format.sport });
   return [
     { text: xText },
     ...plottedMetrics.map(({ color, values, formatValue }) => ({

@@ -36,7 +36,7 @@ function SportCard({ sport, activities }) {
             leading={<SportIcon hasTile sport={sport} />}
             title={title}
             caption={formatDate(localDate)}
-            value={distanceM > 0 ? formatQuantity('distance', distanceM) : null}
+            value={distanceM > 0 ? formatQuantity('distance', distanceM, { sport }) : null}
             onPress={() => setActivityIds([id])}
           />
         ))}

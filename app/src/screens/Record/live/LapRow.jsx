@@ -16,7 +16,7 @@ function LapValue({ value, unit }) {
 export function LapRow({ recording: { lap, sport, usesLocation } }) {
   const { t } = useTranslation('record');
   const { formatDuration, formatQuantityParts } = useFormatter();
-  const distance = formatQuantityParts('distance', lap.distanceM);
+  const distance = formatQuantityParts('distance', lap.distanceM, { sport });
   const speed = formatQuantityParts('speed', lap.avgSpeedMps, { sport });
   return (
     <View accessible style={styles.row}>
