@@ -16,35 +16,35 @@ const compareEntitlements = (a, b) =>
 export function createCallHandler(context, store, removePeer) {
   const { entitlementStore, events, lifecycle, recordExchange, reportError, taskRunner } = context;
   let transfer = IDLE_TRANSFER;
-  let progressTimer = null;
+  let transferTimer = null;
   let resolveTask = null;
 
   function endTask() {
+    clearTimeout(transferTimer);
     resolveTask?.();
     resolveTask = null;
   }
+  lifecycle.onStop(endTask);
 
   // As on the phone, a transfer of several batches is one task, and so gives one wear summary.
-  function startTask() {
+  function extendTask() {
+    if (lifecycle.isStopped()) return;
+    // A phone that goes out of range reports nothing, so its transfer ends after a timeout.
+    clearTimeout(transferTimer);
+    transferTimer = setTimeout(setTransfer, CALL_TIMEOUT_MS);
     if (resolveTask) return;
     const waitForEnd = () => new Promise(resolve => (resolveTask = resolve));
-    taskRunner.runTask({ kind: 'sync', onCancel: endTask }, waitForEnd).catch(reportError);
+    taskRunner
+      .runTask({ kind: 'sync', onCancel: () => setTransfer() }, waitForEnd)
+      .catch(reportError);
   }
 
-  // A phone that goes out of range reports nothing, so its progress is dropped after a timeout.
   function setTransfer(changes) {
     transfer = { ...IDLE_TRANSFER, ...changes };
-    clearTimeout(progressTimer);
-    if (transfer.progress && !lifecycle.isStopped()) {
-      progressTimer = setTimeout(setTransfer, CALL_TIMEOUT_MS);
-      startTask();
-    } else {
-      endTask();
-    }
+    if (transfer.progress) extendTask();
+    else endTask();
     store.announceChange();
   }
-  lifecycle.onStop(() => clearTimeout(progressTimer));
-  lifecycle.onStop(endTask);
 
   // With several phones, one that has no subscription must not lock the desktop.
   async function adoptBestEntitlement() {
@@ -98,6 +98,7 @@ export function createCallHandler(context, store, removePeer) {
     async handleCall(call, session) {
       try {
         const { method, params } = parsePeerValue(callSchema, call);
+        if (method === 'mergeChanges') extendTask();
         const runMethod = sessionMethods[method] ?? session.endpoint[method];
         return await runMethod(parsePeerValue(METHOD_SCHEMAS[method].params, params), session);
       } catch (error) {
