@@ -1,5 +1,6 @@
 import { createServices } from '@lapwing/core';
 import { createBaseAdapters } from './adapters/createBaseAdapters.js';
+import { createDevelopmentServices } from './demo/createDevelopmentServices.js';
 import { createDetailFeature } from './features/detail/index.js';
 import { createImportFeature } from './features/import/index.js';
 import { createListFeature } from './features/list/index.js';
@@ -33,6 +34,6 @@ export async function createDependencies({ onWaitingForLock }) {
     panelSections.push(...(feature.panelSections ?? []));
   }
   panelSections.push({ title: 'Device', Component: DeviceSection });
-  const services = await createServices(coreAdapters);
+  const services = await createServices(coreAdapters, [createDevelopmentServices]);
   return { services, coreAdapters, platformAdapters, panelSections };
 }

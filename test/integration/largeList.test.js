@@ -1,5 +1,6 @@
 import { createRowWindow } from '@lapwing/app/src/data/list/createRowWindow.js';
 import { createServices } from '@lapwing/core';
+import { createDevelopmentServices } from '@lapwing/dev/demo/createDevelopmentServices.js';
 import { SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { beforeAll, expect, test } from 'vitest';
 import { createFakeBaseAdapters } from '../fakes/createFakeBaseAdapters.js';
@@ -31,7 +32,8 @@ function describeActivity(index) {
 
 beforeAll(async () => {
   database = await createTestDatabase();
-  const services = await createServices({ ...createFakeBaseAdapters(), database });
+  const adapters = { ...createFakeBaseAdapters(), database };
+  const services = await createServices(adapters, [createDevelopmentServices]);
   activityIds = await saveDailyActivities(
     services,
     Array.from({ length: 10_000 }, (_, index) => describeActivity(index)),

@@ -25,7 +25,10 @@ async function openLibrary(options, onStop) {
   onStop(adapters.networkMonitor.close);
   await writeMigrationBackup(database, backupDirectory, SCHEMA_VERSION);
   const databaseBackups = createDatabaseBackups(adapters, backupDirectory);
-  const services = await createServices({ ...adapters, databaseBackups }, HOST_FEATURE_FACTORIES);
+  const services = await createServices({ ...adapters, databaseBackups }, [
+    ...HOST_FEATURE_FACTORIES,
+    ...options.featureFactories,
+  ]);
   databaseBackups.start();
   onStop(databaseBackups.stop);
   onStop(services.close);
@@ -67,6 +70,7 @@ async function startComponents(options, onStop) {
  * `windowDirectory`, without opening one. Resolves `{url, services, close}`, or rejects with
  * `already_running`. `syncOptions` go to createSyncTransport. `onIdle` is called when the last
  * window has closed, no call is running and sync is off. `serviceGateway` and `volumes` are adapters.
+ * `featureFactories` add services after those of the desktop.
  */
 export async function startHost({
   dataDirectory,
@@ -74,6 +78,7 @@ export async function startHost({
   syncOptions,
   serviceGateway,
   volumes,
+  featureFactories = [],
   onIdle = () => {},
   reportError = console.error,
 }) {
@@ -85,6 +90,7 @@ export async function startHost({
     syncOptions,
     serviceGateway,
     volumes,
+    featureFactories,
     onIdle,
     reportError,
   };

@@ -1,4 +1,5 @@
 import { createServices } from '@lapwing/core';
+import { createDevelopmentServices } from '../../demo/createDevelopmentServices.js';
 import { createFakeBillingService } from './createFakeBillingService.js';
 
 /** A fake `billingService` whose user has a paid subscription that outlasts any test. */
@@ -13,7 +14,9 @@ export function createSubscribedBillingService(clock) {
  */
 export async function createSubscriberServices(adapters) {
   const billingService = createSubscribedBillingService(adapters.clock);
-  const services = await createServices({ billingService, ...adapters });
+  const services = await createServices({ billingService, ...adapters }, [
+    createDevelopmentServices,
+  ]);
   await services.billing?.refreshEntitlement();
   await services.equipment.checkWear();
   return services;

@@ -72,10 +72,6 @@ export async function createServices(adapters, hostFeatureFactories = []) {
     trim: createTrimService(context),
     maps: createMapService(context),
     athlete: createAthleteService(context),
-    healthSamples: {
-      listSamples: healthSampleStore.listSamples,
-      addMissingSamples: healthSampleStore.addMissingSamples,
-    },
   });
   registerPlaceWorker(context);
   for (const createFeature of [...FEATURE_FACTORIES, ...hostFeatureFactories]) {

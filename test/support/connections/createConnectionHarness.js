@@ -1,6 +1,7 @@
 import { createServices } from '@lapwing/core';
 import { createAccountAdapters } from '@lapwing/desktop/connections/createAccountAdapters.js';
 import { HOST_FEATURE_FACTORIES } from '@lapwing/desktop/host/services/index.js';
+import { createDevelopmentServices } from '@lapwing/dev/demo/createDevelopmentServices.js';
 import { MOCK_KEY } from '@lapwing/dev/features/connections/createMockAccount.js';
 import { createSimulatedVolumes } from '@lapwing/dev/features/connections/simulatedDevices.js';
 import { startMockServices } from '@lapwing/dev/features/connections/startMockServices.js';
@@ -68,10 +69,10 @@ export async function createConnectionHarness(adapterOverrides) {
       await harness.services?.close();
       const accountAdapters = createAccountAdapters(adapters);
       harness.segmentSource = accountAdapters.segmentSource;
-      harness.services = await createServices(
-        { ...adapters, ...accountAdapters },
-        HOST_FEATURE_FACTORIES,
-      );
+      harness.services = await createServices({ ...adapters, ...accountAdapters }, [
+        ...HOST_FEATURE_FACTORIES,
+        createDevelopmentServices,
+      ]);
     },
 
     getStatus: async serviceId =>

@@ -8,7 +8,6 @@ import {
   activityChangesSchema,
   activityIdsSchema,
 } from '@lapwing/shared/schemas/activityChanges.js';
-import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
@@ -20,7 +19,6 @@ import { readLaps, readSeries, readStoredOverview } from '../../repositories/tra
 import { requireRecord } from '../equipment/catalogLookup.js';
 
 const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
-const draftsSchema = z.array(z.unknown());
 
 export function createActivityService({ database, activityStore, entitlementStore }) {
   async function readOverview(measurement) {
@@ -29,12 +27,6 @@ export function createActivityService({ database, activityStore, entitlementStor
     }
     const series = await readSeries(database, measurement.trackId);
     return buildTrackOverview(series, buildBreakFlags(series.t, measurement));
-  }
-
-  async function readCorrectedSeries(activityId, readColumns) {
-    const record = await activityStore.readLiveRecord(activityId);
-    const series = await readColumns(record.measurement);
-    return toSerializableSeries(scaleSeriesDistance(series, getDistanceScale(record)));
   }
 
   async function assertEquipmentChangeAllowed(activityId, equipmentIds) {
@@ -47,19 +39,6 @@ export function createActivityService({ database, activityStore, entitlementStor
   }
 
   return {
-    /** Stores drafts, as the user's own action: `[{status, reason, isCompleted, activity}]`. */
-    async saveDrafts(drafts) {
-      // They are stored in several transactions, so all are checked before the first.
-      const validDrafts = parseInput(draftsSchema, drafts).map(validateDraft);
-      const outcomes = await activityStore.saveDrafts(validDrafts);
-      return outcomes.map(({ status, reason, isCompleted, activity }) => ({
-        status,
-        reason,
-        isCompleted,
-        activity,
-      }));
-    },
-
     /** Everything about an activity but its points. */
     async getActivity(activityId) {
       const record = await activityStore.readLiveRecord(activityId);
@@ -87,12 +66,12 @@ export function createActivityService({ database, activityStore, entitlementStor
       };
     },
 
-    /** Every point, as one array for each series. */
-    getSeries: activityId =>
-      readCorrectedSeries(activityId, ({ trackId }) => readSeries(database, trackId)),
-
     /** The points that buildTrackOverview selects, at a cost that does not grow with the track. */
-    getOverviewSeries: activityId => readCorrectedSeries(activityId, readOverview),
+    async getOverviewSeries(activityId) {
+      const record = await activityStore.readLiveRecord(activityId);
+      const series = await readOverview(record.measurement);
+      return toSerializableSeries(scaleSeriesDistance(series, getDistanceScale(record)));
+    },
 
     async updateActivity(activityId, input) {
       const changes = parseInput(activityChangesSchema, input);
