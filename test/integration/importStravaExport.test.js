@@ -72,11 +72,19 @@ describe('gear', () => {
 ,Brooks,Ghost,"Run, Walk"
 ,Nike,Pegasus,
 `;
+  const BIKES_CSV = `Bike Name,Bike Brand,Bike Model,Bike Default Sport Types
+Road,Canyon,Ultimate,Ride
+Turbo,Trek,Domane,Virtual Ride
+`;
 
   async function importGear(arrange) {
     const { services, importContents } = await createImportHarness();
     await arrange?.(services.equipment);
-    const archive = await buildZip({ 'activities.csv': CSV, 'shoes.csv': SHOES_CSV });
+    const archive = await buildZip({
+      'activities.csv': CSV,
+      'shoes.csv': SHOES_CSV,
+      'bikes.csv': BIKES_CSV,
+    });
     await importContents({ 'export.zip': archive });
     const items = await services.equipment.listEquipment();
     return Object.fromEntries(items.map(item => [item.name, item]));
@@ -101,6 +109,8 @@ describe('gear', () => {
         usedKm: 5,
       },
       'Nike Dragonfly': { defaultFor: [] },
+      Road: { defaultFor: ['ride:outdoor'] },
+      Turbo: { defaultFor: ['ride:indoor'] },
     });
   });
 

@@ -37,14 +37,19 @@ function ItemForm({ title, items, item, preset }) {
   const bikeId = isPart ? (item?.bikeId ?? chosenBikeId ?? null) : null;
   const canBeMounted = isPart && locationOptions.length > 1;
 
+  const requestNotificationPermission = () =>
+    void changeEquipment('requestNotificationPermission').catch(showErrorToast);
+
   async function updateItem(values) {
     await changeEquipment('updateEquipment', item.id, values);
+    // An imported item was never added through this form, and has no limit until it is edited.
+    if (item.wear === null && (values.limitKm || values.limitH)) requestNotificationPermission();
     navigation.goBack();
   }
 
   async function createItem(values) {
     const { id } = await changeEquipment('createEquipment', { ...values, bikeId });
-    changeEquipment('requestNotificationPermission').catch(showErrorToast);
+    requestNotificationPermission();
     if (bikeId) navigation.goBack();
     else
       navigation.replace('EquipmentDetail', {

@@ -57,7 +57,10 @@ export async function saveDefaults({ equipmentStore }, run, equipment) {
   if (items.length === 0) return;
   // The export's own activities without gear must not get these defaults.
   await run.flushDrafts();
-  await equipmentStore.importDefaults(items);
+  // The narrower default goes first: the bike for Virtual Ride before the bike for every ride.
+  await equipmentStore.importDefaults(
+    items.sort((a, b) => a.defaultFor.length - b.defaultFor.length),
+  );
 }
 
 export async function saveReadings({ healthSampleStore, clock }, run, readings) {

@@ -28,10 +28,7 @@ function parseDefaults(item, sportNamesText) {
     const { sport, subSport, isIndoor } = classifySportName(sportName.trim());
     // Lapwing has no default for a sub-sport, and trail shoes must not get every run.
     if (!sports.includes(sport) || (subSport && !isIndoor)) return [];
-    // Strava files a treadmill run under Run, but a trainer ride mostly under Virtual Ride.
-    return isIndoor || sport === 'ride'
-      ? getActivityKind({ sport, isIndoor })
-      : listActivityKinds(sport);
+    return isIndoor ? getActivityKind({ sport, isIndoor }) : listActivityKinds(sport);
   });
   return [...new Set(kinds)];
 }
