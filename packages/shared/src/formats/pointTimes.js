@@ -72,3 +72,35 @@ export function repairTimes(times, startIndex = 0, endIndex = times.length) {
   clearOutlierTimes(times.subarray(startIndex, endIndex));
   return interpolateTimes(times, startIndex, endIndex);
 }
+
+/**
+ * Returns `undoClockChanges(startIndex, endIndex)`, to be called for each segment's timed range in
+ * order. Where `times` step back for good although `isSamePlace(index)` as the previous point, the
+ * clock was set back, and all later times are shifted in place to continue the earlier ones.
+ */
+export function createClockCorrector(times, isSamePlace) {
+  let shiftS = 0;
+  let previousJump = { stepS: NaN, shiftS };
+
+  function resolveShiftS(stepS, index, { startIndex, endIndex }) {
+    const isReturn = Math.abs(stepS + previousJump.stepS) <= MAX_RUN_STEP_S;
+    if (isReturn) return previousJump.shiftS;
+    if (stepS > 0 || index < startIndex + 2 || index === endIndex - 1) return shiftS;
+    const intervalS = times[index - 1] - times[index - 2];
+    const isAdvancing = intervalS >= 0 && times[index + 1] >= times[index];
+    return isAdvancing && isSamePlace(index) ? shiftS + intervalS - stepS : shiftS;
+  }
+
+  return function undoClockChanges(startIndex, endIndex) {
+    times[startIndex] += shiftS;
+    for (let index = startIndex + 1; index < endIndex; index++) {
+      const stepS = times[index] + shiftS - times[index - 1];
+      if (stepS > MAX_RUN_STEP_S || stepS < -MAX_RUN_STEP_S) {
+        const nextShiftS = resolveShiftS(stepS, index, { startIndex, endIndex });
+        previousJump = { stepS, shiftS };
+        shiftS = nextShiftS;
+      }
+      times[index] += shiftS;
+    }
+  };
+}

@@ -1,11 +1,21 @@
+import { computeDistanceM } from '../../calc/geo.js';
 import { MAX_PAUSE_COUNT, MAX_POINT_COUNT } from '../../constants/limits.js';
 import { SeriesBuilder } from '../SeriesBuilder.js';
 import { appendWithinLimit } from '../fileLimits.js';
 import { formatLabel } from '../labels.js';
-import { repairTimes } from '../pointTimes.js';
+import { createClockCorrector, repairTimes } from '../pointTimes.js';
 import { defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber } from './xmlText.js';
 import { createTimeSequenceParser, parseTime } from './xmlTime.js';
+
+const SAME_PLACE_RADIUS_M = 200;
+
+/** True also when the point at `index` or the previous one has no position. */
+function isSamePlace({ columns }, index) {
+  const [lats, lons] = ['lat', 'lon'].map(name => columns.get(name)?.values ?? []);
+  const stepM = computeDistanceM(lats[index - 1], lons[index - 1], lats[index], lons[index]);
+  return !(stepM > SAME_PLACE_RADIUS_M);
+}
 
 /**
  * Removes the points that cannot be given a time, and each segment that repeats an earlier one's
@@ -15,11 +25,13 @@ function removeUnusablePoints(builder, segmentStartIndexes) {
   const times = builder.getValues('t');
   const segments = [];
   const periodKeys = new Set();
+  const undoClockChanges = createClockCorrector(times, index => isSamePlace(builder, index));
   let pointCount = 0;
   segmentStartIndexes.forEach((startIndex, index) => {
     const endIndex = segmentStartIndexes[index + 1] ?? times.length;
     const range = repairTimes(times, startIndex, endIndex);
     if (!range) return;
+    undoClockChanges(...range);
     const [startS, endS] = [times[range[0]], times[range[1] - 1]];
     const periodKey = `${startS} ${endS}`;
     if (endS > startS && periodKeys.has(periodKey)) return;
@@ -63,10 +75,17 @@ export class TrackCollector {
     this.firstTime = null;
   }
 
-  startSegment() {
-    const { pointCount } = this.builder;
-    if (pointCount === this.segmentStartIndexes.at(-1)) return;
-    appendWithinLimit(this.segmentStartIndexes, pointCount, MAX_PAUSE_COUNT);
+  startSegment(pointIndex = this.builder.pointCount) {
+    if (pointIndex === this.segmentStartIndexes.at(-1)) return;
+    appendWithinLimit(this.segmentStartIndexes, pointIndex, MAX_PAUSE_COUNT);
+  }
+
+  /** Starts a segment at `pointIndex` if the track begins again there, so that a copy is left out. */
+  splitAtRestart(pointIndex) {
+    const times = this.timeColumn.values;
+    if (times[pointIndex] === times[0] && times[pointIndex - 1] > times[0]) {
+      this.startSegment(pointIndex);
+    }
   }
 
   /** Returns a function that parses text into the current point's value in one column. */

@@ -42,10 +42,16 @@ const LAP_TOTAL_NAMES = {
 /** The elements inside an `Activity` that hold laps and points. */
 function defineLapElements(track, getLaps) {
   let lapTrackCount = 0;
+  let trackStartIndex = 0;
   const trackpoint = track.definePointElement({ seriesNames: SERIES_NAMES });
   // Devices start another `Track` inside a lap after each pause.
   const trackElement = defineElement({
-    onOpen: () => lapTrackCount++ > 0 && track.startSegment(),
+    onOpen() {
+      trackStartIndex = track.completePointCount;
+      if (lapTrackCount++ > 0) track.startSegment();
+    },
+    // Coros writes the whole track into every lap.
+    onClose: () => track.splitAtRestart(trackStartIndex),
     children: { trackpoint },
   });
   const children = { track: trackElement, trackpoint };

@@ -1,15 +1,25 @@
 import { sumBy } from 'es-toolkit/math';
 import { SECONDS_PER_DAY } from '../../constants/time.js';
 import { classifySportName } from '../sportNames.js';
+import { alignLapTimes, repairLapTotals } from './tcxLaps.js';
+
+const MIN_AVERAGE_COVERAGE = 0.9;
 
 const sumLaps = (laps, getValue) => sumBy(laps, lap => getValue(lap) || 0);
 
-function combineLapTotals(laps) {
+function combineLapTotals(laps, series) {
   const getSum = name => sumLaps(laps, lap => lap[name]) || null;
-  const getMaximum = name => laps.reduce((max, lap) => Math.max(max, lap[name] || 0), 0) || null;
-  // A lap's heart rate or cadence of 0 is missing, whereas its power of 0 is a value.
-  const getAverage = (name, minValue) => {
-    const measuredLaps = laps.filter(lap => lap[name] >= minValue);
+  // The points are the better source of a value that the laps have for only part of the time.
+  const selectMeasuredLaps = (name, seriesName) => {
+    // A lap's heart rate or cadence of 0 is missing, whereas its power of 0 is a value.
+    const measuredLaps = laps.filter(lap => lap[name] >= (seriesName === 'powerW' ? 0 : 1));
+    const coverage = sumLaps(measuredLaps, lap => lap.durationS) / getSum('durationS');
+    return coverage < MIN_AVERAGE_COVERAGE && series[seriesName] ? [] : measuredLaps;
+  };
+  const getMaximum = (name, seriesName) =>
+    selectMeasuredLaps(name, seriesName).reduce((max, lap) => Math.max(max, lap[name]), 0) || null;
+  const getAverage = (name, seriesName) => {
+    const measuredLaps = selectMeasuredLaps(name, seriesName);
     const weightedSum = sumLaps(measuredLaps, lap => lap[name] * lap.durationS);
     return weightedSum / sumLaps(measuredLaps, lap => lap.durationS) || null;
   };
@@ -17,43 +27,49 @@ function combineLapTotals(laps) {
     durationS: getSum('durationS'),
     distanceM: getSum('distanceM'),
     calories: getSum('calories'),
-    avgHr: getAverage('avgHr', 1),
-    avgCadence: getAverage('avgCadence', 1),
-    avgPowerW: getAverage('avgPowerW', 0),
-    maxHr: getMaximum('maxHr'),
-    maxPowerW: getMaximum('maxPowerW'),
+    avgHr: getAverage('avgHr', 'hr'),
+    avgCadence: getAverage('avgCadence', 'cadence'),
+    avgPowerW: getAverage('avgPowerW', 'powerW'),
+    maxHr: getMaximum('maxHr', 'hr'),
+    maxPowerW: getMaximum('maxPowerW', 'powerW'),
   };
 }
 
 /** Returns the draft of one `Activity` element, or null when it has no time or no content. */
 export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }) {
-  const { laps, sportName, planName, id, notes, deviceName } = activity;
+  const { sportName, planName, id, notes, deviceName } = activity;
+  const statedLaps = alignLapTimes(activity.laps, { firstTimeS, maxTimeS });
   const hasPoints = firstTimeS !== undefined;
   const isPlausible = time =>
     time && (!hasPoints || (time.timeS > firstTimeS - SECONDS_PER_DAY && time.timeS <= maxTimeS));
-  const statedStart = hasPoints ? laps[0]?.startTime : (laps[0]?.startTime ?? id);
+  const statedStart = statedLaps[0]?.startTime ?? (hasPoints ? null : id);
   const startTimeS = isPlausible(statedStart) ? statedStart.timeS : firstTimeS;
-  const totals = combineLapTotals(laps);
-  if (startTimeS === undefined || !(hasPoints || totals.durationS)) return null;
+  if (startTimeS === undefined || !(hasPoints || statedLaps.some(lap => lap.durationS)))
+    return null;
 
-  const fields = getDraftFields(startTimeS);
   // The schema knows only running and biking; Polar names any other sport in the plan.
   const sports = [sportName, planName].map(name => classifySportName(name ?? ''));
-  const stepCount = sumLaps(laps, lap => lap.stepCount);
-  let nextStartS = 0;
-  return {
+  const fields = {
     ...(sports.find(({ sport }) => sport !== 'other') ?? sports[0]),
+    ...getDraftFields(startTimeS),
+  };
+  let nextStartS = 0;
+  const laps = statedLaps.map(({ startTime, ...lap }) => {
+    const statedS = startTime?.timeS - startTimeS;
+    const startS = statedS >= 0 && (!hasPoints || isPlausible(startTime)) ? statedS : nextStartS;
+    nextStartS = startS + (lap.durationS ?? 0);
+    return { ...lap, startS };
+  });
+  if (hasPoints) repairLapTotals(laps, fields);
+  const totals = combineLapTotals(laps, fields.series);
+  const stepCount = sumLaps(laps, lap => lap.stepCount);
+  return {
     ...fields,
     utcOffsetS: fields.utcOffsetS ?? statedStart?.utcOffsetS,
     notes,
     deviceName,
     deviceTotals: { ...totals, elapsedS: Math.max(maxTimeS - startTimeS, totals.durationS) },
-    laps: laps.map(({ startTime, ...lap }) => {
-      const statedS = startTime?.timeS - startTimeS;
-      const startS = statedS >= 0 && (!hasPoints || isPlausible(startTime)) ? statedS : nextStartS;
-      nextStartS = startS + (lap.durationS ?? 0);
-      return { ...lap, startS };
-    }),
+    laps,
     extras: stepCount > 0 ? [{ key: 'Steps', value: stepCount }] : [],
   };
 }

@@ -88,6 +88,35 @@ describe('GPX', () => {
     });
   });
 
+  const listTimes = (startS, pointCount = 10) =>
+    Array.from({ length: pointCount }, (_, index) => startS + index);
+
+  it.each([
+    ['back by an hour', [listTimes(0), listTimes(10 - 3600, 20)]],
+    ['back twice', [listTimes(0), listTimes(-300), listTimes(-4000)]],
+    ['back and then right again', [listTimes(0), listTimes(10 - 3600), listTimes(20)]],
+  ])('continues the times of a clock that is set %s', (_, runs) => {
+    expect(readDraft(formatGpx(formatSegment(...runs.flat())))).toMatchObject({
+      startTimeMs: START_TIME_MS,
+      series: { t: listTimes(0, 30) },
+    });
+  });
+
+  it('shifts the segments that follow a clock change', () => {
+    const firstSegment = formatSegment(...listTimes(0), ...listTimes(10 - 3600));
+    const text = formatGpx(firstSegment, formatSegment(...listTimes(100 - 3600)));
+    expect(readDraft(text).pauses).toEqual([{ startS: 19, endS: 100 }]);
+  });
+
+  it('keeps the times of an earlier part that is at another position', () => {
+    const formatPoints = startS =>
+      listTimes(startS)
+        .map(t => formatPoint(t))
+        .join('');
+    const text = formatGpx(formatPoints(600), formatPoints(0).replaceAll('"51"', '"50.99"'));
+    expect(readDraft(text).series.t).toEqual([...listTimes(600), ...listTimes(0)]);
+  });
+
   it.each([
     ['a point every two days', [0, 172_800, 345_600]],
     ['a last point after a long rest', [0, 1, 2, 3, 4, 5, 7200]],

@@ -1,0 +1,83 @@
+// TCX has totals only for laps, so a fault in them becomes the activity's. The points tell which.
+import { inRange, sum } from 'es-toolkit/math';
+import { SECONDS_PER_HOUR } from '../../constants/time.js';
+import { accumulateSeries } from '../../track/accumulateSeries.js';
+import { normalizeSeries } from '../../track/normalizeSeries.js';
+import { buildBreakFlags } from '../../track/pauses.js';
+
+const UTC_OFFSET_STEP_S = SECONDS_PER_HOUR / 4;
+const UTC_OFFSET_LIMIT_S = 15 * SECONDS_PER_HOUR;
+const START_TOLERANCE_S = 60;
+const CUMULATIVE_TOLERANCE = 0.1;
+
+/** Moves `laps` whose start times are local times written as UTC to the times of the points. */
+export function alignLapTimes(laps, { firstTimeS, maxTimeS }) {
+  const delayS = firstTimeS + START_TOLERANCE_S - laps[0]?.startTime?.timeS;
+  const shiftS = Math.floor(delayS / UTC_OFFSET_STEP_S) * UTC_OFFSET_STEP_S;
+  const endErrorS = maxTimeS - laps.at(-1)?.startTime?.timeS - (laps.at(-1)?.durationS ?? 0);
+  const isUtcOffset = inRange(Math.abs(shiftS), SECONDS_PER_HOUR, UTC_OFFSET_LIMIT_S);
+  // Points that merely begin late end with the laps, and not `shiftS` after them.
+  if (!isUtcOffset || (shiftS > 0 && !(endErrorS >= shiftS - UTC_OFFSET_STEP_S))) return laps;
+  return laps.map(({ startTime, ...lap }) => ({
+    ...lap,
+    startTime: startTime && { timeS: startTime.timeS + shiftS },
+  }));
+}
+
+/** For each lap, the `{durationS, distanceM}` of the points up to its end. */
+function measureLapEnds(laps, draft) {
+  const { t, lat = [], lon = [], distM = [] } = draft.series;
+  const series = normalizeSeries({ t, lat, lon, distM });
+  const breakFlags = buildBreakFlags(series.t, draft);
+  const { distancesM } = accumulateSeries(series, breakFlags, draft.sport);
+  let pointIndex = 0;
+  let durationS = t[0];
+  return laps.map((_, lapIndex) => {
+    const endS = laps[lapIndex + 1]?.startS ?? Infinity;
+    for (; t[pointIndex + 1] <= endS; pointIndex++) {
+      if (!breakFlags[pointIndex + 1]) durationS += t[pointIndex + 1] - t[pointIndex];
+    }
+    return { durationS, distanceM: distancesM[pointIndex] };
+  });
+}
+
+const isIncreasing = values =>
+  values.length > 1 && values.every((value, index) => value > (values[index - 1] ?? 0));
+
+const listIncrements = values => values.map((value, index) => value - (values[index - 1] ?? 0));
+
+function isCumulative(values, endValues) {
+  const getError = total => Math.abs(total - endValues.at(-1));
+  return (
+    isIncreasing(values) &&
+    isIncreasing(endValues) &&
+    getError(values.at(-1)) < getError(sum(values)) &&
+    values.every((value, index) => Math.abs(endValues[index] / value - 1) <= CUMULATIVE_TOLERANCE)
+  );
+}
+
+// A lap of 0 gets only what the other laps leave of the points' total, so a rest stays at 0.
+function fillEmptyValues(values, endValues) {
+  let remainder = endValues.at(-1) - sum(values);
+  return listIncrements(endValues).map((increment, index) => {
+    if (values[index] > 0) return values[index];
+    const value = Math.max(0, Math.min(increment, remainder));
+    remainder -= value;
+    return value;
+  });
+}
+
+/** Replaces, in place, durations and distances of `laps` that are running totals or empty. */
+export function repairLapTotals(laps, draft) {
+  let lapEnds = null;
+  for (const name of ['durationS', 'distanceM']) {
+    const values = laps.map(lap => lap[name] ?? 0);
+    if (!isIncreasing(values) && !(values.includes(0) && sum(values) > 0)) continue;
+    lapEnds ??= measureLapEnds(laps, draft);
+    const endValues = lapEnds.map(lapEnd => lapEnd[name]);
+    const repairedValues = isCumulative(values, endValues)
+      ? listIncrements(values)
+      : fillEmptyValues(values, endValues);
+    repairedValues.forEach((value, index) => (laps[index][name] = value));
+  }
+}

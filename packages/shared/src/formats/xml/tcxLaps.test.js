@@ -1,0 +1,67 @@
+import { readDraft } from '@lapwing/test/support/readActivityFile.js';
+import { range } from 'es-toolkit/math';
+import { expect, test } from 'vitest';
+
+const START_TIME_MS = Date.parse('2026-05-03T07:00:00Z');
+const formatTime = t => new Date(START_TIME_MS + t * 1000).toISOString();
+
+const formatPoint = (t, distanceM) => `<Trackpoint><Time>${formatTime(t)}</Time>
+  <DistanceMeters>${distanceM}</DistanceMeters><HeartRateBpm>150</HeartRateBpm></Trackpoint>`;
+
+/** Reads laps of 200 s at 3 m/s, of which each of `overrides` changes one. */
+function readLaps(overrides, getDistanceM = t => 3 * t) {
+  const laps = overrides.map((override, index) => {
+    const { startS = 200 * index, durationS = 200, distanceM = 600, avgHr = 140 } = override;
+    const times = override.times ?? range(200 * index, 200 * index + 201, 10);
+    return `<Lap StartTime="${formatTime(startS)}"><TotalTimeSeconds>${durationS}</TotalTimeSeconds>
+      <DistanceMeters>${distanceM}</DistanceMeters><AverageHeartRateBpm>${avgHr}</AverageHeartRateBpm>
+      <Track>${times.map(t => formatPoint(t, getDistanceM(t))).join('')}</Track></Lap>`;
+  });
+  return readDraft(
+    `<TrainingCenterDatabase><Activity Sport="Running">${laps.join('')}</Activity></TrainingCenterDatabase>`,
+  );
+}
+
+const shiftStarts = offsetS => [0, 200, 400].map(startS => ({ startS: startS + offsetS }));
+
+test.each([
+  ['cumulative distances', [{}, { distanceM: 1200 }, { distanceM: 1800 }]],
+  ['cumulative durations', [{}, { durationS: 400 }, { durationS: 600 }]],
+  ['an empty last lap', [{}, {}, { durationS: 0, distanceM: 0 }]],
+  ['a lap without a distance', [{}, { distanceM: '' }, {}]],
+  ['starts in local time west of UTC', shiftStarts(-18_000)],
+  ['starts in local time east of UTC', shiftStarts(20_700)],
+])('laps with %s give the totals of correct laps', (_, overrides) => {
+  expect(readLaps(overrides)).toMatchObject({
+    startTimeMs: START_TIME_MS,
+    deviceTotals: { elapsedS: 600, durationS: 600, distanceM: 1800 },
+    laps: [0, 200, 400].map(startS => ({ startS, durationS: 200, distanceM: 600 })),
+  });
+});
+
+test('a start in local time is moved although it lies within the track', () => {
+  const draft = readLaps([{ startS: 3600, durationS: 7200, times: range(0, 7201, 60) }]);
+  expect(draft).toMatchObject({ startTimeMs: START_TIME_MS, deviceTotals: { elapsedS: 7200 } });
+});
+
+test('a lap whose points begin an hour late keeps its start', () => {
+  const draft = readLaps([{ durationS: 7200, times: range(3600, 7201, 60) }]);
+  expect(draft.startTimeMs).toBe(START_TIME_MS);
+});
+
+test.each([
+  ['laps of increasing length', [{}, { distanceM: 610 }, { distanceM: 620 }], undefined, 1830],
+  ['an odometer that stops', [{}, { distanceM: 601 }], t => Math.min(3 * t, 600), 1201],
+  ['a rest lap', [{}, { distanceM: 0 }], t => Math.min(2.9 * t, 600), 600],
+])('the distances stand with %s', (_, overrides, getDistanceM, expectedDistanceM) => {
+  expect(readLaps(overrides, getDistanceM).deviceTotals.distanceM).toBe(expectedDistanceM);
+});
+
+test('an average that only some laps have is left to the points', () => {
+  expect(readLaps([{}, { avgHr: '' }]).deviceTotals.avgHr).toBeNull();
+});
+
+test('a track that every lap repeats is read once', () => {
+  const times = range(0, 401, 10);
+  expect(readLaps([{ times }, { times }]).series.t).toEqual(times);
+});
