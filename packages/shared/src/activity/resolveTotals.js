@@ -8,6 +8,7 @@ const MAX_UNCONFIRMED_DURATION_S = 7 * SECONDS_PER_DAY;
 const MAX_CLIMB_RATE_MPS = 10;
 const MAX_CALORIES_PER_S = 2;
 const MIN_TIMED_DISTANCE_FRACTION = 0.5;
+const COMPLETE_DISTANCE_FRACTION = 0.98;
 
 // A `deviceValue` of 0 is used only when there is no `computedValue`.
 function chooseTotal(deviceValue, maxValue, computedValue = null) {
@@ -26,13 +27,16 @@ function resolveTimes(device, computed, getPausedTimeS) {
   };
 }
 
-// Points that time only a small part of the distance would give an impossible average speed.
+// Points that time only a part of the distance would give too high an average speed.
 function resolveMovingTimeS(device, computed, { durationS, distanceM }) {
-  const isMeasured = computed.timedDistanceM >= MIN_TIMED_DISTANCE_FRACTION * distanceM;
-  const movingTimeS =
-    (isMeasured ? computed.movingTimeS : null) ??
-    chooseTotal(device.movingTimeS, Infinity, durationS);
-  return Math.round(Math.min(movingTimeS, durationS));
+  const { movingTimeS, timedDistanceM, coveredTimeS } = computed;
+  if (movingTimeS === null || !(timedDistanceM >= MIN_TIMED_DISTANCE_FRACTION * distanceM)) {
+    return chooseTotal(device.movingTimeS, Infinity, durationS);
+  }
+  if (timedDistanceM >= COMPLETE_DISTANCE_FRACTION * distanceM) return movingTimeS;
+  const estimateS = device.movingTimeS || (movingTimeS * distanceM) / timedDistanceM;
+  const stationaryTimeS = coveredTimeS - movingTimeS;
+  return Math.max(movingTimeS, Math.min(estimateS, durationS - stationaryTimeS));
 }
 
 /** The totals of an activity or lap: the device's where plausible, else those computed from points. */
@@ -46,9 +50,10 @@ export function resolveTotals({ device, computed, sport, getPausedTimeS }) {
   // Without samples, a device's power of 0 means that there was no power meter.
   const resolvePower = name => resolveTotal(name, powerW.max) || roundOrNull(computed[name]);
   const distanceM = resolveTotal('distanceM', maxDistanceM, 2) ?? 0;
+  const movingTimeS = resolveMovingTimeS(device, computed, { ...times, distanceM });
   return {
     ...times,
-    movingTimeS: resolveMovingTimeS(device, computed, { ...times, distanceM }),
+    movingTimeS: Math.round(Math.min(movingTimeS, times.durationS)),
     distanceM,
     ascentM: resolveTotal('ascentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),
     descentM: resolveTotal('descentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),

@@ -6,6 +6,7 @@ import { normalizeSeries } from '../track/normalizeSeries.js';
 import { buildBreakFlags, normalizePauses, sumPausedTimeS } from '../track/pauses.js';
 import { computeNormalizedPowerW } from '../track/power.js';
 import { describeRoute } from '../track/route.js';
+import { clearStalledSpeeds, extendStalledDistances } from '../track/stalledSeries.js';
 import { resolveTotals } from './resolveTotals.js';
 import { summarizeLaps } from './summarizeLaps.js';
 
@@ -45,6 +46,8 @@ export function summarizeActivity(draft, getDeviceOffsetS) {
   const series = normalizeSeries(draft.series);
   const pauses = normalizePauses(draft.pauses.map(roundPause));
   const breakFlags = buildBreakFlags(series.t, { pauses, breakIndexes });
+  extendStalledDistances(series, breakFlags, { sport, deviceDistanceM: deviceTotals.distanceM });
+  clearStalledSpeeds(series);
   const { totals: computed, distancesM } = accumulateSeries(series, breakFlags, sport);
   if (computed.distanceM > 0) series.distM = distancesM;
   else delete series.distM;

@@ -2,7 +2,7 @@ import { buildDraft, buildSeries, buildTrackDraft } from '@lapwing/test/support/
 import { expect, test } from 'vitest';
 import { validateDraft } from '../schemas/activityDraft.js';
 import { computeBests } from '../track/bests.js';
-import { summarizeActivity } from './summarizeActivity.js';
+import { summarizeActivity, toMeasuredDraft } from './summarizeActivity.js';
 
 const DEVICE_OFFSET_S = -18_000;
 const measureDraft = draft =>
@@ -52,6 +52,54 @@ test('time below 0.5 m/s is not moving time', () => {
   expect(measureSeries(series).totals).toMatchObject({ durationS: 200, movingTimeS: 120 });
 });
 
+test.each([
+  ['an odometer that ends', t => ({ distM: t < 50 ? t * 3 : null })],
+  ['an odometer that stays constant', t => ({ distM: Math.min(t, 50) * 3 })],
+  ['a speed of 0 throughout', t => ({ speedMps: t === 5 ? 1 : 0 })],
+  ['a speed of 0 for a part', t => ({ speedMps: t > 200 && t < 400 ? 0 : 3 })],
+  ['a sensor that fails', t => ({ distM: Math.min(t, 400) * 3, speedMps: t > 400 ? 0 : 3 })],
+])('the positions replace %s', (_, getPoint) => {
+  expect(measureTrack({ getPoint }).totals).toMatchObject({
+    distanceM: expect.closeTo(1800, 0),
+    movingTimeS: 600,
+  });
+});
+
+test('drifting positions at the finish do not replace the odometer and a speed of 0', () => {
+  const series = buildSeries(600, t => ({
+    lat: 51 + (Math.min(t, 300) + (t % 2)) / 37_000,
+    lon: -2,
+    distM: Math.min(t, 300) * 3,
+    speedMps: t > 300 ? 0 : 3,
+  }));
+  expect(measureSeries(series).totals).toMatchObject({ distanceM: 900, movingTimeS: 300 });
+});
+
+test("an odometer that ends at the device's total is not continued", () => {
+  const getPoint = t => ({ distM: Math.min(t, 300) * 3 });
+  const { totals } = measureTrack({ getPoint, deviceTotals: { distanceM: 900 } });
+  expect(totals).toMatchObject({ distanceM: 900, movingTimeS: 300 });
+});
+
+test('a treadmill that reports its distance every 8 s is moving in between', () => {
+  const series = buildSeries(600, t => ({ distM: Math.floor(t / 8) * 24 }));
+  expect(measureSeries(series).totals).toMatchObject({ distanceM: 1800, movingTimeS: 600 });
+});
+
+test('a stored track whose speed is on only some points keeps its moving time', () => {
+  const series = buildSeries(600, t =>
+    t % 2 ? { distM: null, speedMps: null } : { distM: Math.floor(t / 4) * 12, speedMps: 3 },
+  );
+  const summary = summarizeActivity(
+    validateDraft(buildDraft({ durationS: null, distanceM: null, series })),
+    () => 0,
+  );
+  expect(summary.measurement.totals.movingTimeS).toBe(600);
+  expect(measureDraft({ ...toMeasuredDraft(summary), source: 'file' }).totals.movingTimeS).toBe(
+    600,
+  );
+});
+
 test('a pause between fractional times takes no step beside it', () => {
   const series = { t: [0, 10.06, 100.04, 110], distM: [0, 30, 30, 60], eleM: [0, 0, 0, 0] };
   const pauses = [{ startS: 10.06, endS: 100.04 }];
@@ -63,6 +111,15 @@ test("points that cover little of the device's distance give no moving time", ()
   const series = buildSeries(60, t => ({ distM: t * 3 }));
   const { totals } = measureDraft(buildDraft({ durationS: 3000, distanceM: 9000, series }));
   expect(totals.movingTimeS).toBe(3000);
+});
+
+test.each([
+  ['end early', 1000, 800],
+  ['cover the duration', 700, 600],
+])("points that %s and time 75%% of the device's distance", (_, durationS, expectedTimeS) => {
+  const series = buildSeries(700, t => ({ distM: Math.max(0, t - 100) * 3 }));
+  const { totals } = measureDraft(buildDraft({ durationS, distanceM: 2400, series }));
+  expect(totals.movingTimeS).toBe(expectedTimeS);
 });
 
 test('without speed data the moving time is the duration', () => {

@@ -50,7 +50,7 @@ export class ActivityAccumulator {
     const { motion, elevation, hr, power, cadence } = this;
     return {
       distanceM: motion.hasDistance ? motion.distanceM : null,
-      movingTimeS: motion.hasMotionData ? motion.movingTimeS : null,
+      movingTimeS: motion.coveredTimeS > 0 ? motion.movingTimeS : null,
       ascentM: elevation.hasSamples ? elevation.ascentM : null,
       descentM: elevation.hasSamples ? elevation.descentM : null,
       avgHr: hr.getMean(),

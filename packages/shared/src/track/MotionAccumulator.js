@@ -4,18 +4,22 @@ import { MIN_MOVING_SPEED_MPS } from '../constants/training.js';
 
 // A reported speed is instantaneous, so it says nothing about a longer interval.
 const MAX_REPORTED_SPEED_INTERVAL_S = 10;
+// Some devices write speed and distance to separate points of the same second.
+const MAX_SPEED_AGE_S = 2;
 // An odometer that falls by more than this was reset; a smaller fall is jitter.
 const ODOMETER_RESET_M = 20;
 
 /** Distance and moving time, from the source's cumulative distance if it has one, else positions. */
 export class MotionAccumulator {
   hasDistance = false;
-  hasMotionData = false;
   distanceM = 0;
   // The part of the distance whose points say how long it took.
   timedDistanceM = 0;
+  coveredTimeS = 0;
   movingTimeS = 0;
   previousTimeS = NaN;
+  reportedSpeedMps = NaN;
+  reportedSpeedTimeS = NaN;
   lat = NaN;
   lon = NaN;
   odometerM = 0;
@@ -31,6 +35,10 @@ export class MotionAccumulator {
     const hasStep = stepM >= 0;
     const hasSpeed = point.speedMps >= 0;
     if (!hasStep && !hasSpeed) return;
+    if (hasSpeed) {
+      this.reportedSpeedMps = point.speedMps;
+      this.reportedSpeedTimeS = point.t;
+    }
     if (hasStep) {
       this.hasDistance = true;
       this.distanceM += stepM;
@@ -38,9 +46,11 @@ export class MotionAccumulator {
     const intervalS = point.t - this.previousTimeS;
     this.previousTimeS = point.t;
     if (!(intervalS > 0)) return;
-    this.hasMotionData = true;
-    const usesReportedSpeed = hasSpeed && (!hasStep || intervalS <= MAX_REPORTED_SPEED_INTERVAL_S);
-    const speedMps = usesReportedSpeed ? point.speedMps : stepM / intervalS;
+    this.coveredTimeS += intervalS;
+    const usesReportedSpeed =
+      point.t - this.reportedSpeedTimeS <= MAX_SPEED_AGE_S &&
+      (!hasStep || intervalS <= MAX_REPORTED_SPEED_INTERVAL_S);
+    const speedMps = usesReportedSpeed ? this.reportedSpeedMps : stepM / intervalS;
     this.timedDistanceM += hasStep ? stepM : speedMps * intervalS;
     if (speedMps >= MIN_MOVING_SPEED_MPS) this.movingTimeS += intervalS;
   }

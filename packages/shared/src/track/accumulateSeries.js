@@ -1,3 +1,4 @@
+import { MAX_PLAUSIBLE_SPEED_MPS } from '../activity/implausibleSpeed.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
 import { ActivityAccumulator, createEmptyPoint } from './ActivityAccumulator.js';
@@ -60,9 +61,10 @@ export function accumulateSeries(series, breakFlags, sport) {
     if (point.t > lastTimeS) lastTimeS = point.t;
   }
   spreadDelayedDistances(distancesM, series, sport);
-  const { timedDistanceM } = accumulator.motion;
-  return {
-    totals: { ...accumulator.getTotals(), timedDistanceM, elapsedS: lastTimeS },
-    distancesM,
-  };
+  const { timedDistanceM, coveredTimeS, movingTimeS } = accumulator.motion;
+  const totals = { ...accumulator.getTotals(), timedDistanceM, coveredTimeS, elapsedS: lastTimeS };
+  // A treadmill that reports its distance at long intervals seems to stand still in between.
+  const maxSpeedMps = MAX_PLAUSIBLE_SPEED_MPS[sport] ?? MAX_PLAUSIBLE_SPEED_MPS.run;
+  if (!lat && !speedMps && timedDistanceM > maxSpeedMps * movingTimeS) totals.movingTimeS = null;
+  return { totals, distancesM };
 }

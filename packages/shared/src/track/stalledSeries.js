@@ -1,0 +1,66 @@
+// A wheel or foot sensor that fails leaves a constant distance or a speed of 0, while the positions
+// go on. These functions change normalized series in place.
+import { computeDistanceM } from '../calc/geo.js';
+import { accumulateSeries } from './accumulateSeries.js';
+import { mapSeries } from './mapSeries.js';
+
+// Further than GPS drifts during a rest.
+const MIN_TRAVEL_M = 200;
+const MIN_STALLED_POINT_COUNT = 10;
+const ODOMETER_TOLERANCE = 1.02;
+
+/** Whether the points from `startIndex` to before `endIndex` leave the first one's surroundings. */
+function hasTravelled({ lat, lon, distM }, startIndex, endIndex) {
+  if (endIndex - startIndex < MIN_STALLED_POINT_COUNT) return false;
+  const readings = lat ?? distM;
+  let originIndex = -1;
+  for (let index = startIndex; readings && index < endIndex; index++) {
+    if (Number.isNaN(readings[index])) continue;
+    if (originIndex < 0) originIndex = index;
+    const travelM = lat
+      ? computeDistanceM(lat[originIndex], lon[originIndex], lat[index], lon[index])
+      : distM[index] - distM[originIndex];
+    if (travelM > MIN_TRAVEL_M) return true;
+  }
+  return false;
+}
+
+function findLastAdvanceIndex(distancesM) {
+  let advanceIndex = -1;
+  for (let index = distancesM.length - 1; index >= 0; index--) {
+    if (Number.isNaN(distancesM[index])) continue;
+    if (advanceIndex >= 0 && distancesM[index] !== distancesM[advanceIndex]) break;
+    advanceIndex = index;
+  }
+  return advanceIndex;
+}
+
+/** Continues a `distM` that stops early along the positions, unless `deviceDistanceM` confirms it. */
+export function extendStalledDistances(series, breakFlags, { sport, deviceDistanceM }) {
+  const { t, lat, lon, distM } = series;
+  if (!distM || !lat) return;
+  const startIndex = findLastAdvanceIndex(distM);
+  const startM = distM[startIndex];
+  if (deviceDistanceM > 0 && deviceDistanceM <= ODOMETER_TOLERANCE * startM) return;
+  if (!hasTravelled(series, startIndex, t.length)) return;
+  const tail = mapSeries({ t, lat, lon }, column => column.subarray(startIndex));
+  const { distancesM } = accumulateSeries(tail, breakFlags.subarray(startIndex), sport);
+  distancesM.forEach((distanceM, index) => (distM[startIndex + index] = startM + distanceM));
+}
+
+/** Makes speeds of 0 during travel missing, and removes a `speedMps` that is mostly such zeros. */
+export function clearStalledSpeeds(series) {
+  const { speedMps } = series;
+  if (!speedMps) return;
+  let clearedCount = 0;
+  for (let startIndex = speedMps.indexOf(0); startIndex >= 0;) {
+    let endIndex = startIndex;
+    while (endIndex < speedMps.length && !speedMps[endIndex]) endIndex++;
+    if (hasTravelled(series, startIndex, endIndex)) {
+      speedMps.fill(NaN, startIndex, endIndex);
+      clearedCount += endIndex - startIndex;
+    }
+    startIndex = speedMps.indexOf(0, endIndex);
+  }
+  if (clearedCount > speedMps.length / 2) delete series.speedMps;
+}
