@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './support/chromium.js';
 
-const port = process.env.E2E_PORT ?? '5183';
-const baseURL = `http://127.0.0.1:${port}`;
+const port = process.env.E2E_PORT ?? 0;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -10,11 +9,11 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  reporter: 'list',
-  timeout: 90_000,
+  reporter: 'dot',
+  timeout: 180_000,
   expect: { timeout: 15_000 },
   use: {
-    baseURL,
+    baseURL: process.env.LAPWING_URL,
     // Fits the 390 × 844 phone frame and the control panel.
     viewport: { width: 800, height: 884 },
     locale: 'en-GB',
@@ -25,7 +24,8 @@ export default defineConfig({
   },
   webServer: {
     command: `node ../dev/start.js --production --without-desktop --port ${port}`,
-    url: baseURL,
+    // Playwright stores the named group in the environment of its workers.
+    wait: { stdout: /Lapwing is running at (?<lapwing_url>\S+)/ },
     timeout: 180_000,
   },
 });

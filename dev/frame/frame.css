@@ -57,7 +57,7 @@ body > div * {
     bottom: calc(var(--screen-top) + 8px);
     width: 134px;
     height: 5px;
-    background: #fff;
-    mix-blend-mode: difference;
+    /* Visible in both themes. A blend mode would triple the cost of compositing without a GPU. */
+    background: #85868c;
   }
 }
