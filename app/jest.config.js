@@ -3,6 +3,8 @@ module.exports = {
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.jsx'],
   testTimeout: 60_000,
+  // Timers fire only while a test waits, so no store update or animation lands outside `act`.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
   transform: {
     // The preset omits these extensions.
     '\\.(jsx|mjs)$': 'babel-jest',

@@ -16,12 +16,13 @@ import { createFakeLocale } from '../fakes/createFakeLocale.js';
 import { createFakeRecordAdapters } from '../fakes/createFakeRecordAdapters.js';
 import { createFakeShareSheet } from '../fakes/createFakeShareSheet.js';
 import { FakeMapView } from '../fakes/FakeMapView.jsx';
+import { closeServices } from './closeServices.jsx';
 
 const openServices = [];
 
 afterEach(async () => {
   await cleanupAsync();
-  await Promise.all(openServices.splice(0).map(services => services.close()));
+  await Promise.all(openServices.splice(0).map(closeServices));
 });
 
 /** The real services on in-memory SQLite and fake adapters, closed when the Jest test ends. */

@@ -1,4 +1,5 @@
 import { createPhoneDouble } from '../../doubles/createPhoneDouble.js';
+import { closeServices } from '../closeServices.jsx';
 import { removeNodeGlobals } from './removeNodeGlobals.js';
 
 const PLATFORM_MODULE = 'react-native/Libraries/Utilities/Platform';
@@ -38,7 +39,7 @@ export function startPhoneApp(os) {
   const { loadDependencies } = getComponent()().props;
   stopApp = async () => {
     await testingLibrary.cleanupAsync();
-    await (await loadDependencies()).services.close();
+    await closeServices((await loadDependencies()).services);
     restoreNodeGlobals();
   };
   return { ...testingLibrary, appName, phone };

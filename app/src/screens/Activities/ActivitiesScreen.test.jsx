@@ -1,6 +1,7 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
 import { saveDailyActivities } from '@lapwing/test/support/listFixtures.js';
+import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ActivitiesScreen } from './ActivitiesScreen.jsx';
@@ -18,7 +19,6 @@ async function createLibrary() {
 }
 
 const findButton = name => screen.findByRole('button', { name });
-const pressButton = async name => fireEventAsync.press(await findButton(name));
 const listRowLabels = () =>
   screen.getAllByTestId('activity-row').map(row => row.props.accessibilityLabel);
 

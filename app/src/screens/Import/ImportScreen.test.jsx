@@ -1,8 +1,7 @@
 import { buildFileActivity, buildGpx } from '@lapwing/test/support/activityFiles.js';
+import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { renderApp } from '@lapwing/test/support/renderApp.jsx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** Opens two files from another app. Reading them waits until `releaseReads` is called. */
 async function startHeldImport() {

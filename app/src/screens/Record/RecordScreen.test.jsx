@@ -1,11 +1,7 @@
+import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RecordScreen } from './RecordScreen.jsx';
-
-async function pressButton(name, eventName = 'press') {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent(button, eventName));
-}
 
 async function renderWithAccess(access) {
   const dependencies = await createTestDependencies();

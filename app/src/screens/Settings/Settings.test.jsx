@@ -1,8 +1,7 @@
+import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { renderApp } from '@lapwing/test/support/renderApp.jsx';
 import { createTestDependencies } from '@lapwing/test/support/renderScreen.jsx';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
-
-const pressButton = async name => fireEventAsync.press(await screen.findByRole('button', { name }));
+import { act, screen } from '@testing-library/react-native';
 
 test('shows the progress of a recalculation until it finishes', async () => {
   const dependencies = await createTestDependencies();

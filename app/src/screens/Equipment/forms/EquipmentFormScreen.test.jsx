@@ -1,12 +1,11 @@
 import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
+import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EquipmentFormScreen } from './EquipmentFormScreen.jsx';
 
 const createImperialDependencies = () =>
   createTestDependencies({ platformAdapters: { locale: createFakeLocale('en-US') } });
-
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 it('suggests a limit for the type, explains bad values at their fields, and stores miles as km', async () => {
   const dependencies = await createImperialDependencies();
@@ -17,14 +16,14 @@ it('suggests a limit for the type, explains bad values at their fields, and stor
 
   fireEvent.changeText(limitInput, '0');
   fireEvent.changeText(screen.getByLabelText('Price'), 'cheap');
-  pressButton('Add equipment');
+  await pressButton('Add equipment');
   for (const text of ['Fill this in', 'Enter more than 0 mi', 'Enter a number'])
     await screen.findByText(text);
 
   fireEvent.changeText(screen.getByLabelText('Name'), 'Rear tyre');
   fireEvent.changeText(limitInput, '300');
   fireEvent.changeText(screen.getByLabelText('Price'), '');
-  pressButton('Add equipment');
+  await pressButton('Add equipment');
   await waitFor(() => expect(navigationActions).toHaveLength(1));
   expect(await services.equipment.listEquipment()).toMatchObject([
     { type: 'tyre', sport: 'ride', limitKm: 482.8032, countsIndoor: false, defaultFor: [] },
@@ -45,7 +44,7 @@ it('leaves a limit exact when the form is saved unchanged in other units', async
   });
   await screen.findByDisplayValue('482.8');
 
-  pressButton('Save');
+  await pressButton('Save');
   await waitFor(() => expect(navigationActions).toHaveLength(1));
   expect((await equipment.getEquipment(id)).limitKm).toBe(482.8032);
 });

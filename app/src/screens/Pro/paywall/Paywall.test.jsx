@@ -1,5 +1,6 @@
+import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { PaywallScreen } from './PaywallScreen.jsx';
 
 async function renderPaywall(storeState) {
@@ -8,11 +9,6 @@ async function renderPaywall(storeState) {
   billingService.setState({ subscription: null, ...storeState });
   await dependencies.services.billing.refreshEntitlement();
   return { billingService, ...(await renderScreen(PaywallScreen, { dependencies })) };
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
 }
 
 it('is silent about a cancelled purchase, explains a pending one, and retries a failed one', async () => {
