@@ -1,24 +1,36 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+// `vi.mock` affects only modules that are not loaded yet, so these files need a process of their own.
+const MODULE_MOCKING_FILES = ['test/integration/connections/fileSources.test.js'];
 
 // Vitest runs every *.test.js file. Jest runs the component tests, which are *.test.jsx.
-const defineProject = (name, directory, env) => ({
-  extends: true,
-  test: { name, env, include: [`${directory}/**/*.test.js`] },
-});
+const defineProject = test => ({ extends: true, test });
 
 export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+    reporters: 'dot',
+    // Files share a process, because loading the services again for each takes as long as its tests.
+    isolate: false,
+    // Node runs the rules and services faster than Vite's module runner does.
+    server: { deps: { external: [/\/packages\/(core|shared)\/src\/.*(?<!\.test)\.js$/] } },
+    restoreMocks: true,
+    unstubEnvs: true,
+    setupFiles: 'test/vitest.setup.js',
     projects: [
-      defineProject('shared', 'packages/shared'),
-      defineProject('core', 'packages/core'),
-      defineProject('core-phone', 'packages/core', { LAPWING_TEST_DATABASE: 'phone' }),
-      defineProject('app', 'app'),
-      defineProject('server', 'server'),
-      defineProject('desktop', 'desktop'),
-      defineProject('dev', 'dev'),
-      defineProject('integration', 'test'),
+      defineProject({
+        name: 'main',
+        include: ['**/*.test.js'],
+        exclude: [...defaultExclude, ...MODULE_MOCKING_FILES],
+      }),
+      defineProject({
+        name: 'core-phone',
+        include: ['packages/core/**/*.test.js'],
+        env: { LAPWING_TEST_DATABASE: 'phone' },
+      }),
+      defineProject({ name: 'isolated', include: MODULE_MOCKING_FILES, isolate: true }),
     ],
   },
 });

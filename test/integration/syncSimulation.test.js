@@ -2,7 +2,7 @@ import { migrateDatabase } from '@lapwing/core/db/migrate.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { compareVersions } from '@lapwing/shared/sync/versions.js';
 import { randomLcg } from 'd3-random';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
 import { createTestDatabase } from '../support/createTestServices.js';
 import { readLibrary } from '../support/sync/readLibrary.js';
@@ -14,10 +14,6 @@ const SCHEDULES_PER_SEED = 20;
 const FIRST_SEED = Number(process.env.LAPWING_SIMULATION_SEED ?? 1);
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => {
-  vi.useRealTimers();
-  vi.restoreAllMocks();
-});
 
 // Ids decide ties and which duplicate survives, so they follow from the seed too.
 async function createSimulatedDevices(random) {

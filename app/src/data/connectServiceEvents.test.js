@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { api } from './api.js';
 import { connectServiceEvents } from './connectServiceEvents.js';
 
@@ -14,7 +14,6 @@ const { getRevision } = api.injectEndpoints({
 /** Subscribes to a query that reads its value when it starts and resolves later. */
 function subscribeToRevision() {
   vi.useFakeTimers();
-  onTestFinished(() => vi.useRealTimers());
   let revision = 0;
   const readRevision = vi.fn(
     () => new Promise(resolve => setTimeout(resolve, QUERY_DURATION_MS, revision)),

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { connectTestHost, createTestDirectory } from '@lapwing/test/support/connectTestHost.js';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createDatabase } from '../adapters/createDatabase.js';
 
 it.skipIf(process.platform === 'win32')('lets no other user read its files', async () => {
@@ -40,7 +40,6 @@ it('refuses a newer database, and releases the lock', async () => {
 
 it('is idle only when its last window has closed and sync is off', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval', 'Date'] });
-  onTestFinished(() => vi.useRealTimers());
   const onIdle = vi.fn();
   const { services, openSocket } = await connectTestHost({ onIdle });
   const sockets = [openSocket(), openSocket()];

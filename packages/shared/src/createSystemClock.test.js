@@ -1,9 +1,7 @@
 import { clockContract } from '@lapwing/test/contracts/clockContract.js';
 import { describeContract } from '@lapwing/test/contracts/describeContract.js';
-import { afterEach, vi } from 'vitest';
+import { vi } from 'vitest';
 import { createSystemClock } from './createSystemClock.js';
-
-afterEach(() => vi.useRealTimers().unstubAllEnvs());
 
 describeContract('system clock', clockContract, () => {
   vi.useFakeTimers().stubEnv('TZ', 'Europe/London');

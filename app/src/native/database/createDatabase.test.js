@@ -1,10 +1,8 @@
 import { databaseContract } from '@lapwing/test/contracts/databaseContract.js';
 import { describeContract } from '@lapwing/test/contracts/describeContract.js';
 import { createSqliteStorageDouble } from '@lapwing/test/doubles/createSqliteStorageDouble.js';
-import { afterEach, expect, it, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createDatabase } from './createDatabase.js';
-
-afterEach(() => vi.useRealTimers());
 
 describeContract('phone database', databaseContract, () =>
   createDatabase(createSqliteStorageDouble()),

@@ -79,7 +79,6 @@ describe('Health Connect', () => {
 
   it('polls only in the foreground', () => {
     vi.useFakeTimers();
-    onTestFinished(() => vi.useRealTimers());
     const { healthStore, appStateMonitor } = createSubject();
     const listener = vi.fn();
     onTestFinished(healthStore.subscribe(listener));

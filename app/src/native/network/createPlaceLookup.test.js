@@ -42,7 +42,6 @@ describe('createPlaceLookup', () => {
   it('gives up after 8 s on a response that never ends', async () => {
     const { server, placeLookup } = await connectToServer((_, response) => response.write('{'));
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-    onTestFinished(() => vi.useRealTimers());
     const handleError = vi.fn();
     const lookup = placeLookup.findPlace(POSITION).catch(handleError);
     await once(server, 'request');

@@ -1,10 +1,9 @@
 import { createZeroconfDouble } from '@lapwing/test/doubles/createZeroconfDouble.js';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createSyncTransport } from './createSyncTransport.js';
 
 async function findDesktops(startScan) {
   vi.useFakeTimers();
-  onTestFinished(() => vi.useRealTimers());
   const Zeroconf = createZeroconfDouble(startScan);
   const search = createSyncTransport(Zeroconf, { OS: 'ios' }).findDesktops();
   await Promise.allSettled([search, vi.runAllTimersAsync()]);

@@ -11,7 +11,7 @@ import { createGeolocationDouble } from '@lapwing/test/doubles/createGeolocation
 import { createNotifeeDouble } from '@lapwing/test/doubles/createNotifeeDouble.js';
 import { createFakeKeyValueStorage } from '@lapwing/test/fakes/createFakeKeyValueStorage.js';
 import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { i18n } from '../../i18n/i18n.js';
 import { describeServiceStatus, describeSplit } from '../../i18n/recordingText.js';
 import { createForegroundService } from './createForegroundService.js';
@@ -77,7 +77,6 @@ describe('locationProvider', () => {
 
   it('delivers fixes on Android once services are on, if the watch began without them', async () => {
     vi.useFakeTimers();
-    onTestFinished(() => vi.useRealTimers());
     const { adapter, device } = createLocationSubject('android');
     const listeners = { onFix: vi.fn(), onAccessChange: vi.fn() };
     device.setAccess('servicesOff');
@@ -97,7 +96,6 @@ describe('locationProvider', () => {
 
   it('asks for every fix, and infers approximate access from lasting coarse fixes on iOS', () => {
     vi.useFakeTimers();
-    onTestFinished(() => vi.useRealTimers());
     const { adapter, device } = createLocationSubject('ios');
     const onAccessChange = vi.fn();
     adapter.watchPosition({ onFix() {}, onAccessChange });

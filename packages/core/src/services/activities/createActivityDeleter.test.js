@@ -1,7 +1,7 @@
 import { buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createTestServices } from '@lapwing/test/support/createTestServices.js';
 import { listPageValues, saveDailyActivities } from '@lapwing/test/support/listFixtures.js';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 const DRAFT = buildTrackDraft({
   sourceId: 'file-hash',
@@ -35,8 +35,6 @@ async function expectOnlyTombstone(database) {
   });
   expect(JSON.stringify(rowsByTable)).not.toMatch(/secret|51\.4/i);
 }
-
-afterEach(() => vi.useRealTimers());
 
 test('a deleted activity is gone at once, and undo restores all of it', async () => {
   const { services, activity, undoId } = await createDeletedActivity();

@@ -1,13 +1,12 @@
 import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 let harness;
 beforeEach(async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'] });
   harness = await createRecorderHarness();
 });
-afterEach(() => vi.useRealTimers());
 
 describe('after the process dies', () => {
   async function recordUntilReboot() {

@@ -7,12 +7,11 @@ import {
   syncPhone,
 } from '@lapwing/test/support/sync/syncDevices.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { readDeviceId } from '../../repositories/localState.js';
 
 // Without timers, the phone syncs only when a test tells it to.
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
 
 async function expectConvergence({ phone, desktop }) {
   expect(await syncPhone(phone)).toMatchObject({ state: 'synced' });

@@ -8,13 +8,12 @@ import {
   recordMessages,
   syncPhone,
 } from '@lapwing/test/support/sync/syncDevices.js';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { readDeviceId } from '../../repositories/localState.js';
 import { requestSession } from './client/desktopRequests.js';
 import { createNonce } from './protocol/messages.js';
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
 
 const changeFields = (text, fields) => JSON.stringify({ ...JSON.parse(text), ...fields });
 

@@ -14,11 +14,10 @@ import {
   recordMessages,
   syncPhone,
 } from '@lapwing/test/support/sync/syncDevices.js';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { readDeviceId } from '../../repositories/localState.js';
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
 
 const buildDayDraft = dayIndex => buildDraft({ startTimeMs: Date.UTC(2020, 0, 1 + dayIndex) });
 const countActivities = async device => (await readLibrary(device)).activities.length;
