@@ -16,13 +16,14 @@ import { createFakeLocale } from '../fakes/createFakeLocale.js';
 import { createFakeRecordAdapters } from '../fakes/createFakeRecordAdapters.js';
 import { createFakeShareSheet } from '../fakes/createFakeShareSheet.js';
 import { FakeMapView } from '../fakes/FakeMapView.jsx';
-import { closeServices } from './closeServices.jsx';
 
 const openServices = [];
 
 afterEach(async () => {
   await cleanupAsync();
-  await Promise.all(openServices.splice(0).map(closeServices));
+  const closePromises = openServices.splice(0).map(services => services.close());
+  // Closing waits for a running job, which may have yielded to a fake timer.
+  await Promise.all([...closePromises, jest.advanceTimersByTimeAsync(1)]);
 });
 
 /** The real services on in-memory SQLite and fake adapters, closed when the Jest test ends. */

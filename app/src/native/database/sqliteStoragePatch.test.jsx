@@ -3,6 +3,9 @@ import { databaseContract } from '@lapwing/test/contracts/databaseContract.js';
 import { createSqliteModuleDouble } from '@lapwing/test/doubles/createSqliteStorageDouble.js';
 import { createDatabase } from './createDatabase.js';
 
+// The library starts each transaction from a timer.
+jest.useRealTimers();
+
 // The library remembers its open databases, so each test loads it again.
 function openDatabase() {
   jest.resetModules();
