@@ -4,7 +4,7 @@ import {
   createSimulatedVolumes,
 } from '@lapwing/dev/features/connections/simulatedDevices.js';
 import { startMockServices } from '@lapwing/dev/features/connections/startMockServices.js';
-import { buildStravaEntries } from '../support/accountExports.js';
+import { buildStravaEntries } from '../support/import/accountExports.js';
 import { buildFileActivity, buildFit, buildGpx } from '../support/activityFiles.js';
 import { buildZip } from '../support/buildZip.js';
 import { writeFiles } from '../support/writeFiles.js';

@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
-import { buildStravaEntries } from '../support/accountExports.js';
+import { buildStravaEntries } from '../support/import/accountExports.js';
 import { buildFileActivity, buildGpx } from '../support/activityFiles.js';
 import { buildStreetMap } from '../support/buildStreetMap.js';
 import { buildZip } from '../support/buildZip.js';

@@ -1,4 +1,4 @@
-import { buildStravaEntries } from '../support/accountExports.js';
+import { buildStravaEntries } from '../support/import/accountExports.js';
 import { buildZip } from '../support/buildZip.js';
 import { expect, test } from './fixtures.js';
 import { expectAccessible } from './pages/accessibility.js';

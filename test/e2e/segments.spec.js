@@ -1,4 +1,4 @@
-import { buildPathDraft } from '../support/segmentRoutes.js';
+import { buildPathDraft } from '../support/segments/segmentRoutes.js';
 import { expect, test } from './fixtures.js';
 import { expectAccessible } from './pages/accessibility.js';
 import {

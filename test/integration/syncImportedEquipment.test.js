@@ -2,7 +2,7 @@ import { createSubscribedBillingService } from '@lapwing/dev/features/subscripti
 import { describe, expect, it } from 'vitest';
 import { createFakeClock } from '../fakes/createFakeClock.js';
 import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
-import { buildStravaEntries } from '../support/accountExports.js';
+import { buildStravaEntries } from '../support/import/accountExports.js';
 import { buildDraft } from '../support/buildDraft.js';
 import { buildZip } from '../support/buildZip.js';
 import { readLibrary } from '../support/sync/readLibrary.js';

@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
-import { encodeFit, toFitTimestamp } from './fitEncoder.js';
+import { encodeFit, toFitTimestamp } from './import/fitEncoder.js';
 
 // [GPX type, TCX sport, FIT sport, FIT sub-sport]
 const SPORT_CODES = {

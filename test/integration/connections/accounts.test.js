@@ -9,7 +9,7 @@ import {
   unavailableSegmentSourceContract,
 } from '../../contracts/segmentSourceContract.js';
 import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
-import { buildStravaEntries } from '../../support/accountExports.js';
+import { buildStravaEntries } from '../../support/import/accountExports.js';
 import { buildFileActivity, buildFit } from '../../support/activityFiles.js';
 import { buildZip } from '../../support/buildZip.js';
 import {

@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { createImportHarness } from '../createImportHarness.js';
+import { createImportHarness } from '../import/createImportHarness.js';
 import { seedSampleLibrary } from './seedSampleLibrary.js';
 
 /** The entries of a ZIP as `{entryName: text}`, read without the library that wrote it. */

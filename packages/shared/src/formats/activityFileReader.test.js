@@ -9,7 +9,7 @@ import {
   readActivityFile,
   readDraft,
   readErrorCode,
-} from '@lapwing/test/support/readActivityFile.js';
+} from '@lapwing/test/support/import/readActivityFile.js';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MAX_POINT_COUNT } from '../constants/limits.js';

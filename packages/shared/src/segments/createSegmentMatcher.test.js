@@ -1,6 +1,6 @@
 import { createGaussMarkov } from '@lapwing/test/support/gps/simulateMotion.js';
 import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
-import { buildPathSeries, toPositions } from '@lapwing/test/support/segmentRoutes.js';
+import { buildPathSeries, toPositions } from '@lapwing/test/support/segments/segmentRoutes.js';
 import { describe, expect, it } from 'vitest';
 import { offsetPosition } from '../recording/gps/localPlane.js';
 import { mapSeries } from '../track/mapSeries.js';

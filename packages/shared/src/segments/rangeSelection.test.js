@@ -1,4 +1,4 @@
-import { buildPathSeries } from '@lapwing/test/support/segmentRoutes.js';
+import { buildPathSeries } from '@lapwing/test/support/segments/segmentRoutes.js';
 import { expect, it } from 'vitest';
 import { buildSelectableRoute, moveBound, resolvePressedIndex } from './rangeSelection.js';
 

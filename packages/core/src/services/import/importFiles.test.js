@@ -5,7 +5,7 @@ import {
   buildTcx,
 } from '@lapwing/test/support/activityFiles.js';
 import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
-import { createImportHarness } from '@lapwing/test/support/createImportHarness.js';
+import { createImportHarness } from '@lapwing/test/support/import/createImportHarness.js';
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { expect, it, vi } from 'vitest';
 

@@ -3,10 +3,10 @@ import {
   addSegment,
   createSegmentFixture,
   readRanking as readDeviceRanking,
-} from '@lapwing/test/support/createSegmentFixture.js';
+} from '@lapwing/test/support/segments/createSegmentFixture.js';
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
-import { buildPathDraft } from '@lapwing/test/support/segmentRoutes.js';
+import { buildPathDraft } from '@lapwing/test/support/segments/segmentRoutes.js';
 import { createPairedDevices, syncPhone } from '@lapwing/test/support/sync/syncDevices.js';
 import { describe, expect, it } from 'vitest';
 

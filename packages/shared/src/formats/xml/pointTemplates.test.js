@@ -1,4 +1,4 @@
-import { readActivityFile } from '@lapwing/test/support/readActivityFile.js';
+import { readActivityFile } from '@lapwing/test/support/import/readActivityFile.js';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 

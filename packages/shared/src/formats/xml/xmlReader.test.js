@@ -3,7 +3,7 @@ import {
   readActivityFile,
   readDraft,
   readErrorCode,
-} from '@lapwing/test/support/readActivityFile.js';
+} from '@lapwing/test/support/import/readActivityFile.js';
 import { describe, expect, it } from 'vitest';
 
 const START_TIME_MS = Date.parse('2026-05-03T07:00:00Z');

@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { createFakeHealthStore } from '../fakes/createFakeHealthStore.js';
-import { createFakeRecordAdapters } from '../fakes/createFakeRecordAdapters.js';
-import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
-import { createSampleHarness } from '../support/backup/createBackupHarness.js';
-import { buildDraft } from '../support/buildDraft.js';
-import { readLibrary } from '../support/sync/readLibrary.js';
+import { createFakeHealthStore } from '../../fakes/createFakeHealthStore.js';
+import { createFakeRecordAdapters } from '../../fakes/createFakeRecordAdapters.js';
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import { createSampleHarness } from '../../support/backup/createBackupHarness.js';
+import { buildDraft } from '../../support/buildDraft.js';
+import { readLibrary } from '../../support/sync/readLibrary.js';
 
 const WRONG_VALUES = [null, -1, 'x', [null], { unknownField: 1 }];
 // It takes no argument, and empties the library.

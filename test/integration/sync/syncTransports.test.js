@@ -2,9 +2,9 @@ import { createSyncTransport as createPhoneTransport } from '@lapwing/app/src/na
 import { createSyncTransport as createDesktopTransport } from '@lapwing/desktop/sync/createSyncTransport.js';
 import { MAX_MESSAGE_LENGTH, SYNC_PATH } from '@lapwing/shared/sync/syncTransport.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { describeContract } from '../contracts/describeContract.js';
-import { syncTransportContract } from '../contracts/syncTransportContract.js';
-import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
+import { describeContract } from '../../contracts/describeContract.js';
+import { syncTransportContract } from '../../contracts/syncTransportContract.js';
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
 
 const createLoopbackTransport = (port = 0) => createDesktopTransport({ host: '127.0.0.1', port });
 

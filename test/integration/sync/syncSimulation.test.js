@@ -3,11 +3,16 @@ import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { compareVersions } from '@lapwing/shared/sync/versions.js';
 import { randomLcg } from 'd3-random';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
-import { createTestDatabase } from '../support/createTestServices.js';
-import { readLibrary } from '../support/sync/readLibrary.js';
-import { runSchedule } from '../support/sync/runSchedule.js';
-import { createDesktop, createPhone, pairDevices, syncPhone } from '../support/sync/syncDevices.js';
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import { createTestDatabase } from '../../support/createTestServices.js';
+import { readLibrary } from '../../support/sync/readLibrary.js';
+import { runSchedule } from '../../support/sync/runSchedule.js';
+import {
+  createDesktop,
+  createPhone,
+  pairDevices,
+  syncPhone,
+} from '../../support/sync/syncDevices.js';
 
 const SEED_COUNT = 50;
 const SCHEDULES_PER_SEED = 20;

@@ -6,8 +6,8 @@ import {
   getCorpusPath,
   listCorpusEntries,
   listDuplicatePairs,
-} from '../support/corpus.js';
-import { createImportHarness } from '../support/createImportHarness.js';
+} from '../../support/corpus.js';
+import { createImportHarness } from '../../support/import/createImportHarness.js';
 
 const TOLERANCES = {
   startTime: () => 2000,

@@ -1,4 +1,4 @@
-import { createTestServices } from './createTestServices.js';
+import { createTestServices } from '../createTestServices.js';
 
 /** Test services with `importContents({fileName: content})`, whose result has whole activities. */
 export async function createImportHarness(adapterOverrides) {

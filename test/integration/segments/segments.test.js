@@ -1,11 +1,11 @@
 import { createFakeSegmentSource } from '@lapwing/dev/features/segments/createFakeSegmentSource.js';
 import { createSubscribedBillingService } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { describe, expect, it } from 'vitest';
-import { createFakeClock } from '../fakes/createFakeClock.js';
-import { createBackupHarness } from '../support/backup/createBackupHarness.js';
-import { buildDraft, saveActivity } from '../support/buildDraft.js';
-import { addSegment, createSegmentFixture } from '../support/createSegmentFixture.js';
-import { buildPathDraft, toPositions } from '../support/segmentRoutes.js';
+import { createFakeClock } from '../../fakes/createFakeClock.js';
+import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
+import { buildDraft, saveActivity } from '../../support/buildDraft.js';
+import { addSegment, createSegmentFixture } from '../../support/segments/createSegmentFixture.js';
+import { buildPathDraft, toPositions } from '../../support/segments/segmentRoutes.js';
 
 const STARRED_SEGMENT = {
   stravaId: 2 ** 40,

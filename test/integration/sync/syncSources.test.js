@@ -2,25 +2,25 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createFakeRecordAdapters } from '../fakes/createFakeRecordAdapters.js';
-import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
-import { buildFileActivity, buildGpx } from '../support/activityFiles.js';
-import { buildTrackDraft, saveActivity } from '../support/buildDraft.js';
+import { createFakeRecordAdapters } from '../../fakes/createFakeRecordAdapters.js';
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import { buildFileActivity, buildGpx } from '../../support/activityFiles.js';
+import { buildTrackDraft, saveActivity } from '../../support/buildDraft.js';
 import {
   getCorpusPath,
   HAS_CORPUS,
   listCorpusEntries,
   MISSING_CORPUS_MESSAGE,
-} from '../support/corpus.js';
-import { createHealthTestServices } from '../support/health/createHealthTestServices.js';
-import { readLibrary } from '../support/sync/readLibrary.js';
+} from '../../support/corpus.js';
+import { createHealthTestServices } from '../../support/health/createHealthTestServices.js';
+import { readLibrary } from '../../support/sync/readLibrary.js';
 import {
   createDesktop,
   createDevices,
   createPhone,
   pairDevices,
   syncPhone,
-} from '../support/sync/syncDevices.js';
+} from '../../support/sync/syncDevices.js';
 
 function importFiles({ services, fileSystem }, entries) {
   return services.fileImport.importFiles({

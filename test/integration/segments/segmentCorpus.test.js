@@ -7,8 +7,8 @@ import {
   HAS_CORPUS,
   listSharedRoutePairs,
   MISSING_CORPUS_MESSAGE,
-} from '../support/corpus.js';
-import { createImportHarness } from '../support/createImportHarness.js';
+} from '../../support/corpus.js';
+import { createImportHarness } from '../../support/import/createImportHarness.js';
 
 const RANGE = { startS: 300, endS: 400 };
 const MIN_TIME_S = 50;

@@ -1,7 +1,12 @@
 import { expect, it } from 'vitest';
-import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
-import { createRecorderHarness } from '../support/recorder/createRecorderHarness.js';
-import { createDesktop, createPhone, pairDevices, syncPhone } from '../support/sync/syncDevices.js';
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import { createRecorderHarness } from '../../support/recorder/createRecorderHarness.js';
+import {
+  createDesktop,
+  createPhone,
+  pairDevices,
+  syncPhone,
+} from '../../support/sync/syncDevices.js';
 
 it('syncs a trimmed recording with its laps and report', async () => {
   const { services, database, ...harness } = await createRecorderHarness();

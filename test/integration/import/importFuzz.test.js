@@ -1,10 +1,10 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { STRAVA_CSV } from '../support/accountExports.js';
-import { buildFileActivity, buildFit, buildGpx, buildTcx } from '../support/activityFiles.js';
-import { buildZip } from '../support/buildZip.js';
-import { createImportHarness } from '../support/createImportHarness.js';
+import { STRAVA_CSV } from '../../support/import/accountExports.js';
+import { buildFileActivity, buildFit, buildGpx, buildTcx } from '../../support/activityFiles.js';
+import { buildZip } from '../../support/buildZip.js';
+import { createImportHarness } from '../../support/import/createImportHarness.js';
 
 const { FUZZ_SEED = 20_260_503, FUZZ_RUN_COUNT = 60 } = process.env;
 

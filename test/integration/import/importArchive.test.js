@@ -1,9 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it, vi } from 'vitest';
-import { buildFileActivity, buildFit, buildGpx, buildTcx } from '../support/activityFiles.js';
-import { buildZip } from '../support/buildZip.js';
-import { createImportHarness } from '../support/createImportHarness.js';
-import { encodeFit } from '../support/fitEncoder.js';
+import { buildFileActivity, buildFit, buildGpx, buildTcx } from '../../support/activityFiles.js';
+import { buildZip } from '../../support/buildZip.js';
+import { createImportHarness } from '../../support/import/createImportHarness.js';
+import { encodeFit } from '../../support/import/fitEncoder.js';
 
 const buildRun = day => buildFileActivity({ startTime: `2026-05-0${day}T07:00:00Z` });
 const GPX = buildGpx(buildRun(1));

@@ -1,6 +1,6 @@
 // A path is a list of `[eastM, northM]` corners.
 import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
-import { buildDraft, buildSeries } from './buildDraft.js';
+import { buildDraft, buildSeries } from '../buildDraft.js';
 
 const DEFAULT_ORIGIN = { lat: 51.45, lon: -2.6 };
 

@@ -1,7 +1,7 @@
 import { isCapturing } from '@lapwing/shared/recording/createRecording.js';
 import { expect, it } from 'vitest';
-import { createRandom } from '../support/gps/simulateOuting.js';
-import { createRecorderHarness } from '../support/recorder/createRecorderHarness.js';
+import { createRandom } from '../../support/gps/simulateOuting.js';
+import { createRecorderHarness } from '../../support/recorder/createRecorderHarness.js';
 
 const SEQUENCE_COUNT = 1000;
 const SEQUENCES_PER_TEST = 100;

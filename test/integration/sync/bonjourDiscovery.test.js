@@ -36,7 +36,7 @@ it('finds and reaches the desktop from another network namespace', async ({ skip
   const env = {
     ...process.env,
     NODE: process.execPath,
-    PEER_SCRIPT: `${import.meta.dirname}/../support/sync/runBonjourPeer.js`,
+    PEER_SCRIPT: `${import.meta.dirname}/../../support/sync/runBonjourPeer.js`,
   };
   const { stdout } = await promisify(execFile)(
     'unshare',

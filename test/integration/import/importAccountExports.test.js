@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { buildFileActivity, buildFit, buildGpx } from '../support/activityFiles.js';
-import { buildZip } from '../support/buildZip.js';
-import { createImportHarness } from '../support/createImportHarness.js';
+import { buildFileActivity, buildFit, buildGpx } from '../../support/activityFiles.js';
+import { buildZip } from '../../support/buildZip.js';
+import { createImportHarness } from '../../support/import/createImportHarness.js';
 
 const START_TIME = '2026-05-03T07:00:00.000Z';
 const START_TIME_MS = Date.parse(START_TIME);

@@ -1,10 +1,10 @@
 import { createFakeSegmentSource } from '@lapwing/dev/features/segments/createFakeSegmentSource.js';
 import { createUnavailableSegmentSource } from '@lapwing/shared/segments/segmentSource.js';
-import { describeContract } from '../contracts/describeContract.js';
+import { describeContract } from '../../contracts/describeContract.js';
 import {
   connectedSegmentSourceContract,
   unavailableSegmentSourceContract,
-} from '../contracts/segmentSourceContract.js';
+} from '../../contracts/segmentSourceContract.js';
 
 describeContract('the segmentSource of the phone', unavailableSegmentSourceContract, () => ({
   segmentSource: createUnavailableSegmentSource(),

@@ -5,13 +5,13 @@ import { once } from 'node:events';
 import { cp, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createTestDirectory } from '../support/connectTestHost.js';
-import { runWithDatabase, runWithLibrary } from '../support/faults/libraryFile.js';
-import { FILE_NAMES, OPERATIONS } from '../support/faults/operations.js';
-import { NEW_ACTIVITY_COUNT, writeFaultFixture } from '../support/faults/writeFaultFixture.js';
-import { createTemporaryDirectory, deleteDirectory } from '../support/startTestHost.js';
+import { createTestDirectory } from '../../support/connectTestHost.js';
+import { runWithDatabase, runWithLibrary } from '../../support/faults/libraryFile.js';
+import { FILE_NAMES, OPERATIONS } from '../../support/faults/operations.js';
+import { NEW_ACTIVITY_COUNT, writeFaultFixture } from '../../support/faults/writeFaultFixture.js';
+import { createTemporaryDirectory, deleteDirectory } from '../../support/startTestHost.js';
 
-const KILL_SCRIPT_PATH = join(import.meta.dirname, '../support/faults/runUntilKilled.js');
+const KILL_SCRIPT_PATH = join(import.meta.dirname, '../../support/faults/runUntilKilled.js');
 
 const ORPHANS_SQL = `
   SELECT activityId FROM activity_details UNION SELECT activityId FROM tracks

@@ -1,5 +1,5 @@
-import { saveActivity } from './buildDraft.js';
-import { createTestServices } from './createTestServices.js';
+import { saveActivity } from '../buildDraft.js';
+import { createTestServices } from '../createTestServices.js';
 import { buildPathDraft } from './segmentRoutes.js';
 
 /** The leaderboard once scans have finished, as lines of "rank title elapsedS". */

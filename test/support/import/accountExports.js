@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { buildFileActivity, buildFit, buildGpx } from './activityFiles.js';
+import { buildFileActivity, buildFit, buildGpx } from '../activityFiles.js';
 
 export const STRAVA_HEADER = [
   'Activity ID,Activity Date,Activity Name,Activity Type,Activity Description,Elapsed Time,Distance',

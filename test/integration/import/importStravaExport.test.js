@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { buildStravaEntries, STRAVA_CSV, STRAVA_HEADER } from '../support/accountExports.js';
-import { buildZip } from '../support/buildZip.js';
-import { createImportHarness } from '../support/createImportHarness.js';
+import {
+  buildStravaEntries,
+  STRAVA_CSV,
+  STRAVA_HEADER,
+} from '../../support/import/accountExports.js';
+import { buildZip } from '../../support/buildZip.js';
+import { createImportHarness } from '../../support/import/createImportHarness.js';
 
 const EXPECTED_ACTIVITIES = [
   {
