@@ -9,6 +9,8 @@ export default defineConfig(async ({ mode }) =>
     // Pre-bundling would separate the library from its .wasm file.
     optimizeDeps: { exclude: ['@sqlite.org/sqlite-wasm'] },
     worker: { format: 'es' },
+    // On a busy machine, Rolldown would warn that bundling the worker takes seconds.
+    build: { rolldownOptions: { checks: { bundlerTimings: false } } },
     server: { host: '127.0.0.1', fs: { allow: SERVED_DIRECTORIES.map(name => `../${name}`) } },
   }),
 );
