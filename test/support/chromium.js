@@ -17,6 +17,8 @@ function findChromium() {
 export function getChromiumLaunchOptions() {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    // Without a UTF-8 locale, Chromium on Linux loses a dropped file whose name is not ASCII.
+    env: { ...process.env, LC_ALL: 'C.UTF-8' },
     args: [
       '--disable-background-networking',
       '--disable-component-update',
