@@ -1,18 +1,18 @@
 import { createSubscribedBillingService } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { describe, expect, it } from 'vitest';
-import { createFakeClock } from '../fakes/createFakeClock.js';
-import { createFakeSyncNetwork } from '../fakes/createFakeSyncNetwork.js';
-import { buildStravaEntries } from '../support/import/accountExports.js';
-import { buildDraft } from '../support/buildDraft.js';
-import { buildZip } from '../support/buildZip.js';
-import { readLibrary } from '../support/sync/readLibrary.js';
+import { createFakeClock } from '../../fakes/createFakeClock.js';
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import { buildStravaEntries } from '../../support/import/accountExports.js';
+import { buildDraft } from '../../support/buildDraft.js';
+import { buildZip } from '../../support/buildZip.js';
+import { readLibrary } from '../../support/sync/readLibrary.js';
 import {
   createDesktop,
   createDevices,
   createPhone,
   pairDevices,
   syncPhone,
-} from '../support/sync/syncDevices.js';
+} from '../../support/sync/syncDevices.js';
 
 const SHOE_NAME = 'Brooks Ghost 15';
 const IMPORTED_USAGE = [`${SHOE_NAME}: 2 km`, 'Old steel: 2 km'];
