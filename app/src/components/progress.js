@@ -1,6 +1,8 @@
+import { clamp } from 'es-toolkit/math';
+
 /** Clamps to 0..100. NaN, which 0 of 0 items gives, is 0. */
 export function toPercent(fraction) {
-  return Math.min(100, Math.max(0, fraction * 100 || 0));
+  return clamp(fraction * 100 || 0, 0, 100);
 }
 
 /** Returns the accessibility props of a progress indicator. */

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useWindowDimensions } from 'react-native';
 
 const MIN_WIDTH_FOR_LABELS = 900;
@@ -10,7 +11,7 @@ export function useWindowLayout() {
   const { width } = useWindowDimensions();
   const hasSidebarLabels = width >= MIN_WIDTH_FOR_LABELS;
   const sidebarWidth = SIDEBAR_WIDTHS[hasSidebarLabels ? 'labelled' : 'compact'];
-  const paneWidth = Math.min(PANE.maxWidth, Math.max(PANE.minWidth, width * PANE.widthFraction));
+  const paneWidth = clamp(width * PANE.widthFraction, PANE.minWidth, PANE.maxWidth);
   return {
     hasSidebarLabels,
     sidebarWidth,

@@ -1,6 +1,7 @@
 import { getTagKey, normalizeTags } from '@lapwing/shared/activity/tags.js';
 import { MAX_TAG_LENGTH } from '@lapwing/shared/constants/limits.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
+import { without } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -56,12 +57,7 @@ export function TagInput({ tags, onChange, ...inputProps }) {
             label={tag}
             aria-label={t('tags.remove', { tag })}
             trailingIcon="close"
-            onPress={() =>
-              setTags(
-                confirmedTags.filter(other => other !== tag),
-                text,
-              )
-            }
+            onPress={() => setTags(without(confirmedTags, tag), text)}
           />
         ))}
         {suggestions.map(tag => (

@@ -1,5 +1,6 @@
 import { DAYS_PER_WEEK, SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { ZONE_COUNT } from '@lapwing/shared/constants/training.js';
+import { clamp, sum } from 'es-toolkit/math';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter.js';
@@ -14,14 +15,12 @@ import { useDateCursor } from './useDateCursor.js';
 
 const NO_TIMES_S = Array(ZONE_COUNT).fill(0);
 
-const sumTimesS = timesS => timesS.reduce((sum, timeS) => sum + timeS, 0);
-
 /** Stacked bars, in hours, of `weekCount` weeks. A negative `startIndex` adds empty weeks. */
 function buildZoneBars({ values, firstDay, startIndex, weekCount }, zoneColors) {
   const indexes = Array.from({ length: weekCount }, (_, offset) => startIndex + offset);
   const x = indexes.map(index => firstDay + index * DAYS_PER_WEEK);
   const sumLowestZones = zoneCount =>
-    indexes.map(index => sumTimesS(values[index]?.slice(0, zoneCount) ?? []) / SECONDS_PER_HOUR);
+    indexes.map(index => sum(values[index]?.slice(0, zoneCount) ?? []) / SECONDS_PER_HOUR);
   return zoneColors.map((color, zoneIndex) => ({
     key: `zone${zoneIndex + 1}`,
     color,
@@ -48,7 +47,7 @@ function WeeklyZonesCard({ weeks, pageSize = weeks.values.length }) {
     return {
       series,
       yAxes: [{ side: 'left', includesZero: true, minSpan: 1, formatTick }],
-      onCursorChange: day => setCursorDay(Math.max(x[0], Math.min(day, x.at(-1)))),
+      onCursorChange: day => setCursorDay(clamp(day, x[0], x.at(-1))),
     };
   }, [weeks, days, startIndex, pageSize, colors, formatNumberInput, setCursorDay, t]);
 
@@ -59,7 +58,7 @@ function WeeklyZonesCard({ weeks, pageSize = weeks.values.length }) {
         {...chartProps}
         label={t('zones.title')}
         cursorX={days[cursorIndex]}
-        valueText={timesS && formatShortDuration(sumTimesS(timesS))}
+        valueText={timesS && formatShortDuration(sum(timesS))}
       >
         {days.length > pageSize && (
           <>

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { memo, useId } from 'react';
 import Svg, { Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
@@ -39,7 +40,7 @@ function YAxis({ axis: { side, ticks, scale }, plot, hasGridLines }) {
 function XAxis({ layout: { xTicks, xScale, plot, width } }) {
   return xTicks.map(({ value, label }) => {
     const halfWidthPx = estimateLabelWidthPx(label) / 2;
-    const x = Math.max(halfWidthPx, Math.min(xScale.toPx(value), width - halfWidthPx));
+    const x = clamp(xScale.toPx(value), halfWidthPx, width - halfWidthPx);
     return (
       <Label key={value} x={x} y={plot.bottom + LABEL_GAP_PX + LABEL_SIZE_PX} textAnchor="middle">
         {label}

@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter.js';
@@ -15,7 +16,7 @@ export function ZoneBars({ timesS, durationS = 0 }) {
   const { t } = useTranslation('detail');
   const { colors } = useTheme();
   const { formatDuration, formatPercent } = useFormatter();
-  const zoneTimeS = timesS.reduce((sum, timeS) => sum + timeS, 0);
+  const zoneTimeS = sum(timesS);
   const totalTimeS = Math.max(zoneTimeS, durationS);
   const otherTimeS = totalTimeS - zoneTimeS;
   const maxTimeS = Math.max(1, otherTimeS, ...timesS);

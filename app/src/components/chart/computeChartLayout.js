@@ -1,4 +1,5 @@
 import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
+import { clamp } from 'es-toolkit/math';
 import { listTicks } from './axisTicks.js';
 
 const X_AXIS_HEIGHT_PX = 22;
@@ -12,7 +13,7 @@ const Y_MARGIN_RATIO = 0.06;
 
 function createScale([min, max], startPx, endPx) {
   const unitsPerPx = (max - min) / (endPx - startPx);
-  const clampValue = value => (value < min ? min : value > max ? max : value);
+  const clampValue = value => clamp(value, min, max);
   return {
     min,
     max,

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { applyOpacity, LIGHT_COLORS } from '../../theme/colors.js';
 
 export const TRACK_COLOR_COUNT = 16;
@@ -14,6 +15,9 @@ function sampleGradient(hexColors, ratio) {
   });
   return `#${channels.join('')}`;
 }
+
+/** The colour bucket at `ratio`, which is clamped to 0..1. */
+export const getTrackColorIndex = ratio => Math.round(clamp(ratio, 0, 1) * (TRACK_COLOR_COUNT - 1));
 
 /** The colour of each of a track's buckets, from the lowest value to the highest. */
 export const listTrackColors = colors =>

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -28,10 +29,7 @@ function buildPickerProps({ mode, value, minDate, maxDate }) {
   const minimumDate = minDate && toDate(minDate, '00:00:00');
   const maximumDate = maxDate && toDate(maxDate, '23:59:59');
   const timeMs = value ? toDate(value) : Date.now();
-  const clampedTimeMs = Math.min(
-    Math.max(timeMs, minimumDate ?? -Infinity),
-    maximumDate ?? Infinity,
-  );
+  const clampedTimeMs = clamp(timeMs, minimumDate ?? -Infinity, maximumDate ?? Infinity);
   return { mode, value: new Date(clampedTimeMs), minimumDate, maximumDate };
 }
 

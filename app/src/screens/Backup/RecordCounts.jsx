@@ -1,3 +1,4 @@
+import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { Metric, MetricRow } from '../../components/Metric.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
@@ -6,7 +7,7 @@ import { useFormatter } from '../../i18n/useFormatter.js';
 export function RecordCounts({ countsByTable: { activities = 0, equipment = 0, ...otherCounts } }) {
   const { t } = useTranslation('backup');
   const { formatNumber } = useFormatter();
-  const other = Object.values(otherCounts).reduce((sum, count) => sum + count, 0);
+  const other = sum(Object.values(otherCounts));
   return (
     <MetricRow>
       {Object.entries({ activities, equipment, other }).map(([name, count]) => (

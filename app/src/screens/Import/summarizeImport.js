@@ -1,3 +1,6 @@
+import { countBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+
 const MAX_SPORT_COUNT = 3;
 
 function getOutcome({ isCancelled, importedCount, failedCount, undoId }) {
@@ -8,12 +11,11 @@ function getOutcome({ isCancelled, importedCount, failedCount, undoId }) {
 
 /** `[sport, count]`, most frequent first. The sports that do not fit count as "other". */
 function countSports(activities) {
-  const counts = {};
-  for (const { sport } of activities) counts[sport] = (counts[sport] ?? 0) + 1;
+  const counts = countBy(activities, ({ sport }) => sport);
   const entries = Object.entries(counts).sort((first, second) => second[1] - first[1]);
   if (entries.length <= MAX_SPORT_COUNT) return entries;
   const namedEntries = entries.filter(([sport]) => sport !== 'other').slice(0, MAX_SPORT_COUNT - 1);
-  const namedCount = namedEntries.reduce((sum, [, count]) => sum + count, 0);
+  const namedCount = sumBy(namedEntries, ([, count]) => count);
   return [...namedEntries, ['other', activities.length - namedCount]];
 }
 
@@ -27,6 +29,6 @@ export function summarizeImport(result) {
     outcome: getOutcome(result),
     months: months.length > 2 ? [months[0], months.at(-1)] : months,
     sportCounts: countSports(activities),
-    distanceM: activities.reduce((sum, activity) => sum + activity.distanceM, 0),
+    distanceM: sumBy(activities, ({ distanceM }) => distanceM),
   };
 }

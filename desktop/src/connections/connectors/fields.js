@@ -1,5 +1,6 @@
 import { parseDateText } from '@lapwing/shared/archives/dateText.js';
 import { buildSleepReading } from '@lapwing/shared/archives/exports/exportFields.js';
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 
 // An id becomes a segment of a request's path.
@@ -19,6 +20,6 @@ export const computeOffsetS = (time, localTime) =>
 
 /** No reading for a night whose stages are all missing. */
 export function listSleepReadings(endTime, ...stageDurationsS) {
-  const asleepS = stageDurationsS.reduce((sum, durationS) => sum + (durationS ?? 0), 0);
+  const asleepS = sumBy(stageDurationsS, durationS => durationS ?? 0);
   return endTime && asleepS > 0 ? [buildSleepReading(endTime, asleepS)] : [];
 }

@@ -3,6 +3,7 @@ import { createObservableValue } from '@lapwing/shared/createObservableValue.js'
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 // The default entry loads WebAssembly, which the content security policy forbids.
 import { BlobReader, ZipWriter } from '@zip.js/zip.js/lib/zip-native.js';
+import { sumBy } from 'es-toolkit/math';
 import { MAX_UPLOAD_CHUNK_BYTES } from '../../protocol.js';
 
 const SKIPPED_ENTRY_KINDS = ['hidden', 'unrelated'];
@@ -39,7 +40,7 @@ export function toDirectorySource(name, files) {
   const entries = files.filter(({ path }) => !SKIPPED_ENTRY_KINDS.includes(getEntryKind(path)));
   return {
     name,
-    sizeBytes: entries.reduce((total, file) => total + file.size, 0),
+    sizeBytes: sumBy(entries, file => file.size),
     async writeContent(sendBlob) {
       const options = { level: 0, useWebWorkers: false };
       const writer = new ZipWriter(createBatchingStream(sendBlob), options);
@@ -67,7 +68,7 @@ export function createUploader(fileClient) {
   async function uploadSources(sources) {
     const controller = new AbortController();
     const cancelUpload = () => controller.abort();
-    const totalBytes = sources.reduce((total, source) => total + source.sizeBytes, 0);
+    const totalBytes = sumBy(sources, source => source.sizeBytes);
     const files = [];
     let sentBytes = 0;
     try {

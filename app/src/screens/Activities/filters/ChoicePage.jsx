@@ -1,3 +1,4 @@
+import { indexById } from '@lapwing/shared/collections.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
@@ -45,7 +46,7 @@ function renderChoice({ item: { icon, caption, label, countText, isSelected, tog
 function useChoiceDescriptions() {
   const { t } = useTranslation('list');
   const { formatDate } = useFormatter();
-  const itemsById = new Map(useEquipmentItems().map(item => [item.id, item]));
+  const itemsById = indexById(useEquipmentItems());
   return function describeChoice(field, value) {
     const item = itemsById.get(value);
     if (!item) return { icon: FIELD_ICONS[field] };

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,10 +30,10 @@ export function RangeSlider({ label, stops, range, rangeText, onDrag, onChange }
 
   function moveBound(bound, index) {
     if (bound === 'min') {
-      const min = values[Math.max(0, Math.min(index, lastIndex - 1))];
+      const min = values[clamp(index, 0, lastIndex - 1)];
       return { ...range, min: min && Math.min(min, range.max ?? Infinity) };
     }
-    const max = values[Math.max(1, Math.min(index, lastIndex))];
+    const max = values[clamp(index, 1, lastIndex)];
     return { ...range, max: max && Math.max(max, range.min ?? 0) };
   }
 

@@ -1,5 +1,6 @@
 import { SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
 import { MAX_CHOICE_COUNT } from '@lapwing/shared/list/listQuery.js';
+import { xor } from 'es-toolkit/array';
 
 export const CHOICE_FIELDS = [
   'sports',
@@ -21,9 +22,7 @@ export const listSubSports = sports => [
 /** The changes to `filter` that turn `value` of the choice `field` on or off. */
 export function getToggleChanges(filter, field, value) {
   if (field === 'isIndoor') return { isIndoor: filter.isIndoor === value ? null : value };
-  const values = filter[field].includes(value)
-    ? filter[field].filter(chosenValue => chosenValue !== value)
-    : [...filter[field], value].slice(0, MAX_CHOICE_COUNT);
+  const values = xor(filter[field], [value]).slice(0, MAX_CHOICE_COUNT);
   if (field !== 'sports' || values.includes(value)) return { [field]: values };
   const remainingSubSports = listSubSports(values);
   return {

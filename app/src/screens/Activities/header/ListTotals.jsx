@@ -1,4 +1,5 @@
 import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
+import { sumBy } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { Metric, MetricRow } from '../../../components/Metric.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
@@ -9,10 +10,9 @@ const MIN_COLUMN_WIDTH = 64;
 const TOTAL_GAP_WIDTH = 24;
 
 const estimateWidth = metrics =>
-  metrics.reduce(
-    (sum, { value, unit = '' }) =>
-      sum + Math.max(MIN_COLUMN_WIDTH, (value.length + unit.length / 2) * LARGE_CHARACTER_WIDTH),
-    TOTAL_GAP_WIDTH,
+  TOTAL_GAP_WIDTH +
+  sumBy(metrics, ({ value, unit = '' }) =>
+    Math.max(MIN_COLUMN_WIDTH, (value.length + unit.length / 2) * LARGE_CHARACTER_WIDTH),
   );
 
 /**

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,7 +36,7 @@ export function MonthScrubber({ months, currentMonth, onSelect }) {
   const [draggedIndex, setDraggedIndex] = useState(null);
 
   const lastIndex = months.length - 1;
-  const clampIndex = index => Math.max(0, Math.min(lastIndex, index));
+  const clampIndex = index => clamp(index, 0, lastIndex);
   const monthSpacing = Math.min(MAX_MONTH_SPACING, Math.max(1, height - LABEL_HEIGHT) / lastIndex);
   const getIndexAt = y => clampIndex(Math.round((y - LABEL_HEIGHT / 2) / monthSpacing));
   const activeIndex = clampIndex(

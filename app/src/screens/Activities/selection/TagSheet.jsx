@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TagInput } from '../../../components/activity/TagInput.jsx';
@@ -13,12 +14,6 @@ export function TagSheet(sheetProps) {
   const { data: presentTags = [] } = useListTagsQuery(sheetProps.activityIds);
   const [addedTags, setAddedTags] = useState([]);
   const [removedTags, setRemovedTags] = useState([]);
-  const toggleRemoval = tag =>
-    setRemovedTags(
-      removedTags.includes(tag)
-        ? removedTags.filter(other => other !== tag)
-        : [...removedTags, tag],
-    );
   const hasChanges = addedTags.length + removedTags.length > 0;
   return (
     <BulkEditSheet
@@ -38,7 +33,7 @@ export function TagSheet(sheetProps) {
                 label={`${tag} · ${formatNumber(count)}`}
                 aria-label={t('tags.remove', { tag })}
                 isSelected={removedTags.includes(tag)}
-                onPress={() => toggleRemoval(tag)}
+                onPress={() => setRemovedTags(xor(removedTags, [tag]))}
               />
             ))}
           </ChipRow>

@@ -1,4 +1,4 @@
-import { TRACK_COLOR_COUNT } from '../../../components/map/mapTheme.js';
+import { getTrackColorIndex } from '../../../components/map/mapTheme.js';
 import { computeQuantiles } from './computeQuantiles.js';
 
 // One GPS spike or one stop must not squeeze the rest of the track into a single colour.
@@ -10,7 +10,7 @@ export function computeColorScale(values) {
   const toColorIndex = value => {
     if (value === null) return null;
     const ratio = value === min && min === max ? 0.5 : (value - min) / (max - min);
-    return Math.round(Math.max(0, Math.min(1, ratio)) * (TRACK_COLOR_COUNT - 1));
+    return getTrackColorIndex(ratio);
   };
   return { min, max, colorIndexes: values.map(toColorIndex) };
 }

@@ -1,5 +1,6 @@
 import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useNavigation } from '@react-navigation/native';
+import { mean } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/ListRow.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
@@ -15,7 +16,6 @@ export function PredecessorsSection({ item }) {
   if (predecessors.length === 0) return null;
   const measure = getLeadingMeasure(item);
   const amounts = predecessors.map(predecessor => predecessor[MEASURE_FIELDS[measure].used]);
-  const meanAmount = amounts.reduce((sum, amount) => sum + amount) / amounts.length;
   const formatLifetime = amount => formatAmount(measure, amount, { isWhole: true });
   return (
     <>
@@ -23,7 +23,7 @@ export function PredecessorsSection({ item }) {
         title={t('predecessors.title')}
         caption={t('predecessors.average', {
           count: amounts.length,
-          amount: formatLifetime(meanAmount),
+          amount: formatLifetime(mean(amounts)),
         })}
       />
       <ListCard>

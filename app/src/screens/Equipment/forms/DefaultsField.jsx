@@ -5,6 +5,7 @@ import {
   parseActivityKind,
   releaseDefaults,
 } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { xor } from 'es-toolkit/array';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/Chip.jsx';
@@ -25,11 +26,7 @@ function SportRow({ sport, activityKinds, onChange }) {
         aria-label={`${t(`sports.${sport}`)}, ${label}`}
         icon={isSelected ? 'check' : undefined}
         isSelected={isSelected}
-        onPress={() =>
-          onChange(
-            isSelected ? activityKinds.filter(other => other !== kind) : [...activityKinds, kind],
-          )
-        }
+        onPress={() => onChange(xor(activityKinds, [kind]))}
       />
     );
   };

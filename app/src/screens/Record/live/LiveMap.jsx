@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TRACK_COLOR_COUNT } from '../../../components/map/mapTheme.js';
+import { getTrackColorIndex } from '../../../components/map/mapTheme.js';
 import { TrackMap } from '../../../components/map/TrackMap.jsx';
 import { useLiveRoute } from '../../../data/record/useLiveRoute.js';
 import { createStyles } from '../../../theme/createStyles.js';
@@ -9,7 +9,7 @@ const COLOR_SPEED_RANGE = 0.6;
 
 function getColorIndex({ speedMps }, { avgSpeedMps }) {
   const fraction = 0.5 + (avgSpeedMps ? speedMps / avgSpeedMps - 1 : 0) / COLOR_SPEED_RANGE;
-  return Math.round(Math.max(0, Math.min(1, fraction)) * (TRACK_COLOR_COUNT - 1));
+  return getTrackColorIndex(fraction);
 }
 
 /** The route so far. `receiverPosition` stands in while the recording has no position of its own. */

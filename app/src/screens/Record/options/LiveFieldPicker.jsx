@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit/array';
 import { useDispatch } from 'react-redux';
 import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { setLiveFieldNames } from '../../../data/record/recordSettingsSlice.js';
@@ -9,12 +10,8 @@ export function LiveFieldPicker({ sport }) {
   const { getFieldLabel } = useFieldFormat(sport);
   const selectedNames = useLiveFieldNames(sport);
 
-  function toggleField(name) {
-    const fieldNames = selectedNames.includes(name)
-      ? selectedNames.filter(selectedName => selectedName !== name)
-      : [...selectedNames, name];
-    dispatch(setLiveFieldNames({ sport, fieldNames }));
-  }
+  const toggleField = name =>
+    dispatch(setLiveFieldNames({ sport, fieldNames: xor(selectedNames, [name]) }));
 
   return (
     <ChipRow>

@@ -1,6 +1,7 @@
 import { classifyAccuracy } from '@lapwing/shared/recording/gps/gpsQuality.js';
 import { MIN_TRIMMED_DURATION_S } from '@lapwing/shared/schemas/recording.js';
 import { useNavigation } from '@react-navigation/native';
+import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/ListRow.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
@@ -17,7 +18,7 @@ function GpsRows({ report: { usedFixCount, meanAccuracyM, rejectedFixCounts, gap
   const { t } = useTranslation('record');
   const { formatNumber, formatQuantity } = useFormatter();
   const rejections = Object.entries(rejectedFixCounts).filter(([, count]) => count > 0);
-  const rejectedCount = rejections.reduce((sum, [, count]) => sum + count, 0);
+  const rejectedCount = sum(Object.values(rejectedFixCounts));
   const accuracy = formatQuantity('elevation', meanAccuracyM);
   return (
     <>

@@ -7,6 +7,7 @@ import { useRowList } from '@lapwing/app/src/screens/Activities/rows/useRowList.
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { TOUCH_TARGET_SIZE } from '@lapwing/app/src/theme/tokens.js';
 import { FlashList } from '@shopify/flash-list';
+import { clamp } from 'es-toolkit/math';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,7 +23,7 @@ const DRAW_DISTANCE = 6 * ROW_HEIGHT;
 function revealItem(list, index) {
   const { y } = list.getLayout(index);
   const minOffset = y + 2 * ROW_HEIGHT - list.getWindowSize().height;
-  const offset = Math.min(y - ROW_HEIGHT, Math.max(minOffset, list.getAbsoluteLastScrollOffset()));
+  const offset = clamp(list.getAbsoluteLastScrollOffset(), minOffset, y - ROW_HEIGHT);
   list.scrollToOffset({ offset, animated: false });
 }
 
