@@ -7,7 +7,7 @@ import { HeaderGradient } from './HeaderGradient.jsx';
 import { ScrollArea } from './ScrollArea.jsx';
 
 // On a tablet or in a desktop window, wider rows would be hard to read across.
-const MAX_COLUMN_WIDTH = 760;
+export const MAX_COLUMN_WIDTH = 760;
 
 /** True where a tab bar below the screen already covers the bottom inset. */
 export const HasTabBarContext = createContext(false);

@@ -3,7 +3,12 @@ import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { createDateFormat } from './dateFormat.js';
 import { formatDuration, splitDuration } from './durationFormat.js';
 import { i18n } from './i18n.js';
-import { createNumberFormat, MISSING_VALUE, padTwoDigits } from './numberFormat.js';
+import {
+  createNumberFormat,
+  joinValueAndUnit,
+  MISSING_VALUE,
+  padTwoDigits,
+} from './numberFormat.js';
 
 // A slower pace means standing still, and would not fit its column.
 const MAX_PACE_S = 100 * SECONDS_PER_MINUTE;
@@ -48,10 +53,8 @@ export function createFormatter(unitSystem, locale) {
     return { value: text, unit: unitLabels[unit.name] };
   }
 
-  function formatQuantity(quantity, storedValue, options) {
-    const { value, unit } = formatQuantityParts(quantity, storedValue, options);
-    return unit ? `${value} ${unit}` : value;
-  }
+  const formatQuantity = (quantity, storedValue, options) =>
+    joinValueAndUnit(formatQuantityParts(quantity, storedValue, options));
 
   /** Returns "45 s", "20 min" or "5h 10m". */
   function formatShortDuration(durationS) {

@@ -1,12 +1,14 @@
+import { toWallClockDate } from '@lapwing/shared/calc/localTime.js';
+import { getDeviceUtcOffsetS } from './deviceTime.js';
 import { MISSING_VALUE, padTwoDigits } from './numberFormat.js';
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
 
 /** Returns a Date whose UTC fields are the wall-clock time at `utcOffsetS` or on the device. */
-function toWallClockDate(time, utcOffsetS) {
+function parseWallClockDate(time, utcOffsetS) {
   if (typeof time === 'string' && time.length <= 'YYYY-MM-DD'.length) return new Date(time);
-  const date = new Date(time ?? NaN);
-  return new Date(date.getTime() + (utcOffsetS ?? date.getTimezoneOffset() * -60) * 1000);
+  const timeMs = new Date(time ?? NaN).getTime();
+  return toWallClockDate(timeMs, utcOffsetS ?? getDeviceUtcOffsetS(timeMs));
 }
 
 /** `calendar` is the object of that name in the common strings. */
@@ -35,7 +37,7 @@ export function createDateFormat({ calendar, regionCode, uses24HourClock }) {
    * `style` is a key of `calendar.patterns`. Without `utcOffsetS`, the device's offset applies.
    */
   function formatDate(time, { style = 'date', utcOffsetS } = {}) {
-    const date = toWallClockDate(time, utcOffsetS);
+    const date = parseWallClockDate(time, utcOffsetS);
     if (Number.isNaN(date.getTime())) return MISSING_VALUE;
     return patterns[style].replace(/\{(\w+)\}/g, (_, field) => fieldReaders[field](date));
   }

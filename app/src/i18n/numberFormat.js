@@ -9,6 +9,8 @@ const PLAIN_NUMBER = /^-?(\d+\.?\d*|\.\d+)$/;
 
 export const padTwoDigits = value => (value < 10 ? `0${value}` : String(value));
 
+export const joinValueAndUnit = ({ value, unit }) => (unit ? `${value} ${unit}` : value);
+
 export function getSign(value, isSigned) {
   if (value < 0) return MINUS_SIGN;
   return isSigned ? '+' : '';

@@ -3,6 +3,7 @@ import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '@lapwing/shared/constants/
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePlatformAdapters } from '../../data/dependencies.js';
+import { getDeviceUtcOffsetS } from '../../i18n/deviceTime.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { Field } from './Field.jsx';
 import { getFieldErrorText } from './fieldErrors.js';
@@ -48,7 +49,7 @@ export function DateTimeField({ control, name, label, utcOffsetS, maxDate, ...fi
   const { formatDate } = useFormatter();
   const { Input } = usePlatformAdapters().datePicker;
   const { field, fieldState } = useController({ control, name });
-  const shownOffsetS = utcOffsetS ?? new Date(field.value).getTimezoneOffset() * -60;
+  const shownOffsetS = utcOffsetS ?? getDeviceUtcOffsetS(field.value);
   const [date, time] = toWallClockDate(field.value, shownOffsetS)
     .toISOString()
     .slice(0, 'YYYY-MM-DDTHH:mm'.length)

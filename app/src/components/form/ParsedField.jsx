@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { joinValueAndUnit } from '../../i18n/numberFormat.js';
 import { getFieldErrorText } from './fieldErrors.js';
 import { TextInput } from './TextInput.jsx';
 
@@ -30,7 +31,8 @@ export function ParsedField({
   const isTypedTextCurrent =
     typed !== null && Object.is(typed.value, value) && typed.unit === inputProps.unit;
   const formattedText = Number.isFinite(value) ? formatValue(value) : '';
-  const formatLimit = limit => [formatValue(limit), inputProps.unit].filter(Boolean).join(' ');
+  const formatLimit = limit =>
+    joinValueAndUnit({ value: formatValue(limit), unit: inputProps.unit });
   return (
     <TextInput
       ref={ref}

@@ -1,5 +1,4 @@
 import { api } from '../api.js';
-import { useGetListSummaryQuery } from '../list/listApi.js';
 
 export const {
   useGetLastExportTimeQuery,
@@ -23,6 +22,3 @@ export const {
     deleteAllData: build.mutation({ query: () => ['backup.deleteAllData'] }),
   }),
 });
-
-/** The number of activities in the library; undefined while it loads. */
-export const useActivityCount = () => useGetListSummaryQuery({}).data?.totals.count;

@@ -1,8 +1,8 @@
 import { api } from '../api.js';
 
-const defineActivityQuery = (builder, query) =>
+const defineActivityQuery = (build, query) =>
   // A track is large, and a deleted activity must not reappear from the cache.
-  builder.query({ query, providesTags: ['activities'], keepUnusedDataFor: 0 });
+  build.query({ query, providesTags: ['activities'], keepUnusedDataFor: 0 });
 
 export const {
   useGetActivityQuery,
@@ -13,25 +13,25 @@ export const {
   useAddStreetMapMutation,
   useRemoveStreetMapMutation,
 } = api.injectEndpoints({
-  endpoints: builder => ({
-    getActivity: defineActivityQuery(builder, activityId => ['activities.getActivity', activityId]),
-    getOverviewSeries: defineActivityQuery(builder, activityId => [
+  endpoints: build => ({
+    getActivity: defineActivityQuery(build, activityId => ['activities.getActivity', activityId]),
+    getOverviewSeries: defineActivityQuery(build, activityId => [
       'activities.getOverviewSeries',
       activityId,
     ]),
     // These two read every point, so they are keyed by what they depend on instead of by a tag.
-    listSplits: builder.query({
+    listSplits: build.query({
       query: ({ trackKey, splitDistanceM }) => ['detail.listSplits', trackKey.id, splitDistanceM],
     }),
-    listSeriesStatistics: builder.query({
+    listSeriesStatistics: build.query({
       query: trackKey => ['detail.listSeriesStatistics', trackKey.id],
     }),
-    listStreetMaps: builder.query({
+    listStreetMaps: build.query({
       query: () => ['maps.listStreetMaps'],
       providesTags: ['streetMaps'],
     }),
-    addStreetMap: builder.mutation({ query: file => ['maps.addStreetMap', file] }),
-    removeStreetMap: builder.mutation({ query: id => ['maps.removeStreetMap', id] }),
+    addStreetMap: build.mutation({ query: file => ['maps.addStreetMap', file] }),
+    removeStreetMap: build.mutation({ query: id => ['maps.removeStreetMap', id] }),
   }),
 });
 

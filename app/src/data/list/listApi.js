@@ -4,14 +4,15 @@ import { api } from '../api.js';
 export const LIST_TOPICS = ['activities', 'equipment'];
 
 // Each keystroke of a search is another filter, and a relative period changes at midnight.
-const defineListQuery = (builder, methodName) =>
-  builder.query({
+const defineListQuery = (build, methodName) =>
+  build.query({
     query: argument => [`list.${methodName}`, argument],
     providesTags: LIST_TOPICS,
     keepUnusedDataFor: 0,
   });
 
 export const {
+  useGetListPageQuery,
   useGetListSummaryQuery,
   useGetFilterCountsQuery,
   useListTagsQuery,
@@ -22,23 +23,27 @@ export const {
   useMergeActivitiesMutation,
   useDismissAttentionItemMutation,
 } = api.injectEndpoints({
-  endpoints: builder => ({
-    getListSummary: defineListQuery(builder, 'getSummary'),
-    getFilterCounts: defineListQuery(builder, 'getFilterCounts'),
-    listTags: defineListQuery(builder, 'listTags'),
-    listSavedViews: builder.query({
+  endpoints: build => ({
+    getListPage: defineListQuery(build, 'getPage'),
+    getListSummary: defineListQuery(build, 'getSummary'),
+    getFilterCounts: defineListQuery(build, 'getFilterCounts'),
+    listTags: defineListQuery(build, 'listTags'),
+    listSavedViews: build.query({
       query: () => ['savedViews.listViews'],
       providesTags: ['savedViews'],
     }),
-    saveView: builder.mutation({ query: view => ['savedViews.saveView', view] }),
-    deleteSavedView: builder.mutation({ query: viewId => ['savedViews.deleteView', viewId] }),
-    listAttentionItems: builder.query({
+    saveView: build.mutation({ query: view => ['savedViews.saveView', view] }),
+    deleteSavedView: build.mutation({ query: viewId => ['savedViews.deleteView', viewId] }),
+    listAttentionItems: build.query({
       query: () => ['attention.listItems'],
       providesTags: ['activities', 'attention'],
     }),
-    mergeActivities: builder.mutation({
+    mergeActivities: build.mutation({
       query: activityIds => ['attention.mergeActivities', ...activityIds],
     }),
-    dismissAttentionItem: builder.mutation({ query: itemId => ['attention.dismissItem', itemId] }),
+    dismissAttentionItem: build.mutation({ query: itemId => ['attention.dismissItem', itemId] }),
   }),
 });
+
+/** The number of activities in the library; undefined while it loads. */
+export const useActivityCount = () => useGetListSummaryQuery({}).data?.totals.count;

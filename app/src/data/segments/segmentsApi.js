@@ -1,8 +1,8 @@
 import { api } from '../api.js';
 
 // Ranks change when an activity is deleted or restored.
-const defineRankingQuery = (builder, query) =>
-  builder.query({ query, providesTags: ['segments', 'activities'], keepUnusedDataFor: 0 });
+const defineRankingQuery = (build, query) =>
+  build.query({ query, providesTags: ['segments', 'activities'], keepUnusedDataFor: 0 });
 
 export const {
   useListSegmentsQuery,
@@ -16,25 +16,25 @@ export const {
   useConnectSegmentSourceMutation,
   useDisconnectSegmentSourceMutation,
 } = api.injectEndpoints({
-  endpoints: builder => ({
-    listSegments: defineRankingQuery(builder, () => ['segments.listSegments']),
-    getSegment: defineRankingQuery(builder, ({ segmentId, limit }) => [
+  endpoints: build => ({
+    listSegments: defineRankingQuery(build, () => ['segments.listSegments']),
+    getSegment: defineRankingQuery(build, ({ segmentId, limit }) => [
       'segments.getSegment',
       segmentId,
       { limit },
     ]),
-    listActivityEfforts: defineRankingQuery(builder, id => ['segments.listActivityEfforts', id]),
-    createSegment: builder.mutation({ query: input => ['segments.createSegment', input] }),
-    updateSegment: builder.mutation({
+    listActivityEfforts: defineRankingQuery(build, id => ['segments.listActivityEfforts', id]),
+    createSegment: build.mutation({ query: input => ['segments.createSegment', input] }),
+    updateSegment: build.mutation({
       query: ({ segmentId, changes }) => ['segments.updateSegment', segmentId, changes],
     }),
-    deleteSegment: builder.mutation({ query: segmentId => ['segments.deleteSegment', segmentId] }),
-    importStarred: builder.mutation({ query: () => ['segments.importStarred'] }),
-    getSegmentSourceStatus: builder.query({
+    deleteSegment: build.mutation({ query: segmentId => ['segments.deleteSegment', segmentId] }),
+    importStarred: build.mutation({ query: () => ['segments.importStarred'] }),
+    getSegmentSourceStatus: build.query({
       query: () => ['segmentSource.getStatus'],
       providesTags: ['connections'],
     }),
-    connectSegmentSource: builder.mutation({ query: () => ['segmentSource.connectAccount'] }),
-    disconnectSegmentSource: builder.mutation({ query: () => ['segmentSource.disconnectAccount'] }),
+    connectSegmentSource: build.mutation({ query: () => ['segmentSource.connectAccount'] }),
+    disconnectSegmentSource: build.mutation({ query: () => ['segmentSource.disconnectAccount'] }),
   }),
 });

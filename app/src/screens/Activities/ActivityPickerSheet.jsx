@@ -7,7 +7,7 @@ import { SearchInput } from '../../components/form/SearchInput.jsx';
 import { ListGroup, ListRow } from '../../components/ListRow.jsx';
 import { QueryView } from '../../components/QueryView.jsx';
 import { SportIcon } from '../../components/SportIcon.jsx';
-import { useGetPickerCandidatesQuery } from '../../data/analysis/analysisApi.js';
+import { useGetListPageQuery } from '../../data/list/listApi.js';
 import { describeValue } from '../ActivityDetail/activityValues.js';
 import { useValueFormat } from '../ActivityDetail/useValueFormat.js';
 
@@ -39,7 +39,7 @@ export function ActivityPickerSheet({
 }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const query = useGetPickerCandidatesQuery({
+  const query = useGetListPageQuery({
     filter: { ...filter, search },
     limit: MAX_ROW_COUNT,
   });

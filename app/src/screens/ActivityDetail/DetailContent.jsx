@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
+import { MAX_COLUMN_WIDTH } from '../../components/Screen.jsx';
 import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
 import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
@@ -75,6 +76,6 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: 760, alignSelf: 'center' },
+  content: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   sections: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
 });

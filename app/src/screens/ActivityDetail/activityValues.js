@@ -1,3 +1,5 @@
+import { joinValueAndUnit } from '../../i18n/numberFormat.js';
+
 // How each value of an activity or lap is shown. A `quantity` is one of those in calc/units.js.
 const FIELD_FORMATS = {
   distanceM: { quantity: 'distance' },
@@ -55,5 +57,5 @@ export function describeValue(field, storedValue, format) {
   const { value, unit } = quantity
     ? formatter.formatQuantityParts(quantity, storedValue, { sport })
     : { value: formatUnitless(storedValue), unit: '' };
-  return { field, label, value, unit, text: `${value} ${unit}`.trim(), colorName };
+  return { field, label, value, unit, text: joinValueAndUnit({ value, unit }), colorName };
 }

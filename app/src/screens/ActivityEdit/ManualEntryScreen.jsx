@@ -1,6 +1,4 @@
-import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
-import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 import { manualActivitySchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +8,7 @@ import { QuantityField } from '../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { showToast } from '../../components/Toast.jsx';
 import { useAddManualActivityMutation } from '../../data/list/activityChangesApi.js';
+import { getDeviceDate } from '../../i18n/deviceTime.js';
 import { DescriptionFields, MeasuredFields, TitleAndSportFields } from './ActivityFields.jsx';
 
 const START_STEP_MS = 5 * 60_000;
@@ -39,7 +38,7 @@ export function ManualEntryScreen({ navigation }) {
   const { t } = useTranslation('list');
   const [addManualActivity] = useAddManualActivityMutation();
   const [defaultValues] = useState(createDefaultValues);
-  const [today] = useState(() => getToday(createSystemClock()));
+  const [today] = useState(getDeviceDate);
   const form = useZodForm(manualActivitySchema, { defaultValues });
   const { control } = form;
 

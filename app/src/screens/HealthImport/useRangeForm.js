@@ -1,18 +1,16 @@
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
-import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
 import { healthImportSchema } from '@lapwing/shared/schemas/healthImport.js';
 import { useState } from 'react';
 import { useZodForm } from '../../components/form/useZodForm.js';
+import { getDeviceDate } from '../../i18n/deviceTime.js';
 
 export const PERIODS = ['month', 'year', 'all', 'custom'];
 const DAY_COUNTS_BY_PERIOD = { month: 30, year: 365, custom: 30 };
 
 function getPeriodDates(period) {
   if (period === 'all') return { fromDate: null, toDate: null };
-  const now = new Date();
-  const getDate = daysAgo =>
-    toLocalDate(now - daysAgo * MILLISECONDS_PER_DAY, now.getTimezoneOffset() * -60);
-  return { fromDate: getDate(DAY_COUNTS_BY_PERIOD[period] - 1), toDate: getDate(0) };
+  const toDate = getDeviceDate();
+  return { fromDate: addDays(toDate, 1 - DAY_COUNTS_BY_PERIOD[period]), toDate };
 }
 
 /** The dates to import, and the named period that filled them in. */

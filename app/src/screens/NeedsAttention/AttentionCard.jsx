@@ -13,8 +13,9 @@ import {
   useDismissAttentionItemMutation,
   useMergeActivitiesMutation,
 } from '../../data/list/listApi.js';
+import { joinValueAndUnit } from '../../i18n/numberFormat.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { joinValueAndUnit, listRowMetrics } from '../Activities/rows/describeRow.js';
+import { listRowMetrics } from '../Activities/rows/describeRow.js';
 
 /** Runs an RTK Query `mutation` with `argument`, then offers Undo with `doneMessage`. */
 function FixButton({ mutation, argument, doneMessage, ...buttonProps }) {

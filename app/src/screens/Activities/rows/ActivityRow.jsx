@@ -6,9 +6,10 @@ import { CheckMark } from '../../../components/controls/CheckRow.jsx';
 import { SportIcon } from '../../../components/SportIcon.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useIsNarrow } from '../../../components/useIsNarrow.js';
+import { joinValueAndUnit } from '../../../i18n/numberFormat.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
-import { formatRowValue, joinValueAndUnit, listRowMetrics } from './describeRow.js';
+import { formatRowValue, listRowMetrics } from './describeRow.js';
 import { SwipeableCard } from './SwipeableCard.jsx';
 
 const ADDED_SORT_FIELDS = ['avgSpeedMps', 'ascentM', 'avgPowerW', 'trainingLoad'];

@@ -20,5 +20,3 @@ export function listRowMetrics(formatter, row) {
     .filter(field => row[field] > 0 || field === 'durationS')
     .map(field => ({ field, ...formatRowValue(formatter, row, field) }));
 }
-
-export const joinValueAndUnit = ({ value, unit }) => (unit ? `${value} ${unit}` : value);

@@ -1,4 +1,5 @@
 import { isMetricSeries } from '@lapwing/shared/chart/trackOverview.js';
+import { joinValueAndUnit } from '../../../i18n/numberFormat.js';
 
 // In the order of the chart's chips. A `quantity` is one of those in calc/units.js.
 const METRIC_FORMATS = new Map([
@@ -24,7 +25,7 @@ export function formatRawValue(value, unitLabel, formatter) {
   const text = Number.isFinite(value)
     ? formatter.formatNumberInput(value, MAX_FRACTION_DIGITS)
     : value;
-  return unitLabel ? `${text} ${unitLabel}` : text;
+  return joinValueAndUnit({ value: text, unit: unitLabel });
 }
 
 /** The names of the series that can be plotted: the standard ones, then the device's own. */

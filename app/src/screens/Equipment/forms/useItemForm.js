@@ -1,5 +1,3 @@
-import { getToday } from '@lapwing/shared/calc/localTime.js';
-import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 import {
   getInitialItemFields,
   itemFieldsSchema,
@@ -9,6 +7,7 @@ import {
 import { suggestItemFields } from '@lapwing/shared/equipment/suggestItemFields.js';
 import { useState } from 'react';
 import { useZodForm } from '../../../components/form/useZodForm.js';
+import { getDeviceDate } from '../../../i18n/deviceTime.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
 /**
@@ -22,7 +21,7 @@ export function useItemForm({ items, item, type = 'shoe', bikeId = null }) {
   const [defaultValues] = useState(() =>
     item
       ? pickItemFields(item)
-      : { name: '', ...getInitialItemFields(type, getToday(createSystemClock())), ...suggestion },
+      : { name: '', ...getInitialItemFields(type, getDeviceDate()), ...suggestion },
   );
   const form = useZodForm(item ? itemFieldsSchema : newItemSchema, { defaultValues });
 

@@ -1,4 +1,3 @@
-import { MIN_TRIMMED_DURATION_S } from '@lapwing/shared/schemas/recording.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.jsx';
@@ -12,28 +11,35 @@ import { useGetActivityQuery, useGetOverviewSeriesQuery } from '../../../data/de
 import { useTrimActivityMutation } from '../../../data/record/recordApi.js';
 import { TrimHandle } from './TrimHandle.jsx';
 import { TrimPreview } from './TrimPreview.jsx';
+import { moveTrimEdge } from './trimRange.js';
 import { TrimSpeedChart } from './TrimSpeedChart.jsx';
 
 function TrimEditor({ activity, series, range: editedRange, onChange }) {
   const maxTimeS = activity.measuredElapsedS;
   const range = editedRange ?? { startS: 0, endS: maxTimeS };
-  const { startS, endS } = range;
-  const changeRange = nextRange =>
+
+  function moveEdge(edge, timeS) {
+    const nextRange = moveTrimEdge(range, edge, timeS, maxTimeS);
     onChange(nextRange.endS - nextRange.startS < maxTimeS ? nextRange : null);
-  const changeStart = timeS =>
-    changeRange({ endS, startS: Math.max(0, Math.min(timeS, endS - MIN_TRIMMED_DURATION_S)) });
-  const changeEnd = timeS =>
-    changeRange({
-      startS,
-      endS: Math.min(maxTimeS, Math.max(timeS, startS + MIN_TRIMMED_DURATION_S)),
-    });
+  }
+
   return (
     <>
       <TrimPreview activity={activity} series={series} range={range} />
       <Card>
         {series.speedMps && <TrimSpeedChart series={series} range={range} maxTimeS={maxTimeS} />}
-        <TrimHandle edge="start" timeS={startS} maxTimeS={maxTimeS} onChange={changeStart} />
-        <TrimHandle edge="end" timeS={endS} maxTimeS={maxTimeS} onChange={changeEnd} />
+        <TrimHandle
+          edge="start"
+          timeS={range.startS}
+          maxTimeS={maxTimeS}
+          onChange={timeS => moveEdge('start', timeS)}
+        />
+        <TrimHandle
+          edge="end"
+          timeS={range.endS}
+          maxTimeS={maxTimeS}
+          onChange={timeS => moveEdge('end', timeS)}
+        />
       </Card>
     </>
   );

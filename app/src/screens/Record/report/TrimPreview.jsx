@@ -1,5 +1,3 @@
-import { findPointRange } from '@lapwing/shared/recording/trimDraft.js';
-import { sumPausedTimeS } from '@lapwing/shared/track/pauses.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,20 +6,17 @@ import { TrackMap } from '../../../components/map/TrackMap.jsx';
 import { describeProgress } from '../../../i18n/recordingText.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { radii } from '../../../theme/tokens.js';
+import { summarizeTrimRange } from './trimRange.js';
 
 /** The part of the route that `range` keeps, with its time and distance. */
 export function TrimPreview({ activity, series, range }) {
   const { t } = useTranslation('record');
   const formatter = useFormatter();
-  const { startIndex, endIndex } = findPointRange(series.t ?? [], range);
-  const highlight = useMemo(() => ({ startIndex, endIndex: endIndex - 1 }), [startIndex, endIndex]);
-  const distancesM = series.distM?.slice(startIndex, endIndex).filter(Number.isFinite) ?? [];
+  const { highlight, ...keptTotals } = useMemo(
+    () => summarizeTrimRange(range, series, activity.pauses),
+    [range, series, activity.pauses],
+  );
   const usesLocation = Boolean(series.distM);
-  const keptTotals = {
-    durationS:
-      range.endS - range.startS - sumPausedTimeS(activity.pauses, range.startS, range.endS),
-    distanceM: distancesM.at(-1) - distancesM[0] || 0,
-  };
   return (
     <>
       {series.lat && (
