@@ -6,10 +6,10 @@ import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 
 /** A card that is dark in both themes: `label` above `title` and `caption`, then `trailing`. */
-export function Banner({ label, title, caption, leading, trailing, onPress, style, ...cardProps }) {
+export function Banner({ label, title, caption, leading, trailing, onPress, ...cardProps }) {
   return (
     <ThemeProvider mode="dark">
-      <Card {...cardProps} onPress={onPress} style={[styles.banner, style]}>
+      <Card {...cardProps} onPress={onPress} style={styles.banner}>
         {leading}
         <View style={styles.texts}>
           {Boolean(label) && (

@@ -85,10 +85,10 @@ export function ListGroup({ children }) {
 }
 
 /** A card of ListRows. */
-export function ListCard({ style, children, ...cardProps }) {
+export function ListCard({ children, ...cardProps }) {
   const styles = useStyles();
   return (
-    <Card {...cardProps} style={[styles.card, style]}>
+    <Card {...cardProps} style={styles.card}>
       <ListGroup>{children}</ListGroup>
     </Card>
   );

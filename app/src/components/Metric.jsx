@@ -9,15 +9,12 @@ export function Metric({
   value,
   unit,
   variant = 'title',
-  color,
   dotColor,
-  align,
   isTabular,
-  style,
   ...viewProps
 }) {
   return (
-    <View accessible {...viewProps} style={[ALIGNMENT_STYLES[align], style]}>
+    <View accessible {...viewProps}>
       <View style={styles.caption}>
         {dotColor && <Dot color={dotColor} size={7} />}
         <Text
@@ -29,7 +26,7 @@ export function Metric({
           {caption}
         </Text>
       </View>
-      <Text variant={variant} color={color} isTabular={isTabular}>
+      <Text variant={variant} isTabular={isTabular}>
         {value}
         {Boolean(unit) && (
           <Text
@@ -50,8 +47,6 @@ export function Metric({
 export function MetricRow({ style, children }) {
   return <View style={[styles.row, style]}>{children}</View>;
 }
-
-const ALIGNMENT_STYLES = { center: { alignItems: 'center' }, right: { alignItems: 'flex-end' } };
 
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -6,7 +6,7 @@ import { ListGroup, ListRow } from './ListRow.jsx';
  * A choice among `options` when `value` is given, otherwise a menu of actions. An option is
  * `{value, label}` plus any ListRow prop. Choosing one closes the sheet and calls `onSelect`.
  */
-export function OptionSheet({ options, value, onSelect, onClose, children, ...sheetProps }) {
+export function OptionSheet({ options, value, onSelect, onClose, ...sheetProps }) {
   const getChoiceProps = isSelected => ({
     role: 'radio',
     'aria-checked': isSelected,
@@ -29,7 +29,6 @@ export function OptionSheet({ options, value, onSelect, onClose, children, ...sh
           />
         ))}
       </ListGroup>
-      {children}
     </BottomSheet>
   );
 }

@@ -1,37 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { resolveColor } from '../theme/colors.js';
 import { useTheme } from '../theme/ThemeProvider.jsx';
 import { getProgressProps, toPercent } from './progress.js';
 
+const SIZE = 116;
+const STROKE_WIDTH = 10;
+const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: RADIUS,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
+
 /** A ring filled clockwise to `fraction` (0 to 1), with `children` at its centre. */
-export function RingGauge({
-  fraction,
-  label,
-  color = 'accent',
-  size = 116,
-  strokeWidth = 10,
-  children,
-}) {
+export function RingGauge({ fraction, label, children }) {
   const { colors } = useTheme();
-  const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const arcLength = (circumference * toPercent(fraction)) / 100;
-  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
+  const arcLength = (CIRCUMFERENCE * toPercent(fraction)) / 100;
   return (
-    <View
-      {...getProgressProps(fraction, label)}
-      style={[styles.gauge, { width: size, height: size }]}
-    >
+    <View {...getProgressProps(fraction, label)} style={styles.gauge}>
       <View style={styles.ring}>
-        <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={colors.surfaceVariant} />
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...CIRCLE_PROPS} stroke={colors.surfaceVariant} />
           {arcLength > 0 && (
             <Circle
-              {...circleProps}
-              stroke={resolveColor(colors, color)}
+              {...CIRCLE_PROPS}
+              stroke={colors.accent}
               strokeLinecap="round"
-              strokeDasharray={[arcLength, circumference]}
+              strokeDasharray={[arcLength, CIRCUMFERENCE]}
             />
           )}
         </Svg>
@@ -42,6 +40,6 @@ export function RingGauge({
 }
 
 const styles = StyleSheet.create({
-  gauge: { alignItems: 'center', justifyContent: 'center' },
+  gauge: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -23,7 +23,6 @@ export function Screen({
   hasGradient = true,
   contentStyle,
   scrollViewProps,
-  testID,
   children,
 }) {
   const styles = useStyles();
@@ -36,7 +35,7 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <View testID={testID} style={[styles.screen, insetStyle]}>
+    <View style={[styles.screen, insetStyle]}>
       {hasGradient && <HeaderGradient />}
       <View style={styles.column}>{header}</View>
       {isScrollable ? (

@@ -4,10 +4,10 @@ import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** `options` is `[{value, label}]`; `label` names the group for screen readers. */
-export function SegmentedControl({ label, options, value, onChange, isDisabled, style }) {
+export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       <View style={styles.track} />
       {options.map(option => {
         const isSelected = option.value === value;
@@ -16,7 +16,7 @@ export function SegmentedControl({ label, options, value, onChange, isDisabled, 
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            isDisabled={isDisabled}
+
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

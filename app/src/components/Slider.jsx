@@ -3,27 +3,18 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider.jsx';
 import { TOUCH_TARGET_SIZE } from '../theme/tokens.js';
 
-export function Slider({
-  label,
-  value,
-  min = 0,
-  max,
-  step = 1,
-  onChange,
-  isDisabled,
-  ...sliderProps
-}) {
+export function Slider({ label, value, max, onChange, isDisabled, ...sliderProps }) {
   const { colors } = useTheme();
   return (
     <NativeSlider
       aria-label={label}
-      aria-valuemin={min}
+      aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
       value={value}
-      minimumValue={min}
+      minimumValue={0}
       maximumValue={max}
-      step={step}
+      step={1}
       disabled={isDisabled}
       onValueChange={onChange}
       minimumTrackTintColor={colors.accent}

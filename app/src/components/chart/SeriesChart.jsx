@@ -53,7 +53,6 @@ export function SeriesChart({
   onCursorChange,
   tooltip,
   valueText = tooltip?.map(item => item.text).join(', '),
-  style,
 }) {
   const [width, setWidth] = useState(0);
   const layout = useMemo(
@@ -71,7 +70,7 @@ export function SeriesChart({
     <View
       {...imageProps}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[{ height }, tooltip && styles.belowTooltip, style]}
+      style={[{ height }, tooltip && styles.belowTooltip]}
     >
       {hasCursor && barInterval && (
         <BarCursor layout={layout} barInterval={barInterval} cursorX={cursorX} />

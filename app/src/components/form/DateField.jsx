@@ -28,17 +28,11 @@ export function DateInput({ minDate, maxDate, ...inputProps }) {
   );
 }
 
-export function DateField({ control, name, label, minDate, maxDate, ...fieldProps }) {
+export function DateField({ control, name, label, ...fieldProps }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} errorText={getFieldErrorText(fieldState.error)} {...fieldProps}>
-      <DateInput
-        label={label}
-        value={field.value}
-        onChange={field.onChange}
-        minDate={minDate}
-        maxDate={maxDate}
-      />
+      <DateInput label={label} value={field.value} onChange={field.onChange} />
     </Field>
   );
 }

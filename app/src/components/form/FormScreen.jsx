@@ -13,7 +13,7 @@ import { useDiscardGuard } from './useDiscardGuard.jsx';
  * A form whose submit button stays above the keyboard and that asks before edits are lost.
  * `onSubmit(values)` saves and navigates away; if it rejects, the error is shown and the input kept.
  */
-export function FormScreen({ form, title, submitLabel, onSubmit, headerAction, footer, children }) {
+export function FormScreen({ form, title, submitLabel, onSubmit, headerAction, children }) {
   const { t } = useTranslation();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const { discardDialog, runUnguarded } = useDiscardGuard(isDirty);
@@ -43,7 +43,6 @@ export function FormScreen({ form, title, submitLabel, onSubmit, headerAction, f
               isLoading={isSubmitting}
               onPress={() => submitForm()}
             />
-            {footer}
           </>
         }
       >

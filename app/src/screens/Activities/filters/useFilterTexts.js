@@ -21,7 +21,7 @@ export function useFilterTexts(filter) {
     if (TRANSLATED_FIELDS[field]) return t(`${TRANSLATED_FIELDS[field]}.${value}`);
     if (field !== 'equipmentIds') return value;
     if (value === NO_EQUIPMENT_ID) return t('filters.noEquipment');
-    return equipment?.find(({ id }) => id === value)?.name ?? t('filters.pages.equipment');
+    return equipment.find(({ id }) => id === value)?.name ?? t('filters.pages.equipment');
   }
 
   function formatBound(field, value, hasUnit = true) {

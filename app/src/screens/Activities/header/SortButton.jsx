@@ -1,10 +1,10 @@
 import { SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
 import { Chip, ChipRow } from '../../../components/Chip.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
+import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Text } from '../../../components/Text.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { listSortDirections, useListView } from '../../../data/list/listView.js';
@@ -14,7 +14,7 @@ export function SortButton() {
   const { t } = useTranslation('list');
   const styles = useStyles();
   const { sort, setView } = useListView();
-  const [isOpen, setIsOpen] = useState(false);
+  const sheet = useOverlay();
   const getDirectionText = ({ field, direction }) =>
     t([`sort.${field}.${direction}`, `sort.${direction}`]);
   const describeSort = option =>
@@ -28,7 +28,7 @@ export function SortButton() {
       aria-label={describeSort(option)}
       isSelected={option.field === sort.field && option.direction === sort.direction}
       onPress={() => {
-        setIsOpen(false);
+        sheet.close();
         setView({ sort: option });
       }}
       style={styles.option}
@@ -38,7 +38,7 @@ export function SortButton() {
     <>
       <Touchable
         aria-label={t('sort.label', { sort: describeSort(sort) })}
-        onPress={() => setIsOpen(true)}
+        onPress={sheet.open}
         style={styles.button}
       >
         <Icon name={sort.direction === 'asc' ? 'arrow-up' : 'arrow-down'} size={16} />
@@ -46,8 +46,8 @@ export function SortButton() {
           {t([`sort.${sort.field}.shortName`, `fields.${sort.field}`])}
         </Text>
       </Touchable>
-      {isOpen && (
-        <BottomSheet isVisible title={t('sort.heading')} onClose={() => setIsOpen(false)}>
+      {sheet.isVisible && (
+        <BottomSheet isVisible title={t('sort.heading')} onClose={sheet.close}>
           <ListGroup>
             {SORT_FIELDS.map(field => (
               <ListRow

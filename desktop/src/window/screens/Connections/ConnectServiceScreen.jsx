@@ -1,14 +1,12 @@
 import { Card } from '@lapwing/app/src/components/Card.jsx';
 import { Footnote } from '@lapwing/app/src/components/Footnote.jsx';
-import { SectionLabel } from '@lapwing/app/src/components/SectionLabel.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
 import { FormScreen } from '@lapwing/app/src/components/form/FormScreen.jsx';
 import { TextField } from '@lapwing/app/src/components/form/TextField.jsx';
 import { TextInput } from '@lapwing/app/src/components/form/TextInput.jsx';
 import { useZodForm } from '@lapwing/app/src/components/form/useZodForm.js';
-import { spacing } from '@lapwing/app/src/theme/tokens.js';
+import { SectionLabel } from '@lapwing/app/src/components/SectionLabel.jsx';
+import { Text } from '@lapwing/app/src/components/Text.jsx';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { CREDENTIAL_SCHEMAS } from '../../../connections/schemas.js';
 import { ExternalLink } from './ExternalLink.jsx';
 import { SERVICE_LINKS } from './serviceLinks.js';
@@ -52,7 +50,7 @@ export function ConnectServiceScreen({ navigation, route }) {
           />
         )}
       </Card>
-      <Card style={styles.fields}>
+      <Card>
         {fieldNames.map(fieldName => (
           <TextField
             key={fieldName}
@@ -70,5 +68,3 @@ export function ConnectServiceScreen({ navigation, route }) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: spacing.md } });

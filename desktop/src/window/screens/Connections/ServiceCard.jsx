@@ -3,7 +3,6 @@ import { Button } from '@lapwing/app/src/components/Button.jsx';
 import { Card } from '@lapwing/app/src/components/Card.jsx';
 import { ErrorNotice } from '@lapwing/app/src/components/status/ErrorNotice.jsx';
 import { Text } from '@lapwing/app/src/components/Text.jsx';
-import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +37,7 @@ export function ServiceCard({ service, redirectUrl }) {
   const name = t(`services.${id}.name`);
   const state = getServiceState(service);
   return (
-    <Card role="group" aria-label={name} style={styles.card}>
+    <Card role="group" aria-label={name}>
       <View style={styles.header}>
         <Text role="heading" aria-level={3} variant="title">
           {name}
@@ -80,6 +79,5 @@ export function ServiceCard({ service, redirectUrl }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
