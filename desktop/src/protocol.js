@@ -1,4 +1,4 @@
-// What the host and its window agree on.
+// The paths and encodings that the host and its window share.
 
 export const RPC_PATH = '/api/rpc';
 export const FILES_PATH = '/api/files';

@@ -5,8 +5,8 @@ import {
   PolygonSymbolizer,
 } from 'protomaps-leaflet';
 
-// The bundled coastlines are off by up to a few hundred metres. At street zoom they would put a
-// seafront run in the sea, so the water fades at this zoom and is hidden beyond it.
+// The bundled coastlines are off by up to a few hundred metres. At street zoom they would draw a
+// coastal track on water, so the water fades at this zoom and is hidden beyond it.
 const WATER_FADE_ZOOM = 13;
 const LABEL_SPACING_PX = 10;
 

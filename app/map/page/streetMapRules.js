@@ -25,7 +25,7 @@ const matchKinds =
     kinds.includes(props.kind ?? props['pmap:kind']);
 const matchGeometry = geomType => (zoom, feature) => feature.geomType === geomType;
 
-/** Styles a Protomaps basemap in the app's colours, quietly enough that the track stands out. */
+/** Styles a Protomaps basemap in the app's colours, with less contrast than the track. */
 export function createStreetMapRules(theme) {
   const fillLayers = (dataLayers, options, filter) =>
     dataLayers.map(dataLayer => ({

@@ -15,11 +15,7 @@ function Row({ columns, cellRole, renderCell, style }) {
         <View
           key={column.key}
           role={cellRole}
-          style={[
-            styles.cell,
-            index > 0 && styles.trailingCell,
-            { flex: column.flex ?? DEFAULT_FLEX },
-          ]}
+          style={[styles.cell, index > 0 && styles.trailingCell, { flex: column.flex ?? 1 }]}
         >
           {renderCell(column, index)}
         </View>
@@ -82,8 +78,6 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
     </Card>
   );
 }
-
-const DEFAULT_FLEX = 1;
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   table: { gap: 0, paddingVertical: spacing.xxs },

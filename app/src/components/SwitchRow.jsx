@@ -4,11 +4,11 @@ import { createStyles } from '../theme/createStyles.js';
 import { animateTo } from './animateTo.js';
 import { ListRow } from './ListRow.jsx';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 function SwitchIndicator({ isOn }) {
   const styles = useStyles();
-  const offset = isOn ? THUMB_TRAVEL : 0;
+  const offset = isOn ? THUMB_OFFSET : 0;
   const [translateX] = useState(() => new Animated.Value(offset));
   useEffect(() => animateTo(translateX, offset), [translateX, offset]);
   return (

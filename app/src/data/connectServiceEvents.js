@@ -15,7 +15,7 @@ function invalidateTopics({ dispatch, getState }, topics) {
   }
 }
 
-/** Keeps `store` in step with the events of `services`. Returns a function that disconnects. */
+/** Applies the events of `services` to `store`. Returns a function that disconnects. */
 export function connectServiceEvents(store, services) {
   const batcher = createTopicBatcher(topics => invalidateTopics(store, topics));
   const unsubscribe = services.subscribe(event => {

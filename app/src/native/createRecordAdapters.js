@@ -14,14 +14,14 @@ import { createSensorProvider } from './record/createSensorProvider.js';
 import { createHaptics, createKeepAwake, createSpeechService } from './record/feedbackAdapters.js';
 
 export function createRecordAdapters({ platformAdapters: { keyValueStorage, locale } }) {
-  const system = { Linking, PermissionsAndroid, Platform };
+  const systemModules = { Linking, PermissionsAndroid, Platform };
   const describeStatus = status => describeServiceStatus(status, locale);
   return {
     coreAdapters: {
       foregroundService: createForegroundService({ notifee, Platform, describeStatus }),
-      locationProvider: createLocationProvider({ ...system, Geolocation, keyValueStorage }),
+      locationProvider: createLocationProvider({ ...systemModules, Geolocation, keyValueStorage }),
       notificationService: createNotificationService({ notifee, Platform, translate: i18n.t }),
-      sensorProvider: createSensorProvider({ ...system, BleManager }),
+      sensorProvider: createSensorProvider({ ...systemModules, BleManager }),
       speechService: createSpeechService({ Speech, language: i18n.language, describeSplit }),
     },
     platformAdapters: {

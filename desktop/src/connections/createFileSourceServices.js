@@ -81,7 +81,7 @@ export function createFileSourceServices(context) {
     }
   }
 
-  /** Also forgets which of its files have been read. Their activities stay. */
+  /** Also deletes the stored signatures of its files, but not their activities. */
   async function removeSource(sourceId) {
     await updateAllowedSources(sources => sources.filter(({ id }) => id !== sourceId));
     scannersById.get(sourceId)?.stopImport();

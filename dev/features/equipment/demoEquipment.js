@@ -1,4 +1,4 @@
-// `titlePattern` picks an item's activities from those of the demo athlete that are still free.
+// `titlePattern` picks an item's activities from those of the demo athlete that are unlinked.
 // `wear` is about the fraction of `limitKm` that the latest generation has reached.
 
 const definePart = (name, type, limitKm, price, wear, reminder) => ({

@@ -1,11 +1,10 @@
 import { i18n } from '@lapwing/app/src/i18n/i18n.js';
 import { describeServiceStatus, describeSplit } from '@lapwing/app/src/i18n/recordingText.js';
+import { useObservableValue } from '@lapwing/desktop/window/overlays/useObservableValue.js';
 import { useSyncExternalStore } from 'react';
 import { PanelButton, PanelText } from '../../panel/controls.jsx';
 
-const useObservedValue = ({ subscribe, getValue }) => useSyncExternalStore(subscribe, getValue);
-
-/** What a phone would show outside the app, say, or do with its motor and screen. */
+/** The output of the fake notification, speech, haptics and keep-awake adapters. */
 export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
   const { foregroundService, notificationService, speechService } = coreAdapters;
   const { haptics, keepAwake, locale } = platformAdapters;
@@ -13,10 +12,10 @@ export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
     notificationService.subscribe,
     notificationService.getNotifications,
   );
-  const serviceStatus = useObservedValue(foregroundService.shownStatus);
-  const lastSplit = useObservedValue(speechService.splits).at(-1);
-  const hapticCount = useObservedValue(haptics.effects).length;
-  const isAwake = useObservedValue(keepAwake.isEnabled);
+  const serviceStatus = useObservableValue(foregroundService.shownStatus);
+  const lastSplit = useObservableValue(speechService.splits).at(-1);
+  const hapticCount = useObservableValue(haptics.effects).length;
+  const isAwake = useObservableValue(keepAwake.isEnabled);
   const serviceText = serviceStatus && describeServiceStatus(serviceStatus, locale);
   return (
     <>

@@ -1,7 +1,7 @@
 import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 import { createStoredState } from './createStoredState.js';
 
-/** A `clock` that runs in real time and can be moved on. A reload is not a reboot to it. */
+/** A `clock` that runs in real time and can be advanced. A reload does not reset its monotonic time. */
 export function createAdjustableClock() {
   const { getValue, updateValue } = createStoredState('dev:clock', { skippedMs: 0, shiftMs: 0 });
   const getMonotonicTimeMs = () =>

@@ -1,6 +1,6 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 
-/** An observable object that survives a reload, as the world survives a killed app. */
+/** An observable object that is persisted in localStorage under `key`. */
 export function createStoredState(key, defaults) {
   const { getValue, setValue, subscribe } = createObservableValue({
     ...defaults,

@@ -9,7 +9,7 @@ export function createSubscribedBillingService(clock) {
 }
 
 /**
- * The real services once they have heard from the store, which reports a subscriber unless
+ * The real services after their first query of the store, which reports a subscriber unless
  * `adapters` has its own `billingService` (undefined for a host without a store).
  */
 export async function createSubscriberServices(adapters) {

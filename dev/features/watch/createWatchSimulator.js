@@ -11,19 +11,21 @@ export function createWatchSimulator(storage, clock) {
   const device = createFakeHealthDevice(settings);
   const finishedWorkouts = [];
 
-  function findFreeWorkout(kind, endMs) {
+  function simulateNonOverlappingWorkout(kind, endMs) {
     const workout = simulateWorkout({ ...kind, endMs });
     const overlapping = finishedWorkouts.find(
       other => other.startMs < endMs && other.endMs > workout.startMs,
     );
-    return overlapping ? findFreeWorkout(kind, overlapping.startMs - WORKOUT_GAP_MS) : workout;
+    return overlapping
+      ? simulateNonOverlappingWorkout(kind, overlapping.startMs - WORKOUT_GAP_MS)
+      : workout;
   }
 
   const handlers = {
     /** `routeDelivery` is now, later or consent. */
     finishWorkout({ sport, isIndoor, routeDelivery, nowMs }) {
       const workout = {
-        ...findFreeWorkout({ sport, isIndoor }, nowMs),
+        ...simulateNonOverlappingWorkout({ sport, isIndoor }, nowMs),
         needsRouteConsent: routeDelivery === 'consent' && sport !== 'strength' && !isIndoor,
       };
       finishedWorkouts.push(workout);

@@ -23,7 +23,7 @@ function createScale([min, max], startPx, endPx) {
   };
 }
 
-const widenIfEmpty = ([min, max]) => (min < max ? [min, max] : [min, min + 1]);
+const ensureNonZeroSpan = ([min, max]) => (min < max ? [min, max] : [min, min + 1]);
 
 function computeYDomain({ domain, includesZero, minSpan = 0 }, columns) {
   const [min, max] = domain ?? computeExtent(includesZero ? [...columns, [0]] : columns) ?? [0, 0];
@@ -71,7 +71,7 @@ export function computeChartLayout({ series, xAxis, yAxes, limitLines, width, he
   const left = computeGutterPx(yAxisLayouts, 'left');
   const right = width - computeGutterPx(yAxisLayouts, 'right');
   const xExtent = computeExtent(series.map(({ x }) => [x[0], x[x.length - 1]]));
-  const xDomain = widenIfEmpty(xAxis.domain ?? xExtent ?? [0, 1]);
+  const xDomain = ensureNonZeroSpan(xAxis.domain ?? xExtent ?? [0, 1]);
   return {
     width,
     height,

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 
-/** The host's side of one load of the map page. It remembers what the page already has. */
+/** The host's side of one load of the map page. It sends only what has changed. */
 function createPageConnection(postMessage) {
   let sentState = {};
   let sentLiveTrack = null;
@@ -38,7 +38,7 @@ async function answerRequest(methods, { id, method, params }) {
 }
 
 /**
- * Keeps the map page in step with `state` and `livePoints`, answers its requests from `methods`, and
+ * Synchronizes the map page with `state` and `livePoints`, answers its requests from `methods`, and
  * passes its events to `listeners`. Returns the `ref` and `onMessage` props of a `mapView`.
  */
 export function useMapPage({ state, livePoints, livePointCount, methods, listeners }) {

@@ -7,7 +7,7 @@ const NO_ITEMS = [];
 
 const equipmentApi = api.injectEndpoints({
   endpoints(build) {
-    // The entitlement topic also fires on each return to the foreground, when dates have moved on.
+    // The entitlement topic also fires on each return to the foreground, when the date may have changed.
     const defineQuery = methodName =>
       build.query({
         query: argument => [`equipment.${methodName}`, argument],

@@ -106,9 +106,11 @@ export function createSensorProvider({ BleManager, Linking, PermissionsAndroid, 
           const profile = GATT_PROFILES.find(candidate => candidate.characteristic === uuid);
           if (peripheral === sensorId && profile) onPayload(profile.kind, value);
         }),
-        BleManager.onDisconnectPeripheral(({ peripheral }) => peripheral === sensorId && fail()),
+        BleManager.onDisconnectPeripheral(
+          ({ peripheral }) => peripheral === sensorId && handleFailure(),
+        ),
         // Switching Bluetooth off also ends a pending attempt, which has no disconnect event.
-        BleManager.onDidUpdateState(({ state }) => state !== 'on' && fail()),
+        BleManager.onDidUpdateState(({ state }) => state !== 'on' && handleFailure()),
       ];
 
       function disconnect() {
@@ -119,13 +121,13 @@ export function createSensorProvider({ BleManager, Linking, PermissionsAndroid, 
         BleManager.disconnect(sensorId).catch(() => {});
       }
 
-      function fail() {
+      function handleFailure() {
         if (!isOpen) return;
         disconnect();
         onDisconnect();
       }
 
-      startNotifications(sensorId).then(details => isOpen && onConnect(details), fail);
+      startNotifications(sensorId).then(details => isOpen && onConnect(details), handleFailure);
       return disconnect;
     },
   };

@@ -6,7 +6,7 @@ import { OptionSheet } from '../../components/OptionSheet.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { createStyles } from '../../theme/createStyles.js';
 
-/** Keeps Back and the actions in reach once the summary has scrolled away. */
+/** Shows Back and `actions` once the summary has scrolled out of view. */
 export function TitleBar({ title, actions, isPane, onClose }) {
   const { t } = useTranslation('detail');
   const styles = useStyles();

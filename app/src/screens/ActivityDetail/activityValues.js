@@ -36,7 +36,7 @@ export function listSummaryFields(activity) {
 
 export function listMetricFields(activity) {
   const summaryFields = listSummaryFields(activity);
-  // Zero says nothing, except as the ascent of a flat route.
+  // 0 counts as missing, except for `ascentM` of an activity with a route.
   const hasValue = field =>
     activity[field] > 0 || (field === 'ascentM' && activity.ascentM === 0 && activity.lat !== null);
   return METRIC_FIELDS.filter(field => hasValue(field) && !summaryFields.includes(field));

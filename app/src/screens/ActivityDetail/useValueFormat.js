@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
-/** What describeValue and describeMetric need to put a sport's values into the user's terms. */
+/** The `format` argument of describeValue and describeMetric: `{sport, formatter, t}`. */
 export function useValueFormat(sport) {
   const { t } = useTranslation('detail');
   const formatter = useFormatter();

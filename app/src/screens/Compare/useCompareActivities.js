@@ -17,7 +17,7 @@ export function useCompareActivities() {
   const store = useStore();
   const openCompare = () => navigation.navigate('Compare', undefined, { pop: true });
 
-  const showRefusal = activityIds =>
+  const showLimitToast = activityIds =>
     showToast(
       activityIds.length > 1
         ? { message: t('compare.selectionTooLarge') }
@@ -37,7 +37,7 @@ export function useCompareActivities() {
         openCompare();
         return true;
       }
-      showRefusal(activityIds);
+      showLimitToast(activityIds);
     } catch (error) {
       showErrorToast(error);
     }

@@ -10,7 +10,7 @@ import { EquipmentIcon } from './EquipmentIcon.jsx';
 import { getCountContext, useWearText } from './useWearText.js';
 import { STATUS_TONES, WearBadge, WearBar } from './WearIndicators.jsx';
 
-function TaskProgress({ item, task }) {
+function WearProgress({ item, task }) {
   const { formatAmountParts, formatForecast, formatLimit } = useWearText();
   const { wear, status } = task;
   const subjectName = task.reminder?.name ?? (task.item.id === item.id ? '' : task.item.name);
@@ -69,7 +69,7 @@ export function EquipmentCard({ entry: { item, partCount, task } }) {
           </Text>
         </View>
       </View>
-      {task && <TaskProgress item={item} task={task} />}
+      {task && <WearProgress item={item} task={task} />}
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
-// Further away than this, a prediction is not precise enough to name a day.
+// Beyond this offset from now, a date is formatted as month and year.
 const DAY_PRECISION_MS = 120 * MILLISECONDS_PER_DAY;
 const MIN_WHOLE_AMOUNT = 1000;
 

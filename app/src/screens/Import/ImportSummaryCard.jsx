@@ -24,7 +24,7 @@ const ARCHIVE_COUNT_ICONS = {
   ignoredCount: 'file-hidden',
 };
 
-function StatusBar({ counts }) {
+function StatusProportionBar({ counts }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const getPartStyle = status => ({
@@ -55,7 +55,7 @@ export function ImportSummaryCard({ result, countText }) {
         title={t(`result.outcomes.${outcome}`)}
         caption={period ? t('result.caption', { countText, period }) : countText}
       />
-      {result.files.length > 0 && <StatusBar counts={result} />}
+      {result.files.length > 0 && <StatusProportionBar counts={result} />}
       <ImportCounts role="alert" testID="import-counts" counts={result} />
       {sportCounts.length > 0 && (
         <MetricRow style={styles.metrics}>

@@ -19,6 +19,6 @@ export function RecordScreen() {
     );
   }
   if (!state.recording) return <ReadyView {...state} />;
-  const View = state.recording.status === 'interrupted' ? RecoveryView : LiveView;
-  return <View key={state.recording.id} {...state} />;
+  const RecordingView = state.recording.status === 'interrupted' ? RecoveryView : LiveView;
+  return <RecordingView key={state.recording.id} {...state} />;
 }

@@ -12,7 +12,7 @@ import {
   THEME_MODES,
 } from '../../data/settings/settingsSlice.js';
 
-function ChoiceRow({ name, icon, values, selector, createAction }) {
+function ChoiceRow({ name, icon, values, selector, actionCreator }) {
   const { t } = useTranslation('settings');
   const dispatch = useDispatch();
   const selectedValue = useSelector(selector);
@@ -26,7 +26,7 @@ function ChoiceRow({ name, icon, values, selector, createAction }) {
           label={title}
           options={values.map(value => ({ value, label: t(`${name}.${value}`) }))}
           value={selectedValue}
-          onChange={value => dispatch(createAction(value))}
+          onChange={value => dispatch(actionCreator(value))}
         />
       }
     />
@@ -49,14 +49,14 @@ export function PreferenceRows() {
         icon="ruler"
         values={UNIT_SYSTEMS}
         selector={selectUnitSystem}
-        createAction={setUnitSystem}
+        actionCreator={setUnitSystem}
       />
       <ChoiceRow
         name="themeMode"
         icon="theme-light-dark"
         values={THEME_MODES}
         selector={selectThemeMode}
-        createAction={setThemeMode}
+        actionCreator={setThemeMode}
       />
     </>
   );

@@ -14,7 +14,7 @@ const STATE_APPEARANCES = {
   error: { icon: 'sync-alert', color: 'dangerText' },
 };
 
-/** The status `query`, and once it has data, its `summary` in words, icon and colour. */
+/** The status `query`, and once it has data, its `summary` as texts, icon and colour. */
 export function useSyncStatus() {
   const { t } = useTranslation('sync');
   const { formatDate, formatNumber } = useFormatter();

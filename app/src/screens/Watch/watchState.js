@@ -3,7 +3,7 @@ import { ACCESS_ERROR_CODES } from '@lapwing/shared/health/accessStatus.js';
 export const isStoreMissing = ({ access }) =>
   ['unavailable', 'notInstalled'].includes(access.status);
 
-/** The `{code}` of whatever keeps workouts from arriving, or null. `commandError` is from a tap. */
+/** The `{code}` of the error that blocks imports, or null. `commandError` is from the last mutation. */
 export function getBlockingError(status, commandError) {
   const code = ACCESS_ERROR_CODES[status.access.status];
   // Health Connect also reports a denial before the user has been asked.

@@ -12,12 +12,12 @@ import { importSourceFiles } from './importSourceFiles.js';
 import { listActivityFiles } from './listActivityFiles.js';
 
 // A file is read once its size and time have stayed the same for this long.
-const SETTLE_TIME_MS = 2000;
+const DEBOUNCE_MS = 2000;
 const RETRY_DELAY_MS = 60_000;
 const SCAN_INTERVAL_MS = 30_000;
 const BATCH_SIZE = 50;
 
-// These say nothing about the file's content, so it is read again.
+// These errors do not depend on the file's content, so the file is retried.
 const TRANSIENT_CODES = ['file_incomplete', 'file_error', 'storage_full', 'database_error'];
 const SILENT_CODES = ['file_incomplete', 'empty_file', ...NO_ACTIVITY_CODES];
 
@@ -62,7 +62,7 @@ export function createSourceScanner(context, source, { onChange, onImport }) {
     const newFiles = listedFiles.filter(
       ({ path, signature }) => storedSignatures.get(path) !== signature,
     );
-    const readyAtMs = clock.getMonotonicTimeMs() + SETTLE_TIME_MS;
+    const readyAtMs = clock.getMonotonicTimeMs() + DEBOUNCE_MS;
     const files = newFiles.map(file => {
       const previous = pendingFiles.get(file.path);
       return previous?.signature === file.signature ? previous : { ...file, readyAtMs };

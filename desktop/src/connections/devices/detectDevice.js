@@ -3,13 +3,13 @@ import { join } from 'node:path';
 
 // `directories` are matched in any letter case.
 const LAYOUTS = [
-  { maker: 'Garmin', directories: ['garmin', 'activity'] },
-  { maker: 'Garmin', directories: ['garmin', 'activities'] },
-  { maker: 'Lezyne', directories: ['lezyne', 'activities'] },
-  { maker: 'Hammerhead', directories: ['fitfiles'] },
+  { manufacturer: 'Garmin', directories: ['garmin', 'activity'] },
+  { manufacturer: 'Garmin', directories: ['garmin', 'activities'] },
+  { manufacturer: 'Lezyne', directories: ['lezyne', 'activities'] },
+  { manufacturer: 'Hammerhead', directories: ['fitfiles'] },
   // Any drive can have a directory of this name.
-  { maker: 'Wahoo', directories: ['exports'], needsFitFile: true },
-  { maker: 'Bryton', directories: [], volumePattern: /bryton/i },
+  { manufacturer: 'Wahoo', directories: ['exports'], needsFitFile: true },
+  { manufacturer: 'Bryton', directories: [], volumePattern: /bryton/i },
 ];
 
 const STORAGE_NAME_PATTERN = /^(primary|internal( shared)? storage)$/i;
@@ -35,16 +35,17 @@ async function readGarminIdentity(storagePath) {
 }
 
 async function matchLayout(volume, storagePath, names) {
-  for (const { maker, directories, needsFitFile, volumePattern } of LAYOUTS) {
+  for (const { manufacturer, directories, needsFitFile, volumePattern } of LAYOUTS) {
     if (volumePattern && !volumePattern.test(volume.name)) continue;
     const path = await resolvePath(storagePath, directories, names);
     if (!path) continue;
     if (needsFitFile && !(await listNames(path)).some(name => /\.fit$/i.test(name))) continue;
-    const { unitId, model } = maker === 'Garmin' ? await readGarminIdentity(storagePath) : {};
+    const { unitId, model } =
+      manufacturer === 'Garmin' ? await readGarminIdentity(storagePath) : {};
     return {
-      id: `device:${maker}:${unitId ?? volume.name}`,
+      id: `device:${manufacturer}:${unitId ?? volume.name}`,
       kind: 'device',
-      name: [maker, model].filter(Boolean).join(' '),
+      name: [manufacturer, model].filter(Boolean).join(' '),
       path,
     };
   }

@@ -1,6 +1,6 @@
+import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { describeError } from '@lapwing/shared/describeError.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { Mutex } from 'async-mutex';
 import { CONNECTIONS_CHANGE } from './createConnection.js';
 import { startCallbackServer } from './startCallbackServer.js';
@@ -10,23 +10,26 @@ const TIMEOUT_MS = 10 * SECONDS_PER_MINUTE * 1000;
 /** Runs one browser sign-in at a time. Its credentials stay in memory until it succeeds. */
 export function createAuthorizer({ adapters, events, reportError }) {
   const mutex = new Mutex();
-  let pending = null;
-  let failure = null;
+  let pendingSignIn = null;
+  let lastFailure = null;
 
   function endAuthorization(error) {
-    failure = error && { connection: pending.connection, error: describeError(error, reportError) };
-    clearTimeout(pending?.timer);
-    pending?.server.close();
-    pending = null;
+    lastFailure = error && {
+      connection: pendingSignIn.connection,
+      error: describeError(error, reportError),
+    };
+    clearTimeout(pendingSignIn?.timer);
+    pendingSignIn?.server.close();
+    pendingSignIn = null;
     events.emit(CONNECTIONS_CHANGE);
   }
 
   async function completeAuthorization(callbackUrl) {
     // Any page can request the callback, so a wrong `state` leaves the sign-in as it is.
-    if (!pending || callbackUrl.searchParams.get('state') !== pending.state) {
+    if (!pendingSignIn || callbackUrl.searchParams.get('state') !== pendingSignIn.state) {
       throw new LapwingError('invalid_callback_url', 'state matches no pending authorization');
     }
-    const { connection, completeGrant, timer } = pending;
+    const { connection, completeGrant, timer } = pendingSignIn;
     clearTimeout(timer);
     try {
       await completeGrant(callbackUrl);
@@ -45,9 +48,9 @@ export function createAuthorizer({ adapters, events, reportError }) {
     const server = await startCallbackServer(adapters.serviceGateway.redirectPort, handleCallback);
     const timeoutError = new LapwingError('authorization_timeout', `timeout of ${TIMEOUT_MS} ms`);
     const timer = setTimeout(endAuthorization, TIMEOUT_MS, timeoutError);
-    pending = { connection, server, timer };
+    pendingSignIn = { connection, server, timer };
     const grant = await connection.account.startAuthorization(credentials, server.redirectUrl);
-    Object.assign(pending, grant);
+    Object.assign(pendingSignIn, grant);
     events.emit(CONNECTIONS_CHANGE);
     return grant.url;
   }
@@ -61,10 +64,10 @@ export function createAuthorizer({ adapters, events, reportError }) {
 
     getStatus: connection => ({
       authorization:
-        pending?.connection === connection
-          ? { url: pending.url, hasOwnRedirect: pending.hasOwnRedirect }
+        pendingSignIn?.connection === connection
+          ? { url: pendingSignIn.url, hasOwnRedirect: pendingSignIn.hasOwnRedirect }
           : null,
-      authorizationError: failure?.connection === connection ? failure.error : null,
+      authorizationError: lastFailure?.connection === connection ? lastFailure.error : null,
     }),
   };
 }

@@ -32,8 +32,12 @@ export function defineOAuth({
     : oauth.ClientSecretPost;
 
   async function requestTokens(sendRequest, { clientId, clientSecret }, sendGrant, grantValues) {
-    const parties = [server, { client_id: clientId }, createClientAuthentication(clientSecret)];
-    const response = await sendGrant(...parties, ...grantValues, {
+    const clientArguments = [
+      server,
+      { client_id: clientId },
+      createClientAuthentication(clientSecret),
+    ];
+    const response = await sendGrant(...clientArguments, ...grantValues, {
       additionalParameters: tokenParameters,
       [oauth.customFetch]: async (url, options) =>
         new Response((await sendRequest(url, options)).body),
@@ -78,7 +82,7 @@ export function defineOAuth({
       });
       const exchangeCode = async (sendRequest, callbackUrl) =>
         requestTokens(
-          // A code that is sent twice can revoke the tokens that it has earned.
+          // A code that is sent twice can revoke the tokens that were issued for it.
           (requestUrl, options) => sendRequest(requestUrl, { ...options, isRetried: false }),
           credentials,
           oauth.authorizationCodeGrantRequest,

@@ -33,7 +33,7 @@ export const toFileSource = file => ({
 });
 
 /**
- * A directory travels as an uncompressed archive, so an unpacked account export or a device's drive
+ * A directory is sent as an uncompressed archive, so an unpacked account export or a device's drive
  * is imported by the rules for archives. Each file has the `path` that file-selector gives it.
  */
 export function toDirectorySource(name, files) {

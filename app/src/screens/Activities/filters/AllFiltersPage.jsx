@@ -20,7 +20,7 @@ const QUICK_PERIODS = ['last30Days', 'thisYear', 'last2Years', 'allTime'];
 const SUGGESTED_CHOICE_COUNT = 6;
 
 /** The most frequent and the chosen of `choices` in one line; `onMorePress` opens the others. */
-function ChoiceLine({ name, choices, onMorePress }) {
+function ChoiceRow({ name, choices, onMorePress }) {
   const { t } = useTranslation('list');
   const styles = useStyles();
   return (
@@ -84,15 +84,15 @@ export function AllFiltersPage({ onOpenPage, onClose }) {
           onChange={period => changeFilter(getPeriodChanges(period))}
         />
         {Object.entries(CHOICE_PAGE_FIELDS).map(([page, fields]) => (
-          <ChoiceLine
+          <ChoiceRow
             key={page}
             name={page}
             choices={fields.flatMap(field => listChoices(field))}
             onMorePress={() => onOpenPage(page)}
           />
         ))}
-        <ChoiceLine name="isIndoor" choices={listChoices('isIndoor', [false, true])} />
-        <ChoiceLine name="sources" choices={listChoices('sources')} />
+        <ChoiceRow name="isIndoor" choices={listChoices('isIndoor', [false, true])} />
+        <ChoiceRow name="sources" choices={listChoices('sources')} />
       </View>
       <View>
         <SectionLabel title={t('filters.ranges')} />

@@ -27,7 +27,7 @@ const FIELD_ICONS = {
   tags: 'tag-outline',
   equipmentIds: 'cancel',
 };
-const FREE_SCROLL_POSITION = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 function renderChoice({ item: { icon, caption, label, countText, isSelected, toggleChoice } }) {
   return (
@@ -94,7 +94,7 @@ export function ChoicePage({ page }) {
         data={choices}
         renderItem={renderChoice}
         keyExtractor={choice => choice.key}
-        maintainVisibleContentPosition={FREE_SCROLL_POSITION}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           isLoading ? (

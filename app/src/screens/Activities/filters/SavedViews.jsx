@@ -21,9 +21,9 @@ function SaveViewDialog({ view, onClose }) {
   const { control, handleSubmit } = useZodForm(savedViewSchema, {
     defaultValues: { name: '', ...view },
   });
-  const submitForm = handleSubmit(values =>
-    saveView(values).then(result => result.error || onClose()),
-  );
+  const submitForm = handleSubmit(async values => {
+    if (!(await saveView(values)).error) onClose();
+  });
   return (
     <ConfirmDialog
       isVisible
@@ -49,6 +49,11 @@ function SaveViewDialog({ view, onClose }) {
 function DeleteViewDialog({ view, onClose }) {
   const { t } = useTranslation('list');
   const [deleteView, { error }] = useDeleteSavedViewMutation();
+
+  async function confirmDeletion() {
+    if (!(await deleteView(view.id)).error) onClose();
+  }
+
   return (
     <ConfirmDialog
       isVisible
@@ -56,7 +61,7 @@ function DeleteViewDialog({ view, onClose }) {
       title={t('views.deleteTitle', { name: view.name })}
       message={error ? getErrorText(error) : t('views.deleteMessage')}
       confirmLabel={t('actions.delete')}
-      onConfirm={() => deleteView(view.id).then(result => result.error || onClose())}
+      onConfirm={confirmDeletion}
       onCancel={onClose}
     />
   );

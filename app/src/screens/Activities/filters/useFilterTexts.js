@@ -11,7 +11,7 @@ const TRANSLATED_FIELDS = {
   isIndoor: 'indoor',
 };
 
-/** The functions that put the parts of `filter` into words. */
+/** The functions that format the choices, ranges and period of `filter` as text. */
 export function useFilterTexts(filter) {
   const { t } = useTranslation('list');
   const { formatDate, formatNumberInput, formatShortDuration, getUnit } = useFormatter();

@@ -11,8 +11,16 @@ import { LapsTable } from './LapsTable.jsx';
 
 const TIME_FIELDS = { laps: 'durationS', splits: 'movingTimeS' };
 const OPTIONAL_FIELDS = [
-  ...['avgHr', 'maxHr', 'avgPowerW', 'maxPowerW', 'ascentM', 'descentM', 'avgCadence', 'calories'],
-  ...['elapsedS', 'movingTimeS'],
+  'avgHr',
+  'maxHr',
+  'avgPowerW',
+  'maxPowerW',
+  'ascentM',
+  'descentM',
+  'avgCadence',
+  'calories',
+  'elapsedS',
+  'movingTimeS',
 ];
 
 /** A split is as long as the distance that the sport's pace refers to, or else a kilometre or mile. */

@@ -41,7 +41,7 @@ export function LapsTable(props) {
   const { title, laps } = props;
   const { overview, format } = useTrack();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  // The first hidden lap stands for all later ones, so scrubbing through them renders nothing.
+  // All hidden laps map to the index `rowCount`, so scrubbing through them causes no render.
   const candidateLaps = laps.slice(0, rowCount + 1);
   const cursorLapIndex = useCursor(index =>
     candidateLaps.findLastIndex(lap => lap.startS <= overview.t[index]),

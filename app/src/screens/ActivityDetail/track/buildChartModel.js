@@ -1,7 +1,7 @@
 import { computeQuantiles } from './computeQuantiles.js';
 
 const AXIS_SIDES = ['left', 'right'];
-// A stop is an endless pace, so the axis ends at this multiple of the median.
+// A speed of 0 is an infinite pace, so the axis ends at this multiple of the median.
 const SLOWEST_PACE_RATIO = 1.75;
 // These keep sensor noise on a flat course or at a steady pace from filling the chart.
 const MIN_PACE_SPAN_RATIO = 0.4;
@@ -45,7 +45,7 @@ export function buildChartModel(track) {
   const breakIndexes = [...overview.isGap.keys()].filter(index => overview.isGap[index]);
   const series = [];
   const yAxes = [];
-  const freeSides = [...AXIS_SIDES];
+  const unusedSides = [...AXIS_SIDES];
   for (const { name, color, values, isPace, fromStored, formatTick } of plottedMetrics) {
     const y = values.map(value => (value === null ? null : fromStored(value)));
     const isElevation = name === 'eleM';
@@ -55,7 +55,7 @@ export function buildChartModel(track) {
     series.unshift({ key: name, color, x, y, breakIndexes, axisIndex: yAxes.length, ...style });
     yAxes.push({
       formatTick,
-      ...(isBackdrop ? { heightRatio: BACKDROP_HEIGHT_RATIO } : { side: freeSides.shift() }),
+      ...(isBackdrop ? { heightRatio: BACKDROP_HEIGHT_RATIO } : { side: unusedSides.shift() }),
       ...(isElevation && { minSpan: fromStored(MIN_ELEVATION_SPAN_M) }),
       ...(isPace && describePaceAxis(y)),
     });

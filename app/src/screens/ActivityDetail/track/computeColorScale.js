@@ -1,7 +1,7 @@
 import { getTrackColorIndex } from '../../../components/map/mapTheme.js';
 import { computeQuantiles } from './computeQuantiles.js';
 
-// One GPS spike or one stop must not squeeze the rest of the track into a single colour.
+// Excludes outliers, which would map the rest of the track to a single colour.
 const RANGE_QUANTILES = [0.05, 0.95];
 
 /** The legend's `min` and `max`, and the colour bucket of each of `values`. */

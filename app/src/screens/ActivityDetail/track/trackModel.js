@@ -10,10 +10,10 @@ import { describeMetric, listMetricNames } from './metrics.js';
 export const TrackContext = createContext(null);
 
 function listMetrics({ overview, seriesInfo, format, colors }) {
-  const spareColors = [colors.series[0], colors.sports.strength, colors.sports.swim];
+  const fallbackColors = [colors.series[0], colors.sports.strength, colors.sports.swim];
   return listMetricNames(Object.keys(overview)).map((name, index) => {
     const metric = describeMetric(name, seriesInfo, format);
-    const color = colors.metrics[metric.quantity] ?? spareColors[index % spareColors.length];
+    const color = colors.metrics[metric.quantity] ?? fallbackColors[index % fallbackColors.length];
     return { ...metric, color, values: overview[name] };
   });
 }

@@ -10,7 +10,7 @@ import { getLeadingMeasure, useWearText } from '../useWearText.js';
 import { WearBadge, WearBar } from '../WearIndicators.jsx';
 import { UsageChart } from './UsageChart.jsx';
 
-function Outlook({ item, measure }) {
+function WearForecast({ item, measure }) {
   const { t } = useTranslation('equipment');
   const { formatAmountParts, formatDay } = useWearText();
   const { wear, status, dueAtMs } = item;
@@ -55,7 +55,7 @@ export function WearOverview({ item }) {
         {item.retired ? <Badge label={t('status.retired')} /> : <WearBadge task={item} />}
       </View>
       <WearBar task={item} />
-      {item.wear && !item.retired && <Outlook item={item} measure={measure} />}
+      {item.wear && !item.retired && <WearForecast item={item} measure={measure} />}
       <UsageChart item={item} />
     </>
   );

@@ -13,14 +13,14 @@ const CHARACTER_WIDTH_EM = 0.56;
 
 /** A value in the largest of `variants` that fits `width`. */
 function LargeValue({ caption, captionVariant, value, variants, width, style }) {
-  const fits = name => value.length * CHARACTER_WIDTH_EM * typography[name].fontSize <= width;
+  const fitsWidth = name => value.length * CHARACTER_WIDTH_EM * typography[name].fontSize <= width;
   return (
     <View accessible style={style}>
       <Text variant={captionVariant} color="textSecondary" align="center">
         {caption}
       </Text>
       <Text
-        variant={variants.find(fits) ?? variants.at(-1)}
+        variant={variants.find(fitsWidth) ?? variants.at(-1)}
         align="center"
         isTabular
         numberOfLines={1}

@@ -9,7 +9,7 @@ import { LiveMap } from './LiveMap.jsx';
 import { RecordingFrame } from './RecordingFrame.jsx';
 import { RecordingSummary } from './RecordingSummary.jsx';
 
-/** Offers a recording that a kill, a crash or a flat battery cut off. */
+/** Offers to resume, save or discard a `recording` whose process was terminated. */
 export function RecoveryView({ recording, writeErrorCode }) {
   const { t } = useTranslation('record');
   const { formatDate } = useFormatter();

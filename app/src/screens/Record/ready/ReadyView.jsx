@@ -20,7 +20,7 @@ import { WearWarning } from '../../Equipment/linking/WearWarning.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { ReadinessCard } from './ReadinessCard.jsx';
-import { SportPicker } from './SportPicker.jsx';
+import { SportTiles } from './SportTiles.jsx';
 
 /** Runs GPS and sensors while the screen is focused. */
 function useRecorderPreview(usesLocation) {
@@ -94,7 +94,7 @@ export function ReadyView({ gps, sensorValues }) {
         </>
       }
     >
-      <SportPicker sport={sport} onChange={handleSportChange} />
+      <SportTiles sport={sport} onChange={handleSportChange} />
       <ReadinessCard
         isIndoor={isIndoor}
         gps={gps}

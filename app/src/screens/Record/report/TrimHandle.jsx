@@ -5,7 +5,7 @@ import { Slider } from '../../../components/Slider.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
-const NUDGE_S = 5;
+const STEP_S = 5;
 
 /** Sets the `edge` ('start' or 'end') of the range to keep. The buttons make fine adjustments. */
 export function TrimHandle({ edge, timeS, maxTimeS, onChange }) {
@@ -21,7 +21,7 @@ export function TrimHandle({ edge, timeS, maxTimeS, onChange }) {
           variant="tonal"
           icon="minus"
           label={t(`trim.${edge}.earlier`)}
-          onPress={() => onChange(timeS - NUDGE_S)}
+          onPress={() => onChange(timeS - STEP_S)}
         />
         <Text variant="subtitle" align="center" isTabular style={styles.time}>
           {formatDuration(timeS)}
@@ -30,7 +30,7 @@ export function TrimHandle({ edge, timeS, maxTimeS, onChange }) {
           variant="tonal"
           icon="plus"
           label={t(`trim.${edge}.later`)}
-          onPress={() => onChange(timeS + NUDGE_S)}
+          onPress={() => onChange(timeS + STEP_S)}
         />
       </View>
       <Slider label={t(`trim.${edge}.label`)} value={timeS} max={maxTimeS} onChange={onChange} />

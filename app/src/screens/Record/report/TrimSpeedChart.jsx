@@ -5,7 +5,7 @@ import { useTheme } from '../../../theme/ThemeProvider.jsx';
 
 const Y_AXES = [{ includesZero: true }];
 
-/** Speed over time, in which a drive stands out, filled where `range` keeps it. */
+/** Speed over time, filled inside `range`. */
 export function TrimSpeedChart({ series: { t: x, speedMps }, range, maxTimeS }) {
   const { t } = useTranslation('record');
   const { colors } = useTheme();

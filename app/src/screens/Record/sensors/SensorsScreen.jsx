@@ -80,7 +80,7 @@ function NearbySensors({ nearbySensors }) {
   );
 }
 
-function BluetoothProblem({ access }) {
+function BluetoothAccessError({ access }) {
   const { t } = useTranslation('record');
   const runCommand = useSensorCommand();
   return (
@@ -121,7 +121,7 @@ export function SensorsScreen() {
             {[null, 'granted'].includes(status.access) ? (
               <NearbySensors {...status} />
             ) : (
-              <BluetoothProblem {...status} />
+              <BluetoothAccessError {...status} />
             )}
           </>
         )}

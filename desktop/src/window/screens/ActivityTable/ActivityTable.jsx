@@ -20,7 +20,7 @@ const LIST_OVERRIDES = { initialDrawBatchSize: 40 };
 const DRAW_DISTANCE = 6 * ROW_HEIGHT;
 
 /** Scrolls as little as shows item `index` and one row above it, where the month is pinned. */
-function revealItem(list, index) {
+function scrollItemIntoView(list, index) {
   const { y } = list.getLayout(index);
   const minOffset = y + 2 * ROW_HEIGHT - list.getWindowSize().height;
   const offset = clamp(list.getAbsoluteLastScrollOffset(), minOffset, y - ROW_HEIGHT);
@@ -37,13 +37,13 @@ export function ActivityTable({ ref, rowWindow, months, columns, cursor, selecti
   );
   const cursorId = cursor.row?.id;
 
-  const revealCursor = useEffectEvent(() => {
+  const scrollToCursor = useEffectEvent(() => {
     const index = items.findIndex(item => item.id === cursorId);
     if (index < 0) rowWindow.scrollToRow(cursor.row);
-    else revealItem(listRef.current, index);
+    else scrollItemIntoView(listRef.current, index);
   });
   useEffect(() => {
-    if (cursor.lastMove) revealCursor();
+    if (cursor.lastMove) scrollToCursor();
   }, [cursor.lastMove]);
 
   // Stable while only the pinned month changes, so that scrolling renders just the entering rows.

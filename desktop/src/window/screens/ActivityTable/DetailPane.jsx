@@ -5,7 +5,7 @@ import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-// Longer than a key's repeat interval, so a held arrow key loads no track on its way.
+// Longer than a key's repeat interval, so a held arrow key loads no intermediate track.
 const DEBOUNCE_MS = 110;
 
 export const DetailPane = memo(function DetailPane({ activityId, width, onClose }) {

@@ -3,10 +3,10 @@ function findSuccessor(row, previousRows, { rows, hasPrevious, hasNext }) {
   const index = previousRows.findIndex(({ id }) => id === row.id);
   if (index < 0) return undefined;
   const rowsById = new Map(rows.map(loadedRow => [loadedRow.id, loadedRow]));
-  const findSurvivor = candidates =>
+  const findLoadedRow = candidates =>
     rowsById.get(candidates.find(({ id }) => rowsById.has(id))?.id);
-  const rowAbove = findSurvivor(previousRows.slice(0, index).reverse());
-  const rowBelow = findSurvivor(previousRows.slice(index + 1));
+  const rowAbove = findLoadedRow(previousRows.slice(0, index).reverse());
+  const rowBelow = findLoadedRow(previousRows.slice(index + 1));
   const isPositionLoaded = (rowAbove || !hasPrevious) && (rowBelow || !hasNext);
   return isPositionLoaded ? (rowBelow ?? rowAbove ?? rows[0]) : undefined;
 }

@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 const PAGE_ROW_COUNT = 20;
 
-/** These keep their own keys, as a text field, a slider and the scrolling pane do. */
+/** Elements that handle key events themselves. */
 const KEY_OWNER_SELECTOR = 'input, textarea, aside, [role="slider"], [aria-modal="true"]';
 const CONTROL_SELECTOR = 'button, [role="link"]';
 const CONTROL_KEYS = ['enter', ' '];

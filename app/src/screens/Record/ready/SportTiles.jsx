@@ -8,7 +8,7 @@ import { spacing } from '../../../theme/tokens.js';
 
 const TILE_COUNT = 4;
 
-export function SportPicker({ sport, onChange }) {
+export function SportTiles({ sport, onChange }) {
   const { t } = useTranslation('record');
   const sheet = useOverlay();
   const options = useSportOptions();
