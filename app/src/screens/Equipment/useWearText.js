@@ -1,6 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { listItemSports } from '@lapwing/shared/equipment/defaultEquipment.js';
-import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
@@ -50,7 +50,7 @@ export function useWearText() {
 
   /** "562 of 600 km", or "562 km" for an item without a limit. */
   function formatUsage(item) {
-    const measure = getLeadingMeasure(item);
+    const measure = getPrimaryMeasure(item);
     const { value, unit } = formatAmountParts(measure, item[MEASURE_FIELDS[measure].used]);
     return t('wear.amount', { value, unit: item.wear ? formatLimit(item.wear) : unit });
   }
@@ -65,10 +65,6 @@ export function useWearText() {
     formatUsage,
   };
 }
-
-/** The measure in which an item's usage is shown. */
-export const getLeadingMeasure = ({ wear, usedKm, usedH }) =>
-  wear?.measure ?? (usedKm === 0 && usedH > 0 ? 'time' : 'distance');
 
 /** The i18next context that counts an item's activities as "runs" or "rides" if it has one sport. */
 export const getCountContext = item => (listItemSports(item).length === 1 ? item.sport : undefined);

@@ -62,3 +62,6 @@ export const areAlternatives = (item, otherItem) =>
 
 export const hasSameIdentity = (item, otherItem) =>
   item.type === otherItem.type && item.name.toLowerCase() === otherItem.name.toLowerCase();
+
+/** Whether an activity can be linked to `item`. A mounted part has its bike's activities. */
+export const isLinkable = item => !item.retired && item.bikeId === null;

@@ -29,3 +29,7 @@ export function suggestPlacements(items, parts, bikeId) {
     ...[...counterparts].map(part => ({ partId: part.id, bikeId: parts[0].bikeId })),
   ];
 }
+
+/** True for a part that is on a bike, or that could be mounted on one of `bikes`. */
+export const isMovable = (item, bikes) =>
+  item.bikeId !== null || (isMountable(item) && item.sport === 'ride' && bikes.length > 0);

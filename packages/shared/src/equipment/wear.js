@@ -60,3 +60,7 @@ export function compareUrgency(a, b) {
     (b.wear?.fraction ?? -1) - (a.wear?.fraction ?? -1)
   );
 }
+
+/** The measure in which an item's usage is shown. */
+export const getPrimaryMeasure = ({ wear, usedKm, usedH }) =>
+  wear?.measure ?? (usedKm === 0 && usedH > 0 ? 'time' : 'distance');

@@ -1,8 +1,8 @@
-import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { getLeadingMeasure, useWearText } from '../useWearText.js';
+import { useWearText } from '../useWearText.js';
 
 const EVENT_ICONS = {
   started: 'calendar-start-outline',
@@ -24,7 +24,7 @@ export function HistoryRows({ item, eventCount, onEventPress }) {
   const { t } = useTranslation('equipment');
   const { formatDate } = useFormatter();
   const { formatAmount } = useWearText();
-  const measure = getLeadingMeasure(item);
+  const measure = getPrimaryMeasure(item);
   return item.history
     .slice(0, eventCount)
     .map((event, index) => (

@@ -1,5 +1,5 @@
-import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { listActiveBikes } from '@lapwing/shared/equipment/maintenance.js';
+import { isMovable } from '@lapwing/shared/equipment/partMoves.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/Button.jsx';
@@ -33,8 +33,6 @@ export function ItemActions({ item, onAction }) {
       />
     );
   }
-  const canMove =
-    item.bikeId !== null || (isMountable(item) && item.sport === 'ride' && bikes.length > 0);
   return (
     <>
       {item.type !== 'bike' && (
@@ -45,7 +43,7 @@ export function ItemActions({ item, onAction }) {
         />
       )}
       <ButtonRow>
-        {canMove && (
+        {isMovable(item, bikes) && (
           <Button
             variant="tonal"
             icon="swap-horizontal"

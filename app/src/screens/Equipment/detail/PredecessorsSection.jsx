@@ -1,11 +1,11 @@
-import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useNavigation } from '@react-navigation/native';
 import { mean } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/ListRow.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { getLeadingMeasure, useWearText } from '../useWearText.js';
+import { useWearText } from '../useWearText.js';
 
 export function PredecessorsSection({ item }) {
   const { t } = useTranslation('equipment');
@@ -14,7 +14,7 @@ export function PredecessorsSection({ item }) {
   const { formatAmount } = useWearText();
   const { predecessors } = item;
   if (predecessors.length === 0) return null;
-  const measure = getLeadingMeasure(item);
+  const measure = getPrimaryMeasure(item);
   const amounts = predecessors.map(predecessor => predecessor[MEASURE_FIELDS[measure].used]);
   const formatLifetime = amount => formatAmount(measure, amount, { isWhole: true });
   return (

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildDayAxis } from '../../../components/chart/buildDayAxis.js';
@@ -7,12 +7,11 @@ import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
 import { SectionLabel } from '../../../components/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
-import { getLeadingMeasure } from '../useWearText.js';
 
 const toDay = timeMs => timeMs / MILLISECONDS_PER_DAY;
 
 function buildChartProps(item, { t, colors, formatter }) {
-  const fields = MEASURE_FIELDS[getLeadingMeasure(item)];
+  const fields = MEASURE_FIELDS[getPrimaryMeasure(item)];
   const unit = formatter.getUnit(fields.quantity);
   const x = item.usageSeries.map(point => toDay(point.timeMs));
   const y = item.usageSeries.map(point => unit.fromStored(point[fields.used]));

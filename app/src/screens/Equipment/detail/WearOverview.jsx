@@ -1,4 +1,4 @@
-import { MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
+import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
@@ -6,7 +6,7 @@ import { Footnote } from '../../../components/Footnote.jsx';
 import { Metric, MetricRow } from '../../../components/Metric.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { spacing } from '../../../theme/tokens.js';
-import { getLeadingMeasure, useWearText } from '../useWearText.js';
+import { useWearText } from '../useWearText.js';
 import { WearBadge, WearBar } from '../WearIndicators.jsx';
 import { UsageChart } from './UsageChart.jsx';
 
@@ -41,7 +41,7 @@ function WearForecast({ item, measure }) {
 export function WearOverview({ item }) {
   const { t } = useTranslation('equipment');
   const { formatAmountParts, formatLimit } = useWearText();
-  const measure = getLeadingMeasure(item);
+  const measure = getPrimaryMeasure(item);
   const used = formatAmountParts(measure, item[MEASURE_FIELDS[measure].used]);
   return (
     <>

@@ -1,3 +1,4 @@
+import { isLinkable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { Text } from '../../../components/Text.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { useEquipmentAction } from '../useEquipmentAction.js';
-import { EquipmentChoices, isSelectable } from './EquipmentPickerSheet.jsx';
+import { EquipmentChoices } from './EquipmentPickerSheet.jsx';
 
 function UnavailableSheet(sheetProps) {
   const { t } = useTranslation('equipment');
@@ -52,7 +53,7 @@ export function AssignEquipmentSheet({ isVisible, activityIds, sport, onClose, o
     title: t('title'),
     onClose: closeSheet,
   };
-  if (!canEdit || !items.some(isSelectable)) return <UnavailableSheet {...sheetProps} />;
+  if (!canEdit || !items.some(isLinkable)) return <UnavailableSheet {...sheetProps} />;
   return (
     <BottomSheet
       {...sheetProps}

@@ -1,4 +1,5 @@
 import { adaptEquipmentIds } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { isLinkable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/form/Field.jsx';
@@ -7,7 +8,7 @@ import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
-import { EquipmentPickerSheet, isSelectable } from './EquipmentPickerSheet.jsx';
+import { EquipmentPickerSheet } from './EquipmentPickerSheet.jsx';
 
 /**
  * Edits equipment ids. Without a value it shows what a save would link: the equipment of the stored
@@ -25,7 +26,7 @@ export function EquipmentField({ control, name, activity, sport, isIndoor, start
     startTimeMs,
   });
   const sheet = useOverlay();
-  if (selectedItems.length === 0 && !fieldState.isDirty && !items.some(isSelectable)) return null;
+  if (selectedItems.length === 0 && !fieldState.isDirty && !items.some(isLinkable)) return null;
   return (
     <Field label={t('title')} hint={canEdit ? undefined : t('subscription:lapsed.message')}>
       <PickerButton

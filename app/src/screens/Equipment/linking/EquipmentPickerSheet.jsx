@@ -3,7 +3,7 @@ import {
   listCandidateSports,
   listItemSports,
 } from '@lapwing/shared/equipment/defaultEquipment.js';
-import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { isLinkable, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet.jsx';
@@ -12,11 +12,8 @@ import { ListGroup } from '../../../components/ListRow.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { EquipmentCheckRow } from './EquipmentCheckRow.jsx';
 
-/** A mounted part is not offered, because it comes with its bike. */
-export const isSelectable = item => !item.retired && item.bikeId === null;
-
 export const hasChoicesForSport = (items, sport) =>
-  items.some(item => isSelectable(item) && listCandidateSports(item).includes(sport));
+  items.some(item => isLinkable(item) && listCandidateSports(item).includes(sport));
 
 /** Lists the items of `sport` first. Choosing shoes or a bike deselects the other ones. */
 export function EquipmentChoices({ sport, selectedIds, onChange }) {
@@ -25,7 +22,7 @@ export function EquipmentChoices({ sport, selectedIds, onChange }) {
   const [initialIds] = useState(selectedIds);
   const fitsSport = item => listItemSports(item).includes(sport);
   const choices = items
-    .filter(item => isSelectable(item) || initialIds.includes(item.id))
+    .filter(item => isLinkable(item) || initialIds.includes(item.id))
     .sort(
       (a, b) =>
         fitsSport(b) - fitsSport(a) ||
