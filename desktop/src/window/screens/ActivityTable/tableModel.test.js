@@ -1,7 +1,8 @@
 import { createTestServices } from '@lapwing/test/support/createTestServices.js';
 import { saveDailyActivities } from '@lapwing/test/support/listFixtures.js';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { fitColumns } from './columns.js';
+import { createRangeSelector } from './createRangeSelector.js';
 import { followRows } from './followRows.js';
 import { readRowRange } from './readRowRange.js';
 
@@ -46,5 +47,29 @@ describe('readRowRange', () => {
     const source = { getPage, query: {}, rows: [rows[targetIndex]] };
     const range = await readRowRange(source, rows[anchorIndex], rows[targetIndex]);
     expect(new Set(range.map(({ id }) => id))).toEqual(new Set(ids.slice(1, 4)));
+  });
+});
+
+describe('createRangeSelector', () => {
+  const rows = [{ id: 'a' }, { id: 'b' }];
+  const unloadedRow = { id: 'c' };
+  const source = { rows, query: {}, getPage: async () => ({ rows: [rows[1], unloadedRow] }) };
+
+  it('ignores a range that resolves after a later one', async () => {
+    const { selectRange } = createRangeSelector();
+    const selectRows = vi.fn();
+    await Promise.all(
+      [unloadedRow, rows[1]].map(row => selectRange(source, rows[0], row, selectRows)),
+    );
+    expect(selectRows.mock.calls).toEqual([[rows]]);
+  });
+
+  it('ignores a cancelled range', async () => {
+    const { selectRange, cancelRange } = createRangeSelector();
+    const selectRows = vi.fn();
+    const selecting = selectRange(source, rows[0], unloadedRow, selectRows);
+    cancelRange();
+    await selecting;
+    expect(selectRows).not.toHaveBeenCalled();
   });
 });

@@ -1,8 +1,8 @@
 import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
 import { useServices } from '@lapwing/app/src/data/dependencies.js';
 import { useState } from 'react';
+import { createRangeSelector } from './createRangeSelector.js';
 import { followRows } from './followRows.js';
-import { readRowRange } from './readRowRange.js';
 
 /**
  * The row that the keyboard acts on and the pane shows. A selected range runs from the anchor, which
@@ -11,11 +11,16 @@ import { readRowRange } from './readRowRange.js';
 export function useTableCursor(rowWindow, selection) {
   const { query, rows } = rowWindow;
   const { list } = useServices();
+  const [rangeSelector] = useState(createRangeSelector);
   const [state, setState] = useState({});
   if (state.rows !== rows) setState(followRows(state, rowWindow));
   const updateState = changes =>
     setState(current => ({ ...current, ...changes, lastMove: changes }));
-  const moveTo = row => updateState({ row, anchorRow: row });
+
+  function moveTo(row) {
+    rangeSelector.cancelRange();
+    updateState({ row, anchorRow: row });
+  }
 
   return {
     row: state.row,
@@ -25,10 +30,14 @@ export function useTableCursor(rowWindow, selection) {
 
     extendTo(row) {
       updateState({ row });
-      readRowRange({ getPage: list.getPage, query, rows }, state.anchorRow, row).then(
-        selection.selectRows,
-        showErrorToast,
-      );
+      rangeSelector
+        .selectRange(
+          { getPage: list.getPage, query, rows },
+          state.anchorRow,
+          row,
+          selection.selectRows,
+        )
+        .catch(showErrorToast);
     },
 
     toggleRow(row) {
