@@ -46,11 +46,15 @@ export function createAuthorizer({ adapters, events, reportError }) {
   async function startAuthorization(connection, credentials) {
     endAuthorization();
     const server = await startCallbackServer(adapters.serviceGateway.redirectPort, handleCallback);
+    const grant = await connection.account
+      .startAuthorization(credentials, server.redirectUrl)
+      .catch(error => {
+        server.close();
+        throw error;
+      });
     const timeoutError = new LapwingError('authorization_timeout', `timeout of ${TIMEOUT_MS} ms`);
     const timer = setTimeout(endAuthorization, TIMEOUT_MS, timeoutError);
-    pendingSignIn = { connection, server, timer };
-    const grant = await connection.account.startAuthorization(credentials, server.redirectUrl);
-    Object.assign(pendingSignIn, grant);
+    pendingSignIn = { ...grant, connection, server, timer };
     events.emit(CONNECTIONS_CHANGE);
     return grant.url;
   }
