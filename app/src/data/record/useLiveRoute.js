@@ -21,7 +21,8 @@ export function useLiveRoute(routePointCount, getColorIndex) {
   const [livePointCount, setLivePointCount] = useState(0);
   const loadNewPoints = useEffectEvent(() => loader.loadNewPoints(getColorIndex));
   useEffect(() => {
-    loadNewPoints().then(setLivePointCount);
+    // The next change of `routePointCount` repeats a failed read.
+    loadNewPoints().then(setLivePointCount, console.error);
   }, [routePointCount]);
   return { livePoints: loader.points, livePointCount };
 }

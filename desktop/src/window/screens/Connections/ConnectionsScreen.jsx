@@ -3,6 +3,7 @@ import { Header } from '@lapwing/app/src/components/Header.jsx';
 import { QueryView } from '@lapwing/app/src/components/QueryView.jsx';
 import { Screen } from '@lapwing/app/src/components/Screen.jsx';
 import { SectionLabel } from '@lapwing/app/src/components/SectionLabel.jsx';
+import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
 import {
   useCheckFileSourcesMutation,
   useGetAccountsStatusQuery,
@@ -20,7 +21,7 @@ export function ConnectionsScreen({ navigation }) {
       <SectionLabel
         title={t('sources.title', { context: 'device' })}
         actionLabel={t('sources.checkNow')}
-        onActionPress={() => checkFileSources()}
+        onActionPress={() => checkFileSources().unwrap().catch(showErrorToast)}
       />
       <FileSourceList kind="device" />
       <SectionLabel

@@ -23,7 +23,10 @@ function useMainAction({ id: serviceId, usesOAuth }, state, redirectUrl) {
     case 'disconnected':
       return { label: t('accounts.connect'), onPress: openForm };
     case 'authorizing':
-      return { label: t('actions.cancel'), onPress: () => cancelAuthorization() };
+      return {
+        label: t('actions.cancel'),
+        onPress: () => cancelAuthorization().unwrap().catch(showErrorToast),
+      };
     case 'expired':
       return {
         label: t('accounts.reconnect'),
