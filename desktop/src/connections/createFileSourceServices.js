@@ -2,7 +2,7 @@ import {
   buildSourceClearStatement,
   readFailedFiles,
 } from '@lapwing/core/repositories/connections/sourceFiles.js';
-import { buildLocalValueStatement, readLocalValue } from '@lapwing/core/repositories/localState.js';
+import { readLocalValue, writeLocalValue } from '@lapwing/core/repositories/localState.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { Mutex } from 'async-mutex';
@@ -26,14 +26,14 @@ export function createFileSourceServices(context) {
   const scannersById = new Map();
   let presentSources = [];
 
-  const emitChange = () => events.emit({ type: 'change', topics: ['fileSources'] });
+  const emitChange = () => events.emitChange('fileSources');
   const findSource = (sources, sourceId) => sources.find(({ id }) => id === sourceId);
   const readAllowedSources = async () => (await readLocalValue(database, SOURCES_KEY)) ?? [];
 
   const updateAllowedSources = getSources =>
     sourcesMutex.runExclusive(async () => {
       const sources = getSources(await readAllowedSources());
-      await database.executeBatch([buildLocalValueStatement(SOURCES_KEY, sources)]);
+      await writeLocalValue(database, SOURCES_KEY, sources);
       emitChange();
     });
 

@@ -2,7 +2,6 @@ import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { describeError } from '@lapwing/shared/describeError.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { Mutex } from 'async-mutex';
-import { CONNECTIONS_CHANGE } from './createConnection.js';
 import { startCallbackServer } from './startCallbackServer.js';
 
 const TIMEOUT_MS = 10 * SECONDS_PER_MINUTE * 1000;
@@ -21,7 +20,7 @@ export function createAuthorizer({ adapters, events, reportError }) {
     clearTimeout(pendingSignIn?.timer);
     pendingSignIn?.server.close();
     pendingSignIn = null;
-    events.emit(CONNECTIONS_CHANGE);
+    events.emitChange('connections');
   }
 
   async function completeAuthorization(callbackUrl) {
@@ -55,7 +54,7 @@ export function createAuthorizer({ adapters, events, reportError }) {
     const timeoutError = new LapwingError('authorization_timeout', `timeout of ${TIMEOUT_MS} ms`);
     const timer = setTimeout(endAuthorization, TIMEOUT_MS, timeoutError);
     pendingSignIn = { ...grant, connection, server, timer };
-    events.emit(CONNECTIONS_CHANGE);
+    events.emitChange('connections');
     return grant.url;
   }
 

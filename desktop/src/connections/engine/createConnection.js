@@ -18,15 +18,13 @@ const CHECK_INTERVAL_MS = SECONDS_PER_HOUR * 1000;
 const FAILURE_DELAY_MS = 15 * SECONDS_PER_MINUTE * 1000;
 const MAX_DELAY_MS = MILLISECONDS_PER_DAY;
 
-export const CONNECTIONS_CHANGE = { type: 'change', topics: ['connections'] };
-
 /** A connection's cursors and latest result. `statements` join the transaction of an update. */
 function createStateStore({ database, events }, serviceId) {
   const key = `connection.${serviceId}`;
   const readState = async () => (await readLocalValue(database, key)) ?? {};
   async function writeState(state, statements = []) {
     await database.executeBatch([buildLocalValueStatement(key, state), ...statements]);
-    events.emit(CONNECTIONS_CHANGE);
+    events.emitChange('connections');
   }
   return {
     readState,
@@ -84,7 +82,7 @@ export function createConnection(context, account) {
       );
     } finally {
       isImporting = false;
-      events.emit(CONNECTIONS_CHANGE);
+      events.emitChange('connections');
     }
   }
 

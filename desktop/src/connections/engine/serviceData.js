@@ -23,13 +23,13 @@ export async function countServiceData({ database }, connector) {
   return { activities: activityIds.length, samples: sampleIds.length, segments: segmentIds.length };
 }
 
-async function deleteSegments({ database, createVersion, commit }, segmentIds) {
+async function deleteSegments({ database, createVersion, commitRecords }, segmentIds) {
   const segments = (await segmentTable.readByIds(database, segmentIds)).map(segment => ({
     ...segment,
     ...createVersion(segment),
     ...TOMBSTONE_FIELDS,
   }));
-  await commit(segmentTable.buildWriteStatements(segments), { topics: [segmentTable.topic] });
+  await commitRecords(segmentTable, segments);
 }
 
 export async function deleteServiceData(context, connector) {

@@ -102,7 +102,7 @@ export function createTrackBuilder(sport) {
 
     /** The series of a recording that ended at `endS`, thinned to the limit of a stored track. */
     buildSeries(endS) {
-      // A duration of days is believed only if a point confirms it.
+      // A duration of days is accepted only if a point confirms it.
       if (endS - Math.max(0, lastTimeS) > SECONDS_PER_DAY) appendPoint({ t: endS });
       return mapSeries(series, thinColumn);
     },

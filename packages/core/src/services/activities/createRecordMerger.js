@@ -19,8 +19,8 @@ const hasSameSources = ({ sourceIds }, other) =>
 const isRecording = ({ source }) => source === 'recorded';
 
 /**
- * The links of both `records`, except that one workout never wears two pairs of shoes or two bikes:
- * those of a recording stand, or else of the record that was edited last, or else of the first.
+ * The links of both `records`, except that one workout never links two pairs of shoes or two bikes:
+ * those of a recording are kept, or else of the record that was edited last, or else of the first.
  */
 async function mergeEquipmentIds(database, records) {
   const [preferred, other] = [...records].sort(

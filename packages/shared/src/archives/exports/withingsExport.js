@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
+import { groupBy } from '../../collections.js';
 import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
 import { readCsvTable, requireColumns } from '../csvTable.js';
 import { parseDateText } from '../dateText.js';
@@ -114,11 +115,10 @@ function listSamples(row, seriesName) {
 
 /** Each sample file covers the whole account, so only the samples inside a workout are kept. */
 async function readSamples(archive, workouts) {
-  const workoutsByDay = new Map();
-  for (const workout of workouts) {
-    for (const day of listDayNumbers(workout))
-      workoutsByDay.set(day, [...(workoutsByDay.get(day) ?? []), workout]);
-  }
+  const workoutsByDay = groupBy(
+    workouts.flatMap(workout => listDayNumbers(workout).map(day => ({ ...workout, day }))),
+    ({ day }) => day,
+  );
   await archive.readEntries(SAMPLES_PATTERN, entry => {
     const seriesName = SERIES_NAMES[SAMPLES_PATTERN.exec(entry.name)[1]];
     return readCsvTable(entry, requireColumns('start', 'value'), row => {

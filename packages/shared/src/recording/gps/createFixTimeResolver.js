@@ -1,4 +1,4 @@
-// Fixes queue up while the JavaScript thread is busy, and are then still worth their own time.
+// Fixes queue up while the JavaScript thread is busy, and their timestamps are then still valid.
 const MAX_AGE_S = 60;
 const CLOCK_TOLERANCE_S = 1;
 const MIN_INTERVAL_S = 0.2;

@@ -1,4 +1,4 @@
-import { computeDistanceM } from '../../calc/geo.js';
+import { computeSeparationM } from '../../calc/geo.js';
 import { createAltitudeFilter } from './createAltitudeFilter.js';
 import { createJumpDetector } from './createJumpDetector.js';
 import { createMotionDetector } from './createMotionDetector.js';
@@ -36,8 +36,8 @@ export function createGpsFilter(sport, onPoint) {
   let speedAverage = null;
 
   // Progress slower than the stop speed, as on a scramble, counts once drift cannot explain it.
-  function measureCreepM({ position: { lat, lon }, fix }) {
-    const distanceM = computeDistanceM(position.lat, position.lon, lat, lon);
+  function measureSlowProgressM({ position: nextPosition, fix }) {
+    const distanceM = computeSeparationM(position, nextPosition);
     const radiusM = Math.max(MIN_DRIFT_RADIUS_M, DRIFT_RADIUS_PER_ACCURACY * fix.accuracyM);
     return distanceM > radiusM ? distanceM : 0;
   }
@@ -53,7 +53,7 @@ export function createGpsFilter(sport, onPoint) {
 
   function emitSample(sample, isMoving) {
     if (sample.fixClass !== 'reachable') position = sample.position;
-    const stepM = isMoving ? sample.stepM : measureCreepM(sample);
+    const stepM = isMoving ? sample.stepM : measureSlowProgressM(sample);
     if (stepM > 0) position = sample.position;
     onPoint({
       t: sample.t,

@@ -1,11 +1,11 @@
-import { computeDistanceM } from '../../calc/geo.js';
+import { computeSeparationM } from '../../calc/geo.js';
 import { createMovingAverage } from './createMovingAverage.js';
 
 const MIN_MARGIN_M = 15;
 const MAX_ACCELERATION_MPS2 = 3;
 const SPEED_HEADROOM = 1.5;
 const SPEED_WINDOW_LENGTH = 4;
-// This many consecutive fixes that agree with each other outvote the position before them.
+// This many consecutive fixes that agree with each other replace the accepted position.
 const RELOCATION_FIX_COUNT = 5;
 
 /**
@@ -17,26 +17,25 @@ export function createJumpDetector({ maxSpeedMps }) {
   let acceptedFix = null;
   let jumpFixes = [];
 
-  const measureM = (from, to) => computeDistanceM(from.lat, from.lon, to.lat, to.lon);
-
   function isReachable(from, to, recentSpeedMps) {
     const intervalS = to.t - from.t;
     const speedMps = Math.max(recentSpeedMps, to.speedMps ?? 0);
     const acceleratedMps = Math.min(maxSpeedMps, speedMps + MAX_ACCELERATION_MPS2 * intervalS);
     const marginM = Math.max(MIN_MARGIN_M, from.accuracyM + to.accuracyM);
     const rangeM = Math.max(SPEED_HEADROOM * speedMps, acceleratedMps) * intervalS;
-    return measureM(from, to) <= rangeM + marginM;
+    return computeSeparationM(from, to) <= rangeM + marginM;
   }
 
   function addJump(fix) {
     const [first, second = fix] = jumpFixes;
-    const speedMps = first ? measureM(first, second) / (second.t - first.t) : 0;
+    const speedMps = first ? computeSeparationM(first, second) / (second.t - first.t) : 0;
     if (first && !isReachable(jumpFixes.at(-1), fix, speedMps)) jumpFixes = [];
     jumpFixes.push(fix);
   }
 
   function acceptFix(fix, previousFix, result) {
-    if (previousFix) speedAverage.addValue(measureM(previousFix, fix) / (fix.t - previousFix.t));
+    if (previousFix)
+      speedAverage.addValue(computeSeparationM(previousFix, fix) / (fix.t - previousFix.t));
     acceptedFix = fix;
     jumpFixes = [];
     return result;

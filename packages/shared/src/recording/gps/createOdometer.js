@@ -1,4 +1,4 @@
-import { computeDistanceM } from '../../calc/geo.js';
+import { computeSeparationM } from '../../calc/geo.js';
 import { createPathSmoother } from './createPathSmoother.js';
 import { createScatterDetector } from './createScatterDetector.js';
 import { createSpeedCalibrator } from './createSpeedCalibrator.js';
@@ -18,7 +18,7 @@ const SCATTER_EVIDENCE = -0.15;
  */
 export function createOdometer(profile) {
   const pathSmoother = createPathSmoother(profile);
-  const calibrate = createSpeedCalibrator();
+  const calibrateStepM = createSpeedCalibrator();
   const isScattering = createScatterDetector(profile);
   let lastFix;
   let lastStep;
@@ -30,7 +30,6 @@ export function createOdometer(profile) {
     return lastStep;
   }
 
-  const measureLineM = ({ lat, lon }) => computeDistanceM(lastFix.lat, lastFix.lon, lat, lon);
   const computeEvidence = (stepM, intervalS) =>
     (stepM - profile.stopSpeedMps * intervalS) / DECISIVE_DISTANCE_M;
 
@@ -44,10 +43,10 @@ export function createOdometer(profile) {
     const evidence = computeEvidence(speedStepM, intervalS);
     const stepM =
       evidence > 0
-        ? calibrate({
+        ? calibrateStepM({
             speedStepM,
             pathStepM,
-            rawStepM: measureLineM(fix),
+            rawStepM: computeSeparationM(lastFix, fix),
             stepNoiseM,
             intervalS,
             accuracyM: fix.accuracyM,
@@ -75,7 +74,8 @@ export function createOdometer(profile) {
 
     moveTo(fix) {
       const intervalS = fix.t - lastFix.t;
-      if (intervalS >= MIN_GAP_S) return restartAt(fix, lastStep.lagM + measureLineM(fix));
+      if (intervalS >= MIN_GAP_S)
+        return restartAt(fix, lastStep.lagM + computeSeparationM(lastFix, fix));
       // Android reports an unknown speed as 0, so only the path can tell whether 0 is true.
       const measure = fix.speedMps > 0 ? measureFromSpeed : measureFromPath;
       return measure(fix, intervalS, pathSmoother.addFix(fix));

@@ -1,22 +1,22 @@
-import { computeDistanceM } from '../../calc/geo.js';
+import { computeSeparationM } from '../../calc/geo.js';
 
 const WINDOW_S = 12;
 const MAX_STRAIGHTNESS = 0.2;
 
 /**
- * Returns `isScattering(fix)`: true while recent fixes jump about without getting anywhere. This
+ * Returns `isScattering(fix)`: true while recent fixes scatter with little net displacement. This
  * holds within seconds when noise sets in, as under a roof, long before the noise estimate follows.
  */
 export function createScatterDetector({ stopSpeedMps }) {
   const samples = [];
-  return function isScattering({ t, lat, lon }) {
-    const measureM = sample => computeDistanceM(sample.lat, sample.lon, lat, lon);
+  return function isScattering(fix) {
+    const { t, lat, lon } = fix;
     const last = samples.at(-1);
-    const pathM = last ? last.pathM + measureM(last) : 0;
+    const pathM = last ? last.pathM + computeSeparationM(last, fix) : 0;
     samples.push({ t, lat, lon, pathM });
     while (t - samples[0].t > WINDOW_S) samples.shift();
     const [first] = samples;
     const limitM = Math.min(stopSpeedMps * (t - first.t), MAX_STRAIGHTNESS * (pathM - first.pathM));
-    return measureM(first) < limitM;
+    return computeSeparationM(first, fix) < limitM;
   };
 }

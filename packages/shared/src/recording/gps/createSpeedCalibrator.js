@@ -5,7 +5,7 @@ const TOLERANCE_PER_NOISE = 0.1;
 
 /**
  * A receiver measures speed from the Doppler shift, which position noise does not affect, but some
- * phones report it consistently low or high. Returns `calibrate(step)`, which scales the step measured
+ * phones report it consistently low or high. Returns `calibrateStepM(step)`, which scales the step measured
  * from speed only as far as needed to keep its long-term sum between the lengths of the smoothed
  * path, which cuts corners, and of the raw path, which noise lengthens.
  */
@@ -15,7 +15,14 @@ export function createSpeedCalibrator() {
   let rawSumM = 0;
   let noiseSumM = 0;
 
-  return function calibrate({ speedStepM, pathStepM, rawStepM, stepNoiseM, intervalS, accuracyM }) {
+  return function calibrateStepM({
+    speedStepM,
+    pathStepM,
+    rawStepM,
+    stepNoiseM,
+    intervalS,
+    accuracyM,
+  }) {
     const decay = MEMORY_S / (MEMORY_S + intervalS);
     speedSumM = decay * speedSumM + speedStepM;
     pathSumM = decay * pathSumM + pathStepM;

@@ -1,6 +1,4 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude } from '../../calc/geo.js';
-
-const getMetresPerLongitude = lat => METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+import { getMetresPerLongitude, METRES_PER_DEGREE, wrapLongitude } from '../../calc/geo.js';
 
 /** The offset of `position` from a nearby `origin`, in metres. */
 export function computeOffset(origin, position) {
