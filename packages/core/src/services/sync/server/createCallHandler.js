@@ -1,50 +1,15 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parsePeerValue } from '../protocol/messages.js';
-import {
-  CALL_TIMEOUT_MS,
-  callSchema,
-  METHOD_SCHEMAS,
-  WAIT_DURATION_MS,
-} from '../protocol/methods.js';
-
-const IDLE_TRANSFER = { progress: null, errorCode: null };
+import { callSchema, METHOD_SCHEMAS, WAIT_DURATION_MS } from '../protocol/methods.js';
+import { createTransferTracker } from './createTransferTracker.js';
 
 const compareEntitlements = (a, b) =>
   a.pro - b.pro || Date.parse(a.expiresAt) - Date.parse(b.expiresAt);
 
 /** Runs the authenticated calls of paired phones. */
 export function createCallHandler(context, store, removePeer) {
-  const { entitlementStore, events, lifecycle, recordExchange, reportError, taskRunner } = context;
-  let transfer = IDLE_TRANSFER;
-  let transferTimer = null;
-  let resolveTask = null;
-
-  function endTask() {
-    clearTimeout(transferTimer);
-    resolveTask?.();
-    resolveTask = null;
-  }
-  lifecycle.onStop(endTask);
-
-  // As on the phone, a transfer of several batches is one task, and so gives one wear summary.
-  function extendTask() {
-    if (lifecycle.isStopped()) return;
-    // A phone that goes out of range reports nothing, so its transfer ends after a timeout.
-    clearTimeout(transferTimer);
-    transferTimer = setTimeout(setTransfer, CALL_TIMEOUT_MS);
-    if (resolveTask) return;
-    const waitForEnd = () => new Promise(resolve => (resolveTask = resolve));
-    taskRunner
-      .runTask({ kind: 'sync', onCancel: () => setTransfer() }, waitForEnd)
-      .catch(reportError);
-  }
-
-  function setTransfer(changes) {
-    transfer = { ...IDLE_TRANSFER, ...changes };
-    if (transfer.progress) extendTask();
-    else endTask();
-    store.announceChange();
-  }
+  const { entitlementStore, events, recordExchange, reportError } = context;
+  const { getTransfer, setTransfer, extendTask } = createTransferTracker(context, store);
 
   // With several phones, one that has no subscription must not lock the desktop.
   async function adoptBestEntitlement() {
@@ -92,8 +57,7 @@ export function createCallHandler(context, store, removePeer) {
   };
 
   return {
-    /** `{progress, errorCode}` of the latest sync. */
-    getTransfer: () => transfer,
+    getTransfer,
 
     async handleCall(call, session) {
       try {
