@@ -25,7 +25,7 @@ export default defineConfig({
   webServer: {
     command: `node ../dev/start.js --production --without-desktop --port ${port}`,
     // Playwright stores the named group in the environment of its workers.
-    wait: { stdout: /Lapwing is running at (?<lapwing_url>\S+)/ },
+    wait: { stdout: /Lapwing is running at (?<lapwing_url>\S+:\d+)/ },
     timeout: 180_000,
   },
 });
