@@ -3,6 +3,20 @@ import { removeNodeGlobals } from './removeNodeGlobals.js';
 
 const PLATFORM_MODULE = 'react-native/Libraries/Utilities/Platform';
 
+// The native libraries answer on real timers, so React schedules its own updates, as on a phone.
+jest.useRealTimers();
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
+// RTK Query's cache expiry timers outlive their store, and Jest fails if one fires after teardown.
+const timeoutIds = [];
+const scheduleTimeout = setTimeout;
+globalThis.setTimeout = (...args) => {
+  const timeoutId = scheduleTimeout(...args);
+  timeoutIds.push(timeoutId);
+  return timeoutId;
+};
+afterAll(() => timeoutIds.forEach(clearTimeout));
+
 let stopApp;
 
 afterEach(() => stopApp?.());
@@ -12,9 +26,6 @@ afterEach(() => stopApp?.());
  * registers. Returns the `phone`, and the testing library that shares the app's instance of React.
  */
 export function startPhoneApp(os) {
-  // The native libraries answer on real timers, so React schedules its own updates, as on a phone.
-  jest.useRealTimers();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.resetModules();
   jest.doMock(PLATFORM_MODULE, () => jest.requireActual(`${PLATFORM_MODULE}.${os}.js`));
   const { AppRegistry, DeviceEventEmitter, NativeModules } = jest.requireActual('react-native');
