@@ -8,9 +8,8 @@ export default defineConfig(async ({ mode }) =>
   mergeConfig(await createViteConfig({ root: import.meta.dirname, mode }), {
     // Pre-bundling would separate the library from its .wasm file.
     optimizeDeps: { exclude: ['@sqlite.org/sqlite-wasm'] },
-    worker: { format: 'es' },
     // On a busy machine, Rolldown would warn that bundling the worker takes seconds.
-    build: { rolldownOptions: { checks: { bundlerTimings: false } } },
+    worker: { format: 'es', rolldownOptions: { checks: { bundlerTimings: false } } },
     server: { host: '127.0.0.1', fs: { allow: SERVED_DIRECTORIES.map(name => `../${name}`) } },
   }),
 );
