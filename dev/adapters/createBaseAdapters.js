@@ -1,10 +1,14 @@
+import { createPlaceLookup } from '@lapwing/app/src/native/network/createPlaceLookup.js';
 import { createLocale } from '@lapwing/desktop/window/adapters/createLocale.js';
 import { createShareSheet } from '@lapwing/desktop/window/adapters/createShareSheet.js';
+import { datePicker } from '@lapwing/desktop/window/adapters/datePicker.jsx';
+import { IframeMapView } from '@lapwing/desktop/window/adapters/IframeMapView.jsx';
 import { createFakeAppStateMonitor } from '@lapwing/test/fakes/createFakeAppStateMonitor.js';
 import { createFakeFileSystem } from '@lapwing/test/fakes/createFakeFileSystem.js';
 import { createFakeIncomingFiles } from '@lapwing/test/fakes/createFakeIncomingFiles.js';
 import { createFakeNetworkMonitor } from '@lapwing/test/fakes/createFakeNetworkMonitor.js';
 import { createFakeSecureStore } from '@lapwing/test/fakes/createFakeSecureStore.js';
+import { basemap } from './basemap.js';
 import { createDatabase } from './createDatabase.js';
 import { createFilePicker } from './createFilePicker.js';
 import { createOpfsBlobStore } from './createOpfsBlobStore.js';
@@ -32,6 +36,9 @@ export async function createBaseAdapters({ onWaitingForLock } = {}) {
       secureStore: createFakeSecureStore(keyValueStorage),
       networkMonitor: createFakeNetworkMonitor(),
       appStateMonitor: createFakeAppStateMonitor(),
+      basemap,
+      // The development server forwards /v1/place to the real place server.
+      placeLookup: createPlaceLookup(location.origin),
     },
     platformAdapters: {
       filePicker: createFilePicker(fileSystem),
@@ -39,6 +46,8 @@ export async function createBaseAdapters({ onWaitingForLock } = {}) {
       shareSheet: createShareSheet(fileSystem.getBlob),
       keyValueStorage,
       locale: createLocale(),
+      datePicker,
+      mapView: IframeMapView,
     },
   };
 }

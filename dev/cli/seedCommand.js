@@ -1,6 +1,6 @@
 import { seedDemoData } from '../demo/seedDemoData.js';
 import { seedDemoHealthSamples } from '../demo/seedDemoHealthSamples.js';
-import { seedEquipment } from '../features/equipment/seedEquipment.js';
+import { seedEquipment } from '../demo/seedEquipment.js';
 
 const MAX_COUNT = 1_000_000;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { seedDemoData } from '../../demo/seedDemoData.js';
-import { seedDemoHealthSamples } from '../../demo/seedDemoHealthSamples.js';
-import { PanelButton, PanelText } from '../../panel/controls.jsx';
-import { seedEquipment } from '../equipment/seedEquipment.js';
+import { seedDemoData } from '../demo/seedDemoData.js';
+import { seedDemoHealthSamples } from '../demo/seedDemoHealthSamples.js';
+import { seedEquipment } from '../demo/seedEquipment.js';
+import { PanelButton, PanelText } from './controls.jsx';
 
 const ACTIVITY_COUNTS = [300, 10_000];
 // Enough for the weekly zones of the last three months of the smaller library.

@@ -1,4 +1,4 @@
-import { PanelButton } from '../../panel/controls.jsx';
+import { PanelButton } from './controls.jsx';
 
 export function ImportSection({ platformAdapters: { filePicker, incomingFiles } }) {
   async function openFiles() {
