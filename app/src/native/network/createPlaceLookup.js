@@ -1,15 +1,16 @@
 import { MAX_TITLE_LENGTH } from '@lapwing/shared/constants/limits.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { readRetryTimeMs } from '@lapwing/shared/readRetryTimeMs.js';
 import { z } from 'zod';
 
 const TIMEOUT_MS = 8000;
 
 const responseSchema = z.object({ place: z.string().min(1).max(MAX_TITLE_LENGTH).nullable() });
 
-/** `Retry-After` holds either seconds or a date. Returns null if it is absent or neither. */
-function parseRetryAfterS(header) {
-  const delayS = /^\d+$/.test(header) ? Number(header) : (Date.parse(header) - Date.now()) / 1000;
-  return Number.isFinite(delayS) ? Math.max(0, Math.ceil(delayS)) : null;
+function readRetryDelayS(headers) {
+  const nowMs = Date.now();
+  const retryTimeMs = readRetryTimeMs(headers, nowMs);
+  return retryTimeMs === null ? null : Math.max(0, Math.ceil((retryTimeMs - nowMs) / 1000));
 }
 
 /** The `placeLookup` adapter over the place server at `serverUrl`. */
@@ -26,7 +27,7 @@ export function createPlaceLookup(serverUrl) {
           signal: controller.signal,
           credentials: 'omit',
         });
-        retryAfterS = parseRetryAfterS(response.headers.get('Retry-After'));
+        retryAfterS = readRetryDelayS(response.headers);
         if (!response.ok) throw new Error(`status ${response.status}`);
         return responseSchema.parse(await response.json()).place;
       } catch (cause) {

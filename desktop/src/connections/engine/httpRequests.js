@@ -1,6 +1,7 @@
 // No error from this module has a cause, a header or a body, since those can hold credentials.
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { readRetryTimeMs } from '@lapwing/shared/readRetryTimeMs.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import pRetry from 'p-retry';
 
@@ -51,12 +52,6 @@ async function fetchReply(url, { signal, ...options }) {
   }
 }
 
-/** When a rate limit ends, by the reply's Retry-After in either form; null if it has none. */
-function getRetryTimeMs(headers, nowMs) {
-  const text = headers.get('Retry-After') ?? '';
-  return (/^\d+$/.test(text) ? nowMs + text * 1000 : Date.parse(text)) || null;
-}
-
 /**
  * Returns `sendRequest(url, fetchOptions)`, which resolves a successful `{status, headers, body}`.
  * It retries network and server failures with exponential backoff, unless `isRetried` is false.
@@ -65,7 +60,7 @@ export function createRequestSender({ serviceGateway, clock }, connector) {
   function assertSuccess({ status, headers }, { host }) {
     if (status < 300) return;
     const nowMs = clock.getTimeMs();
-    const retryAtMs = getRetryTimeMs(headers, nowMs);
+    const retryAtMs = readRetryTimeMs(headers, nowMs);
     // An exhausted quota can also be a 403 or 503, which then says when to retry.
     const code = retryAtMs ? CODES_BY_STATUS[429] : CODES_BY_STATUS[status];
     throw new LapwingError(
