@@ -23,7 +23,7 @@ function useAvailableStreetMaps() {
  * page whenever its identity changes, so objects and arrays should be memoized.
  *
  * - `track`: columns `{lat, lon, distM?, isBreak?}`. The view fits it, inside `padding`.
- * - `colorIndexes`: a bucket below TRACK_COLOR_COUNT, or null, for each point of `track`.
+ * - `colorIndexes`: a result of getTrackColorIndex, or null, for each point of `track`.
  * - `highlight`: `{startIndex, endIndex}`. The rest of `track` is dimmed.
  * - `position`: `{lat, lon}` of the marker. With `isFollowing`, the view stays centred on it.
  * - `livePoints`: an append-only array of `{lat, lon, distM, isBreak?, colorIndex?}`, of which the

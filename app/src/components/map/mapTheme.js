@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import { applyOpacity, LIGHT_COLORS } from '../../theme/colors.js';
 
-export const TRACK_COLOR_COUNT = 16;
+const TRACK_COLOR_COUNT = 16;
 
 const CHANNEL_OFFSETS = [1, 3, 5];
 
