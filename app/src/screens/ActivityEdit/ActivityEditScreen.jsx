@@ -31,7 +31,7 @@ function ActivityForm({ activity, onSaved }) {
     if (changedFields.length > 0)
       await updateActivity({
         activityId: activity.id,
-        changes: pickFields(values, changedFields),
+        changes: { ...pickFields(values, changedFields), keepsWallClock: true },
       }).unwrap();
     onSaved();
   }

@@ -43,6 +43,7 @@ const DETAIL_COLUMNS = [
   'editedTitle',
   'editedPlace',
   'editedStartTimeMs',
+  'editedUtcOffsetS',
   'editedDistanceM',
   'editedDurationS',
   'rpe',

@@ -11,6 +11,7 @@ const OVERRIDE_FIELDS = {
   title: 'editedTitle',
   place: 'editedPlace',
   startTimeMs: 'editedStartTimeMs',
+  utcOffsetS: 'editedUtcOffsetS',
   distanceM: 'editedDistanceM',
   durationS: 'editedDurationS',
 };

@@ -22,6 +22,7 @@ export const EMPTY_USER_FIELDS = {
   editedTitle: null,
   editedPlace: null,
   editedStartTimeMs: null,
+  editedUtcOffsetS: null,
   editedDistanceM: null,
   editedDurationS: null,
 };
@@ -64,7 +65,8 @@ export function createActivityRecord(id, draft, measurement) {
 /** The activity as screens, exports and the list see it: the measurement with the edits applied. */
 export function describeActivity(record) {
   const { measurement, sport } = record;
-  const { totals, route, utcOffsetS } = measurement;
+  const { totals, route } = measurement;
+  const utcOffsetS = record.editedUtcOffsetS ?? measurement.utcOffsetS;
   const startTimeMs = record.editedStartTimeMs ?? measurement.startTimeMs;
   const distanceM = record.editedDistanceM ?? totals.distanceM;
   const durationS = record.editedDurationS ?? totals.durationS;

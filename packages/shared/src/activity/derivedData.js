@@ -1,10 +1,12 @@
 // Derived data depends on the athlete's profile and zones. It is recomputed, never synced.
 import { roundOrNull } from '../calc/rounding.js';
 import { computeTrainingLoad } from '../calc/trainingLoad.js';
+import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.js';
 import { BEST_SERIES_NAMES, computeBests } from '../track/bests.js';
 import { buildBreakFlags } from '../track/pauses.js';
 import { computeZoneTimes, listZoneSeriesNames } from '../track/zoneTimes.js';
 import { getDistanceScale, scaleSeriesDistance } from './activityEdits.js';
+import { describeActivity } from './activityRecord.js';
 
 export function computeRecordLoad({ measurement, editedDurationS, rpe }, profile) {
   const { totals, hrCoverage, normalizedPowerW } = measurement;
@@ -24,19 +26,44 @@ export function listInputSeriesNames({ measurement }, { boundsByMetric, needsBes
   return measurement.seriesNames.filter(name => names.includes(name));
 }
 
+/**
+ * A longer duration slows the distance bests in proportion. A shorter one usually cuts off idle
+ * time, so it makes them only as fast as the corrected average, and invents no record.
+ */
+function applyEditedDuration({ bests, zoneTimes }, record) {
+  const { durationS, elapsedS, distanceM } = describeActivity(record);
+  const timeScale = durationS / Math.max(1, record.measurement.totals.durationS);
+  function correctBest(best) {
+    if (best.kind === 'power') return BEST_POWER_DURATIONS_S[best.key] <= elapsedS ? best : [];
+    const averageS = (elapsedS * BEST_DISTANCES_M[best.key]) / distanceM;
+    const valueS = roundOrNull(Math.min(best.valueS * Math.max(1, timeScale), averageS), 1);
+    return durationS > 0 && valueS > 0 ? { ...best, valueS } : [];
+  }
+  return {
+    bests: bests.flatMap(correctBest),
+    zoneTimes: zoneTimes.map(({ metric, timesS }) => ({
+      metric,
+      timesS: timesS.map(timeS => Math.round(timeS * timeScale)),
+    })),
+  };
+}
+
 export function computeBestsAndZoneTimes(record, storedSeries, { boundsByMetric, needsBests }) {
   const series = scaleSeriesDistance(storedSeries, getDistanceScale(record));
   const breakFlags = buildBreakFlags(series.t, record.measurement);
-  return {
+  const measured = {
     bests: needsBests && record.subSport !== 'ebike' ? computeBests(series, breakFlags) : [],
     zoneTimes: computeZoneTimes(series, breakFlags, boundsByMetric),
   };
+  return record.editedDurationS === null ? measured : applyEditedDuration(measured, record);
 }
 
 /** Whether computeBestsAndZoneTimes gives the same result for both versions of a record. */
 export function hasSameDerivedData(record, previousRecord) {
   return (
     record.measurement.trackId === previousRecord.measurement.trackId &&
-    ['sport', 'subSport', 'editedDistanceM'].every(field => record[field] === previousRecord[field])
+    ['sport', 'subSport', 'editedDistanceM', 'editedDurationS'].every(
+      field => record[field] === previousRecord[field],
+    )
   );
 }

@@ -35,6 +35,11 @@ const editableFieldsSchema = z.strictObject({
 /** The fields that the user can edit. An empty title, place or distance restores the original. */
 export const activityChangesSchema = editableFieldsSchema.partial();
 
+/** `keepsWallClock` is for a `startTimeMs` that was picked as a local time at the old UTC offset. */
+export const activityUpdateSchema = activityChangesSchema.extend({
+  keepsWallClock: z.boolean().optional(),
+});
+
 /** An activity entered by hand. `equipmentIds` null links the default equipment. */
 export const manualActivitySchema = activityChangesSchema
   .required({ sport: true, startTimeMs: true })

@@ -142,6 +142,7 @@ export const portableActivitySchema = z
     editedTitle: labelSchema.nullable(),
     editedPlace: labelSchema.nullable(),
     editedStartTimeMs: clockTimeMsSchema.nullable(),
+    editedUtcOffsetS: utcOffsetSchema.nullable().default(null),
     editedDistanceM: quantitySchema.nullable(),
     editedDurationS: quantitySchema.nullable(),
     lookedUpPlace: labelSchema.nullable(),

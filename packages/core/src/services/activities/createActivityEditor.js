@@ -1,5 +1,6 @@
 import { applyActivityChanges } from '@lapwing/shared/activity/activityEdits.js';
 import { describeActivity, EMPTY_USER_FIELDS } from '@lapwing/shared/activity/activityRecord.js';
+import { resolveStartChange } from '@lapwing/shared/activity/resolveStartChange.js';
 import { summarizeActivity, toMeasuredDraft } from '@lapwing/shared/activity/summarizeActivity.js';
 import { groupBy } from '@lapwing/shared/collections.js';
 import { adaptEquipmentIds, getActivityKind } from '@lapwing/shared/equipment/defaultEquipment.js';
@@ -42,7 +43,7 @@ const trimCorrections = ({ measurement, editedDistanceM, editedStartTimeMs }, tr
 
 /** Changes to stored activities. A `change` is the `{record, previousRecord}` that was written. */
 export function createActivityEditor(context, { reader, writer, merger }) {
-  const { database, createVersion, runExclusive, commit, undoRegistry } = context;
+  const { database, clock, createVersion, runExclusive, commit, undoRegistry } = context;
 
   /** Replaces each record by `rewriteRecord(record)`, unless that is null, in one transaction. */
   async function rewriteRecords(candidateIds, rewriteRecord) {
@@ -80,8 +81,13 @@ export function createActivityEditor(context, { reader, writer, merger }) {
     return { undoId, changedCount: changes.length };
   }
 
-  async function updateActivity(activityId, changes) {
+  async function updateActivity(activityId, { keepsWallClock, ...changes }) {
     const previousRecord = await reader.readLiveRecord(activityId);
+    if (changes.startTimeMs) {
+      const start = { startTimeMs: changes.startTimeMs, keepsWallClock };
+      const activity = describeActivity(previousRecord);
+      Object.assign(changes, resolveStartChange(activity, start, clock.getUtcOffsetS));
+    }
     const record = {
       ...editRecord(previousRecord, changes, await equipmentTable.readAll(database)),
       ...createVersion(previousRecord),

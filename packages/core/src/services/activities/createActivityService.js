@@ -5,8 +5,8 @@ import {
   MAX_UNREDUCED_POINT_COUNT,
 } from '@lapwing/shared/chart/trackOverview.js';
 import {
-  activityChangesSchema,
   activityIdsSchema,
+  activityUpdateSchema,
 } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
@@ -74,7 +74,7 @@ export function createActivityService({ database, activityStore, entitlementStor
     },
 
     async updateActivity(activityId, input) {
-      const changes = parseInput(activityChangesSchema, input);
+      const changes = parseInput(activityUpdateSchema, input);
       if (changes.equipmentIds)
         await assertEquipmentChangeAllowed(activityId, changes.equipmentIds);
       return activityStore.updateActivity(activityId, changes);

@@ -1,4 +1,4 @@
-import { readDraft } from '@lapwing/test/support/readActivityFile.js';
+import { readDraft } from '@lapwing/test/support/import/readActivityFile.js';
 import { range } from 'es-toolkit/math';
 import { expect, test } from 'vitest';
 

@@ -1,0 +1,3 @@
+export const ADD_EDITED_UTC_OFFSET = [
+  'ALTER TABLE activity_details ADD COLUMN editedUtcOffsetS INTEGER',
+];
