@@ -162,7 +162,7 @@ describe('a watched directory', () => {
     expect(createReadStream).not.toHaveBeenCalled();
 
     // The writer pauses for longer than a file takes to settle.
-    harness.clock.setTimeMs(Date.now());
+    harness.clock.setTimeMs((await fs.stat(filePath)).mtime.getTime());
     expect(await harness.scanSources()).toMatchObject([{ pendingCount: 1, error: null }]);
     expect(await harness.listDistancesKm()).toEqual([]);
 
