@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
+import { HAS_NATIVE_DRIVER } from '../../../components/animateTo.js';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
@@ -39,6 +40,7 @@ export function SwipeableCard({
   );
   return (
     <Swipeable
+      useNativeAnimations={HAS_NATIVE_DRIVER}
       ref={swipeableRef}
       enabled={!isSelecting}
       rightThreshold={DELETE_SWIPE_DISTANCE}
