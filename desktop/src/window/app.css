@@ -42,3 +42,8 @@ body {
   position: fixed;
   inset: 0;
 }
+
+/* The table's cursor row shows where the focus is. */
+[role='grid'] [role='rowgroup'] {
+  outline: none;
+}
