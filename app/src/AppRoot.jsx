@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App.jsx';
-import { ErrorState } from './components/ErrorState.jsx';
-import { LoadingState } from './components/LoadingState.jsx';
-import { Logo } from './components/Logo.jsx';
-import { Screen } from './components/Screen.jsx';
+import { Logo } from './components/content/Logo.jsx';
+import { Screen } from './components/layout/Screen.jsx';
+import { ErrorState } from './components/status/ErrorState.jsx';
+import { LoadingState } from './components/status/LoadingState.jsx';
 import { ThemeProvider } from './theme/ThemeProvider.jsx';
 
 function StartupScreen({ error, onRetry }) {

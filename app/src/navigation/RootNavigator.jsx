@@ -1,7 +1,7 @@
 import { NavigationContainer, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 import { StatusBar } from 'react-native';
-import { HasTabBarContext } from '../components/Screen.jsx';
+import { HasTabBarContext } from '../components/layout/Screen.jsx';
 import { useTheme } from '../theme/ThemeProvider.jsx';
 import { EventWatchers } from './EventWatchers.jsx';
 import { FULL_SCREENS, STACK_SCREENS } from './routes.js';

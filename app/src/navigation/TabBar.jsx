@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon.jsx';
-import { Text } from '../components/Text.jsx';
-import { Touchable } from '../components/Touchable.jsx';
+import { Icon } from '../components/content/Icon.jsx';
+import { Text } from '../components/content/Text.jsx';
+import { Touchable } from '../components/controls/Touchable.jsx';
 import { useEquipmentBadge } from '../screens/Equipment/useEquipmentBadge.js';
 import { RecordingBar } from '../screens/Record/RecordingBar.jsx';
 import { createStyles } from '../theme/createStyles.js';

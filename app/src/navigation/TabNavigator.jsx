@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { HasTabBarContext } from '../components/Screen.jsx';
+import { HasTabBarContext } from '../components/layout/Screen.jsx';
 import { STACK_SCREENS, TAB_SCREENS } from './routes.js';
 import { renderInErrorBoundary, renderScreens, SCREEN_OPTIONS, Stack } from './stack.jsx';
 import { TabBar } from './TabBar.jsx';

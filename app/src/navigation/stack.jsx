@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { ErrorBoundary } from '../components/ErrorBoundary.jsx';
+import { ErrorBoundary } from '../components/status/ErrorBoundary.jsx';
 
 export const Stack = createNativeStackNavigator();
 

@@ -2,9 +2,9 @@ import { SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
-import { Chip, ChipRow } from '../Chip.jsx';
-import { OptionTileGroup } from '../OptionTile.jsx';
-import { useSportOptions } from '../SportIcon.jsx';
+import { Chip, ChipRow } from '../controls/Chip.jsx';
+import { OptionTileGroup } from '../controls/OptionTile.jsx';
+import { useSportOptions } from './SportIcon.jsx';
 
 /** Calls `onChange({sport, subSport})`. Pressing the chosen sub-sport again removes it. */
 export function SportPicker({ sport, subSport, onChange }) {

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useListTagsQuery } from '../../data/list/listApi.js';
-import { Chip, ChipRow } from '../Chip.jsx';
+import { Chip, ChipRow } from '../controls/Chip.jsx';
 import { TextInput } from '../form/TextInput.jsx';
 
 const MAX_SUGGESTION_COUNT = 6;

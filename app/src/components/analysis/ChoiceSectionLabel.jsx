@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { OptionSheet } from '../OptionSheet.jsx';
+import { SectionLabel } from '../layout/SectionLabel.jsx';
+import { OptionSheet } from '../overlay/OptionSheet.jsx';
 import { useOverlay } from '../overlay/useOverlay.js';
-import { SectionLabel } from '../SectionLabel.jsx';
 
 /** A SectionLabel that names the chosen one of `options` and, if there are others, offers them. */
 export function ChoiceSectionLabel({ title, label, options, value, onChange }) {

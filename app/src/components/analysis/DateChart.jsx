@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { buildDayAxis } from '../chart/buildDayAxis.js';
 import { SeriesChart } from '../chart/SeriesChart.jsx';
-import { Metric } from '../Metric.jsx';
+import { Metric } from '../content/Metric.jsx';
 
 /**
  * A SeriesChart of daily lines or weekly bars below the date at `cursorX` and its `valueText`, which

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button.jsx';
-import { Card } from '../Card.jsx';
-import { EmptyState } from '../EmptyState.jsx';
-import { Text } from '../Text.jsx';
+import { Card } from '../content/Card.jsx';
+import { Text } from '../content/Text.jsx';
+import { Button } from '../controls/Button.jsx';
+import { EmptyState } from '../status/EmptyState.jsx';
 
 /** Replaces one section's content, and says what it needs. */
 export function MissingDataCard({ message }) {

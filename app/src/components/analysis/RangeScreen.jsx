@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../Header.jsx';
-import { RecalculationProgress } from '../RecalculationProgress.jsx';
-import { Screen } from '../Screen.jsx';
-import { SelectChip } from '../SelectChip.jsx';
+import { SelectChip } from '../controls/SelectChip.jsx';
+import { Header } from '../layout/Header.jsx';
+import { Screen } from '../layout/Screen.jsx';
+import { RecalculationProgress } from '../progress/RecalculationProgress.jsx';
 
 const WEEK_COUNTS = { weeks8: 8, months3: 13, months6: 26, year1: 52, years2: 104, allTime: null };
 

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles.js';
 import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
-import { Dot } from '../Dot.jsx';
-import { Text } from '../Text.jsx';
+import { Dot } from '../content/Dot.jsx';
+import { Text } from '../content/Text.jsx';
 
 function TooltipContent({ items }) {
   const styles = useStyles();

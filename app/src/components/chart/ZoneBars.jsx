@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { spacing } from '../../theme/tokens.js';
-import { ProgressBar } from '../ProgressBar.jsx';
-import { Text } from '../Text.jsx';
+import { Text } from '../content/Text.jsx';
+import { ProgressBar } from '../progress/ProgressBar.jsx';
 
 const MIN_OTHER_TIME_RATIO = 0.01;
 

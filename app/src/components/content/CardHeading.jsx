@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
-import { IconTile } from '../IconTile.jsx';
-import { Text } from '../Text.jsx';
+import { IconTile } from './IconTile.jsx';
+import { Text } from './Text.jsx';
 
 export function CardHeading({ icon, iconColor, title, caption }) {
   return (

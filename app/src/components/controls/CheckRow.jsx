@@ -1,5 +1,5 @@
-import { Icon } from '../Icon.jsx';
-import { ListRow } from '../ListRow.jsx';
+import { Icon } from '../content/Icon.jsx';
+import { ListRow } from '../content/ListRow.jsx';
 
 export function CheckMark({ isChecked, size = 24 }) {
   return (

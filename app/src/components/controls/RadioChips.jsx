@@ -1,4 +1,4 @@
-import { Chip, ChipRow } from '../Chip.jsx';
+import { Chip, ChipRow } from './Chip.jsx';
 
 /** A single choice among `options`, each a `value` plus Chip props. Further props go to the ChipRow. */
 export function RadioChips({ options, value, onChange, children, ...rowProps }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { usePlatformAdapters } from '../../data/dependencies.js';
-import { showErrorToast } from '../Toast.jsx';
+import { showErrorToast } from '../overlay/Toast.jsx';
 
 /** `pickFiles()` opens the file picker, and calls `onFilesPicked(files)` unless it is cancelled. */
 export function useFilePicker(pickerOptions, onFilesPicked) {

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { OptionSheet } from '../OptionSheet.jsx';
+import { OptionSheet } from '../overlay/OptionSheet.jsx';
 import { useOverlay } from '../overlay/useOverlay.js';
 import { Field } from './Field.jsx';
 import { getFieldErrorText } from './fieldErrors.js';

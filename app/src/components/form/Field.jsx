@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
-import { Text } from '../Text.jsx';
+import { Text } from '../content/Text.jsx';
 
 /** A label above an input, with its error or else its hint below. */
 export function Field({ label, isLabelHidden = false, hint, errorText, style, children }) {

@@ -1,6 +1,6 @@
-import { NavigationBar } from '../NavigationBar.jsx';
-import { QueryView } from '../QueryView.jsx';
-import { Screen } from '../Screen.jsx';
+import { NavigationBar } from '../layout/NavigationBar.jsx';
+import { Screen } from '../layout/Screen.jsx';
+import { QueryView } from '../status/QueryView.jsx';
 
 /**
  * Renders the form `children(data)` once `query` has its initial values, and until then a loading

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { Button } from '../Button.jsx';
-import { NavigationBar } from '../NavigationBar.jsx';
-import { Notice } from '../Notice.jsx';
-import { Screen } from '../Screen.jsx';
+import { Button } from '../controls/Button.jsx';
+import { NavigationBar } from '../layout/NavigationBar.jsx';
+import { Screen } from '../layout/Screen.jsx';
 import { ErrorNotice } from '../status/ErrorNotice.jsx';
+import { Notice } from '../status/Notice.jsx';
 import { useDiscardGuard } from './useDiscardGuard.jsx';
 
 /**

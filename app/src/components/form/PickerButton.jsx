@@ -1,7 +1,7 @@
 import { createStyles } from '../../theme/createStyles.js';
-import { Icon } from '../Icon.jsx';
-import { Text } from '../Text.jsx';
-import { Touchable } from '../Touchable.jsx';
+import { Icon } from '../content/Icon.jsx';
+import { Text } from '../content/Text.jsx';
+import { Touchable } from '../controls/Touchable.jsx';
 
 /** Looks like an input, shows `text`, and opens a picker. `label` is the field's name. */
 export function PickerButton({

@@ -3,8 +3,8 @@ import { TextInput, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
-import { Icon } from '../Icon.jsx';
-import { IconButton } from '../IconButton.jsx';
+import { Icon } from '../content/Icon.jsx';
+import { IconButton } from '../controls/IconButton.jsx';
 
 /** `label` is both the placeholder and the accessible name. */
 export function SearchInput({ label, style, ...inputProps }) {

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { SwitchRow } from '../SwitchRow.jsx';
+import { SwitchRow } from '../controls/SwitchRow.jsx';
 import { Field } from './Field.jsx';
 import { getFieldErrorText } from './fieldErrors.js';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
-import { Text } from '../Text.jsx';
+import { Text } from '../content/Text.jsx';
 import { Field } from './Field.jsx';
 
 /** A labelled, controlled input. Inside a react-hook-form form, use TextField. */

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../ConfirmDialog.jsx';
+import { ConfirmDialog } from '../overlay/ConfirmDialog.jsx';
 
 /**
  * Asks before the screen is left while `hasUnsavedChanges`. Render `discardDialog`, and wrap a save

@@ -1,4 +1,4 @@
-import { showErrorToast } from '../Toast.jsx';
+import { showErrorToast } from './Toast.jsx';
 import { useOverlay } from './useOverlay.js';
 
 /**

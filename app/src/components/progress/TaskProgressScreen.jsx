@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button.jsx';
-import { Card } from '../Card.jsx';
+import { Card } from '../content/Card.jsx';
 import { CardHeading } from '../content/CardHeading.jsx';
-import { Footnote } from '../Footnote.jsx';
-import { ProgressBar } from '../ProgressBar.jsx';
-import { Screen } from '../Screen.jsx';
+import { Footnote } from '../content/Footnote.jsx';
+import { Button } from '../controls/Button.jsx';
+import { Screen } from '../layout/Screen.jsx';
+import { ProgressBar } from './ProgressBar.jsx';
 
 /** The screen of a running `task`, which is from useRunningTask and null until it first reports. */
 export function TaskProgressScreen({

@@ -1,5 +1,5 @@
 import { getErrorText } from '../../i18n/getErrorText.js';
-import { Notice } from '../Notice.jsx';
+import { Notice } from './Notice.jsx';
 
 /** The user's text for a service `error`. Renders nothing without one. */
 export function ErrorNotice({ error, ...noticeProps }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/Header.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { Header } from '../../components/layout/Header.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
 import { AddButton } from './header/AddButton.jsx';
 import { ListHeader } from './header/ListHeader.jsx';
 import { ListStatus } from './ListStatus.jsx';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { ErrorState } from '../../components/ErrorState.jsx';
-import { LoadingState } from '../../components/LoadingState.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { ErrorState } from '../../components/status/ErrorState.jsx';
+import { LoadingState } from '../../components/status/LoadingState.jsx';
 import { useListView } from '../../data/list/listView.js';
 import { EmptyLibrary } from './EmptyLibrary.jsx';
 

@@ -1,6 +1,6 @@
-import { ErrorState } from '../../components/ErrorState.jsx';
-import { LoadingState } from '../../components/LoadingState.jsx';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { ErrorState } from '../../components/status/ErrorState.jsx';
+import { LoadingState } from '../../components/status/LoadingState.jsx';
 import { useGetActivityQuery, useGetOverviewSeriesQuery } from '../../data/detail/detailApi.js';
 import { DetailContent } from './DetailContent.jsx';
 

@@ -1,4 +1,4 @@
-import { Screen } from '../../components/Screen.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
 import { ActivityDetail } from './ActivityDetail.jsx';
 
 // The detail centres its own content, so that it also scrolls from the margins of a wide window.

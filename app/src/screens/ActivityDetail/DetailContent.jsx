@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { MAX_COLUMN_WIDTH } from '../../components/layout/Screen.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
-import { MAX_COLUMN_WIDTH } from '../../components/Screen.jsx';
 import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
 import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { BackButton } from '../../components/BackButton.jsx';
-import { Button } from '../../components/Button.jsx';
-import { IconButton } from '../../components/IconButton.jsx';
-import { Metric, MetricRow } from '../../components/Metric.jsx';
-import { SportIcon } from '../../components/SportIcon.jsx';
-import { Text } from '../../components/Text.jsx';
-import { useIsNarrow } from '../../components/useIsNarrow.js';
+import { describeValue, listSummaryFields } from '../../components/activity/activityValues.js';
+import { SportIcon } from '../../components/activity/SportIcon.jsx';
+import { useValueFormat } from '../../components/activity/useValueFormat.js';
+import { Metric, MetricRow } from '../../components/content/Metric.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { IconButton } from '../../components/controls/IconButton.jsx';
+import { BackButton } from '../../components/layout/BackButton.jsx';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
-import { describeValue, listSummaryFields } from './activityValues.js';
 import { FullScreenMap } from './track/FullScreenMap.jsx';
 import { SummaryMap } from './track/SummaryMap.jsx';
 import { useTrack } from './track/trackModel.js';
-import { useValueFormat } from './useValueFormat.js';
 
 function Heading({ activity: { sport, startTimeMs, utcOffsetS, place, title } }) {
   const styles = useStyles();

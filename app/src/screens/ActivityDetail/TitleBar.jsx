@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '../../components/IconButton.jsx';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { IconButton } from '../../components/controls/IconButton.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { createStyles } from '../../theme/createStyles.js';
 

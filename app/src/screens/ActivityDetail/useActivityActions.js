@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDeleteActivities } from '../../components/undo/useDeleteActivities.js';
+import { useDeleteActivities } from '../../components/activity/useDeleteActivities.js';
 import { useCompareActivities } from '../Compare/useCompareActivities.js';
 
 /** `[{icon, label, onPress}]`, for the summary's buttons and the title bar's menu. */

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip.jsx';
+import { Chip, ChipRow } from '../../components/controls/Chip.jsx';
 import { Field } from '../../components/form/Field.jsx';
 
 /** The rating of perceived effort, 1 to 10. Pressing the chosen rating again removes it. */

@@ -6,7 +6,7 @@ import { FieldRow } from '../../components/form/FieldRow.jsx';
 import { FormScreen } from '../../components/form/FormScreen.jsx';
 import { QuantityField } from '../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../components/form/useZodForm.js';
-import { showToast } from '../../components/Toast.jsx';
+import { showToast } from '../../components/overlay/Toast.jsx';
 import { useAddManualActivityMutation } from '../../data/list/activityChangesApi.js';
 import { getDeviceDate } from '../../i18n/deviceTime.js';
 import { DescriptionFields, MeasuredFields, TitleAndSportFields } from './ActivityFields.jsx';

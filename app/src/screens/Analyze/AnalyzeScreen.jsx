@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingDataState } from '../../components/analysis/MissingData.jsx';
 import { WeeklyZonesSection } from '../../components/analysis/WeeklyZonesSection.jsx';
-import { DefaultProfileNotice } from '../../components/DefaultProfileNotice.jsx';
-import { Header } from '../../components/Header.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { RecalculationProgress } from '../../components/RecalculationProgress.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SelectChip } from '../../components/SelectChip.jsx';
+import { SelectChip } from '../../components/controls/SelectChip.jsx';
+import { Header } from '../../components/layout/Header.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { RecalculationProgress } from '../../components/progress/RecalculationProgress.jsx';
+import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import { useOverviewQuery } from '../../data/analysis/analysisApi.js';
 import { BestsSection } from './BestsSection.jsx';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSportOptions } from '../../components/activity/SportIcon.jsx';
 import { ChoiceSectionLabel } from '../../components/analysis/ChoiceSectionLabel.jsx';
 import { MissingDataCard } from '../../components/analysis/MissingData.jsx';
-import { useSportOptions } from '../../components/SportIcon.jsx';
 import { DistanceBests } from './DistanceBests.jsx';
 import { PowerBests } from './PowerBests.jsx';
 

@@ -1,8 +1,8 @@
 import { BEST_DISTANCES_M } from '@lapwing/shared/constants/training.js';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { Text } from '../../components/Text.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { Text } from '../../components/content/Text.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 function BestRow({ title, best: { key, sport, value: timeS, localDate, isNew }, onPress }) {

@@ -1,9 +1,9 @@
 import { BEST_POWER_DURATIONS_S } from '@lapwing/shared/constants/training.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card.jsx';
-import { Metric } from '../../components/Metric.jsx';
-import { ProgressBar } from '../../components/ProgressBar.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { Metric } from '../../components/content/Metric.jsx';
+import { ProgressBar } from '../../components/progress/ProgressBar.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { spacing } from '../../theme/tokens.js';

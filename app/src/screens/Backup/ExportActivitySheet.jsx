@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { OptionSheet } from '../../components/OptionSheet.jsx';
-import { showToast } from '../../components/Toast.jsx';
+import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
+import { showToast } from '../../components/overlay/Toast.jsx';
 import { useFileExport } from './useFileExport.js';
 
 /** It closes before the share sheet opens: iOS freezes if a presenting Modal is unmounted. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Chip } from '../../components/Chip.jsx';
+import { Chip } from '../../components/controls/Chip.jsx';
 import { useListView } from '../../data/list/listView.js';
 import { selectUnitSystem } from '../../data/settings/settingsSlice.js';
 import { useFileExport } from './useFileExport.js';

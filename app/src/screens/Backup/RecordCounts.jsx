@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import { Metric, MetricRow } from '../../components/Metric.jsx';
+import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 /** `countsByTable` holds a number of records for each table name. */

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
-import { Card } from '../../components/Card.jsx';
+import { Card } from '../../components/content/Card.jsx';
 import { CardHeading } from '../../components/content/CardHeading.jsx';
-import { ListCard } from '../../components/ListRow.jsx';
-import { Notice } from '../../components/Notice.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SwitchRow } from '../../components/SwitchRow.jsx';
+import { ListCard } from '../../components/content/ListRow.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { SwitchRow } from '../../components/controls/SwitchRow.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { Notice } from '../../components/status/Notice.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { RecordCounts } from './RecordCounts.jsx';
 

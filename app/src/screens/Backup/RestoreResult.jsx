@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
-import { Card } from '../../components/Card.jsx';
+import { Card } from '../../components/content/Card.jsx';
 import { CardHeading } from '../../components/content/CardHeading.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
 import { RecordCounts } from './RecordCounts.jsx';
 
 /** The key of the strings that describe `result`. */

@@ -1,9 +1,9 @@
 import { RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { TaskProgressScreen } from '../../components/progress/TaskProgressScreen.jsx';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
 import { useDescribeBackupQuery } from '../../data/backup/backupApi.js';
 import { useRestore } from '../../data/backup/useRestore.js';
 import { useRunningTask } from '../../data/tasks.js';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
+import { Button } from '../../components/controls/Button.jsx';
 import { useFilePicker } from '../../components/controls/useFilePicker.js';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 
 export function RestoreStart({ header, error, isReading, onFilePicked }) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/ListRow.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
 import { useLastCopyText } from './useLastCopyText.js';
 
 export function BackupSettingsRows() {

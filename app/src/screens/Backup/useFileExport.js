@@ -1,4 +1,4 @@
-import { showErrorToast } from '../../components/Toast.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { useExportFileMutation } from '../../data/backup/backupApi.js';
 import { usePlatformAdapters } from '../../data/dependencies.js';
 

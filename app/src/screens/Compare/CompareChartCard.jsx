@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MissingDataCard } from '../../components/analysis/MissingData.jsx';
-import { Card } from '../../components/Card.jsx';
 import { SeriesChart } from '../../components/chart/SeriesChart.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { Dot } from '../../components/content/Dot.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { Text } from '../../components/content/Text.jsx';
 import { RadioChips } from '../../components/controls/RadioChips.jsx';
-import { Dot } from '../../components/Dot.jsx';
-import { Footnote } from '../../components/Footnote.jsx';
-import { Text } from '../../components/Text.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { buildCompareChart, listComparedMetrics, listCursorItems } from './buildCompareChart.js';
 

@@ -1,9 +1,9 @@
 import { roundOrNull } from '@lapwing/shared/calc/rounding.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { DataTable, MAX_TABLE_FONT_SCALE } from '../../components/DataTable.jsx';
+import { describeField } from '../../components/activity/activityValues.js';
+import { DataTable, MAX_TABLE_FONT_SCALE } from '../../components/content/DataTable.jsx';
 import { spacing } from '../../theme/tokens.js';
-import { describeField } from '../ActivityDetail/activityValues.js';
 
 const COMPARED_FIELDS = [
   'distanceM',

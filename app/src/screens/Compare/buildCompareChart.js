@@ -1,8 +1,8 @@
 import { COMPARED_SERIES_NAMES } from '@lapwing/shared/analysis/comparison.js';
 import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
+import { buildChartModel } from '../../components/activity/buildChartModel.js';
+import { describeMetric } from '../../components/activity/metrics.js';
 import { findNearestIndex } from '../../components/chart/seriesGeometry.js';
-import { buildChartModel } from '../ActivityDetail/track/buildChartModel.js';
-import { describeMetric } from '../ActivityDetail/track/metrics.js';
 
 /** Each series that some of `entries` can draw, as describeMetric's result plus those `entries`. */
 export function listComparedMetrics(entries, format) {

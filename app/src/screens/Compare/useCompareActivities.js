@@ -2,7 +2,7 @@ import { planTray } from '@lapwing/shared/analysis/comparison.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
+import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { selectTrayIds, setTrayIds } from '../../data/analysis/analysisSlice.js';
 import { useServices } from '../../data/dependencies.js';
 

@@ -1,4 +1,4 @@
-import { IconTile } from '../../components/IconTile.jsx';
+import { IconTile } from '../../components/content/IconTile.jsx';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 
 export const TYPE_ICONS = {

@@ -1,16 +1,16 @@
 import { groupItems } from '@lapwing/shared/equipment/maintenance.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Header } from '../../components/Header.jsx';
-import { IconButton } from '../../components/IconButton.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { IconButton } from '../../components/controls/IconButton.jsx';
+import { Header } from '../../components/layout/Header.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
+import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { useListEquipmentQuery } from '../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
-import { ReadOnlyNotice } from '../Pro/ReadOnlyNotice.jsx';
 import { EquipmentCard } from './EquipmentCard.jsx';
 
 function Section({ entries, isCollapsed = false, ...labelProps }) {

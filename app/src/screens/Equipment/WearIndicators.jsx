@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge.jsx';
-import { ProgressBar } from '../../components/ProgressBar.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { ProgressBar } from '../../components/progress/ProgressBar.jsx';
 
 export const STATUS_TONES = { fine: 'success', warning: 'warning', replace: 'danger' };
 export const STATUS_ICONS = { warning: 'alert', replace: 'flag' };

@@ -2,7 +2,7 @@ import { describeWearNotices } from '@lapwing/shared/equipment/wearNotices.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
+import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { useServiceEvent, useServices } from '../../data/dependencies.js';
 
 /** Shows each crossed threshold as a toast, on whichever screen is open. */

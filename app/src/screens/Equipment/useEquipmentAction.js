@@ -1,5 +1,5 @@
-import { showErrorToast } from '../../components/Toast.jsx';
-import { useUndoToast } from '../../components/undo/useUndoToast.js';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { useUndoToast } from '../../components/overlay/useUndoToast.js';
 import { useChangeEquipment } from '../../data/equipment/equipmentApi.js';
 
 /**

@@ -1,8 +1,8 @@
 import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
 import { useTranslation } from 'react-i18next';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import { useServiceEvent } from '../../data/dependencies.js';
 import { useRunningTask } from '../../data/tasks.js';
 import {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { MissingDataState } from '../../components/analysis/MissingData.jsx';
 import { RangeScreen } from '../../components/analysis/RangeScreen.jsx';
 import { WeeklyZonesSection } from '../../components/analysis/WeeklyZonesSection.jsx';
-import { DefaultProfileNotice } from '../../components/DefaultProfileNotice.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
+import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
+import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { useHistoryQuery } from '../../data/analysis/analysisApi.js';
-import { ReadOnlyNotice } from '../Pro/ReadOnlyNotice.jsx';
 import { TrendSection } from './TrendSection.jsx';
 
 const isHistoryEmpty = ({ weeklyLoad, weeklyZones, daily }) =>

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../components/Text.jsx';
+import { Text } from '../../components/content/Text.jsx';
 import { formatCount, getStatusCount, IMPORT_STATUSES, STATUS_TONES } from './importStatuses.js';
 
 export function ImportCounts({ counts, ...textProps }) {

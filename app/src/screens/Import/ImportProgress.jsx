@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { TaskProgressScreen } from '../../components/progress/TaskProgressScreen.jsx';
-import { Text } from '../../components/Text.jsx';
 import { ImportCounts } from './ImportCounts.jsx';
 
 /** The screen of a running import. `task` is from useRunningTask, and null until it reports. */

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../components/Card.jsx';
+import { Card } from '../../components/content/Card.jsx';
 import { CardHeading } from '../../components/content/CardHeading.jsx';
-import { Footnote } from '../../components/Footnote.jsx';
-import { Metric, MetricRow } from '../../components/Metric.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/Toast.jsx';
+import { showToast } from '../../components/overlay/Toast.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
 import { useFileImport } from '../../data/import/useFileImport.js';
 import { formatCounts } from './importStatuses.js';

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ButtonRow } from '../../components/Button.jsx';
-import { Card } from '../../components/Card.jsx';
-import { ListGroup, ListRow } from '../../components/ListRow.jsx';
-import { SportIcon } from '../../components/SportIcon.jsx';
-import { Text } from '../../components/Text.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
-import { useUndoToast } from '../../components/undo/useUndoToast.js';
+import { listRowMetrics } from '../../components/activity/describeRow.js';
+import { SportIcon } from '../../components/activity/SportIcon.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { ListGroup, ListRow } from '../../components/content/ListRow.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Button, ButtonRow } from '../../components/controls/Button.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { useUndoToast } from '../../components/overlay/useUndoToast.js';
 import { useEditActivitiesMutation } from '../../data/list/activityChangesApi.js';
 import {
   useDismissAttentionItemMutation,
@@ -15,7 +16,6 @@ import {
 } from '../../data/list/listApi.js';
 import { joinValueAndUnit } from '../../i18n/numberFormat.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { listRowMetrics } from '../Activities/rows/describeRow.js';
 
 /** Runs an RTK Query `mutation` with `argument`, then offers Undo with `doneMessage`. */
 function FixButton({ mutation, argument, doneMessage, ...buttonProps }) {

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip.jsx';
+import { Chip } from '../../components/controls/Chip.jsx';
 import { useMissingEquipmentCount } from '../../data/equipment/equipmentApi.js';
 import { useListAttentionItemsQuery } from '../../data/list/listApi.js';
 

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Footnote } from '../../components/Footnote.jsx';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import { useMissingEquipmentCount } from '../../data/equipment/equipmentApi.js';
 import { useListAttentionItemsQuery } from '../../data/list/listApi.js';
 import { spacing } from '../../theme/tokens.js';

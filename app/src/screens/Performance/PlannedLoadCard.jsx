@@ -2,11 +2,11 @@ import { FORECAST_DAY_COUNT, listLoadPresets } from '@lapwing/shared/analysis/fi
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Card } from '../../components/Card.jsx';
-import { Chip, ChipRow } from '../../components/Chip.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
-import { Slider } from '../../components/Slider.jsx';
-import { Text } from '../../components/Text.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Chip, ChipRow } from '../../components/controls/Chip.jsx';
+import { Slider } from '../../components/controls/Slider.jsx';
 import { setPlannedLoad } from '../../data/analysis/analysisSlice.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { spacing } from '../../theme/tokens.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../components/IconTile.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
+import { IconTile } from '../../components/content/IconTile.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 
 const FEATURE_TILES = {

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner.jsx';
-import { Footnote } from '../../components/Footnote.jsx';
-import { Header } from '../../components/Header.jsx';
-import { ListCard } from '../../components/ListRow.jsx';
-import { Logo } from '../../components/Logo.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { Banner } from '../../components/content/Banner.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { ListCard } from '../../components/content/ListRow.jsx';
+import { Logo } from '../../components/content/Logo.jsx';
+import { Header } from '../../components/layout/Header.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { useAttentionEntries } from '../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { EquipmentCard } from '../Equipment/EquipmentCard.jsx';
 import { PRO_FEATURES, ProFeatureRow } from './ProFeatureRow.jsx';
-import { ReadOnlyNotice } from './ReadOnlyNotice.jsx';
 
 function PlanBanner() {
   const { t } = useTranslation('subscription');

@@ -1,4 +1,4 @@
-import { BackButton } from '../../components/BackButton.jsx';
+import { BackButton } from '../../components/layout/BackButton.jsx';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { Paywall } from './paywall/Paywall.jsx';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
 
 const PROPS_BY_QUALITY = {
   strong: { tone: 'success', icon: 'signal-cellular-3' },

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge.jsx';
-import { BottomSheet } from '../../components/BottomSheet.jsx';
-import { Button } from '../../components/Button.jsx';
-import { Footnote } from '../../components/Footnote.jsx';
-import { IconTile } from '../../components/IconTile.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { Text } from '../../components/Text.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { IconTile } from '../../components/content/IconTile.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { BottomSheet } from '../../components/overlay/BottomSheet.jsx';
 import { useRecorderCommands } from './useRecorderCommands.js';
 
 // The states in which the system still shows its own prompt.

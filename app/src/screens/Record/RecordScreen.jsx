@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../components/Header.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { Header } from '../../components/layout/Header.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import { useGetRecorderStateQuery } from '../../data/record/recordApi.js';
 import { LiveView } from './live/LiveView.jsx';
 import { RecoveryView } from './live/RecoveryView.jsx';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon.jsx';
-import { SPORT_ICONS } from '../../components/SportIcon.jsx';
-import { Text } from '../../components/Text.jsx';
-import { Touchable } from '../../components/Touchable.jsx';
+import { SPORT_ICONS } from '../../components/activity/SportIcon.jsx';
+import { Icon } from '../../components/content/Icon.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Touchable } from '../../components/controls/Touchable.jsx';
 import { useRecording } from '../../data/record/recordApi.js';
 import { describeProgress } from '../../i18n/recordingText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { showErrorToast } from '../../components/Toast.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
 import { useCallRecorderMutation } from '../../data/record/recordApi.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge.jsx';
-import { Text } from '../../components/Text.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { Text } from '../../components/content/Text.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 /** The end of an effort's row: its time, with the top badge or the gap to `bestElapsedS`. */

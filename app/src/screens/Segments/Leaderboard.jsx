@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Footnote } from '../../components/Footnote.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { Text } from '../../components/Text.jsx';
-import { TextButton } from '../../components/TextButton.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { TextButton } from '../../components/controls/TextButton.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { EffortTime } from './EffortTime.jsx';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { JobProgress } from '../../components/JobProgress.jsx';
+import { JobProgress } from '../../components/progress/JobProgress.jsx';
 
 export function ScanProgress() {
   const { t } = useTranslation('segments');

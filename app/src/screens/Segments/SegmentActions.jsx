@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
-import { IconButton } from '../../components/IconButton.jsx';
-import { OptionSheet } from '../../components/OptionSheet.jsx';
+import { IconButton } from '../../components/controls/IconButton.jsx';
+import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
+import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
+import { showToast } from '../../components/overlay/Toast.jsx';
 import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
-import { showToast } from '../../components/Toast.jsx';
 import { useDeleteSegmentMutation } from '../../data/segments/segmentsApi.js';
 
 export function SegmentActions({ segment: { id: segmentId, name } }) {

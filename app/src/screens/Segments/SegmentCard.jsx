@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RouteThumbnail } from '../../components/activity/RouteThumbnail.jsx';
-import { Badge } from '../../components/Badge.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
+import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { useGetSegmentQuery } from '../../data/segments/segmentsApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
-import { ReadOnlyNotice } from '../Pro/ReadOnlyNotice.jsx';
 import { Leaderboard } from './Leaderboard.jsx';
 import { ScanProgress } from './ScanProgress.jsx';
 import { SegmentActions } from './SegmentActions.jsx';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { Metric, MetricRow } from '../../components/content/Metric.jsx';
+import { Text } from '../../components/content/Text.jsx';
 import { TrackMap } from '../../components/map/TrackMap.jsx';
-import { Metric, MetricRow } from '../../components/Metric.jsx';
-import { Text } from '../../components/Text.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { radii, spacing } from '../../theme/tokens.js';

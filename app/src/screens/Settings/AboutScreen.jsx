@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { version } from '../../../package.json';
-import { Icon } from '../../components/Icon.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { Logo } from '../../components/Logo.jsx';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { Notice } from '../../components/Notice.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
-import { Text } from '../../components/Text.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
+import { Icon } from '../../components/content/Icon.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { Logo } from '../../components/content/Logo.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { Notice } from '../../components/status/Notice.jsx';
 import { spacing } from '../../theme/tokens.js';
 
 const DISCLOSURE_ICONS = {

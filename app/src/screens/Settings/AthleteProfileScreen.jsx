@@ -1,7 +1,7 @@
 import { athleteProfileSchema } from '@lapwing/shared/schemas/athlete.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../components/Footnote.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
 import { FormLoader } from '../../components/form/FormLoader.jsx';
 import { FormScreen } from '../../components/form/FormScreen.jsx';
 import { QuantityField } from '../../components/form/QuantityField.jsx';

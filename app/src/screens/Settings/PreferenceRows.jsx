@@ -2,8 +2,8 @@ import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { ListRow } from '../../components/ListRow.jsx';
-import { SegmentedControl } from '../../components/SegmentedControl.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
+import { SegmentedControl } from '../../components/controls/SegmentedControl.jsx';
 import {
   selectThemeMode,
   selectUnitSystem,

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card.jsx';
-import { DefaultProfileNotice } from '../../components/DefaultProfileNotice.jsx';
-import { Metric, MetricRow } from '../../components/Metric.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { RecalculationProgress } from '../../components/RecalculationProgress.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { Metric, MetricRow } from '../../components/content/Metric.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { RecalculationProgress } from '../../components/progress/RecalculationProgress.jsx';
+import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import { useGetAthleteProfileQuery } from '../../data/settings/athleteApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 

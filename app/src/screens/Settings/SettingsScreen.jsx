@@ -1,11 +1,11 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../components/Footnote.jsx';
-import { Header } from '../../components/Header.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { Header } from '../../components/layout/Header.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { BackupSettingsRows } from '../Backup/SettingsRows.jsx';
 import { ImportSettingsRow } from '../Import/ImportSettingsRow.jsx';
 import { RecordingOptionsRow, SensorsSettingsRow } from '../Record/SettingsRows.jsx';

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { Notice } from '../../components/Notice.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { Notice } from '../../components/status/Notice.jsx';
 import { useFindDesktopsQuery } from '../../data/sync/syncApi.js';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';

@@ -1,10 +1,10 @@
 import { pairingInputSchema } from '@lapwing/shared/sync/pairingSchemas.js';
 import { DEFAULT_SYNC_PORT } from '@lapwing/shared/sync/syncTransport.js';
 import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/content/Text.jsx';
 import { FormScreen } from '../../components/form/FormScreen.jsx';
 import { TextField } from '../../components/form/TextField.jsx';
 import { useZodForm } from '../../components/form/useZodForm.js';
-import { Text } from '../../components/Text.jsx';
 import { usePairDesktopMutation } from '../../data/sync/syncApi.js';
 
 const EXAMPLE_ADDRESS = `192.168.1.20:${DEFAULT_SYNC_PORT}`;

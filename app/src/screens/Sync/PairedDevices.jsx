@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ConfirmDialog.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { TextButton } from '../../components/controls/TextButton.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
 import { useConfirmation } from '../../components/overlay/useConfirmation.js';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
-import { TextButton } from '../../components/TextButton.jsx';
 import { useUnpairDeviceMutation } from '../../data/sync/syncApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 

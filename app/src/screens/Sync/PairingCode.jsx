@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button.jsx';
-import { Card } from '../../components/Card.jsx';
-import { Notice } from '../../components/Notice.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
-import { Text } from '../../components/Text.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { Notice } from '../../components/status/Notice.jsx';
 import { useCancelPairingMutation, useCreatePairingCodeMutation } from '../../data/sync/syncApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 

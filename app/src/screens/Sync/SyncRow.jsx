@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
 import { useSyncStatus } from './useSyncStatus.js';
 
 const BADGE_PROPS = {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
-import { Footnote } from '../../components/Footnote.jsx';
-import { ListCard } from '../../components/ListRow.jsx';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
-import { SwitchRow } from '../../components/SwitchRow.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { ListCard } from '../../components/content/ListRow.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { SwitchRow } from '../../components/controls/SwitchRow.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import {
   useCreatePairingCodeMutation,
   useSetSyncEnabledMutation,

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon.jsx';
-import { Text } from '../../components/Text.jsx';
-import { Touchable } from '../../components/Touchable.jsx';
+import { Icon } from '../../components/content/Icon.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Touchable } from '../../components/controls/Touchable.jsx';
 import { createStyles } from '../../theme/createStyles.js';
 import { useSyncStatus } from './useSyncStatus.js';
 

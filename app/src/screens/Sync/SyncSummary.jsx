@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card.jsx';
-import { IconTile } from '../../components/IconTile.jsx';
-import { ProgressBar } from '../../components/ProgressBar.jsx';
-import { Text } from '../../components/Text.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { IconTile } from '../../components/content/IconTile.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { ProgressBar } from '../../components/progress/ProgressBar.jsx';
 import { spacing } from '../../theme/tokens.js';
 
 export function SyncSummary({

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { Notice } from '../../components/status/Notice.jsx';
 import { useOpenHealthSettingsMutation } from '../../data/watch/healthApi.js';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';

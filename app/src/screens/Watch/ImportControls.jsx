@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { SwitchRow } from '../../components/SwitchRow.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { Chip } from '../../components/controls/Chip.jsx';
+import { SwitchRow } from '../../components/controls/SwitchRow.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import {
   useCheckHealthMutation,
   useSetAutomaticImportMutation,

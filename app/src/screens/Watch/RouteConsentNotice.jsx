@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice.jsx';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
+import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
+import { Notice } from '../../components/status/Notice.jsx';
 import { useServices } from '../../data/dependencies.js';
 import { useFindWithheldRouteQuery, useImportRouteMutation } from '../../data/watch/healthApi.js';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge.jsx';
-import { ListCard, ListRow } from '../../components/ListRow.jsx';
-import { SectionLabel } from '../../components/SectionLabel.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 
 export function WatchGuide({ storeName, store }) {
   const { t } = useTranslation('watch');

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../components/IconTile.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
+import { IconTile } from '../../components/content/IconTile.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
 import { useServices } from '../../data/dependencies.js';
 import { useGetHealthStatusQuery } from '../../data/watch/healthApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';

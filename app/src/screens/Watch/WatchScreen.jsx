@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.jsx';
-import { Footnote } from '../../components/Footnote.jsx';
-import { NavigationBar } from '../../components/NavigationBar.jsx';
-import { QueryView } from '../../components/QueryView.jsx';
-import { Screen } from '../../components/Screen.jsx';
+import { Footnote } from '../../components/content/Footnote.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import {
   useConnectHealthMutation,
   useGetHealthStatusQuery,

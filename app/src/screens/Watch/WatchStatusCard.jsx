@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { Card } from '../../components/Card.jsx';
-import { Icon } from '../../components/Icon.jsx';
-import { Text } from '../../components/Text.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { Icon } from '../../components/content/Icon.jsx';
+import { Text } from '../../components/content/Text.jsx';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider.jsx';
 import { spacing } from '../../theme/tokens.js';
 

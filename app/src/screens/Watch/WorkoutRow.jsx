@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
-import { SportIcon } from '../../components/SportIcon.jsx';
-import { showErrorToast } from '../../components/Toast.jsx';
+import { SportIcon } from '../../components/activity/SportIcon.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { useRetryWorkoutMutation } from '../../data/watch/healthApi.js';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '../../components/Toast.jsx';
+import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { useServiceEvent, useServices } from '../../data/dependencies.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { formatCounts } from '../Import/importStatuses.js';

@@ -1,5 +1,5 @@
-import { HasBackButtonContext } from '@lapwing/app/src/components/BackButton.jsx';
-import { AreSheetsCenteredContext } from '@lapwing/app/src/components/BottomSheet.jsx';
+import { HasBackButtonContext } from '@lapwing/app/src/components/layout/BackButton.jsx';
+import { AreSheetsCenteredContext } from '@lapwing/app/src/components/overlay/BottomSheet.jsx';
 import { EventWatchers } from '@lapwing/app/src/navigation/EventWatchers.jsx';
 import { TAB_SCREENS } from '@lapwing/app/src/navigation/routes.js';
 import {

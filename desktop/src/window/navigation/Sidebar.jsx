@@ -1,5 +1,5 @@
-import { Logo } from '@lapwing/app/src/components/Logo.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
+import { Logo } from '@lapwing/app/src/components/content/Logo.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
 import { useListView } from '@lapwing/app/src/data/list/listView.js';
 import { useSavedViews } from '@lapwing/app/src/data/list/useSavedViews.js';
 import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/useEquipmentBadge.js';

@@ -1,6 +1,6 @@
-import { Badge } from '@lapwing/app/src/components/Badge.jsx';
-import { Icon } from '@lapwing/app/src/components/Icon.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
+import { Badge } from '@lapwing/app/src/components/content/Badge.jsx';
+import { Icon } from '@lapwing/app/src/components/content/Icon.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
 import { useGetListSummaryQuery } from '@lapwing/app/src/data/list/listApi.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';

@@ -1,4 +1,4 @@
-import { Overlay } from '@lapwing/app/src/components/Overlay.jsx';
+import { Overlay } from '@lapwing/app/src/components/overlay/Overlay.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { View } from 'react-native';
 

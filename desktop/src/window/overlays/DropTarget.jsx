@@ -1,5 +1,5 @@
-import { EmptyState } from '@lapwing/app/src/components/EmptyState.jsx';
-import { showErrorToast, showToast } from '@lapwing/app/src/components/Toast.jsx';
+import { showErrorToast, showToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
+import { EmptyState } from '@lapwing/app/src/components/status/EmptyState.jsx';
 import { usePlatformAdapters } from '@lapwing/app/src/data/dependencies.js';
 import { fromEvent } from 'file-selector';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';

@@ -1,4 +1,4 @@
-import { EmptyState } from '@lapwing/app/src/components/EmptyState.jsx';
+import { EmptyState } from '@lapwing/app/src/components/status/EmptyState.jsx';
 import { usePlatformAdapters } from '@lapwing/app/src/data/dependencies.js';
 import { useTranslation } from 'react-i18next';
 import { CenteredCard } from './CenteredCard.jsx';

@@ -1,6 +1,6 @@
-import { Button } from '@lapwing/app/src/components/Button.jsx';
-import { ProgressBar } from '@lapwing/app/src/components/ProgressBar.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
+import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
+import { ProgressBar } from '@lapwing/app/src/components/progress/ProgressBar.jsx';
 import { usePlatformAdapters } from '@lapwing/app/src/data/dependencies.js';
 import { useTranslation } from 'react-i18next';
 import { CenteredCard } from './CenteredCard.jsx';

@@ -1,10 +1,10 @@
 import { RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { ChoiceChips } from './ChoiceChips.jsx';

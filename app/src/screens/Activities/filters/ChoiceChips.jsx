@@ -1,5 +1,5 @@
-import { Chip } from '../../../components/Chip.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Chip } from '../../../components/controls/Chip.jsx';
 
 /** `choices` are from useFilterChoices. */
 export function ChoiceChips({ choices }) {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Button } from '../../../components/Button.jsx';
-import { IconButton } from '../../../components/IconButton.jsx';
+import { Button } from '../../../components/controls/Button.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { TextButton } from '../../../components/controls/TextButton.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { ErrorNotice } from '../../../components/status/ErrorNotice.jsx';
-import { TextButton } from '../../../components/TextButton.jsx';
 import { useGetFilterCountsQuery, useGetListSummaryQuery } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';

@@ -1,10 +1,10 @@
 import { PRESET_PERIODS } from '@lapwing/shared/list/periods.js';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
 import { DateInput } from '../../../components/form/DateField.jsx';
 import { Field } from '../../../components/form/Field.jsx';
 import { FieldRow } from '../../../components/form/FieldRow.jsx';
-import { Icon } from '../../../components/Icon.jsx';
-import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { getPeriodChanges } from './filterChoices.js';
 import { useFilterChoices } from './useFilterChoices.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { getSliderAccessibilityProps } from '../../../components/getSliderAccessibilityProps.js';
+import { getSliderAccessibilityProps } from '../../../components/controls/getSliderAccessibilityProps.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { TOUCH_TARGET_SIZE } from '../../../theme/tokens.js';
 

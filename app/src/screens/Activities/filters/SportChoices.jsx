@@ -1,9 +1,9 @@
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { useWindowDimensions, View } from 'react-native';
-import { ChipRow } from '../../../components/Chip.jsx';
-import { SportIcon } from '../../../components/SportIcon.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { Touchable } from '../../../components/Touchable.jsx';
+import { SportIcon } from '../../../components/activity/SportIcon.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { ChipRow } from '../../../components/controls/Chip.jsx';
+import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { ChoiceChips } from './ChoiceChips.jsx';

@@ -1,8 +1,8 @@
 import { NO_EQUIPMENT_ID } from '@lapwing/shared/list/listQuery.js';
 import { useTranslation } from 'react-i18next';
+import { FIELD_QUANTITIES } from '../../../components/activity/describeRow.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { FIELD_QUANTITIES } from '../rows/describeRow.js';
 
 const TRANSLATED_FIELDS = {
   sports: 'sports',

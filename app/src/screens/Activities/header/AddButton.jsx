@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/IconButton.jsx';
-import { OptionSheet } from '../../../components/OptionSheet.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { OptionSheet } from '../../../components/overlay/OptionSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useAddOptions } from '../useAddOptions.js';
 

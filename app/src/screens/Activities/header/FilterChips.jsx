@@ -1,6 +1,6 @@
 import { DEFAULT_FILTER, RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { ExportListChip } from '../../Backup/ExportListChip.jsx';
 import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip } from '../../../components/Chip.jsx';
-import { Header } from '../../../components/Header.jsx';
-import { IconButton } from '../../../components/IconButton.jsx';
-import { showErrorToast } from '../../../components/Toast.jsx';
+import { Chip } from '../../../components/controls/Chip.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { Header } from '../../../components/layout/Header.jsx';
+import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { spacing } from '../../../theme/tokens.js';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchInput } from '../../../components/form/SearchInput.jsx';
-import { useIsNarrow } from '../../../components/useIsNarrow.js';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { useListView } from '../../../data/list/listView.js';
 
 const DEBOUNCE_MS = 120;

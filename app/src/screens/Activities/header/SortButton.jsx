@@ -1,12 +1,12 @@
 import { SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
-import { Icon } from '../../../components/Icon.jsx';
-import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
+import { Touchable } from '../../../components/controls/Touchable.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { Text } from '../../../components/Text.jsx';
-import { Touchable } from '../../../components/Touchable.jsx';
 import { listSortDirections, useListView } from '../../../data/list/listView.js';
 import { createStyles } from '../../../theme/createStyles.js';
 

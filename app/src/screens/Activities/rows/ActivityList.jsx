@@ -2,7 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useDeleteActivities } from '../../../components/undo/useDeleteActivities.js';
+import { useDeleteActivities } from '../../../components/activity/useDeleteActivities.js';
 import { spacing } from '../../../theme/tokens.js';
 import { ActivityRow } from './ActivityRow.jsx';
 import { MonthHeader } from './MonthHeader.jsx';

@@ -1,15 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatRowValue, listRowMetrics } from '../../../components/activity/describeRow.js';
 import { RouteThumbnail } from '../../../components/activity/RouteThumbnail.jsx';
+import { SportIcon } from '../../../components/activity/SportIcon.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { CheckMark } from '../../../components/controls/CheckRow.jsx';
-import { SportIcon } from '../../../components/SportIcon.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { useIsNarrow } from '../../../components/useIsNarrow.js';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { joinValueAndUnit } from '../../../i18n/numberFormat.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
-import { formatRowValue, listRowMetrics } from './describeRow.js';
 import { SwipeableCard } from './SwipeableCard.jsx';
 
 const ADDED_SORT_FIELDS = ['avgSpeedMps', 'ascentM', 'avgPowerW', 'trainingLoad'];

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text } from '../../../components/Text.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';

@@ -2,9 +2,9 @@ import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
-import { HAS_NATIVE_DRIVER } from '../../../components/animateTo.js';
-import { Icon } from '../../../components/Icon.jsx';
-import { Touchable } from '../../../components/Touchable.jsx';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { Touchable } from '../../../components/controls/Touchable.jsx';
+import { HAS_NATIVE_DRIVER } from '../../../theme/animateTo.js';
 import { createStyles } from '../../../theme/createStyles.js';
 
 const DELETE_SWIPE_DISTANCE = 110;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Button } from '../../../components/Button.jsx';
+import { Button } from '../../../components/controls/Button.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
+import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
 import { ErrorNotice } from '../../../components/status/ErrorNotice.jsx';
-import { useUndoToast } from '../../../components/undo/useUndoToast.js';
 import { useEditActivitiesMutation } from '../../../data/list/activityChangesApi.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
-import { useDeleteActivities } from '../../../components/undo/useDeleteActivities.js';
+import { useDeleteActivities } from '../../../components/activity/useDeleteActivities.js';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
 import { useCountText } from '../../../i18n/useCountText.js';
 
 export function DeleteSelectionDialog({ isVisible, activityIds, onClose, onDone }) {

@@ -2,7 +2,7 @@ import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TagInput } from '../../../components/activity/TagInput.jsx';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { Field } from '../../../components/form/Field.jsx';
 import { useListTagsQuery } from '../../../data/list/listApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';

@@ -1,9 +1,9 @@
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
-import { QueryView } from '../../../components/QueryView.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { useValueFormat } from '../../../components/activity/useValueFormat.js';
+import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
+import { QueryView } from '../../../components/status/QueryView.jsx';
 import { getTrackKey, useListSeriesStatisticsQuery } from '../../../data/detail/detailApi.js';
-import { useValueFormat } from '../useValueFormat.js';
 import { listExtraRows, listOriginRows, listSeriesRows, listTotalRows } from './allDataRows.js';
 
 function RowGroup({ title, rows }) {

@@ -1,5 +1,5 @@
-import { Metric } from '../../../components/Metric.jsx';
-import { useValueFormat } from '../useValueFormat.js';
+import { useValueFormat } from '../../../components/activity/useValueFormat.js';
+import { Metric } from '../../../components/content/Metric.jsx';
 import { MetricGrid } from './MetricGrid.jsx';
 import { TitledCard } from './TitledCard.jsx';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChipRow } from '../../../components/Chip.jsx';
-import { QueryView } from '../../../components/QueryView.jsx';
-import { SelectChip } from '../../../components/SelectChip.jsx';
+import { listPresentFields } from '../../../components/activity/activityValues.js';
+import { useValueFormat } from '../../../components/activity/useValueFormat.js';
+import { ChipRow } from '../../../components/controls/Chip.jsx';
+import { SelectChip } from '../../../components/controls/SelectChip.jsx';
+import { QueryView } from '../../../components/status/QueryView.jsx';
 import { getTrackKey, useListSplitsQuery } from '../../../data/detail/detailApi.js';
 import { spacing } from '../../../theme/tokens.js';
-import { listPresentFields } from '../activityValues.js';
-import { useValueFormat } from '../useValueFormat.js';
 import { LapsTable } from './LapsTable.jsx';
 
 const TIME_FIELDS = { laps: 'durationS', splits: 'movingTimeS' };

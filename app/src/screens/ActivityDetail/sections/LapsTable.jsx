@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DataTable } from '../../../components/DataTable.jsx';
-import { TextButton } from '../../../components/TextButton.jsx';
+import { describeValue } from '../../../components/activity/activityValues.js';
+import { DataTable } from '../../../components/content/DataTable.jsx';
+import { TextButton } from '../../../components/controls/TextButton.jsx';
 import { spacing } from '../../../theme/tokens.js';
-import { describeValue } from '../activityValues.js';
 import { useCursor, useTrack } from '../track/trackModel.js';
 
 const INITIAL_ROW_COUNT = 12;

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsNarrow } from '../../../components/useIsNarrow.js';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { spacing } from '../../../theme/tokens.js';
 
 /** Three columns, or two where three would be too narrow. */

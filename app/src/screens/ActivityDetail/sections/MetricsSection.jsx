@@ -1,11 +1,11 @@
-import { Card } from '../../../components/Card.jsx';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { Metric } from '../../../components/Metric.jsx';
+import { describeValue, listMetricFields } from '../../../components/activity/activityValues.js';
+import { useValueFormat } from '../../../components/activity/useValueFormat.js';
+import { Card } from '../../../components/content/Card.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { Metric } from '../../../components/content/Metric.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
-import { describeValue, listMetricFields } from '../activityValues.js';
-import { useValueFormat } from '../useValueFormat.js';
 import { AllDataSheet } from './AllDataSheet.jsx';
 import { MetricGrid } from './MetricGrid.jsx';
 

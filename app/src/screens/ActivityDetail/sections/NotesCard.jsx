@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/Badge.jsx';
-import { Card } from '../../../components/Card.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Badge } from '../../../components/content/Badge.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { spacing } from '../../../theme/tokens.js';
 
 export function NotesCard({ activity: { notes, tags } }) {

@@ -1,5 +1,5 @@
-import { Card } from '../../../components/Card.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 
 export function TitledCard({ title, children }) {
   return (

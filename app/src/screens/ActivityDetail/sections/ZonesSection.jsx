@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ZoneBars } from '../../../components/chart/ZoneBars.jsx';
-import { DefaultProfileNotice } from '../../../components/DefaultProfileNotice.jsx';
+import { DefaultProfileNotice } from '../../../components/status/DefaultProfileNotice.jsx';
 import { TitledCard } from './TitledCard.jsx';
 
 export function ZonesSection({ activity }) {

@@ -1,6 +1,10 @@
 // Each function returns the props of ListRows.
-import { describeValue, listPresentFields } from '../activityValues.js';
-import { describeMetric, formatRawValue, listMetricNames } from '../track/metrics.js';
+import { describeValue, listPresentFields } from '../../../components/activity/activityValues.js';
+import {
+  describeMetric,
+  formatRawValue,
+  listMetricNames,
+} from '../../../components/activity/metrics.js';
 
 const COORDINATE_FRACTION_DIGITS = 5;
 

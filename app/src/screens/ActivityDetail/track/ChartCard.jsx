@@ -1,12 +1,12 @@
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card.jsx';
+import { buildChartModel, listTooltipItems } from '../../../components/activity/buildChartModel.js';
 import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
 import { findNearestIndex } from '../../../components/chart/seriesGeometry.js';
-import { Footnote } from '../../../components/Footnote.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
 import { ActivityMap } from './ActivityMap.jsx';
-import { buildChartModel, listTooltipItems } from './buildChartModel.js';
 import { ChartControls } from './ChartControls.jsx';
 import { useCursor, useTrack } from './trackModel.js';
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
-import { Dot } from '../../../components/Dot.jsx';
-import { ListGroup } from '../../../components/ListRow.jsx';
+import { Dot } from '../../../components/content/Dot.jsx';
+import { ListGroup } from '../../../components/content/ListRow.jsx';
+import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
+import { SelectChip } from '../../../components/controls/SelectChip.jsx';
+import { SwitchRow } from '../../../components/controls/SwitchRow.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { SelectChip } from '../../../components/SelectChip.jsx';
-import { SwitchRow } from '../../../components/SwitchRow.jsx';
 import { spacing } from '../../../theme/tokens.js';
 import { useTrack } from './trackModel.js';
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BackButton } from '../../../components/BackButton.jsx';
+import { listTooltipItems } from '../../../components/activity/buildChartModel.js';
 import { ChartTooltip } from '../../../components/chart/ChartTooltip.jsx';
-import { Overlay } from '../../../components/Overlay.jsx';
+import { BackButton } from '../../../components/layout/BackButton.jsx';
+import { Overlay } from '../../../components/overlay/Overlay.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
 import { ActivityMap } from './ActivityMap.jsx';
-import { listTooltipItems } from './buildChartModel.js';
 import { useCursor, useTrack } from './trackModel.js';
 
 const PADDING = { top: 64, right: 28, bottom: 64, left: 28 };

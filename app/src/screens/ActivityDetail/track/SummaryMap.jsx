@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../../components/IconButton.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { ActivityMap } from './ActivityMap.jsx';
 import { useTrack } from './trackModel.js';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon.jsx';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { listTrackColors } from '../../../components/map/mapTheme.js';
-import { OptionSheet } from '../../../components/OptionSheet.jsx';
+import { OptionSheet } from '../../../components/overlay/OptionSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { Text } from '../../../components/Text.jsx';
-import { Touchable } from '../../../components/Touchable.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { NO_COLOR_SERIES } from './chartChoices.js';

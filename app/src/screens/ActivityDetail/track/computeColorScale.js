@@ -1,5 +1,5 @@
+import { computeQuantiles } from '../../../components/chart/computeQuantiles.js';
 import { getTrackColorIndex } from '../../../components/map/mapTheme.js';
-import { computeQuantiles } from './computeQuantiles.js';
 
 // Excludes outliers, which would map the rest of the track to a single colour.
 const RANGE_QUANTILES = [0.05, 0.95];

@@ -1,11 +1,11 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { describeMetric, listMetricNames } from '../../../components/activity/metrics.js';
+import { useValueFormat } from '../../../components/activity/useValueFormat.js';
 import { selectChartChoices, setChartChoices } from '../../../data/detail/chartChoicesSlice.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
-import { useValueFormat } from '../useValueFormat.js';
 import { resolveChoices } from './chartChoices.js';
-import { describeMetric, listMetricNames } from './metrics.js';
 
 export const TrackContext = createContext(null);
 

@@ -1,7 +1,7 @@
 import { listActiveBikes } from '@lapwing/shared/equipment/maintenance.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chip.jsx';
+import { Chip } from '../../../components/controls/Chip.jsx';
 import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';

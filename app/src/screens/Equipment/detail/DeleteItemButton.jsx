@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
+import { TextButton } from '../../../components/controls/TextButton.jsx';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
+import { showToast } from '../../../components/overlay/Toast.jsx';
 import { useConfirmation } from '../../../components/overlay/useConfirmation.js';
-import { TextButton } from '../../../components/TextButton.jsx';
-import { showToast } from '../../../components/Toast.jsx';
 import { useChangeEquipment } from '../../../data/equipment/equipmentApi.js';
 
 export function DeleteItemButton({ item: { id, name, type } }) {

@@ -1,6 +1,6 @@
 import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow.jsx';
+import { ListRow } from '../../../components/content/ListRow.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useWearText } from '../useWearText.js';
 

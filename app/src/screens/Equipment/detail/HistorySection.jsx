@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { HistoryRows } from './HistoryRows.jsx';
 

@@ -2,7 +2,7 @@ import { listActiveBikes } from '@lapwing/shared/equipment/maintenance.js';
 import { isMovable } from '@lapwing/shared/equipment/partMoves.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '../../../components/Button.jsx';
+import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEquipmentAction } from '../useEquipmentAction.js';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { getCountContext, useWearText } from '../useWearText.js';
 import { PastActivitiesOffer } from './PastActivitiesOffer.jsx';

@@ -2,12 +2,12 @@ import { getPartGroup, PART_GROUPS } from '@lapwing/shared/equipment/equipmentTy
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card.jsx';
-import { Footnote } from '../../../components/Footnote.jsx';
-import { Icon } from '../../../components/Icon.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { useIsNarrow } from '../../../components/useIsNarrow.js';
+import { Card } from '../../../components/content/Card.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { useWearText } from '../useWearText.js';
 import { STATUS_ICONS, STATUS_TONES, WearBar } from '../WearIndicators.jsx';

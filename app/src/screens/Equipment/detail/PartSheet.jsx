@@ -1,11 +1,11 @@
 import { getPartGroup } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Chip } from '../../../components/Chip.jsx';
-import { ListGroup } from '../../../components/ListRow.jsx';
-import { QueryView } from '../../../components/QueryView.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { ListGroup } from '../../../components/content/ListRow.jsx';
+import { Chip } from '../../../components/controls/Chip.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
+import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { HistoryRows } from './HistoryRows.jsx';

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
-import { ListRow } from '../../../components/ListRow.jsx';
+import { ListRow } from '../../../components/content/ListRow.jsx';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
 import { useCountPastActivitiesQuery } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';

@@ -2,8 +2,8 @@ import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wea
 import { useNavigation } from '@react-navigation/native';
 import { mean } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useWearText } from '../useWearText.js';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button.jsx';
-import { Card } from '../../../components/Card.jsx';
-import { Footnote } from '../../../components/Footnote.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { Touchable } from '../../../components/Touchable.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Button } from '../../../components/controls/Button.jsx';
+import { Touchable } from '../../../components/controls/Touchable.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { spacing } from '../../../theme/tokens.js';
 import { useEquipmentAction } from '../useEquipmentAction.js';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildDayAxis } from '../../../components/chart/buildDayAxis.js';
 import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 

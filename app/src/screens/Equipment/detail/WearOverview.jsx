@@ -1,10 +1,10 @@
 import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/Badge.jsx';
-import { Footnote } from '../../../components/Footnote.jsx';
-import { Metric, MetricRow } from '../../../components/Metric.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Badge } from '../../../components/content/Badge.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
+import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { spacing } from '../../../theme/tokens.js';
 import { useWearText } from '../useWearText.js';
 import { WearBadge, WearBar } from '../WearIndicators.jsx';

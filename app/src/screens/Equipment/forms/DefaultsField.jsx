@@ -8,10 +8,10 @@ import {
 import { xor } from 'es-toolkit/array';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
-import { ListRow } from '../../../components/ListRow.jsx';
-import { SportIcon } from '../../../components/SportIcon.jsx';
-import { SwitchRow } from '../../../components/SwitchRow.jsx';
+import { SportIcon } from '../../../components/activity/SportIcon.jsx';
+import { ListRow } from '../../../components/content/ListRow.jsx';
+import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
+import { SwitchRow } from '../../../components/controls/SwitchRow.jsx';
 
 function SportRow({ sport, activityKinds, onChange }) {
   const { t } = useTranslation('equipment');

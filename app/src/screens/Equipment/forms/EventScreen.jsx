@@ -1,10 +1,10 @@
 import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { Text } from '../../../components/content/Text.jsx';
 import { DateTimeField } from '../../../components/form/DateField.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { Text } from '../../../components/Text.jsx';
 import { DeleteRecordButton } from './DeleteRecordButton.jsx';
 import { useSubmitChange } from './useSubmitChange.js';
 

@@ -2,9 +2,9 @@ import { listSuggestedLimitsKm } from '@lapwing/shared/equipment/equipmentTypes.
 import { WARNING_FRACTION } from '@lapwing/shared/equipment/wear.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
 import { RadioChips } from '../../../components/controls/RadioChips.jsx';
-import { Footnote } from '../../../components/Footnote.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useWearText } from '../useWearText.js';
 import { UsageFields } from './UsageFields.jsx';

@@ -4,7 +4,7 @@ import { DateTimeField } from '../../../components/form/DateField.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { NumberField } from '../../../components/form/NumberField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
-import { Notice } from '../../../components/Notice.jsx';
+import { Notice } from '../../../components/status/Notice.jsx';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
 import { useEventForm } from './useEventForm.js';
 import { useSubmitChange } from './useSubmitChange.js';

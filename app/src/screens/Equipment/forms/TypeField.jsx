@@ -1,9 +1,9 @@
 import { EQUIPMENT_TYPES } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { OptionTileGroup } from '../../../components/controls/OptionTile.jsx';
 import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { Field } from '../../../components/form/Field.jsx';
-import { OptionTileGroup } from '../../../components/OptionTile.jsx';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
 
 const TILE_TYPES = ['shoe', 'bike', 'chain', 'tyre'];

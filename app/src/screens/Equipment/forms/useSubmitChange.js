@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useUndoToast } from '../../../components/undo/useUndoToast.js';
+import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
 import { useChangeEquipment } from '../../../data/equipment/equipmentApi.js';
 
 /**

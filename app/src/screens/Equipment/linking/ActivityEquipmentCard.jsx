@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge.jsx';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import { showErrorToast } from '../../../components/Toast.jsx';
+import { Badge } from '../../../components/content/Badge.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
 import { useUpdateActivityMutation } from '../../../data/list/activityChangesApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';

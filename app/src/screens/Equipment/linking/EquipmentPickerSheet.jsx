@@ -6,9 +6,9 @@ import {
 import { isLinkable, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Button } from '../../../components/Button.jsx';
-import { ListGroup } from '../../../components/ListRow.jsx';
+import { ListGroup } from '../../../components/content/ListRow.jsx';
+import { Button } from '../../../components/controls/Button.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { EquipmentCheckRow } from './EquipmentCheckRow.jsx';
 

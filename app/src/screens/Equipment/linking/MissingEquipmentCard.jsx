@@ -1,13 +1,13 @@
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '../../../components/Button.jsx';
-import { Card } from '../../../components/Card.jsx';
-import { Footnote } from '../../../components/Footnote.jsx';
-import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
-import { SportIcon } from '../../../components/SportIcon.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { showErrorToast } from '../../../components/Toast.jsx';
+import { SportIcon } from '../../../components/activity/SportIcon.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
+import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
+import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import {
   useChangeEquipment,
   useListMissingEquipmentQuery,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/Card.jsx';
-import { ListRow } from '../../../components/ListRow.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { ListRow } from '../../../components/content/ListRow.jsx';
+import { TextButton } from '../../../components/controls/TextButton.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { TextButton } from '../../../components/TextButton.jsx';
 import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { spacing } from '../../../theme/tokens.js';

@@ -1,6 +1,6 @@
 import { listAlerts } from '@lapwing/shared/equipment/maintenance.js';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice.jsx';
+import { Notice } from '../../../components/status/Notice.jsx';
 import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
 import { useWearText } from '../useWearText.js';
 

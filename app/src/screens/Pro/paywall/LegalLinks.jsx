@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { TextButton } from '../../../components/controls/TextButton.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { Text } from '../../../components/Text.jsx';
-import { TextButton } from '../../../components/TextButton.jsx';
 import { spacing } from '../../../theme/tokens.js';
 
 function LegalLink({ documentName }) {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { BackButton } from '../../../components/BackButton.jsx';
+import { BackButton } from '../../../components/layout/BackButton.jsx';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { Paywall } from './Paywall.jsx';
 

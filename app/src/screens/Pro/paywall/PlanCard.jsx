@@ -1,9 +1,9 @@
 import { TRIAL_DAY_COUNT } from '@lapwing/shared/subscription/entitlement.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '../../../components/Badge.jsx';
-import { Card } from '../../../components/Card.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Badge } from '../../../components/content/Badge.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
 
 function Payment({ label, amount }) {

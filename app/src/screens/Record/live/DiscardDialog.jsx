@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 
 export function DiscardDialog({ isVisible, onClose }) {

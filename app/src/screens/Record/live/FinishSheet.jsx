@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Button, ButtonRow } from '../../../components/Button.jsx';
+import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { RecordingSummary } from './RecordingSummary.jsx';
 

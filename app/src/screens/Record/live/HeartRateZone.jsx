@@ -1,8 +1,8 @@
 import { findZoneIndex } from '@lapwing/shared/calc/zones.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { useListZoneSetsQuery } from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { LIGHT_COLORS } from '../../../theme/colors.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { spacing } from '../../../theme/tokens.js';
 

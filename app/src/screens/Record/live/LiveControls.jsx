@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button.jsx';
-import { Icon } from '../../../components/Icon.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { Touchable } from '../../../components/Touchable.jsx';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Button } from '../../../components/controls/Button.jsx';
+import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 

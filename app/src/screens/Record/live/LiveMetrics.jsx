@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Text } from '../../../components/Text.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { spacing, typography } from '../../../theme/tokens.js';

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/Badge.jsx';
-import { IconButton } from '../../../components/IconButton.jsx';
-import { Notice } from '../../../components/Notice.jsx';
-import { HasTabBarContext, Screen } from '../../../components/Screen.jsx';
-import { SPORT_ICONS } from '../../../components/SportIcon.jsx';
-import { useHiddenTabBar } from '../../../components/useHiddenTabBar.js';
+import { SPORT_ICONS } from '../../../components/activity/SportIcon.jsx';
+import { Badge } from '../../../components/content/Badge.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { HasTabBarContext, Screen } from '../../../components/layout/Screen.jsx';
+import { useHiddenTabBar } from '../../../components/layout/useHiddenTabBar.js';
+import { Notice } from '../../../components/status/Notice.jsx';
 import { HEADER_HEIGHT, spacing } from '../../../theme/tokens.js';
 
 /** The page of a recording in progress, which takes the place of the tab bar. */

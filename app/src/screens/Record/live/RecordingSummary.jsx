@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/Card.jsx';
-import { Metric, MetricRow } from '../../../components/Metric.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useFieldFormat } from './useFieldFormat.js';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '../../../components/Button.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { Text } from '../../../components/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { DiscardDialog } from './DiscardDialog.jsx';

@@ -1,6 +1,6 @@
 import { xor } from 'es-toolkit/array';
 import { useDispatch } from 'react-redux';
-import { Chip, ChipRow } from '../../../components/Chip.jsx';
+import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { setLiveFieldNames } from '../../../data/record/recordSettingsSlice.js';
 import { LIVE_FIELDS, MAX_FIELD_COUNT, useLiveFieldNames } from '../live/liveFields.js';
 import { useFieldFormat } from '../live/useFieldFormat.js';

@@ -2,15 +2,15 @@ import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Card } from '../../../components/Card.jsx';
-import { Footnote } from '../../../components/Footnote.jsx';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { NavigationBar } from '../../../components/NavigationBar.jsx';
-import { Screen } from '../../../components/Screen.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
-import { SportChips } from '../../../components/SportChips.jsx';
-import { SwitchRow } from '../../../components/SwitchRow.jsx';
+import { SportChips } from '../../../components/activity/SportChips.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
+import { SwitchRow } from '../../../components/controls/SwitchRow.jsx';
+import { NavigationBar } from '../../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../../components/layout/Screen.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import {
   selectRecordSettings,
   updateRecordSettings,

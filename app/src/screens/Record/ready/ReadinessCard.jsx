@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card.jsx';
-import { IconTile } from '../../../components/IconTile.jsx';
-import { ListGroup, ListRow } from '../../../components/ListRow.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { IconTile } from '../../../components/content/IconTile.jsx';
+import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
 import { TrackMap } from '../../../components/map/TrackMap.jsx';
 import { useGetSensorStatusQuery } from '../../../data/record/recordApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';

@@ -2,12 +2,12 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../../components/Button.jsx';
-import { Header } from '../../../components/Header.jsx';
-import { IconButton } from '../../../components/IconButton.jsx';
+import { Button } from '../../../components/controls/Button.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
+import { Header } from '../../../components/layout/Header.jsx';
+import { Screen } from '../../../components/layout/Screen.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { Screen } from '../../../components/Screen.jsx';
-import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
 import { useCallRecorderMutation } from '../../../data/record/recordApi.js';
 import {
   selectRecordSettings,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OptionSheet } from '../../../components/OptionSheet.jsx';
-import { OptionTile } from '../../../components/OptionTile.jsx';
+import { useSportOptions } from '../../../components/activity/SportIcon.jsx';
+import { OptionTile } from '../../../components/controls/OptionTile.jsx';
+import { OptionSheet } from '../../../components/overlay/OptionSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { useSportOptions } from '../../../components/SportIcon.jsx';
 import { spacing } from '../../../theme/tokens.js';
 
 const TILE_COUNT = 4;

@@ -3,8 +3,8 @@ import { MIN_TRIMMED_DURATION_S } from '@lapwing/shared/schemas/recording.js';
 import { useNavigation } from '@react-navigation/native';
 import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { GpsBadge } from '../GpsBadge.jsx';
 

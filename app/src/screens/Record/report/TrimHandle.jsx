@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton.jsx';
-import { Slider } from '../../../components/Slider.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { Slider } from '../../../components/controls/Slider.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
 const STEP_S = 5;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/Banner.jsx';
+import { Banner } from '../../../components/content/Banner.jsx';
 import { TrackMap } from '../../../components/map/TrackMap.jsx';
 import { describeProgress } from '../../../i18n/recordingText.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';

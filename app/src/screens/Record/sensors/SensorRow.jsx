@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { IconTile } from '../../../components/IconTile.jsx';
-import { ListRow } from '../../../components/ListRow.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { IconTile } from '../../../components/content/IconTile.jsx';
+import { ListRow } from '../../../components/content/ListRow.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 

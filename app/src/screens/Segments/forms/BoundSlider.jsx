@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../components/IconButton.jsx';
-import { Metric } from '../../../components/Metric.jsx';
-import { Slider } from '../../../components/Slider.jsx';
+import { Metric } from '../../../components/content/Metric.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { Slider } from '../../../components/controls/Slider.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
 /** Moves `bound`, "startIndex" or "endIndex", along a route whose points lie at `distancesM`. */

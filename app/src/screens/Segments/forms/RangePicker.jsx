@@ -2,12 +2,12 @@ import { moveBound, resolvePressedIndex } from '@lapwing/shared/segments/rangeSe
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/Badge.jsx';
-import { Card } from '../../../components/Card.jsx';
+import { Badge } from '../../../components/content/Badge.jsx';
+import { Card } from '../../../components/content/Card.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
 import { TrackMap } from '../../../components/map/TrackMap.jsx';
-import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { showToast } from '../../../components/Toast.jsx';
+import { showToast } from '../../../components/overlay/Toast.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { spacing } from '../../../theme/tokens.js';
 import { BoundSlider } from './BoundSlider.jsx';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/ListRow.jsx';
+import { ListRow } from '../../../components/content/ListRow.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useGetSegmentSourceStatusQuery } from '../../../data/segments/segmentsApi.js';
 import { StravaSheet } from './StravaSheet.jsx';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/BottomSheet.jsx';
-import { Button } from '../../../components/Button.jsx';
-import { QueryView } from '../../../components/QueryView.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { showErrorToast, showToast } from '../../../components/Toast.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Button } from '../../../components/controls/Button.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
+import { showErrorToast, showToast } from '../../../components/overlay/Toast.jsx';
+import { QueryView } from '../../../components/status/QueryView.jsx';
 import {
   useConnectSegmentSourceMutation,
   useDisconnectSegmentSourceMutation,

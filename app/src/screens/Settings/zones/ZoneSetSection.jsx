@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Dot } from '../../../components/Dot.jsx';
-import { ListCard, ListRow } from '../../../components/ListRow.jsx';
-import { Notice } from '../../../components/Notice.jsx';
-import { SectionLabel } from '../../../components/SectionLabel.jsx';
-import { showErrorToast, showToast } from '../../../components/Toast.jsx';
+import { Dot } from '../../../components/content/Dot.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { showErrorToast, showToast } from '../../../components/overlay/Toast.jsx';
+import { Notice } from '../../../components/status/Notice.jsx';
 import {
   useResetZoneSetMutation,
   useSaveZoneSetMutation,

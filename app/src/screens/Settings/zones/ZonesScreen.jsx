@@ -1,11 +1,11 @@
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { useTranslation } from 'react-i18next';
-import { DefaultProfileNotice } from '../../../components/DefaultProfileNotice.jsx';
-import { NavigationBar } from '../../../components/NavigationBar.jsx';
-import { QueryView } from '../../../components/QueryView.jsx';
-import { RecalculationProgress } from '../../../components/RecalculationProgress.jsx';
-import { Screen } from '../../../components/Screen.jsx';
-import { SportChips } from '../../../components/SportChips.jsx';
+import { SportChips } from '../../../components/activity/SportChips.jsx';
+import { NavigationBar } from '../../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../../components/layout/Screen.jsx';
+import { RecalculationProgress } from '../../../components/progress/RecalculationProgress.jsx';
+import { DefaultProfileNotice } from '../../../components/status/DefaultProfileNotice.jsx';
+import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useListZoneSetsQuery } from '../../../data/settings/athleteApi.js';
 import { ZoneSetSection } from './ZoneSetSection.jsx';
 

@@ -1,4 +1,4 @@
-import { HeaderGradient } from '@lapwing/app/src/components/HeaderGradient.jsx';
+import { HeaderGradient } from '@lapwing/app/src/components/layout/HeaderGradient.jsx';
 import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { ListStatus } from '@lapwing/app/src/screens/Activities/ListStatus.jsx';
 import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';

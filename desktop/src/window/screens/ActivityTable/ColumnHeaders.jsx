@@ -1,6 +1,6 @@
-import { Icon } from '@lapwing/app/src/components/Icon.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
-import { Touchable } from '@lapwing/app/src/components/Touchable.jsx';
+import { Icon } from '@lapwing/app/src/components/content/Icon.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
+import { Touchable } from '@lapwing/app/src/components/controls/Touchable.jsx';
 import { listSortDirections, useListView } from '@lapwing/app/src/data/list/listView.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';

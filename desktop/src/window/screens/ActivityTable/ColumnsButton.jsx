@@ -1,8 +1,8 @@
-import { BottomSheet } from '@lapwing/app/src/components/BottomSheet.jsx';
-import { Chip } from '@lapwing/app/src/components/Chip.jsx';
-import { ListGroup } from '@lapwing/app/src/components/ListRow.jsx';
+import { ListGroup } from '@lapwing/app/src/components/content/ListRow.jsx';
+import { Chip } from '@lapwing/app/src/components/controls/Chip.jsx';
+import { SwitchRow } from '@lapwing/app/src/components/controls/SwitchRow.jsx';
+import { BottomSheet } from '@lapwing/app/src/components/overlay/BottomSheet.jsx';
 import { useOverlay } from '@lapwing/app/src/components/overlay/useOverlay.js';
-import { SwitchRow } from '@lapwing/app/src/components/SwitchRow.jsx';
 import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';

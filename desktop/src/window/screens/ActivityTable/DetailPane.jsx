@@ -1,4 +1,4 @@
-import { ErrorBoundary } from '@lapwing/app/src/components/ErrorBoundary.jsx';
+import { ErrorBoundary } from '@lapwing/app/src/components/status/ErrorBoundary.jsx';
 import { ActivityDetail } from '@lapwing/app/src/screens/ActivityDetail/ActivityDetail.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { memo, useEffect, useState } from 'react';

@@ -1,7 +1,7 @@
-import { Badge } from '@lapwing/app/src/components/Badge.jsx';
-import { BottomSheet } from '@lapwing/app/src/components/BottomSheet.jsx';
-import { IconButton } from '@lapwing/app/src/components/IconButton.jsx';
-import { ListGroup, ListRow } from '@lapwing/app/src/components/ListRow.jsx';
+import { Badge } from '@lapwing/app/src/components/content/Badge.jsx';
+import { ListGroup, ListRow } from '@lapwing/app/src/components/content/ListRow.jsx';
+import { IconButton } from '@lapwing/app/src/components/controls/IconButton.jsx';
+import { BottomSheet } from '@lapwing/app/src/components/overlay/BottomSheet.jsx';
 import { useOverlay } from '@lapwing/app/src/components/overlay/useOverlay.js';
 import { useTranslation } from 'react-i18next';
 

@@ -1,9 +1,9 @@
-import { SportIcon } from '@lapwing/app/src/components/SportIcon.jsx';
-import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import {
   FIELD_QUANTITIES,
   formatRowValue,
-} from '@lapwing/app/src/screens/Activities/rows/describeRow.js';
+} from '@lapwing/app/src/components/activity/describeRow.js';
+import { SportIcon } from '@lapwing/app/src/components/activity/SportIcon.jsx';
+import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { useTheme } from '@lapwing/app/src/theme/ThemeProvider.jsx';
 import { fonts, spacing, typography } from '@lapwing/app/src/theme/tokens.js';
 import { useMemo } from 'react';

@@ -1,6 +1,6 @@
+import { listRowMetrics } from '@lapwing/app/src/components/activity/describeRow.js';
 import { joinValueAndUnit } from '@lapwing/app/src/i18n/numberFormat.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
-import { listRowMetrics } from '@lapwing/app/src/screens/Activities/rows/describeRow.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

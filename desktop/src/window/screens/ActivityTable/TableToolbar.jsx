@@ -1,7 +1,7 @@
-import { Button } from '@lapwing/app/src/components/Button.jsx';
-import { Chip, ChipRow } from '@lapwing/app/src/components/Chip.jsx';
-import { Header } from '@lapwing/app/src/components/Header.jsx';
-import { IconButton } from '@lapwing/app/src/components/IconButton.jsx';
+import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
+import { Chip, ChipRow } from '@lapwing/app/src/components/controls/Chip.jsx';
+import { IconButton } from '@lapwing/app/src/components/controls/IconButton.jsx';
+import { Header } from '@lapwing/app/src/components/layout/Header.jsx';
 import { FilterSheet } from '@lapwing/app/src/screens/Activities/filters/FilterSheet.jsx';
 import { FilterChips } from '@lapwing/app/src/screens/Activities/header/FilterChips.jsx';
 import {

@@ -1,4 +1,4 @@
-import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
+import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { useServices } from '@lapwing/app/src/data/dependencies.js';
 import { useState } from 'react';
 import { createRangeSelector } from './createRangeSelector.js';

@@ -1,5 +1,5 @@
-import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
-import { useDeleteActivities } from '@lapwing/app/src/components/undo/useDeleteActivities.js';
+import { useDeleteActivities } from '@lapwing/app/src/components/activity/useDeleteActivities.js';
+import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { useServices } from '@lapwing/app/src/data/dependencies.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';

@@ -1,5 +1,5 @@
-import { Card } from '@lapwing/app/src/components/Card.jsx';
-import { Footnote } from '@lapwing/app/src/components/Footnote.jsx';
+import { Card } from '@lapwing/app/src/components/content/Card.jsx';
+import { Footnote } from '@lapwing/app/src/components/content/Footnote.jsx';
 import { FormScreen } from '@lapwing/app/src/components/form/FormScreen.jsx';
 import { TextField } from '@lapwing/app/src/components/form/TextField.jsx';
 import { useZodForm } from '@lapwing/app/src/components/form/useZodForm.js';

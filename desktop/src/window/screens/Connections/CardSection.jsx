@@ -1,4 +1,4 @@
-import { Text } from '@lapwing/app/src/components/Text.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { View } from 'react-native';
 

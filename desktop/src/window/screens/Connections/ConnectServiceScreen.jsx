@@ -1,11 +1,11 @@
-import { Card } from '@lapwing/app/src/components/Card.jsx';
-import { Footnote } from '@lapwing/app/src/components/Footnote.jsx';
+import { Card } from '@lapwing/app/src/components/content/Card.jsx';
+import { Footnote } from '@lapwing/app/src/components/content/Footnote.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
 import { FormScreen } from '@lapwing/app/src/components/form/FormScreen.jsx';
 import { TextField } from '@lapwing/app/src/components/form/TextField.jsx';
 import { TextInput } from '@lapwing/app/src/components/form/TextInput.jsx';
 import { useZodForm } from '@lapwing/app/src/components/form/useZodForm.js';
-import { SectionLabel } from '@lapwing/app/src/components/SectionLabel.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
+import { SectionLabel } from '@lapwing/app/src/components/layout/SectionLabel.jsx';
 import { useTranslation } from 'react-i18next';
 import { CREDENTIAL_SCHEMAS } from '../../../connections/schemas.js';
 import { ExternalLink } from './ExternalLink.jsx';

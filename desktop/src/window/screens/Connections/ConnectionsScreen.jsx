@@ -1,9 +1,9 @@
-import { Footnote } from '@lapwing/app/src/components/Footnote.jsx';
-import { Header } from '@lapwing/app/src/components/Header.jsx';
-import { QueryView } from '@lapwing/app/src/components/QueryView.jsx';
-import { Screen } from '@lapwing/app/src/components/Screen.jsx';
-import { SectionLabel } from '@lapwing/app/src/components/SectionLabel.jsx';
-import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
+import { Footnote } from '@lapwing/app/src/components/content/Footnote.jsx';
+import { Header } from '@lapwing/app/src/components/layout/Header.jsx';
+import { Screen } from '@lapwing/app/src/components/layout/Screen.jsx';
+import { SectionLabel } from '@lapwing/app/src/components/layout/SectionLabel.jsx';
+import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
+import { QueryView } from '@lapwing/app/src/components/status/QueryView.jsx';
 import {
   useCheckFileSourcesMutation,
   useGetAccountsStatusQuery,

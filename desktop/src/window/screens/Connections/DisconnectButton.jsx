@@ -1,8 +1,8 @@
-import { ConfirmDialog } from '@lapwing/app/src/components/ConfirmDialog.jsx';
+import { SwitchRow } from '@lapwing/app/src/components/controls/SwitchRow.jsx';
+import { TextButton } from '@lapwing/app/src/components/controls/TextButton.jsx';
+import { ConfirmDialog } from '@lapwing/app/src/components/overlay/ConfirmDialog.jsx';
+import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { useOverlay } from '@lapwing/app/src/components/overlay/useOverlay.js';
-import { SwitchRow } from '@lapwing/app/src/components/SwitchRow.jsx';
-import { TextButton } from '@lapwing/app/src/components/TextButton.jsx';
-import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
 import {
   useCountServiceDataQuery,
   useDisconnectServiceMutation,

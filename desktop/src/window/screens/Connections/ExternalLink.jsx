@@ -1,6 +1,6 @@
-import { Icon } from '@lapwing/app/src/components/Icon.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
-import { Touchable } from '@lapwing/app/src/components/Touchable.jsx';
+import { Icon } from '@lapwing/app/src/components/content/Icon.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
+import { Touchable } from '@lapwing/app/src/components/controls/Touchable.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { StyleSheet } from 'react-native';
 

@@ -1,12 +1,12 @@
-import { Badge } from '@lapwing/app/src/components/Badge.jsx';
-import { Button } from '@lapwing/app/src/components/Button.jsx';
-import { IconTile } from '@lapwing/app/src/components/IconTile.jsx';
-import { ListCard, ListRow } from '@lapwing/app/src/components/ListRow.jsx';
-import { Notice } from '@lapwing/app/src/components/Notice.jsx';
-import { QueryView } from '@lapwing/app/src/components/QueryView.jsx';
+import { Badge } from '@lapwing/app/src/components/content/Badge.jsx';
+import { IconTile } from '@lapwing/app/src/components/content/IconTile.jsx';
+import { ListCard, ListRow } from '@lapwing/app/src/components/content/ListRow.jsx';
+import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
+import { TextButton } from '@lapwing/app/src/components/controls/TextButton.jsx';
+import { showErrorToast, showToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { ErrorNotice } from '@lapwing/app/src/components/status/ErrorNotice.jsx';
-import { TextButton } from '@lapwing/app/src/components/TextButton.jsx';
-import { showErrorToast, showToast } from '@lapwing/app/src/components/Toast.jsx';
+import { Notice } from '@lapwing/app/src/components/status/Notice.jsx';
+import { QueryView } from '@lapwing/app/src/components/status/QueryView.jsx';
 import {
   useAllowDeviceMutation,
   useListFileSourcesQuery,

@@ -1,5 +1,5 @@
-import { Footnote } from '@lapwing/app/src/components/Footnote.jsx';
-import { Notice } from '@lapwing/app/src/components/Notice.jsx';
+import { Footnote } from '@lapwing/app/src/components/content/Footnote.jsx';
+import { Notice } from '@lapwing/app/src/components/status/Notice.jsx';
 import { getErrorText } from '@lapwing/app/src/i18n/getErrorText.js';
 import { useConnectionTexts } from './useConnectionTexts.js';
 

@@ -1,7 +1,7 @@
-import { Button } from '@lapwing/app/src/components/Button.jsx';
-import { Notice } from '@lapwing/app/src/components/Notice.jsx';
+import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
 import { TextField } from '@lapwing/app/src/components/form/TextField.jsx';
 import { useZodForm } from '@lapwing/app/src/components/form/useZodForm.js';
+import { Notice } from '@lapwing/app/src/components/status/Notice.jsx';
 import { useCompleteAuthorizationMutation } from '@lapwing/app/src/data/connections/connectionsApi.js';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';

@@ -1,5 +1,5 @@
-import { Button } from '@lapwing/app/src/components/Button.jsx';
-import { showErrorToast } from '@lapwing/app/src/components/Toast.jsx';
+import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
+import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import {
   useCancelAuthorizationMutation,
   useImportServiceNowMutation,

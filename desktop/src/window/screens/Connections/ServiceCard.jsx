@@ -1,8 +1,8 @@
-import { Badge } from '@lapwing/app/src/components/Badge.jsx';
-import { Button } from '@lapwing/app/src/components/Button.jsx';
-import { Card } from '@lapwing/app/src/components/Card.jsx';
+import { Badge } from '@lapwing/app/src/components/content/Badge.jsx';
+import { Card } from '@lapwing/app/src/components/content/Card.jsx';
+import { Text } from '@lapwing/app/src/components/content/Text.jsx';
+import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
 import { ErrorNotice } from '@lapwing/app/src/components/status/ErrorNotice.jsx';
-import { Text } from '@lapwing/app/src/components/Text.jsx';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

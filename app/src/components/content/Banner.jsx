@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
+import { spacing } from '../../theme/tokens.js';
+import { Card } from './Card.jsx';
+import { Icon } from './Icon.jsx';
+import { Text } from './Text.jsx';
+
+/** A card that is dark in both themes: `label` above `title` and `caption`, then `trailing`. */
+export function Banner({ label, title, caption, leading, trailing, onPress, ...cardProps }) {
+  return (
+    <ThemeProvider mode="dark">
+      <Card {...cardProps} onPress={onPress} style={styles.banner}>
+        {leading}
+        <View style={styles.texts}>
+          {Boolean(label) && (
+            <Text variant="label" color="textSecondary">
+              {label}
+            </Text>
+          )}
+          <View style={styles.titleRow}>
+            <Text variant="subtitle" weight="extraBold" style={styles.text}>
+              {title}
+            </Text>
+            <Text variant="small" color="textSecondary" style={styles.text}>
+              {caption}
+            </Text>
+          </View>
+        </View>
+        {trailing}
+        {onPress && <Icon name="chevron-right" color="textSecondary" />}
+      </Card>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import { isValidElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../../theme/createStyles.js';
+import { Card } from './Card.jsx';
+import { Dot } from './Dot.jsx';
+import { Text } from './Text.jsx';
+
+export const MAX_TABLE_FONT_SCALE = 1.25;
+
+function Row({ columns, cellRole, renderCell, style }) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, style]}>
+      {columns.map((column, index) => (
+        <View
+          key={column.key}
+          role={cellRole}
+          style={[styles.cell, index > 0 && styles.trailingCell, { flex: column.flex ?? 1 }]}
+        >
+          {renderCell(column, index)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/**
+ * `columns` is `[{key, title, flex?, isBold?, dotColor?}]`. A row is `{key, [column.key]: cell}`,
+ * where a cell is text or an element. Columns after the first are right-aligned.
+ */
+export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
+  const styles = useStyles();
+
+  const renderHeaderCell = ({ title, dotColor }, index) => (
+    <>
+      {dotColor && <Dot color={dotColor} />}
+      <Text
+        variant={index === 0 ? 'label' : 'caption'}
+        color="textSecondary"
+        align={index === 0 ? 'left' : 'right'}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        style={styles.text}
+      >
+        {title}
+      </Text>
+    </>
+  );
+
+  const renderBodyCell = (row, { key, isBold }) => {
+    if (isValidElement(row[key])) return row[key];
+    const isHighlighted = row.key === highlightedRowKey;
+    return (
+      <Text
+        variant="small"
+        isTabular
+        weight={isBold || isHighlighted ? 'bold' : 'medium'}
+        color={isHighlighted ? 'accentText' : 'text'}
+        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        style={styles.text}
+      >
+        {row[key]}
+      </Text>
+    );
+  };
+
+  return (
+    <Card role="table" aria-label={label} style={[styles.table, style]}>
+      <Row columns={columns} cellRole="columnheader" renderCell={renderHeaderCell} />
+      {rows.map(row => (
+        <Row
+          key={row.key}
+          columns={columns}
+          cellRole="cell"
+          renderCell={column => renderBodyCell(row, column)}
+          style={styles.bodyRow}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  table: { gap: 0, paddingVertical: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingVertical: 7 },
+  bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
+  cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  trailingCell: { justifyContent: 'flex-end' },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { createStyles } from '../../theme/createStyles.js';
+import { Text } from '../content/Text.jsx';
+import { Button, ButtonRow } from '../controls/Button.jsx';
+import { Overlay } from './Overlay.jsx';
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+        {children}
+        <ButtonRow>
+          <Button variant="tonal" label={cancelLabel ?? t('actions.cancel')} onPress={onCancel} />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: spacing.lg, padding: spacing.xl },
+}));

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { getToneColors } from '../../theme/colors.js';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { radii, spacing } from '../../theme/tokens.js';
+import { Icon } from '../content/Icon.jsx';
+import { Text } from '../content/Text.jsx';
+import { TextButton } from '../controls/TextButton.jsx';
+import { useIsNarrow } from '../layout/useIsNarrow.js';
+
+export const TONE_ICONS = {
+  neutral: 'information-outline',
+  accent: 'information-outline',
+  success: 'check-circle',
+  warning: 'alert',
+  danger: 'alert-circle',
+};
+
+/** A tinted sentence inside a page, with an optional action beside it or, if long, below. */
+export function Notice({
+  message,
+  tone = 'accent',
+  icon = TONE_ICONS[tone],
+  actionLabel,
+  onActionPress,
+  hasActionBelow = false,
+  style,
+}) {
+  const { text, container } = getToneColors(useTheme().colors, tone);
+  const isStacked = useIsNarrow() || hasActionBelow;
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, isStacked && styles.wrapping, { backgroundColor: container }, style]}
+    >
+      <Icon name={icon} size={18} color={text} />
+      <Text variant="small" weight="semiBold" color={text} style={styles.message}>
+        {message}
+      </Text>
+      {Boolean(actionLabel) && (
+        <TextButton
+          label={actionLabel}
+          color="text"
+          onPress={onActionPress}
+          align={isStacked ? 'right' : 'center'}
+          style={isStacked ? styles.actionBelow : styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { maxWidth: '40%' },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  actionBelow: { width: '100%', marginTop: -spacing.lg },
+});
