@@ -47,8 +47,7 @@ function createActivityFileAdder(zipWriter) {
 export async function writeBackup(context, { request, task }, writeBytes) {
   const { clock, entitlementStore, recordExchange, services } = context;
   const { deviceSettings, hasActivityFiles, unitSystem } = request;
-  const date = new Date(clock.getTimeMs());
-  const zipWriter = createZipWriter(writeBytes, { date, yieldIfDue: task.yieldIfDue });
+  const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
   const addTextEntry = (name, text) => zipWriter.addEntry(name, writeText => writeText(text));
   const addActivityFile = createActivityFileAdder(zipWriter);
   const recordCounter = createRecordCounter();
@@ -70,7 +69,7 @@ export async function writeBackup(context, { request, task }, writeBytes) {
     writeActivityCsv(context, { unitSystem }, writeText),
   );
   const manifest = buildManifest({
-    createdAt: date.toISOString(),
+    createdAt: new Date(clock.getTimeMs()).toISOString(),
     partCount,
     recordCounts: recordCounter.getCounts(),
     proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
