@@ -1,9 +1,8 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { INITIAL_SCHEMA } from './migrations/001-initial/index.js';
-import { ADD_EDITED_UTC_OFFSET } from './migrations/002-editedUtcOffset.js';
 
 /** Migration N is at index N - 1. A released migration is never edited. */
-const MIGRATIONS = [INITIAL_SCHEMA, ADD_EDITED_UTC_OFFSET];
+const MIGRATIONS = [INITIAL_SCHEMA];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

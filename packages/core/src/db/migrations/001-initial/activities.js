@@ -53,6 +53,7 @@ export const ACTIVITIES_SCHEMA = [
     editedTitle TEXT,
     editedPlace TEXT,
     editedStartTimeMs INTEGER,
+    editedUtcOffsetS INTEGER,
     editedDistanceM REAL,
     editedDurationS INTEGER,
     rpe INTEGER,
