@@ -4,7 +4,7 @@ import { createAuthorizer } from './createAuthorizer.js';
 it('has no pending authorization and no callback server after a failed start', async () => {
   const authorizer = createAuthorizer({
     adapters: { serviceGateway: { redirectPort: 0 } },
-    events: { emit() {} },
+    events: { emitChange() {} },
   });
   const startAuthorization = vi.fn().mockRejectedValue(new Error('credentials are missing'));
   const connection = { account: { startAuthorization } };
