@@ -9,6 +9,8 @@ const MAX_CLIMB_RATE_MPS = 10;
 const MAX_CALORIES_PER_S = 2;
 const MIN_TIMED_DISTANCE_FRACTION = 0.5;
 const COMPLETE_DISTANCE_FRACTION = 0.98;
+// A device distance below this fraction of the points' distance is not in metres.
+const MIN_DEVICE_DISTANCE_FRACTION = 0.002;
 
 // A `deviceValue` of 0 is used only when there is no `computedValue`.
 function chooseTotal(deviceValue, maxValue, computedValue = null) {
@@ -49,7 +51,8 @@ export function resolveTotals({ device, computed, sport, getPausedTimeS }) {
   const { hr, powerW, cadence } = SERIES_DEFINITIONS;
   // Without samples, a device's power of 0 means that there was no power meter.
   const resolvePower = name => resolveTotal(name, powerW.max) || roundOrNull(computed[name]);
-  const distanceM = resolveTotal('distanceM', maxDistanceM, 2) ?? 0;
+  const isInMetres = !(device.distanceM < MIN_DEVICE_DISTANCE_FRACTION * computed.distanceM);
+  const distanceM = resolveTotal('distanceM', isInMetres ? maxDistanceM : 0, 2) ?? 0;
   const movingTimeS = resolveMovingTimeS(device, computed, { ...times, distanceM });
   return {
     ...times,

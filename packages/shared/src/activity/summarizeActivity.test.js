@@ -150,6 +150,10 @@ test('plausible device totals win, and zero or absurd ones are recomputed', () =
   expect(totals).toMatchObject({ distanceM: 1750, elapsedS: 600, durationS: 600, avgHr: 150 });
 });
 
+test('a device distance in kilometres is recomputed', () => {
+  expect(measureTrack({ deviceTotals: { distanceM: 1.8 } }).totals.distanceM).toBeCloseTo(1800, 0);
+});
+
 test('normalized power follows the 30 s rolling average', () => {
   const getPowerW = t => (Math.floor(t / 60) % 2 ? 300 : 100);
   const fourthPowers = Array.from({ length: 571 }, (_, offset) => {

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { SECONDS_PER_DAY } from '../../constants/time.js';
 import { classifySportName } from '../sportNames.js';
+import { accumulateStepDistances } from './stepDistances.js';
 import { alignLapTimes, repairLapTotals } from './tcxLaps.js';
 
 const MIN_AVERAGE_COVERAGE = 0.9;
@@ -60,7 +61,10 @@ export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }
     nextStartS = startS + (lap.durationS ?? 0);
     return { ...lap, startS };
   });
-  if (hasPoints) repairLapTotals(laps, fields);
+  if (hasPoints) {
+    accumulateStepDistances(fields.series, laps.length);
+    repairLapTotals(laps, fields);
+  }
   const totals = combineLapTotals(laps, fields.series);
   const stepCount = sumLaps(laps, lap => lap.stepCount);
   return {

@@ -9,6 +9,7 @@ const UTC_OFFSET_STEP_S = SECONDS_PER_HOUR / 4;
 const UTC_OFFSET_LIMIT_S = 15 * SECONDS_PER_HOUR;
 const START_TOLERANCE_S = 60;
 const CUMULATIVE_TOLERANCE = 0.1;
+const MILLISECOND_RATIO_RANGE = [800, 1200];
 
 /** Moves `laps` whose start times are local times written as UTC to the times of the points. */
 export function alignLapTimes(laps, { firstTimeS, maxTimeS }) {
@@ -67,8 +68,15 @@ function fillEmptyValues(values, endValues) {
   });
 }
 
-/** Replaces, in place, durations and distances of `laps` that are running totals or empty. */
+function convertMillisecondDurations(laps, pointSpanS) {
+  const durationRatio = sum(laps.map(lap => lap.durationS ?? 0)) / pointSpanS;
+  if (pointSpanS < START_TOLERANCE_S || !inRange(durationRatio, ...MILLISECOND_RATIO_RANGE)) return;
+  for (const lap of laps) lap.durationS &&= lap.durationS / 1000;
+}
+
+/** Replaces, in place, totals of `laps` that are in milliseconds, running totals or empty. */
 export function repairLapTotals(laps, draft) {
+  convertMillisecondDurations(laps, draft.series.t.at(-1));
   let lapEnds = null;
   for (const name of ['durationS', 'distanceM']) {
     const values = laps.map(lap => lap[name] ?? 0);

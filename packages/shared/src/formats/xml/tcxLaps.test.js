@@ -27,6 +27,7 @@ const shiftStarts = offsetS => [0, 200, 400].map(startS => ({ startS: startS + o
 test.each([
   ['cumulative distances', [{}, { distanceM: 1200 }, { distanceM: 1800 }]],
   ['cumulative durations', [{}, { durationS: 400 }, { durationS: 600 }]],
+  ['durations in milliseconds', range(3).map(() => ({ durationS: 200_000 }))],
   ['an empty last lap', [{}, {}, { durationS: 0, distanceM: 0 }]],
   ['a lap without a distance', [{}, { distanceM: '' }, {}]],
   ['starts in local time west of UTC', shiftStarts(-18_000)],
@@ -55,6 +56,11 @@ test.each([
   ['a rest lap', [{}, { distanceM: 0 }], t => Math.min(2.9 * t, 600), 600],
 ])('the distances stand with %s', (_, overrides, getDistanceM, expectedDistanceM) => {
   expect(readLaps(overrides, getDistanceM).deviceTotals.distanceM).toBe(expectedDistanceM);
+});
+
+test('distances since the previous point are added up', () => {
+  const { series } = readLaps([{ distanceM: 0 }], t => (t % 20 === 0 ? 20 : 40));
+  expect(Array.from(series.distM.slice(-3))).toEqual([560, 600, 620]);
 });
 
 test('an average that only some laps have is left to the points', () => {
