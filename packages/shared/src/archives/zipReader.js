@@ -62,6 +62,8 @@ function toEntry(zipEntry) {
         if (writer.callbackError) throw writer.callbackError;
         rethrowZipError(error);
       });
+      // Node frees a stream only in a full collection, and with it all that `onChunk` refers to.
+      writer.onChunk = null;
     },
   };
 }
