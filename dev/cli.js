@@ -16,8 +16,14 @@ const COMMANDS = {
 async function runCli() {
   const { values: options, positionals } = parseArgs({
     allowPositionals: true,
-    options: { database: { type: 'string' }, count: { type: 'string' }, seed: { type: 'string' } },
+    options: {
+      database: { type: 'string' },
+      count: { type: 'string' },
+      seed: { type: 'string' },
+      help: { type: 'boolean', short: 'h' },
+    },
   });
+  if (options.help) return console.log(USAGE);
   const [commandName, ...operands] = positionals;
   if (!Object.hasOwn(COMMANDS, commandName) || !options.database) throw new Error(USAGE);
   const runCommand = await COMMANDS[commandName]();
