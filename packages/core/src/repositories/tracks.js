@@ -35,7 +35,7 @@ export async function readSeries(database, trackId, seriesNames) {
 }
 
 /** A Map from each of `trackIds` to its encoded chunks. */
-export async function readChunksByTrackId(database, trackIds) {
+async function readChunksByTrackId(database, trackIds) {
   const buildSql = placeholders => `SELECT trackId, data FROM track_chunks
     WHERE trackId IN (${placeholders}) AND isOverview = 0 ORDER BY trackId, chunkIndex`;
   const chunksByTrackId = new Map(trackIds.map(trackId => [trackId, []]));
