@@ -75,10 +75,10 @@ export function repairTimes(times, startIndex = 0, endIndex = times.length) {
 
 /**
  * Returns `undoClockChanges(startIndex, endIndex)`, to be called for each segment's timed range in
- * order. Where `times` step back for good although `isSamePlace(index)` as the previous point, the
+ * order. Where `times` step back permanently although `isNearPreviousPoint(index)`, the
  * clock was set back, and all later times are shifted in place to continue the earlier ones.
  */
-export function createClockCorrector(times, isSamePlace) {
+export function createClockCorrector(times, isNearPreviousPoint) {
   let shiftS = 0;
   let previousJump = { stepS: NaN, shiftS };
 
@@ -88,7 +88,7 @@ export function createClockCorrector(times, isSamePlace) {
     if (stepS > 0 || index < startIndex + 2 || index === endIndex - 1) return shiftS;
     const intervalS = times[index - 1] - times[index - 2];
     const isAdvancing = intervalS >= 0 && times[index + 1] >= times[index];
-    return isAdvancing && isSamePlace(index) ? shiftS + intervalS - stepS : shiftS;
+    return isAdvancing && isNearPreviousPoint(index) ? shiftS + intervalS - stepS : shiftS;
   }
 
   return function undoClockChanges(startIndex, endIndex) {

@@ -8,13 +8,13 @@ import { defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber } from './xmlText.js';
 import { createTimeSequenceParser, parseTime } from './xmlTime.js';
 
-const SAME_PLACE_RADIUS_M = 200;
+const MAX_NEAR_STEP_M = 200;
 
 /** True also when the point at `index` or the previous one has no position. */
-function isSamePlace({ columns }, index) {
+function isNearPreviousPoint({ columns }, index) {
   const [lats, lons] = ['lat', 'lon'].map(name => columns.get(name)?.values ?? []);
   const stepM = computeDistanceM(lats[index - 1], lons[index - 1], lats[index], lons[index]);
-  return !(stepM > SAME_PLACE_RADIUS_M);
+  return !(stepM > MAX_NEAR_STEP_M);
 }
 
 /**
@@ -25,7 +25,9 @@ function removeUnusablePoints(builder, segmentStartIndexes) {
   const times = builder.getValues('t');
   const segments = [];
   const periodKeys = new Set();
-  const undoClockChanges = createClockCorrector(times, index => isSamePlace(builder, index));
+  const undoClockChanges = createClockCorrector(times, index =>
+    isNearPreviousPoint(builder, index),
+  );
   let pointCount = 0;
   segmentStartIndexes.forEach((startIndex, index) => {
     const endIndex = segmentStartIndexes[index + 1] ?? times.length;

@@ -10,6 +10,7 @@ const UTC_OFFSET_LIMIT_S = 15 * SECONDS_PER_HOUR;
 const START_TOLERANCE_S = 60;
 const CUMULATIVE_TOLERANCE = 0.1;
 const MILLISECOND_RATIO_RANGE = [800, 1200];
+const MIN_COMPARABLE_SPAN_S = 60;
 
 /** Moves `laps` whose start times are local times written as UTC to the times of the points. */
 export function alignLapTimes(laps, { firstTimeS, maxTimeS }) {
@@ -70,7 +71,8 @@ function fillEmptyValues(values, endValues) {
 
 function convertMillisecondDurations(laps, pointSpanS) {
   const durationRatio = sum(laps.map(lap => lap.durationS ?? 0)) / pointSpanS;
-  if (pointSpanS < START_TOLERANCE_S || !inRange(durationRatio, ...MILLISECOND_RATIO_RANGE)) return;
+  if (pointSpanS < MIN_COMPARABLE_SPAN_S || !inRange(durationRatio, ...MILLISECOND_RATIO_RANGE))
+    return;
   for (const lap of laps) lap.durationS &&= lap.durationS / 1000;
 }
 
