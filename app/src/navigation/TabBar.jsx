@@ -7,7 +7,7 @@ import { Touchable } from '../components/controls/Touchable.jsx';
 import { useEquipmentBadge } from '../screens/Equipment/useEquipmentBadge.js';
 import { RecordingBar } from '../screens/Record/RecordingBar.jsx';
 import { createStyles } from '../theme/createStyles.js';
-import { ThemeProvider } from '../theme/ThemeProvider.jsx';
+import { DarkThemeProvider } from '../theme/ThemeProvider.jsx';
 import { spacing } from '../theme/tokens.js';
 import { TABS } from './tabs.js';
 
@@ -72,9 +72,9 @@ export function TabBar(props) {
   return (
     <>
       <RecordingBar />
-      <ThemeProvider mode="dark">
+      <DarkThemeProvider>
         <TabList {...props} />
-      </ThemeProvider>
+      </DarkThemeProvider>
     </>
   );
 }

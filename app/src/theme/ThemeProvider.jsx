@@ -22,15 +22,27 @@ const DARK_THEME = createTheme(DARK_COLORS, true);
 
 const ThemeContext = createContext(LIGHT_THEME);
 
-/** `mode` is "system", "light" or "dark". Nest one with "dark" to force dark tokens on a subtree. */
-export function ThemeProvider({ mode, children }) {
-  const systemMode = useColorScheme();
-  const theme = (mode === 'system' ? systemMode : mode) === 'dark' ? DARK_THEME : LIGHT_THEME;
+function FixedThemeProvider({ theme, children }) {
   return (
     <ThemeContext value={theme}>
       <PaperThemeProvider theme={theme.paperTheme}>{children}</PaperThemeProvider>
     </ThemeContext>
   );
+}
+
+/** `mode` is "system", "light" or "dark". */
+export function ThemeProvider({ mode, children }) {
+  const systemMode = useColorScheme();
+  const theme = (mode === 'system' ? systemMode : mode) === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return <FixedThemeProvider theme={theme}>{children}</FixedThemeProvider>;
+}
+
+/**
+ * Forces dark tokens on a subtree. It must not read the system's colour scheme: in Chromium, a read
+ * between a change and its event suppresses the event that ThemeProvider needs.
+ */
+export function DarkThemeProvider({ children }) {
+  return <FixedThemeProvider theme={DARK_THEME}>{children}</FixedThemeProvider>;
 }
 
 export function useTheme() {

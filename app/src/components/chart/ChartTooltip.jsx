@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createStyles } from '../../theme/createStyles.js';
-import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
+import { DarkThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { Dot } from '../content/Dot.jsx';
 import { Text } from '../content/Text.jsx';
 
@@ -23,9 +23,9 @@ function TooltipContent({ items }) {
 /** The values at a cursor. `items` is `[{text, color?}]`. */
 export function ChartTooltip({ items }) {
   return (
-    <ThemeProvider mode="dark">
+    <DarkThemeProvider>
       <TooltipContent items={items} />
-    </ThemeProvider>
+    </DarkThemeProvider>
   );
 }
 

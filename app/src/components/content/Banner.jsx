@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
+import { DarkThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { Card } from './Card.jsx';
 import { Icon } from './Icon.jsx';
@@ -8,7 +8,7 @@ import { Text } from './Text.jsx';
 /** A card that is dark in both themes: `label` above `title` and `caption`, then `trailing`. */
 export function Banner({ label, title, caption, leading, trailing, onPress, ...cardProps }) {
   return (
-    <ThemeProvider mode="dark">
+    <DarkThemeProvider>
       <Card {...cardProps} onPress={onPress} style={styles.banner}>
         {leading}
         <View style={styles.texts}>
@@ -29,7 +29,7 @@ export function Banner({ label, title, caption, leading, trailing, onPress, ...c
         {trailing}
         {onPress && <Icon name="chevron-right" color="textSecondary" />}
       </Card>
-    </ThemeProvider>
+    </DarkThemeProvider>
   );
 }
 

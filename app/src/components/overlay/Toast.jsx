@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { getToneColors } from '../../theme/colors.js';
 import { createStyles } from '../../theme/createStyles.js';
-import { ThemeProvider, useTheme } from '../../theme/ThemeProvider.jsx';
+import { DarkThemeProvider, useTheme } from '../../theme/ThemeProvider.jsx';
 import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
 import { Icon } from '../content/Icon.jsx';
 import { Text } from '../content/Text.jsx';
@@ -67,7 +67,7 @@ export function ToastHost() {
   }, []);
 
   return (
-    <ThemeProvider mode="dark">
+    <DarkThemeProvider>
       <View aria-hidden={!isShown} inert={!isShown} style={styles.host}>
         <View style={styles.column}>
           <NotifierRoot
@@ -81,7 +81,7 @@ export function ToastHost() {
           />
         </View>
       </View>
-    </ThemeProvider>
+    </DarkThemeProvider>
   );
 }
 

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/controls/IconButton.jsx';
 import { BackButton } from '../../components/layout/BackButton.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { createStyles } from '../../theme/createStyles.js';
-import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
+import { DarkThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
 import { FullScreenMap } from './track/FullScreenMap.jsx';
 import { SummaryMap } from './track/SummaryMap.jsx';
@@ -100,9 +100,9 @@ export function SummaryCard(props) {
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   return (
     <>
-      <ThemeProvider mode="dark">
+      <DarkThemeProvider>
         <SummaryPanel {...props} onExpand={() => setIsMapExpanded(true)} />
-      </ThemeProvider>
+      </DarkThemeProvider>
       {isMapExpanded && <FullScreenMap onClose={() => setIsMapExpanded(false)} />}
     </>
   );

@@ -6,7 +6,7 @@ import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { TrackMap } from '../../components/map/TrackMap.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { ThemeProvider } from '../../theme/ThemeProvider.jsx';
+import { DarkThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { radii, spacing } from '../../theme/tokens.js';
 
 export function SegmentSummary({ segment }) {
@@ -19,7 +19,7 @@ export function SegmentSummary({ segment }) {
     [points],
   );
   return (
-    <ThemeProvider mode="dark">
+    <DarkThemeProvider>
       <Card style={styles.card}>
         <TrackMap label={t('detail.map')} track={track} style={styles.map} />
         <View style={styles.content}>
@@ -44,7 +44,7 @@ export function SegmentSummary({ segment }) {
           </MetricRow>
         </View>
       </Card>
-    </ThemeProvider>
+    </DarkThemeProvider>
   );
 }
 

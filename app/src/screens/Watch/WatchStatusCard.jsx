@@ -4,7 +4,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { Card } from '../../components/content/Card.jsx';
 import { Icon } from '../../components/content/Icon.jsx';
 import { Text } from '../../components/content/Text.jsx';
-import { ThemeProvider, useTheme } from '../../theme/ThemeProvider.jsx';
+import { DarkThemeProvider, useTheme } from '../../theme/ThemeProvider.jsx';
 import { spacing } from '../../theme/tokens.js';
 
 const WARNING_ICON = { name: 'alert-circle', color: 'warningText' };
@@ -46,7 +46,7 @@ function WatchIllustration({ icon }) {
 export function WatchStatusCard({ state, store }) {
   const { t } = useTranslation('watch');
   return (
-    <ThemeProvider mode="dark">
+    <DarkThemeProvider>
       <Card style={styles.card}>
         <WatchIllustration icon={ICONS_BY_STATE[state]} />
         <View aria-live="polite" style={styles.texts}>
@@ -58,7 +58,7 @@ export function WatchStatusCard({ state, store }) {
           </Text>
         </View>
       </Card>
-    </ThemeProvider>
+    </DarkThemeProvider>
   );
 }
 

@@ -5,7 +5,7 @@ import { useSavedViews } from '@lapwing/app/src/data/list/useSavedViews.js';
 import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/useEquipmentBadge.js';
 import { SyncStatusCard } from '@lapwing/app/src/screens/Sync/SyncStatusCard.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
-import { ThemeProvider } from '@lapwing/app/src/theme/ThemeProvider.jsx';
+import { DarkThemeProvider } from '@lapwing/app/src/theme/ThemeProvider.jsx';
 import { DEFAULT_SORT } from '@lapwing/shared/list/listQuery.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -97,9 +97,9 @@ function SidebarContent({ sectionName }) {
 
 export function Sidebar(props) {
   return (
-    <ThemeProvider mode="dark">
+    <DarkThemeProvider>
       <SidebarContent {...props} />
-    </ThemeProvider>
+    </DarkThemeProvider>
   );
 }
 

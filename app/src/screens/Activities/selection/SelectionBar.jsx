@@ -7,7 +7,7 @@ import { Text } from '../../../components/content/Text.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { useHiddenTabBar } from '../../../components/layout/useHiddenTabBar.js';
 import { createStyles } from '../../../theme/createStyles.js';
-import { ThemeProvider } from '../../../theme/ThemeProvider.jsx';
+import { DarkThemeProvider } from '../../../theme/ThemeProvider.jsx';
 import { spacing } from '../../../theme/tokens.js';
 import { useSelectionActions } from './useSelectionActions.jsx';
 
@@ -52,9 +52,9 @@ export function SelectionBar({ selection }) {
   );
   return (
     <>
-      <ThemeProvider mode="dark">
+      <DarkThemeProvider>
         <ActionButtons actions={actions} />
-      </ThemeProvider>
+      </DarkThemeProvider>
       {dialog}
     </>
   );
