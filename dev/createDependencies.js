@@ -1,4 +1,5 @@
 import { createServices } from '@lapwing/core';
+import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
 import { createBaseAdapters } from './adapters/createBaseAdapters.js';
 import { createDevelopmentServices } from './demo/createDevelopmentServices.js';
 import { createRecordFeature } from './features/record/index.js';
@@ -22,6 +23,8 @@ const FEATURE_FACTORIES = [
 /** Builds the browser's stand-in adapters, the real services on them, and the panel's sections. */
 export async function createDependencies({ onWaitingForLock }) {
   const { coreAdapters, platformAdapters } = await createBaseAdapters({ onWaitingForLock });
+  // Benchmarks read the call count.
+  coreAdapters.database = observeDatabase(coreAdapters.database);
   const panelSections = [{ title: 'Demo data', Component: DemoDataSection }];
   for (const createFeature of FEATURE_FACTORIES) {
     const feature = await createFeature({ coreAdapters, platformAdapters });
