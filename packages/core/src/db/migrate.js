@@ -1,8 +1,9 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { INITIAL_SCHEMA } from './migrations/001-initial/index.js';
+import { INDEXES_SCHEMA } from './migrations/002-indexes/index.js';
 
 /** Migration N is at index N - 1. A released migration is never edited. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA, INDEXES_SCHEMA];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

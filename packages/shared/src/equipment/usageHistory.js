@@ -1,45 +1,54 @@
 import { hasSameIdentity, isMountable } from './equipmentTypes.js';
 import { toUsage } from './summarizeItem.js';
+import { getBucketIndex } from './usageRanges.js';
 import { getGaugeStatus, getStatusRank, MEASURE_FIELDS } from './wear.js';
 
-const MAX_SERIES_POINT_COUNT = 120;
+const MAX_SHORT_HISTORY_ACTIVITY_COUNT = 300;
 
-/** The usage of `item` after each of its `activities`, which are in order of start time. */
-export function accumulateUsage(item, activities) {
+/** Whether `item` has few enough activities to read and chart them one by one. */
+export const hasShortHistory = item => item.activityCount <= MAX_SHORT_HISTORY_ACTIVITY_COUNT;
+
+const sortByTime = records => [...records].sort((a, b) => a.timeMs - b.timeMs);
+
+/** The usage of `item` after each of `entries`, `{timeMs, distanceM, movingTimeS}`, in order. */
+export function accumulateUsage(item, entries) {
   const totals = { distanceM: 0, movingTimeS: 0 };
-  return activities.map(({ startTimeMs, distanceM, movingTimeS }) => {
+  return sortByTime(entries).map(({ timeMs, distanceM, movingTimeS }) => {
     totals.distanceM += distanceM;
     totals.movingTimeS += movingTimeS;
-    return { timeMs: startTimeMs, ...toUsage(totals, item) };
+    const { usedKm, usedH } = toUsage(totals, item);
+    return { timeMs, usedKm, usedH };
   });
 }
 
 const getInitialUsage = item => toUsage({ distanceM: 0, movingTimeS: 0 }, item);
 
-/** The one of `points` at which `item` reached `status`. Null if no activity took it there. */
-export function findCrossingPoint(item, points, status) {
-  const hasReached = usage =>
-    Object.entries(MEASURE_FIELDS).some(([measure, fields]) => {
-      const gauge = { measure, used: usage[fields.used], limit: item[fields.limit] ?? Infinity };
-      return getStatusRank(getGaugeStatus(gauge)) >= getStatusRank(status);
-    });
-  if (points.length === 0 || hasReached(getInitialUsage(item)) || !hasReached(points.at(-1))) {
-    return null;
-  }
-  return points.find(hasReached);
+/** The `points` at which an activity took `item` to each status, with that status as `kind`. */
+export function listCrossings(item, points) {
+  const measures = Object.entries(MEASURE_FIELDS).filter(([, { limit }]) => item[limit] !== null);
+  return ['warning', 'replace'].flatMap(kind => {
+    const hasReached = usage =>
+      measures.some(([measure, { used, limit }]) => {
+        const status = getGaugeStatus({ measure, used: usage[used], limit: item[limit] });
+        return getStatusRank(status) >= getStatusRank(kind);
+      });
+    const point = !hasReached(getInitialUsage(item)) && points.find(hasReached);
+    return point ? { kind, ...point } : [];
+  });
 }
 
-/** The chart's points from `startMs` to `endMs`, thinned evenly. */
+/** The chart's points from `startMs` to `endMs`: one for each activity, or else for each bucket. */
 export function buildUsageSeries(item, points, { startMs, endMs }) {
   const firstPoint = {
     ...getInitialUsage(item),
     timeMs: Math.min(startMs, points[0]?.timeMs ?? endMs),
   };
   const lastPoint = points.at(-1) ?? firstPoint;
-  const stride = Math.ceil(points.length / MAX_SERIES_POINT_COUNT);
+  const isLastInBucket = (point, index) =>
+    point === lastPoint || getBucketIndex(points[index + 1]) > getBucketIndex(point);
   return [
     firstPoint,
-    ...points.filter((_, index) => (points.length - 1 - index) % stride === 0),
+    ...(hasShortHistory(item) ? points : points.filter(isLastInBucket)),
     { ...lastPoint, timeMs: Math.max(lastPoint.timeMs, endMs) },
   ];
 }
@@ -73,26 +82,24 @@ function listMoveEvents({ items, periods }, item) {
 }
 
 /**
- * What happened to `item`, the latest first: `{kind, timeMs, usedKm, usedH, name?}`. A move has its
- * `moveId` and a service its `serviceEntryId`.
+ * What was done to `item`, in order: `{kind, timeMs, name?}`. A move has its `moveId` and a service
+ * its `serviceEntryId`.
  */
-export function buildHistory(catalog, item, points, startMs) {
-  const events = [
+export function listEvents(catalog, item, startMs) {
+  return sortByTime([
     { kind: 'started', timeMs: startMs, ...getInitialUsage(item) },
     ...listMoveEvents(catalog, item),
     ...catalog.serviceEntries
       .filter(entry => entry.equipmentId === item.id)
       .map(({ id, name, timeMs }) => ({ kind: 'serviced', name, timeMs, serviceEntryId: id })),
-    ...['warning', 'replace'].flatMap(status => {
-      const point = findCrossingPoint(item, points, status);
-      return point ? { kind: status, ...point } : [];
-    }),
     ...(item.retiredAtMs === null ? [] : [{ kind: 'retired', timeMs: item.retiredAtMs }]),
-  ];
+  ]);
+}
 
+/** `events` and the crossings, the latest first, each with the `usedKm` and `usedH` of its time. */
+export function buildHistory(item, events, points) {
   let pointCount = 0;
-  return events
-    .sort((a, b) => a.timeMs - b.timeMs)
+  return sortByTime([...events, ...listCrossings(item, points)])
     .map(event => {
       while (points[pointCount]?.timeMs < event.timeMs) pointCount++;
       return { ...(points[pointCount - 1] ?? getInitialUsage(item)), ...event };

@@ -1,22 +1,43 @@
 // A usage range, `{linkedId, isIndoor, exceptId, fromMs, toMs}`, selects the activities that are
 // linked to `linkedId` but not to `exceptId` and start in [fromMs, toMs).
 import { MAX_START_TIME_MS } from '../constants/limits.js';
+import { MILLISECONDS_PER_DAY } from '../constants/time.js';
 
 const END_OF_TIME_MS = MAX_START_TIME_MS + 1;
 
-/** The disjoint ranges that count for `item` from `sinceMs` on. `periods` are its own, in order. */
-export function buildUsageRanges(item, periods, sinceMs = 0) {
+/** The period of each row of `equipment_buckets`. Changing it takes a migration. */
+export const USAGE_BUCKET_MS = 14 * MILLISECONDS_PER_DAY;
+
+export const getBucketIndex = ({ timeMs }) => Math.floor(timeMs / USAGE_BUCKET_MS);
+
+export const clipRanges = (ranges, fromMs, toMs = END_OF_TIME_MS) =>
+  ranges
+    .filter(range => range.fromMs < toMs && range.toMs > fromMs)
+    .map(range => ({
+      ...range,
+      fromMs: Math.max(range.fromMs, fromMs),
+      toMs: Math.min(range.toMs, toMs),
+    }));
+
+export const clipToBucket = (ranges, bucketIndex) =>
+  clipRanges(ranges, bucketIndex * USAGE_BUCKET_MS, (bucketIndex + 1) * USAGE_BUCKET_MS);
+
+/** Cuts `ranges` at each of the ascending `timesMs`. */
+export const splitRanges = (ranges, timesMs) =>
+  [0, ...timesMs].flatMap((fromMs, index) => clipRanges(ranges, fromMs, timesMs[index]));
+
+/** The disjoint ranges that count for `item`. `periods` are its own, in order. */
+export function buildUsageRanges(item, periods) {
   const ranges = [];
   for (const isIndoor of [false, true]) {
     const addRange = (linkedId, exceptId, fromMs, toMs) => {
-      const range = { linkedId, isIndoor, exceptId, fromMs: Math.max(fromMs, sinceMs), toMs };
-      if (range.fromMs < range.toMs) ranges.push(range);
+      if (fromMs < toMs) ranges.push({ linkedId, isIndoor, exceptId, fromMs, toMs });
     };
     let unmountedFromMs = 0;
     for (const { bikeId, fromMs, toMs } of isIndoor && !item.countsIndoor ? [] : periods) {
       if (bikeId === null || fromMs >= toMs) continue;
       addRange(item.id, null, unmountedFromMs, fromMs);
-      addRange(bikeId, null, fromMs, Math.min(toMs, END_OF_TIME_MS));
+      addRange(bikeId, null, fromMs, toMs);
       addRange(item.id, bikeId, fromMs, toMs);
       unmountedFromMs = toMs;
     }

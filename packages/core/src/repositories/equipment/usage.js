@@ -1,64 +1,84 @@
-import { sliceUsageRanges } from '@lapwing/shared/equipment/usageRanges.js';
+// A usage entry, `{timeMs, activityCount, distanceM, movingTimeS}`, is one activity or the sum of
+// several, of which the last starts at `timeMs`. Each reader takes lists of usage ranges, reads what
+// they share once, and resolves a function from one of those lists to its result.
+import { sliceUsageRanges, USAGE_BUCKET_MS } from '@lapwing/shared/equipment/usageRanges.js';
 import { chunk } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 // Each slice binds four of SQLite's 999 variables.
 const SLICE_BATCH_SIZE = 240;
 
-function querySliceTotals(database, slices, firstIndex) {
+const buildLedgerSql = (fromSql, toSql) => `SELECT
+    sliceIndex, startTimeMs AS timeMs, 1 AS activityCount, distanceM, movingTimeS
+  FROM slice CROSS JOIN equipment_ledger entry
+    ON equipmentId = linkedId AND entry.isIndoor = slice.isIndoor
+      AND startTimeMs >= ${fromSql} AND startTimeMs < ${toSql}
+  WHERE exceptId = '' OR NOT EXISTS (
+    SELECT 1 FROM activity_equipment link
+    WHERE link.activityId = entry.activityId AND link.equipmentId = exceptId
+  )`;
+
+// The buckets in [start, end) lie inside a slice. Their totals cannot leave out an `exceptId`.
+const START_BUCKET_SQL = `(CAST(fromMs / ${USAGE_BUCKET_MS} AS INTEGER) + 1)`;
+const END_BUCKET_SQL = `CASE exceptId WHEN '' THEN CAST(toMs / ${USAGE_BUCKET_MS} AS INTEGER) ELSE 0 END`;
+
+const SLICE_SUMS_SQL = `SELECT sliceIndex, MAX(timeMs) AS timeMs, SUM(activityCount) AS activityCount,
+    TOTAL(distanceM) AS distanceM, TOTAL(movingTimeS) AS movingTimeS
+  FROM (
+    ${buildLedgerSql('fromMs', `MIN(toMs, ${START_BUCKET_SQL} * ${USAGE_BUCKET_MS})`)}
+    UNION ALL SELECT sliceIndex, lastStartTimeMs, activityCount, distanceM, movingTimeS
+    FROM slice CROSS JOIN equipment_buckets bucket
+      ON equipmentId = linkedId AND bucket.isIndoor = slice.isIndoor
+        AND bucketIndex >= ${START_BUCKET_SQL} AND bucketIndex < ${END_BUCKET_SQL}
+    UNION ALL
+    ${buildLedgerSql(`MAX(${START_BUCKET_SQL}, ${END_BUCKET_SQL}) * ${USAGE_BUCKET_MS}`, 'toMs')}
+  ) entry GROUP BY sliceIndex`;
+
+function querySlices(database, selectSql, slices, firstIndex) {
   const tuples = slices.map(
     ({ isIndoor }, index) =>
       `(${firstIndex + index}, ${Number(isIndoor)}, ?, ?, CAST(? AS REAL), CAST(? AS REAL))`,
   );
-  const sql = `WITH slice (sliceIndex, isIndoor, linkedId, exceptId, fromMs, toMs)
-      AS (VALUES ${tuples.join(',')})
-    SELECT sliceIndex, (
-      SELECT COUNT(*) || ' ' || TOTAL(distanceM) || ' ' || TOTAL(movingTimeS)
-      FROM equipment_ledger entry
-      WHERE equipmentId = linkedId AND entry.isIndoor = slice.isIndoor
-        AND startTimeMs >= fromMs AND startTimeMs < toMs
-        AND (exceptId = '' OR NOT EXISTS (
-          SELECT 1 FROM activity_equipment link
-          WHERE link.activityId = entry.activityId AND link.equipmentId = exceptId
-        ))
-    ) AS totals FROM slice`;
-  const toParams = ({ linkedId, exceptId, fromMs, toMs }) => [
-    linkedId,
-    exceptId ?? '',
-    fromMs,
-    toMs,
-  ];
-  return database.queryRows(sql, slices.flatMap(toParams));
+  return database.queryRows(
+    `WITH slice (sliceIndex, isIndoor, linkedId, exceptId, fromMs, toMs) AS (VALUES ${tuples})
+      ${selectSql}`,
+    slices.flatMap(slice => [slice.linkedId, slice.exceptId ?? '', slice.fromMs, slice.toMs]),
+  );
 }
 
-/**
- * Reads all of `rangeLists` in one pass over the ledger. Resolves a function from one of those lists
- * to its `{activityCount, distanceM, movingTimeS}`.
- */
-export async function readUsageTotals(database, rangeLists) {
+async function readEntries(database, selectSql, rangeLists) {
   const { slices, getSliceSpan } = sliceUsageRanges(rangeLists.flat());
   const rowBatches = await Promise.all(
     chunk(slices, SLICE_BATCH_SIZE).map((batch, batchIndex) =>
-      querySliceTotals(database, batch, batchIndex * SLICE_BATCH_SIZE),
+      querySlices(database, selectSql, batch, batchIndex * SLICE_BATCH_SIZE),
     ),
   );
-  // The sums come as one text because a subquery has one column, and GROUP BY would sort every row.
-  const sliceTotals = [];
-  for (const row of rowBatches.flat())
-    sliceTotals[row.sliceIndex] = row.totals.split(' ').map(Number);
-
-  return function getTotals(ranges) {
-    const covered = ranges.flatMap(range => sliceTotals.slice(...getSliceSpan(range)));
-    const sumColumn = index => sumBy(covered, totals => totals[index]);
-    return { activityCount: sumColumn(0), distanceM: sumColumn(1), movingTimeS: sumColumn(2) };
-  };
+  const entriesBySlice = slices.map(() => []);
+  for (const row of rowBatches.flat()) entriesBySlice[row.sliceIndex].push(row);
+  return ranges => ranges.flatMap(range => entriesBySlice.slice(...getSliceSpan(range))).flat();
 }
 
-/** `{startTimeMs, distanceM, movingTimeS}` of each activity that counts for the item, in order. */
-export function readCountedActivities(database, equipmentId) {
-  return database.queryRows(
-    `SELECT startTimeMs, distanceM, movingTimeS FROM equipment_activities
-      WHERE equipmentId = ? ORDER BY startTimeMs`,
-    [equipmentId],
+/** The result is an entry for each activity. */
+export const readActivityEntries = (database, rangeLists) =>
+  readEntries(database, buildLedgerSql('fromMs', 'toMs'), rangeLists);
+
+/** The result is a few entries for each bucket. None spans the start or end of any range. */
+export const readBucketEntries = (database, rangeLists) =>
+  readEntries(
+    database,
+    `${SLICE_SUMS_SQL}, CAST(entry.timeMs / ${USAGE_BUCKET_MS} AS INTEGER)`,
+    rangeLists,
   );
+
+/** The result is `{activityCount, distanceM, movingTimeS}`. */
+export async function readUsageTotals(database, rangeLists) {
+  const getEntries = await readEntries(database, SLICE_SUMS_SQL, rangeLists);
+  return ranges => {
+    const entries = getEntries(ranges);
+    return {
+      activityCount: sumBy(entries, entry => entry.activityCount),
+      distanceM: sumBy(entries, entry => entry.distanceM),
+      movingTimeS: sumBy(entries, entry => entry.movingTimeS),
+    };
+  };
 }

@@ -1,17 +1,24 @@
 import { getDayStartMs } from '@lapwing/shared/calc/localTime.js';
 import { getRecentStartMs, summarizeItem } from '@lapwing/shared/equipment/summarizeItem.js';
 import {
-  accumulateUsage,
   buildHistory,
   buildUsageSeries,
-  findCrossingPoint,
+  listCrossings,
+  listEvents,
   listPredecessors,
 } from '@lapwing/shared/equipment/usageHistory.js';
-import { buildUsageRanges } from '@lapwing/shared/equipment/usageRanges.js';
+import {
+  buildUsageRanges,
+  clipRanges,
+  splitRanges,
+} from '@lapwing/shared/equipment/usageRanges.js';
 import { compareUrgency } from '@lapwing/shared/equipment/wear.js';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
-import { readCountedActivities, readUsageTotals } from '../../repositories/equipment/usage.js';
+import { readUsageTotals } from '../../repositories/equipment/usage.js';
 import { getLastBikeId, listPeriods, requireRecord } from './catalogLookup.js';
+import { readUsagePoints } from './readUsagePoints.js';
+
+const listRanges = (catalog, item) => buildUsageRanges(item, listPeriods(catalog, item.id));
 
 function getIntervalStartMs({ serviceEntries }, reminder) {
   const entries = serviceEntries.filter(entry => entry.reminderId === reminder.id);
@@ -21,25 +28,25 @@ function getIntervalStartMs({ serviceEntries }, reminder) {
 }
 
 function planUsageRead(catalog, item, nowMs) {
-  const periods = listPeriods(catalog, item.id);
+  const ranges = listRanges(catalog, item);
   const intervals = catalog.reminders
     .filter(reminder => reminder.equipmentId === item.id)
     .map(reminder => {
       const sinceMs = getIntervalStartMs(catalog, reminder);
-      return { reminder, sinceMs, ranges: buildUsageRanges(item, periods, sinceMs) };
+      return { reminder, sinceMs, ranges: clipRanges(ranges, sinceMs) };
     });
   return {
     item,
     intervals,
-    ranges: buildUsageRanges(item, periods),
-    recentRanges: buildUsageRanges(item, periods, getRecentStartMs(item, nowMs)),
+    ranges,
+    recentRanges: clipRanges(ranges, getRecentStartMs(item, nowMs)),
   };
 }
 
 const compareItems = (a, b) =>
   a.retired - b.retired || compareUrgency(a, b) || (a.name < b.name ? -1 : 1);
 
-/** Derives usage from the activities on every read. Nothing is counted up or cached. */
+/** Derives usage from the activities on every read. Nothing is incremented. */
 export function createEquipmentReader({ database, clock }) {
   async function summarizeItems(catalog, items) {
     const nowMs = clock.getTimeMs();
@@ -63,45 +70,46 @@ export function createEquipmentReader({ database, clock }) {
     });
   }
 
-  const readUsagePoints = async item =>
-    accumulateUsage(item, await readCountedActivities(database, item.id));
-
-  async function listSummaries() {
-    const catalog = await readCatalog(database);
-    return summarizeItems(catalog, catalog.items);
-  }
-
-  async function addLimitTime(item) {
-    const isOverLimit = item.status === 'replace' && !item.retired;
-    const points = isOverLimit ? await readUsagePoints(item) : [];
-    return {
-      ...item,
-      limitReachedAtMs: findCrossingPoint(item, points, 'replace')?.timeMs ?? null,
-    };
-  }
-
   return {
-    listSummaries,
+    /** Every item with its usage, status and reminders. */
+    async listSummaries() {
+      const catalog = await readCatalog(database);
+      return summarizeItems(catalog, catalog.items);
+    },
 
-    /** Every item with its usage, status and reminders: the most urgent first, retired ones last. */
-    listEquipment: async () =>
-      Promise.all((await listSummaries()).sort(compareItems).map(addLimitTime)),
+    /** The summaries with `limitReachedAtMs`: the most urgent first, retired ones last. */
+    async listEquipment() {
+      const catalog = await readCatalog(database);
+      const items = await summarizeItems(catalog, catalog.items);
+      const overLimitItems = items.filter(item => item.status === 'replace' && !item.retired);
+      const pointLists = await readUsagePoints(
+        database,
+        overLimitItems.map(item => ({ item, ranges: listRanges(catalog, item) })),
+      );
+      return items.sort(compareItems).map(item => {
+        const crossings = listCrossings(item, pointLists[overLimitItems.indexOf(item)] ?? []);
+        const limitCrossing = crossings.find(({ kind }) => kind === 'replace');
+        return { ...item, limitReachedAtMs: limitCrossing?.timeMs ?? null };
+      });
+    },
 
     /** One item, with its `usageSeries`, `history` and `predecessors`. */
     async getEquipment(equipmentId) {
       const catalog = await readCatalog(database);
-      const item = requireRecord(catalog.items, equipmentId);
-      const [[summary, ...predecessors], points] = await Promise.all([
-        summarizeItems(catalog, [item, ...listPredecessors(catalog.items, item)]),
-        readUsagePoints(item),
-      ]);
+      const record = requireRecord(catalog.items, equipmentId);
+      const records = [record, ...listPredecessors(catalog.items, record)];
+      const [item, ...predecessors] = await summarizeItems(catalog, records);
       const startMs = getDayStartMs(item.startDate, clock.getUtcOffsetS);
       const endMs = item.retiredAtMs ?? clock.getTimeMs();
+      const events = listEvents(catalog, item, startMs);
+      const eventTimesMs = events.map(event => event.timeMs);
+      const ranges = splitRanges(listRanges(catalog, item), eventTimesMs);
+      const [points] = await readUsagePoints(database, [{ item, ranges }]);
       return {
-        ...summary,
+        ...item,
         predecessors,
         usageSeries: buildUsageSeries(item, points, { startMs, endMs }),
-        history: buildHistory(catalog, item, points, startMs),
+        history: buildHistory(item, events, points),
       };
     },
   };

@@ -1,0 +1,112 @@
+// A long history is read from `equipment_buckets`. Each result is compared with a sum over the rides.
+import { USAGE_BUCKET_MS } from '@lapwing/shared/equipment/usageRanges.js';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
+import { buildDraft } from '../../support/buildDraft.js';
+import { createDesktop, pairDevices, syncPhone } from '../../support/sync/syncDevices.js';
+import { sumActivities } from './equipmentModel.js';
+
+const RUN_COUNT = Number(process.env.EQUIPMENT_MODEL_SEED_COUNT ?? 2);
+const FIRST_BUCKET_MS = 1440 * USAGE_BUCKET_MS;
+
+// Many rides and moves fall on, or a millisecond beside, a bucket boundary or each other.
+const timeMsArbitrary = fc
+  .tuple(fc.integer({ min: 1, max: 80 }), fc.integer({ min: -1, max: 1 }))
+  .map(([step, offsetMs]) => FIRST_BUCKET_MS + (step * USAGE_BUCKET_MS) / 4 + offsetMs);
+const rideArbitrary = fc.record({
+  startTimeMs: timeMsArbitrary,
+  distanceM: fc.integer({ min: 1000, max: 60_000 }),
+  isIndoor: fc.boolean(),
+});
+const scenarioArbitrary = fc.record({
+  rides: fc.array(rideArbitrary, { minLength: 500, maxLength: 500 }),
+  edits: fc.array(rideArbitrary, { minLength: 5 }),
+  moveTimesMs: fc.uniqueArray(timeMsArbitrary, { minLength: 2, maxLength: 4 }),
+  limitKm: fc.integer({ min: 100, max: 8000 }),
+});
+
+async function createGarage({ activities, equipment }, { rides, moveTimesMs, limitKm }) {
+  const createItem = async type => {
+    const item = { name: type, type, startDate: '2025-01-01', limitKm };
+    return { ...(await equipment.createEquipment(item)), moves: [] };
+  };
+  const items = [await createItem('bike'), await createItem('bike'), await createItem('chain')];
+  const [road, gravel, chain] = items;
+  for (const [index, timeMs] of [FIRST_BUCKET_MS, ...moveTimesMs].sort().entries()) {
+    const bikeId = [road.id, gravel.id][index % 2];
+    await equipment.moveParts({ placements: [{ partId: chain.id, bikeId }], timeMs });
+    chain.moves.push({ bikeId, timeMs });
+  }
+  const linkLists = [[road.id], [road.id, chain.id], [road.id, chain.id], [gravel.id]];
+  const drafts = rides.map((ride, index) =>
+    buildDraft({ source: 'manual', sport: 'ride', equipmentIds: linkLists[index % 4], ...ride }),
+  );
+  const results = await activities.saveDrafts(drafts);
+  return { items, activities: results.map(({ activity }) => activity) };
+}
+
+function findCrossingTimeMs(model, item, fraction) {
+  const totalKm = sumActivities(model, item).km;
+  const hasReached = timeMs =>
+    totalKm - sumActivities(model, item, timeMs + 1).km > item.limitKm * fraction - 1e-6;
+  return [...new Set(model.activities.map(ride => ride.startTimeMs))].sort().find(hasReached);
+}
+
+async function expectModelUsage({ equipment }, model) {
+  const summaries = await equipment.listEquipment();
+  for (const item of model.items) {
+    const { km, hours, count } = sumActivities(model, item);
+    const getKmBefore = timeMs => km - sumActivities(model, item, timeMs).km;
+    expect(summaries.find(({ id }) => id === item.id)).toMatchObject({
+      usedKm: expect.closeTo(km, 4),
+      usedH: expect.closeTo(hours, 6),
+      activityCount: count,
+      limitReachedAtMs: findCrossingTimeMs(model, item, 1) ?? null,
+    });
+
+    const { history, usageSeries } = await equipment.getEquipment(item.id);
+    const warning = history.find(({ kind }) => kind === 'warning');
+    expect(warning?.timeMs).toBe(findCrossingTimeMs(model, item, 0.9));
+    for (const { timeMs, usedKm } of history.filter(event => event.moveId)) {
+      expect(usedKm).toBeCloseTo(getKmBefore(timeMs), 4);
+    }
+    const lastKmByTimeMs = new Map(usageSeries.map(point => [point.timeMs, point.usedKm]));
+    for (const [timeMs, usedKm] of lastKmByTimeMs) {
+      expect(usedKm).toBeCloseTo(getKmBefore(timeMs + 1), 4);
+    }
+  }
+}
+
+async function runScenario(scenario) {
+  const network = createFakeSyncNetwork();
+  const phone = await createBackupHarness({ syncTransport: network.createPhoneTransport() });
+  const desktop = await createDesktop(network);
+  const { activities, backup, undo } = phone.services;
+  const model = await createGarage(phone.services, scenario);
+  await pairDevices(phone, desktop);
+
+  for (const [index, changes] of scenario.edits.entries()) {
+    const { id, equipmentIds } = model.activities[index];
+    model.activities[index] = await activities.updateActivity(id, { ...changes, equipmentIds });
+  }
+  const deleteRides = rides => activities.deleteActivities(rides.map(ride => ride.id));
+  await deleteRides(model.activities.splice(20, 20));
+  await undo.undoChange((await deleteRides(model.activities.slice(0, 20))).undoId);
+  await expectModelUsage(phone.services, model);
+
+  await syncPhone(phone);
+  await expectModelUsage(desktop.services, model);
+
+  const bytes = await phone.exportBytes({ hasActivityFiles: false });
+  await backup.deleteAllData();
+  await phone.restoreBytes(bytes);
+  await expectModelUsage(phone.services, model);
+}
+
+it('gives the usage, crossings and chart of a long history after edits, sync and restore', () =>
+  fc.assert(fc.asyncProperty(scenarioArbitrary, runScenario), {
+    numRuns: RUN_COUNT,
+    endOnFailure: true,
+  }));
