@@ -100,6 +100,22 @@ describe('importing an exported file', () => {
     expect(series).toEqual(await activities.getSeries(harness[idName]));
   });
 
+  it('keeps the moving time of a run whose GPX lacks the device distances', async () => {
+    const harness = await createBackupHarness();
+    const draft = buildTrackDraft({ laps: [{ startS: 0 }, { startS: 300 }] });
+    const { t, lat, lon } = draft.series;
+    // The foot pod counts on during the last 200 s, in which the position stays constant.
+    const holdPosition = column => column.map((_, index) => column[Math.min(index, 400)]);
+    const distM = t.map(timeS => 2 * timeS);
+    draft.series = { t, distM, lat: holdPosition(lat), lon: holdPosition(lon) };
+    const { id } = await saveActivity(harness.services, draft);
+
+    expect((await importText(await exportText(harness, id, 'gpx'))).activity).toMatchObject({
+      movingTimeS: 600,
+      laps: [{ movingTimeS: 300 }, { movingTimeS: 300 }],
+    });
+  });
+
   it('computes the totals of a track that another app has cropped', async () => {
     const harness = await createSampleHarness();
     const text = await exportText(harness, harness.runId, 'gpx');

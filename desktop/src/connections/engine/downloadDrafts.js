@@ -1,6 +1,7 @@
 import { buildApiSourceId } from '@lapwing/core/repositories/connections/serviceData.js';
 import { applyListedFields } from '@lapwing/shared/archives/listings.js';
 import { isZip, visitZipEntries } from '@lapwing/shared/archives/zipReader.js';
+import { applyLapwingSummary } from '@lapwing/shared/export/lapwingSummary.js';
 import {
   createActivityFileReader,
   NO_ACTIVITY_CODES,
@@ -20,7 +21,7 @@ export async function readFileDrafts({ status, body }) {
   async function readEntry({ streamChunks }) {
     const reader = createActivityFileReader();
     await streamChunks(chunk => reader.write(chunk));
-    drafts.push(...reader.end().drafts);
+    drafts.push(...reader.end().drafts.map(applyLapwingSummary));
   }
   const readChunk = async (offset, length) => bytes.subarray(offset, offset + length);
   if (isZip(bytes)) await visitZipEntries({ byteCount: bytes.length, readChunk }, readEntry);

@@ -42,7 +42,7 @@ function resolveMovingTimeS(device, computed, { durationS, distanceM }) {
 }
 
 /** The totals of an activity or lap: the device's where plausible, else those computed from points. */
-export function resolveTotals({ device, computed, sport, getPausedTimeS }) {
+export function resolveTotals({ device, computed, sport, getPausedTimeS, hasFinalTotals }) {
   const times = resolveTimes(device, computed, getPausedTimeS);
   const resolveTotal = (name, maxValue, decimalCount) =>
     roundOrNull(chooseTotal(device[name], maxValue, computed[name]), decimalCount);
@@ -53,7 +53,9 @@ export function resolveTotals({ device, computed, sport, getPausedTimeS }) {
   const resolvePower = name => resolveTotal(name, powerW.max) || roundOrNull(computed[name]);
   const isInMetres = !(device.distanceM < MIN_DEVICE_DISTANCE_FRACTION * computed.distanceM);
   const distanceM = resolveTotal('distanceM', isInMetres ? maxDistanceM : 0, 2) ?? 0;
-  const movingTimeS = resolveMovingTimeS(device, computed, { ...times, distanceM });
+  const movingTimeS =
+    (hasFinalTotals ? device.movingTimeS : null) ??
+    resolveMovingTimeS(device, computed, { ...times, distanceM });
   return {
     ...times,
     movingTimeS: Math.round(Math.min(movingTimeS, times.durationS)),

@@ -42,7 +42,7 @@ function resolveUtcOffsetS({ utcOffsetS, startTimeMs }, route, getDeviceOffsetS)
  * values) and its `track` (normalized series and laps). Neither depends on the athlete's profile.
  */
 export function summarizeActivity(draft, getDeviceOffsetS) {
-  const { sport, breakIndexes, deviceTotals } = draft;
+  const { sport, breakIndexes, deviceTotals, hasFinalTotals } = draft;
   const series = normalizeSeries(draft.series);
   const pauses = normalizePauses(draft.pauses.map(roundPause));
   const breakFlags = buildBreakFlags(series.t, { pauses, breakIndexes });
@@ -54,11 +54,19 @@ export function summarizeActivity(draft, getDeviceOffsetS) {
 
   const getPausedTimeS = elapsedS => sumPausedTimeS(pauses, 0, elapsedS);
   const totals = {
-    ...resolveTotals({ device: deviceTotals, computed, sport, getPausedTimeS }),
+    ...resolveTotals({ device: deviceTotals, computed, sport, getPausedTimeS, hasFinalTotals }),
     ...getTypedTotals(draft),
   };
   const { elapsedS } = totals;
-  const laps = summarizeLaps(draft.laps, { series, breakFlags, pauses, sport, elapsedS, computed });
+  const laps = summarizeLaps(draft.laps, {
+    series,
+    breakFlags,
+    pauses,
+    sport,
+    elapsedS,
+    computed,
+    hasFinalTotals,
+  });
   const route = describeRoute(series);
   const sensorTempC = series.tempC && averageColumn(series.t, series.tempC).getMean();
   const measurement = {

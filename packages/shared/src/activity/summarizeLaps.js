@@ -23,7 +23,7 @@ function accumulateRange({ series, breakFlags, sport }, firstIndex, lastIndex) {
 
 /** Orders a draft's laps and computes from the points whatever totals they lack. */
 export function summarizeLaps(draftLaps, activity) {
-  const { series, pauses, sport } = activity;
+  const { series, pauses, sport, hasFinalTotals } = activity;
   const laps = [...draftLaps].sort((a, b) => a.startS - b.startS);
   let pointIndex = 0;
   const advanceTo = timeS => {
@@ -44,6 +44,7 @@ export function summarizeLaps(draftLaps, activity) {
       device: lap,
       computed: { ...computed, elapsedS: endS - startS },
       sport,
+      hasFinalTotals,
       getPausedTimeS: elapsedS => sumPausedTimeS(pauses, startS, startS + elapsedS),
     });
     return { index, startS: roundOrNull(startS), ...totals };

@@ -1,7 +1,8 @@
 // An exported activity is `{activity, series, laps, pauses, breakFlags}`, from toExportedActivity.
 import { escapeUTF8 } from 'entities/lib/escape.js';
 import { roundOrNull } from '../calc/rounding.js';
-import { SUMMARY_ELEMENT_NAME, summarySchema } from '../formats/xml/lapwingSummary.js';
+import { SUMMARY_ELEMENT_NAME } from '../formats/xml/xmlElements.js';
+import { summarySchema } from './lapwingSummary.js';
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 

@@ -74,7 +74,7 @@ function createDetectingReader(gzipDepth) {
  *
  * Call `write(bytes)` for each chunk, then `end()`, which returns `{drafts, isTruncated}`: at least
  * one ActivityDraft without `source`, in start order, and whether a damaged or missing part of the
- * file was left out. A draft's `sourceId` identifies the uncompressed content.
- * Both throw a LapwingError as soon as the file is known to be unusable.
+ * file was left out. A draft's `sourceId` identifies the uncompressed content, and its `summaryText`
+ * is for applyLapwingSummary. Both throw a LapwingError once the file is known to be unusable.
  */
 export const createActivityFileReader = () => createDetectingReader(0);

@@ -30,7 +30,7 @@ const totalsSchema = z.object({
   elapsedS: quantitySchema,
   // Timer time, without pauses.
   durationS: quantitySchema,
-  // Used only when there are no points to compute it from.
+  // Used only with `hasFinalTotals`, or when there are no points to compute it from.
   movingTimeS: quantitySchema,
   distanceM: quantitySchema,
   ascentM: quantitySchema,
@@ -65,6 +65,8 @@ export const activityDraftSchema = z.object({
   weatherTempC: defineOptional(z.number().min(-90).max(90)),
 
   deviceTotals: totalsSchema.prefault({}),
+  // Lapwing itself computed `deviceTotals` and the laps' totals, from more than the draft holds.
+  hasFinalTotals: z.boolean().default(false),
   // Columns of equal length in source order, named as in constants/series.js. A missing value is
   // NaN in a Float64Array and null in an array. Any series requires `t`.
   series: z

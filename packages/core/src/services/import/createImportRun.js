@@ -1,5 +1,6 @@
 import { describeError } from '@lapwing/shared/describeError.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { applyLapwingSummary } from '@lapwing/shared/export/lapwingSummary.js';
 import { createActivityFileReader } from '@lapwing/shared/formats/activityFileReader.js';
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
@@ -96,7 +97,8 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
         progress.fileFraction += slice.length / byteCount;
       }
     });
-    return reader.end();
+    const { drafts, isTruncated } = reader.end();
+    return { drafts: drafts.map(applyLapwingSummary), isTruncated };
   }
 
   /** A draft can show that two stored activities are one, after which only one of them exists. */

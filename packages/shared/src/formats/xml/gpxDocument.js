@@ -3,8 +3,13 @@ import { MAX_LAP_COUNT } from '../../constants/limits.js';
 import { appendWithinLimit } from '../fileLimits.js';
 import { classifySportName } from '../sportNames.js';
 import { TrackCollector } from './TrackCollector.js';
-import { applyLapwingSummary, SUMMARY_ELEMENT_NAME } from './lapwingSummary.js';
-import { IGNORED_ELEMENT, defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
+import {
+  IGNORED_ELEMENT,
+  SUMMARY_ELEMENT_NAME,
+  defineAncestor,
+  defineElement,
+  defineLeaf,
+} from './xmlElements.js';
 import { parseNumber, parseText } from './xmlText.js';
 import { parseTime } from './xmlTime.js';
 
@@ -76,6 +81,7 @@ function buildDraft(finishedTrack, texts, laps) {
     title: names.find(name => name && !TIMESTAMP_NAME_PATTERN.test(name)),
     notes: texts.trackNotes ?? texts.fileNotes,
     deviceName: texts.creator,
+    summaryText: texts.summary,
     deviceTotals: { elapsedS: maxTimeS - minTimeS },
     laps: laps
       .filter(({ startTimeS }) => startTimeS < maxTimeS)
@@ -120,9 +126,7 @@ export function createGpxDocument() {
   function buildDrafts(isTruncated) {
     const finishedTrack = track.finishTrack();
     const { minTimeS, maxTimeS } = finishedTrack;
-    if (maxTimeS > minTimeS) {
-      return [applyLapwingSummary(buildDraft(finishedTrack, texts, laps), texts.summary)];
-    }
+    if (maxTimeS > minTimeS) return [buildDraft(finishedTrack, texts, laps)];
     if (track.completePointCount > 1) {
       throw new LapwingError('no_times', `${track.completePointCount} track points span no time`);
     }

@@ -2,9 +2,8 @@ import { LapwingError } from '../../LapwingError.js';
 import { MAX_LAP_COUNT } from '../../constants/limits.js';
 import { MAX_FILE_POINT_COUNT, appendWithinLimit, assertPointCount } from '../fileLimits.js';
 import { TrackCollector } from './TrackCollector.js';
-import { applyLapwingSummary, SUMMARY_ELEMENT_NAME } from './lapwingSummary.js';
 import { buildTcxDraft } from './tcxDrafts.js';
-import { defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
+import { SUMMARY_ELEMENT_NAME, defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber, parseText } from './xmlText.js';
 import { parseTime } from './xmlTime.js';
 
@@ -89,8 +88,7 @@ export function createTcxDocument() {
   function finishActivity() {
     assertPointCount((filePointCount += track.completePointCount), MAX_FILE_POINT_COUNT);
     const draft = buildTcxDraft(activity, track.finishTrack());
-    const { summary } = activity;
-    if (draft) appendWithinLimit(drafts, applyLapwingSummary(draft, summary), MAX_ACTIVITY_COUNT);
+    if (draft) appendWithinLimit(drafts, draft, MAX_ACTIVITY_COUNT);
     else if (track.completePointCount > 0) errorCode = 'no_times';
     activity = null;
   }
@@ -111,7 +109,7 @@ export function createTcxDocument() {
           notes: defineText('notes'),
           creator: defineElement({ children: { name: defineText('deviceName') } }),
           extensions: defineElement({
-            children: { [SUMMARY_ELEMENT_NAME]: defineText('summary') },
+            children: { [SUMMARY_ELEMENT_NAME]: defineText('summaryText') },
           }),
           training: defineAncestor({ children: { name: defineText('planName') } }),
         },

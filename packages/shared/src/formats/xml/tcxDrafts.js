@@ -38,7 +38,7 @@ function combineLapTotals(laps, series) {
 
 /** Returns the draft of one `Activity` element, or null when it has no time or no content. */
 export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }) {
-  const { sportName, planName, id, notes, deviceName } = activity;
+  const { sportName, planName, id, notes, deviceName, summaryText } = activity;
   const statedLaps = alignLapTimes(activity.laps, { firstTimeS, maxTimeS });
   const hasPoints = firstTimeS !== undefined;
   const isPlausible = time =>
@@ -72,6 +72,7 @@ export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }
     utcOffsetS: fields.utcOffsetS ?? statedStart?.utcOffsetS,
     notes,
     deviceName,
+    summaryText,
     deviceTotals: { ...totals, elapsedS: Math.max(maxTimeS - startTimeS, totals.durationS) },
     laps,
     extras: stepCount > 0 ? [{ key: 'Steps', value: stepCount }] : [],

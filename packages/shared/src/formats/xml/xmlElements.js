@@ -1,3 +1,6 @@
+/** Lapwing's own extension element, whose text becomes a draft's `summaryText`. */
+export const SUMMARY_ELEMENT_NAME = 'lapwing';
+
 // Some exporters give every element its own namespace prefix, so the cache needs a bound.
 const MAX_CACHED_NAME_COUNT = 256;
 

@@ -1,8 +1,6 @@
 // Lapwing's extension element holds, as JSON, what GPX and TCX have no element for.
 import { z } from 'zod';
-import { activityDraftSchema } from '../../schemas/activityDraft.js';
-
-export const SUMMARY_ELEMENT_NAME = 'lapwing';
+import { activityDraftSchema } from '../schemas/activityDraft.js';
 
 const SUMMARY_FIELD_NAMES = [
   'sport',
@@ -40,10 +38,10 @@ function parseSummary(summaryText) {
 }
 
 /**
- * Completes `draft` from the element's text. A summary that does not match the points is ignored:
- * another app has cropped or shifted the track and kept the element.
+ * Completes a file reader's draft from its `summaryText`. A summary that does not match the points is
+ * ignored: another app has cropped or shifted the track and kept the element.
  */
-export function applyLapwingSummary(draft, summaryText) {
+export function applyLapwingSummary({ summaryText, ...draft }) {
   const summary = summaryText && parseSummary(summaryText);
   if (!summary) return draft;
   const { pointCount, firstPointTimeMs, laps, ...fields } = summary;
@@ -54,6 +52,7 @@ export function applyLapwingSummary(draft, summaryText) {
   return {
     ...draft,
     ...fields,
+    hasFinalTotals: true,
     series: { ...draft.series, t: times.map(timeS => timeS + shiftS) },
     laps:
       laps ?? draft.laps.map(lap => ({ ...lap, startS: lap.startS > 0 ? lap.startS + shiftS : 0 })),
