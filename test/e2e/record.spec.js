@@ -10,7 +10,6 @@ import {
   pressButton,
   reloadApp,
 } from './pages/appPage.js';
-import { waitForLapsTable } from './pages/detailPage.js';
 import {
   finishRecording,
   getRecording,
@@ -42,7 +41,6 @@ test('a recording survives a full disk and a reload, and can be trimmed', async 
   expect(activity).toMatchObject({ lapCount: 2, recordingReport: { interruptions: { count: 1 } } });
   expect(activity.distanceM).toBeGreaterThan(restoredTotals.distanceM + 800);
 
-  await waitForLapsTable(page);
   await pressButton(page, 'Trim start or end');
   await pressButton(page, 'End earlier');
   await pressButton(page, 'Trim');

@@ -12,7 +12,6 @@ import {
   openTab,
   pressButton,
 } from './pages/appPage.js';
-import { waitForLapsTable } from './pages/detailPage.js';
 import { getRow } from './pages/listPage.js';
 import { getStore, openAppAsSubscriber, openProFeature } from './pages/proPage.js';
 import { getEffortRows, saveSegment } from './pages/segmentsPage.js';
@@ -23,7 +22,6 @@ test('a segment is created without the map, renamed and deleted', async ({ page 
     buildPathDraft({ title: 'Steady', intervalS: 25 }),
   ]);
   await getRow(page, 'Steady').click();
-  await waitForLapsTable(page);
   await pressButton(page, 'New segment from this route');
   await pressButton(page, 'Move the start forward');
   await getByRole(page, 'slider', 'End').click();

@@ -60,7 +60,3 @@ export async function addStreetMap(page, name, buffer) {
   ]);
   await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
-
-/** The laps or splits load last and move everything below them. */
-export const waitForLapsTable = page =>
-  expect(getByRole(page, 'table', /^(Laps|Splits)$/)).toBeVisible();

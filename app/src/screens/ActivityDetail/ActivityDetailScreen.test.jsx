@@ -4,8 +4,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ActivityDetail } from './ActivityDetail.jsx';
 import { ActivityDetailScreen } from './ActivityDetailScreen.jsx';
 
-async function renderDetail(draft) {
-  const dependencies = await createTestDependencies();
+async function renderDetail(draft, platformAdapters) {
+  const dependencies = await createTestDependencies({ platformAdapters });
   const { id: activityId, title } = await saveActivity(dependencies.services, draft);
   await renderScreen(ActivityDetailScreen, { dependencies, params: { activityId } });
   await screen.findByText(title);
@@ -42,6 +42,13 @@ describe('ActivityDetailScreen', () => {
     for (const text of ['Training effect', '3.4', '1 Jun 2026, 12:30', 'UTC+5:30']) {
       expect(screen.getByText(text)).toBeVisible();
     }
+  });
+
+  it('gives the splits their rows and distinct headers before the map has drawn', async () => {
+    await renderDetail(buildTrackDraft({ distanceM: 2500 }), { mapView: () => null });
+    expect(screen.getByLabelText('Splits')).toHaveTextContent(
+      ['Splits', 'Distance', 'Time', 'Pace, /km', 'Elapsed', '1––––', '2––––', '3––––'].join(''),
+    );
   });
 
   it('works as a pane, which its host closes', async () => {

@@ -55,7 +55,7 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
           <NotesCard activity={activity} />
           <MetricsSection activity={activity} />
           {track.metrics.length > 0 && <ChartCard isMapMounted={!isDeferring} />}
-          {!isDeferring && <LapsSection activity={activity} />}
+          <LapsSection activity={activity} isDeferred={isDeferring} />
           <ZonesSection activity={activity} />
           <BestsCard activity={activity} />
           {track.hasMap && <ActivityEffortsCard activity={activity} />}

@@ -9,13 +9,13 @@ export const SPLIT_SERIES_NAMES = ['distM', 'speedMps', 'eleM', 'hr', 'powerW', 
 // A remainder shorter than this share of a split has no meaningful pace, and joins the last split.
 const MIN_REMAINDER_RATIO = 0.01;
 
+export const countSplits = (totalDistanceM, splitDistanceM) =>
+  Math.min(MAX_LAP_COUNT, Math.ceil(totalDistanceM / splitDistanceM - MIN_REMAINDER_RATIO));
+
 /** The `{startS, distanceM, movingTimeS}` since the start at which each split begins, then the end. */
 function listBoundaries({ t, distM, speedMps }, breakFlags, { sport, splitDistanceM }) {
   const totalDistanceM = distM[distM.length - 1];
-  const splitCount = Math.min(
-    MAX_LAP_COUNT,
-    Math.ceil(totalDistanceM / splitDistanceM - MIN_REMAINDER_RATIO),
-  );
+  const splitCount = countSplits(totalDistanceM, splitDistanceM);
   const motion = new MotionAccumulator({ sport, hasOdometer: true });
   const point = createEmptyPoint();
   const boundaries = [{ startS: 0, distanceM: 0, movingTimeS: 0 }];

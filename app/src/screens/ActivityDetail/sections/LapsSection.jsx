@@ -1,57 +1,68 @@
+import { countSplits } from '@lapwing/shared/activity/splits.js';
+import { compact, intersection } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { listPresentFields } from '../../../components/activity/activityValues.js';
-import { useValueFormat } from '../../../components/activity/useValueFormat.js';
 import { ChipRow } from '../../../components/controls/Chip.jsx';
 import { SelectChip } from '../../../components/controls/SelectChip.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { getTrackKey, useListSplitsQuery } from '../../../data/detail/detailApi.js';
 import { spacing } from '../../../theme/tokens.js';
+import { useTrack } from '../track/trackModel.js';
 import { LapsTable } from './LapsTable.jsx';
 
 const TIME_FIELDS = { laps: 'durationS', splits: 'movingTimeS' };
-const OPTIONAL_FIELDS = [
-  'avgHr',
-  'maxHr',
-  'avgPowerW',
-  'maxPowerW',
-  'ascentM',
-  'descentM',
-  'avgCadence',
-  'calories',
-  'elapsedS',
-  'movingTimeS',
-];
+
+// The choices for the last column, by the series from which a split's value is computed.
+const FIELDS_BY_SERIES = {
+  hr: ['avgHr', 'maxHr'],
+  powerW: ['avgPowerW', 'maxPowerW'],
+  eleM: ['ascentM', 'descentM'],
+  cadence: ['avgCadence'],
+  t: ['elapsedS'],
+};
+const LAP_FIELDS = [...Object.values(FIELDS_BY_SERIES).flat(), 'movingTimeS', 'calories'];
 
 /** A split is as long as the distance that the sport's pace refers to, or else a kilometre or mile. */
-function getSplitDistanceM({ sport, formatter }) {
+function describeSplits({ overview, format: { sport, formatter } }) {
   const speedUnit = formatter.getUnit('speed', sport);
-  return (speedUnit.isPace ? speedUnit : formatter.getUnit('distance')).toStored(1);
+  const splitDistanceM = (speedUnit.isPace ? speedUnit : formatter.getUnit('distance')).toStored(1);
+  return { splitDistanceM, splitCount: countSplits(overview.distM?.at(-1) ?? 0, splitDistanceM) };
 }
 
-function listOptionalFields(laps, timeField) {
-  const presentFields = new Set(laps.flatMap(listPresentFields));
-  return OPTIONAL_FIELDS.filter(field => presentFields.has(field) && field !== timeField);
+/** Those of "laps" and "splits" that have at least two rows. */
+export const listLapKinds = (activity, track) =>
+  compact([activity.laps.length > 1 && 'laps', describeSplits(track).splitCount > 1 && 'splits']);
+
+function listOptionalFields(kind, laps, overview) {
+  if (kind === 'laps') return intersection(LAP_FIELDS, laps.flatMap(listPresentFields));
+  return Object.entries(FIELDS_BY_SERIES).flatMap(([name, fields]) =>
+    overview[name] ? fields : [],
+  );
 }
 
-/** The device's laps or automatic splits, with a choice of the last column. */
-export function LapsSection({ activity }) {
-  const format = useValueFormat(activity.sport);
-  const { t } = format;
+/**
+ * The device's laps or automatic splits, with a choice of the last column. Splits read every point,
+ * which `isDeferred` postpones. Until then empty rows give the table its final height.
+ */
+export function LapsSection({ activity, isDeferred = false }) {
+  const track = useTrack();
+  const { t } = track.format;
   const [chosenKind, setChosenKind] = useState();
   const [chosenField, setChosenField] = useState();
-  const splitDistanceM = getSplitDistanceM(format);
-  const hasSplits = activity.seriesNames.includes('distM') && activity.distanceM > splitDistanceM;
-  const kinds = [activity.laps.length > 1 && 'laps', hasSplits && 'splits'].filter(Boolean);
+  const kinds = listLapKinds(activity, track);
   const kind = kinds.includes(chosenKind) ? chosenKind : kinds[0];
+  const { splitDistanceM, splitCount } = describeSplits(track);
   const splitsQuery = useListSplitsQuery(
     { trackKey: getTrackKey(activity), splitDistanceM },
-    { skip: kind !== 'splits' },
+    { skip: kind !== 'splits' || isDeferred },
   );
   if (!kind) return null;
 
-  const query = kind === 'splits' ? splitsQuery : { data: activity.laps };
-  const fields = listOptionalFields(query.data ?? [], TIME_FIELDS[kind]);
+  const listSplits = () => splitsQuery.currentData ?? range(splitCount).map(index => ({ index }));
+  const query = kind === 'laps' ? { data: activity.laps } : { ...splitsQuery, data: listSplits() };
+  const fields = listOptionalFields(kind, activity.laps, track.overview);
   const lastField = fields.includes(chosenField) ? chosenField : fields[0];
   return (
     <>

@@ -23,7 +23,8 @@ function buildRow(lap, { timeField, lastField }, format) {
 
 function listColumns({ title, laps, lastField }, format) {
   const { t, formatter, sport } = format;
-  const hasDistance = laps.some(lap => lap.distanceM > 0);
+  const hasDistance = laps.some(lap => lap.distanceM !== 0);
+  const lastUnit = describeValue(lastField, 0, format).unit;
   const { isPace, label: unit } = formatter.getUnit('speed', sport);
   const speedTitle = isPace ? t('labelWithUnit', { label: t('series.pace'), unit }) : unit;
   return [
@@ -31,12 +32,11 @@ function listColumns({ title, laps, lastField }, format) {
     hasDistance && { key: 'distance', title: t('fields.distanceM'), flex: 1.2 },
     { key: 'time', title: t('chart.time'), flex: 1.1 },
     hasDistance && { key: 'speed', title: speedTitle, isBold: true, flex: 1.05 },
-    // The chip above this column names it.
-    { key: 'last', title: describeValue(lastField, 0, format).unit || t('chart.time') },
+    { key: 'last', title: t(`laps.columns.${lastField}`, { unit: lastUnit }) },
   ].filter(Boolean);
 }
 
-/** Highlights the lap under the chart's cursor. */
+/** Highlights the lap under the chart's cursor. A lap with only an `index` is a row of dashes. */
 export function LapsTable(props) {
   const { title, laps } = props;
   const { overview, format } = useTrack();
