@@ -11,6 +11,13 @@ const combineMarks = (from, to, combineValues) =>
     ]),
   );
 
+/** The mark between `from` and `to` whose total `name` is `value`. */
+function interpolateMark(from, to, name, value) {
+  const fraction = (value - from[name]) / (to[name] - from[name]);
+  const interpolate = (fromValue, toValue) => fromValue + fraction * (toValue - fromValue);
+  return { ...combineMarks(from, to, interpolate), [name]: value };
+}
+
 function describeLap(startMark, endMark) {
   const { t: elapsedS, ...totals } = combineMarks(startMark, endMark, (from, to) => to - from);
   // Rounding the marks, not their difference, makes the laps add up to the whole.
@@ -33,10 +40,16 @@ export function createLapCounter() {
     const passedCount = Math.floor((previousMark.distanceM - startM) / lapDistanceM);
     const distanceM = startM + (passedCount + 1) * lapDistanceM;
     if (distanceM > mark.distanceM || distanceM <= previousMark.distanceM) return null;
-    const fraction =
-      (distanceM - previousMark.distanceM) / (mark.distanceM - previousMark.distanceM);
-    const interpolate = (from, to) => from + fraction * (to - from);
-    return { ...combineMarks(previousMark, mark, interpolate), distanceM };
+    return interpolateMark(previousMark, mark, 'distanceM', distanceM);
+  }
+
+  // The distance at a lap that was started between two points, as in a tunnel, is known only now.
+  function completeStartMarks(mark) {
+    for (let index = startMarks.length - 1; startMarks[index].t > previousMark.t; index -= 1) {
+      const { t, durationS } = startMarks[index];
+      if (durationS >= mark.durationS) continue;
+      startMarks[index] = { ...interpolateMark(previousMark, mark, 'durationS', durationS), t };
+    }
   }
 
   return {
@@ -47,6 +60,7 @@ export function createLapCounter() {
      * `onLap(lap, endMark)` for it.
      */
     advanceTo(mark, lapDistanceM, onLap) {
+      completeStartMarks(mark);
       let crossing;
       while (lapDistanceM && (crossing = findCrossing(mark, lapDistanceM))) {
         onLap?.(describeLap(startMarks.at(-1), crossing), crossing);

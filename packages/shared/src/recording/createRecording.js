@@ -1,4 +1,6 @@
+import { clamp } from 'es-toolkit/math';
 import { getUnit } from '../calc/units.js';
+import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '../constants/limits.js';
 import { createLapCounter } from './createLapCounter.js';
 import { createReportBuilder } from './createReportBuilder.js';
 import { createStopwatch } from './createStopwatch.js';
@@ -6,6 +8,7 @@ import { createTrackBuilder } from './createTrackBuilder.js';
 import { createFixTimeResolver } from './gps/createFixTimeResolver.js';
 import { createGpsFilter } from './gps/createGpsFilter.js';
 import { MIN_GAP_S } from './gps/gpsQuality.js';
+import { SPORT_PROFILES } from './gps/sportProfiles.js';
 
 const AUTO_PAUSE_DELAY_S = 3;
 
@@ -58,12 +61,25 @@ export function createRecording(startEntry) {
       durationS: stopwatch.getDurationS(timeS),
     });
 
+  // If the signal was lost during the stop, as in a café, the movement is taken to have begun just
+  // early enough to cover `stepM` at the average speed.
+  function endAutoPause(timeS, stepM) {
+    const { lastPoint } = segment;
+    if (timeS - lastPoint.t < MIN_GAP_S) return runStopwatch(lastPoint.t);
+    const { avgSpeedMps } = addAverageSpeed(track.getTotals());
+    const speedMps = avgSpeedMps || SPORT_PROFILES[sport].slowSpeedMps;
+    const startS = Math.max(lastPoint.t, timeS - stepM / speedMps);
+    runStopwatch(startS);
+    track.dropReadings(startS);
+    track.addGpsPoint({ ...lastPoint, t: startS });
+  }
+
   // A pause begins when the stop is detected, so the timer never runs backwards. It ends where the
   // movement began, so no distance is lost.
   function updateAutoPause({ t, isMoving, stepM }) {
     if (isMoving || stepM > 0 || !segment.lastPoint) {
       segment.lastMovingTimeS = t;
-      if (status === 'autoPaused') runStopwatch(segment.lastPoint.t);
+      if (status === 'autoPaused') endAutoPause(t, stepM);
     } else if (status === 'autoPaused') {
       track.dropReadings(t);
     }
@@ -199,7 +215,8 @@ export function createRecording(startEntry) {
         sport,
         isIndoor: !usesLocation && recordingReport.usedFixCount === 0,
         equipmentIds,
-        startTimeMs,
+        // A phone whose clock was reset must still be able to save.
+        startTimeMs: clamp(startTimeMs, MIN_START_TIME_MS, MAX_START_TIME_MS),
         utcOffsetS,
         deviceTotals: { ...mark, elapsedS: mark.t },
         series: track.buildSeries(mark.t),

@@ -8,6 +8,7 @@ export function createSensorBuffer() {
   const latestByName = new Map();
 
   function consumeReadings(timeS) {
+    if (readings.length === 0) return;
     const consumedByName = new Map();
     while (readings[0]?.t <= timeS) {
       const { t, values } = readings.shift();

@@ -125,6 +125,29 @@ describe('distance and time', () => {
     });
   });
 
+  it('bridges a tunnel in which the phone repeats its last position', async () => {
+    await harness.startRecording();
+    await harness.moveAthlete(101, 3);
+    await harness.moveAthlete(100, 3, second => ({
+      offset: { northM: -3 * second },
+      accuracyM: 6 + second / 4,
+      speedMps: 0,
+    }));
+    await harness.moveAthlete(100, 3);
+    expect(await harness.finishRecording()).toMatchObject({
+      distanceM: 900,
+      movingTimeS: 300,
+      recordingReport: { gaps: { count: 1 }, rejectedFixCounts: { repeated: 100 } },
+    });
+  });
+
+  it('saves a recording that started with the clock reset to 1970', async () => {
+    harness.clock.setTimeMs(5000);
+    await harness.startRecording();
+    await harness.moveAthlete(101, 3);
+    expect(await harness.finishRecording()).toMatchObject({ distanceM: 300, durationS: 101 });
+  });
+
   it('counts a scramble that is slower than the stop speed', async () => {
     await harness.startRecording({ sport: 'hike' });
     await harness.moveAthlete(2000, 0.25, () => ({ accuracyM: 10 }));
@@ -164,6 +187,19 @@ describe('options', () => {
     expectWithin(activity.distanceM, 600, 6);
   });
 
+  it.each([0, 1800])('stays auto-paused for a stop of %i s without a signal', async stopS => {
+    await harness.startRecording({ options: { hasAutoPause: true } });
+    await harness.moveAthlete(101, 3);
+    await harness.moveAthlete(30, 0);
+    await harness.moveAthlete(stopS, 0, dropFix);
+    await harness.moveAthlete(100, 3, dropFix);
+    await harness.moveAthlete(100, 3);
+    const activity = await harness.finishRecording();
+    expectWithin(activity.durationS, 301, 6);
+    expectWithin(activity.movingTimeS, 300, 2);
+    expectWithin(activity.distanceM, 900, 3);
+  });
+
   it('does not end a manual pause when the athlete moves', async () => {
     await harness.startRecording({ options: { hasAutoPause: true } });
     await harness.moveAthlete(30, 0);
@@ -201,6 +237,22 @@ describe('options', () => {
     const { laps } = await harness.finishRecording();
     expect(laps.map(lap => lap.distanceM)).toEqual([2000, 400]);
     expect(harness.speechService.splits.getValue()).toMatchObject([{ distanceM: 2000 }]);
+  });
+
+  it('divides a tunnel between the laps that are taken in it', async () => {
+    await harness.startRecording();
+    await harness.moveAthlete(101, 3);
+    for (const durationS of [60, 30]) {
+      await harness.moveAthlete(durationS, 3, dropFix);
+      await recorder.startLap();
+    }
+    await harness.moveAthlete(10, 3, dropFix);
+    await harness.moveAthlete(100, 3);
+    expect((await harness.finishRecording()).laps).toMatchObject([
+      { distanceM: 480, movingTimeS: 160 },
+      { distanceM: 90, movingTimeS: 30 },
+      { distanceM: 330, movingTimeS: 110 },
+    ]);
   });
 
   it('takes one lap for a double tap, and no empty lap at the end', async () => {

@@ -34,6 +34,15 @@ export function createGpsFilter(sport, onPoint) {
   let filterAltitude = createAltitudeFilter(profile);
   let position = null;
   let speedAverage = null;
+  let lastFix = null;
+
+  // Without satellites, a phone can go on reporting its last position with new timestamps and a
+  // worsening accuracy. Taking that for a stop would make the tunnel's exit an impossible jump.
+  const isHeldPosition = fix =>
+    fix.lat === lastFix?.lat &&
+    fix.lon === lastFix.lon &&
+    fix.accuracyM > lastFix.accuracyM &&
+    lastFix.speedMps > profile.stopSpeedMps;
 
   // Progress slower than the stop speed, as on a scramble, counts once drift cannot explain it.
   function measureSlowProgressM({ position: nextPosition, fix }) {
@@ -68,12 +77,14 @@ export function createGpsFilter(sport, onPoint) {
   }
 
   return {
-    /** Returns null if the fix is used, and otherwise 'inaccurate' or 'impossible'. */
+    /** Returns null if the fix is used, and otherwise 'inaccurate', 'impossible' or 'repeated'. */
     addFix(fix) {
       if (!(fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M)) return 'inaccurate';
       if (!isValidPosition(fix)) return 'impossible';
+      if (isHeldPosition(fix)) return 'repeated';
       const fixClass = jumpDetector.classifyFix(fix);
       if (fixClass === 'jump') return 'impossible';
+      lastFix = fix;
       const step = measureByClass[fixClass](fix);
       motionDetector.addSample({ t: fix.t, fix, fixClass, ...step }, step.evidence);
       return null;
