@@ -50,18 +50,23 @@ export function buildInsertStatements(
   });
 }
 
-/** Multi-row updates. The first key of `rows` identifies a row, and the others are set. */
-export function buildUpdateStatements(tableName, rows) {
+/**
+ * Multi-row updates. The first key of `rows` identifies a row, and the others are set. `expressions`
+ * maps further columns to SQL.
+ */
+export function buildUpdateStatements(tableName, rows, expressions = {}) {
   const columnNames = Object.keys(rows[0] ?? {});
   const [keyName, ...valueNames] = columnNames;
-  if (valueNames.length === 0) return [];
+  const targetNames = [...valueNames, ...Object.keys(expressions)];
+  if (targetNames.length === 0) return [];
   const tuple = `(${buildPlaceholders(columnNames)})`;
   const batchSize = Math.floor(MAX_VARIABLE_COUNT / (columnNames.length + 1));
   return chunk(rows, batchSize).map(batch => ({
     // Android binds numbers and nulls with their types only if a statement starts with UPDATE.
-    sql: `UPDATE ${tableName} SET (${valueNames}) = (
+    sql: `UPDATE ${tableName} SET (${targetNames}) = (
         WITH patch (${columnNames}) AS (VALUES ${batch.map(() => tuple)})
-        SELECT ${valueNames} FROM patch WHERE patch.${keyName} = ${tableName}.${keyName}
+        SELECT ${[...valueNames, ...Object.values(expressions)]}
+        FROM patch WHERE patch.${keyName} = ${tableName}.${keyName}
       ) WHERE ${keyName} IN (${buildPlaceholders(batch)})`,
     params: [
       ...batch.flatMap(row => columnNames.map(name => row[name] ?? null)),

@@ -5,6 +5,7 @@ import {
 } from '@lapwing/shared/activity/duplicates.js';
 import { listIds } from '@lapwing/shared/collections.js';
 import { AUTOMATIC_CHANGE_SUFFIX } from '@lapwing/shared/sync/versions.js';
+import { pick } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
 import {
   buildDeleteStatements,
@@ -17,10 +18,11 @@ import { CHANGE_SEQ_SQL } from '../db/versioning.js';
 import {
   LINK_SEPARATOR_CODE,
   LINK_TABLES,
-  STORED_COLUMNS,
+  RECORD_COLUMNS_SQL,
   toActivityRecord,
   toActivityRow,
   toDetailRow,
+  toDetailRowWithoutMeasurement,
 } from './activityRows.js';
 
 const LINK_COLUMNS_SQL = LINK_TABLES.map(
@@ -29,7 +31,7 @@ const LINK_COLUMNS_SQL = LINK_TABLES.map(
       WHERE link.activityId = activities.id) AS ${field}`,
 );
 
-const SELECT_RECORDS_SQL = `SELECT ${[...STORED_COLUMNS, ...LINK_COLUMNS_SQL].join(', ')}
+const SELECT_RECORDS_SQL = `SELECT ${RECORD_COLUMNS_SQL}, ${LINK_COLUMNS_SQL}
   FROM activities JOIN activity_details ON activity_details.activityId = activities.id`;
 
 /** The records with `activityIds`, deleted ones included, in no particular order. */
@@ -96,16 +98,15 @@ export function buildRecordWriteStatements(records, replacedIds) {
   ];
 }
 
-/** Sets only the columns in which some entry's row differs from its previous one. */
-function buildColumnUpdateStatements(tableName, keyName, toRow, entries) {
+/** Each entry's row with only its key, which comes first, and the columns that some entry changes. */
+function buildPatchRows(entries, toRow) {
   const rows = entries.map(({ record }) => toRow(record));
   const previousRows = entries.map(({ previousRecord }) => toRow(previousRecord));
-  const changedNames = Object.keys(rows[0] ?? {}).filter(name =>
-    rows.some((row, index) => row[name] !== previousRows[index][name]),
+  const columnNames = Object.keys(rows[0] ?? {}).filter(
+    (name, columnIndex) =>
+      columnIndex === 0 || rows.some((row, index) => row[name] !== previousRows[index][name]),
   );
-  const pickChanges = row =>
-    Object.fromEntries([keyName, ...changedNames].map(name => [name, row[name]]));
-  return buildUpdateStatements(tableName, rows.map(pickChanges));
+  return rows.map(row => pick(row, columnNames));
 }
 
 function buildLinkUpdateStatements(linkTable, entries) {
@@ -124,13 +125,16 @@ function buildLinkUpdateStatements(linkTable, entries) {
  * unchanged columns, links and indexes alone. Each `previousRecord` must be exactly what is stored.
  */
 export function buildRecordUpdateStatements(entries) {
+  const isRemeasured = entries.some(
+    ({ record, previousRecord }) => record.measurement !== previousRecord.measurement,
+  );
   return [
-    ...buildColumnUpdateStatements('activities', 'id', toActivityRow, entries),
-    ...buildColumnUpdateStatements('activity_details', 'activityId', toDetailRow, entries),
-    ...buildStatementsForIds(
-      entries.map(({ record }) => record.id),
-      placeholders =>
-        `UPDATE activities SET changeSeq = ${CHANGE_SEQ_SQL} WHERE id IN (${placeholders})`,
+    ...buildUpdateStatements('activities', buildPatchRows(entries, toActivityRow), {
+      changeSeq: CHANGE_SEQ_SQL,
+    }),
+    ...buildUpdateStatements(
+      'activity_details',
+      buildPatchRows(entries, isRemeasured ? toDetailRow : toDetailRowWithoutMeasurement),
     ),
     ...LINK_TABLES.flatMap(linkTable => buildLinkUpdateStatements(linkTable, entries)),
   ];

@@ -12,86 +12,98 @@ export const LINK_TABLES = [
 /** The unit separator, which joins the values of a link table in one column. */
 export const LINK_SEPARATOR_CODE = 31;
 
-const RECORD_COLUMNS = [
-  'id',
-  'source',
-  'sport',
-  'subSport',
-  'trainingLoad',
-  'updatedAtMs',
-  'updatedBy',
-];
-const FLAG_COLUMNS = ['isIndoor', 'deleted', 'isPurged'];
-const SUMMARY_COLUMNS = [
-  'startTimeMs',
-  'utcOffsetS',
-  'localDate',
-  'elapsedS',
-  'durationS',
-  'movingTimeS',
-  'distanceM',
-  'ascentM',
-  'avgSpeedMps',
-  'avgHr',
-  'avgPowerW',
-  'weatherTempC',
-  'title',
-  'place',
-];
-const DETAIL_COLUMNS = [
-  'lookedUpPlace',
-  'editedTitle',
-  'editedPlace',
-  'editedStartTimeMs',
-  'editedUtcOffsetS',
-  'editedDistanceM',
-  'editedDurationS',
-  'rpe',
-  'notes',
-];
+const splitLinks = text => text?.split(String.fromCharCode(LINK_SEPARATOR_CODE)).sort() ?? [];
 
-/** The columns that toActivityRecord needs, beside the fields of LINK_TABLES. */
-export const STORED_COLUMNS = [
-  ...RECORD_COLUMNS,
-  ...FLAG_COLUMNS,
-  ...DETAIL_COLUMNS,
-  'measurement',
-];
-
-function copyFields(target, source, fields, convertValue = value => value) {
-  for (const field of fields) target[field] = convertValue(source[field]);
-  return target;
-}
+// These mappings are literals because an object that gains this many properties one by one becomes
+// a hash table, which is several times slower to build and to copy.
 
 export function toActivityRow(record) {
-  const row = copyFields({}, record, RECORD_COLUMNS);
-  row.routeOutline = record.measurement.route?.outline;
-  copyFields(row, record, FLAG_COLUMNS, Number);
   const activity = describeActivity(record);
-  return Object.assign(copyFields(row, activity, SUMMARY_COLUMNS), buildListColumns(activity));
+  return {
+    id: record.id,
+    updatedAtMs: record.updatedAtMs,
+    updatedBy: record.updatedBy,
+    deleted: Number(record.deleted),
+    isPurged: Number(record.isPurged),
+    source: record.source,
+    sport: record.sport,
+    subSport: record.subSport,
+    isIndoor: Number(record.isIndoor),
+    trainingLoad: record.trainingLoad,
+    routeOutline: record.measurement.route?.outline,
+    startTimeMs: activity.startTimeMs,
+    utcOffsetS: activity.utcOffsetS,
+    localDate: activity.localDate,
+    elapsedS: activity.elapsedS,
+    durationS: activity.durationS,
+    movingTimeS: activity.movingTimeS,
+    distanceM: activity.distanceM,
+    ascentM: activity.ascentM,
+    avgSpeedMps: activity.avgSpeedMps,
+    avgHr: activity.avgHr,
+    avgPowerW: activity.avgPowerW,
+    weatherTempC: activity.weatherTempC,
+    title: activity.title,
+    place: activity.place,
+    ...buildListColumns(activity),
+  };
 }
+
+/** The columns of `activity_details` that a record and a row hold under the same name. */
+const pickDetailFields = source => ({
+  lookedUpPlace: source.lookedUpPlace,
+  editedTitle: source.editedTitle,
+  editedPlace: source.editedPlace,
+  editedStartTimeMs: source.editedStartTimeMs,
+  editedUtcOffsetS: source.editedUtcOffsetS,
+  editedDistanceM: source.editedDistanceM,
+  editedDurationS: source.editedDurationS,
+  rpe: source.rpe,
+  notes: source.notes,
+});
+
+export const toDetailRowWithoutMeasurement = record => ({
+  activityId: record.id,
+  ...pickDetailFields(record),
+});
 
 export function toDetailRow(record) {
   const { measurement } = record;
-  const { route } = measurement;
-  const row = {
+  const { firstFix, bounds } = measurement.route ?? {};
+  return {
     activityId: record.id,
     measuredStartTimeMs: measurement.startTimeMs,
     firstFixTimeMs: getFixTimeMs(measurement, 'firstFix'),
     trackId: measurement.trackId,
     measurement: JSON.stringify(measurement),
+    lat: firstFix?.lat,
+    lon: firstFix?.lon,
+    minLat: bounds?.minLat,
+    maxLat: bounds?.maxLat,
+    minLon: bounds?.minLon,
+    maxLon: bounds?.maxLon,
+    ...pickDetailFields(record),
   };
-  copyFields(row, route?.firstFix ?? {}, ['lat', 'lon']);
-  copyFields(row, route?.bounds ?? {}, ['minLat', 'maxLat', 'minLon', 'maxLon']);
-  return copyFields(row, record, DETAIL_COLUMNS);
 }
 
-export function toActivityRecord(row) {
-  const record = { measurement: JSON.parse(row.measurement) };
-  copyFields(record, row, RECORD_COLUMNS);
-  copyFields(record, row, FLAG_COLUMNS, Boolean);
-  for (const { field } of LINK_TABLES) {
-    record[field] = row[field]?.split(String.fromCharCode(LINK_SEPARATOR_CODE)).sort() ?? [];
-  }
-  return copyFields(record, row, DETAIL_COLUMNS);
-}
+/** The columns that toActivityRecord needs, beside the fields of LINK_TABLES. */
+export const RECORD_COLUMNS_SQL = `id, updatedAtMs, updatedBy, deleted, isPurged, source, sport,
+  subSport, isIndoor, trainingLoad, measurement, ${Object.keys(pickDetailFields({}))}`;
+
+export const toActivityRecord = row => ({
+  id: row.id,
+  updatedAtMs: row.updatedAtMs,
+  updatedBy: row.updatedBy,
+  deleted: Boolean(row.deleted),
+  isPurged: Boolean(row.isPurged),
+  source: row.source,
+  sport: row.sport,
+  subSport: row.subSport,
+  isIndoor: Boolean(row.isIndoor),
+  trainingLoad: row.trainingLoad,
+  measurement: JSON.parse(row.measurement),
+  sourceIds: splitLinks(row.sourceIds),
+  tags: splitLinks(row.tags),
+  equipmentIds: splitLinks(row.equipmentIds),
+  ...pickDetailFields(row),
+});

@@ -21,12 +21,12 @@ const OVERRIDE_FIELDS = {
  * the original value removes an earlier one.
  */
 export function applyActivityChanges(record, changes) {
-  const activity = describeActivity(record);
   const nextRecord = { ...record };
   for (const [field, value] of Object.entries(changes)) {
-    if (value === undefined || value === activity[field]) continue;
+    if (value === undefined) continue;
     const overrideField = OVERRIDE_FIELDS[field];
     if (overrideField) {
+      if (value === describeActivity(record)[field]) continue;
       const originalValue = describeActivity({ ...record, [overrideField]: null })[field];
       nextRecord[overrideField] = value === '' || value === originalValue ? null : value;
     } else {
