@@ -1,16 +1,20 @@
+import { DEFAULT_FILTER } from '@lapwing/shared/list/listQuery.js';
+import { pick } from 'es-toolkit/object';
 import { queryRowsForIds } from '../../db/statements.js';
 import {
+  buildChoiceConditions,
   buildFilterCondition,
   createCondition,
   matchDates,
   NO_EQUIPMENT_SQL,
 } from './filterConditions.js';
 
-function queryMatches(database, criteria, columnsSql, suffixSql = '') {
+/** `columnParams` are the values of the variables in `columnsSql`. */
+function queryMatches(database, criteria, columnsSql, { suffixSql = '', columnParams = [] } = {}) {
   const { sql, params } = buildFilterCondition(criteria);
   return database.queryRows(
     `SELECT ${columnsSql} FROM ${getSourceSql(criteria)} WHERE ${sql} ${suffixSql}`,
-    params,
+    [...columnParams, ...params],
   );
 }
 
@@ -25,52 +29,66 @@ export const readMonthTotals = (database, criteria) =>
     criteria,
     `substr(localDate, 1, 7) AS month, COUNT(*) AS count, TOTAL(distanceM) AS distanceM,
       TOTAL(durationS) AS durationS, TOTAL(ascentM) AS ascentM`,
-    'GROUP BY month ORDER BY month',
+    { suffixSql: 'GROUP BY month ORDER BY month' },
   );
 
 export const readMatches = (database, criteria) =>
   queryMatches(database, criteria, 'id, distanceM, durationS, ascentM');
 
-/** `[{value, count}]` for each value of `columnName` but NULL. */
-export async function countByColumn(database, criteria, columnName) {
-  const columnsSql = `${columnName} AS value, COUNT(*) AS count`;
-  return queryMatches(
+/**
+ * `[{sport, subSport, source, isIndoor, tagKeys, count, unmatchedFields}]`. The fields of
+ * buildChoiceConditions exclude no row; `unmatchedFields` names those that the group fails.
+ */
+export async function countByChoices(database, criteria) {
+  const conditions = buildChoiceConditions(criteria);
+  const fields = Object.keys(conditions).filter(field => conditions[field]);
+  const groupSql = 'sport, subSport, source, isIndoor, tagKeys';
+  const matchColumnsSql = fields.map(field => `(${conditions[field].sql}) AS matches_${field}`);
+  const groups = await queryMatches(
     database,
-    criteria,
-    columnsSql,
-    `AND ${columnName} IS NOT NULL GROUP BY ${columnName}`,
+    { ...criteria, ...pick(DEFAULT_FILTER, fields) },
+    [groupSql, 'COUNT(*) AS count', ...matchColumnsSql].join(),
+    {
+      suffixSql: `GROUP BY ${groupSql}`,
+      columnParams: fields.flatMap(field => conditions[field].params),
+    },
   );
+  return groups.map(group => ({
+    ...group,
+    unmatchedFields: fields.filter(field => !group[`matches_${field}`]),
+  }));
 }
+
+export const countByPlace = (database, criteria) =>
+  queryMatches(database, criteria, 'place, country, COUNT(*) AS count', {
+    suffixSql: 'AND place IS NOT NULL GROUP BY place',
+  });
 
 /** The number of matches in each of `dateRanges`. */
 export async function countByDateRange(database, criteria, dateRanges) {
-  const rangeConditions = dateRanges.map(range => matchDates(range) ?? createCondition('1'));
-  const filterCondition = buildFilterCondition(criteria);
-  const columnsSql = rangeConditions.map(({ sql }, index) => `TOTAL(${sql}) AS count${index}`);
-  const [row] = await database.queryRows(
-    `SELECT ${columnsSql.join(', ')} FROM ${getSourceSql(criteria)} WHERE ${filterCondition.sql}`,
-    [...rangeConditions, filterCondition].flatMap(({ params }) => params),
-  );
+  const conditions = dateRanges.map(range => matchDates(range) ?? createCondition('1'));
+  const columnsSql = conditions.map(({ sql }, index) => `TOTAL(${sql}) AS count${index}`).join();
+  const [row] = await queryMatches(database, criteria, columnsSql, {
+    columnParams: conditions.flatMap(({ params }) => params),
+  });
   return dateRanges.map((_, index) => row[`count${index}`]);
 }
 
 export function countByEquipment(database, criteria) {
   const { sql, params } = buildFilterCondition(criteria);
+  const matchesSql = `WHERE +activityId IN (SELECT id FROM ${getSourceSql(criteria)} WHERE ${sql})`;
+  // A condition without params excludes only deleted activities, which the view does not have.
   return database.queryRows(
     `SELECT equipmentId AS value, COUNT(*) AS count FROM equipment_activities
-      WHERE +activityId IN (SELECT id FROM ${getSourceSql(criteria)} WHERE ${sql})
-      GROUP BY equipmentId`,
+      ${params.length > 0 ? matchesSql : ''} GROUP BY equipmentId`,
     params,
   );
 }
 
 export async function countWithoutEquipment(database, criteria) {
-  const [{ count }] = await queryMatches(
-    database,
-    criteria,
-    'COUNT(*) AS count',
-    `AND ${NO_EQUIPMENT_SQL}`,
-  );
+  const [{ count }] = await queryMatches(database, criteria, 'COUNT(*) AS count', {
+    suffixSql: `AND ${NO_EQUIPMENT_SQL}`,
+  });
   return count;
 }
 
@@ -89,11 +107,11 @@ export async function readTagSpellings(database) {
   return (await database.queryRows(sql, [])).map(row => row.tag);
 }
 
-/** Like countByColumn for `tagKeys`, over `activityIds`. A value can occur more than once. */
-export const countTagKeysOfActivities = (database, activityIds) =>
-  queryRowsForIds(
-    database,
-    activityIds,
-    placeholders => `SELECT tagKeys AS value, COUNT(*) AS count FROM activities
-      WHERE +deleted = 0 AND id IN (${placeholders}) GROUP BY tagKeys`,
-  );
+/** `[{tagKeys, count}]` for `activityIds`, or for all activities. `tagKeys` can repeat. */
+export function countByTagKeys(database, activityIds) {
+  const buildSql = conditionSql => `SELECT tagKeys, COUNT(*) AS count FROM activities
+    WHERE +deleted = 0 AND ${conditionSql} GROUP BY tagKeys`;
+  return activityIds
+    ? queryRowsForIds(database, activityIds, placeholders => buildSql(`id IN (${placeholders})`))
+    : database.queryRows(buildSql('1'), []);
+}

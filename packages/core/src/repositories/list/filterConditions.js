@@ -11,6 +11,11 @@ export const NO_EQUIPMENT_SQL = `NOT EXISTS (
   SELECT 1 FROM activity_equipment link WHERE link.activityId = activities.id
     AND +link.equipmentId IN (SELECT item.id FROM equipment item WHERE item.deleted = 0))`;
 
+// Half the precision at which the field is stored: 26.2 mi is stored as less than 26.2 mi.
+const RANGE_TOLERANCES = { distanceM: 0.005, ascentM: 0.05 };
+
+const DATE_PREFIX_PATTERN = /^\d{4}[\d-]*$/;
+
 export const createCondition = (sql, ...params) => ({ sql, params });
 
 export function joinConditions(operator, conditions) {
@@ -71,30 +76,41 @@ function matchEquipment({ equipmentIds }) {
 const matchSearchTerm = ({ word, equipmentRowIds }) =>
   joinConditions('OR', [
     createCondition('instr(searchText, ?)', word),
+    DATE_PREFIX_PATTERN.test(word) && createCondition('instr(localDate, ?)', word),
     equipmentRowIds.length > 0 &&
       createCondition(`+id IN (SELECT activityId FROM equipment item
         CROSS JOIN activity_equipment ON equipmentId = item.id
         WHERE item.rowid IN (${equipmentRowIds.map(Number).join(',')}))`),
   ]);
 
+function matchRange(field, { min, max }) {
+  const tolerance = RANGE_TOLERANCES[field] ?? 0;
+  return joinConditions('AND', [
+    min !== null && createCondition(`${field} >= ?`, min - tolerance),
+    max !== null && createCondition(`${field} <= ?`, max + tolerance),
+  ]);
+}
+
+/** The condition of each field of `criteria` whose column has few distinct values. */
+export const buildChoiceConditions = criteria => ({
+  sports: matchValues('+sport', criteria.sports),
+  subSports: matchSubSports(criteria),
+  sources: matchValues('source', criteria.sources),
+  isIndoor: matchValues('isIndoor', criteria.isIndoor === null ? [] : [Number(criteria.isIndoor)]),
+  tags: matchTags(criteria),
+});
+
 /** The condition that selects the activities matching `criteria`, cheapest tests first. */
 export function buildFilterCondition(criteria) {
   return joinConditions('AND', [
     createCondition('deleted = 0'),
     matchDates(criteria),
-    matchValues('+sport', criteria.sports),
-    matchSubSports(criteria),
-    matchValues('source', criteria.sources),
-    criteria.isIndoor !== null && createCondition('isIndoor = ?', Number(criteria.isIndoor)),
-    ...RANGE_FIELDS.flatMap(field => [
-      criteria[field].min !== null && createCondition(`${field} >= ?`, criteria[field].min),
-      criteria[field].max !== null && createCondition(`${field} <= ?`, criteria[field].max),
-    ]),
+    ...Object.values(buildChoiceConditions(criteria)),
+    ...RANGE_FIELDS.map(field => matchRange(field, criteria[field])),
     joinConditions('OR', [
       matchValues('place', criteria.places),
       matchValues('country', criteria.countries),
     ]),
-    matchTags(criteria),
     ...criteria.searchTerms.map(matchSearchTerm),
     matchEquipment(criteria),
   ]);

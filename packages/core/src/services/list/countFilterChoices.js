@@ -2,9 +2,10 @@ import { getTagKey } from '@lapwing/shared/activity/tags.js';
 import { NO_EQUIPMENT_ID } from '@lapwing/shared/list/listQuery.js';
 import { PRESET_PERIODS, resolvePeriod } from '@lapwing/shared/list/periods.js';
 import {
-  countByColumn,
+  countByChoices,
   countByDateRange,
   countByEquipment,
+  countByPlace,
   countWithoutEquipment,
   readEquipmentNames,
   readTagSpellings,
@@ -14,18 +15,23 @@ import { decodeTagKeys } from '../../repositories/list/listColumns.js';
 const sortByCount = choices =>
   choices.sort((a, b) => b.count - a.count || (a.value < b.value ? -1 : 1));
 
-/** Turns counts of tag combinations into counts of tags, each in its usual spelling. */
-export async function toTagChoices(database, tagKeyCounts) {
+/** Adds each group's `count` to the value or values of `getValues(group)`, unless that is null. */
+function sumCounts(groups, getValues) {
+  const countsByValue = new Map();
+  for (const group of groups) {
+    for (const value of [getValues(group) ?? []].flat())
+      countsByValue.set(value, (countsByValue.get(value) ?? 0) + group.count);
+  }
+  return sortByCount([...countsByValue].map(([value, count]) => ({ value, count })));
+}
+
+/** Turns `[{tagKeys, count}]` into counts of tags, each in its usual spelling. */
+export async function toTagChoices(database, groups) {
   const spellingsByKey = new Map(
     (await readTagSpellings(database)).map(tag => [getTagKey(tag), tag]),
   );
-  const countsByKey = new Map();
-  for (const { value, count } of tagKeyCounts) {
-    for (const key of decodeTagKeys(value))
-      countsByKey.set(key, (countsByKey.get(key) ?? 0) + count);
-  }
-  return sortByCount(
-    [...countsByKey].map(([key, count]) => ({ value: spellingsByKey.get(key) ?? key, count })),
+  return sumCounts(groups, ({ tagKeys }) =>
+    decodeTagKeys(tagKeys).map(key => spellingsByKey.get(key) ?? key),
   );
 }
 
@@ -56,27 +62,24 @@ async function countEquipment(database, criteria) {
  * of `criteria`, so it is the number of activities that the choice contributes.
  */
 export async function countFilterChoices(database, criteria, today) {
-  const countColumn = async (columnName, overrides) =>
-    sortByCount(await countByColumn(database, { ...criteria, ...overrides }, columnName));
-  const anyPlace = { places: [], countries: [] };
-  const pendingCounts = {
-    sports: countColumn('sport', { sports: [], subSports: [] }),
-    subSports: countColumn('subSport', { subSports: [] }),
-    period: countPeriods(database, { ...criteria, fromDate: null, toDate: null }, today),
-    places: countColumn('place', anyPlace),
-    countries: countColumn('country', anyPlace),
-    tags: countColumn('tagKeys', criteria.tagMatch === 'any' && { tags: [] }).then(counts =>
-      toTagChoices(database, counts),
-    ),
-    equipmentIds: countEquipment(database, { ...criteria, equipmentIds: [] }),
-    sources: countColumn('source', { sources: [] }),
-    isIndoor: countColumn('isIndoor', { isIndoor: null }).then(counts =>
-      counts.map(({ value, count }) => ({ value: Boolean(value), count })),
-    ),
-  };
-  const pendingEntries = Object.entries(pendingCounts).map(async ([field, counts]) => [
-    field,
-    await counts,
+  const [groups, placeGroups, period, equipmentIds] = await Promise.all([
+    countByChoices(database, criteria),
+    countByPlace(database, { ...criteria, places: [], countries: [] }),
+    countPeriods(database, { ...criteria, fromDate: null, toDate: null }, today),
+    countEquipment(database, { ...criteria, equipmentIds: [] }),
   ]);
-  return Object.fromEntries(await Promise.all(pendingEntries));
+  const selectGroups = (...ignoredFields) =>
+    groups.filter(group => group.unmatchedFields.every(field => ignoredFields.includes(field)));
+  const tagGroups = criteria.tagMatch === 'any' ? selectGroups('tags') : selectGroups();
+  return {
+    sports: sumCounts(selectGroups('sports', 'subSports'), group => group.sport),
+    subSports: sumCounts(selectGroups('subSports'), group => group.subSport),
+    sources: sumCounts(selectGroups('sources'), group => group.source),
+    isIndoor: sumCounts(selectGroups('isIndoor'), group => Boolean(group.isIndoor)),
+    tags: await toTagChoices(database, tagGroups),
+    places: sumCounts(placeGroups, group => group.place),
+    countries: sumCounts(placeGroups, group => group.country),
+    period,
+    equipmentIds,
+  };
 }

@@ -1,13 +1,12 @@
 import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { foldText, splitSearchWords } from '@lapwing/shared/list/foldText.js';
-import { DEFAULT_FILTER, filterSchema, pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
+import { filterSchema, pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
 import { resolvePeriod } from '@lapwing/shared/list/periods.js';
 import { sumTotals } from '@lapwing/shared/list/sumTotals.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
-  countByColumn,
-  countTagKeysOfActivities,
+  countByTagKeys,
   hasActivities,
   readEquipmentNames,
   readMatches,
@@ -58,10 +57,8 @@ export function createListQueries({ database, clock }) {
 
     /** `[{value, count}]` for the tags of `activityIds`, or of all activities. */
     async listTags(activityIds) {
-      const tagKeyCounts = activityIds
-        ? await countTagKeysOfActivities(database, parseInput(activityIdsSchema, activityIds))
-        : await countByColumn(database, await resolveCriteria(DEFAULT_FILTER), 'tagKeys');
-      return toTagChoices(database, tagKeyCounts);
+      const ids = parseInput(activityIdsSchema.nullish(), activityIds);
+      return toTagChoices(database, await countByTagKeys(database, ids));
     },
   };
 }

@@ -71,6 +71,38 @@ test('an activity keeps its local date after the device changes time zone', asyn
   ]);
 });
 
+test('a year in a search matches the local date as well as the text', async () => {
+  const { services } = await createTestServices();
+  await saveDailyActivities(services, [
+    { title: 'Route of 2019', startTime: '2021-05-01T10:00Z' },
+    { title: 'Berlin Marathon', startTime: '2019-09-29T07:15Z' },
+    { title: 'New Year', startTime: '2018-12-31T23:30Z', utcOffsetS: 3600 },
+    { title: 'Paris Marathon', startTime: '2018-04-08T07:00Z' },
+  ]);
+  const listTitles = search => listPageValues(services, 'title', { filter: { search } });
+  expect(await listTitles('2019')).toEqual(['Route of 2019', 'Berlin Marathon', 'New Year']);
+  expect(await listTitles('marathon 2018')).toEqual(['Paris Marathon']);
+  expect(await listTitles('2019-09')).toEqual(['Berlin Marathon']);
+  expect(await listTitles('29')).toEqual([]);
+});
+
+test.each([
+  [26.2, 100],
+  [13.1, 400],
+])('a range includes an activity of exactly %f miles and %i feet', async (miles, feet) => {
+  const { services } = await createTestServices();
+  const [distanceM, ascentM] = [miles * 1609.344, feet * 0.3048];
+  await saveDailyActivities(services, [
+    { title: 'Exact', distanceM, deviceTotals: { ascentM } },
+    { distanceM: distanceM + 0.02, deviceTotals: { ascentM } },
+  ]);
+  const filter = {
+    distanceM: { min: distanceM, max: distanceM },
+    ascentM: { min: ascentM, max: ascentM },
+  };
+  expect(await listPageValues(services, 'title', { filter })).toEqual(['Exact']);
+});
+
 test('search and filter follow a renamed or deleted item of equipment', async () => {
   const { services } = await createTestServices();
   const shoe = await services.equipment.createEquipment({ name: 'Pegasus', type: 'shoe' });

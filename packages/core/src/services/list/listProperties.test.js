@@ -145,7 +145,24 @@ const sumField = (activities, field) =>
     4,
   );
 
-test('the pages in both directions, the totals and the matches equal an in-memory reference', async () => {
+/** The count of a choice must be the number of matches with that choice. */
+async function expectFilterCounts(services, activities, filter) {
+  const counts = await services.list.getFilterCounts(filter);
+  const requiredTags = filter.tagMatch === 'all' ? filter.tags : [];
+  for (const [field, value, changes] of [
+    ['sports', 'ride', { subSports: [] }],
+    ['sources', 'file'],
+    ['isIndoor', true, { isIndoor: true }],
+    ['tags', 'long', { tags: [...requiredTags, 'long'] }],
+    ['countries', 'France', { places: [] }],
+  ]) {
+    const matches = filterActivities(activities, { ...filter, [field]: [value], ...changes });
+    const count = counts[field].find(choice => choice.value === value)?.count ?? 0;
+    expect(count, JSON.stringify({ field, filter })).toBe(matches.length);
+  }
+}
+
+test('the pages in both directions, the totals, the counts and the matches equal an in-memory reference', async () => {
   const property = fc.asyncProperty(
     fc.array(draftArbitrary, { minLength: 30, maxLength: 50 }),
     fc.array(requestArbitrary, { minLength: 60, maxLength: 60 }),
@@ -153,6 +170,7 @@ test('the pages in both directions, the totals and the matches equal an in-memor
       const { services, activities, resolveEquipment } = await createLibrary(drafts);
       for (const { sort, limit, ...request } of requests) {
         const filter = resolveEquipment(request.filter);
+        await expectFilterCounts(services, activities, filter);
         const matches = sortActivities(filterActivities(activities, filter), sort);
         const expectedIds = matches.map(({ id }) => id);
         const { totals, months } = await services.list.getSummary(filter);
