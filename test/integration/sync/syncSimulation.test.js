@@ -1,65 +1,17 @@
-import { migrateDatabase } from '@lapwing/core/db/migrate.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { compareVersions } from '@lapwing/shared/sync/versions.js';
 import { randomLcg } from 'd3-random';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
-import { createTestDatabase } from '../../support/createTestServices.js';
 import { readLibrary } from '../../support/sync/readLibrary.js';
 import { runSchedule } from '../../support/sync/runSchedule.js';
-import {
-  createDesktop,
-  createPhone,
-  pairDevices,
-  syncPhone,
-} from '../../support/sync/syncDevices.js';
+import { createSimulatedDevices, syncUntilStable } from '../../support/sync/simulatedDevices.js';
 
 const SEED_COUNT = 50;
 const SCHEDULES_PER_SEED = 20;
+const CLOCK_ERRORS_MS = [MILLISECONDS_PER_DAY, -MILLISECONDS_PER_DAY];
 const FIRST_SEED = Number(process.env.LAPWING_SIMULATION_SEED ?? 1);
 
 beforeEach(() => void vi.useFakeTimers());
-
-// Ids decide ties and which duplicate survives, so they follow from the seed too.
-async function createSimulatedDevices(random) {
-  const generateId = () =>
-    Math.floor(random() * 2 ** 32)
-      .toString(16)
-      .padEnd(32, '0');
-  vi.spyOn(crypto, 'randomUUID').mockImplementation(generateId);
-  async function createAdapters() {
-    const database = await createTestDatabase();
-    await migrateDatabase(database);
-    await database.executeBatch([{ sql: 'UPDATE device SET id = ?', params: [generateId()] }]);
-    return { database };
-  }
-
-  const network = createFakeSyncNetwork();
-  const desktop = await createDesktop(network, await createAdapters());
-  const phones = [];
-  for (const clockErrorMs of [MILLISECONDS_PER_DAY, -MILLISECONDS_PER_DAY]) {
-    const phone = await createPhone(network, await createAdapters());
-    phone.clock.advanceTime(clockErrorMs);
-    await pairDevices(phone, desktop);
-    phones.push(phone);
-  }
-  return { network, phones, desktop };
-}
-
-// A phone's last change can be the answer to another's, so this repeats until a round changes nothing.
-async function syncUntilStable({ phones, desktop }) {
-  const readChangeSeq = async () =>
-    (await desktop.database.queryRows('SELECT changeSeq FROM device', []))[0].changeSeq;
-  const seenSeqs = new Map();
-  for (let syncCount = 0; syncCount < 10; syncCount++) {
-    const changeSeq = await readChangeSeq();
-    const phone = phones.find(candidate => seenSeqs.get(candidate) !== changeSeq);
-    if (!phone) return;
-    expect((await syncPhone(phone)).state).toBe('synced');
-    seenSeqs.set(phone, await readChangeSeq());
-  }
-  throw new Error('the devices are still exchanging changes after 10 syncs');
-}
 
 function expectOutcome({ history, steps }, copies) {
   const message = [...steps, ...history.map(change => Object.values(change).join(' '))].join('\n');
@@ -90,7 +42,7 @@ describe('two phones and a desktop, with clocks a day apart', () => {
     `converge after each of ${SCHEDULES_PER_SEED} schedules from seed %i`,
     async seed => {
       const random = randomLcg(seed);
-      const devices = await createSimulatedDevices(random);
+      const devices = await createSimulatedDevices(random, CLOCK_ERRORS_MS);
       for (let scheduleIndex = 0; scheduleIndex < SCHEDULES_PER_SEED; scheduleIndex++) {
         const workout = await runSchedule(devices, { scheduleIndex, random });
         await syncUntilStable(devices);

@@ -1,8 +1,8 @@
 // One random schedule of user actions and faults on devices that sync. It needs Vitest's fake timers.
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { vi } from 'vitest';
-import { createUnreachableError } from '../../fakes/createFakeSyncNetwork.js';
 import { buildTrackDraft } from '../buildDraft.js';
+import { syncUntilDisconnected } from './syncDevices.js';
 
 const STEP_COUNT = 14;
 const STEP_DURATION_MS = 2000;
@@ -78,17 +78,14 @@ const ACTIONS = {
 
   syncPhone: ({ phone }) => phone.services.sync.syncNow(),
 
-  async dropConnection({ phone, network, random }) {
-    let remainingCount = 2 + Math.floor(random() * MAX_DELIVERED_MESSAGE_COUNT);
-    const isOnlyResponseLost = random() < 0.5;
-    network.setInterceptor(async (text, deliver) => {
-      if (remainingCount-- > 0) return deliver(text);
-      if (isOnlyResponseLost) await deliver(text);
-      throw createUnreachableError();
-    });
-    await phone.services.sync.syncNow();
-    network.setInterceptor(null);
-  },
+  dropConnection: ({ phone, network, random }) =>
+    syncUntilDisconnected(
+      { phone, network },
+      {
+        messageCount: 2 + Math.floor(random() * MAX_DELIVERED_MESSAGE_COUNT),
+        isOnlyResponseLost: random() < 0.5,
+      },
+    ),
 
   async restartDevice({ device }) {
     device.services = await device.restartServices();

@@ -1,4 +1,7 @@
-import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
+import {
+  createFakeSyncNetwork,
+  createUnreachableError,
+} from '../../fakes/createFakeSyncNetwork.js';
 import { createFakeAppStateMonitor } from '../../fakes/createFakeAppStateMonitor.js';
 import { createTestServices } from '../createTestServices.js';
 import { pairDevices } from './pairDevices.js';
@@ -49,4 +52,19 @@ export function recordMessages(network) {
     return response;
   });
   return exchanges;
+}
+
+/** Syncs until `messageCount` messages have been answered, then loses the connection. */
+export async function syncUntilDisconnected(
+  { phone, network },
+  { messageCount, isOnlyResponseLost },
+) {
+  let remainingCount = messageCount;
+  network.setInterceptor(async (text, deliver) => {
+    if (remainingCount-- > 0) return deliver(text);
+    if (isOnlyResponseLost) await deliver(text);
+    throw createUnreachableError();
+  });
+  await phone.services.sync.syncNow();
+  network.setInterceptor(null);
 }

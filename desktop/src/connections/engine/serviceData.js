@@ -36,8 +36,7 @@ export async function deleteServiceData(context, connector) {
   const { database, activityStore, healthSampleStore, runExclusive } = context;
   const { activityIds, sampleIds, segmentIds } = await readServiceData(database, connector);
   await database.executeBatch(buildServiceResetStatements(connector.id, activityIds));
-  // With source ids, the tombstones would also delete a paired phone's own copies.
-  await activityStore.deleteActivities(activityIds, { clearsSourceIds: true });
+  await activityStore.removeActivities(activityIds);
   await activityStore.purgeActivities(activityIds);
   await healthSampleStore.deleteSamples(sampleIds);
   await runExclusive(() => deleteSegments(context, segmentIds));

@@ -162,7 +162,3 @@ export function buildEquipmentUnlinkStatements(equipmentIds) {
     ...buildDeleteStatements('activity_equipment', 'equipmentId', equipmentIds),
   ];
 }
-
-export function buildSourceIdDeleteStatements(activityIds) {
-  return buildDeleteStatements('activity_sources', 'activityId', activityIds);
-}

@@ -1,6 +1,15 @@
 // Merges two versions of the activity with one id.
+import { isSubset } from 'es-toolkit/array';
 import { combineSourceIds, EMPTY_USER_FIELDS, toTombstone } from '../activity/activityRecord.js';
-import { compareVersions, createAutomaticVersion, pickVersion, selectLatest } from './versions.js';
+import { survivesTombstone } from './removals.js';
+import {
+  compareVersions,
+  createAutomaticVersion,
+  createCombinedVersion,
+  getDeviceId,
+  pickVersion,
+  selectLatest,
+} from './versions.js';
 
 const TIE_BREAKING_FIELDS = ['deleted', ...Object.keys(EMPTY_USER_FIELDS), 'source', 'sourceIds'];
 
@@ -38,6 +47,9 @@ export function mergeActivityVersions(stored, incoming) {
   const isIncomingLatest =
     selectLatest(toPortableActivity(stored), incoming, TIE_BREAKING_FIELDS) === incoming;
   const [latest, other] = isIncomingLatest ? [incoming, stored] : [stored, incoming];
+  if (latest.deleted && !other.deleted && survivesTombstone(other, latest)) {
+    return { ...other, ...createCombinedVersion(latest) };
+  }
   const canUndoDeletion = stored.deleted && !stored.isPurged;
   if (latest.deleted && canUndoDeletion) return { ...stored, ...pickVersion(latest) };
   if (latest.deleted || other.isPurged) return latest;
@@ -46,4 +58,19 @@ export function mergeActivityVersions(stored, incoming) {
     ...mergeMeasuredFields(latest, other),
     sourceIds: mergeSourceIds(latest, other),
   };
+}
+
+/**
+ * The one of `versions` whose measurement `merged` has dropped although it may hold data of its own,
+ * because two devices completed the activity. A device's later measurement supersedes its earlier one.
+ */
+export function findConcurrentVersion(merged, versions) {
+  const isKept = ({ measurement }) => measurement.trackId === merged.measurement.trackId;
+  const [kept, dropped] = isKept(versions[0]) ? versions : [...versions].reverse();
+  if (versions.some(({ deleted }) => deleted) || isKept(dropped)) return null;
+  if (getDeviceId(kept.measurement) === getDeviceId(dropped.measurement)) return null;
+  const isContained =
+    isSubset(kept.sourceIds, dropped.sourceIds) &&
+    isSubset(kept.measurement.seriesNames, dropped.measurement.seriesNames);
+  return isContained ? null : dropped;
 }

@@ -2,12 +2,15 @@
 
 /** Appended to `updatedBy` for each change that the app makes by itself. */
 export const AUTOMATIC_CHANGE_SUFFIX = '+';
-// Sorts after any run of AUTOMATIC_CHANGE_SUFFIX.
+// Each of these sorts after any run of the suffixes above it.
+const COMBINATION_SUFFIX = '=';
 const AUTOMATIC_DELETION_SUFFIX = '~';
 
 const compareValues = (a, b) => Number(a > b) - Number(a < b);
 
 export const pickVersion = ({ updatedAtMs, updatedBy }) => ({ updatedAtMs, updatedBy });
+
+export const getDeviceId = ({ updatedBy }) => updatedBy.split(/[+=~]/)[0];
 
 /** Positive if `a` has the later version, negative if `b` has. */
 export function compareVersions(a, b) {
@@ -21,6 +24,13 @@ export function compareVersions(a, b) {
 export function createAutomaticVersion({ updatedAtMs, updatedBy }) {
   return { updatedAtMs, updatedBy: updatedBy + AUTOMATIC_CHANGE_SUFFIX };
 }
+
+/** As createAutomaticVersion, for a record that has taken in another device's copy. */
+export function createCombinedVersion({ updatedAtMs, updatedBy }) {
+  return { updatedAtMs, updatedBy: updatedBy + COMBINATION_SUFFIX };
+}
+
+export const countCombinations = ({ updatedBy }) => updatedBy.split(COMBINATION_SUFFIX).length - 1;
 
 /** As createAutomaticVersion, but also later than every automatic change to the given version. */
 export function createAutomaticDeletionVersion({ updatedAtMs, updatedBy }) {

@@ -1,9 +1,10 @@
 import { getRevision } from '@lapwing/shared/activity/activityEdits.js';
 import { toTombstone } from '@lapwing/shared/activity/activityRecord.js';
+import { toRemovedRecord } from '@lapwing/shared/sync/removals.js';
 import { chunk } from 'es-toolkit/array';
 import {
+  buildRecordUpdateStatements,
   buildSetDeletedStatements,
-  buildSourceIdDeleteStatements,
   readLiveActivityIds,
   readUnpurgedDeletedIds,
 } from '../../repositories/activityRecords.js';
@@ -17,15 +18,12 @@ export function createActivityDeleter(context, { reader, writer }) {
   const { database, lifecycle, undoRegistry, createVersion, runExclusive, commit } = context;
   let previousDeletion = null;
 
-  const setDeleted = (activityIds, deleted, extraStatements = []) =>
+  const setDeleted = (activityIds, deleted) =>
     runExclusive(() =>
-      commit(
-        [...buildSetDeletedStatements(activityIds, deleted, createVersion()), ...extraStatements],
-        {
-          topics: ['activities'],
-          activityIds,
-        },
-      ),
+      commit(buildSetDeletedStatements(activityIds, deleted, createVersion()), {
+        topics: ['activities'],
+        activityIds,
+      }),
     );
 
   async function purgeBatch(activityIds) {
@@ -45,18 +43,18 @@ export function createActivityDeleter(context, { reader, writer }) {
     }
   }
 
+  function startPurge(activityIds) {
+    const purge = purgeActivities(activityIds).catch(context.reportError);
+    lifecycle.onStop(() => purge);
+  }
+
   /**
    * With `extendsPreviousUndo`, the returned `undoId` also restores the previous such deletion if
    * that can still be undone. `deletedCount` is the number of activities that it restores.
-   * `clearsSourceIds` is for taking back an import: another device then keeps its own copies.
    */
-  async function deleteActivities(requestedIds, { extendsPreviousUndo, clearsSourceIds } = {}) {
+  async function deleteActivities(requestedIds, { extendsPreviousUndo } = {}) {
     const activityIds = await readLiveActivityIds(database, requestedIds);
-    await setDeleted(
-      activityIds,
-      true,
-      buildSourceIdDeleteStatements(clearsSourceIds ? requestedIds : []),
-    );
+    await setDeleted(activityIds, true);
     const isExtended = extendsPreviousUndo && undoRegistry.unregisterUndo(previousDeletion?.undoId);
     const deletedIds = [
       ...new Set([...(isExtended ? previousDeletion.deletedIds : []), ...activityIds]),
@@ -67,6 +65,23 @@ export function createActivityDeleter(context, { reader, writer }) {
     });
     if (extendsPreviousUndo) previousDeletion = { undoId, deletedIds };
     return { undoId, deletedCount: deletedIds.length };
+  }
+
+  /** Takes back imported activities. Another device keeps those to which it has added anything. */
+  async function removeActivities(activityIds) {
+    await runExclusive(async () => {
+      const yieldIfDue = createTimeSlicer();
+      const statements = [];
+      for (const batch of chunk(activityIds, RECORD_BATCH_SIZE)) {
+        const entries = (await reader.readRecords(batch))
+          .filter(record => !record.deleted)
+          .map(record => ({ record: toRemovedRecord(record), previousRecord: record }));
+        statements.push(...buildRecordUpdateStatements(entries));
+        await yieldIfDue();
+      }
+      await commit(statements, { topics: ['activities'], activityIds });
+    });
+    startPurge(activityIds);
   }
 
   /**
@@ -86,11 +101,8 @@ export function createActivityDeleter(context, { reader, writer }) {
 
   lifecycle.onStart(async () => {
     await deleteSupersededTracks(database);
-    const purge = purgeActivities(await readUnpurgedDeletedIds(database)).catch(
-      context.reportError,
-    );
-    lifecycle.onStop(() => purge);
+    startPurge(await readUnpurgedDeletedIds(database));
   });
 
-  return { deleteActivities, findRevisedIds, purgeActivities };
+  return { deleteActivities, removeActivities, findRevisedIds, purgeActivities };
 }

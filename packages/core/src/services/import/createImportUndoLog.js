@@ -49,9 +49,7 @@ export function createImportUndoLog({ activityStore, dataDeletion }) {
     const changes = batch.changes.filter(({ record }) => !revisedIds.has(record.id));
     if (changes.length > 0) await activityStore.revertChanges(changes);
     const activityIds = [...batch.importedIds].filter(id => !revisedIds.has(id));
-    if (activityIds.length > 0) {
-      await activityStore.deleteActivities(activityIds, { clearsSourceIds: true });
-    }
+    if (activityIds.length > 0) await activityStore.removeActivities(activityIds);
     for (const undoStep of batch.undoSteps) await undoStep();
     if (latestBatch === batch) latestBatch = null;
     return { keptCount: revisedIds.size };

@@ -1,11 +1,13 @@
 import { indexById } from '@lapwing/shared/collections.js';
 import {
+  findConcurrentVersion,
   mergeActivityVersions,
   toPortableActivity,
 } from '@lapwing/shared/sync/activityVersions.js';
 import { createAutomaticVersion, selectLatest } from '@lapwing/shared/sync/versions.js';
 import isEqual from 'fast-deep-equal';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
+import { createRecordMerger } from '../activities/createRecordMerger.js';
 import { resolveDuplicates } from './resolveDuplicates.js';
 
 // Deleting equipment removes its links without a new edit time, so restoring it restores them too.
@@ -22,6 +24,26 @@ function mergeWithStored({ createVersion }, stored, incoming, { isRestore }) {
   const isRestored = isRestore && isLostSinceBackup(stored, incoming);
   const version = isRestored ? createVersion(selectLatest(stored, incoming)) : {};
   return mergeActivityVersions(stored, { ...incoming, ...version });
+}
+
+const getTrackId = record => record?.measurement.trackId ?? null;
+
+/** The write entry for `incoming`, or null if that needs a track that is not in `tracksById`. */
+async function buildEntry(context, previousRecord, incoming, options) {
+  const getTrack = version => options.tracksById.get(getTrackId(version));
+  const record = mergeWithStored(context, previousRecord, incoming, options);
+  const concurrent = previousRecord && findConcurrentVersion(record, [previousRecord, incoming]);
+  const lacksTrack = version =>
+    ![null, getTrackId(previousRecord)].includes(getTrackId(version)) && !getTrack(version);
+  if ([record, concurrent].some(lacksTrack)) return null;
+  if (!concurrent) return { record, previousRecord, track: getTrack(record) };
+
+  const merger = createRecordMerger(context, {
+    readTrack: version => getTrack(version) ?? context.activityStore.readTrack(version),
+  });
+  const { measurement, sourceIds } = concurrent;
+  const merged = await merger.buildMergedEntry(record, { ...record, measurement, sourceIds });
+  return { record: merged.record, previousRecord, track: merged.track ?? getTrack(record) };
 }
 
 async function unlinkDeletedEquipment(database, entries) {
@@ -49,13 +71,9 @@ export async function mergeActivities(context, incomingRecords, options) {
   const entriesById = new Map();
   const deferredRecords = [];
   for (const incoming of incomingRecords) {
-    const previousRecord = storedById.get(incoming.id);
-    const record = mergeWithStored(context, previousRecord, incoming, options);
-    const { trackId } = record.measurement;
-    const needsTrack = trackId !== null && trackId !== previousRecord?.measurement.trackId;
-    const track = options.tracksById.get(trackId);
-    if (needsTrack && !track) deferredRecords.push(incoming);
-    else entriesById.set(record.id, { record, previousRecord, track });
+    const entry = await buildEntry(context, storedById.get(incoming.id), incoming, options);
+    if (entry) entriesById.set(incoming.id, entry);
+    else deferredRecords.push(incoming);
   }
   await resolveDuplicates(context, entriesById, options);
   await unlinkDeletedEquipment(database, [...entriesById.values()]);

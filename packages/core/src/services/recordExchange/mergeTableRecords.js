@@ -9,6 +9,13 @@ import {
 const isUndoOfOtherCopy = (record, other) =>
   isAutomaticDeletion(record) && !other.deleted && !record.updatedBy.startsWith(other.updatedBy);
 
+// The new version tells the other device's undo that this device has imported the record too.
+const replacesOwnImport = (incoming, stored) =>
+  incoming.updatedAtMs === 0 &&
+  !incoming.deleted &&
+  !stored.deleted &&
+  !incoming.updatedBy.startsWith(stored.updatedBy);
+
 async function planTableMerge({ database, createVersion }, table, incomingRecords, { isRestore }) {
   const storedRecords = await table.readByIds(database, listIds(incomingRecords));
   const storedById = indexById(storedRecords);
@@ -21,7 +28,10 @@ async function planTableMerge({ database, createVersion }, table, incomingRecord
     const latest = selectLatest(stored, incoming, Object.keys(stored));
     const other = latest === stored ? incoming : stored;
     if (isUndoOfOtherCopy(latest, other)) return { ...other, ...createAutomaticVersion(latest) };
-    return latest === stored ? [] : latest;
+    if (latest === stored) return [];
+    return replacesOwnImport(incoming, stored)
+      ? { ...incoming, ...createAutomaticVersion(incoming) }
+      : incoming;
   });
 }
 

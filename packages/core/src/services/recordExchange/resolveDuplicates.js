@@ -2,9 +2,9 @@
 import { adoptLaterEdits, getEditTimeMs } from '@lapwing/shared/activity/activityEdits.js';
 import { toTombstone } from '@lapwing/shared/activity/activityRecord.js';
 import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplicates.js';
+import { survivesTombstone, toRemovedRecord } from '@lapwing/shared/sync/removals.js';
 import {
-  createAutomaticDeletionVersion,
-  createAutomaticVersion,
+  createCombinedVersion,
   isAutomaticDeletion,
   pickVersion,
   selectLatest,
@@ -45,9 +45,8 @@ async function readCandidates(database, records) {
   return (await Promise.all(batches.map(batch => readDuplicateCandidates(database, batch)))).flat();
 }
 
-// Without source ids, a tombstone stands for one copy only and deletes no other.
 function buildRemovalEntry({ record, previousRecord }, version) {
-  return { record: toTombstone({ ...record, ...version, sourceIds: [] }), previousRecord };
+  return { record: toTombstone(toRemovedRecord({ ...record, ...version })), previousRecord };
 }
 
 /** The entries in which the lower id survives with the data, links and edits of both. */
@@ -56,14 +55,14 @@ async function buildCombinedEntries(merger, entries) {
   const editedRecord = adoptLaterEdits(survivor.record, other.record);
   const merged = await merger.buildMergedEntry(editedRecord, other.record);
   const isOtherEditedLast = getEditTimeMs(other.record) > survivor.record.updatedAtMs;
-  const version = createAutomaticVersion((isOtherEditedLast ? other : survivor).record);
+  const version = createCombinedVersion((isOtherEditedLast ? other : survivor).record);
   return [
     {
       ...survivor,
       record: { ...merged.record, ...version },
       track: merged.track ?? survivor.track,
     },
-    buildRemovalEntry(other, createAutomaticDeletionVersion(other.record)),
+    buildRemovalEntry(other),
   ];
 }
 
@@ -80,7 +79,8 @@ function findDeletedCopy({ record, previousRecord }, candidates, deviceId) {
       candidate.sourceIds.length > 0 &&
       candidate.updatedBy.startsWith(deviceId) &&
       candidate.updatedAtMs >= editTimeMs &&
-      isDuplicate(record, candidate),
+      isDuplicate(record, candidate) &&
+      !survivesTombstone(record, candidate),
   );
 }
 
@@ -123,8 +123,7 @@ export async function resolveDuplicates(context, entriesById, { isKeptApart, isR
       deviceId,
     );
     if (!deletedCopy || isRestore) return [];
-    const version = selectLatest(deletedCopy, createAutomaticDeletionVersion(arrival.record));
-    return [buildRemovalEntry(arrival, pickVersion(version))];
+    return [buildRemovalEntry(arrival, pickVersion(selectLatest(deletedCopy, arrival.record)))];
   }
 
   for (const { record } of arrivals) {

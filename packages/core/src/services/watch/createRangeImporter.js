@@ -102,7 +102,7 @@ export function createRangeImporter(context) {
     const revisionsById = await readImportedRevisions(database);
     const revisedIds = await context.activityStore.findRevisedIds(revisionsById);
     const activityIds = [...revisionsById.keys()].filter(id => !revisedIds.has(id));
-    await context.activityStore.deleteActivities(activityIds, { clearsSourceIds: true });
+    await context.activityStore.removeActivities(activityIds);
     await resetImport(null);
     return { keptCount: revisedIds.size };
   }

@@ -1,0 +1,49 @@
+// A removal deletes an activity that the user did not choose to delete: its import was taken back, or
+// it became part of another activity. It must spare whatever another device has added meanwhile, so
+// its version lists what it removed: `updatedBy` ends in `~MEASUREMENT_TIME.CHECKSUM.CHECKSUM~`.
+import CRC32 from 'crc-32';
+import { countCombinations, createAutomaticDeletionVersion, getDeviceId } from './versions.js';
+
+// Keeps `updatedBy` within the length that recordSchemas.js accepts.
+const MAX_CHECKSUM_COUNT = 16;
+const REMOVAL_PATTERN = /~(\d+)\.([\w.]+)~$/;
+
+// A recording, and an activity that the user has merged in, are more than copies of the workout.
+const INDEPENDENT_SOURCE_PATTERN = /^(recording|merged):/;
+
+const listChecksums = ({ measurement, sourceIds }) =>
+  [getDeviceId(measurement), ...sourceIds]
+    .slice(0, MAX_CHECKSUM_COUNT)
+    .map(id => (CRC32.str(id) >>> 0).toString(36));
+
+/** `record` as deleted by a removal. Without source ids, its tombstone deletes no other copy. */
+export function toRemovedRecord(record) {
+  const { updatedBy } = createAutomaticDeletionVersion(record);
+  const contents = [record.measurement.updatedAtMs, ...listChecksums(record)].join('.');
+  return { ...record, updatedBy: `${updatedBy}${contents}~`, deleted: true, sourceIds: [] };
+}
+
+function survivesRemoval(record, tombstone, [, measuredAtMs, checksums]) {
+  return (
+    record.measurement.updatedAtMs > Number(measuredAtMs) ||
+    listChecksums(record).some(checksum => !checksums.includes(checksum)) ||
+    (record.updatedAtMs === tombstone.updatedAtMs &&
+      countCombinations(record) > countCombinations(tombstone))
+  );
+}
+
+function survivesUserDeletion(record, { source, sourceIds }) {
+  const isByUser = sourceIds.length > 0 || source === 'manual';
+  return (
+    isByUser &&
+    record.sourceIds.some(id => INDEPENDENT_SOURCE_PATTERN.test(id) && !sourceIds.includes(id))
+  );
+}
+
+/** Whether the live `record` holds something that its later `tombstone` was not meant to delete. */
+export function survivesTombstone(record, tombstone) {
+  const match = tombstone.updatedBy.match(REMOVAL_PATTERN);
+  return match
+    ? survivesRemoval(record, tombstone, match)
+    : survivesUserDeletion(record, tombstone);
+}
