@@ -204,6 +204,19 @@ export const healthStoreContract = {
     });
   },
 
+  async 'reports a deleted reading by the id that it was read with'(subject, expect) {
+    subject.device.addReadings([
+      buildInterval(MONTH, 60, 60, { id: 'scale', type: 'weight', value: 70 }),
+      buildInterval(MONTH, 1800, 27_000, { id: 'night', type: 'sleepH' }),
+    ]);
+    await connect(subject);
+    const cursor = await subject.healthStore.createCursor(MONTH.startMs);
+    listIds(await subject.healthStore.readDailyReadings(MONTH)).forEach(
+      subject.device.deleteReading,
+    );
+    expect((await subject.healthStore.readChanges(cursor)).deletedIds).toEqual(['scale', 'night']);
+  },
+
   async 'loses no change that arrives while access is revoked'(subject, expect) {
     await connect(subject);
     let cursor = await subject.healthStore.createCursor(MONTH.startMs);

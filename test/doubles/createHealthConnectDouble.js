@@ -82,9 +82,10 @@ function toDailyRecord(reading) {
   const [recordType, [, toFields]] = Object.entries(DAILY_TYPES).find(
     ([, [name]]) => name === reading.type,
   );
+  const header = { recordType, metadata: { id: reading.id } };
   if (toFields)
     return {
-      recordType,
+      ...header,
       time: toTime(reading.startMs),
       zoneOffset: null,
       ...toFields(reading.value),
@@ -95,7 +96,7 @@ function toDailyRecord(reading) {
     { ...toTimes(awake), stage: 1 },
   ];
   return {
-    recordType,
+    ...header,
     ...toTimes({ ...reading, endMs: awake.endMs }),
     endZoneOffset: null,
     stages,
@@ -223,7 +224,7 @@ export function createHealthConnectDouble(device, appStateMonitor) {
       const records = page ? [...sessions, ...page.readings.map(toDailyRecord)] : [];
       return {
         upsertionChanges: records.map(record => ({ record })),
-        deletionChanges: [],
+        deletionChanges: page?.deletedIds.map(recordId => ({ recordId })) ?? [],
         nextChangesToken: JSON.stringify({ recordTypes, position: page?.position }),
         hasMore: page?.hasMore ?? false,
         changesTokenExpired: !page,

@@ -36,6 +36,7 @@ const toRange = ({ date }) => ({
 });
 const toQuantity = (quantity, unit) => (quantity == null ? undefined : { quantity, unit });
 const toSample = sample => ({
+  uuid: sample.id,
   ...toDates(sample),
   quantity: sample.value,
   sourceRevision: SOURCE_REVISION,
@@ -43,7 +44,7 @@ const toSample = sample => ({
 // The watch's core sleep, and the phone's time in bed around it.
 const toSleepSamples = reading => [
   { ...toDates({ ...reading, startMs: reading.startMs - 600_000 }), value: 0 },
-  { ...toDates(reading), value: 3 },
+  { uuid: reading.id, ...toDates(reading), value: 3 },
 ];
 const createError = (code, text) =>
   new Error(`Error Domain=com.apple.healthkit Code=${code} "${text}"`);
@@ -130,7 +131,8 @@ export function createHealthKitDouble(device) {
     const isMatch = change => selectItem(change)?.endMs >= toRange(filter).startMs;
     const page = device.readChanges({ position: anchor && JSON.parse(anchor), limit, isMatch });
     if (!page) throw new Error('Error recreating HKQueryAnchor object');
-    return [page, { deletedSamples: [], newAnchor: JSON.stringify(page.position) }];
+    const deletedSamples = page.deletedIds.map(uuid => ({ uuid }));
+    return [page, { deletedSamples, newAnchor: JSON.stringify(page.position) }];
   }
 
   const defineAnchoredQuery = toSamples => async (identifier, options) => {

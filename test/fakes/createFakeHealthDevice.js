@@ -19,7 +19,7 @@ export function createFakeHealthDevice(initialSettings) {
   const settings = createObservableValue({ ...DEFAULT_SETTINGS, ...initialSettings });
   const deliveryCount = createObservableValue(0);
   const workoutsById = new Map();
-  const readings = [];
+  const readingsById = new Map();
   const heartRateSamples = [];
   const changes = [];
   let epoch = crypto.randomUUID();
@@ -61,10 +61,15 @@ export function createFakeHealthDevice(initialSettings) {
     },
     deleteWorkout: workoutId => void workoutsById.delete(workoutId),
     addReadings(newReadings) {
-      for (const reading of newReadings) {
-        readings.push(reading);
+      for (const fields of newReadings) {
+        const reading = { id: `reading-${changes.length}`, ...fields };
+        readingsById.set(reading.id, reading);
         changes.push({ reading });
       }
+    },
+    deleteReading(readingId) {
+      changes.push({ reading: readingsById.get(readingId) });
+      readingsById.delete(readingId);
     },
     /** Heart rate that the watch measured outside a workout. */
     addHeartRate: samples => void heartRateSamples.push(...samples),
@@ -75,7 +80,8 @@ export function createFakeHealthDevice(initialSettings) {
     getWorkout,
     listWorkouts: range =>
       [...workoutsById.values()].filter(startsIn(range)).sort((a, b) => a.startMs - b.startMs),
-    listReadings: range => readings.filter(startsIn(range)).filter(({ type }) => isReadable(type)),
+    listReadings: range =>
+      [...readingsById.values()].filter(startsIn(range)).filter(({ type }) => isReadable(type)),
     listHeartRate: range => (isReadable('hr') ? heartRateSamples.filter(startsIn(range)) : []),
     subscribeToDeliveries: deliveryCount.subscribe,
 
@@ -92,9 +98,11 @@ export function createFakeHealthDevice(initialSettings) {
           : isReadable(reading.type);
         if (isVisible && isMatch(changes[index])) page.push(changes[index]);
       }
+      const readings = page.flatMap(({ reading }) => reading ?? []);
       return {
         workouts: page.flatMap(({ workout }) => workout ?? []),
-        readings: page.flatMap(({ reading }) => reading ?? []),
+        readings: readings.filter(({ id }) => readingsById.has(id)),
+        deletedIds: readings.map(({ id }) => id).filter(id => !readingsById.has(id)),
         position: { epoch, index },
         hasMore: index < changes.length,
       };

@@ -7,6 +7,7 @@ import { createFakeAppStateMonitor } from '../fakes/createFakeAppStateMonitor.js
 import { createFakeHealthDevice } from '../fakes/createFakeHealthDevice.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { buildWorkout } from '../support/health/buildWorkout.js';
+import { waitForHealthCheck } from '../support/health/waitForHealthCheck.js';
 
 test.each([
   ['HealthKit', device => createHealthKitStore(createHealthKitDouble(device), {})],
@@ -29,7 +30,7 @@ test.each([
   await services.close();
   device.amendWorkout(workout.id, workout);
   const { health } = await restartServices();
-  await health.waitForCheck();
+  await waitForHealthCheck(health);
   expect(await health.listRecentWorkouts()).toMatchObject([
     { activity: { id, pointCount: 601, avgHr: 150 } },
   ]);

@@ -11,6 +11,7 @@ import { buildDraft, saveActivity } from '../../support/buildDraft.js';
 import { buildStreetMap } from '../../support/buildStreetMap.js';
 import { buildWorkout } from '../../support/health/buildWorkout.js';
 import { createHealthTestServices } from '../../support/health/createHealthTestServices.js';
+import { waitForHealthCheck } from '../../support/health/waitForHealthCheck.js';
 import { createRecorderHarness } from '../../support/recorder/createRecorderHarness.js';
 import {
   createTemporaryDirectory,
@@ -123,7 +124,7 @@ it('disconnects the health store, so that no workout comes back', async () => {
   device.saveWorkouts([buildWorkout()]);
   await services.backup.deleteAllData();
   device.saveWorkouts([buildWorkout({ startTime: '2026-10-06T09:00:00Z' })]);
-  await health.waitForCheck();
+  await waitForHealthCheck(health);
   expect(await health.getStatus()).toMatchObject({ isConnected: false, lastCheck: null });
   expect(await countActivities(subject)).toBe(0);
 });

@@ -13,6 +13,7 @@ import {
   MISSING_CORPUS_MESSAGE,
 } from '../../support/corpus.js';
 import { createHealthTestServices } from '../../support/health/createHealthTestServices.js';
+import { waitForHealthCheck } from '../../support/health/waitForHealthCheck.js';
 import { readLibrary } from '../../support/sync/readLibrary.js';
 import {
   createDesktop,
@@ -163,7 +164,7 @@ describe('sync', () => {
     const startMs = phone.clock.getTimeMs() - 1000;
     phone.device.addReadings([{ type: 'weight', startMs, endMs: startMs, value: 71 }]);
     await phone.health.connect();
-    await phone.health.waitForCheck();
+    await waitForHealthCheck(phone.health);
     await pairDevices(phone, desktop);
     expect(await desktop.services.healthSamples.listSamples()).toEqual([
       { date: '2026-10-06', type: 'weight', value: 71 },

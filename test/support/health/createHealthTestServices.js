@@ -1,5 +1,6 @@
 import { createFakeHealthStore } from '../../fakes/createFakeHealthStore.js';
 import { createTestServices } from '../createTestServices.js';
+import { waitForHealthCheck } from './waitForHealthCheck.js';
 
 /** createTestServices with a fake `healthStore`, its `device`, and shortcuts for the tests. */
 export async function createHealthTestServices({ isConnected = true, ...adapterOverrides } = {}) {
@@ -13,25 +14,25 @@ export async function createHealthTestServices({ isConnected = true, ...adapterO
     async restartApp() {
       subject.services = await testServices.restartServices();
       subject.health = subject.services.health;
-      await subject.health.waitForCheck();
+      await waitForHealthCheck(subject.health);
     },
 
     async reopenApp() {
       [false, true].forEach(isForeground =>
         testServices.appStateMonitor.setForeground(isForeground),
       );
-      await subject.health.waitForCheck();
+      await waitForHealthCheck(subject.health);
     },
 
     async amendWorkout(fields) {
       healthStore.device.amendWorkout(fields.id, fields);
-      await subject.health.waitForCheck();
+      await waitForHealthCheck(subject.health);
     },
 
     /** Saves workouts in the health store and waits for the check that their delivery starts. */
     async deliverWorkouts(...workouts) {
       healthStore.device.saveWorkouts(workouts);
-      await subject.health.waitForCheck();
+      await waitForHealthCheck(subject.health);
     },
 
     async listActivities() {

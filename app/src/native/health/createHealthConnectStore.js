@@ -162,6 +162,7 @@ export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor
     return {
       workouts: records.filter(isSession).map(toWorkoutHeader),
       readings: records.filter(record => !isSession(record)).map(toInterval),
+      deletedIds: reply.deletionChanges.map(({ recordId }) => recordId),
       cursor: { recordTypes, changesToken: reply.nextChangesToken },
       hasMore: reply.hasMore,
       isExpired: reply.changesTokenExpired,

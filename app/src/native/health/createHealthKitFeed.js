@@ -16,6 +16,7 @@ export function takeWorkoutHeaders(proxies) {
 export function createHealthKitFeed(HealthKit) {
   async function queryChanges({ startMs, anchors }) {
     const nextCursor = { startMs, anchors: { ...anchors } };
+    const deletedIds = [];
     let hasMore = false;
 
     async function queryType(identifier, limit, runQuery) {
@@ -26,6 +27,7 @@ export function createHealthKitFeed(HealthKit) {
       // A denied type also replies with nothing, and its new anchor could pass the hidden samples.
       if (changeCount > 0) nextCursor.anchors[identifier] = reply.newAnchor;
       if (changeCount >= limit) hasMore = true;
+      deletedIds.push(...reply.deletedSamples.map(({ uuid }) => uuid));
       return samples;
     }
 
@@ -46,7 +48,7 @@ export function createHealthKitFeed(HealthKit) {
       ),
     );
     const readings = sampleLists.flat().map(toInterval);
-    return { workouts, readings, cursor: nextCursor, hasMore, isExpired: false };
+    return { workouts, readings, deletedIds, cursor: nextCursor, hasMore, isExpired: false };
   }
 
   return {

@@ -112,7 +112,7 @@ export function createHealthKitStore(HealthKit, Linking) {
           ({ value }) => ASLEEP_VALUES.includes(value),
         )
       : await queryQuantity(type, filter);
-    return samples.map(sample => ({ type: type.name, ...toSample(sample) }));
+    return samples.map(sample => ({ id: sample.uuid, type: type.name, ...toSample(sample) }));
   }
 
   async function readDailyReadings(range) {

@@ -102,7 +102,8 @@ export const DAILY_TYPES = [
 
 export function toReadings(record, { name, readSamples }) {
   const utcOffsetS = (record.zoneOffset ?? record.endZoneOffset)?.totalSeconds;
-  return readSamples(record).map(sample => ({ type: name, ...sample, utcOffsetS }));
+  const { id } = record.metadata;
+  return readSamples(record).map(sample => ({ id, type: name, ...sample, utcOffsetS }));
 }
 
 /** The library reports a missing altitude as 0. */

@@ -1,5 +1,6 @@
 import { createFakeHealthStore } from '@lapwing/test/fakes/createFakeHealthStore.js';
 import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
+import { waitForHealthCheck } from '@lapwing/test/support/health/waitForHealthCheck.js';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HealthImportScreen } from '../HealthImport/HealthImportScreen.jsx';
@@ -11,7 +12,7 @@ async function renderConnected(Component, settings, workouts = []) {
   await dependencies.services.health.connect();
   healthStore.device.updateSettings(settings);
   healthStore.device.saveWorkouts(workouts);
-  await dependencies.services.health.waitForCheck();
+  await waitForHealthCheck(dependencies.services.health);
   await renderScreen(Component, { dependencies });
   return healthStore.device;
 }

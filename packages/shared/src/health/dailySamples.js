@@ -1,5 +1,5 @@
-// A reading is `{type, startMs, endMs, value, utcOffsetS?}`. One of type sleepH is an interval of
-// sleep and needs no value. A sample is `{date, type, value}`, one for each local date and type.
+// A reading is `{id, type, startMs, endMs, value, utcOffsetS?}`. One of type sleepH is an interval
+// of sleep and needs no value. A sample is `{date, type, value}`, one for each local date and type.
 import { mean, sum } from 'es-toolkit/math';
 import { toLocalDate } from '../calc/localTime.js';
 import { roundOrNull } from '../calc/rounding.js';
@@ -15,6 +15,9 @@ const getLast = values => values[values.length - 1];
 
 // A watch revises the resting heart rate during the day, so the last value is the best.
 const DAILY_REDUCERS = { restHr: getLast, weight: getLast, hrv: mean, sleepH: sum };
+
+/** Every device derives the same id, so sync keeps one value for each date and type. */
+export const getSampleId = ({ type, date }) => `${type}:${date}`;
 
 export function hasPlausibleValue({ type, value }) {
   const { min, max } = HEALTH_SAMPLE_RANGES[type];
@@ -37,7 +40,7 @@ function mergeSleepReadings(readings) {
   }));
 }
 
-function getReadingDate({ type, startMs, endMs, utcOffsetS }, getUtcOffsetS) {
+export function getReadingDate({ type, startMs, endMs, utcOffsetS }, getUtcOffsetS) {
   const [timeMs, shiftS] = type === 'sleepH' ? [endMs, SLEEP_DATE_SHIFT_S] : [startMs, 0];
   return toLocalDate(timeMs, (utcOffsetS ?? getUtcOffsetS(timeMs)) + shiftS);
 }

@@ -1,14 +1,11 @@
 import { indexById, listIds } from '@lapwing/shared/collections.js';
-import { hasPlausibleValue } from '@lapwing/shared/health/dailySamples.js';
+import { getSampleId, hasPlausibleValue } from '@lapwing/shared/health/dailySamples.js';
 import {
   healthSampleQuerySchema,
   healthSampleSchema,
 } from '@lapwing/shared/schemas/healthSample.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { healthSampleTable, readHealthSamples } from '../../repositories/healthSamples.js';
-
-// Every device derives the same id, so sync keeps one value for each date and type.
-const toEntry = sample => [`${sample.type}:${sample.date}`, sample];
 
 /** Daily health values, `{date, type, value}`, from the health store, archives and connectors. */
 export function createHealthSampleStore(runtime) {
@@ -22,7 +19,7 @@ export function createHealthSampleStore(runtime) {
 
   async function writeSamples(samples, isKept) {
     const validSamples = parseInput(healthSampleSchema.array(), samples).filter(hasPlausibleValue);
-    const samplesById = new Map(validSamples.map(toEntry));
+    const samplesById = new Map(validSamples.map(sample => [getSampleId(sample), sample]));
     const storedRecords = await healthSampleTable.readByIds(database, [...samplesById.keys()]);
     const storedById = indexById(storedRecords);
     return writeRecords(

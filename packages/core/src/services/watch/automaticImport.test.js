@@ -1,6 +1,7 @@
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { buildInterval, buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
 import { createHealthTestServices } from '@lapwing/test/support/health/createHealthTestServices.js';
+import { waitForHealthCheck } from '@lapwing/test/support/health/waitForHealthCheck.js';
 import { createFillableDatabase } from '@lapwing/test/support/recorder/createFillableDatabase.js';
 import { expect, test, vi } from 'vitest';
 
@@ -93,7 +94,7 @@ test('an expired cursor falls back to a rescan', async () => {
 test('a cursor that skips a workout without an error is found out within a day', async () => {
   const subject = await createHealthTestServices();
   subject.device.amendWorkout(morningRun.id, morningRun);
-  await subject.health.waitForCheck();
+  await waitForHealthCheck(subject.health);
   expect(await subject.listOutcomes()).toEqual([]);
   subject.clock.advanceTime(24 * HOUR_MS);
   await subject.reopenApp();
@@ -157,4 +158,27 @@ test('a second source extends a night without counting the overlap twice', async
   expect(await subject.services.healthSamples.listSamples()).toEqual([
     { date: '2026-10-05', type: 'sleepH', value: 8.5 },
   ]);
+});
+
+test('a daily value follows the deletion of its readings, but not a withheld type', async () => {
+  const subject = await createHealthTestServices();
+  const { healthSamples } = subject.services;
+  const listValues = async () => (await healthSamples.listSamples()).map(({ value }) => value);
+  const morning = { startMs: Date.parse('2026-10-04T07:00:00Z') };
+  await healthSamples.addMissingSamples([{ date: '2026-10-04', type: 'hrv', value: 60 }]);
+  subject.device.addReadings([
+    buildInterval(morning, 0, 0, { type: 'restHr', value: 48 }),
+    buildInterval(morning, 0, 0, { id: 'first', type: 'weight', value: 71 }),
+    buildInterval(morning, 60, 60, { id: 'second', type: 'weight', value: 171 }),
+  ]);
+  await subject.reopenApp();
+  expect(await listValues()).toEqual([60, 48, 171]);
+
+  subject.device.updateSettings({ deniedTypes: ['restHr'] });
+  subject.device.deleteReading('second');
+  await subject.restartApp();
+  expect(await listValues()).toEqual([60, 48, 71]);
+  subject.device.deleteReading('first');
+  await subject.reopenApp();
+  expect(await listValues()).toEqual([60, 48]);
 });

@@ -12,7 +12,6 @@ export function createHealthChecker(context) {
   const { healthStore, appStateMonitor, notificationService } = adapters;
   const mutex = new Mutex();
   let isManualCheckQueued = false;
-  let isChecking = false;
 
   async function importNewData({ scanStartMs }, isManual) {
     const previousCheck = (await healthState.lastCheck.read()) ?? { timeMs: null, newCount: 0 };
@@ -38,13 +37,10 @@ export function createHealthChecker(context) {
   async function runCheck(isManual) {
     const connection = await healthState.connection.read();
     if (!connection || !(isManual || connection.isAutomatic)) return;
-    isChecking = true;
     healthState.announceChange();
-    const newIds = await importNewData(connection, isManual).finally(() => {
-      isChecking = false;
-      healthState.announceChange();
-      events.emit({ type: 'healthCheckFinished' });
-    });
+    const newIds = await importNewData(connection, isManual).finally(() =>
+      events.emit({ type: 'healthCheckFinished' }),
+    );
     if (newIds.length === 0 || appStateMonitor.isForeground()) return;
     // The system suspends the app soon after a background delivery, so nothing is left to a timer.
     await context.services.equipment.checkWear();
@@ -63,11 +59,11 @@ export function createHealthChecker(context) {
 
   function requestCheck({ isManual = false } = {}) {
     isManualCheckQueued ||= isManual;
-    return queueCheck();
+    return queueCheck().finally(healthState.announceChange);
   }
 
   const waitUntilIdle = () => mutex.runExclusive(() => {});
   lifecycle.onStop(waitUntilIdle);
 
-  return { requestCheck, waitUntilIdle, isChecking: () => isChecking };
+  return { requestCheck, waitUntilIdle, isChecking: () => mutex.isLocked() };
 }

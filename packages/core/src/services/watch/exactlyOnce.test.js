@@ -2,6 +2,7 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
 import { createHealthTestServices } from '@lapwing/test/support/health/createHealthTestServices.js';
+import { waitForHealthCheck } from '@lapwing/test/support/health/waitForHealthCheck.js';
 import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -91,11 +92,11 @@ test('each workout is stored once and complete, for any order of arrivals, repea
       const { subject, actions, unexpectedErrors } = await createSimulation();
       for (const step of steps) {
         await actions[step.name]({ ...step, copy: COPIES[step.copyIndex] });
-        if (step.waitsForCheck) await subject.health.waitForCheck();
+        if (step.waitsForCheck) await waitForHealthCheck(subject.health);
       }
       for (const copy of COPIES)
         for (const partName of PART_NAMES) actions.writePart({ copy, partName });
-      await subject.health.waitForCheck();
+      await waitForHealthCheck(subject.health);
       actions.clearFaults();
       await subject.restartApp();
       await subject.services.close();

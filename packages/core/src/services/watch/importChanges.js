@@ -1,7 +1,7 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { readEntriesToReread, readLogEntries } from '../../repositories/healthWorkouts.js';
-import { importDailySamples } from './importDailySamples.js';
+import { applyReadingDeletions, importDailySamples } from './importDailySamples.js';
 import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
 
 const MAX_REREAD_COUNT = 25;
@@ -48,13 +48,14 @@ export async function importChanges(context, { scanStartMs, isManual, onResult }
     await saveFeed({ cursor, verifiedAtMs: nowMs });
   }
 
-  async function importPage({ workouts, readings }) {
+  async function importPage({ workouts, readings, deletedIds }) {
     const isRecent = item => item.endMs >= feedStartMs;
     await importWorkouts(workouts.filter(isRecent));
     const startMs = readings
       .filter(isRecent)
       .reduce((minMs, reading) => Math.min(minMs, reading.startMs), Infinity);
     await importDailySamples(context, { startMs, endMs }, lifecycle.isStopped);
+    await applyReadingDeletions(context, deletedIds);
   }
 
   /** Resolves false if the cursor is no longer valid. */

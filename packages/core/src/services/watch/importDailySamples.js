@@ -1,28 +1,62 @@
-import { getLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { getDayStartMs, getLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { groupBy, listIds } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { aggregateDailySamples } from '@lapwing/shared/health/dailySamples.js';
+import {
+  aggregateDailySamples,
+  getReadingDate,
+  getSampleId,
+} from '@lapwing/shared/health/dailySamples.js';
+import {
+  deleteReadingRows,
+  insertReadingRows,
+  readReadingRows,
+} from '../../repositories/healthReadings.js';
 
 const WINDOW_MS = 90 * MILLISECONDS_PER_DAY;
 // A date's value needs all of its readings, in any time zone, and the night before it.
 const MARGIN_MS = 3 * MILLISECONDS_PER_DAY;
 
+async function importWindow({ adapters, clock, database, healthSampleStore }, firstMs, lastMs) {
+  const readings = await adapters.healthStore.readDailyReadings({
+    startMs: firstMs - MARGIN_MS,
+    endMs: lastMs + MARGIN_MS,
+  });
+  const [firstDate, lastDate] = [getLocalDate(clock, firstMs), getLocalDate(clock, lastMs)];
+  const isInWindow = ({ date }) => date >= firstDate && date <= lastDate;
+  const rows = readings.map(reading => ({
+    id: reading.id,
+    date: getReadingDate(reading, clock.getUtcOffsetS),
+    type: reading.type,
+  }));
+  await insertReadingRows(database, rows.filter(isInWindow));
+  const samples = aggregateDailySamples(readings, clock.getUtcOffsetS).filter(isInWindow);
+  return { samples, changedIds: await healthSampleStore.saveSamples(samples) };
+}
+
 /** Stores the samples of every local date from `startMs` to `endMs`. Resolves how many changed. */
 export async function importDailySamples(context, { startMs, endMs }, isCancelled) {
-  const { adapters, clock, healthSampleStore } = context;
   let changedCount = 0;
   for (let lastMs = endMs; lastMs >= startMs && !isCancelled(); lastMs -= WINDOW_MS) {
     const firstMs = Math.max(startMs, lastMs - WINDOW_MS);
-    const readings = await adapters.healthStore.readDailyReadings({
-      startMs: firstMs - MARGIN_MS,
-      endMs: lastMs + MARGIN_MS,
-    });
-    const [firstDate, lastDate] = [getLocalDate(clock, firstMs), getLocalDate(clock, lastMs)];
-    const changedIds = await healthSampleStore.saveSamples(
-      aggregateDailySamples(readings, clock.getUtcOffsetS).filter(
-        ({ date }) => date >= firstDate && date <= lastDate,
-      ),
-    );
-    changedCount += changedIds.length;
+    changedCount += (await importWindow(context, firstMs, lastMs)).changedIds.length;
   }
   return changedCount;
+}
+
+/**
+ * Recomputes the samples that the readings with `deletedIds` went into, and deletes those left
+ * without a reading. An absent reading alone proves nothing, since iOS shows a denied type as empty.
+ */
+export async function applyReadingDeletions(context, deletedIds) {
+  const { clock, database, healthSampleStore } = context;
+  const deletedRows = await readReadingRows(database, deletedIds);
+  const rowsByMonth = groupBy(deletedRows, ({ date }) => date.slice(0, 7));
+  for (const rows of rowsByMonth.values()) {
+    const timesMs = rows.map(({ date }) => getDayStartMs(date, clock.getUtcOffsetS));
+    const { samples } = await importWindow(context, Math.min(...timesMs), Math.max(...timesMs));
+    const emptyIds = new Set(rows.map(getSampleId));
+    for (const sample of samples) emptyIds.delete(getSampleId(sample));
+    await healthSampleStore.deleteSamples([...emptyIds]);
+    await deleteReadingRows(database, listIds(rows));
+  }
 }

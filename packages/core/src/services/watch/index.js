@@ -63,7 +63,6 @@ export function createWatchServices(coreContext) {
       setAutomaticImport: async isAutomatic =>
         connection.setAutomaticImport(parseInput(z.boolean(), isAutomatic)),
       checkNow: () => checker.requestCheck({ isManual: true }),
-      waitForCheck: checker.waitUntilIdle,
       importRange,
       resumeImport: rangeImporter.resumeImport,
       discardImport: rangeImporter.discardImport,

@@ -1,3 +1,4 @@
 import { EQUIPMENT_INDEXES } from './equipment.js';
+import { WATCH_INDEXES } from './watch.js';
 
-export const INDEXES_SCHEMA = [...EQUIPMENT_INDEXES];
+export const INDEXES_SCHEMA = [...EQUIPMENT_INDEXES, ...WATCH_INDEXES];

@@ -1,0 +1,9 @@
+export const WATCH_INDEXES = [
+  // The daily value that each reading went into, since the store reports a deletion by id alone.
+  `CREATE TABLE health_readings (
+    id TEXT NOT NULL,
+    date TEXT NOT NULL,
+    type TEXT NOT NULL,
+    PRIMARY KEY (id, date)
+  ) WITHOUT ROWID`,
+];
