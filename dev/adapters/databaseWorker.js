@@ -1,4 +1,5 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import { createWorkerRpc } from './createWorkerRpc.js';
 
 const LOCK_NAME = 'lapwing-database';
 const MAX_CACHED_STATEMENT_COUNT = 200;
@@ -65,11 +66,11 @@ function queryRows(sql, params = []) {
   }
 }
 
-const methods = {
+const rpc = createWorkerRpc(globalThis, {
   async openConnection() {
     // The pool's files can be open in only one tab.
     if (!(await acquireLock({ ifAvailable: true }))) {
-      postMessage({ isWaitingForLock: true });
+      rpc.onWaitingForLock.asEvent();
       await acquireLock({});
     }
     sqlite = await initializeSqlite();
@@ -89,12 +90,4 @@ const methods = {
       throw error;
     }
   },
-};
-
-addEventListener('message', async ({ data: { requestId, methodName, parameters } }) => {
-  try {
-    postMessage({ requestId, result: await methods[methodName](...parameters) });
-  } catch (error) {
-    postMessage({ requestId, errorMessage: error.message });
-  }
 });
