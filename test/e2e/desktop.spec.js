@@ -27,6 +27,7 @@ import {
   selectRow,
   sortByColumn,
 } from './pages/desktopPage.js';
+import { dragChart, getMap } from './pages/detailPage.js';
 import { getImportCounts } from './pages/importPage.js';
 import { expectTitles, expectTotal, getRow } from './pages/listPage.js';
 
@@ -75,7 +76,9 @@ test('the table is driven by keyboard and mouse', async ({ desktop: { page, serv
   await expect(getHeading(page, 'Harbour tempo')).toBeVisible();
 });
 
-test('dropped files, directories and archives are imported', async ({ desktop }, testInfo) => {
+test('dropped files, directories and archives are imported and shown', async ({
+  desktop,
+}, testInfo) => {
   const { page, dataDirectory } = desktop;
   const directory = testInfo.outputPath();
   await writeFiles(join(directory, 'export'), buildStravaEntries());
@@ -94,6 +97,15 @@ test('dropped files, directories and archives are imported', async ({ desktop },
   await expect(getRow(page, 'Café loop, easy')).toBeVisible();
   await expect(getRow(page, 'Loose')).toContainText('Bristol');
   await expect.poll(() => fs.readdir(join(dataDirectory, 'lapwing-temporary'))).toEqual([]);
+
+  await selectRow(page, 'Loose');
+  await expectPaneTitle(page, 'Loose');
+  await dragChart(page, 0.25, 0.75);
+  await expect(getMap(page).locator('.position-marker')).toBeInViewport();
+  await chooseOption(page, 'All data');
+  await selectRow(page, 'Zipped');
+  await expectPaneTitle(page, 'Zipped');
+  await expect(getPane(page).getByText('Start position')).toBeVisible();
 });
 
 test('settings, columns and street maps survive a restart', async ({ desktop, browser }) => {

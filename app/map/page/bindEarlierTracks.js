@@ -1,6 +1,5 @@
 import polyline from '@mapbox/polyline';
 import L from 'leaflet';
-import { callHost } from './hostBridge.js';
 import { toVisibleLatLng } from './markers.js';
 
 // Between Leaflet's tile pane (200) and overlay pane (400).
@@ -10,7 +9,7 @@ const PREFETCH_RATIO = 0.5;
 const RELOAD_ZOOM_DELTA = 3;
 
 /** Draws the user's other routes in the area in grey. Without a street map they show the roads. */
-export function bindEarlierTracks(map, store) {
+export function bindEarlierTracks(map, store, host) {
   map.createPane('earlierTracks').style.zIndex = PANE_Z_INDEX;
   const lines = L.polyline([], { pane: 'earlierTracks', weight: 1.5, interactive: false });
   let loadedView = null;
@@ -18,7 +17,7 @@ export function bindEarlierTracks(map, store) {
   async function loadRoutes() {
     const view = { bounds: map.getBounds().pad(PREFETCH_RATIO), zoom: map.getZoom() };
     loadedView = view;
-    const routes = await callHost('listRoutes', {
+    const routes = await host.listRoutes({
       west: view.bounds.getWest(),
       south: view.bounds.getSouth(),
       east: view.bounds.getEast(),

@@ -3,7 +3,6 @@ import L from 'leaflet';
 import { PMTiles } from 'pmtiles';
 import { leafletLayer } from 'protomaps-leaflet';
 import { createBasemapRules } from './basemapRules.js';
-import { callHost } from './hostBridge.js';
 import { createStreetMapRules } from './streetMapRules.js';
 
 const BASEMAP_MAX_ZOOM = 7;
@@ -13,25 +12,25 @@ const STREET_MAP_MIN_ZOOM = 9;
 const GridLineLayer = L.GridLayer.extend({ options: { className: 'grid-lines', zIndex: 2 } });
 
 /** Opens the street map with `streetMapId`, or the basemap if it is null. */
-function openArchive(streetMapId) {
+function openArchive(host, streetMapId) {
   return new PMTiles({
     getKey: () => streetMapId ?? 'basemap',
     async getBytes(offset, length) {
-      const base64 = await callHost('readTiles', { streetMapId, offset, length });
+      const base64 = await host.readTiles({ streetMapId, offset, length });
       return { data: toByteArray(base64).buffer };
     },
   });
 }
 
-export function createTileLayers({ theme, streetMaps }) {
+export function createTileLayers(host, { theme, streetMaps }) {
   const basemapLayer = leafletLayer({
-    url: openArchive(null),
+    url: openArchive(host, null),
     maxDataZoom: BASEMAP_MAX_ZOOM,
     ...createBasemapRules(theme),
   });
   const streetMapLayers = streetMaps.map(({ id, maxZoom, south, west, north, east }) =>
     leafletLayer({
-      url: openArchive(id),
+      url: openArchive(host, id),
       maxDataZoom: maxZoom,
       minZoom: STREET_MAP_MIN_ZOOM,
       bounds: L.latLngBounds([south, west], [north, east]),

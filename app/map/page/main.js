@@ -2,10 +2,10 @@
 import L from 'leaflet';
 import { bindEarlierTracks } from './bindEarlierTracks.js';
 import { bindViewport } from './bindViewport.js';
+import { connectToHost } from './connectToHost.js';
 import { createLiveTrack } from './createLiveTrack.js';
 import { createStore } from './createStore.js';
 import { createTileLayers } from './createTileLayers.js';
-import { connectToHost, sendToHost } from './hostBridge.js';
 import { bindPositionMarker } from './markers.js';
 import { listVertices } from './trackGeometry.js';
 import { createHighlightLayers, createTrackLayers, findPressedIndex } from './trackLayers.js';
@@ -20,6 +20,21 @@ const map = L.map('map', {
 });
 const store = createStore(map);
 let liveTrack;
+
+const host = connectToHost({
+  updateState({ track, ...changes }) {
+    if (track !== undefined) changes.vertices = track ? listVertices(track) : [];
+    store.applyChanges(changes);
+    if (track) host.onTrackDrawn();
+  },
+  resetLiveTrack() {
+    liveTrack?.layer.remove();
+    liveTrack = createLiveTrack(map, store.state);
+    liveTrack.layer.addTo(map);
+  },
+  appendLivePoints: points => void liveTrack.appendPoints(points),
+  changeZoom: delta => void map.zoomIn(delta),
+});
 
 function applyTheme({ theme }) {
   for (const [name, color] of Object.entries(theme)) {
@@ -41,9 +56,9 @@ function createControls({ distanceUnitM, attribution }) {
 store.subscribe(['theme'], applyTheme);
 // The view is set before any layer is added, so that no tile is loaded for the wrong area.
 bindViewport(map, store);
-store.bindLayers(['theme', 'streetMaps'], createTileLayers);
+store.bindLayers(['theme', 'streetMaps'], state => createTileLayers(host, state));
 store.bindLayers(['distanceUnitM', 'attribution'], createControls);
-bindEarlierTracks(map, store);
+bindEarlierTracks(map, store, host);
 const trackKeys = ['vertices', 'colorIndexes', 'isDimmed', 'theme', 'distanceUnitM'];
 store.bindLayers(trackKeys, createTrackLayers);
 store.bindLayers([...trackKeys, 'highlight'], createHighlightLayers);
@@ -51,19 +66,7 @@ bindPositionMarker(map, store);
 
 map.on('click', ({ layerPoint }) => {
   const index = findPressedIndex(map, store.state.vertices, layerPoint);
-  if (index !== null) sendToHost({ type: 'trackPress', index });
+  if (index !== null) host.onTrackPress(index);
 });
 
-connectToHost({
-  update({ changes: { track, ...changes } }) {
-    if (track !== undefined) changes.vertices = track ? listVertices(track) : [];
-    store.applyChanges(changes);
-    if (track) sendToHost({ type: 'trackDrawn' });
-  },
-  resetLiveTrack() {
-    liveTrack?.layer.remove();
-    liveTrack = createLiveTrack(map, store.state);
-    liveTrack.layer.addTo(map);
-  },
-  appendLivePoints: ({ points }) => liveTrack.appendPoints(points),
-});
+host.onReady();

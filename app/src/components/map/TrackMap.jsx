@@ -6,6 +6,7 @@ import { useListStreetMapsQuery } from '../../data/detail/detailApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { IconButton } from '../controls/IconButton.jsx';
 import { createMapTheme } from './mapTheme.js';
 import { useMapPage } from './useMapPage.js';
 
@@ -42,6 +43,7 @@ export function TrackMap({
   livePointCount = livePoints?.length,
   activityId,
   isInteractive = false,
+  hasZoomButtons = false,
   padding = DEFAULT_PADDING,
   onTrackPress,
   onTrackDrawn,
@@ -61,7 +63,7 @@ export function TrackMap({
     [lat, lon, distM, isBreak],
   );
 
-  const viewProps = useMapPage({
+  const { page, viewProps } = useMapPage({
     state: {
       theme,
       streetMaps: useAvailableStreetMaps(),
@@ -81,16 +83,20 @@ export function TrackMap({
     methods: {
       readTiles: range => maps.readTiles(range),
       listRoutes: bounds => maps.listRoutes({ bounds, excludedActivityId: activityId }),
-    },
-    listeners: {
-      trackPress: ({ index }) => onTrackPress?.(index),
-      trackDrawn: () => onTrackDrawn?.(),
+      onTrackPress: index => void onTrackPress?.(index),
+      onTrackDrawn: () => void onTrackDrawn?.(),
     },
   });
 
   return (
     <View style={[styles.container, style]}>
       <MapView {...viewProps} label={label} isInteractive={isInteractive} style={pageStyle} />
+      {hasZoomButtons && (
+        <View style={styles.zoomButtons}>
+          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => page.changeZoom(1)} />
+          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => page.changeZoom(-1)} />
+        </View>
+      )}
       {children}
     </View>
   );
@@ -98,4 +104,6 @@ export function TrackMap({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { overflow: 'hidden', backgroundColor: colors.mapLand },
+  // Below the row of buttons that a screen lays over the map.
+  zoomButtons: { position: 'absolute', top: 56, right: 10, gap: 2 },
 }));

@@ -1,13 +1,17 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { createBirpc } from 'birpc';
+import { isEmptyObject } from 'es-toolkit/predicate';
+import { pickBy } from 'es-toolkit/object';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { MAP_RPC_OPTIONS } from './mapProtocol.js';
 
 /** The host's side of one load of the map page. It sends only what has changed. */
-function createPageConnection(postMessage) {
+function createPageSession(page) {
   let sentState = {};
   let sentLiveTrack = null;
 
   function sendState(state) {
-    const changes = Object.entries(state).filter(([key, value]) => sentState[key] !== value);
-    if (changes.length > 0) postMessage({ type: 'update', changes: Object.fromEntries(changes) });
+    const changes = pickBy(state, (value, key) => sentState[key] !== value);
+    if (!isEmptyObject(changes)) page.updateState(changes);
     // The live track is drawn once, so it is sent again when its colours or markers change.
     if (state.theme !== sentState.theme || state.distanceUnitM !== sentState.distanceUnitM) {
       sentLiveTrack = null;
@@ -17,52 +21,47 @@ function createPageConnection(postMessage) {
 
   function sendLivePoints(points, pointCount) {
     if (sentLiveTrack?.points !== points) {
-      postMessage({ type: 'resetLiveTrack' });
+      page.resetLiveTrack();
       sentLiveTrack = { points, pointCount: 0 };
     }
     if (!points || pointCount <= sentLiveTrack.pointCount) return;
-    const newPoints = points.slice(sentLiveTrack.pointCount, pointCount);
-    postMessage({ type: 'appendLivePoints', points: newPoints });
+    page.appendLivePoints(points.slice(sentLiveTrack.pointCount, pointCount));
     sentLiveTrack.pointCount = pointCount;
   }
 
   return { sendState, sendLivePoints };
 }
 
-async function answerRequest(methods, { id, method, params }) {
-  try {
-    return { type: 'response', id, result: await methods[method](params) };
-  } catch (error) {
-    return { type: 'response', id, errorMessage: `${method} failed: ${error.message}` };
-  }
+function createChannel(onSessionStart) {
+  let view = null;
+  const viewProps = { ref: instance => void (view = instance) };
+  const page = createBirpc(
+    { onReady: () => onSessionStart(createPageSession(page)) },
+    {
+      ...MAP_RPC_OPTIONS,
+      post: text => view?.postMessage(text),
+      on: handleMessage => void (viewProps.onMessage = handleMessage),
+    },
+  );
+  return { page, viewProps };
 }
 
 /**
- * Synchronizes the map page with `state` and `livePoints`, answers its requests from `methods`, and
- * passes its events to `listeners`. Returns the `ref` and `onMessage` props of a `mapView`.
+ * Synchronizes the map page with `state` and `livePoints`, and serves `methods` to it. Returns the
+ * methods of the `page`, and the `viewProps` that connect a `mapView`.
  */
-export function useMapPage({ state, livePoints, livePointCount, methods, listeners }) {
-  const viewRef = useRef(null);
-  const handlersRef = useRef(null);
-  const [connection, setConnection] = useState(null);
+export function useMapPage({ state, livePoints, livePointCount, methods }) {
+  const [session, setSession] = useState(null);
+  const [channel] = useState(() => createChannel(setSession));
 
   useLayoutEffect(() => {
-    handlersRef.current = { methods, listeners };
+    Object.assign(channel.page.$functions, methods);
   });
 
   useEffect(() => {
-    connection?.sendState(state);
-    connection?.sendLivePoints(livePoints, livePointCount);
+    session?.sendState(state);
+    session?.sendLivePoints(livePoints, livePointCount);
   });
 
-  const handleMessage = useCallback(text => {
-    const postMessage = message => viewRef.current?.postMessage(JSON.stringify(message));
-    const message = JSON.parse(text);
-    const handlers = handlersRef.current;
-    if (message.type === 'ready') setConnection(createPageConnection(postMessage));
-    else if (message.type === 'request') answerRequest(handlers.methods, message).then(postMessage);
-    else handlers.listeners[message.type](message);
-  }, []);
-
-  return { ref: viewRef, onMessage: handleMessage };
+  return channel;
 }

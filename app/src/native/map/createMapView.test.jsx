@@ -1,7 +1,9 @@
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createBirpc } from 'birpc';
 import { useImperativeHandle, useState } from 'react';
 import { Text, View } from 'react-native';
+import { MAP_RPC_OPTIONS } from '../../components/map/mapProtocol.js';
 import { TrackMap } from '../../components/map/TrackMap.jsx';
 import { createMapView } from './createMapView.jsx';
 
@@ -16,39 +18,47 @@ function LiveMap() {
   );
 }
 
+const getWebViewProps = () => screen.getByLabelText('Map').props;
+
+/** Resolves the `calls` that the page receives, and `loadPage`, which reports it as ready. */
 async function renderLiveMap() {
-  const messages = [];
+  const calls = [];
+  const webView = {};
+  const host = createBirpc(
+    {},
+    {
+      ...MAP_RPC_OPTIONS,
+      resolver: methodName => argument => void calls.push([methodName, argument]),
+      post: data => void getWebViewProps().onMessage({ nativeEvent: { data } }),
+      on: listener => void (webView.postMessage = listener),
+    },
+  );
   function WebView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ postMessage: text => messages.push(JSON.parse(text)) }));
+    useImperativeHandle(ref, () => webView);
     return <View {...props} />;
   }
   const platformAdapters = { mapView: createMapView(WebView, '<html>') };
   await renderScreen(LiveMap, { dependencies: await createTestDependencies({ platformAdapters }) });
-  return messages;
+  return { calls, loadPage: () => act(() => host.onReady()) };
 }
-
-const getWebViewProps = () => screen.getByLabelText('Map').props;
-const sendFromPage = message =>
-  act(async () => getWebViewProps().onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
 
 describe('createMapView', () => {
   it('sends nothing before the page is ready, then only new points, and all after a crash', async () => {
-    const messages = await renderLiveMap();
-    expect(messages).toEqual([]);
-    await sendFromPage({ type: 'ready' });
-    expect(messages.splice(0).at(-1).points).toHaveLength(2);
+    const { calls, loadPage } = await renderLiveMap();
+    expect(calls).toEqual([]);
+    await loadPage();
+    expect(calls.splice(0).at(-1)).toEqual(['appendLivePoints', LIVE_POINTS.slice(0, 2)]);
 
-    fireEvent.press(screen.getByText('Append'));
-    expect(messages.splice(0)).toEqual([{ type: 'appendLivePoints', points: [LIVE_POINTS[2]] }]);
+    await act(async () => fireEvent.press(screen.getByText('Append')));
+    expect(calls.splice(0)).toEqual([['appendLivePoints', [LIVE_POINTS[2]]]]);
 
     act(() => getWebViewProps().onRenderProcessGone());
-    await sendFromPage({ type: 'ready' });
-    expect(messages.map(({ type }) => type)).toEqual([
-      'update',
-      'resetLiveTrack',
-      'appendLivePoints',
+    await loadPage();
+    expect(calls).toEqual([
+      ['updateState', expect.objectContaining({ distanceUnitM: 1000 })],
+      ['resetLiveTrack', undefined],
+      ['appendLivePoints', LIVE_POINTS],
     ]);
-    expect(messages[2].points).toEqual(LIVE_POINTS);
   });
 
   it('lets the page navigate nowhere', async () => {

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/controls/Button.jsx';
+import { IconButton } from '../../components/controls/IconButton.jsx';
+import { BackButton } from '../../components/layout/BackButton.jsx';
 import { MAX_COLUMN_WIDTH } from '../../components/layout/Screen.jsx';
-import { useOverlay } from '../../components/overlay/useOverlay.js';
-import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
-import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
+import { HEADER_HEIGHT, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
 import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
 import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
@@ -13,19 +15,28 @@ import { LapsSection } from './sections/LapsSection.jsx';
 import { MetricsSection } from './sections/MetricsSection.jsx';
 import { NotesCard } from './sections/NotesCard.jsx';
 import { ZonesSection } from './sections/ZonesSection.jsx';
-import { SummaryCard } from './SummaryCard.jsx';
+import { SummaryCard, SummaryHeading, SummaryTotals } from './SummaryCard.jsx';
 import { TitleBar } from './TitleBar.jsx';
 import { ChartCard } from './track/ChartCard.jsx';
-import { TrackContext, useTrackModel } from './track/trackModel.js';
-import { useActivityActions } from './useActivityActions.js';
+import { useTrack } from './track/trackModel.js';
 
-export function DetailContent({ activity, overview, isPane, onClose }) {
-  const track = useTrackModel(activity, overview);
-  const exportSheet = useOverlay();
-  const actions = useActivityActions(activity, {
-    onExport: exportSheet.open,
-    onDeleted: onClose,
-  });
+function ActionButtons({ actions: { compare, ...otherActions } }) {
+  const icon = useIsNarrow() ? undefined : compare.icon;
+  return (
+    <View style={styles.actions}>
+      <Button {...compare} icon={icon} isCompact style={styles.mainAction} />
+      <View style={styles.actions}>
+        {Object.values(otherActions).map(action => (
+          <IconButton key={action.label} {...action} variant="tonal" size={TOUCH_TARGET_SIZE} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Every section of an activity, in one scrolling column. */
+export function DetailContent({ activity, actions, onClose }) {
+  const track = useTrack();
   const [isScrolled, setIsScrolled] = useState(false);
   // The second map and the splits start out of view, so they wait for the first map or a scroll.
   const [isDeferring, setIsDeferring] = useState(track.hasMap);
@@ -36,7 +47,7 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
   }
 
   return (
-    <TrackContext value={track}>
+    <>
       <ScrollView
         tabIndex={0}
         scrollEventThrottle={32}
@@ -44,12 +55,15 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
         contentContainerStyle={styles.content}
       >
         <SummaryCard
-          activity={activity}
-          actions={actions}
-          isPane={isPane}
-          onClose={isScrolled ? null : onClose}
-          onTrackDrawn={() => setIsDeferring(false)}
-        />
+          backButton={!isScrolled && <BackButton onPress={onClose} />}
+          mapProps={{ height: 300, onTrackDrawn: () => setIsDeferring(false) }}
+        >
+          <View style={styles.summary}>
+            <SummaryHeading activity={activity} />
+            <SummaryTotals activity={activity} />
+            <ActionButtons actions={actions} />
+          </View>
+        </SummaryCard>
         <View style={styles.sections}>
           <WithheldRouteNotice activityId={activity.id} />
           <NotesCard activity={activity} />
@@ -63,19 +77,20 @@ export function DetailContent({ activity, overview, isPane, onClose }) {
           <RecordingReportCard activity={activity} />
         </View>
       </ScrollView>
-      {isScrolled && (
-        <TitleBar title={activity.title} actions={actions} isPane={isPane} onClose={onClose} />
-      )}
-      <ExportActivitySheet
-        activity={activity}
-        isVisible={exportSheet.isVisible}
-        onClose={exportSheet.close}
-      />
-    </TrackContext>
+      {isScrolled && <TitleBar title={activity.title} actions={actions} onClose={onClose} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
-  sections: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  content: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  summary: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  mainAction: { flexGrow: 1 },
+  sections: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
 });

@@ -7,20 +7,24 @@ import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { createStyles } from '../../theme/createStyles.js';
 
 /** Shows Back and `actions` once the summary has scrolled out of view. */
-export function TitleBar({ title, actions, isPane, onClose }) {
+export function TitleBar({ title, actions, onClose }) {
   const { t } = useTranslation('detail');
   const styles = useStyles();
   const menu = useOverlay();
   return (
     <View style={styles.bar}>
-      <NavigationBar title={title} isModal={isPane} onBack={onClose}>
+      <NavigationBar title={title} onBack={onClose}>
         <IconButton icon="dots-horizontal" label={t('moreActions')} onPress={menu.open} />
       </NavigationBar>
       <OptionSheet
         isVisible={menu.isVisible}
         title={t('moreActions')}
-        options={actions.map(({ icon, label }, index) => ({ value: index, icon, label }))}
-        onSelect={index => actions[index].onPress()}
+        options={Object.entries(actions).map(([value, { icon, label }]) => ({
+          value,
+          icon,
+          label,
+        }))}
+        onSelect={name => actions[name].onPress()}
         onClose={menu.close}
       />
     </View>

@@ -4,9 +4,10 @@ import { Card } from '../../../components/content/Card.jsx';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { Metric } from '../../../components/content/Metric.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
-import { AllDataSheet } from './AllDataSheet.jsx';
+import { AllDataList } from './AllDataList.jsx';
 import { MetricGrid } from './MetricGrid.jsx';
 
 export function MetricsSection({ activity }) {
@@ -45,7 +46,13 @@ export function MetricsSection({ activity }) {
           <ListRow icon="table" title={t('allData.title')} onPress={allDataSheet.open} />
         </ListCard>
       )}
-      {allDataSheet.isVisible && <AllDataSheet activity={activity} onClose={allDataSheet.close} />}
+      <BottomSheet
+        isVisible={allDataSheet.isVisible}
+        title={t('allData.title')}
+        onClose={allDataSheet.close}
+      >
+        <AllDataList activity={activity} />
+      </BottomSheet>
     </>
   );
 }

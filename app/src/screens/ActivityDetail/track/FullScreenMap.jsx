@@ -29,7 +29,14 @@ export function FullScreenMap({ onClose }) {
           <BackButton isClose onPress={onClose} />
           <CursorValues />
         </View>
-        <ActivityMap isInteractive hasLegend label={label} padding={PADDING} style={styles.map} />
+        <ActivityMap
+          isInteractive
+          hasZoomButtons
+          hasLegend
+          label={label}
+          padding={PADDING}
+          style={styles.map}
+        />
       </View>
     </Overlay>
   );

@@ -4,24 +4,29 @@ import { ActivityMap } from './ActivityMap.jsx';
 import { useTrack } from './trackModel.js';
 
 // Keeps the track clear of the buttons and the legend.
-const PADDING = { top: 40, right: 48, bottom: 58, left: 48 };
+const PADDING = { top: 28, right: 62, bottom: 58, left: 62 };
 
-/** A fixed map, so that dragging it scrolls the screen. A tap on the track opens it there. */
-export function SummaryMap({ onExpand, onTrackDrawn }) {
+/**
+ * Unless `isInteractive`, the map is fixed, so that dragging it scrolls the screen, and a tap on the
+ * track opens it there.
+ */
+export function SummaryMap({ height, isInteractive = false, onExpand, onTrackDrawn }) {
   const { cursor, format } = useTrack();
   const handleTrackPress = index => {
     cursor.setValue(index);
-    onExpand();
+    if (!isInteractive) onExpand();
   };
   return (
     <ActivityMap
       hasLegend
-      hasCursor={false}
+      isInteractive={isInteractive}
+      hasZoomButtons={isInteractive}
+      hasCursor={isInteractive}
       label={format.t('map.summaryLabel')}
       padding={PADDING}
       onTrackPress={handleTrackPress}
       onTrackDrawn={onTrackDrawn}
-      style={styles.map}
+      style={{ height }}
     >
       <IconButton
         icon="arrow-expand"
@@ -34,6 +39,5 @@ export function SummaryMap({ onExpand, onTrackDrawn }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 300 },
   expandButton: { position: 'absolute', top: 10, right: 10 },
 });

@@ -1,9 +1,10 @@
 import { ErrorBoundary } from '@lapwing/app/src/components/status/ErrorBoundary.jsx';
-import { ActivityDetail } from '@lapwing/app/src/screens/ActivityDetail/ActivityDetail.jsx';
+import { ActivityLoader } from '@lapwing/app/src/screens/ActivityDetail/ActivityLoader.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PaneContent } from './PaneContent.jsx';
 
 // Longer than a key's repeat interval, so a held arrow key loads no intermediate track.
 const DEBOUNCE_MS = 110;
@@ -19,22 +20,27 @@ export const DetailPane = memo(function DetailPane({ activityId, width, onClose 
 
   return (
     <View role="complementary" aria-label={t('table.details')} style={[styles.pane, { width }]}>
-      {shownId && <PaneContent activityId={shownId} onClose={onClose} />}
+      {shownId && <ShownActivity activityId={shownId} onClose={onClose} />}
     </View>
   );
 });
 
-const PaneContent = memo(function PaneContent({ activityId, onClose }) {
+const ShownActivity = memo(function ShownActivity({ activityId, onClose }) {
+  // Held here, so that the tab stays open from one activity to the next.
+  const [tabName, setTabName] = useState();
   return (
     <ErrorBoundary key={activityId}>
-      <ActivityDetail isPane activityId={activityId} onClose={onClose} />
+      <ActivityLoader isPane activityId={activityId} onClose={onClose}>
+        {contentProps => (
+          <PaneContent {...contentProps} tabName={tabName} onTabChange={setTabName} />
+        )}
+      </ActivityLoader>
     </ErrorBoundary>
   );
 });
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors }) => ({
   pane: {
-    paddingTop: spacing.md,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
     backgroundColor: colors.background,

@@ -1,4 +1,5 @@
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { ErrorState } from '../../components/status/ErrorState.jsx';
 import { LoadingState } from '../../components/status/LoadingState.jsx';
 import { useServices } from '../../data/dependencies.js';
@@ -7,7 +8,9 @@ import { useListActivityEffortsQuery } from '../../data/segments/segmentsApi.js'
 import { useGetAthleteProfileQuery } from '../../data/settings/athleteApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { useFindWithheldRouteQuery } from '../../data/watch/healthApi.js';
-import { DetailContent } from './DetailContent.jsx';
+import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
+import { TrackContext, useTrackModel } from './track/trackModel.js';
+import { useActivityActions } from './useActivityActions.js';
 
 /** Preloads the queries that set the height of a section, so that nothing moves once it is shown. */
 function useAreSectionsLoading(activityId) {
@@ -18,11 +21,26 @@ function useAreSectionsLoading(activityId) {
   ].some(query => query.isLoading);
 }
 
+function LoadedActivity({ activity, overview, onClose, children }) {
+  const exportSheet = useOverlay();
+  const actions = useActivityActions(activity, { onExport: exportSheet.open, onDeleted: onClose });
+  return (
+    <TrackContext value={useTrackModel(activity, overview)}>
+      {children({ activity, actions, onClose })}
+      <ExportActivitySheet
+        activity={activity}
+        isVisible={exportSheet.isVisible}
+        onClose={exportSheet.close}
+      />
+    </TrackContext>
+  );
+}
+
 /**
- * An activity in full. It fills its parent, which is a screen or, with `isPane`, a pane beside a
- * table. `onClose` is called by Back or Close, and after the activity is deleted.
+ * Loads an activity for a layout, `children({activity, actions, onClose})`, and provides its
+ * TrackContext. `onClose` is called by Back (Close with `isPane`), and after a deletion.
  */
-export function ActivityDetail({ activityId, isPane = false, onClose }) {
+export function ActivityLoader({ activityId, isPane = false, onClose, children }) {
   const queries = [useGetActivityQuery(activityId), useGetOverviewSeriesQuery(activityId)];
   const [activity, overview] = queries.map(query => query.currentData);
   const error = queries.find(query => query.isError)?.error;
@@ -30,13 +48,9 @@ export function ActivityDetail({ activityId, isPane = false, onClose }) {
 
   if (activity && overview && !areSectionsLoading && !error) {
     return (
-      <DetailContent
-        key={activityId}
-        activity={activity}
-        overview={overview}
-        isPane={isPane}
-        onClose={onClose}
-      />
+      <LoadedActivity key={activityId} activity={activity} overview={overview} onClose={onClose}>
+        {children}
+      </LoadedActivity>
     );
   }
   const canRetry = error?.code !== 'activity_not_found';

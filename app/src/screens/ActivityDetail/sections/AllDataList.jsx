@@ -1,7 +1,6 @@
 import { useValueFormat } from '../../../components/activity/useValueFormat.js';
 import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
-import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { getTrackKey, useListSeriesStatisticsQuery } from '../../../data/detail/detailApi.js';
 import { listExtraRows, listOriginRows, listSeriesRows, listTotalRows } from './allDataRows.js';
@@ -20,23 +19,22 @@ function RowGroup({ title, rows }) {
   );
 }
 
-export function AllDataSheet({ activity, onClose }) {
+export function AllDataList({ activity }) {
   const format = useValueFormat(activity.sport);
   const { t } = format;
-  const statisticsQuery = useListSeriesStatisticsQuery(getTrackKey(activity));
   return (
-    <BottomSheet isVisible title={t('allData.title')} onClose={onClose}>
-      <RowGroup title={t('allData.totals')} rows={listTotalRows(activity, format)} />
-      <QueryView query={statisticsQuery}>
-        {statistics => (
+    <QueryView query={useListSeriesStatisticsQuery(getTrackKey(activity))}>
+      {statistics => (
+        <>
+          <RowGroup title={t('allData.totals')} rows={listTotalRows(activity, format)} />
           <RowGroup
             title={t('allData.series')}
             rows={listSeriesRows(statistics, activity, format)}
           />
-        )}
-      </QueryView>
-      <RowGroup title={t('allData.extras')} rows={listExtraRows(activity, format)} />
-      <RowGroup title={t('allData.origin')} rows={listOriginRows(activity, format)} />
-    </BottomSheet>
+          <RowGroup title={t('allData.extras')} rows={listExtraRows(activity, format)} />
+          <RowGroup title={t('allData.origin')} rows={listOriginRows(activity, format)} />
+        </>
+      )}
+    </QueryView>
   );
 }
