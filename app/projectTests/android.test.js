@@ -95,6 +95,8 @@ it('requests the permissions of its features and removes those that only librari
     'FOREGROUND_SERVICE_CONNECTED_DEVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'POST_NOTIFICATIONS',
+    'BLUETOOTH',
+    'BLUETOOTH_ADMIN',
     'BLUETOOTH_CONNECT',
     'BLUETOOTH_SCAN',
   ]);

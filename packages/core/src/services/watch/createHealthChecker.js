@@ -21,7 +21,10 @@ export function createHealthChecker(context) {
     let check;
     try {
       assertReadable(await healthStore.getAccess());
-      await importChanges(context, { scanStartMs, isManual, onResult });
+      // As a task, so that the wear notices of several workouts become one.
+      await context.taskRunner.runTask({ kind: 'healthCheck' }, () =>
+        importChanges(context, { scanStartMs, isManual, onResult }),
+      );
       await fillRecordingHeartRates(
         context,
         (previousCheck.timeMs ?? scanStartMs) - LATE_DATA_PERIOD_MS,
