@@ -48,7 +48,7 @@ async function assertMatchesModel({ services: { equipment }, model, random, step
     });
   }
 
-  // The chart and the activity list select an item's activities by another query than the totals.
+  // The chart of a short history is read from the ledger, and the totals from the buckets.
   for (const { id, usedKm } of random.sample(items, 1)) {
     expect((await equipment.getEquipment(id)).usageSeries.at(-1).usedKm, context).toBeCloseTo(
       usedKm,

@@ -85,7 +85,7 @@ const ACTIVITY_OPERATIONS = {
       { distanceM: random.pick([5000, 10_000, 45_000]) },
       { durationS: random.pick([1800, 7200]) },
       { startTimeMs: drawPastTimeMs(world) },
-      { isIndoor: !activity.isIndoor },
+      { isIndoor: !activity.isIndoor, equipmentIds: activity.equipmentIds },
       { equipmentIds: listIds(random.sample(model.items, 3)) },
     ]);
     const edited = await services.activities.updateActivity(activity.id, changes);
