@@ -1,7 +1,6 @@
 import { MAX_LAP_COUNT } from '../constants/limits.js';
-import { createEmptyPoint } from '../track/ActivityAccumulator.js';
 import { MotionAccumulator } from '../track/MotionAccumulator.js';
-import { buildBreakFlags } from '../track/pauses.js';
+import { buildBreakFlags, forEachUnbrokenRange } from '../track/pauses.js';
 import { summarizeLaps } from './summarizeLaps.js';
 
 export const SPLIT_SERIES_NAMES = ['distM', 'speedMps', 'eleM', 'hr', 'powerW', 'cadence'];
@@ -13,32 +12,40 @@ export const countSplits = (totalDistanceM, splitDistanceM) =>
   Math.min(MAX_LAP_COUNT, Math.ceil(totalDistanceM / splitDistanceM - MIN_REMAINDER_RATIO));
 
 /** The `{startS, distanceM, movingTimeS}` since the start at which each split begins, then the end. */
-function listBoundaries({ t, distM, speedMps }, breakFlags, { sport, splitDistanceM }) {
+function listBoundaries(series, breakFlags, { sport, splitDistanceM }) {
+  const { t, distM } = series;
   const totalDistanceM = distM[distM.length - 1];
   const splitCount = countSplits(totalDistanceM, splitDistanceM);
   const motion = new MotionAccumulator({ sport, hasOdometer: true });
-  const point = createEmptyPoint();
+  let addedCount = 0;
+  function measureMovingTimeS(pointCount) {
+    forEachUnbrokenRange(breakFlags, addedCount, pointCount, (startIndex, endIndex) => {
+      if (breakFlags[startIndex]) motion.addBreak();
+      motion.addPoints(series, startIndex, endIndex);
+    });
+    addedCount = pointCount;
+    return motion.movingTimeS;
+  }
+
   const boundaries = [{ startS: 0, distanceM: 0, movingTimeS: 0 }];
+  const isPastBoundary = index =>
+    boundaries.length < splitCount && boundaries.length * splitDistanceM <= distM[index];
   for (let index = 0; index < t.length; index++) {
-    const previousMovingTimeS = motion.movingTimeS;
-    if (breakFlags[index]) motion.addBreak();
-    point.t = t[index];
-    point.distM = distM[index];
-    if (speedMps) point.speedMps = speedMps[index];
-    motion.addPoint(point);
-    while (boundaries.length < splitCount && boundaries.length * splitDistanceM <= point.distM) {
+    if (!isPastBoundary(index)) continue;
+    const movingTimesS = [measureMovingTimeS(index), measureMovingTimeS(index + 1)];
+    while (isPastBoundary(index)) {
       const distanceM = boundaries.length * splitDistanceM;
       const previousDistanceM = distM[index - 1] ?? 0;
-      const ratio = (distanceM - previousDistanceM) / (point.distM - previousDistanceM);
+      const ratio = (distanceM - previousDistanceM) / (distM[index] - previousDistanceM);
       const interpolate = (start, end) => start + (end - start) * ratio;
       boundaries.push({
-        startS: interpolate(t[index - 1] ?? 0, point.t),
+        startS: interpolate(t[index - 1] ?? 0, t[index]),
         distanceM,
-        movingTimeS: interpolate(previousMovingTimeS, motion.movingTimeS),
+        movingTimeS: interpolate(...movingTimesS),
       });
     }
   }
-  return [...boundaries, { distanceM: totalDistanceM, movingTimeS: motion.movingTimeS }];
+  return [...boundaries, { distanceM: totalDistanceM, movingTimeS: measureMovingTimeS(t.length) }];
 }
 
 /** Divides a track into laps of `splitDistanceM`, with boundaries interpolated between points. */

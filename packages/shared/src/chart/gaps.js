@@ -1,4 +1,5 @@
-import { clamp } from 'es-toolkit/math';
+import { partition } from 'es-toolkit/array';
+import { clamp, sumBy } from 'es-toolkit/math';
 import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
 
 // Sensors report at their own rates, so most series lack a value at some points.
@@ -9,35 +10,45 @@ const MAX_HOLD_DURATION_S = 120;
 // An interval is a gap only if it is also this many times the track's usual one.
 const GAP_INTERVAL_RATIO = 5;
 const INTERVAL_SAMPLE_COUNT = 101;
+// `includes` is native code, so a block without a dropout is skipped far faster than by a loop.
+const SEARCH_BLOCK_SIZE = 1024;
 
-/** Calls `visitDropout(startIndex, endIndex)` for each run of missing values; the end is exclusive. */
-export function forEachDropout(column, visitDropout) {
-  for (let index = 0, { length } = column; index < length; index++) {
-    if (column[index] > -Infinity) continue;
-    const startIndex = index;
-    while (Number.isNaN(column[index])) index++;
-    visitDropout(startIndex, index);
+/** The `{startIndex, endIndex}` of each run of missing values; the end is exclusive. */
+function listDropouts(column) {
+  const dropouts = [];
+  for (let index = 0, { length } = column; index < length;) {
+    const blockEndIndex = Math.min(length, index + SEARCH_BLOCK_SIZE);
+    if (!column.subarray(index, blockEndIndex).includes(NaN)) index = blockEndIndex;
+    for (; index < blockEndIndex; index++) {
+      if (column[index] > -Infinity) continue;
+      const startIndex = index;
+      while (Number.isNaN(column[index])) index++;
+      dropouts.push({ startIndex, endIndex: index });
+    }
   }
+  return dropouts;
 }
 
-function computeHoldDurationS(times, column) {
-  let valueCount = column.length;
-  forEachDropout(column, (startIndex, endIndex) => (valueCount -= endIndex - startIndex));
+function computeHoldDurationS(times, dropouts) {
+  const valueCount =
+    times.length - sumBy(dropouts, ({ startIndex, endIndex }) => endIndex - startIndex);
   const durationS = (HOLD_INTERVAL_COUNT * (times[times.length - 1] - times[0])) / valueCount;
   return clamp(durationS, MIN_HOLD_DURATION_S, MAX_HOLD_DURATION_S);
 }
 
-/** Holds each value until the next one, unless the dropout is unusually long. */
+/** Holds each value until the next one, except in the `longDropouts` that it also returns. */
 export function fillShortDropouts(times, column) {
-  if (!column.includes(NaN)) return column;
-  const holdDurationS = computeHoldDurationS(times, column);
-  const filledColumn = column.slice();
-  forEachDropout(column, (startIndex, endIndex) => {
-    if (times[endIndex] - times[startIndex - 1] <= holdDurationS) {
-      filledColumn.fill(column[startIndex - 1], startIndex, endIndex);
-    }
-  });
-  return filledColumn;
+  const dropouts = listDropouts(column);
+  const holdDurationS = computeHoldDurationS(times, dropouts);
+  const [shortDropouts, longDropouts] = partition(
+    dropouts,
+    ({ startIndex, endIndex }) => times[endIndex] - times[startIndex - 1] <= holdDurationS,
+  );
+  const values = shortDropouts.length > 0 ? column.slice() : column;
+  for (const { startIndex, endIndex } of shortDropouts) {
+    values.fill(column[startIndex - 1], startIndex, endIndex);
+  }
+  return { values, longDropouts };
 }
 
 function estimateMedianIntervalS(times) {

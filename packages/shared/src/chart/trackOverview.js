@@ -1,7 +1,7 @@
 import { mapSeries } from '../track/mapSeries.js';
 import { getSpeedSeries } from '../track/speedSeries.js';
 import { CHUNK_POINT_COUNT } from '../track/trackCodec.js';
-import { buildGapFlags, fillShortDropouts, forEachDropout } from './gaps.js';
+import { buildGapFlags, fillShortDropouts } from './gaps.js';
 
 /** A track with more points than this gets a stored overview. */
 export const MAX_UNREDUCED_POINT_COUNT = 2 * CHUNK_POINT_COUNT;
@@ -38,32 +38,36 @@ function selectBucketExtremes(column, selectionFlags) {
 }
 
 /** Selects both ends of the first dropout in each bucket, and the values that border it. */
-function selectDropoutEdges(column, selectionFlags) {
-  if (!column.includes(NaN)) return;
-  const bucketSize = Math.ceil(column.length / BUCKET_COUNT);
+function selectDropoutEdges(dropouts, selectionFlags) {
+  const bucketSize = Math.ceil(selectionFlags.length / BUCKET_COUNT);
   let nextBucketIndex = 0;
-  forEachDropout(column, (startIndex, endIndex) => {
-    if (endIndex < nextBucketIndex) return;
+  for (const { startIndex, endIndex } of dropouts) {
+    if (endIndex < nextBucketIndex) continue;
     selectionFlags.fill(1, Math.max(0, startIndex - 1), startIndex + 1);
     selectionFlags.fill(1, endIndex - 1, endIndex + 1);
     nextBucketIndex = endIndex + bucketSize;
-  });
+  }
 }
 
-function selectIndexes(series, gapFlags) {
-  const pointCount = series.t.length;
+function listFlaggedIndexes(flags) {
+  const indexes = [];
+  for (let index = flags.indexOf(1); index >= 0; index = flags.indexOf(1, index + 1)) {
+    indexes.push(index);
+  }
+  return indexes;
+}
+
+function selectIndexes(columns, gapFlags) {
+  const pointCount = gapFlags.length;
   const selectionFlags = new Uint8Array(pointCount);
   if (pointCount <= MAX_UNREDUCED_POINT_COUNT) return [...selectionFlags.keys()];
-  for (const [seriesName, column] of Object.entries(series)) {
-    if (!MONOTONIC_SERIES_NAMES.includes(seriesName)) selectBucketExtremes(column, selectionFlags);
-    if (isMetricSeries(seriesName)) selectDropoutEdges(column, selectionFlags);
+  for (const [seriesName, { values, longDropouts }] of Object.entries(columns)) {
+    if (!MONOTONIC_SERIES_NAMES.includes(seriesName)) selectBucketExtremes(values, selectionFlags);
+    if (isMetricSeries(seriesName)) selectDropoutEdges(longDropouts, selectionFlags);
   }
-  const indexes = [0];
-  for (let index = 1; index < pointCount - 1; index++) {
-    if (selectionFlags[index] || gapFlags[index] || gapFlags[index + 1]) indexes.push(index);
-  }
-  indexes.push(pointCount - 1);
-  return indexes;
+  for (const index of listFlaggedIndexes(gapFlags)) selectionFlags.fill(1, index - 1, index + 1);
+  selectionFlags[0] = selectionFlags[pointCount - 1] = 1;
+  return listFlaggedIndexes(selectionFlags);
 }
 
 function pickValues(column, indexes) {
@@ -81,12 +85,14 @@ function pickValues(column, indexes) {
  */
 export function buildTrackOverview(series, breakFlags) {
   const speedMps = getSpeedSeries(series, breakFlags);
-  const columns = mapSeries(speedMps ? { ...series, speedMps } : series, column =>
-    fillShortDropouts(series.t, column),
+  const columns = mapSeries(speedMps ? { ...series, speedMps } : series, (values, seriesName) =>
+    MONOTONIC_SERIES_NAMES.includes(seriesName) ? { values } : fillShortDropouts(series.t, values),
   );
   const gapFlags = buildGapFlags(series.t, breakFlags);
   const indexes = selectIndexes(columns, gapFlags);
-  return mapSeries({ ...columns, isBreak: breakFlags, isGap: gapFlags }, column =>
-    pickValues(column, indexes),
-  );
+  return {
+    ...mapSeries(columns, ({ values }) => pickValues(values, indexes)),
+    isBreak: pickValues(breakFlags, indexes),
+    isGap: pickValues(gapFlags, indexes),
+  };
 }

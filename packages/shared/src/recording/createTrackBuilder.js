@@ -36,8 +36,8 @@ export function createTrackBuilder(sport) {
   function appendPoint(values) {
     const point = Object.assign(createEmptyPoint(), sensorBuffer.takeValues(values.t), values);
     point.t = lastTimeS = roundTimeS(Math.max(values.t, lastTimeS + TIME_RESOLUTION_S));
-    accumulator.addPoint(point);
     for (const name in series) series[name].push(point[name]);
+    accumulator.addPoints(series, series.t.length - 1, series.t.length);
     return point;
   }
 

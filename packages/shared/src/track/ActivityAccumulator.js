@@ -2,7 +2,7 @@ import { AscentAccumulator } from './AscentAccumulator.js';
 import { AverageAccumulator } from './AverageAccumulator.js';
 import { MotionAccumulator } from './MotionAccumulator.js';
 
-/** A point with every value missing. Callers fill it in, and may reuse it between calls. */
+/** A point in which every value that the accumulator reads is missing. */
 export function createEmptyPoint() {
   return {
     t: NaN,
@@ -20,22 +20,23 @@ export function createEmptyPoint() {
 /** An activity's totals at constant cost for each point, for both the live view and the importer. */
 export class ActivityAccumulator {
   elevation = new AscentAccumulator();
-  hr = new AverageAccumulator();
-  power = new AverageAccumulator();
-  cadence = new AverageAccumulator();
+  hr = new AverageAccumulator({ minValue: 1 });
+  power = new AverageAccumulator({ minValue: 0 });
+  cadence = new AverageAccumulator({ minValue: 0, skipsZeros: true });
 
   /** `hasOdometer` takes distance from the points' `distM` instead of their positions. */
   constructor({ sport, hasOdometer }) {
     this.motion = new MotionAccumulator({ sport, hasOdometer });
   }
 
-  addPoint(point) {
-    this.motion.addPoint(point);
-    if (point.eleM > -Infinity) this.elevation.addSample(point.eleM);
-    if (point.hr > 0) this.hr.addSample(point.t, point.hr);
-    if (point.powerW >= 0) this.power.addSample(point.t, point.powerW);
-    if (point.cadence > 0) this.cadence.addSample(point.t, point.cadence);
-    else if (point.cadence === 0) this.cadence.skipUntil(point.t);
+  /** Adds the points from `startIndex` to before `endIndex`. For `distancesM`, see MotionAccumulator. */
+  addPoints(series, startIndex, endIndex, distancesM) {
+    const { t, eleM, hr, powerW, cadence } = series;
+    this.motion.addPoints(series, startIndex, endIndex, distancesM);
+    if (eleM) this.elevation.addSamples(eleM, startIndex, endIndex);
+    if (hr) this.hr.addSamples(t, hr, startIndex, endIndex);
+    if (powerW) this.power.addSamples(t, powerW, startIndex, endIndex);
+    if (cadence) this.cadence.addSamples(t, cadence, startIndex, endIndex);
   }
 
   /** Separates the next point from the previous one, as a pause does. */

@@ -12,24 +12,34 @@ export class AscentAccumulator {
   extremeM = 0;
   direction = 0;
 
-  addSample(elevationM) {
-    if (this.sampleCount === 0) {
-      this.hasSamples = true;
-      this.window.fill(elevationM);
-      this.windowSumM = elevationM * WINDOW_SAMPLE_COUNT;
-      this.extremeM = elevationM;
-    }
-    const windowIndex = this.sampleCount++ % WINDOW_SAMPLE_COUNT;
-    this.windowSumM += elevationM - this.window[windowIndex];
-    this.window[windowIndex] = elevationM;
+  addSamples(elevationsM, startIndex, endIndex) {
+    const { window } = this;
+    let { windowSumM, sampleCount, extremeM, direction } = this;
+    for (let index = startIndex; index < endIndex; index++) {
+      const elevationM = elevationsM[index];
+      if (elevationM !== elevationM) continue;
+      if (sampleCount === 0) {
+        this.hasSamples = true;
+        window.fill(elevationM);
+        windowSumM = elevationM * WINDOW_SAMPLE_COUNT;
+        extremeM = elevationM;
+      }
+      const windowIndex = sampleCount++ % WINDOW_SAMPLE_COUNT;
+      windowSumM += elevationM - window[windowIndex];
+      window[windowIndex] = elevationM;
 
-    const changeM = this.windowSumM / WINDOW_SAMPLE_COUNT - this.extremeM;
-    const isReversal = changeM >= REVERSAL_THRESHOLD_M || changeM <= -REVERSAL_THRESHOLD_M;
-    if (changeM * this.direction <= 0 && !isReversal) return;
-    if (changeM > 0) this.ascentM += changeM;
-    else this.descentM -= changeM;
-    this.direction = changeM > 0 ? 1 : -1;
-    this.extremeM += changeM;
+      const changeM = windowSumM / WINDOW_SAMPLE_COUNT - extremeM;
+      if (direction > 0 ? changeM > 0 : changeM >= REVERSAL_THRESHOLD_M) {
+        this.ascentM += changeM;
+        direction = 1;
+        extremeM += changeM;
+      } else if (direction < 0 ? changeM < 0 : changeM <= -REVERSAL_THRESHOLD_M) {
+        this.descentM -= changeM;
+        direction = -1;
+        extremeM += changeM;
+      }
+    }
+    Object.assign(this, { windowSumM, sampleCount, extremeM, direction });
   }
 
   addBreak() {

@@ -2,26 +2,35 @@ import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
 
 /** The time-weighted mean and the maximum of one series. */
 export class AverageAccumulator {
+  maxWeightS = MAX_SAMPLE_INTERVAL_S;
   previousTimeS = NaN;
   coveredTimeS = 0;
   weightedSum = 0;
   max = -Infinity;
 
-  /** Returns the number of seconds that the sample stands for. */
-  addSample(timeS, value) {
-    const intervalS = timeS - this.previousTimeS;
-    this.previousTimeS = timeS;
-    if (value > this.max) this.max = value;
-    if (!(intervalS > 0)) return 0;
-    const weightS = intervalS < MAX_SAMPLE_INTERVAL_S ? intervalS : MAX_SAMPLE_INTERVAL_S;
-    this.coveredTimeS += weightS;
-    this.weightedSum += weightS * value;
-    return weightS;
+  /** A value below `minValue` is missing. `skipsZeros` leaves the time at 0 out of the mean. */
+  constructor({ minValue = -Infinity, skipsZeros = false } = {}) {
+    this.minValue = minValue;
+    this.skipsZeros = skipsZeros;
   }
 
-  /** Leaves the time up to `timeS` out of the mean. */
-  skipUntil(timeS) {
-    this.previousTimeS = timeS;
+  addSamples(times, values, startIndex, endIndex) {
+    const { minValue, skipsZeros, maxWeightS } = this;
+    let { previousTimeS, coveredTimeS, weightedSum, max } = this;
+    for (let index = startIndex; index < endIndex; index++) {
+      const value = values[index];
+      if (!(value >= minValue)) continue;
+      const timeS = times[index];
+      const intervalS = timeS - previousTimeS;
+      previousTimeS = timeS;
+      if (skipsZeros && value === 0) continue;
+      if (value > max) max = value;
+      if (!(intervalS > 0)) continue;
+      const weightS = intervalS < maxWeightS ? intervalS : maxWeightS;
+      coveredTimeS += weightS;
+      weightedSum += weightS * value;
+    }
+    Object.assign(this, { previousTimeS, coveredTimeS, weightedSum, max });
   }
 
   addBreak() {

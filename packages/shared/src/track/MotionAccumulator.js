@@ -17,6 +17,7 @@ export class MotionAccumulator {
   timedDistanceM = 0;
   coveredTimeS = 0;
   movingTimeS = 0;
+  lastTimeS = 0;
   previousTimeS = NaN;
   reportedSpeedMps = NaN;
   reportedSpeedTimeS = NaN;
@@ -30,29 +31,45 @@ export class MotionAccumulator {
     this.hasOdometer = hasOdometer;
   }
 
-  addPoint(point) {
-    const stepM = this.hasOdometer ? this.readOdometerStep(point) : this.readPositionStep(point);
-    const hasStep = stepM >= 0;
-    const hasSpeed = point.speedMps >= 0;
-    if (!hasStep && !hasSpeed) return;
-    if (hasSpeed) {
-      this.reportedSpeedMps = point.speedMps;
-      this.reportedSpeedTimeS = point.t;
+  /** Adds the points from `startIndex` to before `endIndex`. `distancesM` receives their distances. */
+  addPoints({ t, lat, lon, distM, speedMps }, startIndex, endIndex, distancesM) {
+    const { hasOdometer, impossibleSpeedMps } = this;
+    let { distanceM, timedDistanceM, coveredTimeS, movingTimeS, lastTimeS } = this;
+    let { previousTimeS, reportedSpeedMps, reportedSpeedTimeS, stepStartTimeS } = this;
+    for (let index = startIndex; index < endIndex; index++) {
+      const timeS = t[index];
+      if (timeS > lastTimeS) lastTimeS = timeS;
+      let stepM = NaN;
+      if (hasOdometer) stepM = this.readOdometerStep(distM[index]);
+      else if (lat) stepM = this.readPositionStep(lat[index], lon[index]);
+      const hasStep = stepM === stepM;
+      if (hasStep) {
+        this.hasDistance = true;
+        const stepTimeS = timeS - stepStartTimeS;
+        // An odometer that stands still may report its distance later.
+        if (stepM !== 0 || !hasOdometer) stepStartTimeS = timeS;
+        if (stepM < 0 || stepM > impossibleSpeedMps * (stepTimeS > 1 ? stepTimeS : 1)) stepM = 0;
+        distanceM += stepM;
+      }
+      if (distancesM) distancesM[index] = distanceM;
+      if (speedMps && speedMps[index] >= 0) {
+        reportedSpeedMps = speedMps[index];
+        reportedSpeedTimeS = timeS;
+      } else if (!hasStep) continue;
+
+      const intervalS = timeS - previousTimeS;
+      previousTimeS = timeS;
+      if (!(intervalS > 0)) continue;
+      coveredTimeS += intervalS;
+      const usesReportedSpeed =
+        timeS - reportedSpeedTimeS <= MAX_SPEED_AGE_S &&
+        (!hasStep || intervalS <= MAX_REPORTED_SPEED_INTERVAL_S);
+      const pointSpeedMps = usesReportedSpeed ? reportedSpeedMps : stepM / intervalS;
+      timedDistanceM += hasStep ? stepM : pointSpeedMps * intervalS;
+      if (pointSpeedMps >= MIN_MOVING_SPEED_MPS) movingTimeS += intervalS;
     }
-    if (hasStep) {
-      this.hasDistance = true;
-      this.distanceM += stepM;
-    }
-    const intervalS = point.t - this.previousTimeS;
-    this.previousTimeS = point.t;
-    if (!(intervalS > 0)) return;
-    this.coveredTimeS += intervalS;
-    const usesReportedSpeed =
-      point.t - this.reportedSpeedTimeS <= MAX_SPEED_AGE_S &&
-      (!hasStep || intervalS <= MAX_REPORTED_SPEED_INTERVAL_S);
-    const speedMps = usesReportedSpeed ? this.reportedSpeedMps : stepM / intervalS;
-    this.timedDistanceM += hasStep ? stepM : speedMps * intervalS;
-    if (speedMps >= MIN_MOVING_SPEED_MPS) this.movingTimeS += intervalS;
+    Object.assign(this, { distanceM, timedDistanceM, coveredTimeS, movingTimeS, lastTimeS });
+    Object.assign(this, { previousTimeS, reportedSpeedMps, reportedSpeedTimeS, stepStartTimeS });
   }
 
   addBreak() {
@@ -60,26 +77,19 @@ export class MotionAccumulator {
     this.lat = NaN;
   }
 
-  readOdometerStep({ t, distM }) {
-    if (distM !== distM) return NaN;
+  /** Negative after a reset, and NaN without a reading. */
+  readOdometerStep(distM) {
     const stepM = distM - this.odometerM;
     if (stepM <= 0 && stepM > -ODOMETER_RESET_M) return 0;
-    this.odometerM = distM;
-    return this.rejectImpossibleStep(stepM, t);
+    if (stepM === stepM) this.odometerM = distM;
+    return stepM;
   }
 
-  readPositionStep({ t, lat, lon }) {
+  readPositionStep(lat, lon) {
     if (lat !== lat) return NaN;
     const stepM = this.lat !== this.lat ? 0 : computeDistanceM(this.lat, this.lon, lat, lon);
     this.lat = lat;
     this.lon = lon;
-    return this.rejectImpossibleStep(stepM, t);
-  }
-
-  rejectImpossibleStep(stepM, timeS) {
-    const intervalS = timeS - this.stepStartTimeS;
-    this.stepStartTimeS = timeS;
-    const maxStepM = this.impossibleSpeedMps * (intervalS > 1 ? intervalS : 1);
-    return stepM > 0 && stepM <= maxStepM ? stepM : 0;
+    return stepM;
   }
 }

@@ -1,7 +1,9 @@
 import { MAX_PLAUSIBLE_SPEED_MPS } from '../activity/implausibleSpeed.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
-import { ActivityAccumulator, createEmptyPoint } from './ActivityAccumulator.js';
+import { ActivityAccumulator } from './ActivityAccumulator.js';
+import { normalizeColumn } from './normalizeSeries.js';
+import { forEachUnbrokenRange } from './pauses.js';
 
 const { scale } = SERIES_DEFINITIONS.distM;
 
@@ -40,28 +42,16 @@ function spreadDelayedDistances(distancesM, { t, lat, distM }, sport) {
 
 /** Runs normalized series through the accumulator: the totals, and each point's distance. */
 export function accumulateSeries(series, breakFlags, sport) {
-  const { t, lat, lon, distM, speedMps, eleM, hr, powerW, cadence } = series;
+  const { t, lat, distM, speedMps } = series;
   const accumulator = new ActivityAccumulator({ sport, hasOdometer: Boolean(distM) });
   const distancesM = new Float64Array(t.length);
-  const point = createEmptyPoint();
-  let lastTimeS = 0;
-  for (let index = 0, { length } = t; index < length; index++) {
-    if (breakFlags[index]) accumulator.addBreak();
-    point.t = t[index];
-    if (lat) point.lat = lat[index];
-    if (lon) point.lon = lon[index];
-    if (distM) point.distM = distM[index];
-    if (speedMps) point.speedMps = speedMps[index];
-    if (eleM) point.eleM = eleM[index];
-    if (hr) point.hr = hr[index];
-    if (powerW) point.powerW = powerW[index];
-    if (cadence) point.cadence = cadence[index];
-    accumulator.addPoint(point);
-    distancesM[index] = Math.floor(accumulator.motion.distanceM * scale + 0.5) / scale;
-    if (point.t > lastTimeS) lastTimeS = point.t;
-  }
+  forEachUnbrokenRange(breakFlags, 0, t.length, (startIndex, endIndex) => {
+    accumulator.addBreak();
+    accumulator.addPoints(series, startIndex, endIndex, distancesM);
+  });
+  normalizeColumn(distancesM, { ...SERIES_DEFINITIONS.distM, max: Infinity });
   spreadDelayedDistances(distancesM, series, sport);
-  const { timedDistanceM, coveredTimeS, movingTimeS } = accumulator.motion;
+  const { timedDistanceM, coveredTimeS, movingTimeS, lastTimeS } = accumulator.motion;
   const totals = { ...accumulator.getTotals(), timedDistanceM, coveredTimeS, elapsedS: lastTimeS };
   // A treadmill that reports its distance at long intervals seems to stand still in between.
   const maxSpeedMps = MAX_PLAUSIBLE_SPEED_MPS[sport] ?? MAX_PLAUSIBLE_SPEED_MPS.run;

@@ -3,9 +3,7 @@ import { AverageAccumulator } from './AverageAccumulator.js';
 /** An AverageAccumulator that has received every value of `column`. */
 export function averageColumn(times, column) {
   const accumulator = new AverageAccumulator();
-  for (let index = 0, { length } = column; index < length; index++) {
-    if (column[index] > -Infinity) accumulator.addSample(times[index], column[index]);
-  }
+  accumulator.addSamples(times, column, 0, column.length);
   return accumulator;
 }
 

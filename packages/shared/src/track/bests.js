@@ -5,6 +5,13 @@ import { integratePower } from './power.js';
 
 export const BEST_SERIES_NAMES = ['distM', 'powerW'];
 
+function isMonotonic(times) {
+  for (let index = 1, { length } = times; index < length; index++) {
+    if (times[index] < times[index - 1]) return false;
+  }
+  return true;
+}
+
 // A clock that steps back must not shorten a best, and a point out of order must not lengthen it.
 function toMonotonicTimes(times) {
   const monotonicTimes = new Float64Array(times.length);
@@ -19,7 +26,7 @@ function toMonotonicTimes(times) {
 }
 
 function computeDistanceBests({ t, distM }) {
-  const times = toMonotonicTimes(t);
+  const times = isMonotonic(t) ? t : toMonotonicTimes(t);
   return Object.entries(BEST_DISTANCES_M).flatMap(([key, distanceM]) => {
     const valueS = roundOrNull(findExtremeIncrease(distM, times, distanceM, false), 1);
     return valueS > 0 ? [{ kind: 'distance', key, valueS }] : [];

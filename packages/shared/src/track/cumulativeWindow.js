@@ -1,3 +1,6 @@
+// Where the window can skip points, it first tries this many at a time.
+const STRIDE = 8;
+
 /**
  * The smallest or, with `isMaximum`, the largest increase of `ys` over any window of width
  * `windowX`. Neither column decreases, and `ys` is linear between points. Null if `xs` spans less
@@ -5,6 +8,7 @@
  */
 export function findExtremeIncrease(xs, ys, windowX, isMaximum) {
   const lastIndex = xs.length - 1;
+  const lastStrideIndex = lastIndex - STRIDE;
   if (!(xs[lastIndex] - xs[0] >= windowX)) return null;
   let extreme = isMaximum ? -Infinity : Infinity;
   let startIndex = 0;
@@ -26,14 +30,25 @@ export function findExtremeIncrease(xs, ys, windowX, isMaximum) {
       endIndex++;
     } else if (isMaximum) {
       const limitY = ys[startIndex++] + extreme;
-      if (!(ys[endIndex + 1] < limitY)) continue;
+      if (endIndex === lastIndex || ys[endIndex + 1] >= limitY) continue;
+      while (endIndex <= lastStrideIndex && ys[endIndex + STRIDE] < limitY) endIndex += STRIDE;
       while (endIndex < lastIndex && ys[endIndex + 1] < limitY) endIndex++;
-      for (const endX = xs[endIndex]; endX - xs[startIndex] >= windowX;) startIndex++;
+      const endX = xs[endIndex];
+      while (startIndex <= lastStrideIndex && endX - xs[startIndex + STRIDE] >= windowX) {
+        startIndex += STRIDE;
+      }
+      while (endX - xs[startIndex] >= windowX) startIndex++;
     } else {
       const limitY = ys[startIndex++] + increase - extreme;
       if (!(ys[startIndex] < limitY)) continue;
+      while (startIndex <= lastStrideIndex && ys[startIndex + STRIDE] < limitY) {
+        startIndex += STRIDE;
+      }
       while (startIndex < lastIndex && ys[startIndex + 1] < limitY) startIndex++;
       const startX = xs[startIndex];
+      while (endIndex <= lastStrideIndex && xs[endIndex + STRIDE] - startX < windowX) {
+        endIndex += STRIDE;
+      }
       while (endIndex <= lastIndex && xs[endIndex] - startX < windowX) endIndex++;
     }
   }

@@ -15,17 +15,28 @@ const DROPOUT_TESTS = {
   },
 };
 
-function normalizeColumn(values, { scale, min, max }) {
-  const { floor } = Math;
+function toFloat64Array(values) {
+  if (values instanceof Float64Array) return values;
   const column = new Float64Array(values.length);
   for (let index = 0, { length } = column; index < length; index++) {
-    const value = values[index] ?? NaN;
-    column[index] = value >= min && value <= max ? floor(value * scale + 0.5) / scale : NaN;
+    column[index] = values[index] ?? NaN;
+  }
+  return column;
+}
+
+/** Rounds `column` in place to multiples of `1 / scale`. A value outside `min`..`max` becomes NaN. */
+export function normalizeColumn(column, { scale, min, max }) {
+  const { floor } = Math;
+  for (let index = 0, { length } = column; index < length; index++) {
+    const value = column[index];
+    if (value >= min && value <= max) column[index] = floor(value * scale + 0.5) / scale;
+    else column[index] = NaN;
   }
   return column;
 }
 
 function fillMissingTimes(times) {
+  if (!times.includes(NaN)) return;
   for (let index = 0, { length } = times; index < length; index++) {
     if (times[index] !== times[index]) times[index] = index > 0 ? times[index - 1] : 0;
   }
@@ -61,14 +72,15 @@ function hasValues(seriesName, column) {
 }
 
 /**
- * Copies a draft's series into Float64Arrays at storage precision, with NaN for each missing or
- * out-of-range value. Series without any value are left out; `t` is always present.
+ * A draft's series as Float64Arrays at storage precision, with NaN for each missing or out-of-range
+ * value. Series without any value are left out; `t` is always present. A Float64Array is changed in
+ * place, which halves an import's memory; a second call changes nothing more.
  */
 export function normalizeSeries(draftSeries) {
   const { t, lat, lon, ...otherColumns } = Object.fromEntries(
     Object.entries({ t: [], ...draftSeries }).map(([seriesName, values]) => [
       seriesName,
-      normalizeColumn(values, getSeriesDefinition(seriesName)),
+      normalizeColumn(toFloat64Array(values), getSeriesDefinition(seriesName)),
     ]),
   );
   fillMissingTimes(t);

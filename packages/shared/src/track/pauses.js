@@ -33,3 +33,14 @@ export function buildBreakFlags(times, { pauses, breakIndexes }) {
   }
   return breakFlags;
 }
+
+/** Calls `visitRange(startIndex, endIndex)` for each unbroken part of a range. Ends are exclusive. */
+export function forEachUnbrokenRange(breakFlags, startIndex, endIndex, visitRange) {
+  const flags = breakFlags.subarray(0, endIndex);
+  for (let index = startIndex; index < endIndex;) {
+    const breakIndex = flags.indexOf(1, index + 1);
+    const nextIndex = breakIndex < 0 ? endIndex : breakIndex;
+    visitRange(index, nextIndex);
+    index = nextIndex;
+  }
+}

@@ -2,13 +2,21 @@ const ROLLING_WINDOW_S = 30;
 // A longer interval is a dropout or an unmarked pause, and its sample stands for one second.
 const MAX_POWER_INTERVAL_S = 15;
 
+// Reused between calls, since allocating long columns costs more than filling them.
+let energyBuffer = new Float64Array(0);
+let timeBuffer = new Float64Array(0);
+
 /**
  * For each power sample, the cumulative energy and time. With `skipsGaps`, that is the time which the
- * samples cover instead of the elapsed time.
+ * samples cover instead of the elapsed time. The result is valid until the next call.
  */
 export function integratePower({ t, powerW }, breakFlags, { skipsGaps }) {
-  const energiesJ = new Float64Array(t.length);
-  const times = new Float64Array(t.length);
+  if (timeBuffer.length < t.length) {
+    energyBuffer = new Float64Array(t.length);
+    timeBuffer = new Float64Array(t.length);
+  }
+  const energiesJ = energyBuffer;
+  const times = timeBuffer;
   let count = 0;
   let energyJ = 0;
   let totalTimeS = 0;

@@ -23,18 +23,21 @@ function listPositionIndexes(lats) {
 const unwrapLongitude = (lon, firstLon) =>
   lon - firstLon > 180 || lon - firstLon < -180 ? firstLon + wrapLongitude(lon - firstLon) : lon;
 
-function computeBounds({ lat, lon }, indexes) {
-  const firstLon = lon[indexes[0]];
-  const bounds = { minLat: Infinity, maxLat: -Infinity, minLon: Infinity, maxLon: -Infinity };
-  for (let position = 0, { length } = indexes; position < length; position++) {
-    const pointLat = lat[indexes[position]];
-    const pointLon = unwrapLongitude(lon[indexes[position]], firstLon);
-    if (pointLat < bounds.minLat) bounds.minLat = pointLat;
-    if (pointLat > bounds.maxLat) bounds.maxLat = pointLat;
-    if (pointLon < bounds.minLon) bounds.minLon = pointLon;
-    if (pointLon > bounds.maxLon) bounds.maxLon = pointLon;
+function computeBounds({ lat, lon }, firstLon) {
+  let minLat = Infinity;
+  let maxLat = -Infinity;
+  let minLon = Infinity;
+  let maxLon = -Infinity;
+  for (let index = 0, { length } = lat; index < length; index++) {
+    const pointLat = lat[index];
+    if (pointLat < minLat) minLat = pointLat;
+    if (pointLat > maxLat) maxLat = pointLat;
+    if (lon[index] >= minLon && lon[index] <= maxLon) continue;
+    const pointLon = unwrapLongitude(lon[index], firstLon);
+    if (pointLon < minLon) minLon = pointLon;
+    if (pointLon > maxLon) maxLon = pointLon;
   }
-  return bounds;
+  return { minLat, maxLat, minLon, maxLon };
 }
 
 function projectSamples({ lat, lon }, indexes, { minLat, maxLat, minLon, maxLon }) {
@@ -64,7 +67,7 @@ export function describeRoute(series) {
   if (!series.lat) return null;
   const indexes = listPositionIndexes(series.lat);
   const getFix = index => ({ t: series.t[index], lat: series.lat[index], lon: series.lon[index] });
-  const bounds = computeBounds(series, indexes);
+  const bounds = computeBounds(series, series.lon[indexes[0]]);
   const routePoints = simplify(projectSamples(series, indexes, bounds), POLYLINE_TOLERANCE);
   const outlinePoints = simplify(routePoints, OUTLINE_TOLERANCE).map(({ x, y }) => [x, y]);
   return {

@@ -7,12 +7,12 @@ export function getSpeedSeries({ t, distM, speedMps }, breakFlags) {
   const speeds = new Float64Array(t.length);
   let startIndex = 0;
   for (let index = 0, { length } = t; index < length; index++) {
-    if (breakFlags[index] || t[index] < t[startIndex]) startIndex = index;
-    while (startIndex + 1 < index && t[index] - t[startIndex + 1] >= SMOOTHING_WINDOW_S) {
-      startIndex++;
-    }
-    const intervalS = t[index] - t[startIndex];
-    speeds[index] = intervalS > 0 ? (distM[index] - distM[startIndex]) / intervalS : NaN;
+    const timeS = t[index];
+    if (breakFlags[index] || timeS < t[startIndex]) startIndex = index;
+    while (startIndex + 1 < index && timeS - t[startIndex + 1] >= SMOOTHING_WINDOW_S) startIndex++;
+    const intervalS = timeS - t[startIndex];
+    if (intervalS > 0) speeds[index] = (distM[index] - distM[startIndex]) / intervalS;
+    else speeds[index] = NaN;
   }
   return speeds;
 }

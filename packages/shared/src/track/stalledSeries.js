@@ -1,5 +1,5 @@
 // A wheel or foot sensor that fails leaves a constant distance or a speed of 0, while the positions
-// go on. These functions change normalized series in place.
+// go on. These functions replace a column of normalized `series`, since the draft may share it.
 import { computeDistanceM } from '../calc/geo.js';
 import { accumulateSeries } from './accumulateSeries.js';
 import { mapSeries } from './mapSeries.js';
@@ -45,7 +45,9 @@ export function extendStalledDistances(series, breakFlags, { sport, deviceDistan
   if (!hasTravelled(series, startIndex, t.length)) return;
   const tail = mapSeries({ t, lat, lon }, column => column.subarray(startIndex));
   const { distancesM } = accumulateSeries(tail, breakFlags.subarray(startIndex), sport);
-  distancesM.forEach((distanceM, index) => (distM[startIndex + index] = startM + distanceM));
+  series.distM = distM.map((distanceM, index) =>
+    index < startIndex ? distanceM : startM + distancesM[index - startIndex],
+  );
 }
 
 /** Makes speeds of 0 during travel missing, and removes a `speedMps` that is mostly such zeros. */
@@ -57,7 +59,8 @@ export function clearStalledSpeeds(series) {
     let endIndex = startIndex;
     while (endIndex < speedMps.length && !speedMps[endIndex]) endIndex++;
     if (hasTravelled(series, startIndex, endIndex)) {
-      speedMps.fill(NaN, startIndex, endIndex);
+      if (clearedCount === 0) series.speedMps = speedMps.slice();
+      series.speedMps.fill(NaN, startIndex, endIndex);
       clearedCount += endIndex - startIndex;
     }
     startIndex = speedMps.indexOf(0, endIndex);

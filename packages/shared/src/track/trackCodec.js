@@ -14,6 +14,28 @@ const FIRST_CONTINUATION_CODE = FIRST_CHARACTER_CODE + DIGIT_BASE;
 const MAX_TOKEN_LENGTH = 10;
 
 const lineBuffer = new Uint8Array(CHUNK_POINT_COUNT * MAX_TOKEN_LENGTH);
+const lineView = new DataView(lineBuffer.buffer);
+
+// A smaller difference has at most three characters. They are cached with their count as one 32-bit
+// word, so that writing a token needs no loop.
+const SHORT_DELTA_LIMIT = DIGIT_BASE ** 3 / 2;
+const shortTokenCache = new Int32Array(2 * SHORT_DELTA_LIMIT);
+
+/** Writes the token for `delta` to `lineBuffer` at `offset`, and returns its length. */
+function writeToken(delta, offset) {
+  let token = delta >= 0 ? 2 * delta + 1 : -2 * delta;
+  let length = 0;
+  for (; token >= DIGIT_BASE; token = Math.floor(token / DIGIT_BASE)) {
+    lineBuffer[offset + length++] = FIRST_CONTINUATION_CODE + (token & DIGIT_MASK);
+  }
+  lineBuffer[offset + length++] = FIRST_CHARACTER_CODE + token;
+  return length;
+}
+
+function packShortToken(delta, offset) {
+  lineBuffer[offset + 3] = writeToken(delta, offset);
+  return lineView.getInt32(offset, true);
+}
 
 function encodeColumn(column, scale) {
   const { floor } = Math;
@@ -21,18 +43,22 @@ function encodeColumn(column, scale) {
   let previousValue = 0;
   for (let index = 0, { length } = column; index < length; index++) {
     const value = floor(column[index] * scale + 0.5);
-    let token = 0;
-    if (value === value) {
-      const delta = value - previousValue;
-      token = delta >= 0 ? 2 * delta + 1 : -2 * delta;
-      previousValue = value;
+    if (value !== value) {
+      lineBuffer[textLength++] = FIRST_CHARACTER_CODE;
+      continue;
     }
-    while (token >= DIGIT_BASE) {
-      const digit = token & DIGIT_MASK;
-      lineBuffer[textLength++] = FIRST_CONTINUATION_CODE + digit;
-      token = (token - digit) / DIGIT_BASE;
+    const delta = value - previousValue;
+    previousValue = value;
+    if (delta < SHORT_DELTA_LIMIT && delta > -SHORT_DELTA_LIMIT) {
+      const word = (shortTokenCache[delta + SHORT_DELTA_LIMIT] ||= packShortToken(
+        delta,
+        textLength,
+      ));
+      lineView.setInt32(textLength, word, true);
+      textLength += word >> 24;
+    } else {
+      textLength += writeToken(delta, textLength);
     }
-    lineBuffer[textLength++] = FIRST_CHARACTER_CODE + token;
   }
   return latin1toString(lineBuffer.subarray(0, textLength));
 }

@@ -1,6 +1,5 @@
 import { findZoneIndex } from '../calc/zones.js';
-import { ZONE_COUNT, ZONE_METRICS } from '../constants/training.js';
-import { AverageAccumulator } from './AverageAccumulator.js';
+import { MAX_SAMPLE_INTERVAL_S, ZONE_COUNT, ZONE_METRICS } from '../constants/training.js';
 import { getSpeedSeries } from './speedSeries.js';
 
 const COLUMN_READERS = {
@@ -17,13 +16,25 @@ export const listZoneSeriesNames = boundsByMetric =>
 
 function sumTimeByZone(times, values, breakFlags, bounds) {
   const timesS = new Float64Array(ZONE_COUNT);
-  const accumulator = new AverageAccumulator();
+  const limits = Float64Array.of(-Infinity, ...bounds, Infinity);
+  let previousTimeS = NaN;
+  let zoneIndex = -1;
+  let zoneMin = Infinity;
+  let zoneMax = -Infinity;
   for (let index = 0, { length } = times; index < length; index++) {
-    if (breakFlags[index]) accumulator.addBreak();
-    if (!(values[index] >= 0)) continue;
-    const weightS = accumulator.addSample(times[index], values[index]);
-    const zoneIndex = findZoneIndex(bounds, values[index]);
-    if (zoneIndex >= 0) timesS[zoneIndex] += weightS;
+    if (breakFlags[index]) previousTimeS = NaN;
+    const value = values[index];
+    if (!(value >= 0)) continue;
+    if (value < zoneMin || value >= zoneMax) {
+      zoneIndex = findZoneIndex(bounds, value);
+      zoneMin = limits[zoneIndex + 1];
+      zoneMax = limits[zoneIndex + 2];
+    }
+    const timeS = times[index];
+    const intervalS = timeS - previousTimeS;
+    previousTimeS = timeS;
+    if (zoneIndex < 0 || !(intervalS > 0)) continue;
+    timesS[zoneIndex] += intervalS < MAX_SAMPLE_INTERVAL_S ? intervalS : MAX_SAMPLE_INTERVAL_S;
   }
   return Array.from(timesS, Math.round);
 }

@@ -7,9 +7,12 @@ export async function openFile(fileSystem, path) {
   const readChunk = (offset, length) =>
     fileSystem.readChunk(path, offset, Math.min(length, byteCount - offset));
 
+  // The next chunk is read while `onChunk` processes the current one.
   async function streamChunks(onChunk) {
-    for (let offset = 0; offset < byteCount; offset += READ_BYTE_COUNT) {
-      await onChunk(await readChunk(offset, READ_BYTE_COUNT));
+    const readNextChunk = offset => offset < byteCount && readChunk(offset, READ_BYTE_COUNT);
+    let chunk = await readNextChunk(0);
+    for (let offset = READ_BYTE_COUNT; chunk; offset += READ_BYTE_COUNT) {
+      [chunk] = await Promise.all([readNextChunk(offset), onChunk(chunk)]);
     }
   }
 

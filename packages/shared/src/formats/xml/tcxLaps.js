@@ -2,6 +2,7 @@
 import { inRange, sum } from 'es-toolkit/math';
 import { SECONDS_PER_HOUR } from '../../constants/time.js';
 import { accumulateSeries } from '../../track/accumulateSeries.js';
+import { mapSeries } from '../../track/mapSeries.js';
 import { normalizeSeries } from '../../track/normalizeSeries.js';
 import { buildBreakFlags } from '../../track/pauses.js';
 
@@ -29,7 +30,7 @@ export function alignLapTimes(laps, { firstTimeS, maxTimeS }) {
 /** For each lap, the `{durationS, distanceM}` of the points up to its end. */
 function measureLapEnds(laps, draft) {
   const { t, lat = [], lon = [], distM = [] } = draft.series;
-  const series = normalizeSeries({ t, lat, lon, distM });
+  const series = normalizeSeries(mapSeries({ t, lat, lon, distM }, column => column.slice()));
   const breakFlags = buildBreakFlags(series.t, draft);
   const { distancesM } = accumulateSeries(series, breakFlags, draft.sport);
   let pointIndex = 0;
