@@ -2,6 +2,7 @@
 // draft, `entry` is null if nothing is written, and `absorbedEntry` deletes a second stored copy.
 import { combineSourceIds, EMPTY_USER_FIELDS } from '@lapwing/shared/activity/activityRecord.js';
 import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplicates.js';
+import { toRemovedRecord } from '@lapwing/shared/sync/removals.js';
 import { createAutomaticVersion } from '@lapwing/shared/sync/versions.js';
 import isEqual from 'fast-deep-equal';
 import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
@@ -46,15 +47,9 @@ export function createSavePlanner({ database, createVersion }, merger) {
         ? []
         : record.equipmentIds;
     const entry = { record: { ...record, equipmentIds }, track };
-    const deletedRecord = {
-      ...previousRecord,
-      ...createVersion(previousRecord),
-      deleted: true,
-      sourceIds: [],
-    };
     return {
       ...(await planCompletion(entry, duplicate.record, duplicate.reason)),
-      absorbedEntry: { record: deletedRecord, previousRecord },
+      absorbedEntry: { record: toRemovedRecord(previousRecord), previousRecord },
     };
   }
 
