@@ -1,51 +1,62 @@
-// zip.js writes the container, because it has ZIP64. fflate compresses, because it does so in slices
-// on every engine and needs no size in advance.
-import { Uint8ArrayReader, ZipWriter } from '@zip.js/zip.js';
+// fflate writes the container, because zip.js opens ten streams for each entry. Without a JIT, pako
+// and crc-32 need about half the time of fflate's own compressor and checksum.
 import crc32 from 'crc-32';
-import { Deflate } from 'fflate';
-import { joinBytes } from '../formats/concatBytes.js';
-import { CallbackWriter } from './CallbackWriter.js';
+import { Zip } from 'fflate';
+import { Deflate, deflateRaw, Z_FULL_FLUSH, Z_NO_FLUSH } from 'pako';
 
-// Compressing blocks the UI, so its slices are small.
-const SLICE_BYTE_COUNT = 2 ** 16;
+// Compressing blocks the UI, so slices are small. A full flush after each empties the 64 KiB window
+// before zlib has to slide it, which would be a quarter of its time.
+const SLICE_BYTE_COUNT = 65_000;
 const DEFLATE_METHOD = 8;
-// Without a JIT, compression is most of an export's time even at the fastest level.
-const DEFLATE_OPTIONS = { level: 1, mem: 3 };
-const WRITER_OPTIONS = { useWebWorkers: false, passThrough: true, extendedTimestamp: false };
-
-async function compressText(writeContent, yieldIfDue) {
-  const encoder = new TextEncoder();
-  const chunks = [];
-  const deflater = new Deflate(DEFLATE_OPTIONS, chunk => chunks.push(chunk));
-  const header = { compressionMethod: DEFLATE_METHOD, uncompressedSize: 0, signature: 0 };
-  await writeContent(async text => {
-    const bytes = encoder.encode(text);
-    header.uncompressedSize += bytes.length;
-    for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
-      const slice = bytes.subarray(offset, offset + SLICE_BYTE_COUNT);
-      header.signature = crc32.buf(slice, header.signature) >>> 0;
-      deflater.push(slice);
-      await yieldIfDue();
-    }
-  });
-  deflater.push(new Uint8Array(0), true);
-  return { bytes: joinBytes(chunks), header };
-}
+// The fastest options without a JIT.
+const DEFLATE_OPTIONS = { raw: true, level: 1, memLevel: 5, legacyHash: true, chunkSize: 4096 };
+const NO_BYTES = new Uint8Array(0);
 
 /**
- * Writes a ZIP, or ZIP64 once it needs to be, by awaiting `writeBytes(bytes)`, whose errors are
- * rethrown as they are. Only the central directory and one compressed entry are held in memory.
+ * Writes a ZIP, or ZIP64 once it needs to be, by awaiting `writeBytes(bytes)`. Only the central
+ * directory is held in memory.
  */
 export function createZipWriter(writeBytes, yieldIfDue) {
-  const writer = new CallbackWriter(writeBytes);
-  const zipWriter = new ZipWriter(writer, WRITER_OPTIONS);
-  const rethrowError = error => Promise.reject(writer.callbackError ?? error);
+  const encoder = new TextEncoder();
+  // Nothing refers back past a full flush, so one compressor serves every entry.
+  const deflater = new Deflate(DEFLATE_OPTIONS);
+  const finalBlock = deflateRaw(NO_BYTES);
+  const outputChunks = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    outputChunks.push(bytes);
+  });
+
+  async function flushOutput() {
+    for (const bytes of outputChunks.splice(0)) await writeBytes(bytes);
+  }
+
+  async function compressBytes(entry, bytes) {
+    for (let offset = 0; offset < bytes.length; ) {
+      const freeByteCount = SLICE_BYTE_COUNT - (entry.size % SLICE_BYTE_COUNT);
+      const slice = bytes.subarray(offset, (offset += freeByteCount));
+      entry.size += slice.length;
+      entry.crc = crc32.buf(slice, entry.crc);
+      deflater.push(slice, slice.length === freeByteCount ? Z_FULL_FLUSH : Z_NO_FLUSH);
+      await flushOutput();
+      await yieldIfDue();
+    }
+  }
+
   return {
     /** `writeContent(writeText)` supplies the entry's text in any number of parts. */
-    async addEntry(name, writeContent) {
-      const { bytes, header } = await compressText(writeContent, yieldIfDue);
-      await zipWriter.add(name, new Uint8ArrayReader(bytes), header).catch(rethrowError);
+    async addEntry(filename, writeContent) {
+      const entry = { filename, compression: DEFLATE_METHOD, size: 0, crc: 0 };
+      zip.add(entry);
+      deflater.onData = bytes => entry.ondata(null, bytes, false);
+      await writeContent(text => compressBytes(entry, encoder.encode(text)));
+      deflater.push(NO_BYTES, Z_FULL_FLUSH);
+      entry.ondata(null, finalBlock, true);
     },
-    close: () => zipWriter.close().catch(rethrowError),
+
+    close() {
+      zip.end();
+      return flushOutput();
+    },
   };
 }
