@@ -8,12 +8,32 @@ export function buildPlaceholders(values) {
   return values.map(() => '?').join(',');
 }
 
+// Each number of rows or ids makes another SQL text, whose compiled form takes up to 300 kB in the
+// adapter's cache. These two functions allow only the maximum and the powers of two below it.
+function padIds(ids) {
+  const length = Math.min(MAX_ID_COUNT, 2 ** Math.ceil(Math.log2(ids.length)));
+  return ids.concat(Array(length - ids.length).fill(ids[0]));
+}
+
+function splitRows(rows, maxRowCount) {
+  const batches = [];
+  for (let offset = 0; offset < rows.length;) {
+    const remainingCount = rows.length - offset;
+    const rowCount =
+      remainingCount < maxRowCount ? 2 ** Math.floor(Math.log2(remainingCount)) : maxRowCount;
+    batches.push(rows.slice(offset, (offset += rowCount)));
+  }
+  return batches;
+}
+
 /** As few statements as cover `ids`. `buildSql(placeholders)` binds `leadingParams`, then the ids. */
 export function buildStatementsForIds(ids, buildSql, leadingParams = []) {
-  return chunk(ids, MAX_ID_COUNT).map(batch => ({
-    sql: buildSql(buildPlaceholders(batch)),
-    params: [...leadingParams, ...batch],
-  }));
+  return chunk(ids, MAX_ID_COUNT)
+    .map(padIds)
+    .map(batch => ({
+      sql: buildSql(buildPlaceholders(batch)),
+      params: [...leadingParams, ...batch],
+    }));
 }
 
 export async function queryRowsForIds(database, ids, buildSql, leadingParams) {
@@ -43,7 +63,7 @@ export function buildInsertStatements(
   const columnList = [...columnNames, ...Object.keys(expressions)].join(',');
   const tuple = `(${[buildPlaceholders(columnNames), ...Object.values(expressions)].join(',')})`;
   const prefix = `INSERT OR ${onConflict} INTO ${tableName} (${columnList}) VALUES `;
-  return chunk(rows, Math.floor(MAX_VARIABLE_COUNT / columnNames.length)).map(batch => {
+  return splitRows(rows, Math.floor(MAX_VARIABLE_COUNT / columnNames.length)).map(batch => {
     const params = [];
     for (const row of batch) for (const name of columnNames) params.push(row[name] ?? null);
     return { sql: prefix + batch.map(() => tuple).join(','), params };
