@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 import { createImportHarness } from '../import/createImportHarness.js';
 import { seedSampleLibrary } from './seedSampleLibrary.js';
 
-/** The entries of a ZIP as `{entryName: text}`, read without the library that wrote it. */
+/** The entries of a ZIP as `{entryName: text}`. */
 export const readZipTexts = bytes =>
   Object.fromEntries(
     Object.entries(unzipSync(bytes)).map(([name, content]) => [

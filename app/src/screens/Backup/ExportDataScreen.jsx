@@ -38,7 +38,7 @@ function ExportProgress({ header }) {
       header={header}
       task={task}
       icon="export-variant"
-      title={t('export.running')}
+      title={t(`export.phases.${task?.phase ?? 'backup'}`)}
       caption={caption}
       hint={t('progressHint')}
     />

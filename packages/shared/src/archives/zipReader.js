@@ -1,8 +1,13 @@
 // zip.js stays at 2.8.34: version 2.54 has a computed import(), which Metro cannot bundle.
-import { ERR_ENCRYPTED, ERR_UNSUPPORTED_COMPRESSION, Reader, ZipReader } from '@zip.js/zip.js';
+import {
+  ERR_ENCRYPTED,
+  ERR_UNSUPPORTED_COMPRESSION,
+  Reader,
+  Writer,
+  ZipReader,
+} from '@zip.js/zip.js';
 import { LapwingError } from '../LapwingError.js';
 import { assertCount, assertExpansion } from '../formats/fileLimits.js';
-import { CallbackWriter } from './CallbackWriter.js';
 
 const MAX_ENTRY_COUNT = 500_000;
 // zip.js reads an entry's header and data separately, and each read crosses to native code.
@@ -45,6 +50,23 @@ class BufferedFileReader extends Reader {
   }
 }
 
+/** Awaits `onChunk(bytes)`, and keeps what that throws as `callbackError`. */
+class CallbackWriter extends Writer {
+  constructor(onChunk) {
+    super();
+    this.onChunk = onChunk;
+  }
+
+  async writeUint8Array(bytes) {
+    try {
+      await this.onChunk(bytes);
+    } catch (error) {
+      this.callbackError = error;
+      throw error;
+    }
+  }
+}
+
 function toEntry(zipEntry) {
   return {
     // PowerShell and old versions of .NET separate directories with backslashes.
@@ -69,8 +91,9 @@ function toEntry(zipEntry) {
 }
 
 /**
- * Awaits `visitEntry({name, byteCount, streamChunks})` for each file in a ZIP or ZIP64 archive,
- * which is `{byteCount, readChunk(offset, length)}`. Only the central directory is held in memory.
+ * Awaits `visitEntry({name, byteCount, streamChunks}, stopVisiting)` for each file in a ZIP or ZIP64
+ * archive, which is `{byteCount, readChunk(offset, length)}`. Only the central directory is held in
+ * memory.
  *
  * `streamChunks(onChunk)`, which may also be called after the visit, awaits `onChunk(bytes)` for
  * each part of the content and then verifies its size and CRC-32. An error from `onChunk` stops it
@@ -80,7 +103,9 @@ export async function visitZipEntries(archiveFile, visitEntry) {
   const zipReader = new ZipReader(new BufferedFileReader(archiveFile), READER_OPTIONS);
   const iterator = zipReader.getEntriesGenerator();
   let compressedByteCount = 0;
-  for (let entryCount = 1; ; entryCount++) {
+  let isStopped = false;
+  const stopVisiting = () => (isStopped = true);
+  for (let entryCount = 1; !isStopped; entryCount++) {
     const { done, value: zipEntry } = await iterator.next().catch(rethrowZipError);
     if (done) return;
     assertCount('too_many_entries', 'entryCount', entryCount, MAX_ENTRY_COUNT);
@@ -88,6 +113,6 @@ export async function visitZipEntries(archiveFile, visitEntry) {
       const message = `Entries overlap: ${compressedByteCount} bytes in ${archiveFile.byteCount}`;
       throw new LapwingError('damaged_archive', message);
     }
-    if (!zipEntry.directory) await visitEntry(toEntry(zipEntry));
+    if (!zipEntry.directory) await visitEntry(toEntry(zipEntry), stopVisiting);
   }
 }

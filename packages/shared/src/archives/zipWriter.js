@@ -32,7 +32,7 @@ export function createZipWriter(writeBytes, yieldIfDue) {
   }
 
   async function compressBytes(entry, bytes) {
-    for (let offset = 0; offset < bytes.length; ) {
+    for (let offset = 0; offset < bytes.length;) {
       const freeByteCount = SLICE_BYTE_COUNT - (entry.size % SLICE_BYTE_COUNT);
       const slice = bytes.subarray(offset, (offset += freeByteCount));
       entry.size += slice.length;

@@ -13,33 +13,32 @@ import {
   partSchema,
 } from '@lapwing/shared/export/backupFormat.js';
 import { assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
+import { range } from 'es-toolkit/math';
 import { z } from 'zod';
 import { openFile } from '../import/openFile.js';
 
-async function readJsonEntries(file) {
-  const entriesByName = new Map();
-  if (!isZip(await file.readChunk(0, ZIP_SIGNATURE_BYTE_COUNT))) return entriesByName;
-  let expandedByteCount = 0;
-  await visitZipEntries(file, entry => {
-    if (!entry.name.endsWith('.json')) return;
-    assertExpansion(file.byteCount, (expandedByteCount += entry.byteCount));
-    entriesByName.set(entry.name, entry);
-  });
-  return entriesByName;
-}
+const hasAllParts = (entriesByName, { partCount }) =>
+  partCount <= entriesByName.size &&
+  range(partCount).every(partIndex => entriesByName.has(getPartName(partIndex)));
 
 /** Resolves the `manifest` of the backup at `path`, and `readPart(partIndex)`. */
 export async function openBackup(fileSystem, path) {
-  const entriesByName = await readJsonEntries(await openFile(fileSystem, path));
-  const manifestNames = [...entriesByName.keys()].filter(isManifestName);
-  if (manifestNames.length !== 1) {
-    throw new LapwingError(
-      manifestNames.length === 0 ? 'not_a_backup' : 'several_backups',
-      `${manifestNames.length} entries are named ${MANIFEST_NAME}, expected 1`,
-    );
+  const file = await openFile(fileSystem, path);
+  const entriesByName = new Map();
+  let expandedByteCount = 0;
+  let manifest;
+  let directoryPrefix;
+
+  async function visitEntry(entry, stopVisiting) {
+    if (!entry.name.endsWith('.json')) return;
+    assertExpansion(file.byteCount, (expandedByteCount += entry.byteCount));
+    entriesByName.set(entry.name, entry);
+    if (!isManifestName(entry.name)) return;
+    if (manifest) throw new LapwingError('several_backups', `${entry.name} is a second manifest`);
+    manifest = parseManifest(await readJson(entry, z.unknown()));
+    directoryPrefix = entry.name.slice(0, -MANIFEST_NAME.length);
+    if (directoryPrefix === '' && hasAllParts(entriesByName, manifest)) stopVisiting();
   }
-  const [manifestName] = manifestNames;
-  const directoryPrefix = manifestName.slice(0, -MANIFEST_NAME.length);
 
   async function readPart(partIndex) {
     const name = directoryPrefix + getPartName(partIndex);
@@ -47,6 +46,9 @@ export async function openBackup(fileSystem, path) {
     throw new LapwingError('damaged_backup', `entry ${name} is missing`);
   }
 
-  const manifest = parseManifest(await readJson(entriesByName.get(manifestName), z.unknown()));
+  if (isZip(await file.readChunk(0, ZIP_SIGNATURE_BYTE_COUNT))) {
+    await visitZipEntries(file, visitEntry);
+  }
+  if (!manifest) throw new LapwingError('not_a_backup', `No entry is named ${MANIFEST_NAME}`);
   return { manifest, readPart };
 }

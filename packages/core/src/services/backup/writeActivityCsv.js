@@ -5,7 +5,10 @@ import { equipmentTable } from '../../repositories/equipment/tables.js';
 
 const PAGE_SIZE = 200;
 
-/** Awaits `writeText` with each part of a CSV of the activities that match `filter`. */
+/**
+ * Awaits `writeText(text, rowCount)` with each part of a CSV of the activities that match `filter`.
+ * `rowCount` is the number of activities so far.
+ */
 export async function writeActivityCsv(context, { filter, sort, unitSystem }, writeText) {
   const { activityStore, database, services } = context;
   const { header, formatActivities } = createActivityCsvFormat(unitSystem);
@@ -16,13 +19,15 @@ export async function writeActivityCsv(context, { filter, sort, unitSystem }, wr
     equipmentNames: record.equipmentIds.flatMap(id => namesById.get(id) ?? []).sort(),
   });
 
-  await writeText(header);
+  let rowCount = 0;
+  await writeText(header, rowCount);
   let cursor = null;
   do {
     const page = await services.list.getPage({ filter, sort, cursor, limit: PAGE_SIZE });
     const records = await activityStore.readRecords(listIds(page.rows));
     const activitiesById = new Map(records.map(record => [record.id, describeRecord(record)]));
-    await writeText(formatActivities(page.rows.map(row => activitiesById.get(row.id))));
+    rowCount += page.rows.length;
+    await writeText(formatActivities(page.rows.map(row => activitiesById.get(row.id))), rowCount);
     cursor = page.hasMore ? page.rows.at(-1) : null;
   } while (cursor);
 }

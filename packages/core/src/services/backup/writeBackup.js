@@ -16,12 +16,11 @@ import { writeActivityCsv } from './writeActivityCsv.js';
 
 const EMPTY_TRACK = { chunks: [], laps: [] };
 
-/** Returns a function that adds an activity as GPX or, if it has no route, as TCX. */
-function createActivityFileAdder(zipWriter) {
+/** Returns a function that names an activity's entry differently from every earlier one. */
+function createEntryNamer() {
   // In lower case, because most file systems ignore letter case.
   const usedNames = new Set();
-
-  function reserveEntryName(activity, format) {
+  return function reserveEntryName(activity, format) {
     const [year] = activity.localDate.split('-');
     for (let copyNumber = 1; ; copyNumber++) {
       const name = `activities/${year}/${buildActivityFileName(activity, format, copyNumber)}`;
@@ -29,52 +28,67 @@ function createActivityFileAdder(zipWriter) {
       usedNames.add(name.toLowerCase());
       return name;
     }
-  }
-
-  return function addActivityFile(record, tracks) {
-    const { trackId, route } = record.measurement;
-    const { chunks, laps } = tracks.find(track => track.id === trackId) ?? EMPTY_TRACK;
-    const exported = toExportedActivity(record, { series: decodeChunks(chunks), laps });
-    const format = route ? 'gpx' : 'tcx';
-    return zipWriter.addEntry(reserveEntryName(exported.activity, format), async writeText => {
-      for (const text of ACTIVITY_FILE_FORMATS[format].generateText(exported))
-        await writeText(text);
-    });
   };
 }
 
-/** Awaits `writeBytes` with each part of the ZIP of the whole library. */
-export async function writeBackup(context, { request, task }, writeBytes) {
-  const { clock, entitlementStore, recordExchange, services } = context;
-  const { deviceSettings, hasActivityFiles, unitSystem } = request;
-  const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
+/** Adds all that Restore reads: the parts, then the manifest. */
+async function addBackupEntries(context, { zipWriter, reportProgress }, deviceSettings) {
   const addTextEntry = (name, text) => zipWriter.addEntry(name, writeText => writeText(text));
-  const addActivityFile = createActivityFileAdder(zipWriter);
   const recordCounter = createRecordCounter();
-  const { totals } = await services.list.getSummary();
   let partCount = 0;
-  let completedCount = 0;
-
-  await visitLibraryParts(recordExchange, async part => {
+  await visitLibraryParts(context.recordExchange, async part => {
     await addTextEntry(getPartName(partCount++), JSON.stringify(part));
-    for (const record of part.records.activities ?? []) {
-      if (record.deleted || recordCounter.activityIds.has(record.id)) continue;
-      if (hasActivityFiles) await addActivityFile(record, part.tracks);
-      completedCount++;
-      task.reportProgress({ completedCount, totalCount: Math.max(completedCount, totals.count) });
-    }
     recordCounter.addRecords(part.records);
+    reportProgress('backup', recordCounter.activityIds.size);
   });
-  await zipWriter.addEntry('activities.csv', writeText =>
-    writeActivityCsv(context, { unitSystem }, writeText),
-  );
   const manifest = buildManifest({
-    createdAt: new Date(clock.getTimeMs()).toISOString(),
+    createdAt: new Date(context.clock.getTimeMs()).toISOString(),
     partCount,
     recordCounts: recordCounter.getCounts(),
-    proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
+    proExpiresAt: (await context.entitlementStore.readCachedEntitlement()).expiresAt,
     deviceSettings,
   });
   await addTextEntry(MANIFEST_NAME, JSON.stringify(manifest, null, 2));
+}
+
+/** Adds each activity as GPX or, if it has no route, as TCX. */
+async function addActivityFiles({ recordExchange }, { zipWriter, reportProgress }) {
+  const reserveEntryName = createEntryNamer();
+  const addedIds = new Set();
+  await visitLibraryParts(recordExchange, async ({ records: { activities = [] }, tracks }) => {
+    for (const record of activities.filter(({ id, deleted }) => !deleted && !addedIds.has(id))) {
+      const { trackId, route } = record.measurement;
+      const { chunks, laps } = tracks.find(track => track.id === trackId) ?? EMPTY_TRACK;
+      const exported = toExportedActivity(record, { series: decodeChunks(chunks), laps });
+      const format = route ? 'gpx' : 'tcx';
+      await zipWriter.addEntry(reserveEntryName(exported.activity, format), async writeText => {
+        for (const text of ACTIVITY_FILE_FORMATS[format].generateText(exported))
+          await writeText(text);
+      });
+      addedIds.add(record.id);
+      reportProgress('activityFiles', addedIds.size);
+    }
+  });
+}
+
+/**
+ * Awaits `writeBytes` with each part of the ZIP of the whole library. The backup's own entries come
+ * first, so that Restore need not list an entry for each activity.
+ */
+export async function writeBackup(context, { request, task }, writeBytes) {
+  const { deviceSettings, hasActivityFiles, unitSystem } = request;
+  const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
+  const { count } = (await context.services.list.getSummary()).totals;
+  const reportProgress = (phase, completedCount) =>
+    task.reportProgress({ phase, completedCount, totalCount: Math.max(completedCount, count) });
+
+  await addBackupEntries(context, { zipWriter, reportProgress }, deviceSettings);
+  await zipWriter.addEntry('activities.csv', writeText =>
+    writeActivityCsv(context, { unitSystem }, (text, rowCount) => {
+      reportProgress('csv', rowCount);
+      return writeText(text);
+    }),
+  );
+  if (hasActivityFiles) await addActivityFiles(context, { zipWriter, reportProgress });
   await zipWriter.close();
 }

@@ -1,0 +1,52 @@
+import { expect, it } from 'vitest';
+import { joinBytes } from '../formats/concatBytes.js';
+import { readText } from './entryText.js';
+import { visitZipEntries } from './zipReader.js';
+import { createZipWriter } from './zipWriter.js';
+
+/** `entries` are `[name, textParts]`. Resolves the archive as visitZipEntries takes it. */
+async function writeArchive(entries) {
+  const chunks = [];
+  const zipWriter = createZipWriter(
+    bytes => chunks.push(bytes),
+    () => {},
+  );
+  for (const [name, textParts] of entries) {
+    await zipWriter.addEntry(name, async writeText => {
+      for (const text of textParts) await writeText(text);
+    });
+  }
+  await zipWriter.close();
+  const bytes = joinBytes(chunks);
+  const readChunk = (offset, length) => bytes.slice(offset, offset + length);
+  return { byteCount: bytes.length, readChunk };
+}
+
+it('writes texts whose parts end before, at and after the end of a slice', async () => {
+  const numbersText = Array.from({ length: 30_000 }, (_, index) => index ** 2).join();
+  const partLengths = [[], [64_999], [65_000], [65_001], [0, 40_000, 25_000, 0, 130_000, 7], [1]];
+  const entries = partLengths.map(lengths => [
+    `Löprunda ${lengths}.txt`,
+    lengths.map(length => numbersText.slice(0, length)),
+  ]);
+  const readEntries = [];
+  await visitZipEntries(await writeArchive(entries), async entry =>
+    readEntries.push([entry.name, await readText(entry)]),
+  );
+  expect(readEntries).toEqual(entries.map(([name, textParts]) => [name, textParts.join('')]));
+});
+
+it('writes ZIP64 for more than 65,535 entries', async () => {
+  const entries = Array.from({ length: 65_536 }, (_, index) => [`${index}`, []]);
+  const archive = await writeArchive([['first', ['text']], ...entries]);
+  // The ZIP64 end record starts 98 bytes before the end, and has the entry count at offset 32.
+  const { buffer } = archive.readChunk(archive.byteCount - 98 + 32, 8);
+  expect(new DataView(buffer).getBigUint64(0, true)).toBe(65_537n);
+
+  const texts = [];
+  await visitZipEntries(archive, async (entry, stopVisiting) => {
+    texts.push(await readText(entry));
+    stopVisiting();
+  });
+  expect(texts).toEqual(['text']);
+});
