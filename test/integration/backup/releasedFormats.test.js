@@ -25,6 +25,16 @@ async function expectSampleLibrary({ activities, athlete, equipment, list, saved
   expect(await savedViews.listViews()).toMatchObject([{ name: 'Harbour runs' }]);
 }
 
+async function expectIndexedTrack({ list, segments, tasks }, database) {
+  const activityId = (await list.getPage()).rows[2].id;
+  const { id } = await segments.createSegment({ activityId, name: 'A', startS: 600, endS: 900 });
+  await tasks.waitForJobs();
+  expect((await segments.getSegment(id)).efforts).toMatchObject([{ startS: 600, elapsedS: 300 }]);
+  const sql =
+    'SELECT activityId FROM tracks JOIN track_chunks ON trackId = id WHERE seekIndex NOTNULL';
+  expect(await database.queryRows(sql, [])).toEqual([{ activityId }]);
+}
+
 describe.each(readdirSync(FIXTURE_DIRECTORY))('the files of release %s', release => {
   const readFixture = fileName => readFileSync(join(FIXTURE_DIRECTORY, release, fileName));
 
@@ -35,7 +45,9 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the files of release %s', release
     const database = createDatabase(databasePath);
     onTestFinished(() => deleteDirectory(directory));
     onTestFinished(database.close);
-    await expectSampleLibrary((await createBackupHarness({ database })).services);
+    const { services } = await createBackupHarness({ database });
+    await expectSampleLibrary(services);
+    await expectIndexedTrack(services, database);
   });
 
   it('include a backup that restores', async () => {

@@ -1,8 +1,11 @@
-import { splitByTotalSize } from '@lapwing/shared/collections.js';
-import { MAX_POINT_COUNT } from '@lapwing/shared/constants/limits.js';
+import { groupBy, splitByTotalSize } from '@lapwing/shared/collections.js';
 import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
+import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
+
+// Larger batches outlive the garbage collector's young generation.
+const BATCH_POINT_COUNT = 50_000;
 
 const LAP_COLUMNS = [
   'startS',
@@ -34,28 +37,26 @@ export async function readSeries(database, trackId, seriesNames) {
   return decodeChunks(await readChunks(database, trackId, false), seriesNames);
 }
 
-/** A Map from each of `trackIds` to its encoded chunks. */
-async function readChunksByTrackId(database, trackIds) {
-  const buildSql = placeholders => `SELECT trackId, data FROM track_chunks
-    WHERE trackId IN (${placeholders}) AND isOverview = 0 ORDER BY trackId, chunkIndex`;
-  const chunksByTrackId = new Map(trackIds.map(trackId => [trackId, []]));
-  for (const { trackId, data } of await queryRowsForIds(database, trackIds, buildSql)) {
-    chunksByTrackId.get(trackId).push(data);
-  }
-  return chunksByTrackId;
-}
-
 /**
- * Awaits `visitChunks(item, chunks)` for each of `items`, which have a `measurement`. It holds at most
- * as many points at a time as the longest possible track has.
+ * Awaits `visitChunks(item, chunks, seekIndexes)` for each of `items`, which have a `measurement`. It
+ * holds one track or at most BATCH_POINT_COUNT points at a time.
  */
 export async function visitTrackChunks(database, items, visitChunks) {
+  const buildSql = placeholders => `SELECT trackId, data, seekIndex FROM track_chunks
+    WHERE trackId IN (${placeholders}) AND isOverview = 0 ORDER BY trackId, chunkIndex`;
   const getPointCount = ({ measurement }) => measurement.pointCount;
-  for (const batch of splitByTotalSize(items, getPointCount, MAX_POINT_COUNT)) {
+  for (const batch of splitByTotalSize(items, getPointCount, BATCH_POINT_COUNT)) {
     const trackIds = batch.map(({ measurement }) => measurement.trackId);
-    const chunksByTrackId = await readChunksByTrackId(database, trackIds);
-    for (const item of batch)
-      await visitChunks(item, chunksByTrackId.get(item.measurement.trackId));
+    const rowsByTrackId = groupBy(
+      await queryRowsForIds(database, trackIds, buildSql),
+      row => row.trackId,
+    );
+    for (const item of batch) {
+      const rows = rowsByTrackId.get(item.measurement.trackId) ?? [];
+      const chunks = rows.map(row => row.data);
+      const seekIndexes = rows.map(row => row.seekIndex);
+      await visitChunks(item, chunks, seekIndexes);
+    }
   }
 }
 
@@ -100,8 +101,17 @@ export async function readEncodedTracks(database, trackIds, { startChunkIndex, e
 
 /** A track's content never changes, so rows that exist under its id are left as they are. */
 export function buildTrackInsertStatements({ trackId, activityId, series, overview, laps }) {
-  const toChunkRows = (columns, isOverview) =>
-    encodeChunks(columns).map((data, chunkIndex) => ({ trackId, isOverview, chunkIndex, data }));
+  function toChunkRows(columns, isOverview) {
+    const chunks = encodeChunks(columns);
+    const seekIndexes = isOverview ? [] : buildSeekIndexes(columns, chunks);
+    return chunks.map((data, chunkIndex) => ({
+      trackId,
+      isOverview,
+      chunkIndex,
+      data,
+      seekIndex: seekIndexes[chunkIndex],
+    }));
+  }
   const chunkRows = [...toChunkRows(series, 0), ...(overview ? toChunkRows(overview, 1) : [])];
   const lapRows = laps.map(lap => ({
     trackId,

@@ -3,16 +3,18 @@
 // text, six bits a character, because the phone's SQLite library binds no BLOBs.
 import { computeDistanceM, toDegreeRadii, wrapLongitude } from '../calc/geo.js';
 import { projectSegment } from './segmentGeometry.js';
-import { getMaxMissCount, MATCH_RADIUS_M, MAX_EDGE_LENGTH_M } from './segmentRules.js';
+import {
+  getMaxMissCount,
+  MATCH_RADIUS_M,
+  MAX_EDGE_LENGTH_M,
+  SEARCH_MARGIN_FACTOR,
+} from './segmentRules.js';
 
 const CELLS_PER_DEGREE = 1000;
 const GRID_SIZE = 64;
 const BITS_PER_CHARACTER = 6;
 const EMPTY_CHARACTER_CODE = 1 << BITS_PER_CHARACTER;
 const MASK_LENGTH = Math.ceil((GRID_SIZE * GRID_SIZE) / BITS_PER_CHARACTER);
-
-// Covers the scale error of the plane in which the matcher measures.
-const MARGIN_FACTOR = 1.2;
 
 const toCell = degrees => Math.floor(degrees * CELLS_PER_DEGREE);
 
@@ -44,7 +46,8 @@ export function buildCellMask({ lat: lats, lon: lons }) {
     const column = Math.floor(lon * CELLS_PER_DEGREE);
     if (row !== previousRow || column !== previousColumn) {
       const edgeLengthM = computeDistanceM(lats[previousIndex], lons[previousIndex], lat, lon);
-      const fromIndex = edgeLengthM <= MAX_EDGE_LENGTH_M * MARGIN_FACTOR ? previousIndex : index;
+      const fromIndex =
+        edgeLengthM <= MAX_EDGE_LENGTH_M * SEARCH_MARGIN_FACTOR ? previousIndex : index;
       visitCells(lats[fromIndex], lon + wrapLongitude(lons[fromIndex] - lon), lat, lon, setBit);
       previousRow = row;
       previousColumn = column;
@@ -54,32 +57,36 @@ export function buildCellMask({ lat: lats, lon: lons }) {
   return String.fromCharCode.apply(null, characterCodes);
 }
 
-function listNearbyBits([lat, lon]) {
-  const { latRadius, lonRadius } = toDegreeRadii(MATCH_RADIUS_M * MARGIN_FACTOR, lat);
-  const bits = [];
-  const addBit = (characterIndex, bit) => bits.push({ characterIndex, bit });
+/** The cells around a position as `[{characterIndex, bits}]`. */
+function listNearbyCells([lat, lon]) {
+  const { latRadius, lonRadius } = toDegreeRadii(MATCH_RADIUS_M * SEARCH_MARGIN_FACTOR, lat);
+  const cells = [];
+  function addBit(characterIndex, bit) {
+    if (cells.at(-1)?.characterIndex === characterIndex) cells.at(-1).bits |= bit;
+    else cells.push({ characterIndex, bits: bit });
+  }
   visitCells(lat - latRadius, lon - lonRadius, lat + latRadius, lon + lonRadius, addBit);
-  return bits;
+  return cells;
 }
 
 /**
- * For the segment through `positions`. `canMatch(cellMask)` is false only for a
- * track that has no effort on it, and requires one of `startBits`: `[{characterIndex, bit}]`.
+ * For the segment through `positions`. `canMatch(cellMask)` is false only for a track that has no
+ * effort on it. It requires a bit of each of `gateCells`, the cells around the start and the end.
  */
 export function createCellMaskFilter(positions) {
   const { plane, checkpoints } = projectSegment(positions);
-  const bitLists = checkpoints.map(plane.toPosition).map(listNearbyBits);
+  const cellLists = checkpoints.map(point => listNearbyCells(plane.toPosition(point)));
+  const gateCells = [cellLists[0], cellLists.at(-1)];
   const maxMissCount = getMaxMissCount(checkpoints.length);
 
   function canMatch(cellMask) {
-    const isBitSet = ({ characterIndex, bit }) => cellMask.charCodeAt(characterIndex) & bit;
+    const hasBit = ({ characterIndex, bits }) => cellMask.charCodeAt(characterIndex) & bits;
     let missCount = 0;
     return (
-      bitLists[0].some(isBitSet) &&
-      bitLists.at(-1).some(isBitSet) &&
-      bitLists.every(bits => bits.some(isBitSet) || ++missCount <= maxMissCount)
+      gateCells.every(cells => cells.some(hasBit)) &&
+      cellLists.every(cells => cells.some(hasBit) || ++missCount <= maxMissCount)
     );
   }
 
-  return { canMatch, startBits: bitLists[0] };
+  return { canMatch, gateCells };
 }

@@ -1,7 +1,8 @@
-import { createAttempt } from './createAttempt.js';
+import { Attempt } from './Attempt.js';
+import { CheckpointGrid } from './CheckpointGrid.js';
+import { EdgeCursor } from './EdgeCursor.js';
 import { createGates, listGatePasses } from './gatePasses.js';
 import { projectSegment } from './segmentGeometry.js';
-import { readEdge } from './trackEdges.js';
 
 // Consecutive laps overlap when a loop's end lies a little beyond its start.
 const MAX_OVERLAP_FRACTION = 0.25;
@@ -15,19 +16,23 @@ const isBetterExtension = (longer, shorter) =>
   Math.abs(longer.trackLengthM - shorter.trackLengthM) * MIN_EXTENSION_COVERAGE;
 
 /** The best match `{start, end, coveredM, trackLengthM}` that begins at the pass `start`, or null. */
-function findBestMatch({ track, plane, checkpoints }, start, endPasses) {
-  const attempt = createAttempt(checkpoints, start.point);
-  let edgeIndex = start.edgeIndex;
+function findBestMatch(cursor, grid, start, endPasses) {
+  const attempt = new Attempt(grid, start.point);
   let bestMatch = null;
+  cursor.seekEdge(start.edgeIndex);
   for (const end of endPasses) {
     if (end.edgeIndex < start.edgeIndex || end.timeS < start.timeS + 1) continue;
-    for (; edgeIndex < end.edgeIndex; edgeIndex++) {
-      attempt.addEdge(readEdge(track, plane, edgeIndex));
+    while (cursor.toIndex < end.edgeIndex) {
+      attempt.addPoint(cursor.to, cursor.isJoined());
+      if (attempt.isAbandoned()) return bestMatch;
+      if (bestMatch && !isBetterExtension(attempt.getBestCase(), bestMatch)) return bestMatch;
+      cursor.advanceEdge();
       // A clock that was set back would shorten the effort.
-      if (attempt.isAbandoned() || track.t[edgeIndex + 1] < track.t[edgeIndex]) return bestMatch;
+      if (cursor.toS < cursor.fromS) return bestMatch;
     }
-    attempt.addEdge(readEdge(track, plane, edgeIndex), end.point);
-    const match = { start, end, ...attempt.getProgress() };
+    attempt.moveTo(end.point, cursor.isJoined());
+    const { coveredM, trackLengthM } = attempt.getProgress();
+    const match = { start, end, coveredM, trackLengthM };
     if (attempt.isMatch() && (!bestMatch || isBetterExtension(match, bestMatch))) bestMatch = match;
   }
   return bestMatch;
@@ -51,13 +56,15 @@ function selectSeparateMatches(matches) {
 /** Finds the efforts on the segment through `positions`, which are `[lat, lon]`. */
 export function createSegmentMatcher(positions) {
   const { plane, checkpoints } = projectSegment(positions);
+  const grid = new CheckpointGrid(checkpoints);
   const gates = createGates(checkpoints);
   return {
-    /** `[{startS, elapsedS}]` in whole seconds, for a `track` from buildPositionTrack. */
+    /** `[{startS, elapsedS}]` in whole seconds, for a PositionTrack. */
     findEfforts(track) {
-      const [startPasses, endPasses] = gates.map(gate => listGatePasses(track, plane, gate));
+      const cursor = new EdgeCursor(track, plane);
+      const [startPasses, endPasses] = gates.map(gate => listGatePasses(cursor, gate));
       const matches = startPasses.flatMap(
-        start => findBestMatch({ track, plane, checkpoints }, start, endPasses) ?? [],
+        start => findBestMatch(cursor, grid, start, endPasses) ?? [],
       );
       return selectSeparateMatches(matches).map(({ start, end }) => ({
         startS: Math.round(start.timeS),

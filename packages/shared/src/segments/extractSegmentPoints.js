@@ -1,34 +1,22 @@
+import { minBy } from 'es-toolkit/array';
 import { computeDistanceM } from '../calc/geo.js';
-import { LapwingError } from '../LapwingError.js';
-import { createSegmentMatcher } from './createSegmentMatcher.js';
-import { findGeometryError, simplifyPositions } from './segmentGeometry.js';
-import { isPossibleMove } from './trackEdges.js';
+import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
+import { simplifyPositions } from './segmentGeometry.js';
+import { isPossibleMove } from './segmentRules.js';
 
-const findNearestIndex = (times, timeS) =>
-  times.reduce(
-    (nearestIndex, t, index) =>
-      Math.abs(t - timeS) < Math.abs(times[nearestIndex] - timeS) ? index : nearestIndex,
-    0,
+/** The points of the segment that `series` follows in a time range, without GPS jumps. */
+export function extractSegmentPoints({ t, lat, lon }, sport, { startS, endS }) {
+  const positionIndexes = [...t.keys()].filter(index => !Number.isNaN(lat[index]));
+  const [startIndex, endIndex] = [startS, endS].map(timeS =>
+    minBy(positionIndexes, index => Math.abs(t[index] - timeS)),
   );
-
-/** The positions from `startIndex` to `endIndex`, without GPS jumps. */
-function listPossiblePositions(track, startIndex, endIndex) {
-  const getPosition = index => [track.lat[index], track.lon[index]];
   const indexes = [startIndex];
   for (let index = startIndex + 1; index <= endIndex; index++) {
-    const distanceM = computeDistanceM(...getPosition(indexes.at(-1)), ...getPosition(index));
-    if (isPossibleMove(track, indexes.at(-1), index, distanceM)) indexes.push(index);
+    const lastIndex = indexes.at(-1);
+    // The distance to a point without a position is NaN, which is no possible move.
+    const distanceM = computeDistanceM(lat[lastIndex], lon[lastIndex], lat[index], lon[index]);
+    const durationS = t[index] - t[lastIndex];
+    if (isPossibleMove(distanceM, durationS, IMPOSSIBLE_SPEED_MPS[sport])) indexes.push(index);
   }
-  return indexes.map(getPosition);
-}
-
-/** The points of the segment that `track`, from buildPositionTrack, follows in a time range. */
-export function extractSegmentPoints(track, { startS, endS }) {
-  const indexRange = [startS, endS].map(timeS => findNearestIndex(track.t, timeS));
-  const points = simplifyPositions(listPossiblePositions(track, ...indexRange));
-  const errorCode =
-    findGeometryError(points) ??
-    (createSegmentMatcher(points).findEfforts(track).length === 0 ? 'segment_has_gap' : null);
-  if (!errorCode) return points;
-  throw new LapwingError(errorCode, `startS ${startS} to endS ${endS} is not a valid segment`);
+  return simplifyPositions(indexes.map(index => [lat[index], lon[index]]));
 }

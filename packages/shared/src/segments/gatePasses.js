@@ -1,14 +1,13 @@
 // A gate is the line across a segment at its start or end. A pass is one visit of a track to the
 // circle around it, timed at `{edgeIndex, point, timeS}`.
-import { METRES_PER_DEGREE } from '../calc/geo.js';
 import {
+  copyPoint,
   findClosestFraction,
   interpolatePoint,
+  isEdgeNear,
   measureDistanceM,
-  measureEdgeDistanceM,
 } from './plane.js';
-import { MATCH_RADIUS_M } from './segmentRules.js';
-import { readEdge } from './trackEdges.js';
+import { MATCH_RADIUS_M, SEARCH_MARGIN_FACTOR } from './segmentRules.js';
 
 // At a street corner the other street runs along the gate, and GPS drift alone would cross it.
 const MIN_CROSSING_COSINE = 0.5;
@@ -56,23 +55,26 @@ function findCrossingFraction({ from, to }, { center, direction, isStart }) {
   return fromM <= 0 && toM > 0 && isHeadingThrough ? fromM / (fromM - toM) : null;
 }
 
-/** The edges of each visit to the circle around `center`, with their `edgeIndex`. */
-function listVisits(track, plane, center) {
-  const { lat } = track;
-  const [centerLat] = plane.toPosition(center);
-  const minLat = centerLat - MATCH_RADIUS_M / METRES_PER_DEGREE;
-  const maxLat = centerLat + MATCH_RADIUS_M / METRES_PER_DEGREE;
+/**
+ * The edges `{index, from, to, fromS, toS}` of each visit to the circle around `center`. Where the way to a point is
+ * unknown, its edge is that point alone.
+ */
+function listVisits(cursor, center) {
+  const { track, plane } = cursor;
+  const searchRadiusM = MATCH_RADIUS_M * SEARCH_MARGIN_FACTOR;
   const visits = [];
   let lastInsideIndex = null;
-  for (let index = 1, { length } = lat; index < length; index++) {
-    const fromLat = lat[index - 1];
-    const toLat = lat[index];
-    if (toLat < minLat ? fromLat < minLat : toLat > maxLat && fromLat > maxLat) continue;
-    const edge = readEdge(track, plane, index);
-    if (measureEdgeDistanceM(edge.from, edge.to, center) > MATCH_RADIUS_M) continue;
-    if (lastInsideIndex !== index - 1) visits.push([]);
-    visits.at(-1).push({ edge, edgeIndex: index });
-    if (measureDistanceM(edge.to, center) <= MATCH_RADIUS_M) lastInsideIndex = index;
+  for (const index of track.listEdgeIndexesNear(plane.toPosition(center), searchRadiusM)) {
+    cursor.seekEdge(index);
+    if (cursor.fromIndex < 0) continue;
+    const { to, toS } = cursor;
+    const isJoined = cursor.isJoined();
+    const from = isJoined ? cursor.from : to;
+    if (!isEdgeNear(from, to, center)) continue;
+    if (lastInsideIndex !== cursor.fromIndex) visits.push([]);
+    const fromS = isJoined ? cursor.fromS : toS;
+    visits.at(-1).push({ index, from: copyPoint(from), to: copyPoint(to), fromS, toS });
+    if (measureDistanceM(to, center) <= MATCH_RADIUS_M) lastInsideIndex = index;
   }
   return visits;
 }
@@ -80,24 +82,25 @@ function listVisits(track, plane, center) {
 // The last crossing of the start and the first of the end count, so that waiting there does not. A
 // track that turns or stops short of the gate is timed at its closest approach.
 function timeVisit(visit, gate) {
-  const locatePass = ({ edge, edgeIndex }, fraction) => {
+  const locatePass = (edge, fraction) => {
     const point = interpolatePoint(edge.from, edge.to, fraction);
     const timeS = edge.fromS + (edge.toS - edge.fromS) * fraction;
-    return { edgeIndex, point, timeS, distanceM: measureDistanceM(point, gate.center) };
+    const distanceM = measureDistanceM(point, gate.center);
+    return { edgeIndex: edge.index, point, timeS, distanceM };
   };
-  const entries = gate.isStart ? [...visit].reverse() : visit;
-  for (const entry of entries) {
-    const fraction = findCrossingFraction(entry.edge, gate);
+  const edges = gate.isStart ? [...visit].reverse() : visit;
+  for (const edge of edges) {
+    const fraction = findCrossingFraction(edge, gate);
     if (fraction === null) continue;
-    const pass = locatePass(entry, fraction);
+    const pass = locatePass(edge, fraction);
     if (isOnGate(pass, gate)) return pass;
   }
-  const locateApproach = entry =>
-    locatePass(entry, findClosestFraction(entry.edge.from, entry.edge.to, gate.center));
+  const locateApproach = edge =>
+    locatePass(edge, findClosestFraction(edge.from, edge.to, gate.center));
   const selectCloser = (a, b) => (b.distanceM < a.distanceM - GATE_THICKNESS_M ? b : a);
-  return entries.map(locateApproach).reduce(selectCloser);
+  return edges.map(locateApproach).reduce(selectCloser);
 }
 
-/** The passes of `track` through `gate`, in the track's order. */
-export const listGatePasses = (track, plane, gate) =>
-  listVisits(track, plane, gate.center).map(visit => timeVisit(visit, gate));
+/** The passes of an EdgeCursor's track through `gate`, in the track's order. */
+export const listGatePasses = (cursor, gate) =>
+  listVisits(cursor, gate.center).map(visit => timeVisit(visit, gate));

@@ -1,18 +1,30 @@
 // Matching works in metres on a plane that touches the earth at the segment's start.
 import { getMetresPerLongitude, METRES_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
+import { MATCH_RADIUS_M } from './segmentRules.js';
 
-export function createPlane([originLat, originLon]) {
-  const metresPerLongitude = getMetresPerLongitude(originLat);
-  return {
-    toPoint: (lat, lon) => ({
-      x: wrapLongitude(lon - originLon) * metresPerLongitude,
-      y: (lat - originLat) * METRES_PER_DEGREE,
-    }),
-    toPosition: ({ x, y }) => [
-      originLat + y / METRES_PER_DEGREE,
-      wrapLongitude(originLon + x / metresPerLongitude),
-    ],
-  };
+export class Plane {
+  constructor([originLat, originLon]) {
+    this.originLat = originLat;
+    this.originLon = originLon;
+    this.metresPerLongitude = getMetresPerLongitude(originLat);
+  }
+
+  toX(lon) {
+    return wrapLongitude(lon - this.originLon) * this.metresPerLongitude;
+  }
+
+  toY(lat) {
+    return (lat - this.originLat) * METRES_PER_DEGREE;
+  }
+
+  toPoints(positions) {
+    return positions.map(([lat, lon]) => ({ x: this.toX(lon), y: this.toY(lat) }));
+  }
+
+  toPosition({ x, y }) {
+    const lon = wrapLongitude(this.originLon + x / this.metresPerLongitude);
+    return [this.originLat + y / METRES_PER_DEGREE, lon];
+  }
 }
 
 export function measureDistanceM(from, to) {
@@ -20,6 +32,8 @@ export function measureDistanceM(from, to) {
   const deltaY = to.y - from.y;
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
+
+export const copyPoint = ({ x, y }) => ({ x, y });
 
 export const interpolatePoint = (from, to, fraction) => ({
   x: from.x + (to.x - from.x) * fraction,
@@ -34,10 +48,10 @@ export function findClosestFraction(from, to, point) {
   return dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (deltaX * deltaX + deltaY * deltaY));
 }
 
-/** The distance from `point` to the edge `from`..`to`. */
-export function measureEdgeDistanceM(from, to, point) {
+/** Whether the edge `from`..`to` comes within MATCH_RADIUS_M of `point`. */
+export function isEdgeNear(from, to, point) {
   const fraction = findClosestFraction(from, to, point);
   const deltaX = from.x + (to.x - from.x) * fraction - point.x;
   const deltaY = from.y + (to.y - from.y) * fraction - point.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  return deltaX * deltaX + deltaY * deltaY <= MATCH_RADIUS_M * MATCH_RADIUS_M;
 }

@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 import { computeDistanceM } from '../calc/geo.js';
-import { createPlane, interpolatePoint, measureDistanceM } from './plane.js';
+import { interpolatePoint, measureDistanceM, Plane } from './plane.js';
 import {
   MATCH_RADIUS_M,
   MAX_SEGMENT_LENGTH_M,
@@ -45,8 +45,8 @@ function simplifyLegs(points, toleranceM) {
 
 /** Reduces `positions` to the points that a segment stores. */
 export function simplifyPositions(positions) {
-  const plane = createPlane(positions[0]);
-  let points = positions.map(position => plane.toPoint(...position));
+  const plane = new Plane(positions[0]);
+  let points = plane.toPoints(positions);
   let toleranceM = SIMPLIFY_TOLERANCE_M;
   do {
     points = simplifyLegs(points, toleranceM);
@@ -73,8 +73,8 @@ function listCheckpoints(points) {
 
 /** The segment's `plane`, and on it evenly spaced `checkpoints` that include both ends. */
 export function projectSegment(positions) {
-  const plane = createPlane(positions[0]);
-  const points = positions.map(position => plane.toPoint(...position));
+  const plane = new Plane(positions[0]);
+  const points = plane.toPoints(positions);
   return { plane, checkpoints: listCheckpoints(points) };
 }
 

@@ -63,9 +63,13 @@ function encodeColumn(column, scale) {
   return latin1toString(lineBuffer.subarray(0, textLength));
 }
 
-function decodeColumn(text, scale, column) {
-  let textIndex = 0;
-  let value = 0;
+/**
+ * Fills `column` from the tokens at `state.textIndex` of `text`, leaving missing values as they are.
+ * `state.value` is the last value before them, at storage precision.
+ */
+export function decodeColumn(text, scale, column, state = { textIndex: 0, value: 0 }) {
+  let textIndex = state.textIndex | 0;
+  let value = +state.value;
   for (let index = 0, { length } = column; index < length; index++) {
     let token = 0;
     let multiplier = 1;

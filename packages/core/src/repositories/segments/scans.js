@@ -3,7 +3,6 @@ import {
   buildDeleteStatements,
   buildInsertStatements,
   buildStatementsForIds,
-  queryRowsForIds,
 } from '../../db/statements.js';
 import { buildEnqueueStatements } from '../jobs.js';
 
@@ -11,17 +10,13 @@ import { buildEnqueueStatements } from '../jobs.js';
 export const SEGMENT_SEARCH_JOB = 'segmentSearch';
 /** Finds the segments that an activity may follow. */
 export const ACTIVITY_SEARCH_JOB = 'activitySegmentSearch';
-/** Replaces the efforts of a pair. */
+/** Finds the efforts of a pair. */
 export const EFFORT_SCAN_JOB = 'effortScan';
+/** Adds the seek index to an activity's track. Only migration 2 queues it. */
+export const SEEK_INDEX_JOB = 'seekIndex';
 
 // No id holds a control character.
 const ID_SEPARATOR = '\n';
-
-export function readMatchedPairs(database, segmentIds) {
-  const buildSql = placeholders =>
-    `SELECT DISTINCT activityId, segmentId FROM segment_efforts WHERE segmentId IN (${placeholders})`;
-  return queryRowsForIds(database, segmentIds, buildSql);
-}
 
 /** Queues the pairs of one activity together, so that a scan decodes its track once for all. */
 export function buildPairEnqueueStatements(pairs) {
@@ -48,14 +43,6 @@ export function buildActivitySearchStatements(activityIds) {
 export const buildEffortDeleteStatements = activityIds =>
   buildDeleteStatements('segment_efforts', 'activityId', activityIds);
 
-/** Replaces the efforts of `pairs` with `efforts`. */
-export function buildEffortWriteStatements(pairs, efforts) {
-  const conditionsSql = pairs.map(() => 'activityId = ? AND segmentId = ?');
-  return [
-    {
-      sql: `DELETE FROM segment_efforts WHERE ${conditionsSql.join(' OR ')}`,
-      params: pairs.flatMap(({ activityId, segmentId }) => [activityId, segmentId]),
-    },
-    ...buildInsertStatements('segment_efforts', efforts, { onConflict: 'IGNORE' }),
-  ];
-}
+// A pair is scanned again if a restart interrupts its job.
+export const buildEffortInsertStatements = efforts =>
+  buildInsertStatements('segment_efforts', efforts, { onConflict: 'IGNORE' });

@@ -25,12 +25,12 @@ export const segmentTable = defineRecordTable({
     points: 'json',
   },
   schema: segmentRecordSchema,
-  buildFollowUpStatements(segments) {
-    const selectIds = isDeleted =>
-      segments.flatMap(({ id, deleted }) => (deleted === isDeleted ? id : []));
-    return [
-      ...buildDeleteStatements('segment_efforts', 'segmentId', selectIds(true)),
-      ...buildEnqueueStatements(SEGMENT_SEARCH_JOB, selectIds(false)),
-    ];
-  },
+  // A version from another device can have a different line, which earlier efforts may not match.
+  buildFollowUpStatements: segments => [
+    ...buildDeleteStatements('segment_efforts', 'segmentId', listIds(segments)),
+    ...buildEnqueueStatements(
+      SEGMENT_SEARCH_JOB,
+      listIds(segments.filter(({ deleted }) => !deleted)),
+    ),
+  ],
 });

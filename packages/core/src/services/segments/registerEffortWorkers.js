@@ -1,25 +1,28 @@
+import { groupBy } from '@lapwing/shared/collections.js';
 import { createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
 import {
   readCellMasks,
-  readCellMasksNearStart,
+  readCellMasksAtGates,
   visitPositionTracks,
+  writeSeekIndexes,
 } from '../../repositories/segments/candidateTracks.js';
 import {
   ACTIVITY_SEARCH_JOB,
   buildActivitySearchStatements,
   buildEffortDeleteStatements,
-  buildEffortWriteStatements,
+  buildEffortInsertStatements,
   buildPairEnqueueStatements,
   EFFORT_SCAN_JOB,
   parsePair,
-  readMatchedPairs,
+  SEEK_INDEX_JOB,
   SEGMENT_SEARCH_JOB,
 } from '../../repositories/segments/scans.js';
 import { segmentTable } from '../../repositories/segments/segmentTable.js';
 
 const SEARCH_BATCH_SIZE = 200;
-const SCAN_BATCH_SIZE = 150;
+const SCAN_BATCH_SIZE = 300;
+const INDEX_BATCH_SIZE = 20;
 
 function buildActivityHookStatements(entries) {
   const changedEntries = entries.filter(
@@ -39,12 +42,12 @@ async function readLiveSegments(database, segmentIds) {
   return (await segmentTable.readByIds(database, segmentIds)).filter(({ deleted }) => !deleted);
 }
 
-/** Pairs each segment with those of `getMaskRows({sport, startBits})` that may follow it. */
+/** Pairs each segment with those of `getMaskRows({sport, gateCells})` that may follow it. */
 async function listCandidatePairs(segments, getMaskRows, yieldIfDue) {
   const pairs = [];
   for (const { id: segmentId, sport, points } of segments) {
-    const { canMatch, startBits } = createCellMaskFilter(points);
-    for (const row of await getMaskRows({ sport, startBits })) {
+    const { canMatch, gateCells } = createCellMaskFilter(points);
+    for (const row of await getMaskRows({ sport, gateCells })) {
       if (row.sport !== sport || !canMatch(row.cellMask)) continue;
       pairs.push({ activityId: row.activityId, segmentId });
     }
@@ -55,12 +58,8 @@ async function listCandidatePairs(segments, getMaskRows, yieldIfDue) {
 
 async function searchForSegments(database, segmentIds, yieldIfDue) {
   const segments = await readLiveSegments(database, segmentIds);
-  const getMaskRows = criteria => readCellMasksNearStart(database, criteria);
-  return [
-    // A version from another device can have a different line, which earlier efforts may not match.
-    ...(await readMatchedPairs(database, segmentIds)),
-    ...(await listCandidatePairs(segments, getMaskRows, yieldIfDue)),
-  ];
+  const getMaskRows = criteria => readCellMasksAtGates(database, criteria);
+  return listCandidatePairs(segments, getMaskRows, yieldIfDue);
 }
 
 async function searchForActivities(database, activityIds, yieldIfDue) {
@@ -69,24 +68,24 @@ async function searchForActivities(database, activityIds, yieldIfDue) {
 }
 
 async function findEfforts(database, pairs, yieldIfDue) {
-  const listDistinctIds = field => [...new Set(pairs.map(pair => pair[field]))];
-  const segments = await readLiveSegments(database, listDistinctIds('segmentId'));
+  const segments = await readLiveSegments(database, [
+    ...new Set(pairs.map(pair => pair.segmentId)),
+  ]);
   const matchersById = new Map(
     segments.map(({ id, sport, points }) => [id, { sport, ...createSegmentMatcher(points) }]),
   );
+  const pairsByActivityId = groupBy(pairs, pair => pair.activityId);
   const efforts = [];
-  await visitPositionTracks(
-    database,
-    listDistinctIds('activityId'),
-    async ({ activityId, sport, track }) => {
-      for (const pair of pairs) {
-        const matcher = matchersById.get(pair.segmentId);
-        if (pair.activityId !== activityId || matcher?.sport !== sport) continue;
-        efforts.push(...matcher.findEfforts(track).map(effort => ({ ...pair, ...effort })));
-        await yieldIfDue();
+  await visitPositionTracks(database, [...pairsByActivityId.keys()], async (activityId, track) => {
+    for (const { segmentId } of pairsByActivityId.get(activityId)) {
+      const matcher = matchersById.get(segmentId);
+      if (matcher?.sport !== track.sport) continue;
+      for (const { startS, elapsedS } of matcher.findEfforts(track)) {
+        efforts.push({ activityId, segmentId, startS, elapsedS });
       }
-    },
-  );
+      await yieldIfDue();
+    }
+  });
   return efforts;
 }
 
@@ -116,7 +115,12 @@ export function registerEffortWorkers({ database, activityStore, jobQueue, runEx
       runExclusive(async () => {
         const pairs = subjectIds.map(parsePair);
         const efforts = await findEfforts(database, pairs, yieldIfDue);
-        await commitChange(buildEffortWriteStatements(pairs, efforts));
+        if (efforts.length > 0) await commitChange(buildEffortInsertStatements(efforts));
       }),
+  });
+  jobQueue.registerWorker({
+    type: SEEK_INDEX_JOB,
+    batchSize: INDEX_BATCH_SIZE,
+    handleJobs: activityIds => writeSeekIndexes(database, activityIds),
   });
 }

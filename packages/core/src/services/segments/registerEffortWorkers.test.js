@@ -123,7 +123,7 @@ describe('efforts', () => {
   it('reports progress and resumes after a restart', async () => {
     const { services, activityId, restartServices } = await createSegmentFixture();
     await services.activities.saveDrafts(
-      Array.from({ length: 160 }, (_, index) => buildPathDraft({ day: 2 + index, speedMps: 10 })),
+      Array.from({ length: 310 }, (_, index) => buildPathDraft({ day: 2 + index, intervalS: 25 })),
     );
     await services.tasks.waitForJobs();
     const progressEvents = [];
@@ -135,12 +135,12 @@ describe('efforts', () => {
     const input = { activityId, name: 'Ramp', startS: 100, endS: 300 };
     const { id: segmentId } = await services.segments.createSegment(input);
     await services.tasks.waitForJobs();
-    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 150, totalCount: 161 });
-    expect(await services.segments.getSegment(segmentId)).toMatchObject({ effortCount: 150 });
+    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 300, totalCount: 311 });
+    expect(await services.segments.getSegment(segmentId)).toMatchObject({ effortCount: 300 });
 
     const { tasks, segments } = await restartServices();
     await tasks.waitForJobs();
     const { effortCount, efforts } = await segments.getSegment(segmentId, { limit: 5 });
-    expect([effortCount, efforts.length]).toEqual([161, 5]);
+    expect([effortCount, efforts.length]).toEqual([311, 5]);
   });
 });

@@ -1,4 +1,5 @@
 import { EQUIPMENT_INDEXES } from './equipment.js';
+import { SEGMENT_INDEXES } from './segments.js';
 import { WATCH_INDEXES } from './watch.js';
 
-export const INDEXES_SCHEMA = [...EQUIPMENT_INDEXES, ...WATCH_INDEXES];
+export const INDEXES_SCHEMA = [...EQUIPMENT_INDEXES, ...WATCH_INDEXES, ...SEGMENT_INDEXES];

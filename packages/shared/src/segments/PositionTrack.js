@@ -1,0 +1,53 @@
+import { toDegreeRadii, wrapLongitude } from '../calc/geo.js';
+import { BLOCK_POINT_COUNT, decodeBlock, listBlocks } from './seekIndex.js';
+
+/** Tests the rectangle between two corners. One that may cross the antimeridian always passes. */
+function isOverlapping({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {
+  if (Math.abs(lat1 + lat2 - 2 * lat) > Math.abs(lat2 - lat1) + 2 * latRadius) return false;
+  const lonSpan = Math.abs(lon2 - lon1);
+  return (
+    lonSpan > 180 || Math.abs(wrapLongitude((lon1 + lon2) / 2 - lon)) <= lonSpan / 2 + lonRadius
+  );
+}
+
+/** The times and positions of a stored track. Each block of points is decoded when it is first read. */
+export class PositionTrack {
+  constructor({ sport, measurement: { pointCount, pauses, breakIndexes } }, chunks, seekIndexes) {
+    this.sport = sport;
+    this.pointCount = pointCount;
+    this.pauses = pauses;
+    this.breakIndexes = new Set(breakIndexes);
+    this.blocks = listBlocks(chunks, seekIndexes);
+    this.blockColumns = this.blocks.map(() => null);
+  }
+
+  /** The columns `{t, lat, lon}` of the block that holds the point at `index`. */
+  readColumns(index) {
+    const blockIndex = Math.floor(index / BLOCK_POINT_COUNT);
+    return (this.blockColumns[blockIndex] ??= decodeBlock(
+      this.blocks[blockIndex],
+      Math.min(BLOCK_POINT_COUNT, this.pointCount - blockIndex * BLOCK_POINT_COUNT),
+    ));
+  }
+
+  /** In order, the indexes of the edges that may come within `radiusM` of a position. */
+  listEdgeIndexesNear([centerLat, centerLon], radiusM) {
+    const { latRadius, lonRadius } = toDegreeRadii(radiusM, centerLat);
+    const area = { lat: centerLat, lon: centerLon, latRadius, lonRadius };
+    const indexes = [];
+    for (let blockIndex = 0; blockIndex < this.blocks.length; blockIndex++) {
+      const { minLat, minLon, maxLat, maxLon } = this.blocks[blockIndex];
+      if (!isOverlapping(area, minLat, minLon, maxLat, maxLon)) continue;
+      const startIndex = blockIndex * BLOCK_POINT_COUNT;
+      const { lat, lon } = this.readColumns(startIndex);
+      for (let from = -1, to = 0; to < lat.length; to++) {
+        if (lat[to] !== lat[to]) continue;
+        if (from < 0 || isOverlapping(area, lat[from], lon[from], lat[to], lon[to])) {
+          indexes.push(startIndex + to);
+        }
+        from = to;
+      }
+    }
+    return indexes;
+  }
+}

@@ -1,0 +1,107 @@
+// The seek index of a track chunk lets a scan decode only the blocks of points that lie near a
+// segment. It is a JSON array with one entry a block: the bounding box of the block's edges in units
+// of 0.001°, then the decoder's `textIndex` and `value` at the block's start for t, lat and lon.
+import { sumBy } from 'es-toolkit/math';
+import { SERIES_DEFINITIONS } from '../constants/series.js';
+import { CHUNK_POINT_COUNT, decodeColumn } from '../track/trackCodec.js';
+
+/** A divisor of CHUNK_POINT_COUNT. */
+export const BLOCK_POINT_COUNT = 128;
+
+const UNITS_PER_DEGREE = 1000;
+const BOUND_COUNT = 4;
+
+const SERIES_NAMES = ['t', 'lat', 'lon'];
+const SCALES = SERIES_NAMES.map(name => SERIES_DEFINITIONS[name].scale);
+
+const BLOCK_TOKENS_PATTERN = new RegExp(`(?:[_-~]*[?-^]){${BLOCK_POINT_COUNT}}`, 'y');
+
+/** `[minLat, maxLat, minLon, maxLon]` for each block. It includes the last position before the block. */
+function listBlockBounds({ lat: lats, lon: lons }) {
+  const boundsList = [];
+  let lastIndex = lats.findIndex(Number.isFinite);
+  for (let index = 0; index < lats.length;) {
+    let minLat = lats[lastIndex];
+    let maxLat = minLat;
+    let minLon = lons[lastIndex];
+    let maxLon = minLon;
+    const endIndex = Math.min(lats.length, index + BLOCK_POINT_COUNT);
+    for (; index < endIndex; index++) {
+      const lat = lats[index];
+      const lon = lons[index];
+      if (lat < minLat) minLat = lat;
+      else if (lat > maxLat) maxLat = lat;
+      if (lon < minLon) minLon = lon;
+      else if (lon > maxLon) maxLon = lon;
+      if (lat === lat) lastIndex = index;
+    }
+    const bounds = [minLat, maxLat, minLon, maxLon];
+    boundsList.push(bounds.map(degrees => Math.floor(degrees * UNITS_PER_DEGREE)));
+  }
+  return boundsList;
+}
+
+/** Appends to each of `entries` the decoder's state in the line of `column` at `textIndex`. */
+function appendDecoderStates(entries, { chunk, textIndex, column, scale }) {
+  let value = 0;
+  BLOCK_TOKENS_PATTERN.lastIndex = textIndex;
+  entries.forEach((entry, blockIndex) => {
+    if (blockIndex > 0) {
+      const endIndex = blockIndex * BLOCK_POINT_COUNT;
+      const previousBlock = column.subarray(endIndex - BLOCK_POINT_COUNT, endIndex);
+      value = previousBlock.findLast(Number.isFinite) ?? value;
+      BLOCK_TOKENS_PATTERN.test(chunk);
+    }
+    entry.push(BLOCK_TOKENS_PATTERN.lastIndex, Math.round(value * scale));
+  });
+}
+
+/** The seek index of each of `chunks`, which encode the normalized `series`; none without positions. */
+export function buildSeekIndexes(series, chunks) {
+  if (!series.lat) return [];
+  const boundsList = listBlockBounds(series);
+  return chunks.map((chunk, chunkIndex) => {
+    const entries = boundsList.splice(0, CHUNK_POINT_COUNT / BLOCK_POINT_COUNT);
+    const lines = chunk.split('\n');
+    const header = JSON.parse(lines[0]);
+    SERIES_NAMES.forEach((name, seriesIndex) => {
+      const textIndex = sumBy(lines.slice(0, header.indexOf(name)), line => line.length + 1);
+      const column = series[name].subarray(chunkIndex * CHUNK_POINT_COUNT);
+      appendDecoderStates(entries, { chunk, textIndex, column, scale: SCALES[seriesIndex] });
+    });
+    return JSON.stringify(entries);
+  });
+}
+
+/** The blocks of a track, each with `{minLat, maxLat, minLon, maxLon}`. */
+export function listBlocks(chunks, seekIndexes) {
+  const blocks = [];
+  for (const [chunkIndex, chunk] of chunks.entries()) {
+    for (const entry of JSON.parse(seekIndexes[chunkIndex])) {
+      blocks.push({
+        chunk,
+        entry,
+        minLat: entry[0] / UNITS_PER_DEGREE,
+        maxLat: (entry[1] + 1) / UNITS_PER_DEGREE,
+        minLon: entry[2] / UNITS_PER_DEGREE,
+        maxLon: (entry[3] + 1) / UNITS_PER_DEGREE,
+      });
+    }
+  }
+  return blocks;
+}
+
+/** The columns `{t, lat, lon}` of a block from listBlocks. */
+export function decodeBlock({ chunk, entry }, pointCount) {
+  const values = new Float64Array(SCALES.length * pointCount).fill(NaN);
+  const [t, lat, lon] = SCALES.map((scale, seriesIndex) => {
+    const column = values.subarray(seriesIndex * pointCount, (seriesIndex + 1) * pointCount);
+    const stateIndex = BOUND_COUNT + 2 * seriesIndex;
+    decodeColumn(chunk, scale, column, {
+      textIndex: entry[stateIndex],
+      value: entry[stateIndex + 1],
+    });
+    return column;
+  });
+  return { t, lat, lon };
+}

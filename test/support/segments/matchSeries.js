@@ -1,0 +1,19 @@
+import { buildCellMask, createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
+import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
+import { PositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
+import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
+import { normalizeSeries } from '@lapwing/shared/track/normalizeSeries.js';
+import { encodeChunks } from '@lapwing/shared/track/trackCodec.js';
+
+/** The efforts of a ride on the segment through `positions`, found through both indexes as a scan does. */
+export function matchSeries(positions, draftSeries, { pauses = [], breakIndexes = [] } = {}) {
+  const series = normalizeSeries(draftSeries);
+  if (!createCellMaskFilter(positions).canMatch(buildCellMask(series))) return [];
+  const chunks = encodeChunks(series);
+  const record = {
+    sport: 'ride',
+    measurement: { pointCount: series.t.length, pauses, breakIndexes },
+  };
+  const track = new PositionTrack(record, chunks, buildSeekIndexes(series, chunks));
+  return createSegmentMatcher(positions).findEfforts(track);
+}
