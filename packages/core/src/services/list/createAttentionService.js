@@ -1,10 +1,11 @@
 import { adoptLaterEdits } from '@lapwing/shared/activity/activityEdits.js';
-import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
+import { combineSourceIds, describeActivity } from '@lapwing/shared/activity/activityRecord.js';
 import { suggestSport } from '@lapwing/shared/activity/implausibleSpeed.js';
 import { canMergeActivities, keepsRecordedTime } from '@lapwing/shared/activity/overlap.js';
 import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { toRemovedRecord } from '@lapwing/shared/sync/removals.js';
 import { z } from 'zod';
 import { readAttentionItems, readListRows } from '../../repositories/list/attentionItems.js';
 import { dismissalTable } from '../../repositories/list/tables.js';
@@ -50,16 +51,13 @@ export function createAttentionService(context) {
 
     const merged = await activityStore.buildMergedEntry(adoptLaterEdits(survivor, other), other);
     assertCompleteMerge(merged.record, [survivor, other]);
-    // Deleting a service's data keeps an activity with a foreign source id. A manual entry has none.
-    if (other.sourceIds.length === 0 && survivor.sourceIds.length > 0) {
-      merged.record.sourceIds = [...survivor.sourceIds, `merged:${other.id}`].sort();
-    }
+    // This source id protects the merge from a deletion that knows only one of the two activities.
+    merged.record.sourceIds = combineSourceIds(merged.record, {
+      sourceIds: [`merged:${other.id}`],
+    });
     const changes = [
       { record: { ...merged.record, ...createVersion(survivor) }, previousRecord: survivor },
-      {
-        record: { ...other, ...createVersion(other), deleted: true, sourceIds: [] },
-        previousRecord: other,
-      },
+      { record: toRemovedRecord(other), previousRecord: other },
     ];
     await activityStore.writeEntries([{ ...changes[0], track: merged.track }, changes[1]]);
     const undoId = undoRegistry.registerUndo({
