@@ -2,6 +2,7 @@ import { createFakeBillingService } from '@lapwing/dev/features/subscription/cre
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
 import { createEquipmentFixture } from '../support/createEquipmentFixture.js';
+import { setTimeout } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
 
 const READ_METHOD_PATTERN = /^(list|get|count|check|take|request)/;
@@ -77,15 +78,14 @@ it('lapses without a grace period when the store confirms the end', async () => 
 });
 
 it('does not let a slow answer from before a purchase revoke it', async () => {
-  const { billing, billingService, readStatus } = await createStoreFixture();
+  const { appStateMonitor, billing, billingService, readStatus } = await createStoreFixture();
   const staleEntitlement = await billingService.getEntitlement();
   const purchased = new Promise(resolve => billingService.subscribe(resolve));
-  vi.spyOn(billingService, 'getEntitlement').mockImplementationOnce(async () => {
-    await purchased;
-    await new Promise(resolve => setTimeout(resolve));
-    return staleEntitlement;
-  });
-  await Promise.all([billing.refreshEntitlement(), billing.purchase()]);
+  const slowAnswer = purchased.then(() => setTimeout(0, staleEntitlement));
+  vi.spyOn(billingService, 'getEntitlement').mockReturnValueOnce(slowAnswer);
+  appStateMonitor.setForeground(false);
+  appStateMonitor.setForeground(true);
+  await Promise.all([billing.purchase(), slowAnswer]);
   expect(await readStatus()).toBe('active');
 });
 
@@ -95,7 +95,7 @@ it('after a lapse refuses every edit of equipment, but reads, links defaults and
   await billing.purchase();
   const shoeId = await fixture.addItem('shoe', { limitKm: 10, defaultFor: ['run:outdoor'] });
   fixture.billingService.lapseSubscription();
-  await billing.refreshEntitlement();
+  await billing.restore();
 
   const runId = await fixture.addRun('06-01', 10);
   expect(await fixture.readUsedKm(shoeId)).toEqual([10]);

@@ -17,7 +17,9 @@ export async function createSubscriberServices(adapters) {
   const services = await createServices({ billingService, ...adapters }, [
     createDevelopmentServices,
   ]);
-  await services.billing?.refreshEntitlement();
+  await services.billing?.restore().catch(error => {
+    if (error.code !== 'billing_unavailable') throw error;
+  });
   await services.equipment.checkWear();
   return services;
 }

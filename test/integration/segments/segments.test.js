@@ -110,7 +110,7 @@ describe('editing segments', () => {
       billingService,
     });
     billingService.lapseSubscription();
-    await services.billing.refreshEntitlement();
+    await services.billing.restore();
     for (const methodName of ['createSegment', 'updateSegment', 'deleteSegment', 'importStarred']) {
       await expect(services.segments[methodName](segmentId)).rejects.toMatchObject({
         code: 'pro_lapsed',

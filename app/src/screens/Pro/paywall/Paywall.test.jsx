@@ -7,7 +7,7 @@ async function renderPaywall(storeState) {
   const dependencies = await createTestDependencies();
   const { billingService } = dependencies.coreAdapters;
   billingService.setState({ subscription: null, ...storeState });
-  await dependencies.services.billing.refreshEntitlement();
+  await dependencies.services.billing.restore();
   return { billingService, ...(await renderScreen(PaywallScreen, { dependencies })) };
 }
 

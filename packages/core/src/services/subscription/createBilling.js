@@ -60,8 +60,5 @@ export function createBilling(context) {
     purchase: () => requestEntitlement('purchase'),
 
     restore: () => requestEntitlement('restore'),
-
-    /** Asks the store now. An unreachable store is not an error: the cache then applies. */
-    refreshEntitlement,
   };
 }
