@@ -10,7 +10,7 @@ import { createTemporaryDirectory, deleteDirectory } from '../../support/startTe
 
 const FIXTURE_DIRECTORY = join(import.meta.dirname, '../../fixtures/formats');
 
-async function expectSampleLibrary({ activities, athlete, equipment, list, savedViews }) {
+async function expectSampleLibrary({ activities, analysis, athlete, equipment, list, savedViews }) {
   const { rows } = await list.getPage();
   expect(rows).toMatchObject([
     { sport: 'swim', distanceM: 1500, place: 'Lido' },
@@ -21,6 +21,9 @@ async function expectSampleLibrary({ activities, athlete, equipment, list, saved
   const { t, lat, eleM } = await activities.getSeries(rows[2].id);
   expect([t[0], lat[0], t.at(-1), eleM.at(-1)]).toEqual([25, 51.45, 1825, 55]);
   expect(await equipment.listEquipment()).toContainEqual(expect.objectContaining(SAMPLE_SHOES));
+  expect((await analysis.getOverview()).bests).toContainEqual(
+    expect.objectContaining({ sport: 'run', key: '1km', value: 333.3 }),
+  );
   expect(await athlete.getProfile()).toMatchObject({ maxHr: 187, restHr: 48, ftpW: 255 });
   expect(await savedViews.listViews()).toMatchObject([{ name: 'Harbour runs' }]);
 }

@@ -1,6 +1,11 @@
 // A `range` is the inclusive `{fromDate, toDate}` of the activities' local dates.
+import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '@lapwing/shared/constants/training.js';
+import { uniqBy } from 'es-toolkit/array';
 import { ZONE_COLUMNS } from './derivedData.js';
+
+const BEST_KEYS = Object.keys({ ...BEST_DISTANCES_M, ...BEST_POWER_DURATIONS_S });
 
 const IN_RANGE_SQL = 'deleted = 0 AND localStartMs >= ? AND localStartMs < ?';
 const WEEK_START_SQL = "date(localDate, '-6 days', 'weekday 1')";
@@ -12,8 +17,12 @@ const toRangeParams = ({ fromDate, toDate }) => [
 
 /** The years that have an activity, latest first. */
 export async function readActivityYears(database) {
-  const sql = `SELECT DISTINCT substr(localDate, 1, 4) AS year FROM activities
-    WHERE deleted = 0 ORDER BY year DESC`;
+  const buildLatestSql = conditionSql => `(SELECT substr(localDate, 1, 4) FROM activities
+    WHERE deleted = 0 AND ${conditionSql} ORDER BY localStartMs DESC LIMIT 1)`;
+  const sql = `WITH RECURSIVE years (year) AS (
+      SELECT ${buildLatestSql('1')}
+      UNION SELECT ${buildLatestSql("localStartMs < 1000 * strftime('%s', year || '-01-01')")} FROM years
+    ) SELECT year FROM years WHERE year IS NOT NULL ORDER BY year DESC`;
   return (await database.queryRows(sql, [])).map(({ year }) => Number(year));
 }
 
@@ -25,20 +34,26 @@ export async function readFirstDates(database) {
   return (await database.queryRows(sql, []))[0];
 }
 
-/** The top value of each best in each sport. Of equal values, the earliest activity holds it. */
-export function readTopBests(database, range) {
-  // CROSS JOIN fixes the join order, and min() makes the other columns those of its row.
-  const sql = `SELECT top.sport, kind, top.key, top.value, activityId, localDate,
-      min(startTimeMs) AS startTimeMs
-    FROM (
-      SELECT sport, key, CASE kind WHEN 'distance' THEN min(value) ELSE max(value) END AS value
-      FROM activities CROSS JOIN bests ON activityId = id
-      WHERE ${IN_RANGE_SQL} AND value > 0 GROUP BY sport, key
-    ) AS top
-    CROSS JOIN bests ON bests.key = top.key AND bests.value = top.value
-    CROSS JOIN activities ON id = activityId AND activities.sport = top.sport
-    WHERE ${IN_RANGE_SQL} GROUP BY top.sport, top.key`;
-  return database.queryRows(sql, [...toRangeParams(range), ...toRangeParams(range)]);
+/** The top of each best in each sport over `years`. Of equal values, the earliest activity holds it. */
+export async function readTopBests(database, years) {
+  if (years.length === 0) return [];
+  const valueLists = [SPORTS, years.map(String), BEST_KEYS];
+  const [sportsSql, yearsSql, keysSql] = valueLists.map(
+    list => `(VALUES ${list.map(() => '(?)')})`,
+  );
+  // The first term is the last column of the index bests_ranking.
+  const orderSql = "ORDER BY CASE kind WHEN 'distance' THEN value ELSE -value END, startTimeMs";
+  const sql = `WITH sports (name) AS ${sportsSql}, years (name) AS ${yearsSql}, keys (name) AS ${keysSql}
+    SELECT bests.sport, kind, key, value, activityId, localDate
+    FROM sports CROSS JOIN years CROSS JOIN keys
+    CROSS JOIN bests ON key = keys.name AND activityId = (
+      SELECT id FROM bests ranked CROSS JOIN activities ON id = activityId
+      WHERE ranked.sport = sports.name AND year = years.name AND key = keys.name
+        AND value > 0 AND +deleted = 0
+      ${orderSql} LIMIT 1
+    )
+    CROSS JOIN activities ON id = activityId ${orderSql}`;
+  return uniqBy(await database.queryRows(sql, valueLists.flat()), best => best.sport + best.key);
 }
 
 /** `[{metric, date, value}]` in date order: each Monday, and its week's seconds in the five zones. */

@@ -10,6 +10,7 @@ import { DAYS_PER_WEEK } from '@lapwing/shared/constants/time.js';
 import { ZONE_METRICS } from '@lapwing/shared/constants/training.js';
 import { HEALTH_SAMPLE_TYPES } from '@lapwing/shared/schemas/healthSample.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 import {
   readActivityYears,
@@ -25,6 +26,7 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
 const MAX_WEEK_COUNT = 5200;
 const NEW_BEST_DAY_COUNT = 30;
+const ZONE_YEAR_COUNT = 2;
 
 // In both, null means all time.
 const yearSchema = z.int().min(MIN_YEAR).max(MAX_YEAR).nullable().default(null);
@@ -36,6 +38,19 @@ function buildZoneSeries(rows, range) {
     const weeks = rows.filter(row => row.metric === metric);
     return weeks.length > 0 ? { metric, ...buildDateSeries(weeks, range, DAYS_PER_WEEK) } : [];
   });
+}
+
+/** The zone series of the latest ZONE_YEAR_COUNT of the descending `years` that have any. */
+async function readLatestZoneSeries(database, years) {
+  for (const yearGroup of chunk(years, ZONE_YEAR_COUNT)) {
+    const rows = await readWeeklyZoneTimes(database, {
+      fromDate: getWeekStart(`${yearGroup.at(-1)}-01-01`),
+      toDate: getWeekEnd(`${yearGroup[0]}-12-31`),
+    });
+    if (rows.length === 0) continue;
+    return buildZoneSeries(rows, { fromDate: rows[0].date, toDate: rows.at(-1).date });
+  }
+  return [];
 }
 
 /** The figures of Analyze, History and Performance, from summary rows alone. */
@@ -54,20 +69,16 @@ export function createAnalysisService({ database, clock, healthSampleStore }) {
     /** `{years, bests, weeklyZones}` for `year`, or for all time. `years` covers the whole library. */
     async getOverview(unvalidatedYear) {
       const year = parseInput(yearSchema, unvalidatedYear);
-      const fromDate = `${year ?? MIN_YEAR}-01-01`;
-      const toDate = `${year ?? MAX_YEAR}-12-31`;
-      const wholeWeeks = { fromDate: getWeekStart(fromDate), toDate: getWeekEnd(toDate) };
-      const [years, bests, zoneRows] = await Promise.all([
-        readActivityYears(database),
-        readTopBests(database, { fromDate, toDate }),
-        readWeeklyZoneTimes(database, wholeWeeks),
+      const years = await readActivityYears(database);
+      const [bests, weeklyZones] = await Promise.all([
+        readTopBests(database, year ? [year] : years),
+        readLatestZoneSeries(database, year ? [year] : years),
       ]);
       const newBestCutoffDate = addDays(getToday(clock), -NEW_BEST_DAY_COUNT);
-      const zoneRange = { fromDate: zoneRows[0]?.date, toDate: zoneRows.at(-1)?.date };
       return {
         years,
         bests: bests.map(best => ({ ...best, isNew: best.localDate > newBestCutoffDate })),
-        weeklyZones: buildZoneSeries(zoneRows, zoneRange),
+        weeklyZones,
       };
     },
 

@@ -78,6 +78,24 @@ describe('getOverview', () => {
     expect((await findBest('run', '1km')).activityId).toBe(first.id);
   });
 
+  test('moves a best with its activity’s sport and date', async () => {
+    const { id } = await saveTrack('2026-02-01T07:00Z', { speedMps: 2.5 });
+    await services.activities.updateActivity(id, { startTimeMs: Date.UTC(2024, 1, 1) });
+    expect(await findBest('run', '1km', 2026)).toBeUndefined();
+    expect(await findBest('run', '1km', 2024)).toMatchObject({ value: 400 });
+    await services.activities.updateActivity(id, { sport: 'hike' });
+    expect((await services.analysis.getOverview()).bests).toMatchObject([{ sport: 'hike' }]);
+  });
+
+  test('has the zones of the latest two years that have any for all time', async () => {
+    for (const year of [2026, 2025]) await saveLoad(`${year}-01-05T07:00Z`, 30);
+    for (const year of [2021, 2020, 2019]) {
+      await saveTrack(`${year}-06-01T07:00Z`, { readings: { hr: 130 } });
+    }
+    const [{ startDate, values }] = (await services.analysis.getOverview()).weeklyZones;
+    expect([startDate, values.length]).toEqual(['2020-06-01', 53]);
+  });
+
   test('sums zone times over whole local weeks from Monday', async () => {
     // The default profile's zones start at 125, 138, 151, 164 and 177 bpm.
     await saveTrack('2025-12-28T07:00Z', { readings: { hr: 170 } });
