@@ -20,6 +20,17 @@ test('a pause adds no time, distance or ascent', () => {
   expect(totals.distanceM).toBeCloseTo(1200, 0);
 });
 
+test.each([
+  ['a rest stays at 0 m', [1800, 0], [1800, 0]],
+  ['laps that all state 0 m are measured from the points', [0, 0], [900, 900]],
+])('%s', (_, deviceDistancesM, expectedDistancesM) => {
+  const draft = buildTrackDraft({
+    laps: deviceDistancesM.map((distanceM, index) => ({ startS: 300 * index, distanceM })),
+  });
+  const { laps } = summarizeActivity(validateDraft(draft)).track;
+  expect(laps.map(lap => Math.round(lap.distanceM))).toEqual(expectedDistancesM);
+});
+
 test('an impossible jump and the position 0,0 add no distance', () => {
   const outliersByTime = { 100: { lat: 52 }, 200: { lat: 0, lon: 0 } };
   expect(measureTrack({ getPoint: t => outliersByTime[t] }).totals.distanceM).toBeCloseTo(1794, 0);

@@ -25,6 +25,7 @@ function accumulateRange({ series, breakFlags, sport }, firstIndex, lastIndex) {
 export function summarizeLaps(draftLaps, activity) {
   const { series, pauses, sport, hasFinalTotals } = activity;
   const laps = [...draftLaps].sort((a, b) => a.startS - b.startS);
+  const hasDeviceDistances = laps.some(lap => lap.distanceM > 0);
   let pointIndex = 0;
   const advanceTo = timeS => {
     while (pointIndex + 1 < series.t.length && series.t[pointIndex + 1] <= timeS) pointIndex++;
@@ -40,9 +41,11 @@ export function summarizeLaps(draftLaps, activity) {
     const computed = isMissingTotals(lap, series)
       ? computeTotals(startS, laps[index + 1] ? endS : Infinity)
       : {};
+    // The points may credit the length before a pool swim's rest to the rest itself.
+    const isRest = hasDeviceDistances && lap.distanceM === 0;
     const totals = resolveTotals({
       device: lap,
-      computed: { ...computed, elapsedS: endS - startS },
+      computed: { ...computed, ...(isRest && { distanceM: 0 }), elapsedS: endS - startS },
       sport,
       hasFinalTotals,
       getPausedTimeS: elapsedS => sumPausedTimeS(pauses, startS, startS + elapsedS),

@@ -25,15 +25,18 @@ const FIELDS_BY_SERIES = {
 const LAP_FIELDS = [...Object.values(FIELDS_BY_SERIES).flat(), 'movingTimeS', 'calories'];
 
 /** A split is as long as the distance that the sport's pace refers to, or else a kilometre or mile. */
-function describeSplits({ overview, format: { sport, formatter } }) {
+function describeSplits({ distanceM }, { overview, format: { sport, formatter } }) {
   const speedUnit = formatter.getUnit('speed', sport);
   const splitDistanceM = (speedUnit.isPace ? speedUnit : formatter.getUnit('distance')).toStored(1);
-  return { splitDistanceM, splitCount: countSplits(overview.distM?.at(-1) ?? 0, splitDistanceM) };
+  return { splitDistanceM, splitCount: countSplits(overview.distM, distanceM, splitDistanceM) };
 }
 
 /** Those of "laps" and "splits" that have at least two rows. */
 export const listLapKinds = (activity, track) =>
-  compact([activity.laps.length > 1 && 'laps', describeSplits(track).splitCount > 1 && 'splits']);
+  compact([
+    activity.laps.length > 1 && 'laps',
+    describeSplits(activity, track).splitCount > 1 && 'splits',
+  ]);
 
 function listOptionalFields(kind, laps, overview) {
   if (kind === 'laps') return intersection(LAP_FIELDS, laps.flatMap(listPresentFields));
@@ -53,7 +56,7 @@ export function LapsSection({ activity, isDeferred = false }) {
   const [chosenField, setChosenField] = useState();
   const kinds = listLapKinds(activity, track);
   const kind = kinds.includes(chosenKind) ? chosenKind : kinds[0];
-  const { splitDistanceM, splitCount } = describeSplits(track);
+  const { splitDistanceM, splitCount } = describeSplits(activity, track);
   const splitsQuery = useListSplitsQuery(
     { trackKey: getTrackKey(activity), splitDistanceM },
     { skip: kind !== 'splits' || isDeferred },

@@ -24,7 +24,7 @@ export function createDetailService({ database, activityStore }) {
     async listSplits(activityId, splitDistanceM) {
       const distanceM = parseInput(splitDistanceSchema, splitDistanceM);
       const { record, series } = await readCorrectedTrack(activityId, SPLIT_SERIES_NAMES);
-      return computeSplits(series, record.measurement, distanceM);
+      return computeSplits(series, record, distanceM);
     },
 
     /** `[{seriesName, min, mean, max}]` for each stored series but time, position and distance. */

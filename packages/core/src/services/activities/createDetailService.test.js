@@ -2,9 +2,9 @@ import { buildDraft, buildSeries, saveActivity } from '@lapwing/test/support/bui
 import { createTestServices } from '@lapwing/test/support/createTestServices.js';
 import { describe, expect, it } from 'vitest';
 
-async function saveSeries(series) {
+async function saveSeries(series, fields) {
   const { services } = await createTestServices();
-  const draft = buildDraft({ durationS: null, distanceM: null, series });
+  const draft = buildDraft({ durationS: null, distanceM: null, series, ...fields });
   const { id } = await saveActivity(services, draft);
   const listSplits = async splitDistanceM =>
     (await services.detail.listSplits(id, splitDistanceM)).map(split =>
@@ -30,6 +30,20 @@ describe('listSplits', () => {
       { distanceM: 1000, movingTimeS: 250, elapsedS: 550, avgHr: 120 },
       { distanceM: 1004, movingTimeS: 251, avgHr: 160 },
     ]);
+  });
+
+  it('gives none where the points cover only a part of the distance', async () => {
+    const series = buildSeries(400, t => ({ distM: 2600 + 3 * t }));
+    const { listSplits } = await saveSeries(series, { distanceM: 6800, durationS: 2300 });
+    expect(await listSplits(1000)).toEqual([]);
+  });
+
+  it('keeps the pace of a split in which the points break off', async () => {
+    const series = buildSeries(400, t =>
+      t > 50 ? { t: t + 100, distM: 4 * t + 400 } : { distM: 4 * t },
+    );
+    const { listSplits } = await saveSeries(series, { breakIndexes: [51] });
+    expect((await listSplits(1000)).flat()).toEqual([1000, 250, 1000, 250]);
   });
 
   it('follows a corrected distance', async () => {
