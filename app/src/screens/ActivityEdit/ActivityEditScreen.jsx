@@ -1,4 +1,6 @@
-import { activityChangesSchema } from '@lapwing/shared/schemas/activityChanges.js';
+import { activityChangesSchema, refineSpeed } from '@lapwing/shared/schemas/activityChanges.js';
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormLoader } from '../../components/form/FormLoader.jsx';
@@ -10,28 +12,29 @@ import { DescriptionFields, MeasuredFields, TitleAndSportFields } from './Activi
 
 const EDITABLE_FIELDS = Object.keys(activityChangesSchema.shape);
 
-const pickFields = (source, fields) =>
-  Object.fromEntries(fields.map(field => [field, source[field]]));
-
 function ActivityForm({ activity, onSaved }) {
   const { t } = useTranslation('list');
   const [updateActivity] = useUpdateActivityMutation();
   // Without a value, the equipment follows the sport until the user chooses it.
   const [defaultValues] = useState(() => ({
-    ...pickFields(activity, EDITABLE_FIELDS),
+    ...pick(activity, EDITABLE_FIELDS),
     equipmentIds: undefined,
   }));
-  const form = useZodForm(activityChangesSchema, { defaultValues });
+  const schema = refineSpeed(
+    activityChangesSchema,
+    values => values.distanceM === activity.distanceM && values.durationS === activity.durationS,
+  );
+  const form = useZodForm(schema, { defaultValues });
 
   // An untouched field is not sent: a place lookup or a sync may have changed it meanwhile.
   async function saveChanges(values) {
     const changedFields = EDITABLE_FIELDS.filter(
-      field => JSON.stringify(values[field]) !== JSON.stringify(defaultValues[field]),
+      field => !isEqual(values[field], defaultValues[field]),
     );
     if (changedFields.length > 0)
       await updateActivity({
         activityId: activity.id,
-        changes: { ...pickFields(values, changedFields), keepsWallClock: true },
+        changes: { ...pick(values, changedFields), keepsWallClock: true },
       }).unwrap();
     onSaved();
   }

@@ -8,7 +8,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '../constants/limits.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
-import { SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { IMPOSSIBLE_SPEED_MPS, SPORTS, SUB_SPORTS } from '../constants/sports.js';
 import { idSchema, rpeSchema, timeMsSchema } from './fields.js';
 
 const MAX_MANUAL_ASCENT_M = 100_000;
@@ -40,15 +40,24 @@ export const activityUpdateSchema = activityChangesSchema.extend({
   keepsWallClock: z.boolean().optional(),
 });
 
+/** Refuses a slip of the unit, such as metres typed as kilometres, unless `isExempt(values)`. */
+export const refineSpeed = (schema, isExempt = () => false) =>
+  schema.refine(
+    values =>
+      isExempt(values) ||
+      !(values.distanceM > IMPOSSIBLE_SPEED_MPS[values.sport] * values.durationS),
+    { path: ['distanceM'], error: 'speed_impossible' },
+  );
+
 /** An activity entered by hand. `equipmentIds` null links the default equipment. */
-export const manualActivitySchema = activityChangesSchema
-  .required({ sport: true, startTimeMs: true })
-  .extend({
+export const manualActivitySchema = refineSpeed(
+  activityChangesSchema.required({ sport: true, startTimeMs: true }).extend({
     durationS: z.int().min(1).max(MAX_DURATION_S),
     ascentM: z.number().min(0).max(MAX_MANUAL_ASCENT_M).nullish(),
     avgHr: z.int().min(SERIES_DEFINITIONS.hr.min).max(SERIES_DEFINITIONS.hr.max).nullish(),
     equipmentIds: editableFieldsSchema.shape.equipmentIds.nullish(),
-  });
+  }),
+);
 
 /** What can be changed in many activities at once. */
 export const bulkEditSchema = activityChangesSchema

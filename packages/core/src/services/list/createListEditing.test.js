@@ -135,6 +135,9 @@ test('a manual entry is stored as typed, even twice', async () => {
     avgHr: null,
   };
   expect((await services.list.getPage()).rows).toMatchObject([expectedRow, expectedRow]);
+  await expect(
+    services.list.addManualActivity({ ...values, distanceM: 5_000_000 }),
+  ).rejects.toThrow('speed_impossible');
   await expect(services.list.addManualActivity({ ...values, durationS: 0 })).rejects.toMatchObject({
     code: 'invalid_input',
   });
