@@ -49,13 +49,21 @@ export function describeField(field, { sport, formatter, t }) {
   return { label: t(`fields.${isPace ? 'avgPace' : field}`), quantity, isDuration, colorName };
 }
 
+/** A list rounds a distance to three digits; an activity's own distance has a fourth. */
+function getDistanceFractionDigits(distanceM, { sport, formatter }) {
+  const { fractionDigits, fromStored } = formatter.getUnit('distance', sport);
+  return fromStored(distanceM) < 100 ? fractionDigits : Math.min(fractionDigits, 1);
+}
+
 /** Returns `{field, label, value, unit, text, colorName}`. */
 export function describeValue(field, storedValue, format) {
   const { sport, formatter } = format;
   const { label, quantity, isDuration, colorName } = describeField(field, format);
   const formatUnitless = isDuration ? formatter.formatDuration : formatter.formatNumber;
+  const fractionDigits =
+    field === 'distanceM' ? getDistanceFractionDigits(storedValue, format) : undefined;
   const { value, unit } = quantity
-    ? formatter.formatQuantityParts(quantity, storedValue, { sport })
+    ? formatter.formatQuantityParts(quantity, storedValue, { sport, fractionDigits })
     : { value: formatUnitless(storedValue), unit: '' };
   return { field, label, value, unit, text: joinValueAndUnit({ value, unit }), colorName };
 }

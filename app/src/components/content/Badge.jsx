@@ -11,7 +11,13 @@ export function Badge({ label, icon, tone = 'neutral', style }) {
   return (
     <View style={[styles.badge, { backgroundColor: container }, style]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="caption" weight="bold" color={text} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="caption"
+        weight="bold"
+        color={text}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -20,6 +26,7 @@ export function Badge({ label, icon, tone = 'neutral', style }) {
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
@@ -27,4 +34,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 });

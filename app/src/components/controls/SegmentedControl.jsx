@@ -16,7 +16,6 @@ export function SegmentedControl({ label, options, value, onChange }) {
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: spacing.sm,
   },
-  summary: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.lg },
+  summary: { gap: spacing.md, padding: spacing.lg },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   mainAction: { flexGrow: 1 },
   sections: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },

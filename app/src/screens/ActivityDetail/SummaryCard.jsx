@@ -4,6 +4,7 @@ import { SportIcon } from '../../components/activity/SportIcon.jsx';
 import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { DarkThemeProvider } from '../../theme/ThemeProvider.jsx';
@@ -40,6 +41,7 @@ export function SummaryHeading({ activity, children }) {
 
 export function SummaryTotals({ activity }) {
   const format = useValueFormat(activity.sport);
+  const variant = useIsNarrow() ? 'title' : 'headline';
   return (
     <MetricRow>
       {listSummaryFields(activity).map(field => {
@@ -50,7 +52,7 @@ export function SummaryTotals({ activity }) {
             testID={`summary-${field}`}
             caption={unit ? format.t('labelWithUnit', { label, unit }) : label}
             value={value}
-            variant="headline"
+            variant={variant}
           />
         );
       })}

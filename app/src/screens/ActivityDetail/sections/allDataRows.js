@@ -9,10 +9,15 @@ import {
 const COORDINATE_FRACTION_DIGITS = 5;
 
 export function listTotalRows(activity, format) {
-  return listPresentFields(activity).map(field => {
-    const { label, text } = describeValue(field, activity[field], format);
-    return { title: label, value: text };
-  });
+  // A stationary activity stores 0 for its distance, speed and climb.
+  const isShown = field =>
+    activity.distanceM > 0 || activity[field] !== 0 || field === 'weatherTempC';
+  return listPresentFields(activity)
+    .filter(isShown)
+    .map(field => {
+      const { label, text } = describeValue(field, activity[field], format);
+      return { title: label, value: text };
+    });
 }
 
 // The totals hold the averages of these series, by the device's rules or those for moving time.

@@ -1,4 +1,5 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+import { sortBy } from 'es-toolkit/array';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeMetric, listMetricNames } from '../../../components/activity/metrics.js';
@@ -11,7 +12,11 @@ export const TrackContext = createContext(null);
 
 function listMetrics({ overview, seriesInfo, format, colors }) {
   const fallbackColors = [colors.series[0], colors.sports.strength, colors.sports.swim];
-  return listMetricNames(Object.keys(overview)).map((name, index) => {
+  // Without a route, elevation is mostly the barometer's drift, so it is offered last.
+  const names = sortBy(listMetricNames(Object.keys(overview)), [
+    name => name === 'eleM' && !overview.lat,
+  ]);
+  return names.map((name, index) => {
     const metric = describeMetric(name, seriesInfo, format);
     const color = colors.metrics[metric.quantity] ?? fallbackColors[index % fallbackColors.length];
     return { ...metric, color, values: overview[name] };

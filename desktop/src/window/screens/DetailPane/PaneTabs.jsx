@@ -7,7 +7,10 @@ import {
   LapsSection,
   listLapKinds,
 } from '@lapwing/app/src/screens/ActivityDetail/sections/LapsSection.jsx';
-import { NotesCard } from '@lapwing/app/src/screens/ActivityDetail/sections/NotesCard.jsx';
+import {
+  hasNotes,
+  NotesCard,
+} from '@lapwing/app/src/screens/ActivityDetail/sections/NotesCard.jsx';
 import {
   listUsedZoneTimes,
   ZonesSection,
@@ -34,7 +37,7 @@ function useTabContents(activity, actions) {
         {track.hasMap && <ActivityEffortsCard activity={activity} />}
       </>
     ),
-    notes: (activity.notes || activity.tags.length > 0) && <NotesCard activity={activity} />,
+    notes: hasNotes(activity) && <NotesCard activity={activity} />,
     allData: (
       <>
         <ListCard>
