@@ -12,16 +12,31 @@ import { useDiscardGuard } from './useDiscardGuard.jsx';
 /**
  * A form whose submit button stays above the keyboard and that asks before edits are lost.
  * `onSubmit(values)` saves and navigates away; if it rejects, the error is shown and the input kept.
+ * An error whose code is in `fieldNamesByErrorCode` is shown beside that field.
  */
-export function FormScreen({ form, title, submitLabel, onSubmit, headerAction, children }) {
+export function FormScreen({
+  form,
+  title,
+  submitLabel,
+  onSubmit,
+  fieldNamesByErrorCode,
+  headerAction,
+  children,
+}) {
   const { t } = useTranslation();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const { discardDialog, runUnguarded } = useDiscardGuard(isDirty);
   const [submitError, setSubmitError] = useState(null);
 
+  function showError(error) {
+    const fieldName = fieldNamesByErrorCode?.[error.code];
+    if (fieldName) form.setError(fieldName, { message: error.code }, { shouldFocus: true });
+    else setSubmitError(error);
+  }
+
   const submitForm = form.handleSubmit(async values => {
     setSubmitError(null);
-    await runUnguarded(() => onSubmit(values)).catch(setSubmitError);
+    await runUnguarded(() => onSubmit(values)).catch(showError);
   });
 
   const hasFieldErrors = Object.keys(errors).length > 0;

@@ -24,12 +24,13 @@ export function PairDesktopScreen({ navigation, route }) {
   return (
     <FormScreen
       form={form}
-      title={name ? t('pairing.titleNamed', { name }) : t('pairing.title')}
+      title={t('pairing.title')}
       submitLabel={t('pairing.submit')}
       onSubmit={submitPairing}
+      fieldNamesByErrorCode={{ sync_wrong_code: 'code', sync_code_expired: 'code' }}
     >
       <Text color="textSecondary">
-        {t(address ? 'pairing.enterCode' : 'pairing.enterAddressAndCode')}
+        {t(address ? 'pairing.enterCode' : 'pairing.enterAddressAndCode', { name })}
       </Text>
       {!address && (
         <TextField

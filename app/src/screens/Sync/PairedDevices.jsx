@@ -9,9 +9,16 @@ import { useFormatter } from '../../i18n/useFormatter.js';
 
 const PEER_ICONS = { phone: 'laptop', desktop: 'cellphone' };
 
-function PeerRow({ peer: { id, name, lastSyncAtMs }, icon }) {
+function PeerRow({ peer: { id, name, pairedAtMs, lastSyncAtMs }, icon }) {
   const { t } = useTranslation('sync');
-  const time = useFormatter().formatDate(lastSyncAtMs, { style: 'dateTime' });
+  const { formatDate } = useFormatter();
+  // An old and a new phone can have the same name.
+  const captionLines = [
+    t('peers.paired', { date: formatDate(pairedAtMs, { style: 'date' }) }),
+    lastSyncAtMs
+      ? t('peers.lastSync', { time: formatDate(lastSyncAtMs, { style: 'dateTime' }) })
+      : t('peers.neverSynced'),
+  ];
   const [unpairDevice] = useUnpairDeviceMutation();
   const confirmation = useConfirmation(() => unpairDevice(id).unwrap());
   return (
@@ -19,7 +26,7 @@ function PeerRow({ peer: { id, name, lastSyncAtMs }, icon }) {
       <ListRow
         icon={icon}
         title={name}
-        caption={lastSyncAtMs ? t('peers.lastSync', { time }) : t('peers.neverSynced')}
+        caption={captionLines.join('\n')}
         trailing={
           <TextButton
             label={t('peers.unpair')}

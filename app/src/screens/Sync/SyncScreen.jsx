@@ -57,10 +57,11 @@ function SyncNowButton({ isSyncing }) {
 
 function SyncContent({ status, summary }) {
   const { t } = useTranslation('sync');
-  const { role, state, peers } = status;
+  const { role, state, peers, errorCode } = status;
   const isActive = state !== 'off' && state !== 'waitingForNetwork';
   const isActivePhone = isActive && role === 'phone';
-  const isPaired = peers.length > 0;
+  // The desktop has unpaired this phone, or the library has moved here without its secret.
+  const isPaired = peers.length > 0 && errorCode !== 'sync_not_paired';
   return (
     <>
       <SyncSwitch status={status} />
@@ -68,7 +69,7 @@ function SyncContent({ status, summary }) {
         {isActivePhone && isPaired && <SyncNowButton isSyncing={state === 'syncing'} />}
       </SyncSummary>
       {isActivePhone && !isPaired && <NearbyDesktops />}
-      {isPaired && <PairedDevices status={status} />}
+      {peers.length > 0 && <PairedDevices status={status} />}
       {isActive && role === 'desktop' && <PairingCode status={status} />}
       <Footnote icon="lock-outline" message={t('privacy')} />
     </>

@@ -35,6 +35,15 @@ describe('SyncScreen', () => {
     expect(await screen.findByText(/Update Lapwing on this phone/)).toBeOnTheScreen();
   });
 
+  it('lists the computers again once the desktop has unpaired the phone', async () => {
+    const { phone, desktop, code } = await createDevices();
+    await phone.services.sync.pairDesktop({ address: '192.0.2.1', code });
+    await desktop.services.sync.unpairDevice((await phone.services.sync.getStatus()).device.id);
+    await phone.services.sync.syncNow();
+    await renderScreen(SyncScreen, { dependencies: phone });
+    expect(await screen.findByText('192.0.2.1:47816')).toBeOnTheScreen();
+  });
+
   it('offers a new code on the desktop after the last one has expired', async () => {
     const { desktop } = await createDevices();
     desktop.coreAdapters.clock.advanceTime(5 * 60_000);

@@ -24,6 +24,7 @@ export function AddDirectoryScreen({ navigation }) {
       title={t('directoryForm.title')}
       submitLabel={t('sources.addDirectory')}
       onSubmit={submitDirectory}
+      fieldNamesByErrorCode={{ directory_not_found: 'path' }}
     >
       <Card>
         <TextField
