@@ -4,7 +4,12 @@ import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 
 /** A feature for createServices: direct access to the stores, for demo data, simulators and tests. */
-export function createDevelopmentServices({ activityStore, healthSampleStore, services }) {
+export function createDevelopmentServices({
+  activityStore,
+  healthSampleStore,
+  jobQueue,
+  services,
+}) {
   return {
     activities: {
       ...services.activities,
@@ -30,6 +35,7 @@ export function createDevelopmentServices({ activityStore, healthSampleStore, se
         return toSerializableSeries(scaleSeriesDistance(series, getDistanceScale(record)));
       },
     },
+    tasks: { ...services.tasks, waitForJobs: jobQueue.waitUntilIdle },
     healthSamples: {
       listSamples: healthSampleStore.listSamples,
       addMissingSamples: healthSampleStore.addMissingSamples,

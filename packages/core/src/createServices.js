@@ -62,10 +62,7 @@ export async function createServices(adapters, hostFeatureFactories = []) {
   Object.assign(services, {
     subscribe: runtime.events.subscribe,
     close: runtime.lifecycle.stop,
-    tasks: {
-      cancelTask: async taskId => runtime.taskRunner.cancelTask(taskId),
-      waitForJobs: runtime.jobQueue.waitUntilIdle,
-    },
+    tasks: { cancelTask: async taskId => runtime.taskRunner.cancelTask(taskId) },
     undo: { undoChange: runtime.undoRegistry.undoChange },
     activities: createActivityService(context),
     detail: createDetailService(context),
