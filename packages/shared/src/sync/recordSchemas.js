@@ -42,7 +42,8 @@ const COLUMN_SCHEMAS = {
   text: z.string().max(MAX_TEXT_LENGTH),
   number: z.number(),
   boolean: z.boolean(),
-  json: z.json().refine(value => JSON.stringify(value).length <= MAX_TEXT_LENGTH),
+  // Records arrive as JSON. z.json() is recursive, which makes zod memoize every enclosing object.
+  json: z.custom(value => JSON.stringify(value)?.length <= MAX_TEXT_LENGTH),
 };
 
 /** The schema of a record table's records. `schema`, if given, applies unless a record is deleted. */

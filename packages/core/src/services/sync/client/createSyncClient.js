@@ -1,6 +1,7 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { pairingInputSchema } from '@lapwing/shared/sync/pairingSchemas.js';
+import { throttle } from 'es-toolkit/function';
 import { createSyncRunner } from './createSyncRunner.js';
 import { isReachable, requestPairing, requestSession } from './desktopRequests.js';
 
@@ -12,7 +13,6 @@ export function createSyncClient(context, store) {
   const { adapters, deviceId, events, lifecycle, recordExchange, reportError } = context;
   const { appStateMonitor, networkMonitor, syncTransport } = adapters;
   const { requestSync, interruptSync, getLinkStatus } = createSyncRunner(context, store);
-  let changeTimer = null;
 
   async function restartSync(operation) {
     await interruptSync(operation);
@@ -21,15 +21,15 @@ export function createSyncClient(context, store) {
 
   // Recalculated values and merged records also cause change events, but leave nothing to send.
   async function syncPendingChanges() {
-    changeTimer = null;
     const [peer] = await store.readPeers();
     if (peer && (await recordExchange.countChanges(peer.cursors.phone)) > 0) await requestSync();
   }
 
-  function scheduleSync() {
-    if (lifecycle.isStopped()) return;
-    changeTimer ??= setTimeout(() => syncPendingChanges().catch(reportError), CHANGE_DELAY_MS);
-  }
+  const scheduleSync = throttle(
+    () => lifecycle.isStopped() || syncPendingChanges().catch(reportError),
+    CHANGE_DELAY_MS,
+    { edges: ['trailing'] },
+  );
 
   // A desktop that misses this keeps listing the phone until its user unpairs it there.
   async function notifyUnpaired({ id, address }, sharedSecret) {
@@ -58,7 +58,7 @@ export function createSyncClient(context, store) {
   });
   lifecycle.onStop(networkMonitor.subscribe(() => restartSync()));
   lifecycle.onStop(appStateMonitor.subscribe(isForeground => isForeground && requestSync()));
-  lifecycle.onStop(() => interruptSync(() => clearTimeout(changeTimer)));
+  lifecycle.onStop(() => interruptSync(scheduleSync.cancel));
 
   return {
     applyEnabled: () => restartSync(),

@@ -1,5 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { Mutex } from 'async-mutex';
+import { debounce } from 'es-toolkit/function';
 import {
   decodeMessage,
   encodeMessage,
@@ -23,7 +24,6 @@ export function createSyncServer(context, store) {
   const listenerMutex = new Mutex();
   const pendingResponses = new Set();
   let listener = null;
-  let noticeTimer = null;
 
   async function removePeer({ id }) {
     await store.removePeer(id);
@@ -91,17 +91,17 @@ export function createSyncServer(context, store) {
       store.announceChange();
     });
 
-  function announcePendingChange() {
-    clearTimeout(noticeTimer);
-    if (listener) noticeTimer = setTimeout(store.announceChange, PENDING_CHANGE_NOTICE_DELAY_MS);
-  }
+  const announcePendingChange = debounce(store.announceChange, PENDING_CHANGE_NOTICE_DELAY_MS);
 
   lifecycle.onStart(() => {
-    events.subscribeToTopics(recordExchange.listTopics(), announcePendingChange);
+    events.subscribeToTopics(
+      recordExchange.listTopics(),
+      () => listener && announcePendingChange(),
+    );
     return applyEnabled();
   });
   lifecycle.onStop(networkMonitor.subscribe(store.announceChange));
-  lifecycle.onStop(() => clearTimeout(noticeTimer));
+  lifecycle.onStop(announcePendingChange.cancel);
   lifecycle.onStop(applyEnabled);
 
   async function getPairedState({ cursors, lastSyncAtMs }) {
