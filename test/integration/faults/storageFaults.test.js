@@ -9,6 +9,7 @@ import { createTestDirectory } from '../../support/connectTestHost.js';
 import { runWithDatabase, runWithLibrary } from '../../support/faults/libraryFile.js';
 import { FILE_NAMES, OPERATIONS } from '../../support/faults/operations.js';
 import { NEW_ACTIVITY_COUNT, writeFaultFixture } from '../../support/faults/writeFaultFixture.js';
+import { copyReleasedDatabase } from '../../support/releasedFormats.js';
 import { createTemporaryDirectory, deleteDirectory } from '../../support/startTestHost.js';
 
 const KILL_SCRIPT_PATH = join(import.meta.dirname, '../../support/faults/runUntilKilled.js');
@@ -119,6 +120,17 @@ describe.each([
 
     await OPERATIONS.migrateSchema(library);
     expect(await runWithDatabase(library, readSchemaVersion)).toBe(SCHEMA_VERSION + 1);
+  });
+
+  it("during the upgrade of the first release's database leaves it whole", async () => {
+    const library = { path: await copyReleasedDatabase('1.0.0') };
+    await runUntilFault('upgradeSchema', library, { sqlPattern: 'user_version' });
+    expect(await runWithDatabase(library, readSchemaVersion)).toBe(1);
+
+    const activities = await readActivities(library);
+    expect(Object.keys(activities)).toHaveLength(3);
+    expect(activities).toEqual(await readActivities({ path: await copyReleasedDatabase('1.0.0') }));
+    expect(await runWithDatabase(library, readSchemaVersion)).toBe(SCHEMA_VERSION);
   });
 });
 

@@ -1,10 +1,14 @@
 // Whatever a source can store, the other device must accept.
+import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
+import { getPartName } from '@lapwing/shared/export/backupFormat.js';
 import { readFileSync } from 'node:fs';
+import { mapValues } from 'es-toolkit/object';
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createFakeRecordAdapters } from '../../fakes/createFakeRecordAdapters.js';
 import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
 import { buildFileActivity, buildGpx } from '../../support/activityFiles.js';
+import { readZipTexts } from '../../support/backup/createBackupHarness.js';
 import { buildTrackDraft, saveActivity } from '../../support/buildDraft.js';
 import {
   getCorpusPath,
@@ -14,6 +18,7 @@ import {
 } from '../../support/corpus.js';
 import { createHealthTestServices } from '../../support/health/createHealthTestServices.js';
 import { waitForHealthCheck } from '../../support/health/waitForHealthCheck.js';
+import { copyReleasedDatabase, readReleasedFile, RELEASES } from '../../support/releasedFormats.js';
 import { readLibrary } from '../../support/sync/readLibrary.js';
 import {
   createDesktop,
@@ -87,6 +92,24 @@ describe('sync', () => {
     const library = await readLibrary(phone);
     expect(library.activities.length).toBeGreaterThanOrEqual(importedCount);
     expect(library).toEqual(await readLibrary(desktop));
+  });
+
+  // A backup holds the batches that sync sends, and a release refuses a field that it does not know.
+  it.each(RELEASES)('carries the library of release %s in the same records', async release => {
+    const database = createDatabase(await copyReleasedDatabase(release));
+    onTestFinished(database.close);
+    const network = createFakeSyncNetwork();
+    const phone = await createPhone(network);
+    await pairDevices(phone, await createDesktop(network, { database }));
+
+    const readRecordSets = bytes => {
+      const { records, tracks } = JSON.parse(readZipTexts(bytes)[getPartName(0)]);
+      return mapValues({ ...records, tracks }, values => new Set(values));
+    };
+    const { path, sizeBytes } = await phone.services.backup.exportBackup();
+    expect(readRecordSets(await phone.fileSystem.readChunk(path, 0, sizeBytes))).toEqual(
+      readRecordSets(readReleasedFile(release, 'backup.zip')),
+    );
   });
 
   it("keeps the desktop's copy of a file whose import was undone on the phone", async () => {

@@ -76,6 +76,7 @@ export const OPERATIONS = {
   importArchive,
   editActivities,
   migrateSchema,
+  upgradeSchema: library => runWithDatabase(library, migrateDatabase),
   restoreBackup,
   syncAsPhone: library => syncLibraries(library, getPeerLibrary(library)),
   syncAsDesktop: library => syncLibraries(getPeerLibrary(library), library),
