@@ -55,7 +55,7 @@ it.each([
   await pressControl(app, 'tab', /^Record/);
   await screen.findByText(/location|this phone/);
   await pressControl(app, 'button', 'Start');
-  await pressControl(app, 'button', 'Allow location');
+  await pressControl(app, 'button', 'Continue');
   await screen.findByText('Searching');
   await pressControl(app, 'button', 'Start');
   await screen.findByText('Distance, km');

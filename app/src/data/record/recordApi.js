@@ -25,6 +25,7 @@ export const {
       query: () => ['recorder.getState'],
       onCacheEntryAdded: streamRecorderState,
     }),
+    isRestoring: build.query({ query: () => ['recorder.isRestoring'] }),
     callRecorder: build.mutation({ query: ({ method, input }) => [`recorder.${method}`, input] }),
     getSensorStatus: build.query({ query: () => ['sensors.getStatus'], providesTags: ['sensors'] }),
     callSensors: build.mutation({ query: ({ method, input }) => [`sensors.${method}`, input] }),
@@ -38,6 +39,13 @@ export const {
 export function useRecording() {
   const skip = !useServices().recorder;
   return useGetRecorderStateQuery(undefined, { skip }).data?.recording ?? null;
+}
+
+/** True while an unfinished recording is being replayed, which takes seconds for a long one. */
+export function useIsRestoring() {
+  const skip = !useServices().recorder;
+  const { isLoading } = useGetRecorderStateQuery(undefined, { skip });
+  return Boolean(api.useIsRestoringQuery(undefined, { skip }).data) && isLoading;
 }
 
 /** The kinds of measurement ('heartRate', 'power', 'cadence') that the paired sensors supply. */

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card } from '../../components/content/Card.jsx';
 import { CardHeading } from '../../components/content/CardHeading.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Button, ButtonRow } from '../../components/controls/Button.jsx';
-import { SegmentedControl } from '../../components/controls/SegmentedControl.jsx';
+import { RadioChips } from '../../components/controls/RadioChips.jsx';
 import { DateField } from '../../components/form/DateField.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
@@ -54,12 +55,13 @@ function RangeCard({ form, period, choosePeriod }) {
         title={t('rangeImport.heading')}
         caption={t('rangeImport.caption')}
       />
-      <SegmentedControl
-        label={t('rangeImport.period')}
-        options={PERIODS.map(value => ({ value, label: t(`rangeImport.periods.${value}`) }))}
-        value={period}
-        onChange={choosePeriod}
-      />
+      <View role="radiogroup" aria-label={t('rangeImport.period')}>
+        <RadioChips
+          options={PERIODS.map(value => ({ value, label: t(`rangeImport.periods.${value}`) }))}
+          value={period}
+          onChange={choosePeriod}
+        />
+      </View>
       {period === 'custom' && (
         <>
           <DateField control={form.control} name="fromDate" label={t('rangeImport.from')} />

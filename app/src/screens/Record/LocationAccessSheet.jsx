@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Badge } from '../../components/content/Badge.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { IconTile } from '../../components/content/IconTile.jsx';
@@ -37,7 +38,15 @@ export function LocationAccessSheet({
   const isRequestable = REQUESTABLE_ACCESS.includes(access);
   const title = t(`location.${access}.title`);
 
-  const footer = (
+  // Apple requires an explanation before its prompt to have one neutral button and no other exit.
+  function handleClose() {
+    if (isFirstRequest && Platform.OS === 'ios') requestLocationAccess();
+    onClose();
+  }
+
+  const footer = isFirstRequest ? (
+    <Button label={t('location.continue')} onPress={requestLocationAccess} />
+  ) : (
     <>
       {isRequestable && (
         <Button
@@ -46,14 +55,12 @@ export function LocationAccessSheet({
           onPress={requestLocationAccess}
         />
       )}
-      {!isFirstRequest && (
-        <Button
-          variant={isRequestable ? 'tonal' : 'primary'}
-          icon="cog-outline"
-          label={t('openSettings')}
-          onPress={openLocationSettings}
-        />
-      )}
+      <Button
+        variant={isRequestable ? 'tonal' : 'primary'}
+        icon="cog-outline"
+        label={t('openSettings')}
+        onPress={openLocationSettings}
+      />
       <Button
         variant="tonal"
         icon="timer-outline"
@@ -76,7 +83,7 @@ export function LocationAccessSheet({
         />
       }
       footer={footer}
-      onClose={onClose}
+      onClose={handleClose}
     >
       <Text role="heading" variant="headline">
         {title}

@@ -23,12 +23,25 @@ it.each([
   expect(locationProvider.openedSettings).toEqual([access]);
 });
 
-it('gives its reason before it asks for location', async () => {
+it.each(['Continue', 'Close'])('gives its reason, and asks for location on %s', async label => {
   const { locationProvider } = await renderWithAccess('undetermined');
   expect(await screen.findByText('Map your route')).toBeOnTheScreen();
   expect(locationProvider.isWatching()).toBe(false);
-  await pressButton('Allow location');
+  await pressButton(label);
   expect(locationProvider.isWatching()).toBe(true);
+});
+
+it('says that an unfinished recording is loading until its replay ends', async () => {
+  const dependencies = await createTestDependencies();
+  const { recorder } = dependencies.services;
+  const state = await recorder.getState();
+  let endReplay;
+  jest.spyOn(recorder, 'isRestoring').mockResolvedValue(true);
+  jest.spyOn(recorder, 'getState').mockReturnValue(new Promise(resolve => (endReplay = resolve)));
+  await renderScreen(RecordScreen, { dependencies });
+  expect(await screen.findByText(/^Loading your unfinished recording/)).toBeOnTheScreen();
+  await act(async () => endReplay(state));
+  expect(await screen.findByText('Start')).toBeOnTheScreen();
 });
 
 it('offers to go on with time only when location is revoked in mid-run', async () => {

@@ -8,6 +8,8 @@ import { createStyles } from '../../../theme/createStyles.js';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 
 const CONTROL_HEIGHT = 68;
+// Fits "Resume" at the largest text size.
+const MIN_MAIN_BUTTON_WIDTH = 148;
 const UNLOCK_DELAY_MS = 800;
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
@@ -63,7 +65,7 @@ export function UnlockButton({ onUnlock }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm, minHeight: CONTROL_HEIGHT },
-  mainButton: { flex: 1.5, paddingHorizontal: spacing.md },
+  mainButton: { flex: 1.5, minWidth: MIN_MAIN_BUTTON_WIDTH, paddingHorizontal: spacing.sm },
   sideButton: {
     flex: 1,
     alignItems: 'center',

@@ -13,8 +13,8 @@ export function TrimPreview({ activity, series, range }) {
   const { t } = useTranslation('record');
   const formatter = useFormatter();
   const { highlight, ...keptTotals } = useMemo(
-    () => summarizeTrimRange(range, series, activity.pauses),
-    [range, series, activity.pauses],
+    () => summarizeTrimRange(range, series, activity),
+    [range, series, activity],
   );
   const usesLocation = Boolean(series.distM);
   return (

@@ -11,13 +11,14 @@ export function moveTrimEdge({ startS, endS }, edge, timeS, maxTimeS) {
 }
 
 /** The `durationS` and `distanceM` that `range` keeps of `series`, and its TrackMap `highlight`. */
-export function summarizeTrimRange(range, series, pauses) {
+export function summarizeTrimRange(range, series, { pauses, durationS, measuredElapsedS }) {
   const { startS, endS } = range;
   const { startIndex, endIndex } = findPointRange(series.t ?? [], range);
   const distancesM = series.distM?.slice(startIndex, endIndex).filter(Number.isFinite) ?? [];
+  const isWhole = endS - startS >= measuredElapsedS;
   return {
     highlight: { startIndex, endIndex: endIndex - 1 },
-    durationS: endS - startS - sumPausedTimeS(pauses, startS, endS),
+    durationS: isWhole ? durationS : endS - startS - sumPausedTimeS(pauses, startS, endS),
     distanceM: distancesM.at(-1) - distancesM[0] || 0,
   };
 }

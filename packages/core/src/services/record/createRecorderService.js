@@ -3,6 +3,7 @@ import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { recordingOptionsSchema, recordingSetupSchema } from '@lapwing/shared/schemas/recording.js';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
+import { readUnfinishedRecordingId } from '../../repositories/recordingEntries.js';
 import { restoreSession, startSession } from './recordingSession.js';
 
 const previewSchema = z.object({ usesLocation: z.boolean() }).nullable();
@@ -91,6 +92,8 @@ export function createRecorderService(context, runtime) {
   const service = {
     /** `{recording, writeErrorCode, gps, sensorValues}`, as in each `recorderState` event. */
     getState: defineCommand(runtime.getState),
+    /** Resolves at once, while `getState` waits for the replay of an unfinished recording. */
+    isRestoring: async () => !isRestored && (await readUnfinishedRecordingId(database)) !== null,
     startRecording: defineCommand(startRecording),
     pauseRecording: defineCommand(() => addEntry('pause')),
     resumeRecording: defineCommand(resumeRecording),

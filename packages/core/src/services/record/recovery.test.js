@@ -42,6 +42,22 @@ describe('after the process dies', () => {
     expect(await harness.countRows('activities')).toBe(1);
   });
 
+  it('reports the replay before it ends', async () => {
+    await recordUntilReboot();
+    const { queryRows } = harness.database;
+    let releasePages;
+    const pagesReleased = new Promise(resolve => (releasePages = resolve));
+    vi.spyOn(harness.database, 'queryRows').mockImplementation(async (sql, params) => {
+      if (sql.startsWith('SELECT entry ')) await pagesReleased;
+      return queryRows(sql, params);
+    });
+    const { recorder } = await harness.restartServices();
+    expect(await recorder.isRestoring()).toBe(true);
+    releasePages();
+    await recorder.getState();
+    expect(await recorder.isRestoring()).toBe(false);
+  });
+
   it('saves what was recorded without resuming', async () => {
     await recordUntilReboot();
     await harness.killApp();
