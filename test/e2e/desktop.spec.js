@@ -69,6 +69,8 @@ test('the table is driven by keyboard and mouse', async ({ desktop: { page, serv
   await page.keyboard.press('/');
   await page.keyboard.type('tempo');
   await expectTitles(page, ['Harbour tempo']);
+  await page.keyboard.press('ArrowDown');
+  await expect(page.getByRole('grid')).toBeFocused();
 
   await page.setViewportSize({ width: 600, height: 800 });
   await expect(getPane(page)).toBeHidden();

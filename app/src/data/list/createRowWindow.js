@@ -14,6 +14,8 @@ const INITIAL_STATE = {
   /** Increases when the view must drop its scroll position and show `rows[startIndex]`. */
   positionKey: 0,
   startIndex: 0,
+  /** Increases with `positionKey`, unless the view is at the top and stays there. */
+  mountKey: 0,
   error: null,
 };
 
@@ -69,11 +71,18 @@ export function createRowWindow(getPage) {
     };
   }
 
-  const addPositionKey = changes => ({
-    ...changes,
-    startIndex: changes.firstVisibleIndex,
-    positionKey: state.getValue().positionKey + 1,
-  });
+  const isAtTop = () => firstIndex === 0 && !state.getValue().hasPrevious;
+
+  function addPositionKey(changes) {
+    const { positionKey, mountKey } = state.getValue();
+    const startIndex = changes.firstVisibleIndex;
+    return {
+      ...changes,
+      startIndex,
+      positionKey: positionKey + 1,
+      mountKey: isAtTop() && startIndex === 0 ? mountKey : mountKey + 1,
+    };
+  }
 
   /** Shows `query` from `cursor`, or from its first row. */
   function start(query, cursor = null) {
@@ -84,10 +93,9 @@ export function createRowWindow(getPage) {
   /** Reads the window again around the first visible row, which keeps its index if it can. */
   async function refresh() {
     if (pendingStart) return start(pendingStart.query, pendingStart.cursor);
-    const { query, rows, hasPrevious } = state.getValue();
-    const isAtTop = firstIndex === 0 && !hasPrevious;
+    const { query, rows } = state.getValue();
     const { sortValue, localStartMs } = rows[firstIndex] ?? {};
-    const cursor = isAtTop ? null : { sortValue, localStartMs };
+    const cursor = isAtTop() ? null : { sortValue, localStartMs };
     return runLoad(async () => {
       const counts = [firstIndex, rows.length - firstIndex].map(count =>
         Math.max(count, PAGE_SIZE),
@@ -95,7 +103,7 @@ export function createRowWindow(getPage) {
       const changes = await readAround(query, cursor, ...counts);
       const isNewRow = row => !rows.some(previousRow => previousRow.id === row.id);
       // Holding the scroll position would leave a new first row out of sight.
-      const hasNewFirstRow = isAtTop && changes.rows.slice(0, 1).some(isNewRow);
+      const hasNewFirstRow = !cursor && changes.rows.slice(0, 1).some(isNewRow);
       return hasNewFirstRow ? addPositionKey(changes) : changes;
     });
   }

@@ -3,7 +3,7 @@ import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
 import { saveDailyActivities } from '@lapwing/test/support/listFixtures.js';
 import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ActivitiesScreen } from './ActivitiesScreen.jsx';
 
 async function createLibrary() {
@@ -43,6 +43,29 @@ test("applies the route's filter, and a range typed in miles with a decimal comm
   await pressButton('Done');
   await pressButton('Show 1 activity');
   expect(await findButton('Remove filter 4.5 – 5 mi')).toBeOnTheScreen();
+});
+
+test('filters by a year, and ignores a Select all that resolves after a later action', async () => {
+  const dependencies = await createLibrary();
+  const { services } = dependencies;
+  await saveDailyActivities(services, [{ title: 'Race', startTime: '2019-05-12T08:00Z' }]);
+  await renderScreen(ActivitiesScreen, { dependencies });
+  await pressButton('Filters');
+  await pressButton('Choose dates');
+  await fireEventAsync.press(await screen.findByRole('radio', { name: '2026 3' }));
+  await pressButton('Show 3 activities');
+  expect(await findButton('Remove filter 2026')).toBeOnTheScreen();
+
+  const matches = await services.list.listMatches();
+  let resolveMatches;
+  jest
+    .spyOn(services.list, 'listMatches')
+    .mockReturnValue(new Promise(resolve => (resolveMatches = resolve)));
+  await pressButton('Select activities');
+  fireEvent.press(await findButton('Select all'));
+  await fireEventAsync.press(screen.getAllByTestId('activity-row')[0]);
+  await act(async () => resolveMatches(matches));
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
 });
 
 test('offers Retry after a failed query, and lets a screen reader delete a row', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { clamp } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { SportIcon } from '../../components/activity/SportIcon.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
@@ -10,6 +11,10 @@ import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { useAddOptions } from './useAddOptions.js';
+
+// The system bars, header, tab bar, texts and buttons. The illustration fits into the rest.
+const RESERVED_HEIGHT = 630;
+const MIN_ILLUSTRATION_SCALE = 0.6;
 
 const GRID_PATH =
   'M71 16v180M102 16v180M134 16v180M165 16v180M197 16v180M228 16v180M40 46h220M40 76h220M40 106h220M40 136h220M40 166h220';
@@ -24,9 +29,21 @@ const TILE_POSITIONS = {
 function Illustration() {
   const styles = useStyles();
   const { colors } = useTheme();
+  const scale = clamp(
+    (useWindowDimensions().height - RESERVED_HEIGHT) / 220,
+    MIN_ILLUSTRATION_SCALE,
+    1,
+  );
   return (
     <View aria-hidden>
-      <Svg width={300} height={220} fill="none" strokeLinecap="round" strokeLinejoin="round">
+      <Svg
+        width={300 * scale}
+        height={220 * scale}
+        viewBox="0 0 300 220"
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
         <Rect
           x={40}
           y={16}
@@ -58,8 +75,8 @@ function Illustration() {
         />
       </Svg>
       {Object.entries(TILE_POSITIONS).map(([sport, position]) => (
-        <View key={sport} style={[styles.tile, position]}>
-          <SportIcon sport={sport} size={28} />
+        <View key={sport} style={[styles.tile, position, { padding: 11 * scale }]}>
+          <SportIcon sport={sport} size={28 * scale} />
         </View>
       ))}
     </View>
@@ -109,7 +126,6 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   },
   tile: {
     position: 'absolute',
-    padding: 11,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

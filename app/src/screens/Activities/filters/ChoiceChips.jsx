@@ -2,18 +2,19 @@ import { Text } from '../../../components/content/Text.jsx';
 import { Chip } from '../../../components/controls/Chip.jsx';
 
 /** `choices` are from useFilterChoices. */
-export function ChoiceChips({ choices }) {
+export function ChoiceChips({ choices, role = 'checkbox' }) {
   return choices.map(({ key, label, countText, isSelected, toggleChoice }) => (
     <Chip
       key={key}
-      role="checkbox"
+      role={role}
+      aria-label={`${label} ${countText}`}
       isSelected={isSelected}
       onPress={toggleChoice}
       label={
         <>
           {`${label} `}
           <Text variant="caption" color={isSelected ? 'accentText' : 'textSecondary'}>
-            {countText}
+            {countText && `· ${countText}`}
           </Text>
         </>
       }

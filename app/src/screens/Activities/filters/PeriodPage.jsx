@@ -1,13 +1,38 @@
+import { groupBy } from '@lapwing/shared/collections.js';
 import { PRESET_PERIODS } from '@lapwing/shared/list/periods.js';
+import { sumBy } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/content/Icon.jsx';
 import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
+import { ChipRow } from '../../../components/controls/Chip.jsx';
 import { DateInput } from '../../../components/form/DateField.jsx';
 import { Field } from '../../../components/form/Field.jsx';
 import { FieldRow } from '../../../components/form/FieldRow.jsx';
+import { useGetListSummaryQuery } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
-import { getPeriodChanges } from './filterChoices.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
+import { ChoiceChips } from './ChoiceChips.jsx';
+import { getChosenYear, getPeriodChanges, getYearChanges } from './filterChoices.js';
 import { useFilterChoices } from './useFilterChoices.js';
+
+function YearChips() {
+  const { formatNumber } = useFormatter();
+  const { filter, changeFilter } = useListView();
+  const { data } = useGetListSummaryQuery({ ...filter, ...getPeriodChanges('allTime') });
+  const monthsByYear = groupBy(data?.months ?? [], ({ month }) => month.slice(0, 4));
+  const choices = [...monthsByYear].reverse().map(([year, months]) => ({
+    key: year,
+    label: year,
+    countText: formatNumber(sumBy(months, ({ count }) => count)),
+    isSelected: year === getChosenYear(filter),
+    toggleChoice: () => changeFilter(getYearChanges(year)),
+  }));
+  return (
+    <ChipRow>
+      <ChoiceChips role="radio" choices={choices} />
+    </ChipRow>
+  );
+}
 
 export function PeriodPage() {
   const { t } = useTranslation('list');
@@ -44,6 +69,7 @@ export function PeriodPage() {
           />
         ))}
       </ListGroup>
+      <YearChips />
       <FieldRow>{Object.entries(limitsByField).map(renderDateField)}</FieldRow>
     </>
   );

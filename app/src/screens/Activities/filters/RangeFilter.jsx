@@ -29,15 +29,21 @@ const SLIDER_STOPS = {
 function RangeDialog({ field, range, onSubmit, onClose }) {
   const { t } = useTranslation('list');
   const { control, handleSubmit } = useZodForm(rangeSchema, { defaultValues: range });
-  const BoundField = field === 'durationS' ? DurationField : QuantityField;
-  const fieldProps = { control, quantity: FIELD_QUANTITIES[field] };
+  const submitForm = handleSubmit(onSubmit);
+  const [BoundField, fieldProps] =
+    field === 'durationS'
+      ? [DurationField, { control }]
+      : [
+          QuantityField,
+          { control, quantity: FIELD_QUANTITIES[field], onSubmitEditing: submitForm },
+        ];
   return (
     <ConfirmDialog
       isVisible
       title={t(`fields.${field}`)}
       message={t('range.hint')}
       confirmLabel={t('actions.done')}
-      onConfirm={handleSubmit(onSubmit)}
+      onConfirm={submitForm}
       onCancel={onClose}
     >
       <BoundField {...fieldProps} name="min" label={t('range.min')} />

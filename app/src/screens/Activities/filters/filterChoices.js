@@ -32,3 +32,16 @@ export function getToggleChanges(filter, field, value) {
 }
 
 export const getPeriodChanges = period => ({ period, fromDate: null, toDate: null });
+
+export const getYearChanges = year => ({
+  period: 'custom',
+  fromDate: `${year}-01-01`,
+  toDate: `${year}-12-31`,
+});
+
+/** The year of a filter whose dates are exactly one calendar year, or else null. */
+export function getChosenYear({ fromDate, toDate }) {
+  const year = fromDate?.slice(0, 4);
+  const changes = getYearChanges(year);
+  return fromDate === changes.fromDate && toDate === changes.toDate ? year : null;
+}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FIELD_QUANTITIES } from '../../../components/activity/describeRow.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
+import { getChosenYear } from './filterChoices.js';
 
 const TRANSLATED_FIELDS = {
   sports: 'sports',
@@ -44,7 +45,7 @@ export function useFilterTexts(filter) {
   function getPeriodText() {
     const { period, fromDate, toDate } = filter;
     const [min, max] = [fromDate, toDate].map(date => date && formatDate(date));
-    if (min && max) return t('range.between', { min, max });
+    if (min && max) return getChosenYear(filter) ?? t('range.between', { min, max });
     if (min || max) return t(min ? 'range.since' : 'range.until', { min, max });
     return t(`periods.${period}`);
   }

@@ -2,7 +2,6 @@ import { DEFAULT_FILTER, RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js'
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { useListView } from '../../../data/list/listView.js';
-import { ExportListChip } from '../../Backup/ExportListChip.jsx';
 import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';
 import {
   CHOICE_FIELDS,
@@ -16,6 +15,7 @@ const SHORTCUT_PAGES = ['sport', 'place', 'tags', 'equipment'];
 
 /** `[{key, label, removalChanges}]` for each part of `filter` that is set, but the search. */
 function useActiveFilters(filter) {
+  const { t } = useTranslation('list');
   const { getChoiceText, getRangeText, getPeriodText } = useFilterTexts(filter);
   const choices = CHOICE_FIELDS.flatMap(field =>
     listChosenValues(filter, field).map(value => ({
@@ -28,7 +28,8 @@ function useActiveFilters(filter) {
     field => (filter[field].min ?? filter[field].max) !== null,
   ).map(field => ({
     key: field,
-    label: getRangeText(field),
+    label:
+      field === 'ascentM' ? t('row.ascentM', { value: getRangeText(field) }) : getRangeText(field),
     removalChanges: { [field]: DEFAULT_FILTER[field] },
   }));
   const period = {
@@ -39,15 +40,15 @@ function useActiveFilters(filter) {
   return [...choices, ...(filter.period === 'allTime' ? [] : [period]), ...ranges];
 }
 
-/** `onOpenPage(page)` opens the FilterSheet at that page. */
-export function FilterChips({ isScrollable = true, onOpenPage, children }) {
+/** The active filters, then `leading`, chips that call `onOpenPage(page)`, and `trailing`. */
+export function FilterChips({ isScrollable = true, onOpenPage, leading, trailing }) {
   const { t } = useTranslation('list');
   const { filter, changeFilter } = useListView();
   const activeFilters = useActiveFilters(filter);
   const count = activeFilters.length;
   // The key scrolls the row back to the active filters when one is added.
   return (
-    <ChipRow key={count} isScrollable={isScrollable}>
+    <ChipRow key={isScrollable && count} isScrollable={isScrollable}>
       <Chip
         icon="tune-variant"
         label={count > 0 ? count : t('filters.pages.all')}
@@ -66,7 +67,7 @@ export function FilterChips({ isScrollable = true, onOpenPage, children }) {
         />
       ))}
       <AttentionChip isHiddenWhenEmpty />
-      {children}
+      {leading}
       {SHORTCUT_PAGES.map(page => (
         <Chip
           key={page}
@@ -76,7 +77,7 @@ export function FilterChips({ isScrollable = true, onOpenPage, children }) {
           onPress={() => onOpenPage(page)}
         />
       ))}
-      <ExportListChip />
+      {trailing}
     </ChipRow>
   );
 }

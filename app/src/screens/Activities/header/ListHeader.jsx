@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip.jsx';
@@ -8,6 +8,7 @@ import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { spacing } from '../../../theme/tokens.js';
+import { ExportListChip } from '../../Backup/ExportListChip.jsx';
 import { FilterSheet } from '../filters/FilterSheet.jsx';
 import { AddButton } from './AddButton.jsx';
 import { FilterChips } from './FilterChips.jsx';
@@ -68,7 +69,7 @@ export function SelectionTitle({ selection, matchCount, width = Infinity }) {
   );
 }
 
-export function ListHeader({ totals, selection }) {
+export const ListHeader = memo(function ListHeader({ totals, selection }) {
   const [filterPage, setFilterPage] = useState(null);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [layoutWidth, setLayoutWidth] = useState(windowWidth);
@@ -90,7 +91,7 @@ export function ListHeader({ totals, selection }) {
         style={styles.controls}
       >
         {selection.isSelecting ? (
-          <ListTotals width={width} totals={selection.totals} matchCount={totals?.count} />
+          <ListTotals width={width} totals={selection.totals} outOfCount={totals?.count} />
         ) : (
           <ListTotals width={width} totals={totals} />
         )}
@@ -98,12 +99,12 @@ export function ListHeader({ totals, selection }) {
           <ListSearch />
           <SortButton />
         </View>
-        <FilterChips onOpenPage={setFilterPage} />
+        <FilterChips onOpenPage={setFilterPage} trailing={<ExportListChip />} />
       </View>
       {filterPage && <FilterSheet firstPage={filterPage} onClose={() => setFilterPage(null)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg },

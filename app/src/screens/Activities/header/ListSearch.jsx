@@ -1,5 +1,6 @@
 import { MAX_SEARCH_LENGTH } from '@lapwing/shared/list/listQuery.js';
-import { useEffect, useState } from 'react';
+import { debounce } from 'es-toolkit/function';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchInput } from '../../../components/form/SearchInput.jsx';
@@ -13,11 +14,10 @@ export function ListSearch(inputProps) {
   const isNarrow = useIsNarrow();
   const { filter, changeFilter } = useListView();
   const [pendingText, setPendingText] = useState(null);
-  useEffect(() => {
-    if (pendingText === null) return undefined;
-    const timeoutId = setTimeout(() => changeFilter({ search: pendingText }), DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [changeFilter, pendingText]);
+  const applySearch = useMemo(
+    () => debounce(search => changeFilter({ search }), DEBOUNCE_MS),
+    [changeFilter],
+  );
   if (pendingText === filter.search) setPendingText(null);
 
   return (
@@ -27,7 +27,10 @@ export function ListSearch(inputProps) {
       placeholder={t(isNarrow ? 'shortSearch' : 'search')}
       value={pendingText ?? filter.search}
       maxLength={MAX_SEARCH_LENGTH}
-      onChangeText={setPendingText}
+      onChangeText={text => {
+        setPendingText(text);
+        applySearch(text);
+      }}
       style={styles.input}
     />
   );

@@ -16,10 +16,10 @@ const estimateWidth = metrics =>
   );
 
 /**
- * With `matchCount`, the totals are those of a selection out of that many activities. The figures
+ * With `outOfCount`, the count reads as a part of that many activities. The figures
  * are smaller where large ones would not fit `width`.
  */
-export function ListTotals({ totals = {}, matchCount, width = Infinity }) {
+export function ListTotals({ totals = {}, outOfCount, width = Infinity }) {
   const { t } = useTranslation('list');
   const { formatNumber, formatDuration, formatQuantityParts, getUnit } = useFormatter();
   const describeQuantity = (name, quantity, value) => ({
@@ -33,7 +33,7 @@ export function ListTotals({ totals = {}, matchCount, width = Infinity }) {
       caption: t('totals.count'),
       value: formatNumber(totals.count),
       unit:
-        totals.count < matchCount ? t('totals.outOf', { countText: formatNumber(matchCount) }) : '',
+        totals.count < outOfCount ? t('totals.outOf', { countText: formatNumber(outOfCount) }) : '',
     },
     describeQuantity('distance', 'distance', totals.distanceM),
     totals.durationS < MAX_EXACT_DURATION_S

@@ -10,11 +10,13 @@ import { MonthScrubber, SCRUBBER_WIDTH } from './MonthScrubber.jsx';
 import { useRowList } from './useRowList.js';
 
 const MIN_WIDTH_FOR_THUMBNAILS = { browsing: 350, selecting: 385 };
+// By default FlashList mounts two items per layout pass.
+const LIST_OVERRIDES = { initialDrawBatchSize: 12 };
 
 const getItemType = item => (item.month ? 'month' : `row:${item.routeOutline !== null}`);
 
 export function ActivityList({ rowWindow, months, selection }) {
-  const { query, positionKey, scrollToTop } = rowWindow;
+  const { query, mountKey, scrollToTop } = rowWindow;
   const { isByDate, topMonth, totalsByMonth, scrubberProps, listProps } = useRowList(
     rowWindow,
     months,
@@ -54,8 +56,9 @@ export function ActivityList({ rowWindow, months, selection }) {
   return (
     <View style={styles.container}>
       <FlashList
-        key={positionKey}
+        key={mountKey}
         {...listProps}
+        overrideProps={LIST_OVERRIDES}
         renderItem={renderItem}
         getItemType={getItemType}
         keyboardDismissMode="on-drag"

@@ -13,8 +13,10 @@ import { TOUCH_TARGET_SIZE } from '../../../theme/tokens.js';
 export const SCRUBBER_WIDTH = 34;
 
 const LABEL_HEIGHT = 22;
-const MAX_NAMED_MONTH_COUNT = 18;
+const MAX_NAMED_MONTH_SPAN = 18;
 const MAX_MONTH_SPACING = 48;
+
+const getMonthNumber = ({ month }) => 12 * Number(month.slice(0, 4)) + Number(month.slice(5));
 
 /** The indexes at which the label changes, thinned until the labels are `minGap` months apart. */
 function listTickIndexes(labels, minGap) {
@@ -43,8 +45,9 @@ export function MonthScrubber({ months, currentMonth, onSelect }) {
     draggedIndex ?? months.findIndex(({ month }) => month === currentMonth),
   );
   const activeText = formatDate(months[activeIndex].month, { style: 'longMonthYear' });
+  const monthSpan = Math.abs(getMonthNumber(months[0]) - getMonthNumber(months[lastIndex]));
   const labels = months.map(({ month }) =>
-    months.length <= MAX_NAMED_MONTH_COUNT
+    monthSpan < MAX_NAMED_MONTH_SPAN
       ? formatDate(month, { style: 'month' })
       : `’${month.slice(2, 4)}`,
   );

@@ -1,9 +1,8 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 const getMonth = item => item.month ?? item.localDate.slice(0, 'YYYY-MM'.length);
-const getItemKey = item => item.month ?? item.id;
 
 /** Puts `{month}` before each month's first row. A window can begin in the middle of a month. */
 function insertMonthHeaders(rows, hasPrevious) {
@@ -13,9 +12,10 @@ function insertMonthHeaders(rows, hasPrevious) {
   });
 }
 
-/** Connects a row window to a FlashList, which takes `listProps` and the key `positionKey`. */
+/** Connects a row window to a FlashList, which takes `listProps` and the key `mountKey`. */
 export function useRowList(rowWindow, months) {
-  const { rows, query, hasPrevious, startIndex, setVisibleRows, scrollToMonth } = rowWindow;
+  const { rows, query, hasPrevious, positionKey, startIndex, setVisibleRows, scrollToMonth } =
+    rowWindow;
   const isByDate = query.sort.field === 'date';
   const items = useMemo(
     () => (isByDate ? insertMonthHeaders(rows, hasPrevious) : rows),
@@ -24,6 +24,10 @@ export function useRowList(rowWindow, months) {
   const totalsByMonth = useMemo(
     () => new Map(months?.map(totals => [totals.month, totals])),
     [months],
+  );
+  const orderedMonths = useMemo(
+    () => (query.sort.direction === 'asc' ? months : months && [...months].reverse()),
+    [months, query],
   );
   const [topMonth, setTopMonth] = useState(() => getMonth(rows[0]));
 
@@ -37,6 +41,15 @@ export function useRowList(rowWindow, months) {
     [isByDate, setVisibleRows],
   );
 
+  // With keys of its own, a new position does not follow the row that was first before it.
+  const getItemKey = useCallback(item => `${positionKey}:${item.month ?? item.id}`, [positionKey]);
+  const listRef = useRef(null);
+  useEffect(() => {
+    if (startIndex > 0) return;
+    listRef.current.scrollToTop();
+    listRef.current.recomputeViewableItems();
+  }, [positionKey, startIndex]);
+
   const startItemIndex = items.indexOf(rows[startIndex]);
   return {
     items,
@@ -46,12 +59,13 @@ export function useRowList(rowWindow, months) {
     scrubberProps:
       isByDate && months?.length > 1
         ? {
-            months: query.sort.direction === 'asc' ? months : [...months].reverse(),
+            months: orderedMonths,
             currentMonth: topMonth,
             onSelect: scrollToMonth,
           }
         : null,
     listProps: {
+      ref: listRef,
       testID: 'activity-list',
       data: items,
       keyExtractor: getItemKey,

@@ -8,7 +8,7 @@ import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { TOUCH_TARGET_SIZE } from '@lapwing/app/src/theme/tokens.js';
 import { FlashList } from '@shopify/flash-list';
 import { clamp } from 'es-toolkit/math';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ColumnHeaders } from './ColumnHeaders.jsx';
@@ -18,6 +18,8 @@ import { getRowElementId, TableRow } from './TableRow.jsx';
 // FlashList's defaults suit tall cards: it mounts two items per layout pass, and 1,000 points off screen.
 const LIST_OVERRIDES = { initialDrawBatchSize: 40 };
 const DRAW_DISTANCE = 6 * ROW_HEIGHT;
+
+const getItemType = item => (item.month ? 'month' : 'row');
 
 /** Scrolls as little as shows item `index` and one row above it, where the month is pinned. */
 function scrollItemIntoView(list, index) {
@@ -30,7 +32,6 @@ function scrollItemIntoView(list, index) {
 export function ActivityTable({ ref, rowWindow, months, columns, cursor, selection, onRowClick }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const listRef = useRef(null);
   const { items, isByDate, topMonth, totalsByMonth, scrubberProps, listProps } = useRowList(
     rowWindow,
     months,
@@ -40,7 +41,7 @@ export function ActivityTable({ ref, rowWindow, months, columns, cursor, selecti
   const scrollToCursor = useEffectEvent(() => {
     const index = items.findIndex(item => item.id === cursorId);
     if (index < 0) rowWindow.scrollToRow(cursor.row);
-    else scrollItemIntoView(listRef.current, index);
+    else scrollItemIntoView(listProps.ref.current, index);
   });
   useEffect(() => {
     if (cursor.lastMove) scrollToCursor();
@@ -78,20 +79,19 @@ export function ActivityTable({ ref, rowWindow, months, columns, cursor, selecti
         tabIndex={-1}
         aria-label={t('tabs.Activities')}
         aria-multiselectable
-        aria-activedescendant={getRowElementId(cursorId)}
+        aria-activedescendant={cursorId && getRowElementId(cursorId)}
         style={styles.grid}
       >
         <ColumnHeaders columns={columns} />
         <View style={styles.rows}>
           <FlashList
-            key={rowWindow.positionKey}
-            ref={listRef}
+            key={rowWindow.mountKey}
             {...listProps}
             drawDistance={DRAW_DISTANCE}
             overrideProps={LIST_OVERRIDES}
             role="rowgroup"
             tabIndex={0}
-            getItemType={item => (item.month ? 'month' : 'row')}
+            getItemType={getItemType}
             renderItem={renderItem}
           />
           {isByDate && (

@@ -17,12 +17,12 @@ import { TableTitle, TableToolbar } from './TableToolbar.jsx';
 import { useTableCursor } from './useTableCursor.js';
 import { useTableShortcuts } from './useTableShortcuts.js';
 
-const TABLE_MARGIN_WIDTH = 2 * spacing.lg + SCRUBBER_WIDTH;
+const SEARCH_EXIT_KEYS = ['Enter', 'Escape', 'ArrowDown'];
 
-function useColumns(availableWidth) {
+function useColumns(availableWidth, isByDate) {
   const choices = useSelector(tableColumnsSlice.selectSlice);
-  const tableWidth = availableWidth - TABLE_MARGIN_WIDTH;
-  return useMemo(() => fitColumns(choices, tableWidth), [choices, tableWidth]);
+  const tableWidth = availableWidth - 2 * spacing.lg - (isByDate ? SCRUBBER_WIDTH : 0);
+  return useMemo(() => fitColumns(choices, tableWidth, isByDate), [choices, tableWidth, isByDate]);
 }
 
 /** The activity list as a table, with the detail of the cursor's row beside it. */
@@ -32,8 +32,11 @@ export function ActivityTableScreen({ navigation }) {
   const cursor = useTableCursor(rowWindow, selection);
   const { mainWidth, paneWidth } = useWindowLayout();
   const [isPaneOpen, setIsPaneOpen] = useState(true);
-  const hasPane = isPaneOpen && paneWidth > 0 && cursor.row !== undefined;
-  const columns = useColumns(mainWidth - (hasPane ? paneWidth : 0));
+  const hasPane = isPaneOpen && paneWidth > 0 && cursor.activityId !== undefined;
+  const columns = useColumns(
+    mainWidth - (hasPane ? paneWidth : 0),
+    rowWindow.query?.sort.field === 'date',
+  );
   const searchRef = useRef(null);
   const tableRef = useRef(null);
 
@@ -48,6 +51,12 @@ export function ActivityTableScreen({ navigation }) {
     openRow: ({ id }) => navigation.navigate('ActivityDetail', { activityId: id }),
   };
   useTableShortcuts({ rowWindow, cursor, selection, commands });
+
+  function handleSearchKey(event) {
+    if (!SEARCH_EXIT_KEYS.includes(event.key) || event.nativeEvent.isComposing) return;
+    event.preventDefault();
+    commands.focusTable();
+  }
 
   const handleRowClick = useLatestCallback((row, { shiftKey, ctrlKey, metaKey, detail }) => {
     if (shiftKey) return cursor.extendTo(row);
@@ -70,7 +79,7 @@ export function ActivityTableScreen({ navigation }) {
             columns={columns}
             selection={selection}
             selectionActions={actions}
-            searchProps={{ ref: searchRef, onSubmitEditing: commands.focusTable }}
+            searchProps={{ ref: searchRef, onKeyPress: handleSearchKey }}
           />
         )}
         {status === 'rows' ? (
@@ -90,7 +99,7 @@ export function ActivityTableScreen({ navigation }) {
         )}
       </View>
       {hasPane && (
-        <DetailPane activityId={cursor.row.id} width={paneWidth} onClose={commands.closePane} />
+        <DetailPane activityId={cursor.activityId} width={paneWidth} onClose={commands.closePane} />
       )}
       {dialog}
     </View>

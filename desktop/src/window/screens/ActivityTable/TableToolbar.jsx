@@ -2,6 +2,7 @@ import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
 import { Chip, ChipRow } from '@lapwing/app/src/components/controls/Chip.jsx';
 import { IconButton } from '@lapwing/app/src/components/controls/IconButton.jsx';
 import { Header } from '@lapwing/app/src/components/layout/Header.jsx';
+import { useActivityCount } from '@lapwing/app/src/data/list/listApi.js';
 import { FilterSheet } from '@lapwing/app/src/screens/Activities/filters/FilterSheet.jsx';
 import { FilterChips } from '@lapwing/app/src/screens/Activities/header/FilterChips.jsx';
 import {
@@ -10,6 +11,7 @@ import {
 } from '@lapwing/app/src/screens/Activities/header/ListHeader.jsx';
 import { ListSearch } from '@lapwing/app/src/screens/Activities/header/ListSearch.jsx';
 import { ListTotals } from '@lapwing/app/src/screens/Activities/header/ListTotals.jsx';
+import { ExportListChip } from '@lapwing/app/src/screens/Backup/ExportListChip.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -55,6 +57,7 @@ function SelectionActions({ actions }) {
 export function TableToolbar({ totals, columns, selection, selectionActions, searchProps }) {
   const [filterPage, setFilterPage] = useState(null);
   const { isSelecting } = selection;
+  const activityCount = useActivityCount();
   const matchCount = totals?.count;
   return (
     <>
@@ -69,10 +72,15 @@ export function TableToolbar({ totals, columns, selection, selectionActions, sea
       )}
       <View style={styles.row}>
         <View style={styles.totals}>
-          <ListTotals {...(isSelecting ? { totals: selection.totals, matchCount } : { totals })} />
+          <ListTotals
+            {...(isSelecting
+              ? { totals: selection.totals, outOfCount: matchCount }
+              : { totals, outOfCount: activityCount })}
+          />
         </View>
         <View style={styles.tools}>
           <ShortcutsButton />
+          {!isSelecting && <ExportListChip />}
           <ColumnsButton columns={columns} />
         </View>
       </View>
@@ -80,9 +88,11 @@ export function TableToolbar({ totals, columns, selection, selectionActions, sea
         {isSelecting ? (
           <SelectionActions actions={selectionActions} />
         ) : (
-          <FilterChips isScrollable={false} onOpenPage={setFilterPage}>
-            <PeriodChip onPress={() => setFilterPage('period')} />
-          </FilterChips>
+          <FilterChips
+            isScrollable={false}
+            onOpenPage={setFilterPage}
+            leading={<PeriodChip onPress={() => setFilterPage('period')} />}
+          />
         )}
       </View>
       {filterPage && <FilterSheet firstPage={filterPage} onClose={() => setFilterPage(null)} />}
@@ -101,6 +111,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   totals: { flexGrow: 1, flexBasis: 320, maxWidth: 480 },
-  tools: { flexDirection: 'row', alignItems: 'center' },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   chips: { marginTop: spacing.xs, paddingHorizontal: spacing.lg },
 });

@@ -3,8 +3,7 @@ export const ROW_PADDING = 8;
 
 // A column with `flexGrow` shares the spare width. The lowest `priority` is hidden first.
 const COLUMNS = [
-  { field: 'date', width: 92, priority: Infinity },
-  { field: 'title', width: 156, flexGrow: 3, priority: Infinity },
+  { field: 'title', width: 154, flexGrow: 3, priority: Infinity },
   { field: 'sport', width: 72, priority: 5 },
   { field: 'place', width: 86, flexGrow: 1, priority: 4 },
   { field: 'distanceM', width: 54, isNumeric: true, priority: 9 },
@@ -17,8 +16,10 @@ const COLUMNS = [
 ];
 
 /** The columns that are not turned off in `choices` and that fit into `tableWidth`. */
-export function fitColumns(choices, tableWidth) {
-  const chosenColumns = COLUMNS.filter(({ field }) => choices[field] !== false);
+export function fitColumns(choices, tableWidth, hasMonthHeaders) {
+  // Without month headers, a date includes its year.
+  const dateColumn = { field: 'date', width: hasMonthHeaders ? 94 : 104, priority: Infinity };
+  const chosenColumns = [dateColumn, ...COLUMNS.filter(({ field }) => choices[field] !== false)];
   const getRequiredWidth = minPriority =>
     chosenColumns
       .filter(({ priority }) => priority >= minPriority)

@@ -12,17 +12,20 @@ function findSuccessor(row, previousRows, { rows, hasPrevious, hasNext }) {
 }
 
 /**
- * The cursor's state after the loaded rows changed. A new query puts it on the first row, and the
- * removal of its row on a neighbour. Scrolling its row out of the loaded ones leaves it there.
+ * The cursor's state after the loaded rows changed. A new filter puts it on the first row, and the
+ * removal of its row on a neighbour. Scrolling its row out of the loaded ones leaves it there. A new
+ * sort keeps `activityId`, whose `row` is undefined until it is loaded in that order.
  */
 export function followRows(state, rowWindow) {
   const { query, rows } = rowWindow;
-  const isSameQuery =
-    state.row && state.query.filter === query.filter && state.query.sort === query.sort;
-  if (!isSameQuery || rows.length === 0) {
-    return { query, rows, row: rows[0], anchorRow: rows[0] };
+  const isSameFilter = state.activityId && rows.length > 0 && state.query.filter === query.filter;
+  if (!isSameFilter || state.query.sort !== query.sort || !state.row) {
+    const activityId = isSameFilter ? state.activityId : rows[0]?.id;
+    const row = rows.find(({ id }) => id === activityId);
+    return { query, rows, activityId, row, anchorRow: row ?? rows[0] };
   }
   const followRow = row =>
     rows.find(({ id }) => id === row.id) ?? findSuccessor(row, state.rows, rowWindow) ?? row;
-  return { ...state, rows, row: followRow(state.row), anchorRow: followRow(state.anchorRow) };
+  const row = followRow(state.row);
+  return { ...state, rows, activityId: row.id, row, anchorRow: followRow(state.anchorRow) };
 }

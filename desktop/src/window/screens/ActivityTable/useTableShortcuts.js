@@ -42,11 +42,12 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
       .then(page => onRow(page.rows.at(isBackward ? 0 : -1) ?? cursor.row), showErrorToast);
   }
 
+  const getMove = offset => (cursor.row ? [cursor.row, offset] : [null, 1]);
   const moves = {
-    arrowup: [cursor.row, -1],
-    arrowdown: [cursor.row, 1],
-    pageup: [cursor.row, -PAGE_ROW_COUNT],
-    pagedown: [cursor.row, PAGE_ROW_COUNT],
+    arrowup: getMove(-1),
+    arrowdown: getMove(1),
+    pageup: getMove(-PAGE_ROW_COUNT),
+    pagedown: getMove(PAGE_ROW_COUNT),
     home: [null, 1],
     end: [null, -1],
   };
@@ -54,10 +55,6 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
     selection.isSelecting ? commands.deleteSelection() : deleteActivities([cursor.row.id]);
   const rowActions = {
     ' ': () => cursor.toggleRow(cursor.row),
-    'mod+a'() {
-      selection.selectRows([]);
-      selection.selectAll().catch(showErrorToast);
-    },
     enter: () => commands.openRow(cursor.row),
     e: () => navigation.navigate('ActivityEdit', { activityId: cursor.row.id }),
     delete: deleteRows,
@@ -66,6 +63,7 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
   };
   const actions = {
     ...(cursor.row && rowActions),
+    ...(rows.length > 0 && { 'mod+a': () => selection.selectAll().catch(showErrorToast) }),
     '/': commands.focusSearch,
     'mod+f': commands.focusSearch,
     escape: selection.isSelecting ? selection.stopSelecting : commands.closePane,
@@ -73,7 +71,7 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
 
   const handleKeyDown = useEffectEvent(event => {
     if (!isFocused || !isForTable(event)) return;
-    const move = cursor.row && moves[getKeyName(event)];
+    const move = rows.length > 0 && moves[getKeyName(event)];
     const runAction = actions[getKeyName(event)];
     if (move || runAction) event.preventDefault();
     if (move) {
