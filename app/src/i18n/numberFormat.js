@@ -52,5 +52,5 @@ export function createNumberFormat(languageTag) {
   const formatPercent = fraction =>
     Number.isFinite(fraction) ? `${formatNumber(fraction * 100)}%` : MISSING_VALUE;
 
-  return { formatNumber, formatNumberInput, formatPercent, parseNumber };
+  return { hasDecimalComma, formatNumber, formatNumberInput, formatPercent, parseNumber };
 }

@@ -147,13 +147,21 @@ describe('the CSV of the list', () => {
         'Distance (mi)': '3.244',
         'Duration (s)': '1825',
         'Average speed (mph)': '6.71',
+        'Average pace': '00:08:56',
+        'Pace unit': '/mi',
         'Ascent (ft)': '157.5',
         'Average cadence (/min)': '170',
         Tags: 'club; tempo',
         Equipment: 'Harbour shoes',
         Notes: SAMPLE_RUN.notes,
       },
-      { Sport: 'swim', Place: 'Lido', 'Distance (mi)': '0.932', 'Temperature (°F)': '' },
+      {
+        Sport: 'swim',
+        'Pace unit': '/100yd',
+        Place: 'Lido',
+        'Distance (mi)': '0.932',
+        'Temperature (°F)': '',
+      },
     ]);
   });
 
@@ -170,6 +178,16 @@ describe('the CSV of the list', () => {
         'Temperature (°C)': '-5',
       },
     ]);
+  });
+
+  it('has semicolons and decimal commas where the device has them', async () => {
+    const { services, readBytes } = await createBackupHarness();
+    const fields = { sport: 'ride', title: 'No. 1; 2.5', distanceM: 6262, weatherTempC: -5.5 };
+    await saveActivity(services, buildDraft(fields));
+    const text = String(
+      await readBytes(await services.backup.exportList({ hasDecimalComma: true })),
+    );
+    expect(text).toMatch(/"Date";"Time";.*\r\n.*;"No\. 1; 2\.5";"ride";.*;6,262;.*;-5,5;/);
   });
 });
 

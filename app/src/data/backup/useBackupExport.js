@@ -1,7 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useStore } from 'react-redux';
 import { usePlatformAdapters } from '../dependencies.js';
-import { selectUnitSystem } from '../settings/settingsSlice.js';
 import { useExportBackupMutation, useMarkBackupSavedMutation } from './backupApi.js';
 import { pickDeviceSettings } from './deviceSettings.js';
 
@@ -23,13 +22,11 @@ export function useBackupExport() {
     return true;
   }
 
-  async function exportBackup({ hasActivityFiles }) {
-    const state = store.getState();
+  async function exportBackup(options) {
     const { data: file } = await runExport({
       taskId: nanoid(),
-      hasActivityFiles,
-      unitSystem: selectUnitSystem(state),
-      deviceSettings: pickDeviceSettings(state),
+      ...options,
+      deviceSettings: pickDeviceSettings(store.getState()),
     });
     return Boolean(file) && saveFile(file);
   }

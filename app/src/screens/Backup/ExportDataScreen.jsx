@@ -63,7 +63,7 @@ function LibraryCard() {
 
 export function ExportDataScreen() {
   const { t } = useTranslation('backup');
-  const { formatDate } = useFormatter();
+  const { formatDate, unitSystem, hasDecimalComma } = useFormatter();
   const { isRunning, error, unsavedFile, finishedAtMs, exportBackup, saveFile } = useBackupExport();
   const recording = useRecording();
   const [hasActivityFiles, setHasActivityFiles] = useState(true);
@@ -80,7 +80,9 @@ export function ExportDataScreen() {
         <Button
           variant={unsavedFile ? 'tonal' : 'primary'}
           label={t(unsavedFile ? 'export.restart' : 'export.start')}
-          onPress={() => announceOutcome(exportBackup({ hasActivityFiles }))}
+          onPress={() =>
+            announceOutcome(exportBackup({ hasActivityFiles, unitSystem, hasDecimalComma }))
+          }
         />
       }
     >

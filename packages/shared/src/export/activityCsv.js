@@ -2,28 +2,45 @@ import Papa from 'papaparse';
 import { toWallClockDate } from '../calc/localTime.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { getUnit } from '../calc/units.js';
+import { SECONDS_PER_DAY } from '../constants/time.js';
 
 // Without it, Excel reads UTF-8 as the system's legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
-// Papa Parse's own pattern misses a formula that has several lines or follows white space.
-const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+// Papa Parse's own pattern misses a formula that has several lines or follows white space, and it
+// matches a negative number with a decimal comma.
+const FORMULA_PATTERN = /^(?!-\d+(,\d+)?$)(\s*[=+\-@]|[\t\r])/;
 const LIST_SEPARATOR = '; ';
 const UNIT_LABELS = { kmh: 'km/h', celsius: '°C', fahrenheit: '°F' };
+const PACE_UNIT_LABELS = {
+  perKm: '/km',
+  perMi: '/mi',
+  per100m: '/100m',
+  per100yd: '/100yd',
+  per500m: '/500m',
+};
 
 const CSV_OPTIONS = {
   escapeFormulae: FORMULA_PATTERN,
-  // A spreadsheet that also splits at semicolons would otherwise start a cell inside the text.
+  // A spreadsheet that splits at both separators would otherwise start a cell inside the text.
   quotes: value => typeof value === 'string',
 };
 
-const formatRows = rows => `${Papa.unparse(rows, CSV_OPTIONS)}\r\n`;
+// Not a string, which would be quoted.
+const toDecimalCommaCell = value =>
+  typeof value === 'number' ? { toString: () => String(value).replace('.', ',') } : value;
 
-const formatLocalTime = ({ startTimeMs, utcOffsetS }) =>
-  toWallClockDate(startTimeMs, utcOffsetS).toISOString().slice(11, 19);
+const formatTimeOfDay = date => date.toISOString().slice(11, 19);
+
+// With hours, because a spreadsheet reads 5:30 as five and a half of them.
+function formatPace(unit, speedMps) {
+  const paceS = Math.round(unit.fromStored(speedMps));
+  return unit.isPace && paceS < SECONDS_PER_DAY ? formatTimeOfDay(new Date(paceS * 1000)) : null;
+}
 
 /** `[heading, getValue(activity)]` for each column. */
 function listColumns(unitSystem) {
   const defineField = (heading, name) => [heading, activity => activity[name]];
+  const getSpeedUnit = ({ sport }) => getUnit('speed', unitSystem, sport);
   function defineQuantity(heading, name, quantity, decimalCount) {
     const unit = getUnit(quantity, unitSystem);
     return [
@@ -33,7 +50,10 @@ function listColumns(unitSystem) {
   }
   return [
     defineField('Date', 'localDate'),
-    ['Time', formatLocalTime],
+    [
+      'Time',
+      ({ startTimeMs, utcOffsetS }) => formatTimeOfDay(toWallClockDate(startTimeMs, utcOffsetS)),
+    ],
     defineField('Title', 'title'),
     defineField('Sport', 'sport'),
     defineField('Sub-sport', 'subSport'),
@@ -44,12 +64,14 @@ function listColumns(unitSystem) {
     defineField('Moving time (s)', 'movingTimeS'),
     defineField('Elapsed time (s)', 'elapsedS'),
     defineQuantity('Average speed', 'avgSpeedMps', 'speed', 2),
+    ['Average pace', activity => formatPace(getSpeedUnit(activity), activity.avgSpeedMps)],
+    ['Pace unit', activity => PACE_UNIT_LABELS[getSpeedUnit(activity).name]],
     defineQuantity('Ascent', 'ascentM', 'elevation', 1),
     defineQuantity('Descent', 'descentM', 'elevation', 1),
     defineField('Average heart rate (bpm)', 'avgHr'),
     defineField('Maximum heart rate (bpm)', 'maxHr'),
     defineField('Average power (W)', 'avgPowerW'),
-    defineField('Normalized power (W)', 'normalizedPowerW'),
+    defineField('Weighted power (W)', 'normalizedPowerW'),
     defineField('Maximum power (W)', 'maxPowerW'),
     [
       'Average cadence (/min)',
@@ -70,10 +92,16 @@ function listColumns(unitSystem) {
   ];
 }
 
-/** The `header`, then `formatActivities` of described activities that also have `equipmentNames`. */
-export function createActivityCsvFormat(unitSystem) {
+/**
+ * The `header`, then `formatActivities` of described activities that also have `equipmentNames`.
+ * Where the decimal separator is a comma, spreadsheets expect semicolons between cells.
+ */
+export function createActivityCsvFormat({ unitSystem, hasDecimalComma }) {
   const columns = listColumns(unitSystem);
-  const toRow = activity => columns.map(([, getValue]) => getValue(activity));
+  const options = { delimiter: hasDecimalComma ? ';' : ',', ...CSV_OPTIONS };
+  const formatRows = rows => `${Papa.unparse(rows, options)}\r\n`;
+  const toCell = hasDecimalComma ? toDecimalCommaCell : value => value;
+  const toRow = activity => columns.map(([, getValue]) => toCell(getValue(activity)));
   return {
     header: BYTE_ORDER_MARK + formatRows([columns.map(([heading]) => heading)]),
     formatActivities: activities =>

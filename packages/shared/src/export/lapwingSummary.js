@@ -1,4 +1,5 @@
 // Lapwing's extension element holds, as JSON, what GPX and TCX have no element for.
+import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
 import { activityDraftSchema } from '../schemas/activityDraft.js';
 
@@ -18,7 +19,12 @@ const SUMMARY_FIELD_NAMES = [
   'pauses',
 ];
 
-export const summarySchema = activityDraftSchema
+const TOTAL_NAMES = Object.keys(activityDraftSchema.shape.deviceTotals.unwrap().shape);
+const LAP_FIELD_NAMES = [...TOTAL_NAMES, 'startS'];
+// With more, the element could exceed the length that the XML reader accepts.
+const MAX_SUMMARY_LAP_COUNT = 1000;
+
+const summarySchema = activityDraftSchema
   .pick(Object.fromEntries(SUMMARY_FIELD_NAMES.map(name => [name, true])))
   .extend({
     laps: activityDraftSchema.shape.laps.nullable(),
@@ -28,6 +34,17 @@ export const summarySchema = activityDraftSchema
 
 // Times are written in tenths of a second.
 const TIME_TOLERANCE_MS = 100;
+
+export function buildLapwingSummary({ activity, laps, pauses }, { pointCount, firstPointTimeMs }) {
+  return {
+    pointCount,
+    firstPointTimeMs,
+    ...pick(activity, SUMMARY_FIELD_NAMES),
+    deviceTotals: pick(activity, TOTAL_NAMES),
+    pauses,
+    laps: laps.length <= MAX_SUMMARY_LAP_COUNT ? laps.map(lap => pick(lap, LAP_FIELD_NAMES)) : null,
+  };
+}
 
 function parseSummary(summaryText) {
   try {

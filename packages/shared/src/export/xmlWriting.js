@@ -1,8 +1,7 @@
 // An exported activity is `{activity, series, laps, pauses, breakFlags}`, from toExportedActivity.
 import { escapeUTF8 } from 'entities/lib/escape.js';
-import { roundOrNull } from '../calc/rounding.js';
 import { SUMMARY_ELEMENT_NAME } from '../formats/xml/xmlElements.js';
-import { summarySchema } from './lapwingSummary.js';
+import { buildLapwingSummary } from './lapwingSummary.js';
 
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 
@@ -10,8 +9,6 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 export const TEXT_PART_LENGTH = 2 ** 15;
 
 const SUMMARY_NAMESPACE = 'urn:lapwing:summary:1';
-// With more, the element could exceed the length that the XML reader accepts.
-const MAX_SUMMARY_LAP_COUNT = 1000;
 
 // XML 1.0 cannot hold most of these characters, even as references.
 const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\ufffe\uffff]/gu;
@@ -25,7 +22,7 @@ export const formatTextElement = (name, text) => formatElement(name, escapeText(
 
 /** Empty for a missing `value`. */
 export const formatNumberElement = (name, value, decimalCount = 0) =>
-  Number.isFinite(value) ? `<${name}>${roundOrNull(value, decimalCount)}</${name}>` : '';
+  Number.isFinite(value) ? `<${name}>${value.toFixed(decimalCount)}</${name}>` : '';
 
 // Unlike toString, toFixed writes no exponent, which xsd:decimal forbids.
 export const formatDegrees = degrees => degrees.toFixed(7);
@@ -39,15 +36,9 @@ export const formatTime = (activity, timeS) =>
   new Date(toTimeMs(activity, timeS)).toISOString().replace('.000Z', 'Z');
 
 /** Lapwing's extension element. `times` are those of the points that the file holds. */
-export function formatSummaryElement({ activity, laps, pauses }, times) {
-  const summary = summarySchema.parse({
-    ...activity,
-    deviceTotals: activity,
-    laps: laps.length <= MAX_SUMMARY_LAP_COUNT ? laps : null,
-    pauses,
-    pointCount: times.length,
-    firstPointTimeMs: times.length > 0 ? toTimeMs(activity, times[0]) : null,
-  });
+export function formatSummaryElement(exported, times) {
+  const firstPointTimeMs = times.length > 0 ? toTimeMs(exported.activity, times[0]) : null;
+  const summary = buildLapwingSummary(exported, { pointCount: times.length, firstPointTimeMs });
   const text = escapeText(JSON.stringify(summary));
   return `<${SUMMARY_ELEMENT_NAME} xmlns="${SUMMARY_NAMESPACE}">${text}</${SUMMARY_ELEMENT_NAME}>`;
 }

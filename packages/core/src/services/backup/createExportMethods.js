@@ -19,11 +19,14 @@ import { writeBackup } from './writeBackup.js';
 
 const LAST_EXPORT_KEY = 'lastExportAtMs';
 
-const unitSystemSchema = z.enum(UNIT_SYSTEMS).default('metric');
+const CSV_FORMAT_SHAPE = {
+  unitSystem: z.enum(UNIT_SYSTEMS).default('metric'),
+  hasDecimalComma: z.boolean().default(false),
+};
 const backupRequestSchema = z.strictObject({
   taskId: z.string().optional(),
   hasActivityFiles: z.boolean().default(true),
-  unitSystem: unitSystemSchema,
+  ...CSV_FORMAT_SHAPE,
   deviceSettings: z.record(z.string(), z.json()).default({}),
 });
 const activityRequestSchema = z.strictObject({
@@ -32,7 +35,7 @@ const activityRequestSchema = z.strictObject({
 });
 const listRequestSchema = pageRequestSchema
   .pick({ filter: true, sort: true })
-  .extend({ unitSystem: unitSystemSchema });
+  .extend(CSV_FORMAT_SHAPE);
 
 /** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes}`. */
 export function createExportMethods(context) {

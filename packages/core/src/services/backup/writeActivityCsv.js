@@ -1,33 +1,29 @@
 import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
-import { listIds } from '@lapwing/shared/collections.js';
+import { indexById } from '@lapwing/shared/collections.js';
 import { createActivityCsvFormat } from '@lapwing/shared/export/activityCsv.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
+import { visitListPages } from './visitListPages.js';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 64;
 
 /**
- * Awaits `writeText(text, rowCount)` with each part of a CSV of the activities that match `filter`.
- * `rowCount` is the number of activities so far.
+ * Awaits `writeText` with each part of a CSV of the activities that match `request.filter`. Calls
+ * `onProgress(rowCount)`, if given.
  */
-export async function writeActivityCsv(context, { filter, sort, unitSystem }, writeText) {
-  const { activityStore, database, services } = context;
-  const { header, formatActivities } = createActivityCsvFormat(unitSystem);
-  const items = await equipmentTable.readAll(database);
-  const namesById = new Map(items.map(({ id, name }) => [id, name]));
+export async function writeActivityCsv(context, request, writeText, onProgress) {
+  const { filter, sort } = request;
+  const { header, formatActivities } = createActivityCsvFormat(request);
+  const itemsById = indexById(await equipmentTable.readAll(context.database));
   const describeRecord = record => ({
+    equipmentNames: record.equipmentIds.flatMap(id => itemsById.get(id)?.name ?? []).sort(),
     ...describeActivity(record),
-    equipmentNames: record.equipmentIds.flatMap(id => namesById.get(id) ?? []).sort(),
   });
 
+  await writeText(header);
   let rowCount = 0;
-  await writeText(header, rowCount);
-  let cursor = null;
-  do {
-    const page = await services.list.getPage({ filter, sort, cursor, limit: PAGE_SIZE });
-    const records = await activityStore.readRecords(listIds(page.rows));
-    const activitiesById = new Map(records.map(record => [record.id, describeRecord(record)]));
-    rowCount += page.rows.length;
-    await writeText(formatActivities(page.rows.map(row => activitiesById.get(row.id))), rowCount);
-    cursor = page.hasMore ? page.rows.at(-1) : null;
-  } while (cursor);
+  await visitListPages(context, { filter, sort, limit: PAGE_SIZE }, async activityIds => {
+    const recordsById = indexById(await context.activityStore.readRecords(activityIds));
+    await writeText(formatActivities(activityIds.map(id => describeRecord(recordsById.get(id)))));
+    onProgress?.((rowCount += activityIds.length));
+  });
 }
