@@ -5,6 +5,7 @@ import { useGetListPageQuery } from '../../data/list/listApi.js';
 import { Footnote } from '../content/Footnote.jsx';
 import { ListGroup, ListRow } from '../content/ListRow.jsx';
 import { SearchInput } from '../form/SearchInput.jsx';
+import { ScrollArea } from '../layout/ScrollArea.jsx';
 import { BottomSheet } from '../overlay/BottomSheet.jsx';
 import { QueryView } from '../status/QueryView.jsx';
 import { describeValue } from './activityValues.js';
@@ -50,28 +51,31 @@ export function ActivityPickerSheet({
     onSelect(activityId);
   }
 
+  // At full height, the search field stays where it is while the results change.
   return (
-    <BottomSheet isVisible title={title} onClose={onClose}>
+    <BottomSheet isVisible isScrollable={false} title={title} onClose={onClose}>
       <SearchInput
         label={t('activityPicker.search')}
         value={search}
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={setSearch}
       />
-      <QueryView
-        query={query}
-        isEmpty={page => listCandidates(page).length === 0}
-        empty={<Footnote isCentered message={emptyMessage ?? t('activityPicker.noMatches')} />}
-      >
-        {page => (
-          <ListGroup>
-            {listCandidates(page).map(row => (
-              <CandidateRow key={row.id} row={row} onPress={() => selectActivity(row.id)} />
-            ))}
-            {page.hasMore && <Footnote isCentered message={t('activityPicker.moreMatches')} />}
-          </ListGroup>
-        )}
-      </QueryView>
+      <ScrollArea>
+        <QueryView
+          query={query}
+          isEmpty={page => listCandidates(page).length === 0}
+          empty={<Footnote isCentered message={emptyMessage ?? t('activityPicker.noMatches')} />}
+        >
+          {page => (
+            <ListGroup>
+              {listCandidates(page).map(row => (
+                <CandidateRow key={row.id} row={row} onPress={() => selectActivity(row.id)} />
+              ))}
+              {page.hasMore && <Footnote isCentered message={t('activityPicker.moreMatches')} />}
+            </ListGroup>
+          )}
+        </QueryView>
+      </ScrollArea>
     </BottomSheet>
   );
 }

@@ -49,6 +49,16 @@ function XAxis({ layout: { xTicks, xScale, plot, width } }) {
   });
 }
 
+function PointLabel({ series: { x, y, color, pointLabel }, scales: { xScale, yScale }, maxXPx }) {
+  const xPx = Math.min(xScale.toPx(x[0]), maxXPx - estimateLabelWidthPx(pointLabel) / 2);
+  const yPx = Math.max(yScale.toPx(y[0]) - LABEL_GAP_PX, LABEL_SIZE_PX);
+  return (
+    <Label x={xPx} y={yPx} color={color} textAnchor="middle">
+      {pointLabel}
+    </Label>
+  );
+}
+
 function SeriesPath({ series, layout: { xScale, yAxes, plot } }) {
   const gradientId = useId();
   const { key, color, axisIndex = 0, lineWidth = DEFAULT_LINE_WIDTH_PX } = series;
@@ -77,6 +87,7 @@ function SeriesPath({ series, layout: { xScale, yAxes, plot } }) {
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+      {series.pointLabel && <PointLabel series={series} scales={scales} maxXPx={plot.right} />}
     </G>
   );
 }

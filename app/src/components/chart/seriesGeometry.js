@@ -1,5 +1,7 @@
 // The rest of a bar's interval is the gap to its neighbours.
 const BAR_WIDTH_RATIO = 0.68;
+// Between closer bars a gap would only make them pale.
+const MIN_GAPPED_INTERVAL_PX = 3;
 
 /** The index of the value nearest to `target` in the ascending `values`. */
 export function findNearestIndex(values, target) {
@@ -72,7 +74,8 @@ export function buildSeriesPaths(series, { xScale, yScale, baselinePx }) {
 
 /** The SVG path of a series' bars, each from its `baseY`, or 0, up to its `y`. */
 export function buildBarPath({ x, y, baseY, barInterval }, { xScale, yScale }) {
-  const halfWidth = (barInterval * BAR_WIDTH_RATIO) / 2;
+  const isDense = barInterval < MIN_GAPPED_INTERVAL_PX * xScale.unitsPerPx;
+  const halfWidth = (barInterval * (isDense ? 1 : BAR_WIDTH_RATIO)) / 2;
   const bars = y.map((value, index) => {
     const baseValue = baseY?.[index] ?? 0;
     if (!(value > baseValue)) return '';

@@ -36,6 +36,7 @@ export function buildFitnessChart({ history, forecast }, { t, colors, formatter 
     x: [today + forecast.peak.dayOffset],
     y: [forecast.peak.form],
     lineWidth: PEAK_MARKER_SIZE_PX,
+    pointLabel: t('performance.peakMarker'),
   };
   const dayAxis = buildDayAxis([days[0], days.at(-1)], formatter.formatDate, today);
   const formatDayTick = day => (day === today ? t('performance.today') : dayAxis.formatTick(day));

@@ -5,6 +5,7 @@ import { Footnote } from '../../components/content/Footnote.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { TextButton } from '../../components/controls/TextButton.jsx';
+import { useRunningTask } from '../../data/tasks.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { EffortTime } from './EffortTime.jsx';
 
@@ -13,7 +14,8 @@ export function Leaderboard({ segment, onShowMore }) {
   const navigation = useNavigation();
   const { formatDate, formatNumber, formatQuantity } = useFormatter();
   const { efforts, effortCount, bestElapsedS, lengthM, sport } = segment;
-  if (efforts.length === 0) return <Footnote message={t('detail.noEfforts')} />;
+  const scan = useRunningTask('effortScan');
+  if (efforts.length === 0) return scan ? null : <Footnote message={t('detail.noEfforts')} />;
   const formatSpeed = ({ elapsedS }) => formatQuantity('speed', lengthM / elapsedS, { sport });
   return (
     <>

@@ -2,6 +2,8 @@ import { computeDistanceM } from '../calc/geo.js';
 import { MATCH_RADIUS_M, MIN_SEGMENT_LENGTH_M } from './segmentRules.js';
 
 const MIN_STEP_M = 10;
+// Distance adds up in shorter steps, which cut no corners but still ignore a stop's GPS drift.
+const MIN_MEASURED_STEP_M = 3;
 
 /**
  * The points of an overview at which a segment can start or end, as columns `{t, lat, lon, distM}`.
@@ -11,13 +13,17 @@ export function buildSelectableRoute({ t, lat, lon }) {
   const route = { t: [], lat: [], lon: [], distM: [] };
   const lastIndex = lat?.findLastIndex(value => value !== null) ?? -1;
   let distanceM = 0;
+  let measuredIndex = null;
   for (let index = 0; index <= lastIndex; index++) {
     if (lat[index] === null) continue;
-    if (route.t.length > 0) {
-      const stepM = computeDistanceM(route.lat.at(-1), route.lon.at(-1), lat[index], lon[index]);
-      if (stepM < MIN_STEP_M && index < lastIndex) continue;
-      distanceM += stepM;
-    }
+    const measureFromM = (...position) => computeDistanceM(...position, lat[index], lon[index]);
+    const isEnd = measuredIndex === null || index === lastIndex;
+    measuredIndex ??= index;
+    const stepM = measureFromM(lat[measuredIndex], lon[measuredIndex]);
+    if (!isEnd && stepM < MIN_MEASURED_STEP_M) continue;
+    distanceM += stepM;
+    measuredIndex = index;
+    if (!isEnd && measureFromM(route.lat.at(-1), route.lon.at(-1)) < MIN_STEP_M) continue;
     route.t.push(t[index]);
     route.lat.push(lat[index]);
     route.lon.push(lon[index]);

@@ -17,6 +17,14 @@ it('keeps one point of a stop, and none without positions', () => {
   expect(buildSelectableRoute({ t: [0, 1] }).t).toEqual([]);
 });
 
+it('measures around corners that lie between its points', () => {
+  const staircase = Array.from({ length: 21 }, (_, index) => [
+    8 * (index >> 1),
+    8 * ((index + 1) >> 1),
+  ]);
+  expect(buildSelectableRoute(buildPathSeries(staircase)).distM.at(-1)).toBeCloseTo(160, 0);
+});
+
 it('pushes the other bound instead of passing it', () => {
   const range = { startIndex: 10, endIndex: 20 };
   expect(moveBound(range, 'startIndex', 15)).toEqual({ startIndex: 15, endIndex: 20 });
