@@ -13,8 +13,6 @@ export const TARGET_BATCH_LENGTH = 128 * 1024;
 // An activity with a route is about 1.5 kB, so reading more would mostly be wasted.
 const MAX_BATCH_ACTIVITY_COUNT = 100;
 
-const ALL_CHUNKS = { startChunkIndex: 0, endChunkIndex: MAX_CHUNK_COUNT };
-
 const sumCounts = countsByTable => sum(Object.values(countsByTable));
 
 /** Reads the library's records in the order in which they last changed. */
@@ -79,7 +77,7 @@ export function createChangeFeed({ database, recordTables, activityStore, runExc
     countChanges: async cursor => sumCounts(await countChangesByTable(cursor)),
 
     /** The encoded tracks of `trackIds`, each an activity's `measurement.trackId`, that still exist. */
-    readTracks: (trackIds, chunkRange = ALL_CHUNKS) =>
+    readTracks: (trackIds, chunkRange = { startChunkIndex: 0, endChunkIndex: MAX_CHUNK_COUNT }) =>
       runExclusive(() => readEncodedTracks(database, trackIds, chunkRange)),
 
     /** The topics of the change events that can add to the feed. */

@@ -9,6 +9,7 @@ import {
   buildTableRecordSchema,
   portableActivitySchema,
 } from '@lapwing/shared/sync/recordSchemas.js';
+import { once } from 'es-toolkit/function';
 import { z } from 'zod';
 import { readChangeSeq } from '../../repositories/changeFeed.js';
 import { createChangeFeed, MAX_BATCH_RECORD_COUNT } from './createChangeFeed.js';
@@ -26,12 +27,16 @@ const defineRecordList = recordSchema =>
     .max(MAX_BATCH_RECORD_COUNT)
     .pipe(z.array(recordSchema).refine(hasUniqueIds, 'each id must appear once'));
 
+// Built at first use, so that starting the app does not evaluate recordSchemas.js.
+const getActivityListSchema = once(() => defineRecordList(portableActivitySchema));
+
 /** Moves records between libraries. Sync and backup are both built on it. */
 export function createRecordExchange(context) {
   const { database, recordTables, runExclusive } = context;
-  const schemasByTable = new Map([['activities', defineRecordList(portableActivitySchema)]]);
+  const schemasByTable = new Map();
 
   async function getListSchema(tableName) {
+    if (tableName === 'activities') return getActivityListSchema();
     const table = recordTables.find(candidate => candidate.tableName === tableName);
     if (table && !schemasByTable.has(tableName)) {
       const schema = buildTableRecordSchema(table, await table.readRequiredColumnNames(database));
