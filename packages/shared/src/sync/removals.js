@@ -6,22 +6,29 @@ import { countCombinations, createAutomaticDeletionVersion, getDeviceId } from '
 
 // Keeps `updatedBy` within the length that recordSchemas.js accepts.
 const MAX_CHECKSUM_COUNT = 16;
+const UNDO_MARK = '_';
 const REMOVAL_PATTERN = /~(\d+)\.([\w.]+)~$/;
 
 // A recording, and an activity that the user has merged in, are more than copies of the workout.
 const INDEPENDENT_SOURCE_PATTERN = /^(recording|merged):/;
 
+const computeChecksum = id => (CRC32.str(id) >>> 0).toString(36);
+
 const listChecksums = ({ measurement, sourceIds }) =>
-  [getDeviceId(measurement), ...sourceIds]
-    .slice(0, MAX_CHECKSUM_COUNT)
-    .map(id => (CRC32.str(id) >>> 0).toString(36));
+  [getDeviceId(measurement), ...sourceIds].slice(0, MAX_CHECKSUM_COUNT).map(computeChecksum);
 
 /** `record` as deleted by a removal. Without source ids, its tombstone deletes no other copy. */
-export function toRemovedRecord(record) {
+export function toRemovedRecord(record, { isUndo = false } = {}) {
   const { updatedBy } = createAutomaticDeletionVersion(record);
   const contents = [record.measurement.updatedAtMs, ...listChecksums(record)].join('.');
-  return { ...record, updatedBy: `${updatedBy}${contents}~`, deleted: true, sourceIds: [] };
+  const mark = isUndo ? UNDO_MARK : '';
+  return { ...record, updatedBy: `${updatedBy}${contents}${mark}~`, deleted: true, sourceIds: [] };
 }
+
+/** Whether a tombstone took back an import that included none of the sources of `record`. */
+export const isUndoOfOtherSource = ({ updatedBy }, record) =>
+  updatedBy.endsWith(`${UNDO_MARK}~`) &&
+  !record.sourceIds.some(id => updatedBy.includes(computeChecksum(id)));
 
 function survivesRemoval(record, tombstone, [, measuredAtMs, checksums]) {
   return (

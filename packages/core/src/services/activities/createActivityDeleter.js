@@ -75,7 +75,10 @@ export function createActivityDeleter(context, { reader, writer }) {
       for (const batch of chunk(activityIds, RECORD_BATCH_SIZE)) {
         const entries = (await reader.readRecords(batch))
           .filter(record => !record.deleted)
-          .map(record => ({ record: toRemovedRecord(record), previousRecord: record }));
+          .map(record => ({
+            record: toRemovedRecord(record, { isUndo: true }),
+            previousRecord: record,
+          }));
         statements.push(...buildRecordUpdateStatements(entries));
         await yieldIfDue();
       }
