@@ -1,24 +1,41 @@
-import { sum } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import { Metric, MetricRow } from '../../components/content/Metric.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
-/** `countsByTable` holds a number of records for each table name. */
-export function RecordCounts({ countsByTable: { activities = 0, equipment = 0, ...otherCounts } }) {
+const RECORD_GROUPS = [
+  { name: 'activities', icon: 'format-list-bulleted', tableNames: ['activities'] },
+  { name: 'equipment', icon: 'shoe-sneaker', tableNames: ['equipment'] },
+  {
+    name: 'equipmentHistory',
+    icon: 'history',
+    tableNames: ['equipment_mounts', 'equipment_reminders', 'equipment_service_log'],
+  },
+  { name: 'segments', icon: 'flag-checkered', tableNames: ['segments'] },
+  { name: 'health', icon: 'heart-pulse', tableNames: ['health_samples'] },
+  { name: 'profile', icon: 'chart-bar', tableNames: ['athlete_profiles', 'zone_sets'] },
+  { name: 'savedViews', icon: 'bookmark-outline', tableNames: ['saved_views'] },
+];
+
+/** `countsByTable` holds a number of records for each table name. Activities are always listed. */
+export function RecordCounts({ countsByTable }) {
   const { t } = useTranslation('backup');
   const { formatNumber } = useFormatter();
-  const other = sum(Object.values(otherCounts));
   return (
-    <MetricRow>
-      {Object.entries({ activities, equipment, other }).map(([name, count]) => (
-        <Metric
-          key={name}
-          testID={`backup-${name}`}
-          variant="title"
-          caption={t(`counts.${name}`)}
-          value={formatNumber(count)}
-        />
-      ))}
-    </MetricRow>
+    <ListCard>
+      {RECORD_GROUPS.map(({ name, icon, tableNames }) => {
+        const count = sumBy(tableNames, tableName => countsByTable[tableName] ?? 0);
+        if (count === 0 && name !== 'activities') return null;
+        return (
+          <ListRow
+            key={name}
+            accessible
+            icon={icon}
+            title={t(`counts.${name}`)}
+            value={formatNumber(count)}
+          />
+        );
+      })}
+    </ListCard>
   );
 }

@@ -27,8 +27,8 @@ export function RestorePreview({ header, backup: { createdAt, recordCounts }, on
             time: formatDate(Date.parse(createdAt), { style: 'dateTime' }),
           })}
         />
-        <RecordCounts countsByTable={recordCounts} />
       </Card>
+      <RecordCounts countsByTable={recordCounts} />
       <ListCard>
         <SwitchRow
           icon="cog-outline"

@@ -6,10 +6,12 @@ import { Button } from '../../components/controls/Button.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { RecordCounts } from './RecordCounts.jsx';
 
+const hasChanges = ({ writtenCounts }) => Object.keys(writtenCounts).length > 0;
+
 /** The key of the strings that describe `result`. */
-export function getOutcomeKey({ isCancelled, writtenCounts }) {
-  if (isCancelled) return 'restore.cancelled';
-  return Object.keys(writtenCounts).length > 0 ? 'restore.finished' : 'restore.unchanged';
+export function getOutcomeKey(result) {
+  if (result.isCancelled) return 'restore.cancelled';
+  return hasChanges(result) ? 'restore.finished' : 'restore.unchanged';
 }
 
 export function RestoreResult({ header, result }) {
@@ -28,8 +30,8 @@ export function RestoreResult({ header, result }) {
           title={t(`${outcomeKey}.title`)}
           caption={t(`${outcomeKey}.caption`)}
         />
-        <RecordCounts countsByTable={result.writtenCounts} />
       </Card>
+      {hasChanges(result) && <RecordCounts countsByTable={result.writtenCounts} />}
     </Screen>
   );
 }
