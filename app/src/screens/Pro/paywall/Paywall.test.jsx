@@ -6,8 +6,9 @@ import { PaywallScreen } from './PaywallScreen.jsx';
 async function renderPaywall(storeState) {
   const dependencies = await createTestDependencies();
   const { billingService } = dependencies.coreAdapters;
-  billingService.setState({ subscription: null, ...storeState });
+  billingService.setState({ subscription: null });
   await dependencies.services.billing.restore();
+  billingService.setState(storeState);
   return { billingService, ...(await renderScreen(PaywallScreen, { dependencies })) };
 }
 
