@@ -36,10 +36,13 @@ function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel 
 }
 
 // A modal covers the app's own host, so each Overlay mounts another. The last one is on top.
-const presenters = [];
+const hosts = [];
+
+/** Whether a toast is visible or queued. */
+export const hasPendingToast = () => hosts.some(host => host.unfinishedNotifications.size > 0);
 
 function presentNotification(notification) {
-  presenters.at(-1)?.(notification);
+  hosts.at(-1)?.showNotification(notification);
 }
 
 export function ToastHost() {
@@ -52,16 +55,17 @@ export function ToastHost() {
 
   useLayoutEffect(() => {
     const unfinishedNotifications = new Set();
-    const presenter = notification => {
+    const showNotification = notification => {
       unfinishedNotifications.add(notification);
       notifierRef.current.showNotification({
         ...notification,
         onStartHiding: () => unfinishedNotifications.delete(notification),
       });
     };
-    presenters.push(presenter);
+    const host = { showNotification, unfinishedNotifications };
+    hosts.push(host);
     return () => {
-      presenters.splice(presenters.indexOf(presenter), 1);
+      hosts.splice(hosts.indexOf(host), 1);
       unfinishedNotifications.forEach(presentNotification);
     };
   }, []);

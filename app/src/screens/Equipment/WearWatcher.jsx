@@ -2,10 +2,16 @@ import { describeWearNotices } from '@lapwing/shared/equipment/wearNotices.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
-import { useServiceEvent, useServices } from '../../data/dependencies.js';
+import { hasPendingToast, showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
+import { useServices } from '../../data/dependencies.js';
 
-/** Shows each crossed threshold as a toast, on whichever screen is open. */
+// Changes that follow each other within this delay share one toast.
+const NOTICE_DELAY_MS = 800;
+
+/**
+ * Shows the crossed thresholds as one toast, on whichever screen is open. They are taken only when
+ * it can appear, so that an Undo on the previous toast leaves no false warning.
+ */
 export function WearWatcher() {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
@@ -27,10 +33,26 @@ export function WearWatcher() {
     });
   }
 
-  const takeNotices = () =>
-    void services.equipment.takeWearNotices().then(showNotices, showErrorToast);
-  const takeInitialNotices = useEffectEvent(takeNotices);
-  useEffect(() => takeInitialNotices(), []);
-  useServiceEvent('wearNoticesAvailable', takeNotices);
+  const takeNotices = useEffectEvent(
+    () => void services.equipment.takeWearNotices().then(showNotices, showErrorToast),
+  );
+  useEffect(() => {
+    let timeoutId;
+    function scheduleNotices() {
+      clearTimeout(timeoutId);
+      timeoutId = setTimeout(
+        () => (hasPendingToast() ? scheduleNotices() : takeNotices()),
+        NOTICE_DELAY_MS,
+      );
+    }
+    const unsubscribe = services.subscribe(
+      ({ type }) => type === 'wearNoticesAvailable' && scheduleNotices(),
+    );
+    takeNotices();
+    return () => {
+      unsubscribe();
+      clearTimeout(timeoutId);
+    };
+  }, [services]);
   return null;
 }

@@ -1,5 +1,7 @@
 import { buildFileActivity, buildTcx } from '@lapwing/test/support/activityFiles.js';
 import { createEquipmentFixture, getNoonMs } from '@lapwing/test/support/createEquipmentFixture.js';
+import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
+import { createHealthTestServices } from '@lapwing/test/support/health/createHealthTestServices.js';
 import { expect, it, vi } from 'vitest';
 
 async function createWornShoeFixture() {
@@ -69,6 +71,35 @@ it('sends one summary for an import of several transactions', async () => {
   expect(showNotification.mock.calls.flat()).toMatchObject([
     { messageKey: 'equipment:notices.summary', values: { count: 2, names: 'Trainers, Insoles' } },
   ]);
+});
+
+it('sends one notice for watch workouts that arrive together', async () => {
+  const { services, appStateMonitor, notificationService, deliverWorkouts } =
+    await createHealthTestServices();
+  const { equipment } = services;
+  await equipment.createEquipment({
+    name: 'Trainers',
+    type: 'shoe',
+    limitKm: 3,
+    initialKm: 2.5,
+    defaultFor: ['run:outdoor'],
+  });
+  await equipment.requestNotificationPermission();
+  appStateMonitor.setForeground(false);
+
+  const showNotification = vi.spyOn(notificationService, 'showNotification');
+  const buildRun = hour =>
+    buildWorkout({
+      id: hour,
+      startTime: `2026-10-06T${hour}:00:00Z`,
+      durationS: 100,
+      distanceM: 300,
+    });
+  await deliverWorkouts(...['07', '08', '09'].map(buildRun));
+  await equipment.checkWear();
+  expect(showNotification.mock.calls.flat().filter(({ id }) => id !== 'newWorkouts')).toMatchObject(
+    [{ messageKey: 'equipment:notices.replace', values: { percent: 113 } }],
+  );
 });
 
 it.each([
