@@ -5,9 +5,10 @@ import { PaywallScreen } from './PaywallScreen.jsx';
 
 async function renderPaywall(storeState) {
   const dependencies = await createTestDependencies();
-  const { billingService } = dependencies.coreAdapters;
+  const { billingService, clock } = dependencies.coreAdapters;
   billingService.setState({ subscription: null });
   await dependencies.services.billing.restore();
+  clock.advanceTime(1000);
   billingService.setState(storeState);
   return { billingService, ...(await renderScreen(PaywallScreen, { dependencies })) };
 }
