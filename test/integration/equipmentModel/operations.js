@@ -181,6 +181,13 @@ const ITEM_OPERATIONS = {
       reminders: item.reminders.map(reminder => ({ ...reminder, sinceMs: timeMs })),
     });
     item.retiredAtMs = timeMs;
+    for (const activity of world.model.activities.filter(
+      ({ startTimeMs }) => startTimeMs >= timeMs,
+    )) {
+      activity.equipmentIds = activity.equipmentIds.map(id =>
+        id === item.id ? result.equipmentId : id,
+      );
+    }
     return result;
   },
 

@@ -65,3 +65,6 @@ export const hasSameIdentity = (item, otherItem) =>
 
 /** Whether an activity can be linked to `item`. A mounted part has its bike's activities. */
 export const isLinkable = item => !item.retired && item.bikeId === null;
+
+/** A bike part on the shelf. An item of type "other" may belong to no bike at all. */
+export const isSpare = item => isMountable(item) && item.type !== 'other' && isLinkable(item);

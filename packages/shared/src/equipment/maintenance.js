@@ -47,11 +47,18 @@ export function listAlerts(items) {
 export const findLeadingTask = tasks =>
   tasks.find(isAlert) ?? tasks.find(task => !task.reminder) ?? tasks[0] ?? null;
 
-/** The one of `tasks` that is due first. Without `dueAtMs`, it is last if fine, else first. */
-export function findNextTask(tasks) {
-  const getDueAtMs = task => task.dueAtMs ?? (task.status === 'fine' ? Number.MAX_VALUE : 0);
-  return [...tasks].sort((a, b) => getDueAtMs(a) - getDueAtMs(b))[0] ?? null;
+function compareDueTimes(a, b) {
+  if (a.status === 'replace' || b.status === 'replace') return compareUrgency(a, b);
+  if (a.dueAtMs && b.dueAtMs) return a.dueAtMs - b.dueAtMs;
+  const getRemaining = ({ wear }) => wear.limit - wear.used;
+  return a.wear.measure === b.wear.measure
+    ? getRemaining(a) - getRemaining(b)
+    : compareUrgency(a, b);
 }
+
+/** The one of `tasks` that is due first. One without a forecast is compared by what it has left. */
+export const findNextTask = tasks =>
+  tasks.reduce((next, task) => (!next || compareDueTimes(task, next) < 0 ? task : next), null);
 
 /** The list's sections of `{item, partCount, task}`. A mounted part appears through its bike. */
 export function groupItems(items) {

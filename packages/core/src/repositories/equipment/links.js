@@ -1,4 +1,5 @@
 // Links are changed in SQL, several times faster than by rewriting whole activity records.
+import { listIds } from '@lapwing/shared/collections.js';
 import { buildStatementsForIds, queryRowsForIds } from '../../db/statements.js';
 import { CHANGE_SEQ_SQL } from '../../db/versioning.js';
 
@@ -8,6 +9,15 @@ export function readLinks(database, activityIds) {
     FROM activities LEFT JOIN activity_equipment ON activityId = id
     WHERE +deleted = 0 AND id IN (${placeholders})`;
   return queryRowsForIds(database, activityIds, buildSql);
+}
+
+/** The ids of the activities linked to `equipmentId` that start in [fromMs, toMs), or from `fromMs` on. */
+export async function readLinkedActivityIds(database, equipmentId, fromMs, toMs) {
+  const sql = `SELECT activityId AS id FROM equipment_ledger
+    WHERE equipmentId = ? AND isIndoor IN (0, 1) AND startTimeMs >= ? AND startTimeMs < ?`;
+  return listIds(
+    await database.queryRows(sql, [equipmentId, fromMs, toMs ?? Number.MAX_SAFE_INTEGER]),
+  );
 }
 
 /** Those of `equipmentIds` that a live activity is linked to. */

@@ -10,49 +10,60 @@ import {
 } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { assignmentSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
-import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
+import { idSchema, timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { compact, difference } from 'es-toolkit/array';
 import { z } from 'zod';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import {
-  countUnlinkedActivities,
   readUnlinkedActivities,
+  readUnlinkedTotals,
 } from '../../repositories/equipment/unlinkedActivities.js';
 import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
 import { listPeriods, requireRecord } from './catalogLookup.js';
-import { createLinkWriter } from './createLinkWriter.js';
+import { planLinkChanges } from './planLinkChanges.js';
 
 // For each sport, the time up to which the user has dismissed activities without equipment.
 const DISMISSALS_KEY = 'missingEquipmentDismissals';
 
 const sportSchema = z.enum(SPORTS);
+const replacedIdsSchema = z.array(idSchema).default([]);
 const plannedActivitySchema = z.object({
   sport: sportSchema,
   isIndoor: z.boolean().default(false),
   startTimeMs: timeMsSchema.optional(),
 });
 
+const listAlternativeIds = (items, item) =>
+  listIds(items.filter(other => areAlternatives(item, other)));
+
+function buildPastActivitySearch(catalog, equipmentId, replacedIds) {
+  const item = requireRecord(catalog.items, equipmentId);
+  // A part that has been mounted gets its activities from the bike.
+  if (listPeriods(catalog, item.id).length > 0) return { scopes: [] };
+  const kinds = item.defaultFor.length > 0 ? item.defaultFor : listOwnKinds(item);
+  const bounds = { fromDate: item.startDate, toMs: item.retiredAtMs };
+  const keptIds = difference(
+    listAlternativeIds(catalog.items, item),
+    parseInput(replacedIdsSchema, replacedIds),
+  );
+  return {
+    scopes: kinds.map(kind => ({ ...parseActivityKind(kind), ...bounds })),
+    equipmentIds: compact([item.id, item.predecessorId, ...keptIds]),
+  };
+}
+
 /** Links between activities and items. `edits` are the methods that need Pro. */
 export function createEquipmentLinker(context) {
   const { database, clock, activityStore, entitlementStore, runExclusive, commit } = context;
-  const changeLinks = createLinkWriter(context);
+  const { applyUndoableChange } = context.equipmentStore;
 
   async function resolveDefaultIds(activities) {
     const items = await equipmentTable.readAll(database);
     return activities.map(activity => listIds(selectDefaultItems(items, activity)));
   }
   activityStore.setDefaultEquipmentResolver(resolveDefaultIds);
-
-  async function buildPastActivitySearch(equipmentId) {
-    const catalog = await readCatalog(database);
-    const item = requireRecord(catalog.items, equipmentId);
-    // A part that has been mounted gets its activities from the bike.
-    if (listPeriods(catalog, item.id).length > 0) return { scopes: [] };
-    const kinds = item.defaultFor.length > 0 ? item.defaultFor : listOwnKinds(item);
-    const bounds = { fromDate: item.startDate, toMs: item.retiredAtMs };
-    return { item, scopes: kinds.map(kind => ({ ...parseActivityKind(kind), ...bounds })) };
-  }
 
   async function buildMissingEquipmentSearch() {
     if (!(await entitlementStore.getEntitlement()).pro) return { scopes: [] };
@@ -75,6 +86,14 @@ export function createEquipmentLinker(context) {
     return { scopes };
   }
 
+  async function planAssignment({ items }, { activityIds, equipmentIds: addedIds }) {
+    const alternativeIds = addedIds.flatMap(id =>
+      listAlternativeIds(items, requireRecord(items, id)),
+    );
+    const removedIds = addedIds.length > 0 ? difference(alternativeIds, addedIds) : listIds(items);
+    return { links: await planLinkChanges(database, activityIds, { addedIds, removedIds }) };
+  }
+
   const queries = {
     /** The ids that an activity of `{sport, isIndoor, startTimeMs?}` would be linked to. */
     async getDefaultEquipmentIds(input) {
@@ -83,12 +102,14 @@ export function createEquipmentLinker(context) {
       return (await resolveDefaultIds([{ ...kind, startTimeMs, localDate }]))[0];
     },
 
-    /** How many activities linkPastActivities would link. */
-    countPastActivities: async equipmentId =>
-      countUnlinkedActivities(database, await buildPastActivitySearch(equipmentId)),
+    /** `{activityCount, distanceM, movingTimeS}` of what linkPastActivities would link. */
+    async getPastActivityTotals(equipmentId, replacedIds) {
+      const search = buildPastActivitySearch(await readCatalog(database), equipmentId, replacedIds);
+      return readUnlinkedTotals(database, search);
+    },
 
     countMissingEquipment: async () =>
-      countUnlinkedActivities(database, await buildMissingEquipmentSearch()),
+      (await readUnlinkedTotals(database, await buildMissingEquipmentSearch())).activityCount,
 
     /** The activities without equipment since the earliest active item of their sport started. */
     listMissingEquipment: async () =>
@@ -96,28 +117,23 @@ export function createEquipmentLinker(context) {
   };
 
   const edits = {
-    /** Resolves `{undoId, changedCount}`. */
-    async linkPastActivities(equipmentId) {
-      const search = await buildPastActivitySearch(equipmentId);
-      const activityIds = listIds(await readUnlinkedActivities(database, search));
-      return changeLinks(activityIds, { addedIds: [equipmentId], removedIds: [] });
-    },
+    /**
+     * Links the activities since the item's start date that have no other shoes or bike, or only one
+     * of `replacedIds`, which they lose. Resolves `{undoId}`.
+     */
+    linkPastActivities: (equipmentId, replacedIds) =>
+      applyUndoableChange(async catalog => {
+        const search = buildPastActivitySearch(catalog, equipmentId, replacedIds);
+        const activityIds = listIds(await readUnlinkedActivities(database, search));
+        return planAssignment(catalog, { activityIds, equipmentIds: [equipmentId] });
+      }),
 
     /**
      * Links `equipmentIds` in place of other shoes or bikes; an empty list removes every link.
-     * Resolves `{undoId, changedCount}`.
+     * Resolves `{undoId}`.
      */
-    async assignEquipment(input) {
-      const { activityIds, equipmentIds } = parseInput(assignmentSchema, input);
-      const items = await equipmentTable.readAll(database);
-      const assignedItems = equipmentIds.map(id => requireRecord(items, id));
-      const isDisplaced = item =>
-        assignedItems.length === 0 || assignedItems.some(other => areAlternatives(item, other));
-      const removedIds = listIds(
-        items.filter(item => !assignedItems.includes(item) && isDisplaced(item)),
-      );
-      return changeLinks(activityIds, { addedIds: equipmentIds, removedIds });
-    },
+    assignEquipment: input =>
+      applyUndoableChange(catalog => planAssignment(catalog, parseInput(assignmentSchema, input))),
 
     dismissMissingEquipment: sport =>
       runExclusive(async () => {

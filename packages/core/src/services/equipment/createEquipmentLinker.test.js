@@ -52,12 +52,55 @@ it('links the past activities that have no other shoes, with undo', async () => 
   await addRide('05-04', 16);
   const shoeId = await addItem('shoe', { startDate: '2026-05-01' });
 
-  expect(await equipment.countPastActivities(shoeId)).toBe(2);
+  expect(await equipment.getPastActivityTotals(shoeId)).toEqual({
+    activityCount: 2,
+    distanceM: 6000,
+    movingTimeS: 7200,
+  });
   const { undoId } = await equipment.linkPastActivities(shoeId);
   expect(await readUsedKm(shoeId)).toEqual([6]);
-  expect(await equipment.countPastActivities(shoeId)).toBe(0);
+  expect((await equipment.getPastActivityTotals(shoeId)).activityCount).toBe(0);
   await services.undo.undoChange(undoId);
   expect(await readUsedKm(shoeId)).toEqual([0]);
+});
+
+it('takes past activities from the default that it replaced, but not from other shoes', async () => {
+  const { services, equipment, addItem, addRun, readUsedKm } = await createEquipmentFixture();
+  const oldId = await addItem('shoe', { defaultFor: ['run:outdoor'] });
+  const racerId = await addItem('shoe');
+  await addRun('04-30', 1);
+  await addRun('05-01', 2);
+  await addRun('05-02', 4, [racerId]);
+  const newId = await addItem('shoe', { startDate: '2026-05-01', defaultFor: ['run:outdoor'] });
+
+  expect((await equipment.getPastActivityTotals(newId, [oldId])).distanceM).toBe(2000);
+  const { undoId } = await equipment.linkPastActivities(newId, [oldId]);
+  expect(await readUsedKm(oldId, newId, racerId)).toEqual([1, 2, 4]);
+  await services.undo.undoChange(undoId);
+  expect(await readUsedKm(oldId, newId, racerId)).toEqual([3, 0, 4]);
+});
+
+it('divides the runs between old and new shoes at the time of the replacement', async () => {
+  const { services, equipment, addItem, addRun, readUsedKm } = await createEquipmentFixture();
+  const oldId = await addItem('shoe', { defaultFor: ['run:outdoor'] });
+  for (const distanceKm of [1, 2, 4, 8]) await addRun(`06-0${distanceKm}`, distanceKm);
+
+  const { undoId } = await equipment.replaceEquipment(oldId, { timeMs: getNoonMs('06-01') });
+  await services.undo.undoChange(undoId);
+  expect(await readUsedKm(oldId)).toEqual([15]);
+
+  const { equipmentId: newId } = await equipment.replaceEquipment(oldId, {
+    timeMs: getNoonMs('06-02'),
+  });
+  expect(await readUsedKm(oldId, newId)).toEqual([3, 12]);
+  await equipment.retireEquipment(oldId, getNoonMs('06-05'));
+  expect(await readUsedKm(oldId, newId)).toEqual([7, 8]);
+  await equipment.retireEquipment(oldId, getNoonMs('06-01'));
+  expect(await readUsedKm(oldId, newId)).toEqual([1, 14]);
+  expect((await equipment.getEquipment(newId)).startDate).toBe('2026-06-01');
+  await expect(equipment.retireEquipment(newId, getNoonMs('05-31'))).rejects.toMatchObject({
+    code: 'equipment_time_before_start',
+  });
 });
 
 it('assigns shoes to a selection in place of other shoes and keeps other items', async () => {

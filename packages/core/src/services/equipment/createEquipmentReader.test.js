@@ -1,5 +1,9 @@
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { groupItems } from '@lapwing/shared/equipment/maintenance.js';
+import {
+  findNextTask,
+  groupItems,
+  listMaintenanceTasks,
+} from '@lapwing/shared/equipment/maintenance.js';
 import { createEquipmentFixture, getNoonMs } from '@lapwing/test/support/createEquipmentFixture.js';
 import { expect, it } from 'vitest';
 
@@ -39,6 +43,33 @@ it('orders the list by the nearer limit of each item, or of a bike’s worst par
   expect(
     [attention, fine, unlimited, retired].map(entries => entries.map(({ item }) => item.name)),
   ).toEqual([['Out of hours', 'bike'], ['Half worn'], ['No limit'], ['Old']]);
+});
+
+it('puts a new part without a forecast first if it has the least distance left', async () => {
+  const { equipment, addItem, addRide } = await createEquipmentFixture();
+  const bikeId = await addItem('bike');
+  await addItem('cassette', { bikeId, limitKm: 12_000 });
+  for (const monthDay of ['09-01', '09-08', '09-15'])
+    await addRide(monthDay, 400, [bikeId], { durationS: 50_000 });
+  await addItem('chain', { bikeId, limitKm: 3000, startDate: '2026-10-06' });
+
+  const items = await equipment.listEquipment();
+  const tasks = listMaintenanceTasks(
+    items,
+    items.find(({ id }) => id === bikeId),
+  );
+  expect(tasks.map(task => task.dueAtMs)).toEqual([expect.any(Number), null]);
+  expect(findNextTask(tasks).item.name).toBe('chain');
+});
+
+it('starts a spare on the day that it was fitted, if that is before its start date', async () => {
+  const { equipment, addItem, moveParts } = await createEquipmentFixture();
+  const chainId = await addItem('chain', { startDate: '2026-10-06' });
+  await moveParts('09-01', { [chainId]: await addItem('bike') });
+  expect(await equipment.getEquipment(chainId)).toMatchObject({
+    startDate: '2026-09-01',
+    history: [{ kind: 'mounted' }, { kind: 'started' }],
+  });
 });
 
 it('tells the history with the usage at each event', async () => {

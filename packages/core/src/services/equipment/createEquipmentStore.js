@@ -12,9 +12,13 @@ import {
   createAutomaticDeletionVersion,
   createAutomaticVersion,
 } from '@lapwing/shared/sync/versions.js';
+import { uniq } from 'es-toolkit/array';
 import { v5 as createNameUuid } from 'uuid';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
-import { readLinkedEquipmentIds } from '../../repositories/equipment/links.js';
+import {
+  buildLinkChangeStatements,
+  readLinkedEquipmentIds,
+} from '../../repositories/equipment/links.js';
 import { EQUIPMENT_TABLES } from '../../repositories/equipment/tables.js';
 import { planDeletion } from './planDeletion.js';
 
@@ -37,6 +41,7 @@ function parseImportedItem({ name, type, sport, startDate, limitKm }) {
 /**
  * Writes equipment records, without the entitlement guard. A change is a list of patches for each
  * key of EQUIPMENT_TABLES; a patch is `{id, ...fields}`, with every field if the record is new.
+ * It can also have `links`, `[{equipmentId, isLinked, activityIds}]`.
  */
 export function createEquipmentStore(runtime) {
   const { database, deviceId, undoRegistry, createVersion, runExclusive, commit } = runtime;
@@ -77,16 +82,23 @@ export function createEquipmentStore(runtime) {
   /** Writes the change that `planChange(catalog)` returns, and resolves its inverse. */
   const applyChange = (planChange, createPatchVersion = createVersion) =>
     runExclusive(async () => {
-      const change = await planChange(await readCatalog(database));
+      const { links = [], ...change } = await planChange(await readCatalog(database));
       const writes = await Promise.all(
         Object.entries(change).map(entry => planTableWrite(entry, createPatchVersion)),
       );
-      const removesLinks = change.items?.some(patch => patch.deleted);
+      const activityIds = uniq(links.flatMap(link => link.activityIds));
+      const changesLinks = activityIds.length > 0 || change.items?.some(patch => patch.deleted);
       await commit(
-        writes.flatMap(write => write.statements),
-        { topics: removesLinks ? ['equipment', 'activities'] : ['equipment'] },
+        [
+          ...writes.flatMap(write => write.statements),
+          ...buildLinkChangeStatements(links, createVersion()),
+        ],
+        { topics: changesLinks ? ['equipment', 'activities'] : ['equipment'], activityIds },
       );
-      return Object.fromEntries(writes.map(write => [write.tableKey, write.inversePatches]));
+      return {
+        ...Object.fromEntries(writes.map(write => [write.tableKey, write.inversePatches])),
+        links: links.map(link => ({ ...link, isLinked: !link.isLinked })),
+      };
     });
 
   return {

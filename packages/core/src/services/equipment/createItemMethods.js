@@ -11,6 +11,7 @@ import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
+import { addLinkTransfers } from './addLinkTransfers.js';
 import { requireActiveItem, requireRecord } from './catalogLookup.js';
 import { planCreation, planReinstatement, planReplacement, planUpdate } from './itemPlans.js';
 import { planMove, planMoveTimeChange, planRetirement } from './mountPlans.js';
@@ -21,7 +22,11 @@ const changesSchema = z.looseObject({});
 
 /** The user's edits of items and mounts. Unless stated otherwise, each resolves `{undoId}`. */
 export function createItemMethods({ database, clock, equipmentStore }, reader) {
-  const { applyChange, applyUndoableChange } = equipmentStore;
+  const { applyChange } = equipmentStore;
+  const applyUndoableChange = planChange =>
+    equipmentStore.applyUndoableChange(catalog =>
+      addLinkTransfers(database, catalog, planChange(catalog)),
+    );
 
   return {
     /** Only `name` and `type` are required. Resolves the item. */

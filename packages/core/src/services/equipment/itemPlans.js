@@ -6,7 +6,7 @@ import { pickItemFields } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { areAlternatives, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { v4 as createUuid } from 'uuid';
 import { getLastBikeId, listPeriods } from './catalogLookup.js';
-import { planMounts, planMoveTimeChange, resolveEventTimeMs } from './mountPlans.js';
+import { planMounts, planMoveTimeChange, resolveRetirementTimeMs } from './mountPlans.js';
 
 const getMountTimeMs = (startDate, clock) =>
   Math.min(getDayStartMs(startDate, clock.getUtcOffsetS), Math.floor(clock.getTimeMs()));
@@ -53,7 +53,7 @@ export function planUpdate(catalog, item, fields, clock) {
 
 /** Retires `item`. A new one takes over its limits, defaults, reminders and place on a bike. */
 export function planReplacement(catalog, item, { id, timeMs: requestedTimeMs, ...fields }, clock) {
-  const timeMs = resolveEventTimeMs(catalog, [item], requestedTimeMs, clock);
+  const timeMs = resolveRetirementTimeMs(catalog, item, requestedTimeMs, clock);
   const successor = {
     ...pickItemFields(item),
     id,

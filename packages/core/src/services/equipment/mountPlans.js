@@ -19,7 +19,7 @@ function assertInOrder({ id, name }, timeMs, previousMs = -Infinity, nextMs = In
 }
 
 /** The time of a new event of `items`: `requestedTimeMs` if it is valid, or now if it is absent. */
-export function resolveEventTimeMs(catalog, items, requestedTimeMs, clock) {
+function resolveEventTimeMs(catalog, items, requestedTimeMs, clock) {
   const getLastMoveMs = item => listPeriods(catalog, item.id).at(-1)?.fromMs ?? -Infinity;
   if (requestedTimeMs === undefined) {
     return Math.max(Math.floor(clock.getTimeMs()), ...items.map(item => getLastMoveMs(item) + 1));
@@ -27,6 +27,13 @@ export function resolveEventTimeMs(catalog, items, requestedTimeMs, clock) {
   assertNotFuture(requestedTimeMs, clock);
   for (const item of items) assertInOrder(item, requestedTimeMs, getLastMoveMs(item));
   return requestedTimeMs;
+}
+
+export function resolveRetirementTimeMs(catalog, item, requestedTimeMs, clock) {
+  const timeMs = resolveEventTimeMs(catalog, [item], requestedTimeMs, clock);
+  if (requestedTimeMs === undefined || getLocalDate(clock, timeMs) >= item.startDate) return timeMs;
+  const message = `timeMs ${timeMs} is before startDate ${item.startDate}`;
+  throw new LapwingError('equipment_time_before_start', message, { details: { name: item.name } });
 }
 
 /** The mount records that put each `{part, bikeId}` in place at `timeMs`, as one move. */
@@ -51,8 +58,20 @@ export function planMove(catalog, move, clock) {
   }));
   const parts = placements.map(({ part }) => part);
   const timeMs = resolveEventTimeMs(catalog, parts, move.timeMs, clock);
-  return { mounts: planMounts(catalog, placements, timeMs) };
+  const mounts = planMounts(catalog, placements, timeMs);
+  // A spare that is fitted before its start date was first used then.
+  const startDate = getLocalDate(clock, timeMs);
+  const earlyParts = parts.filter(
+    part => part.startDate > startDate && mounts.some(mount => mount.partId === part.id),
+  );
+  return { items: earlyParts.map(({ id }) => ({ id, startDate })), mounts };
 }
+
+/** A start date on the day of `previousTimeMs` follows it to `timeMs`. */
+const planStartDate = ({ id, startDate }, previousTimeMs, timeMs, clock) =>
+  startDate === getLocalDate(clock, previousTimeMs)
+    ? [{ id, startDate: getLocalDate(clock, timeMs) }]
+    : [];
 
 /** Gives a move another time, and with it the start date and the retirement that it caused. */
 export function planMoveTimeChange(catalog, moveId, timeMs, clock) {
@@ -67,25 +86,27 @@ export function planMoveTimeChange(catalog, moveId, timeMs, clock) {
     change.mounts.push({ id: period.id, timeMs });
     if (index > 0) continue;
 
-    if (part.startDate === getLocalDate(clock, previousTimeMs)) {
-      change.items.push({ id: part.id, startDate: getLocalDate(clock, timeMs) });
-    }
+    change.items.push(...planStartDate(part, previousTimeMs, timeMs, clock));
     const predecessor = catalog.items.find(item => item.id === part.predecessorId);
     if (predecessor?.retiredAtMs === previousTimeMs) {
-      const retiredAtMs = resolveEventTimeMs(catalog, [predecessor], timeMs, clock);
+      const retiredAtMs = resolveRetirementTimeMs(catalog, predecessor, timeMs, clock);
       change.items.push({ id: predecessor.id, retiredAtMs });
     }
   }
   return change;
 }
 
-/** Retires `item`, or corrects the time of its retirement and of its successor's mount. */
+/** Retires `item`, or corrects the time of its retirement and with it of its successor's start. */
 export function planRetirement(catalog, item, requestedTimeMs, clock) {
-  if (item.retiredAtMs !== null && requestedTimeMs === undefined) return {};
-  const timeMs = resolveEventTimeMs(catalog, [item], requestedTimeMs, clock);
-  const successor = catalog.items.find(other => other.predecessorId === item.id);
-  const [firstPeriod] = listPeriods(catalog, successor?.id);
-  return firstPeriod && firstPeriod.fromMs === item.retiredAtMs
+  const { id, retiredAtMs: previousTimeMs } = item;
+  if (previousTimeMs !== null && requestedTimeMs === undefined) return {};
+  const timeMs = resolveRetirementTimeMs(catalog, item, requestedTimeMs, clock);
+  const patch = { id, retiredAtMs: timeMs };
+  const successor = catalog.items.find(other => other.predecessorId === id);
+  if (!successor || previousTimeMs === null) return { items: [patch] };
+
+  const [firstPeriod] = listPeriods(catalog, successor.id);
+  return firstPeriod?.fromMs === previousTimeMs
     ? planMoveTimeChange(catalog, firstPeriod.moveId, timeMs, clock)
-    : { items: [{ id: item.id, retiredAtMs: timeMs }] };
+    : { items: [patch, ...planStartDate(successor, previousTimeMs, timeMs, clock)] };
 }

@@ -1,0 +1,28 @@
+import { indexById } from '@lapwing/shared/collections.js';
+import { readLinkedActivityIds } from '../../repositories/equipment/links.js';
+import { planLinkChanges } from './planLinkChanges.js';
+
+async function planTransfer(database, sourceId, targetId, fromMs, toMs) {
+  const activityIds = await readLinkedActivityIds(database, sourceId, fromMs, toMs);
+  return planLinkChanges(database, activityIds, { addedIds: [targetId], removedIds: [sourceId] });
+}
+
+/**
+ * Adds to `change` the `links` that make each replacement which it dates take effect: the activities
+ * between the previous time and the new one pass from one of the two items to the other.
+ */
+export async function addLinkTransfers(database, catalog, change) {
+  const patches = change.items ?? [];
+  const itemsById = indexById(catalog.items);
+  const transfers = patches.map(({ id, retiredAtMs }) => {
+    const successor = patches.find(
+      patch => (itemsById.get(patch.id) ?? patch).predecessorId === id,
+    );
+    if (!retiredAtMs || !successor) return [];
+    const previousMs = itemsById.get(id).retiredAtMs;
+    return previousMs && previousMs < retiredAtMs
+      ? planTransfer(database, successor.id, id, previousMs, retiredAtMs)
+      : planTransfer(database, id, successor.id, retiredAtMs, previousMs);
+  });
+  return { ...change, links: (await Promise.all(transfers)).flat() };
+}
