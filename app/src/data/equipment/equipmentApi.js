@@ -8,16 +8,19 @@ const NO_ITEMS = [];
 const equipmentApi = api.injectEndpoints({
   endpoints(build) {
     // The entitlement topic also fires on each return to the foreground, when the date may have changed.
-    const defineQuery = methodName =>
+    const defineQuery = (methodName, toArguments = argument => [argument]) =>
       build.query({
-        query: argument => [`equipment.${methodName}`, argument],
+        query: argument => [`equipment.${methodName}`, ...toArguments(argument)],
         providesTags: ['activities', 'equipment', 'entitlement'],
       });
     return {
       listEquipment: defineQuery('listEquipment'),
       getEquipment: defineQuery('getEquipment'),
       getDefaultEquipmentIds: defineQuery('getDefaultEquipmentIds'),
-      countPastActivities: defineQuery('countPastActivities'),
+      getPastActivityTotals: defineQuery(
+        'getPastActivityTotals',
+        ({ equipmentId, replacedIds }) => [equipmentId, replacedIds],
+      ),
       countMissingEquipment: defineQuery('countMissingEquipment'),
       listMissingEquipment: defineQuery('listMissingEquipment'),
       changeEquipment: build.mutation({
@@ -28,8 +31,8 @@ const equipmentApi = api.injectEndpoints({
 });
 
 export const {
-  useCountPastActivitiesQuery,
   useGetEquipmentQuery,
+  useGetPastActivityTotalsQuery,
   useListEquipmentQuery,
   useListMissingEquipmentQuery,
 } = equipmentApi;

@@ -1,4 +1,4 @@
-import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { isSpare } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -47,7 +47,8 @@ export function EquipmentCard({ entry: { item, partCount, task } }) {
     partCount > 0
       ? t('partCount', { count: partCount })
       : t('activityCount', { count: item.activityCount, context: getCountContext(item) }),
-    isMountable(item) && item.type !== 'other' && !item.retired && t('onShelf'),
+    isSpare(item) && t('onShelf'),
+    !item.retired && item.defaultFor.length > 0 && t('default'),
   ];
   return (
     <Card

@@ -30,6 +30,7 @@ function PlanBanner() {
 
 export function ProHubScreen({ navigation }) {
   const { t } = useTranslation('subscription');
+  const { canEdit } = useEntitlement();
   const attentionEntries = useAttentionEntries();
   return (
     <Screen header={<Header title={t('tabs.Pro')} />}>
@@ -48,7 +49,7 @@ export function ProHubScreen({ navigation }) {
       {attentionEntries.map(entry => (
         <EquipmentCard key={entry.item.id} entry={entry} />
       ))}
-      <Footnote isCentered message={t('hub.manage')} />
+      {canEdit && <Footnote isCentered message={t('hub.manage')} />}
     </Screen>
   );
 }

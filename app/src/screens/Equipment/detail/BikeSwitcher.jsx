@@ -20,7 +20,7 @@ export function BikeSwitcher({ bikeId }) {
         icon: id === bikeId && 'bike',
       }))}
       value={bikeId}
-      onChange={equipmentId => navigation.setParams({ equipmentId, offersLinking: false })}
+      onChange={equipmentId => navigation.replaceParams({ equipmentId })}
     >
       {canEdit && (
         <Chip

@@ -1,4 +1,4 @@
-import { isWearItem } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { isSpare, isWearItem } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +34,8 @@ function ItemTitle({ item }) {
     end: formatDate(item.retiredAtMs),
     bikeName: bike?.name,
   };
-  const activeKey = bike ? 'detail.onBike' : 'detail.since';
+  const unmountedKey = isSpare(item) ? 'onShelf' : 'detail.since';
+  const activeKey = bike ? 'detail.onBike' : unmountedKey;
   return (
     <View style={styles.title}>
       <Text role="heading" variant="headline" style={styles.name}>
@@ -57,7 +58,7 @@ function SuccessorNotice({ item }) {
       icon="autorenew"
       message={t('detail.replacedBy', { name: successor.name })}
       actionLabel={t('notices.view')}
-      onActionPress={() => navigation.setParams({ equipmentId: successor.id })}
+      onActionPress={() => navigation.replaceParams({ equipmentId: successor.id })}
     />
   );
 }

@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/content/ListRow.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useWearText } from '../useWearText.js';
 
-const EVENT_ICONS = {
+export const EVENT_ICONS = {
   started: 'calendar-start-outline',
   mounted: 'wrench-outline',
   shelved: 'package-variant-closed',

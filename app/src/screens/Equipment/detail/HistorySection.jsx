@@ -14,7 +14,8 @@ export function HistorySection({ item }) {
   const navigation = useNavigation();
   const { canEdit } = useEntitlement();
   const [eventCount, setEventCount] = useState(INITIAL_EVENT_COUNT);
-  const openEvent = event => navigation.navigate('EquipmentEvent', { equipmentId: item.id, event });
+  const openEvent = event =>
+    navigation.navigate('EquipmentEvent', { equipmentId: item.id, itemName: item.name, event });
   return (
     <>
       <SectionLabel title={t('history.title')} />

@@ -37,6 +37,7 @@ export function ItemActions({ item, onAction }) {
     <>
       {item.type !== 'bike' && (
         <Button
+          variant={item.status === 'fine' ? 'tonal' : 'primary'}
           icon="autorenew"
           label={t('detail.replace')}
           onPress={openForm('EquipmentReplace')}

@@ -1,22 +1,57 @@
+import { toUsage } from '@lapwing/shared/equipment/summarizeItem.js';
+import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/content/ListRow.jsx';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
-import { useCountPastActivitiesQuery } from '../../../data/equipment/equipmentApi.js';
+import {
+  useEquipmentItems,
+  useGetPastActivityTotalsQuery,
+} from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useEquipmentAction } from '../useEquipmentAction.js';
-import { getCountContext } from '../useWearText.js';
+import { getCountContext, useWearText } from '../useWearText.js';
 
-/** A row that links the matching past activities. The route's `offersLinking` opens its dialog. */
+function useOfferMessage(item, totals, replacedIds) {
+  const { t } = useTranslation('equipment');
+  const { formatDate } = useFormatter();
+  const { formatAmount } = useWearText();
+  const replacedItems = useEquipmentItems().filter(({ id }) => replacedIds.includes(id));
+  if (!totals) return null;
+  const addedUsage = toUsage(totals);
+  const measure = getPrimaryMeasure({ ...item, ...addedUsage });
+  const { used } = MEASURE_FIELDS[measure];
+  const names = replacedItems.map(({ name }) => name).join(', ');
+  const sentences = [
+    t('past.addition', {
+      amount: formatAmount(measure, addedUsage[used]),
+      date: formatDate(item.startDate),
+      name: item.name,
+    }),
+    item[used] > 0 &&
+      t('past.total', { amount: formatAmount(measure, item[used] + addedUsage[used]) }),
+    names && t('past.takeover', { names }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/**
+ * A row that links the matching past activities. The route's `offersLinking` opens its dialog, and
+ * its `replacedIds` are the items from which `item` has just taken a default.
+ */
 export function PastActivitiesOffer({ item }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
-  const { offersLinking: isDialogOpen = false } = useRoute().params;
-  const { formatDate } = useFormatter();
+  const { offersLinking: isDialogOpen = false, replacedIds = [] } = useRoute().params;
   const { canEdit } = useEntitlement();
-  const { currentData: count } = useCountPastActivitiesQuery(item.id, { skip: !canEdit });
+  const { currentData: totals } = useGetPastActivityTotalsQuery(
+    { equipmentId: item.id, replacedIds },
+    { skip: !canEdit },
+  );
+  const count = totals?.activityCount;
+  const message = useOfferMessage(item, totals, replacedIds);
   const runAction = useEquipmentAction();
   const [isLinking, setIsLinking] = useState(false);
   // With nothing to link the offer ends, or it would open when an activity next matches.
@@ -28,7 +63,7 @@ export function PastActivitiesOffer({ item }) {
   const setDialogOpen = offersLinking => navigation.setParams({ offersLinking });
   const linkActivities = async () => {
     setIsLinking(true);
-    await runAction(t('assign.linked', { count }), 'linkPastActivities', item.id);
+    await runAction(t('assign.linked', { count }), 'linkPastActivities', item.id, replacedIds);
     setIsLinking(false);
     setDialogOpen(false);
   };
@@ -39,7 +74,7 @@ export function PastActivitiesOffer({ item }) {
       <ConfirmDialog
         isVisible={isDialogOpen}
         title={t('past.title', { countText })}
-        message={t('past.message', { count, name: item.name, date: formatDate(item.startDate) })}
+        message={message}
         confirmLabel={t('assign.link')}
         cancelLabel={t('past.cancel')}
         isLoading={isLinking}

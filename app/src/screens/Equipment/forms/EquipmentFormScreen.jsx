@@ -1,8 +1,11 @@
+import { listIds } from '@lapwing/shared/collections.js';
+import { releaseDefaults } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSportOptions } from '../../../components/activity/SportIcon.jsx';
+import { Footnote } from '../../../components/content/Footnote.jsx';
 import { ListCard } from '../../../components/content/ListRow.jsx';
 import { ChoiceField } from '../../../components/form/ChoiceField.jsx';
 import { DateField } from '../../../components/form/DateField.jsx';
@@ -55,6 +58,7 @@ function ItemForm({ title, items, item, preset }) {
       navigation.replace('EquipmentDetail', {
         equipmentId: id,
         offersLinking: !canBeMounted || values.sport !== 'ride',
+        replacedIds: listIds(releaseDefaults(items, values)),
       });
   }
 
@@ -93,6 +97,7 @@ function ItemForm({ title, items, item, preset }) {
         distanceLabel={t('form.initialDistance')}
         timeLabel={t('form.initialTime')}
       />
+      <Footnote message={t('form.initialHint')} />
       <ListCard>
         {canBeMounted && (
           <SwitchField

@@ -1,10 +1,11 @@
 import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Text } from '../../../components/content/Text.jsx';
+import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { DateTimeField } from '../../../components/form/DateField.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
+import { EVENT_ICONS } from '../detail/HistoryRows.jsx';
 import { DeleteRecordButton } from './DeleteRecordButton.jsx';
 import { useSubmitChange } from './useSubmitChange.js';
 
@@ -21,7 +22,7 @@ function getEventMethods({ moveId, serviceEntryId }, equipmentId) {
 export function EventScreen({ route }) {
   const { t } = useTranslation('equipment');
   const submitChange = useSubmitChange();
-  const { equipmentId, event } = route.params;
+  const { equipmentId, itemName, event } = route.params;
   const { id, setTime, remove } = getEventMethods(event, equipmentId);
   const form = useZodForm(eventSchema, { defaultValues: { timeMs: event.timeMs } });
   return (
@@ -39,7 +40,13 @@ export function EventScreen({ route }) {
         )
       }
     >
-      <Text variant="title">{t(`history.${event.kind}`, { name: event.name })}</Text>
+      <ListCard>
+        <ListRow
+          icon={EVENT_ICONS[event.kind]}
+          title={t(`history.${event.kind}`, { name: event.name })}
+          caption={itemName}
+        />
+      </ListCard>
       <DateTimeField
         control={form.control}
         name="timeMs"

@@ -30,7 +30,14 @@ function UnavailableSheet(sheetProps) {
 }
 
 /** Links equipment to `activityIds`, with Undo, then calls `onDone`. */
-export function AssignEquipmentSheet({ isVisible, activityIds, sport, onClose, onDone }) {
+export function AssignEquipmentSheet({
+  isVisible,
+  activityIds,
+  sport,
+  canRemove = true,
+  onClose,
+  onDone,
+}) {
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
   const items = useEquipmentItems();
@@ -59,11 +66,13 @@ export function AssignEquipmentSheet({ isVisible, activityIds, sport, onClose, o
       {...sheetProps}
       footer={
         <ButtonRow>
-          <Button
-            variant="tonal"
-            label={t('assign.remove')}
-            onPress={() => assignEquipment([], t('assign.removed', { count }))}
-          />
+          {canRemove && (
+            <Button
+              variant="tonal"
+              label={t('assign.remove')}
+              onPress={() => assignEquipment([], t('assign.removed', { count }))}
+            />
+          )}
           <Button
             label={t('assign.link')}
             isDisabled={selectedIds.length === 0}
@@ -73,7 +82,7 @@ export function AssignEquipmentSheet({ isVisible, activityIds, sport, onClose, o
       }
     >
       <EquipmentChoices sport={sport} selectedIds={selectedIds} onChange={setSelectedIds} />
-      <Footnote message={t('assign.hint')} />
+      {canRemove && <Footnote message={t('assign.hint')} />}
     </BottomSheet>
   );
 }

@@ -59,6 +59,7 @@ function SportCard({ sport, activities }) {
         isVisible={activityIds.length > 0}
         activityIds={activityIds}
         sport={sport}
+        canRemove={false}
         onClose={() => setActivityIds([])}
       />
     </Card>
