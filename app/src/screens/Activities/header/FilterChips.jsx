@@ -41,7 +41,7 @@ function useActiveFilters(filter) {
 }
 
 /** The active filters, then `leading`, chips that call `onOpenPage(page)`, and `trailing`. */
-export function FilterChips({ isScrollable = true, onOpenPage, leading, trailing }) {
+export function FilterChips({ isScrollable = true, hasTotals, onOpenPage, leading, trailing }) {
   const { t } = useTranslation('list');
   const { filter, changeFilter } = useListView();
   const activeFilters = useActiveFilters(filter);
@@ -66,7 +66,8 @@ export function FilterChips({ isScrollable = true, onOpenPage, leading, trailing
           onPress={() => changeFilter(removalChanges)}
         />
       ))}
-      <AttentionChip isHiddenWhenEmpty />
+      {/* Its query scans the library, so the rows and the totals go first. */}
+      {hasTotals && <AttentionChip isHiddenWhenEmpty />}
       {leading}
       {SHORTCUT_PAGES.map(page => (
         <Chip

@@ -99,7 +99,11 @@ export const ListHeader = memo(function ListHeader({ totals, selection }) {
           <ListSearch />
           <SortButton />
         </View>
-        <FilterChips onOpenPage={setFilterPage} trailing={<ExportListChip />} />
+        <FilterChips
+          hasTotals={Boolean(totals)}
+          onOpenPage={setFilterPage}
+          trailing={<ExportListChip />}
+        />
       </View>
       {filterPage && <FilterSheet firstPage={filterPage} onClose={() => setFilterPage(null)} />}
     </>

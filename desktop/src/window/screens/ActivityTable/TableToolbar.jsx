@@ -90,6 +90,7 @@ export function TableToolbar({ totals, columns, selection, selectionActions, sea
         ) : (
           <FilterChips
             isScrollable={false}
+            hasTotals={Boolean(totals)}
             onOpenPage={setFilterPage}
             leading={<PeriodChip onPress={() => setFilterPage('period')} />}
           />
