@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { useWindowDimensions } from 'react-native';
 
 const MIN_WIDTH_FOR_LABELS = 900;
-const MIN_WIDTH_FOR_PANE = 1140;
+const MIN_WIDTH_FOR_PANE = 1260;
 const SIDEBAR_WIDTHS = { labelled: 220, compact: 68 };
 const PANE = { minWidth: 400, maxWidth: 640, widthFraction: 0.3 };
 

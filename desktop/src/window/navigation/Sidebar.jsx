@@ -81,7 +81,7 @@ function SidebarContent({ sectionName }) {
         {views.length > 0 && <GroupLabel title={t('sidebar.savedViews')} />}
         {views.map(renderView)}
       </ScrollView>
-      <View style={styles.links}>
+      <View style={[styles.links, styles.footer]}>
         {SIDEBAR_LINKS.footer.map(renderLink)}
         {hasSidebarLabels ? (
           <View style={styles.syncCard}>
@@ -107,6 +107,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   sidebar: { paddingBottom: 10, backgroundColor: colors.surface, colorScheme: 'dark' },
   brand: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 17, paddingTop: 22 },
   links: { paddingHorizontal: spacing.md, paddingVertical: 2 },
+  footer: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
   groupLabel: { marginTop: spacing.xl, marginBottom: spacing.xs, marginLeft: spacing.md },
   divider: { height: 1, margin: spacing.md, backgroundColor: colors.surfaceRaised },
   syncCard: { marginTop: 10 },
