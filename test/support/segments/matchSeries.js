@@ -3,6 +3,7 @@ import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatc
 import { PositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
 import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
 import { normalizeSeries } from '@lapwing/shared/track/normalizeSeries.js';
+import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 
 /** The efforts of a ride on the segment through `positions`, found through both indexes as a scan does. */
@@ -10,10 +11,13 @@ export function matchSeries(positions, draftSeries, { pauses = [], breakIndexes 
   const series = normalizeSeries(draftSeries);
   if (!createCellMaskFilter(positions).canMatch(buildCellMask(series))) return [];
   const chunks = encodeChunks(series);
-  const record = {
+  const breakFlags = buildBreakFlags(series.t, { pauses, breakIndexes });
+  const track = new PositionTrack({
     sport: 'ride',
-    measurement: { pointCount: series.t.length, pauses, breakIndexes },
-  };
-  const track = new PositionTrack(record, chunks, buildSeekIndexes(series, chunks));
+    pointCount: series.t.length,
+    breakIndexes: [...breakFlags.keys()].filter(index => breakFlags[index]),
+    chunks,
+    seekIndexes: buildSeekIndexes(series, chunks),
+  });
   return createSegmentMatcher(positions).findEfforts(track);
 }

@@ -51,7 +51,7 @@ function XAxis({ layout: { xTicks, xScale, plot, width } }) {
 
 function PointLabel({ series: { x, y, color, pointLabel }, scales: { xScale, yScale }, maxXPx }) {
   const xPx = Math.min(xScale.toPx(x[0]), maxXPx - estimateLabelWidthPx(pointLabel) / 2);
-  const yPx = Math.max(yScale.toPx(y[0]) - LABEL_GAP_PX, LABEL_SIZE_PX);
+  const yPx = yScale.toPx(y[0]) + LABEL_GAP_PX + LABEL_SIZE_PX;
   return (
     <Label x={xPx} y={yPx} color={color} textAnchor="middle">
       {pointLabel}

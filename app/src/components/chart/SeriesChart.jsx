@@ -30,7 +30,7 @@ function TooltipRow({ items, ratio }) {
  * - `series`: `[{key, color, x, y, axisIndex?, breakIndexes?, isFilled?, isDashed?, lineWidth?}]`.
  *   `x` ascends. A line ends at a null `y` and before each of `breakIndexes`. With `barInterval`,
  *   the step of `x`, a series is drawn as bars, which start at the values of `baseY` or at 0.
- *   A `pointLabel` is written above the first point.
+ *   A `pointLabel` is written below the first point.
  * - `xAxis`: `{domain?, ticks?, kind?, formatTick?(value, {isLast})}`; see listTicks for `kind`.
  * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
  *   without a `side` has no labels.

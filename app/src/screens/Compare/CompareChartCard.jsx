@@ -1,7 +1,7 @@
 import { computeLead, getCommonDistanceM } from '@lapwing/shared/analysis/comparison.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MissingDataCard } from '../../components/analysis/MissingData.jsx';
 import { SeriesChart } from '../../components/chart/SeriesChart.jsx';
 import { Card } from '../../components/content/Card.jsx';
@@ -11,6 +11,9 @@ import { Text } from '../../components/content/Text.jsx';
 import { RadioChips } from '../../components/controls/RadioChips.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { buildCompareChart, listComparedMetrics, listCursorItems } from './buildCompareChart.js';
+
+// Keeps the readout's rows, and so the chart, from moving while the values change.
+const MIN_VALUE_WIDTH = 124;
 
 function describeLead(entries, distanceM, { t, formatter }) {
   const lead = computeLead(
@@ -24,6 +27,7 @@ function describeLead(entries, distanceM, { t, formatter }) {
 }
 
 function CursorReadout({ positionText, leadText, items }) {
+  const minWidth = MIN_VALUE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View accessible style={styles.readout}>
       <Footnote message={positionText} />
@@ -34,7 +38,7 @@ function CursorReadout({ positionText, leadText, items }) {
       )}
       <View style={styles.values}>
         {items.map(({ color, text }) => (
-          <View key={color} style={styles.value}>
+          <View key={color} style={[styles.value, { minWidth }]}>
             <Dot color={color} />
             <Text variant="small" weight="bold" isTabular>
               {text}
@@ -127,6 +131,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.sm },
   readout: { gap: 2 },
   values: { flexDirection: 'row', flexWrap: 'wrap' },
-  // A fixed width keeps the rows, and so the chart, from moving while the values change.
-  value: { minWidth: 124, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

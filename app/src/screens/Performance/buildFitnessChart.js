@@ -10,6 +10,8 @@ export const FITNESS_FIELDS = [
 ];
 
 const PEAK_MARKER_SIZE_PX = 10;
+// In a longer range the forecast is too narrow for the peak's label.
+const MAX_LABELLED_DAY_COUNT = 150;
 const MIN_Y_SPAN = 10;
 
 /** The `states` and `days` of `history` followed by `forecast`, and the `chartProps` that draw them. */
@@ -36,7 +38,7 @@ export function buildFitnessChart({ history, forecast }, { t, colors, formatter 
     x: [today + forecast.peak.dayOffset],
     y: [forecast.peak.form],
     lineWidth: PEAK_MARKER_SIZE_PX,
-    pointLabel: t('performance.peakMarker'),
+    pointLabel: days.length <= MAX_LABELLED_DAY_COUNT && t('performance.peakMarker'),
   };
   const dayAxis = buildDayAxis([days[0], days.at(-1)], formatter.formatDate, today);
   const formatDayTick = day => (day === today ? t('performance.today') : dayAxis.formatTick(day));

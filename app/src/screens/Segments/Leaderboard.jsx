@@ -14,8 +14,8 @@ export function Leaderboard({ segment, onShowMore }) {
   const navigation = useNavigation();
   const { formatDate, formatNumber, formatQuantity } = useFormatter();
   const { efforts, effortCount, bestElapsedS, lengthM, sport } = segment;
-  const scan = useRunningTask('effortScan');
-  if (efforts.length === 0) return scan ? null : <Footnote message={t('detail.noEfforts')} />;
+  const isScanning = [useRunningTask('segmentSearch'), useRunningTask('effortScan')].some(Boolean);
+  if (efforts.length === 0) return isScanning ? null : <Footnote message={t('detail.noEfforts')} />;
   const formatSpeed = ({ elapsedS }) => formatQuantity('speed', lengthM / elapsedS, { sport });
   return (
     <>

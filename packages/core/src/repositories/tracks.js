@@ -99,8 +99,24 @@ export async function readEncodedTracks(database, trackIds, { startChunkIndex, e
   return [...tracksById.values()];
 }
 
+/** The columns of `tracks` that follow from the result of buildBreakFlags. */
+export function toScanColumns(breakFlags) {
+  const breakIndexes = [];
+  for (let index = breakFlags.indexOf(1); index >= 0; index = breakFlags.indexOf(1, index + 1)) {
+    breakIndexes.push(index);
+  }
+  return { pointCount: breakFlags.length, breakIndexes: JSON.stringify(breakIndexes) };
+}
+
 /** A track's content never changes, so rows that exist under its id are left as they are. */
-export function buildTrackInsertStatements({ trackId, activityId, series, overview, laps }) {
+export function buildTrackInsertStatements({
+  trackId,
+  activityId,
+  series,
+  breakFlags,
+  overview,
+  laps,
+}) {
   function toChunkRows(columns, isOverview) {
     const chunks = encodeChunks(columns);
     const seekIndexes = isOverview ? [] : buildSeekIndexes(columns, chunks);
@@ -118,7 +134,13 @@ export function buildTrackInsertStatements({ trackId, activityId, series, overvi
     lapIndex: lap.index,
     ...Object.fromEntries(LAP_COLUMNS.map(name => [name, lap[name]])),
   }));
-  const trackRow = { id: trackId, activityId, isCurrent: 1, cellMask: buildCellMask(series) };
+  const trackRow = {
+    id: trackId,
+    activityId,
+    isCurrent: 1,
+    cellMask: buildCellMask(series),
+    ...toScanColumns(breakFlags),
+  };
   const options = { onConflict: 'IGNORE' };
   return [
     ...buildInsertStatements('tracks', [trackRow], options),

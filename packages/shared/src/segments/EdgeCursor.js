@@ -4,17 +4,6 @@ import { measureDistanceM } from './plane.js';
 import { BLOCK_POINT_COUNT } from './seekIndex.js';
 import { isPossibleMove, MAX_EDGE_LENGTH_M } from './segmentRules.js';
 
-/** Whether one of the normalized `pauses` overlaps the time from `fromS` to `toS`. */
-function hasPause(pauses, fromS, toS) {
-  let low = 0;
-  for (let high = pauses.length; low < high;) {
-    const middle = (low + high) >> 1;
-    if (pauses[middle].endS <= fromS) low = middle + 1;
-    else high = middle;
-  }
-  return low < pauses.length && pauses[low].startS < toS;
-}
-
 /** Steps through the edges of a PositionTrack on `plane`. It reuses its points `from` and `to`. */
 export class EdgeCursor {
   constructor(track, plane) {
@@ -66,11 +55,10 @@ export class EdgeCursor {
 
   /** Whether the way along the edge is known, unlike after a pause, a gap or a GPS jump. */
   isJoined() {
-    const { pauses, breakIndexes } = this.track;
+    const { breakIndexes } = this.track;
     for (let index = this.toIndex; breakIndexes.size > 0 && index > this.fromIndex; index--) {
       if (breakIndexes.has(index)) return false;
     }
-    if (pauses.length > 0 && hasPause(pauses, this.fromS, this.toS)) return false;
     const lengthM = measureDistanceM(this.from, this.to);
     return (
       lengthM <= MAX_EDGE_LENGTH_M &&

@@ -1,5 +1,5 @@
 import { toDegreeRadii, wrapLongitude } from '../calc/geo.js';
-import { BLOCK_POINT_COUNT, decodeBlock, listBlocks } from './seekIndex.js';
+import { BLOCK_POINT_COUNT, createBlockColumns, decodeBlock, listBlocks } from './seekIndex.js';
 
 /** Tests the rectangle between two corners. One that may cross the antimeridian always passes. */
 function isOverlapping({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {
@@ -12,22 +12,27 @@ function isOverlapping({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon
 
 /** The times and positions of a stored track. Each block of points is decoded when it is first read. */
 export class PositionTrack {
-  constructor({ sport, measurement: { pointCount, pauses, breakIndexes } }, chunks, seekIndexes) {
+  /** Tracks that are read one after another can share the array `columnPool` to reuse its buffers. */
+  constructor({ sport, pointCount, breakIndexes, chunks, seekIndexes }, columnPool = []) {
     this.sport = sport;
     this.pointCount = pointCount;
-    this.pauses = pauses;
     this.breakIndexes = new Set(breakIndexes);
     this.blocks = listBlocks(chunks, seekIndexes);
     this.blockColumns = this.blocks.map(() => null);
+    this.columnPool = columnPool;
+    this.decodedCount = 0;
   }
 
   /** The columns `{t, lat, lon}` of the block that holds the point at `index`. */
   readColumns(index) {
     const blockIndex = Math.floor(index / BLOCK_POINT_COUNT);
-    return (this.blockColumns[blockIndex] ??= decodeBlock(
-      this.blocks[blockIndex],
-      Math.min(BLOCK_POINT_COUNT, this.pointCount - blockIndex * BLOCK_POINT_COUNT),
-    ));
+    return (this.blockColumns[blockIndex] ??= this.decodeColumns(blockIndex));
+  }
+
+  decodeColumns(blockIndex) {
+    const columns = (this.columnPool[this.decodedCount++] ??= createBlockColumns());
+    decodeBlock(this.blocks[blockIndex], this.pointCount - blockIndex * BLOCK_POINT_COUNT, columns);
+    return columns;
   }
 
   /** In order, the indexes of the edges that may come within `radiusM` of a position. */

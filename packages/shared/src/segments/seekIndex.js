@@ -91,17 +91,16 @@ export function listBlocks(chunks, seekIndexes) {
   return blocks;
 }
 
-/** The columns `{t, lat, lon}` of a block from listBlocks. */
-export function decodeBlock({ chunk, entry }, pointCount) {
-  const values = new Float64Array(SCALES.length * pointCount).fill(NaN);
-  const [t, lat, lon] = SCALES.map((scale, seriesIndex) => {
-    const column = values.subarray(seriesIndex * pointCount, (seriesIndex + 1) * pointCount);
+export const createBlockColumns = () =>
+  Object.fromEntries(SERIES_NAMES.map(name => [name, new Float64Array(BLOCK_POINT_COUNT)]));
+
+/** Fills the columns from createBlockColumns with at most `pointCount` points and then NaN. */
+export function decodeBlock({ chunk, entry }, pointCount, { t, lat, lon }) {
+  [t, lat, lon].forEach((column, seriesIndex) => {
+    column.fill(NaN);
     const stateIndex = BOUND_COUNT + 2 * seriesIndex;
-    decodeColumn(chunk, scale, column, {
-      textIndex: entry[stateIndex],
-      value: entry[stateIndex + 1],
-    });
-    return column;
+    const state = { textIndex: entry[stateIndex], value: entry[stateIndex + 1] };
+    const target = pointCount < column.length ? column.subarray(0, pointCount) : column;
+    decodeColumn(chunk, SCALES[seriesIndex], target, state);
   });
-  return { t, lat, lon };
 }

@@ -1,18 +1,23 @@
 import { PositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
 import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
+import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { decodeChunks } from '@lapwing/shared/track/trackCodec.js';
-import { queryRowsForIds } from '../../db/statements.js';
-import { visitTrackChunks } from '../tracks.js';
+import { buildUpdateStatements, queryRowsForIds } from '../../db/statements.js';
+import { toScanColumns, visitTrackChunks } from '../tracks.js';
 
-const SELECT_MASKS_SQL = `SELECT activityId, sport, cellMask
+const buildSelectSql = columnsSql => `SELECT activityId, sport, ${columnsSql}
   FROM tracks CROSS JOIN activities ON activities.id = activityId
   WHERE +isCurrent = 1 AND cellMask IS NOT NULL`;
 
-/** `{activityId, sport, cellMask}` for those of `activityIds` that have positions. */
-export function readCellMasks(database, activityIds) {
-  const buildSql = placeholders => `${SELECT_MASKS_SQL} AND activityId IN (${placeholders})`;
+function readTrackRows(database, columnsSql, activityIds) {
+  const buildSql = placeholders =>
+    `${buildSelectSql(columnsSql)} AND activityId IN (${placeholders})`;
   return queryRowsForIds(database, activityIds, buildSql);
 }
+
+/** `{activityId, sport, cellMask}` for those of `activityIds` that have positions. */
+export const readCellMasks = (database, activityIds) =>
+  readTrackRows(database, 'cellMask', activityIds);
 
 /** The same for every activity of `sport` whose mask has a bit of each of `gateCells`. */
 export function readCellMasksAtGates(database, { sport, gateCells }) {
@@ -20,39 +25,50 @@ export function readCellMasksAtGates(database, { sport, gateCells }) {
   const buildBitTestSql = ({ characterIndex, bits }) =>
     `unicode(substr(CAST(cellMask AS BLOB), ${characterIndex + 1}, 1)) & ${bits}`;
   const conditionsSql = gateCells.map(cells => `(${cells.map(buildBitTestSql).join(' OR ')})`);
-  const sql = `${SELECT_MASKS_SQL} AND ${conditionsSql.join(' AND ')} AND sport = ?`;
+  const sql = `${buildSelectSql('cellMask')} AND ${conditionsSql.join(' AND ')} AND sport = ?`;
   return database.queryRows(sql, [sport]);
 }
 
-/** visitTrackChunks for those of `activityIds` that have positions. */
-async function visitPositionChunks(database, activityIds, visitChunks) {
-  const buildSql = placeholders => `SELECT activityId, sport, measurement
-    FROM activity_details CROSS JOIN activities ON id = activityId
-    WHERE activityId IN (${placeholders}) AND +minLat IS NOT NULL`;
-  const rows = await queryRowsForIds(database, activityIds, buildSql);
-  for (const row of rows) row.measurement = JSON.parse(row.measurement);
-  await visitTrackChunks(database, rows, visitChunks);
-}
-
-const rebuildSeekIndexes = chunks => buildSeekIndexes(decodeChunks(chunks, ['lat', 'lon']), chunks);
-
-/** Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` that have positions. */
-export function visitPositionTracks(database, activityIds, visitTrack) {
-  return visitPositionChunks(database, activityIds, (row, chunks, storedIndexes) => {
-    // A track from before the seek index may still await its SEEK_INDEX_JOB.
-    const seekIndexes = storedIndexes.includes(null) ? rebuildSeekIndexes(chunks) : storedIndexes;
-    return visitTrack(row.activityId, new PositionTrack(row, chunks, seekIndexes));
-  });
-}
-
-export async function writeSeekIndexes(database, activityIds) {
-  const sql = `UPDATE track_chunks SET seekIndex = ?
+/** Adds what a scan reads to the tracks of `activityIds`, which were stored before migration 2. */
+export async function indexTracks(database, activityIds) {
+  const buildSql = placeholders => `SELECT measurement FROM activity_details
+    WHERE activityId IN (${placeholders})`;
+  const chunkSql = `UPDATE track_chunks SET seekIndex = ?
     WHERE trackId = ? AND isOverview = 0 AND chunkIndex = ?`;
+  const rows = await queryRowsForIds(database, activityIds, buildSql);
+  const items = rows.map(row => ({ measurement: JSON.parse(row.measurement) }));
   const statements = [];
-  await visitPositionChunks(database, activityIds, ({ measurement: { trackId } }, chunks) => {
-    for (const [chunkIndex, seekIndex] of rebuildSeekIndexes(chunks).entries()) {
-      statements.push({ sql, params: [seekIndex, trackId, chunkIndex] });
-    }
+  await visitTrackChunks(database, items, ({ measurement }, chunks) => {
+    const id = measurement.trackId;
+    const series = decodeChunks(chunks, ['lat', 'lon']);
+    const trackRow = { id, ...toScanColumns(buildBreakFlags(series.t, measurement)) };
+    statements.push(
+      ...buildUpdateStatements('tracks', [trackRow]),
+      ...buildSeekIndexes(series, chunks).map((seekIndex, chunkIndex) => ({
+        sql: chunkSql,
+        params: [seekIndex, id, chunkIndex],
+      })),
+    );
   });
   await database.executeBatch(statements);
+}
+
+/** Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` that have positions. */
+export async function visitPositionTracks(database, activityIds, visitTrack) {
+  const readRows = () =>
+    readTrackRows(database, 'tracks.id AS trackId, pointCount, breakIndexes', activityIds);
+  let rows = await readRows();
+  const unindexedIds = rows.filter(row => row.pointCount === null).map(row => row.activityId);
+  if (unindexedIds.length > 0) {
+    await indexTracks(database, unindexedIds);
+    rows = await readRows();
+  }
+  const items = rows.map(row => ({ measurement: row }));
+  const columnPool = [];
+  await visitTrackChunks(database, items, ({ measurement: row }, chunks, seekIndexes) => {
+    const { activityId, sport, pointCount } = row;
+    const breakIndexes = JSON.parse(row.breakIndexes);
+    const fields = { sport, pointCount, breakIndexes, chunks, seekIndexes };
+    return visitTrack(activityId, new PositionTrack(fields, columnPool));
+  });
 }

@@ -18,10 +18,9 @@ export const SEEK_INDEX_JOB = 'seekIndex';
 // No id holds a control character.
 const ID_SEPARATOR = '\n';
 
-/** Queues the pairs of one activity together, so that a scan decodes its track once for all. */
 export function buildPairEnqueueStatements(pairs) {
   const toSubjectId = ({ activityId, segmentId }) => activityId + ID_SEPARATOR + segmentId;
-  return buildEnqueueStatements(EFFORT_SCAN_JOB, pairs.map(toSubjectId).sort());
+  return buildEnqueueStatements(EFFORT_SCAN_JOB, pairs.map(toSubjectId));
 }
 
 export function parsePair(subjectId) {

@@ -28,11 +28,16 @@ function buildTrackStatements({ record, track }) {
   const { measurement } = record;
   const { trackId, pointCount } = measurement;
   if (!track || !trackId) return [];
+  const breakFlags = buildBreakFlags(track.series.t, measurement);
   const overview =
-    pointCount > MAX_UNREDUCED_POINT_COUNT
-      ? buildTrackOverview(track.series, buildBreakFlags(track.series.t, measurement))
-      : null;
-  return buildTrackInsertStatements({ ...track, trackId, activityId: record.id, overview });
+    pointCount > MAX_UNREDUCED_POINT_COUNT ? buildTrackOverview(track.series, breakFlags) : null;
+  return buildTrackInsertStatements({
+    ...track,
+    trackId,
+    activityId: record.id,
+    overview,
+    breakFlags,
+  });
 }
 
 const isDerivedDataStale = ({ record, previousRecord }) =>

@@ -2,10 +2,10 @@ import { groupBy } from '@lapwing/shared/collections.js';
 import { createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
 import {
+  indexTracks,
   readCellMasks,
   readCellMasksAtGates,
   visitPositionTracks,
-  writeSeekIndexes,
 } from '../../repositories/segments/candidateTracks.js';
 import {
   ACTIVITY_SEARCH_JOB,
@@ -91,7 +91,16 @@ async function findEfforts(database, pairs, yieldIfDue) {
 
 /** Keeps efforts in step with segments and activities, whichever feature writes them. */
 export function registerEffortWorkers({ database, activityStore, jobQueue, runExclusive, commit }) {
-  const commitChange = statements => commit(statements, { topics: ['segments'] });
+  /** Stores the efforts of one batch of `pairs`, and queues the rest. */
+  const scanPairs = (pairs, yieldIfDue) =>
+    runExclusive(async () => {
+      const efforts = await findEfforts(database, pairs.slice(0, SCAN_BATCH_SIZE), yieldIfDue);
+      const statements = [
+        ...buildEffortInsertStatements(efforts),
+        ...buildPairEnqueueStatements(pairs.slice(SCAN_BATCH_SIZE)),
+      ];
+      if (statements.length > 0) await commit(statements, { topics: ['segments'] });
+    });
 
   // A search takes no lock while it reads, because the scan checks each pair again.
   const registerSearchWorker = (type, searchPairs) =>
@@ -100,8 +109,9 @@ export function registerEffortWorkers({ database, activityStore, jobQueue, runEx
       batchSize: SEARCH_BATCH_SIZE,
       async handleJobs(subjectIds, { yieldIfDue }) {
         const pairs = await searchPairs(database, subjectIds, yieldIfDue);
-        if (pairs.length === 0) return;
-        await runExclusive(() => commitChange(buildPairEnqueueStatements(pairs)));
+        // With the pairs of one activity together, its track is read once for all of them.
+        pairs.sort((a, b) => (a.activityId < b.activityId ? -1 : 1));
+        if (pairs.length > 0) await scanPairs(pairs, yieldIfDue);
       },
     });
 
@@ -111,16 +121,11 @@ export function registerEffortWorkers({ database, activityStore, jobQueue, runEx
   jobQueue.registerWorker({
     type: EFFORT_SCAN_JOB,
     batchSize: SCAN_BATCH_SIZE,
-    handleJobs: (subjectIds, { yieldIfDue }) =>
-      runExclusive(async () => {
-        const pairs = subjectIds.map(parsePair);
-        const efforts = await findEfforts(database, pairs, yieldIfDue);
-        if (efforts.length > 0) await commitChange(buildEffortInsertStatements(efforts));
-      }),
+    handleJobs: (subjectIds, { yieldIfDue }) => scanPairs(subjectIds.map(parsePair), yieldIfDue),
   });
   jobQueue.registerWorker({
     type: SEEK_INDEX_JOB,
     batchSize: INDEX_BATCH_SIZE,
-    handleJobs: activityIds => writeSeekIndexes(database, activityIds),
+    handleJobs: activityIds => indexTracks(database, activityIds),
   });
 }

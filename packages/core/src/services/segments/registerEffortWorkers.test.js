@@ -120,26 +120,38 @@ describe('efforts', () => {
     expect(sqlTexts.filter(sql => sql.includes('track_chunks'))).toEqual([]);
   });
 
+  it('honours a pause in a track that is not indexed yet, and in one that is', async () => {
+    const { services, database, activityId, addRun, readRanking } = await createSegmentFixture();
+    await addRun({ title: 'B', day: 2, intervalS: 50, pauses: [{ startS: 200, endS: 250 }] });
+    await addRun({ title: 'C', day: 3, intervalS: 50 });
+    expect(await readRanking()).toEqual(['1 A 250', '1 C 250']);
+
+    await database.executeBatch([
+      { sql: 'UPDATE tracks SET pointCount = NULL, breakIndexes = NULL' },
+      { sql: 'UPDATE track_chunks SET seekIndex = NULL' },
+    ]);
+    const input = { activityId, name: 'Ramp', startS: 100, endS: 300 };
+    const { id } = await services.segments.createSegment(input);
+    expect(await readDeviceRanking(services, id)).toEqual(['1 A 200', '1 C 200']);
+  });
+
   it('reports progress and resumes after a restart', async () => {
     const { services, activityId, restartServices } = await createSegmentFixture();
     await services.activities.saveDrafts(
       Array.from({ length: 310 }, (_, index) => buildPathDraft({ day: 2 + index, intervalS: 25 })),
     );
     await services.tasks.waitForJobs();
-    const progressEvents = [];
-    services.subscribe(event => {
-      if (event.kind !== 'effortScan') return;
-      progressEvents.push(event);
-      services.close();
-    });
+    services.subscribe(event => event.kind === 'segmentSearch' && services.close());
     const input = { activityId, name: 'Ramp', startS: 100, endS: 300 };
     const { id: segmentId } = await services.segments.createSegment(input);
     await services.tasks.waitForJobs();
-    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 300, totalCount: 311 });
     expect(await services.segments.getSegment(segmentId)).toMatchObject({ effortCount: 300 });
 
-    const { tasks, segments } = await restartServices();
+    const { tasks, segments, subscribe } = await restartServices();
+    const progressEvents = [];
+    subscribe(event => event.kind === 'effortScan' && progressEvents.push(event));
     await tasks.waitForJobs();
+    expect(progressEvents.at(-1)).toMatchObject({ completedCount: 11, totalCount: 11 });
     const { effortCount, efforts } = await segments.getSegment(segmentId, { limit: 5 });
     expect([effortCount, efforts.length]).toEqual([311, 5]);
   });
