@@ -18,14 +18,14 @@ function UnavailableActions({ hasConnections, openRoute }) {
   const { t } = useTranslation('segments');
   return (
     <>
-      <Button label={t('strava.importArchive')} onPress={() => openRoute('Import')} />
       {hasConnections && (
-        <Button
-          variant="tonal"
-          label={t('strava.openConnections')}
-          onPress={() => openRoute('Connections')}
-        />
+        <Button label={t('strava.openConnections')} onPress={() => openRoute('Connections')} />
       )}
+      <Button
+        variant={hasConnections ? 'tonal' : 'primary'}
+        label={t('strava.importArchive')}
+        onPress={() => openRoute('Import')}
+      />
     </>
   );
 }
@@ -79,6 +79,8 @@ export function StravaSheet({ onClose }) {
   const navigation = useNavigation();
   // Access can be revoked on Strava's side, which no event announces.
   const query = useGetSegmentSourceStatusQuery(undefined, { refetchOnMountOrArgChange: true });
+  const hasConnections = navigation.getState().routeNames.includes('Connections');
+  const context = hasConnections ? 'desktop' : undefined;
 
   function openRoute(routeName) {
     onClose();
@@ -90,12 +92,9 @@ export function StravaSheet({ onClose }) {
       <QueryView query={query}>
         {({ state }) => (
           <>
-            <Text color="textSecondary">{t(`strava.messages.${state}`)}</Text>
+            <Text color="textSecondary">{t(`strava.messages.${state}`, { context })}</Text>
             {state === 'unavailable' && (
-              <UnavailableActions
-                hasConnections={navigation.getState().routeNames.includes('Connections')}
-                openRoute={openRoute}
-              />
+              <UnavailableActions hasConnections={hasConnections} openRoute={openRoute} />
             )}
             {state === 'disconnected' && <DisconnectedActions />}
             {state === 'connected' && <ConnectedActions openRoute={openRoute} onClose={onClose} />}

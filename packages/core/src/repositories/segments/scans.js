@@ -12,7 +12,7 @@ export const SEGMENT_SEARCH_JOB = 'segmentSearch';
 export const ACTIVITY_SEARCH_JOB = 'activitySegmentSearch';
 /** Finds the efforts of a pair. */
 export const EFFORT_SCAN_JOB = 'effortScan';
-/** Adds the seek index to an activity's track. Only migration 2 queues it. */
+/** Runs indexTracks. Only migration 2 queues it. */
 export const SEEK_INDEX_JOB = 'seekIndex';
 
 // No id holds a control character.
