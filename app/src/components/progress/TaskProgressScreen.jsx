@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeepAwake } from '../../data/useKeepAwake.js';
 import { Card } from '../content/Card.jsx';
 import { CardHeading } from '../content/CardHeading.jsx';
 import { Footnote } from '../content/Footnote.jsx';
@@ -18,6 +19,8 @@ export function TaskProgressScreen({
 }) {
   const { t } = useTranslation();
   const [cancelledTaskId, setCancelledTaskId] = useState();
+  // A phone that locks itself suspends the app, and the task with it.
+  useKeepAwake();
 
   function cancelTask() {
     setCancelledTaskId(task.taskId);

@@ -2,10 +2,12 @@ import { renderApp } from '@lapwing/test/support/renderApp.jsx';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 it('counts an export only once it is saved, and offers a dismissed one again', async () => {
-  const { shareSheet } = (await renderApp({ routeName: 'ExportData' })).platformAdapters;
+  const { keepAwake, shareSheet } = (await renderApp({ routeName: 'ExportData' })).platformAdapters;
   jest.spyOn(shareSheet, 'shareFile').mockResolvedValueOnce({ isShared: false });
+  const setAwake = jest.spyOn(keepAwake, 'setEnabled');
   fireEvent.press(await screen.findByRole('button', { name: 'Export' }));
   await screen.findByText(/is ready, but has not been saved/);
+  expect(setAwake.mock.calls).toEqual([[true], [false]]);
   expect(screen.getByText('Not exported yet')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/content/Card.jsx';
-import { CardHeading } from '../../components/content/CardHeading.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
+import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { RecordCounts } from './RecordCounts.jsx';
 
 const hasChanges = ({ writtenCounts }) => Object.keys(writtenCounts).length > 0;
@@ -23,14 +22,12 @@ export function RestoreResult({ header, result }) {
       header={header}
       footer={<Button label={t('restore.view')} onPress={() => navigate('Activities')} />}
     >
-      <Card>
-        <CardHeading
-          icon={result.isCancelled ? 'stop-circle-outline' : 'check-bold'}
-          iconColor={result.isCancelled ? 'warningText' : 'successText'}
-          title={t(`${outcomeKey}.title`)}
-          caption={t(`${outcomeKey}.caption`)}
-        />
-      </Card>
+      <EmptyState
+        icon={result.isCancelled ? 'stop-circle-outline' : 'check-bold'}
+        iconColor={result.isCancelled ? 'warningText' : 'successText'}
+        title={t(`${outcomeKey}.title`)}
+        message={t(`${outcomeKey}.caption`)}
+      />
       {hasChanges(result) && <RecordCounts countsByTable={result.writtenCounts} />}
     </Screen>
   );

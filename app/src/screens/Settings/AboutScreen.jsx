@@ -11,6 +11,7 @@ import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { Notice } from '../../components/status/Notice.jsx';
 import { spacing } from '../../theme/tokens.js';
+import { LegalLinks } from '../Pro/paywall/LegalLinks.jsx';
 
 const DISCLOSURE_ICONS = {
   placeLookup: 'map-marker-outline',
@@ -68,6 +69,7 @@ export function AboutScreen() {
           />
         ))}
       </ListCard>
+      <LegalLinks />
     </Screen>
   );
 }
