@@ -41,7 +41,7 @@ function WearProgress({ item, task }) {
 export function EquipmentCard({ entry: { item, partCount, task } }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
-  const { formatUsage } = useWearText();
+  const { formatDay, formatUsage } = useWearText();
   const captionParts = [
     task?.id === item.id ? t(`types.${item.type}`) : formatUsage(item),
     partCount > 0
@@ -63,7 +63,9 @@ export function EquipmentCard({ entry: { item, partCount, task } }) {
               {item.name}
             </Text>
             {task && <WearBadge task={task} />}
-            {item.retired && <Badge label={t('status.retired')} />}
+            {item.retired && (
+              <Badge label={t('status.retiredOn', { date: formatDay(item.retiredAtMs) })} />
+            )}
           </View>
           <Text variant="small" color="textSecondary">
             {captionParts.filter(Boolean).join(' · ')}

@@ -8,7 +8,7 @@ export const listPartsAt = (items, bikeId) =>
   items.filter(item => isMountable(item) && !item.retired && item.bikeId === bikeId);
 
 /** The chain or cassette at `bikeId` that would change places with `part`: the least used one. */
-function findCounterpart(items, part, bikeId) {
+export function findCounterpart(items, part, bikeId) {
   if (!SINGLE_PART_TYPES.includes(part.type)) return undefined;
   return listPartsAt(items, bikeId)
     .filter(({ type }) => type === part.type)

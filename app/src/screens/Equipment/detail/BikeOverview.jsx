@@ -85,10 +85,6 @@ export function BikeOverview({ bike }) {
   const openPart = parts.find(part => part.id === openPartId);
   const nextTask = findNextTask(listMaintenanceTasks(items, bike));
 
-  const openNextTask = () =>
-    nextTask.reminder
-      ? navigation.push('EquipmentDetail', { equipmentId: nextTask.item.id })
-      : setOpenPartId(nextTask.item.id);
   const addPart = () => navigation.navigate('EquipmentForm', { type: 'chain', bikeId: bike.id });
   return (
     <>
@@ -96,7 +92,7 @@ export function BikeOverview({ bike }) {
       {nextTask && (
         <NextTaskBanner
           task={nextTask}
-          onPress={nextTask.item === bike ? undefined : openNextTask}
+          onPress={nextTask.item === bike ? undefined : () => setOpenPartId(nextTask.item.id)}
         />
       )}
       <PartGrid

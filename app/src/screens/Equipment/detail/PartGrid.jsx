@@ -17,6 +17,7 @@ function PartTile({ part, onPress }) {
   const styles = useStyles();
   const { formatRemaining, formatUsage } = useWearText();
   const { name, status, wear } = part;
+  const isServiceDue = part.reminders.some(reminder => reminder.status === 'replace');
   const statusColor = `${STATUS_TONES[status]}Text`;
   return (
     <Card onPress={onPress} style={[styles.tile, styles[status]]}>
@@ -35,9 +36,9 @@ function PartTile({ part, onPress }) {
         </Text>
       )}
       <WearBar task={part} height={4} />
-      {status === 'replace' ? (
-        <Text variant="caption" weight="bold" color={statusColor}>
-          {t('status.replace')}
+      {status === 'replace' || isServiceDue ? (
+        <Text variant="caption" weight="bold" color="dangerText">
+          {t(status === 'replace' ? 'status.replace' : 'serviceStatus.replace')}
         </Text>
       ) : (
         <Text variant="caption" color="textSecondary">

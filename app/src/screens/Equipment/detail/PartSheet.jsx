@@ -10,6 +10,7 @@ import { useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { HistoryRows } from './HistoryRows.jsx';
 import { ItemActions } from './ItemActions.jsx';
+import { RemindersSection } from './RemindersSection.jsx';
 import { WearOverview } from './WearOverview.jsx';
 
 const EVENT_COUNT = 3;
@@ -38,6 +39,7 @@ export function PartSheet({ bike, part, onClose }) {
         {item => (
           <>
             <WearOverview item={item} />
+            {item.reminders.length > 0 && <RemindersSection item={item} onNavigate={onClose} />}
             <SectionLabel title={t('history.title')} />
             <ListGroup>
               <HistoryRows item={item} eventCount={EVENT_COUNT} />

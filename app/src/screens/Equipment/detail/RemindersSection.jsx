@@ -51,13 +51,16 @@ function ReminderCard({ reminder, onEdit }) {
   );
 }
 
-export function RemindersSection({ item }) {
+/** `onNavigate` is called before a form opens. */
+export function RemindersSection({ item, onNavigate }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const { canEdit } = useEntitlement();
   if (item.retired || (!canEdit && item.reminders.length === 0)) return null;
-  const openForm = reminder =>
+  const openForm = reminder => {
+    onNavigate?.();
     navigation.navigate('EquipmentReminder', { equipmentId: item.id, reminder });
+  };
   return (
     <>
       <SectionLabel
