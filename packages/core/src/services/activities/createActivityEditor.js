@@ -22,6 +22,10 @@ const REVERTIBLE_FIELDS = [
 // An undo entry for thousands of edits must not keep their measurements in memory.
 const omitMeasurement = record => ({ ...record, measurement: null });
 
+// Reverting would drop data that has arrived since. A trim is reverted anyway, as it dropped more.
+const isRevertible = ({ measurement }, currentRecord) =>
+  measurement.isTrimmed || measurement.trackId === currentRecord.measurement.trackId;
+
 /** Unless `changes` names the equipment, it follows a change of `sport` or `isIndoor`. */
 function editRecord(previousRecord, changes, equipmentItems) {
   const record = applyActivityChanges(previousRecord, changes);
@@ -123,7 +127,7 @@ export function createActivityEditor(context, { reader, writer, merger }) {
         reverted[field] = previousRecord[field];
       }
     }
-    if (record.measurement !== previousRecord.measurement) {
+    if (record.measurement !== previousRecord.measurement && isRevertible(record, currentRecord)) {
       const version = createVersion(currentRecord.measurement);
       reverted.measurement = { ...previousRecord.measurement, ...version };
       reverted.lookedUpPlace = previousRecord.lookedUpPlace;

@@ -2,7 +2,7 @@
 // draft, `entry` is null if nothing is written, and `absorbedEntry` deletes a second stored copy.
 import { combineSourceIds, EMPTY_USER_FIELDS } from '@lapwing/shared/activity/activityRecord.js';
 import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplicates.js';
-import { toRemovedRecord } from '@lapwing/shared/sync/removals.js';
+import { isUndoOfOtherSource, toRemovedRecord } from '@lapwing/shared/sync/removals.js';
 import { createAutomaticVersion } from '@lapwing/shared/sync/versions.js';
 import isEqual from 'fast-deep-equal';
 import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
@@ -72,7 +72,8 @@ export function createSavePlanner({ database, createVersion }, merger) {
     const { record: stored, reason } = duplicate;
     if (!stored.deleted)
       return planAbsorption(await planCompletion(entry, stored, reason), candidates);
-    if (isAutomatic && !restorableIds?.has(stored.id))
+    const deletions = candidates.filter(candidate => !isUndoOfOtherSource(candidate, entry.record));
+    if (isAutomatic && !restorableIds?.has(stored.id) && findDuplicate(entry.record, deletions))
       return { status: 'skipped', reason: 'deleted', record: stored, entry: null };
     return planRestoration(entry, stored);
   }
