@@ -7,7 +7,7 @@ import { ListRow } from '../../components/content/ListRow.jsx';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
-import { STATUS_TONES } from './importStatuses.js';
+import { isPartial, STATUS_TONES } from './importStatuses.js';
 
 const MAX_LISTED_ACTIVITY_COUNT = 3;
 const STATUS_ICONS = { skipped: 'content-duplicate', failed: 'file-alert-outline' };
@@ -33,7 +33,7 @@ function useCaption({ status, reason, details, isCompleted, activities }) {
     activities.length > MAX_LISTED_ACTIVITY_COUNT
       ? [t(`file.${status}Activities`, { count: activities.length })]
       : activities.map(describeActivity);
-  if (reason === 'truncated') lines.push(t('file.truncated'));
+  if (isPartial({ reason })) lines.push(t(`file.${reason}`));
   if (isCompleted) lines.push(t('file.completed'));
   return lines.join('\n');
 }

@@ -7,7 +7,15 @@ import { ImportCounts } from './ImportCounts.jsx';
 /** The screen of a running import. `task` is from useRunningTask, and null until it reports. */
 export function ImportProgress({ title, task }) {
   const { t } = useTranslation('import');
-  const { completedCount = 0, totalCount, fileFraction = 0, name } = task ?? {};
+  const { completedCount = 0, totalCount, fileFraction = 0, unpackedFraction, name } = task ?? {};
+
+  function getCaption() {
+    if (unpackedFraction > 0)
+      return t('progress.unpacking', { percent: Math.round(100 * unpackedFraction) });
+    return totalCount
+      ? t('progress.count', { completedCount, totalCount })
+      : t('progress.starting');
+  }
 
   return (
     <TaskProgressScreen
@@ -15,9 +23,7 @@ export function ImportProgress({ title, task }) {
       task={task}
       icon="file-import-outline"
       title={t('progress.title')}
-      caption={
-        totalCount ? t('progress.count', { completedCount, totalCount }) : t('progress.starting')
-      }
+      caption={getCaption()}
       fraction={totalCount ? (completedCount + fileFraction) / totalCount : 0}
       hint={t('progress.hint')}
     >

@@ -11,14 +11,8 @@ import { showToast } from '../../components/overlay/Toast.jsx';
 import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { spacing } from '../../theme/tokens.js';
 import { ImportFileRow } from './ImportFileRow.jsx';
-import { IMPORT_STATUSES } from './importStatuses.js';
 import { ImportSummaryCard } from './ImportSummaryCard.jsx';
-
-/** Failures come first, since they are what the user may have to act on. */
-const groupByStatus = files =>
-  IMPORT_STATUSES.map(key => ({ key, data: files.filter(({ status }) => status === key) }))
-    .filter(({ data }) => data.length > 0)
-    .reverse();
+import { buildResultSections } from './summarizeImport.js';
 
 const renderFile = ({ item, index, section }) => (
   <ImportFileRow file={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
@@ -28,7 +22,7 @@ const renderFile = ({ item, index, section }) => (
 export function ImportResult({ title, result, countText, undoMessage, isUndoing, onUndo }) {
   const { t } = useTranslation('import');
   const { navigate } = useNavigation();
-  const sections = useMemo(() => groupByStatus(result.files), [result]);
+  const sections = useMemo(() => buildResultSections(result.files), [result]);
   const confirmation = useConfirmation(async () => {
     const { keptCount } = await onUndo();
     showToast({

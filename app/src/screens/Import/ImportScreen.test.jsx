@@ -17,7 +17,7 @@ async function startHeldImport() {
   ];
   await act(async () => platformAdapters.incomingFiles.openFiles(files));
   await screen.findByText('0 of 2');
-  return { fileSystem, files, releaseReads };
+  return { fileSystem, files, releaseReads, keepAwake: platformAdapters.keepAwake };
 }
 
 it('goes on after the user leaves, announces its result and releases the files', async () => {
@@ -33,10 +33,12 @@ it('goes on after the user leaves, announces its result and releases the files',
   });
 });
 
-it('stops on Cancel', async () => {
-  const { releaseReads } = await startHeldImport();
+it('keeps the screen on until Cancel stops it', async () => {
+  const { releaseReads, keepAwake } = await startHeldImport();
+  expect(keepAwake.isEnabled.getValue()).toBe(true);
   await pressButton('Cancel');
   releaseReads();
   expect(await screen.findByText('Import cancelled')).toBeOnTheScreen();
   expect(screen.queryByText('Undo import')).toBeNull();
+  expect(keepAwake.isEnabled.getValue()).toBe(false);
 });

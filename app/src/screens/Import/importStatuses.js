@@ -3,6 +3,9 @@ export const IMPORT_STATUSES = ['imported', 'skipped', 'failed'];
 
 export const STATUS_TONES = { imported: 'success', skipped: 'warning', failed: 'danger' };
 
+/** Whether a result line's activity lacks a part of what was recorded. */
+export const isPartial = ({ reason }) => reason === 'truncated' || reason === 'totals_only';
+
 export const getStatusCount = (counts, status) => counts[`${status}Count`] ?? 0;
 
 export const formatCount = (counts, status, t) =>

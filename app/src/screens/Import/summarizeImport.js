@@ -1,7 +1,10 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy, groupBy, orderBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
+import { isPartial } from './importStatuses.js';
 
 const MAX_SPORT_COUNT = 3;
+// What the user may have to act on comes first.
+const SECTION_KEYS = ['failed', 'partial', 'skipped', 'imported'];
 
 function getOutcome({ isCancelled, importedCount, failedCount, undoId }) {
   if (isCancelled) return 'cancelled';
@@ -31,4 +34,11 @@ export function summarizeImport(result) {
     sportCounts: countSports(activities),
     distanceM: sumBy(activities, ({ distanceM }) => distanceM),
   };
+}
+
+/** The result lines as the `{key, data}` sections of a list, newest activity first. */
+export function buildResultSections(files) {
+  const sortedFiles = orderBy(files, [file => file.activities[0]?.localDate ?? ''], ['desc']);
+  const filesByKey = groupBy(sortedFiles, file => (isPartial(file) ? 'partial' : file.status));
+  return SECTION_KEYS.filter(key => filesByKey[key]).map(key => ({ key, data: filesByKey[key] }));
 }

@@ -9,6 +9,7 @@ export function createDraftQueue(activityStore, { saveOptions, onCommit }) {
   const groups = [];
   let draftCount = 0;
   let pointCount = 0;
+  let runningSave = null;
 
   async function saveGroups(unsavedGroups) {
     const outcomes = [];
@@ -30,16 +31,23 @@ export function createDraftQueue(activityStore, { saveOptions, onCommit }) {
     }
   }
 
-  function flushGroups() {
+  // The database has a thread of its own, so the next files are read during the save.
+  async function startSave() {
+    await runningSave;
     draftCount = pointCount = 0;
-    return saveGroups(groups.splice(0));
+    runningSave = saveGroups(groups.splice(0));
+  }
+
+  async function flushGroups() {
+    await startSave();
+    await runningSave;
   }
 
   async function addGroup(group) {
     groups.push(group);
     draftCount += group.drafts.length;
     for (const { series } of group.drafts) pointCount += series.t?.length ?? 0;
-    if (draftCount >= MAX_DRAFT_COUNT || pointCount >= MAX_POINT_COUNT) await flushGroups();
+    if (draftCount >= MAX_DRAFT_COUNT || pointCount >= MAX_POINT_COUNT) await startSave();
   }
 
   return { addGroup, flushGroups };

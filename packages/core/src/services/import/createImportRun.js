@@ -22,13 +22,13 @@ const toActivityLine = ({ id, sport, title, localDate, distanceM, durationS }) =
 });
 
 /** A file is imported when any of its activities is; a skipped file lists what it matched. */
-function describeOutcomes(outcomes, isTruncated) {
+function describeOutcomes(outcomes, partialReason) {
   const importedOutcomes = outcomes.filter(({ status }) => status === 'imported');
   const listedOutcomes = importedOutcomes.length > 0 ? importedOutcomes : outcomes;
   const [{ status, reason }] = listedOutcomes;
   return {
     status,
-    reason: reason ?? (isTruncated ? 'truncated' : null),
+    reason: reason ?? partialReason,
     isCompleted: listedOutcomes.some(({ isCompleted }) => isCompleted),
     activities: listedOutcomes.map(({ activity }) => toActivityLine(activity)),
   };
@@ -75,7 +75,7 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
   /** Awaits `operation`. Its error gives `item` a failed line, unless `isIgnored(error)`. */
   async function catchFailure(item, operation, isIgnored) {
     try {
-      Object.assign(progress, { name: item.name, fileFraction: 0 });
+      Object.assign(progress, { name: item.name, fileFraction: 0, unpackedFraction: 0 });
       await yieldIfDue();
       await operation();
     } catch (error) {
@@ -98,7 +98,10 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
       }
     });
     const { drafts, isTruncated } = reader.end();
-    return { drafts: drafts.map(applyLapwingSummary), isTruncated };
+    return {
+      drafts: drafts.map(applyLapwingSummary),
+      partialReason: isTruncated ? 'truncated' : null,
+    };
   }
 
   /** A draft can show that two stored activities are one, after which only one of them exists. */
@@ -117,15 +120,18 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
     },
   });
 
-  /** Adds an item's line. Its drafts are stored by the next `flushDrafts` at the latest. */
-  function queueDrafts(item, { drafts, isTruncated, onSaved }) {
+  /**
+   * Adds an item's line. Its drafts are stored by the next `flushDrafts` at the latest.
+   * `partialReason` says why they hold only a part of what was recorded.
+   */
+  function queueDrafts(item, { drafts, partialReason = null, onSaved }) {
     // One invalid leg fails the file before any other leg is stored.
     const validDrafts = drafts.map(draft => validateDraft({ source: 'file', ...draft }));
     const line = addLine(item);
     return draftQueue.addGroup({
       drafts: validDrafts,
       onSaved(outcomes) {
-        finishLine(line, describeOutcomes(outcomes, isTruncated));
+        finishLine(line, describeOutcomes(outcomes, partialReason));
         onSaved?.(outcomes);
       },
       onFailed: error => failLine(line, error),

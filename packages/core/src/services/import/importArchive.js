@@ -85,7 +85,7 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
   }
 
   async function importActivityEntry(entry, item, { catalog }) {
-    const { drafts, isTruncated } = await run.readActivityFile(entry);
+    const { drafts, partialReason } = await run.readActivityFile(entry);
     const listings = drafts.map(draft => catalog?.findListing(entry.name, drafts, draft));
     const listedDrafts = drafts.map((draft, index) =>
       applyListing(applySuuntoSport(draft, entry.name), listings[index]),
@@ -94,7 +94,7 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
       listings.forEach((listing, index) => {
         if (listing) catalog.distancesByListing.set(listing, outcomes[index].activity.distanceM);
       });
-    await run.queueDrafts(item, { drafts: listedDrafts, isTruncated, onSaved });
+    await run.queueDrafts(item, { drafts: listedDrafts, partialReason, onSaved });
   }
 
   // Reading a ZIP needs random access, so a nested one is copied out, never under its own name.
@@ -102,7 +102,10 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
     assertCount('archive_too_deep', 'archiveDepth', depth + 1, MAX_ARCHIVE_DEPTH);
     const temporaryPath = await fileSystem.createTemporaryFile('nested.zip');
     try {
-      await entry.streamChunks(chunk => fileSystem.appendChunk(temporaryPath, chunk));
+      await entry.streamChunks(chunk => {
+        run.progress.unpackedFraction += chunk.length / entry.byteCount;
+        return fileSystem.appendChunk(temporaryPath, chunk);
+      });
       await importContents(await openFile(fileSystem, temporaryPath), {
         path,
         depth: depth + 1,
@@ -129,7 +132,10 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
     const item = toItem(path, listing.name);
     await run.catchFailure(item, async () => {
       const drafts = await listing.buildDrafts(catalog.distancesByListing);
-      await run.queueDrafts(item, { drafts: drafts.map(draft => applyListing(draft, listing)) });
+      await run.queueDrafts(item, {
+        drafts: drafts.map(draft => applyListing(draft, listing)),
+        partialReason: listing.fileName ? 'totals_only' : null,
+      });
     });
     run.progress.completedCount++;
   }
