@@ -262,14 +262,14 @@ describe('a Fitbit export', () => {
     const buildFixes = (...rows) =>
       `timestamp,latitude,longitude,altitude,data source\n${rows.join('\n')}`;
     const { activities, readSeries } = await importEntries({
-      [`${DIRECTORY}/exercise-0.json`]: [
+      [`${DIRECTORY}/exercise-0.JSON`]: [
         {
           activityName: 'ランニング',
           activityTypeId: 90009,
           startTime: '05/03/26 23:59:50',
           duration: 600_000,
           distance: 1,
-          distanceUnit: 'Mile',
+          distanceUnit: 'miles',
         },
       ],
       [`${SAMPLE_DIRECTORY}/gps_location_2026-05-03.csv`]: buildFixes(
@@ -280,7 +280,7 @@ describe('a Fitbit export', () => {
       [`${SAMPLE_DIRECTORY}/gps_location_2026-05-04.csv`]: buildFixes(
         '2026-05-04T00:00:05Z,51.5001,1,5,Charge 6',
       ),
-      [`${SAMPLE_DIRECTORY}/heart_rate_2026-05-03.csv`]:
+      [`${SAMPLE_DIRECTORY}/HEART_RATE_2026-05-03.CSV`]:
         'timestamp,beats per minute\n2026-05-03T23:59:55Z,140.0',
     });
     expect(activities).toMatchObject([

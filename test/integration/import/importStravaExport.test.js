@@ -194,6 +194,23 @@ describe('activities.csv', () => {
     ]);
   });
 
+  it.each([
+    ['gives a GPX file', 600, { distanceM: 1900, ascentM: 12 }],
+    ['of a cropped activity withholds', 400, { distanceM: 2000, ascentM: 0 }],
+  ])('%s the totals that Strava showed', async (_, elapsedS, expectedTotals) => {
+    const { activities } = await importExport(
+      STRAVA_CSV.replaceAll('600.0,600.0,2000.0,,,0.0', `${elapsedS},400,1900,,,12`),
+    );
+    expect(activities.slice(0, 2)).toMatchObject([expectedTotals, { distanceM: 2000 }]);
+  });
+
+  it('is refused without its archive', async () => {
+    const { lines } = await (
+      await createImportHarness()
+    ).importContents({ 'activities.csv': STRAVA_CSV });
+    expect(lines).toEqual(['activities.csv archive_part']);
+  });
+
   it('supplies the totals of an activity whose file is missing', async () => {
     const { activities, lines } = await importExport(
       `${STRAVA_CSV}7,"Jun 1, 2026, 9:00:00 AM",Lost,Hike,,,,,,,,,activities/7.gpx,,,4000,3600,5000,,,120`,

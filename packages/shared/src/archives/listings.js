@@ -1,16 +1,21 @@
 // A listing is what an account export says about one activity:
 //   name           the entry or row, for the result line
 //   fields         draft fields that take precedence over those of the activity's file
+//   deviceTotals   what the service showed, for a file that has no totals of its own
 //   fileName       the base name of that file, if the export gives it
 //   startTimeMs    matches a file otherwise, unless `isManual`
 //   equipment      items of the export's equipment list
 //   buildDrafts    gives the drafts when no file matches; receives the Map of matched listings
 //                  to the distances of their activities
+import { pick } from 'es-toolkit/object';
 import { START_TOLERANCE_MS } from '../activity/duplicates.js';
 import { groupBy } from '../collections.js';
 import { appendWithinLimit } from '../formats/fileLimits.js';
 
 const MAX_LISTING_COUNT = 100_000;
+
+const LISTED_TOTAL_NAMES = ['distanceM', 'ascentM', 'descentM', 'calories'];
+const ELAPSED_TIME_TOLERANCE = 0.02;
 
 export const addListing = (listings, listing) =>
   appendWithinLimit(listings, listing, MAX_LISTING_COUNT);
@@ -58,5 +63,22 @@ export function applyListedFields(draft, { sport = draft.sport, subSport, isIndo
     sport,
     subSport: subSport ?? fileSport.subSport,
     isIndoor: Boolean(isIndoor || draft.isIndoor),
+  };
+}
+
+/** Fills the totals that a file lacks, unless the listed ones are of a cropped or longer period. */
+function completeTotals(fileTotals, listedTotals) {
+  const timeRatio = listedTotals?.elapsedS / fileTotals?.elapsedS;
+  if (!(Math.abs(timeRatio - 1) <= ELAPSED_TIME_TOLERANCE)) return fileTotals;
+  const names = LISTED_TOTAL_NAMES.filter(name => !fileTotals[name] && listedTotals[name]);
+  return { ...fileTotals, ...pick(listedTotals, names) };
+}
+
+export function applyListing(draft, { fields = {}, equipment = [], deviceTotals } = {}) {
+  const equipmentIds = equipment.flatMap(({ id }) => id ?? []);
+  return {
+    ...applyListedFields(draft, fields),
+    deviceTotals: completeTotals(draft.deviceTotals, deviceTotals),
+    equipmentIds: equipmentIds.length > 0 ? equipmentIds : null,
   };
 }

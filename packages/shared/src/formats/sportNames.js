@@ -16,7 +16,7 @@ const STRAVA_SPORT_NAMES = new Map([
 const SPORT_PATTERNS = [
   ['other', /motor|horse|wheelchair|\bski|langlauf|skat/],
   ['run', /run|jog|treadmill|lauf|course a pied|corsa|correr|carrera|corrida|hardlopen/],
-  ['ride', /cycl|bik|ride|riding|\bmtb|\bvtt|spinning|\brad|rennrad|velo|cicl|\bbici|fiets/],
+  ['ride', /cycl|bik|ride|riding|\bbmx|\bmtb|\bvtt|spinning|\brad|rennrad|velo|cicl|\bbici|fiets/],
   ['swim', /swim|schwimm|natation|natacion|nuoto|zwem/],
   ['hike', /hik|trek|wander|randonn|senderismo|escursion/],
   ['walk', /walk|gehen|spazier|marche|camin|cammin|wandel/],
@@ -40,7 +40,7 @@ const INDOOR_PATTERN = /indoor|treadmill|virtual|spinning|pool|lap swim/;
 /** Returns `{sport, subSport, isIndoor}` for a sport name in any exporter's spelling. */
 export function classifySportName(name = '') {
   const words = (STRAVA_SPORT_NAMES.get(name) ?? name)
-    .normalize('NFD')
+    .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[_-]/g, ' ')

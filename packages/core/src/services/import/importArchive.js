@@ -1,7 +1,7 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { getEntryKind, readAccountExports } from '@lapwing/shared/archives/accountExports.js';
 import { applySuuntoSport } from '@lapwing/shared/archives/exports/suuntoExport.js';
-import { applyListedFields, createListingMatcher } from '@lapwing/shared/archives/listings.js';
+import { applyListing, createListingMatcher } from '@lapwing/shared/archives/listings.js';
 import { visitZipEntries } from '@lapwing/shared/archives/zipReader.js';
 import { BACKUP_IMPORT_CODE, isManifestName } from '@lapwing/shared/export/backupFormat.js';
 import { assertCount, assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
@@ -26,14 +26,6 @@ const toItem = (archivePath, entryName) => ({
   path: `${archivePath}/${entryName}`,
   name: entryName.split('/').pop(),
 });
-
-function applyListing(draft, { fields = {}, equipment = [] } = {}) {
-  const equipmentIds = equipment.flatMap(({ id }) => id ?? []);
-  return {
-    ...applyListedFields(draft, fields),
-    equipmentIds: equipmentIds.length > 0 ? equipmentIds : null,
-  };
-}
 
 /**
  * Imports one picked ZIP file into `run`. A scope, `{path, depth, catalog}`, describes that archive

@@ -1,3 +1,5 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { getEntryKind } from '@lapwing/shared/archives/accountExports.js';
 import { isZip, ZIP_SIGNATURE_BYTE_COUNT } from '@lapwing/shared/archives/zipReader.js';
 import { FILE_IMPORT_TASK_KIND, fileImportSchema } from '@lapwing/shared/schemas/fileImport.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
@@ -23,6 +25,9 @@ export function createImportServices(context) {
     if (isZip(await file.readChunk(0, ZIP_SIGNATURE_BYTE_COUNT))) {
       await importArchive(context, run, { path: item.path, file });
       return;
+    }
+    if (getEntryKind(item.name) === 'export') {
+      throw new LapwingError('archive_part', `name "${item.name}" is an account export's entry`);
     }
     await run.queueDrafts(item, await run.readActivityFile(file));
   }

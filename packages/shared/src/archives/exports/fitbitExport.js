@@ -18,19 +18,19 @@ import {
 } from './exportFields.js';
 import { FITBIT_READING_PATTERNS, parseFitbitDate, readFitbitReadings } from './fitbitReadings.js';
 
-const EXERCISES_PATTERN = /(^|\/)exercise-\d+\.json$/;
+const EXERCISES_PATTERN = /(^|\/)exercise-\d+\.json$/i;
 // One file for each kind of sample and UTC day.
-const DAY_FILE_PATTERN = /(?:^|\/)((?:gps_location|heart_rate)_\d{4}-\d\d-\d\d)\.csv$/;
+const DAY_FILE_PATTERN = /(?:^|\/)((?:gps_location|heart_rate)_\d{4}-\d\d-\d\d)\.csv$/i;
 
 const COLUMN_NAMES_BY_KIND = {
   gps_location: { lat: 'latitude', lon: 'longitude', eleM: 'altitude' },
   heart_rate: { hr: 'beats per minute' },
 };
 
-const METRES_BY_UNIT = new Map([
-  ['Kilometer', METRES_PER_KILOMETRE],
-  ['Mile', METRES_PER_MILE],
-]);
+const DISTANCE_UNITS = [
+  [/kilomet/i, METRES_PER_KILOMETRE],
+  [/mile/i, METRES_PER_MILE],
+];
 
 // `activityName` is in the account's language, so the common types are also known by their id.
 const SPORT_NAMES_BY_TYPE_ID = {
@@ -45,7 +45,7 @@ const exerciseSchema = z.object({
   activityName: z.string().catch(''),
   activityTypeId: optionalNumber,
   startTime: z.string().catch(''),
-  duration: z.number().catch(0),
+  duration: z.coerce.number().catch(0),
   activeDuration: optionalNumber,
   distance: optionalNumber,
   distanceUnit: optionalText,
@@ -84,6 +84,7 @@ async function readSeries(dayEntriesByName, period) {
 async function toDraft(exercise, dayEntriesByName) {
   const sportFields = describeSport(exercise.activityName);
   const typeName = SPORT_NAMES_BY_TYPE_ID[exercise.activityTypeId];
+  const [, unitM] = DISTANCE_UNITS.find(([pattern]) => pattern.test(exercise.distanceUnit)) ?? [];
   const startMs = parseFitbitDate(exercise.startTime).timeMs;
   return {
     ...(sportFields.sport === 'other' && typeName ? describeSport(typeName) : sportFields),
@@ -94,7 +95,7 @@ async function toDraft(exercise, dayEntriesByName) {
     deviceTotals: {
       elapsedS: exercise.duration / 1000,
       durationS: scaleValue(exercise.activeDuration, 0.001),
-      distanceM: scaleValue(exercise.distance, METRES_BY_UNIT.get(exercise.distanceUnit)),
+      distanceM: scaleValue(exercise.distance, unitM),
       calories: exercise.calories,
       avgHr: exercise.averageHeartRate,
     },
@@ -109,7 +110,7 @@ export const fitbitExport = {
     const dayEntriesByName = new Map(
       archive
         .listEntries(DAY_FILE_PATTERN)
-        .map(entry => [DAY_FILE_PATTERN.exec(entry.name)[1], entry]),
+        .map(entry => [DAY_FILE_PATTERN.exec(entry.name.toLowerCase())[1], entry]),
     );
     await archive.readEntries(EXERCISES_PATTERN, async entry => {
       (await readJson(entry, z.array(exerciseSchema))).forEach((exercise, index) => {

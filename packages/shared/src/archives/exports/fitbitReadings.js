@@ -28,7 +28,7 @@ function toWeightReading({ date, time, weight, bmi }) {
 
 const JSON_SOURCES = [
   {
-    pattern: /(^|\/)weight-[\d-]+\.json$/,
+    pattern: /(^|\/)weight-[\d-]+\.json$/i,
     schema: z.object({
       date: z.string(),
       time: optionalText,
@@ -38,13 +38,13 @@ const JSON_SOURCES = [
     toReading: toWeightReading,
   },
   {
-    pattern: /(^|\/)resting_heart_rate-[\d-]+\.json$/,
+    pattern: /(^|\/)resting_heart_rate-[\d-]+\.json$/i,
     schema: z.object({ dateTime: z.string(), value: z.object({ value: optionalNumber }) }),
     toReading: ({ dateTime, value }) =>
       buildReading('restHr', parseFitbitDate(dateTime), value.value),
   },
   {
-    pattern: /(^|\/)sleep-[\d-]+\.json$/,
+    pattern: /(^|\/)sleep-[\d-]+\.json$/i,
     schema: z.object({
       dateOfSleep: z.string(),
       endTime: optionalText,
@@ -61,14 +61,14 @@ const JSON_SOURCES = [
 // A weighing has a true time in UTC, whereas a daily value is stamped with midnight UTC.
 const CSV_SOURCES = [
   {
-    pattern: /(^|\/)weight[\d_-]*\.csv$/,
+    pattern: /(^|\/)weight[\d_-]*\.csv$/i,
     type: 'weight',
     columnName: 'weight grams',
     factorsByUnit: { ...KILOGRAMS_BY_UNIT, '': KILOGRAMS_BY_UNIT.g },
     isInstant: true,
   },
   {
-    pattern: /(^|\/)daily_resting_heart_rate[\d_-]*\.csv$/,
+    pattern: /(^|\/)daily_resting_heart_rate[\d_-]*\.csv$/i,
     type: 'restHr',
     columnName: 'beats per minute',
     factorsByUnit: { '': 1, bpm: 1 },

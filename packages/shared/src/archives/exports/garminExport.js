@@ -38,7 +38,7 @@ const gearSchema = z.object({
   gearPk: optionalId,
   displayName: optionalText,
   customMakeModel: optionalText,
-  gearTypeName: z.string().catch('Other'),
+  gearTypeName: z.string().trim().catch('Other'),
   gearStatusName: optionalText,
   dateBegin: optionalText,
   maximumMeters: optionalNumber,
@@ -96,8 +96,10 @@ function toListing(summary) {
   const startTimeMs = startTimeGmt ?? summary.beginTimestamp;
   // Without a file it was entered by hand, unless its file is in another part of the export.
   const source = summary.maxHr ? 'file' : 'manual';
+  const deviceTotals = toTotals(summary);
   return {
     startTimeMs,
+    deviceTotals,
     fields: {
       ...(activityType && classifySportName(activityType)),
       sourceId: activityId && `garmin:${activityId}`,
@@ -106,7 +108,7 @@ function toListing(summary) {
       utcOffsetS:
         startTimeGmt && startTimeLocal && Math.round((startTimeLocal - startTimeGmt) / 1000),
     },
-    buildDrafts: () => [{ source, sport: 'other', startTimeMs, deviceTotals: toTotals(summary) }],
+    buildDrafts: () => [{ source, sport: 'other', startTimeMs, deviceTotals }],
   };
 }
 

@@ -95,6 +95,11 @@ class StravaListing {
     return `${this.table.entryName}:${this.rowNumber}`;
   }
 
+  /** Only where the unit of the distance is certain. */
+  get deviceTotals() {
+    return this.table.hasMetres ? this.totals : undefined;
+  }
+
   buildDrafts(distancesByListing) {
     const { table, totals, totalsError, fields } = this;
     if (totalsError) throw totalsError;
@@ -137,6 +142,7 @@ async function readActivities(entry, archive, { listings, equipment }) {
     entryName: entry.name,
     idCounts,
     isDayFirst: detectDayFirst(rows.map(({ dateText }) => dateText)),
+    hasMetres,
     distanceUnitM: hasMetres ? 1 : null,
     getGear: await readStravaGear(archive, equipment),
   };

@@ -12,7 +12,11 @@ const GEAR_COLUMN_NAMES = ['name', 'brand', 'model'];
 const TYPES_BY_SPORT = { ride: 'bike', run: 'shoe', walk: 'shoe', hike: 'shoe' };
 const SPORTS_BY_TYPE = { bike: 'ride', shoe: 'run' };
 
-const joinWords = (...words) => words.join(' ').trim().replace(/\s+/g, ' ');
+const joinWords = (...words) =>
+  words
+    .join(' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 const toAlias = name => joinWords(name).toLowerCase();
 
 function getGearColumnNames(names) {
@@ -50,7 +54,7 @@ export async function readStravaGear(archive, equipment) {
   await archive.readEntries(STRAVA_GEAR_PATTERN, entry => {
     const type = STRAVA_GEAR_PATTERN.exec(entry.name)[2].toLowerCase();
     return readCsvTable(entry, getGearColumnNames, row => {
-      const [nickname, brand, model] = GEAR_COLUMN_NAMES.map(name => row.getText(name));
+      const [nickname, brand, model] = GEAR_COLUMN_NAMES.map(name => joinWords(row.getText(name)));
       const product = joinWords(brand, model);
       const name = nickname || product;
       if (!name) return;

@@ -22,7 +22,7 @@ const ACTIVITIES_PATTERN = /(^|\/)activities\.csv$/i;
 const WEIGHT_PATTERN = /(^|\/)weight\.csv$/i;
 const SLEEP_PATTERN = /(^|\/)sleep\.csv$/i;
 const SAMPLES_PATTERN =
-  /(?:^|\/)raw_(?:hr|tracker|location)_(hr|latitude|longitude|altitude)\.csv$/;
+  /(?:^|\/)raw_(?:hr|tracker|location)_(hr|latitude|longitude|altitude)\.csv$/i;
 
 const SERIES_NAMES = { hr: 'hr', latitude: 'lat', longitude: 'lon', altitude: 'eleM' };
 const ACTIVITY_COLUMN_NAMES = [
@@ -120,7 +120,7 @@ async function readSamples(archive, workouts) {
     ({ day }) => day,
   );
   await archive.readEntries(SAMPLES_PATTERN, entry => {
-    const seriesName = SERIES_NAMES[SAMPLES_PATTERN.exec(entry.name)[1]];
+    const seriesName = SERIES_NAMES[SAMPLES_PATTERN.exec(entry.name.toLowerCase())[1]];
     return readCsvTable(entry, requireColumns('start', 'value'), row => {
       for (const { timeMs, value } of listSamples(row, seriesName)) {
         const dayWorkouts = workoutsByDay.get(Math.floor(timeMs / MILLISECONDS_PER_DAY)) ?? [];
