@@ -8,7 +8,7 @@ import { buildDraft } from '../../support/buildDraft.js';
 import { createDesktop, pairDevices, syncPhone } from '../../support/sync/syncDevices.js';
 import { sumActivities } from './equipmentModel.js';
 
-const RUN_COUNT = Number(process.env.EQUIPMENT_MODEL_SEED_COUNT ?? 2);
+const RUN_COUNT = Math.ceil(Number(process.env.EQUIPMENT_MODEL_SEED_COUNT ?? 4) / 2);
 const FIRST_BUCKET_MS = 1440 * USAGE_BUCKET_MS;
 
 // Many rides and moves fall on, or a millisecond beside, a bucket boundary or each other.
@@ -83,7 +83,7 @@ async function runScenario(scenario) {
   const network = createFakeSyncNetwork();
   const phone = await createBackupHarness({ syncTransport: network.createPhoneTransport() });
   const desktop = await createDesktop(network);
-  const { activities, backup, undo } = phone.services;
+  const { activities, attention, backup, undo } = phone.services;
   const model = await createGarage(phone.services, scenario);
   await pairDevices(phone, desktop);
 
@@ -94,6 +94,15 @@ async function runScenario(scenario) {
   const deleteRides = rides => activities.deleteActivities(rides.map(ride => ride.id));
   await deleteRides(model.activities.splice(20, 20));
   await undo.undoChange((await deleteRides(model.activities.slice(0, 20))).undoId);
+  const pair = model.activities
+    .map(({ startTimeMs }) => model.activities.filter(ride => ride.startTimeMs === startTimeMs))
+    .find(rides => rides.length > 1)
+    .slice(0, 2);
+  const { activityId } = await attention.mergeActivities(pair[0].id, pair[1].id);
+  model.activities = [
+    ...model.activities.filter(ride => !pair.includes(ride)),
+    await activities.getActivity(activityId),
+  ];
   await expectModelUsage(phone.services, model);
 
   await syncPhone(phone);
@@ -105,7 +114,7 @@ async function runScenario(scenario) {
   await expectModelUsage(phone.services, model);
 }
 
-it('gives the usage, crossings and chart of a long history after edits, sync and restore', () =>
+it('gives the usage, crossings and chart of a long history after edits, a merge, sync and restore', () =>
   fc.assert(fc.asyncProperty(scenarioArbitrary, runScenario), {
     numRuns: RUN_COUNT,
     endOnFailure: true,

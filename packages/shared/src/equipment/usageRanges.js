@@ -29,9 +29,12 @@ export const splitRanges = (ranges, timesMs) =>
 /** The disjoint ranges that count for `item`. `periods` are its own, in order. */
 export function buildUsageRanges(item, periods) {
   const ranges = [];
+  // Most parts have no links of their own, and a rotated one would have hundreds of empty ranges.
+  const isLinked = periods.every(period => period.isPartLinked);
   for (const isIndoor of [false, true]) {
     const addRange = (linkedId, exceptId, fromMs, toMs) => {
-      if (fromMs < toMs) ranges.push({ linkedId, isIndoor, exceptId, fromMs, toMs });
+      if (fromMs >= toMs || (linkedId === item.id && !isLinked)) return;
+      ranges.push({ linkedId, isIndoor, exceptId, fromMs, toMs });
     };
     let unmountedFromMs = 0;
     for (const { bikeId, fromMs, toMs } of isIndoor && !item.countsIndoor ? [] : periods) {

@@ -7,8 +7,9 @@ export async function readCatalog(database) {
     EQUIPMENT_TABLES.reminders.readAll(database),
     EQUIPMENT_TABLES.serviceEntries.readAll(database),
     database.queryRows(
-      `SELECT id, moveId, partId, bikeId, fromMs, toMs FROM equipment_mount_periods
-        ORDER BY partId, fromMs, id`,
+      `SELECT id, moveId, partId, bikeId, fromMs, toMs,
+          EXISTS (SELECT 1 FROM equipment_ledger WHERE equipmentId = partId) AS isPartLinked
+        FROM equipment_mount_periods ORDER BY partId, fromMs, id`,
       [],
     ),
   ]);
