@@ -10,6 +10,8 @@ const ACCESS_BY_STATE = { on: 'granted', unauthorized: 'denied', unsupported: 'u
 // Android rejects `start` with this text on a device without Bluetooth; its state is then 'unsupported'.
 const NO_ADAPTER_MESSAGE = 'No bluetooth support';
 const FIRST_API_WITH_BLUETOOTH_PERMISSIONS = 31;
+// Android's default mode listens only intermittently, which delays the list of nearby sensors.
+const LOW_LATENCY_SCAN_MODE = 2;
 
 // iOS reports `2A37`; Android reports `00002a37-0000-1000-8000-00805f9b34fb`.
 const toShortUuid = uuid => (uuid.length > 4 ? uuid.slice(4, 8) : uuid).toLowerCase();
@@ -82,7 +84,10 @@ export function createSensorProvider({ BleManager, Linking, PermissionsAndroid, 
         onSensor({ id, name: advertising.localName || name || null, kinds });
       });
       try {
-        await BleManager.scan({ serviceUUIDs: GATT_PROFILES.map(({ service }) => service) });
+        await BleManager.scan({
+          serviceUUIDs: GATT_PROFILES.map(({ service }) => service),
+          scanMode: LOW_LATENCY_SCAN_MODE,
+        });
       } catch (message) {
         subscription.remove();
         throw new Error(`BleManager.scan failed: ${message}`);
