@@ -45,7 +45,7 @@ export function useSelection(filter) {
       isSelecting: state !== null,
       isSelected: activityId => rowsById.has(activityId),
       activityIds: [...rowsById.keys()],
-      totals: sumTotals(rowsById.values()),
+      totals: sumTotals([...rowsById.values()]),
     };
   }, [actions, filter, state]);
 }

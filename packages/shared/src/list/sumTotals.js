@@ -1,11 +1,18 @@
+import { sumBy } from 'es-toolkit/math';
+import { roundOrNull } from '../calc/rounding.js';
+
 /** Adds up activities, or groups of them that have their own `count`. */
 export function sumTotals(items) {
-  const totals = { count: 0, distanceM: 0, durationS: 0, ascentM: 0 };
-  for (const { count = 1, distanceM, durationS, ascentM } of items) {
-    totals.count += count;
-    totals.distanceM += distanceM;
-    totals.durationS += durationS;
-    totals.ascentM += ascentM ?? 0;
-  }
-  return totals;
+  // Rounding removes the error that depends on the order, which can change a displayed digit.
+  const sumField = field =>
+    roundOrNull(
+      sumBy(items, item => item[field] ?? 0),
+      4,
+    );
+  return {
+    count: sumBy(items, ({ count = 1 }) => count),
+    distanceM: sumField('distanceM'),
+    durationS: sumField('durationS'),
+    ascentM: sumField('ascentM'),
+  };
 }
