@@ -1,54 +1,45 @@
-// Node takes longer to load the 700 modules of cli/main.js than to run most commands, so they are
-// bundled, and the bundle is reused until one of them changes.
-import { existsSync, mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+import { runCallCommand } from './cli/callCommand.js';
+import { openServices } from './cli/openServices.js';
 
-const SOURCE_PATH = join(import.meta.dirname, 'cli/main.js');
-const OUTPUT_DIRECTORY = join(import.meta.dirname, 'build/cli');
-const BUNDLE_PATH = join(OUTPUT_DIRECTORY, 'main.js');
-const MANIFEST_PATH = join(OUTPUT_DIRECTORY, 'sources.json');
-const READ_ONLY_ERROR_CODES = ['EACCES', 'EPERM', 'EROFS'];
+const USAGE = `Usage:
+  node dev/cli.js import --database FILE PATH...
+  node dev/cli.js seed --database FILE --count N [--seed S]
+  node dev/cli.js call --database FILE service.method [JSON...]`;
 
-const getChangeTimeMs = path => statSync(path, { throwIfNoEntry: false })?.mtimeMs;
+const COMMANDS = {
+  call: async () => runCallCommand,
+  import: async () => (await import('./cli/importCommand.js')).runImportCommand,
+  seed: async () => (await import('./cli/seedCommand.js')).runSeedCommand,
+};
 
-function isBundleCurrent() {
-  if (!existsSync(MANIFEST_PATH) || !existsSync(BUNDLE_PATH)) return false;
-  const timesByPath = JSON.parse(readFileSync(MANIFEST_PATH));
-  const paths = [import.meta.filename, ...Object.keys(timesByPath)];
-  return paths.every(path => getChangeTimeMs(path) === timesByPath[path]);
-}
-
-// Another command may be reading `path`.
-function writeAtomically(path, text) {
-  writeFileSync(`${path}.${process.pid}`, text);
-  renameSync(`${path}.${process.pid}`, path);
-}
-
-async function buildBundle() {
-  const { rolldown } = await import('rolldown');
-  const bundle = await rolldown({
-    input: SOURCE_PATH,
-    platform: 'node',
-    external: 'better-sqlite3',
+async function runCli() {
+  const { values: options, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      database: { type: 'string' },
+      count: { type: 'string' },
+      seed: { type: 'string' },
+      help: { type: 'boolean', short: 'h' },
+    },
   });
-  const [{ code }] = (await bundle.generate({ codeSplitting: false, comments: false })).output;
-  const paths = [import.meta.filename, ...(await bundle.watchFiles)];
-  await bundle.close();
-  const timesByPath = Object.fromEntries(paths.map(path => [path, getChangeTimeMs(path)]));
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  writeAtomically(BUNDLE_PATH, code);
-  writeAtomically(MANIFEST_PATH, JSON.stringify(timesByPath));
-}
-
-async function resolveEntryPath() {
+  if (options.help) return console.log(USAGE);
+  const [commandName, ...operands] = positionals;
+  if (!Object.hasOwn(COMMANDS, commandName) || !options.database) throw new Error(USAGE);
+  const runCommand = await COMMANDS[commandName]();
+  const { services, closeServices } = await openServices(options.database);
   try {
-    if (!isBundleCurrent()) await buildBundle();
-    return BUNDLE_PATH;
-  } catch (error) {
-    if (READ_ONLY_ERROR_CODES.includes(error.code)) return SOURCE_PATH;
-    throw error;
+    const result = await runCommand({ services, operands, options });
+    await services.tasks.waitForJobs();
+    console.log(JSON.stringify(result ?? null, null, 2));
+  } finally {
+    await closeServices();
   }
 }
 
-await import(pathToFileURL(await resolveEntryPath()));
+try {
+  await runCli();
+} catch (error) {
+  console.error(error.code ? `${error.code}: ${error.message}` : error.message);
+  process.exitCode = 1;
+}
