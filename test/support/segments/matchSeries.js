@@ -10,7 +10,7 @@ import { encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 export function matchSeries(positions, draftSeries, { pauses = [], breakIndexes = [] } = {}) {
   const series = normalizeSeries(draftSeries);
   if (!createCellMaskFilter(positions).canMatch(buildCellMask(series))) return [];
-  const chunks = encodeChunks(series);
+  const chunks = encodeChunks(series).map(({ text }) => text);
   const breakFlags = buildBreakFlags(series.t, { pauses, breakIndexes });
   const track = new PositionTrack({
     sport: 'ride',

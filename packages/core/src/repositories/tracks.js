@@ -118,8 +118,9 @@ export function buildTrackInsertStatements({
   laps,
 }) {
   function toChunkRows(columns, isOverview) {
-    const chunks = encodeChunks(columns);
-    const seekIndexes = isOverview ? [] : buildSeekIndexes(columns, chunks);
+    const encodedChunks = encodeChunks(columns);
+    const chunks = encodedChunks.map(({ text }) => text);
+    const seekIndexes = isOverview ? [] : buildSeekIndexes(columns, chunks, encodedChunks);
     return chunks.map((data, chunkIndex) => ({
       trackId,
       isOverview,

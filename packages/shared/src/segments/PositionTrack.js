@@ -1,5 +1,6 @@
 import { toDegreeRadii, wrapLongitude } from '../calc/geo.js';
-import { BLOCK_POINT_COUNT, createBlockColumns, decodeBlock, listBlocks } from './seekIndex.js';
+import { BLOCK_POINT_COUNT } from '../track/trackCodec.js';
+import { createBlockColumns, decodeBlock, listBlocks } from './seekIndex.js';
 
 /** Tests the rectangle between two corners. One that may cross the antimeridian always passes. */
 function isOverlapping({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {

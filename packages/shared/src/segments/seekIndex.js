@@ -3,18 +3,18 @@
 // of 0.001°, then the decoder's `textIndex` and `value` at the block's start for t, lat and lon.
 import { sumBy } from 'es-toolkit/math';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
-import { CHUNK_POINT_COUNT, decodeColumn } from '../track/trackCodec.js';
-
-/** A divisor of CHUNK_POINT_COUNT. */
-export const BLOCK_POINT_COUNT = 128;
+import {
+  BLOCK_POINT_COUNT,
+  CHUNK_POINT_COUNT,
+  decodeColumn,
+  encodeChunks,
+} from '../track/trackCodec.js';
 
 const UNITS_PER_DEGREE = 1000;
 const BOUND_COUNT = 4;
 
 const SERIES_NAMES = ['t', 'lat', 'lon'];
 const SCALES = SERIES_NAMES.map(name => SERIES_DEFINITIONS[name].scale);
-
-const BLOCK_TOKENS_PATTERN = new RegExp(`(?:[_-~]*[?-^]){${BLOCK_POINT_COUNT}}`, 'y');
 
 /** `[minLat, maxLat, minLon, maxLon]` for each block. It includes the last position before the block. */
 function listBlockBounds({ lat: lats, lon: lons }) {
@@ -41,34 +41,23 @@ function listBlockBounds({ lat: lats, lon: lons }) {
   return boundsList;
 }
 
-/** Appends to each of `entries` the decoder's state in the line of `column` at `textIndex`. */
-function appendDecoderStates(entries, { chunk, textIndex, column, scale }) {
-  let value = 0;
-  BLOCK_TOKENS_PATTERN.lastIndex = textIndex;
-  entries.forEach((entry, blockIndex) => {
-    if (blockIndex > 0) {
-      const endIndex = blockIndex * BLOCK_POINT_COUNT;
-      const previousBlock = column.subarray(endIndex - BLOCK_POINT_COUNT, endIndex);
-      value = previousBlock.findLast(Number.isFinite) ?? value;
-      BLOCK_TOKENS_PATTERN.test(chunk);
-    }
-    entry.push(BLOCK_TOKENS_PATTERN.lastIndex, Math.round(value * scale));
-  });
-}
-
-/** The seek index of each of `chunks`, which encode the normalized `series`; none without positions. */
-export function buildSeekIndexes(series, chunks) {
+/**
+ * The seek index of each of the texts `chunks`, which encode the normalized `series`; none without
+ * positions. `encodedChunks` saves encoding `series` again.
+ */
+export function buildSeekIndexes(series, chunks, encodedChunks = encodeChunks(series)) {
   if (!series.lat) return [];
   const boundsList = listBlockBounds(series);
   return chunks.map((chunk, chunkIndex) => {
     const entries = boundsList.splice(0, CHUNK_POINT_COUNT / BLOCK_POINT_COUNT);
     const lines = chunk.split('\n');
     const header = JSON.parse(lines[0]);
-    SERIES_NAMES.forEach((name, seriesIndex) => {
-      const textIndex = sumBy(lines.slice(0, header.indexOf(name)), line => line.length + 1);
-      const column = series[name].subarray(chunkIndex * CHUNK_POINT_COUNT);
-      appendDecoderStates(entries, { chunk, textIndex, column, scale: SCALES[seriesIndex] });
-    });
+    for (const name of SERIES_NAMES) {
+      const lineOffset = sumBy(lines.slice(0, header.indexOf(name)), line => line.length + 1);
+      encodedChunks[chunkIndex].lines[name].blockStates.forEach(({ textIndex, value }, index) =>
+        entries[index].push(lineOffset + textIndex, value),
+      );
+    }
     return JSON.stringify(entries);
   });
 }

@@ -4,8 +4,11 @@
 // A token is written five bits a character, low bits first, with 32 added while more follow.
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { getSeriesDefinition } from '../constants/series.js';
+import { mapSeries } from './mapSeries.js';
 
 export const CHUNK_POINT_COUNT = 4096;
+/** Decoding can start at each multiple of this, given the block's state. */
+export const BLOCK_POINT_COUNT = 128;
 
 const FIRST_CHARACTER_CODE = 63;
 const DIGIT_BASE = 32;
@@ -32,35 +35,45 @@ function writeToken(delta, offset) {
   return length;
 }
 
-function packShortToken(delta, offset) {
+function cacheShortToken(delta, offset) {
   lineBuffer[offset + 3] = writeToken(delta, offset);
-  return lineView.getInt32(offset, true);
+  return (shortTokenCache[delta + SHORT_DELTA_LIMIT] = lineView.getInt32(offset, true));
 }
 
-function encodeColumn(column, scale) {
-  const { floor } = Math;
-  let textLength = 0;
-  let previousValue = 0;
-  for (let index = 0, { length } = column; index < length; index++) {
+/** Appends the block at `startIndex` to `lineBuffer`. For `state`, and the result, see decodeColumn. */
+function encodeBlock(column, scale, startIndex, state) {
+  const { floor, min } = Math;
+  const endIndex = min(column.length, startIndex + BLOCK_POINT_COUNT);
+  let textIndex = state.textIndex | 0;
+  let previousValue = +state.value;
+  for (let index = startIndex; index < endIndex; index++) {
     const value = floor(column[index] * scale + 0.5);
     if (value !== value) {
-      lineBuffer[textLength++] = FIRST_CHARACTER_CODE;
+      lineBuffer[textIndex++] = FIRST_CHARACTER_CODE;
       continue;
     }
     const delta = value - previousValue;
     previousValue = value;
     if (delta < SHORT_DELTA_LIMIT && delta > -SHORT_DELTA_LIMIT) {
-      const word = (shortTokenCache[delta + SHORT_DELTA_LIMIT] ||= packShortToken(
-        delta,
-        textLength,
-      ));
-      lineView.setInt32(textLength, word, true);
-      textLength += word >> 24;
+      const word =
+        shortTokenCache[(delta | 0) + SHORT_DELTA_LIMIT] || cacheShortToken(delta, textIndex);
+      lineView.setInt32(textIndex, word, true);
+      textIndex += word >> 24;
     } else {
-      textLength += writeToken(delta, textLength);
+      textIndex += writeToken(delta, textIndex);
     }
   }
-  return latin1toString(lineBuffer.subarray(0, textLength));
+  return { textIndex, value: previousValue };
+}
+
+function encodeColumn(column, scale) {
+  const blockStates = [];
+  let state = { textIndex: 0, value: 0 };
+  for (let index = 0; index < column.length; index += BLOCK_POINT_COUNT) {
+    blockStates.push(state);
+    state = encodeBlock(column, scale, index, state);
+  }
+  return { text: latin1toString(lineBuffer.subarray(0, state.textIndex)), blockStates };
 }
 
 /**
@@ -87,19 +100,22 @@ export function decodeColumn(text, scale, column, state = { textIndex: 0, value:
   }
 }
 
-/** Encodes normalized series as chunks of up to CHUNK_POINT_COUNT points. */
+/**
+ * Encodes normalized series as chunks of up to CHUNK_POINT_COUNT points. Returns for each its `text`,
+ * and its `lines` by series name, whose `blockStates` are the decoder's state at each block.
+ */
 export function encodeChunks(series) {
-  const seriesNames = Object.keys(series);
   const chunks = [];
   for (let startIndex = 0; startIndex < series.t.length; startIndex += CHUNK_POINT_COUNT) {
     const endIndex = Math.min(series.t.length, startIndex + CHUNK_POINT_COUNT);
-    const lines = seriesNames.map(seriesName =>
-      encodeColumn(
-        series[seriesName].subarray(startIndex, endIndex),
-        getSeriesDefinition(seriesName).scale,
-      ),
+    const lines = mapSeries(series, (column, seriesName) =>
+      encodeColumn(column.subarray(startIndex, endIndex), getSeriesDefinition(seriesName).scale),
     );
-    chunks.push([JSON.stringify([endIndex - startIndex, ...seriesNames]), ...lines].join('\n'));
+    const header = JSON.stringify([endIndex - startIndex, ...Object.keys(series)]);
+    chunks.push({
+      text: [header, ...Object.values(lines).map(line => line.text)].join('\n'),
+      lines,
+    });
   }
   return chunks;
 }

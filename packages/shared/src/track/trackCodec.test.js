@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { normalizeSeries } from './normalizeSeries.js';
 import { decodeChunks, encodeChunks } from './trackCodec.js';
 
+const encodeTexts = series => encodeChunks(series).map(({ text }) => text);
+
 const SERIES_NAMES = ['t', 'lat', 'lon', 'eleM', 'hr', 'Form "power"\n'];
 
 test('decoding returns exactly the normalized series', () => {
@@ -17,7 +19,7 @@ test('decoding returns exactly the normalized series', () => {
   const property = fc.property(fc.array(point), points => {
     const columns = SERIES_NAMES.map((name, index) => [name, points.map(values => values[index])]);
     const series = normalizeSeries(Object.fromEntries(columns));
-    expect(decodeChunks(encodeChunks(series))).toEqual(series);
+    expect(decodeChunks(encodeTexts(series))).toEqual(series);
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
@@ -25,7 +27,7 @@ test('decoding returns exactly the normalized series', () => {
 test('the widest possible differences fill several chunks and decode by name', () => {
   const t = Float64Array.from({ length: 10_000 }, (_, index) => index);
   const custom = t.map(index => (index % 2 ? 5e9 : -5e9));
-  const chunks = encodeChunks({ t, custom, hr: t.map(() => 140) });
+  const chunks = encodeTexts({ t, custom, hr: t.map(() => 140) });
 
   expect(chunks).toHaveLength(3);
   expect(decodeChunks(chunks, ['custom'])).toEqual({ t, custom });

@@ -1,5 +1,7 @@
 // A read crosses to native code, so it is large.
 const READ_BYTE_COUNT = 2 ** 19;
+// This many chunks are read while the current one is processed.
+const READ_AHEAD_COUNT = 4;
 
 /** Resolves `{byteCount, readChunk(offset, length), streamChunks(onChunk)}` for a stored file. */
 export async function openFile(fileSystem, path) {
@@ -7,12 +9,15 @@ export async function openFile(fileSystem, path) {
   const readChunk = (offset, length) =>
     fileSystem.readChunk(path, offset, Math.min(length, byteCount - offset));
 
-  // The next chunk is read while `onChunk` processes the current one.
   async function streamChunks(onChunk) {
-    const readNextChunk = offset => offset < byteCount && readChunk(offset, READ_BYTE_COUNT);
-    let chunk = await readNextChunk(0);
-    for (let offset = READ_BYTE_COUNT; chunk; offset += READ_BYTE_COUNT) {
-      [chunk] = await Promise.all([readNextChunk(offset), onChunk(chunk)]);
+    const reads = [];
+    for (let offset = 0; offset < byteCount || reads.length > 0;) {
+      for (; offset < byteCount && reads.length <= READ_AHEAD_COUNT; offset += READ_BYTE_COUNT) {
+        reads.push(readChunk(offset, READ_BYTE_COUNT));
+        // After an error, the later reads are never awaited.
+        reads.at(-1).catch(() => {});
+      }
+      await onChunk(await reads.shift());
     }
   }
 
