@@ -13,6 +13,7 @@ import {
 } from '../../../data/segments/segmentsApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { useCountText } from '../../../i18n/useCountText.js';
+import { useHasConnections } from './useHasConnections.js';
 
 function UnavailableActions({ hasConnections, openRoute }) {
   const { t } = useTranslation('segments');
@@ -79,7 +80,7 @@ export function StravaSheet({ onClose }) {
   const navigation = useNavigation();
   // Access can be revoked on Strava's side, which no event announces.
   const query = useGetSegmentSourceStatusQuery(undefined, { refetchOnMountOrArgChange: true });
-  const hasConnections = navigation.getState().routeNames.includes('Connections');
+  const hasConnections = useHasConnections();
   const context = hasConnections ? 'desktop' : undefined;
 
   function openRoute(routeName) {
