@@ -2,11 +2,12 @@
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '@lapwing/shared/constants/training.js';
-import { uniqBy } from 'es-toolkit/array';
-import { ZONE_COLUMNS } from './derivedData.js';
+import { IS_LIVE_SQL, ZONE_COLUMNS } from './derivedData.js';
 
 const BEST_KEYS = Object.keys({ ...BEST_DISTANCES_M, ...BEST_POWER_DURATIONS_S });
 
+// As in the index bests_ranking. A lower score is better.
+const SCORE_SQL = "CASE kind WHEN 'distance' THEN value ELSE -value END";
 const IN_RANGE_SQL = 'deleted = 0 AND localStartMs >= ? AND localStartMs < ?';
 const WEEK_START_SQL = "date(localDate, '-6 days', 'weekday 1')";
 
@@ -41,19 +42,20 @@ export async function readTopBests(database, years) {
   const [sportsSql, yearsSql, keysSql] = valueLists.map(
     list => `(VALUES ${list.map(() => '(?)')})`,
   );
-  // The first term is the last column of the index bests_ranking.
-  const orderSql = "ORDER BY CASE kind WHEN 'distance' THEN value ELSE -value END, startTimeMs";
-  const sql = `WITH sports (name) AS ${sportsSql}, years (name) AS ${yearsSql}, keys (name) AS ${keysSql}
-    SELECT bests.sport, kind, key, value, activityId, localDate
-    FROM sports CROSS JOIN years CROSS JOIN keys
-    CROSS JOIN bests ON key = keys.name AND activityId = (
-      SELECT id FROM bests ranked CROSS JOIN activities ON id = activityId
-      WHERE ranked.sport = sports.name AND year = years.name AND key = keys.name
-        AND value > 0 AND +deleted = 0
-      ${orderSql} LIMIT 1
+  const isCandidateSql = `bests.sport = sportName AND year = yearText AND key = keyName
+    AND value > 0 AND ${IS_LIVE_SQL}`;
+  // Only the top values are joined to their activities. min() makes the other columns those of its row.
+  const sql = `WITH sports (sportName) AS ${sportsSql}, years (yearText) AS ${yearsSql},
+      keys (keyName) AS ${keysSql}
+    SELECT bests.sport, kind, key, value, activityId, localDate, min(startTimeMs) AS startTimeMs
+    FROM (
+      SELECT sportName, keyName,
+        min((SELECT ${SCORE_SQL} FROM bests WHERE ${isCandidateSql} ORDER BY 1 LIMIT 1)) AS topScore
+      FROM sports CROSS JOIN keys CROSS JOIN years GROUP BY sportName, keyName
     )
-    CROSS JOIN activities ON id = activityId ${orderSql}`;
-  return uniqBy(await database.queryRows(sql, valueLists.flat()), best => best.sport + best.key);
+    CROSS JOIN years CROSS JOIN bests ON ${isCandidateSql} AND ${SCORE_SQL} = topScore
+    CROSS JOIN activities ON id = activityId GROUP BY sportName, keyName`;
+  return database.queryRows(sql, valueLists.flat());
 }
 
 /** `[{metric, date, value}]` in date order: each Monday, and its week's seconds in the five zones. */

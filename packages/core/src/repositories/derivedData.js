@@ -5,6 +5,11 @@ import {
   queryRowsForIds,
 } from '../db/statements.js';
 
+// The derived rows of a deleted activity stay until its purge, so that undo recomputes nothing.
+// Excluding the few activities that await it lets a query read a ranking index alone.
+export const IS_LIVE_SQL =
+  'activityId NOT IN (SELECT id FROM activities INDEXED BY activities_unpurged WHERE deleted = 1 AND isPurged = 0)';
+
 export const ZONE_COLUMNS = ['zone1S', 'zone2S', 'zone3S', 'zone4S', 'zone5S'];
 
 export async function readBests(database, activityId) {

@@ -1,7 +1,4 @@
-// The efforts of a deleted activity stay until its purge, so that undo needs no scan. Excluding the
-// few activities that await it lets the counts below read the ranking index alone.
-const IS_LIVE_SQL =
-  'activityId NOT IN (SELECT id FROM activities INDEXED BY activities_unpurged WHERE deleted = 1 AND isPurged = 0)';
+import { IS_LIVE_SQL } from '../derivedData.js';
 
 const SEGMENT_EFFORTS_SQL = `segment_efforts WHERE segmentId = segments.id AND ${IS_LIVE_SQL}`;
 

@@ -8,7 +8,7 @@ export const ANALYSIS_INDEXES = [
   'ALTER TABLE bests ADD COLUMN year TEXT',
   COPY_SQL,
   `CREATE INDEX bests_ranking
-    ON bests (sport, year, key, CASE kind WHEN 'distance' THEN value ELSE -value END)
+    ON bests (sport, year, key, CASE kind WHEN 'distance' THEN value ELSE -value END, kind, value)
     WHERE sport IS NOT NULL AND value > 0`,
   `CREATE TRIGGER bests_insert AFTER INSERT ON bests BEGIN
     ${COPY_SQL} WHERE activityId = NEW.activityId AND key = NEW.key;
