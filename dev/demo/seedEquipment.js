@@ -27,7 +27,7 @@ async function replayHistory(equipment, firstItem, definition, activities) {
   for (const [index, generation] of splitIntoGenerations(activities, definition).entries()) {
     if (index > 0) {
       // `index` keeps two replacements on one day in order.
-      const timeMs = Date.parse(generation.activities.at(-1).localDate) + index;
+      const timeMs = Date.parse(`${generation.activities.at(-1).localDate}T00:00`) + index;
       ({ equipmentId } = await equipment.replaceEquipment(equipmentId, { timeMs }));
     }
     await equipment.updateEquipment(equipmentId, {

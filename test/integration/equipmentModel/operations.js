@@ -11,6 +11,7 @@ const isActive = item => item.retiredAtMs === null;
 const isPart = item => ['chain', 'tyre'].includes(item.type);
 const listIds = records => records.map(({ id }) => id);
 const getLastMoveMs = item => item.moves.at(-1)?.timeMs ?? 0;
+const getLastEventMs = item => Math.max(getLastMoveMs(item), item.startMs ?? 0);
 const pickMeasurements = ({ startTimeMs, distanceM, movingTimeS, isIndoor }) => ({
   startTimeMs,
   distanceM,
@@ -155,7 +156,7 @@ const ITEM_OPERATIONS = {
 
   retireItem(world, item) {
     if (!isActive(item)) return null;
-    item.retiredAtMs = drawPastTimeMs(world, getLastMoveMs(item));
+    item.retiredAtMs = drawPastTimeMs(world, getLastEventMs(item));
     return world.services.equipment.retireEquipment(item.id, item.retiredAtMs);
   },
 
@@ -168,13 +169,14 @@ const ITEM_OPERATIONS = {
 
   async replaceItem(world, item) {
     if (!isActive(item) || item.type === 'bike') return null;
-    const timeMs = drawPastTimeMs(world, getLastMoveMs(item));
+    const timeMs = drawPastTimeMs(world, getLastEventMs(item));
     const result = await world.services.equipment.replaceEquipment(item.id, { timeMs });
     const bikeId = getBikeIdAt(item, timeMs);
     world.model.items.push({
       ...item,
       id: result.equipmentId,
       predecessorId: item.id,
+      startMs: timeMs,
       initialKm: 0,
       initialH: 0,
       moves: bikeId ? [{ timeMs, bikeId }] : [],

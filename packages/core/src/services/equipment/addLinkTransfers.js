@@ -8,8 +8,8 @@ async function planTransfer(database, sourceId, targetId, fromMs, toMs) {
 }
 
 /**
- * Adds to `change` the `links` that make each replacement which it dates take effect: the activities
- * between the previous time and the new one pass from one of the two items to the other.
+ * Adds `links` to a `change` that sets the time of a replacement, so that the activities before that
+ * time belong to the retired item and the later ones to its successor.
  */
 export async function addLinkTransfers(database, catalog, change) {
   const patches = change.items ?? [];

@@ -101,6 +101,10 @@ it('divides the runs between old and new shoes at the time of the replacement', 
   await expect(equipment.retireEquipment(newId, getNoonMs('05-31'))).rejects.toMatchObject({
     code: 'equipment_time_before_start',
   });
+  await equipment.retireEquipment(newId, getNoonMs('06-10'));
+  await expect(equipment.retireEquipment(oldId, getNoonMs('06-11'))).rejects.toMatchObject({
+    code: 'equipment_time_too_late',
+  });
 });
 
 it('assigns shoes to a selection in place of other shoes and keeps other items', async () => {

@@ -106,7 +106,11 @@ export function planRetirement(catalog, item, requestedTimeMs, clock) {
   if (!successor || previousTimeMs === null) return { items: [patch] };
 
   const [firstPeriod] = listPeriods(catalog, successor.id);
-  return firstPeriod?.fromMs === previousTimeMs
-    ? planMoveTimeChange(catalog, firstPeriod.moveId, timeMs, clock)
-    : { items: [patch, ...planStartDate(successor, previousTimeMs, timeMs, clock)] };
+  if (firstPeriod?.fromMs === previousTimeMs) {
+    return planMoveTimeChange(catalog, firstPeriod.moveId, timeMs, clock);
+  }
+  const startPatches = planStartDate(successor, previousTimeMs, timeMs, clock);
+  if (startPatches.length > 0)
+    assertInOrder(successor, timeMs, -Infinity, successor.retiredAtMs ?? Infinity);
+  return { items: [patch, ...startPatches] };
 }
