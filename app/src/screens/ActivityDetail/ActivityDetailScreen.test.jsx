@@ -46,7 +46,14 @@ describe('ActivityDetailScreen', () => {
   it('gives the splits their rows and distinct headers before the map has drawn', async () => {
     await renderDetail(buildTrackDraft({ distanceM: 2500 }));
     expect(screen.getByLabelText('Splits')).toHaveTextContent(
-      ['Splits', 'Distance', 'Time', 'Pace, /km', 'Elapsed', '1––––', '2––––', '3––––'].join(''),
+      [
+        ['Splits', 'Distance', 'Time', 'Pace, /km', 'Elapsed'],
+        ['1', '1.00 km', '–––'],
+        ['2', '1.00 km', '–––'],
+        ['3', '0.50 km', '–––'],
+      ]
+        .flat()
+        .join(''),
     );
   });
 

@@ -38,6 +38,14 @@ export const listLapKinds = (activity, track) =>
     describeSplits(activity, track).splitCount > 1 && 'splits',
   ]);
 
+function listEmptySplits(activity, track) {
+  const { splitDistanceM, splitCount } = describeSplits(activity, track);
+  return range(splitCount).map(index => ({
+    index,
+    distanceM: Math.min(splitDistanceM, track.overview.distM.at(-1) - index * splitDistanceM),
+  }));
+}
+
 function listOptionalFields(kind, laps, overview) {
   if (kind === 'laps') return intersection(LAP_FIELDS, laps.flatMap(listPresentFields));
   return Object.entries(FIELDS_BY_SERIES).flatMap(([name, fields]) =>
@@ -56,15 +64,15 @@ export function LapsSection({ activity, isDeferred = false }) {
   const [chosenField, setChosenField] = useState();
   const kinds = listLapKinds(activity, track);
   const kind = kinds.includes(chosenKind) ? chosenKind : kinds[0];
-  const { splitDistanceM, splitCount } = describeSplits(activity, track);
+  const { splitDistanceM } = describeSplits(activity, track);
   const splitsQuery = useListSplitsQuery(
     { trackKey: getTrackKey(activity), splitDistanceM },
     { skip: kind !== 'splits' || isDeferred },
   );
   if (!kind) return null;
 
-  const listSplits = () => splitsQuery.currentData ?? range(splitCount).map(index => ({ index }));
-  const query = kind === 'laps' ? { data: activity.laps } : { ...splitsQuery, data: listSplits() };
+  const data =
+    kind === 'laps' ? activity.laps : (splitsQuery.currentData ?? listEmptySplits(activity, track));
   const fields = listOptionalFields(kind, activity.laps, track.overview);
   const lastField = fields.includes(chosenField) ? chosenField : fields[0];
   return (
@@ -87,7 +95,7 @@ export function LapsSection({ activity, isDeferred = false }) {
           />
         )}
       </ChipRow>
-      <QueryView query={query}>
+      <QueryView query={{ ...splitsQuery, data }}>
         {laps => (
           <LapsTable
             key={kind}

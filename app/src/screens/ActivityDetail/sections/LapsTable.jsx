@@ -23,7 +23,7 @@ function buildRow(lap, { timeField, lastField }, format) {
 
 function listColumns({ title, laps, lastField }, format) {
   const { t, formatter, sport } = format;
-  const hasDistance = laps.some(lap => lap.distanceM !== 0);
+  const hasDistance = laps.some(lap => lap.distanceM > 0);
   const lastUnit = describeValue(lastField, 0, format).unit;
   const { isPace, label: unit } = formatter.getUnit('speed', sport);
   const speedTitle = isPace ? t('labelWithUnit', { label: t('series.pace'), unit }) : unit;
@@ -36,7 +36,7 @@ function listColumns({ title, laps, lastField }, format) {
   ].filter(Boolean);
 }
 
-/** Highlights the lap under the chart's cursor. A lap with only an `index` is a row of dashes. */
+/** Highlights the lap under the chart's cursor. */
 export function LapsTable(props) {
   const { title, laps } = props;
   const { overview, format } = useTrack();
