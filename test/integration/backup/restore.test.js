@@ -166,16 +166,16 @@ describe('a round trip', () => {
     ).toHaveLength(3);
   });
 
-  it('accepts a backup that was unpacked and compressed again', async () => {
+  it.each(['', 'My backup/'])('accepts a backup that was repacked under "%s"', async prefix => {
     const source = await createSampleHarness();
     const entries = Object.entries(readZipTexts(await source.exportBytes()))
       .reverse()
-      .map(([name, text]) => [`My backup/${name}`, text]);
+      .map(([name, text]) => [prefix + name, text]);
     const target = await createBackupHarness();
     await target.restoreBytes(
       await buildZip({
         ...Object.fromEntries(entries),
-        [`__MACOSX/My backup/._${MANIFEST_NAME}`]: '\0',
+        [`__MACOSX/${prefix}._${MANIFEST_NAME}`]: '\0',
       }),
     );
     expect(await readState(target)).toEqual(await readState(source));
@@ -255,6 +255,11 @@ describe('a refused restore', () => {
     return bytes;
   }
 
+  function repeatManifest(bytes) {
+    const text = readZipTexts(bytes)[MANIFEST_NAME];
+    return buildZip({ [`a/${MANIFEST_NAME}`]: text, [`b/${MANIFEST_NAME}`]: text });
+  }
+
   it.each([
     ['a wrong size', 'damaged_backup', understateManifestSize],
     ['a flipped bit', 'damaged_backup', flipByteOfLastPart],
@@ -266,6 +271,7 @@ describe('a refused restore', () => {
     ['a missing part', 'damaged_backup', editManifest(/(?<="partCount": )/, '1')],
     ['missing records', 'damaged_backup', editManifest('"activities": 3', '"activities": 4')],
     ['a later format', 'backup_too_new', editManifest(/.*/s, '{"formatVersion": 999}')],
+    ['two backups', 'several_backups', repeatManifest],
     ['another archive', 'not_a_backup', () => buildZip({ 'run.gpx': '<gpx/>' })],
     ['another file', 'not_a_backup', () => '<gpx/>'],
     ['an empty file', 'not_a_backup', () => ''],
