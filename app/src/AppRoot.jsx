@@ -7,6 +7,8 @@ import { Logo } from './components/content/Logo.jsx';
 import { Screen } from './components/layout/Screen.jsx';
 import { ErrorState } from './components/status/ErrorState.jsx';
 import { LoadingState } from './components/status/LoadingState.jsx';
+// Metro evaluates other imports on first use, which is after StartupScreen needs its strings.
+import './i18n/i18n.js';
 import { ThemeProvider } from './theme/ThemeProvider.jsx';
 
 function StartupScreen({ error, onRetry }) {

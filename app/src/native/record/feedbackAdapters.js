@@ -6,7 +6,7 @@ export const createHaptics = HapticFeedback => ({
     HapticFeedback.trigger(HAPTIC_TYPES[effect], { enableVibrateFallback: true }),
 });
 
-/** The `keepAwake` adapter. The library has no reference count, so only one caller may use it. */
+/** The `keepAwake` adapter. The library has no reference count, so screens call `useKeepAwake`. */
 export const createKeepAwake = ({ activateKeepAwake, deactivateKeepAwake }) => ({
   setEnabled: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
 });

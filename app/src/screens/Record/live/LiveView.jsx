@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,9 +7,9 @@ import { Card } from '../../../components/content/Card.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Notice } from '../../../components/status/Notice.jsx';
-import { usePlatformAdapters } from '../../../data/dependencies.js';
 import { usePairedSensorKinds } from '../../../data/record/recordApi.js';
 import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.js';
+import { useKeepAwake } from '../../../data/useKeepAwake.js';
 import { spacing } from '../../../theme/tokens.js';
 import { GpsBadge } from '../GpsBadge.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
@@ -22,16 +22,6 @@ import { LiveControls, UnlockButton } from './LiveControls.jsx';
 import { LiveMap } from './LiveMap.jsx';
 import { LiveMetrics } from './LiveMetrics.jsx';
 import { RecordingFrame } from './RecordingFrame.jsx';
-
-function useKeepScreenOn() {
-  const { keepAwake } = usePlatformAdapters();
-  const { keepsScreenOn } = useSelector(selectRecordSettings);
-  const isEnabled = useIsFocused() && keepsScreenOn;
-  useEffect(() => {
-    keepAwake.setEnabled(isEnabled);
-    return () => keepAwake.setEnabled(false);
-  }, [keepAwake, isEnabled]);
-}
 
 function HeaderActions({ isLocked, onLockPress }) {
   const { t } = useTranslation('record');
@@ -83,7 +73,8 @@ export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
   const [isLocked, setIsLocked] = useState(false);
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
-  useKeepScreenOn();
+  const { keepsScreenOn } = useSelector(selectRecordSettings);
+  useKeepAwake(useIsFocused() && keepsScreenOn);
 
   const footer = isLocked ? (
     <UnlockButton onUnlock={() => setIsLocked(false)} />
