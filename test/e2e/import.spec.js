@@ -2,9 +2,10 @@ import { buildStravaEntries } from '../support/import/accountExports.js';
 import { buildZip } from '../support/buildZip.js';
 import { expect, test } from './fixtures.js';
 import { expectAccessible } from './pages/accessibility.js';
-import { getText, getToast, openApp, openTab, pressButton } from './pages/appPage.js';
+import { getButton, getText, getToast, openApp, openTab, pressButton } from './pages/appPage.js';
 import {
   getImportCounts,
+  importFiles,
   openFilesFromOtherApp,
   openImport,
   undoImport,
@@ -31,6 +32,9 @@ test('an archive from another app is imported, listed, and undone later', async 
   await pressButton(page, /^Last import/);
   await undoImport(page);
   await expect(getToast(page)).toContainText('Import undone');
+  await importFiles(page, [{ name: 'activities.csv', content: entries['activities.csv'] }]);
+  await expect(getText(page, 'Choose the whole ZIP instead.')).toBeVisible();
+  await expect(getButton(page, 'Choose other files')).toBeVisible();
   await pressButton(page, 'Close');
   await openTab(page, 'Activities');
   await expect(getText(page, 'No activities yet')).toBeVisible();

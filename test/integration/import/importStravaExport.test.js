@@ -215,7 +215,7 @@ describe('activities.csv', () => {
     const { activities, lines } = await importExport(
       `${STRAVA_CSV}7,"Jun 1, 2026, 9:00:00 AM",Lost,Hike,,,,,,,,,activities/7.gpx,,,4000,3600,5000,,,120`,
     );
-    expect(lines[3]).toBe('activities.csv:5 totals_only');
+    expect(lines[3]).toBe('7.gpx totals_only');
     expect(activities[3]).toMatchObject({
       title: 'Lost',
       sport: 'hike',

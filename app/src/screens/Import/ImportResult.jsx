@@ -12,14 +12,25 @@ import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { spacing } from '../../theme/tokens.js';
 import { ImportFileRow } from './ImportFileRow.jsx';
 import { ImportSummaryCard } from './ImportSummaryCard.jsx';
-import { buildResultSections } from './summarizeImport.js';
+import { buildResultSections, getOutcome } from './summarizeImport.js';
 
 const renderFile = ({ item, index, section }) => (
   <ImportFileRow file={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
 );
 
-/** The screen of a finished import. `countText` names what was read, such as "12 files". */
-export function ImportResult({ title, result, countText, undoMessage, isUndoing, onUndo }) {
+/**
+ * The screen of a finished import. `countText` names what was read, such as "12 files".
+ * `retryButton` is offered if all of it failed.
+ */
+export function ImportResult({
+  title,
+  result,
+  countText,
+  undoMessage,
+  isUndoing,
+  onUndo,
+  retryButton,
+}) {
   const { t } = useTranslation('import');
   const { navigate } = useNavigation();
   const sections = useMemo(() => buildResultSections(result.files), [result]);
@@ -45,7 +56,11 @@ export function ImportResult({ title, result, countText, undoMessage, isUndoing,
               onPress={confirmation.open}
             />
           )}
-          <Button label={t('result.viewActivities')} onPress={() => navigate('Activities')} />
+          {retryButton && getOutcome(result) === 'failed' ? (
+            retryButton
+          ) : (
+            <Button label={t('result.viewActivities')} onPress={() => navigate('Activities')} />
+          )}
         </ButtonRow>
       }
     >

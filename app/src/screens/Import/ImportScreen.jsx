@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFileImport } from '../../data/import/useFileImport.js';
 import { useRunningTask } from '../../data/tasks.js';
+import { ChooseFilesButton } from './ChooseFilesButton.jsx';
 import { ImportProgress } from './ImportProgress.jsx';
 import { ImportResult } from './ImportResult.jsx';
 import { ImportStart } from './ImportStart.jsx';
@@ -24,6 +25,7 @@ export function ImportScreen({ route }) {
         countText={t('result.fileCount', { count: result.files.length })}
         isUndoing={isUndoing}
         onUndo={undoImport}
+        retryButton={<ChooseFilesButton label={t('result.retry')} onFilesPicked={importFiles} />}
       />
     );
   }

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
-import { Button } from '../../components/controls/Button.jsx';
-import { useFilePicker } from '../../components/controls/useFilePicker.js';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
+import { ChooseFilesButton } from './ChooseFilesButton.jsx';
 import { formatCounts } from './importStatuses.js';
 
 const SOURCE_ICONS = { files: 'file-outline', archives: 'folder-zip-outline' };
@@ -16,14 +15,13 @@ const SOURCE_ICONS = { files: 'file-outline', archives: 'folder-zip-outline' };
 export function ImportStart({ error, lastResult, onFilesPicked, onLastResultPress }) {
   const { t } = useTranslation('import');
   const { incomingFiles } = usePlatformAdapters();
-  const { isPicking, pickFiles } = useFilePicker({ allowMultiple: true }, onFilesPicked);
 
   return (
     <Screen
       header={<NavigationBar isModal title={t('title')} />}
       footer={
         <>
-          <Button label={t('start.choose')} isLoading={isPicking} onPress={pickFiles} />
+          <ChooseFilesButton label={t('start.choose')} onFilesPicked={onFilesPicked} />
           <Footnote isCentered icon="lock-outline" message={t('start.privacy')} />
         </>
       }

@@ -6,10 +6,10 @@ const MAX_SPORT_COUNT = 3;
 // What the user may have to act on comes first.
 const SECTION_KEYS = ['failed', 'partial', 'skipped', 'imported'];
 
-function getOutcome({ isCancelled, importedCount, failedCount, undoId }) {
+export function getOutcome({ isCancelled, importedCount, skippedCount, failedCount, undoId }) {
   if (isCancelled) return 'cancelled';
   if (importedCount > 0 || undoId) return 'finished';
-  return failedCount > 0 ? 'failed' : 'unchanged';
+  return failedCount > 0 && skippedCount === 0 ? 'failed' : 'unchanged';
 }
 
 /** `[sport, count]`, most frequent first. The sports that do not fit count as "other". */

@@ -1,5 +1,5 @@
 // A listing is what an account export says about one activity:
-//   name           the entry or row, for the result line
+//   name           the file, entry or row, for the result line
 //   fields         draft fields that take precedence over those of the activity's file
 //   deviceTotals   what the service showed, for a file that has no totals of its own
 //   fileName       the base name of that file, if the export gives it

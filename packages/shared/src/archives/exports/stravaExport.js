@@ -92,7 +92,7 @@ class StravaListing {
   }
 
   get name() {
-    return `${this.table.entryName}:${this.rowNumber}`;
+    return this.fileName || `${this.table.entryName}:${this.rowNumber}`;
   }
 
   /** Only where the unit of the distance is certain. */
