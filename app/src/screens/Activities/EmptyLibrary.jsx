@@ -13,7 +13,7 @@ import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { useAddOptions } from './useAddOptions.js';
 
 // The system bars, header, tab bar, texts and buttons. The illustration fits into the rest.
-const RESERVED_HEIGHT = 630;
+const RESERVED_HEIGHT = 640;
 const MIN_ILLUSTRATION_SCALE = 0.6;
 
 const GRID_PATH =

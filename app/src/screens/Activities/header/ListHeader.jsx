@@ -9,6 +9,7 @@ import { useListView } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { spacing } from '../../../theme/tokens.js';
 import { ExportListChip } from '../../Backup/ExportListChip.jsx';
+import { getChosenYear } from '../filters/filterChoices.js';
 import { FilterSheet } from '../filters/FilterSheet.jsx';
 import { AddButton } from './AddButton.jsx';
 import { FilterChips } from './FilterChips.jsx';
@@ -22,7 +23,8 @@ const SELECTION_ACTIONS_WIDTH = 148;
 
 export function PeriodChip({ onPress }) {
   const { t } = useTranslation('list');
-  const periodText = t(`periods.${useListView().filter.period}`);
+  const { filter } = useListView();
+  const periodText = getChosenYear(filter) ?? t(`periods.${filter.period}`);
   return (
     <Chip
       label={periodText}
