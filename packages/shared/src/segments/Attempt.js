@@ -83,10 +83,9 @@ export class Attempt {
   }
 
   isAbandoned() {
-    const { lengthM } = this;
     return (
-      this.onRouteDistanceM > lengthM * MAX_LENGTH_RATIO ||
-      this.offRouteCount * MIN_STEP_M > lengthM
+      this.onRouteDistanceM > this.lengthM * MAX_LENGTH_RATIO ||
+      this.offRouteCount * MIN_STEP_M > this.lengthM
     );
   }
 

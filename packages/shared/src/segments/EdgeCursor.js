@@ -1,7 +1,7 @@
 // An edge is the line between two consecutive positions of a track, indexed by the later one.
 import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
-import { measureDistanceM } from './plane.js';
 import { BLOCK_POINT_COUNT } from '../track/trackCodec.js';
+import { measureDistanceM } from './plane.js';
 import { isPossibleMove, MAX_EDGE_LENGTH_M } from './segmentRules.js';
 
 /** Steps through the edges of a PositionTrack on `plane`. It reuses its points `from` and `to`. */

@@ -53,7 +53,10 @@ export async function indexTracks(database, activityIds) {
   await database.executeBatch(statements);
 }
 
-/** Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` that have positions. */
+/**
+ * Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` that have positions. A
+ * track is valid only during its visit, since the next one reuses its buffers.
+ */
 export async function visitPositionTracks(database, activityIds, visitTrack) {
   const readRows = () =>
     readTrackRows(database, 'tracks.id AS trackId, pointCount, breakIndexes', activityIds);
