@@ -2,6 +2,7 @@ import { buildDraft, buildSeries, buildTrackDraft } from '@lapwing/test/support/
 import { expect, test } from 'vitest';
 import { validateDraft } from '../schemas/activityDraft.js';
 import { computeBests } from '../track/bests.js';
+import { mapSeries } from '../track/mapSeries.js';
 import { summarizeActivity, toMeasuredDraft } from './summarizeActivity.js';
 
 const DEVICE_OFFSET_S = -18_000;
@@ -74,6 +75,15 @@ test.each([
     distanceM: expect.closeTo(1800, 0),
     movingTimeS: 600,
   });
+});
+
+test('a draft that is normalized in place gives the same summary when its save is retried', () => {
+  const getPoint = t => ({ distM: Math.min(t, 200) * 3.001, speedMps: t > 200 ? 0 : 3 });
+  const draft = validateDraft(buildTrackDraft({ getPoint }));
+  draft.series = mapSeries(draft.series, values => Float64Array.from(values));
+  const firstSummary = structuredClone(summarizeActivity(draft));
+  expect(firstSummary.measurement.seriesNames).not.toContain('speedMps');
+  expect(summarizeActivity(draft)).toEqual(firstSummary);
 });
 
 test('drifting positions at the finish do not replace the odometer and a speed of 0', () => {

@@ -21,7 +21,7 @@ export const addListing = (listings, listing) =>
   appendWithinLimit(listings, listing, MAX_LISTING_COUNT);
 
 /** The lower-case base name without ".gz", which stays the same when the user repacks an export. */
-export const getFileKey = path => path.split(/[\\/]/).pop().toLowerCase().replace(/\.gz$/, '');
+const getFileKey = path => path.split(/[\\/]/).pop().toLowerCase().replace(/\.gz$/, '');
 
 const getTimeBucket = timeMs => Math.floor(timeMs / START_TOLERANCE_MS);
 
