@@ -64,8 +64,7 @@ export function findDuplicate(record, candidates) {
 // After a false start, the real workout begins within a minute and can have the same distance of 0.
 function canMergeRecording(record, candidate) {
   if (candidate.deleted) return false;
-  if (candidate.measurement.recordingReport)
-    return candidate.sourceIds.includes(record.sourceIds[0]);
+  if (candidate.measurement.recordingReport) return hasSameSource(record, candidate);
   const { distanceM, durationS } = record.measurement.totals;
   return distanceM > 0 || candidate.measurement.totals.elapsedS >= durationS / 2;
 }

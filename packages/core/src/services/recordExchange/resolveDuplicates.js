@@ -9,7 +9,7 @@ import {
   pickVersion,
   selectLatest,
 } from '@lapwing/shared/sync/versions.js';
-import { chunk } from 'es-toolkit/array';
+import { chunk, isSubset } from 'es-toolkit/array';
 import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
 import { createRecordMerger } from '../activities/createRecordMerger.js';
 
@@ -84,6 +84,13 @@ function findDeletedCopy({ record, previousRecord }, candidates, deviceId) {
   );
 }
 
+const wasLive = ({ previousRecord }) => Boolean(previousRecord) && !previousRecord.deleted;
+
+/** Whether the entry brings an activity, or one of its sources, that this library did not have. */
+const isArrival = entry =>
+  !entry.record.deleted &&
+  !(wasLive(entry) && isSubset(entry.previousRecord.sourceIds, entry.record.sourceIds));
+
 /**
  * Amends the write entries in `entriesById`, so that an activity that arrives adds no second copy of
  * a workout and brings back no deleted one.
@@ -93,9 +100,7 @@ export async function resolveDuplicates(context, entriesById, { isKeptApart, isR
   const merger = createRecordMerger(context, {
     readTrack: record => entriesById.get(record.id)?.track ?? activityStore.readTrack(record),
   });
-  const arrivals = [...entriesById.values()].filter(
-    ({ record, previousRecord }) => !record.deleted && (!previousRecord || previousRecord.deleted),
-  );
+  const arrivals = [...entriesById.values()].filter(isArrival);
   const storedCandidates = await readCandidates(
     database,
     arrivals.map(({ record }) => record),
@@ -117,12 +122,13 @@ export async function resolveDuplicates(context, entriesById, { isKeptApart, isR
       return [{ record: previousRecord, previousRecord }];
     }
     if (liveCopy) return buildCombinedEntries(merger, [arrival, liveCopy]);
+    if (isRestore || wasLive(arrival)) return [];
     const deletedCopy = findDeletedCopy(
       arrival,
       candidates.map(({ record }) => record),
       deviceId,
     );
-    if (!deletedCopy || isRestore) return [];
+    if (!deletedCopy) return [];
     return [buildRemovalEntry(arrival, pickVersion(selectLatest(deletedCopy, arrival.record)))];
   }
 
