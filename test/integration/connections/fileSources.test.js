@@ -61,6 +61,20 @@ describe('a device', () => {
     expect((await harness.scanSources()).map(({ name }) => name)).toEqual(expectedNames);
   });
 
+  it('delivers a workout whose file import was undone, but not one that was deleted', async () => {
+    const { harness, allowDevice } = await mountWatch(buildDayFiles(1, 2));
+    const { activities, fileImport } = harness.services;
+    const files = [1, 2].map(day =>
+      harness.fileSystem.addFile(`${day}.gpx`, buildGpx(buildDayActivity(day))),
+    );
+    const { undoId } = await fileImport.importFiles({ files });
+    await activities.deleteActivities([(await harness.listActivities())[0].id]);
+    await fileImport.undoImport(undoId);
+    await allowDevice();
+    await harness.scanSources();
+    expect(await harness.listDistancesKm()).toEqual([2]);
+  });
+
   it('is read only once allowed, is never changed, and does not allow another', async () => {
     const { harness, volumePath, allowDevice } = await mountWatch(buildDayFiles(1, 2));
     const tree = await describeTree(volumePath);
