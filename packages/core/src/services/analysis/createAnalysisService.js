@@ -10,7 +10,6 @@ import { DAYS_PER_WEEK } from '@lapwing/shared/constants/time.js';
 import { ZONE_METRICS } from '@lapwing/shared/constants/training.js';
 import { HEALTH_SAMPLE_TYPES } from '@lapwing/shared/schemas/healthSample.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 import {
   readActivityYears,
@@ -26,7 +25,6 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
 const MAX_WEEK_COUNT = 5200;
 const NEW_BEST_DAY_COUNT = 30;
-const ZONE_YEAR_COUNT = 2;
 
 // In both, null means all time.
 const yearSchema = z.int().min(MIN_YEAR).max(MAX_YEAR).nullable().default(null);
@@ -40,17 +38,13 @@ function buildZoneSeries(rows, range) {
   });
 }
 
-/** The zone series of the latest ZONE_YEAR_COUNT of the descending `years` that have any. */
-async function readLatestZoneSeries(database, years) {
-  for (const yearGroup of chunk(years, ZONE_YEAR_COUNT)) {
-    const rows = await readWeeklyZoneTimes(database, {
-      fromDate: getWeekStart(`${yearGroup.at(-1)}-01-01`),
-      toDate: getWeekEnd(`${yearGroup[0]}-12-31`),
-    });
-    if (rows.length === 0) continue;
-    return buildZoneSeries(rows, { fromDate: rows[0].date, toDate: rows.at(-1).date });
-  }
-  return [];
+/** The zone series of the whole weeks that overlap `year`, or of all time. */
+async function readZoneSeries(database, year) {
+  const rows = await readWeeklyZoneTimes(database, {
+    fromDate: getWeekStart(`${year ?? MIN_YEAR}-01-01`),
+    toDate: getWeekEnd(`${year ?? MAX_YEAR}-12-31`),
+  });
+  return buildZoneSeries(rows, { fromDate: rows[0]?.date, toDate: rows.at(-1)?.date });
 }
 
 /** The figures of Analyze, History and Performance, from summary rows alone. */
@@ -72,7 +66,7 @@ export function createAnalysisService({ database, clock, healthSampleStore }) {
       const years = await readActivityYears(database);
       const [bests, weeklyZones] = await Promise.all([
         readTopBests(database, year ? [year] : years),
-        readLatestZoneSeries(database, year ? [year] : years),
+        readZoneSeries(database, year),
       ]);
       const newBestCutoffDate = addDays(getToday(clock), -NEW_BEST_DAY_COUNT);
       return {

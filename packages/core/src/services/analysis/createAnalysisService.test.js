@@ -87,13 +87,13 @@ describe('getOverview', () => {
     expect((await services.analysis.getOverview()).bests).toMatchObject([{ sport: 'hike' }]);
   });
 
-  test('has the zones of the latest two years that have any for all time', async () => {
+  test('has every week from the first to the last with zone times for all time', async () => {
     for (const year of [2026, 2025]) await saveLoad(`${year}-01-05T07:00Z`, 30);
     for (const year of [2021, 2020, 2019]) {
       await saveTrack(`${year}-06-01T07:00Z`, { readings: { hr: 130 } });
     }
     const [{ startDate, values }] = (await services.analysis.getOverview()).weeklyZones;
-    expect([startDate, values.length]).toEqual(['2020-06-01', 53]);
+    expect([startDate, values.length]).toEqual(['2019-05-27', 106]);
   });
 
   test('sums zone times over whole local weeks from Monday', async () => {
