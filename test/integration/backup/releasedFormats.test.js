@@ -1,14 +1,9 @@
 // Every release must open the files of all earlier ones. dev/writeFormatFixtures.js makes them.
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
 import { SAMPLE_RUN, SAMPLE_SHOES } from '../../support/backup/seedSampleLibrary.js';
-import { createTemporaryDirectory, deleteDirectory } from '../../support/startTestHost.js';
-
-const FIXTURE_DIRECTORY = join(import.meta.dirname, '../../fixtures/formats');
+import { copyReleasedDatabase, readReleasedFile, RELEASES } from '../../support/releasedFormats.js';
 
 async function expectSampleLibrary({ activities, analysis, athlete, equipment, list, savedViews }) {
   const { rows } = await list.getPage();
@@ -38,15 +33,9 @@ async function expectIndexedTrack({ list, segments, tasks }, database) {
   expect(await database.queryRows(sql, [])).toEqual([{ activityId }]);
 }
 
-describe.each(readdirSync(FIXTURE_DIRECTORY))('the files of release %s', release => {
-  const readFixture = fileName => readFileSync(join(FIXTURE_DIRECTORY, release, fileName));
-
+describe.each(RELEASES)('the files of release %s', release => {
   it('include a database that opens', async () => {
-    const directory = await createTemporaryDirectory();
-    const databasePath = join(directory, 'lapwing.db');
-    writeFileSync(databasePath, gunzipSync(readFixture('lapwing.db.gz')));
-    const database = createDatabase(databasePath);
-    onTestFinished(() => deleteDirectory(directory));
+    const database = createDatabase(await copyReleasedDatabase(release));
     onTestFinished(database.close);
     const { services } = await createBackupHarness({ database });
     await expectSampleLibrary(services);
@@ -55,7 +44,7 @@ describe.each(readdirSync(FIXTURE_DIRECTORY))('the files of release %s', release
 
   it('include a backup that restores', async () => {
     const { services, restoreBytes } = await createBackupHarness();
-    await restoreBytes(readFixture('backup.zip'));
+    await restoreBytes(readReleasedFile(release, 'backup.zip'));
     await expectSampleLibrary(services);
   });
 });

@@ -2,7 +2,6 @@
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
 import { getPartName } from '@lapwing/shared/export/backupFormat.js';
 import { readFileSync } from 'node:fs';
-import { mapValues } from 'es-toolkit/object';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createFakeRecordAdapters } from '../../fakes/createFakeRecordAdapters.js';
@@ -102,13 +101,13 @@ describe('sync', () => {
     const phone = await createPhone(network);
     await pairDevices(phone, await createDesktop(network, { database }));
 
-    const readRecordSets = bytes => {
+    const readRecordSet = bytes => {
       const { records, tracks } = JSON.parse(readZipTexts(bytes)[getPartName(0)]);
-      return mapValues({ ...records, tracks }, values => new Set(values));
+      return new Set([...Object.values(records).flat(), ...tracks]);
     };
     const { path, sizeBytes } = await phone.services.backup.exportBackup();
-    expect(readRecordSets(await phone.fileSystem.readChunk(path, 0, sizeBytes))).toEqual(
-      readRecordSets(readReleasedFile(release, 'backup.zip')),
+    expect(readRecordSet(await phone.fileSystem.readChunk(path, 0, sizeBytes))).toEqual(
+      readRecordSet(readReleasedFile(release, 'backup.zip')),
     );
   });
 

@@ -17,7 +17,10 @@ const computeChecksum = id => (CRC32.str(id) >>> 0).toString(36);
 const listChecksums = ({ measurement, sourceIds }) =>
   [getDeviceId(measurement), ...sourceIds].slice(0, MAX_CHECKSUM_COUNT).map(computeChecksum);
 
-/** `record` as deleted by a removal. Without source ids, its tombstone deletes no other copy. */
+/**
+ * `record` as deleted by a removal; with `isUndo`, by taking back its import. Without source ids, its
+ * tombstone deletes no other copy.
+ */
 export function toRemovedRecord(record, { isUndo = false } = {}) {
   const { updatedBy } = createAutomaticDeletionVersion(record);
   const contents = [record.measurement.updatedAtMs, ...listChecksums(record)].join('.');
