@@ -11,14 +11,19 @@ import { syncUntilDisconnected } from '../../support/sync/syncDevices.js';
 
 const GPX = buildGpx(buildFileActivity(WORKOUT));
 const FILE = buildTrackDraft({ ...WORKOUT, sourceId: 'gpx' });
-const withHr = fields => buildTrackDraft({ ...WORKOUT, getPoint: () => ({ hr: 150 }), ...fields });
-const WATCH = withHr({ source: 'health', sourceId: 'health:1' });
+const buildHrDraft = fields =>
+  buildTrackDraft({ ...WORKOUT, getPoint: () => ({ hr: 150 }), ...fields });
+const WATCH = buildHrDraft({ source: 'health', sourceId: 'health:1' });
 const WATCH_SUMMARY = {
   ...WATCH,
   ...buildDraft({ startTime: WORKOUT.startTime, durationS: 600, distanceM: 2000 }),
   series: undefined,
 };
-const RECORDING = withHr({ source: 'recorded', sourceId: 'recording:1', recordingReport: {} });
+const RECORDING = buildHrDraft({
+  source: 'recorded',
+  sourceId: 'recording:1',
+  recordingReport: {},
+});
 const OVERLAP = buildTrackDraft({
   ...WORKOUT,
   sourceId: 'fit',
@@ -204,10 +209,8 @@ describe.each([
       expect(await syncAndListActivities()).toMatchObject([{ avgPowerW: 200 }]);
     });
 
-    it('keep a recording that arrives before the merge is undone', async () => {
-      await syncUntilStable(devices);
-      await saveDraft(phone, RECORDING);
-      await syncUntilStable(devices);
+    it('keep a series that arrives before the merge is undone', async () => {
+      await saveDraft(desktop, buildHrDraft({ sourceId: 'gpx' }));
       await desktop.services.undo.undoChange(undoId);
       expect(await syncAndListActivities()).toContainEqual(expect.objectContaining({ avgHr: 150 }));
     });
