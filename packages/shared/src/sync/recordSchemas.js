@@ -154,4 +154,5 @@ export const portableActivitySchema = z
   })
   .refine(record => record.deleted === record.isPurged, 'isPurged must equal deleted')
   .refine(hasConsistentTrack, 'trackId must be set exactly if there are points or laps')
-  .transform(normalizeActivity);
+  // `transform` attaches a closure to each value, which V8 then keeps until a full collection.
+  .pipe(z.any().overwrite(normalizeActivity));
