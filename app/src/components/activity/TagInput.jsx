@@ -34,7 +34,7 @@ export function TagInput({ tags, onChange, ...inputProps }) {
     onChange([...normalizeTags(nextTags), ...(nextText.trim() ? [nextText] : [])]);
   };
   const handleChangeText = typedText => {
-    const parts = typedText.split(',');
+    const parts = typedText.split(',').map(part => part.trimStart().slice(0, MAX_TAG_LENGTH));
     setTags([...confirmedTags, ...parts.slice(0, -1)], parts[parts.length - 1]);
   };
   return (
@@ -44,7 +44,6 @@ export function TagInput({ tags, onChange, ...inputProps }) {
         placeholder={t('tags.placeholder')}
         autoCapitalize="none"
         enterKeyHint="done"
-        maxLength={MAX_TAG_LENGTH}
         value={text}
         onChangeText={handleChangeText}
         onSubmitEditing={() => setTags(tags, '')}
