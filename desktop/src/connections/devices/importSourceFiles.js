@@ -21,7 +21,7 @@ async function readDrafts(run, absolutePath, signature, nowMs) {
     }
   }
   const result = await run.readActivityFile({ byteCount: size, streamChunks });
-  if (result.isTruncated && Math.abs(nowMs - mtimeMs) < MAX_WRITE_PAUSE_MS) {
+  if (result.partialReason === 'truncated' && Math.abs(nowMs - mtimeMs) < MAX_WRITE_PAUSE_MS) {
     throw new LapwingError('file_incomplete', 'The file is truncated and was written recently');
   }
   return result;
