@@ -46,7 +46,7 @@ export function accumulateSeries(series, breakFlags, sport) {
   const accumulator = new ActivityAccumulator({ sport, hasOdometer: Boolean(distM) });
   const distancesM = new Float64Array(t.length);
   forEachUnbrokenRange(breakFlags, 0, t.length, (startIndex, endIndex) => {
-    accumulator.addBreak();
+    if (breakFlags[startIndex]) accumulator.addBreak();
     accumulator.addPoints(series, startIndex, endIndex, distancesM);
   });
   normalizeColumn(distancesM, { ...SERIES_DEFINITIONS.distM, max: Infinity });

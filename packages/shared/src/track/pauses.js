@@ -34,12 +34,15 @@ export function buildBreakFlags(times, { pauses, breakIndexes }) {
   return breakFlags;
 }
 
-/** Calls `visitRange(startIndex, endIndex)` for each unbroken part of a range. Ends are exclusive. */
+// A JIT optimizes a loop sooner when it is entered often than when it runs long.
+const MAX_RANGE_LENGTH = 1024;
+
+/** Calls `visitRange(startIndex, endIndex)` for consecutive parts that have no break inside them. */
 export function forEachUnbrokenRange(breakFlags, startIndex, endIndex, visitRange) {
-  const flags = breakFlags.subarray(0, endIndex);
   for (let index = startIndex; index < endIndex;) {
-    const breakIndex = flags.indexOf(1, index + 1);
-    const nextIndex = breakIndex < 0 ? endIndex : breakIndex;
+    const limitIndex = Math.min(endIndex, index + MAX_RANGE_LENGTH);
+    const breakIndex = breakFlags.subarray(0, limitIndex).indexOf(1, index + 1);
+    const nextIndex = breakIndex < 0 ? limitIndex : breakIndex;
     visitRange(index, nextIndex);
     index = nextIndex;
   }
