@@ -32,8 +32,9 @@ function buildTrackStatements({ record, track }) {
   const overview =
     pointCount > MAX_UNREDUCED_POINT_COUNT ? buildTrackOverview(track.series, breakFlags) : null;
   return buildTrackInsertStatements({
-    ...track,
     trackId,
+    series: track.series,
+    laps: track.laps,
     activityId: record.id,
     overview,
     breakFlags,
