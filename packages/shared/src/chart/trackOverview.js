@@ -23,6 +23,7 @@ function selectBucketExtremes(column, selectionFlags) {
     let maxIndex = startIndex;
     for (let index = startIndex; index < endIndex; index++) {
       const value = column[index];
+      if (value >= min && value <= max) continue;
       if (value < min) {
         min = value;
         minIndex = index;

@@ -24,7 +24,7 @@ const lineView = new DataView(lineBuffer.buffer);
 const SHORT_DELTA_LIMIT = DIGIT_BASE ** 3 / 2;
 const shortTokenCache = new Int32Array(2 * SHORT_DELTA_LIMIT);
 
-/** Writes the token for `delta` to `lineBuffer` at `offset`, and returns its length. */
+/** Writes the token for `delta` to `lineBuffer` at `offset`, caches it, and returns its length. */
 function writeToken(delta, offset) {
   let token = delta >= 0 ? 2 * delta + 1 : -2 * delta;
   let length = 0;
@@ -32,35 +32,36 @@ function writeToken(delta, offset) {
     lineBuffer[offset + length++] = FIRST_CONTINUATION_CODE + (token & DIGIT_MASK);
   }
   lineBuffer[offset + length++] = FIRST_CHARACTER_CODE + token;
+  if (Math.abs(delta) < SHORT_DELTA_LIMIT) {
+    lineBuffer[offset + 3] = length;
+    shortTokenCache[delta + SHORT_DELTA_LIMIT] = lineView.getInt32(offset, true);
+  }
   return length;
-}
-
-function cacheShortToken(delta, offset) {
-  lineBuffer[offset + 3] = writeToken(delta, offset);
-  return (shortTokenCache[delta + SHORT_DELTA_LIMIT] = lineView.getInt32(offset, true));
 }
 
 /** Appends the block at `startIndex` to `lineBuffer`. For `state`, and the result, see decodeColumn. */
 function encodeBlock(column, scale, startIndex, state) {
   const { floor, min } = Math;
   const endIndex = min(column.length, startIndex + BLOCK_POINT_COUNT);
+  // `| 0` lets a JIT keep the index in an integer register.
   let textIndex = state.textIndex | 0;
   let previousValue = +state.value;
+  const view = lineView;
+  const cache = shortTokenCache;
   for (let index = startIndex; index < endIndex; index++) {
     const value = floor(column[index] * scale + 0.5);
-    if (value !== value) {
-      lineBuffer[textIndex++] = FIRST_CHARACTER_CODE;
-      continue;
-    }
     const delta = value - previousValue;
-    previousValue = value;
-    if (delta < SHORT_DELTA_LIMIT && delta > -SHORT_DELTA_LIMIT) {
-      const word =
-        shortTokenCache[(delta | 0) + SHORT_DELTA_LIMIT] || cacheShortToken(delta, textIndex);
-      lineView.setInt32(textIndex, word, true);
-      textIndex += word >> 24;
+    const isShort = delta < SHORT_DELTA_LIMIT && delta > -SHORT_DELTA_LIMIT;
+    const word = isShort ? cache[(delta | 0) + SHORT_DELTA_LIMIT] : 0;
+    if (word !== 0) {
+      view.setInt32(textIndex, word, true);
+      textIndex = (textIndex + (word >> 24)) | 0;
+      previousValue = value;
+    } else if (value === value) {
+      textIndex = (textIndex + writeToken(delta, textIndex)) | 0;
+      previousValue = value;
     } else {
-      textIndex += writeToken(delta, textIndex);
+      lineBuffer[textIndex++] = FIRST_CHARACTER_CODE;
     }
   }
   return { textIndex, value: previousValue };
