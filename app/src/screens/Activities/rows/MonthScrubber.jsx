@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -29,7 +29,7 @@ function listTickIndexes(labels, minGap) {
 }
 
 /** A rail of `months`, in the list's order. Dragging previews a month and releasing selects it. */
-export function MonthScrubber({ months, currentMonth, onSelect }) {
+export const MonthScrubber = memo(function MonthScrubber({ months, currentMonth, onSelect }) {
   const { t } = useTranslation('list');
   const styles = useStyles();
   const { formatDate } = useFormatter();
@@ -118,7 +118,7 @@ export function MonthScrubber({ months, currentMonth, onSelect }) {
       </View>
     </GestureDetector>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   rail: { position: 'absolute', top: 36, right: 0, bottom: spacing.sm, width: TOUCH_TARGET_SIZE },

@@ -52,11 +52,11 @@ export function ActivityTableScreen({ navigation }) {
   };
   useTableShortcuts({ rowWindow, cursor, selection, commands });
 
-  function handleSearchKey(event) {
+  const handleSearchKey = useLatestCallback(event => {
     if (!SEARCH_EXIT_KEYS.includes(event.key) || event.nativeEvent.isComposing) return;
     event.preventDefault();
     commands.focusTable();
-  }
+  });
 
   const handleRowClick = useLatestCallback((row, { shiftKey, ctrlKey, metaKey, detail }) => {
     if (shiftKey) return cursor.extendTo(row);
@@ -78,8 +78,9 @@ export function ActivityTableScreen({ navigation }) {
             totals={summary?.totals}
             columns={columns}
             selection={selection}
-            selectionActions={actions}
-            searchProps={{ ref: searchRef, onKeyPress: handleSearchKey }}
+            selectionActions={selection.isSelecting ? actions : null}
+            searchRef={searchRef}
+            onSearchKeyPress={handleSearchKey}
           />
         )}
         {status === 'rows' ? (

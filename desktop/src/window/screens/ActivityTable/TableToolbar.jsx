@@ -14,7 +14,7 @@ import { ListTotals } from '@lapwing/app/src/screens/Activities/header/ListTotal
 import { ExportListChip } from '@lapwing/app/src/screens/Backup/ExportListChip.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ColumnsButton } from './ColumnsButton.jsx';
@@ -54,7 +54,14 @@ function SelectionActions({ actions }) {
   );
 }
 
-export function TableToolbar({ totals, columns, selection, selectionActions, searchProps }) {
+export const TableToolbar = memo(function TableToolbar({
+  totals,
+  columns,
+  selection,
+  selectionActions,
+  searchRef,
+  onSearchKeyPress,
+}) {
   const [filterPage, setFilterPage] = useState(null);
   const { isSelecting } = selection;
   const activityCount = useActivityCount();
@@ -66,7 +73,7 @@ export function TableToolbar({ totals, columns, selection, selectionActions, sea
       ) : (
         <TableTitle>
           <View style={styles.search}>
-            <ListSearch {...searchProps} />
+            <ListSearch ref={searchRef} onKeyPress={onSearchKeyPress} />
           </View>
         </TableTitle>
       )}
@@ -99,7 +106,7 @@ export function TableToolbar({ totals, columns, selection, selectionActions, sea
       {filterPage && <FilterSheet firstPage={filterPage} onClose={() => setFilterPage(null)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { width: 'clamp(224px, 20vw, 340px)', flexDirection: 'row', marginRight: spacing.xxs },
