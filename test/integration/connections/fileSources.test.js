@@ -1,6 +1,9 @@
 import { createReadStream, renameSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { importSourceFiles } from '@lapwing/desktop/connections/devices/importSourceFiles.js';
+import { listActivityFiles } from '@lapwing/desktop/connections/devices/listActivityFiles.js';
 import { buildGarminFiles } from '@lapwing/dev/features/connections/simulatedDevices.js';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildFit, buildGpx } from '../../support/activityFiles.js';
@@ -194,6 +197,25 @@ describe('a watched directory', () => {
     await fs.writeFile(filePath, buildFit(activity));
     await harness.scanSources();
     expect(await harness.listDistancesKm()).toEqual([4]);
+  });
+
+  it('ends a cancelled import only after its running save, which Delete all data awaits', async () => {
+    const { database, clock, mountDirectory: path } = await createConnectionHarness();
+    await writeFiles(path, buildDayFiles(1));
+    const [file] = await listActivityFiles(path);
+    let isSaveStarted = false;
+    let savedCount = 0;
+    async function saveDrafts(drafts) {
+      isSaveStarted = true;
+      await setImmediate();
+      savedCount += drafts.length;
+    }
+    const context = { database, clock, activityStore: { saveDrafts } };
+    const task = { reportProgress() {}, yieldIfDue() {}, isCancelled: () => isSaveStarted };
+    await expect(
+      importSourceFiles(context, { source: { path }, files: Array(51).fill(file), task }),
+    ).rejects.toMatchObject({ code: 'import_cancelled' });
+    expect(savedCount).toBe(50);
   });
 
   it('must be the absolute path of a directory, and is added once', async () => {

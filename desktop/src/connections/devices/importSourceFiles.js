@@ -49,7 +49,11 @@ export async function importSourceFiles(context, { source, files, task }) {
     await run.queueDrafts({ path }, result);
   }
 
-  for (const file of files) await run.catchFailure(file, () => importFile(file));
-  await run.flushDrafts();
+  try {
+    for (const file of files) await run.catchFailure(file, () => importFile(file));
+  } finally {
+    // No save may outlive a cancelled task, since the database is then cleared or closed.
+    await run.flushDrafts();
+  }
   return run.files;
 }
