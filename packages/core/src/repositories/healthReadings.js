@@ -1,10 +1,8 @@
 import { buildDeleteStatements, buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
 /** Each of `rows` is `{id, date, type}`. */
-export async function insertReadingRows(database, rows) {
-  const statements = buildInsertStatements('health_readings', rows, { onConflict: 'IGNORE' });
-  if (statements.length > 0) await database.executeBatch(statements);
-}
+export const buildReadingInsertStatements = rows =>
+  buildInsertStatements('health_readings', rows, { onConflict: 'IGNORE' });
 
 export function readReadingRows(database, readingIds) {
   const buildSql = placeholders => `SELECT * FROM health_readings WHERE id IN (${placeholders})`;

@@ -182,3 +182,29 @@ test('a daily value follows the deletion of its readings, but not a withheld typ
   await subject.reopenApp();
   expect(await listValues()).toEqual([60, 48]);
 });
+
+test('deleting a reading keeps a daily value that came from elsewhere', async () => {
+  const { services, database, device, reopenApp } = await createHealthTestServices();
+  const { addMissingSamples, listSamples } = services.healthSamples;
+  const date = '2026-10-04';
+  const morning = { startMs: Date.parse(`${date}T07:00:00Z`) };
+  const archivedSamples = [
+    { date, type: 'restHr', value: 48 },
+    { date, type: 'weight', value: 71 },
+  ];
+  const syncedSample = { date, type: 'hrv', value: 60 };
+  const readings = [
+    { id: 'equal', type: 'restHr', value: 48 },
+    { id: 'implausible', type: 'weight', value: 710 },
+    { id: 'superseded', type: 'hrv', value: 55 },
+  ];
+  await addMissingSamples(archivedSamples);
+  device.addReadings(readings.map(fields => buildInterval(morning, 0, 0, fields)));
+  await reopenApp();
+  const sql = 'UPDATE health_samples SET value = ? WHERE type = ?';
+  await database.executeBatch([{ sql, params: [syncedSample.value, syncedSample.type] }]);
+
+  for (const { id } of readings) device.deleteReading(id);
+  await reopenApp();
+  expect(await listSamples()).toEqual([syncedSample, ...archivedSamples]);
+});

@@ -6,12 +6,19 @@ import {
   getReadingDate,
   getSampleId,
 } from '@lapwing/shared/health/dailySamples.js';
+import { difference, intersection } from 'es-toolkit/array';
 import {
+  buildSampleWriteStatements,
+  readServiceSamples,
+} from '../../repositories/connections/serviceData.js';
+import {
+  buildReadingInsertStatements,
   deleteReadingRows,
-  insertReadingRows,
   readReadingRows,
 } from '../../repositories/healthReadings.js';
 
+// The owner, in `service_samples`, of the samples that the health store's readings have set.
+const SERVICE_ID = 'healthStore';
 const WINDOW_MS = 90 * MILLISECONDS_PER_DAY;
 // A date's value needs all of its readings, in any time zone, and the night before it.
 const MARGIN_MS = 3 * MILLISECONDS_PER_DAY;
@@ -28,9 +35,14 @@ async function importWindow({ adapters, clock, database, healthSampleStore }, fi
     date: getReadingDate(reading, clock.getUtcOffsetS),
     type: reading.type,
   }));
-  await insertReadingRows(database, rows.filter(isInWindow));
   const samples = aggregateDailySamples(readings, clock.getUtcOffsetS).filter(isInWindow);
-  return { samples, changedIds: await healthSampleStore.saveSamples(samples) };
+  const changedIds = await healthSampleStore.saveSamples(samples);
+  const statements = [
+    ...buildReadingInsertStatements(rows.filter(isInWindow)),
+    ...buildSampleWriteStatements(SERVICE_ID, changedIds),
+  ];
+  if (statements.length > 0) await database.executeBatch(statements);
+  return { samples, changedIds };
 }
 
 /** Stores the samples of every local date from `startMs` to `endMs`. Resolves how many changed. */
@@ -45,7 +57,8 @@ export async function importDailySamples(context, { startMs, endMs }, isCancelle
 
 /**
  * Recomputes the samples that the readings with `deletedIds` went into, and deletes those left
- * without a reading. An absent reading alone proves nothing, since iOS shows a denied type as empty.
+ * without a reading, unless another source set their value. An absent reading alone proves nothing,
+ * since iOS shows a denied type as empty.
  */
 export async function applyReadingDeletions(context, deletedIds) {
   const { clock, database, healthSampleStore } = context;
@@ -54,9 +67,9 @@ export async function applyReadingDeletions(context, deletedIds) {
   for (const rows of rowsByMonth.values()) {
     const timesMs = rows.map(({ date }) => getDayStartMs(date, clock.getUtcOffsetS));
     const { samples } = await importWindow(context, Math.min(...timesMs), Math.max(...timesMs));
-    const emptyIds = new Set(rows.map(getSampleId));
-    for (const sample of samples) emptyIds.delete(getSampleId(sample));
-    await healthSampleStore.deleteSamples([...emptyIds]);
+    const emptyIds = difference(rows.map(getSampleId), samples.map(getSampleId));
+    const ownIds = listIds(await readServiceSamples(database, SERVICE_ID));
+    await healthSampleStore.deleteSamples(intersection(ownIds, emptyIds));
     await deleteReadingRows(database, listIds(rows));
   }
 }
