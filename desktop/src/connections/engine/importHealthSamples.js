@@ -1,10 +1,10 @@
 import {
   buildSampleWriteStatements,
-  readServiceSamples,
+  readServiceSampleIds,
 } from '@lapwing/core/repositories/connections/serviceData.js';
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { aggregateDailySamples } from '@lapwing/shared/health/dailySamples.js';
+import { aggregateDailySamples, getSampleId } from '@lapwing/shared/health/dailySamples.js';
 
 // Garmin and Suunto answer for at most 28 dates at a time.
 const PERIOD_MS = 27 * MILLISECONDS_PER_DAY;
@@ -15,9 +15,8 @@ const toDate = timeMs => toLocalDate(timeMs, 0);
 
 /** A service may revise its own value for a date, but never replaces that of another source. */
 async function saveSamples({ database, healthSampleStore }, serviceId, samples) {
-  const getKey = ({ type, date }) => type + date;
-  const ownKeys = new Set((await readServiceSamples(database, serviceId)).map(getKey));
-  const revisedSamples = samples.filter(sample => ownKeys.has(getKey(sample)));
+  const ownIds = new Set(await readServiceSampleIds(database, serviceId));
+  const revisedSamples = samples.filter(sample => ownIds.has(getSampleId(sample)));
   return [
     ...(await healthSampleStore.saveSamples(revisedSamples)),
     ...(await healthSampleStore.addMissingSamples(samples)),

@@ -1,7 +1,7 @@
 import {
   buildServiceResetStatements,
   readServiceActivityIds,
-  readServiceSamples,
+  readServiceSampleIds,
 } from '@lapwing/core/repositories/connections/serviceData.js';
 import {
   readStravaSegmentIds,
@@ -13,7 +13,7 @@ import {
 async function readServiceData(database, connector) {
   return {
     activityIds: await readServiceActivityIds(database, connector.id),
-    sampleIds: (await readServiceSamples(database, connector.id)).map(({ id }) => id),
+    sampleIds: await readServiceSampleIds(database, connector.id),
     segmentIds: connector.hasSegments ? await readStravaSegmentIds(database) : [],
   };
 }

@@ -26,7 +26,10 @@ function splitRows(rows, maxRowCount) {
   return batches;
 }
 
-/** As few statements as cover `ids`. `buildSql(placeholders)` binds `leadingParams`, then the ids. */
+/**
+ * As few statements as cover `ids`. `buildSql(placeholders)` binds `leadingParams`, then the ids,
+ * which can repeat and so must form an IN list.
+ */
 export function buildStatementsForIds(ids, buildSql, leadingParams = []) {
   return chunk(ids, MAX_ID_COUNT)
     .map(padIds)

@@ -1,6 +1,7 @@
 import { groupBy, splitByTotalSize } from '@lapwing/shared/collections.js';
 import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
+import { listFlaggedIndexes } from '@lapwing/shared/track/pauses.js';
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
 
@@ -100,13 +101,10 @@ export async function readEncodedTracks(database, trackIds, { startChunkIndex, e
 }
 
 /** The columns of `tracks` that follow from the result of buildBreakFlags. */
-export function toScanColumns(breakFlags) {
-  const breakIndexes = [];
-  for (let index = breakFlags.indexOf(1); index >= 0; index = breakFlags.indexOf(1, index + 1)) {
-    breakIndexes.push(index);
-  }
-  return { pointCount: breakFlags.length, breakIndexes: JSON.stringify(breakIndexes) };
-}
+export const toScanColumns = breakFlags => ({
+  pointCount: breakFlags.length,
+  breakIndexes: JSON.stringify(listFlaggedIndexes(breakFlags)),
+});
 
 /** A track's content never changes, so rows that exist under its id are left as they are. */
 export function buildTrackInsertStatements({

@@ -1,4 +1,5 @@
 import { mapSeries } from '../track/mapSeries.js';
+import { listFlaggedIndexes } from '../track/pauses.js';
 import { getSpeedSeries } from '../track/speedSeries.js';
 import { CHUNK_POINT_COUNT } from '../track/trackCodec.js';
 import { buildGapFlags, fillShortDropouts } from './gaps.js';
@@ -48,14 +49,6 @@ function selectDropoutEdges(dropouts, selectionFlags) {
     selectionFlags.fill(1, endIndex - 1, endIndex + 1);
     nextBucketIndex = endIndex + bucketSize;
   }
-}
-
-function listFlaggedIndexes(flags) {
-  const indexes = [];
-  for (let index = flags.indexOf(1); index >= 0; index = flags.indexOf(1, index + 1)) {
-    indexes.push(index);
-  }
-  return indexes;
 }
 
 function selectIndexes(columns, gapFlags) {

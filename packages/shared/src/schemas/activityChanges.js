@@ -40,7 +40,7 @@ export const activityUpdateSchema = activityChangesSchema.extend({
   keepsWallClock: z.boolean().optional(),
 });
 
-/** Refuses a slip of the unit, such as metres typed as kilometres, unless `isExempt(values)`. */
+/** Refuses a unit error, such as metres typed as kilometres, unless `isExempt(values)`. */
 export const refineSpeed = (schema, isExempt = () => false) =>
   schema.refine(
     values =>

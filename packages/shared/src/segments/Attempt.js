@@ -45,7 +45,7 @@ export class Attempt {
     this.offRouteCount = 0;
   }
 
-  /** `isJoined` is false if the way to `point` is unknown. */
+  /** `isJoined` is false if the path to `point` is unknown. */
   addPoint(point, isJoined) {
     if (measureDistanceM(this.lastPoint, point) >= MIN_STEP_M) this.moveTo(point, isJoined);
   }

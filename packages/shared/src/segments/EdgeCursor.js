@@ -53,7 +53,7 @@ export class EdgeCursor {
     this.toIndex = index;
   }
 
-  /** Whether the way along the edge is known, unlike after a pause, a gap or a GPS jump. */
+  /** Whether the path along the edge is known, unlike after a pause, a gap or a GPS jump. */
   isJoined() {
     const { breakIndexes } = this.track;
     for (let index = this.toIndex; breakIndexes.size > 0 && index > this.fromIndex; index--) {

@@ -56,8 +56,8 @@ function findCrossingFraction({ from, to }, { center, direction, isStart }) {
 }
 
 /**
- * The edges `{index, from, to, fromS, toS}` of each visit to the circle around `center`. Where the way to a point is
- * unknown, its edge is that point alone.
+ * The edges `{index, from, to, fromS, toS}` of each visit to the circle around `center`. Where the
+ * path to a point is unknown, its edge is that point alone.
  */
 function listVisits(cursor, center) {
   const { track, plane } = cursor;

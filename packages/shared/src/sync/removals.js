@@ -1,5 +1,5 @@
-// A removal deletes an activity that the user did not choose to delete: its import was taken back, or
-// it became part of another activity. It must spare whatever another device has added meanwhile, so
+// A removal deletes an activity that the user did not choose to delete: its import was undone, or
+// it was merged into another activity. It must preserve what another device has added meanwhile, so
 // its version lists what it removed: `updatedBy` ends in `~MEASUREMENT_TIME.CHECKSUM.CHECKSUM~`.
 import CRC32 from 'crc-32';
 import { countCombinations, createAutomaticDeletionVersion, getDeviceId } from './versions.js';
@@ -18,7 +18,7 @@ const listChecksums = ({ measurement, sourceIds }) =>
   [getDeviceId(measurement), ...sourceIds].slice(0, MAX_CHECKSUM_COUNT).map(computeChecksum);
 
 /**
- * `record` as deleted by a removal; with `isUndo`, by taking back its import. Without source ids, its
+ * `record` as deleted by a removal; with `isUndo`, by undoing its import. Without source ids, its
  * tombstone deletes no other copy.
  */
 export function toRemovedRecord(record, { isUndo = false } = {}) {
@@ -28,7 +28,7 @@ export function toRemovedRecord(record, { isUndo = false } = {}) {
   return { ...record, updatedBy: `${updatedBy}${contents}${mark}~`, deleted: true, sourceIds: [] };
 }
 
-/** Whether a tombstone took back an import that included none of the sources of `record`. */
+/** Whether a tombstone is the undo of an import that had none of the sources of `record`. */
 export const isUndoOfOtherSource = ({ updatedBy }, record) =>
   updatedBy.endsWith(`${UNDO_MARK}~`) &&
   !record.sourceIds.some(id => updatedBy.includes(computeChecksum(id)));

@@ -25,7 +25,7 @@ export function createAutomaticVersion({ updatedAtMs, updatedBy }) {
   return { updatedAtMs, updatedBy: updatedBy + AUTOMATIC_CHANGE_SUFFIX };
 }
 
-/** As createAutomaticVersion, for a record that has taken in another device's copy. */
+/** As createAutomaticVersion, for a record that was merged with another device's copy. */
 export function createCombinedVersion({ updatedAtMs, updatedBy }) {
   return { updatedAtMs, updatedBy: updatedBy + COMBINATION_SUFFIX };
 }

@@ -34,6 +34,14 @@ export function buildBreakFlags(times, { pauses, breakIndexes }) {
   return breakFlags;
 }
 
+export function listFlaggedIndexes(flags) {
+  const indexes = [];
+  for (let index = flags.indexOf(1); index >= 0; index = flags.indexOf(1, index + 1)) {
+    indexes.push(index);
+  }
+  return indexes;
+}
+
 // A JIT optimizes a loop sooner when it is entered often than when it runs long.
 const MAX_RANGE_LENGTH = 1024;
 

@@ -14,12 +14,12 @@ export async function readServiceActivityIds(database, serviceId) {
   return listIds(await database.queryRows(sql, [pattern, pattern]));
 }
 
-/** The live samples, as `{id, date, type}`, that still hold the value that the service wrote. */
-export function readServiceSamples(database, serviceId) {
-  const sql = `SELECT id, date, type FROM service_samples
+/** The live samples that still hold the value that the service wrote. */
+export async function readServiceSampleIds(database, serviceId) {
+  const sql = `SELECT id FROM service_samples
     CROSS JOIN health_samples ON id = sampleId AND health_samples.value = service_samples.value
     WHERE serviceId = ? AND deleted = 0`;
-  return database.queryRows(sql, [serviceId]);
+  return listIds(await database.queryRows(sql, [serviceId]));
 }
 
 export const buildSampleWriteStatements = (serviceId, sampleIds) =>
@@ -30,7 +30,7 @@ export const buildSampleWriteStatements = (serviceId, sampleIds) =>
     [serviceId],
   );
 
-/** Forgets what the service has delivered, so that connecting again imports all of it. */
+/** Clears the service's import log, so that connecting again imports every item. */
 export function buildServiceResetStatements(serviceId, deletedActivityIds) {
   const rows = deletedActivityIds.map(activityId => ({ activityId }));
   return [

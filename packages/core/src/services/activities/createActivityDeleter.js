@@ -67,7 +67,7 @@ export function createActivityDeleter(context, { reader, writer }) {
     return { undoId, deletedCount: deletedIds.length };
   }
 
-  /** Takes back imported activities. Another device keeps those to which it has added anything. */
+  /** Reverts the import of `activityIds`. Another device keeps those that it has added to. */
   async function removeActivities(activityIds) {
     await runExclusive(async () => {
       const yieldIfDue = createTimeSlicer();

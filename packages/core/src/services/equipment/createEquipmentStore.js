@@ -149,7 +149,7 @@ export function createEquipmentStore(runtime) {
       }
     },
 
-    /** Takes back importItems, except for the items that a remaining activity uses. */
+    /** Reverts importItems, except for the items that a remaining activity uses. */
     async deleteImportedItems(equipmentIds) {
       await applyChange(async catalog => {
         const linkedIds = await readLinkedEquipmentIds(database, equipmentIds);

@@ -1,7 +1,7 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { v4 as createUuid } from 'uuid';
 
-/** Remembers what the latest import changed, until the next import starts or the app closes. */
+/** Records what the latest import changed, until the next import starts or the app closes. */
 export function createImportUndoLog({ activityStore, dataDeletion }) {
   let latestBatch = null;
   dataDeletion.afterDelete(() => (latestBatch = null));
@@ -37,7 +37,7 @@ export function createImportUndoLog({ activityStore, dataDeletion }) {
   }
 
   /**
-   * Deletes the batch's new activities and takes back what it added to existing ones. Resolves
+   * Deletes the batch's new activities and reverts what it added to existing ones. Resolves
    * `{keptCount}`, the number of those that have changed since and stay as they are.
    */
   async function undoImport(undoId) {

@@ -126,7 +126,7 @@ describe('place lookup', () => {
     expect(await readSettledPlace(subject.services, activity)).toBe('The Downs');
   });
 
-  it('forgets the position of a purged activity', async () => {
+  it('deletes the position of a purged activity', async () => {
     const { services, database, restartServices } = await createSubject();
     const activity = await saveActivity(services, buildRun());
     expect(await readSettledPlace(services, activity)).toBe(BRISTOL);

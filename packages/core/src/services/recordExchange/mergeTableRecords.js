@@ -5,7 +5,7 @@ import {
   selectLatest,
 } from '@lapwing/shared/sync/versions.js';
 
-// Undoing an import takes back that device's own version, not one that another device made.
+// Undoing an import deletes that device's own version, not one that another device made.
 const isUndoOfOtherCopy = (record, other) =>
   isAutomaticDeletion(record) && !other.deleted && !record.updatedBy.startsWith(other.updatedBy);
 

@@ -33,7 +33,7 @@ const getRecordKey = ({ tableName, id }) => `${tableName} ${id}`;
  * return, and resolve the next request for its `readTracks`, or null once the batch is merged.
  */
 export function createSyncEndpoint(recordExchange) {
-  // Records received in this session are not sent back. Remembering them for longer would hide
+  // Records received in this session are not sent back. Skipping them for longer would hide
   // them from a peer that has since been restored from a backup.
   const receivedSeqsByKey = new Map();
   const onCopied = change => receivedSeqsByKey.set(getRecordKey(change), change.changeSeq);

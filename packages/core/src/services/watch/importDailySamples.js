@@ -9,7 +9,7 @@ import {
 import { difference, intersection } from 'es-toolkit/array';
 import {
   buildSampleWriteStatements,
-  readServiceSamples,
+  readServiceSampleIds,
 } from '../../repositories/connections/serviceData.js';
 import {
   buildReadingInsertStatements,
@@ -56,7 +56,7 @@ export async function importDailySamples(context, { startMs, endMs }, isCancelle
 }
 
 /**
- * Recomputes the samples that the readings with `deletedIds` went into, and deletes those left
+ * Recomputes the samples derived from the readings with `deletedIds`, and deletes those left
  * without a reading, unless another source set their value. An absent reading alone proves nothing,
  * since iOS shows a denied type as empty.
  */
@@ -68,7 +68,7 @@ export async function applyReadingDeletions(context, deletedIds) {
     const timesMs = rows.map(({ date }) => getDayStartMs(date, clock.getUtcOffsetS));
     const { samples } = await importWindow(context, Math.min(...timesMs), Math.max(...timesMs));
     const emptyIds = difference(rows.map(getSampleId), samples.map(getSampleId));
-    const ownIds = listIds(await readServiceSamples(database, SERVICE_ID));
+    const ownIds = await readServiceSampleIds(database, SERVICE_ID);
     await healthSampleStore.deleteSamples(intersection(ownIds, emptyIds));
     await deleteReadingRows(database, listIds(rows));
   }

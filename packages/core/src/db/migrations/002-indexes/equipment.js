@@ -6,7 +6,7 @@ const buildBucketInsertSql = (bucketIndexSql, clauses) => `INSERT INTO equipment
     MAX(startTimeMs), COUNT(*), TOTAL(distanceM), TOTAL(movingTimeS)
   FROM equipment_ledger ${clauses}`;
 
-// INSERT OR REPLACE would not do: the outer statement's conflict clause overrides a trigger's.
+// Not INSERT OR REPLACE, since the outer statement's conflict clause overrides a trigger's.
 function buildTriggerSql(operation, row) {
   const bucketIndexSql = `CAST(${row}.startTimeMs / ${BUCKET_MS} AS INTEGER)`;
   const keyCondition = `equipmentId = ${row}.equipmentId AND isIndoor = ${row}.isIndoor`;

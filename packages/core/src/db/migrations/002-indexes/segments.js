@@ -1,5 +1,5 @@
 export const SEGMENT_INDEXES = [
-  // These two spare a scan the parsing of each activity's measurement.
+  // With these two columns, a scan does not parse each activity's measurement.
   'ALTER TABLE tracks ADD COLUMN pointCount INTEGER',
   'ALTER TABLE tracks ADD COLUMN breakIndexes TEXT',
   'ALTER TABLE track_chunks ADD COLUMN seekIndex TEXT',

@@ -1,5 +1,5 @@
 export const WATCH_INDEXES = [
-  // The daily value that each reading went into, since the store reports a deletion by id alone.
+  // The daily value derived from each reading, since the store reports a deletion by id alone.
   `CREATE TABLE health_readings (
     id TEXT NOT NULL,
     date TEXT NOT NULL,
