@@ -1,6 +1,7 @@
 // fflate writes the container, because zip.js opens ten streams for each entry. Without a JIT, pako
 // and crc-32 need about half the time of fflate's own compressor and checksum.
 import crc32 from 'crc-32';
+import { clamp } from 'es-toolkit/math';
 import { Zip } from 'fflate';
 import { Deflate, deflateRaw, Z_FULL_FLUSH, Z_NO_FLUSH } from 'pako';
 
@@ -11,6 +12,10 @@ const DEFLATE_METHOD = 8;
 // The fastest options without a JIT.
 const DEFLATE_OPTIONS = { raw: true, level: 1, memLevel: 5, legacyHash: true, chunkSize: 4096 };
 const NO_BYTES = new Uint8Array(0);
+// Unless an entry is marked as a Unix file, unzip decodes its UTF-8 name as a DOS code page.
+const ENTRY_FIELDS = { compression: DEFLATE_METHOD, os: 3, attrs: 0o100644 << 16 };
+// fflate throws for a local date outside 1980 to 2099.
+const ENTRY_TIME_RANGE_MS = [Date.UTC(1980, 0, 2), Date.UTC(2099, 11, 30)];
 
 /**
  * Writes a ZIP, or ZIP64 once it needs to be, by awaiting `writeBytes(bytes)`. Only the central
@@ -21,6 +26,7 @@ export function createZipWriter(writeBytes, yieldIfDue) {
   // Nothing refers back past a full flush, so one compressor serves every entry.
   const deflater = new Deflate(DEFLATE_OPTIONS);
   const finalBlock = deflateRaw(NO_BYTES);
+  const mtime = clamp(Date.now(), ...ENTRY_TIME_RANGE_MS);
   const outputChunks = [];
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
@@ -46,7 +52,7 @@ export function createZipWriter(writeBytes, yieldIfDue) {
   return {
     /** `writeContent(writeText)` supplies the entry's text in any number of parts. */
     async addEntry(filename, writeContent) {
-      const entry = { filename, compression: DEFLATE_METHOD, size: 0, crc: 0 };
+      const entry = { filename, mtime, size: 0, crc: 0, ...ENTRY_FIELDS };
       zip.add(entry);
       deflater.onData = bytes => entry.ondata(null, bytes, false);
       await writeContent(text => compressBytes(entry, encoder.encode(text)));

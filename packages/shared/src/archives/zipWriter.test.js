@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { joinBytes } from '../formats/concatBytes.js';
 import { readText } from './entryText.js';
 import { visitZipEntries } from './zipReader.js';
@@ -49,4 +49,21 @@ it('writes ZIP64 for more than 65,535 entries', async () => {
     stopVisiting();
   });
   expect(texts).toEqual(['text']);
+});
+
+it.each(['1970-01-02', '2101-01-01'])('writes while the clock is set to %s', async date => {
+  vi.setSystemTime(date);
+  onTestFinished(() => void vi.useRealTimers());
+  const texts = [];
+  await visitZipEntries(await writeArchive([['a', ['text']]]), async entry =>
+    texts.push(await readText(entry)),
+  );
+  expect(texts).toEqual(['text']);
+});
+
+it('marks entries as Unix files, whose names unzip does not convert from a DOS code page', async () => {
+  const archive = await writeArchive([['a', []]]);
+  // The central header has 46 bytes and the name, and the end record 22.
+  const header = new DataView(archive.readChunk(archive.byteCount - 22 - 47, 46).buffer);
+  expect([header.getUint8(5), header.getUint16(40, true)]).toEqual([3, 0o100644]);
 });
