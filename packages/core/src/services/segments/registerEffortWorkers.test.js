@@ -9,6 +9,7 @@ import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
 import { buildPathDraft } from '@lapwing/test/support/segments/segmentRoutes.js';
 import { createPairedDevices, syncPhone } from '@lapwing/test/support/sync/syncDevices.js';
 import { describe, expect, it } from 'vitest';
+import { segmentTable } from '../../repositories/segments/segmentTable.js';
 
 describe('efforts', () => {
   it('gives equal times one rank, and leaves other sports out', async () => {
@@ -97,6 +98,15 @@ describe('efforts', () => {
     await desktop.services.segments.deleteSegment(segmentId);
     await syncPhone(phone);
     expect(await phone.services.segments.listActivityEfforts(activityId)).toEqual([]);
+  });
+
+  it('drops the efforts that a new version of the line does not match', async () => {
+    const { database, readRanking } = await createSegmentFixture();
+    expect(await readRanking()).toEqual(['1 A 250']);
+    const [segment] = await segmentTable.readAll(database);
+    segment.points.reverse();
+    await database.executeBatch(segmentTable.buildWriteStatements([segment]));
+    expect(await readRanking()).toEqual([]);
   });
 
   it('reads no track that only surrounds the segment, and none after an edit of text', async () => {
