@@ -1,4 +1,4 @@
-// The files that each release has saved with dev/writeFormatFixtures.js.
+// The files of each format, saved with dev/writeFormatFixtures.js.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
@@ -6,14 +6,14 @@ import { createTestDirectory } from './connectTestHost.js';
 
 const FIXTURE_DIRECTORY = join(import.meta.dirname, '../fixtures/formats');
 
-export const RELEASES = readdirSync(FIXTURE_DIRECTORY);
+export const RELEASED_FORMATS = readdirSync(FIXTURE_DIRECTORY);
 
-export const readReleasedFile = (release, fileName) =>
-  readFileSync(join(FIXTURE_DIRECTORY, release, fileName));
+export const readReleasedFile = (formatName, fileName) =>
+  readFileSync(join(FIXTURE_DIRECTORY, formatName, fileName));
 
-/** Resolves the path of a copy of the release's database, which lasts until the test ends. */
-export async function copyReleasedDatabase(release) {
+/** Resolves the path of a copy of the format's database, which lasts until the test ends. */
+export async function copyReleasedDatabase(formatName) {
   const path = join(await createTestDirectory(), 'lapwing.db');
-  writeFileSync(path, gunzipSync(readReleasedFile(release, 'lapwing.db.gz')));
+  writeFileSync(path, gunzipSync(readReleasedFile(formatName, 'lapwing.db.gz')));
   return path;
 }

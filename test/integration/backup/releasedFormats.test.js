@@ -3,7 +3,11 @@ import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
 import { SAMPLE_RUN, SAMPLE_SHOES } from '../../support/backup/seedSampleLibrary.js';
-import { copyReleasedDatabase, readReleasedFile, RELEASES } from '../../support/releasedFormats.js';
+import {
+  copyReleasedDatabase,
+  readReleasedFile,
+  RELEASED_FORMATS,
+} from '../../support/releasedFormats.js';
 
 async function expectSampleLibrary({ activities, analysis, athlete, equipment, list, savedViews }) {
   const { rows } = await list.getPage();
@@ -33,9 +37,9 @@ async function expectIndexedTrack({ list, segments, tasks }, database) {
   expect(await database.queryRows(sql, [])).toEqual([{ activityId }]);
 }
 
-describe.each(RELEASES)('the files of release %s', release => {
+describe.each(RELEASED_FORMATS)('the files of format %s', formatName => {
   it('include a database that opens', async () => {
-    const database = createDatabase(await copyReleasedDatabase(release));
+    const database = createDatabase(await copyReleasedDatabase(formatName));
     onTestFinished(database.close);
     const { services } = await createBackupHarness({ database });
     await expectSampleLibrary(services);
@@ -44,7 +48,7 @@ describe.each(RELEASES)('the files of release %s', release => {
 
   it('include a backup that restores', async () => {
     const { services, restoreBytes } = await createBackupHarness();
-    await restoreBytes(readReleasedFile(release, 'backup.zip'));
+    await restoreBytes(readReleasedFile(formatName, 'backup.zip'));
     await expectSampleLibrary(services);
   });
 });

@@ -123,13 +123,15 @@ describe.each([
   });
 
   it("during the upgrade of the first release's database leaves it whole", async () => {
-    const library = { path: await copyReleasedDatabase('1.0.0') };
+    const library = { path: await copyReleasedDatabase('database-1-backup-1') };
     await runUntilFault('upgradeSchema', library, { sqlPattern: 'user_version' });
     expect(await runWithDatabase(library, readSchemaVersion)).toBe(1);
 
     const activities = await readActivities(library);
     expect(Object.keys(activities)).toHaveLength(3);
-    expect(activities).toEqual(await readActivities({ path: await copyReleasedDatabase('1.0.0') }));
+    expect(activities).toEqual(
+      await readActivities({ path: await copyReleasedDatabase('database-1-backup-1') }),
+    );
     expect(await runWithDatabase(library, readSchemaVersion)).toBe(SCHEMA_VERSION);
   });
 });

@@ -17,7 +17,11 @@ import {
 } from '../../support/corpus.js';
 import { createHealthTestServices } from '../../support/health/createHealthTestServices.js';
 import { waitForHealthCheck } from '../../support/health/waitForHealthCheck.js';
-import { copyReleasedDatabase, readReleasedFile, RELEASES } from '../../support/releasedFormats.js';
+import {
+  copyReleasedDatabase,
+  readReleasedFile,
+  RELEASED_FORMATS,
+} from '../../support/releasedFormats.js';
 import { readLibrary } from '../../support/sync/readLibrary.js';
 import {
   createDesktop,
@@ -94,22 +98,25 @@ describe('sync', () => {
   });
 
   // A backup holds the batches that sync sends, and a release refuses a field that it does not know.
-  it.each(RELEASES)('carries the library of release %s in the same records', async release => {
-    const database = createDatabase(await copyReleasedDatabase(release));
-    onTestFinished(database.close);
-    const network = createFakeSyncNetwork();
-    const phone = await createPhone(network);
-    await pairDevices(phone, await createDesktop(network, { database }));
+  it.each(RELEASED_FORMATS)(
+    'carries the library of format %s in the same records',
+    async formatName => {
+      const database = createDatabase(await copyReleasedDatabase(formatName));
+      onTestFinished(database.close);
+      const network = createFakeSyncNetwork();
+      const phone = await createPhone(network);
+      await pairDevices(phone, await createDesktop(network, { database }));
 
-    const readRecordSet = bytes => {
-      const { records, tracks } = JSON.parse(readZipTexts(bytes)[getPartName(0)]);
-      return new Set([...Object.values(records).flat(), ...tracks]);
-    };
-    const { path, sizeBytes } = await phone.services.backup.exportBackup();
-    expect(readRecordSet(await phone.fileSystem.readChunk(path, 0, sizeBytes))).toEqual(
-      readRecordSet(readReleasedFile(release, 'backup.zip')),
-    );
-  });
+      const readRecordSet = bytes => {
+        const { records, tracks } = JSON.parse(readZipTexts(bytes)[getPartName(0)]);
+        return new Set([...Object.values(records).flat(), ...tracks]);
+      };
+      const { path, sizeBytes } = await phone.services.backup.exportBackup();
+      expect(readRecordSet(await phone.fileSystem.readChunk(path, 0, sizeBytes))).toEqual(
+        readRecordSet(readReleasedFile(formatName, 'backup.zip')),
+      );
+    },
+  );
 
   it("keeps the desktop's copy of a file whose import was undone on the phone", async () => {
     const { phone, desktop } = await createDevices();

@@ -14,7 +14,7 @@ export const BACKUP_IMPORT_CODE = 'lapwing_backup';
 export const MANIFEST_NAME = 'lapwing-backup.json';
 
 // Rises whenever a backup gains a table or a field, since an earlier release would refuse those.
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 
 const versionSchema = z.object({ formatVersion: z.int().positive() });
 const manifestSchema = versionSchema.extend({
