@@ -37,6 +37,7 @@ export function WearWatcher() {
     () => void services.equipment.takeWearNotices().then(showNotices, showErrorToast),
   );
   useEffect(() => {
+    // es-toolkit's debounce drops a call that its own callback makes.
     let timeoutId;
     function scheduleNotices() {
       clearTimeout(timeoutId);

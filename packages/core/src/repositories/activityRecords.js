@@ -6,7 +6,7 @@ import {
 import { listIds } from '@lapwing/shared/collections.js';
 import { AUTOMATIC_CHANGE_SUFFIX } from '@lapwing/shared/sync/versions.js';
 import { pick } from 'es-toolkit/object';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import {
   buildDeleteStatements,
   buildInsertStatements,

@@ -6,7 +6,7 @@ import { groupBy } from '@lapwing/shared/collections.js';
 import { adaptEquipmentIds, getActivityKind } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { chunk } from 'es-toolkit/array';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 

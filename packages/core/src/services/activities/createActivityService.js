@@ -11,7 +11,7 @@ import {
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { readBests, readZoneTimes } from '../../repositories/derivedData.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';

@@ -2,7 +2,7 @@ import { getEditRank, mergeUserFields } from '@lapwing/shared/activity/activityE
 import { mergeSummaries } from '@lapwing/shared/activity/mergeSummaries.js';
 import { computeSeparationM } from '@lapwing/shared/calc/geo.js';
 import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { v4 as createUuid } from 'uuid';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 

@@ -4,7 +4,7 @@ import { combineSourceIds, EMPTY_USER_FIELDS } from '@lapwing/shared/activity/ac
 import { findDuplicate, selectCandidates } from '@lapwing/shared/activity/duplicates.js';
 import { isUndoOfOtherSource, toRemovedRecord } from '@lapwing/shared/sync/removals.js';
 import { createAutomaticVersion } from '@lapwing/shared/sync/versions.js';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { readDuplicateCandidates } from '../../repositories/activityRecords.js';
 
 const hasSameFields = (record, otherRecord, fields) =>

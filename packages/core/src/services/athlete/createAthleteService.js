@@ -7,7 +7,7 @@ import {
   zoneSetSchema,
 } from '@lapwing/shared/schemas/athlete.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { athleteProfileTable, zoneSetTable } from '../../repositories/athlete.js';
 
 // Fixed ids make the records of two devices versions of each other.

@@ -1,7 +1,7 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createRecordCounter, RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { openBackup } from './openBackup.js';
 import { runCancellableTask } from './runCancellableTask.js';

@@ -5,7 +5,7 @@ import {
   toPortableActivity,
 } from '@lapwing/shared/sync/activityVersions.js';
 import { createAutomaticVersion, selectLatest } from '@lapwing/shared/sync/versions.js';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { createRecordMerger } from '../activities/createRecordMerger.js';
 import { resolveDuplicates } from './resolveDuplicates.js';

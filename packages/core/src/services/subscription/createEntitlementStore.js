@@ -7,7 +7,7 @@ import {
   NO_ENTITLEMENT,
 } from '@lapwing/shared/subscription/entitlement.js';
 import { Mutex } from 'async-mutex';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit/predicate';
 import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 
 const ENTITLEMENT_KEY = 'entitlement';
