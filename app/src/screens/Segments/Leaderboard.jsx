@@ -5,17 +5,18 @@ import { Footnote } from '../../components/content/Footnote.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { TextButton } from '../../components/controls/TextButton.jsx';
-import { useRunningTask } from '../../data/tasks.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { EffortTime } from './EffortTime.jsx';
+import { useIsScanning } from './useIsScanning.js';
 
 export function Leaderboard({ segment, onShowMore }) {
   const { t } = useTranslation('segments');
   const navigation = useNavigation();
   const { formatDate, formatNumber, formatQuantity } = useFormatter();
   const { efforts, effortCount, bestElapsedS, lengthM, sport } = segment;
-  const isScanning = [useRunningTask('segmentSearch'), useRunningTask('effortScan')].some(Boolean);
-  if (efforts.length === 0) return isScanning ? null : <Footnote message={t('detail.noEfforts')} />;
+  const isScanning = useIsScanning();
+  if (efforts.length === 0)
+    return <Footnote message={t(isScanning ? 'detail.searching' : 'detail.noEfforts')} />;
   const formatSpeed = ({ elapsedS }) => formatQuantity('speed', lengthM / elapsedS, { sport });
   return (
     <>

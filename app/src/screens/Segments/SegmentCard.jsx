@@ -5,6 +5,7 @@ import { Badge } from '../../components/content/Badge.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
+import { useIsScanning } from './useIsScanning.js';
 
 export function SegmentCard({ segment }) {
   const { t } = useTranslation('segments');
@@ -12,10 +13,13 @@ export function SegmentCard({ segment }) {
   const getCountText = useCountText('segments');
   const { formatDuration, formatQuantity } = useFormatter();
   const { id: segmentId, name, sport, lengthM, effortCount, bestElapsedS, routeOutline } = segment;
+  const isScanning = useIsScanning();
   const captionParts = [
     t(`sports.${sport}`),
     formatQuantity('distance', lengthM, { sport }),
-    getCountText('effortCount', effortCount),
+    isScanning && effortCount === 0
+      ? t('list.searching')
+      : getCountText('effortCount', effortCount),
   ];
   return (
     <ListCard>
