@@ -117,11 +117,7 @@ function LimitLine({ limit: { y: value, color, label, axisIndex = 0 }, layout: {
   return (
     <G>
       <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={color} strokeDasharray={[4, 4]} />
-      <Label
-        x={plot.left + LABEL_GAP_PX}
-        y={y + LABEL_SIZE_PX + LABEL_CENTER_OFFSET_PX}
-        color={color}
-      >
+      <Label x={plot.left + LABEL_GAP_PX} y={y - LABEL_CENTER_OFFSET_PX} color={color}>
         {label}
       </Label>
     </G>

@@ -7,6 +7,8 @@ import { ChartTooltip } from './ChartTooltip.jsx';
 import { computeChartLayout } from './computeChartLayout.js';
 
 const PLOT_TOP_PX = 8;
+// Leaves room for the label above a limit line at the top of the plot.
+const LIMIT_PLOT_TOP_PX = 16;
 const TOOLTIP_HEIGHT_PX = 24;
 const DEFAULT_X_AXIS = {};
 const DEFAULT_Y_AXES = [{ side: 'left' }];
@@ -59,7 +61,15 @@ export function SeriesChart({
   const layout = useMemo(
     () =>
       width > 0
-        ? computeChartLayout({ series, xAxis, yAxes, limitLines, width, height, top: PLOT_TOP_PX })
+        ? computeChartLayout({
+            series,
+            xAxis,
+            yAxes,
+            limitLines,
+            width,
+            height,
+            top: limitLines.length > 0 ? LIMIT_PLOT_TOP_PX : PLOT_TOP_PX,
+          })
         : null,
     [series, xAxis, yAxes, limitLines, width, height],
   );

@@ -1,11 +1,14 @@
+import { clamp } from 'es-toolkit/math';
 import { isValidElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles.js';
 import { Card } from './Card.jsx';
 import { Dot } from './Dot.jsx';
 import { Text } from './Text.jsx';
 
 export const MAX_TABLE_FONT_SCALE = 1.25;
+// The window width at which unscaled column titles fill their columns.
+const MIN_WINDOW_WIDTH = 320;
 
 function Row({ columns, cellRole, renderCell, style }) {
   const styles = useStyles();
@@ -30,6 +33,8 @@ function Row({ columns, cellRole, renderCell, style }) {
  */
 export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const maxHeaderFontScale = clamp(width / MIN_WINDOW_WIDTH, 1, MAX_TABLE_FONT_SCALE);
 
   const renderHeaderCell = ({ title, dotColor }, index) => (
     <>
@@ -38,7 +43,7 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
         variant={index === 0 ? 'label' : 'caption'}
         color="textSecondary"
         align={index === 0 ? 'left' : 'right'}
-        maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+        maxFontSizeMultiplier={maxHeaderFontScale}
         style={styles.text}
       >
         {title}

@@ -60,7 +60,7 @@ export function ListRow({
             color="textSecondary"
             align="right"
             maxFontSizeMultiplier={1.6}
-            style={styles.value}
+            style={extraScale > 0 ? styles.scaledValue : styles.value}
           >
             {value}
           </Text>
@@ -106,6 +106,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   value: { maxWidth: '68%' },
+  scaledValue: { maxWidth: '100%', textAlign: 'left' },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   // Every row has a top divider; the group clips the first one.
   group: { overflow: 'hidden' },

@@ -16,7 +16,7 @@ export function NavigationBar({ title, isModal = false, onBack, children }) {
             role="heading"
             variant="subtitle"
             align="center"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.3}
           >
             {title}
