@@ -22,6 +22,7 @@ import {
 test('a recording survives a full disk and a reload, and can be trimmed', async ({ page }) => {
   await openRecordTab(page);
   await startRecording(page, 'Run');
+  await expect(getText(page, 'No heart rate sensor')).toBeVisible();
   await getSimulator(page).getByLabel('Disk full').check();
   await skipFiveMinutes(page);
   await pressButton(page, 'Lap');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/content/Icon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
+import { usePairedSensorKinds } from '../../../data/record/recordApi.js';
 import { useListZoneSetsQuery } from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { LIGHT_COLORS } from '../../../theme/colors.js';
@@ -34,7 +35,7 @@ function ZoneScale({ bounds, zoneIndex, hr }) {
   );
 }
 
-/** The heart rate with its zone. `hr` is null during a dropout. */
+/** The heart rate with its zone. `hr` is null without a sensor and during a dropout. */
 export function HeartRateZone({ hr, sport }) {
   const { t } = useTranslation('record');
   const { colors } = useTheme();
@@ -43,6 +44,8 @@ export function HeartRateZone({ hr, sport }) {
   const zoneSets = useListZoneSetsQuery().data;
   const bounds = zoneSets?.find(set => set.sport === sport && set.metric === 'hr').bounds;
   const zoneIndex = hr && bounds ? findZoneIndex(bounds, hr) : -1;
+  const hasSensor = usePairedSensorKinds().includes('heartRate');
+  const missingValueKey = hasSensor ? 'live.noHeartRate' : 'live.noHeartRateSensor';
   return (
     <View accessible style={styles.container}>
       <View style={styles.row}>
@@ -59,11 +62,11 @@ export function HeartRateZone({ hr, sport }) {
           </View>
         ) : (
           <Text variant="small" color="textSecondary">
-            {t(hr ? 'live.belowZones' : 'live.noHeartRate')}
+            {t(hr ? 'live.belowZones' : missingValueKey)}
           </Text>
         )}
       </View>
-      <ZoneScale bounds={bounds} zoneIndex={zoneIndex} hr={hr} />
+      {hasSensor && <ZoneScale bounds={bounds} zoneIndex={zoneIndex} hr={hr} />}
     </View>
   );
 }

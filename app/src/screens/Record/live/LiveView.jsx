@@ -7,7 +7,6 @@ import { Card } from '../../../components/content/Card.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Notice } from '../../../components/status/Notice.jsx';
-import { usePairedSensorKinds } from '../../../data/record/recordApi.js';
 import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.js';
 import { useKeepAwake } from '../../../data/useKeepAwake.js';
 import { spacing } from '../../../theme/tokens.js';
@@ -69,7 +68,6 @@ function LocationLossNotice({ access }) {
 
 export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
   const { sport, status, usesLocation } = recording;
-  const hasHeartRateSensor = usePairedSensorKinds().includes('heartRate');
   const [isLocked, setIsLocked] = useState(false);
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
@@ -93,9 +91,7 @@ export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
       {usesLocation && gps.quality === 'off' && <LocationLossNotice access={gps.access} />}
       <LiveMetrics recording={recording} sensorValues={sensorValues} />
       <Card style={styles.card}>
-        {(hasHeartRateSensor || sensorValues.hr !== null) && (
-          <HeartRateZone hr={sensorValues.hr} sport={sport} />
-        )}
+        <HeartRateZone hr={sensorValues.hr} sport={sport} />
         <LapRow recording={recording} />
       </Card>
       {usesLocation && <LiveMap recording={recording} receiverPosition={gps.position} />}
