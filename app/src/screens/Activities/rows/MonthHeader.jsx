@@ -1,25 +1,31 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/content/Text.jsx';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
+
+const MAX_FONT_SCALE = 1.3;
+// The window width that all three totals need at a font scale of 1.
+const MIN_WIDTH_WITH_DURATION = 300;
 
 /** `totals` is undefined until the summary has loaded. */
 export function MonthHeader({ month, totals, style, ...viewProps }) {
   const styles = useStyles();
   const getCountText = useCountText('list');
   const { formatDate, formatQuantity, formatShortDuration } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const showsDuration = width / Math.min(fontScale, MAX_FONT_SCALE) >= MIN_WIDTH_WITH_DURATION;
   const totalTexts = totals
     ? [
         getCountText('activityCount', totals.count),
         totals.distanceM > 0 && formatQuantity('distance', totals.distanceM),
-        formatShortDuration(totals.durationS),
+        showsDuration && formatShortDuration(totals.durationS),
       ]
     : [];
   const monthText = formatDate(month, { style: 'monthYear' });
   return (
     <View {...viewProps} style={[styles.header, style]}>
-      <Text role="heading" aria-level={2} variant="label" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" aria-level={2} variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {monthText}
       </Text>
       <Text
@@ -27,7 +33,7 @@ export function MonthHeader({ month, totals, style, ...viewProps }) {
         color="textSecondary"
         align="right"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.totals}
       >
         {totalTexts.filter(Boolean).join(' · ')}

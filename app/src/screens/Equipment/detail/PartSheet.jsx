@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/content/ListRow.jsx';
 import { Chip } from '../../../components/controls/Chip.jsx';
+import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
@@ -20,6 +22,7 @@ export function PartSheet({ bike, part, onClose }) {
   const navigation = useNavigation();
   const { canEdit } = useEntitlement();
   const query = useGetEquipmentQuery(part.id);
+  const isNarrow = useIsNarrow();
   const openDetail = () => {
     onClose();
     navigation.push('EquipmentDetail', { equipmentId: part.id });
@@ -30,7 +33,11 @@ export function PartSheet({ bike, part, onClose }) {
       label={`${bike.name} · ${t(`partGroups.${getPartGroup(part)}`)}`}
       title={part.name}
       headerAction={
-        <Chip label={t('detail.facts')} trailingIcon="chevron-right" onPress={openDetail} />
+        isNarrow ? (
+          <IconButton label={t('detail.facts')} icon="information-outline" onPress={openDetail} />
+        ) : (
+          <Chip label={t('detail.facts')} trailingIcon="chevron-right" onPress={openDetail} />
+        )
       }
       footer={canEdit && <ItemActions item={part} onAction={onClose} />}
       onClose={onClose}
