@@ -5,7 +5,7 @@ import { Compression, TileType, zxyToTileId } from 'pmtiles';
 const HEADER_LENGTH = 127;
 const LEAF_ENTRY_COUNT = 512;
 
-const compress = bytes => gzipSync(bytes, { level: 9 });
+const compressBytes = bytes => gzipSync(bytes, { level: 9 });
 
 function encodeVarint(value) {
   return value < 0x80
@@ -21,7 +21,7 @@ function encodeDirectory(entries) {
     ...entries.map(entry => entry.length),
     ...entries.map(entry => entry.offset + 1),
   ];
-  return compress(Uint8Array.from(values.flatMap(encodeVarint)));
+  return compressBytes(Uint8Array.from(values.flatMap(encodeVarint)));
 }
 
 /** Concatenates `blocks`, storing equal ones once, and returns a directory entry for each. */
@@ -72,13 +72,13 @@ function encodeHeader({ sections, tileCounts, zooms, bounds }) {
 /** Encodes vector `tiles` (`{z, x, y, bytes}`). `bounds` is `[west, south, east, north]`. */
 export function encodeArchive({ tiles, bounds, metadata }) {
   const tileBlocks = tiles
-    .map(({ z, x, y, bytes }) => ({ z, tileId: zxyToTileId(z, x, y), bytes: compress(bytes) }))
+    .map(({ z, x, y, bytes }) => ({ z, tileId: zxyToTileId(z, x, y), bytes: compressBytes(bytes) }))
     .sort((left, right) => left.tileId - right.tileId);
   const tileData = packBlocks(tileBlocks, 1);
   const leafData = packLeafDirectories(tileData.entries);
   const sections = [
     encodeDirectory(leafData.entries),
-    compress(JSON.stringify(metadata)),
+    compressBytes(JSON.stringify(metadata)),
     leafData.bytes,
     tileData.bytes,
   ];

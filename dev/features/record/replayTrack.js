@@ -12,10 +12,10 @@ export function* replayTrack(fixes) {
     const speedMps = computeDistanceM(from.lat, from.lon, to.lat, to.lon) / (to.t - from.t);
     for (; timeS < to.t; timeS += 1) {
       const fraction = (timeS - from.t) / (to.t - from.t);
-      const interpolate = name => from[name] + fraction * (to[name] - from[name]);
+      const interpolateValue = name => from[name] + fraction * (to[name] - from[name]);
       yield {
-        lat: interpolate('lat'),
-        lon: interpolate('lon'),
+        lat: interpolateValue('lat'),
+        lon: interpolateValue('lon'),
         altitudeM: from.altitudeM,
         speedMps,
       };

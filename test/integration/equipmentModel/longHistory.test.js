@@ -27,7 +27,7 @@ const scenarioArbitrary = fc.record({
   limitKm: fc.integer({ min: 100, max: 8000 }),
 });
 
-async function createGarage({ activities, equipment }, { rides, moveTimesMs, limitKm }) {
+async function seedEquipment({ activities, equipment }, { rides, moveTimesMs, limitKm }) {
   const createItem = async type => {
     const item = { name: type, type, startDate: '2025-01-01', limitKm };
     return { ...(await equipment.createEquipment(item)), moves: [] };
@@ -84,7 +84,7 @@ async function runScenario(scenario) {
   const phone = await createBackupHarness({ syncTransport: network.createPhoneTransport() });
   const desktop = await createDesktop(network);
   const { activities, attention, backup, undo } = phone.services;
-  const model = await createGarage(phone.services, scenario);
+  const model = await seedEquipment(phone.services, scenario);
   await pairDevices(phone, desktop);
 
   for (const [index, changes] of scenario.edits.entries()) {

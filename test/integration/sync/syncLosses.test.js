@@ -126,7 +126,7 @@ describe.each([
       expect(await syncAndListActivities()).toMatchObject([{ avgHr: 150, pointCount: 31 }]);
     });
 
-    it('that completed an activity is taken back on both devices', async () => {
+    it('that completed an activity is undone on both devices', async () => {
       await saveDraft(phone, WATCH_SUMMARY);
       await syncUntilStable(devices);
       const undoImport = await importFile(desktop, GPX);

@@ -13,7 +13,7 @@ const VERTICAL_SIGMA_RATIO = 1.5;
 export const getDriftSigmaM = routeName => (routeName === 'cityBlocks' ? 6 : 3);
 
 /**
- * Returns `measure(truth)`, which turns one second's true state into a noisy fix without `timeMs`.
+ * Returns `simulateFix(truth)`, which turns one second's true state into a noisy fix without `timeMs`.
  * `missingSpeed` is undefined for a receiver that reports speed, and otherwise the value that stands
  * for "unknown": null on iOS, 0 on Android.
  */
@@ -26,7 +26,7 @@ export function createReceiverModel({ random, sigmaM, missingSpeed }) {
     0.2,
   ].map(sigma => createGaussMarkov(random, sigma, DRIFT_TIME_CONSTANT_S));
 
-  return function measure(truth) {
+  return function simulateFix(truth) {
     const jumpM = random() < JUMP_PROBABILITY ? 50 + 150 * random() : 0;
     const jumpAngle = 2 * Math.PI * random();
     const speedMps = Math.abs(truth.speedMps + SPEED_NOISE_MPS * drawNormal());

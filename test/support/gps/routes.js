@@ -1,7 +1,7 @@
 import { randomUniform } from 'd3-random';
 
-const straight = lengthM => ({ lengthM, curvature: 0 });
-const turn = (radiusM, angle) => ({
+const buildStraight = lengthM => ({ lengthM, curvature: 0 });
+const buildTurn = (radiusM, angle) => ({
   lengthM: radiusM * Math.abs(angle),
   curvature: Math.sign(angle) / radiusM,
 });
@@ -9,20 +9,23 @@ const turn = (radiusM, angle) => ({
 /** Endless routes, as generators of arcs `{lengthM, curvature}`. `draw(min, max)` is random. */
 const ARC_GENERATORS = {
   *openRoad(draw) {
-    for (;;) yield* [straight(draw(100, 900)), turn(draw(80, 500), draw(-1, 1))];
+    for (;;) yield* [buildStraight(draw(100, 900)), buildTurn(draw(80, 500), draw(-1, 1))];
   },
   // Lane 1 of a standard 400 m track.
   *track() {
-    for (;;) yield* [straight(84.39), turn(36.8, Math.PI)];
+    for (;;) yield* [buildStraight(84.39), buildTurn(36.8, Math.PI)];
   },
   *switchbacks(draw) {
     for (let side = 1; ; side = -side) {
-      yield* [straight(draw(60, 160)), turn(draw(4, 9), side * 0.93 * Math.PI)];
+      yield* [buildStraight(draw(60, 160)), buildTurn(draw(4, 9), side * 0.93 * Math.PI)];
     }
   },
   *cityBlocks(draw) {
     for (;;) {
-      yield* [straight(draw(80, 320)), turn(draw(3, 8), (Math.sign(draw(-1, 1)) * Math.PI) / 2)];
+      yield* [
+        buildStraight(draw(80, 320)),
+        buildTurn(draw(3, 8), (Math.sign(draw(-1, 1)) * Math.PI) / 2),
+      ];
     }
   },
 };

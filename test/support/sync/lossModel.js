@@ -80,10 +80,10 @@ export const COMMANDS = {
   async undoImport({ device: { latestImport, services }, model }) {
     await services.fileImport.undoImport(latestImport?.result.undoId ?? 'none');
     // An activity that two devices completed with one file holds that file's data once.
-    const isTakenBack = source =>
+    const isUndone = source =>
       source === latestImport ||
       (latestImport.result.importedCount === 0 && source.seriesName === latestImport.seriesName);
-    model.sources = model.sources.filter(source => !isTakenBack(source));
+    model.sources = model.sources.filter(source => !isUndone(source));
   },
 
   async saveRecording(step) {
@@ -171,7 +171,7 @@ export const createModel = () => ({
   equipmentIds: new Set(),
 });
 
-/** The series of each source that the user has neither taken back nor deleted. */
+/** The series of each source that the user has neither undone nor deleted. */
 export function listExpectedSeries({ sources, deletedSeriesNames }) {
   const isDeleted = name =>
     INDEPENDENT_SERIES.includes(name)

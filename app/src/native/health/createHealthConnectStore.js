@@ -33,7 +33,8 @@ const SESSION_PAGE_SIZE = 20;
 const SERIES_LOOKBACK_MS = 3_600_000;
 const POLL_INTERVAL_MS = 120_000;
 
-const overlaps = (sample, { startMs, endMs }) => sample.endMs >= startMs && sample.startMs <= endMs;
+const overlapsRange = (sample, { startMs, endMs }) =>
+  sample.endMs >= startMs && sample.startMs <= endMs;
 
 /** The `healthStore` adapter over react-native-health-connect. */
 export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor) {
@@ -90,7 +91,7 @@ export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor
     const mapRecord = record =>
       type
         .readSamples(record)
-        .filter(sample => overlaps(sample, range))
+        .filter(sample => overlapsRange(sample, range))
         .map(sample => ({ ...sample, dataOrigin: record.metadata.dataOrigin }));
     const queryRange = { startMs: range.startMs - SERIES_LOOKBACK_MS, endMs: range.endMs + 1 };
     return readRecords(type.recordType, queryRange, mapRecord, options);

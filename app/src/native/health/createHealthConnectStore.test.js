@@ -89,11 +89,11 @@ describe('Health Connect', () => {
   });
 
   it('maps every exercise type to a sport, and names those that Lapwing has no sport for', () => {
-    const convert = exerciseType =>
+    const convertWorkout = exerciseType =>
       toWorkout({ ...toExerciseSession(workout), exerciseType }, { ICE_HOCKEY: 38, SQUAT: 67 });
     for (const exerciseType of Array(90).keys())
-      expect(SPORTS).toContain(convert(exerciseType).sport);
-    expect([38, 67, 74].map(convert)).toMatchObject([
+      expect(SPORTS).toContain(convertWorkout(exerciseType).sport);
+    expect([38, 67, 74].map(convertWorkout)).toMatchObject([
       { sport: 'other', title: 'Ice hockey' },
       { sport: 'strength', title: null },
       { sport: 'swim', subSport: 'pool' },

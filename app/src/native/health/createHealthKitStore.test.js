@@ -96,7 +96,7 @@ describe('HealthKit queries', () => {
 
 describe('toWorkout', () => {
   const workout = buildWorkout();
-  const convert = fields =>
+  const convertWorkout = fields =>
     toWorkout({ ...toHealthKitWorkout(workout), ...fields }, { 60: 'crossCountrySkiing' });
   const buildEvent = (type, startS, endS = startS) => ({
     type,
@@ -107,9 +107,9 @@ describe('toWorkout', () => {
 
   it('maps every activity type to a sport, and names those that Lapwing has no sport for', () => {
     for (const workoutActivityType of [...Array(85).keys(), 2998, 2999, 3000]) {
-      expect(SPORTS).toContain(convert({ workoutActivityType }).sport);
+      expect(SPORTS).toContain(convertWorkout({ workoutActivityType }).sport);
     }
-    expect(convert({ workoutActivityType: 60 })).toMatchObject({
+    expect(convertWorkout({ workoutActivityType: 60 })).toMatchObject({
       sport: 'other',
       title: 'Cross country skiing',
     });
@@ -123,12 +123,14 @@ describe('toWorkout', () => {
       buildEvent(2, 90),
       buildEvent(1, 580),
     ];
-    expect(convert({ events }).pauses).toEqual(buildIntervals([60, 90], [580, 600], [50, 70]));
+    expect(convertWorkout({ events }).pauses).toEqual(
+      buildIntervals([60, 90], [580, 600], [50, 70]),
+    );
   });
 
   it('takes laps from markers, not from the overlapping kilometre and mile segments', () => {
     const events = [buildEvent(7, 0, 300), buildEvent(7, 0, 480), buildEvent(4, 200)];
-    expect(convert({ events }).laps).toEqual(buildIntervals([0, 200], [200, 600]));
+    expect(convertWorkout({ events }).laps).toEqual(buildIntervals([0, 200], [200, 600]));
   });
 
   it('reads pool lengths, the temperature and a fixed-offset time zone', () => {
@@ -139,7 +141,7 @@ describe('toWorkout', () => {
       HKTimeZone: 'GMT-0330',
     };
     expect(
-      convert({ workoutActivityType: 46, metadata, events: [buildEvent(3, 0, 30)] }),
+      convertWorkout({ workoutActivityType: 46, metadata, events: [buildEvent(3, 0, 30)] }),
     ).toMatchObject({
       subSport: 'pool',
       laps: buildIntervals([0, 30, { distanceM: 25 }]),
@@ -150,7 +152,7 @@ describe('toWorkout', () => {
 
   it('accepts a workout without events, activities, device or metadata', () => {
     expect(
-      convert({ events: undefined, activities: undefined, device: undefined, metadata: {} }),
+      convertWorkout({ events: undefined, activities: undefined, device: undefined, metadata: {} }),
     ).toMatchObject({
       pauses: [],
       laps: [],

@@ -88,7 +88,7 @@ export function adaptEquipmentIds(items, activity, { sport, isIndoor }) {
 }
 
 /** Those of `activityKinds` that no active alternative of `item` is the default for. */
-export const listVacantKinds = (items, item, activityKinds) =>
+export const listUnassignedKinds = (items, item, activityKinds) =>
   activityKinds.filter(
     kind => releaseDefaults(items, { ...item, defaultFor: [kind] }).length === 0,
   );

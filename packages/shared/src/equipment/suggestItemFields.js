@@ -1,4 +1,4 @@
-import { listOwnKinds, listVacantKinds } from './defaultEquipment.js';
+import { listOwnKinds, listUnassignedKinds } from './defaultEquipment.js';
 import { EQUIPMENT_TYPE_DEFINITIONS, listSuggestedLimitsKm } from './equipmentTypes.js';
 import { listActiveBikes } from './maintenance.js';
 import { findCounterpart } from './partMoves.js';
@@ -18,7 +18,9 @@ export function suggestItemFields(items, { type, sport: chosenSport, bikeId, uni
     sport,
     countsIndoor,
     limitKm: listSuggestedLimitsKm(type, unitSystem)[1] ?? null,
-    defaultFor: isExclusive ? listVacantKinds(items, { type }, listOwnKinds({ type, sport })) : [],
+    defaultFor: isExclusive
+      ? listUnassignedKinds(items, { type }, listOwnKinds({ type, sport }))
+      : [],
     bikeId: isExclusive || findCounterpart(items, { type }, targetId) ? null : targetId,
   };
 }

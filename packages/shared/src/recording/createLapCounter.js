@@ -14,8 +14,8 @@ const combineMarks = (from, to, combineValues) =>
 /** The mark between `from` and `to` whose total `name` is `value`. */
 function interpolateMark(from, to, name, value) {
   const fraction = (value - from[name]) / (to[name] - from[name]);
-  const interpolate = (fromValue, toValue) => fromValue + fraction * (toValue - fromValue);
-  return { ...combineMarks(from, to, interpolate), [name]: value };
+  const interpolateValue = (fromValue, toValue) => fromValue + fraction * (toValue - fromValue);
+  return { ...combineMarks(from, to, interpolateValue), [name]: value };
 }
 
 function describeLap(startMark, endMark) {

@@ -23,9 +23,16 @@ describe('createPayloadParser', () => {
 
   it('finds crank data after balance, torque and wheel data', () => {
     const parsePayload = createPayloadParser();
-    const build = (...crank) => [...toBytes(0b110101, 260), 100, ...toBytes(7, 7, 7, 7, ...crank)];
-    expect(parsePayload('power', build(10, 0), 0)).toEqual({ powerW: 260 });
-    expect(parsePayload('power', build(13, 2048), 2000)).toEqual({ powerW: 260, cadence: 90 });
+    const buildPayload = (...crank) => [
+      ...toBytes(0b110101, 260),
+      100,
+      ...toBytes(7, 7, 7, 7, ...crank),
+    ];
+    expect(parsePayload('power', buildPayload(10, 0), 0)).toEqual({ powerW: 260 });
+    expect(parsePayload('power', buildPayload(13, 2048), 2000)).toEqual({
+      powerW: 260,
+      cadence: 90,
+    });
   });
 
   it('subtracts crank counters across their overflow', () => {

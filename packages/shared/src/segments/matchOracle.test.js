@@ -25,7 +25,7 @@ function computeNearShare(points, line) {
 }
 
 /** A winding road north with a point every 10 m, and a track beside it that strays once. */
-function drawCase(random) {
+function generateCase(random) {
   let [heading, x, y] = [0, 0, 0];
   const road = range(100).map(() => {
     heading = clamp(heading + 0.5 * (random() - 0.5), -0.8, 0.8);
@@ -55,7 +55,7 @@ it('agrees with a brute-force check of the rule, across block and chunk boundari
   const random = createRandom(1);
   const outcomeCounts = [0, 0];
   for (const caseIndex of range(300)) {
-    const { segment, track } = drawCase(random);
+    const { segment, track } = generateCase(random);
     const share = Math.min(
       computeNearShare(segment, track),
       computeNearShare(track.slice(10, 90), segment),

@@ -32,10 +32,10 @@ function simplifyLegs(points, toleranceM) {
   let farthestIndex = 0;
   const measureReachM = index => measureDistanceM(points[turnIndexes.at(-1)], points[index]);
   for (let index = 1; index < points.length; index++) {
-    const retreatM = measureReachM(farthestIndex) - measureReachM(index);
-    const hasTurned = retreatM > toleranceM * TURNAROUND_TOLERANCE_FACTOR;
+    const backtrackM = measureReachM(farthestIndex) - measureReachM(index);
+    const hasTurned = backtrackM > toleranceM * TURNAROUND_TOLERANCE_FACTOR;
     if (hasTurned) turnIndexes.push(farthestIndex);
-    if (hasTurned || retreatM < 0) farthestIndex = index;
+    if (hasTurned || backtrackM < 0) farthestIndex = index;
   }
   return turnIndexes.flatMap((startIndex, legIndex) => {
     const leg = points.slice(startIndex, (turnIndexes[legIndex + 1] ?? points.length) + 1);

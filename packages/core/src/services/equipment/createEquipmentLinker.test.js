@@ -67,17 +67,17 @@ it('links the past activities that have no other shoes, with undo', async () => 
 it('takes past activities from the default that it replaced, but not from other shoes', async () => {
   const { services, equipment, addItem, addRun, readUsedKm } = await createEquipmentFixture();
   const oldId = await addItem('shoe', { defaultFor: ['run:outdoor'] });
-  const racerId = await addItem('shoe');
+  const racingShoeId = await addItem('shoe');
   await addRun('04-30', 1);
   await addRun('05-01', 2);
-  await addRun('05-02', 4, [racerId]);
+  await addRun('05-02', 4, [racingShoeId]);
   const newId = await addItem('shoe', { startDate: '2026-05-01', defaultFor: ['run:outdoor'] });
 
   expect((await equipment.getPastActivityTotals(newId, [oldId])).distanceM).toBe(2000);
   const { undoId } = await equipment.linkPastActivities(newId, [oldId]);
-  expect(await readUsedKm(oldId, newId, racerId)).toEqual([1, 2, 4]);
+  expect(await readUsedKm(oldId, newId, racingShoeId)).toEqual([1, 2, 4]);
   await services.undo.undoChange(undoId);
-  expect(await readUsedKm(oldId, newId, racerId)).toEqual([3, 0, 4]);
+  expect(await readUsedKm(oldId, newId, racingShoeId)).toEqual([3, 0, 4]);
 });
 
 it('divides the runs between old and new shoes at the time of the replacement', async () => {
@@ -141,12 +141,12 @@ it.each([0, 1])('keeps only the shoes chosen for copy %i when two copies merge',
   const { services, activities, addItem, addRun, readLinkedIds } = await createEquipmentFixture();
   await addItem('shoe', { defaultFor: ['run:outdoor'] });
   const strapId = await addItem('other', { defaultFor: ['run:outdoor'] });
-  const racerId = await addItem('shoe');
+  const racingShoeId = await addItem('shoe');
   const copyIds = [await addRun('06-01', 10), await addRun('06-01', 10.5)].sort();
-  await activities.updateActivity(copyIds[index], { equipmentIds: [racerId] });
+  await activities.updateActivity(copyIds[index], { equipmentIds: [racingShoeId] });
 
   const { activityId } = await services.attention.mergeActivities(...copyIds);
-  expect(await readLinkedIds(activityId)).toEqual([racerId, strapId].sort());
+  expect(await readLinkedIds(activityId)).toEqual([racingShoeId, strapId].sort());
 });
 
 it('adds no second pair of shoes from an imported duplicate', async () => {

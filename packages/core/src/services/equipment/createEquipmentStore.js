@@ -1,5 +1,5 @@
 import { indexById, listIds } from '@lapwing/shared/collections.js';
-import { listVacantKinds } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { listUnassignedKinds } from '@lapwing/shared/equipment/defaultEquipment.js';
 import {
   getInitialItemFields,
   itemFieldsSchema,
@@ -142,7 +142,7 @@ export function createEquipmentStore(runtime) {
       for (const { id, type, defaultFor } of importedItems) {
         await applyChange(
           ({ items }) => ({
-            items: [{ id, defaultFor: listVacantKinds(items, { id, type }, defaultFor) }],
+            items: [{ id, defaultFor: listUnassignedKinds(items, { id, type }, defaultFor) }],
           }),
           createImportVersion,
         );
