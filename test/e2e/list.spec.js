@@ -160,6 +160,15 @@ test('tags, changes and deletes all that match, each with one undo', async ({ pa
   await expectTitles(page, ['Spin']);
 });
 
+test('scrolls a form to its first error on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openManualEntry(page);
+  await getTextbox(page, 'Duration, hours').fill('1');
+  await getTextbox(page, 'Distance').fill('5000');
+  await pressButton(page, 'Save');
+  await expect(getText(page, /^That is too far/)).toBeInViewport({ ratio: 1 });
+});
+
 test('adds an activity by hand, then fixes its sport and merges it with its copy', async ({
   page,
 }) => {

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
 import { Text } from '../content/Text.jsx';
+import { useScrollOnError } from './errorScrolling.js';
 
 /** A label above an input, with its error or else its hint below. */
 export function Field({ label, isLabelHidden = false, hint, errorText, style, children }) {
+  const viewRef = useScrollOnError(Boolean(errorText));
   return (
-    <View style={[styles.field, style]}>
+    <View ref={viewRef} style={[styles.field, style]}>
       {!isLabelHidden && (
         <Text variant="label" color="textSecondary" style={styles.label}>
           {label}

@@ -7,6 +7,7 @@ import { NavigationBar } from '../layout/NavigationBar.jsx';
 import { Screen } from '../layout/Screen.jsx';
 import { ErrorNotice } from '../status/ErrorNotice.jsx';
 import { Notice } from '../status/Notice.jsx';
+import { ScrollToFieldContext, useScrollToField } from './errorScrolling.js';
 import { useDiscardGuard } from './useDiscardGuard.jsx';
 
 /**
@@ -24,9 +25,11 @@ export function FormScreen({
   children,
 }) {
   const { t } = useTranslation();
-  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, submitCount, errors } = useFormState({ control: form.control });
   const { discardDialog, runUnguarded } = useDiscardGuard(isDirty);
   const [submitError, setSubmitError] = useState(null);
+  const [scrollView, setScrollView] = useState(null);
+  const scrollToField = useScrollToField(scrollView, submitCount);
 
   function showError(error) {
     const fieldName = fieldNamesByErrorCode?.[error.code];
@@ -44,6 +47,7 @@ export function FormScreen({
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Screen
         hasGradient={false}
+        scrollViewProps={{ ref: setScrollView }}
         header={
           <NavigationBar isModal title={title}>
             {headerAction}
@@ -61,7 +65,7 @@ export function FormScreen({
           </>
         }
       >
-        {children}
+        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       </Screen>
       {discardDialog}
     </KeyboardAvoidingView>
