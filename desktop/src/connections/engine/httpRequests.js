@@ -7,6 +7,7 @@ import pRetry from 'p-retry';
 
 const TIMEOUT_MS = 60_000;
 const MAX_REPLY_MEGABYTES = 128;
+const MAX_REDIRECT_COUNT = 5;
 const RETRY_COUNT = 3;
 const RETRIED_CODES = ['service_unreachable', 'service_failed'];
 
@@ -39,11 +40,26 @@ async function readBody(response) {
   return Buffer.concat(chunks);
 }
 
+// On a redirect to another origin, fetch would drop only Authorization and send an API key along.
+async function fetchWithRedirects(url, options, redirectCount = 0) {
+  const response = await fetch(url, { ...options, redirect: 'manual' });
+  const location = !response.ok && response.status < 400 && response.headers.get('location');
+  if (!location || options.method === 'POST' || redirectCount === MAX_REDIRECT_COUNT)
+    return response;
+  await response.body?.cancel();
+  const nextUrl = new URL(location, url);
+  const nextOptions = nextUrl.origin === url.origin ? options : { signal: options.signal };
+  return fetchWithRedirects(nextUrl, nextOptions, redirectCount + 1);
+}
+
 async function fetchReply(url, { signal, ...options }) {
   const timeoutSignal = AbortSignal.timeout(TIMEOUT_MS);
   try {
     const signals = [timeoutSignal, signal].filter(Boolean);
-    const response = await fetch(url, { ...options, signal: AbortSignal.any(signals) });
+    const response = await fetchWithRedirects(url, {
+      ...options,
+      signal: AbortSignal.any(signals),
+    });
     return { status: response.status, headers: response.headers, body: await readBody(response) };
   } catch (error) {
     if (error instanceof LapwingError) throw error;
