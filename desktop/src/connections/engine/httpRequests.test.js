@@ -36,7 +36,7 @@ it('follows a redirect to another origin without the credentials', async () => {
 });
 
 it('refuses a redirect loop', async () => {
-  await expect(sendRequest(`${await startServer()}/redirect`)).rejects.toMatchObject({
+  await expect(sendRequest(`${await startServer()}/redirect`, {})).rejects.toMatchObject({
     code: 'service_refused',
   });
 });
