@@ -1,6 +1,7 @@
 import { groupBy, splitByTotalSize } from '@lapwing/shared/collections.js';
 import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
+import { MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
 import { listFlaggedIndexes } from '@lapwing/shared/track/pauses.js';
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
@@ -76,7 +77,11 @@ export async function readLaps(database, trackId) {
  * `{id, laps, chunks}` for each of `trackIds` that exists, with the chunks from `startChunkIndex` up
  * to `endChunkIndex` (exclusive) as they are stored. The laps come with the first chunk only.
  */
-export async function readEncodedTracks(database, trackIds, { startChunkIndex, endChunkIndex }) {
+export async function readEncodedTracks(
+  database,
+  trackIds,
+  { startChunkIndex = 0, endChunkIndex = MAX_CHUNK_COUNT } = {},
+) {
   const [trackRows, lapRows, chunkRows] = await Promise.all([
     queryRowsForIds(database, trackIds, ids => `SELECT id FROM tracks WHERE id IN (${ids})`),
     queryRowsForIds(

@@ -4,14 +4,12 @@ import {
   buildActivityFileName,
   toExportedActivity,
 } from '@lapwing/shared/export/activityFiles.js';
-import { MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
 import { decodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { readEncodedTracks } from '../../repositories/tracks.js';
 import { visitListPages } from './visitListPages.js';
 
 // A page's records and encoded tracks stay in memory until its last file is written.
 const PAGE_SIZE = 16;
-const ALL_CHUNKS = { startChunkIndex: 0, endChunkIndex: MAX_CHUNK_COUNT };
 const EMPTY_TRACK = { chunks: [], laps: [] };
 
 async function readPage({ activityStore, database }, activityIds) {
@@ -19,7 +17,7 @@ async function readPage({ activityStore, database }, activityIds) {
   const trackIds = records.flatMap(({ measurement }) => measurement.trackId ?? []);
   return {
     records,
-    tracksById: indexById(await readEncodedTracks(database, trackIds, ALL_CHUNKS)),
+    tracksById: indexById(await readEncodedTracks(database, trackIds)),
   };
 }
 

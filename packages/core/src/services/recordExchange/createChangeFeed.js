@@ -1,6 +1,5 @@
 import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { toPortableActivity } from '@lapwing/shared/sync/activityVersions.js';
-import { MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
 import { sum } from 'es-toolkit/math';
 import { countPendingChanges, readPendingChanges } from '../../repositories/changeFeed.js';
 import { readEncodedTracks } from '../../repositories/tracks.js';
@@ -77,7 +76,7 @@ export function createChangeFeed({ database, recordTables, activityStore, runExc
     countChanges: async cursor => sumCounts(await countChangesByTable(cursor)),
 
     /** The encoded tracks of `trackIds`, each an activity's `measurement.trackId`, that still exist. */
-    readTracks: (trackIds, chunkRange = { startChunkIndex: 0, endChunkIndex: MAX_CHUNK_COUNT }) =>
+    readTracks: (trackIds, chunkRange) =>
       runExclusive(() => readEncodedTracks(database, trackIds, chunkRange)),
 
     /** The topics of the change events that can add to the feed. */
