@@ -40,24 +40,23 @@ export async function readSeries(database, trackId, seriesNames) {
 }
 
 /**
- * Awaits `visitChunks(item, chunks, seekIndexes)` for each of `items`, which have a `measurement`. It
+ * Awaits `visitChunks(track, chunks, seekIndexes)` for each of `tracks`, `{trackId, pointCount}`. It
  * holds one track or at most BATCH_POINT_COUNT points at a time.
  */
-export async function visitTrackChunks(database, items, visitChunks) {
+export async function visitTrackChunks(database, tracks, visitChunks) {
   const buildSql = placeholders => `SELECT trackId, data, seekIndex FROM track_chunks
     WHERE trackId IN (${placeholders}) AND isOverview = 0 ORDER BY trackId, chunkIndex`;
-  const getPointCount = ({ measurement }) => measurement.pointCount;
-  for (const batch of splitByTotalSize(items, getPointCount, BATCH_POINT_COUNT)) {
-    const trackIds = batch.map(({ measurement }) => measurement.trackId);
+  for (const batch of splitByTotalSize(tracks, track => track.pointCount, BATCH_POINT_COUNT)) {
+    const trackIds = batch.map(track => track.trackId);
     const rowsByTrackId = groupBy(
       await queryRowsForIds(database, trackIds, buildSql),
       row => row.trackId,
     );
-    for (const item of batch) {
-      const rows = rowsByTrackId.get(item.measurement.trackId) ?? [];
+    for (const track of batch) {
+      const rows = rowsByTrackId.get(track.trackId) ?? [];
       const chunks = rows.map(row => row.data);
       const seekIndexes = rows.map(row => row.seekIndex);
-      await visitChunks(item, chunks, seekIndexes);
+      await visitChunks(track, chunks, seekIndexes);
     }
   }
 }

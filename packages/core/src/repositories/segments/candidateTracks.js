@@ -36,9 +36,9 @@ export async function indexTracks(database, activityIds) {
   const chunkSql = `UPDATE track_chunks SET seekIndex = ?
     WHERE trackId = ? AND isOverview = 0 AND chunkIndex = ?`;
   const rows = await queryRowsForIds(database, activityIds, buildSql);
-  const items = rows.map(row => ({ measurement: JSON.parse(row.measurement) }));
+  const measurements = rows.map(row => JSON.parse(row.measurement));
   const statements = [];
-  await visitTrackChunks(database, items, ({ measurement }, chunks) => {
+  await visitTrackChunks(database, measurements, (measurement, chunks) => {
     const id = measurement.trackId;
     const series = decodeChunks(chunks, ['lat', 'lon']);
     const trackRow = { id, ...toScanColumns(buildBreakFlags(series.t, measurement)) };
@@ -66,9 +66,8 @@ export async function visitPositionTracks(database, activityIds, visitTrack) {
     await indexTracks(database, unindexedIds);
     rows = await readRows();
   }
-  const items = rows.map(row => ({ measurement: row }));
   const columnPool = [];
-  await visitTrackChunks(database, items, ({ measurement: row }, chunks, seekIndexes) => {
+  await visitTrackChunks(database, rows, (row, chunks, seekIndexes) => {
     const { activityId, sport, pointCount } = row;
     const breakIndexes = JSON.parse(row.breakIndexes);
     const fields = { sport, pointCount, breakIndexes, chunks, seekIndexes };

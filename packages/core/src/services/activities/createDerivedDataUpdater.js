@@ -38,13 +38,14 @@ export function createDerivedDataUpdater(context) {
       results.push({ activityId: record.id, ...result });
     }
 
-    const unreadRecords = [];
+    const unreadTracks = [];
     for (const { record, track } of entries) {
       if (listSeriesNames(record).length === 0) continue;
+      const { trackId, pointCount } = record.measurement;
       if (track) addResult(record, track.series);
-      else unreadRecords.push(record);
+      else unreadTracks.push({ trackId, pointCount, record });
     }
-    await visitTrackChunks(database, unreadRecords, (record, chunks) => {
+    await visitTrackChunks(database, unreadTracks, ({ record }, chunks) => {
       addResult(record, decodeChunks(chunks, listSeriesNames(record)));
       return yieldIfDue?.();
     });
