@@ -1,12 +1,12 @@
 // Derived data depends on the athlete's profile and zones. It is recomputed, never synced.
+// A `record` here is `{measurement, sport, subSport, editedDistanceM, editedDurationS, rpe}`.
 import { roundOrNull } from '../calc/rounding.js';
 import { computeTrainingLoad } from '../calc/trainingLoad.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.js';
 import { BEST_SERIES_NAMES, computeBests } from '../track/bests.js';
 import { buildBreakFlags } from '../track/pauses.js';
 import { computeZoneTimes, listZoneSeriesNames } from '../track/zoneTimes.js';
-import { getDistanceScale, scaleSeriesDistance } from './activityEdits.js';
-import { describeActivity } from './activityRecord.js';
+import { correctTotals, getDistanceScale, scaleSeriesDistance } from './corrections.js';
 
 export function computeRecordLoad({ measurement, editedDurationS, rpe }, profile) {
   const { totals, hrCoverage, normalizedPowerW } = measurement;
@@ -31,7 +31,10 @@ export function listInputSeriesNames({ measurement }, { boundsByMetric, needsBes
  * time, so it makes them only as fast as the corrected average, and invents no record.
  */
 function applyEditedDuration({ bests, zoneTimes }, record) {
-  const { durationS, elapsedS, distanceM } = describeActivity(record);
+  const { durationS, elapsedS, distanceM } = correctTotals(record.measurement, {
+    distanceM: record.editedDistanceM,
+    durationS: record.editedDurationS,
+  });
   const timeScale = durationS / Math.max(1, record.measurement.totals.durationS);
   function correctBest(best) {
     if (best.kind === 'power') return BEST_POWER_DURATIONS_S[best.key] <= elapsedS ? best : [];
@@ -55,7 +58,7 @@ export function computeBestsAndZoneTimes(record, storedSeries, { boundsByMetric,
     bests: needsBests && record.subSport !== 'ebike' ? computeBests(series, breakFlags) : [],
     zoneTimes: computeZoneTimes(series, breakFlags, boundsByMetric),
   };
-  return record.editedDurationS === null ? measured : applyEditedDuration(measured, record);
+  return record.editedDurationS == null ? measured : applyEditedDuration(measured, record);
 }
 
 /** Whether computeBestsAndZoneTimes gives the same result for both versions of a record. */
