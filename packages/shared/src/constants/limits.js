@@ -6,6 +6,7 @@ export const MAX_EXTRA_COUNT = 200;
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 20_000;
+export const MAX_SPORT_NAME_LENGTH = 40;
 export const MAX_TAG_LENGTH = 40;
 export const MAX_TAG_COUNT = 50;
 

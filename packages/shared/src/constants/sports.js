@@ -8,10 +8,29 @@ export const SUB_SPORTS_BY_SPORT = {
   hike: [],
   row: ['virtual'],
   strength: [],
-  other: [],
+  // `custom` is named by the activity's `customSportName`.
+  other: [
+    'crossCountrySki',
+    'downhillSki',
+    'snowboard',
+    'skating',
+    'paddling',
+    'yoga',
+    'climbing',
+    'custom',
+  ],
 };
 
 export const SUB_SPORTS = [...new Set(Object.values(SUB_SPORTS_BY_SPORT).flat())];
+
+/** Whether lifts carry the athlete uphill. Ski touring is not a downhill sport. */
+export const isDownhillSport = ({ subSport }) =>
+  subSport === 'downhillSki' || subSport === 'snowboard';
+
+/** Whether the positions are those of a simulated course, not of the athlete. */
+export const isVirtualSport = ({ subSport }) => subSport === 'virtual';
+
+export const isFootSport = sport => sport === 'run' || sport === 'walk' || sport === 'hike';
 
 export const ACTIVITY_SOURCES = ['recorded', 'file', 'health', 'sync', 'manual'];
 

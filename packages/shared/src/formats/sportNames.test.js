@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { classifySportName } from './sportNames.js';
+import { classifySportName, findSportByName } from './sportNames.js';
 
 it.each([
   ['RUNNING', 'run', null, false],
@@ -19,10 +19,42 @@ it.each([
   ['Nordic Walking', 'walk', null, false],
   ['indoor_rowing', 'row', null, true],
   ['WeightTraining', 'strength', null, false],
-  ['motorcycling', 'other', null, false],
-  ['horseback_riding', 'other', null, false],
-  ['Skilanglauf', 'other', null, false],
+  ['Skilanglauf', 'other', 'crossCountrySki', false],
+  ['narciarstwo biegowe', 'other', 'crossCountrySki', false],
+  ['skate_skiing_ws', 'other', 'crossCountrySki', false],
+  ['resort_skiing_snowboarding_ws', 'other', 'downhillSki', false],
+  ['AlpineSki', 'other', 'downhillSki', false],
+  ['单板滑雪', 'other', 'snowboard', false],
+  ['Eislaufen', 'other', 'skating', false],
+  ['StandUpPaddling', 'other', 'paddling', false],
+  ['Йога', 'other', 'yoga', false],
+  ['indoor_climbing', 'other', 'climbing', true],
+  ['treadmill walking', 'walk', null, true],
+  ['Hardloopsessie', 'run', null, false],
+  ['ランニング', 'run', null, false],
+  ['실내 달리기', 'run', null, true],
+  ['ходьба', 'walk', null, false],
+  ['natação', 'swim', null, false],
+  ['Pyöräily', 'ride', null, false],
+  ['Vélo virtuel', 'ride', 'virtual', true],
   ['constructor', 'other', null, false],
 ])('classifies "%s" as %s', (name, sport, subSport, isIndoor) => {
   expect(classifySportName(name)).toEqual({ sport, subSport, isIndoor });
+});
+
+it.each([
+  ['motorcycling', 'Motorcycling'],
+  ['horseback_riding', 'Horseback riding'],
+  ['BackcountrySki', 'Backcountry ski'],
+  ['TABLE_TENNIS', 'Table tennis'],
+])('keeps "%s" as a custom sport', (name, customSportName) => {
+  expect(findSportByName(name)).toMatchObject({
+    sport: 'other',
+    subSport: 'custom',
+    customSportName,
+  });
+});
+
+it.each(['Workout', 'Other', 'Brunch', '11', '', undefined])('finds no sport in "%s"', name => {
+  expect(findSportByName(name)).toBeNull();
 });

@@ -8,6 +8,7 @@ import {
   MAX_PAUSE_COUNT,
   MAX_POINT_COUNT,
   MAX_SERIES_COUNT,
+  MAX_SPORT_NAME_LENGTH,
   MAX_START_TIME_MS,
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
@@ -22,9 +23,9 @@ import { parseInput } from './parseInput.js';
 const defineOptional = schema => schema.nullable().catch(null).default(null);
 const defineText = maxLength => z.string().transform(text => text.trim().slice(0, maxLength));
 const quantitySchema = defineOptional(z.number().nonnegative());
-const labelSchema = defineText(MAX_TITLE_LENGTH).transform(text =>
-  text.replace(/\p{Cc}+/gu, ' ').trim(),
-);
+const defineLabel = maxLength =>
+  defineText(maxLength).transform(text => text.replace(/\p{Cc}+/gu, ' ').trim());
+const labelSchema = defineLabel(MAX_TITLE_LENGTH);
 
 const totalsSchema = z.object({
   elapsedS: quantitySchema,
@@ -52,6 +53,10 @@ export const activityDraftSchema = z.object({
   // Unique across sources and across the legs of one multisport file.
   sourceId: z.string().min(1).max(300).nullable().default(null),
   subSport: defineOptional(z.enum(SUB_SPORTS)),
+  // The name of the sub-sport `custom`.
+  customSportName: defineOptional(defineLabel(MAX_SPORT_NAME_LENGTH).pipe(z.string().min(1))),
+  // The source names no sport, and `sport` was inferred from speed and cadence.
+  isSportGuessed: z.boolean().default(false),
   isIndoor: z.boolean().default(false),
   utcOffsetS: defineOptional(z.int().min(-50_400).max(50_400)),
   title: defineOptional(labelSchema),
