@@ -2,11 +2,11 @@ import { clamp } from 'es-toolkit/math';
 import { getUnit } from '../calc/units.js';
 import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '../constants/limits.js';
 import { createLapCounter } from './createLapCounter.js';
+import { createMotionFilter } from './createMotionFilter.js';
 import { createReportBuilder } from './createReportBuilder.js';
 import { createStopwatch } from './createStopwatch.js';
 import { createTrackBuilder } from './createTrackBuilder.js';
 import { createFixTimeResolver } from './gps/createFixTimeResolver.js';
-import { createGpsFilter } from './gps/createGpsFilter.js';
 import { MIN_GAP_S } from './gps/gpsQuality.js';
 import { SPORT_PROFILES } from './gps/sportProfiles.js';
 
@@ -46,7 +46,7 @@ export function createRecording(startEntry) {
   const splits = createLapCounter();
   const report = createReportBuilder();
   const resolveFixTime = createFixTimeResolver();
-  const gpsFilter = createGpsFilter(sport, handleGpsPoint);
+  const motionFilter = createMotionFilter(sport, handleGpsPoint);
   const completedSplits = [];
   let { options } = startEntry;
   let status = 'recording';
@@ -108,7 +108,7 @@ export function createRecording(startEntry) {
 
   function addFix(entry) {
     const { t, rejection } = resolveFixTime(entry, segment.startS);
-    const reason = rejection ?? gpsFilter.addFix(toFilterInput(entry.fix, t));
+    const reason = rejection ?? motionFilter.addFix(toFilterInput(entry.fix, t));
     if (reason) return report.addRejectedFix(reason);
     report.addUsedFix(entry.fix);
     report.addFixInterval(t - (segment.lastFixTimeS ?? segment.startS));
@@ -123,7 +123,7 @@ export function createRecording(startEntry) {
 
   function endSegment(timeS) {
     if (!isCapturing(status)) return;
-    gpsFilter.endPath();
+    motionFilter.endPath();
     if (usesLocation) report.addFixInterval(timeS - (segment.lastFixTimeS ?? segment.startS));
     track.endSegment(stopwatch.getEndS(timeS));
     segment = { startS: timeS };
@@ -131,8 +131,12 @@ export function createRecording(startEntry) {
 
   const entryHandlers = {
     fix: addFix,
-    reading: ({ t, values }) => track.addReading(t, values),
     lap: ({ t }) => laps.startLap(getMark(t)),
+
+    reading({ t, values, step }) {
+      track.addReading(t, values);
+      if (step) motionFilter.addStep(t, step, segment.startS);
+    },
 
     pause({ t }) {
       endSegment(t);
@@ -181,7 +185,7 @@ export function createRecording(startEntry) {
       entryTimeS = entry.t;
       entryHandlers[entry.type]?.(entry, previousTimeS);
       if (status === 'recording' && !hasSignal(entry.t)) {
-        gpsFilter.flush();
+        motionFilter.flush();
         track.appendSensorPoints(usesLocation ? entry.t - MIN_GAP_S : entry.t - 1);
       }
       return completedSplits.splice(0);
@@ -191,16 +195,20 @@ export function createRecording(startEntry) {
     getSnapshot(timeS) {
       const mark = getMark(timeS);
       const { lastPoint } = segment;
+      const hasSpeed = hasSignal(timeS) || timeS - lastPoint?.t < MIN_GAP_S;
       return {
         id,
         sport,
         startTimeMs,
         status,
         usesLocation,
+        hasDistance: usesLocation || mark.distanceM > 0 || lastPoint !== undefined,
         totals: addAverageSpeed({ ...mark, durationS: Math.round(mark.durationS) }),
         lap: addAverageSpeed(laps.getCurrentLap(mark)),
-        speedMps: hasSignal(timeS) ? (lastPoint?.speedMps ?? null) : null,
-        position: lastPoint ? { lat: lastPoint.lat, lon: lastPoint.lon } : null,
+        speedMps: hasSpeed ? (lastPoint?.speedMps ?? null) : null,
+        position: Number.isFinite(lastPoint?.lat)
+          ? { lat: lastPoint.lat, lon: lastPoint.lon }
+          : null,
         routePointCount: track.getRoutePointCount(),
       };
     },

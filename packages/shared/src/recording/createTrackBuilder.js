@@ -84,7 +84,7 @@ export function createTrackBuilder(sport) {
         speedMps: roundOrNull(speedMps, 2),
         distM: advanceOdometerM(gpsPoint),
       });
-      extendRoute(lastGpsPoint);
+      if (!Number.isNaN(lat)) extendRoute(lastGpsPoint);
     },
 
     endSegment(endS) {
