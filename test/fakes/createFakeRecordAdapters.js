@@ -9,6 +9,7 @@ const appendValue = (list, value) => list.setValue([...list.getValue(), value]);
 export function createFakeRecordAdapters() {
   const splits = createObservableValue([]);
   const effects = createObservableValue([]);
+  const pulseCounts = createObservableValue([]);
   const isEnabled = createObservableValue(false);
   return {
     coreAdapters: {
@@ -16,6 +17,7 @@ export function createFakeRecordAdapters() {
       locationProvider: createFakeLocationProvider(),
       sensorProvider: createFakeSensorProvider(),
       speechService: { announceSplit: async split => appendValue(splits, split), splits },
+      vibrator: { vibrate: pulseCount => appendValue(pulseCounts, pulseCount), pulseCounts },
     },
     platformAdapters: {
       haptics: { playEffect: effect => appendValue(effects, effect), effects },

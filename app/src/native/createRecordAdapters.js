@@ -1,6 +1,6 @@
 import Speech from '@mhpdev/react-native-speech';
 import * as KeepAwake from '@sayem314/react-native-keep-awake';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, PermissionsAndroid, Platform, Vibration } from 'react-native';
 import BleManager from 'react-native-ble-manager';
 import Geolocation from 'react-native-geolocation-service';
 import HapticFeedback from 'react-native-haptic-feedback';
@@ -11,7 +11,12 @@ import { createForegroundService } from './record/createForegroundService.js';
 import { createLocationProvider } from './record/createLocationProvider.js';
 import { createNotificationService } from './record/createNotificationService.js';
 import { createSensorProvider } from './record/createSensorProvider.js';
-import { createHaptics, createKeepAwake, createSpeechService } from './record/feedbackAdapters.js';
+import {
+  createHaptics,
+  createKeepAwake,
+  createSpeechService,
+  createVibrator,
+} from './record/feedbackAdapters.js';
 
 export function createRecordAdapters({ platformAdapters: { keyValueStorage, locale } }) {
   const systemModules = { Linking, PermissionsAndroid, Platform };
@@ -23,6 +28,7 @@ export function createRecordAdapters({ platformAdapters: { keyValueStorage, loca
       notificationService: createNotificationService({ notifee, Platform, translate: i18n.t }),
       sensorProvider: createSensorProvider({ ...systemModules, BleManager }),
       speechService: createSpeechService({ Speech, language: i18n.language, describeSplit }),
+      vibrator: createVibrator({ Platform, Vibration }),
     },
     platformAdapters: {
       haptics: createHaptics(HapticFeedback),

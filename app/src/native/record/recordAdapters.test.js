@@ -18,7 +18,12 @@ import { createForegroundService } from './createForegroundService.js';
 import { createLocationProvider } from './createLocationProvider.js';
 import { createNotificationService } from './createNotificationService.js';
 import { createSensorProvider } from './createSensorProvider.js';
-import { createHaptics, createKeepAwake, createSpeechService } from './feedbackAdapters.js';
+import {
+  createHaptics,
+  createKeepAwake,
+  createSpeechService,
+  createVibrator,
+} from './feedbackAdapters.js';
 
 function createLocationSubject(os) {
   const device = createGeolocationDouble(os);
@@ -171,6 +176,15 @@ it.each([
   const trigger = vi.fn();
   createHaptics({ trigger }).playEffect(effect);
   expect(trigger.mock.calls).toEqual([[type, { enableVibrateFallback: true }]]);
+});
+
+it.each([
+  ['ios', [0, 700, 700]],
+  ['android', [0, 400, 300, 400, 300, 400]],
+])('vibrates three times with the pattern that %s takes', (os, pattern) => {
+  const Vibration = { vibrate: vi.fn() };
+  createVibrator({ Platform: { OS: os }, Vibration }).vibrate(3);
+  expect(Vibration.vibrate.mock.calls).toEqual([[pattern]]);
 });
 
 it('keeps the screen on only while that is enabled', () => {
