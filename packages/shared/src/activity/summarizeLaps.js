@@ -1,10 +1,12 @@
 import { clamp } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
 import { roundOrNull } from '../calc/rounding.js';
 import { accumulateSeries } from '../track/accumulateSeries.js';
 import { mapSeries } from '../track/mapSeries.js';
 import { sumPausedTimeS } from '../track/pauses.js';
 import { resolveTotals } from './resolveTotals.js';
 
+const LABEL_NAMES = ['name', 'step', 'target', 'isManual'];
 const TOTAL_NAMES_BY_SERIES = { distM: 'distanceM', hr: 'avgHr', powerW: 'avgPowerW' };
 
 function isMissingTotals(lap, series) {
@@ -50,6 +52,6 @@ export function summarizeLaps(draftLaps, activity) {
       hasFinalTotals,
       getPausedTimeS: elapsedS => sumPausedTimeS(pauses, startS, startS + elapsedS),
     });
-    return { index, startS: roundOrNull(startS), ...totals };
+    return { index, startS: roundOrNull(startS), ...totals, ...pick(lap, LABEL_NAMES) };
   });
 }

@@ -1,84 +1,156 @@
 import { MAX_LAP_COUNT } from '../constants/limits.js';
 
-const START_MARK = { t: 0, durationS: 0, movingTimeS: 0, distanceM: 0, ascentM: 0, descentM: 0 };
+const START_MARK = {
+  t: 0,
+  durationS: 0,
+  // The part of `durationS` during which the app was running.
+  capturedS: 0,
+  movingTimeS: 0,
+  distanceM: 0,
+  ascentM: 0,
+  descentM: 0,
+  hrSum: 0,
+  hrTimeS: 0,
+  powerSum: 0,
+  powerTimeS: 0,
+  cadenceSum: 0,
+  cadenceTimeS: 0,
+};
 const MIN_LAP_DURATION_S = 1;
 
-const combineMarks = (from, to, combineValues) =>
-  Object.fromEntries(
-    Object.keys(START_MARK).map(name => [
-      name,
-      to[name] === null ? null : combineValues(from[name] ?? 0, to[name]),
-    ]),
-  );
+/** The total of a mark that measures each type of lap length. */
+export const TOTAL_NAMES_BY_LENGTH_TYPE = { time: 'capturedS', distance: 'distanceM' };
 
 /** The mark between `from` and `to` whose total `name` is `value`. */
 function interpolateMark(from, to, name, value) {
-  const fraction = (value - from[name]) / (to[name] - from[name]);
-  const interpolateValue = (fromValue, toValue) => fromValue + fraction * (toValue - fromValue);
-  return { ...combineMarks(from, to, interpolateValue), [name]: value };
+  const fraction = (value - from[name]) / (to[name] - from[name]) || 0;
+  const mark = {};
+  for (const key in START_MARK) {
+    const fromValue = from[key] ?? 0;
+    mark[key] = to[key] === null ? null : fromValue + fraction * (to[key] - fromValue);
+  }
+  return Object.assign(mark, { [name]: value });
 }
+
+/** The times of the moment `ageS` before `mark`, given that the timer ran in between. */
+const rewindTimes = ({ t, durationS, capturedS }, ageS) => ({
+  t: t - ageS,
+  durationS: durationS - ageS,
+  capturedS: capturedS - ageS,
+});
 
 function describeLap(startMark, endMark) {
-  const { t: elapsedS, ...totals } = combineMarks(startMark, endMark, (from, to) => to - from);
-  // Rounding the marks, not their difference, makes the laps add up to the whole.
-  const durationS = Math.round(endMark.durationS) - Math.round(startMark.durationS);
-  return { ...totals, startS: startMark.t, elapsedS, durationS };
+  const subtract = name => (endMark[name] === null ? null : endMark[name] - (startMark[name] ?? 0));
+  const computeMean = (sumName, timeName) =>
+    subtract(timeName) >= MIN_LAP_DURATION_S ? subtract(sumName) / subtract(timeName) : null;
+  return {
+    startS: startMark.t,
+    elapsedS: subtract('t'),
+    // Rounding the marks, not their difference, makes the laps add up to the whole.
+    durationS: Math.round(endMark.durationS) - Math.round(startMark.durationS),
+    movingTimeS: subtract('movingTimeS'),
+    distanceM: subtract('distanceM'),
+    ascentM: subtract('ascentM'),
+    descentM: subtract('descentM'),
+    avgHr: computeMean('hrSum', 'hrTimeS'),
+    avgPowerW: computeMean('powerSum', 'powerTimeS'),
+    avgCadence: computeMean('cadenceSum', 'cadenceTimeS'),
+  };
 }
 
-/** Divides a recording into laps. A mark holds the running totals at time `t`, as `START_MARK`. */
-export function createLapCounter() {
+/**
+ * Divides a recording into laps. A mark holds the running totals at time `t`, as `START_MARK`.
+ *
+ * For the current lap, `getLength()` gives the `{type, value}` at which it ends by itself, or null,
+ * and `getFields()` what it is stored with. `onLapEnd(lap, endMark)` follows each lap, including one
+ * of under a second, which is not stored.
+ */
+export function createLapCounter({ getLength, getFields, onLapEnd }) {
   const startMarks = [START_MARK];
-  let previousMark = START_MARK;
+  const endedLapFields = [];
+  let pointMark = START_MARK;
+  let checkedMark = START_MARK;
 
-  function startLap(mark) {
+  const getCurrentLap = mark => ({
+    ...describeLap(startMarks.at(-1), mark),
+    number: startMarks.length,
+  });
+
+  function endLap(mark, fields) {
+    const lap = { ...getCurrentLap(mark), ...fields };
     const isTooShort = mark.durationS - startMarks.at(-1).durationS < MIN_LAP_DURATION_S;
-    if (!isTooShort && startMarks.length < MAX_LAP_COUNT) startMarks.push(mark);
+    if (!isTooShort && startMarks.length < MAX_LAP_COUNT) {
+      endedLapFields.push({ ...getFields?.(), ...fields });
+      startMarks.push(mark);
+    }
+    checkedMark = mark;
+    onLapEnd(lap, mark);
   }
 
-  function findCrossing(mark, lapDistanceM) {
-    const startM = startMarks.at(-1).distanceM;
-    const passedCount = Math.floor((previousMark.distanceM - startM) / lapDistanceM);
-    const distanceM = startM + (passedCount + 1) * lapDistanceM;
-    if (distanceM > mark.distanceM || distanceM <= previousMark.distanceM) return null;
-    return interpolateMark(previousMark, mark, 'distanceM', distanceM);
+  // A length that is set in mid-lap, and is already exceeded, applies at its next multiple.
+  function findCrossing(mark) {
+    const length = getLength();
+    if (!length) return null;
+    const name = TOTAL_NAMES_BY_LENGTH_TYPE[length.type];
+    let value = startMarks.at(-1)[name] + length.value;
+    while (value <= checkedMark[name]) value += length.value;
+    if (value > mark[name]) return null;
+    const crossing = interpolateMark(checkedMark, mark, name, value);
+    if (length.type === 'distance') return crossing;
+    return Object.assign(crossing, rewindTimes(mark, mark[name] - value));
+  }
+
+  function endDueLaps(mark) {
+    for (let crossing; (crossing = findCrossing(mark));) endLap(crossing);
   }
 
   // The distance at a lap that was started between two points, as in a tunnel, is known only now.
   function completeStartMarks(mark) {
-    for (let index = startMarks.length - 1; startMarks[index].t > previousMark.t; index -= 1) {
-      const { t, durationS } = startMarks[index];
-      if (durationS >= mark.durationS) continue;
-      startMarks[index] = { ...interpolateMark(previousMark, mark, 'durationS', durationS), t };
+    for (let index = startMarks.length - 1; startMarks[index].t > pointMark.t; index -= 1) {
+      const { durationS } = startMarks[index];
+      if (durationS > mark.durationS) continue;
+      const { movingTimeS, distanceM, ascentM, descentM } = interpolateMark(
+        pointMark,
+        mark,
+        'durationS',
+        durationS,
+      );
+      startMarks[index] = { ...startMarks[index], movingTimeS, distanceM, ascentM, descentM };
     }
   }
 
   return {
-    startLap,
+    endLap,
+    getCurrentLap,
+    getStartMark: () => startMarks.at(-1),
 
-    /**
-     * Ends a lap at each exact `lapDistanceM` (null for none) passed on the way to `mark`, and calls
-     * `onLap(lap, endMark)` for it.
-     */
-    advanceTo(mark, lapDistanceM, onLap) {
+    /** Ends the laps whose length is reached on the way to the point at `mark`. */
+    advanceToPoint(mark) {
       completeStartMarks(mark);
-      let crossing;
-      while (lapDistanceM && (crossing = findCrossing(mark, lapDistanceM))) {
-        onLap?.(describeLap(startMarks.at(-1), crossing), crossing);
-        startLap(crossing);
-        previousMark = crossing;
-      }
-      previousMark = mark;
+      checkedMark = startMarks.at(-1).t > pointMark.t ? startMarks.at(-1) : pointMark;
+      endDueLaps(mark);
+      pointMark = checkedMark = mark;
     },
 
-    getCurrentLap: mark => ({ ...describeLap(startMarks.at(-1), mark), number: startMarks.length }),
+    /** Ends the laps whose length is reached by the time of `mark`, which follows the last point. */
+    advanceToTime(mark) {
+      endDueLaps(mark);
+      checkedMark = mark;
+    },
 
-    /** The laps of a recording that ended at `endMark`; none if it was never divided. */
+    /** The laps of a recording that ended at `endMark`; none if it has neither divisions nor a step. */
     listLaps(endMark) {
       const marks = startMarks.filter(
         mark => endMark.durationS - mark.durationS >= MIN_LAP_DURATION_S,
       );
-      if (marks.length < 2) return [];
-      return marks.map((mark, index) => describeLap(mark, marks[index + 1] ?? endMark));
+      const laps = marks.map((mark, index) => ({
+        ...describeLap(mark, marks[index + 1] ?? endMark),
+        // The stored averages come from the points, together with the maximums.
+        avgHr: null,
+        avgPowerW: null,
+        ...(endedLapFields[index] ?? getFields?.()),
+      }));
+      return laps.length > 1 || laps[0]?.step ? laps : [];
     },
   };
 }

@@ -1,21 +1,43 @@
 import { roundTimeS } from './createTrackBuilder.js';
 
+/** The time since the start, `pauses` included, at which the timer reached `durationS`. */
+export const findElapsedS = (pauses, durationS) =>
+  pauses.reduce(
+    (timeS, { startS, endS }) => (startS < timeS ? timeS + endS - startS : timeS),
+    durationS,
+  );
+
 /** The pauses of a recording. Every time is in seconds since its start, pauses included. */
 export function createStopwatch() {
   const pauses = [];
   let pausedTimeS = 0;
   let pauseStartS = null;
+  // Time that counts although the app was not running: in all, and just before the current pause.
+  let totalDowntimeS = 0;
+  let lastDowntimeS = 0;
 
   /** The last moment up to `timeS` at which the stopwatch ran. */
   const getEndS = timeS => pauseStartS ?? roundTimeS(timeS);
 
   return {
     getEndS,
-    getDurationS: timeS => getEndS(timeS) - pausedTimeS,
     listPauses: () => pauses,
+
+    getTimes(timeS) {
+      const t = getEndS(timeS);
+      return { t, durationS: t - pausedTimeS, capturedS: t - pausedTimeS - totalDowntimeS };
+    },
 
     pause(timeS) {
       pauseStartS = getEndS(timeS);
+    },
+
+    /** Counts the first `durationS` of the current pause as downtime, replacing an earlier value. */
+    setDowntime(durationS) {
+      const changeS = roundTimeS(durationS) - lastDowntimeS;
+      pauseStartS = roundTimeS(pauseStartS + changeS);
+      totalDowntimeS += changeS;
+      lastDowntimeS += changeS;
     },
 
     resume(timeS) {
@@ -25,6 +47,7 @@ export function createStopwatch() {
         pausedTimeS += endS - pauseStartS;
       }
       pauseStartS = null;
+      lastDowntimeS = 0;
     },
   };
 }

@@ -96,7 +96,16 @@ export function createTrackBuilder(sport) {
       isSegmentStart = true;
     },
 
-    getTotals: () => Object.assign(accumulator.getTotals(), { distanceM }),
+    /** The running totals, with the time-weighted sums from which a lap's averages follow. */
+    getTotals: () =>
+      Object.assign(accumulator.getTotals(), {
+        distanceM,
+        hrSum: accumulator.hr.weightedSum,
+        powerSum: accumulator.power.weightedSum,
+        powerTimeS: accumulator.power.coveredTimeS,
+        cadenceSum: accumulator.cadence.weightedSum,
+        cadenceTimeS: accumulator.cadence.coveredTimeS,
+      }),
     getRoutePointCount: () => routePoints.length,
     getRoutePoints: startIndex => routePoints.slice(startIndex),
 

@@ -16,6 +16,7 @@ import {
   MIN_START_TIME_MS,
 } from '../constants/limits.js';
 import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { stepLapShape } from '../workouts/workoutSchema.js';
 import { rpeSchema } from './fields.js';
 import { parseInput } from './parseInput.js';
 
@@ -82,7 +83,14 @@ export const activityDraftSchema = z.object({
     .record(z.string(), z.object({ label: labelSchema, unit: defineOptional(labelSchema) }))
     .default({}),
   laps: z
-    .array(totalsSchema.extend({ startS: z.number() }))
+    .array(
+      totalsSchema.extend({
+        startS: z.number(),
+        // The user ended the lap by pressing Lap.
+        isManual: z.boolean().optional(),
+        ...stepLapShape,
+      }),
+    )
     .max(MAX_LAP_COUNT)
     .default([]),
   pauses: z

@@ -1,14 +1,36 @@
 import { z } from 'zod';
 import { UNIT_SYSTEMS } from '../calc/units.js';
 import { SPORTS } from '../constants/sports.js';
+import {
+  checkRange,
+  lengthSchema,
+  targetReferencesSchema,
+  workoutSchema,
+} from '../workouts/workoutSchema.js';
+import { defineNullable } from './fields.js';
 
 export const MIN_TRIMMED_DURATION_S = 1;
+
+export const LIMIT_METRICS = ['hr', 'pace'];
+
+/** The range outside which a metric sets off an alert. Either bound may be null. */
+export const limitSchema = z
+  .object({
+    sport: z.enum(SPORTS),
+    metric: z.enum(LIMIT_METRICS),
+    min: defineNullable(z.number()),
+    max: defineNullable(z.number()),
+  })
+  .superRefine(checkRange);
 
 export const recordingOptionsSchema = z.object({
   hasAutoPause: z.boolean().default(false),
   hasSpokenSplits: z.boolean().default(false),
-  // A lap ends at each kilometre ('metric') or mile ('imperial').
-  autoLapUnitSystem: z.enum(UNIT_SYSTEMS).nullable().default(null),
+  hasSpokenLaps: z.boolean().default(false),
+  // A lap ends at each kilometre ('metric') or mile ('imperial'), or else after `autoLapLength`.
+  autoLapUnitSystem: defineNullable(z.enum(UNIT_SYSTEMS)),
+  autoLapLength: defineNullable(lengthSchema),
+  limits: z.array(limitSchema).default([]),
   unitSystem: z.enum(UNIT_SYSTEMS).default('metric'),
 });
 
@@ -18,6 +40,8 @@ export const recordingSetupSchema = z.object({
   // null links the default equipment.
   equipmentIds: z.array(z.string()).nullable().default(null),
   options: recordingOptionsSchema.prefault({}),
+  workout: defineNullable(workoutSchema),
+  targetReferences: targetReferencesSchema.prefault({}),
 });
 
 /** The part of an activity to keep, in seconds since its start, pauses included. */
