@@ -1,10 +1,15 @@
 import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 
-const deviceClock = createSystemClock();
+let deviceClock = createSystemClock();
+
+/** For an entry point whose JavaScript engine does not follow the device's time zone. */
+export function setDeviceClock(clock) {
+  deviceClock = clock;
+}
 
 /** The UTC offset of the device's time zone at `timeMs`. */
-export const getDeviceUtcOffsetS = deviceClock.getUtcOffsetS;
+export const getDeviceUtcOffsetS = timeMs => deviceClock.getUtcOffsetS(timeMs);
 
 /** The current date in the device's time zone, as YYYY-MM-DD. */
 export const getDeviceDate = () => getToday(deviceClock);

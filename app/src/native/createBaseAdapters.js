@@ -1,4 +1,3 @@
-import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as DocumentPicker from '@react-native-documents/picker';
@@ -8,8 +7,10 @@ import * as Keychain from 'react-native-keychain';
 import * as Localize from 'react-native-localize';
 import Share from 'react-native-share';
 import SQLite from 'react-native-sqlite-storage';
+import { setDeviceClock } from '../i18n/deviceTime.js';
 import { createDatabase } from './database/createDatabase.js';
 import { createAppStateMonitor } from './device/createAppStateMonitor.js';
+import { createClock } from './device/createClock.js';
 import { createLocale } from './device/createLocale.js';
 import { createSecureStore } from './device/createSecureStore.js';
 import { createFileCache } from './files/createFileCache.js';
@@ -28,12 +29,13 @@ export async function createBaseAdapters() {
     createNetworkMonitor(NetInfo),
   ]);
   const fileCache = createFileCache(DocumentPicker, RNFS);
+  const clock = createClock({ LapwingClock, Localize });
+  setDeviceClock(clock);
   return {
     coreAdapters: {
       database,
       fileSystem: createFileSystem(RNFS),
-      // React Native's performance.now() stops while the device sleeps, on both systems.
-      clock: createSystemClock(() => LapwingClock.getUptimeMs()),
+      clock,
       secureStore: createSecureStore(Keychain),
       networkMonitor,
       appStateMonitor: createAppStateMonitor(AppState),

@@ -1,3 +1,4 @@
+import { toWallClockDate } from '@lapwing/shared/calc/localTime.js';
 import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,19 +7,28 @@ import { Button } from '../../components/controls/Button.jsx';
 import { PickerButton } from '../../components/form/PickerButton.jsx';
 import { BottomSheet } from '../../components/overlay/BottomSheet.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
-import { padTwoDigits } from '../../i18n/numberFormat.js';
+import { getDeviceUtcOffsetS } from '../../i18n/deviceTime.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 
-// The library works in the device's time zone. Noon, and a day in mid-January, avoid its DST gaps.
+// The library works in the device's current time zone, which the local methods of Date may not have.
+function toInstant(localDate, time) {
+  const wallClockMs = Date.parse(`${localDate}T${time}Z`);
+  const estimateMs = wallClockMs - getDeviceUtcOffsetS(wallClockMs) * 1000;
+  return new Date(wallClockMs - getDeviceUtcOffsetS(estimateMs) * 1000);
+}
+
+const toWallClockText = date =>
+  toWallClockDate(date.getTime(), getDeviceUtcOffsetS(date.getTime())).toISOString();
+
+// Noon, and a day in mid-January, avoid the gaps of daylight saving time.
 const CODECS = {
   date: {
-    toDate: (text, time = '12:00:00') => new Date(`${text}T${time}`),
-    toText: date =>
-      [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padTwoDigits).join('-'),
+    toDate: (text, time = '12:00:00') => toInstant(text, time),
+    toText: date => toWallClockText(date).slice(0, 10),
   },
   time: {
-    toDate: text => new Date(`2020-01-15T${text}:00`),
-    toText: date => [date.getHours(), date.getMinutes()].map(padTwoDigits).join(':'),
+    toDate: text => toInstant('2020-01-15', `${text}:00`),
+    toText: date => toWallClockText(date).slice(11, 16),
   },
 };
 

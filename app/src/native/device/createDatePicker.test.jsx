@@ -1,9 +1,12 @@
+import { createSystemClock } from '@lapwing/shared/createSystemClock.js';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { useForm, useWatch } from 'react-hook-form';
 import { Text } from 'react-native';
 import { DateInput, DateTimeField } from '../../components/form/DateField.jsx';
+import { setDeviceClock } from '../../i18n/deviceTime.js';
+import { createClock } from './createClock.js';
 import { createAndroidDatePicker, createIosDatePicker } from './createDatePicker.jsx';
 
 function TokyoStartForm() {
@@ -23,6 +26,8 @@ const renderWithPicker = async (Component, datePicker) =>
 const pressButton = name => fireEventAsync.press(screen.getByRole('button', { name }));
 const expectValue = text => expect(screen.getByTestId('value')).toHaveTextContent(text);
 
+afterEach(() => setDeviceClock(createSystemClock()));
+
 test("Android's dialogs edit the wall clock of the activity's time zone", async () => {
   const open = jest.fn();
   await renderWithPicker(TokyoStartForm, createAndroidDatePicker({ open }));
@@ -37,6 +42,17 @@ test("Android's dialogs edit the wall clock of the activity's time zone", async 
   expect(open.mock.lastCall[0]).toMatchObject({ mode: 'time', is24Hour: true });
   await chooseDate(new Date(2026, 5, 1, 18, 5));
   expectValue('2026-01-05T09:05:00.000Z');
+});
+
+test('after travel, the dialog shows and returns the time in the zone that Date does not know', async () => {
+  const open = jest.fn();
+  setDeviceClock(createClock({ Localize: { getTimeZone: () => 'Pacific/Honolulu' } }));
+  await renderWithPicker(TokyoStartForm, createAndroidDatePicker({ open }));
+  await pressButton('Start, time: 7:00');
+  const { value, onValueChange } = open.mock.lastCall[0];
+  expect(value).toEqual(new Date('2020-01-15T07:00:00-10:00'));
+  await act(async () => onValueChange({}, new Date('2020-01-15T18:05:00-10:00')));
+  expectValue('2026-04-10T09:05:00.000Z');
 });
 
 test('without a value, the dialog opens within the limits', async () => {

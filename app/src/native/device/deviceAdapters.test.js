@@ -9,6 +9,7 @@ import {
 import { expect, it, vi } from 'vitest';
 import { createNetworkMonitor } from '../network/createNetworkMonitor.js';
 import { createAppStateMonitor } from './createAppStateMonitor.js';
+import { createClock } from './createClock.js';
 import { createLocale } from './createLocale.js';
 import { createSecureStore } from './createSecureStore.js';
 
@@ -65,4 +66,15 @@ it("disables NetInfo's reachability requests", async () => {
   const NetInfo = createNetInfoDouble();
   await createNetworkMonitor(NetInfo);
   expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+});
+
+it("follows the phone's time zone while Date keeps the one that the process started in", () => {
+  vi.stubEnv('TZ', 'Europe/London');
+  const getTimeZone = vi.fn();
+  const clock = createClock({ Localize: { getTimeZone } });
+  const offsetsS = ['Europe/London', 'Asia/Kolkata', 'Unknown/Zone'].map(timeZone => {
+    getTimeZone.mockReturnValue(timeZone);
+    return clock.getUtcOffsetS(Date.parse('2026-07-15'));
+  });
+  expect(offsetsS).toEqual([3600, 19_800, 3600]);
 });

@@ -20,12 +20,16 @@ export function getTimeZoneOffsetS(timeZone, timeMs) {
   return (wallClockMs / 60_000 - Math.floor(timeMs / 60_000)) * 60;
 }
 
-export function getPositionOffsetS(lat, lon, timeMs) {
+/** As `getTimeZoneOffsetS`, but null for an unknown zone. */
+export function findTimeZoneOffsetS(timeZone, timeMs) {
   try {
-    return getTimeZoneOffsetS(lookUpTimeZone(lat, lon), timeMs);
+    return getTimeZoneOffsetS(timeZone, timeMs);
   } catch (error) {
     // An old phone's time zone database can lack a zone that was added since.
     if (error instanceof RangeError) return null;
     throw error;
   }
 }
+
+export const getPositionOffsetS = (lat, lon, timeMs) =>
+  findTimeZoneOffsetS(lookUpTimeZone(lat, lon), timeMs);
