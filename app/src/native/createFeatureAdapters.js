@@ -9,6 +9,7 @@ import Zeroconf from 'react-native-zeroconf';
 import config from '../../config.json';
 import mapPage from '../../map/build/mapPage.json';
 import { createBillingService } from './billing/createBillingService.js';
+import { createSubscriptionSettings } from './billing/createSubscriptionSettings.js';
 import { createAndroidDatePicker, createIosDatePicker } from './device/createDatePicker.jsx';
 import { createHealthConnectStore } from './health/createHealthConnectStore.js';
 import { createHealthKitStore } from './health/createHealthKitStore.js';
@@ -41,6 +42,7 @@ export function createFeatureAdapters({
         ? createIosDatePicker(DateTimePicker)
         : createAndroidDatePicker(DateTimePickerAndroid),
       mapView: createMapView(WebView, mapPage.html),
+      subscriptionSettings: createSubscriptionSettings({ Linking, Platform }),
     },
   };
 }

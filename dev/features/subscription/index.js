@@ -10,6 +10,12 @@ export function createSubscriptionFeature({ coreAdapters: { clock } }) {
   billingService.subscribe(state => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
   return {
     coreAdapters: { billingService },
+    platformAdapters: {
+      subscriptionSettings: {
+        open: async () =>
+          alert('A phone opens its store here. Use the Store section of the panel.'),
+      },
+    },
     panelSections: [{ title: 'Store', Component: StoreSection }],
   };
 }

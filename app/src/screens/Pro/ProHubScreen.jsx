@@ -3,10 +3,13 @@ import { Banner } from '../../components/content/Banner.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { ListCard } from '../../components/content/ListRow.jsx';
 import { Logo } from '../../components/content/Logo.jsx';
+import { Button } from '../../components/controls/Button.jsx';
 import { Header } from '../../components/layout/Header.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
+import { usePlatformAdapters } from '../../data/dependencies.js';
 import { useAttentionEntries } from '../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
@@ -24,6 +27,21 @@ function PlanBanner() {
       label={t('productName')}
       title={t(`${planKey}.title`)}
       caption={t(`${planKey}.caption`, { date: formatDate(expiresAt) })}
+    />
+  );
+}
+
+function ManageSubscription() {
+  const { t } = useTranslation('subscription');
+  const { subscriptionSettings } = usePlatformAdapters();
+  if (!subscriptionSettings) return <Footnote isCentered message={t('hub.manageOnPhone')} />;
+  return (
+    <Button
+      isCompact
+      variant="tonal"
+      icon="open-in-new"
+      label={t('hub.manage')}
+      onPress={() => subscriptionSettings.open().catch(showErrorToast)}
     />
   );
 }
@@ -49,7 +67,7 @@ export function ProHubScreen({ navigation }) {
       {attentionEntries.map(entry => (
         <EquipmentCard key={entry.item.id} entry={entry} />
       ))}
-      {canEdit && <Footnote isCentered message={t('hub.manage')} />}
+      {canEdit && <ManageSubscription />}
     </Screen>
   );
 }
