@@ -95,6 +95,8 @@ it('requests the permissions of its features and removes those that only librari
     'FOREGROUND_SERVICE_CONNECTED_DEVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'POST_NOTIFICATIONS',
+    'VIBRATE',
+    'WAKE_LOCK',
     'BLUETOOTH',
     'BLUETOOTH_ADMIN',
     'BLUETOOTH_CONNECT',
@@ -125,6 +127,24 @@ it('meets the requirements of Health Connect', () => {
   expect(findIntentFilter('android.intent.action.VIEW_PERMISSION_USAGE')).toBeDefined();
   expect(readKotlin('MainActivity')).toContain('setPermissionDelegate(this)');
   expect(readAppFile('android/build.gradle')).toContain('minSdkVersion = 26');
+});
+
+it("links config.json's privacy policy from the Health Connect rationale", () => {
+  expect(buildScript).toContain('"PRIVACY_POLICY_URL", "\\"$privacyPolicyUrl\\""');
+  expect(readKotlin('HealthRationaleActivity')).toContain('BuildConfig.PRIVACY_POLICY_URL');
+  expect(readAppFile(MAIN_DIRECTORY, 'res/values/strings.xml')).toContain('Privacy policy: %1$s');
+  expect(readXml('res/layout/health_rationale.xml').ScrollView.TextView).toMatchObject([
+    { id: '@+id/rationale', autoLink: 'web' },
+  ]);
+});
+
+it('signs every release, and checks the configuration of an app bundle', () => {
+  expect(buildScript).toMatch(/signingConfig = signingConfigs\.debug\s+if \(hasUploadKey\)/);
+  expect(buildScript).toMatch(
+    /"bundleRelease"\] \}\.configureEach \{\s+dependsOn\(checkStoreConfig/,
+  );
+  const [, scriptPath] = /commandLine "node", file\("(.+)"\)/.exec(buildScript);
+  expect(fs.existsSync(resolveAppPath('android/app', scriptPath))).toBe(true);
 });
 
 it.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('accepts activity files in a %s intent', action => {

@@ -6,7 +6,7 @@ import xcode from 'xcode';
 import {
   APP_MANIFEST,
   FONT_FILE_NAMES,
-  NATIVE_MODULE_NAMES,
+  IOS_MODULE_NAMES,
   listFiles,
   readAppFile,
   resolveAppPath,
@@ -62,7 +62,7 @@ it("registers the theme's fonts and the icon font, which its pod bundles", () =>
   expect(info.UIAppFonts).toEqual([...fileNames, 'MaterialDesignIcons.ttf']);
 });
 
-it.each(NATIVE_MODULE_NAMES)('registers the TurboModule %s', moduleName => {
+it.each(IOS_MODULE_NAMES)('registers the TurboModule %s', moduleName => {
   const className = APP_MANIFEST.codegenConfig.ios.modulesProvider[moduleName];
   expect(readAppFile(`ios/Lapwing/Modules/${className}.mm`)).toContain(
     `@interface ${className} : Native${moduleName}SpecBase`,
@@ -92,6 +92,30 @@ it('declares the capabilities for recording, HealthKit and sync', () => {
     'com.apple.developer.healthkit': true,
     'com.apple.developer.healthkit.background-delivery': true,
   });
+});
+
+it('chooses an audio category that plays on a locked phone before JavaScript can speak', () => {
+  const source = readAppFile('ios/Lapwing/AppDelegate.swift');
+  expect(source).toMatch(/-> Bool \{\s+configureAudioSession\(\)/);
+  expect(source).toContain('.setCategory(.playback, mode: .spokenAudio, options: .duckOthers)');
+});
+
+it.each([
+  ['geolocation-service/ios/LocationOptions.swift', '== "otherNavigation" ? .otherNavigation'],
+  ['geolocation-service/ios/LocationProvider.swift', '.activityType = options.activityType'],
+  ['sqlite-storage/platforms/ios/SQLite.m', 'data.length > 0 ? (const char *) data.bytes : ""'],
+])('compiles the patched react-native-%s that its double imitates', (filePath, code) => {
+  expect(readAppFile(`../node_modules/react-native-${filePath}`)).toContain(code);
+});
+
+it('checks the addresses in config.json when it archives, and only then', () => {
+  const phases = Object.values(project.hash.project.objects.PBXShellScriptBuildPhase);
+  expect(phases.filter(phase => phase.shellScript?.includes('checkStoreConfig.mjs'))).toMatchObject(
+    [{ name: '"Check store configuration"', runOnlyForDeploymentPostprocessing: 1 }],
+  );
+  expect(project.getFirstTarget().firstTarget.buildPhases).toContainEqual(
+    expect.objectContaining({ comment: 'Check store configuration' }),
+  );
 });
 
 it('uses the scene life cycle', () => {

@@ -16,7 +16,10 @@ export const listFiles = (directory, pattern = /./) =>
 export const APP_MANIFEST = JSON.parse(readAppFile('package.json'));
 
 export const NATIVE_MODULE_NAMES = listFiles('src/native/specs').map(
-  filePath => /getEnforcing<Spec>\(\s*'(\w+)'/.exec(readAppFile(filePath))[1],
+  filePath => /<Spec>\(\s*'(\w+)'/.exec(readAppFile(filePath))[1],
 );
+
+// Codegen leaves a module with this suffix out of the iOS project.
+export const IOS_MODULE_NAMES = NATIVE_MODULE_NAMES.filter(name => !name.endsWith('Android'));
 
 export const FONT_FILE_NAMES = Object.values(fonts).map(family => `${family}.ttf`);

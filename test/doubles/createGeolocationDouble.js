@@ -1,11 +1,14 @@
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const IOS_STATUS_BY_ACCESS = { denied: 'denied', blocked: 'denied', servicesOff: 'disabled' };
 const ANDROID_RESULT_BY_ACCESS = { granted: 'granted', blocked: 'never_ask_again' };
+// The height of EGM96's sea level above the ellipsoid at 51.45° N 2.58° W, where tests have altitudes.
+const GEOID_HEIGHT_M = 49.95;
 
 /** react-native-geolocation-service and PermissionsAndroid as they behave on `os`. */
 export function createGeolocationDouble(os) {
   const watches = [];
   const unknownValue = os === 'ios' ? -1 : 0;
+  const altitudeOffsetM = os === 'ios' ? 0 : GEOID_HEIGHT_M;
   let access = 'granted';
   let resolveAuthorization;
 
@@ -58,12 +61,16 @@ export function createGeolocationDouble(os) {
       if (access === 'blocked') emitError({ code: 1, message: 'Location permission denied' });
       if (access === 'servicesOff') emitError(servicesOffError);
     },
+    /** iOS reports `fix.roadPosition`, if there is one, unless the activity type rules roads out. */
     emitFix(fix) {
+      const activityType = watches.find(Boolean)?.options.activityType;
+      const snapsToRoad = os === 'ios' && activityType !== 'otherNavigation';
+      const { lat, lon } = (snapsToRoad && fix.roadPosition) || fix;
       const coords = {
-        latitude: fix.lat,
-        longitude: fix.lon,
+        latitude: lat,
+        longitude: lon,
         accuracy: fix.accuracyM ?? unknownValue,
-        altitude: fix.altitudeM ?? 0,
+        altitude: fix.altitudeM == null ? 0 : fix.altitudeM + altitudeOffsetM,
         altitudeAccuracy: fix.altitudeAccuracyM ?? unknownValue,
         speed: fix.speedMps ?? unknownValue,
         heading: unknownValue,

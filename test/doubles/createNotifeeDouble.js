@@ -8,6 +8,7 @@ export function createNotifeeDouble() {
   let authorizationStatus = UNDETERMINED;
   let permissionAnswer = true;
   let isTaskRunning = false;
+  let isOptimized = true;
   let runTask;
   let handleBackgroundEvent;
 
@@ -23,6 +24,9 @@ export function createNotifeeDouble() {
       authorizationStatus = Number(permissionAnswer);
       return { authorizationStatus };
     },
+    isBatteryOptimizationEnabled: async () => isOptimized,
+    // The user exempts the app there.
+    openBatteryOptimizationSettings: async () => void (isOptimized = false),
     createChannel: async ({ id }) => void channelIds.add(id),
     async displayNotification(notification) {
       const { channelId, asForegroundService, foregroundServiceTypes } = notification.android;

@@ -7,6 +7,7 @@ import { createGeolocationDouble } from './createGeolocationDouble.js';
 import { createHealthConnectDouble } from './createHealthConnectDouble.js';
 import { createHealthKitDouble } from './createHealthKitDouble.js';
 import { createLapwingBillingDouble } from './createLapwingBillingDouble.js';
+import { createLapwingPowerDouble } from './createLapwingPowerDouble.js';
 import { createNotifeeDouble } from './createNotifeeDouble.js';
 import { createReactNativeFsDouble } from './createReactNativeFsDouble.js';
 import { createSqliteModuleDouble } from './createSqliteStorageDouble.js';
@@ -85,6 +86,7 @@ const STATELESS_MODULES = {
   RNKeychainManager: { getConstants: () => ({}), getGenericPasswordForOptions: async () => false },
   RNLocalize: {
     getLocales: () => [{ languageTag: 'en-GB' }],
+    getTimeZone: () => 'Europe/London',
     getCountry: () => 'GB',
     usesMetricSystem: () => true,
     uses24HourClock: () => true,
@@ -122,6 +124,7 @@ export function createPhoneDouble(os, emitEvent) {
       HealthConnect: createHealthConnectDouble(healthDevice, createFakeAppStateMonitor()),
       LapwingBilling: createLapwingBillingDouble(os, clock).LapwingBilling,
       LapwingClock: { getUptimeMs: clock.getMonotonicTimeMs },
+      LapwingPowerAndroid: createLapwingPowerDouble(os).LapwingPower,
       NotifeeApiModule: { ...EMITTER_METHODS, ...notifications.notifee, getConstants: () => ({}) },
       RNAsyncStorage: createAsyncStorageModule(),
       RNDocumentPicker: documentPicker,

@@ -1,6 +1,7 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 import { createFakeForegroundService } from './createFakeForegroundService.js';
 import { createFakeLocationProvider } from './createFakeLocationProvider.js';
+import { createFakePowerSaving } from './createFakePowerSaving.js';
 import { createFakeSensorProvider } from './createFakeSensorProvider.js';
 
 const appendValue = (list, value) => list.setValue([...list.getValue(), value]);
@@ -22,6 +23,7 @@ export function createFakeRecordAdapters() {
     platformAdapters: {
       haptics: { playEffect: effect => appendValue(effects, effect), effects },
       keepAwake: { setEnabled: isEnabled.setValue, isEnabled },
+      powerSaving: createFakePowerSaving(),
     },
   };
 }

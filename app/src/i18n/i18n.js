@@ -9,6 +9,7 @@ import detail from './en/detail.json';
 import equipment from './en/equipment.json';
 import importStrings from './en/import.json';
 import list from './en/list.json';
+import powerSaving from './en/powerSaving.json';
 import record from './en/record.json';
 import segments from './en/segments.json';
 import settings from './en/settings.json';
@@ -26,6 +27,7 @@ const en = {
   equipment,
   import: importStrings,
   list,
+  powerSaving,
   record,
   segments,
   settings,

@@ -10,6 +10,7 @@ import { describeServiceStatus, describeSplit } from '../i18n/recordingText.js';
 import { createForegroundService } from './record/createForegroundService.js';
 import { createLocationProvider } from './record/createLocationProvider.js';
 import { createNotificationService } from './record/createNotificationService.js';
+import { createPowerSaving } from './record/createPowerSaving.js';
 import { createSensorProvider } from './record/createSensorProvider.js';
 import {
   createHaptics,
@@ -17,13 +18,22 @@ import {
   createSpeechService,
   createVibrator,
 } from './record/feedbackAdapters.js';
+import LapwingPower from './specs/NativeLapwingPowerAndroid.js';
 
-export function createRecordAdapters({ platformAdapters: { keyValueStorage, locale } }) {
+export function createRecordAdapters({
+  coreAdapters: { appStateMonitor },
+  platformAdapters: { keyValueStorage, locale },
+}) {
   const systemModules = { Linking, PermissionsAndroid, Platform };
   const describeStatus = status => describeServiceStatus(status, locale);
   return {
     coreAdapters: {
-      foregroundService: createForegroundService({ notifee, Platform, describeStatus }),
+      foregroundService: createForegroundService({
+        LapwingPower,
+        notifee,
+        Platform,
+        describeStatus,
+      }),
       locationProvider: createLocationProvider({ ...systemModules, Geolocation, keyValueStorage }),
       notificationService: createNotificationService({ notifee, Platform, translate: i18n.t }),
       sensorProvider: createSensorProvider({ ...systemModules, BleManager }),
@@ -33,6 +43,7 @@ export function createRecordAdapters({ platformAdapters: { keyValueStorage, loca
     platformAdapters: {
       haptics: createHaptics(HapticFeedback),
       keepAwake: createKeepAwake(KeepAwake),
+      powerSaving: createPowerSaving({ LapwingPower, Linking, appStateMonitor, notifee }),
     },
   };
 }

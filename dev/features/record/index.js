@@ -7,6 +7,7 @@ import { createAdjustableClock } from './createAdjustableClock.js';
 import { createSimulator } from './createSimulator.js';
 import { createStoredState } from './createStoredState.js';
 import { PhoneOutputSection } from './PhoneOutputSection.jsx';
+import { PowerSavingSection } from './PowerSavingSection.jsx';
 import { SimulatorSection } from './SimulatorSection.jsx';
 
 const DEFAULT_SETTINGS = {
@@ -56,6 +57,7 @@ export function createRecordFeature({ coreAdapters: { database, appStateMonitor 
     panelSections: [
       { title: 'Recording', Component: renderSimulator },
       { title: 'Notifications', Component: PhoneOutputSection },
+      { title: 'Android power saving', Component: PowerSavingSection },
       { title: 'Clock', Component: ClockSection },
     ],
   };

@@ -12,7 +12,7 @@ const CONNECTED_DEVICE_TYPE = 16;
  * on iOS the background modes do that, and it shows nothing. It registers the library's handlers, so it
  * must be created at startup. `describeStatus(status)` returns the notification's text.
  */
-export function createForegroundService({ notifee, Platform, describeStatus }) {
+export function createForegroundService({ LapwingPower, notifee, Platform, describeStatus }) {
   const listeners = new Set();
   let runningTask = null;
 
@@ -39,6 +39,8 @@ export function createForegroundService({ notifee, Platform, describeStatus }) {
         });
         runningTask = {};
         runningTask.promise = new Promise(resolve => (runningTask.resolve = resolve));
+        // The service alone lets the processor sleep, which stops timers and delays fixes.
+        LapwingPower.setWakeLockHeld(true);
       }
       await notifee.displayNotification({
         id: NOTIFICATION_ID,
@@ -66,6 +68,7 @@ export function createForegroundService({ notifee, Platform, describeStatus }) {
       if (!runningTask) return;
       runningTask.resolve();
       runningTask = null;
+      LapwingPower.setWakeLockHeld(false);
       await notifee.stopForegroundService();
     },
 

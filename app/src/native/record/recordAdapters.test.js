@@ -8,6 +8,7 @@ import {
 } from '@lapwing/test/contracts/recordContracts.js';
 import { createBleManagerDouble } from '@lapwing/test/doubles/createBleManagerDouble.js';
 import { createGeolocationDouble } from '@lapwing/test/doubles/createGeolocationDouble.js';
+import { createLapwingPowerDouble } from '@lapwing/test/doubles/createLapwingPowerDouble.js';
 import { createNotifeeDouble } from '@lapwing/test/doubles/createNotifeeDouble.js';
 import { createFakeKeyValueStorage } from '@lapwing/test/fakes/createFakeKeyValueStorage.js';
 import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
@@ -17,6 +18,7 @@ import { describeServiceStatus, describeSplit } from '../../i18n/recordingText.j
 import { createForegroundService } from './createForegroundService.js';
 import { createLocationProvider } from './createLocationProvider.js';
 import { createNotificationService } from './createNotificationService.js';
+import { createPowerSaving } from './createPowerSaving.js';
 import { createSensorProvider } from './createSensorProvider.js';
 import {
   createHaptics,
@@ -34,8 +36,15 @@ function createLocationSubject(os) {
 function createNotifeeSubject(createAdapter, os, translate = i18n.t) {
   const device = createNotifeeDouble();
   const describeStatus = status => describeServiceStatus(status, createFakeLocale());
-  const libraries = { notifee: device.notifee, Platform: { OS: os } };
-  return { device, adapter: createAdapter({ ...libraries, describeStatus, translate }) };
+  const { LapwingPower, state: power } = createLapwingPowerDouble(os);
+  const Linking = { openSettings: vi.fn(), sendIntent: vi.fn() };
+  const libraries = { LapwingPower, Linking, notifee: device.notifee, Platform: { OS: os } };
+  return {
+    device,
+    power,
+    Linking,
+    adapter: createAdapter({ ...libraries, describeStatus, translate }),
+  };
 }
 
 describe.each(['ios', 'android'])('on %s', os => {
@@ -68,6 +77,30 @@ describe.each(['ios', 'android'])('on %s', os => {
 });
 
 describe('locationProvider', () => {
+  // The geoid heights are the test values that NGA publishes with the EGM96 grid.
+  it.each([
+    [38.628155, -90.220845, -31.628],
+    [-14.621217, -54.978886, -2.969],
+    [46.874319, 102.448729, -43.575],
+    [-23.617446, 133.874712, 15.871],
+    [38.625473, -0.0005, 50.066],
+    [-0.466744, 0.0023, 17.329],
+  ])("corrects Android's altitude at %f, %f to sea level", (latitude, longitude, geoidHeightM) => {
+    const onFix = vi.fn();
+    const coords = { latitude, longitude, altitude: 100 + geoidHeightM };
+    const Geolocation = { watchPosition: onPosition => onPosition({ coords }) };
+    createLocationProvider({ Geolocation, Platform: { OS: 'android' } }).watchPosition({ onFix });
+    expect(Math.abs(onFix.mock.lastCall[0].altitudeM - 100)).toBeLessThan(0.1);
+  });
+
+  it('keeps a ride on the path beside a road on iOS', () => {
+    const { adapter, device } = createLocationSubject('ios');
+    const onFix = vi.fn();
+    adapter.watchPosition({ onFix });
+    device.emitFix({ lat: 51, lon: -2, roadPosition: { lat: 51.0002, lon: -2 } });
+    expect(onFix.mock.lastCall[0]).toMatchObject({ lat: 51, lon: -2 });
+  });
+
   it('reads approximate access from the permissions on Android', async () => {
     const { adapter, device } = createLocationSubject('android');
     device.setAccess('approximate');
@@ -136,10 +169,39 @@ describe('the foreground service', () => {
     expect(device.getNotifications()).toEqual([]);
   });
 
+  it('holds a wake lock only while it runs', async () => {
+    const { adapter, power } = createNotifeeSubject(createForegroundService, 'android');
+    await adapter.showStatus(SERVICE_STATUS);
+    expect(power.isWakeLockHeld).toBe(true);
+    await adapter.stop();
+    expect(power.isWakeLockHeld).toBe(false);
+  });
+
   it('shows nothing on iOS', async () => {
     const { adapter, device } = createNotifeeSubject(createForegroundService, 'ios');
     await adapter.showStatus(SERVICE_STATUS);
     expect(device.getNotifications()).toEqual([]);
+  });
+});
+
+describe('powerSaving', () => {
+  it("reports Android's restrictions by severity, and opens the setting of each", async () => {
+    const { adapter, power, Linking } = createNotifeeSubject(createPowerSaving, 'android');
+    Object.assign(power, { isBackgroundRestricted: true, locationPowerSaveMode: 2 });
+    Linking.openSettings.mockImplementation(() => (power.isBackgroundRestricted = false));
+    // In this mode, an app with a foreground service still gets fixes.
+    Linking.sendIntent.mockImplementation(() => (power.locationPowerSaveMode = 3));
+    for (const restriction of ['background', 'batterySaver', 'optimization']) {
+      expect(await adapter.getRestriction()).toBe(restriction);
+      await adapter.openSettings(restriction);
+    }
+    expect(await adapter.getRestriction()).toBeNull();
+  });
+
+  it('reports none on iOS', async () => {
+    expect(
+      await createNotifeeSubject(createPowerSaving, 'ios').adapter.getRestriction(),
+    ).toBeNull();
   });
 });
 

@@ -1,28 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Badge } from '../../components/content/Badge.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { IconTile } from '../../components/content/IconTile.jsx';
-import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { BottomSheet } from '../../components/overlay/BottomSheet.jsx';
+import { SettingsSteps } from './SettingsSteps.jsx';
 import { useRecorderCommands } from './useRecorderCommands.js';
 
 // The states in which the system still shows its own prompt.
 const REQUESTABLE_ACCESS = ['undetermined', 'denied'];
-
-function SettingsSteps({ access }) {
-  const { t } = useTranslation('record');
-  const stepsKey = access === 'servicesOff' ? 'location.serviceSteps' : 'location.permissionSteps';
-  return (
-    <ListCard>
-      {t(stepsKey, { returnObjects: true }).map((step, index) => (
-        <ListRow key={step} title={step} leading={<Badge tone="accent" label={index + 1} />} />
-      ))}
-    </ListCard>
-  );
-}
 
 /** Says why location is needed and how to allow it. It shows only while `access` is not granted. */
 export function LocationAccessSheet({
@@ -37,6 +24,7 @@ export function LocationAccessSheet({
   const isFirstRequest = access === 'undetermined';
   const isRequestable = REQUESTABLE_ACCESS.includes(access);
   const title = t(`location.${access}.title`);
+  const stepsKey = access === 'servicesOff' ? 'location.serviceSteps' : 'location.permissionSteps';
 
   // Apple requires an explanation before its prompt to have one neutral button and no other exit.
   function handleClose() {
@@ -89,7 +77,7 @@ export function LocationAccessSheet({
         {title}
       </Text>
       <Text color="textSecondary">{`${t(`location.${access}.message`)} ${t('location.privacy')}`}</Text>
-      {!isRequestable && <SettingsSteps access={access} />}
+      {!isRequestable && <SettingsSteps steps={t(stepsKey, { returnObjects: true })} />}
     </BottomSheet>
   );
 }

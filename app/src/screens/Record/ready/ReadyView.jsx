@@ -19,6 +19,7 @@ import { RecordEquipmentCard } from '../../Equipment/linking/RecordEquipmentCard
 import { WearWarning } from '../../Equipment/linking/WearWarning.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
+import { PowerSavingNotice } from './PowerSavingNotice.jsx';
 import { ReadinessCard } from './ReadinessCard.jsx';
 import { SportTiles } from './SportTiles.jsx';
 
@@ -95,6 +96,7 @@ export function ReadyView({ gps, sensorValues }) {
       }
     >
       <SportTiles sport={sport} onChange={handleSportChange} />
+      <PowerSavingNotice />
       <ReadinessCard
         isIndoor={isIndoor}
         gps={gps}

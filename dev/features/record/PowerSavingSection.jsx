@@ -1,0 +1,20 @@
+import { useObservableValue } from '@lapwing/desktop/window/overlays/useObservableValue.js';
+import { PanelSelect } from '../../panel/controls.jsx';
+
+const OPTIONS = [
+  { value: null, label: 'None' },
+  { value: 'optimization', label: 'Battery optimisation' },
+  { value: 'batterySaver', label: 'Battery Saver' },
+  { value: 'background', label: 'Background restricted' },
+];
+
+export function PowerSavingSection({ platformAdapters: { powerSaving } }) {
+  return (
+    <PanelSelect
+      label="Restriction"
+      options={OPTIONS}
+      value={useObservableValue(powerSaving.restriction)}
+      onChange={powerSaving.restriction.setValue}
+    />
+  );
+}
