@@ -1,27 +1,28 @@
-import { clamp } from 'es-toolkit/math';
 import { classifyValue, getAcceptedRange } from '../../workouts/workoutSteps.js';
 import { createMovingAverage } from '../gps/createMovingAverage.js';
 import { MIN_GAP_S } from '../gps/gpsQuality.js';
 
-// `settlingS` is how long the value takes to follow a change of effort, and `windowLength` the number
-// of samples in its displayed mean. `minNoise` covers errors that last longer than a few samples.
+// `settlingS` is how long the value takes to follow a change of effort, and `windowS` the span of the
+// mean that is shown and judged. `minNoise` covers errors that last longer than a few samples.
 const METRIC_PROFILES = {
-  pace: { settlingS: 4, windowLength: 15, minNoise: 0.1, initialNoise: 0.3 },
-  hr: { readingName: 'hr', settlingS: 60, windowLength: 2, minNoise: 2 },
-  power: { readingName: 'powerW', settlingS: 6, windowLength: 4, minNoise: 8 },
-  cadence: { readingName: 'cadence', settlingS: 6, windowLength: 4, minNoise: 1.5 },
+  pace: { settlingS: 4, windowS: 26, minNoise: 0.1, initialNoise: 0.3 },
+  hr: { readingName: 'hr', settlingS: 60, windowS: 8, minNoise: 1.5 },
+  power: { readingName: 'powerW', settlingS: 6, windowS: 8, minNoise: 5 },
+  cadence: { readingName: 'cadence', settlingS: 6, windowS: 8, minNoise: 1 },
 };
 
-const NOISE_WINDOW_LENGTH = 300;
+const NOISE_WINDOW_LENGTH = 600;
 const INITIAL_NOISE_SAMPLE_COUNT = 30;
-// The following three are multiples of the noise. A sample counts as off target when it lies
-// `REFERENCE_OFFSET` beyond the middle of the range, and at least `MIN_SLACK` beyond its bound.
-const REFERENCE_OFFSET = 0.5;
-const MIN_SLACK = 0.3;
-const MAX_SAMPLE_DEVIATION = 4;
-// The time for which an excess of one noise must last to prove that the value is off target.
-const DECISIVE_SUM_S = 9;
-const MIN_OFF_TARGET_S = 8;
+// A larger multiple of the noise is a change of effort.
+const MAX_NOISE_RATIO = 3;
+
+const MIN_SPAN_S = 7;
+// The standard errors by which a mean must differ from the range's middle. The first full window is
+// one test, not hundreds, so it needs fewer for the same rate of false cues.
+const DECISIVE_SCORE = 3.7;
+const FIRST_WINDOW_DECISIVE_SCORE = 2.55;
+// It must also exceed the bound, by this many fewer.
+const BOUND_SCORE_DISCOUNT = 1.1;
 
 const MIN_CUE_INTERVAL_S = 20;
 // Doubles with each cue in the same direction.
@@ -38,7 +39,7 @@ function createNoiseMeter({ minNoise, initialNoise = minNoise }) {
   let lastValue = NaN;
   let earlierValue = NaN;
   return function measureNoise(value) {
-    const difference = Math.min(Math.abs(value - earlierValue), MAX_SAMPLE_DEVIATION * noise);
+    const difference = Math.min(Math.abs(value - earlierValue), MAX_NOISE_RATIO * noise);
     if (difference >= 0) noise = Math.max(minNoise, Math.sqrt(variance.addValue(difference ** 2)));
     earlierValue = lastValue;
     lastValue = value;
@@ -61,8 +62,8 @@ function createCueThrottle() {
 
 /**
  * Compares one metric with a target, and calls `onOffTarget({metric, direction, value})` when it is
- * 'low' or 'high'. One second of GPS speed is several times noisier than a pace target is wide, so a
- * cumulative-sum test decides: it answers soon for a large deviation, and rarely for none.
+ * 'low' or 'high'. One second of GPS speed is several times noisier than a pace target is wide, so a mean
+ * counts as off target only when the noise measured in its samples cannot explain it.
  */
 export function createRangeMonitor(metric, onOffTarget) {
   const profile = METRIC_PROFILES[metric];
@@ -72,54 +73,54 @@ export function createRangeMonitor(metric, onOffTarget) {
   let lastTimeS = -Infinity;
   let lastDistanceM = 0;
   let value = null;
-  // The state since the effort last changed.
+  let verdict = null;
+  let isProven = false;
+  // The samples since the effort last changed, up to `windowS` of them.
   let test;
 
   function restartTest(timeS) {
-    test = {
-      settledTimeS: timeS + profile.settlingS,
-      average: createMovingAverage(profile.windowLength),
-      sums: { low: 0, high: 0 },
-      verdict: null,
-      verdictTimeS: timeS,
-      isProven: false,
-    };
+    test = { settledTimeS: timeS + profile.settlingS, samples: [], sum: 0, wasFull: false };
   }
 
-  function addEvidence(sample, noise, intervalS) {
-    const slack = Math.max(MIN_SLACK, REFERENCE_OFFSET - (range.max - range.min) / (2 * noise));
-    const addExcess = (sum, excess) =>
-      clamp(
-        sum + intervalS * (Math.min(excess / noise, MAX_SAMPLE_DEVIATION) - slack),
-        0,
-        DECISIVE_SUM_S,
-      );
-    test.sums.low = addExcess(test.sums.low, range.min - sample);
-    test.sums.high = addExcess(test.sums.high, sample - range.max);
+  function addToWindow(sample, timeS) {
+    test.samples.push({ sample, timeS });
+    test.sum += sample;
+    while (timeS - test.samples[0].timeS >= profile.windowS) test.sum -= test.samples.shift().sample;
+    return test.sum / test.samples.length;
   }
 
-  function updateVerdict(timeS) {
-    const verdict = classifyValue(range, value);
-    if (verdict !== test.verdict) {
-      Object.assign(test, { verdict, verdictTimeS: timeS, isProven: false });
-    }
-    const isDecisive =
-      test.sums[verdict] === DECISIVE_SUM_S && timeS - test.verdictTimeS >= MIN_OFF_TARGET_S;
-    if (!isDecisive) return;
-    test.isProven = true;
-    if (admitCue(verdict, timeS)) onOffTarget({ metric, direction: verdict, value });
+  function isDecisive(noise, timeS) {
+    const spanS = timeS - test.settledTimeS + 1;
+    const isFirstWindow = !test.wasFull && spanS >= profile.windowS;
+    test.wasFull ||= isFirstWindow;
+    if (verdict === 'onTarget' || spanS < MIN_SPAN_S) return false;
+    const score = isFirstWindow ? FIRST_WINDOW_DECISIVE_SCORE : DECISIVE_SCORE;
+    const standardError = noise / Math.sqrt(Math.min(test.samples.length, profile.windowS));
+    const excess = Math.max(range.min - value, value - range.max);
+    return (
+      excess + (range.max - range.min) / 2 > score * standardError &&
+      excess > (score - BOUND_SCORE_DISCOUNT) * standardError
+    );
   }
 
   function addSample(sample, timeS) {
-    const intervalS = timeS - lastTimeS;
+    if (timeS - lastTimeS >= MIN_GAP_S) restartTest(timeS);
     lastTimeS = timeS;
-    if (intervalS >= MIN_GAP_S) restartTest(timeS);
     const noise = measureNoise(sample);
-    const isSettled = timeS >= test.settledTimeS;
-    value = isSettled ? test.average.addValue(sample) : sample;
-    if (!range || !isSettled) return;
-    addEvidence(sample, noise, Math.min(intervalS, 1));
-    updateVerdict(timeS);
+    if (timeS < test.settledTimeS) {
+      if (!isProven) [value, verdict] = [sample, null];
+      return;
+    }
+    value = addToWindow(sample, timeS);
+    if (!range) return;
+    isProven &&= classifyValue(range, value) === verdict;
+    verdict = classifyValue(range, value);
+    if (!isDecisive(noise, timeS)) return;
+    isProven = true;
+    if (!admitCue(verdict, timeS)) return;
+    onOffTarget({ metric, direction: verdict, value });
+    // The athlete reacts to the cue, and the earlier samples would hide that.
+    restartTest(timeS);
   }
 
   restartTest(0);
@@ -128,6 +129,8 @@ export function createRangeMonitor(metric, onOffTarget) {
     setTarget(target, timeS) {
       range = getAcceptedRange(target);
       admitCue = createCueThrottle();
+      verdict = null;
+      isProven = false;
       restartTest(timeS);
     },
 
@@ -148,8 +151,8 @@ export function createRangeMonitor(metric, onOffTarget) {
     /** `state` is 'settling', 'onTarget', 'near', 'low' or 'high'; null without a value or bounds. */
     getReading(timeS) {
       if (timeS - lastTimeS >= MIN_GAP_S) return { value: null, state: null };
-      const isUncertain = test.verdict !== 'onTarget' && !test.isProven;
-      const state = test.verdict && (isUncertain ? 'near' : test.verdict);
+      const isUncertain = verdict !== 'onTarget' && !isProven;
+      const state = verdict && (isUncertain ? 'near' : verdict);
       return { value, state: range && (state ?? 'settling') };
     },
   };
