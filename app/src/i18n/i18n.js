@@ -16,6 +16,7 @@ import settings from './en/settings.json';
 import subscription from './en/subscription.json';
 import sync from './en/sync.json';
 import watch from './en/watch.json';
+import workouts from './en/workouts.json';
 
 const en = {
   common,
@@ -34,6 +35,7 @@ const en = {
   subscription,
   sync,
   watch,
+  workouts,
 };
 
 export const i18n = createInstance();

@@ -1,27 +1,8 @@
-// Text that the recorder shows or speaks while no screen is mounted.
-import { getUnit } from '@lapwing/shared/calc/units.js';
-import { roundOrNull } from '@lapwing/shared/calc/rounding.js';
+// Text that the recorder shows while no screen is mounted.
 import { createFormatter } from './createFormatter.js';
-import { splitDuration } from './durationFormat.js';
 import { i18n } from './i18n.js';
 
 const t = i18n.getFixedT(null, 'record');
-
-function spellDuration(durationS) {
-  return Object.entries(splitDuration(durationS))
-    .filter(([, count]) => count > 0)
-    .map(([unitName, count]) => t(`speech.${unitName}`, { count }))
-    .join(' ');
-}
-
-export function describeSplit({ unitSystem, distanceM, durationS, splitDurationS }) {
-  const unit = getUnit('distance', unitSystem);
-  return t('speech.split', {
-    distance: t(`speech.${unit.name}`, { count: roundOrNull(unit.fromStored(distanceM), 1) }),
-    splitTime: spellDuration(splitDurationS),
-    totalTime: spellDuration(durationS),
-  });
-}
 
 /** Returns "25:40 · 5.48 km", or the time alone without location. */
 export function describeProgress({ durationS, distanceM, usesLocation }, formatter) {

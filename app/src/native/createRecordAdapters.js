@@ -5,8 +5,9 @@ import BleManager from 'react-native-ble-manager';
 import Geolocation from 'react-native-geolocation-service';
 import HapticFeedback from 'react-native-haptic-feedback';
 import notifee from 'react-native-notify-kit';
+import { describeCue } from '../i18n/cueText.js';
 import { i18n } from '../i18n/i18n.js';
-import { describeServiceStatus, describeSplit } from '../i18n/recordingText.js';
+import { describeServiceStatus } from '../i18n/recordingText.js';
 import { createForegroundService } from './record/createForegroundService.js';
 import { createLocationProvider } from './record/createLocationProvider.js';
 import { createNotificationService } from './record/createNotificationService.js';
@@ -37,7 +38,7 @@ export function createRecordAdapters({
       locationProvider: createLocationProvider({ ...systemModules, Geolocation, keyValueStorage }),
       notificationService: createNotificationService({ notifee, Platform, translate: i18n.t }),
       sensorProvider: createSensorProvider({ ...systemModules, BleManager }),
-      speechService: createSpeechService({ Speech, language: i18n.language, describeSplit }),
+      speechService: createSpeechService({ Speech, language: i18n.language, describeCue }),
       vibrator: createVibrator({ Platform, Vibration }),
     },
     platformAdapters: {

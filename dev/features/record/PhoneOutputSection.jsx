@@ -1,5 +1,6 @@
+import { describeCue } from '@lapwing/app/src/i18n/cueText.js';
 import { i18n } from '@lapwing/app/src/i18n/i18n.js';
-import { describeServiceStatus, describeSplit } from '@lapwing/app/src/i18n/recordingText.js';
+import { describeServiceStatus } from '@lapwing/app/src/i18n/recordingText.js';
 import { useObservableValue } from '@lapwing/desktop/window/overlays/useObservableValue.js';
 import { useSyncExternalStore } from 'react';
 import { PanelButton, PanelText } from '../../panel/controls.jsx';
@@ -33,7 +34,7 @@ export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
           <b>{i18n.t(`${messageKey}.title`, values)}</b> {i18n.t(`${messageKey}.body`, values)}
         </PanelText>
       ))}
-      {lastSplit && <PanelText>Spoken: {describeSplit(lastSplit)}</PanelText>}
+      {lastSplit && <PanelText>Spoken: {describeCue(lastSplit)}</PanelText>}
       <PanelText>{`Haptic effects: ${hapticCount}. Screen kept on: ${isAwake ? 'yes' : 'no'}.`}</PanelText>
     </>
   );

@@ -52,7 +52,8 @@ export function simulateIntervals(options) {
 
   for (let t = 0; ; t += 1) {
     const differenceMps = getIntendedSpeedMps(t) - speedMps;
-    const changeMps = Math.sign(differenceMps) * Math.min(Math.abs(differenceMps), ACCELERATION_MPS2);
+    const changeMps =
+      Math.sign(differenceMps) * Math.min(Math.abs(differenceMps), ACCELERATION_MPS2);
     const stepM = speedMps + changeMps / 2;
     speedMps += changeMps;
     if (repetition) repetition.distanceM += stepM;

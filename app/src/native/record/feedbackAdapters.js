@@ -31,8 +31,9 @@ export const createKeepAwake = ({ activateKeepAwake, deactivateKeepAwake }) => (
 });
 
 /** The `speechService` adapter over @mhpdev/react-native-speech. Music is lowered while it speaks. */
-export const createSpeechService = ({ Speech, language, describeSplit }) => ({
-  async announceSplit(split) {
-    await Speech.speak(describeSplit(split), { language, ducking: true });
+export const createSpeechService = ({ Speech, language, describeCue }) => ({
+  async announceSplit(cue) {
+    if (cue.isUrgent) await Speech.stop();
+    await Speech.speak(describeCue(cue), { language, ducking: true });
   },
 });

@@ -14,7 +14,8 @@ import { createFakeKeyValueStorage } from '@lapwing/test/fakes/createFakeKeyValu
 import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
 import { describe, expect, it, vi } from 'vitest';
 import { i18n } from '../../i18n/i18n.js';
-import { describeServiceStatus, describeSplit } from '../../i18n/recordingText.js';
+import { describeCue } from '../../i18n/cueText.js';
+import { describeServiceStatus } from '../../i18n/recordingText.js';
 import { createForegroundService } from './createForegroundService.js';
 import { createLocationProvider } from './createLocationProvider.js';
 import { createNotificationService } from './createNotificationService.js';
@@ -221,10 +222,11 @@ it('speaks a split in words', async () => {
   const split = {
     unitSystem: 'imperial',
     distanceM: 3218.688,
+    type: 'split',
     durationS: 3601,
     splitDurationS: 482,
   };
-  await createSpeechService({ Speech, language: 'en', describeSplit }).announceSplit(split);
+  await createSpeechService({ Speech, language: 'en', describeCue }).announceSplit(split);
   expect(Speech.speak).toHaveBeenCalledWith(
     '2 miles. Split 8 minutes 2 seconds. Total time 1 hour 1 second.',
     { language: 'en', ducking: true },

@@ -44,6 +44,7 @@ const UNITS_BY_QUANTITY = {
   ),
   shortDistance: defineUnits(createLinearUnit('m', 1), createLinearUnit('yd', METRES_PER_YARD)),
   elevation: defineUnits(createLinearUnit('m', 1), createLinearUnit('ft', METRES_PER_FOOT)),
+  gradient: defineUnits(createLinearUnit('percent', 0.01)),
   smallLength: defineUnits(
     createLinearUnit('cm', 10, 1),
     createLinearUnit('in', MILLIMETRES_PER_INCH, 1),

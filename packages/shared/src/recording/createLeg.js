@@ -118,7 +118,7 @@ export function createLeg(setup, onCue) {
     const stationaryTimeS = segment.lastPoint?.t - segment.lastMovingTimeS;
     if (status !== 'recording' || !(stationaryTimeS >= AUTO_PAUSE_DELAY_S)) return;
     track.endSegment(entryTimeS);
-    stopwatch.pause(entryTimeS);
+    stopwatch.pause(entryTimeS, true);
     status = 'autoPaused';
   }
 
@@ -150,10 +150,10 @@ export function createLeg(setup, onCue) {
     segment = { startS: timeS };
   }
 
-  function stopCapturing(timeS) {
+  function stopCapturing(timeS, isAutomatic) {
     endSegment(timeS);
     report.endSegment(timeS);
-    stopwatch.pause(timeS);
+    stopwatch.pause(timeS, isAutomatic);
   }
 
   // Without location the system may end the app at any time, so that time counts.
@@ -178,7 +178,7 @@ export function createLeg(setup, onCue) {
 
     pause({ t }) {
       if (!isCapturing(status)) return;
-      stopCapturing(t);
+      stopCapturing(t, false);
       status = 'paused';
     },
 
@@ -193,7 +193,7 @@ export function createLeg(setup, onCue) {
 
     interruption({ t, isDowntimeConfirmed }, previousTimeS) {
       if (isCapturing(status)) {
-        stopCapturing(previousTimeS);
+        stopCapturing(previousTimeS, true);
         interruptionStartS = previousTimeS;
         report.startInterruption();
         report.extendInterruption(t - previousTimeS);

@@ -12,6 +12,7 @@ export function createStopwatch() {
   const pauses = [];
   let pausedTimeS = 0;
   let pauseStartS = null;
+  let isPauseAutomatic = false;
   // Time that counts although the app was not running: in all, and just before the current pause.
   let totalDowntimeS = 0;
   let lastDowntimeS = 0;
@@ -28,8 +29,10 @@ export function createStopwatch() {
       return { t, durationS: t - pausedTimeS, capturedS: t - pausedTimeS - totalDowntimeS };
     },
 
-    pause(timeS) {
+    /** `isAutomatic` is true for a pause that the user did not ask for. */
+    pause(timeS, isAutomatic) {
       pauseStartS = getEndS(timeS);
+      isPauseAutomatic = isAutomatic;
     },
 
     /** Counts the first `durationS` of the current pause as downtime, replacing an earlier value. */
@@ -43,7 +46,7 @@ export function createStopwatch() {
     resume(timeS) {
       const endS = roundTimeS(timeS);
       if (pauseStartS !== null && endS > pauseStartS) {
-        pauses.push({ startS: pauseStartS, endS });
+        pauses.push({ startS: pauseStartS, endS, ...(isPauseAutomatic && { isAutomatic: true }) });
         pausedTimeS += endS - pauseStartS;
       }
       pauseStartS = null;

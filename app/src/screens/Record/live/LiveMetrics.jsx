@@ -1,36 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Text } from '../../../components/content/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
-import { spacing, typography } from '../../../theme/tokens.js';
+import { spacing } from '../../../theme/tokens.js';
+import { LargeValue } from './LargeValue.jsx';
 import { LIVE_FIELDS, useLiveFieldNames } from './liveFields.js';
 import { useFieldFormat } from './useFieldFormat.js';
 
 const VALUE_VARIANTS = ['timer', 'displayLarge', 'display'];
-const CHARACTER_WIDTH_EM = 0.56;
-
-/** A value in the largest of `variants` that fits `width`. */
-function LargeValue({ caption, captionVariant, value, variants, width, style }) {
-  const fitsWidth = name => value.length * CHARACTER_WIDTH_EM * typography[name].fontSize <= width;
-  return (
-    <View accessible style={style}>
-      <Text variant={captionVariant} color="textSecondary" align="center">
-        {caption}
-      </Text>
-      <Text
-        variant={variants.find(fitsWidth) ?? variants.at(-1)}
-        align="center"
-        isTabular
-        numberOfLines={1}
-        allowFontScaling={false}
-      >
-        {value}
-      </Text>
-    </View>
-  );
-}
 
 export function LiveMetrics({ recording, sensorValues }) {
   const { t } = useTranslation('record');
@@ -39,7 +17,7 @@ export function LiveMetrics({ recording, sensorValues }) {
   const { formatField } = useFieldFormat(recording.sport);
   const width = useSafeAreaFrame().width - 2 * spacing.lg;
   const fields = useLiveFieldNames(recording.sport)
-    .filter(name => recording.usesLocation || !LIVE_FIELDS[name].needsLocation)
+    .filter(name => LIVE_FIELDS[name].isMeasured(recording))
     .map(name => formatField(name, recording, sensorValues));
   return (
     <View style={!recording.usesLocation && styles.centered}>
@@ -51,12 +29,11 @@ export function LiveMetrics({ recording, sensorValues }) {
         width={width}
       />
       <View style={styles.grid}>
-        {fields.map(({ caption, value, unit }, index) => (
+        {fields.map((field, index) => (
           <LargeValue
-            key={caption}
-            caption={`${caption}, ${unit}`}
+            key={field.caption}
+            {...field}
             captionVariant="small"
-            value={value}
             variants={VALUE_VARIANTS.slice(1)}
             width={width / 2}
             style={[styles.cell, index % 2 === 1 && styles.rightCell]}

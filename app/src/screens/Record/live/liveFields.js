@@ -4,19 +4,28 @@ import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.j
 
 export const MAX_FIELD_COUNT = 6;
 
-const defineField = (quantity, getValue) => ({ quantity, getValue, needsLocation: false });
-const defineGpsField = (quantity, getValue) => ({ quantity, getValue, needsLocation: true });
+const createFieldFactory = isMeasured => (quantity, getValue) => ({
+  quantity,
+  getValue,
+  isMeasured,
+});
+const defineField = createFieldFactory(() => true);
+const defineDistanceField = createFieldFactory(recording => recording.hasDistance);
+const defineGpsField = createFieldFactory(recording => recording.usesLocation);
 
 /** What the live view can show below the timer. `getValue` takes the recording and sensor values. */
 export const LIVE_FIELDS = {
-  distance: defineGpsField('distance', ({ totals }) => totals.distanceM),
-  speed: defineGpsField('speed', ({ speedMps }) => speedMps),
-  avgSpeed: defineGpsField('speed', ({ totals }) => totals.avgSpeedMps),
-  lapSpeed: defineGpsField('speed', ({ lap }) => lap.avgSpeedMps),
+  distance: defineDistanceField('distance', ({ totals }) => totals.distanceM),
+  speed: defineDistanceField('speed', ({ speedMps }) => speedMps),
+  avgSpeed: defineDistanceField('speed', ({ totals }) => totals.avgSpeedMps),
+  lapSpeed: defineDistanceField('speed', ({ lap }) => lap.avgSpeedMps),
   ascent: defineGpsField('elevation', ({ totals }) => totals.ascentM),
+  gradient: defineGpsField('gradient', ({ guidance }) => guidance.liveValues.gradient),
   heartRate: defineField('heartRate', (_, { hr }) => hr),
   avgHeartRate: defineField('heartRate', ({ totals }) => totals.avgHr),
   power: defineField('power', (_, { powerW }) => powerW),
+  recentPower: defineField('power', ({ guidance }) => guidance.liveValues.recentPowerW),
+  lapPower: defineField('power', ({ lap }) => lap.avgPowerW),
   avgPower: defineField('power', ({ totals }) => totals.avgPowerW),
   cadence: defineField('cadence', (_, { cadence }) => cadence),
 };

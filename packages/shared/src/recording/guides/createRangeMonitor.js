@@ -85,7 +85,8 @@ export function createRangeMonitor(metric, onOffTarget) {
   function addToWindow(sample, timeS) {
     test.samples.push({ sample, timeS });
     test.sum += sample;
-    while (timeS - test.samples[0].timeS >= profile.windowS) test.sum -= test.samples.shift().sample;
+    while (timeS - test.samples[0].timeS >= profile.windowS)
+      test.sum -= test.samples.shift().sample;
     return test.sum / test.samples.length;
   }
 

@@ -1,0 +1,57 @@
+import { assertCount } from '../formats/fileLimits.js';
+import { LapwingError } from '../LapwingError.js';
+import {
+  countSteps,
+  MAX_REPEAT_COUNT,
+  MAX_STEP_COUNT,
+  MAX_WORKOUT_NAME_LENGTH,
+  MIN_REPEAT_COUNT,
+  workoutSchema,
+} from './workoutSchema.js';
+
+const ERROR_CODES_BY_ISSUE = {
+  workout_no_steps: 'workout_file_no_steps',
+  workout_empty_repeat: 'workout_file_no_steps',
+  target_inverted: 'workout_file_inverted',
+};
+
+const shortenName = name => name?.slice(0, MAX_WORKOUT_NAME_LENGTH);
+
+const unrollRepeats = steps =>
+  steps.flatMap(step =>
+    step.kind === 'repeat'
+      ? Array(step.count).fill(unrollRepeats(step.steps)).flat()
+      : { ...step, name: shortenName(step.name) },
+  );
+
+// A workout has one level of repeats.
+function flattenBlock(block) {
+  const isKept = block.count >= MIN_REPEAT_COUNT && block.count <= MAX_REPEAT_COUNT;
+  return isKept ? { ...block, steps: unrollRepeats(block.steps) } : unrollRepeats([block]);
+}
+
+/** A repeat block of a file. Checking each block as it is built bounds the work for nested ones. */
+export function buildRepeat(count, steps) {
+  if (!Number.isInteger(count) || count < 1 || steps.length === 0) {
+    const message = `A repeat has count ${count} and ${steps.length} steps`;
+    throw new LapwingError('workout_file_invalid', message);
+  }
+  assertStepCount(count * countSteps(steps));
+  return { kind: 'repeat', count, steps };
+}
+
+export const assertStepCount = stepCount =>
+  assertCount('workout_file_too_long', 'stepCount', stepCount, MAX_STEP_COUNT);
+
+/**
+ * The item `{kind: 'workout', name, sport, steps}` of a file's workout, whose repeats may be nested.
+ * `name` is null if the file gives none. Throws a LapwingError if the workout is not valid.
+ */
+export function buildImportedWorkout({ name, sport, steps }) {
+  assertStepCount(countSteps(steps));
+  const { data, error } = workoutSchema.shape.steps.safeParse(steps.flatMap(flattenBlock));
+  if (data) return { kind: 'workout', name: shortenName(name) || null, sport, steps: data };
+  const [{ path, message }] = error.issues;
+  const code = ERROR_CODES_BY_ISSUE[message] ?? 'workout_file_invalid';
+  throw new LapwingError(code, `${['steps', ...path].join('.')}: ${message}`);
+}
