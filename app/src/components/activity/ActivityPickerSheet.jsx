@@ -19,7 +19,7 @@ function CandidateRow({ row, onPress }) {
   const field = row.distanceM > 0 ? 'distanceM' : 'durationS';
   return (
     <ListRow
-      leading={<SportIcon sport={row.sport} />}
+      leading={<SportIcon sport={row.sport} subSport={row.subSport} />}
       title={row.title}
       caption={format.formatter.formatDate(row.localStartMs, { utcOffsetS: 0 })}
       value={describeValue(field, row[field], format).text}

@@ -15,10 +15,31 @@ export const SPORT_ICONS = {
   other: 'timer-outline',
 };
 
-export function SportIcon({ sport, size, hasTile = false, style }) {
+/** The sub-sports of Other, which are shown in place of it. */
+export const SUB_SPORT_ICONS = {
+  crossCountrySki: 'ski-cross-country',
+  downhillSki: 'ski',
+  snowboard: 'snowboard',
+  skating: 'skate',
+  paddling: 'kayaking',
+  yoga: 'yoga',
+  climbing: 'carabiner',
+  custom: 'shape-outline',
+};
+
+export const getSportIcon = ({ sport, subSport }) =>
+  SUB_SPORT_ICONS[subSport] ?? SPORT_ICONS[sport];
+
+export function getSportLabel({ sport, subSport, customSportName }, t) {
+  if (subSport === 'custom') return customSportName || t(`sports.${sport}`);
+  return t(SUB_SPORT_ICONS[subSport] ? `subSports.${subSport}` : `sports.${sport}`);
+}
+
+export function SportIcon({ sport, subSport, size, hasTile = false, style }) {
   const color = useTheme().colors.sports[sport];
-  if (hasTile) return <IconTile icon={SPORT_ICONS[sport]} color={color} size={size} />;
-  return <Icon name={SPORT_ICONS[sport]} color={color} size={size} style={style} />;
+  const icon = getSportIcon({ sport, subSport });
+  if (hasTile) return <IconTile icon={icon} color={color} size={size} />;
+  return <Icon name={icon} color={color} size={size} style={style} />;
 }
 
 /** Returns `sports` as the options that ChoiceField, OptionSheet and OptionTileGroup take. */

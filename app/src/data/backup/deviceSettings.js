@@ -1,11 +1,13 @@
 import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
-import { SPORTS } from '@lapwing/shared/constants/sports.js';
+import { SPORTS, SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
 import { sortSchema } from '@lapwing/shared/list/listQuery.js';
+import { customSportNameSchema } from '@lapwing/shared/schemas/fields.js';
 import { createAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { THEME_MODES } from '../settings/settingsSlice.js';
 
 const sportSchema = z.enum(SPORTS);
+const otherSubSportSchema = z.enum(SUB_SPORTS_BY_SPORT.other);
 const unitSystemSchema = z.enum(UNIT_SYSTEMS);
 const namesSchema = z.array(z.string());
 const defineFields = shape => z.object(shape).partial();
@@ -16,7 +18,12 @@ const DEVICE_SETTINGS_SCHEMAS = {
   settings: defineFields({ unitSystem: unitSystemSchema, themeMode: z.enum(THEME_MODES) }),
   recordSettings: defineFields({
     sport: sportSchema,
-    isIndoorBySport: defineBySport(z.boolean()),
+    subSport: otherSubSportSchema.nullable(),
+    customSportName: customSportNameSchema,
+    isIndoorBySport: z.partialRecord(
+      z.enum([...SPORTS, ...otherSubSportSchema.options]),
+      z.boolean(),
+    ),
     fieldNamesBySport: defineBySport(namesSchema),
     hasAutoPause: z.boolean(),
     hasSpokenSplits: z.boolean(),

@@ -1,10 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+const INDOOR_SPORTS = ['strength', 'yoga'];
+
 export const recordSettingsSlice = createSlice({
   name: 'recordSettings',
   initialState: {
     sport: 'run',
-    isIndoorBySport: { strength: true },
+    subSport: null,
+    customSportName: null,
+    // By sub-sport where one is chosen.
+    isIndoorBySport: {},
     fieldNamesBySport: {},
     hasAutoPause: false,
     hasSpokenSplits: false,
@@ -14,7 +19,7 @@ export const recordSettingsSlice = createSlice({
   reducers: {
     updateRecordSettings: (state, { payload }) => ({ ...state, ...payload }),
     setIndoor(state, { payload: isIndoor }) {
-      state.isIndoorBySport[state.sport] = isIndoor;
+      state.isIndoorBySport[state.subSport ?? state.sport] = isIndoor;
     },
     setLiveFieldNames(state, { payload: { sport, fieldNames } }) {
       state.fieldNamesBySport[sport] = fieldNames;
@@ -24,3 +29,8 @@ export const recordSettingsSlice = createSlice({
 
 export const { updateRecordSettings, setIndoor, setLiveFieldNames } = recordSettingsSlice.actions;
 export const selectRecordSettings = recordSettingsSlice.selectSlice;
+
+export function selectIsIndoor(state) {
+  const { sport, subSport, isIndoorBySport } = selectRecordSettings(state);
+  return isIndoorBySport[subSport ?? sport] ?? INDOOR_SPORTS.includes(subSport ?? sport);
+}

@@ -93,8 +93,10 @@ describe('Health Connect', () => {
       toWorkout({ ...toExerciseSession(workout), exerciseType }, { ICE_HOCKEY: 38, SQUAT: 67 });
     for (const exerciseType of Array(90).keys())
       expect(SPORTS).toContain(convertWorkout(exerciseType).sport);
-    expect([38, 67, 74].map(convertWorkout)).toMatchObject([
-      { sport: 'other', title: 'Ice hockey' },
+    expect([38, 61, 83, 67, 74].map(convertWorkout)).toMatchObject([
+      { sport: 'other', subSport: 'custom', customSportName: 'Ice hockey' },
+      { sport: 'other', subSport: 'downhillSki' },
+      { sport: 'other', subSport: 'yoga' },
       { sport: 'strength', title: null },
       { sport: 'swim', subSport: 'pool' },
     ]);

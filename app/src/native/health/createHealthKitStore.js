@@ -90,7 +90,7 @@ export function createHealthKitStore(HealthKit, Linking) {
 
   async function readWorkoutProxy(proxy) {
     const workout = toWorkout(proxy.toJSON(), HealthKit.WorkoutActivityType);
-    const sports = [workout, ...workout.legs].map(({ sport }) => sport);
+    const sports = [workout, ...workout.legs].flatMap(({ sport, subSport }) => [sport, subSport]);
     const samples = { hr: await readWorkoutQuantity(HEART_RATE_TYPE, proxy) };
     for (const type of WORKOUT_QUANTITY_TYPES) {
       if (!type.sports.some(sport => sports.includes(sport)) || !isAvailable(type)) continue;

@@ -97,7 +97,7 @@ describe('HealthKit queries', () => {
 describe('toWorkout', () => {
   const workout = buildWorkout();
   const convertWorkout = fields =>
-    toWorkout({ ...toHealthKitWorkout(workout), ...fields }, { 60: 'crossCountrySkiing' });
+    toWorkout({ ...toHealthKitWorkout(workout), ...fields }, { 47: 'tableTennis' });
   const buildEvent = (type, startS, endS = startS) => ({
     type,
     startDate: new Date(workout.startMs + startS * 1000),
@@ -111,7 +111,11 @@ describe('toWorkout', () => {
     }
     expect(convertWorkout({ workoutActivityType: 60 })).toMatchObject({
       sport: 'other',
-      title: 'Cross country skiing',
+      subSport: 'crossCountrySki',
+    });
+    expect(convertWorkout({ workoutActivityType: 47 })).toMatchObject({
+      subSport: 'custom',
+      customSportName: 'Table tennis',
     });
   });
 

@@ -1,6 +1,6 @@
 // Translates Health Connect's records. The numbers are its EXERCISE_TYPE and other constants.
-import { formatLabel } from '@lapwing/shared/formats/labels.js';
-import { STEPS_PER_STRIDE } from '@lapwing/shared/health/workoutSamples.js';
+import { STEPS_PER_STRIDE } from '@lapwing/shared/constants/sports.js';
+import { buildCustomSport } from '@lapwing/shared/formats/sportNames.js';
 
 const STRENGTH_EXERCISE_TYPES = [
   1, 3, 6, 7, 12, 13, 15, 17, 18, 19, 20, 21, 22, 23, 24, 30, 42, 43, 49, 67, 70, 77, 81,
@@ -11,13 +11,20 @@ const SPORTS_BY_EXERCISE_TYPE = {
   8: { sport: 'ride' },
   9: { sport: 'ride', isIndoor: true },
   37: { sport: 'hike' },
+  39: { sport: 'other', subSport: 'skating' },
+  46: { sport: 'other', subSport: 'paddling' },
+  51: { sport: 'other', subSport: 'climbing' },
   53: { sport: 'row' },
   54: { sport: 'row', isIndoor: true },
   56: { sport: 'run' },
   57: { sport: 'run', isIndoor: true },
+  60: { sport: 'other', subSport: 'skating' },
+  61: { sport: 'other', subSport: 'downhillSki' },
+  62: { sport: 'other', subSport: 'snowboard' },
   73: { sport: 'swim', subSport: 'openWater' },
   74: { sport: 'swim', subSport: 'pool' },
   79: { sport: 'walk' },
+  83: { sport: 'other', subSport: 'yoga' },
 };
 const PAUSE_SEGMENT_TYPE = 39;
 // Unknown, unspecified, light, deep and REM sleep. The other stages are awake or out of bed.
@@ -122,22 +129,16 @@ export const toWorkoutHeader = session => ({
   ...toInterval(session),
 });
 
-function getTypeTitle(exerciseType, typesByName) {
-  const typeName = Object.keys(typesByName).find(name => typesByName[name] === exerciseType);
-  return typeName && !SPORTS_BY_EXERCISE_TYPE[exerciseType]
-    ? formatLabel(typeName.toLowerCase())
-    : null;
-}
-
 /** Everything but the samples. `typesByName` is the library's ExerciseType. */
 export function toWorkout(session, typesByName) {
   const { exerciseType, exerciseRoute, metadata } = session;
+  const typeName = Object.keys(typesByName).find(name => typesByName[name] === exerciseType);
   return {
     ...toWorkoutHeader(session),
     subSport: null,
     isIndoor: false,
-    ...SPORTS_BY_EXERCISE_TYPE[exerciseType],
-    title: session.title || getTypeTitle(exerciseType, typesByName),
+    ...(SPORTS_BY_EXERCISE_TYPE[exerciseType] ?? buildCustomSport(typeName)),
+    title: session.title || null,
     notes: session.notes,
     utcOffsetS: session.startZoneOffset?.totalSeconds ?? null,
     deviceName:

@@ -6,7 +6,7 @@ export const HEART_RATE_TYPE = defineQuantity('HeartRate', 'count/min');
 
 const FOOT_SPORTS = ['run', 'walk', 'hike'];
 
-/** The quantities of a workout: the name of their samples, and the sports that have them. */
+/** The quantities of a workout: the name of their samples, and the (sub-)sports that have them. */
 export const WORKOUT_QUANTITY_TYPES = [
   { ...defineQuantity('RunningPower', 'W'), name: 'powerW', sports: ['run'] },
   { ...defineQuantity('CyclingPower', 'W'), name: 'powerW', sports: ['ride'] },
@@ -16,6 +16,18 @@ export const WORKOUT_QUANTITY_TYPES = [
   { ...defineQuantity('DistanceCycling', 'm'), name: 'distanceM', sports: ['ride'] },
   { ...defineQuantity('DistanceSwimming', 'm'), name: 'distanceM', sports: ['swim'] },
   { ...defineQuantity('DistanceRowing', 'm'), name: 'distanceM', sports: ['row'] },
+  {
+    ...defineQuantity('DistanceCrossCountrySkiing', 'm'),
+    name: 'distanceM',
+    sports: ['crossCountrySki'],
+  },
+  {
+    ...defineQuantity('DistanceDownhillSnowSports', 'm'),
+    name: 'distanceM',
+    sports: ['downhillSki', 'snowboard'],
+  },
+  { ...defineQuantity('DistancePaddleSports', 'm'), name: 'distanceM', sports: ['paddling'] },
+  { ...defineQuantity('DistanceSkatingSports', 'm'), name: 'distanceM', sports: ['skating'] },
 ];
 
 export const DAILY_TYPES = [

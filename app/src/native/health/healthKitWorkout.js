@@ -1,6 +1,6 @@
 // Translates the JSON form of an HKWorkout. The numbers are HealthKit's enumeration values.
 import { getTimeZoneOffsetS } from '@lapwing/shared/calc/timeZone.js';
-import { formatLabel } from '@lapwing/shared/formats/labels.js';
+import { buildCustomSport } from '@lapwing/shared/formats/sportNames.js';
 
 const SPORTS_BY_ACTIVITY_TYPE = {
   13: 'ride',
@@ -13,6 +13,15 @@ const SPORTS_BY_ACTIVITY_TYPE = {
   52: 'walk',
   59: 'strength',
   74: 'ride',
+};
+const SUB_SPORTS_BY_ACTIVITY_TYPE = {
+  9: 'climbing',
+  31: 'paddling',
+  39: 'skating',
+  57: 'yoga',
+  60: 'crossCountrySki',
+  61: 'downhillSki',
+  67: 'snowboard',
 };
 const MULTISPORT_TYPE = 82;
 const TRANSITION_TYPE = 83;
@@ -97,13 +106,20 @@ function readUtcOffsetS({ metadata, startDate }) {
 export function toWorkout(workout, typeNames) {
   const { workoutActivityType, metadata, device, sourceRevision } = workout;
   const header = toWorkoutHeader(workout);
-  const hasOwnName =
-    header.sport === 'other' && ![MULTISPORT_TYPE, OTHER_TYPE].includes(workoutActivityType);
+  const subSport =
+    SUB_SPORTS_BY_ACTIVITY_TYPE[workoutActivityType] ??
+    SUB_SPORTS_BY_SWIMMING_LOCATION[metadata.HKSwimmingLocationType] ??
+    null;
+  const isCustom =
+    header.sport === 'other' &&
+    !subSport &&
+    ![MULTISPORT_TYPE, OTHER_TYPE].includes(workoutActivityType);
   return {
     ...header,
-    subSport: SUB_SPORTS_BY_SWIMMING_LOCATION[metadata.HKSwimmingLocationType] ?? null,
+    subSport,
+    ...(isCustom && buildCustomSport(typeNames[workoutActivityType])),
     isIndoor: Boolean(metadata.HKIndoorWorkout),
-    title: hasOwnName ? formatLabel(typeNames[workoutActivityType] ?? '') : null,
+    title: null,
     utcOffsetS: readUtcOffsetS(workout),
     deviceName: device?.name ?? sourceRevision.source.name,
     weatherTempC: metadata.HKWeatherTemperature?.quantity ?? null,

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { describeValue, listSummaryFields } from '../../components/activity/activityValues.js';
-import { SportIcon } from '../../components/activity/SportIcon.jsx';
+import { getSportLabel, SportIcon } from '../../components/activity/SportIcon.jsx';
 import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
@@ -22,8 +22,8 @@ export function SummaryHeading({ activity, children }) {
   return (
     <View style={styles.heading}>
       <View style={styles.origin}>
-        <View accessible role="img" aria-label={t(`sports.${sport}`)}>
-          <SportIcon sport={sport} size={16} />
+        <View accessible role="img" aria-label={getSportLabel(activity, t)}>
+          <SportIcon sport={sport} subSport={activity.subSport} size={16} />
         </View>
         <Text variant="caption" color="textSecondary" style={styles.fill}>
           {[startTime, place].filter(Boolean).join(' · ')}

@@ -41,7 +41,7 @@ function ActivityForm({ activity, onSaved }) {
 
   return (
     <FormScreen form={form} title={t('edit.title')} onSubmit={saveChanges}>
-      <TitleAndSportFields control={form.control} />
+      <TitleAndSportFields control={form.control} isSportGuessed={activity.isSportGuessed} />
       <DescriptionFields control={form.control} activity={activity} />
       <MeasuredFields
         control={form.control}

@@ -12,13 +12,15 @@ import { TextField } from '../../components/form/TextField.jsx';
 import { EquipmentField } from '../Equipment/linking/EquipmentField.jsx';
 import { EffortField } from './EffortField.jsx';
 
-export function TitleAndSportFields({ control }) {
+export function TitleAndSportFields({ control, isSportGuessed = false }) {
   const { t } = useTranslation('list');
-  const { field: sportField } = useController({ control, name: 'sport' });
+  const { field: sportField, fieldState } = useController({ control, name: 'sport' });
   const { field: subSportField } = useController({ control, name: 'subSport' });
-  const changeSport = ({ sport, subSport }) => {
+  const { field: sportNameField } = useController({ control, name: 'customSportName' });
+  const changeSport = ({ sport, subSport, customSportName }) => {
     sportField.onChange(sport);
     subSportField.onChange(subSport);
+    sportNameField.onChange(customSportName);
   };
   return (
     <>
@@ -28,10 +30,14 @@ export function TitleAndSportFields({ control }) {
         label={t('fields.title')}
         placeholder={t('edit.titlePlaceholder')}
       />
-      <Field label={t('fields.sport')}>
+      <Field
+        label={t('fields.sport')}
+        hint={isSportGuessed && !fieldState.isDirty && t('guessedSport.hint')}
+      >
         <SportPicker
           sport={sportField.value}
           subSport={subSportField.value}
+          customSportName={sportNameField.value}
           onChange={changeSport}
         />
       </Field>

@@ -20,6 +20,7 @@ function createDefaultValues() {
     title: '',
     sport: 'run',
     subSport: null,
+    customSportName: null,
     startTimeMs: hourAgoMs - (hourAgoMs % START_STEP_MS),
     durationS: null,
     distanceM: null,

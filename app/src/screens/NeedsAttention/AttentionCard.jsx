@@ -39,7 +39,7 @@ function ActivityLink({ activity }) {
   ];
   return (
     <ListRow
-      leading={<SportIcon hasTile sport={sport} />}
+      leading={<SportIcon hasTile sport={sport} subSport={activity.subSport} />}
       title={title}
       caption={captionLines.map(parts => parts.join(' · ')).join('\n')}
       onPress={() => navigation.navigate('ActivityDetail', { activityId: id })}

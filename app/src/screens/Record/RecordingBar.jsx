@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SPORT_ICONS } from '../../components/activity/SportIcon.jsx';
+import { getSportIcon } from '../../components/activity/SportIcon.jsx';
 import { Icon } from '../../components/content/Icon.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { Touchable } from '../../components/controls/Touchable.jsx';
@@ -17,14 +17,14 @@ export function RecordingBar() {
   const styles = useStyles();
   const recording = useRecording();
   if (!recording) return null;
-  const { sport, status, totals, usesLocation } = recording;
+  const { status, totals, usesLocation } = recording;
   return (
     <Touchable
       accessibilityHint={t('live.returnHint')}
       onPress={() => navigation.navigate('Record')}
       style={styles.bar}
     >
-      <Icon name={SPORT_ICONS[sport]} color="onAccent" />
+      <Icon name={getSportIcon(recording)} color="onAccent" />
       <Text weight="bold" color="onAccent" numberOfLines={1} style={styles.status}>
         {t(`status.${status}`)}
       </Text>

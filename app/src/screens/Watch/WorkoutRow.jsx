@@ -27,7 +27,7 @@ export function WorkoutRow({ workout }) {
   const formatDay = useDayFormatter();
   const [retryWorkout] = useRetryWorkoutMutation();
   const { id, startMs, endMs, outcome, error, activity } = workout;
-  const { sport } = activity ?? workout;
+  const { sport, subSport } = activity ?? workout;
   const isFailed = outcome === 'failed';
   const day = formatDay(activity?.localDate ?? startMs);
   const summary = formatWorkout(
@@ -43,7 +43,7 @@ export function WorkoutRow({ workout }) {
 
   return (
     <ListRow
-      leading={<SportIcon hasTile sport={sport} />}
+      leading={<SportIcon hasTile sport={sport} subSport={subSport} />}
       title={activity?.title ?? t(`sports.${sport}`)}
       caption={isFailed ? `${summary}\n${getErrorText(error)}` : summary}
       trailing={<Badge label={t(`outcomes.${outcome}`)} {...BADGES_BY_OUTCOME[outcome]} />}

@@ -32,6 +32,18 @@ export const isVirtualSport = ({ subSport }) => subSport === 'virtual';
 
 export const isFootSport = sport => sport === 'run' || sport === 'walk' || sport === 'hike';
 
+export const STEPS_PER_STRIDE = 2;
+
+/** Returns `{sport, subSport, customSportName}`, with null for what does not belong to `sport`. */
+export function pickSportFields({ sport, subSport, customSportName }) {
+  const validSubSport = SUB_SPORTS_BY_SPORT[sport].includes(subSport) ? subSport : null;
+  return {
+    sport,
+    subSport: validSubSport,
+    customSportName: (validSubSport === 'custom' && customSportName) || null,
+  };
+}
+
 export const ACTIVITY_SOURCES = ['recorded', 'file', 'health', 'sync', 'manual'];
 
 /**

@@ -56,7 +56,7 @@ function listColumns(unitSystem) {
     ],
     defineField('Title', 'title'),
     defineField('Sport', 'sport'),
-    defineField('Sub-sport', 'subSport'),
+    ['Sub-sport', activity => activity.customSportName ?? activity.subSport],
     defineField('Indoor', 'isIndoor'),
     defineField('Place', 'place'),
     defineQuantity('Distance', 'distanceM', 'distance', 3),

@@ -26,6 +26,18 @@ const TRACK_TYPES = {
   strength: 'strength_training',
   other: 'other',
 };
+const SUB_SPORT_TRACK_TYPES = {
+  crossCountrySki: 'cross_country_skiing',
+  downhillSki: 'resort_skiing',
+  snowboard: 'resort_snowboarding',
+  skating: 'skating',
+  paddling: 'paddling',
+  yoga: 'yoga',
+  climbing: 'rock_climbing',
+};
+
+const getTrackType = ({ sport, subSport, customSportName }) =>
+  customSportName ?? SUB_SPORT_TRACK_TYPES[subSport] ?? TRACK_TYPES[sport];
 
 function formatPoint({ activity, series }, index) {
   const sensorMarkup =
@@ -63,7 +75,8 @@ export function* generateGpx(exported) {
     `<metadata><time>${formatTime(activity, 0)}</time></metadata>\n<trk>` +
     formatTextElement('name', activity.title) +
     formatTextElement('desc', activity.notes) +
-    `<type>${TRACK_TYPES[activity.sport]}</type>\n<trkseg>\n`;
+    formatTextElement('type', getTrackType(activity)) +
+    '\n<trkseg>\n';
   const writtenTimes = [];
   let isAfterBreak = false;
   for (let index = 0; index < series.t.length; index++) {

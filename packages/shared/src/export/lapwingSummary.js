@@ -6,6 +6,8 @@ import { activityDraftSchema } from '../schemas/activityDraft.js';
 const SUMMARY_FIELD_NAMES = [
   'sport',
   'subSport',
+  'customSportName',
+  'isSportGuessed',
   'isIndoor',
   'title',
   'tags',

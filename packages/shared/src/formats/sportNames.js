@@ -75,6 +75,15 @@ const findSubSport = (sport, words) =>
     rule => SUB_SPORTS_BY_SPORT[sport].includes(rule.subSport) && rule.isMatch(words),
   )?.subSport ?? null;
 
+/** The sport fields for an identifier such as `TABLE_TENNIS` or `tableTennis`; null without one. */
+export function buildCustomSport(identifier) {
+  if (!identifier) return null;
+  const label = formatLabel(identifier.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase());
+  // Garmin Connect's type keys end in a version or in "ws", for winter sport.
+  const customSportName = label.replace(/ (v\d|ws)$/, '').replace(/^Hiit$/, 'HIIT');
+  return { sport: 'other', subSport: 'custom', customSportName };
+}
+
 /**
  * Returns a draft's `{sport, subSport, isIndoor}` for a sport name in any exporter's spelling and
  * in the common languages. A known sport that Lapwing does not list gets the sub-sport `custom` and
@@ -91,12 +100,9 @@ export function findSportByName(sportName) {
     sport: rule.sport,
     subSport,
     isIndoor: subSport === 'virtual' || subSport === 'pool' || hasIndoorTerm(words),
-    ...(subSport === 'custom' && { customSportName: formatSportName(name) }),
+    ...(subSport === 'custom' && buildCustomSport(name)),
   };
 }
-
-const formatSportName = name =>
-  formatLabel(name.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase()).replace(/^Hiit$/, 'HIIT');
 
 /** Like `findSportByName`, but a name that states no sport gives the sport `other`. */
 export const classifySportName = name =>

@@ -33,6 +33,7 @@ function buildLegDraft(workout, leg) {
     sourceId: HEALTH_SOURCE_PREFIX + leg.id,
     sport: leg.sport,
     subSport: leg.subSport,
+    customSportName: leg.customSportName,
     startTimeMs: startMs,
     isIndoor,
     utcOffsetS,
@@ -64,7 +65,8 @@ export function isDraftComplete({ sport, subSport, isIndoor, deviceTotals, pause
   const durationS = deviceTotals.elapsedS - sumPausedTimeS(pauses, 0, deviceTotals.elapsedS);
   const isCovered = seriesName =>
     getCoveredTimeS(series, seriesName) >= MIN_COMPLETE_COVERAGE * durationS;
-  const isStationary = isIndoor || sport === 'strength' || subSport === 'pool';
+  const isStationary =
+    isIndoor || sport === 'strength' || subSport === 'pool' || subSport === 'yoga';
   return isCovered('hr') && (isStationary || isCovered('lat'));
 }
 

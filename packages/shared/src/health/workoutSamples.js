@@ -1,13 +1,13 @@
 // A workout sample is `{startMs, endMs, value}`. A rate (heart rate, power, cadence) holds for its
 // whole interval; an amount (distance, steps, ascent, calories) accrues over it.
 import { sumBy } from 'es-toolkit/math';
+import { STEPS_PER_STRIDE } from '../constants/sports.js';
 import { SECONDS_PER_MINUTE } from '../constants/time.js';
 
 const BOUNDARY_TOLERANCE_MS = 60_000;
 // A watch counts whole steps every few seconds, which is too coarse for a cadence.
 const MIN_CADENCE_INTERVAL_MS = 10_000;
 const MAX_STEP_GAP_MS = 1000;
-export const STEPS_PER_STRIDE = 2;
 
 export const sortSamples = samples =>
   [...samples].sort((a, b) => a.startMs - b.startMs || b.endMs - a.endMs);

@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import { SECONDS_PER_HOUR } from '../constants/time.js';
 import { recordingOptionsSchema } from '../schemas/recording.js';
+import { pickSportFields } from '../constants/sports.js';
 import { createLaps } from './createLaps.js';
 import { createMotionFilter } from './createMotionFilter.js';
 import { createReportBuilder } from './createReportBuilder.js';
@@ -43,6 +44,7 @@ export const isCapturing = status => status === 'recording' || status === 'autoP
  */
 export function createLeg(setup, onCue) {
   const { sport, isIndoor, equipmentIds } = setup;
+  const sportFields = pickSportFields(setup);
   let options = { ...DEFAULT_OPTIONS, ...setup.options };
   let status = 'recording';
   let usesLocation = !isIndoor;
@@ -256,7 +258,7 @@ export function createLeg(setup, onCue) {
       const { lastPoint } = segment;
       const hasSpeed = timeS - lastPoint?.t < MIN_GAP_S || hasSignal(timeS);
       return {
-        sport,
+        ...sportFields,
         isIndoor,
         equipmentIds,
         status,
@@ -279,7 +281,7 @@ export function createLeg(setup, onCue) {
       const mark = getMark(entryTimeS);
       const recordingReport = report.buildReport();
       return {
-        sport,
+        ...sportFields,
         title: setup.workout?.name,
         isIndoor: !usesLocation && recordingReport.usedFixCount === 0,
         equipmentIds,

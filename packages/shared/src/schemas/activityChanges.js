@@ -9,7 +9,7 @@ import {
 } from '../constants/limits.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { IMPOSSIBLE_SPEED_MPS, SPORTS, SUB_SPORTS } from '../constants/sports.js';
-import { idSchema, rpeSchema, timeMsSchema } from './fields.js';
+import { customSportNameSchema, idSchema, rpeSchema, timeMsSchema } from './fields.js';
 
 const MAX_MANUAL_ASCENT_M = 100_000;
 
@@ -21,6 +21,7 @@ const editableFieldsSchema = z.strictObject({
   title: z.string().trim().max(MAX_TITLE_LENGTH),
   sport: z.enum(SPORTS),
   subSport: z.enum(SUB_SPORTS).nullable(),
+  customSportName: customSportNameSchema,
   isIndoor: z.boolean(),
   notes: z.string().trim().max(MAX_NOTES_LENGTH),
   tags: tagsSchema,
@@ -61,7 +62,7 @@ export const manualActivitySchema = refineSpeed(
 
 /** What can be changed in many activities at once. */
 export const bulkEditSchema = activityChangesSchema
-  .pick({ sport: true, subSport: true })
+  .pick({ sport: true, subSport: true, customSportName: true })
   .extend({ addedTags: tagsSchema.default([]), removedTags: z.array(z.string()).default([]) });
 
 export const activityIdSchema = z.string();

@@ -1,6 +1,10 @@
 // The fields that drafts, forms and synced records have in common.
 import { z } from 'zod';
-import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '../constants/limits.js';
+import {
+  MAX_SPORT_NAME_LENGTH,
+  MAX_START_TIME_MS,
+  MIN_START_TIME_MS,
+} from '../constants/limits.js';
 
 export const idSchema = z.string().min(1).max(100);
 
@@ -13,3 +17,11 @@ export const rpeSchema = z.int().min(1).max(10);
 
 /** An absent value becomes null. */
 export const defineNullable = schema => schema.nullable().default(null);
+
+/** The user's name for the sub-sport `custom`. A blank one becomes null. */
+export const customSportNameSchema = z
+  .string()
+  .trim()
+  .max(MAX_SPORT_NAME_LENGTH)
+  .transform(name => name || null)
+  .nullable();

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { UNIT_SYSTEMS } from '../calc/units.js';
-import { SPORTS } from '../constants/sports.js';
+import { SPORTS, SUB_SPORTS } from '../constants/sports.js';
 import {
   checkRange,
   lengthSchema,
   targetReferencesSchema,
   workoutSchema,
 } from '../workouts/workoutSchema.js';
-import { defineNullable } from './fields.js';
+import { customSportNameSchema, defineNullable } from './fields.js';
 
 export const MIN_TRIMMED_DURATION_S = 1;
 
@@ -36,6 +36,8 @@ export const recordingOptionsSchema = z.object({
 
 export const recordingSetupSchema = z.object({
   sport: z.enum(SPORTS),
+  subSport: defineNullable(z.enum(SUB_SPORTS)),
+  customSportName: customSportNameSchema.default(null),
   isIndoor: z.boolean().default(false),
   // null links the default equipment.
   equipmentIds: z.array(z.string()).nullable().default(null),

@@ -3,10 +3,11 @@ import { Chip } from '../../../components/controls/Chip.jsx';
 
 /** `choices` are from useFilterChoices. */
 export function ChoiceChips({ choices, role = 'checkbox' }) {
-  return choices.map(({ key, label, countText, isSelected, toggleChoice }) => (
+  return choices.map(({ key, icon, label, countText, isSelected, toggleChoice }) => (
     <Chip
       key={key}
       role={role}
+      icon={icon}
       aria-label={`${label} ${countText}`}
       isSelected={isSelected}
       onPress={toggleChoice}

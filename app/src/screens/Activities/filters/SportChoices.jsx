@@ -1,6 +1,6 @@
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { useWindowDimensions, View } from 'react-native';
-import { SportIcon } from '../../../components/activity/SportIcon.jsx';
+import { SportIcon, SUB_SPORT_ICONS } from '../../../components/activity/SportIcon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { ChipRow } from '../../../components/controls/Chip.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
@@ -19,6 +19,10 @@ export function SportChoices() {
   const listChoices = useFilterChoices();
   const subSports = listSubSports(useListView().filter.sports);
   const sportChoices = listChoices('sports', SPORTS);
+  const subSportChoices = listChoices('subSports', subSports).map(choice => ({
+    ...choice,
+    icon: SUB_SPORT_ICONS[choice.value],
+  }));
   return (
     <View>
       <View style={styles.grid}>
@@ -45,7 +49,7 @@ export function SportChoices() {
       </View>
       {subSports.length > 0 && (
         <ChipRow style={styles.subSports}>
-          <ChoiceChips choices={listChoices('subSports', subSports)} />
+          <ChoiceChips choices={subSportChoices} />
         </ChipRow>
       )}
     </View>

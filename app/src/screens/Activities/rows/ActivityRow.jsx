@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatRowValue, listRowMetrics } from '../../../components/activity/describeRow.js';
 import { RouteThumbnail } from '../../../components/activity/RouteThumbnail.jsx';
-import { SportIcon } from '../../../components/activity/SportIcon.jsx';
+import { getSportLabel, SportIcon } from '../../../components/activity/SportIcon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { CheckMark } from '../../../components/controls/CheckRow.jsx';
 import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
@@ -44,7 +44,7 @@ function useRowTexts(row, sortField) {
   const { t } = useTranslation('list');
   const formatter = useFormatter();
   const metrics = listRowMetrics(formatter, row);
-  const sportText = t(`sports.${row.sport}`);
+  const sportText = getSportLabel(row, t);
   const caption = row.place ?? (row.isIndoor ? t('indoor.true') : sportText);
   const sortText =
     ADDED_SORT_FIELDS.includes(sortField) &&
@@ -88,7 +88,7 @@ export const ActivityRow = memo(function ActivityRow({
       >
         <View style={styles.texts}>
           <View style={styles.titleRow}>
-            <SportIcon sport={row.sport} size={18} />
+            <SportIcon sport={row.sport} subSport={row.subSport} size={18} />
             <Text weight="bold" numberOfLines={1} style={styles.texts}>
               {row.title}
             </Text>

@@ -7,7 +7,7 @@ export function SportSheet(sheetProps) {
   const { t } = useTranslation('list');
   const [choice, setChoice] = useState(null);
   // Without a chosen sub-sport, a trail run among the selected activities stays one.
-  const edit = choice && { sport: choice.sport, subSport: choice.subSport ?? undefined };
+  const edit = choice && (choice.subSport ? choice : { sport: choice.sport });
   return (
     <BulkEditSheet {...sheetProps} title={t('selection.changeSport')} edit={edit}>
       <SportPicker {...choice} onChange={setChoice} />

@@ -54,8 +54,9 @@ export function listOriginRows(activity, { t, formatter }) {
   const formatCount = count => count > 0 && formatter.formatNumber(count);
   const sportLabels = [
     t(`sports.${sport}`),
-    subSport && t(`subSports.${subSport}`),
+    activity.customSportName ?? (subSport && t(`subSports.${subSport}`)),
     isIndoor && t('allData.indoor'),
+    activity.isSportGuessed && t('guessedSport.label'),
   ];
   const valuesByKey = {
     sport: sportLabels.filter(Boolean).join(' · '),

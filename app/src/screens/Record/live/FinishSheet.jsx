@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getSportLabel } from '../../../components/activity/SportIcon.jsx';
 import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
 import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
@@ -28,7 +29,7 @@ export function FinishSheet({ isVisible, recording, onDiscardPress, onClose }) {
   return (
     <BottomSheet
       isVisible={isVisible}
-      label={t(`sports.${recording.sport}`)}
+      label={getSportLabel(recording, t)}
       title={t('finishSheet.title')}
       footer={footer}
       onClose={onClose}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPORT_ICONS } from '../../../components/activity/SportIcon.jsx';
+import { getSportIcon } from '../../../components/activity/SportIcon.jsx';
 import { Badge } from '../../../components/content/Badge.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { HasTabBarContext, Screen } from '../../../components/layout/Screen.jsx';
@@ -11,7 +11,7 @@ import { HEADER_HEIGHT, spacing } from '../../../theme/tokens.js';
 
 /** The page of a recording in progress, which takes the place of the tab bar. */
 export function RecordingFrame({
-  recording: { sport, status },
+  recording: { sport, subSport, status },
   writeErrorCode,
   isLocked,
   headerBadge,
@@ -32,7 +32,7 @@ export function RecordingFrame({
       />
       <View role="status" style={styles.status}>
         <Badge
-          icon={SPORT_ICONS[sport]}
+          icon={getSportIcon({ sport, subSport })}
           tone={status === 'recording' ? 'danger' : 'warning'}
           label={t(`status.${status}`)}
         />

@@ -10,6 +10,7 @@ import { Screen } from '../../../components/layout/Screen.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useCallRecorderMutation } from '../../../data/record/recordApi.js';
 import {
+  selectIsIndoor,
   selectRecordSettings,
   setIndoor,
   updateRecordSettings,
@@ -61,18 +62,18 @@ function ReadyHeader({ isIndoor }) {
 export function ReadyView({ gps, sensorValues }) {
   const { t } = useTranslation('record');
   const dispatch = useDispatch();
-  const { sport, isIndoorBySport } = useSelector(selectRecordSettings);
+  const { sport, subSport, customSportName } = useSelector(selectRecordSettings);
   const options = useSelector(selectRecordingOptions);
   const { startRecording, isLoading } = useRecorderCommands();
   const [equipmentIds, setEquipmentIds] = useState(null);
   const accessSheet = useOverlay();
-  const isIndoor = isIndoorBySport[sport] ?? false;
-  const setup = { sport, isIndoor, equipmentIds, options };
+  const isIndoor = useSelector(selectIsIndoor);
+  const setup = { sport, subSport, customSportName, isIndoor, equipmentIds, options };
   useRecorderPreview(!isIndoor);
 
-  function handleSportChange(nextSport) {
-    dispatch(updateRecordSettings({ sport: nextSport }));
-    setEquipmentIds(null);
+  function handleSportChange(sportFields) {
+    dispatch(updateRecordSettings(sportFields));
+    if (sportFields.sport) setEquipmentIds(null);
   }
 
   function handleStartPress() {
@@ -95,7 +96,12 @@ export function ReadyView({ gps, sensorValues }) {
         </>
       }
     >
-      <SportTiles sport={sport} onChange={handleSportChange} />
+      <SportTiles
+        sport={sport}
+        subSport={subSport}
+        customSportName={customSportName}
+        onChange={handleSportChange}
+      />
       <PowerSavingNotice />
       <ReadinessCard
         isIndoor={isIndoor}

@@ -68,7 +68,9 @@ export function TableCells({ row, columns, textsByField }) {
 
   return columns.map(({ field, isNumeric }, index) => (
     <div key={field} role="gridcell" style={cellStyles[index]}>
-      {field === 'title' && <SportIcon sport={row.sport} size={18} style={ICON_STYLE} />}
+      {field === 'title' && (
+        <SportIcon sport={row.sport} subSport={row.subSport} size={18} style={ICON_STYLE} />
+      )}
       {isNumeric ? (
         renderValue(field)
       ) : (

@@ -1,4 +1,5 @@
 import { listRowMetrics } from '@lapwing/app/src/components/activity/describeRow.js';
+import { getSportLabel } from '@lapwing/app/src/components/activity/SportIcon.jsx';
 import { joinValueAndUnit } from '@lapwing/app/src/i18n/numberFormat.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
@@ -27,7 +28,7 @@ export const TableRow = memo(function TableRow({
       style: hasMonthHeader ? 'weekdayDayMonth' : 'date',
     }),
     title: row.title,
-    sport: t(`sports.${row.sport}`),
+    sport: getSportLabel(row, t),
     place: row.place?.split(',')[0],
   };
   const metricTexts = listRowMetrics(formatter, row).map(joinValueAndUnit);
