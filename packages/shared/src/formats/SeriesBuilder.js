@@ -68,6 +68,14 @@ export class SeriesBuilder {
     return this.columns.get(name)?.values.subarray(0, this.pointCount);
   }
 
+  /** Returns views of `t`, `lat` and `lon` for the first `pointCount` points. */
+  getTrack(pointCount = this.pointCount) {
+    const [t, lat, lon] = ['t', 'lat', 'lon'].map(name =>
+      this.columns.get(name)?.values.subarray(0, pointCount),
+    );
+    return { t, lat, lon };
+  }
+
   /**
    * Returns a draft's `series` and `seriesInfo` for a range of points, as views of the columns.
    * Subtracts `startTimeS` from that range of `t` in place, so each range is taken once.

@@ -5,6 +5,7 @@ import { assertFileSize } from './fileLimits.js';
 import { isFitHeader } from './fit/fitDecoder.js';
 import { createFitReader } from './fit/fitReader.js';
 import { createGzipReader, isGzip } from './gzipReader.js';
+import { resolveSport } from './resolveSport.js';
 import { createXmlReader } from './xml/xmlReader.js';
 import { isXml } from './xml/xmlText.js';
 
@@ -77,4 +78,16 @@ function createDetectingReader(gzipDepth) {
  * file was left out. A draft's `sourceId` identifies the uncompressed content, and its `summaryText`
  * is for applyLapwingSummary. Both throw a LapwingError once the file is known to be unusable.
  */
-export const createActivityFileReader = () => createDetectingReader(0);
+export function createActivityFileReader() {
+  const reader = createDetectingReader(0);
+  return {
+    write: reader.write,
+    end() {
+      const result = reader.end();
+      const drafts = result.drafts.map(({ sportHints, ...draft }) =>
+        Object.assign(draft, resolveSport(draft, sportHints)),
+      );
+      return { ...result, drafts };
+    },
+  };
+}

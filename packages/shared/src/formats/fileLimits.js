@@ -11,6 +11,7 @@ const EXPANSION_ALLOWANCE_BYTE_COUNT = 8 * BYTES_PER_MEGABYTE;
 
 /** Over all activities of one file. */
 export const MAX_FILE_POINT_COUNT = 5 * MAX_POINT_COUNT;
+export const MAX_FILE_ACTIVITY_COUNT = 10_000;
 
 export function assertFileSize(byteCount, limitMegabytes = MAX_FILE_MEGABYTES) {
   if (byteCount > limitMegabytes * BYTES_PER_MEGABYTE) {

@@ -1,10 +1,10 @@
 import { SECONDS_PER_DAY } from '../constants/time.js';
 
-const MAX_RUN_STEP_S = 60;
+export const MAX_RUN_STEP_S = 60;
 const MAX_OUTLIER_POINT_COUNT = 5;
 
 /** Splits the timed points wherever the time changes by more than MAX_RUN_STEP_S either way. */
-function splitIntoRuns(times) {
+export function splitIntoRuns(times) {
   const runs = [];
   let run = null;
   for (let index = 0, { length } = times; index < length; index++) {
@@ -19,7 +19,8 @@ function splitIntoRuns(times) {
   return runs;
 }
 
-const isShortRun = ({ startIndex, endIndex }) => endIndex - startIndex <= MAX_OUTLIER_POINT_COUNT;
+export const isShortRun = ({ startIndex, endIndex }) =>
+  endIndex - startIndex <= MAX_OUTLIER_POINT_COUNT;
 const isInOrder = (run, nextRun) => run.lastS <= nextRun.firstS + MAX_RUN_STEP_S;
 const isConnected = (run, nextRun) =>
   isInOrder(run, nextRun) && nextRun.firstS - run.lastS <= SECONDS_PER_DAY;

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import { SUB_SPORTS_BY_SPORT } from '../constants/sports.js';
 import { formatLabel } from './labels.js';
 import { INDOOR_TERMS, SPORT_TERMS, SUB_SPORT_TERMS } from './sportTerms.js';
@@ -23,6 +24,7 @@ const SPORT_NAMES_BY_TYPE = new Map([
   ['22', 'kayaking'],
   ['23', 'rowing'],
   ['24', 'stand up paddling'],
+  ['car', 'driving'],
   ['course', 'run'],
   ['lopen', 'run'],
   ['rad', 'ride'],
@@ -45,30 +47,35 @@ function normalizeWords(text) {
 }
 
 function compileTerm(term) {
-  const words = normalizeWords(term);
-  if (UNSPACED_SCRIPT_PATTERN.test(term)) return words.trim();
-  return words.slice(term.startsWith('*') ? 1 : 0, term.endsWith('*') ? -1 : undefined);
+  const isUnspaced = UNSPACED_SCRIPT_PATTERN.test(term);
+  const getAffix = isOpen => (isOpen || isUnspaced ? '\\S*' : '');
+  return (
+    getAffix(term.startsWith('*')) + normalizeWords(term).trim() + getAffix(term.endsWith('*'))
+  );
 }
 
-/** Returns a predicate on normalized words. The terms are compiled on first use, not at start-up. */
+/** Finds `terms` in normalized words. They are compiled on first use, not at start-up. */
 function createMatcher(terms) {
-  let pattern = null;
-  return words => {
-    pattern ??= new RegExp(terms.trim().split(/,\s*/).map(compileTerm).join('|'));
-    return pattern.test(words);
+  const getPattern = once(
+    () => new RegExp(` (?:${terms.trim().split(/,\s*/).map(compileTerm).join('|')})(?= )`, 'g'),
+  );
+  return {
+    isMatch: words => words.search(getPattern()) >= 0,
+    listMatches: words => words.match(getPattern()) ?? [],
+    removeMatches: words => words.replace(getPattern(), ''),
   };
 }
 
 const SPORT_RULES = SPORT_TERMS.map(([sport, subSport, terms]) => ({
   sport,
   subSport,
-  isMatch: createMatcher(terms),
+  ...createMatcher(terms),
 }));
 const SUB_SPORT_RULES = SUB_SPORT_TERMS.map(([subSport, terms]) => ({
   subSport,
-  isMatch: createMatcher(terms),
+  ...createMatcher(terms),
 }));
-const hasIndoorTerm = createMatcher(INDOOR_TERMS);
+const hasIndoorTerm = createMatcher(INDOOR_TERMS).isMatch;
 
 const findSubSport = (sport, words) =>
   SUB_SPORT_RULES.find(
@@ -107,3 +114,32 @@ export function findSportByName(sportName) {
 /** Like `findSportByName`, but a name that states no sport gives the sport `other`. */
 export const classifySportName = name =>
   findSportByName(name) ?? { sport: 'other', subSport: null, isIndoor: false };
+
+// In a title these more often name a place or a file, as in "Black Mountain ride" or "Track 3 run".
+// A virtual run is usually a race that each runner does outdoors, alone. A treadmill is for
+// walks as well as runs.
+const VAGUE_TITLE_WORD_PATTERN =
+  / (?:track|treadmill|mountain(?! bik)|virtual(?=.* run)|in a row|[ap]m)(?= )/g;
+
+/** The `findSportByName` results for each sport that a free-text `title` mentions. */
+export function listSportsInTitle(title) {
+  if (!title) return [];
+  const allWords = normalizeWords(title).replace(VAGUE_TITLE_WORD_PATTERN, '');
+  const sports = [];
+  let words = allWords;
+  for (const rule of SPORT_RULES) {
+    const term = rule.listMatches(words).at(-1);
+    if (!term) continue;
+    words = rule.removeMatches(words);
+    const subSport = rule.subSport ?? findSubSport(rule.sport, allWords);
+    if (subSport === 'custom') {
+      // "Leiden Golf" names a sport, and "Golf Links Road" does not.
+      if (allWords.endsWith(`${term} `)) sports.push(buildCustomSport(term.trim()));
+    } else if (!sports.some(({ sport }) => sport === rule.sport)) {
+      sports.push({ sport: rule.sport, subSport, isIndoor: subSport === 'virtual' });
+    }
+  }
+  return sports;
+}
+
+export const isIndoorTitle = title => Boolean(title) && hasIndoorTerm(normalizeWords(title));

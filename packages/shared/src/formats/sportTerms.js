@@ -90,8 +90,8 @@ export const SPORT_TERMS = [
   [
     'hike',
     null,
-    `hike, *hiking, trekking, backpacking, hillwalking, mountaineering, snowshoe*, *wandern,
-    *wanderung, bergtour, bergsteigen, randonnée*, rando, senderismo, excursionismo, escursion*,
+    `hike, *hiking, trekking, backpacking, hillwalking, *wandern,
+    *wanderung, bergtour, randonnée*, rando, senderismo, excursionismo, escursion*,
     trilha, bergwandel*, *vandring, fottur, fjelltur, vaellus, patikointi, wędrówk*, turystyka piesza,
     turistika, túrázás, doğa yürüyüşü, поход, хайкинг, пеший туризм, ハイキング, トレッキング, 登山, 徒步, 健行,
     하이킹, 등산`,
@@ -131,7 +131,7 @@ export const SPORT_TERMS = [
     cross training, crossfit, cardio, hiit, high intensity interval training, circuit training,
     pilates, barre, stretching, flexibility, meditation, breathwork, aerobic, aerobics, dance,
     dancing, tanzen, zumba, *boxing, martial arts, judo, karate, tai chi, wrestling, fencing,
-    gymnastics, jump rope`,
+    gymnastics, jump rope, mountaineering, bergsteigen, snowshoe*`,
   ],
 ];
 

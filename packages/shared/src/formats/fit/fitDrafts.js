@@ -1,9 +1,11 @@
 import { MAX_EXTRA_COUNT, MAX_LAP_COUNT, MAX_PAUSE_COUNT } from '../../constants/limits.js';
 import { SECONDS_PER_DAY } from '../../constants/time.js';
 import { appendWithinLimit } from '../fileLimits.js';
+import { applyClockCorrection, findClockCorrection } from '../firstFixClock.js';
 import { repairTimes } from '../pointTimes.js';
 import { addDerivedSeries } from './fitDerivedSeries.js';
-import { classifyFitSport, getDeviceName } from './fitNames.js';
+import { removeInheritedSeries } from './fitLegSeries.js';
+import { findFitSport, getDeviceName } from './fitNames.js';
 
 const FIT_EPOCH_S = Date.UTC(1989, 11, 31) / 1000;
 // Lower timestamps count seconds since the device was switched on.
@@ -12,6 +14,8 @@ const UTC_OFFSET_STEP_S = 900;
 const MIN_SWAPPED_TIME_RATIO = 1.5;
 
 const TRANSITION_SPORT = 3;
+// Swimming, diving, snorkelling and apnoea, in which a watch measures the water's temperature.
+const IMMERSED_SPORTS = [5, 53, 82, 85];
 const TIMER_EVENT = 0;
 const TIMER_START_TYPE = 0;
 const TIMER_STOP_TYPES = [1, 4, 8, 9];
@@ -36,11 +40,34 @@ function pickTotals(message) {
 const getStartTime = ({ startTime, timestamp, elapsedS, durationS }) =>
   startTime || timestamp - (elapsedS ?? durationS);
 
+/** Moves the start of a session or lap that began before the clock was corrected by `shiftS`. */
+function shiftIntervalStart(interval, firstTime, shiftS) {
+  const offsetS = interval?.startTime - firstTime;
+  if (!(Math.abs(offsetS) < Math.abs(offsetS - shiftS))) return;
+  interval.startTime += shiftS;
+  for (const name of ['elapsedS', 'durationS']) {
+    if (shiftS > 0 && interval[name] > interval.timestamp - interval.startTime + shiftS / 2)
+      interval[name] -= shiftS;
+  }
+}
+
+function correctClock(builder, { sessions, laps }, pauses) {
+  const series = builder.getTrack();
+  const correction = findClockCorrection(series);
+  if (!correction) return;
+  const { pointCount, shiftS } = correction;
+  const midTime = series.t[pointCount] - shiftS / 2;
+  if (shiftS > 0 && pauses.some(pause => pause.stopTime < midTime && pause.resumeTime > midTime))
+    return;
+  for (const interval of [sessions[0], laps[0]]) shiftIntervalStart(interval, series.t[0], shiftS);
+  applyClockCorrection(series.t, correction);
+}
+
 function repairRecordTimes(times) {
   // A device that learns the date in mid-recording counts from power-on until then.
   const datedIndex = times.findIndex(time => time >= MIN_ABSOLUTE_TIMESTAMP);
   const shiftS = times[datedIndex] - 1 - times[datedIndex - 1];
-  for (let index = 0; index < datedIndex; index++) times[index] += shiftS;
+  applyClockCorrection(times, { pointCount: datedIndex, shiftS });
 
   const [startIndex, endIndex] = repairTimes(times) ?? [0, 0];
   times.fill(times[startIndex], 0, startIndex).fill(times[endIndex - 1], endIndex);
@@ -120,36 +147,58 @@ function isActivityLeg({ session, startIndex, endIndex }, _, legs) {
   return endIndex > startIndex || session.durationS > 0 || session.elapsedS > 0;
 }
 
+/** A draft's `weatherTempC` and `extras`. Temperature samples are averaged while deriving. */
+function readConditions({ sport, avgTempC, extras = [] }, series, [weatherReport]) {
+  const isWater = IMMERSED_SPORTS.includes(sport) && avgTempC !== undefined;
+  const waterExtras = isWater ? [{ key: 'Water temperature', value: avgTempC, unit: '°C' }] : [];
+  return {
+    weatherTempC: weatherReport?.tempC ?? (isWater || series.tempC ? null : avgTempC),
+    extras: [...waterExtras, ...extras].slice(0, MAX_EXTRA_COUNT),
+  };
+}
+
 /** Returns one draft for each session of a decoded file, transitions left out. */
 export function buildFitDrafts(messages, builder) {
+  const pauses = listPauses(messages.events);
+  correctClock(builder, messages, pauses);
   repairRecordTimes(builder.getValues('t'));
   addDerivedSeries(builder, messages);
   const times = builder.getValues('t');
-  const pauses = listPauses(messages.events);
   const sessions = listSessions(messages, times);
   const { epochS, utcOffsetS } = readClock(messages, sessions[0]?.startTime);
+  const deviceName = getDeviceName(messages.fileIds[0]);
   const [workout] = messages.workouts;
   const legs = splitIntoLegs(sessions, times, messages.laps);
 
-  return legs.filter(isActivityLeg).map(({ session, toTime, startIndex, endIndex, laps }) => {
-    const { startTime } = session;
-    const { title, ...sportFields } = classifyFitSport(session);
-    return {
-      ...sportFields,
-      ...builder.takeSeries(startTime, startIndex, endIndex),
-      startTimeMs: (epochS + startTime) * 1000,
-      utcOffsetS,
-      title: workout?.name ?? title,
-      notes: workout?.notes,
-      rpe: session.rpe ? Math.round(session.rpe) : null,
-      deviceName: getDeviceName(messages.fileIds[0]),
-      weatherTempC: messages.weatherReports[0]?.tempC,
-      deviceTotals: pickTotals(session),
-      laps,
-      pauses: pauses
-        .filter(({ stopTime, resumeTime }) => stopTime >= startTime && resumeTime < toTime)
-        .map(pause => ({ startS: pause.stopTime - startTime, endS: pause.resumeTime - startTime })),
-      extras: session.extras?.slice(0, MAX_EXTRA_COUNT),
-    };
-  });
+  const drafts = legs
+    .filter(isActivityLeg)
+    .map(({ session, toTime, startIndex, endIndex, laps }) => {
+      const { startTime } = session;
+      const { series, seriesInfo } = builder.takeSeries(startTime, startIndex, endIndex);
+      return {
+        sportHints: {
+          statedSport: findFitSport(session),
+          title: workout?.name,
+          creatorNames: [deviceName],
+        },
+        series,
+        seriesInfo,
+        startTimeMs: (epochS + startTime) * 1000,
+        utcOffsetS,
+        title: workout?.name,
+        notes: workout?.notes,
+        rpe: session.rpe ? Math.round(session.rpe) : null,
+        deviceName,
+        ...readConditions(session, series, messages.weatherReports),
+        deviceTotals: pickTotals(session),
+        laps,
+        pauses: pauses
+          .filter(({ stopTime, resumeTime }) => stopTime >= startTime && resumeTime < toTime)
+          .map(pause => ({
+            startS: pause.stopTime - startTime,
+            endS: pause.resumeTime - startTime,
+          })),
+      };
+    });
+  return legs.length > 1 ? drafts.map(removeInheritedSeries) : drafts;
 }

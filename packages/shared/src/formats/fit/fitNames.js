@@ -4,8 +4,9 @@ import {
   getFitSportName,
   getFitSubSportName,
 } from 'fit-file-parser/profile';
-import { SUB_SPORTS_BY_SPORT } from '../../constants/sports.js';
+import { isDownhillSport, pickSportFields } from '../../constants/sports.js';
 import { formatLabel } from '../labels.js';
+import { buildCustomSport, findSportByName } from '../sportNames.js';
 
 const SPORTS_BY_FIT_NAME = {
   running: 'run',
@@ -16,6 +17,9 @@ const SPORTS_BY_FIT_NAME = {
   rowing: 'row',
   hiking: 'hike',
   indoor_rowing: 'row',
+  indoor_running: 'run',
+  indoor_cycling: 'ride',
+  indoor_walking: 'walk',
   strength_training: 'strength',
 };
 
@@ -34,26 +38,62 @@ const SUB_SPORTS_BY_FIT_NAME = {
   lap_swimming: 'pool',
   open_water: 'openWater',
   virtual_activity: 'virtual',
+  mountain_enduro: 'mountain',
+  mountain_downhill: 'mountain',
+  cross_country_skiing: 'crossCountrySki',
+  indoor_skiing: 'crossCountrySki',
+  alpine_skiing: 'downhillSki',
+  snowboarding: 'snowboard',
+  inline_skating: 'skating',
+  ice_skating: 'skating',
+  paddling: 'paddling',
+  stand_up_paddleboarding: 'paddling',
+  kayaking: 'paddling',
+  canoeing: 'paddling',
+  rafting: 'paddling',
+  yoga: 'yoga',
+  rock_climbing: 'climbing',
+  indoor_climbing: 'climbing',
+  bouldering: 'climbing',
 };
 
 const INDOOR_PATTERN = /indoor|treadmill|spin|lap_swimming|virtual|fitness_equipment/;
 
 // These name a category, so the sub-sport says more.
-const CATEGORY_PATTERN = /^(generic|all|training|fitness_equipment|racket|\w+_sport)$/;
+const CATEGORY_PATTERN = /^(generic|all|multisport|training|fitness_equipment|racket|\w+_sport)$/;
+// These name a mode of the device, or nothing.
+const UNSPECIFIC_PATTERN = /^(generic|all|multisport|exercise|navigate|track_me|map|expedition)$/;
 
-/** Returns a draft's `sport`, `subSport` and `isIndoor`, and a `title` that names an other sport. */
-export function classifyFitSport(codes) {
-  const sportName = getFitSportName(codes.sport) ?? 'generic';
-  const subSportName = getFitSubSportName(codes.subSport) ?? 'generic';
-  const sport = SPORTS_BY_FIT_NAME[subSportName] ?? SPORTS_BY_FIT_NAME[sportName] ?? 'other';
-  const subSport = SUB_SPORTS_BY_FIT_NAME[sportName] ?? SUB_SPORTS_BY_FIT_NAME[subSportName];
-  const specificName = [sportName, subSportName].find(name => !CATEGORY_PATTERN.test(name));
-  return {
-    sport,
-    subSport: SUB_SPORTS_BY_SPORT[sport].includes(subSport) ? subSport : null,
+function getCustomName(sportName, subSportName) {
+  const names = CATEGORY_PATTERN.test(sportName) ? [subSportName, sportName] : [sportName];
+  return names.find(name => !UNSPECIFIC_PATTERN.test(name));
+}
+
+/** Returns the sport fields that a session states, by its codes or its profile's name, or null. */
+export function findFitSport(session) {
+  const sportName = getFitSportName(session.sport) ?? 'generic';
+  const subSportName = getFitSubSportName(session.subSport) ?? 'generic';
+  const fields = {
+    ...pickSportFields({
+      sport:
+        SPORTS_BY_FIT_NAME[subSportName] ??
+        SPORTS_BY_FIT_NAME[sportName] ??
+        (subSportName === 'treadmill' ? 'run' : 'other'),
+      subSport: SUB_SPORTS_BY_FIT_NAME[sportName] ?? SUB_SPORTS_BY_FIT_NAME[subSportName],
+    }),
     isIndoor: INDOOR_PATTERN.test(`${sportName} ${subSportName}`),
-    title: sport === 'other' && specificName ? formatLabel(specificName) : null,
   };
+  // A tour climbs without lifts.
+  if (subSportName === 'backcountry' && isDownhillSport(fields)) {
+    return { ...fields, ...buildCustomSport(`backcountry_${sportName.replace('alpine_', '')}`) };
+  }
+  if (fields.sport !== 'other' || fields.subSport) return fields;
+  const namedSport =
+    (CATEGORY_PATTERN.test(sportName) &&
+      UNSPECIFIC_PATTERN.test(subSportName) &&
+      findSportByName(session.profileName)) ||
+    buildCustomSport(getCustomName(sportName, subSportName));
+  return namedSport && { ...namedSport, isIndoor: fields.isIndoor || Boolean(namedSport.isIndoor) };
 }
 
 /** Returns a name such as "Garmin Edge 520" for a `file_id` message, or null. */

@@ -164,10 +164,10 @@ describe('sessions', () => {
     ]);
   });
 
-  it('titles a sport that Lapwing has no category for', () => {
+  it('names a sport that is none of the main ones', () => {
     expect(readMessages(buildSession(0, 60, 13))).toMatchObject({
       sport: 'other',
-      title: 'Alpine skiing',
+      subSport: 'downhillSki',
     });
   });
 

@@ -2,8 +2,9 @@ import { computeDistanceM } from '../../calc/geo.js';
 import { MAX_PAUSE_COUNT, MAX_POINT_COUNT } from '../../constants/limits.js';
 import { SeriesBuilder } from '../SeriesBuilder.js';
 import { appendWithinLimit } from '../fileLimits.js';
+import { applyClockCorrection, findClockCorrection } from '../firstFixClock.js';
 import { formatLabel } from '../labels.js';
-import { createClockCorrector, repairTimes } from '../pointTimes.js';
+import { createClockCorrector, isShortRun, repairTimes } from '../pointTimes.js';
 import { defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber } from './xmlText.js';
 import { createTimeSequenceParser, parseTime } from './xmlTime.js';
@@ -17,35 +18,95 @@ function isNearPreviousPoint({ columns }, index) {
   return !(stepM > MAX_NEAR_STEP_M);
 }
 
-/**
- * Removes the points that cannot be given a time, and each segment that repeats an earlier one's
- * period. Returns the remaining segments as `{startIndex, startS, endS}`.
- */
-function removeUnusablePoints(builder, segmentStartIndexes) {
+/** Returns the shift of the first points, if they precede a correction of the clock, or else 0. */
+function correctClock(builder, firstSegmentLength) {
+  const series = builder.getTrack(firstSegmentLength);
+  const correction = findClockCorrection(series);
+  // A few such points are cached fixes, which repairTimes leaves out.
+  if (!correction || isShortRun({ startIndex: 0, endIndex: correction.pointCount })) return 0;
+  applyClockCorrection(series.t, correction);
+  return correction.shiftS;
+}
+
+/** Repairs the times, and returns the `{sourceIndex, pointCount, startS, endS}` of each timed range. */
+function listTimedRanges(builder, segmentStartIndexes) {
   const times = builder.getValues('t');
-  const segments = [];
-  const periodKeys = new Set();
   const undoClockChanges = createClockCorrector(times, index =>
     isNearPreviousPoint(builder, index),
   );
-  let pointCount = 0;
-  segmentStartIndexes.forEach((startIndex, index) => {
-    const endIndex = segmentStartIndexes[index + 1] ?? times.length;
-    const range = repairTimes(times, startIndex, endIndex);
-    if (!range) return;
-    undoClockChanges(...range);
-    const [startS, endS] = [times[range[0]], times[range[1] - 1]];
-    const periodKey = `${startS} ${endS}`;
-    if (endS > startS && periodKeys.has(periodKey)) return;
-    periodKeys.add(periodKey);
-    if (range[0] > pointCount) {
-      for (const { values } of builder.columns.values()) values.copyWithin(pointCount, ...range);
-    }
-    segments.push({ startIndex: pointCount, startS, endS });
-    pointCount += range[1] - range[0];
+  return segmentStartIndexes.flatMap((segmentStartIndex, index) => {
+    const range = repairTimes(
+      times,
+      segmentStartIndex,
+      segmentStartIndexes[index + 1] ?? times.length,
+    );
+    if (!range) return [];
+    const [startIndex, endIndex] = range;
+    undoClockChanges(startIndex, endIndex);
+    return {
+      sourceIndex: startIndex,
+      pointCount: endIndex - startIndex,
+      startS: times[startIndex],
+      endS: times[endIndex - 1],
+    };
   });
-  builder.pointCount = pointCount;
-  return segments;
+}
+
+/** Of the ranges that share their first time and their second or last one, keeps the longest. */
+function removeCopies(ranges, times) {
+  const keptRanges = new Set();
+  const rangesByStartS = new Map();
+  for (const range of ranges) {
+    const other = range.endS > range.startS && rangesByStartS.get(range.startS);
+    if (
+      other &&
+      (other.endS === range.endS || times[other.sourceIndex + 1] === times[range.sourceIndex + 1])
+    ) {
+      if (other.endS >= range.endS) continue;
+      keptRanges.delete(other);
+    }
+    keptRanges.add(range);
+    rangesByStartS.set(range.startS, range);
+  }
+  return [...keptRanges];
+}
+
+function findTimeBounds(times, startIndex, endIndex) {
+  let minTimeS = Infinity;
+  let maxTimeS = -Infinity;
+  for (let index = startIndex; index < endIndex; index++) {
+    if (times[index] < minTimeS) minTimeS = times[index];
+    if (times[index] > maxTimeS) maxTimeS = times[index];
+  }
+  return { minTimeS, maxTimeS };
+}
+
+/**
+ * Removes the points that cannot be given a time, and each segment that is a copy of another.
+ * Returns the remaining segments, whose `sourceIndex` is their `startIndex` before the removal.
+ */
+function removeUnusablePoints(builder, segmentStartIndexes) {
+  const times = builder.getValues('t');
+  const ranges = removeCopies(listTimedRanges(builder, segmentStartIndexes), times);
+  builder.pointCount = 0;
+  return ranges.map(({ sourceIndex, pointCount, startS, endS }) => {
+    const startIndex = builder.pointCount;
+    const endIndex = (builder.pointCount += pointCount);
+    if (sourceIndex > startIndex) {
+      for (const { values } of builder.columns.values())
+        values.copyWithin(startIndex, sourceIndex, sourceIndex + pointCount);
+    }
+    const lon = builder.columns.get('lon')?.values[endIndex - 1];
+    return {
+      sourceIndex,
+      startIndex,
+      endIndex,
+      startS,
+      endS,
+      lon,
+      ...findTimeBounds(times, startIndex, endIndex),
+    };
+  });
 }
 
 /** The periods between `segments`, which a file need not list in order of time. */
@@ -85,7 +146,9 @@ export class TrackCollector {
   /** Starts a segment at `pointIndex` if the track begins again there, so that a copy is left out. */
   splitAtRestart(pointIndex) {
     const times = this.timeColumn.values;
-    if (times[pointIndex] === times[0] && times[pointIndex - 1] > times[0]) {
+    // Polar gives the last point of a track the time at which its lap started.
+    const hasAdvanced = times[pointIndex - 1] > times[0] || times[pointIndex - 2] > times[0];
+    if (times[pointIndex] === times[0] && hasAdvanced) {
       this.startSegment(pointIndex);
     }
   }
@@ -141,27 +204,34 @@ export class TrackCollector {
   }
 
   /**
-   * Ends the track. Returns its earliest and latest time in seconds since 1970 (infinite without
-   * timed points), and `getDraftFields(startTimeS)`, to be called once.
+   * Ends the track. Times are in seconds since 1970, and `maxTimeS` is -Infinity without timed points.
+   * `getDraftFields(startTimeS, segments)` takes consecutive `segments`, by default all, each once.
    */
   finishTrack() {
-    const { builder, firstTime } = this;
+    const { builder, firstTime, segmentStartIndexes } = this;
     builder.pointCount = this.completePointCount;
-    const segments = removeUnusablePoints(builder, this.segmentStartIndexes);
-    const times = builder.getValues('t');
-    let minTimeS = Infinity;
-    let maxTimeS = -Infinity;
-    for (let index = 0, { length } = times; index < length; index++) {
-      if (times[index] < minTimeS) minTimeS = times[index];
-      if (times[index] > maxTimeS) maxTimeS = times[index];
+    const clockShiftS = correctClock(builder, segmentStartIndexes[1]);
+    const allSegments = removeUnusablePoints(builder, segmentStartIndexes);
+    function getDraftFields(startTimeS, segments = allSegments) {
+      const firstIndex = segments[0]?.startIndex ?? 0;
+      return {
+        ...builder.takeSeries(startTimeS, firstIndex, segments.at(-1)?.endIndex),
+        startTimeMs: Math.round(startTimeS * 1000),
+        // A later activity of the file may lie in another zone or season.
+        utcOffsetS: (firstIndex === 0 && firstTime?.utcOffsetS) || null,
+        breakIndexes: segments.slice(1).map(({ startIndex }) => startIndex - firstIndex),
+        pauses: listPauses(segments, startTimeS),
+      };
     }
-    const getDraftFields = startTimeS => ({
-      ...builder.takeSeries(startTimeS),
-      startTimeMs: Math.round(startTimeS * 1000),
-      utcOffsetS: firstTime?.utcOffsetS ?? null,
-      breakIndexes: segments.slice(1).map(({ startIndex }) => startIndex),
-      pauses: listPauses(segments, startTimeS),
-    });
-    return { firstTimeS: times[0], minTimeS, maxTimeS, getDraftFields };
+    return {
+      segments: allSegments,
+      firstTimeS: allSegments[0]?.startS,
+      maxTimeS: allSegments.reduce(
+        (timeS, segment) => Math.max(timeS, segment.maxTimeS),
+        -Infinity,
+      ),
+      clockShiftS,
+      getDraftFields,
+    };
   }
 }

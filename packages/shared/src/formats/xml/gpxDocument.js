@@ -1,7 +1,7 @@
 import { LapwingError } from '../../LapwingError.js';
-import { MAX_LAP_COUNT } from '../../constants/limits.js';
-import { appendWithinLimit } from '../fileLimits.js';
-import { classifySportName } from '../sportNames.js';
+import { MAX_LAP_COUNT, MAX_PAUSE_COUNT } from '../../constants/limits.js';
+import { appendWithinLimit, MAX_FILE_POINT_COUNT } from '../fileLimits.js';
+import { buildGpxDrafts } from './gpxDrafts.js';
 import { TrackCollector } from './TrackCollector.js';
 import {
   IGNORED_ELEMENT,
@@ -28,7 +28,6 @@ const SERIES_NAMES = {
   speed: 'speedMps',
   distance: 'distM',
   atemp: 'tempC',
-  wtemp: 'tempC',
   temp: 'tempC',
   temperature: 'tempC',
 };
@@ -38,15 +37,15 @@ const POINT_TEXT_ELEMENTS = Object.fromEntries(
   ['name', 'cmt', 'desc', 'src', 'link', 'sym', 'type', 'fix'].map(name => [name, IGNORED_ELEMENT]),
 );
 
-// Many apps name a track after its start time, which makes a worse title than the default one.
-const TIMESTAMP_NAME_PATTERN = /^[\d\s:._+/TZ-]{8,}(\.gpx)?$/;
-
 function definePointElement(track) {
   const writeLat = track.createSeriesWriter('lat');
   const writeLon = track.createSeriesWriter('lon');
+  const writeWaterTemperature = track.createColumnWriter(builder =>
+    builder.getCustomColumn('Water temperature', '°C'),
+  );
   return track.definePointElement({
     seriesNames: SERIES_NAMES,
-    children: POINT_TEXT_ELEMENTS,
+    children: { ...POINT_TEXT_ELEMENTS, wtemp: defineLeaf(writeWaterTemperature) },
     onOpen(getAttributes) {
       const { lat, lon } = getAttributes();
       writeLat(lat);
@@ -69,64 +68,53 @@ function defineLapElement(laps) {
   });
 }
 
-function buildDraft(finishedTrack, texts, laps) {
-  const { minTimeS, maxTimeS, getDraftFields } = finishedTrack;
-  const fields = getDraftFields(minTimeS);
-  // Extensions disagree on whether `distance` is cumulative, so positions are the better source.
-  if (fields.series.lat?.some(lat => Math.abs(lat) > 0)) delete fields.series.distM;
-  const names = [texts.trackName, texts.fileName];
-  return {
-    ...classifySportName(texts.sportName ?? ''),
-    ...fields,
-    title: names.find(name => name && !TIMESTAMP_NAME_PATTERN.test(name)),
-    notes: texts.trackNotes ?? texts.fileNotes,
-    deviceName: texts.creator,
-    summaryText: texts.summary,
-    deviceTotals: { elapsedS: maxTimeS - minTimeS },
-    laps: laps
-      .filter(({ startTimeS }) => startTimeS < maxTimeS)
-      .map(({ startTimeS, ...lap }) => ({ ...lap, startS: Math.max(0, startTimeS - minTimeS) })),
-  };
-}
-
-/** Reads the elements of a GPX file, all of whose tracks form one activity. */
+/** Reads the elements of a GPX file. */
 export function createGpxDocument() {
   const track = new TrackCollector();
-  const texts = {};
-  const laps = [];
+  const file = { tracks: [], laps: [] };
   let hasRoute = false;
 
-  const defineText = key => defineLeaf(text => (texts[key] ??= parseText(text)));
-  const fileTexts = { name: defineText('fileName'), desc: defineText('fileNotes') };
+  const defineFileText = key => defineLeaf(text => (file[key] ??= parseText(text)));
+  const defineTrackText = key => defineLeaf(text => (file.tracks.at(-1)[key] ??= parseText(text)));
+  const fileTexts = { name: defineFileText('name'), desc: defineFileText('notes') };
   const trkpt = definePointElement(track);
   const startSegment = () => track.startSegment();
 
+  function startTrack() {
+    // A further track may be a further activity.
+    if (track.builder.pointCount > 0) track.builder.maxPointCount = MAX_FILE_POINT_COUNT;
+    appendWithinLimit(file.tracks, { startIndex: track.builder.pointCount }, MAX_PAUSE_COUNT);
+    startSegment();
+  }
+
   const rootElement = defineElement({
-    onOpen: getAttributes => (texts.creator ??= parseText(getAttributes().creator)),
+    onOpen: getAttributes => (file.creator ??= parseText(getAttributes().creator)),
     children: {
       ...fileTexts,
       metadata: defineElement({ children: fileTexts }),
       rte: defineElement({ onOpen: () => (hasRoute = true) }),
       trk: defineElement({
-        onOpen: startSegment,
+        onOpen: startTrack,
         children: {
-          name: defineText('trackName'),
-          desc: defineText('trackNotes'),
-          type: defineText('sportName'),
+          name: defineTrackText('name'),
+          desc: defineTrackText('notes'),
+          type: defineTrackText('sportName'),
           trkseg: defineElement({ onOpen: startSegment, children: { trkpt } }),
           trkpt,
         },
       }),
       extensions: defineAncestor({
-        children: { lap: defineLapElement(laps), [SUMMARY_ELEMENT_NAME]: defineText('summary') },
+        children: {
+          lap: defineLapElement(file.laps),
+          [SUMMARY_ELEMENT_NAME]: defineFileText('summaryText'),
+        },
       }),
     },
   });
 
   function buildDrafts(isTruncated) {
-    const finishedTrack = track.finishTrack();
-    const { minTimeS, maxTimeS } = finishedTrack;
-    if (maxTimeS > minTimeS) return [buildDraft(finishedTrack, texts, laps)];
+    const drafts = buildGpxDrafts(file, track.finishTrack());
+    if (drafts.length > 0) return drafts;
     if (track.completePointCount > 1) {
       throw new LapwingError('no_times', `${track.completePointCount} track points span no time`);
     }

@@ -1,13 +1,17 @@
 import { LapwingError } from '../../LapwingError.js';
 import { MAX_LAP_COUNT } from '../../constants/limits.js';
-import { MAX_FILE_POINT_COUNT, appendWithinLimit, assertPointCount } from '../fileLimits.js';
+import {
+  MAX_FILE_ACTIVITY_COUNT,
+  MAX_FILE_POINT_COUNT,
+  appendWithinLimit,
+  assertPointCount,
+} from '../fileLimits.js';
 import { TrackCollector } from './TrackCollector.js';
 import { buildTcxDraft } from './tcxDrafts.js';
 import { SUMMARY_ELEMENT_NAME, defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber, parseText } from './xmlText.js';
 import { parseTime } from './xmlTime.js';
 
-const MAX_ACTIVITY_COUNT = 10_000;
 // Keeps the sums of lap totals finite.
 const MAX_LAP_TOTAL = 1e9;
 
@@ -79,6 +83,7 @@ export function createTcxDocument() {
   let activity = null;
   let filePointCount = 0;
   let errorCode = null;
+  let authorName = null;
 
   function startActivity(getAttributes) {
     activity = { sportName: parseText(getAttributes().Sport), laps: [] };
@@ -88,7 +93,7 @@ export function createTcxDocument() {
   function finishActivity() {
     assertPointCount((filePointCount += track.completePointCount), MAX_FILE_POINT_COUNT);
     const draft = buildTcxDraft(activity, track.finishTrack());
-    if (draft) appendWithinLimit(drafts, draft, MAX_ACTIVITY_COUNT);
+    if (draft) appendWithinLimit(drafts, draft, MAX_FILE_ACTIVITY_COUNT);
     else if (track.completePointCount > 0) errorCode = 'no_times';
     activity = null;
   }
@@ -100,6 +105,9 @@ export function createTcxDocument() {
     children: {
       course: defineRefusal('course_file'),
       workout: defineRefusal('workout_file'),
+      author: defineElement({
+        children: { name: defineLeaf(text => (authorName = parseText(text))) },
+      }),
       activity: defineElement({
         onOpen: startActivity,
         onClose: finishActivity,
@@ -122,6 +130,8 @@ export function createTcxDocument() {
     if (drafts.length === 0 && errorCode) {
       throw new LapwingError(errorCode, 'The TCX has no Activity element with times');
     }
+    // The app that wrote the file is named after its activities.
+    for (const { sportHints } of drafts) sportHints.creatorNames.push(authorName);
     return drafts.sort((first, second) => first.startTimeMs - second.startTimeMs);
   }
 

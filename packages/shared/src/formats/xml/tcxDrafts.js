@@ -1,10 +1,11 @@
 import { sumBy } from 'es-toolkit/math';
 import { SECONDS_PER_DAY } from '../../constants/time.js';
-import { classifySportName } from '../sportNames.js';
+import { findSportByName } from '../sportNames.js';
 import { accumulateStepDistances } from './stepDistances.js';
-import { alignLapTimes, repairLapTotals } from './tcxLaps.js';
+import { alignLapTimes, repairLapTotals, shiftFirstLap } from './tcxLaps.js';
 
 const MIN_AVERAGE_COVERAGE = 0.9;
+const MAX_TITLE_NOTES_LENGTH = 60;
 
 const sumLaps = (laps, getValue) => sumBy(laps, lap => getValue(lap) || 0);
 
@@ -37,9 +38,12 @@ function combineLapTotals(laps, series) {
 }
 
 /** Returns the draft of one `Activity` element, or null when it has no time or no content. */
-export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }) {
+export function buildTcxDraft(activity, { firstTimeS, maxTimeS, clockShiftS, getDraftFields }) {
   const { sportName, planName, id, notes, deviceName, summaryText } = activity;
-  const statedLaps = alignLapTimes(activity.laps, { firstTimeS, maxTimeS });
+  const statedLaps = alignLapTimes(shiftFirstLap(activity.laps, firstTimeS, clockShiftS), {
+    firstTimeS,
+    maxTimeS,
+  });
   const hasPoints = firstTimeS !== undefined;
   const isPlausible = time =>
     time && (!hasPoints || (time.timeS > firstTimeS - SECONDS_PER_DAY && time.timeS <= maxTimeS));
@@ -48,12 +52,11 @@ export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }
   if (startTimeS === undefined || !(hasPoints || statedLaps.some(lap => lap.durationS)))
     return null;
 
+  const fields = getDraftFields(startTimeS);
   // The schema knows only running and biking; Polar names any other sport in the plan.
-  const sports = [sportName, planName].map(name => classifySportName(name ?? ''));
-  const fields = {
-    ...(sports.find(({ sport }) => sport !== 'other') ?? sports[0]),
-    ...getDraftFields(startTimeS),
-  };
+  const statedSport = findSportByName(sportName) ?? findSportByName(planName);
+  // TCX has no title, and some apps write it as the notes.
+  const title = notes?.length <= MAX_TITLE_NOTES_LENGTH ? notes : planName;
   let nextStartS = 0;
   const laps = statedLaps.map(({ startTime, ...lap }) => {
     const statedS = startTime?.timeS - startTimeS;
@@ -63,12 +66,13 @@ export function buildTcxDraft(activity, { firstTimeS, maxTimeS, getDraftFields }
   });
   if (hasPoints) {
     accumulateStepDistances(fields.series, laps.length);
-    repairLapTotals(laps, fields);
+    repairLapTotals(laps, { ...fields, sport: statedSport?.sport ?? 'other' });
   }
   const totals = combineLapTotals(laps, fields.series);
   const stepCount = sumLaps(laps, lap => lap.stepCount);
   return {
     ...fields,
+    sportHints: { statedSport, title, creatorNames: [deviceName] },
     utcOffsetS: fields.utcOffsetS ?? statedStart?.utcOffsetS,
     notes,
     deviceName,

@@ -1,6 +1,6 @@
 // TCX has totals only for laps, so a fault in them becomes the activity's. The points tell which.
 import { inRange, sum } from 'es-toolkit/math';
-import { SECONDS_PER_HOUR } from '../../constants/time.js';
+import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../constants/time.js';
 import { accumulateSeries } from '../../track/accumulateSeries.js';
 import { mapSeries } from '../../track/mapSeries.js';
 import { normalizeSeries } from '../../track/normalizeSeries.js';
@@ -12,6 +12,25 @@ const START_TOLERANCE_S = 60;
 const CUMULATIVE_TOLERANCE = 0.1;
 const MILLISECOND_RATIO_RANGE = [800, 1200];
 const MIN_COMPARABLE_SPAN_S = 60;
+const DOUBLED_RATIO_RANGE = [1.8, 2.2];
+const MIN_EXCESS_DISTANCE_RATIO = 1.02;
+const MIN_LAP_COVERAGE = 0.8;
+
+/** Moves the first of `laps` with its points, if it started before the clock was corrected. */
+export function shiftFirstLap(laps, firstTimeS, clockShiftS) {
+  const offsetS = firstTimeS - laps[0]?.startTime?.timeS;
+  if (!(Math.abs(offsetS - clockShiftS) < Math.abs(offsetS))) return laps;
+  const [{ startTime, durationS, ...lap }, ...laterLaps] = laps;
+  const includesShift = clockShiftS > SECONDS_PER_DAY && durationS > clockShiftS;
+  return [
+    {
+      ...lap,
+      startTime: { ...startTime, timeS: startTime.timeS + clockShiftS },
+      durationS: includesShift ? durationS - clockShiftS : durationS,
+    },
+    ...laterLaps,
+  ];
+}
 
 /** Moves `laps` whose start times are local times written as UTC to the times of the points. */
 export function alignLapTimes(laps, { firstTimeS, maxTimeS }) {
@@ -77,7 +96,33 @@ function convertMillisecondDurations(laps, pointSpanS) {
   for (const lap of laps) lap.durationS &&= lap.durationS / 1000;
 }
 
-/** Replaces, in place, totals of `laps` that are in milliseconds, running totals or empty. */
+// Either alone may be the wrong one, so the points' distances and their positions must both agree.
+function repairDoubledDistances(laps, draft) {
+  const { distM, ...positionSeries } = draft.series;
+  const totalM = sum(laps.map(lap => lap.distanceM ?? 0));
+  if (
+    !positionSeries.lat ||
+    !(totalM > MIN_EXCESS_DISTANCE_RATIO * distM?.findLast(value => value > 0))
+  )
+    return;
+  const listLapValues = (lapEnds, name) => listIncrements(lapEnds.map(lapEnd => lapEnd[name]));
+  const lapEnds = measureLapEnds(laps, draft);
+  const distancesM = listLapValues(lapEnds, 'distanceM');
+  const durationsS = listLapValues(lapEnds, 'durationS');
+  let positionDistancesM = null;
+  laps.forEach((lap, index) => {
+    const isDoubleOf = distanceM => inRange(lap.distanceM / distanceM, ...DOUBLED_RATIO_RANGE);
+    if (!isDoubleOf(distancesM[index]) || durationsS[index] < MIN_LAP_COVERAGE * lap.durationS)
+      return;
+    positionDistancesM ??= listLapValues(
+      measureLapEnds(laps, { ...draft, series: positionSeries }),
+      'distanceM',
+    );
+    if (isDoubleOf(positionDistancesM[index])) lap.distanceM = distancesM[index];
+  });
+}
+
+/** Replaces, in place, totals of `laps` that are in milliseconds, running totals, empty or doubled. */
 export function repairLapTotals(laps, draft) {
   convertMillisecondDurations(laps, draft.series.t.at(-1));
   let lapEnds = null;
@@ -91,4 +136,5 @@ export function repairLapTotals(laps, draft) {
       : fillEmptyValues(values, endValues);
     repairedValues.forEach((value, index) => (laps[index][name] = value));
   }
+  repairDoubledDistances(laps, draft);
 }

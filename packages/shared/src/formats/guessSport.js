@@ -1,0 +1,84 @@
+import { sumBy } from 'es-toolkit/math';
+import { hasRoute, sampleColumn, sampleSpeedMps } from './sampleMotion.js';
+
+// Limits of the median speed while moving.
+const MAX_SWIM_SPEED_MPS = 1.6;
+const MAX_WALK_SPEED_MPS = 1.9;
+const MAX_RUN_SPEED_MPS = 4.7;
+const MAX_ELITE_SPEED_MPS = 6.5;
+const MAX_RIDE_SPEED_MPS = 13;
+
+// A slow ride differs from a run by its faster stretches.
+const MAX_RUN_HIGH_SPEED_MPS = 5.5;
+const MIN_STROKE_RATE = 12;
+const MAX_STROKE_RATE = 40;
+const MIN_RUN_STRIDE_RATE = 70;
+const MIN_RUN_STEP_RATE = 145;
+const MIN_SLOW_PEDALLING_SPEED_MPS = 3;
+const MIN_HIKE_RELIEF_M = 150;
+const POOL_LENGTHS_M = [25, 22.86];
+
+/** The measurements from which a sport is guessed. Each is NaN where the draft lacks it. */
+export function measureMotion({ series, laps, deviceTotals }) {
+  const speeds = sampleSpeedMps(series);
+  const elevations = sampleColumn(series.eleM);
+  return {
+    hasRoute: hasRoute(series),
+    speedMps: speeds.median || deviceTotals.distanceM / deviceTotals.durationS || NaN,
+    highSpeedMps: speeds.high,
+    cadence: sampleColumn(series.cadence).median || deviceTotals.avgCadence || NaN,
+    reliefM: elevations.high - elevations.low,
+    hasPoolLaps: !series.distM && hasPoolLaps(laps),
+  };
+}
+
+function hasPoolLaps(laps) {
+  const isMultiple = (distanceM, lengthM) =>
+    Math.abs(distanceM - lengthM * Math.round(distanceM / lengthM)) < 0.1;
+  return (
+    sumBy(laps, lap => Number(lap.distanceM > 0)) > 1 &&
+    POOL_LENGTHS_M.some(lengthM => laps.every(lap => isMultiple(lap.distanceM ?? 0, lengthM)))
+  );
+}
+
+export const hasStrokeRate = ({ cadence }) =>
+  cadence >= MIN_STROKE_RATE && cadence <= MAX_STROKE_RATE;
+
+function guessSportName(motion) {
+  const { speedMps, highSpeedMps, cadence } = motion;
+  if (
+    hasStrokeRate(motion) &&
+    speedMps < MAX_ELITE_SPEED_MPS &&
+    !(motion.reliefM > MIN_HIKE_RELIEF_M)
+  ) {
+    return speedMps < MAX_SWIM_SPEED_MPS ? 'swim' : 'row';
+  }
+  if (cadence >= MIN_RUN_STEP_RATE && speedMps < MAX_ELITE_SPEED_MPS) return 'run';
+  if (speedMps < MAX_WALK_SPEED_MPS) return motion.reliefM > MIN_HIKE_RELIEF_M ? 'hike' : 'walk';
+  const isPedalling = cadence < MIN_RUN_STRIDE_RATE && speedMps > MIN_SLOW_PEDALLING_SPEED_MPS;
+  return isPedalling || speedMps > MAX_RUN_SPEED_MPS || highSpeedMps > MAX_RUN_HIGH_SPEED_MPS
+    ? 'ride'
+    : 'run';
+}
+
+/** Returns the likeliest sport fields for `motion`, or null without movement and in a vehicle. */
+export function guessSport(motion) {
+  if (!(motion.speedMps < MAX_RIDE_SPEED_MPS)) return null;
+  if (motion.hasPoolLaps && !motion.hasRoute && motion.speedMps < MAX_SWIM_SPEED_MPS) {
+    return { sport: 'swim', subSport: 'pool', isIndoor: true };
+  }
+  return { sport: guessSportName(motion) };
+}
+
+const MAX_PLAUSIBLE_SPEEDS_MPS = {
+  run: MAX_ELITE_SPEED_MPS,
+  row: MAX_ELITE_SPEED_MPS,
+  walk: 2.8,
+  hike: 2.8,
+  swim: 2.3,
+  strength: 1,
+};
+
+/** Whether a human can do `sport` with this `motion`. "Coffee run" is often the title of a ride. */
+export const isSportPlausible = ({ sport }, { speedMps }) =>
+  !(speedMps > MAX_PLAUSIBLE_SPEEDS_MPS[sport]);
