@@ -7,6 +7,7 @@ import { buildBreakFlags, normalizePauses, sumPausedTimeS } from '../track/pause
 import { computeNormalizedPowerW } from '../track/power.js';
 import { describeRoute } from '../track/route.js';
 import { clearStalledSpeeds, extendStalledDistances } from '../track/stalledSeries.js';
+import { normalizeFootCadence } from './footCadence.js';
 import { resolveTotals } from './resolveTotals.js';
 import { summarizeLaps } from './summarizeLaps.js';
 
@@ -41,7 +42,8 @@ function resolveUtcOffsetS({ utcOffsetS, startTimeMs }, route, getDeviceOffsetS)
  * Turns a validated draft into its `measurement` (everything but the user's own fields, as JSON
  * values) and its `track` (normalized series and laps). Neither depends on the athlete's profile.
  */
-export function summarizeActivity(draft, getDeviceOffsetS) {
+export function summarizeActivity(sourceDraft, getDeviceOffsetS) {
+  const draft = normalizeFootCadence(sourceDraft);
   const { sport, breakIndexes, deviceTotals, hasFinalTotals } = draft;
   const series = normalizeSeries(draft.series);
   const pauses = normalizePauses(draft.pauses.map(roundPause));
@@ -68,7 +70,9 @@ export function summarizeActivity(draft, getDeviceOffsetS) {
     hasFinalTotals,
   });
   const route = describeRoute(series);
-  const sensorTempC = series.tempC && averageColumn(series.t, series.tempC).getMean();
+  // In a swim the sensor measures the water.
+  const sensorTempC =
+    sport === 'swim' ? null : series.tempC && averageColumn(series.t, series.tempC).getMean();
   const measurement = {
     sport,
     startTimeMs: draft.startTimeMs,

@@ -55,13 +55,15 @@ export function createListingMatcher(listings) {
 }
 
 /** A listed sport replaces the file's, whose sub-sport stays if the two agree. */
-export function applyListedFields(draft, { sport = draft.sport, subSport, isIndoor, ...fields }) {
+export function applyListedFields(draft, { sport: listedSport, subSport, isIndoor, ...fields }) {
+  const sport = listedSport ?? draft.sport;
   const fileSport = sport === draft.sport ? draft : {};
   return {
     ...draft,
     ...Object.fromEntries(Object.entries(fields).filter(([, value]) => (value ?? '') !== '')),
     sport,
     subSport: subSport ?? fileSport.subSport,
+    isSportGuessed: Boolean(draft.isSportGuessed && !listedSport),
     isIndoor: Boolean(isIndoor || draft.isIndoor),
   };
 }

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math';
 import { hasRoute, sampleColumn, sampleSpeedMps } from './sampleMotion.js';
 
 // Limits of the median speed while moving.
@@ -28,17 +27,19 @@ export function measureMotion({ series, laps, deviceTotals }) {
     highSpeedMps: speeds.high,
     cadence: sampleColumn(series.cadence).median || deviceTotals.avgCadence || NaN,
     reliefM: elevations.high - elevations.low,
-    hasPoolLaps: !series.distM && hasPoolLaps(laps),
+    hasPoolDistances: hasPoolDistances(laps, series),
   };
 }
 
-function hasPoolLaps(laps) {
-  const isMultiple = (distanceM, lengthM) =>
-    Math.abs(distanceM - lengthM * Math.round(distanceM / lengthM)) < 0.1;
-  return (
-    sumBy(laps, lap => Number(lap.distanceM > 0)) > 1 &&
-    POOL_LENGTHS_M.some(lengthM => laps.every(lap => isMultiple(lap.distanceM ?? 0, lengthM)))
-  );
+/** Whether there are several distances, all of them whole pool lengths. */
+function hasPoolDistances(laps, { distM = [] }) {
+  const lapDistancesM = laps.map(lap => lap.distanceM).filter(Boolean);
+  if (lapDistancesM.length < 2 && !distM.some(Boolean)) return false;
+  return POOL_LENGTHS_M.some(lengthM => {
+    const isBetweenWalls = distanceM =>
+      Math.abs(distanceM - lengthM * Math.round(distanceM / lengthM)) > 0.1;
+    return !lapDistancesM.some(isBetweenWalls) && !distM.some(isBetweenWalls);
+  });
 }
 
 export const hasStrokeRate = ({ cadence }) =>
@@ -64,7 +65,7 @@ function guessSportName(motion) {
 /** Returns the likeliest sport fields for `motion`, or null without movement and in a vehicle. */
 export function guessSport(motion) {
   if (!(motion.speedMps < MAX_RIDE_SPEED_MPS)) return null;
-  if (motion.hasPoolLaps && !motion.hasRoute && motion.speedMps < MAX_SWIM_SPEED_MPS) {
+  if (motion.hasPoolDistances && !motion.hasRoute && motion.speedMps < MAX_SWIM_SPEED_MPS) {
     return { sport: 'swim', subSport: 'pool', isIndoor: true };
   }
   return { sport: guessSportName(motion) };

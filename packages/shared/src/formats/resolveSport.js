@@ -28,7 +28,12 @@ const CREATOR_PROFILES = [
     isIndoor: true,
   },
   { pattern: /peloton|technogym|\bifit|life fitness|precor|qdomyos/i, sports: [], isIndoor: true },
-  { pattern: /treadmill|woodway/i, titlePattern: /treadmill/i, sports: ['run', 'walk'], isIndoor: true },
+  {
+    pattern: /treadmill|woodway/i,
+    titlePattern: /treadmill/i,
+    sports: ['run', 'walk'],
+    isIndoor: true,
+  },
   // Bike computers with GPS.
   {
     pattern: /(^|garmin )edge|elemnt (bolt|roam|ace)|hammerhead|karoo|bryton|lezyne|igpsport/i,
