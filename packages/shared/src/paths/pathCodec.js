@@ -1,0 +1,56 @@
+// A path is a simplified route: one encoded polyline for each unbroken line, separated by spaces.
+// Its longitudes continue past ±180 from the first position.
+import polyline from '@mapbox/polyline';
+
+export const UNITS_PER_DEGREE = 100_000;
+
+const LINE_SEPARATOR = ' ';
+const SEPARATOR_CODE = LINE_SEPARATOR.charCodeAt(0);
+
+/** `lines` are arrays of `[lat, lon]`. */
+export const encodePath = lines => lines.map(line => polyline.encode(line)).join(LINE_SEPARATOR);
+
+/**
+ * Calls `visitVertex(lat, lon, isLineStart)`, in UNITS_PER_DEGREE, until it returns true, and returns
+ * whether it did. Unlike the library's decoder it allocates nothing: a map reads a million vertices.
+ */
+export function visitVertices(path, visitVertex) {
+  let lat = 0;
+  let lon = 0;
+  let bits = 0;
+  let shift = 0;
+  let isLatitude = true;
+  let isLineStart = true;
+  for (let index = 0, { length } = path; index < length; index++) {
+    const code = path.charCodeAt(index);
+    if (code === SEPARATOR_CODE) {
+      lat = lon = 0;
+      isLineStart = true;
+      continue;
+    }
+    bits |= ((code - 63) & 31) << shift;
+    shift += 5;
+    if (code >= 63 + 32) continue;
+    const delta = bits & 1 ? ~(bits >> 1) : bits >> 1;
+    bits = shift = 0;
+    if (isLatitude) {
+      lat += delta;
+    } else {
+      if (visitVertex(lat, (lon += delta), isLineStart)) return true;
+      isLineStart = false;
+    }
+    isLatitude = !isLatitude;
+  }
+  return false;
+}
+
+/** The columns `{lat, lon, isBreak}` of `path`, in degrees. */
+export function decodePath(path) {
+  const columns = { lat: [], lon: [], isBreak: [] };
+  visitVertices(path, (lat, lon, isLineStart) => {
+    columns.lat.push(lat / UNITS_PER_DEGREE);
+    columns.lon.push(lon / UNITS_PER_DEGREE);
+    columns.isBreak.push(isLineStart);
+  });
+  return columns;
+}
