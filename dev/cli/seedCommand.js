@@ -13,6 +13,7 @@ export async function runSeedCommand({ services, options: { count, seed = '1' } 
   const result = await seedDemoData(services, {
     count: parseInteger('count', count, MAX_COUNT),
     seed: parseInteger('seed', seed, 2 ** 32 - 1),
+    hasShowcase: true,
   });
   await seedDemoHealthSamples(services);
   await seedEquipment(services);

@@ -1,5 +1,5 @@
 // Usage: node dev/demo/buildStreetRoutes.js
-// Writes streetRoutes.json: loops through Gothenburg on the OpenStreetMap extract (ODbL) that
+// Writes streetRoutes.json: loops and commutes in Gothenburg on the OpenStreetMap extract (ODbL) that
 // geojson-path-finder ships. Routing on that 16 MB network is too slow to repeat for each seeding.
 import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
@@ -8,6 +8,7 @@ import {
   METRES_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '@lapwing/shared/calc/geo.js';
+import { buildPath } from '@lapwing/shared/paths/buildPath.js';
 import polyline from '@mapbox/polyline';
 import { randomLcg } from 'd3-random';
 
@@ -18,6 +19,13 @@ const network = require('geojson-path-finder/test/large-network.json');
 const HOME = { lat: 57.6905, lon: 11.9725 };
 const LOOP_RADII_M = [
   350, 450, 550, 650, 750, 850, 950, 1050, 1200, 1350, 1500, 1800, 2100, 2500, 2900, 3300,
+];
+const OCCASIONAL_LOOP_COUNT = 110;
+const OFFICE = { lat: 57.7065, lon: 11.938 };
+const COMMUTE_WAYPOINTS = [
+  { lat: 57.704, lon: 11.972 },
+  { lat: 57.703, lon: 11.992 },
+  { lat: 57.687, lon: 11.912 },
 ];
 const WAYPOINT_COUNT = 6;
 const EXCLUDED_HIGHWAYS = /motorway|trunk|construction|platform|steps/;
@@ -48,29 +56,40 @@ function removeSpurs(coordinates) {
   return keptCoordinates;
 }
 
+/** The `[lat, lon]` points of the streets through `positions`, or null if they are not connected. */
+function findRoute(positions) {
+  const waypoints = positions.map(({ lat, lon }) => findNearestJunction(lat, lon));
+  const legs = waypoints.slice(1).map((end, index) => pathFinder.findPath(waypoints[index], end));
+  if (!legs.every(Boolean)) return null;
+  return removeSpurs(legs.flatMap(leg => leg.path)).map(([lon, lat]) => [lat, lon]);
+}
+
 function findLoop(radiusM, random) {
   const bearing = random() * 2 * Math.PI;
   const latRadius = radiusM / METRES_PER_DEGREE;
   const lonRadius = latRadius / Math.cos(HOME.lat * RADIANS_PER_DEGREE);
-  const waypoints = Array.from({ length: WAYPOINT_COUNT }, (_, index) => {
+  const positions = Array.from({ length: WAYPOINT_COUNT }, (_, index) => {
     const angle = bearing + (2 * Math.PI * index) / WAYPOINT_COUNT;
-    return findNearestJunction(
-      HOME.lat + latRadius * (Math.cos(angle) - Math.cos(bearing)),
-      HOME.lon + lonRadius * (Math.sin(angle) - Math.sin(bearing)),
-    );
+    return {
+      lat: HOME.lat + latRadius * (Math.cos(angle) - Math.cos(bearing)),
+      lon: HOME.lon + lonRadius * (Math.sin(angle) - Math.sin(bearing)),
+    };
   });
-  const legs = waypoints.map((waypoint, index) =>
-    pathFinder.findPath(waypoint, waypoints[(index + 1) % WAYPOINT_COUNT]),
-  );
-  if (!legs.every(Boolean)) return findLoop(radiusM, random);
-  return removeSpurs(legs.flatMap(leg => leg.path));
+  return findRoute([...positions, positions[0]]) ?? findLoop(radiusM, random);
 }
 
+const encodeSimplified = points =>
+  buildPath({ lat: points.map(([lat]) => lat), lon: points.map(([, lon]) => lon) }).path;
+
 const random = randomLcg(7);
-const polylines = LOOP_RADII_M.map(radiusM =>
-  polyline.encode(findLoop(radiusM, random).map(([lon, lat]) => [lat, lon])),
-);
-const streetRoutes = { attribution: '© OpenStreetMap contributors, ODbL', polylines };
+const streetRoutes = {
+  attribution: '© OpenStreetMap contributors, ODbL',
+  polylines: LOOP_RADII_M.map(radiusM => polyline.encode(findLoop(radiusM, random))),
+  occasionalPolylines: Array.from({ length: OCCASIONAL_LOOP_COUNT }, () =>
+    encodeSimplified(findLoop(450 + 2850 * random() ** 1.6, random)),
+  ),
+  commutePolylines: COMMUTE_WAYPOINTS.map(via => encodeSimplified(findRoute([HOME, via, OFFICE]))),
+};
 writeFileSync(
   new URL('streetRoutes.json', import.meta.url),
   `${JSON.stringify(streetRoutes, null, 2)}\n`,

@@ -10,7 +10,7 @@ export const HOME = {
   meanTempC: 9,
 };
 
-/** Each trip takes place in two years out of three, in the first ten days of `month` (1 to 12). */
+/** A trip takes the first ten days of `month` (1 to 12), in two years out of three unless `isAnnual`. */
 export const TRIPS = [
   {
     month: 3,
@@ -72,11 +72,25 @@ export const TRIPS = [
     tag: 'work trip',
     workoutNames: ['easyRun', 'walk'],
   },
+  {
+    month: 2,
+    isAnnual: true,
+    place: 'Sälen, Sweden',
+    timeZone: 'Europe/Stockholm',
+    lat: 61.155,
+    lon: 13.19,
+    eleM: 700,
+    climbFactor: 1,
+    meanTempC: 1,
+    tag: 'holiday',
+    workoutNames: ['crossCountrySki', 'downhillSki'],
+  },
 ];
 
 /**
  * `frequency` is the relative weight in `[winter, summer]`. `distanceKm` is a range, `climbRate` is
  * metres a kilometre, and `isOccasional` workouts do not become more frequent in a denser history.
+ * A `circuit` has the corners of a lap that follows no street.
  */
 export const WORKOUTS = {
   easyRun: {
@@ -149,8 +163,9 @@ export const WORKOUTS = {
     cadence: 78,
     climbRate: 7,
     rpe: 2,
+    isCommute: true,
     tags: ['commute'],
-    titles: ['Commute', 'Commute, the long way'],
+    titles: ['Commute'],
   },
   roadRide: {
     sport: 'ride',
@@ -213,6 +228,11 @@ export const WORKOUTS = {
     avgHr: 134,
     climbRate: 0,
     rpe: 4,
+    circuit: [
+      [57.683, 12.048],
+      [57.6812, 12.0515],
+      [57.6838, 12.053],
+    ],
     titles: ['Delsjön swim', 'Lake swim'],
   },
   walk: {
@@ -256,7 +276,43 @@ export const WORKOUTS = {
     rpe: 5,
     titles: ['Legs and core', 'Upper body', 'Circuit training'],
   },
-  yoga: { sport: 'other', isIndoor: true, frequency: [2, 1], rpe: 2, titles: ['Yoga', 'Mobility'] },
+  crossCountrySki: {
+    sport: 'other',
+    subSport: 'crossCountrySki',
+    isTripOnly: true,
+    frequency: [3, 0],
+    distanceKm: [9, 26],
+    speedMps: 3.4,
+    avgHr: 141,
+    climbRate: 14,
+    rpe: 5,
+    titles: ['Classic on the fell', 'Skate skiing', 'Forest tracks'],
+  },
+  downhillSki: {
+    sport: 'other',
+    subSport: 'downhillSki',
+    isTripOnly: true,
+    frequency: [2, 0],
+    distanceKm: [20, 40],
+    speedMps: 3.8,
+    avgHr: 104,
+    climbRate: 90,
+    rpe: 3,
+    circuit: [
+      [57.6905, 11.9725],
+      [57.6935, 11.956],
+      [57.6895, 11.962],
+    ],
+    titles: ['Morning on the slopes', 'Piste day'],
+  },
+  yoga: {
+    sport: 'other',
+    subSport: 'yoga',
+    isIndoor: true,
+    frequency: [2, 1],
+    rpe: 2,
+    titles: ['Yoga', 'Mobility'],
+  },
 };
 
 export const NOTES = [

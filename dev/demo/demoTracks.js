@@ -1,31 +1,88 @@
 import { computeDistanceM, RADIANS_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
+import { buildPath } from '@lapwing/shared/paths/buildPath.js';
+import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
 import polyline from '@mapbox/polyline';
 import { HOME } from './demoAthlete.js';
 import streetRoutes from './streetRoutes.json' with { type: 'json' };
 
 const FULL_TRACK_INTERVAL_S = 3;
-const COARSE_POINTS_PER_LOOP = 28;
 const HILL_LENGTH_M = 2200;
 const MAX_LOOP_COUNT = 4;
+const FAVOURITE_PROBABILITY = 0.5;
+const LENGTH_TOLERANCE_RATIO = 0.15;
+const MAX_DRIFT_M = 5;
+
+function measureLoop(points) {
+  let lengthM = 0;
+  const distancesM = points.map(
+    (point, index) => (lengthM += computeDistanceM(...point, ...points[Math.max(0, index - 1)])),
+  );
+  return { points, distancesM, lengthM };
+}
+
+const decodeLoop = encodedLoop => measureLoop(polyline.decode(encodedLoop));
+
+function addCoarseLoop(loop) {
+  const [lat, lon] = [0, 1].map(axis => loop.points.map(point => point[axis]));
+  return { ...loop, coarseLoop: decodeLoop(buildPath({ lat, lon }).path) };
+}
 
 const LOOPS = streetRoutes.polylines
-  .map(encodedLoop => {
-    const points = polyline.decode(encodedLoop);
-    let lengthM = 0;
-    const distancesM = points.map(
-      (point, index) => (lengthM += computeDistanceM(...point, ...points[Math.max(0, index - 1)])),
-    );
-    return { points, distancesM, lengthM };
-  })
+  .map(encodedLoop => addCoarseLoop(decodeLoop(encodedLoop)))
   .sort((a, b) => a.lengthM - b.lengthM);
+const OCCASIONAL_LOOPS = streetRoutes.occasionalPolylines.map(decodeLoop);
+const COMMUTES = streetRoutes.commutePolylines
+  .map(decodeLoop)
+  .flatMap(commute => [commute, measureLoop(commute.points.toReversed())]);
 
-/** The repeats of a street loop that come closest to `targetDistanceM`; a shorter route is scaled. */
+const buildRoute = (loop, loopCount = 1, scale = 1) => ({
+  loop,
+  loopCount,
+  scale,
+  distanceM: loop.lengthM * loopCount * scale,
+});
+
+/** The repeats of a favourite loop that come closest to `targetDistanceM`; a shorter route is scaled. */
 export function chooseRoute(targetDistanceM) {
   const loopCount = Math.min(MAX_LOOP_COUNT, Math.ceil(targetDistanceM / LOOPS.at(-1).lengthM));
   const getErrorM = ({ lengthM }) => Math.abs(lengthM * loopCount - targetDistanceM);
   const loop = LOOPS.reduce((a, b) => (getErrorM(a) <= getErrorM(b) ? a : b));
-  const scale = Math.min(1, targetDistanceM / LOOPS[0].lengthM);
-  return { loop, loopCount, scale, distanceM: loop.lengthM * loopCount * scale };
+  return buildRoute(loop, loopCount, Math.min(1, targetDistanceM / LOOPS[0].lengthM));
+}
+
+/** Laps of the polygon `corners`, such as a course of buoys. */
+export function buildCircuit(corners, targetDistanceM) {
+  const loop = measureLoop([...corners, corners[0]]);
+  return buildRoute(loop, Math.max(1, Math.round(targetDistanceM / loop.lengthM)));
+}
+
+/** A route for `workout`: its own circuit, a commute, a favourite loop or one of many others. */
+export function drawRoute(workout, targetDistanceM, random) {
+  if (workout.circuit) return buildCircuit(workout.circuit, targetDistanceM);
+  const drawLoop = loops => loops[Math.floor(random() * loops.length)];
+  if (workout.isCommute) return buildRoute(drawLoop(COMMUTES));
+  const favourite = chooseRoute(targetDistanceM);
+  const alternatives = OCCASIONAL_LOOPS.filter(
+    ({ lengthM }) =>
+      Math.abs((lengthM * favourite.loopCount) / targetDistanceM - 1) <= LENGTH_TOLERANCE_RATIO,
+  );
+  return alternatives.length === 0 || random() < FAVOURITE_PROBABILITY
+    ? favourite
+    : buildRoute(drawLoop(alternatives), favourite.loopCount);
+}
+
+/** Adds the slow error of a GPS receiver, so that no two recordings of a route coincide. */
+function addDrift({ lat, lon }, fractions, random) {
+  const [getEastM, getNorthM] = [random(), random()].map(
+    phase => fraction => MAX_DRIFT_M * Math.sin(100 * phase + (20 + 40 * phase) * fraction),
+  );
+  fractions.forEach((fraction, index) => {
+    const offset = { eastM: getEastM(fraction), northM: getNorthM(fraction) };
+    const position = offsetPosition({ lat: lat[index], lon: lon[index] }, offset);
+    lat[index] = position.lat;
+    lon[index] = position.lon;
+  });
+  return { lat, lon };
 }
 
 /** The position columns at ascending `fractions` of `route`, moved from home to `location`. */
@@ -36,7 +93,8 @@ function buildPositions({ loop, loopCount, scale }, location, fractions) {
   const positions = { lat: [], lon: [] };
   let index = 1;
   for (const fraction of fractions) {
-    const distanceM = ((fraction * loopCount) % 1) * lengthM;
+    // A commute does not end where it starts, so the last fraction must not wrap.
+    const distanceM = ((Math.min(fraction, 1 - 1e-9) * loopCount) % 1) * lengthM;
     if (distanceM < distancesM[index - 1]) index = 1;
     while (distancesM[index] <= distanceM) index++;
     const weight =
@@ -52,13 +110,18 @@ function buildPositions({ loop, loopCount, scale }, location, fractions) {
 const listFractions = stepCount =>
   Array.from({ length: stepCount + 1 }, (_, index) => index / stepCount);
 
-/** Just enough points for a route outline. */
-export function buildCoarseSeries({ route, location, totals }) {
-  const fractions = listFractions(COARSE_POINTS_PER_LOOP * route.loopCount);
+/** Only the corners of the route. */
+export function buildCoarseSeries({ route, location, totals }, random) {
+  const loop = route.loop.coarseLoop ?? route.loop;
+  const fractions = [0];
+  for (let loopIndex = 0; loopIndex < route.loopCount; loopIndex++) {
+    for (const distanceM of loop.distancesM.slice(1))
+      fractions.push((loopIndex + distanceM / loop.lengthM) / route.loopCount);
+  }
   return {
     t: fractions.map(fraction => fraction * totals.durationS),
     distM: fractions.map(fraction => fraction * totals.distanceM),
-    ...buildPositions(route, location, fractions),
+    ...addDrift(buildPositions({ ...route, loop }, location, fractions), fractions, random),
   };
 }
 
@@ -79,7 +142,8 @@ export function buildFullSeries({ route, location, totals }, random) {
   const series = { t: paceSums.map(sum => (sum / paceSum) * durationS) };
 
   if (distanceM) series.distM = fractions.map(fraction => fraction * distanceM);
-  if (route) Object.assign(series, buildPositions(route, location, fractions));
+  if (route)
+    Object.assign(series, addDrift(buildPositions(route, location, fractions), fractions, random));
   if (ascentM) {
     const amplitudeM = ascentM / hillCount / 2;
     series.eleM = fractions.map(

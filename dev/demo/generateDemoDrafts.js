@@ -2,13 +2,15 @@ import { getTimeZoneOffsetS } from '@lapwing/shared/calc/timeZone.js';
 import { MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { randomLcg } from 'd3-random';
 import { HOME, NOTES, TRIPS, WORKOUTS } from './demoAthlete.js';
-import { buildCoarseSeries, buildFullSeries, chooseRoute } from './demoTracks.js';
+import { SHOWCASE_DAYS } from './demoShowcase.js';
+import { buildCoarseSeries, buildFullSeries, drawRoute } from './demoTracks.js';
 
 const DAYS_PER_ACTIVITY = 1.4;
 const MAX_DAY_COUNT = 15 * 365;
 const TRIP_DAY_COUNT = 10;
 const DAY_START_S = 6 * SECONDS_PER_HOUR;
 const DAY_LENGTH_S = 15 * SECONDS_PER_HOUR;
+const HOME_WORKOUTS = Object.values(WORKOUTS).filter(({ isTripOnly }) => !isTripOnly);
 
 const drawBetween = (random, min, max) => min + (max - min) * random();
 const drawItem = (random, items) => items[Math.floor(random() * items.length)];
@@ -18,10 +20,10 @@ const varyValue = (random, value, spread) =>
 function describeDay(dayStartMs) {
   const date = new Date(dayStartMs);
   const trip = TRIPS.find(
-    ({ month }, index) =>
+    ({ month, isAnnual }, index) =>
       month === date.getUTCMonth() + 1 &&
       date.getUTCDate() <= TRIP_DAY_COUNT &&
-      (date.getUTCFullYear() + index) % 3 > 0,
+      (isAnnual || (date.getUTCFullYear() + index) % 3 > 0),
   );
   const location = trip ?? HOME;
   const utcOffsetS = getTimeZoneOffsetS(location.timeZone, dayStartMs + MILLISECONDS_PER_DAY / 2);
@@ -35,7 +37,7 @@ function describeDay(dayStartMs) {
 }
 
 function drawWorkout({ location, summerFraction }, slotCount, random) {
-  const workouts = (location.workoutNames ?? Object.keys(WORKOUTS)).map(name => WORKOUTS[name]);
+  const workouts = location.workoutNames?.map(name => WORKOUTS[name]) ?? HOME_WORKOUTS;
   let weightSum = 0;
   const weightSums = workouts.map(({ frequency: [winterWeight, summerWeight], isOccasional }) => {
     const weight = winterWeight + (summerWeight - winterWeight) * summerFraction ** 2;
@@ -50,7 +52,7 @@ function drawEffort(workout, location, maxDurationS, random) {
   const targetDistanceM =
     speedMps &&
     Math.min(1000 * drawBetween(random, ...workout.distanceKm), 0.7 * maxDurationS * speedMps);
-  const route = workout.isIndoor ? null : chooseRoute(targetDistanceM);
+  const route = workout.isIndoor ? null : drawRoute(workout, targetDistanceM, random);
   const distanceM = route
     ? varyValue(random, route.distanceM, 0.008)
     : Math.round(targetDistanceM / 50) * 50;
@@ -95,13 +97,14 @@ function drawDraft({ day, slotIndex, slotCount, trackDetail }, random) {
     deviceTotals: effort.totals,
   };
   if (trackDetail === 'full') draft.series = buildFullSeries(effort, random);
-  if (trackDetail === 'coarse' && effort.route) draft.series = buildCoarseSeries(effort);
+  if (trackDetail === 'coarse' && effort.route) draft.series = buildCoarseSeries(effort, random);
   return draft;
 }
 
 /**
  * Yields `count` drafts that do not overlap, newest first, ending the day before `nowMs`. The first
- * `fullTrackCount` have full tracks, and the first `routeCount` at least a route.
+ * `fullTrackCount` have full tracks, and the first `routeCount` at least a route. With `hasShowcase`,
+ * they include a triathlon and a few faulty recordings.
  */
 export function* generateDemoDrafts({
   count,
@@ -109,6 +112,7 @@ export function* generateDemoDrafts({
   nowMs = Date.now(),
   fullTrackCount = 40,
   routeCount = count,
+  hasShowcase = false,
 }) {
   const random = randomLcg(seed);
   const dayCount = Math.min(MAX_DAY_COUNT, Math.ceil(count * DAYS_PER_ACTIVITY));
@@ -117,16 +121,24 @@ export function* generateDemoDrafts({
     if (index < fullTrackCount) return 'full';
     return index < routeCount ? 'coarse' : 'none';
   };
+  const addSourceId = draft => ({ ...draft, sourceId: `demo:${draft.startTimeMs}` });
+  const showcaseDays = hasShowcase ? [...SHOWCASE_DAYS] : [];
   let draftIndex = 0;
   for (let dayNumber = 1; dayNumber <= dayCount; dayNumber++) {
     const day = describeDay(todayStartMs - dayNumber * MILLISECONDS_PER_DAY);
     const slotCount = Math.ceil((count * dayNumber) / dayCount) - draftIndex;
+    if (slotCount > 0 && showcaseDays[0]?.isDue(day, { draftIndex, count })) {
+      const drafts = showcaseDays.shift().buildDrafts(day, random);
+      draftIndex += drafts.length;
+      yield* drafts.reverse().map(addSourceId);
+      continue;
+    }
     for (let slotIndex = slotCount - 1; slotIndex >= 0; slotIndex--) {
       const draft = drawDraft(
         { day, slotIndex, slotCount, trackDetail: getTrackDetail(draftIndex++) },
         random,
       );
-      yield { ...draft, sourceId: `demo:${draft.startTimeMs}` };
+      yield addSourceId(draft);
     }
   }
 }

@@ -27,6 +27,7 @@ export function DemoDataSection({ services }) {
     const { importedCount } = await seedDemoData(services, {
       count,
       concurrency: 2,
+      hasShowcase: true,
       fullTrackCount: FULL_TRACK_COUNT,
       onProgress,
     });

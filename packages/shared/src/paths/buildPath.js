@@ -16,6 +16,9 @@ const MIN_SPIKE_DETOUR_M = 40;
 const SPIKE_SPEED_RATIO = 1.7;
 const MIN_GAP_M = 200;
 const GAP_INTERVAL_RATIO = 10;
+// Apps that store only the corners leave edges up to this length, at the usual speed.
+const MAX_STRAIGHT_M = 1200;
+const STRAIGHT_SPEED_RATIO = 2;
 const MAX_SPEED_MPS = 100;
 
 /** `[{x, y, t, intervalS, lat, lon}]`, at least MIN_SPACING_M apart. `intervalS` precedes the fix. */
@@ -41,7 +44,8 @@ function samplePoints({ t, lat: lats, lon: lons }) {
     const deltaY = y - previous.y;
     const timeS = t?.[index];
     const spacingM = timeS - previous.t > STANDING_DURATION_S ? STANDING_SPACING_M : MIN_SPACING_M;
-    if (deltaX * deltaX + deltaY * deltaY >= spacingM * spacingM)
+    const isFinish = index === lastIndex && points.length > 1 && (deltaX !== 0 || deltaY !== 0);
+    if (isFinish || deltaX * deltaX + deltaY * deltaY >= spacingM * spacingM)
       points.push((previous = { x, y, t: timeS, intervalS: timeS - previousTimeS, lat, lon }));
     previousTimeS = timeS;
   }
@@ -50,13 +54,16 @@ function samplePoints({ t, lat: lats, lon: lons }) {
 
 const findMedian = values => new Float64Array(values).sort()[values.length >> 1];
 
-/** Leaves out each single fix that lies off the line, and was reached too fast to be a turn. */
-function removeSpikes(points) {
+function measureSteps(points) {
   const stepsM = points.map((point, index) => index && measureDistanceM(points[index - 1], point));
   const speedsMps = stepsM.map(
     (stepM, index) => index && stepM / (points[index].t - points[index - 1].t),
   );
-  const usualSpeedMps = findMedian(speedsMps);
+  return { stepsM, speedsMps, usualSpeedMps: findMedian(speedsMps) };
+}
+
+/** Leaves out each single fix that lies off the line, and was reached too fast to be a turn. */
+function removeSpikes(points, { stepsM, speedsMps, usualSpeedMps }) {
   return points.filter((point, index) => {
     const lengthM = stepsM[index] + stepsM[index + 1];
     if (index === 0 || !(lengthM > MIN_SPIKE_DETOUR_M)) return true;
@@ -71,16 +78,21 @@ function removeSpikes(points) {
 }
 
 /** Splits `points` where nothing was recorded along the way, as in a pause on a train. */
-function splitAtGaps(points) {
+function splitAtGaps(points, usualSpeedMps) {
   const usualIntervalS = findMedian(points.map(point => point.intervalS));
   const maxIntervalS = GAP_INTERVAL_RATIO * Math.max(1, usualIntervalS);
+  function isGap(stepM, intervalS) {
+    const speedRatio = stepM / intervalS / usualSpeedMps;
+    const isStraight =
+      stepM <= MAX_STRAIGHT_M && Math.max(speedRatio, 1 / speedRatio) <= STRAIGHT_SPEED_RATIO;
+    // Without distinct times, as in a planned route, no speed is known.
+    const isJump = intervalS > 0 && stepM > MAX_SPEED_MPS * intervalS;
+    return isJump || (intervalS > maxIntervalS && !isStraight);
+  }
   const lines = [];
   points.forEach((point, index) => {
     const stepM = index && measureDistanceM(points[index - 1], point);
-    const isGap =
-      stepM > MIN_GAP_M &&
-      (point.intervalS > maxIntervalS || stepM > MAX_SPEED_MPS * point.intervalS);
-    if (index === 0 || isGap) lines.push([]);
+    if (index === 0 || (stepM > MIN_GAP_M && isGap(stepM, point.intervalS))) lines.push([]);
     lines[lines.length - 1].push(point);
   });
   return lines.filter(line => line.length > 1);
@@ -111,7 +123,8 @@ export function buildPath(series) {
   const stride = Math.ceil(points.length / MAX_POINT_COUNT);
   if (stride > 1)
     points = points.filter((_, index, { length }) => index % stride === 0 || index === length - 1);
-  const lines = splitAtGaps(removeSpikes(points)).map(simplifyLine);
+  const steps = measureSteps(points);
+  const lines = splitAtGaps(removeSpikes(points, steps), steps.usualSpeedMps).map(simplifyLine);
   if (lines.length === 0) return null;
   const vertices = lines.flat();
   const [lats, lons] = [vertices.map(({ lat }) => lat), vertices.map(({ lon }) => lon)];

@@ -16,13 +16,17 @@ const SAMPLE_SPACING_M = 25;
 const MAX_SAMPLE_COUNT = 2000;
 // This much of each end is not compared, which allows for another start or finish.
 const END_SLACK_M = 150;
+// Where passes lie close together the start decides which one is followed, so several are tried.
+const START_SHIFT_RATIOS = [0, -0.7, 0.7];
 // The longest stretch outside the corridor. It grows with the length beyond 25 km.
 const DEVIATION_M = 125;
 const DEVIATION_RATIO = 0.005;
+// Each metre that follows cancels this much deviation, so short ones in a row add up.
+const RECOVERY_RATIO = 0.75;
 // On a short route, neither the slack nor the deviation exceeds this share of the length.
 const SHORT_ROUTE_RATIO = 0.1;
 // Noise lengthens a path and sparse sampling shortens it, so only the walk decides close cases.
-const LENGTH_TOLERANCE_RATIO = 0.25;
+const LENGTH_TOLERANCE_RATIO = 0.33;
 // A smaller path is GPS drift around one spot, or a pitch.
 const MIN_EXTENT_M = 120;
 
@@ -89,11 +93,12 @@ function advanceCursor(cursor, { xs, ys, offsetsM }, { x, y, expectedM, maxPosit
   return bestDistanceM;
 }
 
-function isFollowing({ xs, ys, offsetsM, lengthM }, otherLine, { slackM, deviationM, spacingM }) {
+/** Whether `otherLine` stays along the line, if it starts about `shiftM` into it. */
+function isFollowingFrom({ xs, ys, offsetsM, lengthM }, otherLine, limits, shiftM) {
+  const { slackM, deviationM, spacingM } = limits;
   const cursor = { index: 1, positionM: 0 };
   let index = 1;
-  let matchedOffsetM = 0;
-  // Each metre that follows forgives half a metre of deviation, so short ones in a row add up.
+  let matchedOffsetM = shiftM;
   let deviatedM = 0;
   // Noise can put the cursor on a later pass nearby. Waiting there for the samples is no deviation.
   let leadM = 0;
@@ -106,11 +111,11 @@ function isFollowing({ xs, ys, offsetsM, lengthM }, otherLine, { slackM, deviati
       x: xs[index - 1] + (xs[index] - xs[index - 1]) * fraction,
       y: ys[index - 1] + (ys[index] - ys[index - 1]) * fraction,
       expectedM,
-      maxPositionM: expectedM + slackM + CORRIDOR_RADIUS_M,
+      maxPositionM: (offsetM === slackM ? slackM : expectedM) + slackM + CORRIDOR_RADIUS_M,
     });
     const progressM = cursor.positionM - previousPositionM;
     if (progressM > spacingM / 2) {
-      deviatedM = Math.max(0, deviatedM - spacingM / 2);
+      deviatedM = Math.max(0, deviatedM - RECOVERY_RATIO * spacingM);
       leadM = Math.max(leadM - spacingM / 2, cursor.positionM - expectedM);
       matchedOffsetM = offsetM;
     } else if (distanceM <= STALL_RADIUS_M) matchedOffsetM = offsetM;
@@ -119,6 +124,9 @@ function isFollowing({ xs, ys, offsetsM, lengthM }, otherLine, { slackM, deviati
   }
   return true;
 }
+
+const isFollowing = (line, otherLine, limits) =>
+  START_SHIFT_RATIOS.some(ratio => isFollowingFrom(line, otherLine, limits, ratio * limits.slackM));
 
 /**
  * Returns `isMatch(otherPath)`, and the `ranges`, as `[min, max]`, in which some values of buildPath
@@ -143,7 +151,8 @@ export function createRouteMatcher(path) {
   const limits = { slackM, deviationM, spacingM };
   const maxOffsetM = slackM + deviationM + CORRIDOR_RADIUS_M;
   const maxLengthDifferenceM = LENGTH_TOLERANCE_RATIO * lengthM + slackM;
-  const surroundLatitude = lat => [-1, 1].map(sign => lat + (sign * maxOffsetM) / METRES_PER_DEGREE);
+  const surroundLatitude = lat =>
+    [-1, 1].map(sign => lat + (sign * maxOffsetM) / METRES_PER_DEGREE);
   return {
     ranges: {
       lengthM: [lengthM - maxLengthDifferenceM, lengthM + maxLengthDifferenceM],
