@@ -154,6 +154,7 @@ it.each(['VIEW', 'SEND', 'SEND_MULTIPLE'])('accepts activity files in a %s inten
       'application/gpx+xml',
       'text/xml',
       'application/zip',
+      'application/vnd.pmtiles',
       'application/octet-stream',
     ]),
   );

@@ -41,7 +41,8 @@ it('compiles every source file', () => {
 
 it('bundles every asset, and references none that is missing', () => {
   const assetPaths = [
-    ...listFiles('map/assets'),
+    // A directory is a folder reference, which takes in every file that is placed there.
+    ...listFiles('map/assets', /^[^/\\]+$/),
     ...listFiles('ios/Lapwing', /\.(storyboard|xcassets|xcprivacy)$/),
   ];
   const imagePaths = listFiles('ios/Lapwing', /(icon|image)set.Contents\.json$/).flatMap(filePath =>
@@ -126,11 +127,13 @@ it('uses the scene life cycle', () => {
   });
 });
 
-it.each(['gpx', 'tcx', 'fit'])('opens .%s files from other apps', extension => {
+it.each(['gpx', 'tcx', 'fit', 'pmtiles'])('opens .%s files from other apps', extension => {
   const type = info.UTImportedTypeDeclarations.find(({ UTTypeTagSpecification }) =>
     UTTypeTagSpecification['public.filename-extension'].includes(extension),
   );
-  expect(info.CFBundleDocumentTypes[0].LSItemContentTypes).toContain(type.UTTypeIdentifier);
+  expect(
+    info.CFBundleDocumentTypes.flatMap(({ LSItemContentTypes }) => LSItemContentTypes),
+  ).toContain(type.UTTypeIdentifier);
 });
 
 it('opens ZIP and gzip archives from other apps', () => {

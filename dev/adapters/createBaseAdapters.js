@@ -8,10 +8,10 @@ import { createFakeFileSystem } from '@lapwing/test/fakes/createFakeFileSystem.j
 import { createFakeIncomingFiles } from '@lapwing/test/fakes/createFakeIncomingFiles.js';
 import { createFakeNetworkMonitor } from '@lapwing/test/fakes/createFakeNetworkMonitor.js';
 import { createFakeSecureStore } from '@lapwing/test/fakes/createFakeSecureStore.js';
-import { basemap } from './basemap.js';
 import { createDatabase } from './createDatabase.js';
 import { createFilePicker } from './createFilePicker.js';
 import { createOpfsBlobStore } from './createOpfsBlobStore.js';
+import { mapAssets } from './mapAssets.js';
 
 const keyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -36,7 +36,7 @@ export async function createBaseAdapters({ onWaitingForLock } = {}) {
       secureStore: createFakeSecureStore(keyValueStorage),
       networkMonitor: createFakeNetworkMonitor(),
       appStateMonitor: createFakeAppStateMonitor(),
-      basemap,
+      ...mapAssets,
       // The development server forwards /v1/place to the real place server.
       placeLookup: createPlaceLookup(location.origin),
     },

@@ -28,8 +28,21 @@ export function createReactNativeFsDouble(containerPath = '/App Data', entries =
     entries.set(toKey(path), content);
   }
 
+  const readDir = async path =>
+    listKeysUnder(path)
+      .filter(key => posix.dirname(key) === toKey(path))
+      .map(key => ({
+        name: posix.basename(key),
+        path: `${containerPath}/${key}`,
+        size: entries.get(key)?.length ?? 0,
+      }));
+
+  // It also stands for Android's assets.
+  const bundlePath = `${containerPath}/Lapwing.app`;
+
   return {
     entries,
+    MainBundlePath: bundlePath,
     CachesDirectoryPath: `${containerPath}/Caches`,
     DocumentDirectoryPath: `${containerPath}/Documents`,
     exists: async path => entries.has(toKey(path)),
@@ -40,10 +53,10 @@ export function createReactNativeFsDouble(containerPath = '/App Data', entries =
     async mkdir(path) {
       for (let key = toKey(path); key !== '.'; key = posix.dirname(key)) entries.set(key, null);
     },
-    readDir: async path =>
-      listKeysUnder(path)
-        .filter(key => posix.dirname(key) === toKey(path))
-        .map(key => ({ name: posix.basename(key), path: `${containerPath}/${key}` })),
+    readDir,
+    readDirAssets: path => readDir(`${bundlePath}/${path}`),
+    copyFileAssets: async (path, destinationPath) =>
+      setFile(destinationPath, getEntry(`${bundlePath}/${path}`)),
     async read(path, length, position, encoding) {
       assertValidUriPath(path);
       const end = length === 0 ? undefined : position + length;

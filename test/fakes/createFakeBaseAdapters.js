@@ -10,6 +10,7 @@ import { createFakeSecureStore } from './createFakeSecureStore.js';
 export function createFakeBaseAdapters() {
   return {
     appStateMonitor: createFakeAppStateMonitor(),
+    bundledStreetMaps: { listFiles: async () => [] },
     clock: createFakeClock(),
     fileSystem: createFakeFileSystem(),
     networkMonitor: createFakeNetworkMonitor(),

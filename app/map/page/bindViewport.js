@@ -4,6 +4,8 @@ import { toVisibleLatLng } from './markers.js';
 const WORLD_CENTER = [30, 10];
 const WORLD_ZOOM = 1;
 const FOLLOW_ZOOM = 15;
+// Near enough for street names.
+const ROUTE_FOLLOW_ZOOM = 16;
 const MAX_FIT_ZOOM = 17;
 const SINGLE_POINT_ZOOM = 12;
 const FOLLOW_RESUME_DELAY_MS = 10_000;
@@ -28,10 +30,10 @@ export function bindViewport(map, store) {
     lastGestureTimeMs = -Infinity;
   }
 
-  function followPosition({ position, isFollowing }) {
+  function followPosition({ position, isFollowing, routePolyline }) {
     if (!position || !isFollowing) return;
     if (!isCentered) {
-      map.setView(position, FOLLOW_ZOOM, { animate: false });
+      map.setView(position, routePolyline ? ROUTE_FOLLOW_ZOOM : FOLLOW_ZOOM, { animate: false });
       isCentered = true;
     } else if (performance.now() - lastGestureTimeMs > FOLLOW_RESUME_DELAY_MS) {
       map.panTo(toVisibleLatLng(map, position), { animate: false });

@@ -63,7 +63,7 @@ export function createLiveTrack(map, { theme, distanceUnitM }) {
     ...toVisibleLatLng(map, position),
     distM,
     isBreak,
-    color: theme.trackColors[colorIndex] ?? theme.track,
+    color: theme.trackColors[colorIndex] ?? theme.missing,
     point: map.project(position, 0),
   });
 

@@ -1,6 +1,8 @@
 // The map page. components/map/TrackMap.jsx hosts it and describes each key of the state.
 import L from 'leaflet';
 import { bindEarlierTracks } from './bindEarlierTracks.js';
+import { bindRoute } from './bindRoute.js';
+import { bindStreetCoverage } from './bindStreetCoverage.js';
 import { bindViewport } from './bindViewport.js';
 import { connectToHost } from './connectToHost.js';
 import { createLiveTrack } from './createLiveTrack.js';
@@ -62,7 +64,9 @@ bindEarlierTracks(map, store, host);
 const trackKeys = ['vertices', 'colorIndexes', 'isDimmed', 'theme', 'distanceUnitM'];
 store.bindLayers(trackKeys, createTrackLayers);
 store.bindLayers([...trackKeys, 'highlight'], createHighlightLayers);
+bindRoute(map, store);
 bindPositionMarker(map, store);
+bindStreetCoverage(map, store, host);
 
 map.on('click', ({ layerPoint }) => {
   const index = findPressedIndex(map, store.state.vertices, layerPoint);

@@ -74,6 +74,51 @@ html {
   box-shadow: 0 0 0 8px var(--halo);
 }
 
+.position-marker svg {
+  display: none;
+  width: 15px;
+  color: var(--markerLight);
+}
+
+.position-marker.has-heading {
+  --size: 28px;
+}
+
+.position-marker.has-heading svg {
+  display: block;
+}
+
+.rival-marker {
+  --size: 14px;
+  border-color: var(--casing);
+  background: var(--rival);
+}
+
+.rival-marker div {
+  position: absolute;
+  right: 24px;
+  display: flex;
+  align-items: center;
+  gap: 3px;
+  padding: 3px 8px;
+  border-radius: 12px;
+  background: var(--rival);
+  color: var(--markerDark);
+  font-size: 12px;
+  font-weight: 700;
+  line-height: 16px;
+  white-space: nowrap;
+}
+
+.rival-marker svg {
+  display: none;
+  width: 13px;
+}
+
+.rival-marker.is-best svg {
+  display: block;
+}
+
 #map .leaflet-control-scale {
   margin: 0 0 16px 16px;
 }

@@ -13,7 +13,7 @@ import { createSubscriptionSettings } from './billing/createSubscriptionSettings
 import { createAndroidDatePicker, createIosDatePicker } from './device/createDatePicker.jsx';
 import { createHealthConnectStore } from './health/createHealthConnectStore.js';
 import { createHealthKitStore } from './health/createHealthKitStore.js';
-import { createBasemap } from './map/createBasemap.js';
+import { createMapAssets } from './map/createMapAssets.js';
 import { createMapView } from './map/createMapView.jsx';
 import { createPlaceLookup } from './network/createPlaceLookup.js';
 import { createSyncTransport } from './network/createSyncTransport.js';
@@ -27,7 +27,7 @@ export function createFeatureAdapters({
   const isIos = Platform.OS === 'ios';
   return {
     coreAdapters: {
-      basemap: createBasemap(RNFS, Platform.OS),
+      ...createMapAssets(RNFS, Platform.OS),
       billingService: createBillingService(LapwingBilling, { clock, keyValueStorage }),
       healthStore: isIos
         ? createHealthKitStore(HealthKit, Linking)

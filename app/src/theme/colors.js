@@ -43,6 +43,10 @@ export const LIGHT_COLORS = {
   mapLand: '#EEF0EB',
   mapWater: '#C5DAF3',
   mapTrack: '#C6C9C9',
+  mapBuilding: '#E6E8E2',
+  mapPath: '#A9AFA6',
+  mapRoad: '#FFFFFF',
+  mapMainRoad: '#FFFFFF',
   metrics: { ...METRIC_COLORS, elevation: '#6B7280' },
   series: ['#274DD3', ...SECONDARY_SERIES_COLORS],
   sports: {
@@ -80,6 +84,10 @@ export const DARK_COLORS = {
   mapLand: '#12171C',
   mapWater: '#11264D',
   mapTrack: '#353C45',
+  mapBuilding: '#161B21',
+  mapPath: '#566070',
+  mapRoad: '#333944',
+  mapMainRoad: '#434A58',
   metrics: { ...METRIC_COLORS, elevation: '#9CA3AF' },
   series: ['#93ABFF', ...SECONDARY_SERIES_COLORS],
   sports: {

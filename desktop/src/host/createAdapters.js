@@ -1,17 +1,13 @@
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { createClock } from '../adapters/createClock.js';
 import { createFileSystem } from '../adapters/createFileSystem.js';
 import { createJsonStorage } from '../adapters/createJsonStorage.js';
+import { createMapAssets } from '../adapters/createMapAssets.js';
 import { createNetworkMonitor } from '../adapters/createNetworkMonitor.js';
 import { createPlaceLookup } from '../adapters/createPlaceLookup.js';
 import { createSecureStore } from '../adapters/createSecureStore.js';
 import { createAccountAdapters } from '../connections/createAccountAdapters.js';
 import { createSyncTransport } from '../sync/createSyncTransport.js';
-
-const BASEMAP_PATH = createRequire(import.meta.url).resolve(
-  '@lapwing/app/map/assets/basemap.pmtiles',
-);
 
 // A refused notice stays outstanding, and the next window shows it.
 const notificationService = {
@@ -33,7 +29,7 @@ export async function createAdapters({
     keyValueStorage: await createJsonStorage(join(dataDirectory, 'settings.json')),
     secureStore: await createSecureStore(join(dataDirectory, 'secrets.json')),
     appStateMonitor: { isForeground: hasWindow.getValue, subscribe: hasWindow.subscribe },
-    basemap: { readChunk: (offset, length) => fileSystem.readChunk(BASEMAP_PATH, offset, length) },
+    ...createMapAssets(fileSystem),
     clock: createClock(),
     fileSystem,
     networkMonitor: createNetworkMonitor(syncOptions?.host),

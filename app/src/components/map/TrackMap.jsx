@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlatformAdapters, useServices } from '../../data/dependencies.js';
@@ -8,14 +8,17 @@ import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { IconButton } from '../controls/IconButton.jsx';
 import { createMapTheme } from './mapTheme.js';
+import { NoStreetsLink } from './NoStreetsLink.jsx';
 import { useMapPage } from './useMapPage.js';
 
 const DEFAULT_PADDING = { top: 20, right: 20, bottom: 24, left: 20 };
+const NO_STREET_MAPS = [];
 
+/** Null while they load. */
 function useAvailableStreetMaps() {
   const { data } = useListStreetMapsQuery();
   // Compared by content, because each change makes the page reload its tiles.
-  const json = JSON.stringify(data?.filter(streetMap => streetMap.isAvailable) ?? []);
+  const json = JSON.stringify(data?.filter(streetMap => streetMap.isAvailable) ?? null);
   return useMemo(() => JSON.parse(json), [json]);
 }
 
@@ -29,6 +32,9 @@ function useAvailableStreetMaps() {
  * - `position`: `{lat, lon}` of the marker. With `isFollowing`, the view stays centred on it.
  * - `livePoints`: an append-only array of `{lat, lon, distM, isBreak?, colorIndex?}`, of which the
  *   first `livePointCount` are drawn. Only new points are sent; another array starts over.
+ * - `route`: `{polyline, progressM, heading, returnPosition, rival}` of a route that is being
+ *   followed. `rival` is `{lat, lon, label, isBest}`, and `heading` is in radians from north.
+ * - `onStreetMapsPress`: makes the map say where it has no streets, as a link.
  * - `activityId`: the activity to leave out of the grey routes.
  * - `isInteractive`: allows panning and zooming. `onTrackPress(index)` works without it.
  */
@@ -41,12 +47,14 @@ export function TrackMap({
   isFollowing = false,
   livePoints,
   livePointCount = livePoints?.length,
+  route,
   activityId,
   isInteractive = false,
   hasZoomButtons = false,
   padding = DEFAULT_PADDING,
   onTrackPress,
   onTrackDrawn,
+  onStreetMapsPress,
   style,
   children,
 }) {
@@ -54,6 +62,8 @@ export function TrackMap({
   const { mapView: MapView } = usePlatformAdapters();
   const { maps } = useServices();
   const styles = useStyles();
+  const [hasStreets, setHasStreets] = useState(true);
+  const streetMaps = useAvailableStreetMaps();
   const appTheme = useTheme();
   const theme = useMemo(() => createMapTheme(appTheme), [appTheme]);
   const pageStyle = useMemo(() => ({ backgroundColor: theme.land }), [theme]);
@@ -66,7 +76,7 @@ export function TrackMap({
   const { page, viewProps } = useMapPage({
     state: {
       theme,
-      streetMaps: useAvailableStreetMaps(),
+      streetMaps: streetMaps ?? NO_STREET_MAPS,
       distanceUnitM: useFormatter().getUnit('distance').toStored(1),
       attribution: useMemo(() => t('map.attribution'), [t]),
       track: pageTrack,
@@ -74,6 +84,11 @@ export function TrackMap({
       highlight,
       isDimmed: highlight !== null,
       position,
+      heading: route?.heading ?? null,
+      routePolyline: route?.polyline ?? null,
+      routeProgressM: route?.progressM ?? 0,
+      returnPosition: route?.returnPosition ?? null,
+      rival: route?.rival ?? null,
       isFollowing,
       isInteractive,
       padding,
@@ -84,6 +99,7 @@ export function TrackMap({
       readTiles: range => maps.readTiles(range),
       listRoutes: bounds => maps.listRoutes({ bounds, excludedActivityId: activityId }),
       onTrackPress: index => void onTrackPress?.(index),
+      onCoverageChange: setHasStreets,
       onTrackDrawn: () => void onTrackDrawn?.(),
     },
   });
@@ -96,6 +112,9 @@ export function TrackMap({
           <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => page.changeZoom(1)} />
           <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => page.changeZoom(-1)} />
         </View>
+      )}
+      {onStreetMapsPress && streetMaps && !hasStreets && (
+        <NoStreetsLink onPress={onStreetMapsPress} />
       )}
       {children}
     </View>

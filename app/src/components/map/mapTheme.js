@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit/math';
-import { applyOpacity, LIGHT_COLORS } from '../../theme/colors.js';
+import { applyOpacity, DARK_COLORS, LIGHT_COLORS } from '../../theme/colors.js';
 
 const TRACK_COLOR_COUNT = 16;
 
@@ -31,7 +31,10 @@ export function createMapTheme({ colors, isDark }) {
     land: colors.mapLand,
     water: colors.mapWater,
     park: colors.success,
-    road: isDark ? colors.surfaceVariant : colors.surface,
+    building: colors.mapBuilding,
+    path: colors.mapPath,
+    road: colors.mapRoad,
+    mainRoad: colors.mapMainRoad,
     label: colors.textSecondary,
     text: colors.text,
     earlierTrack: colors.mapTrack,
@@ -40,6 +43,8 @@ export function createMapTheme({ colors, isDark }) {
     trackColors: listTrackColors(colors),
     missing: colors.outline,
     start: colors.success,
+    warning: colors.warning,
+    rival: DARK_COLORS.warningText,
     accent: colors.accent,
     halo: applyOpacity(colors.accent, 0.25),
     markerLight: LIGHT_COLORS.surface,

@@ -16,12 +16,15 @@ import { useStreetMapPicker } from './useStreetMapPicker.js';
 
 const BYTES_PER_MEGABYTE = 1e6;
 
-function StreetMapRow({ streetMap: { id, name, sizeBytes, isAvailable } }) {
+function StreetMapRow({ streetMap: { id, name, sizeBytes, isAvailable, isBundled } }) {
   const { t } = useTranslation('detail');
   const size = useFormatter().formatNumber(Math.ceil(sizeBytes / BYTES_PER_MEGABYTE));
   const [removeStreetMap] = useRemoveStreetMapMutation();
   const confirmation = useConfirmation(() => removeStreetMap(id).unwrap());
 
+  if (isBundled) {
+    return <ListRow icon="map-outline" title={name} caption={t('streetMaps.bundled', { size })} />;
+  }
   return (
     <>
       <ListRow

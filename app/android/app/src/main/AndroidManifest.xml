@@ -89,6 +89,7 @@
                 <data android:mimeType="application/x-gzip" />
                 <data android:mimeType="application/zip" />
                 <data android:mimeType="application/x-zip-compressed" />
+                <data android:mimeType="application/vnd.pmtiles" />
                 <data android:mimeType="application/octet-stream" />
             </intent-filter>
         </activity>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +22,13 @@ export function FullScreenMap({ onClose }) {
   const styles = useStyles();
   const { bottom: paddingBottom } = useSafeAreaInsets();
   const label = t('map.fullScreenLabel');
+  const navigation = useNavigation();
+
+  function openStreetMaps() {
+    onClose();
+    navigation.navigate('StreetMaps');
+  }
+
   return (
     <Overlay isVisible label={label} onClose={onClose} style={[styles.overlay, { paddingBottom }]}>
       <View style={styles.map}>
@@ -35,6 +43,7 @@ export function FullScreenMap({ onClose }) {
           hasLegend
           label={label}
           padding={PADDING}
+          onStreetMapsPress={openStreetMaps}
           style={styles.map}
         />
       </View>
