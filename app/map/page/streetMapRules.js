@@ -22,6 +22,8 @@ const ROAD_STYLES = {
   highway: { colorName: 'mainRoad', widthPx: 9, growth: 1.45, minZoom: 0, nameZoom: 15 },
 };
 const MIN_ROAD_WIDTH_PX = 0.8;
+const CASING_PX = 1.5;
+const CASING_ZOOM = 14;
 
 const ROAD_CLASSES_BY_KIND = {
   highway: 'highway',
@@ -58,19 +60,26 @@ const isPlace = matchKinds('locality', 'city', 'neighbourhood');
 const isVisiblePlace = (zoom, feature) =>
   isPlace(zoom, feature) && zoom >= (getProperty(feature, 'min_zoom') ?? 0);
 
-const createRoadRules = theme =>
-  Object.entries(ROAD_STYLES).map(([roadClass, { colorName, widthPx, growth, minZoom, dash }]) => ({
+function createRoadRules(theme) {
+  const createRule = ([roadClass, { widthPx, growth, minZoom, dash }], color, extraWidthPx) => ({
     dataLayer: 'roads',
     minzoom: minZoom,
     filter: matchRoadClass(roadClass),
     symbolizer: new LineSymbolizer({
-      color: theme[colorName],
-      width: zoom => Math.max(MIN_ROAD_WIDTH_PX, widthPx * growth ** (zoom - ROAD_WIDTH_ZOOM)),
+      color,
+      width: zoom =>
+        extraWidthPx + Math.max(MIN_ROAD_WIDTH_PX, widthPx * growth ** (zoom - ROAD_WIDTH_ZOOM)),
       dash,
       lineCap: dash ? 'butt' : 'round',
       lineJoin: 'round',
     }),
-  }));
+  });
+  const entries = Object.entries(ROAD_STYLES);
+  const casingRules = entries
+    .filter(([, { dash }]) => !dash)
+    .map(entry => ({ ...createRule(entry, theme.roadCasing, CASING_PX), minzoom: CASING_ZOOM }));
+  return [...casingRules, ...entries.map(entry => createRule(entry, theme[entry[1].colorName], 0))];
+}
 
 // An earlier rule wins where labels collide, so the largest roads come first.
 const createRoadNameRules = theme =>
@@ -97,12 +106,11 @@ export function createStreetMapRules(theme) {
     }));
   const strokeLayers = (dataLayers, options, filter) =>
     dataLayers.map(dataLayer => ({ dataLayer, filter, symbolizer: new LineSymbolizer(options) }));
-  const green = { fill: theme.park, opacity: 0.12 };
   const waterway = { color: theme.water, width: 1.5 };
   return {
     paintRules: [
       ...fillLayers(['earth'], { fill: theme.land }, matchGeometry(GeomType.Polygon)),
-      ...fillLayers(['landuse', 'natural'], green, matchKinds(...GREEN_KINDS)),
+      ...fillLayers(['landuse', 'natural'], { fill: theme.park }, matchKinds(...GREEN_KINDS)),
       ...fillLayers(['water'], { fill: theme.water }, matchGeometry(GeomType.Polygon)),
       ...strokeLayers(['water', 'physical_line'], waterway, matchKinds('river', 'stream')),
       ...fillLayers(['buildings'], { fill: theme.building }),

@@ -30,11 +30,12 @@ export function createMapTheme({ colors, isDark }) {
   return {
     land: colors.mapLand,
     water: colors.mapWater,
-    park: colors.success,
+    park: colors.mapPark,
     building: colors.mapBuilding,
     path: colors.mapPath,
     road: colors.mapRoad,
     mainRoad: colors.mapMainRoad,
+    roadCasing: colors.mapRoadCasing,
     label: colors.textSecondary,
     text: colors.text,
     earlierTrack: colors.mapTrack,

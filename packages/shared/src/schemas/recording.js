@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { UNIT_SYSTEMS } from '../calc/units.js';
 import { SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { routePlanSchema } from '../routes/routeSchemas.js';
 import {
   checkRange,
   lengthSchema,
@@ -39,6 +40,7 @@ export const recordingSetupSchema = z.object({
   subSport: defineNullable(z.enum(SUB_SPORTS)),
   customSportName: customSportNameSchema.default(null),
   isIndoor: z.boolean().default(false),
+  route: routePlanSchema.nullable().default(null),
   // null links the default equipment.
   equipmentIds: z.array(z.string()).nullable().default(null),
   options: recordingOptionsSchema.prefault({}),

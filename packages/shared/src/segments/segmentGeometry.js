@@ -43,15 +43,15 @@ function simplifyLegs(points, toleranceM) {
   });
 }
 
-/** Reduces `positions` to the points that a segment stores. */
-export function simplifyPositions(positions) {
+/** Reduces `positions` to the points that a segment or a route stores. */
+export function simplifyPositions(positions, maxPointCount = MAX_SEGMENT_POINT_COUNT) {
   const plane = new Plane(positions[0]);
   let points = plane.toPoints(positions);
   let toleranceM = SIMPLIFY_TOLERANCE_M;
   do {
     points = simplifyLegs(points, toleranceM);
     toleranceM *= 2;
-  } while (points.length > MAX_SEGMENT_POINT_COUNT);
+  } while (points.length > maxPointCount);
   return points.map(point => plane.toPosition(point).map(roundCoordinate));
 }
 

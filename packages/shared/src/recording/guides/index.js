@@ -1,3 +1,4 @@
+import { createRouteGuide } from '../../routes/createRouteGuide.js';
 import { createAlertGuide } from './createAlertGuide.js';
 import { createLiveValuesGuide } from './createLiveValuesGuide.js';
 
@@ -19,4 +20,5 @@ import { createLiveValuesGuide } from './createLiveValuesGuide.js';
 export const GUIDE_FACTORIES = {
   alerts: createAlertGuide,
   liveValues: createLiveValuesGuide,
+  route: createRouteGuide,
 };

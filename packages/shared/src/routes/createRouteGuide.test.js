@@ -1,0 +1,107 @@
+import { toColumns, toPosition, traceCorners } from '@lapwing/test/support/routes/routeShapes.js';
+import { describe, expect, it } from 'vitest';
+import { createRouteGuide } from './createRouteGuide.js';
+import { createAttemptTracer } from './race.js';
+import { buildGeometry } from './routeGeometry.js';
+import { RoutePath } from './RoutePath.js';
+
+const SPEED_MPS = 4;
+
+/** The shape through `text`, corners written as "eastM,northM". */
+const traceText = text => traceCorners(text.split(' ').map(pair => pair.split(',').map(Number)));
+const buildRoute = text => buildGeometry(toColumns(traceText(text)));
+
+const LINE = '0,0 0,3000';
+const LOOP = '0,0 0,500 500,500 500,0 0,0';
+
+function followRoute(geometry, text, { rival, waitS = 0 } = {}) {
+  const cues = [];
+  const host = { addCue: cue => cues.push(cue), getOptions: () => ({ unitSystem: 'metric' }) };
+  const guide = createRouteGuide({ route: { geometry, rival } }, host);
+  const offsets = traceText(text).filter((_, index) => index % SPEED_MPS === 0);
+  offsets.unshift(...Array(waitS).fill(offsets[0]));
+  offsets.forEach((offset, t) =>
+    guide.handleFix({ t, ...toPosition(offset), accuracyM: 5 }, { durationS: t }),
+  );
+  const snapshot = guide.getSnapshot({ durationS: offsets.length - 1 });
+  return { ...snapshot, cues, cueTypes: cues.map(({ type }) => type) };
+}
+
+describe('createRouteGuide', () => {
+  it('gives the way back once', () => {
+    const { status, cues, wayBack } = followRoute(buildRoute(LINE), '0,0 0,400 300,400');
+    expect(cues).toMatchObject([{ type: 'offRoute', compassPoint: 'w', side: 'behind' }]);
+    expect([status, Math.round(wayBack.distanceM)]).toEqual(['off', 296]);
+  });
+
+  it.each([
+    ['an approach', LINE, '-900,0 -200,0', 'approaching', 0, []],
+    ['a detour', LINE, '0,0 0,400 300,700 0,2000 0,2200', 'on', 2200, ['offRoute', 'onRoute']],
+    ['an early turn', '0,0 0,3000 0,0', '0,0 0,1000 0,700', 'on', 5300, []],
+    ['a dropped glove', '0,0 0,3000 0,0', '0,0 0,1000 0,800 0,1200', 'on', 1200, []],
+    ['a start just before the start of a loop', LOOP, '40,0 0,0 0,300', 'on', 300, []],
+    [
+      'a cool-down along a finished loop',
+      LOOP,
+      `${LOOP} 0,300 -300,300`,
+      'finished',
+      2000,
+      ['routeEnd'],
+    ],
+    ['a whole loop from its middle', LOOP, '500,500 500,0 0,0 0,400', 'on', 400, ['routeEnd']],
+    [
+      'a wrong turn at the crossing of an eight',
+      '0,0 2000,2000 2000,0 0,2000 0,0',
+      '0,0 1000,1000 930,1070',
+      'off',
+      1414,
+      ['offRoute'],
+    ],
+  ])('follows %s', (description, routeText, text, status, progressM, cueTypes) => {
+    expect(followRoute(buildRoute(routeText), text)).toMatchObject({
+      status,
+      progressM: expect.closeTo(progressM, -1.5),
+      cueTypes,
+    });
+  });
+
+  it('follows a route across the date line', () => {
+    const path = new RoutePath(buildGeometry({ lat: [1, 1], lon: [179.99, -179.99] }).polyline);
+    expect(path.findNearest({ lat: 1.0001, lon: -179.995 })).toEqual({
+      progressM: expect.closeTo(1668, 0),
+      offsetM: expect.closeTo(11, 0),
+    });
+  });
+
+  it('counts the ascent that is left', () => {
+    const columns = toColumns(traceText(LINE));
+    const eleM = columns.lat.map((_, index) => 100 + Math.min(index, 400) / 4);
+    const geometry = buildGeometry({ ...columns, eleM });
+    expect(followRoute(geometry, '0,0 0,500').remainingAscentM).toBeCloseTo(75, -0.5);
+  });
+});
+
+describe('a race against 5 m/s with a pause of 100 s', () => {
+  const geometry = buildRoute(LINE);
+  const columns = toColumns(traceText(LINE));
+  const t = columns.lat.map((_, index) => (index > 50 ? index + 100 : index));
+  const pauses = [{ startS: 50, endS: 150 }];
+  const tracer = createAttemptTracer(new RoutePath(geometry.polyline), { ...columns, t }, pauses);
+  tracer.addPoints(0, t.length);
+  const rival = { isBest: true, trace: tracer.buildTrace() };
+
+  it('speaks the lead at each kilometre, and places the rival', () => {
+    const { cues, race } = followRoute(geometry, '0,0 0,2101', { rival });
+    expect(cues.map(({ leadS }) => Math.round(leadS))).toEqual([-50, -100]);
+    expect(race.position.lat).toBeCloseTo(toPosition({ eastM: 0, northM: 2625 }).lat, 4);
+  });
+
+  it.each([
+    ['a start midway', '0,1000 0,2001', 0],
+    ['a warm-up', '-800,0 0,0 0,1001', 0],
+    ['a warm-up and a wait', '-60,0 0,0 0,1001', 120],
+  ])('times only the shared stretch after %s', (description, text, waitS) => {
+    const { leadS } = followRoute(geometry, text, { rival, waitS }).race;
+    expect(Math.abs(leadS + 50)).toBeLessThan(2);
+  });
+});

@@ -1,0 +1,105 @@
+// A route's geometry is `{polyline, elevationsM, ascentM, descentM}`. The elevations are evenly
+// spaced from start to finish. Without elevation data, all but `polyline` are null.
+import polyline from '@mapbox/polyline';
+import { clamp } from 'es-toolkit/math';
+import { roundOrNull } from '../calc/rounding.js';
+import { assertCount } from '../formats/fileLimits.js';
+import { LapwingError } from '../LapwingError.js';
+import { simplifyPositions } from '../segments/segmentGeometry.js';
+import { AscentAccumulator } from '../track/AscentAccumulator.js';
+import { describeRoute } from '../track/route.js';
+import { interpolateValue } from './interpolation.js';
+import { listDistancesM, RoutePath } from './RoutePath.js';
+
+const MIN_LENGTH_M = 50;
+const MAX_LENGTH_KM = 2000;
+export const MAX_VERTEX_COUNT = 20_000;
+export const MAX_ELEVATION_COUNT = 4000;
+const ELEVATION_SPACING_M = 10;
+const [MIN_ELEVATION_M, MAX_ELEVATION_M] = [-500, 9000];
+
+const isPosition = (lat, lon) =>
+  Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180 && (lat !== 0 || lon !== 0);
+
+function resampleElevations(distancesM, elevationsM) {
+  const isKnown = (_, index) =>
+    (elevationsM[index] ?? NaN) >= MIN_ELEVATION_M && elevationsM[index] <= MAX_ELEVATION_M;
+  const [xs, ys] = [distancesM.filter(isKnown), elevationsM.filter(isKnown)];
+  // Planners without elevation data write 0 at every point.
+  if (ys.length < 2 || ys.every(elevationM => elevationM === 0)) return null;
+  const lengthM = distancesM.at(-1);
+  const count = clamp(Math.round(lengthM / ELEVATION_SPACING_M), 2, MAX_ELEVATION_COUNT);
+  return Array.from({ length: count }, (_, index) =>
+    roundOrNull(interpolateValue(xs, ys, (lengthM * index) / (count - 1)), 1),
+  );
+}
+
+function measureClimbs(elevationsM, totals) {
+  if (!elevationsM) return { ascentM: null, descentM: null };
+  const accumulator = new AscentAccumulator();
+  accumulator.addSamples(elevationsM, 0, elevationsM.length);
+  return {
+    ascentM: Math.round(totals.ascentM ?? accumulator.ascentM),
+    descentM: Math.round(totals.descentM ?? accumulator.descentM),
+  };
+}
+
+/**
+ * The geometry of the columns `{lat, lon, eleM}`, whose points without a position are left out.
+ * `totals` may state the `ascentM` and `descentM`, as an activity does.
+ */
+export function buildGeometry({ lat = [], lon = [], eleM = [] }, totals = {}) {
+  const indexes = [...lat.keys()].filter(index => isPosition(lat[index], lon[index]));
+  if (indexes.length < 2) {
+    throw new LapwingError('route_too_few_points', `positionCount ${indexes.length} is under 2`);
+  }
+  const positions = indexes.map(index => [lat[index], lon[index]]);
+  const distancesM = listDistancesM(positions);
+  const lengthM = distancesM.at(-1);
+  if (lengthM < MIN_LENGTH_M) {
+    throw new LapwingError('route_too_short', `lengthM ${lengthM} is under ${MIN_LENGTH_M}`, {
+      details: { limit: MIN_LENGTH_M },
+    });
+  }
+  assertCount('route_too_long', 'lengthKm', Math.ceil(lengthM / 1000), MAX_LENGTH_KM);
+  const elevationsM = resampleElevations(
+    distancesM,
+    indexes.map(index => eleM[index]),
+  );
+  return {
+    polyline: polyline.encode(simplifyPositions(positions, MAX_VERTEX_COUNT)),
+    elevationsM,
+    ...measureClimbs(elevationsM, totals),
+  };
+}
+
+export const reverseGeometry = geometry => ({
+  polyline: polyline.encode(polyline.decode(geometry.polyline).reverse()),
+  elevationsM: geometry.elevationsM && [...geometry.elevationsM].reverse(),
+  ascentM: geometry.descentM,
+  descentM: geometry.ascentM,
+});
+
+/** What a list shows of a route. */
+export function summarizeGeometry(geometry) {
+  const { lat, lon, lengthM } = new RoutePath(geometry.polyline);
+  const { outline } = describeRoute({ t: [], lat, lon });
+  return {
+    distanceM: Math.round(lengthM),
+    ascentM: geometry.ascentM,
+    routeOutline: outline,
+    startLat: lat[0],
+    startLon: lon[0],
+  };
+}
+
+/** Returns `getRemainingAscentM(fraction)` for the fraction of the route that is done. */
+export function createAscentLookup({ elevationsM, ascentM }) {
+  if (!elevationsM) return () => null;
+  let sumM = 0;
+  const sumsM = elevationsM.map(
+    (elevationM, index) => (sumM += Math.max(0, elevationM - elevationsM[index - 1] || 0)),
+  );
+  const fractions = sumsM.map((_, index) => index / (sumsM.length - 1));
+  return fraction => sumM && ascentM * (1 - interpolateValue(fractions, sumsM, fraction) / sumM);
+}
