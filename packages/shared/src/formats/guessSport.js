@@ -1,3 +1,4 @@
+import { inRange } from 'es-toolkit/math';
 import { hasRoute, sampleColumn, sampleSpeedMps } from './sampleMotion.js';
 
 // Limits of the median speed while moving.
@@ -7,7 +8,8 @@ const MAX_RUN_SPEED_MPS = 4.7;
 const MAX_ELITE_SPEED_MPS = 6.5;
 const MAX_RIDE_SPEED_MPS = 13;
 
-// A slow ride differs from a run by its faster stretches.
+// A steep run differs from a hike, and a slow ride from a run, by its faster stretches.
+const MIN_RUN_HIGH_SPEED_MPS = 2.5;
 const MAX_RUN_HIGH_SPEED_MPS = 5.5;
 const MIN_STROKE_RATE = 12;
 const MAX_STROKE_RATE = 40;
@@ -21,10 +23,13 @@ const POOL_LENGTHS_M = [25, 22.86];
 export function measureMotion({ series, laps, deviceTotals }) {
   const speeds = sampleSpeedMps(series);
   const elevations = sampleColumn(series.eleM);
+  const averageSpeedMps = deviceTotals.distanceM / deviceTotals.durationS || NaN;
+  // Machines report their distance in bursts, so only their totals give a speed.
+  const hasSampledSpeed = speeds.median > 0 && (hasRoute(series) || !averageSpeedMps);
   return {
     hasRoute: hasRoute(series),
-    speedMps: speeds.median || deviceTotals.distanceM / deviceTotals.durationS || NaN,
-    highSpeedMps: speeds.high,
+    speedMps: hasSampledSpeed ? speeds.median : averageSpeedMps,
+    highSpeedMps: hasSampledSpeed ? speeds.high : NaN,
     cadence: sampleColumn(series.cadence).median || deviceTotals.avgCadence || NaN,
     reliefM: elevations.high - elevations.low,
     hasPoolDistances: hasPoolDistances(laps, series),
@@ -55,7 +60,9 @@ function guessSportName(motion) {
     return speedMps < MAX_SWIM_SPEED_MPS ? 'swim' : 'row';
   }
   if (cadence >= MIN_RUN_STEP_RATE && speedMps < MAX_ELITE_SPEED_MPS) return 'run';
-  if (speedMps < MAX_WALK_SPEED_MPS) return motion.reliefM > MIN_HIKE_RELIEF_M ? 'hike' : 'walk';
+  const hasRunStretches = inRange(highSpeedMps, MIN_RUN_HIGH_SPEED_MPS, MAX_RUN_HIGH_SPEED_MPS);
+  if (speedMps < MAX_WALK_SPEED_MPS && !hasRunStretches)
+    return motion.reliefM > MIN_HIKE_RELIEF_M ? 'hike' : 'walk';
   const isPedalling = cadence < MIN_RUN_STRIDE_RATE && speedMps > MIN_SLOW_PEDALLING_SPEED_MPS;
   return isPedalling || speedMps > MAX_RUN_SPEED_MPS || highSpeedMps > MAX_RUN_HIGH_SPEED_MPS
     ? 'ride'
