@@ -9,6 +9,7 @@ const COMPRESSED_TIMESTAMP_FLAG = 0x80;
 const DEFINITION_FLAG = 0x40;
 const DEVELOPER_FIELDS_FLAG = 0x20;
 const TIMESTAMP_FIELD_NUMBER = 253;
+const MAX_CACHED_DEFINITION_COUNT = 256;
 
 export const isFitHeader = (bytes, offset) =>
   bytes[offset] >= MIN_HEADER_SIZE &&
@@ -53,15 +54,17 @@ function parseDefinition(bytes, view, offset, endOffset) {
  * Splits a stream of chained FIT files into messages. CRCs are not checked, because devices write
  * wrong ones for intact data.
  *
- * `createMessageReader(definition)` is called for each definition message. It returns null to skip
- * those messages, or a function that receives `(view, messageOffset, timestamp)` for each of them.
- * A message without a timestamp receives the latest one, or NaN.
+ * `createMessageReader(definition)` is called for each distinct definition. It returns null to skip
+ * those messages, or a function that receives `(view, messageOffset, timestamp, bytes)` for each of
+ * them. A message without a timestamp receives the latest one, or NaN.
  */
 export function createFitDecoder(createMessageReader) {
   let pendingBytes = new Uint8Array(0);
   // The length of the bytes being decoded: without a JIT, each `bytes.length` is a native call.
   let byteCount = 0;
   let localTypes = [];
+  // Some devices use one local type, and so repeat a definition before nearly every message.
+  const localTypesByDefinition = new Map();
   let timestamp = NaN;
   let dataSize = 0;
   // Data bytes left in the current file, and bytes to discard before the next header.
@@ -86,8 +89,16 @@ export function createFitDecoder(createMessageReader) {
     if (!(endOffset <= byteCount)) return offset;
     isStopped = bytes[offset + 2] > 1;
     if (isStopped) return offset;
-    const definition = parseDefinition(bytes, view, offset, endOffset);
-    localTypes[bytes[offset] & 0x0f] = { definition, readMessage: createMessageReader(definition) };
+    const key = String.fromCharCode.apply(null, bytes.subarray(offset + 2, endOffset));
+    let localType = localTypesByDefinition.get(key);
+    if (localType === undefined) {
+      if (localTypesByDefinition.size === MAX_CACHED_DEFINITION_COUNT)
+        localTypesByDefinition.clear();
+      const definition = parseDefinition(bytes, view, offset, endOffset);
+      localType = { definition, readMessage: createMessageReader(definition) };
+      localTypesByDefinition.set(key, localType);
+    }
+    localTypes[bytes[offset] & 0x0f] = localType;
     return endOffset;
   }
 
@@ -108,7 +119,7 @@ export function createFitDecoder(createMessageReader) {
       const value = view.getUint32(offset + timestampOffset, isLittleEndian);
       if (value !== 0xffffffff) timestamp = value;
     }
-    localType.readMessage?.(view, offset, timestamp);
+    localType.readMessage?.(view, offset, timestamp, bytes);
     return offset + messageSize;
   }
 
@@ -130,6 +141,9 @@ export function createFitDecoder(createMessageReader) {
       }
       pendingBytes = bytes.subarray(offset);
     },
+
+    /** Makes later definitions get new message readers. */
+    clearDefinitionCache: () => localTypesByDefinition.clear(),
 
     getReadFraction: () => 1 - remainingDataSize / dataSize,
 

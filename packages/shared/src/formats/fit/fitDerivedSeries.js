@@ -4,14 +4,6 @@ const TICKS_PER_SECOND = 1024;
 const MAX_HEART_BEAT_GAP_S = 10;
 const ACTIVE_LENGTH_TYPE = 1;
 
-/** Two 12-bit values share three bytes. */
-function unpackTicks(bytes) {
-  return Array.from({ length: Math.floor((bytes.length * 2) / 3) }, (_, index) => {
-    const offset = (index * 3) >> 1;
-    return ((bytes[offset] | (bytes[offset + 1] << 8)) >> (index % 2 ? 4 : 0)) & 0xfff;
-  });
-}
-
 /** A strap's `hr` messages count ticks; a message with a timestamp ties the count to the clock. */
 function listHeartBeats(heartRates) {
   const samples = { times: [], values: [] };
@@ -22,7 +14,7 @@ function listHeartBeats(heartRates) {
     if (anchorTimestamp !== undefined && eventTicks) {
       tickZeroTime = anchorTimestamp + fractionalTimestamp - eventTicks[0] / TICKS_PER_SECOND;
     }
-    const tickValues = eventTicks ?? unpackTicks(message.packedEventTicks ?? []);
+    const tickValues = eventTicks ?? message.packedEventTicks ?? [];
     tickValues.slice(0, rates.length).forEach((value, index) => {
       ticks = eventTicks ? value : ticks + ((value - ticks) & 0xfff);
       const time = tickZeroTime + ticks / TICKS_PER_SECOND;

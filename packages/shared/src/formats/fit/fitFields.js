@@ -54,9 +54,20 @@ function readString(view, offset, { type, size }) {
 function readArray(view, offset, { type, size }, isLittleEndian) {
   const elementSize = BASE_TYPES[type]?.size;
   if (size % elementSize !== 0) return undefined;
-  return Array.from({ length: size / elementSize }, (_, index) =>
-    readNumber(view, offset + index * elementSize, type, isLittleEndian),
-  );
+  const values = [];
+  for (let position = offset; position < offset + size; position += elementSize) {
+    values.push(readNumber(view, position, type, isLittleEndian));
+  }
+  return values;
+}
+
+/** Two 12-bit values share three bytes. */
+function readPacked12Bit(view, offset, { size }) {
+  const values = [];
+  for (let bitOffset = 0; bitOffset + 12 <= 8 * size; bitOffset += 12) {
+    values.push((view.getUint16(offset + (bitOffset >> 3), true) >> (bitOffset & 7)) & 0xfff);
+  }
+  return values;
 }
 
 function readScalar(view, offset, field, isLittleEndian) {
@@ -72,5 +83,5 @@ export const FIELD_READERS = {
   scalar: readScalar,
   string: readString,
   array: readArray,
-  bytes: (view, offset, { size }) => Array.from(getBytes(view, offset, size)),
+  packed12Bit: readPacked12Bit,
 };

@@ -156,7 +156,7 @@ export const MESSAGES = {
       0: defineNumber('fractionalTimestamp', 32_768),
       6: { kind: 'array', name: 'rates' },
       9: { kind: 'array', name: 'eventTicks' },
-      10: { kind: 'bytes', name: 'packedEventTicks' },
+      10: { kind: 'packed12Bit', name: 'packedEventTicks' },
       253: defineNumber('anchorTimestamp'),
     },
   },

@@ -75,12 +75,19 @@ export function createFitReader() {
     if (listName === 'fileIds') assertActivityFile(messages.fileIds[0]);
     if (listName === 'fieldDescriptions') {
       developerFieldsByKey.set(getDeveloperFieldKey(message), describeDeveloperField(message));
+      decoder.clearDefinitionCache();
     }
   }
 
   const listKnownFields = ({ fields, developerFields }, profileFields) =>
     [
-      ...fields.map(field => ({ ...field, profile: profileFields[field.number] })),
+      ...fields.map(({ number, offset, size, type }) => ({
+        number,
+        offset,
+        size,
+        type,
+        profile: profileFields[number],
+      })),
       ...developerFields.map(field => ({
         ...field,
         ...developerFieldsByKey.get(getDeveloperFieldKey(field)),

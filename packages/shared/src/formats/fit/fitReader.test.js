@@ -4,6 +4,7 @@ import {
   readDraft,
   readErrorCode,
 } from '@lapwing/test/support/import/readActivityFile.js';
+import { range } from 'es-toolkit/math';
 import { describe, expect, it } from 'vitest';
 
 const START_TIME_MS = Date.parse('2026-05-03T07:00:00Z');
@@ -164,10 +165,70 @@ describe('sessions', () => {
     ]);
   });
 
-  it('names a sport that is none of the main ones', () => {
-    expect(readMessages(buildSession(0, 60, 13))).toMatchObject({
-      sport: 'other',
-      subSport: 'downhillSki',
+  it.each([
+    [13, 0, { subSport: 'downhillSki' }],
+    [13, 37, { subSport: 'custom', customSportName: 'Backcountry skiing' }],
+    [12, 42, { subSport: 'crossCountrySki' }],
+    [41, 41, { subSport: 'paddling' }],
+    [10, 43, { subSport: 'yoga' }],
+    [31, 68, { subSport: 'climbing', isIndoor: true }],
+    [8, 22, { subSport: 'custom', customSportName: 'Tennis' }],
+    [4, 15, { subSport: 'custom', customSportName: 'Elliptical', isIndoor: true }],
+  ])('reads sport %i with sub-sport %i as Other with %j', (sport, subSport, expected) => {
+    const draft = readMessages(buildSession(0, 60, sport, [6, 'enum', subSport]));
+    expect(draft).toMatchObject({ sport: 'other', isSportGuessed: false, ...expected });
+  });
+
+  it("takes a session's temperature for the weather, unless it is the water's", () => {
+    const readSession = sport => readMessages(buildSession(0, 60, sport, [57, 'sint8', 19]));
+    expect(readSession(1)).toMatchObject({ weatherTempC: 19, extras: [] });
+    expect(readSession(5)).toMatchObject({
+      weatherTempC: null,
+      extras: [{ key: 'Water temperature', value: 19 }],
+    });
+  });
+
+  it("leaves out of a ride the run's values in its first record", () => {
+    const records = range(40).map(t =>
+      t <= 20
+        ? buildRecord(t, [3, 'uint8', 150], [4, 'uint8', 86], [39, 'uint16', 900])
+        : buildRecord(t, [3, 'uint8', 140]),
+    );
+    const sessions = [
+      buildSession(0, 20, 1, [18, 'uint8', 86]),
+      buildSession(20, 40, 2, [18, 'uint8', 86]),
+    ];
+    const { drafts } = readActivityFile(encodeFit([...records, ...sessions]));
+    expect(drafts.map(draft => [Object.keys(draft.series), draft.deviceTotals.avgCadence])).toEqual(
+      [
+        [['t', 'hr', 'cadence', 'verticalOscillationMm'], 86],
+        [['t', 'hr'], null],
+      ],
+    );
+  });
+
+  describe('whose first 10 s are dated three days early', () => {
+    const errorS = 3 * 86_400;
+    const records = buildRecords(...range(60).map(t => (t < 10 ? t - errorS : t)));
+    const intervals = [
+      buildInterval('lap', -errorS, 30),
+      buildInterval('lap', 30, 60),
+      buildSession(-errorS, 60, 1),
+    ];
+
+    it('start on the corrected clock', () => {
+      expect(readMessages(records, intervals)).toMatchObject({
+        startTimeMs: START_TIME_MS,
+        series: { t: range(60) },
+        deviceTotals: { elapsedS: 60 },
+        laps: [0, 30].map(startS => ({ startS, elapsedS: 30 })),
+      });
+    });
+
+    it('keep their start if the timer was stopped in between', () => {
+      const buildEvent = (t, type) => buildMessage('event', t, [0, 'enum', 0], [1, 'enum', type]);
+      const draft = readMessages(records, buildEvent(9 - errorS, 4), buildEvent(10, 0), intervals);
+      expect(draft.startTimeMs).toBe(START_TIME_MS - errorS * 1000);
     });
   });
 

@@ -4,6 +4,12 @@ const COMPRESSED_SPEED_DISTANCE_FIELD_NUMBER = 8;
 // For fields beyond the limit of series. A typed array ignores writes past its end.
 const DISCARDED_COLUMN = { values: new Float64Array(0) };
 
+// Most fields have these types, which are read from the bytes without a call.
+const UNSIGNED_SIZES = new Map([
+  [DataView.prototype.getUint8, 1],
+  [DataView.prototype.getUint16, 2],
+]);
+
 /** Writes `record` messages into the columns of `builder`, with FIT timestamps in `t`. */
 export function createRecordCollector(builder) {
   const timeColumn = builder.getColumn('t');
@@ -43,6 +49,7 @@ export function createRecordCollector(builder) {
         return {
           offset,
           getValue,
+          unsignedSize: UNSIGNED_SIZES.get(getValue) ?? 0,
           invalidValue,
           scale,
           valueOffset,
@@ -55,8 +62,9 @@ export function createRecordCollector(builder) {
       ({ number, size }) => number === COMPRESSED_SPEED_DISTANCE_FIELD_NUMBER && size === 3,
     );
     const layoutBit = getLayoutBit(fields);
+    const [firstByteShift, secondByteShift] = isLittleEndian ? [0, 8] : [8, 0];
 
-    return (view, messageOffset, timestamp) => {
+    return (view, messageOffset, timestamp, bytes) => {
       if (timestamp !== timestamp) return;
       // Some devices split one sample over several messages with different fields.
       if (timestamp !== previousTimestamp || pointLayoutMask & layoutBit) {
@@ -72,7 +80,13 @@ export function createRecordCollector(builder) {
       }
       for (let bindingIndex = 0; bindingIndex < bindings.length; bindingIndex++) {
         const binding = bindings[bindingIndex];
-        const raw = binding.getValue.call(view, messageOffset + binding.offset, isLittleEndian);
+        const { unsignedSize } = binding;
+        const offset = messageOffset + binding.offset;
+        let raw;
+        if (unsignedSize === 1) raw = bytes[offset];
+        else if (unsignedSize === 2)
+          raw = (bytes[offset] << firstByteShift) | (bytes[offset + 1] << secondByteShift);
+        else raw = binding.getValue.call(view, offset, isLittleEndian);
         if (raw === binding.invalidValue || raw !== raw) continue;
         // Devices define many fields that they never fill, so a column starts at its first value.
         const { values } = (binding.column ??= getColumn(binding.profile) ?? DISCARDED_COLUMN);

@@ -173,7 +173,7 @@ export class TrackCollector {
    * Describes the point element. `seriesNames` maps local names, at any depth, to series. Any other
    * element that holds a number and is not in `children` becomes a custom series.
    */
-  definePointElement({ seriesNames, children: otherChildren, onOpen }) {
+  definePointElement({ seriesNames, children: otherChildren, attributeReaders }) {
     const children = { ...otherChildren };
     for (const [localName, seriesName] of Object.entries(seriesNames)) {
       const onClose = this.createSeriesWriter(seriesName);
@@ -195,10 +195,8 @@ export class TrackCollector {
       isPoint: true,
       children: { ...children, time },
       getOtherChild,
-      onOpen: getAttributes => {
-        this.pointIndex = this.builder.addPoint();
-        onOpen?.(getAttributes);
-      },
+      attributeReaders,
+      onOpen: () => (this.pointIndex = this.builder.addPoint()),
       onClose: () => this.completePointCount++,
     });
   }

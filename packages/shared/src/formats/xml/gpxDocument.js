@@ -38,18 +38,15 @@ const POINT_TEXT_ELEMENTS = Object.fromEntries(
 );
 
 function definePointElement(track) {
-  const writeLat = track.createSeriesWriter('lat');
-  const writeLon = track.createSeriesWriter('lon');
   const writeWaterTemperature = track.createColumnWriter(builder =>
     builder.getCustomColumn('Water temperature', '°C'),
   );
   return track.definePointElement({
     seriesNames: SERIES_NAMES,
     children: { ...POINT_TEXT_ELEMENTS, wtemp: defineLeaf(writeWaterTemperature) },
-    onOpen(getAttributes) {
-      const { lat, lon } = getAttributes();
-      writeLat(lat);
-      writeLon(lon);
+    attributeReaders: {
+      lat: track.createSeriesWriter('lat'),
+      lon: track.createSeriesWriter('lon'),
     },
   });
 }

@@ -6,34 +6,25 @@ import { getChildElement } from './xmlElements.js';
 const MAX_TEMPLATE_COUNT = 64;
 const MAX_POINT_LENGTH = 4096;
 const MAX_POINT_DEPTH = 8;
+const EMPTY_GROUP = 1;
 
 const POINT_END_PATTERN = /<\/(?:[\w.-]+:)?(?:trkpt|Trackpoint)>/g;
 // A whole tag with plain attributes, and the text that follows it.
 const TOKEN_PATTERN = /<(\/?)([a-z_][\w:.-]*)((?:\s+[a-z_][\w:.-]*="[^"<]*")*)\s*(\/?)>([^<]*)/giy;
 const ATTRIBUTE_PATTERN = /([\w:.-]+)="[^"]*"/g;
-const VALUE_PATTERN = /"[^"]*"|>[^<]*<\//g;
+// The Woodstox library, with which some Android apps write, numbers a new prefix for each element.
+const GENERATED_PREFIX_PATTERN = /wstxns\d+/g;
+const VALUE_PATTERN = /"[^"]*"|>[^<]*<\/|wstxns\d+/g;
 
-function compileOpenStep(onOpen, attributeNames, firstGroup) {
-  let currentMatch;
-  function getAttributes() {
-    const attributes = {};
-    for (let index = 0; index < attributeNames.length; index++) {
-      attributes[attributeNames[index]] = currentMatch[firstGroup + index];
-    }
-    return attributes;
-  }
-  return match => {
-    currentMatch = match;
-    onOpen(getAttributes);
-  };
-}
-
-/** Returns `{pattern, steps}` for the layout of `markup`, or null unless it is one plain element. */
+/**
+ * Returns `{pattern, steps}` for the layout of `markup`, or null unless it is one plain element.
+ * Each step is a handler and the capture group whose text it receives.
+ */
 function compileTemplate(markup, parent) {
   const stack = [{ element: parent }];
   const steps = [];
-  let source = '\\s*';
-  let groupCount = 0;
+  let source = '\\s*()';
+  let groupCount = EMPTY_GROUP;
   let length = 0;
   for (const [token, endMark, tagName, attributeText, emptyMark, text] of markup.matchAll(
     TOKEN_PATTERN,
@@ -44,15 +35,18 @@ function compileTemplate(markup, parent) {
     if (!endMark) {
       const element = getChildElement(stack.at(-1).element, tagName);
       if (stack.push({ tagName, element }) > MAX_POINT_DEPTH) return null;
-      if (element.onOpen)
-        steps.push(compileOpenStep(element.onOpen, attributeNames, groupCount + 1));
+      if (element.onOpen && !element.isPoint) return null;
+      if (element.onOpen) steps.push({ handleText: element.onOpen, group: EMPTY_GROUP });
+      for (const [name, handleText] of element.attributeReaders) {
+        const index = attributeNames.indexOf(name);
+        if (index >= 0) steps.push({ handleText, group: groupCount + 1 + index });
+      }
     } else if (stack.at(-1).tagName !== tagName || attributeText || emptyMark) {
       return null;
     }
     if (endMark || emptyMark) {
       const { onClose } = stack.pop().element;
-      const textGroup = groupCount;
-      if (onClose) steps.push(match => onClose(endMark ? match[textGroup] : ''));
+      if (onClose) steps.push({ handleText: onClose, group: endMark ? groupCount : EMPTY_GROUP });
     }
     // Only text before an end tag is a value.
     const hasValue = markup[length + 1] === '/';
@@ -62,7 +56,18 @@ function compileTemplate(markup, parent) {
     groupCount += attributeNames.length + Number(hasValue);
   }
   const isComplete = length === markup.length && stack.length === 1;
-  return isComplete ? { parent, steps, pattern: new RegExp(source, 'y') } : null;
+  if (!isComplete) return null;
+  const pattern = new RegExp(
+    source.replace(GENERATED_PREFIX_PATTERN, GENERATED_PREFIX_PATTERN.source),
+    'y',
+  );
+  return { parent, steps, pattern, successor: null };
+}
+
+function matchTemplate(template, text, startIndex, parent) {
+  if (template?.parent !== parent) return null;
+  template.pattern.lastIndex = startIndex;
+  return template.pattern.exec(text);
 }
 
 /** The index after the next end tag of a track point, or -1. */
@@ -79,33 +84,44 @@ export function createPointReader() {
   const templatesByLayout = new Map();
   let template = null;
 
-  function selectTemplate(text, startIndex, parent) {
+  function findTemplate(text, startIndex, parent) {
     const endIndex = findPointEnd(text, startIndex);
-    if (endIndex < 0 || endIndex - startIndex > MAX_POINT_LENGTH) return;
+    if (endIndex < 0 || endIndex - startIndex > MAX_POINT_LENGTH) return null;
     const markup = text.slice(startIndex, endIndex).trimStart();
     const layout = markup.replace(VALUE_PATTERN, '');
     if (!templatesByLayout.has(layout) && templatesByLayout.size < MAX_TEMPLATE_COUNT) {
       templatesByLayout.set(layout, compileTemplate(markup, parent));
     }
-    template = templatesByLayout.get(layout) ?? template;
+    return templatesByLayout.get(layout);
   }
 
-  function matchTemplate(text, startIndex, parent) {
-    if (template?.parent !== parent) return null;
-    template.pattern.lastIndex = startIndex;
-    return template.pattern.exec(text);
+  // Layouts alternate, so the one that last followed the current one is tried before a lookup.
+  function switchTemplate(text, startIndex, parent) {
+    let nextTemplate = template?.successor;
+    const match =
+      matchTemplate(nextTemplate, text, startIndex, parent) ??
+      matchTemplate(
+        (nextTemplate = findTemplate(text, startIndex, parent)),
+        text,
+        startIndex,
+        parent,
+      );
+    if (match === null) return null;
+    if (template !== null) template.successor = nextTemplate;
+    template = nextTemplate;
+    return match;
   }
 
   return function readPoints(text, startIndex, parent) {
     for (let index = startIndex; ; index = template.pattern.lastIndex) {
-      let match = matchTemplate(text, index, parent);
-      if (match === null) {
-        selectTemplate(text, index, parent);
-        match = matchTemplate(text, index, parent);
-        if (match === null) return index;
-      }
+      const match =
+        matchTemplate(template, text, index, parent) ?? switchTemplate(text, index, parent);
+      if (match === null) return index;
       const { steps } = template;
-      for (let stepIndex = 0; stepIndex < steps.length; stepIndex++) steps[stepIndex](match);
+      for (let stepIndex = 0; stepIndex < steps.length; stepIndex++) {
+        const step = steps[stepIndex];
+        step.handleText(match[step.group]);
+      }
     }
   };
 }

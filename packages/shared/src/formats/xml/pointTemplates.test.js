@@ -12,6 +12,7 @@ const CHILD_LAYOUTS = [
   '<link href="a>b.#"/>',
   '<extensions><x.y:hr>#</x.y:hr><grade>#</grade></extensions>',
   '<extensions><hr><Value>#</Value></hr><power unit="W">#</power></extensions>',
+  '<wstxns#:hr xmlns:wstxns#="a">#</wstxns#:hr>',
   '<cad><![CDATA[#]]></cad>',
 ];
 const SEPARATORS = ['', '\n', '</trkseg><trkseg>', '<!-- <trkpt lat="9" lon="9"></trkpt> -->'];

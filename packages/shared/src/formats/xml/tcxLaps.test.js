@@ -5,7 +5,11 @@ import { expect, test } from 'vitest';
 const START_TIME_MS = Date.parse('2026-05-03T07:00:00Z');
 const formatTime = t => new Date(START_TIME_MS + t * 1000).toISOString();
 
-const formatPoint = (t, distanceM) => `<Trackpoint><Time>${formatTime(t)}</Time>
+const formatPosition = t =>
+  `<LatitudeDegrees>${47 + (3 * t) / 111_195}</LatitudeDegrees><LongitudeDegrees>9</LongitudeDegrees>`;
+
+const formatPoint = (t, distanceM, hasPosition) => `<Trackpoint><Time>${formatTime(t)}</Time>
+  ${hasPosition ? formatPosition(t) : ''}
   <DistanceMeters>${distanceM}</DistanceMeters><HeartRateBpm>150</HeartRateBpm></Trackpoint>`;
 
 /** Reads laps of 200 s at 3 m/s, of which each of `overrides` changes one. */
@@ -15,7 +19,7 @@ function readLaps(overrides, getDistanceM = t => 3 * t) {
     const times = override.times ?? range(200 * index, 200 * index + 201, 10);
     return `<Lap StartTime="${formatTime(startS)}"><TotalTimeSeconds>${durationS}</TotalTimeSeconds>
       <DistanceMeters>${distanceM}</DistanceMeters><AverageHeartRateBpm>${avgHr}</AverageHeartRateBpm>
-      <Track>${times.map(t => formatPoint(t, getDistanceM(t))).join('')}</Track></Lap>`;
+      <Track>${times.map(t => formatPoint(t, getDistanceM(t), overrides[0].hasPositions)).join('')}</Track></Lap>`;
   });
   return readDraft(
     `<TrainingCenterDatabase><Activity Sport="Running">${laps.join('')}</Activity></TrainingCenterDatabase>`,
@@ -28,6 +32,7 @@ test.each([
   ['cumulative distances', [{}, { distanceM: 1200 }, { distanceM: 1800 }]],
   ['cumulative durations', [{}, { durationS: 400 }, { durationS: 600 }]],
   ['durations in milliseconds', range(3).map(() => ({ durationS: 200_000 }))],
+  ['a doubled distance', [{ hasPositions: true }, { distanceM: 1200 }, {}]],
   ['an empty last lap', [{}, {}, { durationS: 0, distanceM: 0 }]],
   ['a lap without a distance', [{}, { distanceM: '' }, {}]],
   ['starts in local time west of UTC', shiftStarts(-18_000)],
@@ -70,4 +75,24 @@ test('an average that only some laps have is left to the points', () => {
 test('a track that every lap repeats is read once', () => {
   const times = range(0, 401, 10);
   expect(readLaps([{ times }, { times }]).series.t).toEqual(times);
+});
+
+test('a lap keeps a distance that its positions confirm against its points', () => {
+  expect(readLaps([{ hasPositions: true }], t => 1.5 * t).deviceTotals.distanceM).toBe(600);
+});
+
+test('of two copies of a track, the one with a wrong last time is left out', () => {
+  const times = range(10, 201, 10);
+  const copy = { durationS: 0, distanceM: 0, times: times.with(-1, 0) };
+  expect(readLaps([copy, { startS: 0, times }]).series.t).toEqual(times);
+});
+
+test('the first lap moves with the points before a clock correction', () => {
+  const errorS = 40 * 86_400;
+  const times = range(0, 201, 10).map(t => (t < 60 ? t - errorS : t));
+  expect(readLaps([{ startS: -errorS, times }, {}], () => '')).toMatchObject({
+    startTimeMs: START_TIME_MS,
+    deviceTotals: { elapsedS: 400 },
+    laps: [{ startS: 0 }, { startS: 200 }],
+  });
 });

@@ -8,6 +8,7 @@ const MAX_CACHED_NAME_COUNT = 256;
  * Describes how to read an element.
  *
  * - `onOpen(getAttributes)` and `onClose(rawText)` are called for each occurrence.
+ * - `attributeReaders` maps attribute names to functions that receive their values, after `onOpen`.
  * - `children` maps lower-case local names to elements.
  * - `getOtherChild(localName)` gives the element for any other child; by default it is ignored.
  * - `isPoint` marks a track point, whose siblings are read by template.
@@ -15,11 +16,20 @@ const MAX_CACHED_NAME_COUNT = 256;
 export function defineElement({
   onOpen = null,
   onClose = null,
+  attributeReaders = {},
   children = {},
   getOtherChild,
   isPoint = false,
 }) {
-  return { onOpen, onClose, children, getOtherChild, isPoint, childrenByTagName: new Map() };
+  return {
+    onOpen,
+    onClose,
+    attributeReaders: Object.entries(attributeReaders),
+    children,
+    getOtherChild,
+    isPoint,
+    childrenByTagName: new Map(),
+  };
 }
 
 export const IGNORED_ELEMENT = defineElement({});

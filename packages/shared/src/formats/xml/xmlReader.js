@@ -51,6 +51,9 @@ function createParser(rootElement, state) {
     getTagAttributes = getParsedAttributes;
     getTagContext = getContext;
     element.onOpen(getAttributes);
+    if (element.attributeReaders.length === 0) return;
+    const attributes = getAttributes();
+    for (const [name, readValue] of element.attributeReaders) readValue(attributes[name]);
   });
   parser.on('closeTag', () => {
     if (element.onClose !== null) element.onClose(text);

@@ -6,7 +6,7 @@ function getEncoding(head) {
   if ((head[0] === 0xff && head[1] === 0xfe) || (head[0] > 0 && head[1] === 0)) return 'utf-16le';
   if ((head[0] === 0xfe && head[1] === 0xff) || (head[0] === 0 && head[1] > 0)) return 'utf-16be';
   const declaration = /^\s*<\?xml[^>]*encoding\s*=\s*["'](?!utf)([\w.:-]+)/i;
-  return declaration.exec(String.fromCharCode(...head))?.[1] ?? 'utf-8';
+  return declaration.exec(String.fromCharCode.apply(null, head))?.[1] ?? 'utf-8';
 }
 
 /** Returns a TextDecoder for the document that starts with the bytes `head`. */
