@@ -4,11 +4,7 @@ const COMPRESSED_SPEED_DISTANCE_FIELD_NUMBER = 8;
 // For fields beyond the limit of series. A typed array ignores writes past its end.
 const DISCARDED_COLUMN = { values: new Float64Array(0) };
 
-// Most fields have these types, which are read from the bytes without a call.
-const UNSIGNED_SIZES = new Map([
-  [DataView.prototype.getUint8, 1],
-  [DataView.prototype.getUint16, 2],
-]);
+const { getUint8, getUint16, getInt32, getUint32 } = DataView.prototype;
 
 /** Writes `record` messages into the columns of `builder`, with FIT timestamps in `t`. */
 export function createRecordCollector(builder) {
@@ -49,7 +45,6 @@ export function createRecordCollector(builder) {
         return {
           offset,
           getValue,
-          unsignedSize: UNSIGNED_SIZES.get(getValue) ?? 0,
           invalidValue,
           scale,
           valueOffset,
@@ -80,13 +75,16 @@ export function createRecordCollector(builder) {
       }
       for (let bindingIndex = 0; bindingIndex < bindings.length; bindingIndex++) {
         const binding = bindings[bindingIndex];
-        const { unsignedSize } = binding;
+        const { getValue } = binding;
         const offset = messageOffset + binding.offset;
         let raw;
-        if (unsignedSize === 1) raw = bytes[offset];
-        else if (unsignedSize === 2)
+        // The common types are read without an indirect call, which would cost more than the rest.
+        if (getValue === getUint8) raw = bytes[offset];
+        else if (getValue === getUint16)
           raw = (bytes[offset] << firstByteShift) | (bytes[offset + 1] << secondByteShift);
-        else raw = binding.getValue.call(view, offset, isLittleEndian);
+        else if (getValue === getInt32) raw = view.getInt32(offset, isLittleEndian);
+        else if (getValue === getUint32) raw = view.getUint32(offset, isLittleEndian);
+        else raw = +getValue.call(view, offset, isLittleEndian);
         if (raw === binding.invalidValue || raw !== raw) continue;
         // Devices define many fields that they never fill, so a column starts at its first value.
         const { values } = (binding.column ??= getColumn(binding.profile) ?? DISCARDED_COLUMN);
