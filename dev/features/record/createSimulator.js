@@ -1,6 +1,7 @@
 import { listTrackFixes } from '@lapwing/test/support/gps/listTrackFixes.js';
 import { CRUISE_SPEEDS_MPS, simulateMotion } from '@lapwing/test/support/gps/simulateMotion.js';
 import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
+import { chooseEffort, createMotionPlayer } from './athleteEffort.js';
 import { createMeasurementEmitter } from './createMeasurementEmitter.js';
 import { createStoredState } from './createStoredState.js';
 import { listStreetFixes, replayTrack } from './replayTrack.js';
@@ -28,18 +29,20 @@ export function createSimulator(adapters, settings) {
   });
   let activityFixes = null;
   let nextStepTimeMs = 0;
-  let motion;
+  let workoutStep = null;
+  let getRouteState;
   let state;
 
   function restoreMotion() {
     const { sport, stepCount } = progress.getValue();
-    motion = activityFixes
+    const motion = activityFixes
       ? replayTrack(activityFixes)
       : createRouteMotion(
           settings.getValue().routeName,
           sport in CRUISE_SPEEDS_MPS ? sport : 'walk',
         );
-    for (let count = 0; count <= stepCount; count += 1) state = motion.next().value;
+    getRouteState = createMotionPlayer(motion);
+    state = getRouteState(stepCount);
   }
 
   function restartRoute(changes) {
@@ -51,8 +54,11 @@ export function createSimulator(adapters, settings) {
     const { recordingId, stepCount } = progress.getValue();
     const isMoving = recordingId !== null && settings.getValue().isMoving;
     if (isMoving) {
-      state = motion.next().value;
-      progress.updateValue({ stepCount: stepCount + 1 });
+      const { speedMps } = getRouteState(stepCount);
+      const effort = chooseEffort(workoutStep, settings.getValue().adherence, speedMps);
+      const nextStepCount = stepCount + (effort.speedMps / speedMps || 1);
+      state = { ...getRouteState(nextStepCount), ...(workoutStep && effort) };
+      progress.updateValue({ stepCount: nextStepCount });
     }
     emitMeasurements(isMoving ? state : { ...state, speedMps: 0 }, settings.getValue().signal);
   }
@@ -78,8 +84,11 @@ export function createSimulator(adapters, settings) {
 
   function handleRecorderState({ recording }) {
     const recordingId = recording?.id ?? null;
-    if (recordingId !== progress.getValue().recordingId)
-      restartRoute({ recordingId, sport: recording?.sport });
+    const sport = recording?.sport;
+    const previous = progress.getValue();
+    workoutStep = recording?.guidance.workout?.step;
+    if (recordingId !== previous.recordingId || sport !== previous.sport)
+      restartRoute({ recordingId, sport });
   }
 
   async function loadActivityFixes(services, activityId) {
@@ -93,6 +102,11 @@ export function createSimulator(adapters, settings) {
     settings.updateValue({ routeName, activityId: null });
     restartRoute();
   }
+
+  // No state is published while time is skipped, so the athlete goes by what is spoken.
+  adapters.speechService.splits.subscribe(cues => {
+    if (cues.at(-1).type === 'step') workoutStep = cues.at(-1).step;
+  });
 
   restoreMotion();
   return {

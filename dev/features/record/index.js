@@ -18,6 +18,7 @@ const DEFAULT_SETTINGS = {
   locationAccess: 'granted',
   bluetoothAccess: 'granted',
   isMoving: true,
+  adherence: 'onTarget',
   areSensorsInRange: true,
   isDiskFull: false,
 };
