@@ -3,7 +3,8 @@ import { Appearance, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider, useSelector } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
-import { ToastHost } from './components/overlay/Toast.jsx';
+import { DoubleTapGuard } from './components/controls/DoubleTapGuard.jsx';
+import { clearToasts, ToastHost } from './components/overlay/Toast.jsx';
 import { ErrorBoundary } from './components/status/ErrorBoundary.jsx';
 import { connectServiceEvents } from './data/connectServiceEvents.js';
 import { createStore } from './data/createStore.js';
@@ -34,6 +35,7 @@ export function AppProviders({ services, platformAdapters, children }) {
   const [dependencies] = useState({ services, platformAdapters });
   const [{ store, persistor }] = useState(() => createStore(dependencies));
   useLayoutEffect(() => connectServiceEvents(store, services), [store, services]);
+  useLayoutEffect(() => clearToasts, []);
   return (
     <DependenciesContext value={dependencies}>
       <Provider store={store}>
@@ -41,7 +43,8 @@ export function AppProviders({ services, platformAdapters, children }) {
           <SettingsProviders>
             <GestureHandlerRootView style={styles.root}>
               <ErrorBoundary>{children}</ErrorBoundary>
-              <ToastHost />
+              <ToastHost isFallback />
+              <DoubleTapGuard />
             </GestureHandlerRootView>
           </SettingsProviders>
         </PersistGate>

@@ -14,6 +14,7 @@ import {
   openApp,
   openTab,
   pressButton,
+  pressToastButton,
 } from './pages/appPage.js';
 import {
   CHART_MAP_TITLE,
@@ -250,7 +251,8 @@ test('acceptance 12: undo restores deleted activities, and without it usage drop
   await swipeToDelete(page, 'Second');
   await swipeToDelete(page, 'First');
   await expectTitles(page, ['Third']);
-  await getToast(page).getByText('2 activities deleted').click();
+  await expect(getToast(page)).toContainText('2 activities deleted');
+  await pressToastButton(page, 'Undo');
   await expectTitles(page, ['Third', 'Second', 'First']);
   await openProFeature(page, 'Equipment');
   await expect(getItemCard(page, 'Trainers')).toContainText('110 of 600 km');

@@ -18,6 +18,7 @@ import {
   getTextbox,
   getToast,
   pressButton,
+  pressToastButton,
 } from './pages/appPage.js';
 import {
   dropPaths,
@@ -56,7 +57,8 @@ test('the table is driven by keyboard and mouse', async ({ desktop: { page, serv
   await page.keyboard.press('Delete');
   await expectPaneTitle(page, 'Run 7');
   await expectTotal(page, 'count', '196');
-  await getToast(page).filter({ hasNotText: '3 activities' }).click();
+  await expect(getToast(page)).not.toContainText('3 activities');
+  await pressToastButton(page, 'Undo');
   await expect(getRow(page, 'Run 4')).toBeVisible();
 
   await page.keyboard.press('e');

@@ -13,6 +13,7 @@ import {
   openApp,
   openTab,
   pressButton,
+  pressToastButton,
   reloadApp,
 } from './pages/appPage.js';
 import {
@@ -148,7 +149,8 @@ test('tags, changes and deletes all that match, each with one undo', async ({ pa
   await chooseOption(page, 'Walk');
   await pressButton(page, 'Apply');
   await expect(getHeading(page, 'No matches')).toBeVisible();
-  await getToast(page).getByText('150 activities changed').click();
+  await expect(getToast(page)).toContainText('150 activities changed');
+  await pressToastButton(page, 'Undo');
   await expectTotal(page, 'count', '150');
 
   await pressButton(page, 'Select activities');

@@ -7,10 +7,10 @@ import {
   getByRole,
   getText,
   getTextbox,
-  getToast,
   openApp,
   openTab,
   pressButton,
+  pressToastButton,
   reloadApp,
 } from './pages/appPage.js';
 import {
@@ -126,7 +126,7 @@ test('the profile sets the zones, which can be edited for one sport and reset', 
   await test.step('reset them and undo', async () => {
     await pressButton(page, 'Reset zones');
     await expect(paceZones).toBeHidden();
-    await getToast(page).click();
+    await pressToastButton(page, 'Undo');
     await expect(paceZones).toContainText('4:00 /km or faster');
     await chooseOption(page, 'Ride');
     await expect(getText(page, 'Choose Edit to set speed zones')).toBeVisible();

@@ -9,6 +9,7 @@ import {
   openApp,
   openTab,
   pressButton,
+  pressToastButton,
   reloadApp,
 } from './pages/appPage.js';
 import {
@@ -33,7 +34,8 @@ test('a watch workout arrives without a tap, gains its route and is never duplic
   await finishWatchWorkout(page, 'Later');
   await expect(activityRows).toHaveCount(1);
   await expect(activityRows).not.toContainText('Göteborg');
-  await getToast(page).getByText('New workout from your watch').click();
+  await expect(getToast(page)).toContainText('New workout from your watch');
+  await pressToastButton(page, 'View');
   await expect(getButton(page, 'Edit')).toBeVisible();
   await pressPanelButton(page, 'Deliver late routes');
   await expect(getText(page, /Göteborg/)).toBeVisible();

@@ -20,6 +20,13 @@ function takeToken() {
   return sessionStorage.getItem(TOKEN_KEY) ?? undefined;
 }
 
+/** Makes the browser ask before a reload or close. Returns a function that ends this. */
+function preventUnload() {
+  const handleUnload = event => event.preventDefault();
+  window.addEventListener('beforeunload', handleUnload);
+  return () => window.removeEventListener('beforeunload', handleUnload);
+}
+
 export async function loadDependencies() {
   const token = takeToken();
   const socket = new WebSocket(`ws://${location.host}${RPC_PATH}`, token);
@@ -36,6 +43,7 @@ export async function loadDependencies() {
       keyValueStorage: services.windowStorage,
       locale: createLocale(),
       mapView: IframeMapView,
+      preventUnload,
       shareSheet: createShareSheet(fileClient.readBlob),
     },
   };

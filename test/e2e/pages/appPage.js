@@ -51,5 +51,7 @@ export function callService(page, methodPath, ...args) {
   );
 }
 
-/** The toast on screen. Clicking it runs its action. */
 export const getToast = page => page.locator('[data-testid="toast"]:not([aria-hidden="true"] *)');
+
+export const pressToastButton = (page, name) =>
+  getToast(page).getByRole('button', { name, exact: true }).click();

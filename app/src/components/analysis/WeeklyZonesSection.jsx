@@ -63,6 +63,7 @@ function WeeklyZonesCard({ weeks, pageSize = weeks.values.length }) {
         {days.length > pageSize && (
           <>
             <IconButton
+              isRepeatable
               icon="chevron-left"
               label={t('zones.earlier')}
               size={36}
@@ -70,6 +71,7 @@ function WeeklyZonesCard({ weeks, pageSize = weeks.values.length }) {
               onPress={() => setCursorDay(days[startIndex - 1])}
             />
             <IconButton
+              isRepeatable
               icon="chevron-right"
               label={t('zones.later')}
               size={36}

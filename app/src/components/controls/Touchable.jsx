@@ -1,12 +1,27 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
+import { registerTap } from './DoubleTapGuard.jsx';
 
-/** The base of every control: a full-size touch target that shows when it is pressed. */
-export function Touchable({ role = 'button', isDisabled = false, style, ...pressableProps }) {
+const TOGGLE_ROLES = ['checkbox', 'switch'];
+
+/**
+ * The base of every control: a full-size touch target that shows when it is pressed. A double tap
+ * counts as one press unless `isRepeatable`, which suits a stepper.
+ */
+export function Touchable({
+  role = 'button',
+  isDisabled = false,
+  isRepeatable = TOGGLE_ROLES.includes(role),
+  onPress,
+  style,
+  ...pressableProps
+}) {
+  const handlePress = event => (isRepeatable || registerTap(event)) && onPress(event);
   return (
     <Pressable
       role={role}
       disabled={isDisabled}
+      onPress={onPress && handlePress}
       {...pressableProps}
       style={({ pressed }) => [
         styles.target,

@@ -1,8 +1,11 @@
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Button } from '../controls/Button.jsx';
+import { useScreenCommand } from '../controls/screenCommands.js';
 import { NavigationBar } from '../layout/NavigationBar.jsx';
 import { Screen } from '../layout/Screen.jsx';
 import { ErrorNotice } from '../status/ErrorNotice.jsx';
@@ -10,9 +13,18 @@ import { Notice } from '../status/Notice.jsx';
 import { ScrollToFieldContext, useScrollToField } from './errorScrolling.js';
 import { useDiscardGuard } from './useDiscardGuard.jsx';
 
+/** The parsed `values` that differ from the initial ones both as entered and as parsed. */
+function pickChanges(form, values) {
+  const { defaultValues } = form.formState;
+  return pickBy(values, (value, name) =>
+    [value, form.getValues(name)].every(candidate => !isEqual(candidate, defaultValues[name])),
+  );
+}
+
 /**
  * A form whose submit button stays above the keyboard and that asks before edits are lost.
- * `onSubmit(values)` saves and navigates away; if it rejects, the error is shown and the input kept.
+ * `onSubmit(values, changes)` saves and navigates away; if it rejects, the error is shown and the
+ * input kept. A form of a stored record sends `changes`, since a sync may have set the other fields.
  * An error whose code is in `fieldNamesByErrorCode` is shown beside that field.
  */
 export function FormScreen({
@@ -39,8 +51,9 @@ export function FormScreen({
 
   const submitForm = form.handleSubmit(async values => {
     setSubmitError(null);
-    await runUnguarded(() => onSubmit(values)).catch(showError);
+    await runUnguarded(() => onSubmit(values, pickChanges(form, values))).catch(showError);
   });
+  useScreenCommand('submit', isSubmitting ? null : submitForm);
 
   const hasFieldErrors = Object.keys(errors).length > 0;
   return (

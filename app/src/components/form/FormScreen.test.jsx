@@ -50,13 +50,14 @@ test('submits an untouched quantity exactly, although it is shown rounded in mil
   const onSubmit = await renderImperialForm();
   expect(screen.getByLabelText('Distance')).toHaveDisplayValue('6.21');
   await submitTexts({});
-  expect(onSubmit).toHaveBeenCalledWith(DEFAULT_VALUES);
+  expect(onSubmit).toHaveBeenCalledWith(DEFAULT_VALUES, {});
 });
 
 test('converts a decimal comma and overflowing minutes to stored units', async () => {
   const onSubmit = await renderImperialForm();
   await submitTexts({ Distance: '2,5', 'Time, hours': '', 'Time, minutes': '90' });
-  expect(onSubmit).toHaveBeenCalledWith({ name: 'Loop', distanceM: 4023.36, durationS: 5405 });
+  const expectedChanges = { distanceM: 4023.36, durationS: 5405 };
+  expect(onSubmit).toHaveBeenCalledWith({ name: 'Loop', ...expectedChanges }, expectedChanges);
 });
 
 test("shows each field's error, with limits in the user's unit", async () => {

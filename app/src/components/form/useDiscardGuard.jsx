@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlatformAdapters } from '../../data/dependencies.js';
 import { ConfirmDialog } from '../overlay/ConfirmDialog.jsx';
 
 /**
@@ -17,6 +18,13 @@ export function useDiscardGuard(hasUnsavedChanges) {
     if (isSuspendedRef.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });
+
+  // Only a desktop window can be reloaded or closed.
+  const { preventUnload } = usePlatformAdapters();
+  useEffect(
+    () => (hasUnsavedChanges ? preventUnload?.() : undefined),
+    [hasUnsavedChanges, preventUnload],
+  );
 
   const runUnguarded = async operation => {
     isSuspendedRef.current = true;

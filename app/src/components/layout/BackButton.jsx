@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../controls/IconButton.jsx';
+import { useScreenCommand } from '../controls/screenCommands.js';
 
 /** False for a screen that the desktop's sidebar opened, which has nothing to go back to. */
 export const HasBackButtonContext = createContext(true);
@@ -11,12 +12,14 @@ export function BackButton({ isClose = false, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasBackButton = useContext(HasBackButtonContext);
-  if (!hasBackButton && !onPress) return null;
+  const leaveScreen = onPress ?? (hasBackButton ? () => navigation.goBack() : null);
+  useScreenCommand('close', leaveScreen);
+  if (!leaveScreen) return null;
   return (
     <IconButton
       icon={isClose ? 'close' : 'chevron-left'}
       label={isClose ? t('actions.close') : t('actions.back')}
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={leaveScreen}
     />
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles.js';
 import { spacing } from '../../theme/tokens.js';
+import { ToastHost } from '../overlay/Toast.jsx';
 import { HeaderGradient } from './HeaderGradient.jsx';
 import { ScrollArea } from './ScrollArea.jsx';
 
@@ -48,6 +49,7 @@ export function Screen({
       ) : (
         <View style={[styles.column, styles.fixedContent, contentStyle]}>{children}</View>
       )}
+      <ToastHost />
       {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
     </View>
   );

@@ -109,8 +109,18 @@ export function TrackMap({
       <MapView {...viewProps} label={label} isInteractive={isInteractive} style={pageStyle} />
       {hasZoomButtons && (
         <View style={styles.zoomButtons}>
-          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => page.changeZoom(1)} />
-          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => page.changeZoom(-1)} />
+          <IconButton
+            isRepeatable
+            icon="plus"
+            label={t('map.zoomIn')}
+            onPress={() => page.changeZoom(1)}
+          />
+          <IconButton
+            isRepeatable
+            icon="minus"
+            label={t('map.zoomOut')}
+            onPress={() => page.changeZoom(-1)}
+          />
         </View>
       )}
       {onStreetMapsPress && streetMaps && !hasStreets && (

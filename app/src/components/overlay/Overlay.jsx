@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles.js';
 import { spacing } from '../../theme/tokens.js';
+import { DoubleTapGuard } from '../controls/DoubleTapGuard.jsx';
 import { ToastHost } from './Toast.jsx';
 
 /** A modal layer over a scrim. Android's back button, Escape and the scrim call `onClose`. */
@@ -33,10 +34,11 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
               onPress={onClose}
               style={StyleSheet.absoluteFill}
             />
+            <ToastHost />
             {children}
           </View>
         </KeyboardAvoidingView>
-        <ToastHost />
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );

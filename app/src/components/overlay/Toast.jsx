@@ -1,121 +1,154 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+import { without } from 'es-toolkit/array';
+import { useEffect, useId, useLayoutEffect, useRef, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorText } from '../../i18n/getErrorText.js';
+import { i18n } from '../../i18n/i18n.js';
 import { getToneColors } from '../../theme/colors.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { DarkThemeProvider, useTheme } from '../../theme/ThemeProvider.jsx';
-import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
 import { Icon } from '../content/Icon.jsx';
 import { Text } from '../content/Text.jsx';
+import { TextButton } from '../controls/TextButton.jsx';
+import { useIsScreenFocused } from '../layout/useIsScreenFocused.js';
 import { TONE_ICONS } from '../status/Notice.jsx';
 
 const DEFAULT_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
 
-function Toast({ title, description, tone, icon = TONE_ICONS[tone], actionLabel }) {
+/** The first of `toasts` is visible, in the last of `hostIds`. */
+const state = createObservableValue({ toasts: [], hostIds: [] });
+let toastCount = 0;
+let lastChange = null;
+
+const updateList = (name, getNextList) =>
+  state.setValue({ ...state.getValue(), [name]: getNextList(state.getValue()[name]) });
+
+const removeToast = toast => updateList('toasts', toasts => without(toasts, toast));
+
+/** Starts the toast's timeout when it first appears, so that a change of host does not extend it. */
+function getRemainingMs(toast) {
+  toast.endTimeMs ??= Date.now() + toast.durationMs;
+  return Math.max(1, toast.endTimeMs - Date.now());
+}
+
+function ToastMessage({ title, description, tone, icon = TONE_ICONS[tone] }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View testID="toast" style={styles.toast}>
+    <View style={styles.message}>
       <Icon name={icon} color={getToneColors(colors, tone).text} />
-      <View style={styles.texts}>
+      <View style={styles.fill}>
         {Boolean(title) && <Text weight="bold">{title}</Text>}
         <Text variant={title ? 'small' : 'body'} numberOfLines={4}>
           {description}
         </Text>
       </View>
-      {Boolean(actionLabel) && (
-        <Text weight="bold" color="accentText">
-          {actionLabel}
-        </Text>
-      )}
     </View>
   );
 }
 
-// A modal covers the app's own host, so each Overlay mounts another. The last one is on top.
-const hosts = [];
-
-/** Whether a toast is visible or queued. */
-export const hasPendingToast = () => hosts.some(host => host.unfinishedNotifications.size > 0);
-
-function presentNotification(notification) {
-  hosts.at(-1)?.showNotification(notification);
-}
-
-export function ToastHost() {
+// The notifier makes one touch target of its content, so the action's button is beside it.
+function Toast({ toast }) {
   const styles = useStyles();
   const notifierRef = useRef(null);
-  // Below the header, so that a toast never covers Back.
-  const top = Math.max(useSafeAreaInsets().top, spacing.md) + HEADER_HEIGHT;
-  // The notifier only moves a dismissed toast off screen, where screen readers would still find it.
-  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    notifierRef.current.showNotification({
+      title: toast.title,
+      description: toast.message,
+      duration: getRemainingMs(toast),
+      componentProps: { tone: toast.tone, icon: toast.icon },
+      onHidden: () => removeToast(toast),
+    });
+  }, [toast]);
 
-  useLayoutEffect(() => {
-    const unfinishedNotifications = new Set();
-    const showNotification = notification => {
-      unfinishedNotifications.add(notification);
-      notifierRef.current.showNotification({
-        ...notification,
-        onStartHiding: () => unfinishedNotifications.delete(notification),
-      });
-    };
-    const host = { showNotification, unfinishedNotifications };
-    hosts.push(host);
-    return () => {
-      hosts.splice(hosts.indexOf(host), 1);
-      unfinishedNotifications.forEach(presentNotification);
-    };
-  }, []);
+  function runAction() {
+    removeToast(toast);
+    toast.onActionPress();
+  }
 
   return (
-    <DarkThemeProvider>
-      <View aria-hidden={!isShown} inert={!isShown} style={styles.host}>
-        <View style={styles.column}>
+    <View style={styles.column}>
+      <View testID="toast" style={styles.toast}>
+        <View style={styles.fill}>
           <NotifierRoot
             ref={notifierRef}
             omitGlobalMethodsHookup
-            Component={Toast}
-            containerStyle={[styles.container, { top }]}
-            animationDuration={200}
-            onShown={({ finished }) => setIsShown(finished)}
-            onHidden={() => setIsShown(false)}
+            Component={ToastMessage}
+            containerStyle={styles.notifier}
+            hideOnPress={false}
+            animationDuration={0}
           />
         </View>
+        {Boolean(toast.actionLabel) && (
+          <TextButton label={toast.actionLabel} onPress={runAction} style={styles.action} />
+        )}
       </View>
-    </DarkThemeProvider>
+    </View>
   );
 }
 
 /**
- * Shows a message that a swipe dismisses. The whole toast is the button of its action. It replaces
- * the visible toast unless `isQueued`, which suits notices that must not displace an Undo.
+ * The position of the toast in a layout. The toast takes space there, so it covers nothing. It
+ * appears in the host that was mounted or focused last, or without one in the `isFallback` host.
  */
-export function showToast({
-  title,
-  message,
-  tone = 'neutral',
-  icon,
-  actionLabel,
-  onActionPress,
-  durationMs = actionLabel ? ACTION_DURATION_MS : DEFAULT_DURATION_MS,
-  isQueued = false,
-}) {
-  let wasPressed = false;
-  presentNotification({
-    title,
-    description: message,
-    duration: durationMs,
-    queueMode: isQueued ? 'standby' : 'immediate',
-    componentProps: { tone, icon, actionLabel },
-    onPress() {
-      // The toast can be pressed again while it slides out.
-      if (!wasPressed) onActionPress?.();
-      wasPressed = true;
-    },
+export function ToastHost({ isFallback = false }) {
+  const hostId = useId();
+  const isActive = useIsScreenFocused() && !isFallback;
+  useLayoutEffect(() => {
+    if (!isActive) return undefined;
+    updateList('hostIds', hostIds => [...hostIds, hostId]);
+    return () => updateList('hostIds', hostIds => without(hostIds, hostId));
+  }, [hostId, isActive]);
+
+  const toast = useSyncExternalStore(state.subscribe, () => {
+    const { toasts, hostIds } = state.getValue();
+    const isCurrent = isFallback ? hostIds.length === 0 : hostIds.at(-1) === hostId;
+    return isCurrent ? toasts[0] : undefined;
   });
+  if (!toast) return null;
+  return (
+    <DarkThemeProvider>
+      <Toast key={toast.id} toast={toast} />
+    </DarkThemeProvider>
+  );
+}
+
+/** Whether a toast is visible or queued. */
+export const hasPendingToast = () => state.getValue().toasts.length > 0;
+
+export function clearToasts() {
+  lastChange = null;
+  updateList('toasts', () => []);
+}
+
+function undoChange(change) {
+  if (lastChange === change) lastChange = null;
+  const message = i18n.t('undo.done', { change: change.message });
+  return change.onUndo().then(() => showToast({ message, icon: 'undo' }), showErrorToast);
+}
+
+/** Reverts the change of the latest toast with `onUndo`, also after that toast has expired. */
+export const undoLastChange = () =>
+  lastChange ? undoChange(lastChange) : showToast({ message: i18n.t('undo.unavailable') });
+
+/**
+ * Shows a message that a swipe dismisses. Its button is `actionLabel`, or Undo for an async `onUndo`.
+ * It replaces the visible toast unless `isQueued`, which suits notices that must not displace an Undo.
+ */
+export function showToast({ onUndo, isQueued = false, ...options }) {
+  const { title, message, actionLabel } = options;
+  const change = { message, onUndo };
+  if (onUndo) lastChange = change;
+  const toast = {
+    id: ++toastCount,
+    tone: 'neutral',
+    durationMs: actionLabel || onUndo ? ACTION_DURATION_MS : DEFAULT_DURATION_MS,
+    ...(onUndo && { actionLabel: i18n.t('actions.undo'), onActionPress: () => undoChange(change) }),
+    ...options,
+  };
+  updateList('toasts', toasts => (isQueued ? [...toasts, toast] : [toast, ...toasts.slice(1)]));
   AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
 }
 
@@ -123,21 +156,31 @@ export function showErrorToast(error) {
   showToast({ message: getErrorText(error), tone: 'danger' });
 }
 
-const useStyles = createStyles(({ colors, radii, shadows }) => ({
-  host: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-  // The notifier's own container spans the window, and would take the clicks beside the toast.
-  column: { flex: 1, width: '100%', maxWidth: 520, alignSelf: 'center', pointerEvents: 'box-none' },
-  container: { position: 'absolute', pointerEvents: 'auto' },
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  column: {
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   toast: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceVariant,
+  },
+  notifier: { position: 'relative' },
+  message: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
     paddingVertical: 14,
-    borderRadius: radii.card,
-    backgroundColor: colors.surfaceVariant,
-    ...shadows.floating,
   },
-  texts: { flex: 1 },
+  fill: { flex: 1 },
+  action: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
 }));

@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen, within } from '@testing-library/react-nati
 import { useState } from 'react';
 import { BottomSheet } from './BottomSheet.jsx';
 import { ConfirmDialog } from './ConfirmDialog.jsx';
-import { showToast } from './Toast.jsx';
+import { showToast, undoLastChange } from './Toast.jsx';
 
 function ExampleSheet() {
   const [isVisible, setIsVisible] = useState(true);
@@ -37,4 +37,22 @@ test('a toast appears above an open sheet and outlives it', async () => {
 
   await pressAndroidBack();
   expect(screen.getByText('Saved', options)).toBeOnTheScreen();
+});
+
+test('a queued toast follows an expired one, whose change can still be undone once', async () => {
+  const onUndo = jest.fn().mockResolvedValue();
+  await renderScreen(ExampleSheet);
+  await act(async () => {
+    showToast({ message: 'Deleted', onUndo });
+    showToast({ message: 'Shoes worn', isQueued: true });
+  });
+  expect(screen.queryByText('Shoes worn')).toBeNull();
+
+  await act(() => jest.advanceTimersByTimeAsync(11_000));
+  expect(screen.getByText('Shoes worn')).toBeOnTheScreen();
+
+  await act(undoLastChange);
+  expect(screen.getByText('Undone: Deleted')).toBeOnTheScreen();
+  await act(async () => undoLastChange());
+  expect(onUndo).toHaveBeenCalledTimes(1);
 });

@@ -44,6 +44,7 @@ export function useSelection(filter) {
       ...actions,
       isSelecting: state !== null,
       isSelected: activityId => rowsById.has(activityId),
+      rows: [...rowsById.values()],
       activityIds: [...rowsById.keys()],
       totals: sumTotals([...rowsById.values()]),
     };

@@ -1,6 +1,5 @@
 import { activityChangesSchema, refineSpeed } from '@lapwing/shared/schemas/activityChanges.js';
 import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormLoader } from '../../components/form/FormLoader.jsx';
@@ -26,15 +25,11 @@ function ActivityForm({ activity, onSaved }) {
   );
   const form = useZodForm(schema, { defaultValues });
 
-  // An untouched field is not sent: a place lookup or a sync may have changed it meanwhile.
-  async function saveChanges(values) {
-    const changedFields = EDITABLE_FIELDS.filter(
-      field => !isEqual(values[field], defaultValues[field]),
-    );
-    if (changedFields.length > 0)
+  async function saveChanges(_, changes) {
+    if (Object.keys(changes).length > 0)
       await updateActivity({
         activityId: activity.id,
-        changes: { ...pick(values, changedFields), keepsWallClock: true },
+        changes: { ...changes, keepsWallClock: true },
       }).unwrap();
     onSaved();
   }

@@ -8,7 +8,7 @@ import { QuantityField } from '../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { showToast } from '../../components/overlay/Toast.jsx';
 import { useAddManualActivityMutation } from '../../data/list/activityChangesApi.js';
-import { getDeviceDate } from '../../i18n/deviceTime.js';
+import { useToday } from '../../data/useToday.js';
 import { DescriptionFields, MeasuredFields, TitleAndSportFields } from './ActivityFields.jsx';
 
 const START_STEP_MS = 5 * 60_000;
@@ -39,7 +39,7 @@ export function ManualEntryScreen({ navigation }) {
   const { t } = useTranslation('list');
   const [addManualActivity] = useAddManualActivityMutation();
   const [defaultValues] = useState(createDefaultValues);
-  const [today] = useState(getDeviceDate);
+  const today = useToday();
   const form = useZodForm(manualActivitySchema, { defaultValues });
   const { control } = form;
 

@@ -25,7 +25,8 @@ it('goes on after the user leaves, announces its result and releases the files',
   await pressButton('Close');
   releaseReads();
   const options = { includeHiddenElements: true };
-  fireEvent.press(await screen.findByText('1 imported, 0 skipped (duplicates), 1 failed', options));
+  await screen.findByText('1 imported, 0 skipped (duplicates), 1 failed', options);
+  fireEvent.press(screen.getByRole('button', { name: 'View' }));
 
   expect(await screen.findByText('Not a GPX, TCX, FIT or ZIP file.')).toBeOnTheScreen();
   await expect(fileSystem.getFileSize(files[0].path)).rejects.toMatchObject({

@@ -24,8 +24,8 @@ function ProfileForm({ profile }) {
   const [updateProfile] = useUpdateAthleteProfileMutation();
   const form = useZodForm(athleteProfileSchema, { defaultValues: profile });
 
-  const saveProfile = async values => {
-    await updateProfile(values).unwrap();
+  const saveProfile = async (_, changes) => {
+    await updateProfile(changes).unwrap();
     navigation.goBack();
   };
 

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../../data/useToday.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 /** Returns a function that gives "Today", "4 Oct" or, in another year, "4 Oct 2025". */
 export function useDayFormatter() {
   const { t } = useTranslation('watch');
   const { formatDate } = useFormatter();
+  const today = useToday();
   return time => {
-    const isCurrent = style => formatDate(time, { style }) === formatDate(Date.now(), { style });
-    if (isCurrent('date')) return t('today');
-    const isThisYear = new Date(time).getUTCFullYear() === new Date().getUTCFullYear();
+    if (formatDate(time) === formatDate(today)) return t('today');
+    const isThisYear = new Date(time).getUTCFullYear() === new Date(today).getUTCFullYear();
     return formatDate(time, { style: isThisYear ? 'dayMonth' : 'date' });
   };
 }

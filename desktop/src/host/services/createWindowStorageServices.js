@@ -1,4 +1,11 @@
 /** Browser storage belongs to an origin, whose port changes at each start, so the host stores. */
-export function createWindowStorageServices({ adapters }) {
-  return { windowStorage: adapters.keyValueStorage };
+export function createWindowStorageServices({ adapters, events }) {
+  return {
+    windowStorage: {
+      ...adapters.keyValueStorage,
+      /** Passes the `settings` that the window `windowId` changed to the other windows. */
+      publishSettings: async (windowId, settings) =>
+        events.emit({ type: 'deviceSettingsChange', windowId, settings }),
+    },
+  };
 }

@@ -1,7 +1,7 @@
 import { HasBackButtonContext } from '@lapwing/app/src/components/layout/BackButton.jsx';
 import { AreSheetsCenteredContext } from '@lapwing/app/src/components/overlay/BottomSheet.jsx';
 import { EventWatchers } from '@lapwing/app/src/navigation/EventWatchers.jsx';
-import { TAB_SCREENS } from '@lapwing/app/src/navigation/routes.js';
+import { FULL_SCREENS, TAB_SCREENS } from '@lapwing/app/src/navigation/routes.js';
 import {
   renderInErrorBoundary,
   renderScreens,
@@ -9,15 +9,18 @@ import {
   Stack,
 } from '@lapwing/app/src/navigation/stack.jsx';
 import { useTheme } from '@lapwing/app/src/theme/ThemeProvider.jsx';
-import { NavigationContainer } from '@react-navigation/native';
-import { useState } from 'react';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DropTarget } from '../overlays/DropTarget.jsx';
 import { HostStoppedOverlay } from '../overlays/HostStoppedOverlay.jsx';
 import { UploadProgress } from '../overlays/UploadProgress.jsx';
+import { useSharedSettings } from '../useSharedSettings.js';
+import { connectHistory, readHistoryState } from './connectHistory.js';
 import { HOME_ROUTE_NAME, SCREENS } from './desktopRoutes.js';
 import { createSectionRouter, getSectionName, isSectionRoute } from './sectionRouter.js';
 import { Sidebar } from './Sidebar.jsx';
+import { useWindowShortcuts } from './useWindowShortcuts.js';
 
 const sectionRouter = createSectionRouter(Object.keys(TAB_SCREENS));
 
@@ -31,12 +34,23 @@ const renderScreenLayout = props => (
 export function DesktopNavigator() {
   const { navigationTheme } = useTheme();
   const [sectionName, setSectionName] = useState(null);
+  const navigation = useNavigationContainerRef();
+  const isReady = sectionName !== null;
+  useEffect(
+    () => (isReady ? connectHistory(navigation, Object.keys(FULL_SCREENS)) : undefined),
+    [isReady, navigation],
+  );
+  useWindowShortcuts();
+  useSharedSettings();
+  const updateSectionName = () => setSectionName(getSectionName(navigation.getRootState()));
   return (
     <NavigationContainer
+      ref={navigation}
+      initialState={readHistoryState()}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
-      onReady={() => setSectionName(HOME_ROUTE_NAME)}
-      onStateChange={state => setSectionName(getSectionName(state))}
+      onReady={updateSectionName}
+      onStateChange={updateSectionName}
     >
       <AreSheetsCenteredContext value>
         <View style={styles.window}>
@@ -52,7 +66,7 @@ export function DesktopNavigator() {
             </Stack.Navigator>
           </View>
         </View>
-        {sectionName && <EventWatchers />}
+        {isReady && <EventWatchers />}
         <DropTarget />
         <UploadProgress />
         <HostStoppedOverlay />

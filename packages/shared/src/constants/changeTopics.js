@@ -5,6 +5,7 @@ export const CHANGE_TOPICS = [
   'attention',
   'backup',
   'connections',
+  'date',
   'entitlement',
   'equipment',
   'fileSources',

@@ -43,8 +43,8 @@ function ItemForm({ title, items, item, preset }) {
   const requestNotificationPermission = () =>
     void changeEquipment('requestNotificationPermission').catch(showErrorToast);
 
-  async function updateItem(values) {
-    await changeEquipment('updateEquipment', item.id, values);
+  async function updateItem(values, changes) {
+    await changeEquipment('updateEquipment', item.id, changes);
     // An imported item was never added through this form, and has no limit until it is edited.
     if (item.wear === null && (values.limitKm || values.limitH)) requestNotificationPermission();
     navigation.goBack();

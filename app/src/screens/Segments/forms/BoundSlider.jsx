@@ -22,6 +22,7 @@ export function BoundSlider({ bound, index, distancesM, onChange }) {
       />
       <View style={styles.controls}>
         <IconButton
+          isRepeatable
           icon="minus"
           variant="tonal"
           size={32}

@@ -18,11 +18,7 @@ function ResetRow({ zoneSet }) {
   const [resetZoneSet] = useResetZoneSetMutation();
   const [saveZoneSet] = useSaveZoneSetMutation();
   const offerUndo = () =>
-    showToast({
-      message: t('zones.wasReset'),
-      actionLabel: t('actions.undo'),
-      onActionPress: () => saveZoneSet(zoneSet).unwrap().catch(showErrorToast),
-    });
+    showToast({ message: t('zones.wasReset'), onUndo: () => saveZoneSet(zoneSet).unwrap() });
   return (
     <ListRow
       isDestructive

@@ -1,4 +1,5 @@
 import { HeaderGradient } from '@lapwing/app/src/components/layout/HeaderGradient.jsx';
+import { ToastHost } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { ListStatus } from '@lapwing/app/src/screens/Activities/ListStatus.jsx';
 import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';
@@ -14,6 +15,7 @@ import { DetailPane } from '../DetailPane/DetailPane.jsx';
 import { ActivityTable } from './ActivityTable.jsx';
 import { fitColumns } from './columns.js';
 import { TableTitle, TableToolbar } from './TableToolbar.jsx';
+import { useRestoredPosition } from './useRestoredPosition.js';
 import { useTableCursor } from './useTableCursor.js';
 import { useTableShortcuts } from './useTableShortcuts.js';
 
@@ -30,6 +32,7 @@ export function ActivityTableScreen({ navigation }) {
   const { status, rowWindow, summary, selection, error, retryLoad } = useActivityList();
   const { actions, dialog } = useSelectionActions(selection);
   const cursor = useTableCursor(rowWindow, selection);
+  const tableWindow = useRestoredPosition(rowWindow, cursor);
   const { mainWidth, paneWidth } = useWindowLayout();
   const [isPaneOpen, setIsPaneOpen] = useState(true);
   const hasPane = isPaneOpen && paneWidth > 0 && cursor.activityId !== undefined;
@@ -59,8 +62,8 @@ export function ActivityTableScreen({ navigation }) {
   });
 
   const handleRowClick = useLatestCallback((row, { shiftKey, ctrlKey, metaKey, detail }) => {
+    if (ctrlKey || metaKey) return shiftKey ? cursor.addRangeTo(row) : cursor.toggleRow(row);
     if (shiftKey) return cursor.extendTo(row);
-    if (ctrlKey || metaKey) return cursor.toggleRow(row);
     selection.stopSelecting();
     cursor.moveTo(row);
     const isDoubleClick = detail === 2;
@@ -86,7 +89,7 @@ export function ActivityTableScreen({ navigation }) {
         {status === 'rows' ? (
           <ActivityTable
             ref={tableRef}
-            rowWindow={rowWindow}
+            rowWindow={tableWindow}
             months={summary?.months}
             columns={columns}
             cursor={cursor}
@@ -98,6 +101,7 @@ export function ActivityTableScreen({ navigation }) {
             <ListStatus status={status} error={error} onRetry={retryLoad} />
           </ScrollView>
         )}
+        <ToastHost />
       </View>
       {hasPane && (
         <DetailPane activityId={cursor.activityId} width={paneWidth} onClose={commands.closePane} />

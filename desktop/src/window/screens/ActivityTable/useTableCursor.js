@@ -22,23 +22,31 @@ export function useTableCursor(rowWindow, selection) {
     }));
   const moveTo = row => updateState({ row, anchorRow: row });
 
+  function selectRange(row, keptRows) {
+    updateState({ row });
+    const range = readRowRange({ getPage: list.getPage, query, rows }, state.anchorRow, row);
+    selection
+      .selectPendingRows(range.then(rangeRows => [...keptRows, ...rangeRows]))
+      .catch(showErrorToast);
+  }
+
   return {
     activityId: state.activityId,
     row: state.row,
     /** Changes whenever the user moves the cursor, so that the table scrolls only then. */
     lastMove: state.lastMove,
     moveTo,
-
-    extendTo(row) {
-      updateState({ row });
-      const range = readRowRange({ getPage: list.getPage, query, rows }, state.anchorRow, row);
-      selection.selectPendingRows(range).catch(showErrorToast);
-    },
+    /** Moves the cursor without scrolling to it. */
+    restoreRow: row =>
+      setState(current => ({ ...current, activityId: row.id, row, anchorRow: row })),
+    extendTo: row => selectRange(row, []),
+    addRangeTo: row => selectRange(row, selection.rows),
 
     toggleRow(row) {
-      // The highlighted row counts as selected, as it does in a file manager.
+      // As in a file manager, the highlighted row counts as selected, but only if the user chose it.
+      const isCursorChosen = state.row && state.row.id === state.lastMove?.row.id;
       if (selection.isSelecting) selection.toggleRow(row);
-      else selection.selectRows([state.row ?? row, row]);
+      else selection.selectRows(isCursorChosen ? [state.row, row] : [row]);
       moveTo(row);
     },
   };

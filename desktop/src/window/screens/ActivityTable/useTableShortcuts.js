@@ -3,6 +3,7 @@ import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { useServices } from '@lapwing/app/src/data/dependencies.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { getKeyName } from '../../navigation/useWindowShortcuts.js';
 
 const PAGE_ROW_COUNT = 20;
 
@@ -10,10 +11,6 @@ const PAGE_ROW_COUNT = 20;
 const KEY_OWNER_SELECTOR = 'input, textarea, aside, [role="slider"], [aria-modal="true"]';
 const CONTROL_SELECTOR = 'button, [role="link"]';
 const CONTROL_KEYS = ['enter', ' '];
-
-/** Such as "arrowup" or "mod+a", where "mod" is Ctrl or Command. */
-const getKeyName = ({ key, ctrlKey, metaKey }) =>
-  `${ctrlKey || metaKey ? 'mod+' : ''}${key.toLowerCase()}`;
 
 function isForTable(event) {
   const { target, altKey } = event;
