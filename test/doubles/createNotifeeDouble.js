@@ -13,7 +13,7 @@ export function createNotifeeDouble() {
   let handleBackgroundEvent;
 
   const findServiceNotification = () =>
-    [...notifications.values()].find(({ android }) => android.asForegroundService);
+    [...notifications.values()].find(({ android }) => android?.asForegroundService);
 
   const notifee = {
     registerForegroundService: runner => void (runTask = runner),
@@ -29,8 +29,9 @@ export function createNotifeeDouble() {
     openBatteryOptimizationSettings: async () => void (isOptimized = false),
     createChannel: async ({ id }) => void channelIds.add(id),
     async displayNotification(notification) {
-      const { channelId, asForegroundService, foregroundServiceTypes } = notification.android;
-      if (!channelIds.has(channelId)) throw new Error(`channelId ${channelId} does not exist`);
+      const { channelId, asForegroundService, foregroundServiceTypes } = notification.android ?? {};
+      if (channelId && !channelIds.has(channelId))
+        throw new Error(`channelId ${channelId} does not exist`);
       if (foregroundServiceTypes?.length === 0) throw new Error('foregroundServiceTypes is empty');
       notifications.set(notification.id, notification);
       if (!asForegroundService || isTaskRunning) return;

@@ -8,6 +8,7 @@ import { createHealthConnectDouble } from './createHealthConnectDouble.js';
 import { createHealthKitDouble } from './createHealthKitDouble.js';
 import { createLapwingBillingDouble } from './createLapwingBillingDouble.js';
 import { createLapwingPowerDouble } from './createLapwingPowerDouble.js';
+import { createNetworkDouble } from './createNetworkDouble.js';
 import { createNotifeeDouble } from './createNotifeeDouble.js';
 import { createReactNativeFsDouble } from './createReactNativeFsDouble.js';
 import { createSqliteModuleDouble } from './createSqliteStorageDouble.js';
@@ -20,6 +21,17 @@ function createAsyncStorageModule() {
     getValues: async (_name, keys) => keys.map(key => ({ key, value: valuesByKey.get(key) })),
     setValues: async (_name, entries) =>
       entries.forEach(({ key, value }) => valuesByKey.set(key, value)),
+  };
+}
+
+function createKeychainModule() {
+  const entries = new Map();
+  return {
+    getConstants: () => ({}),
+    getGenericPasswordForOptions: async ({ service }) => entries.get(service) ?? false,
+    setGenericPasswordForOptions: async ({ service }, username, password) =>
+      entries.set(service, { username, password }) && { service },
+    resetGenericPasswordForOptions: async ({ service }) => entries.delete(service),
   };
 }
 
@@ -70,20 +82,19 @@ const createOutputModules = output => ({
       return { success: true, message: 'OK' };
     },
   },
+  RNSpeech: {
+    getConstants: () => ({}),
+    speakWithOptions: async text => String(output.spokenTexts.push(text)),
+    stop: async () => {},
+  },
 });
 
 // The app needs these to load, or reads only their constant answers.
 const STATELESS_MODULES = {
   BleManager: {},
   LapwingInbox: { takeFiles: async () => [], onFilesAdded() {} },
-  RNCNetInfo: {
-    ...EMITTER_METHODS,
-    configure() {},
-    getCurrentState: async () => ({ type: 'none', isConnected: false }),
-  },
   RNCWebViewModule: {},
   RNGetRandomValues: { getRandomBase64: byteCount => randomBytes(byteCount).toString('base64') },
-  RNKeychainManager: { getConstants: () => ({}), getGenericPasswordForOptions: async () => false },
   RNLocalize: {
     getLocales: () => [{ languageTag: 'en-GB' }],
     getTimeZone: () => 'Europe/London',
@@ -91,45 +102,69 @@ const STATELESS_MODULES = {
     usesMetricSystem: () => true,
     uses24HourClock: () => true,
   },
-  RNSpeech: { getConstants: () => ({}) },
-  RNZeroconf: EMITTER_METHODS,
 };
 
 /**
- * An offline phone that runs `os`. `nativeModules` go below the libraries' own JavaScript, and send
- * their events to `emitEvent(name, body)`. `HealthKit` replaces its library, which needs Nitro.
+ * A phone that runs `os`, offline at first. `startProcess(emitEvent)` returns the native modules that
+ * go below the libraries' own JavaScript. `HealthKit` replaces its library, which needs Nitro.
  */
-export function createPhoneDouble(os, emitEvent) {
-  const clock = createFakeClock();
+export function createPhoneDouble(os) {
+  let emitToProcess;
+  let databaseModule;
+  let databaseFile;
+  const emitEvent = (name, body) => emitToProcess(name, body);
+  const uptimeClock = createFakeClock();
+  const getRealTimeMs = Date.now;
+  const clock = {
+    getTimeMs: () => getRealTimeMs() + uptimeClock.getMonotonicTimeMs(),
+    advanceTime: uptimeClock.advanceTime,
+  };
+  const appState = createFakeAppStateMonitor();
   const RNFS = createReactNativeFsDouble();
-  const documentPicker = createDocumentPickerDouble(RNFS);
-  const location = createGeolocationDouble(os);
-  const notifications = createNotifeeDouble();
   const healthDevice = createFakeHealthDevice();
-  const output = { isScreenKeptOn: false, hapticTypes: [], sharedUrls: [] };
-  // The library's JavaScript keeps the app's runner for a headless task, which this does not start.
-  notifications.notifee.registerForegroundService(async () => {});
-  return {
+  const phone = {
+    os,
+    appState,
+    billing: createLapwingBillingDouble(os, clock),
     clock,
-    RNFS,
-    documentPicker,
-    location,
-    notifications,
-    output,
+    documentPicker: createDocumentPickerDouble(RNFS),
+    healthDevice,
     HealthKit: createHealthKitDouble(healthDevice),
-    nativeModules: {
-      ...STATELESS_MODULES,
-      ...createLocationModules(location.libraries, emitEvent),
-      ...createOutputModules(output),
-      HealthConnect: createHealthConnectDouble(healthDevice, createFakeAppStateMonitor()),
-      LapwingBilling: createLapwingBillingDouble(os, clock).LapwingBilling,
-      LapwingClock: { getUptimeMs: clock.getMonotonicTimeMs },
-      LapwingPowerAndroid: createLapwingPowerDouble(os).LapwingPower,
-      NotifeeApiModule: { ...EMITTER_METHODS, ...notifications.notifee, getConstants: () => ({}) },
-      RNAsyncStorage: createAsyncStorageModule(),
-      RNDocumentPicker: documentPicker,
-      RNFSManager: createFileModule(RNFS),
-      SQLite: createSqliteModuleDouble(),
+    location: createGeolocationDouble(os),
+    network: createNetworkDouble(emitEvent),
+    notifications: createNotifeeDouble(),
+    output: { isScreenKeptOn: false, hapticTypes: [], sharedUrls: [], spokenTexts: [] },
+    power: createLapwingPowerDouble(os),
+    RNFS,
+  };
+  const { notifee } = phone.notifications;
+  // The library's JavaScript keeps the app's runner for a headless task, which this does not start.
+  notifee.registerForegroundService(async () => {});
+  const nativeModules = {
+    ...STATELESS_MODULES,
+    ...createLocationModules(phone.location.libraries, emitEvent),
+    ...createOutputModules(phone.output),
+    HealthConnect: createHealthConnectDouble(healthDevice, appState),
+    LapwingBilling: phone.billing.LapwingBilling,
+    LapwingClock: { getUptimeMs: uptimeClock.getMonotonicTimeMs },
+    LapwingPowerAndroid: phone.power.LapwingPower,
+    NotifeeApiModule: { ...EMITTER_METHODS, ...notifee, getConstants: () => ({}) },
+    RNAsyncStorage: createAsyncStorageModule(),
+    RNCNetInfo: { ...EMITTER_METHODS, ...phone.network.RNCNetInfo },
+    RNDocumentPicker: phone.documentPicker,
+    RNFSManager: createFileModule(RNFS),
+    RNKeychainManager: createKeychainModule(),
+    RNZeroconf: { ...EMITTER_METHODS, ...phone.network.RNZeroconf },
+  };
+
+  return {
+    ...phone,
+    startProcess(nextEmitEvent) {
+      emitToProcess = nextEmitEvent;
+      databaseModule = createSqliteModuleDouble(databaseFile);
+      return { ...nativeModules, SQLite: databaseModule };
     },
+    /** The next process finds the database as it is now, whatever this one still writes. */
+    killProcess: () => void (databaseFile = databaseModule.readFile()),
   };
 }

@@ -85,9 +85,13 @@ export function createSqliteStorageDouble() {
   };
 }
 
-/** The patched native module below the library's own JavaScript: a batch stops at its first error. */
-export function createSqliteModuleDouble() {
-  const executeStatement = createStatementExecutor(new Database(':memory:'));
+/**
+ * The patched native module below the library's own JavaScript: a batch stops at its first error.
+ * `fileContent` is the result of another double's `readFile`.
+ */
+export function createSqliteModuleDouble(fileContent) {
+  const sqlite = new Database(fileContent ?? ':memory:');
+  const executeStatement = createStatementExecutor(sqlite);
 
   function executeStatements(statements) {
     let failure = null;
@@ -101,6 +105,7 @@ export function createSqliteModuleDouble() {
   }
 
   return {
+    readFile: () => sqlite.serialize(),
     open: (_options, onSuccess, onError) =>
       invokeCallbacks(() => 'Database opened', onSuccess, onError),
     backgroundExecuteSqlBatch: ({ executes }, onSuccess, onError) =>

@@ -5,7 +5,7 @@ const PLATFORM_MODULE = 'react-native/Libraries/Utilities/Platform';
 
 // The native libraries answer on real timers, so React schedules its own updates, as on a phone.
 jest.useRealTimers();
-globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 
 // RTK Query's cache expiry timers outlive their store, and Jest fails if one fires after teardown.
 const timeoutIds = [];
@@ -21,16 +21,40 @@ let stopApp;
 
 afterEach(() => stopApp?.());
 
-/**
- * Loads app/index.js afresh on a double of a phone that runs `os`, and renders the component that it
- * registers. Returns the `phone`, and the testing library that shares the app's instance of React.
- */
-export function startPhoneApp(os) {
+function connectAppState(AppState, { appState }) {
+  const unsubscribers = [];
+  AppState.currentState = 'active';
+  AppState.addEventListener = (eventName, listener) => {
+    const remove = appState.subscribe(isForeground => {
+      AppState.currentState = isForeground ? 'active' : 'background';
+      if (eventName === 'change') listener(AppState.currentState);
+    });
+    unsubscribers.push(remove);
+    return { remove };
+  };
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+}
+
+function launchApp(phone) {
   jest.resetModules();
-  jest.doMock(PLATFORM_MODULE, () => jest.requireActual(`${PLATFORM_MODULE}.${os}.js`));
-  const { AppRegistry, DeviceEventEmitter, NativeModules } = jest.requireActual('react-native');
-  const phone = createPhoneDouble(os, (name, body) => DeviceEventEmitter.emit(name, body));
-  Object.assign(NativeModules, phone.nativeModules);
+  jest.doMock(PLATFORM_MODULE, () => jest.requireActual(`${PLATFORM_MODULE}.${phone.os}.js`));
+  const ReactNative = jest.requireActual('react-native');
+  const { AppRegistry, AppState, DeviceEventEmitter, NativeModules } = ReactNative;
+  const platformConstants = {
+    ...NativeModules.PlatformConstants.getConstants(),
+    ...(phone.os === 'android' && { Model: 'Pixel', Version: 34 }),
+  };
+  Object.assign(
+    NativeModules,
+    { PlatformConstants: { getConstants: () => platformConstants } },
+    phone.startProcess((name, body) => DeviceEventEmitter.emit(name, body)),
+  );
+  ReactNative.Linking.openURL.mockResolvedValue();
+  phone.appState.setForeground(true);
+  const disconnectAppState = connectAppState(AppState, phone);
+  const getRealTimeMs = Date.now;
+  Date.now = phone.clock.getTimeMs;
+  globalThis.fetch = phone.network.fetch;
   jest.doMock('@kingstinct/react-native-healthkit', () => phone.HealthKit);
   // Metro builds the map page, so a fresh clone has none.
   jest.doMock('../../../app/map/build/mapPage.json', () => ({ html: '' }), { virtual: true });
@@ -50,10 +74,28 @@ export function startPhoneApp(os) {
   testingLibrary.render(createElement(getComponent()));
 
   const { loadDependencies } = getComponent()().props;
+  const getServices = async () => (await loadDependencies()).services;
   stopApp = async () => {
     await testingLibrary.cleanupAsync();
-    await (await loadDependencies()).services.close();
+    await (await getServices()).close();
+    disconnectAppState();
+    Date.now = getRealTimeMs;
     restoreNodeGlobals();
   };
-  return { ...testingLibrary, appName, phone };
+
+  async function killAndRelaunch(downtimeMs) {
+    phone.killProcess();
+    await stopApp();
+    phone.clock.advanceTime(downtimeMs);
+    return launchApp(phone);
+  }
+
+  return { ...testingLibrary, appName, phone, ReactNative, getServices, killAndRelaunch };
 }
+
+/**
+ * Loads app/index.js afresh on a double of a phone that runs `os`, and renders the component that it
+ * registers. Returns the `phone`, and the testing library that shares the app's instance of React.
+ * `killAndRelaunch(downtimeMs)` resolves the same for the next process on that phone.
+ */
+export const startPhoneApp = os => launchApp(createPhoneDouble(os));

@@ -1,13 +1,19 @@
-import { clamp, sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 import { createGpsFilter } from './gps/createGpsFilter.js';
 import { MIN_GAP_S } from './gps/gpsQuality.js';
 
 // Sensors report up to four times a second. The margin below 1 s absorbs the jitter of a 1 Hz sensor.
 const MIN_POINT_INTERVAL_S = 0.8;
+// A step's duration and its entry's time come from two readings of the clock.
+const MAX_CLOCK_SKEW_S = 0.05;
 
 /** The share of `step`, which covers the `durationS` before its `t`, that lies after `startS`. */
-const measureStepAfterM = ({ t, distanceM, durationS }, startS) =>
-  t > startS ? distanceM * clamp((t - startS) / durationS, 0, 1) : 0;
+function measureStepAfterM({ t, distanceM, durationS }, startS) {
+  const overlapS = startS - (t - durationS);
+  return overlapS <= MAX_CLOCK_SKEW_S
+    ? distanceM
+    : distanceM * Math.max(0, 1 - overlapS / durationS);
+}
 
 /**
  * The GPS filter, with a sensor's steps `{distanceM, durationS, speedMps}` in place of fixes wherever
