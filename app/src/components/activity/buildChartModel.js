@@ -1,3 +1,5 @@
+import { closeUpPauses } from '@lapwing/shared/chart/closeUpPauses.js';
+import { memoize } from 'es-toolkit/function';
 import { computeQuantiles } from '../chart/computeQuantiles.js';
 
 const AXIS_SIDES = ['left', 'right'];
@@ -9,16 +11,13 @@ const MIN_ELEVATION_SPAN_M = 30;
 const BACKDROP_HEIGHT_RATIO = 0.45;
 const LINE_WIDTH_PX = 1.25;
 
-/** A device's clock can step back, and a chart's x must not. */
-function toAscending(values) {
-  let max = -Infinity;
-  return values.map(value => (max = Math.max(max, value)));
-}
+// The tooltip reads these at every step of a scrub.
+const getChartTimes = memoize(closeUpPauses, { cache: new WeakMap() });
 
 function describeXAxis({ overview, xAxisName, format: { sport, formatter } }) {
   if (xAxisName === 'time') {
     return {
-      x: toAscending(overview.t),
+      x: getChartTimes(overview),
       xAxis: { kind: 'duration', formatTick: timeS => formatter.formatDuration(timeS) },
     };
   }
@@ -68,7 +67,7 @@ export function listTooltipItems({ overview, plottedMetrics, xAxisName, format }
   if (index === null) return [];
   const xText =
     xAxisName === 'time'
-      ? format.formatter.formatDuration(overview.t[index])
+      ? format.formatter.formatDuration(getChartTimes(overview)[index])
       : format.formatter.formatQuantity('distance', overview.distM[index], { sport: format.sport });
   return [
     { text: xText },

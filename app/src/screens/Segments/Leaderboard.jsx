@@ -17,7 +17,9 @@ export function Leaderboard({ segment, onShowMore }) {
   const isScanning = useIsScanning();
   if (efforts.length === 0)
     return <Footnote message={t(isScanning ? 'detail.searching' : 'detail.noEfforts')} />;
-  const formatSpeed = ({ elapsedS }) => formatQuantity('speed', lengthM / elapsedS, { sport });
+  // An effort can start or end a little inside the segment. Any extra length is GPS scatter.
+  const formatSpeed = ({ distanceM, elapsedS }) =>
+    formatQuantity('speed', Math.min(distanceM ?? lengthM, lengthM) / elapsedS, { sport });
   return (
     <>
       <ListCard>

@@ -8,13 +8,12 @@ const MIN_GAP_SPEED_RATIO = 2 / 3;
  * The distance and moving time that a longer `distanceM` adds to the time without a signal. That
  * distance was covered there, so it must not make the measured part faster.
  */
-function fillSignalGap({ totals, signalGap, route, sport }, distanceM) {
+function fillSignalGap({ totals, signalGap, sport }, distanceM) {
   const addedM = (distanceM ?? 0) - totals.distanceM;
   if (!signalGap || addedM <= 0) return { distanceM: 0, movingTimeS: 0 };
   const measuredTimeS = Math.max(1, totals.movingTimeS - signalGap.movingTimeS);
   const measuredSpeedMps = (totals.distanceM - signalGap.distanceM) / measuredTimeS;
-  // Positions are not wrong by a factor, as a treadmill's or a wheel sensor's distance can be.
-  const maxSpeedMps = route ? (MAX_PLAUSIBLE_SPEED_MPS[sport] ?? Infinity) : measuredSpeedMps;
+  const maxSpeedMps = MAX_PLAUSIBLE_SPEED_MPS[sport] ?? Infinity;
   const gapM = Math.min(signalGap.distanceM + addedM, maxSpeedMps * signalGap.timeS);
   if (gapM <= signalGap.distanceM) return { distanceM: 0, movingTimeS: 0 };
   const gapMovingTimeS = Math.min(signalGap.timeS, gapM / (MIN_GAP_SPEED_RATIO * measuredSpeedMps));

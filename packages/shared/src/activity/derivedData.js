@@ -1,12 +1,16 @@
 // Derived data depends on the athlete's profile and zones. It is recomputed, never synced.
 // A `record` here is `{measurement, sport, subSport, editedDistanceM, editedDurationS, rpe}`.
+import { addDescentSpeedMps, getMaxLevelSpeedMps, getMaxPowerW } from '../calc/humanLimits.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { computeTrainingLoad } from '../calc/trainingLoad.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.js';
 import { BEST_SERIES_NAMES, computeBests } from '../track/bests.js';
+import { findImpossibleRanges } from '../track/impossibleRanges.js';
+import { toMonotonicTimes } from '../track/monotonicTimes.js';
 import { buildBreakFlags } from '../track/pauses.js';
 import { computeZoneTimes, listZoneSeriesNames } from '../track/zoneTimes.js';
 import { correctTotals, getDistanceScale, scaleSeriesDistance } from './corrections.js';
+import { isRanked } from './ranking.js';
 
 export function computeRecordLoad({ measurement, editedDurationS, rpe }, profile) {
   const { totals, hrCoverage, normalizedPowerW } = measurement;
@@ -26,6 +30,9 @@ export function listInputSeriesNames({ measurement }, { boundsByMetric, needsBes
   return measurement.seriesNames.filter(name => names.includes(name));
 }
 
+const getTimeScale = ({ measurement, editedDurationS }) =>
+  editedDurationS == null ? 1 : editedDurationS / Math.max(1, measurement.totals.durationS);
+
 /**
  * A longer duration slows the distance bests in proportion. A shorter one usually cuts off idle
  * time, so it makes them only as fast as the corrected average, and invents no record.
@@ -35,7 +42,7 @@ function applyEditedDuration({ bests, zoneTimes }, record) {
     distanceM: record.editedDistanceM,
     durationS: record.editedDurationS,
   });
-  const timeScale = durationS / Math.max(1, record.measurement.totals.durationS);
+  const timeScale = getTimeScale(record);
   function correctBest(best) {
     if (best.kind === 'power') return BEST_POWER_DURATIONS_S[best.key] <= elapsedS ? best : [];
     const averageS = (elapsedS * BEST_DISTANCES_M[best.key]) / distanceM;
@@ -51,14 +58,37 @@ function applyEditedDuration({ bests, zoneTimes }, record) {
   };
 }
 
+function isHumanlyPossible({ kind, key, valueS, valueW }, sport) {
+  if (kind === 'power') return valueW <= getMaxPowerW(BEST_POWER_DURATIONS_S[key]);
+  const distanceM = BEST_DISTANCES_M[key];
+  return distanceM / valueS <= addDescentSpeedMps(sport, getMaxLevelSpeedMps(sport, distanceM));
+}
+
+/** Without positions, an impossible speed is a sensor's fault and not a vehicle, so power stands. */
+function listExcludedRanges(record, { t, distM }) {
+  const { measurement, sport } = record;
+  const timeScale = Math.max(1, getTimeScale(record));
+  const isAsMeasured = sport === measurement.sport && getDistanceScale(record) === timeScale;
+  const ranges =
+    (isAsMeasured && measurement.impossibleRanges) ||
+    findImpossibleRanges(
+      scaleSeriesDistance({ t: toMonotonicTimes(t), distM }, 1 / timeScale),
+      sport,
+    );
+  return { distance: ranges, power: measurement.route ? ranges : [] };
+}
+
 export function computeBestsAndZoneTimes(record, storedSeries, { boundsByMetric, needsBests }) {
   const series = scaleSeriesDistance(storedSeries, getDistanceScale(record));
   const breakFlags = buildBreakFlags(series.t, record.measurement);
+  const hasBests = needsBests && isRanked(record);
   const measured = {
-    bests: needsBests && record.subSport !== 'ebike' ? computeBests(series, breakFlags) : [],
+    bests: hasBests ? computeBests(series, breakFlags, listExcludedRanges(record, series)) : [],
     zoneTimes: computeZoneTimes(series, breakFlags, boundsByMetric),
   };
-  return record.editedDurationS == null ? measured : applyEditedDuration(measured, record);
+  const { bests, zoneTimes } =
+    record.editedDurationS == null ? measured : applyEditedDuration(measured, record);
+  return { bests: bests.filter(best => isHumanlyPossible(best, record.sport)), zoneTimes };
 }
 
 /** Whether computeBestsAndZoneTimes gives the same result for both versions of a record. */

@@ -11,6 +11,10 @@ const MIN_TIMED_DISTANCE_FRACTION = 0.5;
 const COMPLETE_DISTANCE_FRACTION = 0.98;
 // A device distance below this fraction of the points' distance is not in metres.
 const MIN_DEVICE_DISTANCE_FRACTION = 0.002;
+// Noise explains less climbing than this, so a device's total of 0 stands against it.
+const MIN_CERTAIN_CLIMB_M = 20;
+// Samples that cover this share of the duration bound the device's average.
+const MIN_SAMPLED_TIME_FRACTION = 0.5;
 
 // A `deviceValue` of 0 is used only when there is no `computedValue`.
 function chooseTotal(deviceValue, maxValue, computedValue = null) {
@@ -30,43 +34,59 @@ function resolveTimes(device, computed, getPausedTimeS) {
 }
 
 // Points that time only a part of the distance would give too high an average speed.
-function resolveMovingTimeS(device, computed, { durationS, distanceM }) {
-  const { movingTimeS, timedDistanceM, coveredTimeS } = computed;
+function resolveMovingTimeS(device, computed, { durationS, distanceM, isPoolSwim }) {
+  const { movingTimeS, timedDistanceM, stationaryTimeS = 0 } = computed;
+  // A watch times the active lengths more finely than its points do.
+  if (isPoolSwim && device.movingTimeS > 0 && device.movingTimeS < durationS) {
+    return device.movingTimeS;
+  }
   if (movingTimeS === null || !(timedDistanceM >= MIN_TIMED_DISTANCE_FRACTION * distanceM)) {
     return chooseTotal(device.movingTimeS, Infinity, durationS);
   }
   if (timedDistanceM >= COMPLETE_DISTANCE_FRACTION * distanceM) return movingTimeS;
   const estimateS = device.movingTimeS || (movingTimeS * distanceM) / timedDistanceM;
-  const stationaryTimeS = coveredTimeS - movingTimeS;
   return Math.max(movingTimeS, Math.min(estimateS, durationS - stationaryTimeS));
 }
 
+function isOutsideSamples(average, samples, durationS) {
+  const isSampled = samples?.coveredTimeS > MIN_SAMPLED_TIME_FRACTION * durationS;
+  return isSampled && (average < Math.floor(samples.min) || average > Math.ceil(samples.max));
+}
+
 /** The totals of an activity or lap: the device's where plausible, else those computed from points. */
-export function resolveTotals({ device, computed, sport, getPausedTimeS, hasFinalTotals }) {
+export function resolveTotals({ device, computed, getPausedTimeS, ...rules }) {
+  const { sport, hasFinalTotals, isPoolSwim } = rules;
   const times = resolveTimes(device, computed, getPausedTimeS);
   const resolveTotal = (name, maxValue, decimalCount) =>
     roundOrNull(chooseTotal(device[name], maxValue, computed[name]), decimalCount);
   const getRateLimit = maxRate => (times.elapsedS > 0 ? maxRate * times.elapsedS : Infinity);
   const maxDistanceM = Math.min(MAX_DISTANCE_M, getRateLimit(IMPOSSIBLE_SPEED_MPS[sport]));
   const { hr, powerW, cadence } = SERIES_DEFINITIONS;
+  const getAverageLimit = (name, sensorName, { max }) =>
+    isOutsideSamples(device[name], computed.sensors?.[sensorName], times.durationS) ? 0 : max;
   // Without samples, a device's power of 0 means that there was no power meter.
-  const resolvePower = name => resolveTotal(name, powerW.max) || roundOrNull(computed[name]);
+  const resolvePower = (name, maxW) => resolveTotal(name, maxW) || roundOrNull(computed[name]);
+  const resolveClimb = name =>
+    device[name] === 0 && (hasFinalTotals || computed[name] < MIN_CERTAIN_CLIMB_M)
+      ? 0
+      : resolveTotal(name, getRateLimit(MAX_CLIMB_RATE_MPS), 1);
   const isInMetres = !(device.distanceM < MIN_DEVICE_DISTANCE_FRACTION * computed.distanceM);
   const distanceM = resolveTotal('distanceM', isInMetres ? maxDistanceM : 0, 2) ?? 0;
   const movingTimeS =
     (hasFinalTotals ? device.movingTimeS : null) ??
-    resolveMovingTimeS(device, computed, { ...times, distanceM });
+    resolveMovingTimeS(device, computed, { ...times, distanceM, isPoolSwim });
   return {
     ...times,
     movingTimeS: Math.round(Math.min(movingTimeS, times.durationS)),
     distanceM,
-    ascentM: resolveTotal('ascentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),
-    descentM: resolveTotal('descentM', getRateLimit(MAX_CLIMB_RATE_MPS), 1),
-    avgHr: resolveTotal('avgHr', hr.max) || null,
+    ascentM: resolveClimb('ascentM'),
+    descentM: resolveClimb('descentM'),
+    avgHr: resolveTotal('avgHr', getAverageLimit('avgHr', 'hr', hr)) || null,
     maxHr: resolveTotal('maxHr', hr.max) || null,
-    avgPowerW: resolvePower('avgPowerW'),
-    maxPowerW: resolvePower('maxPowerW'),
-    avgCadence: resolveTotal('avgCadence', cadence.max, 1) || null,
+    avgPowerW: resolvePower('avgPowerW', getAverageLimit('avgPowerW', 'power', powerW)),
+    maxPowerW: resolvePower('maxPowerW', powerW.max),
+    avgCadence:
+      resolveTotal('avgCadence', getAverageLimit('avgCadence', 'cadence', cadence), 1) || null,
     calories: resolveTotal('calories', getRateLimit(MAX_CALORIES_PER_S)) || null,
   };
 }

@@ -1,16 +1,20 @@
-import { mapValues } from 'es-toolkit/object';
+import { range } from 'es-toolkit/math';
 import { MAX_LAP_COUNT } from '../constants/limits.js';
-import { MotionAccumulator } from '../track/MotionAccumulator.js';
-import { buildBreakFlags, forEachUnbrokenRange } from '../track/pauses.js';
+import { createTrackMeter } from '../track/createTrackMeter.js';
+import { buildElevationProfile } from '../track/elevationProfile.js';
+import { toMonotonicTimes } from '../track/monotonicTimes.js';
+import { buildBreakFlags } from '../track/pauses.js';
+import { getDistanceScale, scaleSeriesDistance } from './corrections.js';
 import { summarizeLaps } from './summarizeLaps.js';
 
-export const SPLIT_SERIES_NAMES = ['distM', 'speedMps', 'eleM', 'hr', 'powerW', 'cadence'];
+export const SPLIT_SERIES_NAMES = ['distM', 'eleM', 'hr', 'powerW', 'cadence'];
 
 // A remainder shorter than this share of a split has no meaningful pace, and joins the last split.
 const MIN_REMAINDER_RATIO = 0.01;
 
-// Points that cover less of an activity's or a split's distance would give it a false pace.
+// Points that cover less of an activity's distance would give its splits a false pace.
 const MIN_COVERED_FRACTION = 0.9;
+const COMPLETE_FRACTION = 0.98;
 
 /** How many splits the series `distM` gives an activity of `activityDistanceM`. */
 export function countSplits(distM, activityDistanceM, splitDistanceM) {
@@ -20,55 +24,73 @@ export function countSplits(distM, activityDistanceM, splitDistanceM) {
   return Math.min(MAX_LAP_COUNT, Math.ceil(endDistanceM / splitDistanceM - MIN_REMAINDER_RATIO));
 }
 
-/** The start of each split, then the end of the last, with the totals since the activity's start. */
-function listBoundaries(series, breakFlags, { sport, splitDistanceM, splitCount }) {
-  const { t, distM } = series;
-  const motion = new MotionAccumulator({ sport, hasOdometer: true });
-  let addedCount = 0;
-  function measureBoundary(pointCount) {
-    forEachUnbrokenRange(breakFlags, addedCount, pointCount, (startIndex, endIndex) => {
-      if (breakFlags[startIndex]) motion.addBreak();
-      motion.addPoints(series, startIndex, endIndex);
-    });
-    addedCount = pointCount;
-    return {
-      startS: t[pointCount - 1] ?? 0,
-      distanceM: distM[pointCount - 1] ?? 0,
-      timedDistanceM: motion.timedDistanceM,
-      movingTimeS: motion.movingTimeS,
-    };
-  }
-
-  const boundaries = [measureBoundary(0)];
-  const isPastBoundary = index =>
-    boundaries.length < splitCount && boundaries.length * splitDistanceM <= distM[index];
-  for (let index = 0; index < t.length; index++) {
-    if (!isPastBoundary(index)) continue;
-    const [before, after] = [measureBoundary(index), measureBoundary(index + 1)];
-    while (isPastBoundary(index)) {
-      const distanceM = boundaries.length * splitDistanceM;
-      const ratio = (distanceM - before.distanceM) / (after.distanceM - before.distanceM);
-      const boundary = mapValues(before, (value, key) => value + (after[key] - value) * ratio);
-      boundaries.push({ ...boundary, distanceM });
-    }
-  }
-  return [...boundaries, measureBoundary(t.length)];
+/** The time at which each split's start is first reached, interpolated between points. */
+function listStartTimes(times, distM, { splitDistanceM, splitCount }) {
+  let index = 1;
+  return range(splitCount).map(splitIndex => {
+    const distanceM = splitIndex * splitDistanceM;
+    if (distanceM <= distM[0]) return splitIndex === 0 ? 0 : (times[0] * distanceM) / distM[0];
+    while (distM[index] < distanceM) index++;
+    const remainingFraction = (distM[index] - distanceM) / (distM[index] - distM[index - 1]);
+    return times[index] - remainingFraction * (times[index] - times[index - 1]);
+  });
 }
 
-/** Divides a track into laps of `splitDistanceM`, with boundaries interpolated between points. */
-export function computeSplits(series, { measurement, editedDistanceM }, splitDistanceM) {
+/** As `meter.measureInterval`, with the distance that the points do not time at their mean pace. */
+function createIntervalMeter(meter, distM) {
+  const whole = meter.measureInterval(-Infinity, Infinity);
+  const secondsPerM =
+    whole.movingTimeS / Math.max(1, distM.at(-1) - distM[0] - whole.untimedDistanceM);
+  return function measureInterval(startS, endS) {
+    const part = meter.measureInterval(startS, endS);
+    const untimedM = part.untimedDistanceM + (startS === -Infinity ? distM[0] : 0);
+    return { ...part, movingTimeS: part.movingTimeS + untimedM * secondsPerM };
+  };
+}
+
+/**
+ * Divides a track into laps of `splitDistanceM`. `series` has the corrected distances. Each split has
+ * its share of the activity's moving time, ascent and descent, even where those are the device's.
+ */
+export function computeSplits(series, record, splitDistanceM) {
+  const { measurement, editedDistanceM } = record;
   const { sport, pauses, totals } = measurement;
-  const splitCount = countSplits(series.distM, editedDistanceM ?? totals.distanceM, splitDistanceM);
-  if (splitCount === 0) return [];
+  const activityDistanceM = editedDistanceM ?? totals.distanceM;
+  const splitCount = countSplits(series.distM, activityDistanceM, splitDistanceM);
+  if (splitCount <= 0) return [];
+
+  const t = toMonotonicTimes(series.t);
   const breakFlags = buildBreakFlags(series.t, measurement);
-  const boundaries = listBoundaries(series, breakFlags, { sport, splitDistanceM, splitCount });
-  const draftLaps = boundaries.slice(0, -1).map(({ startS }) => ({ startS }));
-  const activity = { series, breakFlags, pauses, sport, elapsedS: totals.elapsedS };
+  const measuredSeries = scaleSeriesDistance({ ...series, t }, 1 / getDistanceScale(record));
+  const profile = buildElevationProfile(measuredSeries, breakFlags, sport);
+  const meter = createTrackMeter(measuredSeries, breakFlags, {
+    sport,
+    hasPositions: Boolean(measurement.route),
+    profile,
+  });
+  const endDistanceM = series.distM.at(-1);
+  const coveredFraction = endDistanceM / activityDistanceM;
+  const measureInterval = createIntervalMeter(meter, measuredSeries.distM);
+  const whole = measureInterval(-Infinity, Infinity);
+  function scaleToTotals(part, name) {
+    if (totals[name] === null || part[name] === null) return null;
+    const total = totals[name] * (coveredFraction < COMPLETE_FRACTION ? coveredFraction : 1);
+    return whole[name] > 0 ? (total * part[name]) / whole[name] : null;
+  }
+
+  const division = { splitDistanceM, splitCount };
+  const startTimes = listStartTimes(t, series.distM, division);
+  const draftLaps = listStartTimes(series.t, series.distM, division).map(startS => ({ startS }));
+  const activity = { series, meter, pauses, sport, elapsedS: totals.elapsedS };
   return summarizeLaps(draftLaps, activity).map((lap, index) => {
-    const [start, end] = boundaries.slice(index, index + 2);
-    const distanceM = end.distanceM - start.distanceM;
-    const isTimed = end.timedDistanceM - start.timedDistanceM >= MIN_COVERED_FRACTION * distanceM;
-    const movingTimeS = isTimed ? end.movingTimeS - start.movingTimeS : lap.movingTimeS;
-    return { ...lap, distanceM, movingTimeS };
+    const startS = index > 0 ? startTimes[index] : -Infinity;
+    const part = measureInterval(startS, startTimes[index + 1] ?? Infinity);
+    return {
+      ...lap,
+      distanceM: index < splitCount - 1 ? splitDistanceM : endDistanceM - index * splitDistanceM,
+      movingTimeS: scaleToTotals(part, 'movingTimeS') ?? lap.movingTimeS,
+      ascentM: scaleToTotals(part, 'ascentM') ?? (totals.ascentM === null ? null : lap.ascentM),
+      descentM: scaleToTotals(part, 'descentM') ?? (totals.descentM === null ? null : lap.descentM),
+    };
   });
 }

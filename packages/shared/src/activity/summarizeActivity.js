@@ -1,15 +1,33 @@
 import { roundOrNull } from '../calc/rounding.js';
 import { getPositionOffsetS } from '../calc/timeZone.js';
-import { accumulateSeries } from '../track/accumulateSeries.js';
+import { isVirtualSport } from '../constants/sports.js';
 import { averageColumn } from '../track/averageColumn.js';
+import { deriveTrack } from '../track/deriveTrack.js';
 import { normalizeSeries } from '../track/normalizeSeries.js';
 import { buildBreakFlags, normalizePauses, sumPausedTimeS } from '../track/pauses.js';
 import { computeNormalizedPowerW } from '../track/power.js';
 import { describeRoute } from '../track/route.js';
-import { clearStalledSpeeds, extendStalledDistances } from '../track/stalledSeries.js';
+import { describeSignalGap } from '../track/signalGaps.js';
 import { normalizeFootCadence } from './footCadence.js';
+import { MAX_PLAUSIBLE_SPEED_MPS } from './implausibleSpeed.js';
 import { resolveTotals } from './resolveTotals.js';
 import { summarizeLaps } from './summarizeLaps.js';
+import { selectTrustedTotals } from './trustedTotals.js';
+
+const ERRATIC_MOVING_FRACTION = 0.5;
+const ERRATIC_SPEED_FRACTION = 0.7;
+
+/** Distance that only comes in bursts, which no position or speed confirms, does not show the stops. */
+function hasErraticDistance({ lat, speedMps }, computed, { sport, deviceTotals }) {
+  const { distanceM, movingTimeS, elapsedS } = computed;
+  const maxSpeedMps = MAX_PLAUSIBLE_SPEED_MPS[sport] ?? MAX_PLAUSIBLE_SPEED_MPS.run;
+  return (
+    !lat &&
+    !speedMps &&
+    movingTimeS < ERRATIC_MOVING_FRACTION * elapsedS &&
+    (deviceTotals.distanceM || distanceM) > ERRATIC_SPEED_FRACTION * maxSpeedMps * movingTimeS
+  );
+}
 
 // What the user typed is kept as it is; an implausible speed is flagged, not corrected.
 function getTypedTotals({ source, deviceTotals }) {
@@ -30,45 +48,46 @@ function computeHrCoverage(series, hrTimeS, { avgHr, durationS }) {
   return series.hr && durationS > 0 ? roundOrNull(Math.min(1, hrTimeS / durationS), 3) : 1;
 }
 
-function resolveUtcOffsetS({ utcOffsetS, startTimeMs }, route, getDeviceOffsetS) {
+// A virtual activity's positions are those of the game's world.
+function resolveUtcOffsetS(draft, route, getDeviceOffsetS) {
+  const { utcOffsetS, startTimeMs } = draft;
+  const fix = isVirtualSport(draft) ? null : route?.firstFix;
   return (
     utcOffsetS ??
-    (route && getPositionOffsetS(route.firstFix.lat, route.firstFix.lon, startTimeMs)) ??
+    (fix && getPositionOffsetS(fix.lat, fix.lon, startTimeMs)) ??
     getDeviceOffsetS(startTimeMs)
   );
 }
 
 /**
  * Turns a validated draft into its `measurement` (everything but the user's own fields, as JSON
- * values) and its `track` (normalized series and laps). Neither depends on the athlete's profile.
+ * values) and its `track` (cleaned series and laps). Neither depends on the athlete's profile.
  */
 export function summarizeActivity(sourceDraft, getDeviceOffsetS) {
   const draft = normalizeFootCadence(sourceDraft);
-  const { sport, breakIndexes, deviceTotals, hasFinalTotals } = draft;
-  const series = normalizeSeries(draft.series);
+  const { sport, breakIndexes, hasFinalTotals } = draft;
+  const sourceSeries = normalizeSeries(draft.series);
   const pauses = normalizePauses(draft.pauses.map(roundPause));
-  const breakFlags = buildBreakFlags(series.t, { pauses, breakIndexes });
-  extendStalledDistances(series, breakFlags, { sport, deviceDistanceM: deviceTotals.distanceM });
-  clearStalledSpeeds(series);
-  const { totals: computed, distancesM } = accumulateSeries(series, breakFlags, sport);
-  if (computed.distanceM > 0) series.distM = distancesM;
-  else delete series.distM;
+  const breakFlags = buildBreakFlags(sourceSeries.t, { pauses, breakIndexes });
+  const derived = deriveTrack(sourceSeries, breakFlags, draft);
+  const { series, meter, uncleanedMeter, tracked } = derived;
+  const lastIndex = series.t.length - 1;
+  const computed = Object.assign(meter.measurePoints(0, lastIndex), {
+    elapsedS: derived.lastTimeS,
+    stationaryTimeS: tracked.timeS - tracked.movingTimeS,
+  });
+  if (hasErraticDistance(series, computed, draft)) computed.movingTimeS = null;
+  const uncleaned = uncleanedMeter?.measurePoints(0, lastIndex);
+  const deviceTotals = selectTrustedTotals(draft.deviceTotals, computed, uncleaned);
 
   const getPausedTimeS = elapsedS => sumPausedTimeS(pauses, 0, elapsedS);
+  const rules = { sport, hasFinalTotals, isPoolSwim: sport === 'swim' && !series.lat };
   const totals = {
-    ...resolveTotals({ device: deviceTotals, computed, sport, getPausedTimeS, hasFinalTotals }),
+    ...resolveTotals({ device: deviceTotals, computed, getPausedTimeS, ...rules }),
     ...getTypedTotals(draft),
   };
   const { elapsedS } = totals;
-  const laps = summarizeLaps(draft.laps, {
-    series,
-    breakFlags,
-    pauses,
-    sport,
-    elapsedS,
-    computed,
-    hasFinalTotals,
-  });
+  const laps = summarizeLaps(draft.laps, { ...derived, ...rules, pauses, elapsedS });
   const route = describeRoute(series);
   // In a swim the sensor measures the water.
   const sensorTempC =
@@ -91,6 +110,9 @@ export function summarizeActivity(sourceDraft, getDeviceOffsetS) {
     pauses,
     breakIndexes,
     route,
+    signalGap: route && describeSignalGap(totals, tracked),
+    cleanedPointCounts: derived.cleanedPointCounts,
+    impossibleRanges: derived.impossibleRanges,
     extras: draft.extras,
     recordingReport: draft.recordingReport,
   };

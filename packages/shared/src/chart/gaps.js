@@ -1,15 +1,12 @@
 import { partition } from 'es-toolkit/array';
 import { clamp, sumBy } from 'es-toolkit/math';
-import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
+import { getMaxUsualIntervalS } from '../track/usualInterval.js';
 
 // Sensors report at their own rates, so most series lack a value at some points.
 const MIN_HOLD_DURATION_S = 15;
 // A sparse series, such as one speed for each pool length, is held for this many of its intervals.
 const HOLD_INTERVAL_COUNT = 2;
 const MAX_HOLD_DURATION_S = 120;
-// An interval is a gap only if it is also this many times the track's usual one.
-const GAP_INTERVAL_RATIO = 5;
-const INTERVAL_SAMPLE_COUNT = 101;
 // `includes` is native code, so a block without a dropout is skipped far faster than by a loop.
 const SEARCH_BLOCK_SIZE = 1024;
 
@@ -51,18 +48,9 @@ export function fillShortDropouts(times, column) {
   return { values, longDropouts };
 }
 
-function estimateMedianIntervalS(times) {
-  const intervalsS = Float64Array.from({ length: INTERVAL_SAMPLE_COUNT }, (_, sampleIndex) => {
-    const index = Math.floor((sampleIndex * (times.length - 1)) / INTERVAL_SAMPLE_COUNT);
-    return times[index + 1] - times[index];
-  });
-  return intervalsS.sort()[INTERVAL_SAMPLE_COUNT >> 1];
-}
-
 /** `breakFlags`, plus a 1 for each point that follows an unusually long interval. */
 export function buildGapFlags(times, breakFlags) {
-  const usualIntervalS = estimateMedianIntervalS(times);
-  const maxIntervalS = Math.max(MAX_SAMPLE_INTERVAL_S, GAP_INTERVAL_RATIO * usualIntervalS);
+  const maxIntervalS = getMaxUsualIntervalS(times);
   const gapFlags = breakFlags.slice();
   for (let index = 1, { length } = times; index < length; index++) {
     if (times[index] - times[index - 1] > maxIntervalS) gapFlags[index] = 1;

@@ -15,5 +15,8 @@ export const BEST_POWER_DURATIONS_S = { '5s': 5, '1min': 60, '5min': 300, '20min
 
 export const MIN_MOVING_SPEED_MPS = 0.5;
 
-/** A sample stands for the time since the previous one, up to this long. */
+/**
+ * A sample stands for the time since the previous one, up to this long. After a longer dropout it
+ * stands for no more than the previous sample did.
+ */
 export const MAX_SAMPLE_INTERVAL_S = 30;

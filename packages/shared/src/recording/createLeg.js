@@ -55,7 +55,7 @@ export function createLeg(setup, onCue) {
   let interruptionStartS = null;
 
   const stopwatch = createStopwatch();
-  const track = createTrackBuilder(sport);
+  const track = createTrackBuilder(setup);
   const report = createReportBuilder(setup);
   const resolveFixTime = createFixTimeResolver();
   const motionFilter = createMotionFilter(sport, handlePoint);
@@ -286,6 +286,7 @@ export function createLeg(setup, onCue) {
         isIndoor: !usesLocation && recordingReport.usedFixCount === 0,
         equipmentIds,
         deviceTotals: { ...mark, elapsedS: mark.t },
+        hasFinalTotals: true,
         series: track.buildSeries(mark.t),
         laps: laps.listLaps(mark),
         pauses: stopwatch.listPauses(),

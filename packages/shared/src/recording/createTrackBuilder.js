@@ -1,6 +1,6 @@
 import { roundOrNull } from '../calc/rounding.js';
 import { MAX_POINT_COUNT } from '../constants/limits.js';
-import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
+import { IMPOSSIBLE_SPEED_MPS, isDownhillSport } from '../constants/sports.js';
 import { SECONDS_PER_DAY } from '../constants/time.js';
 import { ActivityAccumulator, createEmptyPoint } from '../track/ActivityAccumulator.js';
 import { mapSeries } from '../track/mapSeries.js';
@@ -21,8 +21,10 @@ function thinColumn(column) {
 }
 
 /** Merges filtered GPS points and sensor readings into one track, with its running totals. */
-export function createTrackBuilder(sport) {
-  const accumulator = new ActivityAccumulator({ sport, hasOdometer: true });
+export function createTrackBuilder({ sport, subSport, isIndoor }) {
+  const accumulator = new ActivityAccumulator({ sport, isIndoor });
+  const { elevation, sensors } = accumulator;
+  const hasLifts = isDownhillSport({ subSport });
   const sensorBuffer = createSensorBuffer();
   const series = mapSeries(createEmptyPoint(), () => []);
   const routePoints = [];
@@ -37,7 +39,7 @@ export function createTrackBuilder(sport) {
     const point = Object.assign(createEmptyPoint(), sensorBuffer.takeValues(values.t), values);
     point.t = lastTimeS = roundTimeS(Math.max(values.t, lastTimeS + TIME_RESOLUTION_S));
     for (const name in series) series[name].push(point[name]);
-    accumulator.addPoints(series, series.t.length - 1, series.t.length);
+    accumulator.addPoint(series, series.t.length - 1);
     return point;
   }
 
@@ -56,6 +58,7 @@ export function createTrackBuilder(sport) {
 
   // Slow progress arrives as one long step, which readers of the track would reject as a jump.
   function advanceOdometerM({ t, stepM, lagM }) {
+    if (hasLifts && elevation.direction > 0) return lastGpsPoint.distM;
     stepSumM += stepM;
     distanceM = Math.max(distanceM, stepSumM + lagM);
     const maxStepM = (IMPOSSIBLE_SPEED_MPS[sport] - 1) * (roundTimeS(t) - lastGpsPoint.t);
@@ -100,11 +103,12 @@ export function createTrackBuilder(sport) {
     getTotals: () =>
       Object.assign(accumulator.getTotals(), {
         distanceM,
-        hrSum: accumulator.hr.weightedSum,
-        powerSum: accumulator.power.weightedSum,
-        powerTimeS: accumulator.power.coveredTimeS,
-        cadenceSum: accumulator.cadence.weightedSum,
-        cadenceTimeS: accumulator.cadence.coveredTimeS,
+        ...(hasLifts && { ascentM: 0 }),
+        hrSum: sensors.hr.weightedSum,
+        powerSum: sensors.power.weightedSum,
+        powerTimeS: sensors.power.coveredTimeS,
+        cadenceSum: sensors.cadence.weightedSum,
+        cadenceTimeS: sensors.cadence.coveredTimeS,
       }),
     getRoutePointCount: () => routePoints.length,
     getRoutePoints: startIndex => routePoints.slice(startIndex),

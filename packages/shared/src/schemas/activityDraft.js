@@ -16,6 +16,7 @@ import {
   MIN_START_TIME_MS,
 } from '../constants/limits.js';
 import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { SWIM_STROKES } from '../constants/swimStrokes.js';
 import { stepLapShape } from '../workouts/workoutSchema.js';
 import { rpeSchema } from './fields.js';
 import { parseInput } from './parseInput.js';
@@ -88,6 +89,9 @@ export const activityDraftSchema = z.object({
         startS: z.number(),
         // The user ended the lap by pressing Lap.
         isManual: z.boolean().optional(),
+        // Only in a pool swim.
+        stroke: z.enum(SWIM_STROKES).optional(),
+        isRest: z.boolean().optional(),
         ...stepLapShape,
       }),
     )

@@ -59,16 +59,17 @@ export function createSegmentMatcher(positions) {
   const grid = new CheckpointGrid(checkpoints);
   const gates = createGates(checkpoints);
   return {
-    /** `[{startS, elapsedS}]` in whole seconds, for a PositionTrack. */
+    /** `[{startS, elapsedS, distanceM}]` in whole seconds and metres, for a PositionTrack. */
     findEfforts(track) {
       const cursor = new EdgeCursor(track, plane);
       const [startPasses, endPasses] = gates.map(gate => listGatePasses(cursor, gate));
       const matches = startPasses.flatMap(
         start => findBestMatch(cursor, grid, start, endPasses) ?? [],
       );
-      return selectSeparateMatches(matches).map(({ start, end }) => ({
+      return selectSeparateMatches(matches).map(({ start, end, trackLengthM }) => ({
         startS: Math.round(start.timeS),
         elapsedS: Math.round(end.timeS - start.timeS),
+        distanceM: Math.round(trackLengthM),
       }));
     },
   };

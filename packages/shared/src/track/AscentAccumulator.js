@@ -1,49 +1,43 @@
-const WINDOW_SAMPLE_COUNT = 5;
-const REVERSAL_THRESHOLD_M = 2;
+export const MIN_REVERSAL_M = 2;
 
-/** Ascent and descent of a moving average, ignoring reversals smaller than the threshold. */
+/** Ascent and descent of smoothed elevations, ignoring reversals smaller than `reversalM`. */
 export class AscentAccumulator {
   hasSamples = false;
   ascentM = 0;
   descentM = 0;
-  window = new Float64Array(WINDOW_SAMPLE_COUNT);
-  windowSumM = 0;
-  sampleCount = 0;
-  extremeM = 0;
+  extremeM = NaN;
+  /** 1 while climbing, -1 while descending, and 0 before either. */
   direction = 0;
 
-  addSamples(elevationsM, startIndex, endIndex) {
-    const { window } = this;
-    let { windowSumM, sampleCount, extremeM, direction } = this;
-    for (let index = startIndex; index < endIndex; index++) {
-      const elevationM = elevationsM[index];
-      if (elevationM !== elevationM) continue;
-      if (sampleCount === 0) {
-        this.hasSamples = true;
-        window.fill(elevationM);
-        windowSumM = elevationM * WINDOW_SAMPLE_COUNT;
-        extremeM = elevationM;
-      }
-      const windowIndex = sampleCount++ % WINDOW_SAMPLE_COUNT;
-      windowSumM += elevationM - window[windowIndex];
-      window[windowIndex] = elevationM;
+  constructor(reversalM = MIN_REVERSAL_M) {
+    this.reversalM = reversalM;
+  }
 
-      const changeM = windowSumM / WINDOW_SAMPLE_COUNT - extremeM;
-      if (direction > 0 ? changeM > 0 : changeM >= REVERSAL_THRESHOLD_M) {
-        this.ascentM += changeM;
-        direction = 1;
-        extremeM += changeM;
-      } else if (direction < 0 ? changeM < 0 : changeM <= -REVERSAL_THRESHOLD_M) {
-        this.descentM -= changeM;
-        direction = -1;
-        extremeM += changeM;
-      }
+  /** Returns the change in metres that `elevationM` confirms. */
+  addElevation(elevationM) {
+    const { direction, reversalM } = this;
+    const changeM = elevationM - this.extremeM;
+    if (changeM * direction > 0 || changeM >= reversalM || changeM <= -reversalM) {
+      if (changeM > 0) this.ascentM += changeM;
+      else this.descentM -= changeM;
+      this.direction = changeM > 0 ? 1 : -1;
+      this.extremeM = elevationM;
+      return changeM;
     }
-    Object.assign(this, { windowSumM, sampleCount, extremeM, direction });
+    if (changeM !== changeM && elevationM === elevationM) {
+      this.hasSamples = true;
+      this.extremeM = elevationM;
+    }
+    return 0;
+  }
+
+  /** Adds the elevations from `startIndex` to before `endIndex`. */
+  addSamples(elevationsM, startIndex, endIndex) {
+    for (let index = startIndex; index < endIndex; index++) this.addElevation(elevationsM[index]);
   }
 
   addBreak() {
-    this.sampleCount = 0;
+    this.extremeM = NaN;
     this.direction = 0;
   }
 }

@@ -1,11 +1,13 @@
 import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
 
-/** The time-weighted mean and the maximum of one series. */
+/** The time-weighted mean and the range of one series. */
 export class AverageAccumulator {
   maxWeightS = MAX_SAMPLE_INTERVAL_S;
   previousTimeS = NaN;
   coveredTimeS = 0;
   weightedSum = 0;
+  previousIntervalS = Infinity;
+  min = Infinity;
   max = -Infinity;
 
   /** A value below `minValue` is missing. `skipsZeros` leaves the time at 0 out of the mean. */
@@ -16,7 +18,7 @@ export class AverageAccumulator {
 
   addSamples(times, values, startIndex, endIndex) {
     const { minValue, skipsZeros, maxWeightS } = this;
-    let { previousTimeS, coveredTimeS, weightedSum, max } = this;
+    let { previousTimeS, previousIntervalS, coveredTimeS, weightedSum, min, max } = this;
     for (let index = startIndex; index < endIndex; index++) {
       const value = values[index];
       if (!(value >= minValue)) continue;
@@ -25,12 +27,14 @@ export class AverageAccumulator {
       previousTimeS = timeS;
       if (skipsZeros && value === 0) continue;
       if (value > max) max = value;
+      if (value < min) min = value;
       if (!(intervalS > 0)) continue;
-      const weightS = intervalS < maxWeightS ? intervalS : maxWeightS;
+      const weightS = intervalS <= maxWeightS ? intervalS : Math.min(previousIntervalS, maxWeightS);
+      previousIntervalS = intervalS;
       coveredTimeS += weightS;
       weightedSum += weightS * value;
     }
-    Object.assign(this, { previousTimeS, coveredTimeS, weightedSum, max });
+    Object.assign(this, { previousTimeS, previousIntervalS, coveredTimeS, weightedSum, min, max });
   }
 
   addBreak() {

@@ -3,18 +3,6 @@ import { getSeriesDefinition } from '../constants/series.js';
 // Devices write zeros to these series when they have no sensor for them.
 const ZERO_FILLED_SERIES_NAMES = ['distM', 'speedMps'];
 
-const MIN_ELEVATION_DROPOUT_M = 30;
-
-// Devices also write 0 while they have no reading. The values on either side of a run of zeros,
-// NaN at an end of the track, tell that from sea level and from an odometer's reset.
-const DROPOUT_TESTS = {
-  distM: (previousM, nextM) => previousM > 0 && !(nextM < previousM),
-  eleM: (...neighboursM) => {
-    const heightsM = neighboursM.filter(Number.isFinite).map(Math.abs);
-    return heightsM.length > 0 && Math.min(...heightsM) >= MIN_ELEVATION_DROPOUT_M;
-  },
-};
-
 function toFloat64Array(values) {
   if (values instanceof Float64Array) return values;
   const column = new Float64Array(values.length);
@@ -53,19 +41,6 @@ function clearInvalidPositions(lats, lons) {
   }
 }
 
-function clearZeroDropouts(column, isDropout) {
-  for (let zeroIndex = column.indexOf(0); zeroIndex >= 0;) {
-    let previousIndex = zeroIndex;
-    let nextIndex = zeroIndex;
-    while (previousIndex >= 0 && !column[previousIndex]) previousIndex--;
-    while (nextIndex < column.length && !column[nextIndex]) nextIndex++;
-    if (isDropout(column[previousIndex] ?? NaN, column[nextIndex] ?? NaN)) {
-      column.fill(NaN, zeroIndex, nextIndex);
-    }
-    zeroIndex = column.indexOf(0, nextIndex);
-  }
-}
-
 function hasValues(seriesName, column) {
   const lowerBound = ZERO_FILLED_SERIES_NAMES.includes(seriesName) ? 0 : -Infinity;
   return column.some(value => value > lowerBound);
@@ -85,9 +60,6 @@ export function normalizeSeries(draftSeries) {
   );
   fillMissingTimes(t);
   if (lat && lon) clearInvalidPositions(lat, lon);
-  for (const [seriesName, isDropout] of Object.entries(DROPOUT_TESTS)) {
-    if (otherColumns[seriesName]) clearZeroDropouts(otherColumns[seriesName], isDropout);
-  }
   const columns = Object.entries(lat && lon ? { lat, lon, ...otherColumns } : otherColumns);
   return { t, ...Object.fromEntries(columns.filter(entry => hasValues(...entry))) };
 }

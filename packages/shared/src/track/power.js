@@ -1,6 +1,9 @@
 const ROLLING_WINDOW_S = 30;
 // A longer interval is a dropout or an unmarked pause, and its sample stands for one second.
 const MAX_POWER_INTERVAL_S = 15;
+// An interval of more than this many usual ones is a short dropout, filled with its lower neighbour.
+const DROPOUT_INTERVAL_RATIO = 2.5;
+const USUAL_INTERVAL_GAIN = 0.25;
 
 // Reused between calls, since allocating long columns costs more than filling them.
 let energyBuffer = new Float64Array(0);
@@ -21,6 +24,8 @@ export function integratePower({ t, powerW }, breakFlags, { skipsGaps }) {
   let energyJ = 0;
   let totalTimeS = 0;
   let previousTimeS = Infinity;
+  let previousW = 0;
+  let usualIntervalS = 0;
   let hasBreak = false;
   for (let index = 0, { length } = t; index < length; index++) {
     if (breakFlags[index]) hasBreak = true;
@@ -30,6 +35,16 @@ export function integratePower({ t, powerW }, breakFlags, { skipsGaps }) {
     const intervalS = timeS > previousTimeS ? timeS - previousTimeS : 0;
     const isGap = hasBreak || intervalS > MAX_POWER_INTERVAL_S;
     const weightS = isGap ? Math.min(1, intervalS) : intervalS;
+    if (intervalS !== usualIntervalS && intervalS > 0 && !isGap) {
+      usualIntervalS ||= intervalS;
+      if (intervalS > DROPOUT_INTERVAL_RATIO * usualIntervalS && sampleW > previousW) {
+        energyJ -= (intervalS - usualIntervalS) * (sampleW - previousW);
+      }
+      const changeS = intervalS - usualIntervalS;
+      usualIntervalS =
+        Math.abs(changeS) < 0.1 ? intervalS : usualIntervalS + USUAL_INTERVAL_GAIN * changeS;
+    }
+    previousW = sampleW;
     energiesJ[count] = energyJ += weightS * sampleW;
     times[count++] = totalTimeS += skipsGaps ? weightS : intervalS;
     previousTimeS = timeS;

@@ -1,7 +1,7 @@
 // A wheel or foot sensor that fails leaves a constant distance or a speed of 0, while the positions
 // go on. These functions replace a column of normalized `series`, since the draft may share it.
 import { computeDistanceM } from '../calc/geo.js';
-import { accumulateSeries } from './accumulateSeries.js';
+import { computeDistances } from './distances.js';
 import { mapSeries } from './mapSeries.js';
 
 // Further than GPS drifts during a rest.
@@ -10,7 +10,7 @@ const MIN_STALLED_POINT_COUNT = 10;
 const ODOMETER_TOLERANCE = 1.02;
 
 /** Whether the points from `startIndex` to before `endIndex` leave the first one's surroundings. */
-function hasTravelled({ lat, lon, distM }, startIndex, endIndex) {
+export function hasTravelled({ lat, lon, distM }, startIndex, endIndex) {
   if (endIndex - startIndex < MIN_STALLED_POINT_COUNT) return false;
   const readings = lat ?? distM;
   let originIndex = -1;
@@ -28,7 +28,7 @@ function hasTravelled({ lat, lon, distM }, startIndex, endIndex) {
 function findLastAdvanceIndex(distancesM) {
   let advanceIndex = -1;
   for (let index = distancesM.length - 1; index >= 0; index--) {
-    if (Number.isNaN(distancesM[index])) continue;
+    if (!distancesM[index]) continue;
     if (advanceIndex >= 0 && distancesM[index] !== distancesM[advanceIndex]) break;
     advanceIndex = index;
   }
@@ -44,7 +44,7 @@ export function extendStalledDistances(series, breakFlags, { sport, deviceDistan
   if (deviceDistanceM > 0 && deviceDistanceM <= ODOMETER_TOLERANCE * startM) return;
   if (!hasTravelled(series, startIndex, t.length)) return;
   const tail = mapSeries({ t, lat, lon }, column => column.subarray(startIndex));
-  const { distancesM } = accumulateSeries(tail, breakFlags.subarray(startIndex), sport);
+  const distancesM = computeDistances(tail, breakFlags.subarray(startIndex), sport);
   series.distM = distM.map((distanceM, index) =>
     index < startIndex ? distanceM : startM + distancesM[index - startIndex],
   );

@@ -17,7 +17,9 @@ export const listZoneSeriesNames = boundsByMetric =>
 function sumTimeByZone(times, values, breakFlags, bounds) {
   const timesS = new Float64Array(ZONE_COUNT);
   const limits = Float64Array.of(-Infinity, ...bounds, Infinity);
+  const maxWeightS = MAX_SAMPLE_INTERVAL_S;
   let previousTimeS = NaN;
+  let previousIntervalS = Infinity;
   let zoneIndex = -1;
   let zoneMin = Infinity;
   let zoneMax = -Infinity;
@@ -33,8 +35,10 @@ function sumTimeByZone(times, values, breakFlags, bounds) {
     const timeS = times[index];
     const intervalS = timeS - previousTimeS;
     previousTimeS = timeS;
-    if (zoneIndex < 0 || !(intervalS > 0)) continue;
-    timesS[zoneIndex] += intervalS < MAX_SAMPLE_INTERVAL_S ? intervalS : MAX_SAMPLE_INTERVAL_S;
+    if (!(intervalS > 0)) continue;
+    const weightS = intervalS <= maxWeightS ? intervalS : Math.min(previousIntervalS, maxWeightS);
+    previousIntervalS = intervalS;
+    if (zoneIndex >= 0) timesS[zoneIndex] += weightS;
   }
   return Array.from(timesS, Math.round);
 }

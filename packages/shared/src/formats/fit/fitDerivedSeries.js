@@ -1,8 +1,15 @@
+import { resampleColumn } from '../../track/resampleColumn.js';
 import { hasValues } from '../SeriesBuilder.js';
+import {
+  fillLengthSeries,
+  listLengthTimes,
+  needsLengthPoints,
+  prefersLengths,
+} from './fitLengths.js';
 
 const TICKS_PER_SECOND = 1024;
 const MAX_HEART_BEAT_GAP_S = 10;
-const ACTIVE_LENGTH_TYPE = 1;
+const MAX_LENGTH_DURATION_S = 120;
 
 /** A strap's `hr` messages count ticks; a message with a timestamp ties the count to the clock. */
 function listHeartBeats(heartRates) {
@@ -27,58 +34,30 @@ function listHeartBeats(heartRates) {
   return samples;
 }
 
-/** The cumulative distance at the start and at the end of each length that was swum. */
-function listLengthDistances({ lengths, sessions }) {
-  const samples = { times: [], values: [] };
-  const poolLengthM = sessions.find(session => session.poolLengthM > 0)?.poolLengthM;
-  for (const { startTime, elapsedS, lengthType = ACTIVE_LENGTH_TYPE } of lengths) {
-    if (!poolLengthM || lengthType !== ACTIVE_LENGTH_TYPE || !(startTime && elapsedS)) continue;
-    const distanceM = samples.values.at(-1) ?? 0;
-    const lengthStartTime = Math.max(startTime, samples.times.at(-1) ?? 0);
-    samples.times.push(lengthStartTime, Math.max(lengthStartTime, startTime + elapsedS));
-    samples.values.push(distanceM, distanceM + poolLengthM);
-  }
-  return samples;
-}
-
-function addPoints(builder, times) {
-  for (const time of new Set(times)) {
-    const index = builder.addPoint();
-    builder.getColumn('t').values[index] = time;
-  }
-}
-
-/** Calls `visit(pointIndex, time, sampleIndex)` with the last sample not after each point, or 0. */
-function alignSamples(builder, { times }, visit) {
-  let sampleIndex = 0;
-  builder.getValues('t').forEach((time, pointIndex) => {
-    while (times[sampleIndex + 1] <= time) sampleIndex++;
-    visit(pointIndex, time, sampleIndex);
-  });
+/** Gives `builder` one point for each distinct time of its own and of `addedTimes`, in order. */
+function insertPoints(builder, addedTimes) {
+  const recordTimes = builder.getValues('t');
+  const times = Float64Array.from(new Set([...recordTimes, ...addedTimes])).sort();
+  const columns = [...builder.columns.keys()].map(name => [
+    builder.getColumn(name),
+    name === 't'
+      ? times
+      : resampleColumn(recordTimes, builder.getValues(name), times, MAX_LENGTH_DURATION_S),
+  ]);
+  while (builder.pointCount < times.length) builder.addPoint();
+  builder.pointCount = times.length;
+  for (const [column, values] of columns) column.values.set(values);
 }
 
 function fillHeartRate(builder, beats) {
   const { values } = builder.getColumn('hr');
-  alignSamples(builder, beats, (pointIndex, time, beatIndex) => {
+  let beatIndex = 0;
+  builder.getValues('t').forEach((time, pointIndex) => {
+    while (beats.times[beatIndex + 1] <= time) beatIndex++;
     const isNear = Math.abs(time - beats.times[beatIndex]) <= MAX_HEART_BEAT_GAP_S;
     if (isNear && !(values[pointIndex] > 0)) values[pointIndex] = beats.values[beatIndex];
   });
 }
-
-function fillDistance(builder, distances) {
-  const { values } = builder.getColumn('distM');
-  alignSamples(builder, distances, (pointIndex, time, index) => {
-    const [startTime, endTime] = distances.times.slice(index, index + 2);
-    const [startM, endM] = distances.values.slice(index, index + 2);
-    const isBetween = time > startTime && time < endTime;
-    const fraction = (time - startTime) / (endTime - startTime);
-    values[pointIndex] = isBetween ? startM + fraction * (endM - startM) : startM;
-  });
-}
-
-// A watch that reports distance only at the wall leaves the rests indistinguishable from swimming.
-const hasContinuousDistance = builder =>
-  builder.getValues('distM')?.filter(value => value > 0).length > builder.pointCount / 2;
 
 // Running power meters write a developer field, which stands in for a missing native one.
 function promoteDeveloperPower(builder) {
@@ -89,15 +68,16 @@ function promoteDeveloperPower(builder) {
 }
 
 /** Adds the series that a FIT file keeps outside the standard fields of its `record` messages. */
-export function addDerivedSeries(builder, messages) {
+export function addDerivedSeries(builder, messages, lengths) {
   const beats = listHeartBeats(messages.heartRates);
-  const distances = listLengthDistances(messages);
-  if (builder.pointCount === 0) {
-    const times = [...beats.times.map(Math.ceil), ...distances.times];
-    addPoints(builder, Float64Array.from(times).sort());
+  const usesLengths = prefersLengths(lengths, builder, messages.sessions);
+  if (
+    builder.pointCount === 0 ||
+    (usesLengths && needsLengthPoints(lengths, builder.getValues('t')))
+  ) {
+    insertPoints(builder, [...beats.times.map(Math.ceil), ...listLengthTimes(lengths)]);
   }
   if (beats.times.length > 0) fillHeartRate(builder, beats);
-  if (distances.times.length > 0 && !hasContinuousDistance(builder))
-    fillDistance(builder, distances);
+  if (usesLengths) fillLengthSeries(builder, lengths);
   promoteDeveloperPower(builder);
 }

@@ -5,6 +5,7 @@ import { applyClockCorrection, findClockCorrection } from '../firstFixClock.js';
 import { repairTimes } from '../pointTimes.js';
 import { addDerivedSeries } from './fitDerivedSeries.js';
 import { removeInheritedSeries } from './fitLegSeries.js';
+import { createSwimDescriber, listActiveLengths } from './fitLengths.js';
 import { findFitSport, getDeviceName } from './fitNames.js';
 
 const FIT_EPOCH_S = Date.UTC(1989, 11, 31) / 1000;
@@ -123,7 +124,8 @@ function readClock({ activities, fileIds }, startTime) {
 }
 
 /** Divides the points and laps among the sessions: each takes those before the next one starts. */
-function splitIntoLegs(sessions, times, laps) {
+function splitIntoLegs(sessions, times, laps, lengths) {
+  const describeSwim = createSwimDescriber(lengths);
   let endIndex = 0;
   return sessions.map((session, index) => {
     const fromTime = index === 0 ? -Infinity : session.startTime;
@@ -131,14 +133,19 @@ function splitIntoLegs(sessions, times, laps) {
     const startIndex = endIndex;
     if (toTime === Infinity) endIndex = times.length;
     while (endIndex < times.length && times[endIndex] < toTime) endIndex++;
+    const hasLengths = session.poolLengthM > 0 && lengths.length > 0;
+    const readTotals = interval => ({
+      ...pickTotals(interval),
+      ...(hasLengths && describeSwim(interval, getStartTime(interval))),
+    });
     const legLaps = [];
     for (const lap of laps) {
       const lapStartTime = getStartTime(lap);
       if (!(lapStartTime >= fromTime && lapStartTime < toTime)) continue;
       const startS = Math.max(0, lapStartTime - session.startTime);
-      appendWithinLimit(legLaps, { ...pickTotals(lap), startS }, MAX_LAP_COUNT);
+      appendWithinLimit(legLaps, { ...readTotals(lap), startS }, MAX_LAP_COUNT);
     }
-    return { session, toTime, startIndex, endIndex, laps: legLaps };
+    return { session, toTime, startIndex, endIndex, laps: legLaps, totals: readTotals(session) };
   });
 }
 
@@ -162,17 +169,18 @@ export function buildFitDrafts(messages, builder) {
   const pauses = listPauses(messages.events);
   correctClock(builder, messages, pauses);
   repairRecordTimes(builder.getValues('t'));
-  addDerivedSeries(builder, messages);
+  const lengths = listActiveLengths(messages);
+  addDerivedSeries(builder, messages, lengths);
   const times = builder.getValues('t');
   const sessions = listSessions(messages, times);
   const { epochS, utcOffsetS } = readClock(messages, sessions[0]?.startTime);
   const deviceName = getDeviceName(messages.fileIds[0]);
   const [workout] = messages.workouts;
-  const legs = splitIntoLegs(sessions, times, messages.laps);
+  const legs = splitIntoLegs(sessions, times, messages.laps, lengths);
 
   const drafts = legs
     .filter(isActivityLeg)
-    .map(({ session, toTime, startIndex, endIndex, laps }) => {
+    .map(({ session, toTime, startIndex, endIndex, laps, totals }) => {
       const { startTime } = session;
       const { series, seriesInfo } = builder.takeSeries(startTime, startIndex, endIndex);
       return {
@@ -190,7 +198,7 @@ export function buildFitDrafts(messages, builder) {
         rpe: session.rpe ? Math.round(session.rpe) : null,
         deviceName,
         ...readConditions(session, series, messages.weatherReports),
-        deviceTotals: pickTotals(session),
+        deviceTotals: totals,
         laps,
         pauses: pauses
           .filter(({ stopTime, resumeTime }) => stopTime >= startTime && resumeTime < toTime)

@@ -113,6 +113,7 @@ const LAP_FIELDS = {
   21: defineNumber('ascentM'),
   22: defineNumber('descentM'),
   25: defineNumber('sport'),
+  38: defineNumber('stroke'),
   80: defineNumber('avgFractionalCadence', 128),
 };
 
@@ -146,6 +147,8 @@ export const MESSAGES = {
     fields: {
       2: defineNumber('startTime'),
       3: defineNumber('elapsedS', 1000),
+      7: defineNumber('stroke'),
+      9: defineNumber('cadence'),
       12: defineNumber('lengthType'),
     },
   },

@@ -1,8 +1,9 @@
 // TCX has totals only for laps, so a fault in them becomes the activity's. The points tell which.
 import { inRange, sum } from 'es-toolkit/math';
 import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../constants/time.js';
-import { accumulateSeries } from '../../track/accumulateSeries.js';
+import { computeDistances } from '../../track/distances.js';
 import { mapSeries } from '../../track/mapSeries.js';
+import { toMonotonicTimes } from '../../track/monotonicTimes.js';
 import { normalizeSeries } from '../../track/normalizeSeries.js';
 import { buildBreakFlags } from '../../track/pauses.js';
 
@@ -51,7 +52,9 @@ function measureLapEnds(laps, draft) {
   const { t, lat = [], lon = [], distM = [] } = draft.series;
   const series = normalizeSeries(mapSeries({ t, lat, lon, distM }, column => column.slice()));
   const breakFlags = buildBreakFlags(series.t, draft);
-  const { distancesM } = accumulateSeries(series, breakFlags, draft.sport);
+  series.t = toMonotonicTimes(series.t);
+  const distancesM =
+    computeDistances(series, breakFlags, draft.sport) ?? new Float64Array(t.length);
   let pointIndex = 0;
   let durationS = t[0];
   return laps.map((_, lapIndex) => {

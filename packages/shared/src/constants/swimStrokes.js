@@ -1,0 +1,9 @@
+export const SWIM_STROKES = [
+  'freestyle',
+  'backstroke',
+  'breaststroke',
+  'butterfly',
+  'drill',
+  'mixed',
+  'medley',
+];

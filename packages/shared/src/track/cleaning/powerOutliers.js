@@ -1,0 +1,66 @@
+import { partition } from 'es-toolkit/array';
+import { getMaxPowerW } from '../../calc/humanLimits.js';
+
+// One hard pedal stroke or stride reaches any lower power.
+const MIN_SURGE_W = 700;
+const MAX_SPIKE_S = 3;
+const SPIKE_NEIGHBOUR_RATIO = 2.5;
+const SPIKE_MARGIN_W = 300;
+// A brief surge up to this many times the activity's longer ones is within the athlete's reach.
+const PROVEN_POWER_RATIO = 1.2;
+// A lone sample among sparse ones can stand for a whole sprint of up to this power.
+const MAX_SPARSE_SPRINT_W = 1500;
+const MAX_SAMPLE_W = getMaxPowerW(4);
+const MAX_IMPOSSIBLE_SAMPLE_FRACTION = 0.25;
+
+/** Each run of samples of MIN_SURGE_W or more. Missing samples do not end one. */
+function listSurges(t, powerW) {
+  const surges = [];
+  const minSurgeW = MIN_SURGE_W;
+  for (let index = 0, { length } = powerW; index < length; index++) {
+    if (!(powerW[index] >= minSurgeW)) continue;
+    const startIndex = index;
+    let previousIndex = index - 1;
+    while (Number.isNaN(powerW[previousIndex])) previousIndex--;
+    const indexes = [];
+    for (; index < length && !(powerW[index] < minSurgeW); index++) {
+      if (powerW[index] > 0) indexes.push(index);
+    }
+    const samplesW = indexes.map(sampleIndex => powerW[sampleIndex]);
+    surges.push({
+      startIndex,
+      endIndex: indexes.at(-1) + 1,
+      indexes,
+      spanS: t[indexes.at(-1)] - t[startIndex],
+      intervalS: t[startIndex] - (t[startIndex - 1] ?? t[startIndex]),
+      peakW: samplesW.reduce((peakW, sampleW) => Math.max(peakW, sampleW)),
+      meanW: samplesW.reduce((sumW, sampleW) => sumW + sampleW) / samplesW.length,
+      neighbourW: Math.max(powerW[previousIndex] ?? 0, powerW[index] ?? 0),
+      impossibleIndexes: indexes.filter(sampleIndex => powerW[sampleIndex] > MAX_SAMPLE_W),
+    });
+  }
+  return surges;
+}
+
+const isImpossible = ({ meanW, spanS, indexes, impossibleIndexes }) =>
+  meanW > getMaxPowerW(spanS) ||
+  impossibleIndexes.length > MAX_IMPOSSIBLE_SAMPLE_FRACTION * indexes.length;
+
+const isAbrupt = ({ spanS, intervalS, peakW, neighbourW }) =>
+  spanS < MAX_SPIKE_S &&
+  peakW > SPIKE_NEIGHBOUR_RATIO * neighbourW + SPIKE_MARGIN_W &&
+  (intervalS <= MAX_SPIKE_S || peakW > MAX_SPARSE_SPRINT_W);
+
+/** The `{startIndex, endIndex}` of spikes, and of surges that no human can hold for their duration. */
+export function findPowerSpikes(t, powerW) {
+  const [impossibleSurges, surges] = partition(listSurges(t, powerW), isImpossible);
+  const [abruptSurges, sprints] = partition(surges, isAbrupt);
+  const provenW = sprints.reduce((maxW, { meanW }) => Math.max(maxW, meanW), 0);
+  return [
+    ...impossibleSurges,
+    ...abruptSurges.filter(({ peakW }) => peakW > PROVEN_POWER_RATIO * provenW),
+    ...surges
+      .flatMap(({ impossibleIndexes }) => impossibleIndexes)
+      .map(index => ({ startIndex: index, endIndex: index + 1 })),
+  ];
+}

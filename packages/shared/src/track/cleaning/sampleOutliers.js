@@ -1,0 +1,155 @@
+// Each function lists faulty samples of one column as `{startIndex, endIndex}`, the end exclusive.
+
+// Jumps have returned to the series' level once their sum is less than this share of the first.
+const MAX_RETURN_FRACTION = 0.5;
+const MAX_SPIKE_JUMP_COUNT = 8;
+const MIN_NOISE_JUMP_COUNT = 20;
+const MIN_JUMP_PER_MEDIAN_CHANGE = 8;
+// A series that changes less often is made of constant blocks, such as lap averages or targets.
+const MIN_CHANGE_COUNT = 30;
+const MAX_LIVE_RUN_LENGTH = 10;
+// Keeps a stuck run from making itself look usual.
+const MAX_COUNTED_RUN_LENGTH = 40;
+const MAX_EDGE_FRACTION = 0.1;
+
+function listJumps(t, values, { minChange, maxRate }) {
+  const jumps = [];
+  const minFall = -minChange;
+  let previous = NaN;
+  for (let index = 0, { length } = values; index < length; index++) {
+    const value = values[index];
+    const change = value - previous;
+    if (change <= minChange && change >= minFall) previous = value;
+    else if (value === value) {
+      let previousIndex = index - 1;
+      while (Number.isNaN(values[previousIndex])) previousIndex--;
+      const limit = minChange + maxRate * (t[index] - t[previousIndex]);
+      if (Math.abs(change) > limit) jumps.push({ index, previousIndex, change });
+      previous = value;
+    }
+  }
+  return jumps;
+}
+
+// In an erratic series, only the jumps that are far larger than its usual changes stand out.
+function listUnusualJumps(t, values, limits) {
+  const jumps = listJumps(t, values, limits);
+  if (jumps.length <= MIN_NOISE_JUMP_COUNT) return jumps;
+  const changes = values.map((value, index) => Math.abs(value - values[index - 1])).filter(Boolean);
+  const medianChange = changes.sort()[changes.length >> 1];
+  // A series that changes only in jumps has no noise.
+  const noise = medianChange <= limits.minChange ? medianChange : 0;
+  return jumps.filter(({ change }) => Math.abs(change) > MIN_JUMP_PER_MEDIAN_CHANGE * noise);
+}
+
+/** The position in `jumps` of the one that undoes that at `position` in time, or -1. */
+function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
+  const endPosition = Math.min(jumps.length, position + MAX_SPIKE_JUMP_COUNT);
+  const first = jumps[position];
+  let sum = first.change;
+  for (let next = position + 1; next < endPosition; next++) {
+    if (t[jumps[next].previousIndex] - t[first.index] > maxDurationS) break;
+    sum += jumps[next].change;
+    // A value that has crept back already is not brought back by a later jump.
+    const creep = values[jumps[next].index] - values[first.previousIndex] - sum;
+    const limit = MAX_RETURN_FRACTION * Math.abs(first.change);
+    if (Math.abs(sum) < limit && Math.abs(creep) < limit) return next;
+  }
+  return -1;
+}
+
+/**
+ * Samples that jump away by more than `minChange + maxRate × seconds` and jump back within
+ * `maxDurationS`, and up to `maxEdgeS` of samples that a jump separates from the rest at either end.
+ */
+export function findSpikes(t, values, limits) {
+  const jumps = listUnusualJumps(t, values, limits);
+  if (jumps.length === 0) return [];
+  const firstIndex = values.findIndex(Number.isFinite);
+  let lastIndex = values.length - 1;
+  while (Number.isNaN(values[lastIndex])) lastIndex--;
+  const maxEdgeS = Math.min(limits.maxEdgeS, MAX_EDGE_FRACTION * (t[lastIndex] - t[firstIndex]));
+  const ranges = [];
+  for (let position = 0; position < jumps.length; position++) {
+    const { index, previousIndex } = jumps[position];
+    const returnPosition = findReturnPosition({ t, values }, jumps, position, limits.maxDurationS);
+    const endIndex = jumps[returnPosition]?.index;
+    const isNearStart = t[previousIndex] - t[firstIndex] < maxEdgeS;
+    // After wrong first samples, what looks like the return can be the start of a shorter spike.
+    const isFalseReturn =
+      isNearStart &&
+      returnPosition >= 0 &&
+      findReturnPosition({ t, values }, jumps, returnPosition, (t[endIndex] - t[index]) / 2) >= 0;
+    if (returnPosition >= 0 && !isFalseReturn) {
+      ranges.push({ startIndex: index, endIndex });
+      position = returnPosition;
+    } else if (isNearStart) {
+      ranges.push({ startIndex: 0, endIndex: index });
+    } else if (t[lastIndex] - t[index] < maxEdgeS) {
+      ranges.push({ startIndex: index, endIndex: values.length });
+    }
+  }
+  return ranges;
+}
+
+/** The mean number of samples for which a live value lasts; Infinity if the series is not live. */
+function measureUsualRunLength(values) {
+  let runCount = 0;
+  let sampleCount = 0;
+  let runLength = 0;
+  let previous = NaN;
+  for (let index = 0, { length } = values; index < length; index++) {
+    const value = values[index];
+    if (value === previous) runLength++;
+    else if (value === value) {
+      if (runLength <= MAX_LIVE_RUN_LENGTH) runCount++;
+      sampleCount += runLength < MAX_COUNTED_RUN_LENGTH ? runLength : MAX_COUNTED_RUN_LENGTH;
+      runLength = 1;
+      previous = value;
+    }
+  }
+  return runCount >= MIN_CHANGE_COUNT ? sampleCount / runCount : Infinity;
+}
+
+/**
+ * Runs of one value other than 0 that last `minDurationS`, are `minLengthRatio` times as long as
+ * the series' usual runs, and pass `isFaulty(range)`.
+ */
+export function findStuckRuns(t, values, { minDurationS, minLengthRatio, isFaulty = () => true }) {
+  const runs = [];
+  // Every long enough run holds two points that are this far apart, so most points are never read.
+  const stride = minLengthRatio >> 1;
+  for (let index = 0, { length } = values; index + stride < length; index += stride) {
+    const value = values[index];
+    if (value !== values[index + stride] || value === 0) continue;
+    let startIndex = index;
+    let endIndex = index;
+    while (values[startIndex - 1] === value) startIndex--;
+    while (values[endIndex] === value) endIndex++;
+    const isLong = endIndex - startIndex >= minLengthRatio;
+    if (isLong && t[endIndex - 1] - t[startIndex] >= minDurationS) {
+      runs.push({ startIndex, endIndex });
+    }
+    index = Math.max(index, endIndex - stride);
+  }
+  const faultyRuns = runs.filter(isFaulty);
+  const minLength = faultyRuns.length > 0 && minLengthRatio * measureUsualRunLength(values);
+  return faultyRuns.filter(({ startIndex, endIndex }) => endIndex - startIndex >= minLength);
+}
+
+/** Runs of 0 that stand for missing readings, since each neighbour is `minValue` or more away. */
+export function findZeroDropouts(values, minValue) {
+  const ranges = [];
+  for (let startIndex = values.indexOf(0); startIndex >= 0;) {
+    let previousIndex = startIndex;
+    let endIndex = startIndex;
+    while (previousIndex >= 0 && !values[previousIndex]) previousIndex--;
+    while (endIndex < values.length && !values[endIndex]) endIndex++;
+    const neighbours = [values[previousIndex], values[endIndex]].filter(Number.isFinite);
+    if (neighbours.length > 0 && neighbours.every(value => Math.abs(value) >= minValue)) {
+      ranges.push({ startIndex, endIndex });
+    }
+    startIndex = values.indexOf(0, endIndex);
+  }
+  return ranges;
+}

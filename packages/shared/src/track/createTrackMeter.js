@@ -1,0 +1,89 @@
+import { createInterpolator } from '../calc/createInterpolator.js';
+import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
+import { MovingTimeAccumulator } from './MovingTimeAccumulator.js';
+import { forEachUnbrokenRange, listFlaggedIndexes } from './pauses.js';
+import { SensorAccumulator } from './SensorAccumulator.js';
+
+function integrateSpeeds({ t, speedMps }, breakFlags) {
+  let distanceM = 0;
+  let previousTimeS = t[0];
+  return speedMps.map((pointSpeedMps, index) => {
+    if (breakFlags[index]) previousTimeS = t[index];
+    if (Number.isNaN(pointSpeedMps)) return distanceM;
+    distanceM += pointSpeedMps * Math.min(t[index] - previousTimeS, 2 * MAX_SAMPLE_INTERVAL_S);
+    previousTimeS = t[index];
+    return distanceM;
+  });
+}
+
+/** Returns `getMovingTimeS(timeS)`, the moving time up to `timeS`. */
+function measureMovingTimes(t, distancesM, breakFlags, { sport, hasPositions, profile }) {
+  const getClimbM = profile && (timeS => profile.getAscentM(timeS) + profile.getDescentM(timeS));
+  const accumulator = new MovingTimeAccumulator({ sport, hasPositions, getClimbM });
+  forEachUnbrokenRange(breakFlags, 0, t.length, (startIndex, endIndex) => {
+    if (breakFlags[startIndex]) accumulator.addBreak();
+    accumulator.addPoints(t, distancesM, startIndex, endIndex);
+  });
+  accumulator.addBreak();
+  const { times, movingTimesS } = accumulator.changes;
+  return times.length > 0 ? createInterpolator(times, movingTimesS) : () => 0;
+}
+
+/** Returns `getUntimedDistanceM(timeS)`: the distance so far that was added across breaks. */
+function measureUntimedDistances(t, distancesM, breakFlags) {
+  const times = [t[0]];
+  const sumsM = [0];
+  for (const index of listFlaggedIndexes(breakFlags)) {
+    if (index === 0) continue;
+    times.push(t[index - 1], t[index]);
+    sumsM.push(sumsM.at(-1), sumsM.at(-1) + distancesM[index] - distancesM[index - 1]);
+  }
+  return createInterpolator(times, sumsM);
+}
+
+/**
+ * Measures any part of a track by rules that were applied to the whole, so that the parts add up.
+ * In `series`, neither `t` nor `distM` decreases. `profile` is its elevation profile, or null.
+ */
+export function createTrackMeter(series, breakFlags, { sport, hasPositions, profile }) {
+  const { t, distM, speedMps } = series;
+  const distancesM = distM ?? (speedMps && integrateSpeeds(series, breakFlags));
+  const getMovingTimeS =
+    distancesM &&
+    t.length > 1 &&
+    measureMovingTimes(t, distancesM, breakFlags, { sport, hasPositions, profile });
+  const getUntimedDistanceM = distancesM && measureUntimedDistances(t, distancesM, breakFlags);
+  const subtract = (getTotal, from, to) => (getTotal ? getTotal(to) - getTotal(from) : null);
+
+  const measureInterval = (startS, endS) => ({
+    movingTimeS: subtract(getMovingTimeS, startS, endS),
+    untimedDistanceM: subtract(getUntimedDistanceM, startS, endS),
+    ascentM: subtract(profile?.getAscentM, startS, endS),
+    descentM: subtract(profile?.getDescentM, startS, endS),
+  });
+
+  return {
+    /** `{movingTimeS, untimedDistanceM, ascentM, descentM}` between two times, each null without data. */
+    measureInterval,
+
+    /**
+     * The unrounded totals from the point at `firstIndex` to that at `lastIndex`. `timedDistanceM`
+     * is the distance whose points say how long it took, and `sensors` a SensorAccumulator.
+     */
+    measurePoints(firstIndex, lastIndex) {
+      const sensors = new SensorAccumulator();
+      forEachUnbrokenRange(breakFlags, firstIndex, lastIndex + 1, (startIndex, endIndex) => {
+        if (breakFlags[startIndex]) sensors.addBreak();
+        sensors.addPoints(series, startIndex, endIndex);
+      });
+      const interval = measureInterval(t[firstIndex], t[lastIndex]);
+      return Object.assign(sensors.getTotals(), interval, {
+        sensors,
+        distanceM: distM ? distM[lastIndex] - (firstIndex > 0 ? distM[firstIndex] : 0) : null,
+        timedDistanceM: distancesM
+          ? distancesM[lastIndex] - distancesM[firstIndex] - interval.untimedDistanceM
+          : null,
+      });
+    },
+  };
+}

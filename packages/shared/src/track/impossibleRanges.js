@@ -1,0 +1,122 @@
+import { sumBy } from 'es-toolkit/math';
+import { MAX_PLAUSIBLE_SPEED_MPS } from '../activity/implausibleSpeed.js';
+import {
+  addDescentSpeedMps,
+  getMaxLevelSpeedMps,
+  listLimitDistancesM,
+} from '../calc/humanLimits.js';
+
+const CHECKPOINTS_PER_WINDOW = 4;
+// A vehicle waits at lights and crawls in traffic between its impossible stretches.
+const MAX_JOINED_INTERVAL_S = 180;
+const PLAUSIBLE_WINDOW_M = 1000;
+// With this share of its distance impossible, and the rest at this share of the sport's highest
+// plausible speed, the whole activity belongs to another sport.
+const MISLABELLED_DISTANCE_FRACTION = 0.15;
+const MISLABELLED_SPEED_FRACTION = 0.75;
+// A vehicle's stretch includes the adjoining ones that exceed both this share of the sport's highest
+// plausible speed and this multiple of the athlete's own speed.
+const VEHICLE_SPEED_FRACTION = 0.5;
+const VEHICLE_SPEED_RATIO = 1.5;
+
+/** The indexes of points that are at least `spacingM` apart, and of the last one. */
+function listCheckpoints(distM, spacingM) {
+  const indexes = [];
+  const lastIndex = distM.length - 1;
+  for (let index = 0; index < lastIndex;) {
+    indexes.push(index);
+    const limitM = distM[index++] + spacingM;
+    while (distM[index + 4] < limitM) index += 4;
+    while (distM[index] < limitM) index++;
+  }
+  indexes.push(lastIndex);
+  return indexes;
+}
+
+/** The `{from, to}` checkpoints of each stretch of `windowM` that is faster than `levelSpeedMps`. */
+function listFastWindows({ t, distM, checkpoints, sport, profile }, windowM, levelSpeedMps) {
+  const getDropM = timeS => profile.getDescentM(timeS) - profile.getAscentM(timeS);
+  const windows = [];
+  for (let from = 0, to = 0, { length } = checkpoints; from < length; from++) {
+    const startIndex = checkpoints[from];
+    const startM = distM[startIndex];
+    while (to < length && distM[checkpoints[to]] - startM < windowM) to++;
+    if (to === length) break;
+    const endIndex = checkpoints[to];
+    const distanceM = distM[endIndex] - startM;
+    const speedMps = distanceM / (t[endIndex] - t[startIndex]);
+    if (speedMps <= levelSpeedMps) continue;
+    const grade = profile
+      ? (getDropM(t[endIndex]) - getDropM(t[startIndex])) / distanceM
+      : undefined;
+    if (speedMps > addDescentSpeedMps(sport, levelSpeedMps, grade)) {
+      windows.push({ from, to });
+    }
+  }
+  return windows;
+}
+
+/** Takes the stretches at up to `limitMps` off both ends of `range`, which a long window includes. */
+function narrowRange(range, speedsMps, limitMps) {
+  let { from, to } = range;
+  while (from < to && !(speedsMps[from] > limitMps)) from++;
+  while (from < to && !(speedsMps[to - 1] > limitMps)) to--;
+  return from < to ? { from, to } : range;
+}
+
+function joinWindows({ t, checkpoints }, windows) {
+  const ranges = [];
+  for (const { from, to } of windows.sort((a, b) => a.from - b.from)) {
+    const range = ranges.at(-1);
+    if (range && t[checkpoints[from]] - t[checkpoints[range.to]] <= MAX_JOINED_INTERVAL_S) {
+      range.to = Math.max(range.to, to);
+    } else ranges.push({ from, to });
+  }
+  return ranges;
+}
+
+/** Moves the ends of `windowRanges` to those of their journeys, or of the whole track. */
+function fitRanges(track, windowRanges) {
+  const { t, distM, checkpoints, sport } = track;
+  const speedsMps = checkpoints.slice(1).map((endIndex, from) => {
+    const startIndex = checkpoints[from];
+    return (distM[endIndex] - distM[startIndex]) / (t[endIndex] - t[startIndex]);
+  });
+  const plausibleMps = MAX_PLAUSIBLE_SPEED_MPS[sport];
+  const ranges = windowRanges.map(range => narrowRange(range, speedsMps, plausibleMps));
+  const ownSpeedsMps = Float64Array.from(speedsMps);
+  for (const { from, to } of ranges) ownSpeedsMps.fill(NaN, from, to);
+  const ownCount = speedsMps.length - sumBy(ranges, ({ from, to }) => to - from);
+  const medianMps = ownSpeedsMps.sort()[ownCount >> 1];
+  const isMislabelled =
+    ownCount <= (1 - MISLABELLED_DISTANCE_FRACTION) * speedsMps.length &&
+    !(medianMps < MISLABELLED_SPEED_FRACTION * plausibleMps);
+  if (isMislabelled) return [{ from: 0, to: speedsMps.length }];
+  const limitMps = Math.max(VEHICLE_SPEED_FRACTION * plausibleMps, VEHICLE_SPEED_RATIO * medianMps);
+  for (const range of ranges) {
+    while (speedsMps[range.from - 1] > limitMps) range.from--;
+    while (speedsMps[range.to] > limitMps) range.to++;
+  }
+  return joinWindows(track, ranges);
+}
+
+/**
+ * The `{startS, endS}` of each stretch that no human can cover in `sport`, such as a drive. Neither
+ * `t` nor `distM` decreases. `profile` is the track's elevation profile, if it is known.
+ */
+export function findImpossibleRanges({ t, distM }, sport, profile = null) {
+  const windowsM = listLimitDistancesM(sport);
+  if (!distM || windowsM.length === 0) return [];
+  const checkpoints = listCheckpoints(distM, windowsM[0] / CHECKPOINTS_PER_WINDOW);
+  // A constant elevation says nothing about the grade, which matters only on wheels.
+  const hasGrades = sport === 'ride' && profile?.times.length > 1;
+  const track = { t, distM, checkpoints, sport, profile: hasGrades ? profile : null };
+  const windows = windowsM.flatMap(windowM =>
+    listFastWindows(track, windowM, getMaxLevelSpeedMps(sport, windowM)),
+  );
+  if (windows.length === 0) return [];
+  // Once a vehicle is involved, it also explains the stretches that only a champion could do.
+  const suspectWindows = listFastWindows(track, PLAUSIBLE_WINDOW_M, MAX_PLAUSIBLE_SPEED_MPS[sport]);
+  const ranges = fitRanges(track, joinWindows(track, [...windows, ...suspectWindows]));
+  return ranges.map(({ from, to }) => ({ startS: t[checkpoints[from]], endS: t[checkpoints[to]] }));
+}
