@@ -18,6 +18,7 @@ export function TrimHandle({ edge, timeS, maxTimeS, onChange }) {
           {t(`trim.${edge}.label`)}
         </Text>
         <IconButton
+          isRepeatable
           variant="tonal"
           icon="minus"
           label={t(`trim.${edge}.earlier`)}
@@ -27,6 +28,7 @@ export function TrimHandle({ edge, timeS, maxTimeS, onChange }) {
           {formatDuration(timeS)}
         </Text>
         <IconButton
+          isRepeatable
           variant="tonal"
           icon="plus"
           label={t(`trim.${edge}.later`)}

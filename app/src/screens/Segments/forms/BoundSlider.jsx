@@ -40,6 +40,7 @@ export function BoundSlider({ bound, index, distancesM, onChange }) {
           />
         </View>
         <IconButton
+          isRepeatable
           icon="plus"
           variant="tonal"
           size={32}
