@@ -21,6 +21,15 @@ function hasFixes({ lat = [], lon = [] }, startIndex, endIndex) {
   return false;
 }
 
+function hasEarlyStep(times) {
+  const endS = times.find(Number.isFinite) + MAX_TIME_TO_FIX_S;
+  for (let index = 1, { length } = times; index < length && !(times[index - 1] > endS); index++) {
+    const stepS = times[index] - times[index - 1];
+    if (!(stepS <= MAX_RUN_STEP_S && stepS >= -MAX_RUN_STEP_S)) return true;
+  }
+  return false;
+}
+
 function isCorrection(series, [firstRun, nextRun, ...laterRuns]) {
   if (!nextRun || isShortRun(nextRun)) return false;
   const stepS = nextRun.firstS - firstRun.lastS;
@@ -45,6 +54,7 @@ function isCorrection(series, [firstRun, nextRun, ...laterRuns]) {
  * correction of the clock by `shiftS`, or else null.
  */
 export function findClockCorrection(series) {
+  if (!hasEarlyStep(series.t)) return null;
   const runs = splitIntoRuns(series.t);
   if (!isCorrection(series, runs)) return null;
   const [{ lastS }, { startIndex, firstS }] = runs;

@@ -51,6 +51,8 @@ function clearOutlierTimes(times) {
 
 /** Gives untimed points between timed ones evenly spaced times, and returns the timed range. */
 function interpolateTimes(times, startIndex, endIndex) {
+  if (endIndex > startIndex && !times.subarray(startIndex, endIndex).includes(NaN))
+    return [startIndex, endIndex];
   let firstIndex = -1;
   let lastIndex = -1;
   for (let index = startIndex; index < endIndex; index++) {

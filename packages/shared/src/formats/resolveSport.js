@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit/function';
 import { SUB_SPORTS_BY_SPORT } from '../constants/sports.js';
 import { guessSport, hasStrokeRate, isSportPlausible, measureMotion } from './guessSport.js';
 import { hasRoute } from './sampleMotion.js';
@@ -80,15 +79,18 @@ function inferSport(title, creator, motion) {
  */
 export function resolveSport(draft, { statedSport, title, creatorNames }) {
   const creator = findCreatorProfile(creatorNames, title);
-  const getMotion = once(() => measureMotion(draft));
   // TCX has no sport for rowing, so apps for rowing machines write "Biking".
   const isMislabelled =
-    statedSport?.sport === 'ride' && creator.sports[0] === 'row' && hasStrokeRate(getMotion());
+    statedSport?.sport === 'ride' &&
+    creator.sports[0] === 'row' &&
+    hasStrokeRate(measureMotion(draft));
   const fields = {
     sport: 'other',
     subSport: null,
     isIndoor: false,
-    ...(statedSport && !isMislabelled ? statedSport : inferSport(title, creator, getMotion())),
+    ...(statedSport && !isMislabelled
+      ? statedSport
+      : inferSport(title, creator, measureMotion(draft))),
   };
   if (!draft.series.t) return fields;
   if (

@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit/function';
 import { SUB_SPORTS_BY_SPORT } from '../constants/sports.js';
 import { formatLabel } from './labels.js';
 import { INDOOR_TERMS, SPORT_TERMS, SUB_SPORT_TERMS } from './sportTerms.js';
@@ -56,9 +55,9 @@ function compileTerm(term) {
 
 /** Finds `terms` in normalized words. They are compiled on first use, not at start-up. */
 function createMatcher(terms) {
-  const getPattern = once(
-    () => new RegExp(` (?:${terms.trim().split(/,\s*/).map(compileTerm).join('|')})(?= )`, 'g'),
-  );
+  let pattern = null;
+  const getSource = () => terms.trim().split(/,\s*/).map(compileTerm).join('|');
+  const getPattern = () => (pattern ??= new RegExp(` (?:${getSource()})(?= )`, 'g'));
   return {
     isMatch: words => words.search(getPattern()) >= 0,
     listMatches: words => words.match(getPattern()) ?? [],

@@ -208,5 +208,6 @@ export function buildFitDrafts(messages, builder) {
           })),
       };
     });
-  return legs.length > 1 ? drafts.map(removeInheritedSeries) : drafts;
+  if (legs.length > 1) drafts.forEach(removeInheritedSeries);
+  return drafts;
 }

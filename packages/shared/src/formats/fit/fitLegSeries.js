@@ -1,4 +1,3 @@
-import { omit } from 'es-toolkit/object';
 import { hasValues } from '../SeriesBuilder.js';
 
 // A watch writes the previous sport's sensor values into a record or two after the change of sport.
@@ -14,7 +13,7 @@ const isBoundaryOnly = values =>
   values.length >= MIN_LEG_POINT_COUNT &&
   !hasValues(values.subarray(BOUNDARY_POINT_COUNT, -BOUNDARY_POINT_COUNT));
 
-/** Returns the draft of a multisport leg without the series of its neighbours, or their totals. */
+/** Removes from the draft of a multisport leg the series of its neighbours, and their totals. */
 export function removeInheritedSeries(draft) {
   const hasRunningSeries = !['ride', 'swim'].includes(draft.sportHints.statedSport?.sport);
   const names = Object.keys(draft.series).filter(
@@ -26,11 +25,9 @@ export function removeInheritedSeries(draft) {
     ...(names.includes('cadence') && { avgCadence: null }),
     ...(names.includes('powerW') && { avgPowerW: null, maxPowerW: null }),
   };
-  return {
-    ...draft,
-    series: omit(draft.series, names),
-    seriesInfo: omit(draft.seriesInfo, names),
-    deviceTotals: { ...draft.deviceTotals, ...clearedTotals },
-    laps: draft.laps.map(lap => ({ ...lap, ...clearedTotals })),
-  };
+  for (const name of names) {
+    delete draft.series[name];
+    delete draft.seriesInfo[name];
+  }
+  for (const totals of [draft.deviceTotals, ...draft.laps]) Object.assign(totals, clearedTotals);
 }

@@ -63,7 +63,7 @@ function readMessage(view, messageOffset, fields, isLittleEndian) {
 /** See `createActivityFileReader` for the interface. */
 export function createFitReader() {
   const builder = new SeriesBuilder(MAX_FILE_POINT_COUNT, () => decoder.getReadFraction());
-  const { createRecordReader } = createRecordCollector(builder);
+  const { createRecordReader, flushRecords } = createRecordCollector(builder);
   const messages = Object.fromEntries(
     Object.values(MESSAGES).map(({ listName }) => [listName, []]),
   );
@@ -109,7 +109,10 @@ export function createFitReader() {
   });
 
   return {
-    write: decoder.write,
+    write(bytes) {
+      decoder.write(bytes);
+      flushRecords();
+    },
     end: () => ({ drafts: buildFitDrafts(messages, builder), isTruncated: decoder.isTruncated() }),
   };
 }

@@ -4,9 +4,49 @@ const COMPRESSED_SPEED_DISTANCE_FIELD_NUMBER = 8;
 // For fields beyond the limit of series. A typed array ignores writes past its end.
 const DISCARDED_COLUMN = { values: new Float64Array(0) };
 
-const { getUint8, getUint16, getInt32, getUint32 } = DataView.prototype;
+// The common types are read without an indirect call, which would cost more than the rest.
+const DIRECT_GETTERS = ['getUint8', 'getUint16', 'getInt32', 'getUint32'].map(
+  name => DataView.prototype[name],
+);
 
-/** Writes `record` messages into the columns of `builder`, with FIT timestamps in `t`. */
+/**
+ * Decodes one field of the first `count` messages of `batch` into its column. Decoding field
+ * by field is faster than message by message, because all that describes the field stays in local variables.
+ */
+function decodeField(
+  { view, bytes, messageOffsets, pointIndexes, count, isLittleEndian },
+  field,
+  getValues,
+) {
+  const { getValue, invalidValue } = BASE_TYPES[field.type];
+  const { scale, valueOffset, combine } = field.profile;
+  const fieldOffset = field.offset;
+  const lowByteOffset = isLittleEndian ? 0 : 1;
+  const highByteOffset = 1 - lowByteOffset;
+  const typeIndex = DIRECT_GETTERS.indexOf(getValue);
+  let values = null;
+  for (let index = 0; index < count; index++) {
+    const offset = messageOffsets[index] + fieldOffset;
+    let raw;
+    if (typeIndex === 0) raw = bytes[offset];
+    else if (typeIndex === 1)
+      raw = bytes[offset + lowByteOffset] | (bytes[offset + highByteOffset] << 8);
+    else if (typeIndex === 2) raw = view.getInt32(offset, isLittleEndian);
+    else if (typeIndex === 3) raw = view.getUint32(offset, isLittleEndian);
+    else if (Number.isNaN((raw = +getValue.call(view, offset, isLittleEndian)))) continue;
+    if (raw === invalidValue) continue;
+    // Devices define many fields that they never fill, so a column starts at its first value.
+    values ??= getValues(field.profile);
+    const value = raw / scale - valueOffset;
+    const pointIndex = pointIndexes[index];
+    values[pointIndex] = combine === undefined ? value : combine(value, values[pointIndex]);
+  }
+}
+
+/**
+ * Writes `record` messages into the columns of `builder`, with FIT timestamps in `t`. Their other
+ * fields are decoded by `flushRecords`, which must follow each chunk.
+ */
 export function createRecordCollector(builder) {
   const timeColumn = builder.getColumn('t');
   let previousTimestamp = NaN;
@@ -14,6 +54,7 @@ export function createRecordCollector(builder) {
   let pointLayoutMask = 0;
   const layoutBits = new Map();
   let distanceSixteenthsM = 0;
+  const pendingBatches = [];
 
   function getLayoutBit(fields) {
     const key = fields.map(({ number }) => number).join();
@@ -30,34 +71,38 @@ export function createRecordCollector(builder) {
     builder.getColumn('distM').values[index] = distanceSixteenthsM / 16;
   }
 
-  const getColumn = ({ name, label, unit }) =>
-    name ? builder.getColumn(name) : builder.getCustomColumn(label, unit);
+  const getValues = ({ name, label, unit }) =>
+    ((name ? builder.getColumn(name) : builder.getCustomColumn(label, unit)) ?? DISCARDED_COLUMN)
+      .values;
+
+  function flushRecords() {
+    for (const batch of pendingBatches.splice(0)) {
+      for (const field of batch.scalarFields) decodeField(batch, field, getValues);
+      batch.count = 0;
+    }
+  }
 
   /** `knownFields` are the definition's fields that have a `profile`. */
   function createRecordReader({ fields, isLittleEndian }, knownFields) {
     // Field number order lets the enhanced and fractional fields follow the ones that they refine.
-    const bindings = knownFields
+    const scalarFields = knownFields
       .filter(isScalarField)
-      .sort((first, second) => first.number - second.number)
-      .map(({ offset, type, profile }) => {
-        const { scale, valueOffset, combine = null } = profile;
-        const { getValue, invalidValue } = BASE_TYPES[type];
-        return {
-          offset,
-          getValue,
-          invalidValue,
-          scale,
-          valueOffset,
-          combine,
-          profile,
-          column: null,
-        };
-      });
+      .sort((first, second) => first.number - second.number);
+    const messageOffsets = [];
+    const pointIndexes = [];
+    const batch = {
+      view: null,
+      bytes: null,
+      messageOffsets,
+      pointIndexes,
+      count: 0,
+      isLittleEndian,
+      scalarFields,
+    };
     const compressedField = fields.find(
       ({ number, size }) => number === COMPRESSED_SPEED_DISTANCE_FIELD_NUMBER && size === 3,
     );
     const layoutBit = getLayoutBit(fields);
-    const [firstByteShift, secondByteShift] = isLittleEndian ? [0, 8] : [8, 0];
 
     return (view, messageOffset, timestamp, bytes) => {
       if (timestamp !== timestamp) return;
@@ -73,26 +118,12 @@ export function createRecordCollector(builder) {
       if (compressedField) {
         readCompressedSpeedDistance(view, messageOffset + compressedField.offset, index);
       }
-      for (let bindingIndex = 0; bindingIndex < bindings.length; bindingIndex++) {
-        const binding = bindings[bindingIndex];
-        const { getValue } = binding;
-        const offset = messageOffset + binding.offset;
-        let raw;
-        // The common types are read without an indirect call, which would cost more than the rest.
-        if (getValue === getUint8) raw = bytes[offset];
-        else if (getValue === getUint16)
-          raw = (bytes[offset] << firstByteShift) | (bytes[offset + 1] << secondByteShift);
-        else if (getValue === getInt32) raw = view.getInt32(offset, isLittleEndian);
-        else if (getValue === getUint32) raw = view.getUint32(offset, isLittleEndian);
-        else raw = +getValue.call(view, offset, isLittleEndian);
-        if (raw === binding.invalidValue || raw !== raw) continue;
-        // Devices define many fields that they never fill, so a column starts at its first value.
-        const { values } = (binding.column ??= getColumn(binding.profile) ?? DISCARDED_COLUMN);
-        const value = raw / binding.scale - binding.valueOffset;
-        values[index] = binding.combine === null ? value : binding.combine(value, values[index]);
-      }
+      const batchIndex = batch.count++;
+      if (batchIndex === 0) pendingBatches.push(Object.assign(batch, { view, bytes }));
+      messageOffsets[batchIndex] = messageOffset;
+      pointIndexes[batchIndex] = index;
     };
   }
 
-  return { createRecordReader };
+  return { createRecordReader, flushRecords };
 }

@@ -12,8 +12,15 @@ const TIME_PATTERN =
 export function parseTime(text = '') {
   const match = TIME_PATTERN.exec(text);
   if (!match) return null;
-  const [, prefix, year, month, day, hour, minute, second = '0', suffix, sign] = match;
-  const [offsetHours = 0, offsetMinutes = 0] = match.slice(10);
+  const {
+    1: prefix,
+    7: second = '0',
+    8: suffix,
+    9: sign,
+    10: offsetHours = 0,
+    11: offsetMinutes = 0,
+  } = match;
+  const [year, month, day, hour, minute] = [+match[2], +match[3], +match[4], +match[5], +match[6]];
   if (month < 1 || month > 12 || day < 1 || hour > 24 || minute > 59) return null;
   if (day > 28 && Date.UTC(year, month - 1, day) >= Date.UTC(year, month, 1)) return null;
   const offsetS =
@@ -33,14 +40,22 @@ export function parseTime(text = '') {
  * consecutive times share their minute.
  */
 export function createTimeSequenceParser() {
-  let previous = null;
+  let prefix = null;
+  let suffix = '';
+  let minuteTimeS = NaN;
   return text => {
-    if (previous !== null && text.startsWith(previous.prefix) && text.endsWith(previous.suffix)) {
-      const second = +text.slice(previous.prefix.length, text.length - previous.suffix.length);
-      if (second > 0 && second < SECONDS_PER_MINUTE) return previous.minuteTimeS + second;
+    // Comparing slices is several times as fast as startsWith and endsWith.
+    const suffixIndex = text.length - suffix.length;
+    if (
+      prefix !== null &&
+      text.slice(0, prefix.length) === prefix &&
+      text.slice(suffixIndex) === suffix
+    ) {
+      const second = +text.slice(prefix.length, suffixIndex);
+      if (second > 0 && second < SECONDS_PER_MINUTE) return minuteTimeS + second;
     }
     const time = parseTime(text);
-    previous = time?.prefix.endsWith(':') ? time : null;
+    if (time?.prefix.endsWith(':')) ({ prefix, suffix, minuteTimeS } = time);
     return time?.timeS ?? NaN;
   };
 }
