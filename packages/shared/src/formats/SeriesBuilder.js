@@ -68,10 +68,10 @@ export class SeriesBuilder {
     return this.columns.get(name)?.values.subarray(0, this.pointCount);
   }
 
-  /** Returns views of `t`, `lat` and `lon` for the first `pointCount` points. */
-  getTrack(pointCount = this.pointCount) {
+  /** Returns views of `t`, `lat` and `lon` for a range of points. */
+  getTrack(startIndex = 0, endIndex = this.pointCount) {
     const [t, lat, lon] = ['t', 'lat', 'lon'].map(name =>
-      this.columns.get(name)?.values.subarray(0, pointCount),
+      this.columns.get(name)?.values.subarray(startIndex, endIndex),
     );
     return { t, lat, lon };
   }

@@ -83,6 +83,7 @@ export function repairTimes(times, startIndex = 0, endIndex = times.length) {
  */
 export function createClockCorrector(times, isNearPreviousPoint) {
   let shiftS = 0;
+  let previousEndS = NaN;
   let previousJump = { stepS: NaN, shiftS };
 
   function resolveShiftS(stepS, index, { startIndex, endIndex }) {
@@ -95,6 +96,8 @@ export function createClockCorrector(times, isNearPreviousPoint) {
   }
 
   return function undoClockChanges(startIndex, endIndex) {
+    // Another day's segment continues nothing.
+    if (Math.abs(times[startIndex] - previousEndS) > SECONDS_PER_DAY / 2) shiftS = 0;
     times[startIndex] += shiftS;
     for (let index = startIndex + 1; index < endIndex; index++) {
       const stepS = times[index] + shiftS - times[index - 1];
@@ -105,5 +108,6 @@ export function createClockCorrector(times, isNearPreviousPoint) {
       }
       times[index] += shiftS;
     }
+    previousEndS = times[endIndex - 1] - shiftS;
   };
 }

@@ -15,8 +15,10 @@ const UTC_OFFSET_STEP_S = 900;
 const MIN_SWAPPED_TIME_RATIO = 1.5;
 
 const TRANSITION_SPORT = 3;
-// Swimming, diving, snorkelling and apnoea, in which a watch measures the water's temperature.
-const IMMERSED_SPORTS = [5, 53, 82, 85];
+const SWIMMING_SPORT = 5;
+// Diving, snorkelling and pool apnoea.
+const DIVING_SPORTS = [53, 82, 85];
+const WATER_LABEL = 'Water temperature';
 const TIMER_EVENT = 0;
 const TIMER_START_TYPE = 0;
 const TIMER_STOP_TYPES = [1, 4, 8, 9];
@@ -154,10 +156,19 @@ function isActivityLeg({ session, startIndex, endIndex }, _, legs) {
   return endIndex > startIndex || session.durationS > 0 || session.elapsedS > 0;
 }
 
-/** A draft's `weatherTempC` and `extras`. Temperature samples are averaged while deriving. */
+// Deriving averages `tempC` into the weather, except for a swim.
+function relabelDiveTemperature({ sport }, series, seriesInfo) {
+  if (!DIVING_SPORTS.includes(sport) || !series.tempC) return;
+  series[`custom:${WATER_LABEL}`] = series.tempC;
+  seriesInfo[`custom:${WATER_LABEL}`] = { label: WATER_LABEL, unit: '°C' };
+  delete series.tempC;
+}
+
+/** A draft's `weatherTempC` and `extras`. */
 function readConditions({ sport, avgTempC, extras = [] }, series, [weatherReport]) {
-  const isWater = IMMERSED_SPORTS.includes(sport) && avgTempC !== undefined;
-  const waterExtras = isWater ? [{ key: 'Water temperature', value: avgTempC, unit: '°C' }] : [];
+  const isWater =
+    (sport === SWIMMING_SPORT || DIVING_SPORTS.includes(sport)) && avgTempC !== undefined;
+  const waterExtras = isWater ? [{ key: WATER_LABEL, value: avgTempC, unit: '°C' }] : [];
   return {
     weatherTempC: weatherReport?.tempC ?? (isWater || series.tempC ? null : avgTempC),
     extras: [...waterExtras, ...extras].slice(0, MAX_EXTRA_COUNT),
@@ -183,6 +194,7 @@ export function buildFitDrafts(messages, builder) {
     .map(({ session, toTime, startIndex, endIndex, laps, totals }) => {
       const { startTime } = session;
       const { series, seriesInfo } = builder.takeSeries(startTime, startIndex, endIndex);
+      relabelDiveTemperature(session, series, seriesInfo);
       return {
         sportHints: {
           statedSport: findFitSport(session),

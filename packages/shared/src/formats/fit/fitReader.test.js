@@ -182,6 +182,8 @@ describe('sessions', () => {
   it("takes a session's temperature for the weather, unless it is the water's", () => {
     const readSession = sport => readMessages(buildSession(0, 60, sport, [57, 'sint8', 19]));
     expect(readSession(1)).toMatchObject({ weatherTempC: 19, extras: [] });
+    const dive = readMessages(buildRecord(0, [13, 'sint8', 9]), buildSession(0, 60, 53));
+    expect(dive.series).toEqual({ t: [0], 'custom:Water temperature': [9] });
     expect(readSession(5)).toMatchObject({
       weatherTempC: null,
       extras: [{ key: 'Water temperature', value: 19 }],

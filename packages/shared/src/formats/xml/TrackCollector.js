@@ -19,8 +19,7 @@ function isNearPreviousPoint({ columns }, index) {
 }
 
 /** Returns the shift of the first points, if they precede a correction of the clock, or else 0. */
-function correctClock(builder, firstSegmentLength) {
-  const series = builder.getTrack(firstSegmentLength);
+function correctClock(series) {
   const correction = findClockCorrection(series);
   // A few such points are cached fixes, which repairTimes leaves out.
   if (!correction || isShortRun({ startIndex: 0, endIndex: correction.pointCount })) return 0;
@@ -204,11 +203,14 @@ export class TrackCollector {
   /**
    * Ends the track. Times are in seconds since 1970, and `maxTimeS` is -Infinity without timed points.
    * `getDraftFields(startTimeS, segments)` takes consecutive `segments`, by default all, each once.
+   * `clockShiftS` is the correction of the first recording's first times.
    */
-  finishTrack() {
+  finishTrack(recordingStartIndexes = [0]) {
     const { builder, firstTime, segmentStartIndexes } = this;
     builder.pointCount = this.completePointCount;
-    const clockShiftS = correctClock(builder, segmentStartIndexes[1]);
+    const [clockShiftS] = recordingStartIndexes.map((startIndex, index) =>
+      correctClock(builder.getTrack(startIndex, recordingStartIndexes[index + 1])),
+    );
     const allSegments = removeUnusablePoints(builder, segmentStartIndexes);
     function getDraftFields(startTimeS, segments = allSegments) {
       const firstIndex = segments[0]?.startIndex ?? 0;

@@ -110,7 +110,10 @@ export function createGpxDocument() {
   });
 
   function buildDrafts(isTruncated) {
-    const drafts = buildGpxDrafts(file, track.finishTrack());
+    const drafts = buildGpxDrafts(
+      file,
+      track.finishTrack(file.tracks.map(({ startIndex }) => startIndex)),
+    );
     if (drafts.length > 0) return drafts;
     if (track.completePointCount > 1) {
       throw new LapwingError('no_times', `${track.completePointCount} track points span no time`);

@@ -72,6 +72,17 @@ describe('a step in time after the first 60 s', () => {
     },
   );
 
+  it('is corrected in a later track too', () => {
+    const points = [...range(-60, 0, 10).map(t => ({ t: t - 30 * DAY_S })), ...listSteadyPoints()];
+    expect(readTracks(buildTrack('Earlier', 'running', -DAY_S), { points })[1]).toEqual([
+      null,
+      'run',
+      -60,
+      660,
+      [],
+    ]);
+  });
+
   it('is a wait if it is short, or if there were fixes before it', () => {
     expect(readPeriod(600)).toEqual([-660, 1260]);
     expect(readPeriod(2 * HOUR_S, t => t)).toEqual([-7260, 7860]);

@@ -26,6 +26,7 @@ function compileTemplate(markup, parent) {
   let source = '\\s*()';
   let groupCount = EMPTY_GROUP;
   let length = 0;
+  let hasValue = false;
   for (const [token, endMark, tagName, attributeText, emptyMark, text] of markup.matchAll(
     TOKEN_PATTERN,
   )) {
@@ -45,14 +46,17 @@ function compileTemplate(markup, parent) {
       return null;
     }
     if (endMark || emptyMark) {
-      const { onClose } = stack.pop().element;
-      if (onClose) steps.push({ handleText: onClose, group: endMark ? groupCount : EMPTY_GROUP });
+      const { onClose, isPoint } = stack.pop().element;
+      const group = endMark && hasValue ? groupCount : EMPTY_GROUP;
+      if (onClose && (isPoint || group !== EMPTY_GROUP)) steps.push({ handleText: onClose, group });
     }
-    // Only text before an end tag is a value.
-    const hasValue = markup[length + 1] === '/';
+    // Only text before an end tag is a value, and not the indentation between two end tags.
+    const isBeforeEnd = markup[length + 1] === '/';
+    hasValue = isBeforeEnd && !((endMark || emptyMark) && text.trim() === '');
     const tag = token.slice(0, token.length - text.length);
     source += tag.replace(ATTRIBUTE_PATTERN, '$1="([^"<]*)"').replaceAll('.', '\\.');
-    if (stack.length > 1) source += hasValue ? '([^<]*)' : '[^<]*';
+    const skippedTextSource = isBeforeEnd ? '\\s*' : '[^<]*';
+    if (stack.length > 1) source += hasValue ? '([^<]*)' : skippedTextSource;
     groupCount += attributeNames.length + Number(hasValue);
   }
   const isComplete = length === markup.length && stack.length === 1;

@@ -13,6 +13,8 @@ const CHILD_LAYOUTS = [
   '<extensions><x.y:hr>#</x.y:hr><grade>#</grade></extensions>',
   '<extensions><hr><Value>#</Value></hr><power unit="W">#</power></extensions>',
   '<wstxns#:hr xmlns:wstxns#="a">#</wstxns#:hr>',
+  '<power><unit/> </power>',
+  '<power><unit/>#</power>',
   '<cad><![CDATA[#]]></cad>',
 ];
 const SEPARATORS = ['', '\n', '</trkseg><trkseg>', '<!-- <trkpt lat="9" lon="9"></trkpt> -->'];
