@@ -52,6 +52,7 @@ export const billingContract = {
       ...FREE_ENTITLEMENT,
       isPending: true,
     });
+    expect((await subject.billingService.getEntitlement()).isPending).toBe(true);
     const changed = new Promise(resolve => subject.billingService.subscribe(resolve));
     subject.approvePurchase();
     await changed;

@@ -30,7 +30,7 @@ import {
 } from './pages/desktopPage.js';
 import { dragChart, getMap } from './pages/detailPage.js';
 import { getImportCounts } from './pages/importPage.js';
-import { expectTitles, expectTotal, getRow } from './pages/listPage.js';
+import { expectTitles, expectTotal, getRow, searchActivities } from './pages/listPage.js';
 
 const buildNamedGpx = (title, startTime) => buildGpx(buildFileActivity({ title, startTime }));
 
@@ -93,6 +93,8 @@ test('dropped files, directories and archives are imported and shown', async ({
   });
 
   const paths = (await fs.readdir(directory)).map(name => join(directory, name));
+  await saveDailyActivities(desktop.services, [{ title: 'Older' }]);
+  await searchActivities(page, 'Older');
   await dropPaths(page, paths);
   await expect(getImportCounts(page)).toContainText(/5 imported.*1\sfailed/);
   await pressButton(page, 'View activities');

@@ -88,6 +88,17 @@ test('remembers the chart for each sport, and follows a track across the date li
   await dragChart(page, 0.25, 0.75);
   await expect.poll(() => readMarkerPosition(page)).toEqual([-16.8, -179.995]);
 
+  // At this width the tooltip of three series takes two lines.
+  await getSeriesChip(page, 'HR').click();
+  await page.setViewportSize({ width: 280, height: 700 });
+  await getChart(page).click();
+  const chip = await getButton(page, 'Plot against: Time').boundingBox();
+  const tooltip = await page.getByTestId('chart-tooltip').boundingBox();
+  expect(tooltip.height).toBeGreaterThan(30);
+  expect(tooltip.y).toBeGreaterThanOrEqual(chip.y + chip.height);
+  await getSeriesChip(page, 'HR').click();
+  await page.setViewportSize({ width: 800, height: 884 });
+
   await pressButton(page, 'Back');
   const ride = buildFile({ startTime: '2026-05-05T07:00:00Z', sport: 'ride' });
   await openFileInDetail(page, { ...ride, name: 'ride.gpx' });

@@ -63,9 +63,9 @@ const describeDeviation = (key, cue) =>
   ]);
 
 const DESCRIBERS_BY_TYPE = {
-  split: ({ unitSystem, distanceM, durationS, splitDurationS }) =>
+  split: ({ sport, unitSystem, distanceM, durationS, splitDurationS }) =>
     t('speech.split', {
-      distance: spellDistance(distanceM, getUnit('distance', unitSystem), 1),
+      distance: spellDistance(distanceM, getUnit('distance', unitSystem, sport), 1),
       splitTime: spellDuration(splitDurationS),
       totalTime: spellDuration(durationS),
     }),

@@ -5,9 +5,10 @@ import { i18n } from './i18n.js';
 const t = i18n.getFixedT(null, 'record');
 
 /** Returns "25:40 · 5.48 km", or the time alone without location. */
-export function describeProgress({ durationS, distanceM, usesLocation }, formatter) {
+export function describeProgress({ sport, durationS, distanceM, usesLocation }, formatter) {
   const time = formatter.formatDuration(durationS);
-  const distance = formatter.formatQuantity('distance', distanceM, { fractionDigits: 2 });
+  const { fractionDigits } = formatter.getUnit('distance', sport);
+  const distance = formatter.formatQuantity('distance', distanceM, { sport, fractionDigits });
   return usesLocation ? `${time} · ${distance}` : time;
 }
 

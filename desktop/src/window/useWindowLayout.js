@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 const MIN_WIDTH_FOR_LABELS = 900;
 const MIN_WIDTH_FOR_PANE = 1260;
 const SIDEBAR_WIDTHS = { labelled: 220, compact: 68 };
-const PANE = { minWidth: 400, maxWidth: 640, widthFraction: 0.3 };
+const PANE = { minWidth: 400, maxWidth: 640, widthFraction: 0.28 };
 
 /** How the window's width is divided. `paneWidth` is 0 where the detail has no room beside the table. */
 export function useWindowLayout() {

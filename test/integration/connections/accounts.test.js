@@ -270,6 +270,16 @@ describeContract('the desktop segmentSource', connectedSegmentSourceContract, as
   };
 });
 
+it('reports the segmentSource as revoked until the user connects again', async () => {
+  const { harness, mock } = await createConnectedHarness('strava', []);
+  mock.revokeAccess();
+  await harness.importNow('strava');
+  expect(await harness.services.segmentSource.getStatus()).toEqual({ state: 'revoked' });
+  mock.isKeyValid = true;
+  await harness.connectService('strava');
+  expect(await harness.services.segmentSource.getStatus()).toEqual({ state: 'connected' });
+});
+
 it('syncs starred segments to the phone, and their deletion too', async () => {
   const network = createFakeSyncNetwork();
   const syncTransport = network.createDesktopTransport();

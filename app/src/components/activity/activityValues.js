@@ -24,6 +24,12 @@ const FIELD_FORMATS = {
 const SUMMARY_FIELD_COUNT = 3;
 const METRIC_FIELDS = ['avgHr', 'maxHr', 'ascentM', 'avgPowerW', 'avgCadence', 'trainingLoad'];
 
+/** `activity[field]`, or null where it stores 0 for what was not measured. A route can have no ascent. */
+export function getMeasuredValue(activity, field) {
+  const isFlatRoute = field === 'ascentM' && activity.ascentM === 0 && activity.lat !== null;
+  return activity[field] > 0 || isFlatRoute ? activity[field] : null;
+}
+
 /** The fields for which `totals`, an activity or a lap, has a value. */
 export const listPresentFields = totals =>
   Object.keys(FIELD_FORMATS).filter(field => Number.isFinite(totals[field]));
@@ -36,10 +42,9 @@ export function listSummaryFields(activity) {
 
 export function listMetricFields(activity) {
   const summaryFields = listSummaryFields(activity);
-  // 0 counts as missing, except for `ascentM` of an activity with a route.
-  const hasValue = field =>
-    activity[field] > 0 || (field === 'ascentM' && activity.ascentM === 0 && activity.lat !== null);
-  return METRIC_FIELDS.filter(field => hasValue(field) && !summaryFields.includes(field));
+  return METRIC_FIELDS.filter(
+    field => getMeasuredValue(activity, field) !== null && !summaryFields.includes(field),
+  );
 }
 
 /** Returns `{label, quantity, isDuration, colorName}`. */

@@ -4,7 +4,7 @@ import { computeQuantiles } from '../chart/computeQuantiles.js';
 
 const AXIS_SIDES = ['left', 'right'];
 // A speed of 0 is an infinite pace, so the axis ends at this multiple of the median.
-const SLOWEST_PACE_RATIO = 1.75;
+export const SLOWEST_PACE_RATIO = 1.75;
 // These keep sensor noise on a flat course or at a steady pace from filling the chart.
 const MIN_PACE_SPAN_RATIO = 0.4;
 const MIN_ELEVATION_SPAN_M = 30;

@@ -1,3 +1,5 @@
+import { getMeasuredValue } from './activityValues.js';
+
 export const FIELD_QUANTITIES = {
   distanceM: 'distance',
   avgSpeedMps: 'speed',
@@ -10,7 +12,7 @@ export const FIELD_QUANTITIES = {
 export function formatRowValue(formatter, row, field) {
   if (field === 'durationS') return { value: formatter.formatDuration(row.durationS), unit: '' };
   if (field === 'trainingLoad')
-    return { value: formatter.formatNumber(row.trainingLoad), unit: '' };
+    return { value: formatter.formatNumber(getMeasuredValue(row, field)), unit: '' };
   return formatter.formatQuantityParts(FIELD_QUANTITIES[field], row[field], { sport: row.sport });
 }
 

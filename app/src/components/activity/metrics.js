@@ -44,6 +44,7 @@ export function describeMetric(name, seriesInfo, { sport, formatter, t }) {
     name,
     quantity,
     isPace,
+    isStandard,
     label: isStandard ? t(`series.${isPace ? 'pace' : name}`) : seriesInfo[name]?.label || name,
     fromStored: unit?.fromStored ?? (value => value),
     formatValue: value =>

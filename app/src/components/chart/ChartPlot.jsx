@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit/math';
 import { memo, useId } from 'react';
 import Svg, { Defs, G, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
@@ -37,16 +36,12 @@ function YAxis({ axis: { side, ticks, scale }, plot, hasGridLines }) {
   });
 }
 
-function XAxis({ layout: { xTicks, xScale, plot, width } }) {
-  return xTicks.map(({ value, label }) => {
-    const halfWidthPx = estimateLabelWidthPx(label) / 2;
-    const x = clamp(xScale.toPx(value), halfWidthPx, width - halfWidthPx);
-    return (
-      <Label key={value} x={x} y={plot.bottom + LABEL_GAP_PX + LABEL_SIZE_PX} textAnchor="middle">
-        {label}
-      </Label>
-    );
-  });
+function XAxis({ layout: { xTicks, plot } }) {
+  return xTicks.map(({ value, label, xPx }) => (
+    <Label key={value} x={xPx} y={plot.bottom + LABEL_GAP_PX + LABEL_SIZE_PX} textAnchor="middle">
+      {label}
+    </Label>
+  ));
 }
 
 function PointLabel({ series: { x, y, color, pointLabel }, scales: { xScale, yScale }, maxXPx }) {

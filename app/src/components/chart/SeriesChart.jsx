@@ -14,7 +14,7 @@ const DEFAULT_X_AXIS = {};
 const DEFAULT_Y_AXES = [{ side: 'left' }];
 const NO_LIMIT_LINES = [];
 
-/** Slides the tooltip across the chart's width as the cursor crosses it. It wraps upwards. */
+/** Slides the tooltip across the chart's width as the cursor crosses it. It wraps over the plot. */
 function TooltipRow({ items, ratio }) {
   return (
     <View aria-hidden style={styles.tooltipRow}>
@@ -33,7 +33,8 @@ function TooltipRow({ items, ratio }) {
  *   `x` ascends. A line ends at a null `y` and before each of `breakIndexes`. With `barInterval`,
  *   the step of `x`, a series is drawn as bars, which start at the values of `baseY` or at 0.
  *   A `pointLabel` is written below the first point.
- * - `xAxis`: `{domain?, ticks?, kind?, formatTick?(value, {isLast})}`; see listTicks for `kind`.
+ * - `xAxis`: `{domain?, ticks?, kind?, origin?, formatTick?(value, {isLast})}`. Without `ticks`,
+ *   they are at round offsets from `origin`; see listTicks for `kind`.
  * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
  *   without a `side` has no labels.
  * - `limitLines`: `[{y, color, label, axisIndex?}]`.
@@ -120,7 +121,7 @@ const styles = StyleSheet.create({
   belowTooltip: { marginTop: TOOLTIP_HEIGHT_PX },
   tooltipRow: {
     position: 'absolute',
-    bottom: '100%',
+    top: -TOOLTIP_HEIGHT_PX,
     left: 0,
     right: 0,
     flexDirection: 'row',

@@ -31,8 +31,10 @@ function computeYDomain({ domain, includesZero, minSpan = 0 }, columns) {
   return [min >= 0 ? Math.max(0, min - margin) : min - margin, max + margin];
 }
 
-function listLabelledTicks({ ticks, kind, formatTick = String }, domain, maxCount) {
-  const values = ticks ?? listTicks(domain, Math.floor(maxCount), kind);
+function listLabelledTicks({ ticks, kind, origin = 0, formatTick = String }, domain, maxCount) {
+  const offsetDomain = domain.map(value => value - origin);
+  const values =
+    ticks ?? listTicks(offsetDomain, Math.floor(maxCount), kind).map(offset => origin + offset);
   return values.map((value, index) => ({
     value,
     label: formatTick(value, { isLast: index === values.length - 1 }),
@@ -59,6 +61,23 @@ function computeGutterPx(axes, side) {
   return Math.max(0, ...ticks.map(tick => estimateLabelWidthPx(tick.label))) + LABEL_GAP_PX;
 }
 
+const hasCollision = ticks =>
+  ticks.some((tick, index) => {
+    const previous = ticks[index - 1];
+    return previous && tick.xPx - previous.xPx < tick.halfWidthPx + previous.halfWidthPx;
+  });
+
+/** The most ticks whose labels, centred at `xPx` and kept inside the chart's `width`, do not touch. */
+function layOutXTicks(axis, scale, width, maxCount) {
+  const ticks = listLabelledTicks(axis, [scale.min, scale.max], maxCount).map(tick => {
+    const halfWidthPx = estimateLabelWidthPx(tick.label) / 2;
+    const xPx = clamp(scale.toPx(tick.value), halfWidthPx, width - halfWidthPx);
+    return { ...tick, halfWidthPx, xPx };
+  });
+  const canReduce = !axis.ticks && maxCount > 2;
+  return canReduce && hasCollision(ticks) ? layOutXTicks(axis, scale, width, maxCount - 1) : ticks;
+}
+
 /** Computes the plot rectangle, and the scale and ticks of each axis. */
 export function computeChartLayout({ series, xAxis, yAxes, limitLines, width, height, top }) {
   const bottom = height - X_AXIS_HEIGHT_PX;
@@ -71,13 +90,13 @@ export function computeChartLayout({ series, xAxis, yAxes, limitLines, width, he
   const left = computeGutterPx(yAxisLayouts, 'left');
   const right = width - computeGutterPx(yAxisLayouts, 'right');
   const xExtent = computeExtent(series.map(({ x }) => [x[0], x[x.length - 1]]));
-  const xDomain = ensureNonZeroSpan(xAxis.domain ?? xExtent ?? [0, 1]);
+  const xScale = createScale(ensureNonZeroSpan(xAxis.domain ?? xExtent ?? [0, 1]), left, right);
   return {
     width,
     height,
     plot: { left, right, top, bottom },
     yAxes: yAxisLayouts,
-    xScale: createScale(xDomain, left, right),
-    xTicks: listLabelledTicks(xAxis, xDomain, (right - left) / MIN_X_TICK_SPACING_PX + 1),
+    xScale,
+    xTicks: layOutXTicks(xAxis, xScale, width, (right - left) / MIN_X_TICK_SPACING_PX + 1),
   };
 }

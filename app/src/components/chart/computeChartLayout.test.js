@@ -24,6 +24,12 @@ describe('computeChartLayout', () => {
     expect(xTicks.map(tick => tick.label)).toEqual(['0.1', '0.2', '0.3', '0.4', '0.5']);
   });
 
+  it('uses fewer ticks where their labels would touch', () => {
+    const formatTick = (value, { isLast }) => (isLast ? `${value} yd` : `${value}`);
+    const { xTicks } = computeLayout({ xAxis: { domain: [0, 3000], formatTick } });
+    expect(xTicks.map(tick => tick.label)).toEqual(['0', '1000', '2000', '3000 yd']);
+  });
+
   it('draws a faster pace higher on an inverted axis', () => {
     const [{ scale }] = computeLayout({ yAxes: [{ isInverted: true }] }).yAxes;
     expect(scale.toPx(240)).toBeLessThan(scale.toPx(360));

@@ -72,18 +72,40 @@ export function buildSeriesPaths(series, { xScale, yScale, baselinePx }) {
   return { linePath, areaPath };
 }
 
-/** The SVG path of a series' bars, each from its `baseY`, or 0, up to its `y`. */
-export function buildBarPath({ x, y, baseY, barInterval }, { xScale, yScale }) {
-  const isDense = barInterval < MIN_GAPPED_INTERVAL_PX * xScale.unitsPerPx;
-  const halfWidth = (barInterval * (isDense ? 1 : BAR_WIDTH_RATIO)) / 2;
-  const bars = y.map((value, index) => {
-    const baseValue = baseY?.[index] ?? 0;
-    if (!(value > baseValue)) return '';
-    const [left, right] = [x[index] - halfWidth, x[index] + halfWidth]
-      .map(xScale.toPx)
-      .map(roundPx);
-    const [top, bottom] = [value, baseValue].map(yScale.toPx).map(roundPx);
-    return `M${left} ${bottom}V${top}H${right}V${bottom}Z`;
+function listGappedBars({ x, y, baseY, barInterval }, xScale) {
+  const halfWidth = (barInterval * BAR_WIDTH_RATIO) / 2;
+  return y.map((value, index) => ({
+    left: roundPx(xScale.toPx(x[index] - halfWidth)),
+    right: roundPx(xScale.toPx(x[index] + halfWidth)),
+    baseValue: baseY?.[index] ?? 0,
+    value,
+  }));
+}
+
+/** A bar on part of a pixel is pale, so bars fill whole pixels; of those that share one, the highest. */
+function listDenseBars({ x, y, baseY, barInterval }, xScale) {
+  const barsByLeft = new Map();
+  y.forEach((value, index) => {
+    const left = Math.round(xScale.toPx(x[index] - barInterval / 2));
+    const previous = barsByLeft.get(left);
+    barsByLeft.set(left, {
+      left,
+      right: Math.max(left + 1, Math.round(xScale.toPx(x[index] + barInterval / 2))),
+      baseValue: Math.max(previous?.baseValue ?? 0, baseY?.[index] ?? 0),
+      value: Math.max(previous?.value ?? 0, value ?? 0),
+    });
   });
-  return bars.join('');
+  return [...barsByLeft.values()];
+}
+
+/** The SVG path of a series' bars, each from its `baseY`, or 0, up to its `y`. */
+export function buildBarPath(series, { xScale, yScale }) {
+  const isDense = series.barInterval < MIN_GAPPED_INTERVAL_PX * xScale.unitsPerPx;
+  return (isDense ? listDenseBars : listGappedBars)(series, xScale)
+    .filter(({ value, baseValue }) => value > baseValue)
+    .map(({ left, right, value, baseValue }) => {
+      const [top, bottom] = [value, baseValue].map(yScale.toPx).map(roundPx);
+      return `M${left} ${bottom}V${top}H${right}V${bottom}Z`;
+    })
+    .join('');
 }

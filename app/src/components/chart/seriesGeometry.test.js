@@ -35,3 +35,11 @@ it('buildBarPath draws each bar from its base, and none for a missing or empty v
   const scales = { xScale: { toPx: x => 100 * x }, yScale: { toPx: y => 100 - 10 * y } };
   expect(buildBarPath(series, scales)).toBe('M66 80V50H134V80Z');
 });
+
+it('buildBarPath gives each whole pixel the highest of the bars that share it', () => {
+  const series = { x: [0.5, 1.5, 2.5, 3.5], y: [5, 2, null, 3], barInterval: 1 };
+  const xScale = { toPx: x => 0.3 * x, unitsPerPx: 1 / 0.3 };
+  expect(buildBarPath(series, { xScale, yScale: { toPx: y => 10 - y } })).toBe(
+    'M0 10V5H1V10ZM1 10V7H2V10Z',
+  );
+});

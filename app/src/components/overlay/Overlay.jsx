@@ -34,7 +34,7 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
               onPress={onClose}
               style={StyleSheet.absoluteFill}
             />
-            <ToastHost />
+            <ToastHost isOverlay />
             {children}
           </View>
         </KeyboardAvoidingView>

@@ -17,8 +17,8 @@ import { TONE_ICONS } from '../status/Notice.jsx';
 const DEFAULT_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
 
-/** The first of `toasts` is visible, in the last of `hostIds`. */
-const state = createObservableValue({ toasts: [], hostIds: [] });
+/** The first of `toasts` is visible, in the last of `hosts` that accepts it. */
+const state = createObservableValue({ toasts: [], hosts: [] });
 let toastCount = 0;
 let lastChange = null;
 
@@ -92,20 +92,22 @@ function Toast({ toast }) {
 /**
  * The position of the toast in a layout. The toast takes space there, so it covers nothing. It
  * appears in the host that was mounted or focused last, or without one in the `isFallback` host.
+ * With `isOverlay`, the host leaves older toasts to the screen below it.
  */
-export function ToastHost({ isFallback = false }) {
+export function ToastHost({ isOverlay = false, isFallback = false }) {
   const hostId = useId();
   const isActive = useIsScreenFocused() && !isFallback;
   useLayoutEffect(() => {
     if (!isActive) return undefined;
-    updateList('hostIds', hostIds => [...hostIds, hostId]);
-    return () => updateList('hostIds', hostIds => without(hostIds, hostId));
-  }, [hostId, isActive]);
+    const host = { id: hostId, minToastId: isOverlay ? toastCount + 1 : 0 };
+    updateList('hosts', hosts => [...hosts, host]);
+    return () => updateList('hosts', hosts => without(hosts, host));
+  }, [hostId, isActive, isOverlay]);
 
   const toast = useSyncExternalStore(state.subscribe, () => {
-    const { toasts, hostIds } = state.getValue();
-    const isCurrent = isFallback ? hostIds.length === 0 : hostIds.at(-1) === hostId;
-    return isCurrent ? toasts[0] : undefined;
+    const { toasts, hosts } = state.getValue();
+    const host = hosts.findLast(({ minToastId }) => toasts[0]?.id >= minToastId);
+    return (host ? host.id === hostId : isFallback) ? toasts[0] : undefined;
   });
   if (!toast) return null;
   return (

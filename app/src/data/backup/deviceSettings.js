@@ -33,6 +33,7 @@ const DEVICE_SETTINGS_SCHEMAS = {
   chartChoices: defineBySport(
     defineFields({
       seriesNames: namesSchema,
+      fallbackSeriesNames: namesSchema,
       xAxisName: z.enum(['time', 'distance']),
       colorSeriesName: z.string(),
     }),

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const NO_CHOICES = {};
 
-/** For each sport, the user's `{seriesNames?, xAxisName?, colorSeriesName?}` on the detail screen. */
+/** For each sport, the detail's `{seriesNames?, fallbackSeriesNames?, xAxisName?, colorSeriesName?}`. */
 export const chartChoicesSlice = createSlice({
   name: 'chartChoices',
   initialState: {},

@@ -29,7 +29,11 @@ export const {
       query: ({ segmentId, changes }) => ['segments.updateSegment', segmentId, changes],
     }),
     deleteSegment: build.mutation({ query: segmentId => ['segments.deleteSegment', segmentId] }),
-    importStarred: build.mutation({ query: () => ['segments.importStarred'] }),
+    // A failed import can reveal that access has ended.
+    importStarred: build.mutation({
+      query: () => ['segments.importStarred'],
+      invalidatesTags: ['connections'],
+    }),
     getSegmentSourceStatus: build.query({
       query: () => ['segmentSource.getStatus'],
       providesTags: ['connections'],

@@ -1,8 +1,11 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { PRO_PRODUCT_ID } from '@lapwing/shared/subscription/entitlement.js';
 import { chooseOffer, hasFreeTrial, toEntitlement } from './storePurchases.js';
 
 // A Play purchase does not say which offer it came from.
 const TRIAL_STORAGE_KEY = 'billing.startedWithTrial';
+// The App Store does not list a purchase that awaits approval, and drops the request after a day.
+const PENDING_STORAGE_KEY = 'billing.pendingUntilMs';
 
 /** The `billingService` adapter over the app's own LapwingBilling module. */
 export function createBillingService(LapwingBilling, { clock, keyValueStorage }) {
@@ -12,7 +15,7 @@ export function createBillingService(LapwingBilling, { clock, keyValueStorage })
     return offer;
   }
 
-  async function getEntitlement() {
+  async function readStoreEntitlement() {
     const allPurchases = await LapwingBilling.getPurchases();
     const purchases = allPurchases.filter(({ productId }) => productId === PRO_PRODUCT_ID);
     // A failed acknowledgement must not withhold what was paid for. The next query repeats it.
@@ -26,6 +29,16 @@ export function createBillingService(LapwingBilling, { clock, keyValueStorage })
     if (entitlement.pro) return entitlement;
     const expiryMs = await LapwingBilling.getLastExpiryMs(PRO_PRODUCT_ID);
     return { ...entitlement, expiresAt: expiryMs ? new Date(expiryMs).toISOString() : null };
+  }
+
+  async function getEntitlement() {
+    const entitlement = await readStoreEntitlement();
+    if (entitlement.pro || entitlement.isPending) {
+      await keyValueStorage.removeItem(PENDING_STORAGE_KEY);
+      return entitlement;
+    }
+    const pendingUntilMs = Number(await keyValueStorage.getItem(PENDING_STORAGE_KEY));
+    return { ...entitlement, isPending: clock.getTimeMs() < pendingUntilMs };
   }
 
   return {
@@ -43,9 +56,11 @@ export function createBillingService(LapwingBilling, { clock, keyValueStorage })
       if (outcome === 'purchased' || outcome === 'pending') {
         await keyValueStorage.setItem(TRIAL_STORAGE_KEY, String(hasFreeTrial(offer)));
       }
-      const entitlement = await getEntitlement();
-      // The App Store does not list a purchase that awaits approval.
-      return { ...entitlement, isPending: entitlement.isPending || outcome === 'pending' };
+      if (outcome === 'pending') {
+        const pendingUntilMs = clock.getTimeMs() + MILLISECONDS_PER_DAY;
+        await keyValueStorage.setItem(PENDING_STORAGE_KEY, String(pendingUntilMs));
+      }
+      return getEntitlement();
     },
 
     async restore() {

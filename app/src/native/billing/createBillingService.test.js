@@ -64,3 +64,13 @@ it('ignores other products, and rejects when the store has no yearly offer', asy
   vi.spyOn(LapwingBilling, 'getOffers').mockResolvedValue([monthlyOffer]);
   await expect(billingService.getOffer()).rejects.toThrow('no yearly offer');
 });
+
+it('remembers an unanswered App Store request across a restart, for one day', async () => {
+  const { billingService, LapwingBilling, setPurchaseOutcome, ...adapters } = createSubject('ios');
+  setPurchaseOutcome('pending');
+  await billingService.purchase();
+  const { getEntitlement } = createBillingService(LapwingBilling, adapters);
+  expect((await getEntitlement()).isPending).toBe(true);
+  adapters.clock.setTimeMs(Date.parse('2026-10-07T12:00:00Z'));
+  expect((await getEntitlement()).isPending).toBe(false);
+});

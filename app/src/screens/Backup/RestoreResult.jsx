@@ -20,7 +20,9 @@ export function RestoreResult({ header, result }) {
   return (
     <Screen
       header={header}
-      footer={<Button label={t('restore.view')} onPress={() => navigate('Activities')} />}
+      footer={
+        <Button label={t('restore.view')} onPress={() => navigate('Activities', { filter: {} })} />
+      }
     >
       <EmptyState
         icon={result.isCancelled ? 'stop-circle-outline' : 'check-bold'}

@@ -1,7 +1,7 @@
 import { roundOrNull } from '@lapwing/shared/calc/rounding.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { describeField } from '../../components/activity/activityValues.js';
+import { describeField, getMeasuredValue } from '../../components/activity/activityValues.js';
 import { DataTable, MAX_TABLE_FONT_SCALE } from '../../components/content/DataTable.jsx';
 import { spacing } from '../../theme/tokens.js';
 
@@ -29,7 +29,7 @@ function buildRow(field, entries, format) {
   const formatValue = isDuration || unit.isPace ? formatter.formatDuration : formatter.formatNumber;
   // Rounding first makes the difference agree with the two values beside it.
   const values = entries.map(({ activity }) =>
-    roundOrNull(fromStored(activity[field] ?? NaN), fractionDigits),
+    roundOrNull(fromStored(getMeasuredValue(activity, field) ?? NaN), fractionDigits),
   );
   const cells = entries.map(({ letter }, index) => [
     letter,

@@ -59,7 +59,10 @@ export function ImportResult({
           {retryButton && getOutcome(result) === 'failed' ? (
             retryButton
           ) : (
-            <Button label={t('result.viewActivities')} onPress={() => navigate('Activities')} />
+            <Button
+              label={t('result.viewActivities')}
+              onPress={() => navigate('Activities', { filter: {} })}
+            />
           )}
         </ButtonRow>
       }

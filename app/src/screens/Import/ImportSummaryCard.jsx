@@ -55,7 +55,7 @@ export function ImportSummaryCard({ result, countText }) {
         title={t(`result.outcomes.${outcome}`)}
         caption={period ? t('result.caption', { countText, period }) : countText}
       />
-      {result.files.length > 0 && <StatusProportionBar counts={result} />}
+      {result.files.length > 0 && !result.isCancelled && <StatusProportionBar counts={result} />}
       <ImportCounts role="alert" testID="import-counts" counts={result} />
       {sportCounts.length > 0 && (
         <MetricRow style={styles.metrics}>

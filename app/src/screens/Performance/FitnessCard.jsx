@@ -1,4 +1,5 @@
 import { toDate } from '@lapwing/shared/analysis/dateSeries.js';
+import { roundFitnessState } from '@lapwing/shared/analysis/fitness.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +31,7 @@ export function FitnessCard({ history, forecast }) {
   const dateText = cursorIndex > todayIndex ? t('performance.forecastDate', { date }) : date;
   const metrics = FITNESS_FIELDS.map(({ name, dayCount, isSigned }, fieldIndex) => ({
     caption: t(`performance.${name}`),
-    value: formatter.formatNumber(states[cursorIndex][name], { isSigned }),
+    value: formatter.formatNumber(roundFitnessState(states[cursorIndex])[name], { isSigned }),
     dotColor: colors.series[fieldIndex],
     definition: dayCount ? t('performance.average', { dayCount }) : t('performance.difference'),
   }));

@@ -1,9 +1,13 @@
 import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
-import { computeForecast, getMaxPlannedLoad } from '@lapwing/shared/analysis/fitness.js';
+import {
+  computeForecast,
+  getMaxPlannedLoad,
+  roundFitnessState,
+} from '@lapwing/shared/analysis/fitness.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { MissingDataState } from '../../components/analysis/MissingData.jsx';
+import { MissingDataCard, MissingDataState } from '../../components/analysis/MissingData.jsx';
 import { RangeScreen } from '../../components/analysis/RangeScreen.jsx';
 import { Banner } from '../../components/content/Banner.jsx';
 import { Text } from '../../components/content/Text.jsx';
@@ -16,9 +20,12 @@ import { useFormatter } from '../../i18n/useFormatter.js';
 import { FitnessCard } from './FitnessCard.jsx';
 import { PlannedLoadCard } from './PlannedLoadCard.jsx';
 
-function PeakBanner({ today, peak: { dayOffset, form } }) {
+function PeakBanner({ today, forecast: { states, peak } }) {
   const { t } = useTranslation('analysis');
   const { formatDate, formatNumber } = useFormatter();
+  if (!peak) return <MissingDataCard message={t('performance.noPeak')} />;
+  const { dayOffset } = peak;
+  const { form } = roundFitnessState(states[dayOffset - 1]);
   const dateText = formatDate(addDays(today, dayOffset), { style: 'dayMonth' });
   return (
     <Banner
@@ -46,7 +53,7 @@ function Forecast({ history }) {
     <>
       <ReadOnlyNotice />
       <FitnessCard key={history.startDate} history={history} forecast={forecast} />
-      <PeakBanner today={today} peak={forecast.peak} />
+      <PeakBanner today={today} forecast={forecast} />
       <PlannedLoadCard load={load} maxLoad={maxLoad} fitness={currentState.fitness} />
       <DefaultProfileNotice />
     </>

@@ -32,7 +32,7 @@ export function buildFitnessChart({ history, forecast }, { t, colors, formatter 
       { key: `${name}Forecast`, isDashed: true, ...sliceLine(todayIndex) },
     ];
   });
-  const peakMarker = {
+  const peakMarker = forecast.peak && {
     key: 'peak',
     color: colors.successText,
     x: [today + forecast.peak.dayOffset],
@@ -45,7 +45,7 @@ export function buildFitnessChart({ history, forecast }, { t, colors, formatter 
   const formatTick = value => formatter.formatNumber(value);
   const chartProps = {
     // Fitness is drawn above the other lines.
-    series: [...lines.reverse(), peakMarker],
+    series: [...lines.reverse(), peakMarker].filter(Boolean),
     xAxis: { ...dayAxis, formatTick: formatDayTick },
     yAxes: [{ side: 'left', includesZero: true, minSpan: MIN_Y_SPAN, formatTick }],
     shadedRange: { startX: today, endX: days.at(-1), label: t('performance.forecast') },

@@ -13,7 +13,7 @@ function ProfileMetrics({ profile }) {
   const { t } = useTranslation('settings');
   const { formatNumber, formatQuantityParts } = useFormatter();
   const thresholdPower = formatQuantityParts('power', profile.ftpW);
-  const weight = formatQuantityParts('weight', profile.weightKg, { fractionDigits: 0 });
+  const weight = formatQuantityParts('weight', profile.weightKg);
   return (
     <MetricRow>
       <Metric caption={t('profile.maxHr.caption')} value={formatNumber(profile.maxHr)} />

@@ -1,7 +1,7 @@
 import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { renderApp } from '@lapwing/test/support/renderApp.jsx';
 import { createTestDependencies } from '@lapwing/test/support/renderScreen.jsx';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 test('shows the progress of a recalculation until it finishes', async () => {
   const dependencies = await createTestDependencies();
@@ -33,4 +33,21 @@ test('zones that are saved unchanged still follow the profile', async () => {
 
   expect(await screen.findByText('From your profile')).toBeOnTheScreen();
   expect((await services.athlete.listZoneSets()).filter(zoneSet => zoneSet.isCustom)).toEqual([]);
+});
+
+test('refuses a zone above the maximum heart rate', async () => {
+  await renderApp({ routeName: 'ZoneEditor', params: { sport: 'run', metric: 'hr' } });
+  await fireEventAsync.changeText(await screen.findByLabelText(/^Z5/), '191');
+  await pressButton('Save');
+  expect(screen.getByText(/above the maximum heart rate/)).toBeOnTheScreen();
+});
+
+test('saving the weight keeps a change that arrived while the form was open', async () => {
+  const { services } = await renderApp({ routeName: 'Settings' });
+  await pressButton('Edit');
+  await fireEventAsync.changeText(await screen.findByLabelText('Weight'), '72.5');
+  await act(() => services.athlete.updateProfile({ maxHr: 181 }));
+  await pressButton('Save');
+  expect(await screen.findByText(/^72\.5/)).toBeOnTheScreen();
+  expect(await services.athlete.getProfile()).toMatchObject({ maxHr: 181, weightKg: 72.5 });
 });

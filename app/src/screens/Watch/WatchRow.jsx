@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListRow } from '../../components/content/ListRow.jsx';
 import { useServices } from '../../data/dependencies.js';
-import { useGetHealthStatusQuery } from '../../data/watch/healthApi.js';
+import { useGetHealthStatusQuery, useListWatchWorkoutsQuery } from '../../data/watch/healthApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { getWatchState } from './watchState.js';
@@ -12,6 +12,7 @@ const TEXT_KEYS_BY_STATE = {
   unavailable: ['notConnected', 'connect'],
   notConnected: ['notConnected', 'connect'],
   blocked: ['blocked', 'fix'],
+  incomplete: ['incomplete', 'fix'],
   manual: ['manual', 'off'],
   upToDate: ['automatic', 'on'],
 };
@@ -22,6 +23,7 @@ function WatchLink(rowProps) {
   const { formatDate } = useFormatter();
   const hasHealthStore = Boolean(useServices().health);
   const { data: status } = useGetHealthStatusQuery(undefined, { skip: !hasHealthStore });
+  const { data: workouts } = useListWatchWorkoutsQuery(undefined, { skip: !status?.isConnected });
   if (!hasHealthStore) return null;
 
   const checkTimeMs = status?.lastCheck?.timeMs;
@@ -30,7 +32,7 @@ function WatchLink(rowProps) {
     time: formatDate(checkTimeMs, { style: 'time' }),
   };
   const [caption, value] = status
-    ? TEXT_KEYS_BY_STATE[getWatchState(status)].map(key => t(`row.${key}`, values))
+    ? TEXT_KEYS_BY_STATE[getWatchState(status, workouts)].map(key => t(`row.${key}`, values))
     : [];
   return (
     <ListRow

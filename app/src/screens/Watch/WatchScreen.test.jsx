@@ -4,6 +4,7 @@ import { waitForHealthCheck } from '@lapwing/test/support/health/waitForHealthCh
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HealthImportScreen } from '../HealthImport/HealthImportScreen.jsx';
+import { WatchRow } from './WatchRow.jsx';
 import { WatchScreen } from './WatchScreen.jsx';
 
 async function renderConnected(Component, settings, workouts = []) {
@@ -41,4 +42,11 @@ it('says where to check access when an import finds nothing', async () => {
   await renderConnected(HealthImportScreen, {});
   fireEvent.press(await screen.findByText('Import'));
   expect(await screen.findByText(/iPhone does not tell apps/)).toBeOnTheScreen();
+});
+
+it('does not call the watch "On" while a workout has failed', async () => {
+  const workout = buildWorkout();
+  await renderConnected(WatchRow, { failingIds: [workout.id] }, [workout]);
+  expect(await screen.findByText('Some workouts could not be imported')).toBeOnTheScreen();
+  expect(screen.queryByText('On')).toBeNull();
 });

@@ -41,7 +41,7 @@ export function createStravaSegmentSource(account) {
   }
 
   const connectedSource = {
-    getStatus: async () => ({ state: 'connected' }),
+    getStatus: async () => ({ state: (await account.isRevoked()) ? 'revoked' : 'connected' }),
     connectAccount: async () => {},
     listStarred,
   };

@@ -41,7 +41,7 @@ export function createAccount(adapters, connector) {
     if (!secret) throw new LapwingError('request_cancelled', `${connector.id} is disconnected`);
     const { credentials, accessToken, refreshToken, expiresAtMs } = secret;
     const isExpired = (expiresAtMs ?? Infinity) < clock.getTimeMs() + EXPIRY_MARGIN_MS;
-    if (!isExpired && accessToken !== rejectedToken) return secret;
+    if (!isExpired && !secret.isRevoked && accessToken !== rejectedToken) return secret;
     const tokens = await authentication
       .renewTokens(sendRequest, credentials, refreshToken)
       .catch(rethrowRefusalAs('service_unauthorized'));
@@ -51,8 +51,7 @@ export function createAccount(adapters, connector) {
     });
   }
 
-  /** Sends a request to the connector's API. Undefined values of `query` are left out. */
-  async function requestPath(path, { query = {}, headers, ...options } = {}) {
+  async function sendAuthorizedRequest(path, { query = {}, headers, ...options } = {}) {
     const { signal } = abortController;
     const url = new URL(connector.apiUrl + path);
     url.search = new URLSearchParams(Object.entries(query).filter(([, value]) => value != null));
@@ -78,6 +77,21 @@ export function createAccount(adapters, connector) {
     }
   }
 
+  // The next writeSecret, after a sign-in or a successful renewal, drops the flag.
+  const markRevoked = () =>
+    secretMutex.runExclusive(async () => {
+      const secret = await readSecret();
+      if (secret)
+        await secureStore.setSecret(secretKey, JSON.stringify({ ...secret, isRevoked: true }));
+    });
+
+  /** Sends a request to the connector's API. Undefined values of `query` are left out. */
+  const requestPath = (path, options) =>
+    sendAuthorizedRequest(path, options).catch(async error => {
+      if (error.code === 'service_unauthorized') await markRevoked();
+      throw error;
+    });
+
   function abortRequests() {
     abortController.abort(new LapwingError('request_cancelled', 'The request was aborted'));
     abortController = new AbortController();
@@ -88,6 +102,7 @@ export function createAccount(adapters, connector) {
     requestPath,
     abortRequests,
     isConnected: async () => (await readSecret()) !== null,
+    isRevoked: async () => Boolean((await readSecret())?.isRevoked),
 
     async requestJson(path, schema, options) {
       const headers = { Accept: 'application/json', ...options?.headers };

@@ -22,12 +22,19 @@ export function computeFitnessStates(dailyLoads, initialState = { fitness: 0, fa
   });
 }
 
+/** A state in whole numbers, whose form is the difference of the two rounded values. */
+export function roundFitnessState(state) {
+  const [fitness, fatigue] = [state.fitness, state.fatigue].map(Math.round);
+  return { fitness, fatigue, form: fitness - fatigue };
+}
+
 /**
  * Continues `currentState` with `plannedLoad` on each day from tomorrow. `peak` is the first day with
- * the highest form; its `dayOffset` is 1 for tomorrow.
+ * the highest form; its `dayOffset` is 1 for tomorrow. Without any fitness it is null.
  */
 export function computeForecast(currentState, plannedLoad) {
   const states = computeFitnessStates(Array(FORECAST_DAY_COUNT).fill(plannedLoad), currentState);
+  if (roundFitnessState(currentState).fitness === 0) return { states, peak: null };
   const forms = states.map(({ form }) => form);
   const form = Math.max(...forms);
   return { states, peak: { dayOffset: forms.indexOf(form) + 1, form } };

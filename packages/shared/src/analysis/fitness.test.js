@@ -5,6 +5,7 @@ import {
   computeForecast,
   getMaxPlannedLoad,
   listLoadPresets,
+  roundFitnessState,
 } from './fitness.js';
 
 const expectState = (fitness, fatigue) => ({
@@ -43,4 +44,13 @@ test('presets and the limit of the planned load follow fitness', () => {
   expect(listLoadPresets(74.2).map(({ load }) => load)).toEqual([0, 45, 74, 89]);
   expect(listLoadPresets(0.2)).toEqual([{ name: 'rest', load: 0 }]);
   expect([0, 75, 76, 130].map(getMaxPlannedLoad)).toEqual([150, 150, 200, 300]);
+});
+
+test('predicts no peak from training that has decayed to nothing', () => {
+  expect(computeForecast({ fitness: 0.01, fatigue: 0 }, 0).peak).toBeNull();
+});
+
+test('the rounded form is the rounded fitness less the rounded fatigue', () => {
+  const state = { fitness: 50.4, fatigue: 40.6, form: 9.8 };
+  expect(roundFitnessState(state)).toEqual({ fitness: 50, fatigue: 41, form: 9 });
 });

@@ -44,3 +44,11 @@ export const zoneSetSchema = z.discriminatedUnion('metric', [
     'zone_speeds_not_ascending',
   ),
 ]);
+
+/** A zone set that the user enters: no heart rate zone starts above `maxHr`. */
+export const createZoneInputSchema = ({ maxHr }) =>
+  zoneSetSchema.superRefine(({ metric, bounds }, context) => {
+    const index = metric === 'hr' ? bounds.findIndex(bound => bound > maxHr) : -1;
+    if (index >= 0)
+      context.addIssue({ code: 'custom', path: ['bounds', index], message: 'zone_above_max_hr' });
+  });

@@ -1,5 +1,5 @@
 // A `segmentSource` adapter supplies the athlete's starred Strava segments. Its methods are async:
-// - getStatus() resolves `{state}`: "unavailable", "disconnected" or "connected".
+// - getStatus() resolves `{state}`: "unavailable", "disconnected", "connected" or "revoked".
 // - connectAccount() resolves once the account is connected or the user has declined.
 // - disconnectAccount() removes the account's credentials, and resolves in every state.
 // - listStarred() resolves `[{stravaId, name, sport, points}]`, with points as `[lat, lon]`.

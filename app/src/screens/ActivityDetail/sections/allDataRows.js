@@ -9,9 +9,10 @@ import {
 const COORDINATE_FRACTION_DIGITS = 5;
 
 export function listTotalRows(activity, format) {
-  // A stationary activity stores 0 for its distance, speed and climb.
-  const isShown = field =>
-    activity.distanceM > 0 || activity[field] !== 0 || field === 'weatherTempC';
+  // 0 stands for a missing load, and for the distance, speed and climb of a stationary activity.
+  const isZeroShown = field =>
+    field === 'weatherTempC' || (activity.distanceM > 0 && field !== 'trainingLoad');
+  const isShown = field => activity[field] !== 0 || isZeroShown(field);
   return listPresentFields(activity)
     .filter(isShown)
     .map(field => {

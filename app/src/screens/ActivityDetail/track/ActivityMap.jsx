@@ -25,8 +25,7 @@ function CursorMap({ hasCursor = true, ...mapProps }) {
 /** The activity's track, coloured by the chosen metric, with the cursor as a marker. */
 export function ActivityMap({ hasLegend = false, children, ...mapProps }) {
   const { colorMetric, metrics } = useTrack();
-  const values = colorMetric?.values;
-  const colorScale = useMemo(() => values && computeColorScale(values), [values]);
+  const colorScale = useMemo(() => colorMetric && computeColorScale(colorMetric), [colorMetric]);
   return (
     <CursorMap {...mapProps} colorIndexes={colorScale?.colorIndexes}>
       {children}

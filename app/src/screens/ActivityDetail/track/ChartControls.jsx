@@ -31,7 +31,8 @@ function XAxisChip() {
 
 /** Chooses the chart's series and its x axis. */
 export function ChartControls() {
-  const { overview, metrics, plottedMetrics, seriesNames, saveChoices, format } = useTrack();
+  const { overview, metrics, plottedMetrics, seriesField, seriesNames, saveChoices, format } =
+    useTrack();
   const { t } = format;
   const sheet = useOverlay();
   const isPlotted = metric => plottedMetrics.includes(metric);
@@ -41,9 +42,9 @@ export function ChartControls() {
   const hiddenCount = metrics.length - chipMetrics.length;
 
   function toggleMetric(metric) {
-    if (!isPlotted(metric)) saveChoices({ seriesNames: [...seriesNames, metric.name] });
+    if (!isPlotted(metric)) saveChoices({ [seriesField]: [...seriesNames, metric.name] });
     else if (plottedMetrics.length > 1) {
-      saveChoices({ seriesNames: seriesNames.filter(name => name !== metric.name) });
+      saveChoices({ [seriesField]: seriesNames.filter(name => name !== metric.name) });
     }
   }
 

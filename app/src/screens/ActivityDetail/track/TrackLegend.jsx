@@ -31,7 +31,7 @@ export function TrackLegend({ colorScale }) {
   const { metrics, colorMetric, saveChoices, format } = useTrack();
   const { t } = format;
   const sheet = useOverlay();
-  const range = colorMetric && {
+  const range = colorScale && {
     metric: colorMetric.label,
     min: colorMetric.formatValue(colorScale.min).split(' ')[0],
     max: colorMetric.formatValue(colorScale.max),

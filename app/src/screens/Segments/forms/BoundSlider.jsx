@@ -6,10 +6,10 @@ import { Slider } from '../../../components/controls/Slider.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
 /** Moves `bound`, "startIndex" or "endIndex", along a route whose points lie at `distancesM`. */
-export function BoundSlider({ bound, index, distancesM, onChange }) {
+export function BoundSlider({ bound, sport, index, distancesM, onChange }) {
   const { t } = useTranslation('segments', { keyPrefix: `form.${bound}` });
   const { formatQuantity, formatQuantityParts } = useFormatter();
-  const distanceParts = formatQuantityParts('distance', distancesM[index]);
+  const distanceParts = formatQuantityParts('distance', distancesM[index], { sport });
   const lastIndex = distancesM.length - 1;
   return (
     <View style={styles.row}>
@@ -33,7 +33,7 @@ export function BoundSlider({ bound, index, distancesM, onChange }) {
         <View style={styles.slider}>
           <Slider
             label={t('label')}
-            aria-valuetext={formatQuantity('distance', distancesM[index])}
+            aria-valuetext={formatQuantity('distance', distancesM[index], { sport })}
             value={index}
             max={lastIndex}
             onChange={onChange}

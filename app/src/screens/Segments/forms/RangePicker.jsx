@@ -8,6 +8,7 @@ import { Text } from '../../../components/content/Text.jsx';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
 import { TrackMap } from '../../../components/map/TrackMap.jsx';
 import { showToast } from '../../../components/overlay/Toast.jsx';
+import { useGetActivityQuery } from '../../../data/detail/detailApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { spacing } from '../../../theme/tokens.js';
 import { BoundSlider } from './BoundSlider.jsx';
@@ -18,6 +19,7 @@ const BOUNDS = ['startIndex', 'endIndex'];
 export function RangePicker({ activityId, route, range, onChange }) {
   const { t } = useTranslation('segments');
   const { formatQuantity } = useFormatter();
+  const sport = useGetActivityQuery(activityId).data?.sport;
   const [activeBound, setActiveBound] = useState('startIndex');
   const lengthM = route.distM[range.endIndex] - route.distM[range.startIndex];
 
@@ -41,7 +43,7 @@ export function RangePicker({ activityId, route, range, onChange }) {
       >
         <Badge
           tone="accent"
-          label={t('form.length', { length: formatQuantity('distance', lengthM) })}
+          label={t('form.length', { length: formatQuantity('distance', lengthM, { sport }) })}
           style={styles.length}
         />
       </TrackMap>
@@ -61,6 +63,7 @@ export function RangePicker({ activityId, route, range, onChange }) {
           <BoundSlider
             key={bound}
             bound={bound}
+            sport={sport}
             index={range[bound]}
             distancesM={route.distM}
             onChange={index => onChange(moveBound(range, bound, index))}

@@ -94,7 +94,7 @@ export function StravaSheet({ onClose }) {
         {({ state }) => (
           <>
             <Text color="textSecondary">{t(`strava.messages.${state}`, { context })}</Text>
-            {state === 'unavailable' && (
+            {(state === 'unavailable' || state === 'revoked') && (
               <UnavailableActions hasConnections={hasConnections} openRoute={openRoute} />
             )}
             {state === 'disconnected' && <DisconnectedActions />}

@@ -1,5 +1,5 @@
 import { ZONE_COUNT } from '@lapwing/shared/constants/training.js';
-import { zoneSetSchema } from '@lapwing/shared/schemas/athlete.js';
+import { createZoneInputSchema } from '@lapwing/shared/schemas/athlete.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../../components/content/Footnote.jsx';
@@ -8,19 +8,23 @@ import { FormLoader } from '../../../components/form/FormLoader.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { QuantityField } from '../../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { useListZoneSetsQuery, useSaveZoneSetMutation } from '../../../data/settings/athleteApi.js';
+import {
+  useGetAthleteProfileQuery,
+  useListZoneSetsQuery,
+  useSaveZoneSetMutation,
+} from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { describeZoneSet } from './describeZoneSet.js';
 
 const EMPTY_BOUNDS = Array(ZONE_COUNT).fill(null);
 
-function ZoneForm({ zoneSet }) {
+function ZoneForm({ zoneSet, profile }) {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const [saveZoneSet] = useSaveZoneSetMutation();
   const { quantity, metricName, isInteger, bounds } = describeZoneSet(zoneSet, useFormatter());
   const defaultValues = { ...zoneSet, bounds: bounds ?? EMPTY_BOUNDS };
-  const form = useZodForm(zoneSetSchema, { defaultValues });
+  const form = useZodForm(createZoneInputSchema(profile), { defaultValues });
   const { isDirty } = form.formState;
 
   const saveZones = async values => {
@@ -55,11 +59,13 @@ function ZoneForm({ zoneSet }) {
 export function ZoneEditorScreen({ route }) {
   const { t } = useTranslation('settings');
   const zoneSetsQuery = useListZoneSetsQuery();
+  const profileQuery = useGetAthleteProfileQuery();
+  const profile = profileQuery.data;
   const { sport, metric } = route.params;
   const isEditedSet = zoneSet => zoneSet.sport === sport && zoneSet.metric === metric;
   return (
-    <FormLoader title={t('zones.title')} query={zoneSetsQuery}>
-      {zoneSets => <ZoneForm zoneSet={zoneSets.find(isEditedSet)} />}
+    <FormLoader title={t('zones.title')} query={profile ? zoneSetsQuery : profileQuery}>
+      {zoneSets => <ZoneForm zoneSet={zoneSets.find(isEditedSet)} profile={profile} />}
     </FormLoader>
   );
 }

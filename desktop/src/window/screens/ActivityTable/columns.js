@@ -3,7 +3,7 @@ export const ROW_PADDING = 8;
 
 // A column with `flexGrow` shares the spare width. The lowest `priority` is hidden first.
 const COLUMNS = [
-  { field: 'title', width: 154, flexGrow: 3, priority: Infinity },
+  { field: 'title', width: 224, flexGrow: 3, priority: Infinity },
   { field: 'sport', width: 72, priority: 5 },
   { field: 'place', width: 86, flexGrow: 1, priority: 4 },
   { field: 'distanceM', width: 54, isNumeric: true, priority: 9 },

@@ -8,8 +8,8 @@ import { readRowRange } from './readRowRange.js';
 describe('fitColumns', () => {
   it.each([
     [100, {}, ['date', 'title']],
-    [420, {}, ['date', 'title', 'distanceM', 'durationS']],
-    [420, { durationS: false }, ['date', 'title', 'distanceM', 'avgSpeedMps']],
+    [490, {}, ['date', 'title', 'distanceM', 'durationS']],
+    [490, { durationS: false }, ['date', 'title', 'distanceM', 'avgSpeedMps']],
   ])('fills %i points with the choices %j', (tableWidth, choices, expectedFields) => {
     expect(fitColumns(choices, tableWidth).map(({ field }) => field)).toEqual(expectedFields);
   });
