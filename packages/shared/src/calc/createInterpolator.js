@@ -1,3 +1,17 @@
+const NEARBY_COUNT = 16;
+
+/** The index of the last of `xs` that is at most `x`, or 0. */
+function findLastIndexUpTo(xs, x) {
+  let low = 0;
+  let high = xs.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (xs[middle] <= x) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
 /**
  * Returns `getY(x)` of the line through `xs`, which never decrease, and `ys`. It is constant beyond
  * both ends. The search starts at the previous result, so calls in order cost constant time.
@@ -6,7 +20,7 @@ export function createInterpolator(xs, ys) {
   const lastIndex = xs.length - 1;
   let index = 0;
   return function getY(x) {
-    while (index > 0 && xs[index] > x) index--;
+    if (xs[index] > x || xs[index + NEARBY_COUNT] <= x) index = findLastIndexUpTo(xs, x);
     while (index < lastIndex && xs[index + 1] <= x) index++;
     if (index === lastIndex || x <= xs[index]) return ys[index];
     const fraction = (x - xs[index]) / (xs[index + 1] - xs[index]);

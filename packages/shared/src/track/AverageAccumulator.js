@@ -1,5 +1,8 @@
 import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
 
+// An interval of more than this many previous ones is a dropout, in which the previous value holds.
+const DROPOUT_INTERVAL_RATIO = 5;
+
 /** The time-weighted mean and the range of one series. */
 export class AverageAccumulator {
   maxWeightS = MAX_SAMPLE_INTERVAL_S;
@@ -7,6 +10,7 @@ export class AverageAccumulator {
   coveredTimeS = 0;
   weightedSum = 0;
   previousIntervalS = Infinity;
+  previousValue = NaN;
   min = Infinity;
   max = -Infinity;
 
@@ -18,7 +22,9 @@ export class AverageAccumulator {
 
   addSamples(times, values, startIndex, endIndex) {
     const { minValue, skipsZeros, maxWeightS } = this;
-    let { previousTimeS, previousIntervalS, coveredTimeS, weightedSum, min, max } = this;
+    const dropoutRatio = DROPOUT_INTERVAL_RATIO;
+    let { previousTimeS, previousIntervalS, previousValue, coveredTimeS, weightedSum, min, max } =
+      this;
     for (let index = startIndex; index < endIndex; index++) {
       const value = values[index];
       if (!(value >= minValue)) continue;
@@ -29,12 +35,26 @@ export class AverageAccumulator {
       if (value > max) max = value;
       if (value < min) min = value;
       if (!(intervalS > 0)) continue;
-      const weightS = intervalS <= maxWeightS ? intervalS : Math.min(previousIntervalS, maxWeightS);
-      previousIntervalS = intervalS;
+      let weightS = intervalS;
+      if (intervalS > maxWeightS) {
+        weightS = Math.min(previousIntervalS, maxWeightS);
+      } else if (intervalS > dropoutRatio * previousIntervalS) {
+        weightedSum += (intervalS - previousIntervalS) * (previousValue - value);
+      }
       coveredTimeS += weightS;
       weightedSum += weightS * value;
+      previousIntervalS = intervalS;
+      previousValue = value;
     }
-    Object.assign(this, { previousTimeS, previousIntervalS, coveredTimeS, weightedSum, min, max });
+    Object.assign(this, {
+      previousTimeS,
+      previousIntervalS,
+      previousValue,
+      coveredTimeS,
+      weightedSum,
+      min,
+      max,
+    });
   }
 
   addBreak() {

@@ -62,6 +62,7 @@ export function createTrackMeter(series, breakFlags, { sport, hasPositions, prof
     descentM: subtract(profile?.getDescentM, startS, endS),
   });
 
+  let lastResult = null;
   return {
     /** `{movingTimeS, untimedDistanceM, ascentM, descentM}` between two times, each null without data. */
     measureInterval,
@@ -71,19 +72,25 @@ export function createTrackMeter(series, breakFlags, { sport, hasPositions, prof
      * is the distance whose points say how long it took, and `sensors` a SensorAccumulator.
      */
     measurePoints(firstIndex, lastIndex) {
+      // A single lap is the whole activity again.
+      if (lastResult?.firstIndex === firstIndex && lastResult.lastIndex === lastIndex) {
+        return { ...lastResult.totals };
+      }
       const sensors = new SensorAccumulator();
       forEachUnbrokenRange(breakFlags, firstIndex, lastIndex + 1, (startIndex, endIndex) => {
         if (breakFlags[startIndex]) sensors.addBreak();
         sensors.addPoints(series, startIndex, endIndex);
       });
       const interval = measureInterval(t[firstIndex], t[lastIndex]);
-      return Object.assign(sensors.getTotals(), interval, {
+      const totals = Object.assign(sensors.getTotals(), interval, {
         sensors,
         distanceM: distM ? distM[lastIndex] - (firstIndex > 0 ? distM[firstIndex] : 0) : null,
         timedDistanceM: distancesM
           ? distancesM[lastIndex] - distancesM[firstIndex] - interval.untimedDistanceM
           : null,
       });
+      lastResult = { firstIndex, lastIndex, totals };
+      return { ...totals };
     },
   };
 }

@@ -26,13 +26,17 @@ function hasTerrain({ t, lat, lon }, draft) {
 export function deriveTrack(sourceSeries, breakFlags, draft) {
   const { sport, deviceTotals, isCleaningDisabled } = draft;
   const t = toMonotonicTimes(sourceSeries.t);
-  const { series: source, cleanedPointCounts } = isCleaningDisabled
+  const {
+    series: source,
+    cleanedPointCounts,
+    positionStepsM,
+  } = isCleaningDisabled
     ? { series: { ...sourceSeries, t }, cleanedPointCounts: {} }
     : cleanSeries({ ...sourceSeries, t }, draft);
   extendStalledDistances(source, breakFlags, { sport, deviceDistanceM: deviceTotals.distanceM });
   clearStalledSpeeds(source);
 
-  const distM = computeDistances(source, breakFlags, sport);
+  const distM = computeDistances(source, breakFlags, sport, positionStepsM);
   if (distM && !isCleaningDisabled) {
     const stepCount = removeDistanceJumps(t, distM, breakFlags, sport);
     cleanedPointCounts.position = Math.max(cleanedPointCounts.position ?? 0, stepCount);

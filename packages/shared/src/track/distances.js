@@ -96,14 +96,17 @@ function spreadDelayedSteps(track, breakFlags, delays) {
 
 /**
  * Each point's distance from the start, by the source's cumulative distance if there is one and else
- * by the positions; null with neither. `series.t` must not decrease.
+ * by the positions; null with neither. `series.t` must not decrease. `positionStepsM` saves
+ * computing the steps again, and is changed in place.
  */
-export function computeDistances(series, breakFlags, sport) {
+export function computeDistances(series, breakFlags, sport, positionStepsM = null) {
   const { t, lat, distM } = series;
   if (!distM && !lat) return null;
   const { floor } = Math;
   const scale = DISTANCE_SCALE;
-  const stepsM = distM ? computeOdometerSteps(distM) : computePositionSteps(series);
+  const stepsM = distM
+    ? computeOdometerSteps(distM)
+    : (positionStepsM ?? computePositionSteps(series));
   const distancesM = new Float64Array(t.length);
   const maxSpeedMps = IMPOSSIBLE_SPEED_MPS[sport];
   const delays = [];

@@ -4,19 +4,27 @@ const MAX_POWER_INTERVAL_S = 15;
 // An interval of more than this many usual ones is a short dropout, filled with its lower neighbour.
 const DROPOUT_INTERVAL_RATIO = 2.5;
 const USUAL_INTERVAL_GAIN = 0.25;
+const TIME_RESOLUTION_S = 0.1;
+
+function approachInterval(usualIntervalS, intervalS) {
+  const changeS = intervalS - usualIntervalS;
+  return Math.abs(changeS) < TIME_RESOLUTION_S
+    ? intervalS
+    : usualIntervalS + USUAL_INTERVAL_GAIN * changeS;
+}
 
 // Reused between calls, since allocating long columns costs more than filling them.
 let energyBuffer = new Float64Array(0);
 let timeBuffer = new Float64Array(0);
 
 /**
- * For each power sample, the cumulative energy and time. With `skipsGaps`, that is the time which the
- * samples cover instead of the elapsed time. The result is valid until the next call.
+ * For each power sample and each dropout, the cumulative energy and time. With `skipsGaps`, that is
+ * the time which the samples cover instead of the elapsed time. The result is valid until the next call.
  */
 export function integratePower({ t, powerW }, breakFlags, { skipsGaps }) {
-  if (timeBuffer.length < t.length) {
-    energyBuffer = new Float64Array(t.length);
-    timeBuffer = new Float64Array(t.length);
+  if (timeBuffer.length < 2 * t.length) {
+    energyBuffer = new Float64Array(2 * t.length);
+    timeBuffer = new Float64Array(2 * t.length);
   }
   const energiesJ = energyBuffer;
   const times = timeBuffer;
@@ -33,20 +41,24 @@ export function integratePower({ t, powerW }, breakFlags, { skipsGaps }) {
     if (!(sampleW >= 0)) continue;
     const timeS = t[index];
     const intervalS = timeS > previousTimeS ? timeS - previousTimeS : 0;
-    const isGap = hasBreak || intervalS > MAX_POWER_INTERVAL_S;
-    const weightS = isGap ? Math.min(1, intervalS) : intervalS;
-    if (intervalS !== usualIntervalS && intervalS > 0 && !isGap) {
-      usualIntervalS ||= intervalS;
-      if (intervalS > DROPOUT_INTERVAL_RATIO * usualIntervalS && sampleW > previousW) {
-        energyJ -= (intervalS - usualIntervalS) * (sampleW - previousW);
+    let weightS = intervalS;
+    if (intervalS !== usualIntervalS || hasBreak) {
+      const isGap = hasBreak || intervalS > MAX_POWER_INTERVAL_S;
+      if (isGap) weightS = Math.min(1, intervalS);
+      else if (intervalS > 0) {
+        usualIntervalS ||= intervalS;
+        if (intervalS > DROPOUT_INTERVAL_RATIO * usualIntervalS) weightS = usualIntervalS;
+        usualIntervalS = approachInterval(usualIntervalS, intervalS);
       }
-      const changeS = intervalS - usualIntervalS;
-      usualIntervalS =
-        Math.abs(changeS) < 0.1 ? intervalS : usualIntervalS + USUAL_INTERVAL_GAIN * changeS;
+      if (weightS < intervalS && !(isGap && skipsGaps)) {
+        if (!isGap) energyJ += (intervalS - weightS) * Math.min(previousW, sampleW);
+        energiesJ[count] = energyJ;
+        times[count++] = totalTimeS += intervalS - weightS;
+      }
     }
-    previousW = sampleW;
     energiesJ[count] = energyJ += weightS * sampleW;
-    times[count++] = totalTimeS += skipsGaps ? weightS : intervalS;
+    times[count++] = totalTimeS += weightS;
+    previousW = sampleW;
     previousTimeS = timeS;
     hasBreak = false;
   }

@@ -1,4 +1,5 @@
 import { getElevationJumpLimits } from '../elevationProfile.js';
+import { computePositionSteps } from '../positionSteps.js';
 import { cleanPositions } from './cleanPositions.js';
 import { findPowerSpikes } from './powerOutliers.js';
 import { findSpikes, findStuckRuns, findZeroDropouts } from './sampleOutliers.js';
@@ -71,9 +72,11 @@ function countMovedPoints({ lat, lon }, cleaned) {
 /**
  * Normalized series without their outliers, and the number of changed points for each of `position`,
  * `hr`, `powerW` and `eleM` that has any. A changed column is a copy. `t` must not decrease.
+ * `positionStepsM` is the result of computePositionSteps, if it is still valid.
  */
 export function cleanSeries(sourceSeries, { sport, isIndoor }) {
-  const positions = sourceSeries.lat && cleanPositions(sourceSeries, sport);
+  const stepsM = sourceSeries.lat && computePositionSteps(sourceSeries);
+  const positions = stepsM && cleanPositions(sourceSeries, stepsM, sport);
   const series = { ...sourceSeries, ...positions };
   const cleanedPointCounts = positions
     ? { position: countMovedPoints(sourceSeries, positions) }
@@ -86,5 +89,5 @@ export function cleanSeries(sourceSeries, { sport, isIndoor }) {
     if (values.some(Number.isFinite)) series[seriesName] = values;
     else delete series[seriesName];
   }
-  return { series, cleanedPointCounts };
+  return { series, cleanedPointCounts, positionStepsM: positions ? null : stepsM };
 }

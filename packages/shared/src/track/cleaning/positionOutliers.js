@@ -6,7 +6,8 @@ import {
 } from '../../calc/geo.js';
 import { JUMP_SPEED_RATIO, MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
 
-// Jumps have returned to the path once their sum is less than this share of their lengths.
+// Jumps have returned to the path once their sum is less than this share of their lengths, and
+// no more than the athlete can have travelled meanwhile.
 const MAX_RETURN_FRACTION = 1 / 3;
 const MAX_EXCURSION_S = 600;
 const MAX_EXCURSION_JUMP_S = 120;
@@ -18,16 +19,52 @@ const MIN_WRONG_FIX_OFFSET_M = 100;
 const MAX_WRONG_FIX_STEP_COUNT = 3;
 const MAX_WRONG_FIX_S = 120;
 
+function extendJump(jump, index, stepM, durationS) {
+  jump.endIndex = index;
+  jump.indexes.push(index);
+  jump.lengthM += stepM;
+  jump.durationS += durationS;
+}
+
+/**
+ * Adds the long step from `startIndex` to `index` to `jumps` if it is faster than `limitMps`, and
+ * returns whether it is. One that only the repeated positions before it explain, as after a tunnel,
+ * is added as doubtful: it can be one half of an excursion, but proves none.
+ */
+function addJumpStep({ t, stepsM, jumps }, startIndex, index, limitMps, pathM) {
+  const stepM = stepsM[index];
+  const previous = jumps[jumps.length - 1];
+  const followsJump = previous?.endIndex === startIndex && !previous.isDoubtful;
+  const followsRepeats = stepsM[index - 1] === 0;
+  const durationS = Math.max(1, t[index] - t[followsRepeats ? index - 1 : startIndex]);
+  if (stepM <= limitMps * durationS) return false;
+  const isCertain =
+    stepM > limitMps * (t[index] - t[startIndex]) ||
+    stepsM[index + 1] > Math.max(MIN_JUMP_M, limitMps * (t[index + 1] - t[index])) ||
+    (followsJump && previous.indexes.length === 1);
+  if (!followsJump || !isCertain) {
+    jumps.push({
+      startIndex,
+      pathM,
+      lengthM: 0,
+      durationS: 0,
+      indexes: [],
+      isDoubtful: !isCertain,
+    });
+  }
+  extendJump(jumps[jumps.length - 1], index, stepM, durationS);
+  return isCertain;
+}
+
 /**
  * Each run of consecutive steps that are too fast for the sport and for the step before them.
  * `pathM` is the length of the ordinary steps up to it, and the result's that of all.
  */
 function listJumps(t, stepsM, sport) {
   const minSpeedMps = MIN_JUMP_SPEEDS_MPS[sport];
-  const minJumpM = MIN_JUMP_M;
-  const jumps = [];
+  const minJumpM = Math.max(MIN_JUMP_M, minSpeedMps);
+  const track = { t, stepsM, jumps: [] };
   let pathM = 0;
-  // A repeated position is no new fix, so a step takes the time since the latest advance.
   let advanceIndex = stepsM.indexOf(0);
   let ordinaryStartIndex = advanceIndex;
   let ordinaryEndIndex = advanceIndex;
@@ -36,54 +73,57 @@ function listJumps(t, stepsM, sport) {
     if (!(stepM > 0)) continue;
     const startIndex = advanceIndex;
     advanceIndex = index;
-    if (stepM > minJumpM) {
-      const jump = jumps[jumps.length - 1];
-      const followsJump = jump?.endIndex === startIndex;
-      // That time explains neither the way back from a wrong position nor the first of many jumps.
-      const ignoresRepeats =
-        stepsM[index - 1] === 0 &&
-        ((followsJump && jump.indexes.length === 1) ||
-          stepsM[index + 1] > Math.max(minJumpM, minSpeedMps * (t[index + 1] - t[index])));
-      const durationS = Math.max(1, t[index] - t[ignoresRepeats ? index - 1 : startIndex]);
+    if (stepM > minJumpM && stepM > minSpeedMps * (t[index] - t[index - 1])) {
       const ordinaryS = Math.max(1, t[ordinaryEndIndex] - t[ordinaryStartIndex]);
-      const limitMps = (JUMP_SPEED_RATIO * stepsM[ordinaryEndIndex]) / ordinaryS;
-      if (stepM > Math.max(minSpeedMps, limitMps) * durationS) {
-        if (!followsJump) jumps.push({ startIndex, pathM, lengthM: 0, durationS: 0, indexes: [] });
-        extendJump(jumps[jumps.length - 1], index, stepM, durationS);
-        continue;
-      }
+      const limitMps = Math.max(
+        minSpeedMps,
+        (JUMP_SPEED_RATIO * stepsM[ordinaryEndIndex]) / ordinaryS,
+      );
+      if (addJumpStep(track, startIndex, index, limitMps, pathM)) continue;
     }
     pathM += stepM;
     ordinaryStartIndex = startIndex;
     ordinaryEndIndex = index;
   }
-  return { jumps, pathM };
-}
-
-function extendJump(jump, index, stepM, durationS) {
-  jump.endIndex = index;
-  jump.indexes.push(index);
-  jump.lengthM += stepM;
-  jump.durationS += durationS;
+  return { jumps: track.jumps, pathM };
 }
 
 /** How many of `jumps`, from the first, lead away from the path and back to it; 0 if none do. */
-function countExcursionJumps({ t, lat, lon }, jumps) {
+function countExcursionJumps({ t, lat, lon }, jumps, sport) {
   const [first] = jumps;
   const metresPerLongitude = getMetresPerLongitude(lat[first.startIndex]);
-  const sum = { northM: 0, eastM: 0, lengthM: 0, durationS: 0 };
-  for (const [position, { startIndex, endIndex, lengthM, durationS, pathM }] of jumps.entries()) {
+  const sum = { northM: 0, eastM: 0, lengthM: 0, durationS: 0, reachM: MIN_WRONG_FIX_OFFSET_M };
+  let doubtfulCount = 0;
+  for (const [position, jump] of jumps.entries()) {
+    const { startIndex, endIndex, lengthM, durationS, pathM, isDoubtful } = jump;
     sum.northM += (lat[endIndex] - lat[startIndex]) * METRES_PER_DEGREE;
     sum.eastM += wrapLongitude(lon[endIndex] - lon[startIndex]) * metresPerLongitude;
     sum.lengthM += lengthM;
     sum.durationS += durationS;
+    sum.reachM +=
+      MIN_JUMP_SPEEDS_MPS[sport] * (isDoubtful ? durationS : t[endIndex] - t[startIndex]);
+    if (isDoubtful) doubtfulCount++;
     const spanS = t[endIndex] - t[first.indexes[0]];
-    if (sum.durationS > MAX_EXCURSION_JUMP_S || spanS > MAX_EXCURSION_S) break;
-    const hasReturned = Math.hypot(sum.northM, sum.eastM) < MAX_RETURN_FRACTION * sum.lengthM;
+    if (doubtfulCount > 1 || sum.durationS > MAX_EXCURSION_JUMP_S || spanS > MAX_EXCURSION_S) break;
+    const maxOffsetM = Math.min(sum.reachM, MAX_RETURN_FRACTION * sum.lengthM);
     const isRelated = pathM - first.pathM <= MAX_PATH_PER_JUMP_LENGTH * first.lengthM;
-    if (hasReturned && isRelated) return position + 1;
+    if (isRelated && Math.hypot(sum.northM, sum.eastM) < maxOffsetM) return position + 1;
   }
   return 0;
+}
+
+/**
+ * Whether the doubtful jump at `position` and the next one lead straight back to their start. A logger
+ * that repeats every position does that at a turn, but has further such jumps on either side.
+ */
+function isExcursionInStop({ lat, lon }, jumps, position) {
+  const [before, out, back, after] = [-1, 0, 1, 2].map(offset => jumps[position + offset]);
+  const isJoined = (first, second) => Boolean(first) && first.endIndex === second?.startIndex;
+  if (!isJoined(out, back) || isJoined(before, out) || isJoined(back, after)) return false;
+  const [from, to] = [out.startIndex, back.endIndex];
+  return (
+    computeDistanceM(lat[from], lon[from], lat[to], lon[to]) < MAX_RETURN_FRACTION * out.lengthM
+  );
 }
 
 /**
@@ -95,6 +135,7 @@ function isWrongEdge({ t, lat, lon }, jump, edgeIndex, pathM) {
   const offsetM = computeDistanceM(lat[startIndex], lon[startIndex], lat[endIndex], lon[endIndex]);
   const isBrief = Math.abs(t[endIndex] - t[edgeIndex]) <= MAX_WRONG_FIX_S;
   return (
+    !jump.isDoubtful &&
     indexes.length <= MAX_WRONG_FIX_STEP_COUNT &&
     offsetM >= Math.max(MIN_WRONG_FIX_OFFSET_M, 2 * pathM) &&
     (isBrief || pathM <= MIN_WRONG_FIX_OFFSET_M)
@@ -112,8 +153,10 @@ export function findPositionOutliers(series, stepsM, sport) {
   const outliers = { excursions: [], startIndex: 0, endIndex: stepsM.length };
   for (let position = 0; position < jumps.length; position++) {
     const jump = jumps[position];
+    const isDoubtful = jump.isDoubtful && jumps[position + 1]?.isDoubtful !== false;
+    if (isDoubtful && !isExcursionInStop(series, jumps, position)) continue;
     const candidates = jumps.slice(position, position + MAX_EXCURSION_JUMP_COUNT);
-    const jumpCount = countExcursionJumps(series, candidates);
+    const jumpCount = isDoubtful ? 2 : countExcursionJumps(series, candidates, sport);
     const remainingM = pathM - jump.pathM;
     if (jumpCount > 0) {
       const jumpIndexes = candidates.slice(0, jumpCount).flatMap(({ indexes }) => indexes);

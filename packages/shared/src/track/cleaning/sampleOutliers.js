@@ -11,6 +11,7 @@ const MAX_LIVE_RUN_LENGTH = 10;
 // Keeps a stuck run from making itself look usual.
 const MAX_COUNTED_RUN_LENGTH = 40;
 const MAX_EDGE_FRACTION = 0.1;
+const LEVEL_SAMPLE_COUNT = 150;
 
 function listJumps(t, values, { minChange, maxRate }) {
   const jumps = [];
@@ -58,6 +59,13 @@ function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
   return -1;
 }
 
+/** Whether `jump` ends nearer to the median of the following samples than it starts. */
+function leadsToLevel(values, { index, previousIndex }) {
+  const samples = values.slice(index, index + LEVEL_SAMPLE_COUNT).filter(Number.isFinite);
+  const level = samples.sort()[samples.length >> 1];
+  return Math.abs(values[index] - level) < Math.abs(values[previousIndex] - level);
+}
+
 /**
  * Samples that jump away by more than `minChange + maxRate × seconds` and jump back within
  * `maxDurationS`, and up to `maxEdgeS` of samples that a jump separates from the rest at either end.
@@ -73,18 +81,11 @@ export function findSpikes(t, values, limits) {
   for (let position = 0; position < jumps.length; position++) {
     const { index, previousIndex } = jumps[position];
     const returnPosition = findReturnPosition({ t, values }, jumps, position, limits.maxDurationS);
-    const endIndex = jumps[returnPosition]?.index;
-    const isNearStart = t[previousIndex] - t[firstIndex] < maxEdgeS;
-    // After wrong first samples, what looks like the return can be the start of a shorter spike.
-    const isFalseReturn =
-      isNearStart &&
-      returnPosition >= 0 &&
-      findReturnPosition({ t, values }, jumps, returnPosition, (t[endIndex] - t[index]) / 2) >= 0;
-    if (returnPosition >= 0 && !isFalseReturn) {
-      ranges.push({ startIndex: index, endIndex });
-      position = returnPosition;
-    } else if (isNearStart) {
+    if (t[previousIndex] - t[firstIndex] < maxEdgeS && leadsToLevel(values, jumps[position])) {
       ranges.push({ startIndex: 0, endIndex: index });
+    } else if (returnPosition >= 0) {
+      ranges.push({ startIndex: index, endIndex: jumps[returnPosition].index });
+      position = returnPosition;
     } else if (t[lastIndex] - t[index] < maxEdgeS) {
       ranges.push({ startIndex: index, endIndex: values.length });
     }

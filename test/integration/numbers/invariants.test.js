@@ -1,0 +1,121 @@
+import { readFileSync } from 'node:fs';
+import { range, sumBy } from 'es-toolkit/math';
+import { describe, expect, it } from 'vitest';
+import {
+  getCorpusPath,
+  HAS_CORPUS,
+  listCorpusEntries,
+  MISSING_CORPUS_MESSAGE,
+} from '../../support/corpus.js';
+import { readActivityFile } from '../../support/import/readActivityFile.js';
+import { deriveNumbers } from '../../support/numbers/deriveNumbers.js';
+import { addOutliers, generateTrack, toDraft } from '../../support/numbers/generateTrack.js';
+
+const TRACK_COUNT = Number(process.env.TRACK_RUN_COUNT ?? 24);
+const TOTAL_NAMES = [
+  ...['durationS', 'movingTimeS', 'distanceM', 'ascentM', 'descentM'],
+  ...['avgHr', 'maxHr', 'avgPowerW', 'maxPowerW'],
+];
+const AVERAGE_NAMES_BY_SERIES = { hr: 'avgHr', powerW: 'avgPowerW', cadence: 'avgCadence' };
+
+function expectBetween(value, min, max, name) {
+  expect(value, name).toBeGreaterThanOrEqual(min);
+  expect(value, name).toBeLessThanOrEqual(max);
+}
+
+const expectWithin = (value, expected, fraction, name) =>
+  expectBetween(value, expected * (1 - fraction), expected * (1 + fraction), name);
+
+function expectInvariants(numbers) {
+  const { movingTimeS, durationS, elapsedS, distanceM, series, measurement } = numbers;
+  expectBetween(durationS, movingTimeS, elapsedS, 'durationS');
+  for (const [seriesName, name] of Object.entries(AVERAGE_NAMES_BY_SERIES)) {
+    const values = series[seriesName]?.filter(Number.isFinite).sort();
+    if (values?.at(-1) > 0) expectBetween(numbers[name], values[0], values.at(-1), name);
+  }
+  const splits = numbers.listSplits(measurement.sport === 'swim' ? 100 : 1000);
+  const coveredFraction = sumBy(splits, split => split.distanceM) / distanceM;
+  if (!(Math.abs(coveredFraction - 1) < 0.02)) return;
+  expect(sumBy(splits, split => split.movingTimeS)).toBeCloseTo(movingTimeS, 3);
+  expectWithin(
+    sumBy(splits, split => split.elapsedS),
+    elapsedS,
+    0.01,
+    'elapsedS',
+  );
+  if (numbers.ascentM > 10)
+    expect(sumBy(splits, split => split.ascentM)).toBeCloseTo(numbers.ascentM, 3);
+  const speedsMps = splits.map(split => split.distanceM / split.movingTimeS / coveredFraction);
+  expectBetween(numbers.avgSpeedMps, Math.min(...speedsMps) - 1e-9, Math.max(...speedsMps) + 1e-9);
+}
+
+const deriveCorpusFile = file =>
+  readActivityFile(readFileSync(getCorpusPath(file))).drafts.map(draft => deriveNumbers(draft));
+
+describe('real files', () => {
+  const files = listCorpusEntries().flatMap(entry =>
+    entry.expectedOutcome === 'import' ? entry.file : [],
+  );
+  it.for(files)('%s has consistent numbers', file =>
+    deriveCorpusFile(file).forEach(expectInvariants),
+  );
+
+  const getSwimPaceS = ({ avgSpeedMps }) => 100 / avgSpeedMps;
+  const STEEP_RUN = 'gpx/strava-run-bom-undeclared-prefixes.gpx';
+  const UNTIMED_SWIM = 'fit/garmin-fr910xt-pool-swim-untimed-records.fit';
+  it.for([
+    // The second kilometre holds a rest of five minutes.
+    [STEEP_RUN, 'split 2, elapsed', ({ listSplits }) => listSplits(1000)[1].elapsedS, 1245, 1255],
+    [STEEP_RUN, 'split 2, moving', ({ listSplits }) => listSplits(1000)[1].movingTimeS, 890, 980],
+    [
+      STEEP_RUN,
+      'lead of the best',
+      ({ avgSpeedMps, bests }) => 1000 / avgSpeedMps - bests['1km'],
+      1,
+      600,
+    ],
+    [
+      'fit/garmin-fr920xt-pool-swim-chained-hr.fit',
+      'split 10',
+      ({ listSplits }) => listSplits(100)[9].movingTimeS,
+      183,
+      183,
+    ],
+    [UNTIMED_SWIM, 'pace', getSwimPaceS, 106, 106],
+    [UNTIMED_SWIM, 'split 1', ({ listSplits }) => listSplits(100)[0].movingTimeS, 109, 110],
+    [UNTIMED_SWIM, 'best', ({ bests }) => bests['1km'], 1060, 1140],
+    ['fit/polar-pacer-pro-swim.fit', 'pace', getSwimPaceS, 150, 165],
+    ['fit/garmin-fenix3-open-water-chained-hr.fit', 'pace', getSwimPaceS, 148, 148],
+    ['tcx/navigr8-ride-no-lap-totals.tcx', 'best minute', ({ bests }) => bests['1min'], 150, 400],
+    [
+      'fit/garmin-edge500-ride-time-jump.fit',
+      'longest best',
+      ({ bests }) => Math.max(...Object.values(bests)),
+      1,
+      7057,
+    ],
+    ['gpx/gaiagps-summit-trail-2.gpx', 'ascent', ({ ascentM }) => ascentM, 540, 640],
+  ])('%s: %s', ([file, , getValue, min, max], { skip }) => {
+    skip(!HAS_CORPUS, MISSING_CORPUS_MESSAGE);
+    expectBetween(Math.round(getValue(deriveCorpusFile(file)[0])), min, max);
+  });
+});
+
+it.for(range(TRACK_COUNT))('generated track %i keeps its numbers with outliers', seed => {
+  const track = generateTrack(seed);
+  const clean = deriveNumbers(toDraft(track));
+  expect(clean.measurement).toMatchObject({ impossibleRanges: [], signalGap: null });
+  expect(clean.measurement.cleanedPointCounts).toEqual({});
+  for (const name of ['distanceM', 'movingTimeS']) {
+    expectWithin(clean[name], track.points.at(-1)[name], 0.005, name);
+  }
+
+  const faulty = deriveNumbers(toDraft(addOutliers(track, seed)));
+  [clean, faulty].forEach(expectInvariants);
+  for (const name of TOTAL_NAMES) expectWithin(faulty[name], clean[name], 0.02, name);
+  for (const [key, value] of Object.entries(clean.bests))
+    expectWithin(faulty.bests[key], value, 0.02, key);
+  for (const [name, degrees] of Object.entries(clean.measurement.route.bounds)) {
+    expect(faulty.measurement.route.bounds[name], name).toBeCloseTo(degrees, 2.4);
+  }
+});
