@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { range, sumBy } from 'es-toolkit/math';
+import { range, sum, sumBy } from 'es-toolkit/math';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { buildDraft } from '../../support/buildDraft.js';
 import {
   getCorpusPath,
   HAS_CORPUS,
@@ -99,6 +101,36 @@ describe('real files', () => {
     skip(!HAS_CORPUS, MISSING_CORPUS_MESSAGE);
     expectBetween(Math.round(getValue(deriveCorpusFile(file)[0])), min, max);
   });
+});
+
+it('gives finite totals and distances that never decrease for any points', () => {
+  const defineColumn = (...values) =>
+    fc.array(fc.constantFrom(...values), { minLength: 14, maxLength: 14 });
+  const draftArbitrary = fc.record({
+    sport: fc.constantFrom('run', 'ride', 'swim'),
+    breakIndexes: fc.array(fc.nat(14), { maxLength: 2 }),
+    series: fc.record(
+      {
+        t: defineColumn(1, 1, 0, 5, -3, 40).map(steps =>
+          steps.map((_, index) => sum(steps.slice(0, index))),
+        ),
+        lat: defineColumn(null, 60, 60.0001, 60.0002, 60.01),
+        lon: defineColumn(179.9999, -179.9999),
+        distM: defineColumn(null, 0, 15, 40, 90, 400),
+        eleM: defineColumn(null, 0, 100, 103, 900),
+        powerW: defineColumn(null, 0, 200, 3000),
+      },
+      { requiredKeys: ['t'], noNullPrototype: true },
+    ),
+  });
+  const property = fc.property(draftArbitrary, fields => {
+    const { measurement, series } = deriveNumbers(
+      buildDraft({ durationS: null, distanceM: null, ...fields }),
+    );
+    expect(Object.values(measurement.totals).filter(total => !(total >= 0))).toEqual([]);
+    expect(series.distM?.filter(Number.isFinite).sort()).toEqual(series.distM);
+  });
+  fc.assert(property, { seed: 1, numRuns: 20 * TRACK_COUNT });
 });
 
 it.for(range(TRACK_COUNT))('generated track %i keeps its numbers with outliers', seed => {

@@ -37,7 +37,7 @@ function computeOdometerSteps(distM) {
       const endIndex = findDropoutEndIndex(distM, index, odometerM);
       stepsM.fill(NaN, index, endIndex);
       if (endIndex > index) index = endIndex - 1;
-      else if (stepM <= -ODOMETER_RESET_M) odometerM = readingM;
+      else if (readingM === 0 || stepM <= -ODOMETER_RESET_M) odometerM = readingM;
     }
   }
   return stepsM;
@@ -87,7 +87,7 @@ function spreadDelayedSteps(track, breakFlags, delays) {
     const startS = startTimes[delayIndex];
     while (fromIndex > startIndex && t[fromIndex] > startS && !breakFlags[fromIndex]) fromIndex--;
     const fromM = distancesM[fromIndex];
-    const speedMps = (distancesM[endIndex] - fromM) / (t[endIndex] - t[fromIndex]);
+    const speedMps = (distancesM[endIndex] - fromM) / (t[endIndex] - t[fromIndex] || 1);
     for (let index = fromIndex + 1; index < endIndex; index++) {
       distancesM[index] = roundDistanceM(fromM + speedMps * (t[index] - t[fromIndex]));
     }
@@ -141,7 +141,9 @@ export function computeDistances(series, breakFlags, sport, positionStepsM = nul
  * constant speed. Changes `distancesM` in place, and moves the later distances to match.
  */
 export function replaceRangeDistances(t, distancesM, ranges) {
-  ranges.forEach(({ startIndex, endIndex, distanceM }, rangeIndex) => {
+  ranges.forEach((range, rangeIndex) => {
+    const { startIndex, endIndex } = range;
+    const distanceM = roundDistanceM(range.distanceM);
     const startM = distancesM[startIndex];
     const speedMps = distanceM / (t[endIndex] - t[startIndex] || 1);
     const removedM = distancesM[endIndex] - startM - distanceM;

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit/math';
 import { createInterpolator } from '../calc/createInterpolator.js';
 import { AscentAccumulator, MIN_REVERSAL_M } from './AscentAccumulator.js';
 
@@ -6,7 +7,7 @@ const COARSE_BIN_COUNT = 4;
 // How much rougher drift looks in coarse bins. Uncorrelated noise looks smoother there.
 const COARSE_DRIFT_RATIO = 1.5;
 const MIN_NOISE_SAMPLE_COUNT = 12;
-const MAX_NOISE_SAMPLE_COUNT = 200;
+const MAX_NOISE_SAMPLE_COUNT = 400;
 
 // Barometers and terrain models stay below this roughness, and GPS altitude lies at 0.25 to 1.3 m.
 const CLEAN_ROUGHNESS_M = 0.15;
@@ -54,13 +55,13 @@ function averageIntoBins(t, eleM, startIndex, endIndex) {
 const FOURTH_DIFFERENCE_WEIGHTS = [1 / 8, -4 / 8, 6 / 8, -4 / 8, 1 / 8];
 
 /**
- * The median fourth difference of the means of `width` bins, which is near 0 for real terrain;
- * null with too few bins. Bins that lie further apart than usual are scaled as a random walk is.
+ * The interquartile mean of the fourth difference of the means of `width` bins, which is near 0 for
+ * real terrain; null with too few bins. Bins further apart than usual are scaled as a random walk is.
  */
 function measureRoughnessM(parts, width) {
   const spanCount = FOURTH_DIFFERENCE_WEIGHTS.length * width;
   const binCount = parts.reduce((sum, { times }) => sum + times.length, 0);
-  const stride = Math.max(width, Math.ceil(binCount / MAX_NOISE_SAMPLE_COUNT));
+  const stride = Math.ceil(binCount / MAX_NOISE_SAMPLE_COUNT);
   const samplesM = [];
   for (const { times, elevationsM } of parts) {
     for (let index = 0; index + spanCount <= times.length; index += stride) {
@@ -72,8 +73,9 @@ function measureRoughnessM(parts, width) {
       samplesM.push(Math.abs(sumM / width) / Math.sqrt(Math.max(1, intervalS / BIN_DURATION_S)));
     }
   }
-  if (samplesM.length < MIN_NOISE_SAMPLE_COUNT) return null;
-  return Float64Array.from(samplesM).sort()[samplesM.length >> 1];
+  if (samplesM.length < MIN_NOISE_SAMPLE_COUNT * width) return null;
+  const quarterCount = samplesM.length >> 2;
+  return mean(Float64Array.from(samplesM).sort().subarray(quarterCount, -quarterCount));
 }
 
 /** Smoothing removes uncorrelated noise, so only drift needs a higher reversal threshold. */

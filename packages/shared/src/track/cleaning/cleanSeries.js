@@ -1,15 +1,17 @@
+import { SERIES_DEFINITIONS } from '../../constants/series.js';
 import { getElevationJumpLimits } from '../elevationProfile.js';
 import { computePositionSteps } from '../positionSteps.js';
 import { cleanPositions } from './cleanPositions.js';
 import { findPowerSpikes } from './powerOutliers.js';
 import { findSpikes, findStuckRuns, findZeroDropouts } from './sampleOutliers.js';
 
-const HR_SPIKE_LIMITS = { minChange: 22, maxRate: 3, maxDurationS: 30, maxEdgeS: 5 };
+const HR_SPIKE_LIMITS = { minChange: 22, maxRate: 2, maxDurationS: 30, maxEdgeS: 5 };
 const HR_STUCK_LIMITS = { minDurationS: 60, minLengthRatio: 40 };
 const POWER_STUCK_LIMITS = { minDurationS: 15, minLengthRatio: 14 };
 const MAX_IDLE_POWER_W = 10;
 const ELEVATION_SPIKE_LIMITS = { maxDurationS: 300, maxEdgeS: 60 };
 const ELEVATION_STUCK_LIMITS = { minDurationS: 60, minLengthRatio: 12 };
+const MAX_INTERPOLATED_S = 60;
 // Nearer to sea level, an elevation of 0 can be real.
 const MIN_ELEVATION_DROPOUT_M = 30;
 
@@ -60,6 +62,24 @@ function clearRanges(column, ranges) {
   return { values, clearedCount };
 }
 
+/** Gives the elevations that were cleared from `sourceM` values between their neighbours, in place. */
+function interpolateElevations(t, elevationsM, sourceM) {
+  const { scale } = SERIES_DEFINITIONS.eleM;
+  let previousIndex = -1;
+  for (let index = 0, { length } = t; index < length; index++) {
+    if (Number.isNaN(elevationsM[index])) continue;
+    for (let gapIndex = previousIndex + 1; gapIndex < index; gapIndex++) {
+      const startM = elevationsM[previousIndex];
+      const durationS = t[index] - t[previousIndex];
+      if (Number.isNaN(sourceM[gapIndex]) || !(durationS <= MAX_INTERPOLATED_S)) continue;
+      const fraction = (t[gapIndex] - t[previousIndex]) / durationS;
+      elevationsM[gapIndex] =
+        Math.round((startM + fraction * (elevationsM[index] - startM)) * scale) / scale;
+    }
+    previousIndex = index;
+  }
+}
+
 function countMovedPoints({ lat, lon }, cleaned) {
   let count = 0;
   for (let index = 0, { length } = lat; index < length; index++) {
@@ -85,6 +105,7 @@ export function cleanSeries(sourceSeries, { sport, isIndoor }) {
     const ranges = series[seriesName] ? findOutliers(series, { sport, isIndoor }) : [];
     if (ranges.length === 0) continue;
     const { values, clearedCount } = clearRanges(series[seriesName], ranges);
+    if (seriesName === 'eleM') interpolateElevations(series.t, values, series.eleM);
     cleanedPointCounts[seriesName] = clearedCount;
     if (values.some(Number.isFinite)) series[seriesName] = values;
     else delete series[seriesName];

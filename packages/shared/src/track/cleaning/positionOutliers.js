@@ -11,6 +11,8 @@ import { JUMP_SPEED_RATIO, MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.
 const MAX_RETURN_FRACTION = 1 / 3;
 const MAX_EXCURSION_S = 600;
 const MAX_EXCURSION_JUMP_S = 120;
+// Between sparse fixes, a single wrong one takes minutes.
+const MAX_COUNTED_STEP_S = 30;
 const MAX_EXCURSION_JUMP_COUNT = 16;
 // Jumps with more than this many times the first one's length of ordinary path in between are unrelated.
 const MAX_PATH_PER_JUMP_LENGTH = 4;
@@ -99,7 +101,7 @@ function countExcursionJumps({ t, lat, lon }, jumps, sport) {
     sum.northM += (lat[endIndex] - lat[startIndex]) * METRES_PER_DEGREE;
     sum.eastM += wrapLongitude(lon[endIndex] - lon[startIndex]) * metresPerLongitude;
     sum.lengthM += lengthM;
-    sum.durationS += durationS;
+    sum.durationS += Math.min(durationS, MAX_COUNTED_STEP_S * jump.indexes.length);
     sum.reachM +=
       MIN_JUMP_SPEEDS_MPS[sport] * (isDoubtful ? durationS : t[endIndex] - t[startIndex]);
     if (isDoubtful) doubtfulCount++;
