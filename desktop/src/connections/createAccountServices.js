@@ -11,10 +11,25 @@ const SCHEDULE_INTERVAL_MS = 20_000;
 const disconnectSchema = z.object({ deletesData: z.boolean().default(false) }).prefault({});
 
 /** Imports from the user's accounts at other services. No method resolves a key or a token. */
-export function createAccountServices(context) {
-  const { adapters, lifecycle, dataDeletion, reportError } = context;
-  const authorizer = createAuthorizer(context);
-  const connections = adapters.serviceAccounts.map(account => createConnection(context, account));
+export function createAccountServices({ adapters, runtime, stores }) {
+  const { database, clock } = adapters;
+  const { events, lifecycle, reportError, dataDeletion, taskRunner } = runtime;
+  const { recordStore, draftSaver, healthSampleStore } = stores;
+  const importDependencies = {
+    database,
+    clock,
+    events,
+    lifecycle,
+    reportError,
+    taskRunner,
+    recordStore,
+    draftSaver,
+    healthSampleStore,
+  };
+  const authorizer = createAuthorizer({ adapters, events, reportError });
+  const connections = adapters.serviceAccounts.map(account =>
+    createConnection(importDependencies, account),
+  );
   const mapConnections = operation => Promise.all(connections.map(operation));
   const usesOAuth = ({ account }) => 'startAuthorization' in account.connector.authentication;
 
@@ -24,7 +39,7 @@ export function createAccountServices(context) {
   }
 
   // One service's long import must not delay the others, so none is awaited.
-  repeatWhileOpen(context, SCHEDULE_INTERVAL_MS, async () =>
+  repeatWhileOpen({ lifecycle, reportError }, SCHEDULE_INTERVAL_MS, async () =>
     connections.forEach(connection => connection.importIfDue().catch(reportError)),
   );
   lifecycle.onStop(async () => {

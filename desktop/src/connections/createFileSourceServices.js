@@ -19,8 +19,9 @@ const MAX_LISTED_FAILURE_COUNT = 3;
 const SOURCES_KEY = 'fileSources';
 
 /** Automatic import from the devices and directories, `{id, kind, name, path}`, that are allowed. */
-export function createFileSourceServices(context) {
-  const { adapters, database, clock, events, dataDeletion } = context;
+export function createFileSourceServices({ adapters, runtime, stores: { draftSaver } }) {
+  const { database, clock } = adapters;
+  const { events, lifecycle, reportError, dataDeletion, taskRunner } = runtime;
   const scanMutex = new Mutex();
   const sourcesMutex = new Mutex();
   const scannersById = new Map();
@@ -72,7 +73,7 @@ export function createFileSourceServices(context) {
       if (!findSource(await readAllowedSources(), source.id)) continue;
       const scanner =
         scannersById.get(source.id) ??
-        createSourceScanner(context, source, {
+        createSourceScanner({ database, clock, reportError, taskRunner, draftSaver }, source, {
           onChange: emitChange,
           onImport: importedCount => storeImport(source.id, importedCount),
         });
@@ -103,7 +104,9 @@ export function createFileSourceServices(context) {
     };
   }
 
-  repeatWhileOpen(context, POLL_INTERVAL_MS, () => scanMutex.runExclusive(() => scanSources()));
+  repeatWhileOpen({ lifecycle, reportError }, POLL_INTERVAL_MS, () =>
+    scanMutex.runExclusive(() => scanSources()),
+  );
   dataDeletion.beforeDelete(async () => {
     await Promise.all((await readAllowedSources()).map(({ id }) => removeSource(id)));
   });

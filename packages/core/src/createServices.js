@@ -1,78 +1,269 @@
+import { pick } from 'es-toolkit/object';
 import { migrateDatabase } from './db/migrate.js';
 import { createRuntime } from './runtime/createRuntime.js';
-import { createActivityService } from './services/activities/createActivityService.js';
-import { createActivityStore } from './services/activities/createActivityStore.js';
-import { createDetailService } from './services/activities/createDetailService.js';
-import { createTrimService } from './services/activities/createTrimService.js';
-import { createAnalysisServices } from './services/analysis/index.js';
+import { createActivityReader } from './services/activities/createActivityReader.js';
+import { createDraftSaver } from './services/activities/createDraftSaver.js';
+import { createActivityServices } from './services/activities/index.js';
+import { createAnalysisService } from './services/analysis/createAnalysisService.js';
+import { createCompareService } from './services/analysis/createCompareService.js';
 import { createAthleteService } from './services/athlete/createAthleteService.js';
 import { createAthleteStore } from './services/athlete/createAthleteStore.js';
-import { createBackupServices } from './services/backup/index.js';
+import { createDeletionMethods } from './services/backup/createDeletionMethods.js';
+import { createExportMethods } from './services/backup/createExportMethods.js';
+import { createRestoreMethods } from './services/backup/createRestoreMethods.js';
 import { createEquipmentStore } from './services/equipment/createEquipmentStore.js';
-import { createEquipmentServices } from './services/equipment/index.js';
+import { createEquipmentService } from './services/equipment/index.js';
 import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
-import { createImportServices } from './services/import/index.js';
+import { createPastImportService } from './services/import/createPastImportService.js';
+import { createFileImportService } from './services/import/index.js';
 import { createListServices } from './services/list/index.js';
 import { createMapService } from './services/maps/createMapService.js';
 import { registerPlaceWorker } from './services/places/registerPlaceWorker.js';
 import { createRecordServices } from './services/record/index.js';
-import { createRecordExchange } from './services/recordExchange/createRecordExchange.js';
+import { createRecordExchange } from './services/records/createRecordExchange.js';
+import { createRecordStore } from './services/records/createRecordStore.js';
+import { upgradeLibrary } from './services/records/upgradeLibrary.js';
 import { createSegmentsServices } from './services/segments/index.js';
+import { createBilling } from './services/subscription/createBilling.js';
 import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
-import { createSubscriptionServices } from './services/subscription/index.js';
 import { createSyncServices } from './services/sync/index.js';
 import { createWatchServices } from './services/watch/index.js';
 
-const FEATURE_FACTORIES = [
-  createSubscriptionServices,
-  createImportServices,
-  createListServices,
-  createRecordServices,
-  createWatchServices,
-  createEquipmentServices,
-  createAnalysisServices,
-  createSegmentsServices,
-  createBackupServices,
-  createSyncServices,
+const RECORDER_ADAPTER_NAMES = [
+  'appStateMonitor',
+  'foregroundService',
+  'locationProvider',
+  'notificationService',
+  'sensorProvider',
+  'speechService',
+  'vibrator',
 ];
+
+async function openStores(adapters, runtime) {
+  const { database, clock } = adapters;
+  const { deviceId, events, lifecycle, jobQueue, runExclusive, commit } = runtime;
+  const athleteStore = createAthleteStore({ database, events });
+  const recordStore = createRecordStore({
+    database,
+    clock,
+    deviceId,
+    lifecycle,
+    jobQueue,
+    runExclusive,
+    commit,
+    athleteStore,
+  });
+  await upgradeLibrary({ database, recordStore, onProgress: adapters.reportUpgradeProgress });
+  return {
+    athleteStore,
+    recordStore,
+    recordExchange: createRecordExchange({ database, runExclusive, recordStore }),
+    activityReader: createActivityReader({ database }),
+    draftSaver: createDraftSaver({ database, clock, recordStore }),
+    equipmentStore: createEquipmentStore({ database, recordStore }),
+    healthSampleStore: createHealthSampleStore({ database, recordStore }),
+    entitlementStore: createEntitlementStore({ database, clock, events }),
+  };
+}
+
+/** The services that every host has. */
+function createLibraryServices(adapters, runtime, stores) {
+  const { database, clock, fileSystem, basemap } = adapters;
+  const {
+    events,
+    lifecycle,
+    reportError,
+    dataDeletion,
+    taskRunner,
+    jobQueue,
+    runExclusive,
+    commit,
+  } = runtime;
+  const {
+    athleteStore,
+    recordStore,
+    activityReader,
+    draftSaver,
+    equipmentStore,
+    healthSampleStore,
+    entitlementStore,
+  } = stores;
+  const activityServices = createActivityServices({
+    database,
+    clock,
+    jobQueue,
+    recordStore,
+    activityReader,
+    entitlementStore,
+  });
+  const imports = createPastImportService({ database, recordStore });
+  return {
+    subscribe: events.subscribe,
+    close: lifecycle.stop,
+    tasks: { cancelTask: async taskId => taskRunner.cancelTask(taskId) },
+    undo: { undoChange: recordStore.undoChange },
+    subscription: { getEntitlement: entitlementStore.getEntitlement },
+    athlete: createAthleteService({ recordStore, athleteStore }),
+    ...activityServices,
+    ...createListServices({ database, clock, recordStore, draftSaver, entitlementStore }),
+    analysis: createAnalysisService({ database, clock, healthSampleStore }),
+    compare: createCompareService({ database, activities: activityServices.activities }),
+    maps: createMapService({ basemap, fileSystem, database, commit, runExclusive }),
+    imports,
+    fileImport: {
+      ...createFileImportService({
+        fileSystem,
+        clock,
+        lifecycle,
+        reportError,
+        taskRunner,
+        draftSaver,
+        equipmentStore,
+        healthSampleStore,
+      }),
+      undoImport: imports.undoImport,
+    },
+    equipment: createEquipmentService({
+      adapters: pick(adapters, ['appStateMonitor', 'notificationService']),
+      database,
+      clock,
+      events,
+      lifecycle,
+      reportError,
+      taskRunner,
+      equipmentStore,
+      entitlementStore,
+    }),
+    ...createSegmentsServices({
+      segmentSource: adapters.segmentSource,
+      database,
+      events,
+      dataDeletion,
+      jobQueue,
+      recordStore,
+      activityReader,
+      entitlementStore,
+    }),
+  };
+}
+
+/** The services that exist only on a host with their adapter. */
+function createDeviceServices(adapters, runtime, stores, { equipment, imports }) {
+  const { database, clock, billingService, placeLookup, networkMonitor } = adapters;
+  const { deviceId, events, lifecycle, reportError, dataDeletion, taskRunner, jobQueue } = runtime;
+  const {
+    recordStore,
+    recordExchange,
+    activityReader,
+    draftSaver,
+    healthSampleStore,
+    entitlementStore,
+  } = stores;
+  // A host without the adapter, such as the command line, leaves its jobs to the next host.
+  if (placeLookup)
+    registerPlaceWorker({
+      placeLookup,
+      networkMonitor,
+      database,
+      clock,
+      lifecycle,
+      reportError,
+      jobQueue,
+      recordStore,
+    });
+  // What a feature needs to run in the background and keep state of its own.
+  const background = { database, clock, events, lifecycle, reportError, dataDeletion };
+  return {
+    ...(billingService && {
+      billing: createBilling({
+        ...background,
+        adapters: pick(adapters, ['billingService', 'appStateMonitor']),
+        entitlementStore,
+      }),
+    }),
+    ...(adapters.locationProvider &&
+      createRecordServices({
+        ...background,
+        adapters: pick(adapters, RECORDER_ADAPTER_NAMES),
+        draftSaver,
+      })),
+    ...(adapters.healthStore &&
+      createWatchServices({
+        ...background,
+        adapters: pick(adapters, ['healthStore', 'appStateMonitor', 'notificationService']),
+        taskRunner,
+        jobQueue,
+        activityReader,
+        draftSaver,
+        healthSampleStore,
+        checkWear: equipment.checkWear,
+        undoImport: imports.undoImport,
+      })),
+    ...(adapters.syncTransport &&
+      createSyncServices({
+        ...background,
+        adapters: pick(adapters, [
+          'syncTransport',
+          'secureStore',
+          'networkMonitor',
+          'appStateMonitor',
+        ]),
+        deviceId,
+        taskRunner,
+        recordExchange,
+        entitlementStore,
+      })),
+  };
+}
+
+function createBackupService(adapters, runtime, stores, { list, recorder }) {
+  const { database, clock, fileSystem, databaseBackups } = adapters;
+  const { dataDeletion, taskRunner, runExclusive, commit } = runtime;
+  const { recordStore, recordExchange, activityReader, entitlementStore } = stores;
+  return {
+    ...createExportMethods({
+      fileSystem,
+      database,
+      clock,
+      taskRunner,
+      commit,
+      recordExchange,
+      activityReader,
+      entitlementStore,
+      list,
+    }),
+    ...createRestoreMethods({ fileSystem, database, taskRunner, recordExchange, entitlementStore }),
+    ...createDeletionMethods({
+      fileSystem,
+      databaseBackups,
+      database,
+      dataDeletion,
+      taskRunner,
+      runExclusive,
+      commit,
+      recordStore,
+      recorder,
+    }),
+  };
+}
 
 /**
  * Opens the library on `adapters` and returns `{subscribe, close, <service>: {<method>}}`. Every
- * service method is async and takes and returns JSON values. A feature whose adapter the host lacks
- * contributes no service. `hostFeatureFactories` add the features that need the host's own modules.
+ * service method is async and takes and returns JSON values. Each of `hostFeatureFactories` takes
+ * `{adapters, runtime, stores}`, and returns further services or further methods for these.
  */
 export async function createServices(adapters, hostFeatureFactories = []) {
   await migrateDatabase(adapters.database);
   const runtime = await createRuntime(adapters);
-  const athleteStore = createAthleteStore(runtime);
-  const activityStore = createActivityStore({ ...runtime, athleteStore });
-  const healthSampleStore = createHealthSampleStore(runtime);
-
-  const services = {};
-  const context = {
-    ...runtime,
-    athleteStore,
-    activityStore,
-    healthSampleStore,
-    entitlementStore: createEntitlementStore(runtime),
-    equipmentStore: createEquipmentStore(runtime),
-    recordExchange: createRecordExchange({ ...runtime, activityStore }),
-    services,
-  };
-  Object.assign(services, {
-    subscribe: runtime.events.subscribe,
-    close: runtime.lifecycle.stop,
-    tasks: { cancelTask: async taskId => runtime.taskRunner.cancelTask(taskId) },
-    undo: { undoChange: runtime.undoRegistry.undoChange },
-    activities: createActivityService(context),
-    detail: createDetailService(context),
-    trim: createTrimService(context),
-    maps: createMapService(context),
-    athlete: createAthleteService(context),
-  });
-  registerPlaceWorker(context);
-  for (const createFeature of [...FEATURE_FACTORIES, ...hostFeatureFactories]) {
-    Object.assign(services, createFeature(context));
+  const stores = await openStores(adapters, runtime);
+  const services = createLibraryServices(adapters, runtime, stores);
+  Object.assign(services, createDeviceServices(adapters, runtime, stores, services));
+  services.backup = createBackupService(adapters, runtime, stores, services);
+  for (const createFeature of hostFeatureFactories) {
+    for (const [serviceName, methods] of Object.entries(
+      createFeature({ adapters, runtime, stores }),
+    ))
+      services[serviceName] = { ...services[serviceName], ...methods };
   }
 
   await runtime.lifecycle.start();

@@ -33,7 +33,7 @@ async function expectIndexedTrack({ list, segments, tasks }, database) {
   await tasks.waitForJobs();
   expect((await segments.getSegment(id)).efforts).toMatchObject([{ startS: 600, elapsedS: 300 }]);
   const sql =
-    'SELECT activityId FROM tracks JOIN track_chunks ON trackId = id WHERE seekIndex NOTNULL';
+    'SELECT activityId FROM activity_positions JOIN track_chunks USING (trackId) WHERE seekIndex NOTNULL';
   expect(await database.queryRows(sql, [])).toEqual([{ activityId }]);
 }
 

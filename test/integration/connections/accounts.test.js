@@ -287,7 +287,7 @@ it('syncs starred segments to the phone, and their deletion too', async () => {
   mock.maxPageSize = 3;
   const phone = await createPhone(network);
   const listPhoneSegments = () =>
-    phone.database.queryRows('SELECT name FROM segments WHERE deleted = 0 ORDER BY stravaId', []);
+    phone.database.queryRows('SELECT name FROM segments ORDER BY stravaId', []);
   await desktop.services.sync.setEnabled(true);
   await pairDevices(phone, desktop);
 

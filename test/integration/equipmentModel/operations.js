@@ -96,7 +96,7 @@ const ACTIVITY_OPERATIONS = {
 
   async trimActivity({ services }, activity) {
     if (activity.isTrimmed) return null;
-    const result = await services.trim.trimActivity(activity.id, { startS: 500, endS: 1500 });
+    const result = await services.repair.trimActivity(activity.id, { startS: 500, endS: 1500 });
     Object.assign(activity, pickMeasurements(await services.activities.getActivity(activity.id)), {
       isTrimmed: true,
     });

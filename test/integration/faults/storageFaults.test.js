@@ -15,10 +15,11 @@ import { createTemporaryDirectory, deleteDirectory } from '../../support/startTe
 const KILL_SCRIPT_PATH = join(import.meta.dirname, '../../support/faults/runUntilKilled.js');
 
 const ORPHANS_SQL = `
-  SELECT activityId FROM activity_details UNION SELECT activityId FROM tracks
+  SELECT activityId FROM activity_details UNION SELECT activityId FROM activity_positions
   UNION SELECT activityId FROM bests UNION SELECT activityId FROM zone_times
-  UNION SELECT trackId FROM track_chunks UNION SELECT trackId FROM laps
-  EXCEPT SELECT id FROM activities EXCEPT SELECT id FROM tracks`;
+  UNION SELECT activityId FROM activity_laps UNION SELECT groupId FROM sources
+  UNION SELECT trackId FROM track_chunks UNION SELECT trackId FROM track_laps
+  EXCEPT SELECT id FROM activities EXCEPT SELECT trackId FROM sources`;
 
 const RANDOM_FIELDS = ['id', 'activityId', 'trackId'];
 
@@ -62,6 +63,7 @@ beforeAll(async () => {
 });
 
 async function limitFreePages(database, freePageCount) {
+  await database.queryRows('VACUUM');
   const [{ page_count: pageCount }] = await database.queryRows('PRAGMA page_count');
   await database.queryRows(`PRAGMA max_page_count = ${pageCount + freePageCount}`);
 }
@@ -88,7 +90,7 @@ describe.each([
     'during %s leaves only whole activities, and a retry adds the rest',
     async operationName => {
       const library = await createLibrary();
-      const fault = { sqlPattern: 'INTO track_chunks', transactionNumber: 2, freePageCount: 60 };
+      const fault = { sqlPattern: 'INTO track_chunks', transactionNumber: 2, freePageCount: 95 };
       await runUntilFault(operationName, library, fault);
 
       const activities = await readActivities(library);

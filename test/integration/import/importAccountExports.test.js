@@ -59,7 +59,7 @@ it('imports a Garmin Connect export with names, gear and manual entries', async 
       { gearDTOS: [gear], gearActivityDTOs: { 7: [{ gearPk: 7, activityId: 1 }] } },
     ],
   });
-  const [item] = await harness.database.queryRows('SELECT * FROM equipment', []);
+  const [item] = await harness.services.equipment.listEquipment();
   expect(item).toMatchObject({
     name: 'Pegasus',
     type: 'shoe',

@@ -43,7 +43,7 @@ it('imports titles, notes, sports, gear and manual entries, once', async () => {
     equipmentCount: 2,
   });
   expect(result.activities[1].tags).toEqual(['commute']);
-  const items = await harness.database.queryRows('SELECT * FROM equipment ORDER BY name', []);
+  const items = await harness.services.equipment.listEquipment();
   expect(items).toMatchObject([
     { name: 'Brooks Ghost 15', type: 'shoe', startDate: '2026-05-03' },
     { name: 'Old steel', type: 'bike', startDate: '2026-05-14' },

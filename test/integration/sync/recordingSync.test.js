@@ -13,7 +13,7 @@ it('syncs a trimmed recording with its laps and report', async () => {
   await harness.startRecording({ options: { autoLapUnitSystem: 'metric' } });
   await harness.moveAthlete(400, 3.3);
   const { id } = await harness.finishRecording();
-  await services.trim.trimActivity(id, { startS: 10, endS: 390 });
+  await services.repair.trimActivity(id, { startS: 10, endS: 390 });
   const expectedActivity = await services.activities.getActivity(id);
   await services.close();
 

@@ -4,11 +4,18 @@ import { buildFileActivity, buildGpx } from '../../support/activityFiles.js';
 import { buildDraft, buildTrackDraft, saveActivity } from '../../support/buildDraft.js';
 import { buildZip } from '../../support/buildZip.js';
 import { buildStravaEntries } from '../../support/import/accountExports.js';
-import { WORKOUT } from '../../support/sync/lossModel.js';
 import { readLibrary } from '../../support/sync/readLibrary.js';
 import { createSimulatedDevices, syncUntilStable } from '../../support/sync/simulatedDevices.js';
 import { syncUntilDisconnected } from '../../support/sync/syncDevices.js';
 
+const WORKOUT = {
+  startTime: '2026-05-03T07:00:00Z',
+  durationS: 600,
+  distanceM: 2000,
+  intervalS: 20,
+  lat: 51.4545,
+  lon: -2.5879,
+};
 const GPX = buildGpx(buildFileActivity(WORKOUT));
 const FILE = buildTrackDraft({ ...WORKOUT, sourceId: 'gpx' });
 const buildHrDraft = fields =>
@@ -33,7 +40,7 @@ const OVERLAP = buildTrackDraft({
 
 beforeEach(() => void vi.useFakeTimers());
 
-// The lower id survives when two activities become one.
+// Device ids decide between equal versions.
 describe.each([
   ['ascending', 1],
   ['descending', -1],
@@ -171,9 +178,10 @@ describe.each([
     await syncUntilStable(devices);
     await saveDraft(phone, RECORDING);
     await getServicesLater(desktop).activities.deleteActivities([id]);
-    expect(await syncAndListActivities()).toMatchObject([{ recordingReport: {} }]);
+    const activities = await syncAndListActivities();
+    expect(activities).toMatchObject([{ recordingReport: {} }]);
 
-    await getServicesLater(desktop).activities.deleteActivities([id]);
+    await getServicesLater(desktop).activities.deleteActivities([activities[0].id]);
     expect(await syncAndListActivities()).toEqual([]);
   });
 

@@ -20,8 +20,6 @@ export async function writeFaultFixture(directory) {
     path: join(directory, fileName),
   }));
   await runWithLibrary(library, ({ services }) => seedSampleLibrary(services));
-  // The next start purges the sample's deleted activity.
-  await runWithLibrary(library, ({ services }) => services.tasks.waitForJobs());
 
   const entries = Array.from({ length: NEW_ACTIVITY_COUNT }, buildArchiveEntry);
   const archive = await buildZip({ 'nested.zip': await buildZip(Object.fromEntries(entries)) });

@@ -20,7 +20,10 @@ export async function createImportHarness(adapterOverrides) {
     };
   }
 
-  async function countRows(tableName, conditionSql = 'deleted = 0') {
+  async function countRows(
+    tableName,
+    conditionSql = tableName === 'activities' ? 'deleted = 0' : '1',
+  ) {
     const sql = `SELECT COUNT(*) AS rowCount FROM ${tableName} WHERE ${conditionSql}`;
     return (await database.queryRows(sql, []))[0].rowCount;
   }

@@ -36,7 +36,7 @@ export const {
     deleteSavedView: build.mutation({ query: viewId => ['savedViews.deleteView', viewId] }),
     listAttentionItems: build.query({
       query: () => ['attention.listItems'],
-      providesTags: ['activities', 'attention'],
+      providesTags: ['activities'],
     }),
     mergeActivities: build.mutation({
       query: activityIds => ['attention.mergeActivities', ...activityIds],

@@ -30,7 +30,7 @@ export const {
     getSensorStatus: build.query({ query: () => ['sensors.getStatus'], providesTags: ['sensors'] }),
     callSensors: build.mutation({ query: ({ method, input }) => [`sensors.${method}`, input] }),
     trimActivity: build.mutation({
-      query: ({ activityId, range }) => ['trim.trimActivity', activityId, range],
+      query: ({ activityId, range }) => ['repair.trimActivity', activityId, range],
     }),
   }),
 });

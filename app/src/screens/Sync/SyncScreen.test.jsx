@@ -29,7 +29,7 @@ describe('SyncScreen', () => {
   it('says which device needs an update', async () => {
     const { network, phone, code } = await createDevices();
     await phone.services.sync.pairDesktop({ address: '192.0.2.1', code });
-    network.setInterceptor(async () => '{"version":2}');
+    network.setInterceptor(async () => '{"version":3}');
     await phone.services.sync.syncNow();
     await renderScreen(SyncScreen, { dependencies: phone });
     expect(await screen.findByText(/Update Lapwing on this phone/)).toBeOnTheScreen();

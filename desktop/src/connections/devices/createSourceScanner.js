@@ -28,8 +28,8 @@ const getLineError = ({ status, reason, details }) =>
  * Imports the new files of one device or directory while it is present. It only ever reads them.
  * `onImport(importedCount)` follows each stored batch, with the count of that scan so far.
  */
-export function createSourceScanner(context, source, { onChange, onImport }) {
-  const { database, clock, taskRunner, reportError } = context;
+export function createSourceScanner(dependencies, source, { onChange, onImport }) {
+  const { database, clock, taskRunner, reportError } = dependencies;
   let status = { pendingCount: 0, error: null };
   // The files that are not stored yet, as `{path, signature, readyAtMs, error}` by path.
   let pendingFiles = new Map();
@@ -73,7 +73,7 @@ export function createSourceScanner(context, source, { onChange, onImport }) {
 
   /** Resolves the number of new activities. */
   async function importBatch(files, task) {
-    const lines = await importSourceFiles(context, { source, files, task });
+    const lines = await importSourceFiles(dependencies, { source, files, task });
     const finishedFiles = [];
     lines.forEach((line, index) => {
       const file = Object.assign(files[index], { error: getLineError(line) });

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { readRestorableIds } from '@lapwing/core/repositories/connections/serviceData.js';
 import { createImportRun } from '@lapwing/core/services/import/createImportRun.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
@@ -32,11 +31,15 @@ function rethrowFileError(cause) {
 }
 
 /** Imports `files` of a source, and resolves createImportRun's result line for each, in order. */
-export async function importSourceFiles(context, { source, files, task }) {
-  const { database, clock } = context;
-  const saveOptions = { isAutomatic: true, restorableIds: await readRestorableIds(database) };
-  // An automatic import has no Undo.
-  const run = createImportRun(context, { task, batch: { addOutcomes() {} }, saveOptions });
+export async function importSourceFiles(
+  { clock, reportError, draftSaver },
+  { source, files, task },
+) {
+  const batch = draftSaver.startBatch('device', source.name);
+  const run = createImportRun(
+    { draftSaver, reportError },
+    { task, batch, saveOptions: { isAutomatic: true } },
+  );
 
   async function importFile({ path, signature }) {
     const reading = readDrafts(run, join(source.path, path), signature, clock.getTimeMs());
@@ -53,7 +56,7 @@ export async function importSourceFiles(context, { source, files, task }) {
     for (const file of files) await run.catchFailure(file, () => importFile(file));
   } finally {
     // No save may outlive a cancelled task, since the database is then cleared or closed.
-    await run.flushDrafts();
+    await run.finishBatch();
   }
   return run.files;
 }

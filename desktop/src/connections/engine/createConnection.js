@@ -35,10 +35,10 @@ function createStateStore({ database, events }, serviceId) {
 }
 
 /** The imports from one account. They never overlap each other or a disconnect. */
-export function createConnection(context, account) {
-  const { database, clock, events, taskRunner, reportError } = context;
+export function createConnection(dependencies, account) {
+  const { database, clock, events, taskRunner, reportError } = dependencies;
   const { connector } = account;
-  const stateStore = createStateStore(context, connector.id);
+  const stateStore = createStateStore(dependencies, connector.id);
   const mutex = new Mutex();
   let isImporting = false;
 
@@ -47,8 +47,8 @@ export function createConnection(context, account) {
       await connector.registerUser(account);
       await stateStore.updateState({ isRegistered: true });
     }
-    await importActivities(context, run);
-    await importHealthSamples(context, run);
+    await importActivities(dependencies, run);
+    await importHealthSamples(dependencies, run);
     if (run.task.isCancelled()) return;
     const checkedAtMs = clock.getTimeMs();
     const nextCheckAtMs = checkedAtMs + (connector.checkIntervalMs ?? CHECK_INTERVAL_MS);
@@ -72,7 +72,7 @@ export function createConnection(context, account) {
   }
 
   async function runImport(isManual) {
-    if (!(await isDue(isManual)) || context.lifecycle.isStopped()) return;
+    if (!(await isDue(isManual)) || dependencies.lifecycle.isStopped()) return;
     isImporting = true;
     try {
       // Without a next check, an import that the host's exit interrupts resumes at the next start.
@@ -111,12 +111,12 @@ export function createConnection(context, account) {
     async disconnectService({ deletesData }) {
       await account.disconnectAccount();
       await mutex.runExclusive(async () => {
-        if (deletesData) await deleteServiceData(context, connector);
+        if (deletesData) await deleteServiceData(dependencies, connector);
         await resetState();
       });
     },
 
-    countData: () => countServiceData(context, connector),
+    countData: () => countServiceData(dependencies, connector),
 
     async getStatus() {
       const status = { id: connector.id, isConnected: await account.isConnected() };

@@ -53,6 +53,7 @@ export async function downloadDrafts(account, { itemId, listing }) {
     validateDraft({
       ...draft,
       source: 'file',
+      isListing: true,
       sourceId: buildApiSourceId(connector.id, itemId, index),
     }),
   );

@@ -1,4 +1,3 @@
-import { readRestorableIds } from '@lapwing/core/repositories/connections/serviceData.js';
 import {
   buildItemFailedStatement,
   buildItemImportedStatement,
@@ -22,21 +21,21 @@ const CONNECTION_ERROR_CODES = [
 ];
 
 /** An activity leaves the queue only once it is stored. */
-async function importQueuedItems(context, { account, stateStore, task }, isFullPass) {
-  const { database, activityStore, reportError } = context;
+async function importQueuedItems(dependencies, { account, stateStore, task }, isFullPass) {
+  const { database, draftSaver, reportError } = dependencies;
   const serviceId = account.connector.id;
   const items = (await readQueuedItems(database, serviceId)).filter(
     ({ attemptCount }) => isFullPass || attemptCount < MAX_ATTEMPT_COUNT,
   );
-  const saveOptions = { isAutomatic: true, restorableIds: await readRestorableIds(database) };
+  const batch = draftSaver.startBatch('service', serviceId);
   let importedCount = 0;
   let consecutiveFailureCount = 0;
 
   async function importItem(item) {
     const drafts = await downloadDrafts(account, item);
-    const outcomes = await activityStore.saveDrafts(drafts, saveOptions);
+    const outcomes = await draftSaver.saveDrafts(drafts, { batch, isAutomatic: true });
     importedCount += outcomes.filter(({ status }) => status === 'imported').length;
-    const lastImport = { timeMs: context.clock.getTimeMs(), importedCount };
+    const lastImport = { timeMs: dependencies.clock.getTimeMs(), importedCount };
     await stateStore.updateState(importedCount > 0 ? { lastImport } : {}, [
       buildItemImportedStatement(serviceId, item.itemId),
     ]);
@@ -53,18 +52,19 @@ async function importQueuedItems(context, { account, stateStore, task }, isFullP
       await stateStore.updateState({}, [
         buildItemFailedStatement(serviceId, item.itemId, description),
       ]);
+      await draftSaver.logFailures(batch, 1);
       if (++consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) return;
     }
   }
 }
 
-export async function importActivities(context, run) {
-  const isFullPass = await queueActivities(context, run).catch(async error => {
+export async function importActivities(dependencies, run) {
+  const isFullPass = await queueActivities(dependencies, run).catch(async error => {
     if (CONNECTION_ERROR_CODES.includes(error.code)) throw error;
     // A page that keeps failing, or whose token has expired, must not block the pages before it.
     await run.stateStore.updateState({ pass: null });
-    await importQueuedItems(context, run, false);
+    await importQueuedItems(dependencies, run, false);
     throw error;
   });
-  await importQueuedItems(context, run, isFullPass);
+  await importQueuedItems(dependencies, run, isFullPass);
 }

@@ -24,8 +24,8 @@ async function saveSamples({ database, healthSampleStore }, serviceId, samples) 
 }
 
 /** Imports the daily values since the last import or, the first time, those of one period. */
-export async function importHealthSamples(context, { account, stateStore, task }) {
-  const { clock } = context;
+export async function importHealthSamples(dependencies, { account, stateStore, task }) {
+  const { clock } = dependencies;
   const { connector } = account;
   if (!connector.listReadings) return;
   // The user's date can be a day ahead of UTC.
@@ -41,7 +41,7 @@ export async function importHealthSamples(context, { account, stateStore, task }
     const samples = aggregateDailySamples(readings, clock.getUtcOffsetS).filter(
       ({ date }) => date > toDate(fromMs + MILLISECONDS_PER_DAY),
     );
-    const sampleIds = await saveSamples(context, connector.id, samples);
+    const sampleIds = await saveSamples(dependencies, connector.id, samples);
     await stateStore.updateState(
       { healthReadUntilMs: toMs },
       buildSampleWriteStatements(connector.id, sampleIds),

@@ -1,5 +1,5 @@
 /** Browser storage belongs to an origin, whose port changes at each start, so the host stores. */
-export function createWindowStorageServices({ adapters, events }) {
+export function createWindowStorageServices({ adapters, runtime: { events } }) {
   return {
     windowStorage: {
       ...adapters.keyValueStorage,

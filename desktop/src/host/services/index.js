@@ -3,7 +3,7 @@ import { createFileSourceServices } from '../../connections/createFileSourceServ
 import { createWindowStorageServices } from './createWindowStorageServices.js';
 
 /**
- * The features that only the desktop has. Like a feature of the core, each takes the core's context
+ * The features that only the desktop has. Each takes the core's `{adapters, runtime, stores}`
  * and returns `{serviceName: {asyncMethods}}`, which the window's proxy then offers.
  */
 export const HOST_FEATURE_FACTORIES = [

@@ -1,9 +1,10 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { INITIAL_SCHEMA } from './migrations/001-initial/index.js';
 import { INDEXES_SCHEMA } from './migrations/002-indexes/index.js';
+import { SOURCES_SCHEMA } from './migrations/003-sources/index.js';
 
 /** Migration N is at index N - 1. A released migration is never edited. */
-const MIGRATIONS = [INITIAL_SCHEMA, INDEXES_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA, INDEXES_SCHEMA, SOURCES_SCHEMA];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -73,22 +73,18 @@ export function buildInsertStatements(
   });
 }
 
-/**
- * Multi-row updates. The first key of `rows` identifies a row, and the others are set. `expressions`
- * maps further columns to SQL.
- */
-export function buildUpdateStatements(tableName, rows, expressions = {}) {
+/** Multi-row updates. The first key of `rows` identifies a row, and the others are set. */
+export function buildUpdateStatements(tableName, rows) {
   const columnNames = Object.keys(rows[0] ?? {});
   const [keyName, ...valueNames] = columnNames;
-  const targetNames = [...valueNames, ...Object.keys(expressions)];
-  if (targetNames.length === 0) return [];
+  if (valueNames.length === 0) return [];
   const tuple = `(${buildPlaceholders(columnNames)})`;
   const batchSize = Math.floor(MAX_VARIABLE_COUNT / (columnNames.length + 1));
   return chunk(rows, batchSize).map(batch => ({
     // Android binds numbers and nulls with their types only if a statement starts with UPDATE.
-    sql: `UPDATE ${tableName} SET (${targetNames}) = (
+    sql: `UPDATE ${tableName} SET (${valueNames}) = (
         WITH patch (${columnNames}) AS (VALUES ${batch.map(() => tuple)})
-        SELECT ${[...valueNames, ...Object.values(expressions)]}
+        SELECT ${valueNames}
         FROM patch WHERE patch.${keyName} = ${tableName}.${keyName}
       ) WHERE ${keyName} IN (${buildPlaceholders(batch)})`,
     params: [

@@ -31,7 +31,7 @@ export async function readActivityYears(database) {
 export async function readFirstDates(database) {
   const sql = `SELECT
     (SELECT localDate FROM activities WHERE deleted = 0 ORDER BY localStartMs LIMIT 1) AS activityDate,
-    (SELECT min(date) FROM health_samples WHERE deleted = 0) AS healthSampleDate`;
+    (SELECT min(date) FROM health_samples) AS healthSampleDate`;
   return (await database.queryRows(sql, []))[0];
 }
 

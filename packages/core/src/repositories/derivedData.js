@@ -1,14 +1,15 @@
+import { computeBestsAndZoneTimes } from '@lapwing/shared/activity/derivedData.js';
 import {
-  buildDeleteStatements,
-  buildInsertStatements,
-  buildUpdateStatements,
-  queryRowsForIds,
-} from '../db/statements.js';
+  buildTrackOverview,
+  MAX_UNREDUCED_POINT_COUNT,
+} from '@lapwing/shared/chart/trackOverview.js';
+import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
+import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 
-// The derived rows of a deleted activity stay until its purge, so that undo recomputes nothing.
-// Excluding the few activities that await it lets a query read a ranking index alone.
+// The derived rows of a deleted activity stay until its purge, so that a restore recomputes nothing.
+// Excluding those activities lets a query read a ranking index alone.
 export const IS_LIVE_SQL =
-  'activityId NOT IN (SELECT id FROM activities INDEXED BY activities_unpurged WHERE deleted = 1 AND isPurged = 0)';
+  'activityId NOT IN (SELECT id FROM activities INDEXED BY activities_deleted WHERE deleted = 1)';
 
 export const ZONE_COLUMNS = ['zone1S', 'zone2S', 'zone3S', 'zone4S', 'zone5S'];
 
@@ -24,6 +25,14 @@ export async function readBests(database, activityId) {
   }));
 }
 
+export function buildBestRows(activity, { series }) {
+  const { bests } = computeBestsAndZoneTimes(activity, series, {
+    boundsByMetric: {},
+    needsBests: true,
+  });
+  return bests.map(({ kind, key, valueS, valueW }) => ({ kind, key, value: valueS ?? valueW }));
+}
+
 export async function readZoneTimes(database, activityId) {
   const sql = 'SELECT * FROM zone_times WHERE activityId = ? ORDER BY metric';
   return (await database.queryRows(sql, [activityId])).map(row => ({
@@ -32,44 +41,33 @@ export async function readZoneTimes(database, activityId) {
   }));
 }
 
-/** The Set of those of `activityIds` that have a stored best. */
-export async function readIdsWithBests(database, activityIds) {
-  const buildSql = placeholders =>
-    `SELECT DISTINCT activityId FROM bests WHERE activityId IN (${placeholders})`;
-  const rows = await queryRowsForIds(database, activityIds, buildSql);
-  return new Set(rows.map(row => row.activityId));
+export function buildZoneTimeRows(activity, { series }, { getZoneBounds }) {
+  const boundsByMetric = getZoneBounds(activity.sport);
+  const { zoneTimes } = computeBestsAndZoneTimes(activity, series, { boundsByMetric });
+  return zoneTimes.map(({ metric, timesS }) => ({
+    metric,
+    ...Object.fromEntries(ZONE_COLUMNS.map((column, index) => [column, timesS[index]])),
+  }));
 }
 
-export const buildZoneTimeDeleteStatements = activityIds =>
-  buildDeleteStatements('zone_times', 'activityId', activityIds);
-
-export const buildDerivedDataDeleteStatements = activityIds => [
-  ...buildDeleteStatements('bests', 'activityId', activityIds),
-  ...buildZoneTimeDeleteStatements(activityIds),
-];
-
-/** `results` are `[{activityId, bests, zoneTimes}]`. */
-export function buildDerivedDataInsertStatements(results) {
-  const bestRows = results.flatMap(({ activityId, bests }) =>
-    bests.map(({ kind, key, valueS, valueW }) => ({
-      activityId,
-      kind,
-      key,
-      value: valueS ?? valueW,
-    })),
-  );
-  const zoneRows = results.flatMap(({ activityId, zoneTimes }) =>
-    zoneTimes.map(({ metric, timesS }) => ({
-      activityId,
-      metric,
-      ...Object.fromEntries(ZONE_COLUMNS.map((column, index) => [column, timesS[index]])),
-    })),
-  );
-  return [
-    ...buildInsertStatements('bests', bestRows),
-    ...buildInsertStatements('zone_times', zoneRows),
-  ];
+/** Null unless the activity is long enough to have one. */
+export async function readStoredOverview(database, activityId) {
+  const sql = 'SELECT data FROM activity_overviews WHERE activityId = ? ORDER BY chunkIndex';
+  const rows = await database.queryRows(sql, [activityId]);
+  return rows.length > 0 ? decodeChunks(rows.map(row => row.data)) : null;
 }
 
-/** `rows` are `[{id, trainingLoad}]`. */
-export const buildTrainingLoadStatements = rows => buildUpdateStatements('activities', rows);
+export function buildOverviewRows({ measurement }, { series }) {
+  if (measurement.pointCount <= MAX_UNREDUCED_POINT_COUNT) return [];
+  const overview = buildTrackOverview(series, buildBreakFlags(series.t, measurement));
+  return encodeChunks(overview).map(({ text }, chunkIndex) => ({ chunkIndex, data: text }));
+}
+
+export async function readLaps(database, activityId) {
+  const sql = 'SELECT lap FROM activity_laps WHERE activityId = ? ORDER BY lapIndex';
+  const rows = await database.queryRows(sql, [activityId]);
+  return rows.map(({ lap }, index) => ({ index, ...JSON.parse(lap) }));
+}
+
+export const buildLapRows = (_activity, { laps }) =>
+  laps.map((lap, lapIndex) => ({ lapIndex, lap: JSON.stringify(lap) }));

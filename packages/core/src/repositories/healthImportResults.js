@@ -23,18 +23,6 @@ async function readStoredResults(database) {
   return (await database.queryRows(sql, [])).map(row => JSON.parse(row.result));
 }
 
-/** A Map from the id of each activity that the import added to the revision that it left. */
-export async function readImportedRevisions(database) {
-  const revisionsById = new Map();
-  for (const { status, activityIds, revisions = [] } of await readStoredResults(database)) {
-    revisions.forEach((revision, index) => {
-      const id = activityIds[index];
-      if (status === 'imported' || revisionsById.has(id)) revisionsById.set(id, revision);
-    });
-  }
-  return revisionsById;
-}
-
 /** The results in the order of import, each with a short summary of its `activities`. */
 export async function readResults(database) {
   const results = await readStoredResults(database);
@@ -46,7 +34,7 @@ export async function readResults(database) {
   );
   const activitiesById = indexById(activities);
   return results.map(result => ({
-    ...omit(result, ['activityIds', 'revisions']),
-    activities: result.activityIds.map(activityId => activitiesById.get(activityId)),
+    ...omit(result, ['activityIds']),
+    activities: result.activityIds.flatMap(activityId => activitiesById.get(activityId) ?? []),
   }));
 }

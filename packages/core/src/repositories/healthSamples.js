@@ -4,14 +4,14 @@ import { defineRecordTable } from './recordTable.js';
 
 export const healthSampleTable = defineRecordTable({
   tableName: 'health_samples',
-  topic: 'healthSamples',
-  columns: { date: 'text', type: 'text', value: 'number' },
-  schema: healthSampleSchema,
+  topics: ['healthSamples'],
+  shape: healthSampleSchema.shape,
+  toRow: values => values,
 });
 
 export function readHealthSamples(database, { types, fromDate, toDate }) {
   const sql = `SELECT date, type, value FROM health_samples
-    WHERE date BETWEEN ? AND ? AND type IN (${buildPlaceholders(types)}) AND deleted = 0
+    WHERE date BETWEEN ? AND ? AND type IN (${buildPlaceholders(types)})
     ORDER BY date, type`;
   return database.queryRows(sql, [fromDate, toDate, ...types]);
 }

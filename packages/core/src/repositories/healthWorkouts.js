@@ -1,6 +1,9 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { buildDeleteStatements, buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
+const ACTIVITIES_BY_KEY_SQL = `FROM source_keys CROSS JOIN sources ON sources.id = source_keys.sourceId
+  CROSS JOIN activity_details USING (groupId)`;
+
 const toLogEntry = row => ({
   ...row,
   error: JSON.parse(row.error),
@@ -31,12 +34,12 @@ export async function readEntriesToReread(database, limit) {
 
 /**
  * The latest `limit` workouts and the latest `limit` that are not stored, newest first. Their
- * `activityId` is found by source id, which follows a merge.
+ * `activityId` is found by origin key, which follows a merge.
  */
 export async function readRecentEntries(database, limit) {
   const sql = `SELECT recent.*, (
-      SELECT activityId FROM activity_sources CROSS JOIN activities ON activities.id = activityId
-      WHERE activity_sources.sourceId = recent.sourceId AND deleted = 0
+      SELECT activityId ${ACTIVITIES_BY_KEY_SQL} CROSS JOIN activities ON activities.id = activityId
+      WHERE key = recent.sourceId AND deleted = 0
     ) AS activityId
     FROM (
       SELECT * FROM (SELECT * FROM health_workouts ORDER BY startMs DESC LIMIT ?)
@@ -47,9 +50,9 @@ export async function readRecentEntries(database, limit) {
 }
 
 export async function readWithheldRouteId(database, activityId) {
-  const sql = `SELECT id FROM activity_details
-    CROSS JOIN activity_sources USING (activityId) CROSS JOIN health_workouts USING (sourceId)
-    WHERE activityId = ? AND lat IS NULL AND needsRouteConsent = 1`;
+  const sql = `SELECT id FROM health_workouts WHERE needsRouteConsent = 1 AND EXISTS (
+    SELECT 1 ${ACTIVITIES_BY_KEY_SQL}
+    WHERE key = health_workouts.sourceId AND activityId = ? AND lat IS NULL)`;
   const [row] = await database.queryRows(sql, [activityId]);
   return row?.id ?? null;
 }

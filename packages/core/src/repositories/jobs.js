@@ -1,7 +1,10 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
 
+/** Derives an activity again from its sources' tracks. */
 export const RECALCULATION_JOB = 'recalculation';
+export const PLACE_JOB = 'place';
+export const HEALTH_CHECK_JOB = 'healthCheck';
 
 // REPLACE gives a repeated job a new id, so a worker that is handling the old one leaves it queued.
 export function buildEnqueueStatements(type, subjectIds) {
@@ -13,7 +16,7 @@ export function buildEnqueueStatements(type, subjectIds) {
 export function buildEnqueueAllActivitiesStatement(type, sport = null) {
   return {
     sql: `INSERT OR REPLACE INTO jobs (type, subjectId)
-      SELECT ?, id FROM activities WHERE isPurged = 0 AND sport = COALESCE(?, sport)
+      SELECT ?, id FROM activities WHERE sport = COALESCE(?, sport)
       ORDER BY startTimeMs DESC`,
     params: [type, sport],
   };

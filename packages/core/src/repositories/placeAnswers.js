@@ -1,4 +1,4 @@
-import { buildDeleteStatements, buildInsertStatements, queryRowsForIds } from '../db/statements.js';
+import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
 /** A Map from each of `positionKeys` that was looked up before to its place, which may be null. */
 export async function readPlaceAnswers(database, positionKeys) {
@@ -11,8 +11,4 @@ export async function readPlaceAnswers(database, positionKeys) {
 /** `answers` are `[{activityId, positionKey, place}]`. */
 export function buildPlaceAnswerInsertStatements(answers) {
   return buildInsertStatements('place_answers', answers, { onConflict: 'REPLACE' });
-}
-
-export function buildPlaceAnswerDeleteStatements(activityIds) {
-  return buildDeleteStatements('place_answers', 'activityId', activityIds);
 }

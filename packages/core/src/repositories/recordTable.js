@@ -1,70 +1,51 @@
-import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
-import { CHANGE_SEQ_SQL } from '../db/versioning.js';
-
-const keepValue = value => value;
-
-const COLUMN_CODECS = {
-  text: { encode: keepValue, decode: keepValue },
-  number: { encode: keepValue, decode: keepValue },
-  boolean: { encode: value => (value ? 1 : 0), decode: Boolean },
-  json: { encode: value => JSON.stringify(value ?? null), decode: JSON.parse },
-};
+import { listIds } from '@lapwing/shared/collections.js';
+import { defineRecordType } from '@lapwing/shared/records/recordType.js';
+import { compact } from 'es-toolkit/array';
+import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
+import { readLiveRecords, readStoredRecords } from './records.js';
 
 /**
- * The repository of a table made by buildRecordTableSql. Sync and backup move its records without
- * knowing the feature. `columns` maps each column to text, number, boolean or json; `topic` is
- * announced after a write; `buildFollowUpStatements(records)` queues whatever depends on them.
- * A record from another device or a backup must, unless deleted, also pass the zod `schema`.
+ * A kind of synced record; list it in recordTables.js. For `shape`, see defineRecordType. `topics` are
+ * announced after a write. With `toRow(values)`, the SQL table `tableName` gets a row for each live
+ * record. `buildFollowUpStatements(changes)` queues whatever depends on `changes`, which are
+ * `{id, values, previousValues}` with null for a record that is not live.
  */
-export function defineRecordTable({ tableName, topic, columns, schema, buildFollowUpStatements }) {
-  const columnTypes = {
-    id: 'text',
-    ...columns,
-    updatedAtMs: 'number',
-    updatedBy: 'text',
-    deleted: 'boolean',
-  };
-  const convertColumns = (source, direction) =>
-    Object.fromEntries(
-      Object.entries(columnTypes).map(([name, type]) => [
-        name,
-        COLUMN_CODECS[type][direction](source[name]),
-      ]),
-    );
-  const toRecord = row => convertColumns(row, 'decode');
+export function defineRecordTable({ tableName, topics, shape, toRow, buildFollowUpStatements }) {
+  const recordType = defineRecordType(shape);
+
+  function buildRowStatements(changes) {
+    const rows = changes.flatMap(({ id, values }) => (values ? { id, ...toRow(values) } : []));
+    return [
+      ...buildDeleteStatements(tableName, 'id', listIds(changes)),
+      ...buildInsertStatements(tableName, rows),
+    ];
+  }
 
   return {
+    ...recordType,
     tableName,
-    topic,
-    columnTypes,
-    schema,
-    toRecord,
+    topics,
 
-    /** Every record that is not deleted. */
-    async readAll(database) {
-      const sql = `SELECT * FROM ${tableName} WHERE deleted = 0`;
-      return (await database.queryRows(sql, [])).map(toRecord);
-    },
+    /** `{id, ...values}` of every live record. */
+    readAll: async database =>
+      (await readLiveRecords(database, tableName)).map(recordType.toValues),
 
-    /** The records with `ids`, tombstones included. */
+    /** The same for those of `ids` that are live. */
     async readByIds(database, ids) {
-      const buildSql = placeholders => `SELECT * FROM ${tableName} WHERE id IN (${placeholders})`;
-      return (await queryRowsForIds(database, ids, buildSql)).map(toRecord);
+      const storedRecords = await readStoredRecords(database, tableName, ids);
+      return compact(storedRecords.map(({ record }) => recordType.toValues(record)));
     },
 
-    async readRequiredColumnNames(database) {
-      const columnRows = await database.queryRows(`PRAGMA table_info(${tableName})`, []);
-      return columnRows.filter(column => column.notnull).map(column => column.name);
-    },
-
-    /** Inserts or replaces `records`, which carry their versions. */
-    buildWriteStatements(records, { needsFollowUp = true } = {}) {
-      if (records.length === 0) return [];
-      const rows = records.map(record => convertColumns(record, 'encode'));
-      const options = { onConflict: 'REPLACE', expressions: { changeSeq: CHANGE_SEQ_SQL } };
+    /** `writes` are `{record, previousRecord}`. */
+    buildDerivedStatements(writes) {
+      const changes = writes.map(({ record, previousRecord }) => ({
+        id: record.id,
+        values: recordType.toValues(record),
+        previousValues: recordType.toValues(previousRecord),
+      }));
       return [
-        ...buildInsertStatements(tableName, rows, options),
-        ...((needsFollowUp && buildFollowUpStatements?.(records)) || []),
+        ...(toRow ? buildRowStatements(changes) : []),
+        ...(buildFollowUpStatements?.(changes) ?? []),
       ];
     },
   };

@@ -1,43 +1,11 @@
+// A source's track never changes. It is stored for as long as a source refers to it.
 import { groupBy, splitByTotalSize } from '@lapwing/shared/collections.js';
-import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
 import { MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
-import { listFlaggedIndexes } from '@lapwing/shared/track/pauses.js';
-import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
 
 // Larger batches outlive the garbage collector's young generation.
-const BATCH_POINT_COUNT = 50_000;
-
-const LAP_COLUMNS = [
-  'startS',
-  'elapsedS',
-  'durationS',
-  'movingTimeS',
-  'distanceM',
-  'ascentM',
-  'descentM',
-  'avgHr',
-  'maxHr',
-  'avgPowerW',
-  'maxPowerW',
-  'avgCadence',
-  'calories',
-];
-
-async function readChunks(database, trackId, isOverview) {
-  if (!trackId) return [];
-  const rows = await database.queryRows(
-    'SELECT data FROM track_chunks WHERE trackId = ? AND isOverview = ? ORDER BY chunkIndex',
-    [trackId, Number(isOverview)],
-  );
-  return rows.map(row => row.data);
-}
-
-/** Every point of a track. With `seriesNames`, only those series and `t` are decoded. */
-export async function readSeries(database, trackId, seriesNames) {
-  return decodeChunks(await readChunks(database, trackId, false), seriesNames);
-}
+export const BATCH_POINT_COUNT = 50_000;
 
 /**
  * Awaits `visitChunks(track, chunks, seekIndexes)` for each of `tracks`, `{trackId, pointCount}`. It
@@ -61,15 +29,10 @@ export async function visitTrackChunks(database, tracks, visitChunks) {
   }
 }
 
-export async function readStoredOverview(database, trackId) {
-  return decodeChunks(await readChunks(database, trackId, true));
-}
-
-export async function readLaps(database, trackId) {
-  if (!trackId) return [];
-  const sql = `SELECT lapIndex AS "index", ${LAP_COLUMNS.join(', ')}
-    FROM laps WHERE trackId = ? ORDER BY lapIndex`;
-  return database.queryRows(sql, [trackId]);
+/** The Set of those of `trackIds` that are stored. */
+export async function readStoredTrackIds(database, trackIds) {
+  const buildSql = placeholders => `SELECT trackId FROM sources WHERE trackId IN (${placeholders})`;
+  return new Set((await queryRowsForIds(database, trackIds, buildSql)).map(row => row.trackId));
 }
 
 /**
@@ -81,13 +44,12 @@ export async function readEncodedTracks(
   trackIds,
   { startChunkIndex = 0, endChunkIndex = MAX_CHUNK_COUNT } = {},
 ) {
-  const [trackRows, lapRows, chunkRows] = await Promise.all([
-    queryRowsForIds(database, trackIds, ids => `SELECT id FROM tracks WHERE id IN (${ids})`),
+  const [lapRows, chunkRows] = await Promise.all([
     queryRowsForIds(
       database,
       startChunkIndex === 0 ? trackIds : [],
-      ids => `SELECT trackId, ${LAP_COLUMNS.join(', ')} FROM laps
-        WHERE trackId IN (${ids}) ORDER BY trackId, lapIndex`,
+      ids =>
+        `SELECT trackId, lap FROM track_laps WHERE trackId IN (${ids}) ORDER BY trackId, lapIndex`,
     ),
     queryRowsForIds(
       database,
@@ -98,91 +60,36 @@ export async function readEncodedTracks(
       [startChunkIndex, endChunkIndex],
     ),
   ]);
-  const tracksById = new Map(trackRows.map(({ id }) => [id, { id, laps: [], chunks: [] }]));
-  for (const { trackId, ...lap } of lapRows) tracksById.get(trackId).laps.push(lap);
+  const tracksById = new Map(trackIds.map(id => [id, { id, laps: [], chunks: [] }]));
+  for (const { trackId, lap } of lapRows) tracksById.get(trackId).laps.push(JSON.parse(lap));
   for (const { trackId, data } of chunkRows) tracksById.get(trackId).chunks.push(data);
-  return [...tracksById.values()];
+  return [...tracksById.values()].filter(({ laps, chunks }) => laps.length + chunks.length > 0);
 }
 
-/** The columns of `tracks` that follow from the result of buildBreakFlags. */
-export const toScanColumns = breakFlags => ({
-  pointCount: breakFlags.length,
-  breakIndexes: JSON.stringify(listFlaggedIndexes(breakFlags)),
-});
-
-/** A track's content never changes, so rows that exist under its id are left as they are. */
-export function buildTrackInsertStatements({
-  trackId,
-  activityId,
-  series,
-  breakFlags,
-  overview,
-  laps,
-}) {
-  function toChunkRows(columns, isOverview) {
-    const encodedChunks = encodeChunks(columns);
-    const chunks = encodedChunks.map(({ text }) => text);
-    const seekIndexes = isOverview ? [] : buildSeekIndexes(columns, chunks, encodedChunks);
-    return chunks.map((data, chunkIndex) => ({
-      trackId,
-      isOverview,
-      chunkIndex,
-      data,
-      seekIndex: seekIndexes[chunkIndex],
-    }));
-  }
-  const chunkRows = [...toChunkRows(series, 0), ...(overview ? toChunkRows(overview, 1) : [])];
-  const lapRows = laps.map(lap => ({
+/** `encodedChunks`, the result of encodeChunks, is optional. Rows that exist are left as they are. */
+export function buildTrackInsertStatements({ id: trackId, series, laps, chunks, encodedChunks }) {
+  const seekIndexes = buildSeekIndexes(series, chunks, encodedChunks);
+  const chunkRows = chunks.map((data, chunkIndex) => ({
     trackId,
-    lapIndex: lap.index,
-    ...Object.fromEntries(LAP_COLUMNS.map(name => [name, lap[name]])),
+    isOverview: 0,
+    chunkIndex,
+    data,
+    seekIndex: seekIndexes[chunkIndex],
   }));
-  const trackRow = {
-    id: trackId,
-    activityId,
-    isCurrent: 1,
-    cellMask: buildCellMask(series),
-    ...toScanColumns(breakFlags),
-  };
+  const lapRows = laps.map((lap, lapIndex) => ({ trackId, lapIndex, lap: JSON.stringify(lap) }));
   const options = { onConflict: 'IGNORE' };
   return [
-    ...buildInsertStatements('tracks', [trackRow], options),
     ...chunkRows.flatMap(row => buildInsertStatements('track_chunks', [row], options)),
-    ...buildInsertStatements('laps', lapRows, options),
+    ...buildInsertStatements('track_laps', lapRows, options),
   ];
 }
 
-/** Marks which track each activity now uses. Runs after their records are written. */
-export function buildMarkCurrentTrackStatements(activityIds) {
-  return buildStatementsForIds(
-    activityIds,
-    placeholders => `UPDATE tracks SET isCurrent = EXISTS (
-        SELECT 1 FROM activity_details details
-        WHERE details.activityId = tracks.activityId AND details.trackId = tracks.id
-      ) WHERE activityId IN (${placeholders})`,
+/** Deletes those of `trackIds` that no source refers to. */
+export const buildUnusedTrackDeleteStatements = trackIds =>
+  ['track_chunks', 'track_laps'].flatMap(tableName =>
+    buildStatementsForIds(
+      trackIds,
+      placeholders => `DELETE FROM ${tableName} WHERE trackId IN (${placeholders})
+        AND NOT EXISTS (SELECT 1 FROM sources WHERE sources.trackId = ${tableName}.trackId)`,
+    ),
   );
-}
-
-const buildTrackDeletionSql = conditionSql => [
-  `DELETE FROM track_chunks WHERE trackId IN (SELECT id FROM tracks WHERE ${conditionSql})`,
-  `DELETE FROM laps WHERE trackId IN (SELECT id FROM tracks WHERE ${conditionSql})`,
-  `DELETE FROM tracks WHERE ${conditionSql}`,
-];
-
-export function buildTrackDeleteStatements(activityIds) {
-  return buildStatementsForIds(
-    activityIds,
-    placeholders => `activityId IN (${placeholders})`,
-  ).flatMap(({ sql: conditionSql, params }) =>
-    buildTrackDeletionSql(conditionSql).map(sql => ({ sql, params })),
-  );
-}
-
-export async function deleteSupersededTracks(database) {
-  const conditionSql = 'isCurrent = 0';
-  const rows = await database.queryRows(`SELECT id FROM tracks WHERE ${conditionSql} LIMIT 1`, []);
-  if (rows.length === 0) return;
-  await database.executeBatch(
-    buildTrackDeletionSql(conditionSql).map(sql => ({ sql, params: [] })),
-  );
-}

@@ -4,11 +4,11 @@ import { addDescentSpeedMps, getMaxLevelSpeedMps, getMaxPowerW } from '../calc/h
 import { roundOrNull } from '../calc/rounding.js';
 import { computeTrainingLoad } from '../calc/trainingLoad.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.js';
-import { BEST_SERIES_NAMES, computeBests } from '../track/bests.js';
+import { computeBests } from '../track/bests.js';
 import { findImpossibleRanges } from '../track/impossibleRanges.js';
 import { toMonotonicTimes } from '../track/monotonicTimes.js';
 import { buildBreakFlags } from '../track/pauses.js';
-import { computeZoneTimes, listZoneSeriesNames } from '../track/zoneTimes.js';
+import { computeZoneTimes } from '../track/zoneTimes.js';
 import { correctTotals, getDistanceScale, scaleSeriesDistance } from './corrections.js';
 import { isRanked } from './ranking.js';
 
@@ -22,12 +22,6 @@ export function computeRecordLoad({ measurement, editedDurationS, rpe }, profile
     rpe,
   };
   return roundOrNull(computeTrainingLoad(effort, profile), 1);
-}
-
-/** Those of the record's series, other than `t`, that computeBestsAndZoneTimes reads. */
-export function listInputSeriesNames({ measurement }, { boundsByMetric, needsBests }) {
-  const names = [...listZoneSeriesNames(boundsByMetric), ...(needsBests ? BEST_SERIES_NAMES : [])];
-  return measurement.seriesNames.filter(name => names.includes(name));
 }
 
 const getTimeScale = ({ measurement, editedDurationS }) =>
@@ -89,14 +83,4 @@ export function computeBestsAndZoneTimes(record, storedSeries, { boundsByMetric,
   const { bests, zoneTimes } =
     record.editedDurationS == null ? measured : applyEditedDuration(measured, record);
   return { bests: bests.filter(best => isHumanlyPossible(best, record.sport)), zoneTimes };
-}
-
-/** Whether computeBestsAndZoneTimes gives the same result for both versions of a record. */
-export function hasSameDerivedData(record, previousRecord) {
-  return (
-    record.measurement.trackId === previousRecord.measurement.trackId &&
-    ['sport', 'subSport', 'editedDistanceM', 'editedDurationS'].every(
-      field => record[field] === previousRecord[field],
-    )
-  );
 }

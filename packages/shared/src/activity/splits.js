@@ -7,8 +7,6 @@ import { buildBreakFlags } from '../track/pauses.js';
 import { getDistanceScale, scaleSeriesDistance } from './corrections.js';
 import { summarizeLaps } from './summarizeLaps.js';
 
-export const SPLIT_SERIES_NAMES = ['distM', 'eleM', 'hr', 'powerW', 'cadence'];
-
 // A remainder shorter than this share of a split has no meaningful pace, and joins the last split.
 const MIN_REMAINDER_RATIO = 0.01;
 

@@ -2,7 +2,6 @@
 export const CHANGE_TOPICS = [
   'activities',
   'athlete',
-  'attention',
   'backup',
   'connections',
   'date',
@@ -11,6 +10,7 @@ export const CHANGE_TOPICS = [
   'fileSources',
   'healthImport',
   'healthSamples',
+  'imports',
   'recording',
   'savedViews',
   'segments',

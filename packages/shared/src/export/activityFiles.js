@@ -1,5 +1,5 @@
-import { getDistanceScale, scaleSeriesDistance } from '../activity/activityEdits.js';
-import { describeActivity } from '../activity/activityRecord.js';
+import { getDistanceScale, scaleSeriesDistance } from '../activity/corrections.js';
+import { describeActivity } from '../activity/describeActivity.js';
 import { toPathSegment } from '../storage/toPathSegment.js';
 import { buildBreakFlags } from '../track/pauses.js';
 import { generateGpx } from './gpxWriter.js';

@@ -1,4 +1,5 @@
 // docs/data-formats.md describes the layout of a backup.
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import { LapwingError } from '../LapwingError.js';
 import { parseInput } from '../schemas/parseInput.js';
@@ -14,13 +15,15 @@ export const BACKUP_IMPORT_CODE = 'lapwing_backup';
 export const MANIFEST_NAME = 'lapwing-backup.json';
 
 // Rises whenever a backup gains a table or a field, since an earlier release would refuse those.
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 const versionSchema = z.object({ formatVersion: z.int().positive() });
 const manifestSchema = versionSchema.extend({
   createdAt: z.iso.datetime(),
   partCount: z.int().nonnegative(),
   recordCounts: z.record(z.string(), z.int().nonnegative()),
+  // In format 1 this is `recordCounts.activities`.
+  activityCount: z.int().nonnegative().optional(),
   proExpiresAt: entitlementSchema.shape.expiresAt,
   deviceSettings: z.record(z.string(), z.unknown()),
 });
@@ -43,19 +46,13 @@ export function parseManifest(value) {
   return parseInput(manifestSchema, value, 'damaged_backup');
 }
 
-/** Collects the ids of records that are not deleted. One that changes during an export comes twice. */
+/** Counts records by table name. One that changes during an export is added twice. */
 export function createRecordCounter() {
-  const idsByTable = { activities: new Set() };
+  const idsByTable = {};
   return {
-    activityIds: idsByTable.activities,
-    addRecords(recordsByTable) {
-      for (const [tableName, records] of Object.entries(recordsByTable)) {
-        for (const { id } of records.filter(({ deleted }) => !deleted)) {
-          (idsByTable[tableName] ??= new Set()).add(id);
-        }
-      }
+    addIds(tableName, ids) {
+      for (const id of ids) (idsByTable[tableName] ??= new Set()).add(id);
     },
-    getCounts: () =>
-      Object.fromEntries(Object.entries(idsByTable).map(([name, ids]) => [name, ids.size])),
+    getCounts: () => mapValues(idsByTable, ids => ids.size),
   };
 }

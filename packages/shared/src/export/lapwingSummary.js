@@ -1,7 +1,7 @@
 // Lapwing's extension element holds, as JSON, what GPX and TCX have no element for.
 import { pick } from 'es-toolkit/object';
 import { z } from 'zod';
-import { activityDraftSchema } from '../schemas/activityDraft.js';
+import { activityDraftSchema, TOTAL_NAMES } from '../schemas/activityDraft.js';
 
 const SUMMARY_FIELD_NAMES = [
   'sport',
@@ -21,7 +21,6 @@ const SUMMARY_FIELD_NAMES = [
   'pauses',
 ];
 
-const TOTAL_NAMES = Object.keys(activityDraftSchema.shape.deviceTotals.unwrap().shape);
 const LAP_FIELD_NAMES = [...TOTAL_NAMES, 'startS'];
 // With more, the element could exceed the length that the XML reader accepts.
 const MAX_SUMMARY_LAP_COUNT = 1000;

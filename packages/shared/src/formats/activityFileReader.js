@@ -1,4 +1,5 @@
 import { LapwingError } from '../LapwingError.js';
+import { buildFileKey } from '../sources/originKeys.js';
 import { concatBytes } from './concatBytes.js';
 import { createContentHasher } from './createContentHasher.js';
 import { assertFileSize } from './fileLimits.js';
@@ -59,11 +60,10 @@ function createDetectingReader(gzipDepth) {
       if (!reader) startReader();
       const result = reader.end();
       assertHasDrafts(result);
-      // 32 bits suffice, since only files of one length that start at one time could collide.
-      result.drafts.forEach((draft, index) => {
-        draft.sourceId ??= ['file', hasher.getHash(), byteCount, draft.startTimeMs, index].join(
-          ':',
-        );
+      // 32 bits suffice, since only files of one length could collide.
+      const file = { hash: hasher.getHash(), byteCount, legCount: result.drafts.length };
+      result.drafts.forEach((draft, legIndex) => {
+        draft.sourceId ??= buildFileKey({ ...file, legIndex });
       });
       return result;
     },

@@ -28,3 +28,15 @@ export function createContentHasher() {
       pendingBytes.reduce((hash, byte) => Math.imul(hash ^ byte, MULTIPLIER), state) >>> 0,
   };
 }
+
+/** The length and hash of `texts` together, as a short text. */
+export function hashTexts(texts) {
+  const hasher = createContentHasher();
+  const encoder = new TextEncoder();
+  let length = 0;
+  for (const text of texts) {
+    hasher.addBytes(encoder.encode(text));
+    length += text.length;
+  }
+  return `${length.toString(36)}-${hasher.getHash().toString(36)}`;
+}

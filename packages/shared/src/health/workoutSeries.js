@@ -11,7 +11,7 @@ const MAX_RATE_STEP_S = 15;
 const MAX_POINT_DISTANCE_S = 5;
 // Fewer samples give a total, but no pace that bests could be taken from.
 const MIN_DISTANCE_SAMPLE_COUNT = 3;
-const MIN_HEART_RATE_GAIN_S = 30;
+const MIN_HEART_RATE_TIME_S = 30;
 const ROUTE_FIELDS = ['lat', 'lon', 'eleM', 'speedMps'];
 
 const toCurve = (times, values) => ({
@@ -113,21 +113,9 @@ export function buildWorkoutSeries({ route, samples }, period) {
   return series;
 }
 
-/** Fills the gaps in the heart rate of a measured draft. Null if `samples` add too little. */
-export function fillHeartRate(draft, elapsedS, samples) {
-  const { startTimeMs, pauses, series } = draft;
-  const period = { startMs: startTimeMs, endMs: startTimeMs + elapsedS * 1000, pauses };
-  const curve = buildHeartRateCurve(samples, period);
-  const { t: storedTimes, hr: storedHr, ...otherColumns } = series;
-  // A time-only recording has no points, or only those of earlier samples.
-  const isTimeOnly = Object.keys(otherColumns).length === 0;
-  const t = isTimeOnly ? fillTimeGaps(storedTimes, curve.times) : storedTimes;
-  const keptHr = storedHr && isTimeOnly ? resampleColumn(storedTimes, storedHr, t, 0) : storedHr;
-  const hr = resampleColumn(curve.times, curve.values, t).map(
-    (value, index) => keptHr?.[index] || value,
-  );
-  const filledSeries = { ...series, t, hr };
-  const gainS = getCoveredTimeS(filledSeries, 'hr') - getCoveredTimeS(series, 'hr');
-  if (gainS < MIN_HEART_RATE_GAIN_S) return null;
-  return { ...draft, series: filledSeries, breakIndexes: isTimeOnly ? [] : draft.breakIndexes };
+/** The series `{t, hr}` of the `samples` in `period`. Null if they cover too little time. */
+export function buildHeartRateSeries(samples, period) {
+  const { times, values } = buildHeartRateCurve(samples, period);
+  const series = { t: Float64Array.from(times), hr: Float64Array.from(values) };
+  return getCoveredTimeS(series, 'hr') >= MIN_HEART_RATE_TIME_S ? series : null;
 }

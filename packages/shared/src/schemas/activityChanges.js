@@ -9,7 +9,7 @@ import {
 } from '../constants/limits.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { IMPOSSIBLE_SPEED_MPS, SPORTS, SUB_SPORTS } from '../constants/sports.js';
-import { customSportNameSchema, idSchema, rpeSchema, timeMsSchema } from './fields.js';
+import { customSportNameSchema, idSchema, raceSchema, rpeSchema, timeMsSchema } from './fields.js';
 
 const MAX_MANUAL_ASCENT_M = 100_000;
 
@@ -26,14 +26,18 @@ const editableFieldsSchema = z.strictObject({
   notes: z.string().trim().max(MAX_NOTES_LENGTH),
   tags: tagsSchema,
   rpe: rpeSchema.nullable(),
+  race: raceSchema.nullable(),
   equipmentIds: z.array(idSchema).max(100),
   place: z.string().trim().max(MAX_TITLE_LENGTH).nullable(),
   startTimeMs: timeMsSchema,
   distanceM: z.number().min(0).max(MAX_DISTANCE_M).nullable(),
-  durationS: z.int().min(0).max(MAX_DURATION_S),
+  durationS: z.int().min(0).max(MAX_DURATION_S).nullable(),
+  ascentM: z.number().min(0).max(MAX_MANUAL_ASCENT_M).nullable(),
+  // Only a manual entry takes this.
+  avgHr: z.int().min(SERIES_DEFINITIONS.hr.min).max(SERIES_DEFINITIONS.hr.max).nullable(),
 });
 
-/** The fields that the user can edit. An empty title, place or distance restores the original. */
+/** The fields that the user can edit. An empty title, place or total restores the original. */
 export const activityChangesSchema = editableFieldsSchema.partial();
 
 /** `keepsWallClock` is for a `startTimeMs` that was picked as a local time at the old UTC offset. */
@@ -54,8 +58,6 @@ export const refineSpeed = (schema, isExempt = () => false) =>
 export const manualActivitySchema = refineSpeed(
   activityChangesSchema.required({ sport: true, startTimeMs: true }).extend({
     durationS: z.int().min(1).max(MAX_DURATION_S),
-    ascentM: z.number().min(0).max(MAX_MANUAL_ASCENT_M).nullish(),
-    avgHr: z.int().min(SERIES_DEFINITIONS.hr.min).max(SERIES_DEFINITIONS.hr.max).nullish(),
     equipmentIds: editableFieldsSchema.shape.equipmentIds.nullish(),
   }),
 );

@@ -18,7 +18,7 @@ import {
 import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
 import { SWIM_STROKES } from '../constants/swimStrokes.js';
 import { stepLapShape } from '../workouts/workoutSchema.js';
-import { rpeSchema } from './fields.js';
+import { raceSchema, rpeSchema } from './fields.js';
 import { parseInput } from './parseInput.js';
 
 // An invalid value from a device becomes null instead of failing the whole draft.
@@ -46,14 +46,34 @@ const totalsSchema = z.object({
   calories: quantitySchema,
 });
 
+export const TOTAL_NAMES = Object.keys(totalsSchema.shape);
+
+const originKeySchema = z.string().min(1).max(300);
+
 /** What every source of activities produces. Only the first three fields are required. */
 export const activityDraftSchema = z.object({
   source: z.enum(ACTIVITY_SOURCES),
   sport: z.enum(SPORTS),
   startTimeMs: z.number().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS).transform(Math.round),
 
-  // Unique across sources and across the legs of one multisport file.
-  sourceId: z.string().min(1).max(300).nullable().default(null),
+  // The origin key: unique across origins and across the legs of one multisport file.
+  sourceId: originKeySchema.nullable().default(null),
+  // The origin keys of other drafts that are the same activity.
+  linkedSourceIds: z.array(originKeySchema).default([]),
+  // A service lists the activity so. Its title, sport and equipment outrank those of a file.
+  isListing: z.boolean().default(false),
+  // What the user has corrected at that service.
+  corrections: z
+    .object({
+      distanceM: quantitySchema,
+      durationS: quantitySchema,
+      keptRange: defineOptional(z.object({ startMs: z.int(), endMs: z.int() })),
+    })
+    .prefault({}),
+  // The legs of one event share `key`.
+  multisport: defineOptional(
+    z.object({ key: originKeySchema, legIndex: z.int().min(0), legCount: z.int().min(2) }),
+  ),
   subSport: defineOptional(z.enum(SUB_SPORTS)),
   // The name of the sub-sport `custom`.
   customSportName: defineOptional(defineLabel(MAX_SPORT_NAME_LENGTH).pipe(z.string().min(1))),
@@ -66,6 +86,7 @@ export const activityDraftSchema = z.object({
   tags: z.array(defineText(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT).default([]),
   place: defineOptional(labelSchema),
   rpe: defineOptional(rpeSchema),
+  race: defineOptional(raceSchema),
   // null links the default equipment; an empty array links none.
   equipmentIds: z.array(z.string()).nullable().default(null),
   deviceName: defineOptional(labelSchema),
@@ -98,7 +119,7 @@ export const activityDraftSchema = z.object({
     .max(MAX_LAP_COUNT)
     .default([]),
   pauses: z
-    .array(z.object({ startS: z.number(), endS: z.number() }))
+    .array(z.object({ startS: z.number(), endS: z.number(), isAutomatic: z.boolean().optional() }))
     .max(MAX_PAUSE_COUNT)
     .default([]),
   // Indexes of points that start a new track segment. The end of a pause starts one by itself.

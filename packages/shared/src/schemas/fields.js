@@ -1,6 +1,7 @@
 // The fields that drafts, forms and synced records have in common.
 import { z } from 'zod';
 import {
+  MAX_DURATION_S,
   MAX_SPORT_NAME_LENGTH,
   MAX_START_TIME_MS,
   MIN_START_TIME_MS,
@@ -14,6 +15,10 @@ export const latSchema = z.number().min(-90).max(90);
 export const lonSchema = z.number().min(-180).max(180);
 
 export const rpeSchema = z.int().min(1).max(10);
+
+export const raceSchema = z.strictObject({
+  officialTimeS: z.number().positive().max(MAX_DURATION_S).nullable().default(null),
+});
 
 /** An absent value becomes null. */
 export const defineNullable = schema => schema.nullable().default(null);

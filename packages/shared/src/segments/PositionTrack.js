@@ -1,6 +1,7 @@
 import { toDegreeRadii, wrapLongitude } from '../calc/geo.js';
-import { BLOCK_POINT_COUNT } from '../track/trackCodec.js';
-import { createBlockColumns, decodeBlock, listBlocks } from './seekIndex.js';
+import { buildBreakFlags, listFlaggedIndexes } from '../track/pauses.js';
+import { BLOCK_POINT_COUNT, encodeChunks } from '../track/trackCodec.js';
+import { buildSeekIndexes, createBlockColumns, decodeBlock, listBlocks } from './seekIndex.js';
 
 /** Tests the rectangle between two corners. One that may cross the antimeridian always passes. */
 function isOverlapping({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {
@@ -56,4 +57,17 @@ export class PositionTrack {
     }
     return indexes;
   }
+}
+
+/** The PositionTrack of an activity's derived series. */
+export function toPositionTrack({ sport, measurement }, { t, lat, lon }) {
+  const encodedChunks = encodeChunks({ t, lat, lon });
+  const chunks = encodedChunks.map(({ text }) => text);
+  return new PositionTrack({
+    sport,
+    pointCount: t.length,
+    breakIndexes: listFlaggedIndexes(buildBreakFlags(t, measurement)),
+    chunks,
+    seekIndexes: buildSeekIndexes({ t, lat, lon }, chunks, encodedChunks),
+  });
 }

@@ -2,6 +2,7 @@
 // segment. It is a JSON array with one entry a block: the bounding box of the block's edges in units
 // of 0.001°, then the decoder's `textIndex` and `value` at the block's start for t, lat and lon.
 import { sumBy } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import {
   BLOCK_POINT_COUNT,
@@ -45,8 +46,9 @@ function listBlockBounds({ lat: lats, lon: lons }) {
  * The seek index of each of the texts `chunks`, which encode the normalized `series`; none without
  * positions. `encodedChunks` saves encoding `series` again.
  */
-export function buildSeekIndexes(series, chunks, encodedChunks = encodeChunks(series)) {
+export function buildSeekIndexes(series, chunks, encodedChunks) {
   if (!series.lat) return [];
+  encodedChunks ??= encodeChunks(pick(series, SERIES_NAMES));
   const boundsList = listBlockBounds(series);
   return chunks.map((chunk, chunkIndex) => {
     const entries = boundsList.splice(0, CHUNK_POINT_COUNT / BLOCK_POINT_COUNT);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_POINT_COUNT } from '../constants/limits.js';
 import { SPORTS } from '../constants/sports.js';
+import { clockTimeMsSchema } from '../records/recordType.js';
 import { latSchema, lonSchema } from '../schemas/fields.js';
 import { findGeometryError } from './segmentGeometry.js';
 import { MAX_SEGMENT_NAME_LENGTH, MAX_SEGMENT_POINT_COUNT } from './segmentRules.js';
@@ -19,14 +20,17 @@ export const newSegmentSchema = segmentChangesSchema.extend({
   endS: z.number(),
 });
 
-export const segmentRecordSchema = z.object({
+/** The fields of a stored segment. A name from Strava is cut by code points, not by length. */
+export const SEGMENT_SHAPE = {
+  name: z.string().max(2 * MAX_SEGMENT_NAME_LENGTH),
+  stravaId: z.int().positive().nullable(),
   sport: z.enum(SPORTS),
   lengthM: z.number().positive(),
-  createdAtMs: z.coerce.date(),
+  createdAtMs: clockTimeMsSchema,
   points: positionsSchema
     .max(MAX_SEGMENT_POINT_COUNT)
     .pipe(z.custom(points => !findGeometryError(points))),
-});
+};
 
 export const starredListSchema = z.array(z.unknown()).max(MAX_STARRED_COUNT);
 

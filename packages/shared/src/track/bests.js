@@ -5,8 +5,6 @@ import { findExtremeIncrease } from './cumulativeWindow.js';
 import { toMonotonicTimes } from './monotonicTimes.js';
 import { integratePower } from './power.js';
 
-export const BEST_SERIES_NAMES = ['distM', 'powerW'];
-
 // Beyond these steps the clock jumped, or the activity was resumed on another occasion.
 const MAX_FORWARD_STEP_S = 6 * SECONDS_PER_HOUR;
 const MAX_BACKWARD_STEP_S = 60;

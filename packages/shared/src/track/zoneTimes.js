@@ -8,12 +8,6 @@ const COLUMN_READERS = {
   pace: getSpeedSeries,
 };
 
-const SERIES_NAMES_BY_METRIC = { hr: ['hr'], power: ['powerW'], pace: ['distM', 'speedMps'] };
-
-/** The series that computeZoneTimes reads for `boundsByMetric`. */
-export const listZoneSeriesNames = boundsByMetric =>
-  ZONE_METRICS.flatMap(metric => (boundsByMetric[metric] ? SERIES_NAMES_BY_METRIC[metric] : []));
-
 function sumTimeByZone(times, values, breakFlags, bounds) {
   const timesS = new Float64Array(ZONE_COUNT);
   const limits = Float64Array.of(-Infinity, ...bounds, Infinity);

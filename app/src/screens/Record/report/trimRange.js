@@ -1,4 +1,3 @@
-import { findPointRange } from '@lapwing/shared/recording/trimDraft.js';
 import { MIN_TRIMMED_DURATION_S } from '@lapwing/shared/schemas/recording.js';
 import { sumPausedTimeS } from '@lapwing/shared/track/pauses.js';
 import { clamp } from 'es-toolkit/math';
@@ -13,7 +12,9 @@ export function moveTrimEdge({ startS, endS }, edge, timeS, maxTimeS) {
 /** The `durationS` and `distanceM` that `range` keeps of `series`, and its TrackMap `highlight`. */
 export function summarizeTrimRange(range, series, { pauses, durationS, measuredElapsedS }) {
   const { startS, endS } = range;
-  const { startIndex, endIndex } = findPointRange(series.t ?? [], range);
+  const times = series.t ?? [];
+  const startIndex = times.filter(timeS => timeS < range.startS).length;
+  const endIndex = times.filter(timeS => timeS <= range.endS).length;
   const distancesM = series.distM?.slice(startIndex, endIndex).filter(Number.isFinite) ?? [];
   const isWhole = endS - startS >= measuredElapsedS;
   return {

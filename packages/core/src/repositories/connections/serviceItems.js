@@ -1,15 +1,15 @@
 // An item is `{itemId, listing}`: one activity in a service's list.
 import { buildInsertStatements, queryRowsForIds } from '../../db/statements.js';
 
-/** An account archive gives an activity the source id `<serviceId>:<itemId>`. */
+/** An account archive gives an activity the origin key `<serviceId>:<itemId>`. */
 async function readArchivedItemIds(database, serviceId, itemIds) {
   const prefix = `${serviceId}:`;
   const rows = await queryRowsForIds(
     database,
     itemIds.map(itemId => prefix + itemId),
-    placeholders => `SELECT sourceId FROM activity_sources WHERE sourceId IN (${placeholders})`,
+    placeholders => `SELECT key FROM source_keys WHERE key IN (${placeholders})`,
   );
-  return new Set(rows.map(({ sourceId }) => sourceId.slice(prefix.length)));
+  return new Set(rows.map(({ key }) => key.slice(prefix.length)));
 }
 
 /** The statements that queue those of `items` that neither the API nor an archive has delivered. */

@@ -1,64 +1,58 @@
-import { itemFieldsSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
-import { buildEquipmentUnlinkStatements } from '../activityRecords.js';
+import { itemFieldsSchema, reminderSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { clockTimeMsSchema } from '@lapwing/shared/records/recordType.js';
+import { idSchema } from '@lapwing/shared/schemas/fields.js';
+import { z } from 'zod';
 import { defineRecordTable } from '../recordTable.js';
 
-const defineTable = (tableName, columns) =>
-  defineRecordTable({ tableName, topic: 'equipment', columns });
+const topics = ['equipment'];
+const { shape: itemShape } = itemFieldsSchema;
+// A part keeps the use of a deleted bike as starting usage, which can exceed what the form accepts.
+const initialUsageSchema = z.number().default(0);
 
 export const equipmentTable = defineRecordTable({
   tableName: 'equipment',
-  topic: 'equipment',
-  columns: {
-    name: 'text',
-    type: 'text',
-    sport: 'text',
-    startDate: 'text',
-    limitKm: 'number',
-    limitH: 'number',
-    initialKm: 'number',
-    initialH: 'number',
-    price: 'number',
-    notes: 'text',
-    countsIndoor: 'boolean',
-    defaultFor: 'json',
-    retiredAtMs: 'number',
-    predecessorId: 'text',
+  // An activity shows only those of its items that are live.
+  topics: [...topics, 'activities'],
+  shape: {
+    ...itemShape,
+    initialKm: initialUsageSchema,
+    initialH: initialUsageSchema,
+    notes: itemShape.notes.default(''),
+    defaultFor: itemShape.defaultFor.default([]),
+    retiredAtMs: clockTimeMsSchema.nullable(),
+    predecessorId: idSchema.nullable(),
   },
-  schema: itemFieldsSchema
-    .pick({
-      type: true,
-      sport: true,
-      startDate: true,
-      limitKm: true,
-      limitH: true,
-      defaultFor: true,
-    })
-    .loose(),
-  buildFollowUpStatements: items =>
-    buildEquipmentUnlinkStatements(items.filter(item => item.deleted).map(item => item.id)),
+  toRow: ({ name, countsIndoor, retiredAtMs }) => ({
+    name,
+    countsIndoor: Number(countsIndoor),
+    retiredAtMs,
+  }),
 });
 
 /** The record tables, by the name that their records have in a catalog. */
 export const EQUIPMENT_TABLES = {
   items: equipmentTable,
-  mounts: defineTable('equipment_mounts', {
-    moveId: 'text',
-    partId: 'text',
-    bikeId: 'text',
-    timeMs: 'number',
+  // From `timeMs` until its next mount, a part is on `bikeId`, or on the shelf if that is null. No
+  // merge of two devices' records can therefore put it on two bikes. One move shares `moveId`.
+  mounts: defineRecordTable({
+    tableName: 'equipment_mounts',
+    topics,
+    shape: { moveId: idSchema, partId: idSchema, bikeId: idSchema.nullable(), timeMs: z.int() },
+    toRow: values => values,
   }),
-  reminders: defineTable('equipment_reminders', {
-    equipmentId: 'text',
-    name: 'text',
-    intervalKm: 'number',
-    intervalH: 'number',
-    intervalMonths: 'number',
-    createdAtMs: 'number',
+  reminders: defineRecordTable({
+    tableName: 'equipment_reminders',
+    topics,
+    shape: { equipmentId: idSchema, ...reminderSchema.shape, createdAtMs: clockTimeMsSchema },
   }),
-  serviceEntries: defineTable('equipment_service_log', {
-    equipmentId: 'text',
-    reminderId: 'text',
-    name: 'text',
-    timeMs: 'number',
+  serviceEntries: defineRecordTable({
+    tableName: 'equipment_service_log',
+    topics,
+    shape: {
+      equipmentId: idSchema,
+      reminderId: idSchema,
+      name: reminderSchema.shape.name,
+      timeMs: clockTimeMsSchema,
+    },
   }),
 };

@@ -17,7 +17,7 @@ async function queryUnlinked(database, columnsSql, { scopes, equipmentIds = [] }
     WHERE startTimeMs > ? AND +deleted = 0 AND +(${scopes.map(() => SCOPE_SQL).join(' OR ')})
       AND NOT EXISTS (
         SELECT 1 FROM activity_equipment CROSS JOIN equipment ON equipment.id = equipmentId
-        WHERE activityId = activities.id AND equipment.deleted = 0 ${itemSql}
+        WHERE activityId = activities.id ${itemSql}
       )
     ORDER BY startTimeMs DESC`;
   const scopeParams = scopes.flatMap(({ sport, isIndoor, fromDate, fromMs, toMs }) => [

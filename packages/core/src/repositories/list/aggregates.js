@@ -99,7 +99,7 @@ export async function hasActivities(database) {
 }
 
 export const readEquipmentNames = database =>
-  database.queryRows('SELECT rowid AS rowId, id, name FROM equipment WHERE deleted = 0', []);
+  database.queryRows('SELECT rowid AS rowId, id, name FROM equipment', []);
 
 /** Every spelling of every tag, the most used last. */
 export async function readTagSpellings(database) {

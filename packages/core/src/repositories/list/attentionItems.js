@@ -18,7 +18,12 @@ const OVERLAPS_SQL = `
   WHERE earlier.deleted = 0 AND (later.startTimeMs > earlier.startTimeMs OR later.id > earlier.id)
     AND later.deleted = 0 AND later.elapsedS > 0
     AND earlier.startTimeMs + earlier.elapsedS * 1000 - later.startTimeMs
-      > MIN(${MIN_OVERLAP_MS}, earlier.elapsedS * 500, later.elapsedS * 500)`;
+      > MIN(${MIN_OVERLAP_MS}, earlier.elapsedS * 500, later.elapsedS * 500)
+    AND NOT EXISTS (
+      SELECT 1 FROM activity_dismissals dismissals CROSS JOIN sources ON sources.id = dismissal
+      CROSS JOIN activity_details details ON details.groupId = sources.groupId
+      WHERE dismissals.activityId = earlier.id AND details.activityId = later.id
+    )`;
 
 const SPEED_LIMIT_CASES_SQL = Object.entries(MAX_PLAUSIBLE_SPEED_MPS).map(
   ([sport, speedMps]) => `WHEN '${sport}' THEN ${speedMps}`,
@@ -27,13 +32,15 @@ const SPEED_LIMIT_CASES_SQL = Object.entries(MAX_PLAUSIBLE_SPEED_MPS).map(
 const IMPLAUSIBLE_SPEEDS_SQL = `
   SELECT 'speed:' || id || ':' || sport, 'speed', id, NULL, startTimeMs FROM activities NOT INDEXED
   WHERE deleted = 0 AND distanceM >= ${MIN_CHECKED_DISTANCE_M}
-    AND avgSpeedMps > CASE sport ${SPEED_LIMIT_CASES_SQL.join(' ')} END`;
+    AND avgSpeedMps > CASE sport ${SPEED_LIMIT_CASES_SQL.join(' ')} END
+    AND NOT EXISTS (
+      SELECT 1 FROM activity_dismissals WHERE activityId = id AND dismissal = 'speed:' || sport
+    )`;
 
 /** Up to `limit` undismissed `{id, reason, activityId, otherActivityId, startTimeMs}`, unordered. */
-export function readAttentionItems(database, limit) {
+export function readAttentionItems(database, { limit, offset }) {
   // Without ORDER BY the join stops at `limit`, even if thousands of activities share one period.
-  const sql = `SELECT * FROM (${OVERLAPS_SQL} UNION ALL ${IMPLAUSIBLE_SPEEDS_SQL})
-    WHERE id NOT IN (SELECT id FROM attention_dismissals WHERE deleted = 0) LIMIT ${limit}`;
+  const sql = `${OVERLAPS_SQL} UNION ALL ${IMPLAUSIBLE_SPEEDS_SQL} LIMIT ${limit} OFFSET ${offset}`;
   return database.queryRows(sql, []);
 }
 

@@ -9,7 +9,7 @@ import { encodeTagKeys } from './listColumns.js';
 
 export const NO_EQUIPMENT_SQL = `NOT EXISTS (
   SELECT 1 FROM activity_equipment link WHERE link.activityId = activities.id
-    AND +link.equipmentId IN (SELECT item.id FROM equipment item WHERE item.deleted = 0))`;
+    AND +link.equipmentId IN (SELECT item.id FROM equipment item))`;
 
 // Half the precision at which the field is stored: 26.2 mi is stored as less than 26.2 mi.
 const RANGE_TOLERANCES = { distanceM: 0.005, ascentM: 0.05 };

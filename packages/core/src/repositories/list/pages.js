@@ -2,13 +2,23 @@
 // with missing values last. The rows that follow a cursor are up to three index ranges: its ties,
 // the remaining values, and the missing ones. Reading them in turn costs the same at any depth.
 import { TEXT_SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
-import { SORT_KEYS_SQL } from '../../db/migrations/001-initial/list.js';
 import { buildFilterCondition, createCondition, joinConditions } from './filterConditions.js';
+
+// Fractions are scaled to whole numbers: Android binds a cursor's number as text, which SQLite
+// parses exactly only if it is an integer.
+const SORT_SCALES = { distanceM: 1e3, avgSpeedMps: 1e6, ascentM: 1e3, trainingLoad: 1e3 };
+const SORT_KEY_COLUMNS = { date: null, title: 'titleKey', place: 'placeKey' };
+
+/** The expression of the index `activities_by_<field>`; null for the date, which every index ends in. */
+function getSortKeySql(field) {
+  if (field in SORT_SCALES) return `round(${field} * ${SORT_SCALES[field]})`;
+  return field in SORT_KEY_COLUMNS ? SORT_KEY_COLUMNS[field] : field;
+}
 
 const NULLABLE_SORT_FIELDS = ['avgSpeedMps', 'ascentM', 'avgHr', 'avgPowerW', 'place'];
 const ID_BEFORE_ALL_ROWS = { asc: '', desc: '\uffee' };
 
-export const ROW_COLUMNS_SQL = `id, source, sport, subSport, isIndoor, title, place, startTimeMs,
+export const ROW_COLUMNS_SQL = `id, source, sport, subSport, customSportName, isIndoor, title, place, startTimeMs,
   utcOffsetS, localStartMs, localDate, distanceM, durationS, avgSpeedMps, ascentM, avgHr, avgPowerW,
   trainingLoad, routeOutline`;
 
@@ -24,7 +34,7 @@ function listRanges({ sort, cursor, isBackward }, operator) {
       cursor.localStartMs,
       cursor.id ?? ID_BEFORE_ALL_ROWS[sort.direction],
     );
-  const keySql = SORT_KEYS_SQL[sort.field];
+  const keySql = getSortKeySql(sort.field);
   if (!keySql) return [{ condition: afterCursorTime }];
 
   const isText = TEXT_SORT_FIELDS.includes(sort.field);
@@ -61,7 +71,7 @@ export async function readPage(database, criteria, request) {
       .filter(Boolean)
       .map(term => `${term} ${direction}`);
     const rangeRows = await database.queryRows(
-      `SELECT ${ROW_COLUMNS_SQL}, ${SORT_KEYS_SQL[sort.field] ?? 'localStartMs'} AS sortValue
+      `SELECT ${ROW_COLUMNS_SQL}, ${getSortKeySql(sort.field) ?? 'localStartMs'} AS sortValue
         FROM activities INDEXED BY activities_by_${sort.field}
         WHERE ${sql} ORDER BY ${orderSql.join(', ')} LIMIT CAST(? AS INTEGER)`,
       [...params, limit + 1 - rows.length],

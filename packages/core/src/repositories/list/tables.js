@@ -1,14 +1,12 @@
+import { savedViewSchema } from '@lapwing/shared/list/listQuery.js';
+import { z } from 'zod';
 import { defineRecordTable } from '../recordTable.js';
+
+// The list parses these when it reads a view, so that a later release's filter does not stop a sync.
+const settingsSchema = z.record(z.string(), z.unknown());
 
 export const savedViewTable = defineRecordTable({
   tableName: 'saved_views',
-  topic: 'savedViews',
-  columns: { name: 'text', listFilter: 'json', listSort: 'json' },
-});
-
-/** A dismissal has the id of the item that it hides, so two devices write the same record. */
-export const dismissalTable = defineRecordTable({
-  tableName: 'attention_dismissals',
-  topic: 'attention',
-  columns: { reason: 'text' },
+  topics: ['savedViews'],
+  shape: { name: savedViewSchema.shape.name, listFilter: settingsSchema, listSort: settingsSchema },
 });

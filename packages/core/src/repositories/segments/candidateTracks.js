@@ -1,23 +1,38 @@
+import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { PositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
 import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
-import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
+import { buildBreakFlags, listFlaggedIndexes } from '@lapwing/shared/track/pauses.js';
 import { decodeChunks } from '@lapwing/shared/track/trackCodec.js';
-import { buildUpdateStatements, queryRowsForIds } from '../../db/statements.js';
-import { toScanColumns, visitTrackChunks } from '../tracks.js';
+import { queryRowsForIds } from '../../db/statements.js';
+import { readEncodedTracks, visitTrackChunks } from '../tracks.js';
 
+// Deleted activities are scanned too, since they can be restored.
 const buildSelectSql = columnsSql => `SELECT activityId, sport, ${columnsSql}
-  FROM tracks CROSS JOIN activities ON activities.id = activityId
-  WHERE +isCurrent = 1 AND cellMask IS NOT NULL`;
+  FROM activity_positions CROSS JOIN activities ON activities.id = activityId`;
 
-function readTrackRows(database, columnsSql, activityIds) {
+function readPositionRows(database, columnsSql, activityIds) {
   const buildSql = placeholders =>
-    `${buildSelectSql(columnsSql)} AND activityId IN (${placeholders})`;
+    `${buildSelectSql(columnsSql)} WHERE activityId IN (${placeholders})`;
   return queryRowsForIds(database, activityIds, buildSql);
+}
+
+/** `positionTrackId` is that of a source's track with the same times and positions, or null. */
+export function buildPositionRows({ measurement }, { series, positionTrackId }) {
+  if (!series.lat) return [];
+  const breakIndexes = listFlaggedIndexes(buildBreakFlags(series.t, measurement));
+  return [
+    {
+      cellMask: buildCellMask(series),
+      trackId: positionTrackId,
+      pointCount: series.t.length,
+      breakIndexes: JSON.stringify(breakIndexes),
+    },
+  ];
 }
 
 /** `{activityId, sport, cellMask}` for those of `activityIds` that have positions. */
 export const readCellMasks = (database, activityIds) =>
-  readTrackRows(database, 'cellMask', activityIds);
+  readPositionRows(database, 'cellMask', activityIds);
 
 /** The same for every activity of `sport` whose mask has a bit of each of `gateCells`. */
 export function readCellMasksAtGates(database, { sport, gateCells }) {
@@ -25,52 +40,40 @@ export function readCellMasksAtGates(database, { sport, gateCells }) {
   const buildBitTestSql = ({ characterIndex, bits }) =>
     `unicode(substr(CAST(cellMask AS BLOB), ${characterIndex + 1}, 1)) & ${bits}`;
   const conditionsSql = gateCells.map(cells => `(${cells.map(buildBitTestSql).join(' OR ')})`);
-  const sql = `${buildSelectSql('cellMask')} AND ${conditionsSql.join(' AND ')} AND sport = ?`;
+  const sql = `${buildSelectSql('cellMask')} WHERE ${conditionsSql.join(' AND ')} AND sport = ?`;
   return database.queryRows(sql, [sport]);
 }
 
-/** Adds what a scan reads to the tracks of `activityIds`, which were stored before migration 2. */
-export async function indexTracks(database, activityIds) {
-  const buildSql = placeholders => `SELECT measurement FROM activity_details
-    WHERE activityId IN (${placeholders})`;
-  const chunkSql = `UPDATE track_chunks SET seekIndex = ?
+/** Adds the seek indexes to tracks that were stored before migration 2. */
+export async function indexTracks(database, trackIds) {
+  const sql = `UPDATE track_chunks SET seekIndex = ?
     WHERE trackId = ? AND isOverview = 0 AND chunkIndex = ?`;
-  const rows = await queryRowsForIds(database, activityIds, buildSql);
-  const measurements = rows.map(row => JSON.parse(row.measurement));
-  const statements = [];
-  await visitTrackChunks(database, measurements, (measurement, chunks) => {
-    const id = measurement.trackId;
-    const series = decodeChunks(chunks, ['lat', 'lon']);
-    const trackRow = { id, ...toScanColumns(buildBreakFlags(series.t, measurement)) };
-    statements.push(
-      ...buildUpdateStatements('tracks', [trackRow]),
-      ...buildSeekIndexes(series, chunks).map((seekIndex, chunkIndex) => ({
-        sql: chunkSql,
-        params: [seekIndex, id, chunkIndex],
-      })),
-    );
-  });
+  const statements = (await readEncodedTracks(database, trackIds)).flatMap(({ id, chunks }) =>
+    buildSeekIndexes(decodeChunks(chunks, ['lat', 'lon']), chunks).map((seekIndex, chunkIndex) => ({
+      sql,
+      params: [seekIndex, id, chunkIndex],
+    })),
+  );
   await database.executeBatch(statements);
 }
 
 /**
- * Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` that have positions. A
- * track is valid only during its visit, since the next one reuses its buffers.
+ * Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` whose positions are a
+ * stored track's, and resolves the ids of the others that have positions. A track is valid only
+ * during its visit, since the next one reuses its buffers.
  */
-export async function visitPositionTracks(database, activityIds, visitTrack) {
-  const readRows = () =>
-    readTrackRows(database, 'tracks.id AS trackId, pointCount, breakIndexes', activityIds);
-  let rows = await readRows();
-  const unindexedIds = rows.filter(row => row.pointCount === null).map(row => row.activityId);
-  if (unindexedIds.length > 0) {
-    await indexTracks(database, unindexedIds);
-    rows = await readRows();
-  }
+export async function visitStoredPositions(database, activityIds, visitTrack) {
+  const rows = await readPositionRows(database, 'trackId, pointCount, breakIndexes', activityIds);
+  const remainingIds = new Set(rows.map(row => row.activityId));
   const columnPool = [];
-  await visitTrackChunks(database, rows, (row, chunks, seekIndexes) => {
+  const storedRows = rows.filter(row => row.trackId !== null);
+  await visitTrackChunks(database, storedRows, async (row, chunks, seekIndexes) => {
+    if (!seekIndexes[0]) return;
     const { activityId, sport, pointCount } = row;
     const breakIndexes = JSON.parse(row.breakIndexes);
     const fields = { sport, pointCount, breakIndexes, chunks, seekIndexes };
-    return visitTrack(activityId, new PositionTrack(fields, columnPool));
+    remainingIds.delete(activityId);
+    await visitTrack(activityId, new PositionTrack(fields, columnPool));
   });
+  return [...remainingIds];
 }

@@ -5,12 +5,12 @@ const SEGMENT_EFFORTS_SQL = `segment_efforts WHERE segmentId = segments.id AND $
 const STATISTICS_COLUMNS_SQL = `(SELECT COUNT(*) FROM ${SEGMENT_EFFORTS_SQL}) AS effortCount,
   (SELECT elapsedS FROM ${SEGMENT_EFFORTS_SQL} ORDER BY elapsedS LIMIT 1) AS bestElapsedS`;
 
-/** The rows of live segments, or only of `segmentId`, with `effortCount` and `bestElapsedS`. */
+/** The rows of all segments, or only of `segmentId`, with `effortCount` and `bestElapsedS`. */
 export function readSegmentRows(database, segmentId = null) {
-  const sql = `SELECT *, ${STATISTICS_COLUMNS_SQL} FROM segments WHERE deleted = 0`;
+  const sql = `SELECT *, ${STATISTICS_COLUMNS_SQL} FROM segments`;
   return segmentId === null
     ? database.queryRows(`${sql} ORDER BY createdAtMs DESC, name, id`, [])
-    : database.queryRows(`${sql} AND id = ?`, [segmentId]);
+    : database.queryRows(`${sql} WHERE id = ?`, [segmentId]);
 }
 
 /** The `limit` fastest efforts on a segment. Equal times share a rank, and the earlier comes first. */

@@ -1,9 +1,5 @@
 // A pair is `{activityId, segmentId}`: one track to compare with one segment.
-import {
-  buildDeleteStatements,
-  buildInsertStatements,
-  buildStatementsForIds,
-} from '../../db/statements.js';
+import { buildInsertStatements, buildStatementsForIds } from '../../db/statements.js';
 import { buildEnqueueStatements } from '../jobs.js';
 
 /** Finds the activities that may follow a segment. */
@@ -12,7 +8,7 @@ export const SEGMENT_SEARCH_JOB = 'segmentSearch';
 export const ACTIVITY_SEARCH_JOB = 'activitySegmentSearch';
 /** Finds the efforts of a pair. */
 export const EFFORT_SCAN_JOB = 'effortScan';
-/** Runs indexTracks. Only migration 2 queues it. */
+/** Runs indexTracks. Only migrations queue it. */
 export const SEEK_INDEX_JOB = 'seekIndex';
 
 // No id holds a control character.
@@ -34,13 +30,10 @@ export function buildActivitySearchStatements(activityIds) {
     activityIds,
     placeholders => `INSERT OR REPLACE INTO jobs (type, subjectId) SELECT ?, id FROM activities
       WHERE id IN (${placeholders})
-        AND EXISTS (SELECT 1 FROM segments WHERE sport = activities.sport AND deleted = 0)`,
+        AND EXISTS (SELECT 1 FROM segments WHERE sport = activities.sport)`,
     [ACTIVITY_SEARCH_JOB],
   );
 }
-
-export const buildEffortDeleteStatements = activityIds =>
-  buildDeleteStatements('segment_efforts', 'activityId', activityIds);
 
 // A pair is scanned again if a restart interrupts its job.
 export const buildEffortInsertStatements = efforts =>

@@ -1,90 +1,120 @@
-import { getDistanceScale, scaleSeriesDistance } from '@lapwing/shared/activity/activityEdits.js';
-import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
-import {
-  buildTrackOverview,
-  MAX_UNREDUCED_POINT_COUNT,
-} from '@lapwing/shared/chart/trackOverview.js';
-import {
-  activityIdsSchema,
-  activityUpdateSchema,
-} from '@lapwing/shared/schemas/activityChanges.js';
+import { getDistanceScale, scaleSeriesDistance } from '@lapwing/shared/activity/corrections.js';
+import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
+import { resolveStartChange } from '@lapwing/shared/activity/resolveStartChange.js';
+import { buildTrackOverview } from '@lapwing/shared/chart/trackOverview.js';
+import { activityUpdateSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
+import { difference, xor } from 'es-toolkit/array';
+import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { z } from 'zod';
-import { readBests, readZoneTimes } from '../../repositories/derivedData.js';
+import {
+  readBests,
+  readLaps,
+  readStoredOverview,
+  readZoneTimes,
+} from '../../repositories/derivedData.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
-import { readLaps, readSeries, readStoredOverview } from '../../repositories/tracks.js';
 import { requireRecord } from '../equipment/catalogLookup.js';
+import { editActivities } from './activityEditing.js';
+import { getTrackKey } from './createActivityReader.js';
 
-const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
+const OVERRIDE_NAMES = {
+  title: 'editedTitle',
+  place: 'editedPlace',
+  startTimeMs: 'editedStartTimeMs',
+  distanceM: 'editedDistanceM',
+  durationS: 'editedDurationS',
+  ascentM: 'editedAscentM',
+};
 
-export function createActivityService({ database, activityStore, entitlementStore }) {
-  async function readOverview(measurement) {
-    if (measurement.pointCount > MAX_UNREDUCED_POINT_COUNT) {
-      return readStoredOverview(database, measurement.trackId);
-    }
-    const series = await readSeries(database, measurement.trackId);
-    return buildTrackOverview(series, buildBreakFlags(series.t, measurement));
+// Naming these confirms a guessed sport, or keeps the equipment from following the sport.
+const DECISIVE_NAMES = ['sport', 'equipmentIds'];
+
+/** An unchanged value is no edit, and the generated or measured value removes an earlier one. */
+function toEffectiveChanges(activity, changes) {
+  const shown = describeActivity(activity);
+  const effective = pickBy(
+    changes,
+    (value, name) => DECISIVE_NAMES.includes(name) || !isEqual(value, shown[name]),
+  );
+  for (const [name, overrideName] of Object.entries(OVERRIDE_NAMES)) {
+    if (effective[name] === describeActivity({ ...activity, [overrideName]: null })[name])
+      effective[name] = null;
   }
+  return { ...effective, utcOffsetS: changes.utcOffsetS };
+}
 
-  async function assertEquipmentChangeAllowed(activityId, equipmentIds) {
-    const record = await activityStore.readLiveRecord(activityId);
-    if (isEqual([...equipmentIds].sort(), record.equipmentIds)) return;
-    await entitlementStore.assertPro();
-    const addedIds = equipmentIds.filter(id => !record.equipmentIds.includes(id));
+export function createActivityService({
+  database,
+  clock,
+  recordStore,
+  activityReader,
+  entitlementStore,
+}) {
+  async function applyChanges(transaction, activityId, { keepsWallClock, ...requestedChanges }) {
+    const activity = await activityReader.readActivity(activityId);
+    const { startTimeMs, equipmentIds } = requestedChanges;
+    const changes = toEffectiveChanges(activity, {
+      ...requestedChanges,
+      ...(startTimeMs &&
+        resolveStartChange(
+          describeActivity(activity),
+          { startTimeMs, keepsWallClock },
+          clock.getUtcOffsetS,
+        )),
+    });
     const items = await equipmentTable.readAll(database);
-    for (const id of addedIds) requireRecord(items, id);
+    if (equipmentIds && xor(equipmentIds, activity.equipmentIds).length > 0) {
+      await entitlementStore.assertPro();
+      for (const id of difference(equipmentIds, activity.equipmentIds)) requireRecord(items, id);
+    }
+    await editActivities(transaction, [activityId], () => changes, items);
   }
 
   return {
     /** Everything about an activity but its points. */
     async getActivity(activityId) {
-      const record = await activityStore.readLiveRecord(activityId);
-      const { trackId, seriesNames, seriesInfo, pauses, extras, recordingReport, route } =
-        record.measurement;
-      const [laps, bests, zoneTimes] = await Promise.all([
-        readLaps(database, trackId),
-        readBests(database, activityId),
-        readZoneTimes(database, activityId),
-      ]);
-      const distanceScale = getDistanceScale(record);
+      const activity = await activityReader.readActivity(activityId);
+      const { seriesNames, seriesInfo, pauses, extras, recordingReport, route, totals } =
+        activity.measurement;
+      const [laps, bests, zoneTimes] = await Promise.all(
+        [readLaps, readBests, readZoneTimes].map(readRows => readRows(database, activity.id)),
+      );
+      const distanceScale = getDistanceScale(activity);
       return {
-        ...describeActivity(record),
+        ...describeActivity(activity),
         laps: laps.map(lap => ({ ...lap, distanceM: lap.distanceM * distanceScale })),
         bests,
         zoneTimes,
-        trackId,
+        trackId: getTrackKey(activity),
         seriesNames,
         seriesInfo,
         pauses,
         extras,
         recordingReport,
-        measuredElapsedS: record.measurement.totals.elapsedS,
+        measuredElapsedS: totals.elapsedS,
         bounds: route?.bounds ?? null,
       };
     },
 
     /** The points that buildTrackOverview selects, at a cost that does not grow with the track. */
     async getOverviewSeries(activityId) {
-      const record = await activityStore.readLiveRecord(activityId);
-      const series = await readOverview(record.measurement);
-      return toSerializableSeries(scaleSeriesDistance(series, getDistanceScale(record)));
+      const activity = await activityReader.readActivity(activityId);
+      let overview = await readStoredOverview(database, activity.id);
+      if (!overview) {
+        const { series } = await activityReader.readTrack(activity);
+        overview = buildTrackOverview(series, buildBreakFlags(series.t, activity.measurement));
+      }
+      return toSerializableSeries(scaleSeriesDistance(overview, getDistanceScale(activity)));
     },
 
+    /** Applies the fields that `input` has, and resolves the activity. */
     async updateActivity(activityId, input) {
       const changes = parseInput(activityUpdateSchema, input);
-      if (changes.equipmentIds)
-        await assertEquipmentChangeAllowed(activityId, changes.equipmentIds);
-      return activityStore.updateActivity(activityId, changes);
+      await recordStore.write(transaction => applyChanges(transaction, activityId, changes));
+      return describeActivity(await activityReader.readActivity(activityId));
     },
-
-    /** Returns `{undoId, deletedCount}`; `undoId` is for `undo.undoChange`. */
-    deleteActivities: async (activityIds, options) =>
-      activityStore.deleteActivities(
-        parseInput(activityIdsSchema, activityIds),
-        parseInput(deleteOptionsSchema, options),
-      ),
   };
 }

@@ -1,21 +1,20 @@
-import { getDistanceScale, scaleSeriesDistance } from '@lapwing/shared/activity/activityEdits.js';
-import { computeSplits, SPLIT_SERIES_NAMES } from '@lapwing/shared/activity/splits.js';
+import { getDistanceScale, scaleSeriesDistance } from '@lapwing/shared/activity/corrections.js';
+import { computeSplits } from '@lapwing/shared/activity/splits.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { averageColumn } from '@lapwing/shared/track/averageColumn.js';
 import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
 import { isMetricSeries } from '@lapwing/shared/chart/trackOverview.js';
 import { z } from 'zod';
-import { readSeries } from '../../repositories/tracks.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
 const MIN_SPLIT_DISTANCE_M = 50;
 const splitDistanceSchema = z.number().min(MIN_SPLIT_DISTANCE_M);
 
 /** Figures that need every point of a track, which is why no screen waits for them to open. */
-export function createDetailService({ database, activityStore }) {
-  async function readCorrectedTrack(activityId, seriesNames) {
-    const record = await activityStore.readLiveRecord(activityId);
-    const series = await readSeries(database, record.measurement.trackId, seriesNames);
+export function createDetailService({ activityReader }) {
+  async function readCorrectedTrack(activityId) {
+    const record = await activityReader.readActivity(activityId);
+    const { series } = await activityReader.readTrack(record);
     return { record, series: scaleSeriesDistance(series, getDistanceScale(record)) };
   }
 
@@ -23,7 +22,7 @@ export function createDetailService({ database, activityStore }) {
     /** Automatic laps of `splitDistanceM`, with the fields of a stored lap. */
     async listSplits(activityId, splitDistanceM) {
       const distanceM = parseInput(splitDistanceSchema, splitDistanceM);
-      const { record, series } = await readCorrectedTrack(activityId, SPLIT_SERIES_NAMES);
+      const { record, series } = await readCorrectedTrack(activityId);
       return computeSplits(series, record, distanceM);
     },
 

@@ -1,92 +1,111 @@
-import { getRevision } from '@lapwing/shared/activity/activityEdits.js';
-import { createActivityRecord, describeActivity } from '@lapwing/shared/activity/activityRecord.js';
-import { summarizeActivity } from '@lapwing/shared/activity/summarizeActivity.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
+import { readDraft } from '@lapwing/shared/sources/readDraft.js';
 import { chunk } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
+import { equipmentTable } from '../../repositories/equipment/tables.js';
+import { buildBatchCountStatement } from '../../repositories/importBatches.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
-import { createSavePlanner, listWrittenEntries } from './createSavePlanner.js';
+import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
+import { writeEquipment, writeSources } from './writeSources.js';
 
 const DRAFT_BATCH_SIZE = 100;
 
-const describePlan = ({ status, reason, record, entry }) => ({
-  status,
-  reason,
-  revision: getRevision(record),
-  isCompleted: status === 'skipped' && Boolean(entry?.track),
-});
+const suppliesData = ({ recipe: { plan } }, sourceId) =>
+  !plan ||
+  [...plan.timelineIds, plan.lapsId, ...plan.seriesIds.map(([, ids]) => ids[0])].includes(sourceId);
 
-/** The single path from an ActivityDraft to a stored activity. */
-export function createDraftSaver(context, { writer, merger }) {
-  const { database, clock, runExclusive } = context;
-  const { planTransaction } = createSavePlanner(context, merger);
-  let resolveDefaultEquipment = async activities => activities.map(() => []);
+function describeOutcomes(results, entries) {
+  const entriesBySourceId = new Map(
+    entries.flatMap(entry => entry.part.recipe.sources.map(({ id }) => [id, entry])).reverse(),
+  );
+  const addedIds = new Set(results.flatMap(result => result.addedIds));
+  const reportedEntries = new Set();
+  return results.map(({ sourceId, reason, isStored, isRestored }) => {
+    const entry = entriesBySourceId.get(sourceId);
+    const flags = { isCompleted: false, isMerged: false, isRestored: false };
+    if (!entry || entry.activity.deleted)
+      return { status: 'skipped', reason: 'deleted', ...flags, activity: null };
+    const activity = describeActivity(entry.activity);
+    const isNew =
+      !reportedEntries.has(entry) && entry.part.recipe.sources.every(({ id }) => addedIds.has(id));
+    reportedEntries.add(entry);
+    if (isNew) return { status: 'imported', reason: null, ...flags, isRestored, activity };
+    const isCompleted = isStored && suppliesData(entry.part, sourceId);
+    const isMerged = addedIds.has(sourceId) && !['same_source', 'linked'].includes(reason);
+    return {
+      status: 'skipped',
+      reason: reason ?? 'linked',
+      ...flags,
+      isCompleted,
+      isMerged,
+      activity,
+    };
+  });
+}
 
-  function prepareEntry(unvalidatedDraft) {
-    const draft = validateDraft(unvalidatedDraft);
-    const { measurement, track } = summarizeActivity(draft, clock.getUtcOffsetS);
-    const record = createActivityRecord(createUuid(), draft, merger.stampMeasurement(measurement));
-    const usesDefaultEquipment = draft.equipmentIds === null;
-    const { updatedAtMs, updatedBy } = record.measurement;
-    return { record: { ...record, updatedAtMs, updatedBy }, track, usesDefaultEquipment };
-  }
+/** An archive's row does not count beside its file. */
+function logOutcomes(transaction, batch, results, outcomes) {
+  const countedOutcomes = outcomes.filter(
+    (_, index) => results[index].reading.draft.linkedSourceIds.length === 0,
+  );
+  const importedCount = countedOutcomes.filter(({ status }) => status === 'imported').length;
+  const skippedCount = countedOutcomes.length - importedCount;
+  if (results.some(({ hasImport }) => hasImport)) transaction.addBatch(batch);
+  transaction.statements.push(buildBatchCountStatement(batch.id, { importedCount, skippedCount }));
+}
 
-  async function linkDefaultEquipment(entries) {
-    const records = entries.filter(entry => entry.usesDefaultEquipment).map(({ record }) => record);
-    if (records.length === 0) return;
-    const equipmentIdLists = await resolveDefaultEquipment(records.map(describeActivity));
-    records.forEach((record, index) => {
-      record.equipmentIds = [...equipmentIdLists[index]].sort();
-    });
-  }
-
-  async function saveTransaction(entries, { buildExtraStatements, ...options }) {
-    const plans = await planTransaction(entries, options);
-    const writtenEntries = plans.flatMap(listWrittenEntries);
-    await linkDefaultEquipment(writtenEntries);
-    const extraStatements = plans.flatMap((plan, index) => {
-      const { draftIndex } = entries[index];
-      return (
-        buildExtraStatements?.({ ...describePlan(plan), activityId: plan.record.id, draftIndex }) ??
-        []
+/** The single path from an ActivityDraft to a source. */
+export function createDraftSaver({ database, clock, recordStore }) {
+  async function saveReadings(
+    readings,
+    { batch, buildExtraStatements, ...options },
+    firstDraftIndex,
+  ) {
+    let outcomes;
+    await recordStore.write(async transaction => {
+      const batchId = batch?.id ?? createUuid();
+      const results = await writeSources(transaction, readings, { ...options, batchId });
+      await writeEquipment(transaction, results, await equipmentTable.readAll(database));
+      transaction.activities.onDerived(
+        results.map(({ sourceId }) => sourceId),
+        entries => {
+          outcomes = describeOutcomes(results, entries);
+          outcomes.forEach((outcome, index) => {
+            const draftIndex = firstDraftIndex + index;
+            transaction.statements.push(
+              ...(buildExtraStatements?.({ ...outcome, draftIndex }) ?? []),
+            );
+          });
+          if (batch) logOutcomes(transaction, batch, results, outcomes);
+        },
       );
     });
-    if (writtenEntries.length > 0) await writer.writeEntries(writtenEntries, extraStatements);
-    else if (extraStatements.length > 0) await database.executeBatch(extraStatements);
-    return plans.map(plan => {
-      const { status, record, entry, absorbedEntry } = plan;
-      const change =
-        status === 'skipped' && entry
-          ? { record, previousRecord: entry.previousRecord, absorbedEntry }
-          : null;
-      return { ...describePlan(plan), activity: describeActivity(record), change };
-    });
+    return outcomes;
   }
 
   /**
-   * Returns for each draft `{status, reason, revision, isCompleted, activity, change}`. `status` is
-   * imported or skipped; a skipped draft's `activity` is its duplicate, and `change`, if that was
-   * altered, is for revertChanges. With `isAutomatic`, a deleted activity stays deleted, unless the
-   * Set `restorableIds` has its id.
-   * `buildExtraStatements({status, reason, revision, isCompleted, activityId, draftIndex})` joins
-   * the draft's transaction, and `onCommit(outcomes)` follows each transaction.
+   * Returns for each draft `{status, reason, activity, isCompleted, isMerged, isRestored}`. `status`
+   * is imported or skipped. A skipped draft is a further source of `activity`, which is null for the
+   * reason `deleted`. Up to DRAFT_BATCH_SIZE drafts share a transaction. The options are:
+   *   batch        from startBatch, for an import that Past imports lists
+   *   isAutomatic  what the user deleted stays deleted
+   *   isReread     for late data, which does not repeat an import that was undone
+   *   buildExtraStatements({...outcome, draftIndex}), which joins the draft's transaction
+   *   onCommit(outcomes), which follows each transaction
    */
-  async function saveDrafts(drafts, options = {}) {
+  async function saveDrafts(drafts, { onCommit, ...options } = {}) {
     const yieldIfDue = createTimeSlicer();
     const outcomes = [];
-    for (const batch of chunk(drafts, DRAFT_BATCH_SIZE)) {
-      const entries = [];
-      for (const draft of batch) {
+    for (const draftBatch of chunk(drafts, DRAFT_BATCH_SIZE)) {
+      const readings = [];
+      for (const draft of draftBatch) {
         // A single draft never waits for a timer, which Android stops in the background.
         if (drafts.length > 1) await yieldIfDue();
-        entries.push({ ...prepareEntry(draft), draftIndex: outcomes.length + entries.length });
+        readings.push(readDraft(validateDraft(draft), clock.getUtcOffsetS));
       }
-      while (entries.length > 0) {
-        const savedOutcomes = await runExclusive(() => saveTransaction(entries, options));
-        outcomes.push(...savedOutcomes);
-        options.onCommit?.(savedOutcomes);
-        entries.splice(0, savedOutcomes.length);
-      }
+      const savedOutcomes = await saveReadings(readings, options, outcomes.length);
+      outcomes.push(...savedOutcomes);
+      onCommit?.(savedOutcomes);
     }
     return outcomes;
   }
@@ -95,9 +114,19 @@ export function createDraftSaver(context, { writer, merger }) {
     saveDrafts,
     saveDraft: async (draft, options) => (await saveDrafts([draft], options))[0],
 
-    /** `resolver(activities)` resolves the equipment ids to link to each new activity. */
-    setDefaultEquipmentResolver(resolver) {
-      resolveDefaultEquipment = resolver;
-    },
+    /** Counts what an import could not read, if its batch is listed. */
+    logFailures: (batch, failedCount) =>
+      recordStore.write(({ statements, topics }) => {
+        if (failedCount > 0) statements.push(buildBatchCountStatement(batch.id, { failedCount }));
+        topics.add('imports');
+      }),
+
+    /** A batch of `kind`, which is listed once it has added something. `name` says what was imported. */
+    startBatch: (kind, name = null) => ({
+      id: createUuid(),
+      kind,
+      name,
+      startedAtMs: Math.round(clock.getTimeMs()),
+    }),
   };
 }

@@ -8,7 +8,14 @@ async function loadSettings(database) {
     zoneSetTable.readAll(database),
   ]);
   const { maxHr, restHr, ftpW, weightKg } = storedProfile ?? DEFAULT_ATHLETE_PROFILE;
-  const profile = { maxHr, restHr, ftpW, weightKg, isDefault: !storedProfile };
+  // Each of two devices can have changed one of the heart rates.
+  const profile = {
+    maxHr,
+    restHr: Math.min(restHr, maxHr - 1),
+    ftpW,
+    weightKg,
+    isDefault: !storedProfile,
+  };
 
   function getZoneSet(sport, metric) {
     const custom = customZoneSets.find(set => set.sport === sport && set.metric === metric);
@@ -23,12 +30,11 @@ async function loadSettings(database) {
 }
 
 /** The profile and zones, which every activity write needs, cached until they change. */
-export function createAthleteStore({ database, events, recordTables }) {
+export function createAthleteStore({ database, events }) {
   let cachedSettings = null;
   const clearCache = () => {
     cachedSettings = null;
   };
-  recordTables.push(athleteProfileTable, zoneSetTable);
   events.subscribeToTopics(['athlete'], clearCache);
 
   return {

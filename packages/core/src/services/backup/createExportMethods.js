@@ -38,11 +38,11 @@ const listRequestSchema = pageRequestSchema
   .extend(CSV_FORMAT_SHAPE);
 
 /** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes}`. */
-export function createExportMethods(context) {
-  const { activityStore, adapters, clock, database, taskRunner } = context;
+export function createExportMethods({ fileSystem, taskRunner, commit, ...library }) {
+  const { database, clock, activityReader } = library;
   // Separate writers, so that exporting one activity does not delete an unsaved backup.
-  const writeBackupFile = createExportFileWriter(adapters.fileSystem);
-  const writeSingleFile = createExportFileWriter(adapters.fileSystem);
+  const writeBackupFile = createExportFileWriter(fileSystem);
+  const writeSingleFile = createExportFileWriter(fileSystem);
 
   function writeTextFile(file, writeContent) {
     const encoder = new TextEncoder();
@@ -62,17 +62,17 @@ export function createExportMethods(context) {
       };
       const identity = { taskId: request.taskId, kind: EXPORT_TASK_KIND };
       return runCancellableTask(taskRunner, identity, task =>
-        writeBackupFile(file, writeBytes => writeBackup(context, { request, task }, writeBytes)),
+        writeBackupFile(file, writeBytes => writeBackup(library, { request, task }, writeBytes)),
       );
     },
 
     async exportActivity(input) {
       const { activityId, format } = parseInput(activityRequestSchema, input);
-      const record = await activityStore.readLiveRecord(activityId);
+      const record = await activityReader.readActivity(activityId);
       if (format === 'gpx' && !record.measurement.route) {
         throw new LapwingError('gpx_needs_route', `activityId ${activityId} has no positions`);
       }
-      const exported = toExportedActivity(record, await activityStore.readTrack(record));
+      const exported = toExportedActivity(record, await activityReader.readTrack(record));
       const { mimeType, generateText } = ACTIVITY_FILE_FORMATS[format];
       const fileName = buildActivityFileName(exported.activity, format);
       return writeTextFile({ fileName, mimeType }, async writeText => {
@@ -83,12 +83,12 @@ export function createExportMethods(context) {
     async exportList(input = {}) {
       const request = parseInput(listRequestSchema, input);
       const file = { fileName: `lapwing-activities-${getToday(clock)}.csv`, mimeType: 'text/csv' };
-      return writeTextFile(file, writeText => writeActivityCsv(context, request, writeText));
+      return writeTextFile(file, writeText => writeActivityCsv(library, request, writeText));
     },
 
     /** A backup counts only once it has left the temporary directory, which the caller knows. */
     markBackupSaved: () =>
-      context.commit([buildLocalValueStatement(LAST_EXPORT_KEY, clock.getTimeMs())], {
+      commit([buildLocalValueStatement(LAST_EXPORT_KEY, clock.getTimeMs())], {
         topics: ['backup'],
       }),
 

@@ -1,8 +1,12 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { listIds } from '@lapwing/shared/collections.js';
 import { createRecordCounter, RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
+import { resolveActivityIds } from '../../repositories/activities.js';
+import { validateBatch } from '../records/createRecordExchange.js';
 import { openBackup } from './openBackup.js';
 import { runCancellableTask } from './runCancellableTask.js';
 
@@ -23,18 +27,30 @@ async function visitParts({ manifest, readPart }, { task, phase }, visitPart) {
   }
 }
 
-export function createRestoreMethods({ adapters, entitlementStore, recordExchange, taskRunner }) {
-  const openPath = path => openBackup(adapters.fileSystem, path).catch(rethrowDamage);
+/** Screens count activities, each of which can have several sources. */
+const toShownCounts = (recordCounts, activities) => ({
+  ...omit(recordCounts, ['sources']),
+  activities,
+});
 
-  /** Validates every part without writing, and resolves the ids of the backup's activities. */
+export function createRestoreMethods({
+  fileSystem,
+  database,
+  taskRunner,
+  recordExchange,
+  entitlementStore,
+}) {
+  const openPath = path => openBackup(fileSystem, path).catch(rethrowDamage);
+
+  /** Validates every part without writing. */
   async function verifyBackup(backup, task) {
     const recordCounter = createRecordCounter();
-    await visitParts(backup, { task, phase: 'checking' }, async ({ records, tracks }) => {
-      await recordExchange.validateBatch(records, tracks);
-      recordCounter.addRecords(records);
+    await visitParts(backup, { task, phase: 'checking' }, async part => {
+      for (const { table, records } of validateBatch(part.records, part.tracks))
+        recordCounter.addIds(table.tableName, listIds(records.filter(table.isLive)));
     });
     const counts = [recordCounter.getCounts(), backup.manifest.recordCounts];
-    if (isEqual(...counts)) return recordCounter.activityIds;
+    if (isEqual(...counts)) return;
     const [actualText, expectedText] = counts.map(value => JSON.stringify(value));
     throw new LapwingError(
       'damaged_backup',
@@ -46,7 +62,8 @@ export function createRestoreMethods({ adapters, entitlementStore, recordExchang
     /** Resolves `{createdAt, recordCounts}` from the manifest alone. */
     async describeBackup(input) {
       const { manifest } = await openPath(parseInput(requestSchema, input).path);
-      return { createdAt: manifest.createdAt, recordCounts: manifest.recordCounts };
+      const { createdAt, recordCounts, activityCount } = manifest;
+      return { createdAt, recordCounts: toShownCounts(recordCounts, activityCount) };
     },
 
     /**
@@ -56,21 +73,31 @@ export function createRestoreMethods({ adapters, entitlementStore, recordExchang
      */
     async restoreBackup(input) {
       const { path, taskId } = parseInput(requestSchema, input);
-      const writtenCounts = {};
+      const recordCounter = createRecordCounter();
+      const sourceIds = [];
+      function onWritten(tableName, id) {
+        recordCounter.addIds(tableName, [id]);
+        if (tableName === 'sources') sourceIds.push(id);
+      }
 
-      async function mergePart({ records, tracks }, liveIds) {
-        const options = { isRestore: true, liveIds, writtenCounts };
+      async function mergePart({ records, tracks }) {
+        const options = { isRestore: true, onWritten };
         await (await recordExchange.startMerge(records, options)).addTracks(tracks);
       }
 
       const identity = { taskId, kind: RESTORE_TASK_KIND };
       const deviceSettings = await runCancellableTask(taskRunner, identity, async task => {
         const backup = await openPath(path);
-        const liveIds = await verifyBackup(backup, task).catch(rethrowDamage);
+        await verifyBackup(backup, task).catch(rethrowDamage);
         await entitlementStore.recordFormerSubscription(backup.manifest.proExpiresAt);
-        await visitParts(backup, { task, phase: 'restoring' }, part => mergePart(part, liveIds));
+        await visitParts(backup, { task, phase: 'restoring' }, mergePart);
         return backup.manifest.deviceSettings;
       });
+      const activityCount = new Set((await resolveActivityIds(database, sourceIds)).values()).size;
+      const writtenCounts = pickBy(
+        toShownCounts(recordCounter.getCounts(), activityCount),
+        count => count > 0,
+      );
       return { isCancelled: deviceSettings === null, writtenCounts, deviceSettings };
     },
   };

@@ -14,12 +14,40 @@ import {
 } from '@lapwing/shared/export/backupFormat.js';
 import { assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
 import { range } from 'es-toolkit/math';
+import { omit, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { openFile } from '../import/openFile.js';
+import { convertRelease1Records } from '../records/upgradeLibrary.js';
 
 const hasAllParts = (entriesByName, { partCount }) =>
   partCount <= entriesByName.size &&
   range(partCount).every(partIndex => entriesByName.has(getPartName(partIndex)));
+
+/** Presents a backup of release 1 in the current format. Its equipment precedes its activities. */
+function convertFormat1({ manifest, readPart }) {
+  const { activities: activityCount, ...tableCounts } = omit(manifest.recordCounts, [
+    'attention_dismissals',
+  ]);
+  const recordCounts = pickBy({ ...tableCounts, sources: activityCount }, count => count > 0);
+  const itemsById = new Map();
+  function convertTable([tableName, records]) {
+    if (tableName === 'equipment') for (const item of records) itemsById.set(item.id, item);
+    const converted = convertRelease1Records(tableName, records, [...itemsById.values()]);
+    return [converted.table.tableName, converted.records];
+  }
+  return {
+    manifest: { ...manifest, activityCount, recordCounts },
+    async readPart(partIndex) {
+      const { records, tracks } = await readPart(partIndex);
+      try {
+        return { records: Object.fromEntries(Object.entries(records).map(convertTable)), tracks };
+      } catch (cause) {
+        const message = `partIndex ${partIndex} does not hold records of format 1: ${cause.message}`;
+        throw new LapwingError('damaged_backup', message, { cause });
+      }
+    },
+  };
+}
 
 /** Resolves the `manifest` of the backup at `path`, and `readPart(partIndex)`. */
 export async function openBackup(fileSystem, path) {
@@ -50,5 +78,7 @@ export async function openBackup(fileSystem, path) {
     await visitZipEntries(file, visitEntry);
   }
   if (!manifest) throw new LapwingError('not_a_backup', `No entry is named ${MANIFEST_NAME}`);
-  return { manifest, readPart };
+  return manifest.formatVersion === 1
+    ? convertFormat1({ manifest, readPart })
+    : { manifest, readPart };
 }

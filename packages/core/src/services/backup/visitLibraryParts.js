@@ -1,35 +1,43 @@
 import { splitByTotalSize } from '@lapwing/shared/collections.js';
+import { getValue } from '@lapwing/shared/records/fields.js';
+import { toTombstone } from '@lapwing/shared/records/liveness.js';
 import { estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
+import { findRecordTable } from '../../repositories/recordTables.js';
 
 // In characters. Restoring a part blocks the UI, so it is small.
 const TARGET_TRACKS_LENGTH = 2 ** 17;
 
-const getTrackLength = ({ measurement }) => estimateTrackLength(measurement);
+const getTrackId = record => getValue(record, 'measurement')?.trackId ?? null;
+const getTrackLength = record =>
+  getTrackId(record) ? estimateTrackLength(getValue(record, 'measurement')) : 0;
 
-async function readActivityPart(recordExchange, activities) {
-  const trackIds = activities.flatMap(({ measurement }) => measurement.trackId ?? []);
-  const tracks = await recordExchange.readTracks(trackIds);
+async function readPart(recordExchange, tableName, records) {
+  const tracks = await recordExchange.readTracks(
+    records.flatMap(record => getTrackId(record) ?? []),
+  );
   const foundIds = new Set([null, ...tracks.map(track => track.id)]);
-  // An activity whose track is gone has changed since it was read, so a later batch has it.
-  const isComplete = ({ measurement }) => foundIds.has(measurement.trackId);
-  return { records: { activities: activities.filter(isComplete) }, tracks };
+  // A source whose track is gone has changed since it was read, so a later batch has it.
+  return {
+    records: { [tableName]: records.filter(record => foundIds.has(getTrackId(record))) },
+    tracks,
+  };
 }
 
 /**
- * Awaits `visitPart({records, tracks})` for each part of the library. Only activities keep their
- * tombstones, which hold no text or location and stop automatic sources from adding them again.
+ * Awaits `visitPart({records, tracks})` for each part of the library. Of what is deleted, only the
+ * tombstones are included. They hold no text or location, and stop automatic imports from adding it.
  */
 export async function visitLibraryParts(recordExchange, visitPart) {
   let batch = { cursor: {} };
   do {
     batch = await recordExchange.readChanges(batch.cursor);
-    const { activities = [], ...tableRecords } = batch.recordsByTable;
-    for (const [tableName, records] of Object.entries(tableRecords)) {
-      const liveRecords = records.filter(({ deleted }) => !deleted);
-      await visitPart({ records: { [tableName]: liveRecords }, tracks: [] });
-    }
-    for (const group of splitByTotalSize(activities, getTrackLength, TARGET_TRACKS_LENGTH)) {
-      await visitPart(await readActivityPart(recordExchange, group));
+    for (const [tableName, records] of Object.entries(batch.recordsByTable)) {
+      const { isLive } = findRecordTable(tableName);
+      const exportedRecords = records.map(record =>
+        isLive(record) ? record : toTombstone(record),
+      );
+      for (const group of splitByTotalSize(exportedRecords, getTrackLength, TARGET_TRACKS_LENGTH))
+        await visitPart(await readPart(recordExchange, tableName, group));
     }
     // `remainingCount` would miss what has changed while the last batch was visited.
   } while (Object.keys(batch.recordsByTable).length > 0);

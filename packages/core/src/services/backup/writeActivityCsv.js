@@ -1,4 +1,4 @@
-import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
+import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
 import { indexById } from '@lapwing/shared/collections.js';
 import { createActivityCsvFormat } from '@lapwing/shared/export/activityCsv.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
@@ -10,10 +10,15 @@ const PAGE_SIZE = 64;
  * Awaits `writeText` with each part of a CSV of the activities that match `request.filter`. Calls
  * `onProgress(rowCount)`, if given.
  */
-export async function writeActivityCsv(context, request, writeText, onProgress) {
+export async function writeActivityCsv(
+  { database, activityReader, list },
+  request,
+  writeText,
+  onProgress,
+) {
   const { filter, sort } = request;
   const { header, formatActivities } = createActivityCsvFormat(request);
-  const itemsById = indexById(await equipmentTable.readAll(context.database));
+  const itemsById = indexById(await equipmentTable.readAll(database));
   const describeRecord = record => ({
     equipmentNames: record.equipmentIds.flatMap(id => itemsById.get(id)?.name ?? []).sort(),
     ...describeActivity(record),
@@ -21,9 +26,11 @@ export async function writeActivityCsv(context, request, writeText, onProgress) 
 
   await writeText(header);
   let rowCount = 0;
-  await visitListPages(context, { filter, sort, limit: PAGE_SIZE }, async activityIds => {
-    const recordsById = indexById(await context.activityStore.readRecords(activityIds));
-    await writeText(formatActivities(activityIds.map(id => describeRecord(recordsById.get(id)))));
+  await visitListPages(list, { filter, sort, limit: PAGE_SIZE }, async activityIds => {
+    const recordsById = indexById(await activityReader.readActivities(activityIds));
+    await writeText(
+      formatActivities(activityIds.flatMap(id => recordsById.get(id) ?? []).map(describeRecord)),
+    );
     onProgress?.((rowCount += activityIds.length));
   });
 }

@@ -1,10 +1,9 @@
 import { indexById } from '@lapwing/shared/collections.js';
 import { readLinkedActivityIds } from '../../repositories/equipment/links.js';
-import { planLinkChanges } from './planLinkChanges.js';
 
 async function planTransfer(database, sourceId, targetId, fromMs, toMs) {
   const activityIds = await readLinkedActivityIds(database, sourceId, fromMs, toMs);
-  return planLinkChanges(database, activityIds, { addedIds: [targetId], removedIds: [sourceId] });
+  return { activityIds, addedIds: [targetId], removedIds: [sourceId] };
 }
 
 /**

@@ -12,6 +12,7 @@ import { assignmentSchema } from '@lapwing/shared/equipment/equipmentSchemas.js'
 import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { idSchema, timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { Mutex } from 'async-mutex';
 import { compact, difference } from 'es-toolkit/array';
 import { z } from 'zod';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
@@ -20,9 +21,8 @@ import {
   readUnlinkedActivities,
   readUnlinkedTotals,
 } from '../../repositories/equipment/unlinkedActivities.js';
-import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
+import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 import { listPeriods, requireRecord } from './catalogLookup.js';
-import { planLinkChanges } from './planLinkChanges.js';
 
 // For each sport, the time up to which the user has dismissed activities without equipment.
 const DISMISSALS_KEY = 'missingEquipmentDismissals';
@@ -55,15 +55,15 @@ function buildPastActivitySearch(catalog, equipmentId, replacedIds) {
 }
 
 /** Links between activities and items. `edits` are the methods that need Pro. */
-export function createEquipmentLinker(context) {
-  const { database, clock, activityStore, entitlementStore, runExclusive, commit } = context;
-  const { applyUndoableChange } = context.equipmentStore;
-
-  async function resolveDefaultIds(activities) {
-    const items = await equipmentTable.readAll(database);
-    return activities.map(activity => listIds(selectDefaultItems(items, activity)));
-  }
-  activityStore.setDefaultEquipmentResolver(resolveDefaultIds);
+export function createEquipmentLinker({
+  database,
+  clock,
+  events,
+  equipmentStore,
+  entitlementStore,
+}) {
+  const { applyUndoableChange } = equipmentStore;
+  const dismissalMutex = new Mutex();
 
   async function buildMissingEquipmentSearch() {
     if (!(await entitlementStore.getEntitlement()).pro) return { scopes: [] };
@@ -86,12 +86,12 @@ export function createEquipmentLinker(context) {
     return { scopes };
   }
 
-  async function planAssignment({ items }, { activityIds, equipmentIds: addedIds }) {
+  function planAssignment({ items }, { activityIds, equipmentIds: addedIds }) {
     const alternativeIds = addedIds.flatMap(id =>
       listAlternativeIds(items, requireRecord(items, id)),
     );
     const removedIds = addedIds.length > 0 ? difference(alternativeIds, addedIds) : listIds(items);
-    return { links: await planLinkChanges(database, activityIds, { addedIds, removedIds }) };
+    return { links: [{ activityIds, addedIds, removedIds }] };
   }
 
   const queries = {
@@ -99,7 +99,8 @@ export function createEquipmentLinker(context) {
     async getDefaultEquipmentIds(input) {
       const { startTimeMs = clock.getTimeMs(), ...kind } = parseInput(plannedActivitySchema, input);
       const localDate = getLocalDate(clock, startTimeMs);
-      return (await resolveDefaultIds([{ ...kind, startTimeMs, localDate }]))[0];
+      const items = await equipmentTable.readAll(database);
+      return listIds(selectDefaultItems(items, { ...kind, startTimeMs, localDate }));
     },
 
     /** `{activityCount, distanceM, movingTimeS}` of what linkPastActivities would link. */
@@ -136,14 +137,13 @@ export function createEquipmentLinker(context) {
       applyUndoableChange(catalog => planAssignment(catalog, parseInput(assignmentSchema, input))),
 
     dismissMissingEquipment: sport =>
-      runExclusive(async () => {
+      dismissalMutex.runExclusive(async () => {
         const dismissals = {
           ...(await readLocalValue(database, DISMISSALS_KEY)),
           [parseInput(sportSchema, sport)]: clock.getTimeMs(),
         };
-        await commit([buildLocalValueStatement(DISMISSALS_KEY, dismissals)], {
-          topics: ['equipment'],
-        });
+        await writeLocalValue(database, DISMISSALS_KEY, dismissals);
+        events.emitChange('equipment');
       }),
   };
 

@@ -143,7 +143,7 @@ it.each([0, 1])('keeps only the shoes chosen for copy %i when two copies merge',
   const strapId = await addItem('other', { defaultFor: ['run:outdoor'] });
   const racingShoeId = await addItem('shoe');
   const copyIds = [await addRun('06-01', 10), await addRun('06-01', 10.5)].sort();
-  await activities.updateActivity(copyIds[index], { equipmentIds: [racingShoeId] });
+  await activities.updateActivity(copyIds[index], { equipmentIds: [racingShoeId, strapId] });
 
   const { activityId } = await services.attention.mergeActivities(...copyIds);
   expect(await readLinkedIds(activityId)).toEqual([racingShoeId, strapId].sort());

@@ -54,12 +54,10 @@ export function createItemMethods({ database, clock, equipmentStore }, reader) {
       return reader.getEquipment(equipmentId);
     },
 
-    /** Cannot be undone. */
-    async deleteEquipment(equipmentId) {
-      await applyChange(catalog =>
+    deleteEquipment: equipmentId =>
+      equipmentStore.applyUndoableChange(catalog =>
         planDeletion(database, catalog, [requireRecord(catalog.items, equipmentId).id]),
-      );
-    },
+      ),
 
     /** For an item that is already retired, `timeMs` corrects the time. */
     retireEquipment: (equipmentId, timeMs) =>

@@ -29,8 +29,10 @@ const toNotice = ({ item, reminder, status, wear }, items) => ({
  * Tells the user once of each crossed threshold. A crossing stays outstanding until a screen has
  * taken it or the system has shown it. Nothing here uses a timer, which stops in the background.
  */
-export function createWearMonitor(context, reader) {
-  const { adapters, database, entitlementStore, events, lifecycle, taskRunner } = context;
+export function createWearMonitor(
+  { adapters, database, events, lifecycle, reportError, taskRunner, entitlementStore },
+  reader,
+) {
   const mutex = new Mutex();
 
   /** `deliverNotices(notices)` resolves whether the user has been told. */
@@ -65,7 +67,7 @@ export function createWearMonitor(context, reader) {
   }
 
   const checkWear = coalesceCalls(mutex, () => processCrossings(announceNotices));
-  const startCheck = () => void checkWear().catch(context.reportError);
+  const startCheck = () => void checkWear().catch(reportError);
   events.subscribeToTopics(['activities', 'equipment', 'entitlement'], startCheck);
   events.subscribe(event => event.type === 'taskProgress' && event.isFinished && startCheck());
   lifecycle.onStop(

@@ -5,20 +5,25 @@ import { createItemMethods } from './createItemMethods.js';
 import { createReminderMethods } from './createReminderMethods.js';
 import { createWearMonitor } from './createWearMonitor.js';
 
-export function createEquipmentServices(context) {
-  const reader = createEquipmentReader(context);
-  const linker = createEquipmentLinker(context);
+export function createEquipmentService({ equipmentStore, ...monitorDependencies }) {
+  const { database, clock, events, entitlementStore } = monitorDependencies;
+  const reader = createEquipmentReader({ database, clock });
+  const linker = createEquipmentLinker({
+    database,
+    clock,
+    events,
+    equipmentStore,
+    entitlementStore,
+  });
   return {
-    equipment: {
-      listEquipment: reader.listEquipment,
-      getEquipment: reader.getEquipment,
-      ...linker.queries,
-      ...createWearMonitor(context, reader),
-      ...guardWithPro(context.entitlementStore, {
-        ...createItemMethods(context, reader),
-        ...createReminderMethods(context),
-        ...linker.edits,
-      }),
-    },
+    listEquipment: reader.listEquipment,
+    getEquipment: reader.getEquipment,
+    ...linker.queries,
+    ...createWearMonitor(monitorDependencies, reader),
+    ...guardWithPro(entitlementStore, {
+      ...createItemMethods({ database, clock, equipmentStore }, reader),
+      ...createReminderMethods({ clock, equipmentStore }),
+      ...linker.edits,
+    }),
   };
 }

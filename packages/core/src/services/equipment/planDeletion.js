@@ -3,7 +3,7 @@ import { buildUsageRanges } from '@lapwing/shared/equipment/usageRanges.js';
 import { readUsageTotals } from '../../repositories/equipment/usage.js';
 import { listPeriods } from './catalogLookup.js';
 
-const toTombstone = ({ id }) => ({ id, deleted: true });
+const toDeletion = ({ id }) => ({ id, deleted: true });
 
 // A deleted bike loses its links, but its parts are still worn: that use becomes starting usage.
 async function planUsageTransfer(database, catalog, isDeleted) {
@@ -41,17 +41,15 @@ export async function planDeletion(database, catalog, equipmentIds) {
   });
   return {
     items: [
-      ...items
-        .filter(({ id }) => isDeleted(id))
-        .map(item => ({ ...toTombstone(item), name: '', notes: '' })),
+      ...items.filter(({ id }) => isDeleted(id)).map(toDeletion),
       ...items.filter(item => isDeleted(item.predecessorId)).map(skipPredecessor),
       ...(await planUsageTransfer(database, catalog, isDeleted)),
     ],
     mounts: [
-      ...periods.filter(period => isDeleted(period.partId)).map(toTombstone),
+      ...periods.filter(period => isDeleted(period.partId)).map(toDeletion),
       ...periods.filter(period => isDeleted(period.bikeId)).map(({ id }) => ({ id, bikeId: null })),
     ],
-    reminders: reminders.filter(isOrphan).map(toTombstone),
-    serviceEntries: serviceEntries.filter(isOrphan).map(toTombstone),
+    reminders: reminders.filter(isOrphan).map(toDeletion),
+    serviceEntries: serviceEntries.filter(isOrphan).map(toDeletion),
   };
 }

@@ -1,16 +1,15 @@
-import { createFakeClock } from '@lapwing/test/fakes/createFakeClock.js';
+import { createFakeBaseAdapters } from '@lapwing/test/fakes/createFakeBaseAdapters.js';
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { migrateDatabase } from '../../db/migrate.js';
-import { createRuntime } from '../../runtime/createRuntime.js';
-import { createHealthSampleStore } from './createHealthSampleStore.js';
+import { createServices } from '../../createServices.js';
 
 async function createStore() {
-  const database = await createTestDatabase();
-  await migrateDatabase(database);
-  const runtime = await createRuntime({ database, clock: createFakeClock() });
-  onTestFinished(runtime.lifecycle.stop);
-  return createHealthSampleStore(runtime);
+  const adapters = { ...createFakeBaseAdapters(), database: await createTestDatabase() };
+  const services = await createServices(adapters, [
+    ({ stores }) => ({ store: stores.healthSampleStore }),
+  ]);
+  onTestFinished(services.close);
+  return services.store;
 }
 
 const weight = { date: '2026-06-02', type: 'weight', value: 70.5 };

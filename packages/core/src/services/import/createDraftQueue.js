@@ -5,7 +5,7 @@ const MAX_POINT_COUNT = 50_000;
  * Stores the drafts of several files in one transaction, since a commit costs more than reading a
  * short file. A group, `{drafts, onSaved(outcomes), onFailed(error)}`, is one file's drafts.
  */
-export function createDraftQueue(activityStore, { saveOptions, onCommit }) {
+export function createDraftQueue(draftSaver, { saveOptions, onCommit }) {
   const groups = [];
   let draftCount = 0;
   let pointCount = 0;
@@ -23,7 +23,7 @@ export function createDraftQueue(activityStore, { saveOptions, onCommit }) {
     }
     try {
       const drafts = unsavedGroups.flatMap(group => group.drafts);
-      await activityStore.saveDrafts(drafts, { ...saveOptions, onCommit: handleCommit });
+      await draftSaver.saveDrafts(drafts, { ...saveOptions, onCommit: handleCommit });
     } catch (error) {
       // Retrying each group separately confines the error to the file that causes it.
       if (unsavedGroups.length === 1) unsavedGroups[0].onFailed(error);

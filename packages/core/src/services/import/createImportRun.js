@@ -30,7 +30,11 @@ function describeOutcomes(outcomes, partialReason) {
     status,
     reason: reason ?? partialReason,
     isCompleted: listedOutcomes.some(({ isCompleted }) => isCompleted),
-    activities: listedOutcomes.map(({ activity }) => toActivityLine(activity)),
+    isMerged: listedOutcomes.some(({ isMerged }) => isMerged),
+    isRestored: listedOutcomes.some(({ isRestored }) => isRestored),
+    activities: listedOutcomes.flatMap(({ activity }) =>
+      activity ? toActivityLine(activity) : [],
+    ),
   };
 }
 
@@ -38,7 +42,7 @@ function describeOutcomes(outcomes, partialReason) {
  * The progress and result of one import. An item, `{path, name}`, is whatever gets a result line:
  * a file, an archive's entry, or a row of an account export.
  */
-export function createImportRun({ activityStore, reportError }, { task, batch, saveOptions }) {
+export function createImportRun({ draftSaver, reportError }, { task, batch, saveOptions }) {
   const counts = {
     importedCount: 0,
     skippedCount: 0,
@@ -104,19 +108,13 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
     };
   }
 
-  /** A draft can show that two stored activities are one, after which only one of them exists. */
-  function redirectAbsorbedLines({ change, activity }) {
-    if (!change?.absorbedEntry) return;
-    for (const line of files.flatMap(({ activities }) => activities)) {
-      if (line.id === change.absorbedEntry.record.id) line.id = activity.id;
-    }
-  }
-
-  const draftQueue = createDraftQueue(activityStore, {
-    saveOptions,
+  let hasNewSources = false;
+  const draftQueue = createDraftQueue(draftSaver, {
+    saveOptions: { ...saveOptions, batch },
     onCommit(outcomes) {
-      batch.addOutcomes(outcomes);
-      outcomes.forEach(redirectAbsorbedLines);
+      hasNewSources ||= outcomes.some(
+        ({ status, isCompleted }) => status === 'imported' || isCompleted,
+      );
     },
   });
 
@@ -142,11 +140,19 @@ export function createImportRun({ activityStore, reportError }, { task, batch, s
     counts,
     progress,
     files,
-    addUndoStep: batch.addUndoStep,
+    batch,
+    hasChanges: () => hasNewSources || counts.equipmentCount + counts.sampleCount > 0,
     yieldIfDue,
     catchFailure,
     readActivityFile,
     queueDrafts,
     flushDrafts: draftQueue.flushGroups,
+    /** Stores the remaining drafts, and the number of failures. */
+    async finishBatch() {
+      await draftQueue.flushGroups();
+      await draftSaver
+        .logFailures(batch, counts.failedCount)
+        .catch(error => describeError(error, reportError));
+    },
   };
 }

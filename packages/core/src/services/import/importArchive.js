@@ -31,8 +31,8 @@ const toItem = (archivePath, entryName) => ({
  * Imports one picked ZIP file into `run`. A scope, `{path, depth, catalog}`, describes that archive
  * or one nested in it; its catalog holds the listings of the nearest enclosing account export.
  */
-export async function importArchive(context, run, { path: rootPath, file: rootFile }) {
-  const { fileSystem } = context.adapters;
+export async function importArchive(dependencies, run, { path: rootPath, file: rootFile }) {
+  const { fileSystem, clock } = dependencies;
   const initialLineCount = run.files.length;
   let expandedByteCount = 0;
   let hasExportData = false;
@@ -72,7 +72,7 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
           await run.catchFailure(toItem(path, entry.name), () => readEntry(entry));
         }
       },
-      getUtcOffsetS: timeMs => context.clock.getUtcOffsetS(timeMs),
+      getUtcOffsetS: timeMs => clock.getUtcOffsetS(timeMs),
     });
   }
 
@@ -84,7 +84,7 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
     );
     const onSaved = outcomes =>
       listings.forEach((listing, index) => {
-        if (listing) catalog.distancesByListing.set(listing, outcomes[index].activity.distanceM);
+        if (listing) catalog.distancesByListing.set(listing, outcomes[index].activity?.distanceM);
       });
     await run.queueDrafts(item, { drafts: listedDrafts, partialReason, onSaved });
   }
@@ -138,15 +138,15 @@ export async function importArchive(context, run, { path: rootPath, file: rootFi
     const distancesByListing = new Map();
     const catalog = { findListing: createListingMatcher(listings), distancesByListing };
     const scope = listings.length > 0 ? { ...outerScope, catalog } : outerScope;
-    await saveEquipment(context, run, contents);
+    await saveEquipment(dependencies, run, contents);
     await visitZipEntries(file, entry => importEntry(entry, scope));
     if (listings.length > 0) await run.flushDrafts();
 
     const remainingListings = listings.filter(listing => !distancesByListing.has(listing));
     run.progress.totalCount += remainingListings.length;
     for (const listing of remainingListings) await importListing(listing, scope);
-    await saveDefaults(context, run, equipment);
-    await saveReadings(context, run, readings);
+    await saveDefaults(dependencies, run, equipment);
+    await saveReadings(dependencies, run, readings);
     hasExportData ||= equipment.length + readings.length > 0;
   }
 

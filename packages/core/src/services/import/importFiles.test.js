@@ -73,7 +73,7 @@ it('keeps the finished files when cancelled, and nothing of the current one', as
   expect(await countRows('activities')).toBe(1);
 });
 
-it('undoes the latest import: its new activities and what it added to others', async () => {
+it('undoes an import, once: its new activities and what it added to others', async () => {
   const { importContents, countRows, services } = await createImportHarness();
   const first = await importContents({ 'a.gpx': buildGpx(buildRun(1)) });
   const second = await importContents({
@@ -82,10 +82,10 @@ it('undoes the latest import: its new activities and what it added to others', a
   });
   expect(second.files[0]).toMatchObject({ isCompleted: true, activities: [{ avgHr: 140 }] });
 
-  await expect(services.fileImport.undoImport(first.undoId)).rejects.toMatchObject({
+  await services.fileImport.undoImport(second.undoId);
+  await expect(services.fileImport.undoImport(second.undoId)).rejects.toMatchObject({
     code: 'import_undo_expired',
   });
-  await services.fileImport.undoImport(second.undoId);
   expect(await countRows('activities')).toBe(1);
   expect((await services.activities.getActivity(first.activities[0].id)).avgHr).toBeNull();
 });
@@ -148,7 +148,7 @@ it('keeps on undo the activities that were edited since, and counts them', async
 it('brings a deleted activity back only when the user picks the file', async () => {
   const { importContents, services } = await createImportHarness();
   const contents = { 'a.gpx': buildGpx(buildRun(1)) };
-  await services.fileImport.undoImport((await importContents(contents)).undoId);
+  await services.activities.deleteActivities([(await importContents(contents)).activities[0].id]);
   expect((await importContents(contents, { isAutomatic: true })).lines).toEqual(['a.gpx deleted']);
   expect((await importContents(contents)).lines).toEqual(['a.gpx imported']);
 });

@@ -5,25 +5,21 @@ import { FILE_IMPORT_TASK_KIND, fileImportSchema } from '@lapwing/shared/schemas
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { Mutex } from 'async-mutex';
 import { createImportRun, isCancellation } from './createImportRun.js';
-import { createImportUndoLog } from './createImportUndoLog.js';
 import { importArchive } from './importArchive.js';
 import { openFile } from './openFile.js';
 
-export function createImportServices(context) {
-  const { adapters, lifecycle, reportError, taskRunner } = context;
-  const { startBatch, undoImport } = createImportUndoLog(context);
-  // An automatic import must not take away the undo of the user's latest one.
-  const automaticLog = createImportUndoLog(context);
+export function createFileImportService({ lifecycle, taskRunner, ...dependencies }) {
+  const { fileSystem, reportError, draftSaver } = dependencies;
   // A file that another app hands over during an import waits for that import.
   const importMutex = new Mutex();
 
   // The process can end while a nested archive is copied out.
-  lifecycle.onStart(() => adapters.fileSystem.deleteTemporaryFiles().catch(reportError));
+  lifecycle.onStart(() => fileSystem.deleteTemporaryFiles().catch(reportError));
 
   async function importFile(item, run) {
-    const file = await openFile(adapters.fileSystem, item.path);
+    const file = await openFile(fileSystem, item.path);
     if (isZip(await file.readChunk(0, ZIP_SIGNATURE_BYTE_COUNT))) {
-      await importArchive(context, run, { path: item.path, file });
+      await importArchive(dependencies, run, { path: item.path, file });
       return;
     }
     if (getEntryKind(item.name) === 'export') {
@@ -33,8 +29,8 @@ export function createImportServices(context) {
   }
 
   async function runImport({ files, isAutomatic }, task) {
-    const batch = isAutomatic ? automaticLog.startBatch() : startBatch();
-    const run = createImportRun(context, { task, batch, saveOptions: { isAutomatic } });
+    const batch = draftSaver.startBatch('file', files.length === 1 ? files[0].name : null);
+    const run = createImportRun(dependencies, { task, batch, saveOptions: { isAutomatic } });
     run.progress.totalCount = files.length;
     let isCancelled = false;
     try {
@@ -46,12 +42,12 @@ export function createImportServices(context) {
       isCancelled = isCancellation(error);
       if (!isCancelled) throw error;
     }
-    await run.flushDrafts();
+    await run.finishBatch();
     return {
       ...run.counts,
       files: run.files,
       isCancelled,
-      undoId: isAutomatic ? null : batch.getUndoId(),
+      undoId: run.hasChanges() ? batch.id : null,
     };
   }
 
@@ -66,5 +62,5 @@ export function createImportServices(context) {
     );
   }
 
-  return { fileImport: { importFiles, undoImport } };
+  return { importFiles };
 }

@@ -44,12 +44,11 @@ export async function saveEquipment({ equipmentStore, clock }, run, { equipment,
     };
   }
 
-  const storedItems = await equipmentStore.importItems(equipment.map(describeItem));
+  const storedItems = await equipmentStore.importItems(equipment.map(describeItem), run.batch);
   equipment.forEach((item, index) => Object.assign(item, storedItems[index]));
 
   const newIds = [...new Set(storedItems.filter(({ isNew }) => isNew).map(({ id }) => id))];
   run.counts.equipmentCount += newIds.length;
-  if (newIds.length > 0) run.addUndoStep(() => equipmentStore.deleteImportedItems(newIds));
 }
 
 export async function saveDefaults({ equipmentStore }, run, equipment) {
@@ -66,7 +65,6 @@ export async function saveDefaults({ equipmentStore }, run, equipment) {
 export async function saveReadings({ healthSampleStore, clock }, run, readings) {
   if (readings.length === 0) return;
   const samples = aggregateDailySamples(readings, clock.getUtcOffsetS);
-  const sampleIds = await healthSampleStore.addMissingSamples(samples);
+  const sampleIds = await healthSampleStore.addMissingSamples(samples, run.batch);
   run.counts.sampleCount += sampleIds.length;
-  if (sampleIds.length > 0) run.addUndoStep(() => healthSampleStore.deleteSamples(sampleIds));
 }

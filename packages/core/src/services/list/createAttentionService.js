@@ -1,79 +1,81 @@
-import { adoptLaterEdits } from '@lapwing/shared/activity/activityEdits.js';
-import { combineSourceIds, describeActivity } from '@lapwing/shared/activity/activityRecord.js';
+import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
 import { suggestSport } from '@lapwing/shared/activity/implausibleSpeed.js';
-import { canMergeActivities, keepsRecordedTime } from '@lapwing/shared/activity/overlap.js';
-import { indexById, listIds } from '@lapwing/shared/collections.js';
+import { indexById } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { toRemovedRecord } from '@lapwing/shared/sync/removals.js';
+import { hasOverlap, isSameWorkout } from '@lapwing/shared/sources/overlap.js';
 import { z } from 'zod';
+import { readActivities } from '../../repositories/activities.js';
 import { readAttentionItems, readListRows } from '../../repositories/list/attentionItems.js';
-import { dismissalTable } from '../../repositories/list/tables.js';
+import { editPart, linkSources, readLivePart } from '../activities/activityEditing.js';
 
 const MAX_ITEM_COUNT = 99;
 
 const itemIdSchema = z
   .string()
   .max(300)
-  .regex(/^(overlap|speed):/);
+  .regex(/^(overlap|speed):[^:]+:[^:]+$/);
 
-function assertCompleteMerge(mergedRecord, records) {
-  if (
-    canMergeActivities(...records.map(describeActivity)) &&
-    keepsRecordedTime(mergedRecord, records)
-  )
-    return;
-  throw new LapwingError(
-    'merge_incomplete',
-    `activityIds ${listIds(records)} are not two recordings of the same period`,
+const listActivityIds = item => [item.activityId, item.otherActivityId].filter(Boolean);
+
+/** A Map from each id to the activity as the overlap rules take it. */
+async function readWorkouts(database, activityIds) {
+  const activities = await readActivities(database, activityIds);
+  return indexById(
+    activities.map(activity => ({
+      pauses: activity.measurement.pauses,
+      ...describeActivity(activity),
+    })),
   );
 }
 
-function describeItem({ id, reason }, activities) {
-  if (reason === 'speed')
-    return { id, reason, activities, suggestedSport: suggestSport(activities[0].avgSpeedMps) };
-  return {
-    id,
-    reason: canMergeActivities(...activities) ? 'overlap' : 'partialOverlap',
-    activities,
-  };
+/** At least `minCount` items if there are that many. SQL finds overlaps without regard to pauses. */
+async function findItems(database, minCount) {
+  const items = [];
+  for (let offset = 0; items.length < minCount; offset += minCount) {
+    const candidates = await readAttentionItems(database, { limit: minCount, offset });
+    const overlaps = candidates.filter(({ reason }) => reason === 'overlap');
+    const workoutsById = await readWorkouts(database, overlaps.flatMap(listActivityIds));
+    for (const item of candidates) {
+      const workouts = listActivityIds(item).map(id => workoutsById.get(id));
+      if (item.reason === 'speed') items.push(item);
+      else if (workouts.every(Boolean) && hasOverlap(...workouts))
+        items.push({ ...item, reason: isSameWorkout(...workouts) ? 'overlap' : 'partialOverlap' });
+    }
+    if (candidates.length < minCount) break;
+  }
+  return items;
 }
 
-export function createAttentionService(context) {
-  const { database, activityStore, undoRegistry, runExclusive, createVersion, commitRecords } =
-    context;
+function describeItem({ id, reason }, activities) {
+  const suggestion = reason === 'speed' && {
+    suggestedSport: suggestSport(activities[0].avgSpeedMps),
+  };
+  return { id, reason, activities, ...suggestion };
+}
 
-  async function mergeActivities(activityIds) {
-    // The lower id survives, so two devices that merge the same pair do not delete both.
-    const [survivor, other] = await Promise.all(
-      activityIds.sort().map(activityStore.readLiveRecord),
+export function createAttentionService({ database, recordStore }) {
+  const changeParts = (activityIds, applyChange) =>
+    recordStore.write(
+      async transaction => {
+        const parts = [];
+        for (const id of activityIds) parts.push(await readLivePart(transaction, id));
+        return applyChange(transaction, parts);
+      },
+      { isUndoable: true },
     );
-
-    const merged = await activityStore.buildMergedEntry(adoptLaterEdits(survivor, other), other);
-    assertCompleteMerge(merged.record, [survivor, other]);
-    // This source id protects the merge from a deletion that knows only one of the two activities.
-    merged.record.sourceIds = combineSourceIds(merged.record, {
-      sourceIds: [`merged:${other.id}`],
-    });
-    const changes = [
-      { record: { ...merged.record, ...createVersion(survivor) }, previousRecord: survivor },
-      { record: toRemovedRecord(other), previousRecord: other },
-    ];
-    await activityStore.writeEntries([{ ...changes[0], track: merged.track }, changes[1]]);
-    const undoId = undoRegistry.registerUndo({
-      undo: () => activityStore.revertChanges(changes),
-      onExpire: () => activityStore.purgeActivities([other.id]),
-    });
-    return { activityId: survivor.id, undoId };
-  }
+  const linkParts = (transaction, parts, link) =>
+    linkSources(
+      transaction,
+      parts.map(part => part.recipe.sources),
+      link,
+    );
 
   return {
     /** `{items: [{id, reason, activities, suggestedSport?}], hasMore}`, newest first. */
     async listItems() {
-      const foundItems = await readAttentionItems(database, MAX_ITEM_COUNT + 1);
-      const listActivityIds = item => [item.activityId, item.otherActivityId].filter(Boolean);
-      const rows = await readListRows(database, foundItems.flatMap(listActivityIds));
-      const rowsById = indexById(rows);
+      const foundItems = await findItems(database, MAX_ITEM_COUNT + 1);
+      const rowsById = indexById(await readListRows(database, foundItems.flatMap(listActivityIds)));
       const items = foundItems
         .sort((a, b) => b.startTimeMs - a.startTimeMs)
         .slice(0, MAX_ITEM_COUNT)
@@ -86,26 +88,34 @@ export function createAttentionService(context) {
       return { items, hasMore: foundItems.length > MAX_ITEM_COUNT };
     },
 
-    /** Makes one activity of two that overlap in time. Returns `{activityId, undoId}`. */
-    mergeActivities: (activityId, otherActivityId) =>
-      runExclusive(() => mergeActivities([activityId, otherActivityId])),
+    /** Makes one activity of two that hold the same workout. Returns `{activityId, undoId}`. */
+    async mergeActivities(...activityIds) {
+      const { undoId } = await changeParts(
+        [activityIds[0], activityIds[1]],
+        async (transaction, parts) => {
+          const workouts = [...(await readWorkouts(database, activityIds)).values()];
+          if (workouts.length !== 2 || !isSameWorkout(...workouts))
+            throw new LapwingError(
+              'merge_incomplete',
+              `activityIds ${activityIds} are not one workout`,
+            );
+          linkParts(transaction, parts, 'same');
+        },
+      );
+      const [merged] = await readActivities(database, activityIds);
+      return { activityId: merged.id, undoId };
+    },
 
     /** Hides an item permanently. Returns `{undoId}`. */
     async dismissItem(itemId) {
-      const id = parseInput(itemIdSchema, itemId);
-      const writeDismissal = deleted =>
-        runExclusive(async () => {
-          const [previousRecord] = await dismissalTable.readByIds(database, [id]);
-          const record = {
-            id,
-            reason: id.split(':')[0],
-            deleted,
-            ...createVersion(previousRecord),
-          };
-          await commitRecords(dismissalTable, [record]);
-        });
-      await writeDismissal(false);
-      return { undoId: undoRegistry.registerUndo({ undo: () => writeDismissal(true) }) };
+      const [reason, activityId, subject] = parseInput(itemIdSchema, itemId).split(':');
+      return reason === 'overlap'
+        ? changeParts([activityId, subject], (transaction, parts) =>
+            linkParts(transaction, parts, 'distinct'),
+          )
+        : changeParts([activityId], (transaction, [part]) =>
+            editPart(transaction, part, { [`dismissal:speed:${subject}`]: true }),
+          );
     },
   };
 }

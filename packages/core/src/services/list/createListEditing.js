@@ -7,20 +7,35 @@ import {
   manualActivitySchema,
 } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { getTags } from '@lapwing/shared/sources/deriveActivity.js';
+import { equipmentTable } from '../../repositories/equipment/tables.js';
+import { editActivities } from '../activities/activityEditing.js';
 
-export function createListEditing({ activityStore, entitlementStore }) {
+export function createListEditing({ database, recordStore, draftSaver, entitlementStore }) {
   return {
     /** Applies `edit` to all of `activityIds` or to none. Returns `{undoId, changedCount}`. */
     async editActivities(activityIds, edit) {
       const { addedTags, removedTags, ...changes } = parseInput(bulkEditSchema, edit);
-      return activityStore.updateActivities(parseInput(activityIdsSchema, activityIds), record => {
-        const tags = changeTags(record.tags, { addedTags, removedTags });
-        if (tags.length <= MAX_TAG_COUNT) return { ...changes, tags };
+      const ids = parseInput(activityIdsSchema, activityIds);
+      function getChanges({ id, record }) {
+        const tags = changeTags(getTags(record), { addedTags, removedTags });
+        if (addedTags.length === 0 || tags.length <= MAX_TAG_COUNT) return { ...changes, tags };
         throw new LapwingError(
           'too_many_tags',
-          `activityId ${record.id} would have ${tags.length} tags; the limit is ${MAX_TAG_COUNT}`,
+          `activityId ${id} would have ${tags.length} tags; the limit is ${MAX_TAG_COUNT}`,
         );
-      });
+      }
+      return recordStore.write(
+        async transaction => ({
+          changedCount: await editActivities(
+            transaction,
+            ids,
+            getChanges,
+            await equipmentTable.readAll(database),
+          ),
+        }),
+        { isUndoable: true },
+      );
     },
 
     /** Stores an activity without a track and returns it. */
@@ -31,8 +46,7 @@ export function createListEditing({ activityStore, entitlementStore }) {
       );
       if (fields.equipmentIds?.length > 0) await entitlementStore.assertPro();
       const deviceTotals = { durationS, distanceM, ascentM, avgHr };
-      return (await activityStore.saveDraft({ ...fields, source: 'manual', deviceTotals }))
-        .activity;
+      return (await draftSaver.saveDraft({ ...fields, source: 'manual', deviceTotals })).activity;
     },
   };
 }

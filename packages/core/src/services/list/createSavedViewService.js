@@ -10,10 +10,7 @@ function toValidViews({ id, name, listFilter, listSort }) {
   return data ? [{ id, ...data }] : [];
 }
 
-export function createSavedViewService({ database, runExclusive, createVersion, commitRecords }) {
-  const writeRecord = (record, previousRecord) =>
-    commitRecords(savedViewTable, [{ ...record, ...createVersion(previousRecord) }]);
-
+export function createSavedViewService({ database, recordStore }) {
   return {
     /** `[{id, name, filter, sort}]`, by name. */
     async listViews() {
@@ -23,24 +20,22 @@ export function createSavedViewService({ database, runExclusive, createVersion, 
 
     /** Stores `{name, filter, sort}`, in place of any view of that name. Returns its id. */
     saveView: view =>
-      runExclusive(async () => {
+      recordStore.write(async transaction => {
         const { name, filter, sort } = parseInput(savedViewSchema, view);
         const records = await savedViewTable.readAll(database);
         const previousRecord = records.find(
           record => record.name.toLowerCase() === name.toLowerCase(),
         );
         const id = previousRecord?.id ?? createUuid();
-        await writeRecord(
-          { id, name, listFilter: filter, listSort: sort, deleted: false },
-          previousRecord,
-        );
+        await transaction.writePatches(savedViewTable, [
+          { id, name, listFilter: filter, listSort: sort },
+        ]);
         return id;
       }),
 
     deleteView: viewId =>
-      runExclusive(async () => {
-        const [record] = await savedViewTable.readByIds(database, [String(viewId)]);
-        if (record) await writeRecord({ id: record.id, name: '', deleted: true }, record);
+      recordStore.writePatches(savedViewTable, [{ id: String(viewId), deleted: true }], {
+        isImmediate: true,
       }),
   };
 }

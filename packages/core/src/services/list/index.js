@@ -1,14 +1,15 @@
-import { dismissalTable, savedViewTable } from '../../repositories/list/tables.js';
 import { createAttentionService } from './createAttentionService.js';
 import { createListEditing } from './createListEditing.js';
 import { createListQueries } from './createListQueries.js';
 import { createSavedViewService } from './createSavedViewService.js';
 
-export function createListServices(context) {
-  context.recordTables.push(savedViewTable, dismissalTable);
+export function createListServices({ database, clock, recordStore, draftSaver, entitlementStore }) {
   return {
-    list: { ...createListQueries(context), ...createListEditing(context) },
-    savedViews: createSavedViewService(context),
-    attention: createAttentionService(context),
+    list: {
+      ...createListQueries({ database, clock }),
+      ...createListEditing({ database, recordStore, draftSaver, entitlementStore }),
+    },
+    savedViews: createSavedViewService({ database, recordStore }),
+    attention: createAttentionService({ database, recordStore }),
   };
 }

@@ -27,9 +27,7 @@ const routeFilterSchema = z.object({
 });
 
 /** Tiles and routes for the map page. Street maps belong to this device and are not synced. */
-export function createMapService({ adapters, database, commit, runExclusive }) {
-  const { basemap, fileSystem } = adapters;
-
+export function createMapService({ basemap, fileSystem, database, commit, runExclusive }) {
   async function getStreetMap(streetMapId) {
     const streetMap = (await readStreetMaps(database)).find(({ id }) => id === streetMapId);
     if (streetMap) return streetMap;

@@ -11,9 +11,10 @@ const MAX_RETRY_DELAY_S = SECONDS_PER_DAY;
  * Returns `requestPlace(position, suspendWorker)`, which resolves `{place}`. Offline or after a
  * failure it suspends the worker and resolves null; `resumeWorker` is called when a retry is due.
  */
-export function createPlaceRequester(context, resumeWorker) {
-  const { adapters, database, clock, lifecycle, reportError } = context;
-  const { placeLookup, networkMonitor } = adapters;
+export function createPlaceRequester(
+  { placeLookup, networkMonitor, database, clock, lifecycle, reportError },
+  resumeWorker,
+) {
   let retryTimer = null;
   let isRetryAfterPending = false;
 

@@ -11,12 +11,15 @@ const HEARTBEAT_INTERVAL_S = 5;
  * needs them, and emits `recorderState` events. Its timer only refreshes the display and marks time
  * without a signal; no measurement depends on it.
  */
-export function createRecorderRuntime(context) {
-  const { adapters, events, lifecycle, reportError } = context;
+export function createRecorderRuntime(dependencies) {
+  const { adapters, events, lifecycle, reportError } = dependencies;
   const { appStateMonitor } = adapters;
-  const location = createLocationMonitor(context, { onFix: handleFix, onChange: publishState });
-  const sensors = createSensorManager(context, { onReading: handleReading });
-  const showState = createRecordingNotifier(context);
+  const location = createLocationMonitor(dependencies, {
+    onFix: handleFix,
+    onChange: publishState,
+  });
+  const sensors = createSensorManager(dependencies, { onReading: handleReading });
+  const showState = createRecordingNotifier(dependencies);
   let session = null;
   let preview = null;
   let refreshIntervalId = null;

@@ -10,8 +10,8 @@ const previewSchema = z.object({ usesLocation: z.boolean() }).nullable();
 const startIndexSchema = z.int().nonnegative().default(0);
 
 /** The user's commands. They run one at a time, after any unfinished recording is restored. */
-export function createRecorderService(context, runtime) {
-  const { activityStore, adapters, database, lifecycle, reportError } = context;
+export function createRecorderService(dependencies, runtime) {
+  const { draftSaver, adapters, database, lifecycle, reportError } = dependencies;
   const { location } = runtime;
   const mutex = new Mutex();
   let isRestored = false;
@@ -19,7 +19,7 @@ export function createRecorderService(context, runtime) {
 
   async function restoreOnce() {
     if (isRestored) return;
-    runtime.setSession(await restoreSession(context));
+    runtime.setSession(await restoreSession(dependencies));
     isRestored = true;
   }
 
@@ -51,7 +51,7 @@ export function createRecorderService(context, runtime) {
     if (!setup.isIndoor && (await location.refreshAccess()) !== 'granted') {
       throw new LapwingError('location_unavailable', `Location access is ${location.getAccess()}`);
     }
-    const session = startSession(context, setup);
+    const session = startSession(dependencies, setup);
     lastFinishResult = null;
     runtime.setSession(session);
     await session.journal.flush();
@@ -75,7 +75,7 @@ export function createRecorderService(context, runtime) {
     const { recording, journal } = requireSession();
     await addEntry('pause');
     const { activity } = await journal.close(deleteStatements =>
-      activityStore.saveDraft(recording.buildDraft(), {
+      draftSaver.saveDraft(recording.buildDraft(), {
         buildExtraStatements: () => deleteStatements,
       }),
     );

@@ -7,8 +7,8 @@ import { createSensorValues } from './createSensorValues.js';
 const PAIRED_SENSORS_KEY = 'pairedSensors';
 
 /** Pairs Bluetooth sensors and keeps them connected while it is active or scanning. */
-export function createSensorManager(context, { onReading }) {
-  const { adapters, clock, database, events, lifecycle, reportError } = context;
+export function createSensorManager(dependencies, { onReading }) {
+  const { adapters, clock, database, events, lifecycle, reportError } = dependencies;
   const { sensorProvider } = adapters;
   const mutex = new Mutex();
   const sensorValues = createSensorValues(clock);
@@ -22,7 +22,7 @@ export function createSensorManager(context, { onReading }) {
   const readPairedSensors = async () => (await readLocalValue(database, PAIRED_SENSORS_KEY)) ?? [];
 
   function openLink(sensorId) {
-    const link = createSensorLink(context, sensorId, {
+    const link = createSensorLink(dependencies, sensorId, {
       onChange() {
         if (link.getStatus().isConnected) access = 'granted';
         emitChange();
@@ -105,7 +105,7 @@ export function createSensorManager(context, { onReading }) {
   }
 
   lifecycle.onStop(() => applyChange(stopScan));
-  context.dataDeletion.afterDelete(() => applyChange(stopScan));
+  dependencies.dataDeletion.afterDelete(() => applyChange(stopScan));
 
   return {
     getValues: sensorValues.getValues,

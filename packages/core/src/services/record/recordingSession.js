@@ -16,9 +16,9 @@ function measureDowntimeMs(before, after) {
   return hasRebooted ? Math.max(wallTimeMs, after.uptimeMs) : after.uptimeMs - before.uptimeMs;
 }
 
-function createSession(context, { recording, storedCount, startUptimeMs }) {
-  const { adapters, clock, reportError } = context;
-  const journal = createJournal(context, recording.id, storedCount);
+function createSession(dependencies, { recording, storedCount, startUptimeMs }) {
+  const { adapters, clock, reportError } = dependencies;
+  const journal = createJournal(dependencies, recording.id, storedCount);
   const toTimeS = ({ uptimeMs }) => (uptimeMs - startUptimeMs) / 1000;
   const getTimeS = () => toTimeS(readClocks(clock));
   let lastEntryTimeS = getTimeS();
@@ -43,12 +43,12 @@ function createSession(context, { recording, storedCount, startUptimeMs }) {
   };
 }
 
-export function startSession(context, setup) {
-  const clocks = readClocks(context.clock);
-  const utcOffsetS = context.clock.getUtcOffsetS(clocks.timeMs);
+export function startSession(dependencies, setup) {
+  const clocks = readClocks(dependencies.clock);
+  const utcOffsetS = dependencies.clock.getUtcOffsetS(clocks.timeMs);
   const entry = { type: 'start', t: 0, ...clocks, ...setup, id: createUuid(), utcOffsetS };
   const recording = createRecording(entry);
-  const session = createSession(context, {
+  const session = createSession(dependencies, {
     recording,
     storedCount: 0,
     startUptimeMs: clocks.uptimeMs,
@@ -72,14 +72,17 @@ async function replayJournal(database, recordingId) {
 }
 
 /** The session that an earlier process left unfinished, as 'interrupted'; null if there is none. */
-export async function restoreSession(context) {
-  const recordingId = await readUnfinishedRecordingId(context.database);
+export async function restoreSession(dependencies) {
+  const recordingId = await readUnfinishedRecordingId(dependencies.database);
   if (!recordingId) return null;
-  const { recording, lastEntry, storedCount } = await replayJournal(context.database, recordingId);
-  const clocks = readClocks(context.clock);
+  const { recording, lastEntry, storedCount } = await replayJournal(
+    dependencies.database,
+    recordingId,
+  );
+  const clocks = readClocks(dependencies.clock);
   const elapsedMs = Math.round(lastEntry.t * 1000) + measureDowntimeMs(lastEntry, clocks);
   const startUptimeMs = clocks.uptimeMs - elapsedMs;
-  const session = createSession(context, { recording, storedCount, startUptimeMs });
+  const session = createSession(dependencies, { recording, storedCount, startUptimeMs });
   await session.addEntry('interruption');
   return session;
 }

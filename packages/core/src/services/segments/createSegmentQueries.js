@@ -1,3 +1,4 @@
+import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { leaderboardOptionsSchema } from '@lapwing/shared/segments/segmentSchemas.js';
@@ -9,12 +10,18 @@ import {
 } from '../../repositories/segments/rankings.js';
 import { segmentTable } from '../../repositories/segments/segmentTable.js';
 
-const describeSegment = row => ({
-  ...segmentTable.toRecord(row),
-  createdAt: new Date(row.createdAtMs).toISOString(),
-  effortCount: row.effortCount,
-  bestElapsedS: row.bestElapsedS,
-});
+/** All segments, or only `segmentId`, with their statistics and points. */
+async function readSegments(database, segmentId) {
+  const rows = await readSegmentRows(database, segmentId);
+  const segmentsById = indexById(await segmentTable.readByIds(database, listIds(rows)));
+  return rows
+    .filter(row => segmentsById.has(row.id))
+    .map(row => ({
+      ...row,
+      ...segmentsById.get(row.id),
+      createdAt: new Date(row.createdAtMs).toISOString(),
+    }));
+}
 
 function toListItem({ points, ...segment }) {
   const series = { t: [], lat: points.map(([lat]) => lat), lon: points.map(([, lon]) => lon) };
@@ -22,14 +29,14 @@ function toListItem({ points, ...segment }) {
 }
 
 export async function readLiveSegment(database, segmentId) {
-  const [row] = await readSegmentRows(database, String(segmentId));
-  if (row) return describeSegment(row);
+  const [segment] = await readSegments(database, String(segmentId));
+  if (segment) return segment;
   throw new LapwingError('segment_not_found', `segmentId ${segmentId} does not exist`);
 }
 
 export const createSegmentQueries = ({ database }) => ({
   /** Every segment, newest first, with a `routeOutline` instead of its points. */
-  listSegments: async () => (await readSegmentRows(database)).map(describeSegment).map(toListItem),
+  listSegments: async () => (await readSegments(database)).map(toListItem),
 
   /** A segment with its fastest `efforts`, at most `options.limit` of its `effortCount`. */
   async getSegment(segmentId, options) {

@@ -1,4 +1,3 @@
-import { indexById } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { findGeometryError, simplifyPositions } from '@lapwing/shared/segments/segmentGeometry.js';
@@ -8,7 +7,7 @@ import {
 } from '@lapwing/shared/segments/segmentSchemas.js';
 import { segmentTable } from '../../repositories/segments/segmentTable.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
-import { createSegmentRecord } from './createSegmentRecord.js';
+import { addSegments } from './createSegmentEditing.js';
 
 const SOURCE_ERROR_CODE = 'segment_source_failed';
 
@@ -31,9 +30,8 @@ function parseStarredSegment(starredSegment) {
 }
 
 /** Adds the starred segments that the library lacks, in one transaction. */
-export async function importStarred(context) {
-  const { adapters, database, runExclusive, commitRecords } = context;
-  const starredSegments = await listStarred(adapters.segmentSource);
+export async function importStarred({ segmentSource, database, recordStore }) {
+  const starredSegments = await listStarred(segmentSource);
   const yieldIfDue = createTimeSlicer();
   const fieldsById = new Map();
   let failedCount = 0;
@@ -44,15 +42,11 @@ export async function importStarred(context) {
     await yieldIfDue();
   }
 
-  const importedCount = await runExclusive(async () => {
-    const storedSegments = await segmentTable.readByIds(database, [...fieldsById.keys()]);
-    const storedById = indexById(storedSegments);
-    const segments = [...fieldsById.values()].flatMap(fields => {
-      const stored = storedById.get(fields.id);
-      return stored && !stored.deleted ? [] : createSegmentRecord(context, fields, stored);
-    });
-    if (segments.length > 0) await commitRecords(segmentTable, segments);
-    return segments.length;
+  const importedCount = await recordStore.write(async transaction => {
+    for (const { id } of await segmentTable.readByIds(database, [...fieldsById.keys()]))
+      fieldsById.delete(id);
+    await addSegments(transaction, [...fieldsById.values()]);
+    return fieldsById.size;
   });
   const skippedCount = starredSegments.length - importedCount - failedCount;
   return { importedCount, skippedCount, failedCount };

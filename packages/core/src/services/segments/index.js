@@ -1,34 +1,41 @@
-import { segmentTable } from '../../repositories/segments/segmentTable.js';
 import { guardWithPro } from '../subscription/guardWithPro.js';
 import { createSegmentEditing } from './createSegmentEditing.js';
 import { createSegmentQueries } from './createSegmentQueries.js';
 import { importStarred } from './importStarred.js';
 import { registerEffortWorkers } from './registerEffortWorkers.js';
 
-function createSourceService({ adapters, events, dataDeletion }) {
+function createSourceService({ segmentSource, events, dataDeletion }) {
   async function changeAccount(methodName) {
-    await adapters.segmentSource[methodName]();
+    await segmentSource[methodName]();
     events.emitChange('connections');
   }
   dataDeletion.beforeDelete(() => changeAccount('disconnectAccount'));
   return {
-    getStatus: async () => adapters.segmentSource.getStatus(),
+    getStatus: async () => segmentSource.getStatus(),
     connectAccount: () => changeAccount('connectAccount'),
     disconnectAccount: () => changeAccount('disconnectAccount'),
   };
 }
 
-export function createSegmentsServices(context) {
-  context.recordTables.push(segmentTable);
-  registerEffortWorkers(context);
+export function createSegmentsServices({
+  segmentSource,
+  database,
+  events,
+  dataDeletion,
+  jobQueue,
+  recordStore,
+  activityReader,
+  entitlementStore,
+}) {
+  registerEffortWorkers({ database, jobQueue, recordStore, activityReader });
   return {
     segments: {
-      ...createSegmentQueries(context),
-      ...guardWithPro(context.entitlementStore, {
-        ...createSegmentEditing(context),
-        importStarred: () => importStarred(context),
+      ...createSegmentQueries({ database }),
+      ...guardWithPro(entitlementStore, {
+        ...createSegmentEditing({ database, recordStore, activityReader }),
+        importStarred: () => importStarred({ segmentSource, database, recordStore }),
       }),
     },
-    segmentSource: createSourceService(context),
+    segmentSource: createSourceService({ segmentSource, events, dataDeletion }),
   };
 }

@@ -1,16 +1,15 @@
 import { groupBy } from '@lapwing/shared/collections.js';
 import { createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
+import { toPositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
 import {
   indexTracks,
   readCellMasks,
   readCellMasksAtGates,
-  visitPositionTracks,
+  visitStoredPositions,
 } from '../../repositories/segments/candidateTracks.js';
 import {
   ACTIVITY_SEARCH_JOB,
-  buildActivitySearchStatements,
-  buildEffortDeleteStatements,
   buildEffortInsertStatements,
   buildPairEnqueueStatements,
   EFFORT_SCAN_JOB,
@@ -23,24 +22,6 @@ import { segmentTable } from '../../repositories/segments/segmentTable.js';
 const SEARCH_BATCH_SIZE = 200;
 const SCAN_BATCH_SIZE = 300;
 const INDEX_BATCH_SIZE = 20;
-
-function buildActivityHookStatements(entries) {
-  const changedEntries = entries.filter(
-    ({ record, previousRecord }) =>
-      record.sport !== previousRecord?.sport ||
-      record.measurement.trackId !== previousRecord.measurement.trackId,
-  );
-  return [
-    ...buildEffortDeleteStatements(changedEntries.flatMap(entry => entry.previousRecord?.id ?? [])),
-    ...buildActivitySearchStatements(
-      changedEntries.flatMap(({ record }) => (record.measurement.route ? record.id : [])),
-    ),
-  ];
-}
-
-async function readLiveSegments(database, segmentIds) {
-  return (await segmentTable.readByIds(database, segmentIds)).filter(({ deleted }) => !deleted);
-}
 
 /** Pairs each segment with those of `getMaskRows({sport, gateCells})` that may follow it. */
 async function listCandidatePairs(segments, getMaskRows, yieldIfDue) {
@@ -57,7 +38,7 @@ async function listCandidatePairs(segments, getMaskRows, yieldIfDue) {
 }
 
 async function searchForSegments(database, segmentIds, yieldIfDue) {
-  const segments = await readLiveSegments(database, segmentIds);
+  const segments = await segmentTable.readByIds(database, segmentIds);
   const getMaskRows = criteria => readCellMasksAtGates(database, criteria);
   return listCandidatePairs(segments, getMaskRows, yieldIfDue);
 }
@@ -67,8 +48,8 @@ async function searchForActivities(database, activityIds, yieldIfDue) {
   return listCandidatePairs(await segmentTable.readAll(database), () => maskRows, yieldIfDue);
 }
 
-async function findEfforts(database, pairs, yieldIfDue) {
-  const segments = await readLiveSegments(database, [
+async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
+  const segments = await segmentTable.readByIds(database, [
     ...new Set(pairs.map(pair => pair.segmentId)),
   ]);
   const matchersById = new Map(
@@ -76,7 +57,7 @@ async function findEfforts(database, pairs, yieldIfDue) {
   );
   const pairsByActivityId = groupBy(pairs, pair => pair.activityId);
   const efforts = [];
-  await visitPositionTracks(database, [...pairsByActivityId.keys()], async (activityId, track) => {
+  async function scanTrack(activityId, track) {
     for (const { segmentId } of pairsByActivityId.get(activityId)) {
       const matcher = matchersById.get(segmentId);
       if (matcher?.sport !== track.sport) continue;
@@ -85,21 +66,32 @@ async function findEfforts(database, pairs, yieldIfDue) {
       }
       await yieldIfDue();
     }
-  });
+  }
+  const derivedIds = await visitStoredPositions(database, [...pairsByActivityId.keys()], scanTrack);
+  await activityReader.visitTracks(
+    derivedIds,
+    ({ id, recipe }, { measurement, track }) =>
+      track.series.lat &&
+      scanTrack(id, toPositionTrack({ ...recipe.kind, measurement }, track.series)),
+  );
   return efforts;
 }
 
 /** Keeps efforts in step with segments and activities, whichever feature writes them. */
-export function registerEffortWorkers({ database, activityStore, jobQueue, runExclusive, commit }) {
+export function registerEffortWorkers({ database, jobQueue, recordStore, activityReader }) {
   /** Stores the efforts of one batch of `pairs`, and queues the rest. */
   const scanPairs = (pairs, yieldIfDue) =>
-    runExclusive(async () => {
-      const efforts = await findEfforts(database, pairs.slice(0, SCAN_BATCH_SIZE), yieldIfDue);
-      const statements = [
+    recordStore.write(async ({ statements, topics }) => {
+      const efforts = await findEfforts(
+        { database, activityReader },
+        pairs.slice(0, SCAN_BATCH_SIZE),
+        yieldIfDue,
+      );
+      statements.push(
         ...buildEffortInsertStatements(efforts),
         ...buildPairEnqueueStatements(pairs.slice(SCAN_BATCH_SIZE)),
-      ];
-      if (statements.length > 0) await commit(statements, { topics: ['segments'] });
+      );
+      topics.add('segments');
     });
 
   // A search takes no lock while it reads, because the scan checks each pair again.
@@ -115,7 +107,6 @@ export function registerEffortWorkers({ database, activityStore, jobQueue, runEx
       },
     });
 
-  activityStore.addWriteHook(buildActivityHookStatements);
   registerSearchWorker(SEGMENT_SEARCH_JOB, searchForSegments);
   registerSearchWorker(ACTIVITY_SEARCH_JOB, searchForActivities);
   jobQueue.registerWorker({
@@ -126,6 +117,6 @@ export function registerEffortWorkers({ database, activityStore, jobQueue, runEx
   jobQueue.registerWorker({
     type: SEEK_INDEX_JOB,
     batchSize: INDEX_BATCH_SIZE,
-    handleJobs: activityIds => indexTracks(database, activityIds),
+    handleJobs: trackIds => indexTracks(database, trackIds),
   });
 }

@@ -1,3 +1,4 @@
+import { getValue, writeFields } from '@lapwing/shared/records/fields.js';
 import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import {
   addSegment,
@@ -9,6 +10,7 @@ import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
 import { buildPathDraft } from '@lapwing/test/support/segments/segmentRoutes.js';
 import { createPairedDevices, syncPhone } from '@lapwing/test/support/sync/syncDevices.js';
 import { describe, expect, it } from 'vitest';
+import { buildRecordWriteStatements, readLiveRecords } from '../../repositories/records.js';
 import { segmentTable } from '../../repositories/segments/segmentTable.js';
 
 describe('efforts', () => {
@@ -25,8 +27,7 @@ describe('efforts', () => {
   });
 
   it('follows a delete, its undo and the purge', async () => {
-    const { services, database, addRun, readRanking, restartServices, activityId } =
-      await createSegmentFixture();
+    const { services, database, addRun, readRanking, activityId } = await createSegmentFixture();
     const fastId = await addRun({ title: 'B', day: 2, speedMps: 5 });
     const { undoId } = await services.activities.deleteActivities([fastId]);
     expect(await readRanking()).toEqual(['1 A 250']);
@@ -38,10 +39,10 @@ describe('efforts', () => {
     expect(await readRanking()).toEqual(['1 B 200', '2 A 250']);
 
     await services.activities.deleteActivities([fastId]);
-    await restartServices();
-    await expect
-      .poll(() => database.queryRows('SELECT activityId FROM segment_efforts', []))
-      .toEqual([{ activityId }]);
+    await services.recentlyDeleted.purgeAllActivities();
+    expect(await database.queryRows('SELECT activityId FROM segment_efforts', [])).toEqual([
+      { activityId },
+    ]);
   });
 
   it('follows a change of sport', async () => {
@@ -54,8 +55,8 @@ describe('efforts', () => {
 
   it('follows trims and their undo', async () => {
     const { services, activityId, readRanking } = await createSegmentFixture();
-    await services.trim.trimActivity(activityId, { startS: 60, endS: 500 });
-    const { undoId } = await services.trim.trimActivity(activityId, { startS: 0, endS: 200 });
+    await services.repair.trimActivity(activityId, { startS: 60, endS: 500 });
+    const { undoId } = await services.repair.trimActivity(activityId, { startS: 0, endS: 200 });
     expect(await readRanking()).toEqual([]);
     await services.undo.undoChange(undoId);
     expect(await readRanking()).toEqual(['1 A 250']);
@@ -103,9 +104,13 @@ describe('efforts', () => {
   it('drops the efforts that a new version of the line does not match', async () => {
     const { database, readRanking } = await createSegmentFixture();
     expect(await readRanking()).toEqual(['1 A 250']);
-    const [segment] = await segmentTable.readAll(database);
-    segment.points.reverse();
-    await database.executeBatch(segmentTable.buildWriteStatements([segment]));
+    const [previousRecord] = await readLiveRecords(database, 'segments');
+    const points = getValue(previousRecord, 'points').toReversed();
+    const record = writeFields(previousRecord, { points }, { timeMs: 0, deviceId: 'other' });
+    await database.executeBatch([
+      ...buildRecordWriteStatements('segments', [{ record, deletedAtMs: null }]),
+      ...segmentTable.buildDerivedStatements([{ record, previousRecord }]),
+    ]);
     expect(await readRanking()).toEqual([]);
   });
 
@@ -136,10 +141,7 @@ describe('efforts', () => {
     await addRun({ title: 'C', day: 3, intervalS: 50 });
     expect(await readRanking()).toEqual(['1 A 250', '1 C 250']);
 
-    await database.executeBatch([
-      { sql: 'UPDATE tracks SET pointCount = NULL, breakIndexes = NULL' },
-      { sql: 'UPDATE track_chunks SET seekIndex = NULL' },
-    ]);
+    await database.executeBatch([{ sql: 'UPDATE track_chunks SET seekIndex = NULL' }]);
     const input = { activityId, name: 'Ramp', startS: 100, endS: 300 };
     const { id } = await services.segments.createSegment(input);
     expect(await readDeviceRanking(services, id)).toEqual(['1 A 200', '1 C 200']);

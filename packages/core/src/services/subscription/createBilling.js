@@ -5,8 +5,8 @@ import { Mutex } from 'async-mutex';
 const UNAVAILABLE_CODE = 'billing_unavailable';
 
 /** Keeps the cached entitlement in step with the `billingService` adapter. */
-export function createBilling(context) {
-  const { adapters, clock, entitlementStore, events, lifecycle, reportError } = context;
+export function createBilling(dependencies) {
+  const { adapters, clock, entitlementStore, events, lifecycle, reportError } = dependencies;
   const { billingService, appStateMonitor } = adapters;
   // Orders cache writes, so that a slow answer from before a purchase cannot revoke it.
   const cacheMutex = new Mutex();
@@ -48,7 +48,7 @@ export function createBilling(context) {
 
   const startRefresh = () => void refreshEntitlement().catch(reportError);
   lifecycle.onStart(startRefresh);
-  context.dataDeletion.afterDelete(refreshEntitlement);
+  dependencies.dataDeletion.afterDelete(refreshEntitlement);
   lifecycle.onStop(billingService.subscribe(startRefresh));
   lifecycle.onStop(appStateMonitor.subscribe(isForeground => isForeground && startRefresh()));
 

@@ -1,6 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { countChunks, estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
-import { TARGET_BATCH_LENGTH } from '../recordExchange/createChangeFeed.js';
+import { TARGET_BATCH_LENGTH } from '../records/createRecordExchange.js';
 
 /** Requests of about TARGET_BATCH_LENGTH each: several short tracks, or a part of a long one. */
 function planTrackRequests(measurements) {

@@ -6,14 +6,13 @@ import { createSyncServer } from './server/createSyncServer.js';
 
 const FACTORIES_BY_ROLE = { phone: createSyncClient, desktop: createSyncServer };
 
-/** `sync` exists only on a host with a `syncTransport`, whose `role` decides the further methods. */
-export function createSyncServices(context) {
-  const { role, deviceName } = context.adapters.syncTransport ?? {};
-  if (!role) return {};
-  const device = { id: context.deviceId, name: deviceName };
-  const store = createSyncStore(context);
+/** The `role` of the `syncTransport` decides the further methods. */
+export function createSyncServices(dependencies) {
+  const { role, deviceName } = dependencies.adapters.syncTransport;
+  const device = { id: dependencies.deviceId, name: deviceName };
+  const store = createSyncStore(dependencies);
   const { getStatus, applyEnabled, removePeer, ...methods } = FACTORIES_BY_ROLE[role](
-    context,
+    dependencies,
     store,
   );
 
@@ -26,7 +25,7 @@ export function createSyncServices(context) {
     for (const peer of (await store.readPeers()).filter(isRemoved)) await removePeer(peer);
   }
 
-  context.dataDeletion.beforeDelete(async () => {
+  dependencies.dataDeletion.beforeDelete(async () => {
     await removePeers(() => true);
     await setEnabled(false);
   });

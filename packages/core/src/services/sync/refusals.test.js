@@ -1,3 +1,4 @@
+import { createRecord, getValue, writeFields } from '@lapwing/shared/records/fields.js';
 import { MAX_MESSAGE_LENGTH } from '@lapwing/shared/sync/syncTransport.js';
 import { buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { readLibrary } from '@lapwing/test/support/sync/readLibrary.js';
@@ -68,7 +69,7 @@ describe('the channel', () => {
     expect(calls).toHaveLength(3);
     for (const request of [...calls, ...calls.map(call => changeFields(call, { sessionId }))]) {
       expect(await sendToDesktop(devices, request)).toEqual({
-        version: 1,
+        version: 2,
         errorCode: 'sync_invalid_message',
       });
     }
@@ -85,20 +86,21 @@ describe('the channel', () => {
     });
   });
 
-  it('refuses malformed and oversized messages, and a newer protocol, on both sides', async () => {
+  it('refuses malformed and oversized messages, and another protocol version, on both sides', async () => {
     const devices = await createPairedDevices();
-    const ping = '{"version":1,"type":"ping"}';
+    const ping = '{"version":2,"type":"ping"}';
     const invalidTexts = [
       '',
       'null',
       '[',
-      '{"version":1}',
-      '{"version":1,"type":"constructor"}',
+      '{"version":2}',
+      '{"version":2,"type":"constructor"}',
       ping.padEnd(MAX_MESSAGE_LENGTH + 1),
     ];
     const cases = [
       ...invalidTexts.map(text => [text, 'sync_invalid_message']),
-      [changeFields(ping, { version: 2 }), 'sync_app_outdated'],
+      [changeFields(ping, { version: 3 }), 'sync_app_outdated'],
+      [changeFields(ping, { version: 1 }), 'sync_peer_outdated'],
     ];
     for (const [text, errorCode] of cases) {
       expect(await sendToDesktop(devices, text)).toMatchObject({ errorCode });
@@ -111,49 +113,50 @@ describe('the channel', () => {
 });
 
 describe('a batch from a paired device', () => {
-  const version = { updatedAtMs: 1, updatedBy: 'phone', deleted: false };
-  const profile = { id: 'athlete', maxHr: 180, restHr: 50, ftpW: null, weightKg: null, ...version };
+  const withValues = (record, values) =>
+    writeFields(record, values, { timeMs: 1, deviceId: 'phone' });
+  const profile = withValues(createRecord('athlete'), {
+    maxHr: 180,
+    'import:a': { importedAtMs: 1, isUndone: false },
+  });
+  const withMeasurement = (source, fields) =>
+    withValues(source, { measurement: { ...getValue(source, 'measurement'), ...fields } });
 
   async function prepareBatch() {
     const devices = await createPairedDevices();
     await saveActivity(devices.desktop.services, buildTrackDraft({ durationS: 10, distanceM: 30 }));
     const session = await openSession(devices);
-    const [stored] = (await session.readChanges({})).recordsByTable.activities;
+    const [stored] = (await session.readChanges({})).recordsByTable.sources;
     const [track] = await session.readTracks({
-      trackIds: [stored.measurement.trackId],
+      trackIds: [getValue(stored, 'measurement').trackId],
       startChunkIndex: 0,
       endChunkIndex: 1,
     });
-    const activity = {
-      ...stored,
-      id: 'new',
-      measurement: { ...stored.measurement, trackId: 'new' },
-    };
+    const source = withMeasurement({ ...stored, id: 'new' }, { trackId: 'new' });
     const library = await readLibrary(devices.desktop);
     async function expectRefusal(request) {
       await expect(request).rejects.toMatchObject({ code: 'invalid_record' });
       expect(await readLibrary(devices.desktop)).toEqual(library);
     }
-    return { session, activity, track: { ...track, id: 'new' }, expectRefusal };
+    return { session, source, track: { ...track, id: 'new' }, expectRefusal };
   }
 
   it('changes nothing if any record is invalid', async () => {
-    const { session, activity, expectRefusal } = await prepareBatch();
-    const changeMeasurement = fields => ({ measurement: { ...activity.measurement, ...fields } });
-    const invalidActivityFields = [
-      { sport: 'quidditch' },
-      { updatedAtMs: 9e15 },
-      { tags: [{}] },
-      { isPurged: true },
-      { unknownField: 1 },
-      changeMeasurement({ pointCount: 1e9 }),
-      changeMeasurement({ trackId: null }),
+    const { session, source, expectRefusal } = await prepareBatch();
+    const invalidSources = [
+      withValues(source, { sport: { sport: 'quidditch' } }),
+      withValues(source, { 'tag:a': {} }),
+      withValues(source, { unknownField: 1 }),
+      { ...source, fields: { constructor: [null, 1, 'phone', null] } },
+      { ...source, fields: { title: ['A', 9e15, 'phone', null] } },
+      { ...source, fields: { title: 'A' } },
+      withMeasurement(source, { pointCount: 1e9 }),
+      withMeasurement(source, { trackId: null }),
     ];
     const invalidBatches = [
-      ...invalidActivityFields.map(fields => ({ activities: [{ ...activity, ...fields }] })),
-      { activities: [activity, activity] },
-      { athlete_profiles: [{ ...profile, maxHr: null, deleted: true }] },
-      { zone_sets: [{ id: 'run:hr', sport: 'run', metric: 'hr', bounds: 'none', ...version }] },
+      ...invalidSources.map(record => ({ sources: [record] })),
+      { athlete_profiles: [withValues(profile, { maxHr: 1000 })] },
+      { zone_sets: [withValues(createRecord('run:hr'), { bounds: 'none' })] },
       { local_values: [{ key: 'entitlement', value: '{}' }] },
     ];
     for (const batch of invalidBatches) {
@@ -164,7 +167,7 @@ describe('a batch from a paired device', () => {
   });
 
   it('changes nothing if a track does not match its activity', async () => {
-    const { session, activity, track, expectRefusal } = await prepareBatch();
+    const { session, source, track, expectRefusal } = await prepareBatch();
     const [chunk] = track.chunks;
     for (const chunks of [
       [],
@@ -173,7 +176,7 @@ describe('a batch from a paired device', () => {
       [chunk.replace('[11', '[999999999')],
       [`${chunk} `],
     ]) {
-      await session.mergeChanges({ recordsByTable: { activities: [activity] } });
+      await session.mergeChanges({ recordsByTable: { sources: [source] } });
       await expectRefusal(session.mergeTracks([{ ...track, chunks }]));
     }
   });

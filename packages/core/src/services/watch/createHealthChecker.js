@@ -7,8 +7,9 @@ import { importChanges } from './importChanges.js';
 import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
 
 /** Runs checks of the health store, one at a time, and keeps the outcome of the last. */
-export function createHealthChecker(context) {
-  const { adapters, clock, events, lifecycle, healthState, reportError } = context;
+export function createHealthChecker(dependencies) {
+  const { adapters, clock, events, lifecycle, healthState, reportError, taskRunner, checkWear } =
+    dependencies;
   const { healthStore, appStateMonitor, notificationService } = adapters;
   const mutex = new Mutex();
   let isManualCheckQueued = false;
@@ -22,11 +23,11 @@ export function createHealthChecker(context) {
     try {
       assertReadable(await healthStore.getAccess());
       // As a task, so that the wear notices of several workouts become one.
-      await context.taskRunner.runTask({ kind: 'healthCheck' }, () =>
-        importChanges(context, { scanStartMs, isManual, onResult }),
+      await taskRunner.runTask({ kind: 'healthCheck' }, () =>
+        importChanges(dependencies, { scanStartMs, isManual, onResult }),
       );
       await fillRecordingHeartRates(
-        context,
+        dependencies,
         (previousCheck.timeMs ?? scanStartMs) - LATE_DATA_PERIOD_MS,
       );
       check = { timeMs: clock.getTimeMs(), newCount: newIds.length, error: null };
@@ -46,7 +47,7 @@ export function createHealthChecker(context) {
     );
     if (newIds.length === 0 || appStateMonitor.isForeground()) return;
     // The system suspends the app soon after a background delivery, so nothing is left to a timer.
-    await context.services.equipment.checkWear();
+    await checkWear();
     await notificationService.showNotification({
       id: 'newWorkouts',
       messageKey: 'watch:notification',

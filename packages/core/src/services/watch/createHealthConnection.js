@@ -1,16 +1,11 @@
 import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
-import { buildEnqueueStatements } from '../../repositories/jobs.js';
+import { HEALTH_CHECK_JOB } from '../../repositories/jobs.js';
 import { assertReadable } from './healthErrors.js';
 
-const CHECK_JOB = 'healthCheck';
-
-const isNewRecording = ({ record, previousRecord }) =>
-  !previousRecord && record.source === 'recorded';
-
 /** The user's connection to the health store, and everything that starts a check without a tap. */
-export function createHealthConnection(context, { checker, rangeImporter }) {
-  const { adapters, lifecycle, jobQueue, activityStore, healthState, reportError } = context;
+export function createHealthConnection(dependencies, { checker, rangeImporter }) {
+  const { adapters, lifecycle, jobQueue, healthState, reportError } = dependencies;
   const { healthStore, appStateMonitor } = adapters;
   const mutex = new Mutex();
   let unsubscribeFromStore = null;
@@ -55,14 +50,9 @@ export function createHealthConnection(context, { checker, rangeImporter }) {
     startCheck();
   }
 
-  jobQueue.registerWorker({ type: CHECK_JOB, batchSize: 1, handleJobs: startCheck });
-  activityStore.addWriteHook(entries =>
-    unsubscribeFromStore && entries.some(isNewRecording)
-      ? buildEnqueueStatements(CHECK_JOB, ['recording'])
-      : [],
-  );
+  jobQueue.registerWorker({ type: HEALTH_CHECK_JOB, batchSize: 1, handleJobs: startCheck });
 
-  context.dataDeletion.beforeDelete(async () => {
+  dependencies.dataDeletion.beforeDelete(async () => {
     if (await healthState.connection.read()) await saveConnection(null).catch(handleError);
     await checker.waitUntilIdle();
   });

@@ -19,7 +19,7 @@ export function createHealthState({ database, events }) {
     changeFeed: defineValue('healthChangeFeed'),
     /** `{timeMs, newCount}` of the last check that finished, and the `error` of a later one. */
     lastCheck: defineValue('healthLastCheck'),
-    /** `{startMs, endMs, summary}` of the latest import by date range. `summary` is set at its end. */
+    /** `{startMs, endMs, batch, summary}` of the latest import by date range. `summary` is set at its end. */
     rangeImport: defineValue('healthRangeImport'),
 
     announceChange: () => events.emitChange('healthImport'),

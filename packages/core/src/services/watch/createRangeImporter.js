@@ -7,7 +7,6 @@ import { chunk } from 'es-toolkit/array';
 import {
   buildResultStatements,
   CLEAR_RESULTS_STATEMENT,
-  readImportedRevisions,
   readResults,
   readResultStatuses,
 } from '../../repositories/healthImportResults.js';
@@ -26,8 +25,9 @@ function countStatuses(results) {
 }
 
 /** Imports a date range, newest workouts first. Each result is stored with its workout. */
-export function createRangeImporter(context) {
-  const { adapters, database, clock, events, lifecycle, healthState, workoutImporter } = context;
+export function createRangeImporter(dependencies) {
+  const { adapters, database, clock, events, lifecycle, draftSaver, healthState, workoutImporter } =
+    dependencies;
   const mutex = new Mutex();
   let isDeletingData = false;
   const runExclusive = operation =>
@@ -46,7 +46,7 @@ export function createRangeImporter(context) {
   const resetImport = state =>
     database.executeBatch([CLEAR_RESULTS_STATEMENT, healthState.rangeImport.buildStatement(state)]);
 
-  async function importWorkouts(range, task) {
+  async function importWorkouts({ batch, ...range }, task) {
     const results = await readResultStatuses(database);
     const finishedIds = new Set(results.map(result => result.workoutId));
     const workouts = (
@@ -55,10 +55,10 @@ export function createRangeImporter(context) {
       .filter(({ id }) => !finishedIds.has(id))
       .sort((a, b) => b.startMs - a.startMs);
     const totalCount = finishedIds.size + workouts.length;
-    for (const batch of chunk(workouts, WORKOUT_BATCH_SIZE)) {
+    for (const headers of chunk(workouts, WORKOUT_BATCH_SIZE)) {
       if (task.isCancelled()) return;
-      const options = { isAutomatic: false, task, buildResultStatements };
-      results.push(...(await workoutImporter.importWorkouts(batch, options)));
+      const options = { batch, isAutomatic: false, task, buildResultStatements };
+      results.push(...(await workoutImporter.importWorkouts(headers, options)));
       task.reportProgress({
         ...countStatuses(results),
         completedCount: results.length,
@@ -76,21 +76,24 @@ export function createRangeImporter(context) {
     return { ...countStatuses(workouts), ...state.summary, workouts };
   }
 
-  const runImport = ({ startMs, endMs }) =>
-    context.taskRunner.runTask(TASK, async ({ isCancelled, ...controls }) => {
+  // An import that release 1 began has no batch.
+  const runImport = ({ startMs, endMs, batch = draftSaver.startBatch('health') }) =>
+    dependencies.taskRunner.runTask(TASK, async ({ isCancelled, ...controls }) => {
       const task = { ...controls, isCancelled: () => isDeletingData || isCancelled() };
       task.reportProgress({});
       assertReadable(await adapters.healthStore.getAccess());
-      await importWorkouts({ startMs, endMs }, task);
+      await importWorkouts({ startMs, endMs, batch }, task);
       const sampleCount = await importDailySamples(
-        context,
+        dependencies,
         { startMs, endMs: endMs - 1 },
         task.isCancelled,
       );
       if (lifecycle.isStopped()) return;
       const summary = { sampleCount, isCancelled: task.isCancelled() };
-      await healthState.rangeImport.write({ startMs, endMs, summary });
-      events.emit({ type: 'healthImportFinished', ...(await readCounts()) });
+      await healthState.rangeImport.write({ startMs, endMs, batch, summary });
+      const counts = await readCounts();
+      await draftSaver.logFailures(batch, counts.failedCount);
+      events.emit({ type: 'healthImportFinished', ...counts });
     });
 
   async function readUnfinishedRange() {
@@ -99,16 +102,14 @@ export function createRangeImporter(context) {
   }
 
   async function undoImport() {
-    const revisionsById = await readImportedRevisions(database);
-    const revisedIds = await context.activityStore.findRevisedIds(revisionsById);
-    const activityIds = [...revisionsById.keys()].filter(id => !revisedIds.has(id));
-    await context.activityStore.removeActivities(activityIds);
+    const { batch } = (await healthState.rangeImport.read()) ?? {};
+    const result = await dependencies.undoImport(batch?.id);
     await resetImport(null);
-    return { keptCount: revisedIds.size };
+    return result;
   }
 
   // An import that waits for `mutex` is not a task yet, so cancelAllTasks misses it.
-  context.dataDeletion.beforeDelete(async () => {
+  dependencies.dataDeletion.beforeDelete(async () => {
     isDeletingData = true;
     await mutex.runExclusive(() => (isDeletingData = false));
   });
@@ -121,7 +122,7 @@ export function createRangeImporter(context) {
 
     importRange: dateRange =>
       runExclusive(async () => {
-        const range = toTimeRange(dateRange);
+        const range = { ...toTimeRange(dateRange), batch: draftSaver.startBatch('health') };
         await resetImport(range);
         await runImport(range);
         return readResult();
@@ -140,7 +141,7 @@ export function createRangeImporter(context) {
     },
 
     discardImport: () => runExclusive(async () => void (await resetImport(null))),
-    /** Deletes the activities that the latest import added, unless changed since: `{keptCount}`. */
+    /** Undoes the latest import and forgets its result: `{keptCount}`. */
     undoImport: () => runExclusive(undoImport),
   };
 }

@@ -26,8 +26,9 @@ function describeLegs(legs) {
     status: legs[0].status,
     reason: legs[0].reason,
     isCompleted: legs.some(leg => leg.isCompleted),
-    activityIds: legs.map(leg => leg.activityId),
-    revisions: legs.map(leg => leg.revision),
+    isMerged: legs.some(leg => leg.isMerged),
+    isRestored: legs.some(leg => leg.isRestored),
+    activityIds: legs.flatMap(leg => leg.activity?.id ?? []),
   };
 }
 
@@ -37,7 +38,7 @@ function resolveOutcome({ status, reason }, previousOutcome) {
 }
 
 /** Stores each workout in one transaction with its log entry. Importing it again is harmless. */
-export function createWorkoutImporter({ adapters, database, clock, activityStore, reportError }) {
+export function createWorkoutImporter({ adapters, database, clock, draftSaver, reportError }) {
   const mutex = new Mutex();
 
   async function loadEntries(headers, isAutomatic) {
@@ -56,7 +57,7 @@ export function createWorkoutImporter({ adapters, database, clock, activityStore
   }
 
   /** Sets the `result` of each plan. */
-  function savePlanDrafts(plans, { isAutomatic, buildResultStatements }) {
+  function savePlanDrafts(plans, { batch, isAutomatic, buildResultStatements }) {
     const legs = plans.flatMap(plan => plan.drafts.map(draft => ({ plan, draft })));
     function buildExtraStatements(outcome) {
       const { plan } = Object.assign(legs[outcome.draftIndex], outcome);
@@ -71,13 +72,16 @@ export function createWorkoutImporter({ adapters, database, clock, activityStore
           outcome: resolveOutcome(leg, entry.outcome),
           sourceId: leg.draft.sourceId,
         }),
-        ...buildAnnouncementStatements(isAutomatic && isImported(leg) ? [leg.activityId] : []),
+        ...buildAnnouncementStatements(
+          isAutomatic && (isImported(leg) || leg.isMerged) ? [leg.activity.id] : [],
+        ),
         ...buildResultStatements(entry, plan.result),
       ];
     }
-    return activityStore.saveDrafts(
+    const isReread = isAutomatic && plans.every(({ entry }) => entry.outcome !== null);
+    return draftSaver.saveDrafts(
       legs.map(({ draft }) => draft),
-      { isAutomatic, buildExtraStatements },
+      { batch, isAutomatic, isReread, buildExtraStatements },
     );
   }
 
@@ -119,14 +123,19 @@ export function createWorkoutImporter({ adapters, database, clock, activityStore
   }
 
   /**
-   * Resolves `{status, reason, details?, isCompleted?, activityIds, revisions?}` for each of
+   * Resolves `{status, reason, details?, isCompleted?, activityIds}` for each of
    * `headers` that was read before `task` was cancelled. It rejects only for an error that affects
    * every workout.
    * `buildResultStatements(header, result)` joins the workout's transaction.
    */
   const importWorkouts = (headers, options) =>
     mutex.runExclusive(() =>
-      importBatch(headers, { isAutomatic: true, buildResultStatements: () => [], ...options }),
+      importBatch(headers, {
+        batch: draftSaver.startBatch('health'),
+        isAutomatic: true,
+        buildResultStatements: () => [],
+        ...options,
+      }),
     );
 
   return {

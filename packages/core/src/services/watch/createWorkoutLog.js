@@ -1,6 +1,9 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { describeActivity } from '@lapwing/shared/activity/activityRecord.js';
+import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { listIds } from '@lapwing/shared/collections.js';
+import { listOrigins } from '@lapwing/shared/sources/groupSources.js';
+import { Mutex } from 'async-mutex';
 import {
   deleteAnnouncements,
   readAnnouncementIds,
@@ -12,8 +15,9 @@ import {
 const RECENT_WORKOUT_COUNT = 15;
 
 /** The import outcome of each workout, with retry and route consent. */
-export function createWorkoutLog(context) {
-  const { adapters, database, clock, activityStore, healthState, workoutImporter } = context;
+export function createWorkoutLog(dependencies) {
+  const { adapters, database, clock, activityReader, healthState, workoutImporter } = dependencies;
+  const announcementMutex = new Mutex();
 
   function getOutcome({ outcome, endMs }, record) {
     if (!outcome) return 'failed';
@@ -25,7 +29,7 @@ export function createWorkoutLog(context) {
 
   async function listRecentWorkouts() {
     const entries = await readRecentEntries(database, RECENT_WORKOUT_COUNT);
-    const records = await activityStore.readRecords(
+    const records = await activityReader.readActivities(
       entries.flatMap(entry => entry.activityId ?? []),
     );
     return entries.map(entry => {
@@ -56,8 +60,16 @@ export function createWorkoutLog(context) {
       ? await readAnnouncementIds(database)
       : [];
     if (activityIds.length > 0) await deleteAnnouncements(database, activityIds);
-    const records = await activityStore.readRecords(activityIds);
-    return records.filter(record => !record.deleted).map(describeActivity);
+    const activities = await activityReader.readActivities(activityIds);
+    const mergedIds = listIds(
+      (await activityReader.readParts(activityIds)).filter(
+        part => listOrigins(part.recipe.sources).length > 1,
+      ),
+    );
+    return activities.map(activity => ({
+      ...describeActivity(activity),
+      isMerged: mergedIds.includes(activity.id),
+    }));
   }
 
   return {
@@ -78,6 +90,6 @@ export function createWorkoutLog(context) {
     },
 
     /** The activities that arrived since the last call. They are held while in the background. */
-    takeAnnouncements: () => context.runExclusive(takeAnnouncements),
+    takeAnnouncements: () => announcementMutex.runExclusive(takeAnnouncements),
   };
 }

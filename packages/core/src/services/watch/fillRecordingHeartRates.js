@@ -1,26 +1,49 @@
-import { toMeasuredDraft } from '@lapwing/shared/activity/summarizeActivity.js';
-import { fillHeartRate } from '@lapwing/shared/health/workoutSeries.js';
+import { buildHeartRateSeries } from '@lapwing/shared/health/workoutSeries.js';
+import { getPeriod } from '@lapwing/shared/sources/describeSource.js';
 import { readRecordingIdsSince } from '../../repositories/healthWorkouts.js';
 
 const SUFFICIENT_COVERAGE = 0.9;
 
-async function fillRecording({ adapters, activityStore }, record) {
-  const { measurement } = record;
-  const { startTimeMs: startMs, totals } = measurement;
-  const endMs = startMs + totals.elapsedS * 1000;
-  const samples = await adapters.healthStore.readHeartRate({ startMs, endMs });
-  if (samples.length === 0) return;
-  const fillDraft = draft => fillHeartRate(draft, totals.elapsedS, samples);
-  const track = await activityStore.readTrack(record);
-  if (!fillDraft(toMeasuredDraft({ measurement, track }))) return;
-  // The track is read again under the write lock, since the user may have trimmed it meanwhile.
-  await activityStore.remeasureActivity(record.id, draft => fillDraft(draft) ?? draft);
+/** The draft of what the watch measured during a recording's source, or null. */
+async function readHeartRateDraft(healthStore, { identity, measurement }) {
+  const { sport, isIndoor, startTimeMs, pauses, summary } = measurement;
+  const period = getPeriod(measurement);
+  const series = buildHeartRateSeries(await healthStore.readHeartRate(period), {
+    ...period,
+    pauses,
+  });
+  return (
+    series && {
+      source: 'health',
+      sourceId: `healthHr:${identity.originKeys[0] ?? startTimeMs}`,
+      linkedSourceIds: identity.originKeys.slice(0, 1),
+      sport,
+      isIndoor,
+      startTimeMs,
+      utcOffsetS: summary.utcOffsetS,
+      deviceTotals: { elapsedS: summary.elapsedS, durationS: summary.durationS },
+      pauses,
+      series,
+    }
+  );
 }
 
-/** Gives the phone's recordings since `startMs` the heart rate that a watch measured meanwhile. */
-export async function fillRecordingHeartRates(context, startMs) {
-  const recordingIds = await readRecordingIdsSince(context.database, startMs);
-  for (const record of await context.activityStore.readRecords(recordingIds)) {
-    if (record.measurement.hrCoverage < SUFFICIENT_COVERAGE) await fillRecording(context, record);
+/** Adds the heart rate that a watch measured during the phone's recordings since `startMs`. */
+export async function fillRecordingHeartRates(
+  { adapters, database, activityReader, draftSaver },
+  startMs,
+) {
+  const activities = await activityReader.readActivities(
+    await readRecordingIdsSince(database, startMs),
+  );
+  const incompleteIds = activities.flatMap(({ id, measurement }) =>
+    measurement.hrCoverage < SUFFICIENT_COVERAGE ? id : [],
+  );
+  const sources = (await activityReader.readParts(incompleteIds)).flatMap(
+    part => part.recipe.sources,
+  );
+  for (const source of new Set(sources.filter(({ identity }) => identity.source === 'recorded'))) {
+    const draft = await readHeartRateDraft(adapters.healthStore, source);
+    if (draft) await draftSaver.saveDraft(draft, { isAutomatic: true });
   }
 }

@@ -11,8 +11,8 @@ const VERIFICATION_INTERVAL_MS = MILLISECONDS_PER_DAY;
  * Imports what changed in the health store since the stored cursor, then rereads the workouts that
  * failed or were incomplete. Calls `onResult` with the result for each workout.
  */
-export async function importChanges(context, { scanStartMs, isManual, onResult }) {
-  const { adapters, database, clock, lifecycle, healthState, workoutImporter } = context;
+export async function importChanges(dependencies, { scanStartMs, isManual, onResult }) {
+  const { adapters, database, clock, lifecycle, healthState, workoutImporter } = dependencies;
   const { healthStore } = adapters;
   const nowMs = clock.getTimeMs();
   // The watch's clock can be ahead of the phone's.
@@ -44,7 +44,7 @@ export async function importChanges(context, { scanStartMs, isManual, onResult }
   async function rescanStore() {
     const cursor = await healthStore.createCursor(feedStartMs);
     await importWorkouts(await listUnknownWorkouts(scanStartMs));
-    await importDailySamples(context, { startMs: scanStartMs, endMs }, lifecycle.isStopped);
+    await importDailySamples(dependencies, { startMs: scanStartMs, endMs }, lifecycle.isStopped);
     await saveFeed({ cursor, verifiedAtMs: nowMs });
   }
 
@@ -54,8 +54,8 @@ export async function importChanges(context, { scanStartMs, isManual, onResult }
     const startMs = readings
       .filter(isRecent)
       .reduce((minMs, reading) => Math.min(minMs, reading.startMs), Infinity);
-    await importDailySamples(context, { startMs, endMs }, lifecycle.isStopped);
-    await applyReadingDeletions(context, deletedIds);
+    await importDailySamples(dependencies, { startMs, endMs }, lifecycle.isStopped);
+    await applyReadingDeletions(dependencies, deletedIds);
   }
 
   /** Resolves false if the cursor is no longer valid. */

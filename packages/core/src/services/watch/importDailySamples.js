@@ -46,11 +46,11 @@ async function importWindow({ adapters, clock, database, healthSampleStore }, fi
 }
 
 /** Stores the samples of every local date from `startMs` to `endMs`. Resolves how many changed. */
-export async function importDailySamples(context, { startMs, endMs }, isCancelled) {
+export async function importDailySamples(dependencies, { startMs, endMs }, isCancelled) {
   let changedCount = 0;
   for (let lastMs = endMs; lastMs >= startMs && !isCancelled(); lastMs -= WINDOW_MS) {
     const firstMs = Math.max(startMs, lastMs - WINDOW_MS);
-    changedCount += (await importWindow(context, firstMs, lastMs)).changedIds.length;
+    changedCount += (await importWindow(dependencies, firstMs, lastMs)).changedIds.length;
   }
   return changedCount;
 }
@@ -60,13 +60,17 @@ export async function importDailySamples(context, { startMs, endMs }, isCancelle
  * without a reading, unless another source set their value. An absent reading alone proves nothing,
  * since iOS shows a denied type as empty.
  */
-export async function applyReadingDeletions(context, deletedIds) {
-  const { clock, database, healthSampleStore } = context;
+export async function applyReadingDeletions(dependencies, deletedIds) {
+  const { clock, database, healthSampleStore } = dependencies;
   const deletedRows = await readReadingRows(database, deletedIds);
   const rowsByMonth = groupBy(deletedRows, ({ date }) => date.slice(0, 7));
   for (const rows of rowsByMonth.values()) {
     const timesMs = rows.map(({ date }) => getDayStartMs(date, clock.getUtcOffsetS));
-    const { samples } = await importWindow(context, Math.min(...timesMs), Math.max(...timesMs));
+    const { samples } = await importWindow(
+      dependencies,
+      Math.min(...timesMs),
+      Math.max(...timesMs),
+    );
     const emptyIds = difference(rows.map(getSampleId), samples.map(getSampleId));
     const ownIds = await readServiceSampleIds(database, SERVICE_ID);
     await healthSampleStore.deleteSamples(intersection(ownIds, emptyIds));

@@ -9,19 +9,15 @@ import { createWorkoutImporter } from './createWorkoutImporter.js';
 import { createWorkoutLog } from './createWorkoutLog.js';
 import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
 
-export function createWatchServices(coreContext) {
-  const { healthStore, notificationService, clock } = coreContext.adapters;
-  if (!healthStore) return {};
-
-  const healthState = createHealthState(coreContext);
-  const context = {
-    ...coreContext,
-    healthState,
-    workoutImporter: createWorkoutImporter(coreContext),
-  };
-  const checker = createHealthChecker(context);
-  const rangeImporter = createRangeImporter(context);
-  const connection = createHealthConnection(context, { checker, rangeImporter });
+export function createWatchServices(coreDependencies) {
+  const { adapters, clock } = coreDependencies;
+  const { healthStore, notificationService } = adapters;
+  const healthState = createHealthState(coreDependencies);
+  const workoutImporter = createWorkoutImporter(coreDependencies);
+  const dependencies = { ...coreDependencies, healthState, workoutImporter };
+  const checker = createHealthChecker(dependencies);
+  const rangeImporter = createRangeImporter(dependencies);
+  const connection = createHealthConnection(dependencies, { checker, rangeImporter });
 
   async function getStatus() {
     const [access, storedConnection, lastCheck, interruptedImport] = await Promise.all([
@@ -57,7 +53,7 @@ export function createWatchServices(coreContext) {
 
   return {
     health: {
-      ...createWorkoutLog(context),
+      ...createWorkoutLog(dependencies),
       getStatus,
       connect,
       setAutomaticImport: async isAutomatic =>

@@ -129,13 +129,12 @@ describe('phone and watch together', () => {
     await subject.expectOneMergedActivity();
   });
 
-  it('leaves a pair that differs by 4% to Needs attention', async () => {
+  it('merges a pair that differs by 4%', async () => {
     const subject = await createSubject();
     const { attention } = subject.services;
     await subject.recordOnPhone();
     await subject.deliverWorkouts({ ...sparseRun, totals: { distanceM: 1872 } });
-    const { items } = await attention.listItems();
-    await attention.mergeActivities(...items[0].activities.map(({ id }) => id));
+    expect(await attention.listItems()).toMatchObject({ items: [] });
     await subject.health.importRange({ fromDate: '2026-10-06' });
     await subject.expectOneMergedActivity();
   });

@@ -1,4 +1,4 @@
-import { VERSION_COLUMNS_SQL } from '../../versioning.js';
+import { VERSION_COLUMNS_SQL } from './versioning.js';
 
 export const ACTIVITIES_SCHEMA = [
   // The values that lists and totals read, with the user's corrections applied.

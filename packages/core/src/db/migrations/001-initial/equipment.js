@@ -1,4 +1,4 @@
-import { buildRecordTableSql } from '../../versioning.js';
+import { buildRecordTableSql } from './versioning.js';
 
 // Later than any activity: the end of a mount period that is still open.
 const END_OF_TIME_MS = 9_000_000_000_000;

@@ -1,4 +1,4 @@
-import { buildRecordTableSql } from '../../versioning.js';
+import { buildRecordTableSql } from './versioning.js';
 
 export const FOUNDATION_SCHEMA = [
   'CREATE TABLE device (id TEXT NOT NULL, changeSeq INTEGER NOT NULL)',

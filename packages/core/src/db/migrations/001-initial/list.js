@@ -1,10 +1,6 @@
-import { buildRecordTableSql } from '../../versioning.js';
+import { buildRecordTableSql } from './versioning.js';
 
-/**
- * The indexed expression of each sort field but the date. Fractions are scaled to whole numbers:
- * Android binds a cursor's number as text, which SQLite parses exactly only if it is an integer.
- */
-export const SORT_KEYS_SQL = {
+const SORT_KEYS_SQL = {
   distanceM: 'round(distanceM * 1000)',
   durationS: 'durationS',
   avgSpeedMps: 'round(avgSpeedMps * 1000000)',

@@ -1,4 +1,4 @@
-import { buildRecordTableSql } from '../../versioning.js';
+import { buildRecordTableSql } from './versioning.js';
 
 export const WATCH_SCHEMA = [
   ...buildRecordTableSql(

@@ -1,5 +1,5 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { selectEarliestCursor } from '../../../repositories/changeFeed.js';
+import { selectEarliestCursor } from '../../../repositories/records.js';
 import { requestSession } from './desktopRequests.js';
 
 /**

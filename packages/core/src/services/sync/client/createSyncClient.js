@@ -9,10 +9,10 @@ import { isReachable, requestPairing, requestSession } from './desktopRequests.j
 const CHANGE_DELAY_MS = 500;
 
 /** The phone's role: it pairs with one desktop and starts every sync. */
-export function createSyncClient(context, store) {
-  const { adapters, deviceId, events, lifecycle, recordExchange, reportError } = context;
+export function createSyncClient(dependencies, store) {
+  const { adapters, deviceId, events, lifecycle, recordExchange, reportError } = dependencies;
   const { appStateMonitor, networkMonitor, syncTransport } = adapters;
-  const { requestSync, interruptSync, getLinkStatus } = createSyncRunner(context, store);
+  const { requestSync, interruptSync, getLinkStatus } = createSyncRunner(dependencies, store);
 
   async function restartSync(operation) {
     await interruptSync(operation);

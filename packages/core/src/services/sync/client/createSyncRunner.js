@@ -16,8 +16,8 @@ const buildLinkStatus = fields => ({
 });
 
 /** Runs one sync at a time. In the foreground, it then waits for the desktop's changes or retries. */
-export function createSyncRunner(context, store) {
-  const { adapters, lifecycle, reportError, taskRunner } = context;
+export function createSyncRunner(dependencies, store) {
+  const { adapters, lifecycle, reportError, taskRunner } = dependencies;
   const { appStateMonitor, networkMonitor } = adapters;
   const mutex = new Mutex();
   let linkStatus = buildLinkStatus();
@@ -49,7 +49,7 @@ export function createSyncRunner(context, store) {
   async function syncWithDesktop(signal) {
     const [peer] = await store.readPeers();
     if (!peer || !networkMonitor.getStatus().isWifi || !(await store.isEnabled())) return;
-    const connection = await connectToDesktop(context, {
+    const connection = await connectToDesktop(dependencies, {
       peer,
       sharedSecret: await store.readSecret(peer.id),
       signal,
@@ -62,7 +62,7 @@ export function createSyncRunner(context, store) {
     }
     // Wear notices are held while a task runs, so a large sync gives one summary.
     const cursors = await taskRunner.runTask({ kind: 'sync' }, () =>
-      exchangeChanges(context, connection, saveProgress),
+      exchangeChanges(dependencies, connection, saveProgress),
     );
     failureCount = 0;
     watchDesktop(connection.desktop, cursors.desktop).catch(error => handleFailure(error, signal));

@@ -14,8 +14,12 @@ async function transferBatch(source, target, startCursor) {
  * Sends and fetches a batch in turn until both feeds are drained, and resolves the final cursors.
  * `saveProgress({cursors, progress, isComplete})` is called after each round.
  */
-export async function exchangeChanges(context, { desktop, cursors: startCursors }, saveProgress) {
-  const phone = createSyncEndpoint(context.recordExchange);
+export async function exchangeChanges(
+  dependencies,
+  { desktop, cursors: startCursors },
+  saveProgress,
+) {
+  const phone = createSyncEndpoint(dependencies.recordExchange);
   let cursors = startCursors;
   let completedCount = 0;
   let isComplete = false;
@@ -28,10 +32,10 @@ export async function exchangeChanges(context, { desktop, cursors: startCursors 
     // Merging what was fetched can change records, which the next round sends.
     isComplete = remainingCount === 0 && fetched.recordCount === 0;
     const progress = { completedCount, totalCount: completedCount + remainingCount };
-    const entitlement = await context.entitlementStore.readCachedEntitlement();
+    const entitlement = await dependencies.entitlementStore.readCachedEntitlement();
     const proExpiresAt = await desktop.saveProgress({ cursors, progress, isComplete, entitlement });
     // A phone that never subscribed receives Pro data too, and must be able to read it.
-    await context.entitlementStore.recordFormerSubscription(proExpiresAt);
+    await dependencies.entitlementStore.recordFormerSubscription(proExpiresAt);
     await saveProgress({ cursors, progress, isComplete });
   }
   return cursors;

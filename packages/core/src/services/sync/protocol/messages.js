@@ -7,7 +7,7 @@ import { randomBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 
 /** Any change to a message, or to the fields of a synced record, needs a new version. */
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 
 const MAX_DEVICE_NAME_LENGTH = 80;
 const INVALID_MESSAGE_CODE = 'sync_invalid_message';

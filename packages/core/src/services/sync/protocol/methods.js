@@ -1,8 +1,8 @@
 import { entitlementSchema } from '@lapwing/shared/subscription/entitlement.js';
 import { encodedTracksSchema, MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
-import { recordIdSchema } from '@lapwing/shared/sync/recordSchemas.js';
+import { recordIdSchema } from '@lapwing/shared/records/recordType.js';
 import { z } from 'zod';
-import { MAX_BATCH_RECORD_COUNT } from '../../recordExchange/createChangeFeed.js';
+import { MAX_BATCH_RECORD_COUNT } from '../../records/createRecordExchange.js';
 
 /** How long the desktop holds a `waitForChanges` call open. */
 export const WAIT_DURATION_MS = 25_000;

@@ -7,9 +7,9 @@ const compareEntitlements = (a, b) =>
   a.pro - b.pro || Date.parse(a.expiresAt) - Date.parse(b.expiresAt);
 
 /** Runs the authenticated calls of paired phones. */
-export function createCallHandler(context, store, removePeer) {
-  const { entitlementStore, events, recordExchange, reportError } = context;
-  const { getTransfer, setTransfer, extendTask } = createTransferTracker(context, store);
+export function createCallHandler(dependencies, store, removePeer) {
+  const { entitlementStore, events, recordExchange, reportError } = dependencies;
+  const { getTransfer, setTransfer, extendTask } = createTransferTracker(dependencies, store);
 
   // With several phones, one that has no subscription must not lock the desktop.
   async function adoptBestEntitlement() {

@@ -15,12 +15,12 @@ import { createSessionRegistry } from './createSessionRegistry.js';
 const PENDING_CHANGE_NOTICE_DELAY_MS = 2000;
 
 /** The desktop's role: it listens while sync is on, and answers the phones. */
-export function createSyncServer(context, store) {
-  const { adapters, deviceId, events, lifecycle, recordExchange, reportError } = context;
+export function createSyncServer(dependencies, store) {
+  const { adapters, deviceId, events, lifecycle, recordExchange, reportError } = dependencies;
   const { syncTransport, networkMonitor } = adapters;
-  const pairingResponder = createPairingResponder(context, store);
-  const sessions = createSessionRegistry(context, store);
-  const { getTransfer, handleCall } = createCallHandler(context, store, removePeer);
+  const pairingResponder = createPairingResponder(dependencies, store);
+  const sessions = createSessionRegistry(dependencies, store);
+  const { getTransfer, handleCall } = createCallHandler(dependencies, store, removePeer);
   const listenerMutex = new Mutex();
   const pendingResponses = new Set();
   let listener = null;

@@ -1,0 +1,12 @@
+import { ACTIVITIES_SCHEMA } from './activities.js';
+import { EQUIPMENT_SCHEMA } from './equipment.js';
+import { RECORDS_SCHEMA } from './records.js';
+import { TRACKS_SCHEMA } from './tracks.js';
+
+// The tables `release1_*` hold the earlier rows until upgradeLibrary has converted them.
+export const SOURCES_SCHEMA = [
+  ...RECORDS_SCHEMA,
+  ...TRACKS_SCHEMA,
+  ...ACTIVITIES_SCHEMA,
+  ...EQUIPMENT_SCHEMA,
+];

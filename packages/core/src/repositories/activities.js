@@ -1,0 +1,204 @@
+// A stored activity is the result of deriveActivity with its `trainingLoad`, and with `isStale` while
+// its measurement awaits the recalculation job. An entry is `{activity, previous}`.
+import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
+import { groupBy } from '@lapwing/shared/collections.js';
+import { parseActivityId } from '@lapwing/shared/sources/deriveActivity.js';
+import { uniqBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import {
+  buildDeleteStatements,
+  buildInsertStatements,
+  buildUpdateStatements,
+  queryRowsForIds,
+} from '../db/statements.js';
+import { buildListColumns } from './list/listColumns.js';
+import { ROW_COLUMNS_SQL, toListRow } from './list/pages.js';
+
+const LINK_TABLES = [
+  { tableName: 'activity_tags', columnName: 'tag', field: 'tags' },
+  { tableName: 'activity_equipment', columnName: 'equipmentId', field: 'equipmentIds' },
+  { tableName: 'activity_dismissals', columnName: 'dismissal', field: 'dismissals' },
+];
+
+function toActivity({ fields, measurement }) {
+  const activity = JSON.parse(fields);
+  activity.measurement = JSON.parse(measurement);
+  return activity;
+}
+
+export async function readGroupActivities(database, groupIds) {
+  const buildSql = placeholders =>
+    `SELECT fields, measurement FROM activity_details WHERE groupId IN (${placeholders})`;
+  return (await queryRowsForIds(database, groupIds, buildSql)).map(toActivity);
+}
+
+/** Rows of the live activities that `activityIds` open. `requestedId` is the id that opened each. */
+async function queryLiveActivities(database, activityIds, columnsSql) {
+  const buildSql =
+    placeholders => `SELECT sources.id || ?1 AS requestedId, ${columnsSql} FROM sources
+    CROSS JOIN activities ON activities.id = sources.groupId || ?1
+    CROSS JOIN activity_details ON activityId = activities.id
+    WHERE +deleted = 0 AND sources.id IN (${placeholders})`;
+  const idsBySuffix = groupBy(activityIds.map(parseActivityId), ({ partSuffix }) => partSuffix);
+  const results = [...idsBySuffix].map(([partSuffix, ids]) =>
+    queryRowsForIds(
+      database,
+      ids.map(({ sourceId }) => sourceId),
+      // The suffix is empty, or `@` and digits.
+      placeholders => buildSql(placeholders).replaceAll('?1', `'${partSuffix}'`),
+    ),
+  );
+  return (await Promise.all(results)).flat();
+}
+
+/** A Map from each of `activityIds` that opens a live activity to that activity's own id. */
+export async function resolveActivityIds(database, activityIds) {
+  const rows = await queryLiveActivities(database, activityIds, 'activities.id');
+  return new Map(rows.map(({ requestedId, id }) => [requestedId, id]));
+}
+
+/** The live activities that `activityIds` open, in no particular order and without deleted items. */
+export async function readActivities(database, activityIds) {
+  const columnsSql = `fields, measurement, (
+    SELECT group_concat(equipmentId) FROM activity_equipment link
+    WHERE link.activityId = activities.id AND +equipmentId NOT IN (SELECT id FROM equipment)
+  ) AS deletedItemIds`;
+  const activities = (await queryLiveActivities(database, activityIds, columnsSql)).map(row => {
+    const activity = toActivity(row);
+    const deletedIds = row.deletedItemIds?.split(',') ?? [];
+    activity.equipmentIds = activity.equipmentIds.filter(id => !deletedIds.includes(id));
+    return activity;
+  });
+  return uniqBy(activities, ({ id }) => id);
+}
+
+/** List rows with `deletedAtMs`, the latest deletion first. */
+export async function readDeletedRows(database, limit) {
+  const sql = `SELECT ${ROW_COLUMNS_SQL}, (
+      SELECT MAX(deletedAtMs) FROM activity_details CROSS JOIN sources USING (groupId)
+      CROSS JOIN records ON tableName = 'sources' AND records.id = sources.id
+      WHERE activityId = activities.id
+    ) AS deletedAtMs
+    FROM activities INDEXED BY activities_deleted WHERE deleted = 1
+    ORDER BY deletedAtMs DESC, startTimeMs DESC LIMIT CAST(? AS INTEGER)`;
+  return (await database.queryRows(sql, [limit])).map(toListRow);
+}
+
+export async function readDeletedIds(database) {
+  const rows = await database.queryRows('SELECT id FROM activities WHERE deleted = 1', []);
+  return rows.map(row => row.id);
+}
+
+// These mappings are literals because an object that gains this many properties one by one becomes
+// a hash table, which is several times slower to build and to copy.
+function toActivityRow(storedActivity) {
+  const activity = describeActivity(storedActivity);
+  return {
+    id: activity.id,
+    deleted: Number(activity.deleted),
+    source: activity.source,
+    sport: activity.sport,
+    subSport: activity.subSport,
+    customSportName: activity.customSportName,
+    isSportGuessed: Number(activity.isSportGuessed),
+    isIndoor: Number(activity.isIndoor),
+    trainingLoad: activity.trainingLoad,
+    routeOutline: storedActivity.measurement.route?.outline,
+    startTimeMs: activity.startTimeMs,
+    utcOffsetS: activity.utcOffsetS,
+    localDate: activity.localDate,
+    elapsedS: activity.elapsedS,
+    durationS: activity.durationS,
+    movingTimeS: activity.movingTimeS,
+    distanceM: activity.distanceM,
+    ascentM: activity.ascentM,
+    avgSpeedMps: activity.avgSpeedMps,
+    avgHr: activity.avgHr,
+    avgPowerW: activity.avgPowerW,
+    avgCadence: activity.avgCadence,
+    weatherTempC: activity.weatherTempC,
+    rpe: activity.rpe,
+    deviceName: activity.deviceName,
+    isRace: Number(activity.race !== null),
+    multisportKey: activity.multisport?.key,
+    title: activity.title,
+    place: activity.place,
+    ...buildListColumns(activity),
+  };
+}
+
+const toFieldsRow = activity => ({
+  activityId: activity.id,
+  fields: JSON.stringify({ ...activity, measurement: undefined }),
+});
+
+function toDetailRow(activity) {
+  const { firstFix, bounds } = activity.measurement.route ?? {};
+  return {
+    ...toFieldsRow(activity),
+    groupId: activity.groupId,
+    measurement: JSON.stringify(activity.measurement),
+    lat: firstFix?.lat,
+    lon: firstFix?.lon,
+    minLat: bounds?.minLat,
+    maxLat: bounds?.maxLat,
+    minLon: bounds?.minLon,
+    maxLon: bounds?.maxLon,
+  };
+}
+
+/** Updates only the columns that some entry changes, which leaves the other indexes alone. */
+function buildPatchStatements(tableName, entries, toRow) {
+  const rows = entries.map(({ activity }) => toRow(activity));
+  const previousRows = entries.map(({ previous }) => toRow(previous));
+  const columnNames = Object.keys(rows[0] ?? {}).filter(
+    (name, columnIndex) =>
+      columnIndex === 0 || rows.some((row, index) => row[name] !== previousRows[index][name]),
+  );
+  const patchRows = rows.map(row => pick(row, columnNames));
+  return buildUpdateStatements(tableName, patchRows);
+}
+
+function buildLinkStatements({ tableName, columnName, field }, entries) {
+  const changed = entries.filter(
+    ({ activity, previous }) => !isEqual(activity[field], previous?.[field]),
+  );
+  const rows = changed.flatMap(({ activity }) =>
+    activity[field].map(value => ({ activityId: activity.id, [columnName]: value })),
+  );
+  const linkedIds = changed.flatMap(({ previous }) =>
+    previous?.[field].length ? previous.id : [],
+  );
+  return [
+    ...buildDeleteStatements(tableName, 'activityId', linkedIds),
+    ...buildInsertStatements(tableName, rows),
+  ];
+}
+
+export function buildActivityWriteStatements(entries) {
+  const listActivities = isMatch => entries.filter(isMatch).map(({ activity }) => activity);
+  const keepsMeasurement = ({ activity, previous }) =>
+    activity.measurement === previous?.measurement;
+  const detailRows = listActivities(entry => !keepsMeasurement(entry)).map(toDetailRow);
+  const updatedEntries = entries.filter(({ previous }) => previous);
+  return [
+    ...buildInsertStatements(
+      'activities',
+      listActivities(entry => !entry.previous).map(toActivityRow),
+    ),
+    ...buildPatchStatements('activities', updatedEntries, toActivityRow),
+    ...buildInsertStatements('activity_details', detailRows, { onConflict: 'REPLACE' }),
+    ...buildUpdateStatements('activity_details', listActivities(keepsMeasurement).map(toFieldsRow)),
+    ...LINK_TABLES.flatMap(linkTable => buildLinkStatements(linkTable, entries)),
+  ];
+}
+
+export const buildActivityDeleteStatements = activityIds => [
+  ...[
+    ...LINK_TABLES.map(({ tableName }) => tableName),
+    'activity_details',
+    'place_answers',
+  ].flatMap(tableName => buildDeleteStatements(tableName, 'activityId', activityIds)),
+  ...buildDeleteStatements('activities', 'id', activityIds),
+];

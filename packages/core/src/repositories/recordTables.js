@@ -1,0 +1,20 @@
+import { athleteProfileTable, zoneSetTable } from './athlete.js';
+import { EQUIPMENT_TABLES } from './equipment/tables.js';
+import { healthSampleTable } from './healthSamples.js';
+import { savedViewTable } from './list/tables.js';
+import { segmentTable } from './segments/segmentTable.js';
+import { sourceTable } from './sources.js';
+
+/** What sync and backup carry. Sources come last, after the profile and equipment that they use. */
+export const RECORD_TABLES = [
+  athleteProfileTable,
+  zoneSetTable,
+  healthSampleTable,
+  ...Object.values(EQUIPMENT_TABLES),
+  savedViewTable,
+  segmentTable,
+  sourceTable,
+];
+
+export const findRecordTable = tableName =>
+  RECORD_TABLES.find(table => table.tableName === tableName);

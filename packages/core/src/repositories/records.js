@@ -1,0 +1,89 @@
+// A stored record is `{record, deletedAtMs}`. A cursor maps each table name to the `[changeSeq, id]`
+// of the last change that has been read.
+import { isTombstone } from '@lapwing/shared/records/liveness.js';
+import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
+
+export const PURGE_JOB = 'purge';
+
+const START_POSITION = [-1, ''];
+const PENDING_SQL = 'FROM records WHERE tableName = ? AND (changeSeq, id) > (?, ?)';
+const DUE_SQL = `FROM records INDEXED BY records_unpurged
+  WHERE isPurged = 0 AND deletedAtMs IS NOT NULL AND deletedAtMs <= ?`;
+
+const toRecord = ({ id, fields }) => ({ id, fields: JSON.parse(fields) });
+
+export async function readStoredRecords(database, tableName, ids) {
+  const buildSql = placeholders =>
+    `SELECT id, fields, deletedAtMs FROM records WHERE tableName = ? AND id IN (${placeholders})`;
+  const rows = await queryRowsForIds(database, ids, buildSql, [tableName]);
+  return rows.map(row => ({ record: toRecord(row), deletedAtMs: row.deletedAtMs }));
+}
+
+export async function readLiveRecords(database, tableName) {
+  const sql = `SELECT id, fields FROM records
+    WHERE tableName = ? AND +deletedAtMs IS NULL ORDER BY changeSeq, id`;
+  return (await database.queryRows(sql, [tableName])).map(toRecord);
+}
+
+/** The ids of the records that have the field `fieldName`. This reads the whole table. */
+export async function readIdsWithField(database, tableName, fieldName) {
+  const sql = 'SELECT id FROM records WHERE tableName = ? AND instr(fields, ?)';
+  const rows = await database.queryRows(sql, [tableName, `${JSON.stringify(fieldName)}:`]);
+  return rows.map(row => row.id);
+}
+
+/** Gives the records of the transaction that it starts a new `changeSeq`. */
+export const ADVANCE_CHANGE_SEQ_STATEMENT = {
+  sql: 'UPDATE device SET changeSeq = changeSeq + 1',
+  params: [],
+};
+
+export async function readChangeSeq(database) {
+  return (await database.queryRows('SELECT changeSeq FROM device', []))[0].changeSeq;
+}
+
+export function buildRecordWriteStatements(tableName, storedRecords) {
+  const rows = storedRecords.map(({ record, deletedAtMs }) => ({
+    tableName,
+    id: record.id,
+    deletedAtMs,
+    isPurged: Number(deletedAtMs !== null && isTombstone(record)),
+    fields: JSON.stringify(record.fields),
+  }));
+  const expressions = { changeSeq: '(SELECT changeSeq FROM device)' };
+  return buildInsertStatements('records', rows, { onConflict: 'REPLACE', expressions });
+}
+
+/** Queues PURGE_JOB if a record that stopped being live by `deletedByMs` still has its content. */
+export const buildPurgeEnqueueStatement = deletedByMs => ({
+  sql: `INSERT OR REPLACE INTO jobs (type, subjectId) SELECT ?, ? ${DUE_SQL} LIMIT 1`,
+  params: [PURGE_JOB, 'records', deletedByMs],
+});
+
+/** `{tableName, id}` for up to `limit` such records. */
+export const readPurgeCandidates = (database, deletedByMs, limit) =>
+  database.queryRows(`SELECT tableName, id ${DUE_SQL} LIMIT ?`, [deletedByMs, limit]);
+
+const getPosition = (cursor, tableName) => cursor[tableName] ?? START_POSITION;
+
+/** The number of records after `cursor`, by table name. */
+export async function countPendingChanges(database, tableNames, cursor) {
+  const columns = tableNames.map(name => `(SELECT COUNT(*) ${PENDING_SQL}) AS ${name}`);
+  const params = tableNames.flatMap(name => [name, ...getPosition(cursor, name)]);
+  return (await database.queryRows(`SELECT ${columns.join(', ')}`, params))[0];
+}
+
+/** The first `limit` changes of a table after `cursor`, as `{changeSeq, id, fields}` with JSON text. */
+export function readPendingChanges(database, tableName, cursor, limit) {
+  const sql = `SELECT changeSeq, id, fields ${PENDING_SQL} ORDER BY changeSeq, id LIMIT ?`;
+  return database.queryRows(sql, [tableName, ...getPosition(cursor, tableName), limit]);
+}
+
+/** The cursor that has, for each table, the earlier of two positions. */
+export function selectEarliestCursor(cursor, otherCursor) {
+  const selectPosition = tableName => {
+    const [a, b] = [getPosition(cursor, tableName), getPosition(otherCursor, tableName)];
+    return a[0] < b[0] || (a[0] === b[0] && a[1] < b[1]) ? a : b;
+  };
+  return Object.fromEntries(Object.keys(cursor).map(name => [name, selectPosition(name)]));
+}

@@ -1,0 +1,73 @@
+// The rows of release 1 that migration 3 has set aside in the tables `release1_<name>`.
+import { buildDeleteStatements } from '../db/statements.js';
+
+const PREFIX = 'release1_';
+const JSON_COLUMN_NAMES = [
+  'bounds',
+  'defaultFor',
+  'listFilter',
+  'listSort',
+  'points',
+  'measurement',
+];
+const BOOLEAN_COLUMN_NAMES = ['deleted', 'isPurged', 'isIndoor', 'countsIndoor'];
+const LIST_COLUMN_NAMES = ['sourceIds', 'tags', 'equipmentIds'];
+const LIST_SEPARATOR = String.fromCharCode(31);
+
+// These kept their rows, also for an activity that the conversion has joined with another.
+const DERIVED_TABLE_NAMES = [
+  'bests',
+  'zone_times',
+  'segment_efforts',
+  'activity_laps',
+  'activity_overviews',
+  'activity_positions',
+  'place_answers',
+];
+
+function decodeColumn(name, value) {
+  if (JSON_COLUMN_NAMES.includes(name)) return JSON.parse(value);
+  if (LIST_COLUMN_NAMES.includes(name)) return value?.split(LIST_SEPARATOR).sort() ?? [];
+  return BOOLEAN_COLUMN_NAMES.includes(name) ? Boolean(value) : value;
+}
+
+/** The number of remaining rows by table name, in the order of conversion. Empty once it is over. */
+export async function countRelease1Rows(database) {
+  const tables = await database.queryRows(
+    `SELECT substr(name, ${PREFIX.length + 1}) AS name FROM sqlite_master
+      WHERE type = 'table' AND name GLOB '${PREFIX}*' ORDER BY sqlite_master.name = '${PREFIX}activities'`,
+    [],
+  );
+  if (tables.length === 0) return [];
+  const columns = tables.map(({ name }) => `(SELECT COUNT(*) FROM ${PREFIX}${name}) AS ${name}`);
+  const [counts] = await database.queryRows(`SELECT ${columns}`, []);
+  return tables.map(({ name }) => ({ tableName: name, rowCount: counts[name] }));
+}
+
+/** The next `records` of a table, as a backup of format 1 has them, and the statements that remove them. */
+export async function readRelease1Slice(database, tableName, limit) {
+  const sql = `SELECT rowid AS rowId, * FROM ${PREFIX}${tableName} ORDER BY rowid LIMIT ${limit}`;
+  const rows = await database.queryRows(sql, []);
+  return {
+    records: rows.map(row =>
+      Object.fromEntries(
+        Object.entries(row).map(([name, value]) => [name, decodeColumn(name, value)]),
+      ),
+    ),
+    deleteStatements: buildDeleteStatements(
+      PREFIX + tableName,
+      'rowid',
+      rows.map(row => row.rowId),
+    ),
+  };
+}
+
+export const dropRelease1Tables = (database, tableNames) =>
+  database.executeBatch(
+    [
+      ...tableNames.map(name => `DROP TABLE ${PREFIX}${name}`),
+      ...DERIVED_TABLE_NAMES.map(
+        name => `DELETE FROM ${name} WHERE activityId NOT IN (SELECT id FROM activities)`,
+      ),
+    ].map(sql => ({ sql, params: [] })),
+  );

@@ -1,0 +1,212 @@
+import { computeRecordLoad } from '@lapwing/shared/activity/derivedData.js';
+import { indexById } from '@lapwing/shared/collections.js';
+import { listFieldChanges } from '@lapwing/shared/records/fields.js';
+import {
+  deriveActivity,
+  listActivityParts,
+  parseActivityId,
+} from '@lapwing/shared/sources/deriveActivity.js';
+import { compact, uniq } from 'es-toolkit/array';
+import { buildDeleteStatements, buildInsertStatements } from '../../db/statements.js';
+import {
+  buildActivityDeleteStatements,
+  buildActivityWriteStatements,
+  readGroupActivities,
+} from '../../repositories/activities.js';
+import {
+  buildMemberStatements,
+  buildSourceKeyStatements,
+  sourceTable,
+} from '../../repositories/sources.js';
+import {
+  buildTrackInsertStatements,
+  buildUnusedTrackDeleteStatements,
+} from '../../repositories/tracks.js';
+import { createSourceReader } from './createSourceReader.js';
+import { listUnreadMeasurements, measureParts } from './measureParts.js';
+import { TRACK_TABLES, WRITE_HOOKS } from './writeHooks.js';
+
+// A write that would have to read the tracks of more activities leaves them to the job queue.
+const MAX_IMMEDIATE_READ_COUNT = 5;
+
+const MEASURED_FIELD_PATTERN = /^(measurement|entry)/;
+const GROUPING_FIELD_PATTERN = /^(measurement|entry|identity|import:|link:|startTimeMs|distanceM)/;
+
+const changesField = ({ record, previousRecord }, pattern) =>
+  listFieldChanges(previousRecord, record).some(({ name }) => pattern.test(name));
+
+const changesGrouping = write =>
+  write.deletedAtMs !== null ||
+  !sourceTable.isLive(write.previousRecord) ||
+  changesField(write, GROUPING_FIELD_PATTERN);
+
+/** Derives again every activity that the source records of `transaction` affect. */
+export function createActivityProjection({ database, athleteStore }, transaction) {
+  const reader = createSourceReader(database, transaction);
+  const atHand = { tracksById: new Map(), readingsBySourceId: new Map() };
+  const recalculatedIds = new Set();
+  const listeners = [];
+  let deferredMeasurementsById = null;
+
+  function buildSourceStatements({ ids, groups }, writes) {
+    const members = groups.flatMap(group =>
+      group.map(({ id, measurement: { trackId } }) => ({ id, groupId: group[0].id, trackId })),
+    );
+    const isChanged = (member, name) => member[name] !== reader.getStoredMember(member.id)?.[name];
+    const getTrackId = id => reader.getSource(id).measurement?.trackId;
+    const newTrackIds = members
+      .filter(member => isChanged(member, 'trackId'))
+      .map(({ trackId }) => trackId);
+    return [
+      ...buildSourceKeyStatements(writes),
+      ...buildMemberStatements(
+        members.filter(member => isChanged(member, 'groupId') || isChanged(member, 'trackId')),
+        ids.filter(id => reader.getStoredMember(id) && !reader.getSource(id).measurement),
+      ),
+      ...compact(uniq(newTrackIds).map(id => atHand.tracksById.get(id))).flatMap(
+        buildTrackInsertStatements,
+      ),
+      ...buildUnusedTrackDeleteStatements(
+        compact(ids.map(reader.getStoredMember))
+          .filter(({ id, trackId }) => trackId && trackId !== getTrackId(id))
+          .map(({ trackId }) => trackId),
+      ),
+    ];
+  }
+
+  /** Gives each entry that is not to be measured now the `measurement` that it shows meanwhile. */
+  function deferEntries(entries, previousActivities) {
+    const unreadEntries = entries.filter(
+      ({ part }) => listUnreadMeasurements(part, atHand).length > 0,
+    );
+    const maxCount =
+      MAX_IMMEDIATE_READ_COUNT + atHand.tracksById.size + atHand.readingsBySourceId.size;
+    if (recalculatedIds.size > 0 || (!deferredMeasurementsById && unreadEntries.length <= maxCount))
+      return;
+    const measurementsByGroupId = new Map(
+      previousActivities.map(({ groupId, measurement }) => [groupId, measurement]),
+    );
+    const findMeasurement = ({ id }) =>
+      deferredMeasurementsById?.get(id) ??
+      measurementsByGroupId.get(reader.getStoredMember(id)?.groupId);
+    for (const entry of unreadEntries)
+      entry.measurement =
+        entry.previous?.measurement ?? compact(entry.part.recipe.sources.map(findMeasurement))[0];
+  }
+
+  /** Sets the `activity` of each entry, and resolves the statements for TRACK_TABLES. */
+  async function deriveEntries(entries, removedIds) {
+    const settings = await athleteStore.readSettings();
+    function setActivity(entry, measurement, isStale) {
+      const activity = deriveActivity(entry.part, measurement);
+      activity.trainingLoad = computeRecordLoad(activity, settings.profile);
+      activity.isStale = isStale;
+      return (entry.activity = activity);
+    }
+    const rowsByTable = new Map(TRACK_TABLES.map(table => [table, []]));
+    const isReplaced = (entry, table) =>
+      entry.isOutdated || (!entry.measurement && table.usesProfile);
+    const entriesByPart = new Map();
+    for (const entry of entries) {
+      if (entry.measurement)
+        setActivity(entry, entry.measurement, entry.isOutdated || entry.previous.isStale);
+      else entriesByPart.set(entry.part, entry);
+    }
+    function addMeasuredPart(part, { measurement, track }) {
+      const entry = entriesByPart.get(part);
+      const activity = setActivity(entry, measurement, false);
+      entry.isRemeasured = entry.isOutdated;
+      for (const table of TRACK_TABLES.filter(candidate => isReplaced(entry, candidate))) {
+        for (const row of table.buildRows(activity, track, settings))
+          rowsByTable.get(table).push({ activityId: part.id, ...row });
+      }
+    }
+    await measureParts(database, [...entriesByPart.keys()], addMeasuredPart, atHand);
+    return TRACK_TABLES.flatMap(table => {
+      const replacedIds = entries
+        .filter(entry => entry.previous && isReplaced(entry, table))
+        .map(({ part }) => part.id);
+      return [
+        ...buildDeleteStatements(table.tableName, 'activityId', [...replacedIds, ...removedIds]),
+        ...buildInsertStatements(table.tableName, rowsByTable.get(table)),
+      ];
+    });
+  }
+
+  /** Resolves `{statements, activityIds}`. */
+  async function build() {
+    const writes = transaction.listWrites(sourceTable);
+    const groupingWrites = writes.filter(changesGrouping);
+    const sourceIds = [
+      ...writes.map(({ record }) => record.id),
+      ...[...recalculatedIds].map(id => parseActivityId(id).sourceId),
+      ...listeners.flatMap(listener => listener.sourceIds),
+    ];
+    if (sourceIds.length === 0) return { statements: [], activityIds: [] };
+    const affected = await (groupingWrites.length > 0 ? reader.regroupSources : reader.readGroups)(
+      sourceIds,
+    );
+    const storedGroupIds = compact(affected.ids.map(id => reader.getStoredMember(id)?.groupId));
+    const previousActivities = await readGroupActivities(database, uniq(storedGroupIds));
+    const previousById = indexById(previousActivities);
+    const remeasuredIds = new Set(
+      groupingWrites
+        .filter(write => changesField(write, MEASURED_FIELD_PATTERN))
+        .map(({ record }) => record.id),
+    );
+
+    const entries = affected.groups.flatMap(listActivityParts).map(part => {
+      const previous = previousById.get(part.id);
+      previousById.delete(part.id);
+      const isRecalculated = recalculatedIds.has(part.id);
+      const isOutdated =
+        previous?.recipeKey !== part.recipeKey ||
+        (isRecalculated && previous.isStale) ||
+        part.recipe.sources.some(({ id }) => remeasuredIds.has(id));
+      const measurement = isOutdated || isRecalculated ? null : previous.measurement;
+      return { part, previous, isOutdated, measurement };
+    });
+    deferEntries(
+      entries.filter(({ isOutdated }) => isOutdated),
+      previousActivities,
+    );
+    const removedIds = [...previousById.keys()];
+    const trackStatements = await deriveEntries(entries, removedIds);
+    for (const { handleEntries } of listeners) handleEntries(entries);
+    return {
+      statements: [
+        ...buildSourceStatements(affected, groupingWrites),
+        ...buildActivityDeleteStatements(removedIds),
+        ...buildActivityWriteStatements(entries),
+        ...trackStatements,
+        ...WRITE_HOOKS.flatMap(buildStatements => buildStatements(entries)),
+      ],
+      activityIds: [...entries.map(({ part }) => part.id), ...removedIds],
+    };
+  }
+
+  return {
+    ...reader,
+    build,
+
+    /** A decoded track that a changed source refers to, and that may not be stored yet. */
+    addTrack: track => void atHand.tracksById.set(track.id, track),
+
+    /** The same for the result of readDraft that has become the measurement of a source. */
+    addReading(sourceId, reading) {
+      atHand.readingsBySourceId.set(sourceId, reading);
+      if (reading.track.id) atHand.tracksById.set(reading.track.id, reading.track);
+    },
+
+    /** Measures these activities again, though none of their sources has changed. */
+    addRecalculations: activityIds => activityIds.forEach(id => recalculatedIds.add(id)),
+
+    /** Reads no track. An activity shows the measurement of one of its sources until its job runs. */
+    deferMeasuring(measurementsBySourceId) {
+      deferredMeasurementsById = measurementsBySourceId;
+    },
+
+    /** Before the commit, calls `handleEntries` with `{part, activity}`, those of `sourceIds` included. */
+    onDerived: (sourceIds, handleEntries) => void listeners.push({ sourceIds, handleEntries }),
+  };
+}

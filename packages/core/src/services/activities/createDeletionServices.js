@@ -1,0 +1,98 @@
+import { RETENTION_MS, writeDeletion } from '@lapwing/shared/records/liveness.js';
+import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { groupBy } from '@lapwing/shared/collections.js';
+import { listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
+import { z } from 'zod';
+import { readDeletedIds, readDeletedRows } from '../../repositories/activities.js';
+import { updateSources } from './activityEditing.js';
+import { cutPart } from './createRepairService.js';
+import { ALL_TIME } from '@lapwing/shared/sources/intervals.js';
+
+const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
+const listOptionsSchema = z.strictObject({ limit: z.int().positive().default(100) }).prefault({});
+
+/** Deleting some parts of a split activity cuts them out of it. */
+function deleteParts(transaction, parts) {
+  for (const [sources, groupParts] of groupBy(parts, part => part.recipe.sources)) {
+    const isWhole =
+      groupParts[0].recipe.cuts.length === 0 ||
+      groupParts.length === listActivityParts(sources).length;
+    if (isWhole)
+      updateSources(transaction, sources, record => writeDeletion(record, {}, transaction.version));
+    else for (const part of groupParts) cutPart(transaction, part, [ALL_TIME]);
+  }
+}
+
+/** `deleteActivities`, and the service of Recently deleted. */
+export function createDeletionServices({ database, recordStore }) {
+  let previousDeletion = null;
+
+  /**
+   * Resolves `{undoId, deletedCount}`. With `extendsPreviousUndo`, both also cover the previous such
+   * deletion if that can still be undone.
+   */
+  async function deleteActivities(input, options) {
+    const activityIds = parseInput(activityIdsSchema, input);
+    const { extendsPreviousUndo } = parseInput(deleteOptionsSchema, options) ?? {};
+    const extended =
+      extendsPreviousUndo && recordStore.canUndo(previousDeletion?.undoId)
+        ? previousDeletion
+        : null;
+    const deletion = await recordStore.write(
+      async transaction => {
+        const parts = await transaction.activities.readParts(activityIds);
+        deleteParts(transaction, parts);
+        return { deletedCount: parts.length + (extended?.deletedCount ?? 0) };
+      },
+      { isUndoable: true, extendedUndoId: extended?.undoId },
+    );
+    if (extendsPreviousUndo) previousDeletion = deletion;
+    return deletion;
+  }
+
+  /** Resolves `{activityCount}`. Without `input`, it takes every deleted activity. */
+  const updateDeleted = (input, updateRecord, options) =>
+    recordStore.write(async transaction => {
+      const activityIds = input ?? (await readDeletedIds(database));
+      const parts = await transaction.activities.readParts(activityIds, { isDeleted: true });
+      for (const sources of new Set(parts.map(part => part.recipe.sources)))
+        updateSources(transaction, sources, record => updateRecord(record, transaction));
+      return { activityCount: parts.length };
+    }, options);
+
+  const purgeActivities = activityIds =>
+    updateDeleted(activityIds, (record, { version }) =>
+      writeDeletion(record, { isImmediate: true }, version),
+    );
+
+  const recentlyDeleted = {
+    /** `{rows, totalCount}`: list rows with `deletedAtMs` and `purgeAtMs`, the latest deletion first. */
+    async listActivities(options) {
+      const { limit } = parseInput(listOptionsSchema, options);
+      const [rows, ids] = await Promise.all([
+        readDeletedRows(database, limit),
+        readDeletedIds(database),
+      ]);
+      return {
+        rows: rows.map(row => ({ ...row, purgeAtMs: row.deletedAtMs + RETENTION_MS })),
+        totalCount: ids.length,
+      };
+    },
+
+    /** Resolves `{undoId, activityCount}`. */
+    restoreActivities: async activityIds =>
+      updateDeleted(
+        parseInput(activityIdsSchema, activityIds),
+        (record, transaction) => transaction.addImport(record),
+        { isUndoable: true },
+      ),
+
+    /** Erases deleted activities now, also on paired devices. */
+    purgeActivities: async activityIds =>
+      purgeActivities(parseInput(activityIdsSchema, activityIds)),
+    purgeAllActivities: () => purgeActivities(null),
+  };
+
+  return { deleteActivities, recentlyDeleted };
+}

@@ -1,0 +1,88 @@
+import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
+import { describe, expect, it } from 'vitest';
+
+/** 300 s of running in two laps, a pause of 60 s, and 200 s of driving. */
+async function recordRunAndDrive() {
+  const { services, ...harness } = await createRecorderHarness();
+  await harness.startRecording();
+  harness.emitFix({ speedMps: 3 });
+  await harness.moveAthlete(100, 3);
+  await services.recorder.startLap();
+  await harness.moveAthlete(200, 3);
+  await services.recorder.pauseRecording();
+  await harness.moveAthlete(60, 0);
+  await services.recorder.resumeRecording();
+  await harness.moveAthlete(200, 15);
+  const { id } = await harness.finishRecording();
+  return {
+    services,
+    trimActivity: (startS, endS) => services.repair.trimActivity(id, { startS, endS }),
+    getActivity: () => services.activities.getActivity(id),
+  };
+}
+
+describe('trimActivity', () => {
+  it('cuts off the drive home, which sets no best, and can be undone', async () => {
+    const { services, trimActivity, getActivity } = await recordRunAndDrive();
+    const { distanceM, bests } = await getActivity();
+    expect(bests).toEqual([]);
+    const { undoId } = await trimActivity(0, 330);
+    expect(await getActivity()).toMatchObject({
+      distanceM: 900,
+      elapsedS: 300,
+      pauses: [],
+      bests: [],
+      laps: [{ distanceM: 300 }, { distanceM: 600, durationS: 200 }],
+    });
+    await services.undo.undoChange(undoId);
+    expect(await getActivity()).toMatchObject({ distanceM, bests });
+  });
+
+  it('moves the start time, laps and pauses with a cut at the start', async () => {
+    const { trimActivity, getActivity } = await recordRunAndDrive();
+    const { distanceM } = await getActivity();
+    await trimActivity(50, 9999);
+    expect(await getActivity()).toMatchObject({
+      startTime: '2026-10-06T08:00:50.000Z',
+      distanceM: distanceM - 150,
+      durationS: 450,
+      pauses: [{ startS: 250, endS: 310 }],
+      laps: [{ startS: 0, distanceM: 150 }, { startS: 50 }],
+    });
+  });
+
+  it.each([
+    [100, 100, 'invalid_input'],
+    [-1, 100, 'invalid_input'],
+    [310, 350, 'empty_trim_range'],
+    [600, 700, 'empty_trim_range'],
+  ])('refuses the range %i to %i', async (startS, endS, code) => {
+    const { trimActivity } = await recordRunAndDrive();
+    await expect(trimActivity(startS, endS)).rejects.toMatchObject({ code });
+  });
+
+  it('shortens a time-only activity and keeps its typed distance', async () => {
+    const { services, clock, ...harness } = await createRecorderHarness();
+    await harness.startRecording({ isIndoor: true });
+    clock.advanceTime(36_000_000);
+    const { id } = await harness.finishRecording();
+    await services.activities.updateActivity(id, { distanceM: 8000 });
+    await services.repair.trimActivity(id, { startS: 0, endS: 2700 });
+    expect(await services.activities.getActivity(id)).toMatchObject({
+      durationS: 2700,
+      distanceM: 8000,
+    });
+  });
+
+  it("keeps the share of a device's totals that has no points", async () => {
+    const { services } = await createRecorderHarness();
+    const draft = buildDraft({ durationS: 1800, distanceM: 6000, deviceTotals: { avgHr: 150 } });
+    const { id } = await saveActivity(services, draft);
+    await services.repair.trimActivity(id, { startS: 0, endS: 1500 });
+    expect(await services.activities.getActivity(id)).toMatchObject({
+      distanceM: 5000,
+      avgHr: 150,
+    });
+  });
+});

@@ -1,0 +1,257 @@
+// Writes readings, the results of readDraft, to source records.
+import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { listIds } from '@lapwing/shared/collections.js';
+import { selectDefaultItems } from '@lapwing/shared/equipment/defaultEquipment.js';
+import {
+  createRecord,
+  mergeRecord,
+  writeAutomaticFields,
+  writeFields,
+} from '@lapwing/shared/records/fields.js';
+import { DELETION_PREFIX, IMPORT_PREFIX, writeImport } from '@lapwing/shared/records/liveness.js';
+import {
+  buildDescriptionValues,
+  buildEquipmentValues,
+  NO_EXCLUSIVE_EQUIPMENT,
+} from '@lapwing/shared/sources/activityEdits.js';
+import { getEquipmentIds, listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
+import { describeSource, isDeletedSource } from '@lapwing/shared/sources/describeSource.js';
+import { LINK_PREFIX, listMatchKeys } from '@lapwing/shared/sources/groupSources.js';
+import { getSourceId, parseOriginKey } from '@lapwing/shared/sources/originKeys.js';
+import {
+  addsSamples,
+  buildListedCorrectionValues,
+  hasAllSeries,
+  writeReading,
+} from '@lapwing/shared/sources/readDraft.js';
+import { uniq } from 'es-toolkit/array';
+import { pickBy } from 'es-toolkit/object';
+import { v4 as createUuid } from 'uuid';
+import { sourceTable } from '../../repositories/sources.js';
+
+/** Whether the user made the draft in Lapwing, so that its values are edits. */
+const isOwnDraft = ({ source, sourceId }) =>
+  source === 'recorded' || (source === 'manual' && !sourceId);
+
+const listOrigins = ({ identity }) => identity.originKeys.map(parseOriginKey);
+
+/** The sources that have `originKey`, purged ones included. */
+function findReadings(index, originKey) {
+  const { familyKey, legKey } = parseOriginKey(originKey);
+  return index
+    .listSources([familyKey])
+    .filter(source => listOrigins(source).some(origin => origin.legKey === legKey));
+}
+
+/** The sources of a known file that was read into another number of activities than now. */
+function findOtherLegs(index, originKey) {
+  const { familyKey, minLegCount } = parseOriginKey(originKey);
+  const sources = index.listSources([familyKey]);
+  const getLegCount = source =>
+    listOrigins(source).find(origin => origin.familyKey === familyKey)?.minLegCount ?? 0;
+  const measuredSources = sources.filter(({ measurement }) => measurement);
+  const isSameCount =
+    Math.max(...sources.map(getLegCount)) === minLegCount ||
+    measuredSources.some(
+      source => !source.measurement.isMigrated && getLegCount(source) === minLegCount,
+    );
+  return isSameCount ? [] : measuredSources;
+}
+
+/**
+ * `{knownSources, targetId}`: the stored readings of the same origin, and the source that is to hold
+ * this one, if any. A reading replaces neither a migrated one nor one with a series that it lacks.
+ */
+function locateReading(index, { id, aliasKeys, reading: { draft, measurement } }) {
+  if (!draft.sourceId) return { knownSources: [], targetId: id };
+  const otherLegs = findOtherLegs(index, draft.sourceId);
+  if (otherLegs.length > 0) return { knownSources: otherLegs, targetId: null };
+  // Release 1 stored an archive's file under the key of its row.
+  const knownSources = uniq([
+    ...findReadings(index, draft.sourceId),
+    ...aliasKeys
+      .flatMap(key => findReadings(index, key))
+      .filter(source => source.measurement?.isMigrated),
+  ]);
+  const stored = knownSources.find(source => source.id === id)?.measurement;
+  if (stored && hasAllSeries(measurement, stored)) return { knownSources, targetId: id };
+  const isBetter =
+    (draft.isListing && measurement.pointCount === 0) ||
+    knownSources.every(
+      source => !source.measurement || addsSamples(measurement, source.measurement),
+    );
+  const furtherId =
+    stored &&
+    getSourceId([draft.sourceId, ...measurement.sampleCounts.map(([name]) => name)].join());
+  return { knownSources, targetId: isBetter ? (furtherId ?? id) : null };
+}
+
+function writeDraftValues(record, draft, { version, linkedIds }) {
+  const description = pickBy(draft, value => value !== null && value.length !== 0);
+  const values = buildDescriptionValues(record, description);
+  if (isOwnDraft(draft)) return writeFields(record, values, version);
+  return writeAutomaticFields(record, {
+    ...values,
+    ...buildListedCorrectionValues(draft.corrections),
+    ...Object.fromEntries(linkedIds.map(id => [LINK_PREFIX + id, 'same'])),
+  });
+}
+
+// A deleted false start lies inside the real workout, but is no copy of it. Release 1 kept no time.
+const coversSource = ({ source, other, reason }) =>
+  ['same_source', 'linked'].includes(reason) ||
+  (reason !== 'recorded_twice' && other.identity.distanceM > 0) ||
+  other.identity.elapsedS === 0 ||
+  other.identity.elapsedS >= source.identity.elapsedS / 2;
+
+/** Automatic values for a new source that has `joins`. */
+function buildJoinValues(source, joins, { draft, isAutomatic }) {
+  const liveJoins = joins.filter(({ other }) => other.isLive);
+  // What the user types in is never absorbed by an activity that they can already see.
+  if (draft.source === 'manual' && isOwnDraft(draft))
+    return Object.fromEntries(liveJoins.map(({ other }) => [LINK_PREFIX + other.id, 'distinct']));
+  const deletedJoins = joins.filter(join => isDeletedSource(join.other) && coversSource(join));
+  if (!isAutomatic || liveJoins.length > 0 || deletedJoins.length === 0) return {};
+  const isPurged = deletedJoins.every(({ other }) => !other.measurement);
+  const deletion = { ...(isPurged && { isImmediate: true }), isInherited: true };
+  return Object.fromEntries(
+    source.imports.map(({ batchId }) => [DELETION_PREFIX + batchId, deletion]),
+  );
+}
+
+async function writeSource(transaction, index, item, { batchId, isAutomatic, isReread }) {
+  const { activities, version } = transaction;
+  const { reading, probe } = item;
+  const { knownSources, targetId } = locateReading(index, item);
+  const ids = uniq([...listIds(knownSources), ...(targetId ? [targetId] : [])]);
+  await transaction.readRecords(sourceTable, ids);
+  const previousSources = ids.map(activities.getSource);
+  const records = new Map(previousSources.map(source => [source.id, source]));
+  const updateRecord = (id, update) => records.set(id, update(records.get(id)));
+
+  const target = targetId && activities.getSource(targetId);
+  if (target) updateRecord(targetId, record => writeReading(record, reading));
+  const isStored = Boolean(target) && records.get(targetId) !== target;
+  if (isStored) activities.addReading(targetId, reading);
+  const linkedIds = reading.draft.linkedSourceIds.flatMap(key => [
+    getSourceId(key),
+    ...listIds(findReadings(index, key)),
+  ]);
+  if (target)
+    updateRecord(targetId, record =>
+      writeDraftValues(record, reading.draft, { version, linkedIds }),
+    );
+
+  // An activity keeps the id of its first source, whatever this device's clock says.
+  const neighbourTimesMs = index.listJoins(probe).map(({ other }) => other.importedAtMs + 1);
+  const importedAtMs = Math.max(version.timeMs, ...neighbourTimesMs.filter(Number.isFinite));
+  const keepsImports = source =>
+    isReread || (isAutomatic && (source.isLive || isDeletedSource(source)));
+  const model = knownSources.find(keepsImports);
+  if (!model) {
+    const measuredIds = ids.filter(id => id === targetId || activities.getSource(id).measurement);
+    for (const id of measuredIds)
+      updateRecord(id, record => writeImport(record, { batchId, importedAtMs }, version));
+  } else if (target?.imports.length === 0) {
+    const fields = pickBy(model.fields, (_, name) => name.startsWith(IMPORT_PREFIX));
+    updateRecord(targetId, record => mergeRecord(record, { fields }));
+  }
+  records.forEach(activities.putSource);
+
+  const sourceId =
+    targetId ?? (knownSources.find(({ measurement }) => measurement) ?? knownSources[0]).id;
+  const source = activities.getSource(sourceId);
+  const joins = index.listJoins(source);
+  if (target?.imports.length === 0) {
+    const values = buildJoinValues(source, joins, { draft: reading.draft, isAutomatic });
+    activities.putSource(writeAutomaticFields(source, values));
+  }
+  const wasLive = previousSources.some(({ isLive }) => isLive);
+  return {
+    reading,
+    sourceId,
+    isStored,
+    isNew: Boolean(target) && !target.measurement,
+    isRestored: previousSources.some(isDeletedSource),
+    hasImport: !model,
+    addedIds: listIds(previousSources.filter(({ isLive }) => !isLive)),
+    reason: wasLive ? 'same_source' : joins.find(({ other }) => other.isLive)?.reason,
+  };
+}
+
+/** Resolves `{reading, sourceId, isStored, isNew, isRestored, hasImport, addedIds, reason}` for each. */
+export async function writeSources(transaction, readings, options) {
+  const items = readings.map(reading => {
+    const { sourceId } = reading.draft;
+    const id = sourceId ? getSourceId(sourceId) : createUuid();
+    const linkingDrafts = readings.filter(({ draft }) => draft.linkedSourceIds.includes(sourceId));
+    const aliasKeys = linkingDrafts.flatMap(({ draft }) => draft.sourceId ?? []);
+    return {
+      id,
+      reading,
+      aliasKeys,
+      probe: describeSource(writeReading(createRecord(id), reading)),
+    };
+  });
+  await transaction.readRecords(sourceTable, listIds(items));
+  const index = await transaction.activities.readIndex(
+    items.flatMap(({ probe, reading }) => [
+      ...listMatchKeys(probe),
+      ...reading.draft.linkedSourceIds.map(key => parseOriginKey(key).familyKey),
+    ]),
+  );
+  const results = [];
+  for (const item of items) results.push(await writeSource(transaction, index, item, options));
+  return results;
+}
+
+/**
+ * Gives the sources of `results` the equipment that their drafts name. A new source without any gets
+ * that of the activity that it joins, and a new activity the defaults among `items`.
+ */
+export async function writeEquipment({ activities, version }, results, items) {
+  const writeAutomatically = (sourceId, equipmentIds) => {
+    const source = activities.getSource(sourceId);
+    activities.putSource(
+      writeAutomaticFields(source, buildEquipmentValues(source, equipmentIds, items)),
+    );
+  };
+  const namedResults = results.filter(
+    ({ reading, isStored }) => isStored && reading.draft.equipmentIds,
+  );
+  if (items.length + namedResults.length === 0) return;
+  for (const { sourceId, reading } of namedResults)
+    writeAutomatically(sourceId, reading.draft.equipmentIds);
+
+  const draftsByNewId = new Map(
+    results.filter(({ isNew }) => isNew).map(({ sourceId, reading }) => [sourceId, reading.draft]),
+  );
+  for (const group of (await activities.regroupSources([...draftsByNewId.keys()])).groups) {
+    const newIds = listIds(group).filter(id => draftsByNewId.has(id));
+    if (newIds.length === 0) continue;
+    const [{ groupRecord, recipe }] = listActivityParts(group);
+    const { startTimeMs, summary } = group[0].measurement;
+    const activity = {
+      ...recipe.kind,
+      startTimeMs,
+      localDate: toLocalDate(startTimeMs, summary.utcOffsetS),
+    };
+    const usesDefaults = group.every(({ id }) => draftsByNewId.get(id)?.equipmentIds === null);
+    const groupItemIds = usesDefaults
+      ? listIds(selectDefaultItems(items, activity))
+      : getEquipmentIds(groupRecord);
+    for (const id of newIds) {
+      const draft = draftsByNewId.get(id);
+      if (!draft.equipmentIds) writeAutomatically(id, groupItemIds);
+      else if (isOwnDraft(draft)) {
+        // The user's choice also stands against the defaults of a copy on another device.
+        const values = {
+          ...NO_EXCLUSIVE_EQUIPMENT,
+          ...buildEquipmentValues(groupRecord, [], items),
+          ...buildEquipmentValues(createRecord(id), draft.equipmentIds, items),
+        };
+        activities.putSource(writeFields(activities.getSource(id), values, version));
+      }
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { CHANGE_TOPICS } from '@lapwing/shared/constants/changeTopics.js';
+import { buildClearTableStatements, eraseFreePages } from '../../db/eraseDatabase.js';
+
+export function createDeletionMethods({
+  fileSystem,
+  databaseBackups,
+  database,
+  dataDeletion,
+  taskRunner,
+  runExclusive,
+  commit,
+  recordStore,
+  recorder,
+}) {
+  async function clearLibrary() {
+    await commit(await buildClearTableStatements(database), { topics: CHANGE_TOPICS });
+    recordStore.clearUndoEntries();
+    await fileSystem.deleteTemporaryFiles();
+    await fileSystem.deletePersistedFiles();
+    await databaseBackups?.deleteBackups();
+    await eraseFreePages(database);
+  }
+
+  return {
+    /** Returns this device to the state of a fresh install. A paired device keeps its library. */
+    async deleteAllData() {
+      // No export holds a recording in progress, so the user has to decide about it first.
+      if ((await recorder?.getState())?.recording) {
+        throw new LapwingError('delete_during_recording', 'A recording is in progress');
+      }
+      await taskRunner.cancelAllTasks();
+      await dataDeletion.runDeletion(() => runExclusive(clearLibrary));
+    },
+  };
+}

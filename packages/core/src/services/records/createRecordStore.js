@@ -1,0 +1,147 @@
+import { UNDO_WINDOW_MS } from '@lapwing/shared/constants/time.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { listFieldChanges, revertFields } from '@lapwing/shared/records/fields.js';
+import { RETENTION_MS } from '@lapwing/shared/records/liveness.js';
+import { v4 as createUuid } from 'uuid';
+import {
+  ADVANCE_CHANGE_SEQ_STATEMENT,
+  buildPurgeEnqueueStatement,
+  buildRecordWriteStatements,
+  PURGE_JOB,
+  readPurgeCandidates,
+} from '../../repositories/records.js';
+import { findRecordTable, RECORD_TABLES } from '../../repositories/recordTables.js';
+import { createActivityProjection } from '../activities/createActivityProjection.js';
+import { createTransaction } from './createTransaction.js';
+
+// The notice that offers Undo appears after the change and takes a moment to disappear.
+const UNDO_GRACE_PERIOD_MS = 2000;
+const PURGE_BATCH_SIZE = 100;
+
+/** The one path by which anything that syncs is written, and the one undo. */
+export function createRecordStore({
+  database,
+  clock,
+  deviceId,
+  lifecycle,
+  jobQueue,
+  runExclusive,
+  commit,
+  athleteStore,
+}) {
+  const undoEntriesById = new Map();
+  const getNowMs = () => Math.round(clock.getTimeMs());
+
+  /** Resolves `[{table, id, fieldChanges}]`. */
+  async function commitTransaction(transaction, { isUnchecked }) {
+    // This comes first, because it can change further sources.
+    const { statements: activityStatements, activityIds } = await transaction.activities.build();
+    const changes = [];
+    const recordStatements = RECORD_TABLES.flatMap(table => {
+      const writes = transaction.listWrites(table);
+      if (writes.length === 0) return [];
+      for (const topic of table.topics) transaction.topics.add(topic);
+      for (const { record, previousRecord } of writes) {
+        const fieldChanges = listFieldChanges(previousRecord, record);
+        changes.push({ table, id: record.id, fieldChanges });
+        if (isUnchecked) continue;
+        for (const { name, field } of fieldChanges) table.parseValue(record.id, name, field[0]);
+      }
+      return [
+        ...buildRecordWriteStatements(table.tableName, writes),
+        ...(table.buildDerivedStatements?.(writes) ?? []),
+      ];
+    });
+    const statements = [...recordStatements, ...activityStatements, ...transaction.statements];
+    if (activityIds.length > 0) transaction.topics.add('activities');
+    if (statements.length > 0) {
+      const purgeStatement = buildPurgeEnqueueStatement(getNowMs() - RETENTION_MS);
+      await commit([ADVANCE_CHANGE_SEQ_STATEMENT, ...statements, purgeStatement], {
+        topics: [...transaction.topics],
+        activityIds,
+      });
+    }
+    return changes;
+  }
+
+  function removeUndoEntry(undoId) {
+    clearTimeout(undoEntriesById.get(undoId)?.timer);
+    undoEntriesById.delete(undoId);
+  }
+
+  function registerUndo(changes, extendedUndoId) {
+    const undoId = createUuid();
+    const timer = setTimeout(() => removeUndoEntry(undoId), UNDO_WINDOW_MS + UNDO_GRACE_PERIOD_MS);
+    const earlierChanges = undoEntriesById.get(extendedUndoId)?.changes ?? [];
+    removeUndoEntry(extendedUndoId);
+    undoEntriesById.set(undoId, { changes: [...changes, ...earlierChanges], timer });
+    return undoId;
+  }
+
+  /**
+   * Awaits `operation(transaction)` under the write lock, then commits its records together with
+   * the activities that follow from them, and resolves its result. With `isUndoable` that result
+   * gains an `undoId`, which also reverts `extendedUndoId`.
+   */
+  const write = (operation, { isUndoable, extendedUndoId, ...options } = {}) =>
+    runExclusive(async () => {
+      const transaction = createTransaction(database, { timeMs: getNowMs(), deviceId });
+      transaction.activities = createActivityProjection({ database, athleteStore }, transaction);
+      const result = await operation(transaction);
+      const changes = await commitTransaction(transaction, options);
+      return isUndoable ? { ...result, undoId: registerUndo(changes, extendedUndoId) } : result;
+    });
+
+  /** Calls `visitRecord(item, record)` for each of `items`, `{table, id}`, once its record has been read. */
+  async function visitRecords(transaction, items, visitRecord) {
+    for (const table of RECORD_TABLES) {
+      const tableItems = items.filter(item => item.table === table);
+      await transaction.readRecords(
+        table,
+        tableItems.map(({ id }) => id),
+      );
+      for (const item of tableItems) visitRecord(item, transaction.getRecord(table, item.id));
+    }
+  }
+
+  async function undoChange(undoId) {
+    await write(transaction => {
+      const { changes } = undoEntriesById.get(undoId) ?? {};
+      if (!changes)
+        throw new LapwingError('undo_expired', `undoId ${undoId} is unknown or expired`);
+      return visitRecords(transaction, changes, ({ table, fieldChanges }, record) =>
+        transaction.putRecord(table, revertFields(record, fieldChanges, transaction.version)),
+      );
+    });
+    removeUndoEntry(undoId);
+  }
+
+  // putRecord purges what is due, and the commit queues the job again while more is.
+  const purgeRecords = () =>
+    write(async transaction => {
+      const deletedByMs = transaction.version.timeMs - RETENTION_MS;
+      const rows = await readPurgeCandidates(database, deletedByMs, PURGE_BATCH_SIZE);
+      const items = rows.map(({ tableName, id }) => ({ table: findRecordTable(tableName), id }));
+      await visitRecords(transaction, items, ({ table }, record) =>
+        transaction.putRecord(table, record),
+      );
+    });
+
+  const clearUndoEntries = () => [...undoEntriesById.keys()].forEach(removeUndoEntry);
+  jobQueue.registerWorker({ type: PURGE_JOB, batchSize: 1, handleJobs: purgeRecords });
+  lifecycle.onStart(() =>
+    database.executeBatch([buildPurgeEnqueueStatement(getNowMs() - RETENTION_MS)]),
+  );
+  lifecycle.onStop(clearUndoEntries);
+
+  return {
+    write,
+    undoChange,
+    clearUndoEntries,
+    canUndo: undoId => undoEntriesById.has(undoId),
+
+    /** `transaction.writePatches` as a transaction of its own. */
+    writePatches: (table, patches, options) =>
+      write(transaction => transaction.writePatches(table, patches, options), options),
+  };
+}

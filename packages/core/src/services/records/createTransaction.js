@@ -1,0 +1,134 @@
+import { createRecord, getValue, writeFields } from '@lapwing/shared/records/fields.js';
+import {
+  isPurgeDue,
+  toTombstone,
+  writeDeletion,
+  writeImport,
+} from '@lapwing/shared/records/liveness.js';
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import { v4 as createUuid } from 'uuid';
+import { buildBatchInsertStatements } from '../../repositories/importBatches.js';
+import { readStoredRecords } from '../../repositories/records.js';
+import { RECORD_TABLES } from '../../repositories/recordTables.js';
+
+function hasSameFields({ fields }, { fields: otherFields }) {
+  const names = Object.keys(fields);
+  return (
+    names.length === Object.keys(otherFields).length &&
+    names.every(name => fields[name] === otherFields[name])
+  );
+}
+
+/** Collects changes to records at one `version`, `{timeMs, deviceId}`, until recordStore commits them. */
+export function createTransaction(database, version) {
+  const entriesByTable = new Map(RECORD_TABLES.map(table => [table, new Map()]));
+  // Further statements of the same commit, and the topics that it announces for them.
+  const statements = [];
+  const topics = new Set();
+  const getEntry = (table, id) => entriesByTable.get(table).get(id);
+  const getRecord = (table, id) => getEntry(table, id).record;
+
+  /** The records with this transaction's changes. An unknown id gives one without fields. */
+  async function readRecords(table, ids) {
+    const entries = entriesByTable.get(table);
+    const addEntry = ({ record, deletedAtMs }) =>
+      entries.has(record.id) ||
+      entries.set(record.id, { record, previousRecord: record, deletedAtMs });
+    const unreadIds = ids.filter(id => !entries.has(id));
+    (await readStoredRecords(database, table.tableName, unreadIds)).forEach(addEntry);
+    for (const id of unreadIds) addEntry({ record: createRecord(id), deletedAtMs: null });
+    return ids.map(id => getRecord(table, id));
+  }
+
+  const getDeletedAtMs = (table, record) =>
+    table.isLive(record) ? null : (getEntry(table, record.id).deletedAtMs ?? version.timeMs);
+
+  /** `record` as putRecord would store it. */
+  function applyPurge(table, record) {
+    const deletedAtMs = getDeletedAtMs(table, record);
+    const isDue = deletedAtMs !== null && isPurgeDue(record, deletedAtMs, version.timeMs);
+    return isDue ? toTombstone(record) : record;
+  }
+
+  /** Replaces a record that has been read. With `isResent`, sync sends it even if it is unchanged. */
+  function putRecord(table, record, { isResent = false } = {}) {
+    const entry = getEntry(table, record.id);
+    entry.record = applyPurge(table, record);
+    entry.isResent ||= isResent;
+  }
+
+  /** Makes `record` live, by default as a batch of its own. */
+  const addImport = (record, batchId = createUuid()) =>
+    writeImport(record, { batchId, importedAtMs: version.timeMs }, version);
+
+  /** Lists a result of startBatch among the past imports. */
+  function addBatch(batch) {
+    statements.push(...buildBatchInsertStatements(batch));
+    topics.add('imports');
+  }
+
+  function applyPatch(table, { id, deleted, ...values }, options) {
+    const record = getRecord(table, id);
+    if (deleted)
+      return writeDeletion(record, options.isImmediate ? { isImmediate: true } : {}, version);
+    const defaults = table.getDefaults();
+    const changedValues = pickBy(
+      values,
+      (value, name) =>
+        value !== undefined && !isEqual(value, getValue(record, name) ?? defaults[name]),
+    );
+    const isCreated = deleted === false || !table.isLive(record);
+    return writeFields(
+      isCreated ? addImport(record, options.batch?.id) : record,
+      changedValues,
+      version,
+      options,
+    );
+  }
+
+  return {
+    version,
+    statements,
+    topics,
+    readRecords,
+    getRecord,
+    applyPurge,
+    putRecord,
+    addImport,
+    addBatch,
+
+    async updateRecords(table, ids, updateRecord) {
+      for (const record of await readRecords(table, ids)) putRecord(table, updateRecord(record));
+    },
+
+    /**
+     * Writes the values of each `{id, deleted?, ...values}` that differ, and creates a record that is
+     * not live. `deleted: false` also outlasts a deletion on another device. `options` can have
+     * `isEdit: false`, the import's `batch`, and `isImmediate` for a deletion that keeps no content.
+     */
+    async writePatches(table, patches, options = {}) {
+      await readRecords(
+        table,
+        patches.map(({ id }) => id),
+      );
+      if (options.batch && patches.length > 0) addBatch(options.batch);
+      for (const patch of patches) putRecord(table, applyPatch(table, patch, options));
+    },
+
+    listReadIds: table => [...entriesByTable.get(table).keys()],
+
+    /** `{record, previousRecord, deletedAtMs}` for each record of `table` that is to be stored. */
+    listWrites: table =>
+      [...entriesByTable.get(table).values()]
+        .filter(
+          ({ record, previousRecord, isResent }) =>
+            isResent || (record !== previousRecord && !hasSameFields(record, previousRecord)),
+        )
+        .map(({ record, previousRecord }) => ({
+          record,
+          previousRecord,
+          deletedAtMs: getDeletedAtMs(table, record),
+        })),
+  };
+}

@@ -1,0 +1,237 @@
+// Derives activities from a group of sources. Only measureActivity, which runs between the two
+// functions here, needs tracks. Its result stands for as long as a part's `recipeKey` does.
+import { sortBy, uniq } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { roundOrNull } from '../calc/rounding.js';
+import { pickSportFields } from '../constants/sports.js';
+import { compareTexts, getEditTimeMs, getValue, getVersionTimeMs } from '../records/fields.js';
+import { getPeriod, isManualEntry } from './describeSource.js';
+import { LINK_PREFIX } from './groupSources.js';
+import { ALL_TIME, subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
+import { isSportUnknown } from './overlap.js';
+import { planSources } from './planSources.js';
+import { findLookedUpPlace } from './placeKeys.js';
+
+export const CORRECTION_NAMES = ['startTimeMs', 'distanceM', 'durationS', 'ascentM'];
+
+const MIN_PART_DURATION_MS = 1000;
+const PART_ID_PATTERN = /^(.*?)(@\d+)?$/s;
+
+/** An activity's id is that of any of its sources, then `@<boundaryMs>` if it follows a split. */
+export function parseActivityId(activityId) {
+  const [, sourceId, partSuffix = ''] = PART_ID_PATTERN.exec(activityId);
+  return { sourceId, partSuffix };
+}
+
+/** `[key, value]` for each field `<prefix><key>` of `record` that is not null. */
+export function listEntries(record, prefix) {
+  const entries = [];
+  for (const name in record.fields) {
+    const value = name.startsWith(prefix) ? getValue(record, name) : null;
+    if (value !== null) entries.push([name.slice(prefix.length), value]);
+  }
+  return entries.sort(([a], [b]) => compareTexts(a, b));
+}
+
+const listValues = (record, prefix) => listEntries(record, prefix).map(([, value]) => value);
+
+/** The order in which automatic values count: a service's row, a recording, the rest, a manual entry. */
+function getAutomaticRank({ measurement }) {
+  if (measurement.isListing) return 0;
+  if (measurement.source === 'recorded') return 1;
+  return isManualEntry(measurement) ? 3 : 2;
+}
+
+/** A record with the latest edit of each field in `sources`, or else its first automatic value. */
+function resolveFields(sources) {
+  if (sources.length === 1) return sources[0];
+  const resolved = { fields: {} };
+  for (const source of sources) {
+    for (const [name, field] of Object.entries(source.fields)) {
+      const editTimeMs = getEditTimeMs(source, name);
+      const [value, resolvedValue] = [getValue(source, name), getValue(resolved, name)];
+      const order =
+        editTimeMs - getEditTimeMs(resolved, name) ||
+        (editTimeMs === null
+          ? Number(resolvedValue === null)
+          : compareTexts(JSON.stringify(value), JSON.stringify(resolvedValue)));
+      if (order > 0) resolved.fields[name] = field;
+    }
+  }
+  return resolved;
+}
+
+function selectScope({ fields }, scope) {
+  const entries = Object.entries(fields).filter(([name]) => name.startsWith(scope));
+  return {
+    fields: Object.fromEntries(entries.map(([name, field]) => [name.slice(scope.length), field])),
+  };
+}
+
+function resolveKind(record, measurements, [timelineMeasurement]) {
+  const stated = measurements.find(measurement => !isSportUnknown(measurement));
+  const { sport } =
+    stated ?? measurements.find(({ isSportGuessed }) => isSportGuessed) ?? measurements[0];
+  const matches = measurements.filter(measurement => measurement.sport === sport);
+  const editedSport = getValue(record, 'sport');
+  // A phone without location access records as indoors what a watch recorded outdoors.
+  const saysIndoor = measurement =>
+    measurement.isIndoor &&
+    (measurement === timelineMeasurement ||
+      measurement.isListing ||
+      !timelineMeasurement.summary.endpoints);
+  return {
+    ...pickSportFields(editedSport ?? matches.find(({ subSport }) => subSport) ?? matches[0]),
+    isSportGuessed: !editedSport && !stated && matches[0].isSportGuessed,
+    isIndoor: getValue(record, 'isIndoor') ?? measurements.some(saysIndoor),
+  };
+}
+
+/** `[{partSuffix, interval, cuts}]` for each part between splits that has timer time left. */
+function listPartCuts(record, timelineMeasurements) {
+  const cuts = listValues(record, 'cut:');
+  const boundariesMs = listValues(record, 'split:').sort((a, b) => a - b);
+  const wholePart = { partSuffix: '', interval: ALL_TIME, cuts: [] };
+  if (cuts.length + boundariesMs.length === 0) return [wholePart];
+
+  const hasTimerTime = removedIntervals =>
+    timelineMeasurements.some(measurement => {
+      const pauses = measurement.pauses.map(pause => toInterval(measurement.startTimeMs, pause));
+      const kept = subtractIntervals(getPeriod(measurement), [...removedIntervals, ...pauses]);
+      return sumLengthsMs(kept) >= MIN_PART_DURATION_MS;
+    });
+  const listParts = removedIntervals =>
+    [ALL_TIME.startMs, ...boundariesMs]
+      .map((startMs, index) => {
+        const interval = { startMs, endMs: boundariesMs[index] ?? ALL_TIME.endMs };
+        const keptIntervals = subtractIntervals(interval, removedIntervals);
+        return {
+          partSuffix: index > 0 ? `@${startMs}` : '',
+          interval,
+          cuts: subtractIntervals(ALL_TIME, keptIntervals),
+        };
+      })
+      .filter(part => hasTimerTime(part.cuts));
+  // Cuts that would leave nothing are ignored.
+  return [listParts(cuts), listParts([]), [wholePart]].find(parts => parts.length > 0);
+}
+
+/**
+ * The activities of a group from groupSources, without what needs their tracks. A part's `record`
+ * has its resolved fields. They are stored in every source under the prefix `scope`, apart from
+ * those of the whole group, which `groupRecord` has.
+ */
+export function listActivityParts(group) {
+  const rankedSources = group.length > 1 ? sortBy(group, [getAutomaticRank]) : group;
+  const groupRecord = resolveFields(rankedSources);
+  const plan =
+    group.length > 1 ? planSources(group, name => getValue(groupRecord, `choice:${name}`)) : null;
+  const measurements = rankedSources.map(({ measurement }) => measurement);
+  const timelineMeasurements =
+    plan?.timelineIds.map(id => group.find(source => source.id === id).measurement) ?? measurements;
+  const groupCuts = listValues(groupRecord, 'cut:');
+
+  return listPartCuts(groupRecord, timelineMeasurements).map(({ partSuffix, interval, cuts }) => {
+    const scope = partSuffix && `${partSuffix}/`;
+    const record = scope ? selectScope(groupRecord, scope) : groupRecord;
+    const kind = resolveKind(record, measurements, timelineMeasurements);
+    kind.isCleaningDisabled = getValue(groupRecord, 'isCleaningDisabled') ?? false;
+    const correctionCuts = CORRECTION_NAMES.filter(
+      name => !isEqual(getValue(record, name)?.cuts ?? cuts, cuts),
+    ).map(name => [name, getValue(record, name).cuts]);
+    const corrections = CORRECTION_NAMES.map(name => getValue(record, name));
+    return {
+      id: group[0].id + partSuffix,
+      scope,
+      interval,
+      record,
+      groupRecord,
+      rankedSources,
+      recipe: { sources: group, plan, kind, cuts, groupCuts, correctionCuts },
+      recipeKey: JSON.stringify([
+        plan ?? group[0].id,
+        Object.values(kind),
+        cuts,
+        groupCuts,
+        corrections,
+      ]),
+    };
+  });
+}
+
+// The versions of these two are a quality, not a time.
+const UNTIMED_NAMES = ['measurement', 'identity'];
+
+function getLastChangeTimeMs(sources) {
+  let timeMs = 0;
+  for (const source of sources) {
+    for (const name in source.fields)
+      if (!UNTIMED_NAMES.includes(name)) timeMs = Math.max(timeMs, getVersionTimeMs(source, name));
+  }
+  return timeMs;
+}
+
+/** Every distinct note, in the order in which they were written. */
+export function getNotes(record) {
+  const entries = listEntries(record, 'note:').sort(
+    ([a], [b]) => getEditTimeMs(record, `note:${a}`) - getEditTimeMs(record, `note:${b}`),
+  );
+  return uniq(entries.map(([, text]) => text)).join('\n\n');
+}
+
+export const getTags = record => listValues(record, 'tag:').sort();
+
+export const getEquipmentIds = record => uniq(listValues(record, 'equipment:')).sort();
+
+/** The activity of a part. Each `edited` value overrides a generated or measured one unless null. */
+export function deriveActivity(
+  { id, record, groupRecord, rankedSources, recipe, recipeKey },
+  measurement,
+) {
+  const { sources, kind } = recipe;
+  const adjustments = measurement.correctionAdjustments ?? {};
+  const start = getValue(record, 'startTimeMs');
+  function getCorrection(name, decimalCount) {
+    const value = getValue(record, name)?.value ?? null;
+    return name in adjustments && value
+      ? roundOrNull(value * adjustments[name], decimalCount)
+      : value;
+  }
+  const distinctIds = sources.flatMap(source =>
+    listEntries(source, LINK_PREFIX).flatMap(([otherId, link]) =>
+      link === 'distinct' && getEditTimeMs(source, LINK_PREFIX + otherId) ? otherId : [],
+    ),
+  );
+  return {
+    id,
+    groupId: sources[0].id,
+    recipeKey,
+    deleted: !sources[0].isLive,
+    updatedAtMs: getLastChangeTimeMs(sources),
+    source: (sources.find(({ identity }) => identity.source !== 'manual') ?? sources[0]).identity
+      .source,
+    sourceId: rankedSources.flatMap(({ identity }) => identity.originKeys)[0] ?? null,
+    sport: kind.sport,
+    subSport: kind.subSport,
+    customSportName: kind.customSportName,
+    isSportGuessed: kind.isSportGuessed,
+    isIndoor: kind.isIndoor,
+    multisport:
+      sources.find(source => source.measurement.multisport)?.measurement.multisport ?? null,
+    notes: getNotes(record),
+    tags: getTags(record),
+    equipmentIds: getEquipmentIds(record),
+    rpe: getValue(record, 'rpe'),
+    race: getValue(record, 'race'),
+    dismissals: uniq([...listEntries(record, 'dismissal:').map(([key]) => key), ...distinctIds]),
+    lookedUpPlace: findLookedUpPlace(listEntries(groupRecord, 'place:'), { ...kind, measurement }),
+    editedTitle: getValue(record, 'title'),
+    editedPlace: getValue(record, 'place'),
+    editedStartTimeMs: start && start.value + (adjustments.startTimeMs ?? 0),
+    editedUtcOffsetS: start && start.utcOffsetS,
+    editedDistanceM: getCorrection('distanceM', 2),
+    editedDurationS: getCorrection('durationS', 0),
+    editedAscentM: getCorrection('ascentM', 1),
+    measurement,
+  };
+}
