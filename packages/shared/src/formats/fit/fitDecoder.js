@@ -84,21 +84,23 @@ export function createFitDecoder(createMessageReader) {
     return offset + bytes[offset];
   }
 
+  function getLocalType(bytes, view, offset, endOffset) {
+    const key = String.fromCharCode.apply(null, bytes.subarray(offset + 1, endOffset));
+    if (!localTypesByDefinition.has(key)) {
+      if (localTypesByDefinition.size === MAX_CACHED_DEFINITION_COUNT)
+        localTypesByDefinition.clear();
+      const definition = parseDefinition(bytes, view, offset, endOffset);
+      localTypesByDefinition.set(key, { definition, readMessage: createMessageReader(definition) });
+    }
+    return localTypesByDefinition.get(key);
+  }
+
   function decodeDefinition(bytes, view, offset) {
     const endOffset = findDefinitionEnd(bytes, offset);
     if (!(endOffset <= byteCount)) return offset;
     isStopped = bytes[offset + 2] > 1;
     if (isStopped) return offset;
-    const key = String.fromCharCode.apply(null, bytes.subarray(offset + 2, endOffset));
-    let localType = localTypesByDefinition.get(key);
-    if (localType === undefined) {
-      if (localTypesByDefinition.size === MAX_CACHED_DEFINITION_COUNT)
-        localTypesByDefinition.clear();
-      const definition = parseDefinition(bytes, view, offset, endOffset);
-      localType = { definition, readMessage: createMessageReader(definition) };
-      localTypesByDefinition.set(key, localType);
-    }
-    localTypes[bytes[offset] & 0x0f] = localType;
+    localTypes[bytes[offset] & 0x0f] = getLocalType(bytes, view, offset, endOffset);
     return endOffset;
   }
 

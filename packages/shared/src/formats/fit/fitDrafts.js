@@ -32,11 +32,11 @@ function pickTotals(message) {
   const { avgCadence, avgFractionalCadence = 0, elapsedS, durationS } = message;
   // Some exporters swap the two times.
   const isSwapped = elapsedS > 0 && durationS > MIN_SWAPPED_TIME_RATIO * elapsedS;
-  return {
-    ...Object.fromEntries(TOTAL_NAMES.map(name => [name, message[name] ?? null])),
-    ...(isSwapped && { elapsedS: durationS, durationS: elapsedS }),
+  const totals = {
     avgCadence: avgCadence === undefined ? null : avgCadence + avgFractionalCadence,
   };
+  for (const name of TOTAL_NAMES) totals[name] = message[name] ?? null;
+  return isSwapped ? { ...totals, elapsedS: durationS, durationS: elapsedS } : totals;
 }
 
 // A session or lap is written at its end, which is what its timestamp holds.
@@ -87,11 +87,11 @@ function listSessions({ sessions, sports, laps }, times) {
       .sort((first, second) => first.startTime - second.startTime);
     if (timedSessions.length > 0) return timedSessions;
   }
-  const session = { ...defaults, ...sessions[0] };
+  const session = Object.assign(defaults, sessions[0]);
   const statedTime = session.startTime || (times[0] ?? getStartTime(session));
   const isNearPoints = times.some(time => Math.abs(time - statedTime) < SECONDS_PER_DAY);
   const startTime = isNearPoints ? statedTime : (times[0] ?? statedTime);
-  return startTime >= 0 ? [{ ...session, startTime }] : [];
+  return startTime >= 0 ? [Object.assign(session, { startTime })] : [];
 }
 
 function listPauses(events) {

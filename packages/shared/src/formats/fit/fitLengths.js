@@ -44,7 +44,7 @@ export function prefersLengths(lengths, builder, sessions) {
 
 /** Whether records at `times` are too few to show when each length began and ended. */
 export const needsLengthPoints = (lengths, times) =>
-  new Set(times).size < MIN_POINTS_PER_LENGTH * lengths.length;
+  lengths.length > 0 && new Set(times).size < MIN_POINTS_PER_LENGTH * lengths.length;
 
 const listWallTimes = lengths => lengths.flatMap(({ startTime, endTime }) => [startTime, endTime]);
 
