@@ -45,7 +45,7 @@ export function summarizeLaps(draftLaps, activity) {
       getPausedTimeS: elapsedS => sumPausedTimeS(pauses, startS, startS + elapsedS),
     });
     const labels = pick({ ...(isPoolSwim && isRest && { isRest }), ...lap }, LABEL_NAMES);
-    if (labels.isRest) totals.movingTimeS = 0;
+    if (labels.isRest) Object.assign(totals, { movingTimeS: 0, avgCadence: null });
     return { index, startS: roundOrNull(startS), ...totals, ...labels };
   });
 }

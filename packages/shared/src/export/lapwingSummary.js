@@ -21,7 +21,7 @@ const SUMMARY_FIELD_NAMES = [
   'pauses',
 ];
 
-const LAP_FIELD_NAMES = [...TOTAL_NAMES, 'startS'];
+const LAP_FIELD_NAMES = [...TOTAL_NAMES, 'startS', 'stroke', 'isRest'];
 // With more, the element could exceed the length that the XML reader accepts.
 const MAX_SUMMARY_LAP_COUNT = 1000;
 

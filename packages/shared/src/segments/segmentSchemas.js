@@ -25,6 +25,8 @@ export const SEGMENT_SHAPE = {
   name: z.string().max(2 * MAX_SEGMENT_NAME_LENGTH),
   stravaId: z.int().positive().nullable(),
   sport: z.enum(SPORTS),
+  // Made from a virtual activity, whose world can reuse the coordinates of real roads.
+  isVirtual: z.boolean().nullable(),
   lengthM: z.number().positive(),
   createdAtMs: clockTimeMsSchema,
   points: positionsSchema

@@ -26,8 +26,20 @@ export function buildPositionRows({ measurement }, { series, positionTrackId }) 
       trackId: positionTrackId,
       pointCount: series.t.length,
       breakIndexes: JSON.stringify(breakIndexes),
+      impossibleRanges: JSON.stringify(measurement.impossibleRanges),
     },
   ];
+}
+
+/** A Map from those of `activityIds` that have positions to their `{subSport, impossibleRanges}`. */
+export async function readRankingFields(database, activityIds) {
+  const rows = await readPositionRows(database, 'subSport, impossibleRanges', activityIds);
+  return new Map(
+    rows.map(({ activityId, subSport, impossibleRanges }) => [
+      activityId,
+      { subSport, impossibleRanges: JSON.parse(impossibleRanges) ?? [] },
+    ]),
+  );
 }
 
 /** `{activityId, sport, cellMask}` for those of `activityIds` that have positions. */

@@ -16,7 +16,7 @@ export function readSegmentRows(database, segmentId = null) {
 /** The `limit` fastest efforts on a segment. Equal times share a rank, and the earlier comes first. */
 export async function readLeaderboard(database, segmentId, limit) {
   const rows = await database.queryRows(
-    `SELECT segmentId, activityId, startS, effort.elapsedS, title, localDate
+    `SELECT segmentId, activityId, startS, effort.elapsedS, effort.distanceM, title, localDate
       FROM segment_efforts effort CROSS JOIN activities ON activities.id = activityId
       WHERE segmentId = ? AND +deleted = 0
       ORDER BY effort.elapsedS, startTimeMs, startS LIMIT CAST(? AS INTEGER)`,

@@ -14,13 +14,13 @@ export async function readStravaSegmentIds(database) {
 }
 
 const changesEfforts = ({ values, previousValues }) =>
-  ['sport', 'points'].some(name => !isEqual(values?.[name], previousValues?.[name]));
+  ['sport', 'isVirtual', 'points'].some(name => !isEqual(values?.[name], previousValues?.[name]));
 
 export const segmentTable = defineRecordTable({
   tableName: 'segments',
   topics: ['segments'],
   shape: SEGMENT_SHAPE,
-  toRow: values => omit(values, ['points']),
+  toRow: values => omit(values, ['isVirtual', 'points']),
   buildFollowUpStatements(allChanges) {
     const changes = allChanges.filter(changesEfforts);
     return [

@@ -1,3 +1,4 @@
+import { isVirtualSport } from '@lapwing/shared/constants/sports.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
@@ -51,7 +52,8 @@ export function createSegmentEditing({ database, recordStore, activityReader }) 
       const activity = await activityReader.readActivity(activityId);
       const { series } = await activityReader.readTrack(activity);
       const points = selectSegmentPoints(activity, series, range);
-      const segment = { id: createUuid(), name, sport: activity.sport, points };
+      const isVirtual = isVirtualSport(activity);
+      const segment = { id: createUuid(), name, sport: activity.sport, isVirtual, points };
       await recordStore.write(transaction => addSegments(transaction, [segment]));
       return readLiveSegment(database, segment.id);
     },

@@ -1,4 +1,6 @@
+import { isRanked, isRankedEffort } from '@lapwing/shared/activity/ranking.js';
 import { groupBy } from '@lapwing/shared/collections.js';
+import { isVirtualSport } from '@lapwing/shared/constants/sports.js';
 import { createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
 import { toPositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
@@ -6,6 +8,7 @@ import {
   indexTracks,
   readCellMasks,
   readCellMasksAtGates,
+  readRankingFields,
   visitStoredPositions,
 } from '../../repositories/segments/candidateTracks.js';
 import {
@@ -53,16 +56,23 @@ async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
     ...new Set(pairs.map(pair => pair.segmentId)),
   ]);
   const matchersById = new Map(
-    segments.map(({ id, sport, points }) => [id, { sport, ...createSegmentMatcher(points) }]),
+    segments.map(({ id, sport, isVirtual, points }) => [
+      id,
+      { sport, isVirtual: Boolean(isVirtual), ...createSegmentMatcher(points) },
+    ]),
   );
   const pairsByActivityId = groupBy(pairs, pair => pair.activityId);
+  const rankingFieldsById = await readRankingFields(database, [...pairsByActivityId.keys()]);
   const efforts = [];
   async function scanTrack(activityId, track) {
+    const activity = rankingFieldsById.get(activityId);
+    if (!isRanked(activity)) return;
     for (const { segmentId } of pairsByActivityId.get(activityId)) {
       const matcher = matchersById.get(segmentId);
-      if (matcher?.sport !== track.sport) continue;
-      for (const { startS, elapsedS } of matcher.findEfforts(track)) {
-        efforts.push({ activityId, segmentId, startS, elapsedS });
+      if (matcher?.sport !== track.sport || matcher.isVirtual !== isVirtualSport(activity))
+        continue;
+      for (const effort of matcher.findEfforts(track)) {
+        if (isRankedEffort(activity, effort)) efforts.push({ activityId, segmentId, ...effort });
       }
       await yieldIfDue();
     }

@@ -26,6 +26,39 @@ describe('efforts', () => {
     ]);
   });
 
+  it('leaves out a drive, an e-bike, and a virtual activity unless the segment is virtual', async () => {
+    const { services, addRun, readRanking } = await createSegmentFixture();
+    const createSegment = async activityId =>
+      (await services.segments.createSegment({ activityId, name: 'S', startS: 100, endS: 350 })).id;
+    await addRun({ title: 'Drive', day: 2, speedMps: 14 });
+    const virtualId = await addRun({ title: 'Game', day: 3, subSport: 'virtual' });
+    expect(await readRanking()).toEqual(['1 A 250']);
+    expect(await readDeviceRanking(services, await createSegment(virtualId))).toEqual([
+      '1 Game 250',
+    ]);
+
+    const rideId = await addRun({ title: 'Ride', day: 4, sport: 'ride' });
+    const segmentId = await createSegment(rideId);
+    expect(await readDeviceRanking(services, segmentId)).toEqual(['1 Ride 250']);
+    await services.activities.updateActivity(rideId, { subSport: 'ebike' });
+    expect(await readDeviceRanking(services, segmentId)).toEqual([]);
+  });
+
+  it('has the distance that was covered, for a run that starts and ends inside the segment', async () => {
+    const { services, segmentId, addRun, readRanking } = await createSegmentFixture();
+    await addRun({
+      title: 'B',
+      day: 2,
+      path: [
+        [0, 420],
+        [0, 1380],
+      ],
+    });
+    expect(await readRanking()).toEqual(['1 B 240', '2 A 250']);
+    const { efforts } = await services.segments.getSegment(segmentId);
+    expect(efforts.map(effort => effort.distanceM)).toEqual([960, 1000]);
+  });
+
   it('follows a delete, its undo and the purge', async () => {
     const { services, database, addRun, readRanking, activityId } = await createSegmentFixture();
     const fastId = await addRun({ title: 'B', day: 2, speedMps: 5 });

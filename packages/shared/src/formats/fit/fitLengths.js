@@ -68,7 +68,7 @@ export function fillLengthSeries(builder, lengths) {
     const length = lengths[lengthIndex];
     distM[index] = getDistanceM(time);
     speedMps[index] = length?.startTime <= time ? length.distanceM / length.elapsedS : 0;
-    if (cadence) cadence[index] = speedMps[index] > 0 ? (length.cadence ?? NaN) : 0;
+    if (cadence) cadence[index] = speedMps[index] > 0 ? (length.cadence ?? NaN) : NaN;
   });
 }
 

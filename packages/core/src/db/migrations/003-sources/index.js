@@ -1,6 +1,7 @@
 import { ACTIVITIES_SCHEMA } from './activities.js';
 import { EQUIPMENT_SCHEMA } from './equipment.js';
 import { RECORDS_SCHEMA } from './records.js';
+import { SEGMENTS_SCHEMA } from './segments.js';
 import { TRACKS_SCHEMA } from './tracks.js';
 
 // The tables `release1_*` hold the earlier rows until upgradeLibrary has converted them.
@@ -9,4 +10,5 @@ export const SOURCES_SCHEMA = [
   ...TRACKS_SCHEMA,
   ...ACTIVITIES_SCHEMA,
   ...EQUIPMENT_SCHEMA,
+  ...SEGMENTS_SCHEMA,
 ];
