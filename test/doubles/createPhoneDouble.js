@@ -21,6 +21,7 @@ function createAsyncStorageModule() {
     getValues: async (_name, keys) => keys.map(key => ({ key, value: valuesByKey.get(key) })),
     setValues: async (_name, entries) =>
       entries.forEach(({ key, value }) => valuesByKey.set(key, value)),
+    removeValues: async (_name, keys) => keys.forEach(key => valuesByKey.delete(key)),
   };
 }
 

@@ -16,10 +16,10 @@ import { getRow } from './pages/listPage.js';
 import { getStore, openAppAsSubscriber, openProFeature } from './pages/proPage.js';
 import { getEffortRows, saveSegment } from './pages/segmentsPage.js';
 
-test('a segment is created without the map, renamed and deleted', async ({ page }) => {
+test('a segment is created without the map, edited and deleted', async ({ page }) => {
   await openAppAsSubscriber(page);
-  await callService(page, 'activities.saveDrafts', [
-    buildPathDraft({ title: 'Steady', intervalS: 25 }),
+  const [{ activity }] = await callService(page, 'activities.saveDrafts', [
+    buildPathDraft({ title: 'Steady', sport: 'other', intervalS: 25 }),
   ]);
   await getRow(page, 'Steady').click();
   await pressButton(page, 'New segment from this route');
@@ -31,8 +31,12 @@ test('a segment is created without the map, renamed and deleted', async ({ page 
   await expect(getEffortRows(page)).toHaveText([/3:45.*Top/]);
   await expectAccessible(page);
 
+  await callService(page, 'activities.updateActivity', activity.id, { sport: 'run' });
+  await expect(getText(page, /counts when its sport is Other/)).toBeVisible();
   await pressButton(page, 'Segment options');
-  await pressButton(page, 'Rename segment');
+  await pressButton(page, 'Edit segment');
+  await pressButton(page, 'Sport: Other');
+  await getByRole(page, 'radio', 'Run').click();
   await saveSegment(page, 'Long hill');
   await pressButton(page, 'Back');
   await pressButton(page, /^Long hill.*#1 of 1/);

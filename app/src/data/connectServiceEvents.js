@@ -1,3 +1,4 @@
+import { CHANGE_TOPICS } from '@lapwing/shared/constants/changeTopics.js';
 import { api } from './api.js';
 import { createTopicBatcher } from './createTopicBatcher.js';
 import { setTaskProgress } from './tasks.js';
@@ -17,7 +18,10 @@ function invalidateTopics({ dispatch, getState }, topics) {
 
 /** Applies the events of `services` to `store`. Returns a function that disconnects. */
 export function connectServiceEvents(store, services) {
-  const batcher = createTopicBatcher(topics => invalidateTopics(store, topics));
+  // Any result can depend on today's date.
+  const batcher = createTopicBatcher(topics =>
+    invalidateTopics(store, topics.includes('date') ? CHANGE_TOPICS : topics),
+  );
   const unsubscribe = services.subscribe(event => {
     if (event.type === 'change') batcher.addChange(event);
     if (event.type === 'taskProgress') store.dispatch(setTaskProgress(event));

@@ -3,7 +3,7 @@ import { api } from './api.js';
 
 const { useGetTodayQuery } = api.injectEndpoints({
   endpoints: build => ({
-    getToday: build.query({ queryFn: () => ({ data: getDeviceDate() }), providesTags: ['date'] }),
+    getToday: build.query({ query: () => ['date.getToday'], providesTags: ['date'] }),
   }),
 });
 

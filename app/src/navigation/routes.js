@@ -27,7 +27,7 @@ import { RecordScreen } from '../screens/Record/RecordScreen.jsx';
 import { TrimActivityScreen } from '../screens/Record/report/TrimActivityScreen.jsx';
 import { SensorsScreen } from '../screens/Record/sensors/SensorsScreen.jsx';
 import { NewSegmentScreen } from '../screens/Segments/forms/NewSegmentScreen.jsx';
-import { RenameSegmentScreen } from '../screens/Segments/forms/RenameSegmentScreen.jsx';
+import { EditSegmentScreen } from '../screens/Segments/forms/EditSegmentScreen.jsx';
 import { SegmentDetailScreen } from '../screens/Segments/SegmentDetailScreen.jsx';
 import { SegmentsScreen } from '../screens/Segments/SegmentsScreen.jsx';
 import { AboutScreen } from '../screens/Settings/AboutScreen.jsx';
@@ -73,6 +73,7 @@ export const FULL_SCREENS = {
   ActivityEdit: ActivityEditScreen,
   AthleteProfile: AthleteProfileScreen,
   DeleteData: DeleteDataScreen,
+  EditSegment: EditSegmentScreen,
   EquipmentEvent: EventScreen,
   EquipmentForm: EquipmentFormScreen,
   EquipmentMove: MoveScreen,
@@ -85,7 +86,6 @@ export const FULL_SCREENS = {
   NewSegment: NewSegmentScreen,
   PairDesktop: PairDesktopScreen,
   Paywall: PaywallScreen,
-  RenameSegment: RenameSegmentScreen,
   Restore: RestoreScreen,
   TrimActivity: TrimActivityScreen,
   Watch: WatchScreen,

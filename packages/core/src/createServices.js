@@ -11,6 +11,7 @@ import { createAthleteStore } from './services/athlete/createAthleteStore.js';
 import { createDeletionMethods } from './services/backup/createDeletionMethods.js';
 import { createExportMethods } from './services/backup/createExportMethods.js';
 import { createRestoreMethods } from './services/backup/createRestoreMethods.js';
+import { createDateService } from './services/createDateService.js';
 import { createEquipmentStore } from './services/equipment/createEquipmentStore.js';
 import { createEquipmentService } from './services/equipment/index.js';
 import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
@@ -102,6 +103,12 @@ function createLibraryServices(adapters, runtime, stores) {
     close: lifecycle.stop,
     tasks: { cancelTask: async taskId => taskRunner.cancelTask(taskId) },
     undo: { undoChange: recordStore.undoChange },
+    date: createDateService({
+      appStateMonitor: adapters.appStateMonitor,
+      clock,
+      events,
+      lifecycle,
+    }),
     subscription: { getEntitlement: entitlementStore.getEntitlement },
     athlete: createAthleteService({ recordStore, athleteStore }),
     ...activityServices,

@@ -34,7 +34,7 @@ export function ActivityPickerSheet({
   title,
   emptyMessage,
   filter,
-  isEligible,
+  isEligible = () => true,
   onSelect,
   onClose,
 }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../data/dependencies.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { Notice } from './Notice.jsx';
 
@@ -7,12 +8,17 @@ import { Notice } from './Notice.jsx';
 export function ReadOnlyNotice() {
   const { t } = useTranslation('subscription');
   const navigation = useNavigation();
-  if (useEntitlement().status !== 'lapsed') return null;
+  const { status, isUnconfirmed } = useEntitlement();
+  const hasStore = Boolean(useServices().billing);
+  if (status !== 'lapsed') return null;
+  if (isUnconfirmed && !hasStore)
+    return <Notice icon="lock-outline" message={t('unconfirmed.syncMessage')} />;
+  const key = isUnconfirmed ? 'unconfirmed' : 'lapsed';
   return (
     <Notice
       icon="lock-outline"
-      message={t('lapsed.message')}
-      actionLabel={t('lapsed.renew')}
+      message={t(`${key}.message`)}
+      actionLabel={t(`${key}.renew`)}
       onActionPress={() => navigation.navigate('Paywall')}
     />
   );

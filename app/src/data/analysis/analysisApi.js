@@ -1,8 +1,5 @@
 import { api } from '../api.js';
 
-// A screen can stay mounted for days, and its figures end at the current date.
-const DATE_REFRESH_OPTIONS = { pollingInterval: 10 * 60_000 };
-
 const defineQuery = (build, methodPath, providesTags = ['activities']) =>
   build.query({ query: argument => [methodPath, argument], providesTags, keepUnusedDataFor: 0 });
 
@@ -15,13 +12,9 @@ const analysisApi = api.injectEndpoints({
   }),
 });
 
-export const { useListCompareEntriesQuery } = analysisApi;
-
-export const useOverviewQuery = year =>
-  analysisApi.useGetAnalysisOverviewQuery(year, DATE_REFRESH_OPTIONS);
-
-export const useHistoryQuery = weekCount =>
-  analysisApi.useGetTrainingHistoryQuery(weekCount, DATE_REFRESH_OPTIONS);
-
-export const usePerformanceQuery = weekCount =>
-  analysisApi.useGetPerformanceQuery(weekCount, DATE_REFRESH_OPTIONS);
+export const {
+  useListCompareEntriesQuery,
+  useGetAnalysisOverviewQuery: useOverviewQuery,
+  useGetTrainingHistoryQuery: useHistoryQuery,
+  useGetPerformanceQuery: usePerformanceQuery,
+} = analysisApi;

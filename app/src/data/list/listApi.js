@@ -1,7 +1,7 @@
 import { api } from '../api.js';
 
-/** Equipment links and names decide what a filter or a search matches. */
-export const LIST_TOPICS = ['activities', 'equipment'];
+/** Equipment links, their names and today's date decide what a filter or a search matches. */
+export const LIST_TOPICS = ['activities', 'equipment', 'date'];
 
 // Each keystroke of a search is another filter, and a relative period changes at midnight.
 const defineListQuery = (build, methodName) =>

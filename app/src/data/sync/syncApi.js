@@ -2,6 +2,7 @@ import { api } from '../api.js';
 
 export const {
   useGetSyncStatusQuery,
+  useListOutdatedPeerNamesQuery,
   useFindDesktopsQuery,
   useSetSyncEnabledMutation,
   useSyncNowMutation,
@@ -12,6 +13,11 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     getSyncStatus: build.query({ query: () => ['sync.getStatus'], providesTags: ['sync'] }),
+    listOutdatedPeerNames: build.query({
+      query: () => ['sync.listOutdatedPeerNames'],
+      providesTags: ['sync', 'activities'],
+      keepUnusedDataFor: 0,
+    }),
     findDesktops: build.query({ query: () => ['sync.findDesktops'], keepUnusedDataFor: 0 }),
     setSyncEnabled: build.mutation({ query: isEnabled => ['sync.setEnabled', isEnabled] }),
     syncNow: build.mutation({ query: () => ['sync.syncNow'] }),

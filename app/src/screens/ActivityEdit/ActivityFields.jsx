@@ -1,3 +1,4 @@
+import { isPoolSwim } from '@lapwing/shared/constants/sports.js';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SportPicker } from '../../components/activity/SportPicker.jsx';
@@ -6,6 +7,7 @@ import { DateTimeField } from '../../components/form/DateField.jsx';
 import { DurationField } from '../../components/form/DurationField.jsx';
 import { Field } from '../../components/form/Field.jsx';
 import { getFieldErrorText } from '../../components/form/fieldErrors.js';
+import { FieldRow } from '../../components/form/FieldRow.jsx';
 import { QuantityField } from '../../components/form/QuantityField.jsx';
 import { SwitchField } from '../../components/form/SwitchField.jsx';
 import { TextField } from '../../components/form/TextField.jsx';
@@ -45,10 +47,10 @@ export function TitleAndSportFields({ control, isSportGuessed = false }) {
   );
 }
 
-/** When, how long, how far and where. `children` follow the distance. */
-export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, children }) {
+/** When, how long, how far and where. With `isEntry`, also the other totals of a manual entry. */
+export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, isEntry }) {
   const { t } = useTranslation('list');
-  const sport = useWatch({ control, name: 'sport' });
+  const [sport, subSport] = useWatch({ control, name: ['sport', 'subSport'] });
   return (
     <>
       <DateTimeField
@@ -58,7 +60,12 @@ export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, chi
         utcOffsetS={utcOffsetS}
         maxDate={maxDate}
       />
-      <DurationField control={control} name="durationS" label={t('fields.durationS')} />
+      <DurationField
+        control={control}
+        name="durationS"
+        label={t('fields.durationS')}
+        hint={!isEntry && t('edit.durationHint')}
+      />
       <QuantityField
         control={control}
         name="distanceM"
@@ -67,14 +74,32 @@ export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, chi
         label={t('fields.distanceM')}
         hint={distanceHint}
       />
-      {children}
+      {isEntry && (
+        <FieldRow>
+          <QuantityField
+            control={control}
+            name="ascentM"
+            quantity="elevation"
+            label={t('fields.ascentM')}
+          />
+          <QuantityField
+            control={control}
+            name="avgHr"
+            quantity="heartRate"
+            isInteger
+            label={t('fields.avgHr')}
+          />
+        </FieldRow>
+      )}
       <TextField
         control={control}
         name="place"
         label={t('fields.place')}
         placeholder={t('edit.placePlaceholder')}
       />
-      <SwitchField control={control} name="isIndoor" label={t('indoor.true')} />
+      {!isPoolSwim({ subSport }) && (
+        <SwitchField control={control} name="isIndoor" label={t('indoor.true')} />
+      )}
     </>
   );
 }

@@ -2,9 +2,7 @@ import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { manualActivitySchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '../../components/form/FieldRow.jsx';
 import { FormScreen } from '../../components/form/FormScreen.jsx';
-import { QuantityField } from '../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../components/form/useZodForm.js';
 import { showToast } from '../../components/overlay/Toast.jsx';
 import { useAddManualActivityMutation } from '../../data/list/activityChangesApi.js';
@@ -59,23 +57,7 @@ export function ManualEntryScreen({ navigation }) {
   return (
     <FormScreen form={form} title={t('edit.manualTitle')} onSubmit={saveActivity}>
       <TitleAndSportFields control={control} />
-      <MeasuredFields control={control} maxDate={today}>
-        <FieldRow>
-          <QuantityField
-            control={control}
-            name="ascentM"
-            quantity="elevation"
-            label={t('fields.ascentM')}
-          />
-          <QuantityField
-            control={control}
-            name="avgHr"
-            quantity="heartRate"
-            isInteger
-            label={t('fields.avgHr')}
-          />
-        </FieldRow>
-      </MeasuredFields>
+      <MeasuredFields isEntry control={control} maxDate={today} />
       <DescriptionFields control={control} />
     </FormScreen>
   );

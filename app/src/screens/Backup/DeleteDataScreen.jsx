@@ -10,10 +10,21 @@ import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { Notice } from '../../components/status/Notice.jsx';
 import { useDeleteAllData } from '../../data/backup/useDeleteAllData.js';
+import { useServices } from '../../data/dependencies.js';
 import { useActivityCount } from '../../data/list/listApi.js';
 import { useRecording } from '../../data/record/recordApi.js';
+import { useListOutdatedPeerNamesQuery } from '../../data/sync/syncApi.js';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useLastCopyText } from './useLastCopyText.js';
+
+function UnsyncedNotice() {
+  const { t } = useTranslation('backup');
+  const { data: names = [] } = useListOutdatedPeerNamesQuery(undefined, {
+    skip: !useServices().sync,
+  });
+  if (names.length === 0) return null;
+  return <Notice tone="warning" message={t('delete.unsynced', { names: names.join(', ') })} />;
+}
 
 export function DeleteDataScreen({ navigation }) {
   const { t } = useTranslation('backup');
@@ -54,6 +65,7 @@ export function DeleteDataScreen({ navigation }) {
     >
       <ErrorNotice error={error} />
       {isRecording && <Notice tone="warning" message={t('errors.delete_during_recording')} />}
+      <UnsyncedNotice />
       <EmptyState
         icon="trash-can-outline"
         iconColor="dangerText"
@@ -77,7 +89,9 @@ export function DeleteDataScreen({ navigation }) {
         isLoading={isDeleting}
         onConfirm={confirmDeletion}
         onCancel={dialog.close}
-      />
+      >
+        <UnsyncedNotice />
+      </ConfirmDialog>
     </Screen>
   );
 }

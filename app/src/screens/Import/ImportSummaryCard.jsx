@@ -48,6 +48,7 @@ export function ImportSummaryCard({ result, countText }) {
   const [from, to] = months.map(month => formatDate(month, { style: 'monthYear' }));
   const period = to ? t('result.period', { from, to }) : from;
   const distance = formatQuantityParts('distance', distanceM);
+  const restoredCount = result.files.filter(file => file.isRestored).length;
   return (
     <Card>
       <CardHeading
@@ -64,6 +65,9 @@ export function ImportSummaryCard({ result, countText }) {
           ))}
           <Metric caption={t('result.distance', { unit: distance.unit })} value={distance.value} />
         </MetricRow>
+      )}
+      {restoredCount > 0 && (
+        <Footnote icon="restore" message={t('result.restoredCount', { count: restoredCount })} />
       )}
       {Object.entries(ARCHIVE_COUNT_ICONS)
         .filter(([field]) => result[field] > 0)

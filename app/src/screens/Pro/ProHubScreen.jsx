@@ -19,8 +19,8 @@ import { PRO_FEATURES, ProFeatureRow } from './ProFeatureRow.jsx';
 function PlanBanner() {
   const { t } = useTranslation('subscription');
   const { formatDate } = useFormatter();
-  const { status, trial, expiresAt } = useEntitlement();
-  const planKey = `hub.${trial ? 'trial' : status}`;
+  const { status, trial, expiresAt, isUnconfirmed } = useEntitlement();
+  const planKey = isUnconfirmed ? 'hub.unconfirmed' : `hub.${trial ? 'trial' : status}`;
   return (
     <Banner
       leading={<Logo size={40} />}

@@ -16,7 +16,13 @@ export function Leaderboard({ segment, onShowMore }) {
   const { efforts, effortCount, bestElapsedS, lengthM, sport } = segment;
   const isScanning = useIsScanning();
   if (efforts.length === 0)
-    return <Footnote message={t(isScanning ? 'detail.searching' : 'detail.noEfforts')} />;
+    return (
+      <Footnote
+        message={t(isScanning ? 'detail.searching' : 'detail.noEfforts', {
+          sport: t(`sports.${sport}`),
+        })}
+      />
+    );
   // An effort can start or end a little inside the segment. Any extra length is GPS scatter.
   const formatSpeed = ({ distanceM, elapsedS }) =>
     formatQuantity('speed', Math.min(distanceM ?? lengthM, lengthM) / elapsedS, { sport });

@@ -8,7 +8,7 @@ import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { useDeleteSegmentMutation } from '../../data/segments/segmentsApi.js';
 
-export function SegmentActions({ segment: { id: segmentId, name } }) {
+export function SegmentActions({ segment: { id: segmentId, name, sport } }) {
   const { t } = useTranslation('segments');
   const navigation = useNavigation();
   const [deleteSegment] = useDeleteSegmentMutation();
@@ -26,7 +26,7 @@ export function SegmentActions({ segment: { id: segmentId, name } }) {
         isVisible={menu.isVisible}
         title={name}
         options={[
-          { value: 'rename', label: t('rename'), icon: 'pencil-outline' },
+          { value: 'edit', label: t('edit'), icon: 'pencil-outline' },
           {
             value: 'delete',
             label: t('delete.action'),
@@ -35,8 +35,8 @@ export function SegmentActions({ segment: { id: segmentId, name } }) {
           },
         ]}
         onSelect={action =>
-          action === 'rename'
-            ? navigation.navigate('RenameSegment', { segmentId, name })
+          action === 'edit'
+            ? navigation.navigate('EditSegment', { segmentId, name, sport })
             : confirmation.open()
         }
         onClose={menu.close}

@@ -16,7 +16,6 @@ import { ScanProgress } from './ScanProgress.jsx';
 import { SegmentCard } from './SegmentCard.jsx';
 import { StravaSheet } from './strava/StravaSheet.jsx';
 
-const hasRoute = row => row.routeOutline !== null;
 const renderSegment = ({ item }) => <SegmentCard segment={item} />;
 
 export function SegmentsScreen({ navigation }) {
@@ -72,8 +71,7 @@ export function SegmentsScreen({ navigation }) {
         <ActivityPickerSheet
           title={t('form.chooseActivity')}
           emptyMessage={t('form.noActivities')}
-          filter={{ isIndoor: false }}
-          isEligible={hasRoute}
+          filter={{ isIndoor: false, hasRoute: true }}
           onSelect={activityId => navigation.navigate('NewSegment', { activityId })}
           onClose={closeSheet}
         />

@@ -2,7 +2,7 @@ import { createFakeHealthStore } from '@lapwing/test/fakes/createFakeHealthStore
 import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
 import { waitForHealthCheck } from '@lapwing/test/support/health/waitForHealthCheck.js';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HealthImportScreen } from '../HealthImport/HealthImportScreen.jsx';
 import { WatchRow } from './WatchRow.jsx';
 import { WatchScreen } from './WatchScreen.jsx';
@@ -15,7 +15,7 @@ async function renderConnected(Component, settings, workouts = []) {
   healthStore.device.saveWorkouts(workouts);
   await waitForHealthCheck(dependencies.services.health);
   await renderScreen(Component, { dependencies });
-  return healthStore.device;
+  return { device: healthStore.device, services: dependencies.services };
 }
 
 it.each([
@@ -30,7 +30,7 @@ it.each([
 
 it('retries a failed workout when it is tapped', async () => {
   const workout = buildWorkout();
-  const device = await renderConnected(WatchScreen, { failingIds: [workout.id] }, [workout]);
+  const { device } = await renderConnected(WatchScreen, { failingIds: [workout.id] }, [workout]);
   expect(await screen.findByText('Not all imported')).toBeOnTheScreen();
   device.updateSettings({ failingIds: [] });
   fireEvent.press(screen.getByText('Failed'));
@@ -49,4 +49,13 @@ it('does not call the watch "On" while a workout has failed', async () => {
   await renderConnected(WatchRow, { failingIds: [workout.id] }, [workout]);
   expect(await screen.findByText('Some workouts could not be imported')).toBeOnTheScreen();
   expect(screen.queryByText('On')).toBeNull();
+});
+
+it('says that an import brought back a deleted workout', async () => {
+  const { services } = await renderConnected(HealthImportScreen, {}, [buildWorkout()]);
+  const [{ activity }] = await services.health.listRecentWorkouts();
+  await act(() => services.activities.deleteActivities([activity.id]));
+  fireEvent.press(await screen.findByText('All'));
+  fireEvent.press(screen.getByText('Import'));
+  expect(await screen.findByText('1 that you had deleted is back in your log.')).toBeOnTheScreen();
 });

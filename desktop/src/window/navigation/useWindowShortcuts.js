@@ -12,7 +12,8 @@ export const getKeyName = ({ key = '', ctrlKey, metaKey }) =>
 const hasOverlay = () => document.querySelector('[aria-modal="true"]') !== null;
 
 /** An input with an `enterKeyHint` uses Enter for its text, for example to add a tag. */
-const isSubmitTarget = target => target.matches('input') && !(target.enterKeyHint && target.value);
+const isSubmitTarget = target =>
+  target.matches('input:valid') && !(target.enterKeyHint && target.value);
 
 function handleKeyDown(event) {
   const { target } = event;

@@ -30,6 +30,9 @@ export const isDownhillSport = ({ subSport }) =>
 /** Whether the positions are those of a simulated course, not of the athlete. */
 export const isVirtualSport = ({ subSport }) => subSport === 'virtual';
 
+/** It always counts as indoor. */
+export const isPoolSwim = ({ subSport }) => subSport === 'pool';
+
 export const isFootSport = sport => sport === 'run' || sport === 'walk' || sport === 'hike';
 
 export const STEPS_PER_STRIDE = 2;

@@ -43,6 +43,7 @@ export const filterSchema = z
     search: z.string().max(MAX_SEARCH_LENGTH).default(''),
     sports: defineChoices(z.enum(SPORTS)),
     subSports: defineChoices(z.enum(SUB_SPORTS)),
+    hasRoute: defineNullable(z.boolean()),
     period: z.enum([...PRESET_PERIODS, 'custom']).default('allTime'),
     fromDate: defineNullable(z.iso.date()),
     toDate: defineNullable(z.iso.date()),

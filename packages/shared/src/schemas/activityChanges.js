@@ -45,22 +45,23 @@ export const activityUpdateSchema = activityChangesSchema.extend({
   keepsWallClock: z.boolean().optional(),
 });
 
-/** Refuses a unit error, such as metres typed as kilometres, unless `isExempt(values)`. */
-export const refineSpeed = (schema, isExempt = () => false) =>
-  schema.refine(
-    values =>
-      isExempt(values) ||
-      !(values.distanceM > IMPOSSIBLE_SPEED_MPS[values.sport] * values.durationS),
-    { path: ['distanceM'], error: 'speed_impossible' },
-  );
+/** Whether a unit error, such as metres typed as kilometres, is the only explanation. */
+export const hasImpossibleSpeed = ({ sport, distanceM, durationS }) =>
+  distanceM > IMPOSSIBLE_SPEED_MPS[sport] * durationS;
+
+/** The changes to an activity that was entered by hand, which has no recorded duration to return to. */
+export const entryChangesSchema = activityChangesSchema.extend({
+  durationS: z.int().min(1).max(MAX_DURATION_S).optional(),
+});
 
 /** An activity entered by hand. `equipmentIds` null links the default equipment. */
-export const manualActivitySchema = refineSpeed(
-  activityChangesSchema.required({ sport: true, startTimeMs: true }).extend({
-    durationS: z.int().min(1).max(MAX_DURATION_S),
-    equipmentIds: editableFieldsSchema.shape.equipmentIds.nullish(),
-  }),
-);
+export const manualActivitySchema = entryChangesSchema
+  .required({ sport: true, startTimeMs: true, durationS: true })
+  .extend({ equipmentIds: editableFieldsSchema.shape.equipmentIds.nullish() })
+  .refine(values => !hasImpossibleSpeed(values), {
+    path: ['distanceM'],
+    error: 'speed_impossible',
+  });
 
 /** What can be changed in many activities at once. */
 export const bulkEditSchema = activityChangesSchema

@@ -48,7 +48,8 @@ export const zoneSetSchema = z.discriminatedUnion('metric', [
 /** A zone set that the user enters: no heart rate zone starts above `maxHr`. */
 export const createZoneInputSchema = ({ maxHr }) =>
   zoneSetSchema.superRefine(({ metric, bounds }, context) => {
-    const index = metric === 'hr' ? bounds.findIndex(bound => bound > maxHr) : -1;
+    if (metric !== 'hr' || context.issues.length > 0) return;
+    const index = bounds.findIndex(bound => bound > maxHr);
     if (index >= 0)
       context.addIssue({ code: 'custom', path: ['bounds', index], message: 'zone_above_max_hr' });
   });

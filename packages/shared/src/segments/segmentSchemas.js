@@ -11,10 +11,13 @@ const MAX_STARRED_COUNT = 2000;
 const nameSchema = z.string().trim().min(1).max(MAX_SEGMENT_NAME_LENGTH);
 const positionsSchema = z.array(z.tuple([latSchema, lonSchema])).min(2);
 
-export const segmentChangesSchema = z.strictObject({ name: nameSchema });
+export const segmentChangesSchema = z
+  .strictObject({ name: nameSchema, sport: z.enum(SPORTS) })
+  .partial();
 
 /** `startS` and `endS` are times in the activity's track. */
-export const newSegmentSchema = segmentChangesSchema.extend({
+export const newSegmentSchema = z.strictObject({
+  name: nameSchema,
   activityId: z.string(),
   startS: z.number(),
   endS: z.number(),

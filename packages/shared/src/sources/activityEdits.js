@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { getTagKey, normalizeTags } from '../activity/tags.js';
 import { toLocalDate } from '../calc/localTime.js';
-import { pickSportFields } from '../constants/sports.js';
+import { isPoolSwim, pickSportFields } from '../constants/sports.js';
 import { adaptEquipmentIds, getActivityKind } from '../equipment/defaultEquipment.js';
 import { EQUIPMENT_TYPE_DEFINITIONS, EQUIPMENT_TYPES } from '../equipment/equipmentTypes.js';
 import { hashTexts } from '../formats/createContentHasher.js';
@@ -131,7 +131,11 @@ export function planActivityEdit(part, changes, equipmentItems) {
   const automaticValues = {};
   const equipmentValues = changes.equipmentIds
     ? buildEquipmentValues(record, changes.equipmentIds, equipmentItems)
-    : adaptEquipment(part, { sport: sport.sport, isIndoor }, equipmentItems);
+    : adaptEquipment(
+        part,
+        { sport: sport.sport, isIndoor: isIndoor || isPoolSwim(sport) },
+        equipmentItems,
+      );
   for (const [name, value] of Object.entries(equipmentValues)) {
     const isChosen = changes.equipmentIds || getEditTimeMs(record, name) !== null;
     (isChosen ? edits : automaticValues)[name] = value;

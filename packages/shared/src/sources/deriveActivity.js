@@ -2,8 +2,9 @@
 // functions here, needs tracks. Its result stands for as long as a part's `recipeKey` does.
 import { sortBy, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
+import { normalizePlace } from '../activity/normalizePlace.js';
 import { roundOrNull } from '../calc/rounding.js';
-import { pickSportFields } from '../constants/sports.js';
+import { isPoolSwim, pickSportFields } from '../constants/sports.js';
 import { compareTexts, getEditTimeMs, getValue, getVersionTimeMs } from '../records/fields.js';
 import { getPeriod, isManualEntry } from './describeSource.js';
 import { LINK_PREFIX } from './groupSources.js';
@@ -80,10 +81,14 @@ function resolveKind(record, measurements, [timelineMeasurement]) {
     (measurement === timelineMeasurement ||
       measurement.isListing ||
       !timelineMeasurement.summary.endpoints);
+  const sportFields = pickSportFields(
+    editedSport ?? matches.find(({ subSport }) => subSport) ?? matches[0],
+  );
   return {
-    ...pickSportFields(editedSport ?? matches.find(({ subSport }) => subSport) ?? matches[0]),
+    ...sportFields,
     isSportGuessed: !editedSport && !stated && matches[0].isSportGuessed,
-    isIndoor: getValue(record, 'isIndoor') ?? measurements.some(saysIndoor),
+    isIndoor:
+      isPoolSwim(sportFields) || (getValue(record, 'isIndoor') ?? measurements.some(saysIndoor)),
   };
 }
 
@@ -226,7 +231,7 @@ export function deriveActivity(
     dismissals: uniq([...listEntries(record, 'dismissal:').map(([key]) => key), ...distinctIds]),
     lookedUpPlace: findLookedUpPlace(listEntries(groupRecord, 'place:'), { ...kind, measurement }),
     editedTitle: getValue(record, 'title'),
-    editedPlace: getValue(record, 'place'),
+    editedPlace: normalizePlace(getValue(record, 'place')),
     editedStartTimeMs: start && start.value + (adjustments.startTimeMs ?? 0),
     editedUtcOffsetS: start && start.utcOffsetS,
     editedDistanceM: getCorrection('distanceM', 2),

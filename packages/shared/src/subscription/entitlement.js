@@ -23,6 +23,9 @@ export function getEntitlementStatus({ pro, expiresAt }, nowMs) {
   return pro && nowMs <= Date.parse(expiresAt) + GRACE_PERIOD_MS ? 'active' : 'lapsed';
 }
 
+/** Whether a library brought a subscription that is still paid for, but that no store has confirmed. */
+export const isUnconfirmed = ({ pro, expiresAt }, nowMs) => !pro && Date.parse(expiresAt) > nowMs;
+
 const getEndTime = (expiresAt, nowMs) =>
   expiresAt && new Date(Math.min(Date.parse(expiresAt), nowMs)).toISOString();
 
@@ -30,13 +33,14 @@ const getEndTime = (expiresAt, nowMs) =>
 export function applyStoreEntitlement(cached, { pro, trial, expiresAt }, nowMs) {
   const lastChecked = new Date(nowMs).toISOString();
   if (pro) return { pro, trial, expiresAt, lastChecked };
+  if (isUnconfirmed(cached, nowMs)) return { ...cached, lastChecked };
   // Google Play does not list ended subscriptions, so only the cache knows that there was one.
   const endedAt = getEndTime(expiresAt ?? cached.expiresAt, nowMs);
   return { pro, trial: false, expiresAt: endedAt, lastChecked };
 }
 
 /** Turns "none" into "lapsed" if a library arrives with an `expiresAt`. Only the store grants Pro. */
-export function applyFormerSubscription(cached, expiresAt, nowMs) {
+export function applyFormerSubscription(cached, expiresAt) {
   if (cached.expiresAt !== null) return cached;
-  return { ...cached, pro: false, expiresAt: getEndTime(expiresAt, nowMs) };
+  return { ...cached, pro: false, expiresAt };
 }

@@ -28,7 +28,9 @@ export function ReminderScreen({ route }) {
     <FormScreen
       form={form}
       title={t(reminder ? 'reminders.edit' : 'reminders.add')}
-      onSubmit={values => submitChange(t('reminders.saved'), ...saveCall, values)}
+      onSubmit={(values, changes) =>
+        submitChange(t('reminders.saved'), ...saveCall, reminder ? changes : values)
+      }
       headerAction={
         reminder && (
           <DeleteRecordButton

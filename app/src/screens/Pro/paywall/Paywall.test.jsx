@@ -51,3 +51,18 @@ it('says to subscribe on the phone where there is no store', async () => {
   expect(await screen.findByText(/^Subscribe in Lapwing on your phone/)).toBeOnTheScreen();
   expect(screen.queryByText('Restore')).toBeNull();
 });
+
+it('remembers a purchase that was pending before it opened', async () => {
+  await renderPaywall({ isPending: true });
+  expect(await screen.findByText(/waiting for approval/)).toBeOnTheScreen();
+});
+
+it('offers Retry when the price request hangs', async () => {
+  const dependencies = await createTestDependencies();
+  const { billingService } = dependencies.coreAdapters;
+  jest.spyOn(billingService, 'getOffer').mockReturnValueOnce(new Promise(() => {}));
+  await renderScreen(PaywallScreen, { dependencies });
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await pressButton('Retry');
+  expect(await screen.findByText('£29.99')).toBeOnTheScreen();
+});

@@ -31,13 +31,14 @@ export function usePaywall() {
     tone: 'danger',
     onRetry: () => offerQuery.refetch(),
   };
+  const pendingNotice = offerQuery.data?.isPending ? PENDING_NOTICE : null;
   return {
     hasStore,
     offer: offerQuery.isError ? undefined : offerQuery.data,
     isLoadingOffer: offerQuery.isLoading,
     isPurchasing,
     isRestoring,
-    notice: offerQuery.isError ? offerNotice : actionNotice,
+    notice: offerQuery.isError ? offerNotice : (actionNotice ?? pendingNotice),
     purchasePro: () => runStoreAction(requestPurchase, 'purchaseFailed', null),
     restorePurchase: () => runStoreAction(requestRestore, 'storeUnreachable', NOT_FOUND_NOTICE),
   };

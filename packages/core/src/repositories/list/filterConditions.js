@@ -104,6 +104,8 @@ export const buildChoiceConditions = criteria => ({
 export function buildFilterCondition(criteria) {
   return joinConditions('AND', [
     createCondition('deleted = 0'),
+    criteria.hasRoute !== null &&
+      createCondition(`routeOutline IS ${criteria.hasRoute ? 'NOT NULL' : 'NULL'}`),
     matchDates(criteria),
     ...Object.values(buildChoiceConditions(criteria)),
     ...RANGE_FIELDS.map(field => matchRange(field, criteria[field])),

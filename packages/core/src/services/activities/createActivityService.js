@@ -1,9 +1,14 @@
 import { getDistanceScale, scaleSeriesDistance } from '@lapwing/shared/activity/corrections.js';
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
+import { assertPossibleSpeed, assertStartNotFuture } from '@lapwing/shared/activity/editChecks.js';
 import { resolveStartChange } from '@lapwing/shared/activity/resolveStartChange.js';
 import { buildTrackOverview } from '@lapwing/shared/chart/trackOverview.js';
-import { activityUpdateSchema } from '@lapwing/shared/schemas/activityChanges.js';
+import {
+  activityUpdateSchema,
+  entryChangesSchema,
+} from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { isEntryPart } from '@lapwing/shared/sources/activityEdits.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { difference, xor } from 'es-toolkit/array';
@@ -46,6 +51,13 @@ function toEffectiveChanges(activity, changes) {
   return { ...effective, utcOffsetS: changes.utcOffsetS };
 }
 
+function assertValidChanges(activity, changes, { isEntry, clock }) {
+  if (changes.startTimeMs) assertStartNotFuture(changes.startTimeMs, clock);
+  if (isEntry) parseInput(entryChangesSchema, { durationS: changes.durationS });
+  const restoredTotals = isEntry ? {} : activity.measurement.totals;
+  assertPossibleSpeed(describeActivity(activity), changes, restoredTotals);
+}
+
 export function createActivityService({
   database,
   clock,
@@ -70,7 +82,11 @@ export function createActivityService({
       await entitlementStore.assertPro();
       for (const id of difference(equipmentIds, activity.equipmentIds)) requireRecord(items, id);
     }
-    await editActivities(transaction, [activityId], () => changes, items);
+    function getChanges(part) {
+      assertValidChanges(activity, changes, { isEntry: isEntryPart(part), clock });
+      return changes;
+    }
+    await editActivities(transaction, [activityId], getChanges, items);
   }
 
   return {

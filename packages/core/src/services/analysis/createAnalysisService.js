@@ -10,6 +10,7 @@ import { DAYS_PER_WEEK } from '@lapwing/shared/constants/time.js';
 import { ZONE_METRICS } from '@lapwing/shared/constants/training.js';
 import { HEALTH_SAMPLE_TYPES } from '@lapwing/shared/schemas/healthSample.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import {
   readActivityYears,
@@ -69,9 +70,13 @@ export function createAnalysisService({ database, clock, healthSampleStore }) {
         readZoneSeries(database, year),
       ]);
       const newBestCutoffDate = addDays(getToday(clock), -NEW_BEST_DAY_COUNT);
+      const isRecent = best => best.localDate > newBestCutoffDate;
+      const allTimeBests =
+        year && bests.some(isRecent) ? await readTopBests(database, years) : bests;
+      const isNew = best => isRecent(best) && allTimeBests.some(other => isEqual(other, best));
       return {
         years,
-        bests: bests.map(best => ({ ...best, isNew: best.localDate > newBestCutoffDate })),
+        bests: bests.map(best => ({ ...best, isNew: isNew(best) })),
         weeklyZones,
       };
     },

@@ -68,6 +68,14 @@ describe('getOverview', () => {
     });
   });
 
+  test("does not mark a year's best as new beside a faster one of another year", async () => {
+    await saveTrack('2025-05-01T07:00Z', { speedMps: 5 });
+    await saveTrack('2026-10-01T07:00Z', { speedMps: 4 });
+    expect(await findBest('run', '1km', 2026)).toMatchObject({ value: 250, isNew: false });
+    await saveTrack('2026-10-02T07:00Z', { speedMps: 5.5 });
+    expect((await findBest('run', '1km', 2026)).isNew).toBe(true);
+  });
+
   test('gives an equalled best to the earliest activity, and follows delete and undo', async () => {
     const second = await saveTrack('2026-02-01T07:00Z');
     const first = await saveTrack('2026-01-01T07:00Z');

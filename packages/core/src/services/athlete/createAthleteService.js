@@ -2,9 +2,9 @@ import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { ZONE_METRICS } from '@lapwing/shared/constants/training.js';
 import {
   athleteProfileSchema,
+  createZoneInputSchema,
   profileChangesSchema,
   zoneSetKeySchema,
-  zoneSetSchema,
 } from '@lapwing/shared/schemas/athlete.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { athleteProfileTable, zoneSetTable } from '../../repositories/athlete.js';
@@ -37,7 +37,7 @@ export function createAthleteService({ recordStore, athleteStore }) {
     },
 
     async saveZoneSet(input) {
-      const zoneSet = parseInput(zoneSetSchema, input);
+      const zoneSet = parseInput(createZoneInputSchema(await getProfile()), input);
       await recordStore.writePatches(zoneSetTable, [
         { id: getZoneSetId(zoneSet), ...zoneSet, deleted: false },
       ]);

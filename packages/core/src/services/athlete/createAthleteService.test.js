@@ -116,3 +116,10 @@ test.each([
     services.athlete.saveZoneSet({ sport: 'run', metric, bounds }),
   ).rejects.toMatchObject({ code: 'invalid_input', details: { issues: [{ path }] } });
 });
+
+test('refuses a heart rate zone above the maximum of the profile', async () => {
+  const { services } = await createTestServices();
+  await expect(
+    services.athlete.saveZoneSet({ sport: 'run', metric: 'hr', bounds: [90, 110, 130, 150, 191] }),
+  ).rejects.toThrow('zone_above_max_hr');
+});

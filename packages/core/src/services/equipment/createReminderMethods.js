@@ -1,7 +1,9 @@
 import { reminderSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { timeMsSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { pick } from 'es-toolkit/object';
 import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
 import { requireActiveItem, requireRecord } from './catalogLookup.js';
 import { assertNotFuture } from './mountPlans.js';
 
@@ -25,8 +27,17 @@ export function createReminderMethods({ clock, equipmentStore: { applyUndoableCh
       return { undoId, reminderId: reminder.id };
     },
 
+    /** Applies the fields that `input` has. */
     updateReminder: (reminderId, input) =>
-      patchRecord('reminders', reminderId, parseInput(reminderSchema, input)),
+      applyUndoableChange(({ reminders }) => {
+        const changes = parseInput(z.looseObject({}), input);
+        const stored = pick(
+          requireRecord(reminders, reminderId),
+          Object.keys(reminderSchema.shape),
+        );
+        const fields = parseInput(reminderSchema, { ...stored, ...changes });
+        return { reminders: [{ ...pick(fields, Object.keys(changes)), id: reminderId }] };
+      }),
 
     /** Its entries stay in the service log. */
     deleteReminder: reminderId => patchRecord('reminders', reminderId, { deleted: true }),

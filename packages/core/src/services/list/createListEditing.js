@@ -1,5 +1,7 @@
+import { assertStartNotFuture } from '@lapwing/shared/activity/editChecks.js';
 import { changeTags } from '@lapwing/shared/activity/tags.js';
 import { MAX_TAG_COUNT } from '@lapwing/shared/constants/limits.js';
+import { isPoolSwim } from '@lapwing/shared/constants/sports.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import {
   activityIdsSchema,
@@ -11,7 +13,7 @@ import { getTags } from '@lapwing/shared/sources/deriveActivity.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { editActivities } from '../activities/activityEditing.js';
 
-export function createListEditing({ database, recordStore, draftSaver, entitlementStore }) {
+export function createListEditing({ database, clock, recordStore, draftSaver, entitlementStore }) {
   return {
     /** Applies `edit` to all of `activityIds` or to none. Returns `{undoId, changedCount}`. */
     async editActivities(activityIds, edit) {
@@ -44,6 +46,8 @@ export function createListEditing({ database, recordStore, draftSaver, entitleme
         manualActivitySchema,
         values,
       );
+      assertStartNotFuture(fields.startTimeMs, clock);
+      if (isPoolSwim(fields)) fields.isIndoor = true;
       if (fields.equipmentIds?.length > 0) await entitlementStore.assertPro();
       const deviceTotals = { durationS, distanceM, ascentM, avgHr };
       return (await draftSaver.saveDraft({ ...fields, source: 'manual', deviceTotals })).activity;

@@ -7,7 +7,7 @@ export function createListServices({ database, clock, recordStore, draftSaver, e
   return {
     list: {
       ...createListQueries({ database, clock }),
-      ...createListEditing({ database, recordStore, draftSaver, entitlementStore }),
+      ...createListEditing({ database, clock, recordStore, draftSaver, entitlementStore }),
     },
     savedViews: createSavedViewService({ database, recordStore }),
     attention: createAttentionService({ database, recordStore }),

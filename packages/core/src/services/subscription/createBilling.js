@@ -1,8 +1,12 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { applyStoreEntitlement } from '@lapwing/shared/subscription/entitlement.js';
 import { Mutex } from 'async-mutex';
+import { withTimeout } from 'es-toolkit/promise';
 
 const UNAVAILABLE_CODE = 'billing_unavailable';
+// A purchase or restore waits for the user, and so has no timeout.
+const QUERY_METHOD_NAMES = ['getOffer', 'getEntitlement'];
+const QUERY_TIMEOUT_MS = 10_000;
 
 /** Keeps the cached entitlement in step with the `billingService` adapter. */
 export function createBilling(dependencies) {
@@ -12,8 +16,11 @@ export function createBilling(dependencies) {
   const cacheMutex = new Mutex();
 
   async function callStore(methodName) {
+    const callMethod = () => billingService[methodName]();
     try {
-      return await billingService[methodName]();
+      return await (QUERY_METHOD_NAMES.includes(methodName)
+        ? withTimeout(callMethod, QUERY_TIMEOUT_MS)
+        : callMethod());
     } catch (cause) {
       const message = `billingService.${methodName} failed: ${cause.message}`;
       throw new LapwingError(UNAVAILABLE_CODE, message, { cause });
@@ -53,8 +60,14 @@ export function createBilling(dependencies) {
   lifecycle.onStop(appStateMonitor.subscribe(isForeground => isForeground && startRefresh()));
 
   return {
-    /** `{productId, price, trialEligible}`. */
-    getOffer: () => callStore('getOffer'),
+    /** `{productId, price, trialEligible, isPending}`. A pending purchase awaits approval. */
+    async getOffer() {
+      const [offer, { isPending }] = await Promise.all([
+        callStore('getOffer'),
+        callStore('getEntitlement'),
+      ]);
+      return { ...offer, isPending: Boolean(isPending) };
+    },
 
     /** The entitlement. Without `pro`, the purchase `isPending` or was cancelled. */
     purchase: () => requestEntitlement('purchase'),

@@ -4,6 +4,7 @@ import {
   applyFormerSubscription,
   entitlementSchema,
   getEntitlementStatus,
+  isUnconfirmed,
   NO_ENTITLEMENT,
 } from '@lapwing/shared/subscription/entitlement.js';
 import { Mutex } from 'async-mutex';
@@ -22,7 +23,13 @@ export function createEntitlementStore({ database, clock, events }) {
     const cached = await readCachedEntitlement();
     const status = getEntitlementStatus(cached, clock.getTimeMs());
     const pro = status === 'active';
-    return { ...cached, status, pro, trial: pro && cached.trial };
+    return {
+      ...cached,
+      status,
+      pro,
+      trial: pro && cached.trial,
+      isUnconfirmed: isUnconfirmed(cached, clock.getTimeMs()),
+    };
   }
 
   async function writeCachedEntitlement(entitlement) {
@@ -47,9 +54,7 @@ export function createEntitlementStore({ database, clock, events }) {
 
     /** Makes Pro data readable if its source, a backup or a desktop, knew an `expiresAt`. */
     recordFormerSubscription: expiresAt =>
-      updateCachedEntitlement(cached =>
-        applyFormerSubscription(cached, expiresAt, clock.getTimeMs()),
-      ),
+      updateCachedEntitlement(cached => applyFormerSubscription(cached, expiresAt)),
 
     /** Guards the user's own edits of Pro data. Import, restore and sync do not call it. */
     async assertPro() {

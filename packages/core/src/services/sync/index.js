@@ -42,6 +42,15 @@ export function createSyncServices(dependencies) {
        */
       getStatus: async () => ({ role, device, ...(await getStatus()) }),
 
+      /** The names of the paired devices that lack some of this device's changes. */
+      async listOutdatedPeerNames() {
+        const peers = await store.readPeers();
+        const counts = await Promise.all(
+          peers.map(peer => dependencies.recordExchange.countChanges(peer.cursors[role])),
+        );
+        return peers.filter((_, index) => counts[index] > 0).map(({ name }) => name);
+      },
+
       unpairDevice: peerId => removePeers(peer => peer.id === peerId),
     },
   };

@@ -29,8 +29,11 @@ export async function importChanges(dependencies, { scanStartMs, isManual, onRes
     }
   }
 
-  async function listUnknownWorkouts(startMs) {
-    const workouts = await healthStore.listWorkouts({ startMs: Math.min(startMs, nowMs), endMs });
+  /** The store lists workouts by their start, and one that was in progress at `timeMs` counts too. */
+  async function listUnknownWorkouts(timeMs) {
+    const minEndMs = Math.min(timeMs, nowMs);
+    const range = { startMs: minEndMs - LATE_DATA_PERIOD_MS, endMs };
+    const workouts = (await healthStore.listWorkouts(range)).filter(item => item.endMs >= minEndMs);
     const entries = await readLogEntries(database, listIds(workouts));
     const knownIds = new Set(listIds(entries));
     return workouts.filter(({ id }) => !knownIds.has(id));

@@ -47,7 +47,14 @@ export function createWatchServices(coreDependencies) {
   /** Resolves `{importedCount, skippedCount, failedCount, sampleCount, isCancelled, workouts}`. */
   async function importRange(request) {
     const range = parseInput(healthImportSchema, request);
-    await connection.connect(clock.getTimeMs());
+    const nowMs = clock.getTimeMs();
+    const isFirstConnection = !(await healthState.connection.read());
+    await connection.connect(nowMs);
+    if (isFirstConnection) {
+      // The cursor reports the workouts that are still on the watch when they arrive.
+      const cursor = await healthStore.createCursor(nowMs - LATE_DATA_PERIOD_MS);
+      await healthState.changeFeed.write({ cursor, verifiedAtMs: nowMs });
+    }
     return rangeImporter.importRange(range);
   }
 

@@ -219,3 +219,14 @@ test('daily values are whole at the edges of the range and of each read', async 
   expect([samples[0].date, samples.at(-1).date]).toEqual(['2025-01-01', '2025-12-31']);
   expect(new Set(samples.map(({ value }) => value))).toEqual(new Set([7]));
 });
+
+test.each([
+  ['in progress', '2026-10-06T11:55:00Z'],
+  ['finished but still on the watch', '2026-10-06T11:00:00Z'],
+])('a workout that is %s during the first import arrives afterwards', async (_, startTime) => {
+  const subject = await createSubject([]);
+  await subject.health.importRange(TODAY);
+  subject.clock.advanceTime(600_000);
+  await subject.deliverWorkouts(buildWorkout({ startTime }));
+  expect(await subject.listOutcomes()).toEqual(['new']);
+});
