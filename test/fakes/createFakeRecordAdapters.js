@@ -8,7 +8,7 @@ const appendValue = (list, value) => list.setValue([...list.getValue(), value]);
 
 /** Fakes of the adapters that only a phone has, for the recorder and its screens. */
 export function createFakeRecordAdapters() {
-  const splits = createObservableValue([]);
+  const cues = createObservableValue([]);
   const effects = createObservableValue([]);
   const pulseCounts = createObservableValue([]);
   const isEnabled = createObservableValue(false);
@@ -17,7 +17,7 @@ export function createFakeRecordAdapters() {
       foregroundService: createFakeForegroundService(),
       locationProvider: createFakeLocationProvider(),
       sensorProvider: createFakeSensorProvider(),
-      speechService: { announceSplit: async split => appendValue(splits, split), splits },
+      speechService: { announceCue: async cue => appendValue(cues, cue), cues },
       vibrator: { vibrate: pulseCount => appendValue(pulseCounts, pulseCount), pulseCounts },
     },
     platformAdapters: {

@@ -39,6 +39,8 @@ import { StreetMapsScreen } from '../screens/StreetMaps/StreetMapsScreen.jsx';
 import { PairDesktopScreen } from '../screens/Sync/PairDesktopScreen.jsx';
 import { SyncScreen } from '../screens/Sync/SyncScreen.jsx';
 import { WatchScreen } from '../screens/Watch/WatchScreen.jsx';
+import { WorkoutEditorScreen } from '../screens/Workouts/editor/WorkoutEditorScreen.jsx';
+import { WorkoutsScreen } from '../screens/Workouts/WorkoutsScreen.jsx';
 
 /** The first screen of each tab, by tab name. */
 export const TAB_SCREENS = {
@@ -65,6 +67,7 @@ export const STACK_SCREENS = {
   Sensors: SensorsScreen,
   StreetMaps: StreetMapsScreen,
   Sync: SyncScreen,
+  Workouts: WorkoutsScreen,
   Zones: ZonesScreen,
 };
 
@@ -89,5 +92,6 @@ export const FULL_SCREENS = {
   Restore: RestoreScreen,
   TrimActivity: TrimActivityScreen,
   Watch: WatchScreen,
+  WorkoutEditor: WorkoutEditorScreen,
   ZoneEditor: ZoneEditorScreen,
 };

@@ -26,6 +26,7 @@ const createHeadingStyle = (fontSize, lineHeight) => ({
 });
 
 export const typography = {
+  countdown: createHeadingStyle(136, 132),
   timer: createHeadingStyle(80, 84),
   displayLarge: createHeadingStyle(48, 54),
   display: createHeadingStyle(36, 42),

@@ -5,6 +5,8 @@ import { useObservableValue } from '@lapwing/desktop/window/overlays/useObservab
 import { useSyncExternalStore } from 'react';
 import { PanelButton, PanelText } from '../../panel/controls.jsx';
 
+const SHOWN_CUE_COUNT = 8;
+
 /** The output of the fake notification, speech, haptics and keep-awake adapters. */
 export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
   const { foregroundService, notificationService, speechService } = coreAdapters;
@@ -14,7 +16,8 @@ export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
     notificationService.getNotifications,
   );
   const serviceStatus = useObservableValue(foregroundService.shownStatus);
-  const lastSplit = useObservableValue(speechService.splits).at(-1);
+  const cues = useObservableValue(speechService.cues);
+  const vibrationCount = useObservableValue(coreAdapters.vibrator.pulseCounts).length;
   const hapticCount = useObservableValue(haptics.effects).length;
   const isAwake = useObservableValue(keepAwake.isEnabled);
   const serviceText = serviceStatus && describeServiceStatus(serviceStatus, locale);
@@ -34,8 +37,10 @@ export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
           <b>{i18n.t(`${messageKey}.title`, values)}</b> {i18n.t(`${messageKey}.body`, values)}
         </PanelText>
       ))}
-      {lastSplit && <PanelText>Spoken: {describeCue(lastSplit)}</PanelText>}
-      <PanelText>{`Haptic effects: ${hapticCount}. Screen kept on: ${isAwake ? 'yes' : 'no'}.`}</PanelText>
+      {cues.slice(-SHOWN_CUE_COUNT).map((cue, index) => (
+        <PanelText key={index}>Spoken: {describeCue(cue)}</PanelText>
+      ))}
+      <PanelText>{`Haptic effects: ${hapticCount + vibrationCount}. Screen kept on: ${isAwake ? 'yes' : 'no'}.`}</PanelText>
     </>
   );
 }

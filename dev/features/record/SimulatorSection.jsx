@@ -20,6 +20,11 @@ const SIGNAL_OPTIONS = toOptions({
   poor: 'Poor',
   lost: 'Lost',
 });
+const ADHERENCE_OPTIONS = toOptions({
+  onTarget: 'Follows them',
+  low: 'Stays below',
+  high: 'Goes above',
+});
 const LOCATION_OPTIONS = toOptions({
   granted: 'Granted',
   undetermined: 'Not asked yet',
@@ -69,6 +74,11 @@ export function SimulatorSection({ simulator, settings, services }) {
         label="Bluetooth"
         options={BLUETOOTH_OPTIONS}
         {...bindSetting('bluetoothAccess')}
+      />
+      <PanelSelect
+        label="Workout targets"
+        options={ADHERENCE_OPTIONS}
+        {...bindSetting('adherence')}
       />
       <PanelToggle label="Athlete moving" {...bindSetting('isMoving')} />
       <PanelToggle label="Sensors in range" {...bindSetting('areSensorsInRange')} />

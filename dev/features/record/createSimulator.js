@@ -104,7 +104,7 @@ export function createSimulator(adapters, settings) {
   }
 
   // No state is published while time is skipped, so the athlete goes by what is spoken.
-  adapters.speechService.splits.subscribe(cues => {
+  adapters.speechService.cues.subscribe(cues => {
     if (cues.at(-1).type === 'step') workoutStep = cues.at(-1).step;
   });
 

@@ -29,6 +29,7 @@ import { createBilling } from './services/subscription/createBilling.js';
 import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
 import { createSyncServices } from './services/sync/index.js';
 import { createWatchServices } from './services/watch/index.js';
+import { createWorkoutService } from './services/workouts/createWorkoutService.js';
 
 const RECORDER_ADAPTER_NAMES = [
   'appStateMonitor',
@@ -116,6 +117,7 @@ function createLibraryServices(adapters, runtime, stores) {
     analysis: createAnalysisService({ database, clock, healthSampleStore }),
     compare: createCompareService({ database, activities: activityServices.activities }),
     maps: createMapService({ basemap, fileSystem, database, commit, runExclusive }),
+    workouts: createWorkoutService({ database, recordStore }),
     imports,
     fileImport: {
       ...createFileImportService({

@@ -23,6 +23,7 @@ const MESSAGE_NUMBERS = {
   event: 21,
   deviceInfo: 23,
   workout: 26,
+  workoutStep: 27,
   activity: 34,
   length: 101,
   hr: 132,

@@ -70,9 +70,9 @@ export async function createRecorderHarness() {
     },
 
     /** Resolves the saved activity with its `series`. */
-    async finishRecording() {
+    async finishRecording(answers) {
       const { recorder, activities } = harness.services;
-      const { activityId } = await recorder.finishRecording();
+      const { activityId } = await recorder.finishRecording(answers);
       const series = await activities.getSeries(activityId);
       return { ...(await activities.getActivity(activityId)), series };
     },

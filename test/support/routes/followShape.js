@@ -42,5 +42,5 @@ export function followShape(shape, { random, route, gap, sport = 'run', ...recei
     samples.push({ ...recording.getSnapshot(t).guidance.route, t, trueM });
     if (trueM === shape.length - 1) applyEntry('pause');
   }
-  return { cues, samples, draft: recording.buildDraft() };
+  return { cues, samples, draft: recording.buildDrafts()[0] };
 }

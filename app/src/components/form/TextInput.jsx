@@ -7,7 +7,16 @@ import { Text } from '../content/Text.jsx';
 import { Field } from './Field.jsx';
 
 /** A labelled, controlled input. Inside a react-hook-form form, use TextField. */
-export function TextInput({ label, isLabelHidden, hint, errorText, unit, style, ...inputProps }) {
+export function TextInput({
+  label,
+  isLabelHidden,
+  hint,
+  errorText,
+  unit,
+  style,
+  textStyle,
+  ...inputProps
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [unitWidth, setUnitWidth] = useState(0);
@@ -33,6 +42,7 @@ export function TextInput({ label, isLabelHidden, hint, errorText, unit, style, 
             styles.text,
             inputProps.multiline && styles.multilineText,
             Boolean(unit) && { paddingRight: unitWidth },
+            textStyle,
           ]}
           {...inputProps}
         />

@@ -4,12 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { usePlatformAdapters } from '../../data/dependencies.js';
 import { ConfirmDialog } from '../overlay/ConfirmDialog.jsx';
 
+export function DiscardEditsDialog(dialogProps) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      isDestructive
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+    />
+  );
+}
+
 /**
  * Asks before the screen is left while `hasUnsavedChanges`. Render `discardDialog`, and wrap a save
  * that navigates away in `runUnguarded`.
  */
 export function useDiscardGuard(hasUnsavedChanges) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isSuspendedRef = useRef(false);
@@ -36,13 +49,8 @@ export function useDiscardGuard(hasUnsavedChanges) {
   };
 
   const discardDialog = (
-    <ConfirmDialog
+    <DiscardEditsDialog
       isVisible={blockedAction !== null}
-      isDestructive
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);

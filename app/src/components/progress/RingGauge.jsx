@@ -3,33 +3,36 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { getProgressProps, toPercent } from './progress.js';
 
-const SIZE = 116;
-const STROKE_WIDTH = 10;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = {
-  cx: SIZE / 2,
-  cy: SIZE / 2,
-  r: RADIUS,
-  strokeWidth: STROKE_WIDTH,
-  fill: 'none',
-};
+const DEFAULT_SIZE = 116;
+const STROKE_WIDTH_RATIO = 10 / DEFAULT_SIZE;
 
 /** A ring filled clockwise to `fraction` (0 to 1), with `children` at its centre. */
-export function RingGauge({ fraction, label, children }) {
+export function RingGauge({ fraction, label, size = DEFAULT_SIZE, color = 'accent', children }) {
   const { colors } = useTheme();
-  const arcLength = (CIRCUMFERENCE * toPercent(fraction)) / 100;
+  const strokeWidth = STROKE_WIDTH_RATIO * size;
+  const circleProps = {
+    cx: size / 2,
+    cy: size / 2,
+    r: (size - strokeWidth) / 2,
+    strokeWidth,
+    fill: 'none',
+  };
+  const circumference = 2 * Math.PI * circleProps.r;
+  const arcLength = (circumference * toPercent(fraction)) / 100;
   return (
-    <View {...getProgressProps(fraction, label)} style={styles.gauge}>
+    <View
+      {...getProgressProps(fraction, label)}
+      style={[styles.gauge, { width: size, height: size }]}
+    >
       <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE}>
-          <Circle {...CIRCLE_PROPS} stroke={colors.surfaceVariant} />
+        <Svg width={size} height={size}>
+          <Circle {...circleProps} stroke={colors.surfaceVariant} />
           {arcLength > 0 && (
             <Circle
-              {...CIRCLE_PROPS}
-              stroke={colors.accent}
+              {...circleProps}
+              stroke={colors[color]}
               strokeLinecap="round"
-              strokeDasharray={[arcLength, CIRCUMFERENCE]}
+              strokeDasharray={[arcLength, circumference]}
             />
           )}
         </Svg>
@@ -40,6 +43,6 @@ export function RingGauge({ fraction, label, children }) {
 }
 
 const styles = StyleSheet.create({
-  gauge: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  gauge: { alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

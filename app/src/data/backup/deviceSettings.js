@@ -2,6 +2,8 @@ import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
 import { SPORTS, SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
 import { sortSchema } from '@lapwing/shared/list/listQuery.js';
 import { customSportNameSchema } from '@lapwing/shared/schemas/fields.js';
+import { limitSchema } from '@lapwing/shared/schemas/recording.js';
+import { lengthSchema } from '@lapwing/shared/workouts/workoutSchema.js';
 import { createAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { THEME_MODES } from '../settings/settingsSlice.js';
@@ -27,7 +29,11 @@ const DEVICE_SETTINGS_SCHEMAS = {
     fieldNamesBySport: defineBySport(namesSchema),
     hasAutoPause: z.boolean(),
     hasSpokenSplits: z.boolean(),
+    hasSpokenLaps: z.boolean(),
     autoLapUnitSystem: unitSystemSchema.nullable(),
+    autoLapLength: lengthSchema.nullable(),
+    limits: z.array(limitSchema),
+    workoutId: z.string().nullable(),
     keepsScreenOn: z.boolean(),
   }),
   chartChoices: defineBySport(

@@ -13,13 +13,29 @@ export const recordSettingsSlice = createSlice({
     fieldNamesBySport: {},
     hasAutoPause: false,
     hasSpokenSplits: false,
+    hasSpokenLaps: false,
     autoLapUnitSystem: null,
+    autoLapLength: null,
+    limits: [],
     keepsScreenOn: true,
+    // Of the next recording only.
+    workoutId: null,
   },
   reducers: {
     updateRecordSettings: (state, { payload }) => ({ ...state, ...payload }),
     setIndoor(state, { payload: isIndoor }) {
       state.isIndoorBySport[state.subSport ?? state.sport] = isIndoor;
+    },
+    setLimit(state, { payload: limit }) {
+      state.limits = state.limits.filter(
+        ({ sport, metric }) => sport !== limit.sport || metric !== limit.metric,
+      );
+      if ((limit.min ?? limit.max) !== null) state.limits.push(limit);
+    },
+    chooseWorkout(state, { payload: workout }) {
+      state.workoutId = workout?.id ?? null;
+      if (workout && workout.sport !== state.sport)
+        Object.assign(state, { sport: workout.sport, subSport: null });
     },
     setLiveFieldNames(state, { payload: { sport, fieldNames } }) {
       state.fieldNamesBySport[sport] = fieldNames;
@@ -27,7 +43,8 @@ export const recordSettingsSlice = createSlice({
   },
 });
 
-export const { updateRecordSettings, setIndoor, setLiveFieldNames } = recordSettingsSlice.actions;
+export const { updateRecordSettings, setIndoor, setLimit, chooseWorkout, setLiveFieldNames } =
+  recordSettingsSlice.actions;
 export const selectRecordSettings = recordSettingsSlice.selectSlice;
 
 export function selectIsIndoor(state) {

@@ -32,7 +32,7 @@ export const createKeepAwake = ({ activateKeepAwake, deactivateKeepAwake }) => (
 
 /** The `speechService` adapter over @mhpdev/react-native-speech. Music is lowered while it speaks. */
 export const createSpeechService = ({ Speech, language, describeCue }) => ({
-  async announceSplit(cue) {
+  async announceCue(cue) {
     if (cue.isUrgent) await Speech.stop();
     await Speech.speak(describeCue(cue), { language, ducking: true });
   },

@@ -226,7 +226,7 @@ it('speaks a split in words', async () => {
     durationS: 3601,
     splitDurationS: 482,
   };
-  await createSpeechService({ Speech, language: 'en', describeCue }).announceSplit(split);
+  await createSpeechService({ Speech, language: 'en', describeCue }).announceCue(split);
   expect(Speech.speak).toHaveBeenCalledWith(
     '2 miles. Split 8 minutes 2 seconds. Total time 1 hour 1 second.',
     { language: 'en', ducking: true },

@@ -10,6 +10,7 @@ import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCar
 import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
 import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
 import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
+import { WorkoutResultCard } from '../Workouts/WorkoutResultCard.jsx';
 import { BestsCard } from './sections/BestsCard.jsx';
 import { LapsSection } from './sections/LapsSection.jsx';
 import { MetricsSection } from './sections/MetricsSection.jsx';
@@ -69,6 +70,7 @@ export function DetailContent({ activity, actions, onClose }) {
           <NotesCard activity={activity} />
           <MetricsSection activity={activity} />
           {track.metrics.length > 0 && <ChartCard isMapMounted={!isDeferring} />}
+          <WorkoutResultCard activity={activity} />
           <LapsSection activity={activity} isDeferred={isDeferring} />
           <ZonesSection activity={activity} />
           <BestsCard activity={activity} />

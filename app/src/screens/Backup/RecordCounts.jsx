@@ -12,6 +12,7 @@ const RECORD_GROUPS = [
     tableNames: ['equipment_mounts', 'equipment_reminders', 'equipment_service_log'],
   },
   { name: 'segments', icon: 'flag-checkered', tableNames: ['segments'] },
+  { name: 'workouts', icon: 'timer-outline', tableNames: ['workouts'] },
   { name: 'health', icon: 'heart-pulse', tableNames: ['health_samples'] },
   { name: 'profile', icon: 'chart-bar', tableNames: ['athlete_profiles', 'zone_sets'] },
   { name: 'savedViews', icon: 'bookmark-outline', tableNames: ['saved_views'] },

@@ -23,5 +23,5 @@ export function RecordScreen() {
   }
   if (!state.recording) return <ReadyView {...state} />;
   const RecordingView = state.recording.status === 'interrupted' ? RecoveryView : LiveView;
-  return <RecordingView key={state.recording.id} {...state} />;
+  return <RecordingView key={`${state.recording.id} ${state.recording.legStartS}`} {...state} />;
 }

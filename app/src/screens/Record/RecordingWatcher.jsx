@@ -1,20 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   useCallRecorderMutation,
   useIsRestoring,
   useRecording,
 } from '../../data/record/recordApi.js';
+import { chooseWorkout } from '../../data/record/recordSettingsSlice.js';
 import { selectRecordingOptions } from '../../data/record/selectRecordingOptions.js';
+import { useKeepAwake } from '../../data/useKeepAwake.js';
+import { useNeedsScreenOn } from './useNeedsScreenOn.js';
 
 /** Opens the app on a recording that is unfinished, and passes changed settings on to it. */
 export function RecordingWatcher() {
   const navigation = useNavigation();
-  const hasRecording = useRecording() !== null;
+  const dispatch = useDispatch();
+  const recording = useRecording();
+  const hasRecording = recording !== null;
   const opensRecordTab = useIsRestoring() || hasRecording;
   const options = useSelector(selectRecordingOptions);
   const [callRecorder] = useCallRecorderMutation();
+  useKeepAwake(useNeedsScreenOn(recording));
 
   useEffect(() => {
     if (opensRecordTab) navigation.navigate('Record');
@@ -23,6 +29,11 @@ export function RecordingWatcher() {
   useEffect(() => {
     if (hasRecording) callRecorder({ method: 'setOptions', input: options });
   }, [hasRecording, options, callRecorder]);
+
+  // The recording after a workout is a plain one again.
+  useEffect(() => {
+    if (hasRecording) dispatch(chooseWorkout(null));
+  }, [hasRecording, dispatch]);
 
   return null;
 }

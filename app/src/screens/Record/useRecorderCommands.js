@@ -18,10 +18,14 @@ export function useRecorderCommands() {
   // A button's press event is not an input.
   const defineAction = (method, effect) => () => defineCommand(method, effect)();
 
-  async function finishRecording() {
-    const params = await defineCommand('finishRecording', 'success')();
+  async function finishRecording(answers) {
+    const result = await defineCommand('finishRecording', 'success')(answers);
     // Back then leads to the list, and the Record tab is ready for the next activity.
-    if (params) navigation.navigate('ActivitiesTab', { screen: 'ActivityDetail', params });
+    if (result)
+      navigation.navigate('ActivitiesTab', {
+        screen: 'ActivityDetail',
+        params: { activityId: result.activityId },
+      });
   }
 
   return {
@@ -30,6 +34,7 @@ export function useRecorderCommands() {
     pauseRecording: defineAction('pauseRecording', 'impact'),
     resumeRecording: defineAction('resumeRecording', 'impact'),
     startLap: defineAction('startLap', 'impact'),
+    startNextLeg: defineCommand('startNextLeg', 'success'),
     finishRecording,
     discardRecording: defineAction('discardRecording'),
     continueWithoutLocation: defineAction('continueWithoutLocation'),

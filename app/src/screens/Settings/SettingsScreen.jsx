@@ -13,6 +13,7 @@ import { StravaRow } from '../Segments/strava/StravaRow.jsx';
 import { StreetMapsRow } from '../StreetMaps/StreetMapsRow.jsx';
 import { SyncRow } from '../Sync/SyncRow.jsx';
 import { WatchSettingsRow } from '../Watch/WatchRow.jsx';
+import { WorkoutsSettingsRow } from '../Workouts/WorkoutsScreen.jsx';
 import { PreferenceRows } from './PreferenceRows.jsx';
 import { ProfileSection } from './ProfileSection.jsx';
 
@@ -28,6 +29,7 @@ export function SettingsScreen() {
       <ListCard>
         <PreferenceRows />
         <RecordingOptionsRow />
+        <WorkoutsSettingsRow />
         <StreetMapsRow />
       </ListCard>
       <SectionLabel title={t('sections.connections')} />

@@ -4,6 +4,7 @@ import { healthSampleTable } from './healthSamples.js';
 import { savedViewTable } from './list/tables.js';
 import { segmentTable } from './segments/segmentTable.js';
 import { sourceTable } from './sources.js';
+import { workoutTable } from './workouts.js';
 
 /** What sync and backup carry. Sources come last, after the profile and equipment that they use. */
 export const RECORD_TABLES = [
@@ -13,6 +14,7 @@ export const RECORD_TABLES = [
   ...Object.values(EQUIPMENT_TABLES),
   savedViewTable,
   segmentTable,
+  workoutTable,
   sourceTable,
 ];
 

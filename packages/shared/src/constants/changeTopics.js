@@ -17,4 +17,5 @@ export const CHANGE_TOPICS = [
   'sensors',
   'streetMaps',
   'sync',
+  'workouts',
 ];

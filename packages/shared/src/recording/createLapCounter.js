@@ -39,6 +39,11 @@ const rewindTimes = ({ t, durationS, capturedS }, ageS) => ({
   capturedS: capturedS - ageS,
 });
 
+export function addAverageSpeed(totals) {
+  const movingTimeS = Math.round(totals.movingTimeS);
+  return { ...totals, avgSpeedMps: movingTimeS > 0 ? totals.distanceM / movingTimeS : null };
+}
+
 function describeLap(startMark, endMark) {
   const subtract = name => (endMark[name] === null ? null : endMark[name] - (startMark[name] ?? 0));
   const computeMean = (sumName, timeName) =>
@@ -71,10 +76,8 @@ export function createLapCounter({ getLength, getFields, onLapEnd }) {
   let pointMark = START_MARK;
   let checkedMark = START_MARK;
 
-  const getCurrentLap = mark => ({
-    ...describeLap(startMarks.at(-1), mark),
-    number: startMarks.length,
-  });
+  const getCurrentLap = mark =>
+    addAverageSpeed({ ...describeLap(startMarks.at(-1), mark), number: startMarks.length });
 
   function endLap(mark, fields) {
     const lap = { ...getCurrentLap(mark), ...fields };
@@ -148,6 +151,7 @@ export function createLapCounter({ getLength, getFields, onLapEnd }) {
         // The stored averages come from the points, together with the maximums.
         avgHr: null,
         avgPowerW: null,
+        isManual: false,
         ...(endedLapFields[index] ?? getFields?.()),
       }));
       return laps.length > 1 || laps[0]?.step ? laps : [];

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 import { SECONDS_PER_HOUR } from '../constants/time.js';
 import { recordingOptionsSchema } from '../schemas/recording.js';
 import { pickSportFields } from '../constants/sports.js';
+import { addAverageSpeed } from './createLapCounter.js';
 import { createLaps } from './createLaps.js';
 import { createMotionFilter } from './createMotionFilter.js';
 import { createReportBuilder } from './createReportBuilder.js';
@@ -29,11 +30,6 @@ const toFilterInput = ({ lat, lon, accuracyM, altitudeM, altitudeAccuracyM, spee
   altitudeAccuracyM,
   speedMps,
 });
-
-function addAverageSpeed(totals) {
-  const movingTimeS = Math.round(totals.movingTimeS);
-  return { ...totals, avgSpeedMps: movingTimeS > 0 ? totals.distanceM / movingTimeS : null };
-}
 
 /** True for the states in which a recording takes fixes and sensor readings. */
 export const isCapturing = status => status === 'recording' || status === 'autoPaused';
@@ -265,12 +261,13 @@ export function createLeg(setup, onCue) {
         usesLocation,
         hasDistance: usesLocation || mark.distanceM > 0 || lastPoint !== undefined,
         totals: addAverageSpeed({ ...mark, durationS: Math.round(mark.durationS) }),
-        lap: addAverageSpeed(laps.getCurrentLap(mark)),
+        lap: laps.getCurrentLap(mark),
         speedMps: hasSpeed ? (lastPoint?.speedMps ?? null) : null,
         position: Number.isFinite(lastPoint?.lat)
           ? { lat: lastPoint.lat, lon: lastPoint.lon }
           : null,
         routePointCount: track.getRoutePointCount(),
+        hasTimedCues: guideHost.hasStep() || (laps.isTimed() && options.hasSpokenLaps),
         openEnd: describeOpenEnd(mark),
         guidance: mapValues(guidesByName, guide => guide.getSnapshot?.(mark) ?? null),
       };

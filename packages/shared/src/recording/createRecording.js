@@ -9,7 +9,15 @@ const HEARTBEAT_INTERVAL_S = 5;
 // Just under the interval of a countdown.
 const TIMED_HEARTBEAT_INTERVAL_S = 0.9;
 
-const LEG_SUMMARY_NAMES = ['sport', 'isIndoor', 'equipmentIds', 'hasDistance', 'totals'];
+const LEG_SUMMARY_NAMES = [
+  'sport',
+  'subSport',
+  'customSportName',
+  'isIndoor',
+  'equipmentIds',
+  'hasDistance',
+  'totals',
+];
 
 /**
  * The state machine of one recording: a leg for each sport, with optional transitions between them.
@@ -62,6 +70,18 @@ export function createRecording(startEntry) {
     return transition.isInterrupted ? 'interrupted' : 'transition';
   }
 
+  function buildLegDraft({ leg: draftLeg, startS }, { distanceM, equipmentIds } = {}) {
+    const draft = draftLeg.buildDraft();
+    return {
+      ...draft,
+      source: 'recorded',
+      startTimeMs: toTimeMs(startS),
+      utcOffsetS,
+      equipmentIds: equipmentIds ?? draft.equipmentIds,
+      corrections: { distanceM: distanceM || null },
+    };
+  }
+
   // In a transition, the receiver gets ready for the next leg.
   const usesLocation = () => (transition ? !transition.setup.isIndoor : leg.usesLocation());
 
@@ -105,13 +125,37 @@ export function createRecording(startEntry) {
         },
       }),
 
-    /** The ActivityDraft of a paused recording. */
-    buildDraft: () => ({
-      ...leg.buildDraft(),
-      source: 'recorded',
-      sourceId: `recording:${id}`,
-      startTimeMs,
-      utcOffsetS,
-    }),
+    /**
+     * Ends a recording that was replayed only up to `endS`. `nextEntry` is the first one left out, if
+     * any, and tells whether the app was still running then.
+     */
+    endAt(endS, nextEntry) {
+      const wasRunning =
+        getStatus() !== 'interrupted' && nextEntry && nextEntry.type !== 'interruption';
+      applyToLeg({
+        type: wasRunning ? 'pause' : 'interruption',
+        t: endS,
+        isDowntimeConfirmed: true,
+      });
+    },
+
+    /**
+     * An ActivityDraft for each leg of a paused recording whose timer has left 0:00, with the `answers`
+     * of finishAnswersSchema. A transition is the time between two legs.
+     */
+    buildDrafts(answers) {
+      const drafts = [...earlierLegs, { leg, startS: legStartS }]
+        .map((timedLeg, index) => buildLegDraft(timedLeg, answers?.legs[index]))
+        .filter(({ deviceTotals }) => Math.round(deviceTotals.durationS) > 0);
+      const key = `recording:${id}`;
+      const legCount = drafts.length;
+      return drafts.map((draft, legIndex) => ({
+        ...draft,
+        rpe: answers?.rpe,
+        ...(legCount > 1
+          ? { sourceId: `${key}:${legIndex}`, multisport: { key, legIndex, legCount } }
+          : { sourceId: key }),
+      }));
+    },
   };
 }

@@ -20,7 +20,7 @@ function recordOuting({ sport = 'run', options, ...outingOptions }) {
   const recording = replayFixes(outing.fixes, { sport, options });
   const liveTotals = recording.getSnapshot(DURATION_S).totals;
   recording.applyEntry({ type: 'pause', t: DURATION_S });
-  return { outing, liveTotals, draft: recording.buildDraft() };
+  return { outing, liveTotals, draft: recording.buildDrafts()[0] };
 }
 
 const summarizeTotals = draft =>
@@ -82,7 +82,7 @@ describe('a recording beyond the point limit', () => {
       recording.applyEntry({ type: 'reading', t, values: { hr: 120 } });
     }
     recording.applyEntry({ type: 'pause', t: durationS });
-    const { series, deviceTotals } = validateDraft(recording.buildDraft());
+    const { series, deviceTotals } = validateDraft(recording.buildDrafts()[0]);
     expect([series.t.length, series.t.at(-1)]).toEqual([MAX_POINT_COUNT, durationS]);
     expect(deviceTotals).toMatchObject({ durationS, avgHr: 120 });
   });

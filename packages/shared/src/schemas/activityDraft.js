@@ -62,7 +62,7 @@ export const activityDraftSchema = z.object({
   linkedSourceIds: z.array(originKeySchema).default([]),
   // A service lists the activity so. Its title, sport and equipment outrank those of a file.
   isListing: z.boolean().default(false),
-  // What the user has corrected at that service.
+  // What the user has corrected at that service, or typed at Finish.
   corrections: z
     .object({
       distanceM: quantitySchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { UNIT_SYSTEMS } from '../calc/units.js';
-import { SPORTS, SUB_SPORTS } from '../constants/sports.js';
+import { IMPOSSIBLE_SPEED_MPS, SPORTS, SUB_SPORTS } from '../constants/sports.js';
 import { routePlanSchema } from '../routes/routeSchemas.js';
 import {
   checkRange,
@@ -8,7 +8,7 @@ import {
   targetReferencesSchema,
   workoutSchema,
 } from '../workouts/workoutSchema.js';
-import { customSportNameSchema, defineNullable } from './fields.js';
+import { customSportNameSchema, defineNullable, rpeSchema } from './fields.js';
 
 export const MIN_TRIMMED_DURATION_S = 1;
 
@@ -47,6 +47,27 @@ export const recordingSetupSchema = z.object({
   workout: defineNullable(workoutSchema),
   targetReferences: targetReferencesSchema.prefault({}),
 });
+
+export const nextLegSchema = recordingSetupSchema
+  .omit({ options: true })
+  .extend({ hasTransition: z.boolean().default(false) });
+
+/** What Finish asks for. Every answer is optional. */
+export const finishAnswersSchema = z.object({
+  // The timer at which an interrupted time-only leg ended.
+  durationS: defineNullable(z.number().positive()),
+  rpe: defineNullable(rpeSchema),
+  legs: z
+    .array(
+      z.object({
+        distanceM: defineNullable(z.number().nonnegative()),
+        equipmentIds: defineNullable(z.array(z.string())),
+      }),
+    )
+    .default([]),
+});
+
+export const getMaxTypedDistanceM = (sport, durationS) => IMPOSSIBLE_SPEED_MPS[sport] * durationS;
 
 /** The part of an activity to keep, in seconds since its start, pauses included. */
 export const trimRangeSchema = z

@@ -3,17 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/content/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { spacing } from '../../../theme/tokens.js';
+import { ValueWithUnit } from '../../Workouts/StepParts.jsx';
 
-function LapValue({ value, unit }) {
-  return (
-    <Text variant="subtitle" isTabular>
-      {value}
-      {Boolean(unit) && <Text variant="small" color="textSecondary">{` ${unit}`}</Text>}
-    </Text>
-  );
-}
-
-export function LapRow({ recording: { lap, sport, usesLocation } }) {
+export function LapRow({ recording: { lap, sport, hasDistance } }) {
   const { t } = useTranslation('record');
   const { formatDuration, formatQuantityParts } = useFormatter();
   const distance = formatQuantityParts('distance', lap.distanceM, { sport });
@@ -23,9 +15,9 @@ export function LapRow({ recording: { lap, sport, usesLocation } }) {
       <Text variant="label" color="textSecondary">
         {t('live.lap', { number: lap.number })}
       </Text>
-      {usesLocation && <LapValue {...distance} />}
-      <LapValue value={formatDuration(lap.durationS)} />
-      {usesLocation && <LapValue {...speed} />}
+      {hasDistance && <ValueWithUnit {...distance} />}
+      <ValueWithUnit value={formatDuration(lap.durationS)} />
+      {hasDistance && <ValueWithUnit {...speed} />}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { isCapturing } from '@lapwing/shared/recording/createRecording.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/content/Icon.jsx';
@@ -17,31 +18,41 @@ function SideButton({ icon, label, ...touchableProps }) {
   return (
     <Touchable {...touchableProps} style={useStyles().sideButton}>
       <Icon name={icon} size={22} />
-      <Text variant="small" weight="bold" maxFontSizeMultiplier={1.3}>
+      <Text variant="small" weight="bold" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-export function LiveControls({ isPaused, onFinishPress }) {
+export function LiveControls({
+  recording: { status, transition },
+  onNextSportPress,
+  onFinishPress,
+}) {
   const { t } = useTranslation('record');
   const styles = useStyles();
   const { startLap, pauseRecording, resumeRecording } = useRecorderCommands();
+  const resumeLabel = transition
+    ? t('nextSport.start', { context: transition.nextSport })
+    : t('controls.resume');
+  const [sideButtonProps, mainButtonProps] = isCapturing(status)
+    ? [
+        { icon: 'flag-variant-outline', label: t('controls.lap'), onPress: startLap },
+        { icon: 'pause', label: t('controls.pause'), onPress: pauseRecording },
+      ]
+    : [
+        {
+          icon: 'skip-next',
+          label: t(transition ? 'nextSport.change' : 'controls.nextSport'),
+          onPress: onNextSportPress,
+        },
+        { icon: 'play', label: resumeLabel, onPress: resumeRecording },
+      ];
   return (
     <View style={styles.row}>
-      <SideButton
-        icon="flag-variant-outline"
-        label={t('controls.lap')}
-        isDisabled={isPaused}
-        onPress={startLap}
-      />
-      <Button
-        icon={isPaused ? 'play' : 'pause'}
-        label={t(isPaused ? 'controls.resume' : 'controls.pause')}
-        onPress={isPaused ? resumeRecording : pauseRecording}
-        style={styles.mainButton}
-      />
+      <SideButton {...sideButtonProps} />
+      <Button {...mainButtonProps} style={styles.mainButton} />
       <SideButton icon="stop" label={t('controls.finish')} onPress={onFinishPress} />
     </View>
   );

@@ -10,17 +10,21 @@ import { Notice } from '../../../components/status/Notice.jsx';
 import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.js';
 import { useKeepAwake } from '../../../data/useKeepAwake.js';
 import { spacing } from '../../../theme/tokens.js';
+import { FinishSheet } from '../finish/FinishSheet.jsx';
 import { GpsBadge } from '../GpsBadge.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { DiscardDialog } from './DiscardDialog.jsx';
-import { FinishSheet } from './FinishSheet.jsx';
+import { GuidanceNotices } from './GuidanceNotices.jsx';
 import { HeartRateZone } from './HeartRateZone.jsx';
 import { LapRow } from './LapRow.jsx';
 import { LiveControls, UnlockButton } from './LiveControls.jsx';
 import { LiveMap } from './LiveMap.jsx';
 import { LiveMetrics } from './LiveMetrics.jsx';
+import { NextSportSheet } from './NextSportSheet.jsx';
 import { RecordingFrame } from './RecordingFrame.jsx';
+import { TransitionMetrics } from './TransitionMetrics.jsx';
+import { WorkoutGuidance } from './workout/WorkoutGuidance.jsx';
 
 function HeaderActions({ isLocked, onLockPress }) {
   const { t } = useTranslation('record');
@@ -66,18 +70,39 @@ function LocationLossNotice({ access }) {
   );
 }
 
+function LiveContent({ recording, gps, sensorValues }) {
+  if (recording.transition) return <TransitionMetrics recording={recording} />;
+  if (recording.guidance.workout?.step)
+    return <WorkoutGuidance recording={recording} sensorValues={sensorValues} />;
+  return (
+    <>
+      <LiveMetrics recording={recording} sensorValues={sensorValues} />
+      <Card style={styles.card}>
+        <HeartRateZone hr={sensorValues.hr} sport={recording.sport} />
+        <LapRow recording={recording} />
+      </Card>
+      {recording.usesLocation && <LiveMap recording={recording} receiverPosition={gps.position} />}
+    </>
+  );
+}
+
 export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
-  const { sport, status, usesLocation } = recording;
+  const { usesLocation } = recording;
   const [isLocked, setIsLocked] = useState(false);
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
+  const openNextSport = () => setDialogName('nextSport');
   const { keepsScreenOn } = useSelector(selectRecordSettings);
   useKeepAwake(useIsFocused() && keepsScreenOn);
 
   const footer = isLocked ? (
     <UnlockButton onUnlock={() => setIsLocked(false)} />
   ) : (
-    <LiveControls isPaused={status === 'paused'} onFinishPress={() => setDialogName('finish')} />
+    <LiveControls
+      recording={recording}
+      onNextSportPress={openNextSport}
+      onFinishPress={() => setDialogName('finish')}
+    />
   );
   return (
     <RecordingFrame
@@ -89,18 +114,17 @@ export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
       footer={footer}
     >
       {usesLocation && gps.quality === 'off' && <LocationLossNotice access={gps.access} />}
-      <LiveMetrics recording={recording} sensorValues={sensorValues} />
-      <Card style={styles.card}>
-        <HeartRateZone hr={sensorValues.hr} sport={sport} />
-        <LapRow recording={recording} />
-      </Card>
-      {usesLocation && <LiveMap recording={recording} receiverPosition={gps.position} />}
-      <FinishSheet
-        isVisible={dialogName === 'finish'}
-        recording={recording}
-        onDiscardPress={() => setDialogName('discard')}
-        onClose={closeDialog}
-      />
+      {!recording.transition && <GuidanceNotices recording={recording} />}
+      <LiveContent recording={recording} gps={gps} sensorValues={sensorValues} />
+      {dialogName === 'finish' && (
+        <FinishSheet
+          recording={recording}
+          onNextSportPress={!recording.transition && openNextSport}
+          onDiscardPress={() => setDialogName('discard')}
+          onClose={closeDialog}
+        />
+      )}
+      {dialogName === 'nextSport' && <NextSportSheet recording={recording} onClose={closeDialog} />}
       <DiscardDialog isVisible={dialogName === 'discard'} onClose={closeDialog} />
     </RecordingFrame>
   );

@@ -1,23 +1,26 @@
+import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/content/Card.jsx';
 import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useFieldFormat } from './useFieldFormat.js';
 
-export function RecordingSummary({ recording }) {
+/** The time of a recording or leg, and up to two of its measured totals. */
+export function RecordingSummary({ recording, hasDistance = true }) {
   const { t } = useTranslation('record');
   const { formatDuration } = useFormatter();
   const { formatField } = useFieldFormat(recording.sport);
-  const { durationS, distanceM } = recording.totals;
-  const fieldNames = recording.usesLocation || distanceM > 0 ? ['distance', 'avgSpeed'] : [];
+  const { durationS, distanceM, avgHr } = recording.totals;
+  const fieldNames = compact([
+    hasDistance && distanceM && 'distance',
+    distanceM && 'avgSpeed',
+    avgHr && 'avgHeartRate',
+  ]);
   return (
-    <Card>
-      <MetricRow>
-        <Metric caption={t('fields.time')} value={formatDuration(durationS)} isTabular />
-        {fieldNames.map(name => (
-          <Metric key={name} {...formatField(name, recording)} isTabular />
-        ))}
-      </MetricRow>
-    </Card>
+    <MetricRow>
+      <Metric caption={t('fields.time')} value={formatDuration(durationS)} isTabular />
+      {fieldNames.slice(0, 2).map(name => (
+        <Metric key={name} {...formatField(name, recording)} isTabular />
+      ))}
+    </MetricRow>
   );
 }

@@ -1,12 +1,11 @@
-import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
+import { LIMIT_METRICS } from '@lapwing/shared/schemas/recording.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { SportChips } from '../../../components/activity/SportChips.jsx';
 import { Card } from '../../../components/content/Card.jsx';
 import { Footnote } from '../../../components/content/Footnote.jsx';
-import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
+import { ListCard } from '../../../components/content/ListRow.jsx';
 import { SwitchRow } from '../../../components/controls/SwitchRow.jsx';
 import { NavigationBar } from '../../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
@@ -17,6 +16,8 @@ import {
 } from '../../../data/record/recordSettingsSlice.js';
 import { MAX_FIELD_COUNT } from '../live/liveFields.js';
 import { SensorsSettingsRow } from '../SettingsRows.jsx';
+import { AutoLapRow } from './AutoLapRow.jsx';
+import { LimitRow } from './LimitRow.jsx';
 import { LiveFieldPicker } from './LiveFieldPicker.jsx';
 
 function useSetting(name) {
@@ -42,27 +43,13 @@ function SettingSwitch({ name }) {
 export function RecordingOptionsScreen() {
   const { t } = useTranslation('record');
   const [sport, setSport] = useState(useSetting('sport').value);
-  const autoLapSetting = useSetting('autoLapUnitSystem');
-  const autoLapOptions = [null, ...UNIT_SYSTEMS].map(value => ({
-    value,
-    label: t(`options.autoLap.${value ?? 'off'}`),
-  }));
-
   return (
     <Screen header={<NavigationBar title={t('options.title')} />}>
       <ListCard>
         <SettingSwitch name="hasAutoPause" />
-        <ListRow
-          title={t('options.autoLap.title')}
-          trailing={
-            <SegmentedControl
-              label={t('options.autoLap.title')}
-              options={autoLapOptions}
-              {...autoLapSetting}
-            />
-          }
-        />
+        <AutoLapRow />
         <SettingSwitch name="hasSpokenSplits" />
+        <SettingSwitch name="hasSpokenLaps" />
         <SettingSwitch name="keepsScreenOn" />
       </ListCard>
       <ListCard>
@@ -70,6 +57,11 @@ export function RecordingOptionsScreen() {
       </ListCard>
       <SectionLabel title={t('options.fields')} />
       <SportChips isScrollable sport={sport} onChange={setSport} />
+      <ListCard>
+        {LIMIT_METRICS.map(metric => (
+          <LimitRow key={metric} sport={sport} metric={metric} />
+        ))}
+      </ListCard>
       <Card>
         <LiveFieldPicker sport={sport} />
         <Footnote message={t('options.fieldsNote', { count: MAX_FIELD_COUNT })} />

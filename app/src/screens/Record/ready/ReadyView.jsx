@@ -2,9 +2,9 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { ListCard } from '../../../components/content/ListRow.jsx';
 import { Button } from '../../../components/controls/Button.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
-import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
 import { Header } from '../../../components/layout/Header.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
@@ -16,13 +16,17 @@ import {
   updateRecordSettings,
 } from '../../../data/record/recordSettingsSlice.js';
 import { selectRecordingOptions } from '../../../data/record/selectRecordingOptions.js';
+import { useTargetReferences } from '../../../data/workouts/workoutsApi.js';
 import { RecordEquipmentCard } from '../../Equipment/linking/RecordEquipmentCard.jsx';
 import { WearWarning } from '../../Equipment/linking/WearWarning.jsx';
+import { useChosenWorkout } from '../../Workouts/useChosenWorkout.js';
+import { EnvironmentSwitch } from '../EnvironmentSwitch.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { PowerSavingNotice } from './PowerSavingNotice.jsx';
 import { ReadinessCard } from './ReadinessCard.jsx';
 import { SportTiles } from './SportTiles.jsx';
+import { WorkoutNotices, WorkoutRow } from './WorkoutRow.jsx';
 
 /** Runs GPS and sensors while the screen is focused. */
 function useRecorderPreview(usesLocation) {
@@ -41,15 +45,7 @@ function ReadyHeader({ isIndoor }) {
   const navigation = useNavigation();
   return (
     <Header title={t('tabs.Record')}>
-      <SegmentedControl
-        label={t('ready.environment')}
-        options={[
-          { value: false, label: t('ready.outdoor') },
-          { value: true, label: t('ready.indoor') },
-        ]}
-        value={isIndoor}
-        onChange={value => dispatch(setIndoor(value))}
-      />
+      <EnvironmentSwitch isIndoor={isIndoor} onChange={value => dispatch(setIndoor(value))} />
       <IconButton
         icon="tune-variant"
         label={t('options.title')}
@@ -68,7 +64,8 @@ export function ReadyView({ gps, sensorValues }) {
   const [equipmentIds, setEquipmentIds] = useState(null);
   const accessSheet = useOverlay();
   const isIndoor = useSelector(selectIsIndoor);
-  const setup = { sport, subSport, customSportName, isIndoor, equipmentIds, options };
+  const guidance = { workout: useChosenWorkout(), targetReferences: useTargetReferences(sport) };
+  const setup = { sport, subSport, customSportName, isIndoor, equipmentIds, options, ...guidance };
   useRecorderPreview(!isIndoor);
 
   function handleSportChange(sportFields) {
@@ -109,6 +106,10 @@ export function ReadyView({ gps, sensorValues }) {
         sensorValues={sensorValues}
         onAccessPress={accessSheet.open}
       />
+      <ListCard>
+        <WorkoutRow workout={guidance.workout} />
+      </ListCard>
+      {guidance.workout && <WorkoutNotices {...guidance} hasDistance={!isIndoor} />}
       <RecordEquipmentCard
         sport={sport}
         isIndoor={isIndoor}

@@ -19,6 +19,7 @@ import { useTrack } from '@lapwing/app/src/screens/ActivityDetail/track/trackMod
 import { ActivityEquipmentCard } from '@lapwing/app/src/screens/Equipment/linking/ActivityEquipmentCard.jsx';
 import { RecordingReportCard } from '@lapwing/app/src/screens/Record/report/RecordingReportCard.jsx';
 import { ActivityEffortsCard } from '@lapwing/app/src/screens/Segments/ActivityEffortsCard.jsx';
+import { WorkoutResultCard } from '@lapwing/app/src/screens/Workouts/WorkoutResultCard.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,7 +31,12 @@ function useTabContents(activity, actions) {
   const { label, ...exportProps } = actions.export;
   return {
     zones: listUsedZoneTimes(activity).length > 0 && <ZonesSection activity={activity} />,
-    laps: listLapKinds(activity, track).length > 0 && <LapsSection activity={activity} />,
+    laps: listLapKinds(activity, track).length > 0 && (
+      <>
+        <WorkoutResultCard activity={activity} />
+        <LapsSection activity={activity} />
+      </>
+    ),
     bests: (activity.bests.length > 0 || hasSegments) && (
       <>
         <BestsCard activity={activity} />

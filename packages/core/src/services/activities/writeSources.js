@@ -88,11 +88,13 @@ function locateReading(index, { id, aliasKeys, reading: { draft, measurement } }
 
 function writeDraftValues(record, draft, { version, linkedIds }) {
   const description = pickBy(draft, value => value !== null && value.length !== 0);
-  const values = buildDescriptionValues(record, description);
+  const values = {
+    ...buildDescriptionValues(record, description),
+    ...buildListedCorrectionValues(draft.corrections),
+  };
   if (isOwnDraft(draft)) return writeFields(record, values, version);
   return writeAutomaticFields(record, {
     ...values,
-    ...buildListedCorrectionValues(draft.corrections),
     ...Object.fromEntries(linkedIds.map(id => [LINK_PREFIX + id, 'same'])),
   });
 }

@@ -4,7 +4,6 @@ import { createRecordingNotifier } from './createRecordingNotifier.js';
 import { createSensorManager } from './createSensorManager.js';
 
 const REFRESH_INTERVAL_MS = 500;
-const HEARTBEAT_INTERVAL_S = 5;
 
 /**
  * Feeds the current session from the location watch and the sensors, runs those only while something
@@ -16,7 +15,7 @@ export function createRecorderRuntime(dependencies) {
   const { appStateMonitor } = adapters;
   const location = createLocationMonitor(dependencies, {
     onFix: handleFix,
-    onChange: publishState,
+    onChange: handleAccessChange,
   });
   const sensors = createSensorManager(dependencies, { onReading: handleReading });
   const showState = createRecordingNotifier(dependencies);
@@ -33,13 +32,20 @@ export function createRecorderRuntime(dependencies) {
     publishState();
   }
 
+  function handleAccessChange() {
+    const isLost = isCapturingLocation() && location.getAccess() !== 'granted';
+    if (isLost) session.addEntry('locationLost');
+    publishState();
+  }
+
   function handleReading(values) {
     if (isSessionCapturing()) session.addEntry('reading', { values });
   }
 
-  // Without fixes, only a heartbeat tells a later recovery how long the recording ran.
+  // While nothing is measured, only a heartbeat ends a timed step or tells a recovery how long the app ran.
   function refreshState() {
-    const isIdle = isCapturingLocation() && session.getIdleTimeS() >= HEARTBEAT_INTERVAL_S;
+    const isIdle =
+      isSessionCapturing() && session.getIdleTimeS() >= session.recording.getHeartbeatIntervalS();
     if (isIdle) session.addEntry('heartbeat');
     publishState();
   }

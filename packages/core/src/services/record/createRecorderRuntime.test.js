@@ -13,6 +13,7 @@ describe('location', () => {
       [false, () => services.recorder.setPreview(null)],
       [true, () => harness.startRecording()],
       [true, () => appStateMonitor.setForeground(false)],
+      [true, () => harness.moveAthlete(5, 3)],
       [false, () => harness.finishRecording()],
       [false, () => harness.startRecording({ isIndoor: true })],
     ];
@@ -48,6 +49,39 @@ describe('location', () => {
     await harness.killApp(() => harness.moveAthlete(99, 3));
     const activity = await harness.finishRecording();
     expect(activity).toMatchObject({ durationS: 200, distanceM: 300, isIndoor: false });
+  });
+
+  it('counts the time from the moment that location goes off during an auto-pause', async () => {
+    const harness = await createRecorderHarness();
+    await harness.startRecording({ options: { hasAutoPause: true } });
+    await harness.moveAthlete(100, 3);
+    await harness.moveAthlete(60, 0);
+    const { status, totals } = await harness.getRecording();
+    expect(status).toBe('autoPaused');
+    harness.locationProvider.setAccess('servicesOff');
+    await harness.moveAthlete(300, 3);
+    expect((await harness.finishRecording()).durationS).toBe(totals.durationS + 300);
+  });
+
+  it('reports the time without location as one gap, also after going on with time only', async () => {
+    const harness = await createRecorderHarness();
+    const { recorder } = harness.services;
+    await harness.startRecording();
+    await harness.moveAthlete(100, 3);
+    harness.locationProvider.setAccess('blocked');
+    for (const [durationS, method] of [
+      [5, 'continueWithoutLocation'],
+      [595, 'pauseRecording'],
+      [90, 'resumeRecording'],
+      [600, 'pauseRecording'],
+    ]) {
+      await harness.moveAthlete(durationS, 3);
+      await recorder[method]();
+    }
+    expect((await harness.finishRecording()).recordingReport.gaps).toEqual({
+      count: 1,
+      durationS: 1200,
+    });
   });
 
   it('starts when the user returns from granting access in settings', async () => {

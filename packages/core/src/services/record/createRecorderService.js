@@ -1,10 +1,20 @@
+import { assertCount } from '@lapwing/shared/formats/fileLimits.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { findElapsedS } from '@lapwing/shared/recording/createStopwatch.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { recordingOptionsSchema, recordingSetupSchema } from '@lapwing/shared/schemas/recording.js';
+import {
+  finishAnswersSchema,
+  nextLegSchema,
+  recordingOptionsSchema,
+  recordingSetupSchema,
+} from '@lapwing/shared/schemas/recording.js';
 import { Mutex } from 'async-mutex';
+import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';
 import { readUnfinishedRecordingId } from '../../repositories/recordingEntries.js';
-import { restoreSession, startSession } from './recordingSession.js';
+import { replayUntil, restoreSession, startSession } from './recordingSession.js';
+
+const MAX_LEG_COUNT = 20;
 
 const previewSchema = z.object({ usesLocation: z.boolean() }).nullable();
 const startIndexSchema = z.int().nonnegative().default(0);
@@ -65,22 +75,43 @@ export function createRecorderService(dependencies, runtime) {
   async function setOptions(input) {
     const options = parseInput(recordingOptionsSchema, input);
     const currentOptions = runtime.getSession()?.recording.getOptions() ?? options;
-    const isChanged = Object.keys(options).some(name => options[name] !== currentOptions[name]);
-    if (isChanged) await addEntry('options', { options });
+    if (!isEqual(options, currentOptions)) await addEntry('options', { options });
   }
 
-  // One transaction stores the activity and deletes the journal. If it fails, the recording is paused.
-  async function finishRecording() {
-    if (lastFinishResult) return lastFinishResult;
-    const { recording, journal } = requireSession();
+  // Without access to location the leg still starts, since its time must not be lost.
+  async function startNextLeg(input) {
+    const setup = parseInput(nextLegSchema, input);
+    const { earlierLegs } = requireSession().getSnapshot();
+    assertCount('too_many_legs', 'legCount', earlierLegs.length + 2, MAX_LEG_COUNT);
+    await addEntry('nextLeg', setup);
+    if (!setup.isIndoor) await location.refreshAccess();
+  }
+
+  /** The recording to save. `durationS` is the user's answer to when an interrupted one ended. */
+  async function endRecording(session, durationS) {
+    const { id, legStartS, openEnd } = session.getSnapshot();
     await addEntry('pause');
-    const { activity } = await journal.close(deleteStatements =>
-      draftSaver.saveDraft(recording.buildDraft(), {
-        buildExtraStatements: () => deleteStatements,
+    if (!openEnd || durationS === null) return session.recording;
+    parseInput(z.object({ durationS: z.number().max(openEnd.maxDurationS) }), { durationS });
+    return replayUntil(database, id, legStartS + findElapsedS(openEnd.pauses, durationS));
+  }
+
+  // One transaction stores the legs and deletes the journal. If it fails, the recording is paused.
+  async function finishRecording(input) {
+    if (lastFinishResult) return lastFinishResult;
+    const answers = parseInput(finishAnswersSchema, input ?? {});
+    const session = requireSession();
+    const drafts = (await endRecording(session, answers.durationS)).buildDrafts(answers);
+    if (drafts.length === 0)
+      throw new LapwingError('empty_recording', 'The durationS of every leg is 0');
+    const outcomes = await session.journal.close(deleteStatements =>
+      draftSaver.saveDrafts(drafts, {
+        buildExtraStatements: ({ draftIndex }) => (draftIndex === 0 ? deleteStatements : []),
       }),
     );
     runtime.setSession(null);
-    lastFinishResult = { activityId: activity.id };
+    const activityIds = outcomes.map(({ activity }) => activity.id);
+    lastFinishResult = { activityId: activityIds[0], activityIds };
     return lastFinishResult;
   }
 
@@ -98,11 +129,13 @@ export function createRecorderService(dependencies, runtime) {
     pauseRecording: defineCommand(() => addEntry('pause')),
     resumeRecording: defineCommand(resumeRecording),
     startLap: defineCommand(() => addEntry('lap')),
+    /** Takes a leg's setup. With `hasTransition`, the leg starts at the next resumeRecording. */
+    startNextLeg: defineCommand(startNextLeg),
     /** Keeps the route so far, and records only time and sensors from here on. */
     continueWithoutLocation: defineCommand(() => addEntry('locationOff')),
     /** Changes the options of the recording in progress, if there is one. */
     setOptions: defineCommand(setOptions),
-    /** Resolves `{activityId}`. A repeated call resolves the same activity. */
+    /** Takes finishAnswersSchema. Resolves the legs' `activityIds` and the first as `activityId`, also if repeated. */
     finishRecording: defineCommand(finishRecording),
     discardRecording: defineCommand(discardRecording),
 
@@ -121,7 +154,11 @@ export function createRecorderService(dependencies, runtime) {
     openLocationSettings: location.openSettings,
   };
 
-  const commandsByAction = { pause: service.pauseRecording, resume: service.resumeRecording };
+  const commandsByAction = {
+    pause: service.pauseRecording,
+    resume: service.resumeRecording,
+    lap: service.startLap,
+  };
   lifecycle.onStart(() => void service.getState().catch(reportError));
   lifecycle.onStop(() => mutex.waitForUnlock());
   lifecycle.onStop(

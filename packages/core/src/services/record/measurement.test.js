@@ -169,7 +169,7 @@ describe('options', () => {
     await harness.moveAthlete(400, 3);
     await harness.moveAthlete(60, 0);
     expect(await harness.finishRecording()).toMatchObject({ durationS: 460, laps: [] });
-    expect(harness.speechService.splits.getValue()).toEqual([]);
+    expect(harness.speechService.cues.getValue()).toEqual([]);
   });
 
   it('pauses at a stop and resumes by itself, with a timer that never goes back', async () => {
@@ -222,7 +222,7 @@ describe('options', () => {
     const { laps } = await harness.finishRecording();
     expect(laps.map(lap => Math.round(lap.distanceM))).toEqual(lapsM);
     expect(laps.reduce((sum, lap) => sum + lap.durationS, 0)).toBe(900);
-    expect(harness.speechService.splits.getValue().at(-1)).toMatchObject({
+    expect(harness.speechService.cues.getValue().at(-1)).toMatchObject({
       unitSystem,
       splitDurationS: splitS,
     });
@@ -236,7 +236,7 @@ describe('options', () => {
     await harness.killApp();
     const { laps } = await harness.finishRecording();
     expect(laps.map(lap => lap.distanceM)).toEqual([2000, 400]);
-    expect(harness.speechService.splits.getValue()).toMatchObject([{ distanceM: 2000 }]);
+    expect(harness.speechService.cues.getValue()).toMatchObject([{ distanceM: 2000 }]);
   });
 
   it('divides a tunnel between the laps that are taken in it', async () => {

@@ -23,9 +23,23 @@ function createSession(dependencies, { recording, storedCount, startUptimeMs }) 
   const getTimeS = () => toTimeS(readClocks(clock));
   let lastEntryTimeS = getTimeS();
 
+  function playCues(cues) {
+    for (const cue of cues) adapters.speechService.announceCue(cue).catch(reportError);
+    const pulseCount = Math.max(0, ...cues.map(cue => cue.pulseCount ?? 0));
+    if (pulseCount > 0) adapters.vibrator.vibrate(pulseCount);
+  }
+
+  // An interruption completes the replay, so what it causes happened before the process ended.
+  function commitEntry(entry) {
+    const cues = recording.applyEntry(entry);
+    if (cues.length > 0 && entry.type !== 'interruption') playCues(cues);
+    return journal.appendEntry(entry);
+  }
+
   return {
     recording,
     journal,
+    commitEntry,
     getSnapshot: () => recording.getSnapshot(getTimeS()),
     getIdleTimeS: () => getTimeS() - lastEntryTimeS,
 
@@ -33,12 +47,7 @@ function createSession(dependencies, { recording, storedCount, startUptimeMs }) 
     addEntry(type, fields) {
       const clocks = readClocks(clock);
       lastEntryTimeS = toTimeS(clocks);
-      const entry = { type, t: lastEntryTimeS, ...clocks, ...fields };
-      const split = recording.applyEntry(entry).at(-1);
-      if (split && recording.getOptions().hasSpokenSplits) {
-        adapters.speechService.announceSplit(split).catch(reportError);
-      }
-      return journal.appendEntry(entry);
+      return commitEntry({ type, t: lastEntryTimeS, ...clocks, ...fields });
     },
   };
 }
@@ -53,11 +62,12 @@ export function startSession(dependencies, setup) {
     storedCount: 0,
     startUptimeMs: clocks.uptimeMs,
   });
-  session.journal.appendEntry(entry);
+  session.commitEntry(entry);
   return session;
 }
 
-async function replayJournal(database, recordingId) {
+/** Applies the stored entries before `endS`. `nextEntry` is the first that it left out. */
+async function replayJournal(database, recordingId, endS = Infinity) {
   let recording = null;
   let lastEntry = null;
   let storedCount = 0;
@@ -65,10 +75,20 @@ async function replayJournal(database, recordingId) {
     const entries = await readEntryPage(database, recordingId, storedCount);
     if (entries.length === 0) return { recording, lastEntry, storedCount };
     recording ??= createRecording(entries[0]);
-    for (const entry of entries) recording.applyEntry(entry);
+    for (const entry of entries) {
+      if (entry.t >= endS) return { recording, nextEntry: entry };
+      recording.applyEntry(entry);
+    }
     lastEntry = entries.at(-1);
     storedCount += entries.length;
   }
+}
+
+/** The stored recording as if it had been finished at `endS`. */
+export async function replayUntil(database, recordingId, endS) {
+  const { recording, nextEntry } = await replayJournal(database, recordingId, endS);
+  recording.endAt(endS, nextEntry);
+  return recording;
 }
 
 /** The session that an earlier process left unfinished, as 'interrupted'; null if there is none. */

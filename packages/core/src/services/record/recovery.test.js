@@ -96,6 +96,83 @@ describe('after the process dies', () => {
     const activity = await harness.finishRecording();
     expect(activity).toMatchObject({ durationS: 1800, distanceM: 0, isIndoor: true, lat: null });
   });
+
+  it('reports an interruption until Resume, however often the app was reopened', async () => {
+    await harness.startRecording();
+    await harness.moveAthlete(100, 3);
+    await harness.killApp(() => harness.clock.advanceTime(3000));
+    harness.clock.advanceTime(97_000);
+    await harness.killApp();
+    harness.clock.advanceTime(200_000);
+    await harness.services.recorder.resumeRecording();
+    await harness.moveAthlete(100, 3);
+    expect(await harness.finishRecording()).toMatchObject({
+      durationS: 200,
+      recordingReport: { interruptions: { count: 1, durationS: 300 }, gaps: { count: 0 } },
+    });
+  });
+});
+
+describe('a time-only recording that is reopened the next day', () => {
+  async function waitIndoors(durationS) {
+    harness.clock.advanceTime(durationS * 1000);
+    await vi.advanceTimersByTimeAsync(500);
+  }
+
+  beforeEach(async () => {
+    const { recorder } = harness.services;
+    await harness.startRecording({ isIndoor: true });
+    for (const [durationS, method] of [
+      [300, 'pauseRecording'],
+      [100, 'resumeRecording'],
+      [200, 'startLap'],
+    ]) {
+      await waitIndoors(durationS);
+      await recorder[method]();
+    }
+    await waitIndoors(100);
+    await harness.killApp(() => harness.clock.advanceTime(86_400_000));
+    harness.clock.advanceTime(60_000);
+  });
+
+  it.each([
+    ['nothing', null, { durationS: 600, elapsedS: 700, lapCount: 2 }],
+    [
+      'a later end',
+      3600,
+      {
+        durationS: 3600,
+        elapsedS: 3700,
+        recordingReport: { interruptions: { count: 1, durationS: 3000 } },
+      },
+    ],
+    [
+      'an earlier end',
+      400,
+      {
+        durationS: 400,
+        elapsedS: 500,
+        lapCount: 0,
+        recordingReport: { interruptions: { count: 0 } },
+      },
+    ],
+    ['the moment of reopening', 87_000, { durationS: 87_000 }],
+  ])('saves the time shown when the user answers %s', async (_, durationS, expected) => {
+    expect(await harness.getRecording()).toMatchObject({
+      totals: { durationS: 600 },
+      openEnd: { lastSeenDurationS: 600, maxDurationS: 87_000 },
+    });
+    expect(await harness.finishRecording({ durationS })).toMatchObject(expected);
+  });
+
+  it('refuses an end in the future, and resumes without the night', async () => {
+    await expect(harness.finishRecording({ durationS: 90_000 })).rejects.toMatchObject({
+      code: 'invalid_input',
+    });
+    await harness.services.recorder.resumeRecording();
+    await waitIndoors(50);
+    expect((await harness.finishRecording()).durationS).toBe(650);
+  });
 });
 
 describe('when the disk is full', () => {
@@ -151,6 +228,53 @@ describe('Finish', () => {
     ]);
     expect(second.id).toBe(first.id);
     expect(await harness.countRows('activities')).toBe(1);
+  });
+
+  it('refuses a recording at 0:00, which can then go on', async () => {
+    await expect(recordIndoors(0.4)).rejects.toMatchObject({ code: 'empty_recording' });
+    expect(await harness.countRows('activities')).toBe(0);
+    await harness.services.recorder.resumeRecording();
+    harness.clock.advanceTime(5000);
+    expect((await harness.finishRecording()).durationS).toBe(5);
+  });
+
+  it('saves linked legs with their answers, without transitions or an empty leg', async () => {
+    const { recorder } = harness.services;
+    await harness.startRecording({ sport: 'ride', isIndoor: true });
+    harness.clock.advanceTime(1_800_000);
+    await recorder.startNextLeg({ sport: 'walk' });
+    await recorder.startNextLeg({ sport: 'run', hasTransition: true });
+    await harness.moveAthlete(90, 1);
+    expect(await harness.getRecording()).toMatchObject({
+      status: 'transition',
+      transition: { nextSport: 'run', durationS: 90 },
+    });
+    await recorder.resumeRecording();
+    await harness.moveAthlete(301, 3);
+    const { activityIds } = await recorder.finishRecording({
+      rpe: 7,
+      legs: [{ distanceM: 15_000 }],
+    });
+    const legs = await Promise.all(
+      activityIds.map(id => harness.services.activities.getActivity(id)),
+    );
+    expect(legs).toMatchObject([
+      {
+        sport: 'ride',
+        isIndoor: true,
+        durationS: 1800,
+        distanceM: 15_000,
+        rpe: 7,
+        multisport: { legIndex: 0, legCount: 2 },
+      },
+      {
+        sport: 'run',
+        startTime: '2026-10-06T08:31:30.000Z',
+        distanceM: 900,
+        rpe: 7,
+        multisport: { key: legs[0].multisport.key, legIndex: 1 },
+      },
+    ]);
   });
 
   it('does not merge a workout into a false start just before it', async () => {

@@ -1,0 +1,37 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '../controls/Button.jsx';
+import { BottomSheet } from '../overlay/BottomSheet.jsx';
+import { useOverlay } from '../overlay/useOverlay.js';
+import { DiscardEditsDialog } from './useDiscardGuard.jsx';
+
+/** A short form in a sheet, shown while mounted, that asks before edits are lost. */
+export function FormSheet({ form, title, secondaryAction, onSubmit, onClose, children }) {
+  const { t } = useTranslation();
+  const { isDirty } = useFormState({ control: form.control });
+  const discardDialog = useOverlay();
+  const submitForm = form.handleSubmit(values => {
+    onSubmit(values);
+    onClose();
+  });
+  return (
+    <BottomSheet
+      isVisible
+      title={title}
+      footer={
+        <ButtonRow>
+          {secondaryAction}
+          <Button label={t('actions.done')} onPress={() => submitForm()} />
+        </ButtonRow>
+      }
+      onClose={isDirty ? discardDialog.open : onClose}
+    >
+      {children}
+      <DiscardEditsDialog
+        isVisible={discardDialog.isVisible}
+        onCancel={discardDialog.close}
+        onConfirm={onClose}
+      />
+    </BottomSheet>
+  );
+}

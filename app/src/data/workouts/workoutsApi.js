@@ -1,0 +1,35 @@
+import { READY_MADE_WORKOUTS } from '@lapwing/shared/workouts/readyMadeWorkouts.js';
+import { i18n } from '../../i18n/i18n.js';
+import { api } from '../api.js';
+import { useGetAthleteProfileQuery, useListZoneSetsQuery } from '../settings/athleteApi.js';
+
+const listReadyMadeWorkouts = () =>
+  READY_MADE_WORKOUTS.map(workout => ({
+    ...workout,
+    name: i18n.t(`workouts:readyMade.${workout.id}`),
+    isReadyMade: true,
+  }));
+
+export const { useListWorkoutsQuery, useSaveWorkoutMutation, useDeleteWorkoutMutation } =
+  api.injectEndpoints({
+    endpoints: build => ({
+      listWorkouts: build.query({
+        query: () => ['workouts.listWorkouts'],
+        transformResponse: workouts => [...workouts, ...listReadyMadeWorkouts()],
+        providesTags: ['workouts'],
+      }),
+      saveWorkout: build.mutation({
+        query: ({ id, ...fields }) =>
+          id ? ['workouts.updateWorkout', id, fields] : ['workouts.createWorkout', fields],
+      }),
+      deleteWorkout: build.mutation({ query: id => ['workouts.deleteWorkout', id] }),
+    }),
+  });
+
+/** The athlete's values that turn a zone or a percentage into a range in `sport`. */
+export function useTargetReferences(sport) {
+  const { maxHr, ftpW } = useGetAthleteProfileQuery().data ?? {};
+  const zoneSets = useListZoneSetsQuery().data?.filter(zoneSet => zoneSet.sport === sport) ?? [];
+  const zoneBounds = Object.fromEntries(zoneSets.map(({ metric, bounds }) => [metric, bounds]));
+  return { maxHr, ftpW, zoneBounds };
+}

@@ -1,0 +1,145 @@
+import { METRES_PER_KILOMETRE } from '@lapwing/shared/calc/units.js';
+import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
+import { addItemId, listCandidateSports } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { isLinkable, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { uniq, without } from 'es-toolkit/array';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../../components/content/Icon.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { Touchable } from '../../../components/controls/Touchable.jsx';
+import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { RingGauge } from '../../../components/progress/RingGauge.jsx';
+import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
+import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { createStyles } from '../../../theme/createStyles.js';
+import { TYPE_ICONS } from '../../Equipment/EquipmentIcon.jsx';
+import { EquipmentChoices } from '../../Equipment/linking/EquipmentPickerSheet.jsx';
+import { useWearText } from '../../Equipment/useWearText.js';
+import { STATUS_TONES } from '../../Equipment/WearIndicators.jsx';
+
+const MAX_TILE_COUNT = 4;
+
+function EquipmentTile({ item, isSelected, onPress }) {
+  const { t } = useTranslation('record');
+  const styles = useStyles();
+  const { formatUsage } = useWearText();
+  const { name, wear, status } = item;
+  const isWorn = wear && status !== 'fine';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+    >
+      <RingGauge fraction={wear?.fraction ?? 0} color={STATUS_TONES[status]} size={38}>
+        <Icon
+          name={isSelected ? 'check-bold' : TYPE_ICONS[item.type]}
+          color={isSelected ? 'accentText' : 'textSecondary'}
+          size={18}
+        />
+      </RingGauge>
+      <View style={styles.texts}>
+        <Text
+          variant="small"
+          weight="bold"
+          color={isSelected ? 'accentText' : 'text'}
+          numberOfLines={2}
+        >
+          {name}
+        </Text>
+        <Text
+          variant="caption"
+          weight={isWorn ? 'bold' : 'medium'}
+          color={isWorn ? `${STATUS_TONES[status]}Text` : 'textSecondary'}
+        >
+          {wear ? t('finishSheet.worn', { percent: wear.percent }) : formatUsage(item)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chooses the shoes or bike of `leg`. The form value null means the defaults. Null without Pro. */
+export function EquipmentTiles({ control, name, leg: { sport, isIndoor, totals } }) {
+  const { t } = useTranslation('record');
+  const styles = useStyles();
+  const { canEdit } = useEntitlement();
+  const { formatUsage } = useWearText();
+  const { value, onChange } = useController({ control, name }).field;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = useEquipmentItems();
+  const selectedItems = useSelectedItems(value, { sport, isIndoor });
+  const selectedIds = selectedItems.map(({ id }) => id);
+  const linkableItems = items.filter(isLinkable);
+  const candidates = linkableItems.filter(
+    item => !isMountable(item) && listCandidateSports(item).includes(sport),
+  );
+  const tileItems = uniq([...candidates.slice(0, MAX_TILE_COUNT), ...selectedItems]);
+  if (!canEdit || tileItems.length === 0) return null;
+
+  const toggleItem = item =>
+    onChange(
+      selectedIds.includes(item.id)
+        ? without(selectedIds, item.id)
+        : addItemId(selectedIds, item, items),
+    );
+  const formatNextUsage = item =>
+    formatUsage({
+      ...item,
+      usedKm: item.usedKm + totals.distanceM / METRES_PER_KILOMETRE,
+      usedH: item.usedH + (totals.movingTimeS ?? totals.durationS) / SECONDS_PER_HOUR,
+    });
+
+  return (
+    <>
+      <SectionLabel
+        title={t('finishSheet.equipment', { context: tileItems[0].type })}
+        actionLabel={
+          !isExpanded && linkableItems.length > tileItems.length && t('finishSheet.showAll')
+        }
+        onActionPress={() => setIsExpanded(true)}
+      />
+      {isExpanded ? (
+        <EquipmentChoices sport={sport} selectedIds={selectedIds} onChange={onChange} />
+      ) : (
+        <View style={styles.grid}>
+          {tileItems.map(item => (
+            <EquipmentTile
+              key={item.id}
+              item={item}
+              isSelected={selectedIds.includes(item.id)}
+              onPress={() => toggleItem(item)}
+            />
+          ))}
+        </View>
+      )}
+      {selectedItems.length === 1 && (
+        <Text variant="caption" color="textSecondary">
+          {t('finishSheet.nextUsage', { usage: formatNextUsage(selectedItems[0]) })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.sheet,
+  },
+  selectedTile: { borderColor: colors.accentText, backgroundColor: colors.accentContainer },
+  texts: { flex: 1 },
+}));
