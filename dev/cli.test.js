@@ -16,10 +16,16 @@ test('import expands directories and reports missing paths, and call reads the r
   const runPath = join('runs', '2026', 'RUN.GPX');
   await mkdir(join(cwd, runPath, '..'), { recursive: true });
   await writeFile(join(cwd, runPath), buildGpx(buildFileActivity()));
+  await writeFile(join(cwd, 'runs', 'photo.jpg'), 'photo');
 
   const result = await runCli('import', 'runs', runPath, 'missing.fit', join(runPath, 'below'));
 
-  expect(result).toMatchObject({ importedCount: 1, skippedCount: 1, failedCount: 2 });
+  expect(result).toMatchObject({
+    importedCount: 1,
+    skippedCount: 1,
+    failedCount: 2,
+    ignoredCount: 1,
+  });
   expect(result.files).toMatchObject([
     { path: runPath, status: 'imported', reason: null },
     { status: 'skipped', reason: 'same_source' },

@@ -5,19 +5,19 @@ import { join } from 'node:path';
 const LIST_FIELDS = ['tags', 'equipmentIds', 'bests'];
 
 /** Expands a directory to the files below it, hidden ones left out. A missing path stays listed. */
-function listFilePaths(path) {
-  if (!existsSync(path) || !statSync(path).isDirectory()) return [path];
+function listFiles(path) {
+  if (!existsSync(path) || !statSync(path).isDirectory()) return [{ path }];
   return readdirSync(path, { recursive: true, withFileTypes: true })
     .filter(entry => !entry.isDirectory() && !entry.name.startsWith('.'))
     .map(entry => join(entry.parentPath, entry.name))
-    .sort();
+    .sort()
+    .map(filePath => ({ path: filePath, isInDirectory: true }));
 }
 
 export async function runImportCommand({ services, operands }) {
   if (operands.length === 0) throw new Error('import requires at least one PATH');
-  const request = { files: operands.flatMap(listFilePaths).map(path => ({ path })) };
-  const { importedCount, skippedCount, failedCount, files } =
-    await services.fileImport.importFiles(request);
+  const request = { files: operands.flatMap(listFiles) };
+  const result = await services.fileImport.importFiles(request);
   await services.tasks.waitForJobs();
 
   async function readStoredActivity({ id }) {
@@ -27,17 +27,18 @@ export async function runImportCommand({ services, operands }) {
     );
   }
 
-  const describeFile = async ({ path, status, reason, activities }) => ({
+  const describeFile = async ({ path, row, status, reason, cause, activities }) => ({
     path,
+    title: row?.title,
+    date: row?.localDate,
     status,
     reason,
+    cause: cause?.code,
     activities: await Promise.all(activities.map(readStoredActivity)),
   });
-  for (const { path, message } of files) if (message) console.error(`${path}: ${message}`);
+  for (const { path, message } of result.files) if (message) console.error(`${path}: ${message}`);
   return {
-    importedCount,
-    skippedCount,
-    failedCount,
-    files: await Promise.all(files.map(describeFile)),
+    ...Object.fromEntries(Object.entries(result).filter(([key]) => key.endsWith('Count'))),
+    files: await Promise.all(result.files.map(describeFile)),
   };
 }

@@ -23,6 +23,7 @@ test('an archive from another app is imported, listed, and undone later', async 
   await expect(getImportCounts(page)).toHaveText('3 imported, 1 skipped (duplicates), 1 failed');
   await expect(getText(page, 'Not a GPX, TCX, FIT or ZIP file.')).toBeVisible();
   await expect(getText(page, 'Same start and distance as “Café loop, easy”')).toBeVisible();
+  await expect(getButton(page, /^Pool.*2026/)).toBeVisible();
   await expectAccessible(page);
 
   await pressButton(page, 'View activities');
@@ -32,8 +33,9 @@ test('an archive from another app is imported, listed, and undone later', async 
   await pressButton(page, /^Last import/);
   await undoImport(page);
   await expect(getToast(page)).toContainText('Import undone');
-  await importFiles(page, [{ name: 'activities.csv', content: entries['activities.csv'] }]);
-  await expect(getText(page, 'Choose the whole ZIP instead.')).toBeVisible();
+  const table = 'Activity Type,Date,Favorite,Title\nRunning,2026-05-03 08:00:00,false,Park';
+  await importFiles(page, [{ name: 'Activities.csv', content: table }]);
+  await expect(getText(page, 'Use Export Your Data')).toBeVisible();
   await expect(getButton(page, 'Choose other files')).toBeVisible();
   await pressButton(page, 'Close');
   await openTab(page, 'Activities');

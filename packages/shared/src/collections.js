@@ -1,13 +1,14 @@
 import { maxBy } from 'es-toolkit/array';
 
+export function appendToGroup(groups, key, item) {
+  if (groups.has(key)) groups.get(key).push(item);
+  else groups.set(key, [item]);
+}
+
 /** `Map.groupBy`, which Hermes lacks. Unlike an object, the Map is safe for keys read from files. */
 export function groupBy(items, getKey) {
   const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) appendToGroup(groups, getKey(item), item);
   return groups;
 }
 

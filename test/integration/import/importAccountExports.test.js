@@ -1,25 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { buildFileActivity, buildFit, buildGpx } from '../../support/activityFiles.js';
 import { buildZip } from '../../support/buildZip.js';
-import { createImportHarness } from '../../support/import/createImportHarness.js';
+import { importEntries } from '../../support/import/createImportHarness.js';
 
 const START_TIME = '2026-05-03T07:00:00.000Z';
 const START_TIME_MS = Date.parse(START_TIME);
-
-async function importEntries(entries) {
-  const harness = await createImportHarness();
-  const { services, database } = harness;
-  const contents = { 'export.zip': await buildZip(entries) };
-  const result = await harness.importContents(contents);
-  const rows = await database.queryRows('SELECT id, value FROM health_samples', []);
-  return {
-    ...result,
-    harness,
-    importAgain: () => harness.importContents(contents),
-    samples: Object.fromEntries(rows.map(({ id, value }) => [id, value])),
-    readSeries: index => services.activities.getSeries(result.activities[index].id),
-  };
-}
 
 it('imports a Garmin Connect export with names, gear and manual entries', async () => {
   const summaries = [
@@ -181,7 +166,7 @@ describe('a Polar Flow export', () => {
         maxHr: 130,
         lat: 60.17,
       },
-      { sport: 'other', title: 'Ice skating' },
+      { sport: 'other', subSport: 'skating' },
     ]);
     expect(lines[1]).toBe('training-session-2.json damaged_file');
   });
@@ -219,7 +204,7 @@ soon,later,,,,Yoga,`,
         'weight.csv': `${weightHeader}\n2026-05-03 23:50:00,154.3`,
         'sleep.csv': `${sleepHeader}\n2026-05-02T23:00:00+02:00,2026-05-03T07:00:00+02:00,14400,7200,5400`,
       });
-      expect(lines).toEqual(['activities.csv:2 imported', 'activities.csv:3 invalid_date']);
+      expect(lines).toEqual(['activities.csv imported', 'activities.csv invalid_date']);
       expect(activities).toMatchObject([
         { sport: 'run', startTime: START_TIME, durationS: 600, distanceM: 2000.4, avgHr: 155 },
       ]);

@@ -8,6 +8,7 @@ import { encodeFit } from '../../support/import/fitEncoder.js';
 const buildRun = day => buildFileActivity({ startTime: `2026-05-0${day}T07:00:00Z` });
 const GPX = buildGpx(buildRun(1));
 const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
+const ZIP64_END_SIGNATURE = 'PK\x06\x06';
 
 async function listLines(content) {
   const { importContents } = await createImportHarness();
@@ -74,6 +75,13 @@ describe('a bad archive', () => {
   it('names a password as the cause', async () => {
     const zip = await buildZip({ 'a.gpx': GPX }, { password: 'secret', zipCrypto: true });
     expect(await listLines(zip)).toEqual(['a.gpx encrypted_archive']);
+  });
+
+  it('is refused for the number of entries that it declares, before they are read', async () => {
+    const zip = await buildZip({ 'run.gpx': GPX }, { zip64: true });
+    const recordIndex = zip.lastIndexOf(ZIP64_END_SIGNATURE);
+    for (const offset of [24, 32]) zip.writeBigUInt64LE(500_001n, recordIndex + offset);
+    expect(await listLines(zip)).toEqual(['a.zip too_many_entries']);
   });
 
   it('limits nesting', async () => {

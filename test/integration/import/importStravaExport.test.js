@@ -178,9 +178,9 @@ describe('activities.csv', () => {
       replaceDates('03/05/2026', '04/05/2026', '06/05/2026'),
     );
     expect(lines).toEqual([
-      '501.gpx imported',
-      '502.fit.gz imported',
-      'activities.csv:4 ambiguous_date',
+      '501.gpx incomplete_row',
+      '502.fit.gz incomplete_row',
+      'Pool ambiguous_date',
     ]);
     expect(files[2].details).toEqual({ value: '06/05/2026' });
   });
@@ -188,9 +188,9 @@ describe('activities.csv', () => {
   it('fails only a manual entry for an unreadable time', async () => {
     const { lines } = await importExport(STRAVA_CSV.replace(/,(600|1800)\.0,/g, ',about 30,'));
     expect(lines).toEqual([
-      '501.gpx imported',
-      '502.fit.gz imported',
-      'activities.csv:4 invalid_number',
+      '501.gpx incomplete_row',
+      '502.fit.gz incomplete_row',
+      'Pool invalid_number',
     ]);
   });
 
@@ -204,18 +204,20 @@ describe('activities.csv', () => {
     expect(activities.slice(0, 2)).toMatchObject([expectedTotals, { distanceM: 2000 }]);
   });
 
-  it('is refused without its archive', async () => {
-    const { lines } = await (
-      await createImportHarness()
-    ).importContents({ 'activities.csv': STRAVA_CSV });
-    expect(lines).toEqual(['activities.csv archive_part']);
+  it('imports without its archive, and gains its files from the archive later', async () => {
+    const harness = await createImportHarness();
+    const { lines } = await harness.importContents({ 'activities.csv': STRAVA_CSV });
+    expect(lines).toEqual(['Café loop, easy totals_only', 'Home totals_only', 'Pool imported']);
+    const { files, activities } = await importExport(STRAVA_CSV, harness);
+    expect(files.map(({ isCompleted }) => isCompleted)).toEqual([true, true, false]);
+    expect(activities).toMatchObject(EXPECTED_ACTIVITIES);
   });
 
   it('supplies the totals of an activity whose file is missing', async () => {
     const { activities, lines } = await importExport(
       `${STRAVA_CSV}7,"Jun 1, 2026, 9:00:00 AM",Lost,Hike,,,,,,,,,activities/7.gpx,,,4000,3600,5000,,,120`,
     );
-    expect(lines[3]).toBe('7.gpx totals_only');
+    expect(lines[3]).toBe('Lost totals_only');
     expect(activities[3]).toMatchObject({
       title: 'Lost',
       sport: 'hike',
@@ -239,10 +241,12 @@ describe('activities.csv', () => {
   );
 
   it.each([
-    ['unknown_layout', 'a,b\n1,activities/501.gpx'],
-    ['damaged_file', `${STRAVA_CSV}4,"May`],
-  ])('fails as %s while the files still import', async (code, csv) => {
-    const { lines, importedCount } = await importExport(csv);
-    expect([lines[0], importedCount]).toEqual([`activities.csv ${code}`, 2]);
+    ['unknown_layout', 'a,b\n1,activities/501.gpx', 2],
+    ['damaged_row', `${STRAVA_CSV}4,"May`, 3],
+    ['damaged_row', STRAVA_CSV.replace('\n', '\n4,"May 1, 2026,Lost\n'), 3],
+  ])('fails as %s while the rest still imports', async (reason, csv, expectedCount) => {
+    const { files, importedCount } = await importExport(csv);
+    expect(files.find(({ status }) => status === 'failed')).toMatchObject({ reason });
+    expect(importedCount).toBe(expectedCount);
   });
 });

@@ -1,3 +1,4 @@
+import { buildZip } from '../buildZip.js';
 import { createTestServices } from '../createTestServices.js';
 
 /** Test services with `importContents({fileName: content})`, whose result has whole activities. */
@@ -16,7 +17,9 @@ export async function createImportHarness(adapterOverrides) {
     return {
       ...result,
       activities: result.files.flatMap(({ activities }) => activities),
-      lines: result.files.map(({ name, status, reason }) => `${name} ${reason ?? status}`),
+      lines: result.files.map(
+        ({ name, row, status, reason }) => `${row?.title ?? name} ${reason ?? status}`,
+      ),
     };
   }
 
@@ -29,4 +32,20 @@ export async function createImportHarness(adapterOverrides) {
   }
 
   return { ...harness, importContents, countRows };
+}
+
+/** Imports a ZIP of `entries` into new services. */
+export async function importEntries(entries) {
+  const harness = await createImportHarness();
+  const { services, database } = harness;
+  const contents = { 'export.zip': await buildZip(entries) };
+  const result = await harness.importContents(contents);
+  const rows = await database.queryRows('SELECT id, value FROM health_samples', []);
+  return {
+    ...result,
+    harness,
+    importAgain: () => harness.importContents(contents),
+    samples: Object.fromEntries(rows.map(({ id, value }) => [id, value])),
+    readSeries: index => services.activities.getSeries(result.activities[index].id),
+  };
 }

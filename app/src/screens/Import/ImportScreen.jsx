@@ -22,7 +22,10 @@ export function ImportScreen({ route }) {
       <ImportResult
         title={t('title')}
         result={result}
-        countText={t('result.fileCount', { count: result.files.length })}
+        countText={t(
+          result.files.some(({ row }) => row) ? 'result.entryCount' : 'result.fileCount',
+          { count: result.files.length },
+        )}
         isUndoing={isUndoing}
         onUndo={undoImport}
         retryButton={<ChooseFilesButton label={t('result.retry')} onFilesPicked={importFiles} />}

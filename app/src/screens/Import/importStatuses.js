@@ -4,7 +4,8 @@ export const IMPORT_STATUSES = ['imported', 'skipped', 'failed'];
 export const STATUS_TONES = { imported: 'success', skipped: 'warning', failed: 'danger' };
 
 /** Whether a result line's activity lacks a part of what was recorded. */
-export const isPartial = ({ reason }) => reason === 'truncated' || reason === 'totals_only';
+export const isPartial = ({ reason }) =>
+  ['truncated', 'totals_only', 'incomplete_row'].includes(reason);
 
 export const getStatusCount = (counts, status) => counts[`${status}Count`] ?? 0;
 

@@ -30,11 +30,12 @@ function hasErraticDistance({ lat, speedMps }, computed, { sport, deviceTotals }
 }
 
 // What the user typed is kept as it is; an implausible speed is flagged, not corrected.
-function getTypedTotals({ source, deviceTotals }) {
+function getTypedTotals({ source, isListing, deviceTotals }) {
   if (source !== 'manual' || !deviceTotals.durationS) return {};
   const durationS = Math.round(deviceTotals.durationS);
   const distanceM = deviceTotals.distanceM ?? 0;
-  return { elapsedS: durationS, durationS, movingTimeS: durationS, distanceM };
+  const elapsedS = Math.max(durationS, isListing ? Math.round(deviceTotals.elapsedS ?? 0) : 0);
+  return { elapsedS, durationS, movingTimeS: durationS, distanceM };
 }
 
 // At a finer precision than the points' times, a pause would overlap the step next to it.

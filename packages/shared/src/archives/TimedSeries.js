@@ -21,10 +21,11 @@ export class TimedSeries {
     return this.valuesBySeries.has(seriesName);
   }
 
-  buildSeries() {
+  async buildSeries(yieldIfDue) {
     const allTimes = new Set();
     for (const values of this.valuesBySeries.values()) {
       for (const timeS of values.keys()) allTimes.add(timeS);
+      await yieldIfDue();
     }
     assertPointCount(allTimes.size, MAX_POINT_COUNT);
     const series = { t: sortTimes(allTimes) };
@@ -34,6 +35,7 @@ export class TimedSeries {
       series[seriesName] = POSITION_SERIES_NAMES.includes(seriesName)
         ? series.t.map(getValue)
         : resampleColumn(times, times.map(getValue), series.t);
+      await yieldIfDue();
     }
     return series;
   }

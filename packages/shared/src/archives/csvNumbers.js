@@ -1,5 +1,5 @@
 // Numbers as spreadsheets in any locale save them, and as users type them into a cell.
-import { LapwingError } from '../LapwingError.js';
+import { createValueError } from './rowErrors.js';
 
 const MAX_NUMBER_LENGTH = 64;
 
@@ -7,6 +7,9 @@ const MAX_NUMBER_LENGTH = 64;
 const AMBIGUOUS_NUMBER_PATTERN = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const FRACTION_PATTERN = /^-?\d+([.,])(?:\d\d?|\d{4,})$/;
 const QUANTITY_PATTERN = /^(.*\d)\s*([a-z]+)\.?$/;
+
+// What spreadsheets, data tools and users write for a missing value.
+const MISSING_VALUE_PATTERN = /^([-–—.?]*|#?n[/.]?a\.?|nan|null|none|nil)$/;
 
 /** The mark of most fractions in `cells`. Spreadsheets write semicolons where it is the comma. */
 export function detectDecimalMark(cells, delimiter) {
@@ -18,7 +21,7 @@ export function detectDecimalMark(cells, delimiter) {
 }
 
 /** Returns null unless `cell` is a number. `getDecimalMark` is called only for an ambiguous one. */
-export function parseCellNumber(cell, getDecimalMark) {
+function parseCellNumber(cell, getDecimalMark) {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
   const text = cell.replace(/[\s'’]/g, '').replace('\u2212', '-');
   const marks = text.match(/[.,]/g) ?? [];
@@ -32,18 +35,17 @@ export function parseCellNumber(cell, getDecimalMark) {
 
 /**
  * Returns the number in `cell` times the factor of the unit that follows it; the key '' of
- * `factorsByUnit` is for no unit. Returns null for a cell without digits, and throws for any other.
+ * `factorsByUnit` is for no unit. Returns null for a missing value, and throws for any other text.
  */
 export function parseCellQuantity(cell, factorsByUnit, getDecimalMark) {
+  if (!cell) return null;
   const plainNumber = parseCellNumber(cell, getDecimalMark);
   if (plainNumber !== null) return plainNumber * factorsByUnit[''];
   const value = cell.slice(0, MAX_NUMBER_LENGTH + 1);
-  const text = value && value.normalize('NFKC').toLowerCase();
-  if (!/\d/.test(text)) return null;
+  const text = value.normalize('NFKC').toLowerCase();
+  if (MISSING_VALUE_PATTERN.test(text)) return null;
   const [, numberText = text, unit = ''] = QUANTITY_PATTERN.exec(text) ?? [];
   const number = parseCellNumber(numberText, getDecimalMark);
   if (number !== null && Object.hasOwn(factorsByUnit, unit)) return number * factorsByUnit[unit];
-  throw new LapwingError('invalid_number', `Cannot parse the number "${value}"`, {
-    details: { value },
-  });
+  throw createValueError('invalid_number', cell);
 }

@@ -8,6 +8,7 @@ it.each([
   '2 Jul 2025, 18:30:00',
   '02-Jul-25 18:30',
   '2 juil. 2025 à 18:30:00',
+  'mardi 2 juillet 2025 18:30',
   '2 lug 2025, 18:30:00',
   '2 de jul. de 2025, 18:30:00',
   '02.07.2025, 18:30:00',
@@ -19,14 +20,30 @@ it.each([
   expect(parseDateText(text).timeMs).toBe(Date.parse('2025-07-02T18:30:00Z'));
 });
 
+// Strava writes the medium date and time format of the account's language.
+it.each('en-US en-GB de fr es es-419 it pt-PT pt-BR nl ru id ja zh-CN zh-TW'.split(' '))(
+  'reads every month in %s',
+  locale => {
+    const options = { dateStyle: 'medium', timeStyle: 'medium', timeZone: 'UTC' };
+    const { format } = new Intl.DateTimeFormat(locale, options);
+    const timesMs = Array.from({ length: 12 }, (_, month) =>
+      Date.UTC(2024, month, 14, 2 * month, 5, 9),
+    );
+    expect(timesMs.map(timeMs => parseDateText(format(timeMs)).timeMs)).toEqual(timesMs);
+  },
+);
+
 it('takes the order of day and month from the column, or refuses', () => {
-  const isDayFirst = detectDayFirst(['02/07/2025', '13/07/2025']);
-  expect(parseDateText('02/07/2025', isDayFirst).timeMs).toBe(Date.parse('2025-07-02'));
+  const getDayFirst = () => detectDayFirst(['02/07/2025', '13/07/2025']);
+  expect(parseDateText('02/07/2025', getDayFirst).timeMs).toBe(Date.parse('2025-07-02'));
   expect(() => parseDateText('02/07/2025')).toThrow(
     expect.objectContaining({ code: 'ambiguous_date' }),
   );
 });
 
-it.each(['', 'soon', '13/13/2025', '2025-02-29', '31.04.2025', '18:30'])('refuses "%s"', text => {
-  expect(() => parseDateText(text)).toThrow(expect.objectContaining({ code: 'invalid_date' }));
-});
+it.each(['soon', '13/13/2025', '2025-02-29', '31.04.2025', '18:30', '2 Jul 2025 18h30'])(
+  'refuses "%s"',
+  text => {
+    expect(() => parseDateText(text)).toThrow(expect.objectContaining({ code: 'invalid_date' }));
+  },
+);

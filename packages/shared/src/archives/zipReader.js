@@ -101,11 +101,14 @@ function toEntry(zipEntry) {
  */
 export async function visitZipEntries(archiveFile, visitEntry) {
   const zipReader = new ZipReader(new BufferedFileReader(archiveFile), READER_OPTIONS);
-  const iterator = zipReader.getEntriesGenerator();
+  let entryCount = 0;
+  // zip.js reports the number of all entries before it yields the first.
+  const onprogress = (_index, totalCount) => (entryCount = totalCount);
+  const iterator = zipReader.getEntriesGenerator({ onprogress });
   let compressedByteCount = 0;
   let isStopped = false;
   const stopVisiting = () => (isStopped = true);
-  for (let entryCount = 1; !isStopped; entryCount++) {
+  while (!isStopped) {
     const { done, value: zipEntry } = await iterator.next().catch(rethrowZipError);
     if (done) return;
     assertCount('too_many_entries', 'entryCount', entryCount, MAX_ENTRY_COUNT);

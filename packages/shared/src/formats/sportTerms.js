@@ -10,7 +10,7 @@ const MISLEADING_OTHER_TERMS = `
   backcountry ski*, back country ski*, backcountry snowboard*, ski backcountry, skiing back*,
   splitboard*, ski tour*, skitour*, touring ski*, ski mountaineering, skimo, skialp*,
   ski de randonnée, scialpinismo, sci alpinismo, esquí de travesía, esquí de montaña,
-  stair*, floor climbing, paddle tennis, paddle ball, water polo`;
+  stair*, floor climbing, paddle tennis, paddle ball, water polo, *elliptique, elíptic*, ellittic*`;
 
 /** `[sport, subSport, terms]`. A specific entry precedes those whose terms its own contain. */
 export const SPORT_TERMS = [
@@ -69,7 +69,7 @@ export const SPORT_TERMS = [
     pedalada, *fiets*, wielrennen, rit, ochtendrit, middagrit, avondrit, *cykling, cykel*, *sykling,
     sykkel*, *pyöräily, kolarstwo, rower, rowerze, rowerow*, cyklistika, na kole, kerékpár*,
     bisiklet*, вело*, заезд, サイクリング, ライド, 自転車, バイク, 骑行, 騎行, 骑车, 騎車, 自行车, 自行車, 单车, 單車,
-    자전거, 사이클, 라이딩`,
+    자전거, 사이클, 라이딩, ciclista, pedalata, virtuelle fahrt, gravelrit, *bikerit, *sepeda`,
   ],
   [
     'run',
@@ -78,14 +78,14 @@ export const SPORT_TERMS = [
     course à pied, course sur tapis, course virtuelle, footing, corsa, correr, carrera, corrida,
     *hardlo*, ochtendloop, middagloop, avondloop, *löpning, *löpband, *løb, *løping, løpetur,
     *juoksu, bieg, biegi, bieganie, běh, běhání, futás, koşu*, alergare, бег, забег, пробежка, біг,
-    τρέξιμο, ランニング, ジョギング, トレイルラン, 跑, 달리기, 러닝`,
+    τρέξιμο, ランニング, ジョギング, トレイルラン, 跑, 달리기, 러닝, trailloop, lari, berlari`,
   ],
   [
     'swim',
     null,
     `*swim, *swimming, *schwimm*, natation, nage, natación, natação, nuoto, nuotata, *zwem*,
     *simning, *svømning, *svømming, *uinti, pływanie, plavání, úszás, yüzme, плавание, заплыв,
-    плавання, 水泳, スイム, スイミング, 游泳, 수영`,
+    плавання, 水泳, スイム, スイミング, 游泳, 수영, *renang`,
   ],
   [
     'hike',
@@ -94,7 +94,7 @@ export const SPORT_TERMS = [
     *wanderung, bergtour, randonnée*, rando, senderismo, excursionismo, escursion*,
     trilha, bergwandel*, *vandring, fottur, fjelltur, vaellus, patikointi, wędrówk*, turystyka piesza,
     turistika, túrázás, doğa yürüyüşü, поход, хайкинг, пеший туризм, ハイキング, トレッキング, 登山, 徒步, 健行,
-    하이킹, 등산`,
+    하이킹, 등산, excursión, mendaki`,
   ],
   [
     'walk',
@@ -102,7 +102,7 @@ export const SPORT_TERMS = [
     `walk, *walking, walken, gehen, *spazier*, marche, caminar, caminata, caminhada, camminata,
     passeggiata, *wandel*, *promenad, gång, gåtur, *kävely, spacer, chód, chodzenie, marsz, chůze,
     procházka, séta, gyaloglás, yürü*, ходьба, прогулка, ウォーキング, ウォーク, 散歩, 步行, 健走, 散步, 走路,
-    걷기, 산책`,
+    걷기, 산책, berjalan, jalan kaki`,
   ],
   [
     'row',
@@ -116,7 +116,8 @@ export const SPORT_TERMS = [
     null,
     `strength*, weight*, powerlifting, calisthenics, kraft*, gewicht*, musculation, musculación,
     musculação, fuerza, pesas, força, forza, pesi, kracht*, styrke*, voimaharjoittelu, kuntosali,
-    siłow*, posilování, силов*, 筋トレ, 筋力, ウェイト, 力量, 重量訓練, 근력, 웨이트`,
+    siłow*, posilování, силов*, 筋トレ, 筋力, ウェイト, 力量, 重量訓練, 근력, 웨이트,
+    aux poids, com peso*, levantamento de peso*`,
   ],
   // A treadmill is for running unless the name says walking.
   ['run', null, 'treadmill, loopband, tapis roulant, bieżnia, беговая дорожка, トレッドミル'],
@@ -131,7 +132,7 @@ export const SPORT_TERMS = [
     cross training, crossfit, cardio, hiit, high intensity interval training, circuit training,
     pilates, barre, stretching, flexibility, meditation, breathwork, aerobic, aerobics, dance,
     dancing, tanzen, zumba, *boxing, martial arts, judo, karate, tai chi, wrestling, fencing,
-    gymnastics, jump rope, mountaineering, bergsteigen, snowshoe*`,
+    gymnastics, jump rope, ping pong, meditating, mountaineering, bergsteigen, snowshoe*`,
   ],
 ];
 

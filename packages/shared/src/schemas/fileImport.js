@@ -8,7 +8,12 @@ export const fileImportSchema = z.object({
   isAutomatic: z.boolean().default(false),
   files: z.array(
     z
-      .object({ path: z.string(), name: z.string().nullish() })
-      .transform(({ path, name }) => ({ path, name: name || path.split(/[\\/]/).pop() })),
+      .object({
+        path: z.string(),
+        name: z.string().nullish(),
+        // The user has chosen its directory, so it need not be an activity file.
+        isInDirectory: z.boolean().default(false),
+      })
+      .transform(file => ({ ...file, name: file.name || file.path.split(/[\\/]/).pop() })),
   ),
 });

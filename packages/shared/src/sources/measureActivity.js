@@ -1,7 +1,9 @@
 // The part of deriving an activity that needs its sources' tracks.
 import { summarizeActivity } from '../activity/summarizeActivity.js';
 import { combineSummaries } from './combineSummaries.js';
+import { completeFromRow } from './completeFromRow.js';
 import { cutSummary } from './cutSummary.js';
+import { findJoinReason } from './groupSources.js';
 import { toInterval } from './intervals.js';
 
 export const EMPTY_TRACK = { series: {}, laps: [] };
@@ -19,6 +21,19 @@ export function summarizeSource(measurement, { series, laps }, kind, getDeviceOf
 
 const listOwnPauses = ({ startTimeMs, pauses }) =>
   pauses.filter(({ isAutomatic }) => !isAutomatic).map(pause => toInterval(startTimeMs, pause));
+
+function combineSources(sources, plan, summariesById) {
+  const base = sources.find(({ id }) => id === plan.sourceIds[0]);
+  const isRow = source =>
+    source.measurement.isListing && source !== base && findJoinReason(base, source) === 'linked';
+  const rowSummaries = sources.filter(isRow).map(({ id }) => summariesById.get(id));
+  const baseSummary = rowSummaries.reduce(completeFromRow, summariesById.get(base.id));
+  if (rowSummaries.length === sources.length - 1) return baseSummary;
+  const ownPauses = sources.flatMap(({ id, measurement }) =>
+    plan.pauseIds.includes(id) ? listOwnPauses(measurement) : [],
+  );
+  return combineSummaries(plan, new Map(summariesById).set(base.id, baseSummary), ownPauses);
+}
 
 function sumCleanedPointCounts(summaries) {
   const counts = {};
@@ -45,10 +60,7 @@ function computeAdjustment([name, originalCuts], { whole, measurement, groupCuts
  */
 export function measureActivity({ sources, plan, cuts, groupCuts, correctionCuts }, summariesById) {
   const summaries = sources.map(({ id }) => summariesById.get(id));
-  const ownPauses = sources.flatMap(({ id, measurement }) =>
-    plan?.pauseIds.includes(id) ? listOwnPauses(measurement) : [],
-  );
-  const whole = plan ? combineSummaries(plan, summariesById, ownPauses) : summaries[0];
+  const whole = plan ? combineSources(sources, plan, summariesById) : summaries[0];
   const { measurement, track } = cutSummary(whole, cuts);
   const adjustments = correctionCuts.map(entry => [
     entry[0],

@@ -20,7 +20,7 @@ function describeOutcomes(results, entries) {
   );
   const addedIds = new Set(results.flatMap(result => result.addedIds));
   const reportedEntries = new Set();
-  return results.map(({ sourceId, reason, isStored, isRestored }) => {
+  return results.map(({ reading, sourceId, reason, isStored, isRestored }) => {
     const entry = entriesBySourceId.get(sourceId);
     const flags = { isCompleted: false, isMerged: false, isRestored: false };
     if (!entry || entry.activity.deleted)
@@ -30,7 +30,8 @@ function describeOutcomes(results, entries) {
       !reportedEntries.has(entry) && entry.part.recipe.sources.every(({ id }) => addedIds.has(id));
     reportedEntries.add(entry);
     if (isNew) return { status: 'imported', reason: null, ...flags, isRestored, activity };
-    const isCompleted = isStored && suppliesData(entry.part, sourceId);
+    const isRow = reading.draft.linkedSourceIds.length > 0;
+    const isCompleted = isStored && (isRow || suppliesData(entry.part, sourceId));
     const isMerged = addedIds.has(sourceId) && !['same_source', 'linked'].includes(reason);
     return {
       status: 'skipped',

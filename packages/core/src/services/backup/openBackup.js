@@ -1,5 +1,5 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { readJson } from '@lapwing/shared/archives/entryText.js';
+import { readJson } from '@lapwing/shared/archives/entryJson.js';
 import {
   isZip,
   visitZipEntries,

@@ -4,6 +4,7 @@ import { applyLapwingSummary } from '@lapwing/shared/export/lapwingSummary.js';
 import { createActivityFileReader } from '@lapwing/shared/formats/activityFileReader.js';
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
+import { pick } from 'es-toolkit/object';
 import { createDraftQueue } from './createDraftQueue.js';
 
 // Parsing blocks the UI, so its slices are small.
@@ -12,24 +13,23 @@ const PARSE_BYTE_COUNT = 2 ** 15;
 export const isCancellation = error => error.code === 'import_cancelled';
 
 // The result of a large archive lists every activity, so it keeps only what a result line shows.
-const toActivityLine = ({ id, sport, title, localDate, distanceM, durationS }) => ({
-  id,
-  sport,
-  title,
-  localDate,
-  distanceM,
-  durationS,
-});
+const toActivityLine = activity =>
+  pick(activity, ['id', 'sport', 'subSport', 'title', 'localDate', 'distanceM', 'durationS']);
+
+const getBaseName = ({ name }) => name?.split('/').pop();
 
 /** A file is imported when any of its activities is; a skipped file lists what it matched. */
-function describeOutcomes(outcomes, partialReason) {
-  const importedOutcomes = outcomes.filter(({ status }) => status === 'imported');
-  const listedOutcomes = importedOutcomes.length > 0 ? importedOutcomes : outcomes;
+function describeOutcomes(drafts, outcomes, { partialReason, cause }) {
+  // A row that is linked to its file is no further activity.
+  const fileOutcomes = outcomes.filter((_, index) => drafts[index].linkedSourceIds.length === 0);
+  const importedOutcomes = fileOutcomes.filter(({ status }) => status === 'imported');
+  const listedOutcomes = importedOutcomes.length > 0 ? importedOutcomes : fileOutcomes;
   const [{ status, reason }] = listedOutcomes;
   return {
     status,
     reason: reason ?? partialReason,
-    isCompleted: listedOutcomes.some(({ isCompleted }) => isCompleted),
+    ...(!reason && cause && { cause }),
+    isCompleted: status === 'skipped' && outcomes.some(({ isCompleted }) => isCompleted),
     isMerged: listedOutcomes.some(({ isMerged }) => isMerged),
     isRestored: listedOutcomes.some(({ isRestored }) => isRestored),
     activities: listedOutcomes.flatMap(({ activity }) =>
@@ -39,8 +39,8 @@ function describeOutcomes(outcomes, partialReason) {
 }
 
 /**
- * The progress and result of one import. An item, `{path, name}`, is whatever gets a result line:
- * a file, an archive's entry, or a row of an account export.
+ * The progress and result of one import. An item, `{path, name, row?}`, is whatever gets a result
+ * line: a file, an archive's entry, or a row of an account export.
  */
 export function createImportRun({ draftSaver, reportError }, { task, batch, saveOptions }) {
   const counts = {
@@ -61,8 +61,8 @@ export function createImportRun({ draftSaver, reportError }, { task, batch, save
     if (task.isCancelled()) throw new LapwingError('import_cancelled', 'The task was cancelled');
   }
 
-  function addLine({ path, name }) {
-    files.push({ path, name, activities: [] });
+  function addLine(item) {
+    files.push({ ...pick(item, ['path', 'row']), name: getBaseName(item), activities: [] });
     return files.at(-1);
   }
 
@@ -79,7 +79,11 @@ export function createImportRun({ draftSaver, reportError }, { task, batch, save
   /** Awaits `operation`. Its error gives `item` a failed line, unless `isIgnored(error)`. */
   async function catchFailure(item, operation, isIgnored) {
     try {
-      Object.assign(progress, { name: item.name, fileFraction: 0, unpackedFraction: 0 });
+      Object.assign(progress, {
+        name: item.row?.title || getBaseName(item),
+        fileFraction: 0,
+        unpackedFraction: 0,
+      });
       await yieldIfDue();
       await operation();
     } catch (error) {
@@ -120,18 +124,17 @@ export function createImportRun({ draftSaver, reportError }, { task, batch, save
 
   /**
    * Adds an item's line. Its drafts are stored by the next `flushDrafts` at the latest.
-   * `partialReason` says why they hold only a part of what was recorded.
+   * `partialReason` says why they hold only a part of what was recorded, and the error `cause`
+   * gives the details.
    */
-  function queueDrafts(item, { drafts, partialReason = null, onSaved }) {
+  function queueDrafts(item, { drafts, partialReason = null, cause }) {
     // One invalid leg fails the file before any other leg is stored.
     const validDrafts = drafts.map(draft => validateDraft({ source: 'file', ...draft }));
     const line = addLine(item);
+    const omission = { partialReason, cause: cause && describeError(cause, reportError) };
     return draftQueue.addGroup({
       drafts: validDrafts,
-      onSaved(outcomes) {
-        finishLine(line, describeOutcomes(outcomes, partialReason));
-        onSaved?.(outcomes);
-      },
+      onSaved: outcomes => finishLine(line, describeOutcomes(validDrafts, outcomes, omission)),
       onFailed: error => failLine(line, error),
     });
   }
@@ -144,6 +147,8 @@ export function createImportRun({ draftSaver, reportError }, { task, batch, save
     hasChanges: () => hasNewSources || counts.equipmentCount + counts.sampleCount > 0,
     yieldIfDue,
     catchFailure,
+    addFailedLine: (item, error) => failLine(addLine(item), error),
+    addSkippedLine: (item, reason) => finishLine(addLine(item), { status: 'skipped', reason }),
     readActivityFile,
     queueDrafts,
     flushDrafts: draftQueue.flushGroups,

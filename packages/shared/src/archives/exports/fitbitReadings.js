@@ -3,22 +3,24 @@ import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
 import { SECONDS_PER_MINUTE } from '../../constants/time.js';
 import { requireColumns } from '../csvTable.js';
 import { parseDateText } from '../dateText.js';
-import { readJson } from '../entryText.js';
-import { readDatedRows } from '../readDatedRows.js';
 import {
+  BEATS_BY_UNIT,
   buildReading,
   buildSleepReading,
   KILOGRAMS_BY_UNIT,
+  numberSchema,
   optionalNumber,
   optionalText,
 } from './exportFields.js';
+import { defineCsvReadings, defineJsonReadings } from './readingSources.js';
 
 // A weight log has no unit. Weight over BMI is the squared height, which in kilograms stays below
 // this value and in pounds exceeds it, for anyone between 1.42 and 2.09 m tall.
 const MAX_SQUARED_HEIGHT_M2 = 4.4;
+const MILLISECONDS_BY_UNIT = { '': 1, ms: 1 };
 
 /** Fitbit writes MM/DD/YY in every locale. */
-export const parseFitbitDate = text => parseDateText(text, false);
+export const parseFitbitDate = text => parseDateText(text, () => false);
 
 function toWeightReading({ date, time, weight, bmi }) {
   const isInKilograms = weight / bmi < MAX_SQUARED_HEIGHT_M2;
@@ -26,76 +28,55 @@ function toWeightReading({ date, time, weight, bmi }) {
   return buildReading('weight', parseFitbitDate(`${date} ${time ?? ''}`), weightKg);
 }
 
-const JSON_SOURCES = [
-  {
-    pattern: /(^|\/)weight-[\d-]+\.json$/i,
-    schema: z.object({
-      date: z.string(),
-      time: optionalText,
-      weight: z.number(),
-      bmi: optionalNumber,
-    }),
-    toReading: toWeightReading,
-  },
-  {
-    pattern: /(^|\/)resting_heart_rate-[\d-]+\.json$/i,
-    schema: z.object({ dateTime: z.string(), value: z.object({ value: optionalNumber }) }),
-    toReading: ({ dateTime, value }) =>
-      buildReading('restHr', parseFitbitDate(dateTime), value.value),
-  },
-  {
-    pattern: /(^|\/)sleep-[\d-]+\.json$/i,
-    schema: z.object({
-      dateOfSleep: z.string(),
-      endTime: optionalText,
-      minutesAsleep: z.number().catch(0),
-    }),
-    toReading: ({ dateOfSleep, endTime, minutesAsleep }) =>
+// A weighing has a true time in UTC, whereas a daily value is stamped with midnight UTC.
+const defineColumnReadings = (pattern, type, columnName, factorsByUnit) =>
+  defineCsvReadings(pattern, requireColumns('timestamp', columnName), (row, getUtcOffsetS) => {
+    const { timeMs } = row.getTime('timestamp');
+    const utcOffsetS = type === 'weight' ? getUtcOffsetS(timeMs) : 0;
+    return buildReading(type, { timeMs, utcOffsetS }, row.getQuantity(columnName, factorsByUnit));
+  });
+
+export const FITBIT_READING_SOURCES = [
+  defineJsonReadings(
+    /(^|\/)weight-[\d-]+\.json$/i,
+    z.object({ date: z.string(), time: optionalText, weight: numberSchema, bmi: optionalNumber }),
+    toWeightReading,
+  ),
+  defineJsonReadings(
+    /(^|\/)resting_heart_rate-[\d-]+\.json$/i,
+    z.object({ dateTime: z.string(), value: z.object({ value: numberSchema.nullable() }) }),
+    ({ dateTime, value }) => buildReading('restHr', parseFitbitDate(dateTime), value.value),
+  ),
+  defineJsonReadings(
+    /(^|\/)sleep-[\d-]+\.json$/i,
+    z.object({ dateOfSleep: z.string(), endTime: optionalText, minutesAsleep: numberSchema }),
+    ({ dateOfSleep, endTime, minutesAsleep }) =>
       buildSleepReading(
-        parseFitbitDate(endTime ?? dateOfSleep),
+        parseFitbitDate(endTime || dateOfSleep),
         minutesAsleep * SECONDS_PER_MINUTE,
       ),
-  },
+  ),
+  defineColumnReadings(/(^|\/)weight[\d_-]*\.csv$/i, 'weight', 'weight grams', {
+    ...KILOGRAMS_BY_UNIT,
+    '': KILOGRAMS_BY_UNIT.g,
+  }),
+  defineColumnReadings(
+    /(^|\/)daily_resting_heart_rate[\d_-]*\.csv$/i,
+    'restHr',
+    'beats per minute',
+    BEATS_BY_UNIT,
+  ),
+  // These two hold the same value. Older exports have only the second.
+  defineColumnReadings(
+    /(^|\/)daily_heart_rate_variability[\d_-]*\.csv$/i,
+    'hrv',
+    'average heart rate variability milliseconds',
+    MILLISECONDS_BY_UNIT,
+  ),
+  defineColumnReadings(
+    /(^|\/)Daily Heart Rate Variability Summary[^/]*\.csv$/i,
+    'hrv',
+    'rmssd',
+    MILLISECONDS_BY_UNIT,
+  ),
 ];
-
-// A weighing has a true time in UTC, whereas a daily value is stamped with midnight UTC.
-const CSV_SOURCES = [
-  {
-    pattern: /(^|\/)weight[\d_-]*\.csv$/i,
-    type: 'weight',
-    columnName: 'weight grams',
-    factorsByUnit: { ...KILOGRAMS_BY_UNIT, '': KILOGRAMS_BY_UNIT.g },
-    isInstant: true,
-  },
-  {
-    pattern: /(^|\/)daily_resting_heart_rate[\d_-]*\.csv$/i,
-    type: 'restHr',
-    columnName: 'beats per minute',
-    factorsByUnit: { '': 1, bpm: 1 },
-  },
-];
-
-export const FITBIT_READING_PATTERNS = [...JSON_SOURCES, ...CSV_SOURCES].map(
-  ({ pattern }) => pattern,
-);
-
-export async function readFitbitReadings(archive, readings) {
-  for (const { pattern, schema, toReading } of JSON_SOURCES) {
-    await archive.readEntries(pattern, async entry => {
-      for (const item of await readJson(entry, z.array(schema))) readings.push(toReading(item));
-    });
-  }
-  for (const { pattern, type, columnName, factorsByUnit, isInstant } of CSV_SOURCES) {
-    const layout = {
-      getColumnNames: requireColumns('timestamp', columnName),
-      dateColumnName: 'timestamp',
-    };
-    await archive.readEntries(pattern, entry =>
-      readDatedRows(entry, layout, (row, { timeMs }) => {
-        const utcOffsetS = isInstant ? archive.getUtcOffsetS(timeMs) : 0;
-        const value = row.getQuantity(columnName, factorsByUnit);
-        readings.push(buildReading(type, { timeMs, utcOffsetS }, value));
-      }),
-    );
-  }
-}

@@ -1,26 +1,38 @@
 import { z } from 'zod';
-import { METRES_PER_KILOMETRE } from '../../calc/units.js';
-import { classifySportName } from '../../formats/sportNames.js';
-import { readJson } from '../entryText.js';
-import { addListing } from '../listings.js';
-import { optionalId, optionalNumber, optionalText, scaleValue } from './exportFields.js';
+import { findSportByName } from '../../formats/sportNames.js';
+import { readJsonItems } from '../entryJson.js';
+import { createMissingValueError } from '../rowErrors.js';
+import {
+  defineOptional,
+  optionalNumber,
+  optionalText,
+  parseItem,
+  scaleValue,
+} from './exportFields.js';
+import { GARMIN_GEAR_TYPE, garminIdSchema, readGarminGear } from './garminGear.js';
+import { GARMIN_READING_SOURCES } from './garminReadings.js';
+import { readReadings } from './readingSources.js';
 
-const SUMMARIES_PATTERN = /summarizedActivities\.json$/i;
-const GEAR_PATTERN = /_gear\.json$/i;
+const SUMMARIES_TYPE = {
+  pattern: /summarizedActivities\.json$/i,
+  matchesHead: head => head.includes('"summarizedActivitiesExport"'),
+  isList: true,
+};
 
 // The legs of a multisport activity have summaries of their own.
 const CONTAINER_TYPE_PATTERN = /^multi_?sport|transition/i;
-
-const GEAR_KINDS = new Map([
-  ['shoes', { type: 'shoe', sport: 'run' }],
-  ['bike', { type: 'bike', sport: 'ride' }],
-]);
+const DISTANCE_SPORTS = ['run', 'walk', 'hike'];
+const RACE_EVENT_TYPE_ID = 1;
+// Garmin's own factor, which gives back the whole kilocalories of the device.
+const KILOJOULES_PER_KILOCALORIE = 4.19002;
 
 const summarySchema = z.object({
-  activityId: optionalId,
+  activityId: defineOptional(garminIdSchema),
   name: optionalText,
   description: optionalText,
   activityType: optionalText,
+  eventTypeId: optionalNumber,
+  workoutRpe: optionalNumber,
   startTimeGmt: optionalNumber,
   startTimeLocal: optionalNumber,
   beginTimestamp: optionalNumber,
@@ -29,104 +41,69 @@ const summarySchema = z.object({
   movingDuration: optionalNumber,
   distance: optionalNumber,
   elevationGain: optionalNumber,
+  elevationLoss: optionalNumber,
   avgHr: optionalNumber,
   maxHr: optionalNumber,
+  avgPower: optionalNumber,
+  calories: optionalNumber,
 });
-const summaryFileSchema = z.array(z.object({ summarizedActivitiesExport: z.array(summarySchema) }));
 
-const gearSchema = z.object({
-  gearPk: optionalId,
-  displayName: optionalText,
-  customMakeModel: optionalText,
-  gearTypeName: z.string().trim().catch('Other'),
-  gearStatusName: optionalText,
-  dateBegin: optionalText,
-  maximumMeters: optionalNumber,
-});
-const gearFileSchema = z.array(
-  z.object({
-    gearDTOS: z.array(gearSchema).catch([]),
-    gearActivityDTOs: z.record(z.string(), z.array(z.object({ activityId: optionalId }))).catch({}),
-  }),
-);
-
-function toEquipment(gear) {
-  return {
-    name:
-      gear.displayName?.trim() ||
-      gear.customMakeModel?.trim() ||
-      `${gear.gearTypeName} ${gear.gearPk}`,
-    ...(GEAR_KINDS.get(gear.gearTypeName.toLowerCase()) ?? { type: 'other', sport: 'other' }),
-    startDate: z.iso.date().safeParse(gear.dateBegin?.slice(0, 10)).data,
-    limitKm: gear.maximumMeters > 0 ? gear.maximumMeters / METRES_PER_KILOMETRE : null,
-    retired: gear.gearStatusName?.toLowerCase() === 'retired',
-  };
-}
-
-async function readGear(archive, equipment) {
-  const itemsByActivityId = new Map();
-  await archive.readEntries(GEAR_PATTERN, async entry => {
-    for (const { gearDTOS, gearActivityDTOs } of await readJson(entry, gearFileSchema)) {
-      for (const gear of gearDTOS) {
-        const item = toEquipment(gear);
-        equipment.push(item);
-        for (const link of gearActivityDTOs[gear.gearPk] ?? []) {
-          const activityId = String(link.activityId);
-          itemsByActivityId.set(activityId, [...(itemsByActivityId.get(activityId) ?? []), item]);
-        }
-      }
-    }
-  });
-  return itemsByActivityId;
-}
-
-// Durations are in milliseconds, and lengths in centimetres.
+// Durations are in milliseconds, lengths in centimetres, and energy in kilojoules.
 const toTotals = summary => ({
   durationS: scaleValue(summary.duration, 0.001),
   elapsedS: scaleValue(summary.elapsedDuration, 0.001),
   movingTimeS: scaleValue(summary.movingDuration, 0.001),
   distanceM: scaleValue(summary.distance, 0.01),
   ascentM: scaleValue(summary.elevationGain, 0.01),
+  descentM: scaleValue(summary.elevationLoss, 0.01),
   avgHr: summary.avgHr,
   maxHr: summary.maxHr,
+  avgPowerW: summary.avgPower,
+  calories: summary.calories && Math.round(summary.calories / KILOJOULES_PER_KILOCALORIE),
 });
 
-function toListing(summary) {
-  const { activityId, activityType, startTimeGmt, startTimeLocal } = summary;
-  const startTimeMs = startTimeGmt ?? summary.beginTimestamp;
-  // Without a file it was entered by hand, unless its file is in another part of the export.
-  const source = summary.maxHr ? 'file' : 'manual';
-  const deviceTotals = toTotals(summary);
-  return {
+function fillListing(listing, item, itemsByActivityId) {
+  const summary = parseItem(summarySchema, item, listing.addWarning);
+  const { activityId, activityType, startTimeLocal } = summary;
+  const startTimeMs = summary.startTimeGmt ?? summary.beginTimestamp;
+  const sportFields = findSportByName(activityType);
+  if (!activityId) listing.addWarning(createMissingValueError('id'));
+  if (!activityType) listing.addWarning(createMissingValueError('sport'));
+  if (summary.distance == null && DISTANCE_SPORTS.includes(sportFields?.sport))
+    listing.addWarning(createMissingValueError('distance'));
+  listing.unknownSportName = sportFields ? null : activityType;
+  listing.skipReason = CONTAINER_TYPE_PATTERN.test(activityType) ? 'multisport_part' : null;
+  listing.matchesByTime = listing.copiesDeviceTotals = true;
+  listing.equipment = itemsByActivityId.get(activityId) ?? [];
+  listing.draft = {
+    ...sportFields,
+    // Without a file it was entered by hand, unless its file is in another part of the export.
+    source: summary.maxHr ? 'file' : 'manual',
+    sourceId: `garmin:${activityId || `${startTimeMs}:${summary.duration}`}`,
     startTimeMs,
-    deviceTotals,
-    fields: {
-      ...(activityType && classifySportName(activityType)),
-      sourceId: activityId && `garmin:${activityId}`,
-      title: summary.name,
-      notes: summary.description,
-      utcOffsetS:
-        startTimeGmt && startTimeLocal && Math.round((startTimeLocal - startTimeGmt) / 1000),
-    },
-    buildDrafts: () => [{ source, sport: 'other', startTimeMs, deviceTotals }],
+    utcOffsetS: startTimeLocal && Math.round((startTimeLocal - startTimeMs) / 1000),
+    title: summary.name,
+    notes: summary.description,
+    rpe: summary.workoutRpe && Math.round(summary.workoutRpe / 10),
+    race: summary.eventTypeId === RACE_EVENT_TYPE_ID ? { officialTimeS: null } : null,
+    deviceTotals: toTotals(summary),
   };
 }
 
-export const garminExport = {
-  entryPatterns: [SUMMARIES_PATTERN, GEAR_PATTERN],
+const selectSummaryLists = root => [root].flat().map(part => part?.summarizedActivitiesExport);
 
-  async readContents(archive, { listings, equipment }) {
-    const itemsByActivityId = await readGear(archive, equipment);
-    await archive.readEntries(SUMMARIES_PATTERN, async entry => {
-      const parts = await readJson(entry, summaryFileSchema);
-      for (const summary of parts.flatMap(part => part.summarizedActivitiesExport)) {
-        if (CONTAINER_TYPE_PATTERN.test(summary.activityType)) continue;
-        addListing(listings, {
-          ...toListing(summary),
-          name: `${entry.name}:${summary.activityId}`,
-          equipment: itemsByActivityId.get(String(summary.activityId)),
-        });
-      }
+export const garminExport = {
+  entryTypes: [SUMMARIES_TYPE, GARMIN_GEAR_TYPE, ...GARMIN_READING_SOURCES],
+
+  async readContents(archive) {
+    const itemsByActivityId = await readGarminGear(archive);
+    await archive.readEntries(SUMMARIES_TYPE, entry => {
+      const addItem = (item, itemNumber) =>
+        archive.addListing(entry, itemNumber, listing =>
+          fillListing(listing, item, itemsByActivityId),
+        );
+      return readJsonItems(entry, addItem, selectSummaryLists);
     });
+    await readReadings(archive, GARMIN_READING_SOURCES);
   },
 };

@@ -1,14 +1,35 @@
+import { z } from 'zod';
 import { getPositionOffsetS } from '../../calc/timeZone.js';
 import { SECONDS_PER_MINUTE } from '../../constants/time.js';
 import { normalizePauses, sumPausedTimeS } from '../../track/pauses.js';
 import { parseDateText } from '../dateText.js';
-import { readJson } from '../entryText.js';
-import { buildReading, buildSleepReading, describeSport, scaleValue } from './exportFields.js';
-import { sessionSchema, sleepResultsSchema } from './polarSchemas.js';
+import { readJson } from '../entryJson.js';
+import { createMissingValueError } from '../rowErrors.js';
+import {
+  buildReading,
+  buildSleepReading,
+  describeSport,
+  parseItem,
+  scaleValue,
+} from './exportFields.js';
+import { exerciseSchema, nightSchema, sessionSchema } from './polarSchemas.js';
 import { buildPolarSeries } from './polarSeries.js';
+import { defineJsonReadings, readReadings } from './readingSources.js';
 
-const SESSION_PATTERN = /(^|\/)training-session[^/]*\.json$/i;
-const SLEEP_PATTERN = /(^|\/)sleep_result[^/]*\.json$/i;
+const SESSION_TYPE = {
+  pattern: /(^|\/)training-session[^/]*\.json$/i,
+  matchesHead: head => /"stopTime"[^]*"physicalInformation/.test(head),
+  isList: true,
+};
+const SLEEP_SOURCE = defineJsonReadings(
+  /(^|\/)sleep_result[^/]*\.json$/i,
+  nightSchema,
+  ({ night, evaluation, sleepResult }) =>
+    buildSleepReading(
+      parseDateText(sleepResult?.hypnogram?.sleepEnd || night),
+      evaluation?.asleepDuration ?? 0,
+    ),
+);
 
 // The ids of the sports that Lapwing has.
 const SPORT_IDS_BY_NAME = {
@@ -77,7 +98,7 @@ function listLaps(exercise, clock) {
 
 function resolveUtcOffsetS(sources, { lat = [], lon }, wallClockMs, getDeviceOffsetS) {
   const offsetMinutes = sources
-    .map(source => source.timezoneOffsetMinutes ?? source.timezoneOffset)
+    .map(source => source.timezoneOffsetMinutes ?? source.timezoneOffset ?? source.timeZoneOffset)
     .find(Number.isFinite);
   if (offsetMinutes !== undefined) return offsetMinutes * SECONDS_PER_MINUTE;
   const index = lat.findIndex((value, at) => Math.abs(value) <= 90 && Math.abs(lon?.[at]) <= 180);
@@ -87,9 +108,9 @@ function resolveUtcOffsetS(sources, { lat = [], lon }, wallClockMs, getDeviceOff
   );
 }
 
-function toDraft(exercise, session, getDeviceOffsetS) {
+async function toDraft(exercise, session, { getUtcOffsetS: getDeviceOffsetS, yieldIfDue }) {
   const clock = createExerciseClock(exercise, exercise.startTime ?? session.startTime ?? '');
-  const series = buildPolarSeries(exercise, clock);
+  const series = await buildPolarSeries(exercise, clock, yieldIfDue);
   const wallClockMs = clock.startTimeS * 1000;
   const utcOffsetS = resolveUtcOffsetS([exercise, session], series, wallClockMs, getDeviceOffsetS);
   const sport = exercise.sport ?? session.sport;
@@ -109,9 +130,11 @@ function toDraft(exercise, session, getDeviceOffsetS) {
     deviceTotals: {
       ...toTotals(exercise),
       elapsedS: clock.elapsedS,
+      ascentM: exercise.ascentMeters ?? exercise.ascent,
+      descentM: exercise.descentMeters ?? exercise.descent,
       calories: exercise.calories ?? exercise.kiloCalories,
-      avgHr: exercise.heartRate?.avg ?? sessionTotals.hrAvg,
-      maxHr: exercise.heartRate?.max ?? sessionTotals.hrMax,
+      avgHr: exercise.heartRate?.avg ?? sessionTotals.hrAvg ?? sessionTotals.averageHeartRate,
+      maxHr: exercise.heartRate?.max ?? sessionTotals.hrMax ?? sessionTotals.maximumHeartRate,
     },
     series,
     laps: listLaps(exercise, clock),
@@ -119,29 +142,36 @@ function toDraft(exercise, session, getDeviceOffsetS) {
   };
 }
 
-async function readSession(entry, archive, readings) {
-  const session = await readJson(entry, sessionSchema);
-  const exercises = session.exercises.length > 0 ? session.exercises : [session];
-  const drafts = exercises.map(exercise => toDraft(exercise, session, archive.getUtcOffsetS));
+async function readSession(listing, archive) {
+  const json = await readJson(listing.entry, z.looseObject({}));
+  const session = parseItem(sessionSchema, json, listing.addWarning);
+  const exercises = session.exercises.map(item =>
+    parseItem(exerciseSchema, item, listing.addWarning),
+  );
+  const drafts = [];
+  for (const exercise of exercises.length > 0 ? exercises : [session]) {
+    if (!(exercise.sport ?? session.sport)) listing.addWarning(createMissingValueError('sport'));
+    drafts.push(await toDraft(exercise, session, archive));
+    listing.checkDraft(drafts.at(-1));
+  }
   const { startTimeMs: timeMs, utcOffsetS } = drafts[0];
-  const weightKg =
-    session.physicalInformation?.weightKg ?? session.physicalInformation?.['weight, kg'];
-  if (weightKg) readings.push(buildReading('weight', { timeMs, utcOffsetS }, weightKg));
+  const physique = session.physicalInformation ?? session.physicalInformationSnapshot;
+  const weightKg = physique?.weightKg ?? physique?.['weight, kg'];
+  if (!listing.error)
+    listing.tryReading(() =>
+      archive.addReading(buildReading('weight', { timeMs, utcOffsetS }, weightKg)),
+    );
   return drafts;
 }
 
 export const polarExport = {
-  entryPatterns: [SESSION_PATTERN, SLEEP_PATTERN],
+  entryTypes: [SESSION_TYPE, SLEEP_SOURCE],
 
-  async readContents(archive, { listings, readings }) {
-    for (const entry of archive.listEntries(SESSION_PATTERN)) {
-      listings.push({ name: entry.name, buildDrafts: () => readSession(entry, archive, readings) });
+  async readContents(archive) {
+    for (const entry of archive.listEntries(SESSION_TYPE)) {
+      const listing = archive.addListing(entry, null);
+      listing.buildDrafts = () => readSession(listing, archive);
     }
-    await archive.readEntries(SLEEP_PATTERN, async entry => {
-      for (const { night, evaluation, sleepResult } of await readJson(entry, sleepResultsSchema)) {
-        const endTime = parseDateText(sleepResult?.hypnogram.sleepEnd ?? night);
-        readings.push(buildSleepReading(endTime, evaluation?.asleepDuration ?? 0));
-      }
-    });
+    await readReadings(archive, [SLEEP_SOURCE]);
   },
 };

@@ -2,7 +2,13 @@
 import { parse as parseDuration } from 'tinyduration';
 import { z } from 'zod';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../../constants/time.js';
-import { defineOptional, optionalId, optionalNumber, optionalText } from './exportFields.js';
+import {
+  defineOptional,
+  numberSchema,
+  optionalId,
+  optionalNumber,
+  optionalText,
+} from './exportFields.js';
 
 const defineList = schema => z.array(schema).catch([]);
 const defineObject = shape => defineOptional(z.object(shape));
@@ -16,6 +22,10 @@ export const durationSSchema = defineOptional(
   }),
 );
 
+const offsetMinutesSchema = defineOptional(
+  numberSchema.pipe(z.int().min(-840).max(840).multipleOf(15)),
+);
+
 const intervalShape = {
   durationMillis: optionalNumber,
   duration: durationSSchema,
@@ -24,12 +34,17 @@ const intervalShape = {
 };
 const lapSchema = z.object(intervalShape);
 
-const exerciseSchema = z.object({
+export const exerciseSchema = z.object({
   ...intervalShape,
   startTime: optionalText,
   stopTime: optionalText,
-  timezoneOffsetMinutes: optionalNumber,
-  timezoneOffset: optionalNumber,
+  timezoneOffsetMinutes: offsetMinutesSchema,
+  timezoneOffset: offsetMinutesSchema,
+  timeZoneOffset: offsetMinutesSchema,
+  ascentMeters: optionalNumber,
+  ascent: optionalNumber,
+  descentMeters: optionalNumber,
+  descent: optionalNumber,
   sport: defineOptional(z.union([z.object({ id: optionalId }), z.string()])),
   calories: optionalNumber,
   kiloCalories: optionalNumber,
@@ -44,24 +59,27 @@ const exerciseSchema = z.object({
   pauseTimes: defineList(z.object({ startTime: z.string(), endTime: z.string() })),
   samples: z.record(z.string(), sampleListSchema).catch({}),
   routes: defineObject({
-    route: z.object({ startTime: optionalText, wayPoints: sampleListSchema }),
+    route: z.object({ startTime: optionalText, wayPoints: sampleListSchema }).optional(),
   }),
 });
+
+const physiqueSchema = defineObject({ weightKg: optionalNumber, 'weight, kg': optionalNumber });
 
 export const sessionSchema = exerciseSchema.extend({
   name: optionalText,
   note: optionalText,
   hrAvg: optionalNumber,
+  averageHeartRate: optionalNumber,
   hrMax: optionalNumber,
+  maximumHeartRate: optionalNumber,
   product: defineObject({ modelName: optionalText }),
-  physicalInformation: defineObject({ weightKg: optionalNumber, 'weight, kg': optionalNumber }),
-  exercises: defineList(exerciseSchema),
+  physicalInformation: physiqueSchema,
+  physicalInformationSnapshot: physiqueSchema,
+  exercises: z.array(z.unknown()).default([]),
 });
 
-export const sleepResultsSchema = z.array(
-  z.object({
-    night: z.string(),
-    evaluation: defineObject({ asleepDuration: durationSSchema }),
-    sleepResult: defineObject({ hypnogram: z.object({ sleepEnd: z.string() }) }),
-  }),
-);
+export const nightSchema = z.object({
+  night: z.string(),
+  evaluation: defineObject({ asleepDuration: durationSSchema }),
+  sleepResult: defineObject({ hypnogram: defineObject({ sleepEnd: optionalText }) }),
+});

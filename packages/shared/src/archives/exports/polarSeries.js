@@ -2,6 +2,7 @@ import { parseTime } from '../../formats/xml/xmlTime.js';
 import { TimedSeries } from '../TimedSeries.js';
 
 const MPS_PER_KMH = 1 / 3.6;
+const SLICE_SAMPLE_COUNT = 1000;
 
 // `type` names a list in the newer layout, and `listName` in the older one.
 const SAMPLE_KINDS = [
@@ -24,42 +25,48 @@ function combinePowerStreams(samples) {
   return first && { ...first, values: first.values.map(addSides) };
 }
 
-function addStream(series, { seriesName, scale = 1 }, stream, clock) {
-  if (!stream) return;
-  const intervalS = stream.intervalMillis / 1000;
-  const toElapsedS = clock.selectConverter(stream.values.length * intervalS);
-  stream.values.forEach((value, index) => {
-    series.addSample(seriesName, toElapsedS(index * intervalS), (value ?? NaN) * scale);
-  });
-}
-
-function addRoute(series, { routes, samples }, clock, getTimeS) {
-  const { startTime, wayPoints = [] } = routes?.route ?? {};
-  const routeStartS = startTime ? getTimeS(startTime) : 0;
-  const toElapsedS = clock.selectConverter(routeStartS + wayPoints.at(-1)?.elapsedMillis / 1000);
-  const hasBarometer = series.hasSamples('eleM');
-  for (const point of wayPoints.concat(samples.recordedRoute ?? [])) {
-    const { dateTime, elapsedMillis, latitude, longitude, altitude } = point ?? {};
-    const timeS = dateTime ? getTimeS(dateTime) : toElapsedS(routeStartS + elapsedMillis / 1000);
-    series.addSample('lat', timeS, latitude);
-    series.addSample('lon', timeS, longitude);
-    if (!hasBarometer) series.addSample('eleM', timeS, altitude);
-  }
-}
-
 /** The series of an exercise in either layout. `clock` is from createExerciseClock. */
-export function buildPolarSeries(exercise, clock) {
-  const { samples } = exercise;
+export async function buildPolarSeries({ samples, routes }, clock, yieldIfDue) {
   const series = new TimedSeries();
   const getTimeS = text => parseTime(String(text))?.timeS - clock.startTimeS;
-  for (const kind of SAMPLE_KINDS) {
-    const { seriesName, type, listName, scale = 1 } = kind;
-    addStream(series, kind, listStreams(samples, [type])[0], clock);
-    for (const sample of samples[listName] ?? []) {
-      series.addSample(seriesName, getTimeS(sample?.dateTime), (sample?.value ?? NaN) * scale);
+
+  async function visitSamples(list, addSample) {
+    for (let index = 0; index < list.length; index++) {
+      addSample(list[index], index);
+      if (index % SLICE_SAMPLE_COUNT === 0) await yieldIfDue();
     }
   }
-  addStream(series, { seriesName: 'powerW' }, combinePowerStreams(samples), clock);
-  addRoute(series, exercise, clock, getTimeS);
-  return series.buildSeries();
+
+  async function addStream({ seriesName, scale = 1 }, stream) {
+    if (!stream) return;
+    const intervalS = stream.intervalMillis / 1000;
+    const toElapsedS = clock.selectConverter(stream.values.length * intervalS);
+    await visitSamples(stream.values, (value, index) =>
+      series.addSample(seriesName, toElapsedS(index * intervalS), (value ?? NaN) * scale),
+    );
+  }
+
+  function addRoute({ startTime, wayPoints = [] } = {}) {
+    const routeStartS = startTime ? getTimeS(startTime) : 0;
+    const toElapsedS = clock.selectConverter(routeStartS + wayPoints.at(-1)?.elapsedMillis / 1000);
+    const hasBarometer = series.hasSamples('eleM');
+    return visitSamples(wayPoints.concat(samples.recordedRoute ?? []), point => {
+      const { dateTime, elapsedMillis, latitude, longitude, altitude } = point ?? {};
+      const timeS = dateTime ? getTimeS(dateTime) : toElapsedS(routeStartS + elapsedMillis / 1000);
+      series.addSample('lat', timeS, latitude);
+      series.addSample('lon', timeS, longitude);
+      if (!hasBarometer) series.addSample('eleM', timeS, altitude);
+    });
+  }
+
+  for (const kind of SAMPLE_KINDS) {
+    const { seriesName, type, listName, scale = 1 } = kind;
+    await addStream(kind, listStreams(samples, [type])[0]);
+    await visitSamples(samples[listName] ?? [], sample =>
+      series.addSample(seriesName, getTimeS(sample?.dateTime), (sample?.value ?? NaN) * scale),
+    );
+  }
+  await addStream({ seriesName: 'powerW' }, combinePowerStreams(samples));
+  await addRoute(routes?.route);
+  return series.buildSeries(yieldIfDue);
 }

@@ -1,31 +1,25 @@
 import { z } from 'zod';
 import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
-import { groupBy } from '../../collections.js';
-import { MILLISECONDS_PER_DAY } from '../../constants/time.js';
-import { readCsvTable, requireColumns } from '../csvTable.js';
-import { parseDateText } from '../dateText.js';
-import { parseJson } from '../entryText.js';
-import { addListing } from '../listings.js';
-import { readDatedRows } from '../readDatedRows.js';
-import { TimedSeries } from '../TimedSeries.js';
+import { findTimeZoneOffsetS } from '../../calc/timeZone.js';
+import { findHeader, nameByPosition, readCsvTable, requireColumns } from '../csvTable.js';
+import { parseLenientJson } from '../JsonSliceParser.js';
+import { createMissingValueError, createValueError } from '../rowErrors.js';
 import {
   buildReading,
   buildSleepReading,
   describeSport,
   KILOGRAMS_BY_UNIT,
-  listDayNumbers,
   optionalNumber,
+  parseItem,
   SECONDS_BY_UNIT,
+  sumSleepStagesS,
 } from './exportFields.js';
+import { defineCsvReadings, readReadings } from './readingSources.js';
+import { createSourceIdAssigner } from './startTimeIds.js';
+import { readWithingsSeries, WITHINGS_SAMPLE_TYPE } from './withingsSeries.js';
 
-const ACTIVITIES_PATTERN = /(^|\/)activities\.csv$/i;
-const WEIGHT_PATTERN = /(^|\/)weight\.csv$/i;
-const SLEEP_PATTERN = /(^|\/)sleep\.csv$/i;
-const SAMPLES_PATTERN =
-  /(?:^|\/)raw_(?:hr|tracker|location)_(hr|latitude|longitude|altitude)\.csv$/i;
-
-const SERIES_NAMES = { hr: 'hr', latitude: 'lat', longitude: 'lon', altitude: 'eleM' };
-const ACTIVITY_COLUMN_NAMES = [
+// Withings translates some or all names of a header, but keeps their order and their units.
+const WORKOUT_COLUMN_NAMES = [
   'from',
   'to',
   'from (manual)',
@@ -36,142 +30,149 @@ const ACTIVITY_COLUMN_NAMES = [
 ];
 const SLEEP_STAGE_NAMES = ['light (s)', 'deep (s)', 'rem (s)'];
 
-/** Parses a workout's `data`, which the API has too, to device totals. */
-export const withingsTotalsSchema = z
-  .object({
-    distance: optionalNumber,
-    calories: optionalNumber,
-    hr_average: optionalNumber,
-    hr_max: optionalNumber,
-  })
-  .transform(data => ({
-    distanceM: data.distance,
-    calories: data.calories,
-    avgHr: data.hr_average,
-    maxHr: data.hr_max,
-  }));
-
-// Withings translates its headers, but keeps their order and their bracketed parts.
-function getActivityColumnNames(names) {
+function getWorkoutColumnNames(names, rows) {
   const [from, to, manualFrom, manualTo] = names;
-  const isTranslated = manualFrom?.startsWith(`${from} (`) && manualTo?.startsWith(`${to} (`);
-  return (
-    requireColumns('from', 'to', 'activity type')(names) ??
-    (isTranslated ? ACTIVITY_COLUMN_NAMES : null)
-  );
+  const isWithings =
+    ['from (manual)', 'to (manual)'].some(name => names.includes(name)) ||
+    requireColumns('from', 'to', 'activity type')(names) ||
+    (manualFrom?.startsWith(`${from} (`) && manualTo?.startsWith(`${to} (`)) ||
+    (!/\d/.test(from) && rows.some(cells => /^\{"[^]*"(calories|intensity)"/.test(cells[6])));
+  return isWithings
+    ? requireColumns('from', 'to')(nameByPosition(names, WORKOUT_COLUMN_NAMES))
+    : null;
 }
 
 function getSleepColumnNames(names) {
-  const isTranslated = [2, 3, 4].every(index => names[index]?.endsWith('(s)'));
-  return (
-    requireColumns('to', 'light (s)')(names) ??
-    (isTranslated ? ['from', 'to', ...SLEEP_STAGE_NAMES] : null)
-  );
+  const hasStages = names.slice(2, 5).filter(name => /\([sс秒]\)$/.test(name)).length > 1;
+  const columnNames = hasStages
+    ? nameByPosition(names, ['from', 'to', ...SLEEP_STAGE_NAMES])
+    : names;
+  return requireColumns('to', ...SLEEP_STAGE_NAMES)(columnNames);
 }
 
 function getWeightColumnNames(names) {
-  if (names.includes('date') && names.some(name => /^weight \((kg|lb)\)$/.test(name))) return names;
-  const unit = /\((kg|lb)\)$/.exec(names[1])?.[0];
-  return unit ? ['date', `weight ${unit}`] : null;
+  const weightName = names.find(name => name.startsWith('weight (')) ?? names[1];
+  const unit = /\((kg|кг|lb)s?\)$/.exec(weightName)?.[1];
+  if (!unit || weightName.includes('mass (')) return null;
+  const layoutNames = ['date', unit === 'lb' ? 'pounds' : 'kilograms'];
+  const englishNames = names.map(name => (name === weightName ? layoutNames[1] : name));
+  return requireColumns('date')(nameByPosition(englishNames, layoutNames));
 }
 
-function readWorkout(row) {
-  const [start, end] = ['from', 'to'].map(name =>
-    parseDateText(row.getText(`${name} (manual)`) || row.getText(name)),
+function toWeightReading(row) {
+  const weightKg =
+    row.getQuantity('kilograms', KILOGRAMS_BY_UNIT) ??
+    row.getQuantity('pounds', { ...KILOGRAMS_BY_UNIT, '': KILOGRAMS_PER_POUND });
+  return buildReading('weight', row.getTime('date'), weightKg);
+}
+
+function toSleepReading(row) {
+  const stagesS = SLEEP_STAGE_NAMES.map(name => row.getQuantity(name, SECONDS_BY_UNIT));
+  return buildSleepReading(row.getTime('to'), sumSleepStagesS(...stagesS));
+}
+
+const WORKOUTS_TYPE = {
+  pattern: /(^|\/)activities\.csv$/i,
+  matchesHead: head => findHeader(head, getWorkoutColumnNames),
+  isList: true,
+};
+const READING_SOURCES = [
+  defineCsvReadings(/(^|\/)weight\.csv$/i, getWeightColumnNames, toWeightReading),
+  defineCsvReadings(/(^|\/)sleep\.csv$/i, getSleepColumnNames, toSleepReading),
+];
+
+/** A workout's `data`, which the API has too. */
+export const withingsDataSchema = z.object({
+  calories: optionalNumber,
+  manual_calories: optionalNumber,
+  distance: optionalNumber,
+  manual_distance: optionalNumber,
+  pause_duration: optionalNumber,
+  hr_average: optionalNumber,
+  hr_max: optionalNumber,
+});
+
+/** The totals and corrections of a draft. A manual value of 0 means that the user has typed none. */
+export const describeWithingsData = (data, elapsedS) => ({
+  deviceTotals: {
+    elapsedS,
+    durationS: data.pause_duration < elapsedS ? elapsedS - data.pause_duration : null,
+    distanceM: data.distance,
+    calories: data.manual_calories || data.calories,
+    avgHr: data.hr_average,
+    maxHr: data.hr_max,
+  },
+  corrections: { distanceM: data.manual_distance || null },
+});
+
+/** A spreadsheet that rewrites a time drops its offset, which the time zone then supplies. */
+function readWorkoutTime(row, columnName) {
+  const manualName = `${columnName} (manual)`;
+  const usedName = row.getText(manualName) ? manualName : columnName;
+  const { timeMs, utcOffsetS } = row.getTime(usedName);
+  if (utcOffsetS !== null) return { timeMs, utcOffsetS };
+  const zoneOffsetS = findTimeZoneOffsetS(row.getText('timezone'), timeMs) ?? 0;
+  const isInUtc = /(z|\+00:?00)$/i.test(row.getText(usedName));
+  return { timeMs: isInUtc ? timeMs : timeMs - zoneOffsetS * 1000, utcOffsetS: zoneOffsetS };
+}
+
+function readData(row, listing) {
+  const text = row.getText('data');
+  if (!text) throw createMissingValueError('totals');
+  const onError = () => listing.addWarning(createValueError('invalid_value', text));
+  return listing.tryReading(
+    () => parseItem(withingsDataSchema, parseLenientJson(text), listing.addWarning),
+    onError,
   );
-  const series = new TimedSeries();
-  function buildDrafts() {
-    const deviceTotals = {
-      elapsedS: (end.timeMs - start.timeMs) / 1000,
-      ...parseJson(row.getText('data') || '{}', withingsTotalsSchema),
-    };
-    return [
-      {
-        ...describeSport(row.getText('activity type')),
-        sourceId: `withings:${start.timeMs}`,
-        startTimeMs: start.timeMs,
-        utcOffsetS: start.utcOffsetS ?? 0,
-        deviceTotals,
-        series: series.buildSeries(),
-      },
-    ];
+}
+
+function fillListing(listing, row) {
+  const sportName = row.getText('activity type');
+  const draft = (listing.draft = describeSport(sportName));
+  row.assertIntact();
+  if (!sportName) listing.addWarning(createMissingValueError('sport'));
+  const { timeMs, utcOffsetS } = readWorkoutTime(row, 'from');
+  Object.assign(draft, { startTimeMs: timeMs, utcOffsetS });
+  const elapsedS = (readWorkoutTime(row, 'to').timeMs - timeMs) / 1000;
+  const data = listing.tryReading(() => readData(row, listing)) ?? {};
+  Object.assign(draft, describeWithingsData(data, elapsedS));
+}
+
+/** A watch's workout mode has a row without data, beside that of the workout itself. */
+async function identifyWorkouts(listings, modeListings, yieldIfDue) {
+  const assignSourceId = createSourceIdAssigner('withings');
+  const getRank = listing => (modeListings.has(listing) ? 2 : Number(!listing.draft.sport));
+  const startTimesMs = new Set();
+  // Of two rows for one workout, the one that names its sport is kept.
+  for (const rank of [0, 1, 2]) {
+    for (const listing of listings) {
+      if (getRank(listing) !== rank || listing.error) continue;
+      const { startTimeMs } = listing.draft;
+      if (modeListings.has(listing) && startTimesMs.has(startTimeMs))
+        listing.skipReason = 'listed_twice';
+      startTimesMs.add(startTimeMs);
+      assignSourceId(listing);
+      await yieldIfDue();
+    }
   }
-  return { startMs: start.timeMs, endMs: end.timeMs, series, buildDrafts };
-}
-
-/** A row is `start,[durations],[values]`. The lists are not always quoted, so cells are rejoined. */
-function listSamples(row, seriesName) {
-  const [durations = [], values = []] = (row.cells.join().match(/\[[^[\]]*\]/g) ?? []).map(list =>
-    list.slice(1, -1).split(',').map(parseFloat),
-  );
-  let timeMs = parseDateText(row.getText('start')).timeMs;
-  // In a location row, any value after the first is not a coordinate.
-  return values.slice(0, seriesName === 'hr' ? undefined : 1).map((value, index) => {
-    const sample = { timeMs, value };
-    timeMs += durations[index] * 1000;
-    return sample;
-  });
-}
-
-/** Each sample file covers the whole account, so only the samples inside a workout are kept. */
-async function readSamples(archive, workouts) {
-  const workoutsByDay = groupBy(
-    workouts.flatMap(workout => listDayNumbers(workout).map(day => ({ ...workout, day }))),
-    ({ day }) => day,
-  );
-  await archive.readEntries(SAMPLES_PATTERN, entry => {
-    const seriesName = SERIES_NAMES[SAMPLES_PATTERN.exec(entry.name.toLowerCase())[1]];
-    return readCsvTable(entry, requireColumns('start', 'value'), row => {
-      for (const { timeMs, value } of listSamples(row, seriesName)) {
-        const dayWorkouts = workoutsByDay.get(Math.floor(timeMs / MILLISECONDS_PER_DAY)) ?? [];
-        for (const { startMs, endMs, series } of dayWorkouts) {
-          if (timeMs >= startMs && timeMs <= endMs)
-            series.addSample(seriesName, (timeMs - startMs) / 1000, value);
-        }
-      }
-    });
-  });
-}
-
-function readWeights(entry, readings) {
-  const layout = { getColumnNames: getWeightColumnNames, dateColumnName: 'date' };
-  return readDatedRows(entry, layout, (row, time) => {
-    const weightKg =
-      row.getQuantity('weight (kg)', KILOGRAMS_BY_UNIT) ??
-      row.getQuantity('weight (lb)', { ...KILOGRAMS_BY_UNIT, '': KILOGRAMS_PER_POUND });
-    readings.push(buildReading('weight', time, weightKg));
-  });
-}
-
-function readNights(entry, readings) {
-  const layout = { getColumnNames: getSleepColumnNames, dateColumnName: 'to' };
-  return readDatedRows(entry, layout, (row, endTime) => {
-    const [lightS, deepS, remS] = SLEEP_STAGE_NAMES.map(name =>
-      row.getQuantity(name, SECONDS_BY_UNIT),
-    );
-    // Older trackers lack the other stages, but a night without light sleep is incomplete.
-    if (lightS !== null) readings.push(buildSleepReading(endTime, lightS + deepS + remS));
-  });
 }
 
 export const withingsExport = {
-  entryPatterns: [ACTIVITIES_PATTERN, WEIGHT_PATTERN, SLEEP_PATTERN, SAMPLES_PATTERN],
+  entryTypes: [WORKOUTS_TYPE, WITHINGS_SAMPLE_TYPE, ...READING_SOURCES],
 
-  async readContents(archive, { listings, readings }) {
-    const workouts = [];
-    await archive.readEntries(ACTIVITIES_PATTERN, entry =>
-      readCsvTable(entry, getActivityColumnNames, row => {
-        const name = `${entry.name}:${row.rowNumber}`;
-        try {
-          workouts.push(readWorkout(row));
-          addListing(listings, { name, buildDrafts: workouts.at(-1).buildDrafts });
-        } catch (error) {
-          addListing(listings, { name, buildDrafts: () => Promise.reject(error) });
-        }
+  async readContents(archive) {
+    const listings = [];
+    const modeListings = new Set();
+    await archive.readEntries(WORKOUTS_TYPE, entry =>
+      readCsvTable(entry, getWorkoutColumnNames, row => {
+        listings.push(
+          archive.addListing(entry, row.rowNumber, listing => fillListing(listing, row)),
+        );
+        if (row.getText('data') === '{}') modeListings.add(listings.at(-1));
       }),
     );
-    if (workouts.length > 0) await readSamples(archive, workouts);
-    await archive.readEntries(WEIGHT_PATTERN, entry => readWeights(entry, readings));
-    await archive.readEntries(SLEEP_PATTERN, entry => readNights(entry, readings));
+    await identifyWorkouts(listings, modeListings, archive.yieldIfDue);
+    await readWithingsSeries(archive, listings);
+    await readReadings(archive, READING_SOURCES);
   },
 };

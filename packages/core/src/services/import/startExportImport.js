@@ -1,0 +1,118 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { readAccountExports } from '@lapwing/shared/archives/accountExports.js';
+import {
+  createListingMatcher,
+  toLinkedDraft,
+  toListedDraft,
+} from '@lapwing/shared/archives/matchListings.js';
+import { getFileTotals } from '@lapwing/shared/archives/listedCorrections.js';
+import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { MAX_TITLE_LENGTH } from '@lapwing/shared/constants/limits.js';
+import { isCancellation } from './createImportRun.js';
+import { saveDefaults, saveEquipment, saveReadings } from './saveExportData.js';
+
+/**
+ * Reads the account exports among `entries` and stores their equipment. Pass each activity file that
+ * accompanies them to `importFile`, then call `finishImport` for the activities without a file and
+ * the health values. Every listing gets exactly one line in the result.
+ */
+export async function startExportImport(dependencies, run, entries) {
+  const { getUtcOffsetS } = dependencies.clock;
+  const { yieldIfDue, catchFailure } = run;
+  const initialLineCount = run.files.length;
+  const contents = await readAccountExports(
+    entries.map(entry => ({ ...entry, yieldIfDue })),
+    { catchFailure, yieldIfDue, getUtcOffsetS },
+  );
+  const { listings, equipment, readingsByMonth } = contents;
+  const hasData = listings.length + equipment.length + readingsByMonth.size > 0;
+  const isUnused = !hasData && run.files.length === initialLineCount;
+  const knownPaths = new Set(contents.knownEntries.map(({ path }) => path));
+  const matcher = createListingMatcher();
+  const fileErrorsByListing = new Map();
+  const queuedListings = new Set();
+  for (const listing of listings) {
+    matcher.addListing(listing);
+    await yieldIfDue();
+  }
+  await saveEquipment(dependencies, run, contents);
+
+  /** The line of an activity without a file has its `row`, by which the screen names it. */
+  function toItem({ entry, rowNumber, draft }) {
+    const { sport, subSport, customSportName, startTimeMs, utcOffsetS } = draft;
+    const title = draft.title?.slice(0, MAX_TITLE_LENGTH);
+    const localDate =
+      startTimeMs && toLocalDate(startTimeMs, utcOffsetS ?? getUtcOffsetS(startTimeMs));
+    return {
+      path: rowNumber ? `${entry.path}:${rowNumber}` : entry.path,
+      name: entry.name,
+      row: { rowNumber, title, sport, subSport, customSportName, localDate },
+    };
+  }
+
+  async function queueFile(entry, { drafts, ...result }) {
+    const draftListings = matcher.matchFile(entry.name, drafts);
+    // The legs that the export does not list share the line of the first that it does.
+    const unlistedDrafts = drafts.filter((_, index) => !draftListings[index]);
+    if (unlistedDrafts.length === drafts.length)
+      return run.queueDrafts(entry, { drafts, ...result });
+    for (const [index, listing] of draftListings.entries()) {
+      if (!listing) continue;
+      const cause = listing.error ?? listing.warning;
+      listing.addFileDistance?.(getFileTotals(drafts[index]).distanceM);
+      await run.queueDrafts(entry, {
+        drafts: [drafts[index], toLinkedDraft(listing, drafts[index]), ...unlistedDrafts.splice(0)],
+        partialReason: result.partialReason ?? (cause && 'incomplete_row'),
+        cause,
+      });
+      queuedListings.add(listing);
+    }
+  }
+
+  async function importFile(entry, readFile) {
+    const namedListings = matcher.listNamedListings(entry.name);
+    try {
+      await queueFile(entry, await readFile());
+    } catch (error) {
+      if (isCancellation(error) || namedListings.length === 0) throw error;
+      for (const listing of namedListings) fileErrorsByListing.set(listing, error);
+    }
+  }
+
+  async function importListing(listing, item) {
+    const drafts = listing.error ? [] : await listing.buildDrafts();
+    if (listing.error) throw listing.error;
+    await run.queueDrafts(item, {
+      drafts: drafts.map(draft => toListedDraft(listing, draft)),
+      partialReason: listing.fileName ? 'totals_only' : listing.warning && 'incomplete_row',
+      cause: fileErrorsByListing.get(listing) ?? listing.warning,
+    });
+  }
+
+  async function finishImport() {
+    const remainingListings = listings.filter(listing => !queuedListings.has(listing));
+    run.progress.totalCount += remainingListings.length;
+    for (const listing of remainingListings) {
+      const item = toItem(listing);
+      if (listing.skipReason) run.addSkippedLine(item, listing.skipReason);
+      else await catchFailure(item, () => importListing(listing, item));
+      run.progress.completedCount++;
+    }
+    await saveDefaults(dependencies, run, equipment);
+    await saveReadings(dependencies, run, readingsByMonth);
+  }
+
+  return {
+    hasData,
+    hasListings: listings.length > 0,
+    isKnown: ({ path }) => knownPaths.has(path),
+    importFile,
+    finishImport,
+
+    /** For a picked file, such as a day's heart rates, that means nothing without the others. */
+    reportIfUnused(item) {
+      if (isUnused)
+        run.addFailedLine(item, new LapwingError('archive_part', `${item.name} lists nothing`));
+    },
+  };
+}
