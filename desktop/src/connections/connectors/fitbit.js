@@ -14,6 +14,7 @@ import { readAllItems } from '../engine/paging.js';
 import { defineIdSchema, itemIdSchema, listSleepReadings, timeSchema } from './fields.js';
 
 const PAGE_SIZE = 25;
+const LIMIT_PERIOD_MS = SECONDS_PER_MINUTE * 1000;
 const SCOPE_NAMES = [
   'activity_and_fitness',
   'location',
@@ -71,6 +72,7 @@ const definePoint = (field, shape, toReadings) =>
 
 const HEALTH_DATA_TYPES = [
   {
+    kind: 'weight',
     name: 'weight',
     filterField: 'weight.sample_time.civil_time',
     pointSchema: definePoint(
@@ -84,6 +86,7 @@ const HEALTH_DATA_TYPES = [
     ),
   },
   {
+    kind: 'restHr',
     name: 'daily-resting-heart-rate',
     filterField: 'daily_resting_heart_rate.date',
     pointSchema: definePoint(
@@ -93,6 +96,7 @@ const HEALTH_DATA_TYPES = [
     ),
   },
   {
+    kind: 'hrv',
     name: 'daily-heart-rate-variability',
     filterField: 'daily_heart_rate_variability.date',
     pointSchema: definePoint(
@@ -102,6 +106,7 @@ const HEALTH_DATA_TYPES = [
     ),
   },
   {
+    kind: 'sleepH',
     name: 'sleep',
     filterField: 'sleep.interval.civil_end_time',
     pointSchema: definePoint(
@@ -159,11 +164,15 @@ export const fitbitConnector = {
       ).join(' '),
       // Together these make Google issue a refresh token at every sign-in.
       access_type: 'offline',
-      prompt: 'consent',
+      prompt: 'consent select_account',
     },
   }),
 
-  getRetryTimeMs: (_headers, nowMs) => nowMs + SECONDS_PER_MINUTE * 1000,
+  // A project that Google has not verified gets half of the usual 300.
+  quotas: [{ requestCount: 150, periodMs: LIMIT_PERIOD_MS }],
+  getRetryTimeMs: (_headers, nowMs) => nowMs + LIMIT_PERIOD_MS,
+  // The `reason` in the error's details, for a Google account without Fitbit or Google Health.
+  findErrorCode: body => (body.includes('"ACCOUNT_NOT_LINKED"') ? 'account_not_linked' : null),
 
   listActivities: (account, { sinceMs, page }) =>
     readPage(account, EXERCISE_DATA_TYPE, sinceMs && toLocalDate(sinceMs, 0), page),
@@ -174,11 +183,9 @@ export const fitbitConnector = {
     return readFileDrafts(await account.requestPath(path, { query }));
   },
 
-  async listReadings(account, { fromDate }) {
-    const readings = [];
-    for (const dataType of HEALTH_DATA_TYPES) {
-      readings.push(...(await readAllItems(page => readPage(account, dataType, fromDate, page))));
-    }
-    return readings.flat();
-  },
+  healthSources: HEALTH_DATA_TYPES.map(dataType => ({
+    kind: dataType.kind,
+    listReadings: (account, { fromDate }) =>
+      readAllItems(page => readPage(account, dataType, fromDate, page)),
+  })),
 };

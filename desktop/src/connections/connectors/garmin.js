@@ -7,7 +7,7 @@ import {
 } from '@lapwing/shared/archives/exports/exportFields.js';
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { SECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { classifySportName } from '@lapwing/shared/formats/sportNames.js';
+import { findSportByName } from '@lapwing/shared/formats/sportNames.js';
 import { z } from 'zod';
 import { readFileDrafts } from '../engine/downloadDrafts.js';
 import { parseReply } from '../engine/httpRequests.js';
@@ -30,6 +30,7 @@ const summarySchema = z
     activityName: optionalText,
     description: optionalText,
     activityType: z.object({ typeKey: z.string() }),
+    eventType: defineOptional(z.object({ typeKey: z.string() })),
     startTimeGMT: timeSchema,
     startTimeLocal: timeSchema.nullish(),
     distance: optionalNumber,
@@ -41,9 +42,10 @@ const summarySchema = z
     calories: optionalNumber,
   })
   .transform(activity => ({
-    ...classifySportName(activity.activityType.typeKey),
+    ...findSportByName(activity.activityType.typeKey),
     title: activity.activityName,
     notes: activity.description,
+    race: activity.eventType?.typeKey === 'race' ? { officialTimeS: null } : null,
     startTimeMs: activity.startTimeGMT.timeMs,
     utcOffsetS: computeOffsetS(activity.startTimeGMT, activity.startTimeLocal),
     deviceTotals: {
@@ -70,7 +72,7 @@ const defineWrappedDays = (field, daysSchema) =>
 const sleepSchema = defineDays(
   { calendarDate: timeSchema.nullish(), sleepTimeSeconds: optionalNumber },
   night => listSleepReadings(night.calendarDate, night.sleepTimeSeconds),
-);
+).nullable();
 const hrvSchema = defineWrappedDays(
   'hrvSummaries',
   defineDays({ calendarDate: timeSchema, lastNightAvg: optionalNumber }, day =>
@@ -96,11 +98,24 @@ const weightSchema = defineWrappedDays(
   ),
 );
 
+const defineQueriedSource = (kind, path, schema) => ({
+  kind,
+  listReadings: (account, { fromDate, toDate }) =>
+    account.requestJson(path, schema, { query: { startDate: fromDate, endDate: toDate } }),
+});
+
+const defineRangeSource = (kind, path, schema) => ({
+  kind,
+  listReadings: (account, { fromDate, toDate }) =>
+    account.requestJson(`${path}/${fromDate}/${toDate}`, schema),
+});
+
 export const garminConnector = {
   id: 'garmin',
   apiUrl: API_URL,
   idSchema: defineIdSchema('activityId'),
   summarySchema,
+  copiesDeviceTotals: true,
 
   authentication: {
     async renewTokens(sendRequest, { apiKey }) {
@@ -123,13 +138,10 @@ export const garminConnector = {
   downloadTrack: async (account, itemId) =>
     readFileDrafts(await account.requestPath(`/download-service/files/activity/${itemId}`)),
 
-  async listReadings({ requestJson }, { fromDate, toDate }) {
-    const options = { query: { startDate: fromDate, endDate: toDate } };
-    return [
-      await requestJson('/sleep-service/sleep/dailySleepSummariesByDate', sleepSchema, options),
-      await requestJson('/usersummary-service/v2/dailysummaries', restHrSchema, options),
-      await requestJson(`/hrv-service/hrv/daily/${fromDate}/${toDate}`, hrvSchema),
-      await requestJson(`/weight-service/weight/range/${fromDate}/${toDate}`, weightSchema),
-    ].flat();
-  },
+  healthSources: [
+    defineQueriedSource('sleepH', '/sleep-service/sleep/dailySleepSummariesByDate', sleepSchema),
+    defineQueriedSource('restHr', '/usersummary-service/v2/dailysummaries', restHrSchema),
+    defineRangeSource('hrv', '/hrv-service/hrv/daily', hrvSchema),
+    defineRangeSource('weight', '/weight-service/weight/range', weightSchema),
+  ],
 };

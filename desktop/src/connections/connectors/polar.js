@@ -8,7 +8,7 @@ import {
   optionalText,
 } from '@lapwing/shared/archives/exports/exportFields.js';
 import { durationSSchema } from '@lapwing/shared/archives/exports/polarSchemas.js';
-import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
+import { MILLISECONDS_PER_DAY, SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { z } from 'zod';
 import { readFileDrafts } from '../engine/downloadDrafts.js';
 import { defineOAuth } from '../engine/oauth.js';
@@ -52,16 +52,33 @@ const nightSchema = z.object({
   rem_sleep: optionalNumber,
   unrecognized_sleep_stage: optionalNumber,
 });
-const sleepSchema = z.object({ nights: z.array(nightSchema) }).nullable();
+const sleepSchema = z
+  .object({ nights: z.array(nightSchema) })
+  .transform(({ nights }) =>
+    nights.map(({ date, ...stageDurationsS }) =>
+      listSleepReadings(date, ...Object.values(stageDurationsS)),
+    ),
+  )
+  .nullable();
 
 const rechargeSchema = z.object({ date: timeSchema, heart_rate_variability_avg: optionalNumber });
-const rechargesSchema = z.object({ recharges: z.array(rechargeSchema) }).nullable();
+const rechargesSchema = z
+  .object({ recharges: z.array(rechargeSchema) })
+  .transform(({ recharges }) =>
+    recharges.map(night => buildReading('hrv', night.date, night.heart_rate_variability_avg)),
+  )
+  .nullable();
 
 export const polarConnector = {
   id: 'polar',
   apiUrl: 'https://www.polaraccesslink.com/v3',
   idSchema: defineIdSchema('id'),
   summarySchema,
+  // Those of a client with one user.
+  quotas: [
+    { requestCount: 520, periodMs: 15 * SECONDS_PER_MINUTE * 1000 },
+    { requestCount: 5100, periodMs: MILLISECONDS_PER_DAY },
+  ],
 
   authentication: defineOAuth({
     authorizationUrl: 'https://flow.polar.com/oauth2/authorization',
@@ -89,16 +106,11 @@ export const polarConnector = {
   downloadTrack: async (account, itemId) =>
     readFileDrafts(await account.requestPath(`/exercises/${itemId}/fit`)),
 
-  async listReadings(account) {
-    const sleep = await account.requestJson('/users/sleep', sleepSchema);
-    const recharge = await account.requestJson('/users/nightly-recharge', rechargesSchema);
-    return [
-      ...(sleep?.nights ?? []).flatMap(({ date, ...stageDurationsS }) =>
-        listSleepReadings(date, ...Object.values(stageDurationsS)),
-      ),
-      ...(recharge?.recharges ?? []).map(night =>
-        buildReading('hrv', night.date, night.heart_rate_variability_avg),
-      ),
-    ];
-  },
+  healthSources: [
+    { kind: 'sleepH', listReadings: account => account.requestJson('/users/sleep', sleepSchema) },
+    {
+      kind: 'hrv',
+      listReadings: account => account.requestJson('/users/nightly-recharge', rechargesSchema),
+    },
+  ],
 };

@@ -8,6 +8,8 @@ import { computeOffsetS, defineIdSchema, itemListSchema, timeSchema } from './fi
 
 const PAGE_SIZE = 200;
 const SHORT_LIMIT_PERIOD_MS = 15 * SECONDS_PER_MINUTE * 1000;
+// Of a run and of a ride.
+const RACE_WORKOUT_TYPES = [1, 11];
 
 const SERIES_NAMES_BY_STREAM = {
   time: 't',
@@ -31,6 +33,7 @@ const summarySchema = z
     trainer: flagSchema,
     commute: flagSchema,
     manual: flagSchema,
+    workout_type: optionalNumber,
     device_name: optionalText,
     distance: optionalNumber,
     moving_time: optionalNumber,
@@ -41,7 +44,8 @@ const summarySchema = z
     ...classifySportName(activity.sport_type),
     ...(activity.trainer && { isIndoor: true }),
     title: activity.name,
-    tags: activity.commute ? ['commute'] : null,
+    tags: activity.commute ? ['commute'] : [],
+    race: RACE_WORKOUT_TYPES.includes(activity.workout_type) ? { officialTimeS: null } : null,
     deviceName: activity.device_name,
     startTimeMs: activity.start_date.timeMs,
     utcOffsetS: computeOffsetS(activity.start_date, activity.start_date_local),
@@ -75,7 +79,8 @@ const streamSetSchema = z
 const streamsSchema = z
   .looseObject({})
   .refine(streams => streams.time || Object.keys(streams).length === 0, 'time is missing')
-  .pipe(streamSetSchema);
+  .pipe(streamSetSchema)
+  .nullable();
 
 /** A page can be short before the end of the list, so only an empty one ends it. */
 export async function readStravaPage(account, path, page = 1, filter = {}) {
@@ -86,7 +91,12 @@ export async function readStravaPage(account, path, page = 1, filter = {}) {
 
 export const stravaConnector = {
   id: 'strava',
-  apiUrl: 'https://www.strava.com/api/v3',
+  apiUrl: 'https://api-v3.strava.com',
+  // The limits for reading.
+  quotas: [
+    { requestCount: 100, periodMs: SHORT_LIMIT_PERIOD_MS },
+    { requestCount: 1000, periodMs: MILLISECONDS_PER_DAY },
+  ],
   hasSegments: true,
   idSchema: defineIdSchema('id'),
   summarySchema,
@@ -117,6 +127,6 @@ export const stravaConnector = {
     const query = { keys: STREAM_KEYS.join(), key_by_type: true };
     const path = `/activities/${itemId}/streams`;
     const series = await account.requestJson(path, streamsSchema, { query });
-    return series.t ? [{ sport, startTimeMs, series }] : [];
+    return series?.t ? [{ sport, startTimeMs, series }] : [];
   },
 };

@@ -73,10 +73,21 @@ const sleepSchema = z.array(
   }),
 );
 
+async function listSleep(account, { fromMs, toMs }) {
+  const entries = await account.requestJson('/247samples/sleep', sleepSchema.nullable(), {
+    query: { from: fromMs, to: toMs },
+    headers: { 'Content-Type': 'application/json' },
+  });
+  return entries?.map(({ entryData: { BedtimeEnd, ...stageDurationsS } }) =>
+    listSleepReadings(BedtimeEnd, ...Object.values(stageDurationsS)),
+  );
+}
+
 export const suuntoConnector = {
   id: 'suunto',
   apiUrl: 'https://cloudapi.suunto.com',
-  // A developer key allows 200 calls a week.
+  // That of a developer key.
+  quotas: [{ requestCount: 200, periodMs: 7 * MILLISECONDS_PER_DAY }],
   checkIntervalMs: MILLISECONDS_PER_DAY,
   idSchema: defineIdSchema('workoutKey'),
   summarySchema,
@@ -97,13 +108,5 @@ export const suuntoConnector = {
   downloadTrack: async (account, itemId) =>
     readFileDrafts(await account.requestPath(`/v3/workouts/${itemId}/fit`)),
 
-  async listReadings(account, { fromMs, toMs }) {
-    const entries = await account.requestJson('/247samples/sleep', sleepSchema, {
-      query: { from: fromMs, to: toMs },
-      headers: { 'Content-Type': 'application/json' },
-    });
-    return entries.flatMap(({ entryData: { BedtimeEnd, ...stageDurationsS } }) =>
-      listSleepReadings(BedtimeEnd, ...Object.values(stageDurationsS)),
-    );
-  },
+  healthSources: [{ kind: 'sleepH', listReadings: listSleep }],
 };

@@ -5,8 +5,12 @@ import {
   optionalNumber,
   optionalText,
 } from '@lapwing/shared/archives/exports/exportFields.js';
-import { withingsTotalsSchema } from '@lapwing/shared/archives/exports/withingsExport.js';
+import {
+  describeWithingsData,
+  withingsDataSchema,
+} from '@lapwing/shared/archives/exports/withingsExport.js';
 import { getTimeZoneOffsetS } from '@lapwing/shared/calc/timeZone.js';
+import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { z } from 'zod';
 import { parseReply, readJsonBody } from '../engine/httpRequests.js';
 import { defineOAuth } from '../engine/oauth.js';
@@ -19,6 +23,8 @@ const NO_ACTIVITY_CATEGORY = 128;
 
 const CODES_BY_STATUS = {
   ...Object.fromEntries([100, 101, 102, 200, 401].map(status => [status, 'service_unauthorized'])),
+  // "Insufficient_scope".
+  403: 'service_forbidden',
   // "Invalid params", which includes a wrong code or refresh token.
   503: 'service_refused',
   601: 'service_rate_limited',
@@ -55,12 +61,12 @@ const toTime = (timeS, timeZone) => ({
 });
 
 const summarySchema = z
-  .object({ ...periodShape, category: z.number(), data: withingsTotalsSchema.catch({}) })
+  .object({ ...periodShape, category: z.number(), data: withingsDataSchema.catch({}) })
   .transform(({ startdate, enddate, timezone, category, data }) => ({
     ...describeSport(SPORT_NAMES_BY_CATEGORY[category] ?? ''),
     startTimeMs: startdate * 1000,
     utcOffsetS: toTime(startdate, timezone).utcOffsetS,
-    deviceTotals: { ...data, elapsedS: enddate - startdate },
+    ...describeWithingsData(data, enddate - startdate),
   }));
 
 const sleepSchema = z
@@ -98,11 +104,18 @@ async function readPage(account, { path, listField = 'series', itemSchema, param
   return { items: body[listField], nextPage: body.more && body.offset };
 }
 
+const defineSource = (kind, describeList) => ({
+  kind,
+  listReadings: (account, period) =>
+    readAllItems(offset => readPage(account, describeList(period), offset)),
+});
+
 export const withingsConnector = {
   id: 'withings',
   apiUrl: 'https://wbsapi.withings.net',
   idSchema: defineIdSchema('id'),
   summarySchema,
+  quotas: [{ requestCount: 120, periodMs: SECONDS_PER_MINUTE * 1000 }],
 
   authentication: defineOAuth({
     authorizationUrl: 'https://account.withings.com/oauth2_user/authorize2',
@@ -125,16 +138,15 @@ export const withingsConnector = {
     const parameters = {
       action: 'getworkouts',
       lastupdate: Math.floor((sinceMs ?? 0) / 1000),
-      data_fields: 'calories,distance,hr_average,hr_max',
+      data_fields: Object.keys(withingsDataSchema.shape).join(),
     };
     const list = { path: '/v2/measure', itemSchema: z.looseObject({}), parameters };
     const { items, nextPage } = await readPage(account, list, page);
     return { items: items.filter(({ category }) => category !== NO_ACTIVITY_CATEGORY), nextPage };
   },
 
-  async listReadings(account, { fromMs, toMs, fromDate, toDate }) {
-    const readList = list => readAllItems(offset => readPage(account, list, offset));
-    const weighings = await readList({
+  healthSources: [
+    defineSource('weight', ({ fromMs, toMs }) => ({
       path: '/measure',
       listField: 'measuregrps',
       itemSchema: weighingSchema,
@@ -145,8 +157,8 @@ export const withingsConnector = {
         startdate: Math.floor(fromMs / 1000),
         enddate: Math.floor(toMs / 1000),
       },
-    });
-    const nights = await readList({
+    })),
+    defineSource('sleepH', ({ fromDate, toDate }) => ({
       path: '/v2/sleep',
       itemSchema: sleepSchema,
       parameters: {
@@ -155,7 +167,6 @@ export const withingsConnector = {
         enddateymd: toDate,
         data_fields: 'total_sleep_time',
       },
-    });
-    return [...weighings, ...nights].flat();
-  },
+    })),
+  ],
 };

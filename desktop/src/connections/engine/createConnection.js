@@ -3,20 +3,27 @@ import {
   summarizeQueue,
 } from '@lapwing/core/repositories/connections/serviceItems.js';
 import { buildLocalValueStatement, readLocalValue } from '@lapwing/core/repositories/localState.js';
-import {
-  MILLISECONDS_PER_DAY,
-  SECONDS_PER_HOUR,
-  SECONDS_PER_MINUTE,
-} from '@lapwing/shared/constants/time.js';
+import { MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
+import { pick } from 'es-toolkit/object';
+import { isConnectionError } from './httpRequests.js';
 import { importActivities } from './importActivities.js';
 import { importHealthSamples } from './importHealthSamples.js';
 import { countServiceData, deleteServiceData } from './serviceData.js';
 
 const CHECK_INTERVAL_MS = SECONDS_PER_HOUR * 1000;
-const FAILURE_DELAY_MS = 15 * SECONDS_PER_MINUTE * 1000;
-const MAX_DELAY_MS = MILLISECONDS_PER_DAY;
+// The delay after a failed check doubles between these multiples of the connector's interval.
+const [MIN_DELAY_FACTOR, MAX_DELAY_FACTOR] = [1 / 4, 4];
+
+function computeRetryDelayMs({ checkIntervalMs = CHECK_INTERVAL_MS }, failureCount) {
+  const factor = Math.min(MIN_DELAY_FACTOR * 2 ** failureCount, MAX_DELAY_FACTOR);
+  return Math.min(factor * checkIntervalMs, MILLISECONDS_PER_DAY);
+}
+
+/** A service's own reset time is believed for a day, or for the period of its longest quota. */
+const getMaxWaitMs = ({ quotas = [] }) =>
+  Math.max(MILLISECONDS_PER_DAY, ...quotas.map(({ periodMs }) => periodMs));
 
 /** A connection's cursors and latest result. `statements` join the transaction of an update. */
 function createStateStore({ database, events }, serviceId) {
@@ -42,17 +49,42 @@ export function createConnection(dependencies, account) {
   const mutex = new Mutex();
   let isImporting = false;
 
+  /** Resolves the `{kind, cause}` of each kind of data that failed while the connection works. */
+  async function importEachKind(run) {
+    const imports = [
+      ['activities', () => importActivities(dependencies, run)],
+      ...(connector.healthSources ?? []).map(source => [
+        source.kind,
+        () => importHealthSamples(dependencies, run, source),
+      ]),
+    ];
+    const failures = [];
+    for (const [kind, importKind] of imports) {
+      await importKind().catch(cause => {
+        if (isConnectionError(cause)) throw cause;
+        failures.push({ kind, cause });
+      });
+    }
+    // Asking again soon can mend a list that failed, but not one that the user has not allowed.
+    const [{ kind, cause } = {}] = failures;
+    const isListBroken = kind === 'activities' && cause.code !== 'service_forbidden';
+    if (isListBroken || failures.length === imports.length) throw cause;
+    return failures;
+  }
+
   async function importAll(run) {
     if (connector.registerUser && !(await stateStore.readState()).isRegistered) {
       await connector.registerUser(account);
       await stateStore.updateState({ isRegistered: true });
     }
-    await importActivities(dependencies, run);
-    await importHealthSamples(dependencies, run);
+    const kindErrors = (await importEachKind(run)).map(({ kind, cause }) => ({
+      kind,
+      ...describeError(cause, reportError),
+    }));
     if (run.task.isCancelled()) return;
     const checkedAtMs = clock.getTimeMs();
     const nextCheckAtMs = checkedAtMs + (connector.checkIntervalMs ?? CHECK_INTERVAL_MS);
-    await stateStore.updateState({ checkedAtMs, nextCheckAtMs });
+    await stateStore.updateState({ checkedAtMs, nextCheckAtMs, kindErrors, failureCount: 0 });
   }
 
   async function storeFailure(cause) {
@@ -60,8 +92,14 @@ export function createConnection(dependencies, account) {
     const error = describeError(cause, reportError);
     const retryAtMs = error.code === 'service_rate_limited' && error.details.retryAtMs;
     const nowMs = clock.getTimeMs();
-    const nextCheckAtMs = Math.min(retryAtMs || nowMs + FAILURE_DELAY_MS, nowMs + MAX_DELAY_MS);
-    await stateStore.updateState({ error, nextCheckAtMs });
+    const { failureCount = 0 } = await stateStore.readState();
+    const schedule = retryAtMs
+      ? { nextCheckAtMs: Math.min(retryAtMs, nowMs + getMaxWaitMs(connector)) }
+      : {
+          nextCheckAtMs: nowMs + computeRetryDelayMs(connector, failureCount),
+          failureCount: failureCount + 1,
+        };
+    await stateStore.updateState({ error, ...schedule });
   }
 
   async function isDue(isManual) {
@@ -121,9 +159,10 @@ export function createConnection(dependencies, account) {
     async getStatus() {
       const status = { id: connector.id, isConnected: await account.isConnected() };
       if (!status.isConnected) return status;
-      const { checkedAtMs, nextCheckAtMs, lastImport, error } = await stateStore.readState();
+      const { kindErrors = [], ...state } = await stateStore.readState();
       const queue = await summarizeQueue(database, connector.id);
-      return { ...status, ...queue, isImporting, checkedAtMs, nextCheckAtMs, lastImport, error };
+      const shownState = pick(state, ['checkedAtMs', 'nextCheckAtMs', 'lastImport', 'error']);
+      return { ...status, ...queue, ...shownState, isImporting, kindErrors };
     },
   };
 }

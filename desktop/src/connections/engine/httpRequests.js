@@ -4,6 +4,7 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { readRetryTimeMs } from '@lapwing/shared/readRetryTimeMs.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import pRetry from 'p-retry';
+import { createRequestQuota } from './requestQuota.js';
 
 const TIMEOUT_MS = 60_000;
 const MAX_REPLY_MEGABYTES = 128;
@@ -19,12 +20,24 @@ const CODES_BY_STATUS = {
   429: 'service_rate_limited',
 };
 
+// These would fail every other request too.
+const CONNECTION_ERROR_CODES = [
+  'account_not_linked',
+  'request_cancelled',
+  'service_rate_limited',
+  'service_unauthorized',
+  'service_unreachable',
+  'storage_full',
+];
+
+export const isConnectionError = ({ code }) => CONNECTION_ERROR_CODES.includes(code);
+
 export const parseReply = (schema, value) => parseInput(schema, value, 'service_malformed_reply');
 
-/** The JSON value in a reply's body, or null for 204 No Content. */
-export function readJsonBody({ status, body }) {
+/** The JSON value in a reply's body, or null for an empty one. */
+export function readJsonBody({ body }) {
   try {
-    return status === 204 ? null : JSON.parse(body);
+    return body.length === 0 ? null : JSON.parse(body);
   } catch {
     throw new LapwingError('service_malformed_reply', `body of ${body.length} bytes is not JSON`);
   }
@@ -71,16 +84,21 @@ async function fetchReply(url, { signal, ...options }) {
 /**
  * Returns `sendRequest(url, fetchOptions)`, which resolves a successful `{status, headers, body}`.
  * It retries network and server failures with exponential backoff, unless `isRetried` is false.
+ * Every attempt at the connector's API counts against its quotas.
  */
-export function createRequestSender({ serviceGateway, clock }, connector) {
-  function assertSuccess({ status, headers }, { host }) {
+export function createRequestSender({ serviceGateway, database, clock }, connector) {
+  const reserveRequest = createRequestQuota({ database, clock }, connector);
+
+  function assertSuccess({ status, headers, body }, { host }) {
     if (status < 300) return;
     const nowMs = clock.getTimeMs();
     const retryAtMs = readRetryTimeMs(headers, nowMs);
     // An exhausted quota can also be a 403 or 503, which then says when to retry.
     const code = retryAtMs ? CODES_BY_STATUS[429] : CODES_BY_STATUS[status];
     throw new LapwingError(
-      code ?? (status >= 500 ? 'service_failed' : 'service_refused'),
+      connector.findErrorCode?.(body) ??
+        code ??
+        (status >= 500 ? 'service_failed' : 'service_refused'),
       `${host} answered with status ${status}`,
       { details: { status, retryAtMs: retryAtMs ?? connector.getRetryTimeMs?.(headers, nowMs) } },
     );
@@ -89,6 +107,7 @@ export function createRequestSender({ serviceGateway, clock }, connector) {
   return function sendRequest(urlText, { isRetried = true, ...options }) {
     const url = new URL(urlText);
     async function sendOnce() {
+      if (url.href.startsWith(connector.apiUrl)) await reserveRequest();
       const reply = await fetchReply(serviceGateway.resolveUrl(url), options);
       assertSuccess(reply, url);
       connector.assertReply?.(reply);

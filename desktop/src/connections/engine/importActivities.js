@@ -2,25 +2,18 @@ import {
   buildItemFailedStatement,
   buildItemImportedStatement,
   readQueuedItems,
+  TRACK_REFUSAL,
 } from '@lapwing/core/repositories/connections/serviceItems.js';
 import { describeError } from '@lapwing/shared/describeError.js';
 import { downloadDrafts } from './downloadDrafts.js';
+import { isConnectionError } from './httpRequests.js';
 import { queueActivities } from './queueActivities.js';
 
 // After this many, an activity is tried only with a full pass, so that it cannot use up the quota.
 const MAX_ATTEMPT_COUNT = 5;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
-// These would fail every other activity too.
-const CONNECTION_ERROR_CODES = [
-  'request_cancelled',
-  'service_rate_limited',
-  'service_unauthorized',
-  'service_unreachable',
-  'storage_full',
-];
-
-/** An activity leaves the queue only once it is stored. */
+/** An activity leaves the queue only once it is stored with its track. */
 async function importQueuedItems(dependencies, { account, stateStore, task }, isFullPass) {
   const { database, draftSaver, reportError } = dependencies;
   const serviceId = account.connector.id;
@@ -30,24 +23,30 @@ async function importQueuedItems(dependencies, { account, stateStore, task }, is
   const batch = draftSaver.startBatch('service', serviceId);
   let importedCount = 0;
   let consecutiveFailureCount = 0;
+  let areTracksRefused = false;
 
   async function importItem(item) {
-    const drafts = await downloadDrafts(account, item);
+    const { drafts, isTrackRefused } = await downloadDrafts(account, item);
+    areTracksRefused ||= isTrackRefused;
     const outcomes = await draftSaver.saveDrafts(drafts, { batch, isAutomatic: true });
     importedCount += outcomes.filter(({ status }) => status === 'imported').length;
     const lastImport = { timeMs: dependencies.clock.getTimeMs(), importedCount };
     await stateStore.updateState(importedCount > 0 ? { lastImport } : {}, [
-      buildItemImportedStatement(serviceId, item.itemId),
+      isTrackRefused
+        ? buildItemFailedStatement(serviceId, item.itemId, TRACK_REFUSAL)
+        : buildItemImportedStatement(serviceId, item.itemId),
     ]);
   }
 
   for (const item of items) {
     if (task.isCancelled()) return;
+    // One refusal shows that the permission is still missing.
+    if (areTracksRefused && item.isTrackRefused) continue;
     try {
       await importItem(item);
       consecutiveFailureCount = 0;
     } catch (error) {
-      if (CONNECTION_ERROR_CODES.includes(error.code)) throw error;
+      if (isConnectionError(error)) throw error;
       const description = describeError(error, reportError);
       await stateStore.updateState({}, [
         buildItemFailedStatement(serviceId, item.itemId, description),
@@ -60,7 +59,7 @@ async function importQueuedItems(dependencies, { account, stateStore, task }, is
 
 export async function importActivities(dependencies, run) {
   const isFullPass = await queueActivities(dependencies, run).catch(async error => {
-    if (CONNECTION_ERROR_CODES.includes(error.code)) throw error;
+    if (isConnectionError(error)) throw error;
     // A page that keeps failing, or whose token has expired, must not block the pages before it.
     await run.stateStore.updateState({ pass: null });
     await importQueuedItems(dependencies, run, false);

@@ -23,28 +23,29 @@ async function saveSamples({ database, healthSampleStore }, serviceId, samples) 
   ];
 }
 
-/** Imports the daily values since the last import or, the first time, those of one period. */
-export async function importHealthSamples(dependencies, { account, stateStore, task }) {
+/** Imports a source's daily values since its last import or, the first time, those of one period. */
+export async function importHealthSamples(dependencies, { account, stateStore, task }, source) {
   const { clock } = dependencies;
-  const { connector } = account;
-  if (!connector.listReadings) return;
+  const serviceId = account.connector.id;
   // The user's date can be a day ahead of UTC.
   const endMs = clock.getTimeMs() + MILLISECONDS_PER_DAY;
-  const { healthReadUntilMs = Infinity } = await stateStore.readState();
-  let fromMs = Math.min(healthReadUntilMs - OVERLAP_MS, endMs - PERIOD_MS);
+  // Release 1 kept one cursor for all sources.
+  const { healthCursors = {}, healthReadUntilMs = Infinity } = await stateStore.readState();
+  const readUntilMs = healthCursors[source.kind] ?? healthReadUntilMs;
+  let fromMs = Math.min(readUntilMs - OVERLAP_MS, endMs - PERIOD_MS);
 
   while (!task.isCancelled()) {
     const toMs = Math.min(fromMs + PERIOD_MS, endMs);
     const period = { fromMs, toMs, fromDate: toDate(fromMs), toDate: toDate(toMs) };
-    const readings = await connector.listReadings(account, period);
+    const readings = await source.listReadings(account, period);
     // The period can hold only a part of its first night.
-    const samples = aggregateDailySamples(readings, clock.getUtcOffsetS).filter(
+    const samples = aggregateDailySamples(readings?.flat() ?? [], clock.getUtcOffsetS).filter(
       ({ date }) => date > toDate(fromMs + MILLISECONDS_PER_DAY),
     );
-    const sampleIds = await saveSamples(dependencies, connector.id, samples);
+    const sampleIds = await saveSamples(dependencies, serviceId, samples);
     await stateStore.updateState(
-      { healthReadUntilMs: toMs },
-      buildSampleWriteStatements(connector.id, sampleIds),
+      { healthCursors: { ...healthCursors, [source.kind]: toMs } },
+      buildSampleWriteStatements(serviceId, sampleIds),
     );
     if (toMs === endMs) return;
     fromMs = toMs - OVERLAP_MS;

@@ -2,7 +2,7 @@ import polyline from '@mapbox/polyline';
 import { formatLocalTime, formatUtcTime } from '../createMockAccount.js';
 import * as routes from './mockRoutes.js';
 
-const API = '/www.strava.com/api/v3';
+const API = '/api-v3.strava.com';
 const SPORT_TYPES = { run: 'Run', ride: 'Ride' };
 
 const describeActivity = activity => ({

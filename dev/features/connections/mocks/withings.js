@@ -4,14 +4,19 @@ import * as routes from './mockRoutes.js';
 const API = '/wbsapi.withings.net';
 const TIME_ZONE = 'Africa/Johannesburg';
 
-const describeWorkout = activity => ({
-  id: activity.id,
-  category: { run: 2, ride: 6 }[activity.sport],
-  timezone: TIME_ZONE,
-  startdate: activity.startMs / 1000,
-  enddate: activity.endMs / 1000,
-  data: { distance: activity.distanceM, hr_average: activity.points[0].hr },
-});
+/** `withingsData` holds an activity's further fields. Only those that were asked for are sent. */
+function describeWorkout(activity, fieldNames) {
+  const { distanceM, points, withingsData } = activity;
+  const data = { distance: distanceM, hr_average: points[0].hr, ...withingsData };
+  return {
+    id: activity.id,
+    category: { run: 2, ride: 6 }[activity.sport],
+    timezone: TIME_ZONE,
+    startdate: activity.startMs / 1000,
+    enddate: activity.endMs / 1000,
+    data: Object.fromEntries(fieldNames.map(name => [name, data[name]])),
+  };
+}
 
 const describeWeighing = day => ({
   date: getWakeTimeMs(day) / 1000,
@@ -46,9 +51,11 @@ function addRoutes(router, account) {
       sendBody(response, body.action === action && buildBody(body)),
     );
 
-  addAction('/v2/measure', 'getworkouts', ({ lastupdate, offset }) => {
+  addAction('/v2/measure', 'getworkouts', ({ lastupdate, offset, data_fields: fieldNames }) => {
     const page = account.listActivities({ sinceMs: lastupdate * 1000, offset });
-    const series = page.activities.map(describeWorkout);
+    const series = page.activities.map(activity =>
+      describeWorkout(activity, fieldNames.split(',')),
+    );
     return { series, more: page.nextOffset !== null, offset: page.nextOffset ?? 0 };
   });
   addAction('/measure', 'getmeas', () => ({ measuregrps: account.days.map(describeWeighing) }));

@@ -1,12 +1,14 @@
 import { Footnote } from '@lapwing/app/src/components/content/Footnote.jsx';
 import { Notice } from '@lapwing/app/src/components/status/Notice.jsx';
 import { getErrorText } from '@lapwing/app/src/i18n/getErrorText.js';
+import { groupBy } from 'es-toolkit/array';
 import { useConnectionTexts } from './useConnectionTexts.js';
 
 export function ImportStatus({ service, state }) {
   const { t, formatTime, describeLastImport } = useConnectionTexts();
   const { lastImport, checkedAtMs, nextCheckAtMs, queuedCount, failedCount, error } = service;
   const reason = getErrorText(error);
+  const kindErrorsByCode = groupBy(error ? [] : service.kindErrors, ({ code }) => code);
   const summaryParts = [
     describeLastImport(lastImport),
     queuedCount > 0 && t('accounts.queued', { count: queuedCount }),
@@ -14,7 +16,7 @@ export function ImportStatus({ service, state }) {
   ];
   return (
     <>
-      {state === 'expired' && <Notice tone="danger" message={reason} />}
+      {['expired', 'unlinked'].includes(state) && <Notice tone="danger" message={reason} />}
       {state === 'paused' && (
         <Notice
           tone="warning"
@@ -30,6 +32,25 @@ export function ImportStatus({ service, state }) {
           })}
         />
       )}
+      {service.refusedTrackCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('accounts.refusedTracks', { count: service.refusedTrackCount })}
+        />
+      )}
+      {Object.entries(kindErrorsByCode).map(([code, errors]) => (
+        <Notice
+          key={code}
+          tone="warning"
+          message={t(
+            code === 'service_forbidden' ? 'accounts.refusedKinds' : 'accounts.failedKinds',
+            {
+              kinds: errors.map(({ kind }) => t(`accounts.kinds.${kind}`)),
+              reason: getErrorText(errors[0]),
+            },
+          )}
+        />
+      ))}
       <Footnote icon="history" message={summaryParts.filter(Boolean).join(' · ')} />
     </>
   );

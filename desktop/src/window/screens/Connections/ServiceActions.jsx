@@ -9,8 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { DisconnectButton } from './DisconnectButton.jsx';
 import { useConnectService } from './useConnectService.js';
 
-/** The props of the button that the service's `state` calls for. */
-function useMainAction({ id: serviceId, usesOAuth }, state, redirectUrl) {
+const lacksPermission = ({ refusedTrackCount, kindErrors }) =>
+  refusedTrackCount > 0 || kindErrors.some(({ code }) => code === 'service_forbidden');
+
+/** The props of each button that the service's `state` calls for. */
+function useActions(service, state, redirectUrl) {
+  const { id: serviceId, usesOAuth, error } = service;
   const { t } = useTranslation('connections');
   const navigation = useNavigation();
   const connectService = useConnectService(serviceId);
@@ -18,36 +22,38 @@ function useMainAction({ id: serviceId, usesOAuth }, state, redirectUrl) {
   const [importNow] = useImportServiceNowMutation();
   const formParams = { serviceId, redirectUrl: usesOAuth ? redirectUrl : null };
   const openForm = () => navigation.navigate('ConnectService', formParams);
+  const reconnectAction = {
+    label: t('accounts.reconnect'),
+    onPress: usesOAuth ? () => connectService().catch(showErrorToast) : openForm,
+  };
+  const importAction = {
+    label: t('accounts.importNow'),
+    isLoading: state === 'importing',
+    isDisabled: error?.code === 'service_rate_limited',
+    onPress: () => importNow(serviceId).unwrap().catch(showErrorToast),
+  };
+  const cancelSignIn = () => cancelAuthorization().unwrap().catch(showErrorToast);
 
   switch (state) {
     case 'disconnected':
-      return { label: t('accounts.connect'), onPress: openForm };
+      return [{ label: t('accounts.connect'), onPress: openForm }];
     case 'authorizing':
-      return {
-        label: t('actions.cancel'),
-        onPress: () => cancelAuthorization().unwrap().catch(showErrorToast),
-      };
+      return [{ label: t('actions.cancel'), onPress: cancelSignIn }];
     case 'expired':
-      return {
-        label: t('accounts.reconnect'),
-        variant: 'primary',
-        onPress: usesOAuth ? () => connectService().catch(showErrorToast) : openForm,
-      };
+    case 'unlinked':
+      return [{ ...reconnectAction, variant: 'primary' }];
     default:
-      return {
-        label: t('accounts.importNow'),
-        isLoading: state === 'importing',
-        onPress: () => importNow(serviceId).unwrap().catch(showErrorToast),
-      };
+      return lacksPermission(service) ? [importAction, reconnectAction] : [importAction];
   }
 }
 
 export function ServiceActions({ service, state, redirectUrl }) {
-  const mainAction = useMainAction(service, state, redirectUrl);
-  const isRateLimited = service.error?.code === 'service_rate_limited';
+  const actions = useActions(service, state, redirectUrl);
   return (
     <>
-      <Button isCompact variant="tonal" isDisabled={isRateLimited} {...mainAction} />
+      {actions.map((action, index) => (
+        <Button key={index} isCompact variant="tonal" {...action} />
+      ))}
       {state !== 'authorizing' && <DisconnectButton service={service} />}
     </>
   );

@@ -19,6 +19,7 @@ const BADGE_TONES = {
   connected: 'success',
   paused: 'warning',
   expired: 'danger',
+  unlinked: 'danger',
 };
 
 function getServiceState({ authorization, isConnected, isImporting, error }) {
@@ -26,6 +27,7 @@ function getServiceState({ authorization, isConnected, isImporting, error }) {
   if (!isConnected) return 'disconnected';
   if (isImporting) return 'importing';
   if (!error) return 'connected';
+  if (error.code === 'account_not_linked') return 'unlinked';
   return ['service_unauthorized', 'service_forbidden'].includes(error.code) ? 'expired' : 'paused';
 }
 

@@ -1,6 +1,10 @@
 // An item is `{itemId, listing}`: one activity in a service's list.
 import { buildInsertStatements, queryRowsForIds } from '../../db/statements.js';
 
+/** The error of an item that is stored without its track, and stays queued for that. */
+export const TRACK_REFUSAL = { code: 'track_refused' };
+const TRACK_REFUSAL_SQL = `'${JSON.stringify(TRACK_REFUSAL)}'`;
+
 /** An account archive gives an activity the origin key `<serviceId>:<itemId>`. */
 async function readArchivedItemIds(database, serviceId, itemIds) {
   const prefix = `${serviceId}:`;
@@ -35,16 +39,19 @@ export async function planItemStatements(database, serviceId, items) {
 
 /** The queued items in list order. Those that have failed come last. */
 export async function readQueuedItems(database, serviceId) {
-  const sql = `SELECT itemId, listing, attemptCount FROM service_items
-    WHERE serviceId = ? AND listing IS NOT NULL ORDER BY attemptCount, rowid`;
+  const sql = `SELECT itemId, listing, attemptCount, error IS ${TRACK_REFUSAL_SQL} AS isTrackRefused
+    FROM service_items WHERE serviceId = ? AND listing IS NOT NULL ORDER BY attemptCount, rowid`;
   const rows = await database.queryRows(sql, [serviceId]);
   return rows.map(row => ({ ...row, listing: JSON.parse(row.listing) }));
 }
 
 /** `itemError` is the error of one of the `failedCount` items. */
 export async function summarizeQueue(database, serviceId) {
-  const sql = `SELECT COUNT(*) - COUNT(error) AS queuedCount, COUNT(error) AS failedCount,
-    MAX(error) AS itemError FROM service_items WHERE serviceId = ? AND listing IS NOT NULL`;
+  const failureSql = `NULLIF(error, ${TRACK_REFUSAL_SQL})`;
+  const sql = `SELECT COUNT(*) - COUNT(error) AS queuedCount,
+    COUNT(CASE error WHEN ${TRACK_REFUSAL_SQL} THEN 1 END) AS refusedTrackCount,
+    COUNT(${failureSql}) AS failedCount, MAX(${failureSql}) AS itemError
+    FROM service_items WHERE serviceId = ? AND listing IS NOT NULL`;
   const [row] = await database.queryRows(sql, [serviceId]);
   return { ...row, itemError: JSON.parse(row.itemError) };
 }
