@@ -22,7 +22,7 @@ test('an archive from another app is imported, listed, and undone later', async 
   ]);
   await expect(getImportCounts(page)).toHaveText('3 imported, 1 skipped (duplicates), 1 failed');
   await expect(getText(page, 'Not a GPX, TCX, FIT or ZIP file.')).toBeVisible();
-  await expect(getText(page, 'Same start and distance as “Café loop, easy”')).toBeVisible();
+  await expect(getText(page, 'Imported before as “Café loop, easy”')).toBeVisible();
   await expect(getButton(page, /^Pool.*2026/)).toBeVisible();
   await expectAccessible(page);
 
