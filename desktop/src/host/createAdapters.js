@@ -15,8 +15,9 @@ const notificationService = {
   showNotification: async () => false,
 };
 
-/** The core's adapters, apart from `database`. The host is in the foreground while `hasWindow`. */
+/** The core's adapters. The host is in the foreground while `hasWindow`. */
 export async function createAdapters({
+  database,
   dataDirectory,
   syncOptions,
   serviceGateway,
@@ -31,6 +32,7 @@ export async function createAdapters({
     appStateMonitor: { isForeground: hasWindow.getValue, subscribe: hasWindow.subscribe },
     ...createMapAssets(fileSystem),
     clock: createClock(),
+    database,
     fileSystem,
     networkMonitor: createNetworkMonitor(syncOptions?.host),
     notificationService,

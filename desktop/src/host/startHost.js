@@ -21,7 +21,7 @@ async function openLibrary(options, onStop) {
   await appendFile(databasePath, '', { mode: OWNER_ONLY_FILE_MODE });
   const database = createDatabase(databasePath);
   onStop(database.close);
-  const adapters = { ...(await createAdapters(options)), database };
+  const adapters = await createAdapters({ ...options, database });
   onStop(adapters.networkMonitor.close);
   await writeMigrationBackup(database, backupDirectory, SCHEMA_VERSION);
   const databaseBackups = createDatabaseBackups(adapters, backupDirectory);
