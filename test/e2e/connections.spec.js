@@ -83,7 +83,8 @@ test('an activity that arrives by API, archive and device is stored once', async
     await getDialog(page).getByRole('button', { name: 'Disconnect' }).click();
     await openSection(page, 'Activities');
     await expect(rows).toHaveCount(4);
-    await expect(getRow(page, 'Shared run')).toBeVisible();
+    // The API's title goes with its source, and the archive's takes its place.
+    await expect(getRow(page, 'Café loop, easy')).toBeVisible();
   });
 });
 
