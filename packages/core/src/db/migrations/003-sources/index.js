@@ -8,7 +8,8 @@ import { TRACKS_SCHEMA } from './tracks.js';
 export const SOURCES_SCHEMA = [
   ...RECORDS_SCHEMA,
   ...TRACKS_SCHEMA,
+  // Reads the earlier `activities`, which the next part replaces.
+  ...SEGMENTS_SCHEMA,
   ...ACTIVITIES_SCHEMA,
   ...EQUIPMENT_SCHEMA,
-  ...SEGMENTS_SCHEMA,
 ];
