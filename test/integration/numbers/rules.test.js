@@ -32,7 +32,7 @@ function recordFixes(durationS, getFix, setup) {
   );
   const recording = replayFixes(fixes, setup);
   recording.applyEntry({ type: 'pause', t: durationS });
-  return { liveTotals: recording.getSnapshot(durationS).totals, draft: recording.buildDraft() };
+  return { liveTotals: recording.getSnapshot(durationS).totals, draft: recording.buildDrafts()[0] };
 }
 
 describe('moving time', () => {
