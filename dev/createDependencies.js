@@ -21,7 +21,7 @@ const FEATURE_FACTORIES = [
 ];
 
 /** Builds the browser's stand-in adapters, the real services on them, and the panel's sections. */
-export async function createDependencies({ onWaitingForLock }) {
+export async function createDependencies({ onWaitingForLock, reportUpgradeProgress }) {
   const { coreAdapters, platformAdapters } = await createBaseAdapters({ onWaitingForLock });
   // Benchmarks read the call count.
   coreAdapters.database = observeDatabase(coreAdapters.database);
@@ -36,6 +36,8 @@ export async function createDependencies({ onWaitingForLock }) {
     { title: 'Other apps', Component: ImportSection },
     { title: 'Device', Component: DeviceSection },
   );
-  const services = await createServices(coreAdapters, [createDevelopmentServices]);
+  const services = await createServices({ ...coreAdapters, reportUpgradeProgress }, [
+    createDevelopmentServices,
+  ]);
   return { services, coreAdapters, platformAdapters, panelSections };
 }

@@ -15,9 +15,10 @@ function showLockNotice() {
   );
 }
 
-async function loadDependencies() {
+async function loadDependencies(reportUpgradeProgress) {
   const { panelSections, ...dependencies } = await createDependencies({
     onWaitingForLock: showLockNotice,
+    reportUpgradeProgress,
   });
   // For the browser console, end-to-end tests and benchmarks.
   window.lapwing = dependencies;

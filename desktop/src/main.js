@@ -30,6 +30,8 @@ try {
   const { chromiumPath, ...hostOptions } = loadConfig(process.env);
   const launchUrl = await ensureHost({
     ...hostOptions,
+    reportUpgradeProgress: ({ completedCount, totalCount }) =>
+      process.stdout.write(`Updating your library: ${completedCount} of ${totalCount}\r`),
     serviceGateway: createServiceGateway(),
     volumes: createVolumes(),
     windowDirectory: await buildWindow(),

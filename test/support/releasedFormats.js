@@ -11,9 +11,12 @@ export const RELEASED_FORMATS = readdirSync(FIXTURE_DIRECTORY);
 export const readReleasedFile = (formatName, fileName) =>
   readFileSync(join(FIXTURE_DIRECTORY, formatName, fileName));
 
-/** Resolves the path of a copy of the format's database, which lasts until the test ends. */
-export async function copyReleasedDatabase(formatName) {
+/** Resolves the path of a database with `gzipBytes`, which lasts until the test ends. */
+export async function unpackDatabase(gzipBytes) {
   const path = join(await createTestDirectory(), 'lapwing.db');
-  writeFileSync(path, gunzipSync(readReleasedFile(formatName, 'lapwing.db.gz')));
+  writeFileSync(path, gunzipSync(gzipBytes));
   return path;
 }
+
+export const copyReleasedDatabase = formatName =>
+  unpackDatabase(readReleasedFile(formatName, 'lapwing.db.gz'));

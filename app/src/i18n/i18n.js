@@ -13,6 +13,7 @@ import powerSaving from './en/powerSaving.json';
 import record from './en/record.json';
 import segments from './en/segments.json';
 import settings from './en/settings.json';
+import sources from './en/sources.json';
 import subscription from './en/subscription.json';
 import sync from './en/sync.json';
 import watch from './en/watch.json';
@@ -32,6 +33,7 @@ const en = {
   record,
   segments,
   settings,
+  sources,
   subscription,
   sync,
   watch,

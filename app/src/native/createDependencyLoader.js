@@ -7,8 +7,9 @@ import { memoizeSuccess } from './memoizeSuccess.js';
  */
 export function createDependencyLoader(createServices, adapterFactories) {
   const factories = adapterFactories.map(memoizeSuccess);
-  return memoizeSuccess(async () => {
-    const coreAdapters = {};
+  let latestListener;
+  const loadDependencies = memoizeSuccess(async () => {
+    const coreAdapters = { reportUpgradeProgress: progress => latestListener?.(progress) };
     const platformAdapters = {};
     for (const createAdapters of factories) {
       const adapters = await createAdapters({ coreAdapters, platformAdapters });
@@ -17,4 +18,8 @@ export function createDependencyLoader(createServices, adapterFactories) {
     }
     return { services: await createServices(coreAdapters), platformAdapters };
   });
+  return onUpgradeProgress => {
+    latestListener = onUpgradeProgress;
+    return loadDependencies();
+  };
 }

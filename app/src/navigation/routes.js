@@ -18,10 +18,12 @@ import { HealthImportScreen } from '../screens/HealthImport/HealthImportScreen.j
 import { HistoryScreen } from '../screens/History/HistoryScreen.jsx';
 import { ImportScreen } from '../screens/Import/ImportScreen.jsx';
 import { NeedsAttentionScreen } from '../screens/NeedsAttention/NeedsAttentionScreen.jsx';
+import { PastImportsScreen } from '../screens/PastImports/PastImportsScreen.jsx';
 import { PerformanceScreen } from '../screens/Performance/PerformanceScreen.jsx';
 import { PaywallScreen } from '../screens/Pro/paywall/PaywallScreen.jsx';
 import { ProHubScreen } from '../screens/Pro/ProHubScreen.jsx';
 import { withProGate } from '../screens/Pro/withProGate.jsx';
+import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen.jsx';
 import { RecordingOptionsScreen } from '../screens/Record/options/RecordingOptionsScreen.jsx';
 import { RecordScreen } from '../screens/Record/RecordScreen.jsx';
 import { TrimActivityScreen } from '../screens/Record/report/TrimActivityScreen.jsx';
@@ -35,6 +37,7 @@ import { AthleteProfileScreen } from '../screens/Settings/AthleteProfileScreen.j
 import { SettingsScreen } from '../screens/Settings/SettingsScreen.jsx';
 import { ZoneEditorScreen } from '../screens/Settings/zones/ZoneEditorScreen.jsx';
 import { ZonesScreen } from '../screens/Settings/zones/ZonesScreen.jsx';
+import { SourcesScreen } from '../screens/Sources/SourcesScreen.jsx';
 import { StreetMapsScreen } from '../screens/StreetMaps/StreetMapsScreen.jsx';
 import { PairDesktopScreen } from '../screens/Sync/PairDesktopScreen.jsx';
 import { SyncScreen } from '../screens/Sync/SyncScreen.jsx';
@@ -60,11 +63,14 @@ export const STACK_SCREENS = {
   EquipmentDetail: withProGate(EquipmentDetailScreen),
   History: withProGate(HistoryScreen),
   NeedsAttention: NeedsAttentionScreen,
+  PastImports: PastImportsScreen,
   Performance: withProGate(PerformanceScreen),
+  RecentlyDeleted: RecentlyDeletedScreen,
   RecordingOptions: RecordingOptionsScreen,
   SegmentDetail: withProGate(SegmentDetailScreen),
   Segments: withProGate(SegmentsScreen),
   Sensors: SensorsScreen,
+  Sources: SourcesScreen,
   StreetMaps: StreetMapsScreen,
   Sync: SyncScreen,
   Workouts: WorkoutsScreen,

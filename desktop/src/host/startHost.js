@@ -25,10 +25,10 @@ async function openLibrary(options, onStop) {
   onStop(adapters.networkMonitor.close);
   await writeMigrationBackup(database, backupDirectory, SCHEMA_VERSION);
   const databaseBackups = createDatabaseBackups(adapters, backupDirectory);
-  const services = await createServices({ ...adapters, databaseBackups }, [
-    ...HOST_FEATURE_FACTORIES,
-    ...options.featureFactories,
-  ]);
+  const services = await createServices(
+    { ...adapters, databaseBackups, reportUpgradeProgress: options.reportUpgradeProgress },
+    [...HOST_FEATURE_FACTORIES, ...options.featureFactories],
+  );
   databaseBackups.start();
   onStop(databaseBackups.stop);
   onStop(services.close);

@@ -61,7 +61,7 @@ async function openStores(adapters, runtime) {
     recordStore,
     recordExchange: createRecordExchange({ database, runExclusive, recordStore }),
     activityReader: createActivityReader({ database }),
-    draftSaver: createDraftSaver({ database, clock, recordStore }),
+    draftSaver: createDraftSaver({ database, clock, events, recordStore }),
     equipmentStore: createEquipmentStore({ database, recordStore }),
     healthSampleStore: createHealthSampleStore({ database, recordStore }),
     entitlementStore: createEntitlementStore({ database, clock, events }),

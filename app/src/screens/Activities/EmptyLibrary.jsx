@@ -10,6 +10,7 @@ import { TextButton } from '../../components/controls/TextButton.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { RecentlyDeletedButton } from '../RecentlyDeleted/RecentlyDeletedLinks.jsx';
 import { useAddOptions } from './useAddOptions.js';
 
 // The system bars, header, tab bar, texts and buttons. The illustration fits into the rest.
@@ -110,6 +111,7 @@ export function EmptyLibrary() {
           onPress={() => navigation.navigate('Restore')}
         />
         <TextButton label={t('empty.sync')} onPress={() => navigation.navigate('Sync')} />
+        <RecentlyDeletedButton />
       </View>
       <Footnote isCentered icon="lock-outline" message={t('empty.privacy')} />
     </EmptyState>

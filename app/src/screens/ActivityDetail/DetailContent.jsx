@@ -9,6 +9,7 @@ import { HEADER_HEIGHT, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.js
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
 import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
 import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
+import { SourcesCard } from '../Sources/SourcesCard.jsx';
 import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
 import { WorkoutResultCard } from '../Workouts/WorkoutResultCard.jsx';
 import { BestsCard } from './sections/BestsCard.jsx';
@@ -77,6 +78,7 @@ export function DetailContent({ activity, actions, onClose }) {
           {track.hasMap && <ActivityEffortsCard activity={activity} />}
           <ActivityEquipmentCard activity={activity} />
           <RecordingReportCard activity={activity} />
+          <SourcesCard activityId={activity.id} />
         </View>
       </ScrollView>
       {isScrolled && <TitleBar title={activity.title} actions={actions} onClose={onClose} />}

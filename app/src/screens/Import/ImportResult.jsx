@@ -6,13 +6,11 @@ import { Button, ButtonRow } from '../../components/controls/Button.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
-import { showToast } from '../../components/overlay/Toast.jsx';
-import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 import { spacing } from '../../theme/tokens.js';
 import { ImportFileRow } from './ImportFileRow.jsx';
 import { ImportSummaryCard } from './ImportSummaryCard.jsx';
 import { buildResultSections, getOutcome } from './summarizeImport.js';
+import { useUndoImportDialog } from './useUndoImportDialog.jsx';
 
 const renderFile = ({ item, index, section }) => (
   <ImportFileRow file={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
@@ -34,12 +32,7 @@ export function ImportResult({
   const { t } = useTranslation('import');
   const { navigate } = useNavigation();
   const sections = useMemo(() => buildResultSections(result.files), [result]);
-  const confirmation = useConfirmation(async () => {
-    const { keptCount } = await onUndo();
-    showToast({
-      message: keptCount > 0 ? t('result.partlyUndone', { count: keptCount }) : t('result.undone'),
-    });
-  });
+  const { openDialog, dialog } = useUndoImportDialog(onUndo, undoMessage);
 
   return (
     <Screen
@@ -53,7 +46,7 @@ export function ImportResult({
               icon="undo"
               label={t('result.undo')}
               isLoading={isUndoing}
-              onPress={confirmation.open}
+              onPress={openDialog}
             />
           )}
           {retryButton && getOutcome(result) === 'failed' ? (
@@ -78,14 +71,7 @@ export function ImportResult({
         ListHeaderComponent={<ImportSummaryCard result={result} countText={countText} />}
         contentContainerStyle={styles.content}
       />
-      <ConfirmDialog
-        isDestructive
-        {...confirmation.dialogProps}
-        title={t('undoDialog.title')}
-        message={undoMessage ?? t('undoDialog.message')}
-        confirmLabel={t('actions.undo')}
-        cancelLabel={t('undoDialog.keep')}
-      />
+      {dialog}
     </Screen>
   );
 }

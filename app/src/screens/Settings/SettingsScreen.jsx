@@ -8,6 +8,8 @@ import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { BackupSettingsRows } from '../Backup/SettingsRows.jsx';
 import { ImportSettingsRow } from '../Import/ImportSettingsRow.jsx';
+import { PastImportsRow } from '../PastImports/PastImportsScreen.jsx';
+import { RecentlyDeletedRow } from '../RecentlyDeleted/RecentlyDeletedLinks.jsx';
 import { RecordingOptionsRow, SensorsSettingsRow } from '../Record/SettingsRows.jsx';
 import { StravaRow } from '../Segments/strava/StravaRow.jsx';
 import { StreetMapsRow } from '../StreetMaps/StreetMapsRow.jsx';
@@ -42,6 +44,8 @@ export function SettingsScreen() {
       <SectionLabel title={t('sections.data')} />
       <ListCard>
         <ImportSettingsRow />
+        <PastImportsRow />
+        <RecentlyDeletedRow />
         <BackupSettingsRows />
       </ListCard>
       <ListCard>

@@ -7,7 +7,7 @@ import { useFormatter } from '../../i18n/useFormatter.js';
 import { formatCounts } from '../Import/importStatuses.js';
 import { formatWorkout } from './formatWorkout.js';
 
-/** Announces new workouts, and an import by date range that ends off screen. */
+/** Announces new and merged workouts, and an import by date range that ends off screen. */
 export function WorkoutWatcher() {
   const { t } = useTranslation('watch');
   const { t: translateImport } = useTranslation('import');
@@ -17,18 +17,29 @@ export function WorkoutWatcher() {
 
   const showNotice = (texts, ...destination) =>
     showToast({
-      ...texts,
       tone: 'accent',
       icon: 'watch',
       actionLabel: t('notification.view'),
+      ...texts,
       onActionPress: () => navigation.navigate(...destination),
       isQueued: true,
     });
+
+  function showMerge({ id: activityId, title }) {
+    const texts = {
+      title: t('sources:merged.title'),
+      message: t('sources:merged.message', { title }),
+      actionLabel: t('sources:merged.action'),
+    };
+    showNotice(texts, 'Sources', { activityId });
+  }
+  useServiceEvent('recordingMerged', ({ activity }) => showMerge(activity));
 
   function showActivities(activities) {
     const [activity] = activities;
     const title = t('notification.title', { count: activities.length });
     if (activities.length > 1) showNotice({ message: title }, 'Watch');
+    else if (activity?.isMerged) showMerge(activity);
     else if (activity) {
       const message = formatWorkout(activity.title, activity, formatter);
       showNotice({ title, message }, 'ActivityDetail', { activityId: activity.id });

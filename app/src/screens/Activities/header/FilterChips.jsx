@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';
+import { RecentlyDeletedChip } from '../../RecentlyDeleted/RecentlyDeletedLinks.jsx';
 import {
   CHOICE_FIELDS,
   getPeriodChanges,
@@ -79,6 +80,7 @@ export function FilterChips({ isScrollable = true, hasTotals, onOpenPage, leadin
         />
       ))}
       {trailing}
+      {hasTotals && <RecentlyDeletedChip />}
     </ChipRow>
   );
 }

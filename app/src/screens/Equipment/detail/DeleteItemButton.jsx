@@ -2,19 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/controls/TextButton.jsx';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
-import { showToast } from '../../../components/overlay/Toast.jsx';
 import { useConfirmation } from '../../../components/overlay/useConfirmation.js';
+import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
 import { useChangeEquipment } from '../../../data/equipment/equipmentApi.js';
 
 export function DeleteItemButton({ item: { id, name, type } }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const changeEquipment = useChangeEquipment();
+  const showUndoToast = useUndoToast();
 
   const confirmation = useConfirmation(async () => {
-    await changeEquipment('deleteEquipment', id);
+    const { undoId } = await changeEquipment('deleteEquipment', id);
     navigation.goBack();
-    showToast({ message: t('delete.done', { name }), tone: 'success' });
+    showUndoToast({ undoId, message: t('delete.done', { name }) });
   });
 
   return (

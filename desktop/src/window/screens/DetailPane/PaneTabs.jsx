@@ -18,6 +18,7 @@ import {
 import { useTrack } from '@lapwing/app/src/screens/ActivityDetail/track/trackModel.js';
 import { ActivityEquipmentCard } from '@lapwing/app/src/screens/Equipment/linking/ActivityEquipmentCard.jsx';
 import { RecordingReportCard } from '@lapwing/app/src/screens/Record/report/RecordingReportCard.jsx';
+import { SourcesCard } from '@lapwing/app/src/screens/Sources/SourcesCard.jsx';
 import { ActivityEffortsCard } from '@lapwing/app/src/screens/Segments/ActivityEffortsCard.jsx';
 import { WorkoutResultCard } from '@lapwing/app/src/screens/Workouts/WorkoutResultCard.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
@@ -51,6 +52,7 @@ function useTabContents(activity, actions) {
         </ListCard>
         <ActivityEquipmentCard activity={activity} />
         <RecordingReportCard activity={activity} />
+        <SourcesCard activityId={activity.id} />
         <AllDataList activity={activity} />
       </>
     ),

@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { RETENTION_MS, writeDeletion } from '@lapwing/shared/records/liveness.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
@@ -10,7 +11,9 @@ import { cutPart } from './createRepairService.js';
 import { ALL_TIME } from '@lapwing/shared/sources/intervals.js';
 
 const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
-const listOptionsSchema = z.strictObject({ limit: z.int().positive().default(100) }).prefault({});
+const listOptionsSchema = z
+  .strictObject({ limit: z.int().nonnegative().default(100) })
+  .prefault({});
 
 /** Deleting some parts of a split activity cuts them out of it. */
 function deleteParts(transaction, parts) {
@@ -25,7 +28,7 @@ function deleteParts(transaction, parts) {
 }
 
 /** `deleteActivities`, and the service of Recently deleted. */
-export function createDeletionServices({ database, recordStore }) {
+export function createDeletionServices({ database, clock, recordStore }) {
   let previousDeletion = null;
 
   /**
@@ -66,8 +69,16 @@ export function createDeletionServices({ database, recordStore }) {
       writeDeletion(record, { isImmediate: true }, version),
     );
 
+  const countRemainingDays = ({ deletedAtMs }) =>
+    Math.max(
+      1,
+      Math.ceil(
+        (deletedAtMs + RETENTION_MS - Math.round(clock.getTimeMs())) / MILLISECONDS_PER_DAY,
+      ),
+    );
+
   const recentlyDeleted = {
-    /** `{rows, totalCount}`: list rows with `deletedAtMs` and `purgeAtMs`, the latest deletion first. */
+    /** `{rows, totalCount}`: list rows with `deletedAtMs` and `remainingDayCount`, the latest deletion first. */
     async listActivities(options) {
       const { limit } = parseInput(listOptionsSchema, options);
       const [rows, ids] = await Promise.all([
@@ -75,7 +86,7 @@ export function createDeletionServices({ database, recordStore }) {
         readDeletedIds(database),
       ]);
       return {
-        rows: rows.map(row => ({ ...row, purgeAtMs: row.deletedAtMs + RETENTION_MS })),
+        rows: rows.map(row => ({ ...row, remainingDayCount: countRemainingDays(row) })),
         totalCount: ids.length,
       };
     },

@@ -67,7 +67,7 @@ test('Recently deleted lists it for 30 days, also after a restart, and restores 
   const { recentlyDeleted, activities, tasks } = await restartServices();
   await tasks.waitForJobs();
   expect(await recentlyDeleted.listActivities()).toMatchObject({
-    rows: [{ id: activity.id, title: 'Secret title', purgeAtMs }],
+    rows: [{ id: activity.id, title: 'Secret title', remainingDayCount: 1 }],
     totalCount: 1,
   });
 

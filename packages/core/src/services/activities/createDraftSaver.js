@@ -56,7 +56,7 @@ function logOutcomes(transaction, batch, results, outcomes) {
 }
 
 /** The single path from an ActivityDraft to a source. */
-export function createDraftSaver({ database, clock, recordStore }) {
+export function createDraftSaver({ database, clock, events, recordStore }) {
   async function saveReadings(
     readings,
     { batch, buildExtraStatements, ...options },
@@ -80,6 +80,10 @@ export function createDraftSaver({ database, clock, recordStore }) {
           if (batch) logOutcomes(transaction, batch, results, outcomes);
         },
       );
+    });
+    outcomes.forEach(({ isMerged, activity }, index) => {
+      if (isMerged && readings[index].draft.source === 'recorded')
+        events.emit({ type: 'recordingMerged', activity });
     });
     return outcomes;
   }

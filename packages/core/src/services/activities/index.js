@@ -22,7 +22,11 @@ export function createActivityServices({
     handleJobs: activityIds =>
       recordStore.write(transaction => transaction.activities.addRecalculations(activityIds)),
   });
-  const { deleteActivities, recentlyDeleted } = createDeletionServices({ database, recordStore });
+  const { deleteActivities, recentlyDeleted } = createDeletionServices({
+    database,
+    clock,
+    recordStore,
+  });
   return {
     activities: {
       ...createActivityService({ database, clock, recordStore, activityReader, entitlementStore }),
