@@ -3,9 +3,7 @@ import { expect } from './fixtures.js';
 import { expectAccessible } from './pages/accessibility.js';
 import {
   callService,
-  getByRole,
   getHeading,
-  getPanelSection,
   getText,
   getTextbox,
   openTab,
@@ -21,19 +19,7 @@ import {
   skipFiveMinutes,
   startRecording,
 } from './pages/recordPage.js';
-
-async function openSyncScreen(page) {
-  await openTab(page, 'Settings');
-  await pressButton(page, /^WiFi sync/);
-}
-
-async function submitCode(page, code) {
-  await getTextbox(page, 'Pairing code').fill(code);
-  await pressButton(page, 'Pair');
-}
-
-const setNetwork = (page, name) =>
-  getPanelSection(page, 'Device').getByLabel('Network').selectOption(name);
+import { openSyncScreen, setNetwork, startPairing, submitCode } from './pages/syncPage.js';
 
 test('a paired phone and desktop hold the same library', async ({ page: phonePage, desktop }) => {
   const desktopPage = desktop.page;
@@ -41,17 +27,8 @@ test('a paired phone and desktop hold the same library', async ({ page: phonePag
   await addActivities(phonePage, [{ title: 'Earlier run' }]);
 
   await test.step('pair with the code that the desktop shows', async () => {
-    await pressButton(desktopPage, 'Sync is off');
-    await getByRole(desktopPage, 'switch', 'Sync with my phone').click();
-    const code = await desktopPage.getByTestId('pairing-code').innerText();
+    const code = await startPairing(phonePage, desktopPage);
     await expectAccessible(desktopPage);
-
-    await openSyncScreen(phonePage);
-    await getByRole(phonePage, 'switch', 'Sync with my computer').click();
-    await pressButton(phonePage, 'Enter an address');
-    await getTextbox(phonePage, 'Address').fill(
-      await desktopPage.getByTestId('pairing-addresses').innerText(),
-    );
     await submitCode(phonePage, code === '000 000' ? '000001' : '000000');
     await expect(getText(phonePage, /^That is not the code/)).toBeVisible();
     await submitCode(phonePage, code);

@@ -24,7 +24,11 @@ export const segmentTable = defineRecordTable({
   buildFollowUpStatements(allChanges) {
     const changes = allChanges.filter(changesEfforts);
     return [
-      ...buildDeleteStatements('segment_efforts', 'segmentId', listIds(changes)),
+      ...buildDeleteStatements(
+        'segment_efforts',
+        'segmentId',
+        listIds(changes.filter(({ previousValues }) => previousValues)),
+      ),
       ...buildEnqueueStatements(
         SEGMENT_SEARCH_JOB,
         listIds(changes.filter(({ values }) => values)),
