@@ -81,7 +81,9 @@ test('the desktop selects, undoes and keeps its position', async ({ desktop }) =
   await page.keyboard.press('ControlOrMeta+z');
   await expectTotal(page, 'count', '100');
 
-  await selectRow(page, 'Run 40');
+  await selectRow(page, 'Run 40', ['ControlOrMeta']);
+  await page.keyboard.press('Escape');
+  await expectPaneTitle(page, 'Run 40');
   await page.reload();
   await expectPaneTitle(page, 'Run 40');
   await expect(getRow(page, 'Run 40')).toBeInViewport();

@@ -3,7 +3,7 @@ import { useIsScreenFocused } from '../layout/useIsScreenFocused.js';
 
 const registrations = new Set();
 
-/** Handles the command `name`, "submit" or "close", while the screen is focused and `handler` is set. */
+/** Handles "submit", "submitSheet" or "close" while the screen is focused and `handler` is set. */
 export function useScreenCommand(name, handler) {
   const isEnabled = useIsScreenFocused() && Boolean(handler);
   const handleCommand = useEffectEvent(() => handler());

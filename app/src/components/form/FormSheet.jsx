@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../controls/Button.jsx';
+import { useScreenCommand } from '../controls/screenCommands.js';
 import { BottomSheet } from '../overlay/BottomSheet.jsx';
 import { useOverlay } from '../overlay/useOverlay.js';
 import { DiscardEditsDialog } from './useDiscardGuard.jsx';
@@ -14,6 +15,7 @@ export function FormSheet({ form, title, secondaryAction, onSubmit, onClose, chi
     onSubmit(values);
     onClose();
   });
+  useScreenCommand('submitSheet', submitForm);
   return (
     <BottomSheet
       isVisible

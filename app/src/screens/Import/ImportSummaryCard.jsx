@@ -32,7 +32,7 @@ function StatusProportionBar({ counts }) {
     backgroundColor: colors[STATUS_TONES[status]],
   });
   return (
-    <View style={styles.bar}>
+    <View testID="import-proportions" style={styles.bar}>
       {IMPORT_STATUSES.filter(status => getStatusCount(counts, status) > 0).map(status => (
         <View key={status} style={[styles.barPart, getPartStyle(status)]} />
       ))}

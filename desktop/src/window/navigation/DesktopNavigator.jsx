@@ -40,7 +40,7 @@ export function DesktopNavigator() {
     () => (isReady ? connectHistory(navigation, Object.keys(FULL_SCREENS)) : undefined),
     [isReady, navigation],
   );
-  useWindowShortcuts();
+  useWindowShortcuts(navigation);
   useSharedSettings();
   const updateSectionName = () => setSectionName(getSectionName(navigation.getRootState()));
   return (

@@ -15,7 +15,7 @@ const hasOverlay = () => document.querySelector('[aria-modal="true"]') !== null;
 const isSubmitTarget = target =>
   target.matches('input:valid') && !(target.enterKeyHint && target.value);
 
-function handleKeyDown(event) {
+function handleKeyDown(event, navigation) {
   const { target } = event;
   if (event.repeat || event.isComposing || event.shiftKey || event.altKey) return;
   const keyName = getKeyName(event);
@@ -24,16 +24,22 @@ function handleKeyDown(event) {
     event.preventDefault();
     undoLastChange();
   }
-  if (hasOverlay()) return;
-  if (keyName === 'escape' && target.role !== 'searchbox') runScreenCommand('close');
   if (keyName === 'mod+enter' || (keyName === 'enter' && isSubmitTarget(target)))
-    runScreenCommand('submit');
+    runScreenCommand(hasOverlay() ? 'submitSheet' : 'submit');
+  // The table, which is the first screen, handles Escape itself unless the focus is in its pane.
+  const canClose = navigation.canGoBack() || target.closest('aside');
+  if (keyName === 'escape' && canClose && !hasOverlay()) {
+    // The screen that becomes visible must not take the same key press.
+    event.stopPropagation();
+    runScreenCommand('close');
+  }
 }
 
 /** The keys of every screen. It listens in the capture phase, since text inputs stop propagation. */
-export function useWindowShortcuts() {
+export function useWindowShortcuts(navigation) {
   useEffect(() => {
-    window.addEventListener('keydown', handleKeyDown, true);
-    return () => window.removeEventListener('keydown', handleKeyDown, true);
-  }, []);
+    const listener = event => handleKeyDown(event, navigation);
+    window.addEventListener('keydown', listener, true);
+    return () => window.removeEventListener('keydown', listener, true);
+  }, [navigation]);
 }
