@@ -80,6 +80,7 @@ test('what the devices did apart survives their sync', async ({ page: phonePage,
     await setNetwork(phonePage, 'WiFi');
     await openSection(desktopPage, 'Activities');
     await selectRow(desktopPage, 'Harbour');
+    await getPane(desktopPage).getByText('Notes', { exact: true }).click();
     for (const text of ['Harbour', 'Windy', 'Racer']) {
       await expect(getText(phonePage, text)).toBeVisible();
       await expect(getPane(desktopPage)).toContainText(text);

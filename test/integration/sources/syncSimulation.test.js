@@ -103,7 +103,7 @@ it.each(seeds)(
         await expectModelledState(changedDevice, shared, `step ${stepIndex}: ${stepName}`);
     }
 
-    for (const phone of [...phones, phones[0]]) {
+    for (const phone of [...phones, ...phones]) {
       await syncPhone({ phone, desktop });
       for (const device of [phone, desktop]) await expectModelledState(device, shared, 'last sync');
     }
