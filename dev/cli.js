@@ -4,7 +4,7 @@ import { openServices } from './cli/openServices.js';
 
 const USAGE = `Usage:
   node dev/cli.js import --database FILE PATH...
-  node dev/cli.js seed --database FILE --count N [--seed S]
+  node dev/cli.js seed --database FILE --count N [--seed S] [--full-tracks]
   node dev/cli.js call --database FILE service.method [JSON...]`;
 
 const COMMANDS = {
@@ -20,6 +20,7 @@ async function runCli() {
       database: { type: 'string' },
       count: { type: 'string' },
       seed: { type: 'string' },
+      'full-tracks': { type: 'boolean' },
       help: { type: 'boolean', short: 'h' },
     },
   });

@@ -9,10 +9,12 @@ function parseInteger(optionName, text, maxValue) {
   throw new Error(`--${optionName} must be an integer from 0 to ${maxValue}, received ${text}`);
 }
 
-export async function runSeedCommand({ services, options: { count, seed = '1' } }) {
+export async function runSeedCommand({ services, options }) {
+  const { count, seed = '1', 'full-tracks': isRealSize } = options;
   const result = await seedDemoData(services, {
     count: parseInteger('count', count, MAX_COUNT),
     seed: parseInteger('seed', seed, 2 ** 32 - 1),
+    isRealSize,
     hasShowcase: true,
   });
   await seedDemoHealthSamples(services);

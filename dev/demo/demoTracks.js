@@ -5,7 +5,7 @@ import polyline from '@mapbox/polyline';
 import { HOME } from './demoAthlete.js';
 import streetRoutes from './streetRoutes.json' with { type: 'json' };
 
-const FULL_TRACK_INTERVAL_S = 3;
+const DEFAULT_INTERVAL_S = 3;
 const HILL_LENGTH_M = 2200;
 const MAX_LOOP_COUNT = 4;
 const FAVOURITE_PROBABILITY = 0.5;
@@ -126,9 +126,13 @@ export function buildCoarseSeries({ route, location, totals }, random) {
 }
 
 /** A watch's recording, in which speed, heart rate and power follow the hills. */
-export function buildFullSeries({ route, location, totals }, random) {
+export function buildFullSeries(
+  { route, location, totals },
+  random,
+  intervalS = DEFAULT_INTERVAL_S,
+) {
   const { durationS, distanceM, ascentM, avgHr, avgPowerW, avgCadence } = totals;
-  const fractions = listFractions(Math.ceil(durationS / FULL_TRACK_INTERVAL_S));
+  const fractions = listFractions(Math.ceil(durationS / intervalS));
   const hillCount = Math.max(2, Math.round(distanceM / HILL_LENGTH_M));
   const getHillAngle = fraction =>
     2 * Math.PI * fraction * hillCount + 1.5 * Math.sin(4 * Math.PI * fraction);

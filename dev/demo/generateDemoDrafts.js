@@ -10,6 +10,8 @@ const MAX_DAY_COUNT = 15 * 365;
 const TRIP_DAY_COUNT = 10;
 const DAY_START_S = 6 * SECONDS_PER_HOUR;
 const DAY_LENGTH_S = 15 * SECONDS_PER_HOUR;
+// One point a second on average, which is 3,500 for each of 10,000 activities.
+const REAL_SIZE_INTERVALS_S = [0.5, 0.5, 1, 1, 1, 1, 1, 2, 3, 5];
 const HOME_WORKOUTS = Object.values(WORKOUTS).filter(({ isTripOnly }) => !isTripOnly);
 
 const drawBetween = (random, min, max) => min + (max - min) * random();
@@ -96,6 +98,8 @@ function drawDraft({ day, slotIndex, slotCount, trackDetail }, random) {
       : location.meanTempC + 17 * (day.summerFraction - 0.5) + drawBetween(random, -3, 3),
     deviceTotals: effort.totals,
   };
+  if (trackDetail === 'realSize')
+    draft.series = buildFullSeries(effort, random, drawItem(random, REAL_SIZE_INTERVALS_S));
   if (trackDetail === 'full') draft.series = buildFullSeries(effort, random);
   if (trackDetail === 'coarse' && effort.route) draft.series = buildCoarseSeries(effort, random);
   return draft;
@@ -103,8 +107,9 @@ function drawDraft({ day, slotIndex, slotCount, trackDetail }, random) {
 
 /**
  * Yields `count` drafts that do not overlap, newest first, ending the day before `nowMs`. The first
- * `fullTrackCount` have full tracks, and the first `routeCount` at least a route. With `hasShowcase`,
- * they include a triathlon and a few faulty recordings.
+ * `fullTrackCount` have full tracks, and the first `routeCount` at least a route. With `isRealSize`,
+ * all have full tracks at a device's sampling rate. With `hasShowcase`, they include a triathlon and a
+ * few faulty recordings.
  */
 export function* generateDemoDrafts({
   count,
@@ -112,12 +117,14 @@ export function* generateDemoDrafts({
   nowMs = Date.now(),
   fullTrackCount = 40,
   routeCount = count,
+  isRealSize = false,
   hasShowcase = false,
 }) {
   const random = randomLcg(seed);
   const dayCount = Math.min(MAX_DAY_COUNT, Math.ceil(count * DAYS_PER_ACTIVITY));
   const todayStartMs = nowMs - (nowMs % MILLISECONDS_PER_DAY);
   const getTrackDetail = index => {
+    if (isRealSize) return 'realSize';
     if (index < fullTrackCount) return 'full';
     return index < routeCount ? 'coarse' : 'none';
   };
