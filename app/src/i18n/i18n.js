@@ -11,6 +11,7 @@ import importStrings from './en/import.json';
 import list from './en/list.json';
 import powerSaving from './en/powerSaving.json';
 import record from './en/record.json';
+import repair from './en/repair.json';
 import segments from './en/segments.json';
 import settings from './en/settings.json';
 import sources from './en/sources.json';
@@ -31,6 +32,7 @@ const en = {
   list,
   powerSaving,
   record,
+  repair,
   segments,
   settings,
   sources,

@@ -1,52 +1,112 @@
-import { ALL_TIME } from '@lapwing/shared/sources/intervals.js';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
+import { describeValue } from '../../components/activity/activityValues.js';
+import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
-import { useFormatter } from '../../i18n/useFormatter.js';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
+import { useToday } from '../../data/useToday.js';
+import { describeAmount, getSeriesLabel } from '../Repair/repairTexts.js';
 import { useSourceChange } from './useSourceChange.js';
 
-const REPAIR_ICONS = { cut: 'crop', split: 'content-cut' };
+const describeTrim = (repair, { t, format }) => ({
+  icon: 'crop',
+  caption: t('removed', { amount: describeAmount(repair, format) }),
+});
 
-export function RepairsSection({ activity: { id: activityId, utcOffsetS }, repairs }) {
-  const { t } = useTranslation('sources', { keyPrefix: 'repairs' });
-  const { formatDate } = useFormatter();
-  const applyChange = useSourceChange(activityId);
-  const formatTime = timeMs => formatDate(timeMs, { style: 'time', utcOffsetS });
+function describeRemoval(repair, { t, format }) {
+  const [{ startS, endS }] = repair.ranges;
+  const [from, to] = [startS, endS].map(timeS => format.formatter.formatDuration(timeS));
+  const amount = describeAmount(repair, format);
+  return { icon: 'trash-can-outline', caption: t('range', { from, to }), amount };
+}
 
-  function describeInterval({ startMs, endMs }) {
-    if (startMs === ALL_TIME.startMs) return t('before', { time: formatTime(endMs) });
-    if (endMs === ALL_TIME.endMs) return t('after', { time: formatTime(startMs) });
-    return t('between', { from: formatTime(startMs), to: formatTime(endMs) });
+// Each returns a repair's `icon` and `caption`, and the values of its title.
+const DESCRIBERS_BY_KIND = {
+  trim: describeTrim,
+  trimStart: describeTrim,
+  trimEnd: describeTrim,
+  removal: describeRemoval,
+  deletedPart: describeRemoval,
+  split: ({ boundaryMs }, { t, format, activity: { utcOffsetS } }) => ({
+    icon: 'content-cut',
+    caption: t('at', {
+      time: format.formatter.formatDate(boundaryMs, { style: 'time', utcOffsetS }),
+    }),
+  }),
+  join: ({ sourceIdLists }) => ({ icon: 'call-merge', count: sourceIdLists.length }),
+  ignoredSeries: ({ seriesName }, { format, activity }) => ({
+    icon: 'eye-off-outline',
+    series: getSeriesLabel(seriesName, activity, format).toLowerCase(),
+  }),
+  exclusion: () => ({ icon: 'trophy-broken' }),
+  correction({ field }, { t, format, activity }) {
+    const { label, text } =
+      field === 'startTimeMs' ? { label: t(field) } : describeValue(field, activity[field], format);
+    return { icon: 'pencil-outline', field: label.toLowerCase(), caption: text };
+  },
+  cleaning: ({ cleanedPointCounts }, { t }) => ({
+    icon: 'auto-fix',
+    count: sum(Object.values(cleanedPointCounts)),
+    caption: Object.entries(cleanedPointCounts)
+      .map(([name, count]) => t(`cleaned.${name}`, { count }))
+      .join(', '),
+  }),
+  noCleaning: () => ({ icon: 'auto-fix' }),
+};
+
+export function RepairsSection({ activity, repairs }) {
+  const { t } = useTranslation('repair', { keyPrefix: 'list' });
+  const navigation = useNavigation();
+  const format = useValueFormat(activity.sport);
+  const { formatDate } = format.formatter;
+  const today = formatDate(useToday());
+  const isNarrow = useIsNarrow();
+  const applyChange = useSourceChange(activity.id);
+
+  async function revertRepair({ id, kind }) {
+    const { activityId } = (await applyChange(t('reverted'), 'repair.revertRepair', id)) ?? {};
+    if (kind !== 'split' || !activityId) return;
+    // The second part of a split ends with it, so its screens show the whole instead.
+    const updateRoute = route =>
+      route.params?.activityId === activity.id ? { ...route, params: { activityId } } : route;
+    navigation.dispatch(state =>
+      CommonActions.reset({ ...state, routes: state.routes.map(updateRoute) }),
+    );
+  }
+
+  function renderRepair(repair) {
+    const { id, kind, editTimeMs } = repair;
+    const { icon, caption, ...values } = DESCRIBERS_BY_KIND[kind](repair, { t, format, activity });
+    const title = t(`kinds.${kind}`, values);
+    const date = editTimeMs === null ? t('automatic') : formatDate(editTimeMs);
+    return (
+      <ListRow
+        key={id}
+        leading={<IconTile icon={icon} color="textSecondary" />}
+        title={title}
+        caption={[caption, date === today ? t('today') : date].filter(Boolean).join(' · ')}
+        trailing={
+          <Button
+            isCompact
+            variant="tonal"
+            icon={isNarrow ? undefined : 'undo'}
+            label={t('revert')}
+            aria-label={t('revertNamed', { name: title })}
+            onPress={() => revertRepair(repair)}
+          />
+        }
+      />
+    );
   }
 
   return (
     <>
       <SectionLabel title={t('title')} caption={t('originals')} />
-      <ListCard>
-        {repairs.map(({ id, kind, intervals, boundaryMs }) => (
-          <ListRow
-            key={id}
-            leading={<IconTile icon={REPAIR_ICONS[kind]} color="textSecondary" />}
-            title={t(kind)}
-            caption={
-              intervals?.map(describeInterval).join(' · ') ??
-              t('at', { time: formatTime(boundaryMs) })
-            }
-            trailing={
-              <Button
-                isCompact
-                variant="tonal"
-                icon="undo"
-                label={t('revert')}
-                aria-label={t('revertNamed', { name: t(kind) })}
-                onPress={() => applyChange(t('reverted'), 'repair.revertRepair', id)}
-              />
-            }
-          />
-        ))}
-      </ListCard>
+      <ListCard>{repairs.map(renderRepair)}</ListCard>
     </>
   );
 }

@@ -9,5 +9,8 @@ export function useSourceChange(activityId) {
   return (message, methodPath, ...args) =>
     changeSources([methodPath, activityId, ...args])
       .unwrap()
-      .then(({ undoId }) => showUndoToast({ undoId, message }), showErrorToast);
+      .then(result => {
+        showUndoToast({ undoId: result.undoId, message });
+        return result;
+      }, showErrorToast);
 }

@@ -3,6 +3,7 @@ import {
   buildTrackOverview,
   MAX_UNREDUCED_POINT_COUNT,
 } from '@lapwing/shared/chart/trackOverview.js';
+import { defineSteps } from '@lapwing/shared/steps.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { decodeChunks, encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 
@@ -25,13 +26,13 @@ export async function readBests(database, activityId) {
   }));
 }
 
-export function buildBestRows(activity, { series }) {
-  const { bests } = computeBestsAndZoneTimes(activity, series, {
+export const buildBestRows = defineSteps(function* (activity, { series }) {
+  const { bests } = yield* computeBestsAndZoneTimes.inSteps(activity, series, {
     boundsByMetric: {},
     needsBests: true,
   });
   return bests.map(({ kind, key, valueS, valueW }) => ({ kind, key, value: valueS ?? valueW }));
-}
+});
 
 export async function readZoneTimes(database, activityId) {
   const sql = 'SELECT * FROM zone_times WHERE activityId = ? ORDER BY metric';
@@ -41,14 +42,16 @@ export async function readZoneTimes(database, activityId) {
   }));
 }
 
-export function buildZoneTimeRows(activity, { series }, { getZoneBounds }) {
+export const buildZoneTimeRows = defineSteps(function* (activity, { series }, { getZoneBounds }) {
   const boundsByMetric = getZoneBounds(activity.sport);
-  const { zoneTimes } = computeBestsAndZoneTimes(activity, series, { boundsByMetric });
+  const { zoneTimes } = yield* computeBestsAndZoneTimes.inSteps(activity, series, {
+    boundsByMetric,
+  });
   return zoneTimes.map(({ metric, timesS }) => ({
     metric,
     ...Object.fromEntries(ZONE_COLUMNS.map((column, index) => [column, timesS[index]])),
   }));
-}
+});
 
 /** Null unless the activity is long enough to have one. */
 export async function readStoredOverview(database, activityId) {
@@ -57,11 +60,15 @@ export async function readStoredOverview(database, activityId) {
   return rows.length > 0 ? decodeChunks(rows.map(row => row.data)) : null;
 }
 
-export function buildOverviewRows({ measurement }, { series }) {
+export const buildOverviewRows = defineSteps(function* ({ measurement }, { series }) {
   if (measurement.pointCount <= MAX_UNREDUCED_POINT_COUNT) return [];
-  const overview = buildTrackOverview(series, buildBreakFlags(series.t, measurement));
+  const overview = yield* buildTrackOverview.inSteps(
+    series,
+    buildBreakFlags(series.t, measurement),
+  );
+  yield;
   return encodeChunks(overview).map(({ text }, chunkIndex) => ({ chunkIndex, data: text }));
-}
+});
 
 export async function readLaps(database, activityId) {
   const sql = 'SELECT lap FROM activity_laps WHERE activityId = ? ORDER BY lapIndex';

@@ -1,4 +1,5 @@
 // A correction is `{distanceM, durationS}`, where null or undefined keeps the measured value.
+import { roundOrNull } from '../calc/rounding.js';
 import { MAX_PLAUSIBLE_SPEED_MPS } from './implausibleSpeed.js';
 
 // A signal gap whose mean speed is below this fraction of the measured speed includes a stop.
@@ -6,9 +7,11 @@ const MIN_GAP_SPEED_RATIO = 2 / 3;
 
 /**
  * The distance and moving time that a longer `distanceM` adds to the time without a signal. That
- * distance was covered there, so it must not make the measured part faster.
+ * distance was covered there, so it must not make the measured part faster. After a cut,
+ * `filledGap` is the share of this that was kept.
  */
-function fillSignalGap({ totals, signalGap, sport }, distanceM) {
+export function fillSignalGap({ totals, signalGap, filledGap, sport }, distanceM) {
+  if (filledGap && distanceM != null) return filledGap;
   const addedM = (distanceM ?? 0) - totals.distanceM;
   if (!signalGap || addedM <= 0) return { distanceM: 0, movingTimeS: 0 };
   const measuredTimeS = Math.max(1, totals.movingTimeS - signalGap.movingTimeS);
@@ -40,6 +43,20 @@ export function correctTotals(measurement, correction) {
     movingTimeS,
     distanceM,
   };
+}
+
+/** The measured `totals` of a part of `activity`, with their share of each of its corrections. */
+export function correctPartTotals(activity, totals) {
+  function getShare(name, editedValue) {
+    const wholeValue = activity.measurement.totals[name];
+    return editedValue != null && wholeValue > 0 ? (editedValue * totals[name]) / wholeValue : null;
+  }
+  const correction = {
+    distanceM: roundOrNull(getShare('distanceM', activity.editedDistanceM), 2),
+    durationS: roundOrNull(getShare('durationS', activity.editedDurationS)),
+  };
+  const ascentM = roundOrNull(getShare('ascentM', activity.editedAscentM), 1) ?? totals.ascentM;
+  return { ...correctTotals({ totals }, correction), ascentM };
 }
 
 /** The factor by which a corrected distance, as after a treadmill run, stretches points and laps. */

@@ -4,6 +4,7 @@ import { addDescentSpeedMps, getMaxLevelSpeedMps, getMaxPowerW } from '../calc/h
 import { roundOrNull } from '../calc/rounding.js';
 import { computeTrainingLoad } from '../calc/trainingLoad.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.js';
+import { defineSteps } from '../steps.js';
 import { computeBests } from '../track/bests.js';
 import { findImpossibleRanges } from '../track/impossibleRanges.js';
 import { toMonotonicTimes } from '../track/monotonicTimes.js';
@@ -72,15 +73,21 @@ function listExcludedRanges(record, { t, distM }) {
   return { distance: ranges, power: measurement.route ? ranges : [] };
 }
 
-export function computeBestsAndZoneTimes(record, storedSeries, { boundsByMetric, needsBests }) {
+export const computeBestsAndZoneTimes = defineSteps(function* (
+  record,
+  storedSeries,
+  { boundsByMetric, needsBests },
+) {
   const series = scaleSeriesDistance(storedSeries, getDistanceScale(record));
   const breakFlags = buildBreakFlags(series.t, record.measurement);
   const hasBests = needsBests && isRanked(record);
   const measured = {
-    bests: hasBests ? computeBests(series, breakFlags, listExcludedRanges(record, series)) : [],
-    zoneTimes: computeZoneTimes(series, breakFlags, boundsByMetric),
+    bests: hasBests
+      ? yield* computeBests.inSteps(series, breakFlags, listExcludedRanges(record, series))
+      : [],
+    zoneTimes: yield* computeZoneTimes.inSteps(series, breakFlags, boundsByMetric),
   };
   const { bests, zoneTimes } =
     record.editedDurationS == null ? measured : applyEditedDuration(measured, record);
   return { bests: bests.filter(best => isHumanlyPossible(best, record.sport)), zoneTimes };
-}
+});

@@ -21,6 +21,7 @@ export function describeActivity(activity) {
     customSportName,
     isSportGuessed: activity.isSportGuessed,
     isIndoor: activity.isIndoor,
+    isExcluded: activity.isExcluded,
     startTime: new Date(startTimeMs).toISOString(),
     startTimeMs,
     utcOffsetS,

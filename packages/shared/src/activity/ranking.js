@@ -1,7 +1,8 @@
 import { isDownhillSport } from '../constants/sports.js';
 
-/** Whether an activity sets bests and segment ranks at all: a motor or a lift rules both out. */
-export const isRanked = ({ subSport }) => subSport !== 'ebike' && !isDownhillSport({ subSport });
+/** Whether an activity sets bests and segment ranks at all. A motor, a lift or the user rules both out. */
+export const isRanked = ({ subSport, isExcluded }) =>
+  !isExcluded && subSport !== 'ebike' && !isDownhillSport({ subSport });
 
 /** Whether a segment effort lies outside every stretch of `measurement` that no human can do. */
 export const isRankedEffort = ({ impossibleRanges = [] }, { startS, elapsedS }) =>

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit/math';
 import { MAX_LAP_COUNT } from '../constants/limits.js';
+import { defineSteps } from '../steps.js';
 import { createTrackMeter } from '../track/createTrackMeter.js';
 import { buildElevationProfile } from '../track/elevationProfile.js';
 import { toMonotonicTimes } from '../track/monotonicTimes.js';
@@ -50,7 +51,7 @@ function createIntervalMeter(meter, distM) {
  * Divides a track into laps of `splitDistanceM`. `series` has the corrected distances. Each split has
  * its share of the activity's moving time, ascent and descent, even where those are the device's.
  */
-export function computeSplits(series, record, splitDistanceM) {
+export const computeSplits = defineSteps(function* (series, record, splitDistanceM) {
   const { measurement, editedDistanceM } = record;
   const { sport, pauses, totals } = measurement;
   const activityDistanceM = editedDistanceM ?? totals.distanceM;
@@ -60,8 +61,9 @@ export function computeSplits(series, record, splitDistanceM) {
   const t = toMonotonicTimes(series.t);
   const breakFlags = buildBreakFlags(series.t, measurement);
   const measuredSeries = scaleSeriesDistance({ ...series, t }, 1 / getDistanceScale(record));
-  const profile = buildElevationProfile(measuredSeries, breakFlags, sport);
-  const meter = createTrackMeter(measuredSeries, breakFlags, {
+  yield;
+  const profile = yield* buildElevationProfile.inSteps(measuredSeries, breakFlags, sport);
+  const meter = yield* createTrackMeter.inSteps(measuredSeries, breakFlags, {
     sport,
     hasPositions: Boolean(measurement.route),
     profile,
@@ -80,7 +82,9 @@ export function computeSplits(series, record, splitDistanceM) {
   const startTimes = listStartTimes(t, series.distM, division);
   const draftLaps = listStartTimes(series.t, series.distM, division).map(startS => ({ startS }));
   const activity = { series, meter, pauses, sport, elapsedS: totals.elapsedS };
-  return summarizeLaps(draftLaps, activity).map((lap, index) => {
+  yield;
+  const laps = yield* summarizeLaps.inSteps(draftLaps, activity);
+  return laps.map((lap, index) => {
     const startS = index > 0 ? startTimes[index] : -Infinity;
     const part = measureInterval(startS, startTimes[index + 1] ?? Infinity);
     return {
@@ -91,4 +95,4 @@ export function computeSplits(series, record, splitDistanceM) {
       descentM: scaleToTotals(part, 'descentM') ?? (totals.descentM === null ? null : lap.descentM),
     };
   });
-}
+});

@@ -1,6 +1,7 @@
 import { roundOrNull } from '../calc/rounding.js';
 import { getPositionOffsetS } from '../calc/timeZone.js';
 import { isVirtualSport } from '../constants/sports.js';
+import { defineSteps } from '../steps.js';
 import { averageColumn } from '../track/averageColumn.js';
 import { deriveTrack } from '../track/deriveTrack.js';
 import { normalizeSeries } from '../track/normalizeSeries.js';
@@ -63,22 +64,26 @@ function resolveUtcOffsetS(draft, route, getDeviceOffsetS) {
 /**
  * Turns a validated draft into its `measurement` (everything but the user's own fields, as JSON
  * values) and its `track` (cleaned series and laps). Neither depends on the athlete's profile.
+ * `meter` is the track's createTrackMeter, and `pointTotals` is what that gives for all points.
+ * In `trackedRanges`, distance was being measured.
  */
-export function summarizeActivity(sourceDraft, getDeviceOffsetS) {
+export const summarizeActivity = defineSteps(function* (sourceDraft, getDeviceOffsetS) {
   const draft = normalizeFootCadence(sourceDraft);
   const { sport, breakIndexes, hasFinalTotals } = draft;
-  const sourceSeries = normalizeSeries(draft.series);
+  const sourceSeries = yield* normalizeSeries.inSteps(draft.series);
   const pauses = normalizePauses(draft.pauses.map(roundPause));
   const breakFlags = buildBreakFlags(sourceSeries.t, { pauses, breakIndexes });
-  const derived = deriveTrack(sourceSeries, breakFlags, draft);
+  yield;
+  const derived = yield* deriveTrack.inSteps(sourceSeries, breakFlags, draft);
+  yield;
   const { series, meter, uncleanedMeter, tracked } = derived;
   const lastIndex = series.t.length - 1;
-  const computed = Object.assign(meter.measurePoints(0, lastIndex), {
+  const computed = Object.assign(yield* meter.measurePoints.inSteps(0, lastIndex), {
     elapsedS: derived.lastTimeS,
     stationaryTimeS: tracked.timeS - tracked.movingTimeS,
   });
   if (hasErraticDistance(series, computed, draft)) computed.movingTimeS = null;
-  const uncleaned = uncleanedMeter?.measurePoints(0, lastIndex);
+  const uncleaned = uncleanedMeter && (yield* uncleanedMeter.measurePoints.inSteps(0, lastIndex));
   const deviceTotals = selectTrustedTotals(draft.deviceTotals, computed, uncleaned);
 
   const getPausedTimeS = elapsedS => sumPausedTimeS(pauses, 0, elapsedS);
@@ -88,8 +93,10 @@ export function summarizeActivity(sourceDraft, getDeviceOffsetS) {
     ...getTypedTotals(draft),
   };
   const { elapsedS } = totals;
-  const laps = summarizeLaps(draft.laps, { ...derived, ...rules, pauses, elapsedS });
+  const laps = yield* summarizeLaps.inSteps(draft.laps, { ...derived, ...rules, pauses, elapsedS });
+  const normalizedPowerW = yield* computeNormalizedPowerW.inSteps(series, breakFlags);
   const route = describeRoute(series);
+  yield;
   // In a swim the sensor measures the water.
   const sensorTempC =
     sport === 'swim' ? null : series.tempC && averageColumn(series.t, series.tempC).getMean();
@@ -101,9 +108,11 @@ export function summarizeActivity(sourceDraft, getDeviceOffsetS) {
     totals,
     deviceTotals,
     hrCoverage: computeHrCoverage(series, computed.hrTimeS, totals),
-    normalizedPowerW: roundOrNull(computeNormalizedPowerW(series, breakFlags), 1),
+    normalizedPowerW: roundOrNull(normalizedPowerW, 1),
     weatherTempC: roundOrNull(draft.weatherTempC ?? sensorTempC, 1),
     deviceName: draft.deviceName || null,
+    // A device's elapsed time can end before its last point.
+    endS: Math.max(elapsedS, derived.lastMonotonicTimeS),
     pointCount: series.t.length,
     lapCount: laps.length,
     seriesNames: Object.keys(series),
@@ -117,8 +126,14 @@ export function summarizeActivity(sourceDraft, getDeviceOffsetS) {
     extras: draft.extras,
     recordingReport: draft.recordingReport,
   };
-  return { measurement, track: { series, laps } };
-}
+  return {
+    measurement,
+    track: { series, laps },
+    meter,
+    pointTotals: computed,
+    trackedRanges: tracked.ranges,
+  };
+});
 
 /** The inverse of summarizeActivity: the measured part of a draft, to be merged or trimmed. */
 export function toMeasuredDraft({ measurement, track }) {

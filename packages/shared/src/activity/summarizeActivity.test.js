@@ -1,4 +1,5 @@
 import { buildDraft, buildSeries, buildTrackDraft } from '@lapwing/test/support/buildDraft.js';
+import { pick } from 'es-toolkit/object';
 import { expect, test } from 'vitest';
 import { validateDraft } from '../schemas/activityDraft.js';
 import { computeBests } from '../track/bests.js';
@@ -81,9 +82,10 @@ test('a draft that is normalized in place gives the same summary when its save i
   const getPoint = t => ({ distM: Math.min(t, 200) * 3.001, speedMps: t > 200 ? 0 : 3 });
   const draft = validateDraft(buildTrackDraft({ getPoint }));
   draft.series = mapSeries(draft.series, values => Float64Array.from(values));
-  const firstSummary = structuredClone(summarizeActivity(draft));
+  const summarizeDraft = () => pick(summarizeActivity(draft), ['measurement', 'track']);
+  const firstSummary = structuredClone(summarizeDraft());
   expect(firstSummary.measurement.seriesNames).not.toContain('speedMps');
-  expect(summarizeActivity(draft)).toEqual(firstSummary);
+  expect(summarizeDraft()).toEqual(firstSummary);
 });
 
 test('drifting positions at the finish do not replace the odometer and a speed of 0', () => {

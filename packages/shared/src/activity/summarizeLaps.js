@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 import { roundOrNull } from '../calc/rounding.js';
+import { defineSteps } from '../steps.js';
 import { sumPausedTimeS } from '../track/pauses.js';
 import { resolveTotals } from './resolveTotals.js';
 import { selectTrustedTotals } from './trustedTotals.js';
@@ -15,7 +16,7 @@ function isMissingTotals(lap, series) {
 }
 
 /** Orders a draft's laps and computes from the points whatever totals they lack. */
-export function summarizeLaps(draftLaps, activity) {
+export const summarizeLaps = defineSteps(function* (draftLaps, activity) {
   const { series, meter, uncleanedMeter, pauses, sport, hasFinalTotals, isPoolSwim } = activity;
   const laps = [...draftLaps].sort((a, b) => a.startS - b.startS);
   const hasDeviceDistances = laps.some(lap => lap.distanceM > 0);
@@ -25,7 +26,8 @@ export function summarizeLaps(draftLaps, activity) {
     while (pointIndex + 1 < series.t.length && series.t[pointIndex + 1] <= timeS) pointIndex++;
     return pointIndex;
   };
-  return laps.map((lap, index) => {
+  const summaries = [];
+  for (const [index, lap] of laps.entries()) {
     const startS = clamp(lap.startS, 0, activity.elapsedS);
     const endS = clamp(laps[index + 1]?.startS ?? Infinity, startS, activity.elapsedS);
     const needsPoints = series.t.length > 0 && (uncleanedMeter || isMissingTotals(lap, series));
@@ -33,11 +35,12 @@ export function summarizeLaps(draftLaps, activity) {
       advanceTo(startS),
       advanceTo(laps[index + 1] ? endS : Infinity),
     ];
-    const computed = needsPoints ? meter.measurePoints(...indexes) : {};
+    const computed = needsPoints ? yield* meter.measurePoints.inSteps(...indexes) : {};
+    const uncleaned = uncleanedMeter && (yield* uncleanedMeter.measurePoints.inSteps(...indexes));
     // The points may credit the length before a pool swim's rest to the rest itself.
     const isRest = hasDeviceDistances && lap.distanceM === 0;
     const totals = resolveTotals({
-      device: selectTrustedTotals(lap, computed, uncleanedMeter?.measurePoints(...indexes)),
+      device: selectTrustedTotals(lap, computed, uncleaned),
       computed: { ...computed, ...(isRest && { distanceM: 0 }), elapsedS: endS - startS },
       sport,
       hasFinalTotals,
@@ -46,6 +49,7 @@ export function summarizeLaps(draftLaps, activity) {
     });
     const labels = pick({ ...(isPoolSwim && isRest && { isRest }), ...lap }, LABEL_NAMES);
     if (labels.isRest) Object.assign(totals, { movingTimeS: 0, avgCadence: null });
-    return { index, startS: roundOrNull(startS), ...totals, ...labels };
-  });
-}
+    summaries.push({ index, startS: roundOrNull(startS), ...totals, ...labels });
+  }
+  return summaries;
+});

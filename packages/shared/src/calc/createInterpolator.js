@@ -1,7 +1,7 @@
 const NEARBY_COUNT = 16;
 
 /** The index of the last of `xs` that is at most `x`, or 0. */
-function findLastIndexUpTo(xs, x) {
+export function findLastIndexUpTo(xs, x) {
   let low = 0;
   let high = xs.length - 1;
   while (low < high) {

@@ -1,3 +1,4 @@
+import { defineSteps } from '../steps.js';
 import { mapSeries } from '../track/mapSeries.js';
 import { listFlaggedIndexes } from '../track/pauses.js';
 import { getSpeedSeries } from '../track/speedSeries.js';
@@ -51,13 +52,14 @@ function selectDropoutEdges(dropouts, selectionFlags) {
   }
 }
 
-function selectIndexes(columns, gapFlags) {
+function* selectIndexes(columns, gapFlags) {
   const pointCount = gapFlags.length;
   const selectionFlags = new Uint8Array(pointCount);
   if (pointCount <= MAX_UNREDUCED_POINT_COUNT) return [...selectionFlags.keys()];
   for (const [seriesName, { values, longDropouts }] of Object.entries(columns)) {
     if (!MONOTONIC_SERIES_NAMES.includes(seriesName)) selectBucketExtremes(values, selectionFlags);
     if (isMetricSeries(seriesName)) selectDropoutEdges(longDropouts, selectionFlags);
+    yield;
   }
   for (const index of listFlaggedIndexes(gapFlags)) selectionFlags.fill(1, index - 1, index + 1);
   selectionFlags[0] = selectionFlags[pointCount - 1] = 1;
@@ -77,16 +79,18 @@ function pickValues(column, indexes) {
  * hold each series' peaks or border a gap. Adds `speedMps` if it can be derived, `isBreak` after a
  * pause or segment break, and `isGap` there and wherever else nothing was recorded for a while.
  */
-export function buildTrackOverview(series, breakFlags) {
+export const buildTrackOverview = defineSteps(function* (series, breakFlags) {
   const speedMps = getSpeedSeries(series, breakFlags);
+  yield;
   const columns = mapSeries(speedMps ? { ...series, speedMps } : series, (values, seriesName) =>
     MONOTONIC_SERIES_NAMES.includes(seriesName) ? { values } : fillShortDropouts(series.t, values),
   );
   const gapFlags = buildGapFlags(series.t, breakFlags);
-  const indexes = selectIndexes(columns, gapFlags);
+  yield;
+  const indexes = yield* selectIndexes(columns, gapFlags);
   return {
     ...mapSeries(columns, ({ values }) => pickValues(values, indexes)),
     isBreak: pickValues(breakFlags, indexes),
     isGap: pickValues(gapFlags, indexes),
   };
-}
+});

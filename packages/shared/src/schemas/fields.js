@@ -30,3 +30,11 @@ export const customSportNameSchema = z
   .max(MAX_SPORT_NAME_LENGTH)
   .transform(name => name || null)
   .nullable();
+
+/** A part of an activity, in seconds since its start. */
+export const timeRangeSchema = z
+  .strictObject({ startS: z.number().min(0), endS: z.number() })
+  .refine(({ startS, endS }) => startS < endS, {
+    path: ['endS'],
+    error: 'endS must exceed startS',
+  });

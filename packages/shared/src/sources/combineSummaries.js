@@ -2,9 +2,11 @@ import { compact, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
 import { TOTAL_NAMES } from '../schemas/activityDraft.js';
+import { visitInSteps } from '../steps.js';
 import { resampleColumn } from '../track/resampleColumn.js';
-import { cutSummary, getSummaryPeriod, reviseSummary, SUM_DECIMAL_COUNTS } from './cutSummary.js';
-import { ALL_TIME, subtractIntervals } from './intervals.js';
+import { cutSummary, reviseSummary } from './cutSummary.js';
+import { getSummaryPeriod, SUM_DECIMAL_COUNTS } from './cutTotals.js';
+import { ALL_TIME, getOverlapMs, subtractIntervals } from './intervals.js';
 
 const TOTAL_NAMES_BY_SERIES = {
   t: ['elapsedS', 'durationS', 'movingTimeS'],
@@ -14,7 +16,8 @@ const TOTAL_NAMES_BY_SERIES = {
   powerW: ['avgPowerW', 'maxPowerW'],
   cadence: ['avgCadence'],
 };
-const listTotalNames = seriesName =>
+/** The totals that follow from a series. */
+export const listTotalNames = seriesName =>
   Object.hasOwn(TOTAL_NAMES_BY_SERIES, seriesName) ? TOTAL_NAMES_BY_SERIES[seriesName] : [];
 
 // A source's own totals describe a series while all but this fraction of it is that source's.
@@ -33,7 +36,7 @@ function joinTotals(totalsList) {
 }
 
 /** One summary of `pieces`, which follow each other, with a pause between each two. */
-function joinSummaries(pieces) {
+function* joinSummaries(pieces) {
   const { startTimeMs } = pieces[0].measurement;
   const pointCount = sumBy(pieces, ({ measurement }) => measurement.pointCount);
   const seriesNames = uniq(pieces.flatMap(({ measurement }) => measurement.seriesNames));
@@ -48,6 +51,7 @@ function joinSummaries(pieces) {
     for (const [name, column] of Object.entries(track.series)) {
       const offset = Object.hasOwn(offsets, name) ? offsets[name] : 0;
       series[name].set(offset ? column.map(value => value + offset) : column, pointOffset);
+      yield;
     }
     for (const lap of track.laps.length > 0 ? track.laps : [{ ...measurement.totals, startS: 0 }])
       draft.laps.push({ ...lap, startS: lap.startS + offsets.t });
@@ -58,26 +62,32 @@ function joinSummaries(pieces) {
       if (index + pointOffset > 0) draft.breakIndexes.push(index + pointOffset);
     pointOffset += measurement.pointCount;
     offsets.distM += track.series.distM?.at(-1) ?? 0;
-    endS = offsets.t + measurement.totals.elapsedS;
+    endS = offsets.t + measurement.endS;
   }
   const totals = joinTotals(pieces.map(({ measurement }) => measurement.totals));
-  return reviseSummary(pieces[0], { ...draft, deviceTotals: { ...totals, elapsedS: endS } });
+  const elapsedS = offsets.t + pieces.at(-1).measurement.totals.elapsedS;
+  const joined = yield* reviseSummary(pieces[0], {
+    ...draft,
+    deviceTotals: { ...totals, elapsedS },
+  });
+  return { ...joined, pieces };
 }
 
 /** The first of `summaries`, continued by the others wherever it recorded nothing. */
-function buildTimeline([base, ...others]) {
+function* buildTimeline([base, ...others]) {
   const pieces = [base];
   for (const summary of others) {
-    const intervals = subtractIntervals(getSummaryPeriod(summary), pieces.map(getSummaryPeriod));
-    for (const interval of intervals) {
-      const piece = cutSummary(summary, subtractIntervals(ALL_TIME, [interval]));
+    const period = getSummaryPeriod(summary);
+    for (const interval of subtractIntervals(period, pieces.map(getSummaryPeriod))) {
+      const cuts = subtractIntervals(ALL_TIME, [interval]).filter(cut => getOverlapMs(cut, period));
+      const piece = yield* cutSummary(summary, cuts);
       // A cut that would leave only paused time is ignored.
       const { startMs, endMs } = getSummaryPeriod(piece);
       if (startMs >= interval.startMs && endMs <= interval.endMs + 1000) pieces.push(piece);
     }
   }
   pieces.sort((a, b) => a.measurement.startTimeMs - b.measurement.startTimeMs);
-  return pieces.length > 1 ? joinSummaries(pieces) : base;
+  return pieces.length > 1 ? yield* joinSummaries(pieces) : base;
 }
 
 const getOffsetS = (summary, timeline) =>
@@ -87,24 +97,28 @@ const getOffsetS = (summary, timeline) =>
  * One series at the times of `timeline`: `{column, origin}`. Each of `summaries` fills the gaps of
  * those before it. `origin` is the summary whose totals describe `column`, or null.
  */
-function combineColumn(timeline, summaries, seriesName) {
+function* combineColumn(timeline, summaries, seriesName) {
   const { t } = timeline.track.series;
   const column = new Float64Array(t.length).fill(NaN);
-  const filledCounts = summaries.map(summary => {
+  const filledCounts = summaries.map(() => 0);
+  for (const [summaryIndex, summary] of summaries.entries()) {
     const { series } = summary.track;
-    if (!series[seriesName] || !column.includes(NaN)) return 0;
-    const offsetS = getOffsetS(summary, timeline);
-    const times = series.t.map(timeS => timeS + offsetS);
-    const values =
-      summary === timeline ? series[seriesName] : resampleColumn(times, series[seriesName], t);
-    let filledCount = 0;
-    values.forEach((value, index) => {
-      if (Number.isNaN(value) || !Number.isNaN(column[index])) return;
-      column[index] = value;
-      filledCount++;
+    if (!series[seriesName] || !column.includes(NaN)) continue;
+    let values = series[seriesName];
+    if (summary !== timeline) {
+      const offsetS = getOffsetS(summary, timeline);
+      const times = series.t.map(timeS => timeS + offsetS);
+      yield;
+      values = resampleColumn(times, values, t);
+    }
+    yield* visitInSteps(0, t.length, (startIndex, endIndex) => {
+      for (let index = startIndex; index < endIndex; index++) {
+        if (Number.isNaN(values[index]) || !Number.isNaN(column[index])) continue;
+        column[index] = values[index];
+        filledCounts[summaryIndex]++;
+      }
     });
-    return filledCount;
-  });
+  }
   const minCount = (1 - TOTALS_TOLERANCE) * sumBy(filledCounts, Number);
   const origin = summaries[filledCounts.findIndex(count => count > minCount)];
   const timeRatio = origin?.measurement.totals.durationS / timeline.measurement.totals.durationS;
@@ -127,9 +141,9 @@ function moveLaps(summary, timeline, originsBySeries) {
 }
 
 /** One summary of a group's `summariesById`, each part from the source that `plan` names. */
-export function combineSummaries(plan, summariesById, ownPauses) {
-  const timeline = cutSummary(
-    buildTimeline(plan.timelineIds.map(id => summariesById.get(id))),
+export function* combineSummaries(plan, summariesById, ownPauses) {
+  const timeline = yield* cutSummary(
+    yield* buildTimeline(plan.timelineIds.map(id => summariesById.get(id))),
     ownPauses,
   );
   const getSummary = id => (id === plan.sourceIds[0] ? timeline : summariesById.get(id));
@@ -137,7 +151,7 @@ export function combineSummaries(plan, summariesById, ownPauses) {
   const deviceTotals = { ...timeline.measurement.totals };
   const originsBySeries = new Map(Object.keys(series).map(name => [name, timeline]));
   for (const [seriesName, ids] of plan.seriesIds) {
-    const { column, origin } = combineColumn(timeline, ids.map(getSummary), seriesName);
+    const { column, origin } = yield* combineColumn(timeline, ids.map(getSummary), seriesName);
     if (column.every(Number.isNaN)) continue;
     series[seriesName] = column;
     originsBySeries.set(seriesName, origin);
@@ -152,7 +166,7 @@ export function combineSummaries(plan, summariesById, ownPauses) {
   for (const name of TOTAL_NAMES.filter(totalName => !measuredNames.includes(totalName)))
     deviceTotals[name] = findValue(({ totals }) => totals[name]) ?? deviceTotals[name];
   const lapsSummary = plan.timelineIds.includes(plan.lapsId) ? timeline : getSummary(plan.lapsId);
-  return reviseSummary(timeline, {
+  const combined = yield* reviseSummary(timeline, {
     series,
     deviceTotals,
     laps: moveLaps(lapsSummary, timeline, originsBySeries),
@@ -162,4 +176,5 @@ export function combineSummaries(plan, summariesById, ownPauses) {
     deviceName: findValue(({ deviceName }) => deviceName),
     recordingReport: findValue(({ recordingReport }) => recordingReport) ?? null,
   });
+  return { ...combined, pieces: timeline.pieces };
 }

@@ -1,26 +1,17 @@
-// A summary is the `{measurement, track}` of summarizeActivity, with the activity's `kind`.
+// A summary is the result of summarizeActivity, with the activity's `kind`.
+import { sumBy } from 'es-toolkit/math';
+import { mapValues, pickBy } from 'es-toolkit/object';
 import { summarizeActivity, toMeasuredDraft } from '../activity/summarizeActivity.js';
-import { roundOrNull } from '../calc/rounding.js';
+import { wrapLongitude } from '../calc/geo.js';
 import { TOTAL_NAMES } from '../schemas/activityDraft.js';
-import { mapSeries } from '../track/mapSeries.js';
-import { omit } from 'es-toolkit/object';
-import { getOverlapMs, subtractIntervals, toInterval } from './intervals.js';
+import { buildBreakFlags, listFlaggedIndexes } from '../track/pauses.js';
+import { averageRanges, findPointIndexes, getProfile, planCut, sumRanges } from './cutTotals.js';
 
-/** The totals that add up over time, with the decimals to which each is stored. */
-export const SUM_DECIMAL_COUNTS = {
-  durationS: 0,
-  movingTimeS: 0,
-  distanceM: 2,
-  ascentM: 1,
-  descentM: 1,
-  calories: 0,
-};
-
-export const getSummaryPeriod = ({ measurement: { startTimeMs, totals } }) =>
-  toInterval(startTimeMs, { startS: 0, endS: totals.elapsedS });
+// At a cut, these are interpolated. The others are readings, and repeat the nearest kept one.
+const CONTINUOUS_SERIES_NAMES = ['t', 'lat', 'lon', 'distM', 'eleM'];
 
 /** Summarizes the cleaned track of `summary` again, with `changes` to its draft. */
-export function reviseSummary(summary, changes) {
+export function* reviseSummary(summary, changes) {
   const { kind, measurement } = summary;
   const draft = {
     ...toMeasuredDraft(summary),
@@ -31,108 +22,133 @@ export function reviseSummary(summary, changes) {
     isCleaningDisabled: true,
     ...changes,
   };
-  return { ...summarizeActivity(draft), kind };
-}
-
-/** The points inside `ranges`, without the distance that was covered between two of those. */
-function selectPoints({ track: { series }, measurement }, ranges) {
-  const indexes = [];
-  series.t.forEach((timeS, index) => {
-    if (ranges.some(({ startS, endS }) => startS <= timeS && timeS <= endS)) indexes.push(index);
-  });
-  const keptSeries = mapSeries(series, column =>
-    Float64Array.from(indexes, index => column[index]),
-  );
-  const previousBreaks = new Set(measurement.breakIndexes);
-  const breakIndexes = [];
-  let removedM = 0;
-  indexes.forEach((index, keptIndex) => {
-    const previousIndex = indexes[keptIndex - 1] ?? -1;
-    if (keptIndex > 0 && previousBreaks.has(index)) breakIndexes.push(keptIndex);
-    if (!series.distM) return;
-    if (index > previousIndex + 1)
-      removedM += series.distM[index] - (series.distM[previousIndex] ?? 0);
-    keptSeries.distM[keptIndex] -= removedM;
-  });
-  return { series: keptSeries, breakIndexes };
-}
-
-// A lap that is cut loses its totals, which are then computed from the points that remain.
-function selectLaps(laps, ranges) {
-  return laps.flatMap(lap => {
-    const endS = lap.startS + lap.elapsedS;
-    const range = ranges.find(
-      ({ startS, endS: rangeEndS }) => lap.startS < rangeEndS && endS > startS,
-    );
-    if (!range) return [];
-    if (lap.startS >= range.startS && endS <= range.endS) return lap;
-    return { ...omit(lap, TOTAL_NAMES), startS: Math.max(lap.startS, range.startS) };
-  });
+  return { ...(yield* summarizeActivity.inSteps(draft)), kind };
 }
 
 /**
- * The share of the `whole` totals that the points give to what is `kept`, so that no total jumps
- * when a device's value differs from the `computed` one.
+ * The points of `range` as `{firstIndex, lastIndex, head, tail, pointCount}`. Where an end lies between
+ * two points that no break separates, `head` or `tail` holds its fractional index.
  */
-function scaleTotals(whole, computed, kept) {
-  const getShare = name => (computed[name] > 0 ? kept[name] / computed[name] : null);
-  function scaleTotal(name) {
-    if (whole[name] === null) return null;
-    if (name in SUM_DECIMAL_COUNTS) {
-      const share = getShare(name) ?? getShare('durationS') ?? 1;
-      return roundOrNull(whole[name] * share, SUM_DECIMAL_COUNTS[name]);
-    }
-    if (kept[name] === computed[name]) return whole[name];
-    if (!name.startsWith('avg') || !kept[name]) return kept[name];
-    return roundOrNull(whole[name] * (getShare(name) ?? 1), name === 'avgCadence' ? 1 : 0);
+function selectRun(times, breakFlags, range) {
+  const [firstIndex, lastIndex] = findPointIndexes(times, range);
+  function locateEnd(timeS, nextIndex) {
+    const fraction = (timeS - times[nextIndex - 1]) / (times[nextIndex] - times[nextIndex - 1]);
+    return fraction > 0 && fraction < 1 && !breakFlags[nextIndex] ? [nextIndex - 1 + fraction] : [];
   }
-  const totals = Object.fromEntries(TOTAL_NAMES.map(name => [name, scaleTotal(name)]));
-  const durationS = Math.min(totals.durationS, totals.elapsedS);
-  return { ...totals, durationS, movingTimeS: Math.min(totals.movingTimeS, durationS) };
+  const [head, tail] = [locateEnd(range.startS, firstIndex), locateEnd(range.endS, lastIndex + 1)];
+  const pointCount = head.length + lastIndex + 1 - firstIndex + tail.length;
+  return { firstIndex, lastIndex, head, tail, pointCount };
+}
+
+function interpolateValue(column, seriesName, fractionalIndex) {
+  const index = Math.floor(fractionalIndex);
+  const wrapValue = seriesName === 'lon' ? wrapLongitude : Number;
+  const change = wrapValue(column[index + 1] - column[index]);
+  return wrapValue(column[index] + (fractionalIndex - index) * change);
+}
+
+function shiftValues(column, offset) {
+  if (offset === 0) return;
+  for (let index = 0, { length } = column; index < length; index++) column[index] += offset;
+}
+
+/** The points inside `ranges`, timed from `offsetS`, without the distance between two of those. */
+function* selectPoints(summary, ranges, offsetS) {
+  const { times } = getProfile(summary);
+  const breakFlags = buildBreakFlags(summary.track.series.t, summary.measurement);
+  const runs = ranges
+    .map(range => selectRun(times, breakFlags, range))
+    .filter(run => run.pointCount > 0);
+  const pointCount = sumBy(runs, run => run.pointCount);
+
+  function selectValues(column, seriesName) {
+    const values = new column.constructor(pointCount);
+    let keptIndex = 0;
+    for (const { firstIndex, lastIndex, head, tail, pointCount: runLength } of runs) {
+      const run = values.subarray(keptIndex, keptIndex + runLength);
+      const listValues = (indexes, nearestIndex) =>
+        indexes.map(index =>
+          CONTINUOUS_SERIES_NAMES.includes(seriesName)
+            ? interpolateValue(column, seriesName, index)
+            : column[nearestIndex],
+        );
+      run.set(column.subarray(firstIndex, lastIndex + 1), head.length);
+      if (seriesName) {
+        run.set(listValues(head, firstIndex));
+        run.set(listValues(tail, lastIndex), runLength - tail.length);
+      }
+      if (seriesName === 'distM' && firstIndex > 0)
+        shiftValues(run, (values[keptIndex - 1] ?? 0) - run[0]);
+      keptIndex += runLength;
+    }
+    return values;
+  }
+
+  const entries = [];
+  for (const [seriesName, column] of Object.entries({ ...summary.track.series, t: times })) {
+    yield;
+    entries.push([seriesName, selectValues(column, seriesName)]);
+  }
+  const series = Object.fromEntries(entries);
+  shiftValues(series.t, -offsetS);
+  const breakIndexes = listFlaggedIndexes(selectValues(breakFlags)).filter(index => index > 0);
+  return { series, breakIndexes };
+}
+
+/** The laps that `ranges` overlap. One that is cut keeps the share of its totals that they hold. */
+function* selectLaps(summary, ranges) {
+  const { laps } = summary.track;
+  const keptLaps = [];
+  for (const [index, lap] of laps.entries()) {
+    const { startS } = lap;
+    const endS = laps[index + 1]?.startS ?? summary.measurement.totals.elapsedS;
+    const parts = ranges
+      .map(range => ({ startS: Math.max(startS, range.startS), endS: Math.min(endS, range.endS) }))
+      .filter(part => part.endS > part.startS);
+    if (ranges.some(range => range.startS <= startS && endS <= range.endS)) keptLaps.push(lap);
+    else if (parts.length > 0) {
+      const lapSums = sumRanges(summary, [{ startS, endS }]);
+      const averages = yield* averageRanges(summary, parts);
+      keptLaps.push({
+        ...lap,
+        ...pickBy(averages, (_, name) => summary.pointTotals[name] !== null),
+        ...mapValues(
+          sumRanges(summary, parts),
+          (sum, name) => lap[name] && (lap[name] * sum) / (lapSums[name] || 1),
+        ),
+        startS: parts[0].startS,
+        elapsedS: parts.at(-1).endS - parts[0].startS,
+      });
+    }
+  }
+  return keptLaps;
+}
+
+/** The totals that cutSummary gives for a `plan` from planCut. */
+export function* measureCut(summary, plan) {
+  if (!plan) return summary.measurement.totals;
+  const totals = { ...plan.totals, ...(yield* averageRanges(summary, plan.keptRanges)) };
+  return Object.fromEntries(TOTAL_NAMES.map(name => [name, totals[name]]));
 }
 
 /** `summary` without the intervals `cuts`. One in its middle becomes a pause. */
-export function cutSummary(summary, cuts) {
-  const { startTimeMs, totals, pauses } = summary.measurement;
-  const period = getSummaryPeriod(summary);
-  const effectiveCuts = cuts.filter(cut => getOverlapMs(cut, period) > 0);
-  const toRange = ({ startMs, endMs }) => ({
-    startS: (startMs - startTimeMs) / 1000,
-    endS: (endMs - startTimeMs) / 1000,
-  });
-  const pausedIntervals = pauses.map(pause => toInterval(startTimeMs, pause));
-  const timerRanges = subtractIntervals(period, [...effectiveCuts, ...pausedIntervals]).map(
-    toRange,
-  );
-  if (effectiveCuts.length === 0 || timerRanges.length === 0) return summary;
-
-  // `elapsedS` is rounded, so the points at an uncut end can lie outside `period`.
-  const unbounded = { startMs: -Infinity, endMs: Infinity };
-  const keptRanges = subtractIntervals(unbounded, effectiveCuts).map(toRange);
+export function* cutSummary(summary, cuts) {
+  const plan = planCut(summary, cuts);
+  if (!plan) return summary;
+  const { startTimeMs, keptRanges, timerRanges } = plan;
   const offsetS = timerRanges[0].startS;
-  const { series, breakIndexes } = selectPoints(summary, keptRanges);
-  const kept = reviseSummary(summary, {
-    startTimeMs: Math.round(startTimeMs + offsetS * 1000),
-    deviceTotals: { elapsedS: timerRanges.at(-1).endS - offsetS },
-    series: { ...series, t: series.t.map(timeS => timeS - offsetS) },
-    breakIndexes,
-    laps: selectLaps(summary.track.laps, keptRanges).map(lap => ({
-      ...lap,
-      startS: lap.startS - offsetS,
-    })),
+  const totals = yield* measureCut(summary, plan);
+  const laps = yield* selectLaps(summary, keptRanges);
+  const kept = yield* reviseSummary(summary, {
+    ...(yield* selectPoints(summary, keptRanges, offsetS)),
+    startTimeMs,
+    deviceTotals: totals,
+    laps: laps.map(lap => ({ ...lap, startS: lap.startS - offsetS })),
     pauses: timerRanges.slice(1).map(({ startS }, index) => ({
       startS: timerRanges[index].endS - offsetS,
       endS: startS - offsetS,
     })),
   });
-  const computed = reviseSummary(summary, {
-    deviceTotals: { elapsedS: totals.elapsedS },
-    laps: [],
-  });
-  kept.measurement.totals = scaleTotals(
-    totals,
-    computed.measurement.totals,
-    kept.measurement.totals,
-  );
+  kept.measurement.totals = totals;
   return kept;
 }

@@ -5,7 +5,13 @@ import { isEqual } from 'es-toolkit/predicate';
 import { normalizePlace } from '../activity/normalizePlace.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { isPoolSwim, pickSportFields } from '../constants/sports.js';
-import { compareTexts, getEditTimeMs, getValue, getVersionTimeMs } from '../records/fields.js';
+import {
+  compareTexts,
+  getEditTimeMs,
+  getValue,
+  getVersionTimeMs,
+  replaceFields,
+} from '../records/fields.js';
 import { getPeriod, isManualEntry } from './describeSource.js';
 import { LINK_PREFIX } from './groupSources.js';
 import { ALL_TIME, subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
@@ -60,6 +66,34 @@ function resolveFields(sources) {
     }
   }
   return resolved;
+}
+
+/** `[key, join]` for each join of activities that are all still in `group`, the earliest first. */
+export const listJoins = (groupRecord, group) =>
+  sortBy(
+    listEntries(groupRecord, 'join:').filter(([, { sourceIdLists }]) =>
+      sourceIdLists.every(sourceIds => group.some(({ id }) => sourceIds.includes(id))),
+    ),
+    [([key]) => getEditTimeMs(groupRecord, `join:${key}`)],
+  );
+
+/** A correction from before a join is that of one of its activities, and gives way to the join's own. */
+function applyJoinCorrections(groupRecord, [key, { corrections }]) {
+  const [, ...version] = groupRecord.fields[`join:${key}`];
+  const isEarlier = name =>
+    getEditTimeMs(groupRecord, name) <= getEditTimeMs(groupRecord, `join:${key}`);
+  const toEntry = name => [name, [corrections[name] ?? null, ...version]];
+  return replaceFields(groupRecord, CORRECTION_NAMES.filter(isEarlier).map(toEntry));
+}
+
+/** Each cut with its `key`. `isWholePart` marks the deletion of a part between splits. */
+function listGroupCuts(record) {
+  const boundariesMs = [...Object.values(ALL_TIME), ...listValues(record, 'split:')];
+  return listEntries(record, 'cut:').map(([key, cut]) => ({
+    ...cut,
+    key,
+    isWholePart: Object.values(cut).every(timeMs => boundariesMs.includes(timeMs)),
+  }));
 }
 
 function selectScope({ fields }, scope) {
@@ -128,22 +162,26 @@ function listPartCuts(record, timelineMeasurements) {
  */
 export function listActivityParts(group) {
   const rankedSources = group.length > 1 ? sortBy(group, [getAutomaticRank]) : group;
-  const groupRecord = resolveFields(rankedSources);
+  const resolved = resolveFields(rankedSources);
+  const groupRecord =
+    group.length > 1 ? listJoins(resolved, group).reduce(applyJoinCorrections, resolved) : resolved;
   const plan =
     group.length > 1 ? planSources(group, name => getValue(groupRecord, `choice:${name}`)) : null;
   const measurements = rankedSources.map(({ measurement }) => measurement);
   const timelineMeasurements =
     plan?.timelineIds.map(id => group.find(source => source.id === id).measurement) ?? measurements;
-  const groupCuts = listValues(groupRecord, 'cut:');
+  const groupCuts = listGroupCuts(groupRecord);
 
   return listPartCuts(groupRecord, timelineMeasurements).map(({ partSuffix, interval, cuts }) => {
     const scope = partSuffix && `${partSuffix}/`;
     const record = scope ? selectScope(groupRecord, scope) : groupRecord;
     const kind = resolveKind(record, measurements, timelineMeasurements);
     kind.isCleaningDisabled = getValue(groupRecord, 'isCleaningDisabled') ?? false;
-    const correctionCuts = CORRECTION_NAMES.filter(
+    const ignoredSeriesNames = listEntries(record, 'ignored:').map(([seriesName]) => seriesName);
+    if (ignoredSeriesNames.length > 0) kind.ignoredSeriesNames = ignoredSeriesNames;
+    const movedCorrections = CORRECTION_NAMES.filter(
       name => !isEqual(getValue(record, name)?.cuts ?? cuts, cuts),
-    ).map(name => [name, getValue(record, name).cuts]);
+    ).map(name => [name, getValue(record, name)]);
     const corrections = CORRECTION_NAMES.map(name => getValue(record, name));
     return {
       id: group[0].id + partSuffix,
@@ -152,13 +190,14 @@ export function listActivityParts(group) {
       record,
       groupRecord,
       rankedSources,
-      recipe: { sources: group, plan, kind, cuts, groupCuts, correctionCuts },
+      recipe: { sources: group, plan, kind, cuts, groupCuts, movedCorrections },
       recipeKey: JSON.stringify([
         plan ?? group[0].id,
         Object.values(kind),
         cuts,
         groupCuts,
         corrections,
+        getValue(record, 'isExcluded'),
       ]),
     };
   });
@@ -221,6 +260,7 @@ export function deriveActivity(
     customSportName: kind.customSportName,
     isSportGuessed: kind.isSportGuessed,
     isIndoor: kind.isIndoor,
+    isExcluded: getValue(record, 'isExcluded') ?? false,
     multisport:
       sources.find(source => source.measurement.multisport)?.measurement.multisport ?? null,
     notes: getNotes(record),

@@ -20,8 +20,18 @@ export function subtractIntervals(interval, removedIntervals) {
   return interval.endMs > startMs ? [...parts, { startMs, endMs: interval.endMs }] : parts;
 }
 
+/** The part of `interval` that `other` covers, as a list of at most one interval. */
+export const intersectIntervals = (interval, other) =>
+  subtractIntervals(interval, subtractIntervals(ALL_TIME, [other]));
+
 /** Converts `{startS, endS}`, in seconds since `startTimeMs`. */
 export const toInterval = (startTimeMs, { startS, endS }) => ({
   startMs: Math.round(startTimeMs + startS * 1000),
   endMs: Math.round(startTimeMs + endS * 1000),
+});
+
+/** The inverse of toInterval. */
+export const toRange = (startTimeMs, { startMs, endMs }) => ({
+  startS: (startMs - startTimeMs) / 1000,
+  endS: (endMs - startTimeMs) / 1000,
 });

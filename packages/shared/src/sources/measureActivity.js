@@ -1,28 +1,52 @@
 // The part of deriving an activity that needs its sources' tracks.
+import { omit, pick } from 'es-toolkit/object';
+import { fillSignalGap } from '../activity/corrections.js';
 import { summarizeActivity } from '../activity/summarizeActivity.js';
-import { combineSummaries } from './combineSummaries.js';
+import { sumReports } from '../recording/recordingReport.js';
+import { defineSteps } from '../steps.js';
+import { combineSummaries, listTotalNames } from './combineSummaries.js';
 import { completeFromRow } from './completeFromRow.js';
-import { cutSummary } from './cutSummary.js';
+import { cutSummary, measureCut } from './cutSummary.js';
+import { getEndS, getTimerTimeMs, planCut, sumRanges } from './cutTotals.js';
+import { getPeriod } from './describeSource.js';
 import { findJoinReason } from './groupSources.js';
-import { toInterval } from './intervals.js';
+import { ALL_TIME, subtractIntervals, toInterval, toRange } from './intervals.js';
 
 export const EMPTY_TRACK = { series: {}, laps: [] };
+
+// An ignored series takes with it the one that the same sensor measures.
+const COMPANION_SERIES_NAMES = new Map([
+  ['lat', 'lon'],
+  ['distM', 'speedMps'],
+]);
 
 // Release 1 stored the distance that it computed from the positions as if a device had measured it.
 const hasComputedDistances = ({ isMigrated, deviceTotals }, series) =>
   isMigrated && series.lat && !deviceTotals.distanceM;
 
+function omitSeries(draft, seriesName) {
+  const clearedTotals = Object.fromEntries(listTotalNames(seriesName).map(name => [name, null]));
+  return {
+    ...draft,
+    series: omit(draft.series, [seriesName, COMPANION_SERIES_NAMES.get(seriesName)]),
+    deviceTotals: { ...draft.deviceTotals, ...clearedTotals },
+    laps: draft.laps.map(lap => ({ ...lap, ...clearedTotals })),
+  };
+}
+
 /** The summary of one source's `measurement` and `track`. `kind` overrides fields of its draft. */
-export function summarizeSource(measurement, { series, laps }, kind, getDeviceOffsetS) {
+export const summarizeSource = defineSteps(function* (measurement, track, kind, getDeviceOffsetS) {
+  const { series, laps } = track;
   const draft = { ...measurement, ...kind, series: { ...series }, laps };
   if (hasComputedDistances(measurement, series)) delete draft.series.distM;
-  return { ...summarizeActivity(draft, getDeviceOffsetS), kind };
-}
+  const usedDraft = (kind.ignoredSeriesNames ?? []).reduce(omitSeries, draft);
+  return { ...(yield* summarizeActivity.inSteps(usedDraft, getDeviceOffsetS)), kind };
+});
 
 const listOwnPauses = ({ startTimeMs, pauses }) =>
   pauses.filter(({ isAutomatic }) => !isAutomatic).map(pause => toInterval(startTimeMs, pause));
 
-function combineSources(sources, plan, summariesById) {
+function* combineSources(sources, plan, summariesById) {
   const base = sources.find(({ id }) => id === plan.sourceIds[0]);
   const isRow = source =>
     source.measurement.isListing && source !== base && findJoinReason(base, source) === 'linked';
@@ -32,7 +56,7 @@ function combineSources(sources, plan, summariesById) {
   const ownPauses = sources.flatMap(({ id, measurement }) =>
     plan.pauseIds.includes(id) ? listOwnPauses(measurement) : [],
   );
-  return combineSummaries(plan, new Map(summariesById).set(base.id, baseSummary), ownPauses);
+  return yield* combineSummaries(plan, new Map(summariesById).set(base.id, baseSummary), ownPauses);
 }
 
 function sumCleanedPointCounts(summaries) {
@@ -44,34 +68,103 @@ function sumCleanedPointCounts(summaries) {
   return counts;
 }
 
+const measureSums = (whole, cuts) => ({ ...whole.measurement, ...planCut(whole, cuts) });
+
+/**
+ * What a corrected distance adds to the time without a signal stays with that time. Returns the
+ * `filledGap` and the `distanceM` of `kept`, for a `correctedM` that was entered for `original`.
+ */
+function shareCorrectedDistance(correctedM, original, kept) {
+  const getShare = getValue => (getValue(original) > 0 ? getValue(kept) / getValue(original) : 0);
+  const getGapTimeS = ({ signalGap }) => signalGap?.timeS ?? 0;
+  const getGapRestS = ({ signalGap }) => (signalGap ? signalGap.timeS - signalGap.movingTimeS : 0);
+  const added = fillSignalGap(original, correctedM);
+  const filledGap = {
+    distanceM: added.distanceM * getShare(getGapTimeS),
+    movingTimeS: Math.max(0, Math.round(added.movingTimeS * getShare(getGapRestS))),
+  };
+  const scaledM = (correctedM - added.distanceM) * getShare(({ totals }) => totals.distanceM);
+  return { filledGap, distanceM: scaledM + filledGap.distanceM };
+}
+
 /** How a correction of `name`, entered while `originalCuts` were removed, applies to `measurement`. */
-function computeAdjustment([name, originalCuts], { whole, measurement, groupCuts }) {
-  const original = cutSummary(whole, originalCuts).measurement;
+function computeAdjustment(name, originalCuts, { whole, measurement, groupCuts }) {
+  const original = measureSums(whole, originalCuts);
   if (name === 'startTimeMs') return measurement.startTimeMs - original.startTimeMs;
   if (original.totals[name] > 0) return measurement.totals[name] / original.totals[name];
   // A typed total that nothing measured is that of the workout, not of the time that is cut from it.
-  const { durationS } = cutSummary(whole, [...originalCuts, ...groupCuts]).measurement.totals;
+  const trimCuts = groupCuts.filter(({ isWholePart }) => !isWholePart);
+  const { durationS } = measureSums(whole, [...originalCuts, ...trimCuts]).totals;
   return Math.min(1, measurement.totals.durationS / Math.max(1, durationS));
+}
+
+/** The `correctionAdjustments` and `filledGap` for corrections that were entered at other cuts. */
+function adjustCorrections({ cuts, groupCuts, movedCorrections }, whole, measurement) {
+  const adjusted = { correctionAdjustments: {} };
+  for (const [name, { value, cuts: originalCuts }] of movedCorrections) {
+    let adjustment = computeAdjustment(name, originalCuts, { whole, measurement, groupCuts });
+    const original = measureSums(whole, originalCuts);
+    if (name === 'distanceM' && original.signalGap && value > original.totals.distanceM) {
+      const share = shareCorrectedDistance(value, original, measureSums(whole, cuts));
+      adjusted.filledGap = share.filledGap;
+      adjustment = share.distanceM / value;
+    }
+    adjusted.correctionAdjustments[name] = adjustment;
+  }
+  return adjusted;
+}
+
+/** Where a cut lies in the `whole` of its group, and what that has there. */
+function describeCut(whole, cut) {
+  const range = toRange(whole.measurement.startTimeMs, cut);
+  const endS = getEndS(whole.measurement);
+  return {
+    ...cut,
+    ...pick(sumRanges(whole, [range]), ['distanceM', 'durationS']),
+    startS: Math.max(0, range.startS),
+    endS: Math.min(endS, range.endS),
+    isAtEnd: range.endS >= endS,
+  };
+}
+
+/** The report of what `cuts` leave of the phone recordings among `sources`. */
+function cutRecordingReport(wholeReport, sources, cuts) {
+  const measurements = sources
+    .map(source => source.measurement)
+    .filter(item => item.recordingReport);
+  if (measurements.length < 2 && cuts.length === 0) return wholeReport;
+  const recordings = measurements
+    .filter(measurement => subtractIntervals(getPeriod(measurement), cuts).length > 0)
+    .map(({ recordingReport, startTimeMs, summary }) => ({
+      report: recordingReport,
+      elapsedS: summary.elapsedS,
+      ranges: subtractIntervals(ALL_TIME, cuts).map(interval => toRange(startTimeMs, interval)),
+    }));
+  return recordings.length > 0 ? (sumReports(recordings) ?? wholeReport) : null;
 }
 
 /**
  * The `{measurement, track}` of a recipe from listActivityParts. `summariesById` has the result of
- * summarizeSource for each of its sources.
+ * summarizeSource for each of its sources. `track.measureWithout(intervals)` gives, in steps, the
+ * totals that cutting those as well would leave, or null if it would leave no timer time.
  */
-export function measureActivity({ sources, plan, cuts, groupCuts, correctionCuts }, summariesById) {
+export function* measureActivity(recipe, summariesById) {
+  const { sources, plan, cuts, groupCuts } = recipe;
   const summaries = sources.map(({ id }) => summariesById.get(id));
-  const whole = plan ? combineSources(sources, plan, summariesById) : summaries[0];
-  const { measurement, track } = cutSummary(whole, cuts);
-  const adjustments = correctionCuts.map(entry => [
-    entry[0],
-    computeAdjustment(entry, { whole, measurement, groupCuts }),
-  ]);
+  const whole = plan ? yield* combineSources(sources, plan, summariesById) : summaries[0];
+  const { measurement, track } = yield* cutSummary(whole, cuts);
+  function* measureWithout(intervals) {
+    if (getTimerTimeMs(measurement, intervals) === 0) return null;
+    return yield* measureCut(whole, planCut(whole, [...cuts, ...intervals]));
+  }
   return {
-    track,
+    track: { ...track, measureWithout },
     measurement: {
       ...measurement,
+      recordingReport: cutRecordingReport(measurement.recordingReport, sources, cuts),
       cleanedPointCounts: sumCleanedPointCounts(summaries),
-      correctionAdjustments: Object.fromEntries(adjustments),
+      ...adjustCorrections(recipe, whole, measurement),
+      groupCuts: groupCuts.map(cut => describeCut(whole, cut)),
     },
   };
 }

@@ -6,7 +6,7 @@ import { subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
 export const MIN_OVERLAP_FRACTION = 0.8;
 
 // Two devices' clocks differ, so back-to-back activities can appear to share a few seconds.
-const MIN_OVERLAP_MS = 60_000;
+export const MIN_OVERLAP_MS = 60_000;
 
 /** The time during which the timers of all `workouts` ran. */
 function getCommonTimeMs(...workouts) {

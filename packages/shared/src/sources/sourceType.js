@@ -82,6 +82,13 @@ const identitySchema = z.strictObject({
 const defineCorrection = valueSchema =>
   z.strictObject({ value: valueSchema, cuts: z.array(intervalSchema) });
 
+const CORRECTION_SHAPE = {
+  startTimeMs: defineCorrection(clockTimeMsSchema).extend({ utcOffsetS: utcOffsetSchema }),
+  distanceM: defineCorrection(quantitySchema),
+  durationS: defineCorrection(quantitySchema),
+  ascentM: defineCorrection(quantitySchema),
+};
+
 const OPTIONAL_SHAPE = {
   // These concern one source.
   'link:': z.enum(['same', 'distinct']),
@@ -91,6 +98,11 @@ const OPTIONAL_SHAPE = {
   // These concern a whole group.
   'cut:': intervalSchema,
   'split:': clockTimeMsSchema,
+  // The sources of each activity that was joined, and the corrections of them together.
+  'join:': z.strictObject({
+    sourceIdLists: z.array(z.array(recordIdSchema)),
+    corrections: z.strictObject(CORRECTION_SHAPE).partial(),
+  }),
   'choice:': recordIdSchema,
   'place:': labelSchema,
   isCleaningDisabled: z.boolean(),
@@ -102,10 +114,10 @@ const OPTIONAL_SHAPE = {
   place: labelSchema,
   rpe: rpeSchema,
   race: raceSchema,
-  startTimeMs: defineCorrection(clockTimeMsSchema).extend({ utcOffsetS: utcOffsetSchema }),
-  distanceM: defineCorrection(quantitySchema),
-  durationS: defineCorrection(quantitySchema),
-  ascentM: defineCorrection(quantitySchema),
+  ...CORRECTION_SHAPE,
+  'ignored:': z.literal(true),
+  // From bests and segments.
+  isExcluded: z.literal(true),
   'note:': z.string().max(MAX_NOTES_LENGTH),
   'tag:': z.string().max(MAX_TAG_LENGTH),
   'equipment:': recordIdSchema,

@@ -1,6 +1,7 @@
 import { roundOrNull } from '../calc/rounding.js';
 import { SECONDS_PER_HOUR } from '../constants/time.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '../constants/training.js';
+import { defineSteps, visitInSteps } from '../steps.js';
 import { findExtremeIncrease } from './cumulativeWindow.js';
 import { toMonotonicTimes } from './monotonicTimes.js';
 import { integratePower } from './power.js';
@@ -41,45 +42,64 @@ function listParts(times, jumpIndexes, excludedRanges) {
 }
 
 /** The smallest or largest positive result of findExtremeIncrease over `parts`, each `[xs, ys]`. */
-function findBestIncrease(parts, windowX, isMaximum) {
-  const increases = parts
-    .map(([xs, ys]) => findExtremeIncrease(xs, ys, windowX, isMaximum))
-    .filter(increase => increase > 0);
+function* findBestIncrease(parts, windowX, isMaximum) {
+  const increases = [];
+  for (const [xs, ys] of parts) {
+    // A step takes the windows that start at its points.
+    yield* visitInSteps(0, xs.length, (startIndex, nextIndex) => {
+      let endIndex = nextIndex;
+      for (const endX = xs[nextIndex] + windowX; xs[endIndex] <= endX;) endIndex++;
+      const columns = [xs, ys].map(column => column.subarray(startIndex, endIndex + 1));
+      const increase = findExtremeIncrease(...columns, windowX, isMaximum);
+      if (increase > 0) increases.push(increase);
+    });
+  }
   return increases.sort((a, b) => a - b).at(isMaximum ? -1 : 0);
 }
 
-function computeDistanceBests({ t, distM }, ranges) {
+function* computeDistanceBests({ t, distM }, ranges) {
   const parts = ranges.map(range => [distM.subarray(...range), t.subarray(...range)]);
-  return Object.entries(BEST_DISTANCES_M).flatMap(([key, distanceM]) => {
-    const valueS = roundOrNull(findBestIncrease(parts, distanceM, false), 1);
-    return valueS > 0 ? [{ kind: 'distance', key, valueS }] : [];
-  });
+  const bests = [];
+  for (const [key, distanceM] of Object.entries(BEST_DISTANCES_M)) {
+    const valueS = roundOrNull(yield* findBestIncrease(parts, distanceM, false), 1);
+    if (valueS > 0) bests.push({ kind: 'distance', key, valueS });
+  }
+  return bests;
 }
 
-function computePowerBests({ t, powerW }, breakFlags, ranges) {
-  const parts = ranges.map(range => {
+function* computePowerBests({ t, powerW }, breakFlags, ranges) {
+  const integrals = ranges.map(range => {
     const series = { t: t.subarray(...range), powerW: powerW.subarray(...range) };
-    const flags = breakFlags.subarray(...range);
-    const { energiesJ, times } = integratePower(series, flags, { skipsGaps: false });
-    return ranges.length > 1 ? [times.slice(), energiesJ.slice()] : [times, energiesJ];
+    return integratePower(series, breakFlags.subarray(...range), { skipsGaps: false });
   });
-  return Object.entries(BEST_POWER_DURATIONS_S).flatMap(([key, durationS]) => {
-    const energyJ = findBestIncrease(parts, durationS, true);
-    return energyJ > 0 ? [{ kind: 'power', key, valueW: roundOrNull(energyJ / durationS, 1) }] : [];
-  });
+  yield;
+  const parts = integrals.map(({ times, energiesJ }) => [times, energiesJ]);
+  const bests = [];
+  for (const [key, durationS] of Object.entries(BEST_POWER_DURATIONS_S)) {
+    const energyJ = yield* findBestIncrease(parts, durationS, true);
+    if (energyJ > 0)
+      bests.push({ kind: 'power', key, valueW: roundOrNull(energyJ / durationS, 1) });
+  }
+  integrals[0]?.releaseBuffers();
+  return bests;
 }
 
 /**
  * The fastest distances and highest mean powers, over elapsed time. None crosses a clock jump, or
  * overlaps the time ranges that `excludedRanges` lists for its kind.
  */
-export function computeBests(series, breakFlags, excludedRanges = { distance: [], power: [] }) {
+export const computeBests = defineSteps(function* (
+  series,
+  breakFlags,
+  excludedRanges = { distance: [], power: [] },
+) {
   const { distM, powerW } = series;
   const t = toMonotonicTimes(series.t);
   const jumpIndexes = listClockJumps(series.t, t);
   const listRanges = kind => listParts(t, jumpIndexes, excludedRanges[kind]);
+  yield;
   return [
-    ...(distM ? computeDistanceBests({ t, distM }, listRanges('distance')) : []),
-    ...(powerW ? computePowerBests({ t, powerW }, breakFlags, listRanges('power')) : []),
+    ...(distM ? yield* computeDistanceBests({ t, distM }, listRanges('distance')) : []),
+    ...(powerW ? yield* computePowerBests({ t, powerW }, breakFlags, listRanges('power')) : []),
   ];
-}
+});

@@ -1,5 +1,6 @@
 import { createInterpolator } from '../calc/createInterpolator.js';
 import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
+import { defineSteps, visitInSteps } from '../steps.js';
 import { MovingTimeAccumulator } from './MovingTimeAccumulator.js';
 import { forEachUnbrokenRange, listFlaggedIndexes } from './pauses.js';
 import { SensorAccumulator } from './SensorAccumulator.js';
@@ -16,14 +17,22 @@ function integrateSpeeds({ t, speedMps }, breakFlags) {
   });
 }
 
+/** Gives `accumulator` its breaks, and calls `addRange(startIndex, endIndex)` for what lies between. */
+const accumulateInSteps = (accumulator, breakFlags, indexes, addRange) =>
+  visitInSteps(...indexes, (...stepIndexes) =>
+    forEachUnbrokenRange(breakFlags, ...stepIndexes, (startIndex, endIndex) => {
+      if (breakFlags[startIndex]) accumulator.addBreak();
+      addRange(startIndex, endIndex);
+    }),
+  );
+
 /** Returns `getMovingTimeS(timeS)`, the moving time up to `timeS`. */
-function measureMovingTimes(t, distancesM, breakFlags, { sport, hasPositions, profile }) {
+function* measureMovingTimes(t, distancesM, breakFlags, { sport, hasPositions, profile }) {
   const getClimbM = profile && (timeS => profile.getAscentM(timeS) + profile.getDescentM(timeS));
   const accumulator = new MovingTimeAccumulator({ sport, hasPositions, getClimbM });
-  forEachUnbrokenRange(breakFlags, 0, t.length, (startIndex, endIndex) => {
-    if (breakFlags[startIndex]) accumulator.addBreak();
-    accumulator.addPoints(t, distancesM, startIndex, endIndex);
-  });
+  yield* accumulateInSteps(accumulator, breakFlags, [0, t.length], (startIndex, endIndex) =>
+    accumulator.addPoints(t, distancesM, startIndex, endIndex),
+  );
   accumulator.addBreak();
   const { times, movingTimesS } = accumulator.changes;
   return times.length > 0 ? createInterpolator(times, movingTimesS) : () => 0;
@@ -45,13 +54,17 @@ function measureUntimedDistances(t, distancesM, breakFlags) {
  * Measures any part of a track by rules that were applied to the whole, so that the parts add up.
  * In `series`, neither `t` nor `distM` decreases. `profile` is its elevation profile, or null.
  */
-export function createTrackMeter(series, breakFlags, { sport, hasPositions, profile }) {
+export const createTrackMeter = defineSteps(function* (
+  series,
+  breakFlags,
+  { sport, hasPositions, profile },
+) {
   const { t, distM, speedMps } = series;
   const distancesM = distM ?? (speedMps && integrateSpeeds(series, breakFlags));
   const getMovingTimeS =
     distancesM &&
     t.length > 1 &&
-    measureMovingTimes(t, distancesM, breakFlags, { sport, hasPositions, profile });
+    (yield* measureMovingTimes(t, distancesM, breakFlags, { sport, hasPositions, profile }));
   const getUntimedDistanceM = distancesM && measureUntimedDistances(t, distancesM, breakFlags);
   const subtract = (getTotal, from, to) => (getTotal ? getTotal(to) - getTotal(from) : null);
 
@@ -71,16 +84,15 @@ export function createTrackMeter(series, breakFlags, { sport, hasPositions, prof
      * The unrounded totals from the point at `firstIndex` to that at `lastIndex`. `timedDistanceM`
      * is the distance whose points say how long it took, and `sensors` a SensorAccumulator.
      */
-    measurePoints(firstIndex, lastIndex) {
+    measurePoints: defineSteps(function* (firstIndex, lastIndex) {
       // A single lap is the whole activity again.
       if (lastResult?.firstIndex === firstIndex && lastResult.lastIndex === lastIndex) {
         return { ...lastResult.totals };
       }
       const sensors = new SensorAccumulator();
-      forEachUnbrokenRange(breakFlags, firstIndex, lastIndex + 1, (startIndex, endIndex) => {
-        if (breakFlags[startIndex]) sensors.addBreak();
-        sensors.addPoints(series, startIndex, endIndex);
-      });
+      yield* accumulateInSteps(sensors, breakFlags, [firstIndex, lastIndex + 1], (...indexes) =>
+        sensors.addPoints(series, ...indexes),
+      );
       const interval = measureInterval(t[firstIndex], t[lastIndex]);
       const totals = Object.assign(sensors.getTotals(), interval, {
         sensors,
@@ -91,6 +103,6 @@ export function createTrackMeter(series, breakFlags, { sport, hasPositions, prof
       });
       lastResult = { firstIndex, lastIndex, totals };
       return { ...totals };
-    },
+    }),
   };
-}
+});

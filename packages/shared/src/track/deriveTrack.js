@@ -1,6 +1,7 @@
 import { pickBy } from 'es-toolkit/object';
 import { computeExtent } from '../chart/computeExtent.js';
 import { isDownhillSport, isVirtualSport } from '../constants/sports.js';
+import { defineSteps } from '../steps.js';
 import { cleanSeries } from './cleaning/cleanSeries.js';
 import { removeDistanceJumps } from './cleaning/distanceJumps.js';
 import { createTrackMeter } from './createTrackMeter.js';
@@ -23,7 +24,7 @@ function hasTerrain({ t, lat, lon }, draft) {
  * distance. Returns the resulting `series` with a `meter` for them, and what was found on the way.
  * `uncleanedMeter` measures with the sensors' outliers and the lifts, and is null without any.
  */
-export function deriveTrack(sourceSeries, breakFlags, draft) {
+export const deriveTrack = defineSteps(function* (sourceSeries, breakFlags, draft) {
   const { sport, deviceTotals, isCleaningDisabled } = draft;
   const t = toMonotonicTimes(sourceSeries.t);
   const {
@@ -32,17 +33,20 @@ export function deriveTrack(sourceSeries, breakFlags, draft) {
     positionStepsM,
   } = isCleaningDisabled
     ? { series: { ...sourceSeries, t }, cleanedPointCounts: {} }
-    : cleanSeries({ ...sourceSeries, t }, draft);
+    : yield* cleanSeries.inSteps({ ...sourceSeries, t }, draft);
   extendStalledDistances(source, breakFlags, { sport, deviceDistanceM: deviceTotals.distanceM });
   clearStalledSpeeds(source);
+  yield;
 
   const distM = computeDistances(source, breakFlags, sport, positionStepsM);
+  yield;
   if (distM && !isCleaningDisabled) {
     const stepCount = removeDistanceJumps(t, distM, breakFlags, sport);
     cleanedPointCounts.position = Math.max(cleanedPointCounts.position ?? 0, stepCount);
   }
+  yield;
   const profile = hasTerrain(source, draft)
-    ? buildElevationProfile(source, breakFlags, sport)
+    ? yield* buildElevationProfile.inSteps(source, breakFlags, sport)
     : null;
   const uncleaned = { series: { t, hr: sourceSeries.hr, powerW: sourceSeries.powerW } };
   if (isDownhillSport(draft) && distM && profile) {
@@ -55,23 +59,28 @@ export function deriveTrack(sourceSeries, breakFlags, draft) {
   const series = { ...source, distM };
   if (!(distM?.at(-1) > 0)) delete series.distM;
   // Positions that never move still show that no time was spent moving.
-  const meter = createTrackMeter({ ...source, distM }, breakFlags, {
+  const meter = yield* createTrackMeter.inSteps({ ...source, distM }, breakFlags, {
     sport,
     hasPositions: Boolean(source.lat),
     profile,
   });
+  const impossibleRanges = yield* findImpossibleRanges.inSteps(series, sport, profile);
   return {
     series: { ...series, t: sourceSeries.t },
     meter,
     uncleanedMeter: hasChangedTotals
-      ? createTrackMeter(uncleaned.series, breakFlags, { sport, profile: uncleaned.profile })
+      ? yield* createTrackMeter.inSteps(uncleaned.series, breakFlags, {
+          sport,
+          profile: uncleaned.profile,
+        })
       : null,
     lastTimeS: Math.max(
       0,
       t === sourceSeries.t ? (t.at(-1) ?? 0) : computeExtent([sourceSeries.t])[1],
     ),
+    lastMonotonicTimeS: t.at(-1) ?? 0,
     cleanedPointCounts: pickBy(cleanedPointCounts, count => count > 0),
-    impossibleRanges: findImpossibleRanges(series, sport, profile),
+    impossibleRanges,
     tracked: measureTrackedParts(source, { series, breakFlags, meter }),
   };
-}
+});

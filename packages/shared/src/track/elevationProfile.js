@@ -1,4 +1,5 @@
 import { createInterpolator } from '../calc/createInterpolator.js';
+import { defineSteps } from '../steps.js';
 import { AscentAccumulator } from './AscentAccumulator.js';
 import { BIN_DURATION_S, chooseElevationFilter } from './elevationFilter.js';
 
@@ -121,7 +122,7 @@ function appendPart(profile, times, elevationsM, reversalM) {
  * `getDescentM(timeS)`; null without elevations. The filter follows the noise that is measured in
  * `eleM`. `t` must not decrease.
  */
-export function buildElevationProfile({ t, eleM }, breakFlags, sport) {
+export const buildElevationProfile = defineSteps(function* ({ t, eleM }, breakFlags, sport) {
   const parts = [];
   for (let startIndex = 0; eleM && startIndex < t.length;) {
     const breakIndex = breakFlags.indexOf(1, startIndex + 1);
@@ -129,6 +130,7 @@ export function buildElevationProfile({ t, eleM }, breakFlags, sport) {
     const part = averageIntoBins(t, eleM, startIndex, endIndex);
     if (part.times.length > 0) parts.push(part);
     startIndex = endIndex;
+    yield;
   }
   if (parts.length === 0) return null;
 
@@ -137,11 +139,13 @@ export function buildElevationProfile({ t, eleM }, breakFlags, sport) {
   const profile = { times: [], ascentsM: [], descentsM: [] };
   for (const part of parts) {
     removeLevelShifts(part, { minChange: minChange + JUMP_PER_ROUGHNESS * roughnessM, maxRate });
-    appendPart(profile, part.times, smoothElevations(part, radiusS), reversalM);
+    const elevationsM = smoothElevations(part, radiusS);
+    yield;
+    appendPart(profile, part.times, elevationsM, reversalM);
   }
   return {
     ...profile,
     getAscentM: createInterpolator(profile.times, profile.ascentsM),
     getDescentM: createInterpolator(profile.times, profile.descentsM),
   };
-}
+});

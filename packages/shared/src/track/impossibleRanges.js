@@ -5,6 +5,7 @@ import {
   getMaxLevelSpeedMps,
   listLimitDistancesM,
 } from '../calc/humanLimits.js';
+import { defineSteps } from '../steps.js';
 
 const CHECKPOINTS_PER_WINDOW = 4;
 // A vehicle waits at lights and crawls in traffic between its impossible stretches.
@@ -104,19 +105,21 @@ function fitRanges(track, windowRanges) {
  * The `{startS, endS}` of each stretch that no human can cover in `sport`, such as a drive. Neither
  * `t` nor `distM` decreases. `profile` is the track's elevation profile, if it is known.
  */
-export function findImpossibleRanges({ t, distM }, sport, profile = null) {
+export const findImpossibleRanges = defineSteps(function* ({ t, distM }, sport, profile = null) {
   const windowsM = listLimitDistancesM(sport);
   if (!distM || windowsM.length === 0) return [];
   const checkpoints = listCheckpoints(distM, windowsM[0] / CHECKPOINTS_PER_WINDOW);
   // A constant elevation says nothing about the grade, which matters only on wheels.
   const hasGrades = sport === 'ride' && profile?.times.length > 1;
   const track = { t, distM, checkpoints, sport, profile: hasGrades ? profile : null };
-  const windows = windowsM.flatMap(windowM =>
-    listFastWindows(track, windowM, getMaxLevelSpeedMps(sport, windowM)),
-  );
+  let windows = [];
+  for (const windowM of windowsM) {
+    windows = windows.concat(listFastWindows(track, windowM, getMaxLevelSpeedMps(sport, windowM)));
+    yield;
+  }
   if (windows.length === 0) return [];
   // Once a vehicle is involved, it also explains the stretches that only a champion could do.
   const suspectWindows = listFastWindows(track, PLAUSIBLE_WINDOW_M, MAX_PLAUSIBLE_SPEED_MPS[sport]);
   const ranges = fitRanges(track, joinWindows(track, [...windows, ...suspectWindows]));
   return ranges.map(({ from, to }) => ({ startS: t[checkpoints[from]], endS: t[checkpoints[to]] }));
-}
+});

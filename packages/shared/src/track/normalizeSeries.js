@@ -1,4 +1,5 @@
 import { getSeriesDefinition } from '../constants/series.js';
+import { defineSteps } from '../steps.js';
 
 // Devices write zeros to these series when they have no sensor for them.
 const ZERO_FILLED_SERIES_NAMES = ['distM', 'speedMps'];
@@ -51,15 +52,16 @@ function hasValues(seriesName, column) {
  * value. Series without any value are left out; `t` is always present. A Float64Array is changed in
  * place, which halves an import's memory; a second call changes nothing more.
  */
-export function normalizeSeries(draftSeries) {
-  const { t, lat, lon, ...otherColumns } = Object.fromEntries(
-    Object.entries({ t: [], ...draftSeries }).map(([seriesName, values]) => [
-      seriesName,
-      normalizeColumn(toFloat64Array(values), getSeriesDefinition(seriesName)),
-    ]),
-  );
+export const normalizeSeries = defineSteps(function* (draftSeries) {
+  const entries = [];
+  for (const [seriesName, values] of Object.entries({ t: [], ...draftSeries })) {
+    const definition = getSeriesDefinition(seriesName);
+    entries.push([seriesName, normalizeColumn(toFloat64Array(values), definition)]);
+    yield;
+  }
+  const { t, lat, lon, ...otherColumns } = Object.fromEntries(entries);
   fillMissingTimes(t);
   if (lat && lon) clearInvalidPositions(lat, lon);
   const columns = Object.entries(lat && lon ? { lat, lon, ...otherColumns } : otherColumns);
   return { t, ...Object.fromEntries(columns.filter(entry => hasValues(...entry))) };
-}
+});

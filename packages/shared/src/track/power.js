@@ -1,3 +1,5 @@
+import { defineSteps, visitInSteps } from '../steps.js';
+
 const ROLLING_WINDOW_S = 30;
 // A longer interval is a dropout or an unmarked pause, and its sample stands for one second.
 const MAX_POWER_INTERVAL_S = 15;
@@ -14,20 +16,20 @@ function approachInterval(usualIntervalS, intervalS) {
 }
 
 // Reused between calls, since allocating long columns costs more than filling them.
-let energyBuffer = new Float64Array(0);
-let timeBuffer = new Float64Array(0);
+let spareBuffers = null;
 
 /**
  * For each power sample and each dropout, the cumulative energy and time. With `skipsGaps`, that is
- * the time which the samples cover instead of the elapsed time. The result is valid until the next call.
+ * the time which the samples cover instead of the elapsed time. The result is valid until its
+ * `releaseBuffers()`.
  */
 export function integratePower({ t, powerW }, breakFlags, { skipsGaps }) {
-  if (timeBuffer.length < 2 * t.length) {
-    energyBuffer = new Float64Array(2 * t.length);
-    timeBuffer = new Float64Array(2 * t.length);
-  }
-  const energiesJ = energyBuffer;
-  const times = timeBuffer;
+  const buffers =
+    spareBuffers?.[0].length >= 2 * t.length
+      ? spareBuffers
+      : [new Float64Array(2 * t.length), new Float64Array(2 * t.length)];
+  spareBuffers = null;
+  const [energiesJ, times] = buffers;
   let count = 0;
   let energyJ = 0;
   let totalTimeS = 0;
@@ -62,17 +64,17 @@ export function integratePower({ t, powerW }, breakFlags, { skipsGaps }) {
     previousTimeS = timeS;
     hasBreak = false;
   }
-  return { energiesJ: energiesJ.subarray(0, count), times: times.subarray(0, count) };
+  return {
+    energiesJ: energiesJ.subarray(0, count),
+    times: times.subarray(0, count),
+    releaseBuffers: () => void (spareBuffers = buffers),
+  };
 }
 
-/** The fourth root of the mean fourth power of the 30 s rolling average; null under 30 s of data. */
-export function computeNormalizedPowerW(series, breakFlags) {
-  if (!series.powerW) return null;
-  const { energiesJ, times } = integratePower(series, breakFlags, { skipsGaps: true });
-  let weightedSum = 0;
-  let totalWeightS = 0;
-  let startIndex = 0;
-  for (let index = 1, { length } = times; index < length; index++) {
+/** Adds to `sums` the fourth power of the rolling average at each index of a range. */
+function sumRollingPowers({ energiesJ, times }, fromIndex, toIndex, sums) {
+  let { weightedSum, totalWeightS, startIndex } = sums;
+  for (let index = fromIndex; index < toIndex; index++) {
     const timeS = times[index];
     const windowStartS = timeS - ROLLING_WINDOW_S;
     if (windowStartS < 0) continue;
@@ -88,5 +90,18 @@ export function computeNormalizedPowerW(series, breakFlags) {
     weightedSum += weightS * averageW * averageW * averageW * averageW;
     totalWeightS += weightS;
   }
-  return totalWeightS > 0 ? (weightedSum / totalWeightS) ** 0.25 : null;
+  Object.assign(sums, { weightedSum, totalWeightS, startIndex });
 }
+
+/** The fourth root of the mean fourth power of the 30 s rolling average; null under 30 s of data. */
+export const computeNormalizedPowerW = defineSteps(function* (series, breakFlags) {
+  if (!series.powerW) return null;
+  const { releaseBuffers, ...integral } = integratePower(series, breakFlags, { skipsGaps: true });
+  yield;
+  const sums = { weightedSum: 0, totalWeightS: 0, startIndex: 0 };
+  yield* visitInSteps(1, integral.times.length, (...indexes) =>
+    sumRollingPowers(integral, ...indexes, sums),
+  );
+  releaseBuffers();
+  return sums.totalWeightS > 0 ? (sums.weightedSum / sums.totalWeightS) ** 0.25 : null;
+});

@@ -1,7 +1,7 @@
 import { getMaxUsualIntervalS } from './usualInterval.js';
 
 /**
- * The `{timeS, movingTimeS, distanceM}` of the parts of a track in which distance was being measured.
+ * The `{timeS, movingTimeS, distanceM, ranges}` of the parts of a track in which distance was measured.
  * `source` holds the source's own `lat` and `distM`, and `series` the derived distances.
  */
 export function measureTrackedParts(source, { series, breakFlags, meter }) {
@@ -9,9 +9,10 @@ export function measureTrackedParts(source, { series, breakFlags, meter }) {
   const readings = source.lat ?? source.distM ?? source.speedMps;
   const odometerM = source.distM;
   const maxIntervalS = 2 * getMaxUsualIntervalS(t);
-  const tracked = { timeS: 0, movingTimeS: 0, distanceM: 0 };
+  const tracked = { timeS: 0, movingTimeS: 0, distanceM: 0, ranges: [] };
   function addPart(firstIndex, lastIndex) {
     if (lastIndex <= firstIndex) return;
+    tracked.ranges.push({ startS: t[firstIndex], endS: t[lastIndex] });
     tracked.timeS += t[lastIndex] - t[firstIndex];
     tracked.movingTimeS += meter.measureInterval(t[firstIndex], t[lastIndex]).movingTimeS;
     if (distM) tracked.distanceM += distM[lastIndex] - distM[firstIndex];

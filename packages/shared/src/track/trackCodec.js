@@ -4,6 +4,7 @@
 // A token is written five bits a character, low bits first, with 32 added while more follow.
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { getSeriesDefinition } from '../constants/series.js';
+import { defineSteps } from '../steps.js';
 import { mapSeries } from './mapSeries.js';
 
 export const CHUNK_POINT_COUNT = 4096;
@@ -135,7 +136,7 @@ export function isValidChunk(chunk, pointCount, seriesNames) {
 }
 
 /** Decodes consecutive chunks. With `seriesNames`, only those series and `t` are decoded. */
-export function decodeChunks(chunks, seriesNames) {
+export const decodeChunks = defineSteps(function* (chunks, seriesNames) {
   const parsedChunks = chunks.map(chunk => {
     const [header, ...lines] = chunk.split('\n');
     const [pointCount, ...names] = JSON.parse(header);
@@ -152,6 +153,7 @@ export function decodeChunks(chunks, seriesNames) {
       decodeColumn(lines[lineIndex], getSeriesDefinition(name).scale, column);
     });
     startIndex += pointCount;
+    yield;
   }
   return Object.fromEntries(columns);
-}
+});

@@ -1,5 +1,6 @@
 import { findZoneIndex } from '../calc/zones.js';
 import { MAX_SAMPLE_INTERVAL_S, ZONE_COUNT, ZONE_METRICS } from '../constants/training.js';
+import { defineSteps } from '../steps.js';
 import { getSpeedSeries } from './speedSeries.js';
 
 const COLUMN_READERS = {
@@ -38,10 +39,14 @@ function sumTimeByZone(times, values, breakFlags, bounds) {
 }
 
 /** `[{metric, timesS}]` for each metric that has both a series and bounds in `boundsByMetric`. */
-export function computeZoneTimes(series, breakFlags, boundsByMetric) {
-  return ZONE_METRICS.flatMap(metric => {
+export const computeZoneTimes = defineSteps(function* (series, breakFlags, boundsByMetric) {
+  const zoneTimes = [];
+  for (const metric of ZONE_METRICS) {
     const bounds = boundsByMetric[metric];
     const values = bounds && COLUMN_READERS[metric](series, breakFlags);
-    return values ? [{ metric, timesS: sumTimeByZone(series.t, values, breakFlags, bounds) }] : [];
-  });
-}
+    yield;
+    if (values)
+      zoneTimes.push({ metric, timesS: sumTimeByZone(series.t, values, breakFlags, bounds) });
+  }
+  return zoneTimes;
+});

@@ -17,8 +17,8 @@ function readPositionRows(database, columnsSql, activityIds) {
 }
 
 /** `positionTrackId` is that of a source's track with the same times and positions, or null. */
-export function buildPositionRows({ measurement }, { series, positionTrackId }) {
-  if (!series.lat) return [];
+export function buildPositionRows({ measurement, isExcluded }, { series, positionTrackId }) {
+  if (!series.lat || isExcluded) return [];
   const breakIndexes = listFlaggedIndexes(buildBreakFlags(series.t, measurement));
   return [
     {

@@ -112,16 +112,22 @@ export function createActivityProjection({ database, athleteStore }, transaction
         setActivity(entry, entry.measurement, entry.isOutdated || entry.previous.isStale);
       else entriesByPart.set(entry.part, entry);
     }
-    function addMeasuredPart(part, { measurement, track }) {
+    function* addMeasuredPart(part, { measurement, track }) {
       const entry = entriesByPart.get(part);
       const activity = setActivity(entry, measurement, false);
       entry.isRemeasured = entry.isOutdated;
       for (const table of TRACK_TABLES.filter(candidate => isReplaced(entry, candidate))) {
-        for (const row of table.buildRows(activity, track, settings))
+        const { buildRows } = table;
+        const args = [activity, track, settings];
+        for (const row of buildRows.inSteps
+          ? yield* buildRows.inSteps(...args)
+          : buildRows(...args))
           rowsByTable.get(table).push({ activityId: part.id, ...row });
+        yield;
       }
     }
-    await measureParts(database, [...entriesByPart.keys()], addMeasuredPart, atHand);
+    const visitPart = (part, result, runSteps) => runSteps(addMeasuredPart(part, result));
+    await measureParts(database, [...entriesByPart.keys()], visitPart, atHand);
     return TRACK_TABLES.flatMap(table => {
       const replacedIds = entries
         .filter(entry => entry.previous && isReplaced(entry, table))

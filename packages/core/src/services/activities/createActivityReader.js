@@ -1,6 +1,11 @@
 import { activityIdSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { hashTexts } from '@lapwing/shared/formats/createContentHasher.js';
+import {
+  deriveActivity,
+  listActivityParts,
+  parseActivityId,
+} from '@lapwing/shared/sources/deriveActivity.js';
 import { readActivities } from '../../repositories/activities.js';
 import { createTransaction } from '../records/createTransaction.js';
 import { createNotFoundError } from './activityEditing.js';
@@ -24,10 +29,19 @@ export function createActivityReader({ database }) {
     measureParts(database, await readParts(activityIds, { isDeleted: null }), visitTrack);
 
   async function deriveTrack({ id }) {
-    let track;
-    await visitTracks([id], (_part, result) => (track = result.track));
-    if (track) return track;
+    let derived;
+    await visitTracks([id], (_part, result) => (derived = result));
+    if (derived) return derived;
     throw createNotFoundError(id);
+  }
+
+  function readDerived(activity) {
+    const key = activity.id + getTrackKey(activity);
+    if (latestTrack?.key !== key) {
+      latestTrack = { key, promise: deriveTrack(activity) };
+      latestTrack.promise.catch(() => (latestTrack = null));
+    }
+    return latestTrack.promise;
   }
 
   return {
@@ -42,13 +56,24 @@ export function createActivityReader({ database }) {
     },
 
     /** The activity's `{series, laps}`, without the user's distance correction. Do not change them. */
-    readTrack(activity) {
-      const key = activity.id + getTrackKey(activity);
-      if (latestTrack?.key !== key) {
-        latestTrack = { key, promise: deriveTrack(activity) };
-        latestTrack.promise.catch(() => (latestTrack = null));
-      }
-      return latestTrack.promise;
+    readTrack: async activity => (await readDerived(activity)).track,
+
+    /**
+     * The activities whose ids `applyChange(transaction)` resolves, as a write at `version` would
+     * derive them. The transaction is never committed.
+     */
+    async previewChange(version, applyChange) {
+      const transaction = createTransaction(database, version);
+      transaction.activities = createSourceReader(database, transaction);
+      const activityIds = await applyChange(transaction);
+      const { sourceId } = parseActivityId(activityIds[0]);
+      const { groups } = await transaction.activities.regroupSources([sourceId]);
+      const parts = groups.flatMap(listActivityParts).filter(({ id }) => activityIds.includes(id));
+      const [stored] = await readActivities(database, activityIds);
+      const activities = [];
+      const addPart = (part, { measurement }) => activities.push(deriveActivity(part, measurement));
+      await measureParts(database, parts, addPart, stored && (await readDerived(stored)).atHand);
+      return activities;
     },
   };
 }

@@ -1,35 +1,71 @@
-import { getDistanceScale, scaleSeriesDistance } from '@lapwing/shared/activity/corrections.js';
+import {
+  correctPartTotals,
+  getDistanceScale,
+  scaleSeriesDistance,
+} from '@lapwing/shared/activity/corrections.js';
 import { computeSplits } from '@lapwing/shared/activity/splits.js';
+import { timeRangeSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { findPointIndexes } from '@lapwing/shared/sources/cutTotals.js';
+import { ALL_TIME, subtractIntervals } from '@lapwing/shared/sources/intervals.js';
+import { toOpenInterval } from '@lapwing/shared/sources/repairs.js';
 import { averageColumn } from '@lapwing/shared/track/averageColumn.js';
 import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
-import { isMetricSeries } from '@lapwing/shared/chart/trackOverview.js';
+import { buildTrackOverview, isMetricSeries } from '@lapwing/shared/chart/trackOverview.js';
+import { mapSeries, toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
+import { toMonotonicTimes } from '@lapwing/shared/track/monotonicTimes.js';
+import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { z } from 'zod';
-import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
+import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
 const MIN_SPLIT_DISTANCE_M = 50;
 const splitDistanceSchema = z.number().min(MIN_SPLIT_DISTANCE_M);
 
 /** Figures that need every point of a track, which is why no screen waits for them to open. */
 export function createDetailService({ activityReader }) {
-  async function readCorrectedTrack(activityId) {
-    const record = await activityReader.readActivity(activityId);
-    const { series } = await activityReader.readTrack(record);
-    return { record, series: scaleSeriesDistance(series, getDistanceScale(record)) };
+  async function readTrack(activityId) {
+    const activity = await activityReader.readActivity(activityId);
+    const track = await activityReader.readTrack(activity);
+    const correctSeries = series => scaleSeriesDistance(series, getDistanceScale(activity));
+    const runSteps = createStepRunner(activity.measurement.pointCount);
+    return { activity, track, correctSeries, runSteps };
   }
 
   return {
     /** Automatic laps of `splitDistanceM`, with the fields of a stored lap. */
     async listSplits(activityId, splitDistanceM) {
       const distanceM = parseInput(splitDistanceSchema, splitDistanceM);
-      const { record, series } = await readCorrectedTrack(activityId);
-      return computeSplits(series, record, distanceM);
+      const { activity, track, correctSeries, runSteps } = await readTrack(activityId);
+      return runSteps(computeSplits.inSteps(correctSeries(track.series), activity, distanceM));
+    },
+
+    /** The totals of `{startS, endS}`, as keeping only that would give them; null inside a pause. */
+    async measureRange(activityId, input) {
+      const range = parseInput(timeRangeSchema, input);
+      const { activity, track, runSteps } = await readTrack(activityId);
+      const outside = subtractIntervals(ALL_TIME, [toOpenInterval(activity.measurement, range)]);
+      const totals = await runSteps(track.measureWithout(outside));
+      return totals && correctPartTotals(activity, totals);
+    },
+
+    /** As `activities.getOverviewSeries`, for `{startS, endS}` and the point on either side of it. */
+    async getRangeSeries(activityId, input) {
+      const range = parseInput(timeRangeSchema, input);
+      const { activity, track, correctSeries, runSteps } = await readTrack(activityId);
+      const t = toMonotonicTimes(track.series.t);
+      const [firstIndex, lastIndex] = findPointIndexes(t, range);
+      const selectRange = column => column.subarray(Math.max(0, firstIndex - 1), lastIndex + 2);
+      const breakFlags = buildBreakFlags(track.series.t, activity.measurement);
+      const series = mapSeries({ ...track.series, t }, selectRange);
+      const overview = await runSteps(buildTrackOverview.inSteps(series, selectRange(breakFlags)));
+      return toSerializableSeries(correctSeries(overview));
     },
 
     /** `[{seriesName, min, mean, max}]` for each stored series but time, position and distance. */
     async listSeriesStatistics(activityId) {
       const yieldIfDue = createTimeSlicer();
-      const { series } = await readCorrectedTrack(activityId);
+      const { track, correctSeries } = await readTrack(activityId);
+      const series = correctSeries(track.series);
       const statistics = [];
       for (const seriesName of Object.keys(series).filter(isMetricSeries)) {
         await yieldIfDue();

@@ -5,11 +5,11 @@ import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { listOrigins } from '@lapwing/shared/sources/groupSources.js';
 import { getOriginName } from '@lapwing/shared/sources/originKeys.js';
 import { CHOICE_TESTS } from '@lapwing/shared/sources/planSources.js';
+import { listIgnorableSeries, listRepairs } from '@lapwing/shared/sources/repairs.js';
 import { uniq } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { editGroup, linkSources, readLivePart } from './activityEditing.js';
-import { listRepairs } from './createRepairService.js';
 
 const choiceNameSchema = z.enum(Object.keys(CHOICE_TESTS));
 
@@ -78,16 +78,18 @@ export function createSourcesService({ recordStore, activityReader }) {
 
   return {
     /**
-     * `{sources, choices, repairs}`. A choice, `{name, sourceId, optionIds, isChosen}`, says which
-     * source supplies the route, `hr`, `powerW` or the laps.
+     * `{sources, choices, repairs, ignorableSeriesNames}`. A choice, `{name, sourceId, optionIds,
+     * isChosen}`, says which source supplies the route, `hr`, `powerW` or the laps.
      */
     async getSources(activityId) {
       const part = await readLivePart({ activities: activityReader }, activityId);
+      const { measurement } = await activityReader.readActivity(part.id);
       const origins = listRankedOrigins(part);
       return {
         sources: origins.map(describeOrigin),
         choices: describeChoices(part, origins),
-        repairs: listRepairs(part).map(repair => omit(repair, ['fieldNames'])),
+        repairs: listRepairs(part, measurement).map(repair => omit(repair, ['revertValues'])),
+        ignorableSeriesNames: listIgnorableSeries(part, measurement),
       };
     },
 

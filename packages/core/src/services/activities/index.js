@@ -35,6 +35,6 @@ export function createActivityServices({
     recentlyDeleted,
     detail: createDetailService({ activityReader }),
     sources: createSourcesService({ recordStore, activityReader }),
-    repair: createRepairService({ recordStore, activityReader }),
+    repair: createRepairService({ clock, recordStore, activityReader }),
   };
 }

@@ -5,11 +5,12 @@ import {
   measureActivity,
   summarizeSource,
 } from '@lapwing/shared/sources/measureActivity.js';
-import { decodeTrack } from '@lapwing/shared/sync/encodedTracks.js';
+import { decodeChunks } from '@lapwing/shared/track/trackCodec.js';
+import { maxBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 import { BATCH_POINT_COUNT, readEncodedTracks } from '../../repositories/tracks.js';
-import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
+import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
 const NOTHING_AT_HAND = { tracksById: new Map(), readingsBySourceId: new Map() };
 
@@ -19,36 +20,53 @@ export const listUnreadMeasurements = ({ recipe }, { tracksById }) =>
     .map(({ measurement }) => measurement)
     .filter(({ trackId }) => trackId && !tracksById.has(trackId));
 
-function measurePart({ recipe }, getTrack, readingsBySourceId) {
-  function getSummary({ id, measurement }) {
-    const { summary } = readingsBySourceId.get(id) ?? {};
+function* decodeTracks(encodedTracks) {
+  const tracks = [];
+  for (const track of encodedTracks)
+    tracks.push({ ...track, series: yield* decodeChunks.inSteps(track.chunks) });
+  return indexById(tracks);
+}
+
+function* measurePart({ recipe }, getTrack, readingsAtHand) {
+  const atHand = { tracksById: new Map(), readingsBySourceId: new Map() };
+  const summariesById = new Map();
+  for (const { id, measurement } of recipe.sources) {
+    const sourceTrack = getTrack(measurement);
     const { utcOffsetS } = measurement.summary;
-    if (isEqual(summary?.kind, recipe.kind) && summary.measurement.utcOffsetS === utcOffsetS)
-      return summary;
-    return summarizeSource(measurement, getTrack(measurement), recipe.kind, () => utcOffsetS);
+    let { summary } = readingsAtHand.get(id) ?? {};
+    if (!isEqual(summary?.kind, recipe.kind) || summary.measurement.utcOffsetS !== utcOffsetS)
+      summary = yield* summarizeSource.inSteps(
+        measurement,
+        sourceTrack,
+        recipe.kind,
+        () => utcOffsetS,
+      );
+    summariesById.set(id, summary);
+    atHand.tracksById.set(sourceTrack.id, sourceTrack);
+    atHand.readingsBySourceId.set(id, { summary });
   }
-  const summariesById = new Map(recipe.sources.map(source => [source.id, getSummary(source)]));
-  const { measurement, track } = measureActivity(recipe, summariesById);
-  const positionTrack = recipe.sources
-    .map(source => getTrack(source.measurement))
-    .find(({ series }) => ['t', 'lat', 'lon'].every(name => series[name] === track.series[name]));
-  return { measurement, track: { ...track, positionTrackId: positionTrack?.id ?? null } };
+  const { measurement, track } = yield* measureActivity(recipe, summariesById);
+  const positionTrack = [...atHand.tracksById.values()].find(({ series }) =>
+    ['t', 'lat', 'lon'].every(name => series[name] === track.series[name]),
+  );
+  return { measurement, track: { ...track, positionTrackId: positionTrack?.id ?? null }, atHand };
 }
 
 /**
- * Awaits `visitPart(part, {measurement, track})` for each of `parts` from listActivityParts, holding
- * few tracks at a time. `atHand` has the tracks, and the readings with their summaries, that need
- * not be read or summarized again.
+ * Awaits `visitPart(part, {measurement, track, atHand}, runSteps)` for each of `parts` from
+ * listActivityParts, holding few tracks at a time. An `atHand` has the tracks, and the readings with
+ * their summaries, that need not be read or summarized again. `runSteps` is from createStepRunner.
  */
 export async function measureParts(database, parts, visitPart, atHand = NOTHING_AT_HAND) {
   const yieldIfDue = createTimeSlicer();
   const listUnread = part => listUnreadMeasurements(part, atHand);
-  const countPoints = part => sumBy(listUnread(part), ({ pointCount }) => pointCount);
-  for (const batch of splitByTotalSize(parts, countPoints, BATCH_POINT_COUNT)) {
+  const countUnreadPoints = part => sumBy(listUnread(part), ({ pointCount }) => pointCount);
+  const countPoints = part => sumBy(part.recipe.sources, source => source.measurement.pointCount);
+  for (const batch of splitByTotalSize(parts, countUnreadPoints, BATCH_POINT_COUNT)) {
     const trackIds = batch.flatMap(listUnread).map(({ trackId }) => trackId);
-    const readTracksById = indexById(
-      (await readEncodedTracks(database, trackIds)).map(decodeTrack),
-    );
+    const encodedTracks = await readEncodedTracks(database, trackIds);
+    const runSteps = createStepRunner(countPoints(maxBy(batch, countPoints)));
+    const readTracksById = await runSteps(decodeTracks(encodedTracks));
     const getTrack = ({ trackId }) => {
       const track = trackId
         ? (atHand.tracksById.get(trackId) ?? readTracksById.get(trackId))
@@ -57,9 +75,9 @@ export async function measureParts(database, parts, visitPart, atHand = NOTHING_
       throw new LapwingError('invalid_record', `trackId ${trackId} is not stored`);
     };
     for (const part of batch) {
-      // A single activity never waits for a timer, which Android stops in the background.
       if (part !== parts[0]) await yieldIfDue();
-      await visitPart(part, measurePart(part, getTrack, atHand.readingsBySourceId));
+      const result = await runSteps(measurePart(part, getTrack, atHand.readingsBySourceId));
+      await visitPart(part, result, runSteps);
     }
   }
 }

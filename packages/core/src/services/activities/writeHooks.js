@@ -19,6 +19,7 @@ import { buildActivitySearchStatements } from '../../repositories/segments/scans
  * The tables whose rows follow from an activity's track. Each has the column `activityId`, and its
  * other columns come from `buildRows(activity, track, athleteSettings)`. The rows are replaced when
  * the activity is measured anew, and with `usesProfile` also after a change of the profile or zones.
+ * A `buildRows` of several passes over the track should come from defineSteps.
  */
 export const TRACK_TABLES = [
   { tableName: 'activity_laps', buildRows: buildLapRows },

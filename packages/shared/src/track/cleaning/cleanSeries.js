@@ -1,4 +1,5 @@
 import { SERIES_DEFINITIONS } from '../../constants/series.js';
+import { defineSteps } from '../../steps.js';
 import { getElevationJumpLimits } from '../elevationProfile.js';
 import { computePositionSteps } from '../positionSteps.js';
 import { cleanPositions } from './cleanPositions.js';
@@ -94,14 +95,17 @@ function countMovedPoints({ lat, lon }, cleaned) {
  * `hr`, `powerW` and `eleM` that has any. A changed column is a copy. `t` must not decrease.
  * `positionStepsM` is the result of computePositionSteps, if it is still valid.
  */
-export function cleanSeries(sourceSeries, { sport, isIndoor }) {
+export const cleanSeries = defineSteps(function* (sourceSeries, { sport, isIndoor }) {
   const stepsM = sourceSeries.lat && computePositionSteps(sourceSeries);
+  yield;
   const positions = stepsM && cleanPositions(sourceSeries, stepsM, sport);
+  yield;
   const series = { ...sourceSeries, ...positions };
   const cleanedPointCounts = positions
     ? { position: countMovedPoints(sourceSeries, positions) }
     : {};
   for (const [seriesName, findOutliers] of Object.entries(OUTLIER_FINDERS)) {
+    yield;
     const ranges = series[seriesName] ? findOutliers(series, { sport, isIndoor }) : [];
     if (ranges.length === 0) continue;
     const { values, clearedCount } = clearRanges(series[seriesName], ranges);
@@ -111,4 +115,4 @@ export function cleanSeries(sourceSeries, { sport, isIndoor }) {
     else delete series[seriesName];
   }
   return { series, cleanedPointCounts, positionStepsM: positions ? null : stepsM };
-}
+});
