@@ -72,9 +72,13 @@ export const sensorProviderContract = {
     expect(await adapter.requestAccess()).toBe('denied');
   },
 
-  async 'reports that Bluetooth is off'({ adapter, device }, expect) {
+  async 'reports that Bluetooth is off, and when it goes on'({ adapter, device }, expect) {
     device.setAccess('off');
     expect(await adapter.requestAccess()).toBe('off');
+    const changes = [];
+    adapter.subscribe(access => changes.push(access));
+    device.setAccess('granted');
+    expect(changes).toEqual(['granted']);
   },
 
   async 'finds the sensors in range with their kinds'({ adapter }, expect) {

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createFakeAppStateMonitor } from '../fakes/createFakeAppStateMonitor.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
 import { createFakeHealthDevice } from '../fakes/createFakeHealthDevice.js';
+import { createBleManagerDouble } from './createBleManagerDouble.js';
 import { createDocumentPickerDouble } from './createDocumentPickerDouble.js';
 import { createGeolocationDouble } from './createGeolocationDouble.js';
 import { createHealthConnectDouble } from './createHealthConnectDouble.js';
@@ -92,7 +93,6 @@ const createOutputModules = output => ({
 
 // The app needs these to load, or reads only their constant answers.
 const STATELESS_MODULES = {
-  BleManager: {},
   LapwingInbox: { takeFiles: async () => [], onFilesAdded() {} },
   RNCWebViewModule: {},
   RNGetRandomValues: { getRandomBase64: byteCount => randomBytes(byteCount).toString('base64') },
@@ -127,6 +127,7 @@ export function createPhoneDouble(os) {
     os,
     appState,
     billing: createLapwingBillingDouble(os, clock),
+    bluetooth: createBleManagerDouble(os),
     clock,
     documentPicker: createDocumentPickerDouble(RNFS),
     healthDevice,
@@ -145,6 +146,7 @@ export function createPhoneDouble(os) {
     ...STATELESS_MODULES,
     ...createLocationModules(phone.location.libraries, emitEvent),
     ...createOutputModules(phone.output),
+    BleManager: phone.bluetooth.nativeModule,
     HealthConnect: createHealthConnectDouble(healthDevice, appState),
     LapwingBilling: phone.billing.LapwingBilling,
     LapwingClock: { getUptimeMs: uptimeClock.getMonotonicTimeMs },

@@ -37,7 +37,7 @@ export function createRecordAdapters({
       }),
       locationProvider: createLocationProvider({ ...systemModules, Geolocation, keyValueStorage }),
       notificationService: createNotificationService({ notifee, Platform, translate: i18n.t }),
-      sensorProvider: createSensorProvider({ ...systemModules, BleManager }),
+      sensorProvider: createSensorProvider({ ...systemModules, BleManager, appStateMonitor }),
       speechService: createSpeechService({ Speech, language: i18n.language, describeCue }),
       vibrator: createVibrator({ Platform, Vibration }),
     },

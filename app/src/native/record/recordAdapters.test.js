@@ -12,6 +12,7 @@ import { createLapwingPowerDouble } from '@lapwing/test/doubles/createLapwingPow
 import { createNotifeeDouble } from '@lapwing/test/doubles/createNotifeeDouble.js';
 import { createFakeKeyValueStorage } from '@lapwing/test/fakes/createFakeKeyValueStorage.js';
 import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
+import { FAKE_SENSORS } from '@lapwing/test/fakes/createFakeSensorProvider.js';
 import { describe, expect, it, vi } from 'vitest';
 import { i18n } from '../../i18n/i18n.js';
 import { describeCue } from '../../i18n/cueText.js';
@@ -70,11 +71,35 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(await sensorProvider.requestAccess()).toBe('granted');
   });
 
+  it('lists a strap that the system has connected, but not its headphones', async () => {
+    const device = createBleManagerDouble(os);
+    const sensorProvider = createSensorProvider(device.libraries);
+    const { heartRate: strap, ...advertisingSensors } = FAKE_SENSORS;
+    const sensors = [];
+    device.connectToSystem(strap.id);
+    await sensorProvider.requestAccess();
+    await sensorProvider.scan(sensor => sensors.push(sensor));
+    await expect.poll(() => sensors).toEqual([...Object.values(advertisingSensors), strap]);
+    expect(device.getLinkCount()).toBe(0);
+  });
+
   it('reports a phone without Bluetooth as unsupported', async () => {
     const device = createBleManagerDouble(os);
     device.setAccess('unsupported');
     expect(await createSensorProvider(device.libraries).requestAccess()).toBe('unsupported');
   });
+});
+
+it("notices Bluetooth access that was granted in Android's settings", async () => {
+  const { libraries, setAccess } = createBleManagerDouble('android');
+  const sensorProvider = createSensorProvider(libraries);
+  setAccess('denied');
+  await sensorProvider.requestAccess();
+  const changePromise = new Promise(sensorProvider.subscribe);
+  libraries.appStateMonitor.setForeground(false);
+  setAccess('granted');
+  libraries.appStateMonitor.setForeground(true);
+  expect(await changePromise).toBe('granted');
 });
 
 describe('locationProvider', () => {
