@@ -13,6 +13,7 @@ import powerSaving from './en/powerSaving.json';
 import record from './en/record.json';
 import repair from './en/repair.json';
 import segments from './en/segments.json';
+import sensors from './en/sensors.json';
 import settings from './en/settings.json';
 import sources from './en/sources.json';
 import subscription from './en/subscription.json';
@@ -34,6 +35,7 @@ const en = {
   record,
   repair,
   segments,
+  sensors,
   settings,
   sources,
   subscription,

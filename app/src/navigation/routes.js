@@ -28,6 +28,7 @@ import { RecordingOptionsScreen } from '../screens/Record/options/RecordingOptio
 import { RecordScreen } from '../screens/Record/RecordScreen.jsx';
 import { TrimActivityScreen } from '../screens/Record/report/TrimActivityScreen.jsx';
 import { SensorsScreen } from '../screens/Record/sensors/SensorsScreen.jsx';
+import { WheelSizeScreen } from '../screens/Record/sensors/WheelSizeScreen.jsx';
 import { NewSegmentScreen } from '../screens/Segments/forms/NewSegmentScreen.jsx';
 import { EditSegmentScreen } from '../screens/Segments/forms/EditSegmentScreen.jsx';
 import { SegmentDetailScreen } from '../screens/Segments/SegmentDetailScreen.jsx';
@@ -99,5 +100,6 @@ export const FULL_SCREENS = {
   TrimActivity: TrimActivityScreen,
   Watch: WatchScreen,
   WorkoutEditor: WorkoutEditorScreen,
+  WheelSize: WheelSizeScreen,
   ZoneEditor: ZoneEditorScreen,
 };

@@ -82,6 +82,7 @@ export function SimulatorSection({ simulator, settings, services }) {
       />
       <PanelToggle label="Athlete moving" {...bindSetting('isMoving')} />
       <PanelToggle label="Sensors in range" {...bindSetting('areSensorsInRange')} />
+      <PanelToggle label="Damaged sensor packets" {...bindSetting('hasDamagedPackets')} />
       <PanelToggle label="Disk full" {...bindSetting('isDiskFull')} />
       <PanelButton label="Use the open activity as the route" onClick={playOpenActivity} />
       <PanelButton label="Skip 5 minutes" onClick={() => simulator.fastForward(300_000)} />

@@ -1,17 +1,14 @@
 import { createReceiverModel } from '@lapwing/test/support/gps/createReceiverModel.js';
 import { createGaussMarkov } from '@lapwing/test/support/gps/simulateMotion.js';
 import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
-import {
-  encodeCadence,
-  encodeHeartRate,
-  encodePower,
-} from '@lapwing/test/support/recorder/sensorPayloads.js';
+import { createSensorSimulator } from '@lapwing/test/support/recorder/createSensorSimulator.js';
 
 const RESTING_HR = 68;
 const WORKING_HR = 160;
 const HR_RESPONSE_S = 25;
 const POWER_W = 210;
 const CADENCE = 88;
+const DAMAGED_PACKET_SHARE = 0.2;
 const EXACT_ACCURACY_M = 3;
 
 /** Sends what a phone and its sensors would measure of an athlete's true state to the fakes. */
@@ -32,19 +29,27 @@ export function createMeasurementEmitter({ clock, locationProvider, sensorProvid
     lost: () => null,
   };
   let hr = RESTING_HR;
-  let pedallingTimeS = 0;
+  let truncatedShare = 0;
 
-  function emitSensorPayloads(isWorking) {
+  const emitSensorSecond = createSensorSimulator((sensorKey, bytes) => {
+    const isTruncated = Math.random() < truncatedShare;
+    sensorProvider.emitPayload(sensorKey, isTruncated ? bytes.slice(0, -1) : bytes);
+  });
+
+  function emitSensorPayloads(state, sport) {
+    const { speedMps, hr: workingHr = WORKING_HR, powerW, cadence = CADENCE } = state;
     const effort = 1 + drawEffort();
-    hr += ((isWorking ? WORKING_HR : RESTING_HR) * effort - hr) / HR_RESPONSE_S;
-    if (isWorking) pedallingTimeS += 1;
-    sensorProvider.emitPayload('heartRate', encodeHeartRate(hr));
-    sensorProvider.emitPayload('power', encodePower(isWorking ? POWER_W * effort ** 2 : 0));
-    sensorProvider.emitPayload('cadence', encodeCadence(CADENCE, pedallingTimeS));
+    const isWorking = speedMps > 0;
+    hr += ((isWorking ? workingHr : RESTING_HR) * (state.hr ? 1 : effort) - hr) / HR_RESPONSE_S;
+    const output = isWorking
+      ? { powerW: powerW ?? POWER_W * effort ** 2, cadence }
+      : { powerW: 0, cadence: 0 };
+    emitSensorSecond({ sport, speedMps, hr, ...output });
   }
 
-  return function emitMeasurements(state, signal) {
-    emitSensorPayloads(state.speedMps > 0);
+  return function emitMeasurements(state, { sport, signal, hasDamagedPackets }) {
+    truncatedShare = hasDamagedPackets ? DAMAGED_PACKET_SHARE : 0;
+    emitSensorPayloads(state, sport);
     const fix = measureBySignal[signal](state);
     if (fix) locationProvider.emitFix({ ...fix, timeMs: clock.getTimeMs() });
   };

@@ -51,7 +51,7 @@ export function createSimulator(adapters, settings) {
   }
 
   function runStep() {
-    const { recordingId, stepCount } = progress.getValue();
+    const { recordingId, sport, stepCount } = progress.getValue();
     const isMoving = recordingId !== null && settings.getValue().isMoving;
     if (isMoving) {
       const { speedMps } = getRouteState(stepCount);
@@ -60,7 +60,10 @@ export function createSimulator(adapters, settings) {
       state = { ...getRouteState(nextStepCount), ...(workoutStep && effort) };
       progress.updateValue({ stepCount: nextStepCount });
     }
-    emitMeasurements(isMoving ? state : { ...state, speedMps: 0 }, settings.getValue().signal);
+    emitMeasurements(isMoving ? state : { ...state, speedMps: 0 }, {
+      ...settings.getValue(),
+      sport,
+    });
   }
 
   function fastForward(durationMs) {

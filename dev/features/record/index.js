@@ -20,6 +20,7 @@ const DEFAULT_SETTINGS = {
   isMoving: true,
   adherence: 'onTarget',
   areSensorsInRange: true,
+  hasDamagedPackets: false,
   isDiskFull: false,
 };
 

@@ -48,7 +48,8 @@ export function useIsRestoring() {
   return Boolean(api.useIsRestoringQuery(undefined, { skip }).data) && isLoading;
 }
 
-/** The kinds of measurement ('heartRate', 'power', 'cadence') that the paired sensors supply. */
+/** The kinds of measurement ('heartRate', 'power', 'speed', 'cadence') that the paired sensors supply. */
 export function usePairedSensorKinds() {
-  return useGetSensorStatusQuery().data?.pairedSensors.flatMap(({ kinds }) => kinds) ?? [];
+  const { pairedSensors = [] } = useGetSensorStatusQuery().data ?? {};
+  return pairedSensors.flatMap(({ kinds, measurements = kinds }) => measurements);
 }

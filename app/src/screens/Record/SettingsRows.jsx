@@ -15,5 +15,5 @@ export const RecordingOptionsRow = () => (
 );
 
 export const SensorsSettingsRow = () => (
-  <RecorderRow icon="bluetooth" titleKey="sensors.title" routeName="Sensors" />
+  <RecorderRow icon="bluetooth" titleKey="sensors:title" routeName="Sensors" />
 );

@@ -1,3 +1,4 @@
+import { measuresDistance } from '@lapwing/shared/recording/sensors/pairedSensor.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,6 +36,17 @@ function GpsRow({ gps: { access, quality, accuracyM }, onAccessPress }) {
   );
 }
 
+function IndoorRow({ sport }) {
+  const { t } = useTranslation('sensors');
+  const sensor = useGetSensorStatusQuery().data?.pairedSensors.find(
+    candidate => candidate.isConnected && measuresDistance(candidate, sport),
+  );
+  const texts = sensor
+    ? t('indoorDistance', { name: sensor.name ?? t('unnamed'), returnObjects: true })
+    : { title: t('record:timeOnly'), caption: t('record:indoorNote') };
+  return <ListRow leading={<IconTile icon="timer-outline" />} {...texts} />;
+}
+
 function SensorRows({ sensorValues }) {
   const { t } = useTranslation('record');
   const navigation = useNavigation();
@@ -44,8 +56,8 @@ function SensorRows({ sensorValues }) {
     return (
       <ListRow
         leading={<SensorIcon />}
-        title={t('sensors.title')}
-        caption={t('sensors.addCaption')}
+        title={t('sensors:title')}
+        caption={t('sensors:addCaption')}
         onPress={openSensors}
       />
     );
@@ -62,7 +74,7 @@ function SensorRows({ sensorValues }) {
 }
 
 /** What will measure the activity: the position with its GPS quality, sensors and the watch. */
-export function ReadinessCard({ isIndoor, gps, sensorValues, onAccessPress }) {
+export function ReadinessCard({ sport, isIndoor, gps, sensorValues, onAccessPress }) {
   const { t } = useTranslation('record');
   const styles = useStyles();
   const hasMap = !isIndoor && gps.quality !== 'off';
@@ -74,11 +86,7 @@ export function ReadinessCard({ isIndoor, gps, sensorValues, onAccessPress }) {
       <View style={styles.rows}>
         <ListGroup>
           {isIndoor ? (
-            <ListRow
-              leading={<IconTile icon="timer-outline" />}
-              title={t('timeOnly')}
-              caption={t('indoorNote')}
-            />
+            <IndoorRow sport={sport} />
           ) : (
             <GpsRow gps={gps} onAccessPress={onAccessPress} />
           )}

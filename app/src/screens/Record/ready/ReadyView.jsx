@@ -101,6 +101,7 @@ export function ReadyView({ gps, sensorValues }) {
       />
       <PowerSavingNotice />
       <ReadinessCard
+        sport={sport}
         isIndoor={isIndoor}
         gps={gps}
         sensorValues={sensorValues}

@@ -1,3 +1,4 @@
+import { VALUE_NAMES_BY_MEASUREMENT } from '@lapwing/shared/recording/sensors/pairedSensor.js';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/content/IconTile.jsx';
 import { ListRow } from '../../../components/content/ListRow.jsx';
@@ -5,26 +6,43 @@ import { Text } from '../../../components/content/Text.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 
-const SENSOR_KINDS = {
-  heartRate: { icon: 'heart-pulse', valueName: 'hr' },
-  power: { icon: 'lightning-bolt', valueName: 'powerW' },
-  cadence: { icon: 'rotate-right', valueName: 'cadence' },
+const ICONS_BY_MEASUREMENT = {
+  heartRate: 'heart-pulse',
+  power: 'lightning-bolt',
+  speed: 'speedometer',
+  cadence: 'rotate-right',
 };
-const DEFAULT_KIND = 'heartRate';
+const MACHINE_KINDS = ['indoorBike', 'treadmill', 'rower'];
+// These show their speed as the sport's pace.
+const SPORTS_BY_DISTANCE_KIND = { footPod: 'run', treadmill: 'run', rower: 'row' };
 
-export function SensorIcon({ kind = DEFAULT_KIND }) {
-  return <IconTile icon={SENSOR_KINDS[kind].icon} color={useTheme().colors.metrics[kind]} />;
+function getMainMeasurement({ kinds, measurements = kinds }) {
+  const [measurement = 'heartRate'] = measurements;
+  return measurement in ICONS_BY_MEASUREMENT ? measurement : 'speed';
+}
+
+function listTypeKeys({ kinds, measurements, distanceKinds }) {
+  const machineKind = distanceKinds?.find(kind => MACHINE_KINDS.includes(kind));
+  if (machineKind) return [`machines.${machineKind}`];
+  return measurements?.map(name => `measurements.${name}`) ?? kinds.map(kind => `kinds.${kind}`);
+}
+
+export function SensorIcon({ measurement = 'heartRate' }) {
+  const color = useTheme().colors.metrics[measurement];
+  return <IconTile icon={ICONS_BY_MEASUREMENT[measurement]} color={color} />;
 }
 
 /** A sensor's name above what it measures and `statusText`. */
-export function SensorRow({ sensor: { name, kinds }, statusText, ...rowProps }) {
-  const { t } = useTranslation('record');
-  const kindNames = kinds.map(kind => t(`fields.${kind}`)).join(', ');
+export function SensorRow({ sensor, statusText, ...rowProps }) {
+  const { t } = useTranslation('sensors');
+  const typeText = listTypeKeys(sensor)
+    .map(key => t(key))
+    .join(', ');
   return (
     <ListRow
-      leading={<SensorIcon kind={kinds[0]} />}
-      title={name ?? t('sensors.unnamed')}
-      caption={[kindNames, statusText].filter(Boolean).join(' · ')}
+      leading={<SensorIcon measurement={getMainMeasurement(sensor)} />}
+      title={sensor.name ?? t('unnamed')}
+      caption={[typeText, statusText].filter(Boolean).join(' · ')}
       {...rowProps}
     />
   );
@@ -36,14 +54,16 @@ function getStatusKey({ isConnected, batteryPercent }, access) {
 }
 
 export function PairedSensorRow({ sensor, access, sensorValues, ...rowProps }) {
-  const { t } = useTranslation('record');
-  const [kind = DEFAULT_KIND] = sensor.kinds;
-  const reading = sensor.isConnected ? sensorValues?.[SENSOR_KINDS[kind].valueName] : null;
-  const { value, unit } = useFormatter().formatQuantityParts(kind, reading);
+  const { t } = useTranslation('sensors');
+  const measurement = getMainMeasurement(sensor);
+  const valueName = VALUE_NAMES_BY_MEASUREMENT[measurement];
+  const reading = sensor.isConnected ? sensorValues?.[valueName] : null;
+  const sport = SPORTS_BY_DISTANCE_KIND[sensor.distanceKinds?.[0]];
+  const { value, unit } = useFormatter().formatQuantityParts(measurement, reading, { sport });
   return (
     <SensorRow
       sensor={sensor}
-      statusText={t(`sensors.status.${getStatusKey(sensor, access)}`, {
+      statusText={t(`status.${getStatusKey(sensor, access)}`, {
         percent: sensor.batteryPercent,
       })}
       trailing={

@@ -1,7 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { Fragment, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { IconTile } from '../../../components/content/IconTile.jsx';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { Button } from '../../../components/controls/Button.jsx';
 import { TextButton } from '../../../components/controls/TextButton.jsx';
@@ -24,32 +25,51 @@ function useSensorCommand() {
 }
 
 function SensorAction({ method, sensor }) {
-  const { t } = useTranslation('record');
+  const { t } = useTranslation('sensors');
   const runCommand = useSensorCommand();
-  const label = t(`sensors.${method}`);
+  const label = t(method);
   return (
     <TextButton
       label={label}
-      aria-label={`${label} ${sensor.name ?? t('sensors.unnamed')}`}
+      aria-label={`${label} ${sensor.name ?? t('unnamed')}`}
       onPress={() => runCommand(method, sensor.id)}
     />
   );
 }
 
+function WheelRow({ sensor: { id, name, wheel } }) {
+  const { t } = useTranslation('sensors');
+  const navigation = useNavigation();
+  const size = t('wheel.size', wheel);
+  const calibration = wheel.samplesMm.length > 0 ? 'calibrated' : 'uncalibrated';
+  return (
+    <ListRow
+      aria-label={t('wheel.rowLabel', { name: name ?? t('unnamed'), size })}
+      leading={<IconTile icon="tire" color="textSecondary" />}
+      title={t('wheel.title')}
+      caption={t(`wheel.${wheel.isAutomatic ? calibration : 'fixed'}`)}
+      value={size}
+      onPress={() => navigation.navigate('WheelSize', { sensorId: id, wheel })}
+    />
+  );
+}
+
 function PairedSensors({ pairedSensors, access }) {
-  const { t } = useTranslation('record');
+  const { t } = useTranslation('sensors');
   if (pairedSensors.length === 0) return null;
   return (
     <>
-      <SectionLabel title={t('sensors.paired')} />
+      <SectionLabel title={t('paired')} />
       <ListCard>
         {pairedSensors.map(sensor => (
-          <PairedSensorRow
-            key={sensor.id}
-            sensor={sensor}
-            access={access}
-            trailing={<SensorAction method="forgetSensor" sensor={sensor} />}
-          />
+          <Fragment key={sensor.id}>
+            <PairedSensorRow
+              sensor={sensor}
+              access={access}
+              trailing={<SensorAction method="forgetSensor" sensor={sensor} />}
+            />
+            {sensor.wheel && <WheelRow sensor={sensor} />}
+          </Fragment>
         ))}
       </ListCard>
     </>
@@ -57,11 +77,11 @@ function PairedSensors({ pairedSensors, access }) {
 }
 
 function NearbySensors({ nearbySensors }) {
-  const { t } = useTranslation('record');
+  const { t } = useTranslation('sensors');
   const { colors } = useTheme();
   return (
     <>
-      <SectionLabel title={t('sensors.nearby')} />
+      <SectionLabel title={t('nearby')} />
       <ListCard>
         {nearbySensors.map(sensor => (
           <SensorRow
@@ -72,8 +92,8 @@ function NearbySensors({ nearbySensors }) {
         ))}
         <ListRow
           leading={<ActivityIndicator aria-hidden size="large" color={colors.accentText} />}
-          title={t('sensors.scanning')}
-          caption={t('sensors.scanHint')}
+          title={t('scanning')}
+          caption={t('scanHint')}
         />
       </ListCard>
     </>
@@ -81,17 +101,13 @@ function NearbySensors({ nearbySensors }) {
 }
 
 function BluetoothAccessError({ access }) {
-  const { t } = useTranslation('record');
+  const { t } = useTranslation('sensors');
   const runCommand = useSensorCommand();
   return (
-    <EmptyState
-      icon="bluetooth-off"
-      title={t(`sensors.${access}.title`)}
-      message={t(`sensors.${access}.message`)}
-    >
+    <EmptyState icon="bluetooth-off" title={t(`${access}.title`)} message={t(`${access}.message`)}>
       {access !== 'unsupported' && (
         <>
-          <Button label={t('openSettings')} onPress={() => runCommand('openSettings')} />
+          <Button label={t('record:openSettings')} onPress={() => runCommand('openSettings')} />
           <Button
             variant="tonal"
             label={t('actions.retry')}
@@ -104,7 +120,7 @@ function BluetoothAccessError({ access }) {
 }
 
 export function SensorsScreen() {
-  const { t } = useTranslation('record');
+  const { t } = useTranslation('sensors');
   const runCommand = useSensorCommand();
   useFocusEffect(
     useCallback(() => {
@@ -113,7 +129,7 @@ export function SensorsScreen() {
     }, [runCommand]),
   );
   return (
-    <Screen header={<NavigationBar title={t('sensors.title')} />}>
+    <Screen header={<NavigationBar title={t('title')} />}>
       <QueryView query={useGetSensorStatusQuery()}>
         {status => (
           <>
