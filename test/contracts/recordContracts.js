@@ -108,7 +108,7 @@ export const sensorProviderContract = {
 export const SERVICE_STATUS = {
   sport: 'run',
   status: 'recording',
-  action: 'pause',
+  actions: ['pause', 'lap'],
   durationS: 1540,
   distanceM: 5480,
   unitSystem: 'metric',
@@ -117,14 +117,15 @@ export const SERVICE_STATUS = {
 };
 
 export const foregroundServiceContract = {
-  async "passes on the notification's current action"({ adapter, device }, expect) {
+  async "passes on the notification's current actions"({ adapter, device }, expect) {
     const actions = [];
     adapter.subscribe(action => actions.push(action));
     await adapter.showStatus(SERVICE_STATUS);
-    await device.pressAction();
-    await adapter.showStatus({ ...SERVICE_STATUS, status: 'paused', action: 'resume' });
-    await device.pressAction();
-    expect(actions).toEqual(['pause', 'resume']);
+    await device.pressAction(1);
+    await device.pressAction(0);
+    await adapter.showStatus({ ...SERVICE_STATUS, status: 'paused', actions: ['resume'] });
+    await device.pressAction(0);
+    expect(actions).toEqual(['lap', 'pause', 'resume']);
   },
 
   async 'can be stopped when it is not running'({ adapter }, expect) {

@@ -1,5 +1,6 @@
 const UNDETERMINED = -1;
 const ACTION_PRESS_EVENT = 2;
+const DELIVERED_EVENT = 3;
 
 /** react-native-notify-kit, with the checks that make the real one throw. */
 export function createNotifeeDouble() {
@@ -9,6 +10,7 @@ export function createNotifeeDouble() {
   let permissionAnswer = true;
   let isTaskRunning = false;
   let isOptimized = true;
+  let postCount = 0;
   let runTask;
   let handleBackgroundEvent;
 
@@ -34,6 +36,9 @@ export function createNotifeeDouble() {
         throw new Error(`channelId ${channelId} does not exist`);
       if (foregroundServiceTypes?.length === 0) throw new Error('foregroundServiceTypes is empty');
       notifications.set(notification.id, notification);
+      postCount += 1;
+      // In the background, each post starts a headless task for this event.
+      handleBackgroundEvent?.({ type: DELIVERED_EVENT, detail: { notification } });
       if (!asForegroundService || isTaskRunning) return;
       isTaskRunning = true;
       runTask(notification).then(() => (isTaskRunning = false));
@@ -46,9 +51,10 @@ export function createNotifeeDouble() {
     isTaskRunning: () => isTaskRunning,
     getNotifications: () => [...notifications.values()],
     setPermissionAnswer: answer => void (permissionAnswer = answer),
-    pressAction() {
+    getPostCount: () => postCount,
+    pressAction(index) {
       const notification = findServiceNotification();
-      const [{ pressAction }] = notification.android.actions;
+      const { pressAction } = notification.android.actions[index];
       return handleBackgroundEvent({
         type: ACTION_PRESS_EVENT,
         detail: { notification, pressAction },

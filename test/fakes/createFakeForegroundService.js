@@ -13,7 +13,7 @@ export function createFakeForegroundService() {
     },
 
     shownStatus,
-    pressAction: () =>
-      Promise.all([...listeners].map(listener => listener(shownStatus.getValue().action))),
+    pressAction: index =>
+      Promise.all([...listeners].map(listener => listener(shownStatus.getValue().actions[index]))),
   };
 }

@@ -4,21 +4,28 @@ import { i18n } from './i18n.js';
 
 const t = i18n.getFixedT(null, 'record');
 
-/** Returns "25:40 · 5.48 km", or the time alone without location. */
-export function describeProgress({ sport, durationS, distanceM, usesLocation }, formatter) {
-  const time = formatter.formatDuration(durationS);
+function describeDistance({ sport, distanceM, usesLocation }, formatter) {
+  if (!usesLocation && !distanceM) return '';
   const { fractionDigits } = formatter.getUnit('distance', sport);
-  const distance = formatter.formatQuantity('distance', distanceM, { sport, fractionDigits });
-  return usesLocation ? `${time} · ${distance}` : time;
+  return formatter.formatQuantity('distance', distanceM, { sport, fractionDigits });
 }
 
-/** The text of the Android foreground service's notification. */
+/** Returns "25:40 · 5.48 km", or the time alone if nothing measures distance. */
+export const describeProgress = (progress, formatter) =>
+  [formatter.formatDuration(progress.durationS), describeDistance(progress, formatter)]
+    .filter(Boolean)
+    .join(' · ');
+
+/** The Android foreground service's notification. While the timer runs, the system shows the time. */
 export function describeServiceStatus(serviceStatus, locale) {
-  const { sport, status, action, unitSystem } = serviceStatus;
+  const { sport, status, actions, unitSystem } = serviceStatus;
+  const formatter = createFormatter(unitSystem, locale);
+  const isTimerRunning = status === 'recording';
   return {
     channelName: t('channels.recording'),
     title: `${t(`sports.${sport}`)} · ${t(`status.${status}`)}`,
-    body: describeProgress(serviceStatus, createFormatter(unitSystem, locale)),
-    actionTitle: t(`controls.${action}`),
+    body: (isTimerRunning ? describeDistance : describeProgress)(serviceStatus, formatter),
+    isTimerRunning,
+    actions: actions.map(id => ({ id, label: t(`controls.${id}`) })),
   };
 }

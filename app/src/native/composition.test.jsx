@@ -164,7 +164,12 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
     );
     expect(await equipment.listEquipment()).toMatchObject([{ usedKm: isAndroid ? 0 : 1.8 }]);
     await setForeground(app, true);
-    if (isAndroid) await screen.findByText(wearTitle);
+    if (isAndroid) {
+      await screen.findByText('New workout from your watch');
+      await pressControl(app, 'button', 'View');
+      await screen.findByText(wearTitle);
+      await pressControl(app, 'tab', /^Settings/);
+    }
 
     const desktop = await desktopPromise;
     await pairDesktop(app, desktop);

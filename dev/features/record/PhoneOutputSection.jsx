@@ -26,10 +26,13 @@ export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
       {serviceText && (
         <>
           <PanelText>{`${serviceText.title}: ${serviceText.body}`}</PanelText>
-          <PanelButton
-            label={`${serviceText.actionTitle} from the notification`}
-            onClick={foregroundService.pressAction}
-          />
+          {serviceText.actions.map(({ id, label }, index) => (
+            <PanelButton
+              key={id}
+              label={`${label} from the notification`}
+              onClick={() => foregroundService.pressAction(index)}
+            />
+          ))}
         </>
       )}
       {notifications.map(({ id, messageKey, values }) => (

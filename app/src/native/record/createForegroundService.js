@@ -29,7 +29,7 @@ export function createForegroundService({ LapwingPower, notifee, Platform, descr
     /** Starts or updates the service. A type whose permission is missing would crash the app. */
     async showStatus(status) {
       if (Platform.OS !== 'android') return;
-      const { channelName, title, body, actionTitle } = describeStatus(status);
+      const { channelName, title, body, actions, isTimerRunning } = describeStatus(status);
       const isStarting = !runningTask;
       if (isStarting) {
         await notifee.createChannel({
@@ -57,7 +57,11 @@ export function createForegroundService({ LapwingPower, notifee, Platform, descr
           ongoing: true,
           onlyAlertOnce: true,
           visibility: PUBLIC_VISIBILITY,
-          actions: [{ title: actionTitle, pressAction: { id: status.action } }],
+          // The system counts the seconds, because each update starts a headless task.
+          showChronometer: isTimerRunning,
+          showTimestamp: isTimerRunning,
+          timestamp: Date.now() - status.durationS * 1000,
+          actions: actions.map(({ id, label }) => ({ title: label, pressAction: { id } })),
         },
       });
       // The service runs without this permission, but Android 13 and later then hide its notification.
@@ -72,7 +76,7 @@ export function createForegroundService({ LapwingPower, notifee, Platform, descr
       await notifee.stopForegroundService();
     },
 
-    /** `listener` gets 'pause' or 'resume' when that button of the notification is pressed. */
+    /** `listener` gets 'pause', 'resume' or 'lap' when that button of the notification is pressed. */
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);

@@ -179,16 +179,26 @@ describeContract('foregroundService', foregroundServiceContract, () =>
 );
 
 describe('the foreground service', () => {
-  it('runs with only the permitted types, and shows time and distance', async () => {
+  it('runs with only the permitted types, and lets the system count the time', async () => {
+    vi.spyOn(Date, 'now').mockReturnValue(2_000_000);
     const { adapter, device } = createNotifeeSubject(createForegroundService, 'android');
     await adapter.showStatus(SERVICE_STATUS);
     expect(device.isTaskRunning()).toBe(true);
     expect(device.getNotifications()).toMatchObject([
       {
         title: 'Run · Recording',
-        body: '25:40 · 5.48 km',
-        android: { foregroundServiceTypes: [8], actions: [{ title: 'Pause' }] },
+        body: '5.48 km',
+        android: {
+          foregroundServiceTypes: [8],
+          showChronometer: true,
+          timestamp: 460_000,
+          actions: [{ title: 'Pause' }, { title: 'Lap' }],
+        },
       },
+    ]);
+    await adapter.showStatus({ ...SERVICE_STATUS, status: 'autoPaused' });
+    expect(device.getNotifications()).toMatchObject([
+      { body: '25:40 · 5.48 km', android: { showChronometer: false } },
     ]);
     await adapter.stop();
     await expect.poll(device.isTaskRunning).toBe(false);
