@@ -3,6 +3,7 @@ import { isCapturing } from '@lapwing/shared/recording/createRecording.js';
 import { Mutex } from 'async-mutex';
 
 const PERMITTED_LOCATION_ACCESS = ['granted', 'approximate', 'servicesOff'];
+const DISTANCE_UPDATE_INTERVAL_S = 20;
 
 function describeService({ recording, gps }, { unitSystem, usesSensors }) {
   if (!recording || recording.status === 'interrupted') return null;
@@ -11,12 +12,17 @@ function describeService({ recording, gps }, { unitSystem, usesSensors }) {
   if (!usesLocation && !usesSensors) return null;
   const { sport, status, totals } = recording;
   const { durationS, distanceM } = totals;
-  const action = isCapturing(status) ? 'pause' : 'resume';
-  return { sport, status, action, durationS, distanceM, unitSystem, usesLocation, usesSensors };
+  const actions = isCapturing(status) ? ['pause', 'lap'] : ['resume'];
+  return { sport, status, actions, durationS, distanceM, unitSystem, usesLocation, usesSensors };
 }
 
-// Leaving the distance out limits the notification to one update a second.
-const getServiceKey = status => JSON.stringify({ ...status, distanceM: null });
+// Each update starts a headless task on Android. The system counts the time in between.
+const getServiceKey = status =>
+  JSON.stringify({
+    ...status,
+    distanceM: null,
+    durationS: status?.distanceM ? Math.floor(status.durationS / DISTANCE_UPDATE_INTERVAL_S) : 0,
+  });
 
 /**
  * Returns `showState(state, {unitSystem, usesSensors})`, which shows the recorder's state outside the

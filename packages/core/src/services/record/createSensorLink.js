@@ -1,16 +1,48 @@
-import { createPayloadParser } from '@lapwing/shared/recording/sensorPayloads.js';
+import { createSensorReader } from '@lapwing/shared/recording/sensors/createSensorReader.js';
+import { addReadingTraits } from '@lapwing/shared/recording/sensors/pairedSensor.js';
+import {
+  addWheelSample,
+  createWheelCalibrator,
+  DEFAULT_WHEEL,
+} from '@lapwing/shared/recording/sensors/wheelCalibration.js';
 
 const RECONNECT_DELAY_MS = 3000;
 
-/** A connection to one sensor that is made again whenever it drops, until `close`. */
-export function createSensorLink({ adapters, clock }, sensorId, { onValues, onChange }) {
+/**
+ * A connection to the paired sensor `getSensor()` that is made again whenever it drops, until `close`.
+ * `onSensorChange(sensor)` receives what it learns of the sensor.
+ */
+export function createSensorLink(
+  { sensorProvider, getSensor, getTimeS },
+  { onReading, onSensorChange, onStatusChange },
+) {
+  const sensorId = getSensor().id;
+  const readPayload = createSensorReader();
+  const calibrator = createWheelCalibrator(sampleMm =>
+    onSensorChange({ ...getSensor(), wheel: addWheelSample(getSensor().wheel, sampleMm) }),
+  );
   let status = { isConnected: false, batteryPercent: null };
   let reconnectTimeoutId = null;
   let disconnect;
 
   function updateStatus(changes) {
     status = { ...status, ...changes };
-    onChange();
+    onStatusChange();
+  }
+
+  function handlePayload(kind, bytes) {
+    const sensor = getSensor();
+    const timeS = getTimeS();
+    const { circumferenceMm } = sensor.wheel ?? DEFAULT_WHEEL;
+    const reading = readPayload(kind, bytes, timeS, circumferenceMm);
+    if (!reading) return;
+    const nextSensor = addReadingTraits(sensor, kind, reading);
+    if (nextSensor !== sensor) onSensorChange(nextSensor);
+    // A device can report one wheel through two services.
+    if (reading.wheel && kind === nextSensor.distanceKinds[0]) {
+      calibrator.addRevolutions(reading.wheel, timeS);
+    }
+    onReading(reading, { sensorId, kind, timeS });
   }
 
   function handleDisconnect() {
@@ -24,10 +56,9 @@ export function createSensorLink({ adapters, clock }, sensorId, { onValues, onCh
   }
 
   function connect() {
-    const parsePayload = createPayloadParser();
-    disconnect = adapters.sensorProvider.connect(sensorId, {
+    disconnect = sensorProvider.connect(sensorId, {
       onConnect: ({ batteryPercent }) => updateStatus({ isConnected: true, batteryPercent }),
-      onPayload: (kind, bytes) => onValues(parsePayload(kind, bytes, clock.getMonotonicTimeMs())),
+      onPayload: handlePayload,
       onDisconnect: handleDisconnect,
     });
   }
@@ -35,6 +66,7 @@ export function createSensorLink({ adapters, clock }, sensorId, { onValues, onCh
   connect();
   return {
     getStatus: () => status,
+    addFix: fix => calibrator.addFix(fix, getTimeS()),
     close() {
       clearTimeout(reconnectTimeoutId);
       disconnect();

@@ -1,77 +1,91 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { createSourceSelector } from '@lapwing/shared/recording/sensors/createSourceSelector.js';
+import { wheelSettingsSchema } from '@lapwing/shared/recording/sensors/wheelCalibration.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { Mutex } from 'async-mutex';
 import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 import { createSensorLink } from './createSensorLink.js';
-import { createSensorValues } from './createSensorValues.js';
 
 const PAIRED_SENSORS_KEY = 'pairedSensors';
 
-/** Pairs Bluetooth sensors and keeps them connected while it is active or scanning. */
-export function createSensorManager(dependencies, { onReading }) {
-  const { adapters, clock, database, events, lifecycle, reportError } = dependencies;
-  const { sensorProvider } = adapters;
+/**
+ * Pairs Bluetooth sensors and keeps them connected while it is active or scanning. `onReading`
+ * receives `{values, step}` from the sensors that suit `getSport()`.
+ */
+export function createSensorManager(
+  { adapters: { sensorProvider }, clock, database, dataDeletion, events, lifecycle, reportError },
+  { getSport, onReading },
+) {
   const mutex = new Mutex();
-  const sensorValues = createSensorValues(clock);
+  const sourceSelector = createSourceSelector();
   const linksById = new Map();
   const discoveredById = new Map();
+  let pairedById = null;
   let access = null;
   let isActive = false;
+  let isScanRequested = false;
   let endScan = null;
 
   const emitChange = () => events.emitChange('sensors');
-  const readPairedSensors = async () => (await readLocalValue(database, PAIRED_SENSORS_KEY)) ?? [];
+  const getTimeS = () => clock.getMonotonicTimeMs() / 1000;
+  const writePairedSensors = sensors => writeLocalValue(database, PAIRED_SENSORS_KEY, [...sensors]);
 
-  function openLink(sensorId) {
-    const link = createSensorLink(dependencies, sensorId, {
-      onChange() {
-        if (link.getStatus().isConnected) access = 'granted';
-        emitChange();
-      },
-      onValues(values) {
-        const acceptedValues = sensorValues.acceptValues(sensorId, values);
-        if (acceptedValues) onReading(acceptedValues);
-      },
-    });
-    linksById.set(sensorId, link);
-  }
-
-  async function listRequiredSensorIds() {
-    if (lifecycle.isStopped() || !(isActive || endScan)) return [];
-    const sensorIds = (await readPairedSensors()).map(({ id }) => id);
-    // A refusal stands until the next scan, so the Record screen does not prompt on every visit.
-    const needsAccess = sensorIds.length > 0 && linksById.size === 0 && access !== 'denied';
-    if (needsAccess) access = await sensorProvider.requestAccess();
-    // With Bluetooth off the links keep trying, and connect once it is on.
-    return access === 'granted' || access === 'off' ? sensorIds : [];
-  }
-
-  async function updateLinks() {
-    const sensorIds = await listRequiredSensorIds();
-    for (const [sensorId, link] of linksById) {
-      if (sensorIds.includes(sensorId)) continue;
-      link.close();
-      linksById.delete(sensorId);
-    }
-    sensorIds.filter(sensorId => !linksById.has(sensorId)).forEach(openLink);
+  async function loadPairedSensors() {
+    if (pairedById) return;
+    const sensors = (await readLocalValue(database, PAIRED_SENSORS_KEY)) ?? [];
+    pairedById ??= new Map(sensors.map(sensor => [sensor.id, sensor]));
   }
 
   const applyChange = operation =>
     mutex.runExclusive(async () => {
+      await loadPairedSensors();
       await operation?.();
       await updateLinks();
       emitChange();
     });
 
-  async function stopScan() {
+  function openLink(sensorId) {
+    const link = createSensorLink(
+      { sensorProvider, getTimeS, getSensor: () => pairedById.get(sensorId) },
+      {
+        onStatusChange: emitChange,
+        onSensorChange(sensor) {
+          pairedById.set(sensorId, sensor);
+          applyChange(() => writePairedSensors(pairedById.values())).catch(reportError);
+        },
+        onReading(reading, source) {
+          const selectedReading = sourceSelector.selectReading(reading, source, getSport());
+          if (selectedReading) onReading(selectedReading);
+        },
+      },
+    );
+    linksById.set(sensorId, link);
+  }
+
+  function closeLink(sensorId) {
+    linksById.get(sensorId)?.close();
+    linksById.delete(sensorId);
+  }
+
+  async function listRequiredSensorIds() {
+    if (lifecycle.isStopped() || !(isActive || isScanRequested)) return [];
+    // A refusal stands until the next scan, so the Record screen does not prompt on every visit.
+    if (pairedById.size > 0) access ??= await sensorProvider.requestAccess();
+    // With Bluetooth off the links keep trying, and connect once it is on.
+    return access === 'granted' || access === 'off' ? [...pairedById.keys()] : [];
+  }
+
+  async function updateLinks() {
+    const sensorIds = await listRequiredSensorIds();
+    [...linksById.keys()].filter(sensorId => !sensorIds.includes(sensorId)).forEach(closeLink);
+    sensorIds.filter(sensorId => !linksById.has(sensorId)).forEach(openLink);
+  }
+
+  async function restartScan() {
     await endScan?.();
     endScan = null;
     discoveredById.clear();
-  }
-
-  async function startScan() {
-    await stopScan();
-    access = await sensorProvider.requestAccess();
-    if (access !== 'granted') return;
+    if (!isScanRequested || access !== 'granted') return;
     endScan = await sensorProvider.scan(sensor => {
       if (discoveredById.has(sensor.id)) return;
       discoveredById.set(sensor.id, sensor);
@@ -79,37 +93,81 @@ export function createSensorManager(dependencies, { onReading }) {
     });
   }
 
-  async function replacePairedSensor(sensorId, replacements) {
-    const otherSensors = (await readPairedSensors()).filter(({ id }) => id !== sensorId);
-    const sensors = [...otherSensors, ...replacements];
-    await writeLocalValue(database, PAIRED_SENSORS_KEY, sensors);
+  async function setScanning(isScanning) {
+    if (isScanning) access = await sensorProvider.requestAccess();
+    isScanRequested = isScanning;
+    await restartScan();
+  }
+
+  async function updateAccess(nextAccess) {
+    if (access === null || nextAccess === access) return;
+    access = nextAccess;
+    await restartScan();
+  }
+
+  async function saveSensor(sensor) {
+    await writePairedSensors(new Map(pairedById).set(sensor.id, sensor).values());
+    pairedById.set(sensor.id, sensor);
   }
 
   function pairSensor(sensorId) {
-    const sensor = discoveredById.get(sensorId);
-    if (sensor) return replacePairedSensor(sensorId, [sensor]);
+    const sensor = pairedById.get(sensorId) ?? discoveredById.get(sensorId);
+    if (sensor) return saveSensor(sensor);
     throw new LapwingError('sensor_not_found', `sensorId ${sensorId} is not in the scan results`);
   }
 
+  function removeSensor(sensorId) {
+    closeLink(sensorId);
+    pairedById.delete(sensorId);
+  }
+
+  async function forgetSensor(sensorId) {
+    await writePairedSensors([...pairedById.values()].filter(({ id }) => id !== sensorId));
+    removeSensor(sensorId);
+  }
+
+  function setWheel(input) {
+    const settings = parseInput(wheelSettingsSchema, input);
+    const sensor = pairedById.get(input.sensorId);
+    if (!sensor?.wheel) {
+      throw new LapwingError('sensor_not_found', `sensorId ${input.sensorId} is no paired wheel`);
+    }
+    // Another size means another wheel, to which the measured sections do not apply.
+    const { circumferenceMm, samplesMm } = sensor.wheel;
+    const isSameSize = settings.circumferenceMm === circumferenceMm;
+    return saveSensor({ ...sensor, wheel: { ...settings, samplesMm: isSameSize ? samplesMm : [] } });
+  }
+
   async function getStatus() {
-    const sensors = await readPairedSensors();
-    const isUnpaired = ({ id }) => !sensors.some(sensor => sensor.id === id);
+    await loadPairedSensors();
     return {
       access,
-      pairedSensors: sensors.map(sensor => ({
+      pairedSensors: [...pairedById.values()].map(sensor => ({
         ...sensor,
         ...(linksById.get(sensor.id)?.getStatus() ?? { isConnected: false, batteryPercent: null }),
       })),
-      nearbySensors: [...discoveredById.values()].filter(isUnpaired),
+      nearbySensors: [...discoveredById.values()].filter(({ id }) => !pairedById.has(id)),
     };
   }
 
-  lifecycle.onStop(() => applyChange(stopScan));
-  dependencies.dataDeletion.afterDelete(() => applyChange(stopScan));
+  const stopScan = () => applyChange(() => setScanning(false));
+
+  lifecycle.onStop(stopScan);
+  lifecycle.onStop(
+    sensorProvider.subscribe(nextAccess =>
+      applyChange(() => updateAccess(nextAccess)).catch(reportError),
+    ),
+  );
+  dataDeletion.afterDelete(async () => {
+    await applyChange(() => [...pairedById.keys()].forEach(removeSensor));
+    await stopScan();
+  });
 
   return {
-    getValues: sensorValues.getValues,
+    getValues: () => sourceSelector.getValues(getTimeS()),
     hasLinks: () => linksById.size > 0,
+    /** Calibrates the wheels. */
+    addFix: fix => linksById.forEach(link => link.addFix(fix)),
     setActive(nextIsActive) {
       if (nextIsActive === isActive) return;
       isActive = nextIsActive;
@@ -117,10 +175,12 @@ export function createSensorManager(dependencies, { onReading }) {
     },
     service: {
       getStatus,
-      startScan: () => applyChange(startScan),
-      stopScan: () => applyChange(stopScan),
+      startScan: () => applyChange(() => setScanning(true)),
+      stopScan,
       pairSensor: sensorId => applyChange(() => pairSensor(sensorId)),
-      forgetSensor: sensorId => applyChange(() => replacePairedSensor(sensorId, [])),
+      forgetSensor: sensorId => applyChange(() => forgetSensor(sensorId)),
+      /** Takes `{sensorId, circumferenceMm, isAutomatic}`. */
+      setWheel: input => applyChange(() => setWheel(input)),
       openSettings: () => sensorProvider.openSettings(access),
     },
   };

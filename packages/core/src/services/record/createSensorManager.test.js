@@ -1,3 +1,4 @@
+import { FAKE_SENSORS } from '@lapwing/test/fakes/createFakeSensorProvider.js';
 import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
 import {
   encodeCadence,
@@ -44,6 +45,18 @@ describe('sensors', () => {
     expect(await services.sensors.getStatus()).toMatchObject({
       access: 'denied',
       nearbySensors: [],
+    });
+  });
+
+  it('are found as soon as Bluetooth goes on', async () => {
+    const { services, sensorProvider } = await createRecorderHarness();
+    sensorProvider.setAccess('off');
+    await services.sensors.startScan();
+    expect(await services.sensors.getStatus()).toMatchObject({ access: 'off', nearbySensors: [] });
+    sensorProvider.setAccess('granted');
+    await expect.poll(services.sensors.getStatus).toMatchObject({
+      access: 'granted',
+      nearbySensors: Object.values(FAKE_SENSORS),
     });
   });
 
