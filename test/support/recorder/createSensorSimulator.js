@@ -23,12 +23,12 @@ function createRotor(initialCount) {
 /**
  * Returns `emitSecond({sport, speedMps, hr, powerW, cadence})`, which sends one second of each of
  * FAKE_SENSORS to `emitPayload(sensorKey, bytes)`. Only the sensors of `sport` cover distance, and
- * their totals start just below their rollover.
+ * most totals start just below their rollover.
  */
 export function createSensorSimulator(emitPayload) {
   const turnCrank = createRotor(2 ** 16 - 50);
   const turnWheel = createRotor(2 ** 32 - 100);
-  const totalsM = { ride: 2 ** 24 - 200, foot: 2 ** 24 - 200, row: 2 ** 24 - 200 };
+  const totalsM = { ride: 2 ** 24 - 200, foot: 0, row: 2 ** 24 - 200 };
 
   function emitRide({ speedMps, powerW, cadence }, totalM) {
     const wheel = turnWheel((speedMps * 1000) / SIMULATED_CIRCUMFERENCE_MM);

@@ -166,7 +166,7 @@ export function createLeg(setup, onCue) {
 
     reading({ t, values, step }) {
       track.addReading(t, values);
-      if (step) motionFilter.addStep(t, step, segment.startS);
+      if (step) motionFilter.addStep(t, step);
     },
 
     lap({ t }) {

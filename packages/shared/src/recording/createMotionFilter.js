@@ -25,7 +25,7 @@ export function createMotionFilter(sport, onPoint) {
   let lastFixTimeS = -Infinity;
   let lastGpsTimeS = -Infinity;
   let lastPointTimeS = -Infinity;
-  let measuredUntilS = -Infinity;
+  let measuredUntilS = null;
   // Measured since the last point; after a GPS point, the distance by which it trails the athlete.
   let unreportedM = 0;
   let bridgedM = 0;
@@ -73,11 +73,11 @@ export function createMotionFilter(sport, onPoint) {
       return rejection;
     },
 
-    /** The part of `step` before `pathStartS`, as from a sensor that reconnects, does not count. */
-    addStep(t, step, pathStartS) {
+    addStep(t, step) {
       // Only a sensor that moves takes over from GPS; one that stays still may not be in use.
       if (step.distanceM === 0 && bridgedM === 0 && lastFixTimeS > -Infinity) return;
-      measuredUntilS = Math.max(measuredUntilS, pathStartS);
+      // Like its first fix, a path's first step adds nothing: it can reach back into a pause.
+      measuredUntilS ??= t;
       pendingSteps.push({ t, ...step });
       if (t - lastFixTimeS < MIN_GAP_S) return;
       gpsFilter.flush();
@@ -87,6 +87,7 @@ export function createMotionFilter(sport, onPoint) {
     endPath() {
       gpsFilter.endPath();
       pendingSteps = [];
+      measuredUntilS = null;
       lastFixTimeS = lastGpsTimeS = -Infinity;
       unreportedM = bridgedM = 0;
     },

@@ -17,7 +17,11 @@ export function createRecorderRuntime(dependencies) {
     onFix: handleFix,
     onChange: handleAccessChange,
   });
-  const sensors = createSensorManager(dependencies, { onReading: handleReading });
+  const sensors = createSensorManager(dependencies, {
+    // Before Start, every sensor shows its values.
+    getSport: () => session?.recording.getSport() ?? 'other',
+    onReading: handleReading,
+  });
   const showState = createRecordingNotifier(dependencies);
   let session = null;
   let preview = null;
@@ -28,6 +32,7 @@ export function createRecorderRuntime(dependencies) {
   const isCapturingLocation = () => isSessionCapturing() && session.recording.usesLocation();
 
   function handleFix(fix) {
+    sensors.addFix(fix);
     if (isCapturingLocation()) session.addEntry('fix', { fix });
     publishState();
   }
@@ -38,8 +43,8 @@ export function createRecorderRuntime(dependencies) {
     publishState();
   }
 
-  function handleReading(values) {
-    if (isSessionCapturing()) session.addEntry('reading', { values });
+  function handleReading(reading) {
+    if (isSessionCapturing()) session.addEntry('reading', reading);
   }
 
   // While nothing is measured, only a heartbeat ends a timed step or tells a recovery how long the app ran.

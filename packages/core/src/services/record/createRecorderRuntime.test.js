@@ -104,14 +104,27 @@ describe('the foreground service', () => {
     expect(shownStatus.getValue()).toMatchObject({
       durationS: 61,
       distanceM: 180,
-      action: 'pause',
+      actions: ['pause', 'lap'],
     });
-    await pressAction();
-    expect(shownStatus.getValue()).toMatchObject({ status: 'paused', action: 'resume' });
-    await pressAction();
+    await pressAction(0);
+    expect(shownStatus.getValue()).toMatchObject({ status: 'paused', actions: ['resume'] });
+    await pressAction(0);
     expect((await harness.getRecording()).status).toBe('recording');
     await harness.finishRecording();
     expect(shownStatus.getValue()).toBeNull();
+  });
+
+  it.each([
+    [false, [20, 40, 60]],
+    [true, []],
+  ])('is updated only for a distance, every 20 s (isIndoor %s)', async (isIndoor, expectedS) => {
+    const harness = await createRecorderHarness();
+    const durationsS = [];
+    await harness.startRecording({ isIndoor });
+    await harness.waitForPendingWork();
+    harness.foregroundService.shownStatus.subscribe(status => durationsS.push(status?.durationS));
+    for (let second = 0; second < 70; second++) await harness.moveAthlete(1, 3);
+    expect(durationsS).toEqual(expectedS);
   });
 });
 

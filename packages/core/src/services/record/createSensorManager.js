@@ -135,7 +135,10 @@ export function createSensorManager(
     // Another size means another wheel, to which the measured sections do not apply.
     const { circumferenceMm, samplesMm } = sensor.wheel;
     const isSameSize = settings.circumferenceMm === circumferenceMm;
-    return saveSensor({ ...sensor, wheel: { ...settings, samplesMm: isSameSize ? samplesMm : [] } });
+    return saveSensor({
+      ...sensor,
+      wheel: { ...settings, samplesMm: isSameSize ? samplesMm : [] },
+    });
   }
 
   async function getStatus() {
