@@ -32,6 +32,7 @@ export function LegalLinks() {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    alignItems: 'baseline',
     justifyContent: 'center',
     gap: spacing.xl,
     marginVertical: -spacing.sm,
