@@ -106,11 +106,13 @@ const STATELESS_MODULES = {
 };
 
 /**
- * A phone that runs `os`, offline at first. `startProcess(emitEvent)` returns the native modules that
- * go below the libraries' own JavaScript. `HealthKit` replaces its library, which needs Nitro.
+ * A phone that runs `os`, offline at first. `startProcess({emitEvent, runHeadlessTask})` returns the native
+ * modules that go below the libraries' own JavaScript. `HealthKit` replaces its library,
+ * which needs Nitro.
  */
 export function createPhoneDouble(os) {
   let emitToProcess;
+  let runHeadlessTask;
   let databaseModule;
   let databaseFile;
   const emitEvent = (name, body) => emitToProcess(name, body);
@@ -142,6 +144,7 @@ export function createPhoneDouble(os) {
   const { notifee } = phone.notifications;
   // The library's JavaScript keeps the app's runner for a headless task, which this does not start.
   notifee.registerForegroundService(async () => {});
+  notifee.onBackgroundEvent(event => runHeadlessTask('app.notifee.notification-event', event));
   const nativeModules = {
     ...STATELESS_MODULES,
     ...createLocationModules(phone.location.libraries, emitEvent),
@@ -162,8 +165,8 @@ export function createPhoneDouble(os) {
 
   return {
     ...phone,
-    startProcess(nextEmitEvent) {
-      emitToProcess = nextEmitEvent;
+    startProcess(entryPoints) {
+      ({ emitEvent: emitToProcess, runHeadlessTask } = entryPoints);
       databaseModule = createSqliteModuleDouble(databaseFile);
       return { ...nativeModules, SQLite: databaseModule };
     },

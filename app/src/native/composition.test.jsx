@@ -3,17 +3,28 @@ import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
 import { readSharedActivityRows, SAMPLE_ARCHIVE } from '@lapwing/test/support/phone/phoneFiles.js';
 import { startDesktopPeer } from '@lapwing/test/support/phone/startDesktopPeer.jsx';
 import { startPhoneApp } from '@lapwing/test/support/phone/startPhoneApp.jsx';
+import { createSensorSimulator } from '@lapwing/test/support/recorder/createSensorSimulator.js';
 import config from '../../config.json';
 
 const METRES_PER_DEGREE = 111_195;
 const DAY_MS = 86_400_000;
+const WORKOUT = {
+  name: 'Treadmill 400',
+  sport: 'run',
+  steps: [
+    { kind: 'work', length: { type: 'distance', value: 400 } },
+    { kind: 'recovery', length: { type: 'time', value: 120 } },
+    { kind: 'coolDown', length: { type: 'time', value: 300 } },
+  ],
+};
 // With an empty cache, Jest transforms the whole app inside the first test.
 const TIMEOUT_MS = 300_000;
 
 jest.setTimeout(TIMEOUT_MS);
 
-async function pressControl({ fireEvent, screen }, role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+async function pressControl({ fireEvent, screen, waitFor }, role, name) {
+  // In one step, because a render in between could unmount the control.
+  await waitFor(() => fireEvent.press(screen.getByRole(role, { name, disabled: false })));
   await waitForPendingWork();
 }
 
@@ -125,6 +136,59 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
       { Source: 'file', 'Distance (km)': '2', Sport: 'ride', Time: '08:00:00' },
       { Source: 'file', 'Distance (km)': '2', Title: 'Café loop' },
     ]);
+  });
+
+  it('guides a treadmill workout on a locked phone, then measures a ride and a row', async () => {
+    const app = startPhoneApp(os);
+    const { phone, screen } = app;
+    const { recorder } = await app.getServices();
+    const emitSecond = createSensorSimulator(phone.bluetooth.emitPayload);
+    const sensorNames = [
+      'Gym treadmill',
+      'Stride sensor',
+      'Smart trainer',
+      'Speed sensor',
+      'Air rower',
+    ];
+    async function exercise(sport, durationS, speedMps) {
+      for (let timeS = 1; timeS <= durationS; timeS++) {
+        phone.clock.advanceTime(1000);
+        emitSecond({ sport, speedMps });
+        if (timeS % 5 === 0) await waitForPendingWork();
+      }
+      return (await recorder.getState()).recording.totals;
+    }
+
+    await pressControl(app, 'tab', /^Record/);
+    await pressControl(app, 'button', /^Sensors/);
+    for (const name of sensorNames) await pressControl(app, 'button', `Pair ${name}`);
+    await app.waitFor(() => expect(screen.getAllByText(/battery 80%/)).toHaveLength(5));
+    await recorder.startRecording({ sport: 'run', isIndoor: true, workout: WORKOUT });
+    await setForeground(app, false);
+
+    expect(await exercise('run', 100, 5)).toMatchObject({ distanceM: 500, avgCadence: 88 });
+    expect(phone.output.spokenTexts.join(' ')).toMatch(/400 metres.+Recovery\. 2 minutes/);
+    expect(app.ReactNative.Vibration.vibrate).toHaveBeenCalled();
+    await app.waitFor(() =>
+      expect(phone.notifications.getNotifications()).toMatchObject(
+        isAndroid ? [{ body: '0.50 km', android: { showChronometer: true } }] : [],
+      ),
+    );
+    expect(phone.notifications.getPostCount()).toBeLessThanOrEqual(1 + 100 / 20);
+    await (isAndroid ? phone.notifications.pressAction(1) : recorder.startLap());
+    await app.waitFor(() => expect(phone.output.spokenTexts.at(-1)).toMatch(/Cool-down/));
+
+    for (const [sport, avgCadence] of [
+      ['ride', 88],
+      ['row', 24],
+    ]) {
+      await recorder.startNextLeg({ sport, isIndoor: true, hasTransition: false });
+      expect(await exercise(sport, 60, 4)).toMatchObject({
+        distanceM: 59 * 4,
+        avgPowerW: 214,
+        avgCadence,
+      });
+    }
   });
 
   it('sells Pro, warns of shoes that a watch workout wore, syncs with a desktop, and lapses', async () => {

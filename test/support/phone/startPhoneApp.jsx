@@ -40,6 +40,10 @@ function launchApp(phone) {
   jest.doMock(PLATFORM_MODULE, () => jest.requireActual(`${PLATFORM_MODULE}.${phone.os}.js`));
   const ReactNative = jest.requireActual('react-native');
   const { AppRegistry, AppState, DeviceEventEmitter, NativeModules } = ReactNative;
+  const taskProviders = new Map();
+  jest
+    .spyOn(AppRegistry, 'registerHeadlessTask')
+    .mockImplementation((name, getTask) => taskProviders.set(name, getTask));
   const platformConstants = {
     ...NativeModules.PlatformConstants.getConstants(),
     ...(phone.os === 'android' && { Model: 'Pixel', Version: 34 }),
@@ -47,7 +51,10 @@ function launchApp(phone) {
   Object.assign(
     NativeModules,
     { PlatformConstants: { getConstants: () => platformConstants } },
-    phone.startProcess((name, body) => DeviceEventEmitter.emit(name, body)),
+    phone.startProcess({
+      emitEvent: (name, body) => DeviceEventEmitter.emit(name, body),
+      runHeadlessTask: (name, data) => taskProviders.get(name)?.()(data),
+    }),
   );
   ReactNative.Linking.openURL.mockResolvedValue();
   phone.appState.setForeground(true);
