@@ -1,3 +1,4 @@
+import { measuresDistance } from '@lapwing/shared/recording/sensors/pairedSensor.js';
 import { api } from '../api.js';
 import { useServices } from '../dependencies.js';
 
@@ -52,4 +53,10 @@ export function useIsRestoring() {
 export function usePairedSensorKinds() {
   const { pairedSensors = [] } = useGetSensorStatusQuery().data ?? {};
   return pairedSensors.flatMap(({ kinds, measurements = kinds }) => measurements);
+}
+
+/** A connected sensor that measures the distance of `sport`, if there is one. */
+export function useDistanceSensor(sport) {
+  const { pairedSensors = [] } = useGetSensorStatusQuery().data ?? {};
+  return pairedSensors.find(sensor => sensor.isConnected && measuresDistance(sensor, sport));
 }

@@ -1,25 +1,34 @@
-import { measuresDistance } from '@lapwing/shared/recording/sensors/pairedSensor.js';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/content/Card.jsx';
 import { IconTile } from '../../../components/content/IconTile.jsx';
 import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
+import { Text } from '../../../components/content/Text.jsx';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { TrackMap } from '../../../components/map/TrackMap.jsx';
-import { useGetSensorStatusQuery } from '../../../data/record/recordApi.js';
+import { useDistanceSensor, useGetSensorStatusQuery } from '../../../data/record/recordApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { WatchRow } from '../../Watch/WatchRow.jsx';
-import { GpsBadge } from '../GpsBadge.jsx';
-import { PairedSensorRow, SensorIcon } from '../sensors/SensorRow.jsx';
+import { SensorIcon } from '../sensors/SensorRow.jsx';
 
-function GpsRow({ gps: { access, quality, accuracyM }, onAccessPress }) {
+const COLORS_BY_QUALITY = { strong: 'successText', fair: 'warningText', weak: 'dangerText' };
+
+function GpsRow({ gps: { access, quality, accuracyM }, onAccessPress, style }) {
   const { t } = useTranslation('record');
   const { formatQuantity } = useFormatter();
   const isOff = quality === 'off';
-  const signalCaption = accuracyM
-    ? t('gps.accuracy', { accuracy: formatQuantity('elevation', accuracyM) })
-    : t('gps.searching');
+  const accuracyText = accuracyM ? ` · ${formatQuantity('elevation', accuracyM)}` : '';
+  const signalCaption = (
+    <>
+      <Text variant="caption" weight="bold" color={COLORS_BY_QUALITY[quality] ?? 'textSecondary'}>
+        {t(`gps.quality.${quality}`)}
+      </Text>
+      {accuracyText}
+    </>
+  );
   return (
     <ListRow
       leading={
@@ -30,47 +39,49 @@ function GpsRow({ gps: { access, quality, accuracyM }, onAccessPress }) {
       }
       title={t('gps.title')}
       caption={isOff ? t(`location.${access}.caption`) : signalCaption}
-      trailing={<GpsBadge quality={quality} />}
       onPress={isOff ? onAccessPress : undefined}
+      style={style}
     />
   );
 }
 
 function IndoorRow({ sport }) {
   const { t } = useTranslation('sensors');
-  const sensor = useGetSensorStatusQuery().data?.pairedSensors.find(
-    candidate => candidate.isConnected && measuresDistance(candidate, sport),
-  );
+  const sensor = useDistanceSensor(sport);
   const texts = sensor
     ? t('indoorDistance', { name: sensor.name ?? t('unnamed'), returnObjects: true })
     : { title: t('record:timeOnly'), caption: t('record:indoorNote') };
   return <ListRow leading={<IconTile icon="timer-outline" />} {...texts} />;
 }
 
-function SensorRows({ sensorValues }) {
-  const { t } = useTranslation('record');
-  const navigation = useNavigation();
+function useSensorSummary({ hr, powerW }) {
+  const { t } = useTranslation('sensors');
+  const { formatQuantity } = useFormatter();
   const { pairedSensors = [], access } = useGetSensorStatusQuery().data ?? {};
-  const openSensors = () => navigation.navigate('Sensors');
-  if (pairedSensors.length === 0) {
-    return (
-      <ListRow
-        leading={<SensorIcon />}
-        title={t('sensors:title')}
-        caption={t('sensors:addCaption')}
-        onPress={openSensors}
-      />
-    );
-  }
-  return pairedSensors.map(sensor => (
-    <PairedSensorRow
-      key={sensor.id}
-      sensor={sensor}
-      access={access}
-      sensorValues={sensorValues}
-      onPress={openSensors}
+  if (pairedSensors.length === 0) return t('summary.none');
+  if (access && access !== 'granted') return t(`${access}.title`);
+  const total = pairedSensors.length;
+  const count = pairedSensors.filter(({ isConnected }) => isConnected).length;
+  const texts = compact([
+    hr && formatQuantity('heartRate', hr),
+    powerW && formatQuantity('power', powerW),
+  ]);
+  if (count < total || texts.length === 0) texts.push(t('summary.connected', { count, total }));
+  return texts.join(' · ');
+}
+
+function SensorsRow({ sensorValues, style }) {
+  const { t } = useTranslation('sensors');
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<SensorIcon />}
+      title={t('title')}
+      caption={useSensorSummary(sensorValues)}
+      onPress={() => navigation.navigate('Sensors')}
+      style={style}
     />
-  ));
+  );
 }
 
 /** What will measure the activity: the position with its GPS quality, sensors and the watch. */
@@ -78,6 +89,8 @@ export function ReadinessCard({ sport, isIndoor, gps, sensorValues, onAccessPres
   const { t } = useTranslation('record');
   const styles = useStyles();
   const hasMap = !isIndoor && gps.quality !== 'off';
+  const isSideBySide = !useIsNarrow() && hasMap;
+  const cellStyle = isSideBySide && styles.cell;
   return (
     <Card style={[styles.card, hasMap && styles.growing]}>
       {hasMap && (
@@ -85,12 +98,14 @@ export function ReadinessCard({ sport, isIndoor, gps, sensorValues, onAccessPres
       )}
       <View style={styles.rows}>
         <ListGroup>
-          {isIndoor ? (
-            <IndoorRow sport={sport} />
-          ) : (
-            <GpsRow gps={gps} onAccessPress={onAccessPress} />
-          )}
-          <SensorRows sensorValues={sensorValues} />
+          <View style={isSideBySide && styles.pair}>
+            {isIndoor ? (
+              <IndoorRow sport={sport} />
+            ) : (
+              <GpsRow gps={gps} onAccessPress={onAccessPress} style={cellStyle} />
+            )}
+            <SensorsRow sensorValues={sensorValues} style={cellStyle} />
+          </View>
           <WatchRow />
         </ListGroup>
       </View>
@@ -102,5 +117,7 @@ const useStyles = createStyles(({ spacing }) => ({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   growing: { flexGrow: 1 },
   map: { flexGrow: 1, minHeight: 130 },
+  pair: { flexDirection: 'row' },
+  cell: { flex: 1 },
   rows: { paddingHorizontal: spacing.lg },
 }));

@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { Header } from '../../../components/layout/Header.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { useCallRecorderMutation } from '../../../data/record/recordApi.js';
+import { useCallRecorderMutation, useDistanceSensor } from '../../../data/record/recordApi.js';
 import {
   selectIsIndoor,
   selectRecordSettings,
@@ -64,6 +64,7 @@ export function ReadyView({ gps, sensorValues }) {
   const [equipmentIds, setEquipmentIds] = useState(null);
   const accessSheet = useOverlay();
   const isIndoor = useSelector(selectIsIndoor);
+  const hasDistance = Boolean(useDistanceSensor(sport)) || !isIndoor;
   const guidance = { workout: useChosenWorkout(), targetReferences: useTargetReferences(sport) };
   const setup = { sport, subSport, customSportName, isIndoor, equipmentIds, options, ...guidance };
   useRecorderPreview(!isIndoor);
@@ -110,7 +111,7 @@ export function ReadyView({ gps, sensorValues }) {
       <ListCard>
         <WorkoutRow workout={guidance.workout} />
       </ListCard>
-      {guidance.workout && <WorkoutNotices {...guidance} hasDistance={!isIndoor} />}
+      {guidance.workout && <WorkoutNotices {...guidance} hasDistance={hasDistance} />}
       <RecordEquipmentCard
         sport={sport}
         isIndoor={isIndoor}

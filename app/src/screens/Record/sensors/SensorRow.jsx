@@ -1,9 +1,6 @@
-import { VALUE_NAMES_BY_MEASUREMENT } from '@lapwing/shared/recording/sensors/pairedSensor.js';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/content/IconTile.jsx';
 import { ListRow } from '../../../components/content/ListRow.jsx';
-import { Text } from '../../../components/content/Text.jsx';
-import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 
 const ICONS_BY_MEASUREMENT = {
@@ -13,8 +10,6 @@ const ICONS_BY_MEASUREMENT = {
   cadence: 'rotate-right',
 };
 const MACHINE_KINDS = ['indoorBike', 'treadmill', 'rower'];
-// These show their speed as the sport's pace.
-const SPORTS_BY_DISTANCE_KIND = { footPod: 'run', treadmill: 'run', rower: 'row' };
 
 function getMainMeasurement({ kinds, measurements = kinds }) {
   const [measurement = 'heartRate'] = measurements;
@@ -53,30 +48,10 @@ function getStatusKey({ isConnected, batteryPercent }, access) {
   return access === 'granted' ? 'connecting' : 'disconnected';
 }
 
-export function PairedSensorRow({ sensor, access, sensorValues, ...rowProps }) {
+export function PairedSensorRow({ sensor, access, ...rowProps }) {
   const { t } = useTranslation('sensors');
-  const measurement = getMainMeasurement(sensor);
-  const valueName = VALUE_NAMES_BY_MEASUREMENT[measurement];
-  const reading = sensor.isConnected ? sensorValues?.[valueName] : null;
-  const sport = SPORTS_BY_DISTANCE_KIND[sensor.distanceKinds?.[0]];
-  const { value, unit } = useFormatter().formatQuantityParts(measurement, reading, { sport });
-  return (
-    <SensorRow
-      sensor={sensor}
-      statusText={t(`status.${getStatusKey(sensor, access)}`, {
-        percent: sensor.batteryPercent,
-      })}
-      trailing={
-        Boolean(unit) && (
-          <Text variant="small" color="textSecondary">
-            <Text variant="subtitle" isTabular>
-              {value}
-            </Text>{' '}
-            {unit}
-          </Text>
-        )
-      }
-      {...rowProps}
-    />
-  );
+  const statusText = t(`status.${getStatusKey(sensor, access)}`, {
+    percent: sensor.batteryPercent,
+  });
+  return <SensorRow sensor={sensor} statusText={statusText} {...rowProps} />;
 }

@@ -4,8 +4,8 @@ import { union } from 'es-toolkit/array';
 import { isDistanceKind } from './createSourceSelector.js';
 import { DEFAULT_WHEEL } from './wheelCalibration.js';
 
-/** The name in the recorder's `sensorValues` of each measurement, most characteristic first. */
-export const VALUE_NAMES_BY_MEASUREMENT = {
+// In the order in which they characterise a sensor.
+const VALUE_NAMES_BY_MEASUREMENT = {
   power: 'powerW',
   speed: 'speedMps',
   heartRate: 'hr',
