@@ -29,10 +29,12 @@ export async function createBaseAdapters({ onWaitingForLock } = {}) {
     createOpfsBlobStore(),
   ]);
   const fileSystem = createFakeFileSystem(persistedBlobs);
+  const locale = createLocale();
   return {
     coreAdapters: {
       database,
       fileSystem,
+      locale,
       secureStore: createFakeSecureStore(keyValueStorage),
       networkMonitor: createFakeNetworkMonitor(),
       appStateMonitor: createFakeAppStateMonitor(),
@@ -45,7 +47,7 @@ export async function createBaseAdapters({ onWaitingForLock } = {}) {
       incomingFiles: createFakeIncomingFiles(),
       shareSheet: createShareSheet(fileSystem.getBlob),
       keyValueStorage,
-      locale: createLocale(),
+      locale,
       datePicker,
       mapView: IframeMapView,
     },

@@ -151,6 +151,7 @@ export const WORKOUTS = {
     cadence: 91,
     climbRate: 6,
     rpe: 9,
+    isRace: true,
     tags: ['race'],
     titles: ['Club championship', 'City race', 'Midnattsloppet'],
   },

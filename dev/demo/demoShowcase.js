@@ -2,7 +2,13 @@
 import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { mapSeries } from '@lapwing/shared/track/mapSeries.js';
 import { HOME, WORKOUTS } from './demoAthlete.js';
-import { buildCircuit, buildFullSeries, chooseRoute, drawRoute } from './demoTracks.js';
+import {
+  buildCircuit,
+  buildFullSeries,
+  chooseRoute,
+  chooseRouteFrom,
+  drawRoute,
+} from './demoTracks.js';
 
 const START_S = 9 * SECONDS_PER_HOUR;
 const MAX_DRAFT_COUNT = 3;
@@ -11,9 +17,9 @@ const STANDSTILL_DURATION_S = 2.5 * SECONDS_PER_HOUR;
 const STANDSTILL_INTERVAL_S = 5;
 const RESTART_DELAY_S = 41;
 const HARBOUR_BUOYS = [
-  [57.7022, 11.944],
-  [57.7034, 11.9405],
-  [57.7042, 11.9447],
+  [57.7036, 11.9525],
+  [57.7042, 11.9483],
+  [57.7058, 11.9518],
 ];
 const TRANSITIONS_S = [134, 86];
 
@@ -86,8 +92,11 @@ function buildSplitRide(day, random) {
 function buildTriathlon(day, random) {
   const legs = [
     [{ ...WORKOUTS.lakeSwim, speedMps: 0.9, avgHr: 152 }, buildCircuit(HARBOUR_BUOYS, 750)],
-    [{ ...WORKOUTS.roadRide, speedMps: 9.4, avgHr: 163 }, chooseRoute(20_000)],
-    [{ ...WORKOUTS.race, speedMps: 3.8 }, chooseRoute(5000)],
+    [
+      { ...WORKOUTS.roadRide, speedMps: 9.4, avgHr: 163 },
+      chooseRouteFrom(HARBOUR_BUOYS[0], 20_000),
+    ],
+    [{ ...WORKOUTS.race, speedMps: 3.8 }, chooseRouteFrom(HARBOUR_BUOYS[0], 5500)],
   ];
   let offsetS = 0;
   return legs.map(([workout, route], legIndex) => {
@@ -96,6 +105,8 @@ function buildTriathlon(day, random) {
       sport: workout.sport,
       subSport: workout.subSport,
       title: 'Harbour triathlon',
+      race: { officialTimeS: null },
+      multisport: { key: `demo:triathlon:${day.localMidnightMs}`, legIndex, legCount: legs.length },
       series,
     });
     offsetS += Math.round(series.t.at(-1)) + TRANSITIONS_S[legIndex];

@@ -2,6 +2,7 @@ import { computeDistanceM, RADIANS_PER_DEGREE } from '@lapwing/shared/calc/geo.j
 import { buildPath } from '@lapwing/shared/paths/buildPath.js';
 import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
 import polyline from '@mapbox/polyline';
+import { minBy } from 'es-toolkit/array';
 import { HOME } from './demoAthlete.js';
 import streetRoutes from './streetRoutes.json' with { type: 'json' };
 
@@ -35,6 +36,9 @@ const COMMUTES = streetRoutes.commutePolylines
   .map(decodeLoop)
   .flatMap(commute => [commute, measureLoop(commute.points.toReversed())]);
 
+const isNearLength = (lengthM, targetM) =>
+  Math.abs(lengthM / targetM - 1) <= LENGTH_TOLERANCE_RATIO;
+
 const buildRoute = (loop, loopCount = 1, scale = 1) => ({
   loop,
   loopCount,
@@ -50,6 +54,17 @@ export function chooseRoute(targetDistanceM) {
   return buildRoute(loop, loopCount, Math.min(1, targetDistanceM / LOOPS[0].lengthM));
 }
 
+/** The loop of about `targetDistanceM` that passes nearest to `position`, started there. */
+export function chooseRouteFrom(position, targetDistanceM) {
+  const starts = OCCASIONAL_LOOPS.filter(({ lengthM }) =>
+    isNearLength(lengthM, targetDistanceM),
+  ).flatMap(({ points }) => points.map((_, index) => ({ points, index })));
+  const { points, index } = minBy(starts, start =>
+    computeDistanceM(...start.points[start.index], ...position),
+  );
+  return buildRoute(measureLoop([...points.slice(index), ...points.slice(1, index + 1)]));
+}
+
 /** Laps of the polygon `corners`, such as a course of buoys. */
 export function buildCircuit(corners, targetDistanceM) {
   const loop = measureLoop([...corners, corners[0]]);
@@ -62,9 +77,8 @@ export function drawRoute(workout, targetDistanceM, random) {
   const drawLoop = loops => loops[Math.floor(random() * loops.length)];
   if (workout.isCommute) return buildRoute(drawLoop(COMMUTES));
   const favourite = chooseRoute(targetDistanceM);
-  const alternatives = OCCASIONAL_LOOPS.filter(
-    ({ lengthM }) =>
-      Math.abs((lengthM * favourite.loopCount) / targetDistanceM - 1) <= LENGTH_TOLERANCE_RATIO,
+  const alternatives = OCCASIONAL_LOOPS.filter(({ lengthM }) =>
+    isNearLength(lengthM * favourite.loopCount, targetDistanceM),
   );
   return alternatives.length === 0 || random() < FAVOURITE_PROBABILITY
     ? favourite

@@ -81,8 +81,17 @@ function drawDraft({ day, slotIndex, slotCount, trackDetail }, random) {
   const effort = drawEffort(workout, location, slotLengthS, random);
   const startS =
     DAY_START_S + slotIndex * slotLengthS + random() * (slotLengthS - effort.totals.durationS);
+  const source = drawItem(random, [
+    'file',
+    'file',
+    'health',
+    workout.isIndoor ? 'manual' : 'recorded',
+  ]);
+  const fileDeviceName = workout.sport === 'ride' ? 'Garmin Edge 530' : 'Garmin Forerunner 255';
   const draft = {
-    source: drawItem(random, ['file', 'file', 'health', workout.isIndoor ? 'manual' : 'recorded']),
+    source,
+    deviceName: { file: fileDeviceName, health: 'Apple Watch' }[source],
+    race: workout.isRace ? { officialTimeS: effort.totals.durationS - 2 } : null,
     sport: workout.sport,
     subSport: workout.subSport,
     isIndoor: workout.isIndoor,

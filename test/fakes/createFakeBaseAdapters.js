@@ -2,6 +2,7 @@ import { createUnavailableSegmentSource } from '@lapwing/shared/segments/segment
 import { createFakeAppStateMonitor } from './createFakeAppStateMonitor.js';
 import { createFakeClock } from './createFakeClock.js';
 import { createFakeFileSystem } from './createFakeFileSystem.js';
+import { createFakeLocale } from './createFakeLocale.js';
 import { createFakeNetworkMonitor } from './createFakeNetworkMonitor.js';
 import { createFakeNotificationService } from './createFakeNotificationService.js';
 import { createFakeSecureStore } from './createFakeSecureStore.js';
@@ -13,6 +14,7 @@ export function createFakeBaseAdapters() {
     bundledStreetMaps: { listFiles: async () => [] },
     clock: createFakeClock(),
     fileSystem: createFakeFileSystem(),
+    locale: createFakeLocale(),
     networkMonitor: createFakeNetworkMonitor(),
     notificationService: createFakeNotificationService(),
     secureStore: createFakeSecureStore(),

@@ -2,10 +2,24 @@
 import { SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 
+const RANGE_FIELDS = [
+  'distanceM',
+  'durationS',
+  'avgSpeedMps',
+  'ascentM',
+  'avgHr',
+  'avgPowerW',
+  'trainingLoad',
+  'rpe',
+];
+
 const isWithin = (value, min, max) =>
   (min == null || (value !== null && value >= min)) &&
   (max == null || (value !== null && value <= max));
 const matchesAny = (choices = [], isMatch) => choices.length === 0 || choices.some(isMatch);
+
+const hasEquipment = ({ equipmentIds }, id) =>
+  id === 'none' ? equipmentIds.length === 0 : equipmentIds.includes(id);
 
 function matchesSport({ sport, subSport }, { sports = [], subSports = [] }) {
   if (sports.length === 0) return matchesAny(subSports, name => name === subSport);
@@ -16,8 +30,8 @@ function matchesSport({ sport, subSport }, { sports = [], subSports = [] }) {
 function matchesPlace({ place }, { places = [], countries = [] }) {
   return (
     places.length + countries.length === 0 ||
-    places.includes(place) ||
-    countries.some(country => place?.endsWith(`, ${country}`))
+    places.some(name => place && foldText(name) === foldText(place)) ||
+    countries.some(country => place?.toLowerCase().endsWith(`, ${country.toLowerCase()}`))
   );
 }
 
@@ -34,18 +48,35 @@ function matchesSearch({ title, notes, place, tags, equipmentNames }, { search }
     .every(word => texts.some(text => text.includes(word)));
 }
 
+function isExcluded(activity, filter) {
+  const { excludedPlaces: places = [], excludedCountries: countries = [] } = filter;
+  return (
+    filter.excludedSports?.includes(activity.sport) ||
+    filter.excludedSubSports?.includes(activity.subSport) ||
+    filter.excludedTags?.some(tag => matchesTags(activity, { tags: [tag] })) ||
+    filter.excludedEquipmentIds?.some(id => hasEquipment(activity, id)) ||
+    (places.length + countries.length > 0 && matchesPlace(activity, { places, countries }))
+  );
+}
+
 /** `activities` are as describeActivity returns them, with `equipmentNames`. */
 export function filterActivities(activities, filter) {
+  const rangeFields = RANGE_FIELDS.filter(field => filter[field]);
   return activities.filter(
     activity =>
       [matchesSport, matchesPlace, matchesTags].every(isMatch => isMatch(activity, filter)) &&
       isWithin(activity.localDate, filter.fromDate, filter.toDate) &&
       matchesAny(filter.sources, source => source === activity.source) &&
-      matchesAny(filter.equipmentIds, id =>
-        id === 'none' ? activity.equipmentIds.length === 0 : activity.equipmentIds.includes(id),
+      matchesAny(filter.equipmentIds, id => hasEquipment(activity, id)) &&
+      matchesAny(filter.deviceNames, name => name === activity.deviceName) &&
+      matchesAny(
+        filter.weekdays,
+        weekday => weekday === new Date(activity.localDate).getUTCDay(),
       ) &&
+      (filter.isRace ?? Boolean(activity.race)) === Boolean(activity.race) &&
+      !isExcluded(activity, filter) &&
       (filter.isIndoor ?? activity.isIndoor) === activity.isIndoor &&
-      ['distanceM', 'durationS', 'ascentM', 'avgHr'].every(field =>
+      rangeFields.every(field =>
         isWithin(activity[field], filter[field]?.min, filter[field]?.max),
       ) &&
       matchesSearch(activity, filter),
@@ -54,13 +85,23 @@ export function filterActivities(activities, filter) {
 
 const compareValues = (a, b) => Number(a > b) - Number(a < b);
 
+const SORT_VALUE_READERS = {
+  tags: ({ tags }) => tags.map(foldText).sort().join('\t') || null,
+  equipment: ({ equipmentNames }) => equipmentNames.map(foldText).sort()[0] ?? null,
+};
+
+function getSortValue(activity, field) {
+  if (SORT_VALUE_READERS[field]) return SORT_VALUE_READERS[field](activity);
+  return typeof activity[field] === 'string' ? foldText(activity[field]) : activity[field];
+}
+
 export function sortActivities(activities, { field, direction }) {
   const sign = direction === 'asc' ? 1 : -1;
   return activities
     .map(activity => {
       const localTimeMs = activity.startTimeMs + activity.utcOffsetS * 1000;
-      const value = field === 'date' ? localTimeMs : activity[field];
-      return { activity, localTimeMs, value: typeof value === 'string' ? foldText(value) : value };
+      const value = field === 'date' ? localTimeMs : getSortValue(activity, field);
+      return { activity, localTimeMs, value };
     })
     .sort(
       (a, b) =>

@@ -32,7 +32,7 @@ export function bindEarlierTracks(map, store, host) {
     const isLoaded =
       loadedView?.bounds.contains(map.getBounds()) &&
       map.getZoom() - loadedView.zoom < RELOAD_ZOOM_DELTA;
-    if (!isLoaded) loadRoutes().catch(console.error);
+    if (!isLoaded && !store.state.heatPathIds) loadRoutes().catch(console.error);
   });
   store.bindLayers(['theme'], ({ theme }) => [lines.setStyle({ color: theme.earlierTrack })]);
 }

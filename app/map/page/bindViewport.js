@@ -16,7 +16,13 @@ export function bindViewport(map, store) {
   let lastGestureTimeMs = -Infinity;
   let isCentered = false;
 
-  function fitView({ vertices, padding }) {
+  function fitView({ vertices: trackVertices, area, padding }) {
+    const vertices = area
+      ? [
+          [area.south, area.west],
+          [area.north, area.east],
+        ]
+      : trackVertices;
     if (vertices.length === 0) {
       if (!isCentered) map.setView(WORLD_CENTER, WORLD_ZOOM, { animate: false });
       return;
@@ -45,11 +51,13 @@ export function bindViewport(map, store) {
   };
   map.on('drag dblclick keydown', recordGesture);
   L.DomEvent.on(map.getContainer(), 'wheel touchmove', recordGesture);
-  map.on('resize', () => {
+  map.on('resize', ({ oldSize }) => {
+    // An area is only where the view opens.
+    if (store.state.area && oldSize.x * oldSize.y > 0) return;
     if (store.state.vertices && lastGestureTimeMs === -Infinity) fitView(store.state);
   });
 
-  store.subscribe(['vertices', 'padding'], fitView);
+  store.subscribe(['vertices', 'area', 'padding'], fitView);
   store.subscribe(['position', 'isFollowing'], followPosition);
   store.subscribe(['isInteractive'], ({ isInteractive }) =>
     GESTURE_NAMES.forEach(name => (isInteractive ? map[name].enable() : map[name].disable())),

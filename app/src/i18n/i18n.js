@@ -18,6 +18,7 @@ import settings from './en/settings.json';
 import sources from './en/sources.json';
 import subscription from './en/subscription.json';
 import sync from './en/sync.json';
+import views from './en/views.json';
 import watch from './en/watch.json';
 import workouts from './en/workouts.json';
 
@@ -40,6 +41,7 @@ const en = {
   sources,
   subscription,
   sync,
+  views,
   watch,
   workouts,
 };

@@ -31,11 +31,13 @@ export async function createBaseAdapters() {
   const fileCache = createFileCache(DocumentPicker, RNFS);
   const clock = createClock({ LapwingClock, Localize });
   setDeviceClock(clock);
+  const locale = createLocale(Localize);
   return {
     coreAdapters: {
       database,
       fileSystem: createFileSystem(RNFS),
       clock,
+      locale,
       secureStore: createSecureStore(Keychain),
       networkMonitor,
       appStateMonitor: createAppStateMonitor(AppState),
@@ -45,7 +47,7 @@ export async function createBaseAdapters() {
       incomingFiles: createIncomingFiles(LapwingInbox, fileCache),
       shareSheet: createShareSheet(Share),
       keyValueStorage: createAsyncStorage('settings'),
-      locale: createLocale(Localize),
+      locale,
     },
   };
 }

@@ -17,6 +17,8 @@ import { ReplaceScreen } from '../screens/Equipment/forms/ReplaceScreen.jsx';
 import { HealthImportScreen } from '../screens/HealthImport/HealthImportScreen.jsx';
 import { HistoryScreen } from '../screens/History/HistoryScreen.jsx';
 import { ImportScreen } from '../screens/Import/ImportScreen.jsx';
+import { MultisportEditScreen } from '../screens/Multisport/MultisportEditScreen.jsx';
+import { MultisportScreen } from '../screens/Multisport/MultisportScreen.jsx';
 import { NeedsAttentionScreen } from '../screens/NeedsAttention/NeedsAttentionScreen.jsx';
 import { PastImportsScreen } from '../screens/PastImports/PastImportsScreen.jsx';
 import { PerformanceScreen } from '../screens/Performance/PerformanceScreen.jsx';
@@ -29,6 +31,7 @@ import { RecordScreen } from '../screens/Record/RecordScreen.jsx';
 import { TrimActivityScreen } from '../screens/Record/report/TrimActivityScreen.jsx';
 import { SensorsScreen } from '../screens/Record/sensors/SensorsScreen.jsx';
 import { WheelSizeScreen } from '../screens/Record/sensors/WheelSizeScreen.jsx';
+import { SameRouteScreen } from '../screens/SameRoute/SameRouteScreen.jsx';
 import { NewSegmentScreen } from '../screens/Segments/forms/NewSegmentScreen.jsx';
 import { EditSegmentScreen } from '../screens/Segments/forms/EditSegmentScreen.jsx';
 import { SegmentDetailScreen } from '../screens/Segments/SegmentDetailScreen.jsx';
@@ -63,11 +66,13 @@ export const STACK_SCREENS = {
   Equipment: withProGate(EquipmentScreen),
   EquipmentDetail: withProGate(EquipmentDetailScreen),
   History: withProGate(HistoryScreen),
+  Multisport: MultisportScreen,
   NeedsAttention: NeedsAttentionScreen,
   PastImports: PastImportsScreen,
   Performance: withProGate(PerformanceScreen),
   RecentlyDeleted: RecentlyDeletedScreen,
   RecordingOptions: RecordingOptionsScreen,
+  SameRoute: withProGate(SameRouteScreen),
   SegmentDetail: withProGate(SegmentDetailScreen),
   Segments: withProGate(SegmentsScreen),
   Sensors: SensorsScreen,
@@ -93,6 +98,7 @@ export const FULL_SCREENS = {
   HealthImport: HealthImportScreen,
   Import: ImportScreen,
   ManualEntry: ManualEntryScreen,
+  MultisportEdit: MultisportEditScreen,
   NewSegment: NewSegmentScreen,
   PairDesktop: PairDesktopScreen,
   Paywall: PaywallScreen,

@@ -49,6 +49,8 @@ export const LIGHT_COLORS = {
   mapRoad: '#FFFFFF',
   mapMainRoad: '#FFFFFF',
   mapRoadCasing: '#DADDD5',
+  // From once to often. On light land the darkest colour stands out most.
+  heat: ['#FFA24D', '#FF6A1F', '#C8470F', '#8F3514', '#4A1605'],
   metrics: { ...METRIC_COLORS, elevation: '#6B7280' },
   series: ['#274DD3', ...SECONDARY_SERIES_COLORS],
   sports: {
@@ -92,6 +94,7 @@ export const DARK_COLORS = {
   mapRoad: '#39404C',
   mapMainRoad: '#49515F',
   mapRoadCasing: '#12171C',
+  heat: ['#8F3514', '#C8470F', '#FF6A1F', '#FFA24D', '#FFE9B8'],
   metrics: { ...METRIC_COLORS, elevation: '#9CA3AF' },
   series: ['#93ABFF', ...SECONDARY_SERIES_COLORS],
   sports: {

@@ -8,6 +8,7 @@ import { createPlaceLookup } from '../adapters/createPlaceLookup.js';
 import { createSecureStore } from '../adapters/createSecureStore.js';
 import { createAccountAdapters } from '../connections/createAccountAdapters.js';
 import { createSyncTransport } from '../sync/createSyncTransport.js';
+import { createLocale } from '../window/adapters/createLocale.js';
 
 // A refused notice stays outstanding, and the next window shows it.
 const notificationService = {
@@ -34,6 +35,7 @@ export async function createAdapters({
     clock: createClock(),
     database,
     fileSystem,
+    locale: createLocale(),
     networkMonitor: createNetworkMonitor(syncOptions?.host),
     notificationService,
     placeLookup: createPlaceLookup(),

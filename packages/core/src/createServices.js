@@ -17,6 +17,7 @@ import { createEquipmentService } from './services/equipment/index.js';
 import { createHealthSampleStore } from './services/healthSamples/createHealthSampleStore.js';
 import { createPastImportService } from './services/import/createPastImportService.js';
 import { createFileImportService } from './services/import/index.js';
+import { createPathSearch } from './services/list/createPathSearch.js';
 import { createListServices } from './services/list/index.js';
 import { createMapService } from './services/maps/createMapService.js';
 import { registerPlaceWorker } from './services/places/registerPlaceWorker.js';
@@ -62,6 +63,7 @@ async function openStores(adapters, runtime) {
     recordExchange: createRecordExchange({ database, runExclusive, recordStore }),
     activityReader: createActivityReader({ database }),
     draftSaver: createDraftSaver({ database, clock, events, recordStore }),
+    pathSearch: createPathSearch({ database, dataDeletion: runtime.dataDeletion }),
     equipmentStore: createEquipmentStore({ database, recordStore }),
     healthSampleStore: createHealthSampleStore({ database, recordStore }),
     entitlementStore: createEntitlementStore({ database, clock, events }),
@@ -70,7 +72,7 @@ async function openStores(adapters, runtime) {
 
 /** The services that every host has. */
 function createLibraryServices(adapters, runtime, stores) {
-  const { database, clock, fileSystem, basemap } = adapters;
+  const { database, clock, locale, fileSystem, basemap } = adapters;
   const {
     events,
     lifecycle,
@@ -113,8 +115,17 @@ function createLibraryServices(adapters, runtime, stores) {
     subscription: { getEntitlement: entitlementStore.getEntitlement },
     athlete: createAthleteService({ recordStore, athleteStore }),
     ...activityServices,
-    ...createListServices({ database, clock, recordStore, draftSaver, entitlementStore }),
-    analysis: createAnalysisService({ database, clock, healthSampleStore }),
+    ...createListServices({
+      database,
+      clock,
+      locale,
+      recordStore,
+      activityReader,
+      draftSaver,
+      pathSearch: stores.pathSearch,
+      entitlementStore,
+    }),
+    analysis: createAnalysisService({ database, clock, locale, healthSampleStore }),
     compare: createCompareService({ database, activities: activityServices.activities }),
     maps: createMapService({ basemap, fileSystem, database, commit, runExclusive }),
     workouts: createWorkoutService({ database, recordStore }),

@@ -12,12 +12,9 @@ const FIRST_SEED = 10_000;
 const RUN_COUNT = Number(process.env.SAME_ROUTE_RUN_COUNT ?? 60);
 
 function isSameRoute(series, otherSeries) {
-  const { ranges, isMatch } = createRouteMatcher(buildPath(series).path);
+  const { isCandidate, isMatch } = createRouteMatcher(buildPath(series).path);
   const other = buildPath(otherSeries);
-  const isCandidate = Object.entries(ranges).every(
-    ([name, [min, max]]) => other[name] >= min && other[name] <= max,
-  );
-  return isCandidate && isMatch(other.path);
+  return isCandidate(other) && isMatch(other.path);
 }
 
 test('precision and recall reach 98% on noisy routes with near misses', async ({ annotate }) => {

@@ -1,4 +1,6 @@
 import { getMeasuredValue } from './activityValues.js';
+import { TEXT_SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
+import { MISSING_VALUE } from '../../i18n/numberFormat.js';
 
 export const FIELD_QUANTITIES = {
   distanceM: 'distance',
@@ -6,12 +8,14 @@ export const FIELD_QUANTITIES = {
   ascentM: 'elevation',
   avgHr: 'heartRate',
   avgPowerW: 'power',
+  avgCadence: 'cadence',
 };
 
-/** The `{value, unit}` text of a numeric `field` of a list row. */
+/** The `{value, unit}` text of a `field` of a list row. */
 export function formatRowValue(formatter, row, field) {
   if (field === 'durationS') return { value: formatter.formatDuration(row.durationS), unit: '' };
-  if (field === 'trainingLoad')
+  if (TEXT_SORT_FIELDS.includes(field)) return { value: row[field] ?? MISSING_VALUE, unit: '' };
+  if (!FIELD_QUANTITIES[field])
     return { value: formatter.formatNumber(getMeasuredValue(row, field)), unit: '' };
   return formatter.formatQuantityParts(FIELD_QUANTITIES[field], row[field], { sport: row.sport });
 }

@@ -1,4 +1,4 @@
-import { getWeekEnd, toDate } from '@lapwing/shared/analysis/dateSeries.js';
+import { toDate } from '@lapwing/shared/analysis/dateSeries.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ export function DateChart({ series, cursorX, valueText, children, ...chartProps 
   const dateText = barInterval
     ? t('week', {
         start: formatDate(date, { style: 'dayMonth' }),
-        end: formatDate(getWeekEnd(date)),
+        end: formatDate(toDate(cursorX + barInterval - 1)),
       })
     : formatDate(date, { style: 'weekdayDate' });
   const value = valueText ?? t('noData');

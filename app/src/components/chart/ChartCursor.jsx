@@ -9,10 +9,10 @@ const MIN_BAND_WIDTH_PX = 6;
 export function ChartCursor({ layout: { plot, xScale, yAxes }, series, cursorX, cursorIndex }) {
   const styles = useStyles();
 
-  function renderDot({ key, color, x, y, axisIndex = 0 }) {
+  function renderDot({ key, color, x, y, axisIndex = 0, hasCursor = true }) {
     const index = cursorIndex ?? findNearestIndex(x, cursorX);
     const hasValue = cursorX >= x[0] && cursorX <= x[x.length - 1] && Number.isFinite(y[index]);
-    if (!hasValue) return null;
+    if (!hasCursor || !hasValue) return null;
     const transform = [
       { translateX: xScale.toPx(x[index]) },
       { translateY: yAxes[axisIndex].scale.toPx(y[index]) },

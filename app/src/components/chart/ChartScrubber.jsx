@@ -7,9 +7,11 @@ const ACTIVATION_OFFSET_PX = 4;
 const SCROLL_OFFSET_PX = 12;
 const STEP_COUNT = 40;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const PRESSABLE_ACTIONS = [...ACCESSIBILITY_ACTIONS, { name: 'activate' }];
+const PRESS_ACTION_NAMES = ['activate', 'Enter'];
 const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 
-function createScrubGesture(xScale, onCursorChange) {
+function createScrubGesture(xScale, onCursorChange, onPress = onCursorChange) {
   const moveCursor = event => onCursorChange(xScale.toValue(event.x));
   return Gesture.Race(
     Gesture.Pan()
@@ -18,7 +20,10 @@ function createScrubGesture(xScale, onCursorChange) {
       .failOffsetY([-SCROLL_OFFSET_PX, SCROLL_OFFSET_PX])
       .onStart(moveCursor)
       .onUpdate(moveCursor),
-    Gesture.Tap().runOnJS(true).maxDistance(SCROLL_OFFSET_PX).onStart(moveCursor),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(SCROLL_OFFSET_PX)
+      .onStart(event => onPress(xScale.toValue(event.x))),
   );
 }
 
@@ -36,13 +41,22 @@ function findSteppedX({ series, xScale: { min, max } }, startX, direction) {
 }
 
 /** Covers a chart and moves its cursor by touch, arrow keys or a screen reader's swipes. */
-export function ChartScrubber({ label, series, xScale, cursorX, valueText, onCursorChange }) {
+export function ChartScrubber({
+  label,
+  series,
+  xScale,
+  cursorX,
+  valueText,
+  onCursorChange,
+  onPress,
+}) {
   const gesture = useMemo(
-    () => createScrubGesture(xScale, onCursorChange),
-    [xScale, onCursorChange],
+    () => createScrubGesture(xScale, onCursorChange, onPress),
+    [xScale, onCursorChange, onPress],
   );
   const currentX = cursorX ?? xScale.min;
-  const stepCursor = actionName => {
+  const runAction = actionName => {
+    if (PRESS_ACTION_NAMES.includes(actionName)) onPress?.(currentX);
     const direction = STEP_DIRECTIONS[actionName];
     if (direction) onCursorChange(findSteppedX({ series, xScale }, currentX, direction));
   };
@@ -58,9 +72,9 @@ export function ChartScrubber({ label, series, xScale, cursorX, valueText, onCur
         aria-valuemax={100}
         aria-valuenow={Math.round((100 * (currentX - xScale.min)) / (xScale.max - xScale.min))}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={event => stepCursor(event.nativeEvent.actionName)}
-        onKeyDown={event => stepCursor(event.nativeEvent.key)}
+        accessibilityActions={onPress ? PRESSABLE_ACTIONS : ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
+        onKeyDown={event => runAction(event.nativeEvent.key)}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>

@@ -32,7 +32,8 @@ function TooltipRow({ items, ratio }) {
  * - `series`: `[{key, color, x, y, axisIndex?, breakIndexes?, isFilled?, isDashed?, lineWidth?}]`.
  *   `x` ascends. A line ends at a null `y` and before each of `breakIndexes`. With `barInterval`,
  *   the step of `x`, a series is drawn as bars, which start at the values of `baseY` or at 0.
- *   A `pointLabel` is written below the first point.
+ *   `barRadiusPx` rounds their corners. A `pointLabel` is written below the first point. With
+ *   `hasCursor: false`, the cursor puts no dot on a series.
  * - `xAxis`: `{domain?, ticks?, kind?, origin?, formatTick?(value, {isLast})}`. Without `ticks`,
  *   they are at round offsets from `origin`; see listTicks for `kind`.
  * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
@@ -41,6 +42,7 @@ function TooltipRow({ items, ratio }) {
  * - `shadedRange`: `{startX, endX, label}`. The label is left out where it does not fit.
  * - `onCursorChange(x)` makes the chart scrubbable. The cursor is drawn at `cursorX`; `cursorIndex`
  *   selects its point where several share one x.
+ * - `onPress(x)` then takes the taps, which otherwise move the cursor.
  * - `tooltip`: the items of a ChartTooltip above the cursor. An empty array keeps its space.
  * - `valueText`: what a screen reader says at the cursor, by default the tooltip's text.
  */
@@ -55,6 +57,7 @@ export function SeriesChart({
   cursorX = null,
   cursorIndex,
   onCursorChange,
+  onPress,
   tooltip,
   valueText = tooltip?.map(item => item.text).join(', '),
 }) {
@@ -111,6 +114,7 @@ export function SeriesChart({
           cursorX={cursorX}
           valueText={valueText}
           onCursorChange={onCursorChange}
+          onPress={onPress}
         />
       )}
     </View>

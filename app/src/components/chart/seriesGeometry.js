@@ -98,6 +98,15 @@ function listDenseBars({ x, y, baseY, barInterval }, xScale) {
   return [...barsByLeft.values()];
 }
 
+function buildRoundedRectangle({ left, top, right, bottom }, maxRadiusPx) {
+  const radius = roundPx(Math.min(maxRadiusPx, (right - left) / 2, (bottom - top) / 2));
+  const drawCorner = (x, y) => `a${radius} ${radius} 0 0 1 ${x * radius} ${y * radius}`;
+  return (
+    `M${left} ${top + radius}${drawCorner(1, -1)}H${right - radius}${drawCorner(1, 1)}` +
+    `V${bottom - radius}${drawCorner(-1, 1)}H${left + radius}${drawCorner(-1, -1)}Z`
+  );
+}
+
 /** The SVG path of a series' bars, each from its `baseY`, or 0, up to its `y`. */
 export function buildBarPath(series, { xScale, yScale }) {
   const isDense = series.barInterval < MIN_GAPPED_INTERVAL_PX * xScale.unitsPerPx;
@@ -105,6 +114,8 @@ export function buildBarPath(series, { xScale, yScale }) {
     .filter(({ value, baseValue }) => value > baseValue)
     .map(({ left, right, value, baseValue }) => {
       const [top, bottom] = [value, baseValue].map(yScale.toPx).map(roundPx);
+      if (series.barRadiusPx)
+        return buildRoundedRectangle({ left, top, right, bottom }, series.barRadiusPx);
       return `M${left} ${bottom}V${top}H${right}V${bottom}Z`;
     })
     .join('');

@@ -28,12 +28,15 @@ function useAvailableStreetMaps() {
  *
  * - `track`: columns `{lat, lon, distM?, isBreak?}`. The view fits it, inside `padding`.
  * - `colorIndexes`: a result of getTrackColorIndex, or null, for each point of `track`.
+ * - `trackColors`: replaces the gradient that `colorIndexes` refer to.
  * - `highlight`: `{startIndex, endIndex}`. The rest of `track` is dimmed.
  * - `position`: `{lat, lon}` of the marker. With `isFollowing`, the view stays centred on it.
  * - `livePoints`: an append-only array of `{lat, lon, distM, isBreak?, colorIndex?}`, of which the
  *   first `livePointCount` are drawn. Only new points are sent; another array starts over.
  * - `route`: `{polyline, progressM, heading, returnPosition, rival}` of a route that is being
  *   followed. `rival` is `{lat, lon, label, isBest}`, and `heading` is in radians from north.
+ * - `heat`: `{pathIds, area, onDrawn({visibleCount, area}), onPress(pathIds), onError}` of a heat map,
+ *   which replaces the grey routes. The view fits `area`.
  * - `onStreetMapsPress`: makes the map say where it has no streets, as a link.
  * - `activityId`: the activity to leave out of the grey routes.
  * - `isInteractive`: allows panning and zooming. `onTrackPress(index)` works without it.
@@ -42,12 +45,14 @@ export function TrackMap({
   label,
   track,
   colorIndexes = null,
+  trackColors,
   highlight = null,
   position = null,
   isFollowing = false,
   livePoints,
   livePointCount = livePoints?.length,
   route,
+  heat,
   activityId,
   isInteractive = false,
   hasZoomButtons = false,
@@ -60,12 +65,12 @@ export function TrackMap({
 }) {
   const { t } = useTranslation('detail');
   const { mapView: MapView } = usePlatformAdapters();
-  const { maps } = useServices();
+  const { list, maps } = useServices();
   const styles = useStyles();
   const [hasStreets, setHasStreets] = useState(true);
   const streetMaps = useAvailableStreetMaps();
   const appTheme = useTheme();
-  const theme = useMemo(() => createMapTheme(appTheme), [appTheme]);
+  const theme = useMemo(() => createMapTheme(appTheme, trackColors), [appTheme, trackColors]);
   const pageStyle = useMemo(() => ({ backgroundColor: theme.land }), [theme]);
   const { lat, lon, distM, isBreak } = track ?? {};
   const pageTrack = useMemo(
@@ -89,6 +94,8 @@ export function TrackMap({
       routeProgressM: route?.progressM ?? 0,
       returnPosition: route?.returnPosition ?? null,
       rival: route?.rival ?? null,
+      heatPathIds: heat?.pathIds ?? null,
+      area: heat?.area ?? null,
       isFollowing,
       isInteractive,
       padding,
@@ -98,6 +105,10 @@ export function TrackMap({
     methods: {
       readTiles: range => maps.readTiles(range),
       listRoutes: bounds => maps.listRoutes({ bounds, excludedActivityId: activityId }),
+      readPaths: pathIds => list.readPaths(pathIds),
+      onHeatDrawn: view => void heat?.onDrawn(view),
+      onHeatPress: pathIds => void heat?.onPress(pathIds),
+      onHeatError: () => void heat?.onError(),
       onTrackPress: index => void onTrackPress?.(index),
       onCoverageChange: setHasStreets,
       onTrackDrawn: () => void onTrackDrawn?.(),

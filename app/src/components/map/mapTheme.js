@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { applyOpacity, DARK_COLORS, LIGHT_COLORS } from '../../theme/colors.js';
 
 const TRACK_COLOR_COUNT = 16;
+const HEAT_COLOR_COUNT = 64;
 
 const CHANNEL_OFFSETS = [1, 3, 5];
 
@@ -19,14 +20,14 @@ function sampleGradient(hexColors, ratio) {
 /** The colour bucket at `ratio`, which is clamped to 0..1. */
 export const getTrackColorIndex = ratio => Math.round(clamp(ratio, 0, 1) * (TRACK_COLOR_COUNT - 1));
 
+const listGradientColors = (hexColors, length) =>
+  Array.from({ length }, (_, index) => sampleGradient(hexColors, index / (length - 1)));
+
 /** The colour of each of a track's buckets, from the lowest value to the highest. */
-export const listTrackColors = colors =>
-  Array.from({ length: TRACK_COLOR_COUNT }, (_, index) =>
-    sampleGradient(colors.track, index / (TRACK_COLOR_COUNT - 1)),
-  );
+export const listTrackColors = colors => listGradientColors(colors.track, TRACK_COLOR_COUNT);
 
 /** The app's theme under the names that the map page uses. */
-export function createMapTheme({ colors, isDark }) {
+export function createMapTheme({ colors, isDark }, trackColors = listTrackColors(colors)) {
   return {
     land: colors.mapLand,
     water: colors.mapWater,
@@ -41,7 +42,8 @@ export function createMapTheme({ colors, isDark }) {
     earlierTrack: colors.mapTrack,
     casing: isDark ? colors.mapLand : colors.surface,
     track: colors.accentText,
-    trackColors: listTrackColors(colors),
+    trackColors,
+    heatColors: listGradientColors(colors.heat, HEAT_COLOR_COUNT),
     missing: colors.outline,
     start: colors.success,
     warning: colors.warning,

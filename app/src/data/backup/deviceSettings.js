@@ -1,6 +1,7 @@
 import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
 import { SPORTS, SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
-import { sortSchema } from '@lapwing/shared/list/listQuery.js';
+import { sortSchema, TOTALS_FIELDS, VIEW_TYPES } from '@lapwing/shared/list/listQuery.js';
+import { PERIOD_UNITS } from '@lapwing/shared/list/periods.js';
 import { customSportNameSchema } from '@lapwing/shared/schemas/fields.js';
 import { limitSchema } from '@lapwing/shared/schemas/recording.js';
 import { lengthSchema } from '@lapwing/shared/workouts/workoutSchema.js';
@@ -45,7 +46,12 @@ const DEVICE_SETTINGS_SCHEMAS = {
     }),
   ),
   // Without the filter, which would hide activities that have just been restored.
-  listView: defineFields({ sort: sortSchema }),
+  listView: defineFields({
+    sort: sortSchema,
+    viewType: z.enum(VIEW_TYPES),
+    totalsUnit: z.enum(PERIOD_UNITS),
+    totalsField: z.enum(TOTALS_FIELDS),
+  }),
   analysis: defineFields({ trayIds: namesSchema, plannedLoad: z.number().nonnegative() }),
   tableColumns: z.record(z.string(), z.boolean()),
 };

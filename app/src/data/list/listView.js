@@ -5,6 +5,7 @@ import {
   TEXT_SORT_FIELDS,
 } from '@lapwing/shared/list/listQuery.js';
 import { bindActionCreators, createSelector, createSlice } from '@reduxjs/toolkit';
+import { mapValues } from 'es-toolkit/object';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -14,7 +15,13 @@ export const listSortDirections = field =>
 
 export const listViewSlice = createSlice({
   name: 'listView',
-  initialState: { filter: {}, sort: DEFAULT_SORT },
+  initialState: {
+    filter: {},
+    sort: DEFAULT_SORT,
+    viewType: 'list',
+    totalsUnit: 'month',
+    totalsField: 'distanceM',
+  },
   reducers: {
     changeFilter(state, { payload: changes }) {
       Object.assign(state.filter, changes);
@@ -24,11 +31,8 @@ export const listViewSlice = createSlice({
       prepare: () => ({ payload: undefined }),
       reducer: state => ({ ...state, filter: {} }),
     },
-    /** Replaces the `filter`, the `sort` or both. */
-    setView: (state, { payload: { filter = state.filter, sort = state.sort } }) => ({
-      filter,
-      sort,
-    }),
+    /** Replaces those values of the state that the payload has. */
+    setView: (state, { payload }) => mapValues(state, (value, key) => payload[key] ?? value),
   },
 });
 
@@ -38,13 +42,21 @@ const selectFilter = createSelector(
   filter => filterSchema.safeParse(filter).data ?? DEFAULT_FILTER,
 );
 
-/** The list's `filter` and `sort`, which survive a restart, and the slice's actions. */
+/** The filter's sport if it has exactly one, so that totals can use that sport's units. */
+export const useOnlySport = () =>
+  useSelector(state => {
+    const { sports } = selectFilter(state);
+    return sports.length === 1 ? sports[0] : undefined;
+  });
+
+/** The list's `filter`, `sort` and `viewType`, which survive a restart, and the slice's actions. */
 export function useListView() {
   const dispatch = useDispatch();
   const actions = useMemo(() => bindActionCreators(listViewSlice.actions, dispatch), [dispatch]);
   return {
     filter: useSelector(selectFilter),
     sort: useSelector(state => state.listView.sort),
+    viewType: useSelector(state => state.listView.viewType),
     ...actions,
   };
 }

@@ -13,6 +13,11 @@ export const tableColumnsSlice = createSlice({
     avgPowerW: false,
     ascentM: true,
     trainingLoad: true,
+    avgCadence: false,
+    rpe: false,
+    equipment: false,
+    tags: false,
+    deviceName: false,
   },
   reducers: {
     toggleColumn(state, { payload: field }) {

@@ -1,12 +1,13 @@
 import { useListSavedViewsQuery } from './listApi.js';
 import { useListView } from './listView.js';
 
-const serializeView = ({ filter, sort }) => JSON.stringify([filter, sort.field, sort.direction]);
+const serializeView = ({ filter, sort, viewType }) =>
+  JSON.stringify([filter, sort.field, sort.direction, viewType]);
 
-/** The saved views, and the one whose filter and sort the list has, if any. */
+/** The saved views, and the one that the list shows, if any. */
 export function useSavedViews() {
-  const { filter, sort } = useListView();
+  const listView = useListView();
   const { data: views = [] } = useListSavedViewsQuery();
-  const currentView = views.find(view => serializeView(view) === serializeView({ filter, sort }));
+  const currentView = views.find(view => serializeView(view) === serializeView(listView));
   return { views, currentView };
 }

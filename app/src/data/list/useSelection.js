@@ -7,11 +7,13 @@ const getRowsById = (state, filter) => (state?.filter === filter ? state.rowsByI
 
 /**
  * The selected activities, which need not be loaded. Changing `filter` empties the selection, so an
- * action never reaches an activity that the filter hides.
+ * action never reaches an activity that the filter hides. Selecting stops unless `isAvailable`.
  */
-export function useSelection(filter) {
+export function useSelection(filter, isAvailable = true) {
   const { list } = useServices();
   const [state, setState] = useState(null);
+
+  if (!isAvailable && state !== null) setState(null);
 
   const actions = useMemo(() => {
     const createState = rows => ({ filter, rowsById: indexById(rows) });

@@ -7,10 +7,12 @@ import { ListStatus } from './ListStatus.jsx';
 import { ActivityList } from './rows/ActivityList.jsx';
 import { SelectionBar } from './selection/SelectionBar.jsx';
 import { useActivityList } from './useActivityList.js';
+import { OTHER_VIEWS } from './views/otherViews.js';
 
 export function ActivitiesScreen() {
   const { t } = useTranslation('list');
   const { status, rowWindow, summary, selection, error, retryLoad } = useActivityList();
+  const OtherView = OTHER_VIEWS[status];
   const hasControls = status !== 'empty' && (status !== 'loading' || summary !== undefined);
   const header = hasControls ? (
     <ListHeader totals={summary?.totals} selection={selection} />
@@ -19,8 +21,9 @@ export function ActivitiesScreen() {
   );
   return (
     <>
-      <Screen header={header} isScrollable={status !== 'rows'}>
+      <Screen header={header} isScrollable={status !== 'rows' && !OtherView}>
         <ListStatus status={status} error={error} onRetry={retryLoad} />
+        {OtherView && <OtherView summary={summary} />}
         {status === 'rows' && (
           <ActivityList rowWindow={rowWindow} months={summary?.months} selection={selection} />
         )}

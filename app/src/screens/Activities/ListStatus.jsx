@@ -6,7 +6,7 @@ import { LoadingState } from '../../components/status/LoadingState.jsx';
 import { useListView } from '../../data/list/listView.js';
 import { EmptyLibrary } from './EmptyLibrary.jsx';
 
-function NoMatches() {
+export function NoMatches() {
   const { t } = useTranslation('list');
   const { clearFilter } = useListView();
   return (

@@ -14,17 +14,18 @@ function getStatus({ query, rows, error }, summaryQuery) {
 
 /**
  * Everything that a layout of the activity list shows. `status` is loading, rows, noMatches, empty or
- * error. The route's `filter` parameter replaces the current filter.
+ * error, or the type of a view other than the list. The route's
+ * `filter` parameter replaces the current filter.
  */
 export function useActivityList() {
   const navigation = useNavigation();
   const requestedFilter = useRoute().params?.filter;
   const isFocused = useIsFocused();
-  const { filter, sort, setView } = useListView();
+  const { filter, sort, viewType, setView } = useListView();
 
   useLayoutEffect(() => {
     if (!requestedFilter) return;
-    setView({ filter: requestedFilter });
+    setView({ filter: requestedFilter, viewType: 'list' });
     navigation.setParams({ filter: undefined });
   }, [navigation, requestedFilter, setView]);
 
@@ -33,11 +34,14 @@ export function useActivityList() {
   const summaryQuery = useGetListSummaryQuery(rowWindow.query?.filter, {
     skip: !rowWindow.query || !isFocused,
   });
+  const status = getStatus(rowWindow, summaryQuery);
+  const isOtherView =
+    viewType !== 'list' && summaryQuery.data && !['empty', 'error'].includes(status);
   return {
-    status: getStatus(rowWindow, summaryQuery),
+    status: isOtherView ? viewType : status,
     rowWindow,
     summary: summaryQuery.data,
-    selection: useSelection(filter),
+    selection: useSelection(filter, viewType === 'list'),
     error: rowWindow.error ?? summaryQuery.error,
     retryLoad() {
       rowWindow.refresh();

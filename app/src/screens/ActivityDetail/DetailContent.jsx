@@ -7,7 +7,9 @@ import { MAX_COLUMN_WIDTH } from '../../components/layout/Screen.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { HEADER_HEIGHT, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
+import { MultisportCard } from '../Multisport/MultisportCard.jsx';
 import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
+import { SameRouteCard } from '../SameRoute/SameRouteCard.jsx';
 import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
 import { SourcesCard } from '../Sources/SourcesCard.jsx';
 import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
@@ -68,8 +70,10 @@ export function DetailContent({ activity, actions, onClose }) {
         </SummaryCard>
         <View style={styles.sections}>
           <WithheldRouteNotice activityId={activity.id} />
+          <MultisportCard activity={activity} />
           <NotesCard activity={activity} />
           <MetricsSection activity={activity} />
+          {track.hasMap && !isDeferring && <SameRouteCard activityId={activity.id} />}
           {track.metrics.length > 0 && <ChartCard isMapMounted={!isDeferring} />}
           <WorkoutResultCard activity={activity} />
           <LapsSection activity={activity} isDeferred={isDeferring} />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { describeValue, listSummaryFields } from '../../components/activity/activityValues.js';
+import { RaceBadge } from '../../components/activity/RaceBadge.jsx';
 import { getSportLabel, SportIcon } from '../../components/activity/SportIcon.jsx';
 import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
@@ -35,6 +36,7 @@ export function SummaryHeading({ activity, children }) {
         </Text>
         {children}
       </View>
+      <RaceBadge race={activity.race} style={styles.badge} />
     </View>
   );
 }
@@ -91,6 +93,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   backButtonSpace: { height: TOUCH_TARGET_SIZE + spacing.sm },
   heading: { gap: 2 },
   origin: { flexDirection: 'row', gap: spacing.xs },
+  badge: { alignSelf: 'flex-start' },
   fill: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 }));

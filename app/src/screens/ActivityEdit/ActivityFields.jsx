@@ -13,6 +13,7 @@ import { SwitchField } from '../../components/form/SwitchField.jsx';
 import { TextField } from '../../components/form/TextField.jsx';
 import { EquipmentField } from '../Equipment/linking/EquipmentField.jsx';
 import { EffortField } from './EffortField.jsx';
+import { RaceFields } from './RaceFields.jsx';
 
 export function TitleAndSportFields({ control, isSportGuessed = false }) {
   const { t } = useTranslation('list');
@@ -130,6 +131,7 @@ export function DescriptionFields({ control, activity }) {
         startTimeMs={startTimeMs}
       />
       <EffortField control={control} />
+      <RaceFields control={control} />
     </>
   );
 }

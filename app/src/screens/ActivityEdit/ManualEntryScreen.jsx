@@ -1,5 +1,7 @@
-import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
+import { getDayStartMs } from '@lapwing/shared/calc/localTime.js';
+import { MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { manualActivitySchema } from '@lapwing/shared/schemas/activityChanges.js';
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen.jsx';
@@ -7,19 +9,28 @@ import { useZodForm } from '../../components/form/useZodForm.js';
 import { showToast } from '../../components/overlay/Toast.jsx';
 import { useAddManualActivityMutation } from '../../data/list/activityChangesApi.js';
 import { useToday } from '../../data/useToday.js';
+import { getDeviceUtcOffsetS } from '../../i18n/deviceTime.js';
 import { DescriptionFields, MeasuredFields, TitleAndSportFields } from './ActivityFields.jsx';
 
 const START_STEP_MS = 5 * 60_000;
 const TOAST_DURATION_MS = 4000;
 
-function createDefaultValues() {
+/** An hour ago or, on a chosen `date`, the time from its midnight to its noon that is nearest to that. */
+function chooseStartTimeMs(date) {
   const hourAgoMs = Date.now() - SECONDS_PER_HOUR * 1000;
+  const timeMs = hourAgoMs - (hourAgoMs % START_STEP_MS);
+  if (!date) return timeMs;
+  const midnightMs = getDayStartMs(date, getDeviceUtcOffsetS);
+  return clamp(timeMs, midnightMs, midnightMs + MILLISECONDS_PER_DAY / 2);
+}
+
+function createDefaultValues(date) {
   return {
     title: '',
     sport: 'run',
     subSport: null,
     customSportName: null,
-    startTimeMs: hourAgoMs - (hourAgoMs % START_STEP_MS),
+    startTimeMs: chooseStartTimeMs(date),
     durationS: null,
     distanceM: null,
     ascentM: null,
@@ -30,13 +41,14 @@ function createDefaultValues() {
     tags: [],
     equipmentIds: null,
     rpe: null,
+    race: null,
   };
 }
 
-export function ManualEntryScreen({ navigation }) {
+export function ManualEntryScreen({ navigation, route }) {
   const { t } = useTranslation('list');
   const [addManualActivity] = useAddManualActivityMutation();
-  const [defaultValues] = useState(createDefaultValues);
+  const [defaultValues] = useState(() => createDefaultValues(route.params?.date));
   const today = useToday();
   const form = useZodForm(manualActivitySchema, { defaultValues });
   const { control } = form;

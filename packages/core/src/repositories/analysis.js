@@ -1,4 +1,5 @@
-// A `range` is the inclusive `{fromDate, toDate}` of the activities' local dates.
+// A `range` is the inclusive `{fromDate, toDate}` of the activities' local dates. For a
+// weekly query it also has the `firstWeekday`.
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '@lapwing/shared/constants/training.js';
@@ -9,7 +10,9 @@ const BEST_KEYS = Object.keys({ ...BEST_DISTANCES_M, ...BEST_POWER_DURATIONS_S }
 // As in the index bests_ranking. A lower score is better.
 const SCORE_SQL = "CASE kind WHEN 'distance' THEN value ELSE -value END";
 const IN_RANGE_SQL = 'deleted = 0 AND localStartMs >= ? AND localStartMs < ?';
-const WEEK_START_SQL = "date(localDate, '-6 days', 'weekday 1')";
+
+export const buildWeekStartSql = firstWeekday =>
+  `date(localDate, '-6 days', 'weekday ${Number(firstWeekday)}')`;
 
 const toRangeParams = ({ fromDate, toDate }) => [
   Date.parse(fromDate),
@@ -58,9 +61,9 @@ export async function readTopBests(database, years) {
   return database.queryRows(sql, valueLists.flat());
 }
 
-/** `[{metric, date, value}]` in date order: each Monday, and its week's seconds in the five zones. */
+/** `[{metric, date, value}]` in date order: each week's first day, and its seconds in the five zones. */
 export async function readWeeklyZoneTimes(database, range) {
-  const sql = `SELECT metric, ${WEEK_START_SQL} AS weekStart,
+  const sql = `SELECT metric, ${buildWeekStartSql(range.firstWeekday)} AS weekStart,
       ${ZONE_COLUMNS.map(column => `sum(${column}) AS ${column}`)}
     FROM activities CROSS JOIN zone_times ON activityId = id
     WHERE ${IN_RANGE_SQL} AND ${ZONE_COLUMNS.join(' + ')} > 0
@@ -80,7 +83,8 @@ function readLoads(database, range, dateSql) {
 
 export const readDailyLoads = (database, range) => readLoads(database, range, 'localDate');
 
-export const readWeeklyLoads = (database, range) => readLoads(database, range, WEEK_START_SQL);
+export const readWeeklyLoads = (database, range) =>
+  readLoads(database, range, buildWeekStartSql(range.firstWeekday));
 
 /** The mean temperature of each day's outdoor activities. */
 export function readDailyTemperatures(database, range) {

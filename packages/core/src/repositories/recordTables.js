@@ -1,7 +1,7 @@
 import { athleteProfileTable, zoneSetTable } from './athlete.js';
 import { EQUIPMENT_TABLES } from './equipment/tables.js';
 import { healthSampleTable } from './healthSamples.js';
-import { savedViewTable } from './list/tables.js';
+import { routeNameTable, savedViewTable } from './list/tables.js';
 import { segmentTable } from './segments/segmentTable.js';
 import { sourceTable } from './sources.js';
 import { workoutTable } from './workouts.js';
@@ -13,6 +13,7 @@ export const RECORD_TABLES = [
   healthSampleTable,
   ...Object.values(EQUIPMENT_TABLES),
   savedViewTable,
+  routeNameTable,
   segmentTable,
   workoutTable,
   sourceTable,

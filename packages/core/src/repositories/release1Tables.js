@@ -1,7 +1,9 @@
 // The rows of release 1 that migration 3 has set aside in the tables `release1_<name>`.
+import { findLegOrigin } from '@lapwing/shared/records/release1Records.js';
 import { buildDeleteStatements } from '../db/statements.js';
 
 const PREFIX = 'release1_';
+const MAX_LEG_COUNT = 20;
 const JSON_COLUMN_NAMES = [
   'bounds',
   'defaultFor',
@@ -46,18 +48,24 @@ export async function countRelease1Rows(database) {
 
 /** The next `records` of a table, as a backup of format 1 has them, and the statements that remove them. */
 export async function readRelease1Slice(database, tableName, limit) {
-  const sql = `SELECT rowid AS rowId, * FROM ${PREFIX}${tableName} ORDER BY rowid LIMIT ${limit}`;
-  const rows = await database.queryRows(sql, []);
-  return {
-    records: rows.map(row =>
-      Object.fromEntries(
-        Object.entries(row).map(([name, value]) => [name, decodeColumn(name, value)]),
-      ),
+  const sql = `SELECT rowid AS rowId, * FROM ${PREFIX}${tableName} ORDER BY rowid
+    LIMIT ${limit + MAX_LEG_COUNT}`;
+  const candidates = (await database.queryRows(sql, [])).map(row =>
+    Object.fromEntries(
+      Object.entries(row).map(([name, value]) => [name, decodeColumn(name, value)]),
     ),
+  );
+  // The legs of one event are linked within a slice, so it does not end between them.
+  const lastOrigin = candidates.length > limit && findLegOrigin(candidates[limit - 1]);
+  const records = candidates.filter(
+    (record, index) => index < limit || (lastOrigin && findLegOrigin(record) === lastOrigin),
+  );
+  return {
+    records,
     deleteStatements: buildDeleteStatements(
       PREFIX + tableName,
       'rowid',
-      rows.map(row => row.rowId),
+      records.map(({ rowId }) => rowId),
     ),
   };
 }

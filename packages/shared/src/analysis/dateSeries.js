@@ -8,14 +8,14 @@ export const toDate = day => toLocalDate(day * MILLISECONDS_PER_DAY, 0);
 
 export const addDays = (date, dayCount) => toDate(toDay(date) + dayCount);
 
-/** The Monday on or before `date`. */
-export function getWeekStart(date) {
-  const daysSinceMonday = (new Date(date).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
-  return addDays(date, -daysSinceMonday);
+/** The last `firstWeekday`, where 0 is Sunday, on or before `date`. */
+export function getWeekStart(date, firstWeekday) {
+  const dayIndex = (new Date(date).getUTCDay() + DAYS_PER_WEEK - firstWeekday) % DAYS_PER_WEEK;
+  return addDays(date, -dayIndex);
 }
 
-/** The Sunday on or after `date`. */
-export const getWeekEnd = date => addDays(getWeekStart(date), DAYS_PER_WEEK - 1);
+export const getWeekEnd = (date, firstWeekday) =>
+  addDays(getWeekStart(date, firstWeekday), DAYS_PER_WEEK - 1);
 
 /**
  * Spreads `samples`, `[{date, value}]`, over an inclusive range with one value every `stepDayCount`

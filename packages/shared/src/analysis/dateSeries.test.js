@@ -8,7 +8,7 @@ test.each([
   ['2024-02-29', '2024-02-26', '2024-03-03'],
   ['1970-01-01', '1969-12-29', '1970-01-04'],
 ])('the week of %s runs from Monday %s to Sunday %s', (date, monday, sunday) => {
-  expect([getWeekStart(date), getWeekEnd(date)]).toEqual([monday, sunday]);
+  expect([getWeekStart(date, 1), getWeekEnd(date, 1)]).toEqual([monday, sunday]);
 });
 
 test('a date without a sample is null, zero is a value, and samples outside the range are left out', () => {

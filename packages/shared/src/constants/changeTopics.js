@@ -12,6 +12,7 @@ export const CHANGE_TOPICS = [
   'healthSamples',
   'imports',
   'recording',
+  'routeNames',
   'savedViews',
   'segments',
   'sensors',

@@ -1,4 +1,5 @@
 import { LapwingError } from '../LapwingError.js';
+import { linkLegs } from '../list/multisport.js';
 import { buildFileKey } from '../sources/originKeys.js';
 import { concatBytes } from './concatBytes.js';
 import { createContentHasher } from './createContentHasher.js';
@@ -18,6 +19,12 @@ const MAX_GZIP_DEPTH = 2;
 
 /** The errors of a valid file that holds something else, such as a route, a plan or settings. */
 export const NO_ACTIVITY_CODES = ['no_activity', 'no_times', 'course_file', 'workout_file'];
+
+const describeLeg = ({ sport, startTimeMs, deviceTotals, series }) => ({
+  sport,
+  startTimeMs,
+  elapsedS: deviceTotals?.elapsedS ?? series?.t?.at(-1) ?? deviceTotals?.durationS ?? 0,
+});
 
 function selectReader(head, gzipDepth) {
   if (head.length === 0) throw new LapwingError('empty_file', 'The file has 0 bytes');
@@ -62,7 +69,9 @@ function createDetectingReader(gzipDepth) {
       assertHasDrafts(result);
       // 32 bits suffice, since only files of one length could collide.
       const file = { hash: hasher.getHash(), byteCount, legCount: result.drafts.length };
+      const links = linkLegs(`file:${file.hash}:${byteCount}`, result.drafts.map(describeLeg));
       result.drafts.forEach((draft, legIndex) => {
+        if (links[legIndex]) draft.multisport = links[legIndex];
         draft.sourceId ??= buildFileKey({ ...file, legIndex });
       });
       return result;

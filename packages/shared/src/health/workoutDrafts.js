@@ -55,9 +55,11 @@ function buildLegDraft(workout, leg) {
 /** One ActivityDraft, or one for each leg of a multisport workout. */
 export function buildWorkoutDrafts(workout) {
   if (workout.legs.length === 0) return [buildLegDraft(workout, workout)];
-  return workout.legs.map((leg, index) =>
-    buildLegDraft(workout, { ...leg, id: `${workout.id}:${index}` }),
-  );
+  const key = HEALTH_SOURCE_PREFIX + workout.id;
+  return workout.legs.map((leg, legIndex, { length: legCount }) => ({
+    ...buildLegDraft(workout, { ...leg, id: `${workout.id}:${legIndex}` }),
+    multisport: legCount > 1 ? { key, legIndex, legCount } : null,
+  }));
 }
 
 /** Whether a draft has its heart rate and, if it is of a kind that has one, its route. */

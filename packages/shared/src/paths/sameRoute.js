@@ -130,7 +130,7 @@ const isFollowing = (line, otherLine, limits) =>
 
 /**
  * Returns `isMatch(otherPath)`, and the `ranges`, as `[min, max]`, in which some values of buildPath
- * lie for every match. Null if `path` is too small to be a route.
+ * lie for every match; `isCandidate` tests those. Null if `path` is too small to be a route.
  */
 export function createRouteMatcher(path) {
   const { lat: lats, lon: lons } = decodePath(path);
@@ -153,13 +153,18 @@ export function createRouteMatcher(path) {
   const maxLengthDifferenceM = LENGTH_TOLERANCE_RATIO * lengthM + slackM;
   const surroundLatitude = lat =>
     [-1, 1].map(sign => lat + (sign * maxOffsetM) / METRES_PER_DEGREE);
+  const ranges = {
+    lengthM: [lengthM - maxLengthDifferenceM, lengthM + maxLengthDifferenceM],
+    startLat: surroundLatitude(lats[0]),
+    south: surroundLatitude(Math.min(...lats)),
+    north: surroundLatitude(Math.max(...lats)),
+  };
   return {
-    ranges: {
-      lengthM: [lengthM - maxLengthDifferenceM, lengthM + maxLengthDifferenceM],
-      startLat: surroundLatitude(lats[0]),
-      south: surroundLatitude(Math.min(...lats)),
-      north: surroundLatitude(Math.max(...lats)),
-    },
+    ranges,
+    isCandidate: values =>
+      Object.entries(ranges).every(
+        ([name, [min, max]]) => values[name] >= min && values[name] <= max,
+      ),
     isMatch(otherPath) {
       const otherLine = projectPath(otherPath, plane);
       return (

@@ -3,6 +3,8 @@
 import { range } from 'es-toolkit/math';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
+import { groupBy } from '../collections.js';
+import { linkLegs } from '../list/multisport.js';
 import {
   buildCorrectionValues,
   buildDescriptionValues,
@@ -16,6 +18,7 @@ import { measurementSchema } from '../sources/sourceType.js';
 import { createRecord, mergeRecord, replaceFields } from './fields.js';
 import { DELETION_PREFIX, IMPORT_PREFIX } from './liveness.js';
 
+const LEG_KEY_PATTERN = /^(file:\d+:\d+|health:[^:]+):(?:[^:]+:)?\d+$/;
 const MERGED_ID_PREFIX = 'merged:';
 // `updatedBy` is a device id, then a suffix for each change that the app made by itself.
 const SUFFIX_PATTERN = /[+=~].*/;
@@ -122,6 +125,27 @@ function convertCorrections(activity, measurement) {
 function getEditTimeMs({ updatedAtMs, measurement }) {
   if (updatedAtMs === measurement.updatedAtMs) return null;
   return updatedAtMs > measurement.updatedAtMs ? updatedAtMs : 1;
+}
+
+/** The file or health workout that an activity of release 1 may be one leg of. */
+export const findLegOrigin = ({ sourceIds = [] }) =>
+  sourceIds.map(key => LEG_KEY_PATTERN.exec(key)?.[1]).find(Boolean);
+
+/** Adds `multisport` to the measurements of those of `activities` that are the legs of one event. */
+export function linkRelease1Legs(activities) {
+  const linksByActivity = new Map();
+  for (const [origin, group] of groupBy(activities, findLegOrigin)) {
+    if (!origin || group.length === 1) continue;
+    group.sort((a, b) => a.measurement.startTimeMs - b.measurement.startTimeMs);
+    const legs = group.map(({ measurement }) => ({ ...measurement, ...measurement.totals }));
+    linkLegs(origin, legs).forEach((link, index) => linksByActivity.set(group[index], link));
+  }
+  return activities.map(activity => {
+    const multisport = linksByActivity.get(activity);
+    return multisport
+      ? { ...activity, measurement: { ...activity.measurement, multisport } }
+      : activity;
+  });
 }
 
 /** One source with the activity's id, origin keys, track and values. */

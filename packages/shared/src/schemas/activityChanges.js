@@ -65,7 +65,7 @@ export const manualActivitySchema = entryChangesSchema
 
 /** What can be changed in many activities at once. */
 export const bulkEditSchema = activityChangesSchema
-  .pick({ sport: true, subSport: true, customSportName: true })
+  .pick({ title: true, race: true, sport: true, subSport: true, customSportName: true })
   .extend({ addedTags: tagsSchema.default([]), removedTags: z.array(z.string()).default([]) });
 
 export const activityIdSchema = z.string();

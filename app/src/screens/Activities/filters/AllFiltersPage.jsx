@@ -35,7 +35,7 @@ function ChoiceRow({ name, choices, onMorePress }) {
       >
         <ChoiceChips
           choices={choices.filter(
-            ({ isSelected }, index) => isSelected || index < SUGGESTED_CHOICE_COUNT,
+            ({ isSelected }, index) => isSelected || !onMorePress || index < SUGGESTED_CHOICE_COUNT,
           )}
         />
         {choices.length === 0 && (
@@ -66,7 +66,6 @@ export function AllFiltersPage({ onOpenPage, onClose }) {
   return (
     <>
       <SavedViews onClose={onClose} />
-      <SectionLabel title={t('filters.pages.sport')} />
       <SportChoices />
       <View>
         <SectionLabel
@@ -92,6 +91,8 @@ export function AllFiltersPage({ onOpenPage, onClose }) {
           />
         ))}
         <ChoiceRow name="isIndoor" choices={listChoices('isIndoor', [false, true])} />
+        <ChoiceRow name="isRace" choices={listChoices('isRace', [true, false])} />
+        <ChoiceRow name="weekdays" choices={listChoices('weekdays')} />
         <ChoiceRow name="sources" choices={listChoices('sources')} />
       </View>
       <View>

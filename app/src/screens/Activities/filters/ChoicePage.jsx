@@ -13,12 +13,14 @@ import { useGetFilterCountsQuery } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { TYPE_ICONS } from '../../Equipment/EquipmentIcon.jsx';
+import { OperatorControl } from './OperatorControl.jsx';
 import { useFilterChoices } from './useFilterChoices.js';
 
 export const CHOICE_PAGE_FIELDS = {
   place: ['countries', 'places'],
   tags: ['tags'],
   equipment: ['equipmentIds'],
+  device: ['deviceNames'],
 };
 
 const FIELD_ICONS = {
@@ -26,6 +28,7 @@ const FIELD_ICONS = {
   places: 'map-marker-outline',
   tags: 'tag-outline',
   equipmentIds: 'cancel',
+  deviceNames: 'watch-variant',
 };
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -61,12 +64,13 @@ function useChoiceDescriptions() {
   };
 }
 
-/** Every place, tag or item of equipment, with a search of its own. */
+/** Every place, tag, device or item of equipment, with a search of its own. */
 export function ChoicePage({ page }) {
   const { t } = useTranslation('list');
   const { filter, changeFilter } = useListView();
   const { isLoading } = useGetFilterCountsQuery(filter);
-  const listChoices = useFilterChoices();
+  const [isExcluding, setIsExcluding] = useState(false);
+  const listChoices = useFilterChoices(isExcluding);
   const [searchText, setSearchText] = useState('');
   const describeChoice = useChoiceDescriptions();
   const searchKey = foldText(searchText).trim();
@@ -82,7 +86,8 @@ export function ChoicePage({ page }) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      {page === 'tags' && (
+      {page !== 'device' && <OperatorControl isExcluding={isExcluding} onChange={setIsExcluding} />}
+      {page === 'tags' && !isExcluding && (
         <SegmentedControl
           label={t('filters.tagMatch.label')}
           options={['any', 'all'].map(value => ({ value, label: t(`filters.tagMatch.${value}`) }))}

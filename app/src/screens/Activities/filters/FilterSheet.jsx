@@ -15,7 +15,7 @@ import { SportChoices } from './SportChoices.jsx';
 
 const PAGES = { all: AllFiltersPage, sport: SportChoices, period: PeriodPage };
 
-/** Edits the list's filter in place. A page is all, sport, period, place, tags or equipment. */
+/** Edits the list's filter in place. A page is all, sport, period, place, tags, equipment or device. */
 export function FilterSheet({ firstPage, onClose }) {
   const { t } = useTranslation('list');
   const getCountText = useCountText('list');

@@ -70,7 +70,7 @@ function DeleteViewDialog({ view, onClose }) {
 /** The saved views as chips. The current filter and sort can be saved, or deleted if they are. */
 export function SavedViews({ onClose }) {
   const { t } = useTranslation('list');
-  const { filter, sort, setView } = useListView();
+  const { filter, sort, viewType, setView } = useListView();
   const { views, currentView } = useSavedViews();
   const [dialogView, setDialogView] = useState(null);
   const Dialog = dialogView?.id ? DeleteViewDialog : SaveViewDialog;
@@ -79,7 +79,7 @@ export function SavedViews({ onClose }) {
       <SectionLabel
         title={t('views.title')}
         actionLabel={t(currentView ? 'views.delete' : 'views.save')}
-        onActionPress={() => setDialogView(currentView ?? { filter, sort })}
+        onActionPress={() => setDialogView(currentView ?? { filter, sort, viewType })}
       />
       <ChipRow isScrollable style={styles.chips}>
         {views.map(view => (

@@ -1,6 +1,7 @@
 import { SUB_SPORTS_BY_SPORT } from '@lapwing/shared/constants/sports.js';
-import { MAX_CHOICE_COUNT } from '@lapwing/shared/list/listQuery.js';
-import { xor } from 'es-toolkit/array';
+import { EXCLUSION_FIELDS, getMaxChoiceCount } from '@lapwing/shared/list/listQuery.js';
+import { without, xor } from 'es-toolkit/array';
+import { invert } from 'es-toolkit/object';
 
 export const CHOICE_FIELDS = [
   'sports',
@@ -11,7 +12,13 @@ export const CHOICE_FIELDS = [
   'equipmentIds',
   'sources',
   'isIndoor',
+  'isRace',
+  'deviceNames',
+  'weekdays',
+  ...Object.values(EXCLUSION_FIELDS),
 ];
+
+export const INCLUSION_FIELDS = invert(EXCLUSION_FIELDS);
 
 export const listChosenValues = (filter, field) => [filter[field] ?? []].flat();
 
@@ -21,12 +28,14 @@ export const listSubSports = sports => [
 
 /** The changes to `filter` that turn `value` of the choice `field` on or off. */
 export function getToggleChanges(filter, field, value) {
-  if (field === 'isIndoor') return { isIndoor: filter.isIndoor === value ? null : value };
-  const values = xor(filter[field], [value]).slice(0, MAX_CHOICE_COUNT);
-  if (field !== 'sports' || values.includes(value)) return { [field]: values };
-  const remainingSubSports = listSubSports(values);
+  if (!Array.isArray(filter[field])) return { [field]: filter[field] === value ? null : value };
+  const changes = { [field]: xor(filter[field], [value]).slice(0, getMaxChoiceCount(field)) };
+  const oppositeField = EXCLUSION_FIELDS[field] ?? INCLUSION_FIELDS[field];
+  if (oppositeField) changes[oppositeField] = without(filter[oppositeField], value);
+  if (!(changes.sports?.length < filter.sports.length)) return changes;
+  const remainingSubSports = listSubSports(changes.sports);
   return {
-    sports: values,
+    ...changes,
     subSports: filter.subSports.filter(name => remainingSubSports.includes(name)),
   };
 }

@@ -1,3 +1,4 @@
+import { EXCLUSION_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { useGetFilterCountsQuery } from '../../../data/list/listApi.js';
 import { useListView } from '../../../data/list/listView.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
@@ -6,9 +7,10 @@ import { useFilterTexts } from './useFilterTexts.js';
 
 /**
  * Returns `listChoices(field, values?)`: `[{key, value, label, countText, isSelected, toggleChoice}]`
- * for `values`, or else for those that have matches or are chosen, the most frequent first.
+ * for `values`, or else for those that have matches or are chosen, the most frequent first. With
+ * `isExcluding`, turning a choice on means "is not".
  */
-export function useFilterChoices() {
+export function useFilterChoices(isExcluding = false) {
   const { filter, changeFilter } = useListView();
   const { formatNumber } = useFormatter();
   const { getChoiceText } = useFilterTexts(filter);
@@ -17,19 +19,24 @@ export function useFilterChoices() {
   return function listChoices(field, values) {
     const countsByValue = new Map(counts?.[field].map(entry => [entry.value, entry]));
     const chosenValues = listChosenValues(filter, field);
+    const excludedValues = listChosenValues(filter, EXCLUSION_FIELDS[field]);
     const matchedValues = [...countsByValue.keys()].filter(
       value => countsByValue.get(value).count > 0,
     );
-    return (values ?? [...new Set([...matchedValues, ...chosenValues])]).map(value => {
-      const { label = getChoiceText(field, value), count = 0 } = countsByValue.get(value) ?? {};
-      return {
-        key: `${field}:${value}`,
-        value,
-        label,
-        countText: counts ? formatNumber(count) : '',
-        isSelected: chosenValues.includes(value),
-        toggleChoice: () => changeFilter(getToggleChanges(filter, field, value)),
-      };
-    });
+    return (values ?? [...new Set([...matchedValues, ...chosenValues, ...excludedValues])]).map(
+      value => {
+        const { label = getChoiceText(field, value), count = 0 } = countsByValue.get(value) ?? {};
+        const isExcluded = excludedValues.includes(value);
+        const toggledField = isExcluded || isExcluding ? EXCLUSION_FIELDS[field] : field;
+        return {
+          key: `${field}:${value}`,
+          value,
+          label: isExcluded ? getChoiceText(toggledField, value) : label,
+          countText: counts && !isExcluded ? formatNumber(count) : '',
+          isSelected: isExcluded || chosenValues.includes(value),
+          toggleChoice: () => changeFilter(getToggleChanges(filter, toggledField, value)),
+        };
+      },
+    );
   };
 }

@@ -2,6 +2,7 @@ import { DEFAULT_FILTER, RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js'
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { useListView } from '../../../data/list/listView.js';
+import { useGetRouteNameQuery } from '../../../data/list/sameRouteApi.js';
 import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';
 import { RecentlyDeletedChip } from '../../RecentlyDeleted/RecentlyDeletedLinks.jsx';
 import {
@@ -29,8 +30,7 @@ function useActiveFilters(filter) {
     field => (filter[field].min ?? filter[field].max) !== null,
   ).map(field => ({
     key: field,
-    label:
-      field === 'ascentM' ? t('row.ascentM', { value: getRangeText(field) }) : getRangeText(field),
+    label: t([`row.${field}`, 'row.value'], { value: getRangeText(field) }),
     removalChanges: { [field]: DEFAULT_FILTER[field] },
   }));
   const period = {
@@ -38,11 +38,25 @@ function useActiveFilters(filter) {
     label: getPeriodText(),
     removalChanges: getPeriodChanges('allTime'),
   };
-  return [...choices, ...(filter.period === 'allTime' ? [] : [period]), ...ranges];
+  const { currentData: routeName } = useGetRouteNameQuery(filter.route, { skip: !filter.route });
+  const geometries = [
+    { key: 'route', label: routeName ?? t('filters.route') },
+    { key: 'area', label: t('filters.area') },
+  ]
+    .filter(({ key }) => filter[key])
+    .map(chip => ({ ...chip, removalChanges: { [chip.key]: null } }));
+  return [...geometries, ...choices, ...(filter.period === 'allTime' ? [] : [period]), ...ranges];
 }
 
-/** The active filters, then `leading`, chips that call `onOpenPage(page)`, and `trailing`. */
-export function FilterChips({ isScrollable = true, hasTotals, onOpenPage, leading, trailing }) {
+/** `first`, the active filters, `leading`, chips that call `onOpenPage(page)`, and `trailing`. */
+export function FilterChips({
+  isScrollable = true,
+  hasTotals,
+  onOpenPage,
+  first,
+  leading,
+  trailing,
+}) {
   const { t } = useTranslation('list');
   const { filter, changeFilter } = useListView();
   const activeFilters = useActiveFilters(filter);
@@ -50,6 +64,7 @@ export function FilterChips({ isScrollable = true, hasTotals, onOpenPage, leadin
   // The key scrolls the row back to the active filters when one is added.
   return (
     <ChipRow key={isScrollable && count} isScrollable={isScrollable}>
+      {first}
       <Chip
         icon="tune-variant"
         label={count > 0 ? count : t('filters.pages.all')}

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { Header } from '../../../components/layout/Header.jsx';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';
@@ -16,6 +17,7 @@ import { FilterChips } from './FilterChips.jsx';
 import { ListSearch } from './ListSearch.jsx';
 import { ListTotals } from './ListTotals.jsx';
 import { SortButton } from './SortButton.jsx';
+import { useViewTitle, ViewSwitch } from './ViewSwitch.jsx';
 
 const MIN_WIDTH_FOR_PERIOD_CHIP = 340;
 const TITLE_CHARACTER_WIDTH = 15;
@@ -37,14 +39,18 @@ export function PeriodChip({ onPress }) {
 
 function BrowsingTitle({ width, onPeriodPress, onSelectPress }) {
   const { t } = useTranslation('list');
+  const { viewType } = useListView();
+  const isList = viewType === 'list';
   return (
-    <Header title={t('tabs.Activities')}>
+    <Header title={useViewTitle()}>
       {width >= MIN_WIDTH_FOR_PERIOD_CHIP && <PeriodChip onPress={onPeriodPress} />}
-      <IconButton
-        icon="checkbox-multiple-marked-circle-outline"
-        label={t('selection.start')}
-        onPress={onSelectPress}
-      />
+      {isList && (
+        <IconButton
+          icon="checkbox-multiple-marked-circle-outline"
+          label={t('selection.start')}
+          onPress={onSelectPress}
+        />
+      )}
       <AddButton />
     </Header>
   );
@@ -75,6 +81,11 @@ export const ListHeader = memo(function ListHeader({ totals, selection }) {
   const [filterPage, setFilterPage] = useState(null);
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [layoutWidth, setLayoutWidth] = useState(windowWidth);
+  const [isSearching, setIsSearching] = useState(false);
+  const { viewType } = useListView();
+  const isNarrow = useIsNarrow();
+  // On a small phone the switch leaves too little room for typing.
+  const hasViewSwitch = !selection.isSelecting && !(isNarrow && isSearching);
   // The room for text at its standard size.
   const width = (layoutWidth - 2 * spacing.lg) / fontScale;
   return (
@@ -98,12 +109,17 @@ export const ListHeader = memo(function ListHeader({ totals, selection }) {
           <ListTotals width={width} totals={totals} />
         )}
         <View style={styles.searchRow}>
-          <ListSearch />
-          <SortButton />
+          <ListSearch
+            isShort={hasViewSwitch}
+            onFocus={() => setIsSearching(true)}
+            onBlur={() => setIsSearching(false)}
+          />
+          {hasViewSwitch && <ViewSwitch />}
         </View>
         <FilterChips
           hasTotals={Boolean(totals)}
           onOpenPage={setFilterPage}
+          first={viewType === 'list' && <SortButton />}
           trailing={<ExportListChip />}
         />
       </View>

@@ -4,14 +4,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchInput } from '../../../components/form/SearchInput.jsx';
-import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { useListView } from '../../../data/list/listView.js';
 
 const DEBOUNCE_MS = 120;
 
-export function ListSearch(inputProps) {
+export function ListSearch({ isShort = false, ...inputProps }) {
   const { t } = useTranslation('list');
-  const isNarrow = useIsNarrow();
   const { filter, changeFilter } = useListView();
   const [pendingText, setPendingText] = useState(null);
   const applySearch = useMemo(
@@ -24,7 +22,7 @@ export function ListSearch(inputProps) {
     <SearchInput
       {...inputProps}
       label={t('search')}
-      placeholder={t(isNarrow ? 'shortSearch' : 'search')}
+      placeholder={t(isShort ? 'shortSearch' : 'search')}
       value={pendingText ?? filter.search}
       maxLength={MAX_SEARCH_LENGTH}
       onChangeText={text => {

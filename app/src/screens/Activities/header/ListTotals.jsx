@@ -2,6 +2,7 @@ import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { sumBy } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
+import { useOnlySport } from '../../../data/list/listView.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
 const MAX_EXACT_DURATION_S = 100 * SECONDS_PER_HOUR;
@@ -22,10 +23,11 @@ const estimateWidth = metrics =>
 export function ListTotals({ totals = {}, outOfCount, width = Infinity }) {
   const { t } = useTranslation('list');
   const { formatNumber, formatDuration, formatQuantityParts, getUnit } = useFormatter();
+  const sport = useOnlySport();
   const describeQuantity = (name, quantity, value) => ({
     name,
-    caption: `${t(`totals.${name}`)}, ${getUnit(quantity).label}`,
-    value: formatQuantityParts(quantity, value).value,
+    caption: `${t(`totals.${name}`)}, ${getUnit(quantity, sport).label}`,
+    value: formatQuantityParts(quantity, value, { sport }).value,
   });
   const metrics = [
     {

@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/content/Text.jsx';
+import { useOnlySport } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
@@ -15,10 +16,11 @@ export function MonthHeader({ month, totals, style, ...viewProps }) {
   const { formatDate, formatQuantity, formatShortDuration } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const showsDuration = width / Math.min(fontScale, MAX_FONT_SCALE) >= MIN_WIDTH_WITH_DURATION;
+  const sport = useOnlySport();
   const totalTexts = totals
     ? [
         getCountText('activityCount', totals.count),
-        totals.distanceM > 0 && formatQuantity('distance', totals.distanceM),
+        totals.distanceM > 0 && formatQuantity('distance', totals.distanceM, { sport }),
         showsDuration && formatShortDuration(totals.durationS),
       ]
     : [];

@@ -73,6 +73,14 @@ export function SwipeableCard({
   );
 }
 
+/** The same card, without gestures. */
+export function RowCard(touchableProps) {
+  const styles = useStyles();
+  return (
+    <Touchable testID="activity-row" {...touchableProps} style={[styles.container, styles.card]} />
+  );
+}
+
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   container: { flex: 1, borderRadius: radii.card, ...shadows.card },
   card: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompareActivities } from '../../Compare/useCompareActivities.js';
 import { AssignEquipmentSheet } from '../../Equipment/linking/AssignEquipmentSheet.jsx';
 import { DeleteSelectionDialog } from './DeleteSelectionDialog.jsx';
+import { ExportSelectionSheet } from './ExportSelectionSheet.jsx';
 import { SportSheet } from './SportSheet.jsx';
 import { TagSheet } from './TagSheet.jsx';
 
@@ -12,6 +13,7 @@ const ACTIONS = [
   { name: 'tags', icon: 'tag-outline', Dialog: TagSheet },
   { name: 'sport', icon: 'run', Dialog: SportSheet },
   { name: 'equipment', icon: 'shoe-sneaker', Dialog: AssignEquipmentSheet },
+  { name: 'export', icon: 'export-variant', Dialog: ExportSelectionSheet },
   { name: 'delete', icon: 'trash-can-outline', color: 'dangerText', Dialog: DeleteSelectionDialog },
 ];
 

@@ -5,6 +5,7 @@ import { ListStatus } from '@lapwing/app/src/screens/Activities/ListStatus.jsx';
 import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';
 import { useSelectionActions } from '@lapwing/app/src/screens/Activities/selection/useSelectionActions.jsx';
 import { useActivityList } from '@lapwing/app/src/screens/Activities/useActivityList.js';
+import { OTHER_VIEWS } from '@lapwing/app/src/screens/Activities/views/otherViews.js';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -35,7 +36,8 @@ export function ActivityTableScreen({ navigation }) {
   const tableWindow = useRestoredPosition(rowWindow, cursor);
   const { mainWidth, paneWidth } = useWindowLayout();
   const [isPaneOpen, setIsPaneOpen] = useState(true);
-  const hasPane = isPaneOpen && paneWidth > 0 && cursor.activityId !== undefined;
+  const OtherView = OTHER_VIEWS[status];
+  const hasPane = !OtherView && isPaneOpen && paneWidth > 0 && cursor.activityId !== undefined;
   const columns = useColumns(
     mainWidth - (hasPane ? paneWidth : 0),
     rowWindow.query?.sort.field === 'date',
@@ -53,7 +55,7 @@ export function ActivityTableScreen({ navigation }) {
     focusTable: () => tableRef.current?.focus(),
     openRow: ({ id }) => navigation.navigate('ActivityDetail', { activityId: id }),
   };
-  useTableShortcuts({ rowWindow, cursor, selection, commands });
+  useTableShortcuts({ hasTable: !OtherView, rowWindow, cursor, selection, commands });
 
   const handleSearchKey = useLatestCallback(event => {
     if (!SEARCH_EXIT_KEYS.includes(event.key) || event.nativeEvent.isComposing) return;
@@ -86,7 +88,8 @@ export function ActivityTableScreen({ navigation }) {
             onSearchKeyPress={handleSearchKey}
           />
         )}
-        {status === 'rows' ? (
+        {OtherView && <OtherView summary={summary} />}
+        {status === 'rows' && (
           <ActivityTable
             ref={tableRef}
             rowWindow={tableWindow}
@@ -96,7 +99,8 @@ export function ActivityTableScreen({ navigation }) {
             selection={selection}
             onRowClick={handleRowClick}
           />
-        ) : (
+        )}
+        {status !== 'rows' && !OtherView && (
           <ScrollView contentContainerStyle={styles.status}>
             <ListStatus status={status} error={error} onRetry={retryLoad} />
           </ScrollView>

@@ -2,6 +2,7 @@ import {
   FIELD_QUANTITIES,
   formatRowValue,
 } from '@lapwing/app/src/components/activity/describeRow.js';
+import { RowMarks } from '@lapwing/app/src/components/activity/RowMarks.jsx';
 import { SportIcon } from '@lapwing/app/src/components/activity/SportIcon.jsx';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { useTheme } from '@lapwing/app/src/theme/ThemeProvider.jsx';
@@ -9,8 +10,10 @@ import { fonts, spacing, typography } from '@lapwing/app/src/theme/tokens.js';
 import { useMemo } from 'react';
 import { getCellStyle } from './columns.js';
 
+const SPORT_UNIT_FIELDS = ['avgSpeedMps', 'avgCadence'];
 const TEXT_STYLE = { overflow: 'hidden', textOverflow: 'ellipsis' };
 const ICON_STYLE = { marginRight: spacing.xs };
+const MARK_STYLE = { marginLeft: spacing.xxs };
 
 function createCellStyle(column, colors) {
   const { field, isNumeric } = column;
@@ -57,7 +60,8 @@ export function TableCells({ row, columns, textsByField }) {
     );
     const hasOwnUnit =
       Boolean(unit) &&
-      (field === 'avgSpeedMps' || unit !== formatter.getUnit(FIELD_QUANTITIES[field]).label);
+      (SPORT_UNIT_FIELDS.includes(field) ||
+        unit !== formatter.getUnit(FIELD_QUANTITIES[field]).label);
     return (
       <span>
         {value}
@@ -78,6 +82,7 @@ export function TableCells({ row, columns, textsByField }) {
           {textsByField[field]}
         </span>
       )}
+      {field === 'title' && <RowMarks row={row} style={MARK_STYLE} />}
     </div>
   ));
 }

@@ -30,6 +30,9 @@ export const TableRow = memo(function TableRow({
     title: row.title,
     sport: getSportLabel(row, t),
     place: row.place?.split(',')[0],
+    equipment: row.equipment,
+    tags: row.tags,
+    deviceName: row.deviceName,
   };
   const metricTexts = listRowMetrics(formatter, row).map(joinValueAndUnit);
   const label = [row.title, textsByField.sport, textsByField.date, ...metricTexts];

@@ -3,6 +3,7 @@ import { Chip, ChipRow } from '@lapwing/app/src/components/controls/Chip.jsx';
 import { IconButton } from '@lapwing/app/src/components/controls/IconButton.jsx';
 import { Header } from '@lapwing/app/src/components/layout/Header.jsx';
 import { useActivityCount } from '@lapwing/app/src/data/list/listApi.js';
+import { useListView } from '@lapwing/app/src/data/list/listView.js';
 import { FilterSheet } from '@lapwing/app/src/screens/Activities/filters/FilterSheet.jsx';
 import { FilterChips } from '@lapwing/app/src/screens/Activities/header/FilterChips.jsx';
 import {
@@ -11,6 +12,10 @@ import {
 } from '@lapwing/app/src/screens/Activities/header/ListHeader.jsx';
 import { ListSearch } from '@lapwing/app/src/screens/Activities/header/ListSearch.jsx';
 import { ListTotals } from '@lapwing/app/src/screens/Activities/header/ListTotals.jsx';
+import {
+  useViewTitle,
+  ViewSwitch,
+} from '@lapwing/app/src/screens/Activities/header/ViewSwitch.jsx';
 import { ExportListChip } from '@lapwing/app/src/screens/Backup/ExportListChip.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useNavigation } from '@react-navigation/native';
@@ -21,11 +26,11 @@ import { ColumnsButton } from './ColumnsButton.jsx';
 import { ShortcutsButton } from './ShortcutsButton.jsx';
 
 /** The title, then `children`, then the ways to add an activity. */
-export function TableTitle({ children }) {
+export function TableTitle({ title, children }) {
   const { t } = useTranslation('desktop');
   const navigation = useNavigation();
   return (
-    <Header title={t('tabs.Activities')}>
+    <Header title={title ?? t('tabs.Activities')}>
       {children}
       <IconButton
         icon="plus"
@@ -65,16 +70,19 @@ export const TableToolbar = memo(function TableToolbar({
   const [filterPage, setFilterPage] = useState(null);
   const { isSelecting } = selection;
   const activityCount = useActivityCount();
+  const title = useViewTitle();
+  const isTable = useListView().viewType === 'list';
   const matchCount = totals?.count;
   return (
     <>
       {isSelecting ? (
         <SelectionTitle selection={selection} matchCount={matchCount} />
       ) : (
-        <TableTitle>
+        <TableTitle title={title}>
           <View style={styles.search}>
             <ListSearch ref={searchRef} onKeyPress={onSearchKeyPress} />
           </View>
+          <ViewSwitch />
         </TableTitle>
       )}
       <View style={styles.row}>
@@ -86,9 +94,9 @@ export const TableToolbar = memo(function TableToolbar({
           />
         </View>
         <View style={styles.tools}>
-          <ShortcutsButton />
+          {isTable && <ShortcutsButton />}
           {!isSelecting && <ExportListChip />}
-          <ColumnsButton columns={columns} />
+          {isTable && <ColumnsButton columns={columns} />}
         </View>
       </View>
       <View style={styles.chips}>

@@ -13,6 +13,12 @@ const COLUMNS = [
   { field: 'avgPowerW', width: 62, isNumeric: true, priority: 6 },
   { field: 'ascentM', width: 62, isNumeric: true, priority: 2 },
   { field: 'trainingLoad', width: 50, isNumeric: true, priority: 1 },
+  // These are off by default, so one that is turned on takes the room of a standard column.
+  { field: 'avgCadence', width: 78, isNumeric: true, priority: 6.1 },
+  { field: 'rpe', width: 58, isNumeric: true, priority: 6.2 },
+  { field: 'equipment', width: 110, flexGrow: 1, priority: 6.5 },
+  { field: 'tags', width: 90, flexGrow: 1, priority: 6.4 },
+  { field: 'deviceName', width: 110, flexGrow: 1, priority: 6.3 },
 ];
 
 /** The columns that are not turned off in `choices` and that fit into `tableWidth`. */

@@ -19,12 +19,13 @@ function isForTable(event) {
 }
 
 /** The table's keys. They work wherever the focus is, unless the focused element needs them. */
-export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
+export function useTableShortcuts({ hasTable, rowWindow, cursor, selection, commands }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { list } = useServices();
   const deleteActivities = useDeleteActivities();
   const { query, rows } = rowWindow;
+  const hasRows = hasTable && rows.length > 0;
 
   /**
    * Calls `onRow` with the row `offset` rows from `origin`; without an origin, 1 is the first row and
@@ -59,8 +60,8 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
     'mod+backspace': deleteRows,
   };
   const actions = {
-    ...(cursor.row && rowActions),
-    ...(rows.length > 0 && { 'mod+a': () => selection.selectAll().catch(showErrorToast) }),
+    ...(hasTable && cursor.row && rowActions),
+    ...(hasRows && { 'mod+a': () => selection.selectAll().catch(showErrorToast) }),
     '/': commands.focusSearch,
     'mod+f': commands.focusSearch,
     escape: selection.isSelecting ? selection.stopSelecting : commands.closePane,
@@ -68,7 +69,7 @@ export function useTableShortcuts({ rowWindow, cursor, selection, commands }) {
 
   const handleKeyDown = useEffectEvent(event => {
     if (!isFocused || !isForTable(event)) return;
-    const move = rows.length > 0 && moves[getKeyName(event)];
+    const move = hasRows && moves[getKeyName(event)];
     const runAction = actions[getKeyName(event)];
     if (move || runAction) event.preventDefault();
     if (move) {

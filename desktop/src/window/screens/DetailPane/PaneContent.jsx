@@ -13,6 +13,8 @@ import {
 } from '@lapwing/app/src/screens/ActivityDetail/SummaryCard.jsx';
 import { ActivityChart } from '@lapwing/app/src/screens/ActivityDetail/track/ActivityChart.jsx';
 import { useTrack } from '@lapwing/app/src/screens/ActivityDetail/track/trackModel.js';
+import { MultisportCard } from '@lapwing/app/src/screens/Multisport/MultisportCard.jsx';
+import { SameRouteCard } from '@lapwing/app/src/screens/SameRoute/SameRouteCard.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaneTabs } from './PaneTabs.jsx';
@@ -66,13 +68,17 @@ function Metrics({ activity }) {
 
 /** The map, totals and chart together, with the other sections in tabs below them. */
 export function PaneContent({ activity, actions, onClose, tabName, onTabChange }) {
-  const { metrics } = useTrack();
+  const { hasMap, metrics } = useTrack();
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <Summary activity={activity} actions={actions} onClose={onClose} />
       <Metrics activity={activity} />
       {metrics.length > 0 && <ActivityChart style={styles.chart} />}
       <PaneTabs activity={activity} actions={actions} value={tabName} onChange={onTabChange} />
+      <View style={styles.links}>
+        <MultisportCard activity={activity} />
+        {hasMap && <SameRouteCard activityId={activity.id} />}
+      </View>
     </ScrollView>
   );
 }
@@ -82,5 +88,6 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   actions: { flexDirection: 'row', gap: 2 },
   metrics: { paddingHorizontal: spacing.xxs, paddingTop: spacing.md, paddingBottom: spacing.xxs },
+  links: { gap: spacing.md, marginTop: spacing.md },
   chart: { marginBottom: spacing.xxs },
 });

@@ -1,7 +1,9 @@
 import { itemFieldsSchema, reminderSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { foldText } from '@lapwing/shared/list/foldText.js';
 import { clockTimeMsSchema } from '@lapwing/shared/records/recordType.js';
 import { idSchema } from '@lapwing/shared/schemas/fields.js';
 import { z } from 'zod';
+import { buildEquipmentKeyStatements } from '../list/listColumns.js';
 import { defineRecordTable } from '../recordTable.js';
 
 const topics = ['equipment'];
@@ -24,9 +26,11 @@ export const equipmentTable = defineRecordTable({
   },
   toRow: ({ name, countsIndoor, retiredAtMs }) => ({
     name,
+    nameKey: foldText(name),
     countsIndoor: Number(countsIndoor),
     retiredAtMs,
   }),
+  buildFollowUpStatements: buildEquipmentKeyStatements,
 });
 
 /** The record tables, by the name that their records have in a catalog. */

@@ -1,4 +1,5 @@
 import { savedViewSchema } from '@lapwing/shared/list/listQuery.js';
+import { routeNameSchema, routeSchema } from '@lapwing/shared/paths/sameRoute.js';
 import { z } from 'zod';
 import { defineRecordTable } from '../recordTable.js';
 
@@ -8,5 +9,16 @@ const settingsSchema = z.record(z.string(), z.unknown());
 export const savedViewTable = defineRecordTable({
   tableName: 'saved_views',
   topics: ['savedViews'],
-  shape: { name: savedViewSchema.shape.name, listFilter: settingsSchema, listSort: settingsSchema },
+  shape: {
+    name: savedViewSchema.shape.name,
+    listFilter: settingsSchema,
+    listSort: settingsSchema,
+    viewType: z.string().default('list'),
+  },
+});
+
+export const routeNameTable = defineRecordTable({
+  tableName: 'route_names',
+  topics: ['routeNames'],
+  shape: { name: routeNameSchema.min(1), route: routeSchema },
 });

@@ -12,6 +12,7 @@ import {
   PLACE_JOB,
   RECALCULATION_JOB,
 } from '../../repositories/jobs.js';
+import { buildPathRows } from '../../repositories/list/paths.js';
 import { buildPositionRows } from '../../repositories/segments/candidateTracks.js';
 import { buildActivitySearchStatements } from '../../repositories/segments/scans.js';
 
@@ -25,6 +26,7 @@ export const TRACK_TABLES = [
   { tableName: 'activity_laps', buildRows: buildLapRows },
   { tableName: 'activity_overviews', buildRows: buildOverviewRows },
   { tableName: 'activity_positions', buildRows: buildPositionRows },
+  { tableName: 'activity_paths', buildRows: buildPathRows },
   { tableName: 'bests', buildRows: buildBestRows },
   { tableName: 'zone_times', buildRows: buildZoneTimeRows, usesProfile: true },
   // A job finds these.

@@ -5,6 +5,7 @@ import {
   getWeekStart,
 } from '@lapwing/shared/analysis/dateSeries.js';
 import { computeFitnessStates, WARM_UP_DAY_COUNT } from '@lapwing/shared/analysis/fitness.js';
+import { getFirstWeekday } from '@lapwing/shared/calc/firstWeekday.js';
 import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { DAYS_PER_WEEK } from '@lapwing/shared/constants/time.js';
 import { ZONE_METRICS } from '@lapwing/shared/constants/training.js';
@@ -40,24 +41,26 @@ function buildZoneSeries(rows, range) {
 }
 
 /** The zone series of the whole weeks that overlap `year`, or of all time. */
-async function readZoneSeries(database, year) {
+async function readZoneSeries(database, year, firstWeekday) {
   const rows = await readWeeklyZoneTimes(database, {
-    fromDate: getWeekStart(`${year ?? MIN_YEAR}-01-01`),
-    toDate: getWeekEnd(`${year ?? MAX_YEAR}-12-31`),
+    fromDate: getWeekStart(`${year ?? MIN_YEAR}-01-01`, firstWeekday),
+    toDate: getWeekEnd(`${year ?? MAX_YEAR}-12-31`, firstWeekday),
+    firstWeekday,
   });
   return buildZoneSeries(rows, { fromDate: rows[0]?.date, toDate: rows.at(-1)?.date });
 }
 
 /** The figures of Analyze, History and Performance, from summary rows alone. */
-export function createAnalysisService({ database, clock, healthSampleStore }) {
-  /** From a Monday to today. All time starts at the earliest of `listFirstDates(readFirstDates())`. */
+export function createAnalysisService({ database, clock, locale, healthSampleStore }) {
+  /** From a week's start to today. All time starts at the earliest of `listFirstDates(readFirstDates())`. */
   async function resolveRange(unvalidatedWeekCount, listFirstDates) {
     const weekCount = parseInput(weekCountSchema, unvalidatedWeekCount);
     const today = getToday(clock);
     const [firstDate] = weekCount
       ? [addDays(today, (1 - weekCount) * DAYS_PER_WEEK)]
       : [today, ...listFirstDates(await readFirstDates(database))].filter(Boolean).sort();
-    return { fromDate: getWeekStart(firstDate), toDate: today };
+    const firstWeekday = getFirstWeekday(locale);
+    return { fromDate: getWeekStart(firstDate, firstWeekday), toDate: today, firstWeekday };
   }
 
   return {
@@ -67,7 +70,7 @@ export function createAnalysisService({ database, clock, healthSampleStore }) {
       const years = await readActivityYears(database);
       const [bests, weeklyZones] = await Promise.all([
         readTopBests(database, year ? [year] : years),
-        readZoneSeries(database, year),
+        readZoneSeries(database, year, getFirstWeekday(locale)),
       ]);
       const newBestCutoffDate = addDays(getToday(clock), -NEW_BEST_DAY_COUNT);
       const isRecent = best => best.localDate > newBestCutoffDate;

@@ -1,4 +1,5 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { createZipWriter } from '@lapwing/shared/archives/zipWriter.js';
 import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
 import {
@@ -8,6 +9,7 @@ import {
 } from '@lapwing/shared/export/activityFiles.js';
 import { EXPORT_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
+import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
 import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
@@ -15,6 +17,7 @@ import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { createExportFileWriter } from './createExportFileWriter.js';
 import { runCancellableTask } from './runCancellableTask.js';
 import { writeActivityCsv } from './writeActivityCsv.js';
+import { writeActivityFiles } from './writeActivityFiles.js';
 import { writeBackup } from './writeBackup.js';
 
 const LAST_EXPORT_KEY = 'lastExportAtMs';
@@ -33,9 +36,11 @@ const activityRequestSchema = z.strictObject({
   activityId: z.string(),
   format: z.enum(Object.keys(ACTIVITY_FILE_FORMATS)),
 });
-const listRequestSchema = pageRequestSchema
-  .pick({ filter: true, sort: true })
-  .extend(CSV_FORMAT_SHAPE);
+const listRequestSchema = pageRequestSchema.pick({ filter: true, sort: true }).extend({
+  ...CSV_FORMAT_SHAPE,
+  activityIds: activityIdsSchema.optional(),
+  format: z.enum(['csv', 'files']).default('csv'),
+});
 
 /** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes}`. */
 export function createExportMethods({ fileSystem, taskRunner, commit, ...library }) {
@@ -80,10 +85,22 @@ export function createExportMethods({ fileSystem, taskRunner, commit, ...library
       });
     },
 
+    /** The matches of `filter`, or only `activityIds`, as a table or as a ZIP of activity files. */
     async exportList(input = {}) {
       const request = parseInput(listRequestSchema, input);
-      const file = { fileName: `lapwing-activities-${getToday(clock)}.csv`, mimeType: 'text/csv' };
-      return writeTextFile(file, writeText => writeActivityCsv(library, request, writeText));
+      const baseName = `lapwing-activities-${getToday(clock)}`;
+      if (request.format === 'csv') {
+        const file = { fileName: `${baseName}.csv`, mimeType: 'text/csv' };
+        return writeTextFile(file, writeText => writeActivityCsv(library, request, writeText));
+      }
+      return writeSingleFile(
+        { fileName: `${baseName}.zip`, mimeType: 'application/zip' },
+        async writeBytes => {
+          const zipWriter = createZipWriter(writeBytes, createTimeSlicer());
+          await writeActivityFiles(library, zipWriter, null, request);
+          await zipWriter.close();
+        },
+      );
     },
 
     /** A backup counts only once it has left the temporary directory, which the caller knows. */

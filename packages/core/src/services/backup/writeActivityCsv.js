@@ -26,11 +26,15 @@ export async function writeActivityCsv(
 
   await writeText(header);
   let rowCount = 0;
-  await visitListPages(list, { filter, sort, limit: PAGE_SIZE }, async activityIds => {
-    const recordsById = indexById(await activityReader.readActivities(activityIds));
-    await writeText(
-      formatActivities(activityIds.flatMap(id => recordsById.get(id) ?? []).map(describeRecord)),
-    );
-    onProgress?.((rowCount += activityIds.length));
-  });
+  await visitListPages(
+    list,
+    { filter, sort, activityIds: request.activityIds, limit: PAGE_SIZE },
+    async activityIds => {
+      const recordsById = indexById(await activityReader.readActivities(activityIds));
+      await writeText(
+        formatActivities(activityIds.flatMap(id => recordsById.get(id) ?? []).map(describeRecord)),
+      );
+      onProgress?.((rowCount += activityIds.length));
+    },
+  );
 }

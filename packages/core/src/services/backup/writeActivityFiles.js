@@ -18,23 +18,30 @@ function reserveEntryName(usedNames, activity, format) {
   }
 }
 
-/** Adds each activity as GPX or, if it has no route, as TCX. Calls `onProgress(fileCount)`. */
-export function writeActivityFiles({ activityReader, list }, zipWriter, onProgress) {
+/**
+ * Adds each activity that `request` selects as GPX or, if it has no route, as TCX. Calls
+ * `onProgress(fileCount)`, if given.
+ */
+export function writeActivityFiles({ activityReader, list }, zipWriter, onProgress, request = {}) {
   const usedNames = new Set();
-  return visitListPages(list, { limit: PAGE_SIZE }, async activityIds => {
-    for (const record of await activityReader.readActivities(activityIds)) {
-      const track = await activityReader.readTrack(record).catch(error => {
-        if (error.code !== 'activity_not_found') throw error;
-      });
-      if (!track) continue;
-      const exported = toExportedActivity(record, track);
-      const format = record.measurement.route ? 'gpx' : 'tcx';
-      const { generateText } = ACTIVITY_FILE_FORMATS[format];
-      const name = reserveEntryName(usedNames, exported.activity, format);
-      await zipWriter.addEntry(name, async writeText => {
-        for (const text of generateText(exported)) await writeText(text);
-      });
-      onProgress(usedNames.size);
-    }
-  });
+  return visitListPages(
+    list,
+    { filter: request.filter, activityIds: request.activityIds, limit: PAGE_SIZE },
+    async activityIds => {
+      for (const record of await activityReader.readActivities(activityIds)) {
+        const track = await activityReader.readTrack(record).catch(error => {
+          if (error.code !== 'activity_not_found') throw error;
+        });
+        if (!track) continue;
+        const exported = toExportedActivity(record, track);
+        const format = record.measurement.route ? 'gpx' : 'tcx';
+        const { generateText } = ACTIVITY_FILE_FORMATS[format];
+        const name = reserveEntryName(usedNames, exported.activity, format);
+        await zipWriter.addEntry(name, async writeText => {
+          for (const text of generateText(exported)) await writeText(text);
+        });
+        onProgress?.(usedNames.size);
+      }
+    },
+  );
 }

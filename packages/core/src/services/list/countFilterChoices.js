@@ -1,11 +1,16 @@
 import { getTagKey } from '@lapwing/shared/activity/tags.js';
+import { groupBy } from '@lapwing/shared/collections.js';
+import { DAYS_PER_WEEK } from '@lapwing/shared/constants/time.js';
+import { foldText } from '@lapwing/shared/list/foldText.js';
 import { NO_EQUIPMENT_ID } from '@lapwing/shared/list/listQuery.js';
 import { PRESET_PERIODS, resolvePeriod } from '@lapwing/shared/list/periods.js';
+import { sumBy } from 'es-toolkit/math';
 import {
   countByChoices,
   countByDateRange,
   countByEquipment,
   countByPlace,
+  countByWeekday,
   countWithoutEquipment,
   readEquipmentNames,
   readTagSpellings,
@@ -25,6 +30,18 @@ function sumCounts(groups, getValues) {
   return sortByCount([...countsByValue].map(([value, count]) => ({ value, count })));
 }
 
+// As SQLite's NOCASE collation does.
+const foldAsciiCase = text => text.replace(/[A-Z]/g, letter => letter.toLowerCase());
+
+/** Joins the `choices` that have one key, under the spelling of the first. */
+const mergeSpellings = (choices, getKey) =>
+  sortByCount(
+    [...groupBy(choices, ({ value }) => getKey(value)).values()].map(group => ({
+      value: group[0].value,
+      count: sumBy(group, ({ count }) => count),
+    })),
+  );
+
 /** Turns `[{tagKeys, count}]` into counts of tags, each in its usual spelling. */
 export async function toTagChoices(database, groups) {
   const spellingsByKey = new Map(
@@ -35,10 +52,19 @@ export async function toTagChoices(database, groups) {
   );
 }
 
-async function countPeriods(database, criteria, today) {
-  const dateRanges = PRESET_PERIODS.map(period => resolvePeriod({ period }, today));
+async function countPeriods(database, criteria) {
+  const dateRanges = PRESET_PERIODS.map(period => resolvePeriod({ period }, criteria.calendar));
   const counts = await countByDateRange(database, criteria, dateRanges);
   return PRESET_PERIODS.map((value, index) => ({ value, count: counts[index] }));
+}
+
+/** All seven, in the order of the device's week. */
+async function countWeekdays(database, criteria) {
+  const choices = await countByWeekday(database, criteria);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
+    const value = (criteria.calendar.firstWeekday + index) % DAYS_PER_WEEK;
+    return choices.find(choice => choice.value === value) ?? { value, count: 0 };
+  });
 }
 
 async function countEquipment(database, criteria) {
@@ -61,11 +87,12 @@ async function countEquipment(database, criteria) {
  * `[{value, count, label?}]` for each choice field of the filter. A count applies every other part
  * of `criteria`, so it is the number of activities that the choice contributes.
  */
-export async function countFilterChoices(database, criteria, today) {
-  const [groups, placeGroups, period, equipmentIds] = await Promise.all([
+export async function countFilterChoices(database, criteria) {
+  const [groups, placeGroups, period, weekdays, equipmentIds] = await Promise.all([
     countByChoices(database, criteria),
     countByPlace(database, { ...criteria, places: [], countries: [] }),
-    countPeriods(database, { ...criteria, fromDate: null, toDate: null }, today),
+    countPeriods(database, { ...criteria, fromDate: null, toDate: null }),
+    countWeekdays(database, { ...criteria, weekdays: [] }),
     countEquipment(database, { ...criteria, equipmentIds: [] }),
   ]);
   const selectGroups = (...ignoredFields) =>
@@ -76,10 +103,19 @@ export async function countFilterChoices(database, criteria, today) {
     subSports: sumCounts(selectGroups('subSports'), group => group.subSport),
     sources: sumCounts(selectGroups('sources'), group => group.source),
     isIndoor: sumCounts(selectGroups('isIndoor'), group => Boolean(group.isIndoor)),
+    isRace: sumCounts(selectGroups('isRace'), group => Boolean(group.isRace)),
+    deviceNames: sumCounts(selectGroups('deviceNames'), group => group.deviceName),
     tags: await toTagChoices(database, tagGroups),
-    places: sumCounts(placeGroups, group => group.place),
-    countries: sumCounts(placeGroups, group => group.country),
+    places: mergeSpellings(
+      sumCounts(placeGroups, group => group.place),
+      foldText,
+    ),
+    countries: mergeSpellings(
+      sumCounts(placeGroups, group => group.country),
+      foldAsciiCase,
+    ),
     period,
+    weekdays,
     equipmentIds,
   };
 }

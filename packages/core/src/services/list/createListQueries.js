@@ -1,45 +1,22 @@
-import { getToday } from '@lapwing/shared/calc/localTime.js';
-import { foldText, splitSearchWords } from '@lapwing/shared/list/foldText.js';
-import { filterSchema, pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
-import { resolvePeriod } from '@lapwing/shared/list/periods.js';
+import { pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
 import { sumTotals } from '@lapwing/shared/list/sumTotals.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
   countByTagKeys,
   hasActivities,
-  readEquipmentNames,
   readMatches,
   readMonthTotals,
 } from '../../repositories/list/aggregates.js';
 import { readPage } from '../../repositories/list/pages.js';
 import { countFilterChoices, toTagChoices } from './countFilterChoices.js';
 
-export function createListQueries({ database, clock }) {
-  async function resolveSearchTerms(search) {
-    const words = splitSearchWords(search);
-    const items = words.length > 0 ? await readEquipmentNames(database) : [];
-    return words.map(word => ({
-      word,
-      equipmentRowIds: items
-        .filter(({ name }) => foldText(name).includes(word))
-        .map(({ rowId }) => rowId),
-    }));
-  }
-
-  const resolveCriteria = async filter => ({
-    ...filter,
-    ...resolvePeriod(filter, getToday(clock)),
-    searchTerms: await resolveSearchTerms(filter.search),
-  });
-
-  const parseCriteria = (filter = {}) => resolveCriteria(parseInput(filterSchema, filter));
-
+export function createListQueries({ database, parseCriteria }) {
   return {
     /** Returns `{rows, hasMore}`. The last row is the `cursor` of the next page. */
     async getPage(unvalidatedRequest = {}) {
       const request = parseInput(pageRequestSchema, unvalidatedRequest);
-      return readPage(database, await resolveCriteria(request.filter), request);
+      return readPage(database, await parseCriteria(request.filter), request);
     },
 
     /** The totals of all matches and of each month. `isLibraryEmpty` disregards the filter. */
@@ -49,8 +26,7 @@ export function createListQueries({ database, clock }) {
       return { totals: sumTotals(months), months, isLibraryEmpty };
     },
 
-    getFilterCounts: async filter =>
-      countFilterChoices(database, await parseCriteria(filter), getToday(clock)),
+    getFilterCounts: async filter => countFilterChoices(database, await parseCriteria(filter)),
 
     /** The id and totals of every match, for "Select all". */
     listMatches: async filter => readMatches(database, await parseCriteria(filter)),

@@ -136,7 +136,12 @@ test('each choice is counted under the other filters', async () => {
   ).toEqual({
     sports: { run: 2, ride: 1 },
     subSports: { trail: 1 },
+    deviceNames: {},
+    isRace: { false: 2 },
+    weekdays: { 0: 0, 1: 0, 2: 0, 3: 0, 4: 2, 5: 0, 6: 0 },
     period: {
+      thisWeek: 0,
+      lastWeek: 1,
       last7Days: 1,
       last30Days: 1,
       thisMonth: 1,
@@ -177,6 +182,11 @@ test('the largest valid filter stays within the limits of SQLite', async () => {
     countries: words,
     tags: words,
     equipmentIds: words,
+    deviceNames: words,
+    excludedPlaces: words.slice(60),
+    excludedCountries: words.slice(60),
+    excludedTags: words.slice(60),
+    excludedEquipmentIds: words.slice(60),
   };
   expect(await services.list.getPage({ filter })).toEqual({ rows: [], hasMore: false });
   expect((await services.list.getFilterCounts(filter)).sports).toEqual([]);

@@ -3,6 +3,7 @@ import {
   convertActivity,
   convertDismissal,
   convertTableRecord,
+  linkRelease1Legs,
 } from '@lapwing/shared/records/release1Records.js';
 import { sumBy } from 'es-toolkit/math';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
@@ -22,7 +23,7 @@ export function convertRelease1Records(tableName, records, equipmentItems) {
   if (tableName === 'activities')
     return {
       table: sourceTable,
-      records: records.map(record => convertActivity(record, equipmentItems)),
+      records: linkRelease1Legs(records).map(record => convertActivity(record, equipmentItems)),
     };
   if (tableName === 'attention_dismissals')
     return { table: sourceTable, records: records.flatMap(convertDismissal) };

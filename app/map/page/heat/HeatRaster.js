@@ -1,0 +1,125 @@
+import { getWorldShift } from './heatGeometry.js';
+
+// A view whose busiest pixel has fewer passes does not reach the end of the ramp.
+const MIN_TOP_COUNT = 12;
+// A route smaller than a line's width is drawn as a dot with the weight of this many pixels.
+const DOT_WEIGHT = 6;
+
+/** `[{offset, weight}]` of a disc in rows of `width`, scaled so that a line's centre sums to 1. */
+function buildBrush(radius, width) {
+  const reach = Math.ceil(radius - 0.5);
+  const brush = [];
+  for (let y = -reach; y <= reach; y++) {
+    for (let x = -reach; x <= reach; x++) {
+      const coverage = Math.min(1, radius + 0.5 - Math.hypot(x, y));
+      if (coverage > 0) brush.push({ offset: y * width + x, weight: coverage / (2 * radius) });
+    }
+  }
+  return { brush, reach };
+}
+
+/**
+ * Counts the passes over each pixel. A canvas could only blend colours, which saturates after a few
+ * dozen routes and strokes them far more slowly. `scale` is pixels for each world unit, and `left` and
+ * `top` are in pixels.
+ */
+export class HeatRaster {
+  constructor({ left, top, width, height, scale, lineRadius }) {
+    Object.assign(this, { left, top, width, height, scale, lineRadius });
+    this.counts = new Float32Array(width * height);
+  }
+
+  /** Adds `line`, and returns whether it touches a pixel at least `margin` from each edge. */
+  addLine(line, margin) {
+    const { width, height, scale, top } = this;
+    const left = this.left - scale * getWorldShift(line, (this.left + width / 2) / scale);
+    const [minX, maxX] = [line.minX * scale - left, line.maxX * scale - left];
+    const [minY, maxY] = [line.minY * scale - top, line.maxY * scale - top];
+    if (maxX < 0 || maxY < 0 || minX >= width || minY >= height) return false;
+    if (maxX - minX + (maxY - minY) < 2 * this.lineRadius)
+      return this.addEdge(minX, minY, minX + 1, minY, margin, DOT_WEIGHT);
+
+    const { coordinates } = line;
+    let isVisible = false;
+    let fromX = coordinates[0] * scale - left;
+    let fromY = coordinates[1] * scale - top;
+    for (let index = 2; index < coordinates.length; index += 2) {
+      const x = coordinates[index] * scale - left;
+      const y = coordinates[index + 1] * scale - top;
+      if (this.addEdge(fromX, fromY, x, y, margin, 1)) isVisible = true;
+      fromX = x;
+      fromY = y;
+    }
+    return isVisible;
+  }
+
+  /** Steps along the major axis `u`, and shares each step between two pixels on the minor axis `v`. */
+  addEdge(fromX, fromY, toX, toY, margin, edgeWeight) {
+    const { counts, width, height } = this;
+    const isWide = Math.abs(toX - fromX) >= Math.abs(toY - fromY);
+    const fromU = isWide ? fromX : fromY;
+    const toU = isWide ? toX : toY;
+    const sizeU = isWide ? width : height;
+    const startU = Math.max(0, Math.ceil(Math.min(fromU, toU)));
+    const endU = Math.min(sizeU, Math.ceil(Math.max(fromU, toU)));
+    if (startU >= endU) return false;
+    const fromV = isWide ? fromY : fromX;
+    const toV = isWide ? toY : toX;
+    const lastV = (isWide ? height : width) - 1;
+    if ((fromV < 0 && toV < 0) || (fromV > lastV && toV > lastV)) return false;
+
+    const strideU = isWide ? 1 : width;
+    const strideV = isWide ? width : 1;
+    const slope = (toV - fromV) / (toU - fromU);
+    const weight = edgeWeight * Math.sqrt(1 + slope * slope);
+    let isVisible = false;
+    for (let u = startU | 0, v = fromV + slope * (startU - fromU); u < endU; u++, v += slope) {
+      if (v < 0 || v >= lastV) continue;
+      const index = u * strideU + (v | 0) * strideV;
+      const share = (v - (v | 0)) * weight;
+      counts[index] += weight - share;
+      counts[index + strideV] += share;
+      isVisible ||= u >= margin && u < sizeU - margin && v >= margin && v <= lastV - margin;
+    }
+    return isVisible;
+  }
+
+  /**
+   * Returns RGBA pixels, yielding after each row. `palette` has `[red, green, blue]` from one pass to the
+   * most, on a logarithmic scale. A fraction of a pass, at a line's edge, is transparent in proportion.
+   */
+  *paintPixels(palette) {
+    const { counts, width, height } = this;
+    const { brush, reach } = buildBrush(this.lineRadius, width);
+    const passCounts = new Float32Array(counts.length);
+    const pixels = new Uint8ClampedArray(4 * counts.length);
+    let topCount = MIN_TOP_COUNT;
+
+    function widenRow(startIndex) {
+      for (let index = startIndex + reach; index < startIndex + width - reach; index++) {
+        const count = counts[index];
+        if (count === 0) continue;
+        for (const { offset, weight } of brush) passCounts[index + offset] += count * weight;
+        if (passCounts[index] > topCount) topCount = passCounts[index];
+      }
+    }
+
+    function colorRow(startIndex) {
+      const levelScale = (palette.length - 1) / Math.log(topCount);
+      for (let index = startIndex; index < startIndex + width; index++) {
+        const count = passCounts[index];
+        if (count === 0) continue;
+        const color =
+          palette[count > 1 ? (Math.log(Math.min(count, topCount)) * levelScale) | 0 : 0];
+        pixels[4 * index] = color[0];
+        pixels[4 * index + 1] = color[1];
+        pixels[4 * index + 2] = color[2];
+        pixels[4 * index + 3] = 255 * count;
+      }
+    }
+
+    for (let y = reach; y < height - reach; y++) yield widenRow(y * width);
+    for (let y = 0; y < height; y++) yield colorRow(y * width);
+    return pixels;
+  }
+}

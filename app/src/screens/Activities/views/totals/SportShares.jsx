@@ -1,0 +1,107 @@
+import { groupBy } from '@lapwing/shared/collections.js';
+import { TOTALS_FIELDS } from '@lapwing/shared/list/listQuery.js';
+import { sumTotals } from '@lapwing/shared/list/sumTotals.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getSportLabel, SportIcon } from '../../../../components/activity/SportIcon.jsx';
+import { DataTable, MAX_TABLE_FONT_SCALE } from '../../../../components/content/DataTable.jsx';
+import { Text } from '../../../../components/content/Text.jsx';
+import { SegmentedControl } from '../../../../components/controls/SegmentedControl.jsx';
+import { useIsNarrow } from '../../../../components/layout/useIsNarrow.js';
+import { useOnlySport } from '../../../../data/list/listView.js';
+import { useFormatter } from '../../../../i18n/useFormatter.js';
+import { TOTALS_QUANTITIES } from './useTotalsFormat.js';
+
+const GROUPINGS = ['sport', 'subSport'];
+
+/** "Trail", "Treadmill" or "Road"; with `namesSport`, "Run, trail". */
+function describeSubSport(group, namesSport, t) {
+  const { sport, subSport, isIndoor } = group;
+  if (sport === 'other') return getSportLabel(group, t);
+  const sportText = t(`sports.${sport}`);
+  const key = subSport
+    ? `subSports.${subSport}`
+    : `totals.${isIndoor ? 'indoor' : 'outdoor'}.${sport}`;
+  const text = t(key, sportText);
+  return namesSport && text !== sportText ? `${sportText}, ${text.toLowerCase()}` : text;
+}
+
+/** The totals of each sport or sub-sport among all matches, with its share of `field`. */
+export function SportShares({ groups, field }) {
+  const { t } = useTranslation('views');
+  const { formatNumber, formatQuantityParts, getUnit } = useFormatter();
+  const [chosenGrouping, setChosenGrouping] = useState('sport');
+  const hasSeveralSports = groups.some(({ sport }) => sport !== groups[0].sport);
+  const isBySport = hasSeveralSports && chosenGrouping === 'sport';
+  const fields = useIsNarrow() ? [field] : TOTALS_FIELDS;
+  const onlySport = useOnlySport();
+  const overallValue = sumTotals(groups)[field];
+
+  function buildRow({ label, group: { sport, subSport }, totals }) {
+    const formatField = name =>
+      formatQuantityParts(TOTALS_QUANTITIES[name], totals[name] || null, { sport: onlySport })
+        .value;
+    return {
+      key: `${sport} ${label}`,
+      label: (
+        <>
+          <SportIcon sport={sport} subSport={isBySport ? null : subSport} size={17} />
+          <Text
+            variant="small"
+            weight="semiBold"
+            maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </>
+      ),
+      count: formatNumber(totals.count),
+      ...Object.fromEntries(fields.map(name => [name, formatField(name)])),
+      share: t('totals.percent', {
+        value: formatNumber((100 * totals[field]) / (overallValue || 1)),
+      }),
+    };
+  }
+
+  const getLabel = group =>
+    isBySport ? t(`sports.${group.sport}`) : describeSubSport(group, hasSeveralSports, t);
+  const rows = [...groupBy(groups, group => `${group.sport} ${getLabel(group)}`).values()]
+    .map(members => ({
+      label: getLabel(members[0]),
+      group: members[0],
+      totals: sumTotals(members),
+    }))
+    .sort((a, b) => b.totals[field] - a.totals[field] || b.totals.count - a.totals.count)
+    .map(buildRow);
+  const describeColumn = name => ({
+    key: name,
+    title: t([`list:row.${name}`, 'list:row.value'], {
+      value: getUnit(TOTALS_QUANTITIES[name], onlySport).label,
+    }),
+    flex: name === 'durationS' ? 1 : 1.35,
+    isBold: name === field,
+  });
+  const columns = [
+    { key: 'label', title: t('totals.groupings.sport'), flex: 2 },
+    { key: 'count', title: t('totals.count') },
+    ...fields.map(describeColumn),
+    { key: 'share', title: t('totals.share') },
+  ];
+  return (
+    <>
+      <DataTable label={t('totals.table')} columns={columns} rows={rows} />
+      {hasSeveralSports && (
+        <SegmentedControl
+          label={t('totals.grouping')}
+          options={GROUPINGS.map(value => ({ value, label: t(`totals.groupings.${value}`) }))}
+          value={chosenGrouping}
+          onChange={setChosenGrouping}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

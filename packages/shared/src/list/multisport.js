@@ -1,0 +1,54 @@
+import { sumBy } from 'es-toolkit/math';
+
+const KINDS_BY_SPORTS = {
+  'swim ride run': 'triathlon',
+  'run ride run': 'duathlon',
+  'ride run': 'brick',
+};
+
+const MAX_TRANSITION_MS = 3_600_000;
+
+const getEndTimeMs = ({ startTimeMs, elapsedS }) => startTimeMs + elapsedS * 1000;
+
+/**
+ * The `multisport` field of each of one origin's activities, `{sport, startTimeMs, elapsedS}` in start
+ * order. They are legs if they follow each other and the sport changes; a file of many days is no event.
+ */
+export function linkLegs(key, activities) {
+  const isEvent =
+    activities.some(({ sport }) => sport !== activities[0].sport) &&
+    activities
+      .slice(1)
+      .every(
+        ({ startTimeMs }, index) =>
+          startTimeMs > activities[index].startTimeMs &&
+          startTimeMs - getEndTimeMs(activities[index]) <= MAX_TRANSITION_MS,
+      );
+  return activities.map((_, legIndex) =>
+    isEvent ? { key, legIndex, legCount: activities.length } : null,
+  );
+}
+
+/**
+ * `{kind, legs, overallTimeS, transitionTimeS, distanceM}` for `legs` in start order. Each leg gains the
+ * `transitionS` before it, which is null for the first.
+ */
+export function summarizeMultisport(unmeasuredLegs) {
+  const legs = unmeasuredLegs.map((leg, index) => ({
+    ...leg,
+    transitionS:
+      index === 0
+        ? null
+        : Math.max(
+            0,
+            Math.round((leg.startTimeMs - getEndTimeMs(unmeasuredLegs[index - 1])) / 1000),
+          ),
+  }));
+  return {
+    kind: KINDS_BY_SPORTS[legs.map(({ sport }) => sport).join(' ')] ?? 'multisport',
+    legs,
+    overallTimeS: Math.round((Math.max(...legs.map(getEndTimeMs)) - legs[0].startTimeMs) / 1000),
+    transitionTimeS: sumBy(legs, ({ transitionS }) => transitionS ?? 0),
+    distanceM: sumBy(legs, ({ distanceM }) => distanceM),
+  };
+}
