@@ -31,6 +31,8 @@ test('matches respect the sport, and follow new, changed and deleted activities'
   await activities.updateActivity(rideId, { sport: 'run' });
   const { route, ...matches } = await sameRoute.getMatches(activityId);
   expect(matches).toEqual({ name: null, count: 4, rank: 2, rankedCount: 3 });
+  await services.repair.excludeActivity(fastId);
+  expect(await sameRoute.getMatches(activityId)).toMatchObject({ count: 4, rank: 1 });
 
   await sameRoute.setName(route, 'North road');
   await activities.deleteActivities([activityId]);

@@ -1,6 +1,7 @@
 import simplify from 'simplify-js';
 import { getMetresPerLongitude, METRES_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
 import { measureDistanceM } from '../segments/plane.js';
+import { defineSteps } from '../steps.js';
 import { encodePath } from './pathCodec.js';
 
 // Bounds the time that one track takes. Up to about four hours at 1 Hz, every fix is read.
@@ -54,7 +55,7 @@ function samplePoints({ t, lat: lats, lon: lons }) {
 
 const findMedian = values => new Float64Array(values).sort()[values.length >> 1];
 
-function measureSteps(points) {
+function measureEdges(points) {
   const stepsM = points.map((point, index) => index && measureDistanceM(points[index - 1], point));
   const speedsMps = stepsM.map(
     (stepM, index) => index && stepM / (points[index].t - points[index - 1].t),
@@ -117,14 +118,17 @@ function simplifyLine(points) {
  * The path of the columns `{lat, lon, t?}`, precise enough to follow streets, with the values that
  * select candidates in SQL. Null if there are no positions or they never move.
  */
-export function buildPath(series) {
+export const buildPath = defineSteps(function* (series) {
   if (!series.lat) return null;
   let points = samplePoints(series);
   const stride = Math.ceil(points.length / MAX_POINT_COUNT);
   if (stride > 1)
     points = points.filter((_, index, { length }) => index % stride === 0 || index === length - 1);
-  const steps = measureSteps(points);
-  const lines = splitAtGaps(removeSpikes(points, steps), steps.usualSpeedMps).map(simplifyLine);
+  yield;
+  const edges = measureEdges(points);
+  const denseLines = splitAtGaps(removeSpikes(points, edges), edges.usualSpeedMps);
+  yield;
+  const lines = denseLines.map(simplifyLine);
   if (lines.length === 0) return null;
   const vertices = lines.flat();
   const [lats, lons] = [vertices.map(({ lat }) => lat), vertices.map(({ lon }) => lon)];
@@ -143,4 +147,4 @@ export function buildPath(series) {
     north: Math.max(...lats),
     east: Math.max(...lons),
   };
-}
+});

@@ -2,17 +2,18 @@ import { isRanked, isRankedEffort } from '@lapwing/shared/activity/ranking.js';
 import { toDegreeRadii } from '@lapwing/shared/calc/geo.js';
 import { listWorldCopies } from '@lapwing/shared/paths/area.js';
 import { buildPath } from '@lapwing/shared/paths/buildPath.js';
+import { defineSteps } from '@lapwing/shared/steps.js';
 import { createCondition, inlineIntegers, joinConditions } from './filterConditions.js';
 import { ROW_COLUMNS_SQL, toListRow } from './pages.js';
 
 const PATH_ACTIVITIES_SQL =
   'activity_paths CROSS JOIN activities ON id = activityId AND +deleted = 0';
 
-export function buildPathRows(activity, { series }) {
-  const values = buildPath(series);
+export const buildPathRows = defineSteps(function* (activity, { series }) {
+  const values = yield* buildPath.inSteps(series);
   const isFair = isRankedEffort(activity.measurement, { startS: 0, elapsedS: Infinity });
   return values ? [{ isRanked: Number(isRanked(activity) && isFair), ...values }] : [];
-}
+});
 
 /** The condition that each named column lies in its `[min, max]`. */
 export const matchPathRanges = ranges =>
