@@ -14,8 +14,9 @@ export const ImportFileRow = memo(function ImportFileRow({ file, isFirst, isLast
   const styles = useStyles();
   const { navigate } = useNavigation();
   const { title, caption } = useLineTexts(file);
-  const { status, reason, activities } = file;
-  const activity = reason === 'deleted' ? undefined : activities[0];
+  const { status, isMerged, activities } = file;
+  const [activity] = activities;
+  const routeName = isMerged ? 'Sources' : 'ActivityDetail';
   return (
     <View style={[styles.cardPart, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
       <ListRow
@@ -26,7 +27,7 @@ export const ImportFileRow = memo(function ImportFileRow({ file, isFirst, isLast
         leading={
           status === 'imported' && <SportIcon sport={activity.sport} subSport={activity.subSport} />
         }
-        onPress={activity && (() => navigate('ActivityDetail', { activityId: activity.id }))}
+        onPress={activity && (() => navigate(routeName, { activityId: activity.id }))}
         style={!isFirst && styles.divider}
       />
     </View>

@@ -10,7 +10,7 @@ const preventWrapping = text => text.replaceAll(' ', '\u00a0');
 
 /** The `title` and `caption` of a result line. One with a `row` is an activity without a file. */
 export function useLineTexts(line) {
-  const { name, row, status, reason, details, cause, isCompleted, activities } = line;
+  const { name, row, status, reason, details, cause, activities } = line;
   const { t } = useTranslation('import');
   const { formatDate, formatQuantity, formatShortDuration } = useFormatter();
   const isTitledByActivity = Boolean(row) && activities.length === 1;
@@ -54,7 +54,8 @@ export function useLineTexts(line) {
         : activities.map(describeActivity)),
       cause && getErrorText(cause),
       isPartial(line) && t(`file.${reason}`),
-      isCompleted && t('file.completed'),
+      line.isMerged && t('file.merged'),
+      line.isCompleted && t('file.completed'),
     ];
   }
 
