@@ -16,7 +16,7 @@ const MAX_QUOTE_ERROR_COUNT = 100;
 const NO_UNITS = { '': 1 };
 
 // What a user types beside or below a table: a note, or the label of a row of sums.
-const NOTE_PATTERN = /^[\p{L}#*(]/u;
+const NOTE_PATTERN = /^[\p{L}#*(`]/u;
 const SUM_LABEL_PATTERN = /^((grand |sub)?tota+l|sum|average|mean|gesamt|somme|summe)s?:?$/i;
 
 const normalizeName = name =>
@@ -100,6 +100,10 @@ export const requireColumns =
   (...requiredNames) =>
   names =>
     requiredNames.every(name => names.includes(name)) ? names : null;
+
+/** Whether the first `columnCount` cells, bar one, are names, unlike those of a title or of data. */
+export const isPlausibleHeader = (names, columnCount) =>
+  names.slice(0, columnCount).filter(name => /^\D+$/.test(name)).length >= columnCount - 1;
 
 /**
  * Gives translated and renamed columns the name that `layoutNames` has at their position. If a name

@@ -85,6 +85,7 @@ function describeLogSport({ activityName, activityTypeId }, listing) {
 }
 
 function readLogDistanceM({ distance, distanceUnit }) {
+  if (distance == null && distanceUnit) throw createMissingValueError('distance');
   if (!distance) return distance;
   const [, unitM] = DISTANCE_UNITS.find(([pattern]) => pattern.test(distanceUnit?.trim())) ?? [];
   if (!unitM) throw createValueError('invalid_value', `${distance} ${distanceUnit ?? ''}`.trim());

@@ -35,7 +35,7 @@ export function createFitbitSeriesReader(archive) {
       const { timeMs } = row.getTime('timestamp');
       if (timeMs < period.startMs || timeMs > period.endMs) return;
       const values = Object.values(columnNamesBySeries).map(name => row.getQuantity(name));
-      samples.push({ timeMs, values, source: row.getText('data source') });
+      samples.push({ timeMs, values, source: row.getText('data source').replace(/\s/g, ' ') });
     }
     for (const day of listDayNumbers(period)) {
       const entry = entriesByDate.get(toLocalDate(day * MILLISECONDS_PER_DAY, 0));

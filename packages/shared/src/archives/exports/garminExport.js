@@ -4,6 +4,7 @@ import { readJsonItems } from '../entryJson.js';
 import { createMissingValueError } from '../rowErrors.js';
 import {
   defineOptional,
+  numberSchema,
   optionalNumber,
   optionalText,
   parseItem,
@@ -26,6 +27,9 @@ const RACE_EVENT_TYPE_ID = 1;
 // Garmin's own factor, which gives back the whole kilocalories of the device.
 const KILOJOULES_PER_KILOCALORIE = 4.19002;
 
+// An earlier time is in seconds.
+const timeMsSchema = defineOptional(numberSchema.pipe(z.number().min(Date.UTC(1971, 0))));
+
 const summarySchema = z.object({
   activityId: defineOptional(garminIdSchema),
   name: optionalText,
@@ -33,9 +37,9 @@ const summarySchema = z.object({
   activityType: optionalText,
   eventTypeId: optionalNumber,
   workoutRpe: optionalNumber,
-  startTimeGmt: optionalNumber,
-  startTimeLocal: optionalNumber,
-  beginTimestamp: optionalNumber,
+  startTimeGmt: timeMsSchema,
+  startTimeLocal: timeMsSchema,
+  beginTimestamp: timeMsSchema,
   duration: optionalNumber,
   elapsedDuration: optionalNumber,
   movingDuration: optionalNumber,

@@ -59,6 +59,7 @@ function toEquipment(gear) {
     gear.customMakeModel,
     gear.gearTypeName,
   ].map(text => text?.trim() ?? '');
+  const status = gear.gearStatusName;
   if (!(nickname || product || typeName)) throw createMissingValueError('name');
   return {
     name: nickname || product || `${typeName} ${gear.gearPk}`,
@@ -67,7 +68,7 @@ function toEquipment(gear) {
     startDate: gear.dateBegin,
     endDate: gear.dateEnd,
     limitKm: gear.maximumMeters > 0 ? gear.maximumMeters / METRES_PER_KILOMETRE : null,
-    retired: gear.gearStatusName ? /retired/i.test(gear.gearStatusName) : Boolean(gear.dateEnd),
+    retired: /retired/i.test(status) || (Boolean(gear.dateEnd) && !/active/i.test(status)),
   };
 }
 

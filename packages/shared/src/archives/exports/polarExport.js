@@ -78,6 +78,7 @@ function createExerciseClock(exercise, startText) {
   const thresholdS = toTotals(exercise).durationS + sumPausedTimeS(pauses, 0, Infinity) / 2;
   return {
     startTimeS,
+    getTimeS,
     pauses,
     elapsedS: exercise.stopTime ? getTimeS(exercise.stopTime) : null,
     addPauses,
@@ -108,9 +109,10 @@ function resolveUtcOffsetS(sources, { lat = [], lon }, wallClockMs, getDeviceOff
   );
 }
 
-async function toDraft(exercise, session, { getUtcOffsetS: getDeviceOffsetS, yieldIfDue }) {
+async function toDraft(exercise, session, { listing, archive }) {
+  const { getUtcOffsetS: getDeviceOffsetS, yieldIfDue } = archive;
   const clock = createExerciseClock(exercise, exercise.startTime ?? session.startTime ?? '');
-  const series = await buildPolarSeries(exercise, clock, yieldIfDue);
+  const series = await buildPolarSeries(exercise, clock, { listing, yieldIfDue });
   const wallClockMs = clock.startTimeS * 1000;
   const utcOffsetS = resolveUtcOffsetS([exercise, session], series, wallClockMs, getDeviceOffsetS);
   const sport = exercise.sport ?? session.sport;
@@ -151,7 +153,7 @@ async function readSession(listing, archive) {
   const drafts = [];
   for (const exercise of exercises.length > 0 ? exercises : [session]) {
     if (!(exercise.sport ?? session.sport)) listing.addWarning(createMissingValueError('sport'));
-    drafts.push(await toDraft(exercise, session, archive));
+    drafts.push(await toDraft(exercise, session, { listing, archive }));
     listing.checkDraft(drafts.at(-1));
   }
   const { startTimeMs: timeMs, utcOffsetS } = drafts[0];

@@ -1,4 +1,3 @@
-import { parseTime } from '../../formats/xml/xmlTime.js';
 import { TimedSeries } from '../TimedSeries.js';
 
 const MPS_PER_KMH = 1 / 3.6;
@@ -26,9 +25,9 @@ function combinePowerStreams(samples) {
 }
 
 /** The series of an exercise in either layout. `clock` is from createExerciseClock. */
-export async function buildPolarSeries({ samples, routes }, clock, yieldIfDue) {
+export async function buildPolarSeries({ samples, routes }, clock, { listing, yieldIfDue }) {
   const series = new TimedSeries();
-  const getTimeS = text => parseTime(String(text))?.timeS - clock.startTimeS;
+  const getTimeS = text => listing.tryReading(() => clock.getTimeS(String(text ?? ''))) ?? NaN;
 
   async function visitSamples(list, addSample) {
     for (let index = 0; index < list.length; index++) {
@@ -53,9 +52,9 @@ export async function buildPolarSeries({ samples, routes }, clock, yieldIfDue) {
     return visitSamples(wayPoints.concat(samples.recordedRoute ?? []), point => {
       const { dateTime, elapsedMillis, latitude, longitude, altitude } = point ?? {};
       const timeS = dateTime ? getTimeS(dateTime) : toElapsedS(routeStartS + elapsedMillis / 1000);
-      series.addSample('lat', timeS, latitude);
-      series.addSample('lon', timeS, longitude);
-      if (!hasBarometer) series.addSample('eleM', timeS, altitude);
+      series.addSample('lat', timeS, Number(latitude ?? NaN));
+      series.addSample('lon', timeS, Number(longitude ?? NaN));
+      if (!hasBarometer) series.addSample('eleM', timeS, Number(altitude ?? NaN));
     });
   }
 

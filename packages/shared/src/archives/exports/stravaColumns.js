@@ -1,6 +1,6 @@
 // Strava translates the header of activities.csv, in part or whole, but keeps the order of its
 // columns. Over the years it has inserted three before Filename, and added many after it.
-import { nameByPosition } from '../csvTable.js';
+import { isPlausibleHeader, nameByPosition } from '../csvTable.js';
 
 // Until July 2019, these names lacked "Activity", and the only distance was in metres.
 const OLD_NAMES = ['id', 'date', 'name', 'type', 'description', 'gear'];
@@ -22,10 +22,9 @@ const MIDDLE_NAMES_BY_INDEX = {
   11: ['max heart rate', 'relative effort', 'commute'],
   12: ['max heart rate', 'relative effort', 'commute', 'activity private note'],
 };
-const NAMES_BY_FILENAME_OFFSET = {
-  3: 'elapsed time',
-  4: 'moving time',
-  5: 'distance',
+// These offsets count from Filename.
+const REPEATED_NAMES_BY_OFFSET = { 3: 'elapsed time', 4: 'moving time', 5: 'distance' };
+const DETAIL_NAMES_BY_OFFSET = {
   8: 'elevation gain',
   9: 'elevation loss',
   18: 'max heart rate',
@@ -35,15 +34,31 @@ const NAMES_BY_FILENAME_OFFSET = {
   31: 'perceived exertion',
   83: 'competition',
 };
+const MIN_WHOLE_COLUMN_COUNT = 40;
 const TEMPERATURE_OFFSET_FROM_SECOND_COMMUTE = 6;
 
 // What pandas, R, Excel and databases add to the second of two equal names.
 const REPEAT_SUFFIX_PATTERN = /(?<=\D)(\.+| |:)?\(?\d\d?\)?$/;
 
+/** Whether Elapsed Time and Distance are repeated after Filename, as they have been since 2020. */
+function hasRepeatedNames(names, filenameIndex) {
+  const [timeName, distanceName] = names.slice(LEADING_NAMES.indexOf('elapsed time'));
+  const [secondTimeName, movingTimeName, secondDistanceName] = names.slice(filenameIndex + 3);
+  return Boolean(
+    (timeName && secondTimeName === timeName) ||
+    (distanceName && secondDistanceName === distanceName) ||
+    movingTimeName === 'moving time',
+  );
+}
+
 function listLayoutNames(names, filenameIndex) {
   const middleNames = MIDDLE_NAMES_BY_INDEX[filenameIndex];
   const layoutNames = [...LEADING_NAMES, ...middleNames, 'activity gear', 'filename'];
-  for (const [offset, name] of Object.entries(NAMES_BY_FILENAME_OFFSET))
+  if (!hasRepeatedNames(names, filenameIndex)) return layoutNames;
+  // In a table that has been cut short, any further column is the user's own.
+  const isWhole = names.length >= MIN_WHOLE_COLUMN_COUNT;
+  const namesByOffset = { ...REPEATED_NAMES_BY_OFFSET, ...(isWhole && DETAIL_NAMES_BY_OFFSET) };
+  for (const [offset, name] of Object.entries(namesByOffset))
     layoutNames[filenameIndex + Number(offset)] = name;
   const commuteIndex = names.indexOf(names[layoutNames.indexOf('commute')], filenameIndex);
   if (commuteIndex > 0)
@@ -53,14 +68,11 @@ function listLayoutNames(names, filenameIndex) {
 
 /** Filename shows by its values, by the repeated names after it, or by being the last column. */
 function findFilenameIndex(names, rows) {
-  const [timeName, distanceName] = names.slice(LEADING_NAMES.indexOf('elapsed time'));
-  const isRepeat = (name, index) => name && names[index] === name;
   const isFlag = cell => /^(true|false)$/i.test(cell);
   const tests = [
     index => names[index] === 'filename',
     index => rows.some(cells => /^activities\/\S+$/.test(cells[index])),
-    index => isRepeat(timeName, index + 3) || isRepeat(distanceName, index + 5),
-    index => names[index + 3] === 'elapsed time' || names[index + 4] === 'moving time',
+    index => hasRepeatedNames(names, index),
     index => index === names.length - 1 && rows[0]?.slice(index - 3, index - 1).some(isFlag),
   ];
   const indexes = Object.keys(MIDDLE_NAMES_BY_INDEX).map(Number);
@@ -90,7 +102,10 @@ export function getStravaColumnNames(headerNames, rows) {
     names.includes('activity id') ||
     names.includes('activity date') ||
     rows.some(([id, dateText]) => /^\d[\d.,E+]*$/.test(id) && /\d/.test(dateText));
-  const filenameIndex = hasKeyColumns && !/\d/.test(names[1]) && findFilenameIndex(names, rows);
+  const filenameIndex =
+    hasKeyColumns &&
+    isPlausibleHeader(names, LEADING_NAMES.length) &&
+    findFilenameIndex(names, rows);
   const columnNames = filenameIndex
     ? nameByPosition(names, listLayoutNames(names, filenameIndex))
     : names;

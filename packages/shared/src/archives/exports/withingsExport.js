@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
 import { findTimeZoneOffsetS } from '../../calc/timeZone.js';
-import { findHeader, nameByPosition, readCsvTable, requireColumns } from '../csvTable.js';
+import {
+  findHeader,
+  isPlausibleHeader,
+  nameByPosition,
+  readCsvTable,
+  requireColumns,
+} from '../csvTable.js';
 import { parseLenientJson } from '../JsonSliceParser.js';
 import { createMissingValueError, createValueError } from '../rowErrors.js';
 import {
@@ -36,7 +42,8 @@ function getWorkoutColumnNames(names, rows) {
     ['from (manual)', 'to (manual)'].some(name => names.includes(name)) ||
     requireColumns('from', 'to', 'activity type')(names) ||
     (manualFrom?.startsWith(`${from} (`) && manualTo?.startsWith(`${to} (`)) ||
-    (!/\d/.test(from) && rows.some(cells => /^\{"[^]*"(calories|intensity)"/.test(cells[6])));
+    (isPlausibleHeader(names, WORKOUT_COLUMN_NAMES.length) &&
+      rows.some(cells => /^\{"[^]*"(calories|intensity)"/.test(cells[6])));
   return isWithings
     ? requireColumns('from', 'to')(nameByPosition(names, WORKOUT_COLUMN_NAMES))
     : null;
@@ -51,7 +58,9 @@ function getSleepColumnNames(names) {
 }
 
 function getWeightColumnNames(names) {
-  const weightName = names.find(name => name.startsWith('weight (')) ?? names[1];
+  const weightName =
+    names.find(name => /^(weight|gewicht|poids|peso) \(/.test(name)) ??
+    (names.indexOf('date') > 0 ? '' : names[1]);
   const unit = /\((kg|кг|lb)s?\)$/.exec(weightName)?.[1];
   if (!unit || weightName.includes('mass (')) return null;
   const layoutNames = ['date', unit === 'lb' ? 'pounds' : 'kilograms'];
@@ -110,10 +119,9 @@ function readWorkoutTime(row, columnName) {
   const manualName = `${columnName} (manual)`;
   const usedName = row.getText(manualName) ? manualName : columnName;
   const { timeMs, utcOffsetS } = row.getTime(usedName);
-  if (utcOffsetS !== null) return { timeMs, utcOffsetS };
-  const zoneOffsetS = findTimeZoneOffsetS(row.getText('timezone'), timeMs) ?? 0;
-  const isInUtc = /(z|\+00:?00)$/i.test(row.getText(usedName));
-  return { timeMs: isInUtc ? timeMs : timeMs - zoneOffsetS * 1000, utcOffsetS: zoneOffsetS };
+  const zoneOffsetS = findTimeZoneOffsetS(row.getText('timezone'), timeMs) ?? utcOffsetS ?? 0;
+  const hasOffset = utcOffsetS !== null || /(z|\+00:?00)$/i.test(row.getText(usedName));
+  return { timeMs: hasOffset ? timeMs : timeMs - zoneOffsetS * 1000, utcOffsetS: zoneOffsetS };
 }
 
 function readData(row, listing) {
