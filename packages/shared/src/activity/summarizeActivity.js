@@ -65,7 +65,7 @@ function resolveUtcOffsetS(draft, route, getDeviceOffsetS) {
  * Turns a validated draft into its `measurement` (everything but the user's own fields, as JSON
  * values) and its `track` (cleaned series and laps). Neither depends on the athlete's profile.
  * `meter` is the track's createTrackMeter, and `pointTotals` is what that gives for all points.
- * In `trackedRanges`, distance was being measured.
+ * In `trackedRanges`, distance was being measured. `sourceDistM` is the odometer before cleaning.
  */
 export const summarizeActivity = defineSteps(function* (sourceDraft, getDeviceOffsetS) {
   const draft = normalizeFootCadence(sourceDraft);
@@ -131,6 +131,7 @@ export const summarizeActivity = defineSteps(function* (sourceDraft, getDeviceOf
     track: { series, laps },
     meter,
     pointTotals: computed,
+    sourceDistM: sourceSeries.distM,
     trackedRanges: tracked.ranges,
   };
 });

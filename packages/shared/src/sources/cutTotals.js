@@ -29,6 +29,7 @@ const SENSORS = [
 const MAX_UNSAMPLED_RATE_RATIO = 2;
 // Standing uses about this fraction of the energy of exercise.
 const RESTING_ENERGY_RATIO = 0.15;
+const ODOMETER_TOLERANCE = 0.01;
 const UNBOUNDED_INTERVAL = { startMs: -Infinity, endMs: Infinity };
 
 /**
@@ -60,7 +61,19 @@ function createTimer(pauses, elapsedS) {
   return createInterpolator(times, timerTimes);
 }
 
-function spreadTotals({ measurement: { totals, pauses }, track: { series }, meter }, times) {
+/** A device's distance includes what cleaning drops, such as a drive home, at the time it was added. */
+function selectOdometer({ measurement: { totals }, track: { series }, sourceDistM }) {
+  const getErrorM = distM => Math.abs(distM.at(-1) - distM[0] - totals.distanceM);
+  const isComplete = distM => getErrorM(distM) <= ODOMETER_TOLERANCE * totals.distanceM;
+  if (!series.distM || !sourceDistM || isComplete(series.distM)) return series.distM;
+  let maxM = sourceDistM.find(Number.isFinite);
+  const risingDistM = sourceDistM.map(distanceM => (maxM = distanceM > maxM ? distanceM : maxM));
+  return isComplete(risingDistM) ? risingDistM : series.distM;
+}
+
+function spreadTotals(summary, times) {
+  const { totals, pauses } = summary.measurement;
+  const { meter } = summary;
   const [firstS, lastS] = [times[0] ?? 0, times.at(-1) ?? 0];
   const getTimerS = createTimer(pauses, Math.max(totals.elapsedS, lastS));
   const getUnsampledS = timeS =>
@@ -81,7 +94,7 @@ function spreadTotals({ measurement: { totals, pauses }, track: { series }, mete
       getValue(Infinity) > 0 ? [[getValue], [getUnsampledS, maxUnsampledSum]] : [[getMovingS]];
     return spreadTotal(totals[name], layers, getTimerS);
   }
-  const { distM } = series;
+  const distM = selectOdometer(summary);
   const getOdometerM = distM && createInterpolator(times, distM);
   const getEffortS = timeS => getMovingS(timeS) + RESTING_ENERGY_RATIO * getRestS(timeS);
   return {
