@@ -123,6 +123,16 @@ describe('a correction at the service', () => {
     expect((await importAgain()).activities).toMatchObject([{ elapsedS: 600, distanceM: 2000 }]);
   });
 
+  it('that crops a drive home leaves the distance of the run', async () => {
+    // After 1,000 m on foot, a jump of 400 m every 10 s, which no runner can make.
+    const getPoint = t => {
+      const distM = t <= 300 ? t / 0.3 : 1000 + 400 * Math.floor((t - 300) / 10);
+      return { distM, lat: 51 + distM / 111_195 };
+    };
+    const { activities } = await importStravaFile({ timeS: 300, metres: 1000 }, { getPoint });
+    expect(activities).toMatchObject([{ distanceM: 1000 }]);
+  });
+
   it.each([
     [
       "a treadmill's distance",
@@ -192,6 +202,15 @@ describe('a Garmin export', () => {
     ]);
     const items = await harness.services.equipment.listEquipment();
     expect(items.map(({ name }) => name).sort()).toEqual(['One Blue', 'Two Blue', 'Two Blue (2)']);
+  });
+
+  it('finds the file of an activity whose date the user has corrected, and keeps that date', async () => {
+    const startTimeGmt = START_TIME_MS - 30 * 3_600_000;
+    const { activities } = await importEntries({
+      ...buildGarminEntry({ startTimeGmt, startTimeLocal: startTimeGmt, distance: 200_665.99 }),
+      '1.fit': buildFit(buildFileActivity({ distanceM: 2006.66 })),
+    });
+    expect(activities).toMatchObject([{ startTimeMs: startTimeGmt, pointCount: 121 }]);
   });
 
   it.each([

@@ -4,6 +4,8 @@ import { computeDistanceM } from '../calc/geo.js';
 // Services round times, and differ by a few seconds about when an activity ends.
 const TIME_TOLERANCE_S = 10;
 const DISTANCE_TOLERANCE_M = 10;
+// A service can count from when the device was started, and its file from the first position.
+const MAX_START_DELAY_MS = 30 * 60_000;
 // Of a distance that the service has computed from the file's points.
 const RECOMPUTED_DISTANCE_TOLERANCE = 0.01;
 
@@ -66,9 +68,11 @@ export function findListedCorrections(listedDraft, fileDraft, { copiesDeviceTota
   const keptRange = findKeptRange(listedDraft, fileDraft);
   if (keptRange) return { keptRange };
 
-  const { deviceTotals: listed } = listedDraft;
+  const { startTimeMs, utcOffsetS, deviceTotals: listed } = listedDraft;
   const { deviceTotals: device = {}, series = {} } = fileDraft;
   const corrections = {};
+  const isMoved = Math.abs(startTimeMs - fileDraft.startTimeMs) > MAX_START_DELAY_MS;
+  if (copiesDeviceTotals && isMoved) corrections.start = { startTimeMs, utcOffsetS };
   const isCopied = name => copiesDeviceTotals && device[name] > 0 && listed[name] > 0;
   if (isCopied('durationS') && Math.abs(listed.durationS - device.durationS) > TIME_TOLERANCE_S)
     corrections.durationS = listed.durationS;

@@ -5,7 +5,7 @@ import { SECONDS_PER_HOUR } from '../constants/time.js';
 import { formatLabel } from '../formats/labels.js';
 import { findListedCorrections, getFileTotals } from './listedCorrections.js';
 
-// A service can count from when the device was started, and its file from the first position.
+// A file can start this far from a listing whose totals are close to its own.
 const MAX_START_SHIFT_MS = SECONDS_PER_HOUR * 1000;
 const TOTALS_TOLERANCE = 0.02;
 
@@ -16,6 +16,15 @@ const GENERIC_SPORT_PATTERN =
 const getFileKey = path => path.split(/[\\/]/).pop().toLowerCase().replace(/\.gz$/, '');
 
 const getTimeBucket = timeMs => Math.floor(timeMs / MAX_START_SHIFT_MS);
+
+/**
+ * The device's own totals, which stay the same when the user corrects the date of a wrong clock.
+ * A distance in whole metres may have been typed, and identifies nothing.
+ */
+const getTotalsKey = ({ deviceTotals: { distanceM, durationS } = {} }) =>
+  distanceM > 0 && durationS > 0 && distanceM % 1 !== 0
+    ? `${distanceM.toFixed(2)} m ${durationS.toFixed(0)} s`
+    : null;
 
 const isClose = (value, other) =>
   Math.abs(value - other) <= TOTALS_TOLERANCE * Math.max(value, other);
@@ -42,6 +51,8 @@ export function createListingMatcher() {
     if (listing.skipReason || !(fileName || (matchesByTime && draft.startTimeMs))) return;
     const key = fileName ? getFileKey(fileName) : getTimeBucket(draft.startTimeMs);
     appendToGroup(listingsByKey, key, listing);
+    const totalsKey = listing.copiesDeviceTotals && getTotalsKey(draft);
+    if (totalsKey) appendToGroup(listingsByKey, totalsKey, listing);
   }
 
   function findListing(namedListings, fileDraft, isOnlyDraft) {
@@ -53,7 +64,10 @@ export function createListingMatcher() {
     const isMatch = listing =>
       getShiftMs(listing) <= START_TOLERANCE_MS ||
       (getShiftMs(listing) <= MAX_START_SHIFT_MS && haveSameTotals(listing.draft, fileDraft));
-    return minBy(candidates.filter(isMatch), getShiftMs);
+    return minBy(
+      [...candidates.filter(isMatch), ...listCandidates(getTotalsKey(fileDraft))],
+      getShiftMs,
+    );
   }
 
   return {

@@ -67,6 +67,7 @@ export const activityDraftSchema = z.object({
     .object({
       distanceM: quantitySchema,
       durationS: quantitySchema,
+      start: defineOptional(z.object({ startTimeMs: z.int(), utcOffsetS: z.int() })),
       keptRange: defineOptional(z.object({ startMs: z.int(), endMs: z.int() })),
     })
     .prefault({}),

@@ -122,8 +122,11 @@ export const buildCropValues = (key, interval) =>
   );
 
 /** The fields for what the user has corrected at the service that lists the activity. */
-export function buildListedCorrectionValues({ keptRange, distanceM, durationS }) {
+export function buildListedCorrectionValues({ start, keptRange, distanceM, durationS }) {
   const cropValues = keptRange ? buildCropValues('listed', keptRange) : {};
   const totals = { distanceM: distanceM ?? undefined, durationS: durationS ?? undefined };
-  return { ...cropValues, ...buildCorrectionValues(totals, Object.values(cropValues)) };
+  return {
+    ...cropValues,
+    ...buildCorrectionValues({ ...start, ...totals }, Object.values(cropValues)),
+  };
 }
