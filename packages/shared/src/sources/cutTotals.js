@@ -62,10 +62,10 @@ function createTimer(pauses, elapsedS) {
 }
 
 /** A device's distance includes what cleaning drops, such as a drive home, at the time it was added. */
-function selectOdometer({ measurement: { totals }, track: { series }, sourceDistM }) {
+function selectOdometer({ measurement: { totals, route }, track: { series }, sourceDistM }) {
   const getErrorM = distM => Math.abs(distM.at(-1) - distM[0] - totals.distanceM);
   const isComplete = distM => getErrorM(distM) <= ODOMETER_TOLERANCE * totals.distanceM;
-  if (!series.distM || !sourceDistM || isComplete(series.distM)) return series.distM;
+  if (!route || !series.distM || !sourceDistM || isComplete(series.distM)) return series.distM;
   let maxM = sourceDistM.find(Number.isFinite);
   const risingDistM = sourceDistM.map(distanceM => (maxM = distanceM > maxM ? distanceM : maxM));
   return isComplete(risingDistM) ? risingDistM : series.distM;
