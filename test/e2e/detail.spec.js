@@ -111,7 +111,7 @@ test('remembers the chart for each sport, and follows a track across the date li
 test('draws an added street map, and names the fault of a wrong file', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Settings');
-  await pressButton(page, 'Street maps None');
+  await pressButton(page, 'Street maps 1 map');
   await addStreetMap(page, 'run.pmtiles', Buffer.from(buildFile().content));
   await expect(getText(page, 'This is not a map file.')).toBeVisible();
   await addStreetMap(page, 'bristol.pmtiles', buildStreetMap());

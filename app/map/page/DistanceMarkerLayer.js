@@ -13,6 +13,7 @@ export const DistanceMarkerLayer = L.LayerGroup.extend({
     L.LayerGroup.prototype.initialize.call(this);
     this.marks = marks;
     this.reservedLatLngs = reservedLatLngs;
+    this.markersByMark = new Map();
   },
 
   onAdd(map) {
@@ -42,14 +43,21 @@ export const DistanceMarkerLayer = L.LayerGroup.extend({
     return [];
   },
 
+  // A live map pans every second, so the markers that stay are not created again.
   layOutMarkers() {
-    this.clearLayers();
+    const staleMarkers = this.markersByMark;
+    this.markersByMark = new Map();
     const occupiedPoints = this.reservedLatLngs.map(latLng => this.map.latLngToLayerPoint(latLng));
     for (const mark of this.listCandidateMarks()) {
       const point = this.map.latLngToLayerPoint(mark);
       if (occupiedPoints.some(other => other.distanceTo(point) < MIN_SPACING_PX)) continue;
       occupiedPoints.push(point);
-      this.addLayer(createMarker(mark, 'distance', String(mark.unitCount)));
+      const marker =
+        staleMarkers.get(mark) ?? createMarker(mark, 'distance', String(mark.unitCount));
+      staleMarkers.delete(mark);
+      this.markersByMark.set(mark, marker);
+      this.addLayer(marker);
     }
+    staleMarkers.forEach(marker => this.removeLayer(marker));
   },
 });

@@ -7,7 +7,8 @@ import { createFinishMarker, createMarker, toVisibleLatLng } from './markers.js'
 const PANE_Z_INDEX = 410;
 const AHEAD_WIDTH_PX = 9;
 const DONE_WIDTH_PX = 5;
-const CASING_WIDTH_PX = 13;
+const OVERVIEW_WIDTH_PX = 6.5;
+const CASING_PX = 4;
 const ARROW_SPACING_PX = 56;
 const ARROW_SIZE_PX = 2.6;
 const VIEW_MARGIN_RATIO = 0.2;
@@ -85,8 +86,8 @@ export function bindRoute(map, store) {
   map.createPane('route').style.zIndex = PANE_Z_INDEX;
   const createLine = options => L.polyline([], { pane: 'route', interactive: false, ...options });
   const done = createLine({ weight: DONE_WIDTH_PX });
-  const casing = createLine({ weight: CASING_WIDTH_PX });
-  const ahead = createLine({ weight: AHEAD_WIDTH_PX });
+  const casing = createLine();
+  const ahead = createLine();
   const arrows = createLine({ weight: 1.8, smoothFactor: 0 });
   const wayBack = createLine({ weight: 4, dashArray: '1 8' });
   let path = null;
@@ -104,18 +105,23 @@ export function bindRoute(map, store) {
     wayBack.setLatLngs(ends.map(end => toVisibleLatLng(map, end)));
   }
 
-  store.bindLayers(['routePolyline', 'theme'], ({ routePolyline, theme }) => {
-    path = routePolyline && new RoutePath(routePolyline);
-    if (!path) return [];
-    return [
-      done.setStyle({ color: theme.missing }),
-      casing.setStyle({ color: theme.casing }),
-      ahead.setStyle({ color: theme.track }),
-      arrows.setStyle({ color: theme.casing }),
-      wayBack.setStyle({ color: theme.warning }),
-      createFinishMarker(path.getPosition(path.lengthM)),
-    ];
-  });
+  store.bindLayers(
+    ['routePolyline', 'isFollowing', 'theme'],
+    ({ routePolyline, isFollowing, theme }) => {
+      path = routePolyline && new RoutePath(routePolyline);
+      map.getContainer().classList.toggle('has-route', Boolean(path));
+      if (!path) return [];
+      const weight = isFollowing ? AHEAD_WIDTH_PX : OVERVIEW_WIDTH_PX;
+      return [
+        done.setStyle({ color: theme.missing }),
+        casing.setStyle({ color: theme.casing, weight: weight + CASING_PX }),
+        ahead.setStyle({ color: theme.track, weight }),
+        arrows.setStyle({ color: theme.casing }),
+        wayBack.setStyle({ color: theme.warning }),
+        createFinishMarker(path.getPosition(path.lengthM)),
+      ];
+    },
+  );
   store.subscribe(['routePolyline', 'routeProgressM', 'returnPosition'], drawRoute);
   map.on('moveend', drawRoute);
   bindRivalMarker(map, store);

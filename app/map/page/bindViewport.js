@@ -37,6 +37,7 @@ export function bindViewport(map, store) {
   }
 
   function followPosition({ position, isFollowing, routePolyline }) {
+    isCentered &&= isFollowing;
     if (!position || !isFollowing) return;
     if (!isCentered) {
       map.setView(position, routePolyline ? ROUTE_FOLLOW_ZOOM : FOLLOW_ZOOM, { animate: false });

@@ -28,7 +28,11 @@ function drawSegments({ context, coords }, segments) {
 // Canvas tiles keep their pixels, and a new fix draws only its own segment.
 const SegmentTileLayer = L.GridLayer.extend({
   initialize() {
-    L.GridLayer.prototype.initialize.call(this, { pane: 'overlayPane', updateWhenIdle: false });
+    L.GridLayer.prototype.initialize.call(this, {
+      pane: 'overlayPane',
+      className: 'live-track',
+      updateWhenIdle: false,
+    });
     this.segments = [];
     this.tilesByCanvas = new Map();
     this.on('tileunload', ({ tile }) => this.tilesByCanvas.delete(tile));
@@ -63,7 +67,7 @@ export function createLiveTrack(map, { theme, distanceUnitM }) {
     ...toVisibleLatLng(map, position),
     distM,
     isBreak,
-    color: theme.trackColors[colorIndex] ?? theme.missing,
+    color: theme.trackColors[colorIndex] ?? theme.track,
     point: map.project(position, 0),
   });
 

@@ -24,6 +24,12 @@ html {
   background-size: 25% 25%;
 }
 
+/* The route takes the colour, and the athlete's own track is what is done. */
+.has-route .live-track {
+  opacity: 0.6;
+  filter: grayscale(1);
+}
+
 .marker {
   display: flex;
   align-items: center;

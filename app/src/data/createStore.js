@@ -4,6 +4,7 @@ import { api } from './api.js';
 import { reduceDeviceSettings } from './backup/deviceSettings.js';
 import { PERSISTED_SLICES } from './persistedSlices.js';
 import { resetDeviceState } from './resetDeviceState.js';
+import { routeChoiceSlice } from './routes/routeChoiceSlice.js';
 import { createInitialSettings } from './settings/settingsSlice.js';
 import { tasksSlice } from './tasks.js';
 
@@ -20,7 +21,7 @@ function mergeStoredSlices(storedState, _, initialState) {
 
 export function createStore({ services, platformAdapters }) {
   const preloadedState = { settings: createInitialSettings(platformAdapters.locale) };
-  const combinedReducer = combineSlices(...PERSISTED_SLICES, api, tasksSlice);
+  const combinedReducer = combineSlices(...PERSISTED_SLICES, api, routeChoiceSlice, tasksSlice);
   const rootReducer = (state, action) =>
     combinedReducer(
       resetDeviceState.match(action)

@@ -2,6 +2,7 @@ import { getUnit } from '@lapwing/shared/calc/units.js';
 import { TARGET_METRICS } from '@lapwing/shared/workouts/workoutSchema.js';
 import { compact } from 'es-toolkit/array';
 import { i18n } from './i18n.js';
+import { ROUTE_DESCRIBERS_BY_TYPE } from './routeText.js';
 import { spellDistance, spellDuration, spellLength, spellQuantity } from './spokenValues.js';
 import { getMetricName, getStepTitle, getZoneName } from './workoutText.js';
 
@@ -63,6 +64,7 @@ const describeDeviation = (key, cue) =>
   ]);
 
 const DESCRIBERS_BY_TYPE = {
+  ...ROUTE_DESCRIBERS_BY_TYPE,
   split: ({ sport, unitSystem, distanceM, durationS, splitDurationS }) =>
     t('speech.split', {
       distance: spellDistance(distanceM, getUnit('distance', unitSystem, sport), 1),

@@ -12,6 +12,7 @@ import list from './en/list.json';
 import powerSaving from './en/powerSaving.json';
 import record from './en/record.json';
 import repair from './en/repair.json';
+import routes from './en/routes.json';
 import segments from './en/segments.json';
 import sensors from './en/sensors.json';
 import settings from './en/settings.json';
@@ -35,6 +36,7 @@ const en = {
   powerSaving,
   record,
   repair,
+  routes,
   segments,
   sensors,
   settings,

@@ -32,6 +32,9 @@ import { TrimActivityScreen } from '../screens/Record/report/TrimActivityScreen.
 import { SensorsScreen } from '../screens/Record/sensors/SensorsScreen.jsx';
 import { WheelSizeScreen } from '../screens/Record/sensors/WheelSizeScreen.jsx';
 import { SameRouteScreen } from '../screens/SameRoute/SameRouteScreen.jsx';
+import { RenameRouteScreen } from '../screens/Routes/RenameRouteScreen.jsx';
+import { RouteDetailScreen } from '../screens/Routes/RouteDetailScreen.jsx';
+import { RoutesScreen } from '../screens/Routes/RoutesScreen.jsx';
 import { NewSegmentScreen } from '../screens/Segments/forms/NewSegmentScreen.jsx';
 import { EditSegmentScreen } from '../screens/Segments/forms/EditSegmentScreen.jsx';
 import { SegmentDetailScreen } from '../screens/Segments/SegmentDetailScreen.jsx';
@@ -73,6 +76,8 @@ export const STACK_SCREENS = {
   RecentlyDeleted: RecentlyDeletedScreen,
   RecordingOptions: RecordingOptionsScreen,
   SameRoute: withProGate(SameRouteScreen),
+  RouteDetail: RouteDetailScreen,
+  Routes: RoutesScreen,
   SegmentDetail: withProGate(SegmentDetailScreen),
   Segments: withProGate(SegmentsScreen),
   Sensors: SensorsScreen,
@@ -102,6 +107,7 @@ export const FULL_SCREENS = {
   NewSegment: NewSegmentScreen,
   PairDesktop: PairDesktopScreen,
   Paywall: PaywallScreen,
+  RenameRoute: RenameRouteScreen,
   Restore: RestoreScreen,
   TrimActivity: TrimActivityScreen,
   Watch: WatchScreen,

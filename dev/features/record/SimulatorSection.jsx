@@ -81,6 +81,7 @@ export function SimulatorSection({ simulator, settings, services }) {
         {...bindSetting('adherence')}
       />
       <PanelToggle label="Athlete moving" {...bindSetting('isMoving')} />
+      <PanelToggle label="Athlete on a detour" {...bindSetting('isOffRoute')} />
       <PanelToggle label="Sensors in range" {...bindSetting('areSensorsInRange')} />
       <PanelToggle label="Damaged sensor packets" {...bindSetting('hasDamagedPackets')} />
       <PanelToggle label="Disk full" {...bindSetting('isDiskFull')} />

@@ -3,6 +3,7 @@ import { CRUISE_SPEEDS_MPS, simulateMotion } from '@lapwing/test/support/gps/sim
 import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
 import { chooseEffort, createMotionPlayer } from './athleteEffort.js';
 import { createMeasurementEmitter } from './createMeasurementEmitter.js';
+import { createRouteSteering } from './createRouteSteering.js';
 import { createStoredState } from './createStoredState.js';
 import { listStreetFixes, replayTrack } from './replayTrack.js';
 
@@ -27,6 +28,7 @@ export function createSimulator(adapters, settings) {
     sport: 'run',
     stepCount: 0,
   });
+  const routeSteering = createRouteSteering();
   let activityFixes = null;
   let nextStepTimeMs = 0;
   let workoutStep = null;
@@ -60,10 +62,11 @@ export function createSimulator(adapters, settings) {
       state = { ...getRouteState(nextStepCount), ...(workoutStep && effort) };
       progress.updateValue({ stepCount: nextStepCount });
     }
-    emitMeasurements(isMoving ? state : { ...state, speedMps: 0 }, {
-      ...settings.getValue(),
-      sport,
-    });
+    const athleteState = routeSteering.steerAthlete(
+      isMoving ? state : { ...state, speedMps: 0 },
+      settings.getValue().isOffRoute,
+    );
+    emitMeasurements(athleteState, { ...settings.getValue(), sport });
   }
 
   function fastForward(durationMs) {
@@ -86,6 +89,7 @@ export function createSimulator(adapters, settings) {
   }
 
   function handleRecorderState({ recording }) {
+    routeSteering.handleRecording(recording);
     const recordingId = recording?.id ?? null;
     const sport = recording?.sport;
     const previous = progress.getValue();

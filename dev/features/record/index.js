@@ -18,6 +18,7 @@ const DEFAULT_SETTINGS = {
   locationAccess: 'granted',
   bluetoothAccess: 'granted',
   isMoving: true,
+  isOffRoute: false,
   adherence: 'onTarget',
   areSensorsInRange: true,
   hasDamagedPackets: false,

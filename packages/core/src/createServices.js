@@ -19,12 +19,14 @@ import { createPastImportService } from './services/import/createPastImportServi
 import { createFileImportService } from './services/import/index.js';
 import { createPathSearch } from './services/list/createPathSearch.js';
 import { createListServices } from './services/list/index.js';
-import { createMapService } from './services/maps/createMapService.js';
+import { createMapService, createStreetMapInstaller } from './services/maps/createMapService.js';
 import { registerPlaceWorker } from './services/places/registerPlaceWorker.js';
 import { createRecordServices } from './services/record/index.js';
 import { createRecordExchange } from './services/records/createRecordExchange.js';
 import { createRecordStore } from './services/records/createRecordStore.js';
 import { upgradeLibrary } from './services/records/upgradeLibrary.js';
+import { createRoutePlanner } from './services/routes/createRoutePlanner.js';
+import { createRouteImporter, createRouteService } from './services/routes/createRouteService.js';
 import { createSegmentsServices } from './services/segments/index.js';
 import { createBilling } from './services/subscription/createBilling.js';
 import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
@@ -72,7 +74,7 @@ async function openStores(adapters, runtime) {
 
 /** The services that every host has. */
 function createLibraryServices(adapters, runtime, stores) {
-  const { database, clock, locale, fileSystem, basemap } = adapters;
+  const { database, clock, locale, fileSystem, basemap, bundledStreetMaps } = adapters;
   const {
     events,
     lifecycle,
@@ -100,6 +102,7 @@ function createLibraryServices(adapters, runtime, stores) {
     activityReader,
     entitlementStore,
   });
+  const addStreetMap = createStreetMapInstaller({ fileSystem, database, commit, runExclusive });
   const imports = createPastImportService({ database, recordStore });
   return {
     subscribe: events.subscribe,
@@ -127,7 +130,22 @@ function createLibraryServices(adapters, runtime, stores) {
     }),
     analysis: createAnalysisService({ database, clock, locale, healthSampleStore }),
     compare: createCompareService({ database, activities: activityServices.activities }),
-    maps: createMapService({ basemap, fileSystem, database, commit, runExclusive }),
+    maps: createMapService({
+      basemap,
+      bundledStreetMaps,
+      fileSystem,
+      database,
+      commit,
+      reportError,
+      addStreetMap,
+    }),
+    routes: {
+      ...createRouteService({ database, fileSystem, recordStore, activityReader }),
+      ...createRoutePlanner({
+        database,
+        activityReader,
+      }),
+    },
     workouts: createWorkoutService({ database, recordStore }),
     imports,
     fileImport: {
@@ -140,6 +158,8 @@ function createLibraryServices(adapters, runtime, stores) {
         draftSaver,
         equipmentStore,
         healthSampleStore,
+        addStreetMap,
+        itemImporters: { route: createRouteImporter({ recordStore }) },
       }),
       undoImport: imports.undoImport,
     },

@@ -241,7 +241,8 @@ describe('activities.csv', () => {
   );
 
   it.each([
-    ['unknown_layout', 'a,b\n1,activities/501.gpx', 2],
+    // Without its list the export is a plain archive, so its route is imported too.
+    ['unknown_layout', 'a,b\n1,activities/501.gpx', 3],
     ['damaged_row', `${STRAVA_CSV}4,"May`, 3],
     ['damaged_row', STRAVA_CSV.replace('\n', '\n4,"May 1, 2026,Lost\n'), 3],
   ])('fails as %s while the rest still imports', async (reason, csv, expectedCount) => {

@@ -32,10 +32,11 @@ function listCases(shapeName) {
   });
 }
 
-/** The seconds of an outing in which the progress is over 100 m from the truth. */
+/** The seconds of an outing in which the progress is over 150 m from the truth. */
 function measureWrongTimeS({ samples }, shape, startM = 0) {
+  // GPS drift stretches parts of a route that was recorded, by up to 100 m.
   const isWrong = ({ progressM, lengthM, trueM }) =>
-    Math.abs((progressM * shape.length) / lengthM - startM - trueM) > 100;
+    Math.abs((progressM * shape.length) / lengthM - startM - trueM) > 150;
   return samples.filter(isWrong).length;
 }
 
@@ -110,7 +111,7 @@ describe.each(Object.keys(ROUTE_SHAPES))('following %s under GPS noise', shapeNa
     const errorsS = getCases().flatMap(({ shape, attempt, options }) => {
       const { geometry } = options.route;
       const { series, pauses } = attempt.draft;
-      const tracer = createAttemptTracer(new RoutePath(geometry.polyline), series, pauses);
+      const tracer = createAttemptTracer(new RoutePath(geometry.polyline), series, { pauses });
       tracer.addPoints(0, series.t.length);
       const rival = { isBest: true, localDate: '2026-06-01', trace: tracer.buildTrace() };
       const { samples } = followShape(shape, { ...options, route: { geometry, rival } });

@@ -19,6 +19,10 @@ export const traceCorners = corners =>
     }));
   });
 
+/** The shape through `text`, corners written as "eastM,northM". */
+export const traceText = text =>
+  traceCorners(text.split(' ').map(pair => pair.split(',').map(Number)));
+
 const addReturn = shape => [...shape, ...shape.toReversed().slice(1)];
 
 /** By name, functions of a random number generator. */
@@ -26,8 +30,7 @@ export const ROUTE_SHAPES = {
   outAndBack: random => addReturn(traceRoad('openRoad', 3000, random)),
   cityOutAndBack: random => addReturn(traceRoad('cityBlocks', 3000, random)),
   switchbacks: random => addReturn(traceRoad('switchbacks', 3000, random)),
-  figureOfEight: () =>
-    traceCorners([0, 1, 2, 3, 0].map(corner => [(corner % 3 && 1) * 1600, (corner % 2) * 1100])),
+  figureOfEight: () => traceText('0,0 1600,1100 1600,0 0,1100 0,0'),
   trackLaps: random => traceRoad('track', 6000, random),
 };
 

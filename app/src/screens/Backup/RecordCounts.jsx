@@ -13,6 +13,7 @@ const RECORD_GROUPS = [
   },
   { name: 'segments', icon: 'flag-checkered', tableNames: ['segments'] },
   { name: 'workouts', icon: 'timer-outline', tableNames: ['workouts'] },
+  { name: 'routes', icon: 'map-marker-path', tableNames: ['routes'] },
   { name: 'health', icon: 'heart-pulse', tableNames: ['health_samples'] },
   { name: 'profile', icon: 'chart-bar', tableNames: ['athlete_profiles', 'zone_sets'] },
   { name: 'savedViews', icon: 'bookmark-outline', tableNames: ['saved_views'] },

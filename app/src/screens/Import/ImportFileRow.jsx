@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { SportIcon } from '../../components/activity/SportIcon.jsx';
+import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListRow } from '../../components/content/ListRow.jsx';
 import { createStyles } from '../../theme/createStyles.js';
+import { ITEM_KINDS } from './importedItems.js';
 import { STATUS_TONES } from './importStatuses.js';
 import { useLineTexts } from './useLineTexts.js';
 
@@ -17,6 +19,11 @@ export const ImportFileRow = memo(function ImportFileRow({ file, isFirst, isLast
   const { status, isMerged, activities } = file;
   const [activity] = activities;
   const routeName = isMerged ? 'Sources' : 'ActivityDetail';
+  const item = file.items?.[0];
+  const itemProps = item && {
+    leading: status === 'imported' && <IconTile icon={ITEM_KINDS[item.kind].icon} />,
+    onPress: () => navigate(...ITEM_KINDS[item.kind].getScreen(file.items)),
+  };
   return (
     <View style={[styles.cardPart, isFirst && styles.cardTop, isLast && styles.cardBottom]}>
       <ListRow
@@ -25,9 +32,11 @@ export const ImportFileRow = memo(function ImportFileRow({ file, isFirst, isLast
         icon={STATUS_ICONS[status]}
         iconColor={`${STATUS_TONES[status]}Text`}
         leading={
-          status === 'imported' && <SportIcon sport={activity.sport} subSport={activity.subSport} />
+          status === 'imported' &&
+          activity && <SportIcon sport={activity.sport} subSport={activity.subSport} />
         }
         onPress={activity && (() => navigate(routeName, { activityId: activity.id }))}
+        {...itemProps}
         style={!isFirst && styles.divider}
       />
     </View>

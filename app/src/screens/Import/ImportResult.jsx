@@ -7,6 +7,7 @@ import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { spacing } from '../../theme/tokens.js';
+import { ITEM_KINDS } from './importedItems.js';
 import { ImportFileRow } from './ImportFileRow.jsx';
 import { ImportSummaryCard } from './ImportSummaryCard.jsx';
 import { buildResultSections, getOutcome } from './summarizeImport.js';
@@ -15,6 +16,27 @@ import { useUndoImportDialog } from './useUndoImportDialog.jsx';
 const renderFile = ({ item, index, section }) => (
   <ImportFileRow file={item} isFirst={index === 0} isLast={index === section.data.length - 1} />
 );
+
+/** Leads to the activities or, if the files held only something else, to that. */
+function ViewButton({ files }) {
+  const { t } = useTranslation('import');
+  const { navigate } = useNavigation();
+  const items = files.flatMap(file => file.items ?? []);
+  if (items.length === 0 || files.some(({ activities }) => activities.length > 0))
+    return (
+      <Button
+        label={t('result.viewActivities')}
+        onPress={() => navigate('Activities', { filter: {} })}
+      />
+    );
+  const [{ kind }] = items;
+  return (
+    <Button
+      label={t(`items.${kind}.view`, { count: items.length })}
+      onPress={() => navigate(...ITEM_KINDS[kind].getScreen(items))}
+    />
+  );
+}
 
 /**
  * The screen of a finished import. `countText` names what was read, such as "12 files".
@@ -30,7 +52,6 @@ export function ImportResult({
   retryButton,
 }) {
   const { t } = useTranslation('import');
-  const { navigate } = useNavigation();
   const sections = useMemo(() => buildResultSections(result.files), [result]);
   const { openDialog, dialog } = useUndoImportDialog(onUndo, undoMessage);
 
@@ -52,10 +73,7 @@ export function ImportResult({
           {retryButton && getOutcome(result) === 'failed' ? (
             retryButton
           ) : (
-            <Button
-              label={t('result.viewActivities')}
-              onPress={() => navigate('Activities', { filter: {} })}
-            />
+            <ViewButton files={result.files} />
           )}
         </ButtonRow>
       }

@@ -11,6 +11,7 @@ import { ImportSettingsRow } from '../Import/ImportSettingsRow.jsx';
 import { PastImportsRow } from '../PastImports/PastImportsScreen.jsx';
 import { RecentlyDeletedRow } from '../RecentlyDeleted/RecentlyDeletedLinks.jsx';
 import { RecordingOptionsRow, SensorsSettingsRow } from '../Record/SettingsRows.jsx';
+import { RoutesRow } from '../Routes/RoutesRow.jsx';
 import { StravaRow } from '../Segments/strava/StravaRow.jsx';
 import { StreetMapsRow } from '../StreetMaps/StreetMapsRow.jsx';
 import { SyncRow } from '../Sync/SyncRow.jsx';
@@ -32,6 +33,7 @@ export function SettingsScreen() {
         <PreferenceRows />
         <RecordingOptionsRow />
         <WorkoutsSettingsRow />
+        <RoutesRow />
         <StreetMapsRow />
       </ListCard>
       <SectionLabel title={t('sections.connections')} />

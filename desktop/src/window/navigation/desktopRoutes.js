@@ -22,6 +22,7 @@ export const SIDEBAR_LINKS = {
     { routeName: HOME_ROUTE_NAME, icon: 'format-list-bulleted', countedFilter: {} },
     { routeName: 'Analyze', icon: 'chart-box-outline' },
     { routeName: 'Compare', icon: 'compare-horizontal' },
+    { routeName: 'Routes', icon: 'map-marker-path' },
   ],
   pro: [
     { routeName: 'Segments', icon: 'flag-checkered' },

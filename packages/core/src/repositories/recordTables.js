@@ -2,6 +2,7 @@ import { athleteProfileTable, zoneSetTable } from './athlete.js';
 import { EQUIPMENT_TABLES } from './equipment/tables.js';
 import { healthSampleTable } from './healthSamples.js';
 import { routeNameTable, savedViewTable } from './list/tables.js';
+import { routeTable } from './routes.js';
 import { segmentTable } from './segments/segmentTable.js';
 import { sourceTable } from './sources.js';
 import { workoutTable } from './workouts.js';
@@ -16,6 +17,7 @@ export const RECORD_TABLES = [
   routeNameTable,
   segmentTable,
   workoutTable,
+  routeTable,
   sourceTable,
 ];
 

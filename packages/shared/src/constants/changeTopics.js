@@ -13,6 +13,7 @@ export const CHANGE_TOPICS = [
   'imports',
   'recording',
   'routeNames',
+  'routes',
   'savedViews',
   'segments',
   'sensors',

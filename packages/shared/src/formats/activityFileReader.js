@@ -18,7 +18,7 @@ const HEAD_BYTE_COUNT = 512;
 const MAX_GZIP_DEPTH = 2;
 
 /** The errors of a valid file that holds something else, such as a route, a plan or settings. */
-export const NO_ACTIVITY_CODES = ['no_activity', 'no_times', 'course_file', 'workout_file'];
+export const NO_ACTIVITY_CODES = ['no_activity', 'workout_file'];
 
 const describeLeg = ({ sport, startTimeMs, deviceTotals, series }) => ({
   sport,
@@ -36,8 +36,8 @@ function selectReader(head, gzipDepth) {
   throw new LapwingError('unsupported_format', 'The file has no FIT, XML or gzip signature');
 }
 
-function assertHasDrafts({ drafts, isTruncated }) {
-  if (drafts.length > 0) return;
+function assertHasContent({ drafts, items, isTruncated }) {
+  if (drafts.length + items.length > 0) return;
   throw isTruncated
     ? new LapwingError('damaged_file', 'The file is unreadable before its first activity')
     : new LapwingError('no_activity', 'The file has no recorded points or totals');
@@ -66,7 +66,6 @@ function createDetectingReader(gzipDepth) {
     end() {
       if (!reader) startReader();
       const result = reader.end();
-      assertHasDrafts(result);
       // 32 bits suffice, since only files of one length could collide.
       const file = { hash: hasher.getHash(), byteCount, legCount: result.drafts.length };
       const links = linkLegs(`file:${file.hash}:${byteCount}`, result.drafts.map(describeLeg));
@@ -86,13 +85,18 @@ function createDetectingReader(gzipDepth) {
  * one ActivityDraft without `source`, in start order, and whether a damaged or missing part of the
  * file was left out. A draft's `sourceId` identifies the uncompressed content, and its `summaryText`
  * is for applyLapwingSummary. Both throw a LapwingError once the file is known to be unusable.
+ *
+ * With `readsItems`, a file without activities gives `items` instead: `[{kind, name, …}]`, such as its
+ * routes.
  */
-export function createActivityFileReader() {
+export function createActivityFileReader({ readsItems = false } = {}) {
   const reader = createDetectingReader(0);
   return {
     write: reader.write,
     end() {
-      const result = reader.end();
+      const { buildItems, ...result } = reader.end();
+      result.items = readsItems && result.drafts.length === 0 ? (buildItems?.() ?? []) : [];
+      assertHasContent(result);
       const drafts = result.drafts.map(({ sportHints, ...draft }) =>
         Object.assign(draft, resolveSport(draft, sportHints)),
       );

@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
 import { Gunzip } from 'fflate';
+import { ungzip } from 'pako';
 import { LapwingError } from '../LapwingError.js';
 import { concatBytes } from './concatBytes.js';
 import { assertExpansion } from './fileLimits.js';
@@ -11,6 +12,9 @@ const INPUT_SLICE_BYTE_COUNT = 16_384;
 const TRAILER_SIZE = 8;
 
 export const isGzip = bytes => bytes[0] === 0x1f && bytes[1] === 0x8b;
+
+/** Throws unless `bytes` are a whole gzip stream with the right checksum. */
+export const assertValidGzip = bytes => void ungzip(bytes);
 
 /** Decompresses a gzip stream into `contentReader`. */
 export function createGzipReader(contentReader) {

@@ -65,9 +65,16 @@ export function createTrackBuilder({ sport, subSport, isIndoor }) {
     return Math.min(stepSumM, lastGpsPoint.distM + Math.max(0, maxStepM));
   }
 
-  function extendRoute({ lat, lon, distM, speedMps }) {
+  function extendRoute({ lat, lon, eleM, distM, speedMps }) {
     if (!isSegmentStart && distM - routePoints.at(-1).distM < ROUTE_POINT_SPACING_M) return;
-    routePoints.push({ lat, lon, distM, speedMps, isBreak: isSegmentStart });
+    routePoints.push({
+      lat,
+      lon,
+      eleM: roundOrNull(eleM, 1),
+      distM,
+      speedMps,
+      isBreak: isSegmentStart,
+    });
     isSegmentStart = false;
   }
 

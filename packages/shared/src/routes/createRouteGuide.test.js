@@ -1,4 +1,4 @@
-import { toColumns, toPosition, traceCorners } from '@lapwing/test/support/routes/routeShapes.js';
+import { toColumns, toPosition, traceText } from '@lapwing/test/support/routes/routeShapes.js';
 import { describe, expect, it } from 'vitest';
 import { createRouteGuide } from './createRouteGuide.js';
 import { createAttemptTracer } from './race.js';
@@ -7,8 +7,6 @@ import { RoutePath } from './RoutePath.js';
 
 const SPEED_MPS = 4;
 
-/** The shape through `text`, corners written as "eastM,northM". */
-const traceText = text => traceCorners(text.split(' ').map(pair => pair.split(',').map(Number)));
 const buildRoute = text => buildGeometry(toColumns(traceText(text)));
 
 const LINE = '0,0 0,3000';
@@ -86,7 +84,11 @@ describe('a race against 5 m/s with a pause of 100 s', () => {
   const columns = toColumns(traceText(LINE));
   const t = columns.lat.map((_, index) => (index > 50 ? index + 100 : index));
   const pauses = [{ startS: 50, endS: 150 }];
-  const tracer = createAttemptTracer(new RoutePath(geometry.polyline), { ...columns, t }, pauses);
+  const tracer = createAttemptTracer(
+    new RoutePath(geometry.polyline),
+    { ...columns, t },
+    { pauses },
+  );
   tracer.addPoints(0, t.length);
   const rival = { isBest: true, trace: tracer.buildTrace() };
 

@@ -95,7 +95,8 @@ export function createRouteMatcher(path) {
         const advanceCost = computeCost(progressM - previous.progressM, movedM, gap);
         cost = Math.min(cost, previous.cost + advanceCost);
       }
-      projection.cost = cost + computeOffsetCost(offsetM, toleranceM);
+      // An athlete who has not reached the start yet is not beside the route.
+      projection.cost = cost + (progressM > 0 ? computeOffsetCost(offsetM, toleranceM) : 0);
     }
     return projections.sort((first, second) => first.cost - second.cost);
   }

@@ -14,11 +14,11 @@ const START_ZONE_M = 50;
 const START_ZONE_S = 15;
 
 /**
- * Follows the `series` of an activity with normalized `pauses` along the RoutePath `path`. Call
+ * Follows the `series` of an activity and its `{pauses, elapsedS}` along the RoutePath `path`. Call
  * `addPoints(startIndex, endIndex)` for consecutive ranges, then `buildTrace()`, which returns null
  * if the activity made no progress on the route.
  */
-export function createAttemptTracer(path, { t, lat, lon }, pauses) {
+export function createAttemptTracer(path, { t, lat, lon }, { pauses, elapsedS = Infinity }) {
   const matcher = createRouteMatcher(path);
   const spacingM = Math.max(MIN_SAMPLE_SPACING_M, path.lengthM / (MAX_TRACE_SAMPLE_COUNT - 2));
   const samples = [];
@@ -36,6 +36,7 @@ export function createAttemptTracer(path, { t, lat, lon }, pauses) {
 
   function addPoint(index) {
     if (!Number.isFinite(lat[index]) || lastSample?.progressM >= path.lengthM) return;
+    if (t[index] > elapsedS + 1) return;
     const durationS = Math.max(getDurationS(t[index]), lastSample?.durationS ?? 0);
     const match = matcher.matchFix({
       t: t[index],

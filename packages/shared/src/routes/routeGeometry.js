@@ -16,7 +16,12 @@ const MAX_LENGTH_KM = 2000;
 export const MAX_VERTEX_COUNT = 20_000;
 export const MAX_ELEVATION_COUNT = 4000;
 const ELEVATION_SPACING_M = 10;
+// Terrain models have steps of a few metres.
+const REVERSAL_M = 4;
 const [MIN_ELEVATION_M, MAX_ELEVATION_M] = [-500, 9000];
+
+/** The errors of a line that is too little to be a route. */
+export const TRIVIAL_ROUTE_CODES = ['route_too_few_points', 'route_too_short'];
 
 const isPosition = (lat, lon) =>
   Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180 && (lat !== 0 || lon !== 0);
@@ -36,7 +41,7 @@ function resampleElevations(distancesM, elevationsM) {
 
 function measureClimbs(elevationsM, totals) {
   if (!elevationsM) return { ascentM: null, descentM: null };
-  const accumulator = new AscentAccumulator();
+  const accumulator = new AscentAccumulator(REVERSAL_M);
   accumulator.addSamples(elevationsM, 0, elevationsM.length);
   return {
     ascentM: Math.round(totals.ascentM ?? accumulator.ascentM),
@@ -73,6 +78,21 @@ export function buildGeometry({ lat = [], lon = [], eleM = [] }, totals = {}) {
   };
 }
 
+/** The way back along the `points`, `{lat, lon, eleM}`, of a recording. */
+export function buildReturnGeometry(points) {
+  const listColumn = name => points.map(point => point[name]).reverse();
+  try {
+    return buildGeometry({
+      lat: listColumn('lat'),
+      lon: listColumn('lon'),
+      eleM: listColumn('eleM'),
+    });
+  } catch (cause) {
+    if (!TRIVIAL_ROUTE_CODES.includes(cause.code)) throw cause;
+    throw new LapwingError('route_still_at_start', cause.message, { cause });
+  }
+}
+
 export const reverseGeometry = geometry => ({
   polyline: polyline.encode(polyline.decode(geometry.polyline).reverse()),
   elevationsM: geometry.elevationsM && [...geometry.elevationsM].reverse(),
@@ -88,8 +108,6 @@ export function summarizeGeometry(geometry) {
     distanceM: Math.round(lengthM),
     ascentM: geometry.ascentM,
     routeOutline: outline,
-    startLat: lat[0],
-    startLon: lon[0],
   };
 }
 

@@ -11,9 +11,11 @@ import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.j
 import { useKeepAwake } from '../../../data/useKeepAwake.js';
 import { spacing } from '../../../theme/tokens.js';
 import { FinishSheet } from '../finish/FinishSheet.jsx';
+import { RemainingCard } from '../../Routes/live/RemainingCard.jsx';
 import { GpsBadge } from '../GpsBadge.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
+import { CompactMetrics } from './CompactMetrics.jsx';
 import { DiscardDialog } from './DiscardDialog.jsx';
 import { GuidanceNotices } from './GuidanceNotices.jsx';
 import { HeartRateZone } from './HeartRateZone.jsx';
@@ -25,6 +27,8 @@ import { NextSportSheet } from './NextSportSheet.jsx';
 import { RecordingFrame } from './RecordingFrame.jsx';
 import { TransitionMetrics } from './TransitionMetrics.jsx';
 import { WorkoutGuidance } from './workout/WorkoutGuidance.jsx';
+
+const ROUTE_FIELD_NAMES = ['distance', 'speed'];
 
 function HeaderActions({ isLocked, onLockPress }) {
   const { t } = useTranslation('record');
@@ -70,10 +74,17 @@ function LocationLossNotice({ access }) {
   );
 }
 
-function LiveContent({ recording, gps, sensorValues }) {
-  if (recording.transition) return <TransitionMetrics recording={recording} />;
+function LiveValues({ recording, sensorValues, hasRoute }) {
   if (recording.guidance.workout?.step)
     return <WorkoutGuidance recording={recording} sensorValues={sensorValues} />;
+  if (hasRoute)
+    return (
+      <CompactMetrics
+        recording={recording}
+        sensorValues={sensorValues}
+        fieldNames={ROUTE_FIELD_NAMES}
+      />
+    );
   return (
     <>
       <LiveMetrics recording={recording} sensorValues={sensorValues} />
@@ -81,7 +92,24 @@ function LiveContent({ recording, gps, sensorValues }) {
         <HeartRateZone hr={sensorValues.hr} sport={recording.sport} />
         <LapRow recording={recording} />
       </Card>
-      {recording.usesLocation && <LiveMap recording={recording} receiverPosition={gps.position} />}
+    </>
+  );
+}
+
+function LiveContent({ recording, gps, sensorValues, isLocked }) {
+  if (recording.transition) return <TransitionMetrics recording={recording} />;
+  const routeGuidance = recording.usesLocation && recording.guidance.route;
+  return (
+    <>
+      <LiveValues
+        recording={recording}
+        sensorValues={sensorValues}
+        hasRoute={Boolean(routeGuidance)}
+      />
+      {recording.usesLocation && (
+        <LiveMap recording={recording} receiverPosition={gps.position} isLocked={isLocked} />
+      )}
+      {routeGuidance && <RemainingCard guidance={routeGuidance} />}
     </>
   );
 }
@@ -115,7 +143,12 @@ export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
     >
       {usesLocation && gps.quality === 'off' && <LocationLossNotice access={gps.access} />}
       {!recording.transition && <GuidanceNotices recording={recording} />}
-      <LiveContent recording={recording} gps={gps} sensorValues={sensorValues} />
+      <LiveContent
+        recording={recording}
+        gps={gps}
+        sensorValues={sensorValues}
+        isLocked={isLocked}
+      />
       {dialogName === 'finish' && (
         <FinishSheet
           recording={recording}

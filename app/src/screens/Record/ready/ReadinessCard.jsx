@@ -11,6 +11,7 @@ import { TrackMap } from '../../../components/map/TrackMap.jsx';
 import { useDistanceSensor, useGetSensorStatusQuery } from '../../../data/record/recordApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
+import { useRouteTrack } from '../../Routes/useRouteTrack.js';
 import { WatchRow } from '../../Watch/WatchRow.jsx';
 import { SensorIcon } from '../sensors/SensorRow.jsx';
 
@@ -85,8 +86,9 @@ function SensorsRow({ sensorValues, style }) {
 }
 
 /** What will measure the activity: the position with its GPS quality, sensors and the watch. */
-export function ReadinessCard({ sport, isIndoor, gps, sensorValues, onAccessPress }) {
+export function ReadinessCard({ sport, isIndoor, gps, sensorValues, geometry, onAccessPress }) {
   const { t } = useTranslation('record');
+  const track = useRouteTrack(geometry);
   const styles = useStyles();
   const hasMap = !isIndoor && gps.quality !== 'off';
   const isSideBySide = !useIsNarrow() && hasMap;
@@ -94,7 +96,14 @@ export function ReadinessCard({ sport, isIndoor, gps, sensorValues, onAccessPres
   return (
     <Card style={[styles.card, hasMap && styles.growing]}>
       {hasMap && (
-        <TrackMap label={t('ready.map')} position={gps.position} isFollowing style={styles.map} />
+        <TrackMap
+          label={t('ready.map')}
+          track={track}
+          route={geometry}
+          position={gps.position}
+          isFollowing={!track}
+          style={styles.map}
+        />
       )}
       <View style={styles.rows}>
         <ListGroup>

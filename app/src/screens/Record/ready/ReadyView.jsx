@@ -21,6 +21,8 @@ import { RecordEquipmentCard } from '../../Equipment/linking/RecordEquipmentCard
 import { WearWarning } from '../../Equipment/linking/WearWarning.jsx';
 import { useChosenWorkout } from '../../Workouts/useChosenWorkout.js';
 import { EnvironmentSwitch } from '../EnvironmentSwitch.jsx';
+import { RouteRows } from '../../Routes/ready/RouteRows.jsx';
+import { useRouteChoice } from '../../Routes/ready/useRouteChoice.js';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { PowerSavingNotice } from './PowerSavingNotice.jsx';
@@ -66,7 +68,17 @@ export function ReadyView({ gps, sensorValues }) {
   const isIndoor = useSelector(selectIsIndoor);
   const hasDistance = Boolean(useDistanceSensor(sport)) || !isIndoor;
   const guidance = { workout: useChosenWorkout(), targetReferences: useTargetReferences(sport) };
-  const setup = { sport, subSport, customSportName, isIndoor, equipmentIds, options, ...guidance };
+  const routeChoice = useRouteChoice({ sport, isIndoor });
+  const setup = {
+    sport,
+    subSport,
+    customSportName,
+    isIndoor,
+    equipmentIds,
+    options,
+    ...guidance,
+    route: routeChoice.plan,
+  };
   useRecorderPreview(!isIndoor);
 
   function handleSportChange(sportFields) {
@@ -88,7 +100,7 @@ export function ReadyView({ gps, sensorValues }) {
           <Button
             icon="play"
             label={t('controls.start')}
-            isLoading={isLoading}
+            isLoading={isLoading || routeChoice.isLoading}
             onPress={handleStartPress}
           />
         </>
@@ -106,10 +118,12 @@ export function ReadyView({ gps, sensorValues }) {
         isIndoor={isIndoor}
         gps={gps}
         sensorValues={sensorValues}
+        geometry={routeChoice.plan?.geometry}
         onAccessPress={accessSheet.open}
       />
       <ListCard>
         <WorkoutRow workout={guidance.workout} />
+        {!isIndoor && <RouteRows choice={routeChoice} position={gps.position} />}
       </ListCard>
       {guidance.workout && <WorkoutNotices {...guidance} hasDistance={hasDistance} />}
       <RecordEquipmentCard

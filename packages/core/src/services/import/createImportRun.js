@@ -1,3 +1,4 @@
+import { groupBy } from '@lapwing/shared/collections.js';
 import { describeError } from '@lapwing/shared/describeError.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { applyLapwingSummary } from '@lapwing/shared/export/lapwingSummary.js';
@@ -42,7 +43,10 @@ function describeOutcomes(drafts, outcomes, { partialReason, cause }) {
  * The progress and result of one import. An item, `{path, name, row?}`, is whatever gets a result
  * line: a file, an archive's entry, or a row of an account export.
  */
-export function createImportRun({ draftSaver, reportError }, { task, batch, saveOptions }) {
+export function createImportRun(
+  { draftSaver, itemImporters, reportError },
+  { task, batch, saveOptions },
+) {
   const counts = {
     importedCount: 0,
     skippedCount: 0,
@@ -94,9 +98,9 @@ export function createImportRun({ draftSaver, reportError }, { task, batch, save
   }
 
   /** Reads `source`, `{byteCount, streamChunks(onChunk)}`, as a FIT, GPX or TCX file. */
-  async function readActivityFile({ byteCount, streamChunks }) {
+  async function readActivityFile({ byteCount, streamChunks }, { readsItems = false } = {}) {
     assertFileSize(byteCount);
-    const reader = createActivityFileReader();
+    const reader = createActivityFileReader({ readsItems: readsItems && !saveOptions.isAutomatic });
     await streamChunks(async chunk => {
       for (let offset = 0; offset < chunk.length; offset += PARSE_BYTE_COUNT) {
         const slice = chunk.subarray(offset, offset + PARSE_BYTE_COUNT);
@@ -105,18 +109,19 @@ export function createImportRun({ draftSaver, reportError }, { task, batch, save
         progress.fileFraction += slice.length / byteCount;
       }
     });
-    const { drafts, isTruncated } = reader.end();
+    const { drafts, items, isTruncated } = reader.end();
     return {
       drafts: drafts.map(applyLapwingSummary),
+      items,
       partialReason: isTruncated ? 'truncated' : null,
     };
   }
 
-  let hasNewSources = false;
+  let hasNewRecords = false;
   const draftQueue = createDraftQueue(draftSaver, {
     saveOptions: { ...saveOptions, batch },
     onCommit(outcomes) {
-      hasNewSources ||= outcomes.some(
+      hasNewRecords ||= outcomes.some(
         ({ status, isCompleted }) => status === 'imported' || isCompleted,
       );
     },
@@ -139,17 +144,45 @@ export function createImportRun({ draftSaver, reportError }, { task, batch, save
     });
   }
 
+  const addItemLine = (entry, { status = 'imported', reason = null, items }) =>
+    finishLine(addLine(entry), { status, reason, items });
+
+  /**
+   * Stores a file's `items`, which are no activities, and adds its line. The importer of their kind
+   * resolves `[{id, name, status}]`.
+   */
+  async function importItems(entry, { items, partialReason }) {
+    const outcomes = [];
+    for (const [kind, kindItems] of groupBy(items, item => item.kind)) {
+      const options = { fileName: getBaseName(entry), batch, yieldIfDue };
+      for (const outcome of await itemImporters[kind](kindItems, options))
+        outcomes.push({ kind, ...outcome });
+    }
+    const isImported = outcomes.some(outcome => outcome.status === 'imported');
+    const status = isImported ? 'imported' : 'skipped';
+    hasNewRecords ||= isImported;
+    addItemLine(entry, {
+      status,
+      reason: isImported ? partialReason : 'same_source',
+      items: outcomes
+        .filter(outcome => outcome.status === status)
+        .map(outcome => pick(outcome, ['kind', 'id', 'name'])),
+    });
+  }
+
   return {
     counts,
     progress,
     files,
     batch,
-    hasChanges: () => hasNewSources || counts.equipmentCount + counts.sampleCount > 0,
+    hasChanges: () => hasNewRecords || counts.equipmentCount + counts.sampleCount > 0,
     yieldIfDue,
     catchFailure,
     addFailedLine: (item, error) => failLine(addLine(item), error),
     addSkippedLine: (item, reason) => finishLine(addLine(item), { status: 'skipped', reason }),
+    addItemLine,
     readActivityFile,
+    importItems,
     queueDrafts,
     flushDrafts: draftQueue.flushGroups,
     /** Stores the remaining drafts, and the number of failures. */

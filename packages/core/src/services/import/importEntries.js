@@ -12,6 +12,7 @@ import {
 import { BACKUP_IMPORT_CODE, isManifestName } from '@lapwing/shared/export/backupFormat.js';
 import { NO_ACTIVITY_CODES } from '@lapwing/shared/formats/activityFileReader.js';
 import { assertCount, assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
+import { isStreetMap, STREET_MAP_SIGNATURE } from '../maps/inspectStreetMap.js';
 import { openFile } from './openFile.js';
 import { startExportImport } from './startExportImport.js';
 
@@ -55,12 +56,22 @@ export async function importPickedFiles(dependencies, run, pickedFiles) {
   const countFindings = () => run.files.length + exportCount;
 
   async function importActivityEntry(entry, { exportImport }) {
-    const readFile = async () => {
-      const result = await run.readActivityFile(entry);
+    const readFile = async options => {
+      const result = await run.readActivityFile(entry, options);
       return { ...result, drafts: result.drafts.map(draft => applySuuntoSport(draft, entry.name)) };
     };
-    if (exportImport) await exportImport.importFile(entry, readFile);
-    else await run.queueDrafts(entry, await readFile());
+    // The result of an account export accounts for its activities alone.
+    if (exportImport) return exportImport.importFile(entry, readFile);
+    const result = await readFile({ readsItems: true });
+    return (result.items.length > 0 ? run.importItems : run.queueDrafts)(entry, result);
+  }
+
+  async function importStreetMap(entry) {
+    const id = await dependencies.addStreetMap(entry, fraction => {
+      run.progress.fileFraction = fraction;
+      return run.yieldIfDue();
+    });
+    run.addItemLine(entry, { items: [{ kind: 'streetMap', id, name: entry.name }] });
   }
 
   // Reading a ZIP needs random access, so a nested one is copied out, never under its own name.
@@ -125,7 +136,15 @@ export async function importPickedFiles(dependencies, run, pickedFiles) {
 
   async function importPickedFile({ path, name }, scope) {
     const file = await openFile(fileSystem, path);
-    if (!isZip(await file.readChunk(0, ZIP_SIGNATURE_BYTE_COUNT))) {
+    const head = await file.readChunk(
+      0,
+      Math.max(ZIP_SIGNATURE_BYTE_COUNT, STREET_MAP_SIGNATURE.length),
+    );
+    if (isStreetMap(head)) {
+      await importStreetMap({ path, name });
+      return;
+    }
+    if (!isZip(head)) {
       await importActivityEntry({ ...file, path, name }, scope);
       return;
     }

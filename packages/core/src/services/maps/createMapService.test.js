@@ -44,7 +44,28 @@ describe('street maps', () => {
     });
   });
 
+  it('lists and reads the bundled maps before the added ones', async () => {
+    const bytes = buildStreetMap();
+    const readChunk = async (offset, length) => bytes.subarray(offset, offset + length);
+    const listFiles = async () => [{ name: 'Home.pmtiles', sizeBytes: bytes.length, readChunk }];
+    const { services, fileSystem } = await createTestServices({ bundledStreetMaps: { listFiles } });
+    const { files } = await services.fileImport.importFiles({
+      files: [fileSystem.addFile('Trip', bytes)],
+    });
+    const streetMaps = await services.maps.listStreetMaps();
+    expect(streetMaps).toMatchObject([
+      { name: 'Home.pmtiles', isBundled: true, west: -2.8 },
+      { name: 'Trip', isBundled: false },
+    ]);
+    expect(files).toMatchObject([
+      { status: 'imported', items: [{ kind: 'streetMap', id: streetMaps[1].id }] },
+    ]);
+    const range = { streetMapId: streetMaps[0].id, offset: 2, length: 5 };
+    expect(atob(await services.maps.readTiles(range))).toBe('Tiles');
+  });
+
   it.each([
+    ['a damaged tile', buildStreetMap().with(-12, 0), 'street_map_corrupt'],
     ['an empty file', '', 'street_map_invalid'],
     ['a GPX file', '<gpx></gpx>'.repeat(50), 'street_map_invalid'],
     ['a partial download', buildStreetMap().subarray(0, -10), 'street_map_truncated'],
@@ -54,11 +75,13 @@ describe('street maps', () => {
       'street_map_unsupported',
     ],
     ['another schema', buildStreetMap({ layerIds: ['transportation'] }), 'street_map_unsupported'],
-  ])('refuses %s', async (description, content, code) => {
+  ])('refuses %s, and keeps the installed map of that name', async (description, content, code) => {
     const { services, fileSystem } = await createTestServices();
+    await services.maps.addStreetMap(fileSystem.addFile('map.pmtiles', buildStreetMap()));
+    const streetMaps = await services.maps.listStreetMaps();
     const file = fileSystem.addFile('map.pmtiles', content);
     await expect(services.maps.addStreetMap(file)).rejects.toMatchObject({ code });
-    expect(await services.maps.listStreetMaps()).toEqual([]);
+    expect(await services.maps.listStreetMaps()).toEqual(streetMaps);
   });
 });
 

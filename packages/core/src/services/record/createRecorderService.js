@@ -1,6 +1,8 @@
 import { assertCount } from '@lapwing/shared/formats/fileLimits.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { findElapsedS } from '@lapwing/shared/recording/createStopwatch.js';
+import { buildReturnGeometry } from '@lapwing/shared/routes/routeGeometry.js';
+import { routePlanSchema } from '@lapwing/shared/routes/routeSchemas.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
   finishAnswersSchema,
@@ -52,6 +54,9 @@ export function createRecorderService(dependencies, runtime) {
     runtime.updateInputs();
     await writePromise;
   }
+
+  const setRoute = plan =>
+    addEntry('route', { route: parseInput(routePlanSchema.nullable(), plan) });
 
   async function startRecording(input) {
     const setup = parseInput(recordingSetupSchema, input);
@@ -129,6 +134,12 @@ export function createRecorderService(dependencies, runtime) {
     pauseRecording: defineCommand(() => addEntry('pause')),
     resumeRecording: defineCommand(resumeRecording),
     startLap: defineCommand(() => addEntry('lap')),
+    /** Follows a result of `routes.getPlan` from here on, or with null no route. */
+    setRoute: defineCommand(setRoute),
+    /** Follows the track so far in reverse. */
+    returnToStart: defineCommand(() =>
+      setRoute({ geometry: buildReturnGeometry(requireSession().recording.getRoutePoints(0)) }),
+    ),
     /** Takes a leg's setup. With `hasTransition`, the leg starts at the next resumeRecording. */
     startNextLeg: defineCommand(startNextLeg),
     /** Keeps the route so far, and records only time and sensors from here on. */

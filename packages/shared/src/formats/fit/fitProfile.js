@@ -141,6 +141,7 @@ export const MESSAGES = {
   19: { listName: 'laps', fields: LAP_FIELDS },
   21: { listName: 'events', fields: { 0: defineNumber('event'), 1: defineNumber('eventType') } },
   26: { listName: 'workouts', fields: { 8: defineString('name'), 17: defineString('notes') } },
+  31: { listName: 'courses', fields: { 5: defineString('name') } },
   34: { listName: 'activities', fields: { 5: defineNumber('localTimestamp') } },
   101: {
     listName: 'lengths',

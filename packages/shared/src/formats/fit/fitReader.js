@@ -2,6 +2,7 @@ import { LapwingError } from '../../LapwingError.js';
 import { SeriesBuilder } from '../SeriesBuilder.js';
 import { MAX_FILE_POINT_COUNT, appendWithinLimit } from '../fileLimits.js';
 import { formatLabel } from '../labels.js';
+import { buildRouteItem } from '../routeItems.js';
 import { createFitDecoder } from './fitDecoder.js';
 import { buildFitDrafts } from './fitDrafts.js';
 import { FIELD_READERS, getTypeNumber } from './fitFields.js';
@@ -18,10 +19,13 @@ const MAX_MESSAGE_COUNT = 200_000;
 const MAX_SESSION_COUNT = 200;
 
 const ACTIVITY_FILE_TYPE = 4;
-const ERROR_CODES_BY_FILE_TYPE = { 5: 'workout_file', 6: 'course_file', 34: 'course_file' };
+const ERROR_CODES_BY_FILE_TYPE = { 5: 'workout_file' };
+const ITEM_BUILDERS_BY_FILE_TYPE = {
+  6: ({ courses }, builder) => buildRouteItem(courses[0]?.name, builder),
+};
 
-function assertActivityFile({ type = ACTIVITY_FILE_TYPE }) {
-  if (type === ACTIVITY_FILE_TYPE) return;
+function assertSupportedFile({ type = ACTIVITY_FILE_TYPE }) {
+  if (type === ACTIVITY_FILE_TYPE || type in ITEM_BUILDERS_BY_FILE_TYPE) return;
   const code = ERROR_CODES_BY_FILE_TYPE[type] ?? 'no_activity';
   throw new LapwingError(code, `FIT file type ${type} is not activity (${ACTIVITY_FILE_TYPE})`);
 }
@@ -72,7 +76,7 @@ export function createFitReader() {
   function addMessage(listName, message) {
     const limit = listName === 'sessions' ? MAX_SESSION_COUNT : MAX_MESSAGE_COUNT;
     appendWithinLimit(messages[listName], message, limit);
-    if (listName === 'fileIds') assertActivityFile(messages.fileIds[0]);
+    if (listName === 'fileIds') assertSupportedFile(messages.fileIds[0]);
     if (listName === 'fieldDescriptions') {
       developerFieldsByKey.set(getDeveloperFieldKey(message), describeDeveloperField(message));
       decoder.clearDefinitionCache();
@@ -113,6 +117,13 @@ export function createFitReader() {
       decoder.write(bytes);
       flushRecords();
     },
-    end: () => ({ drafts: buildFitDrafts(messages, builder), isTruncated: decoder.isTruncated() }),
+    end() {
+      const buildItem = ITEM_BUILDERS_BY_FILE_TYPE[messages.fileIds[0]?.type];
+      return {
+        drafts: buildItem ? [] : buildFitDrafts(messages, builder),
+        buildItems: () => (buildItem ? [buildItem(messages, builder)] : []),
+        isTruncated: decoder.isTruncated(),
+      };
+    },
   };
 }

@@ -323,7 +323,7 @@ describe('files', () => {
   });
 
   it.each([
-    [6, 'course_file'],
+    [6, 'no_activity'],
     [5, 'workout_file'],
     [2, 'no_activity'],
   ])('refuses file type %i as %s', (type, code) => {

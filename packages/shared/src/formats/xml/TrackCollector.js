@@ -200,6 +200,13 @@ export class TrackCollector {
     });
   }
 
+  /** Whether two points differ in time. Otherwise the track is a route. */
+  hasTimeSpan() {
+    const times = this.builder.getValues('t');
+    const firstTimeS = times.find(Number.isFinite);
+    return times.some(timeS => timeS > firstTimeS || timeS < firstTimeS);
+  }
+
   /**
    * Ends the track. Times are in seconds since 1970, and `maxTimeS` is -Infinity without timed points.
    * `getDraftFields(startTimeS, segments)` takes consecutive `segments`, by default all, each once.

@@ -1,6 +1,6 @@
-import { LapwingError } from '../../LapwingError.js';
 import { MAX_LAP_COUNT, MAX_PAUSE_COUNT } from '../../constants/limits.js';
 import { appendWithinLimit, MAX_FILE_POINT_COUNT } from '../fileLimits.js';
+import { appendRoute, buildRouteItem } from '../routeItems.js';
 import { buildGpxDrafts } from './gpxDrafts.js';
 import { TrackCollector } from './TrackCollector.js';
 import {
@@ -68,8 +68,8 @@ function defineLapElement(laps) {
 /** Reads the elements of a GPX file. */
 export function createGpxDocument() {
   const track = new TrackCollector();
-  const file = { tracks: [], laps: [] };
-  let hasRoute = false;
+  const routePoints = new TrackCollector();
+  const file = { tracks: [], routes: [], laps: [] };
 
   const defineFileText = key => defineLeaf(text => (file[key] ??= parseText(text)));
   const defineTrackText = key => defineLeaf(text => (file.tracks.at(-1)[key] ??= parseText(text)));
@@ -89,7 +89,13 @@ export function createGpxDocument() {
     children: {
       ...fileTexts,
       metadata: defineElement({ children: fileTexts }),
-      rte: defineElement({ onOpen: () => (hasRoute = true) }),
+      rte: defineElement({
+        onOpen: () => appendRoute(file.routes, { startIndex: routePoints.builder.pointCount }),
+        children: {
+          name: defineLeaf(text => (file.routes.at(-1).name = parseText(text))),
+          rtept: definePointElement(routePoints),
+        },
+      }),
       trk: defineElement({
         onOpen: startTrack,
         children: {
@@ -109,18 +115,22 @@ export function createGpxDocument() {
     },
   });
 
-  function buildDrafts(isTruncated) {
-    const drafts = buildGpxDrafts(
-      file,
-      track.finishTrack(file.tracks.map(({ startIndex }) => startIndex)),
-    );
-    if (drafts.length > 0) return drafts;
-    if (track.completePointCount > 1) {
-      throw new LapwingError('no_times', `${track.completePointCount} track points span no time`);
-    }
-    if (hasRoute && !isTruncated) throw new LapwingError('course_file', 'The GPX has only routes');
-    return [];
+  function buildDrafts() {
+    if (!track.hasTimeSpan()) return [];
+    return buildGpxDrafts(file, track.finishTrack(file.tracks.map(({ startIndex }) => startIndex)));
   }
 
-  return { rootElement, buildDrafts };
+  // A planner that writes both gives the whole line as a track, and only its turns as a route.
+  function buildItems() {
+    const hasLine = track.completePointCount > 1 && !track.hasTimeSpan();
+    const [{ builder }, parts] = hasLine ? [track, file.tracks] : [routePoints, file.routes];
+    const items = [];
+    parts.forEach(({ name, startIndex }, index) => {
+      const endIndex = parts[index + 1]?.startIndex;
+      appendRoute(items, buildRouteItem(name ?? file.name, builder, startIndex, endIndex));
+    });
+    return items;
+  }
+
+  return { rootElement, buildDrafts, buildItems };
 }

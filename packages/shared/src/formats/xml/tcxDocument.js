@@ -6,6 +6,7 @@ import {
   appendWithinLimit,
   assertPointCount,
 } from '../fileLimits.js';
+import { appendRoute, buildRouteItem } from '../routeItems.js';
 import { TrackCollector } from './TrackCollector.js';
 import { buildTcxDraft } from './tcxDrafts.js';
 import { SUMMARY_ELEMENT_NAME, defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
@@ -80,6 +81,7 @@ function defineLapElements(track, getLaps) {
 export function createTcxDocument() {
   const track = new TrackCollector();
   const drafts = [];
+  const items = [];
   let activity = null;
   let filePointCount = 0;
   let errorCode = null;
@@ -92,18 +94,29 @@ export function createTcxDocument() {
 
   function finishActivity() {
     assertPointCount((filePointCount += track.completePointCount), MAX_FILE_POINT_COUNT);
-    const draft = buildTcxDraft(activity, track.finishTrack());
+    const { isCourse, planName } = activity;
+    const isRoute = isCourse || (track.builder.columns.has('lat') && !track.hasTimeSpan());
+    const route = isRoute && buildRouteItem(planName, track.builder);
+    const draft = !isCourse && buildTcxDraft(activity, track.finishTrack());
     if (draft) appendWithinLimit(drafts, draft, MAX_FILE_ACTIVITY_COUNT);
-    else if (track.completePointCount > 0) errorCode = 'no_times';
+    else if (route) appendRoute(items, route);
     activity = null;
   }
 
   const defineText = key => defineLeaf(text => (activity[key] ??= parseText(text)));
   const defineRefusal = code => defineElement({ onOpen: () => (errorCode ??= code) });
+  const lapElements = defineLapElements(track, () => activity.laps);
 
   const rootElement = defineAncestor({
     children: {
-      course: defineRefusal('course_file'),
+      course: defineElement({
+        onOpen(getAttributes) {
+          startActivity(getAttributes);
+          activity.isCourse = true;
+        },
+        onClose: finishActivity,
+        children: { ...lapElements, name: defineText('planName') },
+      }),
       workout: defineRefusal('workout_file'),
       author: defineElement({
         children: { name: defineLeaf(text => (authorName = parseText(text))) },
@@ -112,7 +125,7 @@ export function createTcxDocument() {
         onOpen: startActivity,
         onClose: finishActivity,
         children: {
-          ...defineLapElements(track, () => activity.laps),
+          ...lapElements,
           id: defineLeaf(text => (activity.id = parseTime(text))),
           notes: defineText('notes'),
           creator: defineElement({ children: { name: defineText('deviceName') } }),
@@ -135,5 +148,5 @@ export function createTcxDocument() {
     return drafts.sort((first, second) => first.startTimeMs - second.startTimeMs);
   }
 
-  return { rootElement, buildDrafts };
+  return { rootElement, buildDrafts, buildItems: () => items };
 }

@@ -127,8 +127,8 @@ export function createXmlReader(head) {
     end() {
       readText(pendingText);
       parser.end();
-      const drafts = document?.buildDrafts(state.isMalformed) ?? [];
-      return { drafts, isTruncated: state.isMalformed };
+      const drafts = document?.buildDrafts() ?? [];
+      return { drafts, buildItems: document?.buildItems, isTruncated: state.isMalformed };
     },
   };
 }

@@ -168,9 +168,9 @@ describe('GPX', () => {
   });
 
   it.each([
-    ['no_times', formatGpx(formatSegment(null, null))],
-    ['no_times', formatGpx(formatSegment(5, 5, 5))],
-    ['course_file', '<gpx><rte><rtept lat="1" lon="1"/></rte></gpx>'],
+    ['no_activity', formatGpx(formatSegment(null, null))],
+    ['no_activity', formatGpx(formatSegment(5, 5, 5))],
+    ['no_activity', '<gpx><rte><rtept lat="1" lon="1"/></rte></gpx>'],
     ['no_activity', '<gpx><wpt lat="1" lon="1"/></gpx>'],
   ])('refuses a file that is not a recording as %s', (code, text) => {
     expect(readErrorCode(text)).toBe(code);
@@ -226,7 +226,7 @@ describe('TCX', () => {
   });
 
   it.each([
-    ['course_file', `<Courses><Course>${formatTrack(0, 1)}</Course></Courses>`],
+    ['no_activity', `<Courses><Course>${formatTrack(0, 1)}</Course></Courses>`],
     ['workout_file', '<Workouts><Workout Sport="Running"/></Workouts>'],
     ['no_activity', '<Activities/>'],
   ])('refuses a file that is not a recording as %s', (code, content) => {

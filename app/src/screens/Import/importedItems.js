@@ -1,0 +1,8 @@
+/** By the `kind` of something other than an activity that a file gave: its icon, and the screen for some. */
+export const ITEM_KINDS = {
+  route: {
+    icon: 'map-marker-path',
+    getScreen: items => (items.length > 1 ? ['Routes'] : ['RouteDetail', { routeId: items[0].id }]),
+  },
+  streetMap: { icon: 'map-outline', getScreen: () => ['StreetMaps'] },
+};

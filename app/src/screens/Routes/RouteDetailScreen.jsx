@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/content/Card.jsx';
+import { Metric, MetricRow } from '../../components/content/Metric.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { IconButton } from '../../components/controls/IconButton.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Screen } from '../../components/layout/Screen.jsx';
+import { ExpandableMap } from '../../components/map/ExpandableMap.jsx';
+import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
+import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
+import { useUndoToast } from '../../components/overlay/useUndoToast.js';
+import { QueryView } from '../../components/status/QueryView.jsx';
+import { usePlatformAdapters } from '../../data/dependencies.js';
+import { useCallRoutesMutation, useGetRouteQuery } from '../../data/routes/routesApi.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { spacing } from '../../theme/tokens.js';
+import { RouteProfile } from './RouteProfile.jsx';
+import { useRouteCommands } from './useRouteCommands.js';
+import { useRouteTrack } from './useRouteTrack.js';
+
+function RouteActions({ routeId, name }) {
+  const { t } = useTranslation('routes');
+  const navigation = useNavigation();
+  const { shareSheet } = usePlatformAdapters();
+  const [callRoutes] = useCallRoutesMutation();
+  const showUndoToast = useUndoToast();
+  const menu = useOverlay();
+  const callMethod = method => callRoutes([method, routeId]).unwrap();
+  const handlersByAction = {
+    rename: async () => navigation.navigate('RenameRoute', { routeId, name }),
+    reverse: async () =>
+      showUndoToast({ message: t('detail.reversed'), ...(await callMethod('reverseRoute')) }),
+    export: async () => shareSheet.shareFile(await callMethod('exportRoute')),
+    async delete() {
+      const { undoId } = await callMethod('deleteRoute');
+      navigation.goBack();
+      showUndoToast({ message: t('detail.deleted'), undoId });
+    },
+  };
+  return (
+    <>
+      <IconButton icon="dots-horizontal" label={t('detail.actions')} onPress={menu.open} />
+      <OptionSheet
+        title={name}
+        options={[
+          { value: 'rename', label: t('detail.rename'), icon: 'pencil-outline' },
+          { value: 'reverse', label: t('detail.reverse'), icon: 'swap-horizontal' },
+          { value: 'export', label: t('detail.export'), icon: 'export-variant' },
+          {
+            value: 'delete',
+            label: t('actions.delete'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+          },
+        ]}
+        isVisible={menu.isVisible}
+        onSelect={action => handlersByAction[action]().catch(showErrorToast)}
+        onClose={menu.close}
+      />
+    </>
+  );
+}
+
+function RouteCard({ name, distanceM, geometry }) {
+  const { t } = useTranslation('routes');
+  const { formatQuantityParts } = useFormatter();
+  const { polyline, elevationsM, ascentM, descentM } = geometry;
+  const partsByName = {
+    distance: formatQuantityParts('distance', distanceM),
+    ascent: formatQuantityParts('elevation', ascentM),
+    descent: formatQuantityParts('elevation', descentM),
+  };
+  return (
+    <Card style={styles.card}>
+      <ExpandableMap
+        label={t('detail.map')}
+        track={useRouteTrack(geometry)}
+        route={{ polyline }}
+        style={styles.map}
+      />
+      <View style={styles.content}>
+        <Text role="heading" aria-level={2} variant="title">
+          {name}
+        </Text>
+        <MetricRow>
+          {Object.entries(partsByName).map(([key, parts]) => (
+            <Metric key={key} caption={t(`detail.${key}`)} {...parts} />
+          ))}
+        </MetricRow>
+        {elevationsM && <RouteProfile elevationsM={elevationsM} height={84} />}
+      </View>
+    </Card>
+  );
+}
+
+export function RouteDetailScreen({ route: { params } }) {
+  const { t } = useTranslation('routes');
+  const { routeId } = params;
+  const query = useGetRouteQuery(routeId);
+  const { canFollow, followRoute } = useRouteCommands();
+  const isLoaded = Boolean(query.data) && !query.isError;
+  return (
+    <Screen
+      header={
+        <NavigationBar title={t('route')}>
+          {isLoaded && <RouteActions routeId={routeId} name={query.data.name} />}
+        </NavigationBar>
+      }
+      footer={
+        isLoaded &&
+        canFollow && (
+          <Button icon="play" label={t('detail.follow')} onPress={() => followRoute({ routeId })} />
+        )
+      }
+    >
+      <QueryView query={query}>{route => <RouteCard {...route} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
+  map: { flexGrow: 1, minHeight: 220 },
+  content: { gap: spacing.md, padding: spacing.lg },
+});
