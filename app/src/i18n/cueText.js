@@ -27,15 +27,15 @@ function describeTarget(target, cue) {
 }
 
 // What the step did not prescribe is the result: the time of a distance, or the distance of a time.
-function listResultSentences({ step, durationS, distanceM, value, verdict }, cue) {
+function listResultSentences({ step, durationS, distanceM, metric, value, verdict }, cue) {
   const isTimed = step.length?.type === 'time';
   const unit = getUnit(distanceM < 1000 ? 'shortDistance' : 'distance', cue.unitSystem, cue.sport);
   const amount =
     isTimed && distanceM > 0 ? spellDistance(distanceM, unit) : spellDuration(durationS);
   return [
     t(step.repetition ? 'speech.lastRepetition' : 'speech.lastStep', { amount }),
-    value !== null && spellMetric(step.target?.metric ?? 'pace', [value], cue),
-    verdict && t(`workouts:verdicts.${verdict}`, { context: step.target.metric }),
+    value !== null && spellMetric(metric, [value], cue),
+    verdict && t(`workouts:verdicts.${verdict}`, { context: metric }),
   ];
 }
 

@@ -1,15 +1,19 @@
+import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../controls/Button.jsx';
 import { useScreenCommand } from '../controls/screenCommands.js';
 import { BottomSheet } from '../overlay/BottomSheet.jsx';
 import { useOverlay } from '../overlay/useOverlay.js';
+import { ScrollToFieldContext, useScrollToField } from './errorScrolling.js';
 import { DiscardEditsDialog } from './useDiscardGuard.jsx';
 
 /** A short form in a sheet, shown while mounted, that asks before edits are lost. */
 export function FormSheet({ form, title, secondaryAction, onSubmit, onClose, children }) {
   const { t } = useTranslation();
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, submitCount } = useFormState({ control: form.control });
+  const [scrollView, setScrollView] = useState(null);
+  const scrollToField = useScrollToField(scrollView, submitCount);
   const discardDialog = useOverlay();
   const submitForm = form.handleSubmit(values => {
     onSubmit(values);
@@ -20,6 +24,7 @@ export function FormSheet({ form, title, secondaryAction, onSubmit, onClose, chi
     <BottomSheet
       isVisible
       title={title}
+      scrollViewProps={{ ref: setScrollView }}
       footer={
         <ButtonRow>
           {secondaryAction}
@@ -28,7 +33,7 @@ export function FormSheet({ form, title, secondaryAction, onSubmit, onClose, chi
       }
       onClose={isDirty ? discardDialog.open : onClose}
     >
-      {children}
+      <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       <DiscardEditsDialog
         isVisible={discardDialog.isVisible}
         onCancel={discardDialog.close}

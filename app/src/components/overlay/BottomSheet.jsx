@@ -26,6 +26,7 @@ function SheetPanel({
   footer,
   onClose,
   isScrollable = true,
+  scrollViewProps,
   children,
 }) {
   const { t } = useTranslation();
@@ -75,7 +76,9 @@ function SheetPanel({
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollArea contentContainerStyle={styles.content}>{children}</ScrollArea>
+        <ScrollArea {...scrollViewProps} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollArea>
       ) : (
         <View style={[styles.content, styles.fill]}>{children}</View>
       )}

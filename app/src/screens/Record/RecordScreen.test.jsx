@@ -1,6 +1,7 @@
 import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { act, screen } from '@testing-library/react-native';
+import { RecordingWatcher } from './RecordingWatcher.jsx';
 import { RecordScreen } from './RecordScreen.jsx';
 
 async function renderWithAccess(access) {
@@ -69,4 +70,33 @@ it('keeps the screen on, locks its controls and asks before it discards', async 
   await pressButton('Discard');
   expect(await screen.findByText('Start')).toBeOnTheScreen();
   expect(keepAwake.isEnabled.getValue()).toBe(false);
+});
+
+it('offers no Save at 0:00', async () => {
+  await renderWithAccess('granted');
+  await pressButton('Finish');
+  expect(await screen.findByText(/nothing to save/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save activity' })).toBeDisabled();
+});
+
+it('says that an indoor workout without a sensor needs the screen', async () => {
+  const dependencies = await createTestDependencies();
+  const workout = { name: 'Plank', sport: 'strength', steps: [{ kind: 'work' }] };
+  await dependencies.services.recorder.startRecording({
+    sport: 'strength',
+    isIndoor: true,
+    workout,
+  });
+  const { platformAdapters } = await renderScreen(
+    () => (
+      <>
+        <RecordingWatcher />
+        <RecordScreen />
+      </>
+    ),
+    { dependencies },
+  );
+  expect(await screen.findByText(/^The screen stays on/)).toBeOnTheScreen();
+  expect(screen.getByText('Press Lap for the next step')).toBeOnTheScreen();
+  expect(platformAdapters.keepAwake.isEnabled.getValue()).toBe(true);
 });

@@ -17,7 +17,7 @@ export function RecordingBar() {
   const styles = useStyles();
   const recording = useRecording();
   if (!recording) return null;
-  const { status, totals, usesLocation } = recording;
+  const { status, totals, usesLocation, transition } = recording;
   return (
     <Touchable
       accessibilityHint={t('live.returnHint')}
@@ -29,7 +29,7 @@ export function RecordingBar() {
         {t(`status.${status}`)}
       </Text>
       <Text weight="bold" color="onAccent" isTabular maxFontSizeMultiplier={1.3}>
-        {describeProgress({ ...totals, usesLocation }, formatter)}
+        {describeProgress(transition ?? { ...totals, usesLocation }, formatter)}
       </Text>
       <Icon name="chevron-up" color="onAccent" />
     </Touchable>

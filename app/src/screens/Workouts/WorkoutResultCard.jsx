@@ -15,7 +15,7 @@ import { useWorkoutFormat } from './useWorkoutFormat.js';
 
 const INITIAL_ROW_COUNT = 14;
 
-function StepLapRow({ lap, value, verdict, sport }) {
+function StepLapRow({ lap, metric, value, verdict, sport }) {
   const { t } = useTranslation('workouts');
   const { formatDuration, formatQuantity } = useFormatter();
   const { formatMetricParts, formatTarget } = useWorkoutFormat(sport);
@@ -33,12 +33,12 @@ function StepLapRow({ lap, value, verdict, sport }) {
       trailing={
         <View style={styles.result}>
           {value !== null && (
-            <ValueWithUnit {...formatMetricParts(target?.metric ?? 'pace', value)} />
+            <ValueWithUnit {...formatMetricParts(metric, value)} />
           )}
           {verdict && (
             <Badge
               tone={verdict === 'onTarget' ? 'success' : 'warning'}
-              label={t(`verdicts.${verdict}`, { context: target.metric })}
+              label={t(`verdicts.${verdict}`, { context: metric })}
             />
           )}
         </View>

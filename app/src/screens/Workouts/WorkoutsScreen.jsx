@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { estimateWorkout } from '@lapwing/shared/workouts/estimateWorkout.js';
 import { countSteps } from '@lapwing/shared/workouts/workoutSchema.js';
-import { compact, partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { SportIcon } from '../../components/activity/SportIcon.jsx';
@@ -30,11 +30,10 @@ function WorkoutCard({ workout, isChosen, onChoose }) {
   const { formatShortDuration } = useFormatter();
   const { id: workoutId, name, sport, steps, isReadyMade } = workout;
   const { durationS } = estimateWorkout(workout);
-  const captions = [
-    t(`sports.${sport}`),
-    t('list.stepCount', { count: countSteps(steps) }),
-    durationS && t('list.duration', { duration: formatShortDuration(durationS) }),
-  ];
+  const sizeText =
+    durationS > 0
+      ? t('list.duration', { duration: formatShortDuration(durationS) })
+      : t('list.stepCount', { count: countSteps(steps) });
   const choiceProps = onChoose && { role: 'radio', 'aria-checked': isChosen };
   const openEditor = () => navigation.navigate('WorkoutEditor', { workoutId });
   return (
@@ -47,7 +46,7 @@ function WorkoutCard({ workout, isChosen, onChoose }) {
         <ListRow
           leading={<SportIcon sport={sport} hasTile />}
           title={name}
-          caption={compact(captions).join(' · ')}
+          caption={`${t(`sports.${sport}`)} · ${sizeText}`}
           trailing={isChosen && <Icon name="check" color="accentText" />}
         />
         <WorkoutProfile workout={workout} height={24} />

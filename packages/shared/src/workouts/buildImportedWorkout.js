@@ -40,8 +40,12 @@ export function buildRepeat(count, steps) {
   return { kind: 'repeat', count, steps };
 }
 
-export const assertStepCount = stepCount =>
+const assertStepCount = stepCount =>
   assertCount('workout_file_too_long', 'stepCount', stepCount, MAX_STEP_COUNT);
+
+/** A file's steps and repeats together: each step could have a repeat of its own. */
+export const MAX_ELEMENT_COUNT = 2 * MAX_STEP_COUNT;
+export const assertElementCount = elementCount => assertStepCount(Math.ceil(elementCount / 2));
 
 /**
  * The item `{kind: 'workout', name, sport, steps}` of a file's workout, whose repeats may be nested.

@@ -31,7 +31,7 @@ export const READY_MADE_WORKOUTS = [
   defineWorkout(
     'kilometres',
     'run',
-    defineMetres(2000),
+    defineMinutes(15),
     defineIntervals(6, defineMetres(1000), defineMinutes(2)),
   ),
   defineWorkout(

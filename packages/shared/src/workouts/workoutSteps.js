@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit/math';
+import { findKey } from 'es-toolkit/object';
 import { TARGET_METRICS } from './workoutSchema.js';
 
 // A target of one value, as for a trainer that holds the power, is met within this fraction of it.
@@ -52,12 +53,14 @@ const LAP_VALUE_GETTERS = {
   cadence: lap => lap.avgCadence,
 };
 
-/** A lap's average `value` of its target's metric, and its `verdict`. Either may be null. */
+/**
+ * A lap's average `value` of its target's `metric`, or else of the first metric that it has, and the
+ * `verdict` against the target. Either may be null.
+ */
 export function compareLapToTarget(lap, target) {
-  const value = LAP_VALUE_GETTERS[target?.metric ?? 'pace'](lap) ?? null;
+  const metric = target?.metric ?? findKey(LAP_VALUE_GETTERS, getValue => getValue(lap)) ?? 'pace';
+  const value = LAP_VALUE_GETTERS[metric](lap) ?? null;
   const acceptedRange = getAcceptedRange(target);
-  return {
-    value,
-    verdict: acceptedRange && value !== null ? classifyValue(acceptedRange, value) : null,
-  };
+  const verdict = acceptedRange && value !== null ? classifyValue(acceptedRange, value) : null;
+  return { metric, value, verdict };
 }

@@ -131,6 +131,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
     flexBasis: '45%',
     flexGrow: 1,
+    maxWidth: '49%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

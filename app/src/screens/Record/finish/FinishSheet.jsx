@@ -28,7 +28,9 @@ function LegFields({ control, leg, legIndex }) {
   const avgSpeedMps = typedDistanceM > 0 ? distanceM / totals.durationS : totals.avgSpeedMps;
   const shownLeg = { ...leg, totals: { ...totals, distanceM, avgSpeedMps } };
   const asksDistance =
-    leg.isIndoor && sport !== 'strength' && (totals.distanceM === 0 || typedDistanceM !== null);
+    (leg.isIndoor || !leg.hasDistance) &&
+    sport !== 'strength' &&
+    (totals.distanceM === 0 || typedDistanceM !== null);
   return (
     <>
       <RecordingSummary recording={shownLeg} hasDistance={!asksDistance} />

@@ -6,6 +6,7 @@ import { routePlanSchema } from '@lapwing/shared/routes/routeSchemas.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
   finishAnswersSchema,
+  getMaxTypedDistanceM,
   nextLegSchema,
   recordingOptionsSchema,
   recordingSetupSchema,
@@ -20,6 +21,15 @@ const MAX_LEG_COUNT = 20;
 
 const previewSchema = z.object({ usesLocation: z.boolean() }).nullable();
 const startIndexSchema = z.int().nonnegative().default(0);
+
+function assertSavable(drafts) {
+  if (drafts.length === 0)
+    throw new LapwingError('empty_recording', 'Every leg has a durationS of 0');
+  for (const { sport, corrections, deviceTotals } of drafts) {
+    const maxDistanceM = getMaxTypedDistanceM(sport, Math.round(deviceTotals.durationS));
+    assertCount('distance_too_long', 'distanceM', corrections.distanceM, maxDistanceM);
+  }
+}
 
 /** The user's commands. They run one at a time, after any unfinished recording is restored. */
 export function createRecorderService(dependencies, runtime) {
@@ -107,8 +117,7 @@ export function createRecorderService(dependencies, runtime) {
     const answers = parseInput(finishAnswersSchema, input ?? {});
     const session = requireSession();
     const drafts = (await endRecording(session, answers.durationS)).buildDrafts(answers);
-    if (drafts.length === 0)
-      throw new LapwingError('empty_recording', 'The durationS of every leg is 0');
+    assertSavable(drafts);
     const outcomes = await session.journal.close(deleteStatements =>
       draftSaver.saveDrafts(drafts, {
         buildExtraStatements: ({ draftIndex }) => (draftIndex === 0 ? deleteStatements : []),

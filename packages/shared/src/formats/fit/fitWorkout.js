@@ -1,11 +1,11 @@
 import { LapwingError } from '../../LapwingError.js';
 import { ZONE_COUNT } from '../../constants/training.js';
 import {
-  assertStepCount,
+  assertElementCount,
   buildImportedWorkout,
   buildRepeat,
 } from '../../workouts/buildImportedWorkout.js';
-import { classifyFitSport } from './fitNames.js';
+import { findFitSport } from './fitNames.js';
 
 // The tables are keyed by the numbers of the profile's `intensity`, `wkt_step_duration` and
 // `wkt_step_target`.
@@ -73,8 +73,7 @@ function readStep(message) {
 export function buildFitWorkout({ workouts: [workout = {}], workoutSteps }) {
   // Each block with the index of its first message.
   const blocks = [];
-  // Each step may be followed by a repeat of itself.
-  assertStepCount(Math.ceil(workoutSteps.length / 2));
+  assertElementCount(workoutSteps.length);
   workoutSteps.forEach(({ index, ...message }, position) => {
     const { durationType, durationValue: firstIndex, targetValue: count } = message;
     if (CONDITIONAL_REPEAT_TYPES.includes(durationType)) {
@@ -89,6 +88,6 @@ export function buildFitWorkout({ workouts: [workout = {}], workoutSteps }) {
     const steps = repeated.map(({ step }) => step);
     blocks.push({ index: firstIndex, step: buildRepeat(count, steps) });
   });
-  const { sport } = classifyFitSport(workout);
+  const sport = findFitSport(workout)?.sport;
   return buildImportedWorkout({ name: workout.name, sport, steps: blocks.map(({ step }) => step) });
 }

@@ -1,8 +1,9 @@
 import { ZONE_COUNT } from '../../constants/training.js';
 import {
-  assertStepCount,
+  assertElementCount,
   buildImportedWorkout,
   buildRepeat,
+  MAX_ELEMENT_COUNT,
 } from '../../workouts/buildImportedWorkout.js';
 import { appendWithinLimit } from '../fileLimits.js';
 import { classifySportName } from '../sportNames.js';
@@ -36,11 +37,19 @@ function buildTarget({ metric, zone, low, high, isPercent }) {
 
 function buildStep(fields) {
   const { name, length, count, steps } = fields;
-  if (count !== undefined) return buildRepeat(count, steps);
+  if (count !== undefined) return buildRepeat(count, steps.map(buildStep));
   return { kind: classifyStep(fields), name, length, target: buildTarget(fields) };
 }
 
-/** Returns the `element` that reads a TCX `Workout`, and `workouts`, to which it adds each one. */
+function buildWorkout({ name, sport, steps, elementCount }) {
+  assertElementCount(elementCount);
+  return buildImportedWorkout({ name, sport, steps: steps.map(buildStep) });
+}
+
+/**
+ * Returns the `element` that reads each TCX `Workout`, and `buildWorkouts()`. Only that checks them,
+ * so that a faulty workout does not fail the activities of its file.
+ */
 export function createTcxWorkoutCollector() {
   const workouts = [];
   // The fields of the open workout, and of each open step inside it.
@@ -67,8 +76,8 @@ export function createTcxWorkoutCollector() {
   }
 
   function closeStep() {
-    const step = buildStep(ancestors.pop());
-    assertStepCount(ancestors.at(-1).steps.push(step));
+    const fields = ancestors.pop();
+    if (++ancestors[0].elementCount <= MAX_ELEMENT_COUNT) ancestors.at(-1).steps.push(fields);
   }
 
   const step = defineElement({
@@ -99,11 +108,10 @@ export function createTcxWorkoutCollector() {
   const element = defineElement({
     onOpen(getAttributes) {
       const { sport } = classifySportName(parseText(getAttributes().Sport));
-      ancestors = [{ sport, steps: [] }];
+      ancestors = [{ sport, steps: [], elementCount: 0 }];
     },
-    onClose: () =>
-      appendWithinLimit(workouts, buildImportedWorkout(ancestors[0]), MAX_WORKOUT_COUNT),
+    onClose: () => appendWithinLimit(workouts, ancestors[0], MAX_WORKOUT_COUNT),
     children: { name: defineText('name'), step },
   });
-  return { element, workouts };
+  return { element, buildWorkouts: () => workouts.map(buildWorkout) };
 }
