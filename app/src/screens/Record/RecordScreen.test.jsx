@@ -1,6 +1,7 @@
+import { FAKE_SENSORS } from '@lapwing/test/fakes/createFakeSensorProvider.js';
 import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { RecordingWatcher } from './RecordingWatcher.jsx';
 import { RecordScreen } from './RecordScreen.jsx';
 
@@ -99,4 +100,10 @@ it('says that an indoor workout without a sensor needs the screen', async () => 
   expect(await screen.findByText(/^The screen stays on/)).toBeOnTheScreen();
   expect(screen.getByText('Press Lap for the next step')).toBeOnTheScreen();
   expect(platformAdapters.keepAwake.isEnabled.getValue()).toBe(true);
+  const { sensors } = dependencies.services;
+  await act(async () => {
+    await sensors.startScan();
+    await sensors.pairSensor(FAKE_SENSORS.heartRate.id);
+  });
+  await waitFor(() => expect(screen.queryByText(/^The screen stays on/)).toBeNull());
 });

@@ -4,5 +4,5 @@ import { useGetSensorStatusQuery } from '../../data/record/recordApi.js';
 export function useNeedsScreenOn(recording) {
   const skip = !recording?.hasTimedCues || recording.usesLocation;
   const { data } = useGetSensorStatusQuery(undefined, { skip });
-  return !skip && !data?.pairedSensors.some(({ status }) => status === 'connected');
+  return !skip && !data?.pairedSensors.some(({ isConnected }) => isConnected);
 }

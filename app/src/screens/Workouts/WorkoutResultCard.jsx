@@ -32,9 +32,7 @@ function StepLapRow({ lap, metric, value, verdict, sport }) {
       caption={compact([compact(totals).join(' · '), target && formatTarget(target)]).join('\n')}
       trailing={
         <View style={styles.result}>
-          {value !== null && (
-            <ValueWithUnit {...formatMetricParts(metric, value)} />
-          )}
+          {value !== null && <ValueWithUnit {...formatMetricParts(metric, value)} />}
           {verdict && (
             <Badge
               tone={verdict === 'onTarget' ? 'success' : 'warning'}
