@@ -32,7 +32,10 @@ import { createBilling } from './services/subscription/createBilling.js';
 import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
 import { createSyncServices } from './services/sync/index.js';
 import { createWatchServices } from './services/watch/index.js';
-import { createWorkoutService } from './services/workouts/createWorkoutService.js';
+import {
+  createWorkoutImporter,
+  createWorkoutService,
+} from './services/workouts/createWorkoutService.js';
 
 const RECORDER_ADAPTER_NAMES = [
   'appStateMonitor',
@@ -159,7 +162,10 @@ function createLibraryServices(adapters, runtime, stores) {
         equipmentStore,
         healthSampleStore,
         addStreetMap,
-        itemImporters: { route: createRouteImporter({ recordStore }) },
+        itemImporters: {
+          route: createRouteImporter({ recordStore }),
+          workout: createWorkoutImporter({ recordStore }),
+        },
       }),
       undoImport: imports.undoImport,
     },

@@ -57,7 +57,7 @@ describe('the corpus of real files', () => {
         return;
       }
       if (expectedOutcome === 'reject' || (expectedOutcome === 'either' && status === 'failed')) {
-        expect(reason).toMatch(/^(workout_file|empty_file|no_activity)$/);
+        expect(reason).toMatch(/^(empty_file|no_activity)$/);
         return;
       }
       expect(activities).toHaveLength(expectedActivities.length);

@@ -4,5 +4,10 @@ export const ITEM_KINDS = {
     icon: 'map-marker-path',
     getScreen: items => (items.length > 1 ? ['Routes'] : ['RouteDetail', { routeId: items[0].id }]),
   },
+  workout: {
+    icon: 'timer-outline',
+    getScreen: items =>
+      items.length > 1 ? ['Workouts'] : ['WorkoutEditor', { workoutId: items[0].id }],
+  },
   streetMap: { icon: 'map-outline', getScreen: () => ['StreetMaps'] },
 };

@@ -18,7 +18,7 @@ const HEAD_BYTE_COUNT = 512;
 const MAX_GZIP_DEPTH = 2;
 
 /** The errors of a valid file that holds something else, such as a route, a plan or settings. */
-export const NO_ACTIVITY_CODES = ['no_activity', 'workout_file'];
+export const NO_ACTIVITY_CODES = ['no_activity'];
 
 const describeLeg = ({ sport, startTimeMs, deviceTotals, series }) => ({
   sport,

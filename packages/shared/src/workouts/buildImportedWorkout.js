@@ -1,3 +1,4 @@
+import { findKey } from 'es-toolkit/object';
 import { assertCount } from '../formats/fileLimits.js';
 import { LapwingError } from '../LapwingError.js';
 import {
@@ -8,6 +9,7 @@ import {
   MIN_REPEAT_COUNT,
   workoutSchema,
 } from './workoutSchema.js';
+import { expandSteps } from './workoutSteps.js';
 
 const ERROR_CODES_BY_ISSUE = {
   workout_no_steps: 'workout_file_no_steps',
@@ -28,6 +30,11 @@ const unrollRepeats = steps =>
 function flattenBlock(block) {
   const isKept = block.count >= MIN_REPEAT_COUNT && block.count <= MAX_REPEAT_COUNT;
   return isKept ? { ...block, steps: unrollRepeats(block.steps) } : unrollRepeats([block]);
+}
+
+function guessSport(steps) {
+  const metrics = expandSteps(steps).map(({ target }) => target?.metric);
+  return findKey({ ride: 'power', run: 'pace' }, metric => metrics.includes(metric)) ?? 'other';
 }
 
 /** A repeat block of a file. Checking each block as it is built bounds the work for nested ones. */
@@ -54,7 +61,13 @@ export const assertElementCount = elementCount => assertStepCount(Math.ceil(elem
 export function buildImportedWorkout({ name, sport, steps }) {
   assertStepCount(countSteps(steps));
   const { data, error } = workoutSchema.shape.steps.safeParse(steps.flatMap(flattenBlock));
-  if (data) return { kind: 'workout', name: shortenName(name) || null, sport, steps: data };
+  if (data)
+    return {
+      kind: 'workout',
+      name: shortenName(name) || null,
+      sport: sport ?? guessSport(data),
+      steps: data,
+    };
   const [{ path, message }] = error.issues;
   const code = ERROR_CODES_BY_ISSUE[message] ?? 'workout_file_invalid';
   throw new LapwingError(code, `${['steps', ...path].join('.')}: ${message}`);

@@ -154,7 +154,8 @@ export function createImportRun(
   async function importItems(entry, { items, partialReason }) {
     const outcomes = [];
     for (const [kind, kindItems] of groupBy(items, item => item.kind)) {
-      const options = { fileName: getBaseName(entry), batch, yieldIfDue };
+      const defaultName = getBaseName(entry).replace(/(.)(\.\w+)+$/, '$1');
+      const options = { defaultName, batch, yieldIfDue };
       for (const outcome of await itemImporters[kind](kindItems, options))
         outcomes.push({ kind, ...outcome });
     }

@@ -53,11 +53,11 @@ async function addRoute(transaction, { name, geometry }, options) {
 
 /** The importer of a file's route items. A fragment beside a usable route is left out. */
 export const createRouteImporter = ({ recordStore }) =>
-  async function importRoutes(items, { fileName, batch, yieldIfDue }) {
+  async function importRoutes(items, { defaultName, batch, yieldIfDue }) {
     const routes = [];
     let fragmentError;
     for (const item of items) {
-      const name = item.name || fileName.replace(/(.)(\.\w+)+$/, '$1');
+      const name = item.name || defaultName;
       try {
         routes.push({
           name: name.slice(0, MAX_TITLE_LENGTH),

@@ -2,10 +2,32 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { idSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { workoutSchema } from '@lapwing/shared/workouts/workoutSchema.js';
+import { MAX_WORKOUT_NAME_LENGTH, workoutSchema } from '@lapwing/shared/workouts/workoutSchema.js';
 import { sortBy } from 'es-toolkit/array';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as createNameUuid } from 'uuid';
 import { workoutTable } from '../../repositories/workouts.js';
+
+// Two devices that import one workout then hold one record.
+const ID_NAMESPACE = '3b6f0c52-8d1e-4a77-9c35-6e2f41a9d0b8';
+
+/** Stores the workouts of one file, and resolves `[{id, name, status}]`. */
+export const createWorkoutImporter =
+  ({ recordStore }) =>
+  (items, { defaultName, batch }) =>
+    recordStore.write(async transaction => {
+      const outcomes = [];
+      for (const item of items) {
+        const id = createNameUuid(JSON.stringify(item), ID_NAMESPACE);
+        const [record] = await transaction.readRecords(workoutTable, [id]);
+        const stored = workoutTable.toValues(record);
+        const name = stored?.name ?? item.name ?? defaultName.slice(0, MAX_WORKOUT_NAME_LENGTH);
+        const patch = { id, ...parseInput(workoutSchema, { ...item, name }) };
+        if (!stored)
+          await transaction.writePatches(workoutTable, [patch], { isEdit: false, batch });
+        outcomes.push({ id, name, status: stored ? 'skipped' : 'imported' });
+      }
+      return outcomes;
+    });
 
 export function createWorkoutService({ database, recordStore }) {
   const patchWorkout = (workoutId, patch, options) =>

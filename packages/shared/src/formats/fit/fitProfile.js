@@ -140,7 +140,29 @@ export const MESSAGES = {
   18: { listName: 'sessions', fields: SESSION_FIELDS },
   19: { listName: 'laps', fields: LAP_FIELDS },
   21: { listName: 'events', fields: { 0: defineNumber('event'), 1: defineNumber('eventType') } },
-  26: { listName: 'workouts', fields: { 8: defineString('name'), 17: defineString('notes') } },
+  26: {
+    listName: 'workouts',
+    fields: {
+      4: defineNumber('sport'),
+      8: defineString('name'),
+      11: defineNumber('subSport'),
+      17: defineString('notes'),
+    },
+  },
+  27: {
+    listName: 'workoutSteps',
+    fields: {
+      0: defineString('name'),
+      1: defineNumber('durationType'),
+      2: defineNumber('durationValue'),
+      3: defineNumber('targetType'),
+      4: defineNumber('targetValue'),
+      5: defineNumber('targetLow'),
+      6: defineNumber('targetHigh'),
+      7: defineNumber('intensity'),
+      254: defineNumber('index'),
+    },
+  },
   31: { listName: 'courses', fields: { 5: defineString('name') } },
   34: { listName: 'activities', fields: { 5: defineNumber('localTimestamp') } },
   101: {

@@ -13,21 +13,24 @@ import {
   TOTAL_DISTANCE_FIELD_NUMBER,
 } from './fitProfile.js';
 import { createRecordCollector } from './fitRecords.js';
+import { buildFitWorkout } from './fitWorkout.js';
 
 // For each kind of message other than `record`.
 const MAX_MESSAGE_COUNT = 200_000;
 const MAX_SESSION_COUNT = 200;
 
 const ACTIVITY_FILE_TYPE = 4;
-const ERROR_CODES_BY_FILE_TYPE = { 5: 'workout_file' };
 const ITEM_BUILDERS_BY_FILE_TYPE = {
+  5: buildFitWorkout,
   6: ({ courses }, builder) => buildRouteItem(courses[0]?.name, builder),
 };
 
 function assertSupportedFile({ type = ACTIVITY_FILE_TYPE }) {
   if (type === ACTIVITY_FILE_TYPE || type in ITEM_BUILDERS_BY_FILE_TYPE) return;
-  const code = ERROR_CODES_BY_FILE_TYPE[type] ?? 'no_activity';
-  throw new LapwingError(code, `FIT file type ${type} is not activity (${ACTIVITY_FILE_TYPE})`);
+  throw new LapwingError(
+    'no_activity',
+    `FIT file type ${type} is not activity (${ACTIVITY_FILE_TYPE})`,
+  );
 }
 
 const getDeveloperFieldKey = ({ developerIndex, number }) => `${developerIndex}:${number}`;

@@ -324,7 +324,7 @@ describe('files', () => {
 
   it.each([
     [6, 'no_activity'],
-    [5, 'workout_file'],
+    [5, 'no_activity'],
     [2, 'no_activity'],
   ])('refuses file type %i as %s', (type, code) => {
     expect(readErrorCode(encodeFit([buildFileId([0, 'enum', type]), ...buildRecords(0, 1)]))).toBe(

@@ -1,4 +1,3 @@
-import { LapwingError } from '../../LapwingError.js';
 import { MAX_LAP_COUNT } from '../../constants/limits.js';
 import {
   MAX_FILE_ACTIVITY_COUNT,
@@ -9,6 +8,7 @@ import {
 import { appendRoute, buildRouteItem } from '../routeItems.js';
 import { TrackCollector } from './TrackCollector.js';
 import { buildTcxDraft } from './tcxDrafts.js';
+import { createTcxWorkoutCollector } from './tcxWorkouts.js';
 import { SUMMARY_ELEMENT_NAME, defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
 import { parseNumber, parseText } from './xmlText.js';
 import { parseTime } from './xmlTime.js';
@@ -84,7 +84,7 @@ export function createTcxDocument() {
   const items = [];
   let activity = null;
   let filePointCount = 0;
-  let errorCode = null;
+  const workouts = createTcxWorkoutCollector();
   let authorName = null;
 
   function startActivity(getAttributes) {
@@ -104,7 +104,6 @@ export function createTcxDocument() {
   }
 
   const defineText = key => defineLeaf(text => (activity[key] ??= parseText(text)));
-  const defineRefusal = code => defineElement({ onOpen: () => (errorCode ??= code) });
   const lapElements = defineLapElements(track, () => activity.laps);
 
   const rootElement = defineAncestor({
@@ -117,7 +116,7 @@ export function createTcxDocument() {
         onClose: finishActivity,
         children: { ...lapElements, name: defineText('planName') },
       }),
-      workout: defineRefusal('workout_file'),
+      workout: workouts.element,
       author: defineElement({
         children: { name: defineLeaf(text => (authorName = parseText(text))) },
       }),
@@ -140,13 +139,10 @@ export function createTcxDocument() {
 
   function buildDrafts() {
     if (activity) finishActivity();
-    if (drafts.length === 0 && errorCode) {
-      throw new LapwingError(errorCode, 'The TCX has no Activity element with times');
-    }
     // The app that wrote the file is named after its activities.
     for (const { sportHints } of drafts) sportHints.creatorNames.push(authorName);
     return drafts.sort((first, second) => first.startTimeMs - second.startTimeMs);
   }
 
-  return { rootElement, buildDrafts, buildItems: () => items };
+  return { rootElement, buildDrafts, buildItems: () => [...items, ...workouts.buildWorkouts()] };
 }

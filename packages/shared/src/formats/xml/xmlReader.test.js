@@ -227,7 +227,7 @@ describe('TCX', () => {
 
   it.each([
     ['no_activity', `<Courses><Course>${formatTrack(0, 1)}</Course></Courses>`],
-    ['workout_file', '<Workouts><Workout Sport="Running"/></Workouts>'],
+    ['no_activity', '<Workouts><Workout Sport="Running"/></Workouts>'],
     ['no_activity', '<Activities/>'],
   ])('refuses a file that is not a recording as %s', (code, content) => {
     expect(readErrorCode(formatTcx(content))).toBe(code);
