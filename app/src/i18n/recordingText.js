@@ -1,5 +1,6 @@
 // Text that the recorder shows while no screen is mounted.
 import { createFormatter } from './createFormatter.js';
+import { getSportLabel } from './getSportLabel.js';
 import { i18n } from './i18n.js';
 
 const t = i18n.getFixedT(null, 'record');
@@ -18,12 +19,12 @@ export const describeProgress = (progress, formatter) =>
 
 /** The Android foreground service's notification. While the timer runs, the system shows the time. */
 export function describeServiceStatus(serviceStatus, locale) {
-  const { sport, status, actions, unitSystem } = serviceStatus;
+  const { status, actions, unitSystem } = serviceStatus;
   const formatter = createFormatter(unitSystem, locale);
   const isTimerRunning = status === 'recording';
   return {
     channelName: t('channels.recording'),
-    title: `${t(`sports.${sport}`)} · ${t(`status.${status}`)}`,
+    title: `${getSportLabel(serviceStatus, t)} · ${t(`status.${status}`)}`,
     body: (isTimerRunning ? describeDistance : describeProgress)(serviceStatus, formatter),
     isTimerRunning,
     actions: actions.map(id => ({ id, label: t(`controls.${id}`) })),

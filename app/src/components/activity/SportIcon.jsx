@@ -30,10 +30,7 @@ export const SUB_SPORT_ICONS = {
 export const getSportIcon = ({ sport, subSport }) =>
   SUB_SPORT_ICONS[subSport] ?? SPORT_ICONS[sport];
 
-export function getSportLabel({ sport, subSport, customSportName }, t) {
-  if (subSport === 'custom') return customSportName || t(`sports.${sport}`);
-  return t(SUB_SPORT_ICONS[subSport] ? `subSports.${subSport}` : `sports.${sport}`);
-}
+export { getSportLabel } from '../../i18n/getSportLabel.js';
 
 export function SportIcon({ sport, subSport, size, hasTile = false, style }) {
   const color = useTheme().colors.sports[sport];

@@ -1,3 +1,4 @@
+import { escape as escapeHtml } from 'es-toolkit/string';
 import { NOTIFICATION_ICON } from './createNotificationService.js';
 
 const NOTIFICATION_ID = 'recording';
@@ -44,7 +45,8 @@ export function createForegroundService({ LapwingPower, notifee, Platform, descr
       }
       await notifee.displayNotification({
         id: NOTIFICATION_ID,
-        title,
+        // The library parses it as HTML, and it can hold the user's name for a sport.
+        title: escapeHtml(title),
         body,
         android: {
           channelId: NOTIFICATION_ID,

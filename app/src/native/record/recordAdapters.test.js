@@ -205,6 +205,13 @@ describe('the foreground service', () => {
     expect(device.getNotifications()).toEqual([]);
   });
 
+  it("names a sport of the user's own, without reading it as HTML", async () => {
+    const { adapter, device } = createNotifeeSubject(createForegroundService, 'android');
+    const sportFields = { sport: 'other', subSport: 'custom', customSportName: 'S&C <3' };
+    await adapter.showStatus({ ...SERVICE_STATUS, ...sportFields });
+    expect(device.getNotifications()).toMatchObject([{ title: 'S&amp;C &lt;3 · Recording' }]);
+  });
+
   it('holds a wake lock only while it runs', async () => {
     const { adapter, power } = createNotifeeSubject(createForegroundService, 'android');
     await adapter.showStatus(SERVICE_STATUS);

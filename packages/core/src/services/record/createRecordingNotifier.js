@@ -10,10 +10,21 @@ function describeService({ recording, gps }, { unitSystem, usesSensors }) {
   const usesLocation = recording.usesLocation && PERMITTED_LOCATION_ACCESS.includes(gps.access);
   // Android allows a foreground service only for a purpose whose permission the app holds.
   if (!usesLocation && !usesSensors) return null;
-  const { sport, status, totals } = recording;
+  const { sport, subSport, customSportName, status, totals } = recording;
   const { durationS, distanceM } = totals;
   const actions = isCapturing(status) ? ['pause', 'lap'] : ['resume'];
-  return { sport, status, actions, durationS, distanceM, unitSystem, usesLocation, usesSensors };
+  return {
+    sport,
+    subSport,
+    customSportName,
+    status,
+    actions,
+    durationS,
+    distanceM,
+    unitSystem,
+    usesLocation,
+    usesSensors,
+  };
 }
 
 // Each update starts a headless task on Android. The system counts the time in between.
