@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { createFakeAppStateMonitor } from '../fakes/createFakeAppStateMonitor.js';
 import { createFakeClock } from '../fakes/createFakeClock.js';
 import { createFakeHealthDevice } from '../fakes/createFakeHealthDevice.js';
@@ -84,12 +85,22 @@ const createOutputModules = output => ({
       return { success: true, message: 'OK' };
     },
   },
-  RNSpeech: {
-    getConstants: () => ({}),
-    speakWithOptions: async text => String(output.spokenTexts.push(text)),
-    stop: async () => {},
-  },
 });
+
+// A locked iPhone starts no utterance under the default audio category, and the library changes the
+// category only once one has started.
+function createSpeechModule({ os, appState, output }) {
+  const appDelegate = readFileSync(require.resolve('@lapwing/app/ios/Lapwing/AppDelegate.swift'));
+  const canSpeakWhenLocked = os === 'android' || appDelegate.includes('.setCategory(.playback');
+  return {
+    getConstants: () => ({}),
+    async speakWithOptions(text) {
+      if (canSpeakWhenLocked || appState.isForeground()) output.spokenTexts.push(text);
+      return String(output.spokenTexts.length);
+    },
+    stop: async () => {},
+  };
+}
 
 // The app needs these to load, or reads only their constant answers.
 const STATELESS_MODULES = {
@@ -160,6 +171,7 @@ export function createPhoneDouble(os) {
     RNDocumentPicker: phone.documentPicker,
     RNFSManager: createFileModule(RNFS),
     RNKeychainManager: createKeychainModule(),
+    RNSpeech: createSpeechModule(phone),
     RNZeroconf: { ...EMITTER_METHODS, ...phone.network.RNZeroconf },
   };
 
