@@ -103,7 +103,7 @@ test('the profile sets the zones, which can be edited for one sport and reset', 
     await expect(orderError).toBeHidden();
 
     await getTextbox(page, 'Resting heart rate').fill('48');
-    await getTextbox(page, 'Threshold power').fill('255');
+    await getTextbox(page, 'Threshold power · Run').fill('255');
     await pressButton(page, 'Close');
     await pressButton(page, 'Keep editing');
     await pressButton(page, 'Save');
@@ -131,4 +131,52 @@ test('the profile sets the zones, which can be edited for one sport and reset', 
     await chooseOption(page, 'Ride');
     await expect(getText(page, 'Choose Edit to set speed zones')).toBeVisible();
   });
+});
+
+test('a new FTP leaves an old ride alone until its date is moved', async ({ page }) => {
+  await openApp(page);
+  const draft = buildTrackDraft({
+    sport: 'ride',
+    startTime: '2017-05-01T10:00Z',
+    durationS: 3600,
+    intervalS: 10,
+    getPoint: () => ({ powerW: 200 }),
+  });
+  const [{ activity }] = await callService(page, 'activities.saveDrafts', [draft]);
+  await callService(page, 'athlete.updateProfile', { ftpW: 200 });
+  async function expectLoad(trainingLoad) {
+    await callService(page, 'tasks.waitForJobs');
+    expect(await callService(page, 'activities.getActivity', activity.id)).toMatchObject({
+      trainingLoad,
+    });
+  }
+  const values = getByRole(page, 'group', 'Threshold power · Ride').getByRole('button');
+
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Edit');
+  await expect(getByRole(page, 'radio', 'From today')).toBeChecked();
+  await getTextbox(page, 'Threshold power · Ride').fill('400');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Earlier values/);
+  await expect(values).toContainText([/400 WSince/, /200 WUntil/]);
+  await expectAccessible(page);
+  await expectLoad(100);
+
+  await values.first().click();
+  await page.getByLabel('Start date').fill('2017-05-01');
+  await pressButton(page, 'Save');
+  await expect(values).toContainText(['Since 1 May 2017', 'Until 30 Apr 2017']);
+  await expectLoad(25);
+
+  await values.first().click();
+  await pressButton(page, 'Delete this value');
+  await expect(values).toContainText(['200 WAll history']);
+  await expectLoad(100);
+
+  await pressButton(page, 'Add earlier Threshold power · Ride');
+  await page.getByLabel('Until', { exact: true }).fill('2018-12-31');
+  await getTextbox(page, 'Threshold power · Ride').fill('250');
+  await pressButton(page, 'Save');
+  await expect(values).toContainText(['200 WSince 1 Jan 2019', '250 WUntil 31 Dec 2018']);
+  await expectLoad(64);
 });

@@ -41,6 +41,8 @@ import { SegmentDetailScreen } from '../screens/Segments/SegmentDetailScreen.jsx
 import { SegmentsScreen } from '../screens/Segments/SegmentsScreen.jsx';
 import { AboutScreen } from '../screens/Settings/AboutScreen.jsx';
 import { AthleteProfileScreen } from '../screens/Settings/AthleteProfileScreen.jsx';
+import { ProfileEntryScreen } from '../screens/Settings/history/ProfileEntryScreen.jsx';
+import { ProfileHistoryScreen } from '../screens/Settings/history/ProfileHistoryScreen.jsx';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen.jsx';
 import { ZoneEditorScreen } from '../screens/Settings/zones/ZoneEditorScreen.jsx';
 import { ZonesScreen } from '../screens/Settings/zones/ZonesScreen.jsx';
@@ -73,6 +75,7 @@ export const STACK_SCREENS = {
   NeedsAttention: NeedsAttentionScreen,
   PastImports: PastImportsScreen,
   Performance: withProGate(PerformanceScreen),
+  ProfileHistory: ProfileHistoryScreen,
   RecentlyDeleted: RecentlyDeletedScreen,
   RecordingOptions: RecordingOptionsScreen,
   SameRoute: withProGate(SameRouteScreen),
@@ -108,6 +111,7 @@ export const FULL_SCREENS = {
   PairDesktop: PairDesktopScreen,
   Paywall: PaywallScreen,
   RenameRoute: RenameRouteScreen,
+  ProfileEntry: ProfileEntryScreen,
   Restore: RestoreScreen,
   TrimActivity: TrimActivityScreen,
   Watch: WatchScreen,

@@ -119,7 +119,7 @@ function createLibraryServices(adapters, runtime, stores) {
       lifecycle,
     }),
     subscription: { getEntitlement: entitlementStore.getEntitlement },
-    athlete: createAthleteService({ recordStore, athleteStore }),
+    athlete: createAthleteService({ clock, recordStore, athleteStore }),
     ...activityServices,
     ...createListServices({
       database,

@@ -212,6 +212,16 @@ describe.each([
     await desktop.athlete.updateProfile({ weightKg: 70, ftpW: 250 });
     await syncDevices();
     expect(await phone.athlete.getProfile()).toMatchObject({ maxHr: 181, weightKg: 70, ftpW: 250 });
+
+    await phone.athlete.updateProfile({ ftpW: 260, startDate: '2024-01-01' });
+    await phone.athlete.updateProfile({ maxHr: 179, startDate: '2025-01-01' });
+    await desktop.athlete.updateProfile({ ftpW: 270, startDate: '2025-01-01' });
+    await desktop.athlete.updateEntry({ name: 'maxHr', startDate: null }, { value: 183 });
+    await syncDevices();
+    for (const { athlete } of [phone, desktop]) {
+      const { ftpW, maxHr } = await athlete.getHistory();
+      expect([...ftpW, ...maxHr].map(({ value }) => value)).toEqual([250, 260, 270, 183, 179]);
+    }
   });
 
   it('keeps a restored profile beside the weight that was entered on a new phone', async () => {

@@ -3,7 +3,7 @@ import {
   getDistanceScale,
   scaleSeriesDistance,
 } from '@lapwing/shared/activity/corrections.js';
-import { computeBestsAndZoneTimes } from '@lapwing/shared/activity/derivedData.js';
+import { computeRecordBests } from '@lapwing/shared/activity/derivedData.js';
 import { computeSplits } from '@lapwing/shared/activity/splits.js';
 import { summarizeActivity } from '@lapwing/shared/activity/summarizeActivity.js';
 import { METRES_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
@@ -48,8 +48,7 @@ export function deriveNumbers({ isCleaningDisabled, ...draft }, correction = {})
     editedDistanceM: correction.distanceM,
     editedDurationS: correction.durationS,
   };
-  const options = { boundsByMetric: {}, needsBests: true };
-  const { bests } = computeBestsAndZoneTimes(record, track.series, options);
+  const bests = computeRecordBests(record, track.series);
   const correctedSeries = scaleSeriesDistance(track.series, getDistanceScale(record));
   return {
     ...correctTotals(measurement, correction),

@@ -1,3 +1,4 @@
+import { getFtpName } from '@lapwing/shared/athlete/profileHistory.js';
 import { READY_MADE_WORKOUTS } from '@lapwing/shared/workouts/readyMadeWorkouts.js';
 import { i18n } from '../../i18n/i18n.js';
 import { api } from '../api.js';
@@ -28,7 +29,7 @@ export const { useListWorkoutsQuery, useSaveWorkoutMutation, useDeleteWorkoutMut
 
 /** The athlete's values that turn a zone or a percentage into a range in `sport`. */
 export function useTargetReferences(sport) {
-  const { maxHr, ftpW } = useGetAthleteProfileQuery().data ?? {};
+  const { maxHr, [getFtpName(sport)]: ftpW } = useGetAthleteProfileQuery().data ?? {};
   const zoneSets = useListZoneSetsQuery().data?.filter(zoneSet => zoneSet.sport === sport) ?? [];
   const zoneBounds = Object.fromEntries(zoneSets.map(({ metric, bounds }) => [metric, bounds]));
   return { maxHr, ftpW, zoneBounds };

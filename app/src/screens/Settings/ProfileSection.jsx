@@ -1,6 +1,9 @@
+import { FTP_NAMES, HEART_RATE_NAMES } from '@lapwing/shared/athlete/profileHistory.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/content/Card.jsx';
+import { ListCard } from '../../components/content/ListRow.jsx';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { RecalculationProgress } from '../../components/progress/RecalculationProgress.jsx';
@@ -8,18 +11,37 @@ import { DefaultProfileNotice } from '../../components/status/DefaultProfileNoti
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { useGetAthleteProfileQuery } from '../../data/settings/athleteApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
+import { HistoryRow } from './history/HistoryRow.jsx';
 
 function ProfileMetrics({ profile }) {
   const { t } = useTranslation('settings');
   const { formatNumber, formatQuantityParts } = useFormatter();
-  const thresholdPower = formatQuantityParts('power', profile.ftpW);
+  const ftpNames = FTP_NAMES.filter(name => profile[name] !== null);
+  const hasOwnFtpRow = ftpNames.length > 1;
+  const formatFtp = name => formatQuantityParts('power', profile[name] ?? null);
   const weight = formatQuantityParts('weight', profile.weightKg);
+  const style = hasOwnFtpRow && styles.column;
   return (
-    <MetricRow>
-      <Metric caption={t('profile.maxHr.caption')} value={formatNumber(profile.maxHr)} />
-      <Metric caption={t('profile.restHr.caption')} value={formatNumber(profile.restHr)} />
-      <Metric caption={t('profile.ftpW.caption')} {...thresholdPower} />
-      <Metric caption={t('profile.weightKg.label')} {...weight} />
+    <MetricRow style={hasOwnFtpRow && styles.grid}>
+      {HEART_RATE_NAMES.map(name => (
+        <Metric
+          key={name}
+          caption={t(`profile.${name}.caption`)}
+          value={formatNumber(profile[name])}
+          style={style}
+        />
+      ))}
+      {!hasOwnFtpRow && <Metric caption={t('profile.threshold')} {...formatFtp(ftpNames[0])} />}
+      <Metric caption={t('profile.weightKg.label')} {...weight} style={style} />
+      {hasOwnFtpRow &&
+        ftpNames.map(name => (
+          <Metric
+            key={name}
+            caption={t(`profile.${name}.caption`)}
+            {...formatFtp(name)}
+            style={style}
+          />
+        ))}
     </MetricRow>
   );
 }
@@ -38,9 +60,16 @@ export function ProfileSection() {
       />
       <QueryView query={profileQuery}>
         {profile => (
-          <Card onPress={openProfileForm}>
-            <ProfileMetrics profile={profile} />
-          </Card>
+          <>
+            <Card onPress={openProfileForm}>
+              <ProfileMetrics profile={profile} />
+            </Card>
+            {!profile.isDefault && (
+              <ListCard>
+                <HistoryRow icon="history" />
+              </ListCard>
+            )}
+          </>
         )}
       </QueryView>
       <DefaultProfileNotice />
@@ -48,3 +77,8 @@ export function ProfileSection() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { justifyContent: 'flex-start' },
+  column: { minWidth: '31%' },
+});

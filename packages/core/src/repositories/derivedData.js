@@ -1,4 +1,7 @@
-import { computeBestsAndZoneTimes } from '@lapwing/shared/activity/derivedData.js';
+import {
+  computeRecordBests,
+  computeRecordZoneTimes,
+} from '@lapwing/shared/activity/derivedData.js';
 import {
   buildTrackOverview,
   MAX_UNREDUCED_POINT_COUNT,
@@ -27,10 +30,7 @@ export async function readBests(database, activityId) {
 }
 
 export const buildBestRows = defineSteps(function* (activity, { series }) {
-  const { bests } = yield* computeBestsAndZoneTimes.inSteps(activity, series, {
-    boundsByMetric: {},
-    needsBests: true,
-  });
+  const bests = yield* computeRecordBests.inSteps(activity, series);
   return bests.map(({ kind, key, valueS, valueW }) => ({ kind, key, value: valueS ?? valueW }));
 });
 
@@ -42,11 +42,8 @@ export async function readZoneTimes(database, activityId) {
   }));
 }
 
-export const buildZoneTimeRows = defineSteps(function* (activity, { series }, { getZoneBounds }) {
-  const boundsByMetric = getZoneBounds(activity.sport);
-  const { zoneTimes } = yield* computeBestsAndZoneTimes.inSteps(activity, series, {
-    boundsByMetric,
-  });
+export const buildZoneTimeRows = defineSteps(function* (activity, { series }, { history }) {
+  const zoneTimes = yield* computeRecordZoneTimes.inSteps(activity, series, history);
   return zoneTimes.map(({ metric, timesS }) => ({
     metric,
     ...Object.fromEntries(ZONE_COLUMNS.map((column, index) => [column, timesS[index]])),

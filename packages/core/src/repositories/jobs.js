@@ -1,5 +1,9 @@
 import { listIds } from '@lapwing/shared/collections.js';
-import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
+import {
+  buildDeleteStatements,
+  buildInsertStatements,
+  buildPlaceholders,
+} from '../db/statements.js';
 
 /** Derives an activity again from its sources' tracks. */
 export const RECALCULATION_JOB = 'recalculation';
@@ -12,13 +16,14 @@ export function buildEnqueueStatements(type, subjectIds) {
   return buildInsertStatements('jobs', rows, { onConflict: 'REPLACE' });
 }
 
-/** Queues a job of `type` for every activity, or only those of `sport`, newest first. */
-export function buildEnqueueAllActivitiesStatement(type, sport = null) {
+/** Queues a job of `type` for each activity of `sports` in a period, newest first. Null is an open end. */
+export function buildEnqueueActivitiesStatement(type, { sports, startDate, endDate }) {
   return {
     sql: `INSERT OR REPLACE INTO jobs (type, subjectId)
-      SELECT ?, id FROM activities WHERE sport = COALESCE(?, sport)
+      SELECT ?, id FROM activities WHERE sport IN (${buildPlaceholders(sports)})
+        AND localDate BETWEEN COALESCE(?, localDate) AND COALESCE(?, localDate)
       ORDER BY startTimeMs DESC`,
-    params: [type, sport],
+    params: [type, ...sports, startDate, endDate],
   };
 }
 

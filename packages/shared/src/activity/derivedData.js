@@ -1,5 +1,6 @@
 // Derived data depends on the athlete's profile and zones. It is recomputed, never synced.
 // A `record` here is `{measurement, sport, subSport, editedDistanceM, editedDurationS, rpe}`.
+import { resolveBoundsByMetric, resolveSportProfile } from '../athlete/profileHistory.js';
 import { addDescentSpeedMps, getMaxLevelSpeedMps, getMaxPowerW } from '../calc/humanLimits.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { computeTrainingLoad } from '../calc/trainingLoad.js';
@@ -11,9 +12,17 @@ import { toMonotonicTimes } from '../track/monotonicTimes.js';
 import { buildBreakFlags } from '../track/pauses.js';
 import { computeZoneTimes } from '../track/zoneTimes.js';
 import { correctTotals, getDistanceScale, scaleSeriesDistance } from './corrections.js';
+import { resolveStart } from './describeActivity.js';
 import { isRanked } from './ranking.js';
 
-export function computeRecordLoad({ measurement, editedDurationS, rpe }, profile) {
+const getProfileKey = record => ({
+  sport: record.sport,
+  localDate: resolveStart(record).localDate,
+});
+
+export function computeRecordLoad(record, history) {
+  const { measurement, editedDurationS, rpe } = record;
+  const profile = resolveSportProfile(history, getProfileKey(record));
   const { totals, hrCoverage, normalizedPowerW } = measurement;
   const effort = {
     durationS: editedDurationS ?? totals.durationS,
@@ -32,7 +41,8 @@ const getTimeScale = ({ measurement, editedDurationS }) =>
  * A longer duration slows the distance bests in proportion. A shorter one usually cuts off idle
  * time, so it makes them only as fast as the corrected average, and invents no record.
  */
-function applyEditedDuration({ bests, zoneTimes }, record) {
+function applyEditedDuration(bests, record) {
+  if (record.editedDurationS == null) return bests;
   const { durationS, elapsedS, distanceM } = correctTotals(record.measurement, {
     distanceM: record.editedDistanceM,
     durationS: record.editedDurationS,
@@ -44,13 +54,7 @@ function applyEditedDuration({ bests, zoneTimes }, record) {
     const valueS = roundOrNull(Math.min(best.valueS * Math.max(1, timeScale), averageS), 1);
     return durationS > 0 && valueS > 0 ? { ...best, valueS } : [];
   }
-  return {
-    bests: bests.flatMap(correctBest),
-    zoneTimes: zoneTimes.map(({ metric, timesS }) => ({
-      metric,
-      timesS: timesS.map(timeS => Math.round(timeS * timeScale)),
-    })),
-  };
+  return bests.flatMap(correctBest);
 }
 
 function isHumanlyPossible({ kind, key, valueS, valueW }, sport) {
@@ -73,21 +77,25 @@ function listExcludedRanges(record, { t, distM }) {
   return { distance: ranges, power: measurement.route ? ranges : [] };
 }
 
-export const computeBestsAndZoneTimes = defineSteps(function* (
-  record,
-  storedSeries,
-  { boundsByMetric, needsBests },
-) {
-  const series = scaleSeriesDistance(storedSeries, getDistanceScale(record));
-  const breakFlags = buildBreakFlags(series.t, record.measurement);
-  const hasBests = needsBests && isRanked(record);
-  const measured = {
-    bests: hasBests
-      ? yield* computeBests.inSteps(series, breakFlags, listExcludedRanges(record, series))
-      : [],
-    zoneTimes: yield* computeZoneTimes.inSteps(series, breakFlags, boundsByMetric),
-  };
-  const { bests, zoneTimes } =
-    record.editedDurationS == null ? measured : applyEditedDuration(measured, record);
-  return { bests: bests.filter(best => isHumanlyPossible(best, record.sport)), zoneTimes };
+export const computeRecordBests = defineSteps(function* (record, { t, distM, powerW }) {
+  if (!isRanked(record) || !(distM || powerW)) return [];
+  const series = scaleSeriesDistance({ t, distM, powerW }, getDistanceScale(record));
+  const breakFlags = buildBreakFlags(t, record.measurement);
+  const bests = yield* computeBests.inSteps(series, breakFlags, listExcludedRanges(record, series));
+  return applyEditedDuration(bests, record).filter(best => isHumanlyPossible(best, record.sport));
+});
+
+export const computeRecordZoneTimes = defineSteps(function* (record, series, history) {
+  const bounds = resolveBoundsByMetric(history, getProfileKey(record));
+  if (!series.hr && !(series.powerW && bounds.power) && !bounds.pace) return [];
+  const zoneTimes = yield* computeZoneTimes.inSteps(
+    bounds.pace ? scaleSeriesDistance(series, getDistanceScale(record)) : series,
+    buildBreakFlags(series.t, record.measurement),
+    bounds,
+  );
+  const timeScale = getTimeScale(record);
+  return zoneTimes.map(({ metric, timesS }) => ({
+    metric,
+    timesS: timesS.map(timeS => Math.round(timeS * timeScale)),
+  }));
 });

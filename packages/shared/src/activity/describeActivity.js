@@ -2,11 +2,16 @@ import { toLocalDate } from '../calc/localTime.js';
 import { correctTotals } from './corrections.js';
 import { buildDefaultTitle } from './defaultTitle.js';
 
+export function resolveStart({ measurement, editedStartTimeMs, editedUtcOffsetS }) {
+  const utcOffsetS = editedUtcOffsetS ?? measurement.utcOffsetS;
+  const startTimeMs = editedStartTimeMs ?? measurement.startTimeMs;
+  return { startTimeMs, utcOffsetS, localDate: toLocalDate(startTimeMs, utcOffsetS) };
+}
+
 /** An activity from deriveActivity as screens, exports and the list see it, with its edits applied. */
 export function describeActivity(activity) {
   const { measurement, sport, subSport, customSportName } = activity;
-  const utcOffsetS = activity.editedUtcOffsetS ?? measurement.utcOffsetS;
-  const startTimeMs = activity.editedStartTimeMs ?? measurement.startTimeMs;
+  const { startTimeMs, utcOffsetS, localDate } = resolveStart(activity);
   const totals = correctTotals(measurement, {
     distanceM: activity.editedDistanceM,
     durationS: activity.editedDurationS,
@@ -25,7 +30,7 @@ export function describeActivity(activity) {
     startTime: new Date(startTimeMs).toISOString(),
     startTimeMs,
     utcOffsetS,
-    localDate: toLocalDate(startTimeMs, utcOffsetS),
+    localDate,
     normalizedPowerW: measurement.normalizedPowerW,
     title:
       activity.editedTitle ??

@@ -1,4 +1,11 @@
-export const DEFAULT_ATHLETE_PROFILE = { maxHr: 190, restHr: 60, ftpW: null, weightKg: null };
+export const DEFAULT_ATHLETE_PROFILE = {
+  maxHr: 190,
+  restHr: 60,
+  ftpW: null,
+  runFtpW: null,
+  rowFtpW: null,
+  weightKg: null,
+};
 
 export const ZONE_METRICS = ['hr', 'power', 'pace'];
 export const ZONE_COUNT = 5;

@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit/function';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { LapwingError } from '../LapwingError.js';
 import { parseInput } from '../schemas/parseInput.js';
@@ -70,6 +70,8 @@ export function defineRecordType(shape) {
     throw new LapwingError(ERROR_CODE, `field ${name} of record ${recordId} is invalid: ${reason}`);
   }
 
+  const isPrefixedField = (_, name) => name.includes(':') && getFieldKind(name) in shape;
+
   const isLive = record =>
     hasLiveImport(record) && listRequiredNames().every(name => getValue(record, name) !== null);
 
@@ -90,6 +92,7 @@ export function defineRecordType(shape) {
         ? {
             id: record.id,
             ...mapValues(getDefaults(), (value, name) => getValue(record, name) ?? value),
+            ...mapValues(pickBy(record.fields, isPrefixedField), ([value]) => value),
           }
         : null,
   };

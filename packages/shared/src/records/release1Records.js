@@ -62,6 +62,10 @@ export function convertTableRecord(record, recordType) {
   );
 }
 
+/** Release 1 had one FTP for every sport. */
+export const convertProfile = (profile, recordType) =>
+  convertTableRecord({ ...profile, runFtpW: profile.ftpW, rowFtpW: profile.ftpW }, recordType);
+
 /** The fields of the one or two sources that a dismissal from Needs attention is about. */
 export function convertDismissal(dismissal) {
   if (dismissal.deleted) return [];

@@ -1,71 +1,57 @@
-import { ZONE_COUNT } from '@lapwing/shared/constants/training.js';
+import {
+  getZoneSetName,
+  isEmptyTimeline,
+  resolveZoneSet,
+} from '@lapwing/shared/athlete/profileHistory.js';
 import { createZoneInputSchema } from '@lapwing/shared/schemas/athlete.js';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../../components/content/Footnote.jsx';
-import { Text } from '../../../components/content/Text.jsx';
 import { FormLoader } from '../../../components/form/FormLoader.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
-import { QuantityField } from '../../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import {
-  useGetAthleteProfileQuery,
-  useListZoneSetsQuery,
+  useGetProfileHistoryQuery,
   useSaveZoneSetMutation,
 } from '../../../data/settings/athleteApi.js';
+import { useToday } from '../../../data/useToday.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { describeZoneSet } from './describeZoneSet.js';
+import { StartDateField } from '../StartDateField.jsx';
+import { describeZoneSet, formatZoneSetTitle } from './describeZoneSet.js';
+import { EMPTY_BOUNDS, ZoneBoundFields } from './ZoneBoundFields.jsx';
 
-const EMPTY_BOUNDS = Array(ZONE_COUNT).fill(null);
-
-function ZoneForm({ zoneSet, profile }) {
-  const { t } = useTranslation('settings');
+function ZoneForm({ zoneSetKey, history, title }) {
   const navigation = useNavigation();
+  const today = useToday();
   const [saveZoneSet] = useSaveZoneSetMutation();
-  const { quantity, metricName, isInteger, bounds } = describeZoneSet(zoneSet, useFormatter());
-  const defaultValues = { ...zoneSet, bounds: bounds ?? EMPTY_BOUNDS };
-  const form = useZodForm(createZoneInputSchema(profile), { defaultValues });
-  const { isDirty } = form.formState;
+  const timeline = history[getZoneSetName(zoneSetKey)];
+  const zoneSet = resolveZoneSet(history, zoneSetKey, today);
+  const { bounds } = describeZoneSet(zoneSet, useFormatter());
+  const form = useZodForm(createZoneInputSchema({ history, today }, zoneSetKey.metric), {
+    defaultValues: {
+      bounds: bounds ?? EMPTY_BOUNDS,
+      startDate: isEmptyTimeline(timeline) ? null : today,
+    },
+  });
 
-  const saveZones = async values => {
+  const saveZones = async (values, changes) => {
     // Storing unchanged bounds would stop them from following the profile.
-    if (isDirty) await saveZoneSet(values).unwrap();
+    if (changes.bounds || zoneSet.isCustom)
+      await saveZoneSet({ ...zoneSetKey, ...values }).unwrap();
     navigation.goBack();
   };
 
-  const title = t('zones.editorTitle', {
-    sport: t(`sports.${zoneSet.sport}`),
-    title: t(`zones.metrics.${metricName}.title`),
-  });
   return (
     <FormScreen form={form} title={title} onSubmit={saveZones}>
-      <Text color="textSecondary">{t(`zones.metrics.${metricName}.instruction`)}</Text>
-      {defaultValues.bounds.map((_, index) => (
-        <QuantityField
-          key={index}
-          control={form.control}
-          name={`bounds.${index}`}
-          label={t('zones.name', { number: index + 1, name: t(`zoneNames.${index}`) })}
-          quantity={quantity}
-          sport={zoneSet.sport}
-          isInteger={isInteger}
-        />
-      ))}
-      <Footnote icon="refresh" message={t('recalculation.note')} />
+      <StartDateField control={form.control} timelines={[timeline]} />
+      <ZoneBoundFields control={form.control} name="bounds" {...zoneSetKey} />
     </FormScreen>
   );
 }
 
-export function ZoneEditorScreen({ route }) {
-  const { t } = useTranslation('settings');
-  const zoneSetsQuery = useListZoneSetsQuery();
-  const profileQuery = useGetAthleteProfileQuery();
-  const profile = profileQuery.data;
-  const { sport, metric } = route.params;
-  const isEditedSet = zoneSet => zoneSet.sport === sport && zoneSet.metric === metric;
+export function ZoneEditorScreen({ route: { params: zoneSetKey } }) {
+  const title = formatZoneSetTitle(zoneSetKey, useFormatter());
   return (
-    <FormLoader title={t('zones.title')} query={profile ? zoneSetsQuery : profileQuery}>
-      {zoneSets => <ZoneForm zoneSet={zoneSets.find(isEditedSet)} profile={profile} />}
+    <FormLoader title={title} query={useGetProfileHistoryQuery()}>
+      {history => <ZoneForm zoneSetKey={zoneSetKey} history={history} title={title} />}
     </FormLoader>
   );
 }

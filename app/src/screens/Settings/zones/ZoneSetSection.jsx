@@ -1,29 +1,31 @@
+import { getZoneSetName, isEmptyTimeline } from '@lapwing/shared/athlete/profileHistory.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Dot } from '../../../components/content/Dot.jsx';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
-import { showErrorToast, showToast } from '../../../components/overlay/Toast.jsx';
+import { showErrorToast } from '../../../components/overlay/Toast.jsx';
+import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
 import { Notice } from '../../../components/status/Notice.jsx';
 import {
+  useGetProfileHistoryQuery,
   useResetZoneSetMutation,
-  useSaveZoneSetMutation,
 } from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
+import { HistoryRow } from '../history/HistoryRow.jsx';
 import { describeZoneSet } from './describeZoneSet.js';
 
-function ResetRow({ zoneSet }) {
+function ResetRow({ sport, metric }) {
   const { t } = useTranslation('settings');
   const [resetZoneSet] = useResetZoneSetMutation();
-  const [saveZoneSet] = useSaveZoneSetMutation();
-  const offerUndo = () =>
-    showToast({ message: t('zones.wasReset'), onUndo: () => saveZoneSet(zoneSet).unwrap() });
+  const showUndoToast = useUndoToast();
+  const offerUndo = ({ undoId }) => showUndoToast({ message: t('zones.wasReset'), undoId });
   return (
     <ListRow
       isDestructive
       title={t('zones.reset')}
-      onPress={() => resetZoneSet(zoneSet).unwrap().then(offerUndo, showErrorToast)}
+      onPress={() => resetZoneSet({ sport, metric }).unwrap().then(offerUndo, showErrorToast)}
     />
   );
 }
@@ -35,6 +37,9 @@ export function ZoneSetSection({ zoneSet }) {
   const { sport, metric, isCustom } = zoneSet;
   const { metricName, ranges } = describeZoneSet(zoneSet, useFormatter());
   const title = t(`zones.metrics.${metricName}.title`);
+  const name = getZoneSetName(zoneSet);
+  const timeline = useGetProfileHistoryQuery().data?.[name];
+  const historyRow = timeline && !isEmptyTimeline(timeline) && <HistoryRow name={name} />;
   return (
     <>
       <SectionLabel
@@ -55,10 +60,14 @@ export function ZoneSetSection({ zoneSet }) {
               value={t(range.to ? 'zones.range' : `zones.metrics.${metricName}.openRange`, range)}
             />
           ))}
-          {isCustom && <ResetRow zoneSet={zoneSet} />}
+          {historyRow}
+          {isCustom && <ResetRow sport={sport} metric={metric} />}
         </ListCard>
       ) : (
-        <Notice tone="neutral" message={t(`zones.metrics.${metricName}.empty`)} />
+        <>
+          <Notice tone="neutral" message={t(`zones.metrics.${metricName}.empty`)} />
+          {historyRow && <ListCard>{historyRow}</ListCard>}
+        </>
       )}
     </>
   );

@@ -1,3 +1,5 @@
+import { i18n } from '../../../i18n/i18n.js';
+
 const QUANTITIES_BY_METRIC = { hr: 'heartRate', power: 'power', pace: 'speed' };
 
 /**
@@ -20,4 +22,12 @@ export function describeZoneSet({ sport, metric, bounds: storedBounds }, formatt
 
   const metricName = isInteger || unit.isPace ? metric : 'speed';
   return { quantity, metricName, isInteger, bounds, ranges };
+}
+
+export function formatZoneSetTitle({ sport, metric }, formatter) {
+  const { metricName } = describeZoneSet({ sport, metric }, formatter);
+  return i18n.t('settings:zones.editorTitle', {
+    sport: i18n.t(`sports.${sport}`),
+    title: i18n.t(`settings:zones.metrics.${metricName}.title`),
+  });
 }

@@ -99,7 +99,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
     const settings = await athleteStore.readSettings();
     function setActivity(entry, measurement, isStale) {
       const activity = deriveActivity(entry.part, measurement);
-      activity.trainingLoad = computeRecordLoad(activity, settings.profile);
+      activity.trainingLoad = computeRecordLoad(activity, settings.history);
       activity.isStale = isStale;
       return (entry.activity = activity);
     }

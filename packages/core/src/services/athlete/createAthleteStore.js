@@ -1,32 +1,49 @@
-import { computeDefaultZoneBounds } from '@lapwing/shared/calc/zones.js';
-import { DEFAULT_ATHLETE_PROFILE, ZONE_METRICS } from '@lapwing/shared/constants/training.js';
+import {
+  DATED_VALUE_NAMES,
+  getZoneSetName,
+  ZONE_SET_KEYS,
+} from '@lapwing/shared/athlete/profileHistory.js';
+import { buildTimelineValues, readTimeline } from '@lapwing/shared/athlete/timeline.js';
+import { indexById } from '@lapwing/shared/collections.js';
+import { DEFAULT_ATHLETE_PROFILE } from '@lapwing/shared/constants/training.js';
+import { mapValues } from 'es-toolkit/object';
 import { athleteProfileTable, zoneSetTable } from '../../repositories/athlete.js';
 
+// Fixed ids make the records of two devices versions of each other.
+export const PROFILE_ID = 'athlete';
+
 async function loadSettings(database) {
-  const [[storedProfile], customZoneSets] = await Promise.all([
-    athleteProfileTable.readAll(database),
+  const [[storedProfile], zoneSets] = await Promise.all([
+    athleteProfileTable.readByIds(database, [PROFILE_ID]),
     zoneSetTable.readAll(database),
   ]);
-  const { maxHr, restHr, ftpW, weightKg } = storedProfile ?? DEFAULT_ATHLETE_PROFILE;
-  // Each of two devices can have changed one of the heart rates.
-  const profile = {
-    maxHr,
-    restHr: Math.min(restHr, maxHr - 1),
-    ftpW,
-    weightKg,
+  const profile = storedProfile ?? DEFAULT_ATHLETE_PROFILE;
+  const zoneSetsById = indexById(zoneSets);
+  // Where each timeline is stored.
+  const locations = Object.fromEntries([
+    ...DATED_VALUE_NAMES.map(name => [
+      name,
+      { table: athleteProfileTable, key: { id: PROFILE_ID }, values: profile, fieldName: name },
+    ]),
+    ...ZONE_SET_KEYS.map(key => {
+      const id = getZoneSetName(key);
+      const values = zoneSetsById.get(id) ?? {};
+      return [id, { table: zoneSetTable, key: { id, ...key }, values, fieldName: 'bounds' }];
+    }),
+  ]);
+
+  return {
+    history: mapValues(locations, ({ values, fieldName }) => readTimeline(values, fieldName)),
+    weightKg: profile.weightKg,
     isDefault: !storedProfile,
+
+    writeTimeline(transaction, name, timeline) {
+      const { table, key, values, fieldName } = locations[name];
+      return transaction.writePatches(table, [
+        { ...key, ...buildTimelineValues(values, fieldName, timeline) },
+      ]);
+    },
   };
-
-  function getZoneSet(sport, metric) {
-    const custom = customZoneSets.find(set => set.sport === sport && set.metric === metric);
-    const bounds = custom?.bounds ?? computeDefaultZoneBounds(metric, profile);
-    return { sport, metric, bounds, isCustom: Boolean(custom) };
-  }
-
-  const getZoneBounds = sport =>
-    Object.fromEntries(ZONE_METRICS.map(metric => [metric, getZoneSet(sport, metric).bounds]));
-
-  return { profile, getZoneSet, getZoneBounds };
 }
 
 /** The profile and zones, which every activity write needs, cached until they change. */

@@ -2,6 +2,7 @@ import { mergeRecord } from '@lapwing/shared/records/fields.js';
 import {
   convertActivity,
   convertDismissal,
+  convertProfile,
   convertTableRecord,
   linkRelease1Legs,
 } from '@lapwing/shared/records/release1Records.js';
@@ -28,7 +29,8 @@ export function convertRelease1Records(tableName, records, equipmentItems) {
   if (tableName === 'attention_dismissals')
     return { table: sourceTable, records: records.flatMap(convertDismissal) };
   const table = findRecordTable(tableName);
-  return { table, records: records.map(record => convertTableRecord(record, table)) };
+  const convertRecord = tableName === 'athlete_profiles' ? convertProfile : convertTableRecord;
+  return { table, records: records.map(record => convertRecord(record, table)) };
 }
 
 async function convertSlice(database, transaction, tableName) {
