@@ -31,7 +31,7 @@ const IMPERIAL_TEXTS_BY_TAB = {
   Record: /\d ft/,
   Analyze: '8:00 /mi',
   Pro: null,
-  Settings: '154 lb',
+  Settings: '154.3 lb',
 };
 
 const expectBackground = (page, color) => expect.poll(() => readScreenBackground(page)).toBe(color);
@@ -55,7 +55,7 @@ test('imperial units and the dark theme apply to every tab and survive a reload'
   await callService(page, 'activities.saveDrafts', [draft]);
   await callService(page, 'athlete.updateProfile', { weightKg: 70 });
   await openTab(page, 'Settings');
-  await expect(getText(page, METRIC_TEXT)).toHaveText('70 kg');
+  await expect(getText(page, METRIC_TEXT)).toHaveText('70.0 kg');
   await expectBackground(page, LIGHT_BACKGROUND);
 
   await choosePreferences(page, 'Imperial', 'Dark');

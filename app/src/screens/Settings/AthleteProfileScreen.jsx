@@ -22,7 +22,7 @@ function ProfileForm({ profile, history }) {
   const today = useToday();
   const [updateProfile] = useUpdateAthleteProfileMutation();
   const form = useZodForm(createProfileFormSchema(today), {
-    defaultValues: { ...profile, startDate: today },
+    defaultValues: { ...profile, startDate: 'today' },
   });
   const { control, formState } = form;
   const changedNames = DATED_VALUE_NAMES.filter(name => formState.dirtyFields[name]);

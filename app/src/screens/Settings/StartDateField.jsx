@@ -22,7 +22,7 @@ export function StartDateField({ control, timelines }) {
   const { field, fieldState } = useController({ control, name: 'startDate' });
   const [mode, setMode] = useState(field.value ? 'today' : 'all');
   const selectMode = nextMode => {
-    if (nextMode !== mode) field.onChange(nextMode === 'all' ? null : today);
+    if (nextMode !== mode) field.onChange({ today: 'today', date: today, all: null }[nextMode]);
     setMode(nextMode);
   };
   return (
@@ -38,11 +38,7 @@ export function StartDateField({ control, timelines }) {
         onChange={selectMode}
       />
       {mode === 'date' && (
-        <DateInput
-          label={t('start.date')}
-          value={field.value}
-          onChange={field.onChange}
-        />
+        <DateInput label={t('start.date')} value={field.value} onChange={field.onChange} />
       )}
     </Field>
   );

@@ -26,8 +26,9 @@ export const PROFILE_SHAPE = {
 
 const definePastDate = today => profileDateSchema.refine(date => date <= today, 'date_in_future');
 
-/** Null is all history. */
-export const defineStartDate = today => definePastDate(today).nullish();
+/** A date, `today`, or null for all history. */
+export const defineStartDate = today =>
+  z.preprocess(date => (date === 'today' ? today : date), definePastDate(today)).nullish();
 
 export const createProfileFormSchema = today =>
   z

@@ -28,7 +28,7 @@ function ZoneForm({ zoneSetKey, history, title }) {
   const form = useZodForm(createZoneInputSchema({ history, today }, zoneSetKey.metric), {
     defaultValues: {
       bounds: bounds ?? EMPTY_BOUNDS,
-      startDate: isEmptyTimeline(timeline) ? null : today,
+      startDate: isEmptyTimeline(timeline) ? null : 'today',
     },
   });
 
