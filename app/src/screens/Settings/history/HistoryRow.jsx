@@ -17,7 +17,7 @@ export function HistoryRow({ name, icon }) {
     <ListRow
       icon={icon}
       title={t('history.title')}
-      value={lastDate && t('history.changedOn', { date: formatDate(lastDate) })}
+      caption={lastDate && t('history.changedOn', { date: formatDate(lastDate) })}
       onPress={() => navigation.navigate('ProfileHistory', { name })}
     />
   );

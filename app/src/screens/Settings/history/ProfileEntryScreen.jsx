@@ -95,7 +95,6 @@ function EntryForm({ name, entry, history, title }) {
 
 function EarlierEntryForm({ name, history, title }) {
   const { t } = useTranslation('settings');
-  const formatter = useFormatter();
   const submitChange = useSubmitChange();
   const [addEarlierEntry] = useAddEarlierProfileEntryMutation();
   const form = useZodForm(createEarlierEntrySchema({ history, today: useToday() }, name), {
@@ -112,9 +111,7 @@ function EarlierEntryForm({ name, history, title }) {
         control={form.control}
         name="endDate"
         label={t('history.endDate')}
-        hint={t('history.endDateHint', {
-          value: formatEntryValue(name, history[name][0].value, formatter),
-        })}
+        hint={t('history.endDateHint')}
       />
       <ValueFields control={form.control} name={name} />
     </FormScreen>
