@@ -205,7 +205,7 @@ describe('the export of all data', () => {
         }),
       ),
     );
-    const texts = readZipTexts(await exportBytes());
+    const texts = readZipTexts(await exportBytes({ hasActivityFiles: true }));
     const names = Object.keys(texts).filter(name => name.startsWith('activities/'));
     expect(new Set(names.map(name => name.toLowerCase())).size).toBe(titles.length);
     for (const name of names)
@@ -217,9 +217,9 @@ describe('the export of all data', () => {
     const { services, exportBytes } = await createSampleHarness();
     const item = { name: 'Deleted shoes', type: 'shoe', startDate: '2026-01-01' };
     await services.equipment.deleteEquipment((await services.equipment.createEquipment(item)).id);
-    expect(Object.values(readZipTexts(await exportBytes())).join()).not.toMatch(
-      /Deleted (run|shoes)|"(pro|trial)"/,
-    );
+    expect(
+      Object.values(readZipTexts(await exportBytes({ hasActivityFiles: true }))).join(),
+    ).not.toMatch(/Deleted (run|shoes)|"(pro|trial)"/);
   });
 
   it('leaves no file after Cancel or on a full disk', async () => {

@@ -21,7 +21,7 @@ import { createFillableDatabase } from '../../support/recorder/createFillableDat
 import { readLibrary } from '../../support/sync/readLibrary.js';
 
 const MANIFEST_NAME = 'lapwing-backup.json';
-const RECORDS_ONLY = { hasActivityFiles: false };
+const WITH_FILES = { hasActivityFiles: true };
 
 /** readLibrary, with what is derived from the records. */
 async function readState(harness) {
@@ -72,7 +72,7 @@ describe('a round trip', () => {
     const harness = await createBackupHarness();
     const files = listCorpusEntries().map(({ file }) => [file, readFileSync(getCorpusPath(file))]);
     await harness.importContents(Object.fromEntries(files));
-    await expectRoundTrip(harness, RECORDS_ONLY);
+    await expectRoundTrip(harness);
   });
 
   it('X1: gives the same values in another time zone, with Pro data read-only', async () => {
@@ -109,7 +109,7 @@ describe('a round trip', () => {
       const { id } = await equipment.createEquipment(item);
       if (index < 3) await equipment.retireEquipment(id);
     }
-    const bytes = await source.exportBytes(RECORDS_ONLY);
+    const bytes = await source.exportBytes();
 
     const { restoreBytes, countRows } = await createBackupHarness();
     const readCounts = () =>
@@ -142,7 +142,7 @@ describe('a round trip', () => {
     const { id } = await saveActivity(services, buildDraft({ startTime: '2026-07-01T07:00:00Z' }));
     await services.activities.updateActivity(id, { startTimeMs });
     await saveActivity(services, buildDraft({ source: 'manual' }));
-    await expectRoundTrip(harness, RECORDS_ONLY);
+    await expectRoundTrip(harness);
   });
 
   it('includes what changes during the export, with one file for each activity', async () => {
@@ -155,7 +155,7 @@ describe('a round trip', () => {
         edit ??= services.activities.updateActivity(runId, { rpe: 9 });
       return queryRows(sql, params);
     };
-    const bytes = await source.exportBytes();
+    const bytes = await source.exportBytes(WITH_FILES);
     await edit;
 
     const target = await createBackupHarness();
@@ -168,7 +168,7 @@ describe('a round trip', () => {
 
   it.each(['', 'My backup/'])('accepts a backup that was repacked under "%s"', async prefix => {
     const source = await createSampleHarness();
-    const entries = Object.entries(readZipTexts(await source.exportBytes()))
+    const entries = Object.entries(readZipTexts(await source.exportBytes(WITH_FILES)))
       .reverse()
       .map(([name, text]) => [prefix + name, text]);
     const target = await createBackupHarness();
@@ -276,7 +276,7 @@ describe('a refused restore', () => {
     ['another file', 'not_a_backup', () => '<gpx/>'],
     ['an empty file', 'not_a_backup', () => ''],
   ])('changes nothing for %s', async (_, code, alterBytes) => {
-    const bytes = await alterBytes(await (await createSampleHarness()).exportBytes(RECORDS_ONLY));
+    const bytes = await alterBytes(await (await createSampleHarness()).exportBytes());
     const target = await createBackupHarness();
     const changeCount = await readChangeCount(target);
     await expect(target.restoreBytes(bytes)).rejects.toMatchObject({ code });
@@ -284,7 +284,7 @@ describe('a refused restore', () => {
   });
 
   it('is what file import gives a backup, whose activity files hold only part of it', async () => {
-    const bytes = await (await createSampleHarness()).exportBytes();
+    const bytes = await (await createSampleHarness()).exportBytes(WITH_FILES);
     const { lines } = await (await createBackupHarness()).importContents({ 'a.zip': bytes });
     expect(lines).toEqual(['a.zip lapwing_backup']);
   });

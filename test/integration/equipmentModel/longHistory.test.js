@@ -108,7 +108,7 @@ async function runScenario(scenario) {
   await syncPhone(phone);
   await expectModelUsage(desktop.services, model);
 
-  const bytes = await phone.exportBytes({ hasActivityFiles: false });
+  const bytes = await phone.exportBytes();
   await backup.deleteAllData();
   await phone.restoreBytes(bytes);
   await expectModelUsage(phone.services, model);

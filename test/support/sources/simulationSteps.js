@@ -189,7 +189,7 @@ export const STEPS = {
   },
 
   async exportBackup({ device: { services, fileSystem, model }, shared }) {
-    const { path } = await services.backup.exportBackup({ hasActivityFiles: false });
+    const { path } = await services.backup.exportBackup();
     shared.backup = { blob: await fileSystem.getBlob(path), model: model.exportBackup() };
   },
 

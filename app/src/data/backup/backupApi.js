@@ -3,6 +3,7 @@ import { api } from '../api.js';
 export const {
   useGetLastExportTimeQuery,
   useDescribeBackupQuery,
+  useEstimateActivityFilesQuery,
   useExportBackupMutation,
   useExportFileMutation,
   useMarkBackupSavedMutation,
@@ -15,6 +16,10 @@ export const {
       providesTags: ['backup'],
     }),
     describeBackup: build.query({ query: path => ['backup.describeBackup', { path }] }),
+    estimateActivityFiles: build.query({
+      query: () => ['backup.estimateActivityFiles'],
+      keepUnusedDataFor: 0,
+    }),
     exportBackup: build.mutation({ query: request => ['backup.exportBackup', request] }),
     exportFile: build.mutation({ query: ({ method, request }) => [`backup.${method}`, request] }),
     markBackupSaved: build.mutation({ query: () => ['backup.markBackupSaved'] }),

@@ -1,3 +1,4 @@
+import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { EXPORT_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { TaskProgressScreen } from '../../components/progress/TaskProgressScreen.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { Notice } from '../../components/status/Notice.jsx';
+import { useEstimateActivityFilesQuery } from '../../data/backup/backupApi.js';
 import { useBackupExport } from '../../data/backup/useBackupExport.js';
 import { useActivityCount } from '../../data/list/listApi.js';
 import { useRecording } from '../../data/record/recordApi.js';
@@ -61,12 +63,24 @@ function LibraryCard() {
   );
 }
 
+function ActivityFilesRow(props) {
+  const { t } = useTranslation('backup', { keyPrefix: 'export.files' });
+  const { formatShortDuration } = useFormatter();
+  const { data: durationS } = useEstimateActivityFilesQuery();
+  const estimate =
+    durationS < SECONDS_PER_MINUTE
+      ? t('shortEstimate')
+      : t('estimate', { duration: formatShortDuration(durationS) });
+  const caption = durationS === undefined ? t('caption') : `${t('caption')} ${estimate}`;
+  return <SwitchRow icon="map-marker-path" title={t('title')} caption={caption} {...props} />;
+}
+
 export function ExportDataScreen() {
   const { t } = useTranslation('backup');
   const { formatDate, unitSystem, hasDecimalComma } = useFormatter();
   const { isRunning, error, unsavedFile, finishedAtMs, exportBackup, saveFile } = useBackupExport();
   const recording = useRecording();
-  const [hasActivityFiles, setHasActivityFiles] = useState(true);
+  const [hasActivityFiles, setHasActivityFiles] = useState(false);
   const header = <NavigationBar isModal title={t('export.title')} />;
   if (isRunning) return <ExportProgress header={header} />;
 
@@ -105,13 +119,7 @@ export function ExportDataScreen() {
           caption={t('export.backup.caption')}
         />
         <ListRow icon="table" title={t('export.csv.title')} caption={t('export.csv.caption')} />
-        <SwitchRow
-          icon="map-marker-path"
-          title={t('export.files.title')}
-          caption={t('export.files.caption')}
-          value={hasActivityFiles}
-          onChange={setHasActivityFiles}
-        />
+        <ActivityFilesRow value={hasActivityFiles} onChange={setHasActivityFiles} />
       </ListCard>
       <Footnote icon="lock-open-variant-outline" message={t('export.privacy')} />
     </Screen>

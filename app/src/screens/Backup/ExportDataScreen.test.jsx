@@ -5,7 +5,9 @@ it('counts an export only once it is saved, and offers a dismissed one again', a
   const { keepAwake, shareSheet } = (await renderApp({ routeName: 'ExportData' })).platformAdapters;
   jest.spyOn(shareSheet, 'shareFile').mockResolvedValueOnce({ isShared: false });
   const setAwake = jest.spyOn(keepAwake, 'setEnabled');
-  fireEvent.press(await screen.findByRole('button', { name: 'Export' }));
+  await screen.findByText(/Adds less than a minute/);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  fireEvent.press(screen.getByRole('button', { name: 'Export' }));
   await screen.findByText(/is ready, but has not been saved/);
   expect(setAwake.mock.calls).toEqual([[true], [false]]);
   expect(screen.getByText('Not exported yet')).toBeOnTheScreen();

@@ -8,12 +8,13 @@ import { Deflate, deflateRaw, Z_FULL_FLUSH, Z_NO_FLUSH } from 'pako';
 // Compressing blocks the UI, so slices are small. A full flush after each empties the 64 KiB window
 // before zlib has to slide it, which would be a quarter of its time.
 const SLICE_BYTE_COUNT = 65_000;
+const STORE_METHOD = 0;
 const DEFLATE_METHOD = 8;
 // The fastest options without a JIT.
 const DEFLATE_OPTIONS = { raw: true, level: 1, memLevel: 5, legacyHash: true, chunkSize: 4096 };
 const NO_BYTES = new Uint8Array(0);
 // Unless an entry is marked as a Unix file, unzip decodes its UTF-8 name as a DOS code page.
-const ENTRY_FIELDS = { compression: DEFLATE_METHOD, os: 3, attrs: 0o100644 << 16 };
+const ENTRY_FIELDS = { os: 3, attrs: 0o100644 << 16 };
 // fflate throws for a local date outside 1980 to 2099.
 const ENTRY_TIME_RANGE_MS = [Date.UTC(1980, 0, 2), Date.UTC(2099, 11, 30)];
 
@@ -37,13 +38,22 @@ export function createZipWriter(writeBytes, yieldIfDue) {
     for (const bytes of outputChunks.splice(0)) await writeBytes(bytes);
   }
 
-  async function compressBytes(entry, bytes) {
+  function startEntry(filename, compression) {
+    const entry = { filename, compression, mtime, size: 0, crc: 0, ...ENTRY_FIELDS };
+    zip.add(entry);
+    return entry;
+  }
+
+  const compressSlice = (slice, isFull) => deflater.push(slice, isFull ? Z_FULL_FLUSH : Z_NO_FLUSH);
+
+  async function writeSlices(entry, text, writeSlice) {
+    const bytes = encoder.encode(text);
     for (let offset = 0; offset < bytes.length;) {
       const freeByteCount = SLICE_BYTE_COUNT - (entry.size % SLICE_BYTE_COUNT);
       const slice = bytes.subarray(offset, (offset += freeByteCount));
       entry.size += slice.length;
       entry.crc = crc32.buf(slice, entry.crc);
-      deflater.push(slice, slice.length === freeByteCount ? Z_FULL_FLUSH : Z_NO_FLUSH);
+      writeSlice(slice, slice.length === freeByteCount);
       await flushOutput();
       await yieldIfDue();
     }
@@ -52,12 +62,18 @@ export function createZipWriter(writeBytes, yieldIfDue) {
   return {
     /** `writeContent(writeText)` supplies the entry's text in any number of parts. */
     async addEntry(filename, writeContent) {
-      const entry = { filename, mtime, size: 0, crc: 0, ...ENTRY_FIELDS };
-      zip.add(entry);
+      const entry = startEntry(filename, DEFLATE_METHOD);
       deflater.onData = bytes => entry.ondata(null, bytes, false);
-      await writeContent(text => compressBytes(entry, encoder.encode(text)));
+      await writeContent(text => writeSlices(entry, text, compressSlice));
       deflater.push(NO_BYTES, Z_FULL_FLUSH);
       entry.ondata(null, finalBlock, true);
+    },
+
+    /** Adds `text` uncompressed, which is over ten times as fast without a JIT. */
+    async addStoredEntry(filename, text) {
+      const entry = startEntry(filename, STORE_METHOD);
+      await writeSlices(entry, text, slice => entry.ondata(null, slice, false));
+      entry.ondata(null, NO_BYTES, true);
     },
 
     close() {

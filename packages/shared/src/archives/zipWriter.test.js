@@ -1,8 +1,14 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { joinBytes } from '../formats/concatBytes.js';
-import { readText } from './entryText.js';
+import { streamText } from './entryText.js';
 import { visitZipEntries } from './zipReader.js';
 import { createZipWriter } from './zipWriter.js';
+
+async function readText(entry) {
+  const parts = [];
+  await streamText(entry, text => parts.push(text));
+  return parts.join('');
+}
 
 /** `entries` are `[name, textParts]`. Resolves the archive as visitZipEntries takes it. */
 async function writeArchive(entries) {

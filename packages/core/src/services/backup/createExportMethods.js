@@ -15,6 +15,7 @@ import { z } from 'zod';
 import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { createExportFileWriter } from './createExportFileWriter.js';
+import { estimateActivityFiles } from './estimateActivityFiles.js';
 import { runCancellableTask } from './runCancellableTask.js';
 import { writeActivityCsv } from './writeActivityCsv.js';
 import { writeActivityFiles } from './writeActivityFiles.js';
@@ -28,7 +29,7 @@ const CSV_FORMAT_SHAPE = {
 };
 const backupRequestSchema = z.strictObject({
   taskId: z.string().optional(),
-  hasActivityFiles: z.boolean().default(true),
+  hasActivityFiles: z.boolean().default(false),
   ...CSV_FORMAT_SHAPE,
   deviceSettings: z.record(z.string(), z.json()).default({}),
 });
@@ -70,6 +71,8 @@ export function createExportMethods({ fileSystem, taskRunner, commit, ...library
         writeBackupFile(file, writeBytes => writeBackup(library, { request, task }, writeBytes)),
       );
     },
+
+    estimateActivityFiles: () => estimateActivityFiles(library),
 
     async exportActivity(input) {
       const { activityId, format } = parseInput(activityRequestSchema, input);

@@ -18,6 +18,20 @@ function reserveEntryName(usedNames, activity, format) {
   }
 }
 
+export async function addActivityFile({ activityReader, zipWriter, usedNames }, record) {
+  const track = await activityReader.readTrack(record).catch(error => {
+    if (error.code !== 'activity_not_found') throw error;
+  });
+  if (!track) return;
+  const exported = toExportedActivity(record, track);
+  const format = record.measurement.route ? 'gpx' : 'tcx';
+  const { generateText } = ACTIVITY_FILE_FORMATS[format];
+  const name = reserveEntryName(usedNames, exported.activity, format);
+  await zipWriter.addEntry(name, async writeText => {
+    for (const text of generateText(exported)) await writeText(text);
+  });
+}
+
 /**
  * Adds each activity that `request` selects as GPX or, if it has no route, as TCX. Calls
  * `onProgress(fileCount)`, if given.
@@ -29,17 +43,7 @@ export function writeActivityFiles({ activityReader, list }, zipWriter, onProgre
     { filter: request.filter, activityIds: request.activityIds, limit: PAGE_SIZE },
     async activityIds => {
       for (const record of await activityReader.readActivities(activityIds)) {
-        const track = await activityReader.readTrack(record).catch(error => {
-          if (error.code !== 'activity_not_found') throw error;
-        });
-        if (!track) continue;
-        const exported = toExportedActivity(record, track);
-        const format = record.measurement.route ? 'gpx' : 'tcx';
-        const { generateText } = ACTIVITY_FILE_FORMATS[format];
-        const name = reserveEntryName(usedNames, exported.activity, format);
-        await zipWriter.addEntry(name, async writeText => {
-          for (const text of generateText(exported)) await writeText(text);
-        });
+        await addActivityFile({ activityReader, zipWriter, usedNames }, record);
         onProgress?.(usedNames.size);
       }
     },

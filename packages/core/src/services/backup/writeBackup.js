@@ -16,12 +16,11 @@ async function writePartsAndManifest(
   zipWriter,
   { deviceSettings, activityCount, onProgress },
 ) {
-  const addTextEntry = (name, text) => zipWriter.addEntry(name, writeText => writeText(text));
   const recordCounter = createRecordCounter();
   const recordCount = await recordExchange.countChanges({});
   let [partCount, writtenCount] = [0, 0];
   await visitLibraryParts(recordExchange, async part => {
-    await addTextEntry(getPartName(partCount++), JSON.stringify(part));
+    await zipWriter.addStoredEntry(getPartName(partCount++), JSON.stringify(part));
     for (const [tableName, records] of Object.entries(part.records)) {
       recordCounter.addIds(tableName, listIds(records.filter(findRecordTable(tableName).isLive)));
       writtenCount += records.length;
@@ -36,7 +35,7 @@ async function writePartsAndManifest(
     proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
     deviceSettings,
   });
-  await addTextEntry(MANIFEST_NAME, JSON.stringify(manifest, null, 2));
+  await zipWriter.addStoredEntry(MANIFEST_NAME, JSON.stringify(manifest, null, 2));
 }
 
 /**
