@@ -80,8 +80,8 @@ test('what the devices did apart survives their sync', async ({ page: phonePage,
     await setNetwork(phonePage, 'WiFi');
     await openSection(desktopPage, 'Activities');
     await selectRow(desktopPage, 'Harbour');
-    await getPane(desktopPage).getByText('Notes', { exact: true }).click();
-    for (const text of ['Harbour', 'Windy', 'Racer']) {
+    for (const [tabName, text] of Object.entries({ Notes: 'Windy', 'All data': 'Racer' })) {
+      await getPane(desktopPage).getByText(tabName, { exact: true }).click();
       await expect(getText(phonePage, text)).toBeVisible();
       await expect(getPane(desktopPage)).toContainText(text);
     }

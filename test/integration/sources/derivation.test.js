@@ -1,3 +1,4 @@
+import { readStoredRecords } from '@lapwing/core/repositories/records.js';
 import { readGroupActivities } from '@lapwing/core/repositories/activities.js';
 import { measureParts } from '@lapwing/core/services/activities/measureParts.js';
 import { deriveActivity, listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
@@ -95,10 +96,13 @@ const stepArbitrary = fc.record({
 });
 
 async function deriveFromScratch(database) {
-  const rows = await database.queryRows(
-    "SELECT id, fields FROM records WHERE tableName = 'sources'",
+  const rows = await database.queryRows("SELECT id FROM records WHERE tableName = 'sources'");
+  const storedRecords = await readStoredRecords(
+    database,
+    'sources',
+    rows.map(({ id }) => id),
   );
-  const sources = rows.map(({ id, fields }) => describeSource({ id, fields: JSON.parse(fields) }));
+  const sources = storedRecords.map(({ record }) => describeSource(record));
   const parts = groupSources(sources.filter(({ measurement }) => measurement)).flatMap(
     listActivityParts,
   );

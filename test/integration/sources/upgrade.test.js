@@ -35,7 +35,11 @@ const openPhone = async adapters =>
 async function expectPhoneLibrary({ activities, attention, equipment, list, segments }) {
   const { rows } = await list.getPage({ sort: { field: 'date', direction: 'asc' } });
   expect(await Promise.all(rows.map(({ id }) => activities.getActivity(id)))).toMatchObject(
-    expected.activities,
+    // Release 1 stored pool swims as outdoors.
+    expected.activities.map(values => ({
+      ...values,
+      isIndoor: values.isIndoor || values.subSport === 'pool',
+    })),
   );
   expect(await equipment.listEquipment()).toMatchObject([
     { usedKm: expect.closeTo(expected.usedKm, 4), notes: 'Narrow' },

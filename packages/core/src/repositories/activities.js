@@ -1,7 +1,7 @@
 // A stored activity is the result of deriveActivity with its `trainingLoad`, and with `isStale` while
 // its measurement awaits the recalculation job. An entry is `{activity, previous}`.
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
-import { groupBy } from '@lapwing/shared/collections.js';
+import { groupBy, listIds } from '@lapwing/shared/collections.js';
 import { parseActivityId } from '@lapwing/shared/sources/deriveActivity.js';
 import { uniqBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
@@ -9,27 +9,49 @@ import { isEqual } from 'es-toolkit/predicate';
 import {
   buildDeleteStatements,
   buildInsertStatements,
+  buildStatementsForIds,
   buildUpdateStatements,
   queryRowsForIds,
 } from '../db/statements.js';
-import { buildListColumns } from './list/listColumns.js';
+import { buildListColumns, buildTagsKey, encodeTagKeys } from './list/listColumns.js';
 import { ROW_COLUMNS_SQL, toListRow } from './list/pages.js';
 
 const LINK_TABLES = [
   { tableName: 'activity_tags', columnName: 'tag', field: 'tags' },
   { tableName: 'activity_equipment', columnName: 'equipmentId', field: 'equipmentIds' },
-  { tableName: 'activity_dismissals', columnName: 'dismissal', field: 'dismissals' },
 ];
+const DISMISSAL_TABLE = {
+  tableName: 'activity_dismissals',
+  columnName: 'dismissal',
+  field: 'dismissals',
+};
 
-function toActivity({ fields, measurement }) {
-  const activity = JSON.parse(fields);
-  activity.measurement = JSON.parse(measurement);
-  return activity;
+// No tag or id contains a control character.
+const LINK_COLUMNS_SQL = `activities.id, updatedAtMs, ${LINK_TABLES.map(
+  ({ tableName, columnName, field }) => `(SELECT group_concat(${columnName}, char(10))
+    FROM ${tableName} link WHERE link.activityId = activities.id) AS ${field}`,
+)}`;
+
+const toLinks = ({ id, updatedAtMs, tags, equipmentIds }) => ({
+  id,
+  updatedAtMs,
+  tags: tags?.split('\n').sort() ?? [],
+  equipmentIds: equipmentIds?.split('\n').sort() ?? [],
+});
+
+const toActivity = row =>
+  Object.assign(JSON.parse(row.fields), toLinks(row), { measurement: JSON.parse(row.measurement) });
+
+/** What deriveLinks last gave for `activityIds`. */
+export async function readActivityLinks(database, activityIds) {
+  const buildSql = placeholders =>
+    `SELECT ${LINK_COLUMNS_SQL} FROM activities WHERE id IN (${placeholders})`;
+  return (await queryRowsForIds(database, activityIds, buildSql)).map(toLinks);
 }
 
 export async function readGroupActivities(database, groupIds) {
-  const buildSql = placeholders =>
-    `SELECT fields, measurement FROM activity_details WHERE groupId IN (${placeholders})`;
+  const buildSql = placeholders => `SELECT ${LINK_COLUMNS_SQL}, fields, measurement
+    FROM activity_details CROSS JOIN activities ON id = activityId WHERE groupId IN (${placeholders})`;
   return (await queryRowsForIds(database, groupIds, buildSql)).map(toActivity);
 }
 
@@ -60,7 +82,7 @@ export async function resolveActivityIds(database, activityIds) {
 
 /** The live activities that `activityIds` open, in no particular order and without deleted items. */
 export async function readActivities(database, activityIds) {
-  const columnsSql = `fields, measurement, (
+  const columnsSql = `${LINK_COLUMNS_SQL}, fields, measurement, (
     SELECT group_concat(equipmentId) FROM activity_equipment link
     WHERE link.activityId = activities.id AND +equipmentId NOT IN (SELECT id FROM equipment)
   ) AS deletedItemIds`;
@@ -122,6 +144,7 @@ function toActivityRow(storedActivity) {
     deviceName: activity.deviceName,
     isRace: Number(activity.race !== null),
     multisportKey: activity.multisport?.key,
+    updatedAtMs: storedActivity.updatedAtMs,
     title: activity.title,
     place: activity.place,
     ...buildListColumns(activity),
@@ -130,7 +153,13 @@ function toActivityRow(storedActivity) {
 
 const toFieldsRow = activity => ({
   activityId: activity.id,
-  fields: JSON.stringify({ ...activity, measurement: undefined }),
+  fields: JSON.stringify({
+    ...activity,
+    measurement: undefined,
+    updatedAtMs: undefined,
+    tags: undefined,
+    equipmentIds: undefined,
+  }),
 });
 
 function toDetailRow(activity) {
@@ -176,6 +205,29 @@ function buildLinkStatements({ tableName, columnName, field }, entries) {
   ];
 }
 
+/** For entries whose `activity` and `previous` are only the results of deriveLinks. */
+export function buildLinkWriteStatements(entries) {
+  const buildSql = placeholders => `UPDATE activities SET updatedAtMs = ?, tagKeys = ?, tagsKey = ?,
+    searchText = substr(searchText, 1, instr(searchText, char(10))) || ? WHERE id IN (${placeholders})`;
+  const groups = groupBy(
+    entries.map(({ activity }) => activity),
+    ({ updatedAtMs, tags }) => `${updatedAtMs} ${tags.join('\n')}`,
+  );
+  return [
+    ...[...groups.values()].flatMap(group => {
+      const [{ updatedAtMs, tags }] = group;
+      const values = [
+        updatedAtMs,
+        encodeTagKeys(tags),
+        buildTagsKey(tags),
+        buildTagsKey(tags) ?? '',
+      ];
+      return buildStatementsForIds(listIds(group), buildSql, values);
+    }),
+    ...LINK_TABLES.flatMap(linkTable => buildLinkStatements(linkTable, entries)),
+  ];
+}
+
 export function buildActivityWriteStatements(entries) {
   const listActivities = isMatch => entries.filter(isMatch).map(({ activity }) => activity);
   const keepsMeasurement = ({ activity, previous }) =>
@@ -190,13 +242,15 @@ export function buildActivityWriteStatements(entries) {
     ...buildPatchStatements('activities', updatedEntries, toActivityRow),
     ...buildInsertStatements('activity_details', detailRows, { onConflict: 'REPLACE' }),
     ...buildUpdateStatements('activity_details', listActivities(keepsMeasurement).map(toFieldsRow)),
-    ...LINK_TABLES.flatMap(linkTable => buildLinkStatements(linkTable, entries)),
+    ...[...LINK_TABLES, DISMISSAL_TABLE].flatMap(linkTable =>
+      buildLinkStatements(linkTable, entries),
+    ),
   ];
 }
 
 export const buildActivityDeleteStatements = activityIds => [
   ...[
-    ...LINK_TABLES.map(({ tableName }) => tableName),
+    ...[...LINK_TABLES, DISMISSAL_TABLE].map(({ tableName }) => tableName),
     'activity_details',
     'place_answers',
   ].flatMap(tableName => buildDeleteStatements(tableName, 'activityId', activityIds)),

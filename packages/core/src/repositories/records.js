@@ -1,7 +1,7 @@
 // A stored record is `{record, deletedAtMs}`. A cursor maps each table name to the `[changeSeq, id]`
 // of the last change that has been read.
 import { isTombstone } from '@lapwing/shared/records/liveness.js';
-import { buildInsertStatements, queryRowsForIds } from '../db/statements.js';
+import { buildDeleteStatements, buildInsertStatements, queryRowsForIds } from '../db/statements.js';
 
 export const PURGE_JOB = 'purge';
 
@@ -10,17 +10,24 @@ const PENDING_SQL = 'FROM records WHERE tableName = ? AND (changeSeq, id) > (?, 
 const DUE_SQL = `FROM records INDEXED BY records_unpurged
   WHERE isPurged = 0 AND deletedAtMs IS NOT NULL AND deletedAtMs <= ?`;
 
-const toRecord = ({ id, fields }) => ({ id, fields: JSON.parse(fields) });
+const RECORD_COLUMNS_SQL = `id, fields,
+  (SELECT measurement FROM record_measurements WHERE id = records.id AND tableName = 'sources') AS measurement`;
+
+function toRecord(row) {
+  const fields = JSON.parse(row.fields);
+  if (row.measurement) fields.measurement = JSON.parse(row.measurement);
+  return { id: row.id, fields };
+}
 
 export async function readStoredRecords(database, tableName, ids) {
   const buildSql = placeholders =>
-    `SELECT id, fields, deletedAtMs FROM records WHERE tableName = ? AND id IN (${placeholders})`;
+    `SELECT ${RECORD_COLUMNS_SQL}, deletedAtMs FROM records WHERE tableName = ? AND id IN (${placeholders})`;
   const rows = await queryRowsForIds(database, ids, buildSql, [tableName]);
   return rows.map(row => ({ record: toRecord(row), deletedAtMs: row.deletedAtMs }));
 }
 
 export async function readLiveRecords(database, tableName) {
-  const sql = `SELECT id, fields FROM records
+  const sql = `SELECT ${RECORD_COLUMNS_SQL} FROM records
     WHERE tableName = ? AND +deletedAtMs IS NULL ORDER BY changeSeq, id`;
   return (await database.queryRows(sql, [tableName])).map(toRecord);
 }
@@ -42,16 +49,35 @@ export async function readChangeSeq(database) {
   return (await database.queryRows('SELECT changeSeq FROM device', []))[0].changeSeq;
 }
 
-export function buildRecordWriteStatements(tableName, storedRecords) {
-  const rows = storedRecords.map(({ record, deletedAtMs }) => ({
+function buildMeasurementStatements(writes) {
+  const rows = [];
+  const purgedIds = [];
+  for (const { record, previousRecord } of writes) {
+    const { measurement } = record.fields;
+    if (measurement === previousRecord.fields.measurement) continue;
+    if (measurement) rows.push({ id: record.id, measurement: JSON.stringify(measurement) });
+    else purgedIds.push(record.id);
+  }
+  return [
+    ...buildDeleteStatements('record_measurements', 'id', purgedIds),
+    ...buildInsertStatements('record_measurements', rows, { onConflict: 'REPLACE' }),
+  ];
+}
+
+/** `writes` are `{record, previousRecord, deletedAtMs}`. */
+export function buildRecordWriteStatements(tableName, writes) {
+  const rows = writes.map(({ record, deletedAtMs }) => ({
     tableName,
     id: record.id,
     deletedAtMs,
     isPurged: Number(deletedAtMs !== null && isTombstone(record)),
-    fields: JSON.stringify(record.fields),
+    fields: JSON.stringify({ ...record.fields, measurement: undefined }),
   }));
   const expressions = { changeSeq: '(SELECT changeSeq FROM device)' };
-  return buildInsertStatements('records', rows, { onConflict: 'REPLACE', expressions });
+  return [
+    ...buildInsertStatements('records', rows, { onConflict: 'REPLACE', expressions }),
+    ...buildMeasurementStatements(writes),
+  ];
 }
 
 /** Queues PURGE_JOB if a record that stopped being live by `deletedByMs` still has its content. */
@@ -73,10 +99,16 @@ export async function countPendingChanges(database, tableNames, cursor) {
   return (await database.queryRows(`SELECT ${columns.join(', ')}`, params))[0];
 }
 
-/** The first `limit` changes of a table after `cursor`, as `{changeSeq, id, fields}` with JSON text. */
-export function readPendingChanges(database, tableName, cursor, limit) {
-  const sql = `SELECT changeSeq, id, fields ${PENDING_SQL} ORDER BY changeSeq, id LIMIT ?`;
-  return database.queryRows(sql, [tableName, ...getPosition(cursor, tableName), limit]);
+/** The first `limit` changes of a table after `cursor`, as `{changeSeq, id, textLength, parseRecord}`. */
+export async function readPendingChanges(database, tableName, cursor, limit) {
+  const sql = `SELECT changeSeq, ${RECORD_COLUMNS_SQL} ${PENDING_SQL} ORDER BY changeSeq, id LIMIT ?`;
+  const rows = await database.queryRows(sql, [tableName, ...getPosition(cursor, tableName), limit]);
+  return rows.map(row => ({
+    changeSeq: row.changeSeq,
+    id: row.id,
+    textLength: row.fields.length + (row.measurement?.length ?? 0),
+    parseRecord: () => toRecord(row),
+  }));
 }
 
 /** The cursor that has, for each table, the earlier of two positions. */

@@ -1,5 +1,5 @@
 // Derives activities from a group of sources. Only measureActivity, which runs between the two
-// functions here, needs tracks. Its result stands for as long as a part's `recipeKey` does.
+// functions here, needs tracks. Its result stands for as long as a part's getRecipeKey does.
 import { sortBy, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { normalizePlace } from '../activity/normalizePlace.js';
@@ -41,6 +41,8 @@ export function listEntries(record, prefix) {
 }
 
 const listValues = (record, prefix) => listEntries(record, prefix).map(([, value]) => value);
+
+const listMeasurements = sources => sources.map(({ measurement }) => measurement);
 
 /** The order in which automatic values count: a service's row, a recording, the rest, a manual entry. */
 function getAutomaticRank({ measurement }) {
@@ -88,11 +90,12 @@ function applyJoinCorrections(groupRecord, [key, { corrections }]) {
 
 /** Each cut with its `key`. `isWholePart` marks the deletion of a part between splits. */
 function listGroupCuts(record) {
-  const boundariesMs = [...Object.values(ALL_TIME), ...listValues(record, 'split:')];
+  const isBoundary = timeMs =>
+    [...Object.values(ALL_TIME), ...listValues(record, 'split:')].includes(timeMs);
   return listEntries(record, 'cut:').map(([key, cut]) => ({
     ...cut,
     key,
-    isWholePart: Object.values(cut).every(timeMs => boundariesMs.includes(timeMs)),
+    isWholePart: Object.values(cut).every(isBoundary),
   }));
 }
 
@@ -119,7 +122,9 @@ function resolveKind(record, measurements, [timelineMeasurement]) {
     editedSport ?? matches.find(({ subSport }) => subSport) ?? matches[0],
   );
   return {
-    ...sportFields,
+    sport: sportFields.sport,
+    subSport: sportFields.subSport,
+    customSportName: sportFields.customSportName,
     isSportGuessed: !editedSport && !stated && matches[0].isSportGuessed,
     isIndoor:
       isPoolSwim(sportFields) || (getValue(record, 'isIndoor') ?? measurements.some(saysIndoor)),
@@ -156,52 +161,56 @@ function listPartCuts(record, timelineMeasurements) {
 }
 
 /**
- * The activities of a group from groupSources, without what needs their tracks. A part's `record`
- * has its resolved fields. They are stored in every source under the prefix `scope`, apart from
- * those of the whole group, which `groupRecord` has.
+ * The activities of a group from groupSources. A part's `record` has its resolved fields. They are
+ * stored in every source under the prefix `scope`, apart from those of the whole group, which
+ * `groupRecord` has.
  */
-export function listActivityParts(group) {
+function resolveParts(group) {
   const rankedSources = group.length > 1 ? sortBy(group, [getAutomaticRank]) : group;
   const resolved = resolveFields(rankedSources);
   const groupRecord =
     group.length > 1 ? listJoins(resolved, group).reduce(applyJoinCorrections, resolved) : resolved;
   const plan =
     group.length > 1 ? planSources(group, name => getValue(groupRecord, `choice:${name}`)) : null;
-  const measurements = rankedSources.map(({ measurement }) => measurement);
-  const timelineMeasurements =
-    plan?.timelineIds.map(id => group.find(source => source.id === id).measurement) ?? measurements;
-  const groupCuts = listGroupCuts(groupRecord);
+  const timelineSources =
+    plan?.timelineIds.map(id => group.find(source => source.id === id)) ?? rankedSources;
+  const timelineMeasurements = listMeasurements(timelineSources);
+  const parts = listPartCuts(groupRecord, timelineMeasurements).map(
+    ({ partSuffix, interval, cuts }) => {
+      const scope = partSuffix && `${partSuffix}/`;
+      const record = scope ? selectScope(groupRecord, scope) : groupRecord;
+      return { id: group[0].id + partSuffix, scope, interval, record, cuts };
+    },
+  );
+  return { parts, rankedSources, groupRecord, plan, timelineMeasurements };
+}
 
-  return listPartCuts(groupRecord, timelineMeasurements).map(({ partSuffix, interval, cuts }) => {
-    const scope = partSuffix && `${partSuffix}/`;
-    const record = scope ? selectScope(groupRecord, scope) : groupRecord;
-    const kind = resolveKind(record, measurements, timelineMeasurements);
+/** The parts of resolveParts, each with the `recipe` by which measureActivity measures it. */
+export function listActivityParts(group) {
+  const { parts, rankedSources, groupRecord, plan, timelineMeasurements } = resolveParts(group);
+  const groupCuts = listGroupCuts(groupRecord);
+  return parts.map(({ id, scope, interval, record, cuts }) => {
+    const kind = resolveKind(record, listMeasurements(rankedSources), timelineMeasurements);
     kind.isCleaningDisabled = getValue(groupRecord, 'isCleaningDisabled') ?? false;
     const ignoredSeriesNames = listEntries(record, 'ignored:').map(([seriesName]) => seriesName);
     if (ignoredSeriesNames.length > 0) kind.ignoredSeriesNames = ignoredSeriesNames;
     const movedCorrections = CORRECTION_NAMES.filter(
-      name => !isEqual(getValue(record, name)?.cuts ?? cuts, cuts),
+      name => getValue(record, name) && !isEqual(getValue(record, name).cuts ?? cuts, cuts),
     ).map(name => [name, getValue(record, name)]);
-    const corrections = CORRECTION_NAMES.map(name => getValue(record, name));
-    return {
-      id: group[0].id + partSuffix,
-      scope,
-      interval,
-      record,
-      groupRecord,
-      rankedSources,
-      recipe: { sources: group, plan, kind, cuts, groupCuts, movedCorrections },
-      recipeKey: JSON.stringify([
-        plan ?? group[0].id,
-        Object.values(kind),
-        cuts,
-        groupCuts,
-        corrections,
-        getValue(record, 'isExcluded'),
-      ]),
-    };
+    const recipe = { sources: group, plan, kind, cuts, groupCuts, movedCorrections };
+    return { id, scope, interval, record, groupRecord, rankedSources, recipe };
   });
 }
+
+export const getRecipeKey = ({ record, recipe: { sources, plan, kind, cuts, groupCuts } }) =>
+  JSON.stringify([
+    plan ?? sources[0].id,
+    Object.values(kind),
+    cuts,
+    groupCuts,
+    CORRECTION_NAMES.map(name => getValue(record, name)),
+    getValue(record, 'isExcluded'),
+  ]);
 
 // The versions of these two are a quality, not a time.
 const UNTIMED_NAMES = ['measurement', 'identity'];
@@ -227,11 +236,21 @@ export const getTags = record => listValues(record, 'tag:').sort();
 
 export const getEquipmentIds = record => uniq(listValues(record, 'equipment:')).sort();
 
+/** The fields that affect nothing but the result of deriveLinks. */
+export const LINKS_FIELD_PATTERN = /^(@\d+\/)?(tag|equipment):/;
+
+/** The tags and equipment of each part. They are edited in bulk, so they can be derived alone. */
+export const deriveLinks = group =>
+  resolveParts(group).parts.map(({ id, record }) => ({
+    id,
+    updatedAtMs: getLastChangeTimeMs(group),
+    tags: getTags(record),
+    equipmentIds: getEquipmentIds(record),
+  }));
+
 /** The activity of a part. Each `edited` value overrides a generated or measured one unless null. */
-export function deriveActivity(
-  { id, record, groupRecord, rankedSources, recipe, recipeKey },
-  measurement,
-) {
+export function deriveActivity(part, measurement) {
+  const { id, record, groupRecord, rankedSources, recipe } = part;
   const { sources, kind } = recipe;
   const adjustments = measurement.correctionAdjustments ?? {};
   const start = getValue(record, 'startTimeMs');
@@ -249,7 +268,7 @@ export function deriveActivity(
   return {
     id,
     groupId: sources[0].id,
-    recipeKey,
+    recipeKey: getRecipeKey(part),
     deleted: !sources[0].isLive,
     updatedAtMs: getLastChangeTimeMs(sources),
     source: (sources.find(({ identity }) => identity.source !== 'manual') ?? sources[0]).identity

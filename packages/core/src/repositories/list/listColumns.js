@@ -9,6 +9,8 @@ export const encodeTagKeys = tags => ['', ...tags.map(getTagKey), ''].join(TAG_D
 
 export const decodeTagKeys = tagKeys => tagKeys.split(TAG_DELIMITER).filter(Boolean);
 
+export const buildTagsKey = tags => tags.map(foldText).sort().join(TAG_DELIMITER) || null;
+
 /** The columns of `activities` that exist only to sort, filter and search. */
 export function buildListColumns({
   startTimeMs,
@@ -19,6 +21,7 @@ export function buildListColumns({
   notes,
   deviceName,
 }) {
+  const tagsKey = buildTagsKey(tags);
   const titleKey = foldText(title);
   const placeKey = place ? foldText(place) : null;
   return {
@@ -27,9 +30,10 @@ export function buildListColumns({
     tagKeys: encodeTagKeys(tags),
     titleKey,
     placeKey,
-    tagsKey: tags.map(foldText).sort().join(TAG_DELIMITER) || null,
+    tagsKey,
     deviceKey: deviceName ? foldText(deviceName) : null,
-    searchText: [titleKey, placeKey, ...[...tags, notes].map(foldText)].join(' '),
+    // The tags follow the first line, so that SQL can replace them.
+    searchText: `${[titleKey, placeKey, foldText(notes)].join(' ')}\n${tagsKey ?? ''}`,
   };
 }
 

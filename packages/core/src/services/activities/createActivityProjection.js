@@ -1,8 +1,11 @@
 import { computeRecordLoad } from '@lapwing/shared/activity/derivedData.js';
-import { indexById } from '@lapwing/shared/collections.js';
+import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { listFieldChanges } from '@lapwing/shared/records/fields.js';
 import {
   deriveActivity,
+  deriveLinks,
+  getRecipeKey,
+  LINKS_FIELD_PATTERN,
   listActivityParts,
   parseActivityId,
 } from '@lapwing/shared/sources/deriveActivity.js';
@@ -11,6 +14,8 @@ import { buildDeleteStatements, buildInsertStatements } from '../../db/statement
 import {
   buildActivityDeleteStatements,
   buildActivityWriteStatements,
+  buildLinkWriteStatements,
+  readActivityLinks,
   readGroupActivities,
 } from '../../repositories/activities.js';
 import {
@@ -34,6 +39,11 @@ const GROUPING_FIELD_PATTERN = /^(measurement|entry|identity|import:|link:|start
 
 const changesField = ({ record, previousRecord }, pattern) =>
   listFieldChanges(previousRecord, record).some(({ name }) => pattern.test(name));
+
+const changesOnlyLinks = ({ record, previousRecord, deletedAtMs }) =>
+  deletedAtMs === null &&
+  sourceTable.isLive(previousRecord) &&
+  listFieldChanges(previousRecord, record).every(({ name }) => LINKS_FIELD_PATTERN.test(name));
 
 const changesGrouping = write =>
   write.deletedAtMs !== null ||
@@ -139,6 +149,18 @@ export function createActivityProjection({ database, athleteStore }, transaction
     });
   }
 
+  async function buildLinks(sourceIds) {
+    const { groups } = await reader.readGroups(sourceIds);
+    const activities = groups.flatMap(deriveLinks);
+    const activityIds = listIds(activities);
+    const previousById = indexById(await readActivityLinks(database, activityIds));
+    const entries = activities.map(activity => ({
+      activity,
+      previous: previousById.get(activity.id),
+    }));
+    return { statements: buildLinkWriteStatements(entries), activityIds };
+  }
+
   /** Resolves `{statements, activityIds}`. */
   async function build() {
     const writes = transaction.listWrites(sourceTable);
@@ -149,6 +171,8 @@ export function createActivityProjection({ database, athleteStore }, transaction
       ...listeners.flatMap(listener => listener.sourceIds),
     ];
     if (sourceIds.length === 0) return { statements: [], activityIds: [] };
+    if (sourceIds.length === writes.length && writes.every(changesOnlyLinks))
+      return buildLinks(sourceIds);
     const affected = await (groupingWrites.length > 0 ? reader.regroupSources : reader.readGroups)(
       sourceIds,
     );
@@ -166,7 +190,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
       previousById.delete(part.id);
       const isRecalculated = recalculatedIds.has(part.id);
       const isOutdated =
-        previous?.recipeKey !== part.recipeKey ||
+        previous?.recipeKey !== getRecipeKey(part) ||
         (isRecalculated && previous.isStale) ||
         part.recipe.sources.some(({ id }) => remeasuredIds.has(id));
       const measurement = isOutdated || isRecalculated ? null : previous.measurement;

@@ -64,13 +64,13 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
       const limit = batchLength < TARGET_BATCH_LENGTH ? MAX_BATCH_RECORD_COUNT - readCount : 0;
       if (limit === 0) break;
       const changes = await readPendingChanges(database, tableName, cursor, limit);
-      for (const { changeSeq, id, fields } of changes) {
+      for (const { changeSeq, id, textLength, parseRecord } of changes) {
         if (batchLength >= TARGET_BATCH_LENGTH) break;
         cursor[tableName] = [changeSeq, id];
         readCount += 1;
         if (isSkipped({ tableName, id, changeSeq })) continue;
-        (recordsByTable[tableName] ??= []).push({ id, fields: JSON.parse(fields) });
-        batchLength += fields.length;
+        (recordsByTable[tableName] ??= []).push(parseRecord());
+        batchLength += textLength;
       }
     }
     return {

@@ -73,6 +73,7 @@ export const ACTIVITIES_SCHEMA = [
     multisportKey TEXT,
     customSportName TEXT,
     isSportGuessed INTEGER NOT NULL,
+    updatedAtMs INTEGER NOT NULL,
     routeOutline TEXT,
     searchText TEXT NOT NULL
   )`,
@@ -80,7 +81,7 @@ export const ACTIVITIES_SCHEMA = [
   'CREATE INDEX activities_deleted ON activities (id) WHERE deleted = 1',
   ...INDEXES_AND_TRIGGERS,
 
-  // The result of deriveActivity as JSON, with its `measurement` apart.
+  // The result of deriveActivity as JSON, with its `measurement` apart and without deriveLinks' part.
   `CREATE TABLE activity_details (
     activityId TEXT PRIMARY KEY NOT NULL,
     groupId TEXT NOT NULL,

@@ -32,6 +32,12 @@ export const RECORDS_SCHEMA = [
   `CREATE INDEX records_unpurged ON records (deletedAtMs)
     WHERE isPurged = 0 AND deletedAtMs IS NOT NULL`,
 
+  // The field `measurement` of a source, which is large, so that an edit does not rewrite it.
+  `CREATE TABLE record_measurements (
+    id TEXT PRIMARY KEY NOT NULL,
+    measurement TEXT NOT NULL
+  )`,
+
   // Copies of live records, for the queries that join them.
   `CREATE TABLE health_samples (
     id TEXT PRIMARY KEY NOT NULL,
