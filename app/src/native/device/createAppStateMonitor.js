@@ -6,5 +6,5 @@ const isForegroundState = state => state !== 'background';
 export function createAppStateMonitor(AppState) {
   const foreground = createObservableValue(isForegroundState(AppState.currentState));
   AppState.addEventListener('change', state => foreground.setValue(isForegroundState(state)));
-  return { isForeground: foreground.getValue, subscribe: foreground.subscribe };
+  return { isForeground: foreground.getValue, subscribe: foreground.subscribe, pausesTimers: true };
 }

@@ -1,6 +1,5 @@
 // A source's track never changes. It is stored for as long as a source refers to it.
 import { groupBy, splitByTotalSize } from '@lapwing/shared/collections.js';
-import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
 import { MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
 import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
 
@@ -66,9 +65,8 @@ export async function readEncodedTracks(
   return [...tracksById.values()].filter(({ laps, chunks }) => laps.length + chunks.length > 0);
 }
 
-/** `encodedChunks`, the result of encodeChunks, is optional. Rows that exist are left as they are. */
-export function buildTrackInsertStatements({ id: trackId, series, laps, chunks, encodedChunks }) {
-  const seekIndexes = buildSeekIndexes(series, chunks, encodedChunks);
+/** Rows that exist are left as they are. */
+export function buildTrackInsertStatements({ id: trackId, laps, chunks, seekIndexes }) {
   const chunkRows = chunks.map((data, chunkIndex) => ({
     trackId,
     isOverview: 0,

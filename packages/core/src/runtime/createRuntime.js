@@ -5,13 +5,15 @@ import { createEventBus } from './createEventBus.js';
 import { createJobQueue } from './createJobQueue.js';
 import { createLifecycle } from './createLifecycle.js';
 import { createTaskRunner } from './createTaskRunner.js';
+import { followAppState } from './createTimeSlicer.js';
 
 /** The mechanisms that every service shares. */
 export async function createRuntime(adapters) {
-  const { database, reportError = console.error } = adapters;
+  const { database, appStateMonitor, reportError = console.error } = adapters;
   const deviceId = await readDeviceId(database);
   const events = createEventBus(reportError);
   const lifecycle = createLifecycle(reportError);
+  if (appStateMonitor?.pausesTimers) lifecycle.onStop(followAppState(appStateMonitor));
   const writeMutex = new Mutex();
 
   /** Runs `statements` as one transaction, then announces `change`: `{topics, activityIds?}`. */

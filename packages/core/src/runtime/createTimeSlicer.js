@@ -1,15 +1,42 @@
 const SLICE_DURATION_MS = 40;
 // One step of a long track can itself take 30 ms without a JIT.
 const STEP_SLICE_DURATION_MS = 10;
-// A track of this size never waits for a timer, which Android stops in the background.
 const MAX_UNSLICED_POINT_COUNT = 8192;
+
+// Android stops timers in the background, where nothing is drawn either. There is one JavaScript
+// thread, so this state belongs to the module.
+let isBackground = false;
+const pendingResolvers = new Set();
+
+/** Until the returned function is called, no slicer waits while the app is in the background. */
+export function followAppState(appStateMonitor) {
+  function setForeground(isForeground) {
+    isBackground = !isForeground;
+    for (const resolve of pendingResolvers) resolve();
+  }
+  setForeground(appStateMonitor.isForeground());
+  const unsubscribe = appStateMonitor.subscribe(setForeground);
+  return () => {
+    unsubscribe();
+    setForeground(true);
+  };
+}
+
+async function yieldToScreen() {
+  let resolver;
+  await new Promise(resolve => {
+    pendingResolvers.add((resolver = resolve));
+    setTimeout(resolve, 0);
+  });
+  pendingResolvers.delete(resolver);
+}
 
 /** Returns a function for long loops to await; it lets the UI run once a time slice is used up. */
 export function createTimeSlicer(sliceDurationMs = SLICE_DURATION_MS) {
   let sliceStartMs = performance.now();
   return async function yieldIfDue() {
-    if (performance.now() - sliceStartMs < sliceDurationMs) return;
-    await new Promise(resolve => setTimeout(resolve, 0));
+    if (isBackground || performance.now() - sliceStartMs < sliceDurationMs) return;
+    await yieldToScreen();
     sliceStartMs = performance.now();
   };
 }

@@ -1,3 +1,4 @@
+import { defineSteps } from '../steps.js';
 import { concatBytes } from './concatBytes.js';
 
 const WORD_SIZE = 4;
@@ -30,13 +31,14 @@ export function createContentHasher() {
 }
 
 /** The length and hash of `texts` together, as a short text. */
-export function hashTexts(texts) {
+export const hashTexts = defineSteps(function* (texts) {
   const hasher = createContentHasher();
   const encoder = new TextEncoder();
   let length = 0;
   for (const text of texts) {
     hasher.addBytes(encoder.encode(text));
     length += text.length;
+    yield;
   }
   return `${length.toString(36)}-${hasher.getHash().toString(36)}`;
-}
+});

@@ -4,6 +4,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { pick } from 'es-toolkit/object';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
+import { defineSteps } from '../steps.js';
 import {
   BLOCK_POINT_COUNT,
   CHUNK_POINT_COUNT,
@@ -46,10 +47,11 @@ function listBlockBounds({ lat: lats, lon: lons }) {
  * The seek index of each of the texts `chunks`, which encode the normalized `series`; none without
  * positions. `encodedChunks` saves encoding `series` again.
  */
-export function buildSeekIndexes(series, chunks, encodedChunks) {
+export const buildSeekIndexes = defineSteps(function* (series, chunks, encodedChunks) {
   if (!series.lat) return [];
-  encodedChunks ??= encodeChunks(pick(series, SERIES_NAMES));
+  encodedChunks ??= yield* encodeChunks.inSteps(pick(series, SERIES_NAMES));
   const boundsList = listBlockBounds(series);
+  yield;
   return chunks.map((chunk, chunkIndex) => {
     const entries = boundsList.splice(0, CHUNK_POINT_COUNT / BLOCK_POINT_COUNT);
     const lines = chunk.split('\n');
@@ -62,7 +64,7 @@ export function buildSeekIndexes(series, chunks, encodedChunks) {
     }
     return JSON.stringify(entries);
   });
-}
+});
 
 /** The blocks of a track, each with `{minLat, maxLat, minLon, maxLon}`. */
 export function listBlocks(chunks, seekIndexes) {

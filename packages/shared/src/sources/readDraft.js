@@ -5,6 +5,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { pickSportFields } from '../constants/sports.js';
 import { hashTexts } from '../formats/createContentHasher.js';
 import { getValue, getVersionTimeMs, writeFields } from '../records/fields.js';
+import { buildSeekIndexes } from '../segments/seekIndex.js';
 import { getCoveredTimeS } from '../track/averageColumn.js';
 import { normalizeSeries } from '../track/normalizeSeries.js';
 import { encodeChunks } from '../track/trackCodec.js';
@@ -53,27 +54,35 @@ export function toIdentity(
   return { originKeys, source, listedBy, sport, startTimeMs, elapsedS, distanceM };
 }
 
-/** The reading of a validated draft. Its track is stored as it is, and never cleaned. */
-export function readDraft(draft, getDeviceOffsetS) {
+/** The steps to the reading of a validated draft. Its track is stored as it is, and never cleaned. */
+export function* readDraft(draft, getDeviceOffsetS) {
   const { laps } = draft;
-  const series = normalizeSeries(draft.series);
-  const encodedChunks = encodeChunks(series);
+  const series = yield* normalizeSeries.inSteps(draft.series);
+  const encodedChunks = yield* encodeChunks.inSteps(series);
   const chunks = encodedChunks.map(({ text }) => text);
+  const hash = yield* hashTexts.inSteps([...chunks, JSON.stringify(laps)]);
   // With the start time in the id, only tracks of one start and length could collide.
-  const contentId = `${draft.startTimeMs.toString(36)}-${hashTexts([...chunks, JSON.stringify(laps)])}`;
+  const contentId = `${draft.startTimeMs.toString(36)}-${hash}`;
   const trackId = chunks.length + laps.length > 0 ? contentId : null;
-  const track = { id: trackId, series, laps, chunks, encodedChunks };
+  const seekIndexes = yield* buildSeekIndexes.inSteps(series, chunks, encodedChunks);
+  const track = { id: trackId, series, laps, chunks, seekIndexes };
+  const sampleCounts = [];
+  for (const [name, column] of Object.entries(series)) {
+    sampleCounts.push([name, countSamples(column)]);
+    yield;
+  }
+  const routeTimeS = Math.round(getCoveredTimeS(series, 'lat'));
   const { isSportGuessed, isIndoor } = draft;
   const kind = { ...pickSportFields(draft), isSportGuessed, isIndoor, isCleaningDisabled: false };
-  const summary = summarizeSource(draft, track, kind, getDeviceOffsetS);
+  const summary = yield* summarizeSource.inSteps(draft, track, kind, getDeviceOffsetS);
   const measurement = measurementSchema.parse({
     ...draft,
     trackId,
     pointCount: series.t.length,
     lapCount: laps.length,
-    sampleCounts: Object.entries(series).map(([name, column]) => [name, countSamples(column)]),
+    sampleCounts,
     summary: toSourceSummary(summary.measurement, {
-      routeTimeS: Math.round(getCoveredTimeS(series, 'lat')),
+      routeTimeS,
       hasOwnLaps: laps.some(lap => isOwnLap(lap, draft.source)),
     }),
   });

@@ -4,6 +4,7 @@ import { LapwingError } from '../LapwingError.js';
 import { MAX_POINT_COUNT } from '../constants/limits.js';
 import { recordIdSchema } from '../records/recordType.js';
 import { activityDraftSchema } from '../schemas/activityDraft.js';
+import { buildSeekIndexes } from '../segments/seekIndex.js';
 import { CHUNK_POINT_COUNT, decodeChunks, isValidChunk } from '../track/trackCodec.js';
 
 export const countChunks = pointCount => Math.ceil(pointCount / CHUNK_POINT_COUNT);
@@ -28,21 +29,22 @@ export const encodedTracksSchema = z.array(
   }),
 );
 
-/** Throws `invalid_record` unless the track matches its measurement. */
-export function assertTrackMatches({ id, laps, chunks }, { pointCount, lapCount, sampleCounts }) {
+/** Steps that throw `invalid_record` unless the track matches its measurement. */
+export function* verifyTrack({ id, laps, chunks }, { pointCount, lapCount, sampleCounts }) {
   const seriesNames = sampleCounts.map(([name]) => name);
-  const isExpectedChunk = (chunk, chunkIndex) => {
+  let isValid = laps.length === lapCount && chunks.length === countChunks(pointCount);
+  for (const [chunkIndex, chunk] of chunks.entries()) {
     const remainingPointCount = pointCount - chunkIndex * CHUNK_POINT_COUNT;
-    return isValidChunk(chunk, Math.min(remainingPointCount, CHUNK_POINT_COUNT), seriesNames);
-  };
-  const isComplete = laps.length === lapCount && chunks.length === countChunks(pointCount);
-  if (!isComplete || !chunks.every(isExpectedChunk)) {
-    throw new LapwingError(
-      'invalid_record',
-      `track ${id} does not hold pointCount ${pointCount} and lapCount ${lapCount}`,
-    );
+    isValid &&= isValidChunk(chunk, Math.min(remainingPointCount, CHUNK_POINT_COUNT), seriesNames);
+    yield;
   }
+  if (isValid) return;
+  const message = `track ${id} does not hold pointCount ${pointCount} and lapCount ${lapCount}`;
+  throw new LapwingError('invalid_record', message);
 }
 
-/** Adds its `series` to an encoded track. */
-export const decodeTrack = track => ({ ...track, series: decodeChunks(track.chunks) });
+/** Steps that add its `series` and `seekIndexes` to an encoded track. */
+export function* decodeTrack(track) {
+  const series = yield* decodeChunks.inSteps(track.chunks);
+  return { ...track, series, seekIndexes: yield* buildSeekIndexes.inSteps(series, track.chunks) };
+}

@@ -4,6 +4,8 @@ import { defineSteps } from '../steps.js';
 // Devices write zeros to these series when they have no sensor for them.
 const ZERO_FILLED_SERIES_NAMES = ['distM', 'speedMps'];
 
+const normalizedColumns = new WeakSet();
+
 function toFloat64Array(values) {
   if (values instanceof Float64Array) return values;
   const column = new Float64Array(values.length);
@@ -50,13 +52,16 @@ function hasValues(seriesName, column) {
 /**
  * A draft's series as Float64Arrays at storage precision, with NaN for each missing or out-of-range
  * value. Series without any value are left out; `t` is always present. A Float64Array is changed in
- * place, which halves an import's memory; a second call changes nothing more.
+ * place, which halves an import's memory; a second call does not round it again.
  */
 export const normalizeSeries = defineSteps(function* (draftSeries) {
   const entries = [];
   for (const [seriesName, values] of Object.entries({ t: [], ...draftSeries })) {
-    const definition = getSeriesDefinition(seriesName);
-    entries.push([seriesName, normalizeColumn(toFloat64Array(values), definition)]);
+    const column = toFloat64Array(values);
+    yield;
+    if (!normalizedColumns.has(column))
+      normalizedColumns.add(normalizeColumn(column, getSeriesDefinition(seriesName)));
+    entries.push([seriesName, column]);
     yield;
   }
   const { t, lat, lon, ...otherColumns } = Object.fromEntries(entries);

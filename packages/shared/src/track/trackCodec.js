@@ -106,7 +106,7 @@ export function decodeColumn(text, scale, column, state = { textIndex: 0, value:
  * Encodes normalized series as chunks of up to CHUNK_POINT_COUNT points. Returns for each its `text`,
  * and its `lines` by series name, whose `blockStates` are the decoder's state at each block.
  */
-export function encodeChunks(series) {
+export const encodeChunks = defineSteps(function* (series) {
   const chunks = [];
   for (let startIndex = 0; startIndex < series.t.length; startIndex += CHUNK_POINT_COUNT) {
     const endIndex = Math.min(series.t.length, startIndex + CHUNK_POINT_COUNT);
@@ -118,9 +118,10 @@ export function encodeChunks(series) {
       text: [header, ...Object.values(lines).map(line => line.text)].join('\n'),
       lines,
     });
+    yield;
   }
   return chunks;
-}
+});
 
 /** Whether `chunk`, from an untrusted source, holds `pointCount` values of each of `seriesNames`. */
 export function isValidChunk(chunk, pointCount, seriesNames) {

@@ -4,7 +4,7 @@ import { chunk } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { buildBatchCountStatement } from '../../repositories/importBatches.js';
-import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
+import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
 import { writeEquipment, writeSources } from './writeSources.js';
 
@@ -104,9 +104,10 @@ export function createDraftSaver({ database, clock, events, recordStore }) {
     for (const draftBatch of chunk(drafts, DRAFT_BATCH_SIZE)) {
       const readings = [];
       for (const draft of draftBatch) {
-        // A single draft never waits for a timer, which Android stops in the background.
-        if (drafts.length > 1) await yieldIfDue();
-        readings.push(readDraft(validateDraft(draft), clock.getUtcOffsetS));
+        await yieldIfDue();
+        const validDraft = validateDraft(draft);
+        const runSteps = createStepRunner(validDraft.series.t?.length);
+        readings.push(await runSteps(readDraft(validDraft, clock.getUtcOffsetS)));
       }
       const savedOutcomes = await saveReadings(readings, options, outcomes.length);
       outcomes.push(...savedOutcomes);

@@ -46,7 +46,7 @@ export function createRestoreMethods({
   async function verifyBackup(backup, task) {
     const recordCounter = createRecordCounter();
     await visitParts(backup, { task, phase: 'checking' }, async part => {
-      for (const { table, records } of validateBatch(part.records, part.tracks))
+      for (const { table, records } of await validateBatch(part.records, part.tracks))
         recordCounter.addIds(table.tableName, listIds(records.filter(table.isLive)));
     });
     const counts = [recordCounter.getCounts(), backup.manifest.recordCounts];

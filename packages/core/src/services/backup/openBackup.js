@@ -1,5 +1,7 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { readJson } from '@lapwing/shared/archives/entryJson.js';
+import { parseLenientJson } from '@lapwing/shared/archives/JsonSliceParser.js';
 import {
   isZip,
   visitZipEntries,
@@ -12,16 +14,29 @@ import {
   parseManifest,
   partSchema,
 } from '@lapwing/shared/export/backupFormat.js';
-import { assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
+import { joinBytes } from '@lapwing/shared/formats/concatBytes.js';
+import { assertExpansion, assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { range } from 'es-toolkit/math';
 import { omit, pickBy } from 'es-toolkit/object';
 import { z } from 'zod';
 import { openFile } from '../import/openFile.js';
 import { convertRelease1Records } from '../records/upgradeLibrary.js';
 
+const MAX_PART_MEGABYTES = 128;
+
 const hasAllParts = (entriesByName, { partCount }) =>
   partCount <= entriesByName.size &&
   range(partCount).every(partIndex => entriesByName.has(getPartName(partIndex)));
+
+// Lapwing wrote the part, so it needs none of readJson's tolerance, which is slow without a JIT.
+async function parsePart(entry) {
+  assertFileSize(entry.byteCount, MAX_PART_MEGABYTES);
+  const chunks = [];
+  await entry.streamChunks(bytes => void chunks.push(bytes));
+  const value = parseLenientJson(utf8toStringLoose(joinBytes(chunks)));
+  return parseInput(partSchema, value, 'damaged_backup');
+}
 
 /** Presents a backup of release 1 in the current format. Its equipment precedes its activities. */
 function convertFormat1({ manifest, readPart }) {
@@ -70,7 +85,7 @@ export async function openBackup(fileSystem, path) {
 
   async function readPart(partIndex) {
     const name = directoryPrefix + getPartName(partIndex);
-    if (entriesByName.has(name)) return readJson(entriesByName.get(name), partSchema);
+    if (entriesByName.has(name)) return parsePart(entriesByName.get(name));
     throw new LapwingError('damaged_backup', `entry ${name} is missing`);
   }
 

@@ -3,9 +3,9 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { getValue, mergeRecord } from '@lapwing/shared/records/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
-  assertTrackMatches,
   decodeTrack,
   encodedTracksSchema,
+  verifyTrack,
 } from '@lapwing/shared/sync/encodedTracks.js';
 import { compact, uniq, uniqBy } from 'es-toolkit/array';
 import { sum } from 'es-toolkit/math';
@@ -18,6 +18,7 @@ import {
 import { findRecordTable, RECORD_TABLES } from '../../repositories/recordTables.js';
 import { sourceTable } from '../../repositories/sources.js';
 import { readEncodedTracks, readStoredTrackIds } from '../../repositories/tracks.js';
+import { createStepRunner } from '../../runtime/createTimeSlicer.js';
 
 export const MAX_BATCH_RECORD_COUNT = 200;
 
@@ -41,13 +42,15 @@ function parseBatch(input) {
 const getMeasurement = record => getValue(record, 'measurement');
 const getTrackId = record => getMeasurement(record)?.trackId;
 
-/** Returns the parsed batch, if it is valid and the parsed `tracks` complete it. */
-export function validateBatch(input, tracks) {
+/** Resolves the parsed batch, if it is valid and the parsed `tracks` complete it. */
+export async function validateBatch(input, tracks) {
   const batch = parseBatch(input);
   const tracksById = indexById(tracks);
   for (const record of batch.flatMap(({ records }) => records).filter(getTrackId)) {
     const id = getTrackId(record);
-    assertTrackMatches(tracksById.get(id) ?? { id, laps: [], chunks: [] }, getMeasurement(record));
+    const track = tracksById.get(id) ?? { id, laps: [], chunks: [] };
+    const measurement = getMeasurement(record);
+    await createStepRunner(measurement.pointCount)(verifyTrack(track, measurement));
   }
   return batch;
 }
@@ -100,8 +103,11 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
           result.incompleteRecords.push(incoming);
           continue;
         }
-        assertTrackMatches(tracksById.get(trackId), getMeasurement(merged));
-        transaction.activities.addTrack(decodeTrack(tracksById.get(trackId)));
+        const [track, measurement] = [tracksById.get(trackId), getMeasurement(merged)];
+        const runSteps = createStepRunner(measurement.pointCount);
+        // A backup has passed validateBatch.
+        if (!isRestore) await runSteps(verifyTrack(track, measurement));
+        transaction.activities.addTrack(await runSteps(decodeTrack(track)));
       }
       const isCopy = mergeRecord(incoming, merged) === incoming;
       transaction.putRecord(table, merged, { isResent: !isCopy && !isRestore });
