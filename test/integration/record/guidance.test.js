@@ -228,6 +228,8 @@ describe('without a workout', () => {
       'Too slow',
     ]);
     expect(athlete.getSnapshot().guidance.alerts).toHaveLength(2);
+    athlete.applyEntry({ type: 'pause' });
+    expect(athlete.getSnapshot().guidance.alerts).toEqual([]);
   });
 
   it.each([

@@ -20,7 +20,7 @@ const MIN_SPAN_S = 7;
 // The standard errors by which a mean must differ from the range's middle. The first full window is
 // one test, not hundreds, so it needs fewer for the same rate of false cues.
 const DECISIVE_SCORE = 3.7;
-const FIRST_WINDOW_DECISIVE_SCORE = 2.55;
+const FIRST_WINDOW_DECISIVE_SCORE = 2.25;
 // It must also exceed the bound, by this many fewer.
 const BOUND_SCORE_DISCOUNT = 1.1;
 
@@ -82,6 +82,12 @@ export function createRangeMonitor(metric, onOffTarget) {
     test = { settledTimeS: timeS + profile.settlingS, samples: [], sum: 0, wasFull: false };
   }
 
+  function resetVerdict(timeS) {
+    verdict = null;
+    isProven = false;
+    restartTest(timeS);
+  }
+
   function addToWindow(sample, timeS) {
     test.samples.push({ sample, timeS });
     test.sum += sample;
@@ -105,7 +111,7 @@ export function createRangeMonitor(metric, onOffTarget) {
   }
 
   function addSample(sample, timeS) {
-    if (timeS - lastTimeS >= MIN_GAP_S) restartTest(timeS);
+    if (timeS - lastTimeS >= MIN_GAP_S) resetVerdict(timeS);
     lastTimeS = timeS;
     const noise = measureNoise(sample);
     if (timeS < test.settledTimeS) {
@@ -130,22 +136,20 @@ export function createRangeMonitor(metric, onOffTarget) {
     setTarget(target, timeS) {
       range = getAcceptedRange(target);
       admitCue = createCueThrottle();
-      verdict = null;
-      isProven = false;
-      restartTest(timeS);
+      resetVerdict(timeS);
     },
 
     // Standing still, as at a crossing, is not a pace.
     handlePoint({ t, isMoving }, { distanceM }) {
       if (metric !== 'pace' || t <= lastTimeS) return;
-      if (!isMoving) restartTest(t);
+      if (!isMoving) resetVerdict(t);
       addSample((distanceM - lastDistanceM) / (t - lastTimeS), t);
       lastDistanceM = distanceM;
     },
 
     handleEntry({ type, t, values }) {
       const sample = values?.[profile.readingName];
-      if (type === 'resume') restartTest(t);
+      if (type === 'pause' || type === 'interruption') lastTimeS = -Infinity;
       else if (sample >= 0 && t > lastTimeS) addSample(sample, t);
     },
 
