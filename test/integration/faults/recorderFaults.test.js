@@ -179,7 +179,7 @@ async function runWorkoutSequence(harness, seed) {
 
   async function killAndResume(possibleModels = [model]) {
     const cueCount = countCues();
-    await harness.killApp(() => harness.moveAthlete(Math.ceil(300 * random()), SPEED_MPS));
+    await harness.killApp(() => harness.clock.advanceTime(1000 * Math.ceil(300 * random())));
     await callRecorder('resumeRecording');
     [model, hasFix] = [await readPosition(), false];
     expect(possibleModels, `seed ${seed}`).toContainEqual(model);

@@ -39,11 +39,6 @@ const rewindTimes = ({ t, durationS, capturedS }, ageS) => ({
   capturedS: capturedS - ageS,
 });
 
-export function addAverageSpeed(totals) {
-  const movingTimeS = Math.round(totals.movingTimeS);
-  return { ...totals, avgSpeedMps: movingTimeS > 0 ? totals.distanceM / movingTimeS : null };
-}
-
 function describeLap(startMark, endMark) {
   const subtract = name => (endMark[name] === null ? null : endMark[name] - (startMark[name] ?? 0));
   const computeMean = (sumName, timeName) =>
@@ -57,6 +52,7 @@ function describeLap(startMark, endMark) {
     distanceM: subtract('distanceM'),
     ascentM: subtract('ascentM'),
     descentM: subtract('descentM'),
+    avgSpeedMps: computeMean('distanceM', 'movingTimeS'),
     avgHr: computeMean('hrSum', 'hrTimeS'),
     avgPowerW: computeMean('powerSum', 'powerTimeS'),
     avgCadence: computeMean('cadenceSum', 'cadenceTimeS'),
@@ -76,8 +72,10 @@ export function createLapCounter({ getLength, getFields, onLapEnd }) {
   let pointMark = START_MARK;
   let checkedMark = START_MARK;
 
-  const getCurrentLap = mark =>
-    addAverageSpeed({ ...describeLap(startMarks.at(-1), mark), number: startMarks.length });
+  const getCurrentLap = mark => ({
+    ...describeLap(startMarks.at(-1), mark),
+    number: startMarks.length,
+  });
 
   function endLap(mark, fields) {
     const lap = { ...getCurrentLap(mark), ...fields };

@@ -2,7 +2,6 @@ import { mapValues } from 'es-toolkit/object';
 import { SECONDS_PER_HOUR } from '../constants/time.js';
 import { recordingOptionsSchema } from '../schemas/recording.js';
 import { pickSportFields } from '../constants/sports.js';
-import { addAverageSpeed } from './createLapCounter.js';
 import { createLaps } from './createLaps.js';
 import { createMotionFilter } from './createMotionFilter.js';
 import { createReportBuilder } from './createReportBuilder.js';
@@ -30,6 +29,11 @@ const toFilterInput = ({ lat, lon, accuracyM, altitudeM, altitudeAccuracyM, spee
   altitudeAccuracyM,
   speedMps,
 });
+
+function addAverageSpeed(totals) {
+  const movingTimeS = Math.round(totals.movingTimeS);
+  return { ...totals, avgSpeedMps: movingTimeS > 0 ? totals.distanceM / movingTimeS : null };
+}
 
 /** True for the states in which a recording takes fixes and sensor readings. */
 export const isCapturing = status => status === 'recording' || status === 'autoPaused';
