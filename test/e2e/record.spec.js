@@ -43,8 +43,8 @@ test('a recording survives a full disk and a reload, and can be trimmed', async 
   expect(activity.distanceM).toBeGreaterThan(restoredTotals.distanceM + 800);
 
   await pressButton(page, 'Trim start or end');
-  await pressButton(page, 'End earlier');
-  await pressButton(page, 'Trim');
+  await pressButton(page, 'Move the end back');
+  await pressButton(page, /^Keep \d/);
   await expect(getToast(page)).toContainText('Activity trimmed');
   const trimmed = await callService(page, 'activities.getActivity', activity.id);
   expect(trimmed.elapsedS).toBe(activity.elapsedS - 5);

@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { toVisibleLatLng } from './markers.js';
+import { selectVertices } from './trackGeometry.js';
 
 const WORLD_CENTER = [30, 10];
 const WORLD_ZOOM = 1;
@@ -16,7 +17,9 @@ export function bindViewport(map, store) {
   let lastGestureTimeMs = -Infinity;
   let isCentered = false;
 
-  function fitView({ vertices: trackVertices, area, padding }) {
+  function fitView({ vertices: allVertices, focus, area, padding }) {
+    const focusVertices = focus ? selectVertices(allVertices, focus) : [];
+    const trackVertices = focusVertices.length > 1 ? focusVertices : allVertices;
     const vertices = area
       ? [
           [area.south, area.west],
@@ -58,7 +61,7 @@ export function bindViewport(map, store) {
     if (store.state.vertices && lastGestureTimeMs === -Infinity) fitView(store.state);
   });
 
-  store.subscribe(['vertices', 'area', 'padding'], fitView);
+  store.subscribe(['vertices', 'focus', 'area', 'padding'], fitView);
   store.subscribe(['position', 'isFollowing'], followPosition);
   store.subscribe(['isInteractive'], ({ isInteractive }) =>
     GESTURE_NAMES.forEach(name => (isInteractive ? map[name].enable() : map[name].disable())),

@@ -23,6 +23,9 @@ export function listVertices({ lat, lon, distM, isBreak: breakFlags }) {
   return vertices;
 }
 
+export const selectVertices = (vertices, { startIndex, endIndex }) =>
+  vertices.filter(({ index }) => index >= startIndex && index <= endIndex);
+
 /**
  * Splits `vertices` into lines at breaks and where `getKey` changes, and returns a Map from key to
  * lines. A line includes the vertex before its own, so that adjacent lines meet.

@@ -1,10 +1,11 @@
 import L from 'leaflet';
 import { DistanceMarkerLayer } from './DistanceMarkerLayer.js';
 import { createFinishMarker, createMarker } from './markers.js';
-import { groupLines, listDistanceMarks } from './trackGeometry.js';
+import { groupLines, listDistanceMarks, selectVertices } from './trackGeometry.js';
 
 export const TRACK_WIDTH_PX = 4.5;
 const CASING_WIDTH_PX = 8;
+const OUTLINE_WIDTH_PX = 12;
 const DIMMED_OPACITY = 0.35;
 const PRESS_RADIUS_PX = 28;
 
@@ -14,11 +15,15 @@ function createPolylines(vertices, getColor, options) {
   );
 }
 
+const createColorGetter =
+  ({ colorIndexes, theme }) =>
+  ({ index }) =>
+    colorIndexes ? (theme.trackColors[colorIndexes[index]] ?? theme.missing) : theme.track;
+
 /** The track, as one multi-line for each colour, and its markers. */
 export function createTrackLayers({ vertices, colorIndexes, isDimmed, theme, distanceUnitM }) {
   if (vertices.length === 0) return [];
-  const getColor = ({ index }) =>
-    colorIndexes ? (theme.trackColors[colorIndexes[index]] ?? theme.missing) : theme.track;
+  const getColor = createColorGetter({ colorIndexes, theme });
   const endpoints = [vertices[0], vertices[vertices.length - 1]];
   return [
     ...createPolylines(vertices, () => theme.casing, { weight: CASING_WIDTH_PX }),
@@ -29,13 +34,19 @@ export function createTrackLayers({ vertices, colorIndexes, isDimmed, theme, dis
   ];
 }
 
-export function createHighlightLayers({ vertices, highlight, theme }) {
-  if (!highlight) return [];
-  const { startIndex, endIndex } = highlight;
-  const range = vertices.filter(({ index }) => index >= startIndex && index <= endIndex);
+/** A coloured track keeps its colours inside an outline. */
+export function createHighlightLayers({ vertices, colorIndexes, highlight, theme }) {
+  const range = highlight ? selectVertices(vertices, highlight) : [];
   if (range.length === 0) return [];
+  const lines = colorIndexes
+    ? [
+        ...createPolylines(range, () => theme.track, { weight: OUTLINE_WIDTH_PX }),
+        ...createPolylines(range, () => theme.casing, { weight: CASING_WIDTH_PX - 1 }),
+        ...createPolylines(range, createColorGetter({ colorIndexes, theme })),
+      ]
+    : createPolylines(range, () => theme.track, { weight: TRACK_WIDTH_PX + 1 });
   return [
-    ...createPolylines(range, () => theme.track, { weight: TRACK_WIDTH_PX + 1 }),
+    ...lines,
     createMarker(range[0], 'handle'),
     createMarker(range[range.length - 1], 'handle'),
   ];

@@ -28,9 +28,9 @@ import { withProGate } from '../screens/Pro/withProGate.jsx';
 import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen.jsx';
 import { RecordingOptionsScreen } from '../screens/Record/options/RecordingOptionsScreen.jsx';
 import { RecordScreen } from '../screens/Record/RecordScreen.jsx';
-import { TrimActivityScreen } from '../screens/Record/report/TrimActivityScreen.jsx';
 import { SensorsScreen } from '../screens/Record/sensors/SensorsScreen.jsx';
 import { WheelSizeScreen } from '../screens/Record/sensors/WheelSizeScreen.jsx';
+import { RepairScreen } from '../screens/Repair/RepairScreen.jsx';
 import { SameRouteScreen } from '../screens/SameRoute/SameRouteScreen.jsx';
 import { RenameRouteScreen } from '../screens/Routes/RenameRouteScreen.jsx';
 import { RouteDetailScreen } from '../screens/Routes/RouteDetailScreen.jsx';
@@ -112,8 +112,8 @@ export const FULL_SCREENS = {
   Paywall: PaywallScreen,
   RenameRoute: RenameRouteScreen,
   ProfileEntry: ProfileEntryScreen,
+  Repair: RepairScreen,
   Restore: RestoreScreen,
-  TrimActivity: TrimActivityScreen,
   Watch: WatchScreen,
   WorkoutEditor: WorkoutEditorScreen,
   WheelSize: WheelSizeScreen,

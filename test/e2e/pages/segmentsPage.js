@@ -26,6 +26,9 @@ export async function tapRoute(page, fraction) {
   await page.mouse.click(start.x + start.width / 2, startY + (finishY - startY) * fraction);
 }
 
+export const expectRangeDistance = (page, text) =>
+  expect(getApp(page).getByTestId('range-distanceM')).toContainText(text);
+
 export async function saveSegment(page, name) {
   await getTextbox(page, 'Name').fill(name);
   await pressButton(page, 'Save');

@@ -14,7 +14,7 @@ const LINE_WIDTH_PX = 1.25;
 // The tooltip reads these at every step of a scrub.
 const getChartTimes = memoize(closeUpPauses, { cache: new WeakMap() });
 
-function describeXAxis({ overview, xAxisName, format: { sport, formatter } }) {
+export function describeXAxis({ overview, xAxisName, format: { sport, formatter } }) {
   if (xAxisName === 'time') {
     return {
       x: getChartTimes(overview),
@@ -37,29 +37,37 @@ function describePaceAxis(paces) {
   };
 }
 
-/** The `series`, `xAxis` and `yAxes` of the chart of `track`, and the `x` of each of its points. */
-export function buildChartModel(track) {
-  const { overview, plottedMetrics } = track;
-  const { x, xAxis } = describeXAxis(track);
-  const breakIndexes = [...overview.isGap.keys()].filter(index => overview.isGap[index]);
+/**
+ * The `series`, `xAxis` and `yAxes` of the chart of `track`, and the `x` of each of its points. With
+ * `shownIndexes`, the series hold only those points. `isStacked` gives each series a row of its own.
+ */
+export function buildChartModel(track, { isStacked = false } = {}) {
+  const { overview, plottedMetrics, shownIndexes } = track;
+  const { x: allX, xAxis } = describeXAxis(track);
+  const selectShown = values =>
+    shownIndexes ? values.slice(shownIndexes.startIndex, shownIndexes.endIndex + 1) : values;
+  const x = selectShown(allX);
+  const gapFlags = selectShown(overview.isGap);
+  const breakIndexes = [...gapFlags.keys()].filter(index => gapFlags[index]);
   const series = [];
   const yAxes = [];
   const unusedSides = [...AXIS_SIDES];
   for (const { name, color, values, isPace, fromStored, formatTick } of plottedMetrics) {
-    const y = values.map(value => (value === null ? null : fromStored(value)));
+    const y = selectShown(values).map(value => (value === null ? null : fromStored(value)));
     const isElevation = name === 'eleM';
-    const isBackdrop = isElevation && plottedMetrics.length > AXIS_SIDES.length;
-    const style = { isFilled: isElevation, lineWidth: isBackdrop ? 0 : LINE_WIDTH_PX };
+    const isBackdrop = isElevation && !isStacked && plottedMetrics.length > AXIS_SIDES.length;
+    const style = { isFilled: isElevation || isStacked, lineWidth: isBackdrop ? 0 : LINE_WIDTH_PX };
     // The first metric is drawn last, on top.
     series.unshift({ key: name, color, x, y, breakIndexes, axisIndex: yAxes.length, ...style });
     yAxes.push({
       formatTick,
       ...(isBackdrop ? { heightRatio: BACKDROP_HEIGHT_RATIO } : { side: unusedSides.shift() }),
+      ...(isStacked && { isStacked, side: 'left', includesZero: name === 'speedMps' }),
       ...(isElevation && { minSpan: fromStored(MIN_ELEVATION_SPAN_M) }),
       ...(isPace && describePaceAxis(y)),
     });
   }
-  return { x, xAxis: { ...xAxis, domain: [Math.min(0, x[0]), x.at(-1)] }, series, yAxes };
+  return { x: allX, xAxis: { ...xAxis, domain: [Math.min(0, x[0]), x.at(-1)] }, series, yAxes };
 }
 
 /** The ChartTooltip items for the overview point at `index`. */

@@ -57,7 +57,7 @@ function PointLabel({ series: { x, y, color, pointLabel }, scales: { xScale, ySc
 function SeriesPath({ series, layout: { xScale, yAxes, plot } }) {
   const gradientId = useId();
   const { key, color, axisIndex = 0, lineWidth = DEFAULT_LINE_WIDTH_PX } = series;
-  const scales = { xScale, yScale: yAxes[axisIndex].scale, baselinePx: plot.bottom };
+  const scales = { xScale, yScale: yAxes[axisIndex].scale, baselinePx: yAxes[axisIndex].bottom };
   const { linePath, areaPath } = buildSeriesPaths(series, scales);
   return (
     <G>
@@ -127,7 +127,12 @@ export const ChartPlot = memo(function ChartPlot({ layout, series, limitLines, s
     <Svg aria-hidden width={layout.width} height={layout.height}>
       {shadedRange && <ShadedRange range={shadedRange} layout={layout} />}
       {layout.yAxes.map((axis, index) => (
-        <YAxis key={index} axis={axis} plot={layout.plot} hasGridLines={axis === gridAxis} />
+        <YAxis
+          key={index}
+          axis={axis}
+          plot={layout.plot}
+          hasGridLines={axis === gridAxis || axis.isStacked}
+        />
       ))}
       <XAxis layout={layout} />
       {filledFirst.map(entry => {

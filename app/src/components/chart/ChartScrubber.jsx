@@ -14,18 +14,19 @@ const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft:
 function createScrubGesture(xScale, onCursorChange, onPress = onCursorChange) {
   const moveCursor = event => onCursorChange(xScale.toValue(event.x));
   return Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-ACTIVATION_OFFSET_PX, ACTIVATION_OFFSET_PX])
-      .failOffsetY([-SCROLL_OFFSET_PX, SCROLL_OFFSET_PX])
-      .onStart(moveCursor)
-      .onUpdate(moveCursor),
+    createHorizontalPan().onStart(moveCursor).onUpdate(moveCursor),
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(SCROLL_OFFSET_PX)
       .onStart(event => onPress(xScale.toValue(event.x))),
   );
 }
+
+export const createHorizontalPan = () =>
+  Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-ACTIVATION_OFFSET_PX, ACTIVATION_OFFSET_PX])
+    .failOffsetY([-SCROLL_OFFSET_PX, SCROLL_OFFSET_PX]);
 
 /** The nearest x of any series that is at least one step from `startX`, so a step crosses a gap. */
 function findSteppedX({ series, xScale: { min, max } }, startX, direction) {

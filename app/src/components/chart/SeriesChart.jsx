@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarCursor, ChartCursor } from './ChartCursor.jsx';
 import { ChartPlot } from './ChartPlot.jsx';
+import { RangeBand, RangeHandles } from './ChartRange.jsx';
 import { ChartScrubber } from './ChartScrubber.jsx';
 import { ChartTooltip } from './ChartTooltip.jsx';
 import { computeChartLayout } from './computeChartLayout.js';
@@ -37,7 +38,8 @@ function TooltipRow({ items, ratio }) {
  * - `xAxis`: `{domain?, ticks?, kind?, origin?, formatTick?(value, {isLast})}`. Without `ticks`,
  *   they are at round offsets from `origin`; see listTicks for `kind`.
  * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
- *   without a `side` has no labels.
+ *   without a `side` has no labels. Axes with `isStacked` share the height, the first on top.
+ * - `range`: a selection with handles; see ChartRange.
  * - `limitLines`: `[{y, color, label, axisIndex?}]`.
  * - `shadedRange`: `{startX, endX, label}`. The label is left out where it does not fit.
  * - `onCursorChange(x)` makes the chart scrubbable. The cursor is drawn at `cursorX`; `cursorIndex`
@@ -53,6 +55,7 @@ export function SeriesChart({
   yAxes = DEFAULT_Y_AXES,
   limitLines = NO_LIMIT_LINES,
   shadedRange,
+  range,
   height = 160,
   cursorX = null,
   cursorIndex,
@@ -79,14 +82,16 @@ export function SeriesChart({
   );
   const hasCursor = layout !== null && cursorX !== null;
   const barInterval = series[0]?.barInterval;
-  const imageProps = !onCursorChange && { accessible: true, role: 'img', 'aria-label': label };
+  const imageProps = !onCursorChange &&
+    !range && { accessible: true, role: 'img', 'aria-label': label };
 
   return (
     <View
       {...imageProps}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[{ height }, tooltip && styles.belowTooltip]}
+      style={[{ height }, (tooltip || range?.hasLabelsAbove) && styles.belowTooltip]}
     >
+      {layout && range && <RangeBand layout={layout} range={range} />}
       {hasCursor && barInterval && (
         <BarCursor layout={layout} barInterval={barInterval} cursorX={cursorX} />
       )}
@@ -117,6 +122,7 @@ export function SeriesChart({
           onPress={onPress}
         />
       )}
+      {layout && range && <RangeHandles layout={layout} range={range} />}
     </View>
   );
 }

@@ -2,7 +2,8 @@ import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
 import { clamp } from 'es-toolkit/math';
 import { listTicks } from './axisTicks.js';
 
-const X_AXIS_HEIGHT_PX = 22;
+export const X_AXIS_HEIGHT_PX = 22;
+const STACKED_AXIS_GAP_PX = 10;
 const LABEL_CHARACTER_WIDTH_PX = 7;
 export const LABEL_GAP_PX = 8;
 const MIN_X_TICK_SPACING_PX = 46;
@@ -47,6 +48,8 @@ function layOutYAxis(axis, columns, { top, bottom }) {
   const maxTickCount = Math.min(MAX_Y_TICK_COUNT, (bottom - axisTop) / MIN_Y_TICK_SPACING_PX + 1);
   return {
     side: axis.side,
+    isStacked: axis.isStacked,
+    bottom,
     ticks: axis.side ? listLabelledTicks(axis, domain, maxTickCount) : [],
     scale: axis.isInverted
       ? createScale(domain, axisTop, bottom)
@@ -85,7 +88,12 @@ export function computeChartLayout({ series, xAxis, yAxes, limitLines, width, he
     const isOnAxis = ({ axisIndex = 0 }) => axisIndex === index;
     const columns = series.filter(isOnAxis).map(({ y }) => y);
     columns.push(limitLines.filter(isOnAxis).map(({ y }) => y));
-    return layOutYAxis(axis, columns, { top, bottom });
+    if (!axis.isStacked) return layOutYAxis(axis, columns, { top, bottom });
+    const rowHeight = bottom / yAxes.length;
+    return layOutYAxis(axis, columns, {
+      top: index * rowHeight + STACKED_AXIS_GAP_PX,
+      bottom: (index + 1) * rowHeight - STACKED_AXIS_GAP_PX / 2,
+    });
   });
   const left = computeGutterPx(yAxisLayouts, 'left');
   const right = width - computeGutterPx(yAxisLayouts, 'right');

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { isValidElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles.js';
+import { Touchable } from '../controls/Touchable.jsx';
 import { Card } from './Card.jsx';
 import { Dot } from './Dot.jsx';
 import { Text } from './Text.jsx';
@@ -10,10 +11,11 @@ export const MAX_TABLE_FONT_SCALE = 1.25;
 // The window width at which unscaled column titles fill their columns.
 const MIN_WINDOW_WIDTH = 320;
 
-function Row({ columns, cellRole, renderCell, style }) {
+function Row({ columns, cellRole, renderCell, style, ...pressProps }) {
   const styles = useStyles();
+  const Container = pressProps.onPress ? Touchable : View;
   return (
-    <View role="row" style={[styles.row, style]}>
+    <Container role="row" {...pressProps} style={[styles.row, style]}>
       {columns.map((column, index) => (
         <View
           key={column.key}
@@ -23,13 +25,14 @@ function Row({ columns, cellRole, renderCell, style }) {
           {renderCell(column, index)}
         </View>
       ))}
-    </View>
+    </Container>
   );
 }
 
 /**
  * `columns` is `[{key, title, flex?, isBold?, dotColor?}]`. A row is `{key, [column.key]: cell}`,
- * where a cell is text or an element. Columns after the first are right-aligned.
+ * where a cell is text or an element. Columns after the first are right-aligned. A row can also have
+ * `isBold`, and `onPress` with `isSelected`.
  */
 export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
   const styles = useStyles();
@@ -58,8 +61,8 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
       <Text
         variant="small"
         isTabular
-        weight={isBold || isHighlighted ? 'bold' : 'medium'}
-        color={isHighlighted ? 'accentText' : 'text'}
+        weight={isBold || row.isBold || isHighlighted ? 'bold' : 'medium'}
+        color={isHighlighted || row.isSelected ? 'accentText' : 'text'}
         maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
         style={styles.text}
       >
@@ -77,7 +80,12 @@ export function DataTable({ label, columns, rows, highlightedRowKey, style }) {
           columns={columns}
           cellRole="cell"
           renderCell={column => renderBodyCell(row, column)}
-          style={styles.bodyRow}
+          {...(row.onPress && { onPress: row.onPress, 'aria-selected': row.isSelected })}
+          style={[
+            styles.bodyRow,
+            row.onPress && styles.pressableRow,
+            row.isSelected && styles.selectedRow,
+          ]}
         />
       ))}
     </Card>
@@ -88,6 +96,12 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   table: { gap: 0, paddingVertical: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingVertical: 7 },
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
+  pressableRow: {
+    paddingVertical: 2,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+  selectedRow: { backgroundColor: colors.accentContainer },
   cell: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   trailingCell: { justifyContent: 'flex-end' },
   text: { flexShrink: 1 },

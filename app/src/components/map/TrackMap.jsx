@@ -29,7 +29,8 @@ function useAvailableStreetMaps() {
  * - `track`: columns `{lat, lon, distM?, isBreak?}`. The view fits it, inside `padding`.
  * - `colorIndexes`: a result of getTrackColorIndex, or null, for each point of `track`.
  * - `trackColors`: replaces the gradient that `colorIndexes` refer to.
- * - `highlight`: `{startIndex, endIndex}`. The rest of `track` is dimmed.
+ * - `highlight`: `{startIndex, endIndex}`. The rest of a track of one colour is dimmed.
+ * - `focus`: the same for a part of `track` that the view fits instead.
  * - `position`: `{lat, lon}` of the marker. With `isFollowing`, the view stays centred on it.
  * - `livePoints`: an append-only array of `{lat, lon, distM, isBreak?, colorIndex?}`, of which the
  *   first `livePointCount` are drawn. Only new points are sent; another array starts over.
@@ -47,6 +48,7 @@ export function TrackMap({
   colorIndexes = null,
   trackColors,
   highlight = null,
+  focus = null,
   position = null,
   isFollowing = false,
   livePoints,
@@ -87,7 +89,8 @@ export function TrackMap({
       track: pageTrack,
       colorIndexes,
       highlight,
-      isDimmed: highlight !== null,
+      focus,
+      isDimmed: highlight !== null && !colorIndexes,
       position,
       heading: route?.heading ?? null,
       routePolyline: route?.polyline ?? null,

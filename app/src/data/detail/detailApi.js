@@ -1,14 +1,23 @@
+import { pick } from 'es-toolkit/object';
 import { api } from '../api.js';
 
 const defineActivityQuery = (build, query) =>
   // A track is large, and a deleted activity must not reappear from the cache.
   build.query({ query, providesTags: ['activities'], keepUnusedDataFor: 0 });
 
+const defineRangeQuery = (build, methodPath) =>
+  build.query({
+    query: ({ trackKey, range }) => [methodPath, trackKey.id, range],
+    keepUnusedDataFor: 0,
+  });
+
 export const {
   useGetActivityQuery,
   useGetOverviewSeriesQuery,
   useListSplitsQuery,
   useListSeriesStatisticsQuery,
+  useMeasureRangeQuery,
+  useGetRangeSeriesQuery,
   useListStreetMapsQuery,
   useAddStreetMapMutation,
   useRemoveStreetMapMutation,
@@ -19,13 +28,15 @@ export const {
       'activities.getOverviewSeries',
       activityId,
     ]),
-    // These two read every point, so they are keyed by what they depend on instead of by a tag.
+    // These read every point, so they are keyed by what they depend on instead of by a tag.
     listSplits: build.query({
       query: ({ trackKey, splitDistanceM }) => ['detail.listSplits', trackKey.id, splitDistanceM],
     }),
     listSeriesStatistics: build.query({
       query: trackKey => ['detail.listSeriesStatistics', trackKey.id],
     }),
+    measureRange: defineRangeQuery(build, 'detail.measureRange'),
+    getRangeSeries: defineRangeQuery(build, 'detail.getRangeSeries'),
     listStreetMaps: build.query({
       query: () => ['maps.listStreetMaps'],
       providesTags: ['streetMaps'],
@@ -35,5 +46,5 @@ export const {
   }),
 });
 
-/** Changes whenever the points of `activity` do, through a trim, a merge or a corrected distance. */
-export const getTrackKey = ({ id, trackId, distanceM }) => ({ id, trackId, distanceM });
+/** Changes whenever the points of `activity` do, through a repair, a merge or a corrected distance. */
+export const getTrackKey = activity => pick(activity, ['id', 'trackId', 'distanceM']);

@@ -19,7 +19,6 @@ export const {
   useCallRecorderMutation,
   useGetSensorStatusQuery,
   useCallSensorsMutation,
-  useTrimActivityMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     getRecorderState: build.query({
@@ -30,9 +29,6 @@ export const {
     callRecorder: build.mutation({ query: ({ method, input }) => [`recorder.${method}`, input] }),
     getSensorStatus: build.query({ query: () => ['sensors.getStatus'], providesTags: ['sensors'] }),
     callSensors: build.mutation({ query: ({ method, input }) => [`sensors.${method}`, input] }),
-    trimActivity: build.mutation({
-      query: ({ activityId, range }) => ['repair.trimActivity', activityId, range],
-    }),
   }),
 });
 

@@ -15,7 +15,7 @@ import { useUpdateActivityMutation } from '../../data/list/activityChangesApi.js
 import { DescriptionFields, MeasuredFields, TitleAndSportFields } from './ActivityFields.jsx';
 
 const ENTRY_FIELDS = Object.keys(activityChangesSchema.shape);
-const RECORDING_FIELDS = without(ENTRY_FIELDS, 'ascentM', 'avgHr');
+const RECORDING_FIELDS = without(ENTRY_FIELDS, 'avgHr');
 const FIELD_NAMES_BY_ERROR_CODE = { start_in_future: 'startTimeMs', speed_impossible: 'distanceM' };
 
 function ActivityForm({ activity, onSaved }) {

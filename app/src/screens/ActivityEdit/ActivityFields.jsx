@@ -75,14 +75,14 @@ export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, isE
         label={t('fields.distanceM')}
         hint={distanceHint}
       />
-      {isEntry && (
-        <FieldRow>
-          <QuantityField
-            control={control}
-            name="ascentM"
-            quantity="elevation"
-            label={t('fields.ascentM')}
-          />
+      <FieldRow>
+        <QuantityField
+          control={control}
+          name="ascentM"
+          quantity="elevation"
+          label={t('fields.ascentM')}
+        />
+        {isEntry && (
           <QuantityField
             control={control}
             name="avgHr"
@@ -90,8 +90,8 @@ export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, isE
             isInteger
             label={t('fields.avgHr')}
           />
-        </FieldRow>
-      )}
+        )}
+      </FieldRow>
       <TextField
         control={control}
         name="place"

@@ -19,6 +19,12 @@ export function SourcesCard({ activityId }) {
         caption={captionParts.join(' · ')}
         onPress={() => navigate('Sources', { activityId })}
       />
+      <ListRow
+        icon="wrench-outline"
+        title={t('repair:entry.title')}
+        caption={t('repair:entry.caption')}
+        onPress={() => navigate('Repair', { activityId })}
+      />
     </ListCard>
   );
 }

@@ -10,8 +10,6 @@ import {
 } from '../workouts/workoutSchema.js';
 import { customSportNameSchema, defineNullable, rpeSchema } from './fields.js';
 
-export const MIN_TRIMMED_DURATION_S = 1;
-
 export const LIMIT_METRICS = ['hr', 'pace'];
 
 /** The range outside which a metric sets off an alert. Either bound may be null. */
@@ -70,9 +68,3 @@ export const finishAnswersSchema = z.object({
 export const getMaxTypedDistanceM = (sport, durationS) => IMPOSSIBLE_SPEED_MPS[sport] * durationS;
 
 /** The part of an activity to keep, in seconds since its start, pauses included. */
-export const trimRangeSchema = z
-  .object({ startS: z.number().nonnegative(), endS: z.number() })
-  .refine(({ startS, endS }) => endS - startS >= MIN_TRIMMED_DURATION_S, {
-    path: ['endS'],
-    message: `endS must be at least ${MIN_TRIMMED_DURATION_S} s after startS`,
-  });

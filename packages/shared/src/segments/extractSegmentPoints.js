@@ -1,11 +1,14 @@
 import { minBy } from 'es-toolkit/array';
 import { computeDistanceM } from '../calc/geo.js';
 import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
+import { toMonotonicTimes } from '../track/monotonicTimes.js';
 import { simplifyPositions } from './segmentGeometry.js';
 import { isPossibleMove } from './segmentRules.js';
 
 /** The points of the segment that `series` follows in a time range, without GPS jumps. */
-export function extractSegmentPoints({ t, lat, lon }, sport, { startS, endS }) {
+export function extractSegmentPoints(series, sport, { startS, endS }) {
+  const { lat, lon } = series;
+  const t = toMonotonicTimes(series.t);
   const positionIndexes = [...t.keys()].filter(index => !Number.isNaN(lat[index]));
   const [startIndex, endIndex] = [startS, endS].map(timeS =>
     minBy(positionIndexes, index => Math.abs(t[index] - timeS)),

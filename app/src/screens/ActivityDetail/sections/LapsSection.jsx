@@ -57,7 +57,7 @@ function listOptionalFields(kind, laps, overview) {
  * The device's laps or automatic splits, with a choice of the last column. Splits read every point,
  * which `isDeferred` postpones. Until then empty rows give the table its final height.
  */
-export function LapsSection({ activity, isDeferred = false }) {
+export function LapsSection({ activity, isDeferred = false, hasBars = false }) {
   const track = useTrack();
   const { t } = track.format;
   const [chosenKind, setChosenKind] = useState();
@@ -99,7 +99,8 @@ export function LapsSection({ activity, isDeferred = false }) {
         {laps => (
           <LapsTable
             key={kind}
-            title={t(`laps.${kind}`)}
+            kind={kind}
+            hasBars={hasBars}
             laps={laps}
             timeField={TIME_FIELDS[kind]}
             lastField={lastField}

@@ -1,29 +1,39 @@
+import { clamp } from 'es-toolkit/math';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { buildChartModel, listTooltipItems } from '../../../components/activity/buildChartModel.js';
-import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
 import { findNearestIndex } from '../../../components/chart/seriesGeometry.js';
 import { Footnote } from '../../../components/content/Footnote.jsx';
 import { spacing } from '../../../theme/tokens.js';
+import { RangeBar } from '../range/RangeBar.jsx';
+import { RangeChart } from '../range/RangeChart.jsx';
 import { ChartControls } from './ChartControls.jsx';
 import { useCursor, useTrack } from './trackModel.js';
 
-function CursorChart() {
+/** The chart of the chosen series. Scrubbing it moves the track's cursor. */
+export function CursorChart({ isStacked, height }) {
   const track = useTrack();
-  const { cursor, format } = track;
-  const cursorIndex = useCursor();
-  const { x, ...chartProps } = useMemo(() => buildChartModel(track), [track]);
-  const moveCursor = useCallback(value => cursor.setValue(findNearestIndex(x, value)), [cursor, x]);
+  const { cursor, format, shownIndexes } = track;
+  const model = useMemo(() => buildChartModel(track, { isStacked }), [track, isStacked]);
+  const { x } = model;
+  const { startIndex = 0, endIndex = x.length - 1 } = shownIndexes ?? {};
+  const cursorIndex = useCursor(index => (index >= startIndex && index <= endIndex ? index : null));
+  const moveCursor = useCallback(
+    value => cursor.setValue(clamp(findNearestIndex(x, value), startIndex, endIndex)),
+    [cursor, x, startIndex, endIndex],
+  );
   return (
     <View>
       {cursorIndex === null && (
         <Footnote isCentered message={format.t('chart.hint')} style={styles.hint} />
       )}
-      <SeriesChart
-        {...chartProps}
+      <RangeChart
+        track={track}
+        model={model}
+        height={height}
         label={format.t('chart.label')}
         cursorX={x[cursorIndex]}
-        cursorIndex={cursorIndex}
+        cursorIndex={cursorIndex - startIndex}
         onCursorChange={moveCursor}
         tooltip={listTooltipItems(track, cursorIndex)}
       />
@@ -31,12 +41,13 @@ function CursorChart() {
   );
 }
 
-/** The chart of the chosen series below its controls. Scrubbing it moves the track's cursor. */
+/** The chart between its controls and its selection. */
 export function ActivityChart({ style }) {
   return (
     <View style={style}>
       <ChartControls />
       <CursorChart />
+      <RangeBar />
     </View>
   );
 }

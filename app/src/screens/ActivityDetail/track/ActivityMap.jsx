@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import { TrackMap } from '../../../components/map/TrackMap.jsx';
+import { useHighlight } from '../range/selection.js';
 import { computeColorScale } from './computeColorScale.js';
 import { TrackLegend } from './TrackLegend.jsx';
 import { useCursor, useTrack } from './trackModel.js';
 
 function CursorMap({ hasCursor = true, ...mapProps }) {
-  const { activityId, overview, cursor } = useTrack();
+  const { activityId, overview, cursor, shownIndexes } = useTrack();
+  const highlight = useHighlight(hasCursor);
   const index = useCursor(cursorIndex => (hasCursor ? cursorIndex : null));
   const position = useMemo(() => {
     const lat = overview.lat[index] ?? null;
@@ -16,13 +18,15 @@ function CursorMap({ hasCursor = true, ...mapProps }) {
       activityId={activityId}
       track={overview}
       position={position}
+      highlight={highlight}
+      focus={hasCursor ? shownIndexes : null}
       onTrackPress={cursor.setValue}
       {...mapProps}
     />
   );
 }
 
-/** The activity's track, coloured by the chosen metric, with the cursor as a marker. */
+/** The activity's track, coloured by the chosen metric, with its cursor and selection. */
 export function ActivityMap({ hasLegend = false, children, ...mapProps }) {
   const { colorMetric, metrics } = useTrack();
   const colorScale = useMemo(() => colorMetric && computeColorScale(colorMetric), [colorMetric]);

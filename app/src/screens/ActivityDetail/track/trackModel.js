@@ -7,6 +7,7 @@ import { useValueFormat } from '../../../components/activity/useValueFormat.js';
 import { selectChartChoices, setChartChoices } from '../../../data/detail/chartChoicesSlice.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { resolveChoices } from './chartChoices.js';
+import { useTrackView } from './useTrackView.js';
 
 export const TrackContext = createContext(null);
 
@@ -23,8 +24,14 @@ function listMetrics({ overview, seriesInfo, format, colors }) {
   });
 }
 
-/** What the maps, the chart and the laps of one activity share, as the value of TrackContext. */
-export function useTrackModel({ id: activityId, sport, seriesInfo }, overview) {
+/**
+ * What the maps, the chart and the laps of one activity share, as the value of TrackContext.
+ * `initialView` can have the `selection` and the `zoomRange` to start with.
+ */
+export function useTrackModel(activity, wholeOverview, initialView) {
+  const { id: activityId, sport, seriesInfo } = activity;
+  const view = useTrackView(activity, wholeOverview, initialView);
+  const { overview } = view;
   const dispatch = useDispatch();
   const { colors } = useTheme();
   const format = useValueFormat(sport);
@@ -37,6 +44,7 @@ export function useTrackModel({ id: activityId, sport, seriesInfo }, overview) {
   );
   return useMemo(
     () => ({
+      ...view,
       ...points,
       ...resolveChoices(choices, { metrics, sport, hasDistance: Boolean(points.overview.distM) }),
       activityId,
@@ -45,7 +53,7 @@ export function useTrackModel({ id: activityId, sport, seriesInfo }, overview) {
       hasMap: Boolean(points.overview.lat),
       saveChoices: changes => dispatch(setChartChoices({ sport, ...changes })),
     }),
-    [points, choices, metrics, activityId, sport, format, dispatch],
+    [view, points, choices, metrics, activityId, sport, format, dispatch],
   );
 }
 

@@ -1,5 +1,5 @@
 import { classifyAccuracy } from '@lapwing/shared/recording/gps/gpsQuality.js';
-import { MIN_TRIMMED_DURATION_S } from '@lapwing/shared/schemas/recording.js';
+import { MIN_KEPT_TIME_S } from '@lapwing/shared/sources/repairs.js';
 import { useNavigation } from '@react-navigation/native';
 import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
@@ -54,12 +54,12 @@ export function RecordingReportCard({ activity }) {
       <ListCard>
         {(!isIndoor || report.usedFixCount > 0) && <GpsRows report={report} />}
         <PeriodsRow title={t('report.interruptions')} periods={report.interruptions} />
-        {elapsedS > MIN_TRIMMED_DURATION_S && (
+        {elapsedS > MIN_KEPT_TIME_S && (
           <ListRow
             icon="content-cut"
             iconColor="accentText"
-            title={t('trim.title')}
-            onPress={() => navigation.navigate('TrimActivity', { activityId })}
+            title={t('report.trim')}
+            onPress={() => navigation.navigate('Repair', { activityId })}
           />
         )}
       </ListCard>

@@ -9,6 +9,7 @@ import {
 } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { isEntryPart } from '@lapwing/shared/sources/activityEdits.js';
+import { getEndS } from '@lapwing/shared/sources/cutTotals.js';
 import { toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { difference, xor } from 'es-toolkit/array';
@@ -93,7 +94,7 @@ export function createActivityService({
     /** Everything about an activity but its points. */
     async getActivity(activityId) {
       const activity = await activityReader.readActivity(activityId);
-      const { seriesNames, seriesInfo, pauses, extras, recordingReport, route, totals } =
+      const { seriesNames, seriesInfo, pauses, extras, recordingReport, route } =
         activity.measurement;
       const [laps, bests, zoneTimes] = await Promise.all(
         [readLaps, readBests, readZoneTimes].map(readRows => readRows(database, activity.id)),
@@ -110,7 +111,7 @@ export function createActivityService({
         pauses,
         extras,
         recordingReport,
-        measuredElapsedS: totals.elapsedS,
+        axisEndS: getEndS(activity.measurement),
         bounds: route?.bounds ?? null,
       };
     },

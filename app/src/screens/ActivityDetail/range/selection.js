@@ -1,0 +1,42 @@
+import { findPointIndexes } from '@lapwing/shared/sources/cutTotals.js';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useSyncExternalStore } from 'react';
+import { getTrackKey, useMeasureRangeQuery } from '../../../data/detail/detailApi.js';
+import { useThrottledValue } from '../../../data/useThrottledValue.js';
+import { useTrack } from '../track/trackModel.js';
+
+const QUERY_INTERVAL_MS = 120;
+
+export const toTimeRange = ({ startS, endS }) => ({ startS, endS });
+
+/**
+ * The track's selection, or what `select` derives from it. A selection of laps also has their `label`
+ * and `lapTotals`.
+ */
+export function useSelection(select = selection => selection) {
+  const { selection } = useTrack();
+  return useSyncExternalStore(selection.subscribe, () => select(selection.getValue()));
+}
+
+/** The selection as TrackMap's `highlight`. */
+export function useHighlight(isEnabled = true) {
+  const { times } = useTrack();
+  const selection = useSelection(value => (isEnabled ? value : null));
+  return useMemo(() => {
+    const [startIndex, endIndex] = selection ? findPointIndexes(times, selection) : [];
+    return selection && { startIndex, endIndex };
+  }, [times, selection]);
+}
+
+/** The totals of the selection: undefined without one and at first, and null inside a pause. */
+export function useSelectionTotals() {
+  const { activity } = useTrack();
+  const selection = useSelection();
+  const measured = useThrottledValue(selection, QUERY_INTERVAL_MS);
+  const { data } = useMeasureRangeQuery(
+    selection && measured
+      ? { trackKey: getTrackKey(activity), range: toTimeRange(measured) }
+      : skipToken,
+  );
+  return selection ? data && { ...data, ...selection.lapTotals } : undefined;
+}
