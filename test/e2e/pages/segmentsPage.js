@@ -23,7 +23,10 @@ export async function tapRoute(page, fraction) {
   const start = await map.locator('.start-marker').boundingBox();
   const finish = await map.locator('.finish-marker').boundingBox();
   const [startY, finishY] = [start, finish].map(({ y, height }) => y + height / 2);
-  await page.mouse.click(start.x + start.width / 2, startY + (finishY - startY) * fraction);
+  await page.mouse.click(
+    start.x + start.width / 2,
+    Math.round(startY + (finishY - startY) * fraction),
+  );
 }
 
 export const expectRangeDistance = (page, text) =>

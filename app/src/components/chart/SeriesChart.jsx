@@ -10,7 +10,7 @@ import { computeChartLayout } from './computeChartLayout.js';
 const PLOT_TOP_PX = 8;
 // Leaves room for the label above a limit line at the top of the plot.
 const LIMIT_PLOT_TOP_PX = 16;
-const TOOLTIP_HEIGHT_PX = 24;
+export const TOOLTIP_HEIGHT_PX = 24;
 const DEFAULT_X_AXIS = {};
 const DEFAULT_Y_AXES = [{ side: 'left' }];
 const NO_LIMIT_LINES = [];

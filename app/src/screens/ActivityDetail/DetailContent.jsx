@@ -6,19 +6,7 @@ import { BackButton } from '../../components/layout/BackButton.jsx';
 import { MAX_COLUMN_WIDTH } from '../../components/layout/Screen.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { HEADER_HEIGHT, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
-import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
-import { MultisportCard } from '../Multisport/MultisportCard.jsx';
-import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
-import { SameRouteCard } from '../SameRoute/SameRouteCard.jsx';
-import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
-import { SourcesCard } from '../Sources/SourcesCard.jsx';
-import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
-import { WorkoutResultCard } from '../Workouts/WorkoutResultCard.jsx';
-import { BestsCard } from './sections/BestsCard.jsx';
-import { LapsSection } from './sections/LapsSection.jsx';
-import { MetricsSection } from './sections/MetricsSection.jsx';
-import { NotesCard } from './sections/NotesCard.jsx';
-import { ZonesSection } from './sections/ZonesSection.jsx';
+import { FurtherSections, LapSections, OverviewSections } from './sectionGroups.jsx';
 import { SummaryCard, SummaryHeading, SummaryTotals } from './SummaryCard.jsx';
 import { TitleBar } from './TitleBar.jsx';
 import { ChartCard } from './track/ChartCard.jsx';
@@ -69,20 +57,10 @@ export function DetailContent({ activity, actions, onClose }) {
           </View>
         </SummaryCard>
         <View style={styles.sections}>
-          <WithheldRouteNotice activityId={activity.id} />
-          <MultisportCard activity={activity} />
-          <NotesCard activity={activity} />
-          <MetricsSection activity={activity} />
-          {track.hasMap && !isDeferring && <SameRouteCard activityId={activity.id} />}
+          <OverviewSections activity={activity} isDeferred={isDeferring} />
           {track.metrics.length > 0 && <ChartCard isMapMounted={!isDeferring} />}
-          <WorkoutResultCard activity={activity} />
-          <LapsSection activity={activity} isDeferred={isDeferring} />
-          <ZonesSection activity={activity} />
-          <BestsCard activity={activity} />
-          {track.hasMap && <ActivityEffortsCard activity={activity} />}
-          <ActivityEquipmentCard activity={activity} />
-          <RecordingReportCard activity={activity} />
-          <SourcesCard activityId={activity.id} />
+          <LapSections activity={activity} isDeferred={isDeferring} />
+          <FurtherSections activity={activity} />
         </View>
       </ScrollView>
       {isScrolled && <TitleBar title={activity.title} actions={actions} onClose={onClose} />}

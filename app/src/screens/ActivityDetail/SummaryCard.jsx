@@ -14,25 +14,33 @@ import { FullScreenMap } from './track/FullScreenMap.jsx';
 import { SummaryMap } from './track/SummaryMap.jsx';
 import { useTrack } from './track/trackModel.js';
 
-/** The start, place and title. `children` follow the title on its line. */
-export function SummaryHeading({ activity, children }) {
-  const { sport, startTimeMs, utcOffsetS, place, title } = activity;
+/** The sport, start and place. */
+export function ActivityOrigin({ activity }) {
+  const { sport, startTimeMs, utcOffsetS, place } = activity;
   const styles = useStyles();
   const { t, formatter } = useValueFormat(sport);
   const startTime = formatter.formatDate(startTimeMs, { style: 'weekdayDateTime', utcOffsetS });
   return (
-    <View style={styles.heading}>
-      <View style={styles.origin}>
-        <View accessible role="img" aria-label={getSportLabel(activity, t)}>
-          <SportIcon sport={sport} subSport={activity.subSport} size={16} />
-        </View>
-        <Text variant="caption" color="textSecondary" style={styles.fill}>
-          {[startTime, place].filter(Boolean).join(' · ')}
-        </Text>
+    <View style={styles.origin}>
+      <View accessible role="img" aria-label={getSportLabel(activity, t)}>
+        <SportIcon sport={sport} subSport={activity.subSport} size={16} />
       </View>
+      <Text variant="caption" color="textSecondary" style={styles.fill}>
+        {[startTime, place].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+/** The start, place and title. `children` follow the title on its line. */
+export function SummaryHeading({ activity, children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <ActivityOrigin activity={activity} />
       <View style={styles.titleRow}>
         <Text role="heading" variant="title" style={styles.fill}>
-          {title}
+          {activity.title}
         </Text>
         {children}
       </View>

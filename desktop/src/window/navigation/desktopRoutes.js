@@ -3,10 +3,12 @@ import { ActivityTableScreen } from '../screens/ActivityTable/ActivityTableScree
 import { AddDirectoryScreen } from '../screens/Connections/AddDirectoryScreen.jsx';
 import { ConnectionsScreen } from '../screens/Connections/ConnectionsScreen.jsx';
 import { ConnectServiceScreen } from '../screens/Connections/ConnectServiceScreen.jsx';
+import { WideDetailScreen } from '../screens/WideDetail/WideDetailScreen.jsx';
 
 /** Screens that only the desktop has, or that it lays out differently, by route name. */
 const DESKTOP_SCREENS = {
   Activities: ActivityTableScreen,
+  ActivityDetail: WideDetailScreen,
   Connections: ConnectionsScreen,
   ConnectService: ConnectServiceScreen,
   AddDirectory: AddDirectoryScreen,

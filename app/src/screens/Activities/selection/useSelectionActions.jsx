@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompareActivities } from '../../Compare/useCompareActivities.js';
 import { AssignEquipmentSheet } from '../../Equipment/linking/AssignEquipmentSheet.jsx';
+import { JoinSheet } from '../../Repair/JoinSheet.jsx';
 import { DeleteSelectionDialog } from './DeleteSelectionDialog.jsx';
 import { ExportSelectionSheet } from './ExportSelectionSheet.jsx';
 import { SportSheet } from './SportSheet.jsx';
@@ -13,6 +14,7 @@ const ACTIONS = [
   { name: 'tags', icon: 'tag-outline', Dialog: TagSheet },
   { name: 'sport', icon: 'run', Dialog: SportSheet },
   { name: 'equipment', icon: 'shoe-sneaker', Dialog: AssignEquipmentSheet },
+  { name: 'join', icon: 'call-merge', minCount: 2, Dialog: JoinSheet },
   { name: 'export', icon: 'export-variant', Dialog: ExportSelectionSheet },
   { name: 'delete', icon: 'trash-can-outline', color: 'dangerText', Dialog: DeleteSelectionDialog },
 ];
@@ -34,7 +36,7 @@ export function useSelectionActions({ activityIds, stopSelecting }) {
     actions: ACTIONS.map(action => ({
       ...action,
       label: t(`selection.actions.${action.name}`),
-      isDisabled: activityIds.length === 0,
+      isDisabled: activityIds.length < (action.minCount ?? 1),
       onPress: action.name === 'compare' ? compareSelection : () => setOpenAction(action),
     })),
     dialog: openAction && (

@@ -109,10 +109,23 @@ export function RangeActions() {
   );
 }
 
+export function ClearRangeButton() {
+  const { selection, format } = useTrack();
+  return (
+    <IconButton
+      icon="close"
+      variant="tonal"
+      size={32}
+      label={format.t('repair:range.clear')}
+      onPress={() => selection.setValue(null)}
+    />
+  );
+}
+
 /** Below a chart. It is as high with a selection as without, so a tap on a lap moves nothing. */
 export function RangeBar() {
   const { t } = useTranslation('repair');
-  const { selection, format } = useTrack();
+  const { format } = useTrack();
   const hasSelection = useSelection(Boolean);
   const totals = useSelectionTotals();
   return (
@@ -129,15 +142,7 @@ export function RangeBar() {
             {hasSelection ? joinValues(totals ?? {}, AVERAGE_FIELDS, format) : t('range.hint')}
           </Text>
         </View>
-        {hasSelection && (
-          <IconButton
-            icon="close"
-            variant="tonal"
-            size={32}
-            label={t('range.clear')}
-            onPress={() => selection.setValue(null)}
-          />
-        )}
+        {hasSelection && <ClearRangeButton />}
       </View>
       <ChipRow isScrollable>
         <RangeActions />

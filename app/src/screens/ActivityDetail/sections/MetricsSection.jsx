@@ -10,7 +10,7 @@ import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { AllDataList } from './AllDataList.jsx';
 import { MetricGrid } from './MetricGrid.jsx';
 
-export function MetricsSection({ activity }) {
+export function MetricsSection({ activity, hasMetrics }) {
   const { colors } = useTheme();
   const format = useValueFormat(activity.sport);
   const { t } = format;
@@ -20,7 +20,7 @@ export function MetricsSection({ activity }) {
   );
   return (
     <>
-      {metrics.length > 0 ? (
+      {hasMetrics && metrics.length > 0 ? (
         <>
           <SectionLabel
             title={t('metrics')}

@@ -22,7 +22,7 @@ export function listTotalRows(activity, format) {
 }
 
 // The totals hold the averages of these series, by the device's rules or those for moving time.
-const TOTAL_FIELDS_BY_SERIES = new Map([
+export const TOTAL_FIELDS_BY_SERIES = new Map([
   ['hr', 'avgHr'],
   ['speedMps', 'avgSpeedMps'],
   ['powerW', 'avgPowerW'],

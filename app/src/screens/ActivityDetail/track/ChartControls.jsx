@@ -29,15 +29,15 @@ function XAxisChip() {
   );
 }
 
-/** Chooses the chart's series and its x axis. */
-export function ChartControls() {
+/** Chooses the chart's series and its x axis. With `isCompact`, one chip stands for all series. */
+export function ChartControls({ isCompact = false }) {
   const { overview, metrics, plottedMetrics, seriesField, seriesNames, saveChoices, format } =
     useTrack();
   const { t } = format;
   const sheet = useOverlay();
   const isPlotted = metric => plottedMetrics.includes(metric);
   const chipMetrics = metrics.filter(
-    (metric, index) => index < FIXED_CHIP_COUNT || isPlotted(metric),
+    (metric, index) => !isCompact && (index < FIXED_CHIP_COUNT || isPlotted(metric)),
   );
   const hiddenCount = metrics.length - chipMetrics.length;
 
@@ -60,7 +60,10 @@ export function ChartControls() {
           onPress={() => toggleMetric(metric)}
         />
       ))}
-      {hiddenCount > 0 && (
+      {isCompact && (
+        <Chip label={t('repair:range.charts')} trailingIcon="chevron-down" onPress={sheet.open} />
+      )}
+      {!isCompact && hiddenCount > 0 && (
         <Chip
           label={t('chart.hiddenCount', { count: hiddenCount })}
           aria-label={t('chart.moreSeries')}

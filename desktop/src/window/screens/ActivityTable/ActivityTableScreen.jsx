@@ -53,7 +53,7 @@ export function ActivityTableScreen({ navigation }) {
     },
     focusSearch: () => searchRef.current?.focus(),
     focusTable: () => tableRef.current?.focus(),
-    openRow: ({ id }) => navigation.navigate('ActivityDetail', { activityId: id }),
+    openRow: row => navigation.navigate('ActivityDetail', { activityId: row.id, row }),
   };
   useTableShortcuts({ hasTable: !OtherView, rowWindow, cursor, selection, commands });
 

@@ -45,10 +45,11 @@ function Summary({ activity, actions, onClose }) {
   );
 }
 
-function Metrics({ activity }) {
+/** The further totals, on one line. */
+export function CompactMetrics({ activity, style }) {
   const { format } = useTrack();
   return (
-    <MetricRow style={styles.metrics}>
+    <MetricRow style={style}>
       {listMetricFields(activity).map(field => {
         const { value, unit } = describeValue(field, activity[field], format);
         const caption = format.t(`desktop:pane.metrics.${field}`);
@@ -72,7 +73,7 @@ export function PaneContent({ activity, actions, onClose, tabName, onTabChange }
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <Summary activity={activity} actions={actions} onClose={onClose} />
-      <Metrics activity={activity} />
+      <CompactMetrics activity={activity} style={styles.metrics} />
       {metrics.length > 0 && <ActivityChart style={styles.chart} />}
       <PaneTabs activity={activity} actions={actions} value={tabName} onChange={onTabChange} />
       <View style={styles.links}>

@@ -1,0 +1,52 @@
+// An activity's sections, in the groups that the phone and the desktop order differently. With
+// `isDeferred`, a section that reads much waits.
+import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
+import { MultisportCard } from '../Multisport/MultisportCard.jsx';
+import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
+import { SameRouteCard } from '../SameRoute/SameRouteCard.jsx';
+import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
+import { SourcesCard } from '../Sources/SourcesCard.jsx';
+import { WithheldRouteNotice } from '../Watch/RouteConsentNotice.jsx';
+import { WorkoutResultCard } from '../Workouts/WorkoutResultCard.jsx';
+import { BestsCard } from './sections/BestsCard.jsx';
+import { LapsSection } from './sections/LapsSection.jsx';
+import { MetricsSection } from './sections/MetricsSection.jsx';
+import { NotesCard } from './sections/NotesCard.jsx';
+import { ZonesSection } from './sections/ZonesSection.jsx';
+import { useTrack } from './track/trackModel.js';
+
+export function OverviewSections({ activity, isDeferred, hasMetrics = true }) {
+  const track = useTrack();
+  return (
+    <>
+      <WithheldRouteNotice activityId={activity.id} />
+      <MultisportCard activity={activity} />
+      <NotesCard activity={activity} />
+      <MetricsSection activity={activity} hasMetrics={hasMetrics} />
+      {track.hasMap && !isDeferred && <SameRouteCard activityId={activity.id} />}
+    </>
+  );
+}
+
+export function LapSections({ activity, isDeferred, hasBars }) {
+  return (
+    <>
+      <WorkoutResultCard activity={activity} />
+      <LapsSection activity={activity} isDeferred={isDeferred} hasBars={hasBars} />
+      <ZonesSection activity={activity} />
+    </>
+  );
+}
+
+export function FurtherSections({ activity }) {
+  const track = useTrack();
+  return (
+    <>
+      <BestsCard activity={activity} />
+      {track.hasMap && <ActivityEffortsCard activity={activity} />}
+      <ActivityEquipmentCard activity={activity} />
+      <RecordingReportCard activity={activity} />
+      <SourcesCard activityId={activity.id} />
+    </>
+  );
+}
