@@ -1,3 +1,4 @@
+import { isVirtualSport } from '@lapwing/shared/constants/sports.js';
 import { classifySportName } from '@lapwing/shared/formats/sportNames.js';
 import { createUnavailableSegmentSource } from '@lapwing/shared/segments/segmentSource.js';
 import polyline from '@mapbox/polyline';
@@ -34,8 +35,9 @@ export function createStravaSegmentSource(account) {
     const segments = [];
     for (const { id, name, activity_type: sportName } of parseReply(starredSchema, items)) {
       if (!pointsById.get(id)?.length) pointsById.set(id, await readPoints(id));
-      const { sport } = classifySportName(sportName);
-      segments.push({ stravaId: id, name, sport, points: pointsById.get(id) });
+      const { sport, subSport } = classifySportName(sportName);
+      const isVirtual = isVirtualSport({ subSport });
+      segments.push({ stravaId: id, name, sport, isVirtual, points: pointsById.get(id) });
     }
     return segments;
   }

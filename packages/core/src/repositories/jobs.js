@@ -7,6 +7,8 @@ import {
 
 /** Derives an activity again from its sources' tracks. */
 export const RECALCULATION_JOB = 'recalculation';
+/** Applies the rules of today's file readers to a source of release 1. */
+export const REVISION_JOB = 'revision';
 export const PLACE_JOB = 'place';
 export const HEALTH_CHECK_JOB = 'healthCheck';
 

@@ -12,7 +12,7 @@ const JSON_COLUMN_NAMES = [
   'points',
   'measurement',
 ];
-const BOOLEAN_COLUMN_NAMES = ['deleted', 'isPurged', 'isIndoor', 'countsIndoor', 'isVirtual'];
+const BOOLEAN_COLUMN_NAMES = ['deleted', 'isPurged', 'isIndoor', 'countsIndoor'];
 const LIST_COLUMN_NAMES = ['sourceIds', 'tags', 'equipmentIds'];
 const LIST_SEPARATOR = String.fromCharCode(31);
 

@@ -1,6 +1,6 @@
 import { LapwingError } from '../LapwingError.js';
 import { linkLegs } from '../list/multisport.js';
-import { buildFileKey } from '../sources/originKeys.js';
+import { buildFileKey, parseOriginKey } from '../sources/originKeys.js';
 import { concatBytes } from './concatBytes.js';
 import { createContentHasher } from './createContentHasher.js';
 import { assertFileSize } from './fileLimits.js';
@@ -25,6 +25,13 @@ const describeLeg = ({ sport, startTimeMs, deviceTotals, series }) => ({
   startTimeMs,
   elapsedS: deviceTotals?.elapsedS ?? series?.t?.at(-1) ?? deviceTotals?.durationS ?? 0,
 });
+
+function linkDrafts(drafts) {
+  const { familyKey } = parseOriginKey(drafts[0].sourceId);
+  linkLegs(familyKey, drafts.map(describeLeg)).forEach((link, legIndex) => {
+    if (link) drafts[legIndex].multisport = link;
+  });
+}
 
 function selectReader(head, gzipDepth) {
   if (head.length === 0) throw new LapwingError('empty_file', 'The file has 0 bytes');
@@ -68,9 +75,7 @@ function createDetectingReader(gzipDepth) {
       const result = reader.end();
       // 32 bits suffice, since only files of one length could collide.
       const file = { hash: hasher.getHash(), byteCount, legCount: result.drafts.length };
-      const links = linkLegs(`file:${file.hash}:${byteCount}`, result.drafts.map(describeLeg));
       result.drafts.forEach((draft, legIndex) => {
-        if (links[legIndex]) draft.multisport = links[legIndex];
         draft.sourceId ??= buildFileKey({ ...file, legIndex });
       });
       return result;
@@ -100,6 +105,7 @@ export function createActivityFileReader({ readsItems = false } = {}) {
       const drafts = result.drafts.map(({ sportHints, ...draft }) =>
         Object.assign(draft, resolveSport(draft, sportHints)),
       );
+      if (drafts.length > 1) linkDrafts(drafts);
       return { ...result, drafts };
     },
   };

@@ -87,6 +87,11 @@ function convertMeasurement({ source, measurement }) {
     // A manual entry that was merged with a track is no longer only what the user typed.
     source: source === 'manual' && pointCount > 0 ? 'file' : source,
     utcOffsetS: measurement.sourceUtcOffsetS,
+    // Release 1 took the water's temperature for the weather.
+    weatherTempC:
+      measurement.sport === 'swim' && measurement.seriesNames.includes('tempC')
+        ? null
+        : measurement.weatherTempC,
     // A trim kept no device totals, but its track's distances are still the device's.
     deviceTotals: measurement.isTrimmed
       ? { ...deviceTotals, distanceM: totals.distanceM }

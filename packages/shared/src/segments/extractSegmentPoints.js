@@ -5,6 +5,9 @@ import { toMonotonicTimes } from '../track/monotonicTimes.js';
 import { simplifyPositions } from './segmentGeometry.js';
 import { isPossibleMove } from './segmentRules.js';
 
+// A segment's coordinates are rounded to this.
+const POINT_TOLERANCE_DEGREES = 1e-6;
+
 /** The points of the segment that `series` follows in a time range, without GPS jumps. */
 export function extractSegmentPoints(series, sport, { startS, endS }) {
   const { lat, lon } = series;
@@ -22,4 +25,15 @@ export function extractSegmentPoints(series, sport, { startS, endS }) {
     if (isPossibleMove(distanceM, durationS, IMPOSSIBLE_SPEED_MPS[sport])) indexes.push(index);
   }
   return simplifyPositions(indexes.map(index => [lat[index], lon[index]]));
+}
+
+/** Whether each of a segment's `points` is a position of `series`, in order. */
+export function isExtractedFrom({ lat, lon }, points) {
+  const isSame = (a, b) => Math.abs(a - b) <= POINT_TOLERANCE_DEGREES;
+  let matchCount = 0;
+  for (let index = 0; index < lat.length && matchCount < points.length; index++) {
+    const point = points[matchCount];
+    if (isSame(lat[index], point[0]) && isSame(lon[index], point[1])) matchCount++;
+  }
+  return matchCount === points.length;
 }

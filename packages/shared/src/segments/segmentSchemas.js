@@ -28,7 +28,9 @@ export const SEGMENT_SHAPE = {
   name: z.string().max(2 * MAX_SEGMENT_NAME_LENGTH),
   stravaId: z.int().positive().nullable(),
   sport: z.enum(SPORTS),
-  // Made from a virtual activity, whose world can reuse the coordinates of real roads.
+  // Made from a virtual activity, whose world can reuse the coordinates of real roads. It is null
+  // for one of release 1 whose origin is unknown, which ranks virtual activities only while no
+  // other follows it.
   isVirtual: z.boolean().nullable(),
   lengthM: z.number().positive(),
   createdAtMs: clockTimeMsSchema,
@@ -47,6 +49,7 @@ export const starredSegmentSchema = z.object({
     .min(1)
     .transform(name => [...name].slice(0, MAX_SEGMENT_NAME_LENGTH).join('')),
   sport: z.enum(SPORTS).default('run'),
+  isVirtual: z.boolean().default(false),
   points: positionsSchema.max(MAX_POINT_COUNT),
 });
 

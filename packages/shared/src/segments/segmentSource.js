@@ -2,7 +2,7 @@
 // - getStatus() resolves `{state}`: "unavailable", "disconnected", "connected" or "revoked".
 // - connectAccount() resolves once the account is connected or the user has declined.
 // - disconnectAccount() removes the account's credentials, and resolves in every state.
-// - listStarred() resolves `[{stravaId, name, sport, points}]`, with points as `[lat, lon]`.
+// - listStarred() resolves `[{stravaId, name, sport, isVirtual?, points}]`, with points as `[lat, lon]`.
 // A failure is a LapwingError: "unavailable" in that state, "segment_source_disconnected" without
 // an account, or any other code that has a text.
 import { LapwingError } from '../LapwingError.js';

@@ -15,6 +15,7 @@ import {
 import { getPeriod, isManualEntry } from './describeSource.js';
 import { LINK_PREFIX } from './groupSources.js';
 import { ALL_TIME, subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
+import { omitSupersededSources } from './migratedSources.js';
 import { isSportUnknown } from './overlap.js';
 import { planSources } from './planSources.js';
 import { findLookedUpPlace } from './placeKeys.js';
@@ -171,7 +172,9 @@ function resolveParts(group) {
   const groupRecord =
     group.length > 1 ? listJoins(resolved, group).reduce(applyJoinCorrections, resolved) : resolved;
   const plan =
-    group.length > 1 ? planSources(group, name => getValue(groupRecord, `choice:${name}`)) : null;
+    group.length > 1
+      ? planSources(omitSupersededSources(group), name => getValue(groupRecord, `choice:${name}`))
+      : null;
   const timelineSources =
     plan?.timelineIds.map(id => group.find(source => source.id === id)) ?? rankedSources;
   const timelineMeasurements = listMeasurements(timelineSources);
@@ -190,7 +193,11 @@ export function listActivityParts(group) {
   const { parts, rankedSources, groupRecord, plan, timelineMeasurements } = resolveParts(group);
   const groupCuts = listGroupCuts(groupRecord);
   return parts.map(({ id, scope, interval, record, cuts }) => {
-    const kind = resolveKind(record, listMeasurements(rankedSources), timelineMeasurements);
+    const kind = resolveKind(
+      record,
+      listMeasurements(omitSupersededSources(rankedSources)),
+      timelineMeasurements,
+    );
     kind.isCleaningDisabled = getValue(groupRecord, 'isCleaningDisabled') ?? false;
     const ignoredSeriesNames = listEntries(record, 'ignored:').map(([seriesName]) => seriesName);
     if (ignoredSeriesNames.length > 0) kind.ignoredSeriesNames = ignoredSeriesNames;

@@ -11,6 +11,7 @@ import { getEndS, getTimerTimeMs, planCut, sumRanges } from './cutTotals.js';
 import { getPeriod } from './describeSource.js';
 import { findJoinReason } from './groupSources.js';
 import { ALL_TIME, subtractIntervals, toInterval, toRange } from './intervals.js';
+import { hasComputedDistances } from './migratedSources.js';
 
 export const EMPTY_TRACK = { series: {}, laps: [] };
 
@@ -19,10 +20,6 @@ const COMPANION_SERIES_NAMES = new Map([
   ['lat', 'lon'],
   ['distM', 'speedMps'],
 ]);
-
-// Release 1 stored the distance that it computed from the positions as if a device had measured it.
-const hasComputedDistances = ({ isMigrated, deviceTotals }, series) =>
-  isMigrated && series.lat && !deviceTotals.distanceM;
 
 function omitSeries(draft, seriesName) {
   const clearedTotals = Object.fromEntries(listTotalNames(seriesName).map(name => [name, null]));
@@ -149,7 +146,8 @@ function cutRecordingReport(wholeReport, sources, cuts) {
  * totals that cutting those as well would leave, or null if it would leave no timer time.
  */
 export function* measureActivity(recipe, summariesById) {
-  const { sources, plan, cuts, groupCuts } = recipe;
+  const { plan, cuts, groupCuts } = recipe;
+  const sources = recipe.sources.filter(({ id }) => !plan || plan.sourceIds.includes(id));
   const summaries = sources.map(({ id }) => summariesById.get(id));
   const whole = plan ? yield* combineSources(sources, plan, summariesById) : summaries[0];
   const { measurement, track } = yield* cutSummary(whole, cuts);

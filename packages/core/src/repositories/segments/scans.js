@@ -38,3 +38,15 @@ export function buildActivitySearchStatements(activityIds) {
 // A pair is scanned again if a restart interrupts its job.
 export const buildEffortInsertStatements = efforts =>
   buildInsertStatements('segment_efforts', efforts, { onConflict: 'IGNORE' });
+
+const IS_VIRTUAL_SQL = `(SELECT subSport IS 'virtual' FROM activities WHERE id = activityId)`;
+
+/** Deletes the virtual efforts on those of `segmentIds` that have any other. */
+export const buildVirtualEffortDeleteStatements = segmentIds =>
+  buildStatementsForIds(
+    segmentIds,
+    placeholders => `DELETE FROM segment_efforts WHERE segmentId IN (
+        SELECT id FROM segments WHERE id IN (${placeholders}) AND EXISTS (
+          SELECT 1 FROM segment_efforts WHERE segmentId = segments.id AND NOT ${IS_VIRTUAL_SQL}))
+      AND ${IS_VIRTUAL_SQL}`,
+  );

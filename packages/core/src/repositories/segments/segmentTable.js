@@ -36,3 +36,6 @@ export const segmentTable = defineRecordTable({
     ];
   },
 });
+
+/** Release 1 did not store whether a segment is virtual. */
+export const isMigratedSegment = ({ isVirtual }) => isVirtual === null;

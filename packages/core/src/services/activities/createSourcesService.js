@@ -15,7 +15,9 @@ const choiceNameSchema = z.enum(Object.keys(CHOICE_TESTS));
 
 /** The part's origins from listOrigins, each with its best source first. */
 function listRankedOrigins({ recipe: { sources, plan } }) {
-  const getRank = ({ id }) => plan?.sourceIds.indexOf(id) ?? 0;
+  // The plan lacks a superseded source.
+  const rankedIds = [...(plan?.sourceIds ?? []), ...listIds(sources)];
+  const getRank = ({ id }) => rankedIds.indexOf(id);
   return listOrigins(sources).map(origin => origin.sort((a, b) => getRank(a) - getRank(b)));
 }
 

@@ -1,9 +1,10 @@
-import { RECALCULATION_JOB } from '../../repositories/jobs.js';
+import { RECALCULATION_JOB, REVISION_JOB } from '../../repositories/jobs.js';
 import { createActivityService } from './createActivityService.js';
 import { createDeletionServices } from './createDeletionServices.js';
 import { createDetailService } from './createDetailService.js';
 import { createRepairService } from './createRepairService.js';
 import { createSourcesService } from './createSourcesService.js';
+import { reviseMigratedSources } from './reviseMigratedSources.js';
 
 // Each batch delays other writes, and its commit makes the screens and the wear check read again.
 const RECALCULATION_BATCH_SIZE = 50;
@@ -21,6 +22,14 @@ export function createActivityServices({
     batchSize: RECALCULATION_BATCH_SIZE,
     handleJobs: activityIds =>
       recordStore.write(transaction => transaction.activities.addRecalculations(activityIds)),
+  });
+  jobQueue.registerWorker({
+    type: REVISION_JOB,
+    batchSize: RECALCULATION_BATCH_SIZE,
+    handleJobs: (sourceIds, { yieldIfDue }) =>
+      recordStore.write(transaction =>
+        reviseMigratedSources({ database, clock, yieldIfDue }, transaction, sourceIds),
+      ),
   });
   const { deleteActivities, recentlyDeleted } = createDeletionServices({
     database,

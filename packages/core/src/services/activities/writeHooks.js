@@ -1,4 +1,6 @@
 // Everything that is written together with an activity.
+import { listIds } from '@lapwing/shared/collections.js';
+import { isRevisable } from '@lapwing/shared/sources/migratedSources.js';
 import { getPositionKey } from '@lapwing/shared/sources/placeKeys.js';
 import {
   buildBestRows,
@@ -11,6 +13,7 @@ import {
   HEALTH_CHECK_JOB,
   PLACE_JOB,
   RECALCULATION_JOB,
+  REVISION_JOB,
 } from '../../repositories/jobs.js';
 import { buildPathRows } from '../../repositories/list/paths.js';
 import { buildPositionRows } from '../../repositories/segments/candidateTracks.js';
@@ -46,7 +49,7 @@ const listActivityIds = (entries, isMatch) =>
   entries.filter(isMatch).map(({ activity }) => activity.id);
 
 /**
- * Each takes the entries of a write, `{activity, previous, isRemeasured}`, and returns statements.
+ * Each takes the entries of a write, `{part, activity, previous, isRemeasured}`, and returns statements.
  * `isRemeasured` says that the rows of TRACK_TABLES are new.
  */
 export const WRITE_HOOKS = [
@@ -54,6 +57,13 @@ export const WRITE_HOOKS = [
     buildEnqueueStatements(
       RECALCULATION_JOB,
       listActivityIds(entries, ({ activity }) => activity.isStale),
+    ),
+  entries =>
+    buildEnqueueStatements(
+      REVISION_JOB,
+      entries.flatMap(({ part, previous }) =>
+        previous ? [] : listIds(part.recipe.sources.filter(isRevisable)),
+      ),
     ),
   entries => buildEnqueueStatements(PLACE_JOB, listActivityIds(entries, needsPlaceLookup)),
   entries =>

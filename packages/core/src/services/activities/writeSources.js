@@ -17,6 +17,7 @@ import {
 import { getEquipmentIds, listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
 import { describeSource, isDeletedSource } from '@lapwing/shared/sources/describeSource.js';
 import { LINK_PREFIX, listMatchKeys } from '@lapwing/shared/sources/groupSources.js';
+import { correctsMigratedSource } from '@lapwing/shared/sources/migratedSources.js';
 import { getSourceId, parseOriginKey } from '@lapwing/shared/sources/originKeys.js';
 import {
   addsSamples,
@@ -55,7 +56,10 @@ function findOtherLegs(index, originKey) {
     measuredSources.some(
       source => !source.measurement.isMigrated && getLegCount(source) === minLegCount,
     );
-  return isSameCount ? [] : measuredSources;
+  // Release 1 read the days and sports of a GPX file as one activity, which becomes the first.
+  const isUndivided = source =>
+    source.isLive && source.measurement.isMigrated && getLegCount(source) === 1;
+  return isSameCount || sources.every(isUndivided) ? [] : measuredSources;
 }
 
 /**
@@ -78,7 +82,10 @@ function locateReading(index, { id, aliasKeys, reading: { draft, measurement } }
   const isBetter =
     (draft.isListing && measurement.pointCount === 0) ||
     knownSources.every(
-      source => !source.measurement || addsSamples(measurement, source.measurement),
+      source =>
+        !source.measurement ||
+        addsSamples(measurement, source.measurement) ||
+        correctsMigratedSource(measurement, source),
     );
   const furtherId =
     stored &&

@@ -1,5 +1,5 @@
 import { isRanked, isRankedEffort } from '@lapwing/shared/activity/ranking.js';
-import { groupBy } from '@lapwing/shared/collections.js';
+import { groupBy, listIds } from '@lapwing/shared/collections.js';
 import { isVirtualSport } from '@lapwing/shared/constants/sports.js';
 import { createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
@@ -15,12 +15,13 @@ import {
   ACTIVITY_SEARCH_JOB,
   buildEffortInsertStatements,
   buildPairEnqueueStatements,
+  buildVirtualEffortDeleteStatements,
   EFFORT_SCAN_JOB,
   parsePair,
   SEEK_INDEX_JOB,
   SEGMENT_SEARCH_JOB,
 } from '../../repositories/segments/scans.js';
-import { segmentTable } from '../../repositories/segments/segmentTable.js';
+import { isMigratedSegment, segmentTable } from '../../repositories/segments/segmentTable.js';
 
 const SEARCH_BATCH_SIZE = 200;
 const SCAN_BATCH_SIZE = 300;
@@ -58,7 +59,7 @@ async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
   const matchersById = new Map(
     segments.map(({ id, sport, isVirtual, points }) => [
       id,
-      { sport, isVirtual: Boolean(isVirtual), ...createSegmentMatcher(points) },
+      { sport, isVirtual, ...createSegmentMatcher(points) },
     ]),
   );
   const pairsByActivityId = groupBy(pairs, pair => pair.activityId);
@@ -69,7 +70,7 @@ async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
     if (!isRanked(activity)) return;
     for (const { segmentId } of pairsByActivityId.get(activityId)) {
       const matcher = matchersById.get(segmentId);
-      if (matcher?.sport !== track.sport || matcher.isVirtual !== isVirtualSport(activity))
+      if (matcher?.sport !== track.sport || matcher.isVirtual === !isVirtualSport(activity))
         continue;
       for (const effort of matcher.findEfforts(track)) {
         if (isRankedEffort(activity, effort)) efforts.push({ activityId, segmentId, ...effort });
@@ -84,7 +85,7 @@ async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
       track.series.lat &&
       scanTrack(id, toPositionTrack({ ...recipe.kind, measurement }, track.series)),
   );
-  return efforts;
+  return { efforts, segments };
 }
 
 /** Keeps efforts in step with segments and activities, whichever feature writes them. */
@@ -92,13 +93,14 @@ export function registerEffortWorkers({ database, jobQueue, recordStore, activit
   /** Stores the efforts of one batch of `pairs`, and queues the rest. */
   const scanPairs = (pairs, yieldIfDue) =>
     recordStore.write(async ({ statements, topics }) => {
-      const efforts = await findEfforts(
+      const { efforts, segments } = await findEfforts(
         { database, activityReader },
         pairs.slice(0, SCAN_BATCH_SIZE),
         yieldIfDue,
       );
       statements.push(
         ...buildEffortInsertStatements(efforts),
+        ...buildVirtualEffortDeleteStatements(listIds(segments.filter(isMigratedSegment))),
         ...buildPairEnqueueStatements(pairs.slice(SCAN_BATCH_SIZE)),
       );
       topics.add('segments');

@@ -141,7 +141,7 @@ describe('efforts', () => {
     const points = getValue(previousRecord, 'points').toReversed();
     const record = writeFields(previousRecord, { points }, { timeMs: 0, deviceId: 'other' });
     await database.executeBatch([
-      ...buildRecordWriteStatements('segments', [{ record, deletedAtMs: null }]),
+      ...buildRecordWriteStatements('segments', [{ record, previousRecord, deletedAtMs: null }]),
       ...segmentTable.buildDerivedStatements([{ record, previousRecord }]),
     ]);
     expect(await readRanking()).toEqual([]);

@@ -220,6 +220,7 @@ export function buildFitDrafts(messages, builder) {
           })),
       };
     });
-  if (legs.length > 1) drafts.forEach(removeInheritedSeries);
+  if (legs.length > 1)
+    for (const draft of drafts) removeInheritedSeries(draft, draft.sportHints.statedSport?.sport);
   return drafts;
 }

@@ -14,8 +14,8 @@ const isBoundaryOnly = values =>
   !hasValues(values.subarray(BOUNDARY_POINT_COUNT, -BOUNDARY_POINT_COUNT));
 
 /** Removes from the draft of a multisport leg the series of its neighbours, and their totals. */
-export function removeInheritedSeries(draft) {
-  const hasRunningSeries = !['ride', 'swim'].includes(draft.sportHints.statedSport?.sport);
+export function removeInheritedSeries(draft, sport) {
+  const hasRunningSeries = !['ride', 'swim'].includes(sport);
   const names = Object.keys(draft.series).filter(
     name =>
       isBoundaryOnly(draft.series[name]) ||
