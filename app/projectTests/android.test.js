@@ -97,6 +97,7 @@ it('requests the permissions of its features and removes those that only librari
     'POST_NOTIFICATIONS',
     'VIBRATE',
     'WAKE_LOCK',
+    'RECEIVE_BOOT_COMPLETED',
     'BLUETOOTH',
     'BLUETOOTH_ADMIN',
     'BLUETOOTH_CONNECT',

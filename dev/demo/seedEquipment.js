@@ -1,6 +1,6 @@
 import { addMonths } from '@lapwing/shared/calc/addMonths.js';
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
-import { listItemSports } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { listItemSports } from '@lapwing/shared/equipment/activityKinds.js';
 import { DEMO_EQUIPMENT } from './demoEquipment.js';
 
 const HISTORY_MONTH_COUNT = 15;
@@ -33,7 +33,7 @@ async function replayHistory(equipment, firstItem, definition, activities) {
     await equipment.updateEquipment(equipmentId, {
       initialKm: Math.round(generation.initialKm / 10) * 10,
     });
-    if (firstItem.bikeId === null) {
+    if (firstItem.parentId === null) {
       const activityIds = generation.activities.map(({ id }) => id);
       await equipment.assignEquipment({ activityIds, equipmentIds: [equipmentId] });
     }
@@ -48,8 +48,17 @@ export async function seedEquipment({ billing, equipment, subscription }) {
   if ((await equipment.listEquipment()).length > 0) return;
   if (!(await subscription.getEntitlement()).pro) await billing.purchase();
   const startDate = toLocalDate(addMonths(Date.now(), -HISTORY_MONTH_COUNT), 0);
-  const createItem = ({ fields }, bikeId) =>
-    equipment.createEquipment({ ...fields, limitKm: null, startDate, bikeId });
+  const createItem = ({ fields }, parentId) =>
+    equipment.createEquipment({ ...fields, limitKm: null, startDate, parentId });
+
+  async function seedParts(holder, { parts = [] }, holderActivities) {
+    for (const definition of parts) {
+      const part = await createItem(definition, definition.isSpare ? null : holder.id);
+      const activities = definition.isSpare ? [] : holderActivities;
+      await replayHistory(equipment, part, definition, activities);
+      await seedParts(part, definition, activities);
+    }
+  }
 
   for (const definition of DEMO_EQUIPMENT) {
     const item = await createItem(definition);
@@ -58,9 +67,6 @@ export async function seedEquipment({ billing, equipment, subscription }) {
         listItemSports(item).includes(sport) && definition.titlePattern.test(title),
     );
     await replayHistory(equipment, item, definition, activities);
-    for (const partDefinition of definition.parts ?? []) {
-      const part = await createItem(partDefinition, item.id);
-      await replayHistory(equipment, part, partDefinition, activities);
-    }
+    await seedParts(item, definition, activities);
   }
 }

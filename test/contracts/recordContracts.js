@@ -134,6 +134,29 @@ export const foregroundServiceContract = {
 };
 
 export const notificationServiceContract = {
+  async 'schedules, replaces and cancels notifications by id'({ adapter, device }, expect) {
+    const getTimeMs = dayCount => Date.now() + dayCount * 86_400_000;
+    const values = { name: 'Chain', count: 14 };
+    const scheduleNotice = (id, dayCount) =>
+      adapter.scheduleNotification({
+        id,
+        timeMs: getTimeMs(dayCount),
+        messageKey: 'equipment:notices.forecast',
+        values,
+      });
+    expect(await scheduleNotice('refused', 1)).toBe(false);
+    await adapter.requestPermission();
+    for (const id of ['kept', 'postponed', 'cancelled'])
+      expect(await scheduleNotice(id, 1)).toBe(true);
+    await scheduleNotice('postponed', 3);
+    await adapter.cancelScheduledNotifications(['cancelled']);
+    expect(device.getNotifications()).toEqual([]);
+
+    await device.showScheduledUntil(getTimeMs(2));
+    expect(device.getNotifications()).toMatchObject([{ id: 'kept' }]);
+    expect(await adapter.listScheduledIds()).toEqual(['postponed']);
+  },
+
   async 'shows a notification only with permission'({ adapter, device }, expect) {
     const notification = { id: 'test', messageKey: 'record:writeErrors.storage_full' };
     expect(await adapter.showNotification(notification)).toBe(false);

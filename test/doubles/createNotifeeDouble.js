@@ -1,11 +1,13 @@
 const UNDETERMINED = -1;
 const ACTION_PRESS_EVENT = 2;
+const TIMESTAMP_TRIGGER_TYPE = 0;
 const DELIVERED_EVENT = 3;
 
 /** react-native-notify-kit, with the checks that make the real one throw. */
 export function createNotifeeDouble() {
   const channelIds = new Set();
   const notifications = new Map();
+  const triggersById = new Map();
   let authorizationStatus = UNDETERMINED;
   let permissionAnswer = true;
   let isTaskRunning = false;
@@ -43,6 +45,16 @@ export function createNotifeeDouble() {
       isTaskRunning = true;
       runTask(notification).then(() => (isTaskRunning = false));
     },
+    // The library validates before it returns a promise.
+    createTriggerNotification(notification, trigger) {
+      if (trigger.type !== TIMESTAMP_TRIGGER_TYPE) throw new Error('Unknown trigger type');
+      if (!(trigger.timestamp > Date.now()))
+        throw new Error("'trigger.timestamp' date must be in the future.");
+      triggersById.set(notification.id, { notification, trigger });
+      return Promise.resolve(notification.id);
+    },
+    getTriggerNotificationIds: async () => [...triggersById.keys()],
+    cancelTriggerNotifications: async ids => ids.forEach(id => triggersById.delete(id)),
     stopForegroundService: async () => void notifications.delete(findServiceNotification().id),
   };
 
@@ -50,6 +62,14 @@ export function createNotifeeDouble() {
     notifee,
     isTaskRunning: () => isTaskRunning,
     getNotifications: () => [...notifications.values()],
+    listTriggers: () => [...triggersById.values()],
+    async showScheduledUntil(timeMs) {
+      for (const [id, { notification, trigger }] of triggersById) {
+        if (trigger.timestamp > timeMs) continue;
+        triggersById.delete(id);
+        await notifee.displayNotification(notification);
+      }
+    },
     setPermissionAnswer: answer => void (permissionAnswer = answer),
     getPostCount: () => postCount,
     pressAction(index) {

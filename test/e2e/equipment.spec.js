@@ -1,17 +1,22 @@
 import { expect, test } from './fixtures.js';
 import { expectAccessible } from './pages/accessibility.js';
 import {
+  chooseOption,
   getButton,
+  getByRole,
   getDialog,
   getHeading,
+  getPanelSection,
   getText,
   getTextbox,
   getToast,
   openTab,
   pressButton,
+  reloadApp,
 } from './pages/appPage.js';
 import {
   addItem,
+  createItem,
   fillDate,
   fillItemForm,
   getItemCard,
@@ -22,6 +27,7 @@ import {
 } from './pages/equipmentPage.js';
 import { addActivities, expectTitles, getRow } from './pages/listPage.js';
 import { getPaywall, getStore, openAppAsSubscriber, openProFeature } from './pages/proPage.js';
+import { finishWatchWorkout, openWatchScreen } from './pages/watchPage.js';
 
 const buildRide = (title, dayCount, distanceM) => ({
   title,
@@ -118,4 +124,95 @@ test('linked equipment is read-only after a lapse, until the user renews', async
   await pressButton(page, 'Subscribe');
   await expect(getPaywall(page)).toBeHidden();
   await expect(getButton(page, 'Add equipment')).toBeVisible();
+});
+
+test('a rule takes trail runs to the trail shoes, and one tap corrects a workout', async ({
+  page,
+}) => {
+  await openAppAsSubscriber(page);
+  await createItem(page, { name: 'Daily trainers', type: 'shoe', defaultFor: ['run:outdoor'] });
+  await createItem(page, { name: 'Trail shoes', type: 'shoe', limitKm: 700 });
+  await addActivities(page, [
+    { subSport: 'trail', startTimeMs: getPastTimeMs(3), distanceM: 12_000 },
+  ]);
+  await openWatchScreen(page, 'Settings');
+  await pressButton(page, 'Connect Health');
+  await expect(getHeading(page, 'Up to date')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await openProFeature(page, 'Equipment');
+  await getItemCard(page, 'Trail shoes').click();
+  for (const name of ['Add rule', 'Sub-sport', 'Trail']) await pressButton(page, name);
+  await getByRole(page, 'switch', 'Add it 0 → 12 of 700 km').click();
+  await expectAccessible(page);
+  await pressButton(page, 'Save rules');
+  await expect(getButton(page, 'Activities 1 run')).toBeVisible();
+
+  // The workout's notice waits for the Undo of the rules, which a reload ends.
+  await reloadApp(page);
+  await openProFeature(page, 'Equipment');
+  await getPanelSection(page, 'Watch').getByLabel('Trail run or gravel ride').check();
+  await finishWatchWorkout(page, 'Now');
+  await expect(getToast(page).getByRole('radio', { checked: true })).toHaveText(/Trail shoes/);
+  await expect(getItemCard(page, 'Trail shoes')).toContainText('2 runs');
+  await getToast(page).getByRole('radio', { name: 'Daily trainers' }).click();
+  await expect(getItemCard(page, 'Daily trainers')).toContainText('1 run');
+});
+
+test('a wheelset is swapped for one ride, and looking ahead prices what wears out', async ({
+  page,
+}) => {
+  await openAppAsSubscriber(page);
+  const bike = await createItem(page, {
+    name: 'Road bike',
+    type: 'bike',
+    rules: [{ sport: 'ride' }],
+  });
+  await createItem(page, {
+    name: 'Winter tyre',
+    type: 'tyre',
+    bikeId: bike.id,
+    limitKm: 300,
+    price: 52,
+  });
+  await addActivities(
+    page,
+    ['Race', 'Club ride', 'Hills', 'Coast'].map((title, index) =>
+      buildRide(title, 5 + index, 56_000),
+    ),
+  );
+  await openProFeature(page, 'Equipment');
+  await getItemCard(page, 'Road bike').click();
+  const addWheelset = async name => {
+    await pressButton(page, /^Add a wheelset/);
+    await fillItemForm(page, { Name: name });
+    await pressButton(page, 'Add equipment');
+  };
+  await addWheelset('Winter wheels');
+  await expect(getButton(page, /^Winter tyre 76 km left/)).toBeVisible();
+  await expectAccessible(page);
+
+  await pressButton(page, 'Swap');
+  await addWheelset('Race wheels');
+  await chooseOption(page, 'For one ride');
+  await pressButton(page, 'Ride: Choose');
+  await getDialog(page).getByRole('button', { name: /^Race/ }).click();
+  await pressButton(page, 'Swap');
+  await expect(getButton(page, /^Winter tyre 132 km left/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getItemCard(page, 'Race wheels')).toContainText(
+    /56 km · 5 parts.*Rear tyre · 56 of/,
+  );
+
+  // The tyre's other 168 km in 12 weeks are 2 km a day, so it has 66 days left.
+  await chooseOption(page, 'In a month');
+  await expect(getText(page, '0 items')).toBeVisible();
+  await pressButton(page, 'By date');
+  await fillDate(page, 'Date', getPastDate(-70));
+  await pressButton(page, 'Done');
+  await expect(getItemCard(page, 'Winter tyre')).toContainText(
+    /52.*168 km now.*3(08|09|10) of 300 km/,
+  );
+  await expect(getText(page, 'Cost to replace').locator('..')).toContainText('52');
+  await expectAccessible(page);
 });

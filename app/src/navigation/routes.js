@@ -14,6 +14,8 @@ import { EventScreen } from '../screens/Equipment/forms/EventScreen.jsx';
 import { MoveScreen } from '../screens/Equipment/forms/MoveScreen.jsx';
 import { ReminderScreen } from '../screens/Equipment/forms/ReminderScreen.jsx';
 import { ReplaceScreen } from '../screens/Equipment/forms/ReplaceScreen.jsx';
+import { SwapScreen } from '../screens/Equipment/forms/SwapScreen.jsx';
+import { RulesScreen } from '../screens/Equipment/rules/RulesScreen.jsx';
 import { HealthImportScreen } from '../screens/HealthImport/HealthImportScreen.jsx';
 import { HistoryScreen } from '../screens/History/HistoryScreen.jsx';
 import { ImportScreen } from '../screens/Import/ImportScreen.jsx';
@@ -102,6 +104,8 @@ export const FULL_SCREENS = {
   EquipmentMove: MoveScreen,
   EquipmentReminder: ReminderScreen,
   EquipmentReplace: ReplaceScreen,
+  EquipmentRules: RulesScreen,
+  EquipmentSwap: SwapScreen,
   ExportData: ExportDataScreen,
   HealthImport: HealthImportScreen,
   Import: ImportScreen,

@@ -14,6 +14,9 @@ import { createLocale } from '../window/adapters/createLocale.js';
 const notificationService = {
   requestPermission: async () => false,
   showNotification: async () => false,
+  scheduleNotification: async () => false,
+  listScheduledIds: async () => [],
+  cancelScheduledNotifications: async () => {},
 };
 
 /** The core's adapters. The host is in the foreground while `hasWindow`. */

@@ -15,6 +15,7 @@ export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
     notificationService.subscribe,
     notificationService.getNotifications,
   );
+  const scheduledNotifications = useObservableValue(notificationService.scheduledNotifications);
   const serviceStatus = useObservableValue(foregroundService.shownStatus);
   const cues = useObservableValue(speechService.cues);
   const vibrationCount = useObservableValue(coreAdapters.vibrator.pulseCounts).length;
@@ -38,6 +39,11 @@ export function PhoneOutputSection({ coreAdapters, platformAdapters }) {
       {notifications.map(({ id, messageKey, values }) => (
         <PanelText key={id}>
           <b>{i18n.t(`${messageKey}.title`, values)}</b> {i18n.t(`${messageKey}.body`, values)}
+        </PanelText>
+      ))}
+      {scheduledNotifications.map(({ id, timeMs, messageKey, values }) => (
+        <PanelText key={id}>
+          {`Scheduled for ${new Date(timeMs).toLocaleString()}: ${i18n.t(`${messageKey}.title`, values)}`}
         </PanelText>
       ))}
       {cues.slice(-SHOWN_CUE_COUNT).map((cue, index) => (

@@ -10,6 +10,8 @@ import { PhoneOutputSection } from './PhoneOutputSection.jsx';
 import { PowerSavingSection } from './PowerSavingSection.jsx';
 import { SimulatorSection } from './SimulatorSection.jsx';
 
+const ALARM_INTERVAL_MS = 1000;
+
 const DEFAULT_SETTINGS = {
   routeName: 'streets',
   activityId: null,
@@ -51,6 +53,8 @@ export function createRecordFeature({ coreAdapters: { database, appStateMonitor 
     notificationService: createFakeNotificationService(),
   };
   connectSettings(settings, { ...coreAdapters, appStateMonitor });
+  const { clock, notificationService } = coreAdapters;
+  setInterval(() => notificationService.showScheduledUntil(clock.getTimeMs()), ALARM_INTERVAL_MS);
   const simulator = createSimulator(coreAdapters, settings);
   const renderSimulator = ({ services }) =>
     createElement(SimulatorSection, { simulator, settings, services });

@@ -24,6 +24,7 @@ export function WatchSection({ services, coreAdapters: { database, watchSimulato
   const settings = useSyncExternalStore(device.subscribeToSettings, device.getSettings);
   const [sport, setSport] = useState('run');
   const [isIndoor, setIsIndoor] = useState(false);
+  const [isOffRoad, setIsOffRoad] = useState(false);
   const [routeDelivery, setRouteDelivery] = useState('now');
   const [yearCount, setYearCount] = useState(1);
 
@@ -44,6 +45,7 @@ export function WatchSection({ services, coreAdapters: { database, watchSimulato
         onChange={setSport}
       />
       <PanelToggle label="Indoor workout" value={isIndoor} onChange={setIsIndoor} />
+      <PanelToggle label="Trail run or gravel ride" value={isOffRoad} onChange={setIsOffRoad} />
       <PanelSelect
         label="Route arrives"
         options={ROUTE_DELIVERIES}
@@ -52,7 +54,7 @@ export function WatchSection({ services, coreAdapters: { database, watchSimulato
       />
       <PanelButton
         label="Finish workout"
-        onClick={() => runAction('finishWorkout', { sport, isIndoor, routeDelivery })}
+        onClick={() => runAction('finishWorkout', { sport, isIndoor, isOffRoad, routeDelivery })}
       />
       <PanelButton label="Deliver late routes" onClick={() => runAction('deliverRoutes')} />
       <PanelButton label="Copy by a second app" onClick={() => runAction('copyLastWorkout')} />

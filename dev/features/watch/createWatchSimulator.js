@@ -23,9 +23,9 @@ export function createWatchSimulator(storage, clock) {
 
   const handlers = {
     /** `routeDelivery` is now, later or consent. */
-    finishWorkout({ sport, isIndoor, routeDelivery, nowMs }) {
+    finishWorkout({ sport, isIndoor, isOffRoad, routeDelivery, nowMs }) {
       const workout = {
-        ...simulateNonOverlappingWorkout({ sport, isIndoor }, nowMs),
+        ...simulateNonOverlappingWorkout({ sport, isIndoor, isOffRoad }, nowMs),
         needsRouteConsent: routeDelivery === 'consent' && sport !== 'strength' && !isIndoor,
       };
       finishedWorkouts.push(workout);

@@ -14,6 +14,7 @@ export const EFFORTS_BY_SPORT = {
   walk: { distanceM: 4000, speedMps: 1.45, avgHr: 102, avgCadence: 56 },
   strength: { durationS: 2500, avgHr: 118 },
 };
+const OFF_ROAD_TITLES = { run: 'Trail run', ride: 'Gravel ride' };
 const HISTORY_SPORTS = ['run', 'ride', 'run', 'strength', 'walk'];
 
 /** The route and samples of a workout that starts at `startMs` and recorded `series`. */
@@ -39,7 +40,7 @@ function convertSeries(series, startMs) {
 }
 
 /** A workout on the demo athlete's streets. The same arguments give the same workout. */
-export function simulateWorkout({ sport, endMs, isIndoor = false }) {
+export function simulateWorkout({ sport, endMs, isIndoor = false, isOffRoad = false }) {
   const createRandom = () => randomLcg(Math.abs(Math.sin(endMs)));
   const random = createRandom();
   const { distanceM: typicalDistanceM, speedMps, ...effort } = EFFORTS_BY_SPORT[sport];
@@ -62,6 +63,7 @@ export function simulateWorkout({ sport, endMs, isIndoor = false }) {
       distanceM,
       isIndoor: isIndoor || !route,
       utcOffsetS: null,
+      title: (isOffRoad && OFF_ROAD_TITLES[sport]) || null,
     };
     return buildWorkout({
       ...fields,

@@ -69,7 +69,7 @@ async function openStores(adapters, runtime) {
     activityReader: createActivityReader({ database }),
     draftSaver: createDraftSaver({ database, clock, events, recordStore }),
     pathSearch: createPathSearch({ database, dataDeletion: runtime.dataDeletion }),
-    equipmentStore: createEquipmentStore({ database, recordStore }),
+    equipmentStore: createEquipmentStore({ database, clock, recordStore }),
     healthSampleStore: createHealthSampleStore({ database, recordStore }),
     entitlementStore: createEntitlementStore({ database, clock, events }),
   };

@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import {
+  callService,
   chooseOption,
   getApp,
   getButton,
@@ -13,6 +14,10 @@ import { openManualEntry } from './listPage.js';
 export const getPastTimeMs = dayCount => Date.now() - dayCount * MILLISECONDS_PER_DAY;
 
 export const getPastDate = dayCount => new Date(getPastTimeMs(dayCount)).toISOString().slice(0, 10);
+
+/** Stores an item that started 100 days ago. */
+export const createItem = (page, fields) =>
+  callService(page, 'equipment.createEquipment', { startDate: getPastDate(100), ...fields });
 
 /** An item's card in the list. */
 export const getItemCard = (page, name) => getButton(page, new RegExp(`^${name} `));

@@ -6,7 +6,7 @@ import { createFakeSyncNetwork } from '../../fakes/createFakeSyncNetwork.js';
 import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
 import { buildDraft } from '../../support/buildDraft.js';
 import { createDesktop, pairDevices, syncPhone } from '../../support/sync/syncDevices.js';
-import { sumActivities } from './equipmentModel.js';
+import { measureUsage } from './equipmentModel.js';
 
 const RUN_COUNT = Math.ceil(Number(process.env.EQUIPMENT_MODEL_SEED_COUNT ?? 4) / 2);
 const FIRST_BUCKET_MS = 1440 * USAGE_BUCKET_MS;
@@ -28,47 +28,66 @@ const scenarioArbitrary = fc.record({
 });
 
 async function seedEquipment({ activities, equipment }, { rides, moveTimesMs, limitKm }) {
-  const createItem = async type => {
-    const item = { name: type, type, startDate: '2025-01-01', limitKm };
-    return { ...(await equipment.createEquipment(item)), moves: [] };
-  };
-  const items = [await createItem('bike'), await createItem('bike'), await createItem('chain')];
-  const [road, gravel, chain] = items;
-  for (const [index, timeMs] of [FIRST_BUCKET_MS, ...moveTimesMs].sort().entries()) {
-    const bikeId = [road.id, gravel.id][index % 2];
-    await equipment.moveParts({ placements: [{ partId: chain.id, bikeId }], timeMs });
-    chain.moves.push({ bikeId, timeMs });
-  }
-  const linkLists = [[road.id], [road.id, chain.id], [road.id, chain.id], [gravel.id]];
+  const items = [];
+  for (const type of ['bike', 'bike', 'chain', 'wheelset', 'wheelset', 'tyre'])
+    items.push(
+      await equipment.createEquipment({ name: type, type, startDate: '2025-01-01', limitKm }),
+    );
+  const [road, gravel, chain, wheelset, spareSet, tyre] = items.map(({ id }) => id);
+  const moves = [
+    { timeMs: FIRST_BUCKET_MS, placements: [{ partId: tyre, parentId: wheelset }] },
+    ...[FIRST_BUCKET_MS, ...moveTimesMs].sort().map((timeMs, index) => ({
+      timeMs,
+      placements: [chain, wheelset].map(partId => ({
+        partId,
+        parentId: [road, gravel][index % 2],
+      })),
+    })),
+  ];
+  for (const move of moves) await equipment.moveParts(move);
+  const linkLists = [
+    [road],
+    [road, chain],
+    [road, chain, spareSet],
+    [gravel],
+    [road, wheelset],
+    [road],
+  ];
   const drafts = rides.map((ride, index) =>
-    buildDraft({ source: 'manual', sport: 'ride', equipmentIds: linkLists[index % 4], ...ride }),
+    buildDraft({
+      source: 'manual',
+      sport: 'ride',
+      equipmentIds: linkLists[index % linkLists.length],
+      ...ride,
+    }),
   );
   const results = await activities.saveDrafts(drafts);
-  return { items, activities: results.map(({ activity }) => activity) };
+  return { items, moves, activities: results.map(({ activity }) => activity) };
 }
 
-function findCrossingTimeMs(model, item, fraction) {
-  const totalKm = sumActivities(model, item).km;
+function findCrossingTimeMs(model, sumActivities, item, fraction) {
+  const totalKm = sumActivities(item).km;
   const hasReached = timeMs =>
-    totalKm - sumActivities(model, item, timeMs + 1).km > item.limitKm * fraction - 1e-6;
+    totalKm - sumActivities(item, timeMs + 1).km > item.limitKm * fraction - 1e-6;
   return [...new Set(model.activities.map(ride => ride.startTimeMs))].sort().find(hasReached);
 }
 
 async function expectModelUsage({ equipment }, model) {
+  const sumActivities = measureUsage(model);
   const summaries = await equipment.listEquipment();
   for (const item of model.items) {
-    const { km, hours, count } = sumActivities(model, item);
-    const getKmBefore = timeMs => km - sumActivities(model, item, timeMs).km;
+    const { km, hours, count } = sumActivities(item);
+    const getKmBefore = timeMs => km - sumActivities(item, timeMs).km;
     expect(summaries.find(({ id }) => id === item.id)).toMatchObject({
       usedKm: expect.closeTo(km, 4),
       usedH: expect.closeTo(hours, 6),
       activityCount: count,
-      limitReachedAtMs: findCrossingTimeMs(model, item, 1) ?? null,
+      limitReachedAtMs: findCrossingTimeMs(model, sumActivities, item, 1) ?? null,
     });
 
     const { history, usageSeries } = await equipment.getEquipment(item.id);
     const warning = history.find(({ kind }) => kind === 'warning');
-    expect(warning?.timeMs).toBe(findCrossingTimeMs(model, item, 0.9));
+    expect(warning?.timeMs).toBe(findCrossingTimeMs(model, sumActivities, item, 0.9));
     for (const { timeMs, usedKm } of history.filter(event => event.moveId)) {
       expect(usedKm).toBeCloseTo(getKmBefore(timeMs), 4);
     }

@@ -1,4 +1,5 @@
 import { setImmediate as waitForPendingWork } from 'node:timers/promises';
+import { createSubscribedBillingService } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
 import { createFakeClock } from '../../fakes/createFakeClock.js';
 import { createFakeRecordAdapters } from '../../fakes/createFakeRecordAdapters.js';
@@ -15,7 +16,7 @@ function reportError(error) {
 }
 
 /** The real services on a fake phone, carried by an athlete who moves due north. */
-export async function createRecorderHarness() {
+export async function createRecorderHarness({ isSubscriber = false } = {}) {
   const clock = createFakeClock();
   clock.advanceTime(INITIAL_UPTIME_MS);
   clock.setTimeMs(Date.parse(INITIAL_TIME));
@@ -24,7 +25,8 @@ export async function createRecorderHarness() {
   const database = createFillableDatabase(await createTestDatabase(), () => isDiskFull);
   const { coreAdapters } = createFakeRecordAdapters();
   // With a store, each restart would subscribe again, which fails on a full disk.
-  const adapters = { ...coreAdapters, clock, database, reportError, billingService: undefined };
+  const billingService = isSubscriber ? createSubscribedBillingService(clock) : undefined;
+  const adapters = { ...coreAdapters, clock, database, reportError, billingService };
   const harness = await createTestServices(adapters);
 
   function emitFix({ offset, ...fields } = {}) {

@@ -71,19 +71,22 @@ function Toast({ toast }) {
   return (
     <View style={styles.column}>
       <View testID="toast" style={styles.toast}>
-        <View style={styles.fill}>
-          <NotifierRoot
-            ref={notifierRef}
-            omitGlobalMethodsHookup
-            Component={ToastMessage}
-            containerStyle={styles.notifier}
-            hideOnPress={false}
-            animationDuration={0}
-          />
+        <View style={styles.row}>
+          <View style={styles.fill}>
+            <NotifierRoot
+              ref={notifierRef}
+              omitGlobalMethodsHookup
+              Component={ToastMessage}
+              containerStyle={styles.notifier}
+              hideOnPress={false}
+              animationDuration={0}
+            />
+          </View>
+          {Boolean(toast.actionLabel) && (
+            <TextButton label={toast.actionLabel} onPress={runAction} style={styles.action} />
+          )}
         </View>
-        {Boolean(toast.actionLabel) && (
-          <TextButton label={toast.actionLabel} onPress={runAction} style={styles.action} />
-        )}
+        {toast.footer}
       </View>
     </View>
   );
@@ -138,6 +141,7 @@ export const undoLastChange = () =>
 /**
  * Shows a message that a swipe dismisses. Its button is `actionLabel`, or Undo for an async `onUndo`.
  * It replaces the visible toast unless `isQueued`, which suits notices that must not displace an Undo.
+ * `footer` is an element below the message.
  */
 export function showToast({ onUndo, isQueued = false, ...options }) {
   const { title, message, actionLabel } = options;
@@ -166,10 +170,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center' },
   toast: {
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.surfaceVariant,

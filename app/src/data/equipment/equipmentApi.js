@@ -16,11 +16,10 @@ const equipmentApi = api.injectEndpoints({
     return {
       listEquipment: defineQuery('listEquipment'),
       getEquipment: defineQuery('getEquipment'),
-      getDefaultEquipmentIds: defineQuery('getDefaultEquipmentIds'),
-      getPastActivityTotals: defineQuery(
-        'getPastActivityTotals',
-        ({ equipmentId, replacedIds }) => [equipmentId, replacedIds],
-      ),
+      getForecast: defineQuery('getForecast'),
+      getPastActivityTotals: defineQuery('getPastActivityTotals'),
+      previewRules: defineQuery('previewRules', ({ equipmentId, rules }) => [equipmentId, rules]),
+      listRuleChoices: defineQuery('listRuleChoices'),
       countMissingEquipment: defineQuery('countMissingEquipment'),
       listMissingEquipment: defineQuery('listMissingEquipment'),
       changeEquipment: build.mutation({
@@ -32,9 +31,12 @@ const equipmentApi = api.injectEndpoints({
 
 export const {
   useGetEquipmentQuery,
+  useGetForecastQuery,
   useGetPastActivityTotalsQuery,
   useListEquipmentQuery,
   useListMissingEquipmentQuery,
+  useListRuleChoicesQuery,
+  usePreviewRulesQuery,
 } = equipmentApi;
 
 /** Returns `changeEquipment(methodName, ...args)`, which calls the equipment service. */
@@ -53,14 +55,6 @@ export function useEquipmentItems() {
 export function useAttentionEntries() {
   const items = useEquipmentItems();
   return useMemo(() => groupItems(items).attention, [items]);
-}
-
-/** The items with `equipmentIds` or, if that is null, the defaults of `{sport, isIndoor, startTimeMs?}`. */
-export function useSelectedItems(equipmentIds, activity) {
-  const items = useEquipmentItems();
-  const skip = equipmentIds !== null || items.length === 0;
-  const { data: defaultIds } = equipmentApi.useGetDefaultEquipmentIdsQuery(activity, { skip });
-  return items.filter(item => (equipmentIds ?? defaultIds)?.includes(item.id));
 }
 
 export function useMissingEquipmentCount() {

@@ -13,6 +13,7 @@ import { createNotifeeDouble } from '@lapwing/test/doubles/createNotifeeDouble.j
 import { createFakeKeyValueStorage } from '@lapwing/test/fakes/createFakeKeyValueStorage.js';
 import { createFakeLocale } from '@lapwing/test/fakes/createFakeLocale.js';
 import { FAKE_SENSORS } from '@lapwing/test/fakes/createFakeSensorProvider.js';
+import { AlarmType, TriggerType } from 'react-native-notify-kit/dist/types/Trigger.js';
 import { describe, expect, it, vi } from 'vitest';
 import { i18n } from '../../i18n/i18n.js';
 import { describeCue } from '../../i18n/cueText.js';
@@ -257,6 +258,29 @@ it("escapes the user's text in an Android notification", async () => {
   await adapter.requestPermission();
   await adapter.showNotification({ id: 'test', messageKey: 'test' });
   expect(device.getNotifications()[0].title).toBe('&lt;b> &amp; co');
+});
+
+it('schedules a notice with an alarm that needs no permission for exact alarms', async () => {
+  const { adapter, device } = createNotifeeSubject(createNotificationService, 'android');
+  const timeMs = Date.now() + 60_000;
+  const values = { name: 'Chain', count: 14 };
+  await adapter.requestPermission();
+  await adapter.scheduleNotification({
+    id: 'test',
+    timeMs,
+    messageKey: 'equipment:notices.forecast',
+    values,
+  });
+  expect(device.listTriggers()).toMatchObject([
+    {
+      notification: { title: 'Replace Chain soon', body: expect.stringContaining('14 days') },
+      trigger: {
+        type: TriggerType.TIMESTAMP,
+        timestamp: timeMs,
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    },
+  ]);
 });
 
 it('speaks a split in words', async () => {

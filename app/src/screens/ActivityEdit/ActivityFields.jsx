@@ -108,10 +108,6 @@ export function MeasuredFields({ control, utcOffsetS, maxDate, distanceHint, isE
 /** `activity` is the stored one, if the form edits one. */
 export function DescriptionFields({ control, activity }) {
   const { t } = useTranslation('list');
-  const [sport, isIndoor, startTimeMs] = useWatch({
-    control,
-    name: ['sport', 'isIndoor', 'startTimeMs'],
-  });
   const { field, fieldState } = useController({ control, name: 'tags' });
   return (
     <>
@@ -122,14 +118,7 @@ export function DescriptionFields({ control, activity }) {
         onChange={field.onChange}
         errorText={getFieldErrorText(fieldState.error)}
       />
-      <EquipmentField
-        control={control}
-        name="equipmentIds"
-        activity={activity}
-        sport={sport}
-        isIndoor={isIndoor}
-        startTimeMs={startTimeMs}
-      />
+      <EquipmentField control={control} name="equipmentIds" activity={activity} />
       <EffortField control={control} />
       <RaceFields control={control} />
     </>

@@ -7,8 +7,9 @@ import { Card } from '../../components/content/Card.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { EquipmentIcon } from './EquipmentIcon.jsx';
+import { SpreadRow } from './SpreadRow.jsx';
 import { getCountContext, useWearText } from './useWearText.js';
-import { STATUS_TONES, WearBadge, WearBar } from './WearIndicators.jsx';
+import { getStatusColor, WearBadge, WearBar } from './WearIndicators.jsx';
 
 function WearProgress({ item, task }) {
   const { formatAmountParts, formatForecast, formatLimit } = useWearText();
@@ -18,7 +19,7 @@ function WearProgress({ item, task }) {
   return (
     <View style={styles.progress}>
       <WearBar task={task} />
-      <View style={styles.spread}>
+      <SpreadRow>
         <Text variant="small" color="textSecondary" style={styles.shrinking}>
           <Text variant="small" weight="bold">
             {`${[subjectName, formatAmountParts(wear.measure, wear.used).value].filter(Boolean).join(' · ')} `}
@@ -28,28 +29,18 @@ function WearProgress({ item, task }) {
         <Text
           variant="small"
           weight={isFine ? 'medium' : 'semiBold'}
-          color={isFine ? 'textSecondary' : `${STATUS_TONES[status]}Text`}
+          color={getStatusColor(task, 'textSecondary')}
         >
           {formatForecast(task)}
         </Text>
-      </View>
+      </SpreadRow>
     </View>
   );
 }
 
-/** An entry of groupItems, which opens the item. */
-export function EquipmentCard({ entry: { item, partCount, task } }) {
-  const { t } = useTranslation('equipment');
+/** A card that opens `item`. */
+export function ItemCard({ item, captionParts, trailing, children }) {
   const navigation = useNavigation();
-  const { formatDay, formatUsage } = useWearText();
-  const captionParts = [
-    task?.id === item.id ? t(`types.${item.type}`) : formatUsage(item),
-    partCount > 0
-      ? t('partCount', { count: partCount })
-      : t('activityCount', { count: item.activityCount, context: getCountContext(item) }),
-    isSpare(item) && t('onShelf'),
-    !item.retired && item.defaultFor.length > 0 && t('default'),
-  ];
   return (
     <Card
       onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: item.id })}
@@ -58,22 +49,47 @@ export function EquipmentCard({ entry: { item, partCount, task } }) {
       <View style={styles.header}>
         <EquipmentIcon item={item} size={40} />
         <View style={styles.texts}>
-          <View style={styles.spread}>
-            <Text variant="subtitle" numberOfLines={2} style={styles.shrinking}>
+          <SpreadRow>
+            <Text variant="subtitle" style={styles.shrinking}>
               {item.name}
             </Text>
-            {task && <WearBadge task={task} />}
-            {item.retired && (
-              <Badge label={t('status.retiredOn', { date: formatDay(item.retiredAtMs) })} />
-            )}
-          </View>
+            {trailing}
+          </SpreadRow>
           <Text variant="small" color="textSecondary">
             {captionParts.filter(Boolean).join(' · ')}
           </Text>
         </View>
       </View>
-      {task && <WearProgress item={item} task={task} />}
+      {children}
     </Card>
+  );
+}
+
+/** An entry of groupItems. */
+export function EquipmentCard({ entry: { item, partCount, task } }) {
+  const { t } = useTranslation('equipment');
+  const { formatDay, formatUsage } = useWearText();
+  const captionParts = [
+    task?.id === item.id ? t(`types.${item.type}`) : formatUsage(item),
+    partCount > 0
+      ? t('partCount', { count: partCount })
+      : t('activityCount', { count: item.activityCount, context: getCountContext(item) }),
+    isSpare(item) && t('onShelf'),
+    !item.retired &&
+      item.rules.length > 0 &&
+      t(item.defaultFor.length > 0 ? 'default' : 'ruleCount', { count: item.rules.length }),
+  ];
+  const retiredBadge = item.retired && (
+    <Badge label={t('status.retiredOn', { date: formatDay(item.retiredAtMs) })} />
+  );
+  return (
+    <ItemCard
+      item={item}
+      captionParts={captionParts}
+      trailing={task ? <WearBadge task={task} /> : retiredBadge}
+    >
+      {task && <WearProgress item={item} task={task} />}
+    </ItemCard>
   );
 }
 
@@ -82,12 +98,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   progress: { gap: spacing.xs },
-  spread: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   shrinking: { flexShrink: 1 },
 });

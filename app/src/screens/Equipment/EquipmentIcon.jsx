@@ -11,6 +11,7 @@ export const TYPE_ICONS = {
   tyre: 'tire',
   brakePads: 'car-brake-worn-linings',
   wheel: 'circle-double',
+  wheelset: 'circle-multiple-outline',
   other: 'toolbox-outline',
 };
 

@@ -12,6 +12,8 @@ import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { useListEquipmentQuery } from '../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../data/subscription/useEntitlement.js';
 import { EquipmentCard } from './EquipmentCard.jsx';
+import { ForecastDateChips } from './forecast/ForecastDateChips.jsx';
+import { ForecastView } from './forecast/ForecastView.jsx';
 
 function Section({ entries, isCollapsed = false, ...labelProps }) {
   if (entries.length === 0) return null;
@@ -53,6 +55,7 @@ export function EquipmentScreen({ navigation }) {
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
   const query = useListEquipmentQuery();
+  const [date, setDate] = useState(null);
   const addProps = {
     icon: 'plus',
     label: t('form.addTitle'),
@@ -79,7 +82,12 @@ export function EquipmentScreen({ navigation }) {
           </EmptyState>
         }
       >
-        {items => <EquipmentSections items={items} />}
+        {items => (
+          <>
+            <ForecastDateChips date={date} onChange={setDate} />
+            {date ? <ForecastView date={date} /> : <EquipmentSections items={items} />}
+          </>
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,7 +1,8 @@
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { listItemSports } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { listItemSports } from '@lapwing/shared/equipment/activityKinds.js';
 import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
+import { getDeviceDate } from '../../i18n/deviceTime.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 // Beyond this offset from now, a date is formatted as month and year.
@@ -32,6 +33,16 @@ export function useWearText() {
     return formatDate(timeMs, { style: isNear ? 'dayMonth' : 'monthYear' });
   }
 
+  /** A local date, with its year unless that is this one. */
+  function formatShortDate(date) {
+    const isThisYear = date.slice(0, 4) === getDeviceDate().slice(0, 4);
+    return formatDate(date, isThisYear ? { style: 'dayMonth' } : undefined);
+  }
+
+  // A price is in whichever currency the user thinks in.
+  const formatPrice = price =>
+    formatNumber(price, { fractionDigits: Number.isInteger(price) ? 0 : 2 });
+
   function formatRemaining({ status, wear: { measure, used, limit } }) {
     const amount = formatAmount(measure, Math.abs(limit - used));
     return t(status === 'replace' ? 'wear.over' : 'wear.left', { amount });
@@ -41,6 +52,7 @@ export function useWearText() {
     const { item, reminder, dueAtMs } = task;
     if (dueAtMs)
       return t(reminder ? 'wear.dueAround' : 'wear.replaceAround', { date: formatDay(dueAtMs) });
+    if (task.limitAtMs) return t(reminder ? 'wear.dueFarAhead' : 'wear.replaceFarAhead');
     if (reminder || !item.limitReachedAtMs) return formatRemaining(task);
     return t('wear.overSince', { date: formatDay(item.limitReachedAtMs) });
   }
@@ -61,7 +73,9 @@ export function useWearText() {
     formatDay,
     formatForecast,
     formatLimit,
+    formatPrice,
     formatRemaining,
+    formatShortDate,
     formatUsage,
   };
 }

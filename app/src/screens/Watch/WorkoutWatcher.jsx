@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { useServiceEvent, useServices } from '../../data/dependencies.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
+import { WorkoutEquipmentChips } from '../Equipment/linking/WorkoutEquipmentChips.jsx';
 import { formatCounts } from '../Import/importStatuses.js';
 import { formatWorkout } from './formatWorkout.js';
 
@@ -42,7 +43,8 @@ export function WorkoutWatcher() {
     else if (activity?.isMerged) showMerge(activity);
     else if (activity) {
       const message = formatWorkout(activity.title, activity, formatter);
-      showNotice({ title, message }, 'ActivityDetail', { activityId: activity.id });
+      const footer = <WorkoutEquipmentChips activityId={activity.id} />;
+      showNotice({ title, message, footer }, 'ActivityDetail', { activityId: activity.id });
     }
   }
 

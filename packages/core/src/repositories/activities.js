@@ -19,6 +19,7 @@ import { ROW_COLUMNS_SQL, toListRow } from './list/pages.js';
 const LINK_TABLES = [
   { tableName: 'activity_tags', columnName: 'tag', field: 'tags' },
   { tableName: 'activity_equipment', columnName: 'equipmentId', field: 'equipmentIds' },
+  { tableName: 'activity_chosen_slots', columnName: 'slot', field: 'chosenSlots' },
 ];
 const DISMISSAL_TABLE = {
   tableName: 'activity_dismissals',
@@ -27,16 +28,17 @@ const DISMISSAL_TABLE = {
 };
 
 // No tag or id contains a control character.
-const LINK_COLUMNS_SQL = `activities.id, updatedAtMs, ${LINK_TABLES.map(
+export const LINK_COLUMNS_SQL = `activities.id, updatedAtMs, ${LINK_TABLES.map(
   ({ tableName, columnName, field }) => `(SELECT group_concat(${columnName}, char(10))
     FROM ${tableName} link WHERE link.activityId = activities.id) AS ${field}`,
 )}`;
 
-const toLinks = ({ id, updatedAtMs, tags, equipmentIds }) => ({
+export const toLinks = ({ id, updatedAtMs, tags, equipmentIds, chosenSlots }) => ({
   id,
   updatedAtMs,
   tags: tags?.split('\n').sort() ?? [],
   equipmentIds: equipmentIds?.split('\n').sort() ?? [],
+  chosenSlots: chosenSlots?.split('\n').sort() ?? [],
 });
 
 const toActivity = row =>
@@ -153,12 +155,14 @@ function toActivityRow(storedActivity) {
 
 const toFieldsRow = activity => ({
   activityId: activity.id,
+  hardware: JSON.stringify({ deviceNames: activity.deviceNames, sensors: activity.sensors }),
   fields: JSON.stringify({
     ...activity,
     measurement: undefined,
     updatedAtMs: undefined,
     tags: undefined,
     equipmentIds: undefined,
+    chosenSlots: undefined,
   }),
 });
 

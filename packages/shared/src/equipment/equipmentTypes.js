@@ -1,9 +1,23 @@
+import { uniqBy } from 'es-toolkit/array';
 import { roundOrNull } from '../calc/rounding.js';
 import { getUnit } from '../calc/units.js';
 
-const definePartType = (partGroup, countsIndoor, limitsKm, limitsMi) => ({
+/** The fields of a source that hold its links, and those that a retirement has ended. */
+export const SLOT_PREFIX = 'equipment:';
+export const RETIRED_LINK_PREFIX = 'retiredEquipment:';
+
+/** A bike has one of each, so fitting another takes the first off. */
+export const SINGLE_PART_TYPES = ['wheelset', 'chain', 'cassette'];
+
+// Each type holds only types that come after it here, so parts can form no cycle.
+const PART_TYPES_BY_HOLDER_TYPE = {
+  bike: ['chain', 'cassette', 'chainring', 'wheelset', 'wheel', 'tyre', 'brakePads', 'other'],
+  wheelset: ['wheel', 'tyre', 'cassette', 'other'],
+  wheel: ['tyre', 'cassette', 'other'],
+};
+
+const definePartType = (countsIndoor, limitsKm, limitsMi) => ({
   sport: 'ride',
-  partGroup,
   countsIndoor,
   suggestedLimits: { metric: limitsKm, imperial: limitsMi },
 });
@@ -11,8 +25,8 @@ const definePartType = (partGroup, countsIndoor, limitsKm, limitsMi) => ({
 const NO_SUGGESTIONS = { metric: [], imperial: [] };
 
 /**
- * An activity normally has one item of an `isExclusive` type. A type with a `partGroup` is a bike
- * part. `suggestedLimits` are round numbers of each system's distance unit; the second is typical.
+ * An activity has one item of an `isExclusive` type. `suggestedLimits` are round numbers of each
+ * system's distance unit; the second is typical.
  */
 export const EQUIPMENT_TYPE_DEFINITIONS = {
   shoe: {
@@ -29,18 +43,21 @@ export const EQUIPMENT_TYPE_DEFINITIONS = {
     countsIndoor: true,
     suggestedLimits: NO_SUGGESTIONS,
   },
-  chain: definePartType('drivetrain', true, [2000, 3000, 5000], [1500, 2000, 3000]),
-  cassette: definePartType('drivetrain', true, [8000, 12_000, 16_000], [5000, 7500, 10_000]),
-  chainring: definePartType('drivetrain', true, [15_000, 25_000, 35_000], [10_000, 15_000, 20_000]),
-  tyre: definePartType('wheelsAndBrakes', false, [3000, 4000, 6000], [2000, 2500, 4000]),
-  brakePads: definePartType('wheelsAndBrakes', false, [1500, 3000, 5000], [1000, 2000, 3000]),
-  wheel: definePartType('wheelsAndBrakes', false, [20_000, 30_000], [12_000, 20_000]),
-  other: { ...definePartType('other', true), sport: 'other', suggestedLimits: NO_SUGGESTIONS },
+  chain: definePartType(true, [2000, 3000, 5000], [1500, 2000, 3000]),
+  cassette: definePartType(true, [8000, 12_000, 16_000], [5000, 7500, 10_000]),
+  chainring: definePartType(true, [15_000, 25_000, 35_000], [10_000, 15_000, 20_000]),
+  tyre: definePartType(false, [3000, 4000, 6000], [2000, 2500, 4000]),
+  brakePads: definePartType(false, [1500, 3000, 5000], [1000, 2000, 3000]),
+  wheel: definePartType(false, [20_000, 30_000], [12_000, 20_000]),
+  wheelset: {
+    ...definePartType(false),
+    isExclusive: true,
+    suggestedLimits: NO_SUGGESTIONS,
+  },
+  other: { ...definePartType(true), sport: 'other', suggestedLimits: NO_SUGGESTIONS },
 };
 
 export const EQUIPMENT_TYPES = Object.keys(EQUIPMENT_TYPE_DEFINITIONS);
-
-export const PART_GROUPS = ['drivetrain', 'wheelsAndBrakes', 'other'];
 
 export const listSuggestedLimitsKm = (type, unitSystem) =>
   EQUIPMENT_TYPE_DEFINITIONS[type].suggestedLimits[unitSystem].map(limit =>
@@ -50,21 +67,40 @@ export const listSuggestedLimitsKm = (type, unitSystem) =>
 export const isWearItem = ({ type }) =>
   EQUIPMENT_TYPE_DEFINITIONS[type].suggestedLimits !== NO_SUGGESTIONS;
 
-export const getPartGroup = ({ type }) => EQUIPMENT_TYPE_DEFINITIONS[type].partGroup;
+export const isMountable = ({ type }) => PART_TYPES_BY_HOLDER_TYPE.bike.includes(type);
 
-export const isMountable = item => Boolean(getPartGroup(item));
+/** The types that can be fitted to `holder`, the most usual first. */
+export const listPartTypes = holder => PART_TYPES_BY_HOLDER_TYPE[holder.type] ?? [];
+
+export const canHold = (holder, part) => listPartTypes(holder).includes(part.type);
+
+/** Whether `part`, where it sits on the bike itself, gives way to another wheelset. */
+export const isWheelPart = ({ type }) => ['wheelset', 'wheel', 'tyre'].includes(type);
+
+export const isExclusive = ({ type }) => Boolean(EQUIPMENT_TYPE_DEFINITIONS[type].isExclusive);
+
+/** An activity has one item in each slot. */
+export const getSlot = item => (isExclusive(item) ? item.type : item.id);
 
 /** True for two pairs of shoes or two bikes, which stand in for each other on an activity. */
 export const areAlternatives = (item, otherItem) =>
-  item.id !== otherItem.id &&
-  item.type === otherItem.type &&
-  Boolean(EQUIPMENT_TYPE_DEFINITIONS[item.type].isExclusive);
+  item.id !== otherItem.id && item.type === otherItem.type && isExclusive(item);
+
+/** `equipmentIds` with only the first for each slot. */
+export const keepOnePerSlot = (equipmentIds, items) =>
+  uniqBy(equipmentIds, id => getSlot(items.find(item => item.id === id) ?? { id, type: 'other' }));
+
+/** `equipmentIds` with `item` added and its alternatives among `items` removed. */
+export function addItemId(equipmentIds, item, items) {
+  const removedIds = items.filter(other => areAlternatives(item, other)).map(other => other.id);
+  return [...equipmentIds.filter(id => id !== item.id && !removedIds.includes(id)), item.id];
+}
 
 export const hasSameIdentity = (item, otherItem) =>
   item.type === otherItem.type && item.name.toLowerCase() === otherItem.name.toLowerCase();
 
 /** Whether an activity can be linked to `item`. A mounted part has its bike's activities. */
-export const isLinkable = item => !item.retired && item.bikeId === null;
+export const isLinkable = item => !item.retired && item.parentId === null;
 
 /** A bike part on the shelf. An item of type "other" may belong to no bike at all. */
 export const isSpare = item => isMountable(item) && item.type !== 'other' && isLinkable(item);

@@ -1,19 +1,14 @@
 // Everything here takes the results of summarizeItem.
-import { mean } from 'es-toolkit/math';
 import { compareUrgency } from './wear.js';
 
-export const listParts = (items, bike) => items.filter(item => item.bikeId === bike.id);
+/** Everything on `holder`, parts on parts included. */
+export const listParts = (items, holder) =>
+  items.filter(item => item.holderIds.includes(holder.id));
 
 export const listActiveBikes = items =>
   items
     .filter(item => item.type === 'bike' && !item.retired)
     .sort((a, b) => (`${a.startDate} ${a.name}` < `${b.startDate} ${b.name}` ? -1 : 1));
-
-/** The mean fraction of the limit over the `parts` that have one, or null if none has. */
-export function computeMeanWear(parts) {
-  const fractions = parts.flatMap(({ wear }) => (wear ? Math.min(wear.fraction, 1) : []));
-  return fractions.length > 0 ? mean(fractions) : null;
-}
 
 /**
  * The replacements and services that lie ahead for `item` and its parts, the most urgent first:
@@ -21,8 +16,8 @@ export function computeMeanWear(parts) {
  */
 export function listMaintenanceTasks(items, item) {
   const toTask = (owner, reminder) => {
-    const { id, status, wear, dueAtMs } = reminder ?? owner;
-    return { id, item: owner, reminder, status, wear, dueAtMs };
+    const { id, status, wear, limitAtMs, dueAtMs } = reminder ?? owner;
+    return { id, item: owner, reminder, status, wear, limitAtMs, dueAtMs };
   };
   return (item.retired ? [] : [item, ...listParts(items, item)])
     .flatMap(owner => [null, ...owner.reminders].map(reminder => toTask(owner, reminder)))
@@ -34,14 +29,15 @@ export function listMaintenanceTasks(items, item) {
 export const isAlert = ({ reminder, status }) =>
   reminder ? status === 'replace' : status !== 'fine';
 
-const listUnmountedItems = items => items.filter(item => item.bikeId === null);
+const listUnmountedItems = items => items.filter(item => item.parentId === null);
 
-export function listAlerts(items) {
-  return listUnmountedItems(items)
+/** The tasks of everything in use. The parts on a retired bike have none. */
+export const listAllTasks = items =>
+  listUnmountedItems(items)
     .flatMap(item => listMaintenanceTasks(items, item))
-    .filter(isAlert)
     .sort(compareUrgency);
-}
+
+export const listAlerts = items => listAllTasks(items).filter(isAlert);
 
 /** The first of `tasks` that needs attention, or else the most worn item's replacement. */
 export const findLeadingTask = tasks =>

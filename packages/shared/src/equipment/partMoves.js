@@ -1,35 +1,45 @@
-import { isMountable } from './equipmentTypes.js';
+// Everything here takes the results of summarizeItem. A `parentId` of null is the shelf.
+import { canHold, isMountable, SINGLE_PART_TYPES } from './equipmentTypes.js';
 
-// A bike has one of each, so fitting another displaces it.
-const SINGLE_PART_TYPES = ['chain', 'cassette'];
+/** The active parts that `parentId` holds itself. */
+export const listPartsAt = (items, parentId) =>
+  items.filter(item => isMountable(item) && !item.retired && item.parentId === parentId);
 
-/** The active parts on the bike with `bikeId`, or on the shelf if that is null. */
-export const listPartsAt = (items, bikeId) =>
-  items.filter(item => isMountable(item) && !item.retired && item.bikeId === bikeId);
+/** The bikes, wheelsets and wheels in use that `part` can be fitted to. */
+export const listPossibleHolders = (items, part) =>
+  items.filter(item => !item.retired && canHold(item, part));
 
-/** The chain or cassette at `bikeId` that would change places with `part`: the least used one. */
-export function findCounterpart(items, part, bikeId) {
+export const fitsLocation = (items, part, parentId) =>
+  parentId === null || listPossibleHolders(items, part).some(({ id }) => id === parentId);
+
+/** The chain, cassette or wheelset that would change places with `part`. On the shelf, the least used. */
+export function findCounterpart(items, part, parentId) {
   if (!SINGLE_PART_TYPES.includes(part.type)) return undefined;
-  return listPartsAt(items, bikeId)
-    .filter(({ type }) => type === part.type)
+  const rootId = items.find(({ id }) => id === parentId)?.holderIds.at(-1) ?? parentId;
+  return items
+    .filter(other => other.type === part.type && other.id !== part.id && !other.retired)
+    .filter(other => (other.holderIds.at(-1) ?? null) === rootId)
     .sort((a, b) => a.usedKm - b.usedKm)[0];
 }
 
-/** The one of `bikeIds`, where null is the shelf, that `part` most likely goes to. */
-export function suggestDestination(items, part, bikeIds) {
-  if (part.bikeId !== null && findCounterpart(items, part, null)) return null;
-  return bikeIds.find(bikeId => findCounterpart(items, part, bikeId)) ?? bikeIds[0] ?? null;
+/** The one of `parentIds` that `part` most likely goes to. */
+export function suggestDestination(items, part, parentIds) {
+  if (part.parentId !== null && findCounterpart(items, part, null)) return null;
+  const holdsCounterpart = id => id && findCounterpart(items, part, id)?.parentId === id;
+  return parentIds.find(holdsCounterpart) ?? parentIds[0] ?? null;
 }
 
-/** Places `parts` at `bikeId`, and the counterpart of a chain or cassette where that came from. */
-export function suggestPlacements(items, parts, bikeId) {
-  const counterparts = new Set(parts.flatMap(part => findCounterpart(items, part, bikeId) ?? []));
+/** Places `parts` at `parentId`, and each counterpart from there where they came from. */
+export function suggestPlacements(items, parts, parentId) {
+  const counterparts = new Set(parts.flatMap(part => findCounterpart(items, part, parentId) ?? []));
   return [
-    ...parts.map(part => ({ partId: part.id, bikeId })),
-    ...[...counterparts].map(part => ({ partId: part.id, bikeId: parts[0].bikeId })),
+    ...parts.map(part => ({ partId: part.id, parentId })),
+    ...[...counterparts]
+      .filter(part => part.parentId === parentId)
+      .map(part => ({ partId: part.id, parentId: parts[0].parentId })),
   ];
 }
 
-/** True for a part that is on a bike, or that could be mounted on one of `bikes`. */
-export const isMovable = (item, bikes) =>
-  item.bikeId !== null || (isMountable(item) && item.sport === 'ride' && bikes.length > 0);
+/** True for a part that is fitted, or that could be. */
+export const isMovable = (items, item) =>
+  item.parentId !== null || (item.sport === 'ride' && listPossibleHolders(items, item).length > 0);

@@ -1,7 +1,14 @@
 import { expect, it } from 'vitest';
 import { suggestDestination, suggestPlacements } from './partMoves.js';
 
-const buildPart = (id, type, bikeId, usedKm = 0) => ({ id, type, bikeId, usedKm, retired: false });
+const buildPart = (id, type, parentId, usedKm = 0) => ({
+  id,
+  type,
+  parentId,
+  holderIds: parentId ? [parentId] : [],
+  usedKm,
+  retired: false,
+});
 
 const MOUNTED_CHAIN = buildPart('mounted', 'chain', 'road', 900);
 const FRESH_CHAIN = buildPart('fresh', 'chain', null, 300);
@@ -17,8 +24,8 @@ const ITEMS = [
 it('rotates a mounted chain with the least used one on the shelf', () => {
   expect(suggestDestination(ITEMS, MOUNTED_CHAIN, ['gravel', null])).toBeNull();
   expect(suggestPlacements(ITEMS, [MOUNTED_CHAIN], null)).toEqual([
-    { partId: 'mounted', bikeId: null },
-    { partId: 'fresh', bikeId: 'road' },
+    { partId: 'mounted', parentId: null },
+    { partId: 'fresh', parentId: 'road' },
   ]);
 });
 
@@ -26,11 +33,11 @@ it('sends a spare chain to a bike that has a chain to exchange', () => {
   expect(suggestDestination(ITEMS, FRESH_CHAIN, ['gravel', 'road'])).toBe('road');
   expect(suggestPlacements(ITEMS, [FRESH_CHAIN], 'road')).toContainEqual({
     partId: 'mounted',
-    bikeId: null,
+    parentId: null,
   });
 });
 
 it('suggests no exchange for a tyre', () => {
   expect(suggestDestination(ITEMS, TYRE, ['gravel', null])).toBe('gravel');
-  expect(suggestPlacements(ITEMS, [TYRE], null)).toEqual([{ partId: 'tyre', bikeId: null }]);
+  expect(suggestPlacements(ITEMS, [TYRE], null)).toEqual([{ partId: 'tyre', parentId: null }]);
 });

@@ -1,26 +1,41 @@
-import { listOwnKinds, listUnassignedKinds } from './defaultEquipment.js';
-import { EQUIPMENT_TYPE_DEFINITIONS, listSuggestedLimitsKm } from './equipmentTypes.js';
+import { applyDefaultFor, listOwnKinds, toDefaultFor } from './activityKinds.js';
+import {
+  canHold,
+  EQUIPMENT_TYPE_DEFINITIONS,
+  isMountable,
+  listSuggestedLimitsKm,
+} from './equipmentTypes.js';
 import { listActiveBikes } from './maintenance.js';
 import { findCounterpart } from './partMoves.js';
+import { listFreeRules } from './ruleFields.js';
 
 /**
  * What the form proposes for a new item of `type` beside the existing `items`: the typical limit,
- * the defaults that no other shoes or bike hold, and for a part `bikeId` or else the only bike.
- * A second chain or cassette is a spare, since on the bike both would count each ride.
+ * the defaults that no other shoes or bike hold, and for a part `parentId` or else the only bike.
+ * A second chain, cassette or wheelset is a spare, since fitting it takes the first off. The first
+ * parts of a wheel or wheelset share its start date.
  */
-export function suggestItemFields(items, { type, sport: chosenSport, bikeId, unitSystem }) {
-  const { sport: typicalSport, countsIndoor, isExclusive } = EQUIPMENT_TYPE_DEFINITIONS[type];
-  const sport = chosenSport ?? typicalSport;
+export function suggestItemFields(
+  items,
+  { type, sport: chosenSport, parentId, unitSystem, today },
+) {
+  const { sport: typicalSport, countsIndoor } = EQUIPMENT_TYPE_DEFINITIONS[type];
+  const item = { type, sport: chosenSport ?? typicalSport };
   const bikes = listActiveBikes(items);
-  const onlyBikeId = bikes.length === 1 && sport === 'ride' ? bikes[0].id : null;
-  const targetId = bikeId ?? onlyBikeId;
+  const onlyBike = bikes.length === 1 && item.sport === 'ride' ? bikes[0] : undefined;
+  const parent = items.find(({ id }) => id === parentId) ?? onlyBike;
+  const fitsParent = parent && canHold(parent, item) && !findCounterpart(items, item, parent.id);
+  const ownRules = isMountable(item) ? [] : applyDefaultFor([], listOwnKinds(item));
+  const cameWithParent =
+    fitsParent &&
+    parent.type !== 'bike' &&
+    !items.some(other => other.parentId === parent.id && other.startDate > parent.startDate);
   return {
-    sport,
+    startDate: cameWithParent ? parent.startDate : today,
+    sport: item.sport,
     countsIndoor,
     limitKm: listSuggestedLimitsKm(type, unitSystem)[1] ?? null,
-    defaultFor: isExclusive
-      ? listUnassignedKinds(items, { type }, listOwnKinds({ type, sport }))
-      : [],
-    bikeId: isExclusive || findCounterpart(items, { type }, targetId) ? null : targetId,
+    defaultFor: toDefaultFor(listFreeRules(items, item, ownRules)),
+    parentId: fitsParent ? parent.id : null,
   };
 }

@@ -1,5 +1,6 @@
 import { addMonths } from '../calc/addMonths.js';
 import { roundOrNull } from '../calc/rounding.js';
+import { listIds } from '../collections.js';
 import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '../constants/time.js';
 import { pickItemFields } from './equipmentSchemas.js';
 import { assessWear, compareUrgency } from './wear.js';
@@ -22,13 +23,17 @@ export const toUsage = (
 export const getRecentStartMs = (item, nowMs) =>
   Math.max(nowMs - RECENT_PERIOD_MS, Date.parse(item.startDate));
 
-function computeDailyRates(item, recentTotals, nowMs) {
-  const dayCount = (nowMs - getRecentStartMs(item, nowMs)) / MILLISECONDS_PER_DAY;
-  const hasEnoughUse =
-    dayCount >= MIN_RECENT_DAY_COUNT && recentTotals.activityCount >= MIN_RECENT_ACTIVITY_COUNT;
-  if (item.retiredAtMs !== null || !hasEnoughUse) return null;
-  const { usedKm, usedH } = toUsage(recentTotals);
-  return { distance: usedKm / dayCount, time: usedH / dayCount };
+/** The rates of the first of `recentUses`, `{sinceMs, totals}`, that has enough use to predict from. */
+function computeDailyRates(recentUses, nowMs) {
+  const countDays = ({ sinceMs }) => (nowMs - sinceMs) / MILLISECONDS_PER_DAY;
+  const use = recentUses.find(
+    candidate =>
+      countDays(candidate) >= MIN_RECENT_DAY_COUNT &&
+      candidate.totals.activityCount >= MIN_RECENT_ACTIVITY_COUNT,
+  );
+  if (!use) return null;
+  const { usedKm, usedH } = toUsage(use.totals);
+  return { distance: usedKm / countDays(use), time: usedH / countDays(use) };
 }
 
 const buildGauges = ({ usedKm, usedH }, limitKm, limitH, dailyRates) => [
@@ -36,36 +41,51 @@ const buildGauges = ({ usedKm, usedH }, limitKm, limitH, dailyRates) => [
   { measure: 'time', used: usedH, limit: limitH, dailyRate: dailyRates?.time },
 ];
 
-function summarizeReminder({ reminder, sinceMs, totals }, dailyRates, nowMs) {
+function summarizeReminder({ reminder, sinceMs, totals, carriedUse }, dailyRates, nowMs) {
   const { id, name, intervalKm, intervalH, intervalMonths } = reminder;
   const countDaysUntil = timeMs => (timeMs - sinceMs) / MILLISECONDS_PER_DAY;
+  const calendarDueAtMs = intervalMonths && addMonths(sinceMs, intervalMonths);
   const calendarGauge = {
     measure: 'days',
     used: Math.max(0, countDaysUntil(nowMs)),
-    limit: intervalMonths && countDaysUntil(addMonths(sinceMs, intervalMonths)),
+    limit: intervalMonths && countDaysUntil(calendarDueAtMs),
     dailyRate: 1,
   };
   const gauges = [
-    ...buildGauges(toUsage(totals), intervalKm, intervalH, dailyRates),
+    ...buildGauges(toUsage(totals, carriedUse), intervalKm, intervalH, dailyRates),
     calendarGauge,
   ];
-  return { id, name, intervalKm, intervalH, intervalMonths, ...assessWear(gauges, nowMs) };
+  return {
+    id,
+    name,
+    intervalKm,
+    intervalH,
+    intervalMonths,
+    calendarDueAtMs,
+    ...assessWear(gauges, nowMs),
+  };
 }
 
 /**
- * The item as screens see it. `totals` and `recentTotals` are `{distanceM, movingTimeS,
- * activityCount}`, and `intervals` holds `{reminder, sinceMs, totals}` for each of its reminders.
+ * The item as screens see it. `holders` are what it is fitted to, the nearest first. `totals` are
+ * `{distanceM, movingTimeS, activityCount}`, and `intervals` has `{reminder, sinceMs, totals,
+ * carriedUse}` for each of its reminders.
  */
-export function summarizeItem(item, { bikeId, totals, recentTotals, intervals }, nowMs) {
+export function summarizeItem(item, { holders, totals, recentUses, intervals }, nowMs) {
   const usage = toUsage(totals, item);
-  const dailyRates = computeDailyRates(item, recentTotals, nowMs);
+  const dailyRates = computeDailyRates(recentUses, nowMs);
   return {
     id: item.id,
     ...pickItemFields(item),
+    rules: item.rules,
+    formerRules: item.formerRules,
+    defaultFor: item.defaultFor,
     retired: item.retiredAtMs !== null,
     retiredAtMs: item.retiredAtMs,
     predecessorId: item.predecessorId,
-    bikeId,
+    parentId: holders[0]?.id ?? null,
+    holderIds: listIds(holders),
+    bikeId: holders.find(({ type }) => type === 'bike')?.id ?? null,
     ...usage,
     activityCount: totals.activityCount,
     weeklyKm: dailyRates && dailyRates.distance * DAYS_PER_WEEK,

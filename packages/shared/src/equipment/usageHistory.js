@@ -67,18 +67,19 @@ export function listPredecessors(items, item) {
     .sort((a, b) => b.retiredAtMs - a.retiredAtMs);
 }
 
-function listMoveEvents({ items, periods }, item) {
-  const getName = id => items.find(other => other.id === id)?.name;
-  return periods.flatMap(({ moveId, partId, bikeId, fromMs }, index) => {
-    const buildEvent = (kind, name) => ({ kind, name, timeMs: fromMs, moveId });
-    if (partId === item.id) {
-      return getName(bikeId) ? buildEvent('mounted', getName(bikeId)) : buildEvent('shelved', null);
-    }
-    if (bikeId === item.id) return buildEvent('partMounted', getName(partId));
-    const previous = periods[index - 1];
-    const leftItem = previous?.partId === partId && previous.bikeId === item.id;
-    return leftItem ? buildEvent('partRemoved', getName(partId)) : [];
-  });
+function listMoveEvents({ itemsById, periodsByPartId }, item) {
+  const getName = id => itemsById.get(id).name;
+  const listPartEvents = periods =>
+    periods.flatMap(({ moveId, partId, parentId, fromMs }, index) => {
+      const previousParentId = periods[index - 1]?.parentId;
+      if (parentId === previousParentId) return [];
+      const buildEvent = (kind, name) => ({ kind, name, timeMs: fromMs, moveId });
+      if (partId === item.id)
+        return parentId ? buildEvent('mounted', getName(parentId)) : buildEvent('shelved', null);
+      if (parentId === item.id) return buildEvent('partMounted', getName(partId));
+      return previousParentId === item.id ? buildEvent('partRemoved', getName(partId)) : [];
+    });
+  return [...periodsByPartId.values()].flatMap(listPartEvents);
 }
 
 /**

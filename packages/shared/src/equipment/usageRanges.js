@@ -1,9 +1,9 @@
-// A usage range, `{linkedId, isIndoor, exceptId, fromMs, toMs}`, selects the activities that are
-// linked to `linkedId` but not to `exceptId` and start in [fromMs, toMs).
+// A usage range, `{linkedId, isIndoor, exceptIds, fromMs, toMs}`, selects the activities that are
+// linked to `linkedId` but to none of `exceptIds` and start in [fromMs, toMs).
 import { MAX_START_TIME_MS } from '../constants/limits.js';
 import { MILLISECONDS_PER_DAY } from '../constants/time.js';
 
-const END_OF_TIME_MS = MAX_START_TIME_MS + 1;
+export const END_OF_TIME_MS = MAX_START_TIME_MS + 1;
 
 /** The period of each row of `equipment_buckets`. Changing it takes a migration. */
 export const USAGE_BUCKET_MS = 14 * MILLISECONDS_PER_DAY;
@@ -26,27 +26,20 @@ export const clipToBucket = (ranges, bucketIndex) =>
 export const splitRanges = (ranges, timesMs) =>
   [0, ...timesMs].flatMap((fromMs, index) => clipRanges(ranges, fromMs, timesMs[index]));
 
-/** The disjoint ranges that count for `item`. `periods` are its own, in order. */
-export function buildUsageRanges(item, periods) {
-  const ranges = [];
-  // Most parts have no links of their own, and a rotated one would have hundreds of empty ranges.
-  const isLinked = periods.every(period => period.isPartLinked);
-  for (const isIndoor of [false, true]) {
-    const addRange = (linkedId, exceptId, fromMs, toMs) => {
-      if (fromMs >= toMs || (linkedId === item.id && !isLinked)) return;
-      ranges.push({ linkedId, isIndoor, exceptId, fromMs, toMs });
-    };
-    let unmountedFromMs = 0;
-    for (const { bikeId, fromMs, toMs } of isIndoor && !item.countsIndoor ? [] : periods) {
-      if (bikeId === null || fromMs >= toMs) continue;
-      addRange(item.id, null, unmountedFromMs, fromMs);
-      addRange(bikeId, null, fromMs, toMs);
-      addRange(item.id, bikeId, fromMs, toMs);
-      unmountedFromMs = toMs;
-    }
-    addRange(item.id, null, unmountedFromMs, END_OF_TIME_MS);
-  }
-  return ranges;
+/**
+ * The disjoint ranges that count for `item`: its own links and its `spans`. Only the items in the Set
+ * `linkedIds` have links, and leaving out the others lets the parts of a bike share their ranges.
+ */
+export function buildUsageRanges(item, spans, linkedIds) {
+  const ownSpan = { linkedId: item.id, exceptIds: [], fromMs: 0, toMs: END_OF_TIME_MS };
+  return [ownSpan, ...spans]
+    .filter(({ linkedId }) => linkedIds.has(linkedId))
+    .flatMap(span => {
+      const { linkedId, fromMs, toMs } = span;
+      const exceptIds = [...new Set(span.exceptIds)].filter(id => linkedIds.has(id)).sort();
+      const settings = span === ownSpan || item.countsIndoor ? [false, true] : [false];
+      return settings.map(isIndoor => ({ linkedId, isIndoor, exceptIds, fromMs, toMs }));
+    });
 }
 
 /**
@@ -54,7 +47,7 @@ export function buildUsageRanges(item, periods) {
  * its parts. `getSliceSpan(range)` is the `[start, end)` of the indexes of the slices that it covers.
  */
 export function sliceUsageRanges(ranges) {
-  const getKey = ({ linkedId, isIndoor, exceptId }) => `${linkedId} ${isIndoor} ${exceptId}`;
+  const getKey = ({ linkedId, isIndoor, exceptIds }) => `${linkedId} ${isIndoor} ${exceptIds}`;
   const groupsByKey = new Map();
   for (const range of ranges) {
     const key = getKey(range);

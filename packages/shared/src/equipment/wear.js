@@ -25,31 +25,34 @@ export function getGaugeStatus({ measure, used, limit }) {
 
 export const getStatusRank = status => WEAR_STATUSES.indexOf(status);
 
-function predictDueTimeMs(gauges, nowMs) {
+function predictLimitTimeMs(gauges, nowMs) {
   const remainingTimesMs = gauges
     .filter(gauge => gauge.dailyRate > 0)
     .map(({ used, limit, dailyRate }) => ((limit - used) / dailyRate) * MILLISECONDS_PER_DAY);
   const remainingMs = Math.min(...remainingTimesMs);
-  return remainingMs <= MAX_FORECAST_MS ? Math.round(nowMs + remainingMs) : null;
+  return Number.isFinite(remainingMs) ? Math.round(nowMs + remainingMs) : null;
 }
 
 /**
  * Assesses `[{measure, used, limit, dailyRate}]`. `wear` is the gauge nearest to its limit, or null
- * without one. `dueAtMs` is when the first limit will be reached, or null if that is unknown or past.
+ * without one. `limitAtMs` is when the first limit will be reached, or null if that is unknown or past.
+ * `dueAtMs` is the same, but null beyond five years.
  */
 export function assessWear(allGauges, nowMs) {
   const gauges = allGauges.filter(gauge => gauge.limit !== null);
-  if (gauges.length === 0) return { status: 'fine', wear: null, dueAtMs: null };
+  if (gauges.length === 0) return { status: 'fine', wear: null, limitAtMs: null, dueAtMs: null };
   const [{ status, wear }] = gauges
     .map(({ measure, used, limit }) => ({
       status: getGaugeStatus({ measure, used, limit }),
       wear: { measure, used, limit, fraction: used / limit },
     }))
     .sort(compareUrgency);
+  const limitAtMs = status === 'replace' ? null : predictLimitTimeMs(gauges, nowMs);
   return {
     status,
     wear: { ...wear, percent: Math.min(Math.round(wear.fraction * 100), MAX_PERCENTS[status]) },
-    dueAtMs: status === 'replace' ? null : predictDueTimeMs(gauges, nowMs),
+    limitAtMs,
+    dueAtMs: limitAtMs - nowMs <= MAX_FORECAST_MS ? limitAtMs : null,
   };
 }
 

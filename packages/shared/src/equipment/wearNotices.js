@@ -1,4 +1,16 @@
+import { listActiveBikes } from './maintenance.js';
+
 const MAX_LISTED_NAME_COUNT = 4;
+
+/** A part's name, with what holds it unless that is the only bike. */
+export function getNoticeName({ name, holderIds }, items) {
+  const holderNames = holderIds
+    .map(holderId => items.find(({ id }) => id === holderId))
+    .filter(({ type }) => type !== 'bike' || listActiveBikes(items).length > 1)
+    .slice(0, 2)
+    .map(holder => holder.name);
+  return holderNames.length > 0 ? `${name} (${holderNames.join(', ')})` : name;
+}
 
 /** One message for `notices`: the i18next key of its `title` and `body`, and their values. */
 export function describeWearNotices(notices) {

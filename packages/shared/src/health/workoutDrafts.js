@@ -1,4 +1,5 @@
 // A workout is what `healthStore.readWorkout` resolves; docs/watch.md lists its fields.
+import { listSportsInTitle } from '../formats/sportNames.js';
 import { getCoveredTimeS } from '../track/averageColumn.js';
 import { normalizePauses, sumPausedTimeS } from '../track/pauses.js';
 import { selectAmounts, sumAmounts } from './workoutSamples.js';
@@ -32,7 +33,9 @@ function buildLegDraft(workout, leg) {
     source: 'health',
     sourceId: HEALTH_SOURCE_PREFIX + leg.id,
     sport: leg.sport,
-    subSport: leg.subSport,
+    // No health store has a type for a trail run or a gravel ride, but a title can say so.
+    subSport:
+      leg.subSport ?? listSportsInTitle(title).find(({ sport }) => sport === leg.sport)?.subSport,
     customSportName: leg.customSportName,
     startTimeMs: startMs,
     isIndoor,

@@ -46,6 +46,7 @@ export function createLeg(setup, onCue) {
   const { sport, isIndoor, equipmentIds } = setup;
   const sportFields = pickSportFields(setup);
   let options = { ...DEFAULT_OPTIONS, ...setup.options };
+  let usedSensors = [];
   let status = 'recording';
   let usesLocation = !isIndoor;
   let entryTimeS = 0;
@@ -166,6 +167,7 @@ export function createLeg(setup, onCue) {
   }
 
   const entryHandlers = {
+    sensor: ({ sensor }) => void (usedSensors = [...usedSensors, sensor]),
     fix: addFix,
 
     reading({ t, values, step }) {
@@ -234,6 +236,7 @@ export function createLeg(setup, onCue) {
     getStatus: guideHost.getStatus,
     getOptions: guideHost.getOptions,
     usesLocation: () => usesLocation,
+    hasSensor: sensorId => usedSensors.some(({ id }) => id === sensorId),
     isLapTimed: laps.isTimed,
     getRoutePoints: track.getRoutePoints,
 
@@ -261,6 +264,7 @@ export function createLeg(setup, onCue) {
         ...sportFields,
         isIndoor,
         equipmentIds,
+        sensors: usedSensors,
         status,
         usesLocation,
         hasDistance: usesLocation || mark.distanceM > 0 || lastPoint !== undefined,
@@ -286,6 +290,7 @@ export function createLeg(setup, onCue) {
         title: setup.workout?.name,
         isIndoor: !usesLocation && recordingReport.usedFixCount === 0,
         equipmentIds,
+        sensors: usedSensors,
         deviceTotals: { ...mark, elapsedS: mark.t },
         hasFinalTotals: true,
         series: track.buildSeries(mark.t),

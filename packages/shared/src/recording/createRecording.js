@@ -15,6 +15,7 @@ const LEG_SUMMARY_NAMES = [
   'customSportName',
   'isIndoor',
   'equipmentIds',
+  'sensors',
   'hasDistance',
   'totals',
 ];
@@ -91,6 +92,7 @@ export function createRecording(startEntry) {
     usesLocation,
     getSport: () => transition?.setup.sport ?? leg.sport,
     getOptions: () => leg.getOptions(),
+    hasSensor: sensorId => leg.hasSensor(sensorId),
     getRoutePoints: startIndex => leg.getRoutePoints(startIndex),
 
     /** The time without entries after which a 'heartbeat', which only marks time, is due. */

@@ -4,13 +4,12 @@ import { range } from 'es-toolkit/math';
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { groupBy } from '../collections.js';
+import { applyDefaultFor, getActivityKind } from '../equipment/activityKinds.js';
+import { buildRuleValues } from '../equipment/ruleFields.js';
 import { linkLegs } from '../list/multisport.js';
-import {
-  buildCorrectionValues,
-  buildDescriptionValues,
-  buildEquipmentValues,
-} from '../sources/activityEdits.js';
+import { buildCorrectionValues, buildDescriptionValues } from '../sources/activityEdits.js';
 import { getPeriod, isManualEntry } from '../sources/describeSource.js';
+import { buildEquipmentValues } from '../sources/equipmentEdits.js';
 import { LINK_PREFIX } from '../sources/groupSources.js';
 import { getPositionKey } from '../sources/placeKeys.js';
 import { buildCropValues, toIdentity, toSourceSummary } from '../sources/readDraft.js';
@@ -50,7 +49,9 @@ function buildLivenessValues({ deleted, updatedBy }, importCount = 1) {
 const omitEmpty = values => pickBy(values, value => value !== null && value !== undefined);
 
 /** A record of a table other than activities. A default value writes no field. */
-export function convertTableRecord(record, recordType) {
+export function convertTableRecord({ bikeId: parentId, defaultFor, ...fields }, recordType) {
+  const record = { ...fields, parentId };
+  const rules = record.deleted ? [] : applyDefaultFor([], defaultFor ?? []);
   const entries = Object.entries(recordType.getDefaults()).map(([name, defaultValue]) => [
     name,
     record.deleted || isEqual(record[name], defaultValue) ? null : record[name],
@@ -58,7 +59,12 @@ export function convertTableRecord(record, recordType) {
   return mergeRecord(
     toRecord(record.id, buildLivenessValues(record), record),
     // An item that was imported and never edited has `updatedAtMs` 0.
-    toRecord(record.id, omitEmpty(Object.fromEntries(entries)), record, record.updatedAtMs || null),
+    toRecord(
+      record.id,
+      { ...omitEmpty(Object.fromEntries(entries)), ...buildRuleValues(rules) },
+      record,
+      record.updatedAtMs || null,
+    ),
   );
 }
 
@@ -169,13 +175,19 @@ export function convertActivity(activity, equipmentItems) {
 
   const emptyRecord = createRecord(id);
   const isSportSet = sport !== measurement.sport || subSport !== null;
+  const equipmentValues = buildEquipmentValues(emptyRecord, activity.equipmentIds, equipmentItems);
+  // Release 1 did not record who made a link. One that a default explains counts as a rule's.
+  const isDefault = itemId =>
+    equipmentItems
+      .find(item => item.id === itemId)
+      ?.defaultFor?.includes(getActivityKind(activity));
   const userValues = omitEmpty({
     ...buildDescriptionValues(emptyRecord, {
       ...activity,
       title: activity.editedTitle,
       place: activity.editedPlace,
     }),
-    ...buildEquipmentValues(emptyRecord, activity.equipmentIds, equipmentItems),
+    ...pickBy(equipmentValues, itemId => !isDefault(itemId)),
     ...convertCorrections(activity, measurement),
     sport: isSportSet ? { sport, subSport, customSportName: null } : null,
     isIndoor: activity.isIndoor || null,
@@ -187,6 +199,7 @@ export function convertActivity(activity, equipmentItems) {
     liveness,
     toRecord(id, { measurement, identity }, activity.measurement),
     toRecord(id, userValues, activity, getEditTimeMs(activity)),
+    toRecord(id, pickBy(equipmentValues, isDefault), activity),
     toRecord(id, positionKey ? { [`place:${positionKey}`]: lookedUpPlace } : {}, activity),
   ].reduce(mergeRecord);
 }

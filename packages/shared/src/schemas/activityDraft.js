@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { assertCount, assertPointCount } from '../formats/fileLimits.js';
 import { LapwingError } from '../LapwingError.js';
+import { MAX_SENSOR_COUNT } from '../constants/hardware.js';
 import {
   MAX_EXTRA_COUNT,
   MAX_LAP_COUNT,
@@ -18,7 +19,7 @@ import {
 import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
 import { SWIM_STROKES } from '../constants/swimStrokes.js';
 import { stepLapShape } from '../workouts/workoutSchema.js';
-import { raceSchema, rpeSchema } from './fields.js';
+import { raceSchema, rpeSchema, sensorSchema } from './fields.js';
 import { parseInput } from './parseInput.js';
 
 // An invalid value from a device becomes null instead of failing the whole draft.
@@ -88,9 +89,13 @@ export const activityDraftSchema = z.object({
   place: defineOptional(labelSchema),
   rpe: defineOptional(rpeSchema),
   race: defineOptional(raceSchema),
-  // null links the default equipment; an empty array links none.
+  // null links equipment by its rules; an empty array links none.
   equipmentIds: z.array(z.string()).nullable().default(null),
   deviceName: defineOptional(labelSchema),
+  sensors: z
+    .array(sensorSchema)
+    .overwrite(sensors => sensors.slice(0, MAX_SENSOR_COUNT))
+    .default([]),
   weatherTempC: defineOptional(z.number().min(-90).max(90)),
 
   deviceTotals: totalsSchema.prefault({}),

@@ -1,9 +1,11 @@
 // The fields that drafts, forms and synced records have in common.
 import { z } from 'zod';
+import { SENSOR_KINDS } from '../constants/hardware.js';
 import {
   MAX_DURATION_S,
   MAX_SPORT_NAME_LENGTH,
   MAX_START_TIME_MS,
+  MAX_TITLE_LENGTH,
   MIN_START_TIME_MS,
 } from '../constants/limits.js';
 
@@ -38,3 +40,10 @@ export const timeRangeSchema = z
     path: ['endS'],
     error: 'endS must exceed startS',
   });
+
+/** A sensor that measured an activity. One that is paired with the phone has no `kind`. */
+export const sensorSchema = z.object({
+  id: idSchema,
+  name: z.string().overwrite(name => name.slice(0, MAX_TITLE_LENGTH)),
+  kind: z.enum(SENSOR_KINDS).optional(),
+});

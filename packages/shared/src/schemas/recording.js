@@ -39,7 +39,7 @@ export const recordingSetupSchema = z.object({
   customSportName: customSportNameSchema.default(null),
   isIndoor: z.boolean().default(false),
   route: routePlanSchema.nullable().default(null),
-  // null links the default equipment.
+  // null links equipment by its rules.
   equipmentIds: z.array(z.string()).nullable().default(null),
   options: recordingOptionsSchema.prefault({}),
   workout: defineNullable(workoutSchema),

@@ -1,15 +1,12 @@
 // Translates changes to an activity into values for the fields of its sources.
-import { difference } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { getTagKey, normalizeTags } from '../activity/tags.js';
-import { toLocalDate } from '../calc/localTime.js';
 import { isPoolSwim, pickSportFields } from '../constants/sports.js';
-import { adaptEquipmentIds, getActivityKind } from '../equipment/defaultEquipment.js';
-import { EQUIPMENT_TYPE_DEFINITIONS, EQUIPMENT_TYPES } from '../equipment/equipmentTypes.js';
 import { hashTexts } from '../formats/createContentHasher.js';
-import { getEditTimeMs, getValue } from '../records/fields.js';
+import { getValue } from '../records/fields.js';
 import { ENTRY_TOTAL_NAMES, isManualEntry } from './describeSource.js';
-import { CORRECTION_NAMES, getEquipmentIds, getNotes, listEntries } from './deriveActivity.js';
+import { CORRECTION_NAMES, getNotes, listEntries } from './deriveActivity.js';
+import { buildEquipmentValues, planEquipmentAdaptation } from './equipmentEdits.js';
 
 const PLAIN_NAMES = ['title', 'place', 'rpe', 'race'];
 
@@ -22,28 +19,6 @@ function replaceEntries(record, prefix, entries) {
       .filter(([name, value]) => value !== getValue(record, name)),
   );
 }
-
-/**
- * An activity has one pair of shoes, bike and trainer, so their slot is the type, and choices on two
- * devices replace each other. Any other of `equipmentIds` has its id as its slot.
- */
-export function buildEquipmentValues(record, equipmentIds, items) {
-  const slots = new Map(
-    listEntries(record, 'equipment:').filter(([, id]) => equipmentIds.includes(id)),
-  );
-  for (const id of difference(equipmentIds, [...slots.values()])) {
-    const type = items.find(item => item.id === id)?.type;
-    slots.set(EQUIPMENT_TYPE_DEFINITIONS[type]?.isExclusive && !slots.has(type) ? type : id, id);
-  }
-  return replaceEntries(record, 'equipment:', slots);
-}
-
-export const NO_EXCLUSIVE_EQUIPMENT = Object.fromEntries(
-  EQUIPMENT_TYPES.filter(type => EQUIPMENT_TYPE_DEFINITIONS[type].isExclusive).map(type => [
-    `equipment:${type}`,
-    null,
-  ]),
-);
 
 /** The values for those of `changes` that describe an activity and differ from what `record` has. */
 export function buildDescriptionValues(record, changes) {
@@ -95,18 +70,9 @@ export const isEntryPart = ({ recipe: { sources, plan, cuts } }) =>
   !(plan?.timelineIds.length > 1) &&
   cuts.length === 0;
 
-/** The equipment values that follow from correcting the part's kind to `nextKind`. */
-function adaptEquipment({ record, recipe: { kind, sources } }, nextKind, items) {
-  if (getActivityKind(nextKind) === getActivityKind(kind)) return {};
-  const { startTimeMs, summary } = sources[0].measurement;
-  const localDate = toLocalDate(startTimeMs, summary.utcOffsetS);
-  const activity = { ...kind, startTimeMs, localDate, equipmentIds: getEquipmentIds(record) };
-  return buildEquipmentValues(record, adaptEquipmentIds(items, activity, nextKind), items);
-}
-
 /**
  * Returns the `edits` and `automaticValues` that apply `changes`, named as in describeActivity, to a
- * part from listActivityParts. Unless `changes` has `equipmentIds`, they follow a change of kind.
+ * part from listActivityParts. Unless `changes` has `equipmentIds`, they follow the rules.
  */
 export function planActivityEdit(part, changes, equipmentItems) {
   const { record, recipe } = part;
@@ -128,17 +94,15 @@ export function planActivityEdit(part, changes, equipmentItems) {
   const isIndoor = getNextValue('isIndoor');
   if (isIndoor !== recipe.kind.isIndoor) edits.isIndoor = isIndoor;
 
-  const automaticValues = {};
-  const equipmentValues = changes.equipmentIds
-    ? buildEquipmentValues(record, changes.equipmentIds, equipmentItems)
-    : adaptEquipment(
-        part,
-        { sport: sport.sport, isIndoor: isIndoor || isPoolSwim(sport) },
-        equipmentItems,
-      );
-  for (const [name, value] of Object.entries(equipmentValues)) {
-    const isChosen = changes.equipmentIds || getEditTimeMs(record, name) !== null;
-    (isChosen ? edits : automaticValues)[name] = value;
+  if (changes.equipmentIds) {
+    Object.assign(edits, buildEquipmentValues(record, changes.equipmentIds, equipmentItems));
+    return { edits, automaticValues: {} };
   }
-  return { edits, automaticValues };
+  const conditions = {
+    ...sport,
+    isIndoor: isIndoor || isPoolSwim(sport),
+    ...(changes.tags && { tags: changes.tags }),
+  };
+  const adaptation = planEquipmentAdaptation(part, conditions, equipmentItems);
+  return { ...adaptation, edits: { ...edits, ...adaptation.edits } };
 }

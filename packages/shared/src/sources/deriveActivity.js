@@ -1,10 +1,12 @@
 // Derives activities from a group of sources. Only measureActivity, which runs between the two
 // functions here, needs tracks. Its result stands for as long as a part's getRecipeKey does.
-import { sortBy, uniq } from 'es-toolkit/array';
+import { sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { normalizePlace } from '../activity/normalizePlace.js';
 import { roundOrNull } from '../calc/rounding.js';
+import { PHONE_DEVICE_NAME } from '../constants/hardware.js';
 import { isPoolSwim, pickSportFields } from '../constants/sports.js';
+import { SLOT_PREFIX } from '../equipment/equipmentTypes.js';
 import {
   compareTexts,
   getEditTimeMs,
@@ -241,7 +243,29 @@ export function getNotes(record) {
 
 export const getTags = record => listValues(record, 'tag:').sort();
 
-export const getEquipmentIds = record => uniq(listValues(record, 'equipment:')).sort();
+export const getEquipmentIds = record => uniq(listValues(record, SLOT_PREFIX)).sort();
+
+const getChosenSlots = record =>
+  Object.keys(record.fields)
+    .filter(name => name.startsWith(SLOT_PREFIX) && getEditTimeMs(record, name) !== null)
+    .map(name => name.slice(SLOT_PREFIX.length))
+    .sort();
+
+/** A part's links, the slots that the user has decided, and the hardware that rules can name. */
+export function describeEquipmentUse({ record, recipe: { sources } }) {
+  const measurements = sources.map(({ measurement }) => measurement);
+  const getDeviceName = ({ source, deviceName }) =>
+    source === 'recorded' ? PHONE_DEVICE_NAME : deviceName || [];
+  return {
+    equipmentIds: getEquipmentIds(record),
+    chosenSlots: getChosenSlots(record),
+    deviceNames: uniq(measurements.flatMap(getDeviceName)),
+    sensors: uniqBy(
+      measurements.flatMap(({ sensors }) => sensors ?? []),
+      ({ id }) => id,
+    ),
+  };
+}
 
 /** The fields that affect nothing but the result of deriveLinks. */
 export const LINKS_FIELD_PATTERN = /^(@\d+\/)?(tag|equipment):/;
@@ -253,6 +277,7 @@ export const deriveLinks = group =>
     updatedAtMs: getLastChangeTimeMs(group),
     tags: getTags(record),
     equipmentIds: getEquipmentIds(record),
+    chosenSlots: getChosenSlots(record),
   }));
 
 /** The activity of a part. Each `edited` value overrides a generated or measured one unless null. */
@@ -291,7 +316,7 @@ export function deriveActivity(part, measurement) {
       sources.find(source => source.measurement.multisport)?.measurement.multisport ?? null,
     notes: getNotes(record),
     tags: getTags(record),
-    equipmentIds: getEquipmentIds(record),
+    ...describeEquipmentUse({ record, recipe }),
     rpe: getValue(record, 'rpe'),
     race: getValue(record, 'race'),
     dismissals: uniq([...listEntries(record, 'dismissal:').map(([key]) => key), ...distinctIds]),

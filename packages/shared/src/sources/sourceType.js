@@ -121,6 +121,7 @@ const OPTIONAL_SHAPE = {
   'note:': z.string().max(MAX_NOTES_LENGTH),
   'tag:': z.string().max(MAX_TAG_LENGTH),
   'equipment:': recordIdSchema,
+  'retiredEquipment:': z.literal(true),
   'dismissal:': z.literal(true),
 };
 

@@ -1,16 +1,12 @@
 import { listActiveBikes } from '@lapwing/shared/equipment/maintenance.js';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/controls/Chip.jsx';
 import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 
 export function BikeSwitcher({ bikeId }) {
-  const { t } = useTranslation('equipment');
   const navigation = useNavigation();
-  const { canEdit } = useEntitlement();
   const bikes = listActiveBikes(useEquipmentItems());
+  if (bikes.every(({ id }) => id === bikeId)) return null;
   return (
     <RadioChips
       isScrollable
@@ -21,14 +17,6 @@ export function BikeSwitcher({ bikeId }) {
       }))}
       value={bikeId}
       onChange={equipmentId => navigation.replaceParams({ equipmentId })}
-    >
-      {canEdit && (
-        <Chip
-          icon="plus"
-          label={t('bike.add')}
-          onPress={() => navigation.navigate('EquipmentForm', { type: 'bike' })}
-        />
-      )}
-    </RadioChips>
+    />
   );
 }

@@ -1,11 +1,10 @@
-import { isSpare, isWearItem } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { isSpare, isWearItem, listPartTypes } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/content/Card.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
-import { NavigationBar } from '../../../components/layout/NavigationBar.jsx';
+import { Header } from '../../../components/layout/Header.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
@@ -13,11 +12,12 @@ import { ReadOnlyNotice } from '../../../components/status/ReadOnlyNotice.jsx';
 import { useEquipmentItems, useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { spacing } from '../../../theme/tokens.js';
-import { BikeOverview } from './BikeOverview.jsx';
+import { RulesSection } from '../rules/RulesSection.jsx';
+import { useLocationText } from '../useLocationText.js';
 import { BikeSwitcher } from './BikeSwitcher.jsx';
 import { DeleteItemButton } from './DeleteItemButton.jsx';
 import { HistorySection } from './HistorySection.jsx';
+import { HolderOverview, HolderTotals } from './HolderOverview.jsx';
 import { ItemActions } from './ItemActions.jsx';
 import { ItemFacts } from './ItemFacts.jsx';
 import { PredecessorsSection } from './PredecessorsSection.jsx';
@@ -25,26 +25,26 @@ import { RemindersSection } from './RemindersSection.jsx';
 import { UsageChart } from './UsageChart.jsx';
 import { WearOverview } from './WearOverview.jsx';
 
-function ItemTitle({ item }) {
+const MAX_HEADER_NAME_LENGTH = 14;
+
+const fitsHeader = ({ name }) => name.length <= MAX_HEADER_NAME_LENGTH;
+
+function getTitle(item, t) {
+  if (!item) return t('title');
+  return fitsHeader(item) ? item.name : t(`types.${item.type}`);
+}
+
+function ItemCaption({ item }) {
   const { t } = useTranslation('equipment');
   const { formatDate } = useFormatter();
-  const bike = useEquipmentItems().find(({ id }) => id === item.bikeId);
-  const values = {
-    start: formatDate(item.startDate),
-    end: formatDate(item.retiredAtMs),
-    bikeName: bike?.name,
-  };
+  const location = useLocationText()(item);
+  const values = { start: formatDate(item.startDate), end: formatDate(item.retiredAtMs), location };
   const unmountedKey = isSpare(item) ? 'onShelf' : 'detail.since';
-  const activeKey = bike ? 'detail.onBike' : unmountedKey;
+  const activeKey = location ? 'detail.location' : unmountedKey;
   return (
-    <View style={styles.title}>
-      <Text role="heading" variant="headline" style={styles.name}>
-        {item.name}
-      </Text>
-      <Text variant="small" color="textSecondary" style={styles.name}>
-        {t(item.retired ? 'detail.period' : activeKey, values)}
-      </Text>
-    </View>
+    <Text variant="small" color="textSecondary">
+      {t(item.retired ? 'detail.period' : activeKey, values)}
+    </Text>
   );
 }
 
@@ -79,24 +79,33 @@ function MissingLimitNotice({ item }) {
 
 function ItemDetail({ item }) {
   const { canEdit } = useEntitlement();
-  const isBike = item.type === 'bike';
-  const hasGauge = !isBike || item.wear !== null;
+  const isAssembly = item.type === 'bike' || item.type === 'wheelset';
+  const hasGauge = !isAssembly || item.wear !== null;
+  const overview = listPartTypes(item).length > 0 && <HolderOverview holder={item} />;
   return (
     <>
-      {isBike && <BikeSwitcher bikeId={item.id} />}
-      <ItemTitle item={item} />
+      {item.type === 'bike' && <BikeSwitcher bikeId={item.id} />}
+      {!fitsHeader(item) && (
+        <Text role="heading" aria-level={2} variant="title">
+          {item.name}
+        </Text>
+      )}
+      {(item.type !== 'bike' || item.retired) && <ItemCaption item={item} />}
       {item.retired && <SuccessorNotice item={item} />}
       {canEdit && <MissingLimitNotice item={item} />}
-      {isBike && <BikeOverview bike={item} />}
+      {isAssembly && <HolderTotals holder={item} />}
+      {isAssembly && overview}
       {(hasGauge || item.activityCount > 0) && (
         <Card>{hasGauge ? <WearOverview item={item} /> : <UsageChart item={item} />}</Card>
       )}
-      {canEdit && !isBike && <ItemActions item={item} />}
+      {canEdit && item.type !== 'bike' && <ItemActions item={item} />}
+      {!isAssembly && overview}
+      <RulesSection item={item} />
       <RemindersSection item={item} />
       <ItemFacts item={item} />
       <PredecessorsSection item={item} />
       <HistorySection item={item} />
-      {canEdit && isBike && <ItemActions item={item} />}
+      {canEdit && item.type === 'bike' && <ItemActions item={item} />}
       {canEdit && <DeleteItemButton item={item} />}
     </>
   );
@@ -110,7 +119,7 @@ export function EquipmentDetailScreen({ navigation, route }) {
   return (
     <Screen
       header={
-        <NavigationBar title={t(query.data?.type === 'bike' ? 'bike.title' : 'title')}>
+        <Header hasBackButton title={getTitle(query.data, t)}>
           {canEdit && query.isSuccess && (
             <IconButton
               icon="pencil-outline"
@@ -118,7 +127,7 @@ export function EquipmentDetailScreen({ navigation, route }) {
               onPress={() => navigation.navigate('EquipmentForm', { equipmentId })}
             />
           )}
-        </NavigationBar>
+        </Header>
       }
     >
       <ReadOnlyNotice />
@@ -126,14 +135,3 @@ export function EquipmentDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-  name: { flexShrink: 1 },
-});

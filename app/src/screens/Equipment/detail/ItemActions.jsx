@@ -1,4 +1,3 @@
-import { listActiveBikes } from '@lapwing/shared/equipment/maintenance.js';
 import { isMovable } from '@lapwing/shared/equipment/partMoves.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +5,20 @@ import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEquipmentAction } from '../useEquipmentAction.js';
 
-/** Replace, Move and Retire, or Bring back. `onAction` is called before any of them. */
+/** Swap, Replace, Move and Retire, or Bring back. `onAction` is called before any of them. */
 export function ItemActions({ item, onAction }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
-  const bikes = listActiveBikes(useEquipmentItems());
+  const canMove = isMovable(useEquipmentItems(), item);
   const runAction = useEquipmentAction();
   const { id: equipmentId, name } = item;
 
-  const openForm = routeName => () => {
-    onAction?.();
-    navigation.navigate(routeName, { equipmentId });
-  };
+  const openForm =
+    (routeName, params = { equipmentId }) =>
+    () => {
+      onAction?.();
+      navigation.navigate(routeName, params);
+    };
   const changeItem = (messageKey, methodName) => () => {
     onAction?.();
     runAction(t(messageKey, { name }), methodName, equipmentId);
@@ -35,6 +36,16 @@ export function ItemActions({ item, onAction }) {
   }
   return (
     <>
+      {item.type === 'wheelset' && canMove && (
+        <Button
+          icon="swap-horizontal"
+          label={t(item.bikeId ? 'swap.action' : 'swap.fit')}
+          onPress={openForm(
+            'EquipmentSwap',
+            item.bikeId ? { bikeId: item.bikeId } : { wheelsetId: item.id },
+          )}
+        />
+      )}
       {item.type !== 'bike' && (
         <Button
           variant={item.status === 'fine' ? 'tonal' : 'primary'}
@@ -44,7 +55,7 @@ export function ItemActions({ item, onAction }) {
         />
       )}
       <ButtonRow>
-        {isMovable(item, bikes) && (
+        {canMove && (
           <Button
             variant="tonal"
             icon="swap-horizontal"

@@ -1,7 +1,5 @@
-import { parseActivityKind } from '@lapwing/shared/equipment/defaultEquipment.js';
 import { isLinkable, isSpare } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
-import { groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
@@ -11,23 +9,12 @@ import { PastActivitiesOffer } from './PastActivitiesOffer.jsx';
 
 const SMALL_COST = 0.1;
 
-/** Such as "Run · Walk (outdoor)". */
-function describeDefaults(activityKinds, t) {
-  const kindsBySport = groupBy(activityKinds.map(parseActivityKind), kind => kind.sport);
-  const describeSport = ([{ sport, isIndoor }, otherKind]) =>
-    otherKind
-      ? t(`sports.${sport}`)
-      : t(isIndoor ? 'detail.indoorSport' : 'detail.outdoorSport', { sport: t(`sports.${sport}`) });
-  return Object.values(kindsBySport).map(describeSport).join(' · ');
-}
-
 /** Opens the item's activities. For one that gets none by itself, it opens those to choose from. */
 function ActivitiesRow({ item }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const count = item.activityCount;
-  const needsChoice =
-    count === 0 && item.defaultFor.length === 0 && isLinkable(item) && !isSpare(item);
+  const needsChoice = count === 0 && item.rules.length === 0 && isLinkable(item) && !isSpare(item);
   const filter = needsChoice ? { sports: [item.sport] } : { equipmentIds: [item.id] };
   return (
     <ListRow
@@ -57,9 +44,6 @@ export function ItemFacts({ item }) {
       <ListCard>
         <ActivitiesRow item={item} />
         <PastActivitiesOffer item={item} />
-        {!item.retired && item.defaultFor.length > 0 && (
-          <ListRow title={t('detail.defaultFor')} value={describeDefaults(item.defaultFor, t)} />
-        )}
         <ListRow
           title={t('detail.distance')}
           value={formatMeasure('distance', item.usedKm, item.limitKm)}

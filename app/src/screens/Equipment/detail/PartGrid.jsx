@@ -1,31 +1,32 @@
-import { getPartGroup, PART_GROUPS } from '@lapwing/shared/equipment/equipmentTypes.js';
-import { Fragment } from 'react';
+import { EQUIPMENT_TYPES } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/content/Card.jsx';
-import { Footnote } from '../../../components/content/Footnote.jsx';
 import { Icon } from '../../../components/content/Icon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
-import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { createStyles } from '../../../theme/createStyles.js';
-import { useWearText } from '../useWearText.js';
-import { STATUS_ICONS, STATUS_TONES, WearBar } from '../WearIndicators.jsx';
+import { getStatusColor, PartStatusText, STATUS_ICONS, WearBar } from '../WearIndicators.jsx';
+
+// In characters, for a tile that takes a third or half of a phone's width.
+const THIRD_LINE_LENGTH = 10;
+const HALF_LINE_LENGTH = 14;
+const MAX_NAME_LINE_COUNT = 3;
 
 function PartTile({ part, onPress }) {
   const { t } = useTranslation('equipment');
   const styles = useStyles();
-  const { formatRemaining, formatUsage } = useWearText();
   const { name, status, wear } = part;
-  const isServiceDue = part.reminders.some(reminder => reminder.status === 'replace');
-  const statusColor = `${STATUS_TONES[status]}Text`;
   return (
     <Card onPress={onPress} style={[styles.tile, styles[status]]}>
       <View style={styles.tileHeader}>
-        <Text variant="small" weight="bold" numberOfLines={2} style={styles.name}>
+        <Text variant="small" weight="bold" style={styles.name}>
           {name}
         </Text>
-        {status !== 'fine' && <Icon name={STATUS_ICONS[status]} size={16} color={statusColor} />}
+        {status !== 'fine' && (
+          <Icon name={STATUS_ICONS[status]} size={16} color={getStatusColor(part)} />
+        )}
       </View>
       {wear && (
         <Text variant="title">
@@ -36,52 +37,42 @@ function PartTile({ part, onPress }) {
         </Text>
       )}
       <WearBar task={part} height={4} />
-      {status === 'replace' || isServiceDue ? (
-        <Text variant="caption" weight="bold" color="dangerText">
-          {t(status === 'replace' ? 'status.replace' : 'serviceStatus.replace')}
-        </Text>
-      ) : (
-        <Text variant="caption" color="textSecondary">
-          {wear ? formatRemaining(part) : formatUsage(part)}
-        </Text>
-      )}
+      <PartStatusText part={part} />
     </Card>
   );
 }
 
-/** The parts of a bike by group. Without `onAddPart`, none can be added. */
-export function PartGrid({ parts, onPartPress, onAddPart }) {
-  const { t } = useTranslation('equipment');
-  const styles = useStyles();
-  const cellStyle = useIsNarrow() ? styles.halfCell : styles.thirdCell;
-  const addProps = { actionLabel: onAddPart && t('bike.addPart'), onActionPress: onAddPart };
-  if (parts.length === 0) {
-    return (
-      <>
-        <SectionLabel title={t('bike.parts')} {...addProps} />
-        <Footnote message={t('bike.noParts')} />
-      </>
+/** As many columns as show each name whole, in a few lines and without breaking a word. */
+function countColumns(parts, isNarrow) {
+  const fitsLine = lineLength =>
+    parts.every(
+      ({ name }) =>
+        name.length <= lineLength * MAX_NAME_LINE_COUNT &&
+        name.split(' ').every(word => word.length <= lineLength),
     );
-  }
-  const listGroupParts = group => parts.filter(part => getPartGroup(part) === group);
-  return PART_GROUPS.filter(group => listGroupParts(group).length > 0).map((group, index) => (
-    <Fragment key={group}>
-      <SectionLabel title={t(`partGroups.${group}`)} {...(index === 0 && addProps)} />
-      <View style={styles.grid}>
-        {listGroupParts(group).map(part => (
-          <View key={part.id} style={cellStyle}>
-            <PartTile part={part} onPress={() => onPartPress(part)} />
-          </View>
-        ))}
-      </View>
-    </Fragment>
-  ));
+  if (!isNarrow && fitsLine(THIRD_LINE_LENGTH)) return 3;
+  return fitsLine(HALF_LINE_LENGTH) ? 2 : 1;
+}
+
+const getTypeRank = ({ type }) => EQUIPMENT_TYPES.indexOf(type);
+
+export function PartGrid({ parts, onPartPress }) {
+  const styles = useStyles();
+  const width = `${Math.floor(10_000 / countColumns(parts, useIsNarrow())) / 100}%`;
+  return (
+    <View style={styles.grid}>
+      {sortBy(parts, [getTypeRank, part => part.name]).map(part => (
+        <View key={part.id} style={[styles.cell, { width }]}>
+          <PartTile part={part} onPress={() => onPartPress(part)} />
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xxs },
-  halfCell: { width: '50%', padding: spacing.xxs },
-  thirdCell: { width: '33.33%', padding: spacing.xxs },
+  cell: { padding: spacing.xxs },
   tile: { flexGrow: 1, gap: spacing.xxs, padding: 10, borderRadius: radii.input },
   warning: { borderColor: colors.warning },
   replace: { borderColor: colors.danger },

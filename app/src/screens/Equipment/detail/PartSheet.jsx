@@ -1,4 +1,3 @@
-import { getPartGroup } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/content/ListRow.jsx';
@@ -10,6 +9,7 @@ import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useLocationText } from '../useLocationText.js';
 import { HistoryRows } from './HistoryRows.jsx';
 import { ItemActions } from './ItemActions.jsx';
 import { RemindersSection } from './RemindersSection.jsx';
@@ -17,11 +17,12 @@ import { WearOverview } from './WearOverview.jsx';
 
 const EVENT_COUNT = 3;
 
-export function PartSheet({ bike, part, onClose }) {
+export function PartSheet({ part, onClose }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const { canEdit } = useEntitlement();
   const query = useGetEquipmentQuery(part.id);
+  const describeLocation = useLocationText();
   const isNarrow = useIsNarrow();
   const openDetail = () => {
     onClose();
@@ -30,7 +31,7 @@ export function PartSheet({ bike, part, onClose }) {
   return (
     <BottomSheet
       isVisible
-      label={`${bike.name} · ${t(`partGroups.${getPartGroup(part)}`)}`}
+      label={describeLocation(part)}
       title={part.name}
       headerAction={
         isNarrow ? (

@@ -14,12 +14,13 @@ import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useEquipmentAction } from '../useEquipmentAction.js';
 import { getCountContext, useWearText } from '../useWearText.js';
 
-function useOfferMessage(item, totals, replacedIds) {
+function useOfferMessage(item, totals) {
   const { t } = useTranslation('equipment');
   const { formatDate } = useFormatter();
   const { formatAmount } = useWearText();
-  const replacedItems = useEquipmentItems().filter(({ id }) => replacedIds.includes(id));
+  const items = useEquipmentItems();
   if (!totals) return null;
+  const replacedItems = items.filter(({ id }) => totals.replacedIds.includes(id));
   const addedUsage = toUsage(totals);
   const measure = getPrimaryMeasure({ ...item, ...addedUsage });
   const { used } = MEASURE_FIELDS[measure];
@@ -37,21 +38,15 @@ function useOfferMessage(item, totals, replacedIds) {
   return sentences.filter(Boolean).join(' ');
 }
 
-/**
- * A row that links the matching past activities. The route's `offersLinking` opens its dialog, and
- * its `replacedIds` are the items from which `item` has just taken a default.
- */
+/** A row that links the matching past activities. The route's `offersLinking` opens its dialog. */
 export function PastActivitiesOffer({ item }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
-  const { offersLinking: isDialogOpen = false, replacedIds = [] } = useRoute().params;
+  const { offersLinking: isDialogOpen = false } = useRoute().params;
   const { canEdit } = useEntitlement();
-  const { currentData: totals } = useGetPastActivityTotalsQuery(
-    { equipmentId: item.id, replacedIds },
-    { skip: !canEdit },
-  );
+  const { currentData: totals } = useGetPastActivityTotalsQuery(item.id, { skip: !canEdit });
   const count = totals?.activityCount;
-  const message = useOfferMessage(item, totals, replacedIds);
+  const message = useOfferMessage(item, totals);
   const runAction = useEquipmentAction();
   const [isLinking, setIsLinking] = useState(false);
   // With nothing to link the offer ends, or it would open when an activity next matches.
@@ -63,7 +58,7 @@ export function PastActivitiesOffer({ item }) {
   const setDialogOpen = offersLinking => navigation.setParams({ offersLinking });
   const linkActivities = async () => {
     setIsLinking(true);
-    await runAction(t('assign.linked', { count }), 'linkPastActivities', item.id, replacedIds);
+    await runAction(t('assign.linked', { count }), 'linkPastActivities', item.id);
     setIsLinking(false);
     setDialogOpen(false);
   };

@@ -32,7 +32,9 @@ function WearForecast({ item, measure }) {
           <Metric caption={t('detail.replaceAround')} value={formatDay(dueAtMs)} />
         )}
       </MetricRow>
-      {dueAtMs === null && status !== 'replace' && <Footnote message={t('detail.noForecast')} />}
+      {dueAtMs === null && status !== 'replace' && (
+        <Footnote message={t(item.limitAtMs ? 'detail.farForecast' : 'detail.noForecast')} />
+      )}
     </>
   );
 }

@@ -1,10 +1,10 @@
 import {
-  listActivityKinds,
+  applyDefaultFor,
+  getActivityKind,
   listCandidateSports,
   listOwnKinds,
-  parseActivityKind,
-  releaseDefaults,
-} from '@lapwing/shared/equipment/defaultEquipment.js';
+} from '@lapwing/shared/equipment/activityKinds.js';
+import { listHandoverNames } from '@lapwing/shared/equipment/ruleFields.js';
 import { xor } from 'es-toolkit/array';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +15,9 @@ import { SwitchRow } from '../../../components/controls/SwitchRow.jsx';
 
 function SportRow({ sport, activityKinds, onChange }) {
   const { t } = useTranslation('equipment');
-  const renderChip = kind => {
-    const label = t(parseActivityKind(kind).isIndoor ? 'form.indoor' : 'form.outdoor');
+  const renderChip = isIndoor => {
+    const kind = getActivityKind({ sport, isIndoor });
+    const label = t(isIndoor ? 'form.indoor' : 'form.outdoor');
     const isSelected = activityKinds.includes(kind);
     return (
       <Chip
@@ -34,7 +35,7 @@ function SportRow({ sport, activityKinds, onChange }) {
     <ListRow
       leading={<SportIcon sport={sport} />}
       title={t(`sports.${sport}`)}
-      trailing={<ChipRow>{listActivityKinds(sport).map(renderChip)}</ChipRow>}
+      trailing={<ChipRow>{[false, true].map(renderChip)}</ChipRow>}
     />
   );
 }
@@ -44,15 +45,13 @@ export function DefaultsField({ control, equipmentId, items }) {
   const { t } = useTranslation('equipment');
   const { field } = useController({ control, name: 'defaultFor' });
   const [type, sport] = useWatch({ control, name: ['type', 'sport'] });
-  const item = { id: equipmentId, type, sport, defaultFor: field.value };
+  const item = { id: equipmentId, type, sport, rules: applyDefaultFor([], field.value) };
   const isDefault = field.value.length > 0;
-  const names = releaseDefaults(items, item)
-    .map(released => items.find(({ id }) => id === released.id).name)
-    .join(', ');
+  const names = listHandoverNames(items, item, item.rules).join(', ');
   return (
     <>
       <SwitchRow
-        title={t('form.isDefault')}
+        title={t('form.isDefault', { sport: t(`sports.${sport}`) })}
         caption={t(names ? 'form.defaultTakeover' : 'form.defaultHint', { names })}
         value={isDefault}
         onChange={isOn => field.onChange(isOn ? listOwnKinds(item) : [])}

@@ -1,6 +1,4 @@
-import { listIds } from '@lapwing/shared/collections.js';
-import { releaseDefaults } from '@lapwing/shared/equipment/defaultEquipment.js';
-import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { findCounterpart } from '@lapwing/shared/equipment/partMoves.js';
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +12,6 @@ import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { NumberField } from '../../../components/form/NumberField.jsx';
 import { SwitchField } from '../../../components/form/SwitchField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
-import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import { useChangeEquipment } from '../../../data/equipment/equipmentApi.js';
 import { DefaultsField } from './DefaultsField.jsx';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
@@ -23,25 +20,34 @@ import { TypeField } from './TypeField.jsx';
 import { UsageFields } from './UsageFields.jsx';
 import { useItemForm } from './useItemForm.js';
 import { useLocationOptions } from './useLocationOptions.js';
+import { useNotificationRequest } from './useNotificationRequest.js';
+import { useWheelsetParts } from './useWheelsetParts.jsx';
+
+const FIELD_NAMES_BY_ERROR_CODE = {
+  equipment_start_after_retirement: 'startDate',
+  equipment_start_after_service: 'startDate',
+};
 
 function ItemForm({ title, items, item, preset }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const changeEquipment = useChangeEquipment();
   const sportOptions = useSportOptions();
-  const locationOptions = useLocationOptions(items);
   const { form, applySuggestions } = useItemForm({ items, item, ...preset });
   const { control } = form;
-  const [type, chosenBikeId, defaultFor] = useWatch({
+  const [type, chosenParentId, defaultFor] = useWatch({
     control,
-    name: ['type', 'bikeId', 'defaultFor'],
+    name: ['type', 'parentId', 'defaultFor'],
   });
-  const isPart = isMountable({ type });
-  const bikeId = isPart ? (item?.bikeId ?? chosenBikeId ?? null) : null;
-  const canBeMounted = isPart && locationOptions.length > 1;
+  const locationOptions = useLocationOptions(items, { type });
+  const chosenOption = locationOptions.find(({ value }) => value === chosenParentId);
+  const parentId = item?.parentId ?? chosenOption?.value ?? null;
+  const canBeMounted = locationOptions.length > 1;
+  const displacedPart = parentId && findCounterpart(items, { type }, parentId);
+  const wheelsetParts = useWheelsetParts(items, parentId);
+  const isNewWheelset = !item && type === 'wheelset';
 
-  const requestNotificationPermission = () =>
-    void changeEquipment('requestNotificationPermission').catch(showErrorToast);
+  const requestNotificationPermission = useNotificationRequest();
 
   async function updateItem(values, changes) {
     await changeEquipment('updateEquipment', item.id, changes);
@@ -51,15 +57,12 @@ function ItemForm({ title, items, item, preset }) {
   }
 
   async function createItem(values) {
-    const { id } = await changeEquipment('createEquipment', { ...values, bikeId });
+    const input = { ...values, parentId, ...(isNewWheelset && wheelsetParts.values) };
+    const { id } = await changeEquipment('createEquipment', input);
     requestNotificationPermission();
-    if (bikeId) navigation.goBack();
-    else
-      navigation.replace('EquipmentDetail', {
-        equipmentId: id,
-        offersLinking: !canBeMounted || values.sport !== 'ride',
-        replacedIds: listIds(releaseDefaults(items, values)),
-      });
+    const offersLinking = !canBeMounted || values.sport !== 'ride';
+    if (parentId || preset.isSpare) navigation.goBack();
+    else navigation.replace('EquipmentDetail', { equipmentId: id, offersLinking });
   }
 
   return (
@@ -67,6 +70,7 @@ function ItemForm({ title, items, item, preset }) {
       form={form}
       title={title}
       submitLabel={item ? undefined : title}
+      fieldNamesByErrorCode={FIELD_NAMES_BY_ERROR_CODE}
       onSubmit={item ? updateItem : createItem}
     >
       <TypeField control={control} onChange={nextType => applySuggestions({ type: nextType })} />
@@ -84,12 +88,18 @@ function ItemForm({ title, items, item, preset }) {
       {canBeMounted && !item && (
         <ChoiceField
           control={control}
-          name="bikeId"
+          name="parentId"
           label={t('form.location')}
-          hint={bikeId && t('form.locationHint')}
+          hint={
+            parentId &&
+            t(displacedPart ? 'form.displacementHint' : 'form.locationHint', {
+              name: displacedPart?.name,
+            })
+          }
           options={locationOptions}
         />
       )}
+      {isNewWheelset && wheelsetParts.field}
       <LimitCard form={form} />
       <UsageFields
         control={control}
@@ -107,7 +117,7 @@ function ItemForm({ title, items, item, preset }) {
             caption={t('form.countsIndoorHint')}
           />
         )}
-        {(bikeId === null || defaultFor.length > 0) && (
+        {(parentId === null || defaultFor.length > 0) && (
           <DefaultsField control={control} equipmentId={item?.id} items={items} />
         )}
       </ListCard>
@@ -122,7 +132,7 @@ function ItemForm({ title, items, item, preset }) {
   );
 }
 
-/** Edits `equipmentId`, or adds an item, for which the route can preset `type` and `bikeId`. */
+/** Edits `equipmentId`, or adds an item, for which the route can preset `type`, `parentId` or `isSpare`. */
 export function EquipmentFormScreen({ route }) {
   const { t } = useTranslation('equipment');
   const { equipmentId, ...preset } = route.params ?? {};

@@ -1,9 +1,11 @@
 import { moveSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import {
+  fitsLocation,
   listPartsAt,
   suggestDestination,
   suggestPlacements,
 } from '@lapwing/shared/equipment/partMoves.js';
+import { intersection } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,13 +21,13 @@ import { useEventForm } from './useEventForm.js';
 import { useLocationOptions } from './useLocationOptions.js';
 import { useSubmitChange } from './useSubmitChange.js';
 
-/** Chooses which of `parts` go to `bikeId`, in the `placements` of `field`. */
-function PartsField({ field, parts, bikeId, ...fieldProps }) {
+/** Chooses which of `parts` go to `parentId`, in the `placements` of `field`. */
+function PartsField({ field, parts, parentId, ...fieldProps }) {
   if (parts.length === 0) return null;
   const setMoved = (partId, isMoved) =>
     field.onChange(
       isMoved
-        ? [...field.value, { partId, bikeId }]
+        ? [...field.value, { partId, parentId }]
         : field.value.filter(placement => placement.partId !== partId),
     );
   return (
@@ -47,9 +49,9 @@ function PartsField({ field, parts, bikeId, ...fieldProps }) {
 function MoveForm({ items, part }) {
   const { t } = useTranslation('equipment');
   const submitChange = useSubmitChange();
-  const sourceId = part.bikeId;
+  const sourceId = part.parentId;
   const sourceName = items.find(({ id }) => id === sourceId)?.name ?? t('move.shelf');
-  const destinations = useLocationOptions(items).filter(({ value }) => value !== sourceId);
+  const destinations = useLocationOptions(items, part).filter(({ value }) => value !== sourceId);
   const [destinationId, setDestinationId] = useState(() =>
     suggestDestination(
       items,
@@ -61,7 +63,9 @@ function MoveForm({ items, part }) {
     placements: suggestPlacements(items, [part], destinationId),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'placements' });
-  const sourceParts = listPartsAt(items, sourceId);
+  const listMovableParts = parentId =>
+    listPartsAt(items, sourceId).filter(other => fitsLocation(items, other, parentId));
+  const sourceParts = listMovableParts(destinationId);
   const movedParts = sourceParts.filter(({ id }) =>
     field.value.some(({ partId }) => partId === id),
   );
@@ -69,9 +73,11 @@ function MoveForm({ items, part }) {
     movedParts.some(({ type }) => type === other.type) ||
     field.value.some(({ partId }) => partId === other.id);
 
-  const changeDestination = bikeId => {
-    setDestinationId(bikeId);
-    field.onChange(suggestPlacements(items, movedParts, bikeId));
+  const changeDestination = parentId => {
+    setDestinationId(parentId);
+    field.onChange(
+      suggestPlacements(items, intersection(movedParts, listMovableParts(parentId)), parentId),
+    );
   };
   const moveParts = values =>
     submitChange(
@@ -94,14 +100,14 @@ function MoveForm({ items, part }) {
       <PartsField
         field={field}
         parts={sourceParts}
-        bikeId={destinationId}
+        parentId={destinationId}
         label={t('move.source', { sourceName })}
         errorText={getFieldErrorText(fieldState.error)}
       />
       <PartsField
         field={field}
         parts={listPartsAt(items, destinationId).filter(isExchangeable)}
-        bikeId={sourceId}
+        parentId={sourceId}
         label={t('move.exchange', { sourceName })}
       />
     </FormScreen>

@@ -6,12 +6,14 @@ import { TextField } from '../../../components/form/TextField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { DeleteRecordButton } from './DeleteRecordButton.jsx';
 import { UsageFields } from './UsageFields.jsx';
+import { useNotificationRequest } from './useNotificationRequest.js';
 import { useSubmitChange } from './useSubmitChange.js';
 
 /** Edits the route's `reminder`, or adds one to `equipmentId`. */
 export function ReminderScreen({ route }) {
   const { t } = useTranslation('equipment');
   const submitChange = useSubmitChange();
+  const requestNotificationPermission = useNotificationRequest();
   const { equipmentId, reminder } = route.params;
   const {
     id,
@@ -24,13 +26,15 @@ export function ReminderScreen({ route }) {
     defaultValues: { name, intervalKm, intervalH, intervalMonths },
   });
   const saveCall = reminder ? ['updateReminder', id] : ['createReminder', equipmentId];
+  async function saveReminder(values, changes) {
+    await submitChange(t('reminders.saved'), ...saveCall, reminder ? changes : values);
+    requestNotificationPermission();
+  }
   return (
     <FormScreen
       form={form}
       title={t(reminder ? 'reminders.edit' : 'reminders.add')}
-      onSubmit={(values, changes) =>
-        submitChange(t('reminders.saved'), ...saveCall, reminder ? changes : values)
-      }
+      onSubmit={saveReminder}
       headerAction={
         reminder && (
           <DeleteRecordButton

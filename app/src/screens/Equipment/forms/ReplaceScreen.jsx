@@ -9,7 +9,7 @@ import { ItemFormLoader } from './ItemFormLoader.jsx';
 import { useEventForm } from './useEventForm.js';
 import { useSubmitChange } from './useSubmitChange.js';
 
-function ReplaceForm({ item: { id, name, price, bikeId } }) {
+function ReplaceForm({ item: { id, name, price, parentId } }) {
   const { t } = useTranslation('equipment');
   const submitChange = useSubmitChange();
   const { form, toRequest } = useEventForm(replacementSchema, { name, price });
@@ -24,7 +24,7 @@ function ReplaceForm({ item: { id, name, price, bikeId } }) {
     >
       <Notice
         icon="autorenew"
-        message={t(bikeId ? 'replace.partHint' : 'replace.hint', { name })}
+        message={t(parentId ? 'replace.partHint' : 'replace.hint', { name })}
       />
       <TextField control={form.control} name="name" label={t('replace.name')} />
       <DateTimeField control={form.control} name="timeMs" label={t('event.time')} />

@@ -1,6 +1,6 @@
 import {
   getInitialItemFields,
-  itemFieldsSchema,
+  itemInputSchema,
   newItemSchema,
   pickItemFields,
 } from '@lapwing/shared/equipment/equipmentSchemas.js';
@@ -14,16 +14,19 @@ import { useFormatter } from '../../../i18n/useFormatter.js';
  * The form of `item`, or of a new one of `type`. For a new one, `applySuggestions({type, sport?})`
  * updates the fields that still hold the previous suggestion.
  */
-export function useItemForm({ items, item, type = 'shoe', bikeId = null }) {
+export function useItemForm({ items, item, type = 'shoe', parentId = null, isSpare = false }) {
   const { unitSystem } = useFormatter();
-  const suggestFields = choice => suggestItemFields(items, { bikeId, unitSystem, ...choice });
+  const suggestFields = choice => ({
+    ...suggestItemFields(items, { parentId, unitSystem, today: getDeviceDate(), ...choice }),
+    ...(isSpare && { parentId: null }),
+  });
   const [suggestion, setSuggestion] = useState(() => suggestFields({ type }));
   const [defaultValues] = useState(() =>
     item
-      ? pickItemFields(item)
+      ? { ...pickItemFields(item), defaultFor: item.defaultFor }
       : { name: '', ...getInitialItemFields(type, getDeviceDate()), ...suggestion },
   );
-  const form = useZodForm(item ? itemFieldsSchema : newItemSchema, { defaultValues });
+  const form = useZodForm(item ? itemInputSchema : newItemSchema, { defaultValues });
 
   function applySuggestions(choice) {
     if (item) return;

@@ -54,6 +54,14 @@ export function AssignEquipmentSheet({
     if (await runAction(message, 'assignEquipment', { activityIds, equipmentIds })) onDone?.();
   };
 
+  function describeLinks({ linkedCount, skippedCount, skippedSports }) {
+    const linkedText = t('assign.linked', { count: linkedCount });
+    if (skippedCount === 0) return linkedText;
+    const context = skippedSports.length === 1 ? skippedSports[0] : undefined;
+    const countText = t('activityCount', { count: skippedCount, context });
+    return t('assign.skipped', { linkedText, countText, count: skippedCount });
+  }
+
   const sheetProps = {
     isVisible,
     label: t('activityCount', { count }),
@@ -76,7 +84,7 @@ export function AssignEquipmentSheet({
           <Button
             label={t('assign.link')}
             isDisabled={selectedIds.length === 0}
-            onPress={() => assignEquipment(selectedIds, t('assign.linked', { count }))}
+            onPress={() => assignEquipment(selectedIds, describeLinks)}
           />
         </ButtonRow>
       }

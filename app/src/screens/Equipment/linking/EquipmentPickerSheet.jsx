@@ -1,9 +1,5 @@
-import {
-  addItemId,
-  listCandidateSports,
-  listItemSports,
-} from '@lapwing/shared/equipment/defaultEquipment.js';
-import { isLinkable, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { listCandidateSports, listItemSports } from '@lapwing/shared/equipment/activityKinds.js';
+import { addItemId, isLinkable, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/content/ListRow.jsx';

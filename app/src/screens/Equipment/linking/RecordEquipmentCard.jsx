@@ -4,7 +4,7 @@ import { Card } from '../../../components/content/Card.jsx';
 import { ListRow } from '../../../components/content/ListRow.jsx';
 import { TextButton } from '../../../components/controls/TextButton.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
+import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { spacing } from '../../../theme/tokens.js';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
@@ -12,13 +12,12 @@ import { useWearText } from '../useWearText.js';
 import { WearBar } from '../WearIndicators.jsx';
 import { EquipmentPickerSheet, hasChoicesForSport } from './EquipmentPickerSheet.jsx';
 
-/** The equipment of the next recording. `equipmentIds` of null means the defaults. */
-export function RecordEquipmentCard({ sport, isIndoor, equipmentIds, onChange }) {
+/** The equipment of the next recording. */
+export function RecordEquipmentCard({ sport, selectedItems, onChange }) {
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
   const { formatUsage } = useWearText();
   const items = useEquipmentItems();
-  const selectedItems = useSelectedItems(equipmentIds, { sport, isIndoor });
   const sheet = useOverlay();
   const [firstItem] = selectedItems;
   if (!firstItem && !(canEdit && hasChoicesForSport(items, sport))) return null;

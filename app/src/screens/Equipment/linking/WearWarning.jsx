@@ -1,18 +1,17 @@
 import { listAlerts } from '@lapwing/shared/equipment/maintenance.js';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/status/Notice.jsx';
-import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
+import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useWearText } from '../useWearText.js';
 
 const MAX_LISTED_ALERT_COUNT = 2;
 
-/** What is worn or due among `equipmentIds` (null for the defaults) and their parts. */
-export function WearWarning({ sport, isIndoor, equipmentIds }) {
+/** What is worn or due among `selectedItems` and their parts. */
+export function WearWarning({ selectedItems }) {
   const { t } = useTranslation('equipment');
   const { formatRemaining } = useWearText();
-  const selectedItems = useSelectedItems(equipmentIds, { sport, isIndoor });
   const alerts = listAlerts(useEquipmentItems()).filter(({ item }) =>
-    selectedItems.some(({ id }) => id === item.id || id === item.bikeId),
+    selectedItems.some(({ id }) => id === item.id || item.holderIds.includes(id)),
   );
   if (alerts.length === 0) return null;
 

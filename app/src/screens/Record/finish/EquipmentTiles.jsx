@@ -1,7 +1,7 @@
 import { METRES_PER_KILOMETRE } from '@lapwing/shared/calc/units.js';
 import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
-import { addItemId, listCandidateSports } from '@lapwing/shared/equipment/defaultEquipment.js';
-import { isLinkable, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { isSuitable } from '@lapwing/shared/equipment/activityKinds.js';
+import { addItemId, isLinkable, isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { uniq, without } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -12,7 +12,8 @@ import { Text } from '../../../components/content/Text.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { RingGauge } from '../../../components/progress/RingGauge.jsx';
-import { useEquipmentItems, useSelectedItems } from '../../../data/equipment/equipmentApi.js';
+import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
+import { describeRecording, useSelectedItems } from '../../../data/equipment/equipmentSelection.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { TYPE_ICONS } from '../../Equipment/EquipmentIcon.jsx';
@@ -43,12 +44,7 @@ function EquipmentTile({ item, isSelected, onPress }) {
         />
       </RingGauge>
       <View style={styles.texts}>
-        <Text
-          variant="small"
-          weight="bold"
-          color={isSelected ? 'accentText' : 'text'}
-          numberOfLines={2}
-        >
+        <Text variant="small" weight="bold" color={isSelected ? 'accentText' : 'text'}>
           {name}
         </Text>
         <Text
@@ -63,8 +59,9 @@ function EquipmentTile({ item, isSelected, onPress }) {
   );
 }
 
-/** Chooses the shoes or bike of `leg`. The form value null means the defaults. Null without Pro. */
-export function EquipmentTiles({ control, name, leg: { sport, isIndoor, totals } }) {
+/** Chooses the shoes or bike of `leg`. The form value null leaves it to the rules. Null without Pro. */
+export function EquipmentTiles({ control, name, leg }) {
+  const { sport, totals } = leg;
   const { t } = useTranslation('record');
   const styles = useStyles();
   const { canEdit } = useEntitlement();
@@ -72,12 +69,10 @@ export function EquipmentTiles({ control, name, leg: { sport, isIndoor, totals }
   const { value, onChange } = useController({ control, name }).field;
   const [isExpanded, setIsExpanded] = useState(false);
   const items = useEquipmentItems();
-  const selectedItems = useSelectedItems(value, { sport, isIndoor });
+  const selectedItems = useSelectedItems(value, describeRecording(leg));
   const selectedIds = selectedItems.map(({ id }) => id);
   const linkableItems = items.filter(isLinkable);
-  const candidates = linkableItems.filter(
-    item => !isMountable(item) && listCandidateSports(item).includes(sport),
-  );
+  const candidates = linkableItems.filter(item => !isMountable(item) && isSuitable(item, leg));
   const tileItems = uniq([...candidates.slice(0, MAX_TILE_COUNT), ...selectedItems]);
   if (!canEdit || tileItems.length === 0) return null;
 

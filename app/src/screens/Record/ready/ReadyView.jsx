@@ -1,5 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { ListCard } from '../../../components/content/ListRow.jsx';
@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { Header } from '../../../components/layout/Header.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
+import { useRecordingEquipment } from '../../../data/equipment/equipmentSelection.js';
 import { useCallRecorderMutation, useDistanceSensor } from '../../../data/record/recordApi.js';
 import {
   selectIsIndoor,
@@ -63,9 +64,13 @@ export function ReadyView({ gps, sensorValues }) {
   const { sport, subSport, customSportName } = useSelector(selectRecordSettings);
   const options = useSelector(selectRecordingOptions);
   const { startRecording, isLoading } = useRecorderCommands();
-  const [equipmentIds, setEquipmentIds] = useState(null);
   const accessSheet = useOverlay();
   const isIndoor = useSelector(selectIsIndoor);
+  const { equipmentIds, selectedItems, chooseEquipment } = useRecordingEquipment({
+    sport,
+    subSport,
+    isIndoor,
+  });
   const hasDistance = Boolean(useDistanceSensor(sport)) || !isIndoor;
   const guidance = { workout: useChosenWorkout(), targetReferences: useTargetReferences(sport) };
   const routeChoice = useRouteChoice({ sport, isIndoor });
@@ -81,11 +86,6 @@ export function ReadyView({ gps, sensorValues }) {
   };
   useRecorderPreview(!isIndoor);
 
-  function handleSportChange(sportFields) {
-    dispatch(updateRecordSettings(sportFields));
-    if (sportFields.sport) setEquipmentIds(null);
-  }
-
   function handleStartPress() {
     if (!isIndoor && gps.quality === 'off') accessSheet.open();
     else startRecording(setup);
@@ -96,7 +96,7 @@ export function ReadyView({ gps, sensorValues }) {
       header={<ReadyHeader isIndoor={isIndoor} />}
       footer={
         <>
-          <WearWarning sport={sport} isIndoor={isIndoor} equipmentIds={equipmentIds} />
+          <WearWarning selectedItems={selectedItems} />
           <Button
             icon="play"
             label={t('controls.start')}
@@ -110,7 +110,7 @@ export function ReadyView({ gps, sensorValues }) {
         sport={sport}
         subSport={subSport}
         customSportName={customSportName}
-        onChange={handleSportChange}
+        onChange={sportFields => dispatch(updateRecordSettings(sportFields))}
       />
       <PowerSavingNotice />
       <ReadinessCard
@@ -126,12 +126,7 @@ export function ReadyView({ gps, sensorValues }) {
         {!isIndoor && <RouteRows choice={routeChoice} position={gps.position} />}
       </ListCard>
       {guidance.workout && <WorkoutNotices {...guidance} hasDistance={hasDistance} />}
-      <RecordEquipmentCard
-        sport={sport}
-        isIndoor={isIndoor}
-        equipmentIds={equipmentIds}
-        onChange={setEquipmentIds}
-      />
+      <RecordEquipmentCard sport={sport} selectedItems={selectedItems} onChange={chooseEquipment} />
       <LocationAccessSheet
         isVisible={accessSheet.isVisible}
         access={gps.access}

@@ -1,15 +1,10 @@
-// A search is `{scopes, equipmentIds?}`. It finds the activities in any of `scopes`, `{sport,
-// isIndoor, fromDate, fromMs, toMs}`, that have none of `equipmentIds`, or by default no equipment.
+// Finds the activities without equipment in any of `scopes`, `{sport, fromDate, fromMs}`.
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { buildPlaceholders } from '../../db/statements.js';
 
-const SCOPE_SQL =
-  '(sport = ? AND isIndoor = ? AND localDate >= ? AND startTimeMs >= ? AND startTimeMs < ?)';
+const SCOPE_SQL = '(sport = ? AND localDate >= ? AND startTimeMs >= ?)';
 
-async function queryUnlinked(database, columnsSql, { scopes, equipmentIds = [] }) {
+async function queryUnlinked(database, columnsSql, scopes) {
   if (scopes.length === 0) return [];
-  const itemSql =
-    equipmentIds.length > 0 ? `AND +equipmentId IN (${buildPlaceholders(equipmentIds)})` : '';
   // Bounds the index scan. A local date starts less than a day before the same date in UTC.
   const earliestMs =
     Math.min(...scopes.map(scope => Date.parse(scope.fromDate))) - MILLISECONDS_PER_DAY;
@@ -17,26 +12,18 @@ async function queryUnlinked(database, columnsSql, { scopes, equipmentIds = [] }
     WHERE startTimeMs > ? AND +deleted = 0 AND +(${scopes.map(() => SCOPE_SQL).join(' OR ')})
       AND NOT EXISTS (
         SELECT 1 FROM activity_equipment CROSS JOIN equipment ON equipment.id = equipmentId
-        WHERE activityId = activities.id ${itemSql}
+        WHERE activityId = activities.id
       )
     ORDER BY startTimeMs DESC`;
-  const scopeParams = scopes.flatMap(({ sport, isIndoor, fromDate, fromMs, toMs }) => [
-    sport,
-    Number(isIndoor),
-    fromDate,
-    fromMs ?? 0,
-    toMs ?? Number.MAX_SAFE_INTEGER,
-  ]);
-  return database.queryRows(sql, [earliestMs, ...scopeParams, ...equipmentIds]);
+  const scopeParams = scopes.flatMap(({ sport, fromDate, fromMs }) => [sport, fromDate, fromMs]);
+  return database.queryRows(sql, [earliestMs, ...scopeParams]);
 }
 
 /** The latest first. */
-export const readUnlinkedActivities = (database, search) =>
-  queryUnlinked(database, 'id, sport, title, localDate, distanceM', search);
+export const readUnlinkedActivities = (database, scopes) =>
+  queryUnlinked(database, 'id, sport, title, localDate, distanceM', scopes);
 
-export async function readUnlinkedTotals(database, search) {
-  const columnsSql =
-    'COUNT(*) AS activityCount, TOTAL(distanceM) AS distanceM, TOTAL(movingTimeS) AS movingTimeS';
-  const [totals] = await queryUnlinked(database, columnsSql, search);
-  return totals ?? { activityCount: 0, distanceM: 0, movingTimeS: 0 };
+export async function countUnlinkedActivities(database, scopes) {
+  const [row] = await queryUnlinked(database, 'COUNT(*) AS count', scopes);
+  return row?.count ?? 0;
 }

@@ -8,19 +8,39 @@ import { sumBy } from 'es-toolkit/math';
 // Each slice binds four of SQLite's 999 variables.
 const SLICE_BATCH_SIZE = 240;
 
+/** A list of ids as text in which `instr` finds each between two line feeds. */
+export const encodeIds = ids => (ids.length > 0 ? `\n${ids.join('\n')}\n` : '');
+
+const buildExceptSql = idSql => `instr(exceptIds, char(10) || ${idSql} || char(10))`;
+
 const buildLedgerSql = (fromSql, toSql) => `SELECT
     sliceIndex, startTimeMs AS timeMs, 1 AS activityCount, distanceM, movingTimeS
   FROM slice CROSS JOIN equipment_ledger entry
     ON equipmentId = linkedId AND entry.isIndoor = slice.isIndoor
-      AND startTimeMs >= ${fromSql} AND startTimeMs < ${toSql}
-  WHERE exceptId = '' OR NOT EXISTS (
+      AND startTimeMs >= ${fromSql} AND startTimeMs < ${toSql}`;
+
+const ACTIVITIES_SQL = `${buildLedgerSql('fromMs', 'toMs')}
+  WHERE exceptIds = '' OR NOT EXISTS (
     SELECT 1 FROM activity_equipment link
-    WHERE link.activityId = entry.activityId AND link.equipmentId = exceptId
+    WHERE link.activityId = entry.activityId AND ${buildExceptSql('link.equipmentId')}
   )`;
 
-// The buckets in [start, end) lie inside a slice. Their totals cannot leave out an `exceptId`.
+// Negative entries. They are found from the ledgers of `exceptIds`, which are parts with few links.
+const EXCEPTIONS_SQL = `SELECT sliceIndex, startTimeMs, -1, -distanceM, -movingTimeS FROM (
+    SELECT DISTINCT sliceIndex, activityId, startTimeMs, distanceM, movingTimeS
+    FROM slice CROSS JOIN equipment item ON exceptIds != '' AND ${buildExceptSql('item.id')}
+    CROSS JOIN equipment_ledger entry
+      ON equipmentId = item.id AND entry.isIndoor = slice.isIndoor
+        AND startTimeMs >= fromMs AND startTimeMs < toMs
+    WHERE EXISTS (
+      SELECT 1 FROM activity_equipment link
+      WHERE link.activityId = entry.activityId AND link.equipmentId = linkedId
+    )
+  )`;
+
+// The buckets in [start, end) lie inside a slice.
 const START_BUCKET_SQL = `(CAST(fromMs / ${USAGE_BUCKET_MS} AS INTEGER) + 1)`;
-const END_BUCKET_SQL = `CASE exceptId WHEN '' THEN CAST(toMs / ${USAGE_BUCKET_MS} AS INTEGER) ELSE 0 END`;
+const END_BUCKET_SQL = `CAST(toMs / ${USAGE_BUCKET_MS} AS INTEGER)`;
 
 const SLICE_SUMS_SQL = `SELECT sliceIndex, MAX(timeMs) AS timeMs, SUM(activityCount) AS activityCount,
     TOTAL(distanceM) AS distanceM, TOTAL(movingTimeS) AS movingTimeS
@@ -32,6 +52,7 @@ const SLICE_SUMS_SQL = `SELECT sliceIndex, MAX(timeMs) AS timeMs, SUM(activityCo
         AND bucketIndex >= ${START_BUCKET_SQL} AND bucketIndex < ${END_BUCKET_SQL}
     UNION ALL
     ${buildLedgerSql(`MAX(${START_BUCKET_SQL}, ${END_BUCKET_SQL}) * ${USAGE_BUCKET_MS}`, 'toMs')}
+    UNION ALL ${EXCEPTIONS_SQL}
   ) entry GROUP BY sliceIndex`;
 
 function querySlices(database, selectSql, slices, firstIndex) {
@@ -40,9 +61,9 @@ function querySlices(database, selectSql, slices, firstIndex) {
       `(${firstIndex + index}, ${Number(isIndoor)}, ?, ?, CAST(? AS REAL), CAST(? AS REAL))`,
   );
   return database.queryRows(
-    `WITH slice (sliceIndex, isIndoor, linkedId, exceptId, fromMs, toMs) AS (VALUES ${tuples})
+    `WITH slice (sliceIndex, isIndoor, linkedId, exceptIds, fromMs, toMs) AS (VALUES ${tuples})
       ${selectSql}`,
-    slices.flatMap(slice => [slice.linkedId, slice.exceptId ?? '', slice.fromMs, slice.toMs]),
+    slices.flatMap(slice => [slice.linkedId, encodeIds(slice.exceptIds), slice.fromMs, slice.toMs]),
   );
 }
 
@@ -60,7 +81,7 @@ async function readEntries(database, selectSql, rangeLists) {
 
 /** The result is an entry for each activity. */
 export const readActivityEntries = (database, rangeLists) =>
-  readEntries(database, buildLedgerSql('fromMs', 'toMs'), rangeLists);
+  readEntries(database, ACTIVITIES_SQL, rangeLists);
 
 /** The result is a few entries for each bucket. None spans the start or end of any range. */
 export const readBucketEntries = (database, rangeLists) =>

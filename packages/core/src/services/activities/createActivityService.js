@@ -22,7 +22,7 @@ import {
   readZoneTimes,
 } from '../../repositories/derivedData.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
-import { requireRecord } from '../equipment/catalogLookup.js';
+import { assertLinkable } from '../equipment/catalogLookup.js';
 import { editActivities } from './activityEditing.js';
 import { getTrackKey } from './createActivityReader.js';
 
@@ -81,7 +81,7 @@ export function createActivityService({
     const items = await equipmentTable.readAll(database);
     if (equipmentIds && xor(equipmentIds, activity.equipmentIds).length > 0) {
       await entitlementStore.assertPro();
-      for (const id of difference(equipmentIds, activity.equipmentIds)) requireRecord(items, id);
+      assertLinkable(items, equipmentIds, difference(equipmentIds, activity.equipmentIds));
     }
     function getChanges(part) {
       assertValidChanges(activity, changes, { isEntry: isEntryPart(part), clock });

@@ -6,7 +6,8 @@ import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { buildBatchCountStatement } from '../../repositories/importBatches.js';
 import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
-import { writeEquipment, writeSources } from './writeSources.js';
+import { writeDraftEquipment } from '../equipment/writeDraftEquipment.js';
+import { writeSources } from './writeSources.js';
 
 const DRAFT_BATCH_SIZE = 100;
 
@@ -66,7 +67,7 @@ export function createDraftSaver({ database, clock, events, recordStore }) {
     await recordStore.write(async transaction => {
       const batchId = batch?.id ?? createUuid();
       const results = await writeSources(transaction, readings, { ...options, batchId });
-      await writeEquipment(transaction, results, await equipmentTable.readAll(database));
+      await writeDraftEquipment(transaction, results, await equipmentTable.readAll(database));
       transaction.activities.onDerived(
         results.map(({ sourceId }) => sourceId),
         entries => {

@@ -1,7 +1,5 @@
 // Writes readings, the results of readDraft, to source records.
-import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { listIds } from '@lapwing/shared/collections.js';
-import { selectDefaultItems } from '@lapwing/shared/equipment/defaultEquipment.js';
 import {
   createRecord,
   mergeRecord,
@@ -9,12 +7,7 @@ import {
   writeFields,
 } from '@lapwing/shared/records/fields.js';
 import { DELETION_PREFIX, IMPORT_PREFIX, writeImport } from '@lapwing/shared/records/liveness.js';
-import {
-  buildDescriptionValues,
-  buildEquipmentValues,
-  NO_EXCLUSIVE_EQUIPMENT,
-} from '@lapwing/shared/sources/activityEdits.js';
-import { getEquipmentIds, listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
+import { buildDescriptionValues } from '@lapwing/shared/sources/activityEdits.js';
 import { describeSource, isDeletedSource } from '@lapwing/shared/sources/describeSource.js';
 import { LINK_PREFIX, listMatchKeys } from '@lapwing/shared/sources/groupSources.js';
 import { correctsMigratedSource } from '@lapwing/shared/sources/migratedSources.js';
@@ -31,7 +24,7 @@ import { v4 as createUuid } from 'uuid';
 import { sourceTable } from '../../repositories/sources.js';
 
 /** Whether the user made the draft in Lapwing, so that its values are edits. */
-const isOwnDraft = ({ source, sourceId }) =>
+export const isOwnDraft = ({ source, sourceId }) =>
   source === 'recorded' || (source === 'manual' && !sourceId);
 
 const listOrigins = ({ identity }) => identity.originKeys.map(parseOriginKey);
@@ -212,55 +205,4 @@ export async function writeSources(transaction, readings, options) {
   const results = [];
   for (const item of items) results.push(await writeSource(transaction, index, item, options));
   return results;
-}
-
-/**
- * Gives the sources of `results` the equipment that their drafts name. A new source without any gets
- * that of the activity that it joins, and a new activity the defaults among `items`.
- */
-export async function writeEquipment({ activities, version }, results, items) {
-  const writeAutomatically = (sourceId, equipmentIds) => {
-    const source = activities.getSource(sourceId);
-    activities.putSource(
-      writeAutomaticFields(source, buildEquipmentValues(source, equipmentIds, items)),
-    );
-  };
-  const namedResults = results.filter(
-    ({ reading, isStored }) => isStored && reading.draft.equipmentIds,
-  );
-  if (items.length + namedResults.length === 0) return;
-  for (const { sourceId, reading } of namedResults)
-    writeAutomatically(sourceId, reading.draft.equipmentIds);
-
-  const draftsByNewId = new Map(
-    results.filter(({ isNew }) => isNew).map(({ sourceId, reading }) => [sourceId, reading.draft]),
-  );
-  for (const group of (await activities.regroupSources([...draftsByNewId.keys()])).groups) {
-    const newIds = listIds(group).filter(id => draftsByNewId.has(id));
-    if (newIds.length === 0) continue;
-    const [{ groupRecord, recipe }] = listActivityParts(group);
-    const { startTimeMs, summary } = group[0].measurement;
-    const activity = {
-      ...recipe.kind,
-      startTimeMs,
-      localDate: toLocalDate(startTimeMs, summary.utcOffsetS),
-    };
-    const usesDefaults = group.every(({ id }) => draftsByNewId.get(id)?.equipmentIds === null);
-    const groupItemIds = usesDefaults
-      ? listIds(selectDefaultItems(items, activity))
-      : getEquipmentIds(groupRecord);
-    for (const id of newIds) {
-      const draft = draftsByNewId.get(id);
-      if (!draft.equipmentIds) writeAutomatically(id, groupItemIds);
-      else if (isOwnDraft(draft)) {
-        // The user's choice also stands against the defaults of a copy on another device.
-        const values = {
-          ...NO_EXCLUSIVE_EQUIPMENT,
-          ...buildEquipmentValues(groupRecord, [], items),
-          ...buildEquipmentValues(createRecord(id), draft.equipmentIds, items),
-        };
-        activities.putSource(writeFields(activities.getSource(id), values, version));
-      }
-    }
-  }
 }

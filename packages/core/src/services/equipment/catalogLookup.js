@@ -1,4 +1,10 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { buildUsageRanges } from '@lapwing/shared/equipment/usageRanges.js';
+
+/** An error whose message for the user names `item`. */
+export const createItemError = (code, { id, name }, message) =>
+  new LapwingError(code, `equipmentId ${id}: ${message}`, { details: { name } });
 
 /** The one of `records` whose `field` is `id`; throws `equipment_not_found` if there is none. */
 export function requireRecord(records, id, field = 'id') {
@@ -10,16 +16,51 @@ export function requireRecord(records, id, field = 'id') {
 export function requireActiveItem({ items }, equipmentId) {
   const item = requireRecord(items, equipmentId);
   if (item.retiredAtMs === null) return item;
-  throw new LapwingError('equipment_retired', `equipmentId ${equipmentId} is retired`, {
-    details: { name: item.name },
-  });
+  throw createItemError('equipment_retired', item, `retiredAtMs is ${item.retiredAtMs}`);
 }
 
-export const listPeriods = ({ periods }, partId) =>
-  periods.filter(period => period.partId === partId);
+/** Each of `addedIds` must exist, and must not be a second pair of shoes or bike in `equipmentIds`. */
+export function assertLinkable(items, equipmentIds, addedIds = equipmentIds) {
+  for (const item of addedIds.map(id => requireRecord(items, id))) {
+    const rival = items.find(
+      other => areAlternatives(item, other) && equipmentIds.includes(other.id),
+    );
+    if (rival) throw createItemError('equipment_slot_taken', item, `${rival.id} has the same slot`);
+  }
+}
 
-/** The id of the bike that `part` was last mounted on, or null if it was on the shelf. */
-export function getLastBikeId(catalog, part) {
-  const bikeId = listPeriods(catalog, part.id).at(-1)?.bikeId;
-  return catalog.items.some(item => item.id === bikeId) ? bikeId : null;
+export const listMounts = ({ mounts }, partId) => mounts.filter(mount => mount.partId === partId);
+
+export const listPeriods = ({ periodsByPartId }, partId) => periodsByPartId.get(partId) ?? [];
+
+export const listSpans = ({ spansByPartId }, partId) => spansByPartId.get(partId) ?? [];
+
+export const listUsageRanges = (catalog, item) =>
+  buildUsageRanges(item, listSpans(catalog, item.id), catalog.linkedIds);
+
+/** What holds `part`, what holds that, and so on. A part that starts after `today` displaces none yet. */
+export function listHolders(catalog, part, today) {
+  const { itemsById } = catalog;
+  const period = listPeriods(catalog, part.id).findLast(
+    ({ causeId }) => !(itemsById.get(causeId)?.startDate > today),
+  );
+  const holder = part.retiredAtMs === null && itemsById.get(period?.parentId);
+  return holder ? [holder, ...listHolders(catalog, holder, today)] : [];
+}
+
+/** `{sinceMs, serviceEntryId, carriedUse}` of the reminder's current interval. */
+export function getInterval({ serviceEntries }, reminder) {
+  const entry = serviceEntries
+    .filter(({ reminderId }) => reminderId === reminder.id)
+    .sort((a, b) => a.timeMs - b.timeMs || (a.id < b.id ? -1 : 1))
+    .at(-1);
+  const serviceEntryId = entry?.id ?? null;
+  return {
+    sinceMs: entry?.timeMs ?? reminder.createdAtMs,
+    serviceEntryId,
+    carriedUse:
+      reminder.carriedUse?.serviceEntryId === serviceEntryId
+        ? reminder.carriedUse
+        : { initialKm: 0, initialH: 0 },
+  };
 }

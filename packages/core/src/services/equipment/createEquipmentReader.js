@@ -1,4 +1,7 @@
-import { getDayStartMs } from '@lapwing/shared/calc/localTime.js';
+import { getDayStartMs, getLocalDate, toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { dateSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
+import { projectWear } from '@lapwing/shared/equipment/projectWear.js';
 import { getRecentStartMs, summarizeItem } from '@lapwing/shared/equipment/summarizeItem.js';
 import {
   buildHistory,
@@ -7,39 +10,61 @@ import {
   listEvents,
   listPredecessors,
 } from '@lapwing/shared/equipment/usageHistory.js';
-import {
-  buildUsageRanges,
-  clipRanges,
-  splitRanges,
-} from '@lapwing/shared/equipment/usageRanges.js';
+import { clipRanges, splitRanges } from '@lapwing/shared/equipment/usageRanges.js';
 import { compareUrgency } from '@lapwing/shared/equipment/wear.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { compact } from 'es-toolkit/array';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
 import { readUsageTotals } from '../../repositories/equipment/usage.js';
-import { getLastBikeId, listPeriods, requireRecord } from './catalogLookup.js';
+import {
+  getInterval,
+  listHolders,
+  listSpans,
+  listUsageRanges,
+  requireRecord,
+} from './catalogLookup.js';
 import { readUsagePoints } from './readUsagePoints.js';
 
-const listRanges = (catalog, item) => buildUsageRanges(item, listPeriods(catalog, item.id));
-
-function getIntervalStartMs({ serviceEntries }, reminder) {
-  const entries = serviceEntries.filter(entry => entry.reminderId === reminder.id);
-  return entries.length > 0
-    ? Math.max(...entries.map(entry => entry.timeMs))
-    : reminder.createdAtMs;
+/**
+ * The `{sinceMs, ranges}` that can predict the use of `item`, the best first: its own since it has been
+ * on a bike, then for a new item its bike's, then its own together with its predecessor's.
+ */
+function listRecentUses(catalog, item, bike, nowMs) {
+  if (item.retiredAtMs !== null) return [];
+  const toUse = (sinceMs, owners) => {
+    const ranges = owners.flatMap(owner => listUsageRanges(catalog, owner));
+    const isCounted = ({ linkedId, isIndoor }) =>
+      linkedId !== bike?.id || item.countsIndoor || !isIndoor;
+    return { sinceMs, ranges: clipRanges(ranges.filter(isCounted), sinceMs) };
+  };
+  const recentStartMs = getRecentStartMs(item, nowMs);
+  const firstBikeSpan = listSpans(catalog, item.id).find(
+    ({ linkedId, toMs }) => toMs > recentStartMs && catalog.itemsById.get(linkedId).type === 'bike',
+  );
+  const predecessor = catalog.itemsById.get(item.predecessorId);
+  return compact([
+    toUse(Math.max(recentStartMs, firstBikeSpan?.fromMs ?? 0), [item]),
+    bike && toUse(getRecentStartMs(bike, nowMs), [bike]),
+    predecessor && toUse(getRecentStartMs(predecessor, nowMs), [item, predecessor]),
+  ]);
 }
 
-function planUsageRead(catalog, item, nowMs) {
-  const ranges = listRanges(catalog, item);
+function planUsageRead(catalog, item, { nowMs, today }) {
+  const ranges = listUsageRanges(catalog, item);
+  const holders = listHolders(catalog, item, today);
+  const bike = holders.find(({ type }) => type === 'bike');
   const intervals = catalog.reminders
     .filter(reminder => reminder.equipmentId === item.id)
     .map(reminder => {
-      const sinceMs = getIntervalStartMs(catalog, reminder);
-      return { reminder, sinceMs, ranges: clipRanges(ranges, sinceMs) };
+      const interval = getInterval(catalog, reminder);
+      return { ...interval, reminder, ranges: clipRanges(ranges, interval.sinceMs) };
     });
   return {
     item,
-    intervals,
+    holders,
     ranges,
-    recentRanges: clipRanges(ranges, getRecentStartMs(item, nowMs)),
+    intervals,
+    recentUses: listRecentUses(catalog, item, bike, nowMs),
   };
 }
 
@@ -50,31 +75,39 @@ const compareItems = (a, b) =>
 export function createEquipmentReader({ database, clock }) {
   async function summarizeItems(catalog, items) {
     const nowMs = clock.getTimeMs();
-    const reads = items.map(item => planUsageRead(catalog, item, nowMs));
+    const today = getLocalDate(clock, nowMs);
+    const reads = items.map(item => planUsageRead(catalog, item, { nowMs, today }));
     const getTotals = await readUsageTotals(
       database,
-      reads.flatMap(read => [
-        read.ranges,
-        read.recentRanges,
-        ...read.intervals.map(({ ranges }) => ranges),
-      ]),
+      reads
+        .flatMap(read => [read, ...read.recentUses, ...read.intervals])
+        .map(({ ranges }) => ranges),
     );
-    return reads.map(({ item, ranges, recentRanges, intervals }) => {
-      const usage = {
-        bikeId: item.retiredAtMs === null ? getLastBikeId(catalog, item) : null,
-        totals: getTotals(ranges),
-        recentTotals: getTotals(recentRanges),
-        intervals: intervals.map(interval => ({ ...interval, totals: getTotals(interval.ranges) })),
-      };
-      return summarizeItem(item, usage, nowMs);
+    const addTotals = period => Object.assign(period, { totals: getTotals(period.ranges) });
+    return reads.map(read => {
+      [read, ...read.recentUses, ...read.intervals].forEach(addTotals);
+      return summarizeItem(read.item, read, nowMs);
     });
   }
 
+  /** Every item with its usage, status and reminders. */
+  async function listSummaries() {
+    const catalog = await readCatalog(database);
+    return summarizeItems(catalog, catalog.items);
+  }
+
   return {
-    /** Every item with its usage, status and reminders. */
-    async listSummaries() {
-      const catalog = await readCatalog(database);
-      return summarizeItems(catalog, catalog.items);
+    listSummaries,
+
+    /** The result of projectWear for the end of `date`, YYYY-MM-DD, or for now if that is past. */
+    async getForecast(date) {
+      const nextDate = toLocalDate(
+        Date.parse(parseInput(dateSchema, date)) + MILLISECONDS_PER_DAY,
+        0,
+      );
+      const nowMs = clock.getTimeMs();
+      const timeMs = Math.max(nowMs, getDayStartMs(nextDate, clock.getUtcOffsetS));
+      return projectWear(await listSummaries(), timeMs, nowMs);
     },
 
     /** The summaries with `limitReachedAtMs`: the most urgent first, retired ones last. */
@@ -84,7 +117,7 @@ export function createEquipmentReader({ database, clock }) {
       const overLimitItems = items.filter(item => item.status === 'replace' && !item.retired);
       const pointLists = await readUsagePoints(
         database,
-        overLimitItems.map(item => ({ item, ranges: listRanges(catalog, item) })),
+        overLimitItems.map(item => ({ item, ranges: listUsageRanges(catalog, item) })),
       );
       return items.sort(compareItems).map(item => {
         const crossings = listCrossings(item, pointLists[overLimitItems.indexOf(item)] ?? []);
@@ -103,7 +136,7 @@ export function createEquipmentReader({ database, clock }) {
       const endMs = item.retiredAtMs ?? clock.getTimeMs();
       const events = listEvents(catalog, item, startMs);
       const eventTimesMs = events.map(event => event.timeMs);
-      const ranges = splitRanges(listRanges(catalog, item), eventTimesMs);
+      const ranges = splitRanges(listUsageRanges(catalog, item), eventTimesMs);
       const [points] = await readUsagePoints(database, [{ item, ranges }]);
       return {
         ...item,

@@ -45,8 +45,8 @@ it('orders the list by the nearer limit of each item, or of a bike’s worst par
   ).toEqual([['Out of hours', 'bike'], ['Half worn'], ['No limit'], ['Old']]);
 });
 
-it('puts a new part without a forecast first if it has the least distance left', async () => {
-  const { equipment, addItem, addRide } = await createEquipmentFixture();
+it('predicts a new part from the rides of its bike', async () => {
+  const { clock, equipment, addItem, addRide } = await createEquipmentFixture();
   const bikeId = await addItem('bike');
   await addItem('cassette', { bikeId, limitKm: 12_000 });
   for (const monthDay of ['09-01', '09-08', '09-15'])
@@ -58,8 +58,11 @@ it('puts a new part without a forecast first if it has the least distance left',
     items,
     items.find(({ id }) => id === bikeId),
   );
-  expect(tasks.map(task => task.dueAtMs)).toEqual([expect.any(Number), null]);
-  expect(findNextTask(tasks).item.name).toBe('chain');
+  // 3,000 km at 100 km a week.
+  expect(findNextTask(tasks)).toMatchObject({
+    item: { name: 'chain' },
+    dueAtMs: clock.getTimeMs() + 210 * MILLISECONDS_PER_DAY,
+  });
 });
 
 it('starts a spare on the day that it was fitted, if that is before its start date', async () => {

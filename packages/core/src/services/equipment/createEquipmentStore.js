@@ -1,20 +1,27 @@
 import { listIds } from '@lapwing/shared/collections.js';
-import { listUnassignedKinds } from '@lapwing/shared/equipment/defaultEquipment.js';
+import { applyDefaultFor, isSuitable } from '@lapwing/shared/equipment/activityKinds.js';
 import {
   getInitialItemFields,
   itemFieldsSchema,
   limitKmSchema,
   MAX_NAME_LENGTH,
 } from '@lapwing/shared/equipment/equipmentSchemas.js';
-import { hasSameIdentity } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { addItemId, hasSameIdentity } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { buildRuleValues, listFreeRules } from '@lapwing/shared/equipment/ruleFields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { writeAutomaticFields } from '@lapwing/shared/records/fields.js';
 import { getEquipmentIds } from '@lapwing/shared/sources/deriveActivity.js';
-import { difference, intersection, union } from 'es-toolkit/array';
+import {
+  buildConfirmationValues,
+  buildEquipmentValues,
+} from '@lapwing/shared/sources/equipmentEdits.js';
+import { intersection } from 'es-toolkit/array';
+import { mapKeys } from 'es-toolkit/object';
 import { v5 as createNameUuid } from 'uuid';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
 import { EQUIPMENT_TABLES, equipmentTable } from '../../repositories/equipment/tables.js';
-import { editActivities } from '../activities/activityEditing.js';
+import { editPart, updateSources } from '../activities/activityEditing.js';
+import { assertDateOrder } from './assertDateOrder.js';
 
 const IMPORTED_ITEM_NAMESPACE = '3f0c9a52-6b1e-4d7a-9c84-5e2b7d10a6f3';
 
@@ -32,29 +39,48 @@ function parseImportedItem({ name, type, sport, startDate, limitKm }) {
   });
 }
 
+/** Resolves `{linkedCount, skippedSports}`, the latter with the sport of each activity left out. */
+async function writeLinks(transaction, allItems, { activityIds, items, isAutomatic }) {
+  const result = { linkedCount: 0, skippedSports: [] };
+  for (const part of await transaction.activities.readParts(activityIds)) {
+    const { record, scope, recipe } = part;
+    const suitableItems = items.filter(item => isSuitable(item, recipe.kind));
+    if (suitableItems.length === 0 && items.length > 0) {
+      result.skippedSports.push(recipe.kind.sport);
+      continue;
+    }
+    result.linkedCount++;
+    const equipmentIds = suitableItems.reduce(
+      (ids, item) => addItemId(ids, item, allItems),
+      items.length > 0 ? intersection(getEquipmentIds(record), listIds(allItems)) : [],
+    );
+    const values = buildEquipmentValues(record, equipmentIds, allItems);
+    if (isAutomatic) {
+      const scopedValues = mapKeys(values, (_, name) => scope + name);
+      updateSources(transaction, recipe.sources, source =>
+        writeAutomaticFields(source, scopedValues),
+      );
+    } else
+      editPart(transaction, part, { ...buildConfirmationValues(record, suitableItems), ...values });
+  }
+  return result;
+}
+
 /**
  * Writes equipment records, without the entitlement guard. A change is a list of patches, as for
- * `writePatches`, for each key of EQUIPMENT_TABLES. It can also have `links`, which are
- * `{activityIds, addedIds, removedIds}`.
+ * `writePatches`, for each key of EQUIPMENT_TABLES. It can also have a `link`, `{activityIds, items,
+ * isAutomatic}`, which gives each activity those items that suit it, or without items removes all.
  */
-export function createEquipmentStore({ database, recordStore }) {
-  /** Writes the change that `planChange(catalog)` returns. */
+export function createEquipmentStore({ database, clock, recordStore }) {
+  /** Writes the change that `planChange(catalog)` returns, and resolves the result of its link. */
   const applyChange = (planChange, options) =>
     recordStore.write(async transaction => {
       const catalog = await readCatalog(database);
-      const { links = [], ...change } = await planChange(catalog);
+      const { link, ...change } = await planChange(catalog);
+      assertDateOrder(catalog, change, clock);
       for (const [tableKey, patches] of Object.entries(change))
         await transaction.writePatches(EQUIPMENT_TABLES[tableKey], patches);
-      const items = [...catalog.items, ...(change.items ?? [])];
-      for (const { activityIds, addedIds, removedIds } of links) {
-        const getChanges = ({ record }) => ({
-          equipmentIds: union(
-            difference(intersection(getEquipmentIds(record), listIds(items)), removedIds),
-            addedIds,
-          ),
-        });
-        await editActivities(transaction, activityIds, getChanges, items);
-      }
+      return link && writeLinks(transaction, catalog.items, link);
     }, options);
 
   return {
@@ -96,13 +122,10 @@ export function createEquipmentStore({ database, recordStore }) {
     async importDefaults(importedItems) {
       for (const { id, type, defaultFor } of importedItems) {
         await recordStore.write(async transaction => {
-          const kinds = listUnassignedKinds(
-            await equipmentTable.readAll(database),
-            { id, type },
-            defaultFor,
-          );
+          const items = await equipmentTable.readAll(database);
+          const rules = listFreeRules(items, { id, type }, applyDefaultFor([], defaultFor));
           await transaction.updateRecords(equipmentTable, [id], record =>
-            writeAutomaticFields(record, { defaultFor: kinds }),
+            writeAutomaticFields(record, buildRuleValues(rules)),
           );
         });
       }

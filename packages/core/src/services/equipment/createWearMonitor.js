@@ -1,21 +1,15 @@
-import { listActiveBikes, listAlerts } from '@lapwing/shared/equipment/maintenance.js';
+import { listAlerts } from '@lapwing/shared/equipment/maintenance.js';
 import { getStatusRank } from '@lapwing/shared/equipment/wear.js';
-import { describeWearNotices } from '@lapwing/shared/equipment/wearNotices.js';
+import { describeWearNotices, getNoticeName } from '@lapwing/shared/equipment/wearNotices.js';
 import { Mutex } from 'async-mutex';
 import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 import { coalesceCalls } from '../../runtime/coalesceCalls.js';
+import { createNoticeScheduler } from './createNoticeScheduler.js';
 
 // The status that the user was last told of, by item or reminder id. Each device has its own.
 const NOTIFIED_STATUSES_KEY = 'equipmentNotifiedStatuses';
 
 const toStatusesById = alerts => Object.fromEntries(alerts.map(({ id, status }) => [id, status]));
-
-/** With several bikes, a part's name alone does not say which one needs the work. */
-function getNoticeName({ name, bikeId }, items) {
-  const bikes = listActiveBikes(items);
-  const bike = bikes.length > 1 && bikes.find(({ id }) => id === bikeId);
-  return bike ? `${name} (${bike.name})` : name;
-}
 
 const toNotice = ({ item, reminder, status, wear }, items) => ({
   kind: reminder ? 'service' : status,
@@ -27,23 +21,29 @@ const toNotice = ({ item, reminder, status, wear }, items) => ({
 
 /**
  * Tells the user once of each crossed threshold. A crossing stays outstanding until a screen has
- * taken it or the system has shown it. Nothing here uses a timer, which stops in the background.
+ * taken it or the system has shown it. Nothing here uses a timer, which stops in the background;
+ * what falls due while the app is closed is scheduled with the system.
  */
 export function createWearMonitor(
-  { adapters, database, events, lifecycle, reportError, taskRunner, entitlementStore },
+  { adapters, database, clock, events, lifecycle, reportError, taskRunner, entitlementStore },
   reader,
 ) {
+  const { notificationService } = adapters;
   const mutex = new Mutex();
+  const updateSchedule = createNoticeScheduler({ notificationService, database, clock });
 
   /** `deliverNotices(notices)` resolves whether the user has been told. */
   async function processCrossings(deliverNotices) {
     // A bulk import is a task, so its crossings are delivered together when it ends.
     if (lifecycle.isStopped() || taskRunner.hasRunningTasks()) return [];
-    if ((await entitlementStore.getEntitlement()).status === 'none') return [];
-    const items = await reader.listSummaries();
+    const hasSubscribed = (await entitlementStore.getEntitlement()).status !== 'none';
+    const items = hasSubscribed ? await reader.listSummaries() : [];
+    const shownIds = (await updateSchedule(items).catch(reportError)) ?? [];
+    if (!hasSubscribed) return [];
     const alerts = listAlerts(items);
     const notified = (await readLocalValue(database, NOTIFIED_STATUSES_KEY)) ?? {};
-    const isCrossing = ({ id, status }) => getStatusRank(status) > getStatusRank(notified[id]);
+    const isCrossing = ({ id, status, reminder }) =>
+      getStatusRank(status) > getStatusRank(notified[id]) && !(reminder && shownIds.includes(id));
     const notices = alerts.filter(isCrossing).map(alert => toNotice(alert, items));
     const isDelivered = notices.length > 0 && (await deliverNotices(notices));
 
@@ -63,7 +63,7 @@ export function createWearMonitor(
       return false;
     }
     const id = `equipment-${notices[0].equipmentId}`;
-    return adapters.notificationService.showNotification({ id, ...describeWearNotices(notices) });
+    return notificationService.showNotification({ id, ...describeWearNotices(notices) });
   }
 
   const checkWear = coalesceCalls(mutex, () => processCrossings(announceNotices));
@@ -82,6 +82,10 @@ export function createWearMonitor(
     /** The outstanding `[{kind, equipmentId, name, reminderName, percent}]`, each returned once. */
     takeWearNotices: () => mutex.runExclusive(() => processCrossings(() => true)),
 
-    requestNotificationPermission: () => adapters.notificationService.requestPermission(),
+    async requestNotificationPermission() {
+      const isPermitted = await notificationService.requestPermission();
+      if (isPermitted) await checkWear();
+      return isPermitted;
+    },
   };
 }

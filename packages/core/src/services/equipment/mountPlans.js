@@ -1,9 +1,25 @@
 // Pure functions from a catalog to the patches that equipmentStore.applyChange writes.
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { getLocalDate } from '@lapwing/shared/calc/localTime.js';
-import { isMountable } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { getDayStartMs, getLocalDate, getToday } from '@lapwing/shared/calc/localTime.js';
+import {
+  canHold,
+  isMountable,
+  isWheelPart,
+  SINGLE_PART_TYPES,
+} from '@lapwing/shared/equipment/equipmentTypes.js';
+import { getParentIdAt } from '@lapwing/shared/equipment/mountTimeline.js';
+import { findSuccessor } from '@lapwing/shared/equipment/succession.js';
+import { difference } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
-import { getLastBikeId, listPeriods, requireActiveItem, requireRecord } from './catalogLookup.js';
+import {
+  createItemError,
+  listMounts,
+  listPeriods,
+  requireActiveItem,
+  requireRecord,
+} from './catalogLookup.js';
+
+export const toDeletion = ({ id }) => ({ id, deleted: true });
 
 export function assertNotFuture(timeMs, clock) {
   if (timeMs <= clock.getTimeMs()) return;
@@ -11,106 +27,202 @@ export function assertNotFuture(timeMs, clock) {
 }
 
 /** Keeps an item's moves and retirement in the order in which they were entered. */
-function assertInOrder({ id, name }, timeMs, previousMs = -Infinity, nextMs = Infinity) {
+function assertInOrder(item, timeMs, previousMs = -Infinity, nextMs = Infinity) {
   if (previousMs < timeMs && timeMs < nextMs) return;
   const code = timeMs <= previousMs ? 'equipment_time_too_early' : 'equipment_time_too_late';
-  const message = `timeMs ${timeMs} of equipmentId ${id} is outside (${previousMs}, ${nextMs})`;
-  throw new LapwingError(code, message, { details: { name } });
+  throw createItemError(code, item, `timeMs ${timeMs} is outside (${previousMs}, ${nextMs})`);
 }
 
+/** The mounts that wait for the start date of their part. */
+const listPendingMounts = ({ mounts, itemsById }, clock) =>
+  mounts.filter(
+    ({ partId, timeMs }) =>
+      timeMs > clock.getTimeMs() && itemsById.get(partId).startDate > getToday(clock),
+  );
+
 /** The time of a new event of `items`: `requestedTimeMs` if it is valid, or now if it is absent. */
-function resolveEventTimeMs(catalog, items, requestedTimeMs, clock) {
-  const getLastMoveMs = item => listPeriods(catalog, item.id).at(-1)?.fromMs ?? -Infinity;
+export function resolveEventTimeMs(catalog, items, requestedTimeMs, clock) {
+  const mounts = difference(catalog.mounts, listPendingMounts(catalog, clock));
+  const getLastMoveMs = isMatch => mounts.findLast(isMatch)?.timeMs ?? -Infinity;
+  const getOwnMoveMs = item => getLastMoveMs(({ partId }) => partId === item.id);
   if (requestedTimeMs === undefined) {
-    return Math.max(Math.floor(clock.getTimeMs()), ...items.map(item => getLastMoveMs(item) + 1));
+    // The part that this one displaces may have been fitted on a device whose clock is ahead.
+    const rivalMoveMs = getLastMoveMs(({ partId }) =>
+      items.some(({ type }) => type === catalog.itemsById.get(partId).type),
+    );
+    const nowMs = Math.floor(clock.getTimeMs());
+    return Math.max(nowMs, rivalMoveMs, ...items.map(item => getOwnMoveMs(item) + 1));
   }
   assertNotFuture(requestedTimeMs, clock);
-  for (const item of items) assertInOrder(item, requestedTimeMs, getLastMoveMs(item));
+  for (const item of items) assertInOrder(item, requestedTimeMs, getOwnMoveMs(item));
   return requestedTimeMs;
 }
 
-export function resolveRetirementTimeMs(catalog, item, requestedTimeMs, clock) {
-  const timeMs = resolveEventTimeMs(catalog, [item], requestedTimeMs, clock);
-  if (requestedTimeMs === undefined || getLocalDate(clock, timeMs) >= item.startDate) return timeMs;
-  const message = `timeMs ${timeMs} is before startDate ${item.startDate}`;
-  throw new LapwingError('equipment_time_before_start', message, { details: { name: item.name } });
+function buildMounts({ mounts }, placements, timeMs) {
+  const moveId = createUuid();
+  const sequence = mounts.reduce((last, mount) => Math.max(last, mount.sequence), 0) + 1;
+  return placements.map(({ partId, parentId }) => {
+    return { id: createUuid(), moveId, partId, parentId, timeMs, sequence };
+  });
 }
 
-/** The mount records that put each `{part, bikeId}` in place at `timeMs`, as one move. */
-export function planMounts(catalog, placements, timeMs) {
-  for (const { part, bikeId } of placements) {
-    const targetType = bikeId === null ? 'bike' : requireRecord(catalog.items, bikeId).type;
-    if (!isMountable(part) || targetType !== 'bike') {
-      const message = `type ${part.type} cannot be mounted on type ${targetType}`;
-      throw new LapwingError('equipment_not_mountable', message);
-    }
-  }
-  const moveId = createUuid();
-  return placements
-    .filter(({ part, bikeId }) => bikeId !== getLastBikeId(catalog, part))
-    .map(({ part, bikeId }) => ({ id: createUuid(), moveId, partId: part.id, bikeId, timeMs }));
+function assertFits({ items }, { part, parentId }, placements) {
+  if (!(parentId === null ? isMountable(part) : canHold(requireRecord(items, parentId), part)))
+    throw createItemError('equipment_not_mountable', part, `parentId ${parentId} cannot hold it`);
+  const hasRival = placements.some(
+    other => other.part !== part && other.part.type === part.type && other.parentId === parentId,
+  );
+  if (parentId !== null && hasRival && SINGLE_PART_TYPES.includes(part.type))
+    throw createItemError('equipment_single_part', part, `parentId ${parentId} would get two`);
 }
+
+/** The mount records that put each `{part, parentId}` in place at `timeMs`, as one move. */
+export function planMounts(catalog, placements, timeMs) {
+  for (const placement of placements) assertFits(catalog, placement, placements);
+  const changedPlacements = placements
+    .map(({ part, parentId }) => ({ partId: part.id, parentId }))
+    .filter(
+      ({ partId, parentId }) => parentId !== getParentIdAt(listPeriods(catalog, partId), timeMs),
+    );
+  return buildMounts(catalog, changedPlacements, timeMs);
+}
+
+/** The mounts that keep the moves which `causeIds` have caused from `fromMs` on, once they no longer do. */
+export const planCausedMounts = (catalog, causeIds, fromMs = 0) =>
+  [...catalog.periodsByPartId.values()]
+    .flat()
+    .filter(period => causeIds.includes(period.causeId) && period.fromMs >= fromMs)
+    .filter(period => period.fromMs < period.toMs)
+    .flatMap(period =>
+      period.id
+        ? { id: period.id, parentId: period.parentId }
+        : buildMounts(catalog, [period], period.fromMs),
+    );
+
+/** The mount that keeps a retired `part` off its last holder when it is brought back. */
+export const planShelving = (catalog, { id: partId, retiredAtMs }) =>
+  listPeriods(catalog, partId).at(-1)?.parentId
+    ? buildMounts(catalog, [{ partId, parentId: null }], retiredAtMs)
+    : [];
 
 export function planMove(catalog, move, clock) {
-  const placements = move.placements.map(({ partId, bikeId }) => ({
+  const placements = move.placements.map(({ partId, parentId }) => ({
     part: requireActiveItem(catalog, partId),
-    bikeId: bikeId && requireActiveItem(catalog, bikeId).id,
+    parentId: parentId && requireActiveItem(catalog, parentId).id,
   }));
   const parts = placements.map(({ part }) => part);
   const timeMs = resolveEventTimeMs(catalog, parts, move.timeMs, clock);
   const mounts = planMounts(catalog, placements, timeMs);
-  // A spare that is fitted before its start date was first used then.
-  const startDate = getLocalDate(clock, timeMs);
-  const earlyParts = parts.filter(
-    part => part.startDate > startDate && mounts.some(mount => mount.partId === part.id),
+  const pendingMounts = listPendingMounts(catalog, clock).filter(({ partId }) =>
+    parts.some(({ id }) => id === partId),
   );
-  return { items: earlyParts.map(({ id }) => ({ id, startDate })), mounts };
+  const movedParts = parts.filter(({ id }) => mounts.some(({ partId }) => partId === id));
+  return combineChanges([
+    { mounts: [...mounts, ...pendingMounts.map(toDeletion)] },
+    ...movedParts.map(part => planEarlyUse(catalog, part, timeMs, clock)),
+  ]);
 }
 
-/** A start date on the day of `previousTimeMs` follows it to `timeMs`. */
-const planStartDate = ({ id, startDate }, previousTimeMs, timeMs, clock) =>
-  startDate === getLocalDate(clock, previousTimeMs)
-    ? [{ id, startDate: getLocalDate(clock, timeMs) }]
-    : [];
+/** A spare that is used before its start date starts then, and so do the parts that came with it. */
+export function planEarlyUse(catalog, part, timeMs, clock) {
+  const startDate = getLocalDate(clock, timeMs);
+  if (part.startDate <= startDate) return {};
+  const mounts = listFirstMountsOn(catalog, part, clock);
+  const dayStartMs = getDayStartMs(startDate, clock.getUtcOffsetS);
+  return {
+    items: [part.id, ...mounts.map(({ partId }) => partId)].map(id => ({ id, startDate })),
+    mounts: mounts.map(({ id }) => ({ id, timeMs: dayStartMs })),
+  };
+}
+
+/** The mounts of the parts that were added on `holder`, at any depth, with its start date. */
+function listFirstMountsOn(catalog, holder, clock) {
+  return catalog.items.flatMap(part => {
+    const [mount] = listMounts(catalog, part.id);
+    const isAddedWithHolder =
+      mount?.parentId === holder.id &&
+      canHold(holder, part) &&
+      part.predecessorId === null &&
+      [part.startDate, getLocalDate(clock, mount.timeMs)].every(date => date === holder.startDate);
+    return isAddedWithHolder ? [mount, ...listFirstMountsOn(catalog, part, clock)] : [];
+  });
+}
+
+/** Fits a wheelset to a bike. The bike's set goes where that came from, and loose wheels to the shelf. */
+export function planSwap(catalog, { wheelsetId, bikeId, timeMs: requestedTimeMs }, clock) {
+  const wheelset = requireActiveItem(catalog, wheelsetId);
+  const timeMs = resolveEventTimeMs(catalog, [wheelset], requestedTimeMs, clock);
+  const getParentId = part => getParentIdAt(listPeriods(catalog, part.id), timeMs);
+  const origin = catalog.itemsById.get(getParentId(wheelset));
+  if (origin?.id === bikeId) return {};
+  const exchangeId = origin?.retiredAtMs === null ? origin.id : null;
+  const removals = catalog.items
+    .filter(part => isWheelPart(part) && part.retiredAtMs === null && getParentId(part) === bikeId)
+    .map(({ id, type }) => ({ partId: id, parentId: type === 'wheelset' ? exchangeId : null }));
+  const placements = [{ partId: wheelsetId, parentId: bikeId }, ...removals];
+  return planMove(catalog, { placements, timeMs: requestedTimeMs }, clock);
+}
+
+/** A start date on the day of `previousTimeMs`, and reminders from that time, follow it to `timeMs`. */
+function planStartChange({ reminders }, { id, startDate }, previousTimeMs, timeMs, clock) {
+  const isOnStartDate = startDate === getLocalDate(clock, previousTimeMs);
+  return {
+    items: isOnStartDate ? [{ id, startDate: getLocalDate(clock, timeMs) }] : [],
+    reminders: reminders
+      .filter(
+        ({ equipmentId, createdAtMs }) => equipmentId === id && createdAtMs === previousTimeMs,
+      )
+      .map(reminder => ({ id: reminder.id, createdAtMs: timeMs })),
+  };
+}
+
+/** One change with the patches of all `changes`. */
+export function combineChanges(changes) {
+  const combined = {};
+  for (const [tableKey, patches] of changes.flatMap(change => Object.entries(change)))
+    combined[tableKey] = [...(combined[tableKey] ?? []), ...patches];
+  return combined;
+}
 
 /** Gives a move another time, and with it the start date and the retirement that it caused. */
 export function planMoveTimeChange(catalog, moveId, timeMs, clock) {
-  const { fromMs: previousTimeMs } = requireRecord(catalog.periods, moveId, 'moveId');
-  assertNotFuture(timeMs, clock);
-  const change = { items: [], mounts: [] };
-  for (const period of catalog.periods.filter(candidate => candidate.moveId === moveId)) {
-    const part = requireRecord(catalog.items, period.partId);
-    const periods = listPeriods(catalog, part.id);
-    const index = periods.indexOf(period);
-    assertInOrder(part, timeMs, periods[index - 1]?.fromMs, period.toMs);
-    change.mounts.push({ id: period.id, timeMs });
-    if (index > 0) continue;
+  const { timeMs: previousTimeMs } = requireRecord(catalog.mounts, moveId, 'moveId');
+  if (timeMs === previousTimeMs) return {};
 
-    change.items.push(...planStartDate(part, previousTimeMs, timeMs, clock));
-    const predecessor = catalog.items.find(item => item.id === part.predecessorId);
-    if (predecessor?.retiredAtMs === previousTimeMs) {
-      const retiredAtMs = resolveRetirementTimeMs(catalog, predecessor, timeMs, clock);
-      change.items.push({ id: predecessor.id, retiredAtMs });
-    }
+  function planPeriodChange(period, index, periods) {
+    if (period.moveId !== moveId) return [];
+    const part = catalog.itemsById.get(period.partId);
+    assertInOrder(part, timeMs, periods[index - 1]?.fromMs, period.toMs);
+    const changes = [{ mounts: period.id ? [{ id: period.id, timeMs }] : [] }];
+    if (index > 0) return changes;
+
+    changes.push(planStartChange(catalog, part, previousTimeMs, timeMs, clock));
+    const predecessor = catalog.itemsById.get(part.predecessorId);
+    if (predecessor?.retiredAtMs !== previousTimeMs) return changes;
+    const retiredAtMs = resolveEventTimeMs(catalog, [predecessor], timeMs, clock);
+    return [...changes, { items: [{ id: predecessor.id, retiredAtMs }] }];
   }
-  return change;
+
+  return combineChanges(
+    [...catalog.periodsByPartId.values()].flatMap(periods => periods.flatMap(planPeriodChange)),
+  );
 }
 
 /** Retires `item`, or corrects the time of its retirement and with it of its successor's start. */
 export function planRetirement(catalog, item, requestedTimeMs, clock) {
   const { id, retiredAtMs: previousTimeMs } = item;
   if (previousTimeMs !== null && requestedTimeMs === undefined) return {};
-  const timeMs = resolveRetirementTimeMs(catalog, item, requestedTimeMs, clock);
-  const patch = { id, retiredAtMs: timeMs };
-  const successor = catalog.items.find(other => other.predecessorId === id);
-  if (!successor || previousTimeMs === null) return { items: [patch] };
+  const timeMs = resolveEventTimeMs(catalog, [item], requestedTimeMs, clock);
+  const change = { items: [{ id, retiredAtMs: timeMs }] };
+  const successor = findSuccessor(catalog.items, item);
+  if (!successor || previousTimeMs === null) return change;
 
-  const [firstPeriod] = listPeriods(catalog, successor.id);
-  if (firstPeriod?.fromMs === previousTimeMs) {
-    return planMoveTimeChange(catalog, firstPeriod.moveId, timeMs, clock);
-  }
-  const startPatches = planStartDate(successor, previousTimeMs, timeMs, clock);
-  if (startPatches.length > 0)
-    assertInOrder(successor, timeMs, -Infinity, successor.retiredAtMs ?? Infinity);
-  return { items: [patch, ...startPatches] };
+  const [firstMount] = listMounts(catalog, successor.id);
+  if (firstMount?.timeMs === previousTimeMs)
+    return planMoveTimeChange(catalog, firstMount.moveId, timeMs, clock);
+  assertInOrder(successor, timeMs, -Infinity, (successor.retiredAtMs ?? Infinity) + 1);
+  return combineChanges([
+    change,
+    planStartChange(catalog, successor, previousTimeMs, timeMs, clock),
+  ]);
 }

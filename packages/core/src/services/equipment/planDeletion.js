@@ -1,55 +1,82 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { toUsage } from '@lapwing/shared/equipment/summarizeItem.js';
-import { buildUsageRanges } from '@lapwing/shared/equipment/usageRanges.js';
+import { clipRanges } from '@lapwing/shared/equipment/usageRanges.js';
+import { without } from 'es-toolkit/array';
+import { deriveAssembly } from '../../repositories/equipment/catalog.js';
 import { readUsageTotals } from '../../repositories/equipment/usage.js';
-import { listPeriods } from './catalogLookup.js';
+import { getInterval, listSpans, listUsageRanges } from './catalogLookup.js';
+import { planCausedMounts, toDeletion } from './mountPlans.js';
 
-const toDeletion = ({ id }) => ({ id, deleted: true });
-
-// A deleted bike loses its links, but its parts are still worn: that use becomes starting usage.
-async function planUsageTransfer(database, catalog, isDeleted) {
-  const isOnDeletedBike = period => isDeleted(period.bikeId);
-  const transfers = catalog.items
-    .map(part => ({ part, periods: listPeriods(catalog, part.id) }))
-    .filter(({ part, periods }) => !isDeleted(part.id) && periods.some(isOnDeletedBike))
-    .map(({ part, periods }) => {
-      const keptPeriods = periods.filter(period => !isOnDeletedBike(period));
-      return { part, rangeLists: [periods, keptPeriods].map(list => buildUsageRanges(part, list)) };
-    });
+/**
+ * The parts that were on a deleted item are still worn. What they lose with it becomes starting usage,
+ * and the same holds for the current interval of each of their reminders.
+ */
+async function planUsageTransfer(database, catalogs, parts) {
+  const [catalog] = catalogs;
+  const listRanges = (part, sinceMs = 0) =>
+    catalogs.map(state => clipRanges(listUsageRanges(state, part), sinceMs));
+  const partReads = parts.map(part => ({ part, rangeLists: listRanges(part) }));
+  const reminderReads = catalog.reminders.flatMap(reminder => {
+    const part = parts.find(({ id }) => id === reminder.equipmentId);
+    const interval = getInterval(catalog, reminder);
+    return part
+      ? { id: reminder.id, ...interval, rangeLists: listRanges(part, interval.sinceMs) }
+      : [];
+  });
   const getTotals = await readUsageTotals(
     database,
-    transfers.flatMap(({ rangeLists }) => rangeLists),
+    [...partReads, ...reminderReads].flatMap(({ rangeLists }) => rangeLists),
   );
-  return transfers.map(({ part, rangeLists: [allRanges, keptRanges] }) => {
-    const total = toUsage(getTotals(allRanges), part);
-    const kept = toUsage(getTotals(keptRanges));
+
+  function addLostUsage({ initialKm, initialH }, rangeLists) {
+    const [before, after] = rangeLists.map(ranges => toUsage(getTotals(ranges)));
     return {
-      id: part.id,
-      initialKm: total.usedKm - kept.usedKm,
-      initialH: total.usedH - kept.usedH,
+      initialKm: initialKm + before.usedKm - after.usedKm,
+      initialH: initialH + before.usedH - after.usedH,
     };
-  });
+  }
+  return {
+    items: partReads.map(({ part, rangeLists }) => ({
+      id: part.id,
+      ...addLostUsage(part, rangeLists),
+    })),
+    reminders: reminderReads.map(({ id, serviceEntryId, carriedUse, rangeLists }) => ({
+      id,
+      carriedUse: { serviceEntryId, ...addLostUsage(carriedUse, rangeLists) },
+    })),
+  };
 }
 
-/** The patches that delete the items with `equipmentIds` and the records that belong to them. */
-export async function planDeletion(database, catalog, equipmentIds) {
-  const { items, periods, reminders, serviceEntries } = catalog;
-  const isDeleted = id => equipmentIds.includes(id);
-  const isOrphan = record => isDeleted(record.equipmentId);
-  const skipPredecessor = ({ id, predecessorId }) => ({
-    id,
-    predecessorId: items.find(item => item.id === predecessorId)?.predecessorId ?? null,
+/** The patches that delete `item` and the records that belong to it. Other parts keep their history. */
+export async function planDeletion(database, catalog, item) {
+  const { items, mounts, reminders, serviceEntries } = catalog;
+  const isOrphan = ({ equipmentId, partId }) => (equipmentId ?? partId) === item.id;
+  const successorPatches = items
+    .filter(other => other.predecessorId === item.id)
+    .map(({ id }) => ({ id, predecessorId: item.predecessorId }));
+  const parts = items.filter(part =>
+    listSpans(catalog, part.id).some(({ linkedId }) => linkedId === item.id),
+  );
+  const mountPatches = planCausedMounts(catalog, listIds([item, ...parts])).filter(
+    patch => !isOrphan(patch),
+  );
+  const applyPatch = patches => record => ({
+    ...record,
+    ...patches.find(({ id }) => id === record.id),
   });
+  const nextAssembly = deriveAssembly(without(items, item).map(applyPatch(successorPatches)), [
+    ...mounts.map(applyPatch(mountPatches)),
+    ...mountPatches.filter(({ partId }) => partId),
+  ]);
+  const transfer = await planUsageTransfer(
+    database,
+    [catalog, { ...catalog, ...nextAssembly }],
+    parts,
+  );
   return {
-    items: [
-      ...items.filter(({ id }) => isDeleted(id)).map(toDeletion),
-      ...items.filter(item => isDeleted(item.predecessorId)).map(skipPredecessor),
-      ...(await planUsageTransfer(database, catalog, isDeleted)),
-    ],
-    mounts: [
-      ...periods.filter(period => isDeleted(period.partId)).map(toDeletion),
-      ...periods.filter(period => isDeleted(period.bikeId)).map(({ id }) => ({ id, bikeId: null })),
-    ],
-    reminders: reminders.filter(isOrphan).map(toDeletion),
+    items: [toDeletion(item), ...successorPatches, ...transfer.items],
+    mounts: [...mounts.filter(isOrphan).map(toDeletion), ...mountPatches],
+    reminders: [...reminders.filter(isOrphan).map(toDeletion), ...transfer.reminders],
     serviceEntries: serviceEntries.filter(isOrphan).map(toDeletion),
   };
 }

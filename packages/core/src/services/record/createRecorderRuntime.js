@@ -43,8 +43,12 @@ export function createRecorderRuntime(dependencies) {
     publishState();
   }
 
-  function handleReading(reading) {
-    if (isSessionCapturing()) session.addEntry('reading', reading);
+  function handleReading(reading, { id, name }) {
+    if (!isSessionCapturing()) return;
+    const isFirstUse =
+      session.recording.getStatus() === 'recording' && !session.recording.hasSensor(id);
+    if (isFirstUse) session.addEntry('sensor', { sensor: { id, name: name ?? '' } });
+    session.addEntry('reading', reading);
   }
 
   // While nothing is measured, only a heartbeat ends a timed step or tells a recovery how long the app ran.

@@ -10,7 +10,7 @@ const PAIRED_SENSORS_KEY = 'pairedSensors';
 
 /**
  * Pairs Bluetooth sensors and keeps them connected while it is active or scanning. `onReading`
- * receives `{values, step}` from the sensors that suit `getSport()`.
+ * receives `{values, step}` and the sensor, from those that suit `getSport()`.
  */
 export function createSensorManager(
   { adapters: { sensorProvider }, clock, database, dataDeletion, events, lifecycle, reportError },
@@ -55,7 +55,7 @@ export function createSensorManager(
         },
         onReading(reading, source) {
           const selectedReading = sourceSelector.selectReading(reading, source, getSport());
-          if (selectedReading) onReading(selectedReading);
+          if (selectedReading) onReading(selectedReading, pairedById.get(sensorId));
         },
       },
     );

@@ -6,8 +6,8 @@ import {
 import { describe, expect, it } from 'vitest';
 
 /** In `move`, the sensors measure `speedMps` and the position advances by `northMps`. */
-async function startWithSensors(sensorIds, setup) {
-  const harness = await createRecorderHarness();
+async function startWithSensors(sensorIds, setup, harnessOptions) {
+  const harness = await createRecorderHarness(harnessOptions);
   const emitSecond = createSensorSimulator(harness.sensorProvider.emitPayload);
   await harness.pairSensors(...sensorIds);
   await harness.startRecording(setup);
@@ -158,4 +158,19 @@ it.each([799, 3001, 2105.5, null])('refuses a circumference of %s', async circum
   const { services } = await createRecorderHarness();
   const input = { sensorId: 'wheel', circumferenceMm, isAutomatic: true };
   await expect(services.sensors.setWheel(input)).rejects.toThrow('invalid_circumference');
+});
+
+it('links the bike whose rule names a sensor that the ride used', async () => {
+  const harness = await startWithSensors(['crank', 'footPod'], INDOOR_RIDE, { isSubscriber: true });
+  const rules = [{ sensor: { id: 'crank', name: 'Crank' } }];
+  const bike = await harness.services.equipment.createEquipment({
+    name: 'Race',
+    type: 'bike',
+    rules,
+  });
+  await harness.move(10, 8);
+  expect(await harness.finishRecording()).toMatchObject({
+    sensors: [{ id: 'crank' }],
+    equipmentIds: [bike.id],
+  });
 });

@@ -69,7 +69,7 @@ describe('merging by id', () => {
 
     expect(await expectConvergence(devices)).toMatchObject({
       equipment: { length: 2 },
-      equipment_mounts: [{ bikeId: bike.id }],
+      equipment_mounts: [{ parentId: bike.id }],
       equipment_reminders: [{ name: 'Wax' }],
       equipment_service_log: [{ reminderId }],
       zone_sets: [{ id: 'run:hr' }],

@@ -12,6 +12,7 @@ import {
 } from '../../repositories/records.js';
 import { findRecordTable, RECORD_TABLES } from '../../repositories/recordTables.js';
 import { createActivityProjection } from '../activities/createActivityProjection.js';
+import { followEquipmentWrites } from '../equipment/followEquipmentWrites.js';
 import { createTransaction } from './createTransaction.js';
 
 // The notice that offers Undo appears after the change and takes a moment to disappear.
@@ -34,7 +35,8 @@ export function createRecordStore({
 
   /** Resolves `[{table, id, fieldChanges}]`. */
   async function commitTransaction(transaction, { isUnchecked }) {
-    // This comes first, because it can change further sources.
+    // These come first, because they can change further sources.
+    await followEquipmentWrites(database, transaction);
     const { statements: activityStatements, activityIds } = await transaction.activities.build();
     const changes = [];
     const recordStatements = RECORD_TABLES.flatMap(table => {
@@ -69,12 +71,16 @@ export function createRecordStore({
     undoEntriesById.delete(undoId);
   }
 
-  function registerUndo(changes, extendedUndoId) {
+  function registerUndo(changes, { visitedActivityIds }, extendedUndoId) {
     const undoId = createUuid();
     const timer = setTimeout(() => removeUndoEntry(undoId), UNDO_WINDOW_MS + UNDO_GRACE_PERIOD_MS);
     const earlierChanges = undoEntriesById.get(extendedUndoId)?.changes ?? [];
     removeUndoEntry(extendedUndoId);
-    undoEntriesById.set(undoId, { changes: [...changes, ...earlierChanges], timer });
+    undoEntriesById.set(undoId, {
+      changes: [...changes, ...earlierChanges],
+      visitedActivityIds,
+      timer,
+    });
     return undoId;
   }
 
@@ -89,7 +95,9 @@ export function createRecordStore({
       transaction.activities = createActivityProjection({ database, athleteStore }, transaction);
       const result = await operation(transaction);
       const changes = await commitTransaction(transaction, options);
-      return isUndoable ? { ...result, undoId: registerUndo(changes, extendedUndoId) } : result;
+      return isUndoable
+        ? { ...result, undoId: registerUndo(changes, transaction, extendedUndoId) }
+        : result;
     });
 
   /** Calls `visitRecord(item, record)` for each of `items`, `{table, id}`, once its record has been read. */
@@ -106,9 +114,10 @@ export function createRecordStore({
 
   async function undoChange(undoId) {
     await write(transaction => {
-      const { changes } = undoEntriesById.get(undoId) ?? {};
+      const { changes, visitedActivityIds } = undoEntriesById.get(undoId) ?? {};
       if (!changes)
         throw new LapwingError('undo_expired', `undoId ${undoId} is unknown or expired`);
+      transaction.visitedActivityIds = new Set(visitedActivityIds);
       return visitRecords(transaction, changes, ({ table, fieldChanges }, record) =>
         transaction.putRecord(table, revertFields(record, fieldChanges, transaction.version)),
       );

@@ -91,6 +91,8 @@ export function createTransaction(database, version) {
     version,
     statements,
     topics,
+    // The activities that followEquipmentWrites has seen, in this command or the one that it undoes.
+    visitedActivityIds: new Set(),
     readRecords,
     getRecord,
     applyPurge,

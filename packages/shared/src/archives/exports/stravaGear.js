@@ -3,7 +3,7 @@ import {
   getActivityKind,
   listActivityKinds,
   listCandidateSports,
-} from '../../equipment/defaultEquipment.js';
+} from '../../equipment/activityKinds.js';
 import { classifySportName } from '../../formats/sportNames.js';
 import { nameByPosition, readCsvTable, requireColumns } from '../csvTable.js';
 import { EQUIPMENT_TYPES_BY_SPORT, SPORTS_BY_EQUIPMENT_TYPE } from '../exportEquipment.js';
@@ -29,7 +29,7 @@ function getGearColumnNames(names) {
 
 /** The activity kinds of a list such as "Ride|Virtual Ride". */
 function parseDefaults(item, sportNamesText) {
-  const sports = listCandidateSports({ ...item, defaultFor: [] });
+  const sports = listCandidateSports(item);
   const kinds = sportNamesText.split(/[,;|]/).flatMap(sportName => {
     const { sport, subSport, isIndoor } = classifySportName(sportName.trim());
     // Lapwing has no default for a sub-sport, and trail shoes must not get every run.

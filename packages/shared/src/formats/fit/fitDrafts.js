@@ -7,6 +7,7 @@ import { addDerivedSeries } from './fitDerivedSeries.js';
 import { removeInheritedSeries } from './fitLegSeries.js';
 import { createSwimDescriber, listActiveLengths } from './fitLengths.js';
 import { findFitSport, getDeviceName } from './fitNames.js';
+import { listFitSensors } from './fitSensors.js';
 
 const FIT_EPOCH_S = Date.UTC(1989, 11, 31) / 1000;
 // Lower timestamps count seconds since the device was switched on.
@@ -186,6 +187,7 @@ export function buildFitDrafts(messages, builder) {
   const sessions = listSessions(messages, times);
   const { epochS, utcOffsetS } = readClock(messages, sessions[0]?.startTime);
   const deviceName = getDeviceName(messages.fileIds[0]);
+  const sensors = listFitSensors(messages.devices);
   const [workout] = messages.workouts;
   const legs = splitIntoLegs(sessions, times, messages.laps, lengths);
 
@@ -209,6 +211,7 @@ export function buildFitDrafts(messages, builder) {
         notes: workout?.notes,
         rpe: session.rpe ? Math.round(session.rpe) : null,
         deviceName,
+        sensors,
         ...readConditions(session, series, messages.weatherReports),
         deviceTotals: totals,
         laps,

@@ -140,6 +140,18 @@ export const MESSAGES = {
   18: { listName: 'sessions', fields: SESSION_FIELDS },
   19: { listName: 'laps', fields: LAP_FIELDS },
   21: { listName: 'events', fields: { 0: defineNumber('event'), 1: defineNumber('eventType') } },
+  23: {
+    listName: 'devices',
+    fields: {
+      1: defineNumber('deviceType'),
+      2: defineNumber('manufacturer'),
+      3: defineNumber('serialNumber'),
+      4: defineNumber('product'),
+      21: defineNumber('antNumber'),
+      24: defineNumber('antId'),
+      25: defineNumber('sourceType'),
+    },
+  },
   26: {
     listName: 'workouts',
     fields: {

@@ -82,6 +82,7 @@ export const ACTIVITIES_SCHEMA = [
   ...INDEXES_AND_TRIGGERS,
 
   // The result of deriveActivity as JSON, with its `measurement` apart and without deriveLinks' part.
+  // `hardware` repeats its `deviceNames` and `sensors`, which equipment rules read in bulk.
   `CREATE TABLE activity_details (
     activityId TEXT PRIMARY KEY NOT NULL,
     groupId TEXT NOT NULL,
@@ -91,12 +92,20 @@ export const ACTIVITIES_SCHEMA = [
     maxLat REAL,
     minLon REAL,
     maxLon REAL,
+    hardware TEXT NOT NULL,
     fields TEXT NOT NULL,
     measurement TEXT NOT NULL
   )`,
   'CREATE INDEX activity_details_group ON activity_details (groupId, activityId)',
   `CREATE INDEX activity_details_bounds
     ON activity_details (minLat, maxLat, minLon, maxLon, activityId) WHERE minLat IS NOT NULL`,
+
+  // The equipment slots that the user has decided, which no rule changes.
+  `CREATE TABLE activity_chosen_slots (
+    activityId TEXT NOT NULL,
+    slot TEXT NOT NULL,
+    PRIMARY KEY (activityId, slot)
+  ) WITHOUT ROWID`,
 
   // `dismissal` is the key of a finding, or the id of a source that is another activity.
   `CREATE TABLE activity_dismissals (

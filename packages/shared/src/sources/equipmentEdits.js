@@ -1,0 +1,62 @@
+// Translates an activity's equipment into values for the fields `equipment:<slot>` of its sources.
+import { difference } from 'es-toolkit/array';
+import { toLocalDate } from '../calc/localTime.js';
+import { adaptEquipmentIds } from '../equipment/equipmentRules.js';
+import { getSlot, SLOT_PREFIX } from '../equipment/equipmentTypes.js';
+import { getEditTimeMs, getValue } from '../records/fields.js';
+import { describeEquipmentUse, getTags, listEntries } from './deriveActivity.js';
+
+/**
+ * The values that link exactly `equipmentIds`. Choices for one slot on two devices replace each other.
+ * An item whose slot is taken, as in a record of release 1, has its id as its slot.
+ */
+export function buildEquipmentValues(record, equipmentIds, items) {
+  const entries = listEntries(record, SLOT_PREFIX);
+  const idsBySlot = new Map(
+    entries.map(([slot, id]) => [slot, equipmentIds.includes(id) ? id : null]),
+  );
+  for (const id of difference(equipmentIds, [...idsBySlot.values()])) {
+    const item = items.find(candidate => candidate.id === id);
+    idsBySlot.set(item && !idsBySlot.get(getSlot(item)) ? getSlot(item) : id, id);
+  }
+  return Object.fromEntries(
+    [...idsBySlot]
+      .map(([slot, id]) => [SLOT_PREFIX + slot, id])
+      .filter(([name, id]) => id !== getValue(record, name)),
+  );
+}
+
+/** The links to `items` that `record` has from a rule. Written as an edit, they become the user's choice. */
+export const buildConfirmationValues = (record, items) =>
+  Object.fromEntries(
+    items
+      .map(item => [SLOT_PREFIX + getSlot(item), item.id])
+      .filter(
+        ([name, id]) => getValue(record, name) === id && getEditTimeMs(record, name) === null,
+      ),
+  );
+
+/** What the rules need to know of a part from listActivityParts. */
+export function describePart(part) {
+  const { record, interval, recipe } = part;
+  const { measurement } = recipe.sources[0];
+  const start = getValue(record, 'startTimeMs');
+  const startTimeMs = start?.value ?? Math.max(measurement.startTimeMs, interval.startMs);
+  return {
+    ...recipe.kind,
+    ...describeEquipmentUse(part),
+    tags: getTags(record),
+    startTimeMs,
+    localDate: toLocalDate(startTimeMs, (start ?? measurement.summary).utcOffsetS),
+  };
+}
+
+/** The `edits` and `automaticValues` by which the part's equipment follows `changes` to its conditions. */
+export function planEquipmentAdaptation(part, changes, items) {
+  const plan = { edits: {}, automaticValues: {} };
+  if (items.length === 0) return plan;
+  const equipmentIds = adaptEquipmentIds(items, describePart(part), changes);
+  for (const [name, id] of Object.entries(buildEquipmentValues(part.record, equipmentIds, items)))
+    plan[getEditTimeMs(part.record, name) === null ? 'automaticValues' : 'edits'][name] = id;
+  return plan;
+}
