@@ -1,6 +1,14 @@
 /* global TransformStream */
 import { Inflate } from 'pako';
 
+// Text inflates to many times its size, and each call of pako blocks the UI.
+const SLICE_BYTE_COUNT = 2 ** 13;
+
+function enqueueSlices(bytes, controller) {
+  for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT)
+    controller.enqueue(bytes.subarray(offset, offset + SLICE_BYTE_COUNT));
+}
+
 /** A `DecompressionStream` for the one format that ZIP entries need, 'deflate-raw'. */
 export class RawInflateStream {
   constructor(format) {
@@ -10,13 +18,17 @@ export class RawInflateStream {
       if (!inflater.ended) inflater.push(bytes, isLast);
       if (inflater.err) throw new TypeError(`Invalid deflate stream: ${inflater.msg}`);
     }
-    const { readable, writable } = new TransformStream({
+    const slicer = new TransformStream({ transform: enqueueSlices });
+    const decoder = new TransformStream({
       start(controller) {
         inflater.onData = bytes => controller.enqueue(bytes);
       },
       transform: bytes => pushBytes(bytes, false),
       flush: () => pushBytes(new Uint8Array(0), true),
     });
-    Object.assign(this, { readable, writable });
+    Object.assign(this, {
+      readable: slicer.readable.pipeThrough(decoder),
+      writable: slicer.writable,
+    });
   }
 }

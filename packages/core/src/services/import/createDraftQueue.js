@@ -1,11 +1,11 @@
-const MAX_DRAFT_COUNT = 50;
+const MAX_DRAFT_COUNT = 20;
 const MAX_POINT_COUNT = 50_000;
 
 /**
  * Stores the drafts of several files in one transaction, since a commit costs more than reading a
  * short file. A group, `{drafts, onSaved(outcomes), onFailed(error)}`, is one file's drafts.
  */
-export function createDraftQueue(draftSaver, { saveOptions, onCommit }) {
+export function createDraftQueue(draftSaver, { saveOptions, onCommit, yieldIfDue }) {
   const groups = [];
   let draftCount = 0;
   let pointCount = 0;
@@ -34,6 +34,7 @@ export function createDraftQueue(draftSaver, { saveOptions, onCommit }) {
   // The database has a thread of its own, so the next files are read during the save.
   async function startSave() {
     await runningSave;
+    await yieldIfDue();
     draftCount = pointCount = 0;
     runningSave = saveGroups(groups.splice(0));
   }

@@ -6,10 +6,12 @@ import { createActivityFileReader } from '@lapwing/shared/formats/activityFileRe
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { pick } from 'es-toolkit/object';
+import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { createDraftQueue } from './createDraftQueue.js';
 
 // Parsing blocks the UI, so its slices are small.
 const PARSE_BYTE_COUNT = 2 ** 15;
+const PRE_SAVE_SLICE_DURATION_MS = 10;
 
 export const isCancellation = error => error.code === 'import_cancelled';
 
@@ -120,6 +122,8 @@ export function createImportRun(
   let hasNewRecords = false;
   const draftQueue = createDraftQueue(draftSaver, {
     saveOptions: { ...saveOptions, batch },
+    // A save has time slices of its own, so it must not start at the end of one of the task's.
+    yieldIfDue: createTimeSlicer(PRE_SAVE_SLICE_DURATION_MS),
     onCommit(outcomes) {
       hasNewRecords ||= outcomes.some(
         ({ status, isCompleted }) => status === 'imported' || isCompleted,
