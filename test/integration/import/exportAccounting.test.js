@@ -123,6 +123,14 @@ describe('a correction at the service', () => {
     expect((await importAgain()).activities).toMatchObject([{ elapsedS: 600, distanceM: 2000 }]);
   });
 
+  it("of Withings' pauses keeps the end, and stays until the user clears it", async () => {
+    const entries = buildWithingsEntry(['07:30', 'Walking', { pause_duration: 300 }]);
+    const { activities, harness, importAgain } = await importEntries(entries);
+    expect(activities).toMatchObject([{ durationS: 1500, elapsedS: 1800 }]);
+    await harness.services.activities.updateActivity(activities[0].id, { durationS: null });
+    expect((await importAgain()).activities).toMatchObject([{ durationS: 1800, elapsedS: 1800 }]);
+  });
+
   it('that crops a drive home leaves the distance of the run', async () => {
     // After 1,000 m on foot, a jump of 400 m every 10 s, which no runner can make.
     const getPoint = t => {

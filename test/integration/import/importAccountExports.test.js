@@ -232,9 +232,11 @@ soon,later,,,,Yoga,`,
 
   it('names an unreadable weight and keeps the other rows', async () => {
     const { samples, files } = await importEntries({
-      'weight.csv': 'Date,Weight (kg)\n2026-05-01,n/a\n2026-05-02,about 71\n2026-05-03,70',
+      'weight.csv': 'Date,Weight (kg)\n2026-05-01,about 71\n2026-05-02,n/a\n2026-05-03,70',
     });
-    expect(files).toMatchObject([{ reason: 'invalid_number', details: { value: 'about 71' } }]);
+    expect(files).toMatchObject([
+      { reason: 'invalid_number', details: { value: 'about 71', rowCount: 2 } },
+    ]);
     expect(samples).toEqual({ 'weight:2026-05-03': 70 });
   });
 });

@@ -28,17 +28,19 @@ export function fillSignalGap({ totals, signalGap, filledGap, sport }, distanceM
 
 /** The totals of `measurement` with the correction applied, and their `avgSpeedMps`. */
 export function correctTotals(measurement, correction) {
-  const { totals } = measurement;
+  const { totals, deviceTotals } = measurement;
   const distanceM = correction.distanceM ?? totals.distanceM;
   const durationS = correction.durationS ?? totals.durationS;
   const movingTimeS =
     correction.durationS ??
     Math.min(durationS, totals.movingTimeS + fillSignalGap(measurement, distanceM).movingTimeS);
+  // A source that states only its start and end keeps both when its pauses are subtracted.
+  const keepsEnd = deviceTotals?.elapsedS > durationS && !deviceTotals.durationS;
   const speedTimeS = movingTimeS || durationS;
   return {
     avgSpeedMps: distanceM > 0 && speedTimeS > 0 ? distanceM / speedTimeS : null,
     ...totals,
-    elapsedS: totals.elapsedS + durationS - totals.durationS,
+    elapsedS: totals.elapsedS + (keepsEnd ? 0 : durationS - totals.durationS),
     durationS,
     movingTimeS,
     distanceM,

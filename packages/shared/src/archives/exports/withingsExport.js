@@ -105,13 +105,18 @@ export const withingsDataSchema = z.object({
 export const describeWithingsData = (data, elapsedS) => ({
   deviceTotals: {
     elapsedS,
-    durationS: data.pause_duration < elapsedS ? elapsedS - data.pause_duration : null,
     distanceM: data.distance,
     calories: data.manual_calories || data.calories,
     avgHr: data.hr_average,
     maxHr: data.hr_max,
   },
-  corrections: { distanceM: data.manual_distance || null },
+  corrections: {
+    distanceM: data.manual_distance || null,
+    durationS:
+      data.pause_duration > 0 && data.pause_duration < elapsedS
+        ? elapsedS - data.pause_duration
+        : null,
+  },
 });
 
 /** A spreadsheet that rewrites a time drops its offset, which the time zone then supplies. */
