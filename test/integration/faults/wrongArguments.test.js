@@ -6,7 +6,7 @@ import { createSampleHarness } from '../../support/backup/createBackupHarness.js
 import { buildDraft } from '../../support/buildDraft.js';
 import { readLibrary } from '../../support/sync/readLibrary.js';
 
-const WRONG_VALUES = [null, -1, 'x', [null], { unknownField: 1 }];
+const WRONG_VALUES = [null, -1, 'x', [null], { unknownField: 1 }, { length: 2 ** 32 - 1 }];
 // It takes no argument, and empties the library.
 const EXCLUDED_METHOD_NAME = 'deleteAllData';
 

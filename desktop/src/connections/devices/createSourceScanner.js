@@ -18,7 +18,13 @@ const SCAN_INTERVAL_MS = 30_000;
 const BATCH_SIZE = 50;
 
 // These errors do not depend on the file's content, so the file is retried.
-const TRANSIENT_CODES = ['file_incomplete', 'file_error', 'storage_full', 'database_error'];
+const TRANSIENT_CODES = [
+  'file_incomplete',
+  'file_error',
+  'storage_full',
+  'database_error',
+  'database_damaged',
+];
 const SILENT_CODES = ['file_incomplete', 'empty_file', ...NO_ACTIVITY_CODES];
 
 const getLineError = ({ status, reason, details }) =>

@@ -59,6 +59,16 @@ describe('access', () => {
     const services = await connectServices(openSocket());
     expect(await services.savedViews.listViews()).toEqual([]);
   });
+
+  it('refuses arguments with a huge length or index', async () => {
+    const socket = (await connectTestHost()).openSocket();
+    await once(socket, 'open');
+    for (const values of [{ length: 2 ** 32 - 1 }, { length: 1e8 }, { 4_000_000_000: 1 }, null]) {
+      socket.send(JSON.stringify({ t: 'q', i: 'id', m: 'list.getPage', a: [values] }));
+      const [reply] = await once(socket, 'message');
+      expect(JSON.parse(reply).e.code).toBe('invalid_input');
+    }
+  });
 });
 
 describe('the service proxy', () => {

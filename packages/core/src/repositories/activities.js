@@ -13,6 +13,7 @@ import {
   buildUpdateStatements,
   queryRowsForIds,
 } from '../db/statements.js';
+import { parseStoredJson } from '../db/storedValues.js';
 import { buildListColumns, buildTagsKey, encodeTagKeys } from './list/listColumns.js';
 import { ROW_COLUMNS_SQL, toListRow } from './list/pages.js';
 
@@ -41,8 +42,16 @@ export const toLinks = ({ id, updatedAtMs, tags, equipmentIds, chosenSlots }) =>
   chosenSlots: chosenSlots?.split('\n').sort() ?? [],
 });
 
-const toActivity = row =>
-  Object.assign(JSON.parse(row.fields), toLinks(row), { measurement: JSON.parse(row.measurement) });
+const toActivity = (database, row) =>
+  Object.assign(parseStoredJson(database, row.fields), toLinks(row), {
+    measurement: parseStoredJson(database, row.measurement),
+  });
+
+/** `{id, deleted, title, localDate}` of the activity with exactly this id, or undefined. */
+export async function readActivityLabel(database, id) {
+  const sql = 'SELECT id, deleted, title, localDate FROM activities WHERE id = ?';
+  return (await database.queryRows(sql, [id]))[0];
+}
 
 /** What deriveLinks last gave for `activityIds`. */
 export async function readActivityLinks(database, activityIds) {
@@ -54,7 +63,9 @@ export async function readActivityLinks(database, activityIds) {
 export async function readGroupActivities(database, groupIds) {
   const buildSql = placeholders => `SELECT ${LINK_COLUMNS_SQL}, fields, measurement
     FROM activity_details CROSS JOIN activities ON id = activityId WHERE groupId IN (${placeholders})`;
-  return (await queryRowsForIds(database, groupIds, buildSql)).map(toActivity);
+  return (await queryRowsForIds(database, groupIds, buildSql)).map(row =>
+    toActivity(database, row),
+  );
 }
 
 /** Rows of the live activities that `activityIds` open. `requestedId` is the id that opened each. */
@@ -89,7 +100,7 @@ export async function readActivities(database, activityIds) {
     WHERE link.activityId = activities.id AND +equipmentId NOT IN (SELECT id FROM equipment)
   ) AS deletedItemIds`;
   const activities = (await queryLiveActivities(database, activityIds, columnsSql)).map(row => {
-    const activity = toActivity(row);
+    const activity = toActivity(database, row);
     const deletedIds = row.deletedItemIds?.split(',') ?? [];
     activity.equipmentIds = activity.equipmentIds.filter(id => !deletedIds.includes(id));
     return activity;

@@ -38,6 +38,22 @@ export function readNextJobs(database, type, limit) {
   return database.queryRows(sql, [type, limit]);
 }
 
+// No worker has a type with this prefix.
+const FAILED_PREFIX = 'failed:';
+
+export const isFailedJobType = type => type.startsWith(FAILED_PREFIX);
+
+export function markJobFailed(database, { id }) {
+  const sql = `UPDATE OR REPLACE jobs SET type = '${FAILED_PREFIX}' || type WHERE id = ?`;
+  return database.executeBatch([{ sql, params: [id] }]);
+}
+
+export function requeueFailedJobs(database) {
+  const sql = `UPDATE OR REPLACE jobs SET type = substr(type, ${FAILED_PREFIX.length + 1})
+    WHERE type GLOB '${FAILED_PREFIX}*'`;
+  return database.executeBatch([{ sql, params: [] }]);
+}
+
 export function deleteJobs(database, jobs) {
   return database.executeBatch(buildDeleteStatements('jobs', 'id', listIds(jobs)));
 }

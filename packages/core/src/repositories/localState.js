@@ -1,4 +1,5 @@
 // State of this device alone, such as cursors. It is neither synced nor exported.
+import { parseStoredJson } from '../db/storedValues.js';
 
 export async function readDeviceId(database) {
   const [device] = await database.queryRows('SELECT id FROM device', []);
@@ -7,7 +8,7 @@ export async function readDeviceId(database) {
 
 export async function readLocalValue(database, key) {
   const [row] = await database.queryRows('SELECT value FROM local_values WHERE key = ?', [key]);
-  return row ? JSON.parse(row.value) : null;
+  return row ? parseStoredJson(database, row.value) : null;
 }
 
 export function buildLocalValueStatement(key, value) {

@@ -1,7 +1,10 @@
 // A stored record is `{record, deletedAtMs}`. A cursor maps each table name to the `[changeSeq, id]`
 // of the last change that has been read.
 import { isTombstone } from '@lapwing/shared/records/liveness.js';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
+import { attempt } from 'es-toolkit/util';
 import { buildDeleteStatements, buildInsertStatements, queryRowsForIds } from '../db/statements.js';
+import { parseStoredJson } from '../db/storedValues.js';
 
 export const PURGE_JOB = 'purge';
 
@@ -13,23 +16,28 @@ const DUE_SQL = `FROM records INDEXED BY records_unpurged
 const RECORD_COLUMNS_SQL = `id, fields,
   (SELECT measurement FROM record_measurements WHERE id = records.id AND tableName = 'sources') AS measurement`;
 
-function toRecord(row) {
-  const fields = JSON.parse(row.fields);
-  if (row.measurement) fields.measurement = JSON.parse(row.measurement);
+function toRecord(database, row) {
+  const fields = parseStoredJson(database, row.fields);
+  if (row.measurement !== null) fields.measurement = parseStoredJson(database, row.measurement);
   return { id: row.id, fields };
 }
+
+/** Null if `row` is damaged. */
+const toIntactRecord = (database, row) => attempt(() => toRecord(database, row))[1];
 
 export async function readStoredRecords(database, tableName, ids) {
   const buildSql = placeholders =>
     `SELECT ${RECORD_COLUMNS_SQL}, deletedAtMs FROM records WHERE tableName = ? AND id IN (${placeholders})`;
   const rows = await queryRowsForIds(database, ids, buildSql, [tableName]);
-  return rows.map(row => ({ record: toRecord(row), deletedAtMs: row.deletedAtMs }));
+  return rows.map(row => ({ record: toRecord(database, row), deletedAtMs: row.deletedAtMs }));
 }
 
+/** Damaged records are left out. */
 export async function readLiveRecords(database, tableName) {
   const sql = `SELECT ${RECORD_COLUMNS_SQL} FROM records
     WHERE tableName = ? AND +deletedAtMs IS NULL ORDER BY changeSeq, id`;
-  return (await database.queryRows(sql, [tableName])).map(toRecord);
+  const rows = await database.queryRows(sql, [tableName]);
+  return rows.flatMap(row => toIntactRecord(database, row) ?? []);
 }
 
 /** The ids of the records that have the field `fieldName`. This reads the whole table. */
@@ -99,15 +107,30 @@ export async function countPendingChanges(database, tableNames, cursor) {
   return (await database.queryRows(`SELECT ${columns.join(', ')}`, params))[0];
 }
 
-/** The first `limit` changes of a table after `cursor`, as `{changeSeq, id, textLength, parseRecord}`. */
+/**
+ * The first `limit` changes of a table after `cursor`, as `{changeSeq, id, textLength, parseRecord}`.
+ * `parseRecord()` returns null for a damaged record.
+ */
 export async function readPendingChanges(database, tableName, cursor, limit) {
-  const sql = `SELECT changeSeq, ${RECORD_COLUMNS_SQL} ${PENDING_SQL} ORDER BY changeSeq, id LIMIT ?`;
-  const rows = await database.queryRows(sql, [tableName, ...getPosition(cursor, tableName), limit]);
+  const readRows = columnsSql =>
+    database.queryRows(
+      `SELECT changeSeq, ${columnsSql} ${PENDING_SQL} ORDER BY changeSeq, id LIMIT ?`,
+      [tableName, ...getPosition(cursor, tableName), limit],
+    );
+  async function readSingleRow(position) {
+    const sql = `SELECT ${RECORD_COLUMNS_SQL} FROM records INDEXED BY records_change
+      WHERE tableName = ? AND changeSeq = ? AND id = ?`;
+    const params = [tableName, position.changeSeq, position.id];
+    return { ...(await database.queryRows(sql, params).catch(ignoreDamage))?.[0], ...position };
+  }
+  const rows =
+    (await readRows(RECORD_COLUMNS_SQL).catch(ignoreDamage)) ??
+    (await Promise.all((await readRows('id')).map(readSingleRow)));
   return rows.map(row => ({
     changeSeq: row.changeSeq,
     id: row.id,
-    textLength: row.fields.length + (row.measurement?.length ?? 0),
-    parseRecord: () => toRecord(row),
+    textLength: (row.fields?.length ?? 0) + (row.measurement?.length ?? 0),
+    parseRecord: () => toIntactRecord(database, row),
   }));
 }
 

@@ -1,6 +1,7 @@
 // The rows of release 1 that migration 3 has set aside in the tables `release1_<name>`.
 import { findLegOrigin } from '@lapwing/shared/records/release1Records.js';
 import { buildDeleteStatements } from '../db/statements.js';
+import { parseStoredJson } from '../db/storedValues.js';
 
 const PREFIX = 'release1_';
 const MAX_LEG_COUNT = 20;
@@ -27,11 +28,17 @@ const DERIVED_TABLE_NAMES = [
   'place_answers',
 ];
 
-function decodeColumn(name, value) {
-  if (JSON_COLUMN_NAMES.includes(name)) return JSON.parse(value);
+function decodeColumn(database, name, value) {
+  if (JSON_COLUMN_NAMES.includes(name)) return parseStoredJson(database, value);
   if (LIST_COLUMN_NAMES.includes(name)) return value?.split(LIST_SEPARATOR).sort() ?? [];
   return BOOLEAN_COLUMN_NAMES.includes(name) ? Boolean(value) : value;
 }
+
+/** A row as a backup of format 1 has it. */
+export const decodeRelease1Row = (database, row) =>
+  Object.fromEntries(
+    Object.entries(row).map(([name, value]) => [name, decodeColumn(database, name, value)]),
+  );
 
 /** The number of remaining rows by table name, in the order of conversion. Empty once it is over. */
 export async function countRelease1Rows(database) {
@@ -51,9 +58,7 @@ export async function readRelease1Slice(database, tableName, limit) {
   const sql = `SELECT rowid AS rowId, * FROM ${PREFIX}${tableName} ORDER BY rowid
     LIMIT ${limit + MAX_LEG_COUNT}`;
   const candidates = (await database.queryRows(sql, [])).map(row =>
-    Object.fromEntries(
-      Object.entries(row).map(([name, value]) => [name, decodeColumn(name, value)]),
-    ),
+    decodeRelease1Row(database, row),
   );
   // The legs of one event are linked within a slice, so it does not end between them.
   const lastOrigin = candidates.length > limit && findLegOrigin(candidates[limit - 1]);

@@ -1,10 +1,17 @@
 // A source's track never changes. It is stored for as long as a source refers to it.
 import { groupBy, splitByTotalSize } from '@lapwing/shared/collections.js';
 import { MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
+import { isDamagedChunk } from '@lapwing/shared/track/trackCodec.js';
 import { buildInsertStatements, buildStatementsForIds, queryRowsForIds } from '../db/statements.js';
+import { parseStoredJson, reportDamagedValue } from '../db/storedValues.js';
 
 // Larger batches outlive the garbage collector's young generation.
 export const BATCH_POINT_COUNT = 50_000;
+
+function getChunk(database, { trackId, data }) {
+  if (isDamagedChunk(data)) throw reportDamagedValue(database, `a chunk of trackId ${trackId}`);
+  return data;
+}
 
 /**
  * Awaits `visitChunks(track, chunks, seekIndexes)` for each of `tracks`, `{trackId, pointCount}`. It
@@ -21,7 +28,7 @@ export async function visitTrackChunks(database, tracks, visitChunks) {
     );
     for (const track of batch) {
       const rows = rowsByTrackId.get(track.trackId) ?? [];
-      const chunks = rows.map(row => row.data);
+      const chunks = rows.map(row => getChunk(database, row));
       const seekIndexes = rows.map(row => row.seekIndex);
       await visitChunks(track, chunks, seekIndexes);
     }
@@ -60,8 +67,9 @@ export async function readEncodedTracks(
     ),
   ]);
   const tracksById = new Map(trackIds.map(id => [id, { id, laps: [], chunks: [] }]));
-  for (const { trackId, lap } of lapRows) tracksById.get(trackId).laps.push(JSON.parse(lap));
-  for (const { trackId, data } of chunkRows) tracksById.get(trackId).chunks.push(data);
+  for (const { trackId, lap } of lapRows)
+    tracksById.get(trackId).laps.push(parseStoredJson(database, lap));
+  for (const row of chunkRows) tracksById.get(row.trackId).chunks.push(getChunk(database, row));
   return [...tracksById.values()].filter(({ laps, chunks }) => laps.length + chunks.length > 0);
 }
 

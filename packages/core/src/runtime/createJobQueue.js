@@ -1,5 +1,13 @@
-import { countJobsByType, deleteJobs, readNextJobs } from '../repositories/jobs.js';
+import {
+  countJobsByType,
+  deleteJobs,
+  isFailedJobType,
+  markJobFailed,
+  readNextJobs,
+  requeueFailedJobs,
+} from '../repositories/jobs.js';
 import { createTimeSlicer } from './createTimeSlicer.js';
+import { isolateFailures } from './isolateFailures.js';
 
 // Lets the screens refetch first, and gathers the jobs of many commits into one pass.
 const POLL_DELAY_MS = 150;
@@ -12,6 +20,7 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
   const workersByType = new Map();
   const workersAwaitingStorage = [];
   let pollTimer = null;
+  let isFirstPoll = true;
 
   async function drainJobs(worker) {
     const { type, batchSize, handleJobs } = worker;
@@ -21,25 +30,39 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
       const counts = { completedCount, totalCount: completedCount + worker.queuedCount };
       events.emit({ type: 'taskProgress', taskId: type, kind: type, ...counts, isFinished });
     };
+    const isActive = () => !lifecycle.isStopped() && !worker.isSuspended;
+    function countFinishedJobs(jobCount) {
+      completedCount += jobCount;
+      worker.queuedCount = Math.max(0, worker.queuedCount - jobCount);
+    }
+    async function runJobs(jobs) {
+      if (!isActive()) return;
+      let isDeferred = false;
+      const suspendWorker = () => {
+        isDeferred = true;
+        worker.isSuspended = true;
+      };
+      await handleJobs(
+        jobs.map(job => job.subjectId),
+        { suspendWorker, yieldIfDue },
+      );
+      if (isDeferred) return;
+      await deleteJobs(database, jobs);
+      countFinishedJobs(jobs.length);
+      await yieldIfDue();
+    }
+    async function handleFailure(job, error) {
+      reportError(error);
+      await markJobFailed(database, job);
+      countFinishedJobs(1);
+      await yieldIfDue();
+    }
     try {
-      while (!lifecycle.isStopped() && !worker.isSuspended) {
+      while (isActive()) {
         const jobs = await readNextJobs(database, type, batchSize);
         if (jobs.length === 0) break;
         emitProgress(false);
-        let isDeferred = false;
-        const suspendWorker = () => {
-          isDeferred = true;
-          worker.isSuspended = true;
-        };
-        await handleJobs(
-          jobs.map(job => job.subjectId),
-          { suspendWorker, yieldIfDue },
-        );
-        if (isDeferred) continue;
-        await deleteJobs(database, jobs);
-        completedCount += jobs.length;
-        worker.queuedCount = Math.max(0, worker.queuedCount - jobs.length);
-        await yieldIfDue();
+        await isolateFailures(jobs, runJobs, handleFailure);
       }
     } catch (error) {
       worker.isSuspended = true;
@@ -50,9 +73,16 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
     emitProgress(true);
   }
 
+  async function countJobs() {
+    const counts = await countJobsByType(database);
+    const hasEarlierFailures = isFirstPoll && counts.some(({ type }) => isFailedJobType(type));
+    isFirstPoll = false;
+    return hasEarlierFailures ? requeueFailedJobs(database).then(countJobs) : counts;
+  }
+
   async function startWorkers() {
     if (lifecycle.isStopped()) return;
-    for (const { type, jobCount } of await countJobsByType(database)) {
+    for (const { type, jobCount } of await countJobs()) {
       const worker = workersByType.get(type);
       if (!worker || worker.isSuspended || lifecycle.isStopped()) continue;
       worker.queuedCount = jobCount;
@@ -84,9 +114,10 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
 
   return {
     /**
-     * `handleJobs(subjectIds, {suspendWorker, yieldIfDue})` handles up to `batchSize` jobs. If it
-     * throws or calls `suspendWorker`, they stay queued until resumeWorker or the next start, or
-     * after `storage_full` until an activity is next written.
+     * `handleJobs(subjectIds, {suspendWorker, yieldIfDue})` handles up to `batchSize` jobs. A job
+     * whose data makes it throw waits for the next start, and the others go on. After any other error
+     * or `suspendWorker`, all stay queued until resumeWorker or the next start, or after
+     * `storage_full` until an activity is next written.
      */
     registerWorker({ type, batchSize, handleJobs }) {
       workersByType.set(type, { type, batchSize, handleJobs, isSuspended: false, activeRun: null });

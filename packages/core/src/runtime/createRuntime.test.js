@@ -6,8 +6,8 @@ import { migrateDatabase } from '../db/migrate.js';
 import { buildEnqueueStatements } from '../repositories/jobs.js';
 import { createRuntime } from './createRuntime.js';
 
-async function createTestRuntime() {
-  const database = await createTestDatabase();
+async function createTestRuntime(usedDatabase) {
+  const database = usedDatabase ?? (await createTestDatabase());
   await migrateDatabase(database);
   const runtime = await createRuntime({ database, clock: createFakeClock(), reportError: vi.fn() });
   onTestFinished(runtime.lifecycle.stop);
@@ -54,7 +54,11 @@ describe('job queue', () => {
   });
 
   test.each([
-    ['throws', () => Promise.reject(new Error('failure')), 1],
+    [
+      'meets an I/O error',
+      () => Promise.reject(new LapwingError('database_error', 'disk I/O error')),
+      1,
+    ],
     ['suspends its worker', (_, { suspendWorker }) => suspendWorker(), 0],
   ])('jobs wait for resumeWorker when the handler %s', async (_, handleJobs, errorCount) => {
     const { listBatches, jobQueue, reportError } = await runJobs(['a'], () => handleJobs);
@@ -65,6 +69,29 @@ describe('job queue', () => {
 
     expect(listBatches()).toEqual([['a'], ['a']]);
     expect(reportError).toHaveBeenCalledTimes(errorCount);
+  });
+
+  test('a job that fails blocks no other, and runs again at the next start', async () => {
+    const { database, jobQueue, enqueueJobs, reportError } = await createTestRuntime();
+    const handledIds = [];
+    function handleJobs(ids) {
+      if (ids.includes('b')) throw new TypeError('failure');
+      handledIds.push(...ids);
+    }
+    jobQueue.registerWorker({ type: 'scan', batchSize: 4, handleJobs });
+    await enqueueJobs('scan', ['a', 'b', 'c', 'd', 'e']);
+    await jobQueue.waitUntilIdle();
+    expect(handledIds).toEqual(['a', 'c', 'd', 'e']);
+    expect(reportError).toHaveBeenCalledOnce();
+
+    const restarted = await createTestRuntime(database);
+    restarted.jobQueue.registerWorker({
+      type: 'scan',
+      batchSize: 4,
+      handleJobs: ids => handledIds.push(...ids),
+    });
+    await restarted.jobQueue.waitUntilIdle();
+    expect(handledIds).toEqual(['a', 'c', 'd', 'e', 'b']);
   });
 
   test('jobs that met a full disk run again once an activity has been stored', async () => {

@@ -5,6 +5,13 @@ const STORAGE_FULL_RULE = {
   code: 'storage_full',
   pattern: /disk is full|ENOSPC|EDQUOT|QuotaExceeded|NSCocoaErrorDomain640|No space left/i,
 };
+
+export const DATABASE_DAMAGED_CODE = 'database_damaged';
+
+const DATABASE_DAMAGED_RULE = {
+  code: DATABASE_DAMAGED_CODE,
+  pattern: /SQLITE_CORRUPT|is malformed|malformed database|not a database|unsupported file format/i,
+};
 const FILE_NOT_FOUND_RULE = {
   code: 'file_not_found',
   pattern: /ENOENT|NotFoundError|NSCocoaErrorDomain(4|260)\b|does not exist/i,
@@ -27,9 +34,19 @@ function mapErrors(adapter, rules, defaultCode) {
   );
 }
 
-/** Makes every method of `adapter` async, rejecting with `storage_full` or `database_error`. */
+export const isDamageError = error => error.code === DATABASE_DAMAGED_CODE;
+
+/** A rejection handler that resolves undefined for `database_damaged`. */
+export function ignoreDamage(error) {
+  if (!isDamageError(error)) throw error;
+}
+
+/**
+ * Makes every method of `adapter` async, rejecting with `storage_full`, `database_damaged` or
+ * `database_error`.
+ */
 export const mapDatabaseErrors = adapter =>
-  mapErrors(adapter, [STORAGE_FULL_RULE], 'database_error');
+  mapErrors(adapter, [STORAGE_FULL_RULE, DATABASE_DAMAGED_RULE], 'database_error');
 
 /**
  * Makes every method of `adapter` async, rejecting with `file_not_found`, `storage_full` or

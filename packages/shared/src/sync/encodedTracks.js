@@ -4,6 +4,7 @@ import { LapwingError } from '../LapwingError.js';
 import { MAX_POINT_COUNT } from '../constants/limits.js';
 import { recordIdSchema } from '../records/recordType.js';
 import { activityDraftSchema } from '../schemas/activityDraft.js';
+import { parseInput } from '../schemas/parseInput.js';
 import { buildSeekIndexes } from '../segments/seekIndex.js';
 import { CHUNK_POINT_COUNT, decodeChunks, isValidChunk } from '../track/trackCodec.js';
 
@@ -21,16 +22,17 @@ export function estimateTrackLength({ pointCount, sampleCounts, lapCount }) {
   );
 }
 
+/** parseTrack checks the content, so that one invalid track does not refuse the others. */
 export const encodedTracksSchema = z.array(
   z.strictObject({
     id: recordIdSchema,
-    laps: activityDraftSchema.shape.laps,
+    laps: z.array(z.unknown()),
     chunks: z.array(z.string()).max(MAX_CHUNK_COUNT),
   }),
 );
 
-/** Steps that throw `invalid_record` unless the track matches its measurement. */
-export function* verifyTrack({ id, laps, chunks }, { pointCount, lapCount, sampleCounts }) {
+/** Steps that return the track if it matches its measurement, or else throw `invalid_record`. */
+export function* parseTrack({ id, laps, chunks }, { pointCount, lapCount, sampleCounts }) {
   const seriesNames = sampleCounts.map(([name]) => name);
   let isValid = laps.length === lapCount && chunks.length === countChunks(pointCount);
   for (const [chunkIndex, chunk] of chunks.entries()) {
@@ -38,7 +40,8 @@ export function* verifyTrack({ id, laps, chunks }, { pointCount, lapCount, sampl
     isValid &&= isValidChunk(chunk, Math.min(remainingPointCount, CHUNK_POINT_COUNT), seriesNames);
     yield;
   }
-  if (isValid) return;
+  if (isValid)
+    return { id, chunks, laps: parseInput(activityDraftSchema.shape.laps, laps, 'invalid_record') };
   const message = `track ${id} does not hold pointCount ${pointCount} and lapCount ${lapCount}`;
   throw new LapwingError('invalid_record', message);
 }

@@ -136,6 +136,21 @@ export function isValidChunk(chunk, pointCount, seriesNames) {
   );
 }
 
+// Storage fails in sectors of at least 512 bytes, so these samples include each several times.
+const DAMAGE_SAMPLE_STRIDE = 64;
+
+/** Whether a stored `chunk` has a zeroed or overwritten sector. It is far quicker than isValidChunk. */
+export function isDamagedChunk(chunk) {
+  // iOS returns no value for text that is not UTF-8.
+  if (typeof chunk !== 'string') return true;
+  const startIndex = chunk.indexOf('\n') + 1;
+  for (let index = startIndex; index < chunk.length; index += DAMAGE_SAMPLE_STRIDE) {
+    const digit = chunk.charCodeAt(index) - FIRST_CHARACTER_CODE;
+    if ((digit < 0 || digit >= 2 * DIGIT_BASE) && chunk[index] !== '\n') return true;
+  }
+  return /[^\n?-~]/.test(chunk.slice(Math.max(startIndex, chunk.length - DAMAGE_SAMPLE_STRIDE)));
+}
+
 /** Decodes consecutive chunks. With `seriesNames`, only those series and `t` are decoded. */
 export const decodeChunks = defineSteps(function* (chunks, seriesNames) {
   const parsedChunks = chunks.map(chunk => {

@@ -5,8 +5,9 @@ const WRITE_BYTE_COUNT = 2 ** 18;
 
 /**
  * Returns `writeFile({fileName, mimeType}, writeContent)`, which awaits `writeContent(writeBytes)`
- * and resolves a temporary file for the share sheet. Android's receiving app reads that file after
- * the sheet has closed, so it stays until this writer's next file or the next start.
+ * and resolves a temporary file for the share sheet, with the `skippedItems` that `writeContent`
+ * resolves. Android's receiving app reads that file after the sheet has closed, so it stays until
+ * this writer's next file or the next start.
  */
 export function createExportFileWriter(fileSystem) {
   let previousPath = null;
@@ -19,22 +20,22 @@ export function createExportFileWriter(fileSystem) {
       flushedByteCount = sizeBytes;
       return fileSystem.appendChunk(path, joinBytes(chunks.splice(0)));
     }
-    await writeContent(async bytes => {
+    const skippedItems = await writeContent(async bytes => {
       chunks.push(bytes);
       sizeBytes += bytes.length;
       if (sizeBytes - flushedByteCount >= WRITE_BYTE_COUNT) await flushChunks();
     });
     await flushChunks();
-    return sizeBytes;
+    return { sizeBytes, skippedItems: skippedItems ?? [] };
   }
 
   return async function writeFile({ fileName, mimeType }, writeContent) {
     if (previousPath) await fileSystem.deleteFile(previousPath);
     const path = await fileSystem.createTemporaryFile(fileName);
     try {
-      const sizeBytes = await fillFile(path, writeContent);
+      const content = await fillFile(path, writeContent);
       previousPath = path;
-      return { path, fileName, mimeType, sizeBytes };
+      return { path, fileName, mimeType, ...content };
     } catch (error) {
       await fileSystem.deleteFile(path);
       throw error;

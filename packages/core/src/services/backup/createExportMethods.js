@@ -43,7 +43,7 @@ const listRequestSchema = pageRequestSchema.pick({ filter: true, sort: true }).e
   format: z.enum(['csv', 'files']).default('csv'),
 });
 
-/** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes}`. */
+/** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes, skippedItems}`. */
 export function createExportMethods({ fileSystem, taskRunner, commit, ...library }) {
   const { database, clock, activityReader } = library;
   // Separate writers, so that exporting one activity does not delete an unsaved backup.
@@ -100,8 +100,9 @@ export function createExportMethods({ fileSystem, taskRunner, commit, ...library
         { fileName: `${baseName}.zip`, mimeType: 'application/zip' },
         async writeBytes => {
           const zipWriter = createZipWriter(writeBytes, createTimeSlicer());
-          await writeActivityFiles(library, zipWriter, null, request);
+          const skippedItems = await writeActivityFiles(library, zipWriter, null, request);
           await zipWriter.close();
+          return skippedItems;
         },
       );
     },

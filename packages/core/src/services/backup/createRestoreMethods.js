@@ -1,12 +1,12 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { listIds } from '@lapwing/shared/collections.js';
 import { createRecordCounter, RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
+import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 import { resolveActivityIds } from '../../repositories/activities.js';
-import { validateBatch } from '../records/createRecordExchange.js';
+import { listBatchEntries } from '../records/createRecordExchange.js';
 import { openBackup } from './openBackup.js';
 import { runCancellableTask } from './runCancellableTask.js';
 
@@ -42,12 +42,14 @@ export function createRestoreMethods({
 }) {
   const openPath = path => openBackup(fileSystem, path).catch(rethrowDamage);
 
-  /** Validates every part without writing. */
+  /** Checks, without writing, that the file is as it was exported. */
   async function verifyBackup(backup, task) {
     const recordCounter = createRecordCounter();
-    await visitParts(backup, { task, phase: 'checking' }, async part => {
-      for (const { table, records } of await validateBatch(part.records, part.tracks))
-        recordCounter.addIds(table.tableName, listIds(records.filter(table.isLive)));
+    await visitParts(backup, { task, phase: 'checking' }, part => {
+      for (const { table, record } of listBatchEntries(part.records)) {
+        const [, isLive] = attempt(() => table.isLive(record));
+        if (isLive) recordCounter.addIds(table.tableName, [record.id]);
+      }
     });
     const counts = [recordCounter.getCounts(), backup.manifest.recordCounts];
     if (isEqual(...counts)) return;
@@ -67,22 +69,24 @@ export function createRestoreMethods({
     },
 
     /**
-     * Merges a backup by id, once all of it has proved valid. Resolves `{isCancelled, writtenCounts,
-     * deviceSettings}`, with the number of changed records by table name. The caller applies the
-     * settings. Each part is one transaction, so another restore completes an interrupted one.
+     * Merges a backup by id, once all of it has proved intact. Resolves `{isCancelled, writtenCounts,
+     * skippedItems, deviceSettings}`, with the number of changed records by table name and the invalid
+     * records. The caller applies the settings. Another restore completes an interrupted one.
      */
     async restoreBackup(input) {
       const { path, taskId } = parseInput(requestSchema, input);
       const recordCounter = createRecordCounter();
       const sourceIds = [];
+      const skippedItems = [];
       function onWritten(tableName, id) {
         recordCounter.addIds(tableName, [id]);
         if (tableName === 'sources') sourceIds.push(id);
       }
 
       async function mergePart({ records, tracks }) {
-        const options = { isRestore: true, onWritten };
-        await (await recordExchange.startMerge(records, options)).addTracks(tracks);
+        const merge = await recordExchange.startMerge(records, { isRestore: true, onWritten });
+        await merge.addTracks(tracks);
+        skippedItems.push(...merge.listSkippedItems());
       }
 
       const identity = { taskId, kind: RESTORE_TASK_KIND };
@@ -98,7 +102,7 @@ export function createRestoreMethods({
         toShownCounts(recordCounter.getCounts(), activityCount),
         count => count > 0,
       );
-      return { isCancelled: deviceSettings === null, writtenCounts, deviceSettings };
+      return { isCancelled: deviceSettings === null, writtenCounts, skippedItems, deviceSettings };
     },
   };
 }

@@ -1,44 +1,76 @@
 import { splitByTotalSize } from '@lapwing/shared/collections.js';
 import { getValue } from '@lapwing/shared/records/fields.js';
 import { toTombstone } from '@lapwing/shared/records/liveness.js';
-import { estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
+import { describeSkippedRecord, getItemKey } from '@lapwing/shared/records/skippedItems.js';
+import { countChunks, estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
+import { partition } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { findRecordTable } from '../../repositories/recordTables.js';
 
 // In characters. Restoring a part blocks the UI, so it is small.
 const TARGET_TRACKS_LENGTH = 2 ** 17;
 
-const getTrackId = record => getValue(record, 'measurement')?.trackId ?? null;
-const getTrackLength = record =>
-  getTrackId(record) ? estimateTrackLength(getValue(record, 'measurement')) : 0;
-
-async function readPart(recordExchange, tableName, records) {
-  const tracks = await recordExchange.readTracks(
-    records.flatMap(record => getTrackId(record) ?? []),
-  );
-  const foundIds = new Set([null, ...tracks.map(track => track.id)]);
-  // A source whose track is gone has changed since it was read, so a later batch has it.
-  return {
-    records: { [tableName]: records.filter(record => foundIds.has(getTrackId(record))) },
-    tracks,
-  };
+/** `{record, measurement, trackLength}`. It throws for some malformed records. */
+function toEntry(table, storedRecord, keepsDeleted) {
+  const record =
+    table.isLive(storedRecord) || keepsDeleted ? storedRecord : toTombstone(storedRecord);
+  const measurement = getValue(record, 'measurement');
+  return measurement?.trackId
+    ? { record, measurement, trackLength: estimateTrackLength(measurement) || 0 }
+    : { record, measurement: null, trackLength: 0 };
 }
 
+const hasTrack = (tracks, { trackId, pointCount }) =>
+  tracks.some(({ id, chunks }) => id === trackId && chunks.length === countChunks(pointCount));
+
 /**
- * Awaits `visitPart({records, tracks})` for each part of the library. Of what is deleted, only the
- * tombstones are included. They hold no text or location, and stop automatic imports from adding it.
+ * Awaits `visitPart({records, tracks})` for each part of the library that `feed`, a record exchange,
+ * reads, and resolves the skipped items. Unless `keepsDeleted`, only the tombstones of what is deleted
+ * are included. They hold no text or location, and stop automatic imports from adding it.
  */
-export async function visitLibraryParts(recordExchange, visitPart) {
-  let batch = { cursor: {} };
-  do {
-    batch = await recordExchange.readChanges(batch.cursor);
-    for (const [tableName, records] of Object.entries(batch.recordsByTable)) {
-      const { isLive } = findRecordTable(tableName);
-      const exportedRecords = records.map(record =>
-        isLive(record) ? record : toTombstone(record),
+export async function visitLibraryParts(feed, visitPart, { keepsDeleted = false } = {}) {
+  const skippedItemsByKey = new Map();
+  const addSkippedItems = items =>
+    items.forEach(item => skippedItemsByKey.set(getItemKey(item), item));
+
+  async function visitRecords(tableName, records) {
+    const skipRecord = record => addSkippedItems(describeSkippedRecord(tableName, record));
+    const entries = records.flatMap(record => {
+      // A source that changes while its track is read is skipped, and comes again in a later batch.
+      skippedItemsByKey.delete(getItemKey({ tableName, id: record.id }));
+      try {
+        return toEntry(findRecordTable(tableName), record, keepsDeleted);
+      } catch {
+        skipRecord(record);
+        return [];
+      }
+    });
+    for (const group of splitByTotalSize(
+      entries,
+      entry => entry.trackLength,
+      TARGET_TRACKS_LENGTH,
+    )) {
+      const tracks = await feed.readTracks(
+        group.flatMap(({ measurement }) => measurement?.trackId ?? []),
       );
-      for (const group of splitByTotalSize(exportedRecords, getTrackLength, TARGET_TRACKS_LENGTH))
-        await visitPart(await readPart(recordExchange, tableName, group));
+      const [completeEntries, otherEntries] = partition(
+        group,
+        ({ measurement }) => !measurement || hasTrack(tracks, measurement),
+      );
+      for (const { record } of otherEntries) skipRecord(record);
+      await visitPart({
+        records: { [tableName]: completeEntries.map(({ record }) => record) },
+        tracks,
+      });
     }
-    // `remainingCount` would miss what has changed while the last batch was visited.
-  } while (Object.keys(batch.recordsByTable).length > 0);
+  }
+
+  // `remainingCount` would miss what has changed while the last batch was visited.
+  for (let cursor = {}; ;) {
+    const batch = await feed.readChanges(cursor);
+    if (isEqual(batch.cursor, cursor)) return [...skippedItemsByKey.values()];
+    ({ cursor } = batch);
+    addSkippedItems(batch.skippedItems);
+    for (const entry of Object.entries(batch.recordsByTable)) await visitRecords(...entry);
+  }
 }

@@ -1,8 +1,11 @@
+import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
 import {
   ACTIVITY_FILE_FORMATS,
   buildActivityFileName,
   toExportedActivity,
 } from '@lapwing/shared/export/activityFiles.js';
+import { describeSkippedActivity } from '@lapwing/shared/records/skippedItems.js';
+import { isDataError } from '../../runtime/isolateFailures.js';
 import { visitListPages } from './visitListPages.js';
 
 const PAGE_SIZE = 64;
@@ -18,9 +21,14 @@ function reserveEntryName(usedNames, activity, format) {
   }
 }
 
-export async function addActivityFile({ activityReader, zipWriter, usedNames }, record) {
+export async function addActivityFile(
+  { activityReader, zipWriter, usedNames, skippedItems },
+  record,
+) {
   const track = await activityReader.readTrack(record).catch(error => {
-    if (error.code !== 'activity_not_found') throw error;
+    if (!isDataError(error)) throw error;
+    if (error.code !== 'activity_not_found')
+      skippedItems?.push(describeSkippedActivity(describeActivity(record)));
   });
   if (!track) return;
   const exported = toExportedActivity(record, track);
@@ -34,18 +42,25 @@ export async function addActivityFile({ activityReader, zipWriter, usedNames }, 
 
 /**
  * Adds each activity that `request` selects as GPX or, if it has no route, as TCX. Calls
- * `onProgress(fileCount)`, if given.
+ * `onProgress(fileCount)`, if given. Resolves the skipped items, whose tracks are damaged.
  */
-export function writeActivityFiles({ activityReader, list }, zipWriter, onProgress, request = {}) {
+export async function writeActivityFiles(
+  { activityReader, list },
+  zipWriter,
+  onProgress,
+  request = {},
+) {
   const usedNames = new Set();
-  return visitListPages(
+  const skippedItems = [];
+  await visitListPages(
     list,
     { filter: request.filter, activityIds: request.activityIds, limit: PAGE_SIZE },
     async activityIds => {
       for (const record of await activityReader.readActivities(activityIds)) {
-        await addActivityFile({ activityReader, zipWriter, usedNames }, record);
+        await addActivityFile({ activityReader, zipWriter, usedNames, skippedItems }, record);
         onProgress?.(usedNames.size);
       }
     },
   );
+  return skippedItems;
 }

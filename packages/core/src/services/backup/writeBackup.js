@@ -6,12 +6,18 @@ import {
   getPartName,
   MANIFEST_NAME,
 } from '@lapwing/shared/export/backupFormat.js';
+import { describeSkippedFile, getItemKey } from '@lapwing/shared/records/skippedItems.js';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
+import { uniqBy } from 'es-toolkit/array';
 import { findRecordTable } from '../../repositories/recordTables.js';
 import { visitLibraryParts } from './visitLibraryParts.js';
 import { writeActivityCsv } from './writeActivityCsv.js';
 import { writeActivityFiles } from './writeActivityFiles.js';
 
-async function writePartsAndManifest(
+const CSV_NAME = 'activities.csv';
+
+/** Adds what Restore reads, and resolves the skipped items. */
+export async function writePartsAndManifest(
   { clock, recordExchange, entitlementStore },
   zipWriter,
   { deviceSettings, activityCount, onProgress },
@@ -19,7 +25,7 @@ async function writePartsAndManifest(
   const recordCounter = createRecordCounter();
   const recordCount = await recordExchange.countChanges({});
   let [partCount, writtenCount] = [0, 0];
-  await visitLibraryParts(recordExchange, async part => {
+  const skippedItems = await visitLibraryParts(recordExchange, async part => {
     await zipWriter.addStoredEntry(getPartName(partCount++), JSON.stringify(part));
     for (const [tableName, records] of Object.entries(part.records)) {
       recordCounter.addIds(tableName, listIds(records.filter(findRecordTable(tableName).isLive)));
@@ -31,21 +37,24 @@ async function writePartsAndManifest(
     createdAt: new Date(clock.getTimeMs()).toISOString(),
     partCount,
     recordCounts: recordCounter.getCounts(),
-    activityCount,
+    activityCount: Math.min(activityCount, recordCounter.getCounts().sources ?? 0),
     proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
     deviceSettings,
   });
   await zipWriter.addStoredEntry(MANIFEST_NAME, JSON.stringify(manifest, null, 2));
+  return skippedItems;
 }
 
 /**
- * Awaits `writeBytes` with each part of the ZIP of the whole library. What Restore reads comes
- * first, so that it need not list an entry for each activity.
+ * Awaits `writeBytes` with each part of the ZIP of the whole library, and resolves the skipped items.
+ * What Restore reads comes first, so that it need not list an entry for each activity.
  */
 export async function writeBackup(library, { request, task }, writeBytes) {
   const { deviceSettings, hasActivityFiles } = request;
   const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
-  const { count } = (await library.list.getSummary()).totals;
+  // The list reads derived tables, whose damage must not prevent a backup of the records.
+  const summary = await library.list.getSummary().catch(ignoreDamage);
+  const count = summary?.totals.count ?? (await library.recordExchange.countChanges({}));
   const createReporter = phase => completedCount =>
     task.reportProgress({ phase, completedCount, totalCount: Math.max(completedCount, count) });
 
@@ -54,10 +63,21 @@ export async function writeBackup(library, { request, task }, writeBytes) {
     activityCount: count,
     onProgress: createReporter('backup'),
   };
-  await writePartsAndManifest(library, zipWriter, backupOptions);
-  await zipWriter.addEntry('activities.csv', writeText =>
-    writeActivityCsv(library, request, writeText, createReporter('csv')),
+  const skippedItems = await writePartsAndManifest(library, zipWriter, backupOptions);
+  async function collectSkippedItems(entryName, writing) {
+    skippedItems.push(...((await writing.catch(ignoreDamage)) ?? [describeSkippedFile(entryName)]));
+  }
+  await zipWriter.addEntry(CSV_NAME, writeText =>
+    collectSkippedItems(
+      CSV_NAME,
+      writeActivityCsv(library, request, writeText, createReporter('csv')),
+    ),
   );
-  if (hasActivityFiles) await writeActivityFiles(library, zipWriter, createReporter('files'));
+  if (hasActivityFiles)
+    await collectSkippedItems(
+      'activities/',
+      writeActivityFiles(library, zipWriter, createReporter('files')),
+    );
   await zipWriter.close();
+  return uniqBy(skippedItems, getItemKey);
 }

@@ -1,15 +1,22 @@
-import { indexById } from '@lapwing/shared/collections.js';
+import { groupBy, indexById } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { getValue, mergeRecord } from '@lapwing/shared/records/fields.js';
+import {
+  describeSkippedActivity,
+  describeSkippedRecord,
+} from '@lapwing/shared/records/skippedItems.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import {
   decodeTrack,
   encodedTracksSchema,
-  verifyTrack,
+  parseTrack,
 } from '@lapwing/shared/sync/encodedTracks.js';
-import { compact, uniq, uniqBy } from 'es-toolkit/array';
+import { compact, partition, uniq, uniqBy } from 'es-toolkit/array';
 import { sum } from 'es-toolkit/math';
+import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
+import { readActivityLabel } from '../../repositories/activities.js';
 import {
   countPendingChanges,
   readChangeSeq,
@@ -19,6 +26,7 @@ import { findRecordTable, RECORD_TABLES } from '../../repositories/recordTables.
 import { sourceTable } from '../../repositories/sources.js';
 import { readEncodedTracks, readStoredTrackIds } from '../../repositories/tracks.js';
 import { createStepRunner } from '../../runtime/createTimeSlicer.js';
+import { isolateFailures } from '../../runtime/isolateFailures.js';
 
 export const MAX_BATCH_RECORD_COUNT = 200;
 
@@ -30,37 +38,34 @@ const TABLE_NAMES = RECORD_TABLES.map(({ tableName }) => tableName);
 
 const batchSchema = z.record(z.string(), z.array(z.unknown()).max(MAX_BATCH_RECORD_COUNT));
 
-/** `[{table, records}]` of a batch, or throws `invalid_record`. */
-function parseBatch(input) {
-  return Object.entries(parseInput(batchSchema, input, ERROR_CODE)).map(([tableName, records]) => {
-    const table = findRecordTable(tableName);
-    if (!table) throw new LapwingError(ERROR_CODE, `tableName ${tableName} is unknown`);
-    return { table, records: records.map(table.parseRecord) };
-  });
+/** `[{table, record}]` of a batch, whose records are still unchecked. Throws `invalid_record`. */
+export function listBatchEntries(input) {
+  return Object.entries(parseInput(batchSchema, input, ERROR_CODE)).flatMap(
+    ([tableName, records]) => {
+      const table = findRecordTable(tableName);
+      if (!table) throw new LapwingError(ERROR_CODE, `tableName ${tableName} is unknown`);
+      return records.map(record => ({ table, record }));
+    },
+  );
 }
 
 const getMeasurement = record => getValue(record, 'measurement');
 const getTrackId = record => getMeasurement(record)?.trackId;
-
-/** Resolves the parsed batch, if it is valid and the parsed `tracks` complete it. */
-export async function validateBatch(input, tracks) {
-  const batch = parseBatch(input);
-  const tracksById = indexById(tracks);
-  for (const record of batch.flatMap(({ records }) => records).filter(getTrackId)) {
-    const id = getTrackId(record);
-    const track = tracksById.get(id) ?? { id, laps: [], chunks: [] };
-    const measurement = getMeasurement(record);
-    await createStepRunner(measurement.pointCount)(verifyTrack(track, measurement));
-  }
-  return batch;
-}
+const describeEntry = ({ table, record }) => describeSkippedRecord(table.tableName, record);
 
 /** Moves records between libraries. Sync and backup are both built on it. */
 export function createRecordExchange({ database, runExclusive, recordStore }) {
-  async function readChanges(startCursor, { isSkipped = () => false } = {}) {
+  async function describeDamagedRecord(tableName, id) {
+    const label = await readActivityLabel(database, id).catch(ignoreDamage);
+    if (label) return label.deleted ? [] : [describeSkippedActivity(label)];
+    return describeSkippedRecord(tableName, { id });
+  }
+
+  async function readChanges(startCursor, { isExcluded = () => false } = {}) {
     const pendingCounts = await countPendingChanges(database, TABLE_NAMES, startCursor);
     const cursor = { ...startCursor };
     const recordsByTable = {};
+    const skippedItems = [];
     let readCount = 0;
     let batchLength = 0;
     for (const tableName of TABLE_NAMES.filter(name => pendingCounts[name] > 0)) {
@@ -71,27 +76,30 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
         if (batchLength >= TARGET_BATCH_LENGTH) break;
         cursor[tableName] = [changeSeq, id];
         readCount += 1;
-        if (isSkipped({ tableName, id, changeSeq })) continue;
-        (recordsByTable[tableName] ??= []).push(parseRecord());
+        if (isExcluded({ tableName, id, changeSeq })) continue;
+        const record = parseRecord();
+        if (record) (recordsByTable[tableName] ??= []).push(record);
+        else skippedItems.push(...(await describeDamagedRecord(tableName, id)));
         batchLength += textLength;
       }
     }
     return {
       recordsByTable,
+      skippedItems,
       cursor,
       remainingCount: sum(Object.values(pendingCounts)) - readCount,
     };
   }
 
-  /** Resolves the `copies`, which need not be sent back, and the records that lack their track. */
+  /** Resolves the `copies`, which need not be sent back, the `writes`, and the records without a track. */
   async function mergeRecords(transaction, { table, records }, options) {
-    const { isRestore, tracksById, onWritten } = options;
+    const { isRestore, tracksById } = options;
     const storedTrackIds = await readStoredTrackIds(database, compact(records.map(getTrackId)));
     await transaction.readRecords(
       table,
       records.map(({ id }) => id),
     );
-    const result = { copies: [], incompleteRecords: [] };
+    const result = { copies: [], writes: [], incompleteRecords: [] };
     for (const incoming of records) {
       const stored = transaction.getRecord(table, incoming.id);
       let merged = mergeRecord(stored, incoming);
@@ -105,49 +113,68 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
         }
         const [track, measurement] = [tracksById.get(trackId), getMeasurement(merged)];
         const runSteps = createStepRunner(measurement.pointCount);
-        // A backup has passed validateBatch.
-        if (!isRestore) await runSteps(verifyTrack(track, measurement));
-        transaction.activities.addTrack(await runSteps(decodeTrack(track)));
+        const parsedTrack = await runSteps(parseTrack(track, measurement));
+        transaction.activities.addTrack(await runSteps(decodeTrack(parsedTrack)));
       }
       const isCopy = mergeRecord(incoming, merged) === incoming;
       transaction.putRecord(table, merged, { isResent: !isCopy && !isRestore });
-      if (isCopy) result.copies.push({ tableName: table.tableName, id: merged.id });
-      if (merged !== stored && table.isLive(merged)) onWritten?.(table.tableName, merged.id);
+      const key = { tableName: table.tableName, id: merged.id };
+      if (isCopy) result.copies.push(key);
+      if (merged !== stored && table.isLive(merged)) result.writes.push(key);
     }
     return result;
   }
 
   /** Merges in one transaction, and resolves the records that still need their tracks. */
-  async function mergeBatch(batch, options) {
-    if (batch.every(({ records }) => records.length === 0)) return [];
+  async function mergeEntries(entries, options) {
+    const entriesByTable = groupBy(entries, ({ table }) => table);
     const results = [];
     const changeSeq = await recordStore.write(
       async transaction => {
-        for (const part of batch) results.push(await mergeRecords(transaction, part, options));
-        const hasWrites = batch.some(({ table }) => transaction.listWrites(table).length > 0);
+        let hasWrites = false;
+        for (const [table, tableEntries] of entriesByTable) {
+          const records = tableEntries.map(({ record }) => record);
+          results.push(await mergeRecords(transaction, { table, records }, options));
+          hasWrites ||= transaction.listWrites(table).length > 0;
+        }
         return (await readChangeSeq(database)) + Number(hasWrites);
       },
       { isUnchecked: true },
     );
-    for (const copy of results.flatMap(({ copies }) => copies))
-      options.onCopied?.({ ...copy, changeSeq });
+    for (const { copies, writes } of results) {
+      for (const copy of copies) options.onCopied?.({ ...copy, changeSeq });
+      for (const { tableName, id } of writes) options.onWritten?.(tableName, id);
+    }
     return results.flatMap(({ incompleteRecords }) => incompleteRecords);
   }
 
   /**
-   * Merges a batch from readChanges. An invalid batch throws `invalid_record` and changes nothing. A
+   * Merges a batch from readChanges. A record that is invalid, or that cannot be stored, is skipped. A
    * source whose track this library lacks is merged when `addTracks` supplies it. With `isRestore`,
    * whatever is live here or in the batch stays live. `onCopied({tableName, id, changeSeq})` is called
    * for each record of which the sender has everything, and `onWritten(tableName, id)` for each live
    * one that changes.
    */
   async function startMerge(input, options = {}) {
-    const batch = parseBatch(input);
-    const mergeTables = (parts, tracks = []) =>
-      mergeBatch(parts, { ...options, tracksById: indexById(tracks) });
+    const skippedEntries = [];
+    const parsedEntries = listBatchEntries(input).flatMap(entry => {
+      const [error, record] = attempt(() => entry.table.parseRecord(entry.record));
+      if (error) skippedEntries.push(entry);
+      return error ? [] : { table: entry.table, record };
+    });
+    let incompleteRecords = [];
+    const toSourceEntry = record => ({ table: sourceTable, record });
+    function mergeIsolated(entries, tracks = []) {
+      const mergeOptions = { ...options, tracksById: indexById(tracks) };
+      return isolateFailures(
+        entries,
+        async batch => incompleteRecords.push(...(await mergeEntries(batch, mergeOptions))),
+        entry => skippedEntries.push(entry),
+      );
+    }
     // Activities are derived with the profile and zones that arrive beside their sources.
-    await mergeTables(batch.filter(({ table }) => table !== sourceTable));
-    let incompleteRecords = await mergeTables(batch.filter(({ table }) => table === sourceTable));
+    for (const entries of partition(parsedEntries, ({ table }) => table !== sourceTable))
+      await mergeIsolated(entries);
 
     return {
       /** The measurements, each with its `trackId`, whose tracks are still needed. */
@@ -156,31 +183,42 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
       /** Takes any number of the missing tracks, as readTracks returns them. Others are ignored. */
       async addTracks(encodedTracks) {
         const tracks = parseInput(encodedTracksSchema, encodedTracks, ERROR_CODE);
-        const hasTrack = record => tracks.some(({ id }) => id === getTrackId(record));
-        await mergeTables(
-          [{ table: sourceTable, records: incompleteRecords.filter(hasTrack) }],
-          tracks,
+        const [completedRecords, otherRecords] = partition(incompleteRecords, record =>
+          tracks.some(({ id }) => id === getTrackId(record)),
         );
-        incompleteRecords = incompleteRecords.filter(record => !hasTrack(record));
+        incompleteRecords = otherRecords;
+        await mergeIsolated(completedRecords.map(toSourceEntry), tracks);
       },
+
+      /** The records that have not been merged so far. */
+      listSkippedItems: () =>
+        [...skippedEntries, ...incompleteRecords.map(toSourceEntry)].flatMap(describeEntry),
     };
+  }
+
+  async function readTracks(trackIds, chunkRange) {
+    const tracks = [];
+    await isolateFailures(trackIds, async ids =>
+      tracks.push(...(await readEncodedTracks(database, ids, chunkRange))),
+    );
+    return tracks;
   }
 
   return {
     startMerge,
 
     /**
-     * The next batch after `cursor` (`{}` at first): `{recordsByTable, cursor, remainingCount}`.
-     * Tombstones are included. `options.isSkipped({tableName, id, changeSeq})` leaves records out.
+     * The next batch after `cursor` (`{}` at first): `{recordsByTable, skippedItems, cursor,
+     * remainingCount}`. Tombstones are included, and `skippedItems` are the damaged records.
+     * `options.isExcluded({tableName, id, changeSeq})` leaves records out.
      */
     readChanges: (cursor, options) => runExclusive(() => readChanges(cursor, options)),
 
     countChanges: async cursor =>
       sum(Object.values(await countPendingChanges(database, TABLE_NAMES, cursor))),
 
-    /** The encoded tracks of `trackIds` that still exist. */
-    readTracks: (trackIds, chunkRange) =>
-      runExclusive(() => readEncodedTracks(database, trackIds, chunkRange)),
+    /** The encoded tracks of `trackIds` that still exist and are not damaged. */
+    readTracks: (trackIds, chunkRange) => runExclusive(() => readTracks(trackIds, chunkRange)),
 
     /** The topics of the change events that can add to the feed. */
     listTopics: () => uniq(RECORD_TABLES.flatMap(({ topics }) => topics)),

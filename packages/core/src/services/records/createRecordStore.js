@@ -2,6 +2,7 @@ import { UNDO_WINDOW_MS } from '@lapwing/shared/constants/time.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { listFieldChanges, revertFields } from '@lapwing/shared/records/fields.js';
 import { RETENTION_MS } from '@lapwing/shared/records/liveness.js';
+import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
 import { v4 as createUuid } from 'uuid';
 import {
   ADVANCE_CHANGE_SEQ_STATEMENT,
@@ -11,6 +12,7 @@ import {
   readPurgeCandidates,
 } from '../../repositories/records.js';
 import { findRecordTable, RECORD_TABLES } from '../../repositories/recordTables.js';
+import { isolateFailures } from '../../runtime/isolateFailures.js';
 import { createActivityProjection } from '../activities/createActivityProjection.js';
 import { followEquipmentWrites } from '../equipment/followEquipmentWrites.js';
 import { createTransaction } from './createTransaction.js';
@@ -31,6 +33,7 @@ export function createRecordStore({
   athleteStore,
 }) {
   const undoEntriesById = new Map();
+  const unpurgeableKeys = new Set();
   const getNowMs = () => Math.round(clock.getTimeMs());
 
   /** Resolves `[{table, id, fieldChanges}]`. */
@@ -126,15 +129,23 @@ export function createRecordStore({
   }
 
   // putRecord purges what is due, and the commit queues the job again while more is.
-  const purgeRecords = () =>
+  const purgeRows = rows =>
     write(async transaction => {
-      const deletedByMs = transaction.version.timeMs - RETENTION_MS;
-      const rows = await readPurgeCandidates(database, deletedByMs, PURGE_BATCH_SIZE);
       const items = rows.map(({ tableName, id }) => ({ table: findRecordTable(tableName), id }));
       await visitRecords(transaction, items, ({ table }, record) =>
         transaction.putRecord(table, record),
       );
     });
+
+  async function purgeRecords() {
+    const limit = PURGE_BATCH_SIZE + unpurgeableKeys.size;
+    const rows = await readPurgeCandidates(database, getNowMs() - RETENTION_MS, limit);
+    await isolateFailures(
+      rows.filter(row => !unpurgeableKeys.has(getItemKey(row))),
+      purgeRows,
+      row => unpurgeableKeys.add(getItemKey(row)),
+    );
+  }
 
   const clearUndoEntries = () => [...undoEntriesById.keys()].forEach(removeUndoEntry);
   jobQueue.registerWorker({ type: PURGE_JOB, batchSize: 1, handleJobs: purgeRecords });

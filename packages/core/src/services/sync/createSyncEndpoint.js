@@ -1,4 +1,5 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
 import { countChunks, estimateTrackLength } from '@lapwing/shared/sync/encodedTracks.js';
 import { TARGET_BATCH_LENGTH } from '../records/createRecordExchange.js';
 
@@ -26,48 +27,50 @@ function planTrackRequests(measurements) {
   return requests;
 }
 
-const getRecordKey = ({ tableName, id }) => `${tableName} ${id}`;
-
 /**
  * One device's side of a session. The `merge` methods take what the `read` methods of the other side
- * return, and resolve the next request for its `readTracks`, or null once the batch is merged.
+ * return, and resolve `{trackRequest}` for its `readTracks`, or `{skippedItems}` once the batch is merged.
  */
 export function createSyncEndpoint(recordExchange) {
   // Records received in this session are not sent back. Skipping them for longer would hide
   // them from a peer that has since been restored from a backup.
   const receivedSeqsByKey = new Map();
-  const onCopied = change => receivedSeqsByKey.set(getRecordKey(change), change.changeSeq);
+  const onCopied = change => receivedSeqsByKey.set(getItemKey(change), change.changeSeq);
   let merge = null;
   let trackRequests = [];
   let partialTrack = null;
 
-  function isSkipped(change) {
-    return change.changeSeq <= receivedSeqsByKey.get(getRecordKey(change));
+  function isExcluded(change) {
+    return change.changeSeq <= receivedSeqsByKey.get(getItemKey(change));
   }
 
+  const getMergeStatus = () =>
+    trackRequests.length > 0
+      ? { trackRequest: trackRequests[0] }
+      : { skippedItems: merge.listSkippedItems() };
+
   return {
-    readChanges: cursor => recordExchange.readChanges(cursor, { isSkipped }),
+    readChanges: cursor => recordExchange.readChanges(cursor, { isExcluded }),
 
     readTracks: ({ trackIds, ...chunkRange }) => recordExchange.readTracks(trackIds, chunkRange),
 
     async mergeChanges({ recordsByTable }) {
       merge = await recordExchange.startMerge(recordsByTable, { onCopied });
       trackRequests = planTrackRequests(merge.listMissingTracks());
-      return trackRequests[0] ?? null;
+      return getMergeStatus();
     },
 
-    // The sender leaves out a track that it no longer has. That activity has changed since the batch
-    // was read, so it comes again in a later one.
+    // The sender leaves out a track that is damaged, or that it no longer has because the activity has
+    // changed since the batch was read. In that case the activity comes again in a later batch.
     async mergeTracks(tracks) {
       const request = trackRequests.shift();
       if (!request) throw new LapwingError('sync_invalid_message', 'no tracks have been requested');
       const appendChunks = ({ chunks }) =>
         partialTrack ? { ...partialTrack, chunks: [...partialTrack.chunks, ...chunks] } : [];
       const joinedTracks = request.startChunkIndex > 0 ? tracks.flatMap(appendChunks) : tracks;
-      const nextRequest = trackRequests[0] ?? null;
-      if (nextRequest?.startChunkIndex > 0) [partialTrack] = joinedTracks;
+      if (trackRequests[0]?.startChunkIndex > 0) [partialTrack] = joinedTracks;
       else await merge.addTracks(joinedTracks);
-      return nextRequest;
+      return getMergeStatus();
     },
   };
 }

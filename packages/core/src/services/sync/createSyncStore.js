@@ -1,3 +1,5 @@
+import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
+import { uniqBy } from 'es-toolkit/array';
 import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 import { deletePeer, readPeers, updatePeer, writePeer } from '../../repositories/syncPeers.js';
 import { INITIAL_CURSORS } from './protocol/methods.js';
@@ -58,6 +60,10 @@ export function createSyncStore({ adapters: { secureStore }, database, clock, ev
       return {
         state: await getState(),
         lastSyncAtMs: peers.find(peer => peer.lastSyncAtMs !== null)?.lastSyncAtMs ?? null,
+        skippedItems: uniqBy(
+          peers.flatMap(({ cursors }) => cursors.skippedItems ?? []),
+          getItemKey,
+        ),
         peers: peers.map(({ id, name, pairedAtMs, lastSyncAtMs }) => ({
           id,
           name,

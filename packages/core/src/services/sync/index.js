@@ -36,9 +36,9 @@ export function createSyncServices(dependencies) {
       setEnabled,
 
       /**
-       * `{role, device, state, peers, lastSyncAtMs, progress, errorCode}`, and on the desktop also
-       * `addresses` and `pairing`. `state` is off, waitingForNetwork, unpaired, searching, syncing,
-       * synced or error.
+       * `{role, device, state, peers, lastSyncAtMs, progress, errorCode, skippedItems}`, and on the
+       * desktop also `addresses` and `pairing`. `state` is off, waitingForNetwork, unpaired, searching,
+       * syncing, synced or error.
        */
       getStatus: async () => ({ role, device, ...(await getStatus()) }),
 
@@ -48,7 +48,9 @@ export function createSyncServices(dependencies) {
         const counts = await Promise.all(
           peers.map(peer => dependencies.recordExchange.countChanges(peer.cursors[role])),
         );
-        return peers.filter((_, index) => counts[index] > 0).map(({ name }) => name);
+        return peers
+          .filter(({ cursors }, index) => counts[index] > 0 || cursors.skippedItems?.length > 0)
+          .map(({ name }) => name);
       },
 
       unpairDevice: peerId => removePeers(peer => peer.id === peerId),

@@ -86,6 +86,26 @@ describe('the channel', () => {
     });
   });
 
+  it('refuses 8 MB from an unpaired device without parsing or decrypting it', async () => {
+    const devices = await createPairedDevices();
+    const exchanges = recordMessages(devices.network);
+    await openSession(devices, { sharedSecret: createNonce() });
+    const { sessionId } = JSON.parse(exchanges[0].response).result;
+    const ciphertext = 'A'.repeat(MAX_MESSAGE_LENGTH - 200);
+    const texts = [
+      `[${'{},'.repeat(MAX_MESSAGE_LENGTH / 4)}{}]`,
+      `{"version":2,"type":"ping","ciphertext":"","a":${'['.repeat(MAX_MESSAGE_LENGTH - 200)}`,
+      JSON.stringify({ version: 2, type: 'call', sessionId, counter: 1, ciphertext }),
+      JSON.stringify({ version: 2, type: 'finishPairing', nonce: sessionId, ciphertext }),
+    ];
+    const parseSpy = vi.spyOn(JSON, 'parse');
+    for (const text of texts)
+      expect(await sendToDesktop(devices, text)).toMatchObject({
+        errorCode: 'sync_invalid_message',
+      });
+    expect(Math.max(...parseSpy.mock.calls.map(([text]) => text?.length ?? 0))).toBeLessThan(1000);
+  });
+
   it('refuses malformed and oversized messages, and another protocol version, on both sides', async () => {
     const devices = await createPairedDevices();
     const ping = '{"version":2,"type":"ping"}';
@@ -135,13 +155,14 @@ describe('a batch from a paired device', () => {
     const source = withMeasurement({ ...stored, id: 'new' }, { trackId: 'new' });
     const library = await readLibrary(devices.desktop);
     async function expectRefusal(request) {
-      await expect(request).rejects.toMatchObject({ code: 'invalid_record' });
+      expect((await request).trackRequest).toBeUndefined();
       expect(await readLibrary(devices.desktop)).toEqual(library);
+      return request;
     }
     return { session, source, track: { ...track, id: 'new' }, expectRefusal };
   }
 
-  it('changes nothing if any record is invalid', async () => {
+  it('stores no invalid record, and refuses an unknown table', async () => {
     const { session, source, expectRefusal } = await prepareBatch();
     const invalidSources = [
       withValues(source, { sport: { sport: 'quidditch' } }),
@@ -157,13 +178,14 @@ describe('a batch from a paired device', () => {
       ...invalidSources.map(record => ({ sources: [record] })),
       { athlete_profiles: [withValues(profile, { maxHr: 1000 })] },
       { zone_sets: [withValues(createRecord('run:hr'), { bounds: 'none' })] },
-      { local_values: [{ key: 'entitlement', value: '{}' }] },
     ];
-    for (const batch of invalidBatches) {
-      await expectRefusal(
-        session.mergeChanges({ recordsByTable: { athlete_profiles: [profile], ...batch } }),
-      );
-    }
+    for (const recordsByTable of invalidBatches)
+      await expectRefusal(session.mergeChanges({ recordsByTable }));
+    await expect(
+      session.mergeChanges({
+        recordsByTable: { local_values: [{ key: 'entitlement', value: '{}' }] },
+      }),
+    ).rejects.toMatchObject({ code: 'invalid_record' });
   });
 
   it('changes nothing if a track does not match its activity', async () => {
@@ -177,7 +199,8 @@ describe('a batch from a paired device', () => {
       [`${chunk} `],
     ]) {
       await session.mergeChanges({ recordsByTable: { sources: [source] } });
-      await expectRefusal(session.mergeTracks([{ ...track, chunks }]));
+      const { skippedItems } = await expectRefusal(session.mergeTracks([{ ...track, chunks }]));
+      expect(skippedItems).toMatchObject([{ id: 'new', name: 'Morning run' }]);
     }
   });
 });

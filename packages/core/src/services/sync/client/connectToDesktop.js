@@ -1,4 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
+import { intersectionBy } from 'es-toolkit/array';
 import { selectEarliestCursor } from '../../../repositories/records.js';
 import { requestSession } from './desktopRequests.js';
 
@@ -22,10 +24,15 @@ export async function connectToDesktop(
         const remoteCursors = await desktop.readCursors();
         // Both sides store the cursors. If either was restored from a backup, its own are earlier.
         const selectCursor = role => selectEarliestCursor(peer.cursors[role], remoteCursors[role]);
+        const skippedItems = intersectionBy(
+          remoteCursors.skippedItems,
+          peer.cursors.skippedItems ?? [],
+          getItemKey,
+        );
         return {
           desktop,
           address,
-          cursors: { phone: selectCursor('phone'), desktop: selectCursor('desktop') },
+          cursors: { phone: selectCursor('phone'), desktop: selectCursor('desktop'), skippedItems },
         };
       } catch (error) {
         if (!skippedErrorCodes.includes(error.code) || signal.aborted) throw error;

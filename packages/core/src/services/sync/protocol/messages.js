@@ -9,6 +9,10 @@ import { z } from 'zod';
 /** Any change to a message, or to the fields of a synced record, needs a new version. */
 export const PROTOCOL_VERSION = 2;
 
+/** The limit for a message without its ciphertext, and for a ciphertext from an unverified sender. */
+const MAX_UNVERIFIED_LENGTH = 4096;
+
+const CIPHERTEXT_PREFIX = '"ciphertext":"';
 const MAX_DEVICE_NAME_LENGTH = 80;
 const INVALID_MESSAGE_CODE = 'sync_invalid_message';
 
@@ -33,7 +37,10 @@ const defineRequest = (type, shape) => z.object({ type: z.literal(type), ...shap
 export const requestSchema = z.discriminatedUnion('type', [
   defineRequest('ping'),
   defineRequest('startPairing', { nonce: tokenSchema, share: tokenSchema }),
-  defineRequest('finishPairing', { nonce: tokenSchema, ...encryptedSchema.shape }),
+  defineRequest('finishPairing', {
+    nonce: tokenSchema,
+    ciphertext: z.string().max(MAX_UNVERIFIED_LENGTH),
+  }),
   defineRequest('openSession', {
     nonce: tokenSchema,
     phoneId: deviceIdSchema,
@@ -58,13 +65,27 @@ export function decodePeerValue(decodeValue) {
 
 export const encodeMessage = fields => JSON.stringify({ version: PROTOCOL_VERSION, ...fields });
 
+export function assertLength({ length }, maxLength = MAX_UNVERIFIED_LENGTH) {
+  if (length > maxLength)
+    throw new LapwingError(INVALID_MESSAGE_CODE, `message length ${length} exceeds ${maxLength}`);
+}
+
+/** Anyone on the network can send megabytes of nested JSON, so only the short envelope is parsed. */
+function parseMessage(text) {
+  const prefixIndex = text.slice(0, MAX_UNVERIFIED_LENGTH).indexOf(CIPHERTEXT_PREFIX);
+  const startIndex = prefixIndex + CIPHERTEXT_PREFIX.length;
+  const endIndex = prefixIndex < 0 ? -1 : text.indexOf('"', startIndex);
+  const envelope = endIndex < 0 ? text : text.slice(0, startIndex) + text.slice(endIndex);
+  assertLength(envelope);
+  const restoreCiphertext = (key, value) =>
+    key === 'ciphertext' && endIndex >= 0 ? text.slice(startIndex, endIndex) : value;
+  return decodePeerValue(() => JSON.parse(envelope, restoreCiphertext));
+}
+
 /** Checks the size, syntax and version of a message, and returns its unvalidated fields. */
 export function decodeMessage(text) {
-  if (text.length > MAX_MESSAGE_LENGTH) {
-    const description = `message length ${text.length} exceeds ${MAX_MESSAGE_LENGTH}`;
-    throw new LapwingError(INVALID_MESSAGE_CODE, description);
-  }
-  const message = decodePeerValue(() => JSON.parse(text));
+  assertLength(text, MAX_MESSAGE_LENGTH);
+  const message = parseMessage(text);
   const version = parsePeerValue(z.int(), message?.version);
   if (version === PROTOCOL_VERSION) return message;
   throw new LapwingError(

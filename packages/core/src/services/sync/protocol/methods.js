@@ -1,6 +1,7 @@
 import { entitlementSchema } from '@lapwing/shared/subscription/entitlement.js';
 import { encodedTracksSchema, MAX_CHUNK_COUNT } from '@lapwing/shared/sync/encodedTracks.js';
 import { recordIdSchema } from '@lapwing/shared/records/recordType.js';
+import { skippedItemSchema } from '@lapwing/shared/records/skippedItems.js';
 import { z } from 'zod';
 import { MAX_BATCH_RECORD_COUNT } from '../../records/createRecordExchange.js';
 
@@ -8,6 +9,8 @@ import { MAX_BATCH_RECORD_COUNT } from '../../records/createRecordExchange.js';
 export const WAIT_DURATION_MS = 25_000;
 
 export const CALL_TIMEOUT_MS = 60_000;
+
+export const MAX_SKIPPED_ITEM_COUNT = MAX_BATCH_RECORD_COUNT;
 
 const MAX_TABLE_COUNT = 100;
 
@@ -18,8 +21,14 @@ const cursorSchema = z
   .record(recordIdSchema, z.tuple([z.int(), recordIdSchema.or(z.literal(''))]))
   .refine(cursor => Object.keys(cursor).length <= MAX_TABLE_COUNT);
 
-/** How far each device's change feed has been merged by the other. */
-const cursorsSchema = z.object({ phone: cursorSchema, desktop: cursorSchema });
+const skippedItemsSchema = z.array(skippedItemSchema).max(MAX_SKIPPED_ITEM_COUNT).default([]);
+
+/** How far each device's change feed has been merged by the other, and what was left out up to there. */
+const cursorsSchema = z.object({
+  phone: cursorSchema,
+  desktop: cursorSchema,
+  skippedItems: skippedItemsSchema,
+});
 
 export const INITIAL_CURSORS = { phone: {}, desktop: {} };
 
@@ -32,16 +41,25 @@ const trackRequestSchema = z.object({
 // The record exchange validates the records themselves.
 const batchSchema = z.object({ recordsByTable: z.record(z.string(), z.array(z.unknown())) });
 
+const mergeStatusSchema = z.object({
+  trackRequest: trackRequestSchema.optional(),
+  skippedItems: skippedItemsSchema,
+});
+
 /** What the phone can call on the desktop inside a session. */
 export const METHOD_SCHEMAS = {
   readCursors: { params: z.undefined(), result: cursorsSchema },
   readChanges: {
     params: cursorSchema,
-    result: batchSchema.extend({ cursor: cursorSchema, remainingCount: countSchema }),
+    result: batchSchema.extend({
+      skippedItems: skippedItemsSchema,
+      cursor: cursorSchema,
+      remainingCount: countSchema,
+    }),
   },
   readTracks: { params: trackRequestSchema, result: encodedTracksSchema },
-  mergeChanges: { params: batchSchema, result: trackRequestSchema.nullable() },
-  mergeTracks: { params: encodedTracksSchema, result: trackRequestSchema.nullable() },
+  mergeChanges: { params: batchSchema, result: mergeStatusSchema },
+  mergeTracks: { params: encodedTracksSchema, result: mergeStatusSchema },
   saveProgress: {
     params: z.object({
       cursors: cursorsSchema,

@@ -1,7 +1,7 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createSyncEndpoint } from '../createSyncEndpoint.js';
 import { createSessionChannel } from '../protocol/channels.js';
-import { createNonce } from '../protocol/messages.js';
+import { assertLength, createNonce } from '../protocol/messages.js';
 
 /**
  * The desktop's sessions. Anyone can ask for one, so it replaces the phone's session in use only
@@ -47,6 +47,8 @@ export function createSessionRegistry({ deviceId, recordExchange }, store) {
         const description = `counter is ${counter}, expected more than ${session.counter}`;
         throw new LapwingError('sync_invalid_message', description);
       }
+      // A phone's first call is short, and only that proves its secret.
+      if (session.counter === 0) assertLength(ciphertext);
       const call = session.channel.request.decryptValue(counter, ciphertext);
       session.counter = counter;
       session.endWait?.();
