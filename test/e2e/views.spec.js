@@ -198,6 +198,7 @@ test('each view shows 10,000 activities, and no match, on the phone and the desk
         ?.reduce((sum, text) => sum + Number(text), 0);
     await expect.poll(async () => sumNumbers(await countCells.allInnerTexts())).toBe(10_000);
     await chooseOption(page, 'Calendar');
+    await expect(page.getByTestId('weekdays')).toHaveText(/^M/);
     await pressButton(page, 'Previous month');
     await expect(page.getByTestId('activity-row').first()).toBeVisible();
     await chooseOption(page, 'Map');

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { createClock } from '../adapters/createClock.js';
 import { createFileSystem } from '../adapters/createFileSystem.js';
+import { createHostLocale } from '../adapters/createHostLocale.js';
 import { createJsonStorage } from '../adapters/createJsonStorage.js';
 import { createMapAssets } from '../adapters/createMapAssets.js';
 import { createNetworkMonitor } from '../adapters/createNetworkMonitor.js';
@@ -8,7 +9,6 @@ import { createPlaceLookup } from '../adapters/createPlaceLookup.js';
 import { createSecureStore } from '../adapters/createSecureStore.js';
 import { createAccountAdapters } from '../connections/createAccountAdapters.js';
 import { createSyncTransport } from '../sync/createSyncTransport.js';
-import { createLocale } from '../window/adapters/createLocale.js';
 
 // A refused notice stays outstanding, and the next window shows it.
 const notificationService = {
@@ -38,7 +38,7 @@ export async function createAdapters({
     clock: createClock(),
     database,
     fileSystem,
-    locale: createLocale(),
+    locale: createHostLocale(),
     networkMonitor: createNetworkMonitor(syncOptions?.host),
     notificationService,
     placeLookup: createPlaceLookup(),

@@ -34,6 +34,8 @@ export async function loadDependencies() {
   const isHostConnected = createObservableValue(true);
   socket.addEventListener('close', () => isHostConnected.setValue(false));
   const fileClient = createFileClient(location.origin, token);
+  const locale = createLocale();
+  await services.region.setRegionCode(locale.getRegionCode());
   return {
     services,
     platformAdapters: {
@@ -41,7 +43,7 @@ export async function loadDependencies() {
       datePicker,
       isHostConnected,
       keyValueStorage: services.windowStorage,
-      locale: createLocale(),
+      locale,
       mapView: IframeMapView,
       preventUnload,
       shareSheet: createShareSheet(fileClient.readBlob),

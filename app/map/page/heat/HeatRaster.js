@@ -4,6 +4,8 @@ import { getWorldShift } from './heatGeometry.js';
 const MIN_TOP_COUNT = 12;
 // A route smaller than a line's width is drawn as a dot with the weight of this many pixels.
 const DOT_WEIGHT = 6;
+// A vertex within this many line radii of the previous one changes nothing visible.
+const MIN_EDGE_RATIO = 3;
 
 /** `[{offset, weight}]` of a disc in rows of `width`, scaled so that a line's centre sums to 1. */
 function buildBrush(radius, width) {
@@ -40,12 +42,15 @@ export class HeatRaster {
       return this.addEdge(minX, minY, minX + 1, minY, margin, DOT_WEIGHT);
 
     const { coordinates } = line;
+    const minEdgeLength = MIN_EDGE_RATIO * this.lineRadius;
     let isVisible = false;
     let fromX = coordinates[0] * scale - left;
     let fromY = coordinates[1] * scale - top;
     for (let index = 2; index < coordinates.length; index += 2) {
       const x = coordinates[index] * scale - left;
       const y = coordinates[index + 1] * scale - top;
+      const isShort = Math.abs(x - fromX) + Math.abs(y - fromY) < minEdgeLength;
+      if (isShort && index + 2 < coordinates.length) continue;
       if (this.addEdge(fromX, fromY, x, y, margin, 1)) isVisible = true;
       fromX = x;
       fromY = y;

@@ -7,43 +7,56 @@ import {
   interpolatePoint,
   measureDistanceM,
 } from '@lapwing/shared/segments/plane.js';
+import { once } from 'es-toolkit/function';
+import { clamp } from 'es-toolkit/math';
 
 // A unit is 7 cm at the equator, and an Int32Array still holds longitudes far past ±180.
 export const WORLD_SIZE = 2 ** 29;
 
-const MAX_SINE = 0.9999;
+// Interpolating between latitudes 0.01° apart is off by centimetres, and several times as fast as
+// a logarithm for each of a million vertices.
+const TABLE_STEP = UNITS_PER_DEGREE / 100;
+const MAX_LATITUDE = 89;
+const getMercatorTable = once(() =>
+  Float64Array.from({ length: 2 + (180 * UNITS_PER_DEGREE) / TABLE_STEP }, (_, index) => {
+    const lat = clamp((index * TABLE_STEP) / UNITS_PER_DEGREE - 90, -MAX_LATITUDE, MAX_LATITUDE);
+    return (0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI)) * WORLD_SIZE;
+  }),
+);
+
 let scratch = new Int32Array(0);
+let scratchLength = 0;
+
+function appendVertex(lat, lon) {
+  scratch[scratchLength++] = lon;
+  scratch[scratchLength++] = lat;
+}
+
+function projectLine(pathId, encodedLine) {
+  if (scratch.length < encodedLine.length) scratch = new Int32Array(2 * encodedLine.length);
+  scratchLength = 0;
+  visitVertices(encodedLine, appendVertex);
+  const coordinates = scratch.slice(0, scratchLength);
+  const table = getMercatorTable();
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (let index = 0; index < coordinates.length; index += 2) {
+    const x = WORLD_SIZE / 2 + coordinates[index] * (WORLD_SIZE / 360 / UNITS_PER_DEGREE);
+    const position = (coordinates[index + 1] + 90 * UNITS_PER_DEGREE) / TABLE_STEP;
+    const row = position | 0;
+    const y = table[row] + (table[row + 1] - table[row]) * (position - row);
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
+    coordinates[index] = x;
+    coordinates[index + 1] = y;
+  }
+  return { pathId, coordinates, minX, minY, maxX, maxY };
+}
 
 /** The unbroken lines of `{pathId, path}`. */
-export function projectLines({ pathId, path }) {
-  if (scratch.length < path.length) scratch = new Int32Array(2 * path.length);
-  return path.split(' ').map(encodedLine => {
-    const line = {
-      pathId,
-      minX: 2 * WORLD_SIZE - 1,
-      minY: WORLD_SIZE,
-      maxX: -WORLD_SIZE,
-      maxY: 0,
-      coordinates: null,
-    };
-    let length = 0;
-    visitVertices(encodedLine, (lat, lon) => {
-      const sine = Math.sin((lat / UNITS_PER_DEGREE) * RADIANS_PER_DEGREE);
-      const boundedSine = Math.max(-MAX_SINE, Math.min(MAX_SINE, sine));
-      const x = ((0.5 + lon / UNITS_PER_DEGREE / 360) * WORLD_SIZE) | 0;
-      const y =
-        ((0.5 - Math.log((1 + boundedSine) / (1 - boundedSine)) / (4 * Math.PI)) * WORLD_SIZE) | 0;
-      if (x < line.minX) line.minX = x;
-      if (x > line.maxX) line.maxX = x;
-      if (y < line.minY) line.minY = y;
-      if (y > line.maxY) line.maxY = y;
-      scratch[length++] = x;
-      scratch[length++] = y;
-    });
-    line.coordinates = scratch.slice(0, length);
-    return line;
-  });
-}
+export const projectLines = ({ pathId, path }) =>
+  path.split(' ').map(encodedLine => projectLine(pathId, encodedLine));
 
 /** What to add to the x of `line` to bring it to the copy of the world that holds `x`. */
 export const getWorldShift = (line, x) => WORLD_SIZE * Math.round((x - line.minX) / WORLD_SIZE);

@@ -10,6 +10,7 @@ import { Text } from '../../components/content/Text.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { TrackMap } from '../../components/map/TrackMap.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
@@ -66,17 +67,21 @@ function RouteSummary({ route: { sport, path }, name, attempts }) {
 function AttemptRow({ attempt: { localDate, sport, avgSpeedMps, durationS, rank }, onPress }) {
   const { t } = useTranslation('views');
   const { formatDate, formatDuration, formatQuantity } = useFormatter();
+  const isNarrow = useIsNarrow();
   const speedText = formatQuantity('speed', avgSpeedMps, { sport });
   return (
     <ListRow
       title={formatDate(localDate)}
+      caption={isNarrow && speedText}
       onPress={onPress}
       trailing={
         <>
           {rank === 1 && <Badge tone="warning" icon="trophy" label={t('sameRoute.best')} />}
-          <Text variant="small" color="textSecondary" isTabular>
-            {speedText}
-          </Text>
+          {!isNarrow && (
+            <Text variant="small" color="textSecondary" isTabular>
+              {speedText}
+            </Text>
+          )}
           <Text weight="bold" isTabular>
             {formatDuration(durationS)}
           </Text>

@@ -43,7 +43,7 @@ function BrowsingTitle({ width, onPeriodPress, onSelectPress }) {
   const isList = viewType === 'list';
   return (
     <Header title={useViewTitle()}>
-      {width >= MIN_WIDTH_FOR_PERIOD_CHIP && <PeriodChip onPress={onPeriodPress} />}
+      {(!isList || width >= MIN_WIDTH_FOR_PERIOD_CHIP) && <PeriodChip onPress={onPeriodPress} />}
       {isList && (
         <IconButton
           icon="checkbox-multiple-marked-circle-outline"

@@ -82,7 +82,6 @@ export const TableToolbar = memo(function TableToolbar({
           <View style={styles.search}>
             <ListSearch ref={searchRef} onKeyPress={onSearchKeyPress} />
           </View>
-          <ViewSwitch />
         </TableTitle>
       )}
       <View style={styles.row}>
@@ -107,6 +106,7 @@ export const TableToolbar = memo(function TableToolbar({
             isScrollable={false}
             hasTotals={Boolean(totals)}
             onOpenPage={setFilterPage}
+            first={<ViewSwitch />}
             leading={<PeriodChip onPress={() => setFilterPage('period')} />}
           />
         )}

@@ -1,19 +1,42 @@
 import { groupBy } from '@lapwing/shared/collections.js';
 import { TOTALS_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { sumTotals } from '@lapwing/shared/list/sumTotals.js';
+import { sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getSportLabel, SportIcon } from '../../../../components/activity/SportIcon.jsx';
 import { DataTable, MAX_TABLE_FONT_SCALE } from '../../../../components/content/DataTable.jsx';
 import { Text } from '../../../../components/content/Text.jsx';
 import { SegmentedControl } from '../../../../components/controls/SegmentedControl.jsx';
-import { useIsNarrow } from '../../../../components/layout/useIsNarrow.js';
 import { useOnlySport } from '../../../../data/list/listView.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 import { TOTALS_QUANTITIES } from './useTotalsFormat.js';
 
 const GROUPINGS = ['sport', 'subSport'];
+const MARGINS_WIDTH = 66;
+const MAX_TABLE_WIDTH = 440;
+const MIN_LABEL_WIDTHS = { sport: 82, subSport: 118 };
+const CHARACTER_WIDTH = 8.4;
+
+/** Gives each of `columns` the width of its longest text, and drops optional ones until they fit. */
+function fitColumns(columns, rows, availableWidth) {
+  const fitted = columns.map(column => ({
+    ...column,
+    flex:
+      CHARACTER_WIDTH *
+      Math.max(4, column.title.length, ...rows.map(row => row[column.key].length)),
+  }));
+  while (
+    sumBy(fitted, ({ flex }) => flex) > availableWidth &&
+    fitted.some(({ isOptional }) => isOptional)
+  )
+    fitted.splice(
+      fitted.findLastIndex(({ isOptional }) => isOptional),
+      1,
+    );
+  return fitted;
+}
 
 /** "Trail", "Treadmill" or "Road"; with `namesSport`, "Run, trail". */
 function describeSubSport(group, namesSport, t) {
@@ -34,7 +57,7 @@ export function SportShares({ groups, field }) {
   const [chosenGrouping, setChosenGrouping] = useState('sport');
   const hasSeveralSports = groups.some(({ sport }) => sport !== groups[0].sport);
   const isBySport = hasSeveralSports && chosenGrouping === 'sport';
-  const fields = useIsNarrow() ? [field] : TOTALS_FIELDS;
+  const { width, fontScale } = useWindowDimensions();
   const onlySport = useOnlySport();
   const overallValue = sumTotals(groups)[field];
 
@@ -58,7 +81,7 @@ export function SportShares({ groups, field }) {
         </>
       ),
       count: formatNumber(totals.count),
-      ...Object.fromEntries(fields.map(name => [name, formatField(name)])),
+      ...Object.fromEntries(TOTALS_FIELDS.map(name => [name, formatField(name)])),
       share: t('totals.percent', {
         value: formatNumber((100 * totals[field]) / (overallValue || 1)),
       }),
@@ -80,14 +103,26 @@ export function SportShares({ groups, field }) {
     title: t([`list:row.${name}`, 'list:row.value'], {
       value: getUnit(TOTALS_QUANTITIES[name], onlySport).label,
     }),
-    flex: name === 'durationS' ? 1 : 1.35,
+    isOptional: name !== field,
     isBold: name === field,
   });
+  const tableWidth = Math.min(
+    MAX_TABLE_WIDTH,
+    (width - MARGINS_WIDTH) / Math.min(fontScale, MAX_TABLE_FONT_SCALE),
+  );
+  const valueColumns = fitColumns(
+    [
+      { key: 'count', title: t('totals.count') },
+      ...TOTALS_FIELDS.map(describeColumn),
+      { key: 'share', title: t('totals.share') },
+    ],
+    rows,
+    tableWidth - MIN_LABEL_WIDTHS[hasSeveralSports ? chosenGrouping : 'sport'],
+  );
+  const labelFlex = tableWidth - sumBy(valueColumns, ({ flex }) => flex);
   const columns = [
-    { key: 'label', title: t('totals.groupings.sport'), flex: 2 },
-    { key: 'count', title: t('totals.count') },
-    ...fields.map(describeColumn),
-    { key: 'share', title: t('totals.share') },
+    { key: 'label', title: t('totals.groupings.sport'), flex: labelFlex },
+    ...valueColumns,
   ];
   return (
     <>
