@@ -1,7 +1,7 @@
 import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { installBrowserLibrary } from '@lapwing/bench/support/installBrowserLibrary.js';
-import { writeDemoLibrary } from '@lapwing/bench/support/writeDemoLibrary.js';
+import { generateLibrary } from '@lapwing/bench/support/writeDemoLibrary.js';
 import { buildDraft, buildTrackDraft } from '../support/buildDraft.js';
 import { test } from './desktopFixture.js';
 import { expect } from './fixtures.js';
@@ -171,7 +171,7 @@ test('each view shows 10,000 activities, and no match, on the phone and the desk
   desktop,
 }, testInfo) => {
   const databasePath = testInfo.outputPath('library.db');
-  await writeDemoLibrary(databasePath, { count: 10_000, fullTrackCount: 0, routeCount: 1500 });
+  await generateLibrary(databasePath, { count: 10_000, fullTrackCount: 0, routeCount: 1500 });
   await desktop.page.goto('about:blank');
   await desktop.stopHost();
   await cp(databasePath, join(desktop.dataDirectory, 'lapwing.db'));

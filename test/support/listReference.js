@@ -73,7 +73,7 @@ export function filterActivities(activities, filter) {
         filter.weekdays,
         weekday => weekday === new Date(activity.localDate).getUTCDay(),
       ) &&
-      (filter.isRace ?? Boolean(activity.race)) === Boolean(activity.race) &&
+      (filter.isRace == null || filter.isRace === Boolean(activity.isRace ?? activity.race)) &&
       !isExcluded(activity, filter) &&
       (filter.isIndoor ?? activity.isIndoor) === activity.isIndoor &&
       rangeFields.every(field =>

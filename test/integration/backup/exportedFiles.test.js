@@ -191,6 +191,23 @@ describe('the CSV of the list', () => {
   });
 });
 
+it('exports a selection as one file for each activity', async () => {
+  const { services, readBytes } = await createBackupHarness();
+  const activityIds = [];
+  for (const [index, build] of [buildTrackDraft, buildDraft, buildDraft].entries())
+    activityIds.push(
+      (await saveActivity(services, build({ startTime: `2026-06-0${index + 1}T09:00Z` }))).id,
+    );
+  const file = await services.backup.exportList({
+    activityIds: activityIds.slice(0, 2),
+    format: 'files',
+  });
+  expect(Object.keys(await readZipTexts(await readBytes(file))).sort()).toEqual([
+    expect.stringMatching(/2026-06-01.*\.gpx$/),
+    expect.stringMatching(/2026-06-02.*\.tcx$/),
+  ]);
+});
+
 describe('the export of all data', () => {
   it('has a row and a safe, unique file name for each activity', async () => {
     const { services, exportBytes } = await createBackupHarness();

@@ -312,8 +312,11 @@ export function deriveActivity(part, measurement) {
     isSportGuessed: kind.isSportGuessed,
     isIndoor: kind.isIndoor,
     isExcluded: getValue(record, 'isExcluded') ?? false,
+    // Of several copies of an event, every leg must follow the same one.
     multisport:
-      sources.find(source => source.measurement.multisport)?.measurement.multisport ?? null,
+      sources
+        .flatMap(source => source.measurement.multisport ?? [])
+        .sort((a, b) => (a.key < b.key ? -1 : 1))[0] ?? null,
     notes: getNotes(record),
     tags: getTags(record),
     ...describeEquipmentUse({ record, recipe }),

@@ -172,6 +172,26 @@ test('an empty library differs from a filter without matches', async () => {
   expect((await services.list.getSummary({ sports: ['swim'] })).isLibraryEmpty).toBe(true);
 });
 
+test('the order by equipment follows links, renaming and deletion', async () => {
+  const { services } = await createTestServices();
+  const { equipment } = services;
+  const [first, second] = await Promise.all(
+    ['Alpha', 'Émeu'].map(name => equipment.createEquipment({ name, type: 'shoe' })),
+  );
+  await saveDailyActivities(services, [
+    {},
+    { equipmentIds: [second.id] },
+    { equipmentIds: [first.id] },
+  ]);
+  const listNames = () =>
+    listPageValues(services, 'equipment', { sort: { field: 'equipment', direction: 'asc' } });
+  expect(await listNames()).toEqual(['Alpha', 'Émeu', null]);
+  await equipment.updateEquipment(first.id, { name: 'Fox' });
+  expect(await listNames()).toEqual(['Émeu', 'Fox', null]);
+  await equipment.deleteEquipment(second.id);
+  expect(await listNames()).toEqual(['Fox', null, null]);
+});
+
 test('the largest valid filter stays within the limits of SQLite', async () => {
   const { services } = await createTestServices();
   const words = Array.from({ length: 100 }, (_, index) => String.fromCharCode(0x4e00 + index));
