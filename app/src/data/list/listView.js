@@ -42,13 +42,6 @@ const selectFilter = createSelector(
   filter => filterSchema.safeParse(filter).data ?? DEFAULT_FILTER,
 );
 
-/** The filter's sport if it has exactly one, so that totals can use that sport's units. */
-export const useOnlySport = () =>
-  useSelector(state => {
-    const { sports } = selectFilter(state);
-    return sports.length === 1 ? sports[0] : undefined;
-  });
-
 /** The list's `filter`, `sort` and `viewType`, which survive a restart, and the slice's actions. */
 export function useListView() {
   const dispatch = useDispatch();

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/layout/Header.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
+import { OnlySportContext } from '../../data/list/onlySport.js';
 import { AddButton } from './header/AddButton.jsx';
 import { ListHeader } from './header/ListHeader.jsx';
 import { ListStatus } from './ListStatus.jsx';
@@ -20,7 +21,7 @@ export function ActivitiesScreen() {
     <Header title={t('tabs.Activities')}>{status === 'empty' && <AddButton />}</Header>
   );
   return (
-    <>
+    <OnlySportContext value={summary?.onlySport}>
       <Screen header={header} isScrollable={status !== 'rows' && !OtherView}>
         <ListStatus status={status} error={error} onRetry={retryLoad} />
         {OtherView && <OtherView summary={summary} />}
@@ -29,6 +30,6 @@ export function ActivitiesScreen() {
         )}
       </Screen>
       {selection.isSelecting && <SelectionBar selection={selection} />}
-    </>
+    </OnlySportContext>
   );
 }

@@ -9,9 +9,9 @@ export function MultisportCard({ activity }) {
   const { t } = useTranslation('views');
   const navigation = useNavigation();
   const { formatDuration } = useFormatter();
-  const multisportKey = activity.multisport?.key;
-  const { currentData: event } = useGetMultisportQuery(multisportKey, { skip: !multisportKey });
-  if (!multisportKey || !(event?.legs.length > 1)) return null;
+  const multisportKey = activity.multisport?.key ?? activity.id;
+  const { currentData: event } = useGetMultisportQuery(multisportKey);
+  if (!(event?.legs.length > 1)) return null;
   const number = event.legs.findIndex(({ id }) => id === activity.id) + 1;
   return (
     <ListCard>

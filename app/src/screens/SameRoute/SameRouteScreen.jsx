@@ -7,6 +7,7 @@ import { Badge } from '../../components/content/Badge.jsx';
 import { Card } from '../../components/content/Card.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Text } from '../../components/content/Text.jsx';
+import { Button } from '../../components/controls/Button.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
@@ -18,6 +19,7 @@ import { useGetRouteAttemptsQuery } from '../../data/list/sameRouteApi.js';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
+import { useRouteCommands } from '../Routes/useRouteCommands.js';
 import { AttemptChart } from './AttemptChart.jsx';
 import { RouteNameButton } from './RouteNameButton.jsx';
 import { useShowRouteInList } from './useShowRouteInList.js';
@@ -96,11 +98,20 @@ export function SameRouteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('views');
   const getCountText = useCountText('views');
   const showRouteInList = useShowRouteInList();
+  const { canFollow, followRoute } = useRouteCommands();
   const query = useGetRouteAttemptsQuery(params.activityId);
   const header = (
     <NavigationBar title={t('sameRoute.title')}>
       {query.data && <RouteNameButton route={query.data.route} name={query.data.name} />}
     </NavigationBar>
+  );
+  const { sport, isVirtual } = query.data?.route ?? {};
+  const footer = canFollow && sport && !isVirtual && (
+    <Button
+      icon="play"
+      label={t([`sameRoute.follow.${sport}`, 'routes:detail.follow'])}
+      onPress={() => followRoute({ activityId: query.data.activityId }, sport)}
+    />
   );
   const empty = (
     <EmptyState
@@ -110,7 +121,7 @@ export function SameRouteScreen({ navigation, route: { params } }) {
     />
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <QueryView query={query} empty={empty}>
         {({ route, name, attempts }) => (
           <>

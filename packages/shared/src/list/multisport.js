@@ -6,8 +6,14 @@ const KINDS_BY_SPORTS = {
   'ride run': 'brick',
 };
 
-const MAX_TRANSITION_MS = 3_600_000;
+const LEG_SPORTS = ['swim', 'ride', 'run'];
 
+const MAX_TRANSITION_MS = 3_600_000;
+const MAX_SEPARATE_TRANSITION_MS = 900_000;
+// The clocks of two devices differ, and a bike computer is often stopped after the watch has started.
+const MAX_SEPARATE_OVERLAP_MS = 60_000;
+
+const getKind = legs => KINDS_BY_SPORTS[legs.map(({ sport }) => sport).join(' ')];
 const getEndTimeMs = ({ startTimeMs, elapsedS }) => startTimeMs + elapsedS * 1000;
 
 /**
@@ -30,6 +36,26 @@ export function linkLegs(key, activities) {
 }
 
 /**
+ * The triathlon, duathlon or brick that includes `activityId`, among separate recordings in start order.
+ * Other sports are passed over, because some services list each transition as an activity.
+ */
+export function findSeparateLegs(activities, activityId) {
+  const candidates = activities.filter(({ sport }) => LEG_SPORTS.includes(sport));
+  const isEvent = legs =>
+    getKind(legs) &&
+    legs.slice(1).every(({ startTimeMs }, index) => {
+      const transitionMs = startTimeMs - getEndTimeMs(legs[index]);
+      return transitionMs >= -MAX_SEPARATE_OVERLAP_MS && transitionMs <= MAX_SEPARATE_TRANSITION_MS;
+    });
+  for (let index = 0; index < candidates.length;) {
+    const legs = [3, 2].map(count => candidates.slice(index, index + count)).find(isEvent);
+    if (legs?.some(({ id }) => id === activityId)) return legs;
+    index += legs?.length ?? 1;
+  }
+  return [];
+}
+
+/**
  * `{kind, legs, overallTimeS, transitionTimeS, distanceM}` for `legs` in start order. Each leg gains the
  * `transitionS` before it, which is null for the first.
  */
@@ -45,7 +71,7 @@ export function summarizeMultisport(unmeasuredLegs) {
           ),
   }));
   return {
-    kind: KINDS_BY_SPORTS[legs.map(({ sport }) => sport).join(' ')] ?? 'multisport',
+    kind: getKind(legs) ?? 'multisport',
     legs,
     overallTimeS: Math.round((Math.max(...legs.map(getEndTimeMs)) - legs[0].startTimeMs) / 1000),
     transitionTimeS: sumBy(legs, ({ transitionS }) => transitionS ?? 0),

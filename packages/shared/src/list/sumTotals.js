@@ -16,3 +16,7 @@ export function sumTotals(items) {
     ascentM: sumField('ascentM'),
   };
 }
+
+/** The value that all of `values` equal; null if they differ or there are none. */
+export const getCommonValue = ([first = null, ...others]) =>
+  others.every(value => value === first) ? first : null;

@@ -1,7 +1,7 @@
-import { useOnlySport } from '../../../data/list/listView.js';
+import { useOnlySport } from '../../../data/list/onlySport.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 
-/** Returns `getText(count)`: "12 runs" where the filter has one sport, and otherwise "12 activities". */
+/** Returns `getText(count)`: "12 runs" where the matches share a sport, and otherwise "12 activities". */
 export function useActivityCountText() {
   const getCountText = useCountText('views');
   const sport = useOnlySport();

@@ -1,5 +1,6 @@
 import { HeaderGradient } from '@lapwing/app/src/components/layout/HeaderGradient.jsx';
 import { ToastHost } from '@lapwing/app/src/components/overlay/Toast.jsx';
+import { OnlySportContext } from '@lapwing/app/src/data/list/onlySport.js';
 import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { ListStatus } from '@lapwing/app/src/screens/Activities/ListStatus.jsx';
 import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';
@@ -74,39 +75,41 @@ export function ActivityTableScreen({ navigation }) {
 
   return (
     <View style={styles.screen}>
-      <View style={styles.list}>
-        <HeaderGradient />
-        {status === 'empty' ? (
-          <TableTitle />
-        ) : (
-          <TableToolbar
-            totals={summary?.totals}
-            columns={columns}
-            selection={selection}
-            selectionActions={selection.isSelecting ? actions : null}
-            searchRef={searchRef}
-            onSearchKeyPress={handleSearchKey}
-          />
-        )}
-        {OtherView && <OtherView summary={summary} />}
-        {status === 'rows' && (
-          <ActivityTable
-            ref={tableRef}
-            rowWindow={tableWindow}
-            months={summary?.months}
-            columns={columns}
-            cursor={cursor}
-            selection={selection}
-            onRowClick={handleRowClick}
-          />
-        )}
-        {status !== 'rows' && !OtherView && (
-          <ScrollView contentContainerStyle={styles.status}>
-            <ListStatus status={status} error={error} onRetry={retryLoad} />
-          </ScrollView>
-        )}
-        <ToastHost />
-      </View>
+      <OnlySportContext value={summary?.onlySport}>
+        <View style={styles.list}>
+          <HeaderGradient />
+          {status === 'empty' ? (
+            <TableTitle />
+          ) : (
+            <TableToolbar
+              totals={summary?.totals}
+              columns={columns}
+              selection={selection}
+              selectionActions={selection.isSelecting ? actions : null}
+              searchRef={searchRef}
+              onSearchKeyPress={handleSearchKey}
+            />
+          )}
+          {OtherView && <OtherView summary={summary} />}
+          {status === 'rows' && (
+            <ActivityTable
+              ref={tableRef}
+              rowWindow={tableWindow}
+              months={summary?.months}
+              columns={columns}
+              cursor={cursor}
+              selection={selection}
+              onRowClick={handleRowClick}
+            />
+          )}
+          {status !== 'rows' && !OtherView && (
+            <ScrollView contentContainerStyle={styles.status}>
+              <ListStatus status={status} error={error} onRetry={retryLoad} />
+            </ScrollView>
+          )}
+          <ToastHost />
+        </View>
+      </OnlySportContext>
       {hasPane && (
         <DetailPane activityId={cursor.activityId} width={paneWidth} onClose={commands.closePane} />
       )}

@@ -29,11 +29,14 @@ function queryMatches(database, criteria, columnsSql, { suffixSql = '', columnPa
 const getSourceSql = ({ fromDate, toDate }) =>
   `activities ${fromDate || toDate ? 'INDEXED BY activities_by_date' : 'NOT INDEXED'}`;
 
-/** `[{month, count, distanceM, durationS, ascentM}]`, oldest first. */
-export const readMonthTotals = (database, criteria) =>
-  queryMatches(database, criteria, `substr(localDate, 1, 7) AS month, ${TOTALS_SQL}`, {
+/** `[{month, onlySport, count, distanceM, durationS, ascentM}]`, oldest first. */
+export function readMonthTotals(database, criteria) {
+  const columnsSql = `substr(localDate, 1, 7) AS month, ${TOTALS_SQL},
+    CASE WHEN MIN(sport) = MAX(sport) THEN sport END AS onlySport`;
+  return queryMatches(database, criteria, columnsSql, {
     suffixSql: 'GROUP BY month ORDER BY month',
   });
+}
 
 /** `[{date, sport, ...totals}]` in date order, where `date` starts a day, week, month or year. */
 export function readPeriodTotals(database, criteria, unit) {
@@ -43,15 +46,9 @@ export function readPeriodTotals(database, criteria, unit) {
     month: "date(localDate, 'start of month')",
     year: "date(localDate, 'start of year')",
   }[unit];
-  const sportSql = unit === 'day' ? 'NULL' : 'sport';
-  return queryMatches(
-    database,
-    criteria,
-    `${dateSql} AS date, ${sportSql} AS sport, ${TOTALS_SQL}`,
-    {
-      suffixSql: 'GROUP BY 1, 2 ORDER BY 1',
-    },
-  );
+  return queryMatches(database, criteria, `${dateSql} AS date, sport, ${TOTALS_SQL}`, {
+    suffixSql: 'GROUP BY 1, 2 ORDER BY 1',
+  });
 }
 
 /** The totals of each kind of activity, with the `fromDate` and `toDate` of its first and last. */

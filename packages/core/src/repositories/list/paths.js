@@ -1,5 +1,6 @@
 import { isRanked, isRankedEffort } from '@lapwing/shared/activity/ranking.js';
 import { toDegreeRadii } from '@lapwing/shared/calc/geo.js';
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { listWorldCopies } from '@lapwing/shared/paths/area.js';
 import { buildPath } from '@lapwing/shared/paths/buildPath.js';
 import { defineSteps } from '@lapwing/shared/steps.js';
@@ -98,10 +99,28 @@ export async function readActivityRoute(database, activityId) {
   return row ? { sport: row.sport, isVirtual: Boolean(row.isVirtual), path: row.path } : null;
 }
 
-/** The list rows of the live legs with `multisportKey`, in order, with `elapsedS` and `path`. */
-export async function readLegRows(database, multisportKey) {
-  const sql = `SELECT ${ROW_COLUMNS_SQL}, elapsedS, path
-    FROM activities INDEXED BY activities_multisport LEFT JOIN activity_paths ON activityId = id
-    WHERE multisportKey = ? AND +deleted = 0 ORDER BY startTimeMs, id`;
-  return (await database.queryRows(sql, [multisportKey])).map(toListRow);
+/** The list rows, in start order and with `elapsedS` and `path`, of the live activities that match. */
+async function queryLegRows(database, indexName, { sql, params }) {
+  const rows = await database.queryRows(
+    `SELECT ${ROW_COLUMNS_SQL}, elapsedS, path
+      FROM activities INDEXED BY ${indexName} LEFT JOIN activity_paths ON activityId = id
+      WHERE ${sql} AND +deleted = 0 ORDER BY startTimeMs, id`,
+    params,
+  );
+  return rows.map(toListRow);
+}
+
+export const readLegRows = (database, multisportKey) =>
+  queryLegRows(
+    database,
+    'activities_multisport',
+    createCondition('multisportKey = ?', multisportKey),
+  );
+
+/** As readLegRows, for the activities without a key that start within a day of `activityId`. */
+export function readUnlinkedRowsNear(database, activityId) {
+  const startSql = '(SELECT startTimeMs FROM activities WHERE id = ?)';
+  const sql = `+multisportKey IS NULL AND startTimeMs
+    BETWEEN ${startSql} - ${MILLISECONDS_PER_DAY} AND ${startSql} + ${MILLISECONDS_PER_DAY}`;
+  return queryLegRows(database, 'activities_start', createCondition(sql, activityId, activityId));
 }

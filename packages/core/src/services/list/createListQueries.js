@@ -1,5 +1,5 @@
 import { pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
-import { sumTotals } from '@lapwing/shared/list/sumTotals.js';
+import { getCommonValue, sumTotals } from '@lapwing/shared/list/sumTotals.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import {
@@ -23,7 +23,8 @@ export function createListQueries({ database, parseCriteria }) {
     async getSummary(filter) {
       const months = await readMonthTotals(database, await parseCriteria(filter));
       const isLibraryEmpty = months.length === 0 && !(await hasActivities(database));
-      return { totals: sumTotals(months), months, isLibraryEmpty };
+      const onlySport = getCommonValue(months.map(month => month.onlySport));
+      return { totals: sumTotals(months), onlySport, months, isLibraryEmpty };
     },
 
     getFilterCounts: async filter => countFilterChoices(database, await parseCriteria(filter)),

@@ -172,6 +172,23 @@ test('an empty library differs from a filter without matches', async () => {
   expect((await services.list.getSummary({ sports: ['swim'] })).isLibraryEmpty).toBe(true);
 });
 
+test('totals have a sport only if every activity in them has it', async () => {
+  const { services } = await createTestServices();
+  const { getSummary, getTotals } = services.list;
+  await saveDailyActivities(services, [
+    { sport: 'ride', startTime: '2026-06-01T09:00Z' },
+    { sport: 'swim', startTime: '2026-06-02T09:00Z', title: 'Masters' },
+  ]);
+  const listSports = async filter => [
+    (await getSummary(filter)).onlySport,
+    (await getTotals({ filter })).comparison.onlySport,
+  ];
+  expect(await listSports({})).toEqual([null, null]);
+  expect(await listSports({ search: 'masters' })).toEqual(['swim', 'swim']);
+  const swimDay = { period: 'custom', fromDate: '2026-06-02', toDate: '2026-06-02' };
+  expect(await listSports(swimDay)).toEqual(['swim', null]);
+});
+
 test('the order by equipment follows links, renaming and deletion', async () => {
   const { services } = await createTestServices();
   const { equipment } = services;

@@ -5,8 +5,9 @@ import {
   MAX_PAGE_SIZE,
   totalsRequestSchema,
 } from '@lapwing/shared/list/listQuery.js';
-import { summarizeMultisport } from '@lapwing/shared/list/multisport.js';
+import { findSeparateLegs, summarizeMultisport } from '@lapwing/shared/list/multisport.js';
 import { intersectRanges } from '@lapwing/shared/list/periods.js';
+import { getCommonValue } from '@lapwing/shared/list/sumTotals.js';
 import {
   buildBars,
   chooseComparedRange,
@@ -30,6 +31,7 @@ import {
   readPathBounds,
   readPathRows,
   readPaths,
+  readUnlinkedRowsNear,
 } from '../../repositories/list/paths.js';
 
 const AREA_SAMPLE_COUNT = 150;
@@ -108,7 +110,11 @@ export function createViewQueries({ database, activityReader, parseCriteria }) {
         filterRange,
         groups,
         bars: buildBars(ranges, barGroups),
-        comparison: comparePeriods(comparedRange, days, today),
+        comparison: {
+          ...comparePeriods(comparedRange, days, today),
+          // The previous period lies outside the filter's dates, so it can have further sports.
+          onlySport: getCommonValue([...groups, ...days].map(({ sport }) => sport)),
+        },
       };
     },
 
@@ -134,13 +140,18 @@ export function createViewQueries({ database, activityReader, parseCriteria }) {
       return { rows: rows.slice(0, limit), hasMore: rows.length > limit };
     },
 
-    /** The result of summarizeMultisport with the legs' common `title` and `race`, or null. */
+    /**
+     * The result of summarizeMultisport with the legs' common `title` and `race`, or null. For legs that
+     * were recorded separately, `multisportKey` is the id of any of them.
+     */
     async getMultisport(multisportKey) {
-      const legs = await readLegRows(database, parseInput(z.string(), multisportKey));
+      const linkedLegs = await readLegRows(database, parseInput(z.string(), multisportKey));
+      const legs =
+        linkedLegs.length > 0
+          ? linkedLegs
+          : findSeparateLegs(await readUnlinkedRowsNear(database, multisportKey), multisportKey);
       if (legs.length === 0) return null;
       const races = (await activityReader.readActivities(listIds(legs))).map(({ race }) => race);
-      const getCommonValue = ([first = null, ...others]) =>
-        others.every(value => value === first) ? first : null;
       return {
         ...summarizeMultisport(legs),
         title: getCommonValue(legs.map(({ title }) => title)),

@@ -94,6 +94,18 @@ function fillListing(listing, item, itemsByActivityId) {
   };
 }
 
+/** A multisport activity is not imported, so its race mark passes to its legs. */
+function markRaceLegs(listings) {
+  for (const { skipReason, draft: event } of listings) {
+    if (!skipReason || !event.race) continue;
+    const { elapsedS, durationS } = event.deviceTotals;
+    for (const { draft } of listings) {
+      const offsetS = (draft.startTimeMs - event.startTimeMs) / 1000;
+      if (offsetS >= 0 && offsetS < (elapsedS ?? durationS)) draft.race = event.race;
+    }
+  }
+}
+
 const selectSummaryLists = root => [root].flat().map(part => part?.summarizedActivitiesExport);
 
 export const garminExport = {
@@ -101,13 +113,17 @@ export const garminExport = {
 
   async readContents(archive) {
     const itemsByActivityId = await readGarminGear(archive);
+    const listings = [];
     await archive.readEntries(SUMMARIES_TYPE, entry => {
       const addItem = (item, itemNumber) =>
-        archive.addListing(entry, itemNumber, listing =>
-          fillListing(listing, item, itemsByActivityId),
+        listings.push(
+          archive.addListing(entry, itemNumber, listing =>
+            fillListing(listing, item, itemsByActivityId),
+          ),
         );
       return readJsonItems(entry, addItem, selectSummaryLists);
     });
+    markRaceLegs(listings);
     await readReadings(archive, GARMIN_READING_SOURCES);
   },
 };

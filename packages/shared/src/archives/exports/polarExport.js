@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { getPositionOffsetS } from '../../calc/timeZone.js';
 import { SECONDS_PER_MINUTE } from '../../constants/time.js';
+import { linkLegs } from '../../list/multisport.js';
 import { normalizePauses, sumPausedTimeS } from '../../track/pauses.js';
 import { parseDateText } from '../dateText.js';
 import { readJson } from '../entryJson.js';
@@ -163,7 +164,15 @@ async function readSession(listing, archive) {
     listing.tryReading(() =>
       archive.addReading(buildReading('weight', { timeMs, utcOffsetS }, weightKg)),
     );
-  return drafts;
+  const links = linkLegs(
+    drafts[0].sourceId,
+    drafts.map(({ sport, startTimeMs, deviceTotals }) => ({
+      sport,
+      startTimeMs,
+      elapsedS: deviceTotals.elapsedS ?? deviceTotals.durationS,
+    })),
+  );
+  return drafts.map((draft, index) => ({ ...draft, multisport: links[index] }));
 }
 
 export const polarExport = {

@@ -12,6 +12,7 @@ import { IconButton } from '../../../../components/controls/IconButton.jsx';
 import { TextButton } from '../../../../components/controls/TextButton.jsx';
 import { useGetListPageQuery } from '../../../../data/list/listApi.js';
 import { useListView } from '../../../../data/list/listView.js';
+import { useOnlySport } from '../../../../data/list/onlySport.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 import { applyOpacity } from '../../../../theme/colors.js';
 import { useTheme } from '../../../../theme/ThemeProvider.jsx';
@@ -77,7 +78,8 @@ export function BarsCard({ totals, field, today, height, onSelect, style }) {
   const { t } = useTranslation('views');
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
-  const { formatRange, formatTotals, getValue, yAxes } = useTotalsFormat(field, today);
+  const sport = useOnlySport();
+  const { formatRange, formatTotals, getValue, yAxes } = useTotalsFormat(field, today, sport);
   const getCountText = useActivityCountText();
   const [openedBar, setOpenedBar] = useState(null);
   const { unit, bars, selectedIndex, earlierDate, laterDate, filterRange } = totals;

@@ -10,7 +10,6 @@ import { findNearestIndex } from '../../../../components/chart/seriesGeometry.js
 import { Card } from '../../../../components/content/Card.jsx';
 import { Dot } from '../../../../components/content/Dot.jsx';
 import { Text } from '../../../../components/content/Text.jsx';
-import { useOnlySport } from '../../../../data/list/listView.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 import { useTheme } from '../../../../theme/ThemeProvider.jsx';
 import { spacing } from '../../../../theme/tokens.js';
@@ -41,10 +40,10 @@ export function ComparisonCard({ comparison, field, today, height, style }) {
   const { t } = useTranslation('views');
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
-  const { formatRange, formatTotals, getValue, yAxes } = useTotalsFormat(field, today);
-  const color = colors.sports[useOnlySport()] ?? colors.accentText;
+  const { range, previousRange, dates, current, previous, onlySport } = comparison;
+  const { formatRange, formatTotals, getValue, yAxes } = useTotalsFormat(field, today, onlySport);
+  const color = colors.sports[onlySport] ?? colors.accentText;
   const [cursor, setCursor] = useState(null);
-  const { range, previousRange, dates, current, previous } = comparison;
   const { days, ...chartProps } = useMemo(() => {
     const x = dates.map(toDay);
     return {

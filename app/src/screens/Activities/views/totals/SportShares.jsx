@@ -9,7 +9,7 @@ import { getSportLabel, SportIcon } from '../../../../components/activity/SportI
 import { DataTable, MAX_TABLE_FONT_SCALE } from '../../../../components/content/DataTable.jsx';
 import { Text } from '../../../../components/content/Text.jsx';
 import { SegmentedControl } from '../../../../components/controls/SegmentedControl.jsx';
-import { useOnlySport } from '../../../../data/list/listView.js';
+import { useOnlySport } from '../../../../data/list/onlySport.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 import { TOTALS_QUANTITIES } from './useTotalsFormat.js';
 

@@ -1,7 +1,6 @@
 import { getUnitRange, PERIOD_UNITS } from '@lapwing/shared/list/periods.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOnlySport } from '../../../../data/list/listView.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 
 export const TOTALS_QUANTITIES = {
@@ -17,11 +16,10 @@ export const findUnit = ({ fromDate, toDate }) =>
     return unitRange.fromDate === fromDate && unitRange.toDate === toDate;
   });
 
-/** How the cards of Totals show the `field` of a totals object, and name a range of dates. */
-export function useTotalsFormat(field, today) {
+/** How the cards of Totals show the `field` of a totals object in the units of `sport`, and name a range of dates. */
+export function useTotalsFormat(field, today, sport) {
   const { t } = useTranslation('list');
   const formatter = useFormatter();
-  const sport = useOnlySport();
   return useMemo(() => {
     const { formatDate, formatNumber, formatQuantity, getUnit } = formatter;
     const quantity = TOTALS_QUANTITIES[field];
