@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import L from 'leaflet';
 import { PMTiles } from 'pmtiles';
 import { leafletLayer } from 'protomaps-leaflet';
@@ -17,7 +17,7 @@ function openArchive(host, streetMapId) {
     getKey: () => streetMapId ?? 'basemap',
     async getBytes(offset, length) {
       const base64 = await host.readTiles({ streetMapId, offset, length });
-      return { data: toByteArray(base64).buffer };
+      return { data: fromBase64(base64).buffer };
     },
   });
 }

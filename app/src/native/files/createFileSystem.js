@@ -1,6 +1,6 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { mapFileErrors } from '@lapwing/shared/storage/storageErrors.js';
 import { toPathSegment } from '@lapwing/shared/storage/toPathSegment.js';
-import { fromByteArray, toByteArray } from 'base64-js';
 import { v4 as createUuid } from 'uuid';
 
 const PERSISTED_DIRECTORY = 'persisted';
@@ -29,7 +29,7 @@ export function createFileSystem(RNFS) {
     async readChunk(path, offset, length) {
       // On iOS, a length of 0 reads to the end of the file.
       if (length === 0) return new Uint8Array(0);
-      return toByteArray(await RNFS.read(resolvePath(path), length, offset, 'base64'));
+      return fromBase64(await RNFS.read(resolvePath(path), length, offset, 'base64'));
     },
     async createTemporaryFile(fileName) {
       const path = await createUniquePath(temporaryDirectory, fileName);
@@ -37,7 +37,7 @@ export function createFileSystem(RNFS) {
       return path;
     },
     async appendChunk(path, bytes) {
-      await RNFS.appendFile(resolvePath(path), fromByteArray(bytes), 'base64');
+      await RNFS.appendFile(resolvePath(path), toBase64(bytes), 'base64');
     },
     deleteFile: deletePath,
     deleteTemporaryFiles: () => deletePath(temporaryDirectory),

@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 
 const BASEMAP_NAME = 'basemap.pmtiles';
 const STREET_MAP_DIRECTORY = 'streets';
@@ -29,7 +29,7 @@ export function createMapAssets(RNFS, platformName) {
         ? extractAndroidAsset(RNFS, assetPath, copyName)
         : Promise.resolve(`${RNFS.MainBundlePath}/${assetPath}`);
       try {
-        return toByteArray(await RNFS.read(await pathPromise, length, offset, 'base64'));
+        return fromBase64(await RNFS.read(await pathPromise, length, offset, 'base64'));
       } catch (error) {
         // The system may have cleared the cache directory, so the next read locates the file again.
         pathPromise = null;
