@@ -25,6 +25,9 @@ const acquireLock = options =>
     });
   });
 
+// SQLite warns that it cannot install its other OPFS driver, which needs shared memory and is unused.
+globalThis.sqlite3ApiConfig = { warn: () => {} };
+
 const statementsBySql = new Map();
 let sqlite;
 let connection;
