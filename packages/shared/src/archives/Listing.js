@@ -1,6 +1,7 @@
 import {
   MAX_DISTANCE_M,
   MAX_DURATION_S,
+  MAX_OTHER_TOTAL,
   MAX_START_TIME_MS,
   MIN_START_TIME_MS,
 } from '../constants/limits.js';
@@ -12,7 +13,6 @@ const MAX_VALUES_BY_TOTAL = {
   ...Object.fromEntries(TIME_NAMES.map(name => [name, MAX_DURATION_S])),
   distanceM: MAX_DISTANCE_M,
 };
-const MAX_OTHER_TOTAL = 1e6;
 
 /** What an account export says about one activity. Each listing gets one line in the result. */
 export class Listing {

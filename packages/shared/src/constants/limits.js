@@ -14,3 +14,5 @@ export const MIN_START_TIME_MS = Date.UTC(1970, 0, 2);
 export const MAX_START_TIME_MS = Date.UTC(2100, 0, 1);
 export const MAX_DURATION_S = 366 * 86_400;
 export const MAX_DISTANCE_M = 40_000_000;
+// Of ascent, calories and every other total that is neither a time nor a distance.
+export const MAX_OTHER_TOTAL = 1e6;

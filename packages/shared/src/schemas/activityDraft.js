@@ -3,9 +3,12 @@ import { assertCount, assertPointCount } from '../formats/fileLimits.js';
 import { LapwingError } from '../LapwingError.js';
 import { MAX_SENSOR_COUNT } from '../constants/hardware.js';
 import {
+  MAX_DISTANCE_M,
+  MAX_DURATION_S,
   MAX_EXTRA_COUNT,
   MAX_LAP_COUNT,
   MAX_NOTES_LENGTH,
+  MAX_OTHER_TOTAL,
   MAX_PAUSE_COUNT,
   MAX_POINT_COUNT,
   MAX_SERIES_COUNT,
@@ -25,18 +28,25 @@ import { parseInput } from './parseInput.js';
 // An invalid value from a device becomes null instead of failing the whole draft.
 const defineOptional = schema => schema.nullable().catch(null).default(null);
 const defineText = maxLength => z.string().transform(text => text.trim().slice(0, maxLength));
-const quantitySchema = defineOptional(z.number().nonnegative());
+const defineQuantity = maxValue => defineOptional(z.number().min(0).max(maxValue));
+const [durationSchema, distanceSchema, quantitySchema] = [
+  MAX_DURATION_S,
+  MAX_DISTANCE_M,
+  MAX_OTHER_TOTAL,
+].map(defineQuantity);
+const timeMsSchema = z.number().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS).transform(Math.round);
+const utcOffsetSchema = z.int().min(-50_400).max(50_400);
 const defineLabel = maxLength =>
   defineText(maxLength).transform(text => text.replace(/\p{Cc}+/gu, ' ').trim());
 const labelSchema = defineLabel(MAX_TITLE_LENGTH);
 
 const totalsSchema = z.object({
-  elapsedS: quantitySchema,
+  elapsedS: durationSchema,
   // Timer time, without pauses.
-  durationS: quantitySchema,
+  durationS: durationSchema,
   // Used only with `hasFinalTotals`, or when there are no points to compute it from.
-  movingTimeS: quantitySchema,
-  distanceM: quantitySchema,
+  movingTimeS: durationSchema,
+  distanceM: distanceSchema,
   ascentM: quantitySchema,
   descentM: quantitySchema,
   avgHr: quantitySchema,
@@ -55,7 +65,7 @@ const originKeySchema = z.string().min(1).max(300);
 export const activityDraftSchema = z.object({
   source: z.enum(ACTIVITY_SOURCES),
   sport: z.enum(SPORTS),
-  startTimeMs: z.number().min(MIN_START_TIME_MS).max(MAX_START_TIME_MS).transform(Math.round),
+  startTimeMs: timeMsSchema,
 
   // The origin key: unique across origins and across the legs of one multisport file.
   sourceId: originKeySchema.nullable().default(null),
@@ -66,10 +76,10 @@ export const activityDraftSchema = z.object({
   // What the user has corrected at that service, or typed at Finish.
   corrections: z
     .object({
-      distanceM: quantitySchema,
-      durationS: quantitySchema,
-      start: defineOptional(z.object({ startTimeMs: z.int(), utcOffsetS: z.int() })),
-      keptRange: defineOptional(z.object({ startMs: z.int(), endMs: z.int() })),
+      distanceM: distanceSchema,
+      durationS: durationSchema,
+      start: defineOptional(z.object({ startTimeMs: timeMsSchema, utcOffsetS: utcOffsetSchema })),
+      keptRange: defineOptional(z.object({ startMs: timeMsSchema, endMs: timeMsSchema })),
     })
     .prefault({}),
   // The legs of one event share `key`.
@@ -82,7 +92,7 @@ export const activityDraftSchema = z.object({
   // The source names no sport, and `sport` was inferred from speed and cadence.
   isSportGuessed: z.boolean().default(false),
   isIndoor: z.boolean().default(false),
-  utcOffsetS: defineOptional(z.int().min(-50_400).max(50_400)),
+  utcOffsetS: defineOptional(utcOffsetSchema),
   title: defineOptional(labelSchema),
   notes: defineOptional(defineText(MAX_NOTES_LENGTH)),
   tags: z.array(defineText(MAX_TAG_LENGTH)).max(MAX_TAG_COUNT).default([]),

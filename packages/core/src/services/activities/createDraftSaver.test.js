@@ -11,6 +11,26 @@ async function saveInOrder(drafts) {
 }
 
 describe('storing a draft', () => {
+  test('drops an impossible total or correction from any source', async () => {
+    const impossibleTotals = { distanceM: 1e308, ascentM: 1e308, calories: 1e308 };
+    const { outcomes } = await saveInOrder(
+      [
+        { source: 'manual', deviceTotals: { ...impossibleTotals, durationS: 600 } },
+        { source: 'health', deviceTotals: { ...impossibleTotals, durationS: 1e308 } },
+        {
+          source: 'file',
+          deviceTotals: { durationS: 600, distanceM: 2000 },
+          corrections: { distanceM: 1e308, durationS: 1e308 },
+        },
+      ].map((fields, index) => ({ sport: 'run', startTimeMs: Date.UTC(2026, index), ...fields })),
+    );
+    expect(outcomes.map(({ activity }) => activity)).toMatchObject([
+      { distanceM: 0, durationS: 600, ascentM: null, calories: null },
+      { distanceM: 0, durationS: 0, ascentM: null, calories: null },
+      { distanceM: 2000, durationS: 600 },
+    ]);
+  });
+
   test('stores totals, laps, bests, zone times, load and every point', async () => {
     const { services } = await createTestServices();
     await services.athlete.updateProfile({ restHr: 50, maxHr: 190 });
