@@ -8,6 +8,7 @@ import {
   optionalText,
 } from '@lapwing/shared/archives/exports/exportFields.js';
 import { durationSSchema } from '@lapwing/shared/archives/exports/polarSchemas.js';
+import { getPolarSportName } from '@lapwing/shared/archives/exports/polarSports.js';
 import { MILLISECONDS_PER_DAY, SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { z } from 'zod';
 import { readFileDrafts } from '../engine/downloadDrafts.js';
@@ -31,7 +32,7 @@ const summarySchema = z
   .transform(exercise => {
     const utcOffsetS = exercise.start_time_utc_offset * SECONDS_PER_MINUTE;
     return {
-      ...describeSport(exercise.detailed_sport_info ?? exercise.sport),
+      ...describeSport(getPolarSportName(exercise.detailed_sport_info ?? exercise.sport)),
       deviceName: exercise.device,
       startTimeMs: exercise.start_time.timeMs - utcOffsetS * 1000,
       utcOffsetS,

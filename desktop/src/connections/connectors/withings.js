@@ -4,6 +4,7 @@ import {
   describeSport,
   optionalNumber,
   optionalText,
+  parseNamesById,
 } from '@lapwing/shared/archives/exports/exportFields.js';
 import {
   describeWithingsData,
@@ -30,28 +31,17 @@ const CODES_BY_STATUS = {
   601: 'service_rate_limited',
 };
 
-const SPORT_NAMES_BY_CATEGORY = {
-  1: 'walking',
-  2: 'running',
-  3: 'hiking',
-  6: 'cycling',
-  7: 'swimming',
-  12: 'tennis',
-  16: 'strength',
-  18: 'elliptical',
-  28: 'yoga',
-  34: 'skiing',
-  187: 'rowing',
-  306: 'indoor walking',
-  307: 'indoor running',
-  308: 'indoor cycling',
-  498: 'trail running',
-  523: 'mountain biking',
-  524: 'gravel biking',
-  525: 'e-biking',
-  547: 'indoor cycling',
-  566: 'walking',
-};
+const SPORT_NAMES_BY_CATEGORY = parseNamesById(`
+  1 542 543 559 562 566 walking, 2 running, 3 hiking, 4 196 492 skating, 5 6 518 527 528 cycling,
+  7 swimming, 8 surfing, 9 kitesurfing, 10 windsurfing, 11 bodyboard, 12 tennis, 13 table tennis,
+  14 squash, 15 badminton, 16 571 strength, 17 fitness, 18 elliptical, 19 pilates, 20 basketball,
+  21 soccer, 22 football, 23 rugby, 24 490 volleyball, 25 water polo, 26 horse riding, 27 golf,
+  28 yoga, 29 dancing, 30 boxing, 31 fencing, 32 wrestling, 33 martial arts, 34 skiing,
+  35 snowboarding, 187 rowing, 188 zumba, 191 baseball, 192 handball, 193 hockey, 194 ice hockey,
+  195 589 climbing, 306 indoor walking, 307 indoor running, 308 547 indoor cycling,
+  455 494 495 paddling, 456 padel, 496 sailing, 498 trail running, 499 snowshoeing, 510 pickleball,
+  523 mountain biking, 524 gravel biking, 525 526 e-biking, 529 backcountry skiing,
+  530 531 nordic skiing, 546 crossfit, 550 hiit, 551 meditation, 552 stretching, 595 indoor rowing`);
 
 const periodShape = { startdate: z.number(), enddate: z.number(), timezone: optionalText };
 
@@ -63,7 +53,7 @@ const toTime = (timeS, timeZone) => ({
 const summarySchema = z
   .object({ ...periodShape, category: z.number(), data: withingsDataSchema.catch({}) })
   .transform(({ startdate, enddate, timezone, category, data }) => ({
-    ...describeSport(SPORT_NAMES_BY_CATEGORY[category] ?? ''),
+    ...describeSport(SPORT_NAMES_BY_CATEGORY.get(category) ?? ''),
     startTimeMs: startdate * 1000,
     utcOffsetS: toTime(startdate, timezone).utcOffsetS,
     ...describeWithingsData(data, enddate - startdate),

@@ -66,6 +66,14 @@ export function parseItem(schema, item, onError = throwError) {
   return parsedItem;
 }
 
+/** A Map from each id to its name, for a list such as "1 running, 24 25 xc skiing". */
+export const parseNamesById = text =>
+  new Map(
+    [...text.matchAll(/((?:\d+ )+)([^,]+)/g)].flatMap(([, idsText, name]) =>
+      idsText.match(/\d+/g).map(id => [Number(id), name]),
+    ),
+  );
+
 /** A draft's sport fields. A name that states no known sport is kept as the title. */
 export function describeSport(sportName) {
   const isNamed = /\D/.test(sportName) && !/^other$/i.test(sportName);

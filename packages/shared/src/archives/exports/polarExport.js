@@ -15,6 +15,7 @@ import {
 } from './exportFields.js';
 import { exerciseSchema, nightSchema, sessionSchema } from './polarSchemas.js';
 import { buildPolarSeries } from './polarSeries.js';
+import { getPolarSportName } from './polarSports.js';
 import { defineJsonReadings, readReadings } from './readingSources.js';
 
 const SESSION_TYPE = {
@@ -31,30 +32,6 @@ const SLEEP_SOURCE = defineJsonReadings(
       evaluation?.asleepDuration ?? 0,
     ),
 );
-
-// The ids of the sports that Lapwing has.
-const SPORT_IDS_BY_NAME = {
-  running: [1, 4, 19, 84, 92],
-  treadmill_running: [17],
-  trail_running: [27],
-  track_running: [36],
-  cycling: [2, 38],
-  mountain_biking: [5, 86],
-  indoor_cycling: [18, 118],
-  e_biking: [177, 179],
-  walking: [3, 9],
-  hiking: [11],
-  swimming: [23],
-  pool_swimming: [103],
-  open_water_swimming: [105],
-  rowing: [8],
-  indoor_rowing: [117],
-  strength_training: [15],
-};
-
-/** The name of a numeric Polar sport id, for classifySportName; undefined for any other sport. */
-const getPolarSportName = sportId =>
-  Object.keys(SPORT_IDS_BY_NAME).find(name => SPORT_IDS_BY_NAME[name].includes(Number(sportId)));
 
 const toTotals = interval => ({
   durationS: scaleValue(interval.durationMillis, 0.001) ?? interval.duration,
@@ -116,8 +93,8 @@ async function toDraft(exercise, session, { listing, archive }) {
   const series = await buildPolarSeries(exercise, clock, { listing, yieldIfDue });
   const wallClockMs = clock.startTimeS * 1000;
   const utcOffsetS = resolveUtcOffsetS([exercise, session], series, wallClockMs, getDeviceOffsetS);
-  const sport = exercise.sport ?? session.sport;
-  const sportName = (typeof sport === 'string' ? sport : getPolarSportName(sport?.id)) ?? '';
+  const sportName = getPolarSportName(exercise.sport ?? session.sport) ?? '';
+  if (!sportName) listing.addWarning(createMissingValueError('sport'));
   const { title, ...sportFields } = describeSport(sportName);
   // A session that the user has not named carries the name of its sport.
   const isNamed = session.name?.toLowerCase() !== sportName.toLowerCase().replaceAll('_', ' ');
@@ -138,6 +115,8 @@ async function toDraft(exercise, session, { listing, archive }) {
       calories: exercise.calories ?? exercise.kiloCalories,
       avgHr: exercise.heartRate?.avg ?? sessionTotals.hrAvg ?? sessionTotals.averageHeartRate,
       maxHr: exercise.heartRate?.max ?? sessionTotals.hrMax ?? sessionTotals.maximumHeartRate,
+      avgPowerW: exercise.power?.avg,
+      maxPowerW: exercise.power?.max,
     },
     series,
     laps: listLaps(exercise, clock),
@@ -153,7 +132,6 @@ async function readSession(listing, archive) {
   );
   const drafts = [];
   for (const exercise of exercises.length > 0 ? exercises : [session]) {
-    if (!(exercise.sport ?? session.sport)) listing.addWarning(createMissingValueError('sport'));
     drafts.push(await toDraft(exercise, session, { listing, archive }));
     listing.checkDraft(drafts.at(-1));
   }

@@ -49,6 +49,7 @@ export const exerciseSchema = z.object({
   calories: optionalNumber,
   kiloCalories: optionalNumber,
   heartRate: defineObject({ avg: optionalNumber, max: optionalNumber }),
+  power: defineObject({ avg: optionalNumber, max: optionalNumber }),
   laps: defineOptional(
     z.union([
       z.object({ laps: defineList(lapSchema), autoLaps: defineList(lapSchema) }),

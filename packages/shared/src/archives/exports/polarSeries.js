@@ -24,6 +24,17 @@ function combinePowerStreams(samples) {
   return first && { ...first, values: first.values.map(addSides) };
 }
 
+/** The same for the older layout. */
+function combinePowerLists({ leftPedalCrankBasedPower, rightPedalCrankBasedPower }) {
+  const [first = [], second = first] = [leftPedalCrankBasedPower, rightPedalCrankBasedPower].filter(
+    list => list?.length > 0,
+  );
+  return first.map((sample, index) => ({
+    dateTime: sample?.dateTime,
+    value: (sample?.currentPower ?? NaN) + (second[index]?.currentPower ?? NaN),
+  }));
+}
+
 /** The series of an exercise in either layout. `clock` is from createExerciseClock. */
 export async function buildPolarSeries({ samples, routes }, clock, { listing, yieldIfDue }) {
   const series = new TimedSeries();
@@ -58,13 +69,16 @@ export async function buildPolarSeries({ samples, routes }, clock, { listing, yi
     });
   }
 
-  for (const kind of SAMPLE_KINDS) {
-    const { seriesName, type, listName, scale = 1 } = kind;
-    await addStream(kind, listStreams(samples, [type])[0]);
-    await visitSamples(samples[listName] ?? [], sample =>
+  const addList = ({ seriesName, scale = 1 }, list = []) =>
+    visitSamples(list, sample =>
       series.addSample(seriesName, getTimeS(sample?.dateTime), (sample?.value ?? NaN) * scale),
     );
+
+  for (const kind of SAMPLE_KINDS) {
+    await addStream(kind, listStreams(samples, [kind.type])[0]);
+    await addList(kind, samples[kind.listName]);
   }
+  await addList({ seriesName: 'powerW' }, combinePowerLists(samples));
   await addStream({ seriesName: 'powerW' }, combinePowerStreams(samples));
   await addRoute(routes?.route);
   return series.buildSeries(yieldIfDue);
