@@ -7,10 +7,10 @@ import { createFinishMarker, createMarker, toVisibleLatLng } from './markers.js'
 const PANE_Z_INDEX = 410;
 const AHEAD_WIDTH_PX = 9;
 const DONE_WIDTH_PX = 5;
-const OVERVIEW_WIDTH_PX = 6.5;
+const OVERVIEW_WIDTH_PX = 7;
 const CASING_PX = 4;
 const ARROW_SPACING_PX = 56;
-const ARROW_SIZE_PX = 2.6;
+const ARROW_SIZE_PER_WIDTH = 0.27;
 const VIEW_MARGIN_RATIO = 0.2;
 const TROPHY_ICON =
   '<svg viewBox="0 0 24 24"><path fill="currentColor" fill-rule="evenodd" d="M7 2h10v2h5v5c0 2-2 4-5 4-1 2-2 3-4 3v3h4v3H7v-3h4v-3c-2 0-3-1-4-3-3 0-5-2-5-4V4h5zM4 6v3c0 1 1 2 3 2V6zm13 0v5c2 0 3-1 3-2V6z"/></svg>';
@@ -45,7 +45,7 @@ function listVisibleLines(path, startM, endM, bounds) {
 }
 
 /** Chevrons along `lines`. Where the route passes twice, only the earlier pass has them. */
-function listArrows(map, lines) {
+function listArrows(map, lines, sizePx) {
   const center = map.project(map.getCenter());
   const spacingM = map.distance(map.getCenter(), map.unproject(center.add([ARROW_SPACING_PX, 0])));
   // A rounded spacing keeps the arrows in place while the view moves.
@@ -56,7 +56,7 @@ function listArrows(map, lines) {
   function addArrows(start, end) {
     const origin = map.project(start);
     const edge = map.project(end).subtract(origin);
-    const forward = edge.multiplyBy(ARROW_SIZE_PX / edge.distanceTo([0, 0]));
+    const forward = edge.multiplyBy(sizePx / edge.distanceTo([0, 0]));
     const sideways = L.point(-forward.y, forward.x);
     for (let distM = Math.ceil(start.distM / stepM) * stepM; distM < end.distM; distM += stepM) {
       const point = origin.add(edge.multiplyBy((distM - start.distM) / (end.distM - start.distM)));
@@ -88,7 +88,7 @@ export function bindRoute(map, store) {
   const done = createLine({ weight: DONE_WIDTH_PX });
   const casing = createLine();
   const ahead = createLine();
-  const arrows = createLine({ weight: 1.8, smoothFactor: 0 });
+  const arrows = createLine({ weight: 1.6, smoothFactor: 0 });
   const wayBack = createLine({ weight: 4, dashArray: '1 8' });
   let path = null;
 
@@ -100,7 +100,7 @@ export function bindRoute(map, store) {
     done.setLatLngs(listVisibleLines(path, 0, routeProgressM, bounds));
     casing.setLatLngs(aheadLines);
     ahead.setLatLngs(aheadLines);
-    arrows.setLatLngs(listArrows(map, aheadLines));
+    arrows.setLatLngs(listArrows(map, aheadLines, ARROW_SIZE_PER_WIDTH * ahead.options.weight));
     const ends = position && returnPosition ? [position, returnPosition] : [];
     wayBack.setLatLngs(ends.map(end => toVisibleLatLng(map, end)));
   }

@@ -26,8 +26,7 @@ html {
 
 /* The route takes the colour, and the athlete's own track is what is done. */
 .has-route .live-track {
-  opacity: 0.6;
-  filter: grayscale(1);
+  filter: contrast(0);
 }
 
 .marker {

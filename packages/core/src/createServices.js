@@ -105,6 +105,16 @@ function createLibraryServices(adapters, runtime, stores) {
     activityReader,
     entitlementStore,
   });
+  const listServices = createListServices({
+    database,
+    clock,
+    locale,
+    recordStore,
+    activityReader,
+    draftSaver,
+    pathSearch: stores.pathSearch,
+    entitlementStore,
+  });
   const addStreetMap = createStreetMapInstaller({ fileSystem, database, commit, runExclusive });
   const imports = createPastImportService({ database, recordStore });
   return {
@@ -121,16 +131,7 @@ function createLibraryServices(adapters, runtime, stores) {
     subscription: { getEntitlement: entitlementStore.getEntitlement },
     athlete: createAthleteService({ clock, recordStore, athleteStore }),
     ...activityServices,
-    ...createListServices({
-      database,
-      clock,
-      locale,
-      recordStore,
-      activityReader,
-      draftSaver,
-      pathSearch: stores.pathSearch,
-      entitlementStore,
-    }),
+    ...listServices,
     analysis: createAnalysisService({ database, clock, locale, healthSampleStore }),
     compare: createCompareService({ database, activities: activityServices.activities }),
     maps: createMapService({
@@ -147,6 +148,9 @@ function createLibraryServices(adapters, runtime, stores) {
       ...createRoutePlanner({
         database,
         activityReader,
+        pathSearch: stores.pathSearch,
+        sameRoute: listServices.sameRoute,
+        entitlementStore,
       }),
     },
     workouts: createWorkoutService({ database, recordStore }),

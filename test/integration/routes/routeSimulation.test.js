@@ -8,6 +8,7 @@ import { followShape } from '../../support/routes/followShape.js';
 import { ROUTE_SHAPES, toColumns, traceCorners } from '../../support/routes/routeShapes.js';
 
 const RUN_COUNT = Number(process.env.ROUTE_SIMULATION_RUN_COUNT ?? 2);
+const FIRST_SEED = Number(process.env.LAPWING_SIMULATION_SEED ?? 0);
 const DEPARTURE_M = 75;
 
 const listCues = ({ cues }, type) => cues.filter(cue => cue.type === type);
@@ -18,7 +19,7 @@ const listCues = ({ cues }, type) => cues.filter(cue => cue.type === type);
  */
 function listCases(shapeName) {
   return Array.from({ length: RUN_COUNT }, (_, index) => {
-    const random = createRandom(1000 * shapeName.length + index);
+    const random = createRandom(FIRST_SEED + 1000 * shapeName.length + index);
     const shape = ROUTE_SHAPES[shapeName](random);
     const isCity = shapeName.startsWith('city') || index % 8 >= 6;
     const options = {

@@ -30,10 +30,11 @@ function ViewButton({ files }) {
       />
     );
   const [{ kind }] = items;
+  const shownItems = items.filter(item => item.kind === kind);
   return (
     <Button
-      label={t(`items.${kind}.view`, { count: items.length })}
-      onPress={() => navigate(...ITEM_KINDS[kind].getScreen(items))}
+      label={t(`items.${kind}.view`, { count: shownItems.length })}
+      onPress={() => navigate(...ITEM_KINDS[kind].getScreen(shownItems))}
     />
   );
 }

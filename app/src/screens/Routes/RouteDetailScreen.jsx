@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/content/Card.jsx';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
-import { Button } from '../../components/controls/Button.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
@@ -14,12 +13,12 @@ import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { useUndoToast } from '../../components/overlay/useUndoToast.js';
 import { QueryView } from '../../components/status/QueryView.jsx';
-import { usePlatformAdapters } from '../../data/dependencies.js';
+import { usePlatformAdapters, useServices } from '../../data/dependencies.js';
 import { useCallRoutesMutation, useGetRouteQuery } from '../../data/routes/routesApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
+import { FollowButton } from './FollowButton.jsx';
 import { RouteProfile } from './RouteProfile.jsx';
-import { useRouteCommands } from './useRouteCommands.js';
 import { useRouteTrack } from './useRouteTrack.js';
 
 function RouteActions({ routeId, name }) {
@@ -101,7 +100,7 @@ export function RouteDetailScreen({ route: { params } }) {
   const { t } = useTranslation('routes');
   const { routeId } = params;
   const query = useGetRouteQuery(routeId);
-  const { canFollow, followRoute } = useRouteCommands();
+  const { recorder } = useServices();
   const isLoaded = Boolean(query.data) && !query.isError;
   return (
     <Screen
@@ -110,12 +109,7 @@ export function RouteDetailScreen({ route: { params } }) {
           {isLoaded && <RouteActions routeId={routeId} name={query.data.name} />}
         </NavigationBar>
       }
-      footer={
-        isLoaded &&
-        canFollow && (
-          <Button icon="play" label={t('detail.follow')} onPress={() => followRoute({ routeId })} />
-        )
-      }
+      footer={isLoaded && recorder && <FollowButton source={{ routeId }} />}
     >
       <QueryView query={query}>{route => <RouteCard {...route} />}</QueryView>
     </Screen>

@@ -31,7 +31,6 @@ export function useRouteCommands() {
   }
 
   return {
-    canFollow: Boolean(recorder),
     followRoute: (source, sport) => followRoute(source, sport).catch(showErrorToast),
     stopFollowing: () => recorder.setRoute(null).catch(showErrorToast),
     returnToStart: () => recorder.returnToStart().catch(showErrorToast),

@@ -7,7 +7,6 @@ import { Badge } from '../../components/content/Badge.jsx';
 import { Card } from '../../components/content/Card.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Text } from '../../components/content/Text.jsx';
-import { Button } from '../../components/controls/Button.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
@@ -15,11 +14,12 @@ import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { TrackMap } from '../../components/map/TrackMap.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
+import { useServices } from '../../data/dependencies.js';
 import { useGetRouteAttemptsQuery } from '../../data/list/sameRouteApi.js';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
-import { useRouteCommands } from '../Routes/useRouteCommands.js';
+import { FollowButton } from '../Routes/FollowButton.jsx';
 import { AttemptChart } from './AttemptChart.jsx';
 import { RouteNameButton } from './RouteNameButton.jsx';
 import { useShowRouteInList } from './useShowRouteInList.js';
@@ -98,7 +98,7 @@ export function SameRouteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('views');
   const getCountText = useCountText('views');
   const showRouteInList = useShowRouteInList();
-  const { canFollow, followRoute } = useRouteCommands();
+  const { recorder } = useServices();
   const query = useGetRouteAttemptsQuery(params.activityId);
   const header = (
     <NavigationBar title={t('sameRoute.title')}>
@@ -106,12 +106,8 @@ export function SameRouteScreen({ navigation, route: { params } }) {
     </NavigationBar>
   );
   const { sport, isVirtual } = query.data?.route ?? {};
-  const footer = canFollow && sport && !isVirtual && (
-    <Button
-      icon="play"
-      label={t([`sameRoute.follow.${sport}`, 'routes:detail.follow'])}
-      onPress={() => followRoute({ activityId: query.data.activityId }, sport)}
-    />
+  const footer = recorder && sport && !isVirtual && (
+    <FollowButton source={{ activityId: query.data.activityId }} sport={sport} />
   );
   const empty = (
     <EmptyState

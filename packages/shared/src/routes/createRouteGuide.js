@@ -24,7 +24,7 @@ const getSectorName = (names, angle) =>
   names.at(Math.round((angle / (2 * Math.PI)) * names.length) % names.length);
 
 /** `status` is 'approaching' until the route is first joined, then 'on', 'off' or 'finished'. */
-function createFollower({ name, geometry, rival }, { addCue, getOptions }) {
+function createFollower({ geometry, rival }, { addCue, getOptions }) {
   const path = new RoutePath(geometry.polyline);
   const { lengthM } = path;
   const matcher = createRouteMatcher(path);
@@ -124,7 +124,6 @@ function createFollower({ name, geometry, rival }, { addCue, getOptions }) {
     },
 
     getSnapshot: ({ durationS }) => ({
-      name,
       geometry,
       status,
       lengthM,

@@ -79,6 +79,26 @@ describe('createRouteGuide', () => {
   });
 });
 
+it.each([
+  ['starts before', `80,0 ${LOOP}`, 16],
+  ['carries on past', `${LOOP} 0,400`, 0],
+])('traces an attempt that %s the start of a loop', (description, text, startS) => {
+  const columns = toColumns(traceText(text));
+  const t = [...columns.lat.keys()];
+  const tracer = createAttemptTracer(
+    new RoutePath(buildRoute(LOOP).polyline),
+    { ...columns, t },
+    { pauses: [] },
+  );
+  tracer.addPoints(0, t.length);
+  const { progressM, durationS } = tracer.buildTrace();
+  const errorsS = progressM.map((distanceM, index) =>
+    Math.abs(durationS[index] - startS - distanceM / 5),
+  );
+  expect(progressM.at(-1) - progressM[0]).toBeGreaterThan(1900);
+  expect(Math.max(...errorsS)).toBeLessThan(2);
+});
+
 describe('a race against 5 m/s with a pause of 100 s', () => {
   const geometry = buildRoute(LINE);
   const columns = toColumns(traceText(LINE));

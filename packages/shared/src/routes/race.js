@@ -22,6 +22,7 @@ export function createAttemptTracer(path, { t, lat, lon }, { pauses, elapsedS = 
   const matcher = createRouteMatcher(path);
   const spacingM = Math.max(MIN_SAMPLE_SPACING_M, path.lengthM / (MAX_TRACE_SAMPLE_COUNT - 2));
   const samples = [];
+  let earlierSamples = [];
   let lastSample = null;
   let pauseIndex = 0;
   let pausedS = 0;
@@ -34,9 +35,13 @@ export function createAttemptTracer(path, { t, lat, lon }, { pauses, elapsedS = 
     return Math.min(timeS, pauses[pauseIndex]?.startS ?? timeS) - pausedS;
   }
 
+  // A loop also ends where it starts, and an attempt may carry on past that.
+  const isFinishing = () =>
+    lastSample?.progressM > path.lengthM - START_ZONE_M &&
+    samples.length * spacingM > 2 * START_ZONE_M;
+
   function addPoint(index) {
-    if (!Number.isFinite(lat[index]) || lastSample?.progressM >= path.lengthM) return;
-    if (t[index] > elapsedS + 1) return;
+    if (!Number.isFinite(lat[index]) || t[index] > elapsedS + 1) return;
     const durationS = Math.max(getDurationS(t[index]), lastSample?.durationS ?? 0);
     const match = matcher.matchFix({
       t: t[index],
@@ -44,7 +49,9 @@ export function createAttemptTracer(path, { t, lat, lon }, { pauses, elapsedS = 
       lon: lon[index],
       accuracyM: TRACK_ACCURACY_M,
     });
-    if (!match) return;
+    if (!match || (isFinishing() && match.progressM <= lastSample.progressM)) return;
+    const isRestart = match.progressM < lastSample?.progressM - START_ZONE_M;
+    if (isRestart && samples.length > earlierSamples.length) earlierSamples = [...samples];
     lastSample = { progressM: match.progressM, durationS };
     // A stretch that was covered again counts from its last pass. Drift at the start does not.
     const keptCount = samples[0]?.progressM < START_ZONE_M ? 1 : 0;
@@ -59,8 +66,9 @@ export function createAttemptTracer(path, { t, lat, lon }, { pauses, elapsedS = 
 
     buildTrace() {
       if (lastSample?.progressM > samples.at(-1)?.progressM) samples.push(lastSample);
-      if (samples.length < 2) return null;
-      const listValues = name => samples.map(sample => roundOrNull(sample[name], 1));
+      const longestPass = earlierSamples.length > samples.length ? earlierSamples : samples;
+      if (longestPass.length < 2) return null;
+      const listValues = name => longestPass.map(sample => roundOrNull(sample[name], 1));
       return { progressM: listValues('progressM'), durationS: listValues('durationS') };
     },
   };

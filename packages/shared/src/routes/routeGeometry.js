@@ -6,7 +6,7 @@ import { roundOrNull } from '../calc/rounding.js';
 import { assertCount } from '../formats/fileLimits.js';
 import { LapwingError } from '../LapwingError.js';
 import { simplifyPositions } from '../segments/segmentGeometry.js';
-import { AscentAccumulator } from '../track/AscentAccumulator.js';
+import { buildElevationProfile } from '../track/elevationProfile.js';
 import { describeRoute } from '../track/route.js';
 import { interpolateValue } from './interpolation.js';
 import { listDistancesM, RoutePath } from './RoutePath.js';
@@ -16,8 +16,7 @@ const MAX_LENGTH_KM = 2000;
 export const MAX_VERTEX_COUNT = 20_000;
 export const MAX_ELEVATION_COUNT = 4000;
 const ELEVATION_SPACING_M = 10;
-// Terrain models have steps of a few metres.
-const REVERSAL_M = 4;
+const NOMINAL_SPEED_MPS = 3;
 const [MIN_ELEVATION_M, MAX_ELEVATION_M] = [-500, 9000];
 
 /** The errors of a line that is too little to be a route. */
@@ -39,13 +38,19 @@ function resampleElevations(distancesM, elevationsM) {
   );
 }
 
-function measureClimbs(elevationsM, totals) {
+// A track without times can be as noisy as any recording, so it is filtered like one.
+function measureClimbs(elevationsM, lengthM, totals) {
   if (!elevationsM) return { ascentM: null, descentM: null };
-  const accumulator = new AscentAccumulator(REVERSAL_M);
-  accumulator.addSamples(elevationsM, 0, elevationsM.length);
+  const intervalS = lengthM / (elevationsM.length - 1) / NOMINAL_SPEED_MPS;
+  const t = elevationsM.map((_, index) => index * intervalS);
+  const profile = buildElevationProfile(
+    { t, eleM: elevationsM },
+    new Uint8Array(t.length),
+    'other',
+  );
   return {
-    ascentM: Math.round(totals.ascentM ?? accumulator.ascentM),
-    descentM: Math.round(totals.descentM ?? accumulator.descentM),
+    ascentM: Math.round(totals.ascentM ?? profile.ascentsM.at(-1)),
+    descentM: Math.round(totals.descentM ?? profile.descentsM.at(-1)),
   };
 }
 
@@ -74,7 +79,7 @@ export function buildGeometry({ lat = [], lon = [], eleM = [] }, totals = {}) {
   return {
     polyline: polyline.encode(simplifyPositions(positions, MAX_VERTEX_COUNT)),
     elevationsM,
-    ...measureClimbs(elevationsM, totals),
+    ...measureClimbs(elevationsM, lengthM, totals),
   };
 }
 

@@ -52,8 +52,6 @@ export const planRequestSchema = requireOneSource(
 
 /** What the recorder follows. It is stored whole, so that a replay needs nothing else. */
 export const routePlanSchema = z.object({
-  // "Back to start" has none.
-  name: defineNullable(routeNameSchema),
   geometry: geometrySchema,
   rival: defineNullable(
     z.object({

@@ -36,9 +36,11 @@ function openArchive(file) {
 /** Resolves the size, zoom and bounds of `file`, or throws why it cannot be drawn. */
 export async function inspectStreetMap(file) {
   const { sizeBytes } = file;
+  if (!isStreetMap(await file.readChunk(0, STREET_MAP_SIGNATURE.length)))
+    throw createError('street_map_invalid', file, 'has no PMTiles signature');
   const archive = openArchive(file);
   const header = await archive.getHeader().catch(cause => {
-    throw createError('street_map_invalid', file, 'has no PMTiles header', cause);
+    throw createError('street_map_corrupt', file, 'has an unreadable header', cause);
   });
   if (header.tileDataOffset + header.tileDataLength > sizeBytes) {
     throw createError('street_map_truncated', file, `ends inside its tiles, at ${sizeBytes} bytes`);
