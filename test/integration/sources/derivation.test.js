@@ -26,6 +26,7 @@ const DERIVED_TABLE_NAMES = [
   'activity_tags',
   'activity_equipment',
   'activity_dismissals',
+  'activity_findings',
   'activity_laps',
   'activity_positions',
   'bests',

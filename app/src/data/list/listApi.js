@@ -24,9 +24,6 @@ export const {
   useListSavedViewsQuery,
   useSaveViewMutation,
   useDeleteSavedViewMutation,
-  useListAttentionItemsQuery,
-  useMergeActivitiesMutation,
-  useDismissAttentionItemMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     getListPage: defineListQuery(build, 'getPage'),
@@ -44,14 +41,6 @@ export const {
     }),
     saveView: build.mutation({ query: view => ['savedViews.saveView', view] }),
     deleteSavedView: build.mutation({ query: viewId => ['savedViews.deleteView', viewId] }),
-    listAttentionItems: build.query({
-      query: () => ['attention.listItems'],
-      providesTags: ['activities'],
-    }),
-    mergeActivities: build.mutation({
-      query: activityIds => ['attention.mergeActivities', ...activityIds],
-    }),
-    dismissAttentionItem: build.mutation({ query: itemId => ['attention.dismissItem', itemId] }),
   }),
 });
 

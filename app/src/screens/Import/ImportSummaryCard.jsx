@@ -7,6 +7,7 @@ import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { FindingsNotice } from '../NeedsAttention/FindingsNotice.jsx';
 import { ImportCounts } from './ImportCounts.jsx';
 import { getStatusCount, IMPORT_STATUSES, STATUS_TONES } from './importStatuses.js';
 import { summarizeImport } from './summarizeImport.js';
@@ -66,6 +67,7 @@ export function ImportSummaryCard({ result, countText }) {
           <Metric caption={t('result.distance', { unit: distance.unit })} value={distance.value} />
         </MetricRow>
       )}
+      <FindingsNotice files={result.files} />
       {restoredCount > 0 && (
         <Footnote icon="restore" message={t('result.restoredCount', { count: restoredCount })} />
       )}

@@ -2,14 +2,14 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/controls/Chip.jsx';
 import { useMissingEquipmentCount } from '../../data/equipment/equipmentApi.js';
-import { useListAttentionItemsQuery } from '../../data/list/listApi.js';
+import { useCountAttentionItemsQuery } from '../../data/repair/repairApi.js';
 
 /** Opens Needs attention. All activities without equipment count as one item, as they have one fix. */
 export function AttentionChip({ isHiddenWhenEmpty = false, onOpen }) {
-  const { t } = useTranslation('list');
+  const { t } = useTranslation('repair');
   const navigation = useNavigation();
-  const { data } = useListAttentionItemsQuery(undefined, { skip: !useIsFocused() });
-  const count = (data?.items.length ?? 0) + (useMissingEquipmentCount() > 0 ? 1 : 0);
+  const { data } = useCountAttentionItemsQuery(null, { skip: !useIsFocused() });
+  const count = (data?.count ?? 0) + (useMissingEquipmentCount() > 0 ? 1 : 0);
   if (count === 0 && isHiddenWhenEmpty) return null;
   const openScreen = () => {
     onOpen?.();

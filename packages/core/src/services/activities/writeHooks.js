@@ -15,6 +15,7 @@ import {
   RECALCULATION_JOB,
   REVISION_JOB,
 } from '../../repositories/jobs.js';
+import { buildFindingRows } from '../../repositories/list/attentionItems.js';
 import { buildPathRows } from '../../repositories/list/paths.js';
 import { buildPositionRows } from '../../repositories/segments/candidateTracks.js';
 import { buildActivitySearchStatements } from '../../repositories/segments/scans.js';
@@ -32,6 +33,7 @@ export const TRACK_TABLES = [
   { tableName: 'activity_paths', buildRows: buildPathRows },
   { tableName: 'bests', buildRows: buildBestRows },
   { tableName: 'zone_times', buildRows: buildZoneTimeRows, usesProfile: true },
+  { tableName: 'activity_findings', buildRows: buildFindingRows },
   // A job finds these.
   { tableName: 'segment_efforts', buildRows: () => [] },
 ];

@@ -25,6 +25,6 @@ export function createListServices({
     },
     sameRoute: createSameRouteService({ database, pathSearch, recordStore, entitlementStore }),
     savedViews: createSavedViewService({ database, recordStore }),
-    attention: createAttentionService({ database, recordStore }),
+    attention: createAttentionService({ database, recordStore, activityReader }),
   };
 }

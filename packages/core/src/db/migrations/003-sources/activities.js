@@ -79,6 +79,7 @@ export const ACTIVITIES_SCHEMA = [
   )`,
   'CREATE INDEX activities_start ON activities (startTimeMs, id)',
   'CREATE INDEX activities_deleted ON activities (id) WHERE deleted = 1',
+  'CREATE INDEX activities_guessed ON activities (startTimeMs) WHERE isSportGuessed = 1',
   ...INDEXES_AND_TRIGGERS,
 
   // The result of deriveActivity as JSON, with its `measurement` apart and without deriveLinks' part.
@@ -106,6 +107,14 @@ export const ACTIVITIES_SCHEMA = [
     slot TEXT NOT NULL,
     PRIMARY KEY (activityId, slot)
   ) WITHOUT ROWID`,
+
+  // The results of buildFindings, with `proposal` as JSON.
+  `CREATE TABLE activity_findings (
+    activityId TEXT NOT NULL,
+    reason TEXT NOT NULL,
+    proposal TEXT NOT NULL,
+    PRIMARY KEY (activityId, reason)
+  )`,
 
   // `dismissal` is the key of a finding, or the id of a source that is another activity.
   `CREATE TABLE activity_dismissals (
