@@ -1,7 +1,7 @@
 import { memoize } from 'es-toolkit/function';
 import { pickBy } from 'es-toolkit/object';
 import { roundOrNull } from '../../calc/rounding.js';
-import { decodePayload } from './decodePayload.js';
+import { createPayloadDecoder } from './createPayloadDecoder.js';
 import { createDistanceCounter, createRevolutionCounter } from './sensorCounters.js';
 
 const VALUE_RANGES = { hr: [1, 254], powerW: [0, 4000], cadence: [0, 254] };
@@ -76,6 +76,7 @@ const INTERPRETER_FACTORIES = {
  * `step` is `{distanceM, durationS, speedMps}`, and `wheel` is `{revolutionCount, intervalS}`.
  */
 export function createSensorReader() {
+  const decodePayload = createPayloadDecoder();
   const getInterpreter = memoize(kind => INTERPRETER_FACTORIES[kind]());
   const stepTimesByKind = new Map();
 

@@ -69,7 +69,19 @@ describe('one payload', () => {
 
   it.each(FULL_PAYLOADS)('of kind %s is dropped if it is cut short anywhere', (kind, hex) => {
     const shortPayloads = fromHex(hex).map((_, length, bytes) => bytes.slice(0, length));
-    expect(readPayloads(kind, shortPayloads)).toEqual(shortPayloads.map(() => null));
+    const [, ...readings] = readPayloads(kind, [fromHex(hex), ...shortPayloads]);
+    expect(readings).toEqual(shortPayloads.map(() => null));
+  });
+
+  it.each([
+    ['indoorBike', '6402 100e b400 14 d600 91', '6402 100e b400 1400 d600 91'],
+    ['rower', 'a002 b4 1111 d600 14 91', 'a002 b4 1111 d600 1400 91'],
+    ['treadmill', '2011 3804 02 91 1111 d600', '2011 3804 a700 91 1111 d600'],
+  ])('of kind %s is read in the layout of either edition, but not both', (kind, ...hexPayloads) => {
+    const [narrowBytes, wideBytes] = hexPayloads.map(fromHex);
+    const expected = { values: { powerW: 214, hr: 145 } };
+    expect(readPayloads(kind, [narrowBytes, narrowBytes])).toMatchObject([expected, expected]);
+    expect(readPayloads(kind, [wideBytes, wideBytes.slice(0, -1)])).toMatchObject([expected, null]);
   });
 
   it.each(['04 5a', '00 00', '00 ff'])('%s has no heart rate', hex => {

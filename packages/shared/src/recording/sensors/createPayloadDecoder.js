@@ -59,19 +59,20 @@ const FOOT_POD_FIELDS = [
   [1, 4, 'totalDistanceM', value => value / 10],
 ];
 
-const INDOOR_BIKE_FIELDS = [
+// The XML definition swaps the names of bits 1 and 2; its conditions and real trainers do not.
+const listIndoorBikeFields = resistanceByteCount => [
   [IN_LAST_MESSAGE, 2, 'speedMps', fromHundredthsOfKph],
   [1, 2], // Average speed
   [2, 2, 'cadence', fromHalves],
   [3, 2], // Average cadence
   [4, 3, 'totalDistanceM'],
-  [5, 2], // Resistance
+  [5, resistanceByteCount],
   [6, 2, 'powerW', fromSignedWatts],
   [7, 2], // Average power
   ...listSessionFields(8),
 ];
 
-const ROWER_FIELDS = [
+const listRowerFields = resistanceByteCount => [
   [IN_LAST_MESSAGE, 1, 'cadence', fromHalves],
   [IN_LAST_MESSAGE, 2], // Stroke count
   [1, 1], // Average stroke rate
@@ -80,7 +81,7 @@ const ROWER_FIELDS = [
   [4, 2], // Average pace
   [5, 2, 'powerW', fromSignedWatts],
   [6, 2], // Average power
-  [7, 2], // Resistance
+  [7, resistanceByteCount],
   ...listSessionFields(8),
 ];
 
@@ -101,30 +102,42 @@ function readFields(bytes, flagByteCount, fields) {
   return offset <= bytes.length ? values : null;
 }
 
-function readMachineFields(bytes, fields) {
-  const values = readFields(bytes, 2, fields);
-  return values && { ...values, hasMoreData: hasBit(bytes[0], 0) };
+function decodeHeartRate(bytes) {
+  const hasLostContact = hasBit(bytes[0], 2) && !hasBit(bytes[0], 1);
+  const byteCount = hasBit(bytes[0], 0) ? 2 : 1;
+  return hasLostContact ? {} : readFields(bytes, 1, [[ALWAYS, byteCount, 'hr']]);
 }
 
-const DECODERS = {
-  heartRate(bytes) {
-    const hasLostContact = hasBit(bytes[0], 2) && !hasBit(bytes[0], 1);
-    const byteCount = hasBit(bytes[0], 0) ? 2 : 1;
-    return hasLostContact ? {} : readFields(bytes, 1, [[ALWAYS, byteCount, 'hr']]);
-  },
-  power: bytes => readFields(bytes, 2, POWER_FIELDS),
-  cadence: bytes => readFields(bytes, 1, listRevolutionFields(0, 1)),
-  footPod: bytes => readFields(bytes, 1, FOOT_POD_FIELDS),
-  indoorBike: bytes => readMachineFields(bytes, INDOOR_BIKE_FIELDS),
-  // Editions of the specification give the two pace fields two bytes or one, and so do treadmills.
-  treadmill: bytes =>
-    readMachineFields(bytes, listTreadmillFields(2)) ??
-    readMachineFields(bytes, listTreadmillFields(1)),
-  rower: bytes => readMachineFields(bytes, ROWER_FIELDS),
-};
+/**
+ * Editions of the specification give resistance and a treadmill's pace two bytes or one, so a packet's
+ * length decides. Once a machine has used two, a shorter packet with the same flags is truncated.
+ */
+function createMachineDecoder(listFields) {
+  const [wideFields, narrowFields] = [2, 1].map(listFields);
+  const wideFlagValues = new Set();
+  return bytes => {
+    const flags = readUnsigned(bytes, 0, 2);
+    let values = readFields(bytes, 2, wideFields);
+    if (values) wideFlagValues.add(flags);
+    else if (!wideFlagValues.has(flags)) values = readFields(bytes, 2, narrowFields);
+    return values && { ...values, hasMoreData: hasBit(flags, 0) };
+  };
+}
 
 /**
- * The fields of one notification, or null if it is shorter than its flags require. Further bytes are
- * ignored, as the specifications demand. The `kind` 'cadence' is Cycling Speed and Cadence.
+ * Returns `decodePayload(kind, bytes)` for one sensor. That gives the fields of a notification, or null
+ * if it is shorter than its flags require. Further bytes are ignored, as the specifications demand. The
+ * `kind` 'cadence' is Cycling Speed and Cadence.
  */
-export const decodePayload = (kind, bytes) => DECODERS[kind](bytes);
+export function createPayloadDecoder() {
+  const decodersByKind = {
+    heartRate: decodeHeartRate,
+    power: bytes => readFields(bytes, 2, POWER_FIELDS),
+    cadence: bytes => readFields(bytes, 1, listRevolutionFields(0, 1)),
+    footPod: bytes => readFields(bytes, 1, FOOT_POD_FIELDS),
+    indoorBike: createMachineDecoder(listIndoorBikeFields),
+    treadmill: createMachineDecoder(listTreadmillFields),
+    rower: createMachineDecoder(listRowerFields),
+  };
+  return (kind, bytes) => decodersByKind[kind](bytes);
+}
