@@ -1,10 +1,14 @@
 import { buildFileActivity, buildGpx } from '@lapwing/test/support/activityFiles.js';
+import { buildZip } from '@lapwing/test/support/buildZip.js';
 import { createTemporaryDirectory, deleteDirectory } from '@lapwing/test/support/startTestHost.js';
 import { execFile } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
+
+const WORKOUT_TCX =
+  '<TrainingCenterDatabase><Workouts><Workout><Name>Hills</Name><Step></Step></Workout></Workouts></TrainingCenterDatabase>';
 
 test('import expands directories and reports missing paths, and call reads the result', async () => {
   const cwd = await createTemporaryDirectory();
@@ -17,11 +21,13 @@ test('import expands directories and reports missing paths, and call reads the r
   await mkdir(join(cwd, runPath, '..'), { recursive: true });
   await writeFile(join(cwd, runPath), buildGpx(buildFileActivity()));
   await writeFile(join(cwd, 'runs', 'photo.jpg'), 'photo');
+  await writeFile(join(cwd, 'plans.zip'), await buildZip({ 'hills.tcx': WORKOUT_TCX }));
 
-  const result = await runCli('import', 'runs', runPath, 'missing.fit', join(runPath, 'below'));
+  const paths = ['runs', runPath, 'missing.fit', join(runPath, 'below'), 'plans.zip'];
+  const result = await runCli('import', ...paths);
 
   expect(result).toMatchObject({
-    importedCount: 1,
+    importedCount: 2,
     skippedCount: 1,
     failedCount: 2,
     ignoredCount: 1,
@@ -31,6 +37,7 @@ test('import expands directories and reports missing paths, and call reads the r
     { status: 'skipped', reason: 'same_source' },
     { status: 'failed', reason: 'file_not_found', activities: [] },
     { status: 'failed', activities: [] },
+    { status: 'imported', activities: [], items: [{ kind: 'workout', name: 'Hills' }] },
   ]);
   const [activity] = result.files[0].activities;
   expect(activity).toMatchObject({

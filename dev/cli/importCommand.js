@@ -27,7 +27,7 @@ export async function runImportCommand({ services, operands }) {
     );
   }
 
-  const describeFile = async ({ path, row, status, reason, cause, activities }) => ({
+  const describeFile = async ({ path, row, status, reason, cause, activities, items }) => ({
     path,
     title: row?.title,
     date: row?.localDate,
@@ -35,6 +35,7 @@ export async function runImportCommand({ services, operands }) {
     reason,
     cause: cause?.code,
     activities: await Promise.all(activities.map(readStoredActivity)),
+    items,
   });
   for (const { path, message } of result.files) if (message) console.error(`${path}: ${message}`);
   return {
