@@ -6,6 +6,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React captures a stack for each element that it creates, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 10;
+
 // In fake time. It outlasts the longest interval between refetches after a change.
 configure({ asyncUtilTimeout: 5000 });
 

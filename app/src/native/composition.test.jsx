@@ -92,14 +92,14 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
 
     await pressControl(app, 'tab', /^Record/);
     await app.screen.findByText(/location|this phone/);
-    const queryPowerWarning = () => app.screen.queryByText(/can stop a recording/);
-    expect(queryPowerWarning() !== null).toBe(isAndroid);
+    const hasPowerWarning = () => app.screen.queryByText(/can stop a recording/) !== null;
+    expect(hasPowerWarning()).toBe(isAndroid);
     if (isAndroid) {
       await pressControl(app, 'button', 'Fix');
       await pressControl(app, 'button', 'Open settings');
       await setForeground(app, false);
       await setForeground(app, true);
-      await app.waitFor(() => expect(queryPowerWarning()).toBeNull());
+      await app.waitFor(() => expect(hasPowerWarning()).toBe(false));
     }
 
     await pressControl(app, 'button', 'Start');

@@ -20,6 +20,6 @@ test('warns of changes until they have reached the paired device', async () => {
   await renderScreen(DeleteDataScreen, { dependencies: phone });
   await screen.findByText(/have not reached Study/);
   await act(() => phone.services.sync.setEnabled(true));
-  await waitFor(() => expect(screen.queryByText(/have not reached/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/have not reached/)).not.toBeOnTheScreen());
   expect(await sync.listOutdatedPeerNames()).toEqual([]);
 });
