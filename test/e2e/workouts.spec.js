@@ -120,4 +120,8 @@ test('a brick is saved as linked legs, with what Finish asked for', async ({ pag
     (Date.parse(run.startTime) - Date.parse(ride.startTime)) / 1000 - ride.elapsedS;
   expect(transitionS).toBeGreaterThan(299);
   expect(transitionS).toBeLessThan(360);
+
+  await pressButton(page, /^Brick Leg 1 of 2/);
+  await expect(getText(page, 'Overall time')).toBeVisible();
+  await expect(getText(page, 'Transition 1')).toBeVisible();
 });

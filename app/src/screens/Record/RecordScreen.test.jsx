@@ -1,7 +1,7 @@
 import { FAKE_SENSORS } from '@lapwing/test/fakes/createFakeSensorProvider.js';
 import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RecordingWatcher } from './RecordingWatcher.jsx';
 import { RecordScreen } from './RecordScreen.jsx';
 
@@ -80,6 +80,27 @@ it('offers no Save at 0:00', async () => {
   expect(screen.getByRole('button', { name: 'Save activity' })).toBeDisabled();
 });
 
+it('asks for the time and distance of a killed indoor recording, and saves them', async () => {
+  const { services: firstServices, coreAdapters } = await createTestDependencies();
+  await firstServices.recorder.startRecording({ sport: 'run', isIndoor: true });
+  await Promise.all([firstServices.close(), jest.advanceTimersByTimeAsync(1)]);
+  coreAdapters.clock.advanceTime(86_400_000);
+  const dependencies = await createTestDependencies({ coreAdapters });
+  const { services } = await renderScreen(RecordScreen, { dependencies });
+
+  await fireEventAsync.changeText(await screen.findByLabelText(/^Workout time.*minutes/), '45');
+  await fireEventAsync.changeText(screen.getByLabelText('Distance'), '820');
+  await pressButton('Save');
+  expect(await screen.findByText(/too far/)).toBeOnTheScreen();
+  await fireEventAsync.changeText(screen.getByLabelText('Distance'), '8.2');
+  await pressButton('Save');
+  await screen.findByText('Start');
+
+  const { activityId } = await services.recorder.finishRecording();
+  const activity = await act(() => services.activities.getActivity(activityId));
+  expect(activity).toMatchObject({ durationS: 2700, distanceM: 8200 });
+});
+
 it('says that an indoor workout without a sensor needs the screen', async () => {
   const dependencies = await createTestDependencies();
   const workout = { name: 'Plank', sport: 'strength', steps: [{ kind: 'work' }] };
@@ -105,5 +126,5 @@ it('says that an indoor workout without a sensor needs the screen', async () => 
     await sensors.startScan();
     await sensors.pairSensor(FAKE_SENSORS.heartRate.id);
   });
-  await waitFor(() => expect(screen.queryByText(/^The screen stays on/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^The screen stays on/)).not.toBeOnTheScreen());
 });

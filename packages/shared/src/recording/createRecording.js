@@ -46,9 +46,11 @@ export function createRecording(startEntry) {
   const applyToLeg = entry =>
     leg.applyEntry(legStartS === 0 ? entry : { ...entry, t: entry.t - legStartS });
 
+  // A pause just before it is part of the transition, as it is between the saved legs.
   function startTransition(entry) {
     applyToLeg({ type: 'pause', t: entry.t });
-    transition = { setup: entry, startS: transition?.startS ?? entry.t, isInterrupted: false };
+    const startS = legStartS + leg.getSnapshot(entry.t - legStartS).totals.t;
+    transition = { setup: entry, startS, isInterrupted: false };
   }
 
   function startNextLeg(timeS) {
@@ -123,7 +125,7 @@ export function createRecording(startEntry) {
         earlierLegs: earlierLegs.map(({ summary }) => summary),
         transition: transition && {
           nextSport: transition.setup.sport,
-          durationS: Math.round(timeS - transition.startS),
+          durationS: Math.max(0, Math.round(timeS - transition.startS)),
         },
       }),
 

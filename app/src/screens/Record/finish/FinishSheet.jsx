@@ -1,4 +1,4 @@
-import { finishAnswersSchema, getMaxTypedDistanceM } from '@lapwing/shared/schemas/recording.js';
+import { finishAnswersSchema } from '@lapwing/shared/schemas/recording.js';
 import { sumBy } from 'es-toolkit/math';
 import { Fragment } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -6,44 +6,29 @@ import { useTranslation } from 'react-i18next';
 import { getSportLabel, SportIcon } from '../../../components/activity/SportIcon.jsx';
 import { ListRow } from '../../../components/content/ListRow.jsx';
 import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
-import { QuantityField } from '../../../components/form/QuantityField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { typography } from '../../../theme/tokens.js';
 import { RecordingSummary } from '../live/RecordingSummary.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
+import { canTypeDistance, checkTypedDistance, DistanceField } from './DistanceField.jsx';
 import { EffortSlider } from './EffortSlider.jsx';
 import { EquipmentTiles } from './EquipmentTiles.jsx';
 
-const { fontSize, fontFamily } = typography.headline;
-
 /** A leg's totals, and the questions that its measurements leave open. */
 function LegFields({ control, leg, legIndex }) {
-  const { t } = useTranslation('record');
   const { sport, totals } = leg;
   const typedDistanceM = useWatch({ control, name: `legs.${legIndex}.distanceM` });
   const distanceM = typedDistanceM > 0 ? typedDistanceM : totals.distanceM;
   const avgSpeedMps = typedDistanceM > 0 ? distanceM / totals.durationS : totals.avgSpeedMps;
   const shownLeg = { ...leg, totals: { ...totals, distanceM, avgSpeedMps } };
-  const asksDistance =
-    (leg.isIndoor || !leg.hasDistance) &&
-    sport !== 'strength' &&
-    (totals.distanceM === 0 || typedDistanceM !== null);
+  const asksDistance = canTypeDistance(leg) && (totals.distanceM === 0 || typedDistanceM !== null);
   return (
     <>
       <RecordingSummary recording={shownLeg} hasDistance={!asksDistance} />
       {asksDistance && (
-        <QuantityField
-          control={control}
-          name={`legs.${legIndex}.distanceM`}
-          quantity="distance"
-          sport={sport}
-          label={t('fields.distance')}
-          hint={t('finishSheet.distanceHint', { context: sport })}
-          textStyle={{ fontSize, fontFamily }}
-        />
+        <DistanceField control={control} name={`legs.${legIndex}.distanceM`} sport={sport} />
       )}
       <EquipmentTiles control={control} name={`legs.${legIndex}.equipmentIds`} leg={shownLeg} />
     </>
@@ -63,13 +48,8 @@ export function FinishSheet({ recording, onNextSportPress, onDiscardPress, onClo
   const isEmpty = sumBy(legs, ({ totals }) => totals.durationS) === 0;
   const schema = finishAnswersSchema.superRefine((answers, context) =>
     answers.legs.forEach(({ distanceM }, index) => {
-      if (distanceM <= getMaxTypedDistanceM(legs[index].sport, legs[index].totals.durationS))
-        return;
-      context.addIssue({
-        code: 'custom',
-        path: ['legs', index, 'distanceM'],
-        message: 'distance_too_long',
-      });
+      const { sport, totals } = legs[index];
+      checkTypedDistance({ ...totals, sport, distanceM }, context, ['legs', index, 'distanceM']);
     }),
   );
   const { control, handleSubmit } = useZodForm(schema, {
@@ -81,6 +61,15 @@ export function FinishSheet({ recording, onNextSportPress, onDiscardPress, onClo
 
   const startTimeMs = recording.startTimeMs - 1000 * recording.legStartS;
   const startTime = formatDate(startTimeMs, { style: 'weekdayDateTime' });
+  const nextSportButton = onNextSportPress && (
+    <Button
+      variant="tonal"
+      isCompact
+      icon="skip-next"
+      label={t('controls.nextSport')}
+      onPress={onNextSportPress}
+    />
+  );
   const footer = (
     <>
       <Button
@@ -108,6 +97,7 @@ export function FinishSheet({ recording, onNextSportPress, onDiscardPress, onClo
       onClose={onClose}
     >
       {isEmpty && <Notice tone="warning" message={t('errors.empty_recording')} />}
+      {isMultisport && nextSportButton}
       {legs.map((leg, legIndex) => (
         <Fragment key={legIndex}>
           {isMultisport && (
@@ -120,15 +110,7 @@ export function FinishSheet({ recording, onNextSportPress, onDiscardPress, onClo
         </Fragment>
       ))}
       <EffortSlider control={control} />
-      {onNextSportPress && (
-        <Button
-          variant="tonal"
-          isCompact
-          icon="skip-next"
-          label={t('controls.nextSport')}
-          onPress={onNextSportPress}
-        />
-      )}
+      {!isMultisport && nextSportButton}
     </BottomSheet>
   );
 }

@@ -99,6 +99,9 @@ function LiveValues({ recording, sensorValues, hasRoute }) {
 function LiveContent({ recording, gps, sensorValues, isLocked }) {
   if (recording.transition) return <TransitionMetrics recording={recording} />;
   const routeGuidance = recording.usesLocation && recording.guidance.route;
+  // A step's target leaves no room for the map.
+  const hasMap =
+    routeGuidance || (recording.usesLocation && !recording.guidance.workout?.step?.target);
   return (
     <>
       <LiveValues
@@ -106,7 +109,7 @@ function LiveContent({ recording, gps, sensorValues, isLocked }) {
         sensorValues={sensorValues}
         hasRoute={Boolean(routeGuidance)}
       />
-      {recording.usesLocation && (
+      {hasMap && (
         <LiveMap recording={recording} receiverPosition={gps.position} isLocked={isLocked} />
       )}
       {routeGuidance && <RemainingCard guidance={routeGuidance} />}

@@ -10,6 +10,7 @@ import { DurationField } from '../../../components/form/DurationField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
+import { canTypeDistance, checkTypedDistance, DistanceField } from '../finish/DistanceField.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { DiscardDialog } from './DiscardDialog.jsx';
 import { LegList } from './LegList.jsx';
@@ -17,8 +18,21 @@ import { LiveMap } from './LiveMap.jsx';
 import { RecordingFrame } from './RecordingFrame.jsx';
 import { RecordingSummary } from './RecordingSummary.jsx';
 
-/** Asks when a time-only recording ended, which only the user knows. */
-function EndQuestion({ control, recording: { startTimeMs, openEnd } }) {
+function buildAnswersSchema({ sport, openEnd }) {
+  if (!openEnd) return z.object({});
+  return z
+    .object({
+      durationS: z.number().min(1).max(openEnd.maxDurationS),
+      distanceM: z.number().nonnegative().nullable(),
+    })
+    .superRefine((answers, context) =>
+      checkTypedDistance({ ...answers, sport }, context, ['distanceM']),
+    );
+}
+
+/** Asks when a time-only recording ended and how far it went, which only the user knows. */
+function EndQuestion({ control, recording }) {
+  const { sport, startTimeMs, openEnd, totals } = recording;
   const { t } = useTranslation('record');
   const { formatDate } = useFormatter();
   const durationS = useWatch({ control, name: 'durationS' });
@@ -41,6 +55,9 @@ function EndQuestion({ control, recording: { startTimeMs, openEnd } }) {
         label={t('recovery.duration')}
         hint={isValid && t('recovery.endTime', { time: formatEndTime(durationS) })}
       />
+      {canTypeDistance(recording) && totals.distanceM === 0 && (
+        <DistanceField control={control} name="distanceM" sport={sport} />
+      )}
     </>
   );
 }
@@ -52,12 +69,11 @@ export function RecoveryView({ recording, writeErrorCode }) {
   const { resumeRecording, finishRecording, isLoading } = useRecorderCommands();
   const discardDialog = useOverlay();
   const { openEnd, totals, earlierLegs } = recording;
-  const schema = z.object(
-    openEnd ? { durationS: z.number().min(1).max(openEnd.maxDurationS) } : {},
-  );
-  const { control, handleSubmit } = useZodForm(schema, {
-    defaultValues: { durationS: totals.durationS },
+  const { control, handleSubmit } = useZodForm(buildAnswersSchema(recording), {
+    defaultValues: { durationS: totals.durationS, distanceM: null },
   });
+  const saveRecording = ({ durationS, distanceM }) =>
+    finishRecording({ durationS, legs: [...earlierLegs.map(() => ({})), { distanceM }] });
   const startTime = formatDate(recording.startTimeMs, { style: 'weekdayDateTime' });
   const footer = (
     <>
@@ -78,7 +94,7 @@ export function RecoveryView({ recording, writeErrorCode }) {
           variant="tonal"
           label={t('actions.save')}
           isDisabled={isLoading}
-          onPress={() => handleSubmit(finishRecording)()}
+          onPress={() => handleSubmit(saveRecording)()}
         />
       </ButtonRow>
     </>

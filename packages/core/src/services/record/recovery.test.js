@@ -243,8 +243,10 @@ describe('Finish', () => {
     await harness.startRecording({ sport: 'ride', isIndoor: true });
     harness.clock.advanceTime(1_800_000);
     await recorder.startNextLeg({ sport: 'walk' });
+    await recorder.pauseRecording();
+    harness.clock.advanceTime(20_000);
     await recorder.startNextLeg({ sport: 'run', hasTransition: true });
-    await harness.moveAthlete(90, 1);
+    await harness.moveAthlete(70, 1);
     expect(await harness.getRecording()).toMatchObject({
       status: 'transition',
       transition: { nextSport: 'run', durationS: 90 },
