@@ -2,12 +2,15 @@ import { mapDatabaseErrors } from '@lapwing/shared/storage/storageErrors.js';
 import Database from 'better-sqlite3';
 
 const MAX_CACHED_STATEMENT_COUNT = 500;
+// Holds the rows, indexes and records of 10,000 activities, which one bulk edit rewrites.
+const PAGE_CACHE_KIB = 65_536;
 
 /** The `database` adapter on a SQLite file, or in memory for the path ":memory:". */
 export function createDatabase(filePath) {
   const connection = new Database(filePath);
   connection.pragma('journal_mode = WAL');
   connection.pragma('foreign_keys = ON');
+  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const statementsBySql = new Map();
 
   function prepareStatement(sql) {

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollArea } from '../../../components/layout/ScrollArea.jsx';
-import { spacing } from '../../../theme/tokens.js';
+import { MIN_REGULAR_WIDTH, spacing } from '../../../theme/tokens.js';
 
 const MIN_WIDE_WIDTH = 900;
 
-/** The scrolling body of a view. `children(isWide)` learns whether it has room for two columns. */
+/** The scrolling body of a view. In `children({width, isWide})`, a wide one has room for two columns. */
 export function ViewScroll({ children }) {
-  const [isWide, setIsWide] = useState(false);
+  const [width, setWidth] = useState(MIN_REGULAR_WIDTH);
   return (
     <ScrollArea
-      onLayout={({ nativeEvent }) => setIsWide(nativeEvent.layout.width >= MIN_WIDE_WIDTH)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     >
-      {children(isWide)}
+      {children({ width, isWide: width >= MIN_WIDE_WIDTH })}
     </ScrollArea>
   );
 }

@@ -115,7 +115,7 @@ export function CalendarView({ summary }) {
 
   return (
     <ViewScroll>
-      {isWide => (
+      {({ isWide }) => (
         <>
           {summary.totals.count === 0 && (
             <Notice

@@ -51,13 +51,13 @@ function describeSubSport(group, namesSport, t) {
 }
 
 /** The totals of each sport or sub-sport among all matches, with its share of `field`. */
-export function SportShares({ groups, field }) {
+export function SportShares({ groups, field, viewWidth }) {
   const { t } = useTranslation('views');
   const { formatNumber, formatQuantityParts, getUnit } = useFormatter();
   const [chosenGrouping, setChosenGrouping] = useState('sport');
   const hasSeveralSports = groups.some(({ sport }) => sport !== groups[0].sport);
   const isBySport = hasSeveralSports && chosenGrouping === 'sport';
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const onlySport = useOnlySport();
   const overallValue = sumTotals(groups)[field];
 
@@ -108,7 +108,7 @@ export function SportShares({ groups, field }) {
   });
   const tableWidth = Math.min(
     MAX_TABLE_WIDTH,
-    (width - MARGINS_WIDTH) / Math.min(fontScale, MAX_TABLE_FONT_SCALE),
+    (viewWidth - MARGINS_WIDTH) / Math.min(fontScale, MAX_TABLE_FONT_SCALE),
   );
   const valueColumns = fitColumns(
     [

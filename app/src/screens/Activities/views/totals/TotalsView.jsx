@@ -29,7 +29,7 @@ export function TotalsView() {
     setView({ totalsUnit });
   }
 
-  function renderTotals(totals, isWide) {
+  function renderTotals(totals, { isWide, width }) {
     const cardProps = {
       field,
       today: totals.today,
@@ -60,16 +60,16 @@ export function TotalsView() {
           <BarsCard {...cardProps} totals={totals} onSelect={setDate} />
           <ComparisonCard {...cardProps} comparison={totals.comparison} />
         </View>
-        <SportShares groups={totals.groups} field={field} />
+        <SportShares groups={totals.groups} field={field} viewWidth={width} />
       </>
     );
   }
 
   return (
     <ViewScroll>
-      {isWide => (
+      {layout => (
         <QueryView query={query} isEmpty={totals => totals === null} empty={<NoMatches />}>
-          {totals => renderTotals(totals, isWide)}
+          {totals => renderTotals(totals, layout)}
         </QueryView>
       )}
     </ViewScroll>
