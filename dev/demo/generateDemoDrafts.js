@@ -38,8 +38,10 @@ function describeDay(dayStartMs) {
   };
 }
 
-function drawWorkout({ location, summerFraction }, slotCount, random) {
-  const workouts = location.workoutNames?.map(name => WORKOUTS[name]) ?? HOME_WORKOUTS;
+function drawWorkout({ location, summerFraction }, { slotCount, sport }, random) {
+  const workouts = sport
+    ? HOME_WORKOUTS.filter(workout => workout.sport === sport)
+    : (location.workoutNames?.map(name => WORKOUTS[name]) ?? HOME_WORKOUTS);
   let weightSum = 0;
   const weightSums = workouts.map(({ frequency: [winterWeight, summerWeight], isOccasional }) => {
     const weight = winterWeight + (summerWeight - winterWeight) * summerFraction ** 2;
@@ -74,9 +76,9 @@ function drawEffort(workout, location, maxDurationS, random) {
   return { route, location, totals };
 }
 
-function drawDraft({ day, slotIndex, slotCount, trackDetail }, random) {
+function drawDraft({ day, slotIndex, slotCount, trackDetail, sport }, random) {
   const { location } = day;
-  const workout = drawWorkout(day, slotCount, random);
+  const workout = drawWorkout(day, { slotCount, sport }, random);
   const slotLengthS = DAY_LENGTH_S / slotCount;
   const effort = drawEffort(workout, location, slotLengthS, random);
   const startS =
@@ -118,7 +120,7 @@ function drawDraft({ day, slotIndex, slotCount, trackDetail }, random) {
  * Yields `count` drafts that do not overlap, newest first, ending the day before `nowMs`. The first
  * `fullTrackCount` have full tracks, and the first `routeCount` at least a route. With `isRealSize`,
  * all have full tracks at a device's sampling rate. With `hasShowcase`, they include a triathlon and a
- * few faulty recordings.
+ * few faulty recordings. With `sport`, all are of that sport.
  */
 export function* generateDemoDrafts({
   count,
@@ -128,6 +130,7 @@ export function* generateDemoDrafts({
   routeCount = count,
   isRealSize = false,
   hasShowcase = false,
+  sport,
 }) {
   const random = randomLcg(seed);
   const dayCount = Math.min(MAX_DAY_COUNT, Math.ceil(count * DAYS_PER_ACTIVITY));
@@ -151,7 +154,7 @@ export function* generateDemoDrafts({
     }
     for (let slotIndex = slotCount - 1; slotIndex >= 0; slotIndex--) {
       const draft = drawDraft(
-        { day, slotIndex, slotCount, trackDetail: getTrackDetail(draftIndex++) },
+        { day, slotIndex, slotCount, sport, trackDetail: getTrackDetail(draftIndex++) },
         random,
       );
       yield addSourceId(draft);

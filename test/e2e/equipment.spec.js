@@ -159,30 +159,43 @@ test('a rule takes trail runs to the trail shoes, and one tap corrects a workout
   await expect(getItemCard(page, 'Daily trainers')).toContainText('1 run');
 });
 
-test('a wheelset is swapped for one ride, and looking ahead prices what wears out', async ({
-  page,
-}) => {
+/** A bike with four rides of 56 km and a tyre that lasts 300 km. Resolves the bike. */
+async function arrangeBike(page) {
   await openAppAsSubscriber(page);
-  const bike = await createItem(page, {
-    name: 'Road bike',
-    type: 'bike',
-    rules: [{ sport: 'ride' }],
-  });
-  await createItem(page, {
-    name: 'Winter tyre',
-    type: 'tyre',
-    bikeId: bike.id,
-    limitKm: 300,
-    price: 52,
-  });
+  const bike = await createItem(page, { name: 'Road bike', type: 'bike', rules: [{ sport: 'ride' }] });
+  const tyre = { name: 'Winter tyre', type: 'tyre', limitKm: 300, price: 52 };
+  await createItem(page, { ...tyre, bikeId: bike.id });
   await addActivities(
     page,
-    ['Race', 'Club ride', 'Hills', 'Coast'].map((title, index) =>
-      buildRide(title, 5 + index, 56_000),
-    ),
+    ['Race', 'Club ride', 'Hills', 'Coast'].map((title, index) => buildRide(title, 5 + index, 56_000)),
   );
   await openProFeature(page, 'Equipment');
+  return bike;
+}
+
+/** Runs in the page: the words of a text element that are cut off or broken across lines. */
+function listIllegibleWords(element) {
+  const bounds = element.getBoundingClientRect();
+  return [...element.textContent.matchAll(/\S+/g)].flatMap(({ 0: word, index }) => {
+    const range = element.ownerDocument.createRange();
+    range.setStart(element.firstChild, index);
+    range.setEnd(element.firstChild, index + word.length);
+    const [rect, ...otherRects] = range.getClientRects();
+    const isInside = rect.right <= bounds.right + 1 && rect.bottom <= bounds.bottom + 1;
+    return isInside && otherRects.length === 0 ? [] : word;
+  });
+}
+
+test('a wheelset is swapped for one ride, and part tiles show long names whole', async ({ page }) => {
+  const { id: bikeId } = await arrangeBike(page);
   await getItemCard(page, 'Road bike').click();
+  for (const position of ['front', 'rear']) {
+    const name = `SwissStop FlashPro Continental Black Prince ${position}`;
+    await createItem(page, { name, type: 'brakePads', bikeId, limitKm: 3000 });
+    const nameText = getPartTile(page, name).getByText(name);
+    expect(await nameText.evaluate(listIllegibleWords)).toEqual([]);
+  }
+
   const addWheelset = async name => {
     await pressButton(page, /^Add a wheelset/);
     await fillItemForm(page, { Name: name });
@@ -200,19 +213,22 @@ test('a wheelset is swapped for one ride, and looking ahead prices what wears ou
   await pressButton(page, 'Swap');
   await expect(getButton(page, /^Winter tyre 132 km left/)).toBeVisible();
   await pressButton(page, 'Back');
-  await expect(getItemCard(page, 'Race wheels')).toContainText(
+  await expect(getItemCard(page, 'Race wheels Fine')).toContainText(
     /56 km · 5 parts.*Rear tyre · 56 of/,
   );
+});
 
-  // The tyre's other 168 km in 12 weeks are 2 km a day, so it has 66 days left.
-  await chooseOption(page, 'In a month');
-  await expect(getText(page, '0 items')).toBeVisible();
+test('looking ahead names what wears out by a date, and its cost', async ({ page }) => {
+  await arrangeBike(page);
+  // 224 km in 12 weeks leave the tyre 28.5 days, and add 160 km in 60 days.
   await pressButton(page, 'By date');
-  await fillDate(page, 'Date', getPastDate(-70));
+  await fillDate(page, 'Date', getPastDate(-20));
   await pressButton(page, 'Done');
-  await expect(getItemCard(page, 'Winter tyre')).toContainText(
-    /52.*168 km now.*3(08|09|10) of 300 km/,
-  );
+  await expect(getText(page, '0 items')).toBeVisible();
+  await pressButton(page, /^By \d/);
+  await fillDate(page, 'Date', getPastDate(-60));
+  await pressButton(page, 'Done');
+  await expect(getItemCard(page, 'Winter tyre')).toContainText(/52.*224 km now.*38[3-7] of 300 km/);
   await expect(getText(page, 'Cost to replace').locator('..')).toContainText('52');
   await expectAccessible(page);
 });

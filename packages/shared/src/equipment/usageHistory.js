@@ -21,21 +21,26 @@ export function accumulateUsage(item, entries) {
   });
 }
 
-const getInitialUsage = item => toUsage({ distanceM: 0, movingTimeS: 0 }, item);
+export const getInitialUsage = item => toUsage({ distanceM: 0, movingTimeS: 0 }, item);
+
+const MEASURE_ENTRIES = Object.entries(MEASURE_FIELDS);
+
+/** Whether `usage`, `{usedKm, usedH}`, gives `item` at least `status`. */
+export const hasReachedStatus = (item, usage, status) =>
+  MEASURE_ENTRIES.some(
+    ([measure, { used, limit }]) =>
+      item[limit] !== null &&
+      getStatusRank(getGaugeStatus({ measure, used: usage[used], limit: item[limit] })) >=
+        getStatusRank(status),
+  );
 
 /** The `points` at which an activity took `item` to each status, with that status as `kind`. */
-export function listCrossings(item, points) {
-  const measures = Object.entries(MEASURE_FIELDS).filter(([, { limit }]) => item[limit] !== null);
-  return ['warning', 'replace'].flatMap(kind => {
-    const hasReached = usage =>
-      measures.some(([measure, { used, limit }]) => {
-        const status = getGaugeStatus({ measure, used: usage[used], limit: item[limit] });
-        return getStatusRank(status) >= getStatusRank(kind);
-      });
+export const listCrossings = (item, points) =>
+  ['warning', 'replace'].flatMap(kind => {
+    const hasReached = usage => hasReachedStatus(item, usage, kind);
     const point = !hasReached(getInitialUsage(item)) && points.find(hasReached);
     return point ? { kind, ...point } : [];
   });
-}
 
 /** The chart's points from `startMs` to `endMs`: one for each activity, or else for each bucket. */
 export function buildUsageSeries(item, points, { startMs, endMs }) {

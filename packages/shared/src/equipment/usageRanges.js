@@ -1,5 +1,6 @@
 // A usage range, `{linkedId, isIndoor, exceptIds, fromMs, toMs}`, selects the activities that are
 // linked to `linkedId` but to none of `exceptIds` and start in [fromMs, toMs).
+import { groupBy } from '../collections.js';
 import { MAX_START_TIME_MS } from '../constants/limits.js';
 import { MILLISECONDS_PER_DAY } from '../constants/time.js';
 
@@ -44,28 +45,33 @@ export function buildUsageRanges(item, spans, linkedIds) {
 
 /**
  * Cuts overlapping `ranges` into disjoint `slices`, so that a bike's rides are read once for all of
- * its parts. `getSliceSpan(range)` is the `[start, end)` of the indexes of the slices that it covers.
+ * its parts. A gap between ranges has no slice. `getSliceSpan(range)` is the `[start, end)` of the
+ * indexes of the slices that it covers.
  */
 export function sliceUsageRanges(ranges) {
   const getKey = ({ linkedId, isIndoor, exceptIds }) => `${linkedId} ${isIndoor} ${exceptIds}`;
-  const groupsByKey = new Map();
-  for (const range of ranges) {
-    const key = getKey(range);
-    if (!groupsByKey.has(key)) groupsByKey.set(key, { range, indexesByTimeMs: new Map() });
-    groupsByKey.get(key).indexesByTimeMs.set(range.fromMs, null).set(range.toMs, null);
-  }
-
   const slices = [];
-  for (const { range, indexesByTimeMs } of groupsByKey.values()) {
-    const timesMs = [...indexesByTimeMs.keys()].sort((a, b) => a - b);
+  const indexMapsByKey = new Map();
+  for (const [key, group] of groupBy(ranges, getKey)) {
+    // For each bound, the latest end of the ranges that start there.
+    const endsByTimeMs = new Map();
+    for (const { fromMs, toMs } of group) {
+      endsByTimeMs.set(fromMs, Math.max(toMs, endsByTimeMs.get(fromMs) ?? toMs));
+      if (!endsByTimeMs.has(toMs)) endsByTimeMs.set(toMs, toMs);
+    }
+    const timesMs = [...endsByTimeMs.keys()].sort((a, b) => a - b);
+    const indexesByTimeMs = new Map();
+    let coveredUntilMs = -Infinity;
     timesMs.forEach((fromMs, index) => {
       indexesByTimeMs.set(fromMs, slices.length);
-      if (index + 1 < timesMs.length) slices.push({ ...range, fromMs, toMs: timesMs[index + 1] });
+      coveredUntilMs = Math.max(coveredUntilMs, endsByTimeMs.get(fromMs));
+      if (coveredUntilMs > fromMs) slices.push({ ...group[0], fromMs, toMs: timesMs[index + 1] });
     });
+    indexMapsByKey.set(key, indexesByTimeMs);
   }
 
   function getSliceSpan(range) {
-    const { indexesByTimeMs } = groupsByKey.get(getKey(range));
+    const indexesByTimeMs = indexMapsByKey.get(getKey(range));
     return [indexesByTimeMs.get(range.fromMs), indexesByTimeMs.get(range.toMs)];
   }
 

@@ -29,7 +29,9 @@ export async function readRuleActivities(database, scope) {
   );
   const parseHardware = memoize(text => JSON.parse(text));
   return rows.map(row =>
-    Object.assign(row, toLinks(row), parseHardware(row.hardware), { isIndoor: Boolean(row.isIndoor) }),
+    Object.assign(row, toLinks(row), parseHardware(row.hardware), {
+      isIndoor: Boolean(row.isIndoor),
+    }),
   );
 }
 

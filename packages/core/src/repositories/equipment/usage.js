@@ -42,18 +42,36 @@ const EXCEPTIONS_SQL = `SELECT sliceIndex, startTimeMs, -1, -distanceM, -movingT
 const START_BUCKET_SQL = `(CAST(fromMs / ${USAGE_BUCKET_MS} AS INTEGER) + 1)`;
 const END_BUCKET_SQL = `CAST(toMs / ${USAGE_BUCKET_MS} AS INTEGER)`;
 
-const SLICE_SUMS_SQL = `SELECT sliceIndex, MAX(timeMs) AS timeMs, SUM(activityCount) AS activityCount,
-    TOTAL(distanceM) AS distanceM, TOTAL(movingTimeS) AS movingTimeS
+const INNER_BUCKET_SQL = `equipmentId = linkedId AND bucket.isIndoor = slice.isIndoor
+  AND bucketIndex >= ${START_BUCKET_SQL} AND bucketIndex < ${END_BUCKET_SQL}`;
+
+/** Sums the entries of `bucketsSql` with the ledger at both ends of each slice. */
+const buildSumsSql = (bucketsSql, groupSql) => `SELECT sliceIndex, MAX(timeMs) AS timeMs,
+    SUM(activityCount) AS activityCount, TOTAL(distanceM) AS distanceM, TOTAL(movingTimeS) AS movingTimeS
   FROM (
     ${buildLedgerSql('fromMs', `MIN(toMs, ${START_BUCKET_SQL} * ${USAGE_BUCKET_MS})`)}
-    UNION ALL SELECT sliceIndex, lastStartTimeMs, activityCount, distanceM, movingTimeS
-    FROM slice CROSS JOIN equipment_buckets bucket
-      ON equipmentId = linkedId AND bucket.isIndoor = slice.isIndoor
-        AND bucketIndex >= ${START_BUCKET_SQL} AND bucketIndex < ${END_BUCKET_SQL}
+    UNION ALL ${bucketsSql}
     UNION ALL
     ${buildLedgerSql(`MAX(${START_BUCKET_SQL}, ${END_BUCKET_SQL}) * ${USAGE_BUCKET_MS}`, 'toMs')}
     UNION ALL ${EXCEPTIONS_SQL}
-  ) entry GROUP BY sliceIndex`;
+  ) entry GROUP BY ${groupSql}`;
+
+const BUCKET_SUMS_SQL = buildSumsSql(
+  `SELECT sliceIndex, lastStartTimeMs, activityCount, distanceM, movingTimeS
+    FROM slice CROSS JOIN equipment_buckets bucket ON ${INNER_BUCKET_SQL}`,
+  `sliceIndex, CAST(entry.timeMs / ${USAGE_BUCKET_MS} AS INTEGER)`,
+);
+
+const selectFromBuckets = columnSql =>
+  `(SELECT ${columnSql} FROM equipment_buckets bucket WHERE ${INNER_BUCKET_SQL})`;
+
+// Three scans of the buckets are faster than one whose rows GROUP BY has to sort.
+const SLICE_SUMS_SQL = buildSumsSql(
+  `SELECT sliceIndex, NULL,
+    ${['activityCount', 'distanceM', 'movingTimeS'].map(name => selectFromBuckets(`SUM(${name})`))}
+    FROM slice WHERE EXISTS ${selectFromBuckets('1')}`,
+  'sliceIndex',
+);
 
 function querySlices(database, selectSql, slices, firstIndex) {
   const tuples = slices.map(
@@ -85,11 +103,7 @@ export const readActivityEntries = (database, rangeLists) =>
 
 /** The result is a few entries for each bucket. None spans the start or end of any range. */
 export const readBucketEntries = (database, rangeLists) =>
-  readEntries(
-    database,
-    `${SLICE_SUMS_SQL}, CAST(entry.timeMs / ${USAGE_BUCKET_MS} AS INTEGER)`,
-    rangeLists,
-  );
+  readEntries(database, BUCKET_SUMS_SQL, rangeLists);
 
 /** The result is `{activityCount, distanceM, movingTimeS}`. */
 export async function readUsageTotals(database, rangeLists) {

@@ -6,7 +6,6 @@ import { getRecentStartMs, summarizeItem } from '@lapwing/shared/equipment/summa
 import {
   buildHistory,
   buildUsageSeries,
-  listCrossings,
   listEvents,
   listPredecessors,
 } from '@lapwing/shared/equipment/usageHistory.js';
@@ -23,6 +22,7 @@ import {
   listUsageRanges,
   requireRecord,
 } from './catalogLookup.js';
+import { createLimitTimeReader } from './createLimitTimeReader.js';
 import { readUsagePoints } from './readUsagePoints.js';
 
 /**
@@ -73,6 +73,8 @@ const compareItems = (a, b) =>
 
 /** Derives usage from the activities on every read. Nothing is incremented. */
 export function createEquipmentReader({ database, clock }) {
+  const readLimitTimes = createLimitTimeReader(database);
+
   async function summarizeItems(catalog, items) {
     const nowMs = clock.getTimeMs();
     const today = getLocalDate(clock, nowMs);
@@ -115,15 +117,11 @@ export function createEquipmentReader({ database, clock }) {
       const catalog = await readCatalog(database);
       const items = await summarizeItems(catalog, catalog.items);
       const overLimitItems = items.filter(item => item.status === 'replace' && !item.retired);
-      const pointLists = await readUsagePoints(
-        database,
+      const limitTimesById = await readLimitTimes(
         overLimitItems.map(item => ({ item, ranges: listUsageRanges(catalog, item) })),
       );
-      return items.sort(compareItems).map(item => {
-        const crossings = listCrossings(item, pointLists[overLimitItems.indexOf(item)] ?? []);
-        const limitCrossing = crossings.find(({ kind }) => kind === 'replace');
-        return { ...item, limitReachedAtMs: limitCrossing?.timeMs ?? null };
-      });
+      for (const item of items) item.limitReachedAtMs = limitTimesById.get(item.id) ?? null;
+      return items.sort(compareItems);
     },
 
     /** One item, with its `usageSeries`, `history` and `predecessors`. */

@@ -37,8 +37,8 @@ function toSensor(device) {
   // The low 16 bits of all three are the ANT device number, so every head unit gives the same id.
   const number = (antNumber || antId || serialNumber) % DEVICE_NUMBER_COUNT;
   if (!kind || !number || sourceType === LOCAL_SOURCE_TYPE) return [];
-  const name = [getDeviceName({ manufacturer, product }), number].filter(Boolean).join(' ');
-  return { id: `${kind}:${number}`, kind, name };
+  const words = `${getDeviceName({ manufacturer, product }) ?? ''} ${number}`.match(/\S+/g);
+  return { id: `${kind}:${number}`, kind, name: words.join(' ') };
 }
 
 /** The external sensors among the `device_info` messages. A later message knows more about one. */
