@@ -71,7 +71,7 @@ export const DEMO_EQUIPMENT = [
       definePart('Chain', 'chain', 2000, 45, 0.95, { name: 'Wax the chain', intervalKm: 300 }),
       definePart('Chainrings', 'chainring', 25_000, 160, 0.34),
       defineWheelset('Training wheels', [0.39, 0.58, 0.7]),
-      { ...defineWheelset('Race wheels', [0.1, 0.15, 0.05]), isSpare: true },
+      { ...defineWheelset('Race wheels', [0.1, 0.15, 0.05]), isSpare: true, rideCount: 3 },
       definePart('Brake pads', 'brakePads', 3000, 25, 0.21),
     ],
   },

@@ -57,6 +57,8 @@ export async function seedEquipment({ billing, equipment, subscription }) {
       const activities = definition.isSpare ? [] : holderActivities;
       await replayHistory(equipment, part, definition, activities);
       await seedParts(part, definition, activities);
+      for (const { id: activityId } of holderActivities.slice(0, definition.rideCount ?? 0))
+        await equipment.swapWheelset({ wheelsetId: part.id, activityId });
     }
   }
 

@@ -162,12 +162,18 @@ test('a rule takes trail runs to the trail shoes, and one tap corrects a workout
 /** A bike with four rides of 56 km and a tyre that lasts 300 km. Resolves the bike. */
 async function arrangeBike(page) {
   await openAppAsSubscriber(page);
-  const bike = await createItem(page, { name: 'Road bike', type: 'bike', rules: [{ sport: 'ride' }] });
+  const bike = await createItem(page, {
+    name: 'Road bike',
+    type: 'bike',
+    rules: [{ sport: 'ride' }],
+  });
   const tyre = { name: 'Winter tyre', type: 'tyre', limitKm: 300, price: 52 };
   await createItem(page, { ...tyre, bikeId: bike.id });
   await addActivities(
     page,
-    ['Race', 'Club ride', 'Hills', 'Coast'].map((title, index) => buildRide(title, 5 + index, 56_000)),
+    ['Race', 'Club ride', 'Hills', 'Coast'].map((title, index) =>
+      buildRide(title, 5 + index, 56_000),
+    ),
   );
   await openProFeature(page, 'Equipment');
   return bike;
@@ -186,7 +192,9 @@ function listIllegibleWords(element) {
   });
 }
 
-test('a wheelset is swapped for one ride, and part tiles show long names whole', async ({ page }) => {
+test('a wheelset is swapped for one ride, and part tiles show long names whole', async ({
+  page,
+}) => {
   const { id: bikeId } = await arrangeBike(page);
   await getItemCard(page, 'Road bike').click();
   for (const position of ['front', 'rear']) {

@@ -260,6 +260,16 @@ it("escapes the user's text in an Android notification", async () => {
   expect(device.getNotifications()[0].title).toBe('&lt;b> &amp; co');
 });
 
+it('names the shoes in the notification of a new workout', async () => {
+  const { adapter, device } = createNotifeeSubject(createNotificationService, 'ios');
+  const values = { count: 1, context: 'equipment', names: 'Trail shoes' };
+  await adapter.requestPermission();
+  await adapter.showNotification({ id: 'test', messageKey: 'watch:notification', values });
+  expect(device.getNotifications()).toMatchObject([
+    { title: 'New workout from your watch', body: expect.stringContaining('for Trail shoes.') },
+  ]);
+});
+
 it('schedules a notice with an alarm that needs no permission for exact alarms', async () => {
   const { adapter, device } = createNotifeeSubject(createNotificationService, 'android');
   const timeMs = Date.now() + 60_000;

@@ -1,8 +1,13 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { buildDraft } from '@lapwing/test/support/buildDraft.js';
+import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActivityEditScreen } from '../../ActivityEdit/ActivityEditScreen.jsx';
+import { RecordScreen } from '../../Record/RecordScreen.jsx';
+import { EquipmentDetailScreen } from '../detail/EquipmentDetailScreen.jsx';
 import { ActivityEquipmentCard } from './ActivityEquipmentCard.jsx';
+import { AssignEquipmentSheet } from './AssignEquipmentSheet.jsx';
 
 async function arrangeRun() {
   const dependencies = await createTestDependencies();
@@ -41,4 +46,63 @@ it('shows in Edit the equipment that a change of sport will link', async () => {
   await screen.findByText('Roadster');
   fireEvent.press(screen.getByText('Save'));
   await waitForLinkedItem('Roadster');
+});
+
+it('says that a bulk link to shoes left the ride out', async () => {
+  const { dependencies, activity, waitForLinkedItem } = await arrangeRun();
+  const [{ activity: ride }] = await dependencies.services.activities.saveDrafts([
+    buildDraft({ sport: 'ride', startTimeMs: activity.startTimeMs - MILLISECONDS_PER_DAY }),
+  ]);
+  await renderScreen(
+    () => (
+      <AssignEquipmentSheet isVisible activityIds={[activity.id, ride.id]} onClose={jest.fn()} />
+    ),
+    { dependencies },
+  );
+  fireEvent.press(await screen.findByText('Racer'));
+  await pressButton('Link');
+  expect(await screen.findByText(/^Linked to 1 activity\. 1 ride was left out/)).toBeOnTheScreen();
+  await waitForLinkedItem('Racer');
+});
+
+it('names the shoes on the Finish sheet, where one tap changes them', async () => {
+  const { dependencies } = await arrangeRun();
+  const { equipment, recorder } = dependencies.services;
+  await recorder.startRecording({ sport: 'run', isIndoor: false });
+  dependencies.coreAdapters.clock.advanceTime(60_000);
+  await renderScreen(RecordScreen, { dependencies });
+  await pressButton('Finish');
+  expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(/Daily/);
+  expect(screen.queryByText('Roadster')).toBeNull();
+  fireEvent.press(screen.getByText('Racer'));
+  await pressButton('Save activity');
+  await waitFor(async () =>
+    expect(await equipment.listEquipment()).toContainEqual(
+      expect.objectContaining({ name: 'Racer', activityCount: 1 }),
+    ),
+  );
+});
+
+it('says that a replacement is over 5 years away', async () => {
+  const dependencies = await createTestDependencies();
+  const { activities, equipment } = dependencies.services;
+  const { id: equipmentId } = await equipment.createEquipment({
+    name: 'Spikes',
+    type: 'shoe',
+    startDate: '2020-01-01',
+    limitKm: 600,
+    rules: [{ sport: 'run' }],
+  });
+  const nowMs = dependencies.coreAdapters.clock.getTimeMs();
+  await activities.saveDrafts(
+    [1, 2, 3].map(dayCount =>
+      buildDraft({
+        sport: 'run',
+        distanceM: 3000,
+        startTimeMs: nowMs - dayCount * MILLISECONDS_PER_DAY,
+      }),
+    ),
+  );
+  await renderScreen(EquipmentDetailScreen, { dependencies, params: { equipmentId } });
+  expect(await screen.findByText(/replacement is over 5 years away/)).toBeOnTheScreen();
 });

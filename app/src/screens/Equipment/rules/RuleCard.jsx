@@ -117,7 +117,7 @@ export function RuleCard({ item, rule, number, matchCount, isOpen, onOpen, onCha
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   card: { gap: 2, paddingTop: spacing.md, paddingBottom: spacing.sm },
   openCard: { borderColor: colors.accentText },
-  conditions: { alignItems: 'center' },
+  conditions: { alignItems: 'center', marginRight: -spacing.md },
   picker: {
     gap: spacing.sm,
     marginTop: spacing.xxs,

@@ -70,9 +70,13 @@ export function EquipmentTiles({ control, name, leg }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const items = useEquipmentItems();
   const selectedItems = useSelectedItems(value, describeRecording(leg));
+  const initialItems = useSelectedItems(leg.equipmentIds, describeRecording(leg));
   const selectedIds = selectedItems.map(({ id }) => id);
   const linkableItems = items.filter(isLinkable);
-  const candidates = linkableItems.filter(item => !isMountable(item) && isSuitable(item, leg));
+  const isInitial = item => initialItems.includes(item);
+  const candidates = linkableItems
+    .filter(item => !isMountable(item) && isSuitable(item, leg))
+    .sort((a, b) => isInitial(b) - isInitial(a) || b.weeklyKm - a.weeklyKm);
   const tileItems = uniq([...candidates.slice(0, MAX_TILE_COUNT), ...selectedItems]);
   if (!canEdit || tileItems.length === 0) return null;
 

@@ -52,6 +52,12 @@ export const countTags = (database, sports) =>
     sports,
   );
 
+export async function readLinkedNames(database, activityId) {
+  const sql = `SELECT name FROM activity_equipment CROSS JOIN equipment ON id = equipmentId
+    WHERE activityId = ? ORDER BY name`;
+  return (await database.queryRows(sql, [activityId])).map(({ name }) => name);
+}
+
 /** The ids of the items that a live activity is linked to, or that take part in a mount. */
 export async function readUsedEquipmentIds(database) {
   const sql = `SELECT id FROM equipment

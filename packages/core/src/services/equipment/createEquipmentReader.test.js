@@ -116,3 +116,21 @@ it('sums a part with more mount periods than one statement can bind', async () =
   await addRide('04-10', 4, [bikeId], { isIndoor: true });
   expect(await readUsedKm(chainId)).toEqual([5]);
 });
+
+it('dates the crossing of a limit again when rides move but their sum stays', async () => {
+  const { activities, equipment, addItem, addRun } = await createEquipmentFixture();
+  const shoeId = await addItem('shoe', { limitKm: 15 });
+  const runIds = [];
+  for (const monthDay of ['03-01', '04-01', '05-01'])
+    runIds.push(await addRun(monthDay, 10, [shoeId]));
+  const readLimitDay = async () =>
+    new Date((await equipment.listEquipment())[0].limitReachedAtMs).toISOString().slice(5, 10);
+  expect([await readLimitDay(), await readLimitDay()]).toEqual(['04-01', '04-01']);
+  for (const [monthDay, expectedDay] of [
+    ['06-01', '05-01'],
+    ['02-01', '04-01'],
+  ]) {
+    await activities.updateActivity(runIds[0], { startTimeMs: getNoonMs(monthDay) });
+    expect(await readLimitDay()).toBe(expectedDay);
+  }
+});

@@ -40,9 +40,13 @@ test.each([
 
 test('a workout that arrives in the background is notified, and announced on opening', async () => {
   const subject = await createHealthTestServices();
+  const shoes = { name: 'Daily', type: 'shoe', startDate: '2020-01-01', rules: [{ sport: 'run' }] };
+  await subject.services.equipment.createEquipment(shoes);
   subject.appStateMonitor.setForeground(false);
   await subject.deliverWorkouts(morningRun);
-  expect(subject.notificationService.getNotifications()).toMatchObject([{ values: { count: 1 } }]);
+  expect(subject.notificationService.getNotifications()).toMatchObject([
+    { values: { count: 1, context: 'equipment', names: 'Daily' } },
+  ]);
   expect(await subject.health.takeAnnouncements()).toEqual([]);
   await subject.restartApp();
   await subject.reopenApp();

@@ -1,5 +1,6 @@
 import { describeError } from '@lapwing/shared/describeError.js';
 import { Mutex } from 'async-mutex';
+import { readLinkedNames } from '../../repositories/equipment/links.js';
 import { coalesceCalls } from '../../runtime/coalesceCalls.js';
 import { fillRecordingHeartRates } from './fillRecordingHeartRates.js';
 import { assertReadable } from './healthErrors.js';
@@ -48,10 +49,13 @@ export function createHealthChecker(dependencies) {
     if (newIds.length === 0 || appStateMonitor.isForeground()) return;
     // The system suspends the app soon after a background delivery, so nothing is left to a timer.
     await checkWear();
+    const names =
+      newIds.length === 1 ? await readLinkedNames(dependencies.database, newIds[0]) : [];
+    const equipmentValues = names.length > 0 && { context: 'equipment', names: names.join(', ') };
     await notificationService.showNotification({
       id: 'newWorkouts',
       messageKey: 'watch:notification',
-      values: { count: newIds.length },
+      values: { count: newIds.length, ...equipmentValues },
     });
   }
 

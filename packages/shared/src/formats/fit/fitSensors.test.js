@@ -4,8 +4,12 @@ import { expect, it } from 'vitest';
 
 const START = toFitTimestamp(Date.parse('2026-05-03T07:00:00Z'));
 
-const buildMessage = (name, t, ...fields) => ({ name, fields: [[253, 'uint32', START + t], ...fields] });
-const buildDevice = (type, ...fields) => buildMessage('deviceInfo', 0, [1, 'uint8', type], ...fields);
+const buildMessage = (name, t, ...fields) => ({
+  name,
+  fields: [[253, 'uint32', START + t], ...fields],
+});
+const buildDevice = (type, ...fields) =>
+  buildMessage('deviceInfo', 0, [1, 'uint8', type], ...fields);
 
 it('lists each external sensor once, under one id whichever of its numbers a file has', () => {
   const messages = [
