@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
 /**
- * The document picker library as on Android, writing through `RNFS`. A document is `{name, text}`;
- * one without `text` cannot be opened.
+ * The document picker library as on Android, writing through `RNFS`. A document is `{name, text}`,
+ * or `{name, copyError}` if it cannot be copied.
  */
 export function createDocumentPickerDouble(RNFS) {
-  const textsByUri = new Map();
+  const documentsByUri = new Map();
   let chosenDocuments = [];
 
-  function registerDocument({ name, text }) {
-    const uri = `content://provider/document/${textsByUri.size}`;
-    textsByUri.set(uri, text);
-    return { uri, name, size: null };
+  function registerDocument(document) {
+    const uri = `content://provider/document/${documentsByUri.size}`;
+    documentsByUri.set(uri, document);
+    return { uri, name: document.name, size: null };
   }
 
   async function copyDocument(sourceUri, path) {
-    const text = textsByUri.get(sourceUri);
-    const createFailure = copyError => ({ status: 'error', sourceUri, copyError });
-    if (text === undefined) return createFailure('No input stream was found for the source file');
+    const { text, copyError } = documentsByUri.get(sourceUri);
+    const createFailure = message => ({ status: 'error', sourceUri, copyError: message });
+    if (copyError) return createFailure(copyError);
     await RNFS.writeFile(path, text, 'utf8');
     if (text === '') return createFailure('No data was copied to the destination file');
     return { status: 'success', sourceUri, localUri: encodeURI(`file://${path}`) };

@@ -35,7 +35,7 @@ export async function createBaseAdapters() {
   return {
     coreAdapters: {
       database,
-      fileSystem: createFileSystem(RNFS),
+      fileSystem: createFileSystem(RNFS, fileCache),
       clock,
       locale,
       secureStore: createSecureStore(Keychain),

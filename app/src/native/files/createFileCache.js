@@ -12,6 +12,7 @@ const EMPTY_FILE_ERROR = 'No data was copied to the destination file';
 export function createFileCache(DocumentPicker, RNFS) {
   const mutex = new Mutex();
   const retainedPaths = new Set();
+  const copyErrorsByPath = new Map();
 
   async function deleteReleasedDirectories() {
     const retainedNames = new Set([...retainedPaths].map(path => path.split('/').at(-2)));
@@ -31,6 +32,8 @@ export function createFileCache(DocumentPicker, RNFS) {
     if (copyError === EMPTY_FILE_ERROR) {
       await RNFS.mkdir(directory);
       await RNFS.writeFile(path, '', 'base64');
+    } else {
+      copyErrorsByPath.set(path, copyError);
     }
     return { path, sizeBytes: 0 };
   }
@@ -48,10 +51,22 @@ export function createFileCache(DocumentPicker, RNFS) {
 
   // A failed cleanup must not fail the import that it follows; the next one retries it.
   function releaseFiles(files) {
-    files.forEach(({ path }) => retainedPaths.delete(path));
+    for (const { path } of files) {
+      retainedPaths.delete(path);
+      copyErrorsByPath.delete(path);
+    }
     return mutex.runExclusive(deleteReleasedDirectories).catch(console.error);
   }
 
+  /** Throws the reason, such as a full disk, why the copy at `path` could not be made. */
+  function assertCopied(path) {
+    if (copyErrorsByPath.has(path)) throw new Error(copyErrorsByPath.get(path));
+  }
+
   releaseFiles([]);
-  return { copyFiles: documents => mutex.runExclusive(() => copyFiles(documents)), releaseFiles };
+  return {
+    copyFiles: documents => mutex.runExclusive(() => copyFiles(documents)),
+    assertCopied,
+    releaseFiles,
+  };
 }

@@ -9,7 +9,7 @@ const PERSISTED_DIRECTORY = 'persisted';
  * The `fileSystem` adapter over react-native-fs. iOS moves the app's container on an update, so the
  * path of a persisted file is relative to the document directory.
  */
-export function createFileSystem(RNFS) {
+export function createFileSystem(RNFS, fileCache) {
   const temporaryDirectory = `${RNFS.CachesDirectoryPath}/temporary`;
   const resolvePath = path =>
     path.startsWith('/') ? path : `${RNFS.DocumentDirectoryPath}/${path}`;
@@ -25,7 +25,10 @@ export function createFileSystem(RNFS) {
   }
 
   return mapFileErrors({
-    getFileSize: async path => (await RNFS.stat(resolvePath(path))).size,
+    async getFileSize(path) {
+      fileCache.assertCopied(path);
+      return (await RNFS.stat(resolvePath(path))).size;
+    },
     async readChunk(path, offset, length) {
       // On iOS, a length of 0 reads to the end of the file.
       if (length === 0) return new Uint8Array(0);

@@ -21,7 +21,7 @@ function startApp({ RNFS = createReactNativeFsDouble(), launchDocuments = [] } =
   const LapwingInbox = { takeFiles: async () => pendingFiles.splice(0), onFilesAdded: vi.fn() };
   return {
     RNFS,
-    fileSystem: createFileSystem(RNFS),
+    fileSystem: createFileSystem(RNFS, fileCache),
     filePicker: createFilePicker(DocumentPicker, fileCache),
     incomingFiles: createIncomingFiles(LapwingInbox, fileCache),
     chooseDocuments: DocumentPicker.chooseDocuments,
@@ -65,13 +65,14 @@ it('delivers the file that launched the app', async () => {
   expect(files).toMatchObject([{ name: 'Ride.fit', sizeBytes: 4 }]);
 });
 
-it('lists a file that could not be copied, which then fails when it is read', async () => {
+it.each([
+  ['file_error', 'No input stream was found for the source file'],
+  ['storage_full', 'write failed: ENOSPC (No space left on device)'],
+])('lists a file that could not be copied, which then fails with %s', async (code, copyError) => {
   const app = startApp();
-  const files = await pickDocuments(app, [{ name: 'Offline.gpx' }, RIDE]);
+  const files = await pickDocuments(app, [{ name: 'Offline.gpx', copyError }, RIDE]);
   expect(files).toMatchObject([{ name: 'Offline.gpx' }, { name: 'Ride.fit', sizeBytes: 4 }]);
-  await expect(app.fileSystem.getFileSize(files[0].path)).rejects.toMatchObject({
-    code: 'file_not_found',
-  });
+  await expect(app.fileSystem.getFileSize(files[0].path)).rejects.toMatchObject({ code });
 });
 
 it('deletes the copies of a killed process at the next start, and nothing else', async () => {
