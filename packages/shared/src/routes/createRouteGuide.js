@@ -113,7 +113,10 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
   });
 
   return {
-    addPause: matcher.addPause,
+    handleEntry({ type }) {
+      if (type === 'pause') matcher.addPause();
+      if (type === 'pause' || type === 'interruption') race?.addPause();
+    },
 
     handleFix(fix, { durationS }) {
       if (isOver()) return;
@@ -141,7 +144,7 @@ export function createRouteGuide({ route }, host) {
   let follower = route ? createFollower(route, host) : null;
   return {
     handleEntry(entry) {
-      if (entry.type === 'pause') follower?.addPause();
+      follower?.handleEntry(entry);
       if (entry.type === 'route') follower = entry.route && createFollower(entry.route, host);
     },
     handleFix: (fix, mark) => follower?.handleFix(fix, mark),

@@ -119,6 +119,26 @@ describe('a race against 5 m/s with a pause of 100 s', () => {
   });
 
   it.each([
+    ['pause', 600, -70],
+    ['interruption', 600, -70],
+    ['pause', 0, -100],
+  ])('gains no lead from a %s during which %i m were covered', (type, untimedM, expectedS) => {
+    const host = { addCue() {}, getOptions: () => ({ unitSystem: 'metric' }) };
+    const guide = createRouteGuide({ route: { geometry, rival } }, host);
+    function runStretch(startM, endM, { startS, startDurationS }) {
+      for (let timeS = 0; timeS <= (endM - startM) / SPEED_MPS; timeS++) {
+        const position = toPosition({ eastM: 0, northM: startM + timeS * SPEED_MPS });
+        const mark = { durationS: startDurationS + timeS };
+        guide.handleFix({ t: startS + timeS, ...position, accuracyM: 5 }, mark);
+      }
+    }
+    runStretch(0, 400, { startS: 0, startDurationS: 0 });
+    guide.handleEntry({ type });
+    runStretch(400 + untimedM, 2000, { startS: 250, startDurationS: 100 });
+    expect(guide.getSnapshot({ durationS: 0 }).race.leadS).toBeCloseTo(expectedS, 0);
+  });
+
+  it.each([
     ['a start midway', '0,1000 0,2001', 0],
     ['a warm-up', '-800,0 0,0 0,1001', 0],
     ['a warm-up and a wait', '-60,0 0,0 0,1001', 120],

@@ -8,7 +8,7 @@ import { computeOffset } from '../recording/gps/localPlane.js';
 // Hypotheses are revised after each step of this length, which GPS drift rarely reaches.
 const STEP_M = 15;
 const MAX_HYPOTHESIS_COUNT = 8;
-const MIN_RADIUS_M = 45;
+const MIN_RADIUS_M = 40;
 const RADIUS_PER_ACCURACY = 2;
 const SPEED_WINDOW_STEP_COUNT = 10;
 

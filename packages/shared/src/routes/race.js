@@ -12,6 +12,7 @@ export const MAX_TRACE_SAMPLE_COUNT = 10_000;
 // keeps the GPS error of both first fixes out of the lead.
 const START_ZONE_M = 50;
 const START_ZONE_S = 15;
+const MAX_PAUSE_DRIFT_M = 30;
 
 /**
  * Follows the `series` of an activity and its `{pauses, elapsedS}` along the RoutePath `path`. Call
@@ -83,8 +84,13 @@ export function createRace(trace) {
   let startM = Infinity;
   // Added to the athlete's timer, it gives the rival's.
   let timerOffsetS = 0;
+  let leadS = 0;
+  let lastProgressM = NaN;
+  let isAfterPause = false;
 
   return {
+    addPause: () => void (isAfterPause = true),
+
     /** The athlete's lead in seconds; negative when behind. */
     measureLeadS(progressM, durationS) {
       const rivalStartM = trace.progressM[0];
@@ -94,8 +100,14 @@ export function createRace(trace) {
         timerOffsetS = isSharedStart ? 0 : getRivalDurationS(progressM) - durationS;
         // Otherwise a wait at the start is not part of the race.
         startM = isSharedStart || progressM > START_ZONE_M / 2 ? progressM : Infinity;
+      } else if (isAfterPause && Math.abs(progressM - lastProgressM) > MAX_PAUSE_DRIFT_M) {
+        // A stretch that was covered with the timer stopped leaves the lead as it was.
+        timerOffsetS = getRivalDurationS(progressM) - durationS - leadS;
       }
-      return getRivalDurationS(progressM) - durationS - timerOffsetS;
+      isAfterPause = false;
+      lastProgressM = progressM;
+      leadS = getRivalDurationS(progressM) - durationS - timerOffsetS;
+      return leadS;
     },
 
     getRivalProgressM: durationS =>
