@@ -12,6 +12,7 @@ const JOIN_RADIUS_M = 25;
 const FINISH_ZONE_M = 12;
 // Leaving the route this near to its end is finishing it.
 const FINISH_EXIT_ZONE_M = 50;
+const MAX_FINAL_STRETCH_M = 300;
 // Less progress than this is a crossing on the way to the start.
 const MIN_FOLLOWED_M = 100;
 const MAX_FIX_ADVANCE_M = 200;
@@ -23,10 +24,23 @@ const SIDES = ['ahead', 'right', 'behind', 'left'];
 const getSectorName = (names, angle) =>
   names.at(Math.round((angle / (2 * Math.PI)) * names.length) % names.length);
 
+const measureDistanceToEndM = (path, progressM) =>
+  computeSeparationM(path.getPosition(progressM), path.getPosition(path.lengthM));
+
+/** The length of the stretch that stays near the end. A recorded route can meander there. */
+function measureFinalStretchM(path) {
+  const isNearEnd = lengthM =>
+    measureDistanceToEndM(path, path.lengthM - lengthM) < FINISH_EXIT_ZONE_M;
+  let lengthM = FINISH_EXIT_ZONE_M;
+  while (lengthM < MAX_FINAL_STRETCH_M && isNearEnd(lengthM)) lengthM++;
+  return lengthM;
+}
+
 /** `status` is 'approaching' until the route is first joined, then 'on', 'off' or 'finished'. */
 function createFollower({ geometry, rival }, { addCue, getOptions }) {
   const path = new RoutePath(geometry.polyline);
   const { lengthM } = path;
+  const finalStretchM = measureFinalStretchM(path);
   const matcher = createRouteMatcher(path);
   const getRemainingAscentM = createAscentLookup(geometry);
   const race = rival && createRace(rival.trace);
@@ -41,6 +55,7 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
   let miss = null;
 
   const hasFollowed = () => followedM >= Math.min(MIN_FOLLOWED_M, lengthM / 2);
+  const isOnFinalStretch = () => hasFollowed() && lengthM - progressM < finalStretchM;
   // An athlete who joined a loop midway may carry on past its end.
   const isOver = () => status === 'finished' && earliestM < MIN_FOLLOWED_M;
 
@@ -71,7 +86,7 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
     miss ??= { startS: fix.t, fixCount: 0 };
     miss.fixCount++;
     if (fix.t - miss.startS < OFF_ROUTE_DELAY_S || miss.fixCount < OFF_ROUTE_FIX_COUNT) return;
-    if (hasFollowed() && lengthM - progressM < FINISH_EXIT_ZONE_M) return finishRoute();
+    if (isOnFinalStretch()) return finishRoute();
     if (!hasFollowed()) matcher.reset();
     status = 'off';
     addCue({ type: 'offRoute', pulseCount: 3, isUrgent: true, ...findWayBack() });
@@ -102,7 +117,7 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
     ({ progressM } = match);
     earliestM = Math.min(earliestM, progressM);
     if (race) updateRace(durationS);
-    if (remainingM < FINISH_ZONE_M && hasFollowed()) finishRoute();
+    if (isOnFinalStretch() && measureDistanceToEndM(path, progressM) < FINISH_ZONE_M) finishRoute();
   }
 
   const describeRace = durationS => ({

@@ -46,6 +46,14 @@ describe('createRouteGuide', () => {
       2000,
       ['routeEnd'],
     ],
+    [
+      'a recorded route that meanders at its end',
+      '0,0 0,1000 30,1000 30,1030 0,1000',
+      '0,0 0,1000 -200,1000',
+      'finished',
+      1100,
+      ['routeEnd'],
+    ],
     ['a whole loop from its middle', LOOP, '500,500 500,0 0,0 0,400', 'on', 400, ['routeEnd']],
     [
       'a wrong turn at the crossing of an eight',
