@@ -5,7 +5,7 @@ import { createEquipmentFixture } from '../support/createEquipmentFixture.js';
 import { setTimeout } from 'node:timers/promises';
 import { expect, it, vi } from 'vitest';
 
-const READ_METHOD_PATTERN = /^(list|get|count|check|take|request)/;
+const READ_METHOD_PATTERN = /^(list|get|preview|count|check|take|request)/;
 
 async function createStoreFixture(storeState) {
   const clock = createFakeClock();

@@ -18,6 +18,8 @@ const LIBRARY_FIELD_NAMES = [
   'source',
   'sourceId',
   'equipmentIds',
+  'chosenSlots',
+  'deviceNames',
   'updatedAt',
   'trainingLoad',
   'zoneTimes',

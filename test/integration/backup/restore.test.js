@@ -111,13 +111,13 @@ describe('a round trip', () => {
     }
     const bytes = await source.exportBytes();
 
-    const { restoreBytes, countRows } = await createBackupHarness();
+    const { services, restoreBytes, countRows } = await createBackupHarness();
     const readCounts = () =>
       Promise.all([
         countRows('activities'),
         countRows('sources', 'trackId NOTNULL'),
         countRows('equipment'),
-        countRows('equipment', 'retiredAtMs > 0'),
+        services.equipment.listEquipment().then(items => items.filter(item => item.retired).length),
       ]);
     await expect(restoreBytes(bytes.subarray(0, 0.7 * bytes.length))).rejects.toMatchObject({
       code: 'damaged_backup',

@@ -87,17 +87,26 @@ export function planMounts(catalog, placements, timeMs) {
   return buildMounts(catalog, changedPlacements, timeMs);
 }
 
+const listAllPeriods = ({ periodsByPartId }) =>
+  [...periodsByPartId.values()].flat().filter(({ fromMs, toMs }) => fromMs < toMs);
+
+/** The patch of the mount that starts `period`, or a new mount if another event started it. */
+const planPeriodMounts = (catalog, period) =>
+  period.id
+    ? [{ id: period.id, parentId: period.parentId }]
+    : buildMounts(catalog, [period], period.fromMs);
+
 /** The mounts that keep the moves which `causeIds` have caused from `fromMs` on, once they no longer do. */
 export const planCausedMounts = (catalog, causeIds, fromMs = 0) =>
-  [...catalog.periodsByPartId.values()]
-    .flat()
+  listAllPeriods(catalog)
     .filter(period => causeIds.includes(period.causeId) && period.fromMs >= fromMs)
-    .filter(period => period.fromMs < period.toMs)
-    .flatMap(period =>
-      period.id
-        ? { id: period.id, parentId: period.parentId }
-        : buildMounts(catalog, [period], period.fromMs),
-    );
+    .flatMap(period => planPeriodMounts(catalog, period));
+
+/** The mounts that turn every period on `holderId` into one on the shelf. */
+export const planDetachment = (catalog, holderId) =>
+  listAllPeriods(catalog)
+    .filter(({ parentId }) => parentId === holderId)
+    .flatMap(period => planPeriodMounts(catalog, { ...period, parentId: null }));
 
 /** The mount that keeps a retired `part` off its last holder when it is brought back. */
 export const planShelving = (catalog, { id: partId, retiredAtMs }) =>

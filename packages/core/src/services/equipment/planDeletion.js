@@ -5,7 +5,7 @@ import { without } from 'es-toolkit/array';
 import { deriveAssembly } from '../../repositories/equipment/catalog.js';
 import { readUsageTotals } from '../../repositories/equipment/usage.js';
 import { getInterval, listSpans, listUsageRanges } from './catalogLookup.js';
-import { planCausedMounts, toDeletion } from './mountPlans.js';
+import { planCausedMounts, planDetachment, toDeletion } from './mountPlans.js';
 
 /**
  * The parts that were on a deleted item are still worn. What they lose with it becomes starting usage,
@@ -57,9 +57,11 @@ export async function planDeletion(database, catalog, item) {
   const parts = items.filter(part =>
     listSpans(catalog, part.id).some(({ linkedId }) => linkedId === item.id),
   );
-  const mountPatches = planCausedMounts(catalog, listIds([item, ...parts])).filter(
-    patch => !isOrphan(patch),
-  );
+  // A restore can bring `item` back, and its parts must not then count the transferred usage twice.
+  const mountPatches = [
+    ...planCausedMounts(catalog, listIds([item, ...parts])),
+    ...planDetachment(catalog, item.id),
+  ].filter(patch => !isOrphan(patch));
   const applyPatch = patches => record => ({
     ...record,
     ...patches.find(({ id }) => id === record.id),
