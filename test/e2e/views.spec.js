@@ -71,7 +71,7 @@ test('one filter drives Totals, Calendar and Map, and a saved view remembers whi
   await expect(getRow(page, 'Paris')).toBeVisible();
   await expectAccessible(page);
   await pressButton(page, /choose a month$/);
-  await pressButton(page, 'January 2024, 0 activities');
+  await pressButton(page, 'January 2024, 0 runs');
   await chooseOption(page, 'Tue 9 Jan 2024');
   await pressButton(page, 'Add by hand');
   await getTextbox(page, 'Duration, minutes').fill('30');
@@ -79,7 +79,7 @@ test('one filter drives Totals, Calendar and Map, and a saved view remembers whi
   await expect(getByRole(page, 'radio', 'Tue 9 Jan 2024, Run')).toBeChecked();
 
   await chooseOption(page, 'Map');
-  await expectMapSummary(page, '2 activities in view1 elsewhere · 1 indoors · 2 without a route');
+  await expectMapSummary(page, '2 runs in view1 elsewhere · 1 indoors · 2 without a route');
   await expectAccessible(page);
   await page.locator('iframe').click();
   await expect(getDialog(page).getByTestId('activity-row')).toHaveText([/Sunday/, /Leap day/]);
@@ -99,7 +99,7 @@ test('one filter drives Totals, Calendar and Map, and a saved view remembers whi
   await reloadApp(page);
   await pressButton(page, /^Filters/);
   await chooseOption(page, 'Home');
-  await expectMapSummary(page, '2 activities in view');
+  await expectMapSummary(page, '2 runs in view');
 });
 
 test('a route is counted, named and ranked, and a triathlon becomes a race', async ({ page }) => {

@@ -34,7 +34,7 @@ function TooltipRow({ items, ratio }) {
  *   `x` ascends. A line ends at a null `y` and before each of `breakIndexes`. With `barInterval`,
  *   the step of `x`, a series is drawn as bars, which start at the values of `baseY` or at 0.
  *   `barRadiusPx` rounds their corners. A `pointLabel` is written below the first point. With
- *   `hasCursor: false`, the cursor puts no dot on a series.
+ *   `hasCursor: false`, the cursor puts no dot on a line and no band behind a bar.
  * - `xAxis`: `{domain?, ticks?, kind?, origin?, formatTick?(value, {isLast})}`. Without `ticks`,
  *   they are at round offsets from `origin`; see listTicks for `kind`.
  * - `yAxes`: the same, plus `{side?, isInverted?, includesZero?, minSpan?, heightRatio?}`. An axis
@@ -92,7 +92,7 @@ export function SeriesChart({
       style={[{ height }, (tooltip || range?.hasLabelsAbove) && styles.belowTooltip]}
     >
       {layout && range && <RangeBand layout={layout} range={range} />}
-      {hasCursor && barInterval && (
+      {hasCursor && barInterval && series[0].hasCursor !== false && (
         <BarCursor layout={layout} barInterval={barInterval} cursorX={cursorX} />
       )}
       <View style={StyleSheet.absoluteFill}>

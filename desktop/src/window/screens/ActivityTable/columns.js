@@ -2,6 +2,7 @@ export const ROW_HEIGHT = 32;
 export const ROW_PADDING = 8;
 
 // A column with `flexGrow` shares the spare width. The lowest `priority` is hidden first.
+// `isIndented` keeps text apart from the right-aligned number before it.
 const COLUMNS = [
   { field: 'title', width: 224, flexGrow: 3, priority: Infinity },
   { field: 'sport', width: 72, priority: 5 },
@@ -16,9 +17,9 @@ const COLUMNS = [
   // These are off by default, so one that is turned on takes the room of a standard column.
   { field: 'avgCadence', width: 78, isNumeric: true, priority: 6.1 },
   { field: 'rpe', width: 58, isNumeric: true, priority: 6.2 },
-  { field: 'equipment', width: 110, flexGrow: 1, priority: 6.5 },
-  { field: 'tags', width: 90, flexGrow: 1, priority: 6.4 },
-  { field: 'deviceName', width: 110, flexGrow: 1, priority: 6.3 },
+  { field: 'equipment', width: 110, isIndented: true, flexGrow: 1, priority: 6.5 },
+  { field: 'tags', width: 90, isIndented: true, flexGrow: 1, priority: 6.4 },
+  { field: 'deviceName', width: 110, isIndented: true, flexGrow: 1, priority: 6.3 },
 ];
 
 /** The columns that are not turned off in `choices` and that fit into `tableWidth`. */
@@ -35,9 +36,10 @@ export function fitColumns(choices, tableWidth, hasMonthHeaders) {
   );
 }
 
-export const getCellStyle = ({ width, flexGrow = 0 }) => ({
+export const getCellStyle = ({ width, flexGrow = 0, isIndented }) => ({
   width,
   flexGrow,
   flexShrink: flexGrow,
-  paddingInline: 5,
+  paddingLeft: isIndented ? 16 : 5,
+  paddingRight: 5,
 });

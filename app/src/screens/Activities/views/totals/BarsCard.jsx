@@ -34,7 +34,7 @@ function buildSeries({ bars, selectedIndex }, getValue, sportColors) {
     if (!groups.some(Boolean)) return [];
     const baseY = y;
     y = groups.map((group, index) => baseY[index] + (group ? getValue(group) : 0));
-    const series = { x, baseY, barInterval: 1, barRadiusPx: 4 };
+    const series = { x, baseY, barInterval: 1, barRadiusPx: 4, hasCursor: false };
     const selectedY = y.map((value, index) => (index === selectedIndex ? value : null));
     return [
       { ...series, key: sport, color: applyOpacity(sportColors[sport], UNSELECTED_OPACITY), y },

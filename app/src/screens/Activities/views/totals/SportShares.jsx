@@ -15,8 +15,7 @@ import { TOTALS_QUANTITIES } from './useTotalsFormat.js';
 
 const GROUPINGS = ['sport', 'subSport'];
 const MARGINS_WIDTH = 66;
-const MAX_TABLE_WIDTH = 440;
-const MIN_LABEL_WIDTHS = { sport: 82, subSport: 118 };
+const MIN_LABEL_WIDTHS = { sport: 90, subSport: 118 };
 const CHARACTER_WIDTH = 8.4;
 
 /** Gives each of `columns` the width of its longest text, and drops optional ones until they fit. */
@@ -106,10 +105,8 @@ export function SportShares({ groups, field, viewWidth }) {
     isOptional: name !== field,
     isBold: name === field,
   });
-  const tableWidth = Math.min(
-    MAX_TABLE_WIDTH,
-    (viewWidth - MARGINS_WIDTH) / Math.min(fontScale, MAX_TABLE_FONT_SCALE),
-  );
+  const tableWidth = (viewWidth - MARGINS_WIDTH) / Math.min(fontScale, MAX_TABLE_FONT_SCALE);
+  const labelWidth = MIN_LABEL_WIDTHS[hasSeveralSports ? chosenGrouping : 'sport'];
   const valueColumns = fitColumns(
     [
       { key: 'count', title: t('totals.count') },
@@ -117,11 +114,10 @@ export function SportShares({ groups, field, viewWidth }) {
       { key: 'share', title: t('totals.share') },
     ],
     rows,
-    tableWidth - MIN_LABEL_WIDTHS[hasSeveralSports ? chosenGrouping : 'sport'],
+    tableWidth - labelWidth,
   );
-  const labelFlex = tableWidth - sumBy(valueColumns, ({ flex }) => flex);
   const columns = [
-    { key: 'label', title: t('totals.groupings.sport'), flex: labelFlex },
+    { key: 'label', title: t('totals.groupings.sport'), flex: labelWidth },
     ...valueColumns,
   ];
   return (
