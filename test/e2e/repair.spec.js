@@ -30,6 +30,7 @@ test('a trimmed watch workout is reverted after a restart', async ({ page }) => 
   await openWatchScreen(page, 'Settings');
   await pressButton(page, 'Connect Health');
   await expect(getHeading(page, 'Up to date')).toBeVisible();
+  await pressButton(page, 'Back');
   await openTab(page, 'Activities');
   await finishWatchWorkout(page, 'Now');
   const originalName = await row.getAttribute('aria-label');

@@ -63,6 +63,24 @@ describe.each(['gpx', 'tcx'])('an exported %s file', format => {
     expect(listValues('heart')).toEqual(hr);
   });
 
+  it('holds only what repairs have kept', async () => {
+    const harness = await createBackupHarness();
+    const { repair } = harness.services;
+    const draft = buildTrackDraft({ getPoint: () => ({ hr: 150 }) });
+    const { id } = await saveActivity(harness.services, draft);
+    await repair.removeRange(id, { startS: 200, endS: 300 });
+    await repair.trimActivity(id, { startS: 100, endS: 500 });
+    await repair.ignoreSeries(id, 'hr');
+    const { activity } = await importText(await exportText(harness, id, format));
+    expect(activity).toMatchObject({
+      startTimeMs: draft.startTimeMs + 100_000,
+      pointCount: 101 + 201,
+      durationS: 300,
+      distanceM: expect.closeTo(900, 0),
+      avgHr: null,
+    });
+  });
+
   it('starts a segment after a pause, and has the corrected start time and distance', async () => {
     const harness = await createBackupHarness();
     const pauses = [{ startS: 300.2, endS: 300.8 }];

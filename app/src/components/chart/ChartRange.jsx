@@ -86,24 +86,41 @@ export function RangeHandles({ layout, range: { handles, hasLabelsAbove } }) {
   const labelWidth =
     Math.max(...handles.map(({ text }) => estimateLabelWidthPx(text))) + 2 * LABEL_PADDING_PX;
   const top = hasLabelsAbove ? -LABEL_HEIGHT_PX : plot.bottom + 2;
-  return handles.map(
-    (handle, index) =>
-      handle.x >= xScale.min &&
-      handle.x <= xScale.max && (
-        <View key={handle.label} style={styles.layer}>
-          <Handle
-            layout={layout}
-            handle={handle}
-            left={getBoxLeft(index, TOUCH_TARGET_SIZE, TOUCH_TARGET_SIZE)}
-          />
-          <DarkThemeProvider>
-            <HandleLabel
-              text={handle.text}
-              style={{ top, left: getBoxLeft(index, labelWidth, 0), width: labelWidth }}
-            />
-          </DarkThemeProvider>
-        </View>
-      ),
+  const shownIndexes = [0, 1].filter(
+    index => handles[index].x >= xScale.min && handles[index].x <= xScale.max,
+  );
+  const touchesLabel = ({ xPx, halfWidthPx }) =>
+    shownIndexes.some(index => {
+      const left = getBoxLeft(index, labelWidth, 0);
+      return xPx + halfWidthPx > left && xPx - halfWidthPx < left + labelWidth;
+    });
+  const renderTickMask = ({ value, xPx, halfWidthPx }) => (
+    <View
+      key={value}
+      style={[styles.tickMask, { top, left: xPx - halfWidthPx - 2, width: 2 * halfWidthPx + 4 }]}
+    />
+  );
+  const renderHandle = index => (
+    <View key={index} style={styles.layer}>
+      <Handle
+        layout={layout}
+        handle={handles[index]}
+        left={getBoxLeft(index, TOUCH_TARGET_SIZE, TOUCH_TARGET_SIZE)}
+      />
+      <DarkThemeProvider>
+        <HandleLabel
+          text={handles[index].text}
+          style={{ top, left: getBoxLeft(index, labelWidth, 0), width: labelWidth }}
+        />
+      </DarkThemeProvider>
+    </View>
+  );
+  // A tick is masked, not left out, so that a drag never redraws the plot.
+  return (
+    <>
+      {!hasLabelsAbove && layout.xTicks.filter(touchesLabel).map(renderTickMask)}
+      {shownIndexes.map(renderHandle)}
+    </>
   );
 }
 
@@ -137,6 +154,12 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderColor: colors.accentText,
   },
   activeGripMark: { borderColor: colors.surface },
+  tickMask: {
+    position: 'absolute',
+    height: LABEL_HEIGHT_PX,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
   label: {
     position: 'absolute',
     height: LABEL_HEIGHT_PX,

@@ -1,4 +1,4 @@
-import { buildDraft, buildSeries, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import { buildDraft, buildSeries, buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createTestServices } from '@lapwing/test/support/createTestServices.js';
 import { describe, expect, it } from 'vitest';
 
@@ -63,5 +63,22 @@ describe('listSeriesStatistics', () => {
     expect(await services.detail.listSeriesStatistics(id)).toEqual([
       { seriesName: 'depth', min: -4, mean: 5, max: 8 },
     ]);
+  });
+});
+
+describe('a range of a long track', () => {
+  it('has its own totals, and every point', async () => {
+    const { services } = await createTestServices();
+    const getPoint = t => ({ hr: t < 9000 ? 130 : 150 });
+    const draft = buildTrackDraft({ durationS: 10_000, distanceM: 30_000, getPoint });
+    const { id } = await saveActivity(services, draft);
+    const range = { startS: 9200, endS: 9700 };
+    expect(await services.detail.measureRange(id, range)).toMatchObject({
+      durationS: 500,
+      distanceM: expect.closeTo(1500, 0),
+      avgHr: 150,
+    });
+    const { t } = await services.detail.getRangeSeries(id, range);
+    expect(t).toEqual(Array.from({ length: 503 }, (_, index) => 9199 + index));
   });
 });

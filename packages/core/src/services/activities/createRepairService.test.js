@@ -52,6 +52,14 @@ describe('trimActivity', () => {
     });
   });
 
+  it('leaves the fixes that were cut out of the recording report', async () => {
+    const { trimActivity, getActivity } = await recordRunAndDrive();
+    const countFixes = async () => (await getActivity()).recordingReport.usedFixCount;
+    expect(await countFixes()).toBeCloseTo(500, -1);
+    await trimActivity(100, 330);
+    expect(await countFixes()).toBeCloseTo(200, -1);
+  });
+
   it.each([
     [100, 100, 'invalid_input'],
     [-1, 100, 'invalid_input'],
