@@ -1,4 +1,9 @@
-import { buildDraft, buildSeries, buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import {
+  buildDraft,
+  buildSeries,
+  buildTrackDraft,
+  saveActivity,
+} from '@lapwing/test/support/buildDraft.js';
 import { createTestServices } from '@lapwing/test/support/createTestServices.js';
 import { describe, expect, it } from 'vitest';
 
