@@ -46,7 +46,7 @@ function applyTheme({ theme }) {
 }
 
 function createControls({ distanceUnitM, attribution }) {
-  const isMetric = distanceUnitM === 1000;
+  const isMetric = Number.isInteger(distanceUnitM);
   const attributionControl = L.control({ position: 'bottomright' });
   attributionControl.onAdd = () =>
     Object.assign(L.DomUtil.create('div', 'attribution'), { textContent: attribution });

@@ -48,15 +48,18 @@ export function groupLines(vertices, getKey) {
   return linesByKey;
 }
 
-/** Lists `{lat, lng, unitCount}` wherever the distance passes a multiple of `unitM`. */
+const SHORT_UNITS_PER_MARK = 100;
+
+/** Lists `{lat, lng, unitCount}` at each kilometre or mile, or at each 100 metres or yards. */
 export function listDistanceMarks(vertices, unitM) {
+  const step = unitM > 1 ? 1 : SHORT_UNITS_PER_MARK;
   const measuredVertices = vertices.filter(vertex => Number.isFinite(vertex.distM));
   const marks = [];
-  let unitCount = Math.floor(measuredVertices[0]?.distM / unitM) + 1;
+  let unitCount = step * (Math.floor(measuredVertices[0]?.distM / unitM / step) + 1);
   for (let index = 1; index < measuredVertices.length; index++) {
     const start = measuredVertices[index - 1];
     const end = measuredVertices[index];
-    for (; unitCount * unitM <= end.distM; unitCount++) {
+    for (; unitCount * unitM <= end.distM; unitCount += step) {
       const ratio = end.isBreak ? 1 : (unitCount * unitM - start.distM) / (end.distM - start.distM);
       const lat = start.lat + (end.lat - start.lat) * ratio;
       marks.push({ lat, lng: start.lng + (end.lng - start.lng) * ratio, unitCount });

@@ -32,4 +32,9 @@ describe('track geometry', () => {
       { lat: 20, lng: 0, unitCount: 2 },
     ]);
   });
+
+  it('marks each 100 yards of a swim', () => {
+    const vertices = listVertices({ lat: [0, 1], lon: [0, 0], distM: [95, 280] });
+    expect(listDistanceMarks(vertices, 0.9144).map(mark => mark.unitCount)).toEqual([200, 300]);
+  });
 });

@@ -27,6 +27,7 @@ function useAvailableStreetMaps() {
  * page whenever its identity changes, so objects and arrays should be memoized.
  *
  * - `track`: columns `{lat, lon, distM?, isBreak?}`. The view fits it, inside `padding`.
+ * - `sport`: chooses the unit of the distance markers.
  * - `colorIndexes`: a result of getTrackColorIndex, or null, for each point of `track`.
  * - `trackColors`: replaces the gradient that `colorIndexes` refer to.
  * - `highlight`: `{startIndex, endIndex}`. The rest of a track of one colour is dimmed.
@@ -45,6 +46,7 @@ function useAvailableStreetMaps() {
 export function TrackMap({
   label,
   track,
+  sport,
   colorIndexes = null,
   trackColors,
   highlight = null,
@@ -84,7 +86,7 @@ export function TrackMap({
     state: {
       theme,
       streetMaps: streetMaps ?? NO_STREET_MAPS,
-      distanceUnitM: useFormatter().getUnit('distance').toStored(1),
+      distanceUnitM: useFormatter().getUnit('distance', sport).toStored(1),
       attribution: useMemo(() => t('map.attribution'), [t]),
       track: pageTrack,
       colorIndexes,

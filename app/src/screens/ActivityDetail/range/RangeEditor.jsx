@@ -85,6 +85,7 @@ function RangeMap({ children }) {
       label={format.t('repair:range.map')}
       activityId={activity.id}
       track={overview}
+      sport={activity.sport}
       highlight={highlight}
       focus={shownIndexes}
       onTrackPress={handleTrackPress}

@@ -6,7 +6,7 @@ import { TrackLegend } from './TrackLegend.jsx';
 import { useCursor, useTrack } from './trackModel.js';
 
 function CursorMap({ hasCursor = true, ...mapProps }) {
-  const { activityId, overview, cursor, shownIndexes } = useTrack();
+  const { activityId, sport, overview, cursor, shownIndexes } = useTrack();
   const highlight = useHighlight(hasCursor);
   const index = useCursor(cursorIndex => (hasCursor ? cursorIndex : null));
   const position = useMemo(() => {
@@ -17,6 +17,7 @@ function CursorMap({ hasCursor = true, ...mapProps }) {
     <TrackMap
       activityId={activityId}
       track={overview}
+      sport={sport}
       position={position}
       highlight={highlight}
       focus={hasCursor ? shownIndexes : null}

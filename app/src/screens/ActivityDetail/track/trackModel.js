@@ -48,6 +48,7 @@ export function useTrackModel(activity, wholeOverview, initialView) {
       ...points,
       ...resolveChoices(choices, { metrics, sport, hasDistance: Boolean(points.overview.distM) }),
       activityId,
+      sport,
       format,
       metrics,
       hasMap: Boolean(points.overview.lat),

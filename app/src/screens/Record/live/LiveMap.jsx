@@ -50,6 +50,7 @@ export function LiveMap({ recording, receiverPosition, isLocked }) {
       <ExpandableMap
         {...liveTrack}
         label={t('live.map')}
+        sport={recording.sport}
         position={recording.position ?? receiverPosition ?? liveTrack.livePoints.at(-1)}
         route={useFollowedRoute(guidance)}
         isFollowing
