@@ -89,6 +89,8 @@ describe('real files', () => {
     ['fit/polar-pacer-pro-swim.fit', 'pace', getSwimPaceS, 150, 165],
     ['fit/garmin-fenix3-open-water-chained-hr.fit', 'pace', getSwimPaceS, 148, 148],
     ['tcx/navigr8-ride-no-lap-totals.tcx', 'best minute', ({ bests }) => bests['1min'], 150, 400],
+    // Its power is estimated from the speed, and it ends with a drive.
+    ['tcx/navigr8-ride-no-lap-totals.tcx', 'best 5 s', ({ bests }) => bests['5s'], 400, 800],
     [
       'fit/garmin-edge500-ride-time-jump.fit',
       'longest best',

@@ -85,6 +85,16 @@ describe('moving time', () => {
     expect(derivePoints(1200, getPoint, { sport: 'swim' }).movingTimeS).toBe(800);
   });
 
+  it('does not take the pauses out of an elapsed time that lacks them already', () => {
+    const getDistanceM = followStages([300, 3], [600, 0], [900, 3]);
+    const fields = { deviceTotals: { elapsedS: 1200 }, pauses: [{ startS: 300, endS: 900 }] };
+    expect(derivePoints(1800, t => toPosition(getDistanceM(t)), fields)).toMatchObject({
+      elapsedS: 1800,
+      durationS: 1200,
+      movingTimeS: 1200,
+    });
+  });
+
   it('is the same in the live view of a slow swim, in the saved swim and in its points', () => {
     const getFix = t => ({ ...toPosition(0.47 * t), speedMps: 0.47 });
     const { liveTotals, draft } = recordFixes(1200, getFix, { sport: 'swim' });
@@ -145,6 +155,43 @@ describe('cleaning', () => {
     ],
   ])('gives %s the pace around it', (_, getPoint) => {
     expect(derivePoints(900, getPoint, { intervalS: 3 }).bests['1km']).toBeCloseTo(333.3, 0);
+  });
+
+  it('bridges wrong fixes that scatter around one spot along the bend', () => {
+    const getPoint = t =>
+      isDuring(t, 500, 30)
+        ? toPosition(30_000 + (t % 3), t % 2)
+        : toPosition(200 * Math.sin(t / 20), 200 * Math.cos(t / 20));
+    expect(derivePoints(600, getPoint, { sport: 'ride' })).toMatchObject({
+      distanceM: closeTo(6000, 6),
+      bests: { '1km': closeTo(100, 0.2) },
+    });
+  });
+
+  it.each([
+    ['a peak that fades', t => t >= 300 && 230 - 5 * (t - 300)],
+    ['a peak that builds up', t => t <= 300 && 195 - 3 * (300 - t)],
+    ['a dry strap in the first minutes', t => t < 240 && 215 + (t % 9)],
+    ['a plateau', t => isDuring(t, 300, 50) && 185],
+  ])('leaves %s out of the heart rate', (_, getFaultyHr) => {
+    const getPoint = t => ({ hr: Math.max(getLiveHr(t), getFaultyHr(t)) });
+    const { avgHr, maxHr } = derivePoints(1200, getPoint, { intervalS: 2 });
+    expect(avgHr).toBe(143);
+    expect(maxHr).toBeLessThanOrEqual(160);
+  });
+
+  it('drops the surges around an impossible one, but not a sprint next to a spike', () => {
+    const deriveBestW = faultS =>
+      derivePoints(600, t => ({
+        powerW: getLivePowerW(t) + 3000 * isDuring(t, 300, faultS) + 1000 * isDuring(t, 320, 10),
+      })).bests['5s'];
+    expect([10, 1].map(deriveBestW)).toEqual([closeTo(200, 1), 1200]);
+  });
+
+  it('bridges one stuck minute on a trainer', () => {
+    const getPoint = t => ({ powerW: isDuring(t, 600, 60) ? 640 : getLivePowerW(t) });
+    const { bests } = derivePoints(1300, getPoint, { sport: 'ride', isIndoor: true });
+    expect(bests).toMatchObject({ '1min': closeTo(200, 0.2), '20min': 200 });
   });
 
   it('keeps a sprint and a winding descent', () => {
@@ -267,6 +314,22 @@ describe('ascent', () => {
       closeTo(10 * heightM, heightM),
     );
   });
+
+  it.each([
+    [8, 120, 1, 1],
+    [5, 120, 0.5, 5],
+    [14, 60, 1, 1],
+  ])(
+    'counts hills of %i m every %i s under noise of %f m',
+    (heightM, periodS, sigmaM, intervalS) => {
+      const getNoiseM = createNoise(1, sigmaM);
+      const getElevationM = t => getHillsM((360 * t) / periodS, heightM) + getNoiseM();
+      const expectedM = (heightM * 3600) / periodS;
+      expect(deriveAscentM(getElevationM, { intervalS })).toEqual(
+        closeTo(expectedM, 0.12 * expectedM),
+      );
+    },
+  );
 
   it('leaves out the calibration of an altimeter, and counts the climb of one that was stuck', () => {
     expect(deriveAscentM(t => t / 36 + (t > 1002 ? 80 : 0))).toEqual(closeTo(100, 1));

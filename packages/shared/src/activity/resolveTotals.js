@@ -5,6 +5,7 @@ import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
 import { SECONDS_PER_DAY } from '../constants/time.js';
 
 const MAX_UNCONFIRMED_DURATION_S = 7 * SECONDS_PER_DAY;
+const MIN_ELAPSED_SPAN_FRACTION = 0.99;
 const MAX_CLIMB_RATE_MPS = 10;
 const MAX_CALORIES_PER_S = 2;
 const MIN_TIMED_DISTANCE_FRACTION = 0.5;
@@ -25,7 +26,14 @@ function chooseTotal(deviceValue, maxValue, computedValue = null) {
 function resolveTimes(device, computed, getPausedTimeS) {
   const pointSpanS = computed.elapsedS <= MAX_DURATION_S ? computed.elapsedS : 0;
   const maxTimeS = Math.max(MAX_UNCONFIRMED_DURATION_S, 1.1 * pointSpanS);
-  const elapsedS = chooseTotal(device.elapsedS, maxTimeS, pointSpanS || computed.movingTimeS) ?? 0;
+  // An app that states only one time can mean a timer time, which must not lose the pauses again.
+  const isTimerTime =
+    !device.durationS &&
+    device.elapsedS < MIN_ELAPSED_SPAN_FRACTION * pointSpanS &&
+    getPausedTimeS(pointSpanS) > 0;
+  const elapsedS =
+    chooseTotal(device.elapsedS, isTimerTime ? 0 : maxTimeS, pointSpanS || computed.movingTimeS) ??
+    0;
   const durationS = chooseTotal(device.durationS, maxTimeS, elapsedS - getPausedTimeS(elapsedS));
   return {
     elapsedS: Math.round(Math.max(elapsedS, durationS)),

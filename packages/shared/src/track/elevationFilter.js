@@ -1,10 +1,14 @@
+import { maxBy } from 'es-toolkit/array';
 import { mean, sumBy } from 'es-toolkit/math';
 import { MIN_REVERSAL_M } from './AscentAccumulator.js';
 
 export const BIN_DURATION_S = 5;
-const COARSE_BIN_COUNT = 4;
-// How much rougher drift looks in coarse bins. Uncorrelated noise looks smoother there.
-const COARSE_DRIFT_RATIO = 1.5;
+// Drift looks at least `driftRatio` times as rough in the means of `width` bins. Uncorrelated noise
+// looks smoother there.
+const COARSE_SCALES = [
+  { width: 2, driftRatio: 1.1 },
+  { width: 4, driftRatio: 1.4 },
+];
 const MIN_NOISE_SAMPLE_COUNT = 12;
 const MAX_NOISE_SAMPLE_COUNT = 400;
 
@@ -13,11 +17,18 @@ const CLEAN_ROUGHNESS_M = 0.15;
 // Rolling terrain at speed looks this rough too, but is smooth from one point to the next.
 const MAX_TERRAIN_ROUGHNESS_M = 0.35;
 const MAX_BIN_PER_POINT_ROUGHNESS = 2.5;
-const SMOOTHING_S_PER_ROUGHNESS_M = 150;
+const SMOOTHING_S_PER_DRIFT_M = 150;
+// Smoothing reduces uncorrelated noise to this roughness.
+const SMOOTHED_ROUGHNESS_M = 0.19;
 const MAX_SMOOTHING_RADIUS_S = 30;
 const REVERSAL_PER_CLEAN_ROUGHNESS = 10;
 const REVERSAL_PER_DRIFT = 45;
 const MAX_REVERSAL_M = 20;
+
+const SLOPE_BIN_COUNT = 3;
+// Longer repeats look smooth at every scale above.
+const MAX_REPEAT_BIN_COUNT = 36;
+const MIN_REPEAT_CORRELATION = 0.55;
 
 const FOURTH_DIFFERENCE_WEIGHTS = [1 / 8, -4 / 8, 6 / 8, -4 / 8, 1 / 8];
 
@@ -65,15 +76,47 @@ function measureNoiseM(parts, eleM) {
   return Math.min(roughnessM, MAX_BIN_PER_POINT_ROUGHNESS * measurePointRoughnessM(eleM));
 }
 
+/** Whether the slope reverses and returns in a rhythm, as on hill repeats or a circuit. Drift has none. */
+function isPeriodic(parts) {
+  const { elevationsM } = maxBy(parts, part => part.times.length);
+  const startIndex = Math.max(0, (elevationsM.length - MAX_NOISE_SAMPLE_COUNT) >> 1);
+  const slopes = elevationsM
+    .slice(startIndex + SLOPE_BIN_COUNT, startIndex + MAX_NOISE_SAMPLE_COUNT)
+    .map((elevationM, index) => elevationM - elevationsM[startIndex + index]);
+  function sumProducts(lag) {
+    let sum = 0;
+    for (let index = lag; index < slopes.length; index += 2)
+      sum += slopes[index] * slopes[index - lag];
+    return sum;
+  }
+  const limit = MIN_REPEAT_CORRELATION * sumProducts(0);
+  let lag = SLOPE_BIN_COUNT;
+  while (sumProducts(lag) >= -limit) if (++lag > MAX_REPEAT_BIN_COUNT / 2) return false;
+  while (sumProducts(lag) <= limit) if (++lag > MAX_REPEAT_BIN_COUNT) return false;
+  return true;
+}
+
+/** The part of `roughnessM` that does not average out. Terrain inflates it, so the lowest estimate counts. */
+function measureDriftM(parts, roughnessM) {
+  if (roughnessM <= CLEAN_ROUGHNESS_M || isPeriodic(parts)) return 0;
+  const estimatesM = COARSE_SCALES.map(({ width, driftRatio }) => {
+    const excess = (measureRoughnessM(parts, width) ?? Infinity) ** 2 - roughnessM ** 2 / width;
+    return Math.sqrt(Math.max(0, excess) / (driftRatio ** 2 - 1 / width));
+  });
+  return Math.min(roughnessM, ...estimatesM);
+}
+
 /**
  * The smoothing radius and reversal threshold for `eleM`, whose unbroken `parts` are bins
  * `{times, elevationsM}`. Smoothing removes uncorrelated noise, so only drift raises the threshold.
  */
 export function chooseElevationFilter(parts, eleM) {
   const roughnessM = measureNoiseM(parts, eleM);
-  const coarseRoughnessM = measureRoughnessM(parts, COARSE_BIN_COUNT) ?? Infinity;
-  const driftM = Math.min(roughnessM, coarseRoughnessM / COARSE_DRIFT_RATIO);
-  const radiusS = SMOOTHING_S_PER_ROUGHNESS_M * (roughnessM - CLEAN_ROUGHNESS_M);
+  const driftM = measureDriftM(parts, roughnessM);
+  const radiusS = Math.max(
+    SMOOTHING_S_PER_DRIFT_M * (driftM - CLEAN_ROUGHNESS_M) - BIN_DURATION_S,
+    (BIN_DURATION_S / 2) * ((roughnessM / SMOOTHED_ROUGHNESS_M) ** 2 - 1),
+  );
   const reversalM =
     MIN_REVERSAL_M +
     REVERSAL_PER_CLEAN_ROUGHNESS * Math.min(roughnessM, CLEAN_ROUGHNESS_M) +

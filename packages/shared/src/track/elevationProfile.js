@@ -66,14 +66,20 @@ function removeLevelShifts({ times, elevationsM }, { minChange, maxRate }) {
 }
 
 function smoothElevations({ times, elevationsM }, radiusS) {
-  if (radiusS < BIN_DURATION_S) return elevationsM;
+  if (radiusS <= 0) return elevationsM;
+  // The next bin on either side counts in part, so that a small change of radius changes little.
+  const getEdgeWeight = offsetS => Math.max(0, 1 - (offsetS - radiusS) / BIN_DURATION_S) || 0;
   let startIndex = 0;
   let endIndex = 0;
   let sumM = 0;
   return times.map(timeS => {
     while (times[endIndex] <= timeS + radiusS) sumM += elevationsM[endIndex++];
     while (times[startIndex] < timeS - radiusS) sumM -= elevationsM[startIndex++];
-    return sumM / (endIndex - startIndex);
+    const startWeight = getEdgeWeight(timeS - times[startIndex - 1]);
+    const endWeight = getEdgeWeight(times[endIndex] - timeS);
+    const edgeSumM =
+      startWeight * (elevationsM[startIndex - 1] ?? 0) + endWeight * (elevationsM[endIndex] ?? 0);
+    return (sumM + edgeSumM) / (endIndex - startIndex + startWeight + endWeight);
   });
 }
 

@@ -1,20 +1,90 @@
-import { wrapLongitude } from '../../calc/geo.js';
+import { computeDistanceM, wrapLongitude } from '../../calc/geo.js';
 import { SERIES_DEFINITIONS } from '../../constants/series.js';
 import { isFootSport } from '../../constants/sports.js';
-import { normalizeColumn } from '../normalizeSeries.js';
+import { MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
 import { findPositionOutliers } from './positionOutliers.js';
 import { findStationaryDrift } from './stationaryDrift.js';
 
+// The steps between the jumps are the athlete's if the jumps then need at most this multiple of their speed.
+const MAX_SKIPPED_SPEED_RATIO = 2;
+// A longer excursion can hide a stop or several turns.
+const MAX_CURVED_S = 45;
+const VELOCITY_SPAN_S = 5;
+const MAX_EXTRAPOLATED_S = 5;
+
+const { scale: DEGREE_SCALE } = SERIES_DEFINITIONS.lon;
+const roundDegrees = degrees => Math.round(wrapLongitude(degrees) * DEGREE_SCALE) / DEGREE_SCALE;
+
+/** Whether the points of an excursion follow the athlete at an offset. */
+function isDisplacedPath({ t, lat, lon }, stepsM, { startIndex, endIndex, jumpIndexes }) {
+  const skipped = { lat: 0, lon: 0, durationS: 0 };
+  let keptM = 0;
+  for (let index = startIndex + 1, previousIndex = startIndex; index <= endIndex; index++) {
+    if (Number.isNaN(stepsM[index])) continue;
+    if (jumpIndexes.includes(index)) {
+      skipped.lat += lat[index] - lat[previousIndex];
+      skipped.lon += wrapLongitude(lon[index] - lon[previousIndex]);
+      skipped.durationS += t[index] - t[previousIndex];
+    } else keptM += stepsM[index];
+    previousIndex = index;
+  }
+  const keptS = t[endIndex] - t[startIndex] - skipped.durationS;
+  const skippedM = computeDistanceM(lat[startIndex], 0, lat[startIndex] + skipped.lat, skipped.lon);
+  const reachM = MIN_JUMP_M + (MAX_SKIPPED_SPEED_RATIO * keptM * skipped.durationS) / keptS;
+  return keptM > 0 && keptS >= skipped.durationS && skippedM <= reachM;
+}
+
+/** `[lat, lon]` in degrees a second, before `index` in `direction` -1 and after it in 1; null if unknown. */
+function measureVelocity({ t, lat, lon, sport }, index, direction) {
+  let otherIndex = index + direction;
+  while (Math.abs(t[otherIndex] - t[index]) < VELOCITY_SPAN_S || Number.isNaN(lat[otherIndex])) {
+    otherIndex += direction;
+  }
+  const intervalS = t[otherIndex] - t[index];
+  const distanceM = computeDistanceM(lat[index], lon[index], lat[otherIndex], lon[otherIndex]);
+  if (!(distanceM < MIN_JUMP_SPEEDS_MPS[sport] * Math.abs(intervalS))) return null;
+  return [lat, lon].map(degrees => wrapLongitude(degrees[otherIndex] - degrees[index]) / intervalS);
+}
+
+/** Continues the path from `index` over the wrong fix next to it, if that is the only one at its end. */
+function extendPath(track, index, direction) {
+  const { t, lat, lon } = track;
+  const edgeIndex = index + direction;
+  const intervalS = t[edgeIndex] - t[index];
+  const isBrief =
+    [0, t.length - 1].includes(edgeIndex) && Math.abs(intervalS) <= MAX_EXTRAPOLATED_S;
+  const velocity = isBrief && measureVelocity(track, index, -direction);
+  if (!velocity) return;
+  [lat, lon].forEach((degrees, axis) => {
+    degrees[edgeIndex] = roundDegrees(degrees[index] + velocity[axis] * intervalS);
+  });
+}
+
+/** Turns a straight stretch into the cubic curve that has the velocities of the path at its ends. */
+function bendPath(track, { startIndex, endIndex }) {
+  const { t, lat, lon } = track;
+  const durationS = t[endIndex] - t[startIndex];
+  const velocities = [measureVelocity(track, startIndex, -1), measureVelocity(track, endIndex, 1)];
+  if (durationS === 0 || durationS > MAX_CURVED_S || velocities.includes(null)) return;
+  [lat, lon].forEach((degrees, axis) => {
+    const change = wrapLongitude(degrees[endIndex] - degrees[startIndex]);
+    const [startExcess, endExcess] = velocities.map(
+      velocity => velocity[axis] * durationS - change,
+    );
+    for (let index = startIndex + 1; index < endIndex; index++) {
+      const fraction = (t[index] - t[startIndex]) / durationS;
+      const excess = (1 - fraction) * startExcess - fraction * endExcess;
+      degrees[index] = roundDegrees(degrees[index] + fraction * (1 - fraction) * excess);
+    }
+  });
+}
+
 /**
- * Rebuilds one coordinate of the points between `startIndex` and `endIndex` without the steps to
- * `jumpIndexes`, or without any step. A path that was only displaced keeps its shape.
+ * Rebuilds one coordinate of the points between `startIndex` and `endIndex`: with `hasShape` without
+ * the steps to `jumpIndexes`, and else as a straight line.
  */
-function rejoinPath({ t, stepsM }, degrees, { startIndex, endIndex, jumpIndexes }) {
+function rejoinPath(t, degrees, { startIndex, endIndex, jumpIndexes, hasShape }) {
   const skippedIndexes = new Set(jumpIndexes);
-  const hasShape =
-    jumpIndexes &&
-    stepsM.subarray(startIndex + 1, endIndex + 1).filter(stepM => stepM > 0).length >
-      jumpIndexes.length;
   const offsets = new Float64Array(endIndex - startIndex + 1).fill(NaN);
   const skippedTimesS = offsets.slice();
   let offset = 0;
@@ -32,7 +102,7 @@ function rejoinPath({ t, stepsM }, degrees, { startIndex, endIndex, jumpIndexes 
   const remainder = wrapLongitude(degrees[endIndex] - degrees[startIndex]) - offset;
   for (let position = 1; position < offsets.length - 1; position++) {
     const travelled = offsets[position] + (remainder * skippedTimesS[position]) / (skippedS || 1);
-    degrees[startIndex + position] = wrapLongitude(degrees[startIndex] + travelled);
+    degrees[startIndex + position] = roundDegrees(degrees[startIndex] + travelled);
   }
 }
 
@@ -43,13 +113,16 @@ export function cleanPositions(series, stepsM, sport) {
   const isDriftCounted = !series.distM && (isFootSport(sport) || sport === 'ride');
   const ranges = [...(isDriftCounted ? findStationaryDrift(series, stepsM) : []), ...excursions];
   if (ranges.length === 0 && endIndex - startIndex === stepsM.length) return null;
-  function cleanCoordinate(name) {
-    const degrees = series[name].slice();
-    for (const range of ranges) {
-      rejoinPath({ t: series.t, stepsM }, degrees, range);
-      normalizeColumn(degrees.subarray(range.startIndex, range.endIndex), SERIES_DEFINITIONS.lon);
-    }
+  const { t } = series;
+  for (const range of excursions) range.hasShape = isDisplacedPath(series, stepsM, range);
+  const [lat, lon] = [series.lat, series.lon].map(sourceDegrees => {
+    const degrees = sourceDegrees.slice();
+    for (const range of ranges) rejoinPath(t, degrees, range);
     return degrees.fill(NaN, 0, startIndex).fill(NaN, endIndex);
-  }
-  return { lat: cleanCoordinate('lat'), lon: cleanCoordinate('lon') };
+  });
+  const track = { t, lat, lon, sport };
+  for (const range of excursions) if (!range.hasShape) bendPath(track, range);
+  extendPath(track, startIndex, -1);
+  extendPath(track, endIndex - 1, 1);
+  return { lat, lon };
 }

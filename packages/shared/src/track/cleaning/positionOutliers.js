@@ -96,6 +96,7 @@ function countExcursionJumps({ t, lat, lon }, jumps, sport) {
   const metresPerLongitude = getMetresPerLongitude(lat[first.startIndex]);
   const sum = { northM: 0, eastM: 0, lengthM: 0, durationS: 0, reachM: MIN_WRONG_FIX_OFFSET_M };
   let doubtfulCount = 0;
+  let reachableCount = 0;
   for (const [position, jump] of jumps.entries()) {
     const { startIndex, endIndex, lengthM, durationS, pathM, isDoubtful } = jump;
     sum.northM += (lat[endIndex] - lat[startIndex]) * METRES_PER_DEGREE;
@@ -107,11 +108,14 @@ function countExcursionJumps({ t, lat, lon }, jumps, sport) {
     if (isDoubtful) doubtfulCount++;
     const spanS = t[endIndex] - t[first.indexes[0]];
     if (doubtfulCount > 1 || sum.durationS > MAX_EXCURSION_JUMP_S || spanS > MAX_EXCURSION_S) break;
-    const maxOffsetM = Math.min(sum.reachM, MAX_RETURN_FRACTION * sum.lengthM);
+    const offsetM = Math.hypot(sum.northM, sum.eastM);
     const isRelated = pathM - first.pathM <= MAX_PATH_PER_JUMP_LENGTH * first.lengthM;
-    if (isRelated && Math.hypot(sum.northM, sum.eastM) < maxOffsetM) return position + 1;
+    if (!isRelated || offsetM >= MAX_RETURN_FRACTION * sum.lengthM) continue;
+    if (offsetM < sum.reachM) return position + 1;
+    // Wrong fixes that scatter around one spot do not follow the athlete, who goes on meanwhile.
+    if (offsetM < MIN_JUMP_SPEEDS_MPS[sport] * spanS) reachableCount ||= position + 1;
   }
-  return 0;
+  return reachableCount;
 }
 
 /**

@@ -12,6 +12,7 @@ const PROVEN_POWER_RATIO = 1.2;
 const MAX_SPARSE_SPRINT_W = 1500;
 const MAX_SAMPLE_W = getMaxPowerW(4);
 const MAX_IMPOSSIBLE_SAMPLE_FRACTION = 0.25;
+const MAX_FAULT_INTERVAL_S = 30;
 
 /** Each run of samples of MIN_SURGE_W or more. Missing samples do not end one. */
 function listSurges(t, powerW) {
@@ -51,13 +52,31 @@ const isAbrupt = ({ spanS, intervalS, peakW, neighbourW }) =>
   peakW > SPIKE_NEIGHBOUR_RATIO * neighbourW + SPIKE_MARGIN_W &&
   (intervalS <= MAX_SPIKE_S || peakW > MAX_SPARSE_SPRINT_W);
 
+/** The impossible `surges`, and those that follow closely on each other around a lasting one. */
+function selectFaultySurges(t, surges) {
+  const clusters = [];
+  surges.forEach((surge, index) => {
+    const intervalS = t[surge.startIndex] - t[surges[index - 1]?.endIndex - 1];
+    if (intervalS <= MAX_FAULT_INTERVAL_S) clusters.at(-1).push(surge);
+    else clusters.push([surge]);
+  });
+  const isLastingFault = surge => isImpossible(surge) && surge.spanS > MAX_SPIKE_S;
+  return new Set(
+    clusters.flatMap(cluster =>
+      cluster.some(isLastingFault) ? cluster : cluster.filter(isImpossible),
+    ),
+  );
+}
+
 /** The `{startIndex, endIndex}` of spikes, and of surges that no human can hold for their duration. */
 export function findPowerSpikes(t, powerW) {
-  const [impossibleSurges, surges] = partition(listSurges(t, powerW), isImpossible);
+  const allSurges = listSurges(t, powerW);
+  const faultySurges = selectFaultySurges(t, allSurges);
+  const surges = allSurges.filter(surge => !faultySurges.has(surge));
   const [abruptSurges, sprints] = partition(surges, isAbrupt);
   const provenW = sprints.reduce((maxW, { meanW }) => Math.max(maxW, meanW), 0);
   return [
-    ...impossibleSurges,
+    ...faultySurges,
     ...abruptSurges.filter(({ peakW }) => peakW > PROVEN_POWER_RATIO * provenW),
     ...surges
       .flatMap(({ impossibleIndexes }) => impossibleIndexes)

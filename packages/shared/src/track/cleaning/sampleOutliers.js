@@ -1,4 +1,5 @@
 // Each function lists faulty samples of one column as `{startIndex, endIndex}`, the end exclusive.
+import { mean } from 'es-toolkit/math';
 
 // Jumps have returned to the series' level once their sum is less than this share of the first.
 const MAX_RETURN_FRACTION = 0.5;
@@ -12,6 +13,9 @@ const MAX_LIVE_RUN_LENGTH = 10;
 const MAX_COUNTED_RUN_LENGTH = 40;
 const MAX_EDGE_FRACTION = 0.1;
 const LEVEL_SAMPLE_COUNT = 150;
+// A peak has faded once less than this share of its jump is left.
+const FADED_PEAK_FRACTION = 0.25;
+const MAX_PEAK_S = 600;
 
 function listJumps(t, values, { minChange, maxRate }) {
   const jumps = [];
@@ -67,8 +71,35 @@ function leadsToLevel(values, { index, previousIndex }) {
 }
 
 /**
+ * The samples above `jump` that build up to it or fade after it, if they last up to `maxDurationS` or
+ * average over `maxSustainedValue`; else null.
+ */
+function findPeak(
+  { t, values },
+  { index, previousIndex, change },
+  { maxDurationS, maxSustainedValue },
+) {
+  const direction = Math.sign(change);
+  const peakIndex = direction > 0 ? index : previousIndex;
+  const fadedValue = values[peakIndex] - (1 - FADED_PEAK_FRACTION) * Math.abs(change);
+  const getSpanS = otherIndex => Math.abs(t[otherIndex] - t[peakIndex]);
+  let edgeIndex = peakIndex;
+  while (edgeIndex + direction in values && !(values[edgeIndex + direction] <= fadedValue)) {
+    edgeIndex += direction;
+    if (getSpanS(edgeIndex) > MAX_PEAK_S) return null;
+  }
+  const startIndex = Math.min(peakIndex, edgeIndex);
+  const endIndex = Math.max(peakIndex, edgeIndex) + 1;
+  const isFaulty =
+    getSpanS(edgeIndex) <= maxDurationS ||
+    mean(values.subarray(startIndex, endIndex).filter(Number.isFinite)) > maxSustainedValue;
+  return isFaulty ? { startIndex, endIndex } : null;
+}
+
+/**
  * Samples that jump away by more than `minChange + maxRate × seconds` and jump back within
  * `maxDurationS`, and up to `maxEdgeS` of samples that a jump separates from the rest at either end.
+ * With `maxSustainedValue`, also the peaks that have a jump on one side only.
  */
 export function findSpikes(t, values, limits) {
   const jumps = listUnusualJumps(t, values, limits);
@@ -88,6 +119,9 @@ export function findSpikes(t, values, limits) {
       position = returnPosition;
     } else if (t[lastIndex] - t[index] < maxEdgeS) {
       ranges.push({ startIndex: index, endIndex: values.length });
+    } else if (limits.maxSustainedValue) {
+      const peak = findPeak({ t, values }, jumps[position], limits);
+      if (peak) ranges.push(peak);
     }
   }
   return ranges;
@@ -102,7 +136,7 @@ function measureUsualRunLength(values) {
   for (let index = 0, { length } = values; index < length; index++) {
     const value = values[index];
     if (value === previous) runLength++;
-    else if (value === value) {
+    else if (value) {
       if (runLength <= MAX_LIVE_RUN_LENGTH) runCount++;
       sampleCount += runLength < MAX_COUNTED_RUN_LENGTH ? runLength : MAX_COUNTED_RUN_LENGTH;
       runLength = 1;
