@@ -6,6 +6,7 @@ import {
   listLimitDistancesM,
 } from '../calc/humanLimits.js';
 import { defineSteps } from '../steps.js';
+import { getMaxUsualIntervalS } from './usualInterval.js';
 
 const CHECKPOINTS_PER_WINDOW = 4;
 // A vehicle waits at lights and crawls in traffic between its impossible stretches.
@@ -15,10 +16,14 @@ const PLAUSIBLE_WINDOW_M = 1000;
 // plausible speed, the whole activity belongs to another sport.
 const MISLABELLED_DISTANCE_FRACTION = 0.15;
 const MISLABELLED_SPEED_FRACTION = 0.75;
+// So does one that is slow uphill, but has this many separate impossible stretches.
+const MISLABELLED_RANGE_COUNT = 3;
 // A vehicle's stretch includes the adjoining ones that exceed both this share of the sport's highest
 // plausible speed and this multiple of the athlete's own speed.
 const VEHICLE_SPEED_FRACTION = 0.5;
 const VEHICLE_SPEED_RATIO = 1.5;
+const MAX_CLIMB_SPEED_MPS = 0.8;
+const MAX_ACCELERATION_MPS2 = 6;
 
 /** The indexes of points that are at least `spacingM` apart, and of the last one. */
 function listCheckpoints(distM, spacingM) {
@@ -57,6 +62,39 @@ function listFastWindows({ t, distM, checkpoints, sport, profile }, windowM, lev
   return windows;
 }
 
+/** Whether most of the distance between two indexes lies in signal gaps or in sudden bursts. */
+function isUnreliable({ t, distM, sport }, startIndex, endIndex, maxIntervalS) {
+  const distanceM = distM[endIndex] - distM[startIndex];
+  // Rounded times cause bursts too, so they count only against an unlikely speed.
+  const isFast = distanceM > MAX_PLAUSIBLE_SPEED_MPS[sport] * (t[endIndex] - t[startIndex]);
+  let unreliableM = 0;
+  let previousMps = NaN;
+  for (let index = startIndex + 1; index <= endIndex; index++) {
+    const stepM = distM[index] - distM[index - 1];
+    const intervalS = Math.max(1, t[index] - t[index - 1]);
+    const isBurst = Math.abs(stepM / intervalS - previousMps) > MAX_ACCELERATION_MPS2 * intervalS;
+    if ((isFast && isBurst) || intervalS > maxIntervalS) unreliableM += stepM;
+    previousMps = stepM / intervalS;
+  }
+  return unreliableM > distanceM / 2;
+}
+
+/** The kilometres that are far faster than the athlete's others, and that a lift or a GPS fault explains. */
+function listAssistedWindows(track, profile) {
+  const { t, checkpoints, speedsMps } = track;
+  const medianMps = Float64Array.from(speedsMps).sort()[speedsMps.length >> 1];
+  const windows = listFastWindows(track, PLAUSIBLE_WINDOW_M, VEHICLE_SPEED_RATIO * medianMps);
+  const maxIntervalS = windows.length > 0 && getMaxUsualIntervalS(t);
+  return windows.filter(({ from, to }) => {
+    const [startS, endS] = [t[checkpoints[from]], t[checkpoints[to]]];
+    const ascentM = profile ? profile.getAscentM(endS) - profile.getAscentM(startS) : 0;
+    return (
+      ascentM > MAX_CLIMB_SPEED_MPS * (endS - startS) ||
+      isUnreliable(track, checkpoints[from], checkpoints[to], maxIntervalS)
+    );
+  });
+}
+
 /** Takes the stretches at up to `limitMps` off both ends of `range`, which a long window includes. */
 function narrowRange(range, speedsMps, limitMps) {
   let { from, to } = range;
@@ -78,11 +116,7 @@ function joinWindows({ t, checkpoints }, windows) {
 
 /** Moves the ends of `windowRanges` to those of their journeys, or of the whole track. */
 function fitRanges(track, windowRanges) {
-  const { t, distM, checkpoints, sport } = track;
-  const speedsMps = checkpoints.slice(1).map((endIndex, from) => {
-    const startIndex = checkpoints[from];
-    return (distM[endIndex] - distM[startIndex]) / (t[endIndex] - t[startIndex]);
-  });
+  const { speedsMps, sport } = track;
   const plausibleMps = MAX_PLAUSIBLE_SPEED_MPS[sport];
   const ranges = windowRanges.map(range => narrowRange(range, speedsMps, plausibleMps));
   const ownSpeedsMps = Float64Array.from(speedsMps);
@@ -91,7 +125,8 @@ function fitRanges(track, windowRanges) {
   const medianMps = ownSpeedsMps.sort()[ownCount >> 1];
   const isMislabelled =
     ownCount <= (1 - MISLABELLED_DISTANCE_FRACTION) * speedsMps.length &&
-    !(medianMps < MISLABELLED_SPEED_FRACTION * plausibleMps);
+    (ranges.length >= MISLABELLED_RANGE_COUNT ||
+      !(medianMps < MISLABELLED_SPEED_FRACTION * plausibleMps));
   if (isMislabelled) return [{ from: 0, to: speedsMps.length }];
   const limitMps = Math.max(VEHICLE_SPEED_FRACTION * plausibleMps, VEHICLE_SPEED_RATIO * medianMps);
   for (const range of ranges) {
@@ -111,15 +146,25 @@ export const findImpossibleRanges = defineSteps(function* ({ t, distM }, sport, 
   const checkpoints = listCheckpoints(distM, windowsM[0] / CHECKPOINTS_PER_WINDOW);
   // A constant elevation says nothing about the grade, which matters only on wheels.
   const hasGrades = sport === 'ride' && profile?.times.length > 1;
-  const track = { t, distM, checkpoints, sport, profile: hasGrades ? profile : null };
+  const speedsMps = checkpoints.slice(1).map((endIndex, from) => {
+    const startIndex = checkpoints[from];
+    return (distM[endIndex] - distM[startIndex]) / (t[endIndex] - t[startIndex]);
+  });
+  const track = { t, distM, checkpoints, speedsMps, sport, profile: hasGrades ? profile : null };
   let windows = [];
   for (const windowM of windowsM) {
     windows = windows.concat(listFastWindows(track, windowM, getMaxLevelSpeedMps(sport, windowM)));
     yield;
   }
-  if (windows.length === 0) return [];
-  // Once a vehicle is involved, it also explains the stretches that only a champion could do.
-  const suspectWindows = listFastWindows(track, PLAUSIBLE_WINDOW_M, MAX_PLAUSIBLE_SPEED_MPS[sport]);
-  const ranges = fitRanges(track, joinWindows(track, [...windows, ...suspectWindows]));
+  if (windows.length > 0) {
+    // Once a vehicle is involved, it also explains the stretches that only a champion could do.
+    const suspectWindows = listFastWindows(
+      track,
+      PLAUSIBLE_WINDOW_M,
+      MAX_PLAUSIBLE_SPEED_MPS[sport],
+    );
+    windows = fitRanges(track, joinWindows(track, [...windows, ...suspectWindows]));
+  }
+  const ranges = joinWindows(track, [...windows, ...listAssistedWindows(track, profile)]);
   return ranges.map(({ from, to }) => ({ startS: t[checkpoints[from]], endS: t[checkpoints[to]] }));
 });

@@ -127,6 +127,22 @@ export function findSpikes(t, values, limits) {
   return ranges;
 }
 
+/** Samples below `minValue`, and the runs over `margin` above the mean that exceed `maxValue`. */
+export function findExtremes(values, { minValue, maxValue, margin }) {
+  const ranges = [];
+  let level = null;
+  for (let index = 0, { length } = values; index < length; index++) {
+    if (values[index] < minValue) ranges.push({ startIndex: index, endIndex: index + 1 });
+    if (!(values[index] > maxValue)) continue;
+    level ??= mean(values.filter(Number.isFinite)) + margin;
+    let startIndex = index;
+    while (values[startIndex - 1] > level) startIndex--;
+    while (values[index] > level) index++;
+    if (index > startIndex) ranges.push({ startIndex, endIndex: index });
+  }
+  return ranges;
+}
+
 /** The mean number of samples for which a live value lasts; Infinity if the series is not live. */
 function measureUsualRunLength(values) {
   let runCount = 0;

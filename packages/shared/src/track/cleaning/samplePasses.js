@@ -1,8 +1,9 @@
+import { once } from 'es-toolkit/function';
 import { mean, sumBy } from 'es-toolkit/math';
 import { SERIES_DEFINITIONS } from '../../constants/series.js';
 import { getElevationJumpLimits } from '../elevationProfile.js';
 import { findPowerSpikes } from './powerOutliers.js';
-import { findSpikes, findStuckRuns, findZeroDropouts } from './sampleOutliers.js';
+import { findExtremes, findSpikes, findStuckRuns, findZeroDropouts } from './sampleOutliers.js';
 
 const HR_SPIKE_LIMITS = {
   minChange: 22,
@@ -11,12 +12,15 @@ const HR_SPIKE_LIMITS = {
   maxEdgeS: 5,
   maxSustainedValue: 200,
 };
+const MIN_HR = 25;
+const HR_PEAK_LIMITS = { maxValue: 220, margin: 30 };
 const HR_STUCK_LIMITS = { minDurationS: 60, minLengthRatio: 40 };
 const POWER_STUCK_LIMITS = { minDurationS: 15, minLengthRatio: 14 };
 // A constant value needs less time to prove a fault if jumps separate it from its neighbours.
 const PLATEAU_LIMITS = { minDurationS: 15, minLengthRatio: 6 };
 const MIN_POWER_PLATEAU_W = 200;
 const MAX_IDLE_POWER_W = 10;
+const MAX_POWER_DRIFT_W = 3;
 // A trainer that holds the power does so for at least this share of a session, or this often.
 const MIN_CONTROLLED_FRACTION = 0.2;
 const MIN_CONTROLLED_RUN_COUNT = 3;
@@ -36,7 +40,10 @@ function measurePlateauHeight(values, { startIndex, endIndex }) {
 }
 
 function findStuckHr({ t, hr }) {
-  const isFaulty = run => Math.abs(measurePlateauHeight(hr, run)) > HR_SPIKE_LIMITS.minChange;
+  const isFar = difference => Math.abs(difference) > HR_SPIKE_LIMITS.minChange;
+  const getMeanHr = once(() => mean(hr.filter(Number.isFinite)));
+  const isFaulty = run =>
+    isFar(measurePlateauHeight(hr, run)) && isFar(hr[run.startIndex] - getMeanHr());
   return [
     ...findStuckRuns(t, hr, HR_STUCK_LIMITS),
     ...findStuckRuns(t, hr, { ...PLATEAU_LIMITS, isFaulty }),
@@ -46,7 +53,10 @@ function findStuckHr({ t, hr }) {
 function findStuckPower({ t, powerW, cadence }, { isIndoor }) {
   const runs = findStuckRuns(t, powerW, {
     ...POWER_STUCK_LIMITS,
-    isFaulty: ({ startIndex }) => powerW[startIndex] > MAX_IDLE_POWER_W,
+    // A watch's running power is constant at a steady pace, and then drifts on.
+    isFaulty: ({ startIndex, endIndex }) =>
+      powerW[startIndex] > MAX_IDLE_POWER_W &&
+      !(Math.abs(powerW[endIndex] - powerW[startIndex]) <= MAX_POWER_DRIFT_W),
   });
   const plateaus = findStuckRuns(t, powerW, {
     ...PLATEAU_LIMITS,
@@ -136,8 +146,10 @@ function fillElevationGaps({ t, eleM }, values, sport) {
  * result of the previous one, so that the edge of one fault is not taken for another.
  */
 export const SAMPLE_PASSES = [
+  ['hr', ({ hr }) => findExtremes(hr, { minValue: MIN_HR })],
   ['hr', findStuckHr],
   ['hr', ({ t, hr }) => findSpikes(t, hr, HR_SPIKE_LIMITS)],
+  ['hr', ({ hr }) => findExtremes(hr, HR_PEAK_LIMITS)],
   ['powerW', findStuckPower, fillPowerGaps],
   ['powerW', ({ t, powerW }) => findPowerSpikes(t, powerW), fillPowerGaps],
   ['eleM', findElevationSpikes, fillElevationGaps],
