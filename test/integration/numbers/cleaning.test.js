@@ -77,6 +77,26 @@ describe('cleaning', () => {
     expect(bests).toMatchObject({ '1min': closeTo(200, 0.2), '20min': 200 });
   });
 
+  it.each([
+    ['jumps away and drifts back', t => isDuring(t, 900, 40) * 10 * (940 - t)],
+    ['drifts away and jumps back', t => isDuring(t, 900, 40) * 10 * (t - 900)],
+    ['alternates with a wrong one', t => isDuring(t, 900, 20) * 300 * (t % 2)],
+    ['settles gradually', t => 800 * Math.exp(-t / 6)],
+  ])('leaves out a position that %s', (_, getEastM) => {
+    expect(derivePoints(2400, t => toPosition(3 * t, getEastM(t)))).toMatchObject({
+      distanceM: closeTo(7200, 80),
+      bests: { '1km': closeTo(333.3, 3) },
+    });
+  });
+
+  it('keeps a fast lap of a track that holds one jump', () => {
+    const getDistanceM = followStages([600, 2.5], [70, 400 / 70], [600, 2.5]);
+    const getAngle = t => getDistanceM(t) / 63.7;
+    const getPoint = t =>
+      toPosition(63.7 * Math.sin(getAngle(t)), 63.7 * Math.cos(getAngle(t)) + (t > 630 ? 70 : 0));
+    expect(derivePoints(1270, getPoint).distanceM).toEqual(closeTo(3400, 15));
+  });
+
   it('keeps a sprint and a winding descent', () => {
     const getDistanceM = followStages([200, 6], [3, 11], [3, 16], [200, 23], [200, 6]);
     const sprintW = [600, 1100, 1400, 1350, 1300, 1250, 1100, 800];

@@ -22,6 +22,9 @@ const MISLABELLED_RANGE_COUNT = 3;
 // plausible speed and this multiple of the athlete's own speed.
 const VEHICLE_SPEED_FRACTION = 0.5;
 const VEHICLE_SPEED_RATIO = 1.5;
+// Without elevations, a stretch is taken to descend by this height and this grade.
+const UNKNOWN_DROP_M = 70;
+const UNKNOWN_GRADE = 0.03;
 const MAX_CLIMB_SPEED_MPS = 0.8;
 const MAX_ACCELERATION_MPS2 = 6;
 
@@ -54,7 +57,7 @@ function listFastWindows({ t, distM, checkpoints, sport, profile }, windowM, lev
     if (speedMps <= levelSpeedMps) continue;
     const grade = profile
       ? (getDropM(t[endIndex]) - getDropM(t[startIndex])) / distanceM
-      : undefined;
+      : UNKNOWN_DROP_M / distanceM + UNKNOWN_GRADE;
     if (speedMps > addDescentSpeedMps(sport, levelSpeedMps, grade)) {
       windows.push({ from, to });
     }
@@ -63,34 +66,38 @@ function listFastWindows({ t, distM, checkpoints, sport, profile }, windowM, lev
 }
 
 /** Whether most of the distance between two indexes lies in signal gaps or in sudden bursts. */
-function isUnreliable({ t, distM, sport }, startIndex, endIndex, maxIntervalS) {
+function isUnreliable({ t, distM }, startIndex, endIndex, { maxIntervalS, countsBursts }) {
   const distanceM = distM[endIndex] - distM[startIndex];
-  // Rounded times cause bursts too, so they count only against an unlikely speed.
-  const isFast = distanceM > MAX_PLAUSIBLE_SPEED_MPS[sport] * (t[endIndex] - t[startIndex]);
   let unreliableM = 0;
   let previousMps = NaN;
   for (let index = startIndex + 1; index <= endIndex; index++) {
     const stepM = distM[index] - distM[index - 1];
     const intervalS = Math.max(1, t[index] - t[index - 1]);
     const isBurst = Math.abs(stepM / intervalS - previousMps) > MAX_ACCELERATION_MPS2 * intervalS;
-    if ((isFast && isBurst) || intervalS > maxIntervalS) unreliableM += stepM;
+    if ((countsBursts && isBurst) || intervalS > maxIntervalS) unreliableM += stepM;
     previousMps = stepM / intervalS;
   }
   return unreliableM > distanceM / 2;
 }
 
 /** The kilometres that are far faster than the athlete's others, and that a lift or a GPS fault explains. */
-function listAssistedWindows(track, profile) {
-  const { t, checkpoints, speedsMps } = track;
+function listAssistedWindows(track, unlikelyWindows) {
+  const { t, checkpoints, speedsMps, sport, profile } = track;
   const medianMps = Float64Array.from(speedsMps).sort()[speedsMps.length >> 1];
   const windows = listFastWindows(track, PLAUSIBLE_WINDOW_M, VEHICLE_SPEED_RATIO * medianMps);
   const maxIntervalS = windows.length > 0 && getMaxUsualIntervalS(t);
+  const unlikelyStarts = new Set(unlikelyWindows.map(({ from }) => from));
+  // Runners and riders descend faster than any lift.
+  const getClimbM = timeS =>
+    profile.getAscentM(timeS) + (['walk', 'hike'].includes(sport) ? profile.getDescentM(timeS) : 0);
   return windows.filter(({ from, to }) => {
     const [startS, endS] = [t[checkpoints[from]], t[checkpoints[to]]];
-    const ascentM = profile ? profile.getAscentM(endS) - profile.getAscentM(startS) : 0;
+    const climbM = profile ? getClimbM(endS) - getClimbM(startS) : 0;
+    // Rounded times cause bursts too, so they count only against an unlikely speed.
+    const rules = { maxIntervalS, countsBursts: unlikelyStarts.has(from) };
     return (
-      ascentM > MAX_CLIMB_SPEED_MPS * (endS - startS) ||
-      isUnreliable(track, checkpoints[from], checkpoints[to], maxIntervalS)
+      climbM > MAX_CLIMB_SPEED_MPS * (endS - startS) ||
+      isUnreliable(track, checkpoints[from], checkpoints[to], rules)
     );
   });
 }
@@ -144,27 +151,25 @@ export const findImpossibleRanges = defineSteps(function* ({ t, distM }, sport, 
   const windowsM = listLimitDistancesM(sport);
   if (!distM || windowsM.length === 0) return [];
   const checkpoints = listCheckpoints(distM, windowsM[0] / CHECKPOINTS_PER_WINDOW);
-  // A constant elevation says nothing about the grade, which matters only on wheels.
-  const hasGrades = sport === 'ride' && profile?.times.length > 1;
   const speedsMps = checkpoints.slice(1).map((endIndex, from) => {
     const startIndex = checkpoints[from];
     return (distM[endIndex] - distM[startIndex]) / (t[endIndex] - t[startIndex]);
   });
-  const track = { t, distM, checkpoints, speedsMps, sport, profile: hasGrades ? profile : null };
+  const track = { t, distM, checkpoints, speedsMps, sport, profile };
   let windows = [];
   for (const windowM of windowsM) {
     windows = windows.concat(listFastWindows(track, windowM, getMaxLevelSpeedMps(sport, windowM)));
     yield;
   }
+  const unlikelyWindows = listFastWindows(
+    track,
+    PLAUSIBLE_WINDOW_M,
+    MAX_PLAUSIBLE_SPEED_MPS[sport],
+  );
   if (windows.length > 0) {
     // Once a vehicle is involved, it also explains the stretches that only a champion could do.
-    const suspectWindows = listFastWindows(
-      track,
-      PLAUSIBLE_WINDOW_M,
-      MAX_PLAUSIBLE_SPEED_MPS[sport],
-    );
-    windows = fitRanges(track, joinWindows(track, [...windows, ...suspectWindows]));
+    windows = fitRanges(track, joinWindows(track, [...windows, ...unlikelyWindows]));
   }
-  const ranges = joinWindows(track, [...windows, ...listAssistedWindows(track, profile)]);
+  const ranges = joinWindows(track, [...windows, ...listAssistedWindows(track, unlikelyWindows)]);
   return ranges.map(({ from, to }) => ({ startS: t[checkpoints[from]], endS: t[checkpoints[to]] }));
 });

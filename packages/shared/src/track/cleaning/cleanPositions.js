@@ -1,7 +1,9 @@
 import { computeDistanceM, wrapLongitude } from '../../calc/geo.js';
 import { SERIES_DEFINITIONS } from '../../constants/series.js';
 import { isFootSport } from '../../constants/sports.js';
+import { computePositionSteps } from '../positionSteps.js';
 import { MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
+import { findPositionBursts } from './positionBursts.js';
 import { findPositionOutliers } from './positionOutliers.js';
 import { findStationaryDrift } from './stationaryDrift.js';
 
@@ -106,15 +108,13 @@ function rejoinPath(t, degrees, { startIndex, endIndex, jumpIndexes, hasShape })
   }
 }
 
-/** New `{lat, lon}` without excursions, wrong fixes at either end and drift; null if there are none. */
-export function cleanPositions(series, stepsM, sport) {
-  const { excursions, startIndex, endIndex } = findPositionOutliers(series, stepsM, sport);
-  // A device's own distance leaves drift out, and other sports do go to and fro in a small area.
-  const isDriftCounted = !series.distM && (isFootSport(sport) || sport === 'ride');
-  const ranges = [...(isDriftCounted ? findStationaryDrift(series, stepsM) : []), ...excursions];
+/** New `{lat, lon}` without the outliers and the drift in `stops`; null if there are none. */
+function removeOutliers(series, stepsM, sport, { excursions, startIndex, endIndex, stops = [] }) {
+  const ranges = [...stops, ...excursions];
   if (ranges.length === 0 && endIndex - startIndex === stepsM.length) return null;
   const { t } = series;
-  for (const range of excursions) range.hasShape = isDisplacedPath(series, stepsM, range);
+  for (const range of excursions)
+    range.hasShape = range.jumpIndexes && isDisplacedPath(series, stepsM, range);
   const [lat, lon] = [series.lat, series.lon].map(sourceDegrees => {
     const degrees = sourceDegrees.slice();
     for (const range of ranges) rejoinPath(t, degrees, range);
@@ -125,4 +125,20 @@ export function cleanPositions(series, stepsM, sport) {
   extendPath(track, startIndex, -1);
   extendPath(track, endIndex - 1, 1);
   return { lat, lon };
+}
+
+/** New `{lat, lon}` without excursions, wrong fixes at either end and drift; null if there are none. */
+export function cleanPositions(series, stepsM, sport) {
+  // A device's own distance leaves drift out, and other sports do go to and fro in a small area.
+  const isDriftCounted = !series.distM && (isFootSport(sport) || sport === 'ride');
+  const positions = removeOutliers(series, stepsM, sport, {
+    ...findPositionOutliers(series, stepsM, sport),
+    stops: isDriftCounted ? findStationaryDrift(series, stepsM) : [],
+  });
+  const cleaned = [
+    { ...series, ...positions },
+    positions ? computePositionSteps(positions) : stepsM,
+    sport,
+  ];
+  return removeOutliers(...cleaned, findPositionBursts(...cleaned)) ?? positions;
 }

@@ -47,8 +47,8 @@ const isImpossible = ({ meanW, spanS, indexes, impossibleIndexes }) =>
   meanW > getMaxPowerW(spanS) ||
   impossibleIndexes.length > MAX_IMPOSSIBLE_SAMPLE_FRACTION * indexes.length;
 
-const isAbrupt = ({ spanS, intervalS, peakW, neighbourW }) =>
-  spanS < MAX_SPIKE_S &&
+const isAbrupt = ({ spanS, intervalS, peakW, meanW, neighbourW }) =>
+  (spanS < MAX_SPIKE_S || (meanW === peakW && peakW > MAX_SPARSE_SPRINT_W)) &&
   peakW > SPIKE_NEIGHBOUR_RATIO * neighbourW + SPIKE_MARGIN_W &&
   (intervalS <= MAX_SPIKE_S || peakW > MAX_SPARSE_SPRINT_W);
 
