@@ -186,7 +186,7 @@ describe('efforts', () => {
       Array.from({ length: 310 }, (_, index) => buildPathDraft({ day: 2 + index, intervalS: 25 })),
     );
     await services.tasks.waitForJobs();
-    services.subscribe(event => event.kind === 'segmentSearch' && services.close());
+    services.subscribe(event => event.kind === 'segmentSearch' && queueMicrotask(services.close));
     const input = { activityId, name: 'Ramp', startS: 100, endS: 300 };
     const { id: segmentId } = await services.segments.createSegment(input);
     await services.tasks.waitForJobs();
