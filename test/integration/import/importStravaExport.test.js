@@ -251,3 +251,14 @@ describe('activities.csv', () => {
     expect(importedCount).toBe(expectedCount);
   });
 });
+
+it('refuses a translated table from which a column was deleted', async () => {
+  const { importContents } = await createImportHarness();
+  const csv = `Id,Fecha,Nombre,Tipo,Tiempo,Distancia,Pulso,Esfuerzo,Trayecto,Nota,Equipo,Archivo,Peso,Bici,Tiempo,En movimiento,Distancia
+1,"3 may 2026, 7:00:00",Parque,Carrera,1800,5,,,false,,,activities/1.gpx,,,1800,1800,5000
+`;
+  expect(await importContents({ 'activities.csv': csv })).toMatchObject({
+    importedCount: 0,
+    failedCount: 1,
+  });
+});

@@ -51,10 +51,7 @@ export const FITBIT_READING_SOURCES = [
     /(^|\/)sleep-[\d-]+\.json$/i,
     z.object({ dateOfSleep: z.string(), endTime: optionalText, minutesAsleep: numberSchema }),
     ({ dateOfSleep, endTime, minutesAsleep }) =>
-      buildSleepReading(
-        parseFitbitDate(endTime || dateOfSleep),
-        minutesAsleep * SECONDS_PER_MINUTE,
-      ),
+      buildSleepReading(parseDateText(endTime || dateOfSleep), minutesAsleep * SECONDS_PER_MINUTE),
   ),
   defineColumnReadings(/(^|\/)weight[\d_-]*\.csv$/i, 'weight', 'weight grams', {
     ...KILOGRAMS_BY_UNIT,

@@ -34,6 +34,13 @@ const DETAIL_NAMES_BY_OFFSET = {
   31: 'perceived exertion',
   83: 'competition',
 };
+// Where the names before Filename occur again, in any language.
+const REPEAT_OFFSETS_BY_NAME = {
+  'elapsed time': 3,
+  distance: 5,
+  'max heart rate': 18,
+  'relative effort': 25,
+};
 const MIN_WHOLE_COLUMN_COUNT = 40;
 const TEMPERATURE_OFFSET_FROM_SECOND_COMMUTE = 6;
 
@@ -54,6 +61,13 @@ function hasRepeatedNames(names, filenameIndex) {
 function listLayoutNames(names, filenameIndex) {
   const middleNames = MIDDLE_NAMES_BY_INDEX[filenameIndex];
   const layoutNames = [...LEADING_NAMES, ...middleNames, 'activity gear', 'filename'];
+  const hasShiftedColumns = Object.entries(REPEAT_OFFSETS_BY_NAME).some(([name, offset]) => {
+    const headerName = names[layoutNames.indexOf(name)];
+    return (
+      headerName && ![-1, filenameIndex + offset].includes(names.indexOf(headerName, filenameIndex))
+    );
+  });
+  if (hasShiftedColumns) return [];
   if (!hasRepeatedNames(names, filenameIndex)) return layoutNames;
   // In a table that has been cut short, any further column is the user's own.
   const isWhole = names.length >= MIN_WHOLE_COLUMN_COUNT;

@@ -18,7 +18,7 @@ const joinWords = (...words) =>
     .join(' ')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
-const toAlias = name => joinWords(name).normalize('NFKC').toLowerCase();
+const toAlias = name => joinWords(name).normalize('NFKC').toLowerCase().replace(/\.$/, '');
 
 function getGearColumnNames(names) {
   const shortNames = names.map(name => name.replace(/^(shoe|bike) /, ''));
