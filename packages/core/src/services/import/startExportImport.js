@@ -8,8 +8,12 @@ import {
 import { getFileTotals } from '@lapwing/shared/archives/listedCorrections.js';
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { MAX_TITLE_LENGTH } from '@lapwing/shared/constants/limits.js';
+import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { isCancellation } from './createImportRun.js';
 import { saveDefaults, saveEquipment, saveReadings } from './saveExportData.js';
+
+// Unpacking and parsing one part of an entry can itself take 25 ms without a JIT.
+const ENTRY_SLICE_DURATION_MS = 12;
 
 /**
  * Reads the account exports among `entries` and stores their equipment. Pass each activity file that
@@ -20,8 +24,9 @@ export async function startExportImport(dependencies, run, entries) {
   const { getUtcOffsetS } = dependencies.clock;
   const { yieldIfDue, catchFailure } = run;
   const initialLineCount = run.files.length;
+  const yieldEntrySlice = createTimeSlicer(ENTRY_SLICE_DURATION_MS);
   const contents = await readAccountExports(
-    entries.map(entry => ({ ...entry, yieldIfDue })),
+    entries.map(entry => ({ ...entry, yieldIfDue: () => yieldEntrySlice().then(yieldIfDue) })),
     { catchFailure, yieldIfDue, getUtcOffsetS },
   );
   const { listings, equipment, readingsByMonth } = contents;
