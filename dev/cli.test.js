@@ -1,8 +1,9 @@
 import { buildFileActivity, buildGpx } from '@lapwing/test/support/activityFiles.js';
 import { buildZip } from '@lapwing/test/support/buildZip.js';
+import { getSampleLibrary } from '@lapwing/test/support/faults/damagedLibrary.js';
 import { createTemporaryDirectory, deleteDirectory } from '@lapwing/test/support/startTestHost.js';
 import { execFile } from 'node:child_process';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
@@ -11,12 +12,18 @@ const WORKOUT_TCX =
   '<TrainingCenterDatabase><Workouts><Workout><Name>Hills</Name><Step></Step></Workout></Workouts></TrainingCenterDatabase>';
 
 test('import expands directories and reports missing paths, and call reads the result', async () => {
+async function createCli() {
   const cwd = await createTemporaryDirectory();
   onTestFinished(() => deleteDirectory(cwd));
   async function runCli(...args) {
     const nodeArgs = [join(import.meta.dirname, 'cli.js'), '--database', 'lapwing.db', ...args];
     return JSON.parse((await promisify(execFile)(process.execPath, nodeArgs, { cwd })).stdout);
   }
+  return { cwd, runCli };
+}
+
+test('import expands directories and reports missing paths, and call reads the result', async () => {
+  const { cwd, runCli } = await createCli();
   const runPath = join('runs', '2026', 'RUN.GPX');
   await mkdir(join(cwd, runPath, '..'), { recursive: true });
   await writeFile(join(cwd, runPath), buildGpx(buildFileActivity()));
@@ -52,4 +59,20 @@ test('import expands directories and reports missing paths, and call reads the r
   });
   const storedActivity = await runCli('call', 'activities.getActivity', `"${activity.id}"`);
   expect(storedActivity).toMatchObject(activity);
+});
+
+test('a damaged file is explained and left as it is, until recover sets it aside', async () => {
+  const { cwd, runCli } = await createCli();
+  const path = join(cwd, 'lapwing.db');
+  const { bytes, ids } = await getSampleLibrary();
+  const damagedBytes = Buffer.from(bytes).fill(0, 0, 100);
+  await writeFile(path, damagedBytes);
+
+  await expect(runCli('call', 'list.getSummary')).rejects.toThrow('recover --database lapwing.db');
+  expect(await runCli('recover')).toEqual({
+    damagedFileName: 'lapwing.db.damaged-1',
+    activityCount: ids.length,
+    skippedItems: [],
+  });
+  expect(damagedBytes.equals(await readFile(`${path}.damaged-1`))).toBe(true);
 });

@@ -10,6 +10,7 @@ import { createWatchFeature } from './features/watch/index.js';
 import { DemoDataSection } from './panel/DemoDataSection.jsx';
 import { DeviceSection } from './panel/DeviceSection.jsx';
 import { ImportSection } from './panel/ImportSection.jsx';
+import { StorageSection } from './panel/StorageSection.jsx';
 
 // Each factory receives the adapters of those before it. createRecordFeature provides the clock.
 const FEATURE_FACTORIES = [
@@ -35,6 +36,7 @@ export async function createDependencies({ onWaitingForLock, reportUpgradeProgre
   panelSections.push(
     { title: 'Other apps', Component: ImportSection },
     { title: 'Device', Component: DeviceSection },
+    { title: 'Storage', Component: StorageSection },
   );
   const services = await createServices({ ...coreAdapters, reportUpgradeProgress }, [
     createDevelopmentServices,

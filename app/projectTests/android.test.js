@@ -172,3 +172,12 @@ it('transfers the database to a new phone and keeps it out of cloud backups', ()
   expect(rules['device-transfer'][0].include).toEqual([databases]);
   expect(rules['cloud-backup'][0].exclude).toContainEqual(databases);
 });
+
+it("replaces SQLite's default error handler, which deletes a damaged database", () => {
+  const source = readAppFile(
+    '../node_modules/react-native-sqlite-storage/platforms/android/src/main/java/org/pgsqlite/SQLitePlugin.java',
+  );
+  expect(source.match(/SQLiteDatabase\.open\w*Database\([^;]*/g)).toEqual([
+    expect.stringContaining('corruptDatabase -> FLog.e('),
+  ]);
+});

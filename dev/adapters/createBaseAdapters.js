@@ -1,4 +1,5 @@
 import { createPlaceLookup } from '@lapwing/app/src/native/network/createPlaceLookup.js';
+import { createLibraryFile } from '@lapwing/core/db/createLibraryFile.js';
 import { createLocale } from '@lapwing/desktop/window/adapters/createLocale.js';
 import { createShareSheet } from '@lapwing/desktop/window/adapters/createShareSheet.js';
 import { datePicker } from '@lapwing/desktop/window/adapters/datePicker.jsx';
@@ -8,7 +9,7 @@ import { createFakeFileSystem } from '@lapwing/test/fakes/createFakeFileSystem.j
 import { createFakeIncomingFiles } from '@lapwing/test/fakes/createFakeIncomingFiles.js';
 import { createFakeNetworkMonitor } from '@lapwing/test/fakes/createFakeNetworkMonitor.js';
 import { createFakeSecureStore } from '@lapwing/test/fakes/createFakeSecureStore.js';
-import { createDatabase } from './createDatabase.js';
+import { createDatabaseFiles } from './createDatabaseFiles.js';
 import { createFilePicker } from './createFilePicker.js';
 import { createOpfsBlobStore } from './createOpfsBlobStore.js';
 import { mapAssets } from './mapAssets.js';
@@ -24,15 +25,15 @@ const keyValueStorage = {
  * tab has the database open; the result then resolves after that tab closes.
  */
 export async function createBaseAdapters({ onWaitingForLock } = {}) {
-  const [database, persistedBlobs] = await Promise.all([
-    createDatabase({ onWaitingForLock }),
-    createOpfsBlobStore(),
-  ]);
-  const fileSystem = createFakeFileSystem(persistedBlobs);
+  const fileSystem = createFakeFileSystem(await createOpfsBlobStore('persisted'));
+  const databaseFiles = await createDatabaseFiles({ onWaitingForLock, fileSystem });
+  const libraryFile = createLibraryFile(databaseFiles);
   const locale = createLocale();
   return {
     coreAdapters: {
-      database,
+      database: libraryFile.database,
+      databaseFiles,
+      libraryFile,
       fileSystem,
       locale,
       secureStore: createFakeSecureStore(keyValueStorage),

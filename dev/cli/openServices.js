@@ -1,5 +1,6 @@
+import { createLibraryFile } from '@lapwing/core/db/createLibraryFile.js';
 import { createClock } from '@lapwing/desktop/adapters/createClock.js';
-import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
+import { createDatabaseFiles } from '@lapwing/desktop/adapters/createDatabaseFiles.js';
 import { createFileSystem } from '@lapwing/desktop/adapters/createFileSystem.js';
 import { createFakeBaseAdapters } from '@lapwing/test/fakes/createFakeBaseAdapters.js';
 import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
@@ -7,10 +8,14 @@ import { createSubscriberServices } from '../features/subscription/createSubscri
 
 /** The real services on a SQLite file and the real file system, as a subscriber. */
 export async function openServices(databasePath, adapterOverrides) {
-  const database = observeDatabase(createDatabase(databasePath));
+  const libraryFile = createLibraryFile(createDatabaseFiles(databasePath), {
+    recoversAtStart: false,
+  });
+  const database = observeDatabase(libraryFile.database);
   const services = await createSubscriberServices({
     ...createFakeBaseAdapters(),
     database,
+    libraryFile,
     clock: createClock(),
     fileSystem: createFileSystem(`${databasePath}-files`),
     ...adapterOverrides,
@@ -18,7 +23,7 @@ export async function openServices(databasePath, adapterOverrides) {
 
   async function closeServices() {
     await services.close();
-    database.close();
+    await database.close();
   }
 
   return { services, database, closeServices };

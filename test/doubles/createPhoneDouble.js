@@ -43,6 +43,7 @@ const createFileModule = RNFS => ({
   ...EMITTER_METHODS,
   RNFSCachesDirectoryPath: RNFS.CachesDirectoryPath,
   RNFSDocumentDirectoryPath: RNFS.DocumentDirectoryPath,
+  RNFSLibraryDirectoryPath: RNFS.LibraryDirectoryPath,
   read: (path, length, position) => RNFS.read(path, length, position, 'base64'),
   writeFile: (path, content) => RNFS.writeFile(path, content, 'base64'),
   appendFile: (path, content) => RNFS.appendFile(path, content, 'base64'),

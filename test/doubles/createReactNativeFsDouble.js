@@ -45,6 +45,7 @@ export function createReactNativeFsDouble(containerPath = '/App Data', entries =
     MainBundlePath: bundlePath,
     CachesDirectoryPath: `${containerPath}/Caches`,
     DocumentDirectoryPath: `${containerPath}/Documents`,
+    LibraryDirectoryPath: `${containerPath}/Library`,
     exists: async path => entries.has(toKey(path)),
     async stat(path) {
       if (!entries.has(toKey(path))) throw createError('ENSCOCOAERRORDOMAIN260', 'Datei fehlt');

@@ -69,6 +69,7 @@ function createConnection(sqlite) {
       invokeCallbacks(() => toResultSet(executeStatement(sql, params)), onSuccess, onError),
     sqlBatch: (batch, onSuccess, onError) =>
       invokeCallbacks(() => executeBatch(batch), onSuccess, onError),
+    close: (onSuccess, onError) => invokeCallbacks(() => void sqlite.close(), onSuccess, onError),
   };
 }
 
@@ -82,6 +83,26 @@ export function createSqliteStorageDouble() {
   return {
     openDatabase: (_options, onSuccess, onError) =>
       invokeCallbacks(() => createConnection(sqlite), onSuccess, onError),
+  };
+}
+
+/** The same over files in `directory`. Opening reads the schema, and hides the cause of a failure. */
+export function createSqliteFileDouble(directory) {
+  function openFile(name) {
+    let sqlite;
+    try {
+      sqlite = new Database(`${directory}/${name}`);
+      sqlite.pragma('journal_mode = WAL');
+      sqlite.exec('SELECT COUNT(*) FROM sqlite_master');
+      return createConnection(sqlite);
+    } catch {
+      sqlite?.close();
+      throw new Error('Could not open database');
+    }
+  }
+  return {
+    openDatabase: ({ name }, onSuccess, onError) =>
+      invokeCallbacks(() => openFile(name), onSuccess, onError),
   };
 }
 

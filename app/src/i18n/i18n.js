@@ -11,6 +11,7 @@ import importStrings from './en/import.json';
 import list from './en/list.json';
 import powerSaving from './en/powerSaving.json';
 import record from './en/record.json';
+import recovery from './en/recovery.json';
 import repair from './en/repair.json';
 import routes from './en/routes.json';
 import segments from './en/segments.json';
@@ -35,6 +36,7 @@ const en = {
   list,
   powerSaving,
   record,
+  recovery,
   repair,
   routes,
   segments,

@@ -1,14 +1,15 @@
+import { createLibraryFile } from '@lapwing/core/db/createLibraryFile.js';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import * as DocumentPicker from '@react-native-documents/picker';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import * as Keychain from 'react-native-keychain';
 import * as Localize from 'react-native-localize';
 import Share from 'react-native-share';
 import SQLite from 'react-native-sqlite-storage';
 import { setDeviceClock } from '../i18n/deviceTime.js';
-import { createDatabase } from './database/createDatabase.js';
+import { createDatabaseFiles } from './database/createDatabaseFiles.js';
 import { createAppStateMonitor } from './device/createAppStateMonitor.js';
 import { createClock } from './device/createClock.js';
 import { createLocale } from './device/createLocale.js';
@@ -24,17 +25,16 @@ import LapwingInbox from './specs/NativeLapwingInbox.js';
 
 /** The phone's adapters that belong to no single feature. */
 export async function createBaseAdapters() {
-  const [database, networkMonitor] = await Promise.all([
-    createDatabase(SQLite),
-    createNetworkMonitor(NetInfo),
-  ]);
+  const libraryFile = createLibraryFile(createDatabaseFiles({ SQLite, RNFS, Platform }));
+  const networkMonitor = await createNetworkMonitor(NetInfo);
   const fileCache = createFileCache(DocumentPicker, RNFS);
   const clock = createClock({ LapwingClock, Localize });
   setDeviceClock(clock);
   const locale = createLocale(Localize);
   return {
     coreAdapters: {
-      database,
+      database: libraryFile.database,
+      libraryFile,
       fileSystem: createFileSystem(RNFS, fileCache),
       clock,
       locale,

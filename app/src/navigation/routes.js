@@ -33,6 +33,7 @@ import { RecordScreen } from '../screens/Record/RecordScreen.jsx';
 import { SensorsScreen } from '../screens/Record/sensors/SensorsScreen.jsx';
 import { WheelSizeScreen } from '../screens/Record/sensors/WheelSizeScreen.jsx';
 import { RepairScreen } from '../screens/Repair/RepairScreen.jsx';
+import { RecoveryScreen } from '../screens/Recovery/RecoveryScreen.jsx';
 import { SameRouteScreen } from '../screens/SameRoute/SameRouteScreen.jsx';
 import { RenameRouteScreen } from '../screens/Routes/RenameRouteScreen.jsx';
 import { RouteDetailScreen } from '../screens/Routes/RouteDetailScreen.jsx';
@@ -117,6 +118,7 @@ export const FULL_SCREENS = {
   RenameRoute: RenameRouteScreen,
   ProfileEntry: ProfileEntryScreen,
   Repair: RepairScreen,
+  Recovery: RecoveryScreen,
   Restore: RestoreScreen,
   Watch: WatchScreen,
   WorkoutEditor: WorkoutEditorScreen,

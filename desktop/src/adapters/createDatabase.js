@@ -8,9 +8,14 @@ const PAGE_CACHE_KIB = 65_536;
 /** The `database` adapter on a SQLite file, or in memory for the path ":memory:". */
 export function createDatabase(filePath) {
   const connection = new Database(filePath);
-  connection.pragma('journal_mode = WAL');
-  connection.pragma('foreign_keys = ON');
-  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  try {
+    connection.pragma('journal_mode = WAL');
+    connection.pragma('foreign_keys = ON');
+    connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
   const statementsBySql = new Map();
 
   function prepareStatement(sql) {

@@ -1,6 +1,6 @@
 import { createJsonStorage } from './createJsonStorage.js';
 
-export async function createSecureStore(filePath) {
-  const { getItem, setItem, removeItem } = await createJsonStorage(filePath);
+export async function createSecureStore(filePath, onDamage) {
+  const { getItem, setItem, removeItem } = await createJsonStorage(filePath, onDamage);
   return { getSecret: getItem, setSecret: setItem, deleteSecret: removeItem };
 }

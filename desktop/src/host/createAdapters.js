@@ -21,23 +21,27 @@ const notificationService = {
 
 /** The core's adapters. The host is in the foreground while `hasWindow`. */
 export async function createAdapters({
-  database,
+  libraryFile,
   dataDirectory,
   syncOptions,
   serviceGateway,
   volumes,
   hasWindow,
   reportError,
+  reportWarning,
 }) {
   const fileSystem = createFileSystem(dataDirectory);
   const adapters = {
-    keyValueStorage: await createJsonStorage(join(dataDirectory, 'settings.json')),
-    secureStore: await createSecureStore(join(dataDirectory, 'secrets.json')),
+    keyValueStorage: await createJsonStorage(join(dataDirectory, 'settings.json'), reportWarning),
+    secureStore: await createSecureStore(join(dataDirectory, 'secrets.json'), message =>
+      reportWarning(`${message} Pair your phone and connect your services again.`),
+    ),
     appStateMonitor: { isForeground: hasWindow.getValue, subscribe: hasWindow.subscribe },
     ...createMapAssets(fileSystem),
     clock: createClock(),
-    database,
+    database: libraryFile.database,
     fileSystem,
+    libraryFile,
     locale: createHostLocale(),
     networkMonitor: createNetworkMonitor(syncOptions?.host),
     notificationService,

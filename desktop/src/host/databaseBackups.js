@@ -1,63 +1,142 @@
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 import { readSchemaVersion } from '@lapwing/core/db/migrate.js';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
+import { Mutex } from 'async-mutex';
+import { createDatabase } from '../adapters/createDatabase.js';
 import { OWNER_ONLY_DIRECTORY_MODE } from '../adapters/fileModes.js';
+import { verifyDatabase } from './verifyDatabase.js';
 
 const DAILY_BACKUP_COUNT = 5;
-const DAILY_BACKUP_PATTERN = /^daily-\d{4}-\d\d-\d\d\.db$/;
+// A `kept` backup is the last good one from before the library was damaged. It never expires.
+const DATED_NAME_PATTERN = /^(?:daily|kept)-(\d{4}-\d\d-\d\d)\.db$/;
+const VERSION_NAME_PATTERN = /^version-\d+\.db$/;
 const CHECK_INTERVAL_MS = 3_600_000;
 
-const createDirectory = directory =>
-  fs.mkdir(directory, { recursive: true, mode: OWNER_ONLY_DIRECTORY_MODE });
+// Null for a library without records. Every write to a record raises its `changeSeq`.
+const REVISION_SQL =
+  "SELECT (SELECT id FROM device) || ':' || MAX(changeSeq) AS revision FROM records";
 
-async function writeBackup(database, directory, fileName) {
-  await createDirectory(directory);
-  // An interrupted copy must not look like a backup.
-  const partialPath = join(directory, 'partial');
-  await fs.rm(partialPath, { force: true });
-  await database.copyToFile(partialPath);
-  await fs.rename(partialPath, join(directory, fileName));
-}
+const readRevision = async database => (await database.queryRows(REVISION_SQL))[0].revision;
+const getDate = name => DATED_NAME_PATTERN.exec(name)?.[1];
+const isIntact = path => verifyDatabase(path).then(() => true, ignoreDamage);
 
-/** Copies a database that is about to be migrated to `schemaVersion`. A new one is not copied. */
-export async function writeMigrationBackup(database, directory, schemaVersion) {
-  const storedVersion = await readSchemaVersion(database);
-  if (storedVersion === 0 || storedVersion >= schemaVersion) return;
-  await writeBackup(database, directory, `version-${storedVersion}.db`);
-}
-
-/** Writes the backup of the UTC day of `timeMs`, unless it exists, and deletes the oldest. */
-export async function writeDailyBackup(database, directory, timeMs) {
-  const fileName = `daily-${new Date(timeMs).toISOString().split('T')[0]}.db`;
-  await createDirectory(directory);
-  const otherNames = (await fs.readdir(directory)).filter(name => DAILY_BACKUP_PATTERN.test(name));
-  if (otherNames.includes(fileName)) return;
-  await writeBackup(database, directory, fileName);
-  const expiredNames = otherNames.sort().slice(0, 1 - DAILY_BACKUP_COUNT);
-  await Promise.all(expiredNames.map(name => fs.rm(join(directory, name))));
-}
-
-/** The `databaseBackups` adapter. From `start` to `stop` it writes a backup each day. */
-export function createDatabaseBackups({ database, clock, reportError }, directory) {
-  let lastBackup = Promise.resolve();
-  let timer = null;
-  function queueBackup() {
-    lastBackup = lastBackup
-      .then(() => writeDailyBackup(database, directory, clock.getTimeMs()))
-      .catch(reportError);
+async function hasRevision(path, revision) {
+  let backup;
+  try {
+    backup = createDatabase(path);
+    return (await readRevision(backup)) === revision;
+  } catch {
+    // It is damaged, or from before the table `records`.
+    return false;
+  } finally {
+    backup?.close();
   }
+}
+
+/**
+ * The `databaseBackups` adapter. From `start` to `stop` it verifies the library each day, and writes a
+ * backup if it is intact and has changed.
+ */
+export function createDatabaseBackups({ libraryFile, clock, reportError }, directory) {
+  const { database, isDamaged } = libraryFile;
+  const mutex = new Mutex();
+  const getPath = name => join(directory, name);
+  let verifiedDate = null;
+  let timer = null;
+
+  async function listNames() {
+    await fs.mkdir(directory, { recursive: true, mode: OWNER_ONLY_DIRECTORY_MODE });
+    return fs.readdir(directory);
+  }
+
+  /** The latest comes first. */
+  const listDatedNames = async () =>
+    (await listNames()).filter(getDate).sort((a, b) => getDate(b).localeCompare(getDate(a)));
+
+  /** An interrupted or refused copy must not look like a backup. */
+  async function writeBackup(name, verifyCopy) {
+    const partialPath = getPath('partial');
+    try {
+      await fs.rm(partialPath, { force: true });
+      await database.copyToFile(partialPath);
+      await verifyCopy?.(partialPath);
+      await fs.rename(partialPath, getPath(name));
+    } finally {
+      await fs.rm(partialPath, { force: true });
+    }
+  }
+
+  async function keepLatestGoodBackup() {
+    const names = await listDatedNames();
+    for (const name of names) {
+      if (!(await isIntact(getPath(name)))) continue;
+      const keptName = `kept-${getDate(name)}.db`;
+      if (!names.includes(keptName)) await fs.rename(getPath(name), getPath(keptName));
+      return;
+    }
+  }
+
+  async function writeDailyBackup() {
+    const [date] = new Date(clock.getTimeMs()).toISOString().split('T');
+    const isFirstCheck = date !== verifiedDate;
+    if (isDamaged.getValue()) return keepLatestGoodBackup();
+    const revision = await readRevision(database);
+    if (revision === null) return keepLatestGoodBackup();
+    if (isFirstCheck) await database.verifyFile();
+    verifiedDate = date;
+
+    const dailyNames = (await listDatedNames()).filter(name => name.startsWith('daily'));
+    if (dailyNames.map(getDate).includes(date)) return undefined;
+    const latestPath = dailyNames.length > 0 && getPath(dailyNames[0]);
+    const isUnchanged = latestPath && (await hasRevision(latestPath, revision));
+    if (isUnchanged && (!isFirstCheck || (await isIntact(latestPath)))) return undefined;
+    await writeBackup(`daily-${date}.db`, verifyDatabase);
+    return Promise.all(dailyNames.slice(DAILY_BACKUP_COUNT - 1).map(name => fs.rm(getPath(name))));
+  }
+
+  // Damage to the library is shown to the user instead.
+  const queueCheck = () =>
+    mutex.runExclusive(writeDailyBackup).catch(error => isDamaged.getValue() || reportError(error));
+
   return {
+    /** Copies a database that is about to be migrated to `schemaVersion`. A new one is not copied. */
+    async writeMigrationBackup(schemaVersion) {
+      const storedVersion = await readSchemaVersion(database).catch(ignoreDamage);
+      if (!storedVersion || storedVersion >= schemaVersion) return;
+      // A damaged copy is better than none, but must not replace an earlier one.
+      const name = `version-${storedVersion}.db`;
+      const verifyCopy = (await listNames()).includes(name) ? verifyDatabase : null;
+      await writeBackup(name, verifyCopy).catch(ignoreDamage);
+    },
+
     start() {
-      queueBackup();
-      timer = setInterval(queueBackup, CHECK_INTERVAL_MS);
+      queueCheck();
+      timer = setInterval(queueCheck, CHECK_INTERVAL_MS);
+      isDamaged.subscribe(
+        value => value && mutex.runExclusive(keepLatestGoodBackup).catch(reportError),
+      );
     },
-    stop() {
+
+    async stop() {
       clearInterval(timer);
-      return lastBackup;
+      while (mutex.isLocked()) await mutex.waitForUnlock();
     },
-    async deleteBackups() {
-      await lastBackup;
-      await fs.rm(directory, { recursive: true, force: true });
-    },
+
+    /** `{fileName, path, timeMs}`, the latest first. */
+    listBackups: () =>
+      mutex.runExclusive(async () => {
+        const names = (await listNames()).filter(
+          name => getDate(name) || VERSION_NAME_PATTERN.test(name),
+        );
+        const describeBackup = async fileName => {
+          const path = getPath(fileName);
+          return { fileName, path, timeMs: Math.round((await fs.stat(path)).mtimeMs) };
+        };
+        return (await Promise.all(names.map(describeBackup))).sort((a, b) => b.timeMs - a.timeMs);
+      }),
+
+    deleteBackups: () =>
+      mutex.runExclusive(() => fs.rm(directory, { recursive: true, force: true })),
   };
 }

@@ -1,65 +1,86 @@
-import { readdir } from 'node:fs/promises';
+import fs from 'node:fs/promises';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { createTestDirectory } from '@lapwing/test/support/connectTestHost.js';
-import { beforeEach, expect, it } from 'vitest';
-import { createDatabase } from '../adapters/createDatabase.js';
-import {
-  createDatabaseBackups,
-  writeDailyBackup,
-  writeMigrationBackup,
-} from './databaseBackups.js';
+import { buildDraft } from '@lapwing/test/support/buildDraft.js';
+import { connectTestHost, createTestDirectory } from '@lapwing/test/support/connectTestHost.js';
+import { beforeEach, expect, it, vi } from 'vitest';
 
-let database;
-let directory;
+let dataDirectory;
 
-const executeSql = sql => database.executeBatch([{ sql }]);
+const getPath = name => join(dataDirectory, name);
+const listBackupNames = () => fs.readdir(getPath('backups'));
+const addActivity = ({ activities }) =>
+  activities.saveDrafts([buildDraft({ startTimeMs: Date.now() })]);
 
-async function countBackupRows(fileName) {
-  const backup = createDatabase(join(directory, fileName));
-  const rows = await backup.queryRows('SELECT * FROM days');
-  backup.close();
-  return rows.length;
+/** Runs the host on each of the next `dayCount` days, and resolves the last `operation(services)`. */
+async function runHost(dayCount, operation) {
+  vi.setSystemTime(Date.now() + MILLISECONDS_PER_DAY);
+  const { services, close } = await connectTestHost({ dataDirectory });
+  // This waits for the day's backup.
+  await services.recovery.listBackups();
+  const result = await operation?.(services);
+  await close();
+  return dayCount > 1 ? runHost(dayCount - 1, operation) : result;
 }
 
+const restoreBackup = fileName =>
+  runHost(1, async ({ recovery, backup }) =>
+    backup.restoreBackup(await recovery.prepareBackup({ fileName })),
+  );
+
 beforeEach(async () => {
-  const dataDirectory = await createTestDirectory();
-  directory = join(dataDirectory, 'backups');
-  database = createDatabase(join(dataDirectory, 'lapwing.db'));
-  await executeSql('CREATE TABLE days (value)');
-  return database.close;
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.UTC(2026, 5, 10) });
+  dataDirectory = await createTestDirectory();
 });
 
-it('keeps the first backup of each of the last five days', async () => {
-  for (let dayIndex = 0; dayIndex < 8; dayIndex += 0.5) {
-    await executeSql('INSERT INTO days VALUES (1)');
-    await writeDailyBackup(database, directory, dayIndex * MILLISECONDS_PER_DAY);
-  }
-  expect(await readdir(directory)).toEqual([4, 5, 6, 7, 8].map(day => `daily-1970-01-0${day}.db`));
-  expect(await countBackupRows('daily-1970-01-08.db')).toBe(15);
+it('keeps the last five backups, and writes none of an empty or unchanged library', async () => {
+  await runHost(1, addActivity);
+  expect(await listBackupNames()).toEqual([]);
+  await runHost(5, addActivity);
+  await runHost(3);
+  expect(await listBackupNames()).toEqual(
+    [13, 14, 15, 16, 17].map(day => `daily-2026-06-${day}.db`),
+  );
 });
 
-it('deletes every backup, also one that is being written', async () => {
-  const errors = [];
-  const options = {
-    database,
-    clock: { getTimeMs: () => 0 },
-    reportError: error => errors.push(error),
-  };
-  const backups = createDatabaseBackups(options, directory);
-  backups.start();
-  await backups.deleteBackups();
-  await backups.stop();
-  await expect(readdir(directory)).rejects.toMatchObject({ code: 'ENOENT' });
-  expect(errors).toEqual([]);
+it('backs up an unchanged library again if its latest backup is damaged', async () => {
+  await runHost(1, addActivity);
+  await runHost(1);
+  await fs.truncate(getPath('backups/daily-2026-06-12.db'), 50_000);
+  await runHost(1);
+  expect(await listBackupNames()).toContain('daily-2026-06-13.db');
 });
 
 it.each([
-  [0, []],
-  [2, ['version-2.db']],
-  [3, []],
-])('backs up version %i before a migration to version 3 as %j', async (version, expectedNames) => {
-  await executeSql(`PRAGMA user_version = ${version}`);
-  await writeMigrationBackup(database, directory, 3);
-  expect(await readdir(directory).catch(() => [])).toEqual(expectedNames);
+  [0, 'missing'],
+  [50_000, 'setAside'],
+])(
+  'warns of a library cut to %i bytes, and keeps its backup for good',
+  async (length, expectedState) => {
+    await runHost(2, addActivity);
+    await fs.truncate(getPath('lapwing.db'), length);
+    expect((await runHost(1, ({ recovery }) => recovery.getStatus())).state).toBe(expectedState);
+    await runHost(7, addActivity);
+    expect((await restoreBackup('kept-2026-06-12.db')).writtenCounts).toEqual({ activities: 1 });
+  },
+);
+
+it('copies a library before it is migrated, and can restore that copy', async () => {
+  const fixturePath = join(import.meta.dirname, '../../../test/fixtures/release1/desktop.db.gz');
+  await fs.writeFile(getPath('lapwing.db'), gunzipSync(await fs.readFile(fixturePath)));
+  await runHost(1, async ({ activities, list }) =>
+    activities.deleteActivities([(await list.getPage()).rows[0].id]),
+  );
+  expect((await restoreBackup('version-2.db')).writtenCounts).toEqual({ activities: 1 });
+});
+
+it('refuses a name that is not a backup, and deletes every backup with all data', async () => {
+  await runHost(1, addActivity);
+  const { services } = await connectTestHost({ dataDirectory });
+  await expect(
+    services.recovery.prepareBackup({ fileName: '../lapwing.db' }),
+  ).rejects.toMatchObject({ code: 'file_not_found' });
+  await services.backup.deleteAllData();
+  await expect(listBackupNames()).rejects.toMatchObject({ code: 'ENOENT' });
 });

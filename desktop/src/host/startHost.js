@@ -1,30 +1,39 @@
-import { appendFile, cp, rm } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { createServices } from '@lapwing/core';
+import { createLibraryFile } from '@lapwing/core/db/createLibraryFile.js';
 import { SCHEMA_VERSION } from '@lapwing/core/db/migrate.js';
 import { createLifecycle } from '@lapwing/core/runtime/createLifecycle.js';
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
-import { createDatabase } from '../adapters/createDatabase.js';
-import { OWNER_ONLY_FILE_MODE } from '../adapters/fileModes.js';
+import { createDatabaseFiles } from '../adapters/createDatabaseFiles.js';
 import { startApiServer } from './api/startApiServer.js';
 import { createAdapters } from './createAdapters.js';
-import { createDatabaseBackups, writeMigrationBackup } from './databaseBackups.js';
+import { createDatabaseBackups } from './databaseBackups.js';
+import { explainStartError } from './explainStartError.js';
 import { deleteLaunchFile, isWindowExpected, writeLaunchFile } from './launchFile.js';
 import { lockDataDirectory } from './lockDataDirectory.js';
 import { HOST_FEATURE_FACTORIES } from './services/index.js';
+import { verifyDatabase } from './verifyDatabase.js';
 import { watchIdleState } from './watchIdleState.js';
 
+function createHostLibraryFile(dataDirectory) {
+  const databasePath = join(dataDirectory, 'lapwing.db');
+  const files = createDatabaseFiles(databasePath);
+  async function openDatabase() {
+    // SQLite would create a file that everyone can read. Its journals take the mode of this one.
+    await files.createFile(files.fileName);
+    return { ...(await files.openDatabase()), verifyFile: () => verifyDatabase(databasePath) };
+  }
+  return createLibraryFile({ ...files, openDatabase });
+}
+
 async function openLibrary(options, onStop) {
-  const backupDirectory = join(options.dataDirectory, 'backups');
-  const databasePath = join(options.dataDirectory, 'lapwing.db');
-  // SQLite would create a file that everyone can read. Its journals take the mode of this one.
-  await appendFile(databasePath, '', { mode: OWNER_ONLY_FILE_MODE });
-  const database = createDatabase(databasePath);
-  onStop(database.close);
-  const adapters = await createAdapters({ ...options, database });
+  const libraryFile = createHostLibraryFile(options.dataDirectory);
+  onStop(libraryFile.database.close);
+  const adapters = await createAdapters({ ...options, libraryFile });
   onStop(adapters.networkMonitor.close);
-  await writeMigrationBackup(database, backupDirectory, SCHEMA_VERSION);
-  const databaseBackups = createDatabaseBackups(adapters, backupDirectory);
+  const databaseBackups = createDatabaseBackups(adapters, join(options.dataDirectory, 'backups'));
+  await databaseBackups.writeMigrationBackup(SCHEMA_VERSION);
   const services = await createServices(
     { ...adapters, databaseBackups, reportUpgradeProgress: options.reportUpgradeProgress },
     [...HOST_FEATURE_FACTORIES, ...options.featureFactories],
@@ -68,7 +77,8 @@ async function startComponents(options, onStop) {
 /**
  * Opens the library in `dataDirectory` and serves the window that buildWindow put in
  * `windowDirectory`, without opening one. Resolves `{url, services, close}`, or rejects with
- * `already_running`. `syncOptions` go to createSyncTransport. `onIdle` is called when the last
+ * `already_running`, `storage_full` or `data_directory_unusable`.
+ * `syncOptions` go to createSyncTransport. `onIdle` is called when the last
  * window has closed, no call is running and sync is off. `serviceGateway` and `volumes` are adapters.
  * `featureFactories` add services after those of the desktop.
  */
@@ -81,6 +91,8 @@ export async function startHost({
   featureFactories = [],
   onIdle = () => {},
   reportError = console.error,
+  reportWarning = console.warn,
+  reportUpgradeProgress,
 }) {
   const { onStop, stop } = createLifecycle(reportError);
   const options = {
@@ -93,11 +105,14 @@ export async function startHost({
     featureFactories,
     onIdle,
     reportError,
+    reportWarning,
+    reportUpgradeProgress,
   };
   try {
     return { ...(await startComponents(options, onStop)), close: stop };
   } catch (error) {
+    const explainedError = await explainStartError(error, options.dataDirectory);
     await stop();
-    throw error;
+    throw explainedError;
   }
 }

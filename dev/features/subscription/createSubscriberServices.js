@@ -1,4 +1,5 @@
 import { createServices } from '@lapwing/core';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { createDevelopmentServices } from '../../demo/createDevelopmentServices.js';
 import { createFakeBillingService } from './createFakeBillingService.js';
 
@@ -18,8 +19,8 @@ export async function createSubscriberServices(adapters) {
     createDevelopmentServices,
   ]);
   await services.billing?.restore().catch(error => {
-    if (error.code !== 'billing_unavailable') throw error;
+    if (error.code !== 'billing_unavailable') ignoreDamage(error);
   });
-  await services.equipment.checkWear();
+  await services.equipment.checkWear().catch(ignoreDamage);
   return services;
 }

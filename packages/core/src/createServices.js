@@ -1,3 +1,4 @@
+import { isDamageError } from '@lapwing/shared/storage/storageErrors.js';
 import { pick } from 'es-toolkit/object';
 import { migrateDatabase } from './db/migrate.js';
 import { createRuntime } from './runtime/createRuntime.js';
@@ -8,9 +9,7 @@ import { createAnalysisService } from './services/analysis/createAnalysisService
 import { createCompareService } from './services/analysis/createCompareService.js';
 import { createAthleteService } from './services/athlete/createAthleteService.js';
 import { createAthleteStore } from './services/athlete/createAthleteStore.js';
-import { createDeletionMethods } from './services/backup/createDeletionMethods.js';
-import { createExportMethods } from './services/backup/createExportMethods.js';
-import { createRestoreMethods } from './services/backup/createRestoreMethods.js';
+import { createBackupServices } from './services/backup/index.js';
 import { createDateService } from './services/createDateService.js';
 import { createEquipmentStore } from './services/equipment/createEquipmentStore.js';
 import { createEquipmentService } from './services/equipment/index.js';
@@ -266,35 +265,19 @@ function createDeviceServices(adapters, runtime, stores, { equipment, imports })
   };
 }
 
-function createBackupService(adapters, runtime, stores, { list, recorder }) {
-  const { database, clock, fileSystem, databaseBackups } = adapters;
-  const { dataDeletion, taskRunner, runExclusive, commit } = runtime;
-  const { recordStore, recordExchange, activityReader, entitlementStore } = stores;
-  return {
-    ...createExportMethods({
-      fileSystem,
-      database,
-      clock,
-      taskRunner,
-      commit,
-      recordExchange,
-      activityReader,
-      entitlementStore,
-      list,
-    }),
-    ...createRestoreMethods({ fileSystem, database, taskRunner, recordExchange, entitlementStore }),
-    ...createDeletionMethods({
-      fileSystem,
-      databaseBackups,
-      database,
-      dataDeletion,
-      taskRunner,
-      runExclusive,
-      commit,
-      recordStore,
-      recorder,
-    }),
-  };
+/** A file that is too damaged to open is set aside, so that the app starts and can recover it. */
+async function openLibrary(adapters, canSetAside = adapters.libraryFile?.recoversAtStart) {
+  let runtime;
+  try {
+    await migrateDatabase(adapters.database);
+    runtime = await createRuntime(adapters);
+    return { runtime, stores: await openStores(adapters, runtime) };
+  } catch (error) {
+    await runtime?.lifecycle.stop();
+    if (!canSetAside || !isDamageError(error)) throw error;
+    await adapters.libraryFile.setAside();
+    return openLibrary(adapters, false);
+  }
 }
 
 /**
@@ -303,12 +286,10 @@ function createBackupService(adapters, runtime, stores, { list, recorder }) {
  * `{adapters, runtime, stores}`, and returns further services or further methods for these.
  */
 export async function createServices(adapters, hostFeatureFactories = []) {
-  await migrateDatabase(adapters.database);
-  const runtime = await createRuntime(adapters);
-  const stores = await openStores(adapters, runtime);
+  const { runtime, stores } = await openLibrary(adapters);
   const services = createLibraryServices(adapters, runtime, stores);
   Object.assign(services, createDeviceServices(adapters, runtime, stores, services));
-  services.backup = createBackupService(adapters, runtime, stores, services);
+  Object.assign(services, createBackupServices(adapters, runtime, stores, services));
   for (const createFeature of hostFeatureFactories) {
     for (const [serviceName, methods] of Object.entries(
       createFeature({ adapters, runtime, stores }),

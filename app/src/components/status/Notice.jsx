@@ -4,6 +4,7 @@ import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { radii, spacing } from '../../theme/tokens.js';
 import { Icon } from '../content/Icon.jsx';
 import { Text } from '../content/Text.jsx';
+import { IconButton } from '../controls/IconButton.jsx';
 import { TextButton } from '../controls/TextButton.jsx';
 import { useIsNarrow } from '../layout/useIsNarrow.js';
 
@@ -23,10 +24,22 @@ export function Notice({
   actionLabel,
   onActionPress,
   hasActionBelow = false,
+  dismissLabel,
+  onDismiss,
   style,
 }) {
   const { text, container } = getToneColors(useTheme().colors, tone);
   const isStacked = useIsNarrow() || hasActionBelow;
+  const dismissButton = onDismiss && (
+    <IconButton
+      icon="close"
+      variant="plain"
+      color={text}
+      label={dismissLabel}
+      onPress={onDismiss}
+      style={styles.dismiss}
+    />
+  );
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -36,6 +49,7 @@ export function Notice({
       <Text variant="small" weight="semiBold" color={text} style={styles.message}>
         {message}
       </Text>
+      {isStacked && dismissButton}
       {Boolean(actionLabel) && (
         <TextButton
           label={actionLabel}
@@ -45,6 +59,7 @@ export function Notice({
           style={isStacked ? styles.actionBelow : styles.action}
         />
       )}
+      {!isStacked && dismissButton}
     </View>
   );
 }
@@ -59,6 +74,7 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: 10 },
   action: { maxWidth: '40%' },
+  dismiss: { marginHorizontal: -spacing.sm },
   wrapping: { flexWrap: 'wrap', rowGap: 0 },
   actionBelow: { width: '100%', marginTop: -spacing.lg },
 });

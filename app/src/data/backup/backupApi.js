@@ -2,6 +2,8 @@ import { api } from '../api.js';
 
 export const {
   useGetLastExportTimeQuery,
+  useGetCopyNoticeQuery,
+  useDismissCopyNoticeMutation,
   useDescribeBackupQuery,
   useEstimateActivityFilesQuery,
   useExportBackupMutation,
@@ -15,6 +17,11 @@ export const {
       query: () => ['backup.getLastExportTime'],
       providesTags: ['backup'],
     }),
+    getCopyNotice: build.query({
+      query: () => ['backup.getCopyNotice'],
+      providesTags: notice => (notice ? ['backup', 'sync'] : ['backup']),
+    }),
+    dismissCopyNotice: build.mutation({ query: () => ['backup.dismissCopyNotice'] }),
     describeBackup: build.query({ query: path => ['backup.describeBackup', { path }] }),
     estimateActivityFiles: build.query({
       query: () => ['backup.estimateActivityFiles'],
@@ -22,7 +29,10 @@ export const {
     }),
     exportBackup: build.mutation({ query: request => ['backup.exportBackup', request] }),
     exportFile: build.mutation({ query: ({ method, request }) => [`backup.${method}`, request] }),
-    markBackupSaved: build.mutation({ query: () => ['backup.markBackupSaved'] }),
+    markBackupSaved: build.mutation({
+      query: () => ['backup.markBackupSaved'],
+      transformResponse: (_result, _meta, file) => file,
+    }),
     restoreBackup: build.mutation({ query: request => ['backup.restoreBackup', request] }),
     deleteAllData: build.mutation({ query: () => ['backup.deleteAllData'] }),
   }),

@@ -6,20 +6,22 @@ import { pickDeviceSettings } from './deviceSettings.js';
 
 /**
  * The export of all data, which outlives the screen that started it. `unsavedFile` is a finished
- * export that has not been shared. Both functions resolve whether the file was shared.
+ * export that has not been shared. Both functions resolve the file if it was shared, or else null.
  */
 export function useBackupExport() {
   const store = useStore();
   const { shareSheet } = usePlatformAdapters();
   const [runExport, exportState] = useExportBackupMutation({ fixedCacheKey: 'backupExport' });
-  const [markSaved] = useMarkBackupSavedMutation();
+  const [markSaved, { data: savedFile }] = useMarkBackupSavedMutation({
+    fixedCacheKey: 'savedBackup',
+  });
 
   async function saveFile(file) {
     const { isShared } = await shareSheet.shareFile(file);
-    if (!isShared) return false;
+    if (!isShared) return null;
     exportState.reset();
-    await markSaved();
-    return true;
+    await markSaved(file);
+    return file;
   }
 
   async function exportBackup(options) {
@@ -28,13 +30,14 @@ export function useBackupExport() {
       ...options,
       deviceSettings: pickDeviceSettings(store.getState()),
     });
-    return Boolean(file) && saveFile(file);
+    return file ? saveFile(file) : null;
   }
 
   return {
     isRunning: exportState.isLoading,
     error: exportState.error,
     unsavedFile: exportState.data,
+    skippedItems: (exportState.data ?? savedFile)?.skippedItems,
     finishedAtMs: exportState.fulfilledTimeStamp,
     exportBackup,
     saveFile,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/layout/Header.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { OnlySportContext } from '../../data/list/onlySport.js';
+import { LibraryNotice } from '../Backup/LibraryNotice.jsx';
 import { AddButton } from './header/AddButton.jsx';
 import { ListHeader } from './header/ListHeader.jsx';
 import { ListStatus } from './ListStatus.jsx';
@@ -14,7 +15,8 @@ export function ActivitiesScreen() {
   const { t } = useTranslation('list');
   const { status, rowWindow, summary, selection, error, retryLoad } = useActivityList();
   const OtherView = OTHER_VIEWS[status];
-  const hasControls = status !== 'empty' && (status !== 'loading' || summary !== undefined);
+  const hasLoaded = status !== 'loading' || summary !== undefined;
+  const hasControls = status !== 'empty' && hasLoaded;
   const header = hasControls ? (
     <ListHeader totals={summary?.totals} selection={selection} />
   ) : (
@@ -22,7 +24,15 @@ export function ActivitiesScreen() {
   );
   return (
     <OnlySportContext value={summary?.onlySport}>
-      <Screen header={header} isScrollable={status !== 'rows' && !OtherView}>
+      <Screen
+        header={
+          <>
+            {header}
+            {hasLoaded && <LibraryNotice />}
+          </>
+        }
+        isScrollable={status !== 'rows' && !OtherView}
+      >
         <ListStatus status={status} error={error} onRetry={retryLoad} />
         {OtherView && <OtherView summary={summary} />}
         {status === 'rows' && (

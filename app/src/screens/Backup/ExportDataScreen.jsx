@@ -12,17 +12,18 @@ import { SwitchRow } from '../../components/controls/SwitchRow.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
-import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { TaskProgressScreen } from '../../components/progress/TaskProgressScreen.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { Notice } from '../../components/status/Notice.jsx';
 import { useEstimateActivityFilesQuery } from '../../data/backup/backupApi.js';
-import { useBackupExport } from '../../data/backup/useBackupExport.js';
 import { useActivityCount } from '../../data/list/listApi.js';
 import { useRecording } from '../../data/record/recordApi.js';
 import { useRunningTask } from '../../data/tasks.js';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
+import { RecoveryNotice } from './LibraryNotice.jsx';
+import { SkippedItems } from './SkippedItems.jsx';
+import { useAnnouncedExport } from './useAnnouncedExport.js';
 import { useLastCopyText } from './useLastCopyText.js';
 
 function ExportProgress({ header }) {
@@ -77,15 +78,13 @@ function ActivityFilesRow(props) {
 
 export function ExportDataScreen() {
   const { t } = useTranslation('backup');
-  const { formatDate, unitSystem, hasDecimalComma } = useFormatter();
-  const { isRunning, error, unsavedFile, finishedAtMs, exportBackup, saveFile } = useBackupExport();
+  const { formatDate } = useFormatter();
+  const { isRunning, error, unsavedFile, finishedAtMs, skippedItems, exportBackup, saveFile } =
+    useAnnouncedExport();
   const recording = useRecording();
   const [hasActivityFiles, setHasActivityFiles] = useState(false);
   const header = <NavigationBar isModal title={t('export.title')} />;
   if (isRunning) return <ExportProgress header={header} />;
-
-  const announceOutcome = sharing =>
-    sharing.then(isShared => isShared && showToast({ message: t('export.saved') }), showErrorToast);
 
   return (
     <Screen
@@ -94,9 +93,7 @@ export function ExportDataScreen() {
         <Button
           variant={unsavedFile ? 'tonal' : 'primary'}
           label={t(unsavedFile ? 'export.restart' : 'export.start')}
-          onPress={() =>
-            announceOutcome(exportBackup({ hasActivityFiles, unitSystem, hasDecimalComma }))
-          }
+          onPress={() => exportBackup({ hasActivityFiles })}
         />
       }
     >
@@ -106,10 +103,12 @@ export function ExportDataScreen() {
           tone="warning"
           message={t('export.unsaved', { time: formatDate(finishedAtMs, { style: 'dateTime' }) })}
           actionLabel={t('actions.save')}
-          onActionPress={() => announceOutcome(saveFile(unsavedFile))}
+          onActionPress={() => saveFile(unsavedFile)}
         />
       )}
       {recording && <Notice message={t('export.recording')} />}
+      <RecoveryNotice />
+      <SkippedItems operation="export" items={skippedItems} />
       <LibraryCard />
       <SectionLabel title={t('export.contents')} />
       <ListCard>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
-const RECORD_GROUPS = [
+export const RECORD_GROUPS = [
   { name: 'activities', icon: 'format-list-bulleted', tableNames: ['activities'] },
   { name: 'equipment', icon: 'shoe-sneaker', tableNames: ['equipment'] },
   {

@@ -4,6 +4,7 @@ import { Button } from '../../components/controls/Button.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { RecordCounts } from './RecordCounts.jsx';
+import { SkippedItems } from './SkippedItems.jsx';
 
 const hasChanges = ({ writtenCounts }) => Object.keys(writtenCounts).length > 0;
 
@@ -31,6 +32,7 @@ export function RestoreResult({ header, result }) {
         message={t(`${outcomeKey}.caption`)}
       />
       {hasChanges(result) && <RecordCounts countsByTable={result.writtenCounts} />}
+      <SkippedItems operation="restore" items={result.skippedItems} />
     </Screen>
   );
 }

@@ -6,7 +6,9 @@ import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
 import { TaskProgressScreen } from '../../components/progress/TaskProgressScreen.jsx';
 import { useDescribeBackupQuery } from '../../data/backup/backupApi.js';
 import { useRestore } from '../../data/backup/useRestore.js';
+import { usePrepareDatabaseBackupMutation } from '../../data/recovery/recoveryApi.js';
 import { useRunningTask } from '../../data/tasks.js';
+import { RecoveryProgress } from '../Recovery/RecoveryProgress.jsx';
 import { RestorePreview } from './RestorePreview.jsx';
 import { getOutcomeKey, RestoreResult } from './RestoreResult.jsx';
 import { RestoreStart } from './RestoreStart.jsx';
@@ -33,6 +35,7 @@ export function RestoreScreen({ navigation, route }) {
   const file = route.params?.file;
   const { result, error, isRunning, restoreFile } = useRestore(file);
   const backupQuery = useDescribeBackupQuery(file?.path, { skip: !file });
+  const [prepareBackup, { isLoading: isPreparing }] = usePrepareDatabaseBackupMutation();
   // The outcome of an earlier visit's restore is not shown.
   const [showsOutcome, setShowsOutcome] = useState(false);
   if (isRunning && !showsOutcome) setShowsOutcome(true);
@@ -48,6 +51,9 @@ export function RestoreScreen({ navigation, route }) {
     else showToast({ message: t(`${getOutcomeKey(outcome.data)}.title`) });
   }
 
+  const selectFile = pickedFile => navigation.setParams({ file: pickedFile });
+
+  if (isPreparing) return <RecoveryProgress header={header} />;
   if (isRunning) return <RestoreProgress header={header} />;
   if (file && backupQuery.currentData) {
     return (
@@ -60,7 +66,8 @@ export function RestoreScreen({ navigation, route }) {
       header={header}
       error={file ? backupQuery.error : showsOutcome && error}
       isReading={backupQuery.isFetching}
-      onFilePicked={pickedFile => navigation.setParams({ file: pickedFile })}
+      onFilePicked={selectFile}
+      onBackupPress={fileName => prepareBackup(fileName).unwrap().then(selectFile, showErrorToast)}
     />
   );
 }

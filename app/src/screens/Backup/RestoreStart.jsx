@@ -4,12 +4,19 @@ import { useFilePicker } from '../../components/controls/useFilePicker.js';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
+import { useServices } from '../../data/dependencies.js';
+import { useRecoveryStatusQuery } from '../../data/recovery/recoveryApi.js';
+import { DatabaseBackups } from './DatabaseBackups.jsx';
+import { RecoveryNotice } from './LibraryNotice.jsx';
 
-export function RestoreStart({ header, error, isReading, onFilePicked }) {
+export function RestoreStart({ header, error, isReading, onFilePicked, onBackupPress }) {
   const { t } = useTranslation('backup');
   const { isPicking, pickFiles } = useFilePicker({ allowMultiple: false }, ([file]) =>
     onFilePicked(file),
   );
+  const hasDatabaseBackups = Boolean(useServices().recovery?.listBackups);
+  // A restore cannot replace what is damaged in the file that is in use.
+  const isDamaged = useRecoveryStatusQuery().data?.state === 'damaged';
   return (
     <Screen
       header={header}
@@ -22,7 +29,9 @@ export function RestoreStart({ header, error, isReading, onFilePicked }) {
       }
     >
       <ErrorNotice error={error} />
+      {isDamaged && <RecoveryNotice />}
       <EmptyState icon="backup-restore" title={t('restore.row')} message={t('restore.message')} />
+      {hasDatabaseBackups && <DatabaseBackups onBackupPress={onBackupPress} />}
     </Screen>
   );
 }

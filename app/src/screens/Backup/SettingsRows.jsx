@@ -1,7 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/content/ListRow.jsx';
+import { useRecoveryStatusQuery } from '../../data/recovery/recoveryApi.js';
 import { useLastCopyText } from './useLastCopyText.js';
+
+function RecoveryRow() {
+  const { t } = useTranslation('recovery');
+  const { navigate } = useNavigation();
+  const { state = 'ok', damagedFileName } = useRecoveryStatusQuery().data ?? {};
+  if (state === 'ok' && !damagedFileName) return null;
+  return (
+    <ListRow
+      icon="database-alert-outline"
+      iconColor={state === 'ok' ? undefined : 'dangerText'}
+      title={t('title')}
+      caption={t(`${state}.notice`)}
+      onPress={() => navigate('Recovery')}
+    />
+  );
+}
 
 export function BackupSettingsRows() {
   const { t } = useTranslation('backup');
@@ -15,6 +32,7 @@ export function BackupSettingsRows() {
         onPress={() => navigate('ExportData')}
       />
       <ListRow icon="backup-restore" title={t('restore.row')} onPress={() => navigate('Restore')} />
+      <RecoveryRow />
       <ListRow
         isDestructive
         icon="trash-can-outline"

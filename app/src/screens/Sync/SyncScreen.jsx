@@ -12,6 +12,7 @@ import {
   useSetSyncEnabledMutation,
   useSyncNowMutation,
 } from '../../data/sync/syncApi.js';
+import { SkippedItems } from '../Backup/SkippedItems.jsx';
 import { NearbyDesktops } from './NearbyDesktops.jsx';
 import { PairedDevices } from './PairedDevices.jsx';
 import { PairingCode } from './PairingCode.jsx';
@@ -68,6 +69,7 @@ function SyncContent({ status, summary }) {
       <SyncSummary summary={summary}>
         {isActivePhone && isPaired && <SyncNowButton isSyncing={state === 'syncing'} />}
       </SyncSummary>
+      <SkippedItems operation="sync" items={status.skippedItems} />
       {isActivePhone && !isPaired && <NearbyDesktops />}
       {peers.length > 0 && <PairedDevices status={status} />}
       {isActive && role === 'desktop' && <PairingCode status={status} />}

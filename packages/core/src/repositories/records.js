@@ -1,5 +1,6 @@
 // A stored record is `{record, deletedAtMs}`. A cursor maps each table name to the `[changeSeq, id]`
 // of the last change that has been read.
+import { groupBy, listIds } from '@lapwing/shared/collections.js';
 import { isTombstone } from '@lapwing/shared/records/liveness.js';
 import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { attempt } from 'es-toolkit/util';
@@ -38,6 +39,19 @@ export async function readLiveRecords(database, tableName) {
     WHERE tableName = ? AND +deletedAtMs IS NULL ORDER BY changeSeq, id`;
   const rows = await database.queryRows(sql, [tableName]);
   return rows.flatMap(row => toIntactRecord(database, row) ?? []);
+}
+
+export const hasRecords = async database =>
+  (await database.queryRows('SELECT 1 FROM records LIMIT 1', [])).length > 0;
+
+/** Those of `keys`, `{tableName, id}`, that have a record. */
+export async function readStoredKeys(database, keys) {
+  const buildSql = placeholders =>
+    `SELECT tableName, id FROM records WHERE tableName = ? AND id IN (${placeholders})`;
+  const results = [...groupBy(keys, key => key.tableName)].map(([tableName, tableKeys]) =>
+    queryRowsForIds(database, listIds(tableKeys), buildSql, [tableName]),
+  );
+  return (await Promise.all(results)).flat();
 }
 
 /** The ids of the records that have the field `fieldName`. This reads the whole table. */

@@ -2,6 +2,7 @@
 import { findLegOrigin } from '@lapwing/shared/records/release1Records.js';
 import { buildDeleteStatements } from '../db/statements.js';
 import { parseStoredJson } from '../db/storedValues.js';
+import { UNCOPIED_SINCE_KEY } from './localState.js';
 
 const PREFIX = 'release1_';
 const MAX_LEG_COUNT = 20;
@@ -15,7 +16,7 @@ const JSON_COLUMN_NAMES = [
 ];
 const BOOLEAN_COLUMN_NAMES = ['deleted', 'isPurged', 'isIndoor', 'countsIndoor'];
 const LIST_COLUMN_NAMES = ['sourceIds', 'tags', 'equipmentIds'];
-const LIST_SEPARATOR = String.fromCharCode(31);
+export const LIST_SEPARATOR = String.fromCharCode(31);
 
 // These kept their rows, also for an activity that the conversion has joined with another.
 const DERIVED_TABLE_NAMES = [
@@ -74,6 +75,17 @@ export async function readRelease1Slice(database, tableName, limit) {
     ),
   };
 }
+
+/** Notes the earliest change to an activity after the last export or sync, if there is one. */
+export const markUncopiedRelease1Changes = database =>
+  database.executeBatch([
+    {
+      sql: `INSERT OR IGNORE INTO local_values SELECT ?, MIN(updatedAtMs) FROM ${PREFIX}activities
+        WHERE updatedAtMs > (SELECT IFNULL(MAX(lastSyncAtMs), 0) FROM sync_peers)
+          AND updatedAtMs > (SELECT TOTAL(value) FROM local_values WHERE key = 'lastExportAtMs')`,
+      params: [UNCOPIED_SINCE_KEY],
+    },
+  ]);
 
 export const dropRelease1Tables = (database, tableNames) =>
   database.executeBatch(

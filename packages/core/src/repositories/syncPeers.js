@@ -24,11 +24,14 @@ export function writePeer(database, peer) {
 }
 
 /** Does nothing if the peer has been deleted meanwhile. */
-export function updatePeer(database, peerId, changes) {
+export function updatePeer(database, peerId, changes, otherStatements = []) {
   const row = convertJsonColumns(changes, JSON.stringify);
   const assignments = Object.keys(row).map(name => `${name} = ?`);
   const sql = `UPDATE sync_peers SET ${assignments.join(', ')} WHERE id = ?`;
-  return database.executeBatch([{ sql, params: [...Object.values(row), peerId] }]);
+  return database.executeBatch([
+    { sql, params: [...Object.values(row), peerId] },
+    ...otherStatements,
+  ]);
 }
 
 export function deletePeer(database, peerId) {

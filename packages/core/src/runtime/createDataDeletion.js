@@ -5,6 +5,10 @@
 export function createDataDeletion() {
   const beforeHandlers = [];
   const afterHandlers = [];
+  const resetHandlers = [];
+  async function runSteps(steps) {
+    for (const runStep of steps) await runStep();
+  }
   return {
     /** For stopping whatever could write again, and deleting the secrets that rows refer to. */
     beforeDelete: handler => void beforeHandlers.push(handler),
@@ -12,8 +16,11 @@ export function createDataDeletion() {
     /** For deleting copies of the data that are kept outside the database. */
     afterDelete: handler => void afterHandlers.push(handler),
 
-    async runDeletion(clearDatabase) {
-      for (const runStep of [...beforeHandlers, clearDatabase, ...afterHandlers]) await runStep();
-    },
+    /** For forgetting what was read from the database. It also runs when a damaged file is set aside. */
+    afterReset: handler => void resetHandlers.push(handler),
+
+    runResetHandlers: () => runSteps(resetHandlers),
+    runDeletion: clearDatabase =>
+      runSteps([...beforeHandlers, clearDatabase, ...resetHandlers, ...afterHandlers]),
   };
 }

@@ -16,7 +16,7 @@ const POLL_DELAY_MS = 150;
  * Background work that survives a restart. Jobs are inserted in the transaction that causes them
  * and deleted once handled, so a handler must be idempotent. Each job type has its own worker.
  */
-export function createJobQueue({ database, events, lifecycle, reportError }) {
+export function createJobQueue({ database, events, lifecycle, reportError, dataDeletion }) {
   const workersByType = new Map();
   const workersAwaitingStorage = [];
   let pollTimer = null;
@@ -106,6 +106,7 @@ export function createJobQueue({ database, events, lifecycle, reportError }) {
   events.subscribeToTopics(['activities'], () => {
     for (const worker of workersAwaitingStorage.splice(0)) worker.isSuspended = false;
   });
+  dataDeletion.afterReset(() => workersByType.forEach(worker => (worker.isSuspended = false)));
   lifecycle.onStart(schedulePoll);
   lifecycle.onStop(() => {
     clearTimeout(pollTimer);

@@ -14,6 +14,7 @@ export async function createRuntime(adapters) {
   const events = createEventBus(reportError);
   const lifecycle = createLifecycle(reportError);
   if (appStateMonitor?.pausesTimers) lifecycle.onStop(followAppState(appStateMonitor));
+  const dataDeletion = createDataDeletion();
   const writeMutex = new Mutex();
 
   /** Runs `statements` as one transaction, then announces `change`: `{topics, activityIds?}`. */
@@ -27,9 +28,9 @@ export async function createRuntime(adapters) {
     events,
     lifecycle,
     reportError,
-    dataDeletion: createDataDeletion(),
+    dataDeletion,
     taskRunner: createTaskRunner({ events, lifecycle }),
-    jobQueue: createJobQueue({ database, events, lifecycle, reportError }),
+    jobQueue: createJobQueue({ database, events, lifecycle, reportError, dataDeletion }),
 
     /** Held by whatever reads and then writes. It is not reentrant. */
     runExclusive: operation => writeMutex.runExclusive(operation),

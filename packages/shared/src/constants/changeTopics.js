@@ -12,6 +12,7 @@ export const CHANGE_TOPICS = [
   'healthSamples',
   'imports',
   'recording',
+  'recovery',
   'routeNames',
   'routes',
   'savedViews',

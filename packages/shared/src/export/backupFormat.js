@@ -8,6 +8,7 @@ import { encodedTracksSchema } from '../sync/encodedTracks.js';
 
 export const EXPORT_TASK_KIND = 'backupExport';
 export const RESTORE_TASK_KIND = 'backupRestore';
+export const RECOVERY_TASK_KIND = 'recovery';
 
 /** The code with which file import refuses a backup, whose activity files hold only part of it. */
 export const BACKUP_IMPORT_CODE = 'lapwing_backup';

@@ -19,26 +19,28 @@ export const getItemKey = ({ tableName, id }) => `${tableName} ${id}`;
 /** The result of `readValue`, or undefined if it throws. */
 const tryReading = readValue => attempt(readValue)[1] ?? undefined;
 
-/** `[item]` for a `record` of any shape, or `[]` if it is known to be deleted. */
-export function describeSkippedRecord(tableName, record) {
-  if (record?.fields && tryReading(() => hasLiveImport(record)) === false) return [];
+/** The item for a `record` of any shape. */
+export function toSkippedItem(tableName, record) {
   const getValue = name => record?.fields?.[name]?.[0];
   const activity = {
     ...(getValue('identity') ?? getValue('measurement')),
     ...getValue('sport'),
     utcOffsetS: getValue('measurement')?.summary?.utcOffsetS ?? 0,
   };
-  return [
-    skippedItemSchema.parse({
-      tableName,
-      id: record?.id,
-      name: getValue('name') ?? getValue('title') ?? tryReading(() => buildDefaultTitle(activity)),
-      localDate:
-        getValue('date') ??
-        tryReading(() => toLocalDate(activity.startTimeMs, activity.utcOffsetS)),
-    }),
-  ];
+  return skippedItemSchema.parse({
+    tableName,
+    id: record?.id,
+    name: getValue('name') ?? getValue('title') ?? tryReading(() => buildDefaultTitle(activity)),
+    localDate:
+      getValue('date') ?? tryReading(() => toLocalDate(activity.startTimeMs, activity.utcOffsetS)),
+  });
 }
+
+/** `[item]` for `record`, or `[]` if it is known to be deleted. */
+export const describeSkippedRecord = (tableName, record) =>
+  record?.fields && tryReading(() => hasLiveImport(record)) === false
+    ? []
+    : [toSkippedItem(tableName, record)];
 
 /** The item for a row of `activities`, or whatever of its `{id, title, localDate}` is readable. */
 export const describeSkippedActivity = ({ id, title, localDate }) =>

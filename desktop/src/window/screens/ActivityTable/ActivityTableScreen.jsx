@@ -7,6 +7,7 @@ import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthSc
 import { useSelectionActions } from '@lapwing/app/src/screens/Activities/selection/useSelectionActions.jsx';
 import { useActivityList } from '@lapwing/app/src/screens/Activities/useActivityList.js';
 import { OTHER_VIEWS } from '@lapwing/app/src/screens/Activities/views/otherViews.js';
+import { LibraryNotice } from '@lapwing/app/src/screens/Backup/LibraryNotice.jsx';
 import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -90,6 +91,7 @@ export function ActivityTableScreen({ navigation }) {
               onSearchKeyPress={handleSearchKey}
             />
           )}
+          <LibraryNotice />
           {OtherView && <OtherView summary={summary} />}
           {status === 'rows' && (
             <ActivityTable

@@ -1,5 +1,6 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { CHANGE_TOPICS } from '@lapwing/shared/constants/changeTopics.js';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { buildClearTableStatements, eraseFreePages } from '../../db/eraseDatabase.js';
 
 export function createDeletionMethods({
@@ -11,6 +12,7 @@ export function createDeletionMethods({
   runExclusive,
   commit,
   recordStore,
+  recoveryState,
   recorder,
 }) {
   async function clearLibrary() {
@@ -26,11 +28,17 @@ export function createDeletionMethods({
     /** Returns this device to the state of a fresh install. A paired device keeps its library. */
     async deleteAllData() {
       // No export holds a recording in progress, so the user has to decide about it first.
-      if ((await recorder?.getState())?.recording) {
+      if ((await recorder?.getState().catch(ignoreDamage))?.recording) {
         throw new LapwingError('delete_during_recording', 'A recording is in progress');
       }
       await taskRunner.cancelAllTasks();
-      await dataDeletion.runDeletion(() => runExclusive(clearLibrary));
+      const runDeletion = () => dataDeletion.runDeletion(() => runExclusive(clearLibrary));
+      // SQL cannot empty a damaged file, so that is replaced and then deleted as a whole.
+      await recoveryState?.setAsideIfDamaged();
+      await runDeletion().catch(async error => {
+        if (!(await recoveryState?.setAsideIfDamaged())) throw error;
+        await runDeletion();
+      });
     },
   };
 }

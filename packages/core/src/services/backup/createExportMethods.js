@@ -12,7 +12,6 @@ import { pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
-import { buildLocalValueStatement, readLocalValue } from '../../repositories/localState.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { createExportFileWriter } from './createExportFileWriter.js';
 import { estimateActivityFiles } from './estimateActivityFiles.js';
@@ -20,8 +19,6 @@ import { runCancellableTask } from './runCancellableTask.js';
 import { writeActivityCsv } from './writeActivityCsv.js';
 import { writeActivityFiles } from './writeActivityFiles.js';
 import { writeBackup } from './writeBackup.js';
-
-const LAST_EXPORT_KEY = 'lastExportAtMs';
 
 const CSV_FORMAT_SHAPE = {
   unitSystem: z.enum(UNIT_SYSTEMS).default('metric'),
@@ -44,8 +41,8 @@ const listRequestSchema = pageRequestSchema.pick({ filter: true, sort: true }).e
 });
 
 /** Each `export` method resolves a temporary file, `{path, fileName, mimeType, sizeBytes, skippedItems}`. */
-export function createExportMethods({ fileSystem, taskRunner, commit, ...library }) {
-  const { database, clock, activityReader } = library;
+export function createExportMethods({ fileSystem, taskRunner, ...library }) {
+  const { clock, activityReader } = library;
   // Separate writers, so that exporting one activity does not delete an unsaved backup.
   const writeBackupFile = createExportFileWriter(fileSystem);
   const writeSingleFile = createExportFileWriter(fileSystem);
@@ -106,13 +103,5 @@ export function createExportMethods({ fileSystem, taskRunner, commit, ...library
         },
       );
     },
-
-    /** A backup counts only once it has left the temporary directory, which the caller knows. */
-    markBackupSaved: () =>
-      commit([buildLocalValueStatement(LAST_EXPORT_KEY, clock.getTimeMs())], {
-        topics: ['backup'],
-      }),
-
-    getLastExportTime: () => readLocalValue(database, LAST_EXPORT_KEY),
   };
 }

@@ -39,6 +39,7 @@ export function createRestoreMethods({
   taskRunner,
   recordExchange,
   entitlementStore,
+  recoveryState,
 }) {
   const openPath = path => openBackup(fileSystem, path).catch(rethrowDamage);
 
@@ -95,6 +96,9 @@ export function createRestoreMethods({
         await verifyBackup(backup, task).catch(rethrowDamage);
         await entitlementStore.recordFormerSubscription(backup.manifest.proExpiresAt);
         await visitParts(backup, { task, phase: 'restoring' }, mergePart);
+        // A file that has been set aside may still hold later changes, so its notice stays.
+        if ((await recoveryState?.readState())?.state === 'missing')
+          await recoveryState.finishRecovery();
         return backup.manifest.deviceSettings;
       });
       const activityCount = new Set((await resolveActivityIds(database, sourceIds)).values()).size;

@@ -16,16 +16,16 @@ import { writeActivityFiles } from './writeActivityFiles.js';
 
 const CSV_NAME = 'activities.csv';
 
-/** Adds what Restore reads, and resolves the skipped items. */
+/** Adds what Restore reads from `feed`, a record exchange, and resolves the skipped items. */
 export async function writePartsAndManifest(
-  { clock, recordExchange, entitlementStore },
+  feed,
   zipWriter,
-  { deviceSettings, activityCount, onProgress },
+  { timeMs, proExpiresAt, deviceSettings, activityCount, onProgress },
 ) {
   const recordCounter = createRecordCounter();
-  const recordCount = await recordExchange.countChanges({});
+  const recordCount = await feed.countChanges({});
   let [partCount, writtenCount] = [0, 0];
-  const skippedItems = await visitLibraryParts(recordExchange, async part => {
+  const skippedItems = await visitLibraryParts(feed, async part => {
     await zipWriter.addStoredEntry(getPartName(partCount++), JSON.stringify(part));
     for (const [tableName, records] of Object.entries(part.records)) {
       recordCounter.addIds(tableName, listIds(records.filter(findRecordTable(tableName).isLive)));
@@ -34,11 +34,11 @@ export async function writePartsAndManifest(
     onProgress(Math.round((activityCount * writtenCount) / Math.max(writtenCount, recordCount, 1)));
   });
   const manifest = buildManifest({
-    createdAt: new Date(clock.getTimeMs()).toISOString(),
+    createdAt: new Date(timeMs).toISOString(),
     partCount,
     recordCounts: recordCounter.getCounts(),
     activityCount: Math.min(activityCount, recordCounter.getCounts().sources ?? 0),
-    proExpiresAt: (await entitlementStore.readCachedEntitlement()).expiresAt,
+    proExpiresAt,
     deviceSettings,
   });
   await zipWriter.addStoredEntry(MANIFEST_NAME, JSON.stringify(manifest, null, 2));
@@ -58,12 +58,19 @@ export async function writeBackup(library, { request, task }, writeBytes) {
   const createReporter = phase => completedCount =>
     task.reportProgress({ phase, completedCount, totalCount: Math.max(completedCount, count) });
 
+  const entitlement = await library.entitlementStore.readCachedEntitlement().catch(ignoreDamage);
   const backupOptions = {
+    timeMs: library.clock.getTimeMs(),
+    proExpiresAt: entitlement?.expiresAt ?? null,
     deviceSettings,
     activityCount: count,
     onProgress: createReporter('backup'),
   };
-  const skippedItems = await writePartsAndManifest(library, zipWriter, backupOptions);
+  const skippedItems = await writePartsAndManifest(
+    library.recordExchange,
+    zipWriter,
+    backupOptions,
+  );
   async function collectSkippedItems(entryName, writing) {
     skippedItems.push(...((await writing.catch(ignoreDamage)) ?? [describeSkippedFile(entryName)]));
   }

@@ -22,7 +22,7 @@ const EMPTY_RESULT = { pathIds: [], lastPathId: 0 };
  */
 export function createPathSearch({ database, dataDeletion }) {
   const resultsByKey = new Map();
-  dataDeletion.afterDelete(() => resultsByKey.clear());
+  dataDeletion.afterReset(() => resultsByKey.clear());
 
   async function extendResult(result, condition, isMatch) {
     const yieldIfDue = createTimeSlicer();

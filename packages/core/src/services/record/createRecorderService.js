@@ -139,6 +139,12 @@ export function createRecorderService(dependencies, runtime) {
     getState: defineCommand(runtime.getState),
     /** Resolves at once, while `getState` waits for the replay of an unfinished recording. */
     isRestoring: async () => !isRestored && (await readUnfinishedRecordingId(database)) !== null,
+    /** Takes up an unfinished recording that has been stored since the start, by a recovery. */
+    restoreRecording: defineCommand(async () => {
+      isRestored = Boolean(runtime.getSession());
+      lastFinishResult = null;
+      await restoreOnce();
+    }),
     startRecording: defineCommand(startRecording),
     pauseRecording: defineCommand(() => addEntry('pause')),
     resumeRecording: defineCommand(resumeRecording),

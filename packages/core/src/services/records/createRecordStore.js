@@ -4,6 +4,7 @@ import { listFieldChanges, revertFields } from '@lapwing/shared/records/fields.j
 import { RETENTION_MS } from '@lapwing/shared/records/liveness.js';
 import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
 import { v4 as createUuid } from 'uuid';
+import { buildUncopiedChangeStatement } from '../../repositories/localState.js';
 import {
   ADVANCE_CHANGE_SEQ_STATEMENT,
   buildPurgeEnqueueStatement,
@@ -34,6 +35,7 @@ export function createRecordStore({
 }) {
   const undoEntriesById = new Map();
   const unpurgeableKeys = new Set();
+  let localWriteCount = 0;
   const getNowMs = () => Math.round(clock.getTimeMs());
 
   /** Resolves `[{table, id, fieldChanges}]`. */
@@ -59,6 +61,13 @@ export function createRecordStore({
     });
     const statements = [...recordStatements, ...activityStatements, ...transaction.statements];
     if (activityIds.length > 0) transaction.topics.add('activities');
+    // What is merged has a copy elsewhere, and an automatic write, without a device id, can be repeated.
+    const isOwnChange = ({ fieldChanges }) =>
+      fieldChanges.some(({ field }) => field[2] === deviceId);
+    if (!isUnchecked && changes.some(isOwnChange)) {
+      statements.push(buildUncopiedChangeStatement(getNowMs()));
+      localWriteCount += 1;
+    }
     if (statements.length > 0) {
       const purgeStatement = buildPurgeEnqueueStatement(getNowMs() - RETENTION_MS);
       await commit([ADVANCE_CHANGE_SEQ_STATEMENT, ...statements, purgeStatement], {
@@ -158,6 +167,8 @@ export function createRecordStore({
     write,
     undoChange,
     clearUndoEntries,
+    /** The number of writes since the start that originated on this device. */
+    getLocalWriteCount: () => localWriteCount,
     canUndo: undoId => undoEntriesById.has(undoId),
 
     /** `transaction.writePatches` as a transaction of its own. */

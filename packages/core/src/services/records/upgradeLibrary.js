@@ -12,6 +12,7 @@ import { findRecordTable } from '../../repositories/recordTables.js';
 import {
   countRelease1Rows,
   dropRelease1Tables,
+  markUncopiedRelease1Changes,
   readRelease1Slice,
 } from '../../repositories/release1Tables.js';
 import { sourceTable } from '../../repositories/sources.js';
@@ -58,6 +59,7 @@ async function convertSlice(database, transaction, tableName) {
 export async function upgradeLibrary({ database, recordStore, onProgress }) {
   const tables = await countRelease1Rows(database);
   if (tables.length === 0) return;
+  await markUncopiedRelease1Changes(database);
   const totalCount = sumBy(tables, ({ rowCount }) => rowCount);
   const yieldIfDue = createTimeSlicer();
   let completedCount = 0;

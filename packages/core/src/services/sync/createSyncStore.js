@@ -1,6 +1,10 @@
 import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
 import { uniqBy } from 'es-toolkit/array';
-import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
+import {
+  MARK_COPIED_STATEMENT,
+  readLocalValue,
+  writeLocalValue,
+} from '../../repositories/localState.js';
 import { deletePeer, readPeers, updatePeer, writePeer } from '../../repositories/syncPeers.js';
 import { INITIAL_CURSORS } from './protocol/methods.js';
 
@@ -44,10 +48,15 @@ export function createSyncStore({ adapters: { secureStore }, database, clock, ev
     },
 
     saveProgress: (peerId, { isComplete, ...changes }) =>
-      updatePeer(database, peerId, {
-        ...changes,
-        ...(isComplete && { lastSyncAtMs: getTimeMs() }),
-      }),
+      updatePeer(
+        database,
+        peerId,
+        {
+          ...changes,
+          ...(isComplete && { lastSyncAtMs: getTimeMs() }),
+        },
+        isComplete ? [MARK_COPIED_STATEMENT] : [],
+      ),
 
     /** The status that both roles share. `getPairedState(peer)` gives the state of a working link. */
     async buildStatus({ hasNetwork, getPairedState }) {

@@ -1,4 +1,4 @@
-const REPLACED_TABLE_NAMES = [
+export const REPLACED_TABLE_NAMES = [
   'athlete_profiles',
   'zone_sets',
   'health_samples',

@@ -56,6 +56,7 @@ export function createSyncClient(dependencies, store) {
     events.subscribeToTopics(['entitlement'], requestSync);
     requestSync();
   });
+  dependencies.dataDeletion.afterReset(() => restartSync());
   lifecycle.onStop(networkMonitor.subscribe(() => restartSync()));
   lifecycle.onStop(appStateMonitor.subscribe(isForeground => isForeground && requestSync()));
   lifecycle.onStop(() => interruptSync(scheduleSync.cancel));

@@ -100,6 +100,8 @@ export function createSyncServer(dependencies, store) {
     );
     return applyEnabled();
   });
+  // A phone reads the cursors again only in a new session.
+  dependencies.dataDeletion.afterReset(() => sessions.closeSessions(() => true));
   lifecycle.onStop(networkMonitor.subscribe(store.announceChange));
   lifecycle.onStop(announcePendingChange.cancel);
   lifecycle.onStop(applyEnabled);
