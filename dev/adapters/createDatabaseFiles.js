@@ -34,7 +34,8 @@ export async function createDatabaseFiles({ onWaitingForLock, fileSystem }) {
     openDatabase: () => openConnection().then(() => database),
     ...mapFileErrors({
       damageFile: rpc.damageFile,
-      getPath: async name => fileSystem.addFile(name, await blobs.get(name)).path,
+      getPath: async name =>
+        fileSystem.addFile(name, (await blobs.get(name)) ?? (await rpc.readFile(name))).path,
       listFileNames: async () => [...(await rpc.listFileNames()), ...(await blobs.keys())],
       createFile: name => blobs.set(name, new Blob()),
       async renameFile(name, newName) {

@@ -4,7 +4,7 @@ import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 export const RECORD_GROUPS = [
-  { name: 'activities', icon: 'format-list-bulleted', tableNames: ['activities'] },
+  { name: 'activities', icon: 'format-list-bulleted', tableNames: ['activities', 'sources'] },
   { name: 'equipment', icon: 'shoe-sneaker', tableNames: ['equipment'] },
   {
     name: 'equipmentHistory',

@@ -37,11 +37,7 @@ function Explanation({ state }) {
       icon={isOk ? 'check-bold' : 'database-alert-outline'}
       iconColor={isOk ? 'successText' : 'dangerText'}
       title={t(`${state}.title`)}
-      message={
-        isOk
-          ? countText
-          : t(`${state}.message`)
-      }
+      message={isOk ? countText : t(`${state}.message`)}
       style={styles.explanation}
     />
   );
