@@ -11,7 +11,6 @@ import { expect, onTestFinished, test } from 'vitest';
 const WORKOUT_TCX =
   '<TrainingCenterDatabase><Workouts><Workout><Name>Hills</Name><Step></Step></Workout></Workouts></TrainingCenterDatabase>';
 
-test('import expands directories and reports missing paths, and call reads the result', async () => {
 async function createCli() {
   const cwd = await createTemporaryDirectory();
   onTestFinished(() => deleteDirectory(cwd));
