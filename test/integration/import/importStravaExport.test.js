@@ -262,3 +262,12 @@ it('refuses a translated table from which a column was deleted', async () => {
     failedCount: 1,
   });
 });
+
+it('names a list of gear that is cut off inside a first cell', async () => {
+  const { importContents } = await createImportHarness();
+  const contents = {
+    'activities.csv': STRAVA_CSV,
+    'shoes.csv': 'Shoe Name,Shoe Brand,Shoe Model\nDa',
+  };
+  expect((await importContents(contents)).lines).toContain('shoes.csv damaged_row');
+});

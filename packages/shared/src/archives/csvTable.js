@@ -173,11 +173,11 @@ function createTable(header, head) {
   return table;
 }
 
-function holdsData({ cells, hasQuoteError }, headerCells, hasDates) {
+function holdsData({ cells, hasQuoteError }, headerCells, { hasDates, lacksLineEnd }) {
   const [firstCell, ...otherCells] = cells.map(cell => cell.trim()).filter(Boolean);
   if (!firstCell || hasQuoteError || !NOTE_PATTERN.test(firstCell)) return Boolean(firstCell);
   if (otherCells.some(cell => /\d:\d\d|\d[-/]\d\d?[-/]\d/.test(cell))) return true;
-  const isNote = otherCells.length === 0 && (hasDates || cells.length === 1);
+  const isNote = otherCells.length === 0 && (hasDates || (cells.length === 1 && !lacksLineEnd));
   return !isNote && !SUM_LABEL_PATTERN.test(firstCell) && cells.join() !== headerCells.join();
 }
 
@@ -204,7 +204,8 @@ export async function readCsvTable(entry, getColumnNames, onRow, { hasDates = tr
     if (++rowNumber === table.rowNumber) headerCells = record.cells;
     if (rowNumber === table.rowNumber && lacksLineEnd)
       throw new LapwingError('damaged_file', `${entry.name} ends inside its header`);
-    if (rowNumber <= table.rowNumber || !holdsData(record, headerCells, hasDates)) return;
+    if (rowNumber <= table.rowNumber || !holdsData(record, headerCells, { hasDates, lacksLineEnd }))
+      return;
     const row = new CsvRow(table, record, rowNumber);
     const isShort = record.cells.length < headerCells.length;
     row.isCutOff = isShort && lacksLineEnd && !hasShortRows;
