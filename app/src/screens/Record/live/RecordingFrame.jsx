@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: 2,
+    paddingVertical: spacing.xs,
   },
   content: { paddingTop: 0, paddingBottom: spacing.sm },
 });
