@@ -5,6 +5,7 @@ import { createLibraryFile } from '@lapwing/core/db/createLibraryFile.js';
 import { SCHEMA_VERSION } from '@lapwing/core/db/migrate.js';
 import { createLifecycle } from '@lapwing/core/runtime/createLifecycle.js';
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { createDatabaseFiles } from '../adapters/createDatabaseFiles.js';
 import { startApiServer } from './api/startApiServer.js';
 import { createAdapters } from './createAdapters.js';
@@ -69,7 +70,7 @@ async function startComponents(options, onStop) {
   const isBusy = async () =>
     apiServer.hasPendingCalls() ||
     isWindowExpected(dataDirectory) ||
-    (await services.sync.getStatus()).state !== 'off';
+    ((await services.sync.getStatus().catch(ignoreDamage))?.state ?? 'off') !== 'off';
   onStop(watchIdleState({ ...options, isBusy }));
   return { url: apiServer.url, services };
 }

@@ -159,6 +159,43 @@ describe('a file that does not open', () => {
     });
   });
 
+  it('is recovered although the file after it is damaged too', async () => {
+    const { bytes, contentsById } = await getSampleLibrary();
+    const { directory, close } = await startOnFile(overwritePage(bytes, FIRST_PAGE));
+    await close();
+    await fs.truncate(join(directory, 'lapwing.db'), 10_000);
+    const { services } = await startPhone(directory);
+    await services.recovery.recoverLibrary();
+    expect(await readActivityContents(services)).toEqual(contentsById);
+  });
+
+  it('keeps its warning if nothing in it is readable', async () => {
+    const phone = await startOnFile(Buffer.alloc(100_000));
+    await expect(phone.services.recovery.recoverLibrary()).rejects.toMatchObject({
+      code: 'nothing_readable',
+    });
+    expect(await getState(phone)).toBe('setAside');
+  });
+
+  it('does not bring back a discarded recording from its free pages', async () => {
+    const { coreAdapters } = createFakeRecordAdapters();
+    const { services, database, clock } = await startOnFile(
+      (await getSampleLibrary()).bytes,
+      coreAdapters,
+    );
+    // As on Android, where SQLite does not write a page that it frees.
+    await database.queryRows('PRAGMA journal_mode = MEMORY');
+    await services.recorder.startRecording({ sport: 'strength', isIndoor: true });
+    for (let index = 0; index < 300; index++) {
+      clock.advanceTime(10_000);
+      await services.recorder.startLap();
+    }
+    await services.recorder.discardRecording();
+    database.reportDamage();
+    await services.recovery.recoverLibrary();
+    expect((await services.recorder.getState()).recording).toBeNull();
+  });
+
   it('is recovered if it is from release 1', async () => {
     const bytes = gunzipSync(
       await fs.readFile(join(import.meta.dirname, '../../fixtures/release1/phone.db.gz')),

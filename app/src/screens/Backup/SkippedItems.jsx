@@ -9,7 +9,9 @@ import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { RECORD_GROUPS } from './RecordCounts.jsx';
 
-const PAGE_SIZE = 20;
+// Few enough to leave the screen's actions in view.
+const FIRST_ITEM_COUNT = 4;
+const PAGE_SIZE = 50;
 
 function SkippedItemRow({ item: { tableName, name, localDate } }) {
   const { t } = useTranslation('backup');
@@ -29,7 +31,7 @@ function SkippedItemRow({ item: { tableName, name, localDate } }) {
 export function SkippedItems({ operation, items = [] }) {
   const { t } = useTranslation('backup');
   const getCountText = useCountText('backup');
-  const [shownCount, setShownCount] = useState(PAGE_SIZE);
+  const [shownCount, setShownCount] = useState(FIRST_ITEM_COUNT);
   if (items.length === 0) return null;
   const shownItems = orderBy(items, [item => item.localDate ?? ''], ['desc']).slice(0, shownCount);
   return (
@@ -41,7 +43,10 @@ export function SkippedItems({ operation, items = [] }) {
         ))}
       </ListCard>
       {items.length > shownCount && (
-        <TextButton label={t('skipped.more')} onPress={() => setShownCount(2 * shownCount)} />
+        <TextButton
+          label={t('skipped.more')}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
       )}
     </>
   );

@@ -67,14 +67,6 @@ function RecoveryOptions({ state, onRecover, onExport }) {
   const [finishRecovery] = useFinishRecoveryMutation();
   return (
     <ListCard>
-      {state === 'ok' && (
-        <ListRow
-          icon="database-search-outline"
-          title={t('recover')}
-          caption={t('recoverCaption')}
-          onPress={onRecover}
-        />
-      )}
       {state !== 'missing' && (
         <ListRow
           icon="export-variant"
@@ -97,6 +89,14 @@ function RecoveryOptions({ state, onRecover, onExport }) {
         caption={t('restart.caption')}
         onPress={() => finishRecovery().then(() => navigate('Sync'))}
       />
+      {state === 'ok' && (
+        <ListRow
+          icon="database-search-outline"
+          title={t('repeat.title')}
+          caption={t('repeat.caption')}
+          onPress={onRecover}
+        />
+      )}
     </ListCard>
   );
 }

@@ -1,7 +1,9 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 import { ignoreDamage, isDamageError } from '@lapwing/shared/storage/storageErrors.js';
 import { Mutex } from 'async-mutex';
+import { compact } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
+import { range } from 'es-toolkit/math';
 import { isJSON } from 'es-toolkit/predicate';
 import { migrateDatabase } from './migrate.js';
 import { buildInsertStatements } from './statements.js';
@@ -146,8 +148,11 @@ export function createLibraryFile(databaseFiles, { recoversAtStart = true } = {}
       await setConnection(replaceFile(connectionPromise, newName));
     },
 
-    /** `{fileName, path, logPath}` of the file that was set aside last, or null. */
-    findDamagedFile: async () => findFile(damagedPrefix + (await readLatestNumber())),
+    /** `{fileName, path, logPath}` of each file that has been set aside, the latest first. */
+    async listDamagedFiles() {
+      const numbers = range(await readLatestNumber(), 0, -1);
+      return compact(await Promise.all(numbers.map(number => findFile(damagedPrefix + number))));
+    },
 
     /** Resolves `readFile` of the same for the file that is in use. Every write waits until then. */
     readCurrentFile: readFile =>

@@ -4,6 +4,7 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { maxBy } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { selectLargestGroup } from '../collections.js';
+import { concatBytes } from '../formats/concatBytes.js';
 
 const FILE_SIGNATURE = 'SQLite format 3\0';
 const FILE_HEADER_SIZE = 100;
@@ -11,6 +12,7 @@ const LOG_HEADER_SIZE = 32;
 const FRAME_HEADER_SIZE = 24;
 const PAGE_SIZES = [4096, 1024, 2048, 8192, 16_384, 32_768, 65_536];
 const BLOCK_SIZE = Math.max(...PAGE_SIZES);
+const SECTOR_SIZE = 4096;
 const MAX_CACHED_BLOCK_COUNT = 64;
 const SAMPLE_BLOCK_COUNT = 32;
 
@@ -159,6 +161,17 @@ async function readLogOffsets(logFile, pageSize) {
   return offsets;
 }
 
+/** Has zeros in place of each sector that the drive cannot read. */
+const readIntactBytes = (file, offset, length) =>
+  file.readChunk(offset, length).catch(async error => {
+    if (error.code !== 'file_error') throw error;
+    if (length === SECTOR_SIZE) return new Uint8Array(length);
+    const firstHalf = await readIntactBytes(file, offset, length / 2);
+    const middleOffset = offset + length / 2;
+    if (middleOffset >= file.byteCount) return firstHalf;
+    return concatBytes(firstHalf, await readIntactBytes(file, middleOffset, length / 2));
+  });
+
 /**
  * Opens `file` and its optional write-ahead log, each `{byteCount, readChunk}`. A cell's `signature` is
  * T in a table with a rowid and otherwise I, then for each value t (text), n (number), b (blob) or 0
@@ -170,7 +183,7 @@ export async function openSqlitePages(file, logFile) {
     const isInFile = index >= 0 && index * BLOCK_SIZE < file.byteCount;
     if (!isInFile) return new Uint8Array(0);
     const block =
-      blocksByIndex.get(index) ?? (await file.readChunk(index * BLOCK_SIZE, BLOCK_SIZE));
+      blocksByIndex.get(index) ?? (await readIntactBytes(file, index * BLOCK_SIZE, BLOCK_SIZE));
     blocksByIndex.delete(index);
     blocksByIndex.set(index, block);
     if (blocksByIndex.size > MAX_CACHED_BLOCK_COUNT)
@@ -216,6 +229,20 @@ export async function openSqlitePages(file, logFile) {
     pageNumbers,
     readPage: async pageNumber =>
       parsePage(await readPageBytes(pageNumber), pageNumber, usableSize),
+
+    /** The Set of the pages that the header's free list has. Without a header it is empty. */
+    async readFreePageNumbers() {
+      const freeNumbers = new Set();
+      const trunkNumbers = new Set([readUnsigned(await readPageBytes(1), 32, 4)]);
+      for (const trunkNumber of trunkNumbers) {
+        const trunk = await readPageBytes(trunkNumber);
+        const endOffset = Math.min(usableSize, 8 + 4 * readUnsigned(trunk, 4, 4));
+        for (let offset = 8; offset < endOffset; offset += 4)
+          freeNumbers.add(readUnsigned(trunk, offset, 4));
+        trunkNumbers.add(readUnsigned(trunk, 0, 4));
+      }
+      return freeNumbers;
+    },
 
     /** The first `valueCount` values of `cell`, or null if they cannot be read. */
     async readValues(cell, valueCount) {

@@ -2,7 +2,9 @@ import { createZipWriter } from '@lapwing/shared/archives/zipWriter.js';
 import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { RECOVERY_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { uniqBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { buildUncopiedChangeStatement } from '../../repositories/localState.js';
@@ -15,6 +17,10 @@ import { openSalvage } from './openSalvage.js';
 
 const requestSchema = z.strictObject({ taskId: z.string().optional() });
 const backupRequestSchema = requestSchema.extend({ fileName: z.string() });
+
+function assertReadable(recordCount) {
+  if (recordCount === 0) throw new LapwingError('nothing_readable', 'No record is readable');
+}
 
 /** The ways on from a damaged library. A method that takes a `taskId` resolves null if it is cancelled. */
 export function createRecoveryService({
@@ -32,45 +38,26 @@ export function createRecoveryService({
 }) {
   const writeFile = createExportFileWriter(fileSystem);
 
-  const runSalvage = (taskId, file, operation) =>
-    runCancellableTask(taskRunner, { taskId, kind: RECOVERY_TASK_KIND }, async task =>
-      operation(await openSalvage(fileSystem, file, task), task),
-    );
-
-  async function requireDamagedFile() {
-    await recoveryState.setAsideIfDamaged();
-    const file = await libraryFile.findDamagedFile();
-    if (file) return file;
-    throw new LapwingError('no_damaged_file', 'No database file has been set aside');
-  }
+  const runTask = (taskId, operation) =>
+    runCancellableTask(taskRunner, { taskId, kind: RECOVERY_TASK_KIND }, operation);
 
   /** Resolves a temporary backup of what is readable in `file`, dated `timeMs`. */
   const exportSalvage = ({ taskId, file, timeMs }) =>
-    runSalvage(taskId, file, (salvage, task) =>
-      writeFile(
-        { fileName: `lapwing-recovered-${getToday(clock)}.zip`, mimeType: 'application/zip' },
-        async writeBytes => {
-          const { activityCount, proExpiresAt } = salvage;
-          if ((await salvage.countChanges()) === 0)
-            throw new LapwingError('nothing_readable', `${file.fileName} has no readable record`);
-          const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
-          const skippedItems = await writePartsAndManifest(salvage, zipWriter, {
-            timeMs,
-            proExpiresAt,
-            activityCount,
-            deviceSettings: {},
-            onProgress: completedCount =>
-              task.reportProgress({
-                phase: 'exporting',
-                completedCount,
-                totalCount: activityCount,
-              }),
-          });
-          await zipWriter.close();
-          return skippedItems;
-        },
-      ),
-    );
+    runTask(taskId, async task => {
+      const salvage = await openSalvage(fileSystem, file, task);
+      assertReadable(await salvage.countChanges());
+      const { activityCount, proExpiresAt } = salvage;
+      const onProgress = completedCount =>
+        task.reportProgress({ phase: 'exporting', completedCount, totalCount: activityCount });
+      const options = { timeMs, proExpiresAt, activityCount, deviceSettings: {}, onProgress };
+      const fileName = `lapwing-recovered-${getToday(clock)}.zip`;
+      return writeFile({ fileName, mimeType: 'application/zip' }, async writeBytes => {
+        const zipWriter = createZipWriter(writeBytes, task.yieldIfDue);
+        const skippedItems = await writePartsAndManifest(salvage, zipWriter, options);
+        await zipWriter.close();
+        return skippedItems;
+      });
+    });
 
   async function mergeSalvage(salvage, task) {
     const refusedItems = [];
@@ -86,14 +73,31 @@ export function createRecoveryService({
     }
     await entitlementStore.recordFormerSubscription(salvage.proExpiresAt);
     const unreadableItems = await visitLibraryParts(salvage, mergePart, { keepsDeleted: true });
-    if (recorder && !(await readUnfinishedRecordingId(database))) {
-      const entries = await salvage.readRecordingEntries();
-      await insertEntries(database, entries[0]?.id, 0, entries);
-      await recorder.restoreRecording();
-    }
-    if (completedCount > 0)
-      await database.executeBatch([buildUncopiedChangeStatement(clock.getTimeMs())]);
     return [...unreadableItems, ...refusedItems];
+  }
+
+  /** Resolves the number of its entries. */
+  async function restoreRecording(salvage) {
+    const entries = await salvage.readRecordingEntries();
+    if (await readUnfinishedRecordingId(database)) return 0;
+    await insertEntries(database, entries[0]?.id, 0, entries);
+    await recorder.restoreRecording();
+    return entries.length;
+  }
+
+  // A file can be damaged again before an earlier one has been recovered into it.
+  async function mergeDamagedFiles(task) {
+    const skippedItems = [];
+    let recordCount = 0;
+    for (const [index, file] of (await libraryFile.listDamagedFiles()).entries()) {
+      const salvage = await openSalvage(fileSystem, file, task);
+      skippedItems.push(await mergeSalvage(salvage, task));
+      recordCount += await salvage.countChanges();
+      if (recorder && index === 0) recordCount += await restoreRecording(salvage);
+    }
+    assertReadable(recordCount);
+    await database.executeBatch([buildUncopiedChangeStatement(clock.getTimeMs())]);
+    return uniqBy(skippedItems.flat(), getItemKey);
   }
 
   return {
@@ -103,16 +107,17 @@ export function createRecoveryService({
      */
     getStatus: async () => ({
       ...(await recoveryState.readState()),
-      damagedFileName: (await libraryFile.findDamagedFile())?.fileName ?? null,
+      damagedFileName: (await libraryFile.listDamagedFiles())[0]?.fileName ?? null,
     }),
 
     /** Goes on in an empty library, if this one is damaged. recoverLibrary does that first. */
     setAsideLibrary: recoveryState.setAsideIfDamaged,
 
-    /** Merges what is readable in the damaged file. Resolves `{activityCount, skippedItems}`. */
+    /** Merges what is readable in every damaged file. Resolves `{activityCount, skippedItems}`. */
     async recoverLibrary(input = {}) {
       const { taskId } = parseInput(requestSchema, input);
-      const skippedItems = await runSalvage(taskId, await requireDamagedFile(), mergeSalvage);
+      await recoveryState.setAsideIfDamaged();
+      const skippedItems = await runTask(taskId, mergeDamagedFiles);
       if (!skippedItems) return null;
       await recoveryState.writeState({ state: 'ok', skippedItems });
       return {
@@ -126,7 +131,7 @@ export function createRecoveryService({
       const { taskId } = parseInput(requestSchema, input);
       const exportFile = file => exportSalvage({ taskId, file, timeMs: clock.getTimeMs() });
       const { state } = await recoveryState.readState();
-      const file = state !== 'damaged' && (await libraryFile.findDamagedFile());
+      const [file] = state === 'damaged' ? [] : await libraryFile.listDamagedFiles();
       return file ? exportFile(file) : libraryFile.readCurrentFile(exportFile);
     },
 

@@ -16,11 +16,13 @@ import { compact, maxBy, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { isPlainObject } from 'es-toolkit/predicate';
 import { attempt } from 'es-toolkit/util';
+import { validate as isUuid } from 'uuid';
 import { INITIAL_SCHEMA } from '../../db/migrations/001-initial/index.js';
 import { SOURCES_SCHEMA } from '../../db/migrations/003-sources/index.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { RECORD_TABLES } from '../../repositories/recordTables.js';
 import { sourceTable } from '../../repositories/sources.js';
+import { isolateFailures } from '../../runtime/isolateFailures.js';
 import { openFile } from '../import/openFile.js';
 import { MAX_BATCH_RECORD_COUNT } from '../records/createRecordExchange.js';
 import {
@@ -95,11 +97,14 @@ async function readTrack(scan, { trackId, pointCount, lapCount, sampleCounts }) 
     : undefined;
 }
 
-/** The entries of a recording that was in progress. A finished one has lost at least its first. */
-async function readRecordingEntries(scan, isActivityKey) {
-  for (const key of scan.listKeys(LAP_SHAPE).filter(id => !isActivityKey(id))) {
+/** The entries of a recording that was in progress. `startTimesMs` are those of the saved sources. */
+async function readRecordingEntries(scan, startTimesMs, task) {
+  // A recording's id is a UUID, unlike that of a track.
+  for (const key of scan.listKeys(LAP_SHAPE).filter(isUuid)) {
+    await task.yieldIfDue();
+    if (scan.isDeleted(LAP_SHAPE, key)) continue;
     const entries = toSequence(await scan.readRows(LAP_SHAPE, key));
-    if (entries[0]?.type === 'start' && entries[0].id === key) return entries;
+    if (entries[0]?.type === 'start' && !startTimesMs.has(entries[0].timeMs)) return entries;
   }
   return [];
 }
@@ -175,6 +180,7 @@ export async function openSalvage(fileSystem, { path, logPath }, task) {
     ]).map(id => ({ table, id })),
   );
   const measurementsByTrackId = new Map();
+  const startTimesMs = new Set();
 
   async function readChanges({ index = 0 }) {
     const batch = { recordsByTable: {}, skippedItems: [] };
@@ -189,6 +195,7 @@ export async function openSalvage(fileSystem, { path, logPath }, task) {
         await readStoredRecord(scan, table, id),
       );
       const measurement = record && getValue(record, 'measurement');
+      if (record) startTimesMs.add(getValue(record, 'identity')?.startTimeMs);
       if (measurement) measurementsByTrackId.set(measurement.trackId, measurement);
       if (record && (measurement || table !== sourceTable || !hasLiveImport(record)))
         (batch.recordsByTable[table.tableName] ??= []).push(record);
@@ -209,11 +216,15 @@ export async function openSalvage(fileSystem, { path, logPath }, task) {
     /** For the sources of the latest batch. */
     async readTracks(trackIds) {
       const tracks = [];
-      for (const id of new Set(trackIds))
-        tracks.push(await readTrack(scan, measurementsByTrackId.get(id)));
+      await isolateFailures(uniq(trackIds), async ids => {
+        const batch = [];
+        for (const id of ids) batch.push(await readTrack(scan, measurementsByTrackId.get(id)));
+        tracks.push(...batch);
+      });
       return compact(tracks);
     },
 
-    readRecordingEntries: () => readRecordingEntries(scan, id => labelsById.has(id)),
+    /** After the last batch. */
+    readRecordingEntries: () => readRecordingEntries(scan, startTimesMs, task),
   };
 }

@@ -80,8 +80,10 @@ export async function salvageRelease1Records(scan, { isMigrated, equipmentItems 
     );
   }
   for (const [tableName, shape] of TABLE_SHAPES) await convertRows(tableName, shape);
-  if (isMigrated) await convertRows('activities', JOINED_SHAPE);
-  else await convertRows('activities', RELEASE1_ACTIVITY_SHAPE, id => joinActivityRows(scan, id));
+  const resultCount = results.length;
+  await convertRows('activities', JOINED_SHAPE);
+  if (!isMigrated && results.length === resultCount)
+    await convertRows('activities', RELEASE1_ACTIVITY_SHAPE, id => joinActivityRows(scan, id));
   return results;
 }
 

@@ -95,5 +95,16 @@ export async function scanRows(pages, shapes, onProgress) {
     treesByShape.set(shape, tree);
   }
 
-  return { readRows, listKeys: shape => [...indexesByShape.get(shape).keys()] };
+  const freePageNumbers = await pages.readFreePageNumbers();
+  return {
+    readRows,
+    listKeys: shape => [...indexesByShape.get(shape).keys()],
+
+    /** Whether the rows with `key` are only in free pages, and so have been deleted. */
+    isDeleted: (shape, key) =>
+      indexesByShape
+        .get(shape)
+        .get(key)
+        .every(pageNumber => freePageNumbers.has(pageNumber)),
+  };
 }
