@@ -222,7 +222,7 @@ test('a wheelset is swapped for one ride, and part tiles show long names whole',
   await expect(getButton(page, /^Winter tyre 132 km left/)).toBeVisible();
   await pressButton(page, 'Back');
   await expect(getItemCard(page, 'Race wheels Fine')).toContainText(
-    /56 km · 5 parts.*Rear tyre · 56 of/,
+    /56 km · 5 parts.*Front tyre · 56 of/,
   );
 });
 

@@ -22,7 +22,7 @@ export const ACTIVITY_KINDS = SPORTS.flatMap(listActivityKinds);
 export const hasDetailCondition = ({ subSport, tag, deviceName, sensor }) =>
   Boolean(subSport ?? tag ?? deviceName ?? sensor);
 
-export const isDefaultRule = rule => rule.sport !== undefined && !hasDetailCondition(rule);
+const isDefaultRule = rule => rule.sport !== undefined && !hasDetailCondition(rule);
 
 export function toDefaultFor(rules) {
   const kinds = rules.filter(isDefaultRule).flatMap(listRuleKinds);

@@ -26,8 +26,7 @@ export function listMaintenanceTasks(items, item) {
 }
 
 /** A replacement needs attention from 90%, a service only once it is due. */
-export const isAlert = ({ reminder, status }) =>
-  reminder ? status === 'replace' : status !== 'fine';
+const isAlert = ({ reminder, status }) => (reminder ? status === 'replace' : status !== 'fine');
 
 const listUnmountedItems = items => items.filter(item => item.parentId === null);
 
@@ -40,7 +39,7 @@ export const listAllTasks = items =>
 export const listAlerts = items => listAllTasks(items).filter(isAlert);
 
 /** The first of `tasks` that needs attention, or else the most worn item's replacement. */
-export const findLeadingTask = tasks =>
+const findLeadingTask = tasks =>
   tasks.find(isAlert) ?? tasks.find(task => !task.reminder) ?? tasks[0] ?? null;
 
 function compareDueTimes(a, b) {
