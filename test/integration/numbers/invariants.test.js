@@ -135,21 +135,27 @@ it('gives finite totals and distances that never decrease for any points', () =>
   fc.assert(property, { seed: 1, numRuns: 20 * TRACK_COUNT });
 });
 
-it.for(range(TRACK_COUNT))('generated track %i keeps its numbers with outliers', seed => {
-  const track = generateTrack(seed);
-  const clean = deriveNumbers(toDraft(track));
-  expect(clean.measurement).toMatchObject({ impossibleRanges: [], signalGap: null });
-  expect(clean.measurement.cleanedPointCounts).toEqual({});
-  for (const name of ['distanceM', 'movingTimeS']) {
-    expectWithin(clean[name], track.points.at(-1)[name], 0.005, name);
-  }
+// These put a best next to the wrong first fix, two faults close together, and a stop inside one.
+const EDGE_CASE_SEEDS = [198, 602, 853];
 
-  const faulty = deriveNumbers(toDraft(addOutliers(track, seed)));
-  [clean, faulty].forEach(expectInvariants);
-  for (const name of TOTAL_NAMES) expectWithin(faulty[name], clean[name], 0.02, name);
-  for (const [key, value] of Object.entries(clean.bests))
-    expectWithin(faulty.bests[key], value, 0.02, key);
-  for (const [name, degrees] of Object.entries(clean.measurement.route.bounds)) {
-    expect(faulty.measurement.route.bounds[name], name).toBeCloseTo(degrees, 2.4);
-  }
-});
+it.for([...range(TRACK_COUNT), ...EDGE_CASE_SEEDS])(
+  'generated track %i keeps its numbers with outliers',
+  seed => {
+    const track = generateTrack(seed);
+    const clean = deriveNumbers(toDraft(track));
+    expect(clean.measurement).toMatchObject({ impossibleRanges: [], signalGap: null });
+    expect(clean.measurement.cleanedPointCounts).toEqual({});
+    for (const name of ['distanceM', 'movingTimeS']) {
+      expectWithin(clean[name], track.points.at(-1)[name], 0.005, name);
+    }
+
+    const faulty = deriveNumbers(toDraft(addOutliers(track, seed)));
+    [clean, faulty].forEach(expectInvariants);
+    for (const name of TOTAL_NAMES) expectWithin(faulty[name], clean[name], 0.02, name);
+    for (const [key, value] of Object.entries(clean.bests))
+      expectWithin(faulty.bests[key], value, 0.02, key);
+    for (const [name, degrees] of Object.entries(clean.measurement.route.bounds)) {
+      expect(faulty.measurement.route.bounds[name], name).toBeCloseTo(degrees, 2.4);
+    }
+  },
+);

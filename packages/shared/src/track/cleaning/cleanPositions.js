@@ -8,7 +8,7 @@ import { findPositionOutliers } from './positionOutliers.js';
 import { findStationaryDrift } from './stationaryDrift.js';
 
 // The steps between the jumps are the athlete's if the jumps then need at most this multiple of their speed.
-const MAX_SKIPPED_SPEED_RATIO = 2;
+const MAX_SKIPPED_SPEED_RATIO = 1.5;
 // A longer excursion can hide a stop or several turns.
 const MAX_CURVED_S = 45;
 const VELOCITY_SPAN_S = 5;
@@ -20,20 +20,21 @@ const roundDegrees = degrees => Math.round(wrapLongitude(degrees) * DEGREE_SCALE
 /** Whether the points of an excursion follow the athlete at an offset. */
 function isDisplacedPath({ t, lat, lon }, stepsM, { startIndex, endIndex, jumpIndexes }) {
   const skipped = { lat: 0, lon: 0, durationS: 0 };
-  let keptM = 0;
+  let maxKeptMps = 0;
   for (let index = startIndex + 1, previousIndex = startIndex; index <= endIndex; index++) {
     if (Number.isNaN(stepsM[index])) continue;
     if (jumpIndexes.includes(index)) {
       skipped.lat += lat[index] - lat[previousIndex];
       skipped.lon += wrapLongitude(lon[index] - lon[previousIndex]);
       skipped.durationS += t[index] - t[previousIndex];
-    } else keptM += stepsM[index];
+    } else
+      maxKeptMps = Math.max(maxKeptMps, stepsM[index] / Math.max(1, t[index] - t[previousIndex]));
     previousIndex = index;
   }
   const keptS = t[endIndex] - t[startIndex] - skipped.durationS;
   const skippedM = computeDistanceM(lat[startIndex], 0, lat[startIndex] + skipped.lat, skipped.lon);
-  const reachM = MIN_JUMP_M + (MAX_SKIPPED_SPEED_RATIO * keptM * skipped.durationS) / keptS;
-  return keptM > 0 && keptS >= skipped.durationS && skippedM <= reachM;
+  const reachM = MIN_JUMP_M + MAX_SKIPPED_SPEED_RATIO * maxKeptMps * skipped.durationS;
+  return maxKeptMps > 0 && keptS >= skipped.durationS && skippedM <= reachM;
 }
 
 /** `[lat, lon]` in degrees a second, before `index` in `direction` -1 and after it in 1; null if unknown. */

@@ -113,7 +113,11 @@ function countExcursionJumps({ t, lat, lon }, jumps, sport) {
     if (!isRelated || offsetM >= MAX_RETURN_FRACTION * sum.lengthM) continue;
     if (offsetM < sum.reachM) return position + 1;
     // Wrong fixes that scatter around one spot do not follow the athlete, who goes on meanwhile.
-    if (offsetM < MIN_JUMP_SPEEDS_MPS[sport] * spanS) reachableCount ||= position + 1;
+    const reachM = Math.min(
+      MIN_JUMP_SPEEDS_MPS[sport] * spanS,
+      MAX_RETURN_FRACTION * first.lengthM,
+    );
+    if (offsetM < reachM) reachableCount ||= position + 1;
   }
   return reachableCount;
 }

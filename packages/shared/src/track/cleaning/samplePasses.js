@@ -72,9 +72,13 @@ function findStuckPower({ t, powerW, cadence }, { isIndoor }) {
   return [...runs.filter(hasStuckCadence), ...(isControlled ? [] : plateaus)];
 }
 
+// Skiing descends faster than riding, but a spike has to climb as well.
 const findElevationSpikes = ({ t, eleM }, { sport }) => [
   ...findZeroDropouts(eleM, MIN_ELEVATION_DROPOUT_M),
-  ...findSpikes(t, eleM, { ...getElevationJumpLimits(sport), ...ELEVATION_SPIKE_LIMITS }),
+  ...findSpikes(t, eleM, {
+    ...getElevationJumpLimits(sport === 'other' ? 'ride' : sport),
+    ...ELEVATION_SPIKE_LIMITS,
+  }),
 ];
 
 function findStuckElevations({ t, eleM }, { sport }) {
