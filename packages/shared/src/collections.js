@@ -35,3 +35,5 @@ export function splitByTotalSize(items, getSize, maxSize) {
 export const indexById = records => new Map(records.map(record => [record.id, record]));
 
 export const listIds = records => records.map(({ id }) => id);
+
+export const compareTexts = (a, b) => Number(a > b) - Number(a < b);

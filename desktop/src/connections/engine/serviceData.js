@@ -31,7 +31,7 @@ async function readServiceData(database, transaction, connector) {
 }
 
 export const countServiceData = ({ database, recordStore }, connector) =>
-  recordStore.write(async transaction => {
+  recordStore.runTransaction(async transaction => {
     const { activityCount, sampleIds, segmentIds } = await readServiceData(
       database,
       transaction,
@@ -41,7 +41,7 @@ export const countServiceData = ({ database, recordStore }, connector) =>
   });
 
 export const deleteServiceData = ({ database, recordStore }, connector) =>
-  recordStore.write(async transaction => {
+  recordStore.runTransaction(async transaction => {
     const { sources, sampleIds, segmentIds } = await readServiceData(
       database,
       transaction,

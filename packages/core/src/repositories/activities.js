@@ -93,6 +93,9 @@ export async function resolveActivityIds(database, activityIds) {
   return new Map(rows.map(({ requestedId, id }) => [requestedId, id]));
 }
 
+export const countLiveActivities = async (database, activityIds) =>
+  new Set((await resolveActivityIds(database, activityIds)).values()).size;
+
 /** The live activities that `activityIds` open, in no particular order and without deleted items. */
 export async function readActivities(database, activityIds) {
   const columnsSql = `${LINK_COLUMNS_SQL}, fields, measurement, (
@@ -122,7 +125,7 @@ export async function readDeletedRows(database, limit) {
 
 export async function readDeletedIds(database) {
   const rows = await database.queryRows('SELECT id FROM activities WHERE deleted = 1', []);
-  return rows.map(row => row.id);
+  return listIds(rows);
 }
 
 // These mappings are literals because an object that gains this many properties one by one becomes

@@ -58,7 +58,7 @@ export async function readStoredKeys(database, keys) {
 export async function readIdsWithField(database, tableName, fieldName) {
   const sql = 'SELECT id FROM records WHERE tableName = ? AND instr(fields, ?)';
   const rows = await database.queryRows(sql, [tableName, `${JSON.stringify(fieldName)}:`]);
-  return rows.map(row => row.id);
+  return listIds(rows);
 }
 
 /** Gives the records of the transaction that it starts a new `changeSeq`. */

@@ -90,7 +90,7 @@ const isRecordedTwice = (a, b) =>
   isSameWorkout(a, b);
 
 /** Whether one recorder, one service or the user has put the two down as separate activities. */
-export const areEnteredApart = (a, b) =>
+export const areSeparateEntries = (a, b) =>
   !haveSameOrigin(a, b) &&
   ((a.listedBy !== null && a.listedBy === b.listedBy) ||
     (a.source === 'recorded' && b.source === 'recorded') ||
@@ -101,7 +101,7 @@ export const areEnteredApart = (a, b) =>
 /** The rule that makes two profiles duplicates, or null. */
 export function findDuplicateReason(a, b) {
   if (haveSameOrigin(a, b)) return 'same_source';
-  if (areEnteredApart(a, b)) return null;
+  if (areSeparateEntries(a, b)) return null;
   if (haveSameStartAndDistance(a, b)) return 'same_start_and_distance';
   if (haveSameEndpoints(a, b)) return 'same_endpoints';
   return isRecordedTwice(a, b) ? 'recorded_twice' : null;

@@ -1,4 +1,5 @@
 // Everything here takes the results of summarizeItem.
+import { compareTexts } from '../collections.js';
 import { compareUrgency } from './wear.js';
 
 /** Everything on `holder`, parts on parts included. */
@@ -8,7 +9,7 @@ export const listParts = (items, holder) =>
 export const listActiveBikes = items =>
   items
     .filter(item => item.type === 'bike' && !item.retired)
-    .sort((a, b) => (`${a.startDate} ${a.name}` < `${b.startDate} ${b.name}` ? -1 : 1));
+    .sort((a, b) => compareTexts(`${a.startDate} ${a.name}`, `${b.startDate} ${b.name}`));
 
 /**
  * The replacements and services that lie ahead for `item` and its parts, the most urgent first:

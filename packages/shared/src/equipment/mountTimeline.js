@@ -1,7 +1,6 @@
 // Derives where each part was from the mount records, `{id, moveId, partId, parentId, timeMs,
 // sequence}`. The result is valid for any set of them, so also for the merge of two devices' records.
-import { appendToGroup, groupBy, indexById, listIds } from '../collections.js';
-import { compareTexts } from '../records/fields.js';
+import { appendToGroup, compareTexts, groupBy, indexById, listIds } from '../collections.js';
 import { canHold, isMountable, isWheelPart, SINGLE_PART_TYPES } from './equipmentTypes.js';
 import { findItemInService, isRetiredAt } from './succession.js';
 import { END_OF_TIME_MS } from './usageRanges.js';

@@ -1,5 +1,5 @@
 // Replace retires an item and creates one that names it as `predecessorId`.
-import { compareTexts } from '../records/fields.js';
+import { compareTexts } from '../collections.js';
 
 export const isRetiredAt = ({ retiredAtMs }, timeMs) =>
   retiredAtMs !== null && timeMs >= retiredAtMs;

@@ -2,6 +2,7 @@
 // `deviceId` are its version. `editTimeMs` is null unless the user wrote the value. Records are
 // immutable, and each function returns the given record itself if it changes nothing.
 import { isEqual } from 'es-toolkit/predicate';
+import { compareTexts } from '../collections.js';
 
 const ABSENT_FIELD = [null, 0, '', null];
 
@@ -12,8 +13,6 @@ const getField = (record, name) => record.fields[name] ?? ABSENT_FIELD;
 export const getValue = (record, name) => getField(record, name)[0];
 export const getVersionTimeMs = (record, name) => getField(record, name)[1];
 export const getEditTimeMs = (record, name) => getField(record, name)[3];
-
-export const compareTexts = (a, b) => Number(a > b) - Number(a < b);
 
 const compareFields = (a, b) =>
   a[1] - b[1] || compareTexts(a[2], b[2]) || compareTexts(JSON.stringify(a), JSON.stringify(b));

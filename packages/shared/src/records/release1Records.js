@@ -137,7 +137,7 @@ function convertCorrections(activity, measurement) {
 }
 
 // A record that was measured again may hold earlier edits, which rank below every dated one.
-function getEditTimeMs({ updatedAtMs, measurement }) {
+function resolveEditTimeMs({ updatedAtMs, measurement }) {
   if (updatedAtMs === measurement.updatedAtMs) return null;
   return updatedAtMs > measurement.updatedAtMs ? updatedAtMs : 1;
 }
@@ -198,7 +198,7 @@ export function convertActivity(activity, equipmentItems) {
   return [
     liveness,
     toRecord(id, { measurement, identity }, activity.measurement),
-    toRecord(id, userValues, activity, getEditTimeMs(activity)),
+    toRecord(id, userValues, activity, resolveEditTimeMs(activity)),
     toRecord(id, pickBy(equipmentValues, isDefault), activity),
     toRecord(id, positionKey ? { [`place:${positionKey}`]: lookedUpPlace } : {}, activity),
   ].reduce(mergeRecord);

@@ -4,23 +4,18 @@ import { sortBy, uniq, uniqBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { normalizePlace } from '../activity/normalizePlace.js';
 import { roundOrNull } from '../calc/rounding.js';
+import { compareTexts } from '../collections.js';
 import { PHONE_DEVICE_NAME } from '../constants/hardware.js';
 import { isPoolSwim, pickSportFields } from '../constants/sports.js';
 import { SLOT_PREFIX } from '../equipment/equipmentTypes.js';
-import {
-  compareTexts,
-  getEditTimeMs,
-  getValue,
-  getVersionTimeMs,
-  replaceFields,
-} from '../records/fields.js';
+import { getEditTimeMs, getValue, getVersionTimeMs, replaceFields } from '../records/fields.js';
 import { getPeriod, isManualEntry } from './describeSource.js';
 import { LINK_PREFIX } from './groupSources.js';
 import { ALL_TIME, subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
 import { omitSupersededSources } from './migratedSources.js';
 import { isSportUnknown } from './overlap.js';
-import { planSources } from './planSources.js';
 import { findLookedUpPlace } from './placeKeys.js';
+import { planSources } from './planSources.js';
 
 export const CORRECTION_NAMES = ['startTimeMs', 'distanceM', 'durationS', 'ascentM'];
 
@@ -116,7 +111,7 @@ function resolveKind(record, measurements, [timelineMeasurement]) {
   const matches = measurements.filter(measurement => measurement.sport === sport);
   const editedSport = getValue(record, 'sport');
   // A phone without location access records as indoors what a watch recorded outdoors.
-  const saysIndoor = measurement =>
+  const impliesIndoor = measurement =>
     measurement.isIndoor &&
     (measurement === timelineMeasurement ||
       measurement.isListing ||
@@ -130,7 +125,7 @@ function resolveKind(record, measurements, [timelineMeasurement]) {
     customSportName: sportFields.customSportName,
     isSportGuessed: !editedSport && !stated && matches[0].isSportGuessed,
     isIndoor:
-      isPoolSwim(sportFields) || (getValue(record, 'isIndoor') ?? measurements.some(saysIndoor)),
+      isPoolSwim(sportFields) || (getValue(record, 'isIndoor') ?? measurements.some(impliesIndoor)),
   };
 }
 
@@ -253,7 +248,7 @@ const getChosenSlots = record =>
 
 /** A part's links, the slots that the user has decided, and the hardware that rules can name. */
 export function describeEquipmentUse({ record, recipe: { sources } }) {
-  const measurements = sources.map(({ measurement }) => measurement);
+  const measurements = listMeasurements(sources);
   const getDeviceName = ({ source, deviceName }) =>
     source === 'recorded' ? PHONE_DEVICE_NAME : deviceName || [];
   return {
@@ -316,7 +311,7 @@ export function deriveActivity(part, measurement) {
     multisport:
       sources
         .flatMap(source => source.measurement.multisport ?? [])
-        .sort((a, b) => (a.key < b.key ? -1 : 1))[0] ?? null,
+        .sort((a, b) => compareTexts(a.key, b.key))[0] ?? null,
     notes: getNotes(record),
     tags: getTags(record),
     ...describeEquipmentUse({ record, recipe }),

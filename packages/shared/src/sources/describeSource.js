@@ -1,4 +1,5 @@
-import { compareTexts, getValue } from '../records/fields.js';
+import { compareTexts } from '../collections.js';
+import { getValue } from '../records/fields.js';
 import { listImports } from '../records/liveness.js';
 import { sourceType } from './sourceType.js';
 

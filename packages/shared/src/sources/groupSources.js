@@ -1,10 +1,11 @@
 import {
-  areEnteredApart,
+  areSeparateEntries,
   findDuplicateReason,
   listDuplicateKeys,
   toMatchProfile,
 } from '../activity/duplicates.js';
-import { compareTexts, getEditTimeMs, getValue } from '../records/fields.js';
+import { appendToGroup, compareTexts } from '../collections.js';
+import { getEditTimeMs, getValue } from '../records/fields.js';
 import { compareImportOrder } from './describeSource.js';
 
 export const LINK_PREFIX = 'link:';
@@ -23,7 +24,7 @@ function getProfile(source) {
   return profilesBySource.get(source);
 }
 
-/** Two sources can be joined directly only if they share one of these. The first is the source's id. */
+/** Two sources can match only if they share one of these. The first is the source's id. */
 export const listMatchKeys = source => (source.identity ? getProfile(source).matchKeys : []);
 
 /** `{value, isEdit}` of the link between two sources. Either can hold it, and the later edit counts. */
@@ -39,7 +40,7 @@ function resolveLink(a, b) {
 }
 
 // Release 1 merged fewer pairs by itself. What it showed as two activities stays two.
-function wereKeptApart(a, b, reason) {
+function wereSeparateInRelease1(a, b, reason) {
   const isOwnEntry = ({ identity }) => identity.source === 'manual' && !identity.originKeys.length;
   const isIdleRecording = ({ identity }) => identity.source === 'recorded' && !identity.distanceM;
   return (
@@ -51,16 +52,16 @@ function wereKeptApart(a, b, reason) {
 }
 
 /** Why two sources are one activity: `merged` by the user, `linked`, a duplicate rule, or null. */
-export function findJoinReason(a, b) {
+export function findMatchReason(a, b) {
   const { value, isEdit } = resolveLink(a, b);
   if (value === 'distinct') return null;
   if (value === 'same' && !isEdit) return 'linked';
   const reason = findDuplicateReason(getProfile(a), getProfile(b));
   if (value === 'same') return reason ?? 'merged';
-  return wereKeptApart(a, b, reason) ? null : reason;
+  return wereSeparateInRelease1(a, b, reason) ? null : reason;
 }
 
-/** Finds among the sources that it has been given those that can be joined with another. */
+/** Finds among the sources that it has been given those that match another. */
 export function createSourceIndex(sources = []) {
   const idsByKey = new Map();
   const sourcesById = new Map();
@@ -68,24 +69,21 @@ export function createSourceIndex(sources = []) {
   /** Replaces any earlier version of `source`. */
   function addSource(source) {
     sourcesById.set(source.id, source);
-    for (const key of listMatchKeys(source)) {
-      if (idsByKey.has(key)) idsByKey.get(key).push(source.id);
-      else idsByKey.set(key, [source.id]);
-    }
+    for (const key of listMatchKeys(source)) appendToGroup(idsByKey, key, source.id);
   }
 
   const listSources = keys =>
     [...new Set(keys.flatMap(key => idsByKey.get(key) ?? []))].map(id => sourcesById.get(id));
 
   /** `[{source, other, reason}]`. */
-  const listJoins = source =>
+  const listMatches = source =>
     listSources(listMatchKeys(source)).flatMap(other => {
-      const reason = other.id !== source.id && findJoinReason(source, other);
+      const reason = other.id !== source.id && findMatchReason(source, other);
       return reason ? { source, other, reason } : [];
     });
 
   sources.forEach(addSource);
-  return { addSource, listSources, listJoins };
+  return { addSource, listSources, listMatches };
 }
 
 function areLegsOfOneEvent(
@@ -103,7 +101,7 @@ function hasDistinctPair(group, otherGroup) {
       const { value } = resolveLink(a, b);
       if (value) return value === 'distinct';
       return (
-        areLegsOfOneEvent(a, b) || (!hasTrack && areEnteredApart(getProfile(a), getProfile(b)))
+        areLegsOfOneEvent(a, b) || (!hasTrack && areSeparateEntries(getProfile(a), getProfile(b)))
       );
     }),
   );
@@ -116,8 +114,8 @@ const isLink = ({ source, other }) => resolveLink(source, other).value === 'same
  * among themselves, for Recently deleted. A group's first source was imported first.
  */
 export function groupSources(sources) {
-  const joins = sources
-    .flatMap(createSourceIndex(sources).listJoins)
+  const matches = sources
+    .flatMap(createSourceIndex(sources).listMatches)
     .filter(({ source, other }) => source.id < other.id && source.isLive === other.isLive)
     .sort(
       (a, b) =>
@@ -126,7 +124,7 @@ export function groupSources(sources) {
         compareTexts(a.other.id, b.other.id),
     );
   const groupsBySource = new Map(sources.map(source => [source, [source]]));
-  for (const { source, other } of joins) {
+  for (const { source, other } of matches) {
     const [group, otherGroup] = [groupsBySource.get(source), groupsBySource.get(other)];
     if (group === otherGroup || hasDistinctPair(group, otherGroup)) continue;
     group.push(...otherGroup);
@@ -140,7 +138,7 @@ export function groupSources(sources) {
  * or all readings of one origin, count as one and are never separated.
  */
 export function listOrigins(group) {
-  const isSameOrigin = (a, b) => ['linked', 'same_source'].includes(findJoinReason(a, b));
+  const isSameOrigin = (a, b) => ['linked', 'same_source'].includes(findMatchReason(a, b));
   return group.reduce((origins, source) => {
     const related = origins.filter(origin => origin.some(other => isSameOrigin(source, other)));
     const united = [...related.flat(), source];

@@ -1,17 +1,18 @@
-// The part of deriving an activity that needs its sources' tracks.
-import { omit, pick } from 'es-toolkit/object';
+import { omit, pick, pickBy } from 'es-toolkit/object';
 import { fillSignalGap } from '../activity/corrections.js';
 import { summarizeActivity } from '../activity/summarizeActivity.js';
+import { isVirtualSport } from '../constants/sports.js';
 import { sumReports } from '../recording/recordingReport.js';
 import { defineSteps } from '../steps.js';
 import { combineSummaries, listTotalNames } from './combineSummaries.js';
-import { completeFromRow } from './completeFromRow.js';
 import { cutSummary, measureCut } from './cutSummary.js';
 import { getEndS, getTimerTimeMs, planCut, sumRanges } from './cutTotals.js';
 import { getPeriod } from './describeSource.js';
-import { findJoinReason } from './groupSources.js';
+import { findMatchReason } from './groupSources.js';
 import { ALL_TIME, subtractIntervals, toInterval, toRange } from './intervals.js';
 import { hasComputedDistances } from './migratedSources.js';
+
+// The part of deriving an activity that needs its sources' tracks.
 
 export const EMPTY_TRACK = { series: {}, laps: [] };
 
@@ -20,6 +21,10 @@ const COMPANION_SERIES_NAMES = new Map([
   ['lat', 'lon'],
   ['distM', 'speedMps'],
 ]);
+
+// A file without its own, as any GPX, gets those that the service showed.
+const SHOWN_TOTAL_NAMES = ['distanceM', 'ascentM', 'descentM'];
+const ELAPSED_TIME_TOLERANCE = 0.02;
 
 function omitSeries(draft, seriesName) {
   const clearedTotals = Object.fromEntries(listTotalNames(seriesName).map(name => [name, null]));
@@ -40,13 +45,48 @@ export const summarizeSource = defineSteps(function* (measurement, track, kind, 
   return { ...(yield* summarizeActivity.inSteps(usedDraft, getDeviceOffsetS)), kind };
 });
 
+/**
+ * Adds to a file's summary what only the `row` that an archive lists for it states. The totals of a
+ * cropped or longer period are left out. No point is read again.
+ */
+function completeFromRow(summary, { measurement: row }) {
+  const { measurement } = summary;
+  const { totals, deviceTotals } = measurement;
+  const isSamePeriod =
+    Math.abs(row.totals.elapsedS / totals.elapsedS - 1) <= ELAPSED_TIME_TOLERANCE;
+  // A distance that nothing measured is a correction, which the user can clear.
+  const isMissing = name =>
+    SHOWN_TOTAL_NAMES.includes(name)
+      ? measurement.route && !deviceTotals[name]
+      : totals[name] === null;
+  const listedTotals = pickBy(
+    row.totals,
+    (value, name) => isSamePeriod && value && isMissing(name),
+  );
+  // The positions of a virtual course say nothing about the time zone.
+  const hasBetterOffset =
+    measurement.sourceUtcOffsetS === null &&
+    (row.sourceUtcOffsetS !== null || isVirtualSport(summary.kind));
+  return {
+    ...summary,
+    measurement: {
+      ...measurement,
+      ...(hasBetterOffset && pick(row, ['utcOffsetS', 'sourceUtcOffsetS'])),
+      totals: { ...totals, ...listedTotals },
+      deviceTotals: { ...deviceTotals, ...listedTotals },
+      hrCoverage: listedTotals.avgHr ? row.hrCoverage : measurement.hrCoverage,
+      weatherTempC: row.weatherTempC ?? measurement.weatherTempC,
+    },
+  };
+}
+
 const listOwnPauses = ({ startTimeMs, pauses }) =>
   pauses.filter(({ isAutomatic }) => !isAutomatic).map(pause => toInterval(startTimeMs, pause));
 
 function* combineSources(sources, plan, summariesById) {
   const base = sources.find(({ id }) => id === plan.sourceIds[0]);
   const isRow = source =>
-    source.measurement.isListing && source !== base && findJoinReason(base, source) === 'linked';
+    source.measurement.isListing && source !== base && findMatchReason(base, source) === 'linked';
   const rowSummaries = sources.filter(isRow).map(({ id }) => summariesById.get(id));
   const baseSummary = rowSummaries.reduce(completeFromRow, summariesById.get(base.id));
   if (rowSummaries.length === sources.length - 1) return baseSummary;

@@ -121,12 +121,18 @@ export function reviseDraft(source, { series, laps }) {
 /** Whether the `measurement` of a file says something else than release 1 stored in `source`. */
 export function correctsMigratedSource(measurement, source) {
   if (!source.measurement.isMigrated || measurement.source !== 'file') return false;
-  const describe = ({ startTimeMs, pointCount, lapCount, sampleCounts, deviceTotals }) => [
+  const listComparedValues = ({
+    startTimeMs,
+    pointCount,
+    lapCount,
+    sampleCounts,
+    deviceTotals,
+  }) => [
     [startTimeMs, pointCount, lapCount, deviceTotals.distanceM ?? null],
     sampleCounts.map(([name]) => name).filter(name => name !== 'distM'),
   ];
   return !(
-    isEqual(describe(measurement), describe(source.measurement)) &&
+    isEqual(listComparedValues(measurement), listComparedValues(source.measurement)) &&
     isEqual(toKind(measurement), readStoredKind(source)) &&
     (measurement.weatherTempC === null || source.measurement.weatherTempC !== null)
   );

@@ -1,6 +1,6 @@
 // A looked-up place is stored in the field `place:<positionKey>`, so it follows the first position.
 import { minBy } from 'es-toolkit/array';
-import { computeDistanceM } from '../calc/geo.js';
+import { computeSeparationM } from '../calc/geo.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { isVirtualSport } from '../constants/sports.js';
 
@@ -27,10 +27,7 @@ export function parsePositionKey(positionKey) {
 /** The place of the nearest of `entries`, `[positionKey, place]`, at the activity's start; or null. */
 export function findLookedUpPlace(entries, activity) {
   const fix = getFirstFix(activity);
-  function getDistanceM([positionKey]) {
-    const { lat, lon } = parsePositionKey(positionKey);
-    return computeDistanceM(fix.lat, fix.lon, lat, lon);
-  }
+  const getDistanceM = ([positionKey]) => computeSeparationM(fix, parsePositionKey(positionKey));
   const nearest = fix && minBy(entries, getDistanceM);
   return nearest && getDistanceM(nearest) <= SAME_PLACE_RADIUS_M ? nearest[1] : null;
 }

@@ -2,7 +2,7 @@
 import { maxBy, sortBy, uniq } from 'es-toolkit/array';
 import { listIds } from '../collections.js';
 import { getPeriod, getSampleCount, isManualEntry } from './describeSource.js';
-import { findJoinReason } from './groupSources.js';
+import { findMatchReason } from './groupSources.js';
 import { getOverlapMs, subtractIntervals, sumLengthsMs } from './intervals.js';
 import { MIN_OVERLAP_FRACTION } from './overlap.js';
 
@@ -64,7 +64,7 @@ function sortByRoute(sources) {
 
 // A copy's times can be shifted, or run on after the workout, without holding more of it.
 function isCopy(source, other) {
-  const reason = findJoinReason(source, other);
+  const reason = findMatchReason(source, other);
   if (isTotalsOnly(source.measurement)) {
     const overlapMs = getOverlapMs(getPeriod(source.measurement), getPeriod(other.measurement));
     if (overlapMs > 0) return true;

@@ -1,4 +1,5 @@
 // The fields of a source record. docs/data-formats.md describes them.
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import {
   MAX_LAP_COUNT,
@@ -128,7 +129,5 @@ const OPTIONAL_SHAPE = {
 export const sourceType = defineRecordType({
   measurement: measurementSchema,
   identity: identitySchema,
-  ...Object.fromEntries(
-    Object.entries(OPTIONAL_SHAPE).map(([name, schema]) => [name, schema.nullable()]),
-  ),
+  ...mapValues(OPTIONAL_SHAPE, schema => schema.nullable()),
 });

@@ -1,6 +1,7 @@
 // The order is the sort value, then the local start time, then the id, all in the sort's direction,
 // with missing values last. The rows that follow a cursor are up to three index ranges: its ties,
 // the remaining values, and the missing ones. Reading them in turn costs the same at any depth.
+import { compareTexts } from '@lapwing/shared/collections.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { TEXT_SORT_FIELDS } from '@lapwing/shared/list/listQuery.js';
 import { buildFilterCondition, createCondition, joinConditions } from './filterConditions.js';
@@ -61,7 +62,7 @@ const joinNames = text =>
   text &&
   text
     .split('\x1f')
-    .sort((a, b) => (foldText(a) < foldText(b) ? -1 : 1))
+    .sort((a, b) => compareTexts(foldText(a), foldText(b)))
     .join(', ');
 
 export const toListRow = row =>

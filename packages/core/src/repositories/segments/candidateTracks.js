@@ -1,10 +1,8 @@
 import { buildCellMask } from '@lapwing/shared/segments/cellMask.js';
 import { PositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
-import { buildSeekIndexes } from '@lapwing/shared/segments/seekIndex.js';
 import { buildBreakFlags, listFlaggedIndexes } from '@lapwing/shared/track/pauses.js';
-import { decodeChunks } from '@lapwing/shared/track/trackCodec.js';
 import { queryRowsForIds } from '../../db/statements.js';
-import { readEncodedTracks, visitTrackChunks } from '../tracks.js';
+import { visitTrackChunks } from '../tracks.js';
 
 // Deleted activities are scanned too, since they can be restored.
 const buildSelectSql = columnsSql => `SELECT activityId, sport, ${columnsSql}
@@ -56,19 +54,6 @@ export function readCellMasksAtGates(database, { sport, gateCells }) {
   return database.queryRows(sql, [sport]);
 }
 
-/** Adds the seek indexes to tracks that were stored before migration 2. */
-export async function indexTracks(database, trackIds) {
-  const sql = `UPDATE track_chunks SET seekIndex = ?
-    WHERE trackId = ? AND isOverview = 0 AND chunkIndex = ?`;
-  const statements = (await readEncodedTracks(database, trackIds)).flatMap(({ id, chunks }) =>
-    buildSeekIndexes(decodeChunks(chunks, ['lat', 'lon']), chunks).map((seekIndex, chunkIndex) => ({
-      sql,
-      params: [seekIndex, id, chunkIndex],
-    })),
-  );
-  await database.executeBatch(statements);
-}
-
 /**
  * Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` whose positions are a
  * stored track's, and resolves the ids of the others that have positions. A track is valid only
@@ -80,6 +65,7 @@ export async function visitStoredPositions(database, activityIds, visitTrack) {
   const columnPool = [];
   const storedRows = rows.filter(row => row.trackId !== null);
   await visitTrackChunks(database, storedRows, async (row, chunks, seekIndexes) => {
+    // A track that was stored before migration 2 has none.
     if (!seekIndexes[0]) return;
     const { activityId, sport, pointCount } = row;
     const breakIndexes = JSON.parse(row.breakIndexes);

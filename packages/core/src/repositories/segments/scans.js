@@ -8,8 +8,6 @@ export const SEGMENT_SEARCH_JOB = 'segmentSearch';
 export const ACTIVITY_SEARCH_JOB = 'activitySegmentSearch';
 /** Finds the efforts of a pair. */
 export const EFFORT_SCAN_JOB = 'effortScan';
-/** Runs indexTracks. Only migrations queue it. */
-export const SEEK_INDEX_JOB = 'seekIndex';
 
 // No id holds a control character.
 const ID_SEPARATOR = '\n';

@@ -6,7 +6,9 @@ import { activityIdSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { planActivityEdit } from '@lapwing/shared/sources/activityEdits.js';
 import { LINK_PREFIX } from '@lapwing/shared/sources/groupSources.js';
+import { buildCutValues } from '@lapwing/shared/sources/repairs.js';
 import { mapKeys } from 'es-toolkit/object';
+import { v4 as createUuid } from 'uuid';
 import { sourceTable } from '../../repositories/sources.js';
 
 export const createNotFoundError = activityId =>
@@ -24,17 +26,24 @@ export function updateSources(transaction, sources, updateRecord) {
     transaction.putRecord(sourceTable, updateRecord(transaction.getRecord(sourceTable, id)));
 }
 
-/** Writes `values` to every source of the part's group, as the user's edit. */
+/** Writes `values` to each of `sources`, as the user's edit. */
+export const editSources = (transaction, sources, values) =>
+  updateSources(transaction, sources, record => writeFields(record, values, transaction.version));
+
 export const editGroup = (transaction, part, values) =>
-  updateSources(transaction, part.recipe.sources, record =>
-    writeFields(record, values, transaction.version),
-  );
+  editSources(transaction, part.recipe.sources, values);
 
 const addScope = (values, scope) => (scope ? mapKeys(values, (_, name) => scope + name) : values);
 
-/** The same for `values` that concern only this part of a split group. */
+/** As editGroup, for `values` that concern only this part of a split group. */
 export const editPart = (transaction, part, values) =>
   editGroup(transaction, part, addScope(values, part.scope));
+
+/** As editPart, for `values` that the user has not chosen, and that replace no edit. */
+export const writeAutomaticValues = (transaction, part, values) =>
+  updateSources(transaction, part.recipe.sources, record =>
+    writeAutomaticFields(record, addScope(values, part.scope)),
+  );
 
 /**
  * Applies `getChanges(part)`, named as in describeActivity, to each of `activityIds` that is live.
@@ -46,13 +55,8 @@ export async function editActivities(transaction, activityIds, getChanges, equip
     const { edits, automaticValues } = planActivityEdit(part, getChanges(part), equipmentItems);
     if (Object.keys(edits).length === 0) continue;
     changedCount++;
-    updateSources(transaction, part.recipe.sources, record =>
-      writeFields(
-        writeAutomaticFields(record, addScope(automaticValues, part.scope)),
-        addScope(edits, part.scope),
-        transaction.version,
-      ),
-    );
+    writeAutomaticValues(transaction, part, automaticValues);
+    editPart(transaction, part, edits);
   }
   return changedCount;
 }
@@ -62,6 +66,10 @@ export function linkSources(transaction, sourceLists, link) {
   for (const sources of sourceLists) {
     const others = sourceLists.filter(list => list !== sources).flat();
     const values = Object.fromEntries(others.map(({ id }) => [LINK_PREFIX + id, link]));
-    updateSources(transaction, sources, record => writeFields(record, values, transaction.version));
+    editSources(transaction, sources, values);
   }
 }
+
+/** Removes what `part` has of `intervals`, as one repair. */
+export const cutPart = (transaction, part, intervals) =>
+  editGroup(transaction, part, buildCutValues(part, intervals, createUuid()));

@@ -28,7 +28,7 @@ import {
   buildUnusedTrackDeleteStatements,
 } from '../../repositories/tracks.js';
 import { createSourceReader } from './createSourceReader.js';
-import { listUnreadMeasurements, measureParts } from './measureParts.js';
+import { createSourceCache, listUnreadMeasurements, measureParts } from './measureParts.js';
 import { TRACK_TABLES, WRITE_HOOKS } from './writeHooks.js';
 
 // A write that would have to read the tracks of more activities leaves them to the job queue.
@@ -53,7 +53,7 @@ const changesGrouping = write =>
 /** Derives again every activity that the source records of `transaction` affect. */
 export function createActivityProjection({ database, athleteStore }, transaction) {
   const reader = createSourceReader(database, transaction);
-  const atHand = { tracksById: new Map(), readingsBySourceId: new Map() };
+  const sourceCache = createSourceCache();
   const recalculatedIds = new Set();
   const listeners = [];
   let deferredMeasurementsById = null;
@@ -73,7 +73,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
         members.filter(member => isChanged(member, 'groupId') || isChanged(member, 'trackId')),
         ids.filter(id => reader.getStoredMember(id) && !reader.getSource(id).measurement),
       ),
-      ...compact(uniq(newTrackIds).map(id => atHand.tracksById.get(id))).flatMap(
+      ...compact(uniq(newTrackIds).map(id => sourceCache.tracksById.get(id))).flatMap(
         buildTrackInsertStatements,
       ),
       ...buildUnusedTrackDeleteStatements(
@@ -87,10 +87,10 @@ export function createActivityProjection({ database, athleteStore }, transaction
   /** Gives each entry that is not to be measured now the `measurement` that it shows meanwhile. */
   function deferEntries(entries, previousActivities) {
     const unreadEntries = entries.filter(
-      ({ part }) => listUnreadMeasurements(part, atHand).length > 0,
+      ({ part }) => listUnreadMeasurements(part, sourceCache).length > 0,
     );
     const maxCount =
-      MAX_IMMEDIATE_READ_COUNT + atHand.tracksById.size + atHand.readingsBySourceId.size;
+      MAX_IMMEDIATE_READ_COUNT + sourceCache.tracksById.size + sourceCache.readingsBySourceId.size;
     if (recalculatedIds.size > 0 || (!deferredMeasurementsById && unreadEntries.length <= maxCount))
       return;
     const measurementsByGroupId = new Map(
@@ -137,7 +137,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
       }
     }
     const visitPart = (part, result, runSteps) => runSteps(addMeasuredPart(part, result));
-    await measureParts(database, [...entriesByPart.keys()], visitPart, atHand);
+    await measureParts(database, [...entriesByPart.keys()], visitPart, sourceCache);
     return TRACK_TABLES.flatMap(table => {
       const replacedIds = entries
         .filter(entry => entry.previous && isReplaced(entry, table))
@@ -149,7 +149,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
     });
   }
 
-  async function buildLinks(sourceIds) {
+  async function buildLinkStatements(sourceIds) {
     const { groups } = await reader.readGroups(sourceIds);
     const activities = groups.flatMap(deriveLinks);
     const activityIds = listIds(activities);
@@ -162,7 +162,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
   }
 
   /** Resolves `{statements, activityIds}`. */
-  async function build() {
+  async function buildStatements() {
     const writes = transaction.listWrites(sourceTable);
     const groupingWrites = writes.filter(changesGrouping);
     const sourceIds = [
@@ -172,7 +172,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
     ];
     if (sourceIds.length === 0) return { statements: [], activityIds: [] };
     if (sourceIds.length === writes.length && writes.every(changesOnlyLinks))
-      return buildLinks(sourceIds);
+      return buildLinkStatements(sourceIds);
     const affected = await (groupingWrites.length > 0 ? reader.regroupSources : reader.readGroups)(
       sourceIds,
     );
@@ -209,7 +209,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
         ...buildActivityDeleteStatements(removedIds),
         ...buildActivityWriteStatements(entries),
         ...trackStatements,
-        ...WRITE_HOOKS.flatMap(buildStatements => buildStatements(entries)),
+        ...WRITE_HOOKS.flatMap(runHook => runHook(entries)),
       ],
       activityIds: [...entries.map(({ part }) => part.id), ...removedIds],
     };
@@ -217,15 +217,15 @@ export function createActivityProjection({ database, athleteStore }, transaction
 
   return {
     ...reader,
-    build,
+    buildStatements,
 
     /** A decoded track that a changed source refers to, and that may not be stored yet. */
-    addTrack: track => void atHand.tracksById.set(track.id, track),
+    addTrack: track => void sourceCache.tracksById.set(track.id, track),
 
     /** The same for the result of readDraft that has become the measurement of a source. */
     addReading(sourceId, reading) {
-      atHand.readingsBySourceId.set(sourceId, reading);
-      if (reading.track.id) atHand.tracksById.set(reading.track.id, reading.track);
+      sourceCache.readingsBySourceId.set(sourceId, reading);
+      if (reading.track.id) sourceCache.tracksById.set(reading.track.id, reading.track);
     },
 
     /** Measures these activities again, though none of their sources has changed. */

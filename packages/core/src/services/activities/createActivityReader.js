@@ -72,7 +72,12 @@ export function createActivityReader({ database }) {
       const [stored] = await readActivities(database, activityIds);
       const activities = [];
       const addPart = (part, { measurement }) => activities.push(deriveActivity(part, measurement));
-      await measureParts(database, parts, addPart, stored && (await readDerived(stored)).atHand);
+      await measureParts(
+        database,
+        parts,
+        addPart,
+        stored && (await readDerived(stored)).sourceCache,
+      );
       return activities;
     },
   };

@@ -130,7 +130,9 @@ export function createActivityService({
     /** Applies the fields that `input` has, and resolves the activity. */
     async updateActivity(activityId, input) {
       const changes = parseInput(activityUpdateSchema, input);
-      await recordStore.write(transaction => applyChanges(transaction, activityId, changes));
+      await recordStore.runTransaction(transaction =>
+        applyChanges(transaction, activityId, changes),
+      );
       return describeActivity(await activityReader.readActivity(activityId));
     },
   };

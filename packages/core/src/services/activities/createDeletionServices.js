@@ -1,14 +1,13 @@
+import { groupBy } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { RETENTION_MS, writeDeletion } from '@lapwing/shared/records/liveness.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { groupBy } from '@lapwing/shared/collections.js';
 import { listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
+import { ALL_TIME } from '@lapwing/shared/sources/intervals.js';
 import { z } from 'zod';
 import { readDeletedIds, readDeletedRows } from '../../repositories/activities.js';
-import { updateSources } from './activityEditing.js';
-import { cutPart } from './createRepairService.js';
-import { ALL_TIME } from '@lapwing/shared/sources/intervals.js';
+import { cutPart, updateSources } from './activityEditing.js';
 
 const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
 const listOptionsSchema = z
@@ -27,6 +26,13 @@ function deleteParts(transaction, parts) {
   }
 }
 
+async function updateDeletedSources(transaction, activityIds, updateRecord) {
+  const parts = await transaction.activities.readParts(activityIds, { isDeleted: true });
+  for (const sources of new Set(parts.map(part => part.recipe.sources)))
+    updateSources(transaction, sources, updateRecord);
+  return { activityCount: parts.length };
+}
+
 /** `deleteActivities`, and the service of Recently deleted. */
 export function createDeletionServices({ database, clock, recordStore }) {
   let previousDeletion = null;
@@ -42,31 +48,21 @@ export function createDeletionServices({ database, clock, recordStore }) {
       extendsPreviousUndo && recordStore.canUndo(previousDeletion?.undoId)
         ? previousDeletion
         : null;
-    const deletion = await recordStore.write(
-      async transaction => {
-        const parts = await transaction.activities.readParts(activityIds);
-        deleteParts(transaction, parts);
-        return { deletedCount: parts.length + (extended?.deletedCount ?? 0) };
-      },
-      { isUndoable: true, extendedUndoId: extended?.undoId },
-    );
+    const deletion = await recordStore.runUndoableTransaction(async transaction => {
+      const parts = await transaction.activities.readParts(activityIds);
+      deleteParts(transaction, parts);
+      return { deletedCount: parts.length + (extended?.deletedCount ?? 0) };
+    }, extended?.undoId);
     if (extendsPreviousUndo) previousDeletion = deletion;
     return deletion;
   }
 
-  /** Resolves `{activityCount}`. Without `input`, it takes every deleted activity. */
-  const updateDeleted = (input, updateRecord, options) =>
-    recordStore.write(async transaction => {
-      const activityIds = input ?? (await readDeletedIds(database));
-      const parts = await transaction.activities.readParts(activityIds, { isDeleted: true });
-      for (const sources of new Set(parts.map(part => part.recipe.sources)))
-        updateSources(transaction, sources, record => updateRecord(record, transaction));
-      return { activityCount: parts.length };
-    }, options);
-
+  /** Without `activityIds`, it takes every deleted activity. */
   const purgeActivities = activityIds =>
-    updateDeleted(activityIds, (record, { version }) =>
-      writeDeletion(record, { isImmediate: true }, version),
+    recordStore.runTransaction(async transaction =>
+      updateDeletedSources(transaction, activityIds ?? (await readDeletedIds(database)), record =>
+        writeDeletion(record, { isImmediate: true }, transaction.version),
+      ),
     );
 
   const countRemainingDays = ({ deletedAtMs }) =>
@@ -92,11 +88,13 @@ export function createDeletionServices({ database, clock, recordStore }) {
     },
 
     /** Resolves `{undoId, activityCount}`. */
-    restoreActivities: async activityIds =>
-      updateDeleted(
-        parseInput(activityIdsSchema, activityIds),
-        (record, transaction) => transaction.addImport(record),
-        { isUndoable: true },
+    restoreActivities: activityIds =>
+      recordStore.runUndoableTransaction(transaction =>
+        updateDeletedSources(
+          transaction,
+          parseInput(activityIdsSchema, activityIds),
+          transaction.addImport,
+        ),
       ),
 
     /** Erases deleted activities now, also on paired devices. */

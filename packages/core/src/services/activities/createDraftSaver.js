@@ -64,7 +64,7 @@ export function createDraftSaver({ database, clock, events, recordStore }) {
     firstDraftIndex,
   ) {
     let outcomes;
-    await recordStore.write(async transaction => {
+    await recordStore.runTransaction(async transaction => {
       const batchId = batch?.id ?? createUuid();
       const results = await writeSources(transaction, readings, { ...options, batchId });
       await writeDraftEquipment(transaction, results, await equipmentTable.readAll(database));
@@ -123,7 +123,7 @@ export function createDraftSaver({ database, clock, events, recordStore }) {
 
     /** Counts what an import could not read, if its batch is listed. */
     logFailures: (batch, failedCount) =>
-      recordStore.write(({ statements, topics }) => {
+      recordStore.runTransaction(({ statements, topics }) => {
         if (failedCount > 0) statements.push(buildBatchCountStatement(batch.id, { failedCount }));
         topics.add('imports');
       }),

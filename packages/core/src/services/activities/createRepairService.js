@@ -26,7 +26,6 @@ import {
 } from '@lapwing/shared/sources/planJoin.js';
 import {
   assertTimerTime,
-  buildCutValues,
   buildOutsideRevertValues,
   buildSplitValues,
   listIgnorableSeries,
@@ -38,19 +37,17 @@ import { mapValues } from 'es-toolkit/object';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import {
+  cutPart,
   editGroup,
   editPart,
+  editSources,
   linkSources,
   readLivePart,
   updateSources,
 } from './activityEditing.js';
 
-/** Removes what `part` has of `intervals`, as one repair. */
-export const cutPart = (transaction, part, intervals) =>
-  editGroup(transaction, part, buildCutValues(part, intervals, createUuid()));
-
 /** The part that, after the changes so far, holds the start of `activity`. */
-async function findSuccessor(transaction, { part, activity }) {
+async function findResultingPart(transaction, { part, activity }) {
   const [sourceId] = listTimelineIds(part);
   const { groups } = await transaction.activities.regroupSources([sourceId]);
   const parts = listActivityParts(groups.find(group => listIds(group).includes(sourceId)));
@@ -102,7 +99,7 @@ function separatePieces(transaction, part, sourceIdLists) {
   );
   linkSources(transaction, sourceLists, null);
   for (const sources of sourceLists)
-    editGroup(transaction, { recipe: { sources } }, buildOutsideRevertValues(part, sources));
+    editSources(transaction, sources, buildOutsideRevertValues(part, sources));
 }
 
 /** Times are seconds since the activity's start. Each change resolves `{undoId, activityId}`. */
@@ -183,11 +180,11 @@ export function createRepairService({ clock, recordStore, activityReader }) {
       const isTooMany = activityIds.length > MAX_JOIN_COUNT;
       const pieces = isTooMany ? [] : await readPieces(transaction, activityIds);
       if (pieces.length < 2) {
-        const message = `activityIds must name 2 to ${MAX_JOIN_COUNT} activities`;
+        const message = `activityIds ${activityIds} must name 2 to ${MAX_JOIN_COUNT} activities`;
         throw new LapwingError('join_count', message, { details: { limit: MAX_JOIN_COUNT } });
       }
       joinPieces(transaction, pieces);
-      const joined = await findSuccessor(transaction, pieces[0]);
+      const joined = await findResultingPart(transaction, pieces[0]);
       const isIncluded = ({ part }) =>
         part.recipe.sources.some(({ id }) => listTimelineIds(joined).includes(id));
       if (!pieces.every(isIncluded)) throw createJoinError('join_overlap', pieces);
@@ -200,7 +197,7 @@ export function createRepairService({ clock, recordStore, activityReader }) {
       const repair = listRepairs(part, activity.measurement).find(({ id }) => id === repairId);
       editGroup(transaction, part, repair?.revertValues ?? {});
       if (repair?.kind === 'join') separatePieces(transaction, part, repair.sourceIdLists);
-      return [(await findSuccessor(transaction, piece)).id];
+      return [(await findResultingPart(transaction, piece)).id];
     }),
   };
 
@@ -209,10 +206,9 @@ export function createRepairService({ clock, recordStore, activityReader }) {
       repairs,
       applyRepair =>
         (...args) =>
-          recordStore.write(
-            async transaction => ({ activityId: (await applyRepair(transaction, ...args)).at(-1) }),
-            { isUndoable: true },
-          ),
+          recordStore.runUndoableTransaction(async transaction => ({
+            activityId: (await applyRepair(transaction, ...args)).at(-1),
+          })),
     ),
 
     /** The activities that the method `repairName` would save for `args`. It changes nothing. */

@@ -68,12 +68,14 @@ export function createSourceReader(database, transaction) {
   }
 
   /** Ends the deletion that a source took from its duplicates, once one of them is live again. */
-  function restoreInheritor(source) {
+  function clearInheritedDeletion(source) {
     const imports = source.imports.filter(({ deletion }) => deletion?.isInherited);
-    if (imports.length === 0 || !index.listJoins(source).some(({ other }) => other.isLive)) return;
+    if (imports.length === 0 || !index.listMatches(source).some(({ other }) => other.isLive))
+      return;
     const entries = imports.map(({ batchId }) => [DELETION_PREFIX + batchId, null]);
     const restored = putSource(writeAutomaticFields(source, Object.fromEntries(entries)));
-    for (const { other } of index.listJoins(restored)) restoreInheritor(getSource(other.id));
+    for (const { other } of index.listMatches(restored))
+      clearInheritedDeletion(getSource(other.id));
   }
 
   /** `{ids, groups}` of everything whose grouping can depend on `sourceIds`, grouped anew. */
@@ -84,10 +86,10 @@ export function createSourceReader(database, transaction) {
       for (const { id } of sources) ids.add(id);
       const measuredSources = sources.filter(hasMeasurement);
       await readIndex(measuredSources.flatMap(listMatchKeys));
-      const others = measuredSources.flatMap(index.listJoins).map(({ other }) => other);
+      const others = measuredSources.flatMap(index.listMatches).map(({ other }) => other);
       frontierIds = listIds(others).filter(id => !ids.has(id));
     }
-    for (const id of ids) restoreInheritor(getSource(id));
+    for (const id of ids) clearInheritedDeletion(getSource(id));
     return { ids: [...ids], groups: groupSources([...ids].map(getSource).filter(hasMeasurement)) };
   }
 

@@ -61,13 +61,10 @@ function describeChoices({ recipe: { sources, plan }, groupRecord }, origins) {
 /** Where an activity's data comes from. Each change resolves `{undoId}`. */
 export function createSourcesService({ recordStore, activityReader }) {
   const changeSources = (activityId, applyChange) =>
-    recordStore.write(
-      async transaction => {
-        const part = await readLivePart(transaction, activityId);
-        applyChange(transaction, part, listRankedOrigins(part));
-      },
-      { isUndoable: true },
-    );
+    recordStore.runUndoableTransaction(async transaction => {
+      const part = await readLivePart(transaction, activityId);
+      applyChange(transaction, part, listRankedOrigins(part));
+    });
 
   function requireOrigin(origins, sourceId) {
     const origin = origins.find(sources => listIds(sources).includes(sourceId));

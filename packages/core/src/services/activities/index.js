@@ -21,13 +21,15 @@ export function createActivityServices({
     type: RECALCULATION_JOB,
     batchSize: RECALCULATION_BATCH_SIZE,
     handleJobs: activityIds =>
-      recordStore.write(transaction => transaction.activities.addRecalculations(activityIds)),
+      recordStore.runTransaction(transaction =>
+        transaction.activities.addRecalculations(activityIds),
+      ),
   });
   jobQueue.registerWorker({
     type: REVISION_JOB,
     batchSize: RECALCULATION_BATCH_SIZE,
     handleJobs: (sourceIds, { yieldIfDue }) =>
-      recordStore.write(transaction =>
+      recordStore.runTransaction(transaction =>
         reviseMigratedSources({ database, clock, yieldIfDue }, transaction, sourceIds),
       ),
   });

@@ -12,7 +12,8 @@ import { isEqual } from 'es-toolkit/predicate';
 import { BATCH_POINT_COUNT, readEncodedTracks } from '../../repositories/tracks.js';
 import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
-const NOTHING_AT_HAND = { tracksById: new Map(), readingsBySourceId: new Map() };
+/** The tracks, and the readings with their summaries, that need not be read or summarized again. */
+export const createSourceCache = () => ({ tracksById: new Map(), readingsBySourceId: new Map() });
 
 /** The measurements of the part's sources whose tracks have to be read. */
 export const listUnreadMeasurements = ({ recipe }, { tracksById }) =>
@@ -27,13 +28,13 @@ function* decodeTracks(encodedTracks) {
   return indexById(tracks);
 }
 
-function* measurePart({ recipe }, getTrack, readingsAtHand) {
-  const atHand = { tracksById: new Map(), readingsBySourceId: new Map() };
+function* measurePart({ recipe }, getTrack, cachedReadings) {
+  const sourceCache = createSourceCache();
   const summariesById = new Map();
   for (const { id, measurement } of recipe.sources) {
     const sourceTrack = getTrack(measurement);
     const { utcOffsetS } = measurement.summary;
-    let { summary } = readingsAtHand.get(id) ?? {};
+    let { summary } = cachedReadings.get(id) ?? {};
     if (!isEqual(summary?.kind, recipe.kind) || summary.measurement.utcOffsetS !== utcOffsetS)
       summary = yield* summarizeSource.inSteps(
         measurement,
@@ -42,24 +43,27 @@ function* measurePart({ recipe }, getTrack, readingsAtHand) {
         () => utcOffsetS,
       );
     summariesById.set(id, summary);
-    atHand.tracksById.set(sourceTrack.id, sourceTrack);
-    atHand.readingsBySourceId.set(id, { summary });
+    sourceCache.tracksById.set(sourceTrack.id, sourceTrack);
+    sourceCache.readingsBySourceId.set(id, { summary });
   }
   const { measurement, track } = yield* measureActivity(recipe, summariesById);
-  const positionTrack = [...atHand.tracksById.values()].find(({ series }) =>
+  const positionTrack = [...sourceCache.tracksById.values()].find(({ series }) =>
     ['t', 'lat', 'lon'].every(name => series[name] === track.series[name]),
   );
-  return { measurement, track: { ...track, positionTrackId: positionTrack?.id ?? null }, atHand };
+  return {
+    measurement,
+    track: { ...track, positionTrackId: positionTrack?.id ?? null },
+    sourceCache,
+  };
 }
 
 /**
- * Awaits `visitPart(part, {measurement, track, atHand}, runSteps)` for each of `parts` from
- * listActivityParts, holding few tracks at a time. An `atHand` has the tracks, and the readings with
- * their summaries, that need not be read or summarized again. `runSteps` is from createStepRunner.
+ * Awaits `visitPart(part, {measurement, track, sourceCache}, runSteps)` for each of `parts` from
+ * listActivityParts, holding few tracks at a time. `runSteps` is from createStepRunner.
  */
-export async function measureParts(database, parts, visitPart, atHand = NOTHING_AT_HAND) {
+export async function measureParts(database, parts, visitPart, sourceCache = createSourceCache()) {
   const yieldIfDue = createTimeSlicer();
-  const listUnread = part => listUnreadMeasurements(part, atHand);
+  const listUnread = part => listUnreadMeasurements(part, sourceCache);
   const countUnreadPoints = part => sumBy(listUnread(part), ({ pointCount }) => pointCount);
   const countPoints = part => sumBy(part.recipe.sources, source => source.measurement.pointCount);
   for (const batch of splitByTotalSize(parts, countUnreadPoints, BATCH_POINT_COUNT)) {
@@ -69,14 +73,14 @@ export async function measureParts(database, parts, visitPart, atHand = NOTHING_
     const readTracksById = await runSteps(decodeTracks(encodedTracks));
     const getTrack = ({ trackId }) => {
       const track = trackId
-        ? (atHand.tracksById.get(trackId) ?? readTracksById.get(trackId))
+        ? (sourceCache.tracksById.get(trackId) ?? readTracksById.get(trackId))
         : EMPTY_TRACK;
       if (track) return track;
       throw new LapwingError('invalid_record', `trackId ${trackId} is not stored`);
     };
     for (const part of batch) {
       if (part !== parts[0]) await yieldIfDue();
-      const result = await runSteps(measurePart(part, getTrack, atHand.readingsBySourceId));
+      const result = await runSteps(measurePart(part, getTrack, sourceCache.readingsBySourceId));
       await visitPart(part, result, runSteps);
     }
   }

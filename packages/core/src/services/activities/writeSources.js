@@ -27,14 +27,14 @@ import { sourceTable } from '../../repositories/sources.js';
 export const isOwnDraft = ({ source, sourceId }) =>
   source === 'recorded' || (source === 'manual' && !sourceId);
 
-const listOrigins = ({ identity }) => identity.originKeys.map(parseOriginKey);
+const parseOriginKeys = ({ identity }) => identity.originKeys.map(parseOriginKey);
 
 /** The sources that have `originKey`, purged ones included. */
 function findReadings(index, originKey) {
   const { familyKey, legKey } = parseOriginKey(originKey);
   return index
     .listSources([familyKey])
-    .filter(source => listOrigins(source).some(origin => origin.legKey === legKey));
+    .filter(source => parseOriginKeys(source).some(origin => origin.legKey === legKey));
 }
 
 /** The sources of a known file that was read into another number of activities than now. */
@@ -42,7 +42,7 @@ function findOtherLegs(index, originKey) {
   const { familyKey, minLegCount } = parseOriginKey(originKey);
   const sources = index.listSources([familyKey]);
   const getLegCount = source =>
-    listOrigins(source).find(origin => origin.familyKey === familyKey)?.minLegCount ?? 0;
+    parseOriginKeys(source).find(origin => origin.familyKey === familyKey)?.minLegCount ?? 0;
   const measuredSources = sources.filter(({ measurement }) => measurement);
   const isSameCount =
     Math.max(...sources.map(getLegCount)) === minLegCount ||
@@ -106,15 +106,17 @@ const coversSource = ({ source, other, reason }) =>
   other.identity.elapsedS === 0 ||
   other.identity.elapsedS >= source.identity.elapsedS / 2;
 
-/** Automatic values for a new source that has `joins`. */
-function buildJoinValues(source, joins, { draft, isAutomatic }) {
-  const liveJoins = joins.filter(({ other }) => other.isLive);
+/** Automatic values for a new source that has `matches`. */
+function buildMatchValues(source, matches, { draft, isAutomatic }) {
+  const liveMatches = matches.filter(({ other }) => other.isLive);
   // What the user types in is never absorbed by an activity that they can already see.
   if (draft.source === 'manual' && isOwnDraft(draft))
-    return Object.fromEntries(liveJoins.map(({ other }) => [LINK_PREFIX + other.id, 'distinct']));
-  const deletedJoins = joins.filter(join => isDeletedSource(join.other) && coversSource(join));
-  if (!isAutomatic || liveJoins.length > 0 || deletedJoins.length === 0) return {};
-  const isPurged = deletedJoins.every(({ other }) => !other.measurement);
+    return Object.fromEntries(liveMatches.map(({ other }) => [LINK_PREFIX + other.id, 'distinct']));
+  const deletedMatches = matches.filter(
+    match => isDeletedSource(match.other) && coversSource(match),
+  );
+  if (!isAutomatic || liveMatches.length > 0 || deletedMatches.length === 0) return {};
+  const isPurged = deletedMatches.every(({ other }) => !other.measurement);
   const deletion = { ...(isPurged && { isImmediate: true }), isInherited: true };
   return Object.fromEntries(
     source.imports.map(({ batchId }) => [DELETION_PREFIX + batchId, deletion]),
@@ -123,7 +125,7 @@ function buildJoinValues(source, joins, { draft, isAutomatic }) {
 
 async function writeSource(transaction, index, item, { batchId, isAutomatic, isReread }) {
   const { activities, version } = transaction;
-  const { reading, probe } = item;
+  const { reading, draftSource } = item;
   const { knownSources, targetId } = locateReading(index, item);
   const ids = uniq([...listIds(knownSources), ...(targetId ? [targetId] : [])]);
   await transaction.readRecords(sourceTable, ids);
@@ -145,17 +147,19 @@ async function writeSource(transaction, index, item, { batchId, isAutomatic, isR
     );
 
   // An activity keeps the id of its first source, whatever this device's clock says.
-  const neighbourTimesMs = index.listJoins(probe).map(({ other }) => other.importedAtMs + 1);
+  const neighbourTimesMs = index
+    .listMatches(draftSource)
+    .map(({ other }) => other.importedAtMs + 1);
   const importedAtMs = Math.max(version.timeMs, ...neighbourTimesMs.filter(Number.isFinite));
   const keepsImports = source =>
     isReread || (isAutomatic && (source.isLive || isDeletedSource(source)));
-  const model = knownSources.find(keepsImports);
-  if (!model) {
+  const templateSource = knownSources.find(keepsImports);
+  if (!templateSource) {
     const measuredIds = ids.filter(id => id === targetId || activities.getSource(id).measurement);
     for (const id of measuredIds)
       updateRecord(id, record => writeImport(record, { batchId, importedAtMs }, version));
   } else if (target?.imports.length === 0) {
-    const fields = pickBy(model.fields, (_, name) => name.startsWith(IMPORT_PREFIX));
+    const fields = pickBy(templateSource.fields, (_, name) => name.startsWith(IMPORT_PREFIX));
     updateRecord(targetId, record => mergeRecord(record, { fields }));
   }
   records.forEach(activities.putSource);
@@ -163,9 +167,9 @@ async function writeSource(transaction, index, item, { batchId, isAutomatic, isR
   const sourceId =
     targetId ?? (knownSources.find(({ measurement }) => measurement) ?? knownSources[0]).id;
   const source = activities.getSource(sourceId);
-  const joins = index.listJoins(source);
+  const matches = index.listMatches(source);
   if (target?.imports.length === 0) {
-    const values = buildJoinValues(source, joins, { draft: reading.draft, isAutomatic });
+    const values = buildMatchValues(source, matches, { draft: reading.draft, isAutomatic });
     activities.putSource(writeAutomaticFields(source, values));
   }
   const wasLive = previousSources.some(({ isLive }) => isLive);
@@ -175,9 +179,9 @@ async function writeSource(transaction, index, item, { batchId, isAutomatic, isR
     isStored,
     isNew: Boolean(target) && !target.measurement,
     isRestored: previousSources.some(isDeletedSource),
-    hasImport: !model,
+    hasImport: !templateSource,
     addedIds: listIds(previousSources.filter(({ isLive }) => !isLive)),
-    reason: wasLive ? 'same_source' : joins.find(({ other }) => other.isLive)?.reason,
+    reason: wasLive ? 'same_source' : matches.find(({ other }) => other.isLive)?.reason,
   };
 }
 
@@ -192,13 +196,13 @@ export async function writeSources(transaction, readings, options) {
       id,
       reading,
       aliasKeys,
-      probe: describeSource(writeReading(createRecord(id), reading)),
+      draftSource: describeSource(writeReading(createRecord(id), reading)),
     };
   });
   await transaction.readRecords(sourceTable, listIds(items));
   const index = await transaction.activities.readIndex(
-    items.flatMap(({ probe, reading }) => [
-      ...listMatchKeys(probe),
+    items.flatMap(({ draftSource, reading }) => [
+      ...listMatchKeys(draftSource),
       ...reading.draft.linkedSourceIds.map(key => parseOriginKey(key).familyKey),
     ]),
   );

@@ -70,14 +70,11 @@ export function createAthleteService({ clock, recordStore, athleteStore }) {
 
   /** Stores `buildTimeline(timeline, settings)`, and resolves `{undoId}`. */
   const updateTimeline = (name, buildTimeline) =>
-    recordStore.write(
-      async transaction => {
-        const settings = await readSettings();
-        const timeline = buildTimeline(settings.history[name], settings);
-        await writeTimelines(transaction, settings, { [name]: timeline });
-      },
-      { isUndoable: true },
-    );
+    recordStore.runUndoableTransaction(async transaction => {
+      const settings = await readSettings();
+      const timeline = buildTimeline(settings.history[name], settings);
+      await writeTimelines(transaction, settings, { [name]: timeline });
+    });
 
   /** The values of `date`, by default today's. */
   async function getProfile(date) {
@@ -93,7 +90,7 @@ export function createAthleteService({ clock, recordStore, athleteStore }) {
       const today = getToday(clock);
       const changes = parseInput(createProfileChangesSchema(today), input);
       const { startDate = today, weightKg } = changes;
-      await recordStore.write(async transaction => {
+      await recordStore.runTransaction(async transaction => {
         const settings = await readSettings();
         const entries = DATED_VALUE_NAMES.filter(name => changes[name] !== undefined).map(name => [
           name,

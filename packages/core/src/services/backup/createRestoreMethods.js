@@ -1,11 +1,11 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createRecordCounter, RESTORE_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { omit, pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
-import { resolveActivityIds } from '../../repositories/activities.js';
+import { countLiveActivities } from '../../repositories/activities.js';
 import { listBatchEntries } from '../records/createRecordExchange.js';
 import { openBackup } from './openBackup.js';
 import { runCancellableTask } from './runCancellableTask.js';
@@ -84,10 +84,10 @@ export function createRestoreMethods({
         if (tableName === 'sources') sourceIds.push(id);
       }
 
-      async function mergePart({ records, tracks }) {
-        const merge = await recordExchange.startMerge(records, { isRestore: true, onWritten });
-        await merge.addTracks(tracks);
-        skippedItems.push(...merge.listSkippedItems());
+      async function mergePart(part) {
+        skippedItems.push(
+          ...(await recordExchange.mergePart(part, { isRestore: true, onWritten })),
+        );
       }
 
       const identity = { taskId, kind: RESTORE_TASK_KIND };
@@ -101,7 +101,7 @@ export function createRestoreMethods({
           await recoveryState.finishRecovery();
         return backup.manifest.deviceSettings;
       });
-      const activityCount = new Set((await resolveActivityIds(database, sourceIds)).values()).size;
+      const activityCount = await countLiveActivities(database, sourceIds);
       const writtenCounts = pickBy(
         toShownCounts(recordCounter.getCounts(), activityCount),
         count => count > 0,

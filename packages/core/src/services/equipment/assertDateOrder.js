@@ -1,9 +1,10 @@
 import { getLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { listIds } from '@lapwing/shared/collections.js';
 import { createItemError } from './catalogLookup.js';
 
 /** `{previous, record}` for each record that `patches` change and that stays live. */
 function applyPatches(records, patches = []) {
-  return [...new Set(patches.map(({ id }) => id))]
+  return [...new Set(listIds(patches))]
     .map(id => {
       const previous = records.find(record => record.id === id) ?? {};
       const record = Object.assign({}, previous, ...patches.filter(patch => patch.id === id));

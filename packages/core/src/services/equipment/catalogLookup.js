@@ -1,6 +1,7 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { compareTexts } from '@lapwing/shared/collections.js';
 import { areAlternatives } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { buildUsageRanges } from '@lapwing/shared/equipment/usageRanges.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 
 /** An error whose message for the user names `item`. */
 export const createItemError = (code, { id, name }, message) =>
@@ -52,7 +53,7 @@ export function listHolders(catalog, part, today) {
 export function getInterval({ serviceEntries }, reminder) {
   const entry = serviceEntries
     .filter(({ reminderId }) => reminderId === reminder.id)
-    .sort((a, b) => a.timeMs - b.timeMs || (a.id < b.id ? -1 : 1))
+    .sort((a, b) => a.timeMs - b.timeMs || compareTexts(a.id, b.id))
     .at(-1);
   const serviceEntryId = entry?.id ?? null;
   return {

@@ -1,5 +1,6 @@
-import { getDayStartMs, getLocalDate, toLocalDate } from '@lapwing/shared/calc/localTime.js';
-import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
+import { getDayStartMs, getLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { compareTexts } from '@lapwing/shared/collections.js';
 import { dateSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { projectWear } from '@lapwing/shared/equipment/projectWear.js';
 import { getRecentStartMs, summarizeItem } from '@lapwing/shared/equipment/summarizeItem.js';
@@ -69,7 +70,7 @@ function planUsageRead(catalog, item, { nowMs, today }) {
 }
 
 const compareItems = (a, b) =>
-  a.retired - b.retired || compareUrgency(a, b) || (a.name < b.name ? -1 : 1);
+  a.retired - b.retired || compareUrgency(a, b) || compareTexts(a.name, b.name);
 
 /** Derives usage from the activities on every read. Nothing is incremented. */
 export function createEquipmentReader({ database, clock }) {
@@ -103,10 +104,7 @@ export function createEquipmentReader({ database, clock }) {
 
     /** The result of projectWear for the end of `date`, YYYY-MM-DD, or for now if that is past. */
     async getForecast(date) {
-      const nextDate = toLocalDate(
-        Date.parse(parseInput(dateSchema, date)) + MILLISECONDS_PER_DAY,
-        0,
-      );
+      const nextDate = addDays(parseInput(dateSchema, date), 1);
       const nowMs = clock.getTimeMs();
       const timeMs = Math.max(nowMs, getDayStartMs(nextDate, clock.getUtcOffsetS));
       return projectWear(await listSummaries(), timeMs, nowMs);

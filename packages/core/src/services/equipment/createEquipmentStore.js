@@ -8,19 +8,18 @@ import {
 } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { addItemId, hasSameIdentity } from '@lapwing/shared/equipment/equipmentTypes.js';
 import { buildRuleValues, listFreeRules } from '@lapwing/shared/equipment/ruleFields.js';
-import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { writeAutomaticFields } from '@lapwing/shared/records/fields.js';
+import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { getEquipmentIds } from '@lapwing/shared/sources/deriveActivity.js';
 import {
   buildConfirmationValues,
   buildEquipmentValues,
 } from '@lapwing/shared/sources/equipmentEdits.js';
 import { intersection } from 'es-toolkit/array';
-import { mapKeys } from 'es-toolkit/object';
 import { v5 as createNameUuid } from 'uuid';
 import { readCatalog } from '../../repositories/equipment/catalog.js';
 import { EQUIPMENT_TABLES, equipmentTable } from '../../repositories/equipment/tables.js';
-import { editPart, updateSources } from '../activities/activityEditing.js';
+import { editPart, writeAutomaticValues } from '../activities/activityEditing.js';
 import { assertDateOrder } from './assertDateOrder.js';
 
 const IMPORTED_ITEM_NAMESPACE = '3f0c9a52-6b1e-4d7a-9c84-5e2b7d10a6f3';
@@ -43,7 +42,7 @@ function parseImportedItem({ name, type, sport, startDate, limitKm }) {
 async function writeLinks(transaction, allItems, { activityIds, items, isAutomatic }) {
   const result = { linkedCount: 0, skippedSports: [] };
   for (const part of await transaction.activities.readParts(activityIds)) {
-    const { record, scope, recipe } = part;
+    const { record, recipe } = part;
     const suitableItems = items.filter(item => isSuitable(item, recipe.kind));
     if (suitableItems.length === 0 && items.length > 0) {
       result.skippedSports.push(recipe.kind.sport);
@@ -55,12 +54,8 @@ async function writeLinks(transaction, allItems, { activityIds, items, isAutomat
       items.length > 0 ? intersection(getEquipmentIds(record), listIds(allItems)) : [],
     );
     const values = buildEquipmentValues(record, equipmentIds, allItems);
-    if (isAutomatic) {
-      const scopedValues = mapKeys(values, (_, name) => scope + name);
-      updateSources(transaction, recipe.sources, source =>
-        writeAutomaticFields(source, scopedValues),
-      );
-    } else
+    if (isAutomatic) writeAutomaticValues(transaction, part, values);
+    else
       editPart(transaction, part, { ...buildConfirmationValues(record, suitableItems), ...values });
   }
   return result;
@@ -72,22 +67,23 @@ async function writeLinks(transaction, allItems, { activityIds, items, isAutomat
  * isAutomatic}`, which gives each activity those items that suit it, or without items removes all.
  */
 export function createEquipmentStore({ database, clock, recordStore }) {
-  /** Writes the change that `planChange(catalog)` returns, and resolves the result of its link. */
-  const applyChange = (planChange, options) =>
-    recordStore.write(async transaction => {
-      const catalog = await readCatalog(database);
-      const { link, ...change } = await planChange(catalog);
-      assertDateOrder(catalog, change, clock);
-      for (const [tableKey, patches] of Object.entries(change))
-        await transaction.writePatches(EQUIPMENT_TABLES[tableKey], patches);
-      return link && writeLinks(transaction, catalog.items, link);
-    }, options);
+  async function writeChange(transaction, planChange) {
+    const catalog = await readCatalog(database);
+    const { link, ...change } = await planChange(catalog);
+    assertDateOrder(catalog, change, clock);
+    for (const [tableKey, patches] of Object.entries(change))
+      await transaction.writePatches(EQUIPMENT_TABLES[tableKey], patches);
+    return link && writeLinks(transaction, catalog.items, link);
+  }
 
   return {
-    applyChange,
+    /** Writes the change that `planChange(catalog)` returns, and resolves the result of its link. */
+    applyChange: planChange =>
+      recordStore.runTransaction(transaction => writeChange(transaction, planChange)),
 
     /** As applyChange, but resolves `{undoId}`. */
-    applyUndoableChange: planChange => applyChange(planChange, { isUndoable: true }),
+    applyUndoableChange: planChange =>
+      recordStore.runUndoableTransaction(transaction => writeChange(transaction, planChange)),
 
     /**
      * Resolves `{id, isNew}` for each `{name, type, sport, startDate, limitKm, retiredAtMs}`. An item
@@ -95,7 +91,7 @@ export function createEquipmentStore({ database, clock, recordStore }) {
      * imported under that name and renamed.
      */
     importItems: (importedItems, batch) =>
-      recordStore.write(async transaction => {
+      recordStore.runTransaction(async transaction => {
         const items = await equipmentTable.readAll(database);
         const results = [];
         for (const importedItem of importedItems) {
@@ -121,7 +117,7 @@ export function createEquipmentStore({ database, clock, recordStore }) {
     /** Gives each `{id, type, defaultFor}` those of its defaults that no alternative in use holds. */
     async importDefaults(importedItems) {
       for (const { id, type, defaultFor } of importedItems) {
-        await recordStore.write(async transaction => {
+        await recordStore.runTransaction(async transaction => {
           const items = await equipmentTable.readAll(database);
           const rules = listFreeRules(items, { id, type }, applyDefaultFor([], defaultFor));
           await transaction.updateRecords(equipmentTable, [id], record =>

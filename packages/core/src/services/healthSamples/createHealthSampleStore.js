@@ -10,7 +10,7 @@ import { healthSampleTable, readHealthSamples } from '../../repositories/healthS
 /** Daily health values, `{date, type, value}`, from the health store, archives and connectors. */
 export function createHealthSampleStore({ database, recordStore }) {
   const writeSamples = (samples, isKept, batch) =>
-    recordStore.write(async transaction => {
+    recordStore.runTransaction(async transaction => {
       const validSamples = parseInput(healthSampleSchema.array(), samples).filter(
         hasPlausibleValue,
       );

@@ -3,7 +3,7 @@ import { IMPORT_PREFIX, listImports, writeImport } from '@lapwing/shared/records
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { difference } from 'es-toolkit/array';
 import { z } from 'zod';
-import { resolveActivityIds } from '../../repositories/activities.js';
+import { countLiveActivities } from '../../repositories/activities.js';
 import { readUsedEquipmentIds } from '../../repositories/equipment/links.js';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import {
@@ -53,14 +53,14 @@ export function createPastImportService({ database, recordStore }) {
       const batch = await readBatch(database, String(batchId));
       if (!batch || batch.isUndone)
         throw new LapwingError('import_undo_expired', `batchId ${batchId} is unknown or undone`);
-      const keptIds = await recordStore.write(async transaction => {
+      const keptIds = await recordStore.runTransaction(async transaction => {
         const idLists = [];
         for (const table of difference(RECORD_TABLES, [equipmentTable]))
           idLists.push(await undoTableImport(transaction, table, batchId));
         return idLists.flat();
       });
       // Which items are still in use shows only once the activities are gone.
-      await recordStore.write(async transaction => {
+      await recordStore.runTransaction(async transaction => {
         await undoTableImport(
           transaction,
           equipmentTable,
@@ -70,7 +70,7 @@ export function createPastImportService({ database, recordStore }) {
         transaction.statements.push(buildBatchUndoneStatement(batchId));
         transaction.topics.add('imports');
       });
-      return { keptCount: new Set((await resolveActivityIds(database, keptIds)).values()).size };
+      return { keptCount: await countLiveActivities(database, keptIds) };
     },
   };
 }

@@ -1,5 +1,5 @@
 import { getTagKey } from '@lapwing/shared/activity/tags.js';
-import { groupBy } from '@lapwing/shared/collections.js';
+import { compareTexts, groupBy } from '@lapwing/shared/collections.js';
 import { DAYS_PER_WEEK } from '@lapwing/shared/constants/time.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { NO_EQUIPMENT_ID } from '@lapwing/shared/list/listQuery.js';
@@ -18,7 +18,7 @@ import {
 import { decodeTagKeys } from '../../repositories/list/listColumns.js';
 
 const sortByCount = choices =>
-  choices.sort((a, b) => b.count - a.count || (a.value < b.value ? -1 : 1));
+  choices.sort((a, b) => b.count - a.count || compareTexts(a.value, b.value));
 
 /** Adds each group's `count` to the value or values of `getValues(group)`, unless that is null. */
 function sumCounts(groups, getValues) {

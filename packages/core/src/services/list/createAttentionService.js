@@ -13,12 +13,13 @@ import { readActivityYears, readTopBests } from '../../repositories/analysis.js'
 import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { readListRows } from '../../repositories/list/attentionItems.js';
 import {
+  cutPart,
   editActivities,
   editPart,
   linkSources,
   readLivePart,
 } from '../activities/activityEditing.js';
-import { cutPart, joinPieces } from '../activities/createRepairService.js';
+import { joinPieces } from '../activities/createRepairService.js';
 import { findAttentionItems, listActivityIds, readWorkouts } from './findAttentionItems.js';
 
 const MAX_LISTED_COUNT = 99;
@@ -96,14 +97,11 @@ export function createAttentionService({ database, recordStore, activityReader }
   const findItems = (...args) => findAttentionItems({ database, activityReader }, ...args);
 
   const changeParts = (activityIds, applyChange) =>
-    recordStore.write(
-      async transaction => {
-        const parts = [];
-        for (const id of activityIds) parts.push(await readLivePart(transaction, id));
-        await applyChange(transaction, parts);
-      },
-      { isUndoable: true },
-    );
+    recordStore.runUndoableTransaction(async transaction => {
+      const parts = [];
+      for (const id of activityIds) parts.push(await readLivePart(transaction, id));
+      await applyChange(transaction, parts);
+    });
 
   /** Applies the proposals of `items`, which all have `reason`. Resolves how many it applied. */
   async function applyProposals(transaction, reason, items) {
@@ -126,18 +124,15 @@ export function createAttentionService({ database, recordStore, activityReader }
 
   // The items are found under the write lock, so no proposal is applied to an activity that has changed.
   const acceptItems = (reasonInput, isMatch) =>
-    recordStore.write(
-      async transaction => {
-        const reason = parseInput(z.enum(REASONS).exclude(['partialOverlap']), reasonInput);
-        const found = await findItems(MAX_SEARCHED_COUNT);
-        const group = found.items.filter(item => item.reason === reason);
-        const items = (await describeItems(database, group)).filter(isMatch);
-        if (items.length === 0)
-          throw new LapwingError('proposal_outdated', `reason ${reason} has no matching item`);
-        return { acceptedCount: await applyProposals(transaction, reason, items) };
-      },
-      { isUndoable: true },
-    );
+    recordStore.runUndoableTransaction(async transaction => {
+      const reason = parseInput(z.enum(REASONS).exclude(['partialOverlap']), reasonInput);
+      const found = await findItems(MAX_SEARCHED_COUNT);
+      const group = found.items.filter(item => item.reason === reason);
+      const items = (await describeItems(database, group)).filter(isMatch);
+      if (items.length === 0)
+        throw new LapwingError('proposal_outdated', `reason ${reason} has no matching item`);
+      return { acceptedCount: await applyProposals(transaction, reason, items) };
+    });
 
   return {
     /**

@@ -27,17 +27,14 @@ export function createListEditing({ database, clock, recordStore, draftSaver, en
           `activityId ${id} would have ${tags.length} tags; the limit is ${MAX_TAG_COUNT}`,
         );
       }
-      return recordStore.write(
-        async transaction => ({
-          changedCount: await editActivities(
-            transaction,
-            ids,
-            getChanges,
-            await equipmentTable.readAll(database),
-          ),
-        }),
-        { isUndoable: true },
-      );
+      return recordStore.runUndoableTransaction(async transaction => ({
+        changedCount: await editActivities(
+          transaction,
+          ids,
+          getChanges,
+          await equipmentTable.readAll(database),
+        ),
+      }));
     },
 
     /** Stores an activity without a track and returns it. */

@@ -1,3 +1,4 @@
+import { compareTexts } from '@lapwing/shared/collections.js';
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import {
   createRouteMatcher,
@@ -5,6 +6,7 @@ import {
   routeSchema,
 } from '@lapwing/shared/paths/sameRoute.js';
 import { activityIdSchema } from '@lapwing/shared/schemas/activityChanges.js';
+import { latSchema, lonSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { pick } from 'es-toolkit/object';
 import { v4 as createUuid } from 'uuid';
@@ -20,8 +22,8 @@ const MAX_USUAL_ROUTE_COUNT = 5;
 
 const nearbyRequestSchema = z.strictObject({
   sport: z.enum(SPORTS),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  lat: latSchema,
+  lon: lonSchema,
   radiusM: z.number().positive().max(100_000),
 });
 
@@ -30,7 +32,7 @@ function selectNameRecords(records, { sport, isVirtual, path }) {
   const matcher = records.length > 0 && createRouteMatcher(path);
   const isSameRoute = ({ route }) =>
     route.sport === sport && route.isVirtual === isVirtual && matcher?.isMatch(route.path);
-  return records.filter(isSameRoute).sort((a, b) => (a.id < b.id ? -1 : 1));
+  return records.filter(isSameRoute).sort((a, b) => compareTexts(a.id, b.id));
 }
 
 /** A `route` is a value of routeSchema. Matches and names are free; ranks and attempts need Pro. */
@@ -76,7 +78,7 @@ export function createSameRouteService({ database, pathSearch, recordStore, enti
 
     /** An empty name removes it. */
     setName: (unvalidatedRoute, unvalidatedName) =>
-      recordStore.write(async transaction => {
+      recordStore.runTransaction(async transaction => {
         const route = parseInput(routeSchema, unvalidatedRoute);
         const name = parseInput(routeNameSchema, unvalidatedName);
         const records = await readNameRecords(route);

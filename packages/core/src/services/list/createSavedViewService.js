@@ -1,3 +1,4 @@
+import { compareTexts } from '@lapwing/shared/collections.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { savedViewSchema } from '@lapwing/shared/list/listQuery.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
@@ -20,12 +21,12 @@ export function createSavedViewService({ database, recordStore }) {
     /** `[{id, name, viewType, filter, sort}]`, by name. */
     async listViews() {
       const views = (await savedViewTable.readAll(database)).flatMap(toValidViews);
-      return views.sort((a, b) => (foldText(a.name) < foldText(b.name) ? -1 : 1));
+      return views.sort((a, b) => compareTexts(foldText(a.name), foldText(b.name)));
     },
 
     /** Stores `{name, viewType, filter, sort}`, in place of any view of that name. Returns its id. */
     saveView: view =>
-      recordStore.write(async transaction => {
+      recordStore.runTransaction(async transaction => {
         const { name, viewType, filter, sort } = parseInput(savedViewSchema, view);
         const records = await savedViewTable.readAll(database);
         const previousRecord = records.find(

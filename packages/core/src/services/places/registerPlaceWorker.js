@@ -50,7 +50,9 @@ export function registerPlaceWorker({ jobQueue, recordStore, ...requesterDepende
       if (!answer) break;
       placesByKey.set(positionKey, answer.place);
     }
-    await recordStore.write(transaction => storePlaces(transaction, activityIds, placesByKey));
+    await recordStore.runTransaction(transaction =>
+      storePlaces(transaction, activityIds, placesByKey),
+    );
   }
 
   jobQueue.registerWorker({ type: PLACE_JOB, batchSize: BATCH_SIZE, handleJobs });

@@ -1,4 +1,4 @@
-import { groupBy, indexById } from '@lapwing/shared/collections.js';
+import { groupBy, indexById, listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { getValue, mergeRecord } from '@lapwing/shared/records/fields.js';
 import {
@@ -95,10 +95,7 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
   async function mergeRecords(transaction, { table, records }, options) {
     const { isRestore, tracksById } = options;
     const storedTrackIds = await readStoredTrackIds(database, compact(records.map(getTrackId)));
-    await transaction.readRecords(
-      table,
-      records.map(({ id }) => id),
-    );
+    await transaction.readRecords(table, listIds(records));
     const result = { copies: [], writes: [], incompleteRecords: [] };
     for (const incoming of records) {
       const stored = transaction.getRecord(table, incoming.id);
@@ -129,7 +126,7 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
   async function mergeEntries(entries, options) {
     const entriesByTable = groupBy(entries, ({ table }) => table);
     const results = [];
-    const changeSeq = await recordStore.write(
+    const changeSeq = await recordStore.runTransaction(
       async transaction => {
         let hasWrites = false;
         for (const [table, tableEntries] of entriesByTable) {
@@ -206,6 +203,13 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
 
   return {
     startMerge,
+
+    /** As startMerge, for `records` that come with all their `tracks`. Resolves the skipped items. */
+    async mergePart({ records, tracks }, options) {
+      const merge = await startMerge(records, options);
+      await merge.addTracks(tracks);
+      return merge.listSkippedItems();
+    },
 
     /**
      * The next batch after `cursor` (`{}` at first): `{recordsByTable, skippedItems, cursor,

@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { UNDO_WINDOW_MS } from '@lapwing/shared/constants/time.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { listFieldChanges, revertFields } from '@lapwing/shared/records/fields.js';
@@ -42,7 +43,8 @@ export function createRecordStore({
   async function commitTransaction(transaction, { isUnchecked }) {
     // These come first, because they can change further sources.
     await followEquipmentWrites(database, transaction);
-    const { statements: activityStatements, activityIds } = await transaction.activities.build();
+    const { statements: activityStatements, activityIds } =
+      await transaction.activities.buildStatements();
     const changes = [];
     const recordStatements = RECORD_TABLES.flatMap(table => {
       const writes = transaction.listWrites(table);
@@ -83,7 +85,7 @@ export function createRecordStore({
     undoEntriesById.delete(undoId);
   }
 
-  function registerUndo(changes, { visitedActivityIds }, extendedUndoId) {
+  function registerUndo({ changes, visitedActivityIds }, extendedUndoId) {
     const undoId = createUuid();
     const timer = setTimeout(() => removeUndoEntry(undoId), UNDO_WINDOW_MS + UNDO_GRACE_PERIOD_MS);
     const earlierChanges = undoEntriesById.get(extendedUndoId)?.changes ?? [];
@@ -96,36 +98,40 @@ export function createRecordStore({
     return undoId;
   }
 
+  async function applyOperation(operation, options = {}) {
+    const transaction = createTransaction(database, { timeMs: getNowMs(), deviceId });
+    transaction.activities = createActivityProjection({ database, athleteStore }, transaction);
+    const result = await operation(transaction);
+    const changes = await commitTransaction(transaction, options);
+    return { result, changes, visitedActivityIds: transaction.visitedActivityIds };
+  }
+
   /**
-   * Awaits `operation(transaction)` under the write lock, then commits its records together with
-   * the activities that follow from them, and resolves its result. With `isUndoable` that result
-   * gains an `undoId`, which also reverts `extendedUndoId`.
+   * Awaits `operation(transaction)` under the write lock, then commits its records together with the
+   * activities that follow from them, and resolves its result. `options.isUnchecked` is for records
+   * that were written elsewhere: they are not validated again, and count as no local change.
    */
-  const write = (operation, { isUndoable, extendedUndoId, ...options } = {}) =>
+  const runTransaction = (operation, options) =>
+    runExclusive(async () => (await applyOperation(operation, options)).result);
+
+  /** As runTransaction, but the result gains an `undoId`, which also reverts `extendedUndoId`. */
+  const runUndoableTransaction = (operation, extendedUndoId) =>
     runExclusive(async () => {
-      const transaction = createTransaction(database, { timeMs: getNowMs(), deviceId });
-      transaction.activities = createActivityProjection({ database, athleteStore }, transaction);
-      const result = await operation(transaction);
-      const changes = await commitTransaction(transaction, options);
-      return isUndoable
-        ? { ...result, undoId: registerUndo(changes, transaction, extendedUndoId) }
-        : result;
+      const { result, ...undoEntry } = await applyOperation(operation);
+      return { ...result, undoId: registerUndo(undoEntry, extendedUndoId) };
     });
 
   /** Calls `visitRecord(item, record)` for each of `items`, `{table, id}`, once its record has been read. */
   async function visitRecords(transaction, items, visitRecord) {
     for (const table of RECORD_TABLES) {
       const tableItems = items.filter(item => item.table === table);
-      await transaction.readRecords(
-        table,
-        tableItems.map(({ id }) => id),
-      );
+      await transaction.readRecords(table, listIds(tableItems));
       for (const item of tableItems) visitRecord(item, transaction.getRecord(table, item.id));
     }
   }
 
   async function undoChange(undoId) {
-    await write(transaction => {
+    await runTransaction(transaction => {
       const { changes, visitedActivityIds } = undoEntriesById.get(undoId) ?? {};
       if (!changes)
         throw new LapwingError('undo_expired', `undoId ${undoId} is unknown or expired`);
@@ -139,7 +145,7 @@ export function createRecordStore({
 
   // putRecord purges what is due, and the commit queues the job again while more is.
   const purgeRows = rows =>
-    write(async transaction => {
+    runTransaction(async transaction => {
       const items = rows.map(({ tableName, id }) => ({ table: findRecordTable(tableName), id }));
       await visitRecords(transaction, items, ({ table }, record) =>
         transaction.putRecord(table, record),
@@ -164,7 +170,8 @@ export function createRecordStore({
   lifecycle.onStop(clearUndoEntries);
 
   return {
-    write,
+    runTransaction,
+    runUndoableTransaction,
     undoChange,
     clearUndoEntries,
     /** The number of writes since the start that originated on this device. */
@@ -173,6 +180,6 @@ export function createRecordStore({
 
     /** `transaction.writePatches` as a transaction of its own. */
     writePatches: (table, patches, options) =>
-      write(transaction => transaction.writePatches(table, patches, options), options),
+      runTransaction(transaction => transaction.writePatches(table, patches, options)),
   };
 }

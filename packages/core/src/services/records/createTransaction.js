@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { createRecord, getValue, writeFields } from '@lapwing/shared/records/fields.js';
 import {
   isPurgeDue,
@@ -110,10 +111,7 @@ export function createTransaction(database, version) {
      * `isEdit: false`, the import's `batch`, and `isImmediate` for a deletion that keeps no content.
      */
     async writePatches(table, patches, options = {}) {
-      await readRecords(
-        table,
-        patches.map(({ id }) => id),
-      );
+      await readRecords(table, listIds(patches));
       if (options.batch && patches.length > 0) addBatch(options.batch);
       for (const patch of patches) putRecord(table, applyPatch(table, patch, options));
     },

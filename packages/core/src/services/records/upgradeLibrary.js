@@ -1,3 +1,4 @@
+import { listIds } from '@lapwing/shared/collections.js';
 import { mergeRecord } from '@lapwing/shared/records/fields.js';
 import {
   convertActivity,
@@ -38,10 +39,7 @@ async function convertSlice(database, transaction, tableName) {
   const slice = await readRelease1Slice(database, tableName, SLICE_ROW_COUNT);
   const equipmentItems = await equipmentTable.readAll(database);
   const { table, records } = convertRelease1Records(tableName, slice.records, equipmentItems);
-  await transaction.readRecords(
-    table,
-    records.map(({ id }) => id),
-  );
+  await transaction.readRecords(table, listIds(records));
   for (const record of records)
     transaction.putRecord(table, mergeRecord(transaction.getRecord(table, record.id), record));
   // No track is decoded: each activity shows its earlier values until the recalculation job runs.
@@ -67,7 +65,7 @@ export async function upgradeLibrary({ database, recordStore, onProgress }) {
     for (let offset = 0; offset < rowCount; offset += SLICE_ROW_COUNT) {
       onProgress?.({ completedCount, totalCount });
       await yieldIfDue();
-      completedCount += await recordStore.write(
+      completedCount += await recordStore.runTransaction(
         transaction => convertSlice(database, transaction, tableName),
         { isUnchecked: true },
       );

@@ -63,13 +63,11 @@ export function createRecoveryService({
     const refusedItems = [];
     const totalCount = await salvage.countChanges();
     let completedCount = 0;
-    async function mergePart({ records, tracks }) {
+    async function mergePart(part) {
       task.reportProgress({ phase: 'recovering', completedCount, totalCount });
       await task.yieldIfDue();
-      const merge = await recordExchange.startMerge(records);
-      await merge.addTracks(tracks);
-      refusedItems.push(...merge.listSkippedItems());
-      completedCount += Object.values(records).flat().length;
+      refusedItems.push(...(await recordExchange.mergePart(part)));
+      completedCount += Object.values(part.records).flat().length;
     }
     await entitlementStore.recordFormerSubscription(salvage.proExpiresAt);
     const unreadableItems = await visitLibraryParts(salvage, mergePart, { keepsDeleted: true });

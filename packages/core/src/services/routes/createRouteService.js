@@ -70,7 +70,7 @@ export const createRouteImporter = ({ recordStore }) =>
       await yieldIfDue();
     }
     if (routes.length === 0) throw fragmentError;
-    return recordStore.write(async transaction => {
+    return recordStore.runTransaction(async transaction => {
       const outcomes = [];
       for (const route of routes)
         outcomes.push(await addRoute(transaction, route, { isEdit: false, batch }));
@@ -82,13 +82,10 @@ export function createRouteService({ database, fileSystem, recordStore, activity
   const writeFile = createExportFileWriter(fileSystem);
 
   const changeRoute = (routeId, getChanges) =>
-    recordStore.write(
-      async transaction => {
-        const route = await readRoute(database, routeId);
-        await transaction.writePatches(routeTable, [{ id: route.id, ...getChanges(route) }]);
-      },
-      { isUndoable: true },
-    );
+    recordStore.runUndoableTransaction(async transaction => {
+      const route = await readRoute(database, routeId);
+      await transaction.writePatches(routeTable, [{ id: route.id, ...getChanges(route) }]);
+    });
 
   return {
     /** `[{id, name, distanceM, ascentM, routeOutline}]`, by name. */
@@ -102,7 +99,7 @@ export function createRouteService({ database, fileSystem, recordStore, activity
     /** Resolves the id of the route, which may have been stored before. */
     async createFromActivity(activityId) {
       const route = await readActivityAsRoute(activityReader, activityId);
-      return (await recordStore.write(transaction => addRoute(transaction, route))).id;
+      return (await recordStore.runTransaction(transaction => addRoute(transaction, route))).id;
     },
 
     // These resolve `{undoId}`.

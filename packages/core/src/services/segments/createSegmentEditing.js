@@ -40,7 +40,7 @@ export const addSegments = (transaction, segments) =>
 
 export function createSegmentEditing({ database, recordStore, activityReader }) {
   const changeSegment = (segmentId, changes, options) =>
-    recordStore.write(async transaction => {
+    recordStore.runTransaction(async transaction => {
       const { id } = await readLiveSegment(database, segmentId);
       await transaction.writePatches(segmentTable, [{ id, ...changes }], options);
     });
@@ -54,7 +54,7 @@ export function createSegmentEditing({ database, recordStore, activityReader }) 
       const points = selectSegmentPoints(activity, series, range);
       const isVirtual = isVirtualSport(activity);
       const segment = { id: createUuid(), name, sport: activity.sport, isVirtual, points };
-      await recordStore.write(transaction => addSegments(transaction, [segment]));
+      await recordStore.runTransaction(transaction => addSegments(transaction, [segment]));
       return readLiveSegment(database, segment.id);
     },
 

@@ -42,7 +42,7 @@ export async function importStarred({ segmentSource, database, recordStore }) {
     await yieldIfDue();
   }
 
-  const importedCount = await recordStore.write(async transaction => {
+  const importedCount = await recordStore.runTransaction(async transaction => {
     for (const { id } of await segmentTable.readByIds(database, [...fieldsById.keys()]))
       fieldsById.delete(id);
     await addSegments(transaction, [...fieldsById.values()]);

@@ -1,11 +1,10 @@
 import { isRanked, isRankedEffort } from '@lapwing/shared/activity/ranking.js';
-import { groupBy, listIds } from '@lapwing/shared/collections.js';
+import { compareTexts, groupBy, listIds } from '@lapwing/shared/collections.js';
 import { isVirtualSport } from '@lapwing/shared/constants/sports.js';
 import { createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
 import { toPositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
 import {
-  indexTracks,
   readCellMasks,
   readCellMasksAtGates,
   readRankingFields,
@@ -18,14 +17,12 @@ import {
   buildVirtualEffortDeleteStatements,
   EFFORT_SCAN_JOB,
   parsePair,
-  SEEK_INDEX_JOB,
   SEGMENT_SEARCH_JOB,
 } from '../../repositories/segments/scans.js';
 import { isMigratedSegment, segmentTable } from '../../repositories/segments/segmentTable.js';
 
 const SEARCH_BATCH_SIZE = 200;
 const SCAN_BATCH_SIZE = 300;
-const INDEX_BATCH_SIZE = 20;
 
 /** Pairs each segment with those of `getMaskRows({sport, gateCells})` that may follow it. */
 async function listCandidatePairs(segments, getMaskRows, yieldIfDue) {
@@ -92,7 +89,7 @@ async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
 export function registerEffortWorkers({ database, jobQueue, recordStore, activityReader }) {
   /** Stores the efforts of one batch of `pairs`, and queues the rest. */
   const scanPairs = (pairs, yieldIfDue) =>
-    recordStore.write(async ({ statements, topics }) => {
+    recordStore.runTransaction(async ({ statements, topics }) => {
       const { efforts, segments } = await findEfforts(
         { database, activityReader },
         pairs.slice(0, SCAN_BATCH_SIZE),
@@ -114,7 +111,7 @@ export function registerEffortWorkers({ database, jobQueue, recordStore, activit
       async handleJobs(subjectIds, { yieldIfDue }) {
         const pairs = await searchPairs(database, subjectIds, yieldIfDue);
         // With the pairs of one activity together, its track is read once for all of them.
-        pairs.sort((a, b) => (a.activityId < b.activityId ? -1 : 1));
+        pairs.sort((a, b) => compareTexts(a.activityId, b.activityId));
         if (pairs.length > 0) await scanPairs(pairs, yieldIfDue);
       },
     });
@@ -125,10 +122,5 @@ export function registerEffortWorkers({ database, jobQueue, recordStore, activit
     type: EFFORT_SCAN_JOB,
     batchSize: SCAN_BATCH_SIZE,
     handleJobs: (subjectIds, { yieldIfDue }) => scanPairs(subjectIds.map(parsePair), yieldIfDue),
-  });
-  jobQueue.registerWorker({
-    type: SEEK_INDEX_JOB,
-    batchSize: INDEX_BATCH_SIZE,
-    handleJobs: trackIds => indexTracks(database, trackIds),
   });
 }

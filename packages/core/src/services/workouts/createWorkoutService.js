@@ -14,7 +14,7 @@ const ID_NAMESPACE = '3b6f0c52-8d1e-4a77-9c35-6e2f41a9d0b8';
 export const createWorkoutImporter =
   ({ recordStore }) =>
   (items, { defaultName, batch }) =>
-    recordStore.write(async transaction => {
+    recordStore.runTransaction(async transaction => {
       const outcomes = [];
       for (const item of items) {
         const id = createNameUuid(JSON.stringify(item), ID_NAMESPACE);
@@ -30,13 +30,12 @@ export const createWorkoutImporter =
     });
 
 export function createWorkoutService({ database, recordStore }) {
-  const patchWorkout = (workoutId, patch, options) =>
-    recordStore.write(async transaction => {
-      const id = parseInput(idSchema, workoutId);
-      const [workout] = await workoutTable.readByIds(database, [id]);
-      if (!workout) throw new LapwingError('workout_not_found', `No workout has the id ${id}`);
-      await transaction.writePatches(workoutTable, [{ id, ...patch }]);
-    }, options);
+  async function patchWorkout(transaction, workoutId, patch) {
+    const id = parseInput(idSchema, workoutId);
+    const [workout] = await workoutTable.readByIds(database, [id]);
+    if (!workout) throw new LapwingError('workout_not_found', `workoutId ${id} does not exist`);
+    await transaction.writePatches(workoutTable, [{ id, ...patch }]);
+  }
 
   return {
     /** `[{id, name, sport, steps}]`, by name. */
@@ -50,10 +49,15 @@ export function createWorkoutService({ database, recordStore }) {
       return workout;
     },
 
-    updateWorkout: async (workoutId, changes) =>
-      patchWorkout(workoutId, parseInput(workoutSchema.partial(), changes)),
+    updateWorkout: (workoutId, changes) =>
+      recordStore.runTransaction(transaction =>
+        patchWorkout(transaction, workoutId, parseInput(workoutSchema.partial(), changes)),
+      ),
 
     /** Resolves `{undoId}`. */
-    deleteWorkout: workoutId => patchWorkout(workoutId, { deleted: true }, { isUndoable: true }),
+    deleteWorkout: workoutId =>
+      recordStore.runUndoableTransaction(transaction =>
+        patchWorkout(transaction, workoutId, { deleted: true }),
+      ),
   };
 }

@@ -11,7 +11,6 @@ export const SOURCES_SCHEMA = [
   ...RECORDS_SCHEMA,
   ...ROUTES_SCHEMA,
   ...TRACKS_SCHEMA,
-  // Reads the earlier `activities`, which the next part replaces.
   ...SEGMENTS_SCHEMA,
   ...ACTIVITIES_SCHEMA,
   ...EQUIPMENT_SCHEMA,

@@ -44,9 +44,6 @@ export const TRACKS_SCHEMA = [
     SELECT activityId, cellMask, CASE WHEN pointCount > 0 THEN id END, pointCount, breakIndexes
     FROM tracks WHERE isCurrent = 1 AND cellMask IS NOT NULL`,
   "DELETE FROM jobs WHERE type = 'seekIndex'",
-  `INSERT INTO jobs (type, subjectId) SELECT 'seekIndex', id
-    FROM tracks WHERE isCurrent = 1 AND cellMask IS NOT NULL AND pointCount IS NULL`,
-
   // The laps of a source's track, and those derived for an activity. `lap` is JSON.
   ...[
     ['track_laps', 'trackId'],
