@@ -20,19 +20,22 @@ import { createPathSearch } from './services/list/createPathSearch.js';
 import { createListServices } from './services/list/index.js';
 import { createMapService, createStreetMapInstaller } from './services/maps/createMapService.js';
 import { registerPlaceWorker } from './services/places/registerPlaceWorker.js';
-import { createRecordServices } from './services/record/index.js';
+import { createRecorderServices } from './services/recorder/index.js';
 import { createRecordExchange } from './services/records/createRecordExchange.js';
 import { createRecordStore } from './services/records/createRecordStore.js';
 import { upgradeLibrary } from './services/records/upgradeLibrary.js';
 import { createRoutePlanner } from './services/routes/createRoutePlanner.js';
-import { createRouteImporter, createRouteService } from './services/routes/createRouteService.js';
+import {
+  createRouteItemImporter,
+  createRouteService,
+} from './services/routes/createRouteService.js';
 import { createSegmentsServices } from './services/segments/index.js';
 import { createBilling } from './services/subscription/createBilling.js';
 import { createEntitlementStore } from './services/subscription/createEntitlementStore.js';
 import { createSyncServices } from './services/sync/index.js';
 import { createWatchServices } from './services/watch/index.js';
 import {
-  createWorkoutImporter,
+  createWorkoutItemImporter,
   createWorkoutService,
 } from './services/workouts/createWorkoutService.js';
 
@@ -166,8 +169,8 @@ function createLibraryServices(adapters, runtime, stores) {
         healthSampleStore,
         addStreetMap,
         itemImporters: {
-          route: createRouteImporter({ recordStore }),
-          workout: createWorkoutImporter({ recordStore }),
+          route: createRouteItemImporter({ recordStore }),
+          workout: createWorkoutItemImporter({ recordStore }),
         },
       }),
       undoImport: imports.undoImport,
@@ -231,7 +234,7 @@ function createDeviceServices(adapters, runtime, stores, { equipment, imports })
       }),
     }),
     ...(adapters.locationProvider &&
-      createRecordServices({
+      createRecorderServices({
         ...background,
         adapters: pick(adapters, RECORDER_ADAPTER_NAMES),
         draftSaver,

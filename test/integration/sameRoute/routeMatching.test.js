@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { buildPath } from '@lapwing/shared/paths/buildPath.js';
-import { createRouteMatcher } from '@lapwing/shared/paths/sameRoute.js';
+import { createSameRouteMatcher } from '@lapwing/shared/paths/sameRoute.js';
 import { normalizeSeries } from '@lapwing/shared/track/normalizeSeries.js';
 import { expect, test } from 'vitest';
 import { getCorpusPath, HAS_CORPUS, MISSING_CORPUS_MESSAGE } from '../../support/corpus.js';
@@ -12,7 +12,7 @@ const FIRST_SEED = 10_000;
 const RUN_COUNT = Number(process.env.SAME_ROUTE_RUN_COUNT ?? 60);
 
 function isSameRoute(series, otherSeries) {
-  const { isCandidate, isMatch } = createRouteMatcher(buildPath(series).path);
+  const { isCandidate, isMatch } = createSameRouteMatcher(buildPath(series).path);
   const other = buildPath(otherSeries);
   return isCandidate(other) && isMatch(other.path);
 }

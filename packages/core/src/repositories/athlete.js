@@ -4,8 +4,8 @@ import { DEFAULT_ATHLETE_PROFILE, ZONE_COUNT } from '@lapwing/shared/constants/t
 import { PROFILE_SHAPE, zoneSetKeySchema } from '@lapwing/shared/schemas/athlete.js';
 import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
+import { defineRecordTable } from './defineRecordTable.js';
 import { buildEnqueueActivitiesStatement, RECALCULATION_JOB } from './jobs.js';
-import { defineRecordTable } from './recordTable.js';
 
 const defineDatedValue = valueSchema => z.strictObject({ value: valueSchema }).nullable();
 

@@ -75,3 +75,15 @@ export async function readLaps(database, activityId) {
 
 export const buildLapRows = (_activity, { laps }) =>
   laps.map((lap, lapIndex) => ({ lapIndex, lap: JSON.stringify(lap) }));
+
+/**
+ * `{activityId, libraryRatio}` of the live route nearest in size to `pointCount`, or undefined. The
+ * library has about `libraryRatio` times its points.
+ */
+export async function readSampleActivity(database, pointCount) {
+  const sql = `SELECT activityId, (
+      SELECT AVG(pointCount) * (SELECT COUNT(trackId) FROM sources) FROM activity_positions
+    ) / pointCount AS libraryRatio
+    FROM activity_positions WHERE ${IS_LIVE_SQL} ORDER BY abs(pointCount - ?) LIMIT 1`;
+  return (await database.queryRows(sql, [pointCount]))[0];
+}

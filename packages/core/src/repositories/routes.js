@@ -1,7 +1,7 @@
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { summarizeGeometry } from '@lapwing/shared/routes/routeGeometry.js';
 import { geometrySchema, routeNameSchema } from '@lapwing/shared/routes/routeSchemas.js';
-import { defineRecordTable } from './recordTable.js';
+import { defineRecordTable } from './defineRecordTable.js';
 
 export const routeTable = defineRecordTable({
   tableName: 'routes',

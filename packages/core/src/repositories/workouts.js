@@ -1,5 +1,5 @@
 import { workoutSchema } from '@lapwing/shared/workouts/workoutSchema.js';
-import { defineRecordTable } from './recordTable.js';
+import { defineRecordTable } from './defineRecordTable.js';
 
 export const workoutTable = defineRecordTable({
   tableName: 'workouts',

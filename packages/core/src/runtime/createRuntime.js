@@ -1,11 +1,70 @@
 import { Mutex } from 'async-mutex';
 import { readDeviceId } from '../repositories/localState.js';
-import { createDataDeletion } from './createDataDeletion.js';
-import { createEventBus } from './createEventBus.js';
 import { createJobQueue } from './createJobQueue.js';
 import { createLifecycle } from './createLifecycle.js';
 import { createTaskRunner } from './createTaskRunner.js';
 import { followAppState } from './createTimeSlicer.js';
+
+/** Delivers JSON events, each with a `type`, to services and screens. */
+export function createEventBus(reportError) {
+  const listeners = new Set();
+
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  function emit(event) {
+    for (const listener of [...listeners]) {
+      try {
+        listener(event);
+      } catch (error) {
+        // A faulty listener must not make a committed write look failed.
+        reportError(error);
+      }
+    }
+  }
+
+  return {
+    subscribe,
+    subscribeToTopics: (topics, listener) =>
+      subscribe(event => {
+        if (event.type === 'change' && event.topics.some(topic => topics.includes(topic))) {
+          listener(event);
+        }
+      }),
+    emit,
+    /** For state that changes without a commit. */
+    emitChange: topic => emit({ type: 'change', topics: [topic] }),
+  };
+}
+
+/**
+ * The hooks of "Delete all data", which empties every table by itself. A handler that fails
+ * stops the deletion, and runs again when the user retries.
+ */
+function createDataDeletion() {
+  const beforeHandlers = [];
+  const afterHandlers = [];
+  const resetHandlers = [];
+  async function runSteps(steps) {
+    for (const runStep of steps) await runStep();
+  }
+  return {
+    /** For stopping whatever could write again, and deleting the secrets that rows refer to. */
+    beforeDelete: handler => void beforeHandlers.push(handler),
+
+    /** For deleting copies of the data that are kept outside the database. */
+    afterDelete: handler => void afterHandlers.push(handler),
+
+    /** For forgetting what was read from the database. It also runs when a damaged file is set aside. */
+    afterReset: handler => void resetHandlers.push(handler),
+
+    runResetHandlers: () => runSteps(resetHandlers),
+    runDeletion: clearDatabase =>
+      runSteps([...beforeHandlers, clearDatabase, ...resetHandlers, ...afterHandlers]),
+  };
+}
 
 /** The mechanisms that every service shares. */
 export async function createRuntime(adapters) {

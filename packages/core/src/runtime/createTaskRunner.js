@@ -1,6 +1,9 @@
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createTimeSlicer } from './createTimeSlicer.js';
 
 const PROGRESS_INTERVAL_MS = 100;
+
+const CANCELLATION_CODE = 'task_cancelled';
 
 /** Runs long work that the user started, with `taskProgress` events and cancellation. */
 export function createTaskRunner({ events, lifecycle }) {
@@ -54,4 +57,22 @@ export function createTaskRunner({ events, lifecycle }) {
   }
 
   return { runTask, cancelTask, cancelAllTasks, hasRunningTasks: () => runningTasks.size > 0 };
+}
+
+/** As `taskRunner.runTask`, but after a cancellation `yieldIfDue` ends the task, which resolves null. */
+export function runCancellableTask(taskRunner, identity, operation) {
+  return taskRunner.runTask(identity, async task => {
+    async function yieldIfDue() {
+      await task.yieldIfDue();
+      if (task.isCancelled())
+        throw new LapwingError(CANCELLATION_CODE, `taskId ${identity.taskId} was cancelled`);
+    }
+    try {
+      task.reportProgress({});
+      return await operation({ ...task, yieldIfDue });
+    } catch (error) {
+      if (error.code === CANCELLATION_CODE) return null;
+      throw error;
+    }
+  });
 }

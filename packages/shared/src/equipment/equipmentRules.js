@@ -114,10 +114,10 @@ export function adaptEquipmentIds(items, activity, changes) {
 export function replaceRetiredIds(items, equipmentIds, activity) {
   return equipmentIds.flatMap(id => {
     const item = items.find(candidate => candidate.id === id);
-    const heir =
+    const replacement =
       item &&
       (findItemInService(items, item, activity.startTimeMs) ??
         selectRuleItems(items, activity).find(other => areAlternatives(item, other)));
-    return heir?.id ?? [];
+    return replacement?.id ?? [];
   });
 }

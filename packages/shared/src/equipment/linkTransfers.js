@@ -58,7 +58,7 @@ export function createLinkTransfer(previousItems, items) {
     isRetiredAt(changesById.get(item.id)?.previous ?? item, timeMs);
   const hasReturnedAt = (item, timeMs) => wasRetiredAt(item, timeMs) && !isRetiredAt(item, timeMs);
 
-  function findHeir(item, timeMs) {
+  function findLinkTarget(item, timeMs) {
     if (isRetiredAt(item, timeMs) && !wasRetiredAt(item, timeMs))
       return findItemInService(items, item, timeMs);
     const lineage = new Set([item]);
@@ -84,15 +84,15 @@ export function createLinkTransfer(previousItems, items) {
     function passLink(slot, id) {
       const item = itemsById.get(id) ?? itemsById.get(withdrawnById.get(id)?.predecessorId);
       if (!item) return;
-      const heir = findHeir(item, activity.startTimeMs);
+      const target = findLinkTarget(item, activity.startTimeMs);
       // A second pair of shoes from release 1 has its id as its slot, and keeps that.
       const isExtra = slot === id && getSlot(changesById.get(id)?.stored ?? item) !== id;
-      const heirSlot = heir && (isExtra ? heir.id : getSlot(heir));
-      if (heir?.id === id && heirSlot === slot) return;
+      const targetSlot = target && (isExtra ? target.id : getSlot(target));
+      if (target?.id === id && targetSlot === slot) return;
       const { editTimeMs } = readField(SLOT_PREFIX + slot);
       writeField(SLOT_PREFIX + slot, null);
-      if (heir) {
-        if (!getHolder(heirSlot)) writeField(SLOT_PREFIX + heirSlot, heir.id, editTimeMs);
+      if (target) {
+        if (!getHolder(targetSlot)) writeField(SLOT_PREFIX + targetSlot, target.id, editTimeMs);
         return;
       }
       // No rule would bring this link back if the retirement were corrected again.

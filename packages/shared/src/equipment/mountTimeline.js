@@ -19,8 +19,8 @@ function createAssembly(items) {
   const parentsByPart = new Map();
 
   /** `item`, what holds it, and so on. */
-  const listChain = item =>
-    parentsByPart.has(item) ? [item, ...listChain(parentsByPart.get(item))] : [item];
+  const listAncestry = item =>
+    parentsByPart.has(item) ? [item, ...listAncestry(parentsByPart.get(item))] : [item];
 
   function placePart(part, parent, { id = null, moveId = null, causeId = null, timeMs }) {
     const previous = periodsByPartId.get(part.id)?.at(-1);
@@ -45,19 +45,23 @@ function createAssembly(items) {
     return holder && canHold(holder, part) ? holder : undefined;
   }
 
-  function displaceRivals(part, { moveId, timeMs }) {
-    const root = listChain(part).at(-1);
+  function displaceSameTypeParts(part, { moveId, timeMs }) {
+    const root = listAncestry(part).at(-1);
     for (const type of SINGLE_PART_TYPES) {
-      const rivals = [...parentsByPart.keys()]
-        .filter(other => other.type === type && listChain(other).at(-1) === root)
-        .map(listChain);
-      const fittedChain = rivals.find(chain => chain.includes(part));
-      for (const [rival, holder] of fittedChain ? rivals : []) {
-        if (listChain(rival).includes(part)) continue;
+      const sameTypeLists = [...parentsByPart.keys()]
+        .filter(other => other.type === type && listAncestry(other).at(-1) === root)
+        .map(listAncestry);
+      const fittedAncestry = sameTypeLists.find(ancestry => ancestry.includes(part));
+      for (const [sameTypePart, holder] of fittedAncestry ? sameTypeLists : []) {
+        if (listAncestry(sameTypePart).includes(part)) continue;
         // A wheel that brings a cassette takes the place of the wheel with the other one.
         const isWheelExchanged =
-          part.type !== type && holder.type === 'wheel' && !fittedChain.includes(holder);
-        placePart(isWheelExchanged ? holder : rival, null, { moveId, timeMs, causeId: part.id });
+          part.type !== type && holder.type === 'wheel' && !fittedAncestry.includes(holder);
+        placePart(isWheelExchanged ? holder : sameTypePart, null, {
+          moveId,
+          timeMs,
+          causeId: part.id,
+        });
       }
     }
   }
@@ -71,7 +75,7 @@ function createAssembly(items) {
     }
   }
 
-  return { periodsByPartId, placePart, resolveParent, displaceRivals, retirePart };
+  return { periodsByPartId, placePart, resolveParent, displaceSameTypeParts, retirePart };
 }
 
 /**
@@ -100,7 +104,8 @@ export function derivePeriods(items, mounts) {
     // The parts of one move change places at once.
     const next = sortedMounts[index + 1];
     if (next?.moveId === mount.moveId && next.timeMs === mount.timeMs) return;
-    for (const fittedPart of fittedParts.splice(0)) assembly.displaceRivals(fittedPart, mount);
+    for (const fittedPart of fittedParts.splice(0))
+      assembly.displaceSameTypeParts(fittedPart, mount);
   });
   retireUntil(Infinity);
   return assembly.periodsByPartId;
@@ -139,15 +144,16 @@ export function deriveSpans(items, periodsByPartId) {
   const getType = id => itemsById.get(id).type;
   const wheelsetIds = listIds(items.filter(({ type }) => type === 'wheelset'));
 
-  const listSpans = (chainIds, bounds) =>
-    (periodsByPartId.get(chainIds.at(-1)) ?? []).flatMap(period => {
+  const listSpans = (ancestryIds, bounds) =>
+    (periodsByPartId.get(ancestryIds.at(-1)) ?? []).flatMap(period => {
       const { fromMs, toMs } = intersectPeriods(period, bounds);
       const linkedId = period.parentId;
       if (linkedId === null || fromMs >= toMs) return [];
-      const span = { partId: chainIds[0], linkedId, exceptIds: chainIds, fromMs, toMs };
-      if (getType(linkedId) !== 'bike') return [span, ...listSpans([...chainIds, linkedId], span)];
+      const span = { partId: ancestryIds[0], linkedId, exceptIds: ancestryIds, fromMs, toMs };
+      if (getType(linkedId) !== 'bike')
+        return [span, ...listSpans([...ancestryIds, linkedId], span)];
       const isSwappable = isWheelPart(itemsById.get(period.partId));
-      return isSwappable ? { ...span, exceptIds: [...chainIds, ...wheelsetIds] } : span;
+      return isSwappable ? { ...span, exceptIds: [...ancestryIds, ...wheelsetIds] } : span;
     });
 
   const spans = [...periodsByPartId.keys()].flatMap(partId =>

@@ -14,7 +14,7 @@ const listOfferRules = item => (item.rules.length > 0 ? item.rules : [{ sport: i
  */
 export function listPastMatches(items, item, activities) {
   const itemsById = indexById(items);
-  const contenders = [
+  const candidates = [
     { ...item, formerRules: [] },
     ...items
       .filter(other => areAlternatives(item, other) || other.id === item.predecessorId)
@@ -39,7 +39,7 @@ export function listPastMatches(items, item, activities) {
       (item.rules.length === 0
         ? holders.length === 0
         : holders.every(holder => isRuleLink(holder, activity)) &&
-          selectRuleItems(contenders, activity).includes(contenders[0]));
+          selectRuleItems(candidates, activity).includes(candidates[0]));
     return isLinkable ? 'linkable' : 'kept';
   }
 

@@ -26,12 +26,12 @@ export function suggestItemFields(
   const parent = items.find(({ id }) => id === parentId) ?? onlyBike;
   const fitsParent = parent && canHold(parent, item) && !findCounterpart(items, item, parent.id);
   const ownRules = isMountable(item) ? [] : applyDefaultFor([], listOwnKinds(item));
-  const cameWithParent =
+  const sharesParentStart =
     fitsParent &&
     parent.type !== 'bike' &&
     !items.some(other => other.parentId === parent.id && other.startDate > parent.startDate);
   return {
-    startDate: cameWithParent ? parent.startDate : today,
+    startDate: sharesParentStart ? parent.startDate : today,
     sport: item.sport,
     countsIndoor,
     limitKm: listSuggestedLimitsKm(type, unitSystem)[1] ?? null,

@@ -132,7 +132,7 @@ const isFollowing = (line, otherLine, limits) =>
  * Returns `isMatch(otherPath)`, and the `ranges`, as `[min, max]`, in which some values of buildPath
  * lie for every match; `isCandidate` tests those. Null if `path` is too small to be a route.
  */
-export function createRouteMatcher(path) {
+export function createSameRouteMatcher(path) {
   const { lat: lats, lon: lons } = decodePath(path);
   const plane = new Plane([lats[0], lons[0]]);
   const line = projectPath(path, plane);

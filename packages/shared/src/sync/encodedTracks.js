@@ -42,7 +42,7 @@ export function* parseTrack({ id, laps, chunks }, { pointCount, lapCount, sample
   }
   if (isValid)
     return { id, chunks, laps: parseInput(activityDraftSchema.shape.laps, laps, 'invalid_record') };
-  const message = `track ${id} does not hold pointCount ${pointCount} and lapCount ${lapCount}`;
+  const message = `trackId ${id} does not hold pointCount ${pointCount} and lapCount ${lapCount}`;
   throw new LapwingError('invalid_record', message);
 }
 

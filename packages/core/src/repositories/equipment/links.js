@@ -1,4 +1,5 @@
 import { listIds } from '@lapwing/shared/collections.js';
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { END_OF_TIME_MS } from '@lapwing/shared/equipment/usageRanges.js';
 import { memoize } from 'es-toolkit/function';
 import { buildPlaceholders } from '../../db/statements.js';
@@ -6,6 +7,8 @@ import { LINK_COLUMNS_SQL, toLinks } from '../activities.js';
 
 const LINK_SQL = `EXISTS (
   SELECT 1 FROM activity_equipment link WHERE link.activityId = activities.id AND equipmentId = ?)`;
+
+const SCOPE_SQL = '(sport = ? AND localDate >= ? AND startTimeMs >= ?)';
 
 /**
  * What the rules need to know of the activities that start in [fromMs, toMs), the latest first. They
@@ -64,4 +67,30 @@ export async function readUsedEquipmentIds(database) {
     WHERE EXISTS (SELECT 1 FROM equipment_ledger WHERE equipmentId = equipment.id)
       OR EXISTS (SELECT 1 FROM equipment_spans WHERE equipment.id IN (partId, linkedId))`;
   return listIds(await database.queryRows(sql, []));
+}
+
+/** Selects the activities without equipment in any of `scopes`, `{sport, fromDate, fromMs}`. */
+async function queryUnlinked(database, columnsSql, scopes) {
+  if (scopes.length === 0) return [];
+  // Bounds the index scan. A local date starts less than a day before the same date in UTC.
+  const earliestMs =
+    Math.min(...scopes.map(scope => Date.parse(scope.fromDate))) - MILLISECONDS_PER_DAY;
+  const sql = `SELECT ${columnsSql} FROM activities
+    WHERE startTimeMs > ? AND +deleted = 0 AND +(${scopes.map(() => SCOPE_SQL).join(' OR ')})
+      AND NOT EXISTS (
+        SELECT 1 FROM activity_equipment CROSS JOIN equipment ON equipment.id = equipmentId
+        WHERE activityId = activities.id
+      )
+    ORDER BY startTimeMs DESC`;
+  const scopeParams = scopes.flatMap(({ sport, fromDate, fromMs }) => [sport, fromDate, fromMs]);
+  return database.queryRows(sql, [earliestMs, ...scopeParams]);
+}
+
+/** The latest first. */
+export const readUnlinkedActivities = (database, scopes) =>
+  queryUnlinked(database, 'id, sport, title, localDate, distanceM', scopes);
+
+export async function countUnlinkedActivities(database, scopes) {
+  const [row] = await queryUnlinked(database, 'COUNT(*) AS count', scopes);
+  return row?.count ?? 0;
 }

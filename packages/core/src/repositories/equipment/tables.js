@@ -9,9 +9,9 @@ import { clockTimeMsSchema } from '@lapwing/shared/records/recordType.js';
 import { idSchema } from '@lapwing/shared/schemas/fields.js';
 import { listEntries } from '@lapwing/shared/sources/deriveActivity.js';
 import { z } from 'zod';
+import { defineRecordTable } from '../defineRecordTable.js';
 import { buildEquipmentKeyStatements } from '../list/listColumns.js';
 import { readLiveRecords } from '../records.js';
-import { defineRecordTable } from '../recordTable.js';
 
 const topics = ['equipment'];
 const { shape: itemShape } = itemFieldsSchema;

@@ -1,7 +1,7 @@
 import { savedViewSchema } from '@lapwing/shared/list/listQuery.js';
 import { routeNameSchema, routeSchema } from '@lapwing/shared/paths/sameRoute.js';
 import { z } from 'zod';
-import { defineRecordTable } from '../recordTable.js';
+import { defineRecordTable } from '../defineRecordTable.js';
 
 // The list parses these when it reads a view, so that a later release's filter does not stop a sync.
 const settingsSchema = z.record(z.string(), z.unknown());

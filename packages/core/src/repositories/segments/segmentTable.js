@@ -3,8 +3,8 @@ import { SEGMENT_SHAPE } from '@lapwing/shared/segments/segmentSchemas.js';
 import { omit } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { buildDeleteStatements } from '../../db/statements.js';
+import { defineRecordTable } from '../defineRecordTable.js';
 import { buildEnqueueStatements } from '../jobs.js';
-import { defineRecordTable } from '../recordTable.js';
 import { SEGMENT_SEARCH_JOB } from './scans.js';
 
 export async function readStravaSegmentIds(database) {

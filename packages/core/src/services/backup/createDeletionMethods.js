@@ -28,8 +28,12 @@ export function createDeletionMethods({
     /** Returns this device to the state of a fresh install. A paired device keeps its library. */
     async deleteAllData() {
       // No export holds a recording in progress, so the user has to decide about it first.
-      if ((await recorder?.getState().catch(ignoreDamage))?.recording) {
-        throw new LapwingError('delete_during_recording', 'A recording is in progress');
+      const { recording } = (await recorder?.getState().catch(ignoreDamage)) ?? {};
+      if (recording) {
+        throw new LapwingError(
+          'delete_during_recording',
+          `recordingId ${recording.id} is in progress`,
+        );
       }
       await taskRunner.cancelAllTasks();
       const runDeletion = () => dataDeletion.runDeletion(() => runExclusive(clearLibrary));

@@ -1,4 +1,3 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createZipWriter } from '@lapwing/shared/archives/zipWriter.js';
 import { getToday } from '@lapwing/shared/calc/localTime.js';
 import { UNIT_SYSTEMS } from '@lapwing/shared/calc/units.js';
@@ -8,16 +7,15 @@ import {
   toExportedActivity,
 } from '@lapwing/shared/export/activityFiles.js';
 import { EXPORT_TASK_KIND } from '@lapwing/shared/export/backupFormat.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { pageRequestSchema } from '@lapwing/shared/list/listQuery.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
+import { runCancellableTask } from '../../runtime/createTaskRunner.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
+import { estimateActivityFiles, writeActivityCsv, writeActivityFiles } from './activityExports.js';
 import { createExportFileWriter } from './createExportFileWriter.js';
-import { estimateActivityFiles } from './estimateActivityFiles.js';
-import { runCancellableTask } from './runCancellableTask.js';
-import { writeActivityCsv } from './writeActivityCsv.js';
-import { writeActivityFiles } from './writeActivityFiles.js';
 import { writeBackup } from './writeBackup.js';
 
 const CSV_FORMAT_SHAPE = {

@@ -6,9 +6,9 @@ import { isEqual } from 'es-toolkit/predicate';
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
 import { countLiveActivities } from '../../repositories/activities.js';
+import { runCancellableTask } from '../../runtime/createTaskRunner.js';
 import { listBatchEntries } from '../records/createRecordExchange.js';
 import { openBackup } from './openBackup.js';
-import { runCancellableTask } from './runCancellableTask.js';
 
 const requestSchema = z.object({ path: z.string(), taskId: z.string().optional() });
 

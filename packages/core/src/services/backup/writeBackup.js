@@ -10,9 +10,8 @@ import { describeSkippedFile, getItemKey } from '@lapwing/shared/records/skipped
 import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { uniqBy } from 'es-toolkit/array';
 import { findRecordTable } from '../../repositories/recordTables.js';
+import { writeActivityCsv, writeActivityFiles } from './activityExports.js';
 import { visitLibraryParts } from './visitLibraryParts.js';
-import { writeActivityCsv } from './writeActivityCsv.js';
-import { writeActivityFiles } from './writeActivityFiles.js';
 
 const CSV_NAME = 'activities.csv';
 

@@ -23,10 +23,11 @@ export function requireActiveItem({ items }, equipmentId) {
 /** Each of `addedIds` must exist, and must not be a second pair of shoes or bike in `equipmentIds`. */
 export function assertLinkable(items, equipmentIds, addedIds = equipmentIds) {
   for (const item of addedIds.map(id => requireRecord(items, id))) {
-    const rival = items.find(
+    const alternative = items.find(
       other => areAlternatives(item, other) && equipmentIds.includes(other.id),
     );
-    if (rival) throw createItemError('equipment_slot_taken', item, `${rival.id} has the same slot`);
+    if (alternative)
+      throw createItemError('equipment_slot_taken', item, `${alternative.id} has the same slot`);
   }
 }
 

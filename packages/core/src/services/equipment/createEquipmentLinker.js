@@ -5,11 +5,11 @@ import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { Mutex } from 'async-mutex';
 import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
-import { equipmentTable } from '../../repositories/equipment/tables.js';
 import {
   countUnlinkedActivities,
   readUnlinkedActivities,
-} from '../../repositories/equipment/unlinkedActivities.js';
+} from '../../repositories/equipment/links.js';
+import { equipmentTable } from '../../repositories/equipment/tables.js';
 import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 import { assertLinkable } from './catalogLookup.js';
 

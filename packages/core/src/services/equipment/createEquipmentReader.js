@@ -23,8 +23,7 @@ import {
   listUsageRanges,
   requireRecord,
 } from './catalogLookup.js';
-import { createLimitTimeReader } from './createLimitTimeReader.js';
-import { readUsagePoints } from './readUsagePoints.js';
+import { createLimitTimeReader, readUsagePoints } from './usagePoints.js';
 
 /**
  * The `{sinceMs, ranges}` that can predict the use of `item`, the best first: its own since it has been

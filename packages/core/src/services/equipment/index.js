@@ -1,4 +1,4 @@
-import { guardWithPro } from '../subscription/guardWithPro.js';
+import { guardWithPro } from '../subscription/createEntitlementStore.js';
 import { createEquipmentLinker } from './createEquipmentLinker.js';
 import { createEquipmentReader } from './createEquipmentReader.js';
 import { createItemMethods } from './createItemMethods.js';

@@ -47,11 +47,11 @@ export function resolveEventTimeMs(catalog, items, requestedTimeMs, clock) {
   const getOwnMoveMs = item => getLastMoveMs(({ partId }) => partId === item.id);
   if (requestedTimeMs === undefined) {
     // The part that this one displaces may have been fitted on a device whose clock is ahead.
-    const rivalMoveMs = getLastMoveMs(({ partId }) =>
+    const sameTypeMoveMs = getLastMoveMs(({ partId }) =>
       items.some(({ type }) => type === catalog.itemsById.get(partId).type),
     );
     const nowMs = Math.floor(clock.getTimeMs());
-    return Math.max(nowMs, rivalMoveMs, ...items.map(item => getOwnMoveMs(item) + 1));
+    return Math.max(nowMs, sameTypeMoveMs, ...items.map(item => getOwnMoveMs(item) + 1));
   }
   assertNotFuture(requestedTimeMs, clock);
   for (const item of items) assertInOrder(item, requestedTimeMs, getOwnMoveMs(item));
@@ -69,10 +69,10 @@ function buildMounts({ mounts }, placements, timeMs) {
 function assertFits({ items }, { part, parentId }, placements) {
   if (!(parentId === null ? isMountable(part) : canHold(requireRecord(items, parentId), part)))
     throw createItemError('equipment_not_mountable', part, `parentId ${parentId} cannot hold it`);
-  const hasRival = placements.some(
+  const hasConflict = placements.some(
     other => other.part !== part && other.part.type === part.type && other.parentId === parentId,
   );
-  if (parentId !== null && hasRival && SINGLE_PART_TYPES.includes(part.type))
+  if (parentId !== null && hasConflict && SINGLE_PART_TYPES.includes(part.type))
     throw createItemError('equipment_single_part', part, `parentId ${parentId} would get two`);
 }
 

@@ -64,7 +64,8 @@ export function createImportRun(
   async function yieldIfDue() {
     task.reportProgress({ ...counts, ...progress });
     await task.yieldIfDue();
-    if (task.isCancelled()) throw new LapwingError('import_cancelled', 'The task was cancelled');
+    if (task.isCancelled())
+      throw new LapwingError('import_cancelled', `batchId ${batch.id} was cancelled`);
   }
 
   function addLine(item) {

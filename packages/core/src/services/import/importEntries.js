@@ -53,7 +53,7 @@ function createExpansionGuard(rootByteCount) {
 export async function importPickedFiles(dependencies, run, pickedFiles) {
   const { fileSystem } = dependencies;
   let exportCount = 0;
-  const countFindings = () => run.files.length + exportCount;
+  const countResults = () => run.files.length + exportCount;
 
   async function importActivityEntry(entry, { exportImport }) {
     const readFile = async options => {
@@ -148,9 +148,9 @@ export async function importPickedFiles(dependencies, run, pickedFiles) {
       await importActivityEntry({ ...file, path, name }, scope);
       return;
     }
-    const initialCount = countFindings();
+    const initialCount = countResults();
     await importArchive(path, file, scope);
-    if (countFindings() === initialCount && !scope.exportImport)
+    if (countResults() === initialCount && !scope.exportImport)
       throw new LapwingError('empty_archive', 'No entry is an activity file or part of an export');
   }
 

@@ -1,19 +1,55 @@
-import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { readAccountExports } from '@lapwing/shared/archives/accountExports.js';
+import { resolveEquipment } from '@lapwing/shared/archives/exportEquipment.js';
+import { getFileTotals } from '@lapwing/shared/archives/listedCorrections.js';
 import {
   createListingMatcher,
   toLinkedDraft,
   toListedDraft,
 } from '@lapwing/shared/archives/matchListings.js';
-import { getFileTotals } from '@lapwing/shared/archives/listedCorrections.js';
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { MAX_TITLE_LENGTH } from '@lapwing/shared/constants/limits.js';
+import { aggregateDailySamples } from '@lapwing/shared/health/dailySamples.js';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { isCancellation } from './createImportRun.js';
-import { saveDefaults, saveEquipment, saveReadings } from './saveExportData.js';
 
 // Unpacking and parsing one part of an entry can itself take 25 ms without a JIT.
 const ENTRY_SLICE_DURATION_MS = 12;
+
+/** Stores an export's equipment and gives each item its `id` and `isNew`. */
+async function saveEquipment({ equipmentStore, clock }, run, contents) {
+  const { equipment } = contents;
+  if (equipment.length === 0) return;
+  const storedItems = await equipmentStore.importItems(
+    resolveEquipment(contents, clock),
+    run.batch,
+  );
+  equipment.forEach((item, index) => Object.assign(item, storedItems[index]));
+
+  const newIds = [...new Set(storedItems.filter(({ isNew }) => isNew).map(({ id }) => id))];
+  run.counts.equipmentCount += newIds.length;
+}
+
+async function saveDefaults({ equipmentStore }, run, equipment) {
+  const items = equipment.filter(item => item.isNew && item.defaultFor?.length > 0);
+  if (items.length === 0) return;
+  // The export's own activities without gear must not get these defaults.
+  await run.flushDrafts();
+  // The narrower default goes first: the bike for Virtual Ride before the bike for every ride.
+  await equipmentStore.importDefaults(
+    items.sort((a, b) => a.defaultFor.length - b.defaultFor.length),
+  );
+}
+
+async function saveReadings({ healthSampleStore, clock }, run, readingsByMonth) {
+  for (const readings of readingsByMonth.values()) {
+    const samples = aggregateDailySamples(readings, clock.getUtcOffsetS);
+    run.counts.sampleCount += (
+      await healthSampleStore.addMissingSamples(samples, run.batch)
+    ).length;
+    await run.yieldIfDue();
+  }
+}
 
 /**
  * Reads the account exports among `entries` and stores their equipment. Pass each activity file that

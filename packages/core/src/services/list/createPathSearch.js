@@ -1,6 +1,6 @@
 import { isPathInArea, listWorldCopies } from '@lapwing/shared/paths/area.js';
 import { rankAttempts } from '@lapwing/shared/paths/attempts.js';
-import { createRouteMatcher } from '@lapwing/shared/paths/sameRoute.js';
+import { createSameRouteMatcher } from '@lapwing/shared/paths/sameRoute.js';
 import { chunk } from 'es-toolkit/array';
 import { matchRouteSport } from '../../repositories/list/filterConditions.js';
 import {
@@ -57,7 +57,7 @@ export function createPathSearch({ database, dataDeletion }) {
 
   /** The paths on the same route as `path`, of any sport. */
   async function findOnRoute({ path }) {
-    const matcher = createRouteMatcher(path);
+    const matcher = createSameRouteMatcher(path);
     if (!matcher) return [];
     return findPathIds(path, matchPathRanges(matcher.ranges), row => matcher.isMatch(row.path));
   }

@@ -1,7 +1,7 @@
 import { compareTexts } from '@lapwing/shared/collections.js';
 import { SPORTS } from '@lapwing/shared/constants/sports.js';
 import {
-  createRouteMatcher,
+  createSameRouteMatcher,
   routeNameSchema,
   routeSchema,
 } from '@lapwing/shared/paths/sameRoute.js';
@@ -29,7 +29,7 @@ const nearbyRequestSchema = z.strictObject({
 
 /** The records among `records` that name `route`. Two devices may each have made one. */
 function selectNameRecords(records, { sport, isVirtual, path }) {
-  const matcher = records.length > 0 && createRouteMatcher(path);
+  const matcher = records.length > 0 && createSameRouteMatcher(path);
   const isSameRoute = ({ route }) =>
     route.sport === sport && route.isVirtual === isVirtual && matcher?.isMatch(route.path);
   return records.filter(isSameRoute).sort((a, b) => compareTexts(a.id, b.id));
@@ -107,7 +107,7 @@ export function createSameRouteService({ database, pathSearch, recordStore, enti
           ({ matcher }) => matcher?.isCandidate(row) && matcher.isMatch(row.path),
         );
         if (group) group.count++;
-        else groups.push({ row, matcher: createRouteMatcher(row.path), count: 1 });
+        else groups.push({ row, matcher: createSameRouteMatcher(row.path), count: 1 });
         await yieldIfDue();
       }
       const usualRoutes = [];

@@ -1,7 +1,6 @@
 import { createAttentionService } from './createAttentionService.js';
-import { createCriteriaParser } from './createCriteriaParser.js';
 import { createListEditing } from './createListEditing.js';
-import { createListQueries } from './createListQueries.js';
+import { createCriteriaParser, createListQueries } from './createListQueries.js';
 import { createSameRouteService } from './createSameRouteService.js';
 import { createSavedViewService } from './createSavedViewService.js';
 import { createViewQueries } from './createViewQueries.js';

@@ -9,8 +9,8 @@ import { omit } from 'es-toolkit/object';
 import { z } from 'zod';
 import { buildUncopiedChangeStatement } from '../../repositories/localState.js';
 import { insertEntries, readUnfinishedRecordingId } from '../../repositories/recordingEntries.js';
+import { runCancellableTask } from '../../runtime/createTaskRunner.js';
 import { createExportFileWriter } from '../backup/createExportFileWriter.js';
-import { runCancellableTask } from '../backup/runCancellableTask.js';
 import { visitLibraryParts } from '../backup/visitLibraryParts.js';
 import { writePartsAndManifest } from '../backup/writeBackup.js';
 import { openSalvage } from './openSalvage.js';
@@ -19,7 +19,8 @@ const requestSchema = z.strictObject({ taskId: z.string().optional() });
 const backupRequestSchema = requestSchema.extend({ fileName: z.string() });
 
 function assertReadable(recordCount) {
-  if (recordCount === 0) throw new LapwingError('nothing_readable', 'No record is readable');
+  if (recordCount === 0)
+    throw new LapwingError('nothing_readable', 'the readable recordCount is 0');
 }
 
 /** The ways on from a damaged library. A method that takes a `taskId` resolves null if it is cancelled. */

@@ -52,7 +52,7 @@ async function addRoute(transaction, { name, geometry }, options) {
 }
 
 /** The importer of a file's route items. A fragment beside a usable route is left out. */
-export const createRouteImporter = ({ recordStore }) =>
+export const createRouteItemImporter = ({ recordStore }) =>
   async function importRoutes(items, { defaultName, batch, yieldIfDue }) {
     const routes = [];
     let fragmentError;

@@ -1,4 +1,4 @@
-import { guardWithPro } from '../subscription/guardWithPro.js';
+import { guardWithPro } from '../subscription/createEntitlementStore.js';
 import { createSegmentEditing } from './createSegmentEditing.js';
 import { createSegmentQueries } from './createSegmentQueries.js';
 import { importStarred } from './importStarred.js';

@@ -8,6 +8,7 @@ import {
   NO_ENTITLEMENT,
 } from '@lapwing/shared/subscription/entitlement.js';
 import { Mutex } from 'async-mutex';
+import { mapValues } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';
 
@@ -65,3 +66,10 @@ export function createEntitlementStore({ database, clock, events }) {
     },
   };
 }
+
+/** Returns the service `methods`, each of which first requires an active entitlement. */
+export const guardWithPro = (entitlementStore, methods) =>
+  mapValues(methods, method => async (...args) => {
+    await entitlementStore.assertPro();
+    return method(...args);
+  });

@@ -1,7 +1,7 @@
 import { describeError } from '@lapwing/shared/describeError.js';
+import { assertReadable } from '@lapwing/shared/health/accessStatus.js';
 import { Mutex } from 'async-mutex';
 import { HEALTH_CHECK_JOB } from '../../repositories/jobs.js';
-import { assertReadable } from './healthErrors.js';
 
 /** The user's connection to the health store, and everything that starts a check without a tap. */
 export function createHealthConnection(dependencies, { checker, rangeImporter }) {
@@ -35,7 +35,7 @@ export function createHealthConnection(dependencies, { checker, rangeImporter })
   }
 
   /** Shows the system's permission prompt. The first connection turns automatic import on. */
-  async function connect(scanStartMs) {
+  async function connectStore(scanStartMs) {
     const access = await healthStore.requestAccess();
     healthState.announceChange();
     assertReadable(access);
@@ -70,5 +70,5 @@ export function createHealthConnection(dependencies, { checker, rangeImporter })
     handleForeground();
   });
 
-  return { connect, setAutomaticImport };
+  return { connectStore, setAutomaticImport };
 }

@@ -1,6 +1,7 @@
 import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
 import { getDayStartMs } from '@lapwing/shared/calc/localTime.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { assertReadable } from '@lapwing/shared/health/accessStatus.js';
 import { HEALTH_IMPORT_TASK_KIND } from '@lapwing/shared/schemas/healthImport.js';
 import { Mutex } from 'async-mutex';
 import { chunk } from 'es-toolkit/array';
@@ -9,8 +10,7 @@ import {
   CLEAR_RESULTS_STATEMENT,
   readResults,
   readResultStatuses,
-} from '../../repositories/healthImportResults.js';
-import { assertReadable } from './healthErrors.js';
+} from '../../repositories/healthWorkouts.js';
 import { importDailySamples } from './importDailySamples.js';
 
 const TASK = { taskId: HEALTH_IMPORT_TASK_KIND, kind: HEALTH_IMPORT_TASK_KIND };

@@ -52,7 +52,7 @@ export function createWorkoutLog(dependencies) {
     const { status, reason, details } = await workoutImporter.importWorkout(entry, route);
     healthState.announceChange();
     if (status === 'failed')
-      throw new LapwingError(reason, `workout ${entry.id} failed again`, { details });
+      throw new LapwingError(reason, `workoutId ${entry.id} failed again`, { details });
   }
 
   async function takeAnnouncements() {

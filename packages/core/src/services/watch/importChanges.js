@@ -1,8 +1,8 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { readEntriesToReread, readLogEntries } from '../../repositories/healthWorkouts.js';
+import { LATE_DATA_PERIOD_MS } from './createWorkoutImporter.js';
 import { applyReadingDeletions, importDailySamples } from './importDailySamples.js';
-import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
 
 const MAX_REREAD_COUNT = 25;
 const VERIFICATION_INTERVAL_MS = MILLISECONDS_PER_DAY;

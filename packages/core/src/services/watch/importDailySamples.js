@@ -15,7 +15,7 @@ import {
   buildReadingInsertStatements,
   deleteReadingRows,
   readReadingRows,
-} from '../../repositories/healthReadings.js';
+} from '../../repositories/healthSamples.js';
 
 // The owner, in `service_samples`, of the samples that the health store's readings have set.
 const SERVICE_ID = 'healthStore';

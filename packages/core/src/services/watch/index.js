@@ -1,13 +1,38 @@
 import { healthImportSchema } from '@lapwing/shared/schemas/healthImport.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
+import {
+  buildLocalValueStatement,
+  readLocalValue,
+  writeLocalValue,
+} from '../../repositories/localState.js';
 import { createHealthChecker } from './createHealthChecker.js';
 import { createHealthConnection } from './createHealthConnection.js';
-import { createHealthState } from './createHealthState.js';
 import { createRangeImporter } from './createRangeImporter.js';
-import { createWorkoutImporter } from './createWorkoutImporter.js';
+import { createWorkoutImporter, LATE_DATA_PERIOD_MS } from './createWorkoutImporter.js';
 import { createWorkoutLog } from './createWorkoutLog.js';
-import { LATE_DATA_PERIOD_MS } from './planWorkout.js';
+
+/** The stored state of health import. Each value is null until it is first written. */
+function createHealthState({ database, events }) {
+  const defineValue = key => ({
+    read: () => readLocalValue(database, key),
+    write: value => writeLocalValue(database, key, value),
+    buildStatement: value => buildLocalValueStatement(key, value),
+  });
+
+  return {
+    /** `{isAutomatic, scanStartMs}` */
+    connection: defineValue('healthConnection'),
+    /** `{cursor, verifiedAtMs}` */
+    changeFeed: defineValue('healthChangeFeed'),
+    /** `{timeMs, newCount}` of the last check that finished, and the `error` of a later one. */
+    lastCheck: defineValue('healthLastCheck'),
+    /** `{startMs, endMs, batch, summary}` of the latest import by date range. `summary` is set at its end. */
+    rangeImport: defineValue('healthRangeImport'),
+
+    announceChange: () => events.emitChange('healthImport'),
+  };
+}
 
 export function createWatchServices(coreDependencies) {
   const { adapters, clock } = coreDependencies;
@@ -39,7 +64,7 @@ export function createWatchServices(coreDependencies) {
 
   /** Asks for permission, then imports the past week. */
   async function connect() {
-    await connection.connect(clock.getTimeMs() - LATE_DATA_PERIOD_MS);
+    await connection.connectStore(clock.getTimeMs() - LATE_DATA_PERIOD_MS);
     if (healthStore.hasBackgroundDelivery) await notificationService.requestPermission();
     await checker.requestCheck({ isManual: true });
   }
@@ -49,7 +74,7 @@ export function createWatchServices(coreDependencies) {
     const range = parseInput(healthImportSchema, request);
     const nowMs = clock.getTimeMs();
     const isFirstConnection = !(await healthState.connection.read());
-    await connection.connect(nowMs);
+    await connection.connectStore(nowMs);
     if (isFirstConnection) {
       // The cursor reports the workouts that are still on the watch when they arrive.
       const cursor = await healthStore.createCursor(nowMs - LATE_DATA_PERIOD_MS);

@@ -11,7 +11,7 @@ import { workoutTable } from '../../repositories/workouts.js';
 const ID_NAMESPACE = '3b6f0c52-8d1e-4a77-9c35-6e2f41a9d0b8';
 
 /** Stores the workouts of one file, and resolves `[{id, name, status}]`. */
-export const createWorkoutImporter =
+export const createWorkoutItemImporter =
   ({ recordStore }) =>
   (items, { defaultName, batch }) =>
     recordStore.runTransaction(async transaction => {

@@ -42,7 +42,7 @@ export function createSessionRegistry({ deviceId, recordExchange }, store) {
     /** Returns the `session` and the decrypted `call`. Each request is accepted at most once. */
     authenticateCall({ sessionId, counter, ciphertext }) {
       const session = sessionsById.get(sessionId);
-      if (!session) throw new LapwingError('sync_unreachable', 'sessionId is unknown');
+      if (!session) throw new LapwingError('sync_unreachable', `sessionId ${sessionId} is unknown`);
       if (counter <= session.counter) {
         const description = `counter is ${counter}, expected more than ${session.counter}`;
         throw new LapwingError('sync_invalid_message', description);

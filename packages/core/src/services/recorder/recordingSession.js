@@ -1,8 +1,18 @@
-// A session joins a recording's state machine to its journal and to the monotonic clock.
 import { createRecording } from '@lapwing/shared/recording/createRecording.js';
+import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
-import { readEntryPage, readUnfinishedRecordingId } from '../../repositories/recordingEntries.js';
-import { createJournal } from './createJournal.js';
+import {
+  buildEntryDeleteStatements,
+  insertEntries,
+  readEntryPage,
+  readUnfinishedRecordingId,
+} from '../../repositories/recordingEntries.js';
+
+// A session joins a recording's state machine to its journal and to the monotonic clock.
+
+// Bounds the cost of a failed attempt, however long the disk has been full.
+const MAX_BATCH_SIZE = 300;
+const RETRY_DELAY_MS = 5000;
 
 const readClocks = clock => ({
   timeMs: Math.round(clock.getTimeMs()),
@@ -14,6 +24,56 @@ function measureDowntimeMs(before, after) {
   const wallTimeMs = after.timeMs - before.timeMs;
   const hasRebooted = after.uptimeMs < before.uptimeMs || wallTimeMs >= after.uptimeMs;
   return hasRebooted ? Math.max(wallTimeMs, after.uptimeMs) : after.uptimeMs - before.uptimeMs;
+}
+
+/**
+ * Writes a recording's entries in order, each as it arrives. Entries that cannot be written stay in
+ * memory and are retried with the next entry, or after a delay if none comes.
+ */
+function createJournal({ database, lifecycle }, recordingId, storedCount) {
+  const mutex = new Mutex();
+  const pendingEntries = [];
+  let writeErrorCode = null;
+  let retryTimeoutId = null;
+  let isClosed = false;
+
+  async function writePendingEntries() {
+    clearTimeout(retryTimeoutId);
+    try {
+      while (pendingEntries.length > 0 && !isClosed) {
+        const entries = pendingEntries.slice(0, MAX_BATCH_SIZE);
+        await insertEntries(database, recordingId, storedCount, entries);
+        pendingEntries.splice(0, entries.length);
+        storedCount += entries.length;
+      }
+      writeErrorCode = null;
+    } catch (error) {
+      writeErrorCode = error.code === 'storage_full' ? error.code : 'database_error';
+      if (!lifecycle.isStopped()) retryTimeoutId = setTimeout(flush, RETRY_DELAY_MS);
+    }
+  }
+
+  /** Resolves after an attempt to write every entry so far. It never rejects. */
+  const flush = () => mutex.runExclusive(writePendingEntries);
+
+  return {
+    flush,
+    getWriteErrorCode: () => writeErrorCode,
+
+    appendEntry(entry) {
+      pendingEntries.push(entry);
+      return flush();
+    },
+
+    /** Ends the journal if `commit(deleteStatements)` succeeds, and resolves its result. */
+    close: commit =>
+      mutex.runExclusive(async () => {
+        const result = await commit(buildEntryDeleteStatements(recordingId));
+        isClosed = true;
+        clearTimeout(retryTimeoutId);
+        return result;
+      }),
+  };
 }
 
 function createSession(dependencies, { recording, storedCount, startUptimeMs }) {

@@ -23,7 +23,7 @@ export function createSensorLink(
   );
   let status = { isConnected: false, batteryPercent: null };
   let reconnectTimeoutId = null;
-  let disconnect;
+  let disconnectSensor;
 
   function updateStatus(changes) {
     status = { ...status, ...changes };
@@ -47,29 +47,29 @@ export function createSensorLink(
 
   function handleDisconnect() {
     if (!status.isConnected) {
-      reconnectTimeoutId = setTimeout(connect, RECONNECT_DELAY_MS);
+      reconnectTimeoutId = setTimeout(connectSensor, RECONNECT_DELAY_MS);
       return;
     }
     // iOS may suspend the app before a timer fires, but wakes it for a pending connection.
-    connect();
+    connectSensor();
     updateStatus({ isConnected: false });
   }
 
-  function connect() {
-    disconnect = sensorProvider.connect(sensorId, {
+  function connectSensor() {
+    disconnectSensor = sensorProvider.connect(sensorId, {
       onConnect: ({ batteryPercent }) => updateStatus({ isConnected: true, batteryPercent }),
       onPayload: handlePayload,
       onDisconnect: handleDisconnect,
     });
   }
 
-  connect();
+  connectSensor();
   return {
     getStatus: () => status,
     addFix: fix => calibrator.addFix(fix, getTimeS()),
     close() {
       clearTimeout(reconnectTimeoutId);
-      disconnect();
+      disconnectSensor();
     },
   };
 }

@@ -70,8 +70,9 @@ export function createRecorderService(dependencies, runtime) {
 
   async function startRecording(input) {
     const setup = parseInput(recordingSetupSchema, input);
-    if (runtime.getSession()) {
-      throw new LapwingError('recording_in_progress', 'Another recording is in progress');
+    const activeId = runtime.getSession()?.recording.id;
+    if (activeId) {
+      throw new LapwingError('recording_in_progress', `recordingId ${activeId} is in progress`);
     }
     if (!setup.isIndoor && (await location.refreshAccess()) !== 'granted') {
       throw new LapwingError('location_unavailable', `Location access is ${location.getAccess()}`);

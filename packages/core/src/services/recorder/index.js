@@ -1,7 +1,7 @@
 import { createRecorderRuntime } from './createRecorderRuntime.js';
 import { createRecorderService } from './createRecorderService.js';
 
-export function createRecordServices(dependencies) {
+export function createRecorderServices(dependencies) {
   const runtime = createRecorderRuntime(dependencies);
   return {
     recorder: createRecorderService(dependencies, runtime),
