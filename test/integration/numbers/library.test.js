@@ -33,3 +33,24 @@ it('gives a ride that was stored as a run its bests once the sport is corrected'
   await services.activities.updateActivity(id, { sport: 'ride' });
   expect((await services.activities.getActivity(id)).bests).toMatchObject([{ valueS: 100 }]);
 });
+
+it('adds no ascent where a copy at another level fills the gaps of the elevations', async () => {
+  const { services } = await createTestServices();
+  const saveCopy = (sourceId, getValues, intervalS) =>
+    saveActivity(
+      services,
+      buildPointDraft(1200, t => ({ ...toPosition(3 * t), ...getValues(t) }), {
+        source: 'file',
+        sourceId,
+        intervalS,
+      }),
+    );
+  const { id } = await saveCopy(
+    'a',
+    t => ({ hr: 140, eleM: t % 200 > 180 ? null : 100 + t / 60 }),
+    1,
+  );
+  await saveCopy('b', t => ({ eleM: 110 + t / 60 }), 2);
+  expect((await services.sources.getSources(id)).sources).toHaveLength(2);
+  expect(await services.activities.getActivity(id)).toMatchObject({ ascentM: 20, descentM: 0 });
+});

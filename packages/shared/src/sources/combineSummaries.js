@@ -1,6 +1,7 @@
 import { compact, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
+import { createInterpolator } from '../calc/createInterpolator.js';
 import { TOTAL_NAMES } from '../schemas/activityDraft.js';
 import { visitInSteps } from '../steps.js';
 import { resampleColumn } from '../track/resampleColumn.js';
@@ -93,6 +94,23 @@ function* buildTimeline([base, ...others]) {
 const getOffsetS = (summary, timeline) =>
   (summary.measurement.startTimeMs - timeline.measurement.startTimeMs) / 1000;
 
+/** Two altimeters differ, so `values` are shifted to meet `column` at both ends of each of its gaps. */
+function alignElevations(values, column) {
+  const indexes = [];
+  for (let index = 0, { length } = column; index < length; index++) {
+    const isEdge = Number.isNaN(column[index - 1]) || Number.isNaN(column[index + 1]);
+    if (isEdge && !Number.isNaN(column[index] - values[index])) indexes.push(index);
+  }
+  if (indexes.length === 0) return values;
+  const getOffsetM = createInterpolator(
+    indexes,
+    indexes.map(index => column[index] - values[index]),
+  );
+  return values.map((value, index) =>
+    Number.isNaN(column[index]) ? value + getOffsetM(index) : value,
+  );
+}
+
 /**
  * One series at the times of `timeline`: `{column, origin}`. Each of `summaries` fills the gaps of
  * those before it. `origin` is the summary whose totals describe `column`, or null.
@@ -111,6 +129,7 @@ function* combineColumn(timeline, summaries, seriesName) {
       yield;
       values = resampleColumn(times, values, t);
     }
+    if (seriesName === 'eleM' && summaryIndex > 0) values = alignElevations(values, column);
     yield* visitInSteps(0, t.length, (startIndex, endIndex) => {
       for (let index = startIndex; index < endIndex; index++) {
         if (Number.isNaN(values[index]) || !Number.isNaN(column[index])) continue;
