@@ -25,7 +25,7 @@ export function PastImportCard({ batch, style }) {
   const { kind, startedAtMs, isUndone } = batch;
   const name =
     kind === 'service'
-      ? t(`services.${batch.name}.name`)
+      ? t(`connections:services.${batch.name}.name`)
       : (batch.name ?? t(`imports.kinds.${kind}`));
   const date = formatDate(startedAtMs, { style: 'dateTime' });
   return (

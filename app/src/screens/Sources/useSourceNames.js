@@ -5,7 +5,7 @@ export function useSourceNames(sources) {
   const { t, i18n } = useTranslation('sources');
   const baseNames = sources.map(({ source, originNames }) => {
     const serviceKey = originNames
-      .map(originName => `common:services.${originName.split(':').at(-1)}.name`)
+      .map(originName => `connections:services.${originName.split(':').at(-1)}.name`)
       .find(key => i18n.exists(key));
     return {
       name: t(serviceKey ?? `names.${source}`),
