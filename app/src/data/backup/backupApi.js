@@ -7,7 +7,7 @@ export const {
   useDescribeBackupQuery,
   useEstimateActivityFilesQuery,
   useExportBackupMutation,
-  useExportFileMutation,
+
   useMarkBackupSavedMutation,
   useRestoreBackupMutation,
   useDeleteAllDataMutation,
@@ -28,7 +28,7 @@ export const {
       keepUnusedDataFor: 0,
     }),
     exportBackup: build.mutation({ query: request => ['backup.exportBackup', request] }),
-    exportFile: build.mutation({ query: ({ method, request }) => [`backup.${method}`, request] }),
+
     markBackupSaved: build.mutation({
       query: () => ['backup.markBackupSaved'],
       transformResponse: (_result, _meta, file) => file,

@@ -8,23 +8,23 @@ const NO_ITEMS = [];
 const equipmentApi = api.injectEndpoints({
   endpoints(build) {
     // The entitlement topic also fires on each return to the foreground, when the date may have changed.
-    const defineQuery = (methodName, toArguments = argument => [argument]) =>
+    const defineQuery = (methodPath, toArguments = argument => [argument]) =>
       build.query({
-        query: argument => [`equipment.${methodName}`, ...toArguments(argument)],
+        query: argument => [methodPath, ...toArguments(argument)],
         providesTags: ['activities', 'equipment', 'entitlement'],
       });
     return {
-      listEquipment: defineQuery('listEquipment'),
-      getEquipment: defineQuery('getEquipment'),
-      getForecast: defineQuery('getForecast'),
-      getPastActivityTotals: defineQuery('getPastActivityTotals'),
-      previewRules: defineQuery('previewRules', ({ equipmentId, rules }) => [equipmentId, rules]),
-      listRuleChoices: defineQuery('listRuleChoices'),
-      countMissingEquipment: defineQuery('countMissingEquipment'),
-      listMissingEquipment: defineQuery('listMissingEquipment'),
-      changeEquipment: build.mutation({
-        query: ([methodName, ...args]) => [`equipment.${methodName}`, ...args],
-      }),
+      listEquipment: defineQuery('equipment.listEquipment'),
+      getEquipment: defineQuery('equipment.getEquipment'),
+      getForecast: defineQuery('equipment.getForecast'),
+      getPastActivityTotals: defineQuery('equipment.getPastActivityTotals'),
+      previewRules: defineQuery('equipment.previewRules', ({ equipmentId, rules }) => [
+        equipmentId,
+        rules,
+      ]),
+      listRuleChoices: defineQuery('equipment.listRuleChoices'),
+      countMissingEquipment: defineQuery('equipment.countMissingEquipment'),
+      listMissingEquipment: defineQuery('equipment.listMissingEquipment'),
     };
   },
 });
@@ -38,12 +38,6 @@ export const {
   useListRuleChoicesQuery,
   usePreviewRulesQuery,
 } = equipmentApi;
-
-/** Returns `changeEquipment(methodName, ...args)`, which calls the equipment service. */
-export function useChangeEquipment() {
-  const [runMutation] = equipmentApi.useChangeEquipmentMutation();
-  return (...call) => runMutation(call).unwrap();
-}
 
 /** Every item, for the screens outside Pro: none for a user who has never subscribed. */
 export function useEquipmentItems() {

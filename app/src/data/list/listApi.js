@@ -4,9 +4,9 @@ import { api } from '../api.js';
 export const LIST_TOPICS = ['activities', 'equipment', 'date'];
 
 // Each keystroke of a search is another filter, and a relative period changes at midnight.
-const defineListQuery = (build, methodName) =>
+const defineListQuery = (build, methodPath) =>
   build.query({
-    query: argument => [`list.${methodName}`, argument],
+    query: argument => [methodPath, argument],
     providesTags: LIST_TOPICS,
     keepUnusedDataFor: 0,
   });
@@ -26,15 +26,15 @@ export const {
   useDeleteSavedViewMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    getListPage: defineListQuery(build, 'getPage'),
-    getListSummary: defineListQuery(build, 'getSummary'),
-    getFilterCounts: defineListQuery(build, 'getFilterCounts'),
-    getTotals: defineListQuery(build, 'getTotals'),
-    getCalendar: defineListQuery(build, 'getCalendar'),
-    getMap: defineListQuery(build, 'getMap'),
-    getPathRows: defineListQuery(build, 'getPathRows'),
-    getMultisport: defineListQuery(build, 'getMultisport'),
-    listTags: defineListQuery(build, 'listTags'),
+    getListPage: defineListQuery(build, 'list.getPage'),
+    getListSummary: defineListQuery(build, 'list.getSummary'),
+    getFilterCounts: defineListQuery(build, 'list.getFilterCounts'),
+    getTotals: defineListQuery(build, 'list.getTotals'),
+    getCalendar: defineListQuery(build, 'list.getCalendar'),
+    getMap: defineListQuery(build, 'list.getMap'),
+    getPathRows: defineListQuery(build, 'list.getPathRows'),
+    getMultisport: defineListQuery(build, 'list.getMultisport'),
+    listTags: defineListQuery(build, 'list.listTags'),
     listSavedViews: build.query({
       query: () => ['savedViews.listViews'],
       providesTags: ['savedViews'],

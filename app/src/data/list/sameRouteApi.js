@@ -1,8 +1,8 @@
 import { api } from '../api.js';
 
-const defineRouteQuery = (build, methodName) =>
+const defineRouteQuery = (build, methodPath) =>
   build.query({
-    query: argument => [`sameRoute.${methodName}`, argument],
+    query: argument => [methodPath, argument],
     providesTags: ['activities', 'routeNames', 'entitlement'],
     keepUnusedDataFor: 0,
   });
@@ -14,8 +14,8 @@ export const {
   useNameRouteMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    getRouteMatches: defineRouteQuery(build, 'getMatches'),
-    getRouteAttempts: defineRouteQuery(build, 'getAttempts'),
+    getRouteMatches: defineRouteQuery(build, 'sameRoute.getMatches'),
+    getRouteAttempts: defineRouteQuery(build, 'sameRoute.getAttempts'),
     getRouteName: build.query({
       query: route => ['sameRoute.getName', route],
       providesTags: ['routeNames'],

@@ -14,21 +14,14 @@ async function streamRecorderState(
   unsubscribe();
 }
 
-export const {
-  useGetRecorderStateQuery,
-  useCallRecorderMutation,
-  useGetSensorStatusQuery,
-  useCallSensorsMutation,
-} = api.injectEndpoints({
+export const { useGetRecorderStateQuery, useGetSensorStatusQuery } = api.injectEndpoints({
   endpoints: build => ({
     getRecorderState: build.query({
       query: () => ['recorder.getState'],
       onCacheEntryAdded: streamRecorderState,
     }),
     isRestoring: build.query({ query: () => ['recorder.isRestoring'] }),
-    callRecorder: build.mutation({ query: ({ method, input }) => [`recorder.${method}`, input] }),
     getSensorStatus: build.query({ query: () => ['sensors.getStatus'], providesTags: ['sensors'] }),
-    callSensors: build.mutation({ query: ({ method, input }) => [`sensors.${method}`, input] }),
   }),
 });
 

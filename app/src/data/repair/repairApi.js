@@ -1,12 +1,20 @@
 import { api } from '../api.js';
 
+const METHOD_PATHS_BY_NAME = {
+  trimActivity: 'repair.trimActivity',
+  removeRange: 'repair.removeRange',
+  splitActivity: 'repair.splitActivity',
+  joinActivities: 'repair.joinActivities',
+  ignoreSeries: 'repair.ignoreSeries',
+  excludeActivity: 'repair.excludeActivity',
+};
+
 // A `repair` is `[methodName, ...args]` of the service `repair`.
 export const {
   usePreviewRepairQuery,
   useApplyRepairMutation,
   useListAttentionItemsQuery,
   useCountAttentionItemsQuery,
-  useSettleAttentionItemsMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     previewRepair: build.query({
@@ -15,7 +23,7 @@ export const {
       keepUnusedDataFor: 0,
     }),
     applyRepair: build.mutation({
-      query: ([methodName, ...args]) => [`repair.${methodName}`, ...args],
+      query: ([methodName, ...args]) => [METHOD_PATHS_BY_NAME[methodName], ...args],
     }),
     listAttentionItems: build.query({
       query: () => ['attention.listItems'],
@@ -25,9 +33,6 @@ export const {
     countAttentionItems: build.query({
       query: activityIds => ['attention.countItems', activityIds],
       providesTags: ['activities'],
-    }),
-    settleAttentionItems: build.mutation({
-      query: ([methodName, argument]) => [`attention.${methodName}`, argument],
     }),
   }),
 });

@@ -1,9 +1,11 @@
-import { createSlice, isFulfilled } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
+import { api } from '../api.js';
 
 const INITIAL_STATE = { source: null, rival: 'best' };
 
 const isRecordingStart = action =>
-  isFulfilled(action) && action.meta.arg?.originalArgs?.method === 'startRecording';
+  api.endpoints.callService.matchFulfilled(action) &&
+  action.meta.arg.originalArgs[0] === 'recorder.startRecording';
 
 /** The route of the next recording: `{source, rival}`. A source has a `routeId` or `activityId`. */
 export const routeChoiceSlice = createSlice({

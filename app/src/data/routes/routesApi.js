@@ -11,7 +11,6 @@ export const {
   useListRouteAttemptsQuery,
   useGetRoutePlanQuery,
   useListNearbyRoutesQuery,
-  useCallRoutesMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     listRoutes: defineQuery(build, 'routes.listRoutes', ['routes']),
@@ -19,6 +18,5 @@ export const {
     listRouteAttempts: defineQuery(build, 'routes.listAttempts', ATTEMPT_TAGS),
     getRoutePlan: defineQuery(build, 'routes.getPlan', ATTEMPT_TAGS),
     listNearbyRoutes: defineQuery(build, 'sameRoute.listUsualRoutes', ['activities']),
-    callRoutes: build.mutation({ query: ([method, ...args]) => [`routes.${method}`, ...args] }),
   }),
 });

@@ -2,9 +2,7 @@ import { api } from '../api.js';
 
 export const {
   useGetSourcesQuery,
-  useChangeSourcesMutation,
   useListDeletedActivitiesQuery,
-  useRestoreActivitiesMutation,
   usePurgeActivitiesMutation,
   useListPastImportsQuery,
   useUndoPastImportMutation,
@@ -15,14 +13,9 @@ export const {
       providesTags: ['activities'],
       keepUnusedDataFor: 0,
     }),
-    // Takes `[methodPath, activityId, ...args]` of the services `sources` and `repair`.
-    changeSources: build.mutation({ query: call => call }),
     listDeletedActivities: build.query({
       query: limit => ['recentlyDeleted.listActivities', { limit }],
       providesTags: ['activities'],
-    }),
-    restoreActivities: build.mutation({
-      query: activityIds => ['recentlyDeleted.restoreActivities', activityIds],
     }),
     // Without `activityIds`, this erases all.
     purgeActivities: build.mutation({

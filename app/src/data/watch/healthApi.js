@@ -17,29 +17,29 @@ export const {
   useOpenHealthSettingsMutation,
 } = api.injectEndpoints({
   endpoints(build) {
-    const buildCall = methodName => argument => [`health.${methodName}`, argument];
-    const defineQuery = (methodName, ...topics) =>
-      build.query({ query: buildCall(methodName), providesTags: ['healthImport', ...topics] });
-    const defineMutation = methodName => build.mutation({ query: buildCall(methodName) });
+    const buildCall = methodPath => argument => [methodPath, argument];
+    const defineQuery = (methodPath, ...topics) =>
+      build.query({ query: buildCall(methodPath), providesTags: ['healthImport', ...topics] });
+    const defineMutation = methodPath => build.mutation({ query: buildCall(methodPath) });
     return {
-      getHealthStatus: defineQuery('getStatus'),
-      listWatchWorkouts: defineQuery('listRecentWorkouts', 'activities'),
-      findWithheldRoute: defineQuery('findWithheldRoute', 'activities'),
+      getHealthStatus: defineQuery('health.getStatus'),
+      listWatchWorkouts: defineQuery('health.listRecentWorkouts', 'activities'),
+      findWithheldRoute: defineQuery('health.findWithheldRoute', 'activities'),
       // A cached result would appear for a moment at the end of the next import.
       getHealthImportResult: build.query({
-        query: buildCall('getImportResult'),
+        query: buildCall('health.getImportResult'),
         keepUnusedDataFor: 0,
       }),
-      connectHealth: defineMutation('connect'),
-      setAutomaticImport: defineMutation('setAutomaticImport'),
-      checkHealth: defineMutation('checkNow'),
-      retryWorkout: defineMutation('retryWorkout'),
-      importRoute: defineMutation('importRoute'),
-      importHealthRange: defineMutation('importRange'),
-      resumeHealthImport: defineMutation('resumeImport'),
-      discardHealthImport: defineMutation('discardImport'),
-      undoHealthImport: defineMutation('undoImport'),
-      openHealthSettings: defineMutation('openSettings'),
+      connectHealth: defineMutation('health.connect'),
+      setAutomaticImport: defineMutation('health.setAutomaticImport'),
+      checkHealth: defineMutation('health.checkNow'),
+      retryWorkout: defineMutation('health.retryWorkout'),
+      importRoute: defineMutation('health.importRoute'),
+      importHealthRange: defineMutation('health.importRange'),
+      resumeHealthImport: defineMutation('health.resumeImport'),
+      discardHealthImport: defineMutation('health.discardImport'),
+      undoHealthImport: defineMutation('health.undoImport'),
+      openHealthSettings: defineMutation('health.openSettings'),
     };
   },
 });

@@ -11,21 +11,19 @@ const listReadyMadeWorkouts = () =>
     isReadyMade: true,
   }));
 
-export const { useListWorkoutsQuery, useSaveWorkoutMutation, useDeleteWorkoutMutation } =
-  api.injectEndpoints({
-    endpoints: build => ({
-      listWorkouts: build.query({
-        query: () => ['workouts.listWorkouts'],
-        transformResponse: workouts => [...workouts, ...listReadyMadeWorkouts()],
-        providesTags: ['workouts'],
-      }),
-      saveWorkout: build.mutation({
-        query: ({ id, ...fields }) =>
-          id ? ['workouts.updateWorkout', id, fields] : ['workouts.createWorkout', fields],
-      }),
-      deleteWorkout: build.mutation({ query: id => ['workouts.deleteWorkout', id] }),
+export const { useListWorkoutsQuery, useSaveWorkoutMutation } = api.injectEndpoints({
+  endpoints: build => ({
+    listWorkouts: build.query({
+      query: () => ['workouts.listWorkouts'],
+      transformResponse: workouts => [...workouts, ...listReadyMadeWorkouts()],
+      providesTags: ['workouts'],
     }),
-  });
+    saveWorkout: build.mutation({
+      query: ({ id, ...fields }) =>
+        id ? ['workouts.updateWorkout', id, fields] : ['workouts.createWorkout', fields],
+    }),
+  }),
+});
 
 /** The athlete's values that turn a zone or a percentage into a range in `sport`. */
 export function useTargetReferences(sport) {

@@ -7,7 +7,7 @@ import { useFileExport } from './useFileExport.js';
 /** It closes before the share sheet opens: iOS freezes if a presenting Modal is unmounted. */
 export function ExportActivitySheet({ activity, ...sheetProps }) {
   const { t } = useTranslation('backup');
-  const { exportFile } = useFileExport('exportActivity');
+  const { exportFile } = useFileExport('backup.exportActivity');
   const { saveActivityAsRoute } = useRouteCommands();
   const hasRoute = activity.bounds !== null;
   const options = [

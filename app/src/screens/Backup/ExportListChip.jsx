@@ -9,7 +9,7 @@ export function ExportListChip() {
   const { t } = useTranslation('backup');
   const { filter, sort } = useListView();
   const { unitSystem, hasDecimalComma } = useFormatter();
-  const { exportFile, isExporting } = useFileExport('exportList');
+  const { exportFile, isExporting } = useFileExport('backup.exportList');
   return (
     <Chip
       icon="export-variant"

@@ -1,12 +1,12 @@
 import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
-import { useExportFileMutation } from '../../data/backup/backupApi.js';
+import { useCallServiceMutation } from '../../data/api.js';
 import { usePlatformAdapters } from '../../data/dependencies.js';
 import { useCountText } from '../../i18n/useCountText.js';
 
-/** `exportFile(request)` shares the file from the backup service's `method`, or shows its error. */
-export function useFileExport(method) {
+/** `exportFile(request)` shares the file from the service method `methodPath`, or shows its error. */
+export function useFileExport(methodPath) {
   const { shareSheet } = usePlatformAdapters();
-  const [runExport, { isLoading }] = useExportFileMutation();
+  const [runExport, { isLoading }] = useCallServiceMutation();
   const getCountText = useCountText('backup');
   async function shareFile(file) {
     await shareSheet.shareFile(file);
@@ -14,6 +14,6 @@ export function useFileExport(method) {
     if (length > 0) showToast({ tone: 'danger', message: getCountText('skipped.export', length) });
   }
   const exportFile = request =>
-    runExport({ method, request }).unwrap().then(shareFile).catch(showErrorToast);
+    runExport([methodPath, request]).unwrap().then(shareFile).catch(showErrorToast);
   return { exportFile, isExporting: isLoading };
 }

@@ -10,6 +10,7 @@ import { Icon } from '../../components/content/Icon.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { Button, ButtonRow } from '../../components/controls/Button.jsx';
 import { Touchable } from '../../components/controls/Touchable.jsx';
+import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { spacing } from '../../theme/tokens.js';
 import {
   ContinuationPreview,
@@ -19,7 +20,6 @@ import {
   useAttentionTexts,
   VehiclePreview,
 } from './ProposalPreviews.jsx';
-import { useSettleItems } from './useSettleItems.js';
 
 const TEXT_NAMES = ['title', 'caption', 'accept', 'accepted', 'dismiss', 'dismissed', 'choose'];
 
@@ -79,9 +79,9 @@ function ItemLink({ item: { activities, proposal }, children }) {
   );
 }
 
-function SettleButton({ call, doneMessage, ...buttonProps }) {
-  const { settleItems, isLoading } = useSettleItems();
-  const handlePress = () => settleItems(call, () => doneMessage);
+function DecisionButton({ methodPath, itemId, doneMessage, ...buttonProps }) {
+  const { applyChange, isLoading } = useUndoableChange();
+  const handlePress = () => applyChange(doneMessage, methodPath, itemId);
   return <Button isCompact {...buttonProps} isLoading={isLoading} onPress={handlePress} />;
 }
 
@@ -120,9 +120,10 @@ export function AttentionCard({ item, onChooseSport, style }) {
             onPress={() => onChooseSport(activities[0].id)}
           />
         ) : (
-          <SettleButton
+          <DecisionButton
             variant="tonal"
-            call={['dismissItem', id]}
+            methodPath="attention.dismissItem"
+            itemId={id}
             label={texts.dismiss}
             doneMessage={texts.dismissed}
           />
@@ -136,9 +137,10 @@ export function AttentionCard({ item, onChooseSport, style }) {
           />
         )}
         {acceptIcon && (
-          <SettleButton
+          <DecisionButton
             icon={acceptIcon}
-            call={['acceptItem', id]}
+            methodPath="attention.acceptItem"
+            itemId={id}
             label={texts.accept}
             doneMessage={texts.accepted}
           />

@@ -5,6 +5,7 @@ import { Footnote } from '../../components/content/Footnote.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { useMissingEquipmentCount } from '../../data/equipment/equipmentApi.js';
@@ -14,11 +15,10 @@ import { SportSheet } from '../Activities/selection/SportSheet.jsx';
 import { MissingEquipmentCard } from '../Equipment/linking/MissingEquipmentCard.jsx';
 import { AttentionCard } from './AttentionCard.jsx';
 import { useAttentionTexts } from './ProposalPreviews.jsx';
-import { useSettleItems } from './useSettleItems.js';
 
 function GroupLabel({ group: { reason, count, hasMore } }) {
   const t = useAttentionTexts();
-  const { settleItems, isLoading } = useSettleItems();
+  const { applyChange, isLoading } = useUndoableChange();
   const name = t(`${reason}.group`);
   const action = reason !== 'partialOverlap' && count > 1 && t(`${reason}.acceptAll`);
   const getMessage = ({ acceptedCount }) => t('acceptedCount', { count: acceptedCount });
@@ -28,7 +28,7 @@ function GroupLabel({ group: { reason, count, hasMore } }) {
       caption={isLoading && t('accepting')}
       actionLabel={!isLoading && action}
       actionAccessibilityLabel={t('groupAction', { action, name })}
-      onActionPress={() => settleItems(['acceptGroup', reason], getMessage)}
+      onActionPress={() => applyChange(getMessage, 'attention.acceptGroup', reason)}
       style={styles.label}
     />
   );

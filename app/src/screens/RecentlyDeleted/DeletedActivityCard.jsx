@@ -6,9 +6,7 @@ import { Badge } from '../../components/content/Badge.jsx';
 import { Card } from '../../components/content/Card.jsx';
 import { ListRow } from '../../components/content/ListRow.jsx';
 import { Button, ButtonRow } from '../../components/controls/Button.jsx';
-import { showErrorToast } from '../../components/overlay/Toast.jsx';
-import { useUndoToast } from '../../components/overlay/useUndoToast.js';
-import { useRestoreActivitiesMutation } from '../../data/sources/sourcesApi.js';
+import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { joinValueAndUnit } from '../../i18n/numberFormat.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
@@ -18,8 +16,7 @@ const WARNING_DAY_COUNT = 3;
 export function DeletedActivityCard({ row, onPurge, style }) {
   const { t } = useTranslation('sources', { keyPrefix: 'deleted' });
   const formatter = useFormatter();
-  const [restoreActivities, { isLoading }] = useRestoreActivitiesMutation();
-  const showUndoToast = useUndoToast();
+  const { applyChange, isLoading } = useUndoableChange();
   const { id, title, sport, subSport, startTimeMs, utcOffsetS, remainingDayCount } = row;
   const captionLines = [
     formatter.formatDate(startTimeMs, { style: 'dateTime', utcOffsetS }),
@@ -28,12 +25,7 @@ export function DeletedActivityCard({ row, onPurge, style }) {
       .join(' · '),
   ];
   const restoreActivity = () =>
-    restoreActivities([id])
-      .unwrap()
-      .then(
-        ({ undoId }) => showUndoToast({ undoId, message: t('restored', { title }) }),
-        showErrorToast,
-      );
+    applyChange(t('restored', { title }), 'recentlyDeleted.restoreActivities', [id]);
 
   return (
     <Card style={[styles.card, style]}>

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  useCallRecorderMutation,
-  useIsRestoring,
-  useRecording,
-} from '../../data/record/recordApi.js';
+import { useCallServiceMutation } from '../../data/api.js';
+import { useIsRestoring, useRecording } from '../../data/record/recordApi.js';
 import { chooseWorkout } from '../../data/record/recordSettingsSlice.js';
 import { selectRecordingOptions } from '../../data/record/selectRecordingOptions.js';
 import { useKeepAwake } from '../../data/useKeepAwake.js';
@@ -19,7 +16,7 @@ export function RecordingWatcher() {
   const hasRecording = recording !== null;
   const opensRecordTab = useIsRestoring() || hasRecording;
   const options = useSelector(selectRecordingOptions);
-  const [callRecorder] = useCallRecorderMutation();
+  const [callRecorder] = useCallServiceMutation();
   useKeepAwake(useNeedsScreenOn(recording));
 
   useEffect(() => {
@@ -27,7 +24,7 @@ export function RecordingWatcher() {
   }, [opensRecordTab, navigation]);
 
   useEffect(() => {
-    if (hasRecording) callRecorder({ method: 'setOptions', input: options });
+    if (hasRecording) callRecorder(['recorder.setOptions', options]);
   }, [hasRecording, options, callRecorder]);
 
   // The recording after a workout is a plain one again.

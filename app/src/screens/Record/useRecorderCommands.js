@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { useCallServiceMutation } from '../../data/api.js';
 import { usePlatformAdapters } from '../../data/dependencies.js';
-import { useCallRecorderMutation } from '../../data/record/recordApi.js';
 
 /** The recorder's commands with their feedback: a haptic effect on success, a toast on failure. */
 export function useRecorderCommands() {
   const navigation = useNavigation();
   const { haptics } = usePlatformAdapters();
-  const [callRecorder, { isLoading }] = useCallRecorderMutation();
+  const [callRecorder, { isLoading }] = useCallServiceMutation();
 
-  const defineCommand = (method, effect) => async input => {
-    const { data, error } = await callRecorder({ method, input });
+  const defineCommand = (methodPath, effect) => async input => {
+    const { data, error } = await callRecorder([methodPath, input]);
     if (error) showErrorToast(error);
     else if (effect) haptics.playEffect(effect);
     return data;
   };
   // A button's press event is not an input.
-  const defineAction = (method, effect) => () => defineCommand(method, effect)();
+  const defineAction = (methodPath, effect) => () => defineCommand(methodPath, effect)();
 
   async function finishRecording(answers) {
-    const result = await defineCommand('finishRecording', 'success')(answers);
+    const result = await defineCommand('recorder.finishRecording', 'success')(answers);
     // Back then leads to the list, and the Record tab is ready for the next activity.
     if (result)
       navigation.navigate('ActivitiesTab', {
@@ -30,15 +30,15 @@ export function useRecorderCommands() {
 
   return {
     isLoading,
-    startRecording: defineCommand('startRecording', 'success'),
-    pauseRecording: defineAction('pauseRecording', 'impact'),
-    resumeRecording: defineAction('resumeRecording', 'impact'),
-    startLap: defineAction('startLap', 'impact'),
-    startNextLeg: defineCommand('startNextLeg', 'success'),
+    startRecording: defineCommand('recorder.startRecording', 'success'),
+    pauseRecording: defineAction('recorder.pauseRecording', 'impact'),
+    resumeRecording: defineAction('recorder.resumeRecording', 'impact'),
+    startLap: defineAction('recorder.startLap', 'impact'),
+    startNextLeg: defineCommand('recorder.startNextLeg', 'success'),
     finishRecording,
-    discardRecording: defineAction('discardRecording'),
-    continueWithoutLocation: defineAction('continueWithoutLocation'),
-    requestLocationAccess: defineAction('requestLocationAccess'),
-    openLocationSettings: defineAction('openLocationSettings'),
+    discardRecording: defineAction('recorder.discardRecording'),
+    continueWithoutLocation: defineAction('recorder.continueWithoutLocation'),
+    requestLocationAccess: defineAction('recorder.requestLocationAccess'),
+    openLocationSettings: defineAction('recorder.openLocationSettings'),
   };
 }

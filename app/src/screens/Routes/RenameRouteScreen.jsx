@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/form/FormScreen.jsx';
 import { TextField } from '../../components/form/TextField.jsx';
 import { useZodForm } from '../../components/form/useZodForm.js';
-import { useCallRoutesMutation } from '../../data/routes/routesApi.js';
+import { useServiceCall } from '../../data/api.js';
 
 export function RenameRouteScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('routes');
-  const [callRoutes] = useCallRoutesMutation();
+  const callService = useServiceCall();
   const form = useZodForm(routeChangesSchema, { defaultValues: { name: params.name } });
 
   async function saveName(changes) {
-    await callRoutes(['updateRoute', params.routeId, changes]).unwrap();
+    await callService('routes.updateRoute', params.routeId, changes);
     navigation.goBack();
   }
 

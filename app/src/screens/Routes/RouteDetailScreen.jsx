@@ -5,16 +5,18 @@ import { Card } from '../../components/content/Card.jsx';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
+import { useSubmitChange } from '../../components/form/useSubmitChange.js';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { ExpandableMap } from '../../components/map/ExpandableMap.jsx';
 import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
 import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
-import { useUndoToast } from '../../components/overlay/useUndoToast.js';
+import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { QueryView } from '../../components/status/QueryView.jsx';
+import { useServiceCall } from '../../data/api.js';
 import { usePlatformAdapters, useServices } from '../../data/dependencies.js';
-import { useCallRoutesMutation, useGetRouteQuery } from '../../data/routes/routesApi.js';
+import { useGetRouteQuery } from '../../data/routes/routesApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
 import { FollowButton } from './FollowButton.jsx';
@@ -25,20 +27,15 @@ function RouteActions({ routeId, name }) {
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const { shareSheet } = usePlatformAdapters();
-  const [callRoutes] = useCallRoutesMutation();
-  const showUndoToast = useUndoToast();
+  const callService = useServiceCall();
+  const { applyChange } = useUndoableChange();
+  const submitChange = useSubmitChange();
   const menu = useOverlay();
-  const callMethod = method => callRoutes([method, routeId]).unwrap();
   const handlersByAction = {
     rename: async () => navigation.navigate('RenameRoute', { routeId, name }),
-    reverse: async () =>
-      showUndoToast({ message: t('detail.reversed'), ...(await callMethod('reverseRoute')) }),
-    export: async () => shareSheet.shareFile(await callMethod('exportRoute')),
-    async delete() {
-      const { undoId } = await callMethod('deleteRoute');
-      navigation.goBack();
-      showUndoToast({ message: t('detail.deleted'), undoId });
-    },
+    reverse: () => applyChange(t('detail.reversed'), 'routes.reverseRoute', routeId),
+    export: async () => shareSheet.shareFile(await callService('routes.exportRoute', routeId)),
+    delete: () => submitChange(t('detail.deleted'), 'routes.deleteRoute', routeId),
   };
   return (
     <>

@@ -3,9 +3,9 @@ import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { SegmentedControl } from '../../components/controls/SegmentedControl.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
-import { useSourceChange } from './useSourceChange.js';
 import { useSourceNames } from './useSourceNames.js';
 
 /** Returns `describePart(name, source)`: the `{icon, color, caption}` of what a source supplies. */
@@ -46,7 +46,7 @@ export function ChoicesSection({ activity, sources, choices }) {
   const { t } = useTranslation('sources');
   const namesById = useSourceNames(sources);
   const describePart = usePartDescriber(activity);
-  const applyChange = useSourceChange(activity.id);
+  const { applyChange } = useUndoableChange();
 
   function renderChoice({ name, sourceId, optionIds }) {
     const part = t(`parts.${name}`);
@@ -59,6 +59,7 @@ export function ChoicesSection({ activity, sources, choices }) {
       applyChange(
         t('chosen', { part, name: namesById.get(id).name }),
         'sources.chooseSource',
+        activity.id,
         name,
         id,
       );

@@ -8,9 +8,9 @@ import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
+import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { useToday } from '../../data/useToday.js';
 import { describeAmount, getSeriesLabel } from '../Repair/repairTexts.js';
-import { useSourceChange } from './useSourceChange.js';
 
 const describeTrim = (repair, { t, format }) => ({
   icon: 'crop',
@@ -65,10 +65,11 @@ export function RepairsSection({ activity, repairs }) {
   const { formatDate } = format.formatter;
   const today = formatDate(useToday());
   const isNarrow = useIsNarrow();
-  const applyChange = useSourceChange(activity.id);
+  const { applyChange } = useUndoableChange();
 
   async function revertRepair({ id, kind }) {
-    const { activityId } = (await applyChange(t('reverted'), 'repair.revertRepair', id)) ?? {};
+    const { activityId } =
+      (await applyChange(t('reverted'), 'repair.revertRepair', activity.id, id)) ?? {};
     if (kind !== 'split' || !activityId) return;
     // The second part of a split ends with it, so its screens show the whole instead.
     const updateRoute = route =>

@@ -5,10 +5,10 @@ import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
-import { useSourceChange } from './useSourceChange.js';
 import { useSourceNames } from './useSourceNames.js';
 
 const SOURCE_ICONS = { recorded: 'cellphone', health: 'watch', manual: 'pencil-outline' };
@@ -55,9 +55,9 @@ function SourceRow({ source, sport, name, partNames, onSeparate }) {
 export function SourcesSection({ activity, sources, choices }) {
   const { t } = useTranslation('sources');
   const namesById = useSourceNames(sources);
-  const applyChange = useSourceChange(activity.id);
+  const { applyChange } = useUndoableChange();
   const separateSource = sourceId =>
-    applyChange(t('separated'), 'sources.separateSources', sourceId);
+    applyChange(t('separated'), 'sources.separateSources', activity.id, sourceId);
   const isPair = sources.length === 2;
   return (
     <>

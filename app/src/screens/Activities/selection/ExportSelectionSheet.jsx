@@ -13,7 +13,7 @@ export function ExportSelectionSheet({ isVisible, activityIds, onClose }) {
   const getCountText = useCountText('list');
   const { sort } = useListView();
   const { unitSystem, hasDecimalComma } = useFormatter();
-  const { exportFile } = useFileExport('exportList');
+  const { exportFile } = useFileExport('backup.exportList');
   const title = getCountText('selection.export.title', activityIds.length);
   const options = Object.entries(FORMAT_ICONS).map(([value, icon]) => ({
     value,

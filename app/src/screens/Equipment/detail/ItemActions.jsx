@@ -2,15 +2,15 @@ import { isMovable } from '@lapwing/shared/equipment/partMoves.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
+import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
-import { useEquipmentAction } from '../useEquipmentAction.js';
 
 /** Swap, Replace, Move and Retire, or Bring back. `onAction` is called before any of them. */
 export function ItemActions({ item, onAction }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
   const canMove = isMovable(useEquipmentItems(), item);
-  const runAction = useEquipmentAction();
+  const { applyChange } = useUndoableChange();
   const { id: equipmentId, name } = item;
 
   const openForm =
@@ -19,9 +19,9 @@ export function ItemActions({ item, onAction }) {
       onAction?.();
       navigation.navigate(routeName, params);
     };
-  const changeItem = (messageKey, methodName) => () => {
+  const changeItem = (messageKey, methodPath) => () => {
     onAction?.();
-    runAction(t(messageKey, { name }), methodName, equipmentId);
+    applyChange(t(messageKey, { name }), methodPath, equipmentId);
   };
 
   if (item.retired) {
@@ -30,7 +30,7 @@ export function ItemActions({ item, onAction }) {
         variant="tonal"
         icon="archive-arrow-up-outline"
         label={t('detail.reinstate')}
-        onPress={changeItem('detail.reinstated', 'reinstateEquipment')}
+        onPress={changeItem('detail.reinstated', 'equipment.reinstateEquipment')}
       />
     );
   }
@@ -67,7 +67,7 @@ export function ItemActions({ item, onAction }) {
           variant="tonal"
           icon="archive-outline"
           label={t('detail.retire')}
-          onPress={changeItem('detail.retired', 'retireEquipment')}
+          onPress={changeItem('detail.retired', 'equipment.retireEquipment')}
         />
       </ButtonRow>
     </>

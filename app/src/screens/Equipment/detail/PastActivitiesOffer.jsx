@@ -5,13 +5,13 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/content/ListRow.jsx';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
+import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import {
   useEquipmentItems,
   useGetPastActivityTotalsQuery,
 } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { useEquipmentAction } from '../useEquipmentAction.js';
 import { getCountContext, useWearText } from '../useWearText.js';
 
 function useOfferMessage(item, totals) {
@@ -47,7 +47,7 @@ export function PastActivitiesOffer({ item }) {
   const { currentData: totals } = useGetPastActivityTotalsQuery(item.id, { skip: !canEdit });
   const count = totals?.activityCount;
   const message = useOfferMessage(item, totals);
-  const runAction = useEquipmentAction();
+  const { applyChange } = useUndoableChange();
   const [isLinking, setIsLinking] = useState(false);
   // With nothing to link the offer ends, or it would open when an activity next matches.
   useEffect(() => {
@@ -58,7 +58,7 @@ export function PastActivitiesOffer({ item }) {
   const setDialogOpen = offersLinking => navigation.setParams({ offersLinking });
   const linkActivities = async () => {
     setIsLinking(true);
-    await runAction(t('assign.linked', { count }), 'linkPastActivities', item.id);
+    await applyChange(t('assign.linked', { count }), 'equipment.linkPastActivities', item.id);
     setIsLinking(false);
     setDialogOpen(false);
   };

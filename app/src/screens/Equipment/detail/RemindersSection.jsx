@@ -7,9 +7,9 @@ import { Text } from '../../../components/content/Text.jsx';
 import { Button } from '../../../components/controls/Button.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { spacing } from '../../../theme/tokens.js';
-import { useEquipmentAction } from '../useEquipmentAction.js';
 import { useWearText } from '../useWearText.js';
 import { WearBar } from '../WearIndicators.jsx';
 
@@ -17,7 +17,7 @@ function ReminderCard({ reminder, onEdit }) {
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
   const { formatAmount, formatRemaining } = useWearText();
-  const runAction = useEquipmentAction();
+  const { applyChange } = useUndoableChange();
   const { id, name, intervalKm, intervalH, intervalMonths, status } = reminder;
   const intervals = [
     intervalKm && formatAmount('distance', intervalKm),
@@ -44,7 +44,9 @@ function ReminderCard({ reminder, onEdit }) {
           variant={isDue ? 'primary' : 'tonal'}
           label={t('actions.done')}
           aria-label={t('reminders.doneLabel', { name })}
-          onPress={() => runAction(t('reminders.logged', { name }), 'completeReminder', id)}
+          onPress={() =>
+            applyChange(t('reminders.logged', { name }), 'equipment.completeReminder', id)
+          }
         />
       )}
     </Card>

@@ -12,7 +12,7 @@ import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { NumberField } from '../../../components/form/NumberField.jsx';
 import { SwitchField } from '../../../components/form/SwitchField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
-import { useChangeEquipment } from '../../../data/equipment/equipmentApi.js';
+import { useServiceCall } from '../../../data/api.js';
 import { DefaultsField } from './DefaultsField.jsx';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
 import { LimitCard } from './LimitCard.jsx';
@@ -31,7 +31,7 @@ const FIELD_NAMES_BY_ERROR_CODE = {
 function ItemForm({ title, items, item, preset }) {
   const { t } = useTranslation('equipment');
   const navigation = useNavigation();
-  const changeEquipment = useChangeEquipment();
+  const callService = useServiceCall();
   const sportOptions = useSportOptions();
   const { form, applySuggestions } = useItemForm({ items, item, ...preset });
   const { control } = form;
@@ -50,7 +50,7 @@ function ItemForm({ title, items, item, preset }) {
   const requestNotificationPermission = useNotificationRequest();
 
   async function updateItem(values, changes) {
-    await changeEquipment('updateEquipment', item.id, changes);
+    await callService('equipment.updateEquipment', item.id, changes);
     // An imported item was never added through this form, and has no limit until it is edited.
     if (item.wear === null && (values.limitKm || values.limitH)) requestNotificationPermission();
     navigation.goBack();
@@ -58,7 +58,7 @@ function ItemForm({ title, items, item, preset }) {
 
   async function createItem(values) {
     const input = { ...values, parentId, ...(isNewWheelset && wheelsetParts.values) };
-    const { id } = await changeEquipment('createEquipment', input);
+    const { id } = await callService('equipment.createEquipment', input);
     requestNotificationPermission();
     const offersLinking = !canBeMounted || values.sport !== 'ride';
     if (parentId || preset.isSpare) navigation.goBack();

@@ -3,19 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { DateTimeField } from '../../../components/form/DateField.jsx';
+import { DeleteRecordButton } from '../../../components/form/DeleteRecordButton.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { EVENT_ICONS } from '../detail/HistoryRows.jsx';
-import { DeleteRecordButton } from './DeleteRecordButton.jsx';
-import { useSubmitChange } from './useSubmitChange.js';
 
 const eventSchema = z.object({ timeMs: timeMsSchema });
 
 function getEventMethods({ moveId, serviceEntryId }, equipmentId) {
-  if (moveId) return { id: moveId, setTime: 'setMoveTime', remove: 'deleteMove' };
+  if (moveId)
+    return {
+      id: moveId,
+      setTimeMethod: 'equipment.setMoveTime',
+      deleteMethod: 'equipment.deleteMove',
+    };
   if (serviceEntryId)
-    return { id: serviceEntryId, setTime: 'setServiceTime', remove: 'deleteServiceEntry' };
-  return { id: equipmentId, setTime: 'retireEquipment' };
+    return {
+      id: serviceEntryId,
+      setTimeMethod: 'equipment.setServiceTime',
+      deleteMethod: 'equipment.deleteServiceEntry',
+    };
+  return { id: equipmentId, setTimeMethod: 'equipment.retireEquipment' };
 }
 
 /** Corrects the time of a move, a service or a retirement from an item's history. */
@@ -23,19 +32,19 @@ export function EventScreen({ route }) {
   const { t } = useTranslation('equipment');
   const submitChange = useSubmitChange();
   const { equipmentId, itemName, event } = route.params;
-  const { id, setTime, remove } = getEventMethods(event, equipmentId);
+  const { id, setTimeMethod, deleteMethod } = getEventMethods(event, equipmentId);
   const form = useZodForm(eventSchema, { defaultValues: { timeMs: event.timeMs } });
   return (
     <FormScreen
       form={form}
       title={t('event.title')}
-      onSubmit={({ timeMs }) => submitChange(t('event.saved'), setTime, id, timeMs)}
+      onSubmit={({ timeMs }) => submitChange(t('event.saved'), setTimeMethod, id, timeMs)}
       headerAction={
-        remove && (
+        deleteMethod && (
           <DeleteRecordButton
             form={form}
             label={t('event.delete')}
-            onDelete={() => submitChange(t('event.deleted'), remove, id)}
+            onDelete={() => submitChange(t('event.deleted'), deleteMethod, id)}
           />
         )
       }

@@ -15,11 +15,11 @@ import { DateTimeField } from '../../../components/form/DateField.jsx';
 import { Field } from '../../../components/form/Field.jsx';
 import { getFieldErrorText } from '../../../components/form/fieldErrors.js';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { EquipmentCheckRow } from '../linking/EquipmentCheckRow.jsx';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
 import { useEventForm } from './useEventForm.js';
 import { useLocationOptions } from './useLocationOptions.js';
-import { useSubmitChange } from './useSubmitChange.js';
 
 /** Chooses which of `parts` go to `parentId`, in the `placements` of `field`. */
 function PartsField({ field, parts, parentId, ...fieldProps }) {
@@ -82,7 +82,7 @@ function MoveForm({ items, part }) {
   const moveParts = values =>
     submitChange(
       t('move.done', { count: values.placements.length }),
-      'moveParts',
+      'equipment.moveParts',
       toRequest(values),
     );
 

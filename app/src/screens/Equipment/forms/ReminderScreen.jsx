@@ -1,13 +1,13 @@
 import { reminderSchema } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { useTranslation } from 'react-i18next';
+import { DeleteRecordButton } from '../../../components/form/DeleteRecordButton.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { NumberField } from '../../../components/form/NumberField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { DeleteRecordButton } from './DeleteRecordButton.jsx';
 import { UsageFields } from './UsageFields.jsx';
 import { useNotificationRequest } from './useNotificationRequest.js';
-import { useSubmitChange } from './useSubmitChange.js';
 
 /** Edits the route's `reminder`, or adds one to `equipmentId`. */
 export function ReminderScreen({ route }) {
@@ -25,7 +25,9 @@ export function ReminderScreen({ route }) {
   const form = useZodForm(reminderSchema, {
     defaultValues: { name, intervalKm, intervalH, intervalMonths },
   });
-  const saveCall = reminder ? ['updateReminder', id] : ['createReminder', equipmentId];
+  const saveCall = reminder
+    ? ['equipment.updateReminder', id]
+    : ['equipment.createReminder', equipmentId];
   async function saveReminder(values, changes) {
     await submitChange(t('reminders.saved'), ...saveCall, reminder ? changes : values);
     requestNotificationPermission();
@@ -40,7 +42,7 @@ export function ReminderScreen({ route }) {
           <DeleteRecordButton
             form={form}
             label={t('reminders.delete')}
-            onDelete={() => submitChange(t('reminders.deleted'), 'deleteReminder', id)}
+            onDelete={() => submitChange(t('reminders.deleted'), 'equipment.deleteReminder', id)}
           />
         )
       }

@@ -4,10 +4,10 @@ import { DateTimeField } from '../../../components/form/DateField.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { NumberField } from '../../../components/form/NumberField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
 import { useEventForm } from './useEventForm.js';
-import { useSubmitChange } from './useSubmitChange.js';
 
 function ReplaceForm({ item: { id, name, price, parentId } }) {
   const { t } = useTranslation('equipment');
@@ -19,7 +19,12 @@ function ReplaceForm({ item: { id, name, price, parentId } }) {
       title={t('replace.title', { name })}
       submitLabel={t('detail.replace')}
       onSubmit={values =>
-        submitChange(t('replace.done', { name }), 'replaceEquipment', id, toRequest(values))
+        submitChange(
+          t('replace.done', { name }),
+          'equipment.replaceEquipment',
+          id,
+          toRequest(values),
+        )
       }
     >
       <Notice

@@ -18,6 +18,7 @@ import { Field } from '../../../components/form/Field.jsx';
 import { getFieldErrorText } from '../../../components/form/fieldErrors.js';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { PickerButton } from '../../../components/form/PickerButton.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { NavigationBar } from '../../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
@@ -30,7 +31,6 @@ import { useLocationText } from '../useLocationText.js';
 import { useWearText } from '../useWearText.js';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
 import { useEventForm } from './useEventForm.js';
-import { useSubmitChange } from './useSubmitChange.js';
 
 const SCHEMAS_BY_MODE = {
   date: z.object({ timeMs: timeMsSchema }),
@@ -143,7 +143,7 @@ function SwapForm({ items, preset }) {
   }
 
   const swapWheelset = values =>
-    submitChange(t(`swap.done.${mode}`, { name: wheelset.name }), 'swapWheelset', {
+    submitChange(t(`swap.done.${mode}`, { name: wheelset.name }), 'equipment.swapWheelset', {
       wheelsetId: wheelset.id,
       ...(mode === 'date' ? { bikeId: bike.id, ...toRequest(values) } : values),
     });

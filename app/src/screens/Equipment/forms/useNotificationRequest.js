@@ -1,8 +1,8 @@
 import { showErrorToast } from '../../../components/overlay/Toast.jsx';
-import { useChangeEquipment } from '../../../data/equipment/equipmentApi.js';
+import { useServiceCall } from '../../../data/api.js';
 
 /** Returns a function that asks for permission to warn through the system's notifications. */
 export function useNotificationRequest() {
-  const changeEquipment = useChangeEquipment();
-  return () => void changeEquipment('requestNotificationPermission').catch(showErrorToast);
+  const callService = useServiceCall();
+  return () => void callService('equipment.requestNotificationPermission').catch(showErrorToast);
 }

@@ -6,9 +6,9 @@ import { Footnote } from '../../../components/content/Footnote.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
 import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
+import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
-import { useEquipmentAction } from '../useEquipmentAction.js';
 import { EquipmentChoices } from './EquipmentPickerSheet.jsx';
 
 function UnavailableSheet(sheetProps) {
@@ -41,7 +41,7 @@ export function AssignEquipmentSheet({
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
   const items = useEquipmentItems();
-  const runAction = useEquipmentAction();
+  const { applyChange } = useUndoableChange();
   const [selectedIds, setSelectedIds] = useState([]);
   const count = activityIds.length;
 
@@ -51,7 +51,8 @@ export function AssignEquipmentSheet({
   };
   const assignEquipment = async (equipmentIds, message) => {
     closeSheet();
-    if (await runAction(message, 'assignEquipment', { activityIds, equipmentIds })) onDone?.();
+    if (await applyChange(message, 'equipment.assignEquipment', { activityIds, equipmentIds }))
+      onDone?.();
   };
 
   function describeLinks({ linkedCount, skippedCount, skippedSports }) {

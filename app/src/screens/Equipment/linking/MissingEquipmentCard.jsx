@@ -8,10 +8,8 @@ import { ListGroup, ListRow } from '../../../components/content/ListRow.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
 import { showErrorToast } from '../../../components/overlay/Toast.jsx';
-import {
-  useChangeEquipment,
-  useListMissingEquipmentQuery,
-} from '../../../data/equipment/equipmentApi.js';
+import { useServiceCall } from '../../../data/api.js';
+import { useListMissingEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { AssignEquipmentSheet } from './AssignEquipmentSheet.jsx';
 
@@ -20,7 +18,7 @@ const LISTED_ACTIVITY_COUNT = 5;
 function SportCard({ sport, activities }) {
   const { t } = useTranslation('equipment');
   const { formatDate, formatQuantity } = useFormatter();
-  const changeEquipment = useChangeEquipment();
+  const callService = useServiceCall();
   const [activityIds, setActivityIds] = useState([]);
   const unlistedCount = activities.length - LISTED_ACTIVITY_COUNT;
   const countText = t('activityCount', { count: activities.length, context: sport });
@@ -47,7 +45,9 @@ function SportCard({ sport, activities }) {
           isCompact
           variant="tonal"
           label={t('actions.dismiss')}
-          onPress={() => changeEquipment('dismissMissingEquipment', sport).catch(showErrorToast)}
+          onPress={() =>
+            callService('equipment.dismissMissingEquipment', sport).catch(showErrorToast)
+          }
         />
         <Button
           isCompact

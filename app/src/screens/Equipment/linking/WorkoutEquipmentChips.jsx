@@ -2,12 +2,12 @@ import { isSuitable } from '@lapwing/shared/equipment/activityKinds.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RadioChips } from '../../../components/controls/RadioChips.jsx';
+import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import { useGetActivityQuery } from '../../../data/detail/detailApi.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
 import { spacing } from '../../../theme/tokens.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
-import { useEquipmentAction } from '../useEquipmentAction.js';
 
 const OFFERED_TYPES = ['shoe', 'bike'];
 
@@ -15,7 +15,7 @@ const OFFERED_TYPES = ['shoe', 'bike'];
 export function WorkoutEquipmentChips({ activityId }) {
   const { t } = useTranslation('equipment');
   const { canEdit } = useEntitlement();
-  const runAction = useEquipmentAction();
+  const { applyChange } = useUndoableChange();
   const items = useEquipmentItems().filter(({ type }) => OFFERED_TYPES.includes(type));
   const { currentData: activity } = useGetActivityQuery(activityId, { skip: items.length === 0 });
   if (!activity) return null;
@@ -30,7 +30,7 @@ export function WorkoutEquipmentChips({ activityId }) {
     const item = choices.find(({ id }) => id === equipmentId);
     if (isLinked(item)) return;
     const assignment = { activityIds: [activityId], equipmentIds: [equipmentId] };
-    runAction(t('assign.changed', { name: item.name }), 'assignEquipment', assignment);
+    applyChange(t('assign.changed', { name: item.name }), 'equipment.assignEquipment', assignment);
   }
 
   return (

@@ -10,6 +10,7 @@ import { Footnote } from '../../../components/content/Footnote.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { Button } from '../../../components/controls/Button.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
@@ -17,7 +18,6 @@ import { usePreviewRulesQuery } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { spacing } from '../../../theme/tokens.js';
 import { ItemFormLoader } from '../forms/ItemFormLoader.jsx';
-import { useSubmitChange } from '../forms/useSubmitChange.js';
 import { PastMatchesCard } from './PastMatchesCard.jsx';
 import { RuleCard } from './RuleCard.jsx';
 
@@ -63,7 +63,7 @@ function RulesForm({ items, item }) {
       form={form}
       title={item.name}
       submitLabel={t('rules.save')}
-      onSubmit={values => submitChange(t('rules.saved'), 'setRules', item.id, values)}
+      onSubmit={values => submitChange(t('rules.saved'), 'equipment.setRules', item.id, values)}
     >
       <Text role="heading" aria-level={2} variant="title">
         {t('rules.title')}

@@ -8,8 +8,9 @@ import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { Header } from '../../../components/layout/Header.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
+import { useCallServiceMutation } from '../../../data/api.js';
 import { useRecordingEquipment } from '../../../data/equipment/equipmentSelection.js';
-import { useCallRecorderMutation, useDistanceSensor } from '../../../data/record/recordApi.js';
+import { useDistanceSensor } from '../../../data/record/recordApi.js';
 import {
   selectIsIndoor,
   selectRecordSettings,
@@ -33,11 +34,11 @@ import { WorkoutNotices, WorkoutRow } from './WorkoutRow.jsx';
 
 /** Runs GPS and sensors while the screen is focused. */
 function useRecorderPreview(usesLocation) {
-  const [callRecorder] = useCallRecorderMutation();
+  const [callRecorder] = useCallServiceMutation();
   useFocusEffect(
     useCallback(() => {
-      callRecorder({ method: 'setPreview', input: { usesLocation } });
-      return () => callRecorder({ method: 'setPreview', input: null });
+      callRecorder(['recorder.setPreview', { usesLocation }]);
+      return () => callRecorder(['recorder.setPreview', null]);
     }, [callRecorder, usesLocation]),
   );
 }

@@ -12,27 +12,24 @@ import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import { EmptyState } from '../../../components/status/EmptyState.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
-import { useCallSensorsMutation, useGetSensorStatusQuery } from '../../../data/record/recordApi.js';
+import { useServiceCall } from '../../../data/api.js';
+import { useGetSensorStatusQuery } from '../../../data/record/recordApi.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { PairedSensorRow, SensorRow } from './SensorRow.jsx';
 
 function useSensorCommand() {
-  const [callSensors] = useCallSensorsMutation();
-  return useCallback(
-    (method, input) => void callSensors({ method, input }).unwrap().catch(showErrorToast),
-    [callSensors],
-  );
+  const callService = useServiceCall();
+  return useCallback((...call) => void callService(...call).catch(showErrorToast), [callService]);
 }
 
-function SensorAction({ method, sensor }) {
+function SensorAction({ label, methodPath, sensor }) {
   const { t } = useTranslation('sensors');
   const runCommand = useSensorCommand();
-  const label = t(method);
   return (
     <TextButton
       label={label}
       aria-label={`${label} ${sensor.name ?? t('unnamed')}`}
-      onPress={() => runCommand(method, sensor.id)}
+      onPress={() => runCommand(methodPath, sensor.id)}
     />
   );
 }
@@ -66,7 +63,13 @@ function PairedSensors({ pairedSensors, access }) {
             <PairedSensorRow
               sensor={sensor}
               access={access}
-              trailing={<SensorAction method="forgetSensor" sensor={sensor} />}
+              trailing={
+                <SensorAction
+                  label={t('forgetSensor')}
+                  methodPath="sensors.forgetSensor"
+                  sensor={sensor}
+                />
+              }
             />
             {sensor.wheel && <WheelRow sensor={sensor} />}
           </Fragment>
@@ -87,7 +90,13 @@ function NearbySensors({ nearbySensors }) {
           <SensorRow
             key={sensor.id}
             sensor={sensor}
-            trailing={<SensorAction method="pairSensor" sensor={sensor} />}
+            trailing={
+              <SensorAction
+                label={t('pairSensor')}
+                methodPath="sensors.pairSensor"
+                sensor={sensor}
+              />
+            }
           />
         ))}
         <ListRow
@@ -107,11 +116,14 @@ function BluetoothAccessError({ access }) {
     <EmptyState icon="bluetooth-off" title={t(`${access}.title`)} message={t(`${access}.message`)}>
       {access !== 'unsupported' && (
         <>
-          <Button label={t('record:openSettings')} onPress={() => runCommand('openSettings')} />
+          <Button
+            label={t('record:openSettings')}
+            onPress={() => runCommand('sensors.openSettings')}
+          />
           <Button
             variant="tonal"
             label={t('actions.retry')}
-            onPress={() => runCommand('startScan')}
+            onPress={() => runCommand('sensors.startScan')}
           />
         </>
       )}
@@ -124,8 +136,8 @@ export function SensorsScreen() {
   const runCommand = useSensorCommand();
   useFocusEffect(
     useCallback(() => {
-      runCommand('startScan');
-      return () => runCommand('stopScan');
+      runCommand('sensors.startScan');
+      return () => runCommand('sensors.stopScan');
     }, [runCommand]),
   );
   return (

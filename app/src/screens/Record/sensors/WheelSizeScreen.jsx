@@ -4,16 +4,16 @@ import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { NumberField } from '../../../components/form/NumberField.jsx';
 import { SwitchField } from '../../../components/form/SwitchField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { useCallSensorsMutation } from '../../../data/record/recordApi.js';
+import { useServiceCall } from '../../../data/api.js';
 
 export function WheelSizeScreen({ navigation, route }) {
   const { t } = useTranslation('sensors');
   const { sensorId, wheel } = route.params;
-  const [callSensors] = useCallSensorsMutation();
+  const callService = useServiceCall();
   const form = useZodForm(wheelSettingsSchema, { defaultValues: wheel });
 
   async function saveWheel(settings) {
-    await callSensors({ method: 'setWheel', input: { sensorId, ...settings } }).unwrap();
+    await callService('sensors.setWheel', { sensorId, ...settings });
     navigation.goBack();
   }
 

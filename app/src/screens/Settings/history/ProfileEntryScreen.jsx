@@ -1,23 +1,17 @@
 import { findZoneSetKey, HEART_RATE_NAMES } from '@lapwing/shared/athlete/profileHistory.js';
 import { createEarlierEntrySchema, createEntrySchema } from '@lapwing/shared/schemas/athlete.js';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/content/Text.jsx';
 import { DateField } from '../../../components/form/DateField.jsx';
+import { DeleteRecordButton } from '../../../components/form/DeleteRecordButton.jsx';
 import { FormLoader } from '../../../components/form/FormLoader.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { QuantityField } from '../../../components/form/QuantityField.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
-import {
-  useAddEarlierProfileEntryMutation,
-  useDeleteProfileEntryMutation,
-  useGetProfileHistoryQuery,
-  useUpdateProfileEntryMutation,
-} from '../../../data/settings/athleteApi.js';
+import { useGetProfileHistoryQuery } from '../../../data/settings/athleteApi.js';
 import { useToday } from '../../../data/useToday.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { DeleteRecordButton } from '../../Equipment/forms/DeleteRecordButton.jsx';
 import { EMPTY_BOUNDS, ZoneBoundFields } from '../zones/ZoneBoundFields.jsx';
 import {
   formatEntryPeriod,
@@ -41,23 +35,10 @@ function ValueFields({ control, name }) {
   );
 }
 
-/** Returns `submitChange(request, message)`, which leaves the form and offers Undo. */
-function useSubmitChange() {
-  const navigation = useNavigation();
-  const showUndoToast = useUndoToast();
-  return async (request, message) => {
-    const { undoId } = await request.unwrap();
-    navigation.goBack();
-    showUndoToast({ message, undoId });
-  };
-}
-
 function EntryForm({ name, entry, history, title }) {
   const { t } = useTranslation('settings');
   const formatter = useFormatter();
   const submitChange = useSubmitChange();
-  const [updateEntry] = useUpdateProfileEntryMutation();
-  const [deleteEntry] = useDeleteProfileEntryMutation();
   const entryKey = { name, startDate: entry.startDate };
   const schema = createEntrySchema({ history, today: useToday() }, entryKey);
   const form = useZodForm(schema, { defaultValues: entry });
@@ -69,7 +50,7 @@ function EntryForm({ name, entry, history, title }) {
       form={form}
       title={title}
       onSubmit={(_, changes) =>
-        submitChange(updateEntry({ entryKey, changes }), t('history.saved'))
+        submitChange(t('history.saved'), 'athlete.updateEntry', entryKey, changes)
       }
       fieldNamesByErrorCode={{ heart_rates_conflict: 'value' }}
       headerAction={
@@ -77,7 +58,7 @@ function EntryForm({ name, entry, history, title }) {
           <DeleteRecordButton
             form={form}
             label={t('history.delete')}
-            onDelete={() => submitChange(deleteEntry(entryKey), t('history.deleted'))}
+            onDelete={() => submitChange(t('history.deleted'), 'athlete.deleteEntry', entryKey)}
           />
         )
       }
@@ -96,7 +77,6 @@ function EntryForm({ name, entry, history, title }) {
 function EarlierEntryForm({ name, history, title }) {
   const { t } = useTranslation('settings');
   const submitChange = useSubmitChange();
-  const [addEarlierEntry] = useAddEarlierProfileEntryMutation();
   const form = useZodForm(createEarlierEntrySchema({ history, today: useToday() }, name), {
     defaultValues: { endDate: null, value: findZoneSetKey(name) ? EMPTY_BOUNDS : null },
   });
@@ -104,7 +84,7 @@ function EarlierEntryForm({ name, history, title }) {
     <FormScreen
       form={form}
       title={title}
-      onSubmit={entry => submitChange(addEarlierEntry({ name, entry }), t('history.saved'))}
+      onSubmit={entry => submitChange(t('history.saved'), 'athlete.addEarlierEntry', name, entry)}
       fieldNamesByErrorCode={{ heart_rates_conflict: 'value' }}
     >
       <DateField

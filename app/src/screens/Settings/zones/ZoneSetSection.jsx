@@ -4,13 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Dot } from '../../../components/content/Dot.jsx';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
-import { showErrorToast } from '../../../components/overlay/Toast.jsx';
-import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
+import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import { Notice } from '../../../components/status/Notice.jsx';
-import {
-  useGetProfileHistoryQuery,
-  useResetZoneSetMutation,
-} from '../../../data/settings/athleteApi.js';
+import { useGetProfileHistoryQuery } from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { HistoryRow } from '../history/HistoryRow.jsx';
@@ -18,14 +14,12 @@ import { describeZoneSet } from './describeZoneSet.js';
 
 function ResetRow({ sport, metric }) {
   const { t } = useTranslation('settings');
-  const [resetZoneSet] = useResetZoneSetMutation();
-  const showUndoToast = useUndoToast();
-  const offerUndo = ({ undoId }) => showUndoToast({ message: t('zones.wasReset'), undoId });
+  const { applyChange } = useUndoableChange();
   return (
     <ListRow
       isDestructive
       title={t('zones.reset')}
-      onPress={() => resetZoneSet({ sport, metric }).unwrap().then(offerUndo, showErrorToast)}
+      onPress={() => applyChange(t('zones.wasReset'), 'athlete.resetZoneSet', { sport, metric })}
     />
   );
 }

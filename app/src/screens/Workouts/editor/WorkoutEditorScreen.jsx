@@ -10,14 +10,13 @@ import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { ChoiceField } from '../../../components/form/ChoiceField.jsx';
 import { FormLoader } from '../../../components/form/FormLoader.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { OptionSheet } from '../../../components/overlay/OptionSheet.jsx';
 import { showErrorToast, showToast } from '../../../components/overlay/Toast.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
-import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
 import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.js';
 import {
-  useDeleteWorkoutMutation,
   useListWorkoutsQuery,
   useSaveWorkoutMutation,
 } from '../../../data/workouts/workoutsApi.js';
@@ -26,11 +25,9 @@ import { SummaryCard } from './SummaryCard.jsx';
 
 function ActionMenu({ form, workout: { id, name } }) {
   const { t } = useTranslation('workouts');
-  const navigation = useNavigation();
   const menu = useOverlay();
-  const showUndoToast = useUndoToast();
   const [saveWorkout] = useSaveWorkoutMutation();
-  const [deleteWorkout] = useDeleteWorkoutMutation();
+  const submitChange = useSubmitChange();
   const actions = {
     saveCopy: form.handleSubmit(async values => {
       await saveWorkout(values).unwrap();
@@ -38,9 +35,7 @@ function ActionMenu({ form, workout: { id, name } }) {
     }),
     async delete() {
       form.reset();
-      const { undoId } = await deleteWorkout(id).unwrap();
-      navigation.goBack();
-      showUndoToast({ message: t('editor.deleted', { name }), undoId });
+      await submitChange(t('editor.deleted', { name }), 'workouts.deleteWorkout', id);
     },
   };
   return (

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useUndoToast } from '../../../components/overlay/useUndoToast.js';
-import { useChangeEquipment } from '../../../data/equipment/equipmentApi.js';
+import { useServiceCall } from '../../data/api.js';
+import { useUndoToast } from '../overlay/useUndoToast.js';
 
 /**
- * Returns `submitChange(message, methodName, ...args)`, which saves, closes the form and offers
+ * Returns `submitChange(message, methodPath, ...args)`, which saves, closes the screen and offers
  * Undo. It rejects if the save fails, so that the form keeps its input.
  */
 export function useSubmitChange() {
   const navigation = useNavigation();
-  const changeEquipment = useChangeEquipment();
+  const callService = useServiceCall();
   const showUndoToast = useUndoToast();
   return async function submitChange(message, ...call) {
-    const { undoId } = await changeEquipment(...call);
+    const { undoId } = await callService(...call);
     navigation.goBack();
     showUndoToast({ message, undoId });
   };

@@ -1,5 +1,5 @@
-import { IconButton } from '../../../components/controls/IconButton.jsx';
-import { showErrorToast } from '../../../components/overlay/Toast.jsx';
+import { IconButton } from '../controls/IconButton.jsx';
+import { showErrorToast } from '../overlay/Toast.jsx';
 
 /** Deletes the record that `form` edits. Its edits are dropped first, so that leaving asks nothing. */
 export function DeleteRecordButton({ form, label, onDelete }) {
