@@ -1,6 +1,5 @@
-import { computeDistanceM, RADIANS_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
+import { computeDistanceM, offsetPosition, RADIANS_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
 import { buildPath } from '@lapwing/shared/paths/buildPath.js';
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
 import polyline from '@mapbox/polyline';
 import { minBy } from 'es-toolkit/array';
 import { HOME } from './demoAthlete.js';

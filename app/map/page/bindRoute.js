@@ -1,4 +1,4 @@
-import { findIntervalIndex } from '@lapwing/shared/routes/interpolation.js';
+import { findIntervalIndex } from '@lapwing/shared/calc/interpolation.js';
 import { RoutePath } from '@lapwing/shared/routes/RoutePath.js';
 import L from 'leaflet';
 import { createFinishMarker, createMarker, toVisibleLatLng } from './markers.js';

@@ -1,4 +1,4 @@
-import { computeOffset, offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { computeOffset, offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { RoutePath } from '@lapwing/shared/routes/RoutePath.js';
 import { createStoredState } from './createStoredState.js';
 

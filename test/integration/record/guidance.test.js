@@ -1,7 +1,7 @@
 // The recorder's state machine with the app's wording: what an athlete hears, and when.
 import { describeCue } from '@lapwing/app/src/i18n/cueText.js';
 import { summarizeActivity } from '@lapwing/shared/activity/summarizeActivity.js';
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { compareLapToTarget } from '@lapwing/shared/workouts/workoutSteps.js';
 import { describe, expect, it } from 'vitest';

@@ -1,5 +1,5 @@
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { randomNormal } from 'd3-random';
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
 import { createGaussMarkov } from './simulateMotion.js';
 
 const DRIFT_TIME_CONSTANT_S = 30;

@@ -1,5 +1,5 @@
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { randomNormal } from 'd3-random';
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
 import { createRouteCursor } from './routes.js';
 
 export const ROUTE_ORIGIN = { lat: 51.4545, lon: -2.5879 };

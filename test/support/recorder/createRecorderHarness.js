@@ -1,6 +1,6 @@
-import { setImmediate as waitForPendingWork } from 'node:timers/promises';
 import { createSubscribedBillingService } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
+import { setImmediate as waitForPendingWork } from 'node:timers/promises';
 import { createFakeClock } from '../../fakes/createFakeClock.js';
 import { createFakeRecordAdapters } from '../../fakes/createFakeRecordAdapters.js';
 import { createTestDatabase, createTestServices } from '../createTestServices.js';

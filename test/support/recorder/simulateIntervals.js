@@ -1,4 +1,4 @@
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { createReceiverModel, getDriftSigmaM } from '../gps/createReceiverModel.js';
 import { createRouteCursor } from '../gps/routes.js';
 import { ROUTE_ORIGIN } from '../gps/simulateMotion.js';

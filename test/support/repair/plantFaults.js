@@ -1,5 +1,5 @@
 // Plants faults in drafts that have positions. Nothing here is shared with the code that finds them.
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { mapSeries } from '@lapwing/shared/track/mapSeries.js';
 import { normalizeSeries } from '@lapwing/shared/track/normalizeSeries.js';
 import { clamp } from 'es-toolkit/math';

@@ -1,5 +1,5 @@
 // A shape is the true line of a route: `{eastM, northM}` at each metre along it.
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { createRouteCursor } from '../gps/routes.js';
 import { ROUTE_ORIGIN } from '../gps/simulateMotion.js';
 

@@ -1,6 +1,6 @@
 // Seeded routes with variants whose label follows from how they were built. A route is an array of
 // `{eastM, northM}`, one for each metre.
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { randomUniform } from 'd3-random';
 import { createReceiverModel, getDriftSigmaM } from '../gps/createReceiverModel.js';
 import { createRouteCursor, ROUTE_NAMES } from '../gps/routes.js';

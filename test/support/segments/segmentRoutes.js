@@ -1,5 +1,5 @@
 // A path is a list of `[eastM, northM]` corners.
-import { offsetPosition } from '@lapwing/shared/recording/gps/localPlane.js';
+import { offsetPosition } from '@lapwing/shared/calc/geo.js';
 import { buildDraft, buildSeries } from '../buildDraft.js';
 
 const DEFAULT_ORIGIN = { lat: 51.45, lon: -2.6 };

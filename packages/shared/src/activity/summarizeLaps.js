@@ -3,8 +3,7 @@ import { pick } from 'es-toolkit/object';
 import { roundOrNull } from '../calc/rounding.js';
 import { defineSteps } from '../steps.js';
 import { sumPausedTimeS } from '../track/pauses.js';
-import { resolveTotals } from './resolveTotals.js';
-import { selectTrustedTotals } from './trustedTotals.js';
+import { resolveTotals, selectTrustedTotals } from './resolveTotals.js';
 
 const LABEL_NAMES = ['name', 'step', 'target', 'isManual', 'stroke', 'isRest'];
 const TOTAL_NAMES_BY_SERIES = { distM: 'distanceM', hr: 'avgHr', powerW: 'avgPowerW' };

@@ -129,7 +129,7 @@ function splitRecords(text, { delimiter, cellCount }, isLast) {
       throw new LapwingError('damaged_file', `Over ${MAX_QUOTE_ERROR_COUNT} quotes are unmatched`);
     const startIndex = index;
     let quoteErrors = null;
-    function step({ data: cells, errors, meta }, parser) {
+    function handleRow({ data: cells, errors, meta }, parser) {
       const endIndex = startIndex + meta.cursor;
       const isOneLine = () => text.indexOf('\n', index) === endIndex - 1;
       const isUnfinished = errors.some(({ code }) => code === 'MissingQuotes');
@@ -141,7 +141,7 @@ function splitRecords(text, { delimiter, cellCount }, isLast) {
         index = endIndex;
       }
     }
-    Papa.parse(text.slice(startIndex), { delimiter, newline: '\n', step });
+    Papa.parse(text.slice(startIndex), { delimiter, newline: '\n', step: handleRow });
     const canContinue = !isLast && text.length - index < MAX_ROW_LENGTH;
     if (!quoteErrors || (canContinue && quoteErrors[0].code === 'MissingQuotes')) break;
     const endIndex = text.indexOf('\n', index) + 1 || text.length;

@@ -29,12 +29,12 @@ function resolveKind(item, drafts) {
 
 /** Items of one type and name would be stored as one, so they get their full name, then a number. */
 function separateNames(items) {
-  const listNamesakes = () => {
+  const listNameCollisions = () => {
     const getKey = ({ type, name }) => `${type} ${name.slice(0, MAX_NAME_LENGTH).toLowerCase()}`;
     return [...groupBy(items, getKey).values()].filter(group => group.length > 1);
   };
-  for (const item of listNamesakes().flat()) item.name = item.fullName ?? item.name;
-  for (const group of listNamesakes()) {
+  for (const item of listNameCollisions().flat()) item.name = item.fullName ?? item.name;
+  for (const group of listNameCollisions()) {
     // The oldest keeps its name, so that a later export gives each item the same one.
     const [, ...laterItems] = group.sort((a, b) => a.startDate.localeCompare(b.startDate));
     laterItems.forEach((item, index) => {

@@ -39,3 +39,31 @@ export const toDegreeRadii = (radiusM, lat) => ({
 export function wrapLongitude(lon) {
   return lon - 360 * Math.round(lon / 360);
 }
+
+/** The offset of `position` from a nearby `origin`, in metres. */
+export function computeOffset(origin, position) {
+  return {
+    eastM: wrapLongitude(position.lon - origin.lon) * getMetresPerLongitude(origin.lat),
+    northM: (position.lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
+/** The inverse of `computeOffset`. */
+export function offsetPosition(origin, { eastM, northM }) {
+  return {
+    lat: origin.lat + northM / METRES_PER_DEGREE,
+    lon: wrapLongitude(origin.lon + eastM / getMetresPerLongitude(origin.lat)),
+  };
+}
+
+export const isValidPosition = ({ lat, lon }) =>
+  Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180 && (lat !== 0 || lon !== 0);
+
+/** The distance along `positions`, each `[lat, lon]`, to each of them. */
+export function listDistancesM(positions) {
+  let distanceM = 0;
+  return positions.map(([lat, lon], index) => {
+    const [previousLat, previousLon] = positions[Math.max(0, index - 1)];
+    return (distanceM += computeDistanceM(previousLat, previousLon, lat, lon));
+  });
+}

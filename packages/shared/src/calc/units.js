@@ -4,7 +4,7 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'];
 
 export const METRES_PER_KILOMETRE = 1000;
 export const METRES_PER_MILE = 1609.344;
-const METRES_PER_YARD = 0.9144;
+export const METRES_PER_YARD = 0.9144;
 const METRES_PER_FOOT = 0.3048;
 const MILLIMETRES_PER_INCH = 25.4;
 export const KILOGRAMS_PER_POUND = 0.45359237;

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array';
 import { clamp, sumBy } from 'es-toolkit/math';
-import { getMaxUsualIntervalS } from '../track/usualInterval.js';
+import { getMaxUsualIntervalS } from '../track/signalGaps.js';
 
 // Sensors report at their own rates, so most series lack a value at some points.
 const MIN_HOLD_DURATION_S = 15;

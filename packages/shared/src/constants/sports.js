@@ -23,6 +23,16 @@ export const SUB_SPORTS_BY_SPORT = {
 
 export const SUB_SPORTS = [...new Set(Object.values(SUB_SPORTS_BY_SPORT).flat())];
 
+export const SWIM_STROKES = [
+  'freestyle',
+  'backstroke',
+  'breaststroke',
+  'butterfly',
+  'drill',
+  'mixed',
+  'medley',
+];
+
 /** Whether lifts carry the athlete uphill. Ski touring is not a downhill sport. */
 export const isDownhillSport = ({ subSport }) =>
   subSport === 'downhillSki' || subSport === 'snowboard';

@@ -2,6 +2,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { computeSeparationM } from '../calc/geo.js';
 import { BEST_DISTANCES_M } from '../constants/training.js';
+import { getEndTimeMs } from '../sources/intervals.js';
 
 export const MAX_CONTINUATION_GAP_MS = 900_000;
 
@@ -9,8 +10,6 @@ export const MAX_CONTINUATION_GAP_MS = 900_000;
 const MAX_UNLOCATED_GAP_MS = 300_000;
 const MAX_RESTART_OFFSET_M = 300;
 const MAX_GAP_SPEED_RATIO = 1.5;
-
-const getEndTimeMs = ({ startTimeMs, elapsedS }) => startTimeMs + 1000 * elapsedS;
 
 /** Whether `later`, of the same sport, starts when and where the athlete of `earlier` could be. */
 export function isContinuation(earlier, later) {

@@ -1,6 +1,6 @@
 // A workout is what `healthStore.readWorkout` resolves; docs/watch.md lists its fields.
 import { listSportsInTitle } from '../formats/sportNames.js';
-import { getCoveredTimeS } from '../track/averageColumn.js';
+import { getCoveredTimeS } from '../track/averages.js';
 import { normalizePauses, sumPausedTimeS } from '../track/pauses.js';
 import { selectAmounts, sumAmounts } from './workoutSamples.js';
 import { buildWorkoutSeries } from './workoutSeries.js';

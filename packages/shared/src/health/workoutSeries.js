@@ -1,7 +1,7 @@
 // A health store keeps the route and each quantity on its own clock. A track has one time column,
 // so each quantity becomes a curve, `{times, values}`, that is resampled at the track's times.
 import { clamp } from 'es-toolkit/math';
-import { getCoveredTimeS } from '../track/averageColumn.js';
+import { getCoveredTimeS } from '../track/averages.js';
 import { resampleColumn } from '../track/resampleColumn.js';
 import { convertStepsToCadence, selectAmounts, sortSamples } from './workoutSamples.js';
 

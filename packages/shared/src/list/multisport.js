@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
+import { getEndTimeMs } from '../sources/intervals.js';
 
 const KINDS_BY_SPORTS = {
   'swim ride run': 'triathlon',
@@ -14,7 +15,6 @@ const MAX_SEPARATE_TRANSITION_MS = 900_000;
 const MAX_SEPARATE_OVERLAP_MS = 60_000;
 
 const getKind = legs => KINDS_BY_SPORTS[legs.map(({ sport }) => sport).join(' ')];
-const getEndTimeMs = ({ startTimeMs, elapsedS }) => startTimeMs + elapsedS * 1000;
 
 /**
  * The `multisport` field of each of one origin's activities, `{sport, startTimeMs, elapsedS}` in start

@@ -2,20 +2,20 @@
 import { maxBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import { toDegreeRadii, wrapLongitude } from '../calc/geo.js';
+import { latSchema } from '../schemas/fields.js';
 import { UNITS_PER_DEGREE, visitVertices } from './pathCodec.js';
 
 const CLUSTER_RADIUS_M = 25_000;
 // The opening view leaves out this share of a cluster's routes at each edge.
 const OUTLIER_RATIO = 0.2;
 
-const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-360).max(360);
 
 export const areaSchema = z
   .strictObject({
-    south: latitudeSchema,
+    south: latSchema,
     west: longitudeSchema,
-    north: latitudeSchema,
+    north: latSchema,
     east: longitudeSchema,
   })
   .refine(({ south, west, north, east }) => south <= north && west <= east, {

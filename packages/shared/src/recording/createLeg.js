@@ -1,16 +1,16 @@
 import { mapValues } from 'es-toolkit/object';
+import { pickSportFields } from '../constants/sports.js';
 import { SECONDS_PER_HOUR } from '../constants/time.js';
 import { recordingOptionsSchema } from '../schemas/recording.js';
-import { pickSportFields } from '../constants/sports.js';
 import { createLaps } from './createLaps.js';
 import { createMotionFilter } from './createMotionFilter.js';
-import { createReportBuilder } from './createReportBuilder.js';
 import { createStopwatch } from './createStopwatch.js';
 import { createTrackBuilder, roundTimeS } from './createTrackBuilder.js';
 import { createFixTimeResolver } from './gps/createFixTimeResolver.js';
 import { MIN_GAP_S } from './gps/gpsQuality.js';
 import { SPORT_PROFILES } from './gps/sportProfiles.js';
 import { GUIDE_FACTORIES } from './guides/index.js';
+import { createReportBuilder } from './recordingReport.js';
 
 const AUTO_PAUSE_DELAY_S = 3;
 // A time-only recording that is reopened later than this is taken to have been forgotten.

@@ -3,9 +3,9 @@ import { simulateOuting } from '@lapwing/test/support/gps/simulateOuting.js';
 import { replayFixes } from '@lapwing/test/support/recorder/replayFixes.js';
 import { describe, expect, it } from 'vitest';
 import { summarizeActivity } from '../activity/summarizeActivity.js';
+import { offsetPosition } from '../calc/geo.js';
 import { MAX_POINT_COUNT } from '../constants/limits.js';
 import { validateDraft } from '../schemas/activityDraft.js';
-import { offsetPosition } from './gps/localPlane.js';
 
 const DURATION_S = 3500;
 

@@ -1,12 +1,5 @@
 import { roundTimeS } from './createTrackBuilder.js';
 
-/** The time since the start, `pauses` included, at which the timer reached `durationS`. */
-export const findElapsedS = (pauses, durationS) =>
-  pauses.reduce(
-    (timeS, { startS, endS }) => (startS < timeS ? timeS + endS - startS : timeS),
-    durationS,
-  );
-
 /** The pauses of a recording. Every time is in seconds since its start, pauses included. */
 export function createStopwatch() {
   const pauses = [];

@@ -4,12 +4,15 @@ import { IMPOSSIBLE_SPEED_MPS, isDownhillSport } from '../constants/sports.js';
 import { SECONDS_PER_DAY } from '../constants/time.js';
 import { ActivityAccumulator, createEmptyPoint } from '../track/ActivityAccumulator.js';
 import { mapSeries } from '../track/mapSeries.js';
-import { createSensorBuffer } from './createSensorBuffer.js';
 
 const TIME_RESOLUTION_S = 0.1;
 const SENSOR_POINT_INTERVAL_S = 1;
 const DROPOUT_MARK_DELAY_S = 2;
 const ROUTE_POINT_SPACING_M = 5;
+
+// Sensors and fixes both arrive about once a second, but not in step. A reading therefore serves the
+// points up to this long after it; beyond that, the series has a gap.
+const MAX_READING_AGE_S = 1.9;
 
 /** Rounds as stored tracks do, so that points and pauses keep their order when saved. */
 export const roundTimeS = timeS => roundOrNull(timeS, 1);
@@ -18,6 +21,40 @@ function thinColumn(column) {
   if (column.length <= MAX_POINT_COUNT) return column;
   const stride = (column.length - 1) / (MAX_POINT_COUNT - 1);
   return Array.from({ length: MAX_POINT_COUNT }, (_, index) => column[Math.round(index * stride)]);
+}
+
+/** Holds sensor readings `{hr, powerW, cadence}` until the point that they belong to is written. */
+function createSensorBuffer() {
+  const readings = [];
+  const latestByName = new Map();
+
+  function consumeReadings(timeS) {
+    if (readings.length === 0) return;
+    const consumedByName = new Map();
+    while (readings[0]?.t <= timeS) {
+      const { t, values } = readings.shift();
+      for (const [name, value] of Object.entries(values)) {
+        const { sum = 0, count = 0 } = consumedByName.get(name) ?? {};
+        consumedByName.set(name, { t, sum: sum + value, count: count + 1 });
+      }
+    }
+    consumedByName.forEach((consumed, name) => latestByName.set(name, consumed));
+  }
+
+  return {
+    addReading: (t, values) => void readings.push({ t, values }),
+    getOldestTimeS: () => readings[0]?.t ?? Infinity,
+
+    /** Removes the readings up to `timeS` and returns the mean of each series. */
+    takeValues(timeS) {
+      consumeReadings(timeS);
+      const values = {};
+      latestByName.forEach(({ t, sum, count }, name) => {
+        if (timeS - t <= MAX_READING_AGE_S) values[name] = sum / count;
+      });
+      return values;
+    },
+  };
 }
 
 /** Merges filtered GPS points and sensor readings into one track, with its running totals. */

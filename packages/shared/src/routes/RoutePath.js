@@ -1,23 +1,14 @@
 import polyline from '@mapbox/polyline';
 import {
-  computeDistanceM,
   getMetresPerLongitude,
+  listDistancesM,
   METRES_PER_DEGREE,
   wrapLongitude,
 } from '../calc/geo.js';
-import { findIntervalIndex, interpolateValue } from './interpolation.js';
+import { findIntervalIndex, interpolateValue } from '../calc/interpolation.js';
 
 // Distances are measured on a plane around the athlete, which overstates those of far points.
 const SKIP_RATIO = 0.8;
-
-/** The distance along `positions`, each `[lat, lon]`, to each of them. */
-export function listDistancesM(positions) {
-  let distanceM = 0;
-  return positions.map(([lat, lon], index) => {
-    const [previousLat, previousLon] = positions[Math.max(0, index - 1)];
-    return (distanceM += computeDistanceM(previousLat, previousLon, lat, lon));
-  });
-}
 
 /**
  * The line of a route, as the columns `lat`, `lon` and `distM`. Longitudes continue past ±180. A

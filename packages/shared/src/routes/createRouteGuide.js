@@ -1,6 +1,5 @@
-import { computeSeparationM } from '../calc/geo.js';
+import { computeOffset, computeSeparationM } from '../calc/geo.js';
 import { getUnit } from '../calc/units.js';
-import { computeOffset } from '../recording/gps/localPlane.js';
 import { createRouteMatcher } from './createRouteMatcher.js';
 import { createRace } from './race.js';
 import { createAscentLookup } from './routeGeometry.js';

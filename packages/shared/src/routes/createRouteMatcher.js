@@ -1,9 +1,8 @@
 // Where a route passes one spot several times, the position alone does not tell the progress. Each
 // pass is a hypothesis `{progressM, offsetM, cost}`, whose cost is the disagreement so far between
 // the athlete's steps and the progress that it implies: the Viterbi algorithm, run online.
-import { computeSeparationM } from '../calc/geo.js';
+import { computeOffset, computeSeparationM } from '../calc/geo.js';
 import { MIN_GAP_S } from '../recording/gps/gpsQuality.js';
-import { computeOffset } from '../recording/gps/localPlane.js';
 
 // Hypotheses are revised after each step of this length, which GPS drift rarely reaches.
 const STEP_M = 15;

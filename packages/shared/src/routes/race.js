@@ -1,8 +1,8 @@
 // A trace is `{progressM, durationS}`: two ascending columns that say when, on its timer, an earlier
 // attempt passed each stretch of a route.
+import { interpolateValue } from '../calc/interpolation.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { createRouteMatcher } from './createRouteMatcher.js';
-import { interpolateValue } from './interpolation.js';
 
 // A stored track does not say how accurate it is.
 const TRACK_ACCURACY_M = 10;

@@ -2,14 +2,15 @@
 // spaced from start to finish. Without elevation data, all but `polyline` are null.
 import polyline from '@mapbox/polyline';
 import { clamp } from 'es-toolkit/math';
+import { isValidPosition, listDistancesM } from '../calc/geo.js';
+import { interpolateValue } from '../calc/interpolation.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { assertCount } from '../formats/fileLimits.js';
 import { LapwingError } from '../LapwingError.js';
 import { simplifyPositions } from '../segments/segmentGeometry.js';
 import { buildElevationProfile } from '../track/elevationProfile.js';
 import { describeRoute } from '../track/route.js';
-import { interpolateValue } from './interpolation.js';
-import { listDistancesM, RoutePath } from './RoutePath.js';
+import { RoutePath } from './RoutePath.js';
 
 const MIN_LENGTH_M = 50;
 const MAX_LENGTH_KM = 2000;
@@ -21,9 +22,6 @@ const [MIN_ELEVATION_M, MAX_ELEVATION_M] = [-500, 9000];
 
 /** The errors of a line that is too little to be a route. */
 export const TRIVIAL_ROUTE_CODES = ['route_too_few_points', 'route_too_short'];
-
-const isPosition = (lat, lon) =>
-  Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180 && (lat !== 0 || lon !== 0);
 
 function resampleElevations(distancesM, elevationsM) {
   const isKnown = (_, index) =>
@@ -59,7 +57,9 @@ function measureClimbs(elevationsM, lengthM, totals) {
  * `totals` may state the `ascentM` and `descentM`, as an activity does.
  */
 export function buildGeometry({ lat = [], lon = [], eleM = [] }, totals = {}) {
-  const indexes = [...lat.keys()].filter(index => isPosition(lat[index], lon[index]));
+  const indexes = [...lat.keys()].filter(index =>
+    isValidPosition({ lat: lat[index], lon: lon[index] }),
+  );
   if (indexes.length < 2) {
     throw new LapwingError('route_too_few_points', `positionCount ${indexes.length} is under 2`);
   }

@@ -1,11 +1,11 @@
 import { wrapLongitude } from '../calc/geo.js';
+import { interpolateValue } from '../calc/interpolation.js';
 import {
   formatDegrees,
   formatNumberElement,
   formatTextElement,
   XML_DECLARATION,
 } from '../export/xmlWriting.js';
-import { interpolateValue } from './interpolation.js';
 import { RoutePath } from './RoutePath.js';
 
 // A long straight gets further points, which carry its profile.

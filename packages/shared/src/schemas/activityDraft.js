@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { assertCount, assertPointCount } from '../formats/fileLimits.js';
-import { LapwingError } from '../LapwingError.js';
 import { MAX_SENSOR_COUNT } from '../constants/hardware.js';
 import {
   MAX_DISTANCE_M,
@@ -19,8 +17,9 @@ import {
   MAX_TITLE_LENGTH,
   MIN_START_TIME_MS,
 } from '../constants/limits.js';
-import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS } from '../constants/sports.js';
-import { SWIM_STROKES } from '../constants/swimStrokes.js';
+import { ACTIVITY_SOURCES, SPORTS, SUB_SPORTS, SWIM_STROKES } from '../constants/sports.js';
+import { assertCount, assertPointCount } from '../formats/fileLimits.js';
+import { LapwingError } from '../LapwingError.js';
 import { stepLapShape } from '../workouts/workoutSchema.js';
 import { raceSchema, rpeSchema, sensorSchema } from './fields.js';
 import { parseInput } from './parseInput.js';

@@ -66,5 +66,3 @@ export const finishAnswersSchema = z.object({
 });
 
 export const getMaxTypedDistanceM = (sport, durationS) => IMPOSSIBLE_SPEED_MPS[sport] * durationS;
-
-/** The part of an activity to keep, in seconds since its start, pauses included. */

@@ -3,7 +3,7 @@ import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
 import { matchSeries } from '@lapwing/test/support/segments/matchSeries.js';
 import { buildPathSeries, toPositions } from '@lapwing/test/support/segments/segmentRoutes.js';
 import { describe, expect, it } from 'vitest';
-import { offsetPosition } from '../recording/gps/localPlane.js';
+import { offsetPosition } from '../calc/geo.js';
 import { mapSeries } from '../track/mapSeries.js';
 
 /** "0,0 0,100,30" is a path 100 m north that ends with a stop of 30 s. */

@@ -1,7 +1,11 @@
+import { minBy } from 'es-toolkit/array';
 import simplify from 'simplify-js';
-import { computeDistanceM } from '../calc/geo.js';
+import { computeDistanceM, listDistancesM } from '../calc/geo.js';
+import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
+import { toMonotonicTimes } from '../track/monotonicTimes.js';
 import { interpolatePoint, measureDistanceM, Plane } from './plane.js';
 import {
+  isPossibleMove,
   MATCH_RADIUS_M,
   MAX_SEGMENT_LENGTH_M,
   MAX_SEGMENT_POINT_COUNT,
@@ -16,14 +20,13 @@ const COORDINATE_DECIMAL_COUNT = 6;
 
 export const MAX_CHECKPOINT_SPACING_M = 10;
 
+// A segment's coordinates are rounded to this.
+const POINT_TOLERANCE_DEGREES = 1e-6;
+
 const roundCoordinate = degrees => Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
 
 /** The length in whole metres of a line of `[lat, lon]` positions. */
-export function computeLengthM(positions) {
-  const addEdge = (sumM, position, index) =>
-    sumM + computeDistanceM(...positions[index], ...position);
-  return Math.round(positions.slice(1).reduce(addEdge, 0));
-}
+export const computeLengthM = positions => Math.round(listDistancesM(positions).at(-1));
 
 // Douglas-Peucker alone would drop a stretch that doubles back along the same line, so each leg
 // between two turnarounds is simplified separately.
@@ -102,4 +105,34 @@ export function findGeometryError(positions) {
   if (lengthM < MIN_SEGMENT_LENGTH_M || !positions.some(isFarFromStart)) return 'segment_too_short';
   if (lengthM > MAX_SEGMENT_LENGTH_M) return 'segment_too_long';
   return countRepeats(positions) > MAX_SEGMENT_REPEAT_COUNT ? 'segment_too_many_laps' : null;
+}
+
+/** The points of the segment that `series` follows in a time range, without GPS jumps. */
+export function extractSegmentPoints(series, sport, { startS, endS }) {
+  const { lat, lon } = series;
+  const t = toMonotonicTimes(series.t);
+  const positionIndexes = [...t.keys()].filter(index => !Number.isNaN(lat[index]));
+  const [startIndex, endIndex] = [startS, endS].map(timeS =>
+    minBy(positionIndexes, index => Math.abs(t[index] - timeS)),
+  );
+  const indexes = [startIndex];
+  for (let index = startIndex + 1; index <= endIndex; index++) {
+    const lastIndex = indexes.at(-1);
+    // The distance to a point without a position is NaN, which is no possible move.
+    const distanceM = computeDistanceM(lat[lastIndex], lon[lastIndex], lat[index], lon[index]);
+    const durationS = t[index] - t[lastIndex];
+    if (isPossibleMove(distanceM, durationS, IMPOSSIBLE_SPEED_MPS[sport])) indexes.push(index);
+  }
+  return simplifyPositions(indexes.map(index => [lat[index], lon[index]]));
+}
+
+/** Whether each of a segment's `points` is a position of `series`, in order. */
+export function isExtractedFrom({ lat, lon }, points) {
+  const isSame = (a, b) => Math.abs(a - b) <= POINT_TOLERANCE_DEGREES;
+  let matchCount = 0;
+  for (let index = 0; index < lat.length && matchCount < points.length; index++) {
+    const point = points[matchCount];
+    if (isSame(lat[index], point[0]) && isSame(lon[index], point[1])) matchCount++;
+  }
+  return matchCount === points.length;
 }

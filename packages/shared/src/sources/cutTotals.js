@@ -4,7 +4,7 @@
 import { memoize } from 'es-toolkit/function';
 import { clamp, sumBy } from 'es-toolkit/math';
 import { mapValues } from 'es-toolkit/object';
-import { createInterpolator, findLastIndexUpTo } from '../calc/createInterpolator.js';
+import { createInterpolator, findLastIndexUpTo } from '../calc/interpolation.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { toMonotonicTimes } from '../track/monotonicTimes.js';
 import { getOverlapMs, subtractIntervals, sumLengthsMs, toInterval, toRange } from './intervals.js';

@@ -35,3 +35,5 @@ export const toRange = (startTimeMs, { startMs, endMs }) => ({
   startS: (startMs - startTimeMs) / 1000,
   endS: (endMs - startTimeMs) / 1000,
 });
+
+export const getEndTimeMs = ({ startTimeMs, elapsedS }) => startTimeMs + 1000 * elapsedS;

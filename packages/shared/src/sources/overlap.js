@@ -1,7 +1,7 @@
 // A `workout` is an activity or a source: `{source, sport, isSportGuessed, startTimeMs, elapsedS,
 // pauses}`. Overlap is measured on timer time, so a pause overlaps nothing.
 import { isFootSport } from '../constants/sports.js';
-import { subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
+import { getEndTimeMs, subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
 
 export const MIN_OVERLAP_FRACTION = 0.8;
 
@@ -12,7 +12,7 @@ export const MIN_OVERLAP_MS = 60_000;
 function getCommonTimeMs(...workouts) {
   const period = {
     startMs: Math.max(...workouts.map(({ startTimeMs }) => startTimeMs)),
-    endMs: Math.min(...workouts.map(({ startTimeMs, elapsedS }) => startTimeMs + elapsedS * 1000)),
+    endMs: Math.min(...workouts.map(getEndTimeMs)),
   };
   const pauses = workouts.flatMap(({ startTimeMs, pauses: ranges }) =>
     period.endMs > period.startMs ? ranges.map(range => toInterval(startTimeMs, range)) : [],

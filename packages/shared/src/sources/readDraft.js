@@ -6,7 +6,7 @@ import { pickSportFields } from '../constants/sports.js';
 import { hashTexts } from '../formats/createContentHasher.js';
 import { getValue, getVersionTimeMs, writeFields } from '../records/fields.js';
 import { buildSeekIndexes } from '../segments/seekIndex.js';
-import { getCoveredTimeS } from '../track/averageColumn.js';
+import { getCoveredTimeS } from '../track/averages.js';
 import { normalizeSeries } from '../track/normalizeSeries.js';
 import { encodeChunks } from '../track/trackCodec.js';
 import { buildCorrectionValues } from './activityEdits.js';

@@ -1,6 +1,6 @@
 import { AscentAccumulator } from './AscentAccumulator.js';
+import { SensorAccumulator } from './averages.js';
 import { MovingTimeAccumulator } from './MovingTimeAccumulator.js';
-import { SensorAccumulator } from './SensorAccumulator.js';
 
 /** A point in which every value that the accumulator reads is missing. */
 export function createEmptyPoint() {

@@ -1,8 +1,7 @@
 import { buildSeries } from '@lapwing/test/support/buildDraft.js';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computeBests } from './bests.js';
-import { findExtremeIncrease } from './cumulativeWindow.js';
+import { computeBests, findExtremeIncrease } from './bests.js';
 import { normalizeSeries } from './normalizeSeries.js';
 
 const computeSeriesBests = series =>

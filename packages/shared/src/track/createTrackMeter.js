@@ -1,9 +1,9 @@
-import { createInterpolator } from '../calc/createInterpolator.js';
+import { createInterpolator } from '../calc/interpolation.js';
 import { MAX_SAMPLE_INTERVAL_S } from '../constants/training.js';
 import { defineSteps, visitInSteps } from '../steps.js';
+import { SensorAccumulator } from './averages.js';
 import { MovingTimeAccumulator } from './MovingTimeAccumulator.js';
 import { forEachUnbrokenRange, listFlaggedIndexes } from './pauses.js';
-import { SensorAccumulator } from './SensorAccumulator.js';
 
 function integrateSpeeds({ t, speedMps }, breakFlags) {
   let distanceM = 0;

@@ -11,12 +11,12 @@ import { findImpossibleRanges } from './impossibleRanges.js';
 import { removeLifts } from './lifts.js';
 import { toMonotonicTimes } from './monotonicTimes.js';
 import { measureTrackedParts } from './signalGaps.js';
-import { clearStalledSpeeds, extendStalledDistances, hasTravelled } from './stalledSeries.js';
+import { clearStalledSpeeds, extendStalledDistances, hasDisplacement } from './stalledSeries.js';
 
 /** In water, and indoors without a simulated course, a change of elevation is the sensor's drift. */
 function hasTerrain({ t, lat, lon }, draft) {
   if (draft.sport === 'swim') return false;
-  return !draft.isIndoor || isVirtualSport(draft) || hasTravelled({ lat, lon }, 0, t.length);
+  return !draft.isIndoor || isVirtualSport(draft) || hasDisplacement({ lat, lon }, 0, t.length);
 }
 
 /**

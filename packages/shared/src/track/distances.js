@@ -1,6 +1,10 @@
+import { computeDistanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../calc/geo.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { IMPOSSIBLE_SPEED_MPS } from '../constants/sports.js';
-import { computePositionSteps } from './positionSteps.js';
+
+// Within this change of latitude, one cosine serves every step to about one part in 100,000.
+const MAX_LATITUDE_CHANGE_DEGREES = 0.0005;
+const MAX_PLANAR_STEP_M = 100;
 
 const { scale: DISTANCE_SCALE } = SERIES_DEFINITIONS.distM;
 // An odometer that falls by more than this was reset; a smaller fall is jitter.
@@ -13,6 +17,46 @@ const MAX_DELAY_RATIO = 2;
 const MIN_LENGTH_DURATION_S = 10;
 
 export const roundDistanceM = distanceM => Math.round(distanceM * DISTANCE_SCALE) / DISTANCE_SCALE;
+
+/**
+ * The distance to each position from the previous one: 0 for the first, and NaN for a point without
+ * one. Short steps are computed inline, which is several times faster without a JIT.
+ */
+export function computePositionSteps({ lat, lon }) {
+  const { sqrt } = Math;
+  const stepsM = new Float64Array(lat.length);
+  const firstIndex = lat.findIndex(Number.isFinite);
+  const metresPerDegree = METRES_PER_DEGREE;
+  const maxPlanarStepM = MAX_PLANAR_STEP_M;
+  let previousLat = lat[firstIndex];
+  let previousLon = lon[firstIndex];
+  let minLat = Infinity;
+  let maxLat = -Infinity;
+  let lonScale = 1;
+  for (let index = 0, { length } = lat; index < length; index++) {
+    const pointLat = lat[index];
+    if (!(pointLat >= minLat && pointLat <= maxLat)) {
+      if (pointLat !== pointLat) {
+        stepsM[index] = NaN;
+        continue;
+      }
+      minLat = pointLat - MAX_LATITUDE_CHANGE_DEGREES;
+      maxLat = pointLat + MAX_LATITUDE_CHANGE_DEGREES;
+      lonScale = Math.cos(pointLat * RADIANS_PER_DEGREE);
+    }
+    const pointLon = lon[index];
+    const north = pointLat - previousLat;
+    const east = (pointLon - previousLon) * lonScale;
+    const stepM = sqrt(north * north + east * east) * metresPerDegree;
+    stepsM[index] =
+      stepM < maxPlanarStepM
+        ? stepM
+        : computeDistanceM(previousLat, previousLon, pointLat, pointLon);
+    previousLat = pointLat;
+    previousLon = pointLon;
+  }
+  return stepsM;
+}
 
 /** The end of the zeros from `index` if the odometer then goes on from `odometerM`, else `index`. */
 function findDropoutEndIndex(distM, index, odometerM) {

@@ -1,4 +1,4 @@
-import { createInterpolator } from '../calc/createInterpolator.js';
+import { createInterpolator } from '../calc/interpolation.js';
 import { defineSteps } from '../steps.js';
 import { AscentAccumulator } from './AscentAccumulator.js';
 import { BIN_DURATION_S, chooseElevationFilter } from './elevationFilter.js';

@@ -6,7 +6,7 @@ import {
   listLimitDistancesM,
 } from '../calc/humanLimits.js';
 import { defineSteps } from '../steps.js';
-import { getMaxUsualIntervalS } from './usualInterval.js';
+import { getMaxUsualIntervalS } from './signalGaps.js';
 
 const CHECKPOINTS_PER_WINDOW = 4;
 // A vehicle waits at lights and crawls in traffic between its impossible stretches.

@@ -55,3 +55,10 @@ export function forEachUnbrokenRange(breakFlags, startIndex, endIndex, visitRang
     index = nextIndex;
   }
 }
+
+/** The time since the start, `pauses` included, at which the timer reached `durationS`. */
+export const findElapsedS = (pauses, durationS) =>
+  pauses.reduce(
+    (timeS, { startS, endS }) => (startS < timeS ? timeS + endS - startS : timeS),
+    durationS,
+  );

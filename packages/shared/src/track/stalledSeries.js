@@ -10,7 +10,7 @@ const MIN_STALLED_POINT_COUNT = 10;
 const ODOMETER_TOLERANCE = 1.02;
 
 /** Whether the points from `startIndex` to before `endIndex` leave the first one's surroundings. */
-export function hasTravelled({ lat, lon, distM }, startIndex, endIndex) {
+export function hasDisplacement({ lat, lon, distM }, startIndex, endIndex) {
   if (endIndex - startIndex < MIN_STALLED_POINT_COUNT) return false;
   const readings = lat ?? distM;
   let originIndex = -1;
@@ -42,7 +42,7 @@ export function extendStalledDistances(series, breakFlags, { sport, deviceDistan
   const startIndex = findLastAdvanceIndex(distM);
   const startM = distM[startIndex];
   if (deviceDistanceM > 0 && deviceDistanceM <= ODOMETER_TOLERANCE * startM) return;
-  if (!hasTravelled(series, startIndex, t.length)) return;
+  if (!hasDisplacement(series, startIndex, t.length)) return;
   const tail = mapSeries({ t, lat, lon }, column => column.subarray(startIndex));
   const distancesM = computeDistances(tail, breakFlags.subarray(startIndex), sport);
   series.distM = distM.map((distanceM, index) =>
@@ -58,7 +58,7 @@ export function clearStalledSpeeds(series) {
   for (let startIndex = speedMps.indexOf(0); startIndex >= 0;) {
     let endIndex = startIndex;
     while (endIndex < speedMps.length && !speedMps[endIndex]) endIndex++;
-    if (hasTravelled(series, startIndex, endIndex)) {
+    if (hasDisplacement(series, startIndex, endIndex)) {
       if (clearedCount === 0) series.speedMps = speedMps.slice();
       series.speedMps.fill(NaN, startIndex, endIndex);
       clearedCount += endIndex - startIndex;

@@ -1,4 +1,4 @@
-import { createInterpolator } from '@lapwing/shared/calc/createInterpolator.js';
+import { createInterpolator } from '@lapwing/shared/calc/interpolation.js';
 import { moveBound } from '@lapwing/shared/chart/rangeSelection.js';
 import { sumPausedTimeS } from '@lapwing/shared/track/pauses.js';
 import { useMemo } from 'react';

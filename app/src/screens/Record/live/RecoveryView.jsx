@@ -1,4 +1,4 @@
-import { findElapsedS } from '@lapwing/shared/recording/createStopwatch.js';
+import { findElapsedS } from '@lapwing/shared/track/pauses.js';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';

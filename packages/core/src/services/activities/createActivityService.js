@@ -1,7 +1,10 @@
 import { getDistanceScale, scaleSeriesDistance } from '@lapwing/shared/activity/corrections.js';
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
-import { assertPossibleSpeed, assertStartNotFuture } from '@lapwing/shared/activity/editChecks.js';
-import { resolveStartChange } from '@lapwing/shared/activity/resolveStartChange.js';
+import {
+  assertPossibleSpeed,
+  assertStartNotFuture,
+  resolveStartChange,
+} from '@lapwing/shared/activity/editRules.js';
 import { buildTrackOverview } from '@lapwing/shared/chart/trackOverview.js';
 import {
   activityUpdateSchema,

@@ -4,14 +4,14 @@ import {
   scaleSeriesDistance,
 } from '@lapwing/shared/activity/corrections.js';
 import { computeSplits } from '@lapwing/shared/activity/splits.js';
+import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
+import { buildTrackOverview, isMetricSeries } from '@lapwing/shared/chart/trackOverview.js';
 import { timeRangeSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { findPointIndexes } from '@lapwing/shared/sources/cutTotals.js';
 import { ALL_TIME, subtractIntervals } from '@lapwing/shared/sources/intervals.js';
 import { toOpenInterval } from '@lapwing/shared/sources/repairs.js';
-import { averageColumn } from '@lapwing/shared/track/averageColumn.js';
-import { computeExtent } from '@lapwing/shared/chart/computeExtent.js';
-import { buildTrackOverview, isMetricSeries } from '@lapwing/shared/chart/trackOverview.js';
+import { averageColumn } from '@lapwing/shared/track/averages.js';
 import { mapSeries, toSerializableSeries } from '@lapwing/shared/track/mapSeries.js';
 import { toMonotonicTimes } from '@lapwing/shared/track/monotonicTimes.js';
 import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';

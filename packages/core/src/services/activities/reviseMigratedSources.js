@@ -1,7 +1,7 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { isVirtualSport } from '@lapwing/shared/constants/sports.js';
 import { getValue, writeAutomaticFields } from '@lapwing/shared/records/fields.js';
-import { isExtractedFrom } from '@lapwing/shared/segments/extractSegmentPoints.js';
+import { isExtractedFrom } from '@lapwing/shared/segments/segmentGeometry.js';
 import { EMPTY_TRACK } from '@lapwing/shared/sources/measureActivity.js';
 import { reviseDraft } from '@lapwing/shared/sources/migratedSources.js';
 import { readDraft, toIdentity } from '@lapwing/shared/sources/readDraft.js';

@@ -1,8 +1,5 @@
 import { listIds } from '@lapwing/shared/collections.js';
-import {
-  isForecastRearmed,
-  planScheduledNotices,
-} from '@lapwing/shared/equipment/scheduledNotices.js';
+import { isForecastRearmed, planScheduledNotices } from '@lapwing/shared/equipment/wearNotices.js';
 import { difference, union } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { readLocalValue, writeLocalValue } from '../../repositories/localState.js';

@@ -1,4 +1,4 @@
-import { assertStartNotFuture } from '@lapwing/shared/activity/editChecks.js';
+import { assertStartNotFuture } from '@lapwing/shared/activity/editRules.js';
 import { changeTags } from '@lapwing/shared/activity/tags.js';
 import { MAX_TAG_COUNT } from '@lapwing/shared/constants/limits.js';
 import { isPoolSwim } from '@lapwing/shared/constants/sports.js';

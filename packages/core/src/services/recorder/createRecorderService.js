@@ -1,6 +1,5 @@
 import { assertCount } from '@lapwing/shared/formats/fileLimits.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { findElapsedS } from '@lapwing/shared/recording/createStopwatch.js';
 import { buildReturnGeometry } from '@lapwing/shared/routes/routeGeometry.js';
 import { routePlanSchema } from '@lapwing/shared/routes/routeSchemas.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
@@ -11,6 +10,7 @@ import {
   recordingOptionsSchema,
   recordingSetupSchema,
 } from '@lapwing/shared/schemas/recording.js';
+import { findElapsedS } from '@lapwing/shared/track/pauses.js';
 import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit/predicate';
 import { z } from 'zod';

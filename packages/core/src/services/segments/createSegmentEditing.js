@@ -2,9 +2,12 @@ import { isVirtualSport } from '@lapwing/shared/constants/sports.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
-import { extractSegmentPoints } from '@lapwing/shared/segments/extractSegmentPoints.js';
 import { toPositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
-import { computeLengthM, findGeometryError } from '@lapwing/shared/segments/segmentGeometry.js';
+import {
+  computeLengthM,
+  extractSegmentPoints,
+  findGeometryError,
+} from '@lapwing/shared/segments/segmentGeometry.js';
 import { newSegmentSchema, segmentChangesSchema } from '@lapwing/shared/segments/segmentSchemas.js';
 import { v4 as createUuid } from 'uuid';
 import { segmentTable } from '../../repositories/segments/segmentTable.js';

@@ -2,7 +2,7 @@
 // UTC offset, more distances, and exercises that the first lacks.
 import { sortBy } from 'es-toolkit/array';
 import { z } from 'zod';
-import { METRES_PER_KILOMETRE, METRES_PER_MILE } from '../../calc/units.js';
+import { METRES_PER_KILOMETRE, METRES_PER_MILE, METRES_PER_YARD } from '../../calc/units.js';
 import { appendToGroup } from '../../collections.js';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../../constants/time.js';
 import { findSportByName } from '../../formats/sportNames.js';
@@ -44,7 +44,7 @@ const DISTANCE_UNITS = [
   [/kilom|^km$/i, METRES_PER_KILOMETRE],
   [/mile|^mi$/i, METRES_PER_MILE],
   [/^met(er|re)/i, 1],
-  [/^yard/i, 0.9144],
+  [/^yard/i, METRES_PER_YARD],
 ];
 const METRES_BY_TABLE_UNIT = { ...METRES_BY_UNIT, '': METRES_BY_UNIT.mm };
 

@@ -1,6 +1,6 @@
-import { toLocalDate } from '../../calc/localTime.js';
+import { toDate } from '../../analysis/dateSeries.js';
 import { selectLargestGroup } from '../../collections.js';
-import { MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../constants/time.js';
+import { SECONDS_PER_HOUR } from '../../constants/time.js';
 import { readCsvTable, requireColumns } from '../csvTable.js';
 import { readJsonItems } from '../entryJson.js';
 import { readHead } from '../entryText.js';
@@ -20,9 +20,7 @@ function findLogTimeMs(text) {
 const isInPeriod = (timeMs, { startMs, endMs }) => timeMs >= startMs && timeMs <= endMs;
 
 const listDayEntries = (entriesByDate, period) =>
-  listDayNumbers(period).flatMap(
-    day => entriesByDate.get(toLocalDate(day * MILLISECONDS_PER_DAY, 0)) ?? [],
-  );
+  listDayNumbers(period).flatMap(day => entriesByDate.get(toDate(day)) ?? []);
 
 /** A table for each UTC day. `columns` has `[seriesName, columnName, factorsByUnit]`. */
 const defineTableType = (pattern, requiredNames, columns) => ({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { getPositionOffsetS } from '../../calc/timeZone.js';
 import { SECONDS_PER_MINUTE } from '../../constants/time.js';
 import { linkLegs } from '../../list/multisport.js';
-import { normalizePauses, sumPausedTimeS } from '../../track/pauses.js';
+import { findElapsedS, normalizePauses, sumPausedTimeS } from '../../track/pauses.js';
 import { parseDateText } from '../dateText.js';
 import { readJson } from '../entryJson.js';
 import { createMissingValueError } from '../rowErrors.js';
@@ -48,11 +48,7 @@ function createExerciseClock(exercise, startText) {
       endS: getTimeS(pause.endTime),
     })),
   );
-  const addPauses = timerS =>
-    pauses.reduce(
-      (timeS, { startS, endS }) => (timeS > startS ? timeS + endS - startS : timeS),
-      timerS,
-    );
+  const addPauses = timerS => findElapsedS(pauses, timerS);
   const thresholdS = toTotals(exercise).durationS + sumPausedTimeS(pauses, 0, Infinity) / 2;
   return {
     startTimeS,

@@ -1,8 +1,8 @@
 // A pool swim's `length` messages say when each length was swum. Its `record` messages do not: they
 // report a length at the wall or later, and some devices write several with one timestamp.
 import { sumBy } from 'es-toolkit/math';
-import { createInterpolator } from '../../calc/createInterpolator.js';
-import { SWIM_STROKES } from '../../constants/swimStrokes.js';
+import { createInterpolator } from '../../calc/interpolation.js';
+import { SWIM_STROKES } from '../../constants/sports.js';
 
 const ACTIVE_LENGTH_TYPE = 1;
 // By FIT's swim_stroke, which ends with two further kinds of medley.

@@ -1,11 +1,15 @@
 import { sumBy } from 'es-toolkit/math';
 import { SECONDS_PER_DAY } from '../../constants/time.js';
 import { findSportByName } from '../sportNames.js';
-import { accumulateStepDistances } from './stepDistances.js';
 import { alignLapTimes, repairLapTotals, shiftFirstLap } from './tcxLaps.js';
 
 const MIN_AVERAGE_COVERAGE = 0.9;
 const MAX_TITLE_NOTES_LENGTH = 60;
+
+// A cumulative distance drops at most once a lap, where some devices reset it.
+const MAX_DROP_RATIO = 0.9;
+const MIN_DROP_FRACTION = 0.2;
+const MIN_DROP_COUNT = 5;
 
 const sumLaps = (laps, getValue) => sumBy(laps, lap => getValue(lap) || 0);
 
@@ -35,6 +39,18 @@ function combineLapTotals(laps, series) {
     maxHr: getMaximum('maxHr', 'hr'),
     maxPowerW: getMaximum('maxPowerW', 'powerW'),
   };
+}
+
+/** Makes `distM` cumulative, in place, if each value is the distance since the previous point. */
+function accumulateStepDistances({ distM = [] }, lapCount) {
+  let dropCount = 0;
+  for (let index = 1; index < distM.length; index++) {
+    if (distM[index] > 0 && distM[index] < MAX_DROP_RATIO * distM[index - 1]) dropCount++;
+  }
+  if (dropCount - lapCount < Math.max(MIN_DROP_COUNT, MIN_DROP_FRACTION * distM.length)) return;
+  for (let index = 1; index < distM.length; index++) {
+    distM[index] = (distM[index] || 0) + (distM[index - 1] || 0);
+  }
 }
 
 /** Returns the draft of one `Activity` element, or null when it has no time or no content. */

@@ -1,7 +1,6 @@
-import { computeSeparationM } from '../../calc/geo.js';
+import { computeSeparationM, isValidPosition } from '../../calc/geo.js';
 import { createAltitudeFilter } from './createAltitudeFilter.js';
 import { createJumpDetector } from './createJumpDetector.js';
-import { createMotionDetector } from './createMotionDetector.js';
 import { createMovingAverage } from './createMovingAverage.js';
 import { createOdometer } from './createOdometer.js';
 import { SPORT_PROFILES } from './sportProfiles.js';
@@ -12,8 +11,38 @@ const DRIFT_RADIUS_PER_ACCURACY = 4;
 // Speed is averaged over the fixes that cover this distance at the sport's slowest usual pace.
 const SPEED_WINDOW_M = 14;
 
-const isValidPosition = ({ lat, lon }) =>
-  Math.abs(lat ?? NaN) <= 90 && Math.abs(lon ?? NaN) <= 180 && (lat !== 0 || lon !== 0);
+const MAX_PENDING_S = 20;
+
+/**
+ * Labels each sample as moving or stationary with a cumulative-sum test. `evidence` is positive for
+ * movement, and a sum of 1 against the current state changes it. Samples are held back while the sum
+ * is undecided, so a change applies from where it began. `onSample(sample, isMoving)` gets them in order.
+ */
+function createMotionDetector(onSample) {
+  let isMoving = false;
+  let contraryEvidence = 0;
+  let pendingSamples = [];
+
+  function releaseSamples(shouldChangeState) {
+    if (shouldChangeState) isMoving = !isMoving;
+    const samples = pendingSamples;
+    pendingSamples = [];
+    contraryEvidence = 0;
+    for (const sample of samples) onSample(sample, isMoving);
+  }
+
+  const flush = () => releaseSamples(contraryEvidence > 0.5);
+
+  return {
+    flush,
+    addSample(sample, evidence) {
+      pendingSamples.push(sample);
+      contraryEvidence += isMoving ? -evidence : evidence;
+      const isDecided = contraryEvidence <= 0 || contraryEvidence >= 1;
+      if (isDecided || sample.t - pendingSamples[0].t >= MAX_PENDING_S) flush();
+    },
+  };
+}
 
 /**
  * Turns fixes `{t, lat, lon, accuracyM, altitudeM, altitudeAccuracyM, speedMps}`, with `t` in

@@ -1,7 +1,5 @@
 import { computeSeparationM } from '../../calc/geo.js';
 import { createPathSmoother } from './createPathSmoother.js';
-import { createScatterDetector } from './createScatterDetector.js';
-import { createSpeedCalibrator } from './createSpeedCalibrator.js';
 import { MIN_GAP_S } from './gpsQuality.js';
 
 // The distance gained on, or lost to, the stop speed that proves a start or a stop.
@@ -10,6 +8,67 @@ const STOP_SPEED_PER_NOISE = 1.6;
 const DECISIVE_DISTANCE_PER_NOISE = 1.5;
 // Weak enough that the few seconds around a U-turn do not prove a stop.
 const SCATTER_EVIDENCE = -0.15;
+
+const SCATTER_WINDOW_S = 12;
+const MAX_SCATTER_STRAIGHTNESS = 0.2;
+
+const CALIBRATION_WINDOW_S = 1200;
+const SHORTER_TOLERANCE = 0.025;
+const LONGER_TOLERANCE = 0.02;
+const TOLERANCE_PER_NOISE = 0.1;
+
+/**
+ * Returns `isScattering(fix)`: true while recent fixes scatter with little net displacement. This
+ * holds within seconds when noise sets in, as under a roof, long before the noise estimate follows.
+ */
+function createScatterDetector({ stopSpeedMps }) {
+  const samples = [];
+  return function isScattering(fix) {
+    const { t, lat, lon } = fix;
+    const last = samples.at(-1);
+    const pathM = last ? last.pathM + computeSeparationM(last, fix) : 0;
+    samples.push({ t, lat, lon, pathM });
+    while (t - samples[0].t > SCATTER_WINDOW_S) samples.shift();
+    const [first] = samples;
+    const limitM = Math.min(
+      stopSpeedMps * (t - first.t),
+      MAX_SCATTER_STRAIGHTNESS * (pathM - first.pathM),
+    );
+    return computeSeparationM(first, fix) < limitM;
+  };
+}
+
+/**
+ * A receiver measures speed from the Doppler shift, which position noise does not affect, but some
+ * phones report it consistently low or high. Returns `calibrateStepM(step)`, which scales the step measured
+ * from speed only as far as needed to keep its long-term sum between the lengths of the smoothed
+ * path, which cuts corners, and of the raw path, which noise lengthens.
+ */
+function createSpeedCalibrator() {
+  let speedSumM = 0;
+  let pathSumM = 0;
+  let rawSumM = 0;
+  let noiseSumM = 0;
+
+  return function calibrateStepM({
+    speedStepM,
+    pathStepM,
+    rawStepM,
+    stepNoiseM,
+    intervalS,
+    accuracyM,
+  }) {
+    const decay = CALIBRATION_WINDOW_S / (CALIBRATION_WINDOW_S + intervalS);
+    speedSumM = decay * speedSumM + speedStepM;
+    pathSumM = decay * pathSumM + pathStepM;
+    rawSumM = decay * rawSumM + rawStepM;
+    noiseSumM = decay * noiseSumM + stepNoiseM;
+    const marginM = 2 * accuracyM + TOLERANCE_PER_NOISE * noiseSumM;
+    const minSumM = pathSumM * (1 - SHORTER_TOLERANCE) - marginM;
+    const maxSumM = rawSumM * (1 + LONGER_TOLERANCE) + marginM;
+    return (speedStepM * Math.max(minSumM, Math.min(maxSumM, speedSumM))) / speedSumM;
+  };
+}
 
 /**
  * Measures the step to each fix: from reported speed where there is one, otherwise along the smoothed

@@ -74,35 +74,35 @@ export function createRangeMonitor(metric, onOffTarget) {
   let lastDistanceM = 0;
   let value = null;
   let verdict = null;
-  let isProven = false;
+  let isSignificant = false;
   // The samples since the effort last changed, up to `windowS` of them.
-  let test;
+  let sampleWindow;
 
-  function restartTest(timeS) {
-    test = { settledTimeS: timeS + profile.settlingS, samples: [], sum: 0, wasFull: false };
+  function restartWindow(timeS) {
+    sampleWindow = { settledTimeS: timeS + profile.settlingS, samples: [], sum: 0, wasFull: false };
   }
 
   function resetVerdict(timeS) {
     verdict = null;
-    isProven = false;
-    restartTest(timeS);
+    isSignificant = false;
+    restartWindow(timeS);
   }
 
   function addToWindow(sample, timeS) {
-    test.samples.push({ sample, timeS });
-    test.sum += sample;
-    while (timeS - test.samples[0].timeS >= profile.windowS)
-      test.sum -= test.samples.shift().sample;
-    return test.sum / test.samples.length;
+    sampleWindow.samples.push({ sample, timeS });
+    sampleWindow.sum += sample;
+    while (timeS - sampleWindow.samples[0].timeS >= profile.windowS)
+      sampleWindow.sum -= sampleWindow.samples.shift().sample;
+    return sampleWindow.sum / sampleWindow.samples.length;
   }
 
   function isDecisive(noise, timeS) {
-    const spanS = timeS - test.settledTimeS + 1;
-    const isFirstWindow = !test.wasFull && spanS >= profile.windowS;
-    test.wasFull ||= isFirstWindow;
+    const spanS = timeS - sampleWindow.settledTimeS + 1;
+    const isFirstWindow = !sampleWindow.wasFull && spanS >= profile.windowS;
+    sampleWindow.wasFull ||= isFirstWindow;
     if (verdict === 'onTarget' || spanS < MIN_SPAN_S) return false;
     const score = isFirstWindow ? FIRST_WINDOW_DECISIVE_SCORE : DECISIVE_SCORE;
-    const standardError = noise / Math.sqrt(Math.min(test.samples.length, profile.windowS));
+    const standardError = noise / Math.sqrt(Math.min(sampleWindow.samples.length, profile.windowS));
     const excess = Math.max(range.min - value, value - range.max);
     return (
       excess + (range.max - range.min) / 2 > score * standardError &&
@@ -114,23 +114,23 @@ export function createRangeMonitor(metric, onOffTarget) {
     if (timeS - lastTimeS >= MIN_GAP_S) resetVerdict(timeS);
     lastTimeS = timeS;
     const noise = measureNoise(sample);
-    if (timeS < test.settledTimeS) {
-      if (!isProven) [value, verdict] = [sample, null];
+    if (timeS < sampleWindow.settledTimeS) {
+      if (!isSignificant) [value, verdict] = [sample, null];
       return;
     }
     value = addToWindow(sample, timeS);
     if (!range) return;
-    isProven &&= classifyValue(range, value) === verdict;
+    isSignificant &&= classifyValue(range, value) === verdict;
     verdict = classifyValue(range, value);
     if (!isDecisive(noise, timeS)) return;
-    isProven = true;
+    isSignificant = true;
     if (!admitCue(verdict, timeS)) return;
     onOffTarget({ metric, direction: verdict, value });
     // The athlete reacts to the cue, and the earlier samples would hide that.
-    restartTest(timeS);
+    restartWindow(timeS);
   }
 
-  restartTest(0);
+  restartWindow(0);
   return {
     /** `target` is resolved, or null for none. It applies from `timeS`. */
     setTarget(target, timeS) {
@@ -156,7 +156,7 @@ export function createRangeMonitor(metric, onOffTarget) {
     /** `state` is 'settling', 'onTarget', 'near', 'low' or 'high'; null without a value or bounds. */
     getReading(timeS) {
       if (timeS - lastTimeS >= MIN_GAP_S) return { value: null, state: null };
-      const isUncertain = verdict !== 'onTarget' && !isProven;
+      const isUncertain = verdict !== 'onTarget' && !isSignificant;
       const state = verdict && (isUncertain ? 'near' : verdict);
       return { value, state: range && (state ?? 'settling') };
     },

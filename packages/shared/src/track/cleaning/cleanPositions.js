@@ -1,7 +1,7 @@
 import { computeDistanceM, wrapLongitude } from '../../calc/geo.js';
 import { SERIES_DEFINITIONS } from '../../constants/series.js';
 import { isFootSport } from '../../constants/sports.js';
-import { computePositionSteps } from '../positionSteps.js';
+import { computePositionSteps } from '../distances.js';
 import { MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
 import { findPositionBursts } from './positionBursts.js';
 import { findPositionOutliers } from './positionOutliers.js';

@@ -1,5 +1,5 @@
 import { defineSteps } from '../../steps.js';
-import { computePositionSteps } from '../positionSteps.js';
+import { computePositionSteps } from '../distances.js';
 import { cleanPositions } from './cleanPositions.js';
 import { SAMPLE_PASSES } from './samplePasses.js';
 

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { createInterpolator } from '../../calc/createInterpolator.js';
+import { createInterpolator } from '../../calc/interpolation.js';
 import { replaceRangeDistances } from '../distances.js';
 import { JUMP_SPEED_RATIO, MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
 

@@ -69,3 +69,46 @@ export class AverageAccumulator {
     return this.coveredTimeS > 0 ? this.weightedSum / this.coveredTimeS : this.getMax();
   }
 }
+
+/** An AverageAccumulator that has received every value of `column`. */
+export function averageColumn(times, column) {
+  const accumulator = new AverageAccumulator();
+  accumulator.addSamples(times, column, 0, column.length);
+  return accumulator;
+}
+
+/** The time in seconds for which `series` has values of `seriesName`. */
+export function getCoveredTimeS(series, seriesName) {
+  return series[seriesName] ? averageColumn(series.t, series[seriesName]).coveredTimeS : 0;
+}
+
+/** The averages and maxima of heart rate, power and cadence. */
+export class SensorAccumulator {
+  hr = new AverageAccumulator({ minValue: 1 });
+  power = new AverageAccumulator({ minValue: 0 });
+  cadence = new AverageAccumulator({ minValue: 0, skipsZeros: true });
+
+  /** Adds the points from `startIndex` to before `endIndex`. */
+  addPoints({ t, hr, powerW, cadence }, startIndex, endIndex) {
+    if (hr) this.hr.addSamples(t, hr, startIndex, endIndex);
+    if (powerW) this.power.addSamples(t, powerW, startIndex, endIndex);
+    if (cadence) this.cadence.addSamples(t, cadence, startIndex, endIndex);
+  }
+
+  addBreak() {
+    for (const part of [this.hr, this.power, this.cadence]) part.addBreak();
+  }
+
+  /** Unrounded totals; null where the points had no data for one. */
+  getTotals() {
+    const { hr, power, cadence } = this;
+    return {
+      avgHr: hr.getMean(),
+      maxHr: hr.getMax(),
+      hrTimeS: hr.coveredTimeS,
+      avgPowerW: power.getMean(),
+      maxPowerW: power.getMax(),
+      avgCadence: cadence.getMean(),
+    };
+  }
+}

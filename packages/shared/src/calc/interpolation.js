@@ -1,15 +1,24 @@
 const NEARBY_COUNT = 16;
 
-/** The index of the last of `xs` that is at most `x`, or 0. */
-export function findLastIndexUpTo(xs, x) {
-  let low = 0;
-  let high = xs.length - 1;
+/** The index of the last of `xs` that is at most `x`, within `low`..`high`. */
+export function findLastIndexUpTo(xs, x, low = 0, high = xs.length - 1) {
   while (low < high) {
     const middle = (low + high + 1) >> 1;
     if (xs[middle] <= x) low = middle;
     else high = middle - 1;
   }
   return low;
+}
+
+/** As findLastIndexUpTo, but never the last index, so that an interval starts there. */
+export const findIntervalIndex = (xs, x, low) => findLastIndexUpTo(xs, x, low, xs.length - 2);
+
+/** The value at `x` of the line through the ascending `xs` and `ys`, constant beyond its ends. */
+export function interpolateValue(xs, ys, x) {
+  const index = findIntervalIndex(xs, x);
+  if (x <= xs[index]) return ys[index];
+  if (x >= xs[index + 1]) return ys[index + 1];
+  return ys[index] + ((ys[index + 1] - ys[index]) * (x - xs[index])) / (xs[index + 1] - xs[index]);
 }
 
 /**

@@ -1,9 +1,0 @@
-export const SWIM_STROKES = [
-  'freestyle',
-  'backstroke',
-  'breaststroke',
-  'butterfly',
-  'drill',
-  'mixed',
-  'medley',
-];
