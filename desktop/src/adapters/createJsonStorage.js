@@ -39,3 +39,8 @@ export async function createJsonStorage(filePath, onDamage) {
     },
   });
 }
+
+export async function createSecureStore(filePath, onDamage) {
+  const { getItem, setItem, removeItem } = await createJsonStorage(filePath, onDamage);
+  return { getSecret: getItem, setSecret: setItem, deleteSecret: removeItem };
+}

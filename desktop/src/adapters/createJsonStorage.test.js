@@ -1,14 +1,13 @@
-import { statSync } from 'node:fs';
-import { join } from 'node:path';
 import { describeContract } from '@lapwing/test/contracts/describeContract.js';
 import {
   keyValueStorageContract,
   secureStoreContract,
 } from '@lapwing/test/contracts/keyValueContracts.js';
 import { createTestDirectory } from '@lapwing/test/support/connectTestHost.js';
+import { statSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, it } from 'vitest';
-import { createJsonStorage } from './createJsonStorage.js';
-import { createSecureStore } from './createSecureStore.js';
+import { createJsonStorage, createSecureStore } from './createJsonStorage.js';
 
 const createFilePath = async () => join(await createTestDirectory(), 'values.json');
 

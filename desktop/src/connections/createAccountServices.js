@@ -1,14 +1,24 @@
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { z } from 'zod';
-import { createAuthorizer } from './engine/createAuthorizer.js';
+import { CONNECTORS } from './connectors/index.js';
+import { stravaConnector } from './connectors/strava.js';
+import { createStravaSegmentSource } from './connectors/stravaSegments.js';
+import { createAccount } from './engine/createAccount.js';
+import { buildRedirectUrl, createAuthorizer } from './engine/createAuthorizer.js';
 import { createConnection } from './engine/createConnection.js';
-import { buildRedirectUrl } from './engine/startCallbackServer.js';
 import { repeatWhileOpen } from './repeatWhileOpen.js';
 import { callbackSchema, CREDENTIAL_SCHEMAS, serviceIdSchema } from './schemas.js';
 
 const SCHEDULE_INTERVAL_MS = 20_000;
 
 const disconnectSchema = z.object({ deletesData: z.boolean().default(false) }).prefault({});
+
+/** The adapters that are built on `secureStore`, `clock` and `serviceGateway`. */
+export function createAccountAdapters(adapters) {
+  const serviceAccounts = CONNECTORS.map(connector => createAccount(adapters, connector));
+  const stravaAccount = serviceAccounts.find(({ connector }) => connector === stravaConnector);
+  return { serviceAccounts, segmentSource: createStravaSegmentSource(stravaAccount) };
+}
 
 /** Imports from the user's accounts at other services. No method resolves a key or a token. */
 export function createAccountServices({ adapters, runtime, stores }) {

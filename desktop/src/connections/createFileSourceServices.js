@@ -9,7 +9,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createSourceScanner } from './devices/createSourceScanner.js';
 import { detectDevice } from './devices/detectDevice.js';
-import { describeDirectory, isReadableDirectory } from './devices/watchedDirectories.js';
+import { describeDirectory, isReadableDirectory } from './devices/sourceDirectories.js';
 import { repeatWhileOpen } from './repeatWhileOpen.js';
 import { directorySchema } from './schemas.js';
 

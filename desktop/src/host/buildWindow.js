@@ -7,7 +7,13 @@ import { promisify } from 'node:util';
 const PROJECT_DIRECTORY = join(import.meta.dirname, '../../..');
 const OUTPUT_DIRECTORY = join(PROJECT_DIRECTORY, 'desktop/dist');
 const BUILD_SCRIPT_PATH = join(PROJECT_DIRECTORY, 'desktop/src/window/build.js');
-const SOURCE_DIRECTORIES = ['app/src', 'app/map/page', 'desktop/src', 'packages/shared/src'];
+const SOURCE_DIRECTORIES = [
+  'app/src',
+  'app/map/page',
+  'desktop/src',
+  'packages/core/src/runtime',
+  'packages/shared/src',
+];
 const SOURCE_FILES = ['package-lock.json', 'app/config.json', 'app/package.json'];
 
 function computeFingerprint() {

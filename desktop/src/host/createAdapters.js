@@ -2,12 +2,11 @@ import { join } from 'node:path';
 import { createClock } from '../adapters/createClock.js';
 import { createFileSystem } from '../adapters/createFileSystem.js';
 import { createHostLocale } from '../adapters/createHostLocale.js';
-import { createJsonStorage } from '../adapters/createJsonStorage.js';
+import { createJsonStorage, createSecureStore } from '../adapters/createJsonStorage.js';
 import { createMapAssets } from '../adapters/createMapAssets.js';
 import { createNetworkMonitor } from '../adapters/createNetworkMonitor.js';
 import { createPlaceLookup } from '../adapters/createPlaceLookup.js';
-import { createSecureStore } from '../adapters/createSecureStore.js';
-import { createAccountAdapters } from '../connections/createAccountAdapters.js';
+import { createAccountAdapters } from '../connections/createAccountServices.js';
 import { createSyncTransport } from '../sync/createSyncTransport.js';
 
 // A refused notice stays outstanding, and the next window shows it.

@@ -1,8 +1,9 @@
-import fs from 'node:fs/promises';
-import { join } from 'node:path';
 import { readSchemaVersion } from '@lapwing/core/db/migrate.js';
+import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
 import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { Mutex } from 'async-mutex';
+import fs from 'node:fs/promises';
+import { join } from 'node:path';
 import { createDatabase } from '../adapters/createDatabase.js';
 import { OWNER_ONLY_DIRECTORY_MODE } from '../adapters/fileModes.js';
 import { verifyDatabase } from './verifyDatabase.js';
@@ -35,8 +36,8 @@ async function hasRevision(path, revision) {
 }
 
 /**
- * The `databaseBackups` adapter. From `start` to `stop` it verifies the library each day, and writes a
- * backup if it is intact and has changed.
+ * The `databaseBackups` adapter. Between `startChecks` and `stopChecks` it verifies the library each
+ * day, and writes a backup if it is intact and has changed.
  */
 export function createDatabaseBackups({ libraryFile, clock, reportError }, directory) {
   const { database, isDamaged } = libraryFile;
@@ -78,7 +79,7 @@ export function createDatabaseBackups({ libraryFile, clock, reportError }, direc
   }
 
   async function writeDailyBackup() {
-    const [date] = new Date(clock.getTimeMs()).toISOString().split('T');
+    const date = toLocalDate(clock.getTimeMs(), 0);
     const isFirstCheck = date !== verifiedDate;
     if (isDamaged.getValue()) return keepLatestGoodBackup();
     const revision = await readRevision(database);
@@ -110,7 +111,7 @@ export function createDatabaseBackups({ libraryFile, clock, reportError }, direc
       await writeBackup(name, verifyCopy).catch(ignoreDamage);
     },
 
-    start() {
+    startChecks() {
       queueCheck();
       timer = setInterval(queueCheck, CHECK_INTERVAL_MS);
       isDamaged.subscribe(
@@ -118,7 +119,7 @@ export function createDatabaseBackups({ libraryFile, clock, reportError }, direc
       );
     },
 
-    async stop() {
+    async stopChecks() {
       clearInterval(timer);
       while (mutex.isLocked()) await mutex.waitForUnlock();
     },

@@ -1,21 +1,23 @@
-import { cp, rm } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
 import { createServices } from '@lapwing/core';
 import { createLibraryFile } from '@lapwing/core/db/createLibraryFile.js';
 import { SCHEMA_VERSION } from '@lapwing/core/db/migrate.js';
 import { createLifecycle } from '@lapwing/core/runtime/createLifecycle.js';
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
+import { cp, rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
 import { createDatabaseFiles } from '../adapters/createDatabaseFiles.js';
 import { startApiServer } from './api/startApiServer.js';
 import { createAdapters } from './createAdapters.js';
 import { createDatabaseBackups } from './databaseBackups.js';
 import { explainStartError } from './explainStartError.js';
+import { HOST_FEATURE_FACTORIES } from './hostFeatures.js';
 import { deleteLaunchFile, isWindowExpected, writeLaunchFile } from './launchFile.js';
 import { lockDataDirectory } from './lockDataDirectory.js';
-import { HOST_FEATURE_FACTORIES } from './services/index.js';
 import { verifyDatabase } from './verifyDatabase.js';
-import { watchIdleState } from './watchIdleState.js';
+
+// Longer than a reload takes.
+const CHECK_INTERVAL_MS = 5000;
 
 function createHostLibraryFile(dataDirectory) {
   const databasePath = join(dataDirectory, 'lapwing.db');
@@ -39,8 +41,8 @@ async function openLibrary(options, onStop) {
     { ...adapters, databaseBackups, reportUpgradeProgress: options.reportUpgradeProgress },
     [...HOST_FEATURE_FACTORIES, ...options.featureFactories],
   );
-  databaseBackups.start();
-  onStop(databaseBackups.stop);
+  databaseBackups.startChecks();
+  onStop(databaseBackups.stopChecks);
   onStop(services.close);
   return { services, fileSystem: adapters.fileSystem };
 }
@@ -51,6 +53,29 @@ async function copyWindowBuild({ dataDirectory, windowDirectory }, onStop) {
   onStop(() => rm(copyDirectory, { recursive: true, force: true }));
   await cp(windowDirectory, copyDirectory, { recursive: true });
   return copyDirectory;
+}
+
+/**
+ * Calls `onIdle` once the last window has closed and `isBusy()` resolves false. Returns a function
+ * that stops watching.
+ */
+function watchIdleState({ hasWindow, isBusy, onIdle, reportError }) {
+  let timer = null;
+
+  async function checkIdleState() {
+    if ((await isBusy()) || hasWindow.getValue()) return;
+    clearInterval(timer);
+    onIdle();
+  }
+
+  const unsubscribe = hasWindow.subscribe(isOpen => {
+    clearInterval(timer);
+    if (!isOpen) timer = setInterval(() => checkIdleState().catch(reportError), CHECK_INTERVAL_MS);
+  });
+  return () => {
+    unsubscribe();
+    clearInterval(timer);
+  };
 }
 
 async function startComponents(options, onStop) {

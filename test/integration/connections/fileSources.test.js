@@ -1,10 +1,10 @@
+import { importSourceFiles } from '@lapwing/desktop/connections/devices/createSourceScanner.js';
+import { listActivityFiles } from '@lapwing/desktop/connections/devices/sourceDirectories.js';
+import { buildGarminFiles } from '@lapwing/dev/features/connections/simulatedDevices.js';
 import { createReadStream, renameSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { importSourceFiles } from '@lapwing/desktop/connections/devices/importSourceFiles.js';
-import { listActivityFiles } from '@lapwing/desktop/connections/devices/listActivityFiles.js';
-import { buildGarminFiles } from '@lapwing/dev/features/connections/simulatedDevices.js';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildFit, buildGpx } from '../../support/activityFiles.js';
 import {

@@ -1,6 +1,6 @@
 import { createServices } from '@lapwing/core';
-import { createAccountAdapters } from '@lapwing/desktop/connections/createAccountAdapters.js';
-import { HOST_FEATURE_FACTORIES } from '@lapwing/desktop/host/services/index.js';
+import { createAccountAdapters } from '@lapwing/desktop/connections/createAccountServices.js';
+import { HOST_FEATURE_FACTORIES } from '@lapwing/desktop/host/hostFeatures.js';
 import { createDevelopmentServices } from '@lapwing/dev/demo/createDevelopmentServices.js';
 import { MOCK_KEY } from '@lapwing/dev/features/connections/createMockAccount.js';
 import { createSimulatedVolumes } from '@lapwing/dev/features/connections/simulatedDevices.js';

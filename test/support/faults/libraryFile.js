@@ -1,6 +1,6 @@
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
 import { createFileSystem } from '@lapwing/desktop/adapters/createFileSystem.js';
-import { createSecureStore } from '@lapwing/desktop/adapters/createSecureStore.js';
+import { createSecureStore } from '@lapwing/desktop/adapters/createJsonStorage.js';
 import { createSubscriberServices } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
 import { createFakeBaseAdapters } from '../../fakes/createFakeBaseAdapters.js';
 

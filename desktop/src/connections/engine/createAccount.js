@@ -38,7 +38,8 @@ export function createAccount(adapters, connector) {
   // A renewal is never aborted, since its reply can hold the only valid refresh token.
   async function readValidSecret(rejectedToken) {
     const secret = await readSecret();
-    if (!secret) throw new LapwingError('request_cancelled', `${connector.id} is disconnected`);
+    if (!secret)
+      throw new LapwingError('request_cancelled', `serviceId ${connector.id} is disconnected`);
     const { credentials, accessToken, refreshToken, expiresAtMs } = secret;
     const isExpired = (expiresAtMs ?? Infinity) < clock.getTimeMs() + EXPIRY_MARGIN_MS;
     if (!isExpired && !secret.isRevoked && accessToken !== rejectedToken) return secret;
@@ -93,7 +94,12 @@ export function createAccount(adapters, connector) {
     });
 
   function abortRequests() {
-    abortController.abort(new LapwingError('request_cancelled', 'The request was aborted'));
+    abortController.abort(
+      new LapwingError(
+        'request_cancelled',
+        `the requests to serviceId ${connector.id} were aborted`,
+      ),
+    );
     abortController = new AbortController();
   }
 

@@ -21,7 +21,7 @@ function computeRetryDelayMs({ checkIntervalMs = CHECK_INTERVAL_MS }, failureCou
   return Math.min(factor * checkIntervalMs, MILLISECONDS_PER_DAY);
 }
 
-/** A service's own reset time is believed for a day, or for the period of its longest quota. */
+/** A service's own reset time is trusted for a day, or for the period of its longest quota. */
 const getMaxWaitMs = ({ quotas = [] }) =>
   Math.max(MILLISECONDS_PER_DAY, ...quotas.map(({ periodMs }) => periodMs));
 
@@ -65,7 +65,7 @@ export function createConnection(dependencies, account) {
         failures.push({ kind, cause });
       });
     }
-    // Asking again soon can mend a list that failed, but not one that the user has not allowed.
+    // An early retry can help a list that failed, but not one that the user has not allowed.
     const [{ kind, cause } = {}] = failures;
     const isListBroken = kind === 'activities' && cause.code !== 'service_forbidden';
     if (isListBroken || failures.length === imports.length) throw cause;

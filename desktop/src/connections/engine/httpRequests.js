@@ -1,10 +1,12 @@
-// No error from this module has a cause, a header or a body, since those can hold credentials.
+import { readLocalValue, writeLocalValue } from '@lapwing/core/repositories/localState.js';
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { readRetryTimeMs } from '@lapwing/shared/readRetryTimeMs.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { Mutex } from 'async-mutex';
 import pRetry from 'p-retry';
-import { createRequestQuota } from './requestQuota.js';
+
+// No error from this module has a cause, a header or a body, since those can hold credentials.
 
 const TIMEOUT_MS = 60_000;
 const MAX_REPLY_MEGABYTES = 128;
@@ -79,6 +81,38 @@ async function fetchReply(url, { signal, ...options }) {
     const reason = timeoutSignal.aborted ? 'timeout' : (error.cause?.code ?? error.name);
     throw new LapwingError('service_unreachable', `request to ${url.host} failed: ${reason}`);
   }
+}
+
+/**
+ * Returns `reserveRequest()`, which counts a request against the connector's `quotas`, or rejects if
+ * it would exceed one. The count outlives a restart and a new sign-in, as the service's own does.
+ */
+function createRequestQuota({ database, clock }, { id, quotas = [] }) {
+  const key = `connection.${id}.requestTimes`;
+  const mutex = new Mutex();
+
+  async function reserveRequest() {
+    const nowMs = clock.getTimeMs();
+    // A time in the future is from before the clock was set back.
+    const timesMs = ((await readLocalValue(database, key)) ?? []).filter(timeMs => timeMs <= nowMs);
+    const retryAtMs = Math.max(
+      ...quotas.map(
+        ({ requestCount, periodMs }) => (timesMs.at(-requestCount) ?? -Infinity) + periodMs,
+      ),
+    );
+    if (retryAtMs > nowMs) {
+      const details = { retryAtMs };
+      throw new LapwingError(
+        'service_rate_limited',
+        `serviceId ${id} has no quota left until retryAtMs ${retryAtMs}`,
+        { details },
+      );
+    }
+    const keptCount = Math.max(...quotas.map(({ requestCount }) => requestCount));
+    await writeLocalValue(database, key, [...timesMs, nowMs].slice(-keptCount));
+  }
+
+  return async () => quotas.length > 0 && mutex.runExclusive(reserveRequest);
 }
 
 /**

@@ -1,12 +1,24 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { createAccessGuard } from './createAccessGuard.js';
 import { createHttpApp } from './createHttpApp.js';
 import { createRpcServer } from './createRpcServer.js';
 
 const LOOPBACK_HOST = '127.0.0.1';
 const TOKEN_BYTE_COUNT = 32;
+
+const hashText = text => createHash('sha256').update(text).digest();
+
+/** Decides which requests come from the window at `origin` that was given `token`. */
+function createAccessGuard(origin, token) {
+  const { host } = new URL(origin);
+  const tokenHash = hashText(token);
+  return {
+    /** `Host` reveals a rebound DNS name, and `Origin` a request from another page. */
+    isSameOrigin: ({ headers }) => headers.host === host && (headers.origin ?? origin) === origin,
+    isValidToken: (candidate = '') => timingSafeEqual(hashText(candidate), tokenHash),
+  };
+}
 
 /** Serves the window on a free loopback port. The fragment of `url` is this start's token. */
 export async function startApiServer(options) {

@@ -1,4 +1,4 @@
-import { createEventBus } from '@lapwing/core/runtime/createRuntime.js';
+import { createEventBus } from '@lapwing/core/runtime/createEventBus.js';
 import { createBirpc } from 'birpc';
 import { encodeArguments, RPC_OPTIONS } from '../../protocol.js';
 import { createDisconnectedError, toHostError } from './hostErrors.js';

@@ -1,43 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { readDeviceId } from '../repositories/localState.js';
+import { createEventBus } from './createEventBus.js';
 import { createJobQueue } from './createJobQueue.js';
 import { createLifecycle } from './createLifecycle.js';
 import { createTaskRunner } from './createTaskRunner.js';
 import { followAppState } from './createTimeSlicer.js';
-
-/** Delivers JSON events, each with a `type`, to services and screens. */
-export function createEventBus(reportError) {
-  const listeners = new Set();
-
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  }
-
-  function emit(event) {
-    for (const listener of [...listeners]) {
-      try {
-        listener(event);
-      } catch (error) {
-        // A faulty listener must not make a committed write look failed.
-        reportError(error);
-      }
-    }
-  }
-
-  return {
-    subscribe,
-    subscribeToTopics: (topics, listener) =>
-      subscribe(event => {
-        if (event.type === 'change' && event.topics.some(topic => topics.includes(topic))) {
-          listener(event);
-        }
-      }),
-    emit,
-    /** For state that changes without a commit. */
-    emitChange: topic => emit({ type: 'change', topics: [topic] }),
-  };
-}
 
 /**
  * The hooks of "Delete all data", which empties every table by itself. A handler that fails

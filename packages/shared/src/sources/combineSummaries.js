@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
-import { createInterpolator } from '../calc/createInterpolator.js';
+import { createInterpolator } from '../calc/interpolation.js';
 import { TOTAL_NAMES } from '../schemas/activityDraft.js';
 import { visitInSteps } from '../steps.js';
 import { resampleColumn } from '../track/resampleColumn.js';

@@ -151,8 +151,8 @@ export function isDamagedChunk(chunk) {
   return /[^\n?-~]/.test(chunk.slice(Math.max(startIndex, chunk.length - DAMAGE_SAMPLE_STRIDE)));
 }
 
-/** Decodes consecutive chunks. With `seriesNames`, only those series and `t` are decoded. */
-export const decodeChunks = defineSteps(function* (chunks, seriesNames) {
+/** The series of consecutive `chunks`. */
+export const decodeChunks = defineSteps(function* (chunks) {
   const parsedChunks = chunks.map(chunk => {
     const [header, ...lines] = chunk.split('\n');
     const [pointCount, ...names] = JSON.parse(header);
@@ -163,7 +163,6 @@ export const decodeChunks = defineSteps(function* (chunks, seriesNames) {
   let startIndex = 0;
   for (const { pointCount, names, lines } of parsedChunks) {
     names.forEach((name, lineIndex) => {
-      if (seriesNames && name !== 't' && !seriesNames.includes(name)) return;
       if (!columns.has(name)) columns.set(name, new Float64Array(totalCount).fill(NaN));
       const column = columns.get(name).subarray(startIndex, startIndex + pointCount);
       decodeColumn(lines[lineIndex], getSeriesDefinition(name).scale, column);

@@ -1,8 +1,10 @@
 import fs from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, isAbsolute, join } from 'node:path';
 import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { assertCount } from '@lapwing/shared/formats/fileLimits.js';
 import { chunk } from 'es-toolkit/array';
+import { homedir } from 'node:os';
+import { LapwingError } from '@lapwing/shared/LapwingError.js';
 
 const MAX_ENTRY_COUNT = 50_000;
 // Leaves Node's file system threads to other work in between.
@@ -53,4 +55,23 @@ export async function listActivityFiles(rootDirectory) {
     files.push(...(await Promise.all(paths.map(describeFile))));
   }
   return files.filter(({ signature }) => signature);
+}
+
+export const isReadableDirectory = path =>
+  fs.opendir(path).then(
+    directory => directory.close().then(() => true),
+    () => false,
+  );
+
+/** The source for a path as the user typed or pasted it, which may be quoted or start with "~". */
+export async function describeDirectory(pathText) {
+  const typedPath = pathText.replace(/^(["'])(.*)\1$/, '$2').replace(/^~(?=$|[\\/])/, homedir);
+  if (!isAbsolute(typedPath) || !(await isReadableDirectory(typedPath))) {
+    const message = `path "${typedPath}" is not the absolute path of a readable directory`;
+    throw new LapwingError('directory_not_found', message);
+  }
+  const path = await fs.realpath(typedPath);
+  // Refuses a directory with too many entries.
+  await listActivityFiles(path);
+  return { id: `directory:${path}`, kind: 'directory', name: basename(path) || path, path };
 }
