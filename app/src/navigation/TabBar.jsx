@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/content/Icon.jsx';
 import { Text } from '../components/content/Text.jsx';
 import { Touchable } from '../components/controls/Touchable.jsx';
-import { useEquipmentBadge } from '../screens/Equipment/useEquipmentBadge.js';
+import { useEquipmentBadge } from '../screens/Equipment/WearIndicators.jsx';
 import { RecordingBar } from '../screens/Record/RecordingBar.jsx';
 import { createStyles } from '../theme/createStyles.js';
 import { DarkThemeProvider } from '../theme/ThemeProvider.jsx';

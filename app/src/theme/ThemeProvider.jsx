@@ -1,9 +1,54 @@
+import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from './colors.js';
-import { createNavigationTheme, createPaperTheme } from './libraryThemes.js';
 import { fonts, radii, shadows, spacing, typography } from './tokens.js';
+
+function createPaperTheme(colors, isDark) {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    roundness: radii.input,
+    fonts: configureFonts({
+      config: { fontFamily: fonts.medium, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accentText,
+      primaryContainer: colors.accentContainer,
+      background: colors.background,
+      surface: colors.surface,
+      surfaceVariant: colors.surfaceVariant,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textSecondary,
+      outline: colors.outline,
+      outlineVariant: colors.border,
+      error: colors.dangerText,
+      errorContainer: colors.dangerContainer,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+function createNavigationTheme(colors, isDark) {
+  return {
+    ...(isDark ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.accentText,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.danger,
+    },
+  };
+}
 
 const createTheme = (colors, isDark) => ({
   isDark,

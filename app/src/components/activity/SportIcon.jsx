@@ -30,8 +30,6 @@ export const SUB_SPORT_ICONS = {
 export const getSportIcon = ({ sport, subSport }) =>
   SUB_SPORT_ICONS[subSport] ?? SPORT_ICONS[sport];
 
-export { getSportLabel } from '../../i18n/getSportLabel.js';
-
 export function SportIcon({ sport, subSport, size, hasTile = false, style }) {
   const color = useTheme().colors.sports[sport];
   const icon = getSportIcon({ sport, subSport });

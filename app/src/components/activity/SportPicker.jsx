@@ -5,8 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
 import { Chip, ChipRow } from '../controls/Chip.jsx';
 import { OptionTileGroup } from '../controls/OptionTile.jsx';
+import { RadioChips } from '../controls/RadioChips.jsx';
 import { TextInput } from '../form/TextInput.jsx';
 import { SUB_SPORT_ICONS, useSportOptions } from './SportIcon.jsx';
+
+/** A single choice among all sports. Further props go to RadioChips. */
+export function SportChips({ sport, ...chipsProps }) {
+  return <RadioChips {...chipsProps} options={useSportOptions()} value={sport} />;
+}
 
 /** Edits `customSportName`, which is null while the input is empty. */
 export function CustomSportInput({ value, onChange }) {

@@ -1,6 +1,6 @@
 import { closeUpPauses } from '@lapwing/shared/chart/closeUpPauses.js';
 import { memoize } from 'es-toolkit/function';
-import { computeQuantiles } from '../chart/computeQuantiles.js';
+import { computeQuantiles } from '../chart/seriesGeometry.js';
 
 const AXIS_SIDES = ['left', 'right'];
 // A speed of 0 is an infinite pace, so the axis ends at this multiple of the median.

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { buildDayAxis } from '../chart/buildDayAxis.js';
+import { buildDayAxis } from '../chart/axisTicks.js';
 import { SeriesChart } from '../chart/SeriesChart.jsx';
 import { Metric } from '../content/Metric.jsx';
 

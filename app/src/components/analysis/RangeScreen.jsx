@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectChip } from '../controls/SelectChip.jsx';
 import { Header } from '../layout/Header.jsx';
 import { Screen } from '../layout/Screen.jsx';
-import { RecalculationProgress } from '../progress/RecalculationProgress.jsx';
+import { RecalculationProgress } from '../progress/JobProgress.jsx';
 
 const WEEK_COUNTS = { weeks8: 8, months3: 13, months6: 26, year1: 52, years2: 104, allTime: null };
 

@@ -1,9 +1,12 @@
+import { toDate } from '@lapwing/shared/analysis/dateSeries.js';
+
 const STEPS_BY_KIND = {
   duration: [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800, 3600, 7200, 10_800, 21_600, 43_200],
   day: [1, 2, 7, 14, 28, 56, 91, 182],
 };
 // Beyond its steps, an axis counts in round multiples of this.
 const LARGEST_UNIT_BY_KIND = { duration: 86_400, day: 365 };
+const DAYS_PER_YEAR = 365;
 
 function findStep(minStep, kind) {
   const listedStep = STEPS_BY_KIND[kind]?.find(step => step >= minStep);
@@ -25,4 +28,15 @@ export function listTicks([min, max], maxCount, kind) {
   return Array.from({ length: count }, (_, index) =>
     Number(((firstMultiple + index) * step).toPrecision(15)),
   );
+}
+
+/** An `xAxis` of days since 1970-01-01, labelled with dates at round intervals from `anchorDay`. */
+export function buildDayAxis(domain, formatDate, anchorDay = 0) {
+  const style = domain[1] - domain[0] > DAYS_PER_YEAR ? 'monthYear' : 'dayMonth';
+  return {
+    domain,
+    kind: 'day',
+    origin: anchorDay,
+    formatTick: day => formatDate(toDate(day), { style }),
+  };
 }

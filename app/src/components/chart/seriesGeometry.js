@@ -3,6 +3,12 @@ const BAR_WIDTH_RATIO = 0.68;
 // Between closer bars a gap would only make them pale.
 const MIN_GAPPED_INTERVAL_PX = 3;
 
+/** The value at each of `ratios` (0 to 1) among the finite `values`; undefined if there are none. */
+export function computeQuantiles(values, ratios) {
+  const sortedValues = Float64Array.from(values.filter(Number.isFinite)).sort();
+  return ratios.map(ratio => sortedValues[Math.round(ratio * (sortedValues.length - 1))]);
+}
+
 /** The index of the value nearest to `target` in the ascending `values`. */
 export function findNearestIndex(values, target) {
   let low = 0;

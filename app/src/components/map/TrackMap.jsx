@@ -6,13 +6,27 @@ import { useListStreetMapsQuery } from '../../data/detail/detailApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { Chip } from '../controls/Chip.jsx';
 import { IconButton } from '../controls/IconButton.jsx';
 import { createMapTheme } from './mapTheme.js';
-import { NoStreetsLink } from './NoStreetsLink.jsx';
 import { useMapPage } from './useMapPage.js';
 
 const DEFAULT_PADDING = { top: 20, right: 20, bottom: 24, left: 20 };
 const NO_STREET_MAPS = [];
+
+function NoStreetsLink({ onPress, style }) {
+  const { t } = useTranslation('detail');
+  return (
+    <Chip
+      icon="map-outline"
+      trailingIcon="chevron-right"
+      label={t('streetMaps.noStreets')}
+      aria-label={t('streetMaps.noStreetsAction')}
+      onPress={onPress}
+      style={style}
+    />
+  );
+}
 
 /** Null while they load. */
 function useAvailableStreetMaps() {
@@ -140,7 +154,7 @@ export function TrackMap({
         </View>
       )}
       {onStreetMapsPress && streetMaps && !hasStreets && (
-        <NoStreetsLink onPress={onStreetMapsPress} />
+        <NoStreetsLink onPress={onStreetMapsPress} style={styles.noStreetsLink} />
       )}
       {children}
     </View>
@@ -151,4 +165,5 @@ const useStyles = createStyles(({ colors }) => ({
   container: { overflow: 'hidden', backgroundColor: colors.mapLand },
   // Below the row of buttons that a screen lays over the map.
   zoomButtons: { position: 'absolute', top: 56, right: 10, gap: 2 },
+  noStreetsLink: { position: 'absolute', top: 56, left: 14 },
 }));

@@ -4,6 +4,8 @@ import { createStyles } from '../../theme/createStyles.js';
 import { Text } from '../content/Text.jsx';
 import { Button, ButtonRow } from '../controls/Button.jsx';
 import { Overlay } from './Overlay.jsx';
+import { showErrorToast } from './Toast.jsx';
+import { useOverlay } from './useOverlay.js';
 
 export function ConfirmDialog({
   isVisible,
@@ -43,6 +45,19 @@ export function ConfirmDialog({
       </ScrollView>
     </Overlay>
   );
+}
+
+/**
+ * Asks before `runAction`. `open` shows the ConfirmDialog that has `dialogProps`. Confirming closes it
+ * and runs the action, whose rejection is shown as a toast.
+ */
+export function useConfirmation(runAction) {
+  const { isVisible, open, close } = useOverlay();
+  function confirmAction() {
+    close();
+    return runAction().catch(showErrorToast);
+  }
+  return { open, dialogProps: { isVisible, onConfirm: confirmAction, onCancel: close } };
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({

@@ -25,3 +25,9 @@ export function JobProgress({ kind, title }) {
     </Card>
   );
 }
+
+/** Shown while zone times and training load are recalculated for a new profile or zones. */
+export function RecalculationProgress() {
+  const { t } = useTranslation('settings');
+  return <JobProgress kind="recalculation" title={t('recalculation.title')} />;
+}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../data/dependencies.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 import { Notice } from './Notice.jsx';
 
 /** Tells a user whose subscription has lapsed why nothing can be changed. Otherwise empty. */

@@ -1,7 +1,7 @@
 import { groupItems } from '@lapwing/shared/equipment/maintenance.js';
 import { useMemo } from 'react';
 import { api } from '../api.js';
-import { useEntitlement } from '../subscription/useEntitlement.js';
+import { useEntitlement } from '../subscription/subscriptionApi.js';
 
 const NO_ITEMS = [];
 

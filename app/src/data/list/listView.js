@@ -6,8 +6,9 @@ import {
 } from '@lapwing/shared/list/listQuery.js';
 import { bindActionCreators, createSelector, createSlice } from '@reduxjs/toolkit';
 import { mapValues } from 'es-toolkit/object';
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useListSavedViewsQuery } from './listApi.js';
 
 /** Both directions of a sort field, the usual one first: text from A, numbers from the highest. */
 export const listSortDirections = field =>
@@ -53,3 +54,20 @@ export function useListView() {
     ...actions,
   };
 }
+
+const serializeView = ({ filter, sort, viewType }) =>
+  JSON.stringify([filter, sort.field, sort.direction, viewType]);
+
+/** The saved views, and the one that the list shows, if any. */
+export function useSavedViews() {
+  const listView = useListView();
+  const { data: views = [] } = useListSavedViewsQuery();
+  const currentView = views.find(view => serializeView(view) === serializeView(listView));
+  return { views, currentView };
+}
+
+/** Holds the `onlySport` of the list's summary. */
+export const OnlySportContext = createContext(null);
+
+/** The sport of all matches if they share one, so that totals can use that sport's units. */
+export const useOnlySport = () => useContext(OnlySportContext) ?? undefined;

@@ -1,6 +1,10 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { recordingOptionsSchema } from '@lapwing/shared/schemas/recording.js';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { pick } from 'es-toolkit/object';
+import { selectUnitSystem } from '../settings/settingsSlice.js';
 
 const INDOOR_SPORTS = ['strength', 'yoga'];
+const OPTION_NAMES = Object.keys(recordingOptionsSchema.shape);
 
 export const recordSettingsSlice = createSlice({
   name: 'recordSettings',
@@ -51,3 +55,9 @@ export function selectIsIndoor(state) {
   const { sport, subSport, isIndoorBySport } = selectRecordSettings(state);
   return isIndoorBySport[subSport ?? sport] ?? INDOOR_SPORTS.includes(subSport ?? sport);
 }
+
+/** The settings that the recorder stores with a recording, because it outlives the screens. */
+export const selectRecordingOptions = createSelector(
+  [selectRecordSettings, selectUnitSystem],
+  (settings, unitSystem) => pick({ ...settings, unitSystem }, OPTION_NAMES),
+);

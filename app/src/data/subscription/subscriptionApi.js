@@ -1,6 +1,9 @@
+import { NO_ENTITLEMENT } from '@lapwing/shared/subscription/entitlement.js';
+import { createSlice } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
 import { api } from '../api.js';
 
-export const subscriptionApi = api.injectEndpoints({
+const subscriptionApi = api.injectEndpoints({
   endpoints: build => ({
     getEntitlement: build.query({
       query: () => ['subscription.getEntitlement'],
@@ -12,9 +15,25 @@ export const subscriptionApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetEntitlementQuery,
-  useGetOfferQuery,
-  usePurchaseProMutation,
-  useRestorePurchaseMutation,
-} = subscriptionApi;
+export const { useGetOfferQuery, usePurchaseProMutation, useRestorePurchaseMutation } =
+  subscriptionApi;
+
+/** The last result of `getEntitlement`, so that a subscriber's first frame is never the paywall. */
+export const entitlementSlice = createSlice({
+  name: 'entitlement',
+  initialState: { ...NO_ENTITLEMENT, status: 'none' },
+  reducers: {},
+  extraReducers(builder) {
+    builder.addMatcher(
+      subscriptionApi.endpoints.getEntitlement.matchFulfilled,
+      (_, action) => action.payload,
+    );
+  },
+});
+
+/** `{status, canEdit, trial, expiresAt, isUnconfirmed}`; `status` is "none", "active" or "lapsed". */
+export function useEntitlement() {
+  subscriptionApi.useGetEntitlementQuery();
+  const { status, trial, expiresAt, isUnconfirmed } = useSelector(entitlementSlice.selectSlice);
+  return { status, canEdit: status === 'active', trial, expiresAt, isUnconfirmed };
+}

@@ -1,7 +1,9 @@
 import { getFtpName } from '@lapwing/shared/athlete/profileHistory.js';
 import { READY_MADE_WORKOUTS } from '@lapwing/shared/workouts/readyMadeWorkouts.js';
+import { useSelector } from 'react-redux';
 import { i18n } from '../../i18n/i18n.js';
 import { api } from '../api.js';
+import { selectRecordSettings } from '../record/recordSettingsSlice.js';
 import { useGetAthleteProfileQuery, useListZoneSetsQuery } from '../settings/athleteApi.js';
 
 const listReadyMadeWorkouts = () =>
@@ -31,4 +33,11 @@ export function useTargetReferences(sport) {
   const zoneSets = useListZoneSetsQuery().data?.filter(zoneSet => zoneSet.sport === sport) ?? [];
   const zoneBounds = Object.fromEntries(zoneSets.map(({ metric, bounds }) => [metric, bounds]));
   return { maxHr, ftpW, zoneBounds };
+}
+
+/** The workout of the next recording; null if none is chosen for its sport. */
+export function useChosenWorkout() {
+  const { workoutId, sport } = useSelector(selectRecordSettings);
+  const { currentData: workouts } = useListWorkoutsQuery(undefined, { skip: !workoutId });
+  return workouts?.find(workout => workout.id === workoutId && workout.sport === sport) ?? null;
 }

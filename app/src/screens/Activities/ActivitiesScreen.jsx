@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/layout/Header.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
-import { OnlySportContext } from '../../data/list/onlySport.js';
+import { OnlySportContext } from '../../data/list/listView.js';
 import { LibraryNotice } from '../Backup/LibraryNotice.jsx';
 import { AddButton } from './header/AddButton.jsx';
 import { ListHeader } from './header/ListHeader.jsx';

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { createStyles } from '../../theme/createStyles.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { RecentlyDeletedButton } from '../RecentlyDeleted/RecentlyDeletedLinks.jsx';
-import { useAddOptions } from './useAddOptions.js';
+import { useAddOptions } from './header/AddButton.jsx';
 
 // The system bars, header, tab bar, texts and buttons. The illustration fits into the rest.
 const RESERVED_HEIGHT = 640;

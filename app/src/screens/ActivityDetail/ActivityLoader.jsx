@@ -1,3 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDeleteActivities } from '../../components/activity/useDeleteActivities.js';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { ErrorState } from '../../components/status/ErrorState.jsx';
@@ -6,11 +9,39 @@ import { useServices } from '../../data/dependencies.js';
 import { useGetActivityQuery, useGetOverviewSeriesQuery } from '../../data/detail/detailApi.js';
 import { useListActivityEffortsQuery } from '../../data/segments/segmentsApi.js';
 import { useGetAthleteProfileQuery } from '../../data/settings/athleteApi.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 import { useFindWithheldRouteQuery } from '../../data/watch/healthApi.js';
 import { ExportActivitySheet } from '../Backup/ExportActivitySheet.jsx';
+import { useCompareActivities } from '../Compare/useCompareActivities.js';
 import { TrackContext, useTrackModel } from './track/trackModel.js';
-import { useActivityActions } from './useActivityActions.js';
+
+/** The `{icon, label, onPress}` of each action, by name. */
+function useActivityActions({ id: activityId }, { onExport, onDeleted }) {
+  const { t } = useTranslation('detail');
+  const navigation = useNavigation();
+  const deleteActivities = useDeleteActivities();
+  const compareActivities = useCompareActivities();
+  return {
+    compare: {
+      icon: 'compare-horizontal',
+      label: t('analysis:compare.title'),
+      onPress: () => compareActivities([activityId]),
+    },
+    edit: {
+      icon: 'pencil-outline',
+      label: t('actions.edit'),
+      onPress: () => navigation.navigate('ActivityEdit', { activityId }),
+    },
+    export: { icon: 'export-variant', label: t('backup:activity.action'), onPress: onExport },
+    delete: {
+      icon: 'trash-can-outline',
+      label: t('actions.delete'),
+      async onPress() {
+        if (await deleteActivities([activityId])) onDeleted();
+      },
+    },
+  };
+}
 
 /** Preloads the queries that set the height of a section, so that nothing moves once it is shown. */
 function useAreSectionsLoading(activityId) {

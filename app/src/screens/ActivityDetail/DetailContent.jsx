@@ -1,18 +1,48 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/controls/Button.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { BackButton } from '../../components/layout/BackButton.jsx';
+import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { MAX_COLUMN_WIDTH } from '../../components/layout/Screen.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
+import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
+import { createStyles } from '../../theme/createStyles.js';
 import { HEADER_HEIGHT, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
 import { FurtherSections, LapSections, OverviewSections } from './sectionGroups.jsx';
 import { SummaryCard, SummaryHeading, SummaryTotals } from './SummaryCard.jsx';
-import { TitleBar } from './TitleBar.jsx';
-import { ChartCard } from './track/ChartCard.jsx';
+import { ChartCard } from './track/ActivityChart.jsx';
 import { useTrack } from './track/trackModel.js';
 
+/** Shows Back and `actions` once the summary has scrolled out of view. */
+function TitleBar({ title, actions, onClose }) {
+  const { t } = useTranslation('detail');
+  const styles = useStyles();
+  const menu = useOverlay();
+  return (
+    <View style={styles.bar}>
+      <NavigationBar title={title} onBack={onClose}>
+        <IconButton icon="dots-horizontal" label={t('moreActions')} onPress={menu.open} />
+      </NavigationBar>
+      <OptionSheet
+        isVisible={menu.isVisible}
+        title={t('moreActions')}
+        options={Object.entries(actions).map(([value, { icon, label }]) => ({
+          value,
+          icon,
+          label,
+        }))}
+        onSelect={name => actions[name].onPress()}
+        onClose={menu.close}
+      />
+    </View>
+  );
+}
+
 function ActionButtons({ actions: { compare, ...otherActions } }) {
+  const styles = useStyles();
   const icon = useIsNarrow() ? undefined : compare.icon;
   return (
     <View style={styles.actions}>
@@ -28,6 +58,7 @@ function ActionButtons({ actions: { compare, ...otherActions } }) {
 
 /** Every section of an activity, in one scrolling column. */
 export function DetailContent({ activity, actions, onClose }) {
+  const styles = useStyles();
   const track = useTrack();
   const [isScrolled, setIsScrolled] = useState(false);
   // The second map and the splits start out of view, so they wait for the first map or a scroll.
@@ -68,7 +99,7 @@ export function DetailContent({ activity, actions, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   content: {
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,
@@ -79,4 +110,5 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   mainAction: { flexGrow: 1 },
   sections: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
-});
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.background },
+}));

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 import { describeValue, listSummaryFields } from '../../components/activity/activityValues.js';
 import { RaceBadge } from '../../components/activity/RaceBadge.jsx';
-import { getSportLabel, SportIcon } from '../../components/activity/SportIcon.jsx';
+import { SportIcon } from '../../components/activity/SportIcon.jsx';
 import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
+import { getSportLabel } from '../../i18n/getSportLabel.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { DarkThemeProvider } from '../../theme/ThemeProvider.jsx';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';

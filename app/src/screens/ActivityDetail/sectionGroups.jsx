@@ -2,7 +2,7 @@
 // `isDeferred`, a section that reads much waits.
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
 import { MultisportCard } from '../Multisport/MultisportCard.jsx';
-import { RecordingReportCard } from '../Record/report/RecordingReportCard.jsx';
+import { RecordingReportCard } from '../Record/RecordingReportCard.jsx';
 import { SameRouteCard } from '../SameRoute/SameRouteCard.jsx';
 import { ActivityEffortsCard } from '../Segments/ActivityEffortsCard.jsx';
 import { SourcesCard } from '../Sources/SourcesCard.jsx';

@@ -1,8 +1,10 @@
 import { isPoolSwim } from '@lapwing/shared/constants/sports.js';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SportPicker } from '../../components/activity/SportPicker.jsx';
 import { TagInput } from '../../components/activity/TagInput.jsx';
+import { Chip, ChipRow } from '../../components/controls/Chip.jsx';
 import { DateTimeField } from '../../components/form/DateField.jsx';
 import { DurationField } from '../../components/form/DurationField.jsx';
 import { Field } from '../../components/form/Field.jsx';
@@ -12,8 +14,34 @@ import { QuantityField } from '../../components/form/QuantityField.jsx';
 import { SwitchField } from '../../components/form/SwitchField.jsx';
 import { TextField } from '../../components/form/TextField.jsx';
 import { EquipmentField } from '../Equipment/linking/EquipmentField.jsx';
-import { EffortField } from './EffortField.jsx';
 import { RaceFields } from './RaceFields.jsx';
+
+/** The rating of perceived effort, 1 to 10. Pressing the chosen rating again removes it. */
+function EffortField({ control }) {
+  const { t } = useTranslation('list');
+  const { value, onChange } = useController({ control, name: 'rpe' }).field;
+  const effortNames = t('edit.effortNames', { returnObjects: true });
+  return (
+    <Field label={t('edit.effort')} hint={effortNames[value - 1] ?? t('edit.effortHint')}>
+      <ChipRow>
+        {effortNames.map((name, index) => {
+          const rpe = index + 1;
+          return (
+            <Chip
+              key={rpe}
+              role="radio"
+              label={rpe}
+              aria-label={`${rpe}, ${name}`}
+              isSelected={rpe === value}
+              onPress={() => onChange(rpe === value ? null : rpe)}
+              style={styles.rating}
+            />
+          );
+        })}
+      </ChipRow>
+    </Field>
+  );
+}
 
 export function TitleAndSportFields({ control, isSportGuessed = false }) {
   const { t } = useTranslation('list');
@@ -124,3 +152,5 @@ export function DescriptionFields({ control, activity }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ rating: { flexBasis: '17%', flexGrow: 1 } });

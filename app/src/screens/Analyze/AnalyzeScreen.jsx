@@ -5,7 +5,7 @@ import { WeeklyZonesSection } from '../../components/analysis/WeeklyZonesSection
 import { SelectChip } from '../../components/controls/SelectChip.jsx';
 import { Header } from '../../components/layout/Header.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
-import { RecalculationProgress } from '../../components/progress/RecalculationProgress.jsx';
+import { RecalculationProgress } from '../../components/progress/JobProgress.jsx';
 import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { useOverviewQuery } from '../../data/analysis/analysisApi.js';

@@ -1,16 +1,100 @@
+import { BEST_DISTANCES_M, BEST_POWER_DURATIONS_S } from '@lapwing/shared/constants/training.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSportOptions } from '../../components/activity/SportIcon.jsx';
 import { ChoiceSectionLabel } from '../../components/analysis/ChoiceSectionLabel.jsx';
 import { MissingDataCard } from '../../components/analysis/MissingData.jsx';
-import { DistanceBests } from './DistanceBests.jsx';
-import { PowerBests } from './PowerBests.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { Card } from '../../components/content/Card.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { Metric } from '../../components/content/Metric.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { ProgressBar } from '../../components/progress/ProgressBar.jsx';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { useTheme } from '../../theme/ThemeProvider.jsx';
+import { spacing } from '../../theme/tokens.js';
 
 const KINDS = {
   distance: { defaultSport: 'run', Bests: DistanceBests },
   power: { defaultSport: 'ride', Bests: PowerBests },
 };
+const POWER_KEYS = Object.keys(BEST_POWER_DURATIONS_S);
+// Tiles wrap in pairs, so that none is alone in its row.
+const POWER_KEY_PAIRS = [POWER_KEYS.slice(0, 2), POWER_KEYS.slice(2)];
+
+function BestRow({ title, best: { key, sport, value: timeS, localDate, isNew }, onPress }) {
+  const { t } = useTranslation('analysis');
+  const { formatDate, formatDuration, formatQuantity } = useFormatter();
+  const speedText = formatQuantity('speed', BEST_DISTANCES_M[key] / timeS, { sport });
+  return (
+    <ListRow
+      title={title}
+      caption={`${formatDate(localDate)} · ${speedText}`}
+      trailing={
+        <>
+          {isNew && <Badge tone="accent" icon="trophy" label={t('bests.new')} />}
+          <Text variant="subtitle" weight="extraBold" isTabular>
+            {formatDuration(timeS)}
+          </Text>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function DistanceBests({ bestsByKey, onOpen }) {
+  const { t } = useTranslation('analysis');
+  const sport = Object.values(bestsByKey)[0]?.sport;
+  return (
+    <ListCard>
+      {Object.keys(BEST_DISTANCES_M).map(key => {
+        const best = bestsByKey[key];
+        const title = t(`detail:bestNames.${key}`, { context: sport });
+        return best ? (
+          <BestRow key={key} title={title} best={best} onPress={() => onOpen(best)} />
+        ) : (
+          <ListRow key={key} title={title} value={t('bests.none')} />
+        );
+      })}
+    </ListCard>
+  );
+}
+
+function PowerTile({ bestKey, powerW, maxPowerW, onPress }) {
+  const { t } = useTranslation('detail');
+  const { colors } = useTheme();
+  const valueParts = useFormatter().formatQuantityParts('power', powerW);
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <Metric caption={t(`bestNames.${bestKey}`)} {...valueParts} />
+      <ProgressBar fraction={(powerW ?? 0) / maxPowerW} color={colors.metrics.power} height={4} />
+    </Card>
+  );
+}
+
+function PowerBests({ bestsByKey, onOpen }) {
+  const maxPowerW = Math.max(...Object.values(bestsByKey).map(({ value }) => value));
+  return (
+    <View style={styles.tiles}>
+      {POWER_KEY_PAIRS.map(keys => (
+        <View key={keys[0]} style={styles.pair}>
+          {keys.map(key => (
+            <PowerTile
+              key={key}
+              bestKey={key}
+              powerW={bestsByKey[key]?.value}
+              maxPowerW={maxPowerW}
+              onPress={bestsByKey[key] && (() => onOpen(bestsByKey[key]))}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** The `bests` of one `kind`, "distance" or "power", for a sport that has some. */
 export function BestsSection({ kind, bests }) {
@@ -41,3 +125,9 @@ export function BestsSection({ kind, bests }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  tile: { flexGrow: 1, minWidth: 79, gap: spacing.xs, padding: 10 },
+});

@@ -9,7 +9,7 @@ import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { Notice } from '../../components/status/Notice.jsx';
-import { useDeleteAllData } from '../../data/backup/useDeleteAllData.js';
+import { useDeleteAllData } from '../../data/backup/backupApi.js';
 import { useServices } from '../../data/dependencies.js';
 import { useActivityCount } from '../../data/list/listApi.js';
 import { useRecording } from '../../data/record/recordApi.js';

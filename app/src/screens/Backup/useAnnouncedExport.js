@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
-import { useBackupExport } from '../../data/backup/useBackupExport.js';
+import { useBackupExport } from '../../data/backup/backupApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 /** useBackupExport in the user's number format, with a toast for the outcome. */

@@ -7,8 +7,8 @@ import { Card } from '../../components/content/Card.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { EquipmentIcon } from './EquipmentIcon.jsx';
+import { getCountContext, useWearText } from './equipmentTexts.js';
 import { SpreadRow } from './SpreadRow.jsx';
-import { getCountContext, useWearText } from './useWearText.js';
 import { getStatusColor, WearBadge, WearBar } from './WearIndicators.jsx';
 
 function WearProgress({ item, task }) {

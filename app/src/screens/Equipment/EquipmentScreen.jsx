@@ -10,7 +10,7 @@ import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { useListEquipmentQuery } from '../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 import { EquipmentCard } from './EquipmentCard.jsx';
 import { ForecastDateChips } from './forecast/ForecastDateChips.jsx';
 import { ForecastView } from './forecast/ForecastView.jsx';

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/content/Badge.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { ProgressBar } from '../../components/progress/ProgressBar.jsx';
-import { useWearText } from './useWearText.js';
+import { useAttentionEntries } from '../../data/equipment/equipmentApi.js';
+import { useWearText } from './equipmentTexts.js';
 
 export const STATUS_TONES = { fine: 'success', warning: 'warning', replace: 'danger' };
 export const STATUS_ICONS = { warning: 'alert', replace: 'flag' };
@@ -46,4 +47,10 @@ export function WearBadge({ task: { status, wear, reminder } }) {
 export function WearBar({ task: { status, wear }, height }) {
   if (!wear) return null;
   return <ProgressBar fraction={wear.fraction} color={STATUS_TONES[status]} height={height} />;
+}
+
+export function useEquipmentBadge() {
+  const { t } = useTranslation('equipment');
+  const count = useAttentionEntries().length;
+  return count > 0 ? { count, label: t('notices.summary.title', { count }) } : null;
 }

@@ -12,8 +12,7 @@ import {
 } from '../../data/watch/healthApi.js';
 import { ImportProgress } from '../Import/ImportProgress.jsx';
 import { HealthImportResult } from './HealthImportResult.jsx';
-import { HealthImportStart } from './HealthImportStart.jsx';
-import { useRangeForm } from './useRangeForm.js';
+import { HealthImportStart, useRangeForm } from './HealthImportStart.jsx';
 
 export function HealthImportScreen({ navigation, route }) {
   const { t } = useTranslation('watch');

@@ -1,3 +1,6 @@
+import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
+import { healthImportSchema } from '@lapwing/shared/schemas/healthImport.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/content/Card.jsx';
@@ -8,17 +11,40 @@ import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Button, ButtonRow } from '../../components/controls/Button.jsx';
 import { RadioChips } from '../../components/controls/RadioChips.jsx';
 import { DateField } from '../../components/form/DateField.jsx';
+import { useZodForm } from '../../components/form/useZodForm.js';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { useDiscardHealthImportMutation } from '../../data/watch/healthApi.js';
+import { getDeviceDate } from '../../i18n/deviceTime.js';
 import { ImportCounts } from '../Import/ImportCounts.jsx';
 import { AccessNotices } from '../Watch/AccessNotices.jsx';
 import { getBlockingError, isStoreMissing } from '../Watch/watchState.js';
-import { PERIODS } from './useRangeForm.js';
 
 const CONTENT_ICONS = { workouts: 'watch', samples: 'sleep' };
+const PERIODS = ['month', 'year', 'all', 'custom'];
+const DAY_COUNTS_BY_PERIOD = { month: 30, year: 365, custom: 30 };
+
+function getPeriodDates(period) {
+  if (period === 'all') return { fromDate: null, toDate: null };
+  const toDate = getDeviceDate();
+  return { fromDate: addDays(toDate, 1 - DAY_COUNTS_BY_PERIOD[period]), toDate };
+}
+
+/** The dates to import, and the named period that filled them in. */
+export function useRangeForm() {
+  const [period, setPeriod] = useState(PERIODS[0]);
+  const form = useZodForm(healthImportSchema, { defaultValues: getPeriodDates(period) });
+
+  function choosePeriod(nextPeriod) {
+    if (nextPeriod === period) return;
+    setPeriod(nextPeriod);
+    form.reset(getPeriodDates(nextPeriod));
+  }
+
+  return { form, period, choosePeriod };
+}
 
 function InterruptedImportCard({ counts, onResume }) {
   const { t } = useTranslation('watch');

@@ -1,4 +1,5 @@
 import { hasValues } from '@lapwing/shared/analysis/dateSeries.js';
+import { DAYS_PER_WEEK, SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateChart } from '../../components/analysis/DateChart.jsx';
@@ -8,11 +9,37 @@ import { Card } from '../../components/content/Card.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
-import { describeTrend } from './describeTrend.js';
 
 // In the displayed unit. Keeps the noise of a steady value from filling the chart.
 const MIN_Y_SPAN = 4;
 const DOT_SIZE_PX = 4;
+
+/** How History draws the date series `name`: `{color, formatValue, fromStored?, barInterval?}`. */
+function describeTrend(name, { t, colors, formatter }) {
+  const describeQuantity = quantity => ({
+    fromStored: formatter.getUnit(quantity).fromStored,
+    formatValue: value => formatter.formatQuantity(quantity, value),
+  });
+  const trends = {
+    load: {
+      color: colors.accentText,
+      formatValue: formatter.formatNumber,
+      barInterval: DAYS_PER_WEEK,
+    },
+    restHr: { color: colors.metrics.heartRate, ...describeQuantity('heartRate') },
+    weight: { color: colors.sports.swim, ...describeQuantity('weight') },
+    hrv: {
+      color: colors.sports.walk,
+      formatValue: value => `${formatter.formatNumber(value)} ${t('history.milliseconds')}`,
+    },
+    sleepH: {
+      color: colors.sports.row,
+      formatValue: hours => formatter.formatShortDuration(hours * SECONDS_PER_HOUR),
+    },
+    tempC: { color: colors.sports.strength, ...describeQuantity('temperature') },
+  };
+  return trends[name];
+}
 
 /** A value between two gaps, such as a weekly weigh-in, has no line and needs a larger mark. */
 function buildIsolatedDots({ key, color, x, y }) {

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFileImport } from '../../data/import/useFileImport.js';
 import { useRunningTask } from '../../data/tasks.js';
-import { ChooseFilesButton } from './ChooseFilesButton.jsx';
 import { ImportProgress } from './ImportProgress.jsx';
 import { ImportResult } from './ImportResult.jsx';
-import { ImportStart } from './ImportStart.jsx';
+import { ChooseFilesButton, ImportStart } from './ImportStart.jsx';
 
 export function ImportScreen({ route }) {
   const { t } = useTranslation('import');

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
+import { ConfirmDialog, useConfirmation } from '../../components/overlay/ConfirmDialog.jsx';
 import { showToast } from '../../components/overlay/Toast.jsx';
-import { useConfirmation } from '../../components/overlay/useConfirmation.js';
 
 /** Returns `{openDialog, dialog}`. Once confirmed, `undoImport()` runs and its result is shown. */
 export function useUndoImportDialog(undoImport, message) {

@@ -1,10 +1,11 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getSportLabel, SportIcon } from '../../components/activity/SportIcon.jsx';
+import { SportIcon } from '../../components/activity/SportIcon.jsx';
 import { Card } from '../../components/content/Card.jsx';
 import { ListRow } from '../../components/content/ListRow.jsx';
 import { Text } from '../../components/content/Text.jsx';
+import { getSportLabel } from '../../i18n/getSportLabel.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 

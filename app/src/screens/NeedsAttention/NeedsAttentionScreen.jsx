@@ -11,7 +11,7 @@ import { QueryView } from '../../components/status/QueryView.jsx';
 import { useMissingEquipmentCount } from '../../data/equipment/equipmentApi.js';
 import { useListAttentionItemsQuery } from '../../data/repair/repairApi.js';
 import { spacing } from '../../theme/tokens.js';
-import { SportSheet } from '../Activities/selection/SportSheet.jsx';
+import { SportSheet } from '../Activities/selection/BulkEditSheets.jsx';
 import { MissingEquipmentCard } from '../Equipment/linking/MissingEquipmentCard.jsx';
 import { AttentionCard } from './AttentionCard.jsx';
 import { useAttentionTexts } from './ProposalPreviews.jsx';

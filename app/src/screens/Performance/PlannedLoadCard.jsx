@@ -8,7 +8,7 @@ import { Text } from '../../components/content/Text.jsx';
 import { Chip, ChipRow } from '../../components/controls/Chip.jsx';
 import { Slider } from '../../components/controls/Slider.jsx';
 import { setPlannedLoad } from '../../data/analysis/analysisSlice.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 import { spacing } from '../../theme/tokens.js';
 
 export function PlannedLoadCard({ load, maxLoad, fitness }) {

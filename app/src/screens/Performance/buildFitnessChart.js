@@ -1,6 +1,6 @@
 import { listSeriesDays } from '@lapwing/shared/analysis/dateSeries.js';
 import { FATIGUE_DAY_COUNT, FITNESS_DAY_COUNT } from '@lapwing/shared/analysis/fitness.js';
-import { buildDayAxis } from '../../components/chart/buildDayAxis.js';
+import { buildDayAxis } from '../../components/chart/axisTicks.js';
 
 /** The fields of a fitness state, in the order of the theme's series colours. */
 export const FITNESS_FIELDS = [

@@ -11,7 +11,7 @@ import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
 import { useAttentionEntries } from '../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { EquipmentCard } from '../Equipment/EquipmentCard.jsx';
 import { PRO_FEATURES, ProFeatureRow } from './ProFeatureRow.jsx';

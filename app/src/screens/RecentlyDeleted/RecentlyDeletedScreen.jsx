@@ -6,8 +6,7 @@ import { TextButton } from '../../components/controls/TextButton.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { PagedList, usePageLimit } from '../../components/layout/PagedList.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
-import { useConfirmation } from '../../components/overlay/useConfirmation.js';
+import { ConfirmDialog, useConfirmation } from '../../components/overlay/ConfirmDialog.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import {

@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useCallServiceMutation } from '../../data/api.js';
-import { useIsRestoring, useRecording } from '../../data/record/recordApi.js';
-import { chooseWorkout } from '../../data/record/recordSettingsSlice.js';
-import { selectRecordingOptions } from '../../data/record/selectRecordingOptions.js';
+import { useIsRestoring, useNeedsScreenOn, useRecording } from '../../data/record/recordApi.js';
+import { chooseWorkout, selectRecordingOptions } from '../../data/record/recordSettingsSlice.js';
 import { useKeepAwake } from '../../data/useKeepAwake.js';
-import { useNeedsScreenOn } from './useNeedsScreenOn.js';
 
 /** Opens the app on a recording that is unfinished, and passes changed settings on to it. */
 export function RecordingWatcher() {

@@ -4,7 +4,7 @@ import { showErrorToast } from '../../components/overlay/Toast.jsx';
 import { useServices } from '../../data/dependencies.js';
 import { setIndoor, updateRecordSettings } from '../../data/record/recordSettingsSlice.js';
 import { chooseRoute } from '../../data/routes/routeChoiceSlice.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 
 /** Commands that show their own errors. A `source` is `{routeId}` or `{activityId}`. */
 export function useRouteCommands() {

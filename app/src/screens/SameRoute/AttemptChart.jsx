@@ -4,7 +4,7 @@ import { fitTrend } from '@lapwing/shared/paths/attempts.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { buildDayAxis } from '../../components/chart/buildDayAxis.js';
+import { buildDayAxis } from '../../components/chart/axisTicks.js';
 import { SeriesChart } from '../../components/chart/SeriesChart.jsx';
 import { findNearestIndex } from '../../components/chart/seriesGeometry.js';
 import { Card } from '../../components/content/Card.jsx';

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { useGetRouteMatchesQuery } from '../../data/list/sameRouteApi.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { RouteNameButton } from './RouteNameButton.jsx';
-import { useShowRouteInList } from './useShowRouteInList.js';
+
+export function useShowRouteInList() {
+  const navigation = useNavigation();
+  return route => navigation.navigate('Activities', { filter: { route } });
+}
 
 /** How often an activity's route was done. Empty for a route done once that has no name. */
 export function SameRouteCard({ activityId }) {

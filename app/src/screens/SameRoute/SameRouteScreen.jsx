@@ -22,7 +22,7 @@ import { spacing } from '../../theme/tokens.js';
 import { FollowButton } from '../Routes/FollowButton.jsx';
 import { AttemptChart } from './AttemptChart.jsx';
 import { RouteNameButton } from './RouteNameButton.jsx';
-import { useShowRouteInList } from './useShowRouteInList.js';
+import { useShowRouteInList } from './SameRouteCard.jsx';
 
 const LATEST_ATTEMPT_COUNT = 5;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { useListActivityEffortsQuery } from '../../data/segments/segmentsApi.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { EffortTime } from './EffortTime.jsx';
 

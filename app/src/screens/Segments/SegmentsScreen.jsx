@@ -1,7 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ActivityPickerSheet } from '../../components/activity/ActivityPickerSheet.jsx';
+import { RouteThumbnail } from '../../components/activity/RouteThumbnail.jsx';
+import { Badge } from '../../components/content/Badge.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { Header } from '../../components/layout/Header.jsx';
@@ -10,11 +14,44 @@ import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
 import { useListSegmentsQuery } from '../../data/segments/segmentsApi.js';
-import { useEntitlement } from '../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
+import { useCountText } from '../../i18n/useCountText.js';
+import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
-import { ScanProgress } from './ScanProgress.jsx';
-import { SegmentCard } from './SegmentCard.jsx';
-import { StravaSheet } from './strava/StravaSheet.jsx';
+import { ScanProgress, useIsScanning } from './ScanProgress.jsx';
+import { StravaSheet } from './StravaSheet.jsx';
+
+export function SegmentCard({ segment }) {
+  const { t } = useTranslation('segments');
+  const navigation = useNavigation();
+  const getCountText = useCountText('segments');
+  const { formatDuration, formatQuantity } = useFormatter();
+  const { id: segmentId, name, sport, lengthM, effortCount, bestElapsedS, routeOutline } = segment;
+  const isScanning = useIsScanning();
+  const captionParts = [
+    t(`sports.${sport}`),
+    formatQuantity('distance', lengthM, { sport }),
+    isScanning && effortCount === 0
+      ? t('list.searching')
+      : getCountText('effortCount', effortCount),
+  ];
+  return (
+    <ListCard>
+      <ListRow
+        leading={<RouteThumbnail outline={routeOutline} sport={sport} size={48} />}
+        title={name}
+        caption={captionParts.join(' · ')}
+        trailing={
+          effortCount > 0 && (
+            <Badge tone="accent" icon="trophy" label={formatDuration(bestElapsedS)} />
+          )
+        }
+        hasChevron={false}
+        onPress={() => navigation.navigate('SegmentDetail', { segmentId })}
+      />
+    </ListCard>
+  );
+}
 
 const renderSegment = ({ item }) => <SegmentCard segment={item} />;
 

@@ -6,7 +6,7 @@ import { Card } from '../../components/content/Card.jsx';
 import { ListCard } from '../../components/content/ListRow.jsx';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
-import { RecalculationProgress } from '../../components/progress/RecalculationProgress.jsx';
+import { RecalculationProgress } from '../../components/progress/JobProgress.jsx';
 import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { useGetAthleteProfileQuery } from '../../data/settings/athleteApi.js';

@@ -12,7 +12,7 @@ import { PastImportsRow } from '../PastImports/PastImportsScreen.jsx';
 import { RecentlyDeletedRow } from '../RecentlyDeleted/RecentlyDeletedLinks.jsx';
 import { RecordingOptionsRow, SensorsSettingsRow } from '../Record/SettingsRows.jsx';
 import { RoutesRow } from '../Routes/RoutesRow.jsx';
-import { StravaRow } from '../Segments/strava/StravaRow.jsx';
+import { StravaRow } from '../Segments/StravaSheet.jsx';
 import { StreetMapsRow } from '../StreetMaps/StreetMapsRow.jsx';
 import { SyncRow } from '../Sync/SyncRow.jsx';
 import { WatchSettingsRow } from '../Watch/WatchRow.jsx';

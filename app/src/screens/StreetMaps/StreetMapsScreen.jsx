@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
@@ -5,16 +6,45 @@ import { Button } from '../../components/controls/Button.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
-import { useConfirmation } from '../../components/overlay/useConfirmation.js';
+import { ConfirmDialog, useConfirmation } from '../../components/overlay/ConfirmDialog.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
-import { useListStreetMapsQuery, useRemoveStreetMapMutation } from '../../data/detail/detailApi.js';
+import { usePlatformAdapters } from '../../data/dependencies.js';
+import {
+  useAddStreetMapMutation,
+  useListStreetMapsQuery,
+  useRemoveStreetMapMutation,
+} from '../../data/detail/detailApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { useStreetMapPicker } from './useStreetMapPicker.js';
 
 const BYTES_PER_MEGABYTE = 1e6;
+
+/** Returns `{pickStreetMap, isBusy, error}`. The picker's own copy of a large file counts as busy. */
+function useStreetMapPicker() {
+  const { filePicker } = usePlatformAdapters();
+  const [addStreetMap] = useAddStreetMapMutation();
+  const [state, setState] = useState({ isBusy: false });
+
+  async function pickAndAdd() {
+    const files = await filePicker.pickFiles({ allowMultiple: false });
+    try {
+      if (files.length > 0) await addStreetMap(files[0]).unwrap();
+    } finally {
+      await filePicker.releaseFiles(files);
+    }
+  }
+
+  function pickStreetMap() {
+    setState({ isBusy: true });
+    pickAndAdd().then(
+      () => setState({ isBusy: false }),
+      error => setState({ isBusy: false, error }),
+    );
+  }
+
+  return { ...state, pickStreetMap };
+}
 
 function StreetMapRow({ streetMap: { id, name, sizeBytes, isAvailable, isBundled } }) {
   const { t } = useTranslation('detail');

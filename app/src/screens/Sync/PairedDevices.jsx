@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { TextButton } from '../../components/controls/TextButton.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
-import { useConfirmation } from '../../components/overlay/useConfirmation.js';
+import { ConfirmDialog, useConfirmation } from '../../components/overlay/ConfirmDialog.jsx';
 import { useUnpairDeviceMutation } from '../../data/sync/syncApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 

@@ -1,23 +1,51 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/content/Card.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
+import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListCard } from '../../components/content/ListRow.jsx';
+import { Text } from '../../components/content/Text.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { SwitchRow } from '../../components/controls/SwitchRow.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { showErrorToast } from '../../components/overlay/Toast.jsx';
+import { ProgressBar } from '../../components/progress/ProgressBar.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import {
   useCreatePairingCodeMutation,
   useSetSyncEnabledMutation,
   useSyncNowMutation,
 } from '../../data/sync/syncApi.js';
+import { spacing } from '../../theme/tokens.js';
 import { SkippedItems } from '../Backup/SkippedItems.jsx';
 import { NearbyDesktops } from './NearbyDesktops.jsx';
 import { PairedDevices } from './PairedDevices.jsx';
 import { PairingCode } from './PairingCode.jsx';
-import { SyncSummary } from './SyncSummary.jsx';
 import { useSyncStatus } from './useSyncStatus.js';
+
+function SyncSummary({ summary: { icon, color, title, caption, message, fraction }, children }) {
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <IconTile icon={icon} color={color} size={48} />
+        <View style={styles.titles}>
+          <Text role="heading" aria-level={2} aria-live="polite" variant="title">
+            {title}
+          </Text>
+          {Boolean(caption) && (
+            <Text variant="small" color="textSecondary" isTabular>
+              {caption}
+            </Text>
+          )}
+        </View>
+      </View>
+      {fraction !== null && <ProgressBar fraction={fraction} label={title} />}
+      <Text color="textSecondary">{message}</Text>
+      {children}
+    </Card>
+  );
+}
 
 function SyncSwitch({ status: { role, state, peers } }) {
   const { t } = useTranslation('sync');
@@ -89,3 +117,8 @@ export function SyncScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+});

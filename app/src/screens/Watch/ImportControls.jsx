@@ -8,7 +8,7 @@ import {
   useSetAutomaticImportMutation,
 } from '../../data/watch/healthApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { useDayFormatter } from './useDayFormatter.js';
+import { useDayFormatter } from './watchTexts.js';
 
 export function ImportControls({ status: { isAutomatic, isChecking, lastCheck } }) {
   const { t } = useTranslation('watch');

@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/content/Badge.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import {
   useConnectHealthMutation,
@@ -12,9 +16,36 @@ import {
 import { AccessNotices } from './AccessNotices.jsx';
 import { ImportControls } from './ImportControls.jsx';
 import { RecentWorkouts } from './RecentWorkouts.jsx';
-import { WatchGuide } from './WatchGuide.jsx';
 import { getBlockingError, getWatchState, isStoreMissing } from './watchState.js';
 import { WatchStatusCard } from './WatchStatusCard.jsx';
+
+function WatchGuide({ storeName, store }) {
+  const { t } = useTranslation('watch');
+  const { navigate } = useNavigation();
+  const steps = [
+    { title: t('guide.share.title', { store }), caption: t(`guide.share.${storeName}`) },
+    { title: t('guide.record.title'), caption: t('guide.record.caption') },
+    { title: t('guide.sync.title'), caption: t('guide.sync.caption') },
+  ];
+  return (
+    <>
+      <SectionLabel title={t('guide.title')} />
+      <ListCard>
+        {steps.map((step, index) => (
+          <ListRow key={step.title} leading={<Badge tone="accent" label={index + 1} />} {...step} />
+        ))}
+      </ListCard>
+      <ListCard>
+        <ListRow
+          icon="file-import-outline"
+          title={t('guide.noRoute.title')}
+          caption={t('guide.noRoute.caption')}
+          onPress={() => navigate('Import')}
+        />
+      </ListCard>
+    </>
+  );
+}
 
 function WatchContent({ status, store, connectError }) {
   const { t } = useTranslation('watch');

@@ -6,7 +6,7 @@ import { useServiceEvent, useServices } from '../../data/dependencies.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { WorkoutEquipmentChips } from '../Equipment/linking/WorkoutEquipmentChips.jsx';
 import { formatCounts } from '../Import/importStatuses.js';
-import { formatWorkout } from './formatWorkout.js';
+import { formatWorkout } from './watchTexts.js';
 
 /** Announces new and merged workouts, and an import by date range that ends off screen. */
 export function WorkoutWatcher() {

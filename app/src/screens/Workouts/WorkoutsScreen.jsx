@@ -17,10 +17,9 @@ import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { chooseWorkout, selectRecordSettings } from '../../data/record/recordSettingsSlice.js';
-import { useListWorkoutsQuery } from '../../data/workouts/workoutsApi.js';
+import { useChosenWorkout, useListWorkoutsQuery } from '../../data/workouts/workoutsApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
-import { useChosenWorkout } from './useChosenWorkout.js';
 import { WorkoutProfile } from './WorkoutProfile.jsx';
 
 function WorkoutCard({ workout, isChosen, onChoose }) {

@@ -13,8 +13,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DropTarget } from '../overlays/DropTarget.jsx';
-import { HostStoppedOverlay } from '../overlays/HostStoppedOverlay.jsx';
-import { UploadProgress } from '../overlays/UploadProgress.jsx';
+import { HostStoppedOverlay, UploadProgress } from '../overlays/HostOverlays.jsx';
 import { useSharedSettings } from '../useSharedSettings.js';
 import { connectHistory, readHistoryState } from './connectHistory.js';
 import { HOME_ROUTE_NAME, SCREENS } from './desktopRoutes.js';

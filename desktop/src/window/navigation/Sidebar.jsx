@@ -1,8 +1,7 @@
 import { Logo } from '@lapwing/app/src/components/content/Logo.jsx';
 import { Text } from '@lapwing/app/src/components/content/Text.jsx';
-import { useListView } from '@lapwing/app/src/data/list/listView.js';
-import { useSavedViews } from '@lapwing/app/src/data/list/useSavedViews.js';
-import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/useEquipmentBadge.js';
+import { useListView, useSavedViews } from '@lapwing/app/src/data/list/listView.js';
+import { useEquipmentBadge } from '@lapwing/app/src/screens/Equipment/WearIndicators.jsx';
 import { SyncStatusCard } from '@lapwing/app/src/screens/Sync/SyncStatusCard.jsx';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
 import { DarkThemeProvider } from '@lapwing/app/src/theme/ThemeProvider.jsx';

@@ -2,7 +2,7 @@ import { SECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { sumBy } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
-import { useOnlySport } from '../../../data/list/onlySport.js';
+import { useOnlySport } from '../../../data/list/listView.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 
 const MAX_EXACT_DURATION_S = 100 * SECONDS_PER_HOUR;

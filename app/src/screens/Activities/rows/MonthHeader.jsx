@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/content/Text.jsx';
-import { useOnlySport } from '../../../data/list/onlySport.js';
+import { useOnlySport } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';

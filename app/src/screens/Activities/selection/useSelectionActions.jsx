@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeleteActivities } from '../../../components/activity/useDeleteActivities.js';
+import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
+import { useCountText } from '../../../i18n/useCountText.js';
 import { useCompareActivities } from '../../Compare/useCompareActivities.js';
 import { AssignEquipmentSheet } from '../../Equipment/linking/AssignEquipmentSheet.jsx';
 import { JoinSheet } from '../../Repair/JoinSheet.jsx';
-import { DeleteSelectionDialog } from './DeleteSelectionDialog.jsx';
+import { SportSheet, TagSheet } from './BulkEditSheets.jsx';
 import { ExportSelectionSheet } from './ExportSelectionSheet.jsx';
-import { SportSheet } from './SportSheet.jsx';
-import { TagSheet } from './TagSheet.jsx';
 
 // A `Dialog` takes `{isVisible, activityIds, onClose, onDone}`.
 const ACTIONS = [
@@ -18,6 +19,31 @@ const ACTIONS = [
   { name: 'export', icon: 'export-variant', Dialog: ExportSelectionSheet },
   { name: 'delete', icon: 'trash-can-outline', color: 'dangerText', Dialog: DeleteSelectionDialog },
 ];
+
+function DeleteSelectionDialog({ isVisible, activityIds, onClose, onDone }) {
+  const { t } = useTranslation('list');
+  const getCountText = useCountText('list');
+  const deleteActivities = useDeleteActivities();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const confirmDeletion = async () => {
+    setIsDeleting(true);
+    if (await deleteActivities(activityIds)) onDone();
+    else onClose();
+  };
+  const title = getCountText('selection.deleteTitle', activityIds.length);
+  return (
+    <ConfirmDialog
+      isVisible={isVisible}
+      isDestructive
+      title={title}
+      message={t('selection.deleteMessage')}
+      confirmLabel={t('actions.delete')}
+      isLoading={isDeleting}
+      onConfirm={confirmDeletion}
+      onCancel={onClose}
+    />
+  );
+}
 
 /** What can be done with `selection`, as buttons for any layout, and the open `dialog` to render. */
 export function useSelectionActions({ activityIds, stopSelecting }) {

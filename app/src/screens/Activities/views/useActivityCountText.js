@@ -1,4 +1,4 @@
-import { useOnlySport } from '../../../data/list/onlySport.js';
+import { useOnlySport } from '../../../data/list/listView.js';
 import { useCountText } from '../../../i18n/useCountText.js';
 
 /** Returns `getText(count)`: "12 runs" where the matches share a sport, and otherwise "12 activities". */

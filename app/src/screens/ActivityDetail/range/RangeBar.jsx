@@ -7,7 +7,7 @@ import { describeValue } from '../../../components/activity/activityValues.js';
 import { Text } from '../../../components/content/Text.jsx';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../theme/tokens.js';
 import { useTrack } from '../track/trackModel.js';
 import { toTimeRange, useSelection, useSelectionTotals } from './selection.js';

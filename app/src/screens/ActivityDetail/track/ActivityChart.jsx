@@ -1,17 +1,20 @@
 import { clamp } from 'es-toolkit/math';
 import { useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { buildChartModel, listTooltipItems } from '../../../components/activity/buildChartModel.js';
 import { findNearestIndex } from '../../../components/chart/seriesGeometry.js';
+import { Card } from '../../../components/content/Card.jsx';
 import { Footnote } from '../../../components/content/Footnote.jsx';
-import { spacing } from '../../../theme/tokens.js';
+import { createStyles } from '../../../theme/createStyles.js';
 import { RangeBar } from '../range/RangeBar.jsx';
 import { RangeChart } from '../range/RangeChart.jsx';
+import { ActivityMap } from './ActivityMap.jsx';
 import { ChartControls } from './ChartControls.jsx';
 import { useCursor, useTrack } from './trackModel.js';
 
 /** The chart of the chosen series. Scrubbing it moves the track's cursor. */
 export function CursorChart({ isStacked, height }) {
+  const styles = useStyles();
   const track = useTrack();
   const { cursor, format, shownIndexes } = track;
   const model = useMemo(() => buildChartModel(track, { isStacked }), [track, isStacked]);
@@ -52,6 +55,25 @@ export function ActivityChart({ style }) {
   );
 }
 
-const styles = StyleSheet.create({
+/** The chart, below a small map so that the cursor and its marker are on screen together. */
+export function ChartCard({ isMapMounted }) {
+  const styles = useStyles();
+  const { hasMap, format } = useTrack();
+  return (
+    <Card style={styles.card}>
+      {hasMap && (
+        <View style={styles.map}>
+          {isMapMounted && <ActivityMap label={format.t('map.chartLabel')} style={styles.map} />}
+        </View>
+      )}
+      <ActivityChart style={styles.chart} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
   hint: { position: 'absolute', top: spacing.xxs, left: 0, right: 0 },
-});
+  card: { overflow: 'hidden', gap: 0, padding: 0 },
+  map: { height: 160, backgroundColor: colors.mapLand },
+  chart: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+}));

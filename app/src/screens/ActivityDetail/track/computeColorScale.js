@@ -1,5 +1,5 @@
 import { SLOWEST_PACE_RATIO } from '../../../components/activity/buildChartModel.js';
-import { computeQuantiles } from '../../../components/chart/computeQuantiles.js';
+import { computeQuantiles } from '../../../components/chart/seriesGeometry.js';
 import { getTrackColorIndex } from '../../../components/map/mapTheme.js';
 
 // Excludes outliers, which would map the rest of the track to a single colour.

@@ -1,21 +1,24 @@
 import { isSpare, isWearItem, listPartTypes } from '@lapwing/shared/equipment/equipmentTypes.js';
+import { listActiveBikes } from '@lapwing/shared/equipment/maintenance.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/content/Card.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { RadioChips } from '../../../components/controls/RadioChips.jsx';
+import { TextButton } from '../../../components/controls/TextButton.jsx';
+import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { Header } from '../../../components/layout/Header.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
+import { ConfirmDialog, useConfirmation } from '../../../components/overlay/ConfirmDialog.jsx';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { ReadOnlyNotice } from '../../../components/status/ReadOnlyNotice.jsx';
 import { useEquipmentItems, useGetEquipmentQuery } from '../../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
+import { useLocationText } from '../equipmentTexts.js';
 import { RulesSection } from '../rules/RulesSection.jsx';
-import { useLocationText } from '../useLocationText.js';
-import { BikeSwitcher } from './BikeSwitcher.jsx';
-import { DeleteItemButton } from './DeleteItemButton.jsx';
 import { HistorySection } from './HistorySection.jsx';
 import { HolderOverview, HolderTotals } from './HolderOverview.jsx';
 import { ItemActions } from './ItemActions.jsx';
@@ -26,6 +29,45 @@ import { UsageChart } from './UsageChart.jsx';
 import { WearOverview } from './WearOverview.jsx';
 
 const MAX_HEADER_NAME_LENGTH = 14;
+
+function BikeSwitcher({ bikeId }) {
+  const navigation = useNavigation();
+  const bikes = listActiveBikes(useEquipmentItems());
+  if (bikes.every(({ id }) => id === bikeId)) return null;
+  return (
+    <RadioChips
+      isScrollable
+      options={bikes.map(({ id, name }) => ({
+        value: id,
+        label: name,
+        icon: id === bikeId && 'bike',
+      }))}
+      value={bikeId}
+      onChange={equipmentId => navigation.replaceParams({ equipmentId })}
+    />
+  );
+}
+
+function DeleteItemButton({ item: { id, name, type } }) {
+  const { t } = useTranslation('equipment');
+  const submitChange = useSubmitChange();
+  const confirmation = useConfirmation(() =>
+    submitChange(t('delete.done', { name }), 'equipment.deleteEquipment', id),
+  );
+
+  return (
+    <>
+      <TextButton color="dangerText" label={t('delete.action')} onPress={confirmation.open} />
+      <ConfirmDialog
+        {...confirmation.dialogProps}
+        isDestructive
+        title={t('delete.title', { name })}
+        message={t('delete.message', { context: type })}
+        confirmLabel={t('actions.delete')}
+      />
+    </>
+  );
+}
 
 const fitsHeader = ({ name }) => name.length <= MAX_HEADER_NAME_LENGTH;
 

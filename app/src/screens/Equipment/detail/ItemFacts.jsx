@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { getCountContext, useWearText } from '../useWearText.js';
+import { getCountContext, useWearText } from '../equipmentTexts.js';
 import { PastActivitiesOffer } from './PastActivitiesOffer.jsx';
 
 const SMALL_COST = 0.1;

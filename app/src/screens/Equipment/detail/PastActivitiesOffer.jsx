@@ -10,9 +10,9 @@ import {
   useEquipmentItems,
   useGetPastActivityTotalsQuery,
 } from '../../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { getCountContext, useWearText } from '../useWearText.js';
+import { getCountContext, useWearText } from '../equipmentTexts.js';
 
 function useOfferMessage(item, totals) {
   const { t } = useTranslation('equipment');

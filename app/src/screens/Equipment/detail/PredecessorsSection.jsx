@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 
 export function PredecessorsSection({ item }) {
   const { t } = useTranslation('equipment');

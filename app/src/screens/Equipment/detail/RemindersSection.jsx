@@ -8,9 +8,9 @@ import { Button } from '../../../components/controls/Button.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { spacing } from '../../../theme/tokens.js';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 import { WearBar } from '../WearIndicators.jsx';
 
 function ReminderCard({ reminder, onEdit }) {

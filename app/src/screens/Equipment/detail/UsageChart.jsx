@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/t
 import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildDayAxis } from '../../../components/chart/buildDayAxis.js';
+import { buildDayAxis } from '../../../components/chart/axisTicks.js';
 import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';

@@ -6,7 +6,7 @@ import { Footnote } from '../../../components/content/Footnote.jsx';
 import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { spacing } from '../../../theme/tokens.js';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 import { WearBadge, WearBar } from '../WearIndicators.jsx';
 import { UsageChart } from './UsageChart.jsx';
 

@@ -8,7 +8,7 @@ import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 import { getStatusColor, isServiceDue, PartStatusText, WearBar } from '../WearIndicators.jsx';
 
 /** By name, so that a part keeps its position as it wears. Tyres come before a cassette. */

@@ -7,9 +7,9 @@ import { Text } from '../../../components/content/Text.jsx';
 import { Button } from '../../../components/controls/Button.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { createStyles } from '../../../theme/createStyles.js';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 import { sortParts, WheelCard } from './WheelCard.jsx';
 
 /** The wheels among `parts` with what is on them, then the others, below the heading in `children`. */

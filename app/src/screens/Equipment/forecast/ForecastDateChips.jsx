@@ -9,7 +9,7 @@ import { Field } from '../../../components/form/Field.jsx';
 import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useToday } from '../../../data/useToday.js';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 
 const SUGGESTED_MONTH_COUNTS = [3, 6, 12];
 

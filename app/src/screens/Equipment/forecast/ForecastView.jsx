@@ -14,9 +14,8 @@ import { DarkThemeProvider } from '../../../theme/ThemeProvider.jsx';
 import { spacing } from '../../../theme/tokens.js';
 import { ItemCard } from '../EquipmentCard.jsx';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
+import { useLocationText, useWearText } from '../equipmentTexts.js';
 import { SpreadRow } from '../SpreadRow.jsx';
-import { useLocationText } from '../useLocationText.js';
-import { useWearText } from '../useWearText.js';
 import { ForecastBar, ForecastLegend } from './ForecastBar.jsx';
 
 function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {

@@ -7,7 +7,7 @@ import { DeleteRecordButton } from '../../../components/form/DeleteRecordButton.
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
-import { EVENT_ICONS } from '../detail/HistoryRows.jsx';
+import { EVENT_ICONS } from '../detail/HistorySection.jsx';
 
 const eventSchema = z.object({ timeMs: timeMsSchema });
 

@@ -17,9 +17,8 @@ import { getFieldErrorText } from '../../../components/form/fieldErrors.js';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
 import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { EquipmentCheckRow } from '../linking/EquipmentCheckRow.jsx';
+import { useEventForm, useLocationOptions } from './formHooks.js';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
-import { useEventForm } from './useEventForm.js';
-import { useLocationOptions } from './useLocationOptions.js';
 
 /** Chooses which of `parts` go to `parentId`, in the `placements` of `field`. */
 function PartsField({ field, parts, parentId, ...fieldProps }) {

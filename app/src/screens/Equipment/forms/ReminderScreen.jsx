@@ -6,8 +6,8 @@ import { NumberField } from '../../../components/form/NumberField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
 import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { useZodForm } from '../../../components/form/useZodForm.js';
+import { useNotificationRequest } from './formHooks.js';
 import { UsageFields } from './UsageFields.jsx';
-import { useNotificationRequest } from './useNotificationRequest.js';
 
 /** Edits the route's `reminder`, or adds one to `equipmentId`. */
 export function ReminderScreen({ route }) {

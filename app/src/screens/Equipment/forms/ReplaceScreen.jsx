@@ -6,8 +6,8 @@ import { NumberField } from '../../../components/form/NumberField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
 import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { Notice } from '../../../components/status/Notice.jsx';
+import { useEventForm } from './formHooks.js';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
-import { useEventForm } from './useEventForm.js';
 
 function ReplaceForm({ item: { id, name, price, parentId } }) {
   const { t } = useTranslation('equipment');

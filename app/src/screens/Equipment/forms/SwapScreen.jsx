@@ -27,10 +27,9 @@ import { Notice } from '../../../components/status/Notice.jsx';
 import { useGetActivityQuery } from '../../../data/detail/detailApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { EquipmentIcon, TYPE_ICONS } from '../EquipmentIcon.jsx';
-import { useLocationText } from '../useLocationText.js';
-import { useWearText } from '../useWearText.js';
+import { useLocationText, useWearText } from '../equipmentTexts.js';
+import { useEventForm } from './formHooks.js';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
-import { useEventForm } from './useEventForm.js';
 
 const SCHEMAS_BY_MODE = {
   date: z.object({ timeMs: timeMsSchema }),

@@ -8,9 +8,9 @@ import { showErrorToast } from '../../../components/overlay/Toast.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useSelectedItems } from '../../../data/equipment/equipmentSelection.js';
 import { useUpdateActivityMutation } from '../../../data/list/activityChangesApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 import { WearBadge } from '../WearIndicators.jsx';
 import { EquipmentPickerSheet, hasChoicesForSport } from './EquipmentPickerSheet.jsx';
 

@@ -8,7 +8,7 @@ import { Button, ButtonRow } from '../../../components/controls/Button.jsx';
 import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
 import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { EquipmentChoices } from './EquipmentPickerSheet.jsx';
 
 function UnavailableSheet(sheetProps) {

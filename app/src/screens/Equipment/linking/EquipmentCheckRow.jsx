@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../../../components/controls/CheckRow.jsx';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 
 export function EquipmentCheckRow({ item, ...rowProps }) {
   const { t } = useTranslation('equipment');

@@ -8,7 +8,7 @@ import { PickerButton } from '../../../components/form/PickerButton.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useSelectedItems } from '../../../data/equipment/equipmentSelection.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
 import { EquipmentPickerSheet } from './EquipmentPickerSheet.jsx';
 

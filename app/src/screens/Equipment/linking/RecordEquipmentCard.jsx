@@ -5,10 +5,10 @@ import { ListRow } from '../../../components/content/ListRow.jsx';
 import { TextButton } from '../../../components/controls/TextButton.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { spacing } from '../../../theme/tokens.js';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 import { WearBar } from '../WearIndicators.jsx';
 import { EquipmentPickerSheet, hasChoicesForSport } from './EquipmentPickerSheet.jsx';
 

@@ -2,7 +2,7 @@ import { listAlerts } from '@lapwing/shared/equipment/maintenance.js';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 
 const MAX_LISTED_ALERT_COUNT = 2;
 

@@ -5,7 +5,7 @@ import { RadioChips } from '../../../components/controls/RadioChips.jsx';
 import { useUndoableChange } from '../../../components/overlay/useUndoToast.js';
 import { useGetActivityQuery } from '../../../data/detail/detailApi.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { spacing } from '../../../theme/tokens.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
 

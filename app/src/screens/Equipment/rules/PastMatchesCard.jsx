@@ -11,7 +11,7 @@ import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { DarkThemeProvider } from '../../../theme/ThemeProvider.jsx';
-import { useWearText } from '../useWearText.js';
+import { useWearText } from '../equipmentTexts.js';
 
 function MatchRow({ activity: { title, sport, localDate, distanceM, equipmentIds, state } }) {
   const { t } = useTranslation('equipment');

@@ -6,7 +6,7 @@ import { SPORT_ICONS } from '../../../components/activity/SportIcon.jsx';
 import { Footnote } from '../../../components/content/Footnote.jsx';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { CONDITION_ICONS, useConditionText } from './useConditionText.js';
 
 /** The rules of `item`. A part that has none is offered none, since it follows its bike. */

@@ -1,4 +1,5 @@
 import { TRIAL_DAY_COUNT } from '@lapwing/shared/subscription/entitlement.js';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Footnote } from '../../../components/content/Footnote.jsx';
@@ -7,13 +8,58 @@ import { Logo } from '../../../components/content/Logo.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { Button } from '../../../components/controls/Button.jsx';
 import { Chip } from '../../../components/controls/Chip.jsx';
+import { BackButton } from '../../../components/layout/BackButton.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { Notice } from '../../../components/status/Notice.jsx';
+import { useServices } from '../../../data/dependencies.js';
+import {
+  useEntitlement,
+  useGetOfferQuery,
+  usePurchaseProMutation,
+  useRestorePurchaseMutation,
+} from '../../../data/subscription/subscriptionApi.js';
 import { HEADER_HEIGHT, spacing } from '../../../theme/tokens.js';
 import { PRO_FEATURES, ProFeatureRow } from '../ProFeatureRow.jsx';
 import { LegalLinks } from './LegalLinks.jsx';
 import { PlanCard } from './PlanCard.jsx';
-import { usePaywall } from './usePaywall.js';
+
+const PENDING_NOTICE = { key: 'pending', tone: 'accent' };
+const NOT_FOUND_NOTICE = { key: 'nothingToRestore', tone: 'neutral' };
+
+/** The offer, the two store actions, and `notice`: `{key, tone, onRetry?}` or null. */
+function usePaywall() {
+  const hasStore = Boolean(useServices().billing);
+  const offerQuery = useGetOfferQuery(undefined, { skip: !hasStore });
+  const [requestPurchase, { isLoading: isPurchasing }] = usePurchaseProMutation();
+  const [requestRestore, { isLoading: isRestoring }] = useRestorePurchaseMutation();
+  const [actionNotice, setActionNotice] = useState(null);
+
+  async function runStoreAction(request, failureKey, noticeWithoutPro) {
+    setActionNotice(null);
+    const { data: entitlement, error } = await request();
+    const onRetry = () => runStoreAction(request, failureKey, noticeWithoutPro);
+    if (error) setActionNotice({ key: failureKey, tone: 'danger', onRetry });
+    else if (!entitlement.pro)
+      setActionNotice(entitlement.isPending ? PENDING_NOTICE : noticeWithoutPro);
+  }
+
+  const offerNotice = {
+    key: 'storeUnreachable',
+    tone: 'danger',
+    onRetry: () => offerQuery.refetch(),
+  };
+  const pendingNotice = offerQuery.data?.isPending ? PENDING_NOTICE : null;
+  return {
+    hasStore,
+    offer: offerQuery.isError ? undefined : offerQuery.data,
+    isLoadingOffer: offerQuery.isLoading,
+    isPurchasing,
+    isRestoring,
+    notice: offerQuery.isError ? offerNotice : (actionNotice ?? pendingNotice),
+    purchasePro: () => runStoreAction(requestPurchase, 'purchaseFailed', null),
+    restorePurchase: () => runStoreAction(requestRestore, 'storeUnreachable', NOT_FOUND_NOTICE),
+  };
+}
 
 function PurchaseFooter({ offer, notice, isLoadingOffer, isPurchasing, isRestoring, purchasePro }) {
   const { t } = useTranslation('subscription');
@@ -42,7 +88,7 @@ function PurchaseFooter({ offer, notice, isLoadingOffer, isPurchasing, isRestori
 }
 
 /** On a host without a store, it says to subscribe on the phone. */
-export function Paywall({ headerLeading }) {
+function Paywall({ headerLeading }) {
   const { t } = useTranslation('subscription');
   const paywall = usePaywall();
   const { hasStore, offer, isPurchasing, isRestoring, restorePurchase } = paywall;
@@ -82,6 +128,26 @@ export function Paywall({ headerLeading }) {
       {!hasStore && <Notice icon="cellphone" message={t('paywall.subscribeOnPhone')} />}
     </Screen>
   );
+}
+
+/** The paywall above another screen, to which it returns once the user has Pro. */
+export function PaywallScreen({ navigation }) {
+  const { status } = useEntitlement();
+  useEffect(() => {
+    if (status === 'active') navigation.goBack();
+  }, [status, navigation]);
+  return <Paywall headerLeading={<BackButton isClose />} />;
+}
+
+/**
+ * Returns a screen that is the paywall for a user who has never subscribed. After a lapse it is
+ * still `ProScreen`, which shows a ReadOnlyNotice and hides its edits unless `canEdit`.
+ */
+export function withProGate(ProScreen, { hasBackButton = true } = {}) {
+  return function GatedScreen(props) {
+    if (useEntitlement().status !== 'none') return <ProScreen {...props} />;
+    return <Paywall headerLeading={hasBackButton && <BackButton />} />;
+  };
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { pressButton } from '@lapwing/test/support/pressButton.jsx';
 import { createTestDependencies, renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { PaywallScreen } from './PaywallScreen.jsx';
+import { PaywallScreen } from './Paywall.jsx';
 
 async function renderPaywall(storeState) {
   const dependencies = await createTestDependencies();

@@ -14,11 +14,11 @@ import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { RingGauge } from '../../../components/progress/RingGauge.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { describeRecording, useSelectedItems } from '../../../data/equipment/equipmentSelection.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
+import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { TYPE_ICONS } from '../../Equipment/EquipmentIcon.jsx';
+import { useWearText } from '../../Equipment/equipmentTexts.js';
 import { EquipmentChoices } from '../../Equipment/linking/EquipmentPickerSheet.jsx';
-import { useWearText } from '../../Equipment/useWearText.js';
 import { STATUS_TONES } from '../../Equipment/WearIndicators.jsx';
 
 const MAX_TILE_COUNT = 4;

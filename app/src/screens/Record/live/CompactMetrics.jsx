@@ -5,7 +5,7 @@ import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { spacing } from '../../../theme/tokens.js';
 import { LargeValue } from './LargeValue.jsx';
-import { useFieldFormat } from './useFieldFormat.js';
+import { useFieldFormat } from './liveFields.js';
 
 const VALUE_VARIANTS = ['headline', 'title', 'subtitle'];
 

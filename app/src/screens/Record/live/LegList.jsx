@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { getSportLabel, SportIcon } from '../../../components/activity/SportIcon.jsx';
+import { SportIcon } from '../../../components/activity/SportIcon.jsx';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
+import { getSportLabel } from '../../../i18n/getSportLabel.js';
 import { describeProgress } from '../../../i18n/recordingText.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 

@@ -5,8 +5,7 @@ import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { spacing } from '../../../theme/tokens.js';
 import { LargeValue } from './LargeValue.jsx';
-import { LIVE_FIELDS, useLiveFieldNames } from './liveFields.js';
-import { useFieldFormat } from './useFieldFormat.js';
+import { LIVE_FIELDS, useFieldFormat, useLiveFieldNames } from './liveFields.js';
 
 const VALUE_VARIANTS = ['timer', 'displayLarge', 'display'];
 

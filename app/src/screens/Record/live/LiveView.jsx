@@ -1,15 +1,20 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { Card } from '../../../components/content/Card.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { useOverlay } from '../../../components/overlay/useOverlay.js';
 import { Notice } from '../../../components/status/Notice.jsx';
+import { useNeedsScreenOn } from '../../../data/record/recordApi.js';
 import { selectRecordSettings } from '../../../data/record/recordSettingsSlice.js';
 import { useKeepAwake } from '../../../data/useKeepAwake.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
 import { spacing } from '../../../theme/tokens.js';
+import { ValueWithUnit } from '../../Workouts/StepParts.jsx';
 import { FinishSheet } from '../finish/FinishSheet.jsx';
 import { RemainingCard } from '../../Routes/live/RemainingCard.jsx';
 import { GpsBadge } from '../GpsBadge.jsx';
@@ -17,18 +22,74 @@ import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { CompactMetrics } from './CompactMetrics.jsx';
 import { DiscardDialog } from './DiscardDialog.jsx';
-import { GuidanceNotices } from './GuidanceNotices.jsx';
 import { HeartRateZone } from './HeartRateZone.jsx';
-import { LapRow } from './LapRow.jsx';
+import { LargeValue } from './LargeValue.jsx';
+import { LegList } from './LegList.jsx';
 import { LiveControls, UnlockButton } from './LiveControls.jsx';
 import { LiveMap } from './LiveMap.jsx';
 import { LiveMetrics } from './LiveMetrics.jsx';
 import { NextSportSheet } from './NextSportSheet.jsx';
 import { RecordingFrame } from './RecordingFrame.jsx';
-import { TransitionMetrics } from './TransitionMetrics.jsx';
 import { WorkoutGuidance } from './workout/WorkoutGuidance.jsx';
 
 const ROUTE_FIELD_NAMES = ['distance', 'speed'];
+
+/** In words, what guidance has spoken and still holds, and what it needs. */
+function GuidanceNotices({ recording }) {
+  const { t } = useTranslation('record');
+  const { alerts, workout } = recording.guidance;
+  return (
+    <>
+      {useNeedsScreenOn(recording) && <Notice tone="neutral" message={t('live.screenOn')} />}
+      {workout?.step === null && (
+        <Notice tone="success" message={t('workouts:live.completeNotice')} />
+      )}
+      {alerts.map(({ metric, direction }) => (
+        <Notice
+          key={metric}
+          tone="warning"
+          message={t(`limits.exceeded.${direction}`, { context: metric })}
+        />
+      ))}
+    </>
+  );
+}
+
+function LapRow({ recording: { lap, sport, hasDistance } }) {
+  const { t } = useTranslation('record');
+  const { formatDuration, formatQuantityParts } = useFormatter();
+  const distance = formatQuantityParts('distance', lap.distanceM, { sport });
+  const speed = formatQuantityParts('speed', lap.avgSpeedMps, { sport });
+  return (
+    <View accessible style={styles.row}>
+      <Text variant="label" color="textSecondary">
+        {t('live.lap', { number: lap.number })}
+      </Text>
+      {hasDistance && <ValueWithUnit {...distance} />}
+      <ValueWithUnit value={formatDuration(lap.durationS)} />
+      {hasDistance && <ValueWithUnit {...speed} />}
+    </View>
+  );
+}
+
+/** The live view between two legs. */
+function TransitionMetrics({ recording }) {
+  const { t } = useTranslation('record');
+  const legs = [...recording.earlierLegs, recording];
+  return (
+    <>
+      <LargeValue
+        caption={t('nextSport.transitionNumber', { number: legs.length })}
+        captionVariant="label"
+        value={useFormatter().formatDuration(recording.transition.durationS)}
+        variants={['timer', 'displayLarge']}
+        width={useSafeAreaFrame().width}
+        style={styles.timer}
+      />
+      <LegList legs={legs} />
+    </>
+  );
+}
 
 function HeaderActions({ isLocked, onLockPress }) {
   const { t } = useTranslation('record');
@@ -166,4 +227,14 @@ export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  timer: { flexGrow: 1, justifyContent: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
 import { useFormatter } from '../../../i18n/useFormatter.js';
-import { useFieldFormat } from './useFieldFormat.js';
+import { useFieldFormat } from './liveFields.js';
 
 /** The time of a recording or leg, and up to two of its measured totals. */
 export function RecordingSummary({ recording, hasDistance = true }) {

@@ -1,24 +1,59 @@
 import { LIMIT_METRICS } from '@lapwing/shared/schemas/recording.js';
+import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { SportChips } from '../../../components/activity/SportChips.jsx';
+import { SportChips } from '../../../components/activity/SportPicker.jsx';
 import { Card } from '../../../components/content/Card.jsx';
 import { Footnote } from '../../../components/content/Footnote.jsx';
 import { ListCard } from '../../../components/content/ListRow.jsx';
+import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { SwitchRow } from '../../../components/controls/SwitchRow.jsx';
 import { NavigationBar } from '../../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import {
   selectRecordSettings,
+  setLiveFieldNames,
   updateRecordSettings,
 } from '../../../data/record/recordSettingsSlice.js';
-import { MAX_FIELD_COUNT } from '../live/liveFields.js';
+import {
+  LIVE_FIELDS,
+  MAX_FIELD_COUNT,
+  useFieldFormat,
+  useLiveFieldNames,
+} from '../live/liveFields.js';
 import { SensorsSettingsRow } from '../SettingsRows.jsx';
 import { AutoLapRow } from './AutoLapRow.jsx';
 import { LimitRow } from './LimitRow.jsx';
-import { LiveFieldPicker } from './LiveFieldPicker.jsx';
+
+function LiveFieldPicker({ sport }) {
+  const dispatch = useDispatch();
+  const { getFieldLabel } = useFieldFormat(sport);
+  const selectedNames = useLiveFieldNames(sport);
+
+  const toggleField = name =>
+    dispatch(setLiveFieldNames({ sport, fieldNames: xor(selectedNames, [name]) }));
+
+  return (
+    <ChipRow>
+      {Object.keys(LIVE_FIELDS).map(name => {
+        const index = selectedNames.indexOf(name);
+        return (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={getFieldLabel(name)}
+            icon={index >= 0 ? `numeric-${index + 1}-circle` : 'plus'}
+            isSelected={index >= 0}
+            isDisabled={index < 0 && selectedNames.length >= MAX_FIELD_COUNT}
+            onPress={() => toggleField(name)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+}
 
 function useSetting(name) {
   const dispatch = useDispatch();

@@ -13,18 +13,16 @@ import { useRecordingEquipment } from '../../../data/equipment/equipmentSelectio
 import { useDistanceSensor } from '../../../data/record/recordApi.js';
 import {
   selectIsIndoor,
+  selectRecordingOptions,
   selectRecordSettings,
   setIndoor,
   updateRecordSettings,
 } from '../../../data/record/recordSettingsSlice.js';
-import { selectRecordingOptions } from '../../../data/record/selectRecordingOptions.js';
-import { useTargetReferences } from '../../../data/workouts/workoutsApi.js';
+import { useChosenWorkout, useTargetReferences } from '../../../data/workouts/workoutsApi.js';
 import { RecordEquipmentCard } from '../../Equipment/linking/RecordEquipmentCard.jsx';
 import { WearWarning } from '../../Equipment/linking/WearWarning.jsx';
-import { useChosenWorkout } from '../../Workouts/useChosenWorkout.js';
+import { RouteRows, useRouteChoice } from '../../Routes/RouteRows.jsx';
 import { EnvironmentSwitch } from '../EnvironmentSwitch.jsx';
-import { RouteRows } from '../../Routes/ready/RouteRows.jsx';
-import { useRouteChoice } from '../../Routes/ready/useRouteChoice.js';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { PowerSavingNotice } from './PowerSavingNotice.jsx';

@@ -6,7 +6,7 @@ import { Text } from '../../../components/content/Text.jsx';
 import { NavigationBar } from '../../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
-import { RecalculationProgress } from '../../../components/progress/RecalculationProgress.jsx';
+import { RecalculationProgress } from '../../../components/progress/JobProgress.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useGetProfileHistoryQuery } from '../../../data/settings/athleteApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';

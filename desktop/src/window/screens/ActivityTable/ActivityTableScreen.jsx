@@ -1,6 +1,6 @@
 import { HeaderGradient } from '@lapwing/app/src/components/layout/HeaderGradient.jsx';
 import { ToastHost } from '@lapwing/app/src/components/overlay/Toast.jsx';
-import { OnlySportContext } from '@lapwing/app/src/data/list/onlySport.js';
+import { OnlySportContext } from '@lapwing/app/src/data/list/listView.js';
 import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { ListStatus } from '@lapwing/app/src/screens/Activities/ListStatus.jsx';
 import { SCRUBBER_WIDTH } from '@lapwing/app/src/screens/Activities/rows/MonthScrubber.jsx';

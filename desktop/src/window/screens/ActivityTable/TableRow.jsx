@@ -1,5 +1,5 @@
 import { listRowMetrics } from '@lapwing/app/src/components/activity/describeRow.js';
-import { getSportLabel } from '@lapwing/app/src/components/activity/SportIcon.jsx';
+import { getSportLabel } from '@lapwing/app/src/i18n/getSportLabel.js';
 import { joinValueAndUnit } from '@lapwing/app/src/i18n/numberFormat.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';

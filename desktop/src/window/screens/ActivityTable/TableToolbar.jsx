@@ -1,9 +1,15 @@
+import { Badge } from '@lapwing/app/src/components/content/Badge.jsx';
+import { ListGroup, ListRow } from '@lapwing/app/src/components/content/ListRow.jsx';
 import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
 import { Chip, ChipRow } from '@lapwing/app/src/components/controls/Chip.jsx';
 import { IconButton } from '@lapwing/app/src/components/controls/IconButton.jsx';
+import { SwitchRow } from '@lapwing/app/src/components/controls/SwitchRow.jsx';
 import { Header } from '@lapwing/app/src/components/layout/Header.jsx';
+import { BottomSheet } from '@lapwing/app/src/components/overlay/BottomSheet.jsx';
+import { useOverlay } from '@lapwing/app/src/components/overlay/useOverlay.js';
 import { useActivityCount } from '@lapwing/app/src/data/list/listApi.js';
 import { useListView } from '@lapwing/app/src/data/list/listView.js';
+import { tableColumnsSlice } from '@lapwing/app/src/data/list/tableColumnsSlice.js';
 import { FilterSheet } from '@lapwing/app/src/screens/Activities/filters/FilterSheet.jsx';
 import { FilterChips } from '@lapwing/app/src/screens/Activities/header/FilterChips.jsx';
 import {
@@ -22,8 +28,62 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ColumnsButton } from './ColumnsButton.jsx';
-import { ShortcutsButton } from './ShortcutsButton.jsx';
+import { useDispatch, useSelector } from 'react-redux';
+
+const KEY_NAMES = navigator.platform.startsWith('Mac')
+  ? { modifier: '⌘', deleteKey: '⌘ + ⌫' }
+  : { modifier: 'Ctrl', deleteKey: 'Delete' };
+
+/** `columns` are those that the table has room for. */
+function ColumnsButton({ columns }) {
+  const { t } = useTranslation('desktop');
+  const dispatch = useDispatch();
+  const choices = useSelector(tableColumnsSlice.selectSlice);
+  const sheet = useOverlay();
+  const isShown = field => columns.some(column => column.field === field);
+  return (
+    <>
+      <Chip icon="view-column-outline" label={t('table.columns')} onPress={sheet.open} />
+      <BottomSheet isVisible={sheet.isVisible} title={t('table.columns')} onClose={sheet.close}>
+        <ListGroup>
+          {Object.entries(choices).map(([field, isChosen]) => (
+            <SwitchRow
+              key={field}
+              title={t(`list:fields.${field}`)}
+              caption={isChosen && !isShown(field) ? t('table.noRoom') : undefined}
+              value={isChosen}
+              onChange={() => dispatch(tableColumnsSlice.actions.toggleColumn(field))}
+            />
+          ))}
+        </ListGroup>
+      </BottomSheet>
+    </>
+  );
+}
+
+function ShortcutsButton() {
+  const { t } = useTranslation('desktop');
+  const sheet = useOverlay();
+  const title = t('shortcuts.title');
+  return (
+    <>
+      <IconButton
+        icon="keyboard-outline"
+        variant="plain"
+        color="textSecondary"
+        label={title}
+        onPress={sheet.open}
+      />
+      <BottomSheet isVisible={sheet.isVisible} title={title} onClose={sheet.close}>
+        <ListGroup>
+          {t('shortcuts.rows', { returnObjects: true, ...KEY_NAMES }).map(({ action, keys }) => (
+            <ListRow key={action} title={action} trailing={<Badge label={keys} />} />
+          ))}
+        </ListGroup>
+      </BottomSheet>
+    </>
+  );
+}
 
 /** The title, then `children`, then the ways to add an activity. */
 export function TableTitle({ title, children }) {

@@ -17,7 +17,7 @@ import { spacing } from '@lapwing/app/src/theme/tokens.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ACTION_WIDTH } from './CardSection.jsx';
-import { useConnectionTexts } from './useConnectionTexts.js';
+import { useConnectionTexts } from './ImportStatus.jsx';
 
 const ICONS = { device: 'watch', directory: 'folder-outline' };
 

@@ -1,8 +1,23 @@
 import { Footnote } from '@lapwing/app/src/components/content/Footnote.jsx';
 import { Notice } from '@lapwing/app/src/components/status/Notice.jsx';
 import { getErrorText } from '@lapwing/app/src/i18n/getErrorText.js';
+import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { groupBy } from 'es-toolkit/array';
-import { useConnectionTexts } from './useConnectionTexts.js';
+import { useTranslation } from 'react-i18next';
+
+export function useConnectionTexts() {
+  const { t } = useTranslation('connections');
+  const { formatDate } = useFormatter();
+  const formatTime = timeMs => formatDate(timeMs, { style: 'dateTime' });
+  return {
+    t,
+    formatTime,
+    describeLastImport: lastImport =>
+      lastImport
+        ? t('lastImport', { count: lastImport.importedCount, time: formatTime(lastImport.timeMs) })
+        : t('noImport'),
+  };
+}
 
 export function ImportStatus({ service, state }) {
   const { t, formatTime, describeLastImport } = useConnectionTexts();

@@ -1,6 +1,6 @@
 import { ListCard, ListRow } from '@lapwing/app/src/components/content/ListRow.jsx';
 import { SegmentedControl } from '@lapwing/app/src/components/controls/SegmentedControl.jsx';
-import { useEntitlement } from '@lapwing/app/src/data/subscription/useEntitlement.js';
+import { useEntitlement } from '@lapwing/app/src/data/subscription/subscriptionApi.js';
 import { AllDataList } from '@lapwing/app/src/screens/ActivityDetail/sections/AllDataList.jsx';
 import { BestsCard } from '@lapwing/app/src/screens/ActivityDetail/sections/BestsCard.jsx';
 import {
@@ -17,7 +17,7 @@ import {
 } from '@lapwing/app/src/screens/ActivityDetail/sections/ZonesSection.jsx';
 import { useTrack } from '@lapwing/app/src/screens/ActivityDetail/track/trackModel.js';
 import { ActivityEquipmentCard } from '@lapwing/app/src/screens/Equipment/linking/ActivityEquipmentCard.jsx';
-import { RecordingReportCard } from '@lapwing/app/src/screens/Record/report/RecordingReportCard.jsx';
+import { RecordingReportCard } from '@lapwing/app/src/screens/Record/RecordingReportCard.jsx';
 import { SourcesCard } from '@lapwing/app/src/screens/Sources/SourcesCard.jsx';
 import { ActivityEffortsCard } from '@lapwing/app/src/screens/Segments/ActivityEffortsCard.jsx';
 import { WorkoutResultCard } from '@lapwing/app/src/screens/Workouts/WorkoutResultCard.jsx';

@@ -2,7 +2,7 @@ import { toMonth } from '@lapwing/shared/list/calendar.js';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../../components/content/Text.jsx';
-import { useOnlySport } from '../../../../data/list/onlySport.js';
+import { useOnlySport } from '../../../../data/list/listView.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 import { createStyles } from '../../../../theme/createStyles.js';
 import { DayCell, MAX_GRID_FONT_SCALE } from './DayCell.jsx';

@@ -5,11 +5,12 @@ import { sumBy } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { getSportLabel, SportIcon } from '../../../../components/activity/SportIcon.jsx';
+import { SportIcon } from '../../../../components/activity/SportIcon.jsx';
 import { DataTable, MAX_TABLE_FONT_SCALE } from '../../../../components/content/DataTable.jsx';
 import { Text } from '../../../../components/content/Text.jsx';
 import { SegmentedControl } from '../../../../components/controls/SegmentedControl.jsx';
-import { useOnlySport } from '../../../../data/list/onlySport.js';
+import { useOnlySport } from '../../../../data/list/listView.js';
+import { getSportLabel } from '../../../../i18n/getSportLabel.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 import { TOTALS_QUANTITIES } from './useTotalsFormat.js';
 

@@ -2,6 +2,7 @@ import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { listItemSports } from '@lapwing/shared/equipment/activityKinds.js';
 import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
+import { useEquipmentItems } from '../../data/equipment/equipmentApi.js';
 import { getDeviceDate } from '../../i18n/deviceTime.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
@@ -82,3 +83,12 @@ export function useWearText() {
 
 /** The i18next context that counts an item's activities as "runs" or "rides" if it has one sport. */
 export const getCountContext = item => (listItemSports(item).length === 1 ? item.sport : undefined);
+
+/** Returns `describeLocation(item)`, such as "Rear wheel · Road bike"; empty for an item that is not fitted. */
+export function useLocationText() {
+  const items = useEquipmentItems();
+  return ({ holderIds }) =>
+    [...new Set([holderIds[0], holderIds.at(-1)])]
+      .flatMap(holderId => items.find(({ id }) => id === holderId)?.name ?? [])
+      .join(' · ');
+}

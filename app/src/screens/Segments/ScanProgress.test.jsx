@@ -2,8 +2,8 @@ import { renderScreen } from '@lapwing/test/support/renderScreen.jsx';
 import { act, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { setTaskProgress } from '../../data/tasks.js';
-import { Leaderboard } from './Leaderboard.jsx';
-import { SegmentCard } from './SegmentCard.jsx';
+import { Leaderboard } from './SegmentDetailScreen.jsx';
+import { SegmentCard } from './SegmentsScreen.jsx';
 
 const SEGMENT = {
   name: 'Hill',

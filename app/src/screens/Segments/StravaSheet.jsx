@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../components/content/Text.jsx';
-import { Button } from '../../../components/controls/Button.jsx';
-import { BottomSheet } from '../../../components/overlay/BottomSheet.jsx';
-import { showErrorToast, showToast } from '../../../components/overlay/Toast.jsx';
-import { QueryView } from '../../../components/status/QueryView.jsx';
+import { ListRow } from '../../components/content/ListRow.jsx';
+import { Text } from '../../components/content/Text.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { BottomSheet } from '../../components/overlay/BottomSheet.jsx';
+import { showErrorToast, showToast } from '../../components/overlay/Toast.jsx';
+import { useOverlay } from '../../components/overlay/useOverlay.js';
+import { QueryView } from '../../components/status/QueryView.jsx';
 import {
   useConnectSegmentSourceMutation,
   useDisconnectSegmentSourceMutation,
   useGetSegmentSourceStatusQuery,
   useImportStarredMutation,
-} from '../../../data/segments/segmentsApi.js';
-import { useEntitlement } from '../../../data/subscription/useEntitlement.js';
-import { useCountText } from '../../../i18n/useCountText.js';
-import { useHasConnections } from './useHasConnections.js';
+} from '../../data/segments/segmentsApi.js';
+import { useEntitlement } from '../../data/subscription/subscriptionApi.js';
+import { useCountText } from '../../i18n/useCountText.js';
+
+/** Whether this is the desktop's window, where the Connections screen can set Strava up. */
+const useHasConnections = () => useNavigation().getState().routeNames.includes('Connections');
 
 function UnavailableActions({ hasConnections, openRoute }) {
   const { t } = useTranslation('segments');
@@ -103,5 +107,23 @@ export function StravaSheet({ onClose }) {
         )}
       </QueryView>
     </BottomSheet>
+  );
+}
+
+export function StravaRow() {
+  const { t } = useTranslation('segments');
+  const { data: status } = useGetSegmentSourceStatusQuery();
+  const sheet = useOverlay();
+  const context = useHasConnections() ? 'desktop' : undefined;
+  return (
+    <>
+      <ListRow
+        icon="link-variant"
+        title={t('strava.title')}
+        value={status && t(`strava.states.${status.state}`, { context })}
+        onPress={sheet.open}
+      />
+      {sheet.isVisible && <StravaSheet onClose={sheet.close} />}
+    </>
   );
 }

@@ -3,10 +3,10 @@ import { MIN_KEPT_TIME_S } from '@lapwing/shared/sources/repairs.js';
 import { useNavigation } from '@react-navigation/native';
 import { sum } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
-import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
-import { useFormatter } from '../../../i18n/useFormatter.js';
-import { GpsBadge } from '../GpsBadge.jsx';
+import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
+import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { useFormatter } from '../../i18n/useFormatter.js';
+import { GpsBadge } from './GpsBadge.jsx';
 
 function PeriodsRow({ title, periods: { count, durationS } }) {
   const { t } = useTranslation('record');

@@ -1,4 +1,0 @@
-import { useSyncExternalStore } from 'react';
-
-export const useObservableValue = ({ subscribe, getValue }) =>
-  useSyncExternalStore(subscribe, getValue);
