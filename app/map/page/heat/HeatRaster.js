@@ -29,6 +29,7 @@ export class HeatRaster {
   constructor({ left, top, width, height, scale, lineRadius }) {
     Object.assign(this, { left, top, width, height, scale, lineRadius });
     this.counts = new Float32Array(width * height);
+    this.points = new Float64Array(0);
   }
 
   /** Adds `line`, and returns whether it touches a pixel at least `margin` from each edge. */
@@ -39,52 +40,59 @@ export class HeatRaster {
     const [minY, maxY] = [line.minY * scale - top, line.maxY * scale - top];
     if (maxX < 0 || maxY < 0 || minX >= width || minY >= height) return false;
     if (maxX - minX + (maxY - minY) < 2 * this.lineRadius)
-      return this.addEdge(minX, minY, minX + 1, minY, margin, DOT_WEIGHT);
+      return this.addEdges(Float64Array.of(minX, minY, minX + 1, minY), 2, margin, DOT_WEIGHT);
 
     const { coordinates } = line;
+    if (this.points.length < coordinates.length)
+      this.points = new Float64Array(2 * coordinates.length);
+    const { points } = this;
     const minEdgeLength = MIN_EDGE_RATIO * this.lineRadius;
-    let isVisible = false;
-    let fromX = coordinates[0] * scale - left;
-    let fromY = coordinates[1] * scale - top;
+    points[0] = coordinates[0] * scale - left;
+    points[1] = coordinates[1] * scale - top;
+    let endIndex = 0;
+    let step = 2;
+    // The next vertex overwrites one that is too close, since a branch here is often mispredicted.
     for (let index = 2; index < coordinates.length; index += 2) {
-      const x = coordinates[index] * scale - left;
-      const y = coordinates[index + 1] * scale - top;
-      const isShort = Math.abs(x - fromX) + Math.abs(y - fromY) < minEdgeLength;
-      if (isShort && index + 2 < coordinates.length) continue;
-      if (this.addEdge(fromX, fromY, x, y, margin, 1)) isVisible = true;
-      fromX = x;
-      fromY = y;
+      endIndex += step;
+      const x = (points[endIndex] = coordinates[index] * scale - left);
+      const y = (points[endIndex + 1] = coordinates[index + 1] * scale - top);
+      const length = Math.abs(x - points[endIndex - 2]) + Math.abs(y - points[endIndex - 1]);
+      step = (length >= minEdgeLength) << 1;
     }
-    return isVisible;
+    return this.addEdges(points, endIndex, margin, 1);
   }
 
-  /** Steps along the major axis `u`, and shares each step between two pixels on the minor axis `v`. */
-  addEdge(fromX, fromY, toX, toY, margin, edgeWeight) {
+  /** Steps along each edge's major axis `u`, and shares a step between two pixels on the minor axis `v`. */
+  addEdges(points, endIndex, margin, edgeWeight) {
     const { counts, width, height } = this;
-    const isWide = Math.abs(toX - fromX) >= Math.abs(toY - fromY);
-    const fromU = isWide ? fromX : fromY;
-    const toU = isWide ? toX : toY;
-    const sizeU = isWide ? width : height;
-    const startU = Math.max(0, Math.ceil(Math.min(fromU, toU)));
-    const endU = Math.min(sizeU, Math.ceil(Math.max(fromU, toU)));
-    if (startU >= endU) return false;
-    const fromV = isWide ? fromY : fromX;
-    const toV = isWide ? toY : toX;
-    const lastV = (isWide ? height : width) - 1;
-    if ((fromV < 0 && toV < 0) || (fromV > lastV && toV > lastV)) return false;
-
-    const strideU = isWide ? 1 : width;
-    const strideV = isWide ? width : 1;
-    const slope = (toV - fromV) / (toU - fromU);
-    const weight = edgeWeight * Math.sqrt(1 + slope * slope);
     let isVisible = false;
-    for (let u = startU | 0, v = fromV + slope * (startU - fromU); u < endU; u++, v += slope) {
-      if (v < 0 || v >= lastV) continue;
-      const index = u * strideU + (v | 0) * strideV;
-      const share = (v - (v | 0)) * weight;
-      counts[index] += weight - share;
-      counts[index + strideV] += share;
-      isVisible ||= u >= margin && u < sizeU - margin && v >= margin && v <= lastV - margin;
+    for (let index = 0; index < endIndex; index += 2) {
+      const axis =
+        (Math.abs(points[index + 2] - points[index]) <
+          Math.abs(points[index + 3] - points[index + 1])) |
+        0;
+      const fromU = points[index + axis];
+      const toU = points[index + 2 + axis];
+      const sizeU = width + axis * (height - width);
+      const startU = Math.min(sizeU, Math.max(0, Math.ceil(Math.min(fromU, toU)))) | 0;
+      const endU = Math.max(0, Math.min(sizeU, Math.ceil(Math.max(fromU, toU)))) | 0;
+      const fromV = points[index + 1 - axis];
+      const toV = points[index + 3 - axis];
+      const lastV = width + height - sizeU - 1;
+      if (startU >= endU || (fromV < 0 && toV < 0) || (fromV > lastV && toV > lastV)) continue;
+
+      const strideU = 1 + axis * (width - 1);
+      const strideV = width + 1 - strideU;
+      const slope = (toV - fromV) / (toU - fromU);
+      const weight = edgeWeight * Math.sqrt(1 + slope * slope);
+      for (let u = startU, v = fromV + slope * (startU - fromU); u < endU; u++, v += slope) {
+        if (v < 0 || v >= lastV) continue;
+        const pixelIndex = (Math.imul(u, strideU) + Math.imul(v, strideV)) | 0;
+        const share = (v - (v | 0)) * weight;
+        counts[pixelIndex] += weight - share;
+        counts[pixelIndex + strideV] += share;
+        isVisible ||= u >= margin && u < sizeU - margin && v >= margin && v <= lastV - margin;
+      }
     }
     return isVisible;
   }

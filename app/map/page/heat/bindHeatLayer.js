@@ -5,7 +5,9 @@ import { isLineNear, projectLines, WORLD_SIZE } from './heatGeometry.js';
 import { HeatRaster } from './HeatRaster.js';
 
 const BATCH_SIZE = 800;
-const SLICE_DURATION_MS = 30;
+// A redraw leaves half of each frame to the next gesture. Nothing competes with the first drawing.
+const SLICE_DURATION_MS = 8;
+const FIRST_SLICE_DURATION_MS = 60;
 const PARTIAL_PAINT_INTERVAL_MS = 1500;
 // Drawn beyond each edge of the view, to show while panning.
 const MARGIN_PX = 100;
@@ -79,7 +81,8 @@ export function bindHeatLayer(map, store, host) {
       while (raster === currentRaster) {
         const { done, value } = steps.next();
         if (done) return value;
-        if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
+        const durationMs = map.hasLayer(overlay) ? SLICE_DURATION_MS : FIRST_SLICE_DURATION_MS;
+        if (performance.now() - sliceStartMs < durationMs) continue;
         await new Promise(resolve => setTimeout(resolve));
         sliceStartMs = performance.now();
       }
