@@ -50,7 +50,7 @@ function ExportProgress({ header }) {
 
 function LibraryCard() {
   const { t } = useTranslation('backup');
-  const getCountText = useCountText('backup');
+  const getCountText = useCountText('list');
   const activityCount = useActivityCount();
   const title =
     activityCount === undefined

@@ -1,43 +1,40 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../components/content/ListRow.jsx';
+import { LinkRow } from '../../components/content/LinkRow.jsx';
 import { useRecoveryStatusQuery } from '../../data/recovery/recoveryApi.js';
 import { useLastCopyText } from './useLastCopyText.js';
 
 function RecoveryRow() {
   const { t } = useTranslation('recovery');
-  const { navigate } = useNavigation();
   const { state = 'ok', damagedFileName } = useRecoveryStatusQuery().data ?? {};
   if (state === 'ok' && !damagedFileName) return null;
   return (
-    <ListRow
+    <LinkRow
       icon="database-alert-outline"
       iconColor={state === 'ok' ? undefined : 'dangerText'}
       title={t('title')}
       caption={t(`${state}.notice`)}
-      onPress={() => navigate('Recovery')}
+      routeName="Recovery"
     />
   );
 }
 
 export function BackupSettingsRows() {
   const { t } = useTranslation('backup');
-  const { navigate } = useNavigation();
   return (
     <>
-      <ListRow
+      <LinkRow
         icon="export-variant"
         title={t('export.title')}
         caption={useLastCopyText()}
-        onPress={() => navigate('ExportData')}
+        routeName="ExportData"
       />
-      <ListRow icon="backup-restore" title={t('restore.row')} onPress={() => navigate('Restore')} />
+      <LinkRow icon="backup-restore" title={t('restore.row')} routeName="Restore" />
       <RecoveryRow />
-      <ListRow
+      <LinkRow
         isDestructive
         icon="trash-can-outline"
         title={t('delete.title')}
-        onPress={() => navigate('DeleteData')}
+        routeName="DeleteData"
       />
     </>
   );

@@ -44,7 +44,7 @@ export function SkippedItems({ operation, items = [] }) {
       </ListCard>
       {items.length > shownCount && (
         <TextButton
-          label={t('skipped.more')}
+          label={t('actions.showMore')}
           onPress={() => setShownCount(shownCount + PAGE_SIZE)}
         />
       )}

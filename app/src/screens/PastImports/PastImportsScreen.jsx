@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/content/Badge.jsx';
@@ -88,13 +87,5 @@ export function PastImportsScreen() {
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-export function PastImportsRow() {
-  const { t } = useTranslation('sources');
-  const { navigate } = useNavigation();
-  return (
-    <ListRow icon="history" title={t('imports.title')} onPress={() => navigate('PastImports')} />
   );
 }

@@ -2,11 +2,9 @@ import { routeNameSchema } from '@lapwing/shared/paths/sameRoute.js';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { IconButton } from '../../components/controls/IconButton.jsx';
-import { TextField } from '../../components/form/TextField.jsx';
+import { NameDialog } from '../../components/form/NameDialog.jsx';
 import { useZodForm } from '../../components/form/useZodForm.js';
-import { ConfirmDialog } from '../../components/overlay/ConfirmDialog.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
-import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { useNameRouteMutation } from '../../data/list/sameRouteApi.js';
 
 const formSchema = z.object({ name: routeNameSchema });
@@ -14,29 +12,18 @@ const formSchema = z.object({ name: routeNameSchema });
 function RouteNameDialog({ title, route, name, onClose }) {
   const { t } = useTranslation('views');
   const [nameRoute, { error, isLoading }] = useNameRouteMutation();
-  const { control, handleSubmit } = useZodForm(formSchema, { defaultValues: { name: name ?? '' } });
-  const submitForm = handleSubmit(async values => {
-    if (!(await nameRoute({ route, ...values })).error) onClose();
-  });
+  const form = useZodForm(formSchema, { defaultValues: { name: name ?? '' } });
   return (
-    <ConfirmDialog
-      isVisible
-      isLoading={isLoading}
+    <NameDialog
+      form={form}
       title={title}
       message={t('sameRoute.nameMessage')}
-      confirmLabel={t('actions.save')}
-      onCancel={onClose}
-      onConfirm={submitForm}
-    >
-      <TextField
-        autoFocus
-        control={control}
-        name="name"
-        label={t('sameRoute.nameField')}
-        onSubmitEditing={submitForm}
-      />
-      <ErrorNotice error={error} />
-    </ConfirmDialog>
+      label={t('sameRoute.nameField')}
+      error={error}
+      isLoading={isLoading}
+      onSubmit={values => nameRoute({ route, ...values })}
+      onClose={onClose}
+    />
   );
 }
 

@@ -54,7 +54,7 @@ export function ActivityEffortsCard({ activity: { id: activityId, sport } }) {
         {efforts.length > limit && (
           <ListRow
             icon="chevron-down"
-            title={t('detail.showMore')}
+            title={t('actions.showMore')}
             hasChevron={false}
             onPress={() => setLimit(limit + PAGE_SIZE)}
           />

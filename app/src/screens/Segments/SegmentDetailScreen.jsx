@@ -155,7 +155,7 @@ export function Leaderboard({ segment, onShowMore }) {
         ))}
       </ListCard>
       {efforts.length < effortCount && (
-        <TextButton label={t('detail.showMore')} onPress={onShowMore} />
+        <TextButton label={t('actions.showMore')} onPress={onShowMore} />
       )}
     </>
   );

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
-import { Notice } from '../../components/status/Notice.jsx';
+import { ErrorNotice } from '../../components/status/ErrorNotice.jsx';
 import { useFindDesktopsQuery } from '../../data/sync/syncApi.js';
-import { getErrorText } from '../../i18n/getErrorText.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 
 const SEARCH_INTERVAL_MS = 1000;
@@ -19,7 +18,7 @@ export function NearbyDesktops() {
   return (
     <>
       <SectionLabel title={t('nearby.title')} />
-      {error && <Notice tone="warning" message={getErrorText(error)} />}
+      <ErrorNotice tone="warning" error={error} />
       <ListCard>
         {desktops.map(({ id, name, address }) => (
           <ListRow

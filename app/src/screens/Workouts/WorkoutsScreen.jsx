@@ -134,12 +134,6 @@ export function WorkoutsScreen({ route }) {
   );
 }
 
-export function WorkoutsSettingsRow() {
-  const { t } = useTranslation('workouts');
-  const { navigate } = useNavigation();
-  return <ListRow icon="timer-outline" title={t('title')} onPress={() => navigate('Workouts')} />;
-}
-
 const useStyles = createStyles(({ colors, spacing }) => ({
   card: {
     flexDirection: 'row',

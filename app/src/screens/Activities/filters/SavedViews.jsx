@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
-import { TextField } from '../../../components/form/TextField.jsx';
+import { NameDialog } from '../../../components/form/NameDialog.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { ConfirmDialog } from '../../../components/overlay/ConfirmDialog.jsx';
-import { ErrorNotice } from '../../../components/status/ErrorNotice.jsx';
 import { useDeleteSavedViewMutation, useSaveViewMutation } from '../../../data/list/listApi.js';
 import { useListView, useSavedViews } from '../../../data/list/listView.js';
 import { getErrorText } from '../../../i18n/getErrorText.js';
@@ -17,31 +16,18 @@ import { AttentionChip } from '../../NeedsAttention/AttentionChip.jsx';
 function SaveViewDialog({ view, onClose }) {
   const { t } = useTranslation('list');
   const [saveView, { error, isLoading }] = useSaveViewMutation();
-  const { control, handleSubmit } = useZodForm(savedViewSchema, {
-    defaultValues: { name: '', ...view },
-  });
-  const submitForm = handleSubmit(async values => {
-    if (!(await saveView(values)).error) onClose();
-  });
+  const form = useZodForm(savedViewSchema, { defaultValues: { name: '', ...view } });
   return (
-    <ConfirmDialog
-      isVisible
+    <NameDialog
+      form={form}
       title={t('views.save')}
       message={t('views.saveMessage')}
-      confirmLabel={t('actions.save')}
+      label={t('views.name')}
+      error={error}
       isLoading={isLoading}
-      onConfirm={submitForm}
-      onCancel={onClose}
-    >
-      <TextField
-        control={control}
-        name="name"
-        label={t('views.name')}
-        autoFocus
-        onSubmitEditing={submitForm}
-      />
-      <ErrorNotice error={error} />
-    </ConfirmDialog>
+      onSubmit={saveView}
+      onClose={onClose}
+    />
   );
 }
 

@@ -31,7 +31,7 @@ export function ActivityRows({ rows, hasMore, showsTime, onMorePress, onOpen }) 
       {rows.map(row => (
         <ActivityLinkRow key={row.id} row={row} showsTime={showsTime} onOpen={openActivity} />
       ))}
-      {hasMore && onMorePress && <TextButton label={t('showMore')} onPress={onMorePress} />}
+      {hasMore && onMorePress && <TextButton label={t('actions.showMore')} onPress={onMorePress} />}
     </View>
   );
 }

@@ -4,9 +4,8 @@ import { sumPausedTimeS } from '@lapwing/shared/track/pauses.js';
 import { useMemo } from 'react';
 import { describeValue } from '../../../components/activity/activityValues.js';
 import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
-import { useSelection } from './selection.js';
+import { BOUNDS, useSelection } from './selection.js';
 
-const BOUNDS = ['startS', 'endS'];
 // An arrow key, or a screen reader's swipe, moves a handle by this share of the time that is shown.
 const STEP_RATIO = 0.01;
 const MAX_SHOWN_PAUSE_S = 600;

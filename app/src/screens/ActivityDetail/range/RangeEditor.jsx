@@ -24,9 +24,8 @@ import { spacing } from '../../../theme/tokens.js';
 import { TrackContext, useTrack, useTrackModel } from '../track/trackModel.js';
 import { RangeChart } from './RangeChart.jsx';
 import { RangeOverview } from './RangeOverview.jsx';
-import { useHighlight, useSelection, useSelectionTotals } from './selection.js';
+import { BOUNDS, useHighlight, useSelection, useSelectionTotals } from './selection.js';
 
-const BOUNDS = ['startS', 'endS'];
 // A shorter share of the activity opens zoomed.
 const MAX_ZOOMED_RATIO = 0.25;
 // A step button moves a handle by about a pixel, within these limits.

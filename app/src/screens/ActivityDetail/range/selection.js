@@ -5,6 +5,7 @@ import { getTrackKey, useMeasureRangeQuery } from '../../../data/detail/detailAp
 import { useThrottledValue } from '../../../data/useThrottledValue.js';
 import { useTrack } from '../track/trackModel.js';
 
+export const BOUNDS = ['startS', 'endS'];
 const QUERY_INTERVAL_MS = 120;
 
 export const toTimeRange = ({ startS, endS }) => ({ startS, endS });

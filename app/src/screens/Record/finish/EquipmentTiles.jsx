@@ -19,7 +19,7 @@ import { createStyles } from '../../../theme/createStyles.js';
 import { TYPE_ICONS } from '../../Equipment/EquipmentIcon.jsx';
 import { useWearText } from '../../Equipment/equipmentTexts.js';
 import { EquipmentChoices } from '../../Equipment/linking/EquipmentPickerSheet.jsx';
-import { STATUS_TONES } from '../../Equipment/WearIndicators.jsx';
+import { getStatusColor, STATUS_TONES } from '../../Equipment/WearIndicators.jsx';
 
 const MAX_TILE_COUNT = 4;
 
@@ -50,7 +50,7 @@ function EquipmentTile({ item, isSelected, onPress }) {
         <Text
           variant="caption"
           weight={isWorn ? 'bold' : 'medium'}
-          color={isWorn ? `${STATUS_TONES[status]}Text` : 'textSecondary'}
+          color={isWorn ? getStatusColor(item) : 'textSecondary'}
         >
           {wear ? t('finishSheet.worn', { percent: wear.percent }) : formatUsage(item)}
         </Text>

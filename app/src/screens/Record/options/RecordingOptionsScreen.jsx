@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SportChips } from '../../../components/activity/SportPicker.jsx';
 import { Card } from '../../../components/content/Card.jsx';
 import { Footnote } from '../../../components/content/Footnote.jsx';
+import { LinkRow } from '../../../components/content/LinkRow.jsx';
 import { ListCard } from '../../../components/content/ListRow.jsx';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { SwitchRow } from '../../../components/controls/SwitchRow.jsx';
@@ -23,7 +24,6 @@ import {
   useFieldFormat,
   useLiveFieldNames,
 } from '../live/liveFields.js';
-import { SensorsSettingsRow } from '../SettingsRows.jsx';
 import { AutoLapRow } from './AutoLapRow.jsx';
 import { LimitRow } from './LimitRow.jsx';
 
@@ -88,7 +88,7 @@ export function RecordingOptionsScreen() {
         <SettingSwitch name="keepsScreenOn" />
       </ListCard>
       <ListCard>
-        <SensorsSettingsRow />
+        <LinkRow icon="bluetooth" title={t('sensors:title')} routeName="Sensors" />
       </ListCard>
       <SectionLabel title={t('options.fields')} />
       <SportChips isScrollable sport={sport} onChange={setSport} />
