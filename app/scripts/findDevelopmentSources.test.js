@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { findDevelopmentSources } from './findDevelopmentSources.mjs';
 
 const REPOSITORY_DIRECTORY = '/home/dev/test/lapwing';
-const findAmong = source =>
+const findInSourceMap = source =>
   findDevelopmentSources([`${REPOSITORY_DIRECTORY}/${source}`], REPOSITORY_DIRECTORY);
 
 it.each([
@@ -13,7 +13,7 @@ it.each([
   'packages/core/src/createServices.test.js',
   'app/src/App.test.jsx',
 ])('reports %s', source => {
-  expect(findAmong(source)).toEqual([source]);
+  expect(findInSourceMap(source)).toEqual([source]);
 });
 
 it.each([
@@ -21,5 +21,5 @@ it.each([
   'packages/shared/src/devices/latest.js',
   'node_modules/react-native/src/private/dev/menu.js',
 ])('allows %s', source => {
-  expect(findAmong(source)).toEqual([]);
+  expect(findInSourceMap(source)).toEqual([]);
 });

@@ -54,13 +54,13 @@ test('search covers the notes of all 10,000 activities, and % is ordinary text',
 test('the list keeps its position through an edit among tied rows, and shows each run once', async () => {
   const { services } = await createTestServices({ database });
   const rowWindow = createRowWindow(services.list.getPage);
-  await rowWindow.start({ filter: { sports: ['run'] }, sort: { field: 'distanceM' } });
+  await rowWindow.loadQuery({ filter: { sports: ['run'] }, sort: { field: 'distanceM' } });
   const editedId = activityIds[620];
   const earlierIds = await scrollThroughRows(rowWindow, { fromId: activityIds[1], toId: editedId });
   const editedIndex = rowWindow.getState().rows.findIndex(row => row.id === editedId);
 
   await services.activities.updateActivity(editedId, { title: 'Parkrun' });
-  await rowWindow.refresh();
+  await rowWindow.refreshRows();
   expect(rowWindow.getState().rows[editedIndex]).toMatchObject({ id: editedId, title: 'Parkrun' });
   const laterIds = await scrollThroughRows(rowWindow, { fromId: editedId });
   expect([...earlierIds, ...laterIds]).toEqual(activityIds.slice(1, 4001));
@@ -72,7 +72,7 @@ test('a cold start reads one page, no track, and recalculates nothing', async ()
     database: observeDatabase(database, sqlTexts => statements.push(...sqlTexts)),
   });
   const rowWindow = createRowWindow(services.list.getPage);
-  await rowWindow.start({});
+  await rowWindow.loadQuery({});
   await services.tasks.waitForJobs();
   const countStatements = pattern => statements.filter(sql => pattern.test(sql)).length;
   expect(rowWindow.getState().rows[0].id).toBe(activityIds[0]);

@@ -60,8 +60,8 @@ function listArrows(map, lines, sizePx) {
     const sideways = L.point(-forward.y, forward.x);
     for (let distM = Math.ceil(start.distM / stepM) * stepM; distM < end.distM; distM += stepM) {
       const point = origin.add(edge.multiplyBy((distM - start.distM) / (end.distM - start.distM)));
-      const isCrowding = other => other.distanceTo(point) < 0.6 * ARROW_SPACING_PX;
-      if (!view.contains(point) || centers.some(isCrowding)) continue;
+      const isTooClose = other => other.distanceTo(point) < 0.6 * ARROW_SPACING_PX;
+      if (!view.contains(point) || centers.some(isTooClose)) continue;
       centers.push(point);
       const corners = [point.add(sideways), point.add(forward), point.subtract(sideways)];
       arrows.push(corners.map(corner => map.unproject(corner)));

@@ -2,14 +2,14 @@ import { useEffect } from 'react';
 import { usePlatformAdapters } from './dependencies.js';
 
 // The adapter has no reference count.
-let holderCount = 0;
+let referenceCount = 0;
 
 /** Keeps a phone's screen on while any caller is mounted with `isEnabled`. */
 export function useKeepAwake(isEnabled = true) {
   const { keepAwake } = usePlatformAdapters();
   useEffect(() => {
     if (!isEnabled || !keepAwake) return undefined;
-    keepAwake.setEnabled(++holderCount > 0);
-    return () => keepAwake.setEnabled(--holderCount > 0);
+    keepAwake.setEnabled(++referenceCount > 0);
+    return () => keepAwake.setEnabled(--referenceCount > 0);
   }, [keepAwake, isEnabled]);
 }

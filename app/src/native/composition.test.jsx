@@ -43,7 +43,7 @@ async function setForeground({ phone }, isForeground) {
   await waitForPendingWork();
 }
 
-async function runNorth({ phone }, { startM = 0, durationS, speedMps }) {
+async function emitNorthboundFixes({ phone }, { startM = 0, durationS, speedMps }) {
   for (let timeS = 0; timeS <= durationS; timeS++) {
     if (timeS > 0) phone.clock.advanceTime(1000);
     const lat = 51.45 + (startM + timeS * speedMps) / METRES_PER_DEGREE;
@@ -107,7 +107,7 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
     await app.screen.findByText('Searching');
     await pressControl(app, 'button', 'Start');
     await app.screen.findByText('Distance, km');
-    await runNorth(app, { durationS: 100, speedMps: 4 });
+    await emitNorthboundFixes(app, { durationS: 100, speedMps: 4 });
     expect((await app.screen.findAllByText('0.40')).length).toBeGreaterThan(0);
     await app.waitFor(() =>
       expect(phone.output).toMatchObject({
@@ -117,7 +117,7 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
     );
 
     await setForeground(app, false);
-    await runNorth(app, { startM: 400, durationS: 100, speedMps: 4 });
+    await emitNorthboundFixes(app, { startM: 400, durationS: 100, speedMps: 4 });
     await app.waitFor(() =>
       expect(listNotificationTitles(phone)).toEqual(isAndroid ? ['Run · Recording'] : []),
     );
@@ -127,7 +127,7 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
     await app.screen.findByText('Your recording is safe');
     await pressControl(app, 'button', 'Resume');
     await app.screen.findByRole('button', { name: 'Pause' });
-    await runNorth(app, { startM: 1040, durationS: 50, speedMps: 4 });
+    await emitNorthboundFixes(app, { startM: 1040, durationS: 50, speedMps: 4 });
     await saveRecording(app);
     expect([phone.location.isWatching(), phone.power.state.isWakeLockHeld]).toEqual([false, false]);
 
@@ -150,7 +150,7 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
       'Speed sensor',
       'Air rower',
     ];
-    async function exercise(sport, durationS, speedMps) {
+    async function recordIndoorActivity(sport, durationS, speedMps) {
       for (let timeS = 1; timeS <= durationS; timeS++) {
         phone.clock.advanceTime(1000);
         emitSecond({ sport, speedMps });
@@ -166,7 +166,10 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
     await recorder.startRecording({ sport: 'run', isIndoor: true, workout: WORKOUT });
     await setForeground(app, false);
 
-    expect(await exercise('run', 100, 5)).toMatchObject({ distanceM: 500, avgCadence: 88 });
+    expect(await recordIndoorActivity('run', 100, 5)).toMatchObject({
+      distanceM: 500,
+      avgCadence: 88,
+    });
     expect(phone.output.spokenTexts.join(' ')).toMatch(/400 metres.+Recovery\. 2 minutes/);
     expect(app.ReactNative.Vibration.vibrate).toHaveBeenCalled();
     await app.waitFor(() =>
@@ -183,7 +186,7 @@ describe.each(['ios', 'android'])('on %s, app/index.js', os => {
       ['row', 24],
     ]) {
       await recorder.startNextLeg({ sport, isIndoor: true, hasTransition: false });
-      expect(await exercise(sport, 60, 4)).toMatchObject({
+      expect(await recordIndoorActivity(sport, 60, 4)).toMatchObject({
         distanceM: 59 * 4,
         avgPowerW: 214,
         avgCadence,

@@ -8,16 +8,16 @@ const DOT_WEIGHT = 6;
 const MIN_EDGE_RATIO = 3;
 
 /** `[{offset, weight}]` of a disc in rows of `width`, scaled so that a line's centre sums to 1. */
-function buildBrush(radius, width) {
-  const reach = Math.ceil(radius - 0.5);
-  const brush = [];
-  for (let y = -reach; y <= reach; y++) {
-    for (let x = -reach; x <= reach; x++) {
+function buildKernel(radius, width) {
+  const extent = Math.ceil(radius - 0.5);
+  const kernel = [];
+  for (let y = -extent; y <= extent; y++) {
+    for (let x = -extent; x <= extent; x++) {
       const coverage = Math.min(1, radius + 0.5 - Math.hypot(x, y));
-      if (coverage > 0) brush.push({ offset: y * width + x, weight: coverage / (2 * radius) });
+      if (coverage > 0) kernel.push({ offset: y * width + x, weight: coverage / (2 * radius) });
     }
   }
-  return { brush, reach };
+  return { kernel, extent };
 }
 
 /**
@@ -103,16 +103,16 @@ export class HeatRaster {
    */
   *paintPixels(palette) {
     const { counts, width, height } = this;
-    const { brush, reach } = buildBrush(this.lineRadius, width);
+    const { kernel, extent } = buildKernel(this.lineRadius, width);
     const passCounts = new Float32Array(counts.length);
     const pixels = new Uint8ClampedArray(4 * counts.length);
     let topCount = MIN_TOP_COUNT;
 
     function widenRow(startIndex) {
-      for (let index = startIndex + reach; index < startIndex + width - reach; index++) {
+      for (let index = startIndex + extent; index < startIndex + width - extent; index++) {
         const count = counts[index];
         if (count === 0) continue;
-        for (const { offset, weight } of brush) passCounts[index + offset] += count * weight;
+        for (const { offset, weight } of kernel) passCounts[index + offset] += count * weight;
         if (passCounts[index] > topCount) topCount = passCounts[index];
       }
     }
@@ -131,7 +131,7 @@ export class HeatRaster {
       }
     }
 
-    for (let y = reach; y < height - reach; y++) yield widenRow(y * width);
+    for (let y = extent; y < height - extent; y++) yield widenRow(y * width);
     for (let y = 0; y < height; y++) yield colorRow(y * width);
     return pixels;
   }

@@ -91,8 +91,8 @@ export function bindHeatLayer(map, store, host) {
 
     const visiblePathIds = new Set();
     function* addLines(lines) {
-      for (const someLines of chunk(lines, 50)) {
-        for (const line of someLines) {
+      for (const lineBatch of chunk(lines, 50)) {
+        for (const line of lineBatch) {
           if (raster.addLine(line, MARGIN_PX * pixelRatio)) visiblePathIds.add(line.pathId);
         }
         yield;

@@ -14,7 +14,7 @@ const LINE_WIDTH_PX = 1.25;
 // The tooltip reads these at every step of a scrub.
 const getChartTimes = memoize(closeUpPauses, { cache: new WeakMap() });
 
-export function describeXAxis({ overview, xAxisName, format: { sport, formatter } }) {
+function describeXAxis({ overview, xAxisName, format: { sport, formatter } }) {
   if (xAxisName === 'time') {
     return {
       x: getChartTimes(overview),

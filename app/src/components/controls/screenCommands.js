@@ -9,7 +9,7 @@ export function useScreenCommand(name, handler) {
   const handleCommand = useEffectEvent(() => handler());
   useEffect(() => {
     if (!isEnabled) return undefined;
-    const registration = { name, run: () => handleCommand() };
+    const registration = { name, runHandler: () => handleCommand() };
     registrations.add(registration);
     return () => registrations.delete(registration);
   }, [name, isEnabled]);
@@ -17,5 +17,5 @@ export function useScreenCommand(name, handler) {
 
 /** The desktop calls this for a key. The handler that was registered last runs. */
 export function runScreenCommand(name) {
-  [...registrations].findLast(registration => registration.name === name)?.run();
+  [...registrations].findLast(registration => registration.name === name)?.runHandler();
 }

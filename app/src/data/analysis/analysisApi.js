@@ -3,7 +3,12 @@ import { api } from '../api.js';
 const defineQuery = (build, methodPath, providesTags = ['activities']) =>
   build.query({ query: argument => [methodPath, argument], providesTags, keepUnusedDataFor: 0 });
 
-const analysisApi = api.injectEndpoints({
+export const {
+  useGetAnalysisOverviewQuery,
+  useGetTrainingHistoryQuery,
+  useGetPerformanceQuery,
+  useListCompareEntriesQuery,
+} = api.injectEndpoints({
   endpoints: build => ({
     getAnalysisOverview: defineQuery(build, 'analysis.getOverview'),
     getTrainingHistory: defineQuery(build, 'analysis.getHistory', ['activities', 'healthSamples']),
@@ -11,10 +16,3 @@ const analysisApi = api.injectEndpoints({
     listCompareEntries: defineQuery(build, 'compare.listEntries'),
   }),
 });
-
-export const {
-  useListCompareEntriesQuery,
-  useGetAnalysisOverviewQuery: useOverviewQuery,
-  useGetTrainingHistoryQuery: useHistoryQuery,
-  useGetPerformanceQuery: usePerformanceQuery,
-} = analysisApi;

@@ -71,13 +71,13 @@ export function useRecordingEquipment(kind) {
     setChoice({ ...activity, equipmentIds, chosenSlots });
   }
 
-  function followChoice() {
+  function getAdaptedIds() {
     const chosen = { ...choice, localDate: activity.localDate };
     const equipmentIds = replaceRetiredIds(items, choice.equipmentIds, chosen);
     return adaptEquipmentIds(items, { ...chosen, equipmentIds }, activity);
   }
 
-  const equipmentIds = choice?.sport === kind.sport ? followChoice() : null;
+  const equipmentIds = choice?.sport === kind.sport ? getAdaptedIds() : null;
   return {
     equipmentIds,
     selectedItems: useSelectedItems(equipmentIds, conditions),

@@ -85,14 +85,14 @@ export function createRowWindow(getPage) {
   }
 
   /** Shows `query` from `cursor`, or from its first row. */
-  function start(query, cursor = null) {
+  function loadQuery(query, cursor = null) {
     pendingStart = { query, cursor };
     return runLoad(() => readAround(query, cursor, PAGE_SIZE, PAGE_SIZE).then(addPositionKey));
   }
 
   /** Reads the window again around the first visible row, which keeps its index if it can. */
-  async function refresh() {
-    if (pendingStart) return start(pendingStart.query, pendingStart.cursor);
+  async function refreshRows() {
+    if (pendingStart) return loadQuery(pendingStart.query, pendingStart.cursor);
     const { query, rows } = state.getValue();
     const { sortValue, localStartMs } = rows[firstIndex] ?? {};
     const cursor = isAtTop() ? null : { sortValue, localStartMs };
@@ -148,8 +148,8 @@ export function createRowWindow(getPage) {
   return {
     getState: state.getValue,
     subscribe: state.subscribe,
-    start,
-    refresh,
+    loadQuery,
+    refreshRows,
     /** The view reports its first and last visible row; pages are read and evicted to follow. */
     async setVisibleRows(firstId, lastId) {
       const ids = state.getValue().rows.map(row => row.id);

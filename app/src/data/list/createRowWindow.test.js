@@ -9,7 +9,7 @@ async function openWindow(activityCount, query = {}) {
   const activityIds = await saveDailyActivities(services, Array(activityCount).fill({}));
   const getPage = vi.fn(services.list.getPage);
   const rowWindow = createRowWindow(getPage);
-  await rowWindow.start(query);
+  await rowWindow.loadQuery(query);
   return { services, activityIds, getPage, rowWindow };
 }
 
@@ -32,7 +32,7 @@ test('no row is skipped or repeated when rows are added and deleted during a scr
     deletedIds.push(activityIds[index + 40]);
     await services.activities.deleteActivities([activityIds[index - 20], activityIds[index + 40]]);
     await saveDailyActivities(services, [{ startTime: `${2030 + deletedIds.length}-01-01` }]);
-    await rowWindow.refresh();
+    await rowWindow.refreshRows();
   }
   const seenIds = await scrollThroughRows(rowWindow, { fromId: activityIds[0], onRow: changeData });
   expect(seenIds).toEqual(activityIds.filter(id => !deletedIds.includes(id)));
@@ -42,7 +42,7 @@ test('no row is skipped or repeated when rows are added and deleted during a scr
 test('a jump to a month reads one page on each side of it', async () => {
   const { getPage, rowWindow } = await openWindow(500);
   getPage.mockClear();
-  await rowWindow.start({}, getMonthCursor('2025-11', 'desc'));
+  await rowWindow.loadQuery({}, getMonthCursor('2025-11', 'desc'));
   const { rows, startIndex } = rowWindow.getState();
   expect([rows[startIndex - 1].localDate, rows[startIndex].localDate]).toEqual([
     '2025-12-01',
@@ -58,8 +58,8 @@ test('a slow earlier result does not replace a newer one', async () => {
     request =>
       new Promise(resolve => (releaseSlowPage = () => resolve(services.list.getPage(request)))),
   );
-  const slowLoad = rowWindow.start({ filter: { search: 'r' } });
-  await rowWindow.start({ filter: { search: 'ride' } });
+  const slowLoad = rowWindow.loadQuery({ filter: { search: 'r' } });
+  await rowWindow.loadQuery({ filter: { search: 'ride' } });
   releaseSlowPage();
   await slowLoad;
   expect(rowWindow.getState()).toMatchObject({ query: { filter: { search: 'ride' } }, rows: [] });
@@ -68,9 +68,9 @@ test('a slow earlier result does not replace a newer one', async () => {
 test('a failed query is reported, and a refresh retries it', async () => {
   const { activityIds, getPage, rowWindow } = await openWindow(2);
   getPage.mockRejectedValueOnce({ code: 'database_error' });
-  await rowWindow.start({ sort: { direction: 'asc' } });
+  await rowWindow.loadQuery({ sort: { direction: 'asc' } });
   expect(rowWindow.getState().error).toEqual({ code: 'database_error' });
-  await rowWindow.refresh();
+  await rowWindow.refreshRows();
   expect(rowWindow.getState()).toMatchObject({
     error: null,
     rows: [{ id: activityIds[1] }, { id: activityIds[0] }],
@@ -80,7 +80,7 @@ test('a failed query is reported, and a refresh retries it', async () => {
 test('a list at its top moves to show a new first row', async () => {
   const { services, rowWindow } = await openWindow(2);
   const [newId] = await saveDailyActivities(services, [{ startTime: '2026-11-01' }]);
-  await rowWindow.refresh();
+  await rowWindow.refreshRows();
   const { rows, startIndex, positionKey } = rowWindow.getState();
   expect([rows[startIndex].id, positionKey]).toEqual([newId, 2]);
 });

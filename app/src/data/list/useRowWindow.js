@@ -12,10 +12,10 @@ import { LIST_TOPICS } from './listApi.js';
 export function useRowWindow({ filter, sort, isActive }) {
   const { list } = useServices();
   const [rowWindow] = useState(() => createRowWindow(request => list.getPage(request)));
-  const [batcher] = useState(() => createTopicBatcher(rowWindow.refresh));
+  const [batcher] = useState(() => createTopicBatcher(rowWindow.refreshRows));
   const isStaleRef = useRef(false);
 
-  useEffect(() => void rowWindow.start({ filter, sort }), [rowWindow, filter, sort]);
+  useEffect(() => void rowWindow.loadQuery({ filter, sort }), [rowWindow, filter, sort]);
 
   useServiceEvent('change', change => {
     if (!change.topics.some(topic => LIST_TOPICS.includes(topic))) return;
@@ -27,17 +27,17 @@ export function useRowWindow({ filter, sort, isActive }) {
   useEffect(() => {
     if (!isActive || !isStaleRef.current) return;
     isStaleRef.current = false;
-    rowWindow.refresh();
+    rowWindow.refreshRows();
   }, [rowWindow, isActive]);
 
   const actions = useMemo(
     () => ({
-      refresh: rowWindow.refresh,
+      refreshRows: rowWindow.refreshRows,
       setVisibleRows: rowWindow.setVisibleRows,
-      scrollToTop: () => rowWindow.start({ filter, sort }),
-      scrollToRow: row => rowWindow.start({ filter, sort }, { ...row, id: undefined }),
+      scrollToTop: () => rowWindow.loadQuery({ filter, sort }),
+      scrollToRow: row => rowWindow.loadQuery({ filter, sort }, { ...row, id: undefined }),
       scrollToMonth: month =>
-        rowWindow.start({ filter, sort }, getMonthCursor(month, sort.direction)),
+        rowWindow.loadQuery({ filter, sort }, getMonthCursor(month, sort.direction)),
     }),
     [rowWindow, filter, sort],
   );

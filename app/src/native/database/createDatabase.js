@@ -11,7 +11,7 @@ function openConnection(SQLite, name) {
   return new Promise((resolve, reject) => {
     // iOS invokes neither callback when sqlite3_open_v2 fails.
     timeoutId = setTimeout(
-      () => reject(new Error(`openDatabase timed out after ${OPEN_TIMEOUT_MS} ms`)),
+      () => reject(new Error(`opening ${name} timed out after ${OPEN_TIMEOUT_MS} ms`)),
       OPEN_TIMEOUT_MS,
     );
     SQLite.openDatabase({ name, location: LOCATION }, resolve, reject);

@@ -5,7 +5,7 @@ import { createDatabase, DATABASE_NAME } from './createDatabase.js';
 const PROBE_NAME = 'lapwing-probe.db';
 
 // The library reports this instead of the cause, which can be damage or a full disk.
-const isRefusal = error => error.message === 'Could not open database';
+const isOpenError = error => error.message === 'Could not open database';
 
 /** The `databaseFiles` adapter, for the directory in which react-native-sqlite-storage keeps them. */
 export function createDatabaseFiles({ SQLite, RNFS, Platform }) {
@@ -44,10 +44,10 @@ export function createDatabaseFiles({ SQLite, RNFS, Platform }) {
     /** The file counts as damaged if it is refused twice while a new one works. */
     openDatabase: () =>
       createDatabase(SQLite).catch(async error => {
-        if (!isRefusal(error)) throw error;
+        if (!isOpenError(error)) throw error;
         await probeStorage();
         return createDatabase(SQLite).catch(cause => {
-          if (!isRefusal(cause)) throw cause;
+          if (!isOpenError(cause)) throw cause;
           throw new LapwingError(DATABASE_DAMAGED_CODE, `only ${DATABASE_NAME} fails to open`, {
             cause,
           });

@@ -60,7 +60,8 @@ export function createFileCache(DocumentPicker, RNFS) {
 
   /** Throws the reason, such as a full disk, why the copy at `path` could not be made. */
   function assertCopied(path) {
-    if (copyErrorsByPath.has(path)) throw new Error(copyErrorsByPath.get(path));
+    if (copyErrorsByPath.has(path))
+      throw new Error(`copying to ${path} failed: ${copyErrorsByPath.get(path)}`);
   }
 
   releaseFiles([]);

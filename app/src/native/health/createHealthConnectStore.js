@@ -9,7 +9,7 @@ import {
   toWorkoutHeader,
   WORKOUT_QUANTITY_TYPES,
 } from './healthConnectRecords.js';
-import { translateErrors } from './translateErrors.js';
+import { mapHealthErrors } from './mapHealthErrors.js';
 
 const SESSION_RECORD_TYPE = 'ExerciseSession';
 const OPTIONAL_TYPES = [HEART_RATE_TYPE, ...WORKOUT_QUANTITY_TYPES, ...DAILY_TYPES];
@@ -43,7 +43,8 @@ export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor
   // In the background, Health Connect can hide other apps' records without an error.
   async function readInForeground(promise) {
     const reply = await promise;
-    if (!appStateMonitor.isForeground()) throw new Error('the app is in the background');
+    if (!appStateMonitor.isForeground())
+      throw new Error('isForeground() is false, so the reply may omit records');
     return reply;
   }
 
@@ -207,17 +208,17 @@ export function createHealthConnectStore(HealthConnect, Linking, appStateMonitor
   };
 
   return {
-    ...translateErrors(methods, getErrorCode),
+    ...mapHealthErrors(methods, getErrorCode),
     name: 'healthConnect',
     // Health Connect never notifies an app of changes, so an open app polls.
     hasBackgroundDelivery: false,
     setBackgroundDelivery: async () => {},
     subscribe(listener) {
-      const timer = setInterval(
+      const intervalId = setInterval(
         () => appStateMonitor.isForeground() && listener(),
         POLL_INTERVAL_MS,
       );
-      return () => clearInterval(timer);
+      return () => clearInterval(intervalId);
     },
   };
 }

@@ -8,7 +8,7 @@ import {
   WORKOUT_QUANTITY_TYPES,
 } from './healthKitTypes.js';
 import { toInterval, toRoute, toWorkout } from './healthKitWorkout.js';
-import { translateErrors } from './translateErrors.js';
+import { mapHealthErrors } from './mapHealthErrors.js';
 
 const OBSERVED_IDENTIFIERS = [WORKOUT_IDENTIFIER, ROUTE_IDENTIFIER];
 const IMMEDIATE_FREQUENCY = 1;
@@ -146,7 +146,7 @@ export function createHealthKitStore(HealthKit, Linking) {
   };
 
   return {
-    ...translateErrors(methods, getErrorCode),
+    ...mapHealthErrors(methods, getErrorCode),
     name: 'healthKit',
     hasBackgroundDelivery: true,
     /** Call it after setBackgroundDelivery, which drops the earlier listeners. */

@@ -20,7 +20,7 @@ export function createPlaceLookup(serverUrl) {
     /** Resolves the place or null. Rejects with `place_unavailable` and `details.retryAfterS`. */
     async findPlace({ lat, lon }) {
       const controller = new AbortController();
-      const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+      const timeoutId = setTimeout(() => controller.abort(), TIMEOUT_MS);
       let retryAfterS = null;
       try {
         const response = await fetch(`${endpointUrl}?lat=${lat}&lon=${lon}`, {
@@ -28,7 +28,7 @@ export function createPlaceLookup(serverUrl) {
           credentials: 'omit',
         });
         retryAfterS = readRetryDelayS(response.headers);
-        if (!response.ok) throw new Error(`status ${response.status}`);
+        if (!response.ok) throw new Error(`HTTP status ${response.status}`);
         return responseSchema.parse(await response.json()).place;
       } catch (cause) {
         throw new LapwingError('place_unavailable', `GET ${endpointUrl} failed: ${cause.message}`, {
@@ -36,7 +36,7 @@ export function createPlaceLookup(serverUrl) {
           cause,
         });
       } finally {
-        clearTimeout(timer);
+        clearTimeout(timeoutId);
       }
     },
   };

@@ -17,11 +17,11 @@ export function createNotificationService({ notifee, Platform, translate }) {
     Platform.OS === 'android' ? escapeHtml(translate(key, values)) : translate(key, values);
 
   /** Resolves false, without prompting, if notifications are not permitted. */
-  async function sendNotification({ id, messageKey, values }, send) {
+  async function sendNotification({ id, messageKey, values }, deliverNotification) {
     const { authorizationStatus } = await notifee.getNotificationSettings();
     if (authorizationStatus < AUTHORIZED_STATUS) return false;
     await notifee.createChannel({ id: CHANNEL_ID, name: translate('record:channels.notices') });
-    await send({
+    await deliverNotification({
       id,
       title: formatText(`${messageKey}.title`, values),
       body: formatText(`${messageKey}.body`, values),

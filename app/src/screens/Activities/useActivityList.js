@@ -44,7 +44,7 @@ export function useActivityList() {
     selection: useSelection(filter, viewType === 'list'),
     error: rowWindow.error ?? summaryQuery.error,
     retryLoad() {
-      rowWindow.refresh();
+      rowWindow.refreshRows();
       if (summaryQuery.isError) summaryQuery.refetch();
     },
   };

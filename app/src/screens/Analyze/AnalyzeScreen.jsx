@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen.jsx';
 import { RecalculationProgress } from '../../components/progress/JobProgress.jsx';
 import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
-import { useOverviewQuery } from '../../data/analysis/analysisApi.js';
+import { useGetAnalysisOverviewQuery } from '../../data/analysis/analysisApi.js';
 import { BestsSection } from './BestsSection.jsx';
 
 const ZONE_PAGE_WEEK_COUNT = 8;
@@ -16,7 +16,7 @@ const ZONE_PAGE_WEEK_COUNT = 8;
 export function AnalyzeScreen() {
   const { t } = useTranslation('analysis');
   const [year, setYear] = useState(null);
-  const query = useOverviewQuery(year);
+  const query = useGetAnalysisOverviewQuery(year);
   const years = query.data?.years ?? [];
   // The chosen year's last activity can be deleted or moved.
   if (year !== null && !years.includes(year)) setYear(null);

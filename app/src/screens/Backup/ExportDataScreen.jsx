@@ -23,7 +23,7 @@ import { useCountText } from '../../i18n/useCountText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { RecoveryNotice } from './LibraryNotice.jsx';
 import { SkippedItems } from './SkippedItems.jsx';
-import { useAnnouncedExport } from './useAnnouncedExport.js';
+import { useBackupExportWithToast } from './useBackupExportWithToast.js';
 import { useLastCopyText } from './useLastCopyText.js';
 
 function ExportProgress({ header }) {
@@ -80,7 +80,7 @@ export function ExportDataScreen() {
   const { t } = useTranslation('backup');
   const { formatDate } = useFormatter();
   const { isRunning, error, unsavedFile, finishedAtMs, skippedItems, exportBackup, saveFile } =
-    useAnnouncedExport();
+    useBackupExportWithToast();
   const recording = useRecording();
   const [hasActivityFiles, setHasActivityFiles] = useState(false);
   const header = <NavigationBar isModal title={t('export.title')} />;

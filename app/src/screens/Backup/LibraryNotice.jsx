@@ -10,7 +10,7 @@ import {
 import { useRecoveryStatusQuery } from '../../data/recovery/recoveryApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
-import { useAnnouncedExport } from './useAnnouncedExport.js';
+import { useBackupExportWithToast } from './useBackupExportWithToast.js';
 
 /** Shows `fallback` while the library is in order. */
 export function RecoveryNotice({ style, fallback = null }) {
@@ -34,7 +34,7 @@ function CopyNotice({ sinceMs }) {
   const { formatDate } = useFormatter();
   const { navigate } = useNavigation();
   const [dismissNotice] = useDismissCopyNoticeMutation();
-  const { isRunning, exportBackup } = useAnnouncedExport();
+  const { isRunning, exportBackup } = useBackupExportWithToast();
 
   function startBackup() {
     if (!isRunning) exportBackup();

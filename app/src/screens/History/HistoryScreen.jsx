@@ -6,7 +6,7 @@ import { WeeklyZonesSection } from '../../components/analysis/WeeklyZonesSection
 import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
-import { useHistoryQuery } from '../../data/analysis/analysisApi.js';
+import { useGetTrainingHistoryQuery } from '../../data/analysis/analysisApi.js';
 import { TrendSection } from './TrendSection.jsx';
 
 const isHistoryEmpty = ({ weeklyLoad, weeklyZones, daily }) =>
@@ -15,7 +15,7 @@ const isHistoryEmpty = ({ weeklyLoad, weeklyZones, daily }) =>
 function HistoryContent({ weekCount }) {
   return (
     <QueryView
-      query={useHistoryQuery(weekCount)}
+      query={useGetTrainingHistoryQuery(weekCount)}
       isEmpty={isHistoryEmpty}
       empty={<MissingDataState icon="history" screenKey="history" />}
     >

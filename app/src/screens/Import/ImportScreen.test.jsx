@@ -4,7 +4,7 @@ import { renderApp } from '@lapwing/test/support/renderApp.jsx';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Opens two files from another app. Reading them waits until `releaseReads` is called. */
-async function startHeldImport() {
+async function startBlockedImport() {
   const { coreAdapters, platformAdapters } = await renderApp({ routeName: 'Settings' });
   const { fileSystem } = coreAdapters;
   const { readChunk } = fileSystem;
@@ -21,7 +21,7 @@ async function startHeldImport() {
 }
 
 it('goes on after the user leaves, announces its result and releases the files', async () => {
-  const { fileSystem, files, releaseReads } = await startHeldImport();
+  const { fileSystem, files, releaseReads } = await startBlockedImport();
   await pressButton('Close');
   releaseReads();
   const options = { includeHiddenElements: true };
@@ -35,7 +35,7 @@ it('goes on after the user leaves, announces its result and releases the files',
 });
 
 it('keeps the screen on until Cancel stops it', async () => {
-  const { releaseReads, keepAwake } = await startHeldImport();
+  const { releaseReads, keepAwake } = await startBlockedImport();
   expect(keepAwake.isEnabled.getValue()).toBe(true);
   await pressButton('Cancel');
   releaseReads();

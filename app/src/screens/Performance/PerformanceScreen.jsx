@@ -14,7 +14,7 @@ import { Text } from '../../components/content/Text.jsx';
 import { DefaultProfileNotice } from '../../components/status/DefaultProfileNotice.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { ReadOnlyNotice } from '../../components/status/ReadOnlyNotice.jsx';
-import { usePerformanceQuery } from '../../data/analysis/analysisApi.js';
+import { useGetPerformanceQuery } from '../../data/analysis/analysisApi.js';
 import { selectPlannedLoad } from '../../data/analysis/analysisSlice.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { FitnessCard } from './FitnessCard.jsx';
@@ -63,7 +63,7 @@ function Forecast({ history }) {
 function PerformanceContent({ weekCount }) {
   return (
     <QueryView
-      query={usePerformanceQuery(weekCount)}
+      query={useGetPerformanceQuery(weekCount)}
       empty={<MissingDataState icon="chart-bell-curve-cumulative" screenKey="performance" />}
     >
       {history => <Forecast history={history} />}

@@ -25,7 +25,7 @@ import { useCountText } from '../../i18n/useCountText.js';
 import { SkippedItems } from '../Backup/SkippedItems.jsx';
 import { RecoveryProgress } from './RecoveryProgress.jsx';
 
-function Explanation({ state }) {
+function StateMessage({ state }) {
   const { t } = useTranslation('recovery');
   const getCountText = useCountText('recovery');
   const activityCount = useActivityCount();
@@ -151,7 +151,7 @@ export function RecoveryScreen() {
         {({ state, damagedFileName, skippedItems }) => (
           <>
             <ErrorNotice error={recovery.error ?? fileExport.error} />
-            <Explanation state={state} />
+            <StateMessage state={state} />
             {fileExport.data ? (
               <SkippedItems operation="export" items={fileExport.data.skippedItems} />
             ) : (

@@ -20,7 +20,7 @@ import { useThrottledValue } from '../../data/useThrottledValue.js';
 import { RangeEditor, RangeLoader } from '../ActivityDetail/range/RangeEditor.jsx';
 import {
   toTimeRange,
-  useSelection,
+  useRangeSelection,
   useSelectionTotals,
 } from '../ActivityDetail/range/selection.js';
 import { useTrack } from '../ActivityDetail/track/trackModel.js';
@@ -116,7 +116,7 @@ function RepairForm({ editor, initialMethodName = 'trimActivity', onDone }) {
   const { activity, format } = useTrack();
   const isNarrow = useIsNarrow();
   const showUndoToast = useUndoToast();
-  const selection = useSelection();
+  const selection = useRangeSelection();
   const selectionTotals = useSelectionTotals();
   const [choice, setChoice] = useState({ methodName: initialMethodName });
   const { methodName, seriesName } = choice;
@@ -130,7 +130,7 @@ function RepairForm({ editor, initialMethodName = 'trimActivity', onDone }) {
     Math.max(MIN_PREVIEW_INTERVAL_MS, PREVIEW_MS_PER_POINT * activity.pointCount),
   );
   const preview = usePreviewRepairQuery(previewedRepair ?? skipToken);
-  const isRefused = preview.isError && !application.isLoading && !application.isSuccess;
+  const hasPreviewError = preview.isError && !application.isLoading && !application.isSuccess;
 
   async function handleApply() {
     const { data } = await applyRepair(repair);
@@ -151,14 +151,14 @@ function RepairForm({ editor, initialMethodName = 'trimActivity', onDone }) {
       footer={
         <>
           <ErrorNotice error={application.error} />
-          {repair && isRefused ? (
+          {repair && hasPreviewError ? (
             <ErrorNotice tone="warning" error={preview.error} />
           ) : (
             <Footnote isCentered icon="history" message={t('reversible')} />
           )}
           <Button
             label={repair ? label : t('chooseRange')}
-            isDisabled={!repair || isRefused}
+            isDisabled={!repair || hasPreviewError}
             isLoading={application.isLoading}
             onPress={handleApply}
           />
@@ -178,7 +178,7 @@ function RepairForm({ editor, initialMethodName = 'trimActivity', onDone }) {
       />
       <RepairPreview
         activity={activity}
-        results={repair && !isRefused ? preview.data : null}
+        results={repair && !hasPreviewError ? preview.data : null}
         isSplit={methodName === 'splitActivity'}
       />
       <WholeActivityRepairs choice={choice} onChange={setChoice} />

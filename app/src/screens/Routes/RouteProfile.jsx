@@ -16,7 +16,7 @@ function getElevationM(elevationsM, fraction) {
   return lowerM + (elevationsM[Math.ceil(index)] - lowerM) * (index % 1);
 }
 
-function Stretch({ points, color, height }) {
+function ProfileArea({ points, color, height }) {
   const gradientId = useId();
   const line = `M${points.join('L')}`;
   return (
@@ -72,14 +72,14 @@ export function RouteProfile({ elevationsM, doneFraction = null, height }) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width={width} height={height}>
-        <Stretch
+        <ProfileArea
           points={[marker, ...points.filter(([x]) => x > marker[0])]}
           color={colors.accentText}
           height={height}
         />
         {doneFraction !== null && (
           <>
-            <Stretch
+            <ProfileArea
               points={[...points.filter(([x]) => x < marker[0]), marker]}
               color={colors.outline}
               height={height}

@@ -41,12 +41,12 @@ export function RouteSheet({ actions, nearbyRoutes = [], source, onSelect, onClo
   const { t } = useTranslation('routes');
   const navigation = useNavigation();
   const query = useListRoutesQuery();
-  const closeBefore = handler => value => {
+  const wrapWithClose = handler => value => {
     onClose();
     handler(value);
   };
-  const sectionProps = { source, onSelect: closeBefore(onSelect) };
-  const openRoutes = closeBefore(() => navigation.navigate('Routes'));
+  const sectionProps = { source, onSelect: wrapWithClose(onSelect) };
+  const openRoutes = wrapWithClose(() => navigation.navigate('Routes'));
   return (
     <BottomSheet
       isVisible
@@ -60,7 +60,7 @@ export function RouteSheet({ actions, nearbyRoutes = [], source, onSelect, onClo
             key={rowProps.title}
             {...rowProps}
             hasChevron={false}
-            onPress={closeBefore(onPress)}
+            onPress={wrapWithClose(onPress)}
           />
         ))}
       </ListGroup>

@@ -14,9 +14,11 @@ export function useSourceNames(sources) {
   });
   return new Map(
     baseNames.map((names, index) => {
-      const namesakes = baseNames.filter(({ name }) => name === names.name);
+      const duplicates = baseNames.filter(({ name }) => name === names.name);
       const addNumber = name =>
-        namesakes.length > 1 ? t('numbered', { name, number: namesakes.indexOf(names) + 1 }) : name;
+        duplicates.length > 1
+          ? t('numbered', { name, number: duplicates.indexOf(names) + 1 })
+          : name;
       return [
         sources[index].id,
         { name: addNumber(names.name), shortName: addNumber(names.shortName) },

@@ -69,7 +69,7 @@ function WatchContent({ status, store, connectError }) {
 export function WatchScreen({ navigation }) {
   const { t } = useTranslation('watch');
   const statusQuery = useGetHealthStatusQuery(undefined, { refetchOnMountOrArgChange: true });
-  const [connect, connectState] = useConnectHealthMutation();
+  const [connectHealth, connectState] = useConnectHealthMutation();
   const { data: status } = statusQuery;
   const store = status && t(`stores.${status.storeName}`);
 
@@ -85,7 +85,7 @@ export function WatchScreen({ navigation }) {
       icon="heart-pulse"
       label={t('connect', { store })}
       isLoading={connectState.isLoading}
-      onPress={() => connect()}
+      onPress={() => connectHealth()}
     />
   );
 

@@ -19,15 +19,19 @@ export async function connectServices(socket) {
   );
   await new Promise((resolve, reject) => {
     socket.addEventListener('open', resolve);
-    socket.addEventListener('error', () => reject(createDisconnectedError()));
+    socket.addEventListener('error', () =>
+      reject(createDisconnectedError(`connecting to ${socket.url}`)),
+    );
   });
-  socket.addEventListener('close', () => rpc.$close(createDisconnectedError()));
+  socket.addEventListener('close', () =>
+    rpc.$close(createDisconnectedError(`the connection to ${socket.url}`)),
+  );
 
   const createMethod =
     methodPath =>
     (...values) =>
       rpc.$call(methodPath, encodeArguments(values)).catch(error => {
-        throw rpc.$closed ? createDisconnectedError() : toHostError(error);
+        throw rpc.$closed ? createDisconnectedError(methodPath) : toHostError(error);
       });
 
   const services = { subscribe: events.subscribe };

@@ -8,7 +8,7 @@ export function createFileClient(origin, token) {
       method,
       body,
       headers: { Authorization: `Bearer ${token}` },
-    }).catch(() => Promise.reject(createDisconnectedError()));
+    }).catch(() => Promise.reject(createDisconnectedError(`${method} ${FILES_PATH}`)));
     if (!response.ok) throw toHostError(await response.json());
     return response;
   }

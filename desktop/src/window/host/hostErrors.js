@@ -4,5 +4,8 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 export const toHostError = ({ code = 'unexpected', message, details }) =>
   new LapwingError(code, message, { details });
 
-export const createDisconnectedError = () =>
-  new LapwingError('host_unreachable', 'the host has stopped or refused the token');
+export const createDisconnectedError = operation =>
+  new LapwingError(
+    'host_unreachable',
+    `${operation} failed: the host has stopped or refused the token`,
+  );

@@ -10,7 +10,7 @@ import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../theme/tokens.js';
 import { useTrack } from '../track/trackModel.js';
-import { toTimeRange, useSelection, useSelectionTotals } from './selection.js';
+import { toTimeRange, useRangeSelection, useSelectionTotals } from './selection.js';
 
 const TITLE_FIELDS = ['distanceM', 'durationS'];
 const AVERAGE_FIELDS = ['avgSpeedMps', 'ascentM', 'avgHr', 'avgPowerW', 'avgCadence'];
@@ -26,7 +26,7 @@ const joinValues = (totals, fields, format) =>
 /** The selection's distance and time, and the laps that it is made of. */
 export function RangeTitle({ totals }) {
   const { format } = useTrack();
-  const label = useSelection(selection => selection?.label);
+  const label = useRangeSelection(selection => selection?.label);
   return (
     <View style={styles.title}>
       <Text testID="range-title" variant="subtitle" color="accentText" maxFontSizeMultiplier={1.3}>
@@ -46,9 +46,9 @@ export function RangeActions() {
   const { canEdit } = useEntitlement();
   const { activity, activityId, hasMap, times, cursor, selection, shownIndexes, ...zoom } =
     useTrack();
-  const hasSelection = useSelection(Boolean);
+  const hasSelection = useRangeSelection(Boolean);
   const getNextZoom = selected => selected && getZoomRange(selected, activity.axisEndS);
-  const canZoom = useSelection(
+  const canZoom = useRangeSelection(
     selected => !isEqual(getNextZoom(selected) ?? zoom.zoomRange, zoom.zoomRange),
   );
   const getParams = () => ({
@@ -126,7 +126,7 @@ export function ClearRangeButton() {
 export function RangeBar() {
   const { t } = useTranslation('repair');
   const { format } = useTrack();
-  const hasSelection = useSelection(Boolean);
+  const hasSelection = useRangeSelection(Boolean);
   const totals = useSelectionTotals();
   return (
     <View style={styles.bar}>

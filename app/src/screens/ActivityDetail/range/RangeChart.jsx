@@ -4,7 +4,7 @@ import { sumPausedTimeS } from '@lapwing/shared/track/pauses.js';
 import { useMemo } from 'react';
 import { describeValue } from '../../../components/activity/activityValues.js';
 import { SeriesChart } from '../../../components/chart/SeriesChart.jsx';
-import { BOUNDS, useSelection } from './selection.js';
+import { BOUNDS, useRangeSelection } from './selection.js';
 
 // An arrow key, or a screen reader's swipe, moves a handle by this share of the time that is shown.
 const STEP_RATIO = 0.01;
@@ -36,7 +36,7 @@ export function RangeChart({ track, model, hasWholeAxis, hasLabelsAbove, ...char
   const { activity, selection, zoomRange, xAxisName, format } = track;
   const { axisEndS } = activity;
   const { formatter, sport, t } = format;
-  const selected = useSelection();
+  const selected = useRangeSelection();
   const axis = useMemo(() => createTimeAxis(track, model.x), [track, model]);
   const { startS, endS } = zoomRange ?? { startS: 0, endS: axisEndS };
   const hasOwnDomain = Boolean(zoomRange || hasWholeAxis || selected);

@@ -24,7 +24,7 @@ import { spacing } from '../../../theme/tokens.js';
 import { TrackContext, useTrack, useTrackModel } from '../track/trackModel.js';
 import { RangeChart } from './RangeChart.jsx';
 import { RangeOverview } from './RangeOverview.jsx';
-import { BOUNDS, useHighlight, useSelection, useSelectionTotals } from './selection.js';
+import { BOUNDS, useHighlight, useRangeSelection, useSelectionTotals } from './selection.js';
 
 // A shorter share of the activity opens zoomed.
 const MAX_ZOOMED_RATIO = 0.25;
@@ -131,7 +131,7 @@ function HandleControls() {
   const { t } = useTranslation('repair', { keyPrefix: 'range' });
   const { activity, selection, zoomRange, setZoomRange } = useTrack();
   const { axisEndS } = activity;
-  const selected = useSelection();
+  const selected = useRangeSelection();
   const { activeBound } = selected;
   const shownS = zoomRange ? zoomRange.endS - zoomRange.startS : Infinity;
   const stepS = clamp(Math.round(shownS / STEPS_PER_CHART), 1, MAX_STEP_S);

@@ -14,7 +14,7 @@ export const toTimeRange = ({ startS, endS }) => ({ startS, endS });
  * The track's selection, or what `select` derives from it. A selection of laps also has their `label`
  * and `lapTotals`.
  */
-export function useSelection(select = selection => selection) {
+export function useRangeSelection(select = selection => selection) {
   const { selection } = useTrack();
   return useSyncExternalStore(selection.subscribe, () => select(selection.getValue()));
 }
@@ -22,7 +22,7 @@ export function useSelection(select = selection => selection) {
 /** The selection as TrackMap's `highlight`. */
 export function useHighlight(isEnabled = true) {
   const { times } = useTrack();
-  const selection = useSelection(value => (isEnabled ? value : null));
+  const selection = useRangeSelection(value => (isEnabled ? value : null));
   return useMemo(() => {
     const [startIndex, endIndex] = selection ? findPointIndexes(times, selection) : [];
     return selection && { startIndex, endIndex };
@@ -32,7 +32,7 @@ export function useHighlight(isEnabled = true) {
 /** The totals of the selection: undefined without one and at first, and null inside a pause. */
 export function useSelectionTotals() {
   const { activity } = useTrack();
-  const selection = useSelection();
+  const selection = useRangeSelection();
   const measured = useThrottledValue(selection, QUERY_INTERVAL_MS);
   const { data } = useMeasureRangeQuery(
     selection && measured

@@ -9,7 +9,7 @@ import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { ProgressBar } from '../../../components/progress/ProgressBar.jsx';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { spacing } from '../../../theme/tokens.js';
-import { useSelection } from '../range/selection.js';
+import { useRangeSelection } from '../range/selection.js';
 import { useCursor, useTrack } from '../track/trackModel.js';
 
 const INITIAL_ROW_COUNT = 12;
@@ -100,7 +100,7 @@ export function LapsTable(props) {
   const laps = numberLaps({ ...props, laps: props.laps.slice(0, rowCount + 1) }, activity.axisEndS);
   const shownLaps = laps.slice(0, rowCount);
   const cursorLapIndex = useCursor(index => laps.findLastIndex(lap => lap.startS <= times[index]));
-  const selectedFlags = useSelection(value =>
+  const selectedFlags = useRangeSelection(value =>
     shownLaps.map(lap => Number(isLapSelected(lap, value))).join(''),
   );
   const maxSpeedMps = Math.max(

@@ -9,7 +9,7 @@ import { EquipmentDetailScreen } from '../detail/EquipmentDetailScreen.jsx';
 import { ActivityEquipmentCard } from './ActivityEquipmentCard.jsx';
 import { AssignEquipmentSheet } from './AssignEquipmentSheet.jsx';
 
-async function arrangeRun() {
+async function createRunFixture() {
   const dependencies = await createTestDependencies();
   const { activities, equipment } = dependencies.services;
   const addItem = (name, type, ...defaultFor) =>
@@ -30,7 +30,7 @@ async function arrangeRun() {
 }
 
 it('changes the shoes from the card on Detail', async () => {
-  const { dependencies, activity, waitForLinkedItem } = await arrangeRun();
+  const { dependencies, activity, waitForLinkedItem } = await createRunFixture();
   await renderScreen(() => <ActivityEquipmentCard activity={activity} />, { dependencies });
   fireEvent.press(await screen.findByText('Change'));
   fireEvent.press(await screen.findByText('Racer'));
@@ -39,7 +39,7 @@ it('changes the shoes from the card on Detail', async () => {
 });
 
 it('shows in Edit the equipment that a change of sport will link', async () => {
-  const { dependencies, activity, waitForLinkedItem } = await arrangeRun();
+  const { dependencies, activity, waitForLinkedItem } = await createRunFixture();
   await renderScreen(ActivityEditScreen, { dependencies, params: { activityId: activity.id } });
   await screen.findByText('Daily');
   fireEvent.press(screen.getByText('Ride'));
@@ -49,7 +49,7 @@ it('shows in Edit the equipment that a change of sport will link', async () => {
 });
 
 it('says that a bulk link to shoes left the ride out', async () => {
-  const { dependencies, activity, waitForLinkedItem } = await arrangeRun();
+  const { dependencies, activity, waitForLinkedItem } = await createRunFixture();
   const [{ activity: ride }] = await dependencies.services.activities.saveDrafts([
     buildDraft({ sport: 'ride', startTimeMs: activity.startTimeMs - MILLISECONDS_PER_DAY }),
   ]);
@@ -66,7 +66,7 @@ it('says that a bulk link to shoes left the ride out', async () => {
 });
 
 it('names the shoes on the Finish sheet, where one tap changes them', async () => {
-  const { dependencies } = await arrangeRun();
+  const { dependencies } = await createRunFixture();
   const { equipment, recorder } = dependencies.services;
   await recorder.startRecording({ sport: 'run', isIndoor: false });
   dependencies.coreAdapters.clock.advanceTime(60_000);

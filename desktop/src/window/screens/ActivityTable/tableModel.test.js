@@ -2,8 +2,8 @@ import { createTestServices } from '@lapwing/test/support/createTestServices.js'
 import { saveDailyActivities } from '@lapwing/test/support/listFixtures.js';
 import { describe, expect, it } from 'vitest';
 import { fitColumns } from './columns.js';
-import { followRows } from './followRows.js';
 import { readRowRange } from './readRowRange.js';
+import { reconcileCursor } from './reconcileCursor.js';
 
 describe('fitColumns', () => {
   it.each([
@@ -15,7 +15,7 @@ describe('fitColumns', () => {
   });
 });
 
-describe('followRows', () => {
+describe('reconcileCursor', () => {
   const query = { filter: {}, sort: {} };
   const toRows = ids => [...ids].map(id => ({ id }));
   const rows = toRows('abcd');
@@ -31,14 +31,18 @@ describe('followRows', () => {
     ['starts again for another filter', 'bc', { query: { ...query, filter: {} } }, 'b'],
     ['has no row in an empty list', '', {}, undefined],
   ])('%s', (_title, ids, rowWindow, expectedId) => {
-    expect(followRows(state, { query, rows: toRows(ids), ...rowWindow }).row?.id).toBe(expectedId);
+    expect(reconcileCursor(state, { query, rows: toRows(ids), ...rowWindow }).row?.id).toBe(
+      expectedId,
+    );
   });
 
   it('keeps an activity that a sort unloads, and finds its row when that loads', () => {
     const sortedQuery = { ...query, sort: {} };
-    const sortedState = followRows(state, { query: sortedQuery, rows: toRows('db') });
+    const sortedState = reconcileCursor(state, { query: sortedQuery, rows: toRows('db') });
     expect(sortedState).toMatchObject({ activityId: 'c', row: undefined, anchorRow: { id: 'd' } });
-    expect(followRows(sortedState, { query: sortedQuery, rows: toRows('dbc') }).row.id).toBe('c');
+    expect(reconcileCursor(sortedState, { query: sortedQuery, rows: toRows('dbc') }).row.id).toBe(
+      'c',
+    );
   });
 });
 

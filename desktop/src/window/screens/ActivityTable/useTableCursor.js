@@ -1,8 +1,8 @@
 import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { useServices } from '@lapwing/app/src/data/dependencies.js';
 import { useState } from 'react';
-import { followRows } from './followRows.js';
 import { readRowRange } from './readRowRange.js';
+import { reconcileCursor } from './reconcileCursor.js';
 
 /**
  * The row that the keyboard acts on and the pane shows. A selected range runs from the anchor, which
@@ -12,7 +12,7 @@ export function useTableCursor(rowWindow, selection) {
   const { query, rows } = rowWindow;
   const { list } = useServices();
   const [state, setState] = useState({});
-  if (state.rows !== rows) setState(followRows(state, rowWindow));
+  if (state.rows !== rows) setState(reconcileCursor(state, rowWindow));
   const updateState = changes =>
     setState(current => ({
       ...current,

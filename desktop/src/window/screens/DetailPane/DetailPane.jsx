@@ -14,8 +14,8 @@ export const DetailPane = memo(function DetailPane({ activityId, width, onClose 
   const styles = useStyles();
   const [shownId, setShownId] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setShownId(activityId), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => setShownId(activityId), DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
   }, [activityId]);
 
   return (

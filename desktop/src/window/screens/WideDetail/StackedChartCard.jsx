@@ -12,7 +12,7 @@ import {
 } from '@lapwing/app/src/screens/ActivityDetail/range/RangeBar.jsx';
 import {
   useHighlight,
-  useSelection,
+  useRangeSelection,
   useSelectionTotals,
 } from '@lapwing/app/src/screens/ActivityDetail/range/selection.js';
 import { TOTAL_FIELDS_BY_SERIES } from '@lapwing/app/src/screens/ActivityDetail/sections/allDataRows.js';
@@ -61,7 +61,7 @@ export function StackedChartCard() {
   const { t } = useTranslation('repair');
   const styles = useStyles();
   const { activity, plottedMetrics } = useTrack();
-  const hasSelection = useSelection(Boolean);
+  const hasSelection = useRangeSelection(Boolean);
   const highlight = useHighlight();
   const totals = useSelectionTotals();
   const [height, setHeight] = useState(0);

@@ -1,5 +1,5 @@
 /** The row that takes the place of a removed `row`, or undefined if `row` was only unloaded. */
-function findSuccessor(row, previousRows, { rows, hasPrevious, hasNext }) {
+function findReplacementRow(row, previousRows, { rows, hasPrevious, hasNext }) {
   const index = previousRows.findIndex(({ id }) => id === row.id);
   if (index < 0) return undefined;
   const rowsById = new Map(rows.map(loadedRow => [loadedRow.id, loadedRow]));
@@ -16,7 +16,7 @@ function findSuccessor(row, previousRows, { rows, hasPrevious, hasNext }) {
  * removal of its row on a neighbour. Scrolling its row out of the loaded ones leaves it there. A new
  * sort keeps `activityId`, whose `row` is undefined until it is loaded in that order.
  */
-export function followRows(state, rowWindow) {
+export function reconcileCursor(state, rowWindow) {
   const { query, rows } = rowWindow;
   const isSameFilter = state.activityId && rows.length > 0 && state.query.filter === query.filter;
   if (!isSameFilter || state.query.sort !== query.sort || !state.row) {
@@ -24,8 +24,8 @@ export function followRows(state, rowWindow) {
     const row = rows.find(({ id }) => id === activityId);
     return { query, rows, activityId, row, anchorRow: row ?? rows[0] };
   }
-  const followRow = row =>
-    rows.find(({ id }) => id === row.id) ?? findSuccessor(row, state.rows, rowWindow) ?? row;
-  const row = followRow(state.row);
-  return { ...state, rows, activityId: row.id, row, anchorRow: followRow(state.anchorRow) };
+  const resolveRow = row =>
+    rows.find(({ id }) => id === row.id) ?? findReplacementRow(row, state.rows, rowWindow) ?? row;
+  const row = resolveRow(state.row);
+  return { ...state, rows, activityId: row.id, row, anchorRow: resolveRow(state.anchorRow) };
 }

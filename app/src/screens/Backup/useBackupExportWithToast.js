@@ -4,7 +4,7 @@ import { useBackupExport } from '../../data/backup/backupApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 
 /** useBackupExport in the user's number format, with a toast for the outcome. */
-export function useAnnouncedExport() {
+export function useBackupExportWithToast() {
   const { t } = useTranslation('backup');
   const { unitSystem, hasDecimalComma } = useFormatter();
   const { exportBackup, saveFile, ...state } = useBackupExport();

@@ -1,7 +1,7 @@
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
 
 /** Makes each of `methods` reject with a LapwingError, whose code `getErrorCode(error)` may give. */
-export function translateErrors(methods, getErrorCode) {
+export function mapHealthErrors(methods, getErrorCode) {
   const wrapMethod =
     (methodName, method) =>
     async (...args) => {
