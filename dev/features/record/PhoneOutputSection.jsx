@@ -1,7 +1,7 @@
+import { useObservableValue } from '@lapwing/app/src/data/useObservableValue.js';
 import { describeCue } from '@lapwing/app/src/i18n/cueText.js';
 import { i18n } from '@lapwing/app/src/i18n/i18n.js';
 import { describeServiceStatus } from '@lapwing/app/src/i18n/recordingText.js';
-import { useObservableValue } from '@lapwing/desktop/window/overlays/useObservableValue.js';
 import { useSyncExternalStore } from 'react';
 import { PanelButton, PanelText } from '../../panel/controls.jsx';
 

@@ -1,4 +1,4 @@
-import { useObservableValue } from '@lapwing/desktop/window/overlays/useObservableValue.js';
+import { useObservableValue } from '@lapwing/app/src/data/useObservableValue.js';
 import { PanelSelect } from '../../panel/controls.jsx';
 
 const OPTIONS = [

@@ -1,6 +1,7 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useObservableValue } from '../../data/useObservableValue.js';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 const DOUBLE_TAP_RADIUS = 20;
@@ -28,7 +29,7 @@ export function registerTap(event) {
  */
 export function DoubleTapGuard() {
   const [layer, setLayer] = useState(null);
-  const tap = useSyncExternalStore(lastTap.subscribe, lastTap.getValue);
+  const tap = useObservableValue(lastTap);
   const origin = tap && layer?.getBoundingClientRect?.();
   return (
     <View ref={setLayer} aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>

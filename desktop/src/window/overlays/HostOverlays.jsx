@@ -3,11 +3,9 @@ import { Button } from '@lapwing/app/src/components/controls/Button.jsx';
 import { ProgressBar } from '@lapwing/app/src/components/progress/ProgressBar.jsx';
 import { EmptyState } from '@lapwing/app/src/components/status/EmptyState.jsx';
 import { usePlatformAdapters } from '@lapwing/app/src/data/dependencies.js';
-import { useSyncExternalStore } from 'react';
+import { useObservableValue } from '@lapwing/app/src/data/useObservableValue.js';
 import { useTranslation } from 'react-i18next';
 import { CenteredCard } from './CenteredCard.jsx';
-
-const useObservableValue = ({ subscribe, getValue }) => useSyncExternalStore(subscribe, getValue);
 
 /** The next host has another port and token, so a window cannot reconnect. */
 export function HostStoppedOverlay() {

@@ -1,7 +1,8 @@
 import { findPointIndexes } from '@lapwing/shared/sources/cutTotals.js';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { getTrackKey, useMeasureRangeQuery } from '../../../data/detail/detailApi.js';
+import { useObservableValue } from '../../../data/useObservableValue.js';
 import { useThrottledValue } from '../../../data/useThrottledValue.js';
 import { useTrack } from '../track/trackModel.js';
 
@@ -11,13 +12,11 @@ const QUERY_INTERVAL_MS = 120;
 export const toTimeRange = ({ startS, endS }) => ({ startS, endS });
 
 /**
- * The track's selection, or what `select` derives from it. A selection of laps also has their `label`
+ * The track's selection, or what `selectValue` derives from it. A selection of laps also has their `label`
  * and `lapTotals`.
  */
-export function useRangeSelection(select = selection => selection) {
-  const { selection } = useTrack();
-  return useSyncExternalStore(selection.subscribe, () => select(selection.getValue()));
-}
+export const useRangeSelection = selectValue =>
+  useObservableValue(useTrack().selection, selectValue);
 
 /** The selection as TrackMap's `highlight`. */
 export function useHighlight(isEnabled = true) {

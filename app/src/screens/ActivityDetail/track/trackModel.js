@@ -1,10 +1,11 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 import { sortBy } from 'es-toolkit/array';
-import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { describeMetric, listMetricNames } from '../../../components/activity/metrics.js';
 import { useValueFormat } from '../../../components/activity/useValueFormat.js';
 import { selectChartChoices, setChartChoices } from '../../../data/detail/chartChoicesSlice.js';
+import { useObservableValue } from '../../../data/useObservableValue.js';
 import { useTheme } from '../../../theme/ThemeProvider.jsx';
 import { resolveChoices } from './chartChoices.js';
 import { useTrackView } from './useTrackView.js';
@@ -60,8 +61,5 @@ export function useTrackModel(activity, wholeOverview, initialView) {
 
 export const useTrack = () => useContext(TrackContext);
 
-/** The index of the overview point under the cursor, or null; or what `select` derives from it. */
-export function useCursor(select = index => index) {
-  const { cursor } = useTrack();
-  return useSyncExternalStore(cursor.subscribe, () => select(cursor.getValue()));
-}
+/** The index of the overview point under the cursor, or null; or what `selectValue` derives from it. */
+export const useCursor = selectValue => useObservableValue(useTrack().cursor, selectValue);
