@@ -1,4 +1,12 @@
-// A workout is what `healthStore.readWorkout` resolves; docs/watch.md lists its fields.
+// A workout is what `healthStore.readWorkout` resolves: `{id, sport, startMs, endMs}` with
+// - `subSport`, `customSportName`, `isIndoor`, `title`, `notes`, `utcOffsetS`, `deviceName` and
+//   `weatherTempC`, as in an activity draft;
+// - `totals`: any of `durationS`, `distanceM`, `ascentM`, `descentM` and `calories`;
+// - `pauses`, `laps` and `legs`: intervals `{startMs, endMs}`, a lap with an optional `distanceM` and
+//   a leg with its `sport`;
+// - `route`, `[{timeMs, lat, lon, eleM, speedMps}]`, and `needsRouteConsent` if the store withholds it;
+// - `samples`: intervals with a `value`, under `hr`, `powerW`, `cadence`, `stepCount`, `distanceM`,
+//   `ascentM` and `calories`.
 import { listSportsInTitle } from '../formats/sportNames.js';
 import { getCoveredTimeS } from '../track/averages.js';
 import { normalizePauses, sumPausedTimeS } from '../track/pauses.js';

@@ -1,4 +1,4 @@
-// The fields of a source record. docs/data-formats.md describes them.
+// The fields of a source record. docs/architecture.md explains sources and edits.
 import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import {
