@@ -6,6 +6,12 @@ import { selectUnitSystem } from '../settings/settingsSlice.js';
 const INDOOR_SPORTS = ['strength', 'yoga'];
 const OPTION_NAMES = Object.keys(recordingOptionsSchema.shape);
 
+/** A sub-sport belongs to its sport, so another sport clears it. */
+function applyChanges(state, changes) {
+  if (changes.sport && changes.sport !== state.sport) state.subSport = null;
+  Object.assign(state, changes);
+}
+
 export const recordSettingsSlice = createSlice({
   name: 'recordSettings',
   initialState: {
@@ -26,7 +32,7 @@ export const recordSettingsSlice = createSlice({
     workoutId: null,
   },
   reducers: {
-    updateRecordSettings: (state, { payload }) => ({ ...state, ...payload }),
+    updateRecordSettings: (state, { payload }) => applyChanges(state, payload),
     setIndoor(state, { payload: isIndoor }) {
       state.isIndoorBySport[state.subSport ?? state.sport] = isIndoor;
     },
@@ -37,9 +43,7 @@ export const recordSettingsSlice = createSlice({
       if ((limit.min ?? limit.max) !== null) state.limits.push(limit);
     },
     chooseWorkout(state, { payload: workout }) {
-      state.workoutId = workout?.id ?? null;
-      if (workout && workout.sport !== state.sport)
-        Object.assign(state, { sport: workout.sport, subSport: null });
+      applyChanges(state, { workoutId: workout?.id ?? null, sport: workout?.sport ?? state.sport });
     },
     setLiveFieldNames(state, { payload: { sport, fieldNames } }) {
       state.fieldNamesBySport[sport] = fieldNames;
