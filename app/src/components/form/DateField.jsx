@@ -3,7 +3,7 @@ import { MAX_START_TIME_MS, MIN_START_TIME_MS } from '@lapwing/shared/constants/
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePlatformAdapters } from '../../data/dependencies.js';
-import { getDeviceUtcOffsetS } from '../../i18n/deviceTime.js';
+import { getDeviceUtcOffsetS, toDeviceTimeMs } from '../../i18n/deviceTime.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { Field } from './Field.jsx';
 import { getFieldErrorText } from './fieldErrors.js';
@@ -50,11 +50,12 @@ export function DateTimeField({ control, name, label, utcOffsetS, maxDate, ...fi
     .split('T');
 
   const setWallClock = (nextDate, nextTime) => {
-    const text = `${nextDate}T${nextTime}:00`;
     // Confirming the shown value must not drop the seconds of the stored one.
     if (nextDate === date && nextTime === time) return;
     field.onChange(
-      utcOffsetS == null ? Date.parse(text) : Date.parse(`${text}Z`) - utcOffsetS * 1000,
+      utcOffsetS == null
+        ? toDeviceTimeMs(nextDate, `${nextTime}:00`)
+        : Date.parse(`${nextDate}T${nextTime}:00Z`) - utcOffsetS * 1000,
     );
   };
   return (

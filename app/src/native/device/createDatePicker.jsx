@@ -7,15 +7,11 @@ import { Button } from '../../components/controls/Button.jsx';
 import { PickerButton } from '../../components/form/PickerButton.jsx';
 import { BottomSheet } from '../../components/overlay/BottomSheet.jsx';
 import { usePlatformAdapters } from '../../data/dependencies.js';
-import { getDeviceUtcOffsetS } from '../../i18n/deviceTime.js';
+import { getDeviceUtcOffsetS, toDeviceTimeMs } from '../../i18n/deviceTime.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 
 // The library works in the device's current time zone, which the local methods of Date may not have.
-function toInstant(localDate, time) {
-  const wallClockMs = Date.parse(`${localDate}T${time}Z`);
-  const estimateMs = wallClockMs - getDeviceUtcOffsetS(wallClockMs) * 1000;
-  return new Date(wallClockMs - getDeviceUtcOffsetS(estimateMs) * 1000);
-}
+const toInstant = (localDate, time) => new Date(toDeviceTimeMs(localDate, time));
 
 const toWallClockText = date =>
   toWallClockDate(date.getTime(), getDeviceUtcOffsetS(date.getTime())).toISOString();

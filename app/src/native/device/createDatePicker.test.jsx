@@ -9,15 +9,17 @@ import { setDeviceClock } from '../../i18n/deviceTime.js';
 import { createClock } from './createClock.js';
 import { createAndroidDatePicker, createIosDatePicker } from './createDatePicker.jsx';
 
-function TokyoStartForm() {
+function StartForm({ utcOffsetS }) {
   const { control } = useForm({ defaultValues: { timeMs: Date.parse('2026-04-09T22:00:30Z') } });
   return (
     <>
-      <DateTimeField control={control} name="timeMs" label="Start" utcOffsetS={32_400} />
+      <DateTimeField control={control} name="timeMs" label="Start" utcOffsetS={utcOffsetS} />
       <Text testID="value">{new Date(useWatch({ control, name: 'timeMs' })).toISOString()}</Text>
     </>
   );
 }
+
+const TokyoStartForm = () => <StartForm utcOffsetS={32_400} />;
 
 const renderWithPicker = async (Component, datePicker) =>
   renderScreen(Component, {
@@ -53,6 +55,17 @@ test('after travel, the dialog shows and returns the time in the zone that Date 
   expect(value).toEqual(new Date('2020-01-15T07:00:00-10:00'));
   await act(async () => onValueChange({}, new Date('2020-01-15T18:05:00-10:00')));
   expectValue('2026-04-10T09:05:00.000Z');
+});
+
+test('after travel, a time without an offset is stored in the zone that it is shown in', async () => {
+  const open = jest.fn();
+  setDeviceClock(createClock({ Localize: { getTimeZone: () => 'Pacific/Honolulu' } }));
+  await renderWithPicker(StartForm, createAndroidDatePicker({ open }));
+  await pressButton('Start, time: 12:00');
+  await act(async () =>
+    open.mock.lastCall[0].onValueChange({}, new Date('2020-01-15T08:05:00-10:00')),
+  );
+  expectValue('2026-04-09T18:05:00.000Z');
 });
 
 test('without a value, the dialog opens within the limits', async () => {
