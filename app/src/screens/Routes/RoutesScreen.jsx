@@ -84,8 +84,7 @@ export function RoutesScreen({ navigation }) {
         <ActivityPickerSheet
           title={fromActivity.label}
           emptyMessage={t('list.noActivities')}
-          filter={{ isIndoor: false }}
-          isEligible={({ routeOutline }) => routeOutline !== null}
+          filter={{ isIndoor: false, hasRoute: true }}
           onSelect={saveActivityAsRoute}
           onClose={() => setSheetName(null)}
         />
