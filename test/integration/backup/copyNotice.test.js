@@ -1,7 +1,10 @@
+import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { readFileSync } from 'node:fs';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
 import { buildDraft } from '../../support/buildDraft.js';
+import { unpackDatabase } from '../../support/releasedFormats.js';
 import { createPairedDevices, syncPhone } from '../../support/sync/syncDevices.js';
 
 // Without timers, the phone syncs only when a test tells it to.
@@ -59,4 +62,13 @@ it('ends on both devices when they sync', async () => {
     null,
     null,
   ]);
+});
+
+it('counts the changes that a library of release 1 has not synced', async () => {
+  const fixtureUrl = new URL('../../fixtures/release1/phone.db.gz', import.meta.url);
+  const database = createDatabase(await unpackDatabase(readFileSync(fixtureUrl)));
+  onTestFinished(database.close);
+  const device = await createBackupHarness({ database });
+  expect(await getNoticeAfter(29, device)).toBeNull();
+  expect(await getNoticeAfter(2, device)).not.toBeNull();
 });

@@ -26,6 +26,7 @@ import { isolateFailures } from '../../runtime/isolateFailures.js';
 import { openFile } from '../import/openFile.js';
 import { MAX_BATCH_RECORD_COUNT } from '../records/createRecordExchange.js';
 import {
+  readRelease1Labels,
   readRelease1Laps,
   RELEASE1_ACTIVITY_SHAPE,
   RELEASE1_SHAPES,
@@ -110,7 +111,8 @@ async function readRecordingEntries(scan, startTimesMs, task) {
 }
 
 /** The item that names each live source if its record is lost, from its list row or its measurement. */
-async function readLabels(scan, activityShape, task) {
+async function readLabels(scan, isMigrated, task) {
+  const activityShape = isMigrated ? ACTIVITY_SHAPE : RELEASE1_ACTIVITY_SHAPE;
   const labelsById = new Map();
   const listedIds = new Set();
   let activityCount = 0;
@@ -129,6 +131,7 @@ async function readLabels(scan, activityShape, task) {
     if (measurement?.[0]?.sampleCounts)
       labelsById.set(id, toSkippedItem(sourceTable.tableName, { id, fields: { measurement } }));
   }
+  if (!isMigrated) for (const item of await readRelease1Labels(scan, listedIds)) labelsById.set(item.id, item);
   return { labelsById, activityCount };
 }
 
@@ -168,7 +171,7 @@ export async function openSalvage(fileSystem, { path, logPath }, task) {
 
   const { labelsById, activityCount } = await readLabels(
     scan,
-    isMigrated ? ACTIVITY_SHAPE : RELEASE1_ACTIVITY_SHAPE,
+    isMigrated,
     task,
   );
 

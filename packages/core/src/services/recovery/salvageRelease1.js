@@ -1,4 +1,5 @@
 // Damage can stop the conversion of a library of release 1, before migration 3 or after it.
+import { toSkippedItem } from '@lapwing/shared/records/skippedItems.js';
 import { maxBy, uniq } from 'es-toolkit/array';
 import { mapValues, omit } from 'es-toolkit/object';
 import { attempt } from 'es-toolkit/util';
@@ -85,6 +86,18 @@ export async function salvageRelease1Records(scan, { isMigrated, equipmentItems 
   if (!isMigrated && results.length === resultCount)
     await convertRows('activities', RELEASE1_ACTIVITY_SHAPE, id => joinActivityRows(scan, id));
   return results;
+}
+
+/** The items for the activities that have their details, but are not among `listedIds`. */
+export async function readRelease1Labels(scan, listedIds) {
+  const items = [];
+  for (const id of scan.listKeys(DETAIL_SHAPE).filter(key => !listedIds.has(key))) {
+    const [row] = await scan.readRows(DETAIL_SHAPE, id);
+    const [, measurement] = attempt(() => JSON.parse(row.measurement));
+    const fields = { title: [row?.editedTitle], measurement: [{ ...measurement, summary: measurement }] };
+    items.push(toSkippedItem('sources', { id, fields }));
+  }
+  return items;
 }
 
 /** A track's laps as rows of `track_laps`. */
