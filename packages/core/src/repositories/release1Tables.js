@@ -77,15 +77,12 @@ export async function readRelease1Slice(database, tableName, limit) {
 }
 
 /** Notes the earliest change to an activity after the last export or sync, if there is one. */
-export const markUncopiedRelease1Changes = database =>
-  database.executeBatch([
-    {
-      sql: `INSERT OR IGNORE INTO local_values SELECT ?, MIN(updatedAtMs) FROM ${PREFIX}activities
+export const MARK_UNCOPIED_RELEASE1_STATEMENT = {
+  sql: `INSERT OR IGNORE INTO local_values SELECT ?, MIN(updatedAtMs) FROM ${PREFIX}activities
         WHERE updatedAtMs > (SELECT IFNULL(MAX(lastSyncAtMs), 0) FROM sync_peers)
           AND updatedAtMs > (SELECT TOTAL(value) FROM local_values WHERE key = 'lastExportAtMs')`,
-      params: [UNCOPIED_SINCE_KEY],
-    },
-  ]);
+  params: [UNCOPIED_SINCE_KEY],
+};
 
 export const dropRelease1Tables = (database, tableNames) =>
   database.executeBatch(

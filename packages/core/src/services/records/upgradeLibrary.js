@@ -13,7 +13,7 @@ import { findRecordTable } from '../../repositories/recordTables.js';
 import {
   countRelease1Rows,
   dropRelease1Tables,
-  markUncopiedRelease1Changes,
+  MARK_UNCOPIED_RELEASE1_STATEMENT,
   readRelease1Slice,
 } from '../../repositories/release1Tables.js';
 import { sourceTable } from '../../repositories/sources.js';
@@ -57,7 +57,6 @@ async function convertSlice(database, transaction, tableName) {
 export async function upgradeLibrary({ database, recordStore, onProgress }) {
   const tables = await countRelease1Rows(database);
   if (tables.length === 0) return;
-  await markUncopiedRelease1Changes(database);
   const totalCount = sumBy(tables, ({ rowCount }) => rowCount);
   const yieldIfDue = createTimeSlicer();
   let completedCount = 0;
@@ -66,7 +65,10 @@ export async function upgradeLibrary({ database, recordStore, onProgress }) {
       onProgress?.({ completedCount, totalCount });
       await yieldIfDue();
       completedCount += await recordStore.runTransaction(
-        transaction => convertSlice(database, transaction, tableName),
+        transaction => {
+          if (completedCount === 0) transaction.statements.push(MARK_UNCOPIED_RELEASE1_STATEMENT);
+          return convertSlice(database, transaction, tableName);
+        },
         { isUnchecked: true },
       );
     }

@@ -131,7 +131,8 @@ async function readLabels(scan, isMigrated, task) {
     if (measurement?.[0]?.sampleCounts)
       labelsById.set(id, toSkippedItem(sourceTable.tableName, { id, fields: { measurement } }));
   }
-  if (!isMigrated) for (const item of await readRelease1Labels(scan, listedIds)) labelsById.set(item.id, item);
+  if (!isMigrated)
+    for (const item of await readRelease1Labels(scan, listedIds)) labelsById.set(item.id, item);
   return { labelsById, activityCount };
 }
 
@@ -169,11 +170,7 @@ export async function openSalvage(fileSystem, { path, logPath }, task) {
   );
   const convertedByKey = groupBy(convertedEntries, getItemKey);
 
-  const { labelsById, activityCount } = await readLabels(
-    scan,
-    isMigrated,
-    task,
-  );
+  const { labelsById, activityCount } = await readLabels(scan, isMigrated, task);
 
   const entries = RECORD_TABLES.flatMap(table =>
     uniq([

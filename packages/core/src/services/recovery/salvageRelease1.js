@@ -94,7 +94,10 @@ export async function readRelease1Labels(scan, listedIds) {
   for (const id of scan.listKeys(DETAIL_SHAPE).filter(key => !listedIds.has(key))) {
     const [row] = await scan.readRows(DETAIL_SHAPE, id);
     const [, measurement] = attempt(() => JSON.parse(row.measurement));
-    const fields = { title: [row?.editedTitle], measurement: [{ ...measurement, summary: measurement }] };
+    const fields = {
+      title: [row?.editedTitle],
+      measurement: [{ ...measurement, summary: measurement }],
+    };
     items.push(toSkippedItem('sources', { id, fields }));
   }
   return items;
