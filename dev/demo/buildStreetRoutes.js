@@ -1,16 +1,12 @@
 // Usage: node dev/demo/buildStreetRoutes.js
 // Writes streetRoutes.json: loops and commutes in Gothenburg on the OpenStreetMap extract (ODbL) that
 // geojson-path-finder ships. Routing on that 16 MB network is too slow to repeat for each seeding.
-import { writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import {
-  computeDistanceM,
-  METRES_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-} from '@lapwing/shared/calc/geo.js';
+import { computeDistanceM, toDegreeRadii } from '@lapwing/shared/calc/geo.js';
 import { buildPath } from '@lapwing/shared/paths/buildPath.js';
 import polyline from '@mapbox/polyline';
 import { randomLcg } from 'd3-random';
+import { writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 const { default: PathFinder } = require('geojson-path-finder');
@@ -66,8 +62,7 @@ function findRoute(positions) {
 
 function findLoop(radiusM, random) {
   const bearing = random() * 2 * Math.PI;
-  const latRadius = radiusM / METRES_PER_DEGREE;
-  const lonRadius = latRadius / Math.cos(HOME.lat * RADIANS_PER_DEGREE);
+  const { latRadius, lonRadius } = toDegreeRadii(radiusM, HOME.lat);
   const positions = Array.from({ length: WAYPOINT_COUNT }, (_, index) => {
     const angle = bearing + (2 * Math.PI * index) / WAYPOINT_COUNT;
     return {

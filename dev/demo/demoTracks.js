@@ -1,4 +1,9 @@
-import { computeDistanceM, offsetPosition, RADIANS_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
+import {
+  computeDistanceM,
+  listDistancesM,
+  offsetPosition,
+  RADIANS_PER_DEGREE,
+} from '@lapwing/shared/calc/geo.js';
 import { buildPath } from '@lapwing/shared/paths/buildPath.js';
 import polyline from '@mapbox/polyline';
 import { minBy } from 'es-toolkit/array';
@@ -13,11 +18,8 @@ const LENGTH_TOLERANCE_RATIO = 0.15;
 const MAX_DRIFT_M = 5;
 
 function measureLoop(points) {
-  let lengthM = 0;
-  const distancesM = points.map(
-    (point, index) => (lengthM += computeDistanceM(...point, ...points[Math.max(0, index - 1)])),
-  );
-  return { points, distancesM, lengthM };
+  const distancesM = listDistancesM(points);
+  return { points, distancesM, lengthM: distancesM.at(-1) };
 }
 
 const decodeLoop = encodedLoop => measureLoop(polyline.decode(encodedLoop));

@@ -1,5 +1,6 @@
 import { readSchemaVersion } from '@lapwing/core/db/migrate.js';
 import { toLocalDate } from '@lapwing/shared/calc/localTime.js';
+import { MILLISECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { Mutex } from 'async-mutex';
 import fs from 'node:fs/promises';
@@ -12,7 +13,7 @@ const DAILY_BACKUP_COUNT = 5;
 // A `kept` backup is the last good one from before the library was damaged. It never expires.
 const DATED_NAME_PATTERN = /^(?:daily|kept)-(\d{4}-\d\d-\d\d)\.db$/;
 const VERSION_NAME_PATTERN = /^version-\d+\.db$/;
-const CHECK_INTERVAL_MS = 3_600_000;
+const CHECK_INTERVAL_MS = MILLISECONDS_PER_HOUR;
 
 // Null for a library without records. Every write to a record raises its `changeSeq`.
 const REVISION_SQL =

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { useSyncExternalStore } from 'react';
 import { PanelButton, PanelText } from '../../panel/controls.jsx';
 
@@ -17,7 +17,7 @@ export function ClockSection({ coreAdapters: { clock } }) {
       <PanelButton label="Let a day pass" onClick={() => clock.advanceTime(MILLISECONDS_PER_DAY)} />
       <PanelButton
         label="Set the clock back an hour"
-        onClick={() => clock.shiftWallClock(-3_600_000)}
+        onClick={() => clock.shiftWallClock(-MILLISECONDS_PER_HOUR)}
       />
       <PanelButton label="Set the clock to real time" onClick={clock.resetWallClock} />
     </>

@@ -42,7 +42,7 @@ const BLUETOOTH_OPTIONS = toOptions({
 
 export function SimulatorSection({ simulator, settings, services }) {
   const values = useSyncExternalStore(settings.subscribe, settings.getValue);
-  useEffect(() => simulator.start(services), [simulator, services]);
+  useEffect(() => simulator.followRecorder(services), [simulator, services]);
 
   const bindSetting = name => ({
     value: values[name],

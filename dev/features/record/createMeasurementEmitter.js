@@ -8,7 +8,7 @@ const WORKING_HR = 160;
 const HR_RESPONSE_S = 25;
 const POWER_W = 210;
 const CADENCE = 88;
-const DAMAGED_PACKET_SHARE = 0.2;
+const DAMAGED_PACKET_FRACTION = 0.2;
 const EXACT_ACCURACY_M = 3;
 
 /** Sends what a phone and its sensors would measure of an athlete's true state to the fakes. */
@@ -29,10 +29,10 @@ export function createMeasurementEmitter({ clock, locationProvider, sensorProvid
     lost: () => null,
   };
   let hr = RESTING_HR;
-  let truncatedShare = 0;
+  let truncatedFraction = 0;
 
   const emitSensorSecond = createSensorSimulator((sensorKey, bytes) => {
-    const isTruncated = Math.random() < truncatedShare;
+    const isTruncated = Math.random() < truncatedFraction;
     sensorProvider.emitPayload(sensorKey, isTruncated ? bytes.slice(0, -1) : bytes);
   });
 
@@ -48,7 +48,7 @@ export function createMeasurementEmitter({ clock, locationProvider, sensorProvid
   }
 
   return function emitMeasurements(state, { sport, signal, hasDamagedPackets }) {
-    truncatedShare = hasDamagedPackets ? DAMAGED_PACKET_SHARE : 0;
+    truncatedFraction = hasDamagedPackets ? DAMAGED_PACKET_FRACTION : 0;
     emitSensorPayloads(state, sport);
     const fix = measureBySignal[signal](state);
     if (fix) locationProvider.emitFix({ ...fix, timeMs: clock.getTimeMs() });

@@ -1,11 +1,10 @@
 import { listTrackFixes } from '@lapwing/test/support/gps/listTrackFixes.js';
 import { CRUISE_SPEEDS_MPS, simulateMotion } from '@lapwing/test/support/gps/simulateMotion.js';
 import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
-import { chooseEffort, createMotionPlayer } from './athleteEffort.js';
+import { chooseEffort, createMotionPlayer, listStreetFixes, replayTrack } from './athleteMotion.js';
 import { createMeasurementEmitter } from './createMeasurementEmitter.js';
 import { createRouteSteering } from './createRouteSteering.js';
 import { createStoredState } from './createStoredState.js';
-import { listStreetFixes, replayTrack } from './replayTrack.js';
 
 const TICK_INTERVAL_MS = 100;
 const HILL_HEIGHT_M = 40;
@@ -127,7 +126,7 @@ export function createSimulator(adapters, settings) {
     },
 
     /** Starts following the recorder of `services`. Returns the function that stops it. */
-    start(services) {
+    followRecorder(services) {
       const { activityId, routeName } = settings.getValue();
       if (activityId)
         loadActivityFixes(services, activityId).then(restoreMotion, () => selectRoute(routeName));

@@ -1,10 +1,9 @@
-import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
 import { randomLcg } from 'd3-random';
 import { HOME } from '../../demo/demoAthlete.js';
 import { buildFullSeries, chooseRoute } from '../../demo/demoTracks.js';
 
-const HOUR_MS = 3_600_000;
 // After the last of the demo activities, so that the two never overlap.
 const HISTORY_END_HOUR = 21.75;
 
@@ -81,7 +80,8 @@ export function simulateHistory(nowMs, dayCount) {
   const history = { workouts: [], readings: [] };
   const todayNumber = Math.floor(nowMs / MILLISECONDS_PER_DAY);
   for (let dayNumber = todayNumber - dayCount; dayNumber < todayNumber; dayNumber++) {
-    const getTimeMs = hour => Math.round(dayNumber * MILLISECONDS_PER_DAY + hour * HOUR_MS);
+    const getTimeMs = hour =>
+      Math.round(dayNumber * MILLISECONDS_PER_DAY + hour * MILLISECONDS_PER_HOUR);
     const random = randomLcg(Math.abs(Math.sin(dayNumber)));
     const drawValue = (mean, spread) => mean + spread * (Math.sin(dayNumber / 58) + random() - 0.5);
     const morning = { startMs: getTimeMs(6), endMs: getTimeMs(6) };

@@ -1,15 +1,15 @@
-import fs from 'node:fs/promises';
-import { basename, isAbsolute, join } from 'node:path';
-import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
+import { MILLISECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { assertCount } from '@lapwing/shared/formats/fileLimits.js';
-import { chunk } from 'es-toolkit/array';
-import { homedir } from 'node:os';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { chunk } from 'es-toolkit/array';
+import fs from 'node:fs/promises';
+import { homedir } from 'node:os';
+import { basename, isAbsolute, join } from 'node:path';
 
 const MAX_ENTRY_COUNT = 50_000;
 // Leaves Node's file system threads to other work in between.
 const STAT_BATCH_SIZE = 200;
-const QUARTER_HOUR_MS = 15 * SECONDS_PER_MINUTE * 1000;
+const QUARTER_HOUR_MS = MILLISECONDS_PER_HOUR / 4;
 
 const ACTIVITY_FILE_PATTERN = /\.(fit|gpx|tcx)(\.gz)?$/i;
 // Hidden files, and the copy that Zwift keeps of a ride in progress.

@@ -17,11 +17,11 @@ export function createRpcServer({ server, accessGuard, services, hasWindow, repo
   const pendingCalls = new Set();
 
   const wrapMethod = method => encodedArguments => {
-    const call = (async () => method(...decodeArguments(encodedArguments)))()
+    const pendingCall = (async () => method(...decodeArguments(encodedArguments)))()
       .catch(error => Promise.reject(describeError(error, reportError)))
-      .finally(() => pendingCalls.delete(call));
-    pendingCalls.add(call);
-    return call;
+      .finally(() => pendingCalls.delete(pendingCall));
+    pendingCalls.add(pendingCall);
+    return pendingCall;
   };
   const methods = listMethods(services);
   const functions = {

@@ -1,10 +1,11 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { buildFit } from '@lapwing/test/support/activityFiles.js';
 import { buildZip } from '@lapwing/test/support/buildZip.js';
 import { formatLocalTime, formatUtcTime, MOCK_KEY } from '../createMockAccount.js';
 import { createDownloadHandler, requireAccessToken } from './mockRoutes.js';
 
 const API = '/personal.connectapi.garmin.com';
-const MAX_PERIOD_MS = 27 * 86_400_000;
+const MAX_PERIOD_MS = 27 * MILLISECONDS_PER_DAY;
 
 const describeActivity = activity => ({
   activityId: activity.id,

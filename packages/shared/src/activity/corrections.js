@@ -49,15 +49,16 @@ export function correctTotals(measurement, correction) {
 
 /** The measured `totals` of a part of `activity`, with their share of each of its corrections. */
 export function correctPartTotals(activity, totals) {
-  function getShare(name, editedValue) {
+  function prorateCorrection(name, editedValue) {
     const wholeValue = activity.measurement.totals[name];
     return editedValue != null && wholeValue > 0 ? (editedValue * totals[name]) / wholeValue : null;
   }
   const correction = {
-    distanceM: roundOrNull(getShare('distanceM', activity.editedDistanceM), 2),
-    durationS: roundOrNull(getShare('durationS', activity.editedDurationS)),
+    distanceM: roundOrNull(prorateCorrection('distanceM', activity.editedDistanceM), 2),
+    durationS: roundOrNull(prorateCorrection('durationS', activity.editedDurationS)),
   };
-  const ascentM = roundOrNull(getShare('ascentM', activity.editedAscentM), 1) ?? totals.ascentM;
+  const ascentM =
+    roundOrNull(prorateCorrection('ascentM', activity.editedAscentM), 1) ?? totals.ascentM;
   return { ...correctTotals({ totals }, correction), ascentM };
 }
 

@@ -1,6 +1,7 @@
 // The rules by which two sources hold one workout. Every rule is symmetric.
 import { range } from 'es-toolkit/math';
 import { computeSeparationM } from '../calc/geo.js';
+import { MILLISECONDS_PER_HOUR } from '../constants/time.js';
 import { getValue } from '../records/fields.js';
 import { parseOriginKey } from '../sources/originKeys.js';
 import { haveCompatibleSports, isSameWorkout } from '../sources/overlap.js';
@@ -10,7 +11,7 @@ const FIX_TOLERANCE_MS = 10_000;
 const DISTANCE_TOLERANCE = 0.02;
 const FIX_TOLERANCE_M = 5;
 
-const BUCKET_MS = 4 * 3_600_000;
+const BUCKET_MS = 4 * MILLISECONDS_PER_HOUR;
 const MAX_BUCKET_COUNT = 42;
 
 /**

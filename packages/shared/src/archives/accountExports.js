@@ -2,6 +2,7 @@
 // matches its name. Where several do, their `matchesHead(head)` decides. A type with `isList`, a
 // list of activities, is recognised by its head under any name.
 import { appendToGroup, groupBy } from '../collections.js';
+import { MILLISECONDS_PER_HOUR } from '../constants/time.js';
 import { assertCount } from '../formats/fileLimits.js';
 import { getReadingDate, hasPlausibleValue } from '../health/dailySamples.js';
 import { LapwingError } from '../LapwingError.js';
@@ -21,7 +22,6 @@ const ENTRY_TYPES = ACCOUNT_EXPORTS.flatMap(({ entryTypes }) => entryTypes);
 const MAX_LISTING_COUNT = 100_000;
 const MAX_EQUIPMENT_COUNT = 1000;
 const MAX_READING_COUNT = 500_000;
-const MILLISECONDS_PER_HOUR = 3_600_000;
 // An export can have a file for each day and measure. These many show what all of one name hold.
 const FAMILY_SAMPLE_COUNT = 3;
 

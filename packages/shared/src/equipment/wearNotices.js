@@ -1,5 +1,5 @@
 import { getDayStartMs, getLocalDate } from '../calc/localTime.js';
-import { MILLISECONDS_PER_DAY, SECONDS_PER_HOUR } from '../constants/time.js';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR } from '../constants/time.js';
 import { isSpare } from './equipmentTypes.js';
 import { listActiveBikes, listAllTasks } from './maintenance.js';
 
@@ -8,7 +8,7 @@ const MAX_LISTED_NAME_COUNT = 4;
 // The notices about wear, and the plan of those that the system shows while the app is closed. `items`
 // are results of summarizeItem.
 
-const NOTICE_TIME_OF_DAY_MS = 9 * SECONDS_PER_HOUR * 1000;
+const NOTICE_TIME_OF_DAY_MS = 9 * MILLISECONDS_PER_HOUR;
 const LEAD_TIME_MS = 14 * MILLISECONDS_PER_DAY;
 const REARM_TIME_MS = 2 * LEAD_TIME_MS;
 // iOS keeps 64 pending notifications of an app.

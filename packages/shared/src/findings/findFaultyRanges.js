@@ -66,8 +66,8 @@ function measureProgressM(spans, index, { idleMps }) {
   const { from, to, distanceM, speedMps } = spans[index];
   if (speedMps > 3 * idleMps) return distanceM;
   const [first, last] = [spans[index - 1]?.from ?? from, spans[index + 1]?.to ?? to];
-  const share = (to.timeS - from.timeS) / (last.timeS - first.timeS);
-  const progressM = share * measureSeparationM(first, last);
+  const timeFraction = (to.timeS - from.timeS) / (last.timeS - first.timeS);
+  const progressM = timeFraction * measureSeparationM(first, last);
   return progressM < distanceM ? progressM : distanceM;
 }
 

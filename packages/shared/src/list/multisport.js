@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
+import { MILLISECONDS_PER_HOUR } from '../constants/time.js';
 import { getEndTimeMs } from '../sources/intervals.js';
 
 const KINDS_BY_SPORTS = {
@@ -9,7 +10,7 @@ const KINDS_BY_SPORTS = {
 
 const LEG_SPORTS = ['swim', 'ride', 'run'];
 
-const MAX_TRANSITION_MS = 3_600_000;
+const MAX_TRANSITION_MS = MILLISECONDS_PER_HOUR;
 const MAX_SEPARATE_TRANSITION_MS = 900_000;
 // The clocks of two devices differ, and a bike computer is often stopped after the watch has started.
 const MAX_SEPARATE_OVERLAP_MS = 60_000;

@@ -40,18 +40,21 @@ const rewindTimes = ({ t, durationS, capturedS }, ageS) => ({
 });
 
 function describeLap(startMark, endMark) {
-  const subtract = name => (endMark[name] === null ? null : endMark[name] - (startMark[name] ?? 0));
+  const getDifference = name =>
+    endMark[name] === null ? null : endMark[name] - (startMark[name] ?? 0);
   const computeMean = (sumName, timeName) =>
-    subtract(timeName) >= MIN_LAP_DURATION_S ? subtract(sumName) / subtract(timeName) : null;
+    getDifference(timeName) >= MIN_LAP_DURATION_S
+      ? getDifference(sumName) / getDifference(timeName)
+      : null;
   return {
     startS: startMark.t,
-    elapsedS: subtract('t'),
+    elapsedS: getDifference('t'),
     // Rounding the marks, not their difference, makes the laps add up to the whole.
     durationS: Math.round(endMark.durationS) - Math.round(startMark.durationS),
-    movingTimeS: subtract('movingTimeS'),
-    distanceM: subtract('distanceM'),
-    ascentM: subtract('ascentM'),
-    descentM: subtract('descentM'),
+    movingTimeS: getDifference('movingTimeS'),
+    distanceM: getDifference('distanceM'),
+    ascentM: getDifference('ascentM'),
+    descentM: getDifference('descentM'),
     avgSpeedMps: computeMean('distanceM', 'movingTimeS'),
     avgHr: computeMean('hrSum', 'hrTimeS'),
     avgPowerW: computeMean('powerSum', 'powerTimeS'),

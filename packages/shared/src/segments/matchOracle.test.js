@@ -17,8 +17,8 @@ function measureEdgeDistanceM([x, y], [fromX, fromY], [toX, toY]) {
   return Math.hypot(fromX + edgeX * fraction - x, fromY + edgeY * fraction - y);
 }
 
-/** The share of `points` within 25 m of `line`, by comparing every point with every edge. */
-function computeNearShare(points, line) {
+/** The fraction of `points` within 25 m of `line`, by comparing every point with every edge. */
+function computeNearFraction(points, line) {
   const isNear = point =>
     line.some((to, index) => index > 0 && measureEdgeDistanceM(point, line[index - 1], to) <= 25);
   return points.filter(isNear).length / points.length;
@@ -56,13 +56,14 @@ it('agrees with a brute-force check of the rule, across block and chunk boundari
   const outcomeCounts = [0, 0];
   for (const caseIndex of range(300)) {
     const { segment, track } = generateCase(random);
-    const share = Math.min(
-      computeNearShare(segment, track),
-      computeNearShare(track.slice(10, 90), segment),
+    const nearFraction = Math.min(
+      computeNearFraction(segment, track),
+      computeNearFraction(track.slice(10, 90), segment),
     );
-    // The matcher samples the segment at other points, which moves a share by a point or two.
-    if (Math.abs(share - 0.9) < 0.025) continue;
-    const isEffort = share > 0.9 && computeNearShare([segment[0], segment.at(-1)], track) === 1;
+    // The matcher samples the segment at other points, which moves a fraction by a point or two.
+    if (Math.abs(nearFraction - 0.9) < 0.025) continue;
+    const isEffort =
+      nearFraction > 0.9 && computeNearFraction([segment[0], segment.at(-1)], track) === 1;
     const origin = ORIGINS[caseIndex % ORIGINS.length];
     const leadCount = Math.floor(random() * 130) + (caseIndex % 10 ? 0 : 3980);
     const efforts = matchSeries(

@@ -111,16 +111,18 @@ const measureSums = (whole, cuts) => ({ ...whole.measurement, ...planCut(whole, 
  * What a corrected distance adds to the time without a signal stays with that time. Returns the
  * `filledGap` and the `distanceM` of `kept`, for a `correctedM` that was entered for `original`.
  */
-function shareCorrectedDistance(correctedM, original, kept) {
-  const getShare = getValue => (getValue(original) > 0 ? getValue(kept) / getValue(original) : 0);
+function prorateCorrectedDistance(correctedM, original, kept) {
+  const getKeptFraction = getValue =>
+    getValue(original) > 0 ? getValue(kept) / getValue(original) : 0;
   const getGapTimeS = ({ signalGap }) => signalGap?.timeS ?? 0;
   const getGapRestS = ({ signalGap }) => (signalGap ? signalGap.timeS - signalGap.movingTimeS : 0);
   const added = fillSignalGap(original, correctedM);
   const filledGap = {
-    distanceM: added.distanceM * getShare(getGapTimeS),
-    movingTimeS: Math.max(0, Math.round(added.movingTimeS * getShare(getGapRestS))),
+    distanceM: added.distanceM * getKeptFraction(getGapTimeS),
+    movingTimeS: Math.max(0, Math.round(added.movingTimeS * getKeptFraction(getGapRestS))),
   };
-  const scaledM = (correctedM - added.distanceM) * getShare(({ totals }) => totals.distanceM);
+  const scaledM =
+    (correctedM - added.distanceM) * getKeptFraction(({ totals }) => totals.distanceM);
   return { filledGap, distanceM: scaledM + filledGap.distanceM };
 }
 
@@ -142,9 +144,9 @@ function adjustCorrections({ cuts, groupCuts, movedCorrections }, whole, measure
     let adjustment = computeAdjustment(name, originalCuts, { whole, measurement, groupCuts });
     const original = measureSums(whole, originalCuts);
     if (name === 'distanceM' && original.signalGap && value > original.totals.distanceM) {
-      const share = shareCorrectedDistance(value, original, measureSums(whole, cuts));
-      adjusted.filledGap = share.filledGap;
-      adjustment = share.distanceM / value;
+      const prorated = prorateCorrectedDistance(value, original, measureSums(whole, cuts));
+      adjusted.filledGap = prorated.filledGap;
+      adjustment = prorated.distanceM / value;
     }
     adjusted.correctionAdjustments[name] = adjustment;
   }

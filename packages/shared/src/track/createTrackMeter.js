@@ -66,13 +66,13 @@ export const createTrackMeter = defineSteps(function* (
     t.length > 1 &&
     (yield* measureMovingTimes(t, distancesM, breakFlags, { sport, hasPositions, profile }));
   const getUntimedDistanceM = distancesM && measureUntimedDistances(t, distancesM, breakFlags);
-  const subtract = (getTotal, from, to) => (getTotal ? getTotal(to) - getTotal(from) : null);
+  const getDifference = (getTotal, from, to) => (getTotal ? getTotal(to) - getTotal(from) : null);
 
   const measureInterval = (startS, endS) => ({
-    movingTimeS: subtract(getMovingTimeS, startS, endS),
-    untimedDistanceM: subtract(getUntimedDistanceM, startS, endS),
-    ascentM: subtract(profile?.getAscentM, startS, endS),
-    descentM: subtract(profile?.getDescentM, startS, endS),
+    movingTimeS: getDifference(getMovingTimeS, startS, endS),
+    untimedDistanceM: getDifference(getUntimedDistanceM, startS, endS),
+    ascentM: getDifference(profile?.getAscentM, startS, endS),
+    descentM: getDifference(profile?.getDescentM, startS, endS),
   });
 
   let lastResult = null;

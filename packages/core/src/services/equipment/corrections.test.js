@@ -1,9 +1,8 @@
+import { expectRejection } from '@lapwing/test/support/assertions.js';
 import { createEquipmentFixture, getNoonMs } from '@lapwing/test/support/createEquipmentFixture.js';
 import { expect, it } from 'vitest';
 
 const RUN_DEFAULT = { defaultFor: ['run:outdoor'] };
-
-const expectRejection = (promise, code) => expect(promise).rejects.toMatchObject({ code });
 
 it('moves no run with a start date, and all of them with the retirement', async () => {
   const { equipment, addItem, addRun, readUsedKm } = await createEquipmentFixture();

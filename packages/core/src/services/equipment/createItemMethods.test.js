@@ -1,3 +1,4 @@
+import { expectRejection } from '@lapwing/test/support/assertions.js';
 import { createEquipmentFixture, getNoonMs } from '@lapwing/test/support/createEquipmentFixture.js';
 import { expect, it } from 'vitest';
 
@@ -14,8 +15,6 @@ async function createBikeFixture() {
     (await fixture.equipment.getEquipment(partId)).history.find(event => event.moveId).moveId;
   return { ...fixture, bikeId, chainId, rideIds, findLatestMoveId };
 }
-
-const expectRejection = (promise, code) => expect(promise).rejects.toMatchObject({ code });
 
 it.each([
   ['name', '  '],

@@ -1,5 +1,6 @@
-import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
+import { expectWithin } from '@lapwing/test/support/assertions.js';
 import { ROUTE_ORIGIN } from '@lapwing/test/support/gps/simulateMotion.js';
+import { createRandom } from '@lapwing/test/support/gps/simulateOuting.js';
 import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -10,10 +11,6 @@ beforeEach(async () => {
   ({ recorder } = harness.services);
 });
 
-const expectWithin = (actual, expected, tolerance) =>
-  expect(Math.abs(actual - expected), `${actual} against ${expected}`).toBeLessThanOrEqual(
-    tolerance,
-  );
 const dropFix = () => null;
 
 describe('distance and time', () => {

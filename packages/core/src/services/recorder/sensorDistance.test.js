@@ -1,3 +1,4 @@
+import { expectWithin } from '@lapwing/test/support/assertions.js';
 import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
 import {
   createSensorSimulator,
@@ -5,7 +6,7 @@ import {
 } from '@lapwing/test/support/recorder/createSensorSimulator.js';
 import { describe, expect, it } from 'vitest';
 
-/** In `move`, the sensors measure `speedMps` and the position advances by `northMps`. */
+/** In `moveWithSensors`, the sensors measure `speedMps` and the position advances by `northMps`. */
 async function startWithSensors(sensorIds, setup, harnessOptions) {
   const harness = await createRecorderHarness(harnessOptions);
   const emitSecond = createSensorSimulator(harness.sensorProvider.emitPayload);
@@ -13,22 +14,21 @@ async function startWithSensors(sensorIds, setup, harnessOptions) {
   await harness.startRecording(setup);
   await harness.waitForPendingWork();
 
-  async function move(durationS, speedMps, { northMps = speedMps, hasSignal = true } = {}) {
+  async function moveWithSensors(
+    durationS,
+    speedMps,
+    { northMps = speedMps, hasSignal = true } = {},
+  ) {
     await harness.waitForPendingWork();
     await harness.moveAthlete(durationS, northMps, () => {
       emitSecond({ sport: setup.sport, speedMps });
       return hasSignal ? {} : null;
     });
   }
-  await move(2, 0);
+  await moveWithSensors(2, 0);
   const getDistanceM = async () => (await harness.getRecording()).totals.distanceM;
-  return Object.assign(harness, { move, getDistanceM });
+  return Object.assign(harness, { moveWithSensors, getDistanceM });
 }
-
-const expectWithin = (value, expectedValue, tolerance) =>
-  expect(Math.abs(value - expectedValue), `${value} against ${expectedValue}`).toBeLessThanOrEqual(
-    tolerance,
-  );
 
 const ALL_SENSOR_IDS = ['crank', 'wheel', 'footPod', 'indoorBike', 'treadmill', 'rower'];
 const INDOOR_RIDE = { sport: 'ride', isIndoor: true };
@@ -47,7 +47,7 @@ describe('indoors', () => {
     'a %s with %j at %f m/s has its distance',
     async (sport, sensorIds, speedMps, expectedM, totals) => {
       const harness = await startWithSensors(sensorIds, { sport, isIndoor: true });
-      await harness.move(600, speedMps);
+      await harness.moveWithSensors(600, speedMps);
       const recording = await harness.getRecording();
       expect(recording).toMatchObject({ hasDistance: true, position: null, routePointCount: 0 });
       expectWithin(recording.speedMps, expectedM / 600, 0.02);
@@ -60,7 +60,7 @@ describe('indoors', () => {
 
   it("takes no distance from another sport's sensor", async () => {
     const harness = await startWithSensors(['wheel'], { sport: 'run', isIndoor: true });
-    await harness.move(60, 3);
+    await harness.moveWithSensors(60, 3);
     expect((await harness.getRecording()).hasDistance).toBe(false);
   });
 
@@ -69,24 +69,24 @@ describe('indoors', () => {
     async sensorId => {
       const harness = await startWithSensors([sensorId, 'strap'], INDOOR_RIDE);
       const { recorder, sensors } = harness.services;
-      await harness.move(3, 0);
+      await harness.moveWithSensors(3, 0);
       if (sensorId === 'wheel') {
         await sensors.setWheel({ sensorId, circumferenceMm: 2155, isAutomatic: false });
       }
-      await harness.move(100, 8);
+      await harness.moveWithSensors(100, 8);
       harness.sensorProvider.setInRange(false);
-      await harness.move(100, 8);
+      await harness.moveWithSensors(100, 8);
       harness.sensorProvider.setInRange(true);
-      await harness.move(10, 8);
+      await harness.moveWithSensors(10, 8);
       expectWithin(await harness.getDistanceM(), 1680, 3);
 
       await recorder.pauseRecording();
       harness.sensorProvider.setInRange(false);
-      await harness.move(100, 8);
+      await harness.moveWithSensors(100, 8);
       await recorder.resumeRecording();
-      await harness.move(20, 8);
+      await harness.moveWithSensors(20, 8);
       harness.sensorProvider.setInRange(true);
-      await harness.move(20, 8);
+      await harness.moveWithSensors(20, 8);
       const { distanceM, movingTimeS } = await harness.finishRecording();
       expectWithin(distanceM, 1680 + 19 * 8, 5);
       expectWithin(movingTimeS, 210 + 19, 5);
@@ -95,14 +95,14 @@ describe('indoors', () => {
 
   it('keeps its distance through a kill, whatever the wheel size is by then', async () => {
     const harness = await startWithSensors(['wheel'], INDOOR_RIDE);
-    await harness.move(100, 8);
+    await harness.moveWithSensors(100, 8);
     const distanceM = await harness.getDistanceM();
     const wheel = { sensorId: 'wheel', circumferenceMm: 1330, isAutomatic: false };
     await harness.services.sensors.setWheel(wheel);
     await harness.killApp();
     expect(await harness.getDistanceM()).toBe(distanceM);
     await harness.services.recorder.resumeRecording();
-    await harness.move(102, 8);
+    await harness.moveWithSensors(102, 8);
     expectWithin(await harness.getDistanceM(), distanceM + (800 * 1330) / 2155, 2);
   });
 });
@@ -110,13 +110,13 @@ describe('indoors', () => {
 describe('outdoors', () => {
   it('GPS measures and calibrates the wheel, which then measures a curved tunnel', async () => {
     const harness = await startWithSensors(['wheel', 'treadmill'], { sport: 'ride' });
-    await harness.move(400, 8);
+    await harness.moveWithSensors(400, 8);
     const beforeM = await harness.getDistanceM();
     expectWithin(beforeM, 3200, 5);
-    await harness.move(100, 8, { northMps: 4, hasSignal: false });
+    await harness.moveWithSensors(100, 8, { northMps: 4, hasSignal: false });
     expectWithin(await harness.getDistanceM(), beforeM + 800, 4);
     expectWithin((await harness.getRecording()).speedMps, 8, 0.05);
-    await harness.move(100, 8);
+    await harness.moveWithSensors(100, 8);
     const activity = await harness.finishRecording();
     expectWithin(activity.distanceM, beforeM + 1600, 4);
     expectWithin(activity.movingTimeS, 600, 1);
@@ -132,11 +132,11 @@ describe('outdoors', () => {
     ['does not move', 0, true],
   ])('a gap counts as a straight line if the foot pod %s', async (_, podSpeedMps, isInRange) => {
     const harness = await startWithSensors(['footPod'], { sport: 'run' });
-    await harness.move(100, 3);
-    await harness.move(50, podSpeedMps, { northMps: 3, hasSignal: false });
+    await harness.moveWithSensors(100, 3);
+    await harness.moveWithSensors(50, podSpeedMps, { northMps: 3, hasSignal: false });
     harness.sensorProvider.setInRange(isInRange);
-    await harness.move(50, podSpeedMps, { northMps: 3, hasSignal: false });
-    await harness.move(100, podSpeedMps, { northMps: 3 });
+    await harness.moveWithSensors(50, podSpeedMps, { northMps: 3, hasSignal: false });
+    await harness.moveWithSensors(100, podSpeedMps, { northMps: 3 });
     const { distanceM, movingTimeS } = await harness.finishRecording();
     expectWithin(distanceM, 900, 3);
     expectWithin(movingTimeS, 300, 2);
@@ -145,11 +145,11 @@ describe('outdoors', () => {
   it('the wheel ends an auto-pause while there is no signal', async () => {
     const setup = { sport: 'ride', options: { hasAutoPause: true } };
     const harness = await startWithSensors(['wheel'], setup);
-    await harness.move(60, 8);
-    await harness.move(30, 0);
-    await harness.move(60, 0, { hasSignal: false });
+    await harness.moveWithSensors(60, 8);
+    await harness.moveWithSensors(30, 0);
+    await harness.moveWithSensors(60, 0, { hasSignal: false });
     expect((await harness.getRecording()).status).toBe('autoPaused');
-    await harness.move(3, 8, { hasSignal: false });
+    await harness.moveWithSensors(3, 8, { hasSignal: false });
     expect((await harness.getRecording()).status).toBe('recording');
   });
 });
@@ -168,7 +168,7 @@ it('links the bike whose rule names a sensor that the ride used', async () => {
     type: 'bike',
     rules,
   });
-  await harness.move(10, 8);
+  await harness.moveWithSensors(10, 8);
   expect(await harness.finishRecording()).toMatchObject({
     sensors: [{ id: 'crank' }],
     equipmentIds: [bike.id],

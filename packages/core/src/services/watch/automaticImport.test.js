@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_HOUR } from '@lapwing/shared/constants/time.js';
 import { createTestDatabase } from '@lapwing/test/support/createTestServices.js';
 import { buildInterval, buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
 import { createHealthTestServices } from '@lapwing/test/support/health/createHealthTestServices.js';
@@ -5,7 +6,6 @@ import { waitForHealthCheck } from '@lapwing/test/support/health/waitForHealthCh
 import { createFillableDatabase } from '@lapwing/test/support/recorder/createFillableDatabase.js';
 import { expect, test, vi } from 'vitest';
 
-const HOUR_MS = 3_600_000;
 const morningRun = buildWorkout({ id: 'morning' });
 const laterRun = buildWorkout({ id: 'later', startTime: '2026-10-06T10:00:00Z' });
 
@@ -66,7 +66,7 @@ test('with automatic import off, only Check now imports', async () => {
 test('a check with nothing new reads only the change feed', async () => {
   const subject = await createHealthTestServices();
   await subject.deliverWorkouts(morningRun);
-  subject.clock.advanceTime(HOUR_MS);
+  subject.clock.advanceTime(MILLISECONDS_PER_HOUR);
   await subject.reopenApp();
   const spies = ['readChanges', 'readWorkout', 'listWorkouts', 'readDailyReadings'].map(name =>
     vi.spyOn(subject.healthStore, name),
@@ -89,7 +89,7 @@ test('the cursor stays behind a workout that could not be stored', async () => {
 test('an expired cursor falls back to a rescan', async () => {
   const subject = await createHealthTestServices();
   await subject.deliverWorkouts(morningRun);
-  subject.clock.advanceTime(60 * 24 * HOUR_MS);
+  subject.clock.advanceTime(60 * 24 * MILLISECONDS_PER_HOUR);
   subject.device.expireCursors();
   await subject.deliverWorkouts(laterRun);
   expect(await subject.listOutcomes()).toEqual(['imported', 'imported']);
@@ -100,7 +100,7 @@ test('a cursor that skips a workout without an error is found out within a day',
   subject.device.amendWorkout(morningRun.id, morningRun);
   await waitForHealthCheck(subject.health);
   expect(await subject.listOutcomes()).toEqual([]);
-  subject.clock.advanceTime(24 * HOUR_MS);
+  subject.clock.advanceTime(24 * MILLISECONDS_PER_HOUR);
   await subject.reopenApp();
   expect(await subject.listOutcomes()).toEqual(['imported']);
 });
@@ -117,7 +117,7 @@ test('a workout that fails is listed, blocks no other, and is retried', async ()
     code: 'health_read_failed',
   });
 
-  subject.clock.advanceTime(30 * 24 * HOUR_MS);
+  subject.clock.advanceTime(30 * 24 * MILLISECONDS_PER_HOUR);
   await subject.reopenApp();
   subject.device.updateSettings({ failingIds: [] });
   await subject.reopenApp();

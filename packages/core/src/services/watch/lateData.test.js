@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { buildDraft, buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import {
   buildAmounts,
@@ -7,7 +8,6 @@ import {
 import { createHealthTestServices } from '@lapwing/test/support/health/createHealthTestServices.js';
 import { describe, expect, it } from 'vitest';
 
-const DAY_MS = 86_400_000;
 const run = buildWorkout();
 
 describe('late and repeated data', () => {
@@ -16,7 +16,7 @@ describe('late and repeated data', () => {
     await subject.deliverWorkouts({ ...run, route: [], samples: {} });
     const [{ id }] = await subject.health.takeAnnouncements();
     await subject.services.activities.updateActivity(id, { sport: 'hike', notes: 'Windy' });
-    subject.clock.advanceTime(20 * DAY_MS);
+    subject.clock.advanceTime(20 * MILLISECONDS_PER_DAY);
     await subject.amendWorkout(run);
     expect(await subject.listActivities()).toMatchObject([
       { id, sport: 'hike', notes: 'Windy', lat: 51.45, avgHr: 150 },

@@ -1,10 +1,10 @@
+import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { createFakeClock } from '@lapwing/test/fakes/createFakeClock.js';
 import { createFakePlaceLookup } from '@lapwing/test/fakes/createFakePlaceLookup.js';
 import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
 import { createHealthTestServices } from '@lapwing/test/support/health/createHealthTestServices.js';
 import { expect, test, vi } from 'vitest';
 
-const DAY_MS = 86_400_000;
 const TODAY = { fromDate: '2026-10-06', toDate: '2026-10-06' };
 const history = Array.from({ length: 10 }, (_, index) =>
   buildWorkout({ startTime: Date.UTC(2016 + index, 5, 1), durationS: 60, distanceM: 180 }),
@@ -203,7 +203,7 @@ test('daily values are whole at the edges of the range and of each read', async 
   const subject = await createSubject([]);
   const nights = Array.from(
     { length: 400 },
-    (_, index) => Date.UTC(2024, 11, 20, 21) + index * DAY_MS,
+    (_, index) => Date.UTC(2024, 11, 20, 21) + index * MILLISECONDS_PER_DAY,
   );
   subject.device.addReadings(
     nights.flatMap(startMs => [

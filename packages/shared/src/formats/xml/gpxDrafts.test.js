@@ -6,9 +6,7 @@ import {
 import { readActivityFile, readDraft } from '@lapwing/test/support/import/readActivityFile.js';
 import { range } from 'es-toolkit/math';
 import { describe, expect, it } from 'vitest';
-
-const HOUR_S = 3600;
-const DAY_S = 24 * HOUR_S;
+import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../../constants/time.js';
 
 const buildTrack = (name, type, startS) => ({ name, type, points: listSteadyPoints({ startS }) });
 const getPeriod = draft => [
@@ -26,15 +24,15 @@ const readTracks = (...tracks) =>
 describe('the tracks of one file', () => {
   it('are an activity for each day, in start order', () => {
     const tracks = [
-      buildTrack('Later', 'running', 9 * DAY_S),
+      buildTrack('Later', 'running', 9 * SECONDS_PER_DAY),
       buildTrack('Out', 'running', 0),
       buildTrack('Back', undefined, 900),
-      buildTrack(undefined, 'running', DAY_S),
+      buildTrack(undefined, 'running', SECONDS_PER_DAY),
     ];
     expect(readTracks(...tracks)).toEqual([
       ['Out', 'run', 0, 1500, [61]],
-      [null, 'run', DAY_S, 600, []],
-      ['Later', 'run', 9 * DAY_S, 600, []],
+      [null, 'run', SECONDS_PER_DAY, 600, []],
+      ['Later', 'run', 9 * SECONDS_PER_DAY, 600, []],
     ]);
   });
 
@@ -50,8 +48,8 @@ describe('the tracks of one file', () => {
   it('stay one activity across a stop at midnight', () => {
     expect(
       readTracks(
-        buildTrack('Night', 'running', 15 * HOUR_S),
-        buildTrack('Dawn', 'running', 18 * HOUR_S),
+        buildTrack('Night', 'running', 15 * SECONDS_PER_HOUR),
+        buildTrack('Dawn', 'running', 18 * SECONDS_PER_HOUR),
       ),
     ).toHaveLength(1);
   });
@@ -65,7 +63,7 @@ describe('a step in time after the first 60 s', () => {
     );
   }
 
-  it.each([400 * DAY_S, 2 * HOUR_S, -HOUR_S, -3 * DAY_S])(
+  it.each([400 * SECONDS_PER_DAY, 2 * SECONDS_PER_HOUR, -SECONDS_PER_HOUR, -3 * SECONDS_PER_DAY])(
     'of %i s at the first fix corrects the earlier times',
     stepS => {
       expect(readPeriod(stepS)).toEqual([-60, 660]);
@@ -73,8 +71,11 @@ describe('a step in time after the first 60 s', () => {
   );
 
   it('is corrected in a later track too', () => {
-    const points = [...range(-60, 0, 10).map(t => ({ t: t - 30 * DAY_S })), ...listSteadyPoints()];
-    expect(readTracks(buildTrack('Earlier', 'running', -DAY_S), { points })[1]).toEqual([
+    const points = [
+      ...range(-60, 0, 10).map(t => ({ t: t - 30 * SECONDS_PER_DAY })),
+      ...listSteadyPoints(),
+    ];
+    expect(readTracks(buildTrack('Earlier', 'running', -SECONDS_PER_DAY), { points })[1]).toEqual([
       null,
       'run',
       -60,
@@ -85,7 +86,7 @@ describe('a step in time after the first 60 s', () => {
 
   it('is a wait if it is short, or if there were fixes before it', () => {
     expect(readPeriod(600)).toEqual([-660, 1260]);
-    expect(readPeriod(2 * HOUR_S, t => t)).toEqual([-7260, 7860]);
+    expect(readPeriod(2 * SECONDS_PER_HOUR, t => t)).toEqual([-7260, 7860]);
   });
 });
 

@@ -12,11 +12,11 @@ import { addWheelSample, createWheelCalibrator, DEFAULT_WHEEL } from './wheelCal
 
 const DURATION_S = 1800;
 
-/** The wheel after half an hour's ride. `getWheelShare(timeS)` scales what the sensor counts. */
+/** The wheel after half an hour's ride. `getWheelFactor(timeS)` scales what the sensor counts. */
 function rideWheel({
   routeName = 'openRoad',
   wheel = DEFAULT_WHEEL,
-  getWheelShare = () => 1,
+  getWheelFactor = () => 1,
   seed = 3,
   ...noise
 }) {
@@ -39,7 +39,7 @@ function rideWheel({
   });
   for (; timeS < DURATION_S; timeS++) {
     const state = motion.next().value;
-    emitSecond({ sport: 'ride', speedMps: state.speedMps * getWheelShare(timeS) });
+    emitSecond({ sport: 'ride', speedMps: state.speedMps * getWheelFactor(timeS) });
     const fix = measureFix(state);
     if (fix) calibrator.addFix(fix, timeS + 0.4);
   }
@@ -54,13 +54,13 @@ it.each(ROUTE_NAMES)('calibrates a wheel within 0.5%% on %s', routeName => {
 });
 
 it('ignores sections in which the sensor missed revolutions', () => {
-  const getWheelShare = timeS => ({ 5: 0, 12: 0.5, 20: 0.8 })[Math.floor(timeS / 60)] ?? 1;
-  expect(getError(rideWheel({ getWheelShare }))).toBeLessThan(0.005);
+  const getWheelFactor = timeS => ({ 5: 0, 12: 0.5, 20: 0.8 })[Math.floor(timeS / 60)] ?? 1;
+  expect(getError(rideWheel({ getWheelFactor }))).toBeLessThan(0.005);
 });
 
 it.each([
   ['poor GPS', { sigmaM: 25 }],
-  ['a bike that is carried', { getWheelShare: () => 0 }],
+  ['a bike that is carried', { getWheelFactor: () => 0 }],
   ['a size that the user fixed', { wheel: { ...DEFAULT_WHEEL, isAutomatic: false } }],
 ])('keeps the circumference with %s', (_, options) => {
   expect(rideWheel(options).circumferenceMm).toBe(2105);

@@ -9,27 +9,32 @@ const TOMORROW_MS = Date.parse('2026-10-07T00:00Z');
 test('refuses a future start and an impossible speed, and restores a cleared duration', async () => {
   const { services } = await createTestServices();
   const { id } = await saveActivity(services, buildDraft({ distanceM: 12_000, durationS: 3600 }));
-  const update = changes => services.activities.updateActivity(id, changes);
+  const updateActivity = changes => services.activities.updateActivity(id, changes);
   for (const [changes, code] of [
     [{ startTimeMs: TOMORROW_MS }, 'start_in_future'],
     [{ durationS: 60, distanceM: null }, 'speed_impossible'],
     [{ durationS: 0 }, 'speed_impossible'],
     [{ distanceM: 1_200_000 }, 'speed_impossible'],
   ])
-    await expect(update(changes)).rejects.toMatchObject({ code });
+    await expect(updateActivity(changes)).rejects.toMatchObject({ code });
 
-  await update({ durationS: 60, distanceM: 200 });
-  await expect(update({ distanceM: null })).rejects.toMatchObject({ code: 'speed_impossible' });
-  expect(await update({ durationS: null })).toMatchObject({ durationS: 3600, distanceM: 200 });
+  await updateActivity({ durationS: 60, distanceM: 200 });
+  await expect(updateActivity({ distanceM: null })).rejects.toMatchObject({
+    code: 'speed_impossible',
+  });
+  expect(await updateActivity({ durationS: null })).toMatchObject({
+    durationS: 3600,
+    distanceM: 200,
+  });
 });
 
 test('an activity that was imported with an impossible speed stays editable', async () => {
   const { services } = await createTestServices();
   const { id } = await saveActivity(services, buildDraft({ distanceM: 4000, durationS: 60 }));
-  const update = changes => services.activities.updateActivity(id, changes);
-  expect((await update({ title: 'Odd' })).title).toBe('Odd');
-  await update({ durationS: 1200 });
-  expect((await update({ durationS: null })).durationS).toBe(60);
+  const updateActivity = changes => services.activities.updateActivity(id, changes);
+  expect((await updateActivity({ title: 'Odd' })).title).toBe('Odd');
+  await updateActivity({ durationS: 1200 });
+  expect((await updateActivity({ durationS: null })).durationS).toBe(60);
 });
 
 test('a manual entry needs a duration and a start that is not in the future', async () => {
