@@ -129,7 +129,7 @@ export const SAMPLE_EXPORTS = {
   },
 };
 
-export const formatCsv = rows =>
+const formatCsv = rows =>
   rows
     .map(
       cells =>
