@@ -4,7 +4,7 @@ import { BLOCK_POINT_COUNT, encodeChunks } from '../track/trackCodec.js';
 import { buildSeekIndexes, createBlockColumns, decodeBlock, listBlocks } from './seekIndex.js';
 
 /** Tests the rectangle between two corners. One that may cross the antimeridian always passes. */
-function isOverlapping({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {
+function isRectangleInBox({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {
   if (Math.abs(lat1 + lat2 - 2 * lat) > Math.abs(lat2 - lat1) + 2 * latRadius) return false;
   const lonSpan = Math.abs(lon2 - lon1);
   return (
@@ -44,12 +44,12 @@ export class PositionTrack {
     const indexes = [];
     for (let blockIndex = 0; blockIndex < this.blocks.length; blockIndex++) {
       const { minLat, minLon, maxLat, maxLon } = this.blocks[blockIndex];
-      if (!isOverlapping(area, minLat, minLon, maxLat, maxLon)) continue;
+      if (!isRectangleInBox(area, minLat, minLon, maxLat, maxLon)) continue;
       const startIndex = blockIndex * BLOCK_POINT_COUNT;
       const { lat, lon } = this.readColumns(startIndex);
       for (let from = -1, to = 0; to < lat.length; to++) {
         if (lat[to] !== lat[to]) continue;
-        if (from < 0 || isOverlapping(area, lat[from], lon[from], lat[to], lon[to])) {
+        if (from < 0 || isRectangleInBox(area, lat[from], lon[from], lat[to], lon[to])) {
           indexes.push(startIndex + to);
         }
         from = to;

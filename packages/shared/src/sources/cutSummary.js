@@ -40,7 +40,7 @@ function selectRun(times, breakFlags, range) {
   return { firstIndex, lastIndex, head, tail, pointCount };
 }
 
-function interpolateValue(column, seriesName, fractionalIndex) {
+function interpolateAtIndex(column, seriesName, fractionalIndex) {
   const index = Math.floor(fractionalIndex);
   const wrapValue = seriesName === 'lon' ? wrapLongitude : Number;
   const change = wrapValue(column[index + 1] - column[index]);
@@ -69,7 +69,7 @@ function* selectPoints(summary, ranges, offsetS) {
       const listValues = (indexes, nearestIndex) =>
         indexes.map(index =>
           CONTINUOUS_SERIES_NAMES.includes(seriesName)
-            ? interpolateValue(column, seriesName, index)
+            ? interpolateAtIndex(column, seriesName, index)
             : column[nearestIndex],
         );
       run.set(column.subarray(firstIndex, lastIndex + 1), head.length);

@@ -29,7 +29,7 @@ const NUMBER_SIZES = [0, 1, 2, 3, 4, 6, 8, 8, 0, 0, NaN, NaN];
 const toView = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** NaN beyond the end of `bytes`. */
-function readUnsigned(bytes, offset, size) {
+function readBigEndian(bytes, offset, size) {
   let value = 0;
   for (let index = 0; index < size; index++) value = value * 256 + bytes[offset + index];
   return value;
@@ -104,14 +104,14 @@ function parsePage(page, pageNumber, usableSize) {
   const isLeaf = pageType === LEAF_INDEX_PAGE || pageType === LEAF_TABLE_PAGE;
   const result = { cells: [], childPageNumbers: [] };
   const pointersOffset = headerOffset + (isInterior ? 12 : 8);
-  const pointersEndOffset = pointersOffset + 2 * readUnsigned(page, headerOffset + 3, 2);
+  const pointersEndOffset = pointersOffset + 2 * readBigEndian(page, headerOffset + 3, 2);
   if (!(isInterior || isLeaf) || page.length < usableSize || pointersEndOffset > usableSize)
     return result;
-  if (isInterior) result.childPageNumbers.push(readUnsigned(page, headerOffset + 8, 4));
+  if (isInterior) result.childPageNumbers.push(readBigEndian(page, headerOffset + 8, 4));
   for (let offset = pointersOffset; offset < pointersEndOffset; offset += 2) {
-    const cellOffset = readUnsigned(page, offset, 2);
+    const cellOffset = readBigEndian(page, offset, 2);
     if (cellOffset < pointersEndOffset || cellOffset >= usableSize) continue;
-    if (isInterior) result.childPageNumbers.push(readUnsigned(page, cellOffset, 4));
+    if (isInterior) result.childPageNumbers.push(readBigEndian(page, cellOffset, 4));
     const cell =
       pageType !== INTERIOR_TABLE_PAGE && parseCell(page, cellOffset, pageType, usableSize);
     if (cell) result.cells.push(cell);
@@ -122,7 +122,7 @@ function parsePage(page, pageNumber, usableSize) {
 /** `{pageSize, usableSize}` from the header, or else the sizes with which most pages make sense. */
 async function readLayout(readBlock, blockCount) {
   const header = await readBlock(0);
-  const storedPageSize = readUnsigned(header, 16, 2);
+  const storedPageSize = readBigEndian(header, 16, 2);
   const signature = utf8toStringLoose(header.subarray(0, FILE_SIGNATURE.length));
   if (signature === FILE_SIGNATURE && PAGE_SIZES.includes(storedPageSize))
     return { pageSize: storedPageSize, usableSize: storedPageSize - header[20] };
@@ -154,8 +154,8 @@ async function readLogOffsets(logFile, pageSize) {
   for (let offset = LOG_HEADER_SIZE; offset + frameSize <= logFile.byteCount; offset += frameSize) {
     const header = await logFile.readChunk(offset, FRAME_HEADER_SIZE);
     if (header.subarray(8, 16).join() !== salt) continue;
-    uncommittedFrames.push([readUnsigned(header, 0, 4), offset + FRAME_HEADER_SIZE]);
-    const isCommit = readUnsigned(header, 4, 4) > 0;
+    uncommittedFrames.push([readBigEndian(header, 0, 4), offset + FRAME_HEADER_SIZE]);
+    const isCommit = readBigEndian(header, 4, 4) > 0;
     if (isCommit) for (const frame of uncommittedFrames.splice(0)) offsets.set(...frame);
   }
   return offsets;
@@ -215,12 +215,12 @@ export async function openSqlitePages(file, logFile) {
     if (size > pageNumbers.length * pageSize) return null;
     const payload = new Uint8Array(size);
     payload.set(localBytes);
-    let pageNumber = readUnsigned(page, endOffset, 4);
+    let pageNumber = readBigEndian(page, endOffset, 4);
     for (let offset = localBytes.length; offset < size; offset += usableSize - 4) {
       const overflowPage = await readPageBytes(pageNumber);
       if (overflowPage.length < usableSize) return null;
       payload.set(overflowPage.subarray(4, Math.min(usableSize, 4 + size - offset)), offset);
-      pageNumber = readUnsigned(overflowPage, 0, 4);
+      pageNumber = readBigEndian(overflowPage, 0, 4);
     }
     return payload;
   }
@@ -233,13 +233,13 @@ export async function openSqlitePages(file, logFile) {
     /** The Set of the pages that the header's free list has. Without a header it is empty. */
     async readFreePageNumbers() {
       const freeNumbers = new Set();
-      const trunkNumbers = new Set([readUnsigned(await readPageBytes(1), 32, 4)]);
+      const trunkNumbers = new Set([readBigEndian(await readPageBytes(1), 32, 4)]);
       for (const trunkNumber of trunkNumbers) {
         const trunk = await readPageBytes(trunkNumber);
-        const endOffset = Math.min(usableSize, 8 + 4 * readUnsigned(trunk, 4, 4));
+        const endOffset = Math.min(usableSize, 8 + 4 * readBigEndian(trunk, 4, 4));
         for (let offset = 8; offset < endOffset; offset += 4)
-          freeNumbers.add(readUnsigned(trunk, offset, 4));
-        trunkNumbers.add(readUnsigned(trunk, 0, 4));
+          freeNumbers.add(readBigEndian(trunk, offset, 4));
+        trunkNumbers.add(readBigEndian(trunk, 0, 4));
       }
       return freeNumbers;
     },

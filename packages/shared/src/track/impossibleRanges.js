@@ -29,7 +29,7 @@ const MAX_CLIMB_SPEED_MPS = 0.8;
 const MAX_ACCELERATION_MPS2 = 6;
 
 /** The indexes of points that are at least `spacingM` apart, and of the last one. */
-function listCheckpoints(distM, spacingM) {
+function listCheckpointIndexes(distM, spacingM) {
   const indexes = [];
   const lastIndex = distM.length - 1;
   for (let index = 0; index < lastIndex;) {
@@ -150,7 +150,7 @@ function fitRanges(track, windowRanges) {
 export const findImpossibleRanges = defineSteps(function* ({ t, distM }, sport, profile = null) {
   const windowsM = listLimitDistancesM(sport);
   if (!distM || windowsM.length === 0) return [];
-  const checkpoints = listCheckpoints(distM, windowsM[0] / CHECKPOINTS_PER_WINDOW);
+  const checkpoints = listCheckpointIndexes(distM, windowsM[0] / CHECKPOINTS_PER_WINDOW);
   const speedsMps = checkpoints.slice(1).map((endIndex, from) => {
     const startIndex = checkpoints[from];
     return (distM[endIndex] - distM[startIndex]) / (t[endIndex] - t[startIndex]);

@@ -85,18 +85,18 @@ const listRowerFields = resistanceByteCount => [
   ...listSessionFields(8),
 ];
 
-const readUnsigned = (bytes, offset, byteCount) =>
+const readLittleEndian = (bytes, offset, byteCount) =>
   bytes.slice(offset, offset + byteCount).reduceRight((value, byte) => value * 256 + byte, 0);
 
 function readFields(bytes, flagByteCount, fields) {
-  const flags = readUnsigned(bytes, 0, flagByteCount);
+  const flags = readLittleEndian(bytes, 0, flagByteCount);
   const isPresent = bit =>
     bit === ALWAYS || (bit === IN_LAST_MESSAGE ? !hasBit(flags, 0) : hasBit(flags, bit));
   const values = {};
   let offset = flagByteCount;
   for (const [bit, byteCount, name, toValue = Number] of fields) {
     if (!isPresent(bit)) continue;
-    if (name) values[name] = toValue(readUnsigned(bytes, offset, byteCount));
+    if (name) values[name] = toValue(readLittleEndian(bytes, offset, byteCount));
     offset += byteCount;
   }
   return offset <= bytes.length ? values : null;
@@ -116,7 +116,7 @@ function createMachineDecoder(listFields) {
   const [wideFields, narrowFields] = [2, 1].map(listFields);
   const wideFlagValues = new Set();
   return bytes => {
-    const flags = readUnsigned(bytes, 0, 2);
+    const flags = readLittleEndian(bytes, 0, 2);
     let values = readFields(bytes, 2, wideFields);
     if (values) wideFlagValues.add(flags);
     else if (!wideFlagValues.has(flags)) values = readFields(bytes, 2, narrowFields);

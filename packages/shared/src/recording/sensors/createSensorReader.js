@@ -35,13 +35,13 @@ function createBikeInterpreter(wheelTicksPerS) {
 
 // Some pods count steps, and others the strides of one foot, which Lapwing stores. The limit lies
 // between the two rates for any gait at `speedMps`: 78 at a walk of 1.3 m/s, 118 at a run of 3 m/s.
-const toStrideRate = (cadence, speedMps) =>
+const normalizePodCadence = (cadence, speedMps) =>
   cadence > Math.min(68 * Math.sqrt(speedMps), 130) ? cadence / 2 : cadence;
 
 function createFootPodInterpreter() {
   const measureMotion = createDistanceCounter({ totalRangeM: 2 ** 32 / 10, maxSpeedMps: 13 });
   return (fields, timeS) => ({
-    cadence: toStrideRate(fields.cadence, fields.speedMps),
+    cadence: normalizePodCadence(fields.cadence, fields.speedMps),
     motion: measureMotion(fields, timeS),
   });
 }
