@@ -1,4 +1,6 @@
 import { pick } from 'es-toolkit/object';
+import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
 import { api } from '../api.js';
 
 const defineActivityQuery = (build, query) =>
@@ -17,7 +19,6 @@ export const {
   useListSplitsQuery,
   useListSeriesStatisticsQuery,
   useMeasureRangeQuery,
-  useGetRangeSeriesQuery,
   useListStreetMapsQuery,
   useAddStreetMapMutation,
   useRemoveStreetMapMutation,
@@ -48,3 +49,18 @@ export const {
 
 /** Changes whenever the points of `activity` do, through a repair, a merge or a corrected distance. */
 export const getTrackKey = activity => pick(activity, ['id', 'trackId', 'distanceM']);
+
+/** Returns `readRangeSeries(activity, range)`, which renders nothing and resolves null if it fails. */
+export function useRangeSeriesReader() {
+  const dispatch = useDispatch();
+  return useCallback(
+    async (activity, range) => {
+      const argument = { trackKey: getTrackKey(activity), range };
+      const request = dispatch(api.endpoints.getRangeSeries.initiate(argument));
+      const { data = null } = await request;
+      request.unsubscribe();
+      return data;
+    },
+    [dispatch],
+  );
+}

@@ -18,7 +18,7 @@ const MIN_WINDOW_WIDTH_PX = 10;
 
 /** The whole of a zoomed `track`, with a window on the part that is shown. Dragging moves that. */
 export function RangeOverview({ track }) {
-  const { zoomRange, setZoomRange, activity, format } = track;
+  const { zoomRange, moveZoomRange, activity, format } = track;
   const { axisEndS } = activity;
   const styles = useStyles();
   const { outline: color } = useTheme().colors;
@@ -38,7 +38,7 @@ export function RangeOverview({ track }) {
   const [left, right] = [zoomRange.startS, zoomRange.endS].map(
     timeS => LABEL_GAP_PX + axis.toX(timeS) / unitsPerPx,
   );
-  const moveWindow = timeS => setZoomRange(centerRange(zoomRange, timeS, axisEndS));
+  const moveWindow = timeS => moveZoomRange(centerRange(zoomRange, timeS, axisEndS));
   const gesture = createHorizontalPan().onUpdate(({ x }) =>
     moveWindow(axis.toTimeS((x - LABEL_GAP_PX) * unitsPerPx)),
   );

@@ -11,11 +11,7 @@ const PADDING = { top: 28, right: 62, bottom: 58, left: 62 };
  * track opens it there.
  */
 export function SummaryMap({ height, isInteractive = false, onExpand, onTrackDrawn }) {
-  const { cursor, format } = useTrack();
-  const handleTrackPress = index => {
-    cursor.setValue(index);
-    if (!isInteractive) onExpand();
-  };
+  const { format } = useTrack();
   return (
     <ActivityMap
       hasLegend
@@ -24,7 +20,7 @@ export function SummaryMap({ height, isInteractive = false, onExpand, onTrackDra
       hasCursor={isInteractive}
       label={format.t('map.summaryLabel')}
       padding={PADDING}
-      onTrackPress={handleTrackPress}
+      onTrackPress={isInteractive ? undefined : onExpand}
       onTrackDrawn={onTrackDrawn}
       style={{ height }}
     >

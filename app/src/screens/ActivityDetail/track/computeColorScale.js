@@ -14,8 +14,8 @@ function computePaceRange(speedsMps) {
   return median ? [Math.max(min, median / SLOWEST_PACE_RATIO), max] : [];
 }
 
-/** The legend's `min` and `max`, and the colour bucket of each of `values`; null without a range. */
-export function computeColorScale({ values, isPace }) {
+/** The `min` and `max` of `values`, and the colour bucket of each of `drawnValues`; null without a range. */
+export function computeColorScale({ values, isPace, drawnValues = values }) {
   const [min, max] = isPace ? computePaceRange(values) : computeQuantiles(values, RANGE_QUANTILES);
   if (min === undefined) return null;
   const toColorIndex = value => {
@@ -23,5 +23,5 @@ export function computeColorScale({ values, isPace }) {
     const ratio = value === min && min === max ? 0.5 : (value - min) / (max - min);
     return getTrackColorIndex(ratio);
   };
-  return { min, max, colorIndexes: values.map(toColorIndex) };
+  return { min, max, colorIndexes: drawnValues.map(toColorIndex) };
 }

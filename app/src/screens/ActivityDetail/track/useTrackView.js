@@ -2,42 +2,74 @@ import { insertRangeSeries } from '@lapwing/shared/chart/rangeSelection.js';
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
 import { findPointIndexes } from '@lapwing/shared/sources/cutTotals.js';
 import { toMonotonicTimes } from '@lapwing/shared/track/monotonicTimes.js';
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, useState } from 'react';
-import { getTrackKey, useGetRangeSeriesQuery } from '../../../data/detail/detailApi.js';
-import { useThrottledValue } from '../../../data/useThrottledValue.js';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useRangeSeriesReader } from '../../../data/detail/detailApi.js';
 
-const QUERY_INTERVAL_MS = 300;
+const READ_DELAY_MS = 200;
+// About the width in pixels of the desktop's chart.
+const MIN_SHOWN_POINT_COUNT = 1000;
 
 // The selection is outside React's state, so that a drag renders only the parts that show it.
 const createState = (trackId, { selection = null, zoomRange = null } = {}) => ({
   trackId,
   zoomRange,
+  rangeSeries: null,
   selection: createObservableValue(selection),
 });
 
-/** `wholeOverview` and, if that leaves points out, with those of `zoomRange` once they are read. */
-function useZoomedOverview(activity, wholeOverview, zoomRange) {
-  const isReduced = wholeOverview.t.length < activity.pointCount;
-  const range = useThrottledValue(isReduced ? zoomRange : null, QUERY_INTERVAL_MS);
-  const { currentData: rangeSeries } = useGetRangeSeriesQuery(
-    range && zoomRange ? { trackKey: getTrackKey(activity), range } : skipToken,
-  );
-  return useMemo(() => {
-    const times = toMonotonicTimes(wholeOverview.t);
-    if (!rangeSeries) return { overview: wholeOverview, times };
-    const overview = insertRangeSeries(wholeOverview, times, rangeSeries);
-    return { overview, times: overview.t };
-  }, [wholeOverview, rangeSeries]);
+/** Whether an overview with `times` leaves out points of `range` that a chart could show. */
+function isCoarse(times, pointCount, range) {
+  if (!range || times.length >= pointCount) return false;
+  const [firstIndex, lastIndex] = findPointIndexes(times, range);
+  return lastIndex - firstIndex < MIN_SHOWN_POINT_COUNT;
 }
 
-/** The points that are shown and the range that is selected. Both start over when the track changes. */
+/**
+ * The points that are shown and the range that is selected. Both start over when the track changes.
+ * `setZoomRange` first reads any points that the range needs, so the screen renders once.
+ * `moveZoomRange` follows a drag at once, and they are read when that rests.
+ */
 export function useTrackView(activity, wholeOverview, initialView) {
-  const { trackId } = activity;
+  const { trackId, pointCount } = activity;
   const [state, setState] = useState(() => createState(trackId, initialView));
   if (state.trackId !== trackId) setState(createState(trackId, initialView));
-  const { selection, zoomRange } = state;
-  const { overview, times } = useZoomedOverview(activity, wholeOverview, zoomRange);
+  const { selection, zoomRange, rangeSeries } = state;
+  const wholeTimes = useMemo(() => toMonotonicTimes(wholeOverview.t), [wholeOverview]);
+  const readRangeSeries = useRangeSeriesReader();
+  const requestedRangeRef = useRef(null);
+
+  const commands = useMemo(() => {
+    const showRange = (range, series) =>
+      setState(current =>
+        current.trackId === trackId
+          ? { ...current, zoomRange: range, rangeSeries: series }
+          : current,
+      );
+    return {
+      async setZoomRange(range) {
+        requestedRangeRef.current = range;
+        const needsPoints = isCoarse(wholeTimes, pointCount, range);
+        const series = needsPoints ? await readRangeSeries(activity, range) : null;
+        if (requestedRangeRef.current === range) showRange(range, series);
+      },
+      moveZoomRange(range) {
+        requestedRangeRef.current = range;
+        showRange(range, null);
+      },
+    };
+  }, [activity, trackId, pointCount, wholeTimes, readRangeSeries]);
+
+  useEffect(() => {
+    if (rangeSeries || !isCoarse(wholeTimes, pointCount, zoomRange)) return undefined;
+    const timeoutId = setTimeout(() => commands.setZoomRange(zoomRange), READ_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [commands, wholeTimes, pointCount, zoomRange, rangeSeries]);
+
+  const overview = useMemo(
+    () => (rangeSeries ? insertRangeSeries(wholeOverview, wholeTimes, rangeSeries) : wholeOverview),
+    [wholeOverview, wholeTimes, rangeSeries],
+  );
+  const times = rangeSeries ? overview.t : wholeTimes;
   return useMemo(() => {
     const [firstIndex, lastIndex] = zoomRange ? findPointIndexes(times, zoomRange) : [];
     return {
@@ -52,7 +84,7 @@ export function useTrackView(activity, wholeOverview, initialView) {
         startIndex: Math.max(0, firstIndex - 1),
         endIndex: Math.min(times.length - 1, lastIndex + 1),
       },
-      setZoomRange: range => setState(current => ({ ...current, zoomRange: range })),
+      ...commands,
     };
-  }, [activity, wholeOverview, overview, times, selection, zoomRange]);
+  }, [activity, wholeOverview, overview, times, selection, zoomRange, commands]);
 }

@@ -18,6 +18,8 @@ import { buildBreakFlags } from '@lapwing/shared/track/pauses.js';
 import { z } from 'zod';
 import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 
+// A speed is derived from the points around it, which those at the ends of a range need too.
+const MARGIN_POINT_COUNT = 20;
 const MIN_SPLIT_DISTANCE_M = 50;
 const splitDistanceSchema = z.number().min(MIN_SPLIT_DISTANCE_M);
 
@@ -48,15 +50,20 @@ export function createDetailService({ activityReader }) {
       return totals && correctPartTotals(activity, totals);
     },
 
-    /** As `activities.getOverviewSeries`, for `{startS, endS}` and the point on either side of it. */
+    /** As `activities.getOverviewSeries`, for `{startS, endS}` and a margin on either side. */
     async getRangeSeries(activityId, input) {
       const range = parseInput(timeRangeSchema, input);
-      const { activity, track, correctSeries, runSteps } = await readTrack(activityId);
+      const { activity, track, correctSeries } = await readTrack(activityId);
       const t = toMonotonicTimes(track.series.t);
       const [firstIndex, lastIndex] = findPointIndexes(t, range);
-      const selectRange = column => column.subarray(Math.max(0, firstIndex - 1), lastIndex + 2);
+      const selectRange = column =>
+        column.subarray(
+          Math.max(0, firstIndex - MARGIN_POINT_COUNT),
+          lastIndex + 1 + MARGIN_POINT_COUNT,
+        );
       const breakFlags = buildBreakFlags(track.series.t, activity.measurement);
       const series = mapSeries({ ...track.series, t }, selectRange);
+      const runSteps = createStepRunner(series.t.length);
       const overview = await runSteps(buildTrackOverview.inSteps(series, selectRange(breakFlags)));
       return toSerializableSeries(correctSeries(overview));
     },

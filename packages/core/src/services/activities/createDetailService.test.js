@@ -84,6 +84,6 @@ describe('a range of a long track', () => {
       avgHr: 150,
     });
     const { t } = await services.detail.getRangeSeries(id, range);
-    expect(t).toEqual(Array.from({ length: 503 }, (_, index) => 9199 + index));
+    expect(t).toEqual(Array.from({ length: 541 }, (_, index) => 9180 + index));
   });
 });
