@@ -74,7 +74,7 @@ export function createLeg(setup, onCue) {
   };
   const guides = Object.values(guidesByName);
 
-  const getMark = timeS => Object.assign(track.getTotals(), stopwatch.getTimes(timeS));
+  const getMark = timeS => track.getMark(stopwatch.getTimes(timeS));
   const hasSignal = timeS => timeS - segment.lastFixTimeS < MIN_GAP_S;
 
   function runStopwatch(timeS) {
@@ -99,7 +99,7 @@ export function createLeg(setup, onCue) {
   function endAutoPause(timeS, stepM) {
     const { lastPoint } = segment;
     if (timeS - lastPoint.t < MIN_GAP_S) return runStopwatch(lastPoint.t);
-    const { avgSpeedMps } = addAverageSpeed(track.getTotals());
+    const { avgSpeedMps } = addAverageSpeed(getMark(timeS));
     const speedMps = avgSpeedMps || SPORT_PROFILES[sport].slowSpeedMps;
     const startPoint = { ...lastPoint, t: Math.max(lastPoint.t, timeS - stepM / speedMps) };
     cancelAutoPause(startPoint);

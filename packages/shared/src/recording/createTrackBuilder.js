@@ -60,7 +60,8 @@ function createSensorBuffer() {
 /** Merges filtered GPS points and sensor readings into one track, with its running totals. */
 export function createTrackBuilder({ sport, subSport, isIndoor }) {
   const accumulator = new ActivityAccumulator({ sport, isIndoor });
-  const { elevation, sensors } = accumulator;
+  const { elevation } = accumulator;
+  const { hr, power, cadence } = accumulator.sensors;
   const hasLifts = isDownhillSport({ subSport });
   const sensorBuffer = createSensorBuffer();
   const series = mapSeries(createEmptyPoint(), () => []);
@@ -71,6 +72,8 @@ export function createTrackBuilder({ sport, subSport, isIndoor }) {
   let isSegmentStart = true;
   let stepSumM = 0;
   let distanceM = 0;
+
+  const getElevationTotal = name => (elevation.hasSamples ? elevation[name] : null);
 
   function appendPoint(values) {
     const point = Object.assign(createEmptyPoint(), sensorBuffer.takeValues(values.t), values);
@@ -143,17 +146,30 @@ export function createTrackBuilder({ sport, subSport, isIndoor }) {
       isSegmentStart = true;
     },
 
-    /** The running totals, with the time-weighted sums from which a lap's averages follow. */
-    getTotals: () =>
-      Object.assign(accumulator.getTotals(), {
-        distanceM,
-        ...(hasLifts && { ascentM: 0 }),
-        hrSum: sensors.hr.weightedSum,
-        powerSum: sensors.power.weightedSum,
-        powerTimeS: sensors.power.coveredTimeS,
-        cadenceSum: sensors.cadence.weightedSum,
-        cadenceTimeS: sensors.cadence.coveredTimeS,
-      }),
+    /**
+     * The stopwatch's `times` and the running totals, with the time-weighted sums from which a lap's
+     * averages follow. It is one literal, because a replay builds three of these for each fix.
+     */
+    getMark: times => ({
+      t: times.t,
+      durationS: times.durationS,
+      capturedS: times.capturedS,
+      movingTimeS: accumulator.getMovingTimeS(),
+      distanceM,
+      ascentM: hasLifts ? 0 : getElevationTotal('ascentM'),
+      descentM: getElevationTotal('descentM'),
+      avgHr: hr.getMean(),
+      maxHr: hr.getMax(),
+      hrSum: hr.weightedSum,
+      hrTimeS: hr.coveredTimeS,
+      avgPowerW: power.getMean(),
+      maxPowerW: power.getMax(),
+      powerSum: power.weightedSum,
+      powerTimeS: power.coveredTimeS,
+      avgCadence: cadence.getMean(),
+      cadenceSum: cadence.weightedSum,
+      cadenceTimeS: cadence.coveredTimeS,
+    }),
     getRoutePointCount: () => routePoints.length,
     getRoutePoints: startIndex => routePoints.slice(startIndex),
 

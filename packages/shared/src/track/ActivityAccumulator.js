@@ -45,13 +45,8 @@ export class ActivityAccumulator {
     for (const part of [this.motion, this.elevation, this.sensors]) part.addBreak();
   }
 
-  /** Unrounded totals; null where the points had no data for one. */
-  getTotals() {
-    const { motion, elevation, sensors } = this;
-    return Object.assign(sensors.getTotals(), {
-      movingTimeS: this.distanceCount > 1 ? motion.getMovingTimeS() : null,
-      ascentM: elevation.hasSamples ? elevation.ascentM : null,
-      descentM: elevation.hasSamples ? elevation.descentM : null,
-    });
+  /** Null until two points have a distance. */
+  getMovingTimeS() {
+    return this.distanceCount > 1 ? this.motion.getMovingTimeS() : null;
   }
 }
