@@ -50,6 +50,7 @@ test('import expands directories and reports missing paths, and call reads the r
     startTime: '2026-05-03T07:00:00.000Z',
     utcOffsetS: 3600,
     elapsedS: 600,
+    measuredElapsedS: 600,
     distanceM: 2000,
     avgHr: null,
     pointCount: 121,

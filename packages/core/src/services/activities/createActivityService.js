@@ -114,6 +114,7 @@ export function createActivityService({
         pauses,
         extras,
         recordingReport,
+        measuredElapsedS: activity.measurement.totals.elapsedS,
         axisEndS: getEndS(activity.measurement),
         bounds: route?.bounds ?? null,
       };
