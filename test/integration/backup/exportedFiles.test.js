@@ -136,6 +136,27 @@ describe('importing an exported file', () => {
     });
   });
 
+  it('keeps the race result, the event and the workout steps', async () => {
+    const harness = await createBackupHarness();
+    const target = { metric: 'hr', min: 150, max: 160 };
+    const fields = {
+      race: { officialTimeS: 598 },
+      multisport: { key: 'event', legIndex: 1, legCount: 2 },
+      laps: [{ startS: 0, name: 'Hill', step: { kind: 'work' }, target }, { startS: 300 }],
+    };
+    const { id } = await saveActivity(harness.services, buildTrackDraft(fields));
+    expect((await importText(await exportText(harness, id, 'tcx'))).activity).toMatchObject(fields);
+  });
+
+  it('adds to the exported activity a series that another app has inserted', async () => {
+    const harness = await createBackupHarness();
+    const { id } = await saveActivity(harness.services, buildTrackDraft());
+    const text = await exportText(harness, id, 'gpx');
+    const file = text.replaceAll('</trkpt>', '<extensions><power>250</power></extensions></trkpt>');
+    const { activities } = await harness.importContents({ file });
+    expect(activities).toMatchObject([{ id, avgPowerW: 250 }]);
+  });
+
   it('computes the totals of a track that another app has cropped', async () => {
     const harness = await createSampleHarness();
     const text = await exportText(harness, harness.runId, 'gpx');

@@ -12,6 +12,8 @@ const SUMMARY_FIELD_NAMES = [
   'title',
   'tags',
   'rpe',
+  'race',
+  'multisport',
   'place',
   'startTimeMs',
   'utcOffsetS',
@@ -21,7 +23,7 @@ const SUMMARY_FIELD_NAMES = [
   'pauses',
 ];
 
-const LAP_FIELD_NAMES = [...TOTAL_NAMES, 'startS', 'stroke', 'isRest'];
+const LAP_FIELD_NAMES = [...TOTAL_NAMES, 'startS', 'stroke', 'isRest', 'name', 'step', 'target'];
 // With more, the element could exceed the length that the XML reader accepts.
 const MAX_SUMMARY_LAP_COUNT = 1000;
 
@@ -29,6 +31,7 @@ const summarySchema = activityDraftSchema
   .pick(Object.fromEntries(SUMMARY_FIELD_NAMES.map(name => [name, true])))
   .extend({
     laps: activityDraftSchema.shape.laps.nullable(),
+    exportedActivityId: activityDraftSchema.shape.exportedActivityId,
     pointCount: z.int(),
     firstPointTimeMs: z.number().nullable(),
   });
@@ -40,6 +43,7 @@ export function buildLapwingSummary({ activity, laps, pauses }, { pointCount, fi
   return {
     pointCount,
     firstPointTimeMs,
+    exportedActivityId: activity.id,
     ...pick(activity, SUMMARY_FIELD_NAMES),
     deviceTotals: pick(activity, TOTAL_NAMES),
     pauses,

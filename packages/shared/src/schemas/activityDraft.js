@@ -70,6 +70,8 @@ export const activityDraftSchema = z.object({
   sourceId: originKeySchema.nullable().default(null),
   // The origin keys of other drafts that are the same activity.
   linkedSourceIds: z.array(originKeySchema).default([]),
+  // The activity from which Lapwing wrote the file.
+  exportedActivityId: defineOptional(originKeySchema),
   // A service lists the activity so. Its title, sport and equipment outrank those of a file.
   isListing: z.boolean().default(false),
   // What the user has corrected at that service, or typed at Finish.

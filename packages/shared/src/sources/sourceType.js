@@ -32,6 +32,7 @@ const intervalSchema = z
 const readingSchema = activityDraftSchema.omit({
   sourceId: true,
   linkedSourceIds: true,
+  exportedActivityId: true,
   corrections: true,
   title: true,
   notes: true,

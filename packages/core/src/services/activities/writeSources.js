@@ -8,7 +8,11 @@ import {
 } from '@lapwing/shared/records/fields.js';
 import { DELETION_PREFIX, IMPORT_PREFIX, writeImport } from '@lapwing/shared/records/liveness.js';
 import { buildDescriptionValues } from '@lapwing/shared/sources/activityEdits.js';
-import { describeSource, isDeletedSource } from '@lapwing/shared/sources/describeSource.js';
+import {
+  describeSource,
+  getSampleCount,
+  isDeletedSource,
+} from '@lapwing/shared/sources/describeSource.js';
 import { LINK_PREFIX, listMatchKeys } from '@lapwing/shared/sources/groupSources.js';
 import { correctsMigratedSource } from '@lapwing/shared/sources/migratedSources.js';
 import { getSourceId, parseOriginKey } from '@lapwing/shared/sources/originKeys.js';
@@ -22,6 +26,8 @@ import { uniq } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
 import { v4 as createUuid } from 'uuid';
 import { sourceTable } from '../../repositories/sources.js';
+
+const DERIVED_SERIES_NAMES = ['t', 'distM', 'speedMps'];
 
 /** Whether the user made the draft in Lapwing, so that its values are edits. */
 export const isOwnDraft = ({ source, sourceId }) =>
@@ -56,11 +62,25 @@ function findOtherLegs(index, originKey) {
 }
 
 /**
+ * The sources of the activity from which Lapwing exported a reading, unless another app has added a
+ * series to it. After a trim, split or join, no duplicate rule would match the two.
+ */
+async function readExportedSources({ activities }, { draft, measurement }) {
+  const [part] = await activities.readParts([draft.exportedActivityId], { isDeleted: null });
+  const sources = part?.recipe.sources ?? [];
+  const isKnown = ([seriesName]) =>
+    DERIVED_SERIES_NAMES.includes(seriesName) ||
+    sources.some(source => getSampleCount(source.measurement, seriesName) > 0);
+  return measurement.sampleCounts.every(isKnown) ? sources : [];
+}
+
+/**
  * `{knownSources, targetId}`: the stored readings of the same origin, and the source that is to hold
  * this one, if any. A reading replaces neither a migrated one nor one with a series that it lacks.
  */
-function locateReading(index, { id, aliasKeys, reading: { draft, measurement } }) {
+function locateReading(index, { id, aliasKeys, reading: { draft, measurement } }, exportedSources) {
   if (!draft.sourceId) return { knownSources: [], targetId: id };
+  if (exportedSources.length > 0) return { knownSources: exportedSources, targetId: null };
   const otherLegs = findOtherLegs(index, draft.sourceId);
   if (otherLegs.length > 0) return { knownSources: otherLegs, targetId: null };
   // Release 1 stored an archive's file under the key of its row.
@@ -126,7 +146,10 @@ function buildMatchValues(source, matches, { draft, isAutomatic }) {
 async function writeSource(transaction, index, item, { batchId, isAutomatic, isReread }) {
   const { activities, version } = transaction;
   const { reading, draftSource } = item;
-  const { knownSources, targetId } = locateReading(index, item);
+  const exportedSources = reading.draft.exportedActivityId
+    ? await readExportedSources(transaction, reading)
+    : [];
+  const { knownSources, targetId } = locateReading(index, item, exportedSources);
   const ids = uniq([...listIds(knownSources), ...(targetId ? [targetId] : [])]);
   await transaction.readRecords(sourceTable, ids);
   const previousSources = ids.map(activities.getSource);
