@@ -16,17 +16,27 @@ function reportError(error) {
 }
 
 /** The real services on a fake phone, carried by an athlete who moves due north. */
-export async function createRecorderHarness({ isSubscriber = false } = {}) {
+export async function createRecorderHarness({ isSubscriber = false, ...adapterOverrides } = {}) {
   const clock = createFakeClock();
   clock.advanceTime(INITIAL_UPTIME_MS);
   clock.setTimeMs(Date.parse(INITIAL_TIME));
   let isDiskFull = false;
   let northM = 0;
-  const database = createFillableDatabase(await createTestDatabase(), () => isDiskFull);
+  const database = createFillableDatabase(
+    adapterOverrides.database ?? (await createTestDatabase()),
+    () => isDiskFull,
+  );
   const { coreAdapters } = createFakeRecordAdapters();
   // With a store, each restart would subscribe again, which fails on a full disk.
   const billingService = isSubscriber ? createSubscribedBillingService(clock) : undefined;
-  const adapters = { ...coreAdapters, clock, database, reportError, billingService };
+  const adapters = {
+    ...coreAdapters,
+    ...adapterOverrides,
+    clock,
+    database,
+    reportError,
+    billingService,
+  };
   const harness = await createTestServices(adapters);
 
   function emitFix({ offset, ...fields } = {}) {

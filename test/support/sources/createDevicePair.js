@@ -33,9 +33,14 @@ export const buildRecordingDraft = (values, fields) =>
 /** The result of createTestServices, with its services and a few shortcuts as its own properties. */
 export function addShortcuts(device) {
   const { services, fileSystem } = device;
+  const readBytes = async ({ path, sizeBytes }) =>
+    Buffer.from(await fileSystem.readChunk(path, 0, sizeBytes));
   return {
     ...device,
     ...services,
+    readBytes,
+    exportBackup: async () => readBytes(await services.backup.exportBackup()),
+    restoreBackup: bytes => services.backup.restoreBackup(fileSystem.addFile('backup.zip', bytes)),
     saveDraft: async draft => (await saveActivity(services, draft)).id,
     deliverDraft: draft => services.activities.saveDrafts([draft], { isAutomatic: true }),
     updateActivity: services.activities.updateActivity,
@@ -59,6 +64,12 @@ export function addShortcuts(device) {
         })
       ).id,
 
+    /** Each item's usage by its name, rounded to 0.1 km. */
+    async readUsedKm() {
+      const items = await services.equipment.listEquipment();
+      return Object.fromEntries(items.map(({ name, usedKm }) => [name, Number(usedKm.toFixed(1))]));
+    },
+
     /** Every activity in full, the earliest first. */
     async listActivities() {
       await services.tasks.waitForJobs();
@@ -71,10 +82,10 @@ export function addShortcuts(device) {
 /**
  * A phone whose clock is off by `clockErrorMs` and a desktop, which are apart until `syncDevices`.
  * That pairs them if needed, checks that they agree, and resolves the activities. It needs Vitest's
- * fake timers.
+ * fake timers. `createPhoneHarness(adapters)` replaces createTestServices for the phone.
  */
-export async function createDevicePair(clockErrorMs = 0) {
-  const devices = await createDevices();
+export async function createDevicePair(clockErrorMs = 0, createPhoneHarness) {
+  const devices = await createDevices(createPhoneHarness);
   const [phone, desktop] = [devices.phone, devices.desktop].map(addShortcuts);
   phone.clock.advanceTime(clockErrorMs);
   let isPaired = false;

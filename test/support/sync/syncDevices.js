@@ -21,10 +21,10 @@ export async function createDesktop(network, adapterOverrides) {
 }
 
 /** A phone on `network`. It is in the background, so it neither waits for changes nor retries. */
-export function createPhone(network, adapterOverrides) {
+export function createPhone(network, adapterOverrides, createHarness = createTestServices) {
   const appStateMonitor = createFakeAppStateMonitor();
   appStateMonitor.setForeground(false);
-  return createTestServices({
+  return createHarness({
     syncTransport: network.createPhoneTransport(),
     appStateMonitor,
     ...adapterOverrides,
@@ -32,9 +32,13 @@ export function createPhone(network, adapterOverrides) {
 }
 
 /** `{network, phone, desktop}`, not yet paired. */
-export async function createDevices() {
+export async function createDevices(createPhoneHarness) {
   const network = createFakeSyncNetwork();
-  return { network, phone: await createPhone(network), desktop: await createDesktop(network) };
+  return {
+    network,
+    phone: await createPhone(network, {}, createPhoneHarness),
+    desktop: await createDesktop(network),
+  };
 }
 
 export async function createPairedDevices() {

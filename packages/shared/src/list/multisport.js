@@ -71,8 +71,10 @@ export function summarizeMultisport(unmeasuredLegs) {
             Math.round((leg.startTimeMs - getEndTimeMs(unmeasuredLegs[index - 1])) / 1000),
           ),
   }));
+  // The parts of a split leg count as one.
+  const distinctLegs = legs.filter(({ sport }, index) => sport !== legs[index - 1]?.sport);
   return {
-    kind: getKind(legs) ?? 'multisport',
+    kind: getKind(distinctLegs) ?? 'multisport',
     legs,
     overallTimeS: Math.round((Math.max(...legs.map(getEndTimeMs)) - legs[0].startTimeMs) / 1000),
     transitionTimeS: sumBy(legs, ({ transitionS }) => transitionS ?? 0),

@@ -21,6 +21,7 @@ export const CORRECTION_NAMES = ['startTimeMs', 'distanceM', 'durationS', 'ascen
 
 const MIN_PART_DURATION_MS = 1000;
 const PART_ID_PATTERN = /^(.*?)(@\d+)?$/s;
+const PART_NOTE_PATTERN = /^@(?<timeMs>\d+)\/note:(?<key>.*)$/s;
 
 /** An activity's id is that of any of its sources, then `@<boundaryMs>` if it follows a split. */
 export function parseActivityId(activityId) {
@@ -86,22 +87,39 @@ function applyJoinCorrections(groupRecord, [key, { corrections }]) {
   return replaceFields(groupRecord, CORRECTION_NAMES.filter(isEarlier).map(toEntry));
 }
 
+export function isBetweenSplits(record, { startMs, endMs }) {
+  const boundariesMs = [...Object.values(ALL_TIME), ...listValues(record, 'split:')];
+  return boundariesMs.includes(startMs) && boundariesMs.includes(endMs);
+}
+
 /** Each cut with its `key`. `isWholePart` marks the deletion of a part between splits. */
-function listGroupCuts(record) {
-  const isBoundary = timeMs =>
-    [...Object.values(ALL_TIME), ...listValues(record, 'split:')].includes(timeMs);
-  return listEntries(record, 'cut:').map(([key, cut]) => ({
+export const listGroupCuts = record =>
+  listEntries(record, 'cut:').map(([key, cut]) => ({
     ...cut,
     key,
-    isWholePart: Object.values(cut).every(isBoundary),
+    isWholePart: isBetweenSplits(record, cut),
   }));
-}
 
 function selectScope({ fields }, scope) {
   const entries = Object.entries(fields).filter(([name]) => name.startsWith(scope));
   return {
     fields: Object.fromEntries(entries.map(([name, field]) => [name.slice(scope.length), field])),
   };
+}
+
+/**
+ * `record` with the notes of each part inside `interval` whose split has been reverted. They get keys
+ * of their own, so a stored field with such a key can only be the edit that cleared the note.
+ */
+function addRejoinedNotes(record, { fields }, interval) {
+  const names = Object.keys(fields);
+  const entries = names.flatMap(name => {
+    const match = name[0] === '@' && PART_NOTE_PATTERN.exec(name)?.groups;
+    if (!match || match.timeMs <= interval.startMs || match.timeMs >= interval.endMs) return [];
+    const noteName = `note:${match.timeMs}.${match.key}`;
+    return names.some(other => other.endsWith(noteName)) ? [] : [[noteName, fields[name]]];
+  });
+  return replaceFields(record, entries);
 }
 
 function resolveKind(record, measurements, [timelineMeasurement]) {
@@ -178,7 +196,8 @@ function resolveParts(group) {
   const parts = listPartCuts(groupRecord, timelineMeasurements).map(
     ({ partSuffix, interval, cuts }) => {
       const scope = partSuffix && `${partSuffix}/`;
-      const record = scope ? selectScope(groupRecord, scope) : groupRecord;
+      const ownRecord = scope ? selectScope(groupRecord, scope) : groupRecord;
+      const record = addRejoinedNotes(ownRecord, groupRecord, interval);
       return { id: group[0].id + partSuffix, scope, interval, record, cuts };
     },
   );
@@ -307,11 +326,11 @@ export function deriveActivity(part, measurement) {
     isSportGuessed: kind.isSportGuessed,
     isIndoor: kind.isIndoor,
     isExcluded: getValue(record, 'isExcluded') ?? false,
-    // Of several copies of an event, every leg must follow the same one.
+    // Of several copies of an event, every leg must follow the same one: that with the most legs.
     multisport:
       sources
         .flatMap(source => source.measurement.multisport ?? [])
-        .sort((a, b) => compareTexts(a.key, b.key))[0] ?? null,
+        .sort((a, b) => b.legCount - a.legCount || compareTexts(a.key, b.key))[0] ?? null,
     notes: getNotes(record),
     tags: getTags(record),
     ...describeEquipmentUse({ record, recipe }),

@@ -1,7 +1,7 @@
 // Translates an activity's equipment into values for the fields `equipment:<slot>` of its sources.
-import { difference } from 'es-toolkit/array';
+import { compact, difference, uniq } from 'es-toolkit/array';
 import { toLocalDate } from '../calc/localTime.js';
-import { adaptEquipmentIds } from '../equipment/equipmentRules.js';
+import { adaptEquipmentIds, selectRuleItems } from '../equipment/equipmentRules.js';
 import { getSlot, SLOT_PREFIX } from '../equipment/equipmentTypes.js';
 import { getEditTimeMs, getValue } from '../records/fields.js';
 import { describeEquipmentUse, getTags, listEntries } from './deriveActivity.js';
@@ -60,3 +60,29 @@ export function planEquipmentAdaptation(part, changes, items) {
     plan[getEditTimeMs(part.record, name) === null ? 'automaticValues' : 'edits'][name] = id;
   return plan;
 }
+
+/**
+ * `{name, equipmentIds}` for each slot in which the rules gave the part's sources different items, as
+ * when each device has saved one of them. The user's choice and a service's list leave no conflict.
+ */
+export function listRuleConflicts({ scope, record, recipe: { sources } }) {
+  if (sources.length === 1) return [];
+  return listEntries(record, SLOT_PREFIX).flatMap(([slot]) => {
+    const name = SLOT_PREFIX + slot;
+    const getItemId = source => getValue(source, scope + name);
+    const equipmentIds = uniq(compact(sources.map(getItemId)));
+    const isDecided =
+      getEditTimeMs(record, name) !== null ||
+      sources.some(source => source.measurement.isListing && getItemId(source));
+    return isDecided || equipmentIds.length < 2 ? [] : { name, equipmentIds };
+  });
+}
+
+/** The automatic values that give each such slot the item whose rule fits the whole activity best. */
+export const resolveRuleConflicts = (part, items) =>
+  Object.fromEntries(
+    listRuleConflicts(part).flatMap(({ name, equipmentIds }) => {
+      const candidates = items.filter(({ id }) => equipmentIds.includes(id));
+      return selectRuleItems(candidates, describePart(part)).map(({ id }) => [name, id]);
+    }),
+  );

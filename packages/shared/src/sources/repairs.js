@@ -7,7 +7,13 @@ import { groupBy } from '../collections.js';
 import { LapwingError } from '../LapwingError.js';
 import { getEditTimeMs, getValue } from '../records/fields.js';
 import { getEndS, getTimerTimeMs } from './cutTotals.js';
-import { CORRECTION_NAMES, listEntries, listJoins } from './deriveActivity.js';
+import {
+  CORRECTION_NAMES,
+  isBetweenSplits,
+  listEntries,
+  listGroupCuts,
+  listJoins,
+} from './deriveActivity.js';
 import { getPeriod, getSampleCount } from './describeSource.js';
 import { ALL_TIME, getOverlapMs, intersectIntervals, toInterval } from './intervals.js';
 
@@ -16,7 +22,7 @@ export const MIN_KEPT_TIME_S = 1;
 
 // What the second part of a split takes over from the first.
 const INHERITED_FIELD_PATTERN =
-  /^(title|sport|isIndoor|rpe|startTimeMs|distanceM|durationS|ascentM|isExcluded)$|^(tag|equipment|ignored):/;
+  /^(title|sport|isIndoor|rpe|startTimeMs|distanceM|durationS|ascentM|isExcluded)$|^(tag|equipment|retiredEquipment|ignored):/;
 
 /** The interval of `range`. At an end of the activity it is open, and so covers later data there. */
 export function toOpenInterval(measurement, range) {
@@ -41,14 +47,18 @@ export const buildCutValues = (part, intervals, repairId) =>
       .map((cut, index) => [`cut:${repairId}.${index}`, cut]),
   );
 
-export function buildSplitValues({ record, groupRecord }, boundaryMs) {
+/** The `edits` and `automaticValues` of a split. An inherited value is an edit only if it was one. */
+export function planSplit({ record, groupRecord }, boundaryMs) {
   const scope = `@${boundaryMs}/`;
   // An earlier split at this time may have left values behind.
   const earlierNames = listEntries(groupRecord, scope).map(([name]) => name);
-  const inheritedEntries = [...Object.keys(record.fields), ...earlierNames]
-    .filter(name => INHERITED_FIELD_PATTERN.test(name))
-    .map(name => [scope + name, getValue(record, name)]);
-  return { [`split:${boundaryMs}`]: boundaryMs, ...Object.fromEntries(inheritedEntries) };
+  const plan = { edits: { [`split:${boundaryMs}`]: boundaryMs }, automaticValues: {} };
+  for (const name of [...Object.keys(record.fields), ...earlierNames]) {
+    if (!INHERITED_FIELD_PATTERN.test(name)) continue;
+    const isEdit = getEditTimeMs(record, name) || getEditTimeMs(groupRecord, scope + name);
+    plan[isEdit ? 'edits' : 'automaticValues'][scope + name] = getValue(record, name);
+  }
+  return plan;
 }
 
 /** `lat` stands for the route, and `distM` for a sensor's distance, which the route can replace. */
@@ -74,6 +84,16 @@ export function buildOutsideRevertValues({ groupRecord }, sources) {
     ...listNames('cut:', getOverlapMs),
     ...listNames('split:', (timeMs, { startMs, endMs }) => timeMs > startMs && timeMs < endMs),
   ]);
+}
+
+/** Reverts in the source `record` the deletion of each part that one of `liveRecords` still has. */
+export function buildPartRestoreValues(record, liveRecords) {
+  const listDeletions = source => listGroupCuts(source).filter(({ isWholePart }) => isWholePart);
+  const hasPart = (source, interval) =>
+    isBetweenSplits(source, interval) &&
+    !listDeletions(source).some(cut => getOverlapMs(cut, interval) > 0);
+  const cuts = listDeletions(record).filter(cut => liveRecords.some(other => hasPart(other, cut)));
+  return clearFields(cuts.map(({ key }) => `cut:${key}`));
 }
 
 function classifyCuts(cuts, { interval }) {

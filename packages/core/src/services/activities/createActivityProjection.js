@@ -9,6 +9,7 @@ import {
   listActivityParts,
   parseActivityId,
 } from '@lapwing/shared/sources/deriveActivity.js';
+import { listRuleConflicts, resolveRuleConflicts } from '@lapwing/shared/sources/equipmentEdits.js';
 import { compact, uniq } from 'es-toolkit/array';
 import { buildDeleteStatements, buildInsertStatements } from '../../db/statements.js';
 import {
@@ -18,6 +19,7 @@ import {
   readActivityLinks,
   readGroupActivities,
 } from '../../repositories/activities.js';
+import { equipmentTable } from '../../repositories/equipment/tables.js';
 import {
   buildMemberStatements,
   buildSourceKeyStatements,
@@ -27,6 +29,7 @@ import {
   buildTrackInsertStatements,
   buildUnusedTrackDeleteStatements,
 } from '../../repositories/tracks.js';
+import { writeAutomaticValues } from './activityEditing.js';
 import { createSourceReader } from './createSourceReader.js';
 import { createSourceCache, listUnreadMeasurements, measureParts } from './measureParts.js';
 import { TRACK_TABLES, WRITE_HOOKS } from './writeHooks.js';
@@ -161,6 +164,20 @@ export function createActivityProjection({ database, athleteStore }, transaction
     return { statements: buildLinkWriteStatements(entries), activityIds };
   }
 
+  /** Applies resolveRuleConflicts to `parts`, and resolves whether that has changed a source. */
+  async function writeRuleLinks(parts) {
+    const conflictingParts = parts.filter(part => listRuleConflicts(part).length > 0);
+    if (conflictingParts.length === 0) return false;
+    const items = await equipmentTable.readAll(database);
+    let hasChanges = false;
+    for (const part of conflictingParts) {
+      const values = resolveRuleConflicts(part, items);
+      writeAutomaticValues(transaction, part, values);
+      hasChanges ||= Object.keys(values).length > 0;
+    }
+    return hasChanges;
+  }
+
   /** Resolves `{statements, activityIds}`. */
   async function buildStatements() {
     const writes = transaction.listWrites(sourceTable);
@@ -176,6 +193,8 @@ export function createActivityProjection({ database, athleteStore }, transaction
     const affected = await (groupingWrites.length > 0 ? reader.regroupSources : reader.readGroups)(
       sourceIds,
     );
+    const parts = affected.groups.flatMap(listActivityParts);
+    if (groupingWrites.length > 0 && (await writeRuleLinks(parts))) return buildStatements();
     const storedGroupIds = compact(affected.ids.map(id => reader.getStoredMember(id)?.groupId));
     const previousActivities = await readGroupActivities(database, uniq(storedGroupIds));
     const previousById = indexById(previousActivities);
@@ -185,7 +204,7 @@ export function createActivityProjection({ database, athleteStore }, transaction
         .map(({ record }) => record.id),
     );
 
-    const entries = affected.groups.flatMap(listActivityParts).map(part => {
+    const entries = parts.map(part => {
       const previous = previousById.get(part.id);
       previousById.delete(part.id);
       const isRecalculated = recalculatedIds.has(part.id);

@@ -1,7 +1,11 @@
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
 import { indexById, listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { getEditTimeMs, writeFields } from '@lapwing/shared/records/fields.js';
+import {
+  getEditTimeMs,
+  writeAutomaticFields,
+  writeFields,
+} from '@lapwing/shared/records/fields.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { timeRangeSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
@@ -27,9 +31,9 @@ import {
 import {
   assertTimerTime,
   buildOutsideRevertValues,
-  buildSplitValues,
   listIgnorableSeries,
   listRepairs,
+  planSplit,
   toOpenInterval,
 } from '@lapwing/shared/sources/repairs.js';
 import { sortBy } from 'es-toolkit/array';
@@ -159,7 +163,11 @@ export function createRepairService({ clock, recordStore, activityReader }) {
       const boundaryMs = Math.round(measurement.startTimeMs + parseInput(z.number(), timeS) * 1000);
       assertTimerTime(measurement, [{ ...ALL_TIME, endMs: boundaryMs }]);
       assertTimerTime(measurement, [{ ...ALL_TIME, startMs: boundaryMs }]);
-      editGroup(transaction, part, buildSplitValues(part, boundaryMs));
+      const { edits, automaticValues } = planSplit(part, boundaryMs);
+      editGroup(transaction, part, edits);
+      updateSources(transaction, part.recipe.sources, record =>
+        writeAutomaticFields(record, automaticValues),
+      );
       return [part.id, `${part.recipe.sources[0].id}@${boundaryMs}`];
     }),
 

@@ -17,6 +17,7 @@ import { listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
 import { buildEquipmentValues, describePart } from '@lapwing/shared/sources/equipmentEdits.js';
 import { partition, xor } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
+import { writeAutomaticValues } from '../activities/activityEditing.js';
 import { isOwnDraft } from '../activities/writeSources.js';
 
 /** The user's choice, which leaves empty every other slot that had something to choose from. */
@@ -40,18 +41,25 @@ function buildChoiceValues(part, draft, items) {
 }
 
 /** The rules also see what a further source adds, such as a sub-sport or a power meter. */
-function resolveRuleIds(activity, earlierSources, items) {
-  if (earlierSources.length === 0) return listIds(selectRuleItems(items, activity));
-  const [earlierPart] = listActivityParts(earlierSources);
+function resolveRuleIds(activity, earlierPart, items) {
+  if (!earlierPart) return listIds(selectRuleItems(items, activity));
   const links = pick(activity, ['equipmentIds', 'chosenSlots']);
   return adaptEquipmentIds(items, { ...describePart(earlierPart), ...links }, activity);
+}
+
+/** Applies resolveRuleIds to a part that follows a split, whose links are fields of its own. */
+function adaptSplitPart(transaction, part, earlierParts, items) {
+  const earlierPart = earlierParts.find(({ scope }) => scope === part.scope);
+  const equipmentIds = resolveRuleIds(describePart(part), earlierPart, items);
+  writeAutomaticValues(transaction, part, buildEquipmentValues(part.record, equipmentIds, items));
 }
 
 /**
  * Gives the sources of `results`, from writeSources, the equipment that their drafts name. A new source
  * without any gets that of the activity that it joins, or else what the rules of `items` give it.
  */
-export async function writeDraftEquipment({ activities, version }, results, items) {
+export async function writeDraftEquipment(transaction, results, items) {
+  const { activities, version } = transaction;
   function writeAutomatically(sourceId, equipmentIds) {
     const source = activities.getSource(sourceId);
     activities.putSource(
@@ -71,12 +79,16 @@ export async function writeDraftEquipment({ activities, version }, results, item
   for (const group of (await activities.regroupSources([...draftsByNewId.keys()])).groups) {
     const [newSources, earlierSources] = partition(group, ({ id }) => draftsByNewId.has(id));
     if (newSources.length === 0) continue;
-    const [part] = listActivityParts(group);
+    const parts = listActivityParts(group);
+    const earlierParts = earlierSources.length > 0 ? listActivityParts(earlierSources) : [];
+    for (const splitPart of parts.filter(({ scope }) => scope))
+      adaptSplitPart(transaction, splitPart, earlierParts, items);
+    const [part] = parts;
     const activity = describePart(part);
     const namesEquipment = ({ id }) => Boolean(draftsByNewId.get(id)?.equipmentIds);
     const equipmentIds = group.some(namesEquipment)
       ? activity.equipmentIds
-      : resolveRuleIds(activity, earlierSources, items);
+      : resolveRuleIds(activity, earlierParts[0], items);
     const isChanged = xor(equipmentIds, activity.equipmentIds).length > 0;
     for (const { id } of isChanged ? group : newSources) {
       const draft = draftsByNewId.get(id);

@@ -1,11 +1,12 @@
 import { groupBy, indexById, listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { getValue, mergeRecord } from '@lapwing/shared/records/fields.js';
+import { getValue, mergeRecord, writeFields } from '@lapwing/shared/records/fields.js';
 import {
   describeSkippedActivity,
   describeSkippedRecord,
 } from '@lapwing/shared/records/skippedItems.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { buildPartRestoreValues } from '@lapwing/shared/sources/repairs.js';
 import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import {
   decodeTrack,
@@ -52,6 +53,13 @@ export function listBatchEntries(input) {
 const getMeasurement = record => getValue(record, 'measurement');
 const getTrackId = record => getMeasurement(record)?.trackId;
 const describeEntry = ({ table, record }) => describeSkippedRecord(table.tableName, record);
+
+/** `record` without the deletion of anything that is live in one of `liveRecords`. */
+function revertDeletions({ addImport, version }, table, record, liveRecords) {
+  if (liveRecords.length === 0) return record;
+  const values = table === sourceTable ? buildPartRestoreValues(record, liveRecords) : {};
+  return writeFields(table.isLive(record) ? record : addImport(record), values, version);
+}
 
 /** Moves records between libraries. Sync and backup are both built on it. */
 export function createRecordExchange({ database, runExclusive, recordStore }) {
@@ -100,8 +108,13 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
     for (const incoming of records) {
       const stored = transaction.getRecord(table, incoming.id);
       let merged = mergeRecord(stored, incoming);
-      if (isRestore && !table.isLive(merged) && [stored, incoming].some(table.isLive))
-        merged = transaction.addImport(merged);
+      if (isRestore)
+        merged = revertDeletions(
+          transaction,
+          table,
+          merged,
+          [stored, incoming].filter(table.isLive),
+        );
       const trackId = getTrackId(transaction.applyPurge(table, merged));
       if (trackId && trackId !== getTrackId(stored) && !storedTrackIds.has(trackId)) {
         if (!tracksById.has(trackId)) {
@@ -116,7 +129,10 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
       const isCopy = mergeRecord(incoming, merged) === incoming;
       transaction.putRecord(table, merged, { isResent: !isCopy && !isRestore });
       const key = { tableName: table.tableName, id: merged.id };
-      if (isCopy) result.copies.push(key);
+      // The commit can still change the record's equipment links.
+      const written = transaction.getRecord(table, merged.id);
+      const isUnchanged = () => transaction.getRecord(table, merged.id) === written;
+      if (isCopy) result.copies.push({ key, isUnchanged });
       if (merged !== stored && table.isLive(merged)) result.writes.push(key);
     }
     return result;
@@ -139,7 +155,8 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
       { isUnchecked: true },
     );
     for (const { copies, writes } of results) {
-      for (const copy of copies) options.onCopied?.({ ...copy, changeSeq });
+      for (const { key, isUnchanged } of copies)
+        if (isUnchanged()) options.onCopied?.({ ...key, changeSeq });
       for (const { tableName, id } of writes) options.onWritten?.(tableName, id);
     }
     return results.flatMap(({ incompleteRecords }) => incompleteRecords);
