@@ -120,6 +120,18 @@ it('keeps a trim and a deletion when their originals arrive again', async () => 
   expect(await phone.activities.getActivity(ids.trimmed)).toMatchObject({ durationS: 600 });
 });
 
+it('drops an impossible stored distance, so that the activity can be summed and restored', async () => {
+  const database = await openDatabase('phone');
+  const sql = `UPDATE activity_details SET editedDistanceM = NULL, measurement = json_set(
+    measurement, '$.totals.distanceM', 1e308, '$.deviceTotals.distanceM', 1e308) WHERE activityId = ?`;
+  await database.executeBatch([{ sql, params: [ids.manual] }]);
+  const phone = await openPhone({ database });
+  const newPhone = addShortcuts(await createTestServices());
+  await newPhone.restoreBackup(await phone.exportBackup());
+  for (const { activities } of [phone, newPhone])
+    expect(await activities.getActivity(ids.manual)).toMatchObject({ distanceM: 0 });
+});
+
 it('lets paired devices upgrade apart, and then keeps the changes of both', async () => {
   const network = createFakeSyncNetwork();
   async function createAdapters(name, peerId) {

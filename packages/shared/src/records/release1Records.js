@@ -85,8 +85,15 @@ export function convertDismissal(dismissal) {
   ];
 }
 
+/** Release 1 stored any total that an archive listed, such as a distance of 1e308. */
+function dropImpossibleTotals(storedTotals) {
+  const totals = omitEmpty(measurementSchema.shape.deviceTotals.parse(storedTotals));
+  return { elapsedS: 0, durationS: 0, distanceM: 0, ...totals };
+}
+
 function convertMeasurement({ source, measurement }) {
-  const { totals, deviceTotals, pointCount, recordingReport, route } = measurement;
+  const { deviceTotals, pointCount, recordingReport, route } = measurement;
+  const totals = dropImpossibleTotals(measurement.totals);
   const isRecording = source === 'recorded' || recordingReport !== null;
   const converted = {
     ...measurement,
@@ -106,12 +113,15 @@ function convertMeasurement({ source, measurement }) {
     hasFinalTotals:
       !isRecording && Math.round(deviceTotals.movingTimeS ?? NaN) === totals.movingTimeS,
     sampleCounts: measurement.seriesNames.map(name => [name, pointCount]),
-    summary: toSourceSummary(measurement, {
-      routeTimeS: route
-        ? Math.min(totals.durationS, Math.abs(route.lastFix.t - route.firstFix.t))
-        : 0,
-      hasOwnLaps: isRecording,
-    }),
+    summary: toSourceSummary(
+      { ...measurement, totals },
+      {
+        routeTimeS: route
+          ? Math.min(totals.durationS, Math.abs(route.lastFix.t - route.firstFix.t))
+          : 0,
+        hasOwnLaps: isRecording,
+      },
+    ),
     isMigrated: true,
   };
   // A value that release 1 stored unchecked must not keep the library from opening.
