@@ -56,6 +56,15 @@ it('restores a deleted part only from a backup that has it', async () => {
   expect(await syncDevices()).toMatchObject([{ id: firstId }, { id: secondId }]);
 });
 
+it('keeps one deleted part restorable when the other is erased', async () => {
+  const { phone, syncDevices, firstId, secondId } = await createSplitRun();
+  await phone.activities.deleteActivities([firstId, secondId]);
+  await phone.recentlyDeleted.purgeActivities([firstId]);
+  expect((await phone.recentlyDeleted.listActivities()).rows).toMatchObject([{ id: secondId }]);
+  await phone.recentlyDeleted.restoreActivities([secondId]);
+  expect(await syncDevices()).toMatchObject([{ id: secondId }]);
+});
+
 it.each(['gpx', 'tcx'])('recognizes the exported %s file of a part', async format => {
   const { phone, firstId, secondId } = await createSplitRun();
   const content = await phone.readBytes(

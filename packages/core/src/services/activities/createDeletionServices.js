@@ -15,21 +15,26 @@ const listOptionsSchema = z
   .prefault({});
 
 /** Deleting some parts of a split activity cuts them out of it. */
-function deleteParts(transaction, parts) {
+function deleteParts(transaction, parts, deletion = {}) {
   for (const [sources, groupParts] of groupBy(parts, part => part.recipe.sources)) {
     const isWhole =
       groupParts[0].recipe.cuts.length === 0 ||
       groupParts.length === listActivityParts(sources).length;
     if (isWhole)
-      updateSources(transaction, sources, record => writeDeletion(record, {}, transaction.version));
+      updateSources(transaction, sources, record =>
+        writeDeletion(record, deletion, transaction.version),
+      );
     else for (const part of groupParts) cutPart(transaction, part, [ALL_TIME]);
   }
 }
 
-async function updateDeletedSources(transaction, activityIds, updateRecord) {
-  const parts = await transaction.activities.readParts(activityIds, { isDeleted: true });
+const readDeletedParts = ({ activities }, activityIds) =>
+  activities.readParts(activityIds, { isDeleted: true });
+
+async function restoreSources(transaction, activityIds) {
+  const parts = await readDeletedParts(transaction, activityIds);
   for (const sources of new Set(parts.map(part => part.recipe.sources)))
-    updateSources(transaction, sources, updateRecord);
+    updateSources(transaction, sources, transaction.addImport);
   return { activityCount: parts.length };
 }
 
@@ -59,11 +64,14 @@ export function createDeletionServices({ database, clock, recordStore }) {
 
   /** Without `activityIds`, it takes every deleted activity. */
   const purgeActivities = activityIds =>
-    recordStore.runTransaction(async transaction =>
-      updateDeletedSources(transaction, activityIds ?? (await readDeletedIds(database)), record =>
-        writeDeletion(record, { isImmediate: true }, transaction.version),
-      ),
-    );
+    recordStore.runTransaction(async transaction => {
+      const parts = await readDeletedParts(
+        transaction,
+        activityIds ?? (await readDeletedIds(database)),
+      );
+      deleteParts(transaction, parts, { isImmediate: true });
+      return { activityCount: parts.length };
+    });
 
   const countRemainingDays = ({ deletedAtMs }) =>
     Math.max(
@@ -90,11 +98,7 @@ export function createDeletionServices({ database, clock, recordStore }) {
     /** Resolves `{undoId, activityCount}`. */
     restoreActivities: activityIds =>
       recordStore.runUndoableTransaction(transaction =>
-        updateDeletedSources(
-          transaction,
-          parseInput(activityIdsSchema, activityIds),
-          transaction.addImport,
-        ),
+        restoreSources(transaction, parseInput(activityIdsSchema, activityIds)),
       ),
 
     /** Erases deleted activities now, also on paired devices. */
