@@ -13,7 +13,7 @@ it('passes earlier adapters to each factory and all core adapters to createServi
     ({ coreAdapters }) => ({ coreAdapters: { sensorProvider: `uses ${coreAdapters.clock}` } }),
   ]);
   expect(await loadDependencies()).toEqual({
-    services: ['clock', 'uses clock'],
+    services: [expect.any(Function), 'clock', 'uses clock'],
     platformAdapters: { locale: 'locale' },
   });
 });

@@ -10,14 +10,15 @@ import { encodeChunks } from '@lapwing/shared/track/trackCodec.js';
 export function matchSeries(positions, draftSeries, { pauses = [], breakIndexes = [] } = {}) {
   const series = normalizeSeries(draftSeries);
   if (!createCellMaskFilter(positions).canMatch(buildCellMask(series))) return [];
-  const chunks = encodeChunks(series).map(({ text }) => text);
+  const encodedChunks = encodeChunks(series);
+  const chunks = encodedChunks.map(({ text }) => text);
   const breakFlags = buildBreakFlags(series.t, { pauses, breakIndexes });
   const track = new PositionTrack({
     sport: 'ride',
     pointCount: series.t.length,
     breakIndexes: [...breakFlags.keys()].filter(index => breakFlags[index]),
     chunks,
-    seekIndexes: buildSeekIndexes(series, chunks),
+    seekIndexes: buildSeekIndexes(series, encodedChunks),
   });
   return createSegmentMatcher(positions).findEfforts(track);
 }

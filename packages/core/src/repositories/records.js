@@ -19,7 +19,7 @@ const RECORD_COLUMNS_SQL = `id, fields,
 
 function toRecord(database, row) {
   const fields = parseStoredJson(database, row.fields);
-  if (row.measurement !== null) fields.measurement = parseStoredJson(database, row.measurement);
+  if (row.measurement != null) fields.measurement = parseStoredJson(database, row.measurement);
   return { id: row.id, fields };
 }
 
@@ -33,9 +33,9 @@ export async function readStoredRecords(database, tableName, ids) {
   return rows.map(row => ({ record: toRecord(database, row), deletedAtMs: row.deletedAtMs }));
 }
 
-/** Damaged records are left out. */
+/** For a table other than `sources`. Damaged records are left out. */
 export async function readLiveRecords(database, tableName) {
-  const sql = `SELECT ${RECORD_COLUMNS_SQL} FROM records
+  const sql = `SELECT id, fields FROM records
     WHERE tableName = ? AND +deletedAtMs IS NULL ORDER BY changeSeq, id`;
   const rows = await database.queryRows(sql, [tableName]);
   return rows.flatMap(row => toIntactRecord(database, row) ?? []);

@@ -13,7 +13,7 @@ const MAX_ENTRY_COUNT = 500_000;
 // zip.js reads an entry's header and data separately, and each read crosses to native code.
 const READ_AHEAD_BYTE_COUNT = 2 ** 17;
 
-const READER_OPTIONS = { checkSignature: true, useWebWorkers: false };
+const READER_OPTIONS = { useWebWorkers: false };
 
 const ERROR_CODES_BY_MESSAGE = new Map([
   [ERR_ENCRYPTED, 'encrypted_archive'],
@@ -68,6 +68,7 @@ class CallbackWriter extends Writer {
 }
 
 function toEntry(zipEntry) {
+  let isVerified = false;
   return {
     // PowerShell and old versions of .NET separate directories with backslashes.
     name: zipEntry.filename.replaceAll('\\', '/'),
@@ -80,10 +81,11 @@ function toEntry(zipEntry) {
         const message = `The entry exceeds its stated size of ${zipEntry.uncompressedSize} bytes`;
         throw new LapwingError('damaged_archive', message);
       });
-      await zipEntry.getData(writer).catch(error => {
+      await zipEntry.getData(writer, { checkSignature: !isVerified }).catch(error => {
         if (writer.callbackError) throw writer.callbackError;
         rethrowZipError(error);
       });
+      isVerified = true;
       // Node frees a stream only in a full collection, and with it all that `onChunk` refers to.
       writer.onChunk = null;
     },
@@ -96,7 +98,7 @@ function toEntry(zipEntry) {
  * memory.
  *
  * `streamChunks(onChunk)`, which may also be called after the visit, awaits `onChunk(bytes)` for
- * each part of the content and then verifies its size and CRC-32. An error from `onChunk` stops it
+ * each part of the content and then verifies its size and, once, its CRC-32. An error from `onChunk` stops it
  * and is rethrown as it is.
  */
 export async function visitZipEntries(archiveFile, visitEntry) {

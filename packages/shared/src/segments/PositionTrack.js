@@ -68,6 +68,6 @@ export function toPositionTrack({ sport, measurement }, { t, lat, lon }) {
     pointCount: t.length,
     breakIndexes: listFlaggedIndexes(buildBreakFlags(t, measurement)),
     chunks,
-    seekIndexes: buildSeekIndexes({ t, lat, lon }, chunks, encodedChunks),
+    seekIndexes: buildSeekIndexes({ t, lat, lon }, encodedChunks),
   });
 }

@@ -2,15 +2,9 @@
 // segment. It is a JSON array with one entry a block: the bounding box of the block's edges in units
 // of 0.001°, then the decoder's `textIndex` and `value` at the block's start for t, lat and lon.
 import { sumBy } from 'es-toolkit/math';
-import { pick } from 'es-toolkit/object';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { defineSteps } from '../steps.js';
-import {
-  BLOCK_POINT_COUNT,
-  CHUNK_POINT_COUNT,
-  decodeColumn,
-  encodeChunks,
-} from '../track/trackCodec.js';
+import { BLOCK_POINT_COUNT, CHUNK_POINT_COUNT, decodeColumn } from '../track/trackCodec.js';
 
 const UNITS_PER_DEGREE = 1000;
 const BOUND_COUNT = 4;
@@ -43,22 +37,18 @@ function listBlockBounds({ lat: lats, lon: lons }) {
   return boundsList;
 }
 
-/**
- * The seek index of each of the texts `chunks`, which encode the normalized `series`; none without
- * positions. `encodedChunks` saves encoding `series` again.
- */
-export const buildSeekIndexes = defineSteps(function* (series, chunks, encodedChunks) {
+/** The seek index of each of the `encodedChunks` of `series`; none without positions. */
+export const buildSeekIndexes = defineSteps(function* (series, encodedChunks) {
   if (!series.lat) return [];
-  encodedChunks ??= yield* encodeChunks.inSteps(pick(series, SERIES_NAMES));
   const boundsList = listBlockBounds(series);
   yield;
-  return chunks.map((chunk, chunkIndex) => {
+  return encodedChunks.map(chunk => {
     const entries = boundsList.splice(0, CHUNK_POINT_COUNT / BLOCK_POINT_COUNT);
-    const lines = chunk.split('\n');
+    const lines = chunk.text.split('\n');
     const header = JSON.parse(lines[0]);
     for (const name of SERIES_NAMES) {
       const lineOffset = sumBy(lines.slice(0, header.indexOf(name)), line => line.length + 1);
-      encodedChunks[chunkIndex].lines[name].blockStates.forEach(({ textIndex, value }, index) =>
+      chunk.lines[name].blockStates.forEach(({ textIndex, value }, index) =>
         entries[index].push(lineOffset + textIndex, value),
       );
     }

@@ -64,7 +64,7 @@ export function* readDraft(draft, getDeviceOffsetS) {
   // With the start time in the id, only tracks of one start and length could collide.
   const contentId = `${draft.startTimeMs.toString(36)}-${hash}`;
   const trackId = chunks.length + laps.length > 0 ? contentId : null;
-  const seekIndexes = yield* buildSeekIndexes.inSteps(series, chunks, encodedChunks);
+  const seekIndexes = yield* buildSeekIndexes.inSteps(series, encodedChunks);
   const track = { id: trackId, series, laps, chunks, seekIndexes };
   const sampleCounts = [];
   for (const [name, column] of Object.entries(series)) {

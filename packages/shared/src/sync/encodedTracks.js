@@ -6,7 +6,7 @@ import { recordIdSchema } from '../records/recordType.js';
 import { activityDraftSchema } from '../schemas/activityDraft.js';
 import { parseInput } from '../schemas/parseInput.js';
 import { buildSeekIndexes } from '../segments/seekIndex.js';
-import { CHUNK_POINT_COUNT, decodeChunks, isValidChunk } from '../track/trackCodec.js';
+import { CHUNK_POINT_COUNT, isValidChunk, parseChunks } from '../track/trackCodec.js';
 
 export const countChunks = pointCount => Math.ceil(pointCount / CHUNK_POINT_COUNT);
 
@@ -48,6 +48,6 @@ export function* parseTrack({ id, laps, chunks }, { pointCount, lapCount, sample
 
 /** Steps that add its `series` and `seekIndexes` to an encoded track. */
 export function* decodeTrack(track) {
-  const series = yield* decodeChunks.inSteps(track.chunks);
-  return { ...track, series, seekIndexes: yield* buildSeekIndexes.inSteps(series, track.chunks) };
+  const { series, encodedChunks } = yield* parseChunks(track.chunks);
+  return { ...track, series, seekIndexes: yield* buildSeekIndexes.inSteps(series, encodedChunks) };
 }

@@ -80,9 +80,9 @@ function encodeColumn(column, scale) {
 
 /**
  * Fills `column` from the tokens at `state.textIndex` of `text`, leaving missing values as they are.
- * `state.value` is the last value before them, at storage precision.
+ * `state.value` is the last value before them, at storage precision. Returns the state after them.
  */
-export function decodeColumn(text, scale, column, state = { textIndex: 0, value: 0 }) {
+export function decodeColumn(text, scale, column, state) {
   let textIndex = state.textIndex | 0;
   let value = +state.value;
   for (let index = 0, { length } = column; index < length; index++) {
@@ -100,6 +100,18 @@ export function decodeColumn(text, scale, column, state = { textIndex: 0, value:
       column[index] = value / scale;
     }
   }
+  return { textIndex, value };
+}
+
+/** Fills `column`, and returns the `blockStates` that encodeColumn gave. */
+function decodeLine(text, scale, column) {
+  const blockStates = [];
+  let state = { textIndex: 0, value: 0 };
+  for (let index = 0; index < column.length; index += BLOCK_POINT_COUNT) {
+    blockStates.push(state);
+    state = decodeColumn(text, scale, column.subarray(index, index + BLOCK_POINT_COUNT), state);
+  }
+  return blockStates;
 }
 
 /**
@@ -151,24 +163,31 @@ export function isDamagedChunk(chunk) {
   return /[^\n?-~]/.test(chunk.slice(Math.max(startIndex, chunk.length - DAMAGE_SAMPLE_STRIDE)));
 }
 
-/** The series of consecutive `chunks`. */
-export const decodeChunks = defineSteps(function* (chunks) {
-  const parsedChunks = chunks.map(chunk => {
-    const [header, ...lines] = chunk.split('\n');
+/** The `series` of consecutive `chunks`, and the `encodedChunks` as encodeChunks returns them. */
+export function* parseChunks(chunks) {
+  const splitChunks = chunks.map(text => {
+    const [header, ...lines] = text.split('\n');
     const [pointCount, ...names] = JSON.parse(header);
-    return { pointCount, names, lines };
+    return { text, pointCount, names, lines };
   });
-  const totalCount = parsedChunks.reduce((sum, { pointCount }) => sum + pointCount, 0);
+  const totalCount = splitChunks.reduce((sum, { pointCount }) => sum + pointCount, 0);
   const columns = new Map([['t', new Float64Array(totalCount)]]);
+  const encodedChunks = [];
   let startIndex = 0;
-  for (const { pointCount, names, lines } of parsedChunks) {
-    names.forEach((name, lineIndex) => {
+  for (const { text, pointCount, names, lines } of splitChunks) {
+    const entries = names.map((name, lineIndex) => {
       if (!columns.has(name)) columns.set(name, new Float64Array(totalCount).fill(NaN));
       const column = columns.get(name).subarray(startIndex, startIndex + pointCount);
-      decodeColumn(lines[lineIndex], getSeriesDefinition(name).scale, column);
+      const { scale } = getSeriesDefinition(name);
+      return [name, { blockStates: decodeLine(lines[lineIndex], scale, column) }];
     });
+    encodedChunks.push({ text, lines: Object.fromEntries(entries) });
     startIndex += pointCount;
     yield;
   }
-  return Object.fromEntries(columns);
+  return { series: Object.fromEntries(columns), encodedChunks };
+}
+
+export const decodeChunks = defineSteps(function* (chunks) {
+  return (yield* parseChunks(chunks)).series;
 });

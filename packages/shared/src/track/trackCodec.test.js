@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { defineSteps } from '../steps.js';
 import { normalizeSeries } from './normalizeSeries.js';
-import { decodeChunks, encodeChunks } from './trackCodec.js';
+import { decodeChunks, encodeChunks, parseChunks } from './trackCodec.js';
 
 const encodeTexts = series => encodeChunks(series).map(({ text }) => text);
 
@@ -22,6 +23,16 @@ test('decoding returns exactly the normalized series', () => {
     expect(decodeChunks(encodeTexts(series))).toEqual(series);
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('parsing gives the block states of encoding', () => {
+  const t = Array.from({ length: 5000 }, (_, index) => index);
+  const hr = t.map(timeS => (timeS % 300 < 140 ? null : 100 + (timeS % 70)));
+  const encodedChunks = encodeChunks(normalizeSeries({ t, hr }));
+  const parsed = defineSteps(parseChunks)(encodedChunks.map(({ text }) => text));
+  const listStates = chunks =>
+    chunks.map(({ lines }) => [lines.t.blockStates, lines.hr.blockStates]);
+  expect(listStates(parsed.encodedChunks)).toEqual(listStates(encodedChunks));
 });
 
 test('the widest possible differences fill several chunks', () => {

@@ -26,7 +26,7 @@ import {
 import { findRecordTable, RECORD_TABLES } from '../../repositories/recordTables.js';
 import { sourceTable } from '../../repositories/sources.js';
 import { readEncodedTracks, readStoredTrackIds } from '../../repositories/tracks.js';
-import { createStepRunner } from '../../runtime/createTimeSlicer.js';
+import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { isolateFailures } from '../../runtime/isolateFailures.js';
 
 export const MAX_BATCH_RECORD_COUNT = 200;
@@ -105,6 +105,7 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
     const storedTrackIds = await readStoredTrackIds(database, compact(records.map(getTrackId)));
     await transaction.readRecords(table, listIds(records));
     const result = { copies: [], writes: [], incompleteRecords: [] };
+    const yieldIfDue = createTimeSlicer();
     for (const incoming of records) {
       const stored = transaction.getRecord(table, incoming.id);
       let merged = mergeRecord(stored, incoming);
@@ -122,6 +123,7 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
           continue;
         }
         const [track, measurement] = [tracksById.get(trackId), getMeasurement(merged)];
+        await yieldIfDue();
         const runSteps = createStepRunner(measurement.pointCount);
         const parsedTrack = await runSteps(parseTrack(track, measurement));
         transaction.activities.addTrack(await runSteps(decodeTrack(parsedTrack)));
