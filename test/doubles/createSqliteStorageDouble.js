@@ -78,9 +78,10 @@ function createConnection(sqlite) {
  * `openDatabase` call shares. Only INSERT, UPDATE and DELETE bind typed values; other statements
  * bind numbers as text and null as ''.
  */
-export function createSqliteStorageDouble() {
-  const sqlite = new Database(':memory:');
+export function createSqliteStorageDouble(fileContent = ':memory:') {
+  const sqlite = new Database(fileContent);
   return {
+    readFile: () => sqlite.serialize(),
     openDatabase: (_options, onSuccess, onError) =>
       invokeCallbacks(() => createConnection(sqlite), onSuccess, onError),
   };

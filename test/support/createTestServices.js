@@ -1,15 +1,28 @@
 import { createDatabase as createPhoneDatabase } from '@lapwing/app/src/native/database/createDatabase.js';
+import { migrateDatabase } from '@lapwing/core/db/migrate.js';
 import { createDatabase } from '@lapwing/desktop/adapters/createDatabase.js';
 import { createSubscriberServices } from '@lapwing/dev/features/subscription/createSubscriberServices.js';
+import { once } from 'es-toolkit/function';
 import { onTestFinished } from 'vitest';
 import { createSqliteStorageDouble } from '../doubles/createSqliteStorageDouble.js';
 import { createFakeBaseAdapters } from '../fakes/createFakeBaseAdapters.js';
 
+// Copying a migrated file takes a fraction of the time of the migrations.
+const getMigratedContent = once(async () => {
+  const SQLite = createSqliteStorageDouble();
+  await migrateDatabase(await createPhoneDatabase(SQLite));
+  return SQLite.readFile();
+});
+
 /** An empty in-memory database, behind the phone's adapter in the `core-phone` Vitest project. */
-export async function createTestDatabase() {
-  return process.env.LAPWING_TEST_DATABASE === 'phone'
-    ? createPhoneDatabase(createSqliteStorageDouble())
-    : createDatabase(':memory:');
+export async function createTestDatabase({ isMigrated = true } = {}) {
+  const fileContent = isMigrated ? await getMigratedContent() : ':memory:';
+  const database =
+    process.env.LAPWING_TEST_DATABASE === 'phone'
+      ? await createPhoneDatabase(createSqliteStorageDouble(fileContent))
+      : createDatabase(fileContent);
+  if (isMigrated) await database.queryRows('UPDATE device SET id = lower(hex(randomblob(16)))', []);
+  return database;
 }
 
 /**

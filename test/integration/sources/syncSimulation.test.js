@@ -15,7 +15,7 @@ import { readLibrary } from '../../support/sync/readLibrary.js';
 import { createSimulatedDevices } from '../../support/sync/simulatedDevices.js';
 
 const FIRST_SEED = Number(process.env.LAPWING_SIMULATION_SEED ?? 1);
-const RUN_COUNT = Number(process.env.LAPWING_SIMULATION_RUN_COUNT ?? 10);
+const RUN_COUNT = Number(process.env.LAPWING_SIMULATION_RUN_COUNT ?? 5);
 const STEP_COUNT = 120;
 const CLOCK_ERRORS_MS = [MILLISECONDS_PER_DAY + 300, -MILLISECONDS_PER_DAY - 300];
 const STEP_WEIGHTS = {

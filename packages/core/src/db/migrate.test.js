@@ -13,7 +13,7 @@ async function describeDatabase(database) {
 }
 
 test('applies only the migrations that the database lacks', async () => {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase({ isMigrated: false });
   await migrateDatabase(database, [FIRST_MIGRATION]);
   await migrateDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION]);
   const expected = { version: 2, tableNames: ['first', 'second'], rowCount: 1 };
@@ -21,7 +21,7 @@ test('applies only the migrations that the database lacks', async () => {
 });
 
 test('rolls a failed migration back whole', async () => {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase({ isMigrated: false });
   const migrations = [FIRST_MIGRATION, [...SECOND_MIGRATION, 'DROP TABLE missing']];
   await expect(migrateDatabase(database, migrations)).rejects.toThrow();
   expect(await describeDatabase(database)).toEqual({
@@ -32,7 +32,7 @@ test('rolls a failed migration back whole', async () => {
 });
 
 test('refuses a database from a newer version and leaves it untouched', async () => {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase({ isMigrated: false });
   await migrateDatabase(database, [FIRST_MIGRATION, SECOND_MIGRATION]);
   const expected = await describeDatabase(database);
   await expect(migrateDatabase(database, [FIRST_MIGRATION])).rejects.toMatchObject({
