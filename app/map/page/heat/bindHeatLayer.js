@@ -1,10 +1,13 @@
 import { chunk } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
+import { Semaphore } from 'es-toolkit/promise';
 import L from 'leaflet';
 import { isLineNear, projectLines, WORLD_SIZE } from './heatGeometry.js';
 import { HeatRaster } from './HeatRaster.js';
 
 const BATCH_SIZE = 800;
+// The host reads the next batches while the page draws one, and still answers for tiles in between.
+const MAX_PENDING_REQUEST_COUNT = 3;
 // A redraw leaves half of each frame to the next gesture. Nothing competes with the first drawing.
 const SLICE_DURATION_MS = 8;
 const FIRST_SLICE_DURATION_MS = 60;
@@ -34,15 +37,16 @@ const parseColor = hexColor => hexColor.match(/\w\w/g).map(channel => parseInt(c
 /** Returns `loadLines(pathIds)`: a promise of lines for each batch. A path is requested only once. */
 function createLineLoader(host) {
   const linesByPathId = new Map();
-  let lastRequest = Promise.resolve();
+  const semaphore = new Semaphore(MAX_PENDING_REQUEST_COUNT);
   async function loadBatch(pathIds) {
-    // One request at a time lets the host answer for tiles in between.
-    const request = lastRequest.then(() => {
+    await semaphore.acquire();
+    try {
       const missingIds = pathIds.filter(pathId => !linesByPathId.has(pathId));
-      return missingIds.length > 0 ? host.readPaths(missingIds) : [];
-    });
-    lastRequest = request.catch(() => {});
-    for (const row of await request) linesByPathId.set(row.pathId, projectLines(row));
+      const rows = missingIds.length > 0 ? await host.readPaths(missingIds) : [];
+      for (const row of rows) linesByPathId.set(row.pathId, projectLines(row));
+    } finally {
+      semaphore.release();
+    }
     return pathIds.flatMap(pathId => linesByPathId.get(pathId) ?? []);
   }
   return pathIds => chunk(pathIds, BATCH_SIZE).map(loadBatch);

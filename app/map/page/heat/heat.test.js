@@ -32,6 +32,16 @@ test('positions are projected to Web Mercator', () => {
   expect([...coordinates].map(value => value / WORLD_SIZE)).toEqual(expected);
 });
 
+test('a line keeps its coordinates while later lines fill the shared buffer', () => {
+  const positions = Array.from({ length: 4000 }, (_, index) => [index / 100, -index / 50]);
+  const row = { pathId: 1, path: encodePath([positions]) };
+  const firstLine = buildLine([1, 2], [3, 4]);
+  const expected = [...firstLine.coordinates];
+  const lines = Array(50).fill(row).flatMap(projectLines);
+  expect([...firstLine.coordinates]).toEqual(expected);
+  expect(new Set(lines.map(line => line.coordinates.join())).size).toBe(1);
+});
+
 test('one pass is an opaque line in the first colour, and many passes are hotter', () => {
   const raster = createRaster();
   raster.addLine(buildLine([0, 172], [0, 188]), 0);

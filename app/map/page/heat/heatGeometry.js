@@ -1,7 +1,7 @@
 // A line is `{pathId, coordinates, minX, minY, maxX, maxY}` in Web Mercator, where the world is
 // WORLD_SIZE wide and `coordinates` alternates x and y.
 import { RADIANS_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
-import { UNITS_PER_DEGREE, visitVertices } from '@lapwing/shared/paths/pathCodec.js';
+import { decodeDeltas, UNITS_PER_DEGREE } from '@lapwing/shared/paths/pathCodec.js';
 import {
   findClosestFraction,
   interpolatePoint,
@@ -24,39 +24,53 @@ const getMercatorTable = once(() =>
   }),
 );
 
-let scratch = new Int32Array(0);
-let scratchLength = 0;
+const X_SCALE = WORLD_SIZE / 360 / UNITS_PER_DEGREE;
 
-function appendVertex(lat, lon) {
-  scratch[scratchLength++] = lon;
-  scratch[scratchLength++] = lat;
-}
-
-function projectLine(pathId, encodedLine) {
-  if (scratch.length < encodedLine.length) scratch = new Int32Array(2 * encodedLine.length);
-  scratchLength = 0;
-  visitVertices(encodedLine, appendVertex);
-  const coordinates = scratch.slice(0, scratchLength);
-  const table = getMercatorTable();
-  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (let index = 0; index < coordinates.length; index += 2) {
-    const x = WORLD_SIZE / 2 + coordinates[index] * (WORLD_SIZE / 360 / UNITS_PER_DEGREE);
-    const position = (coordinates[index + 1] + 90 * UNITS_PER_DEGREE) / TABLE_STEP;
+/** Replaces the result of decodeDeltas in `coordinates` by positions. */
+function projectLine(pathId, coordinates, table) {
+  let minX = 2 * WORLD_SIZE - 1;
+  let minY = minX;
+  let maxX = -minX;
+  let maxY = maxX;
+  for (
+    let index = 0, lat = 90 * UNITS_PER_DEGREE, lon = 0;
+    index < coordinates.length;
+    index += 2
+  ) {
+    const position = (lat += coordinates[index]) * (1 / TABLE_STEP);
     const row = position | 0;
-    const y = table[row] + (table[row + 1] - table[row]) * (position - row);
-    if (x < minX) minX = x;
-    if (x > maxX) maxX = x;
-    if (y < minY) minY = y;
-    if (y > maxY) maxY = y;
+    const x = (WORLD_SIZE / 2 + (lon += coordinates[index + 1]) * X_SCALE) | 0;
+    const y = (table[row] + (table[row + 1] - table[row]) * (position - row)) | 0;
+    minX = Math.min(minX, x);
+    maxX = Math.max(maxX, x);
+    minY = Math.min(minY, y);
+    maxY = Math.max(maxY, y);
     coordinates[index] = x;
     coordinates[index + 1] = y;
   }
   return { pathId, coordinates, minX, minY, maxX, maxY };
 }
 
+// Lines share buffers, since thousands of small ones are slow to allocate and to collect.
+const BUFFER_LENGTH = 2 ** 18;
+let buffer = new Int32Array(0);
+let usedLength = 0;
+
+function decodeLine(encodedLine) {
+  if (usedLength + encodedLine.length > buffer.length) {
+    buffer = new Int32Array(Math.max(BUFFER_LENGTH, encodedLine.length));
+    usedLength = 0;
+  }
+  const startIndex = usedLength;
+  usedLength = decodeDeltas(encodedLine, buffer, startIndex);
+  return buffer.subarray(startIndex, usedLength);
+}
+
 /** The unbroken lines of `{pathId, path}`. */
 export const projectLines = ({ pathId, path }) =>
-  path.split(' ').map(encodedLine => projectLine(pathId, encodedLine));
+  path
+    .split(' ')
+    .map(encodedLine => projectLine(pathId, decodeLine(encodedLine), getMercatorTable()));
 
 /** What to add to the x of `line` to bring it to the copy of the world that holds `x`. */
 export const getWorldShift = (line, x) => WORLD_SIZE * Math.round((x - line.minX) / WORLD_SIZE);

@@ -12,7 +12,7 @@ export const encodePath = lines => lines.map(line => polyline.encode(line)).join
 
 /**
  * Calls `visitVertex(lat, lon, isLineStart)`, in UNITS_PER_DEGREE, until it returns true, and returns
- * whether it did. Unlike the library's decoder it allocates nothing: a map reads a million vertices.
+ * whether it did. Unlike the library's decoder it allocates nothing: a search reads a million vertices.
  */
 export function visitVertices(path, visitVertex) {
   let lat = 0;
@@ -42,6 +42,25 @@ export function visitVertices(path, visitVertex) {
     isLatitude = !isLatitude;
   }
   return false;
+}
+
+/**
+ * Writes the differences between the vertices of one encoded `line` to the Int32Array `deltas` from
+ * `startIndex`, latitude first, and returns the end index. It has no branch to mispredict, so with a
+ * JIT it is faster than visitVertices, and without one slower.
+ */
+export function decodeDeltas(line, deltas, startIndex) {
+  let endIndex = startIndex;
+  for (let index = 0, bits = 0, shift = 0; index < line.length; index++) {
+    const digit = line.charCodeAt(index) - 63;
+    const continuationMask = (digit << 26) >> 31;
+    bits |= (digit & 31) << shift;
+    deltas[endIndex] = (bits >> 1) ^ ((bits << 31) >> 31);
+    endIndex += 1 + continuationMask;
+    bits &= continuationMask;
+    shift = (shift + 5) & continuationMask;
+  }
+  return endIndex;
 }
 
 /** The columns `{lat, lon, isBreak}` of `path`, in degrees. */

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { METRES_PER_DEGREE } from '../calc/geo.js';
 import { findBusiestArea, isPathInArea } from './area.js';
 import { buildPath } from './buildPath.js';
-import { decodePath, encodePath } from './pathCodec.js';
+import { decodeDeltas, decodePath, encodePath } from './pathCodec.js';
 
 /** Series on the equator from `[t, eastM, northM]`. */
 const buildSeries = (fixes, originLon = 10) => ({
@@ -30,6 +30,17 @@ test('a path decodes as the polyline library decodes its lines', () => {
   expect(path.split(' ').map(line => polyline.decode(line))).toEqual(lines);
   expect(lat.map((value, index) => [value, lon[index]])).toEqual(lines.flat());
   expect(isBreak).toEqual([true, false, false, true, false]);
+});
+
+test('decodeDeltas writes the differences between vertices from startIndex', () => {
+  const line = polyline.encode([
+    [57.70001, 11.9],
+    [-33.5, -70.25],
+    [-33.5, -70.24999],
+  ]);
+  const deltas = new Int32Array(8).fill(7);
+  expect(decodeDeltas(line, deltas, 1)).toBe(7);
+  expect([...deltas]).toEqual([7, 5_770_001, 1_190_000, -9_120_001, -8_215_000, 0, 1, 7]);
 });
 
 test.each([
