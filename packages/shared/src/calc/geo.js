@@ -37,7 +37,7 @@ export const toDegreeRadii = (radiusM, lat) => ({
 
 /** Maps any longitude, or difference of longitudes, to -180..180. */
 export function wrapLongitude(lon) {
-  return lon - 360 * Math.round(lon / 360);
+  return lon > -180 && lon < 180 ? lon : lon - 360 * Math.round(lon / 360);
 }
 
 /** The offset of `position` from a nearby `origin`, in metres. */

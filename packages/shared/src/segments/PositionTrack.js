@@ -1,16 +1,13 @@
-import { toDegreeRadii, wrapLongitude } from '../calc/geo.js';
 import { buildBreakFlags, listFlaggedIndexes } from '../track/pauses.js';
-import { BLOCK_POINT_COUNT, encodeChunks } from '../track/trackCodec.js';
-import { buildSeekIndexes, createBlockColumns, decodeBlock, listBlocks } from './seekIndex.js';
-
-/** Tests the rectangle between two corners. One that may cross the antimeridian always passes. */
-function isRectangleInBox({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {
-  if (Math.abs(lat1 + lat2 - 2 * lat) > Math.abs(lat2 - lat1) + 2 * latRadius) return false;
-  const lonSpan = Math.abs(lon2 - lon1);
-  return (
-    lonSpan > 180 || Math.abs(wrapLongitude((lon1 + lon2) / 2 - lon)) <= lonSpan / 2 + lonRadius
-  );
-}
+import { BLOCK_POINT_COUNT, CHUNK_POINT_COUNT, encodeChunks } from '../track/trackCodec.js';
+import {
+  buildSeekIndexes,
+  createBlockColumns,
+  decodeBlock,
+  isBlockInBox,
+  isRectangleInBox,
+  parseSeekIndexes,
+} from './seekIndex.js';
 
 /** The times and positions of a stored track. Each block of points is decoded when it is first read. */
 export class PositionTrack {
@@ -19,8 +16,9 @@ export class PositionTrack {
     this.sport = sport;
     this.pointCount = pointCount;
     this.breakIndexes = new Set(breakIndexes);
-    this.blocks = listBlocks(chunks, seekIndexes);
-    this.blockColumns = this.blocks.map(() => null);
+    this.chunks = chunks;
+    this.entries = parseSeekIndexes(seekIndexes);
+    this.blockColumns = Array(this.entries.length).fill(null);
     this.columnPool = columnPool;
     this.decodedCount = 0;
   }
@@ -33,23 +31,30 @@ export class PositionTrack {
 
   decodeColumns(blockIndex) {
     const columns = (this.columnPool[this.decodedCount++] ??= createBlockColumns());
-    decodeBlock(this.blocks[blockIndex], this.pointCount - blockIndex * BLOCK_POINT_COUNT, columns);
+    const startIndex = blockIndex * BLOCK_POINT_COUNT;
+    const chunk = this.chunks[Math.floor(startIndex / CHUNK_POINT_COUNT)];
+    decodeBlock(chunk, this.entries[blockIndex], this.pointCount - startIndex, columns);
     return columns;
   }
 
-  /** In order, the indexes of the edges that may come within `radiusM` of a position. */
-  listEdgeIndexesNear([centerLat, centerLon], radiusM) {
-    const { latRadius, lonRadius } = toDegreeRadii(radiusM, centerLat);
-    const area = { lat: centerLat, lon: centerLon, latRadius, lonRadius };
+  /** In order, the indexes of the blocks that may reach `box`, `{lat, lon, latRadius, lonRadius}`. */
+  listBlockIndexesIn(box) {
+    const blockIndexes = [];
+    for (let blockIndex = 0; blockIndex < this.entries.length; blockIndex++) {
+      if (isBlockInBox(this.entries[blockIndex], box)) blockIndexes.push(blockIndex);
+    }
+    return blockIndexes;
+  }
+
+  /** In order, the indexes of the edges of `blockIndexes` that may reach `box`. */
+  listEdgeIndexesIn(box, blockIndexes) {
     const indexes = [];
-    for (let blockIndex = 0; blockIndex < this.blocks.length; blockIndex++) {
-      const { minLat, minLon, maxLat, maxLon } = this.blocks[blockIndex];
-      if (!isRectangleInBox(area, minLat, minLon, maxLat, maxLon)) continue;
+    for (const blockIndex of blockIndexes) {
       const startIndex = blockIndex * BLOCK_POINT_COUNT;
       const { lat, lon } = this.readColumns(startIndex);
       for (let from = -1, to = 0; to < lat.length; to++) {
         if (lat[to] !== lat[to]) continue;
-        if (from < 0 || isRectangleInBox(area, lat[from], lon[from], lat[to], lon[to])) {
+        if (from < 0 || isRectangleInBox(box, lat[from], lon[from], lat[to], lon[to])) {
           indexes.push(startIndex + to);
         }
         from = to;

@@ -57,12 +57,17 @@ function selectSeparateMatches(matches) {
 export function createSegmentMatcher(positions) {
   const { plane, checkpoints } = projectSegment(positions);
   const grid = new CheckpointGrid(checkpoints);
-  const gates = createGates(checkpoints);
+  const [startGate, endGate] = createGates(plane, checkpoints);
   return {
     /** `[{startS, elapsedS, distanceM}]` in whole seconds and metres, for a PositionTrack. */
     findEfforts(track) {
+      const startBlockIndexes = track.listBlockIndexesIn(startGate.box);
+      const endBlockIndexes = track.listBlockIndexesIn(endGate.box);
+      // A track in the opposite direction is ruled out before any block is decoded.
+      if ((startBlockIndexes.at(0) ?? Infinity) > (endBlockIndexes.at(-1) ?? -1)) return [];
       const cursor = new EdgeCursor(track, plane);
-      const [startPasses, endPasses] = gates.map(gate => listGatePasses(cursor, gate));
+      const startPasses = listGatePasses(cursor, startGate, startBlockIndexes);
+      const endPasses = listGatePasses(cursor, endGate, endBlockIndexes);
       const matches = startPasses.flatMap(
         start => findBestMatch(cursor, grid, start, endPasses) ?? [],
       );

@@ -1,5 +1,6 @@
 // A gate is the line across a segment at its start or end. A pass is one visit of a track to the
 // circle around it, timed at `{edgeIndex, point, timeS}`.
+import { toDegreeRadii } from '../calc/geo.js';
 import {
   copyPoint,
   findClosestFraction,
@@ -18,8 +19,10 @@ const DIRECTION_CHECKPOINT_INDEX = 2;
 const GATE_THICKNESS_M = 0.1;
 
 /** The gate at the first of `checkpoints`, which lead from there into the segment. */
-function createGate(checkpoints, isStart) {
+function createGate(plane, checkpoints, isStart) {
   const [center] = checkpoints;
+  const [lat, lon] = plane.toPosition(center);
+  const { latRadius, lonRadius } = toDegreeRadii(MATCH_RADIUS_M * SEARCH_MARGIN_FACTOR, lat);
   const { x, y } = checkpoints[DIRECTION_CHECKPOINT_INDEX];
   const angle = Math.atan2(y - center.y, x - center.x) + (isStart ? 0 : Math.PI);
   const exitIndex = checkpoints.findIndex(
@@ -27,6 +30,7 @@ function createGate(checkpoints, isStart) {
   );
   return {
     center,
+    box: { lat, lon, latRadius, lonRadius },
     isStart,
     direction: { x: Math.cos(angle), y: Math.sin(angle) },
     // On switchbacks, further legs of the segment cross the gate before it leaves the circle.
@@ -34,9 +38,9 @@ function createGate(checkpoints, isStart) {
   };
 }
 
-export const createGates = checkpoints => [
-  createGate(checkpoints, true),
-  createGate([...checkpoints].reverse(), false),
+export const createGates = (plane, checkpoints) => [
+  createGate(plane, checkpoints, true),
+  createGate(plane, [...checkpoints].reverse(), false),
 ];
 
 const isOnGate = ({ point, distanceM }, { otherLegPoints }) =>
@@ -59,12 +63,10 @@ function findCrossingFraction({ from, to }, { center, direction, isStart }) {
  * The edges `{index, from, to, fromS, toS}` of each visit to the circle around `center`. Where the
  * path to a point is unknown, its edge is that point alone.
  */
-function listVisits(cursor, center) {
-  const { track, plane } = cursor;
-  const searchRadiusM = MATCH_RADIUS_M * SEARCH_MARGIN_FACTOR;
+function listVisits(cursor, { center, box }, blockIndexes) {
   const visits = [];
   let lastInsideIndex = null;
-  for (const index of track.listEdgeIndexesNear(plane.toPosition(center), searchRadiusM)) {
+  for (const index of cursor.track.listEdgeIndexesIn(box, blockIndexes)) {
     cursor.seekEdge(index);
     if (cursor.fromIndex < 0) continue;
     const { to, toS } = cursor;
@@ -101,6 +103,6 @@ function timeVisit(visit, gate) {
   return edges.map(locateApproach).reduce(selectCloser);
 }
 
-/** The passes of an EdgeCursor's track through `gate`, in the track's order. */
-export const listGatePasses = (cursor, gate) =>
-  listVisits(cursor, gate.center).map(visit => timeVisit(visit, gate));
+/** In order, the passes through `gate` of an EdgeCursor's track, whose `blockIndexes` reach its box. */
+export const listGatePasses = (cursor, gate, blockIndexes) =>
+  listVisits(cursor, gate, blockIndexes).map(visit => timeVisit(visit, gate));

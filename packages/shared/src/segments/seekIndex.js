@@ -2,6 +2,7 @@
 // segment. It is a JSON array with one entry a block: the bounding box of the block's edges in units
 // of 0.001°, then the decoder's `textIndex` and `value` at the block's start for t, lat and lon.
 import { sumBy } from 'es-toolkit/math';
+import { wrapLongitude } from '../calc/geo.js';
 import { SERIES_DEFINITIONS } from '../constants/series.js';
 import { defineSteps } from '../steps.js';
 import { BLOCK_POINT_COUNT, CHUNK_POINT_COUNT, decodeColumn } from '../track/trackCodec.js';
@@ -56,34 +57,42 @@ export const buildSeekIndexes = defineSteps(function* (series, encodedChunks) {
   });
 });
 
-/** The blocks of a track, each with `{minLat, maxLat, minLon, maxLon}`. */
-export function listBlocks(chunks, seekIndexes) {
-  const blocks = [];
-  for (const [chunkIndex, chunk] of chunks.entries()) {
-    for (const entry of JSON.parse(seekIndexes[chunkIndex])) {
-      blocks.push({
-        chunk,
-        entry,
-        minLat: entry[0] / UNITS_PER_DEGREE,
-        maxLat: (entry[1] + 1) / UNITS_PER_DEGREE,
-        minLon: entry[2] / UNITS_PER_DEGREE,
-        maxLon: (entry[3] + 1) / UNITS_PER_DEGREE,
-      });
-    }
-  }
-  return blocks;
+/** The entry of each block of a track. */
+export const parseSeekIndexes = seekIndexes =>
+  [].concat(...seekIndexes.map(text => JSON.parse(text)));
+
+/** Tests the rectangle between two corners. One that may cross the antimeridian always passes. */
+export function isRectangleInBox({ lat, lon, latRadius, lonRadius }, lat1, lon1, lat2, lon2) {
+  if (Math.abs(lat1 + lat2 - 2 * lat) > Math.abs(lat2 - lat1) + 2 * latRadius) return false;
+  const lonSpan = Math.abs(lon2 - lon1);
+  return (
+    lonSpan > 180 || Math.abs(wrapLongitude((lon1 + lon2) / 2 - lon)) <= lonSpan / 2 + lonRadius
+  );
 }
+
+export const isBlockInBox = (entry, box) =>
+  isRectangleInBox(
+    box,
+    entry[0] / UNITS_PER_DEGREE,
+    entry[2] / UNITS_PER_DEGREE,
+    (entry[1] + 1) / UNITS_PER_DEGREE,
+    (entry[3] + 1) / UNITS_PER_DEGREE,
+  );
 
 export const createBlockColumns = () =>
   Object.fromEntries(SERIES_NAMES.map(name => [name, new Float64Array(BLOCK_POINT_COUNT)]));
 
+function decodeBlockColumn(chunk, entry, seriesIndex, pointCount, column) {
+  column.fill(NaN);
+  const stateIndex = BOUND_COUNT + 2 * seriesIndex;
+  const state = { textIndex: entry[stateIndex], value: entry[stateIndex + 1] };
+  const target = pointCount < column.length ? column.subarray(0, pointCount) : column;
+  decodeColumn(chunk, SCALES[seriesIndex], target, state);
+}
+
 /** Fills the columns from createBlockColumns with at most `pointCount` points and then NaN. */
-export function decodeBlock({ chunk, entry }, pointCount, { t, lat, lon }) {
-  [t, lat, lon].forEach((column, seriesIndex) => {
-    column.fill(NaN);
-    const stateIndex = BOUND_COUNT + 2 * seriesIndex;
-    const state = { textIndex: entry[stateIndex], value: entry[stateIndex + 1] };
-    const target = pointCount < column.length ? column.subarray(0, pointCount) : column;
-    decodeColumn(chunk, SCALES[seriesIndex], target, state);
-  });
+export function decodeBlock(chunk, entry, pointCount, { t, lat, lon }) {
+  decodeBlockColumn(chunk, entry, 0, pointCount, t);
+  decodeBlockColumn(chunk, entry, 1, pointCount, lat);
+  decodeBlockColumn(chunk, entry, 2, pointCount, lon);
 }

@@ -29,15 +29,15 @@ export function buildPositionRows({ measurement, isExcluded }, { series, positio
   ];
 }
 
-/** A Map from those of `activityIds` that have positions to their `{subSport, impossibleRanges}`. */
-export async function readRankingFields(database, activityIds) {
-  const rows = await readPositionRows(database, 'subSport, impossibleRanges', activityIds);
-  return new Map(
-    rows.map(({ activityId, subSport, impossibleRanges }) => [
-      activityId,
-      { subSport, impossibleRanges: JSON.parse(impossibleRanges) ?? [] },
-    ]),
-  );
+/**
+ * `{activityId, subSport, impossibleRanges}` and what visitStoredPositions needs, for those of
+ * `activityIds` that have positions.
+ */
+export async function readCandidates(database, activityIds) {
+  const columnsSql = 'subSport, impossibleRanges, trackId, pointCount, breakIndexes';
+  const rows = await readPositionRows(database, columnsSql, activityIds);
+  for (const row of rows) row.impossibleRanges = JSON.parse(row.impossibleRanges) ?? [];
+  return rows;
 }
 
 /** `{activityId, sport, cellMask}` for those of `activityIds` that have positions. */
@@ -55,15 +55,14 @@ export function readCellMasksAtGates(database, { sport, gateCells }) {
 }
 
 /**
- * Awaits `visitTrack(activityId, positionTrack)` for those of `activityIds` whose positions are a
- * stored track's, and resolves the ids of the others that have positions. A track is valid only
- * during its visit, since the next one reuses its buffers.
+ * Awaits `visitTrack(activityId, positionTrack)` for those of `candidates` whose positions are a
+ * stored track's, and resolves the ids of the others. A track is valid only during its visit, since
+ * the next one reuses its buffers.
  */
-export async function visitStoredPositions(database, activityIds, visitTrack) {
-  const rows = await readPositionRows(database, 'trackId, pointCount, breakIndexes', activityIds);
-  const remainingIds = new Set(rows.map(row => row.activityId));
+export async function visitStoredPositions(database, candidates, visitTrack) {
+  const remainingIds = new Set(candidates.map(row => row.activityId));
   const columnPool = [];
-  const storedRows = rows.filter(row => row.trackId !== null);
+  const storedRows = candidates.filter(row => row.trackId !== null);
   await visitTrackChunks(database, storedRows, async (row, chunks, seekIndexes) => {
     // A track that was stored before migration 2 has none.
     if (!seekIndexes[0]) return;

@@ -5,9 +5,9 @@ import { createCellMaskFilter } from '@lapwing/shared/segments/cellMask.js';
 import { createSegmentMatcher } from '@lapwing/shared/segments/createSegmentMatcher.js';
 import { toPositionTrack } from '@lapwing/shared/segments/PositionTrack.js';
 import {
+  readCandidates,
   readCellMasks,
   readCellMasksAtGates,
-  readRankingFields,
   visitStoredPositions,
 } from '../../repositories/segments/candidateTracks.js';
 import {
@@ -60,11 +60,12 @@ async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
     ]),
   );
   const pairsByActivityId = groupBy(pairs, pair => pair.activityId);
-  const rankingFieldsById = await readRankingFields(database, [...pairsByActivityId.keys()]);
+  const activityIds = [...pairsByActivityId.keys()];
+  const candidates = (await readCandidates(database, activityIds)).filter(isRanked);
+  const candidatesById = new Map(candidates.map(candidate => [candidate.activityId, candidate]));
   const efforts = [];
   async function scanTrack(activityId, track) {
-    const activity = rankingFieldsById.get(activityId);
-    if (!isRanked(activity)) return;
+    const activity = candidatesById.get(activityId);
     for (const { segmentId } of pairsByActivityId.get(activityId)) {
       const matcher = matchersById.get(segmentId);
       if (matcher?.sport !== track.sport || matcher.isVirtual === !isVirtualSport(activity))
@@ -75,7 +76,7 @@ async function findEfforts({ database, activityReader }, pairs, yieldIfDue) {
       await yieldIfDue();
     }
   }
-  const derivedIds = await visitStoredPositions(database, [...pairsByActivityId.keys()], scanTrack);
+  const derivedIds = await visitStoredPositions(database, candidates, scanTrack);
   await activityReader.visitTracks(
     derivedIds,
     ({ id, recipe }, { measurement, track }) =>
