@@ -26,7 +26,8 @@ function findValueIndex(values, startIndex, endIndex) {
 }
 
 function describeSamples(samples) {
-  const getQuantile = fraction => samples[Math.round(fraction * (samples.length - 1))] ?? NaN;
+  const getQuantile = fraction =>
+    samples.length > 0 ? samples[Math.round(fraction * (samples.length - 1))] : NaN;
   return { low: getQuantile(0.1), median: getQuantile(0.5), high: getQuantile(0.9) };
 }
 

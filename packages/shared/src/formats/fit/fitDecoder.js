@@ -9,7 +9,7 @@ const COMPRESSED_TIMESTAMP_FLAG = 0x80;
 const DEFINITION_FLAG = 0x40;
 const DEVELOPER_FIELDS_FLAG = 0x20;
 const TIMESTAMP_FIELD_NUMBER = 253;
-const MAX_CACHED_DEFINITION_COUNT = 256;
+const MAX_CACHED_DEFINITION_COUNT = 64;
 
 export const isFitHeader = (bytes, offset) =>
   bytes[offset] >= MIN_HEADER_SIZE &&
@@ -19,6 +19,13 @@ export const isFitHeader = (bytes, offset) =>
 function findDefinitionEnd(bytes, offset) {
   const fieldsEnd = offset + 6 + 3 * bytes[offset + 5];
   return bytes[offset] & DEVELOPER_FIELDS_FLAG ? fieldsEnd + 1 + 3 * bytes[fieldsEnd] : fieldsEnd;
+}
+
+function startsWithBytes(bytes, offset, { content, size }) {
+  for (let index = 0; index < size; index++) {
+    if (bytes[offset + index] !== content[index]) return false;
+  }
+  return true;
 }
 
 function parseDefinition(bytes, view, offset, endOffset) {
@@ -64,7 +71,7 @@ export function createFitDecoder(createMessageReader) {
   let byteCount = 0;
   let localTypes = [];
   // Some devices use one local type, and so repeat a definition before nearly every message.
-  const localTypesByDefinition = new Map();
+  let cachedLocalTypes = [];
   let timestamp = NaN;
   let dataSize = 0;
   // Data bytes left in the current file, and bytes to discard before the next header.
@@ -85,14 +92,19 @@ export function createFitDecoder(createMessageReader) {
   }
 
   function getLocalType(bytes, view, offset, endOffset) {
-    const key = String.fromCharCode.apply(null, bytes.subarray(offset + 1, endOffset));
-    if (!localTypesByDefinition.has(key)) {
-      if (localTypesByDefinition.size === MAX_CACHED_DEFINITION_COUNT)
-        localTypesByDefinition.clear();
-      const definition = parseDefinition(bytes, view, offset, endOffset);
-      localTypesByDefinition.set(key, { definition, readMessage: createMessageReader(definition) });
+    const size = endOffset - offset - 1;
+    for (const localType of cachedLocalTypes) {
+      if (localType.size === size && startsWithBytes(bytes, offset + 1, localType)) return localType;
     }
-    return localTypesByDefinition.get(key);
+    if (cachedLocalTypes.length === MAX_CACHED_DEFINITION_COUNT) cachedLocalTypes = [];
+    const definition = parseDefinition(bytes, view, offset, endOffset);
+    cachedLocalTypes.unshift({
+      size,
+      content: bytes.subarray(offset + 1, endOffset),
+      definition,
+      readMessage: createMessageReader(definition),
+    });
+    return cachedLocalTypes[0];
   }
 
   function decodeDefinition(bytes, view, offset) {
@@ -145,7 +157,7 @@ export function createFitDecoder(createMessageReader) {
     },
 
     /** Makes later definitions get new message readers. */
-    clearDefinitionCache: () => localTypesByDefinition.clear(),
+    clearDefinitionCache: () => void (cachedLocalTypes = []),
 
     getReadFraction: () => 1 - remainingDataSize / dataSize,
 

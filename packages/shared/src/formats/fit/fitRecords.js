@@ -39,7 +39,9 @@ function decodeField(
     values ??= getValues(field.profile);
     const value = raw / scale - valueOffset;
     const pointIndex = pointIndexes[index];
-    values[pointIndex] = combine === undefined ? value : combine(value, values[pointIndex]);
+    // In one expression with the call, a JIT would allocate every value.
+    if (combine === undefined) values[pointIndex] = value;
+    else values[pointIndex] = combine(value, values[pointIndex]);
   }
 }
 
