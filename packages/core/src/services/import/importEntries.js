@@ -13,7 +13,7 @@ import { BACKUP_IMPORT_CODE, isManifestName } from '@lapwing/shared/export/backu
 import { NO_ACTIVITY_CODES } from '@lapwing/shared/formats/activityFileReader.js';
 import { assertCount, assertExpansion } from '@lapwing/shared/formats/fileLimits.js';
 import { isStreetMap, STREET_MAP_SIGNATURE } from '../maps/inspectStreetMap.js';
-import { openFile } from './openFile.js';
+import { bufferSmallFile, openFile } from './openFile.js';
 import { startExportImport } from './startExportImport.js';
 
 const MAX_ARCHIVE_DEPTH = 4;
@@ -135,7 +135,7 @@ export async function importPickedFiles(dependencies, run, pickedFiles) {
   }
 
   async function importPickedFile({ path, name }, scope) {
-    const file = await openFile(fileSystem, path);
+    const file = await bufferSmallFile(await openFile(fileSystem, path));
     const head = await file.readChunk(
       0,
       Math.max(ZIP_SIGNATURE_BYTE_COUNT, STREET_MAP_SIGNATURE.length),

@@ -23,3 +23,14 @@ export async function openFile(fileSystem, path) {
 
   return { byteCount, readChunk, streamChunks };
 }
+
+/** `file`, held in memory if one read takes all of it. */
+export async function bufferSmallFile(file) {
+  if (file.byteCount > READ_BYTE_COUNT) return file;
+  const bytes = await file.readChunk(0, file.byteCount);
+  return {
+    byteCount: file.byteCount,
+    readChunk: async (offset, length) => bytes.subarray(offset, offset + length),
+    streamChunks: async onChunk => onChunk(bytes),
+  };
+}

@@ -94,7 +94,8 @@ export function createFitDecoder(createMessageReader) {
   function getLocalType(bytes, view, offset, endOffset) {
     const size = endOffset - offset - 1;
     for (const localType of cachedLocalTypes) {
-      if (localType.size === size && startsWithBytes(bytes, offset + 1, localType)) return localType;
+      if (localType.size === size && startsWithBytes(bytes, offset + 1, localType))
+        return localType;
     }
     if (cachedLocalTypes.length === MAX_CACHED_DEFINITION_COUNT) cachedLocalTypes = [];
     const definition = parseDefinition(bytes, view, offset, endOffset);
