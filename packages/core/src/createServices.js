@@ -237,6 +237,7 @@ function createDeviceServices(adapters, runtime, stores, { equipment, imports })
       createRecorderServices({
         ...background,
         adapters: pick(adapters, RECORDER_ADAPTER_NAMES),
+        fileSystem: adapters.fileSystem,
         draftSaver,
       })),
     ...(adapters.healthStore &&

@@ -33,7 +33,7 @@ function assertSavable(drafts) {
 
 /** The user's commands. They run one at a time, after any unfinished recording is restored. */
 export function createRecorderService(dependencies, runtime) {
-  const { draftSaver, adapters, database, lifecycle, reportError } = dependencies;
+  const { draftSaver, adapters, database, lifecycle, reportError, storageReserve } = dependencies;
   const { location } = runtime;
   const mutex = new Mutex();
   let isRestored = false;
@@ -81,11 +81,13 @@ export function createRecorderService(dependencies, runtime) {
     lastFinishResult = null;
     runtime.setSession(session);
     await session.journal.flush();
+    storageReserve.allocateSpace();
   }
 
   async function resumeRecording() {
     if (requireSession().recording.usesLocation()) await location.refreshAccess();
     await addEntry('resume');
+    storageReserve.allocateSpace();
   }
 
   async function setOptions(input) {
@@ -119,6 +121,7 @@ export function createRecorderService(dependencies, runtime) {
     const session = requireSession();
     const drafts = (await endRecording(session, answers.durationS)).buildDrafts(answers);
     assertSavable(drafts);
+    await storageReserve.releaseSpace();
     const outcomes = await session.journal.close(deleteStatements =>
       draftSaver.saveDrafts(drafts, {
         buildExtraStatements: ({ draftIndex }) => (draftIndex === 0 ? deleteStatements : []),
@@ -131,6 +134,7 @@ export function createRecorderService(dependencies, runtime) {
   }
 
   async function discardRecording() {
+    await storageReserve.releaseSpace();
     await runtime.getSession()?.journal.close(statements => database.executeBatch(statements));
     runtime.setSession(null);
   }
@@ -187,7 +191,7 @@ export function createRecorderService(dependencies, runtime) {
     lap: service.startLap,
   };
   lifecycle.onStart(() => void service.getState().catch(reportError));
-  lifecycle.onStop(() => mutex.waitForUnlock());
+  lifecycle.onStop(() => mutex.waitForUnlock().then(storageReserve.releaseSpace));
   lifecycle.onStop(
     adapters.foregroundService.subscribe(action => commandsByAction[action]().catch(reportError)),
   );

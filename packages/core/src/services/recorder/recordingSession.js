@@ -30,7 +30,7 @@ function measureDowntimeMs(before, after) {
  * Writes a recording's entries in order, each as it arrives. Entries that cannot be written stay in
  * memory and are retried with the next entry, or after a delay if none comes.
  */
-function createJournal({ database, lifecycle }, recordingId, storedCount) {
+function createJournal({ database, lifecycle, storageReserve }, recordingId, storedCount) {
   const mutex = new Mutex();
   const pendingEntries = [];
   let writeErrorCode = null;
@@ -48,6 +48,8 @@ function createJournal({ database, lifecycle }, recordingId, storedCount) {
       }
       writeErrorCode = null;
     } catch (error) {
+      if (error.code === 'storage_full' && (await storageReserve.releaseSpace()))
+        return writePendingEntries();
       writeErrorCode = error.code === 'storage_full' ? error.code : 'database_error';
       if (!lifecycle.isStopped()) retryTimeoutId = setTimeout(flush, RETRY_DELAY_MS);
     }

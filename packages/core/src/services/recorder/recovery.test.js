@@ -212,6 +212,37 @@ describe('when the disk is full', () => {
   });
 });
 
+describe('the storage reserve', () => {
+  async function startAndGetReservePath() {
+    const createFile = vi.spyOn(harness.fileSystem, 'createTemporaryFile');
+    await harness.startRecording();
+    await harness.waitForPendingWork();
+    return createFile.mock.results[0].value;
+  }
+
+  it('is given up when the disk fills, so that a kill loses no fix', async () => {
+    const { fileSystem } = harness;
+    const reservePath = await startAndGetReservePath();
+    expect(await fileSystem.getFileSize(reservePath)).toBe(4 * 2 ** 20);
+    vi.spyOn(fileSystem, 'deleteFile').mockImplementation(async path =>
+      harness.setDiskFull(path !== reservePath),
+    );
+    harness.setDiskFull(true);
+    await harness.moveAthlete(100, 3);
+    await harness.killApp();
+    expect((await harness.finishRecording()).pointCount).toBe(100);
+  });
+
+  it.each(['finishRecording', 'discardRecording'])('is deleted by %s', async methodName => {
+    const reservePath = await startAndGetReservePath();
+    await harness.moveAthlete(10, 3);
+    await harness.services.recorder[methodName]();
+    await expect(harness.fileSystem.getFileSize(reservePath)).rejects.toMatchObject({
+      code: 'file_not_found',
+    });
+  });
+});
+
 describe('Finish', () => {
   async function recordIndoors(durationS) {
     await harness.startRecording({ isIndoor: true });
