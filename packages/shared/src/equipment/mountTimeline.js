@@ -163,14 +163,18 @@ export function deriveSpans(items, periodsByPartId) {
   const isCassetteOn = (span, type) =>
     getType(span.partId) === 'cassette' && getType(span.linkedId) === type;
   const cassetteSetSpans = spans.filter(span => isCassetteOn(span, 'wheelset'));
-  return groupBy(
-    spans.flatMap(span =>
-      isCassetteOn(span, 'bike') && span.exceptIds.length === 1
-        ? addExceptions(span, cassetteSetSpans)
-        : span,
-    ),
-    span => span.partId,
+  const cutSpans = spans.flatMap(span =>
+    isCassetteOn(span, 'bike') && span.exceptIds.length === 1
+      ? addExceptions(span, cassetteSetSpans)
+      : span,
   );
+  function addDeletedWheelsets(span) {
+    const { deletedWheelsetIds = [] } = itemsById.get(span.partId);
+    return getType(span.linkedId) === 'bike'
+      ? { ...span, exceptIds: [...span.exceptIds, ...deletedWheelsetIds] }
+      : span;
+  }
+  return groupBy(cutSpans.map(addDeletedWheelsets), span => span.partId);
 }
 
 /** The id of what held the part with `periods` at `timeMs`, or null. */

@@ -8,8 +8,9 @@ import { buildInsertStatements } from '../../db/statements.js';
 import { EQUIPMENT_TABLES } from './tables.js';
 import { encodeIds } from './usage.js';
 
-const LINKED_IDS_SQL = `SELECT id FROM equipment
-  WHERE EXISTS (SELECT 1 FROM equipment_ledger WHERE equipmentId = equipment.id)`;
+// `records` has the deleted items too, which can be among the `exceptIds` of a span.
+const LINKED_IDS_SQL = `SELECT id FROM records WHERE tableName = 'equipment'
+  AND EXISTS (SELECT 1 FROM equipment_ledger WHERE equipmentId = records.id)`;
 
 /** The part of a catalog that follows from `items` and `mounts`. */
 export function deriveAssembly(items, mounts) {

@@ -29,6 +29,8 @@ const itemRecordTable = defineRecordTable({
     [RULE_PREFIX]: ruleConditionsSchema.extend({ untilMs: z.int().optional() }).nullable(),
     retiredAtMs: clockTimeMsSchema.nullable(),
     predecessorId: idSchema.nullable(),
+    // Deleted wheelsets that stood in for this part on single rides, which still do not count for it.
+    deletedWheelsetIds: z.array(idSchema).default([]),
     // Tells Bring back, which moves no link, from a retirement that was undone or corrected.
     reinstatementCount: z.int().min(0).default(0),
   },

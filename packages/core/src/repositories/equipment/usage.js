@@ -28,7 +28,8 @@ const ACTIVITIES_SQL = `${buildLedgerSql('fromMs', 'toMs')}
 // Negative entries. They are found from the ledgers of `exceptIds`, which are parts with few links.
 const EXCEPTIONS_SQL = `SELECT sliceIndex, startTimeMs, -1, -distanceM, -movingTimeS FROM (
     SELECT DISTINCT sliceIndex, activityId, startTimeMs, distanceM, movingTimeS
-    FROM slice CROSS JOIN equipment item ON exceptIds != '' AND ${buildExceptSql('item.id')}
+    FROM slice CROSS JOIN records item
+      ON exceptIds != '' AND item.tableName = 'equipment' AND ${buildExceptSql('item.id')}
     CROSS JOIN equipment_ledger entry
       ON equipmentId = item.id AND entry.isIndoor = slice.isIndoor
         AND startTimeMs >= fromMs AND startTimeMs < toMs

@@ -1,7 +1,7 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { toUsage } from '@lapwing/shared/equipment/summarizeItem.js';
 import { clipRanges } from '@lapwing/shared/equipment/usageRanges.js';
-import { without } from 'es-toolkit/array';
+import { union, without } from 'es-toolkit/array';
 import { deriveAssembly } from '../../repositories/equipment/catalog.js';
 import { readUsageTotals } from '../../repositories/equipment/usage.js';
 import { getInterval, listSpans, listUsageRanges } from './catalogLookup.js';
@@ -47,6 +47,16 @@ async function planUsageTransfer(database, catalogs, parts) {
   };
 }
 
+/** The patches by which the rides on a deleted wheelset still do not count for the parts it stood in for. */
+function planKeptExceptions(catalog, { id, type }) {
+  if (type !== 'wheelset' || !catalog.linkedIds.has(id)) return [];
+  const hasException = part =>
+    listSpans(catalog, part.id).some(span => span.exceptIds.includes(id));
+  return catalog.items
+    .filter(part => part.id !== id && hasException(part))
+    .map(part => ({ id: part.id, deletedWheelsetIds: union(part.deletedWheelsetIds, [id]) }));
+}
+
 /** The patches that delete `item` and the records that belong to it. Other parts keep their history. */
 export async function planDeletion(database, catalog, item) {
   const { items, mounts, reminders, serviceEntries } = catalog;
@@ -54,6 +64,7 @@ export async function planDeletion(database, catalog, item) {
   const successorPatches = items
     .filter(other => other.predecessorId === item.id)
     .map(({ id }) => ({ id, predecessorId: item.predecessorId }));
+  const itemPatches = [...successorPatches, ...planKeptExceptions(catalog, item)];
   const parts = items.filter(part =>
     listSpans(catalog, part.id).some(({ linkedId }) => linkedId === item.id),
   );
@@ -62,12 +73,10 @@ export async function planDeletion(database, catalog, item) {
     ...planCausedMounts(catalog, listIds([item, ...parts])),
     ...planDetachment(catalog, item.id),
   ].filter(patch => !isOrphan(patch));
-  const applyPatch = patches => record => ({
-    ...record,
-    ...patches.find(({ id }) => id === record.id),
-  });
-  const nextAssembly = deriveAssembly(without(items, item).map(applyPatch(successorPatches)), [
-    ...mounts.map(applyPatch(mountPatches)),
+  const applyPatches = patches => record =>
+    Object.assign({}, record, ...patches.filter(({ id }) => id === record.id));
+  const nextAssembly = deriveAssembly(without(items, item).map(applyPatches(itemPatches)), [
+    ...mounts.map(applyPatches(mountPatches)),
     ...mountPatches.filter(({ partId }) => partId),
   ]);
   const transfer = await planUsageTransfer(
@@ -76,7 +85,7 @@ export async function planDeletion(database, catalog, item) {
     parts,
   );
   return {
-    items: [toDeletion(item), ...successorPatches, ...transfer.items],
+    items: [toDeletion(item), ...itemPatches, ...transfer.items],
     mounts: [...mounts.filter(isOrphan).map(toDeletion), ...mountPatches],
     reminders: [...reminders.filter(isOrphan).map(toDeletion), ...transfer.reminders],
     serviceEntries: serviceEntries.filter(isOrphan).map(toDeletion),

@@ -29,6 +29,21 @@ it('swaps a new set in from a past date and for one ride, with everything on it'
   expect(await readKm('bike', 'A', 'tyre A', 'B', 'cassette B')).toEqual([70, 20, 20, 50, 50]);
 });
 
+it("does not give a deleted set's single rides to the wheels that were on the bike", async () => {
+  const { services, clock, equipment, addRide, bikeId, rideIds, ids, readKm } =
+    await createWheelsetFixture();
+  await equipment.swapWheelset({ wheelsetId: ids.B, activityId: rideIds[0] });
+  await equipment.deleteEquipment(ids.B);
+  expect(await readKm('bike', 'A', 'tyre A', 'tyre B')).toEqual([70, 60, 60, 10]);
+
+  // This write purges the record of the deleted set.
+  clock.setTimeMs(getNoonMs('11-20'));
+  await addRide('11-19', 5, [bikeId]);
+  expect(await readKm('A', 'tyre A')).toEqual([65, 65]);
+  const { rows } = await services.list.getPage({ filter: { equipmentIds: [ids['tyre A']] } });
+  expect(rows.map(({ distanceM }) => distanceM)).toEqual([5000, 40_000, 20_000]);
+});
+
 it('takes the first chain and cassette off, and follows a corrected time', async () => {
   const { equipment, addItem, moveParts, readUsedKm, bikeId, ids, readKm } =
     await createWheelsetFixture();
