@@ -11,6 +11,7 @@ import {
   createPhoneDirectory,
   getSampleLibrary,
   overwritePage,
+  PAGE_SIZE,
   readActivityContents,
   startPhone,
 } from '../../support/faults/damagedLibrary.js';
@@ -196,14 +197,20 @@ describe('a file that does not open', () => {
     expect((await services.recorder.getState()).recording).toBeNull();
   });
 
-  it('is recovered if it is from release 1', async () => {
+  function eraseSchemaPages(bytes) {
+    for (let offset = 0; offset >= 0; offset = bytes.indexOf('CREATE TABLE'))
+      bytes = overwritePage(bytes, { pageno: Math.floor(offset / PAGE_SIZE) + 1 });
+    return bytes;
+  }
+
+  it.each([
+    ['header', bytes => Buffer.from(bytes).fill(0, 0, 100)],
+    ['schema', eraseSchemaPages],
+  ])('is recovered if it is from release 1 and has lost its %s', async (_, damageFile) => {
     const bytes = gunzipSync(
       await fs.readFile(join(import.meta.dirname, '../../fixtures/release1/phone.db.gz')),
     );
-    const [intact, damaged] = [
-      await startOnFile(bytes),
-      await startOnFile(Buffer.from(bytes).fill(0, 0, 100)),
-    ];
+    const [intact, damaged] = [await startOnFile(bytes), await startOnFile(damageFile(bytes))];
     expect((await damaged.services.recovery.recoverLibrary()).skippedItems).toEqual([]);
     for (const { services } of [intact, damaged]) await services.tasks.waitForJobs();
     expect(await readLibrary(damaged)).toEqual(await readLibrary(intact));

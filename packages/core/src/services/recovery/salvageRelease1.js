@@ -1,8 +1,10 @@
 // Damage can stop the conversion of a library of release 1, before migration 3 or after it.
+import { ZONE_METRICS } from '@lapwing/shared/constants/training.js';
 import { toSkippedItem } from '@lapwing/shared/records/skippedItems.js';
 import { maxBy, uniq } from 'es-toolkit/array';
 import { mapValues, omit } from 'es-toolkit/object';
 import { attempt } from 'es-toolkit/util';
+import { validate as isUuid } from 'uuid';
 import { INITIAL_SCHEMA } from '../../db/migrations/001-initial/index.js';
 import { REPLACED_TABLE_NAMES } from '../../db/migrations/003-sources/records.js';
 import { decodeRelease1Row, LIST_SEPARATOR } from '../../repositories/release1Tables.js';
@@ -10,8 +12,25 @@ import { isolateFailures } from '../../runtime/isolateFailures.js';
 import { convertRelease1Records } from '../records/upgradeLibrary.js';
 import { defineShape, defineTableShape, parseColumns } from './scanRows.js';
 
+const ORIGIN_KEY_PATTERN =
+  /^(api|demo|file|fitbit|garmin|health|merged|polar|recording|strava|watched|withings):/;
+
+// For the tables whose columns have the same types as those of another.
+const ROW_TESTS_BY_TABLE = {
+  zone_sets: ({ metric }) => ZONE_METRICS.includes(metric),
+  saved_views: ({ listFilter }) => !ZONE_METRICS.includes(listFilter),
+  equipment_mounts: ({ bikeId }) => bikeId === null || isUuid(bikeId),
+  equipment_service_log: ({ name }) => !isUuid(name),
+  activity_sources: ({ sourceId }) => ORIGIN_KEY_PATTERN.test(sourceId),
+  activity_equipment: ({ equipmentId }) => isUuid(equipmentId),
+  activity_tags: ({ tag }) => !isUuid(tag) && !ORIGIN_KEY_PATTERN.test(tag),
+};
+
 const defineTreeShape = name =>
-  defineTableShape(INITIAL_SCHEMA, name, { treeNames: [name, `release1_${name}`] });
+  defineTableShape(INITIAL_SCHEMA, name, {
+    treeNames: [name, `release1_${name}`],
+    isOwnRow: ROW_TESTS_BY_TABLE[name],
+  });
 
 const TABLE_SHAPES = REPLACED_TABLE_NAMES.map(tableName => [tableName, defineTreeShape(tableName)]);
 
@@ -45,7 +64,7 @@ export const RELEASE1_SHAPES = [
 
 const selectLatest = rows => maxBy(rows, row => row.changeSeq ?? 0);
 
-async function joinActivityRows({ readRows }, id) {
+async function joinActivityRows(readRows, id) {
   const activity = selectLatest(await readRows(RELEASE1_ACTIVITY_SHAPE, id));
   const [details] = await readRows(DETAIL_SHAPE, id);
   if (!activity || !details) return undefined;
@@ -62,12 +81,13 @@ async function joinActivityRows({ readRows }, id) {
  * the tables that migration 3 drops are only remains in free pages. `equipmentItems` are the converted items.
  */
 export async function salvageRelease1Records(scan, { isMigrated, equipmentItems }) {
+  const readRows = (shape, id) => scan.readRows(shape, id, { isTableExpected: !isMigrated });
   const results = [];
   const items = [...equipmentItems];
   async function convertRows(
     tableName,
     shape,
-    readRow = id => scan.readRows(shape, id).then(selectLatest),
+    readRow = id => readRows(shape, id).then(selectLatest),
   ) {
     const records = [];
     for (const id of scan.listKeys(shape)) {
@@ -84,7 +104,7 @@ export async function salvageRelease1Records(scan, { isMigrated, equipmentItems 
   const resultCount = results.length;
   await convertRows('activities', JOINED_SHAPE);
   if (!isMigrated && results.length === resultCount)
-    await convertRows('activities', RELEASE1_ACTIVITY_SHAPE, id => joinActivityRows(scan, id));
+    await convertRows('activities', RELEASE1_ACTIVITY_SHAPE, id => joinActivityRows(readRows, id));
   return results;
 }
 

@@ -12,15 +12,16 @@ export const parseColumns = sql =>
 /**
  * How scanRows recognizes the rows of a table, by the types of their `columns`. Unless `isOpenEnded`, a
  * row has no further ones. A row's key is its first `keyLength` values. With `treeNames`, it must also
- * be reachable from the root page of one of those tables, as tables of one shape require.
+ * be reachable from the root page of one of those tables, as tables of one shape require. Where the
+ * schema has no such root, `isOwnRow(row)` can decide instead; see readRows.
  */
 export function defineShape(
   columns,
-  { hasRowid = true, isOpenEnded, keyLength = 1, treeNames } = {},
+  { hasRowid = true, isOpenEnded, keyLength = 1, treeNames, isOwnRow = () => true } = {},
 ) {
   const letters = columns.map(({ pattern }) => pattern).join('');
   const pattern = new RegExp(`^${hasRowid ? 'T' : 'I'}${letters}${isOpenEnded ? '' : '$'}`);
-  return { columns, pattern, keyLength, treeNames };
+  return { columns, pattern, keyLength, treeNames, isOwnRow };
 }
 
 /** defineShape for the table that one of the statements in `schema` creates. */
@@ -45,6 +46,7 @@ export async function scanRows(pages, shapes, onProgress) {
   const shapesBySignature = new Map();
   const childrenByPage = new Map();
   const treesByShape = new Map();
+  const freePageNumbers = await pages.readFreePageNumbers();
 
   function listShapes({ signature }) {
     if (!shapesBySignature.has(signature))
@@ -57,11 +59,16 @@ export async function scanRows(pages, shapes, onProgress) {
 
   const readKey = async (cell, shape) => (await pages.readValues(cell, shape.keyLength))?.join(' ');
 
-  /** Every readable version of the rows with `key`. */
-  async function readRows(shape, key) {
+  /**
+   * Every readable version of the rows with `key`. `isTableExpected` says that a table without a root
+   * has lost its row of the schema, and was not dropped.
+   */
+  async function readRows(shape, key, { isTableExpected = false } = {}) {
+    const tree = treesByShape.get(shape);
+    const isRootLost = isTableExpected && tree?.size === 0;
     const rows = [];
     for (const pageNumber of indexesByShape.get(shape).get(key) ?? []) {
-      if (treesByShape.get(shape)?.has(pageNumber) === false) continue;
+      if (isRootLost ? freePageNumbers.has(pageNumber) : tree?.has(pageNumber) === false) continue;
       for (const cell of (await pages.readPage(pageNumber)).cells) {
         if (!listShapes(cell).includes(shape) || (await readKey(cell, shape)) !== key) continue;
         const values = await pages.readValues(cell, shape.columns.length);
@@ -71,7 +78,7 @@ export async function scanRows(pages, shapes, onProgress) {
           );
       }
     }
-    return rows;
+    return isRootLost ? rows.filter(shape.isOwnRow) : rows;
   }
 
   for (const [pageIndex, pageNumber] of pages.pageNumbers.entries()) {
@@ -95,7 +102,6 @@ export async function scanRows(pages, shapes, onProgress) {
     treesByShape.set(shape, tree);
   }
 
-  const freePageNumbers = await pages.readFreePageNumbers();
   return {
     readRows,
     listKeys: shape => [...indexesByShape.get(shape).keys()],
