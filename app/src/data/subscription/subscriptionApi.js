@@ -31,9 +31,9 @@ export const entitlementSlice = createSlice({
   },
 });
 
-/** `{status, canEdit, trial, expiresAt, isUnconfirmed}`; `status` is "none", "active" or "lapsed". */
+/** The result of `subscription.getEntitlement` with `canEdit`; `status` is "none", "active" or "lapsed". */
 export function useEntitlement() {
   subscriptionApi.useGetEntitlementQuery();
-  const { status, trial, expiresAt, isUnconfirmed } = useSelector(entitlementSlice.selectSlice);
-  return { status, canEdit: status === 'active', trial, expiresAt, isUnconfirmed };
+  const entitlement = useSelector(entitlementSlice.selectSlice);
+  return { ...entitlement, canEdit: entitlement.status === 'active' };
 }

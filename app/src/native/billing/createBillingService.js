@@ -22,12 +22,14 @@ function chooseOffer(offers) {
 }
 
 // Play reports only the time of the first purchase, so the current period is calculated from it.
+// `startedWithTrial` is null if the purchase was not made by this installation.
 function estimatePlayPeriod(purchaseTimeMs, startedWithTrial, nowMs) {
   const firstPaymentMs = purchaseTimeMs + (startedWithTrial ? TRIAL_DURATION_MS : 0);
   if (startedWithTrial && nowMs < firstPaymentMs) return { trial: true, endMs: firstPaymentMs };
   let monthCount = MONTHS_PER_YEAR;
   while (addMonths(firstPaymentMs, monthCount) <= nowMs) monthCount += MONTHS_PER_YEAR;
-  return { trial: false, endMs: addMonths(firstPaymentMs, monthCount) };
+  const endMs = addMonths(firstPaymentMs, monthCount);
+  return { trial: false, endMs, ...(startedWithTrial === null && { isExpiryEstimated: true }) };
 }
 
 /** The entitlement that the store's current `purchases` of the Pro product grant. */
@@ -37,11 +39,11 @@ function toEntitlement(purchases, { startedWithTrial, nowMs }) {
     return { pro: false, trial: false, expiresAt: null, isPending: purchases.length > 0 };
   }
   // In its billing grace period, the App Store lists a purchase whose expiry has passed.
-  const { trial, endMs } =
+  const { endMs, ...period } =
     purchase.expiresAtMs == null
       ? estimatePlayPeriod(purchase.purchaseTimeMs, startedWithTrial, nowMs)
       : { trial: purchase.isIntroductory, endMs: Math.max(purchase.expiresAtMs, nowMs) };
-  return { pro: true, trial, expiresAt: new Date(endMs).toISOString(), isPending: false };
+  return { pro: true, ...period, expiresAt: new Date(endMs).toISOString(), isPending: false };
 }
 
 /** The `billingService` adapter over the app's own LapwingBilling module. */
@@ -61,7 +63,7 @@ export function createBillingService(LapwingBilling, { clock, keyValueStorage })
         .filter(({ isPending, isAcknowledged }) => !isPending && !isAcknowledged)
         .map(({ token }) => LapwingBilling.acknowledgePurchase(token)),
     );
-    const startedWithTrial = (await keyValueStorage.getItem(TRIAL_STORAGE_KEY)) === 'true';
+    const startedWithTrial = JSON.parse(await keyValueStorage.getItem(TRIAL_STORAGE_KEY));
     const entitlement = toEntitlement(purchases, { startedWithTrial, nowMs: clock.getTimeMs() });
     if (entitlement.pro) return entitlement;
     const expiryMs = await LapwingBilling.getLastExpiryMs(PRO_PRODUCT_ID);

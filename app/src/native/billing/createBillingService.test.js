@@ -51,6 +51,17 @@ it.each([
   expect(await billingService.getEntitlement()).toMatchObject({ pro: false, expiresAt });
 });
 
+it.each([
+  ['android', true],
+  ['ios', undefined],
+])('after a reinstall on %s, isExpiryEstimated is %s', async (platform, expected) => {
+  const { billingService, LapwingBilling, clock } = createSubject(platform);
+  expect((await billingService.purchase()).isExpiryEstimated).toBeUndefined();
+  const keyValueStorage = createFakeKeyValueStorage();
+  const { getEntitlement } = createBillingService(LapwingBilling, { clock, keyValueStorage });
+  expect((await getEntitlement()).isExpiryEstimated).toBe(expected);
+});
+
 it('ignores other products, and rejects when the store has no yearly offer', async () => {
   const { billingService, LapwingBilling, store } = createSubject('ios');
   await billingService.purchase();

@@ -19,14 +19,15 @@ import { PRO_FEATURES, ProFeatureRow } from './ProFeatureRow.jsx';
 function PlanBanner() {
   const { t } = useTranslation('subscription');
   const { formatDate } = useFormatter();
-  const { status, trial, expiresAt, isUnconfirmed } = useEntitlement();
+  const { status, trial, expiresAt, isExpiryEstimated, isUnconfirmed } = useEntitlement();
   const planKey = isUnconfirmed ? 'hub.unconfirmed' : `hub.${trial ? 'trial' : status}`;
+  const captionKey = isExpiryEstimated ? 'hub.unknownDate' : `${planKey}.caption`;
   return (
     <Banner
       leading={<Logo size={40} />}
       label={t('productName')}
       title={t(`${planKey}.title`)}
-      caption={t(`${planKey}.caption`, { date: formatDate(expiresAt) })}
+      caption={t(captionKey, { date: formatDate(expiresAt) })}
     />
   );
 }

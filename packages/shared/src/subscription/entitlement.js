@@ -12,6 +12,8 @@ export const entitlementSchema = z.object({
   pro: z.boolean(),
   trial: z.boolean(),
   expiresAt: z.iso.datetime().nullable(),
+  // `expiresAt` then only bounds the time offline, and is not shown.
+  isExpiryEstimated: z.literal(true).optional(),
   lastChecked: z.iso.datetime().nullable(),
 });
 
@@ -29,14 +31,18 @@ export const isUnconfirmed = ({ pro, expiresAt }, nowMs) => !pro && Date.parse(e
 const getEndTime = (expiresAt, nowMs) =>
   expiresAt && new Date(Math.min(Date.parse(expiresAt), nowMs)).toISOString();
 
-/** The entitlement to cache after the store has answered with `{pro, trial, expiresAt}`. */
-export function applyStoreEntitlement(cached, { pro, trial, expiresAt }, nowMs) {
+const pickEstimateFlag = ({ isExpiryEstimated }) => isExpiryEstimated && { isExpiryEstimated };
+
+/** The entitlement to cache after the store has answered with `{pro, trial, expiresAt, isExpiryEstimated}`. */
+export function applyStoreEntitlement(cached, answer, nowMs) {
+  const { pro, trial, expiresAt } = answer;
   const lastChecked = new Date(nowMs).toISOString();
-  if (pro) return { pro, trial, expiresAt, lastChecked };
+  if (pro) return { pro, trial, expiresAt, ...pickEstimateFlag(answer), lastChecked };
   if (isUnconfirmed(cached, nowMs)) return { ...cached, lastChecked };
   // Google Play does not list ended subscriptions, so only the cache knows that there was one.
-  const endedAt = getEndTime(expiresAt ?? cached.expiresAt, nowMs);
-  return { pro, trial: false, expiresAt: endedAt, lastChecked };
+  const origin = expiresAt ? answer : cached;
+  const endedAt = getEndTime(origin.expiresAt, nowMs);
+  return { pro, trial: false, expiresAt: endedAt, ...pickEstimateFlag(origin), lastChecked };
 }
 
 /** Turns "none" into "lapsed" if a library arrives with an `expiresAt`. Only the store grants Pro. */
