@@ -120,7 +120,7 @@ describe('importing an exported file', () => {
     expect(series).toEqual(await activities.getSeries(harness[idName]));
   });
 
-  it('keeps the moving time of a run whose GPX lacks the device distances', async () => {
+  it('keeps the moving time and bests of a run whose distance is not that of its positions', async () => {
     const harness = await createBackupHarness();
     const draft = buildTrackDraft({ laps: [{ startS: 0 }, { startS: 300 }] });
     const { t, lat, lon } = draft.series;
@@ -132,6 +132,7 @@ describe('importing an exported file', () => {
 
     expect((await importText(await exportText(harness, id, 'gpx'))).activity).toMatchObject({
       movingTimeS: 600,
+      bests: [{ key: '1km', valueS: 500 }],
       laps: [{ movingTimeS: 300 }, { movingTimeS: 300 }],
     });
   });

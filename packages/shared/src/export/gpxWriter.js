@@ -6,6 +6,7 @@ import {
   formatTextElement,
   formatTime,
   hasPosition,
+  SUMMARY_NAMESPACE,
   TEXT_PART_LENGTH,
   XML_DECLARATION,
 } from './xmlWriting.js';
@@ -13,7 +14,8 @@ import {
 const ROOT_TAG = `<gpx version="1.1" creator="Lapwing" xmlns="http://www.topografix.com/GPX/1/1"
  xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2"
  xmlns:gpxpx="http://www.garmin.com/xmlschemas/PowerExtension/v1"
- xmlns:gpxdata="http://www.cluetrust.com/XML/GPXDATA/1/0">\n`;
+ xmlns:gpxdata="http://www.cluetrust.com/XML/GPXDATA/1/0"
+ xmlns:lw="${SUMMARY_NAMESPACE}">\n`;
 
 // The names that Garmin Connect writes.
 const TRACK_TYPES = {
@@ -47,7 +49,8 @@ function formatPoint({ activity, series }, index) {
     formatNumberElement('gpxtpx:speed', series.speedMps?.[index], 2);
   const extensionMarkup =
     formatElement('gpxtpx:TrackPointExtension', sensorMarkup) +
-    formatNumberElement('gpxpx:PowerInWatts', series.powerW?.[index]);
+    formatNumberElement('gpxpx:PowerInWatts', series.powerW?.[index]) +
+    formatNumberElement('lw:distance', series.distM?.[index], 2);
   return (
     `<trkpt lat="${formatDegrees(series.lat[index])}" lon="${formatDegrees(series.lon[index])}">` +
     formatNumberElement('ele', series.eleM?.[index], 1) +

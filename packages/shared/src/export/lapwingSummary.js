@@ -61,9 +61,10 @@ function parseSummary(summaryText) {
 
 /**
  * Completes a file reader's draft from its `summaryText`. A summary that does not match the points is
- * ignored: another app has cropped or shifted the track and kept the element.
+ * ignored: another app has cropped or shifted the track and kept the element. `summaryDistM` are the
+ * distances in a GPX file, which only a matching summary shows to be cumulative.
  */
-export function applyLapwingSummary({ summaryText, ...draft }) {
+export function applyLapwingSummary({ summaryText, summaryDistM, ...draft }) {
   const summary = summaryText && parseSummary(summaryText);
   if (!summary) return draft;
   const { pointCount, firstPointTimeMs, laps, ...fields } = summary;
@@ -75,7 +76,11 @@ export function applyLapwingSummary({ summaryText, ...draft }) {
     ...draft,
     ...fields,
     hasFinalTotals: true,
-    series: { ...draft.series, t: times.map(timeS => timeS + shiftS) },
+    series: {
+      ...draft.series,
+      ...(summaryDistM && { distM: summaryDistM }),
+      t: times.map(timeS => timeS + shiftS),
+    },
     laps:
       laps ?? draft.laps.map(lap => ({ ...lap, startS: lap.startS > 0 ? lap.startS + shiftS : 0 })),
   };

@@ -8,7 +8,7 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 /** The writers yield their text whenever it has reached this length. */
 export const TEXT_PART_LENGTH = 2 ** 15;
 
-const SUMMARY_NAMESPACE = 'urn:lapwing:summary:1';
+export const SUMMARY_NAMESPACE = 'urn:lapwing:summary:1';
 
 // XML 1.0 cannot hold most of these characters, even as references.
 const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\ufffe\uffff]/gu;

@@ -58,6 +58,7 @@ function buildDraft(
   fields,
   { creator, name, notes, summaryText, laps },
 ) {
+  const summaryDistM = summaryText && fields.series.distM;
   // Extensions disagree on whether `distance` is cumulative, so positions are the better source.
   if (fields.series.lat?.some(lat => Math.abs(lat) > 0)) delete fields.series.distM;
   const getTrackText = key => tracks.find(track => track[key])?.[key];
@@ -75,6 +76,7 @@ function buildDraft(
     notes: getTrackText('notes') ?? notes,
     deviceName: creator,
     summaryText,
+    ...(summaryDistM && { summaryDistM }),
     deviceTotals: { elapsedS: maxTimeS - minTimeS },
     laps: laps
       .filter(({ startTimeS }) => startTimeS < maxTimeS)
