@@ -85,4 +85,17 @@ describe('a Fitbit export', () => {
     expect(await importAgain()).toMatchObject({ sampleCount });
     expect(await importAgain()).toMatchObject({ sampleCount: 0, failedCount: 0 });
   });
+
+  it.each([
+    ['a later BMI', 110, { weight: 109, bmi: 31 }, 110],
+    ['a later BMI', 95, { weight: 96, bmi: 18 }, 43.09],
+    ['its size', 70, { weight: 71 }, 70],
+    ['its size', 154, { weight: 15 }, 69.85],
+  ])('takes from %s the unit of a weight of %i', async (_, weight, laterFields, expectedKg) => {
+    const { samples } = await importEntries({
+      [`${DIRECTORY}/weight-2026-04-01.json`]: [{ date: '04/01/26', weight }],
+      [`${DIRECTORY}/weight-2026-05-01.json`]: [{ date: '05/01/26', ...laterFields }],
+    });
+    expect(samples['weight:2026-04-01']).toBe(expectedKg);
+  });
 });

@@ -22,9 +22,8 @@ import {
   parseItem,
   scaleValue,
 } from './exportFields.js';
-import { FITBIT_READING_SOURCES, parseFitbitDate } from './fitbitReadings.js';
+import { FITBIT_READING_TYPES, parseFitbitDate, readFitbitReadings } from './fitbitReadings.js';
 import { createFitbitSeriesReader, FITBIT_SAMPLE_TYPES } from './fitbitSeries.js';
-import { readReadings } from './readingSources.js';
 import { createSourceIdAssigner } from './startTimeIds.js';
 
 const getColumnNames = requireColumns('exercise start', 'exercise end');
@@ -216,7 +215,7 @@ async function readExercises(archive) {
 }
 
 export const fitbitExport = {
-  entryTypes: [LOG_TYPE, TABLE_TYPE, ...FITBIT_SAMPLE_TYPES, ...FITBIT_READING_SOURCES],
+  entryTypes: [LOG_TYPE, TABLE_TYPE, ...FITBIT_SAMPLE_TYPES, ...FITBIT_READING_TYPES],
 
   async readContents(archive) {
     const readSeries = createFitbitSeriesReader(archive);
@@ -229,6 +228,6 @@ export const fitbitExport = {
       ];
       await archive.yieldIfDue();
     }
-    await readReadings(archive, FITBIT_READING_SOURCES);
+    await readFitbitReadings(archive);
   },
 };

@@ -3,6 +3,7 @@ import { KILOGRAMS_PER_POUND } from '../../calc/units.js';
 import { SECONDS_PER_MINUTE } from '../../constants/time.js';
 import { requireColumns } from '../csvTable.js';
 import { parseDateText } from '../dateText.js';
+import { readJsonItems } from '../entryJson.js';
 import {
   BEATS_BY_UNIT,
   buildReading,
@@ -11,21 +12,50 @@ import {
   numberSchema,
   optionalNumber,
   optionalText,
+  parseItem,
 } from './exportFields.js';
-import { defineCsvReadings, defineJsonReadings } from './readingSources.js';
+import { defineCsvReadings, defineJsonReadings, readReadings } from './readingSources.js';
 
 // A weight log has no unit. Weight over BMI is the squared height, which in kilograms stays below
 // this value and in pounds exceeds it, for anyone between 1.42 and 2.09 m tall.
 const MAX_SQUARED_HEIGHT_M2 = 4.4;
+// Below this value, an adult's weight is far more likely to be in kilograms.
+const MIN_WEIGHT_POUNDS = 100;
 const MILLISECONDS_BY_UNIT = { '': 1, ms: 1 };
 
 /** Fitbit writes MM/DD/YY in every locale. */
 export const parseFitbitDate = text => parseDateText(text, () => false);
 
-function toWeightReading({ date, time, weight, bmi }) {
-  const isInKilograms = weight / bmi < MAX_SQUARED_HEIGHT_M2;
-  const weightKg = isInKilograms ? weight : weight * KILOGRAMS_PER_POUND;
-  return buildReading('weight', parseFitbitDate(`${date} ${time ?? ''}`), weightKg);
+const WEIGHT_LOG_TYPE = { pattern: /(^|\/)weight-[\d-]+\.json$/i };
+const weighingSchema = z.object({
+  date: z.string(),
+  time: optionalText,
+  weight: numberSchema,
+  bmi: optionalNumber,
+});
+
+const hasKilogramBmi = ({ weight, bmi }) => weight / bmi < MAX_SQUARED_HEIGHT_M2;
+
+/** A weighing without a BMI has the unit of most others, which a first pass determines. */
+async function readWeightLogs(archive) {
+  const visitWeighings = visitWeighing =>
+    archive.readEntries(WEIGHT_LOG_TYPE, entry =>
+      readJsonItems(entry, item => visitWeighing(parseItem(weighingSchema, item))),
+    );
+  // Each is the number of weighings that suggest kilograms, less those that suggest pounds.
+  let [bmiBalance, weightBalance] = [0, 0];
+  await visitWeighings(weighing => {
+    if (!(weighing.weight > 0)) return;
+    if (weighing.bmi) bmiBalance += hasKilogramBmi(weighing) ? 1 : -1;
+    weightBalance += weighing.weight < MIN_WEIGHT_POUNDS ? 1 : -1;
+  });
+  const isLogInKilograms = (bmiBalance || weightBalance) > 0;
+  await visitWeighings(weighing => {
+    const { date, time, weight, bmi } = weighing;
+    const isInKilograms = bmi ? hasKilogramBmi(weighing) : isLogInKilograms;
+    const weightKg = isInKilograms ? weight : weight * KILOGRAMS_PER_POUND;
+    archive.addReading(buildReading('weight', parseFitbitDate(`${date} ${time ?? ''}`), weightKg));
+  });
 }
 
 // A weighing has a true time in UTC, whereas a daily value is stamped with midnight UTC.
@@ -36,12 +66,7 @@ const defineColumnReadings = (pattern, type, columnName, factorsByUnit) =>
     return buildReading(type, { timeMs, utcOffsetS }, row.getQuantity(columnName, factorsByUnit));
   });
 
-export const FITBIT_READING_SOURCES = [
-  defineJsonReadings(
-    /(^|\/)weight-[\d-]+\.json$/i,
-    z.object({ date: z.string(), time: optionalText, weight: numberSchema, bmi: optionalNumber }),
-    toWeightReading,
-  ),
+const READING_SOURCES = [
   defineJsonReadings(
     /(^|\/)resting_heart_rate-[\d-]+\.json$/i,
     z.object({ dateTime: z.string(), value: z.object({ value: numberSchema.nullable() }) }),
@@ -77,3 +102,10 @@ export const FITBIT_READING_SOURCES = [
     MILLISECONDS_BY_UNIT,
   ),
 ];
+
+export const FITBIT_READING_TYPES = [WEIGHT_LOG_TYPE, ...READING_SOURCES];
+
+export async function readFitbitReadings(archive) {
+  await readWeightLogs(archive);
+  await readReadings(archive, READING_SOURCES);
+}

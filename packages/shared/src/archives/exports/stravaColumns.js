@@ -44,6 +44,9 @@ const REPEAT_OFFSETS_BY_NAME = {
 const MIN_WHOLE_COLUMN_COUNT = 40;
 const TEMPERATURE_OFFSET_FROM_SECOND_COMMUTE = 6;
 
+// The word "private" in the languages of Strava.
+const PRIVATE_NOTE_PATTERN = /pri[vb]|лич|私|非公開|プライベート/;
+
 // What pandas, R, Excel and databases add to the second of two equal names.
 const REPEAT_SUFFIX_PATTERN = /(?<=\D)(\.+| |:)?\(?\d\d?\)?$/;
 
@@ -58,9 +61,21 @@ function hasRepeatedNames(names, filenameIndex) {
   );
 }
 
-function listLayoutNames(names, filenameIndex) {
-  const middleNames = MIDDLE_NAMES_BY_INDEX[filenameIndex];
-  const layoutNames = [...LEADING_NAMES, ...middleNames, 'activity gear', 'filename'];
+const isFlag = cell => /^(true|false)$/i.test(cell);
+
+/** Without its gear column, a layout has Filename at the index that the previous layout has. */
+function listMiddleNames(names, rows, filenameIndex) {
+  const laterNames = MIDDLE_NAMES_BY_INDEX[filenameIndex + 1];
+  const lacksGear =
+    PRIVATE_NOTE_PATTERN.test(names[filenameIndex - 1]) || isFlag(rows[0]?.[filenameIndex - 1]);
+  return lacksGear && laterNames
+    ? laterNames
+    : [...MIDDLE_NAMES_BY_INDEX[filenameIndex], 'activity gear'];
+}
+
+function listLayoutNames(names, rows, filenameIndex) {
+  const middleNames = listMiddleNames(names, rows, filenameIndex);
+  const layoutNames = [...LEADING_NAMES, ...middleNames, 'filename'];
   const hasShiftedColumns = Object.entries(REPEAT_OFFSETS_BY_NAME).some(([name, offset]) => {
     const headerName = names[layoutNames.indexOf(name)];
     return (
@@ -82,7 +97,6 @@ function listLayoutNames(names, filenameIndex) {
 
 /** Filename shows by its values, by the repeated names after it, or by being the last column. */
 function findFilenameIndex(names, rows) {
-  const isFlag = cell => /^(true|false)$/i.test(cell);
   const tests = [
     index => names[index] === 'filename',
     index => rows.some(cells => /^activities\/\S+$/.test(cells[index])),
@@ -121,7 +135,7 @@ export function getStravaColumnNames(headerNames, rows) {
     isPlausibleHeader(names, LEADING_NAMES.length) &&
     findFilenameIndex(names, rows);
   const columnNames = filenameIndex
-    ? nameByPosition(names, listLayoutNames(names, filenameIndex))
+    ? nameByPosition(names, listLayoutNames(names, rows, filenameIndex))
     : names;
   const isStrava = ['activity id', 'activity date'].every(name => columnNames.includes(name));
   return isStrava ? separateRepeatedNames(columnNames, isOld) : null;

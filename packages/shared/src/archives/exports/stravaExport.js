@@ -126,6 +126,8 @@ function completeListing(listing, { id, idCounts, unitDetector }) {
   listing.addFileDistance = distanceM => unitDetector.addSample(displayDistance, distanceM);
   listing.buildDrafts = async () => {
     applyUnit();
+    if (displayDistance > 0 && !unitDetector.hasSamples())
+      listing.addWarning(createMissingValueError('distance_unit'));
     return [draft];
   };
 }
