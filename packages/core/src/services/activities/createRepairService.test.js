@@ -1,4 +1,4 @@
-import { buildDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
+import { buildDraft, buildTrackDraft, saveActivity } from '@lapwing/test/support/buildDraft.js';
 import { createRecorderHarness } from '@lapwing/test/support/recorder/createRecorderHarness.js';
 import { describe, expect, it } from 'vitest';
 
@@ -92,5 +92,38 @@ describe('trimActivity', () => {
       distanceM: 5000,
       avgHr: 150,
     });
+  });
+});
+
+describe('revertRepair', () => {
+  async function saveRun(fields) {
+    const { services } = await createRecorderHarness();
+    const { id } = await saveActivity(services, buildTrackDraft(fields));
+    return {
+      getActivity: () => services.activities.getActivity(id),
+      updateActivity: changes => services.activities.updateActivity(id, changes),
+      async revertOnlyRepair(expectedRepair) {
+        const { repairs } = await services.sources.getSources(id);
+        expect(repairs).toMatchObject([expectedRepair]);
+        await services.repair.revertRepair(id, repairs[0].id);
+      },
+    };
+  }
+
+  it("returns from a corrected ascent to the device's", async () => {
+    const run = await saveRun({ deviceTotals: { ascentM: 480 } });
+    await run.updateActivity({ ascentM: 35 });
+    expect((await run.getActivity()).ascentM).toBe(35);
+    await run.revertOnlyRepair({ kind: 'correction', field: 'ascentM' });
+    expect((await run.getActivity()).ascentM).toBe(480);
+  });
+
+  it('turns the automatic cleaning off, and on again', async () => {
+    const run = await saveRun({ getPoint: t => ({ hr: t === 300 ? 215 : 140 + (t % 3) }) });
+    expect((await run.getActivity()).maxHr).toBe(142);
+    await run.revertOnlyRepair({ kind: 'cleaning', cleanedPointCounts: { hr: 1 } });
+    expect((await run.getActivity()).maxHr).toBe(215);
+    await run.revertOnlyRepair({ kind: 'noCleaning' });
+    expect((await run.getActivity()).maxHr).toBe(142);
   });
 });
