@@ -33,14 +33,15 @@ async function importExport(csv, harness) {
 
 const replaceDates = (...texts) => STRAVA_CSV.replace(/"May [^"]*"/g, () => texts.shift());
 
-it('imports titles, notes, sports, gear and manual entries, once', async () => {
+it('imports titles, notes, sports, gear, routes and manual entries, once', async () => {
   const harness = await createImportHarness();
   const result = await importExport(STRAVA_CSV, harness);
   expect(result).toMatchObject({
     activities: EXPECTED_ACTIVITIES,
     failedCount: 0,
-    ignoredCount: 2,
+    ignoredCount: 1,
     equipmentCount: 2,
+    routeCount: 1,
   });
   expect(result.activities[1].tags).toEqual(['commute']);
   const items = await harness.services.equipment.listEquipment();
@@ -59,6 +60,7 @@ it('imports titles, notes, sports, gear and manual entries, once', async () => {
     importedCount: 0,
     skippedCount: 3,
     equipmentCount: 0,
+    routeCount: 0,
     undoId: null,
   });
 });
@@ -128,12 +130,13 @@ Turbo,Trek,Domane,Virtual Ride
   });
 });
 
-it('removes the gear too on undo', async () => {
+it('removes the gear and routes too on undo', async () => {
   const harness = await createImportHarness();
   await harness.services.fileImport.undoImport((await importExport(STRAVA_CSV, harness)).undoId);
   expect([await harness.countRows('activities'), await harness.countRows('equipment')]).toEqual([
     0, 0,
   ]);
+  expect(await harness.services.routes.listRoutes()).toEqual([]);
 });
 
 it('adds title and gear to an activity whose file was imported before', async () => {
@@ -261,6 +264,29 @@ it('refuses a translated table from which a column was deleted', async () => {
     importedCount: 0,
     failedCount: 1,
   });
+});
+
+it('takes no private note for gear in a translated table whose gear column was deleted', async () => {
+  const { importContents } = await createImportHarness();
+  const csv = `Id,Fecha,Nombre,Tipo,Texto,Tiempo,Distancia,Pulso,Esfuerzo,Trayecto,Nota privada,Archivo,Peso,Bici,Tiempo,En movimiento,Distancia
+1,"3 may 2026, 7:00:00",Parque,Carrera,,1800,5,,,false,Rodilla,,,,1800,1800,5000
+`;
+  expect(await importContents({ 'activities.csv': csv })).toMatchObject({
+    activities: [{ notes: 'Rodilla', distanceM: 5000 }],
+    equipmentCount: 0,
+  });
+});
+
+it('says so if nothing shows the unit of a distance', async () => {
+  const { importContents } = await createImportHarness();
+  const csv = `Activity ID,Activity Date,Activity Type,Elapsed Time,Distance,Filename
+1,2026-05-04 07:00:00,Run,1800,5,
+2,2026-05-05 07:00:00,Yoga,1800,0,
+`;
+  expect((await importContents({ 'activities.csv': csv })).files).toMatchObject([
+    { cause: { code: 'missing_distance_unit' }, activities: [{ distanceM: 5000 }] },
+    { status: 'imported', reason: null },
+  ]);
 });
 
 it('names a list of gear that is cut off inside a first cell', async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildFileActivity, buildGpx } from '../../support/activityFiles.js';
 import { createBackupHarness } from '../../support/backup/createBackupHarness.js';
 import { buildDraft, saveActivity } from '../../support/buildDraft.js';
 import { buildZip } from '../../support/buildZip.js';
@@ -45,6 +46,18 @@ describe('stored routes', () => {
       'far.gpx route_too_long',
     ]);
     expect(await services.routes.listRoutes()).toMatchObject([{ name: 'Day 1' }]);
+  });
+
+  it.each([
+    ['a route', [51.4546, 51.46], { routeCount: 1, lines: ['run.gpx imported'] }],
+    ['a copy of itself', [51.4545, 51.46], { routeCount: 0, lines: ['run.gpx imported'] }],
+    ['a single point', [51.46], { routeCount: 0, lines: ['run.gpx imported'] }],
+    ['an unusable route', [1, 50], { lines: ['run.gpx imported', 'run.gpx route_too_long'] }],
+  ])('imports a recording whose file also has %s', async (_, lats, expected) => {
+    const { importContents } = await createBackupHarness();
+    const rte = `<rte>${lats.map(lat => `<rtept lat="${lat}" lon="-2.5879"/>`).join('')}</rte>`;
+    const text = buildGpx(buildFileActivity()).replace('<trk>', `${rte}<trk>`);
+    expect(await importContents({ 'run.gpx': text })).toMatchObject(expected);
   });
 
   it('makes a route of an activity, and renames, reverses, exports, deletes and restores it', async () => {

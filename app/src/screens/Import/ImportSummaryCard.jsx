@@ -22,6 +22,7 @@ const OUTCOME_ICONS = {
 const ARCHIVE_COUNT_ICONS = {
   equipmentCount: 'shoe-sneaker',
   sampleCount: 'heart-pulse',
+  routeCount: 'map-marker-path',
   ignoredCount: 'file-hidden',
 };
 

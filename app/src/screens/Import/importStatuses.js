@@ -5,7 +5,7 @@ export const STATUS_TONES = { imported: 'success', skipped: 'warning', failed: '
 
 /** Whether a result line's activity lacks a part of what was recorded. */
 export const isPartial = ({ reason }) =>
-  ['truncated', 'totals_only', 'incomplete_row'].includes(reason);
+  ['truncated', 'totals_only', 'incomplete_row', 'too_many_series'].includes(reason);
 
 export const getStatusCount = (counts, status) => counts[`${status}Count`] ?? 0;
 

@@ -63,6 +63,10 @@ export class SeriesBuilder {
     return this.getColumn(name, { label, unit });
   }
 
+  hasOmittedSeries() {
+    return this.customSeriesCount > MAX_CUSTOM_SERIES_COUNT;
+  }
+
   /** Returns a view of the values added so far, or undefined when there is no such column. */
   getValues(name) {
     return this.columns.get(name)?.values.subarray(0, this.pointCount);

@@ -91,16 +91,19 @@ function createDetectingReader(gzipDepth) {
  * file was left out. A draft's `sourceId` identifies the uncompressed content, and its `summaryText`
  * is for applyLapwingSummary. Both throw a LapwingError once the file is known to be unusable.
  *
- * With `readsItems`, a file without activities gives `items` instead: `[{kind, name, …}]`, such as its
- * routes.
+ * The result's `items`, `[{kind, name, …}]`, are the file's routes and workouts, as far as `itemKinds`
+ * has "route" and "workout". With any, `drafts` can be empty. A workout beside an activity is its plan,
+ * and no item. `hasOmittedSeries` says that the file exceeds the limit of custom series.
  */
-export function createActivityFileReader({ readsItems = false } = {}) {
+export function createActivityFileReader({ itemKinds = [] } = {}) {
   const reader = createDetectingReader(0);
   return {
     write: reader.write,
     end() {
       const { buildItems, ...result } = reader.end();
-      result.items = readsItems && result.drafts.length === 0 ? (buildItems?.() ?? []) : [];
+      result.items = itemKinds
+        .filter(kind => kind === 'route' || result.drafts.length === 0)
+        .flatMap(kind => buildItems?.(kind) ?? []);
       assertHasContent(result);
       const drafts = result.drafts.map(({ sportHints, ...draft }) =>
         Object.assign(draft, resolveSport(draft, sportHints)),

@@ -6,7 +6,7 @@ import { buildGeometry, reverseGeometry, summarizeGeometry } from './routeGeomet
 import { formatRouteGpx } from './routeGpx.js';
 
 function readRoutes(content) {
-  const reader = createActivityFileReader({ readsItems: true });
+  const reader = createActivityFileReader({ itemKinds: ['route'] });
   reader.write(Buffer.from(content));
   return reader.end().items.map(({ name, columns }) => {
     const geometry = buildGeometry(columns);

@@ -4,6 +4,7 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { applyLapwingSummary } from '@lapwing/shared/export/lapwingSummary.js';
 import { createActivityFileReader } from '@lapwing/shared/formats/activityFileReader.js';
 import { assertFileSize } from '@lapwing/shared/formats/fileLimits.js';
+import { TRIVIAL_ROUTE_CODES } from '@lapwing/shared/routes/routeGeometry.js';
 import { validateDraft } from '@lapwing/shared/schemas/activityDraft.js';
 import { pick } from 'es-toolkit/object';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
@@ -56,6 +57,7 @@ export function createImportRun(
     ignoredCount: 0,
     equipmentCount: 0,
     sampleCount: 0,
+    routeCount: 0,
   };
   const progress = { completedCount: 0, totalCount: 0, fileFraction: 0, name: null };
   const files = [];
@@ -101,9 +103,11 @@ export function createImportRun(
   }
 
   /** Reads `source`, `{byteCount, streamChunks(onChunk)}`, as a FIT, GPX or TCX file. */
-  async function readActivityFile({ byteCount, streamChunks }, { readsItems = false } = {}) {
+  async function readActivityFile({ byteCount, streamChunks }, { itemKinds } = {}) {
     assertFileSize(byteCount);
-    const reader = createActivityFileReader({ readsItems: readsItems && !saveOptions.isAutomatic });
+    const reader = createActivityFileReader({
+      itemKinds: saveOptions.isAutomatic ? [] : itemKinds,
+    });
     await streamChunks(async chunk => {
       for (let offset = 0; offset < chunk.length; offset += PARSE_BYTE_COUNT) {
         const slice = chunk.subarray(offset, offset + PARSE_BYTE_COUNT);
@@ -112,11 +116,12 @@ export function createImportRun(
         progress.fileFraction += slice.length / byteCount;
       }
     });
-    const { drafts, items, isTruncated } = reader.end();
+    const { drafts, items, isTruncated, hasOmittedSeries } = reader.end();
+    const omissionReason = hasOmittedSeries ? 'too_many_series' : null;
     return {
       drafts: drafts.map(applyLapwingSummary),
       items,
-      partialReason: isTruncated ? 'truncated' : null,
+      partialReason: isTruncated ? 'truncated' : omissionReason,
     };
   }
 
@@ -152,11 +157,8 @@ export function createImportRun(
   const addItemLine = (entry, { status = 'imported', reason = null, items }) =>
     finishLine(addLine(entry), { status, reason, items });
 
-  /**
-   * Stores a file's `items`, which are no activities, and adds its line. The importer of their kind
-   * resolves `[{id, name, status}]`.
-   */
-  async function importItems(entry, { items, partialReason }) {
+  /** Stores a file's `items`, which are no activities. Resolves `[{kind, id, name, status}]`. */
+  async function storeItems(entry, items) {
     const outcomes = [];
     for (const [kind, kindItems] of groupBy(items, item => item.kind)) {
       const defaultName = getBaseName(entry).replace(/(.)(\.\w+)+$/, '$1');
@@ -164,6 +166,23 @@ export function createImportRun(
       for (const outcome of await itemImporters[kind](kindItems, options))
         outcomes.push({ kind, ...outcome });
     }
+    return outcomes;
+  }
+
+  /** Stores and counts `routes` that come beside activities. Only a failure gets a line. */
+  async function importAccompanyingRoutes(entry, routes) {
+    try {
+      const outcomes = await storeItems(entry, routes);
+      counts.routeCount += outcomes.filter(({ status }) => status === 'imported').length;
+    } catch (error) {
+      if (isCancellation(error)) throw error;
+      if (!TRIVIAL_ROUTE_CODES.includes(error.code)) failLine(addLine(entry), error);
+    }
+  }
+
+  /** Stores the `items` of a file without activities, and adds its line. */
+  async function importItems(entry, { items, partialReason }) {
+    const outcomes = await storeItems(entry, items);
     const isImported = outcomes.some(outcome => outcome.status === 'imported');
     const status = isImported ? 'imported' : 'skipped';
     hasNewRecords ||= isImported;
@@ -181,7 +200,8 @@ export function createImportRun(
     progress,
     files,
     batch,
-    hasChanges: () => hasNewRecords || counts.equipmentCount + counts.sampleCount > 0,
+    hasChanges: () =>
+      hasNewRecords || counts.equipmentCount + counts.sampleCount + counts.routeCount > 0,
     yieldIfDue,
     catchFailure,
     addFailedLine: (item, error) => failLine(addLine(item), error),
@@ -189,6 +209,7 @@ export function createImportRun(
     addItemLine,
     readActivityFile,
     importItems,
+    importAccompanyingRoutes,
     queueDrafts,
     flushDrafts: draftQueue.flushGroups,
     /** Stores the remaining drafts, and the number of failures. */

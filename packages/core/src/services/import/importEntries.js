@@ -19,7 +19,7 @@ import { startExportImport } from './startExportImport.js';
 const MAX_ARCHIVE_DEPTH = 4;
 const FILE_KINDS = ['activity', 'archive', 'unknown'];
 
-// A device's directory holds settings and monitoring files, and an export also routes and plans.
+// A device's directory holds settings and monitoring files, and an export also plans.
 const DEVICE_FILE_CODES = ['no_activity'];
 const UNKNOWN_FILE_CODES = [
   'unsupported_format',
@@ -62,8 +62,10 @@ export async function importPickedFiles(dependencies, run, pickedFiles) {
     };
     // The result of an account export accounts for its activities alone.
     if (exportImport) return exportImport.importFile(entry, readFile);
-    const result = await readFile({ readsItems: true });
-    return (result.items.length > 0 ? run.importItems : run.queueDrafts)(entry, result);
+    const result = await readFile({ itemKinds: ['route', 'workout'] });
+    if (result.drafts.length === 0) return run.importItems(entry, result);
+    await run.queueDrafts(entry, result);
+    await run.importAccompanyingRoutes(entry, result.items);
   }
 
   async function importStreetMap(entry) {

@@ -34,6 +34,21 @@ it('gives each file a line and goes on after a failure', async () => {
   expect(await countRows('activities')).toBe(3);
 });
 
+it.each([
+  [32, 'run.gpx imported'],
+  [33, 'run.gpx too_many_series'],
+])('keeps 32 of %i custom series, counts no empty one, and reports "%s"', async (count, line) => {
+  const { importContents } = await createImportHarness();
+  const markup = Array.from(
+    { length: count },
+    (_, index) => `<e${index}/><f${index}>1</f${index}>`,
+  );
+  const text = buildGpx(buildRun(1)).replaceAll('</trkpt>', `${markup.join('')}</trkpt>`);
+  const { lines, activities } = await importContents({ 'run.gpx': text });
+  expect(lines).toEqual([line]);
+  expect(activities[0].seriesNames.filter(name => name.startsWith('custom:'))).toHaveLength(32);
+});
+
 it('refuses an oversized file before reading its content', async () => {
   const { importContents, fileSystem } = await createImportHarness();
   vi.spyOn(fileSystem, 'getFileSize').mockResolvedValue(2 ** 30);

@@ -113,7 +113,10 @@ export async function startExportImport(dependencies, run, entries) {
   async function importFile(entry, readFile) {
     const namedListings = matcher.listNamedListings(entry.name);
     try {
-      await queueFile(entry, await readFile());
+      // The file of a listed activity is no route, even if it lacks times.
+      const result = await readFile({ itemKinds: namedListings.length > 0 ? [] : ['route'] });
+      if (result.drafts.length > 0) await queueFile(entry, result);
+      await run.importAccompanyingRoutes(entry, result.items);
     } catch (error) {
       if (isCancellation(error) || namedListings.length === 0) throw error;
       for (const listing of namedListings) fileErrorsByListing.set(listing, error);

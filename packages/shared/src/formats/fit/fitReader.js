@@ -20,13 +20,16 @@ const MAX_MESSAGE_COUNT = 200_000;
 const MAX_SESSION_COUNT = 200;
 
 const ACTIVITY_FILE_TYPE = 4;
-const ITEM_BUILDERS_BY_FILE_TYPE = {
-  5: buildFitWorkout,
-  6: ({ courses }, builder) => buildRouteItem(courses[0]?.name, builder),
+const ITEM_TYPES_BY_FILE_TYPE = {
+  5: { kind: 'workout', buildItem: buildFitWorkout },
+  6: {
+    kind: 'route',
+    buildItem: ({ courses }, builder) => buildRouteItem(courses[0]?.name, builder),
+  },
 };
 
 function assertSupportedFile({ type = ACTIVITY_FILE_TYPE }) {
-  if (type === ACTIVITY_FILE_TYPE || type in ITEM_BUILDERS_BY_FILE_TYPE) return;
+  if (type === ACTIVITY_FILE_TYPE || type in ITEM_TYPES_BY_FILE_TYPE) return;
   throw new LapwingError(
     'no_activity',
     `FIT file type ${type} is not activity (${ACTIVITY_FILE_TYPE})`,
@@ -121,10 +124,12 @@ export function createFitReader() {
       flushRecords();
     },
     end() {
-      const buildItem = ITEM_BUILDERS_BY_FILE_TYPE[messages.fileIds[0]?.type];
+      const itemType = ITEM_TYPES_BY_FILE_TYPE[messages.fileIds[0]?.type];
       return {
-        drafts: buildItem ? [] : buildFitDrafts(messages, builder),
-        buildItems: () => (buildItem ? [buildItem(messages, builder)] : []),
+        drafts: itemType ? [] : buildFitDrafts(messages, builder),
+        buildItems: kind =>
+          itemType?.kind === kind ? [itemType.buildItem(messages, builder)] : [],
+        hasOmittedSeries: builder.hasOmittedSeries(),
         isTruncated: decoder.isTruncated(),
       };
     },

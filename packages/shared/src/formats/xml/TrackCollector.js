@@ -125,6 +125,7 @@ function listPauses(segments, startTimeS) {
 export class TrackCollector {
   constructor() {
     this.parseTime = createTimeSequenceParser();
+    this.hasOmittedSeries = false;
     this.startTrack();
   }
 
@@ -215,6 +216,7 @@ export class TrackCollector {
   finishTrack(recordingStartIndexes = [0]) {
     const { builder, firstTime, segmentStartIndexes } = this;
     builder.pointCount = this.completePointCount;
+    this.hasOmittedSeries ||= builder.hasOmittedSeries();
     const [clockShiftS] = recordingStartIndexes.map((startIndex, index) =>
       correctClock(builder.getTrack(startIndex, recordingStartIndexes[index + 1])),
     );

@@ -121,7 +121,7 @@ export function createGpxDocument() {
   }
 
   // A planner that writes both gives the whole line as a track, and only its turns as a route.
-  function buildItems() {
+  function buildRoutes() {
     const hasLine = track.completePointCount > 1 && !track.hasTimeSpan();
     const [{ builder }, parts] = hasLine ? [track, file.tracks] : [routePoints, file.routes];
     const items = [];
@@ -132,5 +132,12 @@ export function createGpxDocument() {
     return items;
   }
 
-  return { rootElement, buildDrafts, buildItems };
+  // A route that starts exactly on a fix of the recording was made from that recording.
+  const isCopyOfRecording = ({ columns }) =>
+    ['lat', 'lon'].every(name => track.builder.getValues(name)?.includes(columns[name]?.[0])) &&
+    track.hasTimeSpan();
+  const buildItems = kind =>
+    kind === 'route' ? buildRoutes().filter(route => !isCopyOfRecording(route)) : [];
+
+  return { rootElement, track, buildDrafts, buildItems };
 }

@@ -81,7 +81,7 @@ function defineLapElements(track, getLaps) {
 export function createTcxDocument() {
   const track = new TrackCollector();
   const drafts = [];
-  const items = [];
+  const routes = [];
   let activity = null;
   let filePointCount = 0;
   const workouts = createTcxWorkoutCollector();
@@ -99,7 +99,7 @@ export function createTcxDocument() {
     const route = isRoute && buildRouteItem(planName, track.builder);
     const draft = !isCourse && buildTcxDraft(activity, track.finishTrack());
     if (draft) appendWithinLimit(drafts, draft, MAX_FILE_ACTIVITY_COUNT);
-    else if (route) appendRoute(items, route);
+    else if (route) appendRoute(routes, route);
     activity = null;
   }
 
@@ -144,5 +144,7 @@ export function createTcxDocument() {
     return drafts.sort((first, second) => first.startTimeMs - second.startTimeMs);
   }
 
-  return { rootElement, buildDrafts, buildItems: () => [...items, ...workouts.buildWorkouts()] };
+  const buildItems = kind => (kind === 'route' ? routes : workouts.buildWorkouts());
+
+  return { rootElement, track, buildDrafts, buildItems };
 }

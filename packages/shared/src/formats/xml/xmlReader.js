@@ -128,7 +128,12 @@ export function createXmlReader(head) {
       readText(pendingText);
       parser.end();
       const drafts = document?.buildDrafts() ?? [];
-      return { drafts, buildItems: document?.buildItems, isTruncated: state.isMalformed };
+      return {
+        drafts,
+        buildItems: document?.buildItems,
+        hasOmittedSeries: Boolean(document?.track.hasOmittedSeries),
+        isTruncated: state.isMalformed,
+      };
     },
   };
 }
