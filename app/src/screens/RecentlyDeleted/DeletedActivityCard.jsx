@@ -23,6 +23,7 @@ export function DeletedActivityCard({ row, onPurge, style }) {
     listRowMetrics(formatter, { ...row, avgHr: null })
       .map(joinValueAndUnit)
       .join(' · '),
+    ...(row.isCopy ? [t('copy')] : []),
   ];
   const restoreActivity = () =>
     applyChange(t('restored', { title }), 'recentlyDeleted.restoreActivities', [id]);

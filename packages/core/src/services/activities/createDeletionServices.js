@@ -1,12 +1,18 @@
-import { groupBy } from '@lapwing/shared/collections.js';
+import { groupBy, indexById, listIds } from '@lapwing/shared/collections.js';
 import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { RETENTION_MS, writeDeletion } from '@lapwing/shared/records/liveness.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
+import { listActivityParts, parseActivityId } from '@lapwing/shared/sources/deriveActivity.js';
+import { describeSource } from '@lapwing/shared/sources/describeSource.js';
+import { createSourceIndex, listMatchKeys } from '@lapwing/shared/sources/groupSources.js';
 import { ALL_TIME } from '@lapwing/shared/sources/intervals.js';
+import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
+import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
 import { readDeletedIds, readDeletedRows } from '../../repositories/activities.js';
+import { readStoredRecords } from '../../repositories/records.js';
+import { readGroupMembers, readSourceIdsByKeys, sourceTable } from '../../repositories/sources.js';
 import { cutPart, updateSources } from './activityEditing.js';
 
 const deleteOptionsSchema = z.strictObject({ extendsPreviousUndo: z.boolean() }).optional();
@@ -36,6 +42,25 @@ async function restoreSources(transaction, activityIds) {
   for (const sources of new Set(parts.map(part => part.recipe.sources)))
     updateSources(transaction, sources, transaction.addImport);
   return { activityCount: parts.length };
+}
+
+/** Resolves `isCopy(activityId)`: whether a source of that deleted activity matches a live one. */
+async function readCopyTest(database, activityIds) {
+  const readSources = async ids =>
+    (await readStoredRecords(database, sourceTable.tableName, uniq(ids))).map(({ record }) =>
+      describeSource(record),
+    );
+  const getSourceId = activityId => parseActivityId(activityId).sourceId;
+  const membersById = indexById(await readGroupMembers(database, activityIds.map(getSourceId)));
+  const sources = await readSources([...membersById.keys()]);
+  const candidates = await readSources(
+    await readSourceIdsByKeys(database, uniq(sources.flatMap(listMatchKeys))),
+  );
+  const { listMatches } = createSourceIndex(candidates.filter(({ isLive }) => isLive));
+  const copyGroupIds = new Set(
+    sources.flatMap(listMatches).map(({ source }) => membersById.get(source.id).groupId),
+  );
+  return activityId => copyGroupIds.has(membersById.get(getSourceId(activityId))?.groupId);
 }
 
 /** `deleteActivities`, and the service of Recently deleted. */
@@ -82,15 +107,20 @@ export function createDeletionServices({ database, clock, recordStore }) {
     );
 
   const recentlyDeleted = {
-    /** `{rows, totalCount}`: list rows with `deletedAtMs` and `remainingDayCount`, the latest deletion first. */
+    /** `{rows, totalCount}`: list rows with `deletedAtMs`, `remainingDayCount` and `isCopy`, the latest deletion first. */
     async listActivities(options) {
       const { limit } = parseInput(listOptionsSchema, options);
       const [rows, ids] = await Promise.all([
         readDeletedRows(database, limit),
         readDeletedIds(database),
       ]);
+      const isCopy = await readCopyTest(database, listIds(rows)).catch(ignoreDamage);
       return {
-        rows: rows.map(row => ({ ...row, remainingDayCount: countRemainingDays(row) })),
+        rows: rows.map(row => ({
+          ...row,
+          remainingDayCount: countRemainingDays(row),
+          isCopy: Boolean(isCopy?.(row.id)),
+        })),
         totalCount: ids.length,
       };
     },

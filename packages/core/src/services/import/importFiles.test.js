@@ -103,6 +103,10 @@ it('undoes an import, once: its new activities and what it added to others', asy
   });
   expect(await countRows('activities')).toBe(1);
   expect((await services.activities.getActivity(first.activities[0].id)).avgHr).toBeNull();
+  expect((await services.recentlyDeleted.listActivities()).rows).toMatchObject([
+    { localDate: '2026-05-02', isCopy: false },
+    { localDate: '2026-05-01', isCopy: true },
+  ]);
 });
 
 it('restores on undo an older activity that a new one absorbed', async () => {
