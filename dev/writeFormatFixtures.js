@@ -18,7 +18,14 @@ const scratchDirectory = await createTemporaryDirectory();
 const databasePath = join(scratchDirectory, 'lapwing.db');
 
 const { services, closeServices } = await openServices(databasePath, { clock: createFakeClock() });
-await seedSampleLibrary(services);
+const { runId, trainerRideId } = await seedSampleLibrary(services);
+await services.athlete.updateProfile({ ftpW: 230, startDate: null });
+await services.athlete.updateProfile({ ftpW: 255, startDate: '2025-03-01' });
+await services.repair.trimActivity(trainerRideId, { startS: 0, endS: 300 });
+await services.activities.updateActivity(runId, { race: { officialTimeS: 1820 } });
+await services.routes.createFromActivity(runId);
+await services.workouts.createWorkout({ name: 'Hills', sport: 'run', steps: [{ kind: 'work' }] });
+await services.tasks.waitForJobs();
 const backup = await services.backup.exportBackup({
   deviceSettings: { settings: { unitSystem: 'metric', themeMode: 'dark' } },
 });

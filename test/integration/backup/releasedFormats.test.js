@@ -27,6 +27,17 @@ async function expectSampleLibrary({ activities, analysis, athlete, equipment, l
   expect(await savedViews.listViews()).toMatchObject([{ name: 'Harbour runs' }]);
 }
 
+/** What database 3 and backup 2 added. */
+async function expectRelease2Records({ activities, athlete, list, routes, sources, workouts }) {
+  const [, ride, run] = (await list.getPage()).rows;
+  expect(await athlete.getProfile('2025-02-28')).toMatchObject({ ftpW: 230 });
+  expect(ride.durationS).toBe(300);
+  expect((await sources.getSources(ride.id)).repairs).toHaveLength(1);
+  expect((await activities.getActivity(run.id)).race).toEqual({ officialTimeS: 1820 });
+  expect(await routes.listRoutes()).toMatchObject([{ name: SAMPLE_RUN.title }]);
+  expect(await workouts.listWorkouts()).toContainEqual(expect.objectContaining({ name: 'Hills' }));
+}
+
 async function expectSegmentEffort({ list, segments, tasks }) {
   const activityId = (await list.getPage()).rows[2].id;
   const { id } = await segments.createSegment({ activityId, name: 'A', startS: 600, endS: 900 });
@@ -35,11 +46,14 @@ async function expectSegmentEffort({ list, segments, tasks }) {
 }
 
 describe.each(RELEASED_FORMATS)('the files of format %s', formatName => {
+  const hasRelease2Records = !formatName.endsWith('backup-1');
+
   it('include a database that opens', async () => {
     const database = createDatabase(await copyReleasedDatabase(formatName));
     onTestFinished(database.close);
     const { services } = await createBackupHarness({ database });
     await expectSampleLibrary(services);
+    if (hasRelease2Records) await expectRelease2Records(services);
     await expectSegmentEffort(services);
   });
 
@@ -47,5 +61,6 @@ describe.each(RELEASED_FORMATS)('the files of format %s', formatName => {
     const { services, restoreBytes } = await createBackupHarness();
     await restoreBytes(readReleasedFile(formatName, 'backup.zip'));
     await expectSampleLibrary(services);
+    if (hasRelease2Records) await expectRelease2Records(services);
   });
 });
