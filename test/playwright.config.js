@@ -1,11 +1,19 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './support/chromium.js';
 
+// A page lives for seconds, in which optimizing compilers use more CPU time than they save.
+const V8_FLAGS =
+  '--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode --min-semi-space-size=32';
+
 const port = process.env.E2E_PORT ?? 0;
+const launchOptions = getChromiumLaunchOptions();
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
+  // Node runs the tests as they are; Playwright would pass every imported module through Babel.
+  build: { external: ['**/*'] },
+  globalSetup: './e2e/globalSetup.js',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
@@ -20,7 +28,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, `--js-flags=${V8_FLAGS}`] },
   },
   webServer: {
     command: `node ../dev/start.js --production --without-desktop --port ${port}`,

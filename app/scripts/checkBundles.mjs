@@ -2,9 +2,9 @@
 import { execFile } from 'node:child_process';
 import fs from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { loadConfig, mergeConfig, runBuild } from 'metro';
 import { findDevelopmentSources } from './findDevelopmentSources.mjs';
 
 const PLATFORMS = ['ios', 'android'];
@@ -25,26 +25,28 @@ function resolvePackageFile(packageName, filePath) {
   return path.join(path.dirname(manifestPath), filePath);
 }
 
-const runCommand = (command, ...args) => promisify(execFile)(command, args, { cwd: APP_DIRECTORY });
+// As in `react-native bundle --dev=false`.
+process.env.NODE_ENV = 'production';
 
-const buildBundle = (platform, bundlePath) =>
-  runCommand(
-    process.execPath,
-    // Babel's syntax trees are short-lived, so a larger young generation saves collection time.
-    '--max-semi-space-size=128',
-    resolvePackageFile('react-native', 'cli.js'),
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--max-workers=${Math.ceil(availableParallelism() / PLATFORMS.length)}`,
-    '--dev=false',
-    '--minify=false',
-  );
+const metroConfig = mergeConfig(await loadConfig({ cwd: APP_DIRECTORY }), {
+  transformerPath: path.join(import.meta.dirname, 'sharedTransformer.cjs'),
+  // With one worker, Metro transforms in this process.
+  maxWorkers: 1,
+  reporter: { update() {} },
+});
 
-async function assertNoDevelopmentSources(bundlePath) {
-  const { sources } = JSON.parse(await fs.readFile(`${bundlePath}.map`, 'utf8'));
+const buildBundle = platform =>
+  runBuild(metroConfig, {
+    platform,
+    entry: 'index.js',
+    dev: false,
+    minify: false,
+    sourceMap: true,
+    sourceMapUrl: 'main.js.map',
+  });
+
+function assertNoDevelopmentSources(sourceMap) {
+  const { sources } = JSON.parse(sourceMap);
   const developmentSources = findDevelopmentSources(sources, path.dirname(APP_DIRECTORY));
   if (developmentSources.length > 0) {
     throw new Error(`the bundle contains development code:\n${developmentSources.join('\n')}`);
@@ -54,14 +56,22 @@ async function assertNoDevelopmentSources(bundlePath) {
 // Optimization takes most of the compiler's time and reports no further errors.
 function compileBundle(bundlePath) {
   const hermescPath = resolvePackageFile('hermes-compiler', HERMESC_PATHS[process.platform]);
-  return runCommand(hermescPath, '-O0', '-w', '-emit-binary', `-out=${bundlePath}.hbc`, bundlePath);
+  return promisify(execFile)(hermescPath, [
+    '-O0',
+    '-w',
+    '-emit-binary',
+    `-out=${bundlePath}.hbc`,
+    bundlePath,
+  ]);
 }
 
 async function checkPlatform(platform) {
   const bundlePath = path.join(APP_DIRECTORY, 'build', platform, 'main.js');
   try {
-    await buildBundle(platform, bundlePath);
-    await assertNoDevelopmentSources(bundlePath);
+    const { code, map } = await buildBundle(platform);
+    assertNoDevelopmentSources(map);
+    await fs.mkdir(path.dirname(bundlePath), { recursive: true });
+    await fs.writeFile(bundlePath, code);
     await compileBundle(bundlePath);
     console.log(`${platform}: the release bundle compiles and contains no development code`);
   } catch (error) {
@@ -70,4 +80,4 @@ async function checkPlatform(platform) {
   }
 }
 
-await Promise.all(PLATFORMS.map(checkPlatform));
+for (const platform of PLATFORMS) await checkPlatform(platform);

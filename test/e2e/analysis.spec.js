@@ -1,6 +1,6 @@
 import { addDays } from '@lapwing/shared/analysis/dateSeries.js';
 import { buildDraft, buildSeries } from '../support/buildDraft.js';
-import { expect, test } from './fixtures.js';
+import { expect, isolatedTest, test } from './fixtures.js';
 import { expectAccessible } from './pages/accessibility.js';
 import {
   compareFromDetail,
@@ -25,8 +25,6 @@ import { getRow } from './pages/listPage.js';
 import { getStore, openAppAsSubscriber, openProFeature } from './pages/proPage.js';
 
 const TODAY = '2026-10-06';
-
-test.use({ timezoneId: 'UTC' });
 
 /** Ten minutes at a constant heart rate and, if given, speed. */
 function buildSteadyDraft(title, date, hr, speedMps) {
@@ -99,44 +97,47 @@ test('Analyze shows bests and weekly zones for all time or a year', async ({ pag
   await expect(getHeading(page, 'Tempo')).toBeVisible();
 });
 
-test('History leaves gaps, and Performance forecasts until Pro lapses', async ({ page }) => {
-  await page.clock.setSystemTime(`${TODAY}T12:00Z`);
-  await openAppAsSubscriber(page);
-  await openProFeature(page, 'History');
-  await expect(getHeading(page, 'No history in this range')).toBeVisible();
-  // Five hours at an effort of 10 are a load of 300.
-  await callService(page, 'activities.saveDrafts', [
-    buildDraft({ startTime: `${TODAY}T05:00Z`, durationS: 18_000, rpe: 10, weatherTempC: -3 }),
-  ]);
-  const samples = [-5, -4, -2, -1].map(offset => ({
-    date: addDays(TODAY, offset),
-    type: 'restHr',
-    value: 50 + offset,
-  }));
-  await callService(page, 'healthSamples.addMissingSamples', samples);
-  await expectChartValue(page, 'Weekly load', '5 Oct – 11 Oct 2026, 300');
-  await expectChartValue(page, 'Temperature', 'Tue 6 Oct 2026, −3 °C');
-  await expectChartValue(page, 'Resting heart rate', 'Mon 5 Oct 2026, 49 bpm');
-  await expect(getSeriesPath(page, 'restHr')).toHaveAttribute('d', /^(M[\d. ]+L[\d. ]+){2}$/);
-  await expect(getText(page, /^No sleep in this range/)).toBeVisible();
-  await expectAccessible(page);
+isolatedTest(
+  'History leaves gaps, and Performance forecasts until Pro lapses',
+  async ({ page }) => {
+    await page.clock.setSystemTime(`${TODAY}T12:00Z`);
+    await openAppAsSubscriber(page);
+    await openProFeature(page, 'History');
+    await expect(getHeading(page, 'No history in this range')).toBeVisible();
+    // Five hours at an effort of 10 are a load of 300.
+    await callService(page, 'activities.saveDrafts', [
+      buildDraft({ startTime: `${TODAY}T05:00Z`, durationS: 18_000, rpe: 10, weatherTempC: -3 }),
+    ]);
+    const samples = [-5, -4, -2, -1].map(offset => ({
+      date: addDays(TODAY, offset),
+      type: 'restHr',
+      value: 50 + offset,
+    }));
+    await callService(page, 'healthSamples.addMissingSamples', samples);
+    await expectChartValue(page, 'Weekly load', '5 Oct – 11 Oct 2026, 300');
+    await expectChartValue(page, 'Temperature', 'Tue 6 Oct 2026, −3 °C');
+    await expectChartValue(page, 'Resting heart rate', 'Mon 5 Oct 2026, 49 bpm');
+    await expect(getSeriesPath(page, 'restHr')).toHaveAttribute('d', /^(M[\d. ]+L[\d. ]+){2}$/);
+    await expect(getText(page, /^No sleep in this range/)).toBeVisible();
+    await expectAccessible(page);
 
-  await openProFeature(page, 'Performance');
-  const peak = page.getByTestId('predicted-peak');
-  const slider = getByRole(page, 'slider', 'Planned daily load');
-  await expectChartValue(
-    page,
-    'Fitness, fatigue and form',
-    '6 Oct 2026, Fitness 7, Fatigue 40, Form −33',
-  );
-  await expect(peak).toContainText('3 Novin 28 days+3');
-  // The middle of the slider is a load of 75.
-  await slider.click();
-  await expect(peak).toContainText('−34');
-  await expectAccessible(page);
+    await openProFeature(page, 'Performance');
+    const peak = page.getByTestId('predicted-peak');
+    const slider = getByRole(page, 'slider', 'Planned daily load');
+    await expectChartValue(
+      page,
+      'Fitness, fatigue and form',
+      '6 Oct 2026, Fitness 7, Fatigue 40, Form −33',
+    );
+    await expect(peak).toContainText('3 Novin 28 days+3');
+    // The middle of the slider is a load of 75.
+    await slider.click();
+    await expect(peak).toContainText('−34');
+    await expectAccessible(page);
 
-  await getStore(page).getByRole('button', { name: 'Lapse subscription' }).click();
-  await expect(getText(page, /^Pro has ended/)).toBeVisible();
-  await expect(slider).toBeDisabled();
-  await expect(peak).toContainText('−34');
-});
+    await getStore(page).getByRole('button', { name: 'Lapse subscription' }).click();
+    await expect(getText(page, /^Pro has ended/)).toBeVisible();
+    await expect(slider).toBeDisabled();
+    await expect(peak).toContainText('−34');
+  },
+);

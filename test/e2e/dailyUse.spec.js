@@ -120,6 +120,7 @@ test('two desktop windows share their settings', async ({ desktop: { page, servi
     { title: 'Long', distanceM: 8047 },
   ]);
   const otherPage = await page.context().newPage();
+  await otherPage.setViewportSize(page.viewportSize());
   await openDesktopWindow(otherPage, url);
   await openSection(page, 'Settings');
   await chooseOption(page, 'Imperial');

@@ -4,7 +4,7 @@ import {
   deleteDirectory,
   startTestHost,
 } from '../support/startTestHost.js';
-import { test as baseTest, recordConsoleProblems } from './fixtures.js';
+import { test as baseTest } from './fixtures.js';
 import { DESKTOP_VIEWPORT, openDesktopWindow } from './pages/desktopPage.js';
 
 /**
@@ -15,14 +15,12 @@ export const test = baseTest.extend({
   // Further options for startHost.
   hostOptions: [{}, { option: true }],
 
-  async desktop({ browser, hostOptions, pageProblems, expectedConsolePattern }, provide) {
+  async desktop({ context, page: phonePage, hostOptions }, provide) {
     const options = {
       ...hostOptions,
       dataDirectory: await createTemporaryDirectory(),
       windowDirectory: await buildWindow(),
     };
-    const context = await browser.newContext({ viewport: DESKTOP_VIEWPORT });
-    recordConsoleProblems(context, pageProblems, expectedConsolePattern);
     const desktop = {
       page: await context.newPage(),
       dataDirectory: options.dataDirectory,
@@ -32,9 +30,12 @@ export const test = baseTest.extend({
         await openDesktopWindow(desktop.page, url);
       },
     };
+    await desktop.page.setViewportSize(DESKTOP_VIEWPORT);
     await desktop.startHost();
     await provide(desktop);
-    await context.close();
+    // A window, or a phone that is syncing, would log the loss of the host.
+    await phonePage.goto('about:blank');
+    for (const page of context.pages().slice(1)) await page.close();
     await desktop.stopHost();
     await deleteDirectory(options.dataDirectory);
   },

@@ -39,11 +39,10 @@ test.use({ expectedConsolePattern: /willReadFrequently/ });
 
 test('shows markup as text, and requests only its own files and one rounded place', async ({
   page,
-  context,
   baseURL,
 }) => {
   const urls = [];
-  context.on('request', request => urls.push(request.url().replace(baseURL, '')));
+  page.on('request', request => urls.push(request.url().replace(baseURL, '')));
   const { name, content } = buildFile({ title: MARKUP });
   await openApp(page);
   await openFileInDetail(page, {

@@ -124,7 +124,9 @@ test('jumps to a month and keeps its position through paging, an edit and a dele
   await pressButton(page, 'Back');
   await expectTitles(page, titles.with(2, 'Renamed'));
   await swipeToDelete(page, 'Renamed');
-  expect((await listVisibleTitles(page)).slice(0, 3)).toEqual([titles[0], titles[1], titles[3]]);
+  await expect
+    .poll(async () => (await listVisibleTitles(page)).slice(0, 3))
+    .toEqual([titles[0], titles[1], titles[3]]);
   await openTab(page, 'Activities');
   await expect.poll(getTopNumber).toBe(0);
 });

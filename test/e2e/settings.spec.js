@@ -1,5 +1,5 @@
-import { expect, test } from '@playwright/test';
 import { buildTrackDraft } from '../support/buildDraft.js';
+import { expect, isolatedTest, test } from './fixtures.js';
 import { expectAccessible } from './pages/accessibility.js';
 import {
   callService,
@@ -69,7 +69,7 @@ test('imperial units and the dark theme apply to every tab and survive a reload'
 test.describe('on a dark device in the United States', () => {
   test.use({ locale: 'en-US', colorScheme: 'dark' });
 
-  test('units and theme start from the device', async ({ page }) => {
+  isolatedTest('units and theme start from the device', async ({ page }) => {
     await openApp(page);
     await expectBackground(page, DARK_BACKGROUND);
 

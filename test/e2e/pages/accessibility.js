@@ -1,6 +1,7 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 const FAILING_IMPACTS = ['serious', 'critical'];
 const TOUCH_TARGET_SIZE = 44;
 const CONTROL_SELECTOR =
@@ -23,11 +24,11 @@ const listSmallTouchTargets = page =>
 
 /** Asserts that the current screen has no serious axe violation and no undersized touch target. */
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .exclude('#panel')
-    .options({ resultTypes: ['violations'], iframes: false })
-    .setLegacyMode()
-    .analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE_SOURCE);
+  const violations = await page.evaluate(async () => {
+    const options = { resultTypes: ['violations'], iframes: false };
+    return (await window.axe.run({ exclude: '#panel' }, options)).violations;
+  });
   const descriptions = violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));

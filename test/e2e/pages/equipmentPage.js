@@ -20,7 +20,9 @@ export const createItem = (page, fields) =>
   callService(page, 'equipment.createEquipment', { startDate: getPastDate(100), ...fields });
 
 /** An item's card in the list. */
-export const getItemCard = (page, name) => getButton(page, new RegExp(`^${name} `));
+/** A toast's message is a button too, and can start with the item's name. */
+export const getItemCard = (page, name) =>
+  getButton(page, new RegExp(`^${name} `)).and(page.locator('button:not([data-testid="toast"] *)'));
 
 export const getPartTile = (page, name) => getButton(page, new RegExp(`^${name} \\d+% worn`));
 
