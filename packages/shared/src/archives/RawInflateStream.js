@@ -1,7 +1,7 @@
 /* global TransformStream */
-import { Inflate } from 'pako';
+import { Inflate } from 'fflate';
 
-// Text inflates to many times its size, and each call of pako blocks the UI.
+// Text inflates to many times its size, and each push blocks the UI.
 const SLICE_BYTE_COUNT = 2 ** 13;
 
 function enqueueSlices(bytes, controller) {
@@ -13,18 +13,14 @@ function enqueueSlices(bytes, controller) {
 export class RawInflateStream {
   constructor(format) {
     if (format !== 'deflate-raw') throw new TypeError(`format ${format} is not deflate-raw`);
-    const inflater = new Inflate({ raw: true });
-    function pushBytes(bytes, isLast) {
-      if (!inflater.ended) inflater.push(bytes, isLast);
-      if (inflater.err) throw new TypeError(`Invalid deflate stream: ${inflater.msg}`);
-    }
+    const inflater = new Inflate();
     const slicer = new TransformStream({ transform: enqueueSlices });
     const decoder = new TransformStream({
       start(controller) {
-        inflater.onData = bytes => controller.enqueue(bytes);
+        inflater.ondata = bytes => bytes.length > 0 && controller.enqueue(bytes);
       },
-      transform: bytes => pushBytes(bytes, false),
-      flush: () => pushBytes(new Uint8Array(0), true),
+      transform: bytes => inflater.push(bytes),
+      flush: () => inflater.push(new Uint8Array(0), true),
     });
     Object.assign(this, {
       readable: slicer.readable.pipeThrough(decoder),

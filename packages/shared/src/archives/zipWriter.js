@@ -1,52 +1,52 @@
-// zip.js writes only the container: without a JIT, pako and crc-32 are faster than its own codecs.
-import { Uint8ArrayReader, Writer, ZipWriter } from '@zip.js/zip.js';
+// fflate writes the container, because zip.js opens ten streams for each entry. Without a JIT, crc-32
+// needs half the time of fflate's own checksum.
 import crc32 from 'crc-32';
-import { Deflate, deflateRaw, Z_FULL_FLUSH, Z_NO_FLUSH } from 'pako';
-import { joinBytes } from '../formats/concatBytes.js';
+import { clamp } from 'es-toolkit/math';
+import { Deflate, Zip } from 'fflate';
 
-// Compressing blocks the UI, so slices are small. A full flush after each empties the 64 KiB window
-// before zlib has to slide it, which would be a quarter of its time.
-const SLICE_BYTE_COUNT = 65_000;
+// Compressing blocks the UI, so slices are small.
+const SLICE_BYTE_COUNT = 2 ** 15;
 const STORE_METHOD = 0;
 const DEFLATE_METHOD = 8;
 // The fastest options without a JIT.
-const DEFLATE_OPTIONS = { raw: true, level: 1, memLevel: 5, legacyHash: true, chunkSize: 4096 };
-const WRITER_OPTIONS = {
-  passThrough: true,
-  useWebWorkers: false,
-  extendedTimestamp: false,
-  unixMode: 0o100644,
-};
+const DEFLATE_OPTIONS = { level: 1, mem: 4 };
 const NO_BYTES = new Uint8Array(0);
+// Unless an entry is marked as a Unix file, unzip decodes its UTF-8 name as a DOS code page.
+const ENTRY_FIELDS = { os: 3, attrs: 0o100644 << 16 };
+// fflate throws for a local date outside 1980 to 2099.
+const ENTRY_TIME_RANGE_MS = [Date.UTC(1980, 0, 2), Date.UTC(2099, 11, 30)];
 
 /**
  * Writes a ZIP, or ZIP64 once it needs to be, by awaiting `writeBytes(bytes)`. Only the central
- * directory and the current entry are held in memory.
+ * directory is held in memory.
  */
 export function createZipWriter(writeBytes, yieldIfDue) {
   const encoder = new TextEncoder();
-  // Nothing refers back past a full flush, so one compressor serves every entry.
-  const deflater = new Deflate(DEFLATE_OPTIONS);
-  const finalBlock = deflateRaw(NO_BYTES);
-  const output = Object.assign(new Writer(), { writeUint8Array: writeBytes });
-  const zip = new ZipWriter(output, WRITER_OPTIONS);
-
-  const createHeader = compressionMethod => ({
-    compressionMethod,
-    uncompressedSize: 0,
-    signature: 0,
+  const mtime = clamp(Date.now(), ...ENTRY_TIME_RANGE_MS);
+  const outputChunks = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    outputChunks.push(bytes);
   });
 
-  const compressSlice = (slice, isFull) => deflater.push(slice, isFull ? Z_FULL_FLUSH : Z_NO_FLUSH);
+  async function flushOutput() {
+    for (const bytes of outputChunks.splice(0)) await writeBytes(bytes);
+  }
 
-  /** Adds `bytes` to the size and the checksum in `header`. */
-  async function visitSlices(header, bytes, visitSlice) {
+  function startEntry(filename, compression) {
+    const entry = { filename, compression, mtime, size: 0, crc: 0, ...ENTRY_FIELDS };
+    zip.add(entry);
+    return entry;
+  }
+
+  async function writeSlices(entry, text, writeSlice) {
+    const bytes = encoder.encode(text);
     for (let offset = 0; offset < bytes.length;) {
-      const freeByteCount = SLICE_BYTE_COUNT - (header.uncompressedSize % SLICE_BYTE_COUNT);
-      const slice = bytes.subarray(offset, (offset += freeByteCount));
-      header.uncompressedSize += slice.length;
-      header.signature = crc32.buf(slice, header.signature) >>> 0;
-      visitSlice?.(slice, slice.length === freeByteCount);
+      const slice = bytes.subarray(offset, (offset += SLICE_BYTE_COUNT));
+      entry.size += slice.length;
+      entry.crc = crc32.buf(slice, entry.crc);
+      writeSlice(slice);
+      await flushOutput();
       await yieldIfDue();
     }
   }
@@ -54,22 +54,24 @@ export function createZipWriter(writeBytes, yieldIfDue) {
   return {
     /** `writeContent(writeText)` supplies the entry's text in any number of parts. */
     async addEntry(filename, writeContent) {
-      const header = createHeader(DEFLATE_METHOD);
-      const chunks = [];
-      deflater.onData = bytes => chunks.push(bytes);
-      await writeContent(text => visitSlices(header, encoder.encode(text), compressSlice));
-      deflater.push(NO_BYTES, Z_FULL_FLUSH);
-      await zip.add(filename, new Uint8ArrayReader(joinBytes([...chunks, finalBlock])), header);
+      const entry = startEntry(filename, DEFLATE_METHOD);
+      const deflater = new Deflate(DEFLATE_OPTIONS, (bytes, isLast) =>
+        entry.ondata(null, bytes, isLast),
+      );
+      await writeContent(text => writeSlices(entry, text, slice => deflater.push(slice)));
+      deflater.push(NO_BYTES, true);
     },
 
     /** Adds `text` uncompressed, which is over ten times as fast without a JIT. */
     async addStoredEntry(filename, text) {
-      const header = createHeader(STORE_METHOD);
-      const bytes = encoder.encode(text);
-      await visitSlices(header, bytes);
-      await zip.add(filename, new Uint8ArrayReader(bytes), header);
+      const entry = startEntry(filename, STORE_METHOD);
+      await writeSlices(entry, text, slice => entry.ondata(null, slice, false));
+      entry.ondata(null, NO_BYTES, true);
     },
 
-    close: () => zip.close(),
+    close() {
+      zip.end();
+      return flushOutput();
+    },
   };
 }

@@ -30,7 +30,7 @@ async function writeArchive(entries) {
 
 it('writes texts whose parts end before, at and after the end of a slice', async () => {
   const numbersText = Array.from({ length: 30_000 }, (_, index) => index ** 2).join();
-  const partLengths = [[], [64_999], [65_000], [65_001], [0, 40_000, 25_000, 0, 130_000, 7], [1]];
+  const partLengths = [[], [32_767], [32_768], [32_769], [0, 40_000, 25_000, 0, 130_000, 7], [1]];
   const entries = partLengths.map(lengths => [
     `Löprunda ${lengths}.txt`,
     lengths.map(length => numbersText.slice(0, length)),
@@ -40,6 +40,21 @@ it('writes texts whose parts end before, at and after the end of a slice', async
     readEntries.push([entry.name, await readText(entry)]),
   );
   expect(readEntries).toEqual(entries.map(([name, textParts]) => [name, textParts.join('')]));
+});
+
+it('writes ZIP64 for more than 65,535 entries', async () => {
+  const entries = Array.from({ length: 65_536 }, (_, index) => [`${index}`, []]);
+  const archive = await writeArchive([['first', ['text']], ...entries]);
+  // The ZIP64 end record starts 98 bytes before the end, and has the entry count at offset 32.
+  const { buffer } = archive.readChunk(archive.byteCount - 98 + 32, 8);
+  expect(new DataView(buffer).getBigUint64(0, true)).toBe(65_537n);
+
+  const texts = [];
+  await visitZipEntries(archive, async (entry, stopVisiting) => {
+    texts.push(await readText(entry));
+    stopVisiting();
+  });
+  expect(texts).toEqual(['text']);
 });
 
 it.each(['1970-01-02', '2101-01-01'])('writes while the clock is set to %s', async date => {

@@ -8,7 +8,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { findRecordTable } from '../../repositories/recordTables.js';
 
 // In characters. A part is parsed and stored in one step, so it is small.
-const TARGET_TRACKS_LENGTH = 2 ** 19;
+const TARGET_TRACKS_LENGTH = 2 ** 17;
 
 /** `{record, measurement, trackLength}`. It throws for some malformed records. */
 function toEntry(table, storedRecord, keepsDeleted) {

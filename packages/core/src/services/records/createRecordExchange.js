@@ -34,6 +34,9 @@ export const MAX_BATCH_RECORD_COUNT = 200;
 /** In characters of JSON. A phone encrypts this much without a noticeable pause. */
 export const TARGET_BATCH_LENGTH = 128 * 1024;
 
+// About as many sources as reach that length.
+const MAX_BATCH_SOURCE_COUNT = 64;
+
 const ERROR_CODE = 'invalid_record';
 const TABLE_NAMES = RECORD_TABLES.map(({ tableName }) => tableName);
 
@@ -79,7 +82,8 @@ export function createRecordExchange({ database, runExclusive, recordStore }) {
     for (const tableName of TABLE_NAMES.filter(name => pendingCounts[name] > 0)) {
       const limit = batchLength < TARGET_BATCH_LENGTH ? MAX_BATCH_RECORD_COUNT - readCount : 0;
       if (limit === 0) break;
-      const changes = await readPendingChanges(database, tableName, cursor, limit);
+      const rowLimit = tableName === 'sources' ? Math.min(limit, MAX_BATCH_SOURCE_COUNT) : limit;
+      const changes = await readPendingChanges(database, tableName, cursor, rowLimit);
       for (const { changeSeq, id, textLength, parseRecord } of changes) {
         if (batchLength >= TARGET_BATCH_LENGTH) break;
         cursor[tableName] = [changeSeq, id];
