@@ -3,7 +3,7 @@ import Database from 'better-sqlite3';
 
 const MAX_CACHED_STATEMENT_COUNT = 500;
 // Holds the rows, indexes and records of 10,000 activities, which one bulk edit rewrites.
-const PAGE_CACHE_KIB = 65_536;
+const PAGE_CACHE_KIB = 24_576;
 
 /** The `database` adapter on a SQLite file, or in memory for the path ":memory:". */
 export function createDatabase(filePath) {
