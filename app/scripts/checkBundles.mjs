@@ -29,7 +29,7 @@ function resolvePackageFile(packageName, filePath) {
 process.env.NODE_ENV = 'production';
 
 const metroConfig = mergeConfig(await loadConfig({ cwd: APP_DIRECTORY }), {
-  transformerPath: path.join(import.meta.dirname, 'sharedTransformer.cjs'),
+  transformerPath: path.join(import.meta.dirname, 'sharedTransformer.js'),
   // With one worker, Metro transforms in this process.
   maxWorkers: 1,
   reporter: { update() {} },
