@@ -5,6 +5,7 @@ const GAP_INTERVAL_RATIO = 5;
 const INTERVAL_SAMPLE_COUNT = 101;
 
 function estimateMedianIntervalS(times) {
+  if (times.length < 2) return NaN;
   const intervalsS = Float64Array.from({ length: INTERVAL_SAMPLE_COUNT }, (_, sampleIndex) => {
     const index = Math.floor((sampleIndex * (times.length - 1)) / INTERVAL_SAMPLE_COUNT);
     return times[index + 1] - times[index];
