@@ -13,6 +13,7 @@ module.exports = {
   // These packages ship ES modules or untranspiled source.
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@mhpdev|@sayem314|@react-navigation|@shopify/flash-list|@reduxjs|@hookform|@standard-schema|@noble|@exodus|birpc|immer|react-redux|saxen|uuid)/)',
+    'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./jest.setup.js'],

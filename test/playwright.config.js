@@ -1,9 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './support/chromium.js';
 
-// A page lives for seconds, in which optimizing compilers use more CPU time than they save.
-const V8_FLAGS =
-  '--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode --min-semi-space-size=32';
+const SPEED_ARGS = [
+  // Each map's frame and each desktop window would otherwise start a process.
+  '--disable-site-isolation-trials',
+  '--process-per-site',
+  // A page lives for seconds, in which optimizing compilers use more CPU time than they save.
+  '--js-flags=--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode --min-semi-space-size=32',
+];
 
 const port = process.env.E2E_PORT ?? 0;
 const launchOptions = getChromiumLaunchOptions();
@@ -28,7 +32,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { ...launchOptions, args: [...launchOptions.args, `--js-flags=${V8_FLAGS}`] },
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, ...SPEED_ARGS] },
   },
   webServer: {
     command: `node ../dev/start.js --production --without-desktop --port ${port}`,

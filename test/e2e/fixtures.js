@@ -3,6 +3,15 @@ import { pick } from 'es-toolkit';
 
 export { expect };
 
+/** Runs in the page. Without a GPU, spinners and the phone frame's outline are costly to composite. */
+function simplifyRendering() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(`
+    [role='progressbar'] * { animation: none !important; }
+    body > div { border-radius: 0 !important; box-shadow: none !important; }`);
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /**
  * Gives each test a new browser context, which `page.clock` and context options in `test.use` need.
  * Fails a test on a console error or warning, an uncaught error or a request to another origin.
@@ -10,6 +19,22 @@ export { expect };
 export const isolatedTest = baseTest.extend({
   // A RegExp for the console messages that a test provokes on purpose; set it with `test.use`.
   expectedConsolePattern: [null, { option: true }],
+
+  // Only `test` uses it. Declared here, it lets both kinds of test run in one worker.
+  workerContext: [
+    async ({ playwright }, provide, { project }) => {
+      // In an incognito context, each read and write of the database would cross processes.
+      const context = await playwright.chromium.launchPersistentContext(
+        '',
+        pick(project.use, ['baseURL', 'viewport', 'locale', 'timezoneId']),
+      );
+      context.setDefaultTimeout(project.use.actionTimeout);
+      await context.addInitScript(simplifyRendering);
+      await provide(context);
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
 
   pageProblems: [
     async ({ context, page, baseURL, expectedConsolePattern }, runTest) => {
@@ -39,20 +64,6 @@ export const isolatedTest = baseTest.extend({
  * keeps its compiled code and fonts, so the app starts in a quarter of the CPU time.
  */
 export const test = isolatedTest.extend({
-  workerContext: [
-    async ({ playwright }, provide, { project }) => {
-      // In an incognito context, each read and write of the database would cross processes.
-      const context = await playwright.chromium.launchPersistentContext(
-        '',
-        pick(project.use, ['baseURL', 'viewport', 'locale', 'timezoneId']),
-      );
-      context.setDefaultTimeout(project.use.actionTimeout);
-      await provide(context);
-      await context.close();
-    },
-    { scope: 'worker' },
-  ],
-
   context: ({ workerContext }, provide) => provide(workerContext),
 
   async page({ context, baseURL, viewport }, provide) {

@@ -73,7 +73,8 @@ function launchApp(phone) {
   Object.assign(globalThis, { AbortController, AbortSignal, nativeCallSyncHook() {} });
 
   const testingLibrary = jest.requireActual('@testing-library/react-native/pure');
-  testingLibrary.configure({ asyncUtilTimeout: 60_000 });
+  // With an empty cache, Jest transforms most of the app during the first wait.
+  testingLibrary.configure({ asyncUtilTimeout: 200_000 });
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('@lapwing/app/index.js');
   const [[appName, getComponent]] = registerComponent.mock.calls;
