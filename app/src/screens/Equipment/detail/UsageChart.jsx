@@ -1,4 +1,5 @@
 import { DAYS_PER_WEEK, MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
+import { hasShortHistory } from '@lapwing/shared/equipment/usageHistory.js';
 import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +11,21 @@ import { useTheme } from '../../../theme/ThemeProvider.jsx';
 
 const toDay = timeMs => timeMs / MILLISECONDS_PER_DAY;
 
+/** Usage stays level between two activities. A long history has no point for each, so it is sloped. */
+function listChartPoints(item) {
+  const { usageSeries } = item;
+  if (!hasShortHistory(item)) return usageSeries;
+  return usageSeries.flatMap((point, index) =>
+    index === 0 ? point : [{ ...usageSeries[index - 1], timeMs: point.timeMs }, point],
+  );
+}
+
 function buildChartProps(item, { t, colors, formatter }) {
   const fields = MEASURE_FIELDS[getPrimaryMeasure(item)];
   const unit = formatter.getUnit(fields.quantity);
-  const x = item.usageSeries.map(point => toDay(point.timeMs));
-  const y = item.usageSeries.map(point => unit.fromStored(point[fields.used]));
+  const points = listChartPoints(item);
+  const x = points.map(point => toDay(point.timeMs));
+  const y = points.map(point => unit.fromStored(point[fields.used]));
   const series = [{ key: 'used', color: colors.accentText, x, y, isFilled: true }];
   if (item.dueAtMs) {
     const dueDay = Math.max(toDay(item.dueAtMs), x.at(-1));
