@@ -22,12 +22,14 @@ export function useRouteCaption() {
 export function RouteListRow({ route, ...rowProps }) {
   const { t } = useTranslation('routes');
   const { sport } = useSelector(selectRecordSettings);
+  const { formatQuantity } = useFormatter();
   const getCaption = useRouteCaption();
+  const title = route.name ?? formatQuantity('distance', route.distanceM);
   return (
     <ListRow
       leading={<RouteThumbnail outline={route.routeOutline} sport={sport} size={44} />}
-      title={route.name ?? t('choice.unnamed')}
-      caption={getCaption(route)}
+      title={title}
+      caption={route.name ? getCaption(route) : t('timesCount', { count: route.attemptCount })}
       {...rowProps}
     />
   );

@@ -6,7 +6,7 @@ import { ListCard } from '../../components/content/ListRow.jsx';
 import { Button } from '../../components/controls/Button.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { useFilePicker } from '../../components/controls/useFilePicker.js';
-import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
+import { Header } from '../../components/layout/Header.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
 import { EmptyState } from '../../components/status/EmptyState.jsx';
@@ -36,7 +36,7 @@ export function RoutesScreen({ navigation }) {
   const sources = [{ ...fromFile, caption: t('list.fromFileCaption') }, fromActivity];
 
   const header = (
-    <NavigationBar title={t('title')}>
+    <Header hasBackButton title={t('title')}>
       {query.data?.length > 0 && (
         <IconButton
           icon="plus"
@@ -45,7 +45,7 @@ export function RoutesScreen({ navigation }) {
           onPress={() => setSheetName('sources')}
         />
       )}
-    </NavigationBar>
+    </Header>
   );
   const emptyState = (
     <EmptyState
@@ -94,5 +94,5 @@ export function RoutesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
+  list: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,7 +1,14 @@
 import mapPage from '@lapwing/app/map/build/mapPage.json';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 
-const FRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0 };
+// A frame whose colour scheme differs from its page's is opaque white until the map is drawn.
+const FRAME_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  border: 0,
+  colorScheme: 'light',
+};
 
 /** The `mapView` adapter for browsers: shows the map page. Its ref has `postMessage(text)`. */
 export function IframeMapView({ ref, label, style, onMessage }) {

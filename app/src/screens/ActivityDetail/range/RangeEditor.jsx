@@ -7,7 +7,7 @@ import { clamp } from 'es-toolkit/math';
 import { isEqual } from 'es-toolkit/predicate';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeValue } from '../../../components/activity/activityValues.js';
 import { buildChartModel } from '../../../components/activity/buildChartModel.js';
 import { describeMetric } from '../../../components/activity/metrics.js';
@@ -31,6 +31,8 @@ const MAX_ZOOMED_RATIO = 0.25;
 // A step button moves a handle by about a pixel, within these limits.
 const STEPS_PER_CHART = 300;
 const MAX_STEP_S = 5;
+const HEIGHTS = { regular: { map: 150, chart: 112 }, large: { map: 240, chart: 150 } };
+const MIN_LARGE_WINDOW_SIZE = 760;
 
 function RangeProvider({ activity, overview, range, activeBound, children }) {
   const { axisEndS } = activity;
@@ -64,7 +66,7 @@ export function RangeLoader({ title, params: { activityId, range }, ...providerP
   );
 }
 
-function RangeMap({ children }) {
+function RangeMap({ minHeight, children }) {
   const { activity, overview, times, selection, shownIndexes, format } = useTrack();
   const highlight = useHighlight();
 
@@ -88,7 +90,7 @@ function RangeMap({ children }) {
       highlight={highlight}
       focus={shownIndexes}
       onTrackPress={handleTrackPress}
-      style={styles.map}
+      style={[styles.growing, { minHeight }]}
     >
       <View style={styles.mapChip}>{children}</View>
     </TrackMap>
@@ -175,6 +177,8 @@ function HandleControls() {
 export function RangeEditor({ xAxisName, defaultSeriesName }) {
   const track = useTrack();
   const { format, hasMap } = track;
+  const { width, height } = useWindowDimensions();
+  const heights = HEIGHTS[Math.min(width, height) >= MIN_LARGE_WINDOW_SIZE ? 'large' : 'regular'];
   const [seriesName, setSeriesName] = useState(defaultSeriesName);
   // As a pace, a vehicle's speed would hardly stand out and a stop would have no value.
   const speedFormat = useMemo(() => ({ ...format, sport: 'other' }), [format]);
@@ -208,11 +212,17 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
 
   return (
     <Card style={[styles.card, hasMap && styles.growing]}>
-      {hasMap && <RangeMap>{seriesChip}</RangeMap>}
+      {hasMap && <RangeMap minHeight={heights.map}>{seriesChip}</RangeMap>}
       <View style={styles.body}>
         <RangeMetrics speedFormat={speedFormat} />
         {!hasMap && <View style={styles.chip}>{seriesChip}</View>}
-        <RangeChart hasWholeAxis hasLabelsAbove track={shownTrack} model={model} height={112} />
+        <RangeChart
+          hasWholeAxis
+          hasLabelsAbove
+          track={shownTrack}
+          model={model}
+          height={heights.chart}
+        />
         {track.zoomRange && <RangeOverview track={shownTrack} />}
         <HandleControls />
       </View>
@@ -223,7 +233,6 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   growing: { flexGrow: 1 },
-  map: { flexGrow: 1, minHeight: 150 },
   mapChip: { position: 'absolute', top: 2, right: spacing.sm },
   chip: { alignSelf: 'flex-start' },
   body: {

@@ -177,7 +177,7 @@ export const TableToolbar = memo(function TableToolbar({
 });
 
 const styles = StyleSheet.create({
-  search: { width: 'clamp(224px, 20vw, 340px)', flexDirection: 'row', marginRight: spacing.xxs },
+  search: { width: 'clamp(240px, 20vw, 340px)', flexDirection: 'row', marginRight: spacing.xxs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
