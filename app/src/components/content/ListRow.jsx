@@ -45,7 +45,11 @@ export function ListRow({
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : iconColor} />}
       <View style={[styles.content, { paddingBottom: spacing.sm * extraScale }]}>
         <View style={[styles.texts, { flexBasis }]}>
-          <Text weight="semiBold" color={isDestructive ? 'dangerText' : 'text'}>
+          <Text
+            weight="semiBold"
+            color={isDestructive ? 'dangerText' : 'text'}
+            maxFontSizeMultiplier={1.8}
+          >
             {title}
           </Text>
           {Boolean(caption) && (

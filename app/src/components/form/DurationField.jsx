@@ -65,7 +65,7 @@ export function DurationField({ control, name, label, ...fieldProps }) {
             error={Boolean(error)}
             value={texts[index]}
             onChangeText={text => changePart(index, text)}
-            style={styles.part}
+            style={part.name === 'minutes' ? styles.widePart : styles.part}
           />
         ))}
       </View>
@@ -76,4 +76,6 @@ export function DurationField({ control, name, label, ...fieldProps }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   part: { flex: 1 },
+  // With large text, the unit "min" would cover a digit.
+  widePart: { flex: 1.35 },
 });

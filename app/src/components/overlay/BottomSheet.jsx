@@ -60,7 +60,7 @@ function SheetPanel({
             {headerLeading}
             <View style={styles.fill}>
               {Boolean(label) && (
-                <Text variant="label" color="textSecondary">
+                <Text variant="label" color="textSecondary" numberOfLines={2}>
                   {label}
                 </Text>
               )}

@@ -40,8 +40,12 @@ function ToastMessage({ title, description, tone, icon = TONE_ICONS[tone] }) {
     <View style={styles.message}>
       <Icon name={icon} color={getToneColors(colors, tone).text} />
       <View style={styles.fill}>
-        {Boolean(title) && <Text weight="bold">{title}</Text>}
-        <Text variant={title ? 'small' : 'body'} numberOfLines={4}>
+        {Boolean(title) && (
+          <Text weight="bold" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'small' : 'body'} numberOfLines={4} maxFontSizeMultiplier={1.4}>
           {description}
         </Text>
       </View>

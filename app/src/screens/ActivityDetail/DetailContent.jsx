@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../components/controls/Button.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { BackButton } from '../../components/layout/BackButton.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { MAX_COLUMN_WIDTH } from '../../components/layout/Screen.jsx';
-import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { OptionSheet } from '../../components/overlay/OptionSheet.jsx';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { createStyles } from '../../theme/createStyles.js';
-import { HEADER_HEIGHT, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
+import { HEADER_HEIGHT, spacing } from '../../theme/tokens.js';
 import { FurtherSections, LapSections, OverviewSections } from './sectionGroups.jsx';
-import { SummaryCard, SummaryHeading, SummaryTotals } from './SummaryCard.jsx';
+import { SummaryActions, SummaryCard, SummaryHeading, SummaryTotals } from './SummaryCard.jsx';
 import { ChartCard } from './track/ActivityChart.jsx';
 import { useTrack } from './track/trackModel.js';
 
@@ -37,21 +35,6 @@ function TitleBar({ title, actions, onClose }) {
         onSelect={name => actions[name].onPress()}
         onClose={menu.close}
       />
-    </View>
-  );
-}
-
-function ActionButtons({ actions: { compare, ...otherActions } }) {
-  const styles = useStyles();
-  const icon = useIsNarrow() ? undefined : compare.icon;
-  return (
-    <View style={styles.actions}>
-      <Button {...compare} icon={icon} isCompact style={styles.mainAction} />
-      <View style={styles.actions}>
-        {Object.values(otherActions).map(action => (
-          <IconButton key={action.label} {...action} variant="tonal" size={TOUCH_TARGET_SIZE} />
-        ))}
-      </View>
     </View>
   );
 }
@@ -84,7 +67,7 @@ export function DetailContent({ activity, actions, onClose }) {
           <View style={styles.summary}>
             <SummaryHeading activity={activity} />
             <SummaryTotals activity={activity} />
-            <ActionButtons actions={actions} />
+            <SummaryActions actions={actions} />
           </View>
         </SummaryCard>
         <View style={styles.sections}>
@@ -107,8 +90,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
   },
   summary: { gap: spacing.md, padding: spacing.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  mainAction: { flexGrow: 1 },
   sections: { gap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
   bar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.background },
 }));

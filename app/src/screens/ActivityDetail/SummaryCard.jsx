@@ -5,6 +5,8 @@ import { SportIcon } from '../../components/activity/SportIcon.jsx';
 import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
+import { Button } from '../../components/controls/Button.jsx';
+import { IconButton } from '../../components/controls/IconButton.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { useOverlay } from '../../components/overlay/useOverlay.js';
 import { getSportLabel } from '../../i18n/getSportLabel.js';
@@ -14,6 +16,8 @@ import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
 import { FullScreenMap } from './track/FullScreenMap.jsx';
 import { SummaryMap } from './track/SummaryMap.jsx';
 import { useTrack } from './track/trackModel.js';
+
+const TITLE_CHARACTER_WIDTH = 12;
 
 /** The sport, start and place. */
 export function ActivityOrigin({ activity }) {
@@ -33,14 +37,15 @@ export function ActivityOrigin({ activity }) {
   );
 }
 
-/** The start, place and title. `children` follow the title on its line. */
+/** The start, place and title. `children` stand beside a title of up to two lines, or else below it. */
 export function SummaryHeading({ activity, children }) {
   const styles = useStyles();
+  const flexBasis = (activity.title.length * TITLE_CHARACTER_WIDTH) / 2;
   return (
     <View style={styles.heading}>
       <ActivityOrigin activity={activity} />
       <View style={styles.titleRow}>
-        <Text role="heading" variant="title" style={styles.fill}>
+        <Text role="heading" variant="title" style={[styles.title, { flexBasis }]}>
           {activity.title}
         </Text>
         {children}
@@ -68,6 +73,21 @@ export function SummaryTotals({ activity }) {
         );
       })}
     </MetricRow>
+  );
+}
+
+export function SummaryActions({ actions: { compare, ...otherActions } }) {
+  const styles = useStyles();
+  const icon = useIsNarrow() ? undefined : compare.icon;
+  return (
+    <View style={styles.actions}>
+      <Button {...compare} icon={icon} isCompact style={styles.mainAction} />
+      <View style={styles.actions}>
+        {Object.values(otherActions).map(action => (
+          <IconButton key={action.label} {...action} variant="tonal" size={TOUCH_TARGET_SIZE} />
+        ))}
+      </View>
+    </View>
   );
 }
 
@@ -103,6 +123,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   heading: { gap: 2 },
   origin: { flexDirection: 'row', gap: spacing.xs },
   badge: { alignSelf: 'flex-start' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  mainAction: { flexGrow: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xxs },
 }));

@@ -11,6 +11,7 @@ import { Card } from '../../components/content/Card.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { Metric } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { ProgressBar } from '../../components/progress/ProgressBar.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
@@ -27,18 +28,19 @@ const POWER_KEY_PAIRS = [POWER_KEYS.slice(0, 2), POWER_KEYS.slice(2)];
 function BestRow({ title, best: { key, sport, value: timeS, localDate, isNew }, onPress }) {
   const { t } = useTranslation('analysis');
   const { formatDate, formatDuration, formatQuantity } = useFormatter();
+  const isNarrow = useIsNarrow();
   const speedText = formatQuantity('speed', BEST_DISTANCES_M[key] / timeS, { sport });
   return (
     <ListRow
       title={title}
       caption={`${formatDate(localDate)} · ${speedText}`}
       trailing={
-        <>
+        <View style={isNarrow ? styles.stackedTime : styles.time}>
           {isNew && <Badge tone="accent" icon="trophy" label={t('bests.new')} />}
           <Text variant="subtitle" weight="extraBold" isTabular>
             {formatDuration(timeS)}
           </Text>
-        </>
+        </View>
       }
       onPress={onPress}
     />
@@ -127,6 +129,8 @@ export function BestsSection({ kind, bests }) {
 }
 
 const styles = StyleSheet.create({
+  time: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedTime: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   tile: { flexGrow: 1, minWidth: 79, gap: spacing.xs, padding: 10 },

@@ -1,4 +1,5 @@
 import { roundOrNull } from '@lapwing/shared/calc/rounding.js';
+import { sumBy } from 'es-toolkit/math';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { describeField, getMeasuredValue } from '../../components/activity/activityValues.js';
@@ -17,7 +18,9 @@ const COMPARED_FIELDS = [
   'trainingLoad',
 ];
 
-const LABEL_COLUMN_FLEX = 1.6;
+const LABEL_COLUMN_FLEX = 1.45;
+// A difference also has a sign.
+const DIFFERENCE_COLUMN_FLEX = 1.15;
 // Fits a time with hours. A table that needs more than the screen's width scrolls sideways.
 const MIN_COLUMN_WIDTH = 62;
 
@@ -56,12 +59,14 @@ export function CompareTable({ entries, format }) {
       dotColor: color,
       isBold: true,
     })),
-    ...(entries.length === 2 ? [{ key: 'difference', title: t('compare.difference') }] : []),
+    ...(entries.length === 2
+      ? [{ key: 'difference', title: t('compare.difference'), flex: DIFFERENCE_COLUMN_FLEX }]
+      : []),
   ];
   const rows = COMPARED_FIELDS.filter(field =>
     entries.some(({ activity }) => activity[field] > 0),
   ).map(field => buildRow(field, entries, format));
-  const width = (LABEL_COLUMN_FLEX + columns.length - 1) * MIN_COLUMN_WIDTH * fontScale;
+  const width = sumBy(columns, ({ flex = 1 }) => flex) * MIN_COLUMN_WIDTH * fontScale;
   return (
     <ScrollView
       horizontal

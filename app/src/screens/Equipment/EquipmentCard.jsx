@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/content/Badge.jsx';
 import { Card } from '../../components/content/Card.jsx';
 import { Text } from '../../components/content/Text.jsx';
+import { SpreadRow } from '../../components/layout/SpreadRow.jsx';
 import { spacing } from '../../theme/tokens.js';
 import { EquipmentIcon } from './EquipmentIcon.jsx';
 import { getCountContext, useWearText } from './equipmentTexts.js';
-import { SpreadRow } from './SpreadRow.jsx';
 import { getStatusColor, WearBadge, WearBar } from './WearIndicators.jsx';
 
 function WearProgress({ item, task }) {
@@ -20,7 +20,7 @@ function WearProgress({ item, task }) {
     <View style={styles.progress}>
       <WearBar task={task} />
       <SpreadRow>
-        <Text variant="small" color="textSecondary" style={styles.shrinking}>
+        <Text variant="small" color="textSecondary">
           <Text variant="small" weight="bold">
             {`${[subjectName, formatAmountParts(wear.measure, wear.used).value].filter(Boolean).join(' · ')} `}
           </Text>
@@ -50,9 +50,7 @@ export function ItemCard({ item, captionParts, trailing, children }) {
         <EquipmentIcon item={item} size={40} />
         <View style={styles.texts}>
           <SpreadRow>
-            <Text variant="subtitle" style={styles.shrinking}>
-              {item.name}
-            </Text>
+            <Text variant="subtitle">{item.name}</Text>
             {trailing}
           </SpreadRow>
           <Text variant="small" color="textSecondary">
@@ -98,5 +96,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   progress: { gap: spacing.xs },
-  shrinking: { flexShrink: 1 },
 });

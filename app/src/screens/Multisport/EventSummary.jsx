@@ -88,7 +88,7 @@ function EventPanel({
             {origin.filter(Boolean).join(' · ')}
           </Text>
           <View style={styles.titleRow}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" style={styles.title}>
               {title ?? t(`multisport.kinds.${kind}`)}
             </Text>
             <RaceBadge race={race} />
@@ -144,6 +144,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   map: { height: 200 },
   body: { gap: 10, padding: spacing.lg, paddingTop: spacing.md },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexShrink: 1 },
   metrics: { alignItems: 'flex-end' },
   timeBar: { flexDirection: 'row', gap: 2, marginBottom: spacing.xs },
   period: {

@@ -5,6 +5,7 @@ import { SportIcon } from '../../components/activity/SportIcon.jsx';
 import { Card } from '../../components/content/Card.jsx';
 import { ListRow } from '../../components/content/ListRow.jsx';
 import { Text } from '../../components/content/Text.jsx';
+import { SpreadRow } from '../../components/layout/SpreadRow.jsx';
 import { getSportLabel } from '../../i18n/getSportLabel.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
@@ -21,14 +22,14 @@ function Transition({ number, durationS }) {
         <View style={styles.line} />
         <View style={styles.node} />
       </View>
-      <View style={styles.transitionTexts}>
+      <SpreadRow style={styles.transitionTexts}>
         <Text variant="small" color="textSecondary">
           {t('multisport.transition', { number })}
         </Text>
         <Text variant="small" weight="bold" isTabular>
           {formatDuration(durationS)}
         </Text>
-      </View>
+      </SpreadRow>
     </View>
   );
 }
@@ -86,8 +87,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   transitionTexts: {
     flex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
     paddingVertical: 5,
     paddingLeft: spacing.sm,
     paddingRight: 18,

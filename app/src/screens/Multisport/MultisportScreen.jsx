@@ -1,9 +1,7 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDeleteActivities } from '../../components/activity/useDeleteActivities.js';
-import { Button } from '../../components/controls/Button.jsx';
-import { IconButton } from '../../components/controls/IconButton.jsx';
 import { NavigationBar } from '../../components/layout/NavigationBar.jsx';
 import { Screen } from '../../components/layout/Screen.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
@@ -12,8 +10,8 @@ import { EmptyState } from '../../components/status/EmptyState.jsx';
 import { QueryView } from '../../components/status/QueryView.jsx';
 import { useGetMultisportQuery } from '../../data/list/listApi.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
-import { spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
 import { ExportSelectionSheet } from '../Activities/selection/ExportSelectionSheet.jsx';
+import { SummaryActions } from '../ActivityDetail/SummaryCard.jsx';
 import { useCompareActivities } from '../Compare/useCompareActivities.js';
 import { EventSummary } from './EventSummary.jsx';
 import { LegList } from './LegList.jsx';
@@ -27,21 +25,26 @@ export function MultisportScreen({ navigation, route: { params } }) {
   const exportSheet = useOverlay();
   const query = useGetMultisportQuery(params.multisportKey);
   const activityIds = listIds(query.data?.legs ?? []);
-  const actions = [
-    {
+  const actions = {
+    compare: {
+      icon: 'compare-horizontal',
+      label: t('analysis:compare.title'),
+      onPress: () => compareActivities(activityIds),
+    },
+    edit: {
       icon: 'pencil-outline',
       label: t('multisport.edit'),
       onPress: () => navigation.navigate('MultisportEdit', params),
     },
-    { icon: 'export-variant', label: t('multisport.export'), onPress: exportSheet.open },
-    {
+    export: { icon: 'export-variant', label: t('multisport.export'), onPress: exportSheet.open },
+    delete: {
       icon: 'trash-can-outline',
       label: t('multisport.delete'),
       async onPress() {
         if (await deleteActivities(activityIds)) navigation.popToTop();
       },
     },
-  ];
+  };
   const empty = (
     <EmptyState
       icon="link-variant"
@@ -59,22 +62,7 @@ export function MultisportScreen({ navigation, route: { params } }) {
         {event => (
           <>
             <EventSummary event={event}>
-              <View style={styles.actions}>
-                <Button
-                  isCompact
-                  label={t('analysis:compare.title')}
-                  onPress={() => compareActivities(activityIds)}
-                  style={styles.mainAction}
-                />
-                {actions.map(action => (
-                  <IconButton
-                    key={action.icon}
-                    {...action}
-                    variant="tonal"
-                    size={TOUCH_TARGET_SIZE}
-                  />
-                ))}
-              </View>
+              <SummaryActions actions={actions} />
             </EventSummary>
             <SectionLabel
               title={t('multisport.legs')}
@@ -100,6 +88,4 @@ export function MultisportScreen({ navigation, route: { params } }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: 0 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  mainAction: { flex: 1 },
 });

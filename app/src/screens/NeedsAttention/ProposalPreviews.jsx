@@ -13,6 +13,7 @@ import { ListGroup, ListRow } from '../../components/content/ListRow.jsx';
 import { MetricRow } from '../../components/content/Metric.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { Touchable } from '../../components/controls/Touchable.jsx';
+import { SpreadRow } from '../../components/layout/SpreadRow.jsx';
 import { joinValueAndUnit } from '../../i18n/numberFormat.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { RouteSketch } from './RouteSketch.jsx';
@@ -27,7 +28,7 @@ const getEndTimeMs = ({ startTimeMs, elapsedS }) => startTimeMs + 1000 * elapsed
 function TotalsChange({ item: { activities, proposal }, format }) {
   const t = useAttentionTexts();
   return (
-    <MetricRow>
+    <SpreadRow>
       {Object.entries(proposal.totals).map(([field, value]) => {
         const before = describeValue(field, activities[0][field], format);
         const after = describeValue(field, value, format);
@@ -41,7 +42,7 @@ function TotalsChange({ item: { activities, proposal }, format }) {
           </Text>
         );
       })}
-    </MetricRow>
+    </SpreadRow>
   );
 }
 

@@ -4,6 +4,7 @@ import { getSportIcon } from '../../components/activity/SportIcon.jsx';
 import { Icon } from '../../components/content/Icon.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { Touchable } from '../../components/controls/Touchable.jsx';
+import { SpreadRow } from '../../components/layout/SpreadRow.jsx';
 import { useRecording } from '../../data/record/recordApi.js';
 import { describeProgress } from '../../i18n/recordingText.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
@@ -25,12 +26,14 @@ export function RecordingBar() {
       style={styles.bar}
     >
       <Icon name={getSportIcon(recording)} color="onAccent" />
-      <Text weight="bold" color="onAccent" numberOfLines={1} style={styles.status}>
-        {t(`status.${status}`)}
-      </Text>
-      <Text weight="bold" color="onAccent" isTabular maxFontSizeMultiplier={1.3}>
-        {describeProgress(transition ?? { ...totals, usesLocation }, formatter)}
-      </Text>
+      <SpreadRow style={styles.texts}>
+        <Text weight="bold" color="onAccent" maxFontSizeMultiplier={1.3}>
+          {t(`status.${status}`)}
+        </Text>
+        <Text weight="bold" color="onAccent" isTabular maxFontSizeMultiplier={1.3}>
+          {describeProgress(transition ?? { ...totals, usesLocation }, formatter)}
+        </Text>
+      </SpreadRow>
       <Icon name="chevron-up" color="onAccent" />
     </Touchable>
   );
@@ -44,5 +47,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.accent,
   },
-  status: { flex: 1 },
+  texts: { flex: 1 },
 }));

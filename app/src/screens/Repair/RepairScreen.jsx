@@ -151,11 +151,7 @@ function RepairForm({ editor, initialMethodName = 'trimActivity', onDone }) {
       footer={
         <>
           <ErrorNotice error={application.error} />
-          {repair && hasPreviewError ? (
-            <ErrorNotice tone="warning" error={preview.error} />
-          ) : (
-            <Footnote isCentered icon="history" message={t('reversible')} />
-          )}
+          {repair && hasPreviewError && <ErrorNotice tone="warning" error={preview.error} />}
           <Button
             label={repair ? label : t('chooseRange')}
             isDisabled={!repair || hasPreviewError}
@@ -181,6 +177,7 @@ function RepairForm({ editor, initialMethodName = 'trimActivity', onDone }) {
         results={repair && !hasPreviewError ? preview.data : null}
         isSplit={methodName === 'splitActivity'}
       />
+      <Footnote isCentered icon="history" message={t('reversible')} />
       <WholeActivityRepairs choice={choice} onChange={setChoice} />
     </Screen>
   );

@@ -3,13 +3,14 @@ import { MILLISECONDS_PER_DAY } from '@lapwing/shared/constants/time.js';
 import { fitTrend } from '@lapwing/shared/paths/attempts.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { buildDayAxis } from '../../components/chart/axisTicks.js';
 import { SeriesChart } from '../../components/chart/SeriesChart.jsx';
 import { findNearestIndex } from '../../components/chart/seriesGeometry.js';
 import { Card } from '../../components/content/Card.jsx';
 import { Text } from '../../components/content/Text.jsx';
 import { SegmentedControl } from '../../components/controls/SegmentedControl.jsx';
+import { SpreadRow } from '../../components/layout/SpreadRow.jsx';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { applyOpacity } from '../../theme/colors.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
@@ -116,13 +117,13 @@ function QuantityChart({ sport, attempts, quantities, quantity, onQuantityChange
   ];
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
+      <SpreadRow>
         <Text
           variant="label"
           color="textSecondary"
         >{`${getMetricText(quantity)}, ${unit.label}`}</Text>
         {trend && <Text variant="small" weight="bold" {...describeTrend(trend)} />}
-      </View>
+      </SpreadRow>
       <SeriesChart
         {...chartProps}
         label={t('sameRoute.chart', { metric: getMetricText(quantity) })}
@@ -161,11 +162,4 @@ export function AttemptChart({ sport, attempts }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingBottom: spacing.sm },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });

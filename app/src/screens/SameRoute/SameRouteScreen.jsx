@@ -57,7 +57,7 @@ function RouteSummary({ route: { sport, path }, name, attempts }) {
           <Text variant="title" align="right">
             {formatNumber(attempts.length)}
           </Text>
-          <Text variant="caption" color="textSecondary" align="right">
+          <Text variant="caption" color="textSecondary" align="right" maxFontSizeMultiplier={1.4}>
             {t('sameRoute.timesUnit', { count: attempts.length })}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListCard, ListRow } from '../../components/content/ListRow.jsx';
 import { IconButton } from '../../components/controls/IconButton.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
@@ -17,6 +18,7 @@ function SourceRow({ source, sport, name, partNames, onSeparate }) {
   const { t } = useTranslation('sources');
   const { formatDate, formatDuration, formatQuantity } = useFormatter();
   const { colors } = useTheme();
+  const isStacked = useIsNarrow() && partNames.length > 0;
   const { startTimeMs, utcOffsetS, distanceM, durationS, deviceName } = source;
   const caption = [
     t('started', { time: formatDate(startTimeMs, { style: 'time', utcOffsetS }) }),
@@ -33,7 +35,7 @@ function SourceRow({ source, sport, name, partNames, onSeparate }) {
       title={name}
       caption={[caption, deviceName].filter(Boolean).join('\n')}
       trailing={
-        <View style={styles.parts}>
+        <View style={[styles.parts, isStacked && styles.stackedParts]}>
           {partNames.map(partName => (
             <Badge key={partName} tone="accent" label={t(`badges.${partName}`)} />
           ))}
@@ -93,4 +95,5 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     paddingVertical: spacing.xs,
   },
+  stackedParts: { width: '100%', paddingTop: 0, paddingBottom: spacing.md },
 });

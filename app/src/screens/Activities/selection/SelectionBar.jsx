@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/content/Icon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
@@ -16,27 +16,21 @@ function ActionButtons({ actions }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.sm);
   return (
     <View role="toolbar" style={[styles.bar, { paddingBottom }]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.actions}
-      >
-        {actions.map(({ name, label, icon, color, isDisabled, onPress }) => (
-          <Touchable key={name} isDisabled={isDisabled} onPress={onPress} style={styles.action}>
-            <Icon name={icon} size={24} color={color} />
-            <Text
-              variant="caption"
-              weight="semiBold"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        ))}
-      </ScrollView>
+      {actions.map(({ name, label, icon, color, isDisabled, onPress }) => (
+        <Touchable key={name} isDisabled={isDisabled} onPress={onPress} style={styles.action}>
+          <Icon name={icon} size={24} color={color} />
+          <Text
+            variant="caption"
+            weight="semiBold"
+            color={color}
+            align="center"
+            maxFontSizeMultiplier={1.1}
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </Touchable>
+      ))}
     </View>
   );
 }
@@ -67,14 +61,18 @@ export function SelectionBar({ selection }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  actions: { flexGrow: 1 },
-  bar: { backgroundColor: colors.surface },
-  action: {
-    flexGrow: 1,
-    paddingHorizontal: 2,
-    alignItems: 'center',
-    gap: spacing.xxs,
-    paddingTop: 14,
+  bar: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.surface,
   },
-  label: { fontSize: 11 },
+  action: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: 14 },
+  // Seven touch targets fill a small phone, so a long label extends over its neighbours' margins.
+  label: {
+    alignSelf: 'stretch',
+    marginHorizontal: -spacing.md,
+    fontSize: 11,
+    pointerEvents: 'none',
+  },
 }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { buildChartModel, listTooltipItems } from '../../../components/activity/buildChartModel.js';
 import { findNearestIndex } from '../../../components/chart/seriesGeometry.js';
 import { Card } from '../../../components/content/Card.jsx';
-import { Footnote } from '../../../components/content/Footnote.jsx';
+import { Text } from '../../../components/content/Text.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
 import { RangeBar } from '../range/RangeBar.jsx';
 import { RangeChart } from '../range/RangeChart.jsx';
@@ -28,7 +28,15 @@ export function CursorChart({ isStacked, height }) {
   return (
     <View>
       {cursorIndex === null && (
-        <Footnote isCentered message={format.t('chart.hint')} style={styles.hint} />
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.hint}
+        >
+          {format.t('chart.hint')}
+        </Text>
       )}
       <RangeChart
         track={track}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/content/Card.jsx';
 import { Footnote } from '../../../components/content/Footnote.jsx';
 import { Text } from '../../../components/content/Text.jsx';
@@ -12,6 +12,8 @@ import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { spacing } from '../../../theme/tokens.js';
 import { useWearText } from '../equipmentTexts.js';
 import { WearBar } from '../WearIndicators.jsx';
+
+const MIN_TEXT_WIDTH = 120;
 
 function ReminderCard({ reminder, onEdit }) {
   const { t } = useTranslation('equipment');
@@ -25,10 +27,11 @@ function ReminderCard({ reminder, onEdit }) {
     intervalMonths && t('reminders.monthCount', { count: intervalMonths }),
   ];
   const isDue = status === 'replace';
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const Container = canEdit ? Touchable : View;
   return (
     <Card style={styles.card}>
-      <Container onPress={onEdit} style={styles.texts}>
+      <Container onPress={onEdit} style={[styles.texts, { flexBasis }]}>
         <Text weight="bold">{name}</Text>
         <WearBar task={reminder} height={4} />
         <Text variant="caption" color={isDue ? 'dangerText' : 'textSecondary'}>
@@ -81,9 +84,10 @@ export function RemindersSection({ item, onNavigate }) {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, alignItems: 'stretch', gap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'stretch', gap: spacing.xs },
 });

@@ -1,11 +1,10 @@
 import { getPrimaryMeasure, MEASURE_FIELDS } from '@lapwing/shared/equipment/wear.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/content/Badge.jsx';
 import { Footnote } from '../../../components/content/Footnote.jsx';
 import { Metric, MetricRow } from '../../../components/content/Metric.jsx';
 import { Text } from '../../../components/content/Text.jsx';
-import { spacing } from '../../../theme/tokens.js';
+import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { useWearText } from '../equipmentTexts.js';
 import { WearBadge, WearBar } from '../WearIndicators.jsx';
 import { UsageChart } from './UsageChart.jsx';
@@ -47,28 +46,23 @@ export function WearOverview({ item }) {
   const used = formatAmountParts(measure, item[MEASURE_FIELDS[measure].used]);
   return (
     <>
-      <View style={styles.headline}>
+      <SpreadRow>
         <Text variant="display">
           {used.value}
-          <Text variant="subtitle" weight="medium" color="textSecondary">
+          <Text
+            variant="subtitle"
+            weight="medium"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+          >
             {` ${item.wear ? formatLimit(item.wear) : used.unit}`}
           </Text>
         </Text>
         {item.retired ? <Badge label={t('status.retired')} /> : <WearBadge task={item} />}
-      </View>
+      </SpreadRow>
       <WearBar task={item} />
       {item.wear && !item.retired && <WearForecast item={item} measure={measure} />}
       <UsageChart item={item} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.xxs,
-  },
-});

@@ -1,15 +1,18 @@
 import { listPartsAt } from '@lapwing/shared/equipment/partMoves.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/content/Icon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
+import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { TYPE_ICONS } from '../EquipmentIcon.jsx';
 import { useWearText } from '../equipmentTexts.js';
 import { getStatusColor, isServiceDue, PartStatusText, WearBar } from '../WearIndicators.jsx';
+
+const MIN_TEXT_WIDTH = 88;
 
 /** By name, so that a part keeps its position as it wears. Tyres come before a cassette. */
 export const sortParts = parts =>
@@ -20,6 +23,7 @@ export const sortParts = parts =>
 function PartRow({ part, isLast, isBranch, onPress }) {
   const styles = useStyles();
   const { formatPercent } = useFormatter();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {isBranch && (
@@ -27,25 +31,27 @@ function PartRow({ part, isLast, isBranch, onPress }) {
           <View style={styles.branch} />
         </View>
       )}
-      <View style={styles.texts}>
-        <Text weight="semiBold">{part.name}</Text>
-        <PartStatusText part={part} />
-      </View>
-      {part.wear && (
-        <>
-          <View style={styles.bar}>
-            <WearBar task={part} />
+      <View style={styles.content}>
+        <View style={[styles.texts, { flexBasis }]}>
+          <Text weight="semiBold">{part.name}</Text>
+          <PartStatusText part={part} />
+        </View>
+        {part.wear && (
+          <View style={styles.gauge}>
+            <View style={styles.bar}>
+              <WearBar task={part} />
+            </View>
+            <Text
+              weight="bold"
+              align="right"
+              color={getStatusColor(part, 'text')}
+              style={styles.percent}
+            >
+              {formatPercent(part.wear.percent / 100)}
+            </Text>
           </View>
-          <Text
-            weight="bold"
-            align="right"
-            color={getStatusColor(part, 'text')}
-            style={styles.percent}
-          >
-            {formatPercent(part.wear.percent / 100)}
-          </Text>
-        </>
-      )}
+        )}
+      </View>
       <Icon name="chevron-right" color="outline" />
     </Touchable>
   );
@@ -58,16 +64,16 @@ function WheelRow({ wheel, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Icon name={TYPE_ICONS.wheel} size={22} color="accentText" />
-      <Text weight="bold" style={styles.texts}>
-        {wheel.name}
-      </Text>
-      {wheel.status === 'replace' || isServiceDue(wheel) ? (
-        <PartStatusText part={wheel} />
-      ) : (
-        <Text variant="caption" color={getStatusColor(wheel, 'textSecondary')}>
-          {wheel.wear ? t('status.warning', wheel.wear) : formatUsage(wheel)}
-        </Text>
-      )}
+      <SpreadRow style={styles.content}>
+        <Text weight="bold">{wheel.name}</Text>
+        {wheel.status === 'replace' || isServiceDue(wheel) ? (
+          <PartStatusText part={wheel} />
+        ) : (
+          <Text variant="caption" color={getStatusColor(wheel, 'textSecondary')}>
+            {wheel.wear ? t('status.warning', wheel.wear) : formatUsage(wheel)}
+          </Text>
+        )}
+      </SpreadRow>
       <Icon name="chevron-right" color="outline" />
     </Touchable>
   );
@@ -103,8 +109,22 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, paddingVertical: spacing.xs },
-  bar: { width: '28%' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  gauge: {
+    flexGrow: 1,
+    flexBasis: 100,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  bar: { flex: 1 },
   percent: { minWidth: 40, marginRight: -spacing.xs },
   trunk: {
     alignSelf: 'stretch',

@@ -2,7 +2,7 @@ import { listPartsAt } from '@lapwing/shared/equipment/partMoves.js';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/content/Text.jsx';
 import { Button } from '../../../components/controls/Button.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
@@ -11,6 +11,8 @@ import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { useWearText } from '../equipmentTexts.js';
 import { sortParts, WheelCard } from './WheelCard.jsx';
+
+const MIN_TEXT_WIDTH = 120;
 
 /** The wheels among `parts` with what is on them, then the others, below the heading in `children`. */
 export function WheelGroup({ parts, onPartPress, children }) {
@@ -36,13 +38,14 @@ export function WheelsetCard({ bike, wheelset, onPartPress }) {
   const { canEdit } = useEntitlement();
   const { formatUsage } = useWearText();
   const items = useEquipmentItems();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   const count = listPartsAt(items, null).filter(({ type }) => type === 'wheelset').length;
   return (
     <WheelGroup parts={listPartsAt(items, wheelset.id)} onPartPress={onPartPress}>
       <View style={styles.header}>
         <Touchable
           onPress={() => navigation.push('EquipmentDetail', { equipmentId: wheelset.id })}
-          style={styles.texts}
+          style={[styles.texts, { flexBasis }]}
         >
           <Text variant="subtitle">{wheelset.name}</Text>
           <Text variant="caption" color="textSecondary">
@@ -73,10 +76,11 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.xxs,
     paddingLeft: spacing.md,
   },
-  texts: { flex: 1, alignItems: 'flex-start' },
+  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
 }));

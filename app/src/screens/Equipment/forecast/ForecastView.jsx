@@ -8,6 +8,7 @@ import { Icon } from '../../../components/content/Icon.jsx';
 import { ListCard, ListRow } from '../../../components/content/ListRow.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useGetForecastQuery } from '../../../data/equipment/equipmentApi.js';
 import { DarkThemeProvider } from '../../../theme/ThemeProvider.jsx';
@@ -15,7 +16,6 @@ import { spacing } from '../../../theme/tokens.js';
 import { ItemCard } from '../EquipmentCard.jsx';
 import { EquipmentIcon } from '../EquipmentIcon.jsx';
 import { useLocationText, useWearText } from '../equipmentTexts.js';
-import { SpreadRow } from '../SpreadRow.jsx';
 import { ForecastBar, ForecastLegend } from './ForecastBar.jsx';
 
 function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {
@@ -41,7 +41,7 @@ function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {
             <Text variant="label" color="textSecondary">
               {t('forecast.cost')}
             </Text>
-            <Text variant="headline" align="right">
+            <Text variant="headline">
               {formatPrice(count > 0 && unpricedCount === count ? null : cost)}
             </Text>
           </View>
@@ -71,11 +71,11 @@ function ReplacementCard({ task: { item, gauge, status, limitAtMs, replacementCo
       captionParts={captionParts}
       trailing={
         <Text
-          {...(cost === null
-            ? { variant: 'small', color: 'textSecondary' }
-            : { variant: 'subtitle' })}
+          {...(cost === null ? { variant: 'small', color: 'textSecondary' } : { weight: 'bold' })}
         >
-          {cost === null ? t('forecast.noPrice') : formatPrice(cost)}
+          {cost === null
+            ? t('forecast.noPrice')
+            : t('forecast.price', { price: formatPrice(cost) })}
         </Text>
       }
     >

@@ -9,8 +9,8 @@ import { Text } from '../../../components/content/Text.jsx';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
+import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
-import { SpreadRow } from '../SpreadRow.jsx';
 import { ConditionSheet, listSubSports } from './ConditionSheet.jsx';
 import { CONDITION_ICONS, useConditionText } from './useConditionText.js';
 

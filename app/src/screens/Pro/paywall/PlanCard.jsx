@@ -1,9 +1,9 @@
 import { TRIAL_DAY_COUNT } from '@lapwing/shared/subscription/entitlement.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Badge } from '../../../components/content/Badge.jsx';
 import { Card } from '../../../components/content/Card.jsx';
 import { Text } from '../../../components/content/Text.jsx';
+import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { createStyles } from '../../../theme/createStyles.js';
 
 function Payment({ label, amount }) {
@@ -23,26 +23,26 @@ export function PlanCard({ offer: { price, trialEligible } }) {
   const values = { price, dayCount: TRIAL_DAY_COUNT };
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.row}>
+      <SpreadRow>
+        <SpreadRow>
           <Text variant="subtitle">{t('plan.name')}</Text>
           {trialEligible && <Badge tone="success" label={t('plan.trialBadge', values)} />}
-        </View>
+        </SpreadRow>
         <Text variant="title">{price}</Text>
-      </View>
-      <View style={styles.row}>
+      </SpreadRow>
+      <SpreadRow>
         <Text variant="small" color="textSecondary">
           {t('plan.scope')}
         </Text>
         <Text variant="small" color="textSecondary">
           {t('plan.period')}
         </Text>
-      </View>
+      </SpreadRow>
       {trialEligible && (
-        <View style={[styles.row, styles.payments]}>
+        <SpreadRow style={styles.payments}>
           <Payment label={t('plan.today')} amount={t('plan.free')} />
           <Payment label={t('plan.afterTrial', values)} amount={t('plan.yearlyPrice', values)} />
-        </View>
+        </SpreadRow>
       )}
     </Card>
   );
@@ -50,13 +50,6 @@ export function PlanCard({ offer: { price, trialEligible } }) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   card: { gap: 0, paddingVertical: spacing.md, borderWidth: 2, borderColor: colors.accent },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   payments: {
     marginTop: spacing.md,
     paddingTop: spacing.md,

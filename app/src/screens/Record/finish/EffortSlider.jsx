@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/content/Text.jsx';
 import { Slider } from '../../../components/controls/Slider.jsx';
+import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { MISSING_VALUE } from '../../../i18n/numberFormat.js';
 
 /** The form's rating of perceived effort. The slider's start leaves it unrated. */
@@ -14,14 +15,14 @@ export function EffortSlider({ control }) {
   const valueText = rpe ? `${rpe} · ${effortNames[rpe - 1]}` : t('record:finishSheet.unrated');
   return (
     <View>
-      <View style={styles.row}>
+      <SpreadRow>
         <Text variant="label" color="textSecondary">
           {t('edit.effort')}
         </Text>
         <Text weight="bold" color={rpe ? 'text' : 'textSecondary'}>
           {valueText}
         </Text>
-      </View>
+      </SpreadRow>
       <Slider
         label={t('edit.effort')}
         aria-valuetext={valueText}

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/content/Icon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
 import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { RingGauge } from '../../../components/progress/RingGauge.jsx';
 import { useEquipmentItems } from '../../../data/equipment/equipmentApi.js';
 import { describeRecording, useSelectedItems } from '../../../data/equipment/equipmentSelection.js';
@@ -28,13 +29,18 @@ function EquipmentTile({ item, isSelected, onPress }) {
   const styles = useStyles();
   const { formatUsage } = useWearText();
   const { name, wear, status } = item;
+  const isNarrow = useIsNarrow();
   const isWorn = wear && status !== 'fine';
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[
+        styles.tile,
+        isNarrow ? styles.fullWidth : styles.halfWidth,
+        isSelected && styles.selectedTile,
+      ]}
     >
       <RingGauge fraction={wear?.fraction ?? 0} color={STATUS_TONES[status]} size={38}>
         <Icon
@@ -128,9 +134,6 @@ export function EquipmentTiles({ control, name, leg }) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flexBasis: '45%',
-    flexGrow: 1,
-    maxWidth: '49%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -140,6 +143,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.border,
     borderRadius: radii.sheet,
   },
+  halfWidth: { flexBasis: '45%', flexGrow: 1, maxWidth: '49%' },
+  fullWidth: { width: '100%' },
   selectedTile: { borderColor: colors.accentText, backgroundColor: colors.accentContainer },
   texts: { flex: 1 },
 }));

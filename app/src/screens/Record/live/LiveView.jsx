@@ -17,7 +17,6 @@ import { spacing } from '../../../theme/tokens.js';
 import { ValueWithUnit } from '../../Workouts/StepParts.jsx';
 import { FinishSheet } from '../finish/FinishSheet.jsx';
 import { RemainingCard } from '../../Routes/live/RemainingCard.jsx';
-import { GpsBadge } from '../GpsBadge.jsx';
 import { LocationAccessSheet } from '../LocationAccessSheet.jsx';
 import { useRecorderCommands } from '../useRecorderCommands.js';
 import { CompactMetrics } from './CompactMetrics.jsx';
@@ -201,7 +200,7 @@ export function LiveView({ recording, writeErrorCode, gps, sensorValues }) {
       recording={recording}
       writeErrorCode={writeErrorCode}
       isLocked={isLocked}
-      headerBadge={usesLocation && <GpsBadge quality={gps.quality} isStandalone />}
+      gpsQuality={usesLocation ? gps.quality : null}
       headerActions={<HeaderActions isLocked={isLocked} onLockPress={() => setIsLocked(true)} />}
       footer={footer}
     >

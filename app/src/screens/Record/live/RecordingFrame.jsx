@@ -6,15 +6,17 @@ import { Badge } from '../../../components/content/Badge.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { HasTabBarContext, Screen } from '../../../components/layout/Screen.jsx';
 import { useHiddenTabBar } from '../../../components/layout/useHiddenTabBar.js';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { HEADER_HEIGHT, spacing } from '../../../theme/tokens.js';
+import { GpsBadge } from '../GpsBadge.jsx';
 
 /** The page of a recording in progress, which takes the place of the tab bar. */
 export function RecordingFrame({
   recording: { sport, subSport, status },
   writeErrorCode,
   isLocked,
-  headerBadge,
+  gpsQuality,
   headerActions,
   footer,
   children,
@@ -22,6 +24,10 @@ export function RecordingFrame({
   const { t } = useTranslation('record');
   const navigation = useNavigation();
   useHiddenTabBar(true);
+  // A narrow header has room for one badge: a poor signal while recording, and otherwise the status.
+  const isNarrow = useIsNarrow();
+  const hasGpsBadge =
+    Boolean(gpsQuality) && (!isNarrow || (status === 'recording' && gpsQuality !== 'strong'));
   const header = (
     <View style={styles.header}>
       <IconButton
@@ -31,12 +37,14 @@ export function RecordingFrame({
         onPress={() => navigation.navigate('Activities')}
       />
       <View role="status" style={styles.status}>
-        <Badge
-          icon={getSportIcon({ sport, subSport })}
-          tone={status === 'recording' ? 'danger' : 'warning'}
-          label={t(`status.${status}`)}
-        />
-        {headerBadge}
+        {!(isNarrow && hasGpsBadge) && (
+          <Badge
+            icon={getSportIcon({ sport, subSport })}
+            tone={status === 'recording' ? 'danger' : 'warning'}
+            label={t(`status.${status}`)}
+          />
+        )}
+        {hasGpsBadge && <GpsBadge quality={gpsQuality} isStandalone />}
       </View>
       {headerActions}
     </View>

@@ -7,6 +7,7 @@ import { Icon } from '../../../../components/content/Icon.jsx';
 import { Text } from '../../../../components/content/Text.jsx';
 import { IconButton } from '../../../../components/controls/IconButton.jsx';
 import { Touchable } from '../../../../components/controls/Touchable.jsx';
+import { useIsNarrow } from '../../../../components/layout/useIsNarrow.js';
 import { useOverlay } from '../../../../components/overlay/useOverlay.js';
 import { Notice } from '../../../../components/status/Notice.jsx';
 import { QueryView } from '../../../../components/status/QueryView.jsx';
@@ -29,6 +30,7 @@ function MonthBar({ calendar: { month, totals, today }, months, onChange }) {
   const isThisYear = month.slice(0, 4) === today.slice(0, 4);
   const monthText = formatDate(month, { style: isThisYear ? 'longMonth' : 'monthYear' });
   const label = t('calendar.choose', { month: formatDate(month, { style: 'longMonthYear' }) });
+  const separator = useIsNarrow() ? '\n' : ' · ';
   const timeText = formatQuantity('hours', totals.durationS);
   const lastMonth = [toMonth(today), months.at(-1)?.month ?? '', month].sort().at(-1);
   return (
@@ -39,8 +41,8 @@ function MonthBar({ calendar: { month, totals, today }, months, onChange }) {
         </Text>
         <Icon name="chevron-down" size={18} />
       </Touchable>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3} style={styles.fill}>
-        {totals.count > 0 && `${getCountText(totals.count)} · ${timeText}`}
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.1} style={styles.fill}>
+        {totals.count > 0 && [getCountText(totals.count), timeText].join(separator)}
       </Text>
       <IconButton
         isRepeatable

@@ -147,7 +147,13 @@ export function BarsCard({ totals, field, today, height, onSelect, style }) {
             icon="chevron-left"
             label={t('totals.earlier')}
           />
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.period}
+          >
             {t('list:range.between', { min, max })}
           </Text>
           <IconButton {...getPageProps(laterDate)} icon="chevron-right" label={t('totals.later')} />
@@ -170,8 +176,8 @@ const styles = StyleSheet.create({
   pager: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     marginHorizontal: -spacing.md,
     marginVertical: -spacing.xs,
   },
+  period: { flex: 1 },
 });

@@ -1,25 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '../../../../components/content/Text.jsx';
+import { SpreadRow } from '../../../../components/layout/SpreadRow.jsx';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../../theme/tokens.js';
 
 /** The sentence above a chart, with `children` at its right. */
 export function ChartHeading({ title, children }) {
   return (
-    <View style={styles.heading}>
+    <SpreadRow style={styles.heading}>
       <Text role="heading" aria-level={2} variant="subtitle" style={styles.title}>
         {title}
       </Text>
       {children}
-    </View>
+    </SpreadRow>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  heading: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center' },
+  title: { paddingVertical: spacing.sm },
 });

@@ -123,7 +123,6 @@ export function SportShares({ groups, field, viewWidth }) {
   ];
   return (
     <>
-      <DataTable label={t('totals.table')} columns={columns} rows={rows} />
       {hasSeveralSports && (
         <SegmentedControl
           label={t('totals.grouping')}
@@ -132,6 +131,7 @@ export function SportShares({ groups, field, viewWidth }) {
           onChange={setChosenGrouping}
         />
       )}
+      <DataTable label={t('totals.table')} columns={columns} rows={rows} />
     </>
   );
 }

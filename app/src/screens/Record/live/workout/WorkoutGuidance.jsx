@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '../../../../components/content/Card.jsx';
 import { Text } from '../../../../components/content/Text.jsx';
+import { SpreadRow } from '../../../../components/layout/SpreadRow.jsx';
 import { ProgressBar } from '../../../../components/progress/ProgressBar.jsx';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
 import { getStepTitle } from '../../../../i18n/workoutText.js';
@@ -62,7 +63,7 @@ function NextStepCard({ step, sport }) {
         {t('live.next')}
       </Text>
       {step && <StepMarker kind={step.kind} />}
-      <Text variant="subtitle" style={styles.nextTitle}>
+      <Text variant="subtitle" maxFontSizeMultiplier={1.2} style={styles.nextTitle}>
         {step ? getStepTitle(step) : t('live.end')}
       </Text>
       {step && <ValueWithUnit {...formatLengthParts(step.length)} />}
@@ -96,8 +97,8 @@ export function WorkoutGuidance({ recording, sensorValues }) {
   const kindName = t(`kinds.${step.kind}`);
   return (
     <>
-      <View style={styles.heading}>
-        <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
+      <SpreadRow>
+        <Text role="heading" variant="headline" numberOfLines={2}>
           {title}
         </Text>
         <View style={[styles.pill, { backgroundColor: color }]}>
@@ -105,7 +106,7 @@ export function WorkoutGuidance({ recording, sensorValues }) {
             {compact([title !== kindName && kindName, formatLength(step.length)]).join(' · ')}
           </Text>
         </View>
-      </View>
+      </SpreadRow>
       <WorkoutProfile workout={workout} height={32} stepIndex={stepIndex} fraction={fraction} />
       <Countdown recording={recording} step={step} remainder={remainder} />
       {step.length && (
@@ -123,14 +124,6 @@ export function WorkoutGuidance({ recording, sensorValues }) {
 }
 
 const useStyles = createStyles(({ radii }) => ({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xxs,
-  },
-  title: { flexShrink: 1 },
   pill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.pill },
   countdown: { flexGrow: 1, justifyContent: 'center' },
   nextCard: {

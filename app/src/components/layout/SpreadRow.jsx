@@ -1,9 +1,14 @@
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens.js';
 
 /** Its children at the two ends of a line, or on two lines if they do not fit. */
 export function SpreadRow({ style, children }) {
-  return <View style={[styles.row, style]}>{children}</View>;
+  return (
+    <View style={[styles.row, style]}>
+      {Children.map(children, child => child && <View style={styles.item}>{child}</View>)}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -14,4 +19,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  item: { maxWidth: '100%' },
 });
