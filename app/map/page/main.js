@@ -19,6 +19,8 @@ const map = L.map('map', {
   preferCanvas: true,
   fadeAnimation: false,
   zoomSnap: 0.1,
+  // Without it, Leaflet zooms in to a street map's minZoom while the tile layers are being replaced.
+  minZoom: 0,
   maxZoom: 19,
 });
 const store = createStore(map);
