@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { describeValue } from '../../components/activity/activityValues.js';
 import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { DataTable } from '../../components/content/DataTable.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
+import { spacing } from '../../theme/tokens.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 const FURTHER_FIELDS = ['ascentM', 'avgHr', 'maxHr', 'avgPowerW', 'avgCadence', 'calories'];
@@ -16,6 +18,7 @@ export function TotalsTable({ rows }) {
   const hasDistance = activities.some(({ distanceM }) => distanceM > 0);
   const fields = hasDistance ? ['distanceM', 'durationS', 'avgSpeedMps'] : ['durationS'];
   const { isPace } = format.formatter.getUnit('speed', format.sport);
+  const widestField = isNarrow ? 'durationS' : 'distanceM';
   const getTitle = field => {
     const { unit } = describeValue(field, 1, format);
     if (field === 'durationS') return t('chart.time');
@@ -27,9 +30,10 @@ export function TotalsTable({ rows }) {
     <DataTable
       label={t('repair:preview.title')}
       columns={[
-        { key: 'label', title: t('repair:preview.title') },
-        ...fields.map(key => ({ key, title: getTitle(key), flex: key === 'distanceM' ? 1.2 : 1 })),
+        { key: 'label', title: t('repair:preview.title'), flex: 1.25 },
+        ...fields.map(key => ({ key, title: getTitle(key), flex: key === widestField ? 1.2 : 1 })),
       ]}
+      style={isNarrow && styles.narrowTable}
       rows={rows.map(({ label, activity, isResult }, key) => ({
         key,
         label,
@@ -71,3 +75,5 @@ export function RepairPreview({ activity, results, isSplit }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ narrowTable: { paddingHorizontal: spacing.sm } });

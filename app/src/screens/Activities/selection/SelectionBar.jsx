@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../../components/content/Icon.jsx';
 import { Text } from '../../../components/content/Text.jsx';
@@ -8,11 +8,12 @@ import { Touchable } from '../../../components/controls/Touchable.jsx';
 import { useHiddenTabBar } from '../../../components/layout/useHiddenTabBar.js';
 import { createStyles } from '../../../theme/createStyles.js';
 import { DarkThemeProvider } from '../../../theme/ThemeProvider.jsx';
-import { spacing } from '../../../theme/tokens.js';
+import { MIN_REGULAR_WIDTH, spacing } from '../../../theme/tokens.js';
 import { useSelectionActions } from './useSelectionActions.jsx';
 
 function ActionButtons({ actions }) {
   const styles = useStyles();
+  const fontSize = useWindowDimensions().width < MIN_REGULAR_WIDTH ? 10 : 11;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.sm);
   return (
     <View role="toolbar" style={[styles.bar, { paddingBottom }]}>
@@ -25,7 +26,7 @@ function ActionButtons({ actions }) {
             color={color}
             align="center"
             maxFontSizeMultiplier={1.1}
-            style={styles.label}
+            style={[styles.label, { fontSize }]}
           >
             {label}
           </Text>
@@ -72,7 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
   label: {
     alignSelf: 'stretch',
     marginHorizontal: -spacing.md,
-    fontSize: 11,
     pointerEvents: 'none',
   },
 }));

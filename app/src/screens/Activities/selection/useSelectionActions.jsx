@@ -12,8 +12,8 @@ import { ExportSelectionSheet } from './ExportSelectionSheet.jsx';
 // A `Dialog` takes `{isVisible, activityIds, onClose, onDone}`.
 const ACTIONS = [
   { name: 'compare', icon: 'compare-horizontal' },
-  { name: 'tags', icon: 'tag-outline', Dialog: TagSheet },
   { name: 'sport', icon: 'run', Dialog: SportSheet },
+  { name: 'tags', icon: 'tag-outline', Dialog: TagSheet },
   { name: 'equipment', icon: 'shoe-sneaker', Dialog: AssignEquipmentSheet },
   { name: 'join', icon: 'call-merge', minCount: 2, Dialog: JoinSheet },
   { name: 'export', icon: 'export-variant', Dialog: ExportSelectionSheet },

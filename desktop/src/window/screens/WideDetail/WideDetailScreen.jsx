@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   title: { flexShrink: 1 },
-  origin: { flex: 1, minWidth: 150, marginLeft: spacing.sm },
+  origin: { flex: 1, minWidth: 250, marginLeft: spacing.sm },
   buttons: { flexDirection: 'row', gap: 2 },
   columns: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
   mainColumn: { flexBasis: 0 },
