@@ -15,6 +15,7 @@ import {
   pressToastButton,
 } from './pages/appPage.js';
 import {
+  createDesktopPage,
   expectPaneTitle,
   openDesktopWindow,
   openSection,
@@ -119,8 +120,7 @@ test('two desktop windows share their settings', async ({ desktop: { page, servi
     { title: 'Short', distanceM: 3000 },
     { title: 'Long', distanceM: 8047 },
   ]);
-  const otherPage = await page.context().newPage();
-  await otherPage.setViewportSize(page.viewportSize());
+  const otherPage = await createDesktopPage(page);
   await openDesktopWindow(otherPage, url);
   await openSection(page, 'Settings');
   await chooseOption(page, 'Imperial');

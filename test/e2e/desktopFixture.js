@@ -5,7 +5,7 @@ import {
   startTestHost,
 } from '../support/startTestHost.js';
 import { test as baseTest } from './fixtures.js';
-import { DESKTOP_VIEWPORT, openDesktopWindow } from './pages/desktopPage.js';
+import { createDesktopPage, openDesktopWindow } from './pages/desktopPage.js';
 
 /**
  * `desktop` is a real host on an empty library, with its window in `desktop.page`, beside the phone's
@@ -22,7 +22,7 @@ export const test = baseTest.extend({
       windowDirectory: await buildWindow(),
     };
     const desktop = {
-      page: await context.newPage(),
+      page: await createDesktopPage(phonePage),
       dataDirectory: options.dataDirectory,
       async startHost() {
         const { url, services, close } = await startTestHost(options);
@@ -30,7 +30,6 @@ export const test = baseTest.extend({
         await openDesktopWindow(desktop.page, url);
       },
     };
-    await desktop.page.setViewportSize(DESKTOP_VIEWPORT);
     await desktop.startHost();
     await provide(desktop);
     // A window, or a phone that is syncing, would log the loss of the host.

@@ -10,6 +10,16 @@ export const getSidebar = page => page.getByRole('navigation');
 
 export const getPane = page => page.getByRole('complementary', { name: 'Activity details' });
 
+/** Opens a blank window beside `opener`. A second tab would limit `opener` to one frame a second. */
+export async function createDesktopPage(opener) {
+  const [page] = await Promise.all([
+    opener.context().waitForEvent('page'),
+    opener.evaluate(() => window.open('about:blank', '_blank', 'popup,noopener')),
+  ]);
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  return page;
+}
+
 export async function openDesktopWindow(page, url) {
   await page.goto(url);
   await getSidebar(page).waitFor();
