@@ -6,7 +6,7 @@ const SPEED_ARGS = [
   '--disable-site-isolation-trials',
   '--process-per-site',
   // A page lives for seconds, in which optimizing compilers use more CPU time than they save.
-  '--js-flags=--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode --min-semi-space-size=32',
+  '--js-flags=--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode --min-semi-space-size=32 --single-threaded-gc',
 ];
 
 const port = process.env.E2E_PORT ?? 0;
