@@ -14,6 +14,7 @@ export default defineConfig({
     reporters: 'dot',
     // Files share a process, because loading the services again for each takes as long as its tests.
     isolate: false,
+    maxWorkers: '100%',
     // Fewer young-generation collections.
     execArgv: ['--min-semi-space-size=32', '--max-semi-space-size=32'],
     // Node runs the rules and services faster than Vite's module runner does.
