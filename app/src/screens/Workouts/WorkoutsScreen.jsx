@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { estimateWorkout } from '@lapwing/shared/workouts/estimateWorkout.js';
-import { countSteps } from '@lapwing/shared/workouts/workoutSchema.js';
+import { countSteps } from '@lapwing/shared/workouts/stepLimits.js';
 import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';

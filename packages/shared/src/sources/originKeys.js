@@ -1,7 +1,4 @@
 // An origin key is a draft's `sourceId`, such as `health:<workout id>` or `strava:<activity id>`.
-import { v5 as createNameUuid } from 'uuid';
-
-const SOURCE_NAMESPACE = '8d5b1c0e-47a3-4f6b-b2d9-3e7c5a90f164';
 
 // Release 1 wrote the start time before the leg, and no leg count.
 const FILE_KEY_PATTERN = /^(file:\d+:\d+):(?:[^:]+:)?(\d+)(?:\/(\d+))?$/;
@@ -18,9 +15,6 @@ export function parseOriginKey(originKey) {
     minLegCount: Number(legCount ?? Number(legIndex) + 1),
   };
 }
-
-/** Devices that import one origin give its source the same id. */
-export const getSourceId = originKey => createNameUuid(originKey, SOURCE_NAMESPACE);
 
 /** The part of the key before its id, such as `strava` or `api:strava`. */
 export const getOriginName = originKey => /^(?:api:)?[^:]*/.exec(originKey)[0];

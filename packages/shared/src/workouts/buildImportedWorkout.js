@@ -1,10 +1,8 @@
 import { findKey } from 'es-toolkit/object';
-import { assertCount } from '../formats/fileLimits.js';
 import { LapwingError } from '../LapwingError.js';
+import { assertStepCount, countSteps } from './stepLimits.js';
 import {
-  countSteps,
   MAX_REPEAT_COUNT,
-  MAX_STEP_COUNT,
   MAX_WORKOUT_NAME_LENGTH,
   MIN_REPEAT_COUNT,
   workoutSchema,
@@ -36,23 +34,6 @@ function guessSport(steps) {
   const metrics = expandSteps(steps).map(({ target }) => target?.metric);
   return findKey({ ride: 'power', run: 'pace' }, metric => metrics.includes(metric)) ?? 'other';
 }
-
-/** A repeat block of a file. Checking each block as it is built bounds the work for nested ones. */
-export function buildRepeat(count, steps) {
-  if (!Number.isInteger(count) || count < 1 || steps.length === 0) {
-    const message = `A repeat has count ${count} and ${steps.length} steps`;
-    throw new LapwingError('workout_file_invalid', message);
-  }
-  assertStepCount(count * countSteps(steps));
-  return { kind: 'repeat', count, steps };
-}
-
-const assertStepCount = stepCount =>
-  assertCount('workout_file_too_long', 'stepCount', stepCount, MAX_STEP_COUNT);
-
-/** A file's steps and repeats together: each step could have a repeat of its own. */
-export const MAX_ELEMENT_COUNT = 2 * MAX_STEP_COUNT;
-export const assertElementCount = elementCount => assertStepCount(Math.ceil(elementCount / 2));
 
 /**
  * The item `{kind: 'workout', name, sport, steps}` of a file's workout, whose repeats may be nested.

@@ -1,14 +1,12 @@
 // A refinement's message is an error code, which forms and the import result translate.
-import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { SPORTS } from '../constants/sports.js';
 import { SECONDS_PER_DAY } from '../constants/time.js';
 import { ZONE_COUNT, ZONE_METRICS } from '../constants/training.js';
 import { defineNullable } from '../schemas/fields.js';
+import { countSteps, MAX_STEP_COUNT } from './stepLimits.js';
 
 export const STEP_KINDS = ['warmUp', 'work', 'recovery', 'coolDown'];
-/** With every repetition counted. */
-export const MAX_STEP_COUNT = 200;
 export const MIN_REPEAT_COUNT = 2;
 export const MAX_REPEAT_COUNT = 99;
 export const MAX_WORKOUT_NAME_LENGTH = 80;
@@ -86,10 +84,6 @@ const repeatSchema = z.object({
   count: z.int().min(MIN_REPEAT_COUNT).max(MAX_REPEAT_COUNT),
   steps: z.array(stepSchema).min(1, 'workout_empty_repeat'),
 });
-
-/** The number of steps that an athlete does. Repeats may be nested, as they are in files. */
-export const countSteps = steps =>
-  sumBy(steps, step => (step.kind === 'repeat' ? step.count * countSteps(step.steps) : 1));
 
 export const workoutSchema = z.object({
   name: nameSchema.min(1),

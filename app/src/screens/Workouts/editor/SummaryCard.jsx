@@ -1,6 +1,6 @@
 import { SECONDS_PER_MINUTE } from '@lapwing/shared/constants/time.js';
 import { estimateWorkout } from '@lapwing/shared/workouts/estimateWorkout.js';
-import { countSteps, MAX_STEP_COUNT } from '@lapwing/shared/workouts/workoutSchema.js';
+import { countSteps, MAX_STEP_COUNT } from '@lapwing/shared/workouts/stepLimits.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -15,7 +15,7 @@ import {
 } from '@lapwing/shared/sources/describeSource.js';
 import { LINK_PREFIX, listMatchKeys } from '@lapwing/shared/sources/groupSources.js';
 import { correctsMigratedSource } from '@lapwing/shared/sources/migratedSources.js';
-import { getSourceId, parseOriginKey } from '@lapwing/shared/sources/originKeys.js';
+import { parseOriginKey } from '@lapwing/shared/sources/originKeys.js';
 import {
   addsSamples,
   buildListedCorrectionValues,
@@ -24,8 +24,13 @@ import {
 } from '@lapwing/shared/sources/readDraft.js';
 import { uniq } from 'es-toolkit/array';
 import { pickBy } from 'es-toolkit/object';
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as createNameUuid } from 'uuid';
 import { sourceTable } from '../../repositories/sources.js';
+
+const SOURCE_NAMESPACE = '8d5b1c0e-47a3-4f6b-b2d9-3e7c5a90f164';
+
+/** Devices that import one origin give its source the same id. */
+const getSourceId = originKey => createNameUuid(originKey, SOURCE_NAMESPACE);
 
 const DERIVED_SERIES_NAMES = ['t', 'distM', 'speedMps'];
 

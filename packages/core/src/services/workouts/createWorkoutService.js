@@ -2,6 +2,7 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { idSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
+import { buildImportedWorkout } from '@lapwing/shared/workouts/buildImportedWorkout.js';
 import { MAX_WORKOUT_NAME_LENGTH, workoutSchema } from '@lapwing/shared/workouts/workoutSchema.js';
 import { sortBy } from 'es-toolkit/array';
 import { v4 as createUuid, v5 as createNameUuid } from 'uuid';
@@ -16,7 +17,7 @@ export const createWorkoutItemImporter =
   (items, { defaultName, batch }) =>
     recordStore.runTransaction(async transaction => {
       const outcomes = [];
-      for (const item of items) {
+      for (const item of items.map(buildImportedWorkout)) {
         const id = createNameUuid(JSON.stringify(item), ID_NAMESPACE);
         const [record] = await transaction.readRecords(workoutTable, [id]);
         const stored = workoutTable.toValues(record);

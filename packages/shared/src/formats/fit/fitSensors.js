@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { indexById } from '../../collections.js';
 import { getDeviceName } from './fitNames.js';
 
 const BLUETOOTH_SOURCE_TYPES = [2, 3];
@@ -42,5 +42,4 @@ function toSensor(device) {
 }
 
 /** The external sensors among the `device_info` messages. A later message knows more about one. */
-export const listFitSensors = devices =>
-  uniqBy(devices.flatMap(toSensor).reverse(), ({ id }) => id).reverse();
+export const listFitSensors = devices => [...indexById(devices.flatMap(toSensor)).values()];

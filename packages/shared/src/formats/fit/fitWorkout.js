@@ -1,10 +1,6 @@
 import { LapwingError } from '../../LapwingError.js';
 import { ZONE_COUNT } from '../../constants/training.js';
-import {
-  assertElementCount,
-  buildImportedWorkout,
-  buildRepeat,
-} from '../../workouts/buildImportedWorkout.js';
+import { assertElementCount, buildRepeat } from '../../workouts/stepLimits.js';
 import { findFitSport } from './fitNames.js';
 
 // The tables are keyed by the numbers of the profile's `intensity`, `wkt_step_duration` and
@@ -89,5 +85,5 @@ export function buildFitWorkout({ workouts: [workout = {}], workoutSteps }) {
     blocks.push({ index: firstIndex, step: buildRepeat(count, steps) });
   });
   const sport = findFitSport(workout)?.sport;
-  return buildImportedWorkout({ name: workout.name, sport, steps: blocks.map(({ step }) => step) });
+  return { kind: 'workout', name: workout.name, sport, steps: blocks.map(({ step }) => step) };
 }

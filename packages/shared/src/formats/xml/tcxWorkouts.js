@@ -1,10 +1,5 @@
 import { ZONE_COUNT } from '../../constants/training.js';
-import {
-  assertElementCount,
-  buildImportedWorkout,
-  buildRepeat,
-  MAX_ELEMENT_COUNT,
-} from '../../workouts/buildImportedWorkout.js';
+import { assertElementCount, buildRepeat, MAX_ELEMENT_COUNT } from '../../workouts/stepLimits.js';
 import { appendWithinLimit } from '../fileLimits.js';
 import { classifySportName } from '../sportNames.js';
 import { defineAncestor, defineElement, defineLeaf } from './xmlElements.js';
@@ -43,7 +38,7 @@ function buildStep(fields) {
 
 function buildWorkout({ name, sport, steps, elementCount }) {
   assertElementCount(elementCount);
-  return buildImportedWorkout({ name, sport, steps: steps.map(buildStep) });
+  return { kind: 'workout', name, sport, steps: steps.map(buildStep) };
 }
 
 /**
