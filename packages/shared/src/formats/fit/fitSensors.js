@@ -1,4 +1,3 @@
-import { indexById } from '../../collections.js';
 import { getDeviceName } from './fitNames.js';
 
 const BLUETOOTH_SOURCE_TYPES = [2, 3];
@@ -42,4 +41,6 @@ function toSensor(device) {
 }
 
 /** The external sensors among the `device_info` messages. A later message knows more about one. */
-export const listFitSensors = devices => [...indexById(devices.flatMap(toSensor)).values()];
+export const listFitSensors = devices => [
+  ...new Map(devices.flatMap(toSensor).map(sensor => [sensor.id, sensor])).values(),
+];
