@@ -78,15 +78,17 @@ export function bindHeatLayer(map, store, host) {
         (map.getZoom() < STREET_ZOOM ? LINE_RADIUS_PX : STREET_LINE_RADIUS_PX) * pixelRatio,
     });
     currentRaster = raster;
-    let sliceStartMs = performance.now();
+    // Read once: a partial paint adds the overlay, and must not shorten the remaining slices.
+    const sliceDurationMs = map.hasLayer(overlay) ? SLICE_DURATION_MS : FIRST_SLICE_DURATION_MS;
+    const startMs = performance.now();
+    let sliceStartMs = startMs;
 
     /** Resolves the result of the generator `steps`, or undefined once another view supersedes this. */
     async function runSteps(steps) {
       while (raster === currentRaster) {
         const { done, value } = steps.next();
         if (done) return value;
-        const durationMs = map.hasLayer(overlay) ? SLICE_DURATION_MS : FIRST_SLICE_DURATION_MS;
-        if (performance.now() - sliceStartMs < durationMs) continue;
+        if (performance.now() - sliceStartMs < sliceDurationMs) continue;
         await new Promise(resolve => setTimeout(resolve));
         sliceStartMs = performance.now();
       }
@@ -115,13 +117,16 @@ export function bindHeatLayer(map, store, host) {
       return true;
     }
 
-    let paintTimeMs = performance.now();
-    for (const batch of batches) {
-      if (performance.now() - paintTimeMs > PARTIAL_PAINT_INTERVAL_MS) {
+    let paintTimeMs = startMs;
+    for (const [index, batch] of batches.entries()) {
+      await runSteps(addLines(await batch));
+      const nowMs = performance.now();
+      const estimatedRemainingMs = (nowMs - startMs) * (batches.length / (index + 1) - 1);
+      // A partial paint recolours the whole canvas, so it is skipped shortly before the final paint.
+      if (Math.min(nowMs - paintTimeMs, estimatedRemainingMs) > PARTIAL_PAINT_INTERVAL_MS) {
         await paintCanvas();
         paintTimeMs = performance.now();
       }
-      await runSteps(addLines(await batch));
     }
     if (await paintCanvas())
       host.onHeatDrawn({ visibleCount: visiblePathIds.size, area: getVisibleArea(map) });
