@@ -36,6 +36,11 @@ export const {
     listSeriesStatistics: build.query({
       query: trackKey => ['detail.listSeriesStatistics', trackKey.id],
     }),
+    preloadTrack: build.query({
+      query: trackKey => ['detail.preloadTrack', trackKey.id],
+      // The core caches only the latest track, so each visit has to request its own again.
+      keepUnusedDataFor: 0,
+    }),
     measureRange: defineRangeQuery(build, 'detail.measureRange'),
     getRangeSeries: defineRangeQuery(build, 'detail.getRangeSeries'),
     listStreetMaps: build.query({
@@ -49,6 +54,16 @@ export const {
 
 /** Changes whenever the points of `activity` do, through a repair, a merge or a corrected distance. */
 export const getTrackKey = activity => pick(activity, ['id', 'trackId', 'distanceM']);
+
+const selectEmptyResult = () => ({});
+
+/** Has the core derive the track of `activity` in the background, and renders nothing. */
+export function usePreloadTrack(activity, { skip }) {
+  api.endpoints.preloadTrack.useQuery(getTrackKey(activity), {
+    skip,
+    selectFromResult: selectEmptyResult,
+  });
+}
 
 /** Returns `readRangeSeries(activity, range)`, which renders nothing and resolves null if it fails. */
 export function useRangeSeriesReader() {

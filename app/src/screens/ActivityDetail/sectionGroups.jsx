@@ -1,5 +1,6 @@
 // An activity's sections, in the groups that the phone and the desktop order differently. With
 // `isDeferred`, a section that reads much waits.
+import { usePreloadTrack } from '../../data/detail/detailApi.js';
 import { ActivityEquipmentCard } from '../Equipment/linking/ActivityEquipmentCard.jsx';
 import { MultisportCard } from '../Multisport/MultisportCard.jsx';
 import { RecordingReportCard } from '../Record/RecordingReportCard.jsx';
@@ -29,6 +30,10 @@ export function OverviewSections({ activity, isDeferred, hasMetrics = true }) {
 }
 
 export function LapSections({ activity, isDeferred, hasBars }) {
+  // A long track opens from its stored overview, and neither device laps nor cached splits derive it.
+  // Without the preload, the first range that is selected would wait for that.
+  const hasEveryPoint = useTrack().wholeOverview.t.length >= activity.pointCount;
+  usePreloadTrack(activity, { skip: isDeferred || hasEveryPoint });
   return (
     <>
       <WorkoutResultCard activity={activity} />

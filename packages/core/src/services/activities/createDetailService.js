@@ -23,6 +23,19 @@ const MARGIN_POINT_COUNT = 20;
 const MIN_SPLIT_DISTANCE_M = 50;
 const splitDistanceSchema = z.number().min(MIN_SPLIT_DISTANCE_M);
 
+const timeColumnsByTrack = new WeakMap();
+
+/** The monotonic times `t` and the `breakFlags` of the whole `track`, computed once for all ranges. */
+function getTimeColumns(track, measurement) {
+  if (!timeColumnsByTrack.has(track)) {
+    timeColumnsByTrack.set(track, {
+      t: toMonotonicTimes(track.series.t),
+      breakFlags: buildBreakFlags(track.series.t, measurement),
+    });
+  }
+  return timeColumnsByTrack.get(track);
+}
+
 /** Figures that need every point of a track, which is why no screen waits for them to open. */
 export function createDetailService({ activityReader }) {
   async function readTrack(activityId) {
@@ -34,6 +47,12 @@ export function createDetailService({ activityReader }) {
   }
 
   return {
+    /** Derives and caches the whole track, so that a later request reads only the points of its range. */
+    async preloadTrack(activityId) {
+      const { activity, track } = await readTrack(activityId);
+      getTimeColumns(track, activity.measurement);
+    },
+
     /** Automatic laps of `splitDistanceM`, with the fields of a stored lap. */
     async listSplits(activityId, splitDistanceM) {
       const distanceM = parseInput(splitDistanceSchema, splitDistanceM);
@@ -54,14 +73,13 @@ export function createDetailService({ activityReader }) {
     async getRangeSeries(activityId, input) {
       const range = parseInput(timeRangeSchema, input);
       const { activity, track, correctSeries } = await readTrack(activityId);
-      const t = toMonotonicTimes(track.series.t);
+      const { t, breakFlags } = getTimeColumns(track, activity.measurement);
       const [firstIndex, lastIndex] = findPointIndexes(t, range);
       const selectRange = column =>
         column.subarray(
           Math.max(0, firstIndex - MARGIN_POINT_COUNT),
           lastIndex + 1 + MARGIN_POINT_COUNT,
         );
-      const breakFlags = buildBreakFlags(track.series.t, activity.measurement);
       const series = mapSeries({ ...track.series, t }, selectRange);
       const runSteps = createStepRunner(series.t.length);
       const overview = await runSteps(buildTrackOverview.inSteps(series, selectRange(breakFlags)));

@@ -4,7 +4,11 @@ import {
   buildTrackDraft,
   saveActivity,
 } from '@lapwing/test/support/buildDraft.js';
-import { createTestServices } from '@lapwing/test/support/createTestServices.js';
+import {
+  createTestDatabase,
+  createTestServices,
+} from '@lapwing/test/support/createTestServices.js';
+import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
 import { describe, expect, it } from 'vitest';
 
 async function saveSeries(series, fields) {
@@ -85,5 +89,17 @@ describe('a range of a long track', () => {
     });
     const { t } = await services.detail.getRangeSeries(id, range);
     expect(t).toEqual(Array.from({ length: 541 }, (_, index) => 9180 + index));
+  });
+
+  it('queries only the activity once its track is preloaded', async () => {
+    const database = observeDatabase(await createTestDatabase());
+    const { services } = await createTestServices({ database });
+    const draft = buildTrackDraft({ durationS: 10_000, distanceM: 30_000 });
+    const { id } = await saveActivity(services, draft);
+    await services.detail.preloadTrack(id);
+    const startCallCount = database.getCallCount();
+    const totals = await services.detail.measureRange(id, { startS: 100, endS: 400 });
+    expect(totals.durationS).toBe(300);
+    expect(database.getCallCount() - startCallCount).toBe(1);
   });
 });
