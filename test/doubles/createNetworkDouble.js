@@ -1,4 +1,5 @@
 const sendRequest = fetch;
+const NodeAbortController = AbortController;
 
 /**
  * A phone's network: the native halves of NetInfo and Zeroconf, and a `fetch` that reaches only the
@@ -21,9 +22,13 @@ export function createNetworkDouble(emitEvent) {
     RNCNetInfo: { configure() {}, getCurrentState: async () => getState() },
     RNZeroconf: { scan, stop() {} },
 
-    async fetch(url, { method, headers, body }) {
+    async fetch(url, { method, headers, body, signal }) {
       if (new URL(url).host !== desktop?.address) throw new TypeError('Network request failed');
-      return sendRequest(url, { method, headers, body });
+      // Node's fetch accepts only Node's own signals.
+      const controller = new NodeAbortController();
+      signal?.addEventListener('abort', () => controller.abort());
+      if (signal?.aborted) controller.abort();
+      return sendRequest(url, { method, headers, body, signal: controller.signal });
     },
 
     /** `advertisedDesktop` is `{id, name, address}`. */
