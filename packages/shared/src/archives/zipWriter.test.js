@@ -10,7 +10,7 @@ async function readText(entry) {
   return parts.join('');
 }
 
-/** `entries` are `[name, textParts]`. Resolves the archive as visitZipEntries takes it. */
+/** `entries` are `[name, textParts?]`. Resolves the archive as visitZipEntries takes it. */
 async function writeArchive(entries) {
   const chunks = [];
   const zipWriter = createZipWriter(
@@ -18,9 +18,10 @@ async function writeArchive(entries) {
     () => {},
   );
   for (const [name, textParts] of entries) {
-    await zipWriter.addEntry(name, async writeText => {
+    const writeParts = async writeText => {
       for (const text of textParts) await writeText(text);
-    });
+    };
+    await (textParts ? zipWriter.addEntry(name, writeParts) : zipWriter.addStoredEntry(name, ''));
   }
   await zipWriter.close();
   const bytes = joinBytes(chunks);
@@ -43,7 +44,7 @@ it('writes texts whose parts end before, at and after the end of a slice', async
 });
 
 it('writes ZIP64 for more than 65,535 entries', async () => {
-  const entries = Array.from({ length: 65_536 }, (_, index) => [`${index}`, []]);
+  const entries = Array.from({ length: 65_536 }, (_, index) => [`${index}`]);
   const archive = await writeArchive([['first', ['text']], ...entries]);
   // The ZIP64 end record starts 98 bytes before the end, and has the entry count at offset 32.
   const { buffer } = archive.readChunk(archive.byteCount - 98 + 32, 8);
