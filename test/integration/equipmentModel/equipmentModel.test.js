@@ -224,7 +224,7 @@ async function readModel({ database, services }) {
   const { rows } = await services.list.getPage({});
   const activities = await Promise.all(rows.map(({ id }) => services.activities.getActivity(id)));
   return {
-    items: items.map(item => ({ ...item, reminders: [] })),
+    items: items.map(item => ({ ...structuredClone(item), reminders: [] })),
     moves: Object.values(groupBy(liveMounts, ({ moveId, timeMs }) => `${moveId} ${timeMs}`)).map(
       placements => ({ ...placements[0], placements }),
     ),

@@ -1,11 +1,10 @@
 // A stored activity is the result of deriveActivity with its `trainingLoad`, and with `isStale` while
 // its measurement awaits the recalculation job. An entry is `{activity, previous}`.
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
-import { groupBy, listIds } from '@lapwing/shared/collections.js';
+import { appendToGroup, groupBy, listIds } from '@lapwing/shared/collections.js';
 import { parseActivityId } from '@lapwing/shared/sources/deriveActivity.js';
 import { uniqBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
 import {
   buildDeleteStatements,
   buildInsertStatements,
@@ -208,18 +207,23 @@ function buildPatchStatements(tableName, entries, toRow) {
 }
 
 function buildLinkStatements({ tableName, columnName, field }, entries) {
-  const changed = entries.filter(
-    ({ activity, previous }) => !isEqual(activity[field], previous?.[field]),
-  );
-  const rows = changed.flatMap(({ activity }) =>
-    activity[field].map(value => ({ activityId: activity.id, [columnName]: value })),
-  );
-  const linkedIds = changed.flatMap(({ previous }) =>
-    previous?.[field].length ? previous.id : [],
-  );
+  const addedRows = [];
+  const unlinkedIdsByValue = new Map();
+  for (const { activity, previous } of entries) {
+    const [values, previousValues] = [activity[field], previous?.[field] ?? []];
+    for (const value of values)
+      if (!previousValues.includes(value))
+        addedRows.push({ activityId: activity.id, [columnName]: value });
+    for (const value of previousValues)
+      if (!values.includes(value)) appendToGroup(unlinkedIdsByValue, value, activity.id);
+  }
+  const buildSql = placeholders =>
+    `DELETE FROM ${tableName} WHERE ${columnName} = ? AND activityId IN (${placeholders})`;
   return [
-    ...buildDeleteStatements(tableName, 'activityId', linkedIds),
-    ...buildInsertStatements(tableName, rows),
+    ...[...unlinkedIdsByValue].flatMap(([value, ids]) =>
+      buildStatementsForIds(ids, buildSql, [value]),
+    ),
+    ...buildInsertStatements(tableName, addedRows),
   ];
 }
 

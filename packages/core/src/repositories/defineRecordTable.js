@@ -2,7 +2,7 @@ import { listIds } from '@lapwing/shared/collections.js';
 import { defineRecordType } from '@lapwing/shared/records/recordType.js';
 import { compact } from 'es-toolkit/array';
 import { buildDeleteStatements, buildInsertStatements } from '../db/statements.js';
-import { readLiveRecords, readStoredRecords } from './records.js';
+import { createLiveValuesReader, readStoredRecords } from './records.js';
 
 /**
  * A kind of synced record; list it in recordTables.js. For `shape`, see defineRecordType. `topics` are
@@ -27,8 +27,7 @@ export function defineRecordTable({ tableName, topics, shape, toRow, buildFollow
     topics,
 
     /** `{id, ...values}` of every live record. */
-    readAll: async database =>
-      (await readLiveRecords(database, tableName)).map(recordType.toValues),
+    readAll: createLiveValuesReader(tableName, recordType.toValues),
 
     /** The same for those of `ids` that are live. */
     async readByIds(database, ids) {

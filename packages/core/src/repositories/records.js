@@ -1,6 +1,6 @@
 // A stored record is `{record, deletedAtMs}`. A cursor maps each table name to the `[changeSeq, id]`
 // of the last change that has been read.
-import { groupBy, listIds } from '@lapwing/shared/collections.js';
+import { groupBy, indexById, listIds } from '@lapwing/shared/collections.js';
 import { isTombstone } from '@lapwing/shared/records/liveness.js';
 import { ignoreDamage } from '@lapwing/shared/storage/storageErrors.js';
 import { attempt } from 'es-toolkit/util';
@@ -33,12 +33,29 @@ export async function readStoredRecords(database, tableName, ids) {
   return rows.map(row => ({ record: toRecord(database, row), deletedAtMs: row.deletedAtMs }));
 }
 
-/** For a table other than `sources`. Damaged records are left out. */
-export async function readLiveRecords(database, tableName) {
+function freezeDeeply(value) {
+  if (value instanceof Object) Object.values(value).forEach(freezeDeeply);
+  return Object.freeze(value);
+}
+
+/**
+ * Returns a function that reads `toValues(record)` of each live, undamaged record of a table other than
+ * `sources`. Calls share the values of a row for as long as its text is the same, so they are frozen.
+ */
+export function createLiveValuesReader(tableName, toValues) {
   const sql = `SELECT id, fields FROM records
     WHERE tableName = ? AND +deletedAtMs IS NULL ORDER BY changeSeq, id`;
-  const rows = await database.queryRows(sql, [tableName]);
-  return rows.flatMap(row => toIntactRecord(database, row) ?? []);
+  const cachesByDatabase = new WeakMap();
+  return async database => {
+    const entries = (await database.queryRows(sql, [tableName])).flatMap(row => {
+      const cached = cachesByDatabase.get(database)?.get(row.id);
+      if (cached?.fields === row.fields) return cached;
+      const record = toIntactRecord(database, row);
+      return record ? { ...row, values: freezeDeeply(toValues(record)) } : [];
+    });
+    cachesByDatabase.set(database, indexById(entries));
+    return entries.map(({ values }) => values);
+  };
 }
 
 export const hasRecords = async database =>

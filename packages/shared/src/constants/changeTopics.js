@@ -20,5 +20,6 @@ export const CHANGE_TOPICS = [
   'sensors',
   'streetMaps',
   'sync',
+  'usage',
   'workouts',
 ];

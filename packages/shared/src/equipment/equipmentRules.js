@@ -44,6 +44,10 @@ const listAllRules = item => [...item.rules, ...item.formerRules];
 export const hasMatchingRule = (item, activity) =>
   listAllRules(item).some(rule => matchesRule(item, rule, activity));
 
+/** Whether a rule of `items` names one of `tags`. */
+export const hasTagRule = (items, tags) =>
+  items.some(item => listAllRules(item).some(({ tag }) => tag && MATCHERS.tag(tag, { tags })));
+
 function listMatches(items, activity) {
   const { localDate, startTimeMs } = activity;
   return items

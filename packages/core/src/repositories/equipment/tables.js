@@ -11,7 +11,7 @@ import { listEntries } from '@lapwing/shared/sources/deriveActivity.js';
 import { z } from 'zod';
 import { defineRecordTable } from '../defineRecordTable.js';
 import { buildEquipmentKeyStatements } from '../list/listColumns.js';
-import { readLiveRecords } from '../records.js';
+import { createLiveValuesReader } from '../records.js';
 
 const topics = ['equipment'];
 const { shape: itemShape } = itemFieldsSchema;
@@ -52,7 +52,7 @@ function toItem(record) {
 export const equipmentTable = {
   ...itemRecordTable,
   toValues: toItem,
-  readAll: async database => (await readLiveRecords(database, 'equipment')).map(toItem),
+  readAll: createLiveValuesReader('equipment', toItem),
 };
 
 /** The record tables, by the name that their records have in a catalog. */

@@ -1,6 +1,5 @@
 import { computeRecordLoad } from '@lapwing/shared/activity/derivedData.js';
 import { indexById, listIds } from '@lapwing/shared/collections.js';
-import { listFieldChanges } from '@lapwing/shared/records/fields.js';
 import {
   deriveActivity,
   deriveLinks,
@@ -39,14 +38,11 @@ const MAX_IMMEDIATE_READ_COUNT = 5;
 
 const MEASURED_FIELD_PATTERN = /^(measurement|entry)/;
 const GROUPING_FIELD_PATTERN = /^(measurement|entry|identity|import:|link:|startTimeMs|distanceM)/;
+// These cannot change the use of any equipment. A tag that a rule names also changes a link.
+const DESCRIPTION_FIELD_PATTERN = /^(@\d+\/)?(title|place|note:|tag:|rpe|race)/;
 
-const changesField = ({ record, previousRecord }, pattern) =>
-  listFieldChanges(previousRecord, record).some(({ name }) => pattern.test(name));
-
-const changesOnlyLinks = ({ record, previousRecord, deletedAtMs }) =>
-  deletedAtMs === null &&
-  sourceTable.isLive(previousRecord) &&
-  listFieldChanges(previousRecord, record).every(({ name }) => LINKS_FIELD_PATTERN.test(name));
+const changesField = ({ fieldChanges }, pattern) =>
+  fieldChanges.some(({ name }) => pattern.test(name));
 
 const changesGrouping = write =>
   write.deletedAtMs !== null ||
@@ -188,8 +184,12 @@ export function createActivityProjection({ database, athleteStore }, transaction
       ...listeners.flatMap(listener => listener.sourceIds),
     ];
     if (sourceIds.length === 0) return { statements: [], activityIds: [] };
-    if (sourceIds.length === writes.length && writes.every(changesOnlyLinks))
-      return buildLinkStatements(sourceIds);
+    const changesOnly = pattern =>
+      sourceIds.length === writes.length &&
+      groupingWrites.length === 0 &&
+      writes.every(({ fieldChanges }) => fieldChanges.every(({ name }) => pattern.test(name)));
+    if (!changesOnly(DESCRIPTION_FIELD_PATTERN)) transaction.topics.add('usage');
+    if (changesOnly(LINKS_FIELD_PATTERN)) return buildLinkStatements(sourceIds);
     const affected = await (groupingWrites.length > 0 ? reader.regroupSources : reader.readGroups)(
       sourceIds,
     );

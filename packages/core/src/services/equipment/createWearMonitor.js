@@ -68,7 +68,7 @@ export function createWearMonitor(
 
   const checkWear = coalesceCalls(mutex, () => processCrossings(announceNotices));
   const startCheck = () => void checkWear().catch(reportError);
-  events.subscribeToTopics(['activities', 'equipment', 'entitlement', 'date'], startCheck);
+  events.subscribeToTopics(['usage', 'equipment', 'entitlement', 'date'], startCheck);
   events.subscribe(event => event.type === 'taskProgress' && event.isFinished && startCheck());
   lifecycle.onStop(
     adapters.appStateMonitor.subscribe(isForeground => isForeground && startCheck()),

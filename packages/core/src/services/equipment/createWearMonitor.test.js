@@ -1,3 +1,4 @@
+import { setTimeout as waitForPendingWork } from 'node:timers/promises';
 import { buildFileActivity, buildTcx } from '@lapwing/test/support/activityFiles.js';
 import { createEquipmentFixture, getNoonMs } from '@lapwing/test/support/createEquipmentFixture.js';
 import { buildWorkout } from '@lapwing/test/support/health/buildWorkout.js';
@@ -21,6 +22,31 @@ it('gives one notice for a crossing, and another only after usage has fallen', a
   expect(await takeNoticeKinds()).toEqual([]);
   await services.undo.undoChange(undoId);
   expect(await takeNoticeKinds()).toEqual(['warning']);
+});
+
+it.each([
+  ['a corrected distance', ({ linkedId }) => [linkedId, { distanceM: 12_000 }]],
+  ['a chosen item', ({ unlinkedId, shoeId }) => [unlinkedId, { equipmentIds: [shoeId] }]],
+  ['a tag that a rule names', ({ unlinkedId }) => [unlinkedId, { tags: ['track'] }]],
+  ['a corrected sport', ({ unlinkedId }) => [unlinkedId, { sport: 'run' }]],
+])('checks by itself after %s, but not after a title', async (_, getUpdateArguments) => {
+  const fixture = await createWornShoeFixture();
+  const { appStateMonitor, notificationService, activities, equipment, addRun, shoeId } = fixture;
+  await equipment.setRules(shoeId, { rules: [{ sport: 'run' }, { sport: 'walk', tag: 'track' }] });
+  const linkedId = await addRun('06-01', 1);
+  const unlinkedId = await addRun('06-02', 6, null, { sport: 'walk' });
+  await equipment.requestNotificationPermission();
+  appStateMonitor.setForeground(false);
+  const listScheduledIds = vi.spyOn(notificationService, 'listScheduledIds');
+
+  await activities.updateActivity(linkedId, { title: 'Intervals', tags: ['club'] });
+  await waitForPendingWork();
+  expect(listScheduledIds).not.toHaveBeenCalled();
+
+  await activities.updateActivity(...getUpdateArguments({ linkedId, unlinkedId, shoeId }));
+  await expect
+    .poll(() => notificationService.getNotifications())
+    .toMatchObject([{ messageKey: 'equipment:notices.warning' }]);
 });
 
 it('notifies through the system in the background, and not again in the app', async () => {

@@ -1,7 +1,7 @@
 import { listIds } from '@lapwing/shared/collections.js';
 import { UNDO_WINDOW_MS } from '@lapwing/shared/constants/time.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
-import { listFieldChanges, revertFields } from '@lapwing/shared/records/fields.js';
+import { revertFields } from '@lapwing/shared/records/fields.js';
 import { RETENTION_MS } from '@lapwing/shared/records/liveness.js';
 import { getItemKey } from '@lapwing/shared/records/skippedItems.js';
 import { v4 as createUuid } from 'uuid';
@@ -50,8 +50,7 @@ export function createRecordStore({
       const writes = transaction.listWrites(table);
       if (writes.length === 0) return [];
       for (const topic of table.topics) transaction.topics.add(topic);
-      for (const { record, previousRecord } of writes) {
-        const fieldChanges = listFieldChanges(previousRecord, record);
+      for (const { record, fieldChanges } of writes) {
         changes.push({ table, id: record.id, fieldChanges });
         if (isUnchecked) continue;
         for (const { name, field } of fieldChanges) table.parseValue(record.id, name, field[0]);

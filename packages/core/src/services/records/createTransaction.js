@@ -1,5 +1,10 @@
 import { listIds } from '@lapwing/shared/collections.js';
-import { createRecord, getValue, writeFields } from '@lapwing/shared/records/fields.js';
+import {
+  createRecord,
+  getValue,
+  listFieldChanges,
+  writeFields,
+} from '@lapwing/shared/records/fields.js';
 import {
   isPurgeDue,
   toTombstone,
@@ -13,13 +18,9 @@ import { buildBatchInsertStatements } from '../../repositories/importBatches.js'
 import { readStoredRecords } from '../../repositories/records.js';
 import { RECORD_TABLES } from '../../repositories/recordTables.js';
 
-function hasSameFields({ fields }, { fields: otherFields }) {
-  const names = Object.keys(fields);
-  return (
-    names.length === Object.keys(otherFields).length &&
-    names.every(name => fields[name] === otherFields[name])
-  );
-}
+// A purge removes fields and changes none.
+const hasFewerFields = (record, previousRecord) =>
+  Object.keys(record.fields).length < Object.keys(previousRecord.fields).length;
 
 /** Collects changes to records at one `version`, `{timeMs, deviceId}`, until recordStore commits them. */
 export function createTransaction(database, version) {
@@ -35,7 +36,7 @@ export function createTransaction(database, version) {
     const entries = entriesByTable.get(table);
     const addEntry = ({ record, deletedAtMs }) =>
       entries.has(record.id) ||
-      entries.set(record.id, { record, previousRecord: record, deletedAtMs });
+      entries.set(record.id, { record, previousRecord: record, deletedAtMs, writes: [] });
     const unreadIds = ids.filter(id => !entries.has(id));
     (await readStoredRecords(database, table.tableName, unreadIds)).forEach(addEntry);
     for (const id of unreadIds) addEntry({ record: createRecord(id), deletedAtMs: null });
@@ -57,6 +58,15 @@ export function createTransaction(database, version) {
     const entry = getEntry(table, record.id);
     entry.record = applyPurge(table, record);
     entry.isResent ||= isResent;
+    entry.writes = null;
+  }
+
+  /** The write of `entry`, or none if it need not be stored. */
+  function listEntryWrites(table, { record, previousRecord, isResent }) {
+    const fieldChanges = listFieldChanges(previousRecord, record);
+    return isResent || fieldChanges.length > 0 || hasFewerFields(record, previousRecord)
+      ? [{ record, previousRecord, fieldChanges, deletedAtMs: getDeletedAtMs(table, record) }]
+      : [];
   }
 
   /** Makes `record` live, by default as a batch of its own. */
@@ -118,17 +128,10 @@ export function createTransaction(database, version) {
 
     listReadIds: table => [...entriesByTable.get(table).keys()],
 
-    /** `{record, previousRecord, deletedAtMs}` for each record of `table` that is to be stored. */
+    /** `{record, previousRecord, fieldChanges, deletedAtMs}` for each record of `table` to be stored. */
     listWrites: table =>
-      [...entriesByTable.get(table).values()]
-        .filter(
-          ({ record, previousRecord, isResent }) =>
-            isResent || (record !== previousRecord && !hasSameFields(record, previousRecord)),
-        )
-        .map(({ record, previousRecord }) => ({
-          record,
-          previousRecord,
-          deletedAtMs: getDeletedAtMs(table, record),
-        })),
+      [...entriesByTable.get(table).values()].flatMap(
+        entry => (entry.writes ??= listEntryWrites(table, entry)),
+      ),
   };
 }

@@ -10,7 +10,7 @@ import { observeDatabase } from '@lapwing/test/support/observeDatabase.js';
 import { buildPathDraft } from '@lapwing/test/support/segments/segmentRoutes.js';
 import { createPairedDevices, syncPhone } from '@lapwing/test/support/sync/syncDevices.js';
 import { describe, expect, it } from 'vitest';
-import { buildRecordWriteStatements, readLiveRecords } from '../../repositories/records.js';
+import { buildRecordWriteStatements, readStoredRecords } from '../../repositories/records.js';
 import { segmentTable } from '../../repositories/segments/segmentTable.js';
 
 describe('efforts', () => {
@@ -137,7 +137,8 @@ describe('efforts', () => {
   it('drops the efforts that a new version of the line does not match', async () => {
     const { database, readRanking } = await createSegmentFixture();
     expect(await readRanking()).toEqual(['1 A 250']);
-    const [previousRecord] = await readLiveRecords(database, 'segments');
+    const [{ id }] = await segmentTable.readAll(database);
+    const [{ record: previousRecord }] = await readStoredRecords(database, 'segments', [id]);
     const points = getValue(previousRecord, 'points').toReversed();
     const record = writeFields(previousRecord, { points }, { timeMs: 0, deviceId: 'other' });
     await database.executeBatch([
