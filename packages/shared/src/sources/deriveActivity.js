@@ -113,14 +113,12 @@ function selectScope({ fields }, scope) {
  */
 function addRejoinedNotes(record, { fields }, interval) {
   const names = Object.keys(fields);
-  const entries = names
-    .filter(name => name[0] === '@')
-    .flatMap(name => {
-      const match = PART_NOTE_PATTERN.exec(name)?.groups;
-      if (!match || match.timeMs <= interval.startMs || match.timeMs >= interval.endMs) return [];
-      const noteName = `note:${match.timeMs}.${match.key}`;
-      return names.some(other => other.endsWith(noteName)) ? [] : [[noteName, fields[name]]];
-    });
+  const entries = names.flatMap(name => {
+    const match = name[0] === '@' && PART_NOTE_PATTERN.exec(name)?.groups;
+    if (!match || match.timeMs <= interval.startMs || match.timeMs >= interval.endMs) return [];
+    const noteName = `note:${match.timeMs}.${match.key}`;
+    return names.some(other => other.endsWith(noteName)) ? [] : [[noteName, fields[name]]];
+  });
   return replaceFields(record, entries);
 }
 
