@@ -3,6 +3,9 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 // `vi.mock` affects only modules that are not loaded yet, so these files need a process of their own.
 const MODULE_MOCKING_FILES = ['test/integration/connections/fileSources.test.js'];
 
+// These run on the phone's database adapter, which is the stricter one. The rest use the desktop's.
+const CORE_FILES = 'packages/core/**/*.test.js';
+
 // Vitest runs every *.test.js file. Jest runs the component tests, which are *.test.jsx.
 const defineProject = test => ({ extends: true, test });
 
@@ -15,8 +18,13 @@ export default defineConfig({
     // Files share a process, because loading the services again for each takes as long as its tests.
     isolate: false,
     maxWorkers: '100%',
-    // Fewer young-generation collections.
-    execArgv: ['--min-semi-space-size=32', '--max-semi-space-size=32'],
+    // Fewer garbage collections, and none on further threads.
+    execArgv: [
+      '--min-semi-space-size=64',
+      '--max-semi-space-size=64',
+      '--initial-old-space-size=700',
+      '--single-threaded-gc',
+    ],
     // Node runs the rules and services faster than Vite's module runner does.
     server: { deps: { external: [/\/packages\/(core|shared)\/src\/.*(?<!\.test)\.js$/] } },
     restoreMocks: true,
@@ -26,11 +34,11 @@ export default defineConfig({
       defineProject({
         name: 'main',
         include: ['**/*.test.js'],
-        exclude: [...defaultExclude, ...MODULE_MOCKING_FILES],
+        exclude: [...defaultExclude, CORE_FILES, ...MODULE_MOCKING_FILES],
       }),
       defineProject({
         name: 'core-phone',
-        include: ['packages/core/**/*.test.js'],
+        include: [CORE_FILES],
         env: { LAPWING_TEST_DATABASE: 'phone' },
       }),
       defineProject({ name: 'isolated', include: MODULE_MOCKING_FILES, isolate: true }),

@@ -1,16 +1,23 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './support/chromium.js';
 
+// Without a GPU, drawing costs CPU time for each device pixel.
+const DEVICE_SCALE_FACTOR = 0.5;
+
 const SPEED_ARGS = [
-  // Each map's frame and each desktop window would otherwise start a process.
+  // Each map's frame, each desktop window and each browser service would otherwise start a process.
   '--disable-site-isolation-trials',
   '--process-per-site',
+  '--in-process-gpu',
+  '--enable-features=NetworkServiceInProcess2',
+  `--force-device-scale-factor=${DEVICE_SCALE_FACTOR}`,
   // A page lives for seconds, in which optimizing compilers use more CPU time than they save.
   '--js-flags=--max-opt=1 --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode --min-semi-space-size=32 --single-threaded-gc',
 ];
 
 const port = process.env.E2E_PORT ?? 0;
-const launchOptions = getChromiumLaunchOptions();
+// The headless shell, where it is installed, needs less CPU time than the whole browser.
+const launchOptions = getChromiumLaunchOptions(['chromium-headless-shell']);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -28,6 +35,7 @@ export default defineConfig({
     baseURL: process.env.LAPWING_URL,
     // Fits the 390 × 844 phone frame and the control panel.
     viewport: { width: 800, height: 884 },
+    deviceScaleFactor: DEVICE_SCALE_FACTOR,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 30_000,

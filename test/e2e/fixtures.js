@@ -26,7 +26,7 @@ export const isolatedTest = baseTest.extend({
       // In an incognito context, each read and write of the database would cross processes.
       const context = await playwright.chromium.launchPersistentContext(
         '',
-        pick(project.use, ['baseURL', 'viewport', 'locale', 'timezoneId']),
+        pick(project.use, ['baseURL', 'viewport', 'deviceScaleFactor', 'locale', 'timezoneId']),
       );
       context.setDefaultTimeout(project.use.actionTimeout);
       await context.addInitScript(simplifyRendering);

@@ -3,9 +3,9 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+function findChromium(executableNames) {
+  const candidates = executableNames.flatMap(name =>
+    process.env.PATH.split(path.delimiter).map(directory => path.join(directory, name)),
   );
   const executablePath = candidates.find(existsSync);
   if (!executablePath)
@@ -14,9 +14,10 @@ function findChromium() {
 }
 
 /** Returns Playwright's launch options for the installed Chromium. */
-export function getChromiumLaunchOptions() {
+export function getChromiumLaunchOptions(preferredNames = []) {
   return {
-    executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    executablePath:
+      process.env.CHROMIUM_PATH ?? findChromium([...preferredNames, ...EXECUTABLE_NAMES]),
     // Without a UTF-8 locale, Chromium on Linux loses a dropped file whose name is not ASCII.
     env: { ...process.env, LC_ALL: 'C.UTF-8' },
     args: [
