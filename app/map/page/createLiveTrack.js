@@ -1,4 +1,5 @@
 import L from 'leaflet';
+import { CANVAS_TILE_OPTIONS } from './createTileLayers.js';
 import { DistanceMarkerLayer } from './DistanceMarkerLayer.js';
 import { createMarker, toVisibleLatLng } from './markers.js';
 import { listDistanceMarks } from './trackGeometry.js';
@@ -32,6 +33,7 @@ const SegmentTileLayer = L.GridLayer.extend({
       pane: 'overlayPane',
       className: 'live-track',
       updateWhenIdle: false,
+      ...CANVAS_TILE_OPTIONS,
     });
     this.segments = [];
     this.tilesByCanvas = new Map();

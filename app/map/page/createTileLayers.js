@@ -8,6 +8,9 @@ import { createStreetMapRules } from './streetMapRules.js';
 const BASEMAP_MAX_ZOOM = 7;
 const STREET_MAP_MIN_ZOOM = 9;
 
+/** A canvas adds to the cost of every frame, so one that has left the view is not kept. */
+export const CANVAS_TILE_OPTIONS = { keepBuffer: 0 };
+
 // Each tile is an empty element on which page.css draws grid lines.
 const GridLineLayer = L.GridLayer.extend({ options: { className: 'grid-lines', zIndex: 2 } });
 
@@ -26,6 +29,7 @@ export function createTileLayers(host, { theme, streetMaps }) {
   const basemapLayer = leafletLayer({
     url: openArchive(host, null),
     maxDataZoom: BASEMAP_MAX_ZOOM,
+    ...CANVAS_TILE_OPTIONS,
     ...createBasemapRules(theme),
   });
   const streetMapLayers = streetMaps.map(({ id, maxZoom, south, west, north, east }) =>
@@ -35,6 +39,7 @@ export function createTileLayers(host, { theme, streetMaps }) {
       minZoom: STREET_MAP_MIN_ZOOM,
       bounds: L.latLngBounds([south, west], [north, east]),
       zIndex: 3,
+      ...CANVAS_TILE_OPTIONS,
       ...createStreetMapRules(theme),
     }),
   );
