@@ -7,6 +7,7 @@ import {
 } from '@lapwing/shared/records/fields.js';
 import {
   isPurgeDue,
+  listImports,
   toTombstone,
   writeDeletion,
   writeImport,
@@ -70,8 +71,12 @@ export function createTransaction(database, version) {
   }
 
   /** Makes `record` live, by default as a batch of its own. */
-  const addImport = (record, batchId = createUuid()) =>
-    writeImport(record, { batchId, importedAtMs: version.timeMs }, version);
+  function addImport(record, batchId = createUuid()) {
+    // The earliest import decides an activity's id, so a clock that is behind must not precede it.
+    const timesMs = listImports(record).map(({ importedAtMs }) => importedAtMs);
+    const importedAtMs = Math.max(version.timeMs, ...timesMs);
+    return writeImport(record, { batchId, importedAtMs }, version);
+  }
 
   /** Lists a result of startBatch among the past imports. */
   function addBatch(batch) {
