@@ -180,17 +180,13 @@ const toFieldsRow = activity => ({
 });
 
 function toDetailRow(activity) {
-  const { firstFix, bounds } = activity.measurement.route ?? {};
+  const firstFix = activity.measurement.route?.firstFix;
   return {
     ...toFieldsRow(activity),
     groupId: activity.groupId,
     measurement: JSON.stringify(activity.measurement),
     lat: firstFix?.lat,
     lon: firstFix?.lon,
-    minLat: bounds?.minLat,
-    maxLat: bounds?.maxLat,
-    minLon: bounds?.minLon,
-    maxLon: bounds?.maxLon,
   };
 }
 

@@ -6,12 +6,19 @@ import { createLiveValuesReader, readStoredRecords } from './records.js';
 
 /**
  * A kind of synced record; list it in recordTables.js. For `shape`, see defineRecordType. `topics` are
- * announced after a write. With `toRow(values)`, the SQL table `tableName` gets a row for each live
+ * announced after a write, and `deriveValues(record)` adds to the values of the fields.
+ * With `toRow(values)`, the SQL table `tableName` gets a row for each live
  * record. `buildFollowUpStatements(changes)` queues whatever depends on `changes`, which are
  * `{id, values, previousValues}` with null for a record that is not live.
  */
-export function defineRecordTable({ tableName, topics, shape, toRow, buildFollowUpStatements }) {
+export function defineRecordTable({ tableName, topics, shape, ...hooks }) {
+  const { deriveValues, toRow, buildFollowUpStatements } = hooks;
   const recordType = defineRecordType(shape);
+
+  function toValues(record) {
+    const values = recordType.toValues(record);
+    return values && Object.assign(values, deriveValues?.(record));
+  }
 
   function buildRowStatements(changes) {
     const rows = changes.flatMap(({ id, values }) => (values ? { id, ...toRow(values) } : []));
@@ -25,22 +32,23 @@ export function defineRecordTable({ tableName, topics, shape, toRow, buildFollow
     ...recordType,
     tableName,
     topics,
+    toValues,
 
     /** `{id, ...values}` of every live record. */
-    readAll: createLiveValuesReader(tableName, recordType.toValues),
+    readAll: createLiveValuesReader(tableName, toValues),
 
     /** The same for those of `ids` that are live. */
     async readByIds(database, ids) {
       const storedRecords = await readStoredRecords(database, tableName, ids);
-      return compact(storedRecords.map(({ record }) => recordType.toValues(record)));
+      return compact(storedRecords.map(({ record }) => toValues(record)));
     },
 
     /** `writes` are `{record, previousRecord}`. */
     buildDerivedStatements(writes) {
       const changes = writes.map(({ record, previousRecord }) => ({
         id: record.id,
-        values: recordType.toValues(record),
-        previousValues: recordType.toValues(previousRecord),
+        values: toValues(record),
+        previousValues: toValues(previousRecord),
       }));
       return [
         ...(toRow ? buildRowStatements(changes) : []),

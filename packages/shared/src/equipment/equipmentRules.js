@@ -45,8 +45,10 @@ export const hasMatchingRule = (item, activity) =>
   listAllRules(item).some(rule => matchesRule(item, rule, activity));
 
 /** Whether a rule of `items` names one of `tags`. */
-export const hasTagRule = (items, tags) =>
-  items.some(item => listAllRules(item).some(({ tag }) => tag && MATCHERS.tag(tag, { tags })));
+export function hasTagRule(items, tags) {
+  const namesTag = ({ tag }) => tag && MATCHERS.tag(tag, { tags });
+  return items.some(item => item.rules.some(namesTag) || item.formerRules.some(namesTag));
+}
 
 function listMatches(items, activity) {
   const { localDate, startTimeMs } = activity;

@@ -2,8 +2,7 @@
 // passes the activities between its two times to the item that the new time implies.
 import { compact } from 'es-toolkit/array';
 import { indexById } from '../collections.js';
-import { getEditTimeMs, getValue } from '../records/fields.js';
-import { listEntries } from '../sources/deriveActivity.js';
+import { getEditTimeMs, getValue, listEntries } from '../records/fields.js';
 import { hasMatchingRule, selectRuleItems } from './equipmentRules.js';
 import { areAlternatives, getSlot, RETIRED_LINK_PREFIX, SLOT_PREFIX } from './equipmentTypes.js';
 import { findItemInService, findSuccessor, isRetiredAt } from './succession.js';

@@ -4,6 +4,15 @@ import { concatBytes } from './concatBytes.js';
 const WORD_SIZE = 4;
 const MULTIPLIER = 0x9e3779b1 | 0;
 
+function hashWords(initialHash, view, endOffset) {
+  const { imul } = Math;
+  let hash = initialHash | 0;
+  for (let offset = 0; offset < endOffset; offset += WORD_SIZE) {
+    hash = imul(hash ^ (hash >>> 15) ^ view.getInt32(offset), MULTIPLIER);
+  }
+  return hash;
+}
+
 /**
  * A 32-bit multiply-xorshift hash of a stream, whatever its chunk sizes. It takes a word at a time,
  * which without a JIT is several times as fast as the libraries' byte-wise checksums.
@@ -17,12 +26,7 @@ export function createContentHasher() {
       const bytes = concatBytes(pendingBytes, chunk);
       const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
       const endOffset = bytes.length - (bytes.length % WORD_SIZE);
-      const { imul } = Math;
-      let hash = state;
-      for (let offset = 0; offset < endOffset; offset += WORD_SIZE) {
-        hash = imul(hash ^ (hash >>> 15) ^ view.getInt32(offset), MULTIPLIER);
-      }
-      state = hash;
+      state = hashWords(state, view, endOffset);
       pendingBytes = bytes.subarray(endOffset);
     },
     getHash: () =>

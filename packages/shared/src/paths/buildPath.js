@@ -1,4 +1,3 @@
-import simplify from 'simplify-js';
 import { getMetresPerLongitude, METRES_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
 import { measureDistanceM } from '../segments/plane.js';
 import { defineSteps } from '../steps.js';
@@ -13,6 +12,7 @@ const TOLERANCE_M = 4;
 const STANDING_DURATION_S = 30;
 const STANDING_SPACING_M = 30;
 
+const MEDIAN_SAMPLE_COUNT = 127;
 const MIN_SPIKE_DETOUR_M = 40;
 const SPIKE_SPEED_RATIO = 1.7;
 const MIN_GAP_M = 200;
@@ -53,14 +53,21 @@ function samplePoints({ t, lat: lats, lon: lons }) {
   return points;
 }
 
-const findMedian = values => new Float64Array(values).sort()[values.length >> 1];
+/** The median of `getValue(item)` over evenly spaced `items`. */
+function estimateMedian(items, getValue = Number) {
+  const count = Math.min(items.length, MEDIAN_SAMPLE_COUNT);
+  const values = new Float64Array(count);
+  for (let index = 0; index < count; index++)
+    values[index] = getValue(items[Math.floor((index * items.length) / count)]);
+  return values.sort()[count >> 1];
+}
 
 function measureEdges(points) {
   const stepsM = points.map((point, index) => index && measureDistanceM(points[index - 1], point));
   const speedsMps = stepsM.map(
     (stepM, index) => index && stepM / (points[index].t - points[index - 1].t),
   );
-  return { stepsM, speedsMps, usualSpeedMps: findMedian(speedsMps) };
+  return { stepsM, speedsMps, usualSpeedMps: estimateMedian(speedsMps) };
 }
 
 /** Leaves out each single fix that lies off the line, and was reached too fast to be a turn. */
@@ -80,7 +87,7 @@ function removeSpikes(points, { stepsM, speedsMps, usualSpeedMps }) {
 
 /** Splits `points` where nothing was recorded along the way, as in a pause on a train. */
 function splitAtGaps(points, usualSpeedMps) {
-  const usualIntervalS = findMedian(points.map(point => point.intervalS));
+  const usualIntervalS = estimateMedian(points, point => point.intervalS);
   const maxIntervalS = GAP_INTERVAL_RATIO * Math.max(1, usualIntervalS);
   function isGap(stepM, intervalS) {
     const speedRatio = stepM / intervalS / usualSpeedMps;
@@ -99,18 +106,38 @@ function splitAtGaps(points, usualSpeedMps) {
   return lines.filter(line => line.length > 1);
 }
 
-/** Douglas-Peucker alone drops laps up and down one street, so each reversal ends a piece. */
+/**
+ * The index of the last point that an edge from `startIndex` can reach, while it leads away and passes
+ * every point within TOLERANCE_M. Each point narrows the sector of directions that are still possible.
+ */
+function findEdgeEnd(points, startIndex) {
+  const { x: startX, y: startY } = points[startIndex];
+  const axisX = points[startIndex + 1].x - startX;
+  const axisY = points[startIndex + 1].y - startY;
+  const axisLengthM = Math.sqrt(axisX * axisX + axisY * axisY);
+  let minSlope = -Infinity;
+  let maxSlope = Infinity;
+  let previousAlongM = 0;
+  for (let index = startIndex + 1, { length } = points; index < length; index++) {
+    const deltaX = points[index].x - startX;
+    const deltaY = points[index].y - startY;
+    const alongM = (deltaX * axisX + deltaY * axisY) / axisLengthM;
+    const slope = (deltaY * axisX - deltaX * axisY) / axisLengthM / alongM;
+    if (!(alongM > previousAlongM && slope >= minSlope && slope <= maxSlope))
+      return Math.max(index - 1, startIndex + 1);
+    const slopeTolerance = TOLERANCE_M / alongM;
+    if (slope - slopeTolerance > minSlope) minSlope = slope - slopeTolerance;
+    if (slope + slopeTolerance < maxSlope) maxSlope = slope + slopeTolerance;
+    previousAlongM = alongM;
+  }
+  return points.length - 1;
+}
+
+/** Unlike Douglas-Peucker, this takes one pass, and keeps laps up and down one street. */
 function simplifyLine(points) {
   const vertices = [points[0]];
-  let startIndex = 0;
-  for (let index = 1; index < points.length; index++) {
-    const { x, y } = points[index];
-    const previous = points[index - 1];
-    const next = points[index + 1];
-    if (next && (x - previous.x) * (next.x - x) + (y - previous.y) * (next.y - y) > 0) continue;
-    vertices.push(...simplify(points.slice(startIndex, index + 1), TOLERANCE_M, true).slice(1));
-    startIndex = index;
-  }
+  for (let index = 0; index < points.length - 1;)
+    vertices.push(points[(index = findEdgeEnd(points, index))]);
   return vertices;
 }
 

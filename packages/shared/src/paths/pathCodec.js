@@ -10,6 +10,9 @@ const SEPARATOR_CODE = LINE_SEPARATOR.charCodeAt(0);
 /** `lines` are arrays of `[lat, lon]`. */
 export const encodePath = lines => lines.map(line => polyline.encode(line)).join(LINE_SEPARATOR);
 
+/** The encoded polyline of each line. */
+export const splitPath = path => path.split(LINE_SEPARATOR);
+
 /**
  * Calls `visitVertex(lat, lon, isLineStart)`, in UNITS_PER_DEGREE, until it returns true, and returns
  * whether it did. Unlike the library's decoder it allocates nothing: a search reads a million vertices.

@@ -14,6 +14,18 @@ export const getValue = (record, name) => getField(record, name)[0];
 export const getVersionTimeMs = (record, name) => getField(record, name)[1];
 export const getEditTimeMs = (record, name) => getField(record, name)[3];
 
+/** `[key, value]` for each field `<prefix><key>` of `record` that is not null. */
+export function listEntries(record, prefix) {
+  const entries = [];
+  for (const name in record.fields) {
+    const value = name.startsWith(prefix) ? getValue(record, name) : null;
+    if (value !== null) entries.push([name.slice(prefix.length), value]);
+  }
+  return entries.sort(([a], [b]) => compareTexts(a, b));
+}
+
+export const listValues = (record, prefix) => listEntries(record, prefix).map(([, value]) => value);
+
 const compareFields = (a, b) =>
   a[1] - b[1] || compareTexts(a[2], b[2]) || compareTexts(JSON.stringify(a), JSON.stringify(b));
 
@@ -60,10 +72,10 @@ export function writeAutomaticFields(record, values) {
 }
 
 /** `[{name, field, previousField}]` for each field that `record` has changed. */
-export const listFieldChanges = (previousRecord, record) =>
-  Object.entries(record.fields)
-    .filter(([name, field]) => field !== previousRecord.fields[name])
-    .map(([name, field]) => ({ name, field, previousField: getField(previousRecord, name) }));
+export const listFieldChanges = (previousRecord, { fields }) =>
+  Object.keys(fields)
+    .filter(name => fields[name] !== previousRecord.fields[name])
+    .map(name => ({ name, field: fields[name], previousField: getField(previousRecord, name) }));
 
 /** Writes back the value and edit time from before each of `changes`, unless it has changed since. */
 export const revertFields = (record, changes, version) =>

@@ -170,9 +170,13 @@ function assertSeriesShape(series) {
   }
 }
 
-/** Returns the draft with every optional field present, or throws a LapwingError. */
+const validDrafts = new WeakSet();
+
+/** Returns the draft, frozen and with every optional field present, or throws a LapwingError. */
 export function validateDraft(draft) {
+  if (validDrafts.has(draft)) return draft;
   const validDraft = parseInput(activityDraftSchema, draft, 'invalid_activity');
   assertSeriesShape(validDraft.series);
+  validDrafts.add(Object.freeze(validDraft));
   return validDraft;
 }

@@ -3,21 +3,23 @@ import { isEqual } from 'es-toolkit/predicate';
 import { getTagKey, normalizeTags } from '../activity/tags.js';
 import { isPoolSwim, pickSportFields } from '../constants/sports.js';
 import { hashTexts } from '../formats/createContentHasher.js';
-import { getValue } from '../records/fields.js';
+import { getValue, listEntries } from '../records/fields.js';
 import { ENTRY_TOTAL_NAMES, isManualEntry } from './describeSource.js';
-import { CORRECTION_NAMES, getNotes, listEntries } from './deriveActivity.js';
+import { CORRECTION_NAMES, getNotes } from './deriveActivity.js';
 import { buildEquipmentValues, planEquipmentAdaptation } from './equipmentEdits.js';
 
 const PLAIN_NAMES = ['title', 'place', 'rpe', 'race'];
 
 /** The values that make the fields `<prefix><key>` of `record` equal `entries`, `[key, value]`. */
 function replaceEntries(record, prefix, entries) {
-  const clearedEntries = listEntries(record, prefix).map(([key]) => [key, null]);
-  return Object.fromEntries(
-    [...new Map([...clearedEntries, ...entries])]
-      .map(([key, value]) => [prefix + key, value])
-      .filter(([name, value]) => value !== getValue(record, name)),
-  );
+  const clearedValues = new Map(listEntries(record, prefix));
+  const values = {};
+  for (const [key, value] of entries) {
+    if (value !== clearedValues.get(key)) values[prefix + key] = value;
+    clearedValues.delete(key);
+  }
+  for (const key of clearedValues.keys()) values[prefix + key] = null;
+  return values;
 }
 
 /** The values for those of `changes` that describe an activity and differ from what `record` has. */

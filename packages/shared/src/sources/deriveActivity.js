@@ -8,7 +8,14 @@ import { compareTexts } from '../collections.js';
 import { PHONE_DEVICE_NAME } from '../constants/hardware.js';
 import { isPoolSwim, pickSportFields } from '../constants/sports.js';
 import { SLOT_PREFIX } from '../equipment/equipmentTypes.js';
-import { getEditTimeMs, getValue, getVersionTimeMs, replaceFields } from '../records/fields.js';
+import {
+  getEditTimeMs,
+  getValue,
+  getVersionTimeMs,
+  listEntries,
+  listValues,
+  replaceFields,
+} from '../records/fields.js';
 import { getPeriod, isManualEntry } from './describeSource.js';
 import { LINK_PREFIX } from './groupSources.js';
 import { ALL_TIME, subtractIntervals, sumLengthsMs, toInterval } from './intervals.js';
@@ -28,18 +35,6 @@ export function parseActivityId(activityId) {
   const [, sourceId, partSuffix = ''] = PART_ID_PATTERN.exec(activityId);
   return { sourceId, partSuffix };
 }
-
-/** `[key, value]` for each field `<prefix><key>` of `record` that is not null. */
-export function listEntries(record, prefix) {
-  const entries = [];
-  for (const name in record.fields) {
-    const value = name.startsWith(prefix) ? getValue(record, name) : null;
-    if (value !== null) entries.push([name.slice(prefix.length), value]);
-  }
-  return entries.sort(([a], [b]) => compareTexts(a, b));
-}
-
-const listValues = (record, prefix) => listEntries(record, prefix).map(([, value]) => value);
 
 const listMeasurements = sources => sources.map(({ measurement }) => measurement);
 
@@ -113,8 +108,9 @@ function selectScope({ fields }, scope) {
  */
 function addRejoinedNotes(record, { fields }, interval) {
   const names = Object.keys(fields);
-  const entries = names.flatMap(name => {
-    const match = name[0] === '@' && PART_NOTE_PATTERN.exec(name)?.groups;
+  const partNames = names.filter(name => name[0] === '@');
+  const entries = partNames.flatMap(name => {
+    const match = PART_NOTE_PATTERN.exec(name)?.groups;
     if (!match || match.timeMs <= interval.startMs || match.timeMs >= interval.endMs) return [];
     const noteName = `note:${match.timeMs}.${match.key}`;
     return names.some(other => other.endsWith(noteName)) ? [] : [[noteName, fields[name]]];

@@ -3,8 +3,8 @@ import { compact, difference, uniq, xor } from 'es-toolkit/array';
 import { toLocalDate } from '../calc/localTime.js';
 import { adaptEquipmentIds, hasTagRule, selectRuleItems } from '../equipment/equipmentRules.js';
 import { getSlot, SLOT_PREFIX } from '../equipment/equipmentTypes.js';
-import { getEditTimeMs, getValue } from '../records/fields.js';
-import { describeEquipmentUse, getTags, listEntries } from './deriveActivity.js';
+import { getEditTimeMs, getValue, listEntries } from '../records/fields.js';
+import { describeEquipmentUse, getTags } from './deriveActivity.js';
 
 /**
  * The values that link exactly `equipmentIds`. Choices for one slot on two devices replace each other.

@@ -5,15 +5,9 @@ import { pick } from 'es-toolkit/object';
 import { isMetricSeries } from '../chart/trackOverview.js';
 import { groupBy } from '../collections.js';
 import { LapwingError } from '../LapwingError.js';
-import { getEditTimeMs, getValue } from '../records/fields.js';
+import { getEditTimeMs, getValue, listEntries } from '../records/fields.js';
 import { getEndS, getTimerTimeMs } from './cutTotals.js';
-import {
-  CORRECTION_NAMES,
-  isBetweenSplits,
-  listEntries,
-  listGroupCuts,
-  listJoins,
-} from './deriveActivity.js';
+import { CORRECTION_NAMES, isBetweenSplits, listGroupCuts, listJoins } from './deriveActivity.js';
 import { getPeriod, getSampleCount } from './describeSource.js';
 import { ALL_TIME, getOverlapMs, intersectIntervals, toInterval } from './intervals.js';
 

@@ -5,9 +5,8 @@ import { RADIANS_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
 /** Outline coordinates run from 0 to this value on both axes, with y pointing down. */
 export const OUTLINE_SIZE = 100;
 
-const MAX_SAMPLE_COUNT = 1000;
+const MAX_SAMPLE_COUNT = 500;
 const OUTLINE_TOLERANCE = 1.5;
-const POLYLINE_TOLERANCE = 0.15;
 
 function listPositionIndexes(lats) {
   const indexes = new Uint32Array(lats.length);
@@ -53,28 +52,22 @@ function projectSamples({ lat, lon }, indexes, { minLat, maxLat, minLon, maxLon 
     return {
       x: OUTLINE_SIZE / 2 + (pointLon - centerLon) * lonScale * scale,
       y: OUTLINE_SIZE / 2 - (lat[index] - centerLat) * scale,
-      lat: lat[index],
-      lon: pointLon,
     };
   });
 }
 
-/**
- * What lists, maps and duplicate detection need without reading the track; null without positions.
- * `polyline` is the simplified route in the encoded polyline format.
- */
+/** What lists, maps and duplicate detection need without reading the track; null without positions. */
 export function describeRoute(series) {
   if (!series.lat) return null;
   const indexes = listPositionIndexes(series.lat);
   const getFix = index => ({ t: series.t[index], lat: series.lat[index], lon: series.lon[index] });
   const bounds = computeBounds(series, series.lon[indexes[0]]);
-  const routePoints = simplify(projectSamples(series, indexes, bounds), POLYLINE_TOLERANCE);
-  const outlinePoints = simplify(routePoints, OUTLINE_TOLERANCE).map(({ x, y }) => [x, y]);
+  const samples = projectSamples(series, indexes, bounds);
+  const outlinePoints = simplify(samples, OUTLINE_TOLERANCE).map(({ x, y }) => [x, y]);
   return {
     firstFix: getFix(indexes[0]),
     lastFix: getFix(indexes[indexes.length - 1]),
     bounds,
-    polyline: polyline.encode(routePoints.map(({ lat, lon }) => [lat, lon])),
     outline: polyline.encode(outlinePoints, 0),
   };
 }

@@ -5,20 +5,20 @@ import {
 } from '@lapwing/shared/equipment/equipmentSchemas.js';
 import { describeRules, RULE_PREFIX } from '@lapwing/shared/equipment/ruleFields.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
+import { listValues } from '@lapwing/shared/records/fields.js';
 import { clockTimeMsSchema } from '@lapwing/shared/records/recordType.js';
 import { idSchema } from '@lapwing/shared/schemas/fields.js';
-import { listEntries } from '@lapwing/shared/sources/deriveActivity.js';
 import { z } from 'zod';
 import { defineRecordTable } from '../defineRecordTable.js';
 import { buildEquipmentKeyStatements } from '../list/listColumns.js';
-import { createLiveValuesReader } from '../records.js';
 
 const topics = ['equipment'];
 const { shape: itemShape } = itemFieldsSchema;
 // A part keeps the use of a deleted bike as starting usage, which can exceed what the form accepts.
 const initialUsageShape = { initialKm: z.number().default(0), initialH: z.number().default(0) };
 
-const itemRecordTable = defineRecordTable({
+/** Its values have `rules`, `formerRules` and `defaultFor`. */
+export const equipmentTable = defineRecordTable({
   tableName: 'equipment',
   // An activity shows only those of its items that are live.
   topics: [...topics, 'activities'],
@@ -34,6 +34,7 @@ const itemRecordTable = defineRecordTable({
     // Tells Bring back, which moves no link, from a retirement that was undone or corrected.
     reinstatementCount: z.int().min(0).default(0),
   },
+  deriveValues: record => describeRules(listValues(record, RULE_PREFIX)),
   toRow: ({ name, countsIndoor }) => ({
     name,
     nameKey: foldText(name),
@@ -41,19 +42,6 @@ const itemRecordTable = defineRecordTable({
   }),
   buildFollowUpStatements: buildEquipmentKeyStatements,
 });
-
-function toItem(record) {
-  const values = itemRecordTable.toValues(record);
-  const storedRules = listEntries(record, RULE_PREFIX).map(([, rule]) => rule);
-  return values && Object.assign(values, describeRules(storedRules));
-}
-
-/** Its values have `rules`, `formerRules` and `defaultFor`. */
-export const equipmentTable = {
-  ...itemRecordTable,
-  toValues: toItem,
-  readAll: createLiveValuesReader('equipment', toItem),
-};
 
 /** The record tables, by the name that their records have in a catalog. */
 export const EQUIPMENT_TABLES = {

@@ -60,6 +60,19 @@ export const readPaths = (database, pathIds) =>
 export const readPathBounds = (database, pathIds) =>
   queryPaths(database, pathIds, 'south, west, north, east');
 
+/** The paths of the newest `limit` live activities whose bounds overlap `bounds`. */
+export async function readNewestPaths(database, { bounds, excludedActivityId, limit }) {
+  const { sql, params } = matchPathBounds(bounds);
+  const rows = await database.queryRows(
+    `SELECT path FROM activity_paths WHERE pathId IN (
+      SELECT pathId FROM ${PATH_ACTIVITIES_SQL} WHERE ${sql} AND id <> ?
+      ORDER BY startTimeMs DESC LIMIT CAST(? AS INTEGER)
+    )`,
+    [...params, excludedActivityId ?? '', limit],
+  );
+  return rows.map(row => row.path);
+}
+
 /** The list rows of the live activities of `pathIds`, newest first. A negative `limit` is none. */
 export async function readPathRows(
   database,

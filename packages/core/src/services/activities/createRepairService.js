@@ -5,16 +5,13 @@ import {
   getEditTimeMs,
   writeAutomaticFields,
   writeFields,
+  listEntries,
 } from '@lapwing/shared/records/fields.js';
 import { activityIdsSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { timeRangeSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { getEndS } from '@lapwing/shared/sources/cutTotals.js';
-import {
-  CORRECTION_NAMES,
-  listActivityParts,
-  listEntries,
-} from '@lapwing/shared/sources/deriveActivity.js';
+import { CORRECTION_NAMES, listActivityParts } from '@lapwing/shared/sources/deriveActivity.js';
 import {
   ALL_TIME,
   getOverlapMs,

@@ -92,21 +92,22 @@ export function createEquipmentReader({ database, clock }) {
     });
   }
 
-  /** Every item with its usage, status and reminders. */
-  async function listSummaries() {
+  /** Every item that is not retired, with its usage, status and reminders. */
+  async function listActiveSummaries() {
     const catalog = await readCatalog(database);
-    return summarizeItems(catalog, catalog.items);
+    const activeItems = catalog.items.filter(item => item.retiredAtMs === null);
+    return summarizeItems(catalog, activeItems);
   }
 
   return {
-    listSummaries,
+    listActiveSummaries,
 
     /** The result of projectWear for the end of `date`, YYYY-MM-DD, or for now if that is past. */
     async getForecast(date) {
       const nextDate = addDays(parseInput(dateSchema, date), 1);
       const nowMs = clock.getTimeMs();
       const timeMs = Math.max(nowMs, getDayStartMs(nextDate, clock.getUtcOffsetS));
-      return projectWear(await listSummaries(), timeMs, nowMs);
+      return projectWear(await listActiveSummaries(), timeMs, nowMs);
     },
 
     /** The summaries with `limitReachedAtMs`: the most urgent first, retired ones last. */

@@ -14,7 +14,7 @@ export function createNoticeScheduler({ notificationService, database, clock }) 
   // A forced stop on Android removes the alarms but not the list of them.
   let isFirstUpdate = true;
 
-  /** Takes every summary, and resolves the task ids of the notices shown since the last call. */
+  /** Takes the active items' summaries, and resolves the task ids of the notices shown since the last call. */
   return async function updateSchedule(items) {
     const [storedSchedule, scheduledIds] = await Promise.all([
       readLocalValue(database, SCHEDULE_KEY),
@@ -27,7 +27,7 @@ export function createNoticeScheduler({ notificationService, database, clock }) 
       .filter(({ id, timeMs }) => timeMs <= nowMs && !pendingIds.includes(id))
       .map(({ taskId }) => taskId);
     const announcedIds = union(schedule.announcedIds, shownIds).filter(id =>
-      items.some(item => item.id === id && !item.retired && !isForecastRearmed(item, nowMs)),
+      items.some(item => item.id === id && !isForecastRearmed(item, nowMs)),
     );
 
     const plannedNotices = planScheduledNotices(items, announcedIds, clock).map(notice => ({

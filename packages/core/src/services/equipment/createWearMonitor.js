@@ -37,7 +37,7 @@ export function createWearMonitor(
     // A bulk import is a task, so its crossings are delivered together when it ends.
     if (lifecycle.isStopped() || taskRunner.hasRunningTasks()) return [];
     const hasSubscribed = (await entitlementStore.getEntitlement()).status !== 'none';
-    const items = hasSubscribed ? await reader.listSummaries() : [];
+    const items = hasSubscribed ? await reader.listActiveSummaries() : [];
     const shownIds = (await updateSchedule(items).catch(reportError)) ?? [];
     if (!hasSubscribed) return [];
     const alerts = listAlerts(items);

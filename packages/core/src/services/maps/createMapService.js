@@ -1,13 +1,14 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { listIds } from '@lapwing/shared/collections.js';
 import { LapwingError } from '@lapwing/shared/LapwingError.js';
+import { splitPath } from '@lapwing/shared/paths/pathCodec.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
+import { readNewestPaths } from '../../repositories/list/paths.js';
 import {
   buildStreetMapDeleteStatements,
   buildStreetMapInsertStatements,
-  readRoutePolylines,
   readStreetMaps,
 } from '../../repositories/maps.js';
 import { createTimeSlicer } from '../../runtime/createTimeSlicer.js';
@@ -145,11 +146,10 @@ export function createMapService({
       return toBase64(await fileSystem.readChunk(path, offset, length));
     },
 
-    /** The simplified routes of the newest activities in `bounds`, as encoded polylines. */
-    listRoutes: async filter =>
-      readRoutePolylines(database, {
-        ...parseInput(routeFilterSchema, filter),
-        limit: MAX_ROUTE_COUNT,
-      }),
+    /** Each unbroken line of the newest activities in `bounds`, as an encoded polyline. */
+    async listRoutes(filter) {
+      const request = { ...parseInput(routeFilterSchema, filter), limit: MAX_ROUTE_COUNT };
+      return (await readNewestPaths(database, request)).flatMap(splitPath);
+    },
   };
 }

@@ -37,7 +37,7 @@ export function createTransaction(database, version) {
     const entries = entriesByTable.get(table);
     const addEntry = ({ record, deletedAtMs }) =>
       entries.has(record.id) ||
-      entries.set(record.id, { record, previousRecord: record, deletedAtMs, writes: [] });
+      entries.set(record.id, { record, previousRecord: record, deletedAtMs, write: null });
     const unreadIds = ids.filter(id => !entries.has(id));
     (await readStoredRecords(database, table.tableName, unreadIds)).forEach(addEntry);
     for (const id of unreadIds) addEntry({ record: createRecord(id), deletedAtMs: null });
@@ -59,15 +59,25 @@ export function createTransaction(database, version) {
     const entry = getEntry(table, record.id);
     entry.record = applyPurge(table, record);
     entry.isResent ||= isResent;
-    entry.writes = null;
+    entry.write = undefined;
   }
 
-  /** The write of `entry`, or none if it need not be stored. */
-  function listEntryWrites(table, { record, previousRecord, isResent }) {
+  /** Null if the entry need not be stored. */
+  function buildWrite(table, { record, previousRecord, isResent }) {
     const fieldChanges = listFieldChanges(previousRecord, record);
     return isResent || fieldChanges.length > 0 || hasFewerFields(record, previousRecord)
-      ? [{ record, previousRecord, fieldChanges, deletedAtMs: getDeletedAtMs(table, record) }]
-      : [];
+      ? { record, previousRecord, fieldChanges, deletedAtMs: getDeletedAtMs(table, record) }
+      : null;
+  }
+
+  /** `{record, previousRecord, fieldChanges, deletedAtMs}` for each record of `table` to be stored. */
+  function listWrites(table) {
+    const writes = [];
+    for (const entry of entriesByTable.get(table).values()) {
+      if (entry.write === undefined) entry.write = buildWrite(table, entry);
+      if (entry.write) writes.push(entry.write);
+    }
+    return writes;
   }
 
   /** Makes `record` live, by default as a batch of its own. */
@@ -115,6 +125,7 @@ export function createTransaction(database, version) {
     putRecord,
     addImport,
     addBatch,
+    listWrites,
 
     async updateRecords(table, ids, updateRecord) {
       for (const record of await readRecords(table, ids)) putRecord(table, updateRecord(record));
@@ -132,11 +143,5 @@ export function createTransaction(database, version) {
     },
 
     listReadIds: table => [...entriesByTable.get(table).keys()],
-
-    /** `{record, previousRecord, fieldChanges, deletedAtMs}` for each record of `table` to be stored. */
-    listWrites: table =>
-      [...entriesByTable.get(table).values()].flatMap(
-        entry => (entry.writes ??= listEntryWrites(table, entry)),
-      ),
   };
 }

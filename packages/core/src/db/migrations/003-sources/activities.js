@@ -89,17 +89,11 @@ export const ACTIVITIES_SCHEMA = [
     groupId TEXT NOT NULL,
     lat REAL,
     lon REAL,
-    minLat REAL,
-    maxLat REAL,
-    minLon REAL,
-    maxLon REAL,
     hardware TEXT NOT NULL,
     fields TEXT NOT NULL,
     measurement TEXT NOT NULL
   )`,
   'CREATE INDEX activity_details_group ON activity_details (groupId, activityId)',
-  `CREATE INDEX activity_details_bounds
-    ON activity_details (minLat, maxLat, minLon, maxLon, activityId) WHERE minLat IS NOT NULL`,
 
   // The equipment slots that the user has decided, which no rule changes.
   `CREATE TABLE activity_chosen_slots (
