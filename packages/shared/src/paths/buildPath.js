@@ -1,5 +1,5 @@
+import { range, sumBy } from 'es-toolkit/math';
 import { getMetresPerLongitude, METRES_PER_DEGREE, wrapLongitude } from '../calc/geo.js';
-import { measureDistanceM } from '../segments/plane.js';
 import { defineSteps } from '../steps.js';
 import { encodePath } from './pathCodec.js';
 
@@ -22,123 +22,152 @@ const MAX_STRAIGHT_M = 1200;
 const STRAIGHT_SPEED_RATIO = 2;
 const MAX_SPEED_MPS = 100;
 
-/** `[{x, y, t, intervalS, lat, lon}]`, at least MIN_SPACING_M apart. `intervalS` precedes the fix. */
-function samplePoints({ t, lat: lats, lon: lons }) {
-  const firstIndex = lats.findIndex(Number.isFinite);
-  if (firstIndex < 0) return [];
+/**
+ * The columns `{x, y, t, intervalS}` of fixes that are at least MIN_SPACING_M apart, and the `indexes`
+ * of at most MAX_POINT_COUNT of them. `intervalS` precedes the fix.
+ */
+function samplePoints({ t: times, lat: lats, lon: lons }, firstIndex, metresPerLongitude) {
   const lastIndex = lats.findLastIndex(Number.isFinite);
   const stride = Math.ceil((lastIndex - firstIndex + 1) / MAX_SAMPLE_COUNT);
-  const metresPerLongitude = getMetresPerLongitude(lats[firstIndex]);
-  const points = [];
-  let previous = { x: Infinity, y: Infinity, lon: lons[firstIndex] };
-  let previousTimeS = t?.[firstIndex];
+  const createColumn = () => new Float64Array(Math.ceil((lastIndex - firstIndex) / stride) + 1);
+  const [x, y, t, intervalS] = Array.from({ length: 4 }, createColumn);
+  let count = 0;
+  let previousLon = lons[firstIndex];
+  let previousTimeS = times ? times[firstIndex] : NaN;
   for (let offset = firstIndex; offset < lastIndex + stride; offset += stride) {
     const index = offset < lastIndex ? offset : lastIndex;
     const lat = lats[index];
     if (lat === null || lat !== lat) continue;
     let lon = lons[index];
-    if (lon - previous.lon > 180 || lon - previous.lon < -180)
-      lon = previous.lon + wrapLongitude(lon - previous.lon);
-    const x = lon * metresPerLongitude;
-    const y = lat * METRES_PER_DEGREE;
-    const deltaX = x - previous.x;
-    const deltaY = y - previous.y;
-    const timeS = t?.[index];
-    const spacingM = timeS - previous.t > STANDING_DURATION_S ? STANDING_SPACING_M : MIN_SPACING_M;
-    const isFinish = index === lastIndex && points.length > 1 && (deltaX !== 0 || deltaY !== 0);
-    if (isFinish || deltaX * deltaX + deltaY * deltaY >= spacingM * spacingM)
-      points.push((previous = { x, y, t: timeS, intervalS: timeS - previousTimeS, lat, lon }));
+    if (lon - previousLon > 180 || lon - previousLon < -180)
+      lon = previousLon + wrapLongitude(lon - previousLon);
+    const timeS = times ? times[index] : NaN;
+    const previousIndex = count > 0 ? count - 1 : 0;
+    const deltaX = (x[count] = lon * metresPerLongitude) - x[previousIndex];
+    const deltaY = (y[count] = lat * METRES_PER_DEGREE) - y[previousIndex];
+    const spacingM =
+      timeS - t[previousIndex] > STANDING_DURATION_S ? STANDING_SPACING_M : MIN_SPACING_M;
+    const isFinish = index === lastIndex && count > 1 && (deltaX !== 0 || deltaY !== 0);
+    if (count === 0 || isFinish || deltaX * deltaX + deltaY * deltaY >= spacingM * spacingM) {
+      t[count] = timeS;
+      intervalS[count++] = timeS - previousTimeS;
+      previousLon = lon;
+    }
     previousTimeS = timeS;
   }
-  return points;
+  const indexes = range(0, count - 1, Math.ceil(count / MAX_POINT_COUNT));
+  indexes.push(count - 1);
+  return { x, y, t, intervalS, indexes };
 }
 
-/** The median of `getValue(item)` over evenly spaced `items`. */
-function estimateMedian(items, getValue = Number) {
-  const count = Math.min(items.length, MEDIAN_SAMPLE_COUNT);
+function measureDistanceM({ x, y }, fromIndex, toIndex) {
+  const deltaX = x[toIndex] - x[fromIndex];
+  const deltaY = y[toIndex] - y[fromIndex];
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+/** The median of `getValue(offset)` over evenly spaced offsets below `length`. */
+function estimateMedian(length, getValue) {
+  const count = Math.min(length, MEDIAN_SAMPLE_COUNT);
   const values = new Float64Array(count);
   for (let index = 0; index < count; index++)
-    values[index] = getValue(items[Math.floor((index * items.length) / count)]);
+    values[index] = getValue(Math.floor((index * length) / count));
   return values.sort()[count >> 1];
 }
 
-function measureEdges(points) {
-  const stepsM = points.map((point, index) => index && measureDistanceM(points[index - 1], point));
-  const speedsMps = stepsM.map(
-    (stepM, index) => index && stepM / (points[index].t - points[index - 1].t),
+/** The speed on the edge that ends at `indexes[offset]`, or 0 if there is none. */
+function measureSpeedMps(points, offset) {
+  const { t, indexes } = points;
+  if (offset === 0 || offset === indexes.length) return 0;
+  const [fromIndex, toIndex] = [indexes[offset - 1], indexes[offset]];
+  return measureDistanceM(points, fromIndex, toIndex) / (t[toIndex] - t[fromIndex]);
+}
+
+/** Whether the single fix `indexes[offset]` lies off the line, and was reached too fast to be a turn. */
+function isSpike(points, offset, lengthM, usualSpeedMps) {
+  const { intervalS, indexes } = points;
+  const detourM = lengthM - measureDistanceM(points, indexes[offset - 1], indexes[offset + 1]);
+  if (!(detourM > MIN_SPIKE_DETOUR_M)) return false;
+  const nearbySpeedMps = Math.min(
+    measureSpeedMps(points, offset - 1),
+    measureSpeedMps(points, offset + 2),
   );
-  return { stepsM, speedsMps, usualSpeedMps: estimateMedian(speedsMps) };
+  const maxSpeedMps = SPIKE_SPEED_RATIO * Math.max(usualSpeedMps, nearbySpeedMps);
+  return lengthM > maxSpeedMps * (intervalS[indexes[offset]] + intervalS[indexes[offset + 1]]);
 }
 
-/** Leaves out each single fix that lies off the line, and was reached too fast to be a turn. */
-function removeSpikes(points, { stepsM, speedsMps, usualSpeedMps }) {
-  return points.filter((point, index) => {
-    const lengthM = stepsM[index] + stepsM[index + 1];
-    if (index === 0 || !(lengthM > MIN_SPIKE_DETOUR_M)) return true;
-    const next = points[index + 1];
-    const detourM = lengthM - measureDistanceM(points[index - 1], next);
-    const nearbySpeedMps = Math.min(speedsMps[index - 1], speedsMps[index + 2] ?? 0);
-    const maxSpeedMps = SPIKE_SPEED_RATIO * Math.max(usualSpeedMps, nearbySpeedMps);
-    return !(
-      detourM > MIN_SPIKE_DETOUR_M && lengthM > maxSpeedMps * (point.intervalS + next.intervalS)
-    );
-  });
+/** Whether nothing was recorded along an edge, as in a pause on a train. */
+function isGap(stepM, intervalS, { usualSpeedMps, maxIntervalS }) {
+  const speedRatio = stepM / intervalS / usualSpeedMps;
+  const isStraight =
+    stepM <= MAX_STRAIGHT_M && Math.max(speedRatio, 1 / speedRatio) <= STRAIGHT_SPEED_RATIO;
+  // Without distinct times, as in a planned route, no speed is known.
+  const isJump = intervalS > 0 && stepM > MAX_SPEED_MPS * intervalS;
+  return isJump || (intervalS > maxIntervalS && !isStraight);
 }
 
-/** Splits `points` where nothing was recorded along the way, as in a pause on a train. */
-function splitAtGaps(points, usualSpeedMps) {
-  const usualIntervalS = estimateMedian(points, point => point.intervalS);
-  const maxIntervalS = GAP_INTERVAL_RATIO * Math.max(1, usualIntervalS);
-  function isGap(stepM, intervalS) {
-    const speedRatio = stepM / intervalS / usualSpeedMps;
-    const isStraight =
-      stepM <= MAX_STRAIGHT_M && Math.max(speedRatio, 1 / speedRatio) <= STRAIGHT_SPEED_RATIO;
-    // Without distinct times, as in a planned route, no speed is known.
-    const isJump = intervalS > 0 && stepM > MAX_SPEED_MPS * intervalS;
-    return isJump || (intervalS > maxIntervalS && !isStraight);
+/** The indexes of the points of each line between gaps, without spikes. */
+function listLines(points) {
+  const { intervalS, indexes } = points;
+  const { length } = indexes;
+  const usualSpeedMps = estimateMedian(length, offset => measureSpeedMps(points, offset));
+  const usualIntervalS = estimateMedian(length, offset => intervalS[indexes[offset]]);
+  const limits = { usualSpeedMps, maxIntervalS: GAP_INTERVAL_RATIO * Math.max(1, usualIntervalS) };
+  let line = [indexes[0]];
+  const lines = [line];
+  let nextStepM = length > 1 ? measureDistanceM(points, indexes[0], indexes[1]) : 0;
+  for (let offset = 1; offset < length; offset++) {
+    const index = indexes[offset];
+    const previousStepM = nextStepM;
+    nextStepM = offset + 1 < length ? measureDistanceM(points, index, indexes[offset + 1]) : NaN;
+    const lengthM = previousStepM + nextStepM;
+    if (lengthM > MIN_SPIKE_DETOUR_M && isSpike(points, offset, lengthM, usualSpeedMps)) continue;
+    const keptIndex = line[line.length - 1];
+    const stepM =
+      keptIndex === indexes[offset - 1]
+        ? previousStepM
+        : measureDistanceM(points, keptIndex, index);
+    if (stepM > MIN_GAP_M && isGap(stepM, intervalS[index], limits)) lines.push((line = []));
+    line.push(index);
   }
-  const lines = [];
-  points.forEach((point, index) => {
-    const stepM = index && measureDistanceM(points[index - 1], point);
-    if (index === 0 || (stepM > MIN_GAP_M && isGap(stepM, point.intervalS))) lines.push([]);
-    lines[lines.length - 1].push(point);
-  });
-  return lines.filter(line => line.length > 1);
+  return lines.filter(indexList => indexList.length > 1);
 }
 
 /**
- * The index of the last point that an edge from `startIndex` can reach, while it leads away and passes
+ * The last offset in `line` that an edge from `startOffset` can reach, while it leads away and passes
  * every point within TOLERANCE_M. Each point narrows the sector of directions that are still possible.
  */
-function findEdgeEnd(points, startIndex) {
-  const { x: startX, y: startY } = points[startIndex];
-  const axisX = points[startIndex + 1].x - startX;
-  const axisY = points[startIndex + 1].y - startY;
-  const axisLengthM = Math.sqrt(axisX * axisX + axisY * axisY);
+function findEdgeEnd(points, line, startOffset) {
+  const { x, y } = points;
+  const startX = x[line[startOffset]];
+  const startY = y[line[startOffset]];
+  const axisLengthM = measureDistanceM(points, line[startOffset], line[startOffset + 1]);
+  const axisX = (x[line[startOffset + 1]] - startX) / axisLengthM;
+  const axisY = (y[line[startOffset + 1]] - startY) / axisLengthM;
   let minSlope = -Infinity;
   let maxSlope = Infinity;
   let previousAlongM = 0;
-  for (let index = startIndex + 1, { length } = points; index < length; index++) {
-    const deltaX = points[index].x - startX;
-    const deltaY = points[index].y - startY;
-    const alongM = (deltaX * axisX + deltaY * axisY) / axisLengthM;
-    const slope = (deltaY * axisX - deltaX * axisY) / axisLengthM / alongM;
+  for (let offset = startOffset + 1, { length } = line; offset < length; offset++) {
+    const deltaX = x[line[offset]] - startX;
+    const deltaY = y[line[offset]] - startY;
+    const alongM = deltaX * axisX + deltaY * axisY;
+    const slope = (deltaY * axisX - deltaX * axisY) / alongM;
     if (!(alongM > previousAlongM && slope >= minSlope && slope <= maxSlope))
-      return Math.max(index - 1, startIndex + 1);
+      return Math.max(offset - 1, startOffset + 1);
     const slopeTolerance = TOLERANCE_M / alongM;
     if (slope - slopeTolerance > minSlope) minSlope = slope - slopeTolerance;
     if (slope + slopeTolerance < maxSlope) maxSlope = slope + slopeTolerance;
     previousAlongM = alongM;
   }
-  return points.length - 1;
+  return line.length - 1;
 }
 
 /** Unlike Douglas-Peucker, this takes one pass, and keeps laps up and down one street. */
-function simplifyLine(points) {
-  const vertices = [points[0]];
-  for (let index = 0; index < points.length - 1;)
-    vertices.push(points[(index = findEdgeEnd(points, index))]);
-  return vertices;
+function simplifyLine(points, line) {
+  const indexes = [line[0]];
+  for (let offset = 0; offset < line.length - 1;)
+    indexes.push(line[(offset = findEdgeEnd(points, line, offset))]);
+  return indexes;
 }
 
 /**
@@ -146,27 +175,23 @@ function simplifyLine(points) {
  * select candidates in SQL. Null if there are no positions or they never move.
  */
 export const buildPath = defineSteps(function* (series) {
-  if (!series.lat) return null;
-  let points = samplePoints(series);
-  const stride = Math.ceil(points.length / MAX_POINT_COUNT);
-  if (stride > 1)
-    points = points.filter((_, index, { length }) => index % stride === 0 || index === length - 1);
+  const firstIndex = series.lat?.findIndex(Number.isFinite) ?? -1;
+  if (firstIndex < 0) return null;
+  const metresPerLongitude = getMetresPerLongitude(series.lat[firstIndex]);
+  const points = samplePoints(series, firstIndex, metresPerLongitude);
   yield;
-  const edges = measureEdges(points);
-  const denseLines = splitAtGaps(removeSpikes(points, edges), edges.usualSpeedMps);
-  yield;
-  const lines = denseLines.map(simplifyLine);
+  const lines = listLines(points).map(line => simplifyLine(points, line));
   if (lines.length === 0) return null;
-  const vertices = lines.flat();
-  const [lats, lons] = [vertices.map(({ lat }) => lat), vertices.map(({ lon }) => lon)];
+  yield;
+  const getLat = index => points.y[index] / METRES_PER_DEGREE;
+  const getLon = index => points.x[index] / metresPerLongitude;
+  const indexes = [].concat(...lines);
+  const [lats, lons] = [indexes.map(getLat), indexes.map(getLon)];
+  const measureEdgeM = (index, offset) =>
+    offset && measureDistanceM(points, indexes[offset - 1], index);
   return {
-    path: encodePath(lines.map(line => line.map(({ lat, lon }) => [lat, lon]))),
-    lengthM: Math.round(
-      vertices.reduce(
-        (sumM, vertex, index) => sumM + (index && measureDistanceM(vertices[index - 1], vertex)),
-        0,
-      ),
-    ),
+    path: encodePath(lines.map(line => line.map(index => [getLat(index), getLon(index)]))),
+    lengthM: Math.round(sumBy(indexes, measureEdgeM)),
     startLat: lats[0],
     startLon: lons[0],
     south: Math.min(...lats),

@@ -59,6 +59,20 @@ test.each([
   expect(values).toMatchObject({ lengthM, north: 0 });
 });
 
+test('a winding path keeps few vertices, and passes every fix within 5 m', () => {
+  const series = buildSeries(listFixes(601, t => [t, 13 * t, 150 * Math.sin(t / 12)]));
+  const { lat, lon } = decodePath(buildPath(series).path);
+  expect(lat.length).toBeLessThan(100);
+  // The line leads east, so one edge spans each fix's longitude.
+  const offsetsM = series.lon.slice(0, -1).map((fixLon, fixIndex) => {
+    const index = lon.findIndex(vertexLon => vertexLon > fixLon);
+    const [edgeX, edgeY] = [lon[index] - lon[index - 1], lat[index] - lat[index - 1]];
+    const [fixX, fixY] = [fixLon - lon[index - 1], series.lat[fixIndex] - lat[index - 1]];
+    return (METRES_PER_DEGREE * Math.abs(edgeX * fixY - edgeY * fixX)) / Math.hypot(edgeX, edgeY);
+  });
+  expect(Math.max(...offsetsM)).toBeLessThan(5);
+});
+
 test('a path across the date line has narrow bounds', () => {
   const { west, east } = buildPath(
     buildSeries(
