@@ -31,11 +31,13 @@ export function createWearMonitor(
   const { notificationService } = adapters;
   const mutex = new Mutex();
   const updateSchedule = createNoticeScheduler({ notificationService, database, clock });
+  let isCheckDeferred = false;
 
   /** `deliverNotices(notices)` resolves whether the user has been told. */
   async function processCrossings(deliverNotices) {
     // A bulk import is a task, so its crossings are delivered together when it ends.
-    if (lifecycle.isStopped() || taskRunner.hasRunningTasks()) return [];
+    isCheckDeferred = taskRunner.hasRunningTasks();
+    if (lifecycle.isStopped() || isCheckDeferred) return [];
     const hasSubscribed = (await entitlementStore.getEntitlement()).status !== 'none';
     const items = hasSubscribed ? await reader.listActiveSummaries() : [];
     const shownIds = (await updateSchedule(items).catch(reportError)) ?? [];
@@ -69,7 +71,10 @@ export function createWearMonitor(
   const checkWear = coalesceCalls(mutex, () => processCrossings(announceNotices));
   const startCheck = () => void checkWear().catch(reportError);
   events.subscribeToTopics(['usage', 'equipment', 'entitlement', 'date'], startCheck);
-  events.subscribe(event => event.type === 'taskProgress' && event.isFinished && startCheck());
+  events.subscribe(
+    ({ type, isFinished }) =>
+      type === 'taskProgress' && isFinished && isCheckDeferred && startCheck(),
+  );
   lifecycle.onStop(
     adapters.appStateMonitor.subscribe(isForeground => isForeground && startCheck()),
   );
