@@ -80,8 +80,11 @@ test.each([
 
 test('a draft that is normalized in place gives the same summary when its save is retried', () => {
   const getPoint = t => ({ distM: Math.min(t, 200) * 3.001, speedMps: t > 200 ? 0 : 3 });
-  const draft = validateDraft(buildTrackDraft({ getPoint }));
-  draft.series = mapSeries(draft.series, values => Float64Array.from(values));
+  const { series, ...fields } = buildTrackDraft({ getPoint });
+  const draft = validateDraft({
+    ...fields,
+    series: mapSeries(series, values => Float64Array.from(values)),
+  });
   const summarizeDraft = () => pick(summarizeActivity(draft), ['measurement', 'track']);
   const firstSummary = structuredClone(summarizeDraft());
   expect(firstSummary.measurement.seriesNames).not.toContain('speedMps');

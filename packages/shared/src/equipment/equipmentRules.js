@@ -44,11 +44,8 @@ const listAllRules = item => [...item.rules, ...item.formerRules];
 export const hasMatchingRule = (item, activity) =>
   listAllRules(item).some(rule => matchesRule(item, rule, activity));
 
-/** Whether a rule of `items` names one of `tags`. */
-export function hasTagRule(items, tags) {
-  const namesTag = ({ tag }) => tag && MATCHERS.tag(tag, { tags });
-  return items.some(item => item.rules.some(namesTag) || item.formerRules.some(namesTag));
-}
+/** The tags that the rules of `items` name. */
+export const listRuleTags = items => items.flatMap(listAllRules).flatMap(({ tag }) => tag ?? []);
 
 function listMatches(items, activity) {
   const { localDate, startTimeMs } = activity;

@@ -2,13 +2,16 @@
 import { isEqual } from 'es-toolkit/predicate';
 import { getTagKey, normalizeTags } from '../activity/tags.js';
 import { isPoolSwim, pickSportFields } from '../constants/sports.js';
+import { listRuleTags } from '../equipment/equipmentRules.js';
 import { hashTexts } from '../formats/createContentHasher.js';
 import { getValue, listEntries } from '../records/fields.js';
 import { ENTRY_TOTAL_NAMES, isManualEntry } from './describeSource.js';
-import { CORRECTION_NAMES, getNotes } from './deriveActivity.js';
+import { CORRECTION_NAMES, getNotes, getTags } from './deriveActivity.js';
 import { buildEquipmentValues, planEquipmentAdaptation } from './equipmentEdits.js';
 
 const PLAIN_NAMES = ['title', 'place', 'rpe', 'race'];
+const KIND_NAMES = ['sport', 'subSport', 'customSportName', 'isIndoor'];
+const TAG_PREFIX = 'tag:';
 
 /** The values that make the fields `<prefix><key>` of `record` equal `entries`, `[key, value]`. */
 function replaceEntries(record, prefix, entries) {
@@ -38,7 +41,7 @@ export function buildDescriptionValues(record, changes) {
     );
   if (tags) {
     const entries = normalizeTags(tags).map(tag => [getTagKey(tag), tag]);
-    Object.assign(values, replaceEntries(record, 'tag:', entries));
+    Object.assign(values, replaceEntries(record, TAG_PREFIX, entries));
   }
   return values;
 }
@@ -72,39 +75,48 @@ export const isEntryPart = ({ recipe: { sources, plan, cuts } }) =>
   !(plan?.timelineIds.length > 1) &&
   cuts.length === 0;
 
-/**
- * Returns the `edits` and `automaticValues` that apply `changes`, named as in describeActivity, to a
- * part from listActivityParts. Unless `changes` has `equipmentIds`, they follow the rules.
- */
-export function planActivityEdit(part, changes, equipmentItems) {
-  const { record, recipe } = part;
-  const edits = {
-    ...buildDescriptionValues(record, changes),
-    ...(isEntryPart(part)
-      ? buildEntryValues(changes)
-      : buildCorrectionValues(changes, recipe.cuts)),
-  };
-  const getNextValue = name => (changes[name] === undefined ? recipe.kind : changes)[name];
+/** Adds to `edits` the sport and setting that `changes` choose, and returns those that then apply. */
+function addKindEdits(edits, kind, changes) {
+  const getNextValue = name => (changes[name] === undefined ? kind : changes)[name];
   const sport = pickSportFields({
     sport: getNextValue('sport'),
     subSport: getNextValue('subSport'),
     customSportName: getNextValue('customSportName'),
   });
-  const isConfirmed = changes.sport !== undefined && recipe.kind.isSportGuessed;
-  if (isConfirmed || Object.keys(sport).some(name => sport[name] !== recipe.kind[name]))
-    edits.sport = sport;
+  const isConfirmed = changes.sport !== undefined && kind.isSportGuessed;
+  if (isConfirmed || !isEqual(sport, pickSportFields(kind))) edits.sport = sport;
   const isIndoor = getNextValue('isIndoor');
-  if (isIndoor !== recipe.kind.isIndoor) edits.isIndoor = isIndoor;
+  if (isIndoor !== kind.isIndoor) edits.isIndoor = isIndoor;
+  return { ...sport, isIndoor: isIndoor || isPoolSwim(sport) };
+}
 
-  if (changes.equipmentIds) {
-    Object.assign(edits, buildEquipmentValues(record, changes.equipmentIds, equipmentItems));
-    return { edits, automaticValues: {} };
-  }
-  const conditions = {
-    ...sport,
-    isIndoor: isIndoor || isPoolSwim(sport),
-    ...(changes.tags && { tags: changes.tags }),
+/**
+ * Returns `planEdit(part, changes)`, which gives the `edits` and any `automaticValues` that apply `changes`,
+ * named as in describeActivity, to a part from listActivityParts. Unless `changes` has `equipmentIds`,
+ * they follow the rules of `equipmentItems`.
+ */
+export function createEditPlanner(equipmentItems) {
+  const ruleTagNames = listRuleTags(equipmentItems).map(tag => TAG_PREFIX + getTagKey(tag));
+
+  return function planEdit(part, changes) {
+    const { record, recipe } = part;
+    const hasChange = name => changes[name] !== undefined;
+    const edits = buildDescriptionValues(record, changes);
+    if (isEntryPart(part)) Object.assign(edits, buildEntryValues(changes));
+    else if (CORRECTION_NAMES.some(hasChange))
+      Object.assign(edits, buildCorrectionValues(changes, recipe.cuts));
+    const kind = KIND_NAMES.some(hasChange) ? addKindEdits(edits, recipe.kind, changes) : null;
+
+    if (changes.equipmentIds) {
+      Object.assign(edits, buildEquipmentValues(record, changes.equipmentIds, equipmentItems));
+      return { edits };
+    }
+    const affectsRules =
+      (kind && KIND_NAMES.some(name => kind[name] !== recipe.kind[name])) ||
+      ruleTagNames.some(name => name in edits);
+    if (!affectsRules) return { edits };
+    const conditions = { ...kind, tags: changes.tags ?? getTags(record) };
+    const adaptation = planEquipmentAdaptation(part, conditions, equipmentItems);
+    return { ...adaptation, edits: { ...edits, ...adaptation.edits } };
   };
-  const adaptation = planEquipmentAdaptation(part, conditions, equipmentItems);
-  return { ...adaptation, edits: { ...edits, ...adaptation.edits } };
 }

@@ -1,7 +1,7 @@
 // Translates an activity's equipment into values for the fields `equipment:<slot>` of its sources.
-import { compact, difference, uniq, xor } from 'es-toolkit/array';
+import { compact, difference, uniq } from 'es-toolkit/array';
 import { toLocalDate } from '../calc/localTime.js';
-import { adaptEquipmentIds, hasTagRule, selectRuleItems } from '../equipment/equipmentRules.js';
+import { adaptEquipmentIds, selectRuleItems } from '../equipment/equipmentRules.js';
 import { getSlot, SLOT_PREFIX } from '../equipment/equipmentTypes.js';
 import { getEditTimeMs, getValue, listEntries } from '../records/fields.js';
 import { describeEquipmentUse, getTags } from './deriveActivity.js';
@@ -54,11 +54,6 @@ export function describePart(part) {
 /** The `edits` and `automaticValues` by which the part's equipment follows `changes` to its conditions. */
 export function planEquipmentAdaptation(part, changes, items) {
   const plan = { edits: {}, automaticValues: {} };
-  const { tags, ...kind } = changes;
-  const affectsRules =
-    Object.keys(kind).some(name => kind[name] !== part.recipe.kind[name]) ||
-    (tags && hasTagRule(items, xor(tags, getTags(part.record))));
-  if (!affectsRules) return plan;
   const equipmentIds = adaptEquipmentIds(items, describePart(part), changes);
   for (const [name, id] of Object.entries(buildEquipmentValues(part.record, equipmentIds, items)))
     plan[getEditTimeMs(part.record, name) === null ? 'automaticValues' : 'edits'][name] = id;

@@ -1,6 +1,6 @@
 // A reading is what a draft contributes to a source: `{draft, measurement, identity, track, summary}`.
 import { sumBy } from 'es-toolkit/math';
-import { omit } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 import { pickSportFields } from '../constants/sports.js';
 import { hashTexts } from '../formats/createContentHasher.js';
@@ -14,7 +14,7 @@ import { getSampleCount } from './describeSource.js';
 import { ALL_TIME, subtractIntervals } from './intervals.js';
 import { summarizeSource } from './measureActivity.js';
 import { getOriginName } from './originKeys.js';
-import { measurementSchema } from './sourceType.js';
+import { READING_NAMES } from './sourceType.js';
 
 // Rises with each release whose readers get more out of the same origin.
 const READER_VERSION = 1;
@@ -75,8 +75,8 @@ export function* readDraft(draft, getDeviceOffsetS) {
   const { isSportGuessed, isIndoor } = draft;
   const kind = { ...pickSportFields(draft), isSportGuessed, isIndoor, isCleaningDisabled: false };
   const summary = yield* summarizeSource.inSteps(draft, track, kind, getDeviceOffsetS);
-  const measurement = measurementSchema.parse({
-    ...draft,
+  const measurement = {
+    ...pick(draft, READING_NAMES),
     trackId,
     pointCount: series.t.length,
     lapCount: laps.length,
@@ -85,7 +85,8 @@ export function* readDraft(draft, getDeviceOffsetS) {
       routeTimeS,
       hasOwnLaps: laps.some(lap => isOwnLap(lap, draft.source)),
     }),
-  });
+    isMigrated: draft.isMigrated ?? false,
+  };
   const identity = toIdentity(draft.sourceId ? [draft.sourceId] : [], measurement);
   return { draft, measurement, identity, track, summary };
 }

@@ -45,6 +45,8 @@ const readingSchema = activityDraftSchema.omit({
   laps: true,
 });
 
+export const READING_NAMES = Object.keys(readingSchema.shape);
+
 export const measurementSchema = readingSchema
   .extend({
     trackId: recordIdSchema.nullable(),

@@ -4,7 +4,7 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { writeAutomaticFields, writeFields } from '@lapwing/shared/records/fields.js';
 import { activityIdSchema } from '@lapwing/shared/schemas/activityChanges.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { planActivityEdit } from '@lapwing/shared/sources/activityEdits.js';
+import { createEditPlanner } from '@lapwing/shared/sources/activityEdits.js';
 import { LINK_PREFIX } from '@lapwing/shared/sources/groupSources.js';
 import { buildCutValues } from '@lapwing/shared/sources/repairs.js';
 import { mapKeys } from 'es-toolkit/object';
@@ -50,12 +50,13 @@ export const writeAutomaticValues = (transaction, part, values) =>
  * Resolves the number of activities that changed.
  */
 export async function editActivities(transaction, activityIds, getChanges, equipmentItems) {
+  const planEdit = createEditPlanner(equipmentItems);
   let changedCount = 0;
   for (const part of await transaction.activities.readParts(activityIds)) {
-    const { edits, automaticValues } = planActivityEdit(part, getChanges(part), equipmentItems);
+    const { edits, automaticValues } = planEdit(part, getChanges(part));
     if (Object.keys(edits).length === 0) continue;
     changedCount++;
-    writeAutomaticValues(transaction, part, automaticValues);
+    if (automaticValues) writeAutomaticValues(transaction, part, automaticValues);
     editPart(transaction, part, edits);
   }
   return changedCount;
