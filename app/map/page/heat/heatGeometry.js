@@ -1,7 +1,7 @@
 // A line is `{pathId, coordinates, minX, minY, maxX, maxY}` in Web Mercator, where the world is
 // WORLD_SIZE wide and `coordinates` alternates x and y.
 import { RADIANS_PER_DEGREE } from '@lapwing/shared/calc/geo.js';
-import { decodeDeltas, UNITS_PER_DEGREE } from '@lapwing/shared/paths/pathCodec.js';
+import { decodeDeltas, splitPath, UNITS_PER_DEGREE } from '@lapwing/shared/paths/pathCodec.js';
 import {
   findClosestFraction,
   interpolatePoint,
@@ -68,9 +68,9 @@ function decodeLine(encodedLine) {
 
 /** The unbroken lines of `{pathId, path}`. */
 export const projectLines = ({ pathId, path }) =>
-  path
-    .split(' ')
-    .map(encodedLine => projectLine(pathId, decodeLine(encodedLine), getMercatorTable()));
+  splitPath(path).map(encodedLine =>
+    projectLine(pathId, decodeLine(encodedLine), getMercatorTable()),
+  );
 
 /** What to add to the x of `line` to bring it to the copy of the world that holds `x`. */
 export const getWorldShift = (line, x) => WORLD_SIZE * Math.round((x - line.minX) / WORLD_SIZE);
