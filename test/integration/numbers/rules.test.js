@@ -216,6 +216,21 @@ describe('ascent', () => {
     },
   );
 
+  it('counts a dip in part near the threshold, so that no sample decides about all of it', () => {
+    const ascentsM = range(10, 35).map(depthDm =>
+      deriveAscentM(
+        t =>
+          20 * Math.min(1, t / 600) -
+          isDuring(t, 1080, 360) * getHillsM(t, depthDm / 10) +
+          Math.max(0, t / 100 - 26),
+      ),
+    );
+    expect([ascentsM[0], ascentsM.at(-1)]).toEqual([30, closeTo(33.4, 0.1)]);
+    ascentsM
+      .slice(1)
+      .forEach((ascentM, index) => expect(ascentM - ascentsM[index]).toBeLessThan(0.5));
+  });
+
   it('leaves out the calibration of an altimeter, and counts the climb of one that was stuck', () => {
     expect(deriveAscentM(t => t / 36 + (t > 1002 ? 80 : 0))).toEqual(closeTo(100, 1));
     expect(deriveAscentM(t => (isDuring(t, 1000, 600) ? 100 : t / 10))).toEqual(closeTo(360, 1));

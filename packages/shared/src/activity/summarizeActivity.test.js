@@ -162,7 +162,7 @@ test('averages are weighted by time, with heart rate 0 missing and power 0 count
 test('ascent ignores noise below the threshold', () => {
   const getPoint = t => ({ eleM: Math.min(t, 300) / 6 + (t % 2) });
   expect(measureTrack({ getPoint }).totals).toMatchObject({
-    ascentM: expect.closeTo(50.5, 0),
+    ascentM: expect.closeTo(50, 0.3),
     descentM: 0,
   });
 });

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
-import { mean, sumBy } from 'es-toolkit/math';
+import { mean } from 'es-toolkit/math';
 import { MIN_REVERSAL_M } from './AscentAccumulator.js';
 
 export const BIN_DURATION_S = 5;
@@ -23,29 +23,35 @@ const SMOOTHED_ROUGHNESS_M = 0.19;
 const MAX_SMOOTHING_RADIUS_S = 30;
 const REVERSAL_PER_CLEAN_ROUGHNESS = 10;
 const REVERSAL_PER_DRIFT = 45;
-const MAX_REVERSAL_M = 20;
+const MAX_REVERSAL_M = 27;
 
 const SLOPE_BIN_COUNT = 3;
 // Longer repeats look smooth at every scale above.
 const MAX_REPEAT_BIN_COUNT = 36;
 const MIN_REPEAT_CORRELATION = 0.55;
 
-const FOURTH_DIFFERENCE_WEIGHTS = [1 / 8, -4 / 8, 6 / 8, -4 / 8, 1 / 8];
+const DIFFERENCE_TERM_COUNT = 5;
+
+/** An eighth of the fourth difference of the values from `index` that are `spacing` apart. */
+const getFourthDifference = (values, index, spacing) =>
+  (values[index] + values[index + 4 * spacing]) / 8 -
+  (values[index + spacing] + values[index + 3 * spacing]) / 2 +
+  0.75 * values[index + 2 * spacing];
 
 /**
  * The interquartile mean of the fourth difference of the means of `width` bins, which is near 0 for
  * real terrain; null with too few bins. Bins further apart than usual are scaled as a random walk is.
  */
 function measureRoughnessM(parts, width) {
-  const spanCount = FOURTH_DIFFERENCE_WEIGHTS.length * width;
+  const spanCount = DIFFERENCE_TERM_COUNT * width;
   const binCount = parts.reduce((sum, { times }) => sum + times.length, 0);
   const stride = Math.ceil(binCount / MAX_NOISE_SAMPLE_COUNT);
   const samplesM = [];
   for (const { times, elevationsM } of parts) {
     for (let index = 0; index + spanCount <= times.length; index += stride) {
       let sumM = 0;
-      for (let offset = 0; offset < spanCount; offset++) {
-        sumM += FOURTH_DIFFERENCE_WEIGHTS[(offset / width) | 0] * elevationsM[index + offset];
+      for (let offset = 0; offset < width; offset++) {
+        sumM += getFourthDifference(elevationsM, index + offset, width);
       }
       const intervalS = (times[index + spanCount - 1] - times[index]) / (spanCount - 1);
       samplesM.push(Math.abs(sumM / width) / Math.sqrt(Math.max(1, intervalS / BIN_DURATION_S)));
@@ -53,7 +59,7 @@ function measureRoughnessM(parts, width) {
   }
   if (samplesM.length < MIN_NOISE_SAMPLE_COUNT * width) return null;
   const quarterCount = samplesM.length >> 2;
-  return mean(Float64Array.from(samplesM).sort().subarray(quarterCount, -quarterCount));
+  return mean(new Float64Array(samplesM).sort().subarray(quarterCount, -quarterCount));
 }
 
 /** The mean fourth difference of single points, each counted up to 1 m. */
@@ -61,10 +67,7 @@ function measurePointRoughnessM(eleM) {
   const stride = Math.ceil(eleM.length / MAX_NOISE_SAMPLE_COUNT);
   const samplesM = [];
   for (let index = 0; index < eleM.length; index += stride) {
-    const differenceM = sumBy(
-      FOURTH_DIFFERENCE_WEIGHTS,
-      (weight, offset) => weight * eleM[index + offset],
-    );
+    const differenceM = getFourthDifference(eleM, index, 1);
     if (!Number.isNaN(differenceM)) samplesM.push(Math.min(1, Math.abs(differenceM)));
   }
   return samplesM.length > 0 ? mean(samplesM) : Infinity;

@@ -1,6 +1,6 @@
 import { createInterpolator } from '../calc/interpolation.js';
 import { defineSteps } from '../steps.js';
-import { AscentAccumulator } from './AscentAccumulator.js';
+import { appendClimbs } from './climbs.js';
 import { BIN_DURATION_S, chooseElevationFilter } from './elevationFilter.js';
 
 const MIN_JUMP_M = 15;
@@ -83,46 +83,6 @@ function smoothElevations({ times, elevationsM }, radiusS) {
   });
 }
 
-/** The bin before `endIndex` at which a climb (positive `direction`) or a descent began. */
-function findTurningIndex(elevationsM, endIndex, direction) {
-  let turningIndex = 0;
-  for (let index = 1; index < endIndex; index++) {
-    if ((elevationsM[index] - elevationsM[turningIndex]) * direction < 0) turningIndex = index;
-  }
-  return turningIndex;
-}
-
-/** Appends to `profile` the bins of one unbroken part. */
-function appendPart(profile, times, elevationsM, reversalM) {
-  const accumulator = new AscentAccumulator(reversalM);
-  let ascentM = profile.ascentsM.at(-1) ?? 0;
-  let descentM = profile.descentsM.at(-1) ?? 0;
-  let levelM = elevationsM[0];
-  let nextIndex = 0;
-  function appendBins(lastIndex, direction) {
-    for (; nextIndex <= lastIndex; nextIndex++) {
-      const changeM = elevationsM[nextIndex] - levelM;
-      if (changeM * direction > 0) {
-        if (changeM > 0) ascentM += changeM;
-        else descentM -= changeM;
-        levelM += changeM;
-      }
-      profile.times.push(times[nextIndex]);
-      profile.ascentsM.push(ascentM);
-      profile.descentsM.push(descentM);
-    }
-  }
-
-  appendBins(0, 0);
-  for (let index = 0, { length } = times; index < length; index++) {
-    const confirmedM = accumulator.addElevation(elevationsM[index]);
-    if (confirmedM === 0) continue;
-    // A change is confirmed late, and belongs to the bins since the previous turning point.
-    if (nextIndex === 1) appendBins(findTurningIndex(elevationsM, index, confirmedM), -confirmedM);
-    appendBins(index, confirmedM);
-  }
-}
-
 /**
  * The cumulative `ascentsM` and `descentsM` at `times`, with `getAscentM(timeS)` and
  * `getDescentM(timeS)`; null without elevations. The filter follows the noise that is measured in
@@ -142,12 +102,16 @@ export const buildElevationProfile = defineSteps(function* ({ t, eleM }, breakFl
 
   const { roughnessM, radiusS, reversalM } = chooseElevationFilter(parts, eleM);
   const { minChange, maxRate } = getElevationJumpLimits(sport);
-  const profile = { times: [], ascentsM: [], descentsM: [] };
+  const profile = {
+    times: [].concat(...parts.map(part => part.times)),
+    ascentsM: [],
+    descentsM: [],
+  };
   for (const part of parts) {
     removeLevelShifts(part, { minChange: minChange + JUMP_PER_ROUGHNESS * roughnessM, maxRate });
     const elevationsM = smoothElevations(part, radiusS);
     yield;
-    appendPart(profile, part.times, elevationsM, reversalM);
+    appendClimbs(profile, elevationsM, reversalM);
   }
   return {
     ...profile,

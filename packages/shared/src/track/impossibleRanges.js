@@ -83,7 +83,7 @@ function isUnreliable({ t, distM }, startIndex, endIndex, { maxIntervalS, counts
 /** The kilometres that are far faster than the athlete's others, and that a lift or a GPS fault explains. */
 function listAssistedWindows(track, unlikelyWindows) {
   const { t, checkpoints, speedsMps, sport, profile } = track;
-  const medianMps = Float64Array.from(speedsMps).sort()[speedsMps.length >> 1];
+  const medianMps = new Float64Array(speedsMps).sort()[speedsMps.length >> 1];
   const windows = listFastWindows(track, PLAUSIBLE_WINDOW_M, VEHICLE_SPEED_RATIO * medianMps);
   const maxIntervalS = windows.length > 0 && getMaxUsualIntervalS(t);
   const unlikelyStarts = new Set(unlikelyWindows.map(({ from }) => from));
@@ -126,7 +126,7 @@ function fitRanges(track, windowRanges) {
   const { speedsMps, sport } = track;
   const plausibleMps = MAX_PLAUSIBLE_SPEED_MPS[sport];
   const ranges = windowRanges.map(range => narrowRange(range, speedsMps, plausibleMps));
-  const ownSpeedsMps = Float64Array.from(speedsMps);
+  const ownSpeedsMps = new Float64Array(speedsMps);
   for (const { from, to } of ranges) ownSpeedsMps.fill(NaN, from, to);
   const ownCount = speedsMps.length - sumBy(ranges, ({ from, to }) => to - from);
   const medianMps = ownSpeedsMps.sort()[ownCount >> 1];
