@@ -71,6 +71,31 @@ describe('cleaning', () => {
     expect([10, 1].map(deriveBestW)).toEqual([closeTo(200, 1), 1200]);
   });
 
+  it('keeps the rest of a sprint that holds a spike', () => {
+    const getPoint = t => ({
+      powerW: isDuring(t, 300, 10) ? 1000 + 2500 * isDuring(t, 303, 3) : 200,
+    });
+    expect(derivePoints(600, getPoint)).toMatchObject({ maxPowerW: 1000, bests: { '5s': 1000 } });
+  });
+
+  it.each([
+    ['drifts away', t => 50 * (t - 280)],
+    ['is displaced', () => 400],
+  ])('leaves out a position that %s before a signal gap', (_, getEastM) => {
+    const getPoint = t =>
+      isDuring(t, 300, 200) ? {} : toPosition(3 * t, isDuring(t, 281, 19) ? getEastM(t) : 0);
+    expect(derivePoints(900, getPoint)).toMatchObject({
+      distanceM: closeTo(2700, 1),
+      bests: { '1km': closeTo(333.3, 0.5) },
+    });
+  });
+
+  it('leaves out elevations that are displaced before a signal gap, and a first one of 0', () => {
+    const getElevationM = t => (t === 0 ? 0 : 10 + t / 20 + 200 * isDuring(t, 280, 20));
+    const getPoint = t => (isDuring(t, 300, 200) ? {} : { eleM: getElevationM(t) });
+    expect(derivePoints(900, getPoint)).toMatchObject({ ascentM: closeTo(45, 0.2), descentM: 0 });
+  });
+
   it('bridges one stuck minute on a trainer', () => {
     const getPoint = t => ({ powerW: isDuring(t, 600, 60) ? 640 : getLivePowerW(t) });
     const { bests } = derivePoints(1300, getPoint, { sport: 'ride', isIndoor: true });
@@ -108,6 +133,12 @@ describe('cleaning', () => {
     const { measurement, bests, maxPowerW } = derivePoints(600, getPoint, { sport: 'ride' });
     expect([measurement.cleanedPointCounts, measurement.impossibleRanges]).toEqual([{}, []]);
     expect([maxPowerW, bests['5s'], bests['1km']]).toEqual([1400, 1280, 43.5]);
+  });
+
+  it('keeps a descent that follows a signal gap', () => {
+    const getDistanceM = followStages([300, 4], [60, 20], [300, 8]);
+    const getPoint = t => (isDuring(t, 200, 100) ? {} : toPosition(getDistanceM(t)));
+    expect(derivePoints(600, getPoint, { sport: 'ride' }).bests['1km']).toBe(50);
   });
 
   it("replaces a device's totals that include a spike, in laps too", () => {

@@ -14,10 +14,14 @@ const MAX_SPARSE_STEP_COUNT = 24;
 
 /** Whether the steps that are too fast for the sport can add up to a burst. */
 function hasJumps(t, stepsM, jumpSpeedMps) {
+  const firstIndex = stepsM.indexOf(0);
   let sumM = 0;
   for (let index = 1, { length } = t; index < length; index++) {
     const stepM = stepsM[index];
-    if (stepM > jumpSpeedMps && stepM > jumpSpeedMps * (t[index] - t[index - 1])) sumM += stepM;
+    if (!(stepM > jumpSpeedMps)) continue;
+    let startIndex = index - 1;
+    while (startIndex > firstIndex && !(stepsM[startIndex] > 0)) startIndex--;
+    if (stepM > jumpSpeedMps * (t[index] - t[startIndex])) sumM += stepM;
   }
   return sumM >= MIN_JUMP_SUM_M;
 }

@@ -1,10 +1,8 @@
-import {
-  computeDistanceM,
-  getMetresPerLongitude,
-  METRES_PER_DEGREE,
-  wrapLongitude,
-} from '../../calc/geo.js';
+import { computeDistanceM } from '../../calc/geo.js';
+import { IMPOSSIBLE_SPEED_MPS } from '../../constants/sports.js';
+import { MAX_SAMPLE_INTERVAL_S } from '../../constants/training.js';
 import { JUMP_SPEED_RATIO, MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
+import { addVectors, getCosine, getLength, measureOffset } from './vectors.js';
 
 // Jumps have returned to the path once their sum is less than this share of their lengths, and
 // no more than the athlete can have travelled meanwhile.
@@ -17,9 +15,18 @@ const MAX_EXCURSION_JUMP_COUNT = 16;
 // Jumps with more than this many times the first one's length of ordinary path in between are unrelated.
 const MAX_PATH_PER_JUMP_LENGTH = 4;
 
+// Jumps that follow each other within this time belong to one fault.
+const MAX_CLUSTER_INTERVAL_S = 10;
+// A later jump of more than this many times their length belongs to another.
+const MAX_RELATED_JUMP_RATIO = 4;
+// A gap undoes a jump if the way across it is shorter without the jump, by this share of its length.
+const MIN_SHORTCUT_FRACTION = 0.25;
+
 const MIN_WRONG_FIX_OFFSET_M = 100;
 const MAX_WRONG_FIX_STEP_COUNT = 3;
 const MAX_WRONG_FIX_S = 120;
+
+const listJumpIndexes = jumps => jumps.flatMap(({ indexes }) => indexes);
 
 function extendJump(jump, index, stepM, durationS) {
   jump.endIndex = index;
@@ -62,7 +69,8 @@ function addJumpStep({ t, stepsM, jumps }, startIndex, index, limitMps, pathM) {
  * Each run of consecutive steps that are too fast for the sport and for the step before them.
  * `pathM` is the length of the ordinary steps up to it, and the result's that of all.
  */
-function listJumps(t, stepsM, sport) {
+function listJumps(series, stepsM, sport) {
+  const { t } = series;
   const minSpeedMps = MIN_JUMP_SPEEDS_MPS[sport];
   const minJumpM = Math.max(MIN_JUMP_M, minSpeedMps);
   const track = { t, stepsM, jumps: [] };
@@ -70,6 +78,7 @@ function listJumps(t, stepsM, sport) {
   let advanceIndex = stepsM.indexOf(0);
   let ordinaryStartIndex = advanceIndex;
   let ordinaryEndIndex = advanceIndex;
+  let jumpIndex = -1;
   for (let index = advanceIndex + 1, { length } = t; index < length; index++) {
     const stepM = stepsM[index];
     if (!(stepM > 0)) continue;
@@ -77,13 +86,23 @@ function listJumps(t, stepsM, sport) {
     advanceIndex = index;
     if (stepM > minJumpM && stepM > minSpeedMps * (t[index] - t[index - 1])) {
       const ordinaryS = Math.max(1, t[ordinaryEndIndex] - t[ordinaryStartIndex]);
-      const limitMps = Math.max(
-        minSpeedMps,
-        (JUMP_SPEED_RATIO * stepsM[ordinaryEndIndex]) / ordinaryS,
+      // A turn is a change of velocity too, so a step that turns needs less speed to be a jump.
+      const cosine = getCosine(
+        measureOffset(series, ordinaryStartIndex, ordinaryEndIndex),
+        measureOffset(series, startIndex, index),
       );
-      if (addJumpStep(track, startIndex, index, limitMps, pathM)) continue;
+      // The athlete may have turned since a run of jumps began.
+      const ratio =
+        JUMP_SPEED_RATIO - 1 + (startIndex === jumpIndex ? Math.min(0, cosine) : cosine);
+      const limitMps = Math.max(minSpeedMps, (ratio * stepsM[ordinaryEndIndex]) / ordinaryS);
+      if (addJumpStep(track, startIndex, index, limitMps, pathM)) {
+        jumpIndex = index;
+        continue;
+      }
     }
     pathM += stepM;
+    // The step after a jump can be the turning point of an excursion, whose speed is not the athlete's.
+    if (startIndex === jumpIndex) continue;
     ordinaryStartIndex = startIndex;
     ordinaryEndIndex = index;
   }
@@ -91,16 +110,24 @@ function listJumps(t, stepsM, sport) {
 }
 
 /** How many of `jumps`, from the first, lead away from the path and back to it; 0 if none do. */
-function countExcursionJumps({ t, lat, lon }, jumps, sport) {
+function countExcursionJumps(series, jumps, sport) {
+  const { t } = series;
   const [first] = jumps;
-  const metresPerLongitude = getMetresPerLongitude(lat[first.startIndex]);
-  const sum = { northM: 0, eastM: 0, lengthM: 0, durationS: 0, reachM: MIN_WRONG_FIX_OFFSET_M };
+  const sum = { offset: [0, 0], lengthM: 0, durationS: 0, reachM: MIN_WRONG_FIX_OFFSET_M };
   let doubtfulCount = 0;
   let reachableCount = 0;
+  // The jumps of a later, larger fault cancel each other, and say nothing about those before them.
+  let faultLengthM = Infinity;
   for (const [position, jump] of jumps.entries()) {
     const { startIndex, endIndex, lengthM, durationS, pathM, isDoubtful } = jump;
-    sum.northM += (lat[endIndex] - lat[startIndex]) * METRES_PER_DEGREE;
-    sum.eastM += wrapLongitude(lon[endIndex] - lon[startIndex]) * metresPerLongitude;
+    const isSeparate = t[startIndex] - t[jumps[position - 1]?.endIndex] > MAX_CLUSTER_INTERVAL_S;
+    if (isSeparate && lengthM > MAX_RELATED_JUMP_RATIO * sum.lengthM) {
+      faultLengthM = Math.min(faultLengthM, sum.lengthM);
+    }
+    sum.offset = addVectors(
+      sum.offset,
+      measureOffset(series, startIndex, endIndex, first.startIndex),
+    );
     sum.lengthM += lengthM;
     sum.durationS += Math.min(durationS, MAX_COUNTED_STEP_S * jump.indexes.length);
     sum.reachM +=
@@ -108,13 +135,14 @@ function countExcursionJumps({ t, lat, lon }, jumps, sport) {
     if (isDoubtful) doubtfulCount++;
     const spanS = t[endIndex] - t[first.indexes[0]];
     if (doubtfulCount > 1 || sum.durationS > MAX_EXCURSION_JUMP_S || spanS > MAX_EXCURSION_S) break;
-    const offsetM = Math.hypot(sum.northM, sum.eastM);
+    const offsetM = getLength(sum.offset);
     const isRelated = pathM - first.pathM <= MAX_PATH_PER_JUMP_LENGTH * first.lengthM;
-    if (!isRelated || offsetM >= MAX_RETURN_FRACTION * sum.lengthM) continue;
+    if (!isRelated || offsetM >= MAX_RETURN_FRACTION * Math.min(sum.lengthM, faultLengthM))
+      continue;
     if (offsetM < sum.reachM) return position + 1;
     // Wrong fixes that scatter around one spot do not follow the athlete, who goes on meanwhile.
     const reachM = Math.min(
-      MIN_JUMP_SPEEDS_MPS[sport] * spanS,
+      IMPOSSIBLE_SPEED_MPS[sport] * spanS,
       MAX_RETURN_FRACTION * first.lengthM,
     );
     if (offsetM < reachM) reachableCount ||= position + 1;
@@ -152,33 +180,114 @@ function isWrongEdge({ t, lat, lon }, jump, edgeIndex, pathM) {
   );
 }
 
+/** The leading `jumps` that are certain and follow closely on each other. */
+function selectCluster(t, jumps) {
+  const count = jumps.findIndex(
+    ({ startIndex, isDoubtful }, position) =>
+      isDoubtful || t[startIndex] - t[jumps[position - 1]?.endIndex] > MAX_CLUSTER_INTERVAL_S,
+  );
+  return count < 0 ? jumps : jumps.slice(0, count);
+}
+
+/**
+ * The index of the ordinary step that undoes `offset`, from `index` in `direction` up to `limitIndex`;
+ * -1 if none does. Across a pause or a signal gap, one half of an excursion has a possible speed.
+ */
+function findReturnStepIndex(
+  series,
+  stepsM,
+  { offset, isBrief },
+  { index, direction, limitIndex },
+) {
+  const { t } = series;
+  const offsetM = getLength(offset);
+  const startS = t[index];
+  for (let pathM = 0; pathM <= MAX_PATH_PER_JUMP_LENGTH * offsetM;) {
+    let otherIndex = index + direction;
+    while (Number.isNaN(stepsM[otherIndex])) otherIndex += direction;
+    if ((otherIndex - limitIndex) * direction > 0) break;
+    if (Math.abs(t[index] - startS) > MAX_EXCURSION_JUMP_S) break;
+    const [fromIndex, toIndex] = direction > 0 ? [index, otherIndex] : [otherIndex, index];
+    const stepM = stepsM[toIndex];
+    const durationS = t[toIndex] - t[fromIndex];
+    const restM = getLength(addVectors(offset, measureOffset(series, fromIndex, toIndex)));
+    const isReturn =
+      durationS > MAX_CLUSTER_INTERVAL_S && restM < MAX_RETURN_FRACTION * (offsetM + stepM);
+    // The athlete can have gone anywhere in a gap, and nothing confirms a few fixes between it and a jump.
+    const canHideReturn =
+      durationS > MAX_SAMPLE_INTERVAL_S &&
+      ((isBrief && pathM === 0) || restM < stepM - MIN_SHORTCUT_FRACTION * offsetM);
+    if (isReturn || canHideReturn) return toIndex;
+    pathM += stepM;
+    index = otherIndex;
+  }
+  return -1;
+}
+
+/**
+ * The indexes of the steps of the excursion that `cluster` forms with one ordinary step between
+ * `minIndex` and `maxIndex`; null if it forms none.
+ */
+function completeExcursion(series, stepsM, cluster, [minIndex, maxIndex]) {
+  const offset = cluster
+    .map(({ startIndex, endIndex }) => measureOffset(series, startIndex, endIndex))
+    .reduce(addVectors);
+  const jumpIndexes = listJumpIndexes(cluster);
+  const isBrief = jumpIndexes.length <= MAX_WRONG_FIX_STEP_COUNT;
+  const stepIndex = [
+    { index: cluster.at(-1).endIndex, direction: 1, limitIndex: maxIndex },
+    { index: cluster[0].startIndex, direction: -1, limitIndex: minIndex },
+  ]
+    .map(search => findReturnStepIndex(series, stepsM, { offset, isBrief }, search))
+    .find(index => index >= 0);
+  return stepIndex ? [stepIndex, ...jumpIndexes].sort((a, b) => a - b) : null;
+}
+
 /**
  * The faults of a track's positions. `excursions`, `[{startIndex, endIndex, jumpIndexes}]`, leave the
  * path and return to it. The positions before `startIndex` and from `endIndex` are wrong fixes.
  */
 export function findPositionOutliers(series, stepsM, sport) {
-  const { jumps, pathM } = listJumps(series.t, stepsM, sport);
+  const { jumps, pathM } = listJumps(series, stepsM, sport);
   const firstIndex = stepsM.indexOf(0);
   const lastIndex = stepsM.length - 1;
   const outliers = { excursions: [], startIndex: 0, endIndex: stepsM.length };
+  function addExcursion(jumpIndexes) {
+    let startIndex = jumpIndexes[0] - 1;
+    while (Number.isNaN(stepsM[startIndex])) startIndex--;
+    outliers.excursions.push({ startIndex, endIndex: jumpIndexes.at(-1), jumpIndexes });
+  }
+
   for (let position = 0; position < jumps.length; position++) {
     const jump = jumps[position];
-    const isDoubtful = jump.isDoubtful && jumps[position + 1]?.isDoubtful !== false;
-    if (isDoubtful && !isExcursionInStop(series, jumps, position)) continue;
+    const isDoubtfulPair = jump.isDoubtful && jumps[position + 1]?.isDoubtful !== false;
+    if (isDoubtfulPair && !isExcursionInStop(series, jumps, position)) continue;
     const candidates = jumps.slice(position, position + MAX_EXCURSION_JUMP_COUNT);
-    const jumpCount = isDoubtful ? 2 : countExcursionJumps(series, candidates, sport);
+    // A doubtful jump is no part of an excursion that is complete without it.
+    const isUnrelated =
+      jump.isDoubtful &&
+      !isDoubtfulPair &&
+      countExcursionJumps(series, candidates.slice(1), sport) > 0;
+    if (isUnrelated) continue;
+    const jumpCount = isDoubtfulPair ? 2 : countExcursionJumps(series, candidates, sport);
     const remainingM = pathM - jump.pathM;
     if (jumpCount > 0) {
-      const jumpIndexes = candidates.slice(0, jumpCount).flatMap(({ indexes }) => indexes);
-      let startIndex = jumpIndexes[0] - 1;
-      while (Number.isNaN(stepsM[startIndex])) startIndex--;
-      outliers.excursions.push({ startIndex, endIndex: jumpIndexes.at(-1), jumpIndexes });
+      addExcursion(listJumpIndexes(candidates.slice(0, jumpCount)));
       position += jumpCount - 1;
-    } else if (jump.pathM < remainingM) {
-      if (isWrongEdge(series, jump, firstIndex, jump.pathM)) outliers.startIndex = jump.endIndex;
+    } else if (jump.pathM < remainingM && isWrongEdge(series, jump, firstIndex, jump.pathM)) {
+      outliers.startIndex = jump.endIndex;
     } else if (jump.pathM > remainingM && isWrongEdge(series, jump, lastIndex, remainingM)) {
       [outliers.endIndex] = jump.indexes;
       break;
+    } else if (!jump.isDoubtful) {
+      const cluster = selectCluster(series.t, candidates);
+      const jumpIndexes = completeExcursion(series, stepsM, cluster, [
+        Math.max(outliers.startIndex, outliers.excursions.at(-1)?.endIndex ?? 0),
+        jumps[position + cluster.length]?.startIndex ?? lastIndex,
+      ]);
+      if (!jumpIndexes) continue;
+      addExcursion(jumpIndexes);
+      position += cluster.length - 1;
     }
   }
   return outliers;

@@ -9,7 +9,7 @@ const SPIKE_MARGIN_W = 300;
 // A brief surge up to this many times the activity's longer ones is within the athlete's reach.
 const PROVEN_POWER_RATIO = 1.2;
 // A lone sample among sparse ones can stand for a whole sprint of up to this power.
-const MAX_SPARSE_SPRINT_W = 1500;
+const MAX_ORDINARY_SPRINT_W = 1500;
 const MAX_SAMPLE_W = getMaxPowerW(4);
 const MAX_IMPOSSIBLE_SAMPLE_FRACTION = 0.25;
 const MAX_FAULT_INTERVAL_S = 30;
@@ -27,30 +27,38 @@ function listSurges(t, powerW) {
     for (; index < length && !(powerW[index] < minSurgeW); index++) {
       if (powerW[index] > 0) indexes.push(index);
     }
-    const samplesW = indexes.map(sampleIndex => powerW[sampleIndex]);
+    const [impossibleIndexes, possibleIndexes] = partition(
+      indexes,
+      sampleIndex => powerW[sampleIndex] > MAX_SAMPLE_W,
+    );
+    // A spike within an ordinary sprint is dropped by itself, and says nothing about the other samples.
+    const hasSpike =
+      t[impossibleIndexes.at(-1)] - t[impossibleIndexes[0]] < MAX_SPIKE_S &&
+      possibleIndexes.length > 0 &&
+      possibleIndexes.every(sampleIndex => powerW[sampleIndex] <= MAX_ORDINARY_SPRINT_W);
+    const samplesW = (hasSpike ? possibleIndexes : indexes).map(sampleIndex => powerW[sampleIndex]);
     surges.push({
       startIndex,
       endIndex: indexes.at(-1) + 1,
-      indexes,
       spanS: t[indexes.at(-1)] - t[startIndex],
       intervalS: t[startIndex] - (t[startIndex - 1] ?? t[startIndex]),
       peakW: samplesW.reduce((peakW, sampleW) => Math.max(peakW, sampleW)),
       meanW: samplesW.reduce((sumW, sampleW) => sumW + sampleW) / samplesW.length,
       neighbourW: Math.max(powerW[previousIndex] ?? 0, powerW[index] ?? 0),
-      impossibleIndexes: indexes.filter(sampleIndex => powerW[sampleIndex] > MAX_SAMPLE_W),
+      impossibleIndexes,
+      impossibleFraction: hasSpike ? 0 : impossibleIndexes.length / indexes.length,
     });
   }
   return surges;
 }
 
-const isImpossible = ({ meanW, spanS, indexes, impossibleIndexes }) =>
-  meanW > getMaxPowerW(spanS) ||
-  impossibleIndexes.length > MAX_IMPOSSIBLE_SAMPLE_FRACTION * indexes.length;
+const isImpossible = ({ meanW, spanS, impossibleFraction }) =>
+  meanW > getMaxPowerW(spanS) || impossibleFraction > MAX_IMPOSSIBLE_SAMPLE_FRACTION;
 
 const isAbrupt = ({ spanS, intervalS, peakW, meanW, neighbourW }) =>
-  (spanS < MAX_SPIKE_S || (meanW === peakW && peakW > MAX_SPARSE_SPRINT_W)) &&
+  (spanS < MAX_SPIKE_S || (meanW === peakW && peakW > MAX_ORDINARY_SPRINT_W)) &&
   peakW > SPIKE_NEIGHBOUR_RATIO * neighbourW + SPIKE_MARGIN_W &&
-  (intervalS <= MAX_SPIKE_S || peakW > MAX_SPARSE_SPRINT_W);
+  (intervalS <= MAX_SPIKE_S || peakW > MAX_ORDINARY_SPRINT_W);
 
 /** The impossible `surges`, and those that follow closely on each other around a lasting one. */
 function selectFaultySurges(t, surges) {

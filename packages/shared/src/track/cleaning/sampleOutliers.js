@@ -4,6 +4,12 @@ import { mean } from 'es-toolkit/math';
 // Jumps have returned to the series' level once their sum is less than this share of the first.
 const MAX_RETURN_FRACTION = 0.5;
 const MAX_SPIKE_JUMP_COUNT = 8;
+// A jump of more than this many times the first belongs to another fault.
+const MAX_RELATED_JUMP_RATIO = 4;
+// The highest rate of change rarely lasts longer, so a change that needs more time is a doubtful jump.
+const MAX_STEEP_CHANGE_S = 10;
+// A single sample is a spike if it is reached and left at this share of the highest rate.
+const MIN_LONE_RATE_FRACTION = 1 / 3;
 const MIN_NOISE_JUMP_COUNT = 20;
 const MIN_JUMP_PER_MEDIAN_CHANGE = 8;
 // A series that changes less often is made of constant blocks, such as lap averages or targets.
@@ -28,8 +34,12 @@ function listJumps(t, values, { minChange, maxRate }) {
     else if (value === value) {
       let previousIndex = index - 1;
       while (Number.isNaN(values[previousIndex])) previousIndex--;
-      const limit = minChange + maxRate * (t[index] - t[previousIndex]);
-      if (Math.abs(change) > limit) jumps.push({ index, previousIndex, change });
+      const intervalS = t[index] - t[previousIndex];
+      const neededS = (Math.abs(change) - minChange) / maxRate;
+      if (neededS > Math.min(intervalS, MAX_STEEP_CHANGE_S)) {
+        const rateFraction = neededS / intervalS;
+        jumps.push({ index, previousIndex, change, rateFraction, isDoubtful: rateFraction <= 1 });
+      }
       previous = value;
     }
   }
@@ -47,6 +57,13 @@ function listUnusualJumps(t, values, limits) {
   return jumps.filter(({ change }) => Math.abs(change) > MIN_JUMP_PER_MEDIAN_CHANGE * noise);
 }
 
+/** Two doubtful jumps prove a spike only around a single sample. */
+const isProvenSpike = (first, last) =>
+  !first.isDoubtful ||
+  !last.isDoubtful ||
+  (first.index === last.previousIndex &&
+    Math.min(first.rateFraction, last.rateFraction) >= MIN_LONE_RATE_FRACTION);
+
 /** The position in `jumps` of the one that undoes that at `position` in time, or -1. */
 function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
   const endPosition = Math.min(jumps.length, position + MAX_SPIKE_JUMP_COUNT);
@@ -54,11 +71,13 @@ function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
   let sum = first.change;
   for (let next = position + 1; next < endPosition; next++) {
     if (t[jumps[next].previousIndex] - t[first.index] > maxDurationS) break;
+    if (Math.abs(jumps[next].change) > MAX_RELATED_JUMP_RATIO * Math.abs(first.change)) break;
     sum += jumps[next].change;
     // A value that has crept back already is not brought back by a later jump.
     const creep = values[jumps[next].index] - values[first.previousIndex] - sum;
     const limit = MAX_RETURN_FRACTION * Math.abs(first.change);
-    if (Math.abs(sum) < limit && Math.abs(creep) < limit) return next;
+    if (Math.abs(sum) < limit && Math.abs(creep) < limit && isProvenSpike(first, jumps[next]))
+      return next;
   }
   return -1;
 }
@@ -108,10 +127,14 @@ export function findSpikes(t, values, limits) {
   let lastIndex = values.length - 1;
   while (Number.isNaN(values[lastIndex])) lastIndex--;
   const maxEdgeS = Math.min(limits.maxEdgeS, MAX_EDGE_FRACTION * (t[lastIndex] - t[firstIndex]));
+  const findReturn = position =>
+    findReturnPosition({ t, values }, jumps, position, limits.maxDurationS);
   const ranges = [];
   for (let position = 0; position < jumps.length; position++) {
-    const { index, previousIndex } = jumps[position];
-    const returnPosition = findReturnPosition({ t, values }, jumps, position, limits.maxDurationS);
+    const { index, previousIndex, isDoubtful } = jumps[position];
+    const returnPosition = findReturn(position);
+    // A doubtful jump is a real change unless a jump undoes it that nothing else explains.
+    if (isDoubtful && (returnPosition < 0 || findReturn(returnPosition) >= 0)) continue;
     if (t[previousIndex] - t[firstIndex] < maxEdgeS && leadsToLevel(values, jumps[position])) {
       ranges.push({ startIndex: 0, endIndex: index });
     } else if (returnPosition >= 0) {
@@ -128,12 +151,13 @@ export function findSpikes(t, values, limits) {
 }
 
 /** Samples below `minValue`, and the runs over `margin` above the mean that exceed `maxValue`. */
-export function findExtremes(values, { minValue, maxValue, margin }) {
+export function findExtremes(values, { minValue = -Infinity, maxValue = Infinity, margin }) {
   const ranges = [];
   let level = null;
   for (let index = 0, { length } = values; index < length; index++) {
-    if (values[index] < minValue) ranges.push({ startIndex: index, endIndex: index + 1 });
-    if (!(values[index] > maxValue)) continue;
+    const value = values[index];
+    if (value < minValue) ranges.push({ startIndex: index, endIndex: index + 1 });
+    if (!(value > maxValue)) continue;
     level ??= mean(values.filter(Number.isFinite)) + margin;
     let startIndex = index;
     while (values[startIndex - 1] > level) startIndex--;
@@ -188,8 +212,11 @@ export function findStuckRuns(t, values, { minDurationS, minLengthRatio, isFault
   return faultyRuns.filter(({ startIndex, endIndex }) => endIndex - startIndex >= minLength);
 }
 
-/** Runs of 0 that stand for missing readings, since each neighbour is `minValue` or more away. */
-export function findZeroDropouts(values, minValue) {
+/**
+ * Runs of 0 that stand for missing readings, since each neighbour is `minValue` or more away. At either
+ * end, where a sensor is not ready or has stopped, `minEdgeValue` is enough.
+ */
+export function findZeroDropouts(values, { minValue, minEdgeValue }) {
   const ranges = [];
   for (let startIndex = values.indexOf(0); startIndex >= 0;) {
     let previousIndex = startIndex;
@@ -197,7 +224,8 @@ export function findZeroDropouts(values, minValue) {
     while (previousIndex >= 0 && !values[previousIndex]) previousIndex--;
     while (endIndex < values.length && !values[endIndex]) endIndex++;
     const neighbours = [values[previousIndex], values[endIndex]].filter(Number.isFinite);
-    if (neighbours.length > 0 && neighbours.every(value => Math.abs(value) >= minValue)) {
+    const limit = neighbours.length > 1 ? minValue : minEdgeValue;
+    if (neighbours.length > 0 && neighbours.every(value => Math.abs(value) >= limit)) {
       ranges.push({ startIndex, endIndex });
     }
     startIndex = values.indexOf(0, endIndex);

@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit/function';
-import { mean, sumBy } from 'es-toolkit/math';
+import { clamp, mean, sumBy } from 'es-toolkit/math';
 import { SERIES_DEFINITIONS } from '../../constants/series.js';
+import { MIN_REVERSAL_M } from '../AscentAccumulator.js';
 import { getElevationJumpLimits } from '../elevationProfile.js';
 import { findPowerSpikes } from './powerOutliers.js';
 import { findExtremes, findSpikes, findStuckRuns, findZeroDropouts } from './sampleOutliers.js';
@@ -28,7 +29,11 @@ const ELEVATION_SPIKE_LIMITS = { maxDurationS: 300, maxEdgeS: 60 };
 const ELEVATION_STUCK_LIMITS = { minDurationS: 60, minLengthRatio: 12 };
 const MAX_FILLED_S = 120;
 // Nearer to sea level, an elevation of 0 can be real.
-const MIN_ELEVATION_DROPOUT_M = 30;
+const ELEVATION_DROPOUT_LIMITS = { minValue: 30, minEdgeValue: MIN_REVERSAL_M };
+const SLOPE_SPANS_S = [3, 15];
+// A change within a spike is the terrain's if it is less than this share of the spike's height.
+const MAX_TERRAIN_FRACTION = 0.1;
+const MAX_EXTRAPOLATED_S = 5;
 
 /** By how much a constant run lies above the samples next to it; negative if below them all. */
 function measurePlateauHeight(values, { startIndex, endIndex }) {
@@ -42,8 +47,12 @@ function measurePlateauHeight(values, { startIndex, endIndex }) {
 function findStuckHr({ t, hr }) {
   const isFar = difference => Math.abs(difference) > HR_SPIKE_LIMITS.minChange;
   const getMeanHr = once(() => mean(hr.filter(Number.isFinite)));
-  const isFaulty = run =>
+  const isPlateau = run =>
     isFar(measurePlateauHeight(hr, run)) && isFar(hr[run.startIndex] - getMeanHr());
+  // The pulse went on while the value was held, so only the end of the run is a jump.
+  const isHeld = ({ startIndex, endIndex }) =>
+    !isFar(hr[startIndex] - hr[startIndex - 1]) && isFar(hr[endIndex] - hr[startIndex]);
+  const isFaulty = run => isPlateau(run) || isHeld(run);
   return [
     ...findStuckRuns(t, hr, HR_STUCK_LIMITS),
     ...findStuckRuns(t, hr, { ...PLATEAU_LIMITS, isFaulty }),
@@ -74,7 +83,7 @@ function findStuckPower({ t, powerW, cadence }, { isIndoor }) {
 
 // Skiing descends faster than riding, but a spike has to climb as well.
 const findElevationSpikes = ({ t, eleM }, { sport }) => [
-  ...findZeroDropouts(eleM, MIN_ELEVATION_DROPOUT_M),
+  ...findZeroDropouts(eleM, ELEVATION_DROPOUT_LIMITS),
   ...findSpikes(t, eleM, {
     ...getElevationJumpLimits(sport === 'other' ? 'ride' : sport),
     ...ELEVATION_SPIKE_LIMITS,
@@ -99,7 +108,7 @@ function listClearedGaps(t, values, source) {
       continue;
     }
     if (clearedIndexes.length > 0) {
-      if (t[index] - t[previousIndex] <= MAX_FILLED_S)
+      if (previousIndex >= 0 && t[clearedIndexes.at(-1)] - t[clearedIndexes[0]] <= MAX_FILLED_S)
         gaps.push([previousIndex, ...clearedIndexes, index]);
       clearedIndexes = [];
     }
@@ -123,26 +132,79 @@ function fillPowerGaps({ t, powerW }, values) {
   }
 }
 
-/** Joins the neighbours of each gap. Elevations that were only displaced keep their shape. */
-function fillElevationGaps({ t, eleM }, values, sport) {
-  const { scale } = SERIES_DEFINITIONS.eleM;
-  const { maxRate } = getElevationJumpLimits(sport);
-  for (const [startIndex, ...indexes] of listClearedGaps(t, values, eleM)) {
-    const endIndex = indexes.pop();
-    let offsetM = 0;
-    const offsetsM = indexes.map((index, position) => {
-      const previousIndex = indexes[position - 1];
-      const changeM = eleM[index] - eleM[previousIndex];
-      if (Math.abs(changeM) <= maxRate * (t[index] - t[previousIndex])) offsetM += changeM;
-      return offsetM;
-    });
-    const rate =
-      (eleM[endIndex] - eleM[startIndex] - offsetM) / (t[endIndex] - t[startIndex] || Infinity);
-    indexes.forEach((index, position) => {
-      const elevationM = eleM[startIndex] + offsetsM[position] + rate * (t[index] - t[startIndex]);
-      values[index] = Math.round(elevationM * scale) / scale;
-    });
+const roundElevationM = elevationM =>
+  Math.round(elevationM * SERIES_DEFINITIONS.eleM.scale) / SERIES_DEFINITIONS.eleM.scale;
+
+/**
+ * The rate of climb before `index` in `direction` -1 and after it in 1, as far as a short and a long
+ * span agree on it.
+ */
+function measureClimbRate(t, values, index, direction) {
+  const rates = SLOPE_SPANS_S.map(spanS => {
+    let otherIndex = index + direction;
+    while (Math.abs(t[otherIndex] - t[index]) < spanS || Number.isNaN(values[otherIndex])) {
+      otherIndex += direction;
+    }
+    return (values[otherIndex] - values[index]) / (t[otherIndex] - t[index]) || 0;
+  });
+  return clamp(0, Math.min(...rates), Math.max(...rates));
+}
+
+/**
+ * Joins the neighbours of a gap. Elevations that were only displaced keep their shape, and each jump
+ * becomes a step at the rate next to it. Those steps take as much of the remaining height as they can.
+ */
+function fillElevationGap({ t, eleM }, values, indexes, { minChange, maxRate }) {
+  const [startIndex, endIndex] = [indexes[0], indexes.at(-1)];
+  const rates = [
+    measureClimbRate(t, values, startIndex, -1),
+    measureClimbRate(t, values, endIndex, 1),
+  ];
+  const noiseM = Math.min(
+    minChange,
+    MAX_TERRAIN_FRACTION * Math.abs(eleM[indexes[1]] - eleM[startIndex]),
+  );
+  const steps = indexes.slice(1).map((index, position) => {
+    const durationS = t[index] - t[indexes[position]];
+    const changeM = eleM[index] - eleM[indexes[position]];
+    const isEdge = position === 0 || index === endIndex;
+    if (!isEdge && Math.abs(changeM) <= noiseM + maxRate * durationS)
+      return { index, durationS, changeM, unknownS: 0 };
+    const expectedM = rates[position === 0 ? 0 : 1] * Math.min(durationS, MAX_EXTRAPOLATED_S);
+    return { index, durationS, changeM: expectedM, unknownS: durationS };
+  });
+  const remainderM = eleM[endIndex] - eleM[startIndex] - sumBy(steps, step => step.changeM);
+  const unknownS = sumBy(steps, step => step.unknownS);
+  const stepRate = clamp(remainderM / (unknownS || Infinity), -maxRate, maxRate);
+  const driftRate = (remainderM - stepRate * unknownS) / (t[endIndex] - t[startIndex] || Infinity);
+  let elevationM = eleM[startIndex];
+  for (const step of steps.slice(0, -1)) {
+    elevationM += step.changeM + stepRate * step.unknownS + driftRate * step.durationS;
+    values[step.index] = roundElevationM(elevationM);
   }
+}
+
+/** Continues the slope from `index` to the cleared elevation at `edgeIndex`, if that is near. */
+function extendElevations(t, values, index, edgeIndex) {
+  const intervalS = t[edgeIndex] - t[index];
+  if (edgeIndex === index || !(Math.abs(intervalS) <= MAX_EXTRAPOLATED_S)) return;
+  const rate = measureClimbRate(t, values, index, Math.sign(index - edgeIndex));
+  values[edgeIndex] = roundElevationM(values[index] + rate * intervalS);
+}
+
+function fillElevationGaps(series, values, sport) {
+  const limits = getElevationJumpLimits(sport);
+  for (const indexes of listClearedGaps(series.t, values, series.eleM)) {
+    fillElevationGap(series, values, indexes, limits);
+  }
+  const { t, eleM } = series;
+  extendElevations(t, values, values.findIndex(Number.isFinite), eleM.findIndex(Number.isFinite));
+  extendElevations(
+    t,
+    values,
+    values.findLastIndex(Number.isFinite),
+    eleM.findLastIndex(Number.isFinite),
+  );
 }
 
 /**
