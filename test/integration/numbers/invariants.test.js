@@ -10,14 +10,13 @@ import {
   MISSING_CORPUS_MESSAGE,
 } from '../../support/corpus.js';
 import { readActivityFile } from '../../support/import/readActivityFile.js';
+import { listChanges, selectResults } from '../../support/numbers/compareNumbers.js';
 import { deriveNumbers } from '../../support/numbers/deriveNumbers.js';
-import { addOutliers, generateTrack, toDraft } from '../../support/numbers/generateTrack.js';
+import { generateTrack, toDraft } from '../../support/numbers/generateTrack.js';
+import { plantOutliers } from '../../support/numbers/plantOutliers.js';
 
 const TRACK_COUNT = Number(process.env.TRACK_RUN_COUNT ?? 24);
-const TOTAL_NAMES = [
-  ...['durationS', 'movingTimeS', 'distanceM', 'ascentM', 'descentM'],
-  ...['avgHr', 'maxHr', 'avgPowerW', 'maxPowerW'],
-];
+const FIRST_SEED = Number(process.env.TRACK_SEED ?? 0);
 const AVERAGE_NAMES_BY_SERIES = { hr: 'avgHr', powerW: 'avgPowerW', cadence: 'avgCadence' };
 
 function expectBetween(value, min, max, name) {
@@ -135,25 +134,32 @@ it('gives finite totals and distances that never decrease for any points', () =>
   fc.assert(property, { seed: 1, numRuns: 20 * TRACK_COUNT });
 });
 
-// These put a best next to the wrong first fix, two faults close together, and a stop inside one.
-const EDGE_CASE_SEEDS = [198, 602, 853];
+const EDGE_CASE_SEEDS = [
+  // A best next to the wrong first fix, two faults close together, and a stop inside one.
+  ...[198, 602, 853],
+  // A wrong first elevation on a slope.
+  ...[139, 2111, 2926, 3481],
+  // A stop that begins within a displaced path.
+  ...[1224, 1587],
+  // Wrong fixes right before and right after a stop.
+  ...[2636, 3053, 3377],
+];
 
-it.for([...range(TRACK_COUNT), ...EDGE_CASE_SEEDS])(
+it.for([...range(FIRST_SEED, FIRST_SEED + TRACK_COUNT), ...EDGE_CASE_SEEDS])(
   'generated track %i keeps its numbers with outliers',
   seed => {
     const track = generateTrack(seed);
-    const clean = deriveNumbers(toDraft(track));
+    const draft = toDraft(track);
+    const clean = deriveNumbers(draft);
     expect(clean.measurement).toMatchObject({ impossibleRanges: [], signalGap: null });
     expect(clean.measurement.cleanedPointCounts).toEqual({});
     for (const name of ['distanceM', 'movingTimeS']) {
-      expectWithin(clean[name], track.points.at(-1)[name], 0.005, name);
+      expectWithin(clean[name], track[name], 0.005, name);
     }
 
-    const faulty = deriveNumbers(toDraft(addOutliers(track, seed)));
+    const faulty = deriveNumbers(plantOutliers(draft, seed).draft);
     [clean, faulty].forEach(expectInvariants);
-    for (const name of TOTAL_NAMES) expectWithin(faulty[name], clean[name], 0.02, name);
-    for (const [key, value] of Object.entries(clean.bests))
-      expectWithin(faulty.bests[key], value, 0.02, key);
+    expect(listChanges(selectResults(faulty), selectResults(clean))).toEqual([]);
     for (const [name, degrees] of Object.entries(clean.measurement.route.bounds)) {
       expect(faulty.measurement.route.bounds[name], name).toBeCloseTo(degrees, 2.4);
     }
