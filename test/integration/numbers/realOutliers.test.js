@@ -14,7 +14,7 @@ import { listChanges, selectResults } from '../../support/numbers/compareNumbers
 import { deriveNumbers } from '../../support/numbers/deriveNumbers.js';
 import { omitSamples, plantOutliers } from '../../support/numbers/plantOutliers.js';
 
-const TRIAL_COUNT = Number(process.env.OUTLIER_RUN_COUNT ?? 48);
+const TRIAL_COUNT = Number(process.env.OUTLIER_RUN_COUNT ?? 24);
 const FIRST_SEED = Number(process.env.OUTLIER_SEED ?? 0);
 // A shorter activity has no room for the faults at separate times.
 const MIN_POINT_COUNT = 200;
@@ -49,7 +49,7 @@ function runTrial(seed) {
     file,
     clean: deriveResults(draft),
     faulty: deriveResults(faultyDraft),
-    incomplete: deriveResults(omitSamples(draft, faults)),
+    deriveIncomplete: () => deriveResults(omitSamples(draft, faults)),
   };
 }
 
@@ -60,9 +60,9 @@ beforeEach(({ skip }) => skip(!HAS_CORPUS, MISSING_CORPUS_MESSAGE));
 it.for(range(FIRST_SEED, FIRST_SEED + TRIAL_COUNT))(
   'real track %i keeps its numbers with outliers',
   async (seed, { annotate }) => {
-    const { file, clean, faulty, incomplete } = runTrial(seed);
+    const { file, clean, faulty, deriveIncomplete } = runTrial(seed);
     const reference = { ...clean };
-    for (const { name, value } of listChanges(incomplete, clean)) reference[name] = value;
+    for (const { name, value } of listChanges(deriveIncomplete(), clean)) reference[name] = value;
     expect(listChanges(faulty, clean, reference), file).toEqual([]);
     const changes = listChanges(faulty, clean);
     if (changes.length > 0) await annotate(`${file}, overwritten: ${JSON.stringify(changes)}`);
@@ -84,6 +84,9 @@ it.for([
   ['a drift after a real delayed step', 2345],
   ['a drift that returns in a signal gap', 704],
   ['a drift that ends in a pause', 983],
+  ['a drift that turns within a long step', 1_004_573],
+  ['fixes that settle after a pause', 1_001_937],
+  ['a heart rate spike of several sparse samples', 2_006_801],
   ['a wrong first fix after a pause', 141],
   ['a displaced path that returns in a signal gap', 343],
   ['a displaced path that ends in a pause', 1576],

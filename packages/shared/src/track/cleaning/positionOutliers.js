@@ -1,8 +1,9 @@
+import { sumBy } from 'es-toolkit/math';
 import { computeDistanceM } from '../../calc/geo.js';
 import { IMPOSSIBLE_SPEED_MPS } from '../../constants/sports.js';
 import { MAX_SAMPLE_INTERVAL_S } from '../../constants/training.js';
 import { JUMP_SPEED_RATIO, MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
-import { addVectors, getCosine, getLength, measureOffset } from './vectors.js';
+import { addVectors, getCosine, getLength, measureOffset, measureVelocity } from './vectors.js';
 
 // Jumps have returned to the path once their sum is less than this share of their lengths, and
 // no more than the athlete can have travelled meanwhile.
@@ -28,19 +29,26 @@ const MAX_WRONG_FIX_S = 120;
 
 const listJumpIndexes = jumps => jumps.flatMap(({ indexes }) => indexes);
 
+const leadsAway = (series, { startIndex, endIndex, lengthM, isDoubtful }) =>
+  !isDoubtful &&
+  getLength(measureOffset(series, startIndex, endIndex)) >= MAX_RETURN_FRACTION * lengthM;
+
 function extendJump(jump, index, stepM, durationS) {
   jump.endIndex = index;
   jump.indexes.push(index);
   jump.lengthM += stepM;
   jump.durationS += durationS;
+  jump.countedS += Math.min(durationS, MAX_COUNTED_STEP_S);
 }
 
 /**
  * Adds the long step from `startIndex` to `index` to `jumps` if it is faster than `limitMps`, and
  * returns whether it is. One that only the repeated positions before it explain, as after a tunnel,
- * is added as doubtful: it can be one half of an excursion, but proves none.
+ * is added as doubtful: it can be one half of an excursion, but proves none. The step before it
+ * starts at `linkIndex`.
  */
-function addJumpStep({ t, stepsM, jumps }, startIndex, index, limitMps, pathM) {
+function addJumpStep(track, [linkIndex, startIndex, index], limitMps, pathM) {
+  const { t, stepsM, jumps } = track;
   const stepM = stepsM[index];
   const previous = jumps[jumps.length - 1];
   const followsJump = previous?.endIndex === startIndex && !previous.isDoubtful;
@@ -51,12 +59,21 @@ function addJumpStep({ t, stepsM, jumps }, startIndex, index, limitMps, pathM) {
     stepM > limitMps * (t[index] - t[startIndex]) ||
     stepsM[index + 1] > Math.max(MIN_JUMP_M, limitMps * (t[index + 1] - t[index])) ||
     (followsJump && previous.indexes.length === 1);
-  if (!followsJump || !isCertain) {
+  // The turning point of an excursion can lie within a long step, whose mean speed is then possible.
+  const linkS = t[startIndex] - t[linkIndex];
+  const isLinked =
+    isCertain &&
+    previous?.endIndex === linkIndex &&
+    linkS > MAX_CLUSTER_INTERVAL_S &&
+    leadsAway(track, previous);
+  if (isLinked) extendJump(previous, startIndex, stepsM[startIndex], linkS);
+  else if (!followsJump || !isCertain) {
     jumps.push({
       startIndex,
       pathM,
       lengthM: 0,
       durationS: 0,
+      countedS: 0,
       indexes: [],
       isDoubtful: !isCertain,
     });
@@ -73,16 +90,18 @@ function listJumps(series, stepsM, sport) {
   const { t } = series;
   const minSpeedMps = MIN_JUMP_SPEEDS_MPS[sport];
   const minJumpM = Math.max(MIN_JUMP_M, minSpeedMps);
-  const track = { t, stepsM, jumps: [] };
+  const track = { ...series, stepsM, jumps: [] };
   let pathM = 0;
   let advanceIndex = stepsM.indexOf(0);
   let ordinaryStartIndex = advanceIndex;
   let ordinaryEndIndex = advanceIndex;
+  let startIndex = advanceIndex;
   let jumpIndex = -1;
   for (let index = advanceIndex + 1, { length } = t; index < length; index++) {
     const stepM = stepsM[index];
     if (!(stepM > 0)) continue;
-    const startIndex = advanceIndex;
+    const linkIndex = startIndex;
+    startIndex = advanceIndex;
     advanceIndex = index;
     if (stepM > minJumpM && stepM > minSpeedMps * (t[index] - t[index - 1])) {
       const ordinaryS = Math.max(1, t[ordinaryEndIndex] - t[ordinaryStartIndex]);
@@ -95,7 +114,7 @@ function listJumps(series, stepsM, sport) {
       const ratio =
         JUMP_SPEED_RATIO - 1 + (startIndex === jumpIndex ? Math.min(0, cosine) : cosine);
       const limitMps = Math.max(minSpeedMps, (ratio * stepsM[ordinaryEndIndex]) / ordinaryS);
-      if (addJumpStep(track, startIndex, index, limitMps, pathM)) {
+      if (addJumpStep(track, [linkIndex, startIndex, index], limitMps, pathM)) {
         jumpIndex = index;
         continue;
       }
@@ -129,7 +148,7 @@ function countExcursionJumps(series, jumps, sport) {
       measureOffset(series, startIndex, endIndex, first.startIndex),
     );
     sum.lengthM += lengthM;
-    sum.durationS += Math.min(durationS, MAX_COUNTED_STEP_S * jump.indexes.length);
+    sum.durationS += jump.countedS;
     sum.reachM +=
       MIN_JUMP_SPEEDS_MPS[sport] * (isDoubtful ? durationS : t[endIndex] - t[startIndex]);
     if (isDoubtful) doubtfulCount++;
@@ -193,12 +212,7 @@ function selectCluster(t, jumps) {
  * The index of the ordinary step that undoes `offset`, from `index` in `direction` up to `limitIndex`;
  * -1 if none does. Across a pause or a signal gap, one half of an excursion has a possible speed.
  */
-function findReturnStepIndex(
-  series,
-  stepsM,
-  { offset, isBrief },
-  { index, direction, limitIndex },
-) {
+function findReturnStepIndex(series, stepsM, offset, { index, direction, limitIndex, isSuspect }) {
   const { t } = series;
   const offsetM = getLength(offset);
   const startS = t[index];
@@ -213,10 +227,10 @@ function findReturnStepIndex(
     const restM = getLength(addVectors(offset, measureOffset(series, fromIndex, toIndex)));
     const isReturn =
       durationS > MAX_CLUSTER_INTERVAL_S && restM < MAX_RETURN_FRACTION * (offsetM + stepM);
-    // The athlete can have gone anywhere in a gap, and nothing confirms a few fixes between it and a jump.
+    // The athlete can have gone anywhere in a gap, and nothing confirms the fixes between it and a jump.
     const canHideReturn =
       durationS > MAX_SAMPLE_INTERVAL_S &&
-      ((isBrief && pathM === 0) || restM < stepM - MIN_SHORTCUT_FRACTION * offsetM);
+      ((isSuspect && pathM === 0) || restM < stepM - MIN_SHORTCUT_FRACTION * offsetM);
     if (isReturn || canHideReturn) return toIndex;
     pathM += stepM;
     index = otherIndex;
@@ -230,15 +244,20 @@ function findReturnStepIndex(
  */
 function completeExcursion(series, stepsM, cluster, [minIndex, maxIndex]) {
   const offset = cluster
-    .map(({ startIndex, endIndex }) => measureOffset(series, startIndex, endIndex))
+    .map(jump => measureOffset(series, jump.startIndex, jump.endIndex))
     .reduce(addVectors);
   const jumpIndexes = listJumpIndexes(cluster);
+  const speedMps = sumBy(cluster, jump => jump.lengthM) / sumBy(cluster, jump => jump.durationS);
   const isBrief = jumpIndexes.length <= MAX_WRONG_FIX_STEP_COUNT;
+  const [startIndex, endIndex] = [cluster[0].startIndex, cluster.at(-1).endIndex];
+  // A real descent is many fast steps too, but its other end joins the path without a sudden change.
+  const isSuspect = (index, direction) =>
+    isBrief || speedMps > JUMP_SPEED_RATIO * getLength(measureVelocity(series, index, direction));
   const stepIndex = [
-    { index: cluster.at(-1).endIndex, direction: 1, limitIndex: maxIndex },
-    { index: cluster[0].startIndex, direction: -1, limitIndex: minIndex },
+    { index: endIndex, direction: 1, limitIndex: maxIndex, isSuspect: isSuspect(startIndex, -1) },
+    { index: startIndex, direction: -1, limitIndex: minIndex, isSuspect: isSuspect(endIndex, 1) },
   ]
-    .map(search => findReturnStepIndex(series, stepsM, { offset, isBrief }, search))
+    .map(search => findReturnStepIndex(series, stepsM, offset, search))
     .find(index => index >= 0);
   return stepIndex ? [stepIndex, ...jumpIndexes].sort((a, b) => a - b) : null;
 }

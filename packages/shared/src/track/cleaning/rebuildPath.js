@@ -11,6 +11,7 @@ import {
   getCosine,
   getLength,
   measureOffset,
+  measureVelocity,
   scaleVector,
   subtractVectors,
 } from './vectors.js';
@@ -22,7 +23,6 @@ const MAX_CURVED_S = 45;
 const CURVE_SEGMENT_COUNT = 16;
 // A stretch that is covered at less than this share of the speed next to it includes a stop.
 const MIN_STEADY_SPEED_FRACTION = 0.5;
-const VELOCITY_SPAN_S = 5;
 const MAX_EXTRAPOLATED_S = 5;
 const ZERO_VECTOR = [0, 0];
 
@@ -34,18 +34,10 @@ function setPosition({ lat, lon }, index, originIndex, [northM, eastM]) {
   lat[index] = roundDegrees(lat[originIndex] + northM / METRES_PER_DEGREE);
 }
 
-/** The velocity before `index` in `direction` -1 and after it in 1; null if unknown. */
-function measureVelocity(track, index, direction) {
-  const { t, lat, sport } = track;
-  let otherIndex = index + direction;
-  while (Math.abs(t[otherIndex] - t[index]) < VELOCITY_SPAN_S || Number.isNaN(lat[otherIndex])) {
-    otherIndex += direction;
-  }
-  const velocity = scaleVector(
-    measureOffset(track, index, otherIndex),
-    1 / (t[otherIndex] - t[index]),
-  );
-  return getLength(velocity) < MIN_JUMP_SPEEDS_MPS[sport] ? velocity : null;
+/** As measureVelocity, but null if that is unknown or includes another jump. */
+function measureOwnVelocity(track, index, direction) {
+  const velocity = measureVelocity(track, index, direction);
+  return getLength(velocity) < MIN_JUMP_SPEEDS_MPS[track.sport] ? velocity : null;
 }
 
 /** The `{index, offset, durationS, isJump}` of each step of an excursion. */
@@ -92,7 +84,7 @@ function shiftPath(track, { startIndex }, steps, velocities) {
   const skipped = sumOffsets(jumps);
   jumps.forEach((jump, position) => {
     const velocity = velocities[2 * position < jumps.length ? 0 : 1] ?? ZERO_VECTOR;
-    jump.offset = scaleVector(velocity, Math.min(jump.durationS, VELOCITY_SPAN_S));
+    jump.offset = scaleVector(velocity, Math.min(jump.durationS, MAX_EXTRAPOLATED_S));
   });
   const remainder = subtractVectors(skipped, sumOffsets(jumps));
   const weightSum = sumBy(jumps, jump => jump.durationS ** 2) || 1;
@@ -172,7 +164,10 @@ function bridgePath(track, { startIndex, endIndex }, steps, velocities) {
 export function rebuildExcursion(track, excursion) {
   const { startIndex, endIndex } = excursion;
   const steps = listSteps(track, excursion);
-  const velocities = [measureVelocity(track, startIndex, -1), measureVelocity(track, endIndex, 1)];
+  const velocities = [
+    measureOwnVelocity(track, startIndex, -1),
+    measureOwnVelocity(track, endIndex, 1),
+  ];
   if (isDisplacedPath(steps)) {
     shiftPath(track, excursion, steps, velocities);
   } else if (steps.every(step => step.durationS <= MAX_SAMPLE_INTERVAL_S)) {
@@ -201,6 +196,6 @@ export function extendPath(track, index, direction) {
   const intervalS = t[edgeIndex] - t[index];
   const isBrief =
     [0, t.length - 1].includes(edgeIndex) && Math.abs(intervalS) <= MAX_EXTRAPOLATED_S;
-  const velocity = isBrief && measureVelocity(track, index, -direction);
+  const velocity = isBrief && measureOwnVelocity(track, index, -direction);
   if (velocity) setPosition(track, edgeIndex, index, scaleVector(velocity, intervalS));
 }

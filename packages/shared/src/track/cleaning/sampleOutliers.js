@@ -8,8 +8,8 @@ const MAX_SPIKE_JUMP_COUNT = 8;
 const MAX_RELATED_JUMP_RATIO = 4;
 // The highest rate of change rarely lasts longer, so a change that needs more time is a doubtful jump.
 const MAX_STEEP_CHANGE_S = 10;
-// A single sample is a spike if it is reached and left at this share of the highest rate.
-const MIN_LONE_RATE_FRACTION = 1 / 3;
+// A few samples are a spike if they are reached and left at this share of the highest rate.
+const MIN_SPIKE_RATE_FRACTION = 1 / 3;
 const MIN_NOISE_JUMP_COUNT = 20;
 const MIN_JUMP_PER_MEDIAN_CHANGE = 8;
 // A series that changes less often is made of constant blocks, such as lap averages or targets.
@@ -57,12 +57,12 @@ function listUnusualJumps(t, values, limits) {
   return jumps.filter(({ change }) => Math.abs(change) > MIN_JUMP_PER_MEDIAN_CHANGE * noise);
 }
 
-/** Two doubtful jumps prove a spike only around a single sample. */
-const isProvenSpike = (first, last) =>
+/** Two doubtful jumps prove a spike only around a few seconds of samples. */
+const isProvenSpike = (t, first, last) =>
   !first.isDoubtful ||
   !last.isDoubtful ||
-  (first.index === last.previousIndex &&
-    Math.min(first.rateFraction, last.rateFraction) >= MIN_LONE_RATE_FRACTION);
+  (t[last.previousIndex] - t[first.index] <= MAX_STEEP_CHANGE_S &&
+    Math.min(first.rateFraction, last.rateFraction) >= MIN_SPIKE_RATE_FRACTION);
 
 /** The position in `jumps` of the one that undoes that at `position` in time, or -1. */
 function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
@@ -76,7 +76,7 @@ function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
     // A value that has crept back already is not brought back by a later jump.
     const creep = values[jumps[next].index] - values[first.previousIndex] - sum;
     const limit = MAX_RETURN_FRACTION * Math.abs(first.change);
-    if (Math.abs(sum) < limit && Math.abs(creep) < limit && isProvenSpike(first, jumps[next]))
+    if (Math.abs(sum) < limit && Math.abs(creep) < limit && isProvenSpike(t, first, jumps[next]))
       return next;
   }
   return -1;
