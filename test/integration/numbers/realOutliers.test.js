@@ -79,6 +79,7 @@ it.for([
   ['displaced elevations after a real change across a pause', 1629],
   ['a heart rate spike among sparse samples', 7301],
   ['a heart rate that is held and then jumps', 3035],
+  ['a held heart rate with missing samples in it', 5_004_823],
   ['a drift against the direction of a fast ride', 113],
   ['a drift with a slow turning point', 793],
   ['a drift after a real delayed step', 2345],

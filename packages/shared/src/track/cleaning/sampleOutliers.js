@@ -198,18 +198,26 @@ export function findStuckRuns(t, values, { minDurationS, minLengthRatio, isFault
     const value = values[index];
     if (value !== values[index + stride] || value === 0) continue;
     let startIndex = index;
-    let endIndex = index;
     while (values[startIndex - 1] === value) startIndex--;
-    while (values[endIndex] === value) endIndex++;
-    const isLong = endIndex - startIndex >= minLengthRatio;
-    if (isLong && t[endIndex - 1] - t[startIndex] >= minDurationS) {
-      runs.push({ startIndex, endIndex });
+    let endIndex = startIndex;
+    let lastIndex = startIndex;
+    let sampleCount = 0;
+    // Points without a sample do not end the run, so that the one at `endIndex` is the next reading.
+    for (; endIndex < length; endIndex++) {
+      const sample = values[endIndex];
+      if (sample === value) {
+        lastIndex = endIndex;
+        sampleCount++;
+      } else if (sample === sample) break;
+    }
+    if (sampleCount >= minLengthRatio && t[lastIndex] - t[startIndex] >= minDurationS) {
+      runs.push({ startIndex, endIndex, sampleCount });
     }
     index = Math.max(index, endIndex - stride);
   }
   const faultyRuns = runs.filter(isFaulty);
   const minLength = faultyRuns.length > 0 && minLengthRatio * measureUsualRunLength(values);
-  return faultyRuns.filter(({ startIndex, endIndex }) => endIndex - startIndex >= minLength);
+  return faultyRuns.filter(({ sampleCount }) => sampleCount >= minLength);
 }
 
 /**
