@@ -1,5 +1,6 @@
 import { normalizeSeries } from '@lapwing/shared/track/normalizeSeries.js';
 import { describe, expect, it } from 'vitest';
+import { buildDraft } from '../../support/buildDraft.js';
 import {
   buildPointDraft,
   deriveNumbers,
@@ -61,6 +62,11 @@ describe('cleaning', () => {
     const { avgHr, maxHr } = derivePoints(1200, getPoint, { intervalS: 2 });
     expect(avgHr).toEqual(closeTo(143, 1.1));
     expect(maxHr).toBeLessThan(180);
+  });
+
+  it('leaves out a heart rate spike between readings that are 53 and 17 s away', () => {
+    const series = { t: [0, 40, 80, 133, 150, 190, 230], hr: [160, 164, 169, 219, 164, 160, 158] };
+    expect(deriveNumbers(buildDraft({ series })).maxHr).toBe(169);
   });
 
   it('drops the surges around an impossible one, but not a sprint next to a spike', () => {

@@ -93,6 +93,8 @@ it.for([
   ['a displaced path that ends in a pause', 1576],
   ['a displaced path before a larger fault', 1572],
   ['wrong fixes while braking', 1995],
+  ['a drift during a fast descent', 9_101_405],
+  ['displaced elevations that return in two jumps', 7_000_495],
 ])('%s changes no number of a real track', ([, seed]) => {
   const { file, clean, faulty } = runTrial(seed);
   expect(listChanges(faulty, clean), file).toEqual([]);

@@ -3,7 +3,14 @@ import { computeDistanceM } from '../../calc/geo.js';
 import { IMPOSSIBLE_SPEED_MPS } from '../../constants/sports.js';
 import { MAX_SAMPLE_INTERVAL_S } from '../../constants/training.js';
 import { JUMP_SPEED_RATIO, MIN_JUMP_M, MIN_JUMP_SPEEDS_MPS } from './jumpLimits.js';
-import { addVectors, getCosine, getLength, measureOffset, measureVelocity } from './vectors.js';
+import {
+  addVectors,
+  getCosine,
+  getLength,
+  measureOffset,
+  measureVelocity,
+  scaleVector,
+} from './vectors.js';
 
 // Jumps have returned to the path once their sum is less than this share of their lengths, and
 // no more than the athlete can have travelled meanwhile.
@@ -133,6 +140,7 @@ function countExcursionJumps(series, jumps, sport) {
   const { t } = series;
   const [first] = jumps;
   const sum = { offset: [0, 0], lengthM: 0, durationS: 0, reachM: MIN_WRONG_FIX_OFFSET_M };
+  const velocity = measureVelocity(series, first.startIndex, -1);
   let doubtfulCount = 0;
   let reachableCount = 0;
   // The jumps of a later, larger fault cancel each other, and say nothing about those before them.
@@ -156,8 +164,10 @@ function countExcursionJumps(series, jumps, sport) {
     if (doubtfulCount > 1 || sum.durationS > MAX_EXCURSION_JUMP_S || spanS > MAX_EXCURSION_S) break;
     const offsetM = getLength(sum.offset);
     const isRelated = pathM - first.pathM <= MAX_PATH_PER_JUMP_LENGTH * first.lengthM;
-    if (!isRelated || offsetM >= MAX_RETURN_FRACTION * Math.min(sum.lengthM, faultLengthM))
-      continue;
+    // The path to return to can also be where the athlete has got to meanwhile.
+    const onwardOffset = addVectors(sum.offset, scaleVector(velocity, -sum.durationS));
+    const missM = Math.min(offsetM, getLength(onwardOffset) || Infinity);
+    if (!isRelated || missM >= MAX_RETURN_FRACTION * Math.min(sum.lengthM, faultLengthM)) continue;
     if (offsetM < sum.reachM) return position + 1;
     // Wrong fixes that scatter around one spot do not follow the athlete, who goes on meanwhile.
     const reachM = Math.min(

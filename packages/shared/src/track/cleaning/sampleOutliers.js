@@ -8,7 +8,7 @@ const MAX_SPIKE_JUMP_COUNT = 8;
 const MAX_RELATED_JUMP_RATIO = 4;
 // The highest rate of change rarely lasts longer, so a change that needs more time is a doubtful jump.
 const MAX_STEEP_CHANGE_S = 10;
-// A few samples are a spike if they are reached and left at this share of the highest rate.
+// A few samples are a spike if they are reached and left at this share of the highest rate, on average.
 const MIN_SPIKE_RATE_FRACTION = 1 / 3;
 const MIN_NOISE_JUMP_COUNT = 20;
 const MIN_JUMP_PER_MEDIAN_CHANGE = 8;
@@ -62,7 +62,7 @@ const isProvenSpike = (t, first, last) =>
   !first.isDoubtful ||
   !last.isDoubtful ||
   (t[last.previousIndex] - t[first.index] <= MAX_STEEP_CHANGE_S &&
-    Math.min(first.rateFraction, last.rateFraction) >= MIN_SPIKE_RATE_FRACTION);
+    (first.rateFraction + last.rateFraction) / 2 >= MIN_SPIKE_RATE_FRACTION);
 
 /** The position in `jumps` of the one that undoes that at `position` in time, or -1. */
 function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
@@ -76,8 +76,13 @@ function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
     // A value that has crept back already is not brought back by a later jump.
     const creep = values[jumps[next].index] - values[first.previousIndex] - sum;
     const limit = MAX_RETURN_FRACTION * Math.abs(first.change);
-    if (Math.abs(sum) < limit && Math.abs(creep) < limit && isProvenSpike(t, first, jumps[next]))
-      return next;
+    const isBack = Math.abs(sum) < limit && Math.abs(creep) < limit;
+    // The way back can take several jumps in a row.
+    const following = next + 1 < endPosition && jumps[next + 1];
+    const comesNearer =
+      following?.previousIndex === jumps[next].index &&
+      Math.abs(sum + following.change) < Math.abs(sum);
+    if (isBack && !comesNearer && isProvenSpike(t, first, jumps[next])) return next;
   }
   return -1;
 }
