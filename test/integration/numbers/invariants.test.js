@@ -143,6 +143,8 @@ const EDGE_CASE_SEEDS = [
   ...[1224, 1587],
   // Wrong fixes right before and right after a stop.
   ...[2636, 3053, 3377],
+  // A displaced path that begins or ends with a stop.
+  ...[9_205_829, 9_206_835],
 ];
 
 it.for([...range(FIRST_SEED, FIRST_SEED + TRACK_COUNT), ...EDGE_CASE_SEEDS])(

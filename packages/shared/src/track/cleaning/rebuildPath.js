@@ -76,22 +76,26 @@ function isDisplacedPath(steps) {
 }
 
 /**
- * Moves a displaced path back. Each jump becomes a step at the velocity next to it, whose error grows
- * with its duration, so the longest take most of what is then left of the way.
+ * Moves a displaced path back. Each jump becomes a step at the velocity next to it. Its error grows with
+ * its duration and with the change of velocity across it, and so does its share of the remaining way.
  */
 function shiftPath(track, { startIndex }, steps, velocities) {
   const jumps = steps.filter(step => step.isJump);
+  const keptSteps = steps.filter(step => !step.isJump);
   const skipped = sumOffsets(jumps);
   jumps.forEach((jump, position) => {
-    const velocity = velocities[2 * position < jumps.length ? 0 : 1] ?? ZERO_VECTOR;
+    const isOutbound = 2 * position < jumps.length;
+    const velocity = velocities[isOutbound ? 0 : 1] ?? ZERO_VECTOR;
+    const { offset, durationS } = keptSteps.at(isOutbound ? 0 : -1);
+    const change = subtractVectors(scaleVector(offset, 1 / Math.max(1, durationS)), velocity);
     jump.offset = scaleVector(velocity, Math.min(jump.durationS, MAX_EXTRAPOLATED_S));
+    jump.weight = (jump.durationS * (MIN_MOVING_SPEED_MPS + getLength(change))) ** 2;
   });
   const remainder = subtractVectors(skipped, sumOffsets(jumps));
-  const weightSum = sumBy(jumps, jump => jump.durationS ** 2) || 1;
+  const weightSum = sumBy(jumps, jump => jump.weight) || 1;
   let position = ZERO_VECTOR;
-  for (const { index, offset, durationS, isJump } of steps.slice(0, -1)) {
-    position = addVectors(position, offset);
-    if (isJump) position = addVectors(position, scaleVector(remainder, durationS ** 2 / weightSum));
+  for (const { index, offset, weight = 0 } of steps.slice(0, -1)) {
+    position = addVectors(position, addVectors(offset, scaleVector(remainder, weight / weightSum)));
     setPosition(track, index, startIndex, position);
   }
 }
