@@ -69,6 +69,13 @@ describe('cleaning', () => {
     expect(deriveNumbers(buildDraft({ series })).maxHr).toBe(169);
   });
 
+  it('drops a possible power that doubles a sprint for a second, but not the peak of one', () => {
+    const deriveMaxW = sprintW =>
+      derivePoints(600, t => ({ powerW: sprintW[t - 300] ?? getLivePowerW(t) })).maxPowerW;
+    expect(deriveMaxW([900, 1000, 2400, 950, 800])).toBe(1000);
+    expect(deriveMaxW([900, 1400, 1900, 1450, 1100])).toBe(1900);
+  });
+
   it('drops the surges around an impossible one, but not a sprint next to a spike', () => {
     const deriveBestW = faultS =>
       derivePoints(600, t => ({

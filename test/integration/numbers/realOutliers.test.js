@@ -93,6 +93,7 @@ it.for([
   ['a displaced path that ends in a pause', 1576],
   ['a displaced path before a larger fault', 1572],
   ['wrong fixes while braking', 1995],
+  ['displaced elevations on a steep descent', 9_303_336],
   ['a drift during a fast descent', 9_101_405],
   ['displaced elevations that return in two jumps', 7_000_495],
 ])('%s changes no number of a real track', ([, seed]) => {

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { difference, partition } from 'es-toolkit/array';
 import { getMaxPowerW } from '../../calc/humanLimits.js';
 
 // One hard pedal stroke or stride reaches any lower power.
@@ -10,9 +10,25 @@ const SPIKE_MARGIN_W = 300;
 const PROVEN_POWER_RATIO = 1.2;
 // A lone sample among sparse ones can stand for a whole sprint of up to this power.
 const MAX_ORDINARY_SPRINT_W = 1500;
+const SPIKE_PER_SPRINT_RATIO = 2;
 const MAX_SAMPLE_W = getMaxPowerW(4);
 const MAX_IMPOSSIBLE_SAMPLE_FRACTION = 0.25;
 const MAX_FAULT_INTERVAL_S = 30;
+
+/** A spike within an ordinary sprint is dropped by itself, and says nothing about the other samples. */
+function listSpikeIndexes(t, powerW, indexes) {
+  const [highIndexes, ordinaryIndexes] = partition(
+    indexes,
+    index => powerW[index] > MAX_ORDINARY_SPRINT_W,
+  );
+  const sprintW = ordinaryIndexes.reduce((peakW, index) => Math.max(peakW, powerW[index]), 0);
+  const minSpikeW = Math.min(MAX_SAMPLE_W, SPIKE_PER_SPRINT_RATIO * sprintW);
+  const isSpike =
+    sprintW > 0 &&
+    t[highIndexes.at(-1)] - t[highIndexes[0]] < MAX_SPIKE_S &&
+    highIndexes.every(index => powerW[index] > minSpikeW);
+  return isSpike ? highIndexes : [];
+}
 
 /** Each run of samples of MIN_SURGE_W or more. Missing samples do not end one. */
 function listSurges(t, powerW) {
@@ -27,16 +43,10 @@ function listSurges(t, powerW) {
     for (; index < length && !(powerW[index] < minSurgeW); index++) {
       if (powerW[index] > 0) indexes.push(index);
     }
-    const [impossibleIndexes, possibleIndexes] = partition(
-      indexes,
-      sampleIndex => powerW[sampleIndex] > MAX_SAMPLE_W,
-    );
-    // A spike within an ordinary sprint is dropped by itself, and says nothing about the other samples.
-    const hasSpike =
-      t[impossibleIndexes.at(-1)] - t[impossibleIndexes[0]] < MAX_SPIKE_S &&
-      possibleIndexes.length > 0 &&
-      possibleIndexes.every(sampleIndex => powerW[sampleIndex] <= MAX_ORDINARY_SPRINT_W);
-    const samplesW = (hasSpike ? possibleIndexes : indexes).map(sampleIndex => powerW[sampleIndex]);
+    const spikeIndexes = listSpikeIndexes(t, powerW, indexes);
+    const ownIndexes = difference(indexes, spikeIndexes);
+    const impossibleIndexes = ownIndexes.filter(sampleIndex => powerW[sampleIndex] > MAX_SAMPLE_W);
+    const samplesW = ownIndexes.map(sampleIndex => powerW[sampleIndex]);
     surges.push({
       startIndex,
       endIndex: indexes.at(-1) + 1,
@@ -45,8 +55,8 @@ function listSurges(t, powerW) {
       peakW: samplesW.reduce((peakW, sampleW) => Math.max(peakW, sampleW)),
       meanW: samplesW.reduce((sumW, sampleW) => sumW + sampleW) / samplesW.length,
       neighbourW: Math.max(powerW[previousIndex] ?? 0, powerW[index] ?? 0),
-      impossibleIndexes,
-      impossibleFraction: hasSpike ? 0 : impossibleIndexes.length / indexes.length,
+      faultyIndexes: [...spikeIndexes, ...impossibleIndexes],
+      impossibleFraction: impossibleIndexes.length / indexes.length,
     });
   }
   return surges;
@@ -87,7 +97,7 @@ export function findPowerSpikes(t, powerW) {
     ...faultySurges,
     ...abruptSurges.filter(({ peakW }) => peakW > PROVEN_POWER_RATIO * provenW),
     ...surges
-      .flatMap(({ impossibleIndexes }) => impossibleIndexes)
+      .flatMap(({ faultyIndexes }) => faultyIndexes)
       .map(index => ({ startIndex: index, endIndex: index + 1 })),
   ];
 }

@@ -3,6 +3,8 @@ import { mean } from 'es-toolkit/math';
 
 // Jumps have returned to the series' level once their sum is less than this share of the first.
 const MAX_RETURN_FRACTION = 0.5;
+// Within this part of that share, they are of the same size.
+const EQUAL_JUMP_FRACTION = 0.2;
 const MAX_SPIKE_JUMP_COUNT = 8;
 // A jump of more than this many times the first belongs to another fault.
 const MAX_RELATED_JUMP_RATIO = 4;
@@ -73,10 +75,10 @@ function findReturnPosition({ t, values }, jumps, position, maxDurationS) {
     if (t[jumps[next].previousIndex] - t[first.index] > maxDurationS) break;
     if (Math.abs(jumps[next].change) > MAX_RELATED_JUMP_RATIO * Math.abs(first.change)) break;
     sum += jumps[next].change;
-    // A value that has crept back already is not brought back by a later jump.
+    // A value that has crept back already is not brought back by a later jump of another size.
     const creep = values[jumps[next].index] - values[first.previousIndex] - sum;
     const limit = MAX_RETURN_FRACTION * Math.abs(first.change);
-    const isBack = Math.abs(sum) < limit && Math.abs(creep) < limit;
+    const isBack = Math.abs(sum) < (Math.abs(creep) < limit ? limit : EQUAL_JUMP_FRACTION * limit);
     // The way back can take several jumps in a row.
     const following = next + 1 < endPosition && jumps[next + 1];
     const comesNearer =
