@@ -9,6 +9,7 @@ import { createFakeFileSystem } from '@lapwing/test/fakes/createFakeFileSystem.j
 import { createFakeIncomingFiles } from '@lapwing/test/fakes/createFakeIncomingFiles.js';
 import { createFakeNetworkMonitor } from '@lapwing/test/fakes/createFakeNetworkMonitor.js';
 import { createFakeSecureStore } from '@lapwing/test/fakes/createFakeSecureStore.js';
+import * as Localize from 'react-native-localize';
 import { createDatabaseFiles } from './createDatabaseFiles.js';
 import { createFilePicker } from './createFilePicker.js';
 import { createOpfsBlobStore } from './createOpfsBlobStore.js';
@@ -28,7 +29,7 @@ export async function createBaseAdapters({ onWaitingForLock } = {}) {
   const fileSystem = createFakeFileSystem(await createOpfsBlobStore('persisted'));
   const databaseFiles = await createDatabaseFiles({ onWaitingForLock, fileSystem });
   const libraryFile = createLibraryFile(databaseFiles);
-  const locale = createLocale();
+  const locale = createLocale(Localize);
   return {
     coreAdapters: {
       database: libraryFile.database,

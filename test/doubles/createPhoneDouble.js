@@ -112,6 +112,7 @@ const STATELESS_MODULES = {
     getLocales: () => [{ languageTag: 'en-GB' }],
     getTimeZone: () => 'Europe/London',
     getCountry: () => 'GB',
+    getCurrencies: () => ['GBP'],
     usesMetricSystem: () => true,
     uses24HourClock: () => true,
   },

@@ -237,6 +237,6 @@ test('looking ahead names what wears out by a date, and its cost', async ({ page
   await fillDate(page, 'Date', getPastDate(-60));
   await pressButton(page, 'Done');
   await expect(getItemCard(page, 'Winter tyre')).toContainText(/52.*224 km now.*38[3-7] of 300 km/);
-  await expect(getText(page, 'Cost to replace').locator('..')).toContainText('52');
+  await expect(getText(page, 'Cost to replace').locator('..')).toContainText('£52');
   await expectAccessible(page);
 });

@@ -1,3 +1,9 @@
 import { createLocale } from '@lapwing/desktop/window/adapters/createLocale.js';
 
-export const createFakeLocale = (languageTag = 'en-GB') => createLocale(languageTag);
+const CURRENCY_CODES = { GB: 'GBP', US: 'USD' };
+
+export function createFakeLocale(languageTag = 'en-GB') {
+  const { region } = new Intl.Locale(languageTag);
+  const Localize = { getCountry: () => region, getCurrencies: () => [CURRENCY_CODES[region]] };
+  return createLocale(Localize, languageTag);
+}

@@ -25,7 +25,7 @@ function getDefaultFractionDigits(quantity, unit, value) {
 /** Returns the functions that turn stored values into text. A missing value gives "–". */
 export function createFormatter(unitSystem, locale) {
   const unitLabels = i18n.t('units', { returnObjects: true });
-  const numberFormat = createNumberFormat(locale.getLanguageTag());
+  const numberFormat = createNumberFormat(locale.getLanguageTag(), locale.getCurrencyCode());
   const dateFormat = createDateFormat({
     calendar: i18n.t('calendar', { returnObjects: true }),
     regionCode: locale.getRegionCode(),

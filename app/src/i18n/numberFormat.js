@@ -16,12 +16,26 @@ export function getSign(value, isSigned) {
   return isSigned ? '+' : '';
 }
 
+/** Returns the texts before and after an amount, which are empty without a `currencyCode`. */
+function getPriceAffixes(languageTag, currencyCode) {
+  if (!currencyCode) return ['', ''];
+  const currencyFormat = new Intl.NumberFormat(languageTag, {
+    style: 'currency',
+    currency: currencyCode,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
+  // Hermes has no formatToParts on iOS, and a locale may have its own digits.
+  return currencyFormat.format(1).split(new Intl.NumberFormat(languageTag).format(1));
+}
+
 // Each Intl call crosses into native code on Hermes, which is too slow for list rows. Intl is asked
-// only once, for the decimal separator.
-export function createNumberFormat(languageTag) {
+// only once for the decimal separator, and once for the currency symbol and its position.
+export function createNumberFormat(languageTag, currencyCode) {
   const hasDecimalComma = new Intl.NumberFormat(languageTag).format(1.5).includes(',');
   const decimalSeparator = hasDecimalComma ? ',' : '.';
   const groupSeparator = hasDecimalComma ? NARROW_SPACE : ',';
+  const [pricePrefix, priceSuffix] = getPriceAffixes(languageTag, currencyCode);
 
   function formatNumber(value, { fractionDigits = 0, isSigned = false } = {}) {
     if (!Number.isFinite(value)) return MISSING_VALUE;
@@ -52,5 +66,18 @@ export function createNumberFormat(languageTag) {
   const formatPercent = fraction =>
     Number.isFinite(fraction) ? `${formatNumber(fraction * 100)}%` : MISSING_VALUE;
 
-  return { hasDecimalComma, formatNumber, formatNumberInput, formatPercent, parseNumber };
+  function formatPrice(price, { fractionDigits = Number.isInteger(price) ? 0 : 2 } = {}) {
+    if (!Number.isFinite(price)) return MISSING_VALUE;
+    return `${pricePrefix}${formatNumber(price, { fractionDigits })}${priceSuffix}`;
+  }
+
+  return {
+    currencySymbol: `${pricePrefix}${priceSuffix}`.trim(),
+    hasDecimalComma,
+    formatNumber,
+    formatNumberInput,
+    formatPercent,
+    formatPrice,
+    parseNumber,
+  };
 }

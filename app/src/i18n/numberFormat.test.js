@@ -15,6 +15,16 @@ test.each([
   expect(createNumberFormat(languageTag).formatNumber(value, options)).toBe(expected);
 });
 
+test.each([
+  ['en-GB', 'GBP', 1352, '£1,352', '£'],
+  ['de-DE', 'EUR', 49.9, '49,90\u00A0€', '€'],
+  ['en-SE', null, 140, '140', ''],
+  ['en-US', 'USD', null, '–', '$'],
+])('formatPrice in %s with %s turns %s into %s', (languageTag, code, price, expected, symbol) => {
+  const { currencySymbol, formatPrice } = createNumberFormat(languageTag, code);
+  expect([formatPrice(price), currencySymbol]).toEqual([expected, symbol]);
+});
+
 test('formatPercent does not show a missing fraction as 0%', () => {
   expect([0.904, 0, null].map(createNumberFormat('en').formatPercent)).toEqual(['90%', '0%', '–']);
 });

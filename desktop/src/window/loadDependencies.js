@@ -1,4 +1,5 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
+import * as Localize from 'react-native-localize';
 import { RPC_PATH } from '../protocol.js';
 import { createFileAdapters } from './adapters/createFileAdapters.js';
 import { createLocale } from './adapters/createLocale.js';
@@ -34,7 +35,7 @@ export async function loadDependencies() {
   const isHostConnected = createObservableValue(true);
   socket.addEventListener('close', () => isHostConnected.setValue(false));
   const fileClient = createFileClient(location.origin, token);
-  const locale = createLocale();
+  const locale = createLocale(Localize);
   await services.region.setRegionCode(locale.getRegionCode());
   return {
     services,

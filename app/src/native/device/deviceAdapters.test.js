@@ -57,6 +57,7 @@ describeContract('phone locale', localeContract, () =>
   createLocale({
     getLocales: () => [{ languageTag: 'en-US' }, { languageTag: 'es-US' }],
     getCountry: () => 'US',
+    getCurrencies: () => ['USD'],
     usesMetricSystem: () => false,
     uses24HourClock: () => false,
   }),

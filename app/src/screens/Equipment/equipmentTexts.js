@@ -40,10 +40,6 @@ export function useWearText() {
     return formatDate(date, isThisYear ? { style: 'dayMonth' } : undefined);
   }
 
-  // A price is in whichever currency the user thinks in.
-  const formatPrice = price =>
-    formatNumber(price, { fractionDigits: Number.isInteger(price) ? 0 : 2 });
-
   function formatRemaining({ status, wear: { measure, used, limit } }) {
     const amount = formatAmount(measure, Math.abs(limit - used));
     return t(status === 'replace' ? 'wear.over' : 'wear.left', { amount });
@@ -74,7 +70,6 @@ export function useWearText() {
     formatDay,
     formatForecast,
     formatLimit,
-    formatPrice,
     formatRemaining,
     formatShortDate,
     formatUsage,

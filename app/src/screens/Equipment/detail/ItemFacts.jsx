@@ -30,7 +30,7 @@ function ActivitiesRow({ item }) {
 
 export function ItemFacts({ item }) {
   const { t } = useTranslation('equipment');
-  const { formatNumber, getUnit } = useFormatter();
+  const { formatPrice, getUnit } = useFormatter();
   const { formatAmount, formatUsage } = useWearText();
   const distanceUnit = getUnit('usageDistance');
   const cost = item.costPerKm * distanceUnit.toStored(1);
@@ -55,7 +55,7 @@ export function ItemFacts({ item }) {
         {item.costPerKm !== null && (
           <ListRow
             title={t('detail.cost', { unit: distanceUnit.label })}
-            value={formatNumber(cost, { fractionDigits: cost < SMALL_COST ? 3 : 2 })}
+            value={formatPrice(cost, { fractionDigits: cost < SMALL_COST ? 3 : 2 })}
           />
         )}
         {item.notes !== '' && <ListRow title={t('form.notes')} caption={item.notes} />}

@@ -11,6 +11,7 @@ import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useGetForecastQuery } from '../../../data/equipment/equipmentApi.js';
+import { useFormatter } from '../../../i18n/useFormatter.js';
 import { DarkThemeProvider } from '../../../theme/ThemeProvider.jsx';
 import { spacing } from '../../../theme/tokens.js';
 import { ItemCard } from '../EquipmentCard.jsx';
@@ -20,7 +21,7 @@ import { ForecastBar, ForecastLegend } from './ForecastBar.jsx';
 
 function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {
   const { t } = useTranslation('equipment');
-  const { formatPrice } = useWearText();
+  const { formatPrice } = useFormatter();
   const count = replacements.length;
   return (
     <DarkThemeProvider>
@@ -41,7 +42,7 @@ function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {
             <Text variant="label" color="textSecondary">
               {t('forecast.cost')}
             </Text>
-            <Text variant="headline">
+            <Text variant="headline" align="right">
               {formatPrice(count > 0 && unpricedCount === count ? null : cost)}
             </Text>
           </View>
@@ -58,7 +59,8 @@ function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {
 
 function ReplacementCard({ task: { item, gauge, status, limitAtMs, replacementCount, cost } }) {
   const { t } = useTranslation('equipment');
-  const { formatAmount, formatAmountParts, formatDay, formatLimit, formatPrice } = useWearText();
+  const { formatAmount, formatAmountParts, formatDay, formatLimit } = useWearText();
+  const { formatPrice } = useFormatter();
   const describeLocation = useLocationText();
   const captionParts = [
     describeLocation(item) || t(`types.${item.type}`),
@@ -73,9 +75,7 @@ function ReplacementCard({ task: { item, gauge, status, limitAtMs, replacementCo
         <Text
           {...(cost === null ? { variant: 'small', color: 'textSecondary' } : { weight: 'bold' })}
         >
-          {cost === null
-            ? t('forecast.noPrice')
-            : t('forecast.price', { price: formatPrice(cost) })}
+          {cost === null ? t('forecast.noPrice') : formatPrice(cost)}
         </Text>
       }
     >

@@ -26,7 +26,6 @@ import { DateField } from '../../../components/form/DateField.jsx';
 import { Field } from '../../../components/form/Field.jsx';
 import { FieldRow } from '../../../components/form/FieldRow.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
-import { NumberField } from '../../../components/form/NumberField.jsx';
 import { SwitchField } from '../../../components/form/SwitchField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
 import { useZodForm } from '../../../components/form/useZodForm.js';
@@ -38,6 +37,7 @@ import { useWearText } from '../equipmentTexts.js';
 import { DefaultsField } from './DefaultsField.jsx';
 import { useLocationOptions, useNotificationRequest } from './formHooks.js';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
+import { PriceField } from './PriceField.jsx';
 import { UsageFields } from './UsageFields.jsx';
 import { useWheelsetParts } from './useWheelsetParts.jsx';
 
@@ -235,12 +235,7 @@ function ItemForm({ title, items, item, preset }) {
           <DefaultsField control={control} equipmentId={item?.id} items={items} />
         )}
       </ListCard>
-      <NumberField
-        control={control}
-        name="price"
-        label={t('form.price')}
-        hint={t('form.priceHint')}
-      />
+      <PriceField control={control} />
       <TextField multiline control={control} name="notes" label={t('form.notes')} />
     </FormScreen>
   );

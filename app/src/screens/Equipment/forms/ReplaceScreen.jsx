@@ -2,12 +2,12 @@ import { replacementSchema } from '@lapwing/shared/equipment/equipmentSchemas.js
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/form/DateField.jsx';
 import { FormScreen } from '../../../components/form/FormScreen.jsx';
-import { NumberField } from '../../../components/form/NumberField.jsx';
 import { TextField } from '../../../components/form/TextField.jsx';
 import { useSubmitChange } from '../../../components/form/useSubmitChange.js';
 import { Notice } from '../../../components/status/Notice.jsx';
 import { useEventForm } from './formHooks.js';
 import { ItemFormLoader } from './ItemFormLoader.jsx';
+import { PriceField } from './PriceField.jsx';
 
 function ReplaceForm({ item: { id, name, price, parentId } }) {
   const { t } = useTranslation('equipment');
@@ -33,12 +33,7 @@ function ReplaceForm({ item: { id, name, price, parentId } }) {
       />
       <TextField control={form.control} name="name" label={t('replace.name')} />
       <DateTimeField control={form.control} name="timeMs" label={t('event.time')} />
-      <NumberField
-        control={form.control}
-        name="price"
-        label={t('form.price')}
-        hint={t('form.priceHint')}
-      />
+      <PriceField control={form.control} />
     </FormScreen>
   );
 }
