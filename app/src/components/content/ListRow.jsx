@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { createContext, useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles.js';
@@ -10,6 +11,9 @@ import { Text } from './Text.jsx';
 const MIN_TITLE_WIDTH = 50;
 const MIN_CAPTION_WIDTH = 96;
 const WIDTH_PER_FONT_SCALE = 110;
+// A third of a character's width, since a title may take three lines.
+const WIDTH_PER_TITLE_CHARACTER = 2.7;
+const TEXT_PADDING = 10;
 
 const HasDividerContext = createContext(false);
 
@@ -32,9 +36,13 @@ export function ListRow({
   const hasDivider = useContext(HasDividerContext);
   const Container = onPress ? Touchable : View;
   const extraScale = Math.max(0, useWindowDimensions().fontScale - 1);
+  const baseWidth = caption ? MIN_CAPTION_WIDTH : MIN_TITLE_WIDTH;
   // With less room than this for the texts, `value` and `trailing` move below them.
   const flexBasis =
-    (caption ? MIN_CAPTION_WIDTH : MIN_TITLE_WIDTH) + WIDTH_PER_FONT_SCALE * extraScale;
+    Math.max(baseWidth, WIDTH_PER_TITLE_CHARACTER * (title?.length ?? 0)) +
+    WIDTH_PER_FONT_SCALE * extraScale;
+  // The likelier that is, the more of the texts' padding surrounds those too.
+  const sharedPadding = clamp((flexBasis - baseWidth) / 4, 0, spacing.sm);
   return (
     <Container
       {...containerProps}
@@ -43,8 +51,8 @@ export function ListRow({
     >
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'dangerText' : iconColor} />}
-      <View style={[styles.content, { paddingBottom: spacing.sm * extraScale }]}>
-        <View style={[styles.texts, { flexBasis }]}>
+      <View style={[styles.content, { paddingVertical: sharedPadding, rowGap: sharedPadding / 2 }]}>
+        <View style={[styles.texts, { flexBasis, paddingVertical: TEXT_PADDING - sharedPadding }]}>
           <Text
             weight="semiBold"
             color={isDestructive ? 'dangerText' : 'text'}
@@ -108,7 +116,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '68%' },
   scaledValue: { maxWidth: '100%', textAlign: 'left' },
   chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },

@@ -5,6 +5,8 @@ import { Icon } from '../content/Icon.jsx';
 import { Text } from '../content/Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
+export const MAX_CHIP_FONT_SCALE = 1.5;
+
 /** With `role` "checkbox" or "radio", `isSelected` is also announced to screen readers. */
 export function Chip({
   label,
@@ -34,7 +36,7 @@ export function Chip({
           weight="semiBold"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -51,5 +51,5 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    rowGap: 2,
     columnGap: spacing.sm,
   },
   item: { maxWidth: '100%' },

@@ -58,7 +58,7 @@ function SheetPanel({
           {!isCentered && <View style={styles.handle} />}
           <View style={styles.header}>
             {headerLeading}
-            <View style={styles.fill}>
+            <View style={styles.titles}>
               {Boolean(label) && (
                 <Text variant="label" color="textSecondary" numberOfLines={2}>
                   {label}
@@ -124,6 +124,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.xxs },
   handle: {
     alignSelf: 'center',
     width: 36,

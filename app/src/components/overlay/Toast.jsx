@@ -41,7 +41,7 @@ function ToastMessage({ title, description, tone, icon = TONE_ICONS[tone] }) {
       <Icon name={icon} color={getToneColors(colors, tone).text} />
       <View style={styles.fill}>
         {Boolean(title) && (
-          <Text weight="bold" maxFontSizeMultiplier={1.4}>
+          <Text weight="bold" numberOfLines={3} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         )}

@@ -49,15 +49,16 @@ function TotalsChange({ item: { activities, proposal }, format }) {
 function ClockTimes({ activities, format, label }) {
   const [{ startTimeMs, utcOffsetS }] = activities;
   const dateOptions = { style: 'time', utcOffsetS };
+  const textProps = { variant: 'caption', maxFontSizeMultiplier: 1.3 };
   const renderTime = timeMs => (
-    <Text variant="caption" color="textSecondary">
+    <Text {...textProps} color="textSecondary">
       {format.formatter.formatDate(timeMs, dateOptions)}
     </Text>
   );
   return (
     <MetricRow>
       {renderTime(startTimeMs)}
-      <Text variant="caption" weight="bold">
+      <Text {...textProps} weight="bold">
         {label}
       </Text>
       {renderTime(getEndTimeMs(activities.at(-1)))}

@@ -9,6 +9,7 @@ import { Card } from '../../components/content/Card.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { Metric, MetricRow } from '../../components/content/Metric.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
+import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
 import { spacing } from '../../theme/tokens.js';
@@ -19,6 +20,7 @@ export function FitnessCard({ history, forecast }) {
   const { t } = useTranslation('analysis');
   const formatter = useFormatter();
   const { colors } = useTheme();
+  const valueVariant = useIsNarrow() ? 'headline' : 'display';
   const { states, days, todayIndex, chartProps } = useMemo(
     () => buildFitnessChart({ history, forecast }, { t, colors, formatter }),
     [history, forecast, t, colors, formatter],
@@ -46,7 +48,7 @@ export function FitnessCard({ history, forecast }) {
       <MetricRow>
         {metrics.map(({ definition, ...metric }) => (
           <View key={metric.caption}>
-            <Metric {...metric} isTabular variant="display" />
+            <Metric {...metric} isTabular variant={valueVariant} />
             <Footnote message={definition} />
           </View>
         ))}

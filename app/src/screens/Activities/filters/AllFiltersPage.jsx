@@ -1,12 +1,16 @@
 import { RANGE_FIELDS } from '@lapwing/shared/list/listQuery.js';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Text } from '../../../components/content/Text.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
 import { SegmentedControl } from '../../../components/controls/SegmentedControl.jsx';
 import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { useListView } from '../../../data/list/listView.js';
 import { createStyles } from '../../../theme/createStyles.js';
+import { useTheme } from '../../../theme/ThemeProvider.jsx';
+import { spacing, TOUCH_TARGET_SIZE } from '../../../theme/tokens.js';
 import { ChoiceChips } from './ChoiceChips.jsx';
 import { CHOICE_PAGE_FIELDS } from './ChoicePage.jsx';
 import { getPeriodChanges } from './filterChoices.js';
@@ -18,6 +22,27 @@ import { useFilterTexts } from './useFilterTexts.js';
 
 const QUICK_PERIODS = ['last30Days', 'thisYear', 'last2Years', 'allTime'];
 const SUGGESTED_CHOICE_COUNT = 6;
+const FADE_SIZE = { width: spacing.xxxl, height: TOUCH_TARGET_SIZE };
+
+/** Fades out the end of the preceding chips, where a cut-off count would read as a smaller one. */
+function EndFade() {
+  const styles = useStyles();
+  const { surface } = useTheme().colors;
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg {...FADE_SIZE}>
+        <Defs>
+          <LinearGradient id={gradientId}>
+            <Stop offset={0} stopColor={surface} stopOpacity={0} />
+            <Stop offset={1} stopColor={surface} />
+          </LinearGradient>
+        </Defs>
+        <Rect {...FADE_SIZE} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
 
 /** The most frequent and the chosen of `choices` in one line; `onMorePress` opens the others. */
 function ChoiceRow({ name, choices, onMorePress }) {
@@ -44,6 +69,7 @@ function ChoiceRow({ name, choices, onMorePress }) {
           </Text>
         )}
       </ScrollView>
+      <EndFade />
       {onMorePress && (
         <IconButton
           icon="chevron-right"
@@ -105,7 +131,7 @@ export function AllFiltersPage({ onOpenPage, onClose }) {
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors }) => ({
   periodLabel: { marginBottom: -spacing.xxs },
   line: {
     minHeight: 48,
@@ -116,5 +142,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     borderBottomColor: colors.border,
   },
   lineLabel: { minWidth: 86, paddingRight: spacing.sm },
-  chips: { gap: spacing.xs, paddingRight: spacing.lg },
+  chips: { gap: spacing.xs, paddingRight: FADE_SIZE.width },
+  fade: { marginLeft: -FADE_SIZE.width, pointerEvents: 'none' },
 }));

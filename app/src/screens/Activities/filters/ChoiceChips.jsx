@@ -1,5 +1,5 @@
 import { Text } from '../../../components/content/Text.jsx';
-import { Chip } from '../../../components/controls/Chip.jsx';
+import { Chip, MAX_CHIP_FONT_SCALE } from '../../../components/controls/Chip.jsx';
 
 /** `choices` are from useFilterChoices. */
 export function ChoiceChips({ choices, role = 'checkbox' }) {
@@ -14,7 +14,11 @@ export function ChoiceChips({ choices, role = 'checkbox' }) {
       label={
         <>
           {`${label} `}
-          <Text variant="caption" color={isSelected ? 'accentText' : 'textSecondary'}>
+          <Text
+            variant="caption"
+            color={isSelected ? 'accentText' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_CHIP_FONT_SCALE}
+          >
             {countText && `· ${countText}`}
           </Text>
         </>

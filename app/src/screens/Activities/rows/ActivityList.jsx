@@ -23,7 +23,9 @@ export function ActivityList({ rowWindow, months, selection }) {
   );
   const navigation = useNavigation();
   const deleteActivities = useDeleteActivities();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnails =
+    width / fontScale >= MIN_WIDTH_FOR_THUMBNAILS[selection.isSelecting ? 'selecting' : 'browsing'];
   useScrollToTop(useMemo(() => ({ current: { scrollToTop } }), [scrollToTop]));
 
   const sortField = query.sort.field;
@@ -42,15 +44,13 @@ export function ActivityList({ rowWindow, months, selection }) {
           sortField={sortField}
           isSelecting={selection.isSelecting}
           isSelected={selection.isSelected(item.id)}
-          hasThumbnail={
-            width >= MIN_WIDTH_FOR_THUMBNAILS[selection.isSelecting ? 'selecting' : 'browsing']
-          }
+          hasThumbnail={hasThumbnails}
           onOpen={openActivity}
           onToggle={selection.toggleRow}
           onDelete={deleteActivities}
         />
       ),
-    [deleteActivities, openActivity, selection, sortField, totalsByMonth, width],
+    [deleteActivities, hasThumbnails, openActivity, selection, sortField, totalsByMonth],
   );
 
   return (

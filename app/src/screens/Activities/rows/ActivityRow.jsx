@@ -68,12 +68,13 @@ function useRowTexts(row, sortField) {
 
 function RowContent({ row, metrics, caption, sortText, sortField, hasThumbnail }) {
   const styles = useStyles();
+  const titleLineCount = useIsNarrow() ? 2 : 1;
   return (
     <>
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <SportIcon sport={row.sport} subSport={row.subSport} size={18} />
-          <Text weight="bold" numberOfLines={1} style={styles.title}>
+          <Text weight="bold" numberOfLines={titleLineCount} style={styles.title}>
             {row.title}
           </Text>
           <RowMarks row={row} />

@@ -7,6 +7,7 @@ import { describeValue } from '../../../components/activity/activityValues.js';
 import { Text } from '../../../components/content/Text.jsx';
 import { Chip, ChipRow } from '../../../components/controls/Chip.jsx';
 import { IconButton } from '../../../components/controls/IconButton.jsx';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { useEntitlement } from '../../../data/subscription/subscriptionApi.js';
 import { spacing, TOUCH_TARGET_SIZE } from '../../../theme/tokens.js';
 import { useTrack } from '../track/trackModel.js';
@@ -51,6 +52,8 @@ export function RangeActions() {
   const canZoom = useRangeSelection(
     selected => !isEqual(getNextZoom(selected) ?? zoom.zoomRange, zoom.zoomRange),
   );
+  const isNarrow = useIsNarrow();
+  const getIcon = name => (isNarrow ? null : name);
   const getParams = () => ({
     activityId,
     range: hasSelection ? toTimeRange(selection.getValue()) : null,
@@ -77,30 +80,34 @@ export function RangeActions() {
   return (
     <>
       {!hasSelection && (
-        <Chip icon="arrow-expand-horizontal" label={t('range.select')} onPress={startSelection} />
+        <Chip
+          icon={getIcon('arrow-expand-horizontal')}
+          label={t('range.select')}
+          onPress={startSelection}
+        />
       )}
       {canZoom && (
         <Chip
-          icon="magnify-plus-outline"
+          icon={getIcon('magnify-plus-outline')}
           label={t('range.zoom')}
           onPress={() => setZoomRange(getNextZoom(selection.getValue()))}
         />
       )}
       {zoom.zoomRange && (
         <Chip
-          icon="magnify-minus-outline"
+          icon={getIcon('magnify-minus-outline')}
           label={t('range.zoomOut')}
           onPress={() => setZoomRange(null)}
         />
       )}
       <Chip
-        icon="wrench-outline"
+        icon={getIcon('wrench-outline')}
         label={t('title')}
         onPress={() => navigate('Repair', getParams())}
       />
       {hasSelection && hasMap && (
         <Chip
-          icon="flag-checkered"
+          icon={getIcon('flag-checkered')}
           label={t('range.saveSegment')}
           onPress={() => (canEdit ? navigate('NewSegment', getParams()) : navigate('Paywall'))}
         />

@@ -66,7 +66,7 @@ function listColumns({ kind, laps, lastField, hasBars }, format, isNarrow) {
     hasDistance && { key: 'distance', title: t('fields.distanceM'), flex: 1.2 },
     { key: 'time', title: t('chart.time'), flex: 1.1 },
     hasDistance && hasBars && !hasLongNames && { key: 'bar', title: '', flex: 0.7 },
-    hasDistance && { key: 'speed', title: speedTitle, isBold: true, flex: hasBars ? 1.2 : 1.05 },
+    hasDistance && { key: 'speed', title: speedTitle, isBold: true, flex: isNarrow ? 1.05 : 1.25 },
     { key: 'last', title: t(`laps.columns.${lastField}`, { unit: lastUnit }) },
   ].filter(Boolean);
 }

@@ -13,6 +13,8 @@ import { useWearText } from '../equipmentTexts.js';
 import { getStatusColor, isServiceDue, PartStatusText, WearBar } from '../WearIndicators.jsx';
 
 const MIN_TEXT_WIDTH = 88;
+// Half of a character's width, since a name may take two lines.
+const WIDTH_PER_NAME_CHARACTER = 4;
 
 /** By name, so that a part keeps its position as it wears. Tyres come before a cassette. */
 export const sortParts = parts =>
@@ -23,7 +25,9 @@ export const sortParts = parts =>
 function PartRow({ part, isLast, isBranch, onPress }) {
   const styles = useStyles();
   const { formatPercent } = useFormatter();
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis =
+    Math.max(MIN_TEXT_WIDTH, WIDTH_PER_NAME_CHARACTER * part.name.length) *
+    useWindowDimensions().fontScale;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {isBranch && (

@@ -11,6 +11,7 @@ import { SectionLabel } from '../../../components/layout/SectionLabel.jsx';
 import { SpreadRow } from '../../../components/layout/SpreadRow.jsx';
 import { QueryView } from '../../../components/status/QueryView.jsx';
 import { useGetForecastQuery } from '../../../data/equipment/equipmentApi.js';
+import { useIsNarrow } from '../../../components/layout/useIsNarrow.js';
 import { useFormatter } from '../../../i18n/useFormatter.js';
 import { DarkThemeProvider } from '../../../theme/ThemeProvider.jsx';
 import { spacing } from '../../../theme/tokens.js';
@@ -22,6 +23,7 @@ import { ForecastBar, ForecastLegend } from './ForecastBar.jsx';
 function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {
   const { t } = useTranslation('equipment');
   const { formatPrice } = useFormatter();
+  const isNarrow = useIsNarrow();
   const count = replacements.length;
   return (
     <DarkThemeProvider>
@@ -42,7 +44,7 @@ function TotalsCard({ forecast: { replacements, cost, unpricedCount } }) {
             <Text variant="label" color="textSecondary">
               {t('forecast.cost')}
             </Text>
-            <Text variant="headline" align="right">
+            <Text variant="headline" align={isNarrow ? 'left' : 'right'}>
               {formatPrice(count > 0 && unpricedCount === count ? null : cost)}
             </Text>
           </View>

@@ -30,7 +30,7 @@ function ConditionTiles({ names, onPress }) {
             style={[styles.tile, names.length === 4 && styles.quarterTile]}
           >
             <Icon name={CONDITION_ICONS[name]} />
-            <Text variant="caption" weight="bold" align="center">
+            <Text variant="caption" weight="bold" align="center" maxFontSizeMultiplier={1.4}>
               {t(`rules.conditions.${name}`)}
             </Text>
           </Touchable>

@@ -18,7 +18,7 @@ function SideButton({ icon, label, ...touchableProps }) {
   return (
     <Touchable {...touchableProps} style={useStyles().sideButton}>
       <Icon name={icon} size={22} />
-      <Text variant="small" weight="bold" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="small" weight="bold" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>

@@ -135,7 +135,7 @@ export function CalendarView({ summary }) {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
-  side: { width: 340 },
+  side: { width: 320 },
   fill: { flex: 1 },
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   // Seven touch targets need nearly all of a small phone's width.

@@ -56,7 +56,12 @@ export function WeekRows({ calendar: { month, weeks, today }, isWide, selectedDa
     <>
       <View aria-hidden testID="weekdays" style={styles.row}>
         {weekdayTexts.map(text => (
-          <GridText key={text} weight="semiBold" style={styles.weekday}>
+          <GridText
+            key={text}
+            weight="semiBold"
+            align={isWide ? 'left' : 'center'}
+            style={[styles.weekday, isWide && styles.wideWeekday]}
+          >
             {isWide ? text : text[0]}
           </GridText>
         ))}
@@ -93,6 +98,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   smallText: { fontSize: 11 },
   weekday: { flex: 1, paddingVertical: spacing.xxs },
+  wideWeekday: { paddingLeft: 10 },
   week: { borderTopWidth: 1, borderTopColor: colors.border },
   weekColumn: { width: 48, justifyContent: 'center', backgroundColor: colors.surfaceVariant },
   wideWeekColumn: { width: 72 },

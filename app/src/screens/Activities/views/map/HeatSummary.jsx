@@ -84,7 +84,12 @@ export function HeatSummary({ contents: { pathIds, indoorCount, unmappedCount },
   return (
     <View style={styles.summary}>
       <View accessible role="status" testID="heat-summary" style={styles.texts}>
-        <Text weight="bold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          weight="bold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {Boolean(caption) && (

@@ -102,7 +102,7 @@ export function ComparisonCard({ comparison, field, today, height, style }) {
           </>
         }
       >
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.until}>
           {untilText}
         </Text>
       </ChartHeading>
@@ -124,6 +124,7 @@ export function ComparisonCard({ comparison, field, today, height, style }) {
 }
 
 const styles = StyleSheet.create({
+  until: { paddingVertical: spacing.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: -spacing.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

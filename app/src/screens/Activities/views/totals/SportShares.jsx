@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../../../components/controls/SegmentedContr
 import { useOnlySport } from '../../../../data/list/listView.js';
 import { getSportLabel } from '../../../../i18n/getSportLabel.js';
 import { useFormatter } from '../../../../i18n/useFormatter.js';
+import { spacing } from '../../../../theme/tokens.js';
 import { TOTALS_QUANTITIES } from './useTotalsFormat.js';
 
 const GROUPINGS = ['sport', 'subSport'];
@@ -19,22 +20,18 @@ const MARGINS_WIDTH = 66;
 const MIN_LABEL_WIDTHS = { sport: 90, subSport: 118 };
 const CHARACTER_WIDTH = 8.4;
 
-/** Gives each of `columns` the width of its longest text, and drops optional ones until they fit. */
-function fitColumns(columns, rows, availableWidth) {
-  const fitted = columns.map(column => ({
+/** Gives each of `columns` the width of its longest text, and drops `optionalKeys` in turn until they fit. */
+function fitColumns(columns, rows, availableWidth, optionalKeys) {
+  let fitted = columns.map(column => ({
     ...column,
     flex:
       CHARACTER_WIDTH *
       Math.max(4, column.title.length, ...rows.map(row => row[column.key].length)),
   }));
-  while (
-    sumBy(fitted, ({ flex }) => flex) > availableWidth &&
-    fitted.some(({ isOptional }) => isOptional)
-  )
-    fitted.splice(
-      fitted.findLastIndex(({ isOptional }) => isOptional),
-      1,
-    );
+  for (const optionalKey of optionalKeys) {
+    if (sumBy(fitted, ({ flex }) => flex + spacing.xxs) <= availableWidth) break;
+    fitted = fitted.filter(({ key }) => key !== optionalKey);
+  }
   return fitted;
 }
 
@@ -103,7 +100,6 @@ export function SportShares({ groups, field, viewWidth }) {
     title: t([`list:row.${name}`, 'list:row.value'], {
       value: getUnit(TOTALS_QUANTITIES[name], onlySport).label,
     }),
-    isOptional: name !== field,
     isBold: name === field,
   });
   const tableWidth = (viewWidth - MARGINS_WIDTH) / Math.min(fontScale, MAX_TABLE_FONT_SCALE);
@@ -116,6 +112,7 @@ export function SportShares({ groups, field, viewWidth }) {
     ],
     rows,
     tableWidth - labelWidth,
+    [...TOTALS_FIELDS.filter(name => name !== field).reverse(), 'count'],
   );
   const columns = [
     { key: 'label', title: t('totals.groupings.sport'), flex: labelWidth },

@@ -20,6 +20,8 @@ const ADVICE_STYLES = {
 // The top zone has no upper bound, and is drawn as if it were this much wider than its lower one.
 const OPEN_RANGE_RATIO = 1.1;
 
+const ScaleLabel = props => <Text maxFontSizeMultiplier={1.3} {...props} />;
+
 function AdvicePill({ state, metric }) {
   const { t } = useTranslation('workouts');
   const { tone = 'neutral', icon } = ADVICE_STYLES[state] ?? {};
@@ -52,17 +54,17 @@ function TargetScale({ target: { metric, min, max }, range, value, sport }) {
         {value !== null && <View style={[styles.marker, { left: `${percent}%` }]} />}
       </View>
       <View style={styles.row}>
-        <Text variant="small" color="textSecondary" style={styles.endLabel}>
+        <ScaleLabel variant="small" color="textSecondary" style={styles.endLabel}>
           {t('live.lower', { context: metric })}
-        </Text>
+        </ScaleLabel>
         {bounds.map(bound => (
-          <Text key={bound} weight="bold" align="center" isTabular style={styles.boundLabel}>
+          <ScaleLabel key={bound} weight="bold" align="center" isTabular style={styles.boundLabel}>
             {bound !== null && formatMetricParts(metric, bound).value}
-          </Text>
+          </ScaleLabel>
         ))}
-        <Text variant="small" color="textSecondary" align="right" style={styles.endLabel}>
+        <ScaleLabel variant="small" color="textSecondary" align="right" style={styles.endLabel}>
           {t('live.higher', { context: metric })}
-        </Text>
+        </ScaleLabel>
       </View>
     </View>
   );

@@ -24,6 +24,7 @@ import { TargetCard } from './TargetCard.jsx';
 const COUNTDOWN_VARIANTS = ['countdown', 'timer', 'displayLarge'];
 // A lower screen has no room for the largest countdown above the target.
 const MIN_TALL_HEIGHT = 780;
+const MAX_HEADLINE_LENGTH = 16;
 
 /** What is left of the step, or the time in a step that ends on Lap. */
 function Countdown({ recording: { sport, lap, hasDistance }, step: { length }, remainder }) {
@@ -63,7 +64,12 @@ function NextStepCard({ step, sport }) {
         {t('live.next')}
       </Text>
       {step && <StepMarker kind={step.kind} />}
-      <Text variant="subtitle" maxFontSizeMultiplier={1.2} style={styles.nextTitle}>
+      <Text
+        variant="subtitle"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.nextTitle}
+      >
         {step ? getStepTitle(step) : t('live.end')}
       </Text>
       {step && <ValueWithUnit {...formatLengthParts(step.length)} />}
@@ -94,15 +100,16 @@ export function WorkoutGuidance({ recording, sensorValues }) {
   const color = getStepColor(useTheme().colors, step.kind);
   const fraction = step.length ? 1 - remainder / step.length.value : 0;
   const title = getStepTitle(step);
+  const titleVariant = title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline';
   const kindName = t(`kinds.${step.kind}`);
   return (
     <>
       <SpreadRow>
-        <Text role="heading" variant="headline" numberOfLines={2}>
+        <Text role="heading" variant={titleVariant} numberOfLines={2}>
           {title}
         </Text>
         <View style={[styles.pill, { backgroundColor: color }]}>
-          <Text variant="small" weight="bold" color={LIGHT_COLORS.text}>
+          <Text variant="small" weight="bold" color={LIGHT_COLORS.text} maxFontSizeMultiplier={1.4}>
             {compact([title !== kindName && kindName, formatLength(step.length)]).join(' · ')}
           </Text>
         </View>
