@@ -31,8 +31,9 @@ const MAX_ZOOMED_RATIO = 0.25;
 // A step button moves a handle by about a pixel, within these limits.
 const STEPS_PER_CHART = 300;
 const MAX_STEP_S = 5;
-const HEIGHTS = { regular: { map: 150, chart: 112 }, large: { map: 240, chart: 150 } };
-const MIN_LARGE_WINDOW_SIZE = 760;
+const HEIGHTS = { regular: { map: 140, chart: 112 }, large: { map: 240, chart: 150 } };
+const MIN_WIDE_CARD_WIDTH = 560;
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 function RangeProvider({ activity, overview, range, activeBound, children }) {
   const { axisEndS } = activity;
@@ -66,7 +67,7 @@ export function RangeLoader({ title, params: { activityId, range }, ...providerP
   );
 }
 
-function RangeMap({ minHeight, children }) {
+function RangeMap({ minHeight }) {
   const { activity, overview, times, selection, shownIndexes, format } = useTrack();
   const highlight = useHighlight();
 
@@ -91,9 +92,7 @@ function RangeMap({ minHeight, children }) {
       focus={shownIndexes}
       onTrackPress={handleTrackPress}
       style={[styles.growing, { minHeight }]}
-    >
-      <View style={styles.mapChip}>{children}</View>
-    </TrackMap>
+    />
   );
 }
 
@@ -129,7 +128,7 @@ function RangeMetrics({ speedFormat }) {
 }
 
 /** Chooses the handle that the step buttons and a tap on the route move, and zooms. */
-function HandleControls() {
+function HandleControls({ children }) {
   const { t } = useTranslation('repair', { keyPrefix: 'range' });
   const { activity, selection, zoomRange, setZoomRange } = useTrack();
   const { axisEndS } = activity;
@@ -166,6 +165,7 @@ function HandleControls() {
           onChange={bound => selection.setValue({ ...selected, activeBound: bound })}
         />
       </View>
+      {children}
       {buttons.map((button, index) => (
         <IconButton key={index} isRepeatable variant="tonal" size={34} {...button} />
       ))}
@@ -177,8 +177,9 @@ function HandleControls() {
 export function RangeEditor({ xAxisName, defaultSeriesName }) {
   const track = useTrack();
   const { format, hasMap } = track;
-  const { width, height } = useWindowDimensions();
-  const heights = HEIGHTS[Math.min(width, height) >= MIN_LARGE_WINDOW_SIZE ? 'large' : 'regular'];
+  const [isWide, setIsWide] = useState(false);
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const heights = HEIGHTS[isWide && isTall ? 'large' : 'regular'];
   const [seriesName, setSeriesName] = useState(defaultSeriesName);
   // As a pace, a vehicle's speed would hardly stand out and a stop would have no value.
   const speedFormat = useMemo(() => ({ ...format, sport: 'other' }), [format]);
@@ -211,11 +212,14 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
   );
 
   return (
-    <Card style={[styles.card, hasMap && styles.growing]}>
-      {hasMap && <RangeMap minHeight={heights.map}>{seriesChip}</RangeMap>}
+    <Card
+      onLayout={event => setIsWide(event.nativeEvent.layout.width >= MIN_WIDE_CARD_WIDTH)}
+      style={[styles.card, hasMap && styles.growing]}
+    >
+      {hasMap && <RangeMap minHeight={heights.map} />}
       <View style={styles.body}>
         <RangeMetrics speedFormat={speedFormat} />
-        {!hasMap && <View style={styles.chip}>{seriesChip}</View>}
+        {!isWide && <View style={styles.chip}>{seriesChip}</View>}
         <RangeChart
           hasWholeAxis
           hasLabelsAbove
@@ -224,7 +228,7 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
           height={heights.chart}
         />
         {track.zoomRange && <RangeOverview track={shownTrack} />}
-        <HandleControls />
+        <HandleControls>{isWide && seriesChip}</HandleControls>
       </View>
     </Card>
   );
@@ -233,7 +237,6 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   growing: { flexGrow: 1 },
-  mapChip: { position: 'absolute', top: 2, right: spacing.sm },
   chip: { alignSelf: 'flex-start' },
   body: {
     gap: 2,
