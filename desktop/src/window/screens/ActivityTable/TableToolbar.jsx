@@ -128,6 +128,7 @@ export const TableToolbar = memo(function TableToolbar({
   onSearchKeyPress,
 }) {
   const [filterPage, setFilterPage] = useState(null);
+  const [totalsWidth, setTotalsWidth] = useState(Infinity);
   const { isSelecting } = selection;
   const activityCount = useActivityCount();
   const title = useViewTitle();
@@ -145,8 +146,12 @@ export const TableToolbar = memo(function TableToolbar({
         </TableTitle>
       )}
       <View style={styles.row}>
-        <View style={styles.totals}>
+        <View
+          onLayout={event => setTotalsWidth(event.nativeEvent.layout.width || totalsWidth)}
+          style={styles.totals}
+        >
           <ListTotals
+            width={totalsWidth}
             {...(isSelecting
               ? { totals: selection.totals, outOfCount: matchCount }
               : { totals, outOfCount: activityCount })}
