@@ -124,6 +124,16 @@ html {
   display: block;
 }
 
+/* The outline keeps a label legible over routes. */
+#map .leaflet-control-scale-line,
+#map .attribution {
+  text-shadow:
+    0 0 2px var(--land),
+    0 0 2px var(--land),
+    0 0 2px var(--land),
+    0 0 4px var(--land);
+}
+
 #map .leaflet-control-scale {
   margin: 0 0 16px 16px;
 }
@@ -136,7 +146,6 @@ html {
   color: var(--text);
   font-size: 11px;
   font-weight: 700;
-  text-shadow: 0 0 3px var(--land);
 }
 
 .leaflet-control-scale-line::after {

@@ -11,6 +11,8 @@ export const padTwoDigits = value => (value < 10 ? `0${value}` : String(value));
 
 export const joinValueAndUnit = ({ value, unit }) => (unit ? `${value} ${unit}` : value);
 
+export const preventWrapping = text => text.replaceAll(' ', '\u00A0');
+
 export function getSign(value, isSigned) {
   if (value < 0) return MINUS_SIGN;
   return isSigned ? '+' : '';

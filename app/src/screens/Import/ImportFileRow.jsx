@@ -7,6 +7,7 @@ import { IconTile } from '../../components/content/IconTile.jsx';
 import { ListRow } from '../../components/content/ListRow.jsx';
 import { getErrorText } from '../../i18n/getErrorText.js';
 import { getSportLabel } from '../../i18n/getSportLabel.js';
+import { preventWrapping } from '../../i18n/numberFormat.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { createStyles } from '../../theme/createStyles.js';
 import { isPartial, STATUS_TONES } from './importStatuses.js';
@@ -26,8 +27,6 @@ export const ITEM_KINDS = {
   },
   streetMap: { icon: 'map-outline', getScreen: () => ['StreetMaps'] },
 };
-
-const preventWrapping = text => text.replaceAll(' ', '\u00a0');
 
 /** The `title` and `caption` of a result line. One with a `row` is an activity without a file. */
 function useLineTexts(line) {

@@ -4,9 +4,9 @@ import { useValueFormat } from '../../components/activity/useValueFormat.js';
 import { DataTable } from '../../components/content/DataTable.jsx';
 import { Footnote } from '../../components/content/Footnote.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
+import { preventWrapping } from '../../i18n/numberFormat.js';
 import { spacing } from '../../theme/tokens.js';
 
-const NO_BREAK_SPACE = '\u00a0';
 const FURTHER_FIELDS = ['ascentM', 'avgHr', 'maxHr', 'avgPowerW', 'avgCadence', 'calories'];
 
 /** The totals of each of `rows`, `[{label, activity, isResult}]`. `activity` is unset while it loads. */
@@ -66,7 +66,7 @@ export function RepairPreview({ activity, results, isSplit }) {
     };
     return before.text === after.text
       ? []
-      : format.t('repair:preview.change', values).replaceAll(' ', NO_BREAK_SPACE);
+      : preventWrapping(format.t('repair:preview.change', values));
   });
   return (
     <>

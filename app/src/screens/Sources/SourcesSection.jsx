@@ -7,6 +7,7 @@ import { IconButton } from '../../components/controls/IconButton.jsx';
 import { SectionLabel } from '../../components/layout/SectionLabel.jsx';
 import { useIsNarrow } from '../../components/layout/useIsNarrow.js';
 import { useUndoableChange } from '../../components/overlay/useUndoToast.js';
+import { preventWrapping } from '../../i18n/numberFormat.js';
 import { useFormatter } from '../../i18n/useFormatter.js';
 import { spacing } from '../../theme/tokens.js';
 import { useTheme } from '../../theme/ThemeProvider.jsx';
@@ -23,7 +24,9 @@ function SourceRow({ source, sport, name, partNames, onSeparate }) {
   const caption = [
     t('started', { time: formatDate(startTimeMs, { style: 'time', utcOffsetS }) }),
     distanceM > 0 ? formatQuantity('distance', distanceM, { sport }) : formatDuration(durationS),
-  ].join(' · ');
+  ]
+    .map(preventWrapping)
+    .join(' · ');
   return (
     <ListRow
       leading={
