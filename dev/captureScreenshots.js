@@ -46,10 +46,33 @@ const PHONE_PICTURES = {
   'finding.jpg': ['calendar', 'totals', 'map'],
   'editing.jpg': ['edit', 'repair', 'attention'],
   'analysis.jpg': ['chart', 'analyze', 'performance'],
-  'equipment.jpg': ['equipment', 'bike', 'rules'],
+  'equipment.jpg': ['equipment', 'bike', 'rules', 'forecast'],
   'backup.jpg': ['settings', 'export'],
   'recording.jpg': ['ready', 'live', 'finish'],
   'guidance.jpg': ['workoutEditor', 'workoutStep', 'route'],
+};
+
+const defineStep = (kind, type, value, target = null) => ({
+  kind,
+  length: { type, value },
+  target,
+});
+const EASY_TARGET = { metric: 'hr', zone: 2 };
+const WORKOUT = {
+  name: 'Cruise intervals',
+  sport: 'run',
+  steps: [
+    defineStep('warmUp', 'time', 780, EASY_TARGET),
+    {
+      kind: 'repeat',
+      count: 6,
+      steps: [
+        defineStep('work', 'distance', 1000, { metric: 'pace', min: 1000 / 280, max: 1000 / 260 }),
+        defineStep('recovery', 'time', 120),
+      ],
+    },
+    defineStep('coolDown', 'time', 600, EASY_TARGET),
+  ],
 };
 
 /** Resolves the title of the latest outdoor run. */
@@ -60,6 +83,8 @@ async function seedLibrary(databasePath) {
   await services.tasks.waitForJobs();
   await services.equipment.takeWearNotices();
   const { rows } = await services.list.getPage({ filter: { sports: ['run'], isIndoor: false } });
+  await services.routes.createFromActivity(rows[0].id);
+  await services.workouts.createWorkout(WORKOUT);
   await closeServices();
   return rows[0].title;
 }
@@ -118,6 +143,9 @@ async function captureTabs(page, captureScreen) {
   await closeScreen(page);
   await openProFeature(page, 'Equipment');
   await captureScreen('equipment');
+  await chooseOption(page, 'In a month');
+  await captureScreen('forecast');
+  await chooseOption(page, 'Today');
   await getItemCard(page, 'Road bike').click();
   await captureScreen('bike');
   await closeScreen(page);
@@ -126,7 +154,7 @@ async function captureTabs(page, captureScreen) {
   await captureScreen('rules');
 }
 
-async function captureRecordings(page, captureScreen) {
+async function captureRecordings(page, captureScreen, runTitle) {
   await openTab(page, 'Record');
   await pressButton(page, /^Sensors/);
   await pressButton(page, 'Pair Chest strap');
@@ -140,22 +168,21 @@ async function captureRecordings(page, captureScreen) {
   await pressButton(page, 'Keep going');
   await discardRecording(page);
 
-  await getButton(page, /^Follow /)
-    .first()
-    .click();
+  await pressButton(page, /^Route None/);
+  await chooseOption(page, new RegExp(`^${runTitle}`));
   await startRecording(page, 'Run');
   await skipFiveMinutes(page);
   await captureScreen('route');
   await discardRecording(page);
 
   await pressButton(page, /^Workout/);
-  await pressButton(page, /.+6 × 1000 m$/);
+  await pressButton(page, `Edit ${WORKOUT.name}`);
   await captureScreen('workoutEditor');
   await closeScreen(page);
-  await chooseOption(page, /^6 × 1000 m/);
+  await chooseOption(page, new RegExp(`^${WORKOUT.name}`));
   await page.emulateMedia({ colorScheme: 'dark' });
   await startRecording(page, 'Run');
-  for (let count = 0; count < 4; count++) await skipFiveMinutes(page);
+  for (let count = 0; count < 3; count++) await skipFiveMinutes(page);
   await captureScreen('workoutStep');
 }
 
