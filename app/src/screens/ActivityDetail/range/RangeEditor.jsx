@@ -31,9 +31,14 @@ const MAX_ZOOMED_RATIO = 0.25;
 // A step button moves a handle by about a pixel, within these limits.
 const STEPS_PER_CHART = 300;
 const MAX_STEP_S = 5;
-const HEIGHTS = { regular: { map: 140, chart: 112 }, large: { map: 240, chart: 150 } };
-const MIN_WIDE_CARD_WIDTH = 560;
-const MIN_TALL_WINDOW_HEIGHT = 760;
+const HEIGHTS = {
+  short: { map: 150, chart: 112 },
+  tall: { map: 184, chart: 112 },
+  large: { map: 240, chart: 150 },
+};
+const MIN_LARGE_SIZE = { cardWidth: 560, windowHeight: 760 };
+// The route stays below the series chip, so that all of it can be tapped.
+const MAP_PADDING = { top: 46, right: 20, bottom: 20, left: 20 };
 
 function RangeProvider({ activity, overview, range, activeBound, children }) {
   const { axisEndS } = activity;
@@ -67,7 +72,7 @@ export function RangeLoader({ title, params: { activityId, range }, ...providerP
   );
 }
 
-function RangeMap({ minHeight }) {
+function RangeMap({ minHeight, children }) {
   const { activity, overview, times, selection, shownIndexes, format } = useTrack();
   const highlight = useHighlight();
 
@@ -90,9 +95,12 @@ function RangeMap({ minHeight }) {
       sport={activity.sport}
       highlight={highlight}
       focus={shownIndexes}
+      padding={MAP_PADDING}
       onTrackPress={handleTrackPress}
       style={[styles.growing, { minHeight }]}
-    />
+    >
+      <View style={styles.mapChip}>{children}</View>
+    </TrackMap>
   );
 }
 
@@ -128,7 +136,7 @@ function RangeMetrics({ speedFormat }) {
 }
 
 /** Chooses the handle that the step buttons and a tap on the route move, and zooms. */
-function HandleControls({ children }) {
+function HandleControls() {
   const { t } = useTranslation('repair', { keyPrefix: 'range' });
   const { activity, selection, zoomRange, setZoomRange } = useTrack();
   const { axisEndS } = activity;
@@ -165,7 +173,6 @@ function HandleControls({ children }) {
           onChange={bound => selection.setValue({ ...selected, activeBound: bound })}
         />
       </View>
-      {children}
       {buttons.map((button, index) => (
         <IconButton key={index} isRepeatable variant="tonal" size={34} {...button} />
       ))}
@@ -178,8 +185,8 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
   const track = useTrack();
   const { format, hasMap } = track;
   const [isWide, setIsWide] = useState(false);
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const heights = HEIGHTS[isWide && isTall ? 'large' : 'regular'];
+  const isTall = useWindowDimensions().height >= MIN_LARGE_SIZE.windowHeight;
+  const heights = isTall ? HEIGHTS[isWide ? 'large' : 'tall'] : HEIGHTS.short;
   const [seriesName, setSeriesName] = useState(defaultSeriesName);
   // As a pace, a vehicle's speed would hardly stand out and a stop would have no value.
   const speedFormat = useMemo(() => ({ ...format, sport: 'other' }), [format]);
@@ -213,13 +220,13 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
 
   return (
     <Card
-      onLayout={event => setIsWide(event.nativeEvent.layout.width >= MIN_WIDE_CARD_WIDTH)}
+      onLayout={event => setIsWide(event.nativeEvent.layout.width >= MIN_LARGE_SIZE.cardWidth)}
       style={[styles.card, hasMap && styles.growing]}
     >
-      {hasMap && <RangeMap minHeight={heights.map} />}
+      {hasMap && <RangeMap minHeight={heights.map}>{seriesChip}</RangeMap>}
       <View style={styles.body}>
         <RangeMetrics speedFormat={speedFormat} />
-        {!isWide && <View style={styles.chip}>{seriesChip}</View>}
+        {!hasMap && <View style={styles.chip}>{seriesChip}</View>}
         <RangeChart
           hasWholeAxis
           hasLabelsAbove
@@ -228,7 +235,7 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
           height={heights.chart}
         />
         {track.zoomRange && <RangeOverview track={shownTrack} />}
-        <HandleControls>{isWide && seriesChip}</HandleControls>
+        <HandleControls />
       </View>
     </Card>
   );
@@ -237,6 +244,7 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   growing: { flexGrow: 1 },
+  mapChip: { position: 'absolute', top: 2, right: spacing.sm },
   chip: { alignSelf: 'flex-start' },
   body: {
     gap: 2,
