@@ -3,9 +3,8 @@ export const ROW_PADDING = 8;
 
 // A column with `flexGrow` shares the spare width. The lowest `priority` is hidden first.
 // `isIndented` keeps text apart from the right-aligned number before it.
-// The default columns fit beside the pane in a window of 1440 points.
 const COLUMNS = [
-  { field: 'title', width: 174, flexGrow: 3, priority: Infinity },
+  { field: 'title', width: 212, flexGrow: 3, priority: Infinity },
   { field: 'sport', width: 72, priority: 5 },
   { field: 'place', width: 86, flexGrow: 1, priority: 4 },
   { field: 'distanceM', width: 66, isNumeric: true, priority: 9 },
