@@ -31,8 +31,14 @@ const MAX_ZOOMED_RATIO = 0.25;
 // A step button moves a handle by about a pixel, within these limits.
 const STEPS_PER_CHART = 300;
 const MAX_STEP_S = 5;
-const HEIGHTS = { regular: { map: 150, chart: 112 }, large: { map: 240, chart: 150 } };
-const MIN_LARGE_WINDOW_SIZE = 760;
+const HEIGHTS = {
+  short: { map: 150, chart: 112 },
+  tall: { map: 184, chart: 112 },
+  large: { map: 240, chart: 150 },
+};
+const MIN_LARGE_SIZE = { cardWidth: 560, windowHeight: 760 };
+// The route stays below the series chip, so that all of it can be tapped.
+const MAP_PADDING = { top: 46, right: 20, bottom: 20, left: 20 };
 
 function RangeProvider({ activity, overview, range, activeBound, children }) {
   const { axisEndS } = activity;
@@ -89,6 +95,7 @@ function RangeMap({ minHeight, children }) {
       sport={activity.sport}
       highlight={highlight}
       focus={shownIndexes}
+      padding={MAP_PADDING}
       onTrackPress={handleTrackPress}
       style={[styles.growing, { minHeight }]}
     >
@@ -177,8 +184,9 @@ function HandleControls() {
 export function RangeEditor({ xAxisName, defaultSeriesName }) {
   const track = useTrack();
   const { format, hasMap } = track;
-  const { width, height } = useWindowDimensions();
-  const heights = HEIGHTS[Math.min(width, height) >= MIN_LARGE_WINDOW_SIZE ? 'large' : 'regular'];
+  const [isWide, setIsWide] = useState(false);
+  const isTall = useWindowDimensions().height >= MIN_LARGE_SIZE.windowHeight;
+  const heights = isTall ? HEIGHTS[isWide ? 'large' : 'tall'] : HEIGHTS.short;
   const [seriesName, setSeriesName] = useState(defaultSeriesName);
   // As a pace, a vehicle's speed would hardly stand out and a stop would have no value.
   const speedFormat = useMemo(() => ({ ...format, sport: 'other' }), [format]);
@@ -211,7 +219,10 @@ export function RangeEditor({ xAxisName, defaultSeriesName }) {
   );
 
   return (
-    <Card style={[styles.card, hasMap && styles.growing]}>
+    <Card
+      onLayout={event => setIsWide(event.nativeEvent.layout.width >= MIN_LARGE_SIZE.cardWidth)}
+      style={[styles.card, hasMap && styles.growing]}
+    >
       {hasMap && <RangeMap minHeight={heights.map}>{seriesChip}</RangeMap>}
       <View style={styles.body}>
         <RangeMetrics speedFormat={speedFormat} />
