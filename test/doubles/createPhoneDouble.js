@@ -165,7 +165,7 @@ export function createPhoneDouble(os) {
     BleManager: phone.bluetooth.nativeModule,
     HealthConnect: createHealthConnectDouble(healthDevice, appState),
     LapwingBilling: phone.billing.LapwingBilling,
-    LapwingClock: { getUptimeMs: uptimeClock.getMonotonicTimeMs },
+    LapwingClock: { getUptimeMs: uptimeClock.getMonotonicTimeMs, getBootId: uptimeClock.getBootId },
     LapwingPowerAndroid: phone.power.LapwingPower,
     NotifeeApiModule: { ...EMITTER_METHODS, ...notifee, getConstants: () => ({}) },
     RNAsyncStorage: createAsyncStorageModule(),

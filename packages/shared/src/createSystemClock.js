@@ -5,6 +5,7 @@ export function createSystemClock(getMonotonicTimeMs) {
   return {
     getTimeMs: () => Date.now(),
     getMonotonicTimeMs,
+    getBootId: () => null,
     getUtcOffsetS: timeMs => 0 - new Date(timeMs).getTimezoneOffset() * SECONDS_PER_MINUTE,
   };
 }

@@ -9,6 +9,7 @@ export function createClock({ LapwingClock, Localize }) {
   const systemClock = createSystemClock(() => LapwingClock.getUptimeMs());
   return {
     ...systemClock,
+    getBootId: () => LapwingClock.getBootId(),
     getUtcOffsetS: timeMs =>
       findTimeZoneOffsetS(Localize.getTimeZone(), timeMs) ?? systemClock.getUtcOffsetS(timeMs),
   };

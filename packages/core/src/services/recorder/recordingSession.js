@@ -22,7 +22,10 @@ const readClocks = clock => ({
 /** The time between two readings of the clocks. Only after a reboot does the wall clock decide. */
 function measureDowntimeMs(before, after) {
   const wallTimeMs = after.timeMs - before.timeMs;
-  const hasRebooted = after.uptimeMs < before.uptimeMs || wallTimeMs >= after.uptimeMs;
+  const hasRebooted =
+    before.bootId && after.bootId
+      ? before.bootId !== after.bootId
+      : after.uptimeMs < before.uptimeMs || wallTimeMs >= after.uptimeMs;
   return hasRebooted ? Math.max(wallTimeMs, after.uptimeMs) : after.uptimeMs - before.uptimeMs;
 }
 
@@ -117,7 +120,8 @@ function createSession(dependencies, { recording, storedCount, startUptimeMs }) 
 export function startSession(dependencies, setup) {
   const clocks = readClocks(dependencies.clock);
   const utcOffsetS = dependencies.clock.getUtcOffsetS(clocks.timeMs);
-  const entry = { type: 'start', t: 0, ...clocks, ...setup, id: createUuid(), utcOffsetS };
+  const bootId = dependencies.clock.getBootId();
+  const entry = { type: 'start', t: 0, ...clocks, bootId, ...setup, id: createUuid(), utcOffsetS };
   const recording = createRecording(entry);
   const session = createSession(dependencies, {
     recording,
@@ -132,14 +136,18 @@ export function startSession(dependencies, setup) {
 async function replayJournal(database, recordingId, endS = Infinity) {
   let recording = null;
   let lastEntry = null;
+  // The first entry of each process has it.
+  let bootId = null;
   let storedCount = 0;
   for (;;) {
     const entries = await readEntryPage(database, recordingId, storedCount);
-    if (entries.length === 0) return { recording, lastEntry, storedCount };
+    if (entries.length === 0)
+      return { recording, lastEntry: { ...lastEntry, bootId }, storedCount };
     recording ??= createRecording(entries[0]);
     for (const entry of entries) {
       if (entry.t >= endS) return { recording, nextEntry: entry };
       recording.applyEntry(entry);
+      bootId = entry.bootId ?? bootId;
     }
     lastEntry = entries.at(-1);
     storedCount += entries.length;
@@ -161,10 +169,11 @@ export async function restoreSession(dependencies) {
     dependencies.database,
     recordingId,
   );
-  const clocks = readClocks(dependencies.clock);
+  const bootId = dependencies.clock.getBootId();
+  const clocks = { ...readClocks(dependencies.clock), bootId };
   const elapsedMs = Math.round(lastEntry.t * 1000) + measureDowntimeMs(lastEntry, clocks);
   const startUptimeMs = clocks.uptimeMs - elapsedMs;
   const session = createSession(dependencies, { recording, storedCount, startUptimeMs });
-  await session.addEntry('interruption');
+  await session.addEntry('interruption', { bootId });
   return session;
 }

@@ -86,6 +86,14 @@ describe('after the process dies', () => {
     ['a reboot', clock => clock.resetMonotonicTime()],
     ['a clock set back', clock => clock.setTimeMs(clock.getTimeMs() - 3_600_000)],
     ['a clock set forward', clock => clock.setTimeMs(clock.getTimeMs() + 3_600_000)],
+    ['a clock set a year forward', clock => clock.setTimeMs(clock.getTimeMs() + 365 * 86_400_000)],
+    [
+      'a reboot that only the clocks show',
+      clock => {
+        clock.resetMonotonicTime();
+        vi.spyOn(clock, 'getBootId').mockReturnValue(null);
+      },
+    ],
   ])('counts the downtime of a time-only recording, with %s', async (_, changeClock) => {
     await harness.startRecording({ sport: 'strength', isIndoor: true });
     harness.clock.advanceTime(600_000);
