@@ -69,7 +69,7 @@ async function openStores(adapters, runtime) {
     recordStore,
     recordExchange: createRecordExchange({ database, runExclusive, recordStore }),
     activityReader: createActivityReader({ database }),
-    draftSaver: createDraftSaver({ database, clock, events, recordStore }),
+    draftSaver: createDraftSaver({ database, clock, events, commit, recordStore }),
     pathSearch: createPathSearch({ database, dataDeletion: runtime.dataDeletion }),
     equipmentStore: createEquipmentStore({ database, clock, recordStore }),
     healthSampleStore: createHealthSampleStore({ database, recordStore }),

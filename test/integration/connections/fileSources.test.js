@@ -210,7 +210,7 @@ describe('a watched directory', () => {
       await setImmediate();
       savedCount += drafts.length;
     }
-    const draftSaver = { saveDrafts, startBatch: () => ({ id: 'batch' }), async logFailures() {} };
+    const draftSaver = { saveDrafts, startBatch: () => ({ id: 'batch' }), async logResult() {} };
     const context = { clock, draftSaver };
     const task = { reportProgress() {}, yieldIfDue() {}, isCancelled: () => isSaveStarted };
     await expect(

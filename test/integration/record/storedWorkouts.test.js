@@ -145,10 +145,26 @@ describe('workout files', () => {
     expect(await services.workouts.listWorkouts()).toEqual([]);
   });
 
+  it('says when a step has an ending or a target that it cannot keep', async () => {
+    const { importContents } = await createBackupHarness();
+    const { files } = await importContents({
+      'open.fit': buildFitWorkout([5, 0, 2, 0], [0, 60_000, 0, 0]),
+      'calories.fit': buildFitWorkout([4, 100, 2, 0], [6, 0, 2, 3]),
+      'grade.fit': buildFitWorkout([0, 90_000, 5, 0, 400, 600]),
+      'open.tcx': buildTcxWorkout('<Step><Duration><Seconds>30</Seconds></Duration></Step>'),
+      'pulse.tcx': buildTcxWorkout(
+        '<Step><Duration><HeartRate><Value>120</Value></HeartRate></Duration></Step>',
+      ),
+    });
+    const reason = 'simplified_steps';
+    expect(files.map(file => file.reason)).toEqual([null, reason, reason, null, reason]);
+  });
+
   it('imports one once, as no activity, and undoes that', async () => {
     const { services, importContents, countRows } = await createBackupHarness();
     const files = { 'a.fit': buildFitWorkout([0, 60_000]) };
     const { undoId } = await importContents(files);
+    expect((await services.imports.listImports()).imports).toMatchObject([{ importedCount: 1 }]);
     expect((await importContents(files)).files).toMatchObject([
       { status: 'skipped', items: [{ kind: 'workout', name: 'a' }] },
     ]);

@@ -3,9 +3,11 @@ export const IMPORT_STATUSES = ['imported', 'skipped', 'failed'];
 
 export const STATUS_TONES = { imported: 'success', skipped: 'warning', failed: 'danger' };
 
-/** Whether a result line's activity lacks a part of what was recorded. */
+/** Whether a result line's activity or workout lacks a part of what its file holds. */
 export const isPartial = ({ reason }) =>
-  ['truncated', 'totals_only', 'incomplete_row', 'too_many_series'].includes(reason);
+  ['truncated', 'totals_only', 'incomplete_row', 'too_many_series', 'simplified_steps'].includes(
+    reason,
+  );
 
 export const getStatusCount = (counts, status) => counts[`${status}Count`] ?? 0;
 

@@ -17,6 +17,15 @@ export const buildBatchCountStatement = (
   params: [importedCount, skippedCount, failedCount, batchId],
 });
 
+/** Replaces them. */
+export const buildBatchResultStatement = (
+  batchId,
+  { importedCount, skippedCount, failedCount },
+) => ({
+  sql: 'UPDATE import_batches SET importedCount = ?, skippedCount = ?, failedCount = ? WHERE id = ?',
+  params: [importedCount, skippedCount, failedCount, batchId],
+});
+
 export const buildBatchUndoneStatement = batchId => ({
   sql: 'UPDATE import_batches SET isUndone = 1 WHERE id = ?',
   params: [batchId],

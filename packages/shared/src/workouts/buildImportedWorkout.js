@@ -30,6 +30,10 @@ function flattenBlock(block) {
   return isKept ? { ...block, steps: unrollRepeats(block.steps) } : unrollRepeats([block]);
 }
 
+/** Whether a file gave one of `steps` an ending or a target that Lapwing does not have. */
+export const hasSimplifiedStep = steps =>
+  steps.some(step => (step.kind === 'repeat' ? hasSimplifiedStep(step.steps) : step.isSimplified));
+
 function guessSport(steps) {
   const metrics = expandSteps(steps).map(({ target }) => target?.metric);
   return findKey({ ride: 'power', run: 'pace' }, metric => metrics.includes(metric)) ?? 'other';

@@ -3,7 +3,10 @@ import { readDraft } from '@lapwing/shared/sources/readDraft.js';
 import { chunk } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
 import { equipmentTable } from '../../repositories/equipment/tables.js';
-import { buildBatchCountStatement } from '../../repositories/importBatches.js';
+import {
+  buildBatchCountStatement,
+  buildBatchResultStatement,
+} from '../../repositories/importBatches.js';
 import { createStepRunner, createTimeSlicer } from '../../runtime/createTimeSlicer.js';
 import { describeActivity } from '@lapwing/shared/activity/describeActivity.js';
 import { writeDraftEquipment } from '../equipment/writeDraftEquipment.js';
@@ -57,7 +60,7 @@ function logOutcomes(transaction, batch, results, outcomes) {
 }
 
 /** The single path from an ActivityDraft to a source. */
-export function createDraftSaver({ database, clock, events, recordStore }) {
+export function createDraftSaver({ database, clock, events, commit, recordStore }) {
   async function saveReadings(
     readings,
     { batch, buildExtraStatements, ...options },
@@ -117,16 +120,18 @@ export function createDraftSaver({ database, clock, events, recordStore }) {
     return outcomes;
   }
 
+  const updateBatch = statement => commit([statement], { topics: ['imports'] });
+
   return {
     saveDrafts,
     saveDraft: async (draft, options) => (await saveDrafts([draft], options))[0],
 
     /** Counts what an import could not read, if its batch is listed. */
     logFailures: (batch, failedCount) =>
-      recordStore.runTransaction(({ statements, topics }) => {
-        if (failedCount > 0) statements.push(buildBatchCountStatement(batch.id, { failedCount }));
-        topics.add('imports');
-      }),
+      updateBatch(buildBatchCountStatement(batch.id, { failedCount })),
+
+    /** Gives a listed batch the `counts` that its result shows, which are of files and not of drafts. */
+    logResult: (batch, counts) => updateBatch(buildBatchResultStatement(batch.id, counts)),
 
     /** A batch of `kind`, which is listed once it has added something. `name` says what was imported. */
     startBatch: (kind, name = null) => ({

@@ -186,9 +186,10 @@ export function createImportRun(
     const isImported = outcomes.some(outcome => outcome.status === 'imported');
     const status = isImported ? 'imported' : 'skipped';
     hasNewRecords ||= isImported;
+    const partialOutcome = outcomes.find(outcome => outcome.partialReason);
     addItemLine(entry, {
       status,
-      reason: isImported ? partialReason : 'same_source',
+      reason: isImported ? (partialReason ?? partialOutcome?.partialReason) : 'same_source',
       items: outcomes
         .filter(outcome => outcome.status === status)
         .map(outcome => pick(outcome, ['kind', 'id', 'name'])),
@@ -212,12 +213,10 @@ export function createImportRun(
     importAccompanyingRoutes,
     queueDrafts,
     flushDrafts: draftQueue.flushGroups,
-    /** Stores the remaining drafts, and the number of failures. */
+    /** Stores the remaining drafts, and the counts. */
     async finishBatch() {
       await draftQueue.flushGroups();
-      await draftSaver
-        .logFailures(batch, counts.failedCount)
-        .catch(error => describeError(error, reportError));
+      await draftSaver.logResult(batch, counts).catch(error => describeError(error, reportError));
     },
   };
 }

@@ -2,7 +2,10 @@ import { LapwingError } from '@lapwing/shared/LapwingError.js';
 import { foldText } from '@lapwing/shared/list/foldText.js';
 import { idSchema } from '@lapwing/shared/schemas/fields.js';
 import { parseInput } from '@lapwing/shared/schemas/parseInput.js';
-import { buildImportedWorkout } from '@lapwing/shared/workouts/buildImportedWorkout.js';
+import {
+  buildImportedWorkout,
+  hasSimplifiedStep,
+} from '@lapwing/shared/workouts/buildImportedWorkout.js';
 import { MAX_WORKOUT_NAME_LENGTH, workoutSchema } from '@lapwing/shared/workouts/workoutSchema.js';
 import { sortBy } from 'es-toolkit/array';
 import { v4 as createUuid, v5 as createNameUuid } from 'uuid';
@@ -11,13 +14,14 @@ import { workoutTable } from '../../repositories/workouts.js';
 // Two devices that import one workout then hold one record.
 const ID_NAMESPACE = '3b6f0c52-8d1e-4a77-9c35-6e2f41a9d0b8';
 
-/** Stores the workouts of one file, and resolves `[{id, name, status}]`. */
+/** Stores the workouts of one file, and resolves `[{id, name, status, partialReason}]`. */
 export const createWorkoutItemImporter =
   ({ recordStore }) =>
   (items, { defaultName, batch }) =>
     recordStore.runTransaction(async transaction => {
       const outcomes = [];
-      for (const item of items.map(buildImportedWorkout)) {
+      for (const fileItem of items) {
+        const item = buildImportedWorkout(fileItem);
         const id = createNameUuid(JSON.stringify(item), ID_NAMESPACE);
         const [record] = await transaction.readRecords(workoutTable, [id]);
         const stored = workoutTable.toValues(record);
@@ -25,7 +29,8 @@ export const createWorkoutItemImporter =
         const patch = { id, ...parseInput(workoutSchema, { ...item, name }) };
         if (!stored)
           await transaction.writePatches(workoutTable, [patch], { isEdit: false, batch });
-        outcomes.push({ id, name, status: stored ? 'skipped' : 'imported' });
+        const partialReason = hasSimplifiedStep(fileItem.steps) ? 'simplified_steps' : null;
+        outcomes.push({ id, name, status: stored ? 'skipped' : 'imported', partialReason });
       }
       return outcomes;
     });

@@ -4,6 +4,7 @@ import { SECONDS_PER_MINUTE } from '../../constants/time.js';
 import { requireColumns } from '../csvTable.js';
 import { parseDateText } from '../dateText.js';
 import { readJsonItems } from '../entryJson.js';
+import { createValueError } from '../rowErrors.js';
 import {
   BEATS_BY_UNIT,
   buildReading,
@@ -19,8 +20,8 @@ import { defineCsvReadings, defineJsonReadings, readReadings } from './readingSo
 // A weight log has no unit. Weight over BMI is the squared height, which in kilograms stays below
 // this value and in pounds exceeds it, for anyone between 1.42 and 2.09 m tall.
 const MAX_SQUARED_HEIGHT_M2 = 4.4;
-// Below this value, an adult's weight is far more likely to be in kilograms.
-const MIN_WEIGHT_POUNDS = 100;
+// Between these values, an adult's weight is common in both kilograms and pounds.
+const AMBIGUOUS_WEIGHTS = { min: 100, max: 140 };
 const MILLISECONDS_BY_UNIT = { '': 1, ms: 1 };
 
 /** Fitbit writes MM/DD/YY in every locale. */
@@ -47,12 +48,14 @@ async function readWeightLogs(archive) {
   await visitWeighings(weighing => {
     if (!(weighing.weight > 0)) return;
     if (weighing.bmi) bmiBalance += hasKilogramBmi(weighing) ? 1 : -1;
-    weightBalance += weighing.weight < MIN_WEIGHT_POUNDS ? 1 : -1;
+    if (weighing.weight < AMBIGUOUS_WEIGHTS.min) weightBalance += 1;
+    if (weighing.weight > AMBIGUOUS_WEIGHTS.max) weightBalance -= 1;
   });
-  const isLogInKilograms = (bmiBalance || weightBalance) > 0;
+  const balance = bmiBalance || weightBalance;
   await visitWeighings(weighing => {
     const { date, time, weight, bmi } = weighing;
-    const isInKilograms = bmi ? hasKilogramBmi(weighing) : isLogInKilograms;
+    if (weight > 0 && !bmi && balance === 0) throw createValueError('ambiguous_weight', weight);
+    const isInKilograms = bmi ? hasKilogramBmi(weighing) : balance > 0;
     const weightKg = isInKilograms ? weight : weight * KILOGRAMS_PER_POUND;
     archive.addReading(buildReading('weight', parseFitbitDate(`${date} ${time ?? ''}`), weightKg));
   });

@@ -9,6 +9,8 @@ const KINDS_BY_INTENSITY = { 1: 'recovery', 2: 'warmUp', 3: 'coolDown', 4: 'reco
 
 const TIME = { type: 'time', scale: 1000 };
 const LENGTHS_BY_DURATION_TYPE = { 0: TIME, 1: { type: 'distance', scale: 100 }, 31: TIME };
+const OPEN_DURATION_TYPE = 5;
+const OPEN_TARGET_TYPE = 2;
 const COUNTED_REPEAT_TYPE = 6;
 const CONDITIONAL_REPEAT_TYPES = [7, 8, 9, 10, 11, 12, 13, 17, 18, 27];
 
@@ -55,13 +57,19 @@ function readTarget({ targetType, targetValue, targetLow, targetHigh }) {
 
 // Any other ending, such as a heart rate or a number of calories, is left to the Lap button.
 function readStep(message) {
-  const { name, intensity, durationType, durationValue } = message;
+  const { name, intensity, durationType, durationValue, targetType } = message;
   const { type, scale } = LENGTHS_BY_DURATION_TYPE[durationType] ?? {};
+  const target = readTarget(message);
+  const hasEnding = (durationType ?? OPEN_DURATION_TYPE) !== OPEN_DURATION_TYPE;
+  const hasTarget =
+    (targetType ?? OPEN_TARGET_TYPE) !== OPEN_TARGET_TYPE &&
+    Boolean(message.targetValue || message.targetLow || message.targetHigh);
   return {
     kind: KINDS_BY_INTENSITY[intensity] ?? 'work',
     name,
     length: type && durationValue ? { type, value: durationValue / scale } : null,
-    target: readTarget(message),
+    target,
+    isSimplified: (hasEnding && !type) || (hasTarget && !target),
   };
 }
 

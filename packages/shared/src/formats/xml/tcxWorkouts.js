@@ -31,9 +31,11 @@ function buildTarget({ metric, zone, low, high, isPercent }) {
 }
 
 function buildStep(fields) {
-  const { name, length, count, steps } = fields;
+  const { name, length, count, steps, zone, hasOtherEnding } = fields;
   if (count !== undefined) return buildRepeat(count, steps.map(buildStep));
-  return { kind: classifyStep(fields), name, length, target: buildTarget(fields) };
+  const target = buildTarget(fields);
+  const isSimplified = hasOtherEnding || (zone !== undefined && !target);
+  return { kind: classifyStep(fields), name, length, target, isSimplified };
 }
 
 function buildWorkout({ name, sport, steps, elementCount }) {
@@ -54,6 +56,8 @@ export function createTcxWorkoutCollector() {
   const defineText = name => defineLeaf(text => setFields({ [name]: parseText(text) }));
   const defineLength = type =>
     defineLeaf(text => setFields({ length: { type, value: parseNumber(text) } }));
+
+  const otherEnding = defineElement({ onOpen: () => setFields({ hasOtherEnding: true }) });
 
   // A heart rate or power is wrapped in a `Value`, and its type says whether it is a percentage.
   function defineNumber(name) {
@@ -83,7 +87,12 @@ export function createTcxWorkoutCollector() {
       intensity: defineText('intensity'),
       repetitions: defineNumber('count'),
       duration: defineElement({
-        children: { seconds: defineLength('time'), meters: defineLength('distance') },
+        children: {
+          seconds: defineLength('time'),
+          meters: defineLength('distance'),
+          heartrate: otherEnding,
+          calories: otherEnding,
+        },
       }),
       target: defineAncestor({
         onOpen: openTarget,
