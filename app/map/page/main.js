@@ -1,5 +1,6 @@
 // The map page. components/map/TrackMap.jsx hosts it and describes each key of the state.
 import L from 'leaflet';
+import { addPressListener } from './addPressListener.js';
 import { bindEarlierTracks } from './bindEarlierTracks.js';
 import { bindRoute } from './bindRoute.js';
 import { bindStreetCoverage } from './bindStreetCoverage.js';
@@ -72,7 +73,7 @@ bindRoute(map, store);
 bindPositionMarker(map, store);
 bindStreetCoverage(map, store, host);
 
-map.on('click', ({ layerPoint }) => {
+addPressListener(map, ({ layerPoint }) => {
   const index = findPressedIndex(map, store.state.vertices, layerPoint);
   if (index !== null) host.onTrackPress(index);
 });

@@ -5,7 +5,7 @@ import { HasTabBarContext } from '../components/layout/Screen.jsx';
 import { useTheme } from '../theme/ThemeProvider.jsx';
 import { EventWatchers } from './EventWatchers.jsx';
 import { FULL_SCREENS, STACK_SCREENS } from './routes.js';
-import { renderInErrorBoundary, renderScreens, SCREEN_OPTIONS, Stack } from './stack.jsx';
+import { renderInErrorBoundary, renderScreens, Stack, StackNavigator } from './stack.jsx';
 import { TabBar } from './TabBar.jsx';
 import { TabNavigator } from './TabNavigator.jsx';
 import { handleUnhandledAction, navigationRef, showTab, TABS, TABS_ROUTE_NAME } from './tabs.js';
@@ -37,10 +37,10 @@ export function RootNavigator() {
       onUnhandledAction={handleUnhandledAction}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderInErrorBoundary}>
+      <StackNavigator>
         {renderScreens({ [TABS_ROUTE_NAME]: TabNavigator, ...FULL_SCREENS })}
         <Stack.Group screenLayout={renderWithTabBar}>{renderScreens(STACK_SCREENS)}</Stack.Group>
-      </Stack.Navigator>
+      </StackNavigator>
       {isReady && <EventWatchers />}
     </NavigationContainer>
   );

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { HasTabBarContext } from '../components/layout/Screen.jsx';
 import { STACK_SCREENS, TAB_SCREENS } from './routes.js';
-import { renderInErrorBoundary, renderScreens, SCREEN_OPTIONS, Stack } from './stack.jsx';
+import { renderScreens, SCREEN_OPTIONS, StackNavigator } from './stack.jsx';
 import { TabBar } from './TabBar.jsx';
 import { TABS } from './tabs.js';
 
@@ -13,9 +13,9 @@ const Tab = createBottomTabNavigator();
 function TabStack({ route }) {
   const tab = TABS.find(({ routeName }) => routeName === route.name);
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderInErrorBoundary}>
+    <StackNavigator>
       {renderScreens({ [tab.homeRouteName]: TAB_SCREENS[tab.name], ...STACK_SCREENS })}
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }
 

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 import { Semaphore } from 'es-toolkit/promise';
 import L from 'leaflet';
+import { addPressListener } from '../addPressListener.js';
 import { isLineNear, projectLines, WORLD_SIZE } from './heatGeometry.js';
 import { HeatRaster } from './HeatRaster.js';
 
@@ -143,7 +144,7 @@ export function bindHeatLayer(map, store, host) {
   map.on('movestart', () => (currentRaster = null));
   map.on('moveend', redrawView);
 
-  map.on('click', async ({ latlng }) => {
+  addPressListener(map, async ({ latlng }) => {
     if (!batches) return;
     const scale = getScale(map);
     const point = map.project(latlng).divideBy(scale);

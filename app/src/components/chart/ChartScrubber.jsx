@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { registerPress } from '../controls/DoubleTapGuard.jsx';
 
 const ACTIVATION_OFFSET_PX = 4;
 // A drag that goes this far up or down first scrolls the screen instead.
@@ -11,14 +12,17 @@ const PRESSABLE_ACTIONS = [...ACCESSIBILITY_ACTIONS, { name: 'activate' }];
 const PRESS_ACTION_NAMES = ['activate', 'Enter'];
 const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 
-function createScrubGesture(xScale, onCursorChange, onPress = onCursorChange) {
+function createScrubGesture(xScale, onCursorChange, onPress) {
   const moveCursor = event => onCursorChange(xScale.toValue(event.x));
+  function pressChart({ x, absoluteX: pageX, absoluteY: pageY }) {
+    if (registerPress({ nativeEvent: { pageX, pageY } })) onPress(xScale.toValue(x));
+  }
   return Gesture.Race(
     createHorizontalPan().onStart(moveCursor).onUpdate(moveCursor),
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(SCROLL_OFFSET_PX)
-      .onStart(event => onPress(xScale.toValue(event.x))),
+      .onStart(onPress ? pressChart : moveCursor),
   );
 }
 

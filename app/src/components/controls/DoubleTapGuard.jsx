@@ -1,26 +1,62 @@
 import { createObservableValue } from '@lapwing/shared/createObservableValue.js';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useObservableValue } from '../../data/useObservableValue.js';
+import { useExclusiveRunner } from './useExclusiveRunner.js';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
 const DOUBLE_TAP_RADIUS = 20;
 
-/** The page position of the latest tap, until DOUBLE_TAP_TIMEOUT_MS has passed. */
-const lastTap = createObservableValue(null);
+/** The latest press while DoubleTapGuard covers its position, otherwise null. */
+const coveredPress = createObservableValue(null);
+let lastPress = null;
 let timeoutId;
 
-/** Records a press `event`, and returns false if it is the second tap of a double tap. */
-export function registerTap(event) {
-  const { pageX, pageY } = event?.nativeEvent ?? {};
-  // A press by keyboard or screen reader has no position.
-  if (!pageX && !pageY) return true;
-  const tap = lastTap.getValue();
-  if (tap && Math.hypot(pageX - tap.pageX, pageY - tap.pageY) < DOUBLE_TAP_RADIUS) return false;
-  lastTap.setValue({ pageX, pageY });
+/**
+ * A press by keyboard or screen reader has the position 0, 0. The time is the input's own, since a
+ * busy JavaScript thread can handle the second tap long after the first.
+ */
+function readPress({ nativeEvent = {}, timeStamp } = {}) {
+  const { pageX = 0, pageY = 0, timestamp = timeStamp } = nativeEvent;
+  return { pageX, pageY, timeMs: timestamp };
+}
+
+function isDoublePress(first, second) {
+  const isSameControl = first.controlId && first.controlId === second.controlId;
+  const distance = Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY);
+  return (
+    Math.abs(second.timeMs - first.timeMs) < DOUBLE_TAP_TIMEOUT_MS &&
+    (isSameControl || distance < DOUBLE_TAP_RADIUS) &&
+    !(first.isRepeatable && second.isRepeatable)
+  );
+}
+
+function coverPress(press) {
+  coveredPress.setValue(press);
   clearTimeout(timeoutId);
-  timeoutId = setTimeout(() => lastTap.setValue(null), DOUBLE_TAP_TIMEOUT_MS);
+  timeoutId = setTimeout(() => coveredPress.setValue(null), DOUBLE_TAP_TIMEOUT_MS);
+}
+
+/** Records a press `event`, and returns false if it is the second half of a double tap. */
+export function registerPress(event, { controlId, isRepeatable = false } = {}) {
+  const press = { ...readPress(event), controlId, isRepeatable };
+  if (lastPress && isDoublePress(lastPress, press)) return false;
+  lastPress = press;
+  if (!isRepeatable && (press.pageX || press.pageY)) coverPress(press);
   return true;
+}
+
+/**
+ * Returns the handler for a Pressable. It calls `onPress` once for a double tap, and not while the
+ * promise of the previous call is pending. With `isRepeatable`, each tap on the control counts.
+ */
+export function useGuardedPress(onPress, { isRepeatable = false } = {}) {
+  const controlId = useId();
+  const runExclusively = useExclusiveRunner();
+  return event => {
+    if (!registerPress(event, { controlId, isRepeatable })) return undefined;
+    return isRepeatable ? onPress(event) : runExclusively(() => onPress(event));
+  };
 }
 
 /**
@@ -29,7 +65,7 @@ export function registerTap(event) {
  */
 export function DoubleTapGuard() {
   const [layer, setLayer] = useState(null);
-  const tap = useObservableValue(lastTap);
+  const tap = useObservableValue(coveredPress);
   const origin = tap && layer?.getBoundingClientRect?.();
   return (
     <View ref={setLayer} aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>

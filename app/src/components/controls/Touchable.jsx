@@ -1,12 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens.js';
-import { registerTap } from './DoubleTapGuard.jsx';
+import { useGuardedPress } from './DoubleTapGuard.jsx';
 
 const TOGGLE_ROLES = ['checkbox', 'switch'];
 
 /**
  * The base of every control: a full-size touch target that shows when it is pressed. A double tap
- * counts as one press unless `isRepeatable`, which suits a stepper.
+ * counts as one press unless `isRepeatable`, which suits a stepper. An `onPress` that writes returns
+ * its promise, and the control ignores presses until that settles.
  */
 export function Touchable({
   role = 'button',
@@ -16,7 +17,7 @@ export function Touchable({
   style,
   ...pressableProps
 }) {
-  const handlePress = event => (isRepeatable || registerTap(event)) && onPress(event);
+  const handlePress = useGuardedPress(onPress, { isRepeatable });
   return (
     <Pressable
       role={role}

@@ -5,7 +5,7 @@ import { showErrorToast } from '../overlay/Toast.jsx';
 export function DeleteRecordButton({ form, label, onDelete }) {
   const deleteRecord = () => {
     form.reset();
-    onDelete().catch(showErrorToast);
+    return onDelete().catch(showErrorToast);
   };
   return (
     <IconButton icon="trash-can-outline" color="dangerText" label={label} onPress={deleteRecord} />

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles.js';
 import { spacing } from '../../theme/tokens.js';
-import { DoubleTapGuard } from '../controls/DoubleTapGuard.jsx';
+import { DoubleTapGuard, useGuardedPress } from '../controls/DoubleTapGuard.jsx';
 import { ToastHost } from './Toast.jsx';
 
 /** A modal layer over a scrim. Android's back button, Escape and the scrim call `onClose`. */
@@ -13,6 +13,7 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
   const insets = useSafeAreaInsets();
   // iOS refuses to present a modal in the commit that dismisses another, so opening is deferred.
   const isPresentable = useDeferredValue(isVisible, false);
+  const handleScrimPress = useGuardedPress(onClose);
   if (!isVisible || !isPresentable) return null;
   return (
     <Modal
@@ -31,7 +32,7 @@ export function Overlay({ isVisible, label, onClose, style, children }) {
             <Pressable
               aria-hidden
               tabIndex={-1}
-              onPress={onClose}
+              onPress={handleScrimPress}
               style={StyleSheet.absoluteFill}
             />
             <ToastHost isOverlay />

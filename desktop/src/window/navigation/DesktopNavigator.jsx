@@ -5,8 +5,7 @@ import { FULL_SCREENS, TAB_SCREENS } from '@lapwing/app/src/navigation/routes.js
 import {
   renderInErrorBoundary,
   renderScreens,
-  SCREEN_OPTIONS,
-  Stack,
+  StackNavigator,
 } from '@lapwing/app/src/navigation/stack.jsx';
 import { useTheme } from '@lapwing/app/src/theme/ThemeProvider.jsx';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
@@ -55,14 +54,13 @@ export function DesktopNavigator() {
         <View style={styles.window}>
           <Sidebar sectionName={sectionName} />
           <View role="main" style={styles.main}>
-            <Stack.Navigator
+            <StackNavigator
               initialRouteName={HOME_ROUTE_NAME}
-              screenOptions={SCREEN_OPTIONS}
               screenLayout={renderScreenLayout}
               UNSTABLE_router={sectionRouter}
             >
               {renderScreens(SCREENS)}
-            </Stack.Navigator>
+            </StackNavigator>
           </View>
         </View>
         {isReady && <EventWatchers />}

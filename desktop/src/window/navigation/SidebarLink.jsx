@@ -1,6 +1,7 @@
 import { Badge } from '@lapwing/app/src/components/content/Badge.jsx';
 import { Icon } from '@lapwing/app/src/components/content/Icon.jsx';
 import { Text } from '@lapwing/app/src/components/content/Text.jsx';
+import { useGuardedPress } from '@lapwing/app/src/components/controls/DoubleTapGuard.jsx';
 import { useGetListSummaryQuery } from '@lapwing/app/src/data/list/listApi.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
 import { createStyles } from '@lapwing/app/src/theme/createStyles.js';
@@ -21,6 +22,7 @@ function MatchCount({ filter, color }) {
 export function SidebarLink({ label, icon, isActive, countedFilter, badge, onPress }) {
   const styles = useStyles();
   const { hasSidebarLabels } = useWindowLayout();
+  const handlePress = useGuardedPress(onPress);
   const secondaryColor = isActive ? 'onAccent' : 'textSecondary';
   return (
     <div title={label}>
@@ -28,7 +30,7 @@ export function SidebarLink({ label, icon, isActive, countedFilter, badge, onPre
         role="link"
         aria-current={isActive ? 'page' : undefined}
         aria-label={badge ? `${label}, ${badge.label}` : label}
-        onPress={onPress}
+        onPress={handlePress}
         style={({ hovered, pressed }) => [
           styles.link,
           (hovered || pressed) && styles.hovered,

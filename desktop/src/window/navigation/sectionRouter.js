@@ -1,3 +1,5 @@
+import { ignoreClosedScreens } from '@lapwing/app/src/navigation/stack.jsx';
+
 const OPEN_SECTION = 'OPEN_SECTION';
 const SECTION_KEY_PREFIX = 'section-';
 
@@ -25,6 +27,6 @@ export const createSectionRouter = tabNames => stackRouter => ({
     const isTabNavigation = action.type === 'NAVIGATE' && tabNames.includes(action.payload.name);
     return action.type === OPEN_SECTION || isTabNavigation
       ? buildSectionState(state, action.payload)
-      : stackRouter.getStateForAction(state, action, options);
+      : ignoreClosedScreens(stackRouter).getStateForAction(state, action, options);
   },
 });

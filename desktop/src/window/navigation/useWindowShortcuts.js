@@ -1,3 +1,4 @@
+import { registerPress } from '@lapwing/app/src/components/controls/DoubleTapGuard.jsx';
 import { runScreenCommand } from '@lapwing/app/src/components/controls/screenCommands.js';
 import { undoLastChange } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { useEffect } from 'react';
@@ -24,7 +25,8 @@ function handleKeyDown(event, navigation) {
     event.preventDefault();
     undoLastChange();
   }
-  if (keyName === 'mod+enter' || (keyName === 'enter' && isSubmitTarget(target)))
+  const isSubmitKey = keyName === 'mod+enter' || (keyName === 'enter' && isSubmitTarget(target));
+  if (isSubmitKey && registerPress(event))
     runScreenCommand(hasOverlay() ? 'submitSheet' : 'submit');
   // The table, which is the first screen, handles Escape itself unless the focus is in its pane.
   const canClose = navigation.canGoBack() || target.closest('aside');

@@ -21,7 +21,7 @@ export function ItemActions({ item, onAction }) {
     };
   const changeItem = (messageKey, methodPath) => () => {
     onAction?.();
-    applyChange(t(messageKey, { name }), methodPath, equipmentId);
+    return applyChange(t(messageKey, { name }), methodPath, equipmentId);
   };
 
   if (item.retired) {

@@ -19,7 +19,7 @@ import { PairedSensorRow, SensorRow } from './SensorRow.jsx';
 
 function useSensorCommand() {
   const callService = useServiceCall();
-  return useCallback((...call) => void callService(...call).catch(showErrorToast), [callService]);
+  return useCallback((...call) => callService(...call).catch(showErrorToast), [callService]);
 }
 
 function SensorAction({ label, methodPath, sensor }) {

@@ -1,4 +1,5 @@
 import { listRowMetrics } from '@lapwing/app/src/components/activity/describeRow.js';
+import { useGuardedPress } from '@lapwing/app/src/components/controls/DoubleTapGuard.jsx';
 import { getSportLabel } from '@lapwing/app/src/i18n/getSportLabel.js';
 import { joinValueAndUnit } from '@lapwing/app/src/i18n/numberFormat.js';
 import { useFormatter } from '@lapwing/app/src/i18n/useFormatter.js';
@@ -23,6 +24,7 @@ export const TableRow = memo(function TableRow({
   const styles = useStyles();
   const formatter = useFormatter();
   const [isHovered, setIsHovered] = useState(false);
+  const handleClick = useGuardedPress(event => onClick(row, event), { isRepeatable: true });
   const textsByField = {
     date: formatter.formatDate(row.localDate, {
       style: hasMonthHeader ? 'weekdayDayMonth' : 'date',
@@ -44,7 +46,7 @@ export const TableRow = memo(function TableRow({
       role="row"
       aria-label={label.join(', ')}
       aria-selected={isSelected}
-      onClick={event => onClick(row, event)}
+      onClick={handleClick}
       onPointerEnter={() => setIsHovered(true)}
       onPointerLeave={() => setIsHovered(false)}
       style={[

@@ -1,4 +1,5 @@
 import { useDeleteActivities } from '@lapwing/app/src/components/activity/useDeleteActivities.js';
+import { useGuardedPress } from '@lapwing/app/src/components/controls/DoubleTapGuard.jsx';
 import { showErrorToast } from '@lapwing/app/src/components/overlay/Toast.jsx';
 import { useServices } from '@lapwing/app/src/data/dependencies.js';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
@@ -49,11 +50,13 @@ export function useTableShortcuts({ hasTable, rowWindow, cursor, selection, comm
     home: [null, 1],
     end: [null, -1],
   };
-  const deleteRows = () =>
-    selection.isSelecting ? commands.deleteSelection() : deleteActivities([cursor.row.id]);
+  const openRow = useGuardedPress(() => commands.openRow(cursor.row));
+  const deleteRows = useGuardedPress(() =>
+    selection.isSelecting ? commands.deleteSelection() : deleteActivities([cursor.row.id]),
+  );
   const rowActions = {
     ' ': () => cursor.toggleRow(cursor.row),
-    enter: () => commands.openRow(cursor.row),
+    enter: openRow,
     e: () => navigation.navigate('ActivityEdit', { activityId: cursor.row.id }),
     delete: deleteRows,
     // A Mac's Delete key is Backspace.
@@ -77,7 +80,7 @@ export function useTableShortcuts({ hasTable, rowWindow, cursor, selection, comm
       findRow(...move, event.shiftKey ? cursor.extendTo : cursor.moveTo);
     }
     // A held Delete key must not delete one row after another.
-    if (!event.repeat) runAction?.();
+    if (!event.repeat) runAction?.(event);
   });
 
   useEffect(() => {
