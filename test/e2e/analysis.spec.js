@@ -20,6 +20,7 @@ import {
   openApp,
   openTab,
   pressButton,
+  waitForDoubleTapTimeout,
 } from './pages/appPage.js';
 import { getRow } from './pages/listPage.js';
 import { getStore, openAppAsSubscriber, openProFeature } from './pages/proPage.js';
@@ -71,6 +72,7 @@ test('Compare aligns by distance or time, and holds four activities', async ({ p
   await compareFromDetail(page, 'Race');
   await expect(getToast(page)).toContainText('up to four activities. Remove one first.');
   await callService(page, 'activities.deleteActivities', [tempoRun.id]);
+  await waitForDoubleTapTimeout(page);
   await pressButton(page, 'Compare');
   await pressButton(page, 'Remove C, Circuits');
   await expectComparedRow(page, ['Distance, km', '1.50', '1.20', '3.00']);

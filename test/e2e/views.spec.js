@@ -64,6 +64,10 @@ test('one filter drives Totals, Calendar and Map, and a saved view remembers whi
   await chart.click({ position: { x: 0.87 * (await chart.boundingBox()).width, y: 70 } });
   await expect(getDialog(page).getByTestId('activity-row')).toHaveText([/Leap day/, /Watopia/]);
   await pressButton(page, 'Close');
+  // Enter opens the bar at the cursor, not the one in the centre.
+  await chart.press('Enter');
+  await expect(getDialog(page).getByTestId('activity-row')).toHaveText([/Leap day/, /Watopia/]);
+  await pressButton(page, 'Close');
 
   await chooseOption(page, 'Calendar');
   await expect(getByRole(page, 'img', 'Week: 0.8 h 10.0 km')).toBeVisible();

@@ -23,6 +23,10 @@ export const getText = (page, text) =>
 
 export const pressButton = (page, name) => getButton(page, name).click();
 
+/** Precedes a second press on one control, which would otherwise complete a double tap. */
+export const waitForDoubleTapTimeout = page =>
+  expect(page.getByTestId('double-tap-guard')).toHaveCount(0);
+
 export const chooseOption = (page, name) => getByRole(page, 'radio', name).click();
 
 async function waitUntilStarted(page) {

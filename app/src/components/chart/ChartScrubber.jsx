@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { registerPress } from '../controls/DoubleTapGuard.jsx';
 
 const ACTIVATION_OFFSET_PX = 4;
@@ -14,15 +14,15 @@ const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft:
 
 function createScrubGesture(xScale, onCursorChange, onPress) {
   const moveCursor = event => onCursorChange(xScale.toValue(event.x));
-  function pressChart({ x, absoluteX: pageX, absoluteY: pageY }) {
-    if (registerPress({ nativeEvent: { pageX, pageY } })) onPress(xScale.toValue(x));
+  function handleTap({ x, absoluteX: pageX, absoluteY: pageY, pointerType }) {
+    // A browser reports Enter as a tap on the centre, in addition to the key event.
+    if (pointerType === PointerType.KEY) return;
+    if (!onPress) moveCursor({ x });
+    else if (registerPress({ nativeEvent: { pageX, pageY } })) onPress(xScale.toValue(x));
   }
   return Gesture.Race(
     createHorizontalPan().onStart(moveCursor).onUpdate(moveCursor),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(SCROLL_OFFSET_PX)
-      .onStart(onPress ? pressChart : moveCursor),
+    Gesture.Tap().runOnJS(true).maxDistance(SCROLL_OFFSET_PX).onStart(handleTap),
   );
 }
 
@@ -60,8 +60,8 @@ export function ChartScrubber({
     [xScale, onCursorChange, onPress],
   );
   const currentX = cursorX ?? xScale.min;
-  const runAction = actionName => {
-    if (PRESS_ACTION_NAMES.includes(actionName)) onPress?.(currentX);
+  const runAction = (actionName, event) => {
+    if (PRESS_ACTION_NAMES.includes(actionName) && registerPress(event)) onPress?.(currentX);
     const direction = STEP_DIRECTIONS[actionName];
     if (direction) onCursorChange(findSteppedX({ series, xScale }, currentX, direction));
   };
@@ -78,8 +78,8 @@ export function ChartScrubber({
         aria-valuenow={Math.round((100 * (currentX - xScale.min)) / (xScale.max - xScale.min))}
         aria-valuetext={valueText}
         accessibilityActions={onPress ? PRESSABLE_ACTIONS : ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
-        onKeyDown={event => runAction(event.nativeEvent.key)}
+        onAccessibilityAction={event => runAction(event.nativeEvent.actionName, event)}
+        onKeyDown={event => runAction(event.nativeEvent.key, event)}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>

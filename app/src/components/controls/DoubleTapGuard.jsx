@@ -71,6 +71,7 @@ export function DoubleTapGuard() {
     <View ref={setLayer} aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       {origin && (
         <View
+          testID="double-tap-guard"
           collapsable={false}
           style={[styles.target, { left: tap.pageX - origin.x, top: tap.pageY - origin.y }]}
         />

@@ -74,6 +74,14 @@ test('a double press by keyboard or screen reader is one press, also if the focu
   expect(onPress.mock.calls.flat()).toEqual(['Save', 'Delete']);
 });
 
+test("a screen reader's custom action runs once for a double press", async () => {
+  const onAction = jest.fn();
+  await renderScreen(() => <Button label="Row" onAccessibilityAction={onAction} />);
+  for (const offsetMs of [0, 200])
+    await dispatchEvent(screen.getByText('Row'), 'accessibilityAction', buildKeyPress(offsetMs));
+  expect(onAction).toHaveBeenCalledTimes(1);
+});
+
 test('a control ignores presses until the promise of its action settles', async () => {
   const onPress = await renderControls();
   const write = createDeferred();

@@ -14,15 +14,18 @@ export function Touchable({
   isDisabled = false,
   isRepeatable = TOGGLE_ROLES.includes(role),
   onPress,
+  onAccessibilityAction,
   style,
   ...pressableProps
 }) {
   const handlePress = useGuardedPress(onPress, { isRepeatable });
+  const handleAccessibilityAction = useGuardedPress(onAccessibilityAction, { isRepeatable });
   return (
     <Pressable
       role={role}
       disabled={isDisabled}
       onPress={onPress && handlePress}
+      onAccessibilityAction={onAccessibilityAction && handleAccessibilityAction}
       {...pressableProps}
       style={({ pressed }) => [
         styles.target,

@@ -92,3 +92,27 @@ test("on iOS, a date from the library's view applies only after Done", async () 
   await chooseDate('Done');
   expectValue('2026-04-11T22:00:00.000Z');
 });
+
+test("a double tap opens Android's dialog once", async () => {
+  const open = jest.fn();
+  await renderWithPicker(TokyoStartForm, createAndroidDatePicker({ open }));
+  const button = screen.getByRole('button', { name: 'Start, time: 7:00' });
+  for (const timestamp of [0, 200])
+    await fireEventAsync.press(button, { nativeEvent: { pageX: 50, pageY: 50, timestamp } });
+  expect(open).toHaveBeenCalledTimes(1);
+});
+
+test('on iOS, a double tap opens the sheet once, and neither confirms nor reopens it', async () => {
+  await renderWithPicker(TokyoStartForm, createIosDatePicker(DateTimePicker));
+  const tapButton = (name, timestamp) =>
+    fireEventAsync.press(screen.getByRole('button', { name }), {
+      nativeEvent: { pageX: 50, pageY: 50, timestamp },
+    });
+  for (const [name, startMs] of Object.entries({ Done: 1000, Close: 3000 })) {
+    await tapButton(/^Start, date/, startMs);
+    await tapButton(name, startMs + 200);
+    await tapButton(name, startMs + 1000);
+    await tapButton(/^Start, date/, startMs + 1200);
+    expect(screen.queryByRole('button', { name })).toBeNull();
+  }
+});

@@ -28,9 +28,13 @@ export function WorkoutEquipmentChips({ activityId }) {
 
   function linkItem(equipmentId) {
     const item = choices.find(({ id }) => id === equipmentId);
-    if (isLinked(item)) return;
+    if (isLinked(item)) return undefined;
     const assignment = { activityIds: [activityId], equipmentIds: [equipmentId] };
-    applyChange(t('assign.changed', { name: item.name }), 'equipment.assignEquipment', assignment);
+    return applyChange(
+      t('assign.changed', { name: item.name }),
+      'equipment.assignEquipment',
+      assignment,
+    );
   }
 
   return (
