@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import { registerPress } from '../controls/DoubleTapGuard.jsx';
 
 const ACTIVATION_OFFSET_PX = 4;
 // A drag that goes this far up or down first scrolls the screen instead.
@@ -11,14 +12,17 @@ const PRESSABLE_ACTIONS = [...ACCESSIBILITY_ACTIONS, { name: 'activate' }];
 const PRESS_ACTION_NAMES = ['activate', 'Enter'];
 const STEP_DIRECTIONS = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
 
-function createScrubGesture(xScale, onCursorChange, onPress = onCursorChange) {
+function createScrubGesture(xScale, onCursorChange, onPress) {
   const moveCursor = event => onCursorChange(xScale.toValue(event.x));
+  function handleTap({ x, absoluteX: pageX, absoluteY: pageY, pointerType }) {
+    // A browser reports Enter as a tap on the centre, in addition to the key event.
+    if (pointerType === PointerType.KEY) return;
+    if (!onPress) moveCursor({ x });
+    else if (registerPress({ nativeEvent: { pageX, pageY } })) onPress(xScale.toValue(x));
+  }
   return Gesture.Race(
     createHorizontalPan().onStart(moveCursor).onUpdate(moveCursor),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(SCROLL_OFFSET_PX)
-      .onStart(event => onPress(xScale.toValue(event.x))),
+    Gesture.Tap().runOnJS(true).maxDistance(SCROLL_OFFSET_PX).onStart(handleTap),
   );
 }
 
@@ -56,8 +60,8 @@ export function ChartScrubber({
     [xScale, onCursorChange, onPress],
   );
   const currentX = cursorX ?? xScale.min;
-  const runAction = actionName => {
-    if (PRESS_ACTION_NAMES.includes(actionName)) onPress?.(currentX);
+  const runAction = (actionName, event) => {
+    if (PRESS_ACTION_NAMES.includes(actionName) && registerPress(event)) onPress?.(currentX);
     const direction = STEP_DIRECTIONS[actionName];
     if (direction) onCursorChange(findSteppedX({ series, xScale }, currentX, direction));
   };
@@ -74,8 +78,8 @@ export function ChartScrubber({
         aria-valuenow={Math.round((100 * (currentX - xScale.min)) / (xScale.max - xScale.min))}
         aria-valuetext={valueText}
         accessibilityActions={onPress ? PRESSABLE_ACTIONS : ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
-        onKeyDown={event => runAction(event.nativeEvent.key)}
+        onAccessibilityAction={event => runAction(event.nativeEvent.actionName, event)}
+        onKeyDown={event => runAction(event.nativeEvent.key, event)}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>
