@@ -56,6 +56,21 @@ it('offers to go on with time only when location is revoked in mid-run', async (
   expect(screen.getByText('Recording')).toBeOnTheScreen();
 });
 
+it('takes Resume while the pause is still being stored', async () => {
+  const { database } = await renderWithAccess('granted');
+  await screen.findByText('Pause');
+  const { executeBatch } = database;
+  let finishWrite;
+  const stalledWrite = new Promise(resolve => (finishWrite = resolve));
+  jest
+    .spyOn(database, 'executeBatch')
+    .mockImplementation(statements => stalledWrite.then(() => executeBatch(statements)));
+  await pressButton('Pause');
+  await pressButton('Resume');
+  await act(async () => finishWrite());
+  expect(await screen.findByText('Recording')).toBeOnTheScreen();
+});
+
 it('keeps the screen on, locks its controls and asks before it discards', async () => {
   const { keepAwake, haptics } = await renderWithAccess('granted');
   await pressButton('Lock controls');

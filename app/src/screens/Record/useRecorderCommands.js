@@ -16,7 +16,9 @@ export function useRecorderCommands() {
     return data;
   };
   // A button's press event is not an input.
-  const defineAction = (methodPath, effect) => () => defineCommand(methodPath, effect)();
+  const defineAction = methodPath => () => defineCommand(methodPath)();
+  // The recorder queues these, so a button must not wait for one to be stored before it takes the next.
+  const defineTimerAction = methodPath => () => void defineCommand(methodPath, 'impact')();
 
   async function finishRecording(answers) {
     const result = await defineCommand('recorder.finishRecording', 'success')(answers);
@@ -31,9 +33,9 @@ export function useRecorderCommands() {
   return {
     isLoading,
     startRecording: defineCommand('recorder.startRecording', 'success'),
-    pauseRecording: defineAction('recorder.pauseRecording', 'impact'),
-    resumeRecording: defineAction('recorder.resumeRecording', 'impact'),
-    startLap: defineAction('recorder.startLap', 'impact'),
+    pauseRecording: defineTimerAction('recorder.pauseRecording'),
+    resumeRecording: defineTimerAction('recorder.resumeRecording'),
+    startLap: defineTimerAction('recorder.startLap'),
     startNextLeg: defineCommand('recorder.startNextLeg', 'success'),
     finishRecording,
     discardRecording: defineAction('recorder.discardRecording'),

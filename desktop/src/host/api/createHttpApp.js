@@ -71,6 +71,8 @@ export function createHttpApp({ accessGuard, windowDirectory, fileSystem, report
 
   app.use((error, _request, response, next) => {
     if (response.headersSent) return next(error);
+    // The window was closed during an upload.
+    if (error.type === 'request.aborted') return response.end();
     const description = describeError(error, reportError);
     const status = error.status ?? (description.code === 'unexpected' ? 500 : 400);
     return response.status(status).json(description);
