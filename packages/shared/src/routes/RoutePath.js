@@ -1,5 +1,7 @@
 import polyline from '@mapbox/polyline';
+import { clamp } from 'es-toolkit/math';
 import {
+  computeSeparationM,
   getMetresPerLongitude,
   listDistancesM,
   METRES_PER_DEGREE,
@@ -9,6 +11,14 @@ import { findIntervalIndex, interpolateValue } from '../calc/interpolation.js';
 
 // Distances are measured on a plane around the athlete, which overstates those of far points.
 const SKIP_RATIO = 0.8;
+
+// GPS drift separates two recorded laps of one course, and lengthens one more than the other.
+export const MAX_LAP_SEPARATION_M = 40;
+const MAX_MEAN_LAP_SEPARATION_M = 20;
+const MAX_LAP_LENGTH_ERROR_M = 50;
+export const LAP_WINDOW_M = 400;
+// The farthest comes first, since two passes are likeliest to have parted there.
+const LAP_SAMPLE_RATIOS = [1, 0.75, 0.5, 0.25, 0];
 
 /**
  * The line of a route, as the columns `lat`, `lon` and `distM`. Longitudes continue past ±180. A
@@ -29,6 +39,27 @@ export class RoutePath {
       lat: interpolateValue(this.distM, this.lat, progressM),
       lon: interpolateValue(this.distM, this.lon, progressM),
     };
+  }
+
+  /** Whether the line takes the same course from `firstM` and from `secondM`, as two laps do. */
+  isRepeat(firstM, secondM) {
+    const lapM = Math.abs(secondM - firstM);
+    const overlapM = this.lengthM - lapM;
+    if (lapM < 2 * MAX_LAP_LENGTH_ERROR_M || overlapM < LAP_WINDOW_M / 2) return false;
+    const windowM = Math.min(LAP_WINDOW_M, overlapM);
+    // Near the end of the route, the window reaches back instead.
+    const startM = clamp(Math.min(firstM, secondM), 0, overlapM - windowM);
+    let sumM = 0;
+    for (const ratio of LAP_SAMPLE_RATIOS) {
+      const sampleM = startM + ratio * windowM;
+      const [lowM, highM] = [-1, 1].map(sign => sampleM + lapM + sign * MAX_LAP_LENGTH_ERROR_M);
+      const position = this.getPosition(sampleM);
+      const { progressM } = this.findNearest(position, lowM, highM);
+      const offsetM = computeSeparationM(position, this.getPosition(clamp(progressM, lowM, highM)));
+      if (offsetM > MAX_LAP_SEPARATION_M) return false;
+      sumM += offsetM;
+    }
+    return sumM <= LAP_SAMPLE_RATIOS.length * MAX_MEAN_LAP_SEPARATION_M;
   }
 
   /** One projection for each time that the line passes `position` within `radiusM`. */

@@ -54,7 +54,7 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
   let miss = null;
 
   const hasFollowed = () => followedM >= Math.min(MIN_FOLLOWED_M, lengthM / 2);
-  const isOnFinalStretch = () => hasFollowed() && lengthM - progressM < finalStretchM;
+  const isOnFinalStretch = () => lengthM - progressM < finalStretchM;
   // An athlete who joined a loop midway may carry on past its end.
   const isOver = () => status === 'finished' && earliestM < MIN_FOLLOWED_M;
 
@@ -85,8 +85,8 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
     miss ??= { startS: fix.t, fixCount: 0 };
     miss.fixCount++;
     if (fix.t - miss.startS < OFF_ROUTE_DELAY_S || miss.fixCount < OFF_ROUTE_FIX_COUNT) return;
-    if (isOnFinalStretch()) return finishRoute();
     if (!hasFollowed()) matcher.reset();
+    else if (isOnFinalStretch()) return finishRoute();
     status = 'off';
     addCue({ type: 'offRoute', pulseCount: 3, isUrgent: true, ...findWayBack() });
   }
@@ -116,7 +116,10 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
     ({ progressM } = match);
     earliestM = Math.min(earliestM, progressM);
     if (race) updateRace(durationS);
-    if (isOnFinalStretch() && measureDistanceToEndM(path, progressM) < FINISH_ZONE_M) finishRoute();
+    if (!isOnFinalStretch() || measureDistanceToEndM(path, progressM) >= FINISH_ZONE_M) return;
+    // The last metres of a loop also lead to its start.
+    if (hasFollowed()) finishRoute();
+    else matcher.reset();
   }
 
   const describeRace = durationS => ({

@@ -2,7 +2,7 @@ import { toColumns, toPosition, traceText } from '@lapwing/test/support/routes/r
 import { describe, expect, it } from 'vitest';
 import { createRouteGuide } from './createRouteGuide.js';
 import { createAttemptTracer } from './race.js';
-import { buildGeometry } from './routeGeometry.js';
+import { buildGeometry, buildReturnGeometry } from './routeGeometry.js';
 import { RoutePath } from './RoutePath.js';
 
 const SPEED_MPS = 4;
@@ -11,6 +11,8 @@ const buildRoute = text => buildGeometry(toColumns(traceText(text)));
 
 const LINE = '0,0 0,3000';
 const LOOP = '0,0 0,500 500,500 500,0 0,0';
+const LAP = '0,0 0,120 80,120 80,0 ';
+const LAPS_WITH_EXIT = `-500,0 ${LAP.repeat(8)}0,0 0,900`;
 
 function followRoute(geometry, text, { rival, waitS = 0 } = {}) {
   const cues = [];
@@ -38,6 +40,33 @@ describe('createRouteGuide', () => {
     ['an early turn', '0,0 0,3000 0,0', '0,0 0,1000 0,700', 'on', 5300, []],
     ['a dropped glove', '0,0 0,3000 0,0', '0,0 0,1000 0,800 0,1200', 'on', 1200, []],
     ['a start just before the start of a loop', LOOP, '40,0 0,0 0,300', 'on', 300, []],
+    ['a start on the last stretch of a loop', LOOP, '70,0 0,0 0,300', 'on', 300, []],
+    ['laps from 60 m before the line', `${LAP.repeat(8)}0,0`, '60,0 0,0 0,100', 'on', 500, []],
+    ['an extra lap', `-500,0 ${LAP}0,0 0,900`, `-500,0 ${LAP.repeat(2)}0,0 0,500`, 'on', 1400, []],
+    [
+      'laps from midway to their exit',
+      LAPS_WITH_EXIT,
+      `80,120 80,0 ${LAP}0,0 0,500`,
+      'on',
+      4200,
+      [],
+    ],
+    [
+      'a detour from laps that stays nearer to a later lap',
+      `${LAP.repeat(2)}-15,0 -15,120 80,120 80,0 ${LAP}0,0`,
+      `${LAP}0,0 0,30 -52,50 -52,110 0,120 80,120`,
+      'on',
+      600,
+      ['offRoute', 'onRoute'],
+    ],
+    [
+      'a way that lies between two passes',
+      '0,0 0,2000 300,2000 300,0 28,0 28,2000',
+      '0,0 0,100 17,150 17,1900',
+      'on',
+      1900,
+      [],
+    ],
     [
       'a cool-down along a finished loop',
       LOOP,
@@ -71,6 +100,33 @@ describe('createRouteGuide', () => {
     });
   });
 
+  it('follows skipped laps to their exit', () => {
+    const { status, progressM } = followRoute(
+      buildRoute(LAPS_WITH_EXIT),
+      `-500,0 ${LAP.repeat(3)}0,0 0,500`,
+    );
+    expect([status, progressM]).toEqual(['on', expect.closeTo(4200, -1.5)]);
+  });
+
+  it.each([
+    ['interruption', 1400],
+    ['pause', 1000],
+  ])(
+    'counts the laps after a lap time without fixes, and an entry of type %s',
+    (type, progressM) => {
+      const geometry = buildRoute(`${LAP.repeat(8)}0,0`);
+      const guide = createRouteGuide({ route: { geometry } }, { addCue() {} });
+      const shape = traceText(`${LAP.repeat(8)}0,0`);
+      for (let t = 0; t <= 1400 / SPEED_MPS; t++) {
+        const distanceM = t * SPEED_MPS;
+        if (distanceM === 704) guide.handleEntry({ type });
+        if (distanceM > 700 && distanceM < 1100) continue;
+        guide.handleFix({ t, ...toPosition(shape[distanceM]), accuracyM: 5 }, { durationS: t });
+      }
+      expect(guide.getSnapshot({}).progressM).toBeCloseTo(progressM, -1.5);
+    },
+  );
+
   it('follows a route across the date line', () => {
     const path = new RoutePath(buildGeometry({ lat: [1, 1], lon: [179.99, -179.99] }).polyline);
     expect(path.findNearest({ lat: 1.0001, lon: -179.995 })).toEqual({
@@ -84,6 +140,30 @@ describe('createRouteGuide', () => {
     const eleM = columns.lat.map((_, index) => 100 + Math.min(index, 400) / 4);
     const geometry = buildGeometry({ ...columns, eleM });
     expect(followRoute(geometry, '0,0 0,500').remainingAscentM).toBeCloseTo(75, -0.5);
+  });
+});
+
+describe('a route from a recording at 5 m/s', () => {
+  const { lat, lon } = toColumns(traceText(LINE));
+  const jump = toPosition({ eastM: 150, northM: 0 });
+  const measureLengthM = ({ polyline }) => new RoutePath(polyline).lengthM;
+
+  it.each([0, 300])('leaves out a GPS jump at index %i', index => {
+    const columns = { lat, lon: lon.with(index, jump.lon), t: [...lat.keys()] };
+    expect(measureLengthM(buildGeometry(columns))).toBeCloseTo(3000, -1.5);
+  });
+
+  it('leads back to the start, and not to a first fix that was a jump', () => {
+    const points = lat.map((_, index) => ({
+      lat: lat[index],
+      lon: lon[index],
+      distM: 15 + 5 * index,
+    }));
+    const path = new RoutePath(buildReturnGeometry([{ ...jump, distM: 0 }, ...points]).polyline);
+    expect(path.getPosition(path.lengthM)).toEqual({
+      lat: expect.closeTo(lat[0], 4),
+      lon: expect.closeTo(lon[0], 4),
+    });
   });
 });
 

@@ -2,7 +2,7 @@
 // spaced from start to finish. Without elevation data, all but `polyline` are null.
 import polyline from '@mapbox/polyline';
 import { clamp } from 'es-toolkit/math';
-import { isValidPosition, listDistancesM } from '../calc/geo.js';
+import { computeDistanceM, isValidPosition, listDistancesM } from '../calc/geo.js';
 import { interpolateValue } from '../calc/interpolation.js';
 import { roundOrNull } from '../calc/rounding.js';
 import { assertCount } from '../formats/fileLimits.js';
@@ -18,6 +18,9 @@ export const MAX_VERTEX_COUNT = 20_000;
 export const MAX_ELEVATION_COUNT = 4000;
 const ELEVATION_SPACING_M = 10;
 const NOMINAL_SPEED_MPS = 3;
+const MIN_JUMP_M = 40;
+const MAX_JUMP_INTERVAL_S = 15;
+const JUMP_SPEED_RATIO = 3;
 const [MIN_ELEVATION_M, MAX_ELEVATION_M] = [-500, 9000];
 
 /** The errors of a line that is too little to be a route. */
@@ -53,12 +56,30 @@ function measureClimbs(elevationsM, lengthM, totals) {
 }
 
 /**
- * The geometry of the columns `{lat, lon, eleM}`, whose points without a position are left out.
+ * `indexes` without each point that the track leaves far faster than it goes on: a GPS jump, such as
+ * a first fix that the receiver then corrected. Without times, all are kept.
+ */
+function removeJumps(indexes, { t, lat, lon }) {
+  const measureStepM = (from, to) => computeDistanceM(lat[from], lon[from], lat[to], lon[to]);
+  return indexes.filter((index, order) => {
+    const [next, afterNext] = [indexes[order + 1], indexes[order + 2]];
+    const intervalS = t[next] - t[index];
+    if (!(intervalS > 0 && intervalS <= MAX_JUMP_INTERVAL_S)) return true;
+    const stepM = measureStepM(index, next);
+    if (stepM < MIN_JUMP_M) return true;
+    const nextSpeedMps = measureStepM(next, afterNext) / (t[afterNext] - t[next]);
+    return !(stepM > JUMP_SPEED_RATIO * nextSpeedMps * intervalS);
+  });
+}
+
+/**
+ * The geometry of the columns `{t, lat, lon, eleM}`, whose points without a position are left out.
  * `totals` may state the `ascentM` and `descentM`, as an activity does.
  */
-export function buildGeometry({ lat = [], lon = [], eleM = [] }, totals = {}) {
-  const indexes = [...lat.keys()].filter(index =>
-    isValidPosition({ lat: lat[index], lon: lon[index] }),
+export function buildGeometry({ t = [], lat = [], lon = [], eleM = [] }, totals = {}) {
+  const indexes = removeJumps(
+    [...lat.keys()].filter(index => isValidPosition({ lat: lat[index], lon: lon[index] })),
+    { t, lat, lon },
   );
   if (indexes.length < 2) {
     throw new LapwingError('route_too_few_points', `positionCount ${indexes.length} is under 2`);
@@ -83,27 +104,32 @@ export function buildGeometry({ lat = [], lon = [], eleM = [] }, totals = {}) {
   };
 }
 
-/** The way back along the `points`, `{lat, lon, eleM}`, of a recording. */
-export function buildReturnGeometry(points) {
-  const listColumn = name => points.map(point => point[name]).reverse();
-  try {
-    return buildGeometry({
-      lat: listColumn('lat'),
-      lon: listColumn('lon'),
-      eleM: listColumn('eleM'),
-    });
-  } catch (cause) {
-    if (!TRIVIAL_ROUTE_CODES.includes(cause.code)) throw cause;
-    throw new LapwingError('route_still_at_start', cause.message, { cause });
-  }
-}
-
 export const reverseGeometry = geometry => ({
   polyline: polyline.encode(polyline.decode(geometry.polyline).reverse()),
   elevationsM: geometry.elevationsM && [...geometry.elevationsM].reverse(),
   ascentM: geometry.descentM,
   descentM: geometry.ascentM,
 });
+
+/** The way back along the `points`, `{lat, lon, eleM, distM}`, of a recording. */
+export function buildReturnGeometry(points) {
+  const listColumn = name => points.map(point => point[name]);
+  // The points have no times, but the recorded distance leaves a GPS jump out, and so reveals it too.
+  const t = points.map(({ distM }) => distM / NOMINAL_SPEED_MPS);
+  try {
+    return reverseGeometry(
+      buildGeometry({
+        t,
+        lat: listColumn('lat'),
+        lon: listColumn('lon'),
+        eleM: listColumn('eleM'),
+      }),
+    );
+  } catch (cause) {
+    if (!TRIVIAL_ROUTE_CODES.includes(cause.code)) throw cause;
+    throw new LapwingError('route_still_at_start', cause.message, { cause });
+  }
+}
 
 /** What a list shows of a route. */
 export function summarizeGeometry(geometry) {
