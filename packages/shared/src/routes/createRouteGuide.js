@@ -106,7 +106,6 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
       const advanceM = match.progressM - progressM;
       if (Math.abs(advanceM) < MAX_FIX_ADVANCE_M) followedM += advanceM;
     } else {
-      if (match.offsetM > Math.max(JOIN_RADIUS_M, fix.accuracyM)) return;
       if (status === 'finished' && Math.min(remainingM, match.progressM) < MIN_FOLLOWED_M) return;
       if (status === 'off') addCue({ type: 'onRoute', pulseCount: 1, isUrgent: true, remainingM });
     }
@@ -139,7 +138,10 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
       if (isOver()) return;
       lastFix = fix;
       const match = matcher.matchFix(fix);
-      if (match) handleMatch(match, fix, durationS);
+      // An athlete who has left the route has to come nearer than it takes to stay on it.
+      const hasLeft = status !== 'on' || miss?.fixCount >= OFF_ROUTE_FIX_COUNT;
+      const maxOffsetM = hasLeft ? Math.max(JOIN_RADIUS_M, fix.accuracyM) : Infinity;
+      if (match?.offsetM <= maxOffsetM) handleMatch(match, fix, durationS);
       else if (status === 'on') handleMiss(fix);
     },
 

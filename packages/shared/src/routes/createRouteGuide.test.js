@@ -37,6 +37,7 @@ describe('createRouteGuide', () => {
   it.each([
     ['an approach', LINE, '-900,0 -200,0', 'approaching', 0, []],
     ['a detour', LINE, '0,0 0,400 300,700 0,2000 0,2200', 'on', 2200, ['offRoute', 'onRoute']],
+    ['a short excursion', LINE, '0,0 0,400 50,400 0,400 0,600', 'on', 600, ['offRoute', 'onRoute']],
     ['an early turn', '0,0 0,3000 0,0', '0,0 0,1000 0,700', 'on', 5300, []],
     ['a dropped glove', '0,0 0,3000 0,0', '0,0 0,1000 0,800 0,1200', 'on', 1200, []],
     ['a start just before the start of a loop', LOOP, '40,0 0,0 0,300', 'on', 300, []],
