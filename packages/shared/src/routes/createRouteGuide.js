@@ -54,7 +54,7 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
   let miss = null;
 
   const hasFollowed = () => followedM >= Math.min(MIN_FOLLOWED_M, lengthM / 2);
-  const isOnFinalStretch = () => hasFollowed() && lengthM - progressM < finalStretchM;
+  const isOnFinalStretch = () => lengthM - progressM < finalStretchM;
   // An athlete who joined a loop midway may carry on past its end.
   const isOver = () => status === 'finished' && earliestM < MIN_FOLLOWED_M;
 
@@ -85,8 +85,8 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
     miss ??= { startS: fix.t, fixCount: 0 };
     miss.fixCount++;
     if (fix.t - miss.startS < OFF_ROUTE_DELAY_S || miss.fixCount < OFF_ROUTE_FIX_COUNT) return;
-    if (isOnFinalStretch()) return finishRoute();
     if (!hasFollowed()) matcher.reset();
+    else if (isOnFinalStretch()) return finishRoute();
     status = 'off';
     addCue({ type: 'offRoute', pulseCount: 3, isUrgent: true, ...findWayBack() });
   }
@@ -106,7 +106,6 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
       const advanceM = match.progressM - progressM;
       if (Math.abs(advanceM) < MAX_FIX_ADVANCE_M) followedM += advanceM;
     } else {
-      if (match.offsetM > Math.max(JOIN_RADIUS_M, fix.accuracyM)) return;
       if (status === 'finished' && Math.min(remainingM, match.progressM) < MIN_FOLLOWED_M) return;
       if (status === 'off') addCue({ type: 'onRoute', pulseCount: 1, isUrgent: true, remainingM });
     }
@@ -116,7 +115,10 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
     ({ progressM } = match);
     earliestM = Math.min(earliestM, progressM);
     if (race) updateRace(durationS);
-    if (isOnFinalStretch() && measureDistanceToEndM(path, progressM) < FINISH_ZONE_M) finishRoute();
+    if (!isOnFinalStretch() || measureDistanceToEndM(path, progressM) >= FINISH_ZONE_M) return;
+    // The last metres of a loop also lead to its start.
+    if (hasFollowed()) finishRoute();
+    else matcher.reset();
   }
 
   const describeRace = durationS => ({
@@ -136,7 +138,10 @@ function createFollower({ geometry, rival }, { addCue, getOptions }) {
       if (isOver()) return;
       lastFix = fix;
       const match = matcher.matchFix(fix);
-      if (match) handleMatch(match, fix, durationS);
+      // An athlete who has left the route has to come nearer than it takes to stay on it.
+      const hasLeft = status !== 'on' || miss?.fixCount >= OFF_ROUTE_FIX_COUNT;
+      const maxOffsetM = hasLeft ? Math.max(JOIN_RADIUS_M, fix.accuracyM) : Infinity;
+      if (match?.offsetM <= maxOffsetM) handleMatch(match, fix, durationS);
       else if (status === 'on') handleMiss(fix);
     },
 
