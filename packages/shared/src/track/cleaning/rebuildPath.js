@@ -1,7 +1,7 @@
 // Each function writes the positions that replace wrong ones into `track`, `{t, lat, lon, sport}`.
 import { unzip } from 'es-toolkit/array';
 import { clamp, range, sumBy } from 'es-toolkit/math';
-import { getMetresPerLongitude, METRES_PER_DEGREE, wrapLongitude } from '../../calc/geo.js';
+import { offsetPosition, wrapLongitude } from '../../calc/geo.js';
 import { createInterpolator } from '../../calc/interpolation.js';
 import { SERIES_DEFINITIONS } from '../../constants/series.js';
 import { MAX_SAMPLE_INTERVAL_S, MIN_MOVING_SPEED_MPS } from '../../constants/training.js';
@@ -30,8 +30,10 @@ const { scale: DEGREE_SCALE } = SERIES_DEFINITIONS.lon;
 const roundDegrees = degrees => Math.round(wrapLongitude(degrees) * DEGREE_SCALE) / DEGREE_SCALE;
 
 function setPosition({ lat, lon }, index, originIndex, [northM, eastM]) {
-  lon[index] = roundDegrees(lon[originIndex] + eastM / getMetresPerLongitude(lat[originIndex]));
-  lat[index] = roundDegrees(lat[originIndex] + northM / METRES_PER_DEGREE);
+  const origin = { lat: lat[originIndex], lon: lon[originIndex] };
+  const position = offsetPosition(origin, { eastM, northM });
+  lat[index] = roundDegrees(position.lat);
+  lon[index] = roundDegrees(position.lon);
 }
 
 /** As measureVelocity, but null if that is unknown or includes another jump. */
